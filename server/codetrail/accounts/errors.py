@@ -1,0 +1,31 @@
+from codetrail.core.errors import (
+    ApiError,
+    ConflictError,
+    TooManyAttemptsError,
+    UnauthenticatedError,
+)
+
+
+class InvalidEmailCodeError(UnauthenticatedError):
+    code = "invalid_email_code"
+    message = "That code is wrong or has expired."
+
+
+class EmailCodeLockedError(TooManyAttemptsError):
+    message = "Too many wrong tries. Please ask for a new code."
+
+
+class EmailDeliveryError(ApiError):
+    status_code = 503
+    code = "email_delivery_failed"
+    message = "We couldn’t send the e-mail. Please try again."
+
+
+class DeactivatedAccountError(UnauthenticatedError):
+    code = "account_deactivated"
+    message = "This account has been deactivated. Please contact your academy."
+
+
+class AlreadyMemberError(ConflictError):
+    code = "already_member"
+    message = "This account already belongs to an academy."

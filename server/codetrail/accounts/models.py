@@ -1,0 +1,147 @@
+import secrets
+from datetime import date, datetime, timedelta
+from typing import Self
+from zoneinfo import ZoneInfo
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.core.models import UUIDModel
+from codetrail.core.policy_conditions import (
+    ACADEMY_ID,
+    IS_ADMIN,
+    IS_OWN_ACADEMY,
+    IS_STAFF,
+    NO_ROWS,
+    USER_ID,
+    USER_ROLE,
+)
+from codetrail.core.row_security import RowPolicy
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+
+
+class Academy(UUIDModel):
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    timezone = models.CharField(max_length=64)
+    late_grace_min = models.PositiveSmallIntegerField(default=10)
+    phone_number = models.CharField(max_length=30, blank=True)
+
+    class Meta:
+        constraints = [
+            RowPolicy(name="academy_member_read", command="SELECT", condition=f"id = {ACADEMY_ID}"),
+            RowPolicy(
+                name="academy_admin_update",
+                command="UPDATE",
+                condition=f"{IS_ADMIN} AND id = {ACADEMY_ID}",
+            ),
+        ]
+
+    def get_zone(self) -> ZoneInfo:
+        return ZoneInfo(self.timezone)
+
+    def get_local_now(self) -> datetime:
+        return datetime.now(self.get_zone())
+
+    def get_today(self) -> date:
+        return self.get_local_now().date()
+
+
+class Role(models.TextChoices):
+    PARENT = "parent"
+    TEACHER = "teacher"
+    ADMIN = "admin"
+
+
+STAFF_ROLES = (Role.TEACHER, Role.ADMIN)
+
+
+def generate_auth_subject() -> str:
+    return secrets.token_urlsafe(24)
+
+
+class User(UUIDModel, AbstractBaseUser):
+    """An account. `academy` and `role` are null until it joins or creates an academy."""
+
+    email = models.EmailField(unique=True)
+    # Opaque and permanent; also the WebAuthn user handle.
+    auth_subject = models.CharField(max_length=64, unique=True, default=generate_auth_subject)
+    academy = models.ForeignKey(Academy, models.CASCADE, null=True, related_name="users")
+    role = models.CharField(max_length=16, choices=Role, null=True)
+    display_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    is_active = models.BooleanField(default=True)
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="user_role_requires_academy",
+                condition=Q(academy__isnull=True, role__isnull=True)
+                | Q(academy__isnull=False, role__isnull=False),
+            ),
+            RowPolicy(name="user_self_read", command="SELECT", condition=f"id = {USER_ID}"),
+            # Users cannot change their own role or academy.
+            RowPolicy(
+                name="user_self_update",
+                command="UPDATE",
+                condition=f"id = {USER_ID} AND role IS NOT DISTINCT FROM {USER_ROLE}"
+                f" AND academy_id IS NOT DISTINCT FROM {ACADEMY_ID}",
+            ),
+            # Parents read staff but never each other.
+            RowPolicy(
+                name="user_member_read",
+                command="SELECT",
+                condition=f"{IS_OWN_ACADEMY} AND ({IS_STAFF} OR role <> 'parent')",
+            ),
+            RowPolicy(
+                name="user_admin_update",
+                command="UPDATE",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY} AND role <> 'parent'",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        # The inherited method returns the e-mail address, which must not reach logs.
+        return str(self.id)
+
+    def get_academy(self) -> Academy:
+        if self.academy is None:
+            raise ValueError(f"User {self.id} has no academy.")
+        return self.academy
+
+
+class SessionTokenQuerySet(models.QuerySet["SessionToken"]):
+    def filter_valid(self) -> Self:
+        idle_since = timezone.now() - SESSION_IDLE_TIMEOUT
+        return self.filter(user__is_active=True, last_used_at__gt=idle_since)
+
+
+class SessionToken(UUIDModel):
+    """The session of one device."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="session_tokens")
+    token_hash = models.CharField(max_length=64, unique=True)
+    last_used_at = models.DateTimeField(default=timezone.now)
+
+    objects = SessionTokenQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            RowPolicy(name="session_token_owner", command="ALL", condition=f"user_id = {USER_ID}")
+        ]
+
+
+class EmailCode(models.Model):
+    """The latest sign-in code of an address."""
+
+    email = models.EmailField(primary_key=True)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    class Meta:
+        constraints = [RowPolicy(name="email_code_deny", command="ALL", condition=NO_ROWS)]

@@ -1,0 +1,27 @@
+from django.db import transaction
+
+from codetrail.accounts.errors import AlreadyMemberError
+from codetrail.accounts.models import Academy, Role, User
+from codetrail.core.row_security import bypass_row_security
+
+
+@transaction.atomic
+def create_academy(*, user: User, name: str, timezone: str, admin_name: str) -> Academy:
+    """Create an academy with `user` as its admin. A retry returns the same academy."""
+    user = lock_user(user=user)
+    if user.role == Role.ADMIN and user.get_academy().name == name:
+        return user.get_academy()
+    if user.academy is not None:
+        raise AlreadyMemberError
+    user.role = Role.ADMIN
+    user.display_name = admin_name
+    with bypass_row_security():
+        user.academy = Academy.objects.create(name=name, timezone=timezone)
+        user.save()
+    return user.academy
+
+
+def lock_user(*, user: User) -> User:
+    """Reload `user` under a row lock, so that concurrent requests cannot join two academies."""
+    with bypass_row_security():
+        return User.objects.select_for_update().prefetch_related("academy").get(id=user.id)

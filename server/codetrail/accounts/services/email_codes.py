@@ -1,0 +1,91 @@
+import logging
+import secrets
+from datetime import timedelta
+
+from django.contrib.auth.hashers import make_password
+from django.core.mail import send_mail
+from django.utils import timezone
+
+from codetrail.accounts.errors import (
+    EmailCodeLockedError,
+    EmailDeliveryError,
+    InvalidEmailCodeError,
+)
+from codetrail.accounts.models import EmailCode, User
+from codetrail.accounts.services.sessions import create_session
+from codetrail.core.hashing import calculate_hmac
+from codetrail.core.rate_limits import HourlyRateLimit
+from codetrail.core.row_security import bypass_row_security
+
+logger = logging.getLogger(__name__)
+
+CODE_LIFETIME_MINUTES = 10
+MAX_FAILED_ATTEMPT_COUNT = 5
+UNUSED_CODE_LIMIT = HourlyRateLimit(name="unused-email-code", max_attempt_count=5)
+
+
+def request_email_code(*, email: str) -> None:
+    """Send a sign-in code to `email`. It replaces the address's previous code."""
+    code = f"{secrets.randbelow(1_000_000):06}"
+    email_code = EmailCode(
+        email=email,
+        code_hash=_hash_code(email=email, code=code),
+        expires_at=timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    )
+    with bypass_row_security():
+        # The counter's row lock also serializes concurrent inserts for `email`.
+        UNUSED_CODE_LIMIT.record_attempt(email)
+        email_code.save()
+    try:
+        _send_code_email(email=email, code=code)
+    except OSError as error:
+        # The exception's text can contain the recipient's address.
+        logger.error("SMTP delivery of a sign-in code failed with %s.", type(error).__name__)
+        UNUSED_CODE_LIMIT.remove_attempt(email)
+        raise EmailDeliveryError from error
+
+
+def verify_email_code(*, email: str, code: str) -> str:
+    """Consume `code` and return a session token. The first sign-in creates the account."""
+    if not _consume_code(email=email, code=code):
+        raise InvalidEmailCodeError
+    UNUSED_CODE_LIMIT.remove_attempt(email)
+    with bypass_row_security():
+        user, _ = User.objects.get_or_create(
+            email=email, defaults={"password": make_password(None)}
+        )
+    return create_session(user=user)
+
+
+@bypass_row_security()
+def _consume_code(*, email: str, code: str) -> bool:
+    # Lock the row so that concurrent requests read the updated failed_attempt_count.
+    unexpired_codes = EmailCode.objects.select_for_update().filter(expires_at__gt=timezone.now())
+    email_code = unexpired_codes.filter(email=email).first()
+    if email_code is None:
+        return False
+    if email_code.failed_attempt_count >= MAX_FAILED_ATTEMPT_COUNT:
+        raise EmailCodeLockedError
+    if not secrets.compare_digest(email_code.code_hash, _hash_code(email=email, code=code)):
+        email_code.failed_attempt_count += 1
+        email_code.save()
+        return False
+    email_code.delete()
+    return True
+
+
+def _hash_code(*, email: str, code: str) -> str:
+    return calculate_hmac(purpose="email-code", value=f"{email}:{code}")
+
+
+def _send_code_email(*, email: str, code: str) -> None:
+    send_mail(
+        subject="Your Codetrail sign-in code",
+        message=(
+            f"Your Codetrail sign-in code is {code}.\n\n"
+            f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
+            "If you did not ask for it, you can ignore this e-mail."
+        ),
+        from_email=None,
+        recipient_list=[email],
+    )

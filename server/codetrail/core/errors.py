@@ -1,0 +1,63 @@
+"""Errors that services raise. The app shows `message` to the user and branches on `code`."""
+
+
+class ApiError(Exception):
+    status_code: int
+    code: str
+    message: str
+    # False commits the request's transaction, which keeps a recorded failed attempt.
+    rolls_back_transaction = True
+
+    def __init__(self, message: str | None = None, *, fields: dict[str, str] | None = None) -> None:
+        self.message = message or self.message
+        self.fields = fields or {}
+        # The exception's text reaches logs, and `message` can contain a child's name.
+        super().__init__(self.code)
+
+
+class UnauthenticatedError(ApiError):
+    status_code = 401
+    code = "unauthenticated"
+    message = "Your session has ended. Please sign in again."
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+    code = "forbidden"
+    message = "Your account isn’t allowed to do this."
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "not_found"
+    message = "This is no longer available."
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    code = "conflict"
+    message = "This was changed by someone else. Please try again."
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+    code = "payload_too_large"
+    message = "This is too large to send. The limit is 2 MB."
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+    code = "invalid_input"
+    message = "Please check what you entered."
+
+
+class TooManyAttemptsError(ApiError):
+    status_code = 429
+    code = "too_many_attempts"
+    message = "Too many attempts. Please try again in an hour."
+
+
+class ServerError(ApiError):
+    status_code = 500
+    code = "server_error"
+    message = "Something went wrong on our side. Please try again."

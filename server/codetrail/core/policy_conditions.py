@@ -1,0 +1,19 @@
+"""SQL fragments for `RowPolicy.condition`.
+
+Each function call is a scalar subquery, which PostgreSQL evaluates once per statement.
+"""
+
+USER_ID = "(SELECT get_current_user_id())"
+ACADEMY_ID = "(SELECT get_current_academy_id())"
+USER_ROLE = "(SELECT get_current_user_role())"
+# For staff, the academy's students; for a parent, the linked children with that parent's consent.
+VISIBLE_STUDENT_IDS = "(SELECT get_visible_student_ids())::uuid[]"
+
+IS_ADMIN = f"{USER_ROLE} = 'admin'"
+IS_STAFF = f"{USER_ROLE} IN ('teacher', 'admin')"
+IS_PARENT = f"{USER_ROLE} = 'parent'"
+
+IS_OWN_ACADEMY = f"academy_id = {ACADEMY_ID}"
+IS_VISIBLE_STUDENT = f"student_id = ANY ({VISIBLE_STUDENT_IDS})"
+# The table is accessible only inside bypass_row_security().
+NO_ROWS = "false"

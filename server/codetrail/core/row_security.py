@@ -1,0 +1,97 @@
+"""PostgreSQL row security: the policy constraint, the request context and the explicit bypass."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Literal
+from uuid import UUID
+
+from django.db import connection, transaction
+from django.db.backends.base.schema import BaseDatabaseSchemaEditor
+from django.db.backends.ddl_references import Statement, Table
+from django.db.models import BaseConstraint, Model
+
+APPLICATION_ROLE = "codetrail_app"
+
+PolicyCommand = Literal["ALL", "SELECT", "INSERT", "UPDATE", "DELETE"]
+
+
+class RowPolicy(BaseConstraint):
+    """Allows the application role to run `command` on the rows that match the SQL `condition`.
+
+    PostgreSQL combines a table's policies with OR, and checks `condition` on written rows too.
+    """
+
+    def __init__(self, *, name: str, command: PolicyCommand, condition: str) -> None:
+        super().__init__(name=name)
+        self.command = command
+        self.condition = condition
+
+    def __eq__(self, other: object) -> bool:
+        return isinstance(other, RowPolicy) and self.deconstruct() == other.deconstruct()
+
+    def deconstruct(self) -> tuple[str, tuple[()], dict[str, str]]:
+        arguments = {"name": self.name, "command": self.command, "condition": self.condition}
+        return "codetrail.core.row_security.RowPolicy", (), arguments
+
+    def constraint_sql(self, model: type[Model], schema_editor: BaseDatabaseSchemaEditor) -> str:
+        # A policy cannot be part of CREATE TABLE.
+        schema_editor.deferred_sql.append(self.create_sql(model, schema_editor))
+        return ""
+
+    def create_sql(self, model: type[Model], schema_editor: BaseDatabaseSchemaEditor) -> Statement:
+        # Privileges are granted with the policy, so a table without one is inaccessible.
+        return Statement(
+            "ALTER TABLE %(table)s ENABLE ROW LEVEL SECURITY; "
+            "GRANT SELECT, INSERT, UPDATE, DELETE ON %(table)s TO %(role)s; "
+            "CREATE POLICY %(name)s ON %(table)s FOR %(command)s TO %(role)s "
+            "%(clause)s (%(condition)s)",
+            table=Table(model._meta.db_table, schema_editor.quote_name),
+            role=APPLICATION_ROLE,
+            name=schema_editor.quote_name(self.name),
+            command=self.command,
+            clause="WITH CHECK" if self.command == "INSERT" else "USING",
+            condition=self.condition,
+        )
+
+    def remove_sql(self, model: type[Model], schema_editor: BaseDatabaseSchemaEditor) -> Statement:
+        return Statement(
+            "DROP POLICY %(name)s ON %(table)s",
+            table=Table(model._meta.db_table, schema_editor.quote_name),
+            name=schema_editor.quote_name(self.name),
+        )
+
+    def validate(self, *args: object, **kwargs: object) -> None:
+        """Skip model validation: only the database can evaluate `condition`."""
+
+
+def build_row_policies(name: str, *, rows: str, writers: str) -> list[BaseConstraint]:
+    """Allow any user to read the rows that match `rows`, and users who match `writers` to write."""
+    return [
+        RowPolicy(name=f"{name}_read", command="SELECT", condition=rows),
+        RowPolicy(name=f"{name}_write", command="ALL", condition=f"{writers} AND ({rows})"),
+    ]
+
+
+def set_row_security_context(*, user_id: UUID, academy_id: UUID | None, role: str | None) -> None:
+    """Identify the user to the policies until the current transaction ends."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT set_config('codetrail.user_id', %s, true),"
+            " set_config('codetrail.academy_id', %s, true),"
+            " set_config('codetrail.role', %s, true)",
+            [str(user_id), str(academy_id or ""), role or ""],
+        )
+
+
+@contextmanager
+def bypass_row_security() -> Iterator[None]:
+    """Run the block atomically as the tables' owner, to whom no policy applies.
+
+    Querysets are lazy: evaluate them inside the block.
+    """
+    with transaction.atomic(), connection.cursor() as cursor:
+        cursor.execute("SELECT current_setting('role'), set_config('role', 'none', true)")
+        previous_role = cursor.fetchone()[0]
+        yield
+        # After an exception, the rollback of the atomic block restores the role.
+        cursor.execute("SELECT set_config('role', %s, true)", [previous_role])

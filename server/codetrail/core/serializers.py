@@ -1,0 +1,82 @@
+"""Serializer fields that more than one app uses."""
+
+import re
+import unicodedata
+from datetime import date
+from typing import Any
+
+from django.db.models import QuerySet
+from rest_framework import serializers
+
+from codetrail.core.limits import MAX_NAME_LENGTH
+
+MIN_YEAR = 1900
+MAX_YEAR = 2200
+
+
+class NameField(serializers.CharField):
+    """A one-line name or title, normalized to NFC with single spaces."""
+
+    def __init__(self, *, required: bool = True, allow_blank: bool = False) -> None:
+        super().__init__(max_length=MAX_NAME_LENGTH, required=required, allow_blank=allow_blank)
+
+    def to_internal_value(self, data: str) -> str:
+        text = unicodedata.normalize("NFC", super().to_internal_value(data))
+        return " ".join(text.split())
+
+
+class LowercaseEmailField(serializers.EmailField):
+    default_error_messages = {"invalid": "Enter a valid e-mail address."}
+
+    def __init__(self, *, required: bool = True, allow_blank: bool = False) -> None:
+        super().__init__(max_length=254, required=required, allow_blank=allow_blank)
+
+    def to_internal_value(self, data: str) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class CodeField(serializers.CharField):
+    """A typed or pasted code, normalized to upper case without spaces or dashes."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=32)
+
+    def to_internal_value(self, data: str) -> str:
+        text = unicodedata.normalize("NFKC", super().to_internal_value(data))
+        return re.sub(r"[\s\u2010-\u2015-]", "", text).upper()
+
+
+class BoundedDateField(serializers.DateField):
+    """An input date within a range in which date arithmetic cannot overflow."""
+
+    def to_internal_value(self, data: date | str) -> date:
+        value = super().to_internal_value(data)
+        if not MIN_YEAR <= value.year <= MAX_YEAR:
+            raise serializers.ValidationError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
+        return value
+
+
+class RelatedIdField(serializers.PrimaryKeyRelatedField):
+    """Resolves an id in the input through `queryset`, to which row security applies.
+
+    Foreign key constraints bypass row security, so an unresolved id could name another
+    academy's row.
+    """
+
+    default_error_messages = {"does_not_exist": "This is no longer available."}
+
+    def __init__(
+        self,
+        *,
+        queryset: QuerySet[Any],
+        source: str | None = None,
+        required: bool = True,
+        allow_null: bool = False,
+    ) -> None:
+        super().__init__(
+            queryset=queryset,
+            source=source,
+            required=required,
+            allow_null=allow_null,
+            pk_field=serializers.UUIDField(),
+        )

@@ -1,0 +1,22 @@
+from rest_framework import serializers
+
+from codetrail.accounts.models import Role
+from codetrail.accounts.serializers.academies import AcademySerializer
+from codetrail.students.consent_rules import ConsentStatus
+
+
+class ChildSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    age = serializers.IntegerField()
+    consent_status = serializers.ChoiceField(ConsentStatus.choices)
+
+
+class AccountSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="user.id")
+    email = serializers.EmailField(source="user.email")
+    display_name = serializers.CharField(source="user.display_name")
+    role = serializers.ChoiceField(Role.choices, source="user.role", allow_null=True)
+    academy = AcademySerializer(source="user.academy", allow_null=True)
+    children = ChildSerializer(many=True)
+    server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")

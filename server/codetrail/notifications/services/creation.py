@@ -1,0 +1,37 @@
+from collections.abc import Sequence
+from dataclasses import asdict, dataclass
+from uuid import UUID
+
+from codetrail.core.row_security import bypass_row_security
+from codetrail.notifications.models import Notification, NotificationType
+from codetrail.students.selectors.guardians import get_consented_guardian_ids
+
+
+@dataclass(frozen=True, kw_only=True)
+class GuardianMessage:
+    """The fields of a `Notification` that all guardians of one student receive."""
+
+    student_id: UUID
+    type: NotificationType
+    title: str
+    body: str
+    idempotency_key: str
+    target: str = ""
+
+
+def notify_guardians(messages: Sequence[GuardianMessage]) -> None:
+    """Create a notification from each message for each consented guardian of its student."""
+    student_ids = [message.student_id for message in messages]
+    guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
+    notifications = [
+        Notification(recipient_id=guardian_id, **asdict(message))
+        for message in messages
+        for guardian_id in guardian_ids[message.student_id]
+    ]
+    create_notifications(notifications)
+
+
+def create_notifications(notifications: Sequence[Notification]) -> None:
+    """Store the unsaved `notifications`, except those whose `idempotency_key` was already used."""
+    with bypass_row_security():
+        Notification.objects.bulk_create(notifications, ignore_conflicts=True)

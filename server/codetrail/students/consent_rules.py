@@ -1,0 +1,50 @@
+"""Consent rules. They read `student.consents` and `student.guardian_links`: prefetch for lists."""
+
+from datetime import date
+from uuid import UUID
+
+from django.db import models
+
+from codetrail.students.ages import requires_guardian_consent
+from codetrail.students.errors import ConsentRequiredError
+from codetrail.students.models import Student
+
+
+class ConsentStatus(models.TextChoices):
+    PENDING = "pending"
+    ACTIVE = "active"
+    WITHDRAWN = "withdrawn"
+
+
+def get_consent_status(*, student: Student, parent_id: UUID) -> ConsentStatus:
+    consents = [consent for consent in student.consents.all() if consent.parent_id == parent_id]
+    if not consents:
+        return ConsentStatus.PENDING
+    if any(consent.withdrawn_at is None for consent in consents):
+        return ConsentStatus.ACTIVE
+    return ConsentStatus.WITHDRAWN
+
+
+def has_active_consent(*, student: Student) -> bool:
+    return any(consent.withdrawn_at is None for consent in student.consents.all())
+
+
+def is_consent_missing(*, student: Student) -> bool:
+    """Return whether staff see the "Consent missing" badge on `student`."""
+    guardian_statuses = [
+        get_consent_status(student=student, parent_id=link.parent_id)
+        for link in student.guardian_links.all()
+    ]
+    return not has_active_consent(student=student) or ConsentStatus.WITHDRAWN in guardian_statuses
+
+
+def is_recording_allowed(*, student: Student, today: date) -> bool:
+    """Return whether attendance and grades may be recorded for `student`."""
+    if requires_guardian_consent(birth_date=student.birth_date, today=today):
+        return has_active_consent(student=student)
+    return True
+
+
+def check_recording_allowed(*, student: Student, today: date) -> None:
+    if not is_recording_allowed(student=student, today=today):
+        raise ConsentRequiredError(student_name=student.name)

@@ -1,0 +1,128 @@
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy, User
+from codetrail.core.encrypted_fields import EncryptedDateField, EncryptedTextField
+from codetrail.core.models import UUIDModel
+from codetrail.core.policy_conditions import (
+    IS_ADMIN,
+    IS_OWN_ACADEMY,
+    IS_PARENT,
+    IS_STAFF,
+    IS_VISIBLE_STUDENT,
+    USER_ID,
+    VISIBLE_STUDENT_IDS,
+)
+from codetrail.core.row_security import RowPolicy
+
+
+class SchoolLevel(models.TextChoices):
+    ELEMENTARY = "elementary"
+    MIDDLE = "middle"
+
+
+class Student(UUIDModel):
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="students")
+    name = EncryptedTextField()
+    birth_date = EncryptedDateField()
+    school_level = models.CharField(max_length=16, choices=SchoolLevel)
+    archived = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="student_read",
+                command="SELECT",
+                condition=f"{IS_OWN_ACADEMY} AND ({IS_STAFF} OR id = ANY ({VISIBLE_STUDENT_IDS}))",
+            ),
+            RowPolicy(
+                name="student_admin_write",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
+            ),
+        ]
+
+
+class GuardianLink(UUIDModel):
+    parent = models.ForeignKey(User, models.CASCADE, related_name="guardian_links")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="guardian_links")
+    relation = EncryptedTextField()
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="guardian_link_unique", fields=["parent", "student"]),
+            RowPolicy(
+                name="guardian_link_read",
+                command="SELECT",
+                condition=f"parent_id = {USER_ID} OR ({IS_STAFF} AND {IS_VISIBLE_STUDENT})",
+            ),
+            RowPolicy(
+                name="guardian_link_admin_delete",
+                command="DELETE",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
+
+
+class InviteCode(UUIDModel):
+    student = models.ForeignKey(Student, models.CASCADE, related_name="invite_codes")
+    # Admins read `code` to share it again; redemption looks the row up by `code_hash`.
+    code = EncryptedTextField()
+    code_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+    # CASCADE, because SET_NULL would make the code redeemable again.
+    used_by = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="invite_code_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
+            )
+        ]
+
+
+class Consent(UUIDModel):
+    """One guardian's consent for one student. `parent` is null for a signed paper consent."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="consents")
+    parent = models.ForeignKey(User, models.CASCADE, null=True, related_name="consents")
+    guardian_name = EncryptedTextField()
+    # Version of the text that the app showed; null for a paper consent.
+    text_version = models.PositiveSmallIntegerField(null=True)
+    # Date of the signature on a paper consent. `agreed_at` is when the row was recorded.
+    signed_on = models.DateField(null=True)
+    agreed_at = models.DateTimeField(default=timezone.now)
+    withdrawn_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="consent_one_active_per_guardian",
+                fields=["student", "parent"],
+                condition=Q(withdrawn_at__isnull=True),
+                nulls_distinct=False,
+            ),
+            RowPolicy(
+                name="consent_linked_parent",
+                command="ALL",
+                condition=f"{IS_PARENT} AND parent_id = {USER_ID} AND student_id IN"
+                f" (SELECT link.student_id FROM students_guardianlink AS link"
+                f" WHERE link.parent_id = {USER_ID})",
+            ),
+            RowPolicy(
+                name="consent_staff_read",
+                command="SELECT",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
+            RowPolicy(
+                name="consent_admin_write_paper",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT} AND parent_id IS NULL",
+            ),
+        ]

@@ -1,0 +1,16 @@
+import os
+
+from celery import Celery
+from celery.schedules import crontab
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+celery_app = Celery("codetrail")
+celery_app.config_from_object("django.conf:settings", namespace="CELERY")
+celery_app.autodiscover_tasks()
+celery_app.conf.beat_schedule = {
+    "delete-expired-credentials": {
+        "task": "codetrail.accounts.tasks.delete_expired_credentials",
+        "schedule": crontab(minute="5"),
+    },
+}

@@ -1,0 +1,24 @@
+from django.core.management import BaseCommand, CommandParser
+from django.db import transaction
+
+from codetrail.accounts.models import User
+from dev.seed.academy import seed_academy
+from dev.seed.courses import seed_courses
+from dev.seed.logins import SEEDED_LOGINS
+from dev.seed.students import seed_students
+
+
+class Command(BaseCommand):
+    help = "Create the sample academy, unless one of its logins exists."
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--timezone", default="Asia/Seoul", help="IANA name of the time zone.")
+
+    @transaction.atomic
+    def handle(self, *args: object, **options: object) -> None:
+        if User.objects.filter(email__in=SEEDED_LOGINS).exists():
+            return
+        academy = seed_academy(timezone_name=str(options["timezone"]))
+        seed_courses(academy=academy)
+        seed_students(academy=academy)
+        self.stdout.write(f"Seeded {academy.name}.")

@@ -1,0 +1,92 @@
+from datetime import timedelta
+from random import Random
+
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy, Role, User
+from codetrail.courses.models import CourseClass, Enrollment
+from codetrail.students.invite_codes import INVITE_CODE_LIFETIME, hash_invite_code
+from codetrail.students.models import Consent, GuardianLink, InviteCode, SchoolLevel, Student
+from dev.seed.academy import HISTORY_DURATION, create_user
+from dev.seed.logins import OTHER_PARENT_EMAIL, PARENT_EMAIL, UNUSED_INVITE_CODE
+
+# Class name, the students' age, and their names.
+ROSTERS = [
+    ("Python Beginner A", 10, "Mina Park, Ava Chen, Ethan Yoo, Leo Kim, Noah Lee, Sofia Jang"),
+    ("Python Beginner A", 11, "Zoë Müller, 홍길동"),
+    ("Kids IT", 8, "Jun Park, Hana Seo, Oliver Moon, Emma Ryu, Arjun Rao, Lily Tran, Max Bae"),
+    ("C++ Algorithms", 14, "Dylan Han, Sam O'Neil, Chloe Shin, Isaac Ko, Maya Singh, Owen Lim"),
+    ("Python Advanced", 12, "Aria Kwon, Ben Hwang, Nora Ali, Ryan Do, Yuna Choi, Theo Baek"),
+    ("Web Development", 13, "Ella Nam, Lucas Silva, Iris Yang, Jay Min, Clara Son, Omar Aziz"),
+    ("Olympiad Prep", 15, "Henry Ahn, Sara Woo, Felix Gu, Jina Ha, Victor Pak, Tessa Noh"),
+]
+GUARDIAN_FIRST_NAMES = ["Anna", "David", "Eunji", "James", "Laura", "Minho", "Rachel", "Thomas"]
+
+
+def seed_students(*, academy: Academy) -> None:
+    students = {
+        name: _create_student(course_class=academy.classes.get(name=class_name), name=name, age=age)
+        for class_name, age, names in ROSTERS
+        for name in names.split(", ")
+    }
+
+    parent = create_user(academy=academy, name="Grace Park", email=PARENT_EMAIL, role=Role.PARENT)
+    _link_guardian(parent=parent, student=students.pop("Mina Park"))
+    _link_guardian(parent=parent, student=students.pop("Jun Park"))
+    other_parent = create_user(
+        academy=academy, name="Wei Chen", email=OTHER_PARENT_EMAIL, role=Role.PARENT
+    )
+    _link_guardian(parent=other_parent, student=students.pop("Ava Chen"))
+    _create_unused_invite_code(student=students.pop("Noah Lee"))
+
+    for index, student in enumerate(students.values()):
+        first_name = GUARDIAN_FIRST_NAMES[index % len(GUARDIAN_FIRST_NAMES)]
+        guardian = create_user(
+            academy=academy,
+            name=f"{first_name} {student.name.partition(' ')[2]}".strip(),
+            email=f"family{index + 1}@example.com",
+            role=Role.PARENT,
+        )
+        _link_guardian(parent=guardian, student=student)
+
+
+def _create_student(*, course_class: CourseClass, name: str, age: int) -> Student:
+    academy = course_class.academy
+    enrolled_at = academy.get_local_now() - HISTORY_DURATION
+    age_in_days = age * 365 + Random(name).randint(20, 340)
+    student = Student.objects.create(
+        academy=academy,
+        name=name,
+        birth_date=academy.get_today() - timedelta(days=age_in_days),
+        school_level=SchoolLevel.ELEMENTARY if age < 13 else SchoolLevel.MIDDLE,
+        created_at=enrolled_at,
+    )
+    Enrollment.objects.create(
+        student=student,
+        course_class=course_class,
+        started_at=enrolled_at.date(),
+        created_at=enrolled_at,
+    )
+    return student
+
+
+def _link_guardian(*, parent: User, student: Student) -> None:
+    GuardianLink.objects.create(
+        parent=parent, student=student, relation="Parent", created_at=student.created_at
+    )
+    Consent.objects.create(
+        parent=parent,
+        student=student,
+        guardian_name=parent.display_name,
+        text_version=1,
+        agreed_at=student.created_at,
+    )
+
+
+def _create_unused_invite_code(*, student: Student) -> None:
+    InviteCode.objects.create(
+        student=student,
+        code=UNUSED_INVITE_CODE,
+        code_hash=hash_invite_code(UNUSED_INVITE_CODE),
+        expires_at=timezone.now() + INVITE_CODE_LIFETIME,
+    )

@@ -1,0 +1,32 @@
+"""Development settings: the production settings with public secrets, plain HTTP and fakes."""
+
+import base64
+import os
+from pathlib import Path
+
+import environ
+
+DEFAULT_ENVIRONMENT = {
+    "DATABASE_URL": "postgres:///codetrail",
+    "REDIS_URL": "redis://127.0.0.1:6379",
+    "SECRET_KEY": "development-secret-key",
+    "FIELD_ENCRYPTION_KEYS": base64.b64encode(b"development-field-encryption-key").decode(),
+    "ALLOWED_HOSTS": "*",
+    "EMAIL_URL": "smtp://127.0.0.1:25",
+    "DEFAULT_FROM_EMAIL": "Codetrail <no-reply@example.com>",
+}
+
+environ.Env.read_env(Path(__file__).resolve().parents[2] / ".env")
+for variable_name, default_value in DEFAULT_ENVIRONMENT.items():
+    os.environ.setdefault(variable_name, default_value)
+
+from config.settings import *
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+ROOT_URLCONF = "dev.urls"
+SECURE_SSL_REDIRECT = False
+# The browser preview runs on another port of this machine.
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+EMAIL_BACKEND = "dev.fake_email_backend.FakeEmailBackend"

@@ -1,0 +1,6 @@
+from dev.settings import *
+
+ROOT_URLCONF = "config.urls"
+CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
