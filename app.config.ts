@@ -1,0 +1,45 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APPLICATION_ID = "app.codetrail.mobile";
+const NAVY = "#061B33";
+const GOLD = "#F2C94C";
+
+// The default is a reserved domain, so the app bundles without configuration but reaches no host.
+const apiUrl = process.env.API_URL ?? "https://api.codetrail.example";
+if (!apiUrl.startsWith("https://")) {
+  throw new Error(`API_URL must start with "https://", received "${apiUrl}".`);
+}
+
+const config: ExpoConfig = {
+  name: "Codetrail",
+  slug: "codetrail",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/branding/icon.png",
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/branding/adaptive-icon.png",
+      monochromeImage: "./assets/branding/adaptive-icon.png",
+      backgroundColor: GOLD,
+    },
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/branding/logo.png", imageWidth: 120, backgroundColor: NAVY },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl },
+};
+
+export default config;

@@ -1,0 +1,83 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page, type Route, test } from "@playwright/test";
+
+import { getControl, getText } from "../support/actions";
+import { API_URL, ROOT_DIRECTORY } from "../support/environment";
+
+// Paper's transitions ignore the reduced motion setting in a browser.
+const TRANSITION_DURATION_MS = 300;
+
+/** Waits for loading to end, saves `e2e/screenshots/<project>/<name>.png` and scans the screen. */
+export async function captureScreen(page: Page, name: string) {
+  await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
+  await saveScreenshot(page, name);
+  expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+}
+
+/**
+ * Captures the loading, error and offline states of the screen that `openScreen` navigates to.
+ * `pathPattern` matches the path of the screen's request.
+ */
+export async function captureQueryStates(
+  page: Page,
+  name: string,
+  pathPattern: RegExp,
+  openScreen: () => Promise<unknown>,
+) {
+  const isScreenRequest = (url: URL) => url.origin === API_URL && pathPattern.test(url.pathname);
+  const pendingRoutes: Route[] = [];
+  await page.route(isScreenRequest, (route) => pendingRoutes.push(route));
+  await reloadWithoutCache(page);
+  await openScreen();
+  await getControl(page, "Loading", "progressbar").waitFor();
+  await saveScreenshot(page, `${name}-loading`);
+
+  await page.route(isScreenRequest, (route) => route.fulfill({ status: 500 }));
+  await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 500 })));
+  await getControl(page, "Try again").waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await page.unrouteAll();
+  await refetchVisibleScreen(page);
+  await expect(getControl(page, "Try again")).toBeHidden();
+  await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await refetchVisibleScreen(page);
+  await getText(page, /^Offline — /)
+    .first()
+    .waitFor();
+  await captureScreen(page, `${name}-offline`);
+}
+
+async function reloadWithoutCache(page: Page) {
+  await page.addInitScript(() => localStorage.removeItem("encrypted:queries"));
+  await page.reload();
+}
+
+/** Simulates a return from the background. */
+async function refetchVisibleScreen(page: Page) {
+  for (const visibilityState of ["hidden", "visible"]) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, visibilityState);
+  }
+}
+
+async function saveScreenshot(page: Page, name: string) {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.screenshot({
+    path: `${ROOT_DIRECTORY}/e2e/screenshots/${test.info().project.name}/${name}.png`,
+  });
+}
+
+async function findSeriousViolations(page: Page) {
+  // Keyboard scrolling applies to a browser, not to a phone.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .disableRules("scrollable-region-focusable")
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from "@playwright/test";
+
+import baseConfig from "../playwright.config";
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: "*.screens.ts",
+  tsconfig: "../tsconfig.json",
+  globalSetup: "./seededSessions.ts",
+  projects: [
+    { name: "light" },
+    { name: "dark", use: { colorScheme: "dark" } },
+    { name: "narrow", use: { viewport: { width: 320, height: 640 } } },
+  ],
+});

@@ -1,0 +1,47 @@
+import { createSession, generateEmail } from "../support/accounts";
+import { enterText, getControl, getText, pressControl } from "../support/actions";
+import { test } from "../support/fixtures";
+import { captureScreen } from "./capture";
+
+test("sign-in", async ({ openApp }) => {
+  const page = await openApp();
+  await getControl(page, "E-mail me a code").waitFor();
+  await captureScreen(page, "sign-in");
+
+  await pressControl(page, "E-mail me a code");
+  await captureScreen(page, "sign-in-invalid");
+
+  await page.context().setOffline(true);
+  await enterText(page, "E-mail address", generateEmail());
+  await pressControl(page, "E-mail me a code");
+  await getControl(page, "Try again").waitFor();
+  await captureScreen(page, "sign-in-unreachable");
+
+  await page.context().setOffline(false);
+  await pressControl(page, "Try again");
+  await enterText(page, "Sign-in code", "ABCDEF");
+  await pressControl(page, "Sign in");
+  await getText(page, "That code is wrong or has expired.").waitFor();
+  await captureScreen(page, "sign-in-code-refused");
+});
+
+test("academy creation", async ({ openApp }) => {
+  const page = await openApp(await createSession());
+  await getText(page, "Welcome").waitFor();
+  await captureScreen(page, "welcome");
+
+  await pressControl(page, "Create academy");
+  await enterText(page, "Academy name", "Oak Coding Academy");
+  await pressControl(page, /^Time zone/);
+  await enterText(page, "Search a city or country", "korea");
+  await captureScreen(page, "create-academy");
+
+  await pressControl(page, "Back");
+  await captureScreen(page, "discard-dialog");
+});
+
+test("test logins", async ({ openApp }) => {
+  const page = await openApp();
+  await pressControl(page, "Test logins");
+  await captureScreen(page, "sign-in-test-logins");
+});

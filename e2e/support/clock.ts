@@ -1,0 +1,21 @@
+function formatLocalTimestamp(timeZone: string, offsetMinutes: number) {
+  // The Swedish locale formats as "YYYY-MM-DD HH:mm:ss".
+  return new Date(Date.now() + offsetMinutes * 60_000).toLocaleString("sv-SE", { timeZone });
+}
+
+// A zone in which it is afternoon, so times relative to now stay within today. Workers inherit it.
+process.env.E2E_TIMEZONE ??= Intl.supportedValuesOf("timeZone").find((timeZone) =>
+  / 1[45]:/.test(formatLocalTimestamp(timeZone, 0)),
+);
+
+export const ACADEMY_TIMEZONE = process.env.E2E_TIMEZONE;
+
+/** Returns the academy's time at `offsetMinutes` from now, as "HH:mm". */
+export function getAcademyTime(offsetMinutes = 0) {
+  return formatLocalTimestamp(ACADEMY_TIMEZONE, offsetMinutes).slice(11, 16);
+}
+
+/** Returns the academy's date at `offsetDays` from today, as "YYYY-MM-DD". */
+export function getAcademyDate(offsetDays = 0) {
+  return formatLocalTimestamp(ACADEMY_TIMEZONE, offsetDays * 24 * 60).slice(0, 10);
+}

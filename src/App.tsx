@@ -1,0 +1,62 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { type Adapters, AdaptersContext } from "@/adapters/AdaptersContext";
+import { ConfirmationHost } from "@/components/ui/ConfirmationHost";
+import { SnackbarHost } from "@/components/ui/SnackbarHost";
+import { useStartup } from "@/hooks/startup";
+import { SignedInNavigator } from "@/navigation/SignedInNavigator";
+import { SignedOutNavigator } from "@/navigation/SignedOutNavigator";
+import { navigationRef } from "@/navigation/stack";
+import { queryClient } from "@/services/queryClient";
+import { useSessionStore } from "@/state/sessionStore";
+import { darkTheme, lightTheme } from "@/theme";
+
+interface AppProps {
+  apiUrl: string;
+  adapters: Adapters;
+  /** Rendered over the screens, inside the providers. */
+  children?: ReactNode;
+}
+
+export function App({ apiUrl, adapters, children }: AppProps) {
+  const isReady = useStartup(apiUrl, adapters);
+  const isSignedIn = useSessionStore((state) => state.token !== null);
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AdaptersContext value={adapters}>
+            <QueryClientProvider client={queryClient}>
+              {/* The key discards the navigation state when a session starts or ends. */}
+              <NavigationContainer
+                key={String(isSignedIn)}
+                ref={navigationRef}
+                theme={theme.navigation}
+              >
+                <PaperProvider theme={theme}>
+                  <StatusBar style="auto" />
+                  {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
+                  {children}
+                  <SnackbarHost />
+                  <ConfirmationHost />
+                </PaperProvider>
+              </NavigationContainer>
+            </QueryClientProvider>
+          </AdaptersContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

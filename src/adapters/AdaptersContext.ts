@@ -1,0 +1,24 @@
+import { type ComponentType, createContext, use } from "react";
+
+import type { Cipher } from "./cipher";
+import type { DateTimePickerProps } from "./DateTimePicker";
+import type { SecureStorage } from "./secureStorage";
+import type { Sharing } from "./sharing";
+
+/** The device features that the entry point passes to `<App>`. */
+export interface Adapters {
+  cipher: Cipher;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  secureStorage: SecureStorage;
+  sharing: Sharing;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (adapters === null) {
+    throw new Error("useAdapters requires an AdaptersContext provider.");
+  }
+  return adapters;
+}

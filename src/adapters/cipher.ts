@@ -1,0 +1,29 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+
+/** AES-256-GCM. Keys and ciphertexts are base64 strings. */
+export interface Cipher {
+  generateKey: () => Promise<string>;
+  encryptText: (text: string, key: string) => Promise<string>;
+  decryptText: (ciphertext: string, key: string) => Promise<string>;
+}
+
+export const cipher: Cipher = {
+  async generateKey() {
+    const aesKey = await AESEncryptionKey.generate();
+    return aesKey.encoded("base64");
+  },
+
+  async encryptText(text, key) {
+    const aesKey = await AESEncryptionKey.import(key, "base64");
+    const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), aesKey);
+    return sealedData.combined("base64");
+  },
+
+  async decryptText(ciphertext, key) {
+    const aesKey = await AESEncryptionKey.import(key, "base64");
+    // On Android, fromCombined accepts only bytes.
+    const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
+    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), aesKey);
+    return new TextDecoder().decode(plaintext);
+  },
+};

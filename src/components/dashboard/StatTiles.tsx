@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { radii, shadows, spacing, useColors } from "@/theme";
+
+interface Stat {
+  label: string;
+  value: string;
+}
+
+export function StatTiles({ stats }: { stats: Stat[] }) {
+  const colors = useColors();
+  const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <View style={styles.tiles}>
+      {stats.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, styles.cardTile, colorStyle]}
+        >
+          <Text variant="title">{value}</Text>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function HeroStatTiles({ stats }: { stats: (Stat & { icon: IconName })[] }) {
+  const colors = useColors();
+  const colorStyle = { backgroundColor: colors.heroFill, borderColor: colors.heroBorder };
+  return (
+    <View style={styles.tiles}>
+      {stats.map(({ label, value, icon }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, colorStyle]}
+        >
+          <View style={styles.valueRow}>
+            <Icon name={icon} color="action" size={16} />
+            <Text variant="heading" color="onHero">
+              {value}
+            </Text>
+          </View>
+          <Text variant="caption" color="onHeroSecondary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: "28%", padding: 10, borderWidth: 1, borderRadius: radii.tile },
+  cardTile: { alignItems: "center", boxShadow: shadows.card },
+  valueRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});

@@ -1,0 +1,38 @@
+import { type FieldValues, useController } from "react-hook-form";
+
+import { Chip, type Option } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Row";
+
+import { Field, type FormFieldProps } from "./Field";
+
+interface ChoiceFieldProps<Input extends FieldValues, Output> extends FormFieldProps<
+  Input,
+  Output
+> {
+  options: Option<string | number | null>[];
+}
+
+/** A single choice among a few options, shown as chips. */
+export function ChoiceField<Input extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  ...fieldProps
+}: ChoiceFieldProps<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
+  return (
+    <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
+      <Row wraps role="radiogroup" aria-label={fieldProps.label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

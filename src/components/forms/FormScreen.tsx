@@ -1,0 +1,35 @@
+import { type FieldValues, useFormState } from "react-hook-form";
+
+import { Screen, type ScreenProps } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { type ApiForm, useUnsavedInputPrompt } from "@/hooks/forms";
+
+import { FormBanner } from "./FormBanner";
+import { SubmitButton } from "./SubmitButton";
+
+interface FormScreenProps<Input extends FieldValues, Output> extends Omit<ScreenProps, "footer"> {
+  /** Its `onSubmit` navigates away after saving. */
+  form: ApiForm<Input, Output>;
+  submitLabel: string;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  children,
+  ...screenProps
+}: FormScreenProps<Input, Output>) {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useUnsavedInputPrompt(isDirty && !isSubmitting);
+  const footer = (
+    <>
+      <FormBanner form={form} />
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+  return (
+    <Screen {...screenProps} footer={footer}>
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

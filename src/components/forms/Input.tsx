@@ -1,0 +1,77 @@
+import { type ComponentType, type Ref, useState } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { radii, sizes, spacing, typography, useColors } from "@/theme";
+
+type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export interface InputProps extends NativeInputProps {
+  icon?: IconName;
+  isInvalid?: boolean;
+  /** Replaces `TextInput`, which cannot move a bottom sheet above the keyboard. */
+  inputComponent?: ComponentType<NativeInputProps>;
+}
+
+export function Input({
+  icon,
+  isInvalid,
+  inputComponent,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const NativeInput = inputComponent ?? TextInput;
+  return (
+    <View style={styles.container}>
+      <NativeInput
+        {...inputProps}
+        placeholderTextColor={colors.textSecondary}
+        style={[
+          styles.input,
+          { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border },
+          isFocused && { borderColor: colors.selected },
+          isInvalid && { borderColor: colors.error },
+          icon && styles.withIcon,
+          inputProps.multiline && styles.multiline,
+          style,
+        ]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="textSecondary" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: "center" },
+  input: {
+    minHeight: sizes.input,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    // The border indicates focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  withIcon: { paddingLeft: 42 },
+  multiline: { minHeight: 96, textAlignVertical: "top" },
+  icon: { position: "absolute", left: 14, pointerEvents: "none" },
+});

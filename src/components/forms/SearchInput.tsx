@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { sizes, spacing } from "@/theme";
+
+import { Input } from "./Input";
+
+interface SearchInputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
+  return (
+    <View style={styles.container}>
+      <Input
+        icon="magnify"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        onChangeText={onChangeText}
+      />
+      {value !== "" && (
+        <IconButton
+          icon="close"
+          aria-label="Clear"
+          variant="plain"
+          style={styles.clearButton}
+          onPress={() => onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: "center" },
+  input: { paddingRight: sizes.input },
+  clearButton: { position: "absolute", right: spacing.xs },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { ErrorState } from "@/components/states/ErrorState";
+import { OfflineBanner } from "@/components/states/OfflineBanner";
+import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import type { ScreenQuery } from "@/hooks/queries";
+
+import { ScrollBody } from "./ScrollBody";
+
+export interface QueryStateProps<Data> {
+  query: ScreenQuery<Data>;
+  /** For example, "We couldn’t load Mina’s results". */
+  errorTitle: string;
+  /** `SkeletonBlock`s in the shape of the content. Defaults to a card of rows. */
+  skeleton?: ReactNode;
+}
+
+interface QueryBodyProps<Data> extends QueryStateProps<Data> {
+  children: (data: Data) => ReactNode;
+}
+
+/** A scrolling body with the loading, error and offline states of `query`, and pull to refresh. */
+export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data>) {
+  const { query } = stateProps;
+  if (query.data === undefined) {
+    return <QueryFallback {...stateProps} />;
+  }
+  return (
+    <ScrollBody isRefreshing={query.isRefreshing} onRefresh={query.refresh}>
+      <OfflineBanner updatedAt={query.updatedAt} />
+      {children(query.data)}
+    </ScrollBody>
+  );
+}
+
+/** The body of a screen whose query has no data: the error, or else the skeleton. */
+export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<unknown>) {
+  return (
+    <ScrollBody>
+      {query.error ? (
+        <ErrorState
+          title={errorTitle}
+          error={query.error}
+          isRetrying={query.isRefreshing}
+          onRetry={query.refresh}
+        />
+      ) : (
+        <Skeleton>{skeleton ?? <ListSkeleton />}</Skeleton>
+      )}
+    </ScrollBody>
+  );
+}

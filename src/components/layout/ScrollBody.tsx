@@ -1,0 +1,63 @@
+import { createContext, type ReactNode, useRef } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+
+import { useBottomInset } from "@/hooks/insets";
+import { spacing, useColors } from "@/theme";
+
+// Leaves room below the focused input for its error message and the screen's footer.
+const KEYBOARD_OFFSET = 130;
+
+/** Scrolls the enclosing `ScrollBody` to a view inside it. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+
+interface ScrollBodyProps {
+  isRefreshing?: boolean;
+  onRefresh?: () => void;
+  children: ReactNode;
+}
+
+export function ScrollBody({ isRefreshing = false, onRefresh, children }: ScrollBodyProps) {
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View) {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+    }
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            tintColor={colors.accent}
+            onRefresh={onRefresh}
+          />
+        )
+      }
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}
+      >
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,24 @@
+import { Button } from "@/components/ui/Button";
+import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+
+import { EmptyState } from "./EmptyState";
+
+interface ErrorStateProps {
+  title: string;
+  error: Error;
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, error, isRetrying, onRetry }: ErrorStateProps) {
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      title={title}
+      message={
+        isUnreachableError(error) ? "Check your connection and try again." : getErrorMessage(error)
+      }
+      action={<Button label="Try again" isLoading={isRetrying} onPress={onRetry} />}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { Banner } from "@/components/ui/Banner";
+import { useAcademyUtcOffset, useToday } from "@/hooks/academyTime";
+import { useIsOffline } from "@/state/connectionStore";
+import { convertToAcademyTime, formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+
+/** Renders only while offline. `updatedAt` is in epoch milliseconds. */
+export function OfflineBanner({ updatedAt }: { updatedAt: number }) {
+  const isOffline = useIsOffline();
+  const today = useToday();
+  const timestamp = convertToAcademyTime(updatedAt, useAcademyUtcOffset());
+  if (!isOffline) {
+    return null;
+  }
+  const datePrefix = formatIsoDate(timestamp) === today ? "" : `${formatDay(timestamp)}, `;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      message={`Offline — updated ${datePrefix}${formatTime(timestamp)}`}
+    />
+  );
+}

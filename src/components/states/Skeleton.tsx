@@ -1,0 +1,59 @@
+import { type ReactNode, useEffect } from "react";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { ListCard } from "@/components/ui/Card";
+import { radii, spacing, useColors } from "@/theme";
+
+/** Pulses its `SkeletonBlock`s and announces them as one loading indicator. */
+export function Skeleton({ children }: { children: ReactNode }) {
+  const opacity = useSharedValue(1);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), Infinity, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.skeleton, opacityStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock({ height, width }: { height: number; width?: DimensionValue }) {
+  const colors = useColors();
+  return <View style={[styles.block, { height, width, backgroundColor: colors.skeleton }]} />;
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+  return (
+    <ListCard>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock height={40} width={40} />
+          <View style={styles.lines}>
+            <SkeletonBlock height={14} width="55%" />
+            <SkeletonBlock height={10} width="80%" />
+          </View>
+        </View>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+  block: { borderRadius: radii.card },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, sizes, spacing, type Tone, useColors } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ tone, icon, message, action }: BannerProps) {
+  const colors = useColors();
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}
+    >
+      <Icon name={icon} color={tone} />
+      <Text variant="captionBold" color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="captionBold" color={tone} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { justifyContent: "center" },
+  actionLabel: { textDecorationLine: "underline" },
+});

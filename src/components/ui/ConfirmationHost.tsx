@@ -1,0 +1,57 @@
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import { closeConfirmation, useConfirmationStore } from "@/state/confirmationStore";
+import { spacing } from "@/theme";
+
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+/** Shows the dialog of `requestConfirmation`. */
+export function ConfirmationHost() {
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  useEffect(() => Keyboard.dismiss(), [confirmation]);
+  if (confirmation === null) {
+    return null;
+  }
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = "Cancel",
+    isDestructive,
+    onConfirm,
+  } = confirmation;
+
+  function handleConfirm() {
+    closeConfirmation();
+    onConfirm();
+  }
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={closeConfirmation}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.message}>
+            {message}
+          </Text>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={handleConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={closeConfirmation} />
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
+  message: { marginBottom: spacing.md },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing, type Tone, useColors } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Pill({ label, tone = "accent", icon }: PillProps) {
+  const colors = useColors();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[`${tone}Fill`] }]}>
+      {icon && <Icon name={icon} color={tone} size={14} />}
+      <Text variant="small" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.icon,
+  },
+});

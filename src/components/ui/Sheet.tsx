@@ -1,0 +1,101 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { radii, spacing, useColors } from "@/theme";
+
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+interface SheetProps {
+  title: string;
+  overline?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that fits its content. It is open while it is mounted. */
+export function Sheet({ title, overline, onClose, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBackButton(onClose);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <BottomSheet
+          // By default the sheet is one accessibility element, which hides its content on iOS.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={null}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.xxl}
+          style={[styles.sheet, { backgroundColor: colors.background }]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          >
+            <Row>
+              <View style={styles.titles}>
+                {overline !== undefined && (
+                  <Text variant="overline" color="accent">
+                    {overline}
+                  </Text>
+                )}
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+              </View>
+              <IconButton icon="close" aria-label="Close" onPress={onClose} />
+            </Row>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+function useAndroidBackButton(onPress: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== "android") {
+      return;
+    }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: "hidden",
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  titles: { flex: 1 },
+});

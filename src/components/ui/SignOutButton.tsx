@@ -1,0 +1,28 @@
+import { useSignOut } from "@/hooks/session";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+import { Button } from "./Button";
+
+export function SignOutButton() {
+  const signOut = useSignOut();
+
+  function confirmSignOut() {
+    requestConfirmation({
+      title: "Sign out?",
+      message: "Alerts stop on this phone, and everything saved on it is removed.",
+      confirmLabel: "Sign out",
+      isDestructive: true,
+      onConfirm: signOut.mutate,
+    });
+  }
+
+  return (
+    <Button
+      label="Sign out"
+      icon="logout"
+      variant="secondary"
+      isLoading={signOut.isPending}
+      onPress={confirmSignOut}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  infiniteQueryOptions,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryOptions,
+} from "@tanstack/react-query";
+import { useState } from "react";
+
+import { isUnreachableError } from "@/utils/apiError";
+
+/** The state of the request that fills a screen. */
+export interface ScreenQuery<Data> {
+  /** Undefined while loading, and after any error other than an unreachable server. */
+  data: Data | undefined;
+  error: Error | null;
+  updatedAt: number;
+  /** True only during `refresh`, not during background refetches. */
+  isRefreshing: boolean;
+  refresh: () => void;
+  /** Present if the feed has another page. */
+  loadNextPage?: () => void;
+}
+
+interface QueryResult<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+interface FeedPage<Item> {
+  results: Item[];
+  next_cursor: string | null;
+}
+
+/** Runs a query while its screen is focused. A key for one student's data includes the id. */
+export function useScreenQuery<Data, Key extends QueryKey>(
+  options: UseQueryOptions<Data, Error, Data, Key>,
+): ScreenQuery<Data> {
+  return useScreenQueryState(useQuery({ ...options, subscribed: useIsFocused() }));
+}
+
+export function createFeedOptions<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<FeedPage<Item>>,
+) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: "",
+    getNextPageParam: (page) => page.next_cursor,
+    select: (feed) => feed.pages.flatMap((page) => page.results),
+  });
+}
+
+/** Like `useScreenQuery`, for a paginated route. `data` has the items of all loaded pages. */
+export function useFeedQuery<Item>(
+  options: ReturnType<typeof createFeedOptions<Item>>,
+): ScreenQuery<Item[]> {
+  const query = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
+  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
+  return {
+    ...useScreenQueryState(query),
+    loadNextPage: query.hasNextPage ? loadNextPage : undefined,
+  };
+}
+
+function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isDataUsable = query.error === null || isUnreachableError(query.error);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return {
+    data: isDataUsable ? query.data : undefined,
+    error: query.error,
+    updatedAt: query.dataUpdatedAt,
+    isRefreshing,
+    refresh,
+  };
+}

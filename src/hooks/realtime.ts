@@ -1,0 +1,21 @@
+import { useEffect } from "react";
+
+import { getConsentedChildIds } from "@/services/account";
+import { connectRealtime } from "@/services/realtime";
+import { useSessionStore } from "@/state/sessionStore";
+
+import { useAccount } from "./account";
+
+export function useRealtimeConnection(): void {
+  const account = useAccount();
+  const token = useSessionStore((state) => state.token);
+  const studentRooms = getConsentedChildIds(account).map((id) => `student:${id}`);
+  // A string compares by value, so a refetch of the account does not reconnect.
+  const roomList = [`user:${account.id}`, ...studentRooms].join(",");
+
+  useEffect(() => {
+    if (token !== null) {
+      return connectRealtime(token, roomList.split(","));
+    }
+  }, [token, roomList]);
+}

@@ -1,0 +1,34 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import * as api from "@/services/generated/api";
+import type { EmailCodeVerification } from "@/services/generated/api.schemas";
+import { endSession, startSession } from "@/services/session";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { useActionMutation } from "./mutations";
+
+export function requestEmailCode(email: string): Promise<void> {
+  return api.requestEmailCode({ email });
+}
+
+export function useResendEmailCode() {
+  return useActionMutation(requestEmailCode, () => showSnackbar("We sent you a new code."));
+}
+
+export function useEmailCodeSignIn(): (verification: EmailCodeVerification) => Promise<void> {
+  const adapters = useAdapters();
+  return async (verification) => {
+    const { token } = await api.verifyEmailCode(verification);
+    await startSession(token, adapters);
+  };
+}
+
+/** Removes the session from the phone even if the server is unreachable. */
+export function useSignOut() {
+  const adapters = useAdapters();
+  return useMutation({
+    mutationFn: () => api.deleteSession(),
+    onSettled: () => endSession(adapters),
+  });
+}

@@ -1,0 +1,36 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+
+import type { Adapters } from "@/adapters/AdaptersContext";
+import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
+import { configureHttpClient } from "@/services/httpInterceptors";
+import { subscribeToQueryChanges } from "@/services/queryPersistence";
+import { restoreSession } from "@/services/session";
+import { useSessionStore } from "@/state/sessionStore";
+import { fontAssets } from "@/theme";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Starts the services behind the splash screen. Returns whether the app can render. */
+export function useStartup(apiUrl: string, adapters: Adapters): boolean {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
+  const isSessionRestored = useSessionStore((state) => state.isRestored);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    configureHttpClient(apiUrl, adapters);
+    void restoreSession(adapters);
+  }, [apiUrl, adapters]);
+  useEffect(() => subscribeToQueryChanges(), []);
+  useEffect(() => monitorConnectivity(), []);
+  useEffect(() => monitorAppState(), []);
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return isReady;
+}

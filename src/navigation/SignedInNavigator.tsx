@@ -1,0 +1,67 @@
+import { Portal } from "react-native-paper";
+
+import { AccountContext, useAccount, useAccountQuery } from "@/hooks/account";
+import { useRealtimeConnection } from "@/hooks/realtime";
+import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
+import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
+
+import { academyRoutes } from "./routes/academy";
+import { accountRoutes } from "./routes/account";
+import { attendanceRoutes } from "./routes/attendance";
+import { familyRoutes } from "./routes/family";
+import { gradingRoutes } from "./routes/grading";
+import { meetingsRoutes } from "./routes/meetings";
+import { noticesRoutes } from "./routes/notices";
+import { notificationsRoutes } from "./routes/notifications";
+import { passkeysRoutes } from "./routes/passkeys";
+import { privacyRoutes } from "./routes/privacy";
+import { progressRoutes } from "./routes/progress";
+import { rostersRoutes } from "./routes/rosters";
+import { studentsRoutes } from "./routes/students";
+import { Stack } from "./stack";
+import { ParentTabs, StaffTabs } from "./tabs";
+
+export function SignedInNavigator() {
+  const { data: account, error, refetch } = useAccountQuery();
+  if (account === undefined) {
+    return <AccountLoadingScreen error={error} onRetry={() => void refetch()} />;
+  }
+  return (
+    <AccountContext value={account}>
+      {/* Sheets render in this host, so they can read the account. */}
+      <Portal.Host>
+        <SignedInStack />
+      </Portal.Host>
+    </AccountContext>
+  );
+}
+
+function SignedInStack() {
+  const { role } = useAccount();
+  useRealtimeConnection();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* A change of role closes the screens that were opened in the previous one. */}
+      <Stack.Group navigationKey={role ?? "none"}>
+        {role === null ? (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        ) : (
+          <Stack.Screen name="Tabs" component={role === "parent" ? ParentTabs : StaffTabs} />
+        )}
+        {academyRoutes}
+        {accountRoutes}
+        {attendanceRoutes}
+        {familyRoutes}
+        {gradingRoutes}
+        {meetingsRoutes}
+        {noticesRoutes}
+        {notificationsRoutes}
+        {passkeysRoutes}
+        {privacyRoutes}
+        {progressRoutes}
+        {rostersRoutes}
+        {studentsRoutes}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

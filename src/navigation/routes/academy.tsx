@@ -1,0 +1,3 @@
+export type AcademyRoutes = Record<never, never>;
+
+export const academyRoutes = <></>;

@@ -1,0 +1,3 @@
+export type AttendanceRoutes = Record<never, never>;
+
+export const attendanceRoutes = <></>;

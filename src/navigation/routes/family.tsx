@@ -1,0 +1,3 @@
+export type FamilyRoutes = Record<never, never>;
+
+export const familyRoutes = <></>;

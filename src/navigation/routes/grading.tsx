@@ -1,0 +1,3 @@
+export type GradingRoutes = Record<never, never>;
+
+export const gradingRoutes = <></>;

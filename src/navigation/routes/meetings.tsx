@@ -1,0 +1,3 @@
+export type MeetingsRoutes = Record<never, never>;
+
+export const meetingsRoutes = <></>;

@@ -1,0 +1,3 @@
+export type NoticesRoutes = Record<never, never>;
+
+export const noticesRoutes = <></>;

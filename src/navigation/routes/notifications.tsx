@@ -1,0 +1,3 @@
+export type NotificationsRoutes = Record<never, never>;
+
+export const notificationsRoutes = <></>;

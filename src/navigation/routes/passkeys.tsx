@@ -1,0 +1,3 @@
+export type PasskeysRoutes = Record<never, never>;
+
+export const passkeysRoutes = <></>;

@@ -1,0 +1,3 @@
+export type PrivacyRoutes = Record<never, never>;
+
+export const privacyRoutes = <></>;

@@ -1,0 +1,3 @@
+export type ProgressRoutes = Record<never, never>;
+
+export const progressRoutes = <></>;

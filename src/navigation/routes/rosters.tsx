@@ -1,0 +1,3 @@
+export type RostersRoutes = Record<never, never>;
+
+export const rostersRoutes = <></>;

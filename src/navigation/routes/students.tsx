@@ -1,0 +1,3 @@
+export type StudentsRoutes = Record<never, never>;
+
+export const studentsRoutes = <></>;

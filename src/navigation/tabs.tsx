@@ -1,0 +1,46 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { AdminScreen } from "@/screens/admin/AdminScreen";
+import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
+import { GradingScreen } from "@/screens/grading/GradingScreen";
+import { HomeScreen } from "@/screens/home/HomeScreen";
+import { MessagesScreen } from "@/screens/messages/MessagesScreen";
+import { ParentNoticesScreen } from "@/screens/notices/ParentNoticesScreen";
+import { StaffNoticesScreen } from "@/screens/notices/StaffNoticesScreen";
+import { ResultsScreen } from "@/screens/results/ResultsScreen";
+import { StudentsScreen } from "@/screens/students/StudentsScreen";
+import { TodayScreen } from "@/screens/today/TodayScreen";
+
+import type { TabRoutes } from "./stack";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const navigatorProps = {
+  screenOptions: { headerShown: false },
+  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+};
+
+export function ParentTabs() {
+  return (
+    <Tab.Navigator {...navigatorProps}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Attendance" component={AttendanceScreen} />
+      <Tab.Screen name="Results" component={ResultsScreen} />
+      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen name="Notices" component={ParentNoticesScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function StaffTabs() {
+  return (
+    <Tab.Navigator {...navigatorProps}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Students" component={StudentsScreen} />
+      <Tab.Screen name="Grading" component={GradingScreen} />
+      <Tab.Screen name="Notices" component={StaffNoticesScreen} />
+      <Tab.Screen name="Admin" component={AdminScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { TimezoneField } from "@/components/forms/TimezoneField";
+import { Card } from "@/components/ui/Card";
+import { createAcademy } from "@/hooks/academy";
+import { useApiForm } from "@/hooks/forms";
+import { createNameSchema } from "@/utils/schemas";
+import { getDeviceTimezone } from "@/utils/timezones";
+
+const academySchema = z.object({
+  name: createNameSchema("Enter the academy’s name."),
+  admin_name: createNameSchema("Enter your name."),
+  timezone: z.string(),
+});
+
+export function CreateAcademyScreen() {
+  const form = useApiForm({
+    schema: academySchema,
+    defaultValues: { name: "", admin_name: "", timezone: getDeviceTimezone() },
+    onSubmit: createAcademy,
+  });
+
+  return (
+    <FormScreen overline="Set up" title="Your academy" form={form} submitLabel="Create academy">
+      <Card>
+        <TextField
+          control={form.control}
+          name="name"
+          label="Academy name"
+          hint="Parents see this name in the app."
+          autoCapitalize="words"
+        />
+        <TextField
+          control={form.control}
+          name="admin_name"
+          label="Your name"
+          hint="You will be the academy’s first admin."
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+        <TimezoneField
+          control={form.control}
+          name="timezone"
+          label="Time zone"
+          hint="Class times and alerts follow this clock."
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import type { StackScreenProps } from "@/navigation/stack";
+
+export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
+  return (
+    <Screen overline="Codetrail" title="Welcome" leading={null} trailing={<SettingsButton />}>
+      <ScrollBody>
+        <HeroSurface>
+          <Text variant="overline" color="onHeroAccent">
+            For parents
+          </Text>
+          <Text role="heading" variant="title" color="onHero">
+            Follow your child
+          </Text>
+          <Text color="onHeroSecondary">
+            Your academy gives each guardian an 8-character invite code. Ask the front desk if you
+            don’t have one.
+          </Text>
+        </HeroSurface>
+        <Card>
+          <Text variant="overline" color="accent">
+            For academy owners
+          </Text>
+          <Text role="heading" variant="title">
+            Set up your academy
+          </Text>
+          <Text color="textSecondary">
+            Add your courses, classes and students, then invite their parents.
+          </Text>
+          <Button
+            label="Create academy"
+            icon="domain"
+            variant="secondary"
+            onPress={() => navigation.navigate("CreateAcademy")}
+          />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { ErrorState } from "@/components/states/ErrorState";
+import { ListSkeleton, Skeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { SignOutButton } from "@/components/ui/SignOutButton";
+
+interface AccountLoadingScreenProps {
+  error: Error | null;
+  onRetry: () => void;
+}
+
+export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenProps) {
+  return (
+    <Screen title="Codetrail" leading={null}>
+      <ScrollBody>
+        {error ? (
+          <>
+            <ErrorState
+              title="We couldn’t load your account"
+              error={error}
+              isRetrying={false}
+              onRetry={onRetry}
+            />
+            <SignOutButton />
+          </>
+        ) : (
+          <Skeleton>
+            <SkeletonBlock height={150} />
+            <ListSkeleton />
+          </Skeleton>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { Image, StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { z } from "zod";
+
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { FormBanner } from "@/components/forms/FormBanner";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { Text } from "@/components/ui/Text";
+import { useApiForm } from "@/hooks/forms";
+import { requestEmailCode } from "@/hooks/session";
+import type { StackScreenProps } from "@/navigation/stack";
+import { radii, spacing, useColors } from "@/theme";
+import { emailSchema } from "@/utils/schemas";
+
+import logo from "../../../assets/branding/logo.png";
+
+// Keeps the submit button visible above the keyboard.
+const KEYBOARD_OFFSET = 110;
+
+const signInSchema = z.object({ email: emailSchema });
+
+export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const form = useApiForm({
+    schema: signInSchema,
+    defaultValues: { email: "" },
+    onSubmit: async ({ email }) => {
+      await requestEmailCode(email);
+      navigation.navigate("EmailCode", { email });
+    },
+  });
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <HeroSurface style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
+        <Image source={logo} aria-hidden style={styles.logo} />
+        <Text role="heading" variant="display" color="onHero">
+          Codetrail
+        </Text>
+        <Text color="onHeroSecondary" isCentered>
+          Follow every step your child takes at coding academy.
+        </Text>
+      </HeroSurface>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.xl },
+        ]}
+      >
+        <Text role="heading" variant="title">
+          Sign in
+        </Text>
+        <FormBanner form={form} />
+        <TextField
+          control={form.control}
+          name="email"
+          label="E-mail address"
+          icon="email-outline"
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label="E-mail me a code" requiresConnection={false} />
+        <Text variant="caption" color="textSecondary" isCentered>
+          New here? Start with your e-mail. Next you can enter an invite code or set up your
+          academy.
+        </Text>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  hero: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 56,
+    paddingBottom: radii.sheet + spacing.xxxl,
+    borderRadius: 0,
+  },
+  logo: { width: 92, height: 92 },
+  panel: {
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+});

@@ -1,0 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Cipher } from "@/adapters/cipher";
+
+const ITEM_PREFIX = "encrypted:";
+
+let activeEncryption: { cipher: Cipher; key: string } | null = null;
+
+/** AsyncStorage under the session's key. Without a session it reads and writes nothing. */
+export const encryptedStorage = {
+  async getItem(name: string): Promise<string | null> {
+    const ciphertext = await AsyncStorage.getItem(ITEM_PREFIX + name);
+    if (ciphertext === null || activeEncryption === null) {
+      return null;
+    }
+    return activeEncryption.cipher.decryptText(ciphertext, activeEncryption.key);
+  },
+
+  async setItem(name: string, value: string): Promise<void> {
+    const encryption = activeEncryption;
+    if (encryption === null) {
+      return;
+    }
+    const ciphertext = await encryption.cipher.encryptText(value, encryption.key);
+    // The session can end while `value` is being encrypted.
+    if (encryption === activeEncryption) {
+      await AsyncStorage.setItem(ITEM_PREFIX + name, ciphertext);
+    }
+  },
+
+  removeItem(name: string): Promise<void> {
+    return AsyncStorage.removeItem(ITEM_PREFIX + name);
+  },
+};
+
+export function openEncryptedStorage(cipher: Cipher, key: string): void {
+  activeEncryption = { cipher, key };
+}
+
+export async function clearEncryptedStorage(): Promise<void> {
+  activeEncryption = null;
+  const names = await AsyncStorage.getAllKeys();
+  await Promise.all(
+    names
+      .filter((name) => name.startsWith(ITEM_PREFIX))
+      .map((name) => AsyncStorage.removeItem(name)),
+  );
+}

@@ -1,0 +1,51 @@
+import { isAxiosError, isCancel } from "axios";
+
+import { useConnectionStore } from "@/state/connectionStore";
+import { useSessionStore } from "@/state/sessionStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { isUnreachableError } from "@/utils/apiError";
+
+import { createApiError, httpClient } from "./httpClient";
+import { endSession, type SessionAdapters } from "./session";
+
+/** Sets the base URL and connects the HTTP client to the session and connection stores. */
+export function configureHttpClient(apiUrl: string, adapters: SessionAdapters): void {
+  httpClient.defaults.baseURL = apiUrl;
+  httpClient.interceptors.request.clear();
+  httpClient.interceptors.response.clear();
+
+  httpClient.interceptors.request.use((config) => {
+    config.headers.Authorization ??= getAuthorizationHeader();
+    return config;
+  });
+  httpClient.interceptors.response.use(
+    (response) => {
+      useConnectionStore.setState({ isOffline: false });
+      return response;
+    },
+    async (error: unknown) => {
+      await handleRequestError(error, adapters);
+      throw error;
+    },
+  );
+}
+
+function getAuthorizationHeader(): string | undefined {
+  const { token } = useSessionStore.getState();
+  return token === null ? undefined : `Bearer ${token}`;
+}
+
+async function handleRequestError(error: unknown, adapters: SessionAdapters): Promise<void> {
+  if (isCancel(error) || !isAxiosError(error)) {
+    return;
+  }
+  const apiError = createApiError(error.response);
+  useConnectionStore.setState({ isOffline: isUnreachableError(apiError) });
+
+  // A late 401 for a previous session must not end the current one.
+  const sentHeader = error.config?.headers.Authorization;
+  if (apiError.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
+    await endSession(adapters);
+    showSnackbar(apiError.message);
+  }
+}

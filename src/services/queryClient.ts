@@ -1,0 +1,32 @@
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+
+import { hasErrorStatus } from "@/utils/apiError";
+
+const REFETCH_INTERVAL_MS = 60_000;
+const ACCESS_DENIED_STATUSES = [401, 403, 404];
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      // Cached data must not outlive the user's access to it.
+      if (hasErrorStatus(error, ACCESS_DENIED_STATUSES)) {
+        query.setState({ data: undefined });
+      }
+    },
+  }),
+  // With networkMode "always", a request fails while offline instead of being paused.
+  defaultOptions: {
+    queries: {
+      networkMode: "always",
+      retry: false,
+      gcTime: Infinity,
+      refetchInterval: REFETCH_INTERVAL_MS,
+    },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+/** Refetches the queries of the visible screen, and marks all others as stale. */
+export function invalidateAllQueries(): Promise<void> {
+  return queryClient.invalidateQueries();
+}

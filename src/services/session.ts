@@ -1,0 +1,53 @@
+import type { Adapters } from "@/adapters/AdaptersContext";
+import { closeConfirmation } from "@/state/confirmationStore";
+import { useSessionStore } from "@/state/sessionStore";
+import { hideSnackbar } from "@/state/snackbarStore";
+
+import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
+import { queryClient } from "./queryClient";
+import { restoreQueries } from "./queryPersistence";
+
+export type SessionAdapters = Pick<Adapters, "cipher" | "secureStorage">;
+
+const TOKEN_ITEM = "session-token";
+const ENCRYPTION_KEY_ITEM = "storage-encryption-key";
+
+export async function restoreSession({ cipher, secureStorage }: SessionAdapters): Promise<void> {
+  try {
+    const token = await secureStorage.getItem(TOKEN_ITEM);
+    const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM);
+    if (token !== null && encryptionKey !== null) {
+      openEncryptedStorage(cipher, encryptionKey);
+      await restoreQueries();
+      useSessionStore.setState({ token });
+    }
+  } finally {
+    // If secure storage is unreadable, the app continues to the sign-in screen.
+    useSessionStore.setState({ isRestored: true });
+  }
+}
+
+/** Stores `token` with a new encryption key, so no session can read the data of another. */
+export async function startSession(
+  token: string,
+  { cipher, secureStorage }: SessionAdapters,
+): Promise<void> {
+  const encryptionKey = await cipher.generateKey();
+  await clearEncryptedStorage();
+  await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
+  await secureStorage.setItem(TOKEN_ITEM, token);
+  openEncryptedStorage(cipher, encryptionKey);
+  useSessionStore.setState({ token });
+}
+
+export async function endSession({ secureStorage }: SessionAdapters): Promise<void> {
+  useSessionStore.setState({ token: null, selectedChildId: null });
+  hideSnackbar();
+  closeConfirmation();
+  queryClient.clear();
+  await Promise.all([
+    clearEncryptedStorage(),
+    secureStorage.removeItem(TOKEN_ITEM),
+    secureStorage.removeItem(ENCRYPTION_KEY_ITEM),
+  ]);
+}

@@ -1,0 +1,22 @@
+import { create } from "zustand";
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+}
+
+export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
+  confirmation: null,
+}));
+
+export function requestConfirmation(confirmation: Confirmation): void {
+  useConfirmationStore.setState({ confirmation });
+}
+
+export function closeConfirmation(): void {
+  useConfirmationStore.setState({ confirmation: null });
+}

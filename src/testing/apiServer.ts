@@ -1,0 +1,74 @@
+import { http, HttpResponse, passthrough } from "msw";
+import { setupServer } from "msw/node";
+import { readFileSync } from "node:fs";
+import { parse } from "yaml";
+
+import type * as api from "@/services/generated/api";
+import type { ErrorBody } from "@/services/generated/api.schemas";
+
+import { getServerUrl } from "./socketServer";
+
+type OperationName = keyof typeof api;
+type Reply<Name extends OperationName> = Awaited<ReturnType<(typeof api)[Name]>> | Response;
+
+interface RecordedRequest {
+  pathParameters: Record<string, string>;
+  query: Record<string, string>;
+  body: unknown;
+}
+
+const { paths } = parse(readFileSync("server/openapi.yaml", "utf8"));
+
+/** An in-memory server whose routes come from the OpenAPI file. */
+export const apiServer = setupServer(
+  http.all("*/socket.io/*", passthrough),
+  http.all("*", ({ request }) =>
+    buildErrorResponse(501, { message: `No mock for ${request.method} ${request.url}.` }),
+  ),
+);
+
+/** Sets the reply to an operation of the generated client. Returns the requests that it receives. */
+export function mockOperation<Name extends OperationName>(
+  name: Name,
+  reply?: Reply<Name> | ((request: RecordedRequest) => Reply<Name> | Promise<Reply<Name>>),
+): RecordedRequest[] {
+  const requests: RecordedRequest[] = [];
+  const { method, path } = findRoute(name);
+  const handler = http[method](
+    getServerUrl() + path.replace(/{(\w+)}/g, ":$1"),
+    async ({ request, params }) => {
+      const isJson = request.headers.get("Content-Type") === "application/json";
+      const recordedRequest = {
+        pathParameters: params,
+        query: Object.fromEntries(new URL(request.url).searchParams),
+        body: isJson ? await request.json() : undefined,
+      };
+      requests.push(recordedRequest);
+      const result = typeof reply === "function" ? await reply(recordedRequest) : reply;
+      return result instanceof Response ? result.clone() : HttpResponse.json(result);
+    },
+  );
+  apiServer.use(handler);
+  return requests;
+}
+
+export function buildErrorResponse(status: number, body: Partial<ErrorBody> = {}): Response {
+  return HttpResponse.json({ code: "error", message: "Failed.", fields: {}, ...body }, { status });
+}
+
+export function disconnectApiServer(): void {
+  apiServer.use(http.all("*", () => HttpResponse.error()));
+}
+
+function findRoute(name: string) {
+  const operationId = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  for (const [path, operations] of Object.entries(paths)) {
+    const method = Object.keys(operations).find(
+      (key) => operations[key].operationId === operationId,
+    );
+    if (method) {
+      return { method, path };
+    }
+  }
+  throw new Error(`server/openapi.yaml has no operationId "${operationId}".`);
+}

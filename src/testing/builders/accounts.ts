@@ -1,0 +1,38 @@
+import type { Account, Child } from "@/services/generated/api.schemas";
+
+export function buildChild(overrides: Partial<Child> = {}): Child {
+  return { id: "mina", name: "Mina Park", age: 10, consent_status: "active", ...overrides };
+}
+
+export function buildParentAccount(overrides: Partial<Account> = {}): Account {
+  return {
+    id: "grace",
+    email: "grace@example.com",
+    display_name: "Grace Park",
+    role: "parent",
+    academy: {
+      id: "maple",
+      name: "Maple Coding Academy",
+      timezone: "Asia/Seoul",
+      late_grace_min: 10,
+      phone_number: "02-555-0134",
+    },
+    children: [buildChild()],
+    server_time: "2026-06-01T15:00:00+09:00",
+    ...overrides,
+  };
+}
+
+export function buildStaffAccount(role: "admin" | "teacher"): Account {
+  return buildParentAccount({
+    id: "daniel",
+    email: "daniel@example.com",
+    display_name: "Daniel Oh",
+    role,
+    children: [],
+  });
+}
+
+export function buildNewAccount(): Account {
+  return buildParentAccount({ display_name: "", role: null, academy: null, children: [] });
+}

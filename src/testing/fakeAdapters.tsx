@@ -1,0 +1,40 @@
+import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import { TextInput } from "react-native";
+
+import type { Adapters } from "@/adapters/AdaptersContext";
+import type { Cipher } from "@/adapters/cipher";
+import type { DateTimePickerProps } from "@/adapters/DateTimePicker";
+import type { SecureStorage } from "@/adapters/secureStorage";
+
+const ZERO_IV = Buffer.alloc(16);
+
+const fakeCipher: Cipher = {
+  generateKey: async () => randomBytes(16).toString("hex"),
+  encryptText: async (text, key) =>
+    createCipheriv("aes-256-ctr", key, ZERO_IV).update(text).toString("base64"),
+  decryptText: async (ciphertext, key) =>
+    createDecipheriv("aes-256-ctr", key, ZERO_IV).update(ciphertext, "base64").toString(),
+};
+
+/** Confirms the text that a test enters in the input labelled "<title> picker". */
+function FakeDateTimePicker({ title, onConfirm }: DateTimePickerProps) {
+  return <TextInput aria-label={`${title} picker`} onChangeText={onConfirm} />;
+}
+
+function createFakeSecureStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+export function createFakeAdapters(): Adapters {
+  return {
+    cipher: fakeCipher,
+    DateTimePicker: FakeDateTimePicker,
+    secureStorage: createFakeSecureStorage(),
+    sharing: { shareText: jest.fn() },
+  };
+}

@@ -1,0 +1,43 @@
+import { act, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
+
+import type { Adapters } from "@/adapters/AdaptersContext";
+import { App } from "@/App";
+import { navigationRef } from "@/navigation/stack";
+import type { Account } from "@/services/generated/api.schemas";
+import { startSession } from "@/services/session";
+
+import { mockOperation } from "./apiServer";
+import { closeApp } from "./appState";
+import { createFakeAdapters } from "./fakeAdapters";
+import { getServerUrl } from "./socketServer";
+
+/** Starts the app with a stored session of `account`, or signed out if `account` is null. */
+export async function renderApp(account: Account | null, adapters = createFakeAdapters()) {
+  if (account !== null) {
+    mockOperation("getAccount", account);
+    await startSession("session-token", adapters);
+  }
+  await restartApp(adapters);
+  return adapters;
+}
+
+export async function restartApp(adapters: Adapters) {
+  await closeApp();
+  await renderAsync(<App apiUrl={getServerUrl()} adapters={adapters} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export async function openScreen(...args: Parameters<typeof navigationRef.navigate>) {
+  await act(async () => navigationRef.navigate(...args));
+}
+
+/** Presses the last enabled match, which is the one in an open dialog or sheet. */
+export async function pressControl(name: string | RegExp, role = "button") {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(controls.at(-1)));
+}
+
+export async function enterText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}

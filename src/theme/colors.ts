@@ -1,0 +1,78 @@
+const NAVY = "#061B33";
+const GOLD = "#F2C94C";
+
+const sharedColors = {
+  action: GOLD,
+  onAction: NAVY,
+  heroTop: "#0F2A4A",
+  heroBottom: NAVY,
+  heroGlow: GOLD,
+  heroFill: "#FFFFFF1A",
+  heroBorder: "#FFFFFF2E",
+  onHero: "#FFFDF7",
+  onHeroSecondary: "#C3CCD9",
+  onHeroAccent: "#EDC873",
+  tabBar: NAVY,
+  tabIndicator: "#F2C94C29",
+  snackbar: "#14365C",
+  progress: "#D4AF37",
+  badge: "#DC2626",
+  backdrop: "#030A1499",
+};
+
+export const lightColors = {
+  ...sharedColors,
+  background: "#FBF7EB",
+  surface: "#FFFDF7",
+  border: "#EEDFB2",
+  text: NAVY,
+  textSecondary: "#5B6472",
+  headerGradient: "#F6DE96",
+  selected: NAVY,
+  onSelected: GOLD,
+  skeleton: "#F1E8CE",
+  neutral: "#5B6472",
+  neutralFill: "#F0ECE0",
+  accent: "#7A5409",
+  accentFill: "#FBEFC8",
+  success: "#166534",
+  successFill: "#DCFCE7",
+  warning: "#92400E",
+  warningFill: "#FEF3C7",
+  error: "#B91C1C",
+  errorFill: "#FEE2E2",
+  info: "#1D4ED8",
+  infoFill: "#DBEAFE",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+/** A text colour that has a matching `<tone>Fill` background. */
+export type Tone = "neutral" | "accent" | "success" | "warning" | "error" | "info";
+
+export const darkColors: Colors = {
+  ...sharedColors,
+  background: "#030A14",
+  surface: "#0A1D32",
+  border: "#22374F",
+  text: "#FFF8E7",
+  textSecondary: "#A9B4C2",
+  headerGradient: "#102943",
+  selected: GOLD,
+  onSelected: NAVY,
+  skeleton: "#1B2F45",
+  neutral: "#A9B4C2",
+  neutralFill: "#16283C",
+  accent: "#EDC873",
+  accentFill: "#1B2F45",
+  success: "#5EE09A",
+  successFill: "#0E3526",
+  warning: "#F6B851",
+  warningFill: "#3A2C10",
+  error: "#FF8A8A",
+  errorFill: "#431A20",
+  info: "#8CC6FF",
+  infoFill: "#12304F",
+};
+
+export const avatarColors = ["#F7A6C1", "#7DB7FF", "#70D6A3", "#F0C75E", "#C4B5FD", "#FDBA8C"];

@@ -1,0 +1,5 @@
+export { avatarColors, type ColorName, type Tone } from "./colors";
+export { shadows } from "./shadows";
+export { radii, sizes, spacing } from "./spacing";
+export { darkTheme, lightTheme, useColors } from "./themes";
+export { fontAssets, typography } from "./typography";

@@ -1,0 +1,1 @@
+export const shadows = { card: "0 3px 10px #061B330F" };

@@ -1,0 +1,37 @@
+import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
+import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
+import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
+import type { TextStyle } from "react-native";
+
+export const fontAssets = {
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+};
+
+export const fontFamilies = {
+  medium: "PlusJakartaSans_500Medium",
+  bold: "PlusJakartaSans_700Bold",
+  extraBold: "PlusJakartaSans_800ExtraBold",
+};
+
+const { medium, bold, extraBold } = fontFamilies;
+
+export const typography = {
+  display: { fontFamily: extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
+  title: { fontFamily: extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  heading: { fontFamily: extraBold, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
+  bodyBold: { fontFamily: bold, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
+  captionBold: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: bold, fontSize: 11, lineHeight: 16 },
+  overline: {
+    fontFamily: extraBold,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 1.2,
+    textTransform: "uppercase",
+  },
+} satisfies Record<string, TextStyle>;

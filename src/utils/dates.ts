@@ -1,0 +1,47 @@
+import dayjs, { type Dayjs, extend } from "dayjs";
+import utc from "dayjs/plugin/utc";
+
+extend(utc);
+
+const LOCAL_TIMESTAMP_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
+
+/**
+ * Parses an API date or timestamp as the academy's local time, whatever the phone's time zone.
+ * The server sends timestamps with the academy's UTC offset, so the offset can be discarded.
+ */
+export function parseAcademyTime(value: string): Dayjs {
+  return dayjs.utc(value.slice(0, LOCAL_TIMESTAMP_LENGTH));
+}
+
+export function getUtcOffsetMinutes(timestamp: string): number {
+  return Math.round(parseAcademyTime(timestamp).diff(timestamp, "minute", true));
+}
+
+export function convertToAcademyTime(epochMilliseconds: number, utcOffsetMinutes: number): string {
+  return dayjs.utc(epochMilliseconds).add(utcOffsetMinutes, "minute").format("YYYY-MM-DDTHH:mm:ss");
+}
+
+/** Returns, for example, "2026-06-01". */
+export function formatIsoDate(value: string): string {
+  return parseAcademyTime(value).format("YYYY-MM-DD");
+}
+
+/** Returns, for example, "16:05". */
+export function formatTime(timestamp: string): string {
+  return parseAcademyTime(timestamp).format("HH:mm");
+}
+
+/** Returns "16:05" for the API time "16:05:00". */
+export function formatTimeOfDay(time: string): string {
+  return time.slice(0, "HH:mm".length);
+}
+
+/** Returns, for example, "Mon 1 June". */
+export function formatDay(value: string): string {
+  return parseAcademyTime(value).format("ddd D MMMM");
+}
+
+/** Returns, for example, "1 June 2026". */
+export function formatFullDate(value: string): string {
+  return parseAcademyTime(value).format("D MMMM YYYY");
+}

@@ -1,0 +1,31 @@
+import { z } from "zod";
+
+import { formatNumber } from "./text";
+
+const MAX_NAME_LENGTH = 100;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: "Enter a valid e-mail address." }));
+
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
+}
+
+/** A required name or title. */
+export function createNameSchema(requiredMessage: string) {
+  return createTextSchema(MAX_NAME_LENGTH).min(1, requiredMessage);
+}
+
+/** A typed or pasted code of `length` characters, not counting spaces and hyphens. */
+export function createCodeSchema(length: number, lengthMessage: string) {
+  return z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ""))
+    .length(length, lengthMessage);
+}
