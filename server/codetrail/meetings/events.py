@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from django.utils import timezone
+
+from codetrail.accounts.models import Role, User
+from codetrail.meetings.models import MeetingSlot
+from codetrail.meetings.serializers import MeetingSlotSerializer
+from codetrail.notifications.realtime import Event, emit_to_users
+
+
+def emit_meeting_changed(*, slot: MeetingSlot, parent_id: UUID | None) -> None:
+    """Emit `slot` to its teacher, the admins, and the parent who holds or last held it."""
+    admins = User.objects.filter(academy=slot.academy_id, role=Role.ADMIN)
+    user_ids = [slot.teacher_id, *admins.values_list("id", flat=True)]
+    if parent_id is not None:
+        user_ids.append(parent_id)
+    # The worker has no active time zone.
+    with timezone.override(slot.academy.get_zone()):
+        emit_to_users(Event.MEETING_CHANGED, MeetingSlotSerializer(slot).data, user_ids=user_ids)

@@ -1,0 +1,40 @@
+"""The notifications about a meeting. None contains the parent's note."""
+
+from uuid import UUID, uuid4
+
+from django.utils import dateformat
+
+from codetrail.meetings.models import MeetingSlot
+from codetrail.notifications.models import Notification, NotificationType
+from codetrail.notifications.services.creation import create_notifications
+
+
+def notify_teacher(*, slot: MeetingSlot, title: str, detail: str) -> None:
+    body = f"{_format_start(slot)}. {detail}"
+    _create_alert(slot=slot, recipient_id=slot.teacher_id, title=title, body=body)
+
+
+def notify_parent(*, slot: MeetingSlot, title: str, detail: str) -> None:
+    if slot.parent_id is None:
+        raise ValueError(f"Meeting slot {slot.id} has no parent.")
+    body = f"{_format_start(slot)} with {slot.teacher.display_name}. {detail}"
+    _create_alert(slot=slot, recipient_id=slot.parent_id, title=title, body=body)
+
+
+def _create_alert(*, slot: MeetingSlot, recipient_id: UUID, title: str, body: str) -> None:
+    notification = Notification(
+        recipient_id=recipient_id,
+        student_id=slot.student_id,
+        type=NotificationType.MEETING,
+        title=title,
+        body=body,
+        target=str(slot.id),
+        # The slot's row lock makes each transition run once, and a reopened slot repeats them.
+        idempotency_key=f"meeting:{uuid4()}",
+    )
+    create_notifications([notification])
+
+
+def _format_start(slot: MeetingSlot) -> str:
+    """Return, for example, "Fri 5 June, 18:30"."""
+    return dateformat.format(slot.starts_at.astimezone(slot.academy.get_zone()), "D j F, H:i")

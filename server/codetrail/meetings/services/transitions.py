@@ -1,0 +1,36 @@
+"""Status changes that several services share. The caller holds the slot's row lock."""
+
+from django.db.models import QuerySet
+
+from codetrail.meetings.events import emit_meeting_changed
+from codetrail.meetings.models import MeetingSlot, MeetingStatus
+from codetrail.meetings.services.alerts import notify_parent
+
+
+def lock_slots() -> QuerySet[MeetingSlot]:
+    """Lock the selected rows, so that concurrent requests read the updated status."""
+    slots = MeetingSlot.objects.select_related("academy", "teacher").order_by("id")
+    return slots.select_for_update(of=["self"])
+
+
+def save_status(*, slot: MeetingSlot, status: MeetingStatus) -> None:
+    slot.status = status
+    slot.save()
+    emit_meeting_changed(slot=slot, parent_id=slot.parent_id)
+
+
+def reopen_slot(*, slot: MeetingSlot) -> None:
+    previous_parent_id = slot.parent_id
+    slot.status = MeetingStatus.OPEN
+    slot.parent = None
+    slot.student = None
+    slot.note = ""
+    slot.save()
+    emit_meeting_changed(slot=slot, parent_id=previous_parent_id)
+
+
+def cancel_for_academy(*, slot: MeetingSlot, reason: str) -> None:
+    """Cancel `slot`, and notify its parent with the user-facing `reason`."""
+    save_status(slot=slot, status=MeetingStatus.CANCELLED)
+    title = f"Meeting about {slot.get_student().name} cancelled"
+    notify_parent(slot=slot, title=title, detail=reason)
