@@ -1,0 +1,177 @@
+"""Learning records.
+
+Each result row belongs to a `GradeEntry` and repeats its student and date, so that a student's
+history is read without a join. `published_at` is the time of the publish that last changed the
+row's values: rows are ordered by date, then by `published_at`.
+"""
+
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.core.encrypted_fields import EncryptedIntegerField, EncryptedTextField
+from codetrail.core.models import UUIDModel
+from codetrail.core.policy_conditions import IS_PARENT, IS_STAFF, IS_VISIBLE_STUDENT, USER_ID
+from codetrail.core.row_security import RowPolicy, build_row_policies
+from codetrail.courses.models import CourseClass, Unit
+from codetrail.students.models import Student
+
+
+class UnitStatus(models.TextChoices):
+    """Declared in ascending order."""
+
+    NOT_STARTED = "not_started"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+
+
+class GradeEntry(UUIDModel):
+    """Everything that staff published for one student, class and date."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="grade_entries")
+    course_class = models.ForeignKey(CourseClass, models.RESTRICT, related_name="grade_entries")
+    date = models.DateField()
+    # Id of the last publish that wrote the entry. A write from an older revision is refused.
+    revision = models.UUIDField(default=uuid.uuid4)
+    updated_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    updated_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="grade_entry_one_per_date", fields=["course_class", "date", "student"]
+            ),
+            *build_row_policies("grade_entry", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class UnitStatusChange(UUIDModel):
+    """The status that one entry gave to a unit."""
+
+    entry = models.ForeignKey(GradeEntry, models.CASCADE, related_name="status_changes")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="unit_status_changes")
+    unit = models.ForeignKey(Unit, models.RESTRICT, related_name="status_changes")
+    status = EncryptedTextField(choices=UnitStatus)
+    # A class-wide status never lowers the status that the student already has.
+    is_class_wide = models.BooleanField(default=False)
+    date = models.DateField()
+    published_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="unit_status_one_per_entry", fields=["entry", "unit"]),
+            *build_row_policies("unit_status_change", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class UnitProgress(UUIDModel):
+    """The current status, derived from `UnitStatusChange` rows. No row means not started."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="unit_progress")
+    unit = models.ForeignKey(Unit, models.RESTRICT, related_name="progress")
+    status = EncryptedTextField(choices=UnitStatus)
+    # Date of the entry with which the unit reached `status`.
+    reached_on = models.DateField()
+    updated_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="unit_progress_unique", fields=["student", "unit"]),
+            *build_row_policies("unit_progress", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class StudySession(UUIDModel):
+    """`minutes` or `xp` is null when the teacher left that field blank."""
+
+    entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="study_session")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="study_sessions")
+    date = models.DateField()
+    minutes = EncryptedIntegerField(null=True)
+    xp = EncryptedIntegerField(null=True)
+
+    class Meta:
+        constraints = build_row_policies("study_session", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF)
+
+
+class ProblemAttempt(UUIDModel):
+    entry = models.ForeignKey(GradeEntry, models.CASCADE, related_name="problem_attempts")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="problem_attempts")
+    unit = models.ForeignKey(Unit, models.RESTRICT, related_name="problem_attempts")
+    # Index among the entry's problems of `unit`.
+    index = models.PositiveSmallIntegerField(default=0)
+    problem_title = EncryptedTextField()
+    attempts = EncryptedIntegerField()
+    correct = EncryptedIntegerField()
+    date = models.DateField()
+    # The class's start time on `date`. Never null, because null would reveal that `correct` is 0.
+    solved_at = models.DateTimeField()
+    published_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = build_row_policies(
+            "problem_attempt", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF
+        )
+
+
+class Assessment(UUIDModel):
+    entry = models.ForeignKey(GradeEntry, models.CASCADE, related_name="assessments")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="assessments")
+    unit = models.ForeignKey(Unit, models.RESTRICT, related_name="assessments")
+    score = EncryptedIntegerField()
+    taken_at = models.DateField()
+    published_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="assessment_one_per_entry", fields=["entry", "unit"]),
+            *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class Feedback(UUIDModel):
+    entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="feedback")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="feedback")
+    # Null after the author's account is deleted.
+    teacher = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    class_date = models.DateField()
+    comment = EncryptedTextField()
+    # From 1 to 5, or null when the teacher gave none.
+    attitude = EncryptedIntegerField(null=True)
+    strengths = EncryptedTextField(blank=True)
+    improvements = EncryptedTextField(blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["student", "class_date", "created_at"]),
+            models.Index(fields=["teacher", "created_at"]),
+        ]
+        constraints = build_row_policies("feedback", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF)
+
+
+class FeedbackReceipt(UUIDModel):
+    """Exists once `parent` has read `feedback`. Guardians cannot read each other's receipts."""
+
+    feedback = models.ForeignKey(Feedback, models.CASCADE, related_name="receipts")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="feedback_receipts")
+    parent = models.ForeignKey(User, models.CASCADE, related_name="feedback_receipts")
+    read_at = models.DateTimeField(default=timezone.now)
+    thanked_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="feedback_receipt_unique", fields=["feedback", "parent"]),
+            RowPolicy(
+                name="feedback_receipt_owner",
+                command="ALL",
+                condition=f"{IS_PARENT} AND parent_id = {USER_ID} AND {IS_VISIBLE_STUDENT}",
+            ),
+            RowPolicy(
+                name="feedback_receipt_staff_read",
+                command="SELECT",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
