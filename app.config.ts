@@ -32,6 +32,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     "@react-native-community/datetimepicker",
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Codetrail uses the photos that you choose to attach to a notice.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

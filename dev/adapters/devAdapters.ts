@@ -3,10 +3,13 @@ import { Platform } from "react-native";
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { cipher } from "@/adapters/cipher";
 import { DateTimePicker } from "@/adapters/DateTimePicker";
+import { filePicker } from "@/adapters/filePicker";
 import { secureStorage } from "@/adapters/secureStorage";
 import { sharing } from "@/adapters/sharing";
+import { viewer } from "@/adapters/viewer";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserFilePicker } from "./browserFilePicker";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
 
@@ -16,6 +19,8 @@ const isBrowser = Platform.OS === "web";
 export const devAdapters: Adapters = {
   cipher,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  filePicker: isBrowser ? browserFilePicker : filePicker,
   secureStorage: isBrowser ? browserStorage : secureStorage,
   sharing: isBrowser ? browserSharing : sharing,
+  viewer,
 };

@@ -7,7 +7,7 @@ import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage"
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
 
-export type SessionAdapters = Pick<Adapters, "cipher" | "secureStorage">;
+export type SessionAdapters = Pick<Adapters, "cipher" | "secureStorage" | "sharing">;
 
 const TOKEN_ITEM = "session-token";
 const ENCRYPTION_KEY_ITEM = "storage-encryption-key";
@@ -40,7 +40,7 @@ export async function startSession(
   useSessionStore.setState({ token });
 }
 
-export async function endSession({ secureStorage }: SessionAdapters): Promise<void> {
+export async function endSession({ secureStorage, sharing }: SessionAdapters): Promise<void> {
   useSessionStore.setState({ token: null, selectedChildId: null });
   hideSnackbar();
   closeConfirmation();
@@ -49,5 +49,6 @@ export async function endSession({ secureStorage }: SessionAdapters): Promise<vo
     clearEncryptedStorage(),
     secureStorage.removeItem(TOKEN_ITEM),
     secureStorage.removeItem(ENCRYPTION_KEY_ITEM),
+    sharing.deleteSharedFiles(),
   ]);
 }

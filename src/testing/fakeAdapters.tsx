@@ -34,7 +34,9 @@ export function createFakeAdapters(): Adapters {
   return {
     cipher: fakeCipher,
     DateTimePicker: FakeDateTimePicker,
+    filePicker: { pickDocuments: jest.fn(async () => []), pickPhotos: jest.fn(async () => []) },
     secureStorage: createFakeSecureStorage(),
-    sharing: { shareText: jest.fn() },
+    sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    viewer: { openUrl: jest.fn(async () => undefined) },
   };
 }

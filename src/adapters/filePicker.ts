@@ -1,0 +1,50 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+
+export interface PickedFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  /** The value for a file field of the generated client. It cannot be read on a phone. */
+  formValue: Blob;
+}
+
+/** The system's pickers. Each resolves to an empty list if the user cancels. */
+export interface FilePicker {
+  pickDocuments: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
+  pickPhotos: () => Promise<PickedFile[]>;
+}
+
+const PHOTO_QUALITY = 0.8;
+// Android refuses to send a file part without a content type.
+const DEFAULT_MIME_TYPE = "application/octet-stream";
+
+export const filePicker: FilePicker = {
+  async pickDocuments({ allowsMultiple }) {
+    const { assets } = await getDocumentAsync({ multiple: allowsMultiple });
+    return (assets ?? []).map((asset) => createPickedFile(asset.uri, asset.name, asset.mimeType));
+  },
+
+  async pickPhotos() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: true,
+      quality: PHOTO_QUALITY,
+      // Converts HEIC, which Android browsers cannot display, to JPEG.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return (assets ?? []).map((asset) =>
+      createPickedFile(asset.uri, asset.fileName ?? new File(asset.uri).name, asset.mimeType),
+    );
+  },
+};
+
+function createPickedFile(uri: string, name: string, mimeType: string | undefined): PickedFile {
+  // React Native's FormData ignores a blob's bytes and streams the file at its own `uri` property.
+  const emptyBlob = new Blob([], { type: mimeType ?? DEFAULT_MIME_TYPE });
+  return { name, size: new File(uri).size, formValue: Object.assign(emptyBlob, { uri, name }) };
+}

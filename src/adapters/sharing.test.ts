@@ -1,0 +1,31 @@
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { sharing } from "./sharing";
+
+jest.mock("expo-sharing");
+
+async function shareFile(fileName: string) {
+  await sharing.shareFile(fileName, new Uint8Array([80, 75]));
+  return new File(jest.mocked(shareAsync).mock.lastCall[0]);
+}
+
+test("shareFile shares a file with the content", async () => {
+  const file = await shareFile("june.xlsx");
+
+  expect([...(await file.bytes())]).toEqual([80, 75]);
+});
+
+test("a slash in the file name creates no directory", async () => {
+  const file = await shareFile("A/B.xlsx");
+
+  expect(file.name).toBe("A_B.xlsx");
+});
+
+test("deleteSharedFiles deletes a shared file", async () => {
+  const file = await shareFile("june.xlsx");
+
+  await sharing.deleteSharedFiles();
+
+  expect(file.exists).toBe(false);
+});

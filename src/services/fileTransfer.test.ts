@@ -1,0 +1,28 @@
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { getServerUrl } from "@/testing/socketServer";
+
+import { downloadFile } from "./fileTransfer";
+import { getHealth } from "./generated/api";
+
+function downloadResponse(response: Response) {
+  mockOperation("getHealth", response);
+  return downloadFile((options) => getHealth({ ...options, baseURL: getServerUrl() }));
+}
+
+test("downloadFile returns bytes that are not valid text unchanged", async () => {
+  const content = await downloadResponse(new Response(new Uint8Array([80, 75, 0, 255])));
+
+  expect([...content]).toEqual([80, 75, 0, 255]);
+});
+
+test("downloadFile rejects with the server's message", async () => {
+  const response = buildErrorResponse(422, { message: "Choose a month." });
+
+  await expect(downloadResponse(response)).rejects.toThrow("Choose a month.");
+});
+
+test("downloadFile rejects with the status of a proxy's error page", async () => {
+  const response = new Response("<h1>Bad Gateway</h1>", { status: 502 });
+
+  await expect(downloadResponse(response)).rejects.toMatchObject({ status: 502 });
+});
