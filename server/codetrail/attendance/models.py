@@ -1,0 +1,101 @@
+from django.db import models
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.core.encrypted_fields import EncryptedTextField
+from codetrail.core.models import UUIDModel
+from codetrail.core.policy_conditions import (
+    IS_PARENT,
+    IS_STAFF,
+    IS_VISIBLE_STUDENT,
+    NO_ROWS,
+    USER_ID,
+)
+from codetrail.core.row_security import RowPolicy, build_row_policies
+from codetrail.courses.models import Lesson
+from codetrail.students.models import Student
+
+
+class AttendanceStatus(models.TextChoices):
+    PRESENT = "present"
+    LATE = "late"
+    ABSENT = "absent"
+    EXCUSED = "excused"
+
+
+ATTENDED_STATUSES = (AttendanceStatus.PRESENT, AttendanceStatus.LATE)
+
+
+class Attendance(UUIDModel):
+    student = models.ForeignKey(Student, models.CASCADE, related_name="attendances")
+    lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="attendances")
+    status = models.CharField(max_length=16, choices=AttendanceStatus)
+    # Also null for an attended day that staff entered later without times.
+    arrived_at = models.DateTimeField(null=True)
+    left_at = models.DateTimeField(null=True)
+    # Written by staff and shown to guardians.
+    note = EncryptedTextField(blank=True, default="")
+    # The status that the arrival replaced, which undoing the arrival restores.
+    replaced_status = models.CharField(max_length=16, choices=AttendanceStatus, null=True)
+    # Null for a row of the cutoff job.
+    changed_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    changed_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="attendance_one_per_lesson", fields=["student", "lesson"]),
+            *build_row_policies("attendance", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class AbsenceReport(UUIDModel):
+    """One guardian's report that a student will miss a lesson."""
+
+    parent = models.ForeignKey(User, models.CASCADE, related_name="absence_reports")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="absence_reports")
+    lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="absence_reports")
+    reason = EncryptedTextField()
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="absence_report_one_per_guardian", fields=["student", "lesson", "parent"]
+            ),
+            RowPolicy(
+                name="absence_report_owner",
+                command="ALL",
+                condition=f"{IS_PARENT} AND parent_id = {USER_ID} AND {IS_VISIBLE_STUDENT}",
+            ),
+            RowPolicy(
+                name="absence_report_staff_read",
+                command="SELECT",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
+
+
+class LessonCutoff(models.Model):
+    """Marks a lesson for which the cutoff job records no further absence."""
+
+    lesson = models.OneToOneField(Lesson, models.CASCADE, primary_key=True, related_name="cutoff")
+
+    class Meta:
+        constraints = [
+            # The policies of courses_lesson limit the subquery to the user's academy.
+            RowPolicy(
+                name="lesson_cutoff_staff",
+                command="ALL",
+                condition=f"{IS_STAFF} AND EXISTS"
+                " (SELECT FROM courses_lesson WHERE courses_lesson.id = lesson_id)",
+            )
+        ]
+
+
+class CutoffRun(models.Model):
+    """The latest completed run of the cutoff job. The table has at most one row."""
+
+    finished_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [RowPolicy(name="cutoff_run_deny", command="ALL", condition=NO_ROWS)]

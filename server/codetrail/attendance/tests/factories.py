@@ -1,0 +1,30 @@
+import factory
+
+from codetrail.attendance.models import (
+    ATTENDED_STATUSES,
+    AbsenceReport,
+    Attendance,
+    AttendanceStatus,
+)
+from codetrail.courses.tests.factories import LessonFactory
+from codetrail.students.tests.factories import StudentFactory
+
+
+class AttendanceFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Attendance
+
+    lesson = factory.SubFactory(LessonFactory)
+    student = factory.SubFactory(StudentFactory, academy=factory.SelfAttribute("..lesson.academy"))
+    status = AttendanceStatus.PRESENT
+
+    @factory.lazy_attribute
+    def arrived_at(self):
+        return self.lesson.starts_at if self.status in ATTENDED_STATUSES else None
+
+
+class AbsenceReportFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = AbsenceReport
+
+    reason = "Family trip"
