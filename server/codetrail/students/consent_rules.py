@@ -1,6 +1,8 @@
 """Consent rules. They read `student.consents` and `student.guardian_links`: prefetch for lists."""
 
-from datetime import date
+from collections.abc import Collection
+from datetime import date, datetime
+from typing import Protocol
 from uuid import UUID
 
 from django.db import models
@@ -14,6 +16,16 @@ class ConsentStatus(models.TextChoices):
     PENDING = "pending"
     ACTIVE = "active"
     WITHDRAWN = "withdrawn"
+
+
+class ConsentRow(Protocol):
+    """A `Consent`, or a named `values_list` row, which is cheaper for a whole roster."""
+
+    @property
+    def parent_id(self) -> UUID | None: ...
+
+    @property
+    def withdrawn_at(self) -> datetime | None: ...
 
 
 def get_consent_status(*, student: Student, parent_id: UUID) -> ConsentStatus:
@@ -31,11 +43,17 @@ def has_active_consent(*, student: Student) -> bool:
 
 def is_consent_missing(*, student: Student) -> bool:
     """Return whether staff see the "Consent missing" badge on `student`."""
-    guardian_statuses = [
-        get_consent_status(student=student, parent_id=link.parent_id)
-        for link in student.guardian_links.all()
-    ]
-    return not has_active_consent(student=student) or ConsentStatus.WITHDRAWN in guardian_statuses
+    return are_consents_incomplete(
+        consents=list(student.consents.all()),
+        guardian_ids={link.parent_id for link in student.guardian_links.all()},
+    )
+
+
+def are_consents_incomplete(*, consents: Collection[ConsentRow], guardian_ids: set[UUID]) -> bool:
+    """Return whether one student has no active consent, or one of `guardian_ids` has withdrawn."""
+    active_parent_ids = {consent.parent_id for consent in consents if consent.withdrawn_at is None}
+    withdrawn_parent_ids = {consent.parent_id for consent in consents} - active_parent_ids
+    return not active_parent_ids or bool(withdrawn_parent_ids & guardian_ids)
 
 
 def is_recording_allowed(*, student: Student, today: date) -> bool:

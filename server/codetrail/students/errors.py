@@ -1,4 +1,4 @@
-from codetrail.core.errors import ConflictError
+from codetrail.core.errors import ConflictError, InvalidInputError
 
 
 class ConsentRequiredError(ConflictError):
@@ -9,3 +9,38 @@ class ConsentRequiredError(ConflictError):
             f"{student_name} is under 14 and has no guardian consent. Ask a guardian to agree in "
             "the app, or have an admin record a signed paper consent under Students."
         )
+
+
+class ArchivedStudentError(ConflictError):
+    code = "student_archived"
+    message = "This student is archived. Restore them first."
+
+
+class InvalidInviteCodeError(InvalidInputError):
+    code = "invalid_invite_code"
+    message = "Code invalid or expired"
+    rolls_back_transaction = False
+
+    def __init__(self) -> None:
+        super().__init__(fields={"code": self.message})
+
+
+class StaffInviteCodeError(ConflictError):
+    code = "staff_account"
+    message = (
+        "This is a staff account, so it can’t follow a child. "
+        "Sign in with another e-mail address to use the code."
+    )
+
+
+class OtherAcademyInviteCodeError(ConflictError):
+    code = "other_academy"
+    message = (
+        "This code is from another academy, and an account belongs to one academy. "
+        "Sign in with another e-mail address to use it."
+    )
+
+
+class AlreadyLinkedError(ConflictError):
+    code = "already_linked"
+    message = "You already follow this child. Another guardian can still use the code."

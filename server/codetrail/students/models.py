@@ -1,3 +1,5 @@
+from typing import Self
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -67,6 +69,11 @@ class GuardianLink(UUIDModel):
         ]
 
 
+class InviteCodeQuerySet(models.QuerySet["InviteCode"]):
+    def filter_redeemable(self) -> Self:
+        return self.filter(used_by=None, expires_at__gt=timezone.now())
+
+
 class InviteCode(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="invite_codes")
     # Admins read `code` to share it again; redemption looks the row up by `code_hash`.
@@ -76,6 +83,8 @@ class InviteCode(UUIDModel):
     # CASCADE, because SET_NULL would make the code redeemable again.
     used_by = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
+
+    objects = InviteCodeQuerySet.as_manager()
 
     class Meta:
         constraints = [

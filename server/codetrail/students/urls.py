@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.students.views import invite_codes
+
+urlpatterns = [
+    path("students/<uuid:student_id>/invite-codes", invite_codes.InviteCodeListView.as_view()),
+    path("invite-codes/<uuid:invite_code_id>", invite_codes.InviteCodeView.as_view()),
+]

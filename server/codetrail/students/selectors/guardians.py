@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import F
 
 from codetrail.accounts.models import User
+from codetrail.core.errors import NotFoundError
 from codetrail.core.row_security import bypass_row_security
 from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import ConsentStatus, get_consent_status
@@ -40,6 +41,13 @@ def list_children(*, parent: User) -> list[Child]:
         )
         for student in students
     ]
+
+
+def get_child(*, parent: User, student_id: UUID) -> Child:
+    for child in list_children(parent=parent):
+        if child.id == student_id:
+            return child
+    raise NotFoundError
 
 
 def get_consented_guardian_ids(*, student_ids: Iterable[UUID]) -> defaultdict[UUID, list[UUID]]:

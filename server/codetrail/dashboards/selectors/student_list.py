@@ -1,0 +1,107 @@
+"""The Students tab. Names are encrypted, so search, ordering and paging run in Python."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import models
+
+from codetrail.accounts.models import Academy
+from codetrail.courses.models import Enrollment
+from codetrail.students.ages import calculate_age
+from codetrail.students.models import GuardianLink, InviteCode
+from codetrail.students.name_search import matches_search, normalize_name
+from codetrail.students.selectors.consents import get_consent_missing_ids
+
+PAGE_SIZE = 100
+
+
+class StudentFilter(models.TextChoices):
+    ALL = "all"
+    CONSENT_MISSING = "consent_missing"
+    NO_GUARDIAN = "no_guardian"
+    ARCHIVED = "archived"
+
+
+@dataclass(frozen=True)
+class StudentRow:
+    id: UUID
+    name: str
+    age: int
+    class_names: list[str]
+    is_consent_missing: bool
+    is_invited: bool
+
+
+@dataclass(frozen=True)
+class StudentPage:
+    results: list[StudentRow]
+    next_cursor: int | None
+    counts: dict[StudentFilter, int]
+
+
+def get_student_page(
+    *, academy: Academy, student_filter: StudentFilter, search_text: str, offset: int
+) -> StudentPage:
+    ids_by_filter = _get_ids_by_filter(academy)
+    matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
+    next_offset = offset + PAGE_SIZE
+    return StudentPage(
+        results=_build_rows(academy, matching_ids[offset:next_offset], ids_by_filter),
+        next_cursor=next_offset if next_offset < len(matching_ids) else None,
+        counts={key: len(student_ids) for key, student_ids in ids_by_filter.items()},
+    )
+
+
+def _get_ids_by_filter(academy: Academy) -> dict[StudentFilter, set[UUID]]:
+    student_ids = academy.students.values_list("id", flat=True)
+    active_ids = student_ids.filter(archived=False)
+    has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
+    return {
+        StudentFilter.ALL: set(active_ids),
+        StudentFilter.CONSENT_MISSING: get_consent_missing_ids(academy=academy),
+        StudentFilter.NO_GUARDIAN: set(active_ids.exclude(has_guardian)),
+        StudentFilter.ARCHIVED: set(student_ids.filter(archived=True)),
+    }
+
+
+def _search_students(academy: Academy, student_ids: set[UUID], search_text: str) -> list[UUID]:
+    """Return those of `student_ids` whose name matches `search_text`, ordered by name."""
+    matches = [
+        (normalize_name(name), student_id)
+        for student_id, name in academy.students.values_list("id", "name")
+        if student_id in student_ids and matches_search(name=name, search_text=search_text)
+    ]
+    return [student_id for _, student_id in sorted(matches)]
+
+
+def _build_rows(
+    academy: Academy, student_ids: list[UUID], ids_by_filter: dict[StudentFilter, set[UUID]]
+) -> list[StudentRow]:
+    students = academy.students.in_bulk(student_ids)
+    class_names = _get_class_names(student_ids)
+    invite_codes = InviteCode.objects.filter_redeemable().filter(student_id__in=student_ids)
+    invited_ids = set(invite_codes.values_list("student_id", flat=True))
+    today = academy.get_today()
+    return [
+        StudentRow(
+            id=student_id,
+            name=students[student_id].name,
+            age=calculate_age(birth_date=students[student_id].birth_date, today=today),
+            class_names=class_names[student_id],
+            is_consent_missing=student_id in ids_by_filter[StudentFilter.CONSENT_MISSING],
+            is_invited=student_id in invited_ids,
+        )
+        for student_id in student_ids
+        # A concurrent request can delete a student between the queries.
+        if student_id in students
+    ]
+
+
+def _get_class_names(student_ids: list[UUID]) -> defaultdict[UUID, list[str]]:
+    enrollments = Enrollment.objects.filter(student_id__in=student_ids, active=True)
+    rows = enrollments.order_by("course_class__name").values_list("student_id", "course_class__name")
+    class_names: defaultdict[UUID, list[str]] = defaultdict(list)
+    for student_id, class_name in rows:
+        class_names[student_id].append(class_name)
+    return class_names

@@ -1,0 +1,38 @@
+from rest_framework import serializers
+
+from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.dashboards.selectors.student_list import StudentFilter
+
+
+class StudentPageQuerySerializer(serializers.Serializer):
+    filter = serializers.ChoiceField(
+        StudentFilter.choices, source="student_filter", default=StudentFilter.ALL.value
+    )
+    search = serializers.CharField(
+        source="search_text", max_length=MAX_NAME_LENGTH, allow_blank=True, default=""
+    )
+    cursor = serializers.IntegerField(source="offset", min_value=0, default=0)
+
+
+class StudentRowSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    age = serializers.IntegerField()
+    class_names = serializers.ListField(child=serializers.CharField())
+    is_consent_missing = serializers.BooleanField()
+    is_invited = serializers.BooleanField(help_text="Has an unused code. False for teachers.")
+
+
+class StudentCountsSerializer(serializers.Serializer):
+    """The number of students under each filter, whatever the search text."""
+
+    all = serializers.IntegerField()
+    consent_missing = serializers.IntegerField()
+    no_guardian = serializers.IntegerField()
+    archived = serializers.IntegerField()
+
+
+class StudentPageSerializer(serializers.Serializer):
+    results = StudentRowSerializer(many=True)
+    next_cursor = serializers.IntegerField(allow_null=True)
+    counts = StudentCountsSerializer()

@@ -1,0 +1,42 @@
+from rest_framework import serializers
+
+from codetrail.students.consent_rules import ConsentStatus
+from codetrail.students.serializers.invite_codes import InviteCodeSerializer
+from codetrail.students.serializers.students import StudentSerializer
+
+
+class StudentEnrollmentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    class_id = serializers.UUIDField(source="course_class_id")
+    class_name = serializers.CharField(source="course_class.name")
+    weekdays = serializers.ListField(
+        source="course_class.weekdays", child=serializers.IntegerField()
+    )
+    start_time = serializers.TimeField(source="course_class.start_time")
+    end_time = serializers.TimeField(source="course_class.end_time")
+    started_at = serializers.DateField()
+    ended_at = serializers.DateField(allow_null=True)
+
+
+class StudentGuardianSerializer(serializers.Serializer):
+    guardian_link_id = serializers.UUIDField(source="link.id")
+    name = serializers.CharField(source="link.parent.display_name")
+    email = serializers.EmailField(source="link.parent.email")
+    relation = serializers.CharField(source="link.relation")
+    consent_status = serializers.ChoiceField(ConsentStatus.choices)
+
+
+class StudentPaperConsentSerializer(serializers.Serializer):
+    guardian_name = serializers.CharField()
+    signed_on = serializers.DateField()
+
+
+class StudentProfileSerializer(serializers.Serializer):
+    student = StudentSerializer()
+    age = serializers.IntegerField()
+    is_consent_missing = serializers.BooleanField()
+    is_recording_allowed = serializers.BooleanField()
+    paper_consent = StudentPaperConsentSerializer(allow_null=True)
+    enrollments = StudentEnrollmentSerializer(many=True)
+    guardians = StudentGuardianSerializer(many=True)
+    invite_codes = InviteCodeSerializer(many=True, help_text="Empty for teachers.")

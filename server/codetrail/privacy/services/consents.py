@@ -1,0 +1,55 @@
+from django.db import transaction
+from django.utils import timezone
+
+from codetrail.core.row_security import bypass_row_security
+from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
+from codetrail.students.models import Consent, GuardianLink
+from codetrail.students.services.paper_consents import end_paper_consent
+
+
+@transaction.atomic
+def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) -> None:
+    """Record the consent of the guardian of `link`, unless it is already active."""
+    Consent.objects.get_or_create(
+        student_id=link.student_id,
+        parent_id=link.parent_id,
+        withdrawn_at=None,
+        defaults={"guardian_name": guardian_name, "text_version": text_version},
+    )
+    if not link.parent.display_name:
+        link.parent.display_name = guardian_name
+        link.parent.save(update_fields=["display_name"])
+    _emit_access_changed(link)
+
+
+@transaction.atomic
+def withdraw_consent(*, link: GuardianLink) -> None:
+    """End the consent of the guardian of `link`, and the student's paper consent with it."""
+    ended_count = _end_guardian_consent(link)
+    # A repeated request must not end a paper consent that was recorded after the withdrawal.
+    if ended_count > 0:
+        with bypass_row_security():
+            end_paper_consent(student_id=link.student_id)
+        _emit_access_changed(link)
+
+
+@transaction.atomic
+def unlink_guardian(*, link: GuardianLink) -> None:
+    """Delete `link`. Its guardian's consent ends, so that it no longer allows recording."""
+    with bypass_row_security():
+        _end_guardian_consent(link)
+    _emit_access_changed(link)
+    link.delete()
+
+
+def _end_guardian_consent(link: GuardianLink) -> int:
+    consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
+    return consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
+
+
+def _emit_access_changed(link: GuardianLink) -> None:
+    emit_account_changed(user_ids=[link.parent_id])
+    # A guardian who has withdrawn can no longer read the student.
+    with bypass_row_security():
+        student = link.student
+    emit_student_changed(student=student)

@@ -1,0 +1,87 @@
+from datetime import date
+from typing import TypedDict
+from uuid import UUID
+
+from django.db import transaction
+
+from codetrail.accounts.models import Academy
+from codetrail.courses.models import CourseClass, Enrollment
+from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
+from codetrail.students.models import SchoolLevel, Student
+from codetrail.students.services.paper_consents import (
+    PaperConsent,
+    end_paper_consent,
+    record_paper_consents,
+)
+
+
+class PaperConsentFields(TypedDict):
+    guardian_name: str
+    signed_on: date
+
+
+@transaction.atomic
+def create_student(
+    *,
+    academy: Academy,
+    student_id: UUID,
+    name: str,
+    birth_date: date,
+    school_level: SchoolLevel,
+    course_class: CourseClass | None = None,
+    paper_consent: PaperConsentFields | None = None,
+) -> Student:
+    student, is_created = Student.objects.get_or_create(
+        id=student_id,
+        academy=academy,
+        defaults={"name": name, "birth_date": birth_date, "school_level": school_level},
+    )
+    if not is_created:
+        return student
+    if course_class is not None:
+        Enrollment.objects.create(
+            student=student, course_class=course_class, started_at=academy.get_today()
+        )
+    if paper_consent is not None:
+        record_paper_consents([PaperConsent(student=student, **paper_consent)])
+    emit_student_changed(student=student)
+    return student
+
+
+def update_student(
+    *, student: Student, name: str, birth_date: date, school_level: SchoolLevel
+) -> None:
+    student.name = name
+    student.birth_date = birth_date
+    student.school_level = school_level
+    student.save(update_fields=["name", "birth_date", "school_level"])
+    emit_student_changed(student=student)
+    # Guardians without consent receive no student event, but they see the name.
+    emit_account_changed(user_ids=student.guardian_links.values_list("parent_id", flat=True))
+
+
+@transaction.atomic
+def archive_student(*, student: Student) -> None:
+    """End the enrollments and revoke the unused invite codes of `student`. History is kept."""
+    student.archived = True
+    student.save(update_fields=["archived"])
+    student.enrollments.filter(active=True).update(ended_at=student.academy.get_today())
+    student.invite_codes.filter(used_by=None).delete()
+    emit_student_changed(student=student)
+
+
+def restore_student(*, student: Student) -> None:
+    student.archived = False
+    student.save(update_fields=["archived"])
+    emit_student_changed(student=student)
+
+
+def add_paper_consent(*, student: Student, guardian_name: str, signed_on: date) -> None:
+    paper_consent = PaperConsent(student=student, guardian_name=guardian_name, signed_on=signed_on)
+    record_paper_consents([paper_consent])
+    emit_student_changed(student=student)
+
+
+def remove_paper_consent(*, student: Student) -> None:
+    end_paper_consent(student_id=student.id)
+    emit_student_changed(student=student)
