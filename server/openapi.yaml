@@ -77,6 +77,25 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /guardian-links/{guardian_link_id}:
+    delete:
+      operationId: unlink_guardian
+      parameters:
+      - in: path
+        name: guardian_link_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guardian-links
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: get_health
@@ -89,6 +108,47 @@ paths:
       responses:
         '200':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /invite-codes/{invite_code_id}:
+    delete:
+      operationId: revoke_invite_code
+      parameters:
+      - in: path
+        name: invite_code_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invite-codes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /invite-codes/redeem:
+    post:
+      operationId: redeem_invite_code
+      tags:
+      - invite-codes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeRedemption'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Child'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /me:
@@ -105,6 +165,289 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/display-name:
+    put:
+      operationId: update_display_name
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisplayNameInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students:
+    get:
+      operationId: list_students
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - consent_missing
+          - no_guardian
+          - archived
+          type: string
+          x-spec-enum-id: 0be49233f896df87
+          default: all
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_student
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewStudent'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}:
+    get:
+      operationId: get_student_profile
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentProfile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: update_student
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/archive:
+    put:
+      operationId: archive_student
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: restore_student
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/consent:
+    post:
+      operationId: grant_consent
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConsentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: withdraw_consent
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/invite-codes:
+    post:
+      operationId: create_invite_code
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InviteCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/paper-consent:
+    post:
+      operationId: add_paper_consent
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaperConsentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: remove_paper_consent
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
 components:
@@ -211,6 +554,27 @@ components:
       - consent_status
       - id
       - name
+    ConsentInput:
+      type: object
+      properties:
+        guardian_name:
+          type: string
+          maxLength: 100
+        text_version:
+          type: integer
+          maximum: 1
+          minimum: 1
+      required:
+      - guardian_name
+      - text_version
+    DisplayNameInput:
+      type: object
+      properties:
+        display_name:
+          type: string
+          maxLength: 100
+      required:
+      - display_name
     EmailCodeRequest:
       type: object
       properties:
@@ -233,6 +597,81 @@ components:
       required:
       - code
       - email
+    InviteCode:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expires_at
+      - id
+    InviteCodeInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    InviteCodeRedemption:
+      type: object
+      properties:
+        code:
+          type: string
+          maxLength: 32
+        relation:
+          type: string
+          maxLength: 100
+      required:
+      - code
+      - relation
+    NewStudent:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        birth_date:
+          type: string
+          format: date
+        school_level:
+          enum:
+          - elementary
+          - middle
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+        id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        paper_consent:
+          $ref: '#/components/schemas/PaperConsentInput'
+      required:
+      - birth_date
+      - id
+      - name
+      - school_level
+    PaperConsentInput:
+      type: object
+      properties:
+        guardian_name:
+          type: string
+          maxLength: 100
+        signed_on:
+          type: string
+          format: date
+      required:
+      - guardian_name
+      - signed_on
     Session:
       type: object
       properties:
@@ -240,6 +679,220 @@ components:
           type: string
       required:
       - token
+    Student:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        birth_date:
+          type: string
+          format: date
+        school_level:
+          enum:
+          - elementary
+          - middle
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+        archived:
+          type: boolean
+      required:
+      - archived
+      - birth_date
+      - id
+      - name
+      - school_level
+    StudentCounts:
+      type: object
+      description: The number of students under each filter, whatever the search text.
+      properties:
+        all:
+          type: integer
+        consent_missing:
+          type: integer
+        no_guardian:
+          type: integer
+        archived:
+          type: integer
+      required:
+      - all
+      - archived
+      - consent_missing
+      - no_guardian
+    StudentEnrollment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        weekdays:
+          type: array
+          items:
+            type: integer
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+        started_at:
+          type: string
+          format: date
+        ended_at:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - class_id
+      - class_name
+      - end_time
+      - ended_at
+      - id
+      - start_time
+      - started_at
+      - weekdays
+    StudentGuardian:
+      type: object
+      properties:
+        guardian_link_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        relation:
+          type: string
+        consent_status:
+          enum:
+          - pending
+          - active
+          - withdrawn
+          type: string
+          x-spec-enum-id: 60cf0f6471307178
+      required:
+      - consent_status
+      - email
+      - guardian_link_id
+      - name
+      - relation
+    StudentInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        birth_date:
+          type: string
+          format: date
+        school_level:
+          enum:
+          - elementary
+          - middle
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+      required:
+      - birth_date
+      - name
+      - school_level
+    StudentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StudentRow'
+        next_cursor:
+          type: integer
+          nullable: true
+        counts:
+          $ref: '#/components/schemas/StudentCounts'
+      required:
+      - counts
+      - next_cursor
+      - results
+    StudentPaperConsent:
+      type: object
+      properties:
+        guardian_name:
+          type: string
+        signed_on:
+          type: string
+          format: date
+      required:
+      - guardian_name
+      - signed_on
+    StudentProfile:
+      type: object
+      properties:
+        student:
+          $ref: '#/components/schemas/Student'
+        age:
+          type: integer
+        is_consent_missing:
+          type: boolean
+        is_recording_allowed:
+          type: boolean
+        paper_consent:
+          allOf:
+          - $ref: '#/components/schemas/StudentPaperConsent'
+          nullable: true
+        enrollments:
+          type: array
+          items:
+            $ref: '#/components/schemas/StudentEnrollment'
+        guardians:
+          type: array
+          items:
+            $ref: '#/components/schemas/StudentGuardian'
+        invite_codes:
+          type: array
+          items:
+            $ref: '#/components/schemas/InviteCode'
+          description: Empty for teachers.
+      required:
+      - age
+      - enrollments
+      - guardians
+      - invite_codes
+      - is_consent_missing
+      - is_recording_allowed
+      - paper_consent
+      - student
+    StudentRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        age:
+          type: integer
+        class_names:
+          type: array
+          items:
+            type: string
+        is_consent_missing:
+          type: boolean
+        is_invited:
+          type: boolean
+          description: Has an unused code. False for teachers.
+      required:
+      - age
+      - class_names
+      - id
+      - is_consent_missing
+      - is_invited
+      - name
     ErrorBody:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.privacy.views import consents
+
+urlpatterns = [
+    path("students/<uuid:student_id>/consent", consents.ConsentView.as_view()),
+    path("guardian-links/<uuid:guardian_link_id>", consents.GuardianLinkView.as_view()),
+]

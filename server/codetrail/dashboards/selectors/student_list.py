@@ -100,7 +100,9 @@ def _build_rows(
 
 def _get_class_names(student_ids: list[UUID]) -> defaultdict[UUID, list[str]]:
     enrollments = Enrollment.objects.filter(student_id__in=student_ids, active=True)
-    rows = enrollments.order_by("course_class__name").values_list("student_id", "course_class__name")
+    rows = enrollments.order_by("course_class__name").values_list(
+        "student_id", "course_class__name"
+    )
     class_names: defaultdict[UUID, list[str]] = defaultdict(list)
     for student_id, class_name in rows:
         class_names[student_id].append(class_name)
