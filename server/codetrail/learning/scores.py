@@ -1,0 +1,25 @@
+from collections.abc import Iterable
+from datetime import date, datetime
+from typing import NamedTuple
+from uuid import UUID
+
+PASSING_SCORE = 60
+
+
+class ScoreRecord(NamedTuple):
+    unit_id: UUID
+    score: int
+    date: date
+    published_at: datetime
+
+
+def get_latest_scores(records: Iterable[ScoreRecord]) -> dict[UUID, ScoreRecord]:
+    """Return, by unit id, the record with the latest date and then the latest publish."""
+    oldest_first = sorted(records, key=lambda record: (record.date, record.published_at))
+    return {record.unit_id: record for record in oldest_first}
+
+
+def calculate_average_score(records: Iterable[ScoreRecord]) -> int | None:
+    """Return the mean of each unit's latest score, rounded down, or None without `records`."""
+    scores = [record.score for record in get_latest_scores(records).values()]
+    return sum(scores) // len(scores) if scores else None
