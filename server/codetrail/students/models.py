@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Self
 
 from django.db import models
@@ -135,3 +136,109 @@ class Consent(UUIDModel):
                 condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT} AND parent_id IS NULL",
             ),
         ]
+
+
+class InvitationDelivery(models.TextChoices):
+    UNSENT = "unsent"
+    QUEUED = "queued"
+    SENT = "sent"
+    REFUSED = "refused"
+
+
+class GuardianInvitation(UUIDModel):
+    """A guardian's e-mail address for one student, and the invite code that was sent to it."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="invitations")
+    email = EncryptedTextField()
+    email_hash = models.CharField(max_length=64, db_index=True)
+    # CASCADE, so that the address of a revoked code is not invited again.
+    invite_code = models.OneToOneField(
+        InviteCode, models.CASCADE, null=True, related_name="invitation"
+    )
+    delivery = models.CharField(
+        max_length=16, choices=InvitationDelivery, default=InvitationDelivery.UNSENT
+    )
+    queued_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                name="invitation_queue",
+                fields=["queued_at"],
+                condition=Q(delivery=InvitationDelivery.QUEUED),
+            )
+        ]
+        constraints = [
+            models.UniqueConstraint(
+                name="guardian_invitation_unique", fields=["student", "email_hash"]
+            ),
+            RowPolicy(
+                name="guardian_invitation_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
+
+
+class DeletionStatus(models.TextChoices):
+    PENDING = "pending"
+    DONE = "done"
+    REJECTED = "rejected"
+
+
+class DeletionRequest(UUIDModel):
+    """A request to delete the data of `student`, or the account of `parent` if `student` is null.
+
+    A request that is done has neither.
+    """
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="deletion_requests")
+    parent = models.ForeignKey(User, models.CASCADE, null=True, related_name="deletion_requests")
+    # CASCADE, because SET_NULL would turn a pending request into one for the parent's account.
+    student = models.ForeignKey(
+        Student, models.CASCADE, null=True, related_name="deletion_requests"
+    )
+    status = models.CharField(max_length=16, choices=DeletionStatus, default=DeletionStatus.PENDING)
+    rejection_reason = EncryptedTextField(default="")
+    # The address that the outcome is still to be sent to; null before closing and after sending.
+    outcome_email = EncryptedTextField(null=True)
+    created_at = models.DateTimeField(default=timezone.now)
+    due_on = models.DateField()
+    closed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="deletion_request_one_pending",
+                fields=["parent", "student"],
+                condition=Q(status=DeletionStatus.PENDING),
+                nulls_distinct=False,
+            ),
+            RowPolicy(
+                name="deletion_request_parent_read",
+                command="SELECT",
+                condition=f"parent_id = {USER_ID}",
+            ),
+            RowPolicy(
+                name="deletion_request_parent_insert",
+                command="INSERT",
+                condition=f"{IS_PARENT} AND {IS_OWN_ACADEMY} AND parent_id = {USER_ID}"
+                " AND status = 'pending' AND (student_id IS NULL OR student_id IN"
+                " (SELECT link.student_id FROM students_guardianlink AS link"
+                f" WHERE link.parent_id = {USER_ID}))",
+            ),
+            RowPolicy(
+                name="deletion_request_parent_delete",
+                command="DELETE",
+                condition=f"parent_id = {USER_ID} AND status = 'pending'",
+            ),
+            RowPolicy(
+                name="deletion_request_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
+            ),
+        ]
+
+    def count_days_left(self, *, today: date) -> int:
+        """Return 0 on the due date, and a negative number after it."""
+        return (self.due_on - today).days
