@@ -25,6 +25,28 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /academy:
+    put:
+      operationId: update_academy
+      tags:
+      - academy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcademySettings'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Academy'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /auth/code/request:
     post:
       operationId: request_email_code
@@ -70,6 +92,393 @@ paths:
       operationId: delete_session
       tags:
       - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /classes:
+    get:
+      operationId: list_classes
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CourseClass'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_class
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClass'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseClass'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /classes/{class_id}:
+    get:
+      operationId: get_class_detail
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClassDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: update_class
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClassInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseClass'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /classes/{class_id}/archive:
+    put:
+      operationId: archive_class
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: restore_class
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /classes/{class_id}/enrollable-students:
+    get:
+      operationId: list_enrollable_students
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClassStudent'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /classes/{class_id}/enrollments:
+    post:
+      operationId: enroll_students
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrollmentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClassEnrollment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /courses:
+    get:
+      operationId: list_courses
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CourseSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_course
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCourse'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /courses/{course_id}:
+    get:
+      operationId: get_course
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: update_course
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CourseInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /courses/{course_id}/archive:
+    put:
+      operationId: archive_course
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: restore_course
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /courses/{course_id}/unit-order:
+    put:
+      operationId: reorder_units
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnitOrder'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /courses/{course_id}/units:
+    post:
+      operationId: create_units
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewUnitList'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /enrollments/{enrollment_id}/end:
+    post:
+      operationId: end_enrollment
+      parameters:
+      - in: path
+        name: enrollment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enrollments
       security:
       - tokenAuth: []
       responses:
@@ -183,6 +592,147 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/staff-invitations:
+    get:
+      operationId: list_received_invitations
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReceivedInvitation'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/staff-invitations/{invitation_id}/accept:
+    post:
+      operationId: accept_staff_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/staff-invitations/{invitation_id}/decline:
+    post:
+      operationId: decline_staff_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /staff:
+    get:
+      operationId: get_staff_directory
+      tags:
+      - staff
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffDirectory'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /staff-invitations:
+    post:
+      operationId: invite_staff_member
+      tags:
+      - staff-invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffInvitationInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffInvitation'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /staff-invitations/{invitation_id}:
+    delete:
+      operationId: revoke_staff_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff-invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{user_id}:
+    patch:
+      operationId: update_staff_member
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffMemberInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /students:
@@ -450,6 +1000,72 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /units/{unit_id}:
+    put:
+      operationId: update_unit
+      parameters:
+      - in: path
+        name: unit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnitInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseUnit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /units/{unit_id}/archive:
+    put:
+      operationId: archive_unit
+      parameters:
+      - in: path
+        name: unit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: restore_unit
+      parameters:
+      - in: path
+        name: unit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Academy:
@@ -491,6 +1107,30 @@ components:
       required:
       - admin_name
       - name
+      - timezone
+    AcademySettings:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        timezone:
+          type: string
+        late_grace_min:
+          type: integer
+          maximum: 120
+          minimum: 0
+        phone_number:
+          oneOf:
+          - type: string
+            maxLength: 30
+            pattern: ^[+( ]*[0-9][0-9 ()./-]{2,}$
+          - type: string
+            maxLength: 0
+      required:
+      - late_grace_min
+      - name
+      - phone_number
       - timezone
     Account:
       type: object
@@ -554,6 +1194,103 @@ components:
       - consent_status
       - id
       - name
+    ClassDetail:
+      type: object
+      properties:
+        course_class:
+          $ref: '#/components/schemas/CourseClass'
+        next_lesson_starts_at:
+          type: string
+          format: date-time
+          nullable: true
+        enrollments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClassEnrollment'
+      required:
+      - course_class
+      - enrollments
+      - next_lesson_starts_at
+    ClassEnrollment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student:
+          $ref: '#/components/schemas/ClassStudent'
+        started_at:
+          type: string
+          format: date
+      required:
+      - id
+      - started_at
+      - student
+    ClassInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        teacher_id:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Monday is 1.
+          maxItems: 7
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+      required:
+      - end_time
+      - name
+      - start_time
+      - teacher_id
+      - weekdays
+    ClassStudent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        school_level:
+          enum:
+          - elementary
+          - middle
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+        birth_date:
+          type: string
+          format: date
+      required:
+      - birth_date
+      - id
+      - name
+      - school_level
+    ClassTeacher:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        is_active:
+          type: boolean
+      required:
+      - display_name
+      - id
+      - is_active
     ConsentInput:
       type: object
       properties:
@@ -567,6 +1304,171 @@ components:
       required:
       - guardian_name
       - text_version
+    Course:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        ordered:
+          type: boolean
+        archived:
+          type: boolean
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseUnit'
+          description: In `seq` order, including archived units.
+      required:
+      - archived
+      - id
+      - ordered
+      - title
+      - track
+      - units
+    CourseClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        course_id:
+          type: string
+          format: uuid
+        course_title:
+          type: string
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        teacher:
+          allOf:
+          - $ref: '#/components/schemas/ClassTeacher'
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: Monday is 1.
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+        archived:
+          type: boolean
+        student_count:
+          type: integer
+      required:
+      - archived
+      - course_id
+      - course_title
+      - end_time
+      - id
+      - name
+      - start_time
+      - student_count
+      - teacher
+      - track
+      - weekdays
+    CourseInput:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        ordered:
+          type: boolean
+      required:
+      - ordered
+      - title
+      - track
+    CourseSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        ordered:
+          type: boolean
+        archived:
+          type: boolean
+        unit_count:
+          type: integer
+        class_count:
+          type: integer
+      required:
+      - archived
+      - class_count
+      - id
+      - ordered
+      - title
+      - track
+      - unit_count
+    CourseUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+        title:
+          type: string
+        material_url:
+          type: string
+          nullable: true
+        archived:
+          type: boolean
+      required:
+      - archived
+      - id
+      - material_url
+      - seq
+      - title
     DisplayNameInput:
       type: object
       properties:
@@ -597,6 +1499,21 @@ components:
       required:
       - code
       - email
+    EnrollmentInput:
+      type: object
+      properties:
+        student_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        started_at:
+          type: string
+          format: date
+          description: Defaults to today.
+      required:
+      - student_ids
     InviteCode:
       type: object
       properties:
@@ -632,6 +1549,69 @@ components:
       required:
       - code
       - relation
+    NewClass:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        teacher_id:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Monday is 1.
+          maxItems: 7
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+        id:
+          type: string
+          format: uuid
+        course_id:
+          type: string
+          format: uuid
+      required:
+      - course_id
+      - end_time
+      - id
+      - name
+      - start_time
+      - teacher_id
+      - weekdays
+    NewCourse:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        ordered:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - ordered
+      - title
+      - track
     NewStudent:
       type: object
       properties:
@@ -660,6 +1640,34 @@ components:
       - id
       - name
       - school_level
+    NewUnit:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        material_url:
+          type: string
+          nullable: true
+          format: uri
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - material_url
+      - title
+    NewUnitList:
+      type: object
+      properties:
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewUnit'
+          maxItems: 200
+      required:
+      - units
     PaperConsentInput:
       type: object
       properties:
@@ -672,6 +1680,24 @@ components:
       required:
       - guardian_name
       - signed_on
+    ReceivedInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        academy_name:
+          type: string
+        role:
+          enum:
+          - teacher
+          - admin
+          type: string
+          x-spec-enum-id: c0fb7517bd23efb9
+      required:
+      - academy_name
+      - id
+      - role
     Session:
       type: object
       properties:
@@ -679,6 +1705,102 @@ components:
           type: string
       required:
       - token
+    StaffDirectory:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffInvitation'
+      required:
+      - invitations
+      - members
+    StaffInvitation:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        display_name:
+          type: string
+          maxLength: 100
+        role:
+          enum:
+          - teacher
+          - admin
+          type: string
+          x-spec-enum-id: c0fb7517bd23efb9
+        id:
+          type: string
+          format: uuid
+        is_expired:
+          type: boolean
+      required:
+      - display_name
+      - email
+      - id
+      - is_expired
+      - role
+    StaffInvitationInput:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        display_name:
+          type: string
+          maxLength: 100
+        role:
+          enum:
+          - teacher
+          - admin
+          type: string
+          x-spec-enum-id: c0fb7517bd23efb9
+      required:
+      - display_name
+      - email
+      - role
+    StaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        display_name:
+          type: string
+        role:
+          enum:
+          - teacher
+          - admin
+          type: string
+          x-spec-enum-id: c0fb7517bd23efb9
+        is_active:
+          type: boolean
+      required:
+      - display_name
+      - email
+      - id
+      - is_active
+      - role
+    StaffMemberInput:
+      type: object
+      properties:
+        role:
+          enum:
+          - teacher
+          - admin
+          type: string
+          x-spec-enum-id: c0fb7517bd23efb9
+        is_active:
+          type: boolean
     Student:
       type: object
       properties:
@@ -893,6 +2015,31 @@ components:
       - is_consent_missing
       - is_invited
       - name
+    UnitInput:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        material_url:
+          type: string
+          nullable: true
+          format: uri
+          maxLength: 2000
+      required:
+      - material_url
+      - title
+    UnitOrder:
+      type: object
+      properties:
+        unit_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - unit_ids
     ErrorBody:
       type: object
       properties:

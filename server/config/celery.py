@@ -9,6 +9,10 @@ celery_app = Celery("codetrail")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
 celery_app.conf.beat_schedule = {
+    "generate-upcoming-lessons": {
+        "task": "codetrail.courses.tasks.generate_upcoming_lessons",
+        "schedule": crontab(minute="20"),
+    },
     "delete-expired-credentials": {
         "task": "codetrail.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute="5"),

@@ -29,3 +29,8 @@ class DeactivatedAccountError(UnauthenticatedError):
 class AlreadyMemberError(ConflictError):
     code = "already_member"
     message = "This account already belongs to an academy."
+
+
+class LastAdminError(ConflictError):
+    code = "last_admin"
+    message = "The academy needs at least one admin. Make someone else an admin first."

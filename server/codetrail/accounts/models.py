@@ -145,3 +145,27 @@ class EmailCode(models.Model):
 
     class Meta:
         constraints = [RowPolicy(name="email_code_deny", command="ALL", condition=NO_ROWS)]
+
+
+class StaffInvitation(UUIDModel):
+    """Changes no account until the owner of `email` signs in and accepts."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="staff_invitations")
+    email = models.EmailField(db_index=True)
+    display_name = models.CharField(max_length=MAX_NAME_LENGTH)
+    role = models.CharField(max_length=16, choices=Role)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="staff_invitation_unique", fields=["academy", "email"]),
+            RowPolicy(
+                name="staff_invitation_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
+            ),
+        ]
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= timezone.now()

@@ -16,6 +16,7 @@ from codetrail.core.policy_conditions import (
     IS_VISIBLE_STUDENT,
 )
 from codetrail.core.row_security import build_row_policies
+from codetrail.courses.limits import MAX_URL_LENGTH
 from codetrail.students.models import Student
 
 
@@ -46,7 +47,7 @@ class Unit(UUIDModel):
     # A course's unarchived units are numbered from 1 without gaps.
     seq = models.PositiveSmallIntegerField()
     title = models.CharField(max_length=MAX_NAME_LENGTH)
-    material_url = models.URLField(max_length=2000, null=True)
+    material_url = models.URLField(max_length=MAX_URL_LENGTH, null=True)
     archived = models.BooleanField(default=False)
 
     class Meta:
@@ -66,6 +67,8 @@ class CourseClass(UUIDModel):
     start_time = models.TimeField()
     end_time = models.TimeField()
     archived = models.BooleanField(default=False)
+    # The last date for which lessons were generated from the schedule.
+    lessons_generated_until = models.DateField(null=True)
 
     class Meta:
         constraints = build_row_policies("course_class", rows=IS_OWN_ACADEMY, writers=IS_ADMIN)

@@ -2,6 +2,8 @@ from datetime import time, timedelta
 
 from codetrail.accounts.models import Academy
 from codetrail.courses.models import Course, CourseClass, Track, Unit
+from codetrail.courses.services.lessons import generate_lessons
+from dev.seed.academy import HISTORY_DURATION
 from dev.seed.curricula import CURRICULA
 
 CLASS_DURATION_HOURS = 2
@@ -40,7 +42,7 @@ def _seed_classes(*, academy: Academy) -> None:
     current_hour = min(max(now.hour, 10), 19)
     for name, track, teacher_name, day_offsets, hour_offset in CLASSES:
         start_hour = current_hour + hour_offset
-        CourseClass.objects.create(
+        course_class = CourseClass.objects.create(
             academy=academy,
             course=academy.courses.get(track=track),
             name=name,
@@ -48,4 +50,6 @@ def _seed_classes(*, academy: Academy) -> None:
             weekdays=sorted((now + timedelta(days=offset)).isoweekday() for offset in day_offsets),
             start_time=time(start_hour),
             end_time=time(start_hour + CLASS_DURATION_HOURS),
+            lessons_generated_until=(now - HISTORY_DURATION).date(),
         )
+        generate_lessons(course_class=course_class)

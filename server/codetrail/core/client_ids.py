@@ -1,0 +1,24 @@
+"""Idempotent creation of rows whose id the app generates."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from django.db import IntegrityError
+from django.db.models import Model, QuerySet
+
+from codetrail.core.errors import ConflictError
+
+_Model = TypeVar("_Model", bound=Model)
+
+
+def get_or_create_by_id(
+    queryset: QuerySet[_Model], *, id: UUID, **values: object
+) -> tuple[_Model, bool]:
+    """Return the row of `queryset` with `id`, created from `values` if missing, and `is_created`.
+
+    Raises ConflictError if `id` belongs to a row that `queryset` or row security excludes.
+    """
+    try:
+        return queryset.get_or_create(id=id, defaults=values)
+    except IntegrityError as error:
+        raise ConflictError from error

@@ -1,0 +1,70 @@
+from django.core.validators import URLValidator
+from rest_framework import serializers
+
+from codetrail.core.serializers import NameField
+from codetrail.courses.errors import UnitLimitError
+from codetrail.courses.limits import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH
+from codetrail.courses.models import Track
+
+validate_material_url = URLValidator(
+    schemes=["http", "https"], message="Enter a link that starts with http:// or https://."
+)
+
+
+class CourseUnitSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    seq = serializers.IntegerField()
+    title = serializers.CharField()
+    material_url = serializers.CharField(allow_null=True)
+    archived = serializers.BooleanField()
+
+
+class BaseCourseSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    track = serializers.ChoiceField(Track.choices)
+    ordered = serializers.BooleanField()
+    archived = serializers.BooleanField()
+
+
+class CourseSummarySerializer(BaseCourseSerializer):
+    unit_count = serializers.IntegerField()
+    class_count = serializers.IntegerField()
+
+
+class CourseSerializer(BaseCourseSerializer):
+    units = CourseUnitSerializer(many=True, help_text="In `seq` order, including archived units.")
+
+
+class CourseInputSerializer(serializers.Serializer):
+    title = NameField()
+    track = serializers.ChoiceField(Track.choices)
+    ordered = serializers.BooleanField()
+
+
+class NewCourseSerializer(CourseInputSerializer):
+    id = serializers.UUIDField()
+
+
+class UnitInputSerializer(serializers.Serializer):
+    title = NameField()
+    material_url = serializers.CharField(
+        max_length=MAX_URL_LENGTH, allow_null=True, validators=[validate_material_url]
+    )
+
+
+class NewUnitSerializer(UnitInputSerializer):
+    id = serializers.UUIDField()
+
+
+class NewUnitListSerializer(serializers.Serializer):
+    units = serializers.ListField(
+        child=NewUnitSerializer(),
+        allow_empty=False,
+        max_length=MAX_UNITS_PER_COURSE,
+        error_messages={"max_length": UnitLimitError.message},
+    )
+
+
+class UnitOrderSerializer(serializers.Serializer):
+    unit_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_UNITS_PER_COURSE)

@@ -1,0 +1,50 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+
+from codetrail.accounts.models import Academy
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.courses.errors import CourseInUseError
+from codetrail.courses.models import Course
+
+
+@transaction.atomic
+def create_course(*, academy: Academy, id: UUID, title: str, track: str, ordered: bool) -> Course:
+    course, is_created = get_or_create_by_id(
+        academy.courses.all(), id=id, academy=academy, title=title, track=track, ordered=ordered
+    )
+    if is_created:
+        return course
+    return update_course(course_id=id, title=title, track=track, ordered=ordered)
+
+
+@transaction.atomic
+def update_course(*, course_id: UUID, title: str, track: str, ordered: bool) -> Course:
+    course = lock_course(course_id=course_id)
+    course.title = title
+    course.track = track
+    course.ordered = ordered
+    course.save()
+    return course
+
+
+@transaction.atomic
+def archive_course(*, course_id: UUID) -> None:
+    course = lock_course(course_id=course_id)
+    if course.classes.filter(archived=False).exists():
+        raise CourseInUseError
+    course.archived = True
+    course.save()
+
+
+@transaction.atomic
+def restore_course(*, course_id: UUID) -> None:
+    course = lock_course(course_id=course_id)
+    course.archived = False
+    course.save()
+
+
+def lock_course(*, course_id: UUID) -> Course:
+    """Load the course under a row lock, which serializes changes to it and to its unit order."""
+    return get_object_or_404(Course.objects.select_for_update(no_key=True), id=course_id)

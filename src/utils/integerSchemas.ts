@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import { formatNumber } from "./text";
+
+/** Typed text as an integer from `min` to `max`, or null if it is blank. Nothing is clamped. */
+export function createOptionalIntegerSchema(min: number, max: number, message?: string) {
+  const isInRange = (text: string) =>
+    /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
+  return z
+    .string()
+    .normalize("NFKC")
+    .trim()
+    .refine((text) => text === "" || isInRange(text), message ?? getRangeMessage(min, max))
+    .transform((text) => (text === "" ? null : Number(text)));
+}
+
+export function createIntegerSchema(min: number, max: number, message?: string) {
+  const requiredSchema = z.number(message ?? getRangeMessage(min, max));
+  return createOptionalIntegerSchema(min, max, message).pipe(requiredSchema);
+}
+
+function getRangeMessage(min: number, max: number): string {
+  return `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+}

@@ -1,0 +1,33 @@
+import { formatTimeOfDay } from "./dates";
+import { joinDetails } from "./text";
+
+export const WEEKDAYS = [
+  { isoWeekday: 1, name: "Monday", shortName: "Mon" },
+  { isoWeekday: 2, name: "Tuesday", shortName: "Tue" },
+  { isoWeekday: 3, name: "Wednesday", shortName: "Wed" },
+  { isoWeekday: 4, name: "Thursday", shortName: "Thu" },
+  { isoWeekday: 5, name: "Friday", shortName: "Fri" },
+  { isoWeekday: 6, name: "Saturday", shortName: "Sat" },
+  { isoWeekday: 7, name: "Sunday", shortName: "Sun" },
+];
+
+interface Schedule {
+  weekdays: number[];
+  start_time: string;
+  end_time: string;
+}
+
+/** Returns, for example, "Mon, Wed · 16:00–18:00". */
+export function formatSchedule(schedule: Schedule): string {
+  const timeRange = `${formatTimeOfDay(schedule.start_time)}–${formatTimeOfDay(schedule.end_time)}`;
+  return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
+}
+
+function formatWeekdays(isoWeekdays: number[]): string {
+  if (isoWeekdays.length === WEEKDAYS.length) {
+    return "Every day";
+  }
+  return WEEKDAYS.filter(({ isoWeekday }) => isoWeekdays.includes(isoWeekday))
+    .map(({ shortName }) => shortName)
+    .join(", ");
+}
