@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { usePendingConsentPrompt } from "@/hooks/family";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
 import { GradingScreen } from "@/screens/grading/GradingScreen";
@@ -22,6 +23,7 @@ const navigatorProps = {
 };
 
 export function ParentTabs() {
+  usePendingConsentPrompt();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -37,7 +37,7 @@ export async function startSession(
   await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
   await secureStorage.setItem(TOKEN_ITEM, token);
   openEncryptedStorage(cipher, encryptionKey);
-  useSessionStore.setState({ token });
+  useSessionStore.setState({ token, isNewSession: true });
 }
 
 export async function endSession({ secureStorage, sharing }: SessionAdapters): Promise<void> {

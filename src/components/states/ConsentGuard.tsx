@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { Fragment, type ReactNode } from "react";
 
 import { ChildScreen } from "@/components/layout/ChildScreen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Button } from "@/components/ui/Button";
 import { useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { getFirstName } from "@/utils/text";
@@ -29,21 +31,32 @@ export function ConsentGuard({ title, children }: ConsentGuardProps) {
 }
 
 function NoConsentState({ child }: { child: Child }) {
+  const navigation = useNavigation();
   return (
     <EmptyState
       icon="shield-lock-outline"
       title={`${getFirstName(child.name)}’s data is hidden`}
       message="We show progress, attendance and feedback only with your consent."
+      action={
+        <Button
+          label="Review consent"
+          onPress={() => navigation.navigate("Consent", { studentId: child.id })}
+        />
+      }
     />
   );
 }
 
 function NoChildState() {
+  const navigation = useNavigation();
   return (
     <EmptyState
       icon="account-child-outline"
       title="No child linked"
       message="Enter the invite code from your academy to follow your child."
+      action={
+        <Button label="Enter invite code" onPress={() => navigation.navigate("InviteCode")} />
+      }
     />
   );
 }

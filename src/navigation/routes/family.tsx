@@ -1,3 +1,16 @@
-export type FamilyRoutes = Record<never, never>;
+import { ConsentScreen } from "@/screens/family/ConsentScreen";
+import { InviteCodeScreen } from "@/screens/family/InviteCodeScreen";
 
-export const familyRoutes = <></>;
+import { Stack } from "../stack";
+
+export type FamilyRoutes = {
+  InviteCode: undefined;
+  Consent: { studentId: string };
+};
+
+export const familyRoutes = (
+  <>
+    <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
+    <Stack.Screen name="Consent" component={ConsentScreen} />
+  </>
+);

@@ -22,6 +22,11 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
             Your academy gives each guardian an 8-character invite code. Ask the front desk if you
             don’t have one.
           </Text>
+          <Button
+            label="Enter invite code"
+            icon="ticket-confirmation-outline"
+            onPress={() => navigation.navigate("InviteCode")}
+          />
         </HeroSurface>
         <Card>
           <Text variant="overline" color="accent">

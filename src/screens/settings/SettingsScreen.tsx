@@ -1,24 +1,41 @@
+import Constants from "expo-constants";
+
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SignOutButton } from "@/components/ui/SignOutButton";
-import { useAccount } from "@/hooks/account";
+import { Text } from "@/components/ui/Text";
+import { useAccount, useAccountQuery } from "@/hooks/account";
+import type { StackScreenProps } from "@/navigation/stack";
 
-export function SettingsScreen() {
+import { ChildrenSection } from "./ChildrenSection";
+
+export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
   const account = useAccount();
+  const { dataUpdatedAt } = useAccountQuery();
   return (
     <Screen overline={account.academy?.name} title="Settings">
       <ScrollBody>
+        <OfflineBanner updatedAt={dataUpdatedAt} />
         <ListCard>
           <ListRow
-            leading={<Avatar name={account.display_name || account.email} />}
-            title={account.display_name || "Your account"}
+            leading={<Avatar name={account.display_name || account.email} size={40} />}
+            title={account.display_name || "Add your name"}
             description={account.email}
+            trailing={<Icon name="pencil-outline" color="textSecondary" />}
+            requiresConnection
+            onPress={() => navigation.navigate("DisplayName")}
           />
         </ListCard>
+        {account.role === "parent" && <ChildrenSection />}
         <SignOutButton />
+        <Text variant="caption" color="textSecondary" isCentered>
+          Codetrail {Constants.expoConfig?.version}
+        </Text>
       </ScrollBody>
     </Screen>
   );

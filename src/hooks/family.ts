@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import * as api from "@/services/generated/api";
+import type { Child, ConsentInput, InviteCodeRedemption } from "@/services/generated/api.schemas";
+import { selectChild, useSessionStore } from "@/state/sessionStore";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { useAccount } from "./account";
+import { performWrite, useActionMutation } from "./mutations";
+
+/** Links the code's child to the account and selects that child. */
+export async function redeemInviteCode(redemption: InviteCodeRedemption): Promise<Child> {
+  const child = await performWrite(api.redeemInviteCode(redemption));
+  selectChild(child.id);
+  return child;
+}
+
+export function grantConsent(studentId: string, input: ConsentInput): Promise<void> {
+  return performWrite(api.grantConsent(studentId, input));
+}
+
+export function useWithdrawConsent(studentId: string) {
+  return useActionMutation(
+    () => api.withdrawConsent(studentId),
+    () => showSnackbar("You have withdrawn your consent."),
+  );
+}
+
+/**
+ * Opens Consent once, on mount, for a child whose consent is pending. A restart opens it only if
+ * there is nothing else to show, so a parent who declined for one child is not asked every time.
+ */
+export function usePendingConsentPrompt(): void {
+  const navigation = useNavigation();
+  const { children } = useAccount();
+  const isNewSession = useSessionStore((state) => state.isNewSession);
+  const hasVisibleChild = children.some((child) => child.consent_status === "active");
+  const pendingChild = children.find((child) => child.consent_status === "pending");
+  const [studentId] = useState(isNewSession || !hasVisibleChild ? pendingChild?.id : undefined);
+
+  useEffect(() => {
+    if (studentId !== undefined) {
+      navigation.navigate("Consent", { studentId });
+    }
+  }, [navigation, studentId]);
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { CheckboxField } from "@/components/forms/CheckboxField";
+import { FormBanner } from "@/components/forms/FormBanner";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import { useAccount } from "@/hooks/account";
+import { grantConsent } from "@/hooks/family";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { Child } from "@/services/generated/api.schemas";
+import { createNameSchema } from "@/utils/schemas";
+import { getFirstName } from "@/utils/text";
+
+import { CONSENT_TEXT_VERSION, ConsentTerms } from "./ConsentTerms";
+
+const SELF_CONSENT_AGE = 14;
+
+const consentSchema = z.object({
+  guardian_name: createNameSchema("Enter your full name."),
+  isAgreed: z.boolean().refine((isAgreed) => isAgreed, "Tick the box to agree."),
+});
+
+export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
+  const child = useAccount().children.find(({ id }) => id === route.params.studentId);
+  if (child !== undefined) {
+    return <ConsentForm key={child.id} child={child} />;
+  }
+  return (
+    <Screen title="Your consent">
+      <ScrollBody>
+        <EmptyState
+          icon="link-variant-off"
+          title="This child is not linked"
+          message="Ask your academy for a new invite code."
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function ConsentForm({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const firstName = getFirstName(child.name);
+  const form = useApiForm({
+    schema: consentSchema,
+    defaultValues: { guardian_name: account.display_name, isAgreed: false },
+    async onSubmit({ guardian_name }) {
+      await grantConsent(child.id, { guardian_name, text_version: CONSENT_TEXT_VERSION });
+      navigation.goBack();
+    },
+  });
+  const footer = (
+    <>
+      <FormBanner form={form} />
+      <Row>
+        <Button
+          label="Decline"
+          variant="secondary"
+          style={styles.decline}
+          onPress={() => navigation.goBack()}
+        />
+        <SubmitButton form={form} label="Agree" style={styles.agree} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen overline={account.academy?.name} title="Your consent" footer={footer}>
+      <ScrollBody>
+        <ListCard>
+          <ListRow
+            leading={<Avatar name={child.name} />}
+            title={`${child.name}, age ${child.age}`}
+            description={
+              child.age < SELF_CONSENT_AGE
+                ? `Under ${SELF_CONSENT_AGE}, so a legal guardian must agree.`
+                : `Agree to see ${firstName}’s data in the app.`
+            }
+          />
+        </ListCard>
+        <ConsentTerms firstName={firstName} />
+        <TextField
+          control={form.control}
+          name="guardian_name"
+          label="Guardian’s full name"
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+        />
+        <CheckboxField
+          control={form.control}
+          name="isAgreed"
+          label={`I am ${firstName}’s legal guardian and I agree.`}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  decline: { flexGrow: 1 },
+  agree: { flexGrow: 4 },
+});

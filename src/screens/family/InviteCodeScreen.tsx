@@ -1,0 +1,63 @@
+import { z } from "zod";
+
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { CodeField } from "@/components/forms/CodeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useAccount } from "@/hooks/account";
+import { redeemInviteCode } from "@/hooks/family";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import { createCodeSchema } from "@/utils/schemas";
+
+const RELATIONS = ["Mother", "Father", "Grandparent", "Other guardian"];
+
+const redemptionSchema = z.object({
+  code: createCodeSchema(8, "Enter the 8 characters of your code."),
+  relation: z.string().min(1, "Choose your relation to the child."),
+});
+
+export function InviteCodeScreen({ navigation }: StackScreenProps<"InviteCode">) {
+  const { role } = useAccount();
+  const form = useApiForm({
+    schema: redemptionSchema,
+    defaultValues: { code: "", relation: "" },
+    async onSubmit(values) {
+      const child = await redeemInviteCode(values);
+      // For a new account, the parent tabs replace this screen and open Consent themselves.
+      if (role === "parent") {
+        navigation.replace("Consent", { studentId: child.id });
+      }
+    },
+  });
+
+  return (
+    <FormScreen overline="Invite code" title="Add a child" form={form} submitLabel="Continue">
+      <Card>
+        <CodeField
+          control={form.control}
+          name="code"
+          label="Invite code"
+          hint="8 letters and digits, from your academy."
+          autoComplete="off"
+          keyboardType="ascii-capable"
+        />
+        <ChoiceField
+          control={form.control}
+          name="relation"
+          label="You are the child’s"
+          options={RELATIONS.map((relation) => ({ value: relation, label: relation }))}
+        />
+      </Card>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="ticket-confirmation-outline" />}
+          title="One code for each guardian"
+          description="A code works once and expires after 14 days. The front desk can give you a new one."
+        />
+      </ListCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { ConsentPill } from "@/components/ui/ConsentPill";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAccount } from "@/hooks/account";
+import { useWithdrawConsent } from "@/hooks/family";
+import type { Child } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { getFirstName } from "@/utils/text";
+
+export function ChildrenSection() {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const addButton = (
+    <Button
+      label="Add a child"
+      icon="plus"
+      variant="text"
+      isCompact
+      requiresConnection
+      onPress={() => navigation.navigate("InviteCode")}
+    />
+  );
+  return (
+    <>
+      <SectionHeading title="Children" action={addButton} />
+      {account.children.map((child) => (
+        <ChildCard key={child.id} child={child} />
+      ))}
+    </>
+  );
+}
+
+function ChildCard({ child }: { child: Child }) {
+  const hasConsent = child.consent_status === "active";
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar name={child.name} size={40} />}
+        title={child.name}
+        badge={<ConsentPill status={child.consent_status} />}
+      />
+      {hasConsent ? <WithdrawConsentRow child={child} /> : <ReviewConsentRow child={child} />}
+    </ListCard>
+  );
+}
+
+function ReviewConsentRow({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon="shield-check-outline" />}
+      title="Review consent"
+      aria-label={`Review consent for ${child.name}`}
+      onPress={() => navigation.navigate("Consent", { studentId: child.id })}
+    />
+  );
+}
+
+function WithdrawConsentRow({ child }: { child: Child }) {
+  const withdrawal = useWithdrawConsent(child.id);
+  const firstName = getFirstName(child.name);
+
+  function confirmWithdrawal() {
+    requestConfirmation({
+      title: `Withdraw consent for ${firstName}?`,
+      message: `You will no longer see ${firstName}’s data or get alerts. Any paper consent ends too. Nothing is deleted, and you can agree again later.`,
+      confirmLabel: "Withdraw consent",
+      isDestructive: true,
+      onConfirm: withdrawal.mutate,
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="shield-off-outline" tone="error" />}
+      title="Withdraw consent"
+      aria-label={`Withdraw consent for ${child.name}`}
+      trailing={null}
+      requiresConnection
+      disabled={withdrawal.isPending}
+      onPress={confirmWithdrawal}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { useAccount } from "@/hooks/account";
+import { useApiForm } from "@/hooks/forms";
+import { updateDisplayName } from "@/hooks/settings";
+import type { StackScreenProps } from "@/navigation/stack";
+import { showSnackbar } from "@/state/snackbarStore";
+import { createNameSchema } from "@/utils/schemas";
+
+const displayNameSchema = z.object({ display_name: createNameSchema("Enter your name.") });
+
+export function DisplayNameScreen({ navigation }: StackScreenProps<"DisplayName">) {
+  const account = useAccount();
+  const form = useApiForm({
+    schema: displayNameSchema,
+    defaultValues: { display_name: account.display_name },
+    async onSubmit(values) {
+      await updateDisplayName(values);
+      navigation.goBack();
+      showSnackbar("Name saved");
+    },
+  });
+
+  return (
+    <FormScreen overline="Settings" title="Your name" form={form} submitLabel="Save">
+      <Card>
+        <TextField
+          control={form.control}
+          name="display_name"
+          label="Name"
+          hint={
+            account.role === "parent"
+              ? "Only the academy’s staff see this name."
+              : "Parents and staff at your academy see this name."
+          }
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
