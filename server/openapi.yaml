@@ -885,6 +885,34 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/attendance:
+    get:
+      operationId: get_attendance_month
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceMonth'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/consent:
     post:
       operationId: grant_consent
@@ -1172,6 +1200,116 @@ components:
       - id
       - role
       - server_time
+    AttendanceDay:
+      type: object
+      properties:
+        lesson_id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        date:
+          type: string
+          format: date
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        phase:
+          enum:
+          - upcoming
+          - running
+          - ended
+          type: string
+          x-spec-enum-id: 5a64533830149f7f
+        is_cancelled:
+          type: boolean
+        status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          - null
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+        arrived_at:
+          type: string
+          format: date-time
+          nullable: true
+        left_at:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+      required:
+      - arrived_at
+      - class_id
+      - class_name
+      - date
+      - ends_at
+      - is_cancelled
+      - left_at
+      - lesson_id
+      - note
+      - phase
+      - starts_at
+      - status
+    AttendanceMonth:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        summary:
+          $ref: '#/components/schemas/AttendanceSummary'
+        trend:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthlyRate'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - days
+      - month
+      - summary
+      - trend
+    AttendanceSummary:
+      type: object
+      properties:
+        present_count:
+          type: integer
+        late_count:
+          type: integer
+        absent_count:
+          type: integer
+        excused_count:
+          type: integer
+        attended_count:
+          type: integer
+        expected_count:
+          type: integer
+        rate:
+          type: integer
+          nullable: true
+      required:
+      - absent_count
+      - attended_count
+      - excused_count
+      - expected_count
+      - late_count
+      - present_count
+      - rate
     Child:
       type: object
       properties:
@@ -1549,6 +1687,18 @@ components:
       required:
       - code
       - relation
+    MonthlyRate:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        rate:
+          type: integer
+          nullable: true
+      required:
+      - month
+      - rate
     NewClass:
       type: object
       properties:

@@ -1,8 +1,11 @@
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import date
 
+from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.percentages import calculate_percent
 
 
 @dataclass(frozen=True)
@@ -14,7 +17,6 @@ class AttendanceSummary:
     # The numerator and the denominator of `rate`.
     attended_count: int
     expected_count: int
-    # A percentage, rounded down. None if `expected_count` is 0.
     rate: int | None
 
 
@@ -30,5 +32,14 @@ def summarize_statuses(statuses: Iterable[str | None]) -> AttendanceSummary:
         excused_count=counts[AttendanceStatus.EXCUSED],
         attended_count=attended_count,
         expected_count=expected_count,
-        rate=100 * attended_count // expected_count if expected_count else None,
+        rate=calculate_percent(part=attended_count, total=expected_count),
     )
+
+
+def summarize_month(days: Iterable[AttendanceDay], *, month: date) -> AttendanceSummary:
+    month_days = filter_days_in_month(days, month=month)
+    return summarize_statuses(day.status for day in month_days if not day.is_cancelled)
+
+
+def filter_days_in_month(days: Iterable[AttendanceDay], *, month: date) -> list[AttendanceDay]:
+    return [day for day in days if day.date.replace(day=1) == month]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.attendance.views import student_attendance
+
+urlpatterns = [
+    path("students/<uuid:student_id>/attendance", student_attendance.AttendanceMonthView.as_view()),
+]

@@ -1,0 +1,72 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+from uuid import UUID
+
+from codetrail.accounts.models import User
+from codetrail.attendance.days import AttendanceDay
+from codetrail.attendance.models import AbsenceReport, AttendanceStatus
+from codetrail.attendance.rates import AttendanceSummary, filter_days_in_month, summarize_month
+from codetrail.attendance.selectors.days import list_attendance_days
+from codetrail.core.months import add_months, get_month_end
+
+TREND_MONTH_COUNT = 6
+MISSED_STATUSES = (AttendanceStatus.ABSENT, AttendanceStatus.EXCUSED)
+
+
+@dataclass(frozen=True)
+class MonthlyRate:
+    month: date
+    rate: int | None
+
+
+@dataclass(frozen=True)
+class AttendanceMonth:
+    month: date
+    summary: AttendanceSummary
+    # Oldest first, ending with `month`.
+    trend: list[MonthlyRate]
+    # The recorded and the cancelled lessons, newest first.
+    days: list[AttendanceDay]
+
+
+def get_monthly_summaries(
+    *, student_id: UUID, months: Sequence[date]
+) -> dict[date, AttendanceSummary]:
+    days = list_attendance_days(
+        student_id=student_id, start_date=min(months), end_date=get_month_end(max(months))
+    )
+    return {month: summarize_month(days, month=month) for month in months}
+
+
+def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> AttendanceMonth:
+    trend_months = [add_months(month, -offset) for offset in reversed(range(TREND_MONTH_COUNT))]
+    days = list_attendance_days(
+        student_id=student_id, start_date=trend_months[0], end_date=get_month_end(month)
+    )
+    month_days = filter_days_in_month(reversed(days), month=month)
+    listed_days = [day for day in month_days if day.status or day.is_cancelled]
+    return AttendanceMonth(
+        month=month,
+        summary=summarize_month(days, month=month),
+        trend=[
+            MonthlyRate(trend_month, summarize_month(days, month=trend_month).rate)
+            for trend_month in trend_months
+        ],
+        days=_add_reported_reasons(listed_days, student_id=student_id, parent=viewer),
+    )
+
+
+def _add_reported_reasons(
+    days: list[AttendanceDay], *, student_id: UUID, parent: User
+) -> list[AttendanceDay]:
+    """Use the reason that `parent` reported as the note of a missed day that has none.
+
+    The reason is not copied into the attendance row, which the other guardians can read.
+    """
+    lesson_ids = [day.lesson_id for day in days if day.status in MISSED_STATUSES and not day.note]
+    if not lesson_ids:
+        return days
+    reports = AbsenceReport.objects.filter(parent=parent, student=student_id, lesson__in=lesson_ids)
+    reasons = dict(reports.values_list("lesson", "reason"))
+    return [replace(day, note=reasons.get(day.lesson_id, day.note)) for day in days]

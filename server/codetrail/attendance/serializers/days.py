@@ -1,0 +1,47 @@
+from rest_framework import serializers
+
+from codetrail.attendance.days import LessonPhase
+from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.months import MonthField
+
+
+class AttendanceDaySerializer(serializers.Serializer):
+    lesson_id = serializers.UUIDField()
+    class_id = serializers.UUIDField()
+    class_name = serializers.CharField()
+    date = serializers.DateField()
+    starts_at = serializers.DateTimeField()
+    ends_at = serializers.DateTimeField()
+    phase = serializers.ChoiceField(LessonPhase.choices)
+    is_cancelled = serializers.BooleanField()
+    status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
+    arrived_at = serializers.DateTimeField(allow_null=True)
+    left_at = serializers.DateTimeField(allow_null=True)
+    note = serializers.CharField(allow_null=True, allow_blank=True)
+
+
+class CurrentStatusSerializer(serializers.Serializer):
+    today = AttendanceDaySerializer(allow_null=True)
+    next_lesson = AttendanceDaySerializer(allow_null=True)
+
+
+class AttendanceSummarySerializer(serializers.Serializer):
+    present_count = serializers.IntegerField()
+    late_count = serializers.IntegerField()
+    absent_count = serializers.IntegerField()
+    excused_count = serializers.IntegerField()
+    attended_count = serializers.IntegerField()
+    expected_count = serializers.IntegerField()
+    rate = serializers.IntegerField(allow_null=True)
+
+
+class MonthlyRateSerializer(serializers.Serializer):
+    month = MonthField()
+    rate = serializers.IntegerField(allow_null=True)
+
+
+class AttendanceMonthSerializer(serializers.Serializer):
+    month = MonthField()
+    summary = AttendanceSummarySerializer()
+    trend = MonthlyRateSerializer(many=True)
+    days = AttendanceDaySerializer(many=True)

@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { useToday } from "@/hooks/academyTime";
+import { radii } from "@/theme";
+
+import { type CurrentStatus, describeCurrentStatus } from "./currentStatusText";
+
+/** Home's top card: where the child is today, or else the next lesson. */
+export function CurrentStatusCard({ status }: { status: CurrentStatus }) {
+  const today = useToday();
+  const { icon, tone, title, description, isLive } = describeCurrentStatus(status, today);
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <ListRow
+        title={title}
+        description={description}
+        leading={<IconTile icon={icon} tone={tone} />}
+        trailing={isLive && <Pill label="Live" tone="success" />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingHorizontal: 14, borderRadius: radii.tile },
+});
