@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import * as api from "@/services/generated/api";
-import type { NewStudent } from "@/services/generated/api.schemas";
+import type { NewClass, NewStudent } from "@/services/generated/api.schemas";
 
-import { createSession, type Session } from "./accounts";
+import { createAdminSession, createSession, type Session } from "./accounts";
 import { getAcademyDate } from "./clock";
+import { createClass, createCourse, createTeacherSession } from "./courses";
 
 export const TEN_YEAR_OLD_BIRTH_DATE = getAcademyDate(-3800);
 
@@ -42,4 +43,19 @@ export async function createConsentedParent(admin: Session, ...studentIds: strin
     await api.grantConsent(studentId, consent, parent.options);
   }
   return parent;
+}
+
+/** Creates an academy in which Mina Park attends Daniel Oh's class and Grace Park has consented. */
+export async function createEnrolledFamily(classFields: Partial<NewClass> = {}) {
+  const admin = await createAdminSession();
+  const teacher = await createTeacherSession(admin);
+  const course = await createCourse(admin);
+  const courseClass = await createClass(admin, {
+    course_id: course.id,
+    teacher_id: teacher.id,
+    ...classFields,
+  });
+  const student = await createStudent(admin, { class_id: courseClass.id });
+  const parent = await createConsentedParent(admin, student.id);
+  return { admin, teacher, course, courseClass, student, parent };
 }

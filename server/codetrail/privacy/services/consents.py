@@ -1,7 +1,9 @@
 from django.db import transaction
 from django.utils import timezone
 
+from codetrail.attendance.models import AbsenceReport
 from codetrail.core.row_security import bypass_row_security
+from codetrail.meetings.services.release import release_parent_meetings
 from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
 from codetrail.students.models import Consent, GuardianLink
 from codetrail.students.services.paper_consents import end_paper_consent
@@ -35,9 +37,11 @@ def withdraw_consent(*, link: GuardianLink) -> None:
 
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
-    """Delete `link`. Its guardian's consent ends, so that it no longer allows recording."""
+    """Delete `link`, and end its guardian's consent, meetings and absence reports."""
+    release_parent_meetings(parent=link.parent, student=link.student)
     with bypass_row_security():
         _end_guardian_consent(link)
+        AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
     _emit_access_changed(link)
     link.delete()
 

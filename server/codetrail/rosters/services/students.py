@@ -5,7 +5,9 @@ from uuid import UUID
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
-from codetrail.courses.models import CourseClass, Enrollment
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.courses.models import CourseClass
+from codetrail.courses.services.enrollments import end_enrollments, enroll_students
 from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
 from codetrail.students.models import SchoolLevel, Student
 from codetrail.students.services.paper_consents import (
@@ -31,17 +33,18 @@ def create_student(
     course_class: CourseClass | None = None,
     paper_consent: PaperConsentFields | None = None,
 ) -> Student:
-    student, is_created = Student.objects.get_or_create(
+    student, is_created = get_or_create_by_id(
+        academy.students.all(),
         id=student_id,
         academy=academy,
-        defaults={"name": name, "birth_date": birth_date, "school_level": school_level},
+        name=name,
+        birth_date=birth_date,
+        school_level=school_level,
     )
     if not is_created:
         return student
     if course_class is not None:
-        Enrollment.objects.create(
-            student=student, course_class=course_class, started_at=academy.get_today()
-        )
+        enroll_students(class_id=course_class.id, student_ids=[student.id])
     if paper_consent is not None:
         record_paper_consents([PaperConsent(student=student, **paper_consent)])
     emit_student_changed(student=student)
@@ -65,7 +68,7 @@ def archive_student(*, student: Student) -> None:
     """End the enrollments and revoke the unused invite codes of `student`. History is kept."""
     student.archived = True
     student.save(update_fields=["archived"])
-    student.enrollments.filter(active=True).update(ended_at=student.academy.get_today())
+    end_enrollments(enrollments=student.enrollments.all(), today=student.academy.get_today())
     student.invite_codes.filter(used_by=None).delete()
     emit_student_changed(student=student)
 

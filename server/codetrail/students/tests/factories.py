@@ -1,9 +1,15 @@
 from datetime import date
 
 import factory
+from django.utils import timezone
 
 from codetrail.accounts.tests.factories import AcademyFactory, UserFactory
-from codetrail.students.models import Consent, GuardianLink, SchoolLevel, Student
+from codetrail.students.invite_codes import (
+    INVITE_CODE_LIFETIME,
+    generate_invite_code,
+    hash_invite_code,
+)
+from codetrail.students.models import Consent, GuardianLink, InviteCode, SchoolLevel, Student
 
 
 class StudentFactory(factory.django.DjangoModelFactory):
@@ -23,6 +29,16 @@ class GuardianLinkFactory(factory.django.DjangoModelFactory):
     student = factory.SubFactory(StudentFactory)
     parent = factory.SubFactory(UserFactory, academy=factory.SelfAttribute("..student.academy"))
     relation = "Mother"
+
+
+class InviteCodeFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = InviteCode
+
+    student = factory.SubFactory(StudentFactory)
+    code = factory.LazyFunction(generate_invite_code)
+    code_hash = factory.LazyAttribute(lambda invite_code: hash_invite_code(invite_code.code))
+    expires_at = factory.LazyFunction(lambda: timezone.now() + INVITE_CODE_LIFETIME)
 
 
 class ConsentFactory(factory.django.DjangoModelFactory):
