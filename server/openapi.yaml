@@ -486,6 +486,25 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /feedback/{feedback_id}/thanks:
+    post:
+      operationId: send_thanks
+      parameters:
+      - in: path
+        name: feedback_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feedback
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /guardian-links/{guardian_link_id}:
     delete:
       operationId: unlink_guardian
@@ -956,6 +975,112 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/courses/{course_id}/problems:
+    get:
+      operationId: list_solved_problems
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SolvedProblem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/feedback:
+    get:
+      operationId: list_feedback
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedbackMessageList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/feedback/read:
+    post:
+      operationId: mark_feedback_read
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReadFeedback'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/home:
+    get:
+      operationId: get_home
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/invite-codes:
     post:
       operationId: create_invite_code
@@ -1026,6 +1151,60 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/results:
+    get:
+      operationId: list_results
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CourseResults'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/units/{unit_id}:
+    get:
+      operationId: get_unit_detail
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: unit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitDetail'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /units/{unit_id}:
@@ -1552,6 +1731,64 @@ components:
       - ordered
       - title
       - track
+    CourseProgress:
+      type: object
+      properties:
+        unit_count:
+          type: integer
+        percent:
+          type: integer
+          nullable: true
+        completed_units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitLabel'
+        in_progress_units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitLabel'
+        next_unit:
+          allOf:
+          - $ref: '#/components/schemas/UnitLabel'
+          nullable: true
+      required:
+      - completed_units
+      - in_progress_units
+      - next_unit
+      - percent
+      - unit_count
+    CourseResults:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        solved_count:
+          type: integer
+        accuracy:
+          type: integer
+          nullable: true
+        average_score:
+          type: integer
+          nullable: true
+        unit_results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitResult'
+        recent_problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/SolvedProblem'
+      required:
+      - accuracy
+      - average_score
+      - id
+      - recent_problems
+      - solved_count
+      - title
+      - unit_results
     CourseSummary:
       type: object
       properties:
@@ -1637,6 +1874,29 @@ components:
       required:
       - code
       - email
+    EnrolledCourse:
+      type: object
+      properties:
+        class_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        weekdays:
+          type: array
+          items:
+            type: integer
+        start_time:
+          type: string
+          format: time
+        progress:
+          $ref: '#/components/schemas/CourseProgress'
+      required:
+      - class_id
+      - progress
+      - start_time
+      - title
+      - weekdays
     EnrollmentInput:
       type: object
       properties:
@@ -1652,6 +1912,89 @@ components:
           description: Defaults to today.
       required:
       - student_ids
+    FeedbackEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        teacher_name:
+          type: string
+          nullable: true
+          description: Null after the teacher's account is deleted.
+        class_date:
+          type: string
+          format: date
+        comment:
+          type: string
+        attitude:
+          type: integer
+          nullable: true
+        strengths:
+          type: string
+        improvements:
+          type: string
+      required:
+      - attitude
+      - class_date
+      - comment
+      - id
+      - improvements
+      - strengths
+      - teacher_name
+    FeedbackMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        teacher_name:
+          type: string
+          nullable: true
+          description: Null after the teacher's account is deleted.
+        class_date:
+          type: string
+          format: date
+        comment:
+          type: string
+        attitude:
+          type: integer
+          nullable: true
+        strengths:
+          type: string
+        improvements:
+          type: string
+        is_read:
+          type: boolean
+        is_thanked:
+          type: boolean
+      required:
+      - attitude
+      - class_date
+      - comment
+      - id
+      - improvements
+      - is_read
+      - is_thanked
+      - strengths
+      - teacher_name
+    Home:
+      type: object
+      properties:
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnrolledCourse'
+        study:
+          $ref: '#/components/schemas/StudySummary'
+        latest_feedback:
+          allOf:
+          - $ref: '#/components/schemas/FeedbackEntry'
+          nullable: true
+      required:
+      - courses
+      - latest_feedback
+      - study
     InviteCode:
       type: object
       properties:
@@ -1818,6 +2161,19 @@ components:
           maxItems: 200
       required:
       - units
+    PaginatedFeedbackMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedbackMessage'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
     PaperConsentInput:
       type: object
       properties:
@@ -1830,6 +2186,37 @@ components:
       required:
       - guardian_name
       - signed_on
+    ProblemTotal:
+      type: object
+      properties:
+        title:
+          type: string
+        attempts:
+          type: integer
+        correct:
+          type: integer
+        accuracy:
+          type: integer
+          nullable: true
+        is_solved:
+          type: boolean
+      required:
+      - accuracy
+      - attempts
+      - correct
+      - is_solved
+      - title
+    ReadFeedback:
+      type: object
+      properties:
+        feedback_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The entries that were unread before the request.
+      required:
+      - feedback_ids
     ReceivedInvitation:
       type: object
       properties:
@@ -1848,6 +2235,20 @@ components:
       - academy_name
       - id
       - role
+    ScoreRecord:
+      type: object
+      properties:
+        score:
+          type: integer
+        date:
+          type: string
+          format: date
+        is_passing:
+          type: boolean
+      required:
+      - date
+      - is_passing
+      - score
     Session:
       type: object
       properties:
@@ -1855,6 +2256,20 @@ components:
           type: string
       required:
       - token
+    SolvedProblem:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        unit_title:
+          type: string
+        problem:
+          $ref: '#/components/schemas/ProblemTotal'
+      required:
+      - problem
+      - unit_id
+      - unit_title
     StaffDirectory:
       type: object
       properties:
@@ -2165,6 +2580,63 @@ components:
       - is_consent_missing
       - is_invited
       - name
+    StudySummary:
+      type: object
+      properties:
+        session_count:
+          type: integer
+        minutes:
+          type: integer
+        xp:
+          type: integer
+        streak:
+          type: integer
+          description: In days.
+      required:
+      - minutes
+      - session_count
+      - streak
+      - xp
+    UnitDetail:
+      type: object
+      properties:
+        student_name:
+          type: string
+        course_title:
+          type: string
+        material_url:
+          type: string
+          format: uri
+          nullable: true
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+        result:
+          $ref: '#/components/schemas/UnitResult'
+        attempt_count:
+          type: integer
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProblemTotal'
+        scores:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreRecord'
+          description: Newest first.
+      required:
+      - attempt_count
+      - course_title
+      - material_url
+      - problems
+      - result
+      - scores
+      - status
+      - student_name
     UnitInput:
       type: object
       properties:
@@ -2179,6 +2651,22 @@ components:
       required:
       - material_url
       - title
+    UnitLabel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          nullable: true
+          description: Null if the unit is archived or its course is unordered.
+        title:
+          type: string
+      required:
+      - id
+      - number
+      - title
     UnitOrder:
       type: object
       properties:
@@ -2190,6 +2678,36 @@ components:
           maxItems: 200
       required:
       - unit_ids
+    UnitResult:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/UnitLabel'
+        score:
+          type: integer
+          nullable: true
+        accuracy:
+          type: integer
+          nullable: true
+        weak_reason:
+          enum:
+          - low_score
+          - low_accuracy
+          - null
+          type: string
+          x-spec-enum-id: 7f5c7d9eea259c3b
+          nullable: true
+        practice_url:
+          type: string
+          format: uri
+          nullable: true
+          description: The recommended material of a weak unit.
+      required:
+      - accuracy
+      - practice_url
+      - score
+      - unit
+      - weak_reason
     ErrorBody:
       type: object
       properties:

@@ -12,6 +12,10 @@ class ScoreRecord(NamedTuple):
     date: date
     published_at: datetime
 
+    @property
+    def is_passing(self) -> bool:
+        return self.score >= PASSING_SCORE
+
 
 def get_latest_scores(records: Iterable[ScoreRecord]) -> dict[UUID, ScoreRecord]:
     """Return, by unit id, the record with the latest date and then the latest publish."""

@@ -1,3 +1,19 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.learning.views.feedback_feed import (
+    FeedbackFeedView,
+    FeedbackReadView,
+    FeedbackThanksView,
+)
+from codetrail.learning.views.results import ResultsView, SolvedProblemsView, StudentUnitView
+
+urlpatterns = [
+    path("students/<uuid:student_id>/results", ResultsView.as_view()),
+    path(
+        "students/<uuid:student_id>/courses/<uuid:course_id>/problems", SolvedProblemsView.as_view()
+    ),
+    path("students/<uuid:student_id>/units/<uuid:unit_id>", StudentUnitView.as_view()),
+    path("students/<uuid:student_id>/feedback", FeedbackFeedView.as_view()),
+    path("students/<uuid:student_id>/feedback/read", FeedbackReadView.as_view()),
+    path("feedback/<uuid:feedback_id>/thanks", FeedbackThanksView.as_view()),
+]

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from django.db import models
 
 from codetrail.learning.problems import AttemptRecord, calculate_accuracy
-from codetrail.learning.scores import PASSING_SCORE, ScoreRecord
+from codetrail.learning.scores import ScoreRecord
 
 MIN_ACCURACY_PERCENT = 50
 MIN_ATTEMPT_COUNT = 5
@@ -18,7 +18,7 @@ def find_weak_reason(
     *, latest_score: ScoreRecord | None, attempt_records: Sequence[AttemptRecord]
 ) -> WeakReason | None:
     """Return why the unit of these records is weak, or None if it is not."""
-    if latest_score is not None and latest_score.score < PASSING_SCORE:
+    if latest_score is not None and not latest_score.is_passing:
         return WeakReason.LOW_SCORE
     if not _is_accuracy_low(attempt_records):
         return None

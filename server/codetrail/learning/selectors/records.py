@@ -1,0 +1,37 @@
+"""Reads one student's history as tuples, which cost a fraction of model instances."""
+
+from uuid import UUID
+
+from codetrail.learning.models import Assessment, ProblemAttempt, StudySession, UnitProgress
+from codetrail.learning.problems import AttemptRecord
+from codetrail.learning.scores import ScoreRecord
+from codetrail.learning.study_summary import SessionRecord
+
+
+def get_unit_statuses(*, student_id: UUID) -> dict[UUID, str]:
+    return dict(UnitProgress.objects.filter(student_id=student_id).values_list("unit_id", "status"))
+
+
+def list_session_records(*, student_id: UUID) -> list[SessionRecord]:
+    rows = StudySession.objects.filter(student_id=student_id).values_list("date", "minutes", "xp")
+    return [SessionRecord(*row) for row in rows]
+
+
+def list_attempt_records(*, student_id: UUID) -> list[AttemptRecord]:
+    """Return the records newest first."""
+    rows = (
+        ProblemAttempt.objects.filter(student_id=student_id)
+        .order_by("-date", "-published_at", "index")
+        .values_list("unit_id", "problem_title", "attempts", "correct", "date", "published_at")
+    )
+    return [AttemptRecord(*row) for row in rows]
+
+
+def list_score_records(*, student_id: UUID) -> list[ScoreRecord]:
+    """Return the records newest first."""
+    rows = (
+        Assessment.objects.filter(student_id=student_id)
+        .order_by("-taken_at", "-published_at")
+        .values_list("unit_id", "score", "taken_at", "published_at")
+    )
+    return [ScoreRecord(*row) for row in rows]

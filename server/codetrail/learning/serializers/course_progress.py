@@ -1,0 +1,34 @@
+from rest_framework import serializers
+
+
+class UnitLabelSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    number = serializers.IntegerField(
+        allow_null=True, help_text="Null if the unit is archived or its course is unordered."
+    )
+    title = serializers.CharField()
+
+
+class CourseProgressSerializer(serializers.Serializer):
+    unit_count = serializers.IntegerField()
+    percent = serializers.IntegerField(allow_null=True)
+    completed_units = UnitLabelSerializer(many=True)
+    in_progress_units = UnitLabelSerializer(many=True)
+    next_unit = UnitLabelSerializer(allow_null=True)
+
+
+class EnrolledCourseSerializer(serializers.Serializer):
+    class_id = serializers.UUIDField(source="course_class.id")
+    title = serializers.CharField(source="course_class.course.title")
+    weekdays = serializers.ListField(
+        source="course_class.weekdays", child=serializers.IntegerField()
+    )
+    start_time = serializers.TimeField(source="course_class.start_time")
+    progress = CourseProgressSerializer()
+
+
+class StudySummarySerializer(serializers.Serializer):
+    session_count = serializers.IntegerField()
+    minutes = serializers.IntegerField()
+    xp = serializers.IntegerField()
+    streak = serializers.IntegerField(help_text="In days.")

@@ -1,0 +1,24 @@
+from rest_framework import serializers
+
+
+class FeedbackEntrySerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    teacher_name = serializers.CharField(
+        allow_null=True, help_text="Null after the teacher's account is deleted."
+    )
+    class_date = serializers.DateField()
+    comment = serializers.CharField()
+    attitude = serializers.IntegerField(allow_null=True)
+    strengths = serializers.CharField()
+    improvements = serializers.CharField()
+
+
+class FeedbackMessageSerializer(FeedbackEntrySerializer):
+    is_read = serializers.BooleanField()
+    is_thanked = serializers.BooleanField()
+
+
+class ReadFeedbackSerializer(serializers.Serializer):
+    feedback_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="The entries that were unread before the request."
+    )

@@ -1,0 +1,51 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.accounts.permissions import IsAcademyMember
+from codetrail.courses.models import Course, Unit
+from codetrail.learning.selectors.results import list_course_results, list_solved_course_problems
+from codetrail.learning.selectors.unit_detail import get_unit_detail
+from codetrail.learning.serializers.results import (
+    CourseResultsSerializer,
+    SolvedProblemSerializer,
+    UnitDetailSerializer,
+)
+from codetrail.students.models import Student
+
+
+class ResultsView(APIView):
+    permission_classes = [IsAcademyMember]
+
+    @extend_schema(operation_id="list_results", responses=CourseResultsSerializer(many=True))
+    def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
+        student = get_object_or_404(Student, id=student_id)
+        course_results = list_course_results(student_id=student.id)
+        return Response(CourseResultsSerializer(course_results, many=True).data)
+
+
+class SolvedProblemsView(APIView):
+    permission_classes = [IsAcademyMember]
+
+    @extend_schema(
+        operation_id="list_solved_problems", responses=SolvedProblemSerializer(many=True)
+    )
+    def get(self, request: AuthenticatedRequest, student_id: UUID, course_id: UUID) -> Response:
+        student = get_object_or_404(Student, id=student_id)
+        course = get_object_or_404(Course, id=course_id)
+        problems = list_solved_course_problems(student_id=student.id, course=course)
+        return Response(SolvedProblemSerializer(problems, many=True).data)
+
+
+class StudentUnitView(APIView):
+    permission_classes = [IsAcademyMember]
+
+    @extend_schema(operation_id="get_unit_detail", responses=UnitDetailSerializer)
+    def get(self, request: AuthenticatedRequest, student_id: UUID, unit_id: UUID) -> Response:
+        student = get_object_or_404(Student, id=student_id)
+        unit = get_object_or_404(Unit.objects.select_related("course"), id=unit_id)
+        return Response(UnitDetailSerializer(get_unit_detail(student=student, unit=unit)).data)
