@@ -1371,6 +1371,11 @@ components:
           type: string
           format: date-time
           description: Has the academy's current UTC offset.
+        unread_feedback_counts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: By child id. A count of 0 is omitted.
       required:
       - academy
       - children
@@ -1379,6 +1384,7 @@ components:
       - id
       - role
       - server_time
+      - unread_feedback_counts
     AttendanceDay:
       type: object
       properties:
@@ -1844,6 +1850,20 @@ components:
       - material_url
       - seq
       - title
+    CurrentStatus:
+      type: object
+      properties:
+        today:
+          allOf:
+          - $ref: '#/components/schemas/AttendanceDay'
+          nullable: true
+        next_lesson:
+          allOf:
+          - $ref: '#/components/schemas/AttendanceDay'
+          nullable: true
+      required:
+      - next_lesson
+      - today
     DisplayNameInput:
       type: object
       properties:
@@ -1981,6 +2001,8 @@ components:
     Home:
       type: object
       properties:
+        current_status:
+          $ref: '#/components/schemas/CurrentStatus'
         courses:
           type: array
           items:
@@ -1993,6 +2015,7 @@ components:
           nullable: true
       required:
       - courses
+      - current_status
       - latest_feedback
       - study
     InviteCode:

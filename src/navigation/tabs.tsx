@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useAccount, useSelectedChild } from "@/hooks/account";
 import { usePendingConsentPrompt } from "@/hooks/family";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
@@ -23,13 +24,19 @@ const navigatorProps = {
 };
 
 export function ParentTabs() {
+  const account = useAccount();
+  const child = useSelectedChild();
   usePendingConsentPrompt();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Attendance" component={AttendanceScreen} />
       <Tab.Screen name="Results" component={ResultsScreen} />
-      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: child && account.unread_feedback_counts[child.id] }}
+      />
       <Tab.Screen name="Notices" component={ParentNoticesScreen} />
     </Tab.Navigator>
   );

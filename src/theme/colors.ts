@@ -16,6 +16,7 @@ const sharedColors = {
   tabIndicator: "#F2C94C29",
   snackbar: "#14365C",
   progress: "#D4AF37",
+  progressLow: "#C2620A",
   badge: "#DC2626",
   backdrop: "#030A1499",
 };

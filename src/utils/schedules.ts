@@ -23,7 +23,7 @@ export function formatSchedule(schedule: Schedule): string {
   return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
 }
 
-function formatWeekdays(isoWeekdays: number[]): string {
+export function formatWeekdays(isoWeekdays: number[]): string {
   if (isoWeekdays.length === WEEKDAYS.length) {
     return "Every day";
   }

@@ -7,7 +7,9 @@ import { OptionRow } from "@/components/ui/OptionRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAccount, useSelectedChild } from "@/hooks/account";
+import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
+import { formatCount, joinDetails } from "@/utils/text";
 
 interface ChildSwitcherProps {
   /** The selected child's avatar or name. */
@@ -48,9 +50,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
                 key={child.id}
                 role="radio"
                 label={child.name}
-                description={
-                  child.consent_status === "active" ? `Age ${child.age}` : "Consent needed"
-                }
+                description={describeChild(child, account.unread_feedback_counts[child.id] ?? 0)}
                 isSelected={child.id === selectedChild?.id}
                 trailing={<Avatar name={child.name} />}
                 onPress={() => handleSelect(child.id)}
@@ -60,5 +60,15 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
         </Sheet>
       )}
     </>
+  );
+}
+
+function describeChild(child: Child, unreadCount: number): string {
+  if (child.consent_status !== "active") {
+    return "Consent needed";
+  }
+  return joinDetails(
+    `Age ${child.age}`,
+    unreadCount > 0 && formatCount(unreadCount, "new message"),
   );
 }

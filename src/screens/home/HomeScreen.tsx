@@ -1,10 +1,58 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { StyleSheet, View } from "react-native";
+
+import { HeroHeader } from "@/components/layout/HeroHeader";
+import { QueryBody } from "@/components/layout/QueryBody";
+import { CourseCards } from "@/components/learning/CourseCards";
+import { StudyTiles } from "@/components/learning/StudyTiles";
+import { ConsentGuard } from "@/components/states/ConsentGuard";
+import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { useHome } from "@/hooks/home";
+import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
+import type { Child } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
+import { getFirstName } from "@/utils/text";
+
+import { HomeTitleBar } from "./HomeTitleBar";
+import { LatestFeedbackCard } from "./LatestFeedbackCard";
 
 export function HomeScreen() {
+  return <ConsentGuard title="Home">{(child) => <ChildHome child={child} />}</ConsentGuard>;
+}
+
+function ChildHome({ child }: { child: Child }) {
+  const query = useHome(child.id);
   return (
-    <Screen title="Home" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <View style={styles.screen}>
+      <HeroHeader>
+        <HomeTitleBar child={child} />
+        {query.data && <CurrentStatusCard status={query.data.current_status} />}
+        <StudyTiles study={query.data?.study} />
+      </HeroHeader>
+      <QueryBody
+        query={query}
+        errorTitle={`We couldn’t load ${getFirstName(child.name)}’s progress`}
+        skeleton={<HomeSkeleton />}
+      >
+        {(home) => (
+          <>
+            <CourseCards studentId={child.id} courses={home.courses} />
+            <LatestFeedbackCard feedback={home.latest_feedback} />
+          </>
+        )}
+      </QueryBody>
+    </View>
   );
 }
+
+function HomeSkeleton() {
+  return (
+    <>
+      <ListSkeleton rowCount={4} />
+      <SkeletonBlock height={160} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: spacing.md },
+});

@@ -1,10 +1,35 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { ChildScreen } from "@/components/layout/ChildScreen";
+import { FeedbackCard } from "@/components/learning/FeedbackCard";
+import { FeedbackList } from "@/components/learning/FeedbackList";
+import { ConsentGuard } from "@/components/states/ConsentGuard";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useFeedback, useFeedbackReadMarks } from "@/hooks/feedback";
+import type { Child } from "@/services/generated/api.schemas";
+
+import { ThanksButton } from "./ThanksButton";
 
 export function MessagesScreen() {
+  return <ConsentGuard title="Messages">{(child) => <ChildMessages child={child} />}</ConsentGuard>;
+}
+
+function ChildMessages({ child }: { child: Child }) {
+  const query = useFeedback(child.id);
+  const newFeedbackIds = useFeedbackReadMarks(child.id, query);
   return (
-    <Screen title="Messages" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <ChildScreen title="Messages">
+      <FeedbackList
+        studentName={child.name}
+        query={query}
+        header={<SectionHeading title="Teacher feedback" />}
+        renderItem={(feedback) => (
+          <FeedbackCard
+            feedback={feedback}
+            isNew={!feedback.is_read || newFeedbackIds.includes(feedback.id)}
+            // The list recycles its cells; the key resets the button's pending state.
+            footer={<ThanksButton key={feedback.id} feedback={feedback} />}
+          />
+        )}
+      />
+    </ChildScreen>
   );
 }

@@ -1,10 +1,15 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { ChildScreen } from "@/components/layout/ChildScreen";
+import { ResultsBody } from "@/components/learning/ResultsBody";
+import { ConsentGuard } from "@/components/states/ConsentGuard";
 
 export function ResultsScreen() {
   return (
-    <Screen title="Results" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <ConsentGuard title="Results">
+      {(child) => (
+        <ChildScreen title="Results">
+          <ResultsBody student={child} />
+        </ChildScreen>
+      )}
+    </ConsentGuard>
   );
 }

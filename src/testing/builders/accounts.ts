@@ -19,6 +19,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
     },
     children: [buildChild()],
     server_time: "2026-06-01T15:00:00+09:00",
+    unread_feedback_counts: {},
     ...overrides,
   };
 }

@@ -1,9 +1,11 @@
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from django.utils import timezone
 
 from codetrail.accounts.models import Role, User
+from codetrail.learning.selectors.feedback_feed import count_unread_feedback
 from codetrail.students.selectors.guardians import Child, list_children
 
 
@@ -12,8 +14,15 @@ class Account:
     user: User
     children: list[Child]
     server_time: datetime
+    unread_feedback_counts: dict[UUID, int]
 
 
 def get_account(*, user: User) -> Account:
     children = list_children(parent=user) if user.role == Role.PARENT else []
-    return Account(user=user, children=children, server_time=timezone.now())
+    child_ids = [child.id for child in children]
+    return Account(
+        user=user,
+        children=children,
+        server_time=timezone.now(),
+        unread_feedback_counts=count_unread_feedback(parent_id=user.id, student_ids=child_ids),
+    )

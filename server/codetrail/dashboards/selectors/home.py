@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from codetrail.accounts.models import User
+from codetrail.attendance.selectors.current_status import CurrentStatus, get_current_status
 from codetrail.learning.models import Feedback
 from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, list_enrolled_courses
 from codetrail.learning.selectors.feedback_feed import list_feedback
@@ -11,16 +12,18 @@ from codetrail.students.models import Student
 
 @dataclass(frozen=True)
 class Home:
+    current_status: CurrentStatus
     courses: list[EnrolledCourse]
     study: StudySummary
     latest_feedback: Feedback | None
 
 
 def get_home(*, user: User, student: Student) -> Home:
-    academy = user.get_academy()
+    today = user.get_academy().get_today()
     session_records = list_session_records(student_id=student.id)
     return Home(
+        current_status=get_current_status(student_id=student.id, today=today),
         courses=list_enrolled_courses(student_id=student.id),
-        study=calculate_study_summary(session_records, today=academy.get_today()),
+        study=calculate_study_summary(session_records, today=today),
         latest_feedback=list_feedback(student_id=student.id).first(),
     )

@@ -20,3 +20,6 @@ class AccountSerializer(serializers.Serializer):
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)
     server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")
+    unread_feedback_counts = serializers.DictField(
+        child=serializers.IntegerField(), help_text="By child id. A count of 0 is omitted."
+    )

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.attendance.serializers.days import CurrentStatusSerializer
 from codetrail.learning.serializers.course_progress import (
     EnrolledCourseSerializer,
     StudySummarySerializer,
@@ -8,6 +9,7 @@ from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 
 
 class HomeSerializer(serializers.Serializer):
+    current_status = CurrentStatusSerializer()
     courses = EnrolledCourseSerializer(many=True)
     study = StudySummarySerializer()
     latest_feedback = FeedbackEntrySerializer(allow_null=True)

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { QueryList } from "@/components/layout/QueryList";
+import { EmptyState } from "@/components/states/EmptyState";
+import { SkeletonBlock } from "@/components/states/Skeleton";
+import type { ScreenQuery } from "@/hooks/queries";
+import type { FeedbackMessage } from "@/services/generated/api.schemas";
+import { getFirstName } from "@/utils/text";
+
+interface FeedbackListProps {
+  studentName: string;
+  query: ScreenQuery<FeedbackMessage[]>;
+  header?: ReactNode;
+  renderItem: (feedback: FeedbackMessage) => ReactElement;
+}
+
+export function FeedbackList({ studentName, query, ...listProps }: FeedbackListProps) {
+  return (
+    <QueryList
+      {...listProps}
+      query={query}
+      items={query.data}
+      layout="cards"
+      errorTitle={`We couldn’t load ${getFirstName(studentName)}’s feedback`}
+      skeleton={
+        <>
+          <SkeletonBlock height={54} />
+          <SkeletonBlock height={220} />
+          <SkeletonBlock height={220} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="message-text-outline"
+          title="No feedback yet"
+          message="The teacher’s comments appear here after class."
+        />
+      }
+    />
+  );
+}

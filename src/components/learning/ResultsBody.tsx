@@ -1,0 +1,78 @@
+import { useState } from "react";
+
+import { QueryBody } from "@/components/layout/QueryBody";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { Row } from "@/components/ui/Row";
+import { useResults } from "@/hooks/results";
+import type { CourseResults } from "@/services/generated/api.schemas";
+import { formatCount, getFirstName, joinDetails } from "@/utils/text";
+
+import { CourseResultsView, type StudentLabel } from "./CourseResultsView";
+
+export function ResultsBody({ student }: { student: StudentLabel }) {
+  const query = useResults(student.id);
+  return (
+    <QueryBody
+      query={query}
+      errorTitle={`We couldn’t load ${getFirstName(student.name)}’s results`}
+      skeleton={<ResultsSkeleton />}
+    >
+      {(courses) => <ResultsByCourse student={student} courses={courses} />}
+    </QueryBody>
+  );
+}
+
+function ResultsByCourse({
+  student,
+  courses,
+}: {
+  student: StudentLabel;
+  courses: CourseResults[];
+}) {
+  const [selectedCourseId, setSelectedCourseId] = useState<string>();
+  const course = courses.find(({ id }) => id === selectedCourseId) ?? courses[0];
+  if (course === undefined) {
+    return (
+      <EmptyState
+        icon="chart-box-outline"
+        title="No results yet"
+        message="Scores and solved problems appear here as soon as the teacher records them."
+      />
+    );
+  }
+  return (
+    <>
+      {courses.length > 1 && (
+        <FilterChips
+          aria-label="Course"
+          options={courses.map(createCourseOption)}
+          value={course.id}
+          onChange={setSelectedCourseId}
+        />
+      )}
+      <CourseResultsView student={student} course={course} />
+    </>
+  );
+}
+
+function createCourseOption({ id, title, unit_results: results }: CourseResults) {
+  const weakUnitCount = results.filter((result) => result.weak_reason !== null).length;
+  const weakUnitSummary = weakUnitCount > 0 && formatCount(weakUnitCount, "weak unit");
+  return { value: id, label: joinDetails(title, weakUnitSummary) };
+}
+
+export function ResultsSkeleton() {
+  return (
+    <>
+      <Row isSpread>
+        <SkeletonBlock height={70} width="31%" />
+        <SkeletonBlock height={70} width="31%" />
+        <SkeletonBlock height={70} width="31%" />
+      </Row>
+      <SkeletonBlock height={170} />
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { HeroStatTiles } from "@/components/dashboard/StatTiles";
+import { Text } from "@/components/ui/Text";
+import type { StudySummary } from "@/services/generated/api.schemas";
+import { formatDuration } from "@/utils/durations";
+import { formatCount, formatNumber } from "@/utils/text";
+
+/** Study time, XP and streak on a hero. While `study` is undefined, the tiles keep their space. */
+export function StudyTiles({ study }: { study: StudySummary | undefined }) {
+  return (
+    <>
+      <HeroStatTiles
+        stats={[
+          {
+            icon: "clock-outline",
+            label: "Study time",
+            value: study ? formatDuration(study.minutes) : "—",
+          },
+          {
+            icon: "lightning-bolt",
+            label: "XP earned",
+            value: study ? formatNumber(study.xp) : "—",
+          },
+          {
+            icon: "fire",
+            label: "Study streak",
+            value: study ? formatCount(study.streak, "day") : "—",
+          },
+        ]}
+      />
+      {study?.session_count === 0 && (
+        <Text variant="caption" color="onHeroSecondary" isCentered>
+          No sessions yet
+        </Text>
+      )}
+    </>
+  );
+}

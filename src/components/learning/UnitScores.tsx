@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Touchable } from "@/components/ui/Touchable";
+import type { UnitResult } from "@/services/generated/api.schemas";
+import { formatPercent } from "@/utils/text";
+import { formatScore, formatUnitLabel } from "@/utils/units";
+
+import { ScoreBar } from "./ScoreBar";
+
+export function UnitScores({ studentId, results }: { studentId: string; results: UnitResult[] }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeading title="Unit scores" />
+      <ListCard>
+        {results.map(({ unit, score, accuracy, weak_reason: weakReason }) => (
+          <Touchable
+            key={unit.id}
+            aria-label={`${formatUnitLabel(unit)}: score ${formatScore(score)}, accuracy ${formatPercent(accuracy)}`}
+            onPress={() => navigation.navigate("UnitDetail", { studentId, unitId: unit.id })}
+          >
+            <ScoreBar
+              title={formatUnitLabel(unit)}
+              caption={accuracy === null ? "—" : `${accuracy}% correct`}
+              score={score}
+              isLow={weakReason !== null}
+              trailing={<Icon name="chevron-right" size={22} color="textSecondary" />}
+            />
+          </Touchable>
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useSendThanks } from "@/hooks/feedback";
+import type { FeedbackMessage } from "@/services/generated/api.schemas";
+import { sizes, spacing } from "@/theme";
+
+export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
+  const sendThanks = useSendThanks();
+
+  function handlePress() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    sendThanks.mutate(feedback.id);
+  }
+
+  if (feedback.teacher_name === null) {
+    return null;
+  }
+  if (feedback.is_thanked) {
+    return (
+      <Row aria-live="polite" style={styles.footer}>
+        <Icon name="heart" color="error" size={18} />
+        <Text color="textSecondary">You said thanks</Text>
+      </Row>
+    );
+  }
+  return (
+    <Button
+      label="Say thanks"
+      icon="heart-outline"
+      variant="text"
+      isCompact
+      requiresConnection
+      isLoading={sendThanks.isPending}
+      style={styles.footer}
+      onPress={handlePress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    alignSelf: "flex-start",
+    minHeight: sizes.touchTarget,
+    gap: 6,
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,35 @@
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { getProblemKey, ProblemRow } from "@/components/learning/ProblemRow";
+import { EmptyState } from "@/components/states/EmptyState";
+import { useSolvedProblems } from "@/hooks/results";
+import type { StackScreenProps } from "@/navigation/stack";
+import { formatCount } from "@/utils/text";
+
+export function SolvedProblemsScreen({ route }: StackScreenProps<"SolvedProblems">) {
+  const query = useSolvedProblems(route.params.studentId, route.params.courseId);
+  return (
+    <Screen
+      title="Problems solved"
+      overline={query.data && formatCount(query.data.length, "problem")}
+    >
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load the problems"
+        layout="rows"
+        items={query.data?.map((solvedProblem) => ({
+          ...solvedProblem,
+          id: getProblemKey(solvedProblem),
+        }))}
+        renderItem={(item) => <ProblemRow problem={item.problem} unitTitle={item.unit_title} />}
+        emptyState={
+          <EmptyState
+            icon="code-braces"
+            title="No problems solved yet"
+            message="A problem appears here after its first correct answer."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { StatTiles } from "@/components/dashboard/StatTiles";
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { ProblemRow } from "@/components/learning/ProblemRow";
+import { ResultsSkeleton } from "@/components/learning/ResultsBody";
+import { WeakUnitsCard } from "@/components/learning/WeakUnitsCard";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ListCard } from "@/components/ui/Card";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useUnitDetail } from "@/hooks/results";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { UnitDetail } from "@/services/generated/api.schemas";
+import { formatNumber, formatPercent } from "@/utils/text";
+import { formatScore, formatUnitLabel } from "@/utils/units";
+
+import { ScoreHistory } from "./ScoreHistory";
+import { UnitStatusCard } from "./UnitStatusCard";
+
+export function UnitDetailScreen({ route }: StackScreenProps<"UnitDetail">) {
+  const query = useUnitDetail(route.params.studentId, route.params.unitId);
+  return (
+    <Screen
+      title={query.data ? formatUnitLabel(query.data.result.unit) : "Unit"}
+      overline={query.data?.student_name}
+    >
+      <QueryBody
+        query={query}
+        errorTitle="We couldn’t load this unit"
+        skeleton={<ResultsSkeleton />}
+      >
+        {(detail) => <UnitContent detail={detail} />}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function UnitContent({ detail }: { detail: UnitDetail }) {
+  const { result, problems, scores } = detail;
+  return (
+    <>
+      <StatTiles
+        stats={[
+          { label: "Score", value: formatScore(result.score) },
+          { label: "Accuracy", value: formatPercent(result.accuracy) },
+          { label: "Attempts", value: formatNumber(detail.attempt_count) },
+        ]}
+      />
+      {result.weak_reason && (
+        <WeakUnitsCard title="Weak unit" studentName={detail.student_name} results={[result]} />
+      )}
+      <UnitStatusCard detail={detail} />
+      {scores.length > 0 && <ScoreHistory scores={scores} />}
+      {problems.length > 0 && (
+        <>
+          <SectionHeading title="Problems" />
+          <ListCard>
+            {problems.map((problem) => (
+              <ProblemRow key={problem.title} problem={problem} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {scores.length === 0 && problems.length === 0 && (
+        <EmptyState
+          icon="code-braces"
+          title="No results in this unit yet"
+          message="Problems and scores appear here as soon as the teacher records them."
+        />
+      )}
+    </>
+  );
+}

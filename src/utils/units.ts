@@ -1,0 +1,19 @@
+import type { UnitLabel } from "@/services/generated/api.schemas";
+
+const LISTED_TITLE_COUNT = 2;
+
+/** Returns "5. Lists", or "Lists" if the unit has no number. */
+export function formatUnitLabel({ number, title }: Pick<UnitLabel, "number" | "title">): string {
+  return number === null ? title : `${number}. ${title}`;
+}
+
+/** Returns, for example, "Printing and Variables" or "Printing, Variables and 2 more". */
+export function summarizeUnits(units: UnitLabel[]): string {
+  const titles = units.slice(0, LISTED_TITLE_COUNT).map((unit) => unit.title);
+  const otherCount = units.length - titles.length;
+  return otherCount === 0 ? titles.join(" and ") : `${titles.join(", ")} and ${otherCount} more`;
+}
+
+export function formatScore(score: number | null): string {
+  return String(score ?? "—");
+}
