@@ -613,6 +613,63 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /me/notification-preferences:
+    get:
+      operationId: list_notification_preferences
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: set_notification_preference
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreference'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/push-device:
+    put:
+      operationId: register_push_device
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushDeviceInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me/staff-invitations:
     get:
       operationId: list_received_invitations
@@ -2184,6 +2241,32 @@ components:
           maxItems: 200
       required:
       - units
+    NotificationPreference:
+      type: object
+      properties:
+        type:
+          enum:
+          - arrival
+          - departure
+          - late
+          - absent
+          - feedback
+          - meeting
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          - monthly_report
+          - deletion_request
+          type: string
+          x-spec-enum-id: 725867565c3ff252
+        enabled:
+          type: boolean
+      required:
+      - enabled
+      - type
     PaginatedFeedbackMessageList:
       type: object
       properties:
@@ -2229,6 +2312,22 @@ components:
       - correct
       - is_solved
       - title
+    PushDeviceInput:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+      required:
+      - platform
+      - token
     ReadFeedback:
       type: object
       properties:

@@ -9,6 +9,16 @@ celery_app = Celery("codetrail")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
 celery_app.conf.beat_schedule = {
+    "deliver-pushes": {
+        "task": "codetrail.notifications.tasks.deliver_pushes",
+        "schedule": 5,
+        "options": {"expires": 10},
+    },
+    "deliver-emails": {
+        "task": "codetrail.notifications.tasks.deliver_emails",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
     "generate-upcoming-lessons": {
         "task": "codetrail.courses.tasks.generate_upcoming_lessons",
         "schedule": crontab(minute="20"),

@@ -103,6 +103,13 @@ EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 
+# Push: without a relay, late and absent alerts go by e-mail.
+
+PUSH_GATEWAY = "codetrail.notifications.push.relay.RelayPushGateway"
+PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="")
+# The bundle identifier and package name in app.config.ts.
+APPLICATION_ID = "app.codetrail.mobile"
+
 # API
 
 REST_FRAMEWORK = {

@@ -30,3 +30,4 @@ SECURE_SSL_REDIRECT = False
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
 EMAIL_BACKEND = "dev.fake_email_backend.FakeEmailBackend"
+PUSH_GATEWAY = "dev.fake_push_gateway.FakePushGateway"

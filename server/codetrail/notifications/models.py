@@ -1,12 +1,15 @@
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
-from codetrail.accounts.models import User
+from codetrail.accounts.models import SessionToken, User
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import IS_VISIBLE_STUDENT, USER_ID
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
+
+MAX_PUSH_TOKEN_LENGTH = 1024
 
 IS_OWN_NOTIFICATION = f"recipient_id = {USER_ID} AND (student_id IS NULL OR {IS_VISIBLE_STUDENT})"
 
@@ -28,6 +31,15 @@ class NotificationType(models.TextChoices):
     DELETION_REQUEST = "deletion_request"
 
 
+class DeliveryStatus(models.TextChoices):
+    PUSH_PENDING = "push_pending"
+    EMAIL_PENDING = "email_pending"
+    PUSHED = "pushed"
+    EMAILED = "emailed"
+    SKIPPED = "skipped"
+    FAILED = "failed"
+
+
 class Notification(UUIDModel):
     """One message to one recipient. It stays readable in the app whatever its delivery did."""
 
@@ -42,12 +54,66 @@ class Notification(UUIDModel):
     idempotency_key = models.CharField(max_length=200)
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
+    # Only a row that `create_notifications` stores is delivered.
+    delivery_status = models.CharField(
+        max_length=16, choices=DeliveryStatus, default=DeliveryStatus.SKIPPED
+    )
+    # Null unless the last delivery attempt failed and another will follow.
+    retry_at = models.DateTimeField(null=True)
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="notification_pending",
+                fields=["delivery_status"],
+                condition=Q(delivery_status__in=["push_pending", "email_pending"]),
+            )
+        ]
         constraints = [
             models.UniqueConstraint(
                 name="notification_one_per_cause", fields=["idempotency_key", "recipient"]
             ),
             RowPolicy(name="notification_read", command="SELECT", condition=IS_OWN_NOTIFICATION),
             RowPolicy(name="notification_update", command="UPDATE", condition=IS_OWN_NOTIFICATION),
+        ]
+
+
+class NotificationPreference(UUIDModel):
+    """One toggle of one user. A type without a row is enabled."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="notification_preferences")
+    type = models.CharField(max_length=32, choices=NotificationType)
+    enabled = models.BooleanField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="notification_preference_unique", fields=["user", "type"]),
+            RowPolicy(
+                name="notification_preference_owner",
+                command="ALL",
+                condition=f"user_id = {USER_ID}",
+            ),
+        ]
+
+
+class PushPlatform(models.TextChoices):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class PushDevice(UUIDModel):
+    """The APNs or FCM token of one session. Signing out deletes it by cascade."""
+
+    session = models.OneToOneField(SessionToken, models.CASCADE, related_name="push_device")
+    token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, unique=True)
+    platform = models.CharField(max_length=16, choices=PushPlatform)
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="push_device_owner",
+                command="ALL",
+                condition="session_id IN"
+                f" (SELECT id FROM accounts_sessiontoken WHERE user_id = {USER_ID})",
+            )
         ]

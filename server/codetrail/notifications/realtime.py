@@ -3,7 +3,8 @@
 Recipients are resolved at that moment. A failed emit is logged and does not fail the write.
 """
 
-from collections.abc import Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
 from enum import StrEnum
 from functools import cache
 from uuid import UUID
@@ -44,6 +45,21 @@ def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -
         publish_event(event, payload, rooms)
 
     transaction.on_commit(emit_event, robust=True)
+
+
+def emit_per_user(event: Event, payloads: Sequence[tuple[UUID, Payload]]) -> None:
+    """Emit each payload to the user whose id it is paired with."""
+
+    def emit_events() -> None:
+        with bypass_row_security():
+            sessions = _list_sessions(Q(user_id__in=[user_id for user_id, _ in payloads]))
+        rooms = defaultdict(list)
+        for session_id, user_id in sessions:
+            rooms[user_id].append(get_user_room(user_id=user_id, session_id=session_id))
+        for user_id, payload in payloads:
+            publish_event(event, payload, rooms[user_id])
+
+    transaction.on_commit(emit_events, robust=True)
 
 
 def emit_for_students(event: Event, payloads: Mapping[UUID, Payload], *, academy_id: UUID) -> None:

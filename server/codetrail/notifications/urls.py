@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.notifications import views
+
+urlpatterns = [
+    path("me/push-device", views.PushDeviceView.as_view()),
+    path("me/notification-preferences", views.NotificationPreferenceListView.as_view()),
+]

@@ -2,8 +2,11 @@ from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
+from django.db import transaction
+
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.models import Notification, NotificationType
+from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
+from codetrail.notifications.tasks import deliver_pushes
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
@@ -32,6 +35,12 @@ def notify_guardians(messages: Sequence[GuardianMessage]) -> None:
 
 
 def create_notifications(notifications: Sequence[Notification]) -> None:
-    """Store the unsaved `notifications`, except those whose `idempotency_key` was already used."""
+    """Store and deliver the unsaved `notifications`, except those with a used `idempotency_key`."""
+    if not notifications:
+        return
+    for notification in notifications:
+        notification.delivery_status = DeliveryStatus.PUSH_PENDING
     with bypass_row_security():
         Notification.objects.bulk_create(notifications, ignore_conflicts=True)
+    # If the broker is unreachable, the write succeeds and the task's periodic run delivers.
+    transaction.on_commit(deliver_pushes.delay, robust=True)

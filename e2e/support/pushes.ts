@@ -1,0 +1,29 @@
+import { randomUUID } from "node:crypto";
+
+import * as api from "@/services/generated/api";
+import { sendRequest } from "@/services/httpClient";
+
+import type { Session } from "./accounts";
+import { API_URL } from "./environment";
+
+interface Push {
+  type: string;
+  title: string;
+  body: string;
+  link: object;
+}
+
+/** Gives `session` a push device, as the app does when it opens with permission. */
+export function registerPushDevice(session: Session) {
+  return api.registerPushDevice({ token: randomUUID(), platform: "ios" }, session.options);
+}
+
+/** Returns the pushes sent to the user of `session`, newest first. Poll it: a worker sends them. */
+export function fetchPushes(session: Session) {
+  return sendRequest<Push[]>({ url: `${API_URL}/dev/pushes`, params: { to: session.email } });
+}
+
+export async function fetchPushTitles(session: Session) {
+  const pushes = await fetchPushes(session);
+  return pushes.map((push) => push.title);
+}

@@ -1,0 +1,58 @@
+"""Reads and updates the delivery state of notifications, for both push and e-mail."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from django.db.models import Case, When
+from django.utils import timezone
+
+from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
+
+URGENT_TYPES = [
+    NotificationType.ARRIVAL,
+    NotificationType.DEPARTURE,
+    NotificationType.LATE,
+    NotificationType.ABSENT,
+]
+MIN_RETRY_DELAY = timedelta(seconds=3)
+MAX_RETRY_DELAY = timedelta(minutes=5)
+RETRY_TIMEOUT = timedelta(hours=24)
+
+
+def lock_due_notifications(*, status: DeliveryStatus, batch_size: int) -> list[Notification]:
+    """Return the next batch with `status`, urgent types first, locked until the transaction ends.
+
+    Other workers skip the locked rows, and the locks of a killed worker are released.
+    """
+    pending = Notification.objects.filter(delivery_status=status)
+    # A recipient's earlier retries join the batch, so a correction cannot overtake its alert.
+    due_recipients = pending.exclude(retry_at__gt=timezone.now()).values("recipient")
+    priority = Case(When(type__in=URGENT_TYPES, then=0), default=1)
+    batch = (
+        pending.filter(recipient__in=due_recipients)
+        .prefetch_related("recipient__academy")
+        .select_for_update(skip_locked=True)
+        .order_by(priority, "created_at")
+    )
+    return list(batch[:batch_size])
+
+
+def set_delivery_status(notification: Notification, status: DeliveryStatus) -> None:
+    notification.delivery_status = status
+    notification.retry_at = None
+
+
+def schedule_retry(notification: Notification) -> None:
+    """Back off by a tenth of the age of `notification`, or give up after RETRY_TIMEOUT."""
+    age = timezone.now() - notification.created_at
+    if age >= RETRY_TIMEOUT:
+        set_delivery_status(notification, DeliveryStatus.FAILED)
+        return
+    delay = min(max(age / 10, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
+    notification.retry_at = timezone.now() + delay
+
+
+def save_delivery_states(notifications: Sequence[Notification]) -> list[str]:
+    """Save `notifications` and return their delivery statuses."""
+    Notification.objects.bulk_update(notifications, ["delivery_status", "retry_at"])
+    return [notification.delivery_status for notification in notifications]

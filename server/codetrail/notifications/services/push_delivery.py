@@ -1,0 +1,73 @@
+from datetime import timedelta
+
+from django.db import transaction
+from django.utils import timezone
+
+from codetrail.notifications.events import emit_notifications_created
+from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
+from codetrail.notifications.push.gateway import PushMessage, PushResult, get_push_gateway
+from codetrail.notifications.selectors import get_sendable_ids
+from codetrail.notifications.services.delivery_queue import (
+    lock_due_notifications,
+    save_delivery_states,
+    schedule_retry,
+    set_delivery_status,
+)
+
+EMAIL_FALLBACK_TYPES = [NotificationType.LATE, NotificationType.ABSENT]
+EMAIL_FALLBACK_DELAY = timedelta(seconds=45)
+
+
+@transaction.atomic
+def deliver_push_batch(*, batch_size: int) -> list[str]:
+    """Push up to `batch_size` due notifications, and return their new delivery statuses."""
+    batch = lock_due_notifications(status=DeliveryStatus.PUSH_PENDING, batch_size=batch_size)
+    if not batch:
+        return []
+    first_attempts = [notification for notification in batch if notification.retry_at is None]
+    emit_notifications_created(first_attempts)
+    sendable_ids = get_sendable_ids(batch)
+    results = get_push_gateway().send(
+        [_build_message(notification) for notification in batch if notification.id in sendable_ids]
+    )
+    for notification in batch:
+        if notification.id in sendable_ids:
+            _apply_result(notification, results[notification.id])
+        else:
+            set_delivery_status(notification, DeliveryStatus.SKIPPED)
+    return save_delivery_states(batch)
+
+
+def _build_message(notification: Notification) -> PushMessage:
+    student_id = notification.student_id
+    return PushMessage(
+        id=notification.id,
+        user_id=notification.recipient_id,
+        type=notification.type,
+        title=notification.title,
+        body=notification.body,
+        link={
+            "recipient_id": str(notification.recipient_id),
+            "type": notification.type,
+            "student_id": None if student_id is None else str(student_id),
+            "target": notification.target,
+        },
+    )
+
+
+def _apply_result(notification: Notification, result: PushResult) -> None:
+    if result == PushResult.SENT:
+        set_delivery_status(notification, DeliveryStatus.PUSHED)
+    elif _is_email_fallback_due(notification, result):
+        set_delivery_status(notification, DeliveryStatus.EMAIL_PENDING)
+    elif result == PushResult.UNREACHABLE:
+        set_delivery_status(notification, DeliveryStatus.SKIPPED)
+    else:
+        schedule_retry(notification)
+
+
+def _is_email_fallback_due(notification: Notification, result: PushResult) -> bool:
+    if notification.type not in EMAIL_FALLBACK_TYPES:
+        return False
+    age = timezone.now() - notification.created_at
+    return result == PushResult.UNREACHABLE or age >= EMAIL_FALLBACK_DELAY
