@@ -505,6 +505,69 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /guardian-invitations:
+    get:
+      operationId: list_guardian_invitations
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      tags:
+      - guardian-invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuardianInvitationPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: invite_guardian_group
+      tags:
+      - guardian-invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupInvitationInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupInvitationResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /guardian-invitations/{invitation_id}:
+    delete:
+      operationId: revoke_guardian_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guardian-invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /guardian-links/{guardian_link_id}:
     delete:
       operationId: unlink_guardian
@@ -724,6 +787,67 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /paper-consents:
+    post:
+      operationId: add_paper_consents
+      tags:
+      - paper-consents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaperConsentBatch'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /roster/import:
+    post:
+      operationId: import_roster
+      tags:
+      - roster
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RosterInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RosterImportResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /roster/preview:
+    post:
+      operationId: preview_roster
+      description: Report what an import of the same input would do. Nothing is stored.
+      tags:
+      - roster
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RosterInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RosterPreview'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /staff:
@@ -1115,6 +1239,31 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/guardian-invitations:
+    post:
+      operationId: invite_guardian
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuardianInvitationInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/home:
     get:
       operationId: get_home
@@ -1442,6 +1591,18 @@ components:
       - role
       - server_time
       - unread_feedback_counts
+    AmbiguousDate:
+      type: object
+      properties:
+        text:
+          type: string
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/DateCandidate'
+      required:
+      - candidates
+      - text
     AttendanceDay:
       type: object
       properties:
@@ -1921,6 +2082,22 @@ components:
       required:
       - next_lesson
       - today
+    DateCandidate:
+      type: object
+      properties:
+        order:
+          enum:
+          - day_first
+          - month_first
+          - year_first
+          type: string
+          x-spec-enum-id: 377d40fe4525294c
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - order
     DisplayNameInput:
       type: object
       properties:
@@ -2055,6 +2232,93 @@ components:
       - is_thanked
       - strengths
       - teacher_name
+    GroupInvitationInput:
+      type: object
+      properties:
+        group:
+          enum:
+          - not_invited
+          - invited
+          type: string
+          x-spec-enum-id: 63f3d605c09c76c0
+      required:
+      - group
+    GroupInvitationResult:
+      type: object
+      properties:
+        guardian_count:
+          type: integer
+      required:
+      - guardian_count
+    GuardianCounts:
+      type: object
+      description: The number of distinct addresses in each group.
+      properties:
+        not_invited:
+          type: integer
+        invited:
+          type: integer
+        joined:
+          type: integer
+      required:
+      - invited
+      - joined
+      - not_invited
+    GuardianInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        email:
+          type: string
+        status:
+          enum:
+          - not_invited
+          - sending
+          - invited
+          - expired
+          - undeliverable
+          - joined
+          - consented
+          type: string
+          x-spec-enum-id: 32f76c35de88f512
+      required:
+      - email
+      - id
+      - status
+      - student_id
+      - student_name
+    GuardianInvitationInput:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    GuardianInvitationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuardianInvitation'
+        next_cursor:
+          type: integer
+          nullable: true
+        guardian_counts:
+          $ref: '#/components/schemas/GuardianCounts'
+      required:
+      - guardian_counts
+      - next_cursor
+      - results
     Home:
       type: object
       properties:
@@ -2280,6 +2544,17 @@ components:
       required:
       - results
       - next_cursor
+    PaperConsentBatch:
+      type: object
+      properties:
+        consents:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaperConsentItem'
+          maxItems: 500
+          minItems: 1
+      required:
+      - consents
     PaperConsentInput:
       type: object
       properties:
@@ -2292,6 +2567,22 @@ components:
       required:
       - guardian_name
       - signed_on
+    PaperConsentItem:
+      type: object
+      properties:
+        guardian_name:
+          type: string
+          maxLength: 100
+        signed_on:
+          type: string
+          format: date
+        student_id:
+          type: string
+          format: uuid
+      required:
+      - guardian_name
+      - signed_on
+      - student_id
     ProblemTotal:
       type: object
       properties:
@@ -2357,6 +2648,154 @@ components:
       - academy_name
       - id
       - role
+    RosterColumn:
+      type: object
+      properties:
+        title:
+          type: string
+        sample:
+          type: string
+        field:
+          enum:
+          - name
+          - first_name
+          - last_name
+          - birth_date
+          - school_level
+          - class
+          - guardian_email
+          - ignored
+          type: string
+          x-spec-enum-id: e767b627e3ddff53
+      required:
+      - field
+      - sample
+      - title
+    RosterImportResult:
+      type: object
+      properties:
+        student_count:
+          type: integer
+        enrollment_count:
+          type: integer
+        uninvited_guardian_count:
+          type: integer
+      required:
+      - enrollment_count
+      - student_count
+      - uninvited_guardian_count
+    RosterInput:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        text:
+          type: string
+          description: Pasted cells, instead of `file`.
+        sheet_name:
+          type: string
+        column_fields:
+          type: array
+          items:
+            enum:
+            - name
+            - first_name
+            - last_name
+            - birth_date
+            - school_level
+            - class
+            - guardian_email
+            - ignored
+            type: string
+            x-spec-enum-id: e767b627e3ddff53
+          maxItems: 100
+        date_order:
+          enum:
+          - day_first
+          - month_first
+          - year_first
+          type: string
+          x-spec-enum-id: 377d40fe4525294c
+    RosterPreview:
+      type: object
+      properties:
+        sheet_name:
+          type: string
+        sheet_names:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterColumn'
+        has_required_columns:
+          type: boolean
+        ambiguous_date:
+          allOf:
+          - $ref: '#/components/schemas/AmbiguousDate'
+          nullable: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterRow'
+          description: Empty until the required columns and the date order are known.
+      required:
+      - ambiguous_date
+      - columns
+      - has_required_columns
+      - rows
+      - sheet_name
+      - sheet_names
+    RosterRow:
+      type: object
+      properties:
+        number:
+          type: integer
+        status:
+          enum:
+          - new
+          - existing
+          - archived
+          - repeated
+          - invalid
+          type: string
+          x-spec-enum-id: 46f3cc13c955c5af
+        name:
+          type: string
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        school_level:
+          enum:
+          - elementary
+          - middle
+          - null
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+          nullable: true
+        added_class_names:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        added_emails:
+          type: array
+          items:
+            type: string
+        error_message:
+          type: string
+      required:
+      - added_class_names
+      - added_emails
+      - birth_date
+      - error_message
+      - name
+      - number
+      - school_level
+      - status
     ScoreRecord:
       type: object
       properties:

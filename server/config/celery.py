@@ -19,6 +19,11 @@ celery_app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "send-queued-invitations": {
+        "task": "codetrail.rosters.tasks.send_queued_invitations",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
     "generate-upcoming-lessons": {
         "task": "codetrail.courses.tasks.generate_upcoming_lessons",
         "schedule": crontab(minute="20"),

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from codetrail.rosters.views import redemption, students
+from codetrail.rosters.views import imports, invitations, paper_consents, redemption, students
 
 urlpatterns = [
     path("students", students.StudentListView.as_view()),
@@ -8,4 +8,13 @@ urlpatterns = [
     path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),
     path("students/<uuid:student_id>/paper-consent", students.PaperConsentView.as_view()),
     path("invite-codes/redeem", redemption.InviteCodeRedemptionView.as_view()),
+    path("paper-consents", paper_consents.PaperConsentListView.as_view()),
+    path("roster/preview", imports.RosterPreviewView.as_view()),
+    path("roster/import", imports.RosterImportView.as_view()),
+    path("guardian-invitations", invitations.InvitationListView.as_view()),
+    path("guardian-invitations/<uuid:invitation_id>", invitations.InvitationView.as_view()),
+    path(
+        "students/<uuid:student_id>/guardian-invitations",
+        invitations.StudentInvitationListView.as_view(),
+    ),
 ]

@@ -1,0 +1,42 @@
+from codetrail.core.errors import InvalidInputError, PayloadTooLargeError
+
+
+class RosterTooLargeError(PayloadTooLargeError):
+    message = "This roster is larger than 5 MB. Remove pictures and other sheets, or split it."
+
+
+class TooManyRowsError(InvalidInputError):
+    code = "too_many_rows"
+    message = "This roster has more than 5,000 rows. Split it and import each part."
+
+
+class TooManySheetsError(InvalidInputError):
+    code = "too_many_sheets"
+    message = "This workbook has more than 50 sheets. Save the roster in a file of its own."
+
+
+class UnreadableFileError(InvalidInputError):
+    code = "unreadable_file"
+    message = (
+        "We can’t read this file. Save the roster as CSV or as an Excel workbook (.xlsx) "
+        "without a password."
+    )
+
+
+class MalformedRowError(InvalidInputError):
+    code = "malformed_row"
+
+    def __init__(self, *, row_number: int) -> None:
+        super().__init__(
+            f"We can’t split row {row_number} into cells. Look for a stray quotation mark."
+        )
+
+
+class EmptyRosterError(InvalidInputError):
+    code = "empty_roster"
+    message = "There are no students in this roster."
+
+
+class NotARosterError(InvalidInputError):
+    code = "not_a_roster"
+    message = "This doesn’t look like a roster. It needs a column of names and one of birth dates."

@@ -1,0 +1,160 @@
+"""Reads a workbook, a delimited text file or pasted text into rows of text cells."""
+
+import csv
+import io
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import closing
+from dataclasses import dataclass
+from datetime import datetime
+from zipfile import ZipFile
+
+import charset_normalizer
+from openpyxl import load_workbook
+
+from codetrail.core.errors import ApiError
+from codetrail.core.uploads import BYTES_PER_MEGABYTE
+from codetrail.rosters.parsing.errors import (
+    MalformedRowError,
+    RosterTooLargeError,
+    TooManyRowsError,
+    TooManySheetsError,
+    UnreadableFileError,
+)
+from codetrail.rosters.parsing.text import clean_text
+
+MAX_ROSTER_MEGABYTES = 5
+MAX_ROSTER_SIZE = MAX_ROSTER_MEGABYTES * BYTES_PER_MEGABYTE
+# A workbook's XML is larger than the text of its cells.
+MAX_UNCOMPRESSED_SIZE = 2 * MAX_ROSTER_SIZE
+MAX_STUDENT_ROW_COUNT = 5000
+# The header and the title rows above it.
+MAX_LEADING_ROW_COUNT = 20
+MAX_SHEET_COUNT = 50
+# Cells outside this range are not read. Formatting alone can extend a sheet to a million rows.
+MAX_WORKSHEET_ROW_NUMBER = 20_000
+MAX_COLUMN_COUNT = 100
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+# With more candidates, a short Windows-1252 file is detected as another code page.
+ENCODINGS = ["utf_8", "utf_16", "cp949", "cp1252"]
+DELIMITERS = ["\t", ";", ","]
+DELIMITER_SAMPLE_LINE_COUNT = 100
+
+
+@dataclass(frozen=True)
+class Row:
+    # As a spreadsheet shows it: from 1, counting blank rows.
+    number: int
+    cells: list[str]
+
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Sheet:
+    name: str
+    # Without blank rows.
+    rows: list[Row]
+
+
+def read_file(content: bytes) -> list[Sheet]:
+    if content.startswith(ZIP_SIGNATURE):
+        return _read_workbook(content)
+    decoded_content = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    if decoded_content is None:
+        raise UnreadableFileError
+    return read_text(str(decoded_content))
+
+
+def read_text(text: str) -> list[Sheet]:
+    return _build_sheets({"": _split_records(text)})
+
+
+def _split_records(text: str) -> Iterator[list[str]]:
+    lines = io.StringIO(text, newline=None).readlines()
+    # Without `strict`, an unclosed quotation mark silently merges all later rows into one cell.
+    reader = csv.reader(lines, delimiter=_find_delimiter(lines), skipinitialspace=True, strict=True)
+    row_number = 1
+    try:
+        for record in reader:
+            yield record[:MAX_COLUMN_COUNT]
+            row_number += 1
+    except csv.Error as error:
+        raise MalformedRowError(row_number=row_number) from error
+
+
+def _find_delimiter(lines: list[str]) -> str:
+    """Return the delimiter that occurs in the most lines. csv.Sniffer fails on title rows."""
+    sample = lines[:DELIMITER_SAMPLE_LINE_COUNT]
+    return max(DELIMITERS, key=lambda delimiter: sum(delimiter in line for line in sample))
+
+
+def _read_workbook(content: bytes) -> list[Sheet]:
+    try:
+        _check_uncompressed_size(content)
+        return _read_visible_sheets(content)
+    except ApiError:
+        raise
+    except Exception as error:
+        # zipfile, the XML parser and openpyxl share no exception type for a damaged file.
+        raise UnreadableFileError from error
+
+
+def _check_uncompressed_size(content: bytes) -> None:
+    # zipfile reads no more than a member's declared `file_size`.
+    with ZipFile(io.BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_SIZE:
+            raise RosterTooLargeError
+
+
+def _read_visible_sheets(content: bytes) -> list[Sheet]:
+    with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
+        if len(workbook.worksheets) > MAX_SHEET_COUNT:
+            raise TooManySheetsError
+        return _build_sheets(
+            {
+                worksheet.title: worksheet.iter_rows(
+                    max_row=MAX_WORKSHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
+                )
+                for worksheet in workbook.worksheets
+                if worksheet.sheet_state == "visible"
+            }
+        )
+
+
+def _build_sheets(records_by_name: dict[str, Iterable[Sequence[object]]]) -> list[Sheet]:
+    """Consume the records lazily, so that reading stops at the first exceeded limit."""
+    sheets = []
+    # A workbook stores a repeated string once, so its size does not bound the text's.
+    character_count = 0
+    for name, records in records_by_name.items():
+        rows = []
+        for row in _iterate_rows(records):
+            rows.append(row)
+            character_count += sum(map(len, row.cells))
+            if character_count > MAX_ROSTER_SIZE:
+                raise RosterTooLargeError
+            if len(rows) > MAX_LEADING_ROW_COUNT + MAX_STUDENT_ROW_COUNT:
+                raise TooManyRowsError
+        sheets.append(Sheet(name=name, rows=rows))
+    return sheets
+
+
+def _iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
+    for number, record in enumerate(records, start=1):
+        if not any(record):
+            continue
+        cells = [_format_cell(value) for value in record]
+        while cells and not cells[-1]:
+            cells.pop()
+        if cells:
+            yield Row(number=number, cells=cells)
+
+
+def _format_cell(value: object) -> str:
+    if value is None:
+        return ""
+    if isinstance(value, datetime):
+        return f"{value.day} {value:%B %Y}"
+    return clean_text(str(value))

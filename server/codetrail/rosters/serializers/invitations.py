@@ -1,0 +1,37 @@
+from rest_framework import serializers
+
+from codetrail.core.serializers import LowercaseEmailField
+from codetrail.rosters.selectors.invitations import InvitationGroup
+from codetrail.students.serializers.invitations import GuardianInvitationSerializer
+
+
+class InvitationPageQuerySerializer(serializers.Serializer):
+    cursor = serializers.IntegerField(source="offset", min_value=0, default=0)
+
+
+class GuardianCountsSerializer(serializers.Serializer):
+    """The number of distinct addresses in each group."""
+
+    not_invited = serializers.IntegerField()
+    invited = serializers.IntegerField()
+    joined = serializers.IntegerField()
+
+
+class GuardianInvitationPageSerializer(serializers.Serializer):
+    results = GuardianInvitationSerializer(many=True)
+    next_cursor = serializers.IntegerField(allow_null=True)
+    guardian_counts = GuardianCountsSerializer()
+
+
+class GuardianInvitationInputSerializer(serializers.Serializer):
+    email = LowercaseEmailField()
+
+
+class GroupInvitationInputSerializer(serializers.Serializer):
+    group = serializers.ChoiceField(
+        [InvitationGroup.NOT_INVITED.value, InvitationGroup.INVITED.value]
+    )
+
+
+class GroupInvitationResultSerializer(serializers.Serializer):
+    guardian_count = serializers.IntegerField()

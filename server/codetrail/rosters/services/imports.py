@@ -1,0 +1,72 @@
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+
+from codetrail.accounts.models import Academy
+from codetrail.core.errors import InvalidInputError
+from codetrail.courses.services.enrollments import enroll_students
+from codetrail.rosters.events import emit_roster_changed
+from codetrail.rosters.import_plan import RowStatus
+from codetrail.rosters.parsing.sheets import Sheet
+from codetrail.rosters.selectors.invitations import (
+    InvitationGroup,
+    count_guardians,
+    group_invitations,
+)
+from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
+from codetrail.students.guardian_emails import hash_guardian_email
+from codetrail.students.models import GuardianInvitation, Student
+
+
+@dataclass(frozen=True)
+class ImportResult:
+    student_count: int
+    enrollment_count: int
+    uninvited_guardian_count: int
+
+
+@transaction.atomic
+def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptions) -> ImportResult:
+    """Save every row or none. Students, enrollments and addresses that exist are kept."""
+    # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
+    Academy.objects.select_for_update(no_key=True).get(id=academy.id)
+    preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
+    _check_importable(preview)
+
+    new_students = []
+    invitations = []
+    student_ids_by_class: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    for row in preview.rows:
+        if row.student is None:
+            raise InvalidInputError(f"Row {row.number}: {row.error_message} Nothing was imported.")
+        if row.status == RowStatus.NEW:
+            new_students.append(row.student)
+        for course_class in row.added_classes:
+            student_ids_by_class[course_class.id].append(row.student.id)
+        invitations += [
+            GuardianInvitation(
+                student_id=row.student.id, email=email, email_hash=hash_guardian_email(email)
+            )
+            for email in row.added_emails
+        ]
+
+    Student.objects.bulk_create(new_students)
+    GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
+    for class_id, student_ids in student_ids_by_class.items():
+        enroll_students(class_id=class_id, student_ids=student_ids)
+    emit_roster_changed(academy_id=academy.id)
+    uninvited_rows = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
+    return ImportResult(
+        student_count=len(new_students),
+        enrollment_count=sum(map(len, student_ids_by_class.values())),
+        uninvited_guardian_count=count_guardians(uninvited_rows),
+    )
+
+
+def _check_importable(preview: RosterPreview) -> None:
+    if not preview.has_required_columns:
+        raise InvalidInputError("Choose the columns that hold the name and the birth date.")
+    if preview.ambiguous_date and not preview.rows:
+        raise InvalidInputError(f"Choose which date “{preview.ambiguous_date.text}” is.")

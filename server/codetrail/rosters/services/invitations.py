@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy, User
+from codetrail.core.errors import ConflictError
+from codetrail.rosters.events import emit_roster_changed
+from codetrail.rosters.selectors.invitations import (
+    InvitationGroup,
+    count_guardians,
+    group_invitations,
+)
+from codetrail.rosters.tasks import send_queued_invitations
+from codetrail.students.guardian_emails import hash_guardian_email
+from codetrail.students.models import GuardianInvitation, InvitationDelivery, InviteCode, Student
+from codetrail.students.selectors.invitations import JOINED_STATUSES, list_invitations
+from codetrail.students.services.invite_codes import create_invite_codes
+
+
+class GuardianJoinedError(ConflictError):
+    code = "guardian_joined"
+    message = "This guardian has already joined."
+
+
+@transaction.atomic
+def invite_group(*, academy: Academy, group: InvitationGroup) -> int:
+    """Queue the invitations of `group`, and return the number of guardians who get an e-mail."""
+    rows = group_invitations(academy=academy)[group]
+    _queue_invitations(academy_id=academy.id, invitation_ids=[row.id for row in rows])
+    return count_guardians(rows)
+
+
+@transaction.atomic
+def invite_guardian(*, student: Student, email: str) -> None:
+    """Queue the invitation of `email` for `student`, for the first time or again."""
+    invitation, _ = student.invitations.get_or_create(
+        email_hash=hash_guardian_email(email), defaults={"email": email}
+    )
+    rows = list_invitations(students=Student.objects.filter(id=student.id))
+    if any(row.id == invitation.id and row.status in JOINED_STATUSES for row in rows):
+        raise GuardianJoinedError
+    _queue_invitations(academy_id=student.academy_id, invitation_ids=[invitation.id])
+
+
+def revoke_invitation(*, invitation: GuardianInvitation) -> None:
+    _delete_with_codes(GuardianInvitation.objects.filter(id=invitation.id))
+    emit_roster_changed(academy_id=invitation.student.academy_id)
+
+
+def delete_guardian_invitations(*, parent: User, student_id: UUID | None = None) -> None:
+    """Delete the invitations of `parent` for one student, or for all if `student_id` is None."""
+    invitations = GuardianInvitation.objects.filter(
+        Q(email_hash=hash_guardian_email(parent.email)) | Q(invite_code__used_by=parent),
+        student__academy=parent.get_academy(),
+    )
+    if student_id is not None:
+        invitations = invitations.filter(student_id=student_id)
+    _delete_with_codes(invitations)
+
+
+@transaction.atomic
+def _delete_with_codes(invitations: QuerySet[GuardianInvitation]) -> None:
+    InviteCode.objects.filter(invitation__in=invitations).delete()
+    invitations.delete()
+
+
+def _queue_invitations(*, academy_id: UUID, invitation_ids: list[UUID]) -> None:
+    invitations = GuardianInvitation.objects.filter(id__in=invitation_ids)
+    # The update locks the rows, so that a concurrent request finds the codes assigned below.
+    invitations.update(delivery=InvitationDelivery.QUEUED, queued_at=timezone.now())
+    _assign_new_codes(invitations.exclude(invite_code__expires_at__gt=timezone.now()))
+    # If Redis is unreachable, the task's next periodic run sends the queued rows.
+    transaction.on_commit(send_queued_invitations.delay, robust=True)
+    emit_roster_changed(academy_id=academy_id)
+
+
+def _assign_new_codes(queryset: QuerySet[GuardianInvitation]) -> None:
+    invitations = list(queryset.select_related("student"))
+    codes = create_invite_codes(students=[invitation.student for invitation in invitations])
+    for invitation, code in zip(invitations, codes, strict=True):
+        invitation.invite_code = code
+    GuardianInvitation.objects.bulk_update(invitations, ["invite_code"], batch_size=500)

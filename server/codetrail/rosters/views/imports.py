@@ -1,0 +1,53 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.core.uploads import check_upload_size
+from codetrail.core.validation import validate_body
+from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Sheet, read_file, read_text
+from codetrail.rosters.selectors.previews import RosterOptions, get_roster_preview
+from codetrail.rosters.serializers.imports import (
+    RosterImportResultSerializer,
+    RosterInputSerializer,
+    RosterPreviewSerializer,
+)
+from codetrail.rosters.services.imports import import_roster
+
+
+class RosterPreviewView(APIView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        operation_id="preview_roster",
+        request=RosterInputSerializer,
+        responses=RosterPreviewSerializer,
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Report what an import of the same input would do. Nothing is stored."""
+        sheets, options = _read_roster(request)
+        academy = request.user.get_academy()
+        preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
+        return Response(RosterPreviewSerializer(preview).data)
+
+
+class RosterImportView(APIView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        operation_id="import_roster",
+        request=RosterInputSerializer,
+        responses=RosterImportResultSerializer,
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        sheets, options = _read_roster(request)
+        result = import_roster(academy=request.user.get_academy(), sheets=sheets, options=options)
+        return Response(RosterImportResultSerializer(result).data)
+
+
+def _read_roster(request: AuthenticatedRequest) -> tuple[list[Sheet], RosterOptions]:
+    check_upload_size(request, max_megabytes=MAX_ROSTER_MEGABYTES)
+    data = validate_body(request, RosterInputSerializer)
+    sheets = read_file(data.pop("file").read()) if "file" in data else read_text(data.pop("text"))
+    return sheets, RosterOptions(**data)
