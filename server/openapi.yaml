@@ -282,6 +282,37 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /classes/{class_id}/grades:
+    post:
+      operationId: publish_grades
+      parameters:
+      - in: path
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublishInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/GradeEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /courses:
     get:
       operationId: list_courses
@@ -503,6 +534,66 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /grade-entries:
+    get:
+      operationId: list_grade_entries
+      parameters:
+      - in: query
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - grade-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGradeHistoryEntryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /grading:
+    get:
+      operationId: get_grading
+      parameters:
+      - in: query
+        name: class_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      tags:
+      - grading
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grading'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /guardian-invitations:
@@ -1479,6 +1570,29 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /units/{unit_id}/problem-titles:
+    get:
+      operationId: list_problem_titles
+      parameters:
+      - in: path
+        name: unit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProblemTitles'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Academy:
@@ -2232,6 +2346,353 @@ components:
       - is_thanked
       - strengths
       - teacher_name
+    GradeEntry:
+      type: object
+      description: Also the payload of `progress.updated`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        revision:
+          type: string
+          format: uuid
+        publish_id:
+          type: string
+          format: uuid
+        updated_by_name:
+          type: string
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+        minutes:
+          type: integer
+          nullable: true
+        xp:
+          type: integer
+          nullable: true
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitGrades'
+          readOnly: true
+        feedback:
+          allOf:
+          - $ref: '#/components/schemas/GradeFeedback'
+          nullable: true
+      required:
+      - class_id
+      - date
+      - feedback
+      - id
+      - minutes
+      - publish_id
+      - revision
+      - student_id
+      - units
+      - updated_at
+      - updated_by_name
+      - xp
+    GradeEntryInput:
+      type: object
+      description: Replaces the student's entry. An input without any value deletes
+        it.
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        base_revision:
+          type: string
+          format: uuid
+          nullable: true
+          description: The edited entry's revision; null for a new one.
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 0
+          nullable: true
+        xp:
+          type: integer
+          maximum: 99999
+          minimum: 0
+          nullable: true
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitGradesInput'
+        feedback:
+          allOf:
+          - $ref: '#/components/schemas/GradeFeedbackInput'
+          nullable: true
+      required:
+      - student_id
+    GradeFeedback:
+      type: object
+      description: Also the payload of `feedback.created`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        class_date:
+          type: string
+          format: date
+        comment:
+          type: string
+        attitude:
+          type: integer
+          nullable: true
+        strengths:
+          type: string
+        improvements:
+          type: string
+      required:
+      - attitude
+      - class_date
+      - comment
+      - id
+      - improvements
+      - strengths
+      - student_id
+    GradeFeedbackInput:
+      type: object
+      properties:
+        comment:
+          type: string
+          maxLength: 2000
+        attitude:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        strengths:
+          type: string
+          default: ''
+          maxLength: 2000
+        improvements:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - comment
+    GradeHistoryEntry:
+      type: object
+      description: An entry with the names and receipts that staff see in its history.
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        revision:
+          type: string
+          format: uuid
+        publish_id:
+          type: string
+          format: uuid
+        updated_by_name:
+          type: string
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+        minutes:
+          type: integer
+          nullable: true
+        xp:
+          type: integer
+          nullable: true
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitGrades'
+          readOnly: true
+        feedback:
+          allOf:
+          - $ref: '#/components/schemas/GradeFeedback'
+          nullable: true
+        student_name:
+          type: string
+        class_name:
+          type: string
+        is_course_ordered:
+          type: boolean
+        graded_units:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradingUnit'
+          readOnly: true
+        is_feedback_read:
+          type: boolean
+        is_feedback_thanked:
+          type: boolean
+      required:
+      - class_id
+      - class_name
+      - date
+      - feedback
+      - graded_units
+      - id
+      - is_course_ordered
+      - is_feedback_read
+      - is_feedback_thanked
+      - minutes
+      - publish_id
+      - revision
+      - student_id
+      - student_name
+      - units
+      - updated_at
+      - updated_by_name
+      - xp
+    Grading:
+      type: object
+      properties:
+        classes:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradingClass'
+        sheet:
+          allOf:
+          - $ref: '#/components/schemas/GradingSheet'
+          nullable: true
+      required:
+      - classes
+      - sheet
+    GradingClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        teacher_name:
+          type: string
+          nullable: true
+      required:
+      - id
+      - name
+      - teacher_name
+    GradingSheet:
+      type: object
+      properties:
+        class_id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        is_course_ordered:
+          type: boolean
+        date:
+          type: string
+          format: date
+        lesson_minutes:
+          type: integer
+          nullable: true
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradingUnit'
+        suggested_unit_id:
+          type: string
+          format: uuid
+          nullable: true
+        students:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradingStudent'
+        recent_phrases:
+          $ref: '#/components/schemas/RecentPhrases'
+      required:
+      - class_id
+      - class_name
+      - date
+      - is_course_ordered
+      - lesson_minutes
+      - recent_phrases
+      - students
+      - suggested_unit_id
+      - units
+    GradingStudent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        attendance_status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          - null
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+        is_recording_allowed:
+          type: boolean
+        is_included:
+          type: boolean
+        prior_statuses:
+          type: object
+          additionalProperties:
+            enum:
+            - not_started
+            - in_progress
+            - completed
+            type: string
+            x-spec-enum-id: e88fe6c42272dbe3
+          description: Status by unit id on the sheet's date, without `entry`.
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/GradeEntry'
+          nullable: true
+      required:
+      - attendance_status
+      - entry
+      - id
+      - is_included
+      - is_recording_allowed
+      - name
+      - prior_statuses
+    GradingUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+        title:
+          type: string
+        archived:
+          type: boolean
+      required:
+      - archived
+      - id
+      - seq
+      - title
     GroupInvitationInput:
       type: object
       properties:
@@ -2544,6 +3005,19 @@ components:
       required:
       - results
       - next_cursor
+    PaginatedGradeHistoryEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradeHistoryEntry'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
     PaperConsentBatch:
       type: object
       properties:
@@ -2583,6 +3057,46 @@ components:
       - guardian_name
       - signed_on
       - student_id
+    ProblemGrade:
+      type: object
+      properties:
+        title:
+          type: string
+        attempts:
+          type: integer
+        correct:
+          type: integer
+      required:
+      - attempts
+      - correct
+      - title
+    ProblemGradeInput:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        attempts:
+          type: integer
+          maximum: 999
+          minimum: 0
+          nullable: true
+        correct:
+          type: integer
+          maximum: 999
+          minimum: 0
+          nullable: true
+      required:
+      - title
+    ProblemTitles:
+      type: object
+      properties:
+        titles:
+          type: array
+          items:
+            type: string
+      required:
+      - titles
     ProblemTotal:
       type: object
       properties:
@@ -2603,6 +3117,24 @@ components:
       - correct
       - is_solved
       - title
+    PublishInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A retry sends the same id.
+        date:
+          type: string
+          format: date
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradeEntryInput'
+      required:
+      - date
+      - entries
+      - id
     PushDeviceInput:
       type: object
       properties:
@@ -2648,6 +3180,25 @@ components:
       - academy_name
       - id
       - role
+    RecentPhrases:
+      type: object
+      properties:
+        comment:
+          type: array
+          items:
+            type: string
+        strengths:
+          type: array
+          items:
+            type: string
+        improvements:
+          type: array
+          items:
+            type: string
+      required:
+      - comment
+      - improvements
+      - strengths
     RosterColumn:
       type: object
       properties:
@@ -3198,6 +3749,66 @@ components:
       - scores
       - status
       - student_name
+    UnitGrades:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+          nullable: true
+        is_status_class_wide:
+          type: boolean
+        score:
+          type: integer
+          nullable: true
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProblemGrade'
+      required:
+      - is_status_class_wide
+      - problems
+      - score
+      - status
+      - unit_id
+    UnitGradesInput:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+          nullable: true
+        is_status_class_wide:
+          type: boolean
+          default: false
+          description: A class-wide status never lowers the student's status.
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProblemGradeInput'
+      required:
+      - unit_id
     UnitInput:
       type: object
       properties:

@@ -33,8 +33,10 @@ class GradeEntry(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="grade_entries")
     course_class = models.ForeignKey(CourseClass, models.RESTRICT, related_name="grade_entries")
     date = models.DateField()
-    # Id of the last publish that wrote the entry. A write from an older revision is refused.
+    # Changes with every write. A write that is based on an older revision is refused.
     revision = models.UUIDField(default=uuid.uuid4)
+    # Client-generated id of the last publish, by which its retry is recognized.
+    publish_id = models.UUIDField(default=uuid.uuid4)
     updated_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     updated_at = models.DateTimeField(default=timezone.now)
 

@@ -1,0 +1,57 @@
+from rest_framework import serializers
+
+from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.serializers import RelatedIdField
+from codetrail.courses.models import CourseClass
+from codetrail.learning.models import UnitStatus
+from codetrail.learning.serializers.grade_entries import GradeEntrySerializer, GradingUnitSerializer
+from codetrail.learning.serializers.publishing import GradingDateField
+
+
+class GradingQuerySerializer(serializers.Serializer):
+    class_id = RelatedIdField(
+        queryset=CourseClass.objects.select_related("course"), source="course_class", required=False
+    )
+    date = GradingDateField(source="sheet_date", required=False)
+
+
+class GradingClassSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    teacher_name = serializers.CharField(source="teacher.display_name", allow_null=True)
+
+
+class GradingStudentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    attendance_status = serializers.ChoiceField(choices=AttendanceStatus.choices, allow_null=True)
+    is_recording_allowed = serializers.BooleanField()
+    is_included = serializers.BooleanField()
+    prior_statuses = serializers.DictField(
+        child=serializers.ChoiceField(choices=UnitStatus.choices),
+        help_text="Status by unit id on the sheet's date, without `entry`.",
+    )
+    entry = GradeEntrySerializer(allow_null=True)
+
+
+class RecentPhrasesSerializer(serializers.Serializer):
+    comment = serializers.ListField(child=serializers.CharField())
+    strengths = serializers.ListField(child=serializers.CharField())
+    improvements = serializers.ListField(child=serializers.CharField())
+
+
+class GradingSheetSerializer(serializers.Serializer):
+    class_id = serializers.UUIDField(source="course_class.id")
+    class_name = serializers.CharField(source="course_class.name")
+    is_course_ordered = serializers.BooleanField(source="course_class.course.ordered")
+    date = serializers.DateField()
+    lesson_minutes = serializers.IntegerField(allow_null=True)
+    units = GradingUnitSerializer(many=True)
+    suggested_unit_id = serializers.UUIDField(allow_null=True)
+    students = GradingStudentSerializer(many=True)
+    recent_phrases = RecentPhrasesSerializer()
+
+
+class GradingSerializer(serializers.Serializer):
+    classes = GradingClassSerializer(many=True)
+    sheet = GradingSheetSerializer(allow_null=True)

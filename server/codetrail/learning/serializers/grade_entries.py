@@ -1,0 +1,83 @@
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from codetrail.learning.models import GradeEntry, UnitStatus
+from codetrail.learning.selectors.grade_entries import list_graded_units, read_unit_grades
+
+
+class ProblemGradeSerializer(serializers.Serializer):
+    title = serializers.CharField()
+    attempts = serializers.IntegerField()
+    correct = serializers.IntegerField()
+
+
+class UnitGradesSerializer(serializers.Serializer):
+    unit_id = serializers.UUIDField()
+    status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True)
+    is_status_class_wide = serializers.BooleanField()
+    score = serializers.IntegerField(allow_null=True)
+    problems = ProblemGradeSerializer(many=True)
+
+
+class GradeFeedbackSerializer(serializers.Serializer):
+    """Also the payload of `feedback.created`."""
+
+    id = serializers.UUIDField()
+    student_id = serializers.UUIDField()
+    class_date = serializers.DateField()
+    comment = serializers.CharField()
+    attitude = serializers.IntegerField(allow_null=True)
+    strengths = serializers.CharField()
+    improvements = serializers.CharField()
+
+
+class GradeEntrySerializer(serializers.Serializer):
+    """Also the payload of `progress.updated`."""
+
+    id = serializers.UUIDField()
+    student_id = serializers.UUIDField()
+    class_id = serializers.UUIDField(source="course_class_id")
+    date = serializers.DateField()
+    revision = serializers.UUIDField()
+    publish_id = serializers.UUIDField()
+    updated_by_name = serializers.CharField(source="updated_by.display_name", allow_null=True)
+    updated_at = serializers.DateTimeField()
+    minutes = serializers.IntegerField(source="study_session.minutes", allow_null=True)
+    xp = serializers.IntegerField(source="study_session.xp", allow_null=True)
+    units = serializers.SerializerMethodField()
+    feedback = GradeFeedbackSerializer(allow_null=True)
+
+    @extend_schema_field(UnitGradesSerializer(many=True))
+    def get_units(self, entry: GradeEntry) -> object:
+        return UnitGradesSerializer(read_unit_grades(entry), many=True).data
+
+
+class GradingUnitSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    seq = serializers.IntegerField()
+    title = serializers.CharField()
+    archived = serializers.BooleanField()
+
+
+class GradeHistoryEntrySerializer(GradeEntrySerializer):
+    """An entry with the names and receipts that staff see in its history."""
+
+    student_name = serializers.CharField(source="student.name")
+    class_name = serializers.CharField(source="course_class.name")
+    is_course_ordered = serializers.BooleanField(source="course_class.course.ordered")
+    graded_units = serializers.SerializerMethodField()
+    is_feedback_read = serializers.BooleanField()
+    is_feedback_thanked = serializers.BooleanField()
+
+    @extend_schema_field(GradingUnitSerializer(many=True))
+    def get_graded_units(self, entry: GradeEntry) -> object:
+        return GradingUnitSerializer(list_graded_units(entry), many=True).data
+
+
+class GradeHistoryQuerySerializer(serializers.Serializer):
+    class_id = serializers.UUIDField(source="course_class_id", required=False)
+    student_id = serializers.UUIDField(required=False)
+
+
+class ProblemTitlesSerializer(serializers.Serializer):
+    titles = serializers.ListField(child=serializers.CharField())

@@ -1,0 +1,141 @@
+"""The input of a publish. A null or omitted value is blank and saves nothing."""
+
+from datetime import date
+from typing import Any
+
+from django.utils import timezone
+from rest_framework import serializers
+
+from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
+from codetrail.core.serializers import BoundedDateField, NameField
+from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
+from codetrail.learning.models import UnitStatus
+from codetrail.learning.services.publishing import EntryInput
+
+MAX_FEEDBACK_LENGTH = 2000
+MAX_UNITS_PER_ENTRY = 200
+MAX_PROBLEMS_PER_UNIT = 50
+COMMENT_LENGTH_MESSAGE = f"A comment needs 1–{MAX_FEEDBACK_LENGTH:,} characters."
+
+
+class GradingDateField(BoundedDateField):
+    def to_internal_value(self, data: date | str) -> date:
+        value = super().to_internal_value(data)
+        # Authentication has activated the academy's time zone.
+        if value > timezone.localdate():
+            raise serializers.ValidationError("Choose today or an earlier date.")
+        return value
+
+
+def _build_integer_field(label: str, *, minimum: int = 0, maximum: int) -> serializers.IntegerField:
+    message = f"{label} must be {minimum}–{maximum:,}."
+    return serializers.IntegerField(
+        min_value=minimum,
+        max_value=maximum,
+        allow_null=True,
+        default=None,
+        error_messages={
+            "invalid": "Enter a whole number.",
+            "min_value": message,
+            "max_value": message,
+        },
+    )
+
+
+class ProblemGradeInputSerializer(serializers.Serializer):
+    title = NameField(allow_blank=True)
+    attempts = _build_integer_field("Attempts", maximum=999)
+    correct = _build_integer_field("Correct", maximum=999)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["attempts"] is None and attrs["correct"] is None:
+            return attrs
+        if attrs["attempts"] is None:
+            raise serializers.ValidationError({"attempts": "Enter the number of attempts."})
+        if attrs["correct"] is None:
+            raise serializers.ValidationError({"correct": "Enter how many were correct."})
+        if attrs["correct"] > attrs["attempts"]:
+            raise serializers.ValidationError({"correct": "Correct cannot exceed attempts."})
+        if not attrs["title"]:
+            raise serializers.ValidationError({"title": "Enter the problem’s title."})
+        return attrs
+
+
+class UnitGradesInputSerializer(serializers.Serializer):
+    unit_id = serializers.UUIDField()
+    status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True, default=None)
+    is_status_class_wide = serializers.BooleanField(
+        default=False, help_text="A class-wide status never lowers the student's status."
+    )
+    score = _build_integer_field("Score", maximum=100)
+    problems = serializers.ListSerializer[Any](
+        child=ProblemGradeInputSerializer(), max_length=MAX_PROBLEMS_PER_UNIT, default=list
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> UnitGrades:
+        problems = [problem for problem in attrs["problems"] if problem["attempts"] is not None]
+        return UnitGrades(
+            unit_id=attrs["unit_id"],
+            status=attrs["status"],
+            is_status_class_wide=attrs["is_status_class_wide"] and attrs["status"] is not None,
+            score=attrs["score"],
+            problems=[ProblemGrade(**problem) for problem in problems],
+        )
+
+
+class GradeFeedbackInputSerializer(serializers.Serializer):
+    comment = serializers.CharField(
+        max_length=MAX_FEEDBACK_LENGTH,
+        error_messages=dict.fromkeys(["required", "blank", "max_length"], COMMENT_LENGTH_MESSAGE),
+    )
+    attitude = _build_integer_field("Attitude", minimum=1, maximum=5)
+    strengths = serializers.CharField(max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default="")
+    improvements = serializers.CharField(
+        max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default=""
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> FeedbackContent:
+        return FeedbackContent(**attrs)
+
+
+class GradeEntryInputSerializer(serializers.Serializer):
+    """Replaces the student's entry. An input without any value deletes it."""
+
+    student_id = serializers.UUIDField()
+    base_revision = serializers.UUIDField(
+        allow_null=True, default=None, help_text="The edited entry's revision; null for a new one."
+    )
+    minutes = _build_integer_field("Minutes", maximum=600)
+    xp = _build_integer_field("XP", maximum=99_999)
+    units = serializers.ListSerializer[Any](
+        child=UnitGradesInputSerializer(), max_length=MAX_UNITS_PER_ENTRY, default=list
+    )
+    feedback = GradeFeedbackInputSerializer(allow_null=True, default=None)
+
+    def validate_units(self, units: list[UnitGrades]) -> list[UnitGrades]:
+        if len({unit.unit_id for unit in units}) < len(units):
+            raise serializers.ValidationError("Enter each unit only once.")
+        return units
+
+    def validate(self, attrs: dict[str, Any]) -> EntryInput:
+        return EntryInput(
+            student_id=attrs.pop("student_id"),
+            base_revision=attrs.pop("base_revision"),
+            grades=Grades(**attrs),
+        )
+
+
+class PublishInputSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="publish_id", help_text="A retry sends the same id.")
+    date = GradingDateField(source="entry_date")
+    entries = serializers.ListSerializer[Any](
+        source="inputs",
+        child=GradeEntryInputSerializer(),
+        min_length=1,
+        max_length=MAX_STUDENTS_PER_CLASS,
+    )
+
+    def validate_entries(self, inputs: list[EntryInput]) -> list[EntryInput]:
+        if len({entry_input.student_id for entry_input in inputs}) < len(inputs):
+            raise serializers.ValidationError("Enter each student only once.")
+        return inputs

@@ -1,0 +1,82 @@
+"""A requested change of one student's entry, and the checks that it must pass."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from codetrail.core.errors import ConflictError, InvalidInputError
+from codetrail.courses.models import Unit
+from codetrail.learning.grades import Grades
+from codetrail.learning.models import GradeEntry
+from codetrail.students.consent_rules import is_recording_allowed
+from codetrail.students.errors import ConsentRequiredError
+from codetrail.students.models import Student
+
+
+class EditConflictError(ConflictError):
+    code = "edit_conflict"
+    message = "These results were changed after you opened them. Nothing was saved."
+
+
+@dataclass(frozen=True, kw_only=True)
+class EntryChange:
+    # Prefix of the change's field paths in an error, such as "entries.0".
+    path: str
+    student: Student
+    base_revision: UUID | None
+    grades: Grades
+    stored_entry: GradeEntry | None
+    stored_grades: Grades
+
+    def adds_feedback(self) -> bool:
+        return self.stored_grades.feedback is None and self.grades.feedback is not None
+
+    def removes_feedback(self) -> bool:
+        return self.stored_grades.feedback is not None and self.grades.feedback is None
+
+
+def check_units(changes: Sequence[EntryChange], *, course_id: UUID) -> None:
+    """Accept the course's unarchived units, and any unit that the entry already has."""
+    course_units = Unit.objects.filter(course=course_id, archived=False)
+    available_ids = set(course_units.values_list("id", flat=True))
+    fields = {}
+    for change in changes:
+        graded_ids = set(change.grades.get_graded_units())
+        unavailable_ids = graded_ids - available_ids - set(change.stored_grades.get_graded_units())
+        for index, unit in enumerate(change.grades.units):
+            if unit.unit_id in unavailable_ids:
+                path = f"{change.path}.units.{index}.unit_id"
+                fields[path] = "This unit is no longer in the course. Choose another."
+    if fields:
+        raise InvalidInputError(fields=fields)
+
+
+def check_consent(changes: Sequence[EntryChange], *, today: date) -> None:
+    """Require consent for every change except a deletion."""
+    for change in changes:
+        if change.grades.is_blank() or is_recording_allowed(student=change.student, today=today):
+            continue
+        error = ConsentRequiredError(student_name=change.student.name)
+        error.fields = {f"{change.path}.student_id": error.message}
+        raise error
+
+
+def check_revisions(changes: Sequence[EntryChange], *, publish_id: UUID) -> None:
+    fields = {
+        f"{change.path}.base_revision": (
+            f"{change.student.name}’s results were changed after you opened them."
+        )
+        for change in changes
+        if _is_outdated(change, publish_id=publish_id)
+    }
+    if fields:
+        raise EditConflictError(fields=fields)
+
+
+def _is_outdated(change: EntryChange, *, publish_id: UUID) -> bool:
+    entry = change.stored_entry
+    if entry is None:
+        return change.base_revision is not None
+    # After a timeout, the client does not know the revision that its own publish created.
+    return entry.revision != change.base_revision and entry.publish_id != publish_id

@@ -1,0 +1,154 @@
+"""The learning history. It reads the seeded attendance, so that no missed lesson is graded."""
+
+from dataclasses import replace
+from datetime import date, datetime, timedelta
+from random import Random
+
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy
+from codetrail.attendance.models import ATTENDED_STATUSES, Attendance
+from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.courses.models import CourseClass, Unit
+from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
+from codetrail.learning.models import Feedback, FeedbackReceipt, GradeEntry, UnitStatus
+from codetrail.learning.services.entry_storage import save_entries
+from codetrail.students.models import Student
+from dev.seed.learning_texts import FEEDBACK_TEXTS, PROBLEM_TITLES
+
+LESSON_MINUTES = 120
+LESSONS_PER_FEEDBACK = 5
+HOME_STUDY = Grades(minutes=25, xp=25)
+
+FEATURED_STUDENT_NAME = "Mina Park"
+FEATURED_SCORES = [95, 88, 78, 55, 85]
+FEATURED_STREAK_LENGTH = 3
+FEATURED_FEEDBACK = FeedbackContent(
+    comment="Mina found the bug in her guessing game by herself, then explained it to the class.",
+    attitude=5,
+    strengths="Careful debugging",
+    improvements="Loop ranges",
+)
+
+
+def seed_learning(*, academy: Academy) -> None:
+    today = academy.get_today()
+    absences = Attendance.objects.filter(student__academy=academy).exclude(
+        status__in=ATTENDED_STATUSES
+    )
+    missed_days = set(absences.values_list("student_id", "lesson__date"))
+    consented_students = academy.students.filter(consents__isnull=False).distinct()
+    grades_by_entry = {}
+    for course_class in academy.classes.select_related("teacher"):
+        units = list(course_class.course.units.filter(title__in=PROBLEM_TITLES))
+        lessons = course_class.lessons.filter(date__lt=today).exclude(IS_LESSON_CANCELLED)
+        lesson_dates = sorted(lessons.values_list("date", flat=True))
+        for student in consented_students.filter(enrollments__course_class=course_class):
+            dates = [day for day in lesson_dates if (student.id, day) not in missed_days]
+            history = _build_history(student=student, units=units, dates=dates)
+            if student.name == FEATURED_STUDENT_NAME:
+                _add_featured_results(history, today=today)
+            for entry_date, grades in history.items():
+                grades_by_entry[_build_entry(student, course_class, entry_date)] = grades
+    with timezone.override(academy.get_zone()):
+        save_entries(grades_by_entry)
+    _seed_receipts(academy=academy)
+
+
+def _build_entry(student: Student, course_class: CourseClass, entry_date: date) -> GradeEntry:
+    zone = course_class.academy.get_zone()
+    return GradeEntry(
+        student=student,
+        course_class=course_class,
+        date=entry_date,
+        updated_by=course_class.teacher,
+        updated_at=datetime.combine(entry_date, course_class.end_time, zone),
+    )
+
+
+def _build_history(*, student: Student, units: list[Unit], dates: list[date]) -> dict[date, Grades]:
+    """Divide `dates` evenly among `units`, of which only the last is still in progress."""
+    random = Random(student.name)
+    history = {}
+    for index, score in enumerate(_choose_scores(student, len(units), random)):
+        unit = units[index]
+        unit_dates = dates[
+            len(dates) * index // len(units) : len(dates) * (index + 1) // len(units)
+        ]
+        for lesson_index, lesson_date in enumerate(unit_dates):
+            problem = _build_problem(unit, lesson_index / len(unit_dates), score, random)
+            unit_grades = UnitGrades(unit_id=unit.id, problems=[problem])
+            xp = LESSON_MINUTES + (10 if problem.correct else 0)
+            if lesson_index == 0:
+                unit_grades.status = UnitStatus.IN_PROGRESS
+            if lesson_date == unit_dates[-1] and unit != units[-1]:
+                unit_grades.status = UnitStatus.COMPLETED
+                unit_grades.score = score
+                xp += 50
+            remaining_count = len(dates) - len(history) - 1
+            has_feedback = remaining_count % LESSONS_PER_FEEDBACK == 0
+            history[lesson_date] = Grades(
+                minutes=LESSON_MINUTES,
+                xp=xp,
+                units=[unit_grades],
+                feedback=_build_feedback(student, unit, random) if has_feedback else None,
+            )
+    return history
+
+
+def _choose_scores(student: Student, unit_count: int, random: Random) -> list[int]:
+    if student.name == FEATURED_STUDENT_NAME:
+        return FEATURED_SCORES
+    average_score = random.randint(68, 88)
+    return [average_score + random.randint(-14, 12) for _ in range(unit_count)]
+
+
+def _build_problem(unit: Unit, unit_fraction: float, score: int, random: Random) -> ProblemGrade:
+    """Choose the title at `unit_fraction` of the unit's list, with an accuracy near `score`."""
+    titles = PROBLEM_TITLES[unit.title].split(", ")
+    attempts = random.randint(2, 5)
+    accuracy = (score - random.randint(0, 15)) / 100
+    return ProblemGrade(
+        title=titles[int(unit_fraction * len(titles))],
+        attempts=attempts,
+        correct=round(attempts * accuracy),
+    )
+
+
+def _build_feedback(student: Student, unit: Unit, random: Random) -> FeedbackContent:
+    comment, strengths, improvements = random.choice(FEEDBACK_TEXTS)
+    return FeedbackContent(
+        comment=comment.format(name=student.name.split()[0], unit=unit.title),
+        attitude=random.choice([3, 4, 4, 5, 5]),
+        strengths=strengths,
+        improvements=improvements,
+    )
+
+
+def _add_featured_results(history: dict[date, Grades], *, today: date) -> None:
+    last_date = max(history)
+    history[last_date] = replace(history[last_date], feedback=FEATURED_FEEDBACK)
+    for day_count in range(1, FEATURED_STREAK_LENGTH + 1):
+        history.setdefault(today - timedelta(days=day_count), HOME_STUDY)
+
+
+def _seed_receipts(*, academy: Academy) -> None:
+    """Mark feedback as read, except that of the last days, and every third one as thanked."""
+    read_feedback = Feedback.objects.filter(
+        student__academy=academy,
+        student__guardian_links__isnull=False,
+        class_date__lt=academy.get_today() - timedelta(days=3),
+    )
+    rows = read_feedback.order_by(
+        "student__guardian_links__parent__email", "class_date"
+    ).values_list("id", "student_id", "student__guardian_links__parent", "created_at")
+    FeedbackReceipt.objects.bulk_create(
+        FeedbackReceipt(
+            feedback_id=feedback_id,
+            student_id=student_id,
+            parent_id=parent_id,
+            read_at=created_at + timedelta(hours=1),
+            thanked_at=created_at + timedelta(hours=1) if index % 3 == 0 else None,
+        )
+        for index, (feedback_id, student_id, parent_id, created_at) in enumerate(rows)
+    )
