@@ -19,6 +19,10 @@ export function useAccount(): Account {
   return account;
 }
 
+export function useIsAdmin(): boolean {
+  return useAccount().role === "admin";
+}
+
 export function useAcademy(): Academy {
   const account = useAccount();
   if (account.academy === null) {

@@ -3,6 +3,7 @@ import {
   infiniteQueryOptions,
   type QueryKey,
   useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   useQuery,
   type UseQueryOptions,
 } from "@tanstack/react-query";
@@ -55,10 +56,10 @@ export function createFeedOptions<Item>(
   });
 }
 
-/** Like `useScreenQuery`, for a paginated route. `data` has the items of all loaded pages. */
-export function useFeedQuery<Item>(
-  options: ReturnType<typeof createFeedOptions<Item>>,
-): ScreenQuery<Item[]> {
+/** Like `useScreenQuery`, for a paginated route. `data` is selected from all loaded pages. */
+export function useFeedQuery<Page, Data, Key extends QueryKey, Cursor>(
+  options: UseInfiniteQueryOptions<Page, Error, Data, Key, Cursor>,
+): ScreenQuery<Data> {
   const query = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
   return {
