@@ -27,7 +27,8 @@ def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) 
 @transaction.atomic
 def withdraw_consent(*, link: GuardianLink) -> None:
     """End the consent of the guardian of `link`, and the student's paper consent with it."""
-    ended_count = _end_guardian_consent(link)
+    consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
+    ended_count = consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
     # A repeated request must not end a paper consent that was recorded after the withdrawal.
     if ended_count > 0:
         with bypass_row_security():
@@ -37,18 +38,13 @@ def withdraw_consent(*, link: GuardianLink) -> None:
 
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
-    """Delete `link`, and end its guardian's consent, meetings and absence reports."""
+    """Delete `link` with its guardian's consents and absence reports, and release the meetings."""
     release_parent_meetings(parent=link.parent, student=link.student)
     with bypass_row_security():
-        _end_guardian_consent(link)
+        Consent.objects.filter(parent=link.parent, student=link.student).delete()
         AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
     _emit_access_changed(link)
     link.delete()
-
-
-def _end_guardian_consent(link: GuardianLink) -> int:
-    consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
-    return consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
 
 
 def _emit_access_changed(link: GuardianLink) -> None:

@@ -33,6 +33,7 @@ def create_student(
     course_class: CourseClass | None = None,
     paper_consent: PaperConsentFields | None = None,
 ) -> Student:
+    """Create the student. A retry with the same `student_id` applies its values to that student."""
     student, is_created = get_or_create_by_id(
         academy.students.all(),
         id=student_id,
@@ -42,7 +43,7 @@ def create_student(
         school_level=school_level,
     )
     if not is_created:
-        return student
+        update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
     if course_class is not None:
         enroll_students(class_id=course_class.id, student_ids=[student.id])
     if paper_consent is not None:
