@@ -47,6 +47,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /admin/overview:
+    get:
+      operationId: get_admin_overview
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOverview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /auth/code/request:
     post:
       operationId: request_email_code
@@ -1687,6 +1703,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Child'
+        needs_setup:
+          type: boolean
+          description: True for an admin without any student.
         server_time:
           type: string
           format: date-time
@@ -1702,9 +1721,29 @@ components:
       - display_name
       - email
       - id
+      - needs_setup
       - role
       - server_time
       - unread_feedback_counts
+    AdminOverview:
+      type: object
+      properties:
+        course_count:
+          type: integer
+        class_count:
+          type: integer
+        staff_count:
+          type: integer
+        setup:
+          allOf:
+          - $ref: '#/components/schemas/SetupProgress'
+          nullable: true
+          description: Null for a teacher.
+      required:
+      - class_count
+      - course_count
+      - setup
+      - staff_count
     AmbiguousDate:
       type: object
       properties:
@@ -3368,6 +3407,22 @@ components:
           type: string
       required:
       - token
+    SetupProgress:
+      type: object
+      properties:
+        has_units:
+          type: boolean
+        has_classes:
+          type: boolean
+        has_students:
+          type: boolean
+        has_invited_parents:
+          type: boolean
+      required:
+      - has_classes
+      - has_invited_parents
+      - has_students
+      - has_units
     SolvedProblem:
       type: object
       properties:

@@ -1,8 +1,17 @@
 import * as api from "@/services/generated/api";
-import type { Academy, AcademyInput } from "@/services/generated/api.schemas";
+import type { Academy, AcademyInput, AcademySettings } from "@/services/generated/api.schemas";
 
 import { performWrite } from "./mutations";
+import { useScreenQuery } from "./queries";
 
 export function createAcademy(input: AcademyInput): Promise<Academy> {
   return performWrite(api.createAcademy(input));
+}
+
+export function updateAcademy(settings: AcademySettings): Promise<Academy> {
+  return performWrite(api.updateAcademy(settings));
+}
+
+export function useAdminOverviewQuery() {
+  return useScreenQuery({ queryKey: ["admin-overview"], queryFn: () => api.getAdminOverview() });
 }

@@ -43,8 +43,9 @@ export function ParentTabs() {
 }
 
 export function StaffTabs() {
+  const initialTab = useAccount().needs_setup ? "Admin" : "Today";
   return (
-    <Tab.Navigator {...navigatorProps}>
+    <Tab.Navigator {...navigatorProps} initialRouteName={initialTab}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Students" component={StudentsScreen} />
       <Tab.Screen name="Grading" component={GradingScreen} />

@@ -8,7 +8,6 @@ urlpatterns = [
     path("auth/session", sign_in.SessionView.as_view()),
     path("academies", academies.AcademyListView.as_view()),
     path("staff", staff.StaffListView.as_view()),
-    path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("staff-invitations", staff_invitations.InvitationListView.as_view()),
     path("staff-invitations/<uuid:invitation_id>", staff_invitations.InvitationView.as_view()),
     path("me/staff-invitations", staff_invitations.ReceivedInvitationListView.as_view()),

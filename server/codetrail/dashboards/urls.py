@@ -1,11 +1,13 @@
 from django.urls import path
 
 from codetrail.dashboards.views.account import AccountView
+from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.display_name import DisplayNameView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
 
 urlpatterns = [
+    path("admin/overview", AdminOverviewView.as_view()),
     path("me", AccountView.as_view()),
     path("me/display-name", DisplayNameView.as_view()),
     path("students/<uuid:student_id>/home", HomeView.as_view()),

@@ -1,8 +1,16 @@
 from django.urls import path
 
-from codetrail.rosters.views import imports, invitations, paper_consents, redemption, students
+from codetrail.rosters.views import (
+    imports,
+    invitations,
+    paper_consents,
+    redemption,
+    staff,
+    students,
+)
 
 urlpatterns = [
+    path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("students", students.StudentListView.as_view()),
     path("students/<uuid:student_id>", students.StudentView.as_view()),
     path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),

@@ -14,6 +14,18 @@ interface FormScreenProps<Input extends FieldValues, Output> extends Omit<Screen
 }
 
 export function FormScreen<Input extends FieldValues, Output>({
+  children,
+  ...layoutProps
+}: FormScreenProps<Input, Output>) {
+  return (
+    <FormLayout {...layoutProps}>
+      <ScrollBody>{children}</ScrollBody>
+    </FormLayout>
+  );
+}
+
+/** A `FormScreen` whose child does its own scrolling, such as a `QueryList`. */
+export function FormLayout<Input extends FieldValues, Output>({
   form,
   submitLabel,
   children,
@@ -29,7 +41,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
   return (
     <Screen {...screenProps} footer={footer}>
-      <ScrollBody>{children}</ScrollBody>
+      {children}
     </Screen>
   );
 }

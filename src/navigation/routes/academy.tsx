@@ -1,3 +1,50 @@
-export type AcademyRoutes = Record<never, never>;
+import { AcademySettingsScreen } from "@/screens/admin/AcademySettingsScreen";
+import { ClassesScreen } from "@/screens/classes/ClassesScreen";
+import { ClassFormScreen } from "@/screens/classes/ClassFormScreen";
+import { ClassScreen } from "@/screens/classes/ClassScreen";
+import { EnrollStudentsScreen } from "@/screens/classes/EnrollStudentsScreen";
+import { CourseFormScreen } from "@/screens/courses/CourseFormScreen";
+import { CourseScreen } from "@/screens/courses/CourseScreen";
+import { CoursesScreen } from "@/screens/courses/CoursesScreen";
+import { PasteUnitsScreen } from "@/screens/courses/PasteUnitsScreen";
+import { UnitFormScreen } from "@/screens/courses/UnitFormScreen";
+import { UnitOrderScreen } from "@/screens/courses/UnitOrderScreen";
+import { InviteStaffScreen } from "@/screens/staff/InviteStaffScreen";
+import { StaffScreen } from "@/screens/staff/StaffScreen";
+import type { Course, CourseClass, CourseUnit } from "@/services/generated/api.schemas";
 
-export const academyRoutes = <></>;
+import { Stack } from "../stack";
+
+export type AcademyRoutes = {
+  AcademySettings: undefined;
+  Courses: undefined;
+  Course: { courseId: string };
+  CourseForm: { course: Course } | undefined;
+  UnitForm: { course: Course; unit?: CourseUnit };
+  PasteUnits: { course: Course };
+  UnitOrder: { courseId: string };
+  Classes: undefined;
+  Class: { classId: string };
+  ClassForm: { courseClass: CourseClass } | undefined;
+  EnrollStudents: { courseClass: CourseClass };
+  Staff: undefined;
+  InviteStaff: undefined;
+};
+
+export const academyRoutes = (
+  <>
+    <Stack.Screen name="AcademySettings" component={AcademySettingsScreen} />
+    <Stack.Screen name="Courses" component={CoursesScreen} />
+    <Stack.Screen name="Course" component={CourseScreen} />
+    <Stack.Screen name="CourseForm" component={CourseFormScreen} />
+    <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+    <Stack.Screen name="PasteUnits" component={PasteUnitsScreen} />
+    <Stack.Screen name="UnitOrder" component={UnitOrderScreen} />
+    <Stack.Screen name="Classes" component={ClassesScreen} />
+    <Stack.Screen name="Class" component={ClassScreen} />
+    <Stack.Screen name="ClassForm" component={ClassFormScreen} />
+    <Stack.Screen name="EnrollStudents" component={EnrollStudentsScreen} />
+    <Stack.Screen name="Staff" component={StaffScreen} />
+    <Stack.Screen name="InviteStaff" component={InviteStaffScreen} />
+  </>
+);

@@ -1,10 +1,66 @@
 import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useAdminOverviewQuery } from "@/hooks/academy";
+import { useAcademy, useIsAdmin } from "@/hooks/account";
+import type { TabScreenProps } from "@/navigation/stack";
+import { formatCount } from "@/utils/text";
+import { getTimezoneCity } from "@/utils/timezones";
 
-export function AdminScreen() {
+import { SetupChecklist } from "./SetupChecklist";
+
+export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
+  const academy = useAcademy();
+  const isAdmin = useIsAdmin();
+  const query = useAdminOverviewQuery();
   return (
-    <Screen title="Admin" leading={null} trailing={<SettingsButton />}>
-      {null}
+    <Screen overline={academy.name} title="Admin" leading={null} trailing={<SettingsButton />}>
+      <QueryBody query={query} errorTitle="We couldn’t load your academy">
+        {(overview) => (
+          <>
+            {overview.setup && (
+              <SetupChecklist progress={overview.setup} hasCourses={overview.course_count > 0} />
+            )}
+            <ListCard>
+              <ListRow
+                leading={<IconTile icon="book-multiple-outline" />}
+                title="Courses and units"
+                description={formatCount(overview.course_count, "course")}
+                onPress={() => navigation.navigate("Courses")}
+              />
+              {isAdmin && (
+                <ListRow
+                  leading={<IconTile icon="timetable" />}
+                  title="Classes"
+                  description={formatCount(overview.class_count, "class", "classes")}
+                  onPress={() => navigation.navigate("Classes")}
+                />
+              )}
+              {isAdmin && (
+                <ListRow
+                  leading={<IconTile icon="account-tie-outline" />}
+                  title="Teachers and admins"
+                  description={formatCount(overview.staff_count, "person", "people")}
+                  onPress={() => navigation.navigate("Staff")}
+                />
+              )}
+            </ListCard>
+            {isAdmin && (
+              <ListCard>
+                <ListRow
+                  leading={<IconTile icon="domain" />}
+                  title="Academy settings"
+                  description={`${getTimezoneCity(academy.timezone)} time · ${academy.late_grace_min} min grace`}
+                  onPress={() => navigation.navigate("AcademySettings")}
+                />
+              </ListCard>
+            )}
+          </>
+        )}
+      </QueryBody>
     </Screen>
   );
 }

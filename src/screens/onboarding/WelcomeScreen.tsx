@@ -6,11 +6,13 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { StackScreenProps } from "@/navigation/stack";
+import { ReceivedInvitations } from "@/screens/staff/ReceivedInvitations";
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
   return (
     <Screen overline="Codetrail" title="Welcome" leading={null} trailing={<SettingsButton />}>
       <ScrollBody>
+        <ReceivedInvitations />
         <HeroSurface>
           <Text variant="overline" color="onHeroAccent">
             For parents

@@ -18,6 +18,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
       phone_number: "02-555-0134",
     },
     children: [buildChild()],
+    needs_setup: false,
     server_time: "2026-06-01T15:00:00+09:00",
     unread_feedback_counts: {},
     ...overrides,

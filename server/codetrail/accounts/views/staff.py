@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -8,11 +6,7 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.selectors.staff import get_staff_directory
 from codetrail.accounts.serializers.staff import (
     StaffDirectorySerializer,
-    StaffMemberInputSerializer,
-    StaffMemberSerializer,
 )
-from codetrail.accounts.services.staff import update_staff_member
-from codetrail.core.validation import validate_body
 
 
 class StaffListView(APIView):
@@ -20,15 +14,3 @@ class StaffListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         directory = get_staff_directory(academy=request.user.get_academy())
         return Response(StaffDirectorySerializer(directory).data)
-
-
-class StaffMemberView(APIView):
-    @extend_schema(
-        operation_id="update_staff_member",
-        request=StaffMemberInputSerializer,
-        responses=StaffMemberSerializer,
-    )
-    def patch(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
-        data = validate_body(request, StaffMemberInputSerializer)
-        member = update_staff_member(academy=request.user.get_academy(), user_id=user_id, **data)
-        return Response(StaffMemberSerializer(member).data)

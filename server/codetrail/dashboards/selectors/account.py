@@ -14,6 +14,7 @@ class Account:
     user: User
     children: list[Child]
     server_time: datetime
+    needs_setup: bool
     unread_feedback_counts: dict[UUID, int]
 
 
@@ -24,5 +25,6 @@ def get_account(*, user: User) -> Account:
         user=user,
         children=children,
         server_time=timezone.now(),
+        needs_setup=user.role == Role.ADMIN and not user.get_academy().students.exists(),
         unread_feedback_counts=count_unread_feedback(parent_id=user.id, student_ids=child_ids),
     )

@@ -19,6 +19,7 @@ class AccountSerializer(serializers.Serializer):
     role = serializers.ChoiceField(Role.choices, source="user.role", allow_null=True)
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)
+    needs_setup = serializers.BooleanField(help_text="True for an admin without any student.")
     server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")
     unread_feedback_counts = serializers.DictField(
         child=serializers.IntegerField(), help_text="By child id. A count of 0 is omitted."

@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+
+from codetrail.accounts.models import STAFF_ROLES, Role, User
+from codetrail.dashboards.selectors.setup import SetupProgress, get_setup_progress
+
+
+@dataclass(frozen=True)
+class AdminOverview:
+    course_count: int
+    class_count: int
+    staff_count: int
+    setup: SetupProgress | None
+
+
+def get_admin_overview(*, user: User) -> AdminOverview:
+    academy = user.get_academy()
+    is_admin = user.role == Role.ADMIN
+    return AdminOverview(
+        course_count=academy.courses.filter(archived=False).count(),
+        class_count=academy.classes.filter(archived=False).count(),
+        staff_count=academy.users.filter(role__in=STAFF_ROLES, is_active=True).count(),
+        setup=get_setup_progress(academy=academy) if is_admin else None,
+    )

@@ -1,0 +1,45 @@
+import { useState } from "react";
+
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { useClassFormOptionsQuery } from "@/hooks/classes";
+import type { StackScreenProps } from "@/navigation/stack";
+
+import { ClassForm } from "./ClassForm";
+
+export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassForm">) {
+  const courseClass = route.params?.courseClass;
+  const query = useClassFormOptionsQuery();
+  const title = courseClass ? "Edit class" : "New class";
+  // A failed refetch clears `query.data`, which must not unmount the form and its input.
+  const [options, setOptions] = useState(query.data);
+  if (query.data !== undefined && query.data !== options) {
+    setOptions(query.data);
+  }
+
+  if (options !== undefined && options.courses.length > 0) {
+    return <ClassForm title={title} courseClass={courseClass} {...options} />;
+  }
+  return (
+    <Screen overline="Classes" title={title}>
+      <QueryBody query={query} errorTitle="We couldn’t load the courses and teachers">
+        {() => (
+          <EmptyState
+            icon="book-multiple-outline"
+            title="Add a course first"
+            message="Every class follows one course."
+            action={
+              <Button
+                label="Add a course"
+                requiresConnection
+                onPress={() => navigation.navigate("CourseForm")}
+              />
+            }
+          />
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}

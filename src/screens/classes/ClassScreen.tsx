@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ArchiveButton } from "@/components/ui/ArchiveButton";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useToday } from "@/hooks/academyTime";
+import { useArchiveClass, useClassDetailQuery, useRestoreClass } from "@/hooks/classes";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { ClassEnrollment } from "@/services/generated/api.schemas";
+import { formatFullDate } from "@/utils/dates";
+import { formatCount } from "@/utils/text";
+
+import { ClassSummaryCard } from "./ClassSummaryCard";
+
+export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
+  const { classId } = route.params;
+  const query = useClassDetailQuery(classId);
+  const archiveClass = useArchiveClass();
+  const restoreClass = useRestoreClass();
+  const courseClass = query.data?.course_class;
+  const isEditable = courseClass !== undefined && !courseClass.archived;
+  return (
+    <Screen
+      overline="Class"
+      title={courseClass?.name ?? "Details"}
+      trailing={
+        isEditable && (
+          <IconButton
+            icon="pencil-outline"
+            aria-label="Edit class"
+            requiresConnection
+            onPress={() => navigation.navigate("ClassForm", { courseClass })}
+          />
+        )
+      }
+      footer={
+        isEditable && (
+          <Button
+            label="Enrol students"
+            icon="account-plus-outline"
+            requiresConnection
+            onPress={() => navigation.navigate("EnrollStudents", { courseClass })}
+          />
+        )
+      }
+    >
+      <QueryBody
+        query={query}
+        errorTitle="We couldn’t load this class"
+        skeleton={
+          <>
+            <SkeletonBlock height={150} />
+            <ListSkeleton />
+          </>
+        }
+      >
+        {(detail) => (
+          <>
+            <ClassSummaryCard detail={detail} />
+            {isEditable && <EnrollmentList enrollments={detail.enrollments} />}
+            <ArchiveButton
+              noun="class"
+              warning="Its upcoming lessons are removed and every enrollment ends, even if you restore the class later. Attendance and results are kept."
+              isArchived={detail.course_class.archived}
+              isLoading={archiveClass.isPending || restoreClass.isPending}
+              onArchive={() => archiveClass.mutate(classId)}
+              onRestore={() => restoreClass.mutate(classId)}
+            />
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function EnrollmentList({ enrollments }: { enrollments: ClassEnrollment[] }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  if (enrollments.length === 0) {
+    return (
+      <EmptyState
+        icon="account-group-outline"
+        title="No students yet"
+        message="Enrol students to check them in and grade their work."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeading title={formatCount(enrollments.length, "student")} />
+      <ListCard>
+        {enrollments.map(({ id, student, started_at }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={student.name} />}
+            title={student.name}
+            description={`${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { type FieldValues, useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { Field, type FormFieldProps } from "@/components/forms/Field";
+import { Input } from "@/components/forms/Input";
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Row";
+import { spacing } from "@/theme";
+import { toggleItem } from "@/utils/arrays";
+import { WEEKDAYS } from "@/utils/schedules";
+
+/** A field whose value is a list of ISO weekdays. */
+export function WeekdaysField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
+  const selectedDays: number[] = value;
+
+  return (
+    <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
+      <Row wraps role="group" aria-label={fieldProps.label}>
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday.isoWeekday}
+            role="checkbox"
+            label={weekday.shortName}
+            aria-label={weekday.name}
+            isSelected={selectedDays.includes(weekday.isoWeekday)}
+            style={styles.chip}
+            onPress={() => onChange(toggleItem(selectedDays, weekday.isoWeekday))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { minWidth: 57, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,71 @@
+import { z } from "zod";
+
+import { CheckboxField } from "@/components/forms/CheckboxField";
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { useClientId } from "@/hooks/clientId";
+import { createCourse, updateCourse } from "@/hooks/courses";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { Course } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+import { createNameSchema } from "@/utils/schemas";
+
+import { TRACKS } from "./tracks";
+
+const TRACK_OPTIONS = Object.entries(TRACKS).map(([value, { label }]) => ({ value, label }));
+
+const courseSchema = z.object({
+  title: createNameSchema("Enter the course’s title."),
+  track: z.custom<Course["track"]>(Boolean, "Choose a track."),
+  ordered: z.boolean(),
+});
+
+export function CourseFormScreen({ navigation, route }: StackScreenProps<"CourseForm">) {
+  const course = route.params?.course;
+  const newCourseId = useClientId();
+  const form = useApiForm({
+    schema: courseSchema,
+    defaultValues: course ?? { title: "", track: undefined, ordered: true },
+    onSubmit: async (values) => {
+      if (course) {
+        await updateCourse(course.id, values);
+        navigation.goBack();
+      } else {
+        await createCourse(newCourseId, values);
+        navigation.replace("Course", { courseId: newCourseId });
+      }
+      showSnackbar("Course saved");
+    },
+  });
+
+  return (
+    <FormScreen
+      overline="Courses"
+      title={course ? "Edit course" : "New course"}
+      form={form}
+      submitLabel="Save course"
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="title"
+          label="Course title"
+          hint="Parents see this title on Home."
+          autoCapitalize="words"
+        />
+        <ChoiceField control={form.control} name="track" label="Track" options={TRACK_OPTIONS} />
+      </Card>
+      <Card>
+        <CheckboxField
+          control={form.control}
+          name="ordered"
+          label="Number the units"
+          hint="Turn this off if students take the units in any order."
+        />
+      </Card>
+    </FormScreen>
+  );
+}

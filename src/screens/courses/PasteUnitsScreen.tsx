@@ -1,0 +1,83 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card, ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useClientIdList } from "@/hooks/clientId";
+import { createUnits } from "@/hooks/courses";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatCount } from "@/utils/text";
+
+import { describeMaterial } from "./materialLinks";
+import { MAX_UNIT_COUNT, parsePastedUnits } from "./pastedUnits";
+import { UnitNumber } from "./UnitNumber";
+
+const pasteSchema = z.object({
+  text: z.string().superRefine((text, context) => {
+    const { errorMessage } = parsePastedUnits(text);
+    if (errorMessage !== undefined) {
+      context.addIssue(errorMessage);
+    }
+  }),
+});
+
+export function PasteUnitsScreen({ navigation, route }: StackScreenProps<"PasteUnits">) {
+  const { course } = route.params;
+  const getUnitId = useClientIdList();
+  const form = useApiForm({
+    schema: pasteSchema,
+    defaultValues: { text: "" },
+    onSubmit: async ({ text }) => {
+      const { units } = parsePastedUnits(text);
+      const newUnits = units.map((unit, index) => ({ id: getUnitId(index), ...unit }));
+      await createUnits(course.id, newUnits);
+      showSnackbar(`${formatCount(units.length, "unit")} added`);
+      navigation.goBack();
+    },
+  });
+  const { units } = parsePastedUnits(useWatch({ control: form.control, name: "text" }));
+  const firstSeq = course.units.filter((unit) => !unit.archived).length + 1;
+  const submitLabel = units.length > 0 ? `Add ${formatCount(units.length, "unit")}` : "Add units";
+
+  return (
+    <FormScreen overline={course.title} title="Paste a list" form={form} submitLabel={submitLabel}>
+      <Card>
+        <TextField
+          control={form.control}
+          name="text"
+          label="Unit titles"
+          hint="One per line. Numbers and bullets are removed, and a link becomes the unit’s material."
+          placeholder={"1. Printing\n2. Variables\n3. Loops https://example.com"}
+          multiline
+          autoFocus
+          inputStyle={styles.input}
+        />
+      </Card>
+      {units.length > 0 && (
+        <>
+          <SectionHeading title="Preview" />
+          <ListCard>
+            {units.slice(0, MAX_UNIT_COUNT).map((unit, index) => (
+              <ListRow
+                key={index}
+                leading={course.ordered && <UnitNumber seq={firstSeq + index} />}
+                title={unit.title}
+                description={describeMaterial(unit.material_url)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { height: 160 },
+});

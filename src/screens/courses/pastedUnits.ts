@@ -1,0 +1,98 @@
+import type { UnitInput } from "@/services/generated/api.schemas";
+
+export const MAX_UNIT_COUNT = 200;
+const MAX_TITLE_LENGTH = 100;
+
+const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
+const ZERO_WIDTH_CHARACTERS = /[\u200b\ufeff]/g;
+const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:\S+)\)/;
+const PARENTHESIZED_LINK = /\((https?:\S+)\)/;
+const LINK = /https?:\/\/\S+/i;
+const TRAILING_SEPARATOR = /[-–—:,|]$/;
+// U+F0B7 is the bullet that Word copies.
+const BULLET = /^(?:[•◦▪●○·\uf0b7]|(?:[-–—*+]|#+)(?=\s|$))\s*(?:\[[ x]\]\s*)?/;
+const NUMBER_PREFIXES = [
+  // "Unit 1:", "Week 2 -"
+  /^(?:unit|week|lesson|chapter|module)\s*\d+\s*[-–—:.)\s]\s*/i,
+  // "1강", "제2장."
+  /^제?\d+(?:강|장|단원|주차|차시)\s*[-–—:.)\s]\s*/,
+  // "1.", "(2)", but not "1.5"
+  /^\(?\d+[.)](?!\d)\s*/,
+  // "1 - ", "2: ", or a number column, but not "2-SAT"
+  /^\d+(?: *[-–—:] |\t)\s*/,
+  /^[①-⑳]\s*/,
+];
+const BARE_NUMBER = /^\d+(?:\.\d+)*\.?\s+/;
+const COLUMN_HEADER = /^(?:#|no\.?|number|week|units?|(?:unit )?title|topic|material|link|url)$/i;
+
+interface ParsedLine {
+  lineNumber: number;
+  text: string;
+  url: string | null;
+}
+
+interface PastedUnits {
+  units: UnitInput[];
+  /** Why `units` cannot be saved, in the user's words. */
+  errorMessage: string | undefined;
+}
+
+/** Reads one unit per line from text that was copied from a document, a chat or a spreadsheet. */
+export function parsePastedUnits(pastedText: string): PastedUnits {
+  const lines = pastedText
+    .normalize("NFC")
+    .replace(ZERO_WIDTH_CHARACTERS, "")
+    .split(LINE_BREAK)
+    .map(parseLine)
+    .filter((line) => line.text !== "" || line.url !== null)
+    .filter((line, index) => index > 0 || !isHeaderRow(line));
+  // Without punctuation, a number is part of the title ("3 ways to loop") unless every line has one.
+  const isNumbered = lines.length > 1 && lines.every((line) => BARE_NUMBER.test(line.text));
+  const units = lines.map(({ text, url }) => ({
+    title: isNumbered ? text.replace(BARE_NUMBER, "") : text,
+    material_url: url,
+  }));
+  return { units, errorMessage: findErrorMessage(lines) };
+}
+
+function parseLine(rawLine: string, index: number): ParsedLine {
+  const line = rawLine.replace(MARKDOWN_LINK, "$1 $2").replace(PARENTHESIZED_LINK, "$1");
+  const url = line.match(LINK)?.[0] ?? null;
+  const text = removeListMarker(line.replace(LINK, "").trim());
+  return {
+    lineNumber: index + 1,
+    text: url === null ? text : text.replace(TRAILING_SEPARATOR, "").trim(),
+    url,
+  };
+}
+
+function removeListMarker(line: string): string {
+  const text = line.replace(BULLET, "");
+  const numberPrefix = NUMBER_PREFIXES.find((pattern) => pattern.test(text));
+  return numberPrefix ? text.replace(numberPrefix, "") : text;
+}
+
+function isHeaderRow(line: ParsedLine): boolean {
+  return line.text.split("\t").every((cell) => COLUMN_HEADER.test(cell.trim()));
+}
+
+function findErrorMessage(lines: ParsedLine[]): string | undefined {
+  if (lines.length === 0) {
+    return "Enter at least one unit title.";
+  }
+  if (lines.length > MAX_UNIT_COUNT) {
+    return `A course can have at most ${MAX_UNIT_COUNT} units.`;
+  }
+  for (const { lineNumber, text } of lines) {
+    if (text === "") {
+      return `Line ${lineNumber} has a link but no title. Put both on one line.`;
+    }
+    if (text.includes("\t")) {
+      return `Line ${lineNumber} has several columns of text. Copy only the titles and links.`;
+    }
+    if (text.length > MAX_TITLE_LENGTH) {
+      return `The title on line ${lineNumber} is longer than ${MAX_TITLE_LENGTH} characters.`;
+    }
+  }
+  return undefined;
+}

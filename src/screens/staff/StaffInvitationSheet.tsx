@@ -1,0 +1,51 @@
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useResendStaffInvitation, useRevokeStaffInvitation } from "@/hooks/staff";
+import type { StaffInvitation } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+interface StaffInvitationSheetProps {
+  invitation: StaffInvitation;
+  onClose: () => void;
+}
+
+export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationSheetProps) {
+  const { id, email, display_name, role } = invitation;
+  const resendInvitation = useResendStaffInvitation(onClose);
+  const revokeInvitation = useRevokeStaffInvitation(onClose);
+
+  function confirmRevocation() {
+    requestConfirmation({
+      title: "Revoke this invitation?",
+      message: `${display_name} will no longer be able to join your academy.`,
+      confirmLabel: "Revoke",
+      isDestructive: true,
+      onConfirm: () => revokeInvitation.mutate(id),
+    });
+  }
+
+  return (
+    <Sheet overline={`Invited as ${role}`} title={display_name} onClose={onClose}>
+      <Text color="textSecondary">
+        {invitation.is_expired
+          ? `The invitation to ${email} has expired.`
+          : `They join by signing in with ${email} and tapping Accept.`}
+      </Text>
+      <Button
+        label="Send again"
+        icon="email-fast-outline"
+        requiresConnection
+        isLoading={resendInvitation.isPending}
+        onPress={() => resendInvitation.mutate({ email, display_name, role })}
+      />
+      <Button
+        label="Revoke invitation"
+        variant="danger"
+        requiresConnection
+        isLoading={revokeInvitation.isPending}
+        onPress={confirmRevocation}
+      />
+    </Sheet>
+  );
+}
