@@ -1,10 +1,67 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { useState } from "react";
 
-export function StudentsScreen() {
+import { SearchInput } from "@/components/forms/SearchInput";
+import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { IconButton } from "@/components/ui/IconButton";
+import { useAcademy, useIsAdmin } from "@/hooks/account";
+import { useStudentListQuery } from "@/hooks/students";
+import type { TabScreenProps } from "@/navigation/stack";
+import type { ListStudentsFilter } from "@/services/generated/api.schemas";
+import { formatCount } from "@/utils/text";
+
+import { buildFilterOptions } from "./filterOptions";
+import { StudentListEmptyState } from "./StudentListEmptyState";
+import { StudentListRow } from "./StudentListRow";
+
+export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
+  const academy = useAcademy();
+  const isAdmin = useIsAdmin();
+  const [filter, setFilter] = useState<ListStudentsFilter>("all");
+  const [searchText, setSearchText] = useState("");
+  const query = useStudentListQuery(filter, searchText);
+  const counts = query.data?.counts;
+
+  const addButton = (
+    <IconButton
+      icon="plus"
+      aria-label="Add a student"
+      requiresConnection
+      onPress={() => navigation.navigate("NewStudent")}
+    />
+  );
+  const toolbar = (
+    <>
+      <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
+      <FilterChips
+        aria-label="Show"
+        options={buildFilterOptions(counts)}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+
   return (
-    <Screen title="Students" leading={null} trailing={<SettingsButton />}>
-      {null}
+    <Screen
+      overline={counts ? formatCount(counts.all, "student") : academy.name}
+      title="Students"
+      leading={null}
+      trailing={isAdmin ? addButton : <SettingsButton />}
+      toolbar={toolbar}
+    >
+      <QueryList
+        // Another filter or search starts at the top of the list.
+        key={`${filter}:${query.data?.search}`}
+        query={query}
+        errorTitle="We couldn’t load the students"
+        items={query.data?.students}
+        layout="rows"
+        renderItem={(student) => <StudentListRow student={student} />}
+        emptyState={<StudentListEmptyState filter={filter} searchText={searchText} />}
+      />
     </Screen>
   );
 }

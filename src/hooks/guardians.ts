@@ -1,0 +1,45 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+
+import * as api from "@/services/generated/api";
+import type { InviteCode, PaperConsentInput } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { performWrite, useActionMutation } from "./mutations";
+
+export function useCreateInviteCode(studentId: string, onCreated: (code: InviteCode) => void) {
+  // The id changes only after a success, so a retry creates no second code.
+  const [id, setId] = useState(() => randomUUID());
+  return useActionMutation(
+    () => api.createInviteCode(studentId, { id }),
+    (inviteCode) => {
+      setId(randomUUID());
+      onCreated(inviteCode);
+    },
+  );
+}
+
+export function useRevokeInviteCode() {
+  return useActionMutation(
+    (inviteCodeId: string) => api.revokeInviteCode(inviteCodeId),
+    () => showSnackbar("Code revoked"),
+  );
+}
+
+export function useUnlinkGuardian(guardianLinkId: string) {
+  return useActionMutation(
+    () => api.unlinkGuardian(guardianLinkId),
+    () => showSnackbar("Guardian removed"),
+  );
+}
+
+export function addPaperConsent(studentId: string, input: PaperConsentInput): Promise<void> {
+  return performWrite(api.addPaperConsent(studentId, input));
+}
+
+export function useRemovePaperConsent(studentId: string) {
+  return useActionMutation(
+    () => api.removePaperConsent(studentId),
+    () => showSnackbar("Paper consent ended"),
+  );
+}

@@ -1,0 +1,99 @@
+import { FormProvider, useWatch } from "react-hook-form";
+
+import { CheckboxField } from "@/components/forms/CheckboxField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { SelectField } from "@/components/forms/SelectField";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { useToday } from "@/hooks/academyTime";
+import { useClassesQuery } from "@/hooks/classes";
+import { useClientId } from "@/hooks/clientId";
+import { useApiForm } from "@/hooks/forms";
+import { createStudent } from "@/hooks/students";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { CourseClass } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatSchedule } from "@/utils/schedules";
+
+import { newStudentSchema } from "./schemas";
+import { StudentFields } from "./StudentFields";
+
+export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">) {
+  const id = useClientId();
+  const today = useToday();
+  const classes = useClassesQuery().data ?? [];
+  const form = useApiForm({
+    schema: newStudentSchema,
+    defaultValues: buildDefaultValues(today),
+    async onSubmit({ hasPaperConsent, class_id, ...fields }) {
+      const student = await createStudent({ id, class_id: class_id ?? undefined, ...fields });
+      navigation.replace("Student", { studentId: student.id });
+      showSnackbar(`${student.name} added`);
+    },
+  });
+  const hasPaperConsent = useWatch({ control: form.control, name: "hasPaperConsent" });
+
+  return (
+    <FormScreen overline="Students" title="New student" form={form} submitLabel="Add student">
+      <Card>
+        <FormProvider {...form}>
+          <StudentFields />
+        </FormProvider>
+        <SelectField
+          control={form.control}
+          name="class_id"
+          label="Class"
+          options={buildClassOptions(classes)}
+        />
+      </Card>
+      <Card>
+        <CheckboxField
+          control={form.control}
+          name="hasPaperConsent"
+          label="A guardian has signed a paper consent"
+          hint="For a student under 14, attendance and grades need consent, on paper or in the app."
+        />
+        {hasPaperConsent && (
+          <>
+            <TextField
+              control={form.control}
+              name="paper_consent.guardian_name"
+              label="Guardian’s full name"
+              autoCapitalize="words"
+              autoComplete="off"
+            />
+            <DateTimeField
+              control={form.control}
+              name="paper_consent.signed_on"
+              label="Signed on"
+              mode="date"
+            />
+          </>
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+function buildDefaultValues(today: string) {
+  return {
+    name: "",
+    birth_date: "",
+    school_level: "elementary",
+    class_id: null,
+    hasPaperConsent: false,
+    paper_consent: { guardian_name: "", signed_on: today },
+  } as const;
+}
+
+function buildClassOptions(classes: CourseClass[]) {
+  const classOptions = classes
+    .filter((courseClass) => !courseClass.archived)
+    .map((courseClass) => ({
+      value: courseClass.id,
+      label: courseClass.name,
+      description: formatSchedule(courseClass),
+    }));
+  return [...classOptions, { value: null, label: "No class yet" }];
+}

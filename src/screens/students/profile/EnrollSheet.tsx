@@ -1,0 +1,83 @@
+import { EmptyState } from "@/components/states/EmptyState";
+import { ErrorState } from "@/components/states/ErrorState";
+import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import { ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useClassesQuery } from "@/hooks/classes";
+import type { ScreenQuery } from "@/hooks/queries";
+import type { CourseClass, StudentProfile } from "@/services/generated/api.schemas";
+import { formatSchedule } from "@/utils/schedules";
+
+interface EnrollSheetProps {
+  profile: StudentProfile;
+  onSelect: (classId: string) => void;
+  onClose: () => void;
+}
+
+export function EnrollSheet({ profile, onSelect, onClose }: EnrollSheetProps) {
+  const query = useClassesQuery();
+  const enrolledClassIds = profile.enrollments
+    .filter((enrollment) => enrollment.ended_at === null)
+    .map((enrollment) => enrollment.class_id);
+  return (
+    <Sheet overline={profile.student.name} title="Enrol in a class" onClose={onClose}>
+      <ClassOptions query={query} enrolledClassIds={enrolledClassIds} onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+interface ClassOptionsProps {
+  query: ScreenQuery<CourseClass[]>;
+  enrolledClassIds: string[];
+  onSelect: (classId: string) => void;
+}
+
+function ClassOptions({ query, enrolledClassIds, onSelect }: ClassOptionsProps) {
+  if (query.error) {
+    return (
+      <ErrorState
+        title="We couldn’t load the classes"
+        error={query.error}
+        isRetrying={query.isRefreshing}
+        onRetry={query.refresh}
+      />
+    );
+  }
+  if (query.data === undefined) {
+    return (
+      <Skeleton>
+        <ListSkeleton rowCount={3} />
+      </Skeleton>
+    );
+  }
+  const classes = query.data.filter(
+    ({ id, archived }) => !archived && !enrolledClassIds.includes(id),
+  );
+  if (classes.length === 0) {
+    return (
+      <EmptyState
+        icon="school-outline"
+        title="No class to join"
+        message="Add a class under Admin, then come back."
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {classes.map((courseClass) => (
+        <ListRow
+          key={courseClass.id}
+          leading={<IconTile icon="school-outline" />}
+          title={courseClass.name}
+          description={formatSchedule(courseClass)}
+          trailing={<Icon name="plus" color="accent" size={22} />}
+          requiresConnection
+          onPress={() => onSelect(courseClass.id)}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { ConsentPill } from "@/components/ui/ConsentPill";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { useIsAdmin } from "@/hooks/account";
+import { useUnlinkGuardian } from "@/hooks/guardians";
+import type { StudentGuardian } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { spacing } from "@/theme";
+
+interface GuardianRowProps {
+  guardian: StudentGuardian;
+  studentName: string;
+}
+
+export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
+  const isAdmin = useIsAdmin();
+  const unlinking = useUnlinkGuardian(guardian.guardian_link_id);
+  // A guardian has no name until they agree on Consent.
+  const title = guardian.name || guardian.email;
+
+  function confirmUnlinking() {
+    requestConfirmation({
+      title: `Remove ${title}?`,
+      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled.`,
+      confirmLabel: "Remove guardian",
+      isDestructive: true,
+      onConfirm: unlinking.mutate,
+    });
+  }
+
+  const removeButton = isAdmin && (
+    <IconButton
+      icon="close"
+      aria-label={`Remove ${title}`}
+      variant="plain"
+      requiresConnection
+      disabled={unlinking.isPending}
+      onPress={confirmUnlinking}
+    />
+  );
+  return (
+    <ListRow
+      leading={<Avatar name={title} size={40} />}
+      title={title}
+      description={guardian.name ? guardian.email : undefined}
+      badge={
+        <Row wraps style={styles.pills}>
+          <Pill label={guardian.relation} tone="neutral" />
+          <ConsentPill status={guardian.consent_status} />
+        </Row>
+      }
+      trailing={removeButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { width: "100%", gap: spacing.xs },
+});

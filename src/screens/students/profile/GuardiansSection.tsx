@@ -1,0 +1,73 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useIsAdmin } from "@/hooks/account";
+import { useCreateInviteCode } from "@/hooks/guardians";
+import type { StudentProfile } from "@/services/generated/api.schemas";
+import { formatDay } from "@/utils/dates";
+
+import { GuardianRow } from "./GuardianRow";
+import { formatInviteCode, InviteCodeSheet } from "./InviteCodeSheet";
+import { PaperConsentRow } from "./PaperConsentRow";
+
+export function GuardiansSection({ profile }: { profile: StudentProfile }) {
+  const { student, guardians, invite_codes: inviteCodes, paper_consent: paperConsent } = profile;
+  const isAdmin = useIsAdmin();
+  const [openCodeId, setOpenCodeId] = useState<string | null>(null);
+  const creation = useCreateInviteCode(student.id, ({ id }) => setOpenCodeId(id));
+  // The sheet closes when its code is redeemed or revoked.
+  const openCode = inviteCodes.find(({ id }) => id === openCodeId);
+
+  return (
+    <>
+      <SectionHeading title="Guardians" />
+      <ListCard>
+        {guardians.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="account-child-outline" tone="neutral" />}
+            title="No guardian has joined"
+            description="Each guardian needs their own invite code."
+          />
+        )}
+        {guardians.map((guardian) => (
+          <GuardianRow
+            key={guardian.guardian_link_id}
+            guardian={guardian}
+            studentName={student.name}
+          />
+        ))}
+        {inviteCodes.map((inviteCode) => (
+          <ListRow
+            key={inviteCode.id}
+            leading={<IconTile icon="ticket-confirmation-outline" tone="info" />}
+            title={`Invite code ${formatInviteCode(inviteCode.code)}`}
+            description={`Not used yet · expires ${formatDay(inviteCode.expires_at)}`}
+            onPress={() => setOpenCodeId(inviteCode.id)}
+          />
+        ))}
+        {paperConsent && <PaperConsentRow studentId={student.id} paperConsent={paperConsent} />}
+      </ListCard>
+      {isAdmin && !student.archived && (
+        <Button
+          label="Invite a guardian"
+          icon="account-plus-outline"
+          variant={guardians.length === 0 ? "primary" : "secondary"}
+          requiresConnection
+          isLoading={creation.isPending}
+          onPress={() => creation.mutate()}
+        />
+      )}
+      {openCode && (
+        <InviteCodeSheet
+          inviteCode={openCode}
+          studentName={student.name}
+          onClose={() => setOpenCodeId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet } from "react-native";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useAcademy } from "@/hooks/account";
+import { useRevokeInviteCode } from "@/hooks/guardians";
+import type { InviteCode } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { spacing } from "@/theme";
+import { formatDay } from "@/utils/dates";
+import { getFirstName } from "@/utils/text";
+
+interface InviteCodeSheetProps {
+  inviteCode: InviteCode;
+  studentName: string;
+  onClose: () => void;
+}
+
+/** Returns "ABCD-2345" for "ABCD2345". */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
+
+export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCodeSheetProps) {
+  const { sharing } = useAdapters();
+  const academy = useAcademy();
+  const revocation = useRevokeInviteCode();
+  const code = formatInviteCode(inviteCode.code);
+  const validity = `It works once and expires on ${formatDay(inviteCode.expires_at)}.`;
+  const invitationText =
+    `${academy.name} invites you to follow ${getFirstName(studentName)} in the Codetrail app. ` +
+    `Sign in with your e-mail address and enter the invite code ${code}. ${validity}`;
+
+  function confirmRevocation() {
+    requestConfirmation({
+      title: "Revoke this code?",
+      message: "Whoever has it can no longer use it. You can create another one.",
+      confirmLabel: "Revoke",
+      isDestructive: true,
+      onConfirm: () => revocation.mutate(inviteCode.id),
+    });
+  }
+
+  return (
+    <Sheet overline={studentName} title="Invite code" onClose={onClose}>
+      <HeroSurface style={styles.hero}>
+        <Text variant="display" color="onHeroAccent" isCentered selectable style={styles.code}>
+          {code}
+        </Text>
+        <Text variant="caption" color="onHeroSecondary" isCentered>
+          {validity}
+        </Text>
+      </HeroSurface>
+      <Button
+        label="Share code"
+        icon="share-variant-outline"
+        onPress={() => void sharing.shareText(invitationText)}
+      />
+      <Button
+        label="Revoke code"
+        variant="secondary"
+        requiresConnection
+        isLoading={revocation.isPending}
+        onPress={confirmRevocation}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.sm, paddingVertical: spacing.xxl },
+  code: { letterSpacing: 2 },
+});

@@ -1,0 +1,49 @@
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useIsAdmin } from "@/hooks/account";
+import { useRemovePaperConsent } from "@/hooks/guardians";
+import type { StudentPaperConsent } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { formatFullDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+interface PaperConsentRowProps {
+  studentId: string;
+  paperConsent: StudentPaperConsent;
+}
+
+export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProps) {
+  const isAdmin = useIsAdmin();
+  const removal = useRemovePaperConsent(studentId);
+
+  function confirmRemoval() {
+    requestConfirmation({
+      title: "End the paper consent?",
+      message:
+        "Without another consent, attendance and grades can’t be recorded for a student under 14.",
+      confirmLabel: "End consent",
+      isDestructive: true,
+      onConfirm: removal.mutate,
+    });
+  }
+
+  const removeButton = isAdmin && (
+    <IconButton
+      icon="close"
+      aria-label="End paper consent"
+      variant="plain"
+      requiresConnection
+      disabled={removal.isPending}
+      onPress={confirmRemoval}
+    />
+  );
+  return (
+    <ListRow
+      leading={<IconTile icon="file-sign" tone="success" />}
+      title="Signed paper consent"
+      description={joinDetails(paperConsent.guardian_name, formatFullDate(paperConsent.signed_on))}
+      trailing={removeButton}
+    />
+  );
+}
