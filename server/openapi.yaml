@@ -3,6 +3,25 @@ info:
   title: Codetrail API
   version: 1.0.0
 paths:
+  /absence-reports/{report_id}:
+    delete:
+      operationId: withdraw_absence_report
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - absence-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /academies:
     post:
       operationId: create_academy
@@ -60,6 +79,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AdminOverview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attendance/arrive:
+    post:
+      operationId: record_arrival
+      description: Record the arrival at the server's time. A second arrival is ignored.
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckInInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attendance/leave:
+    post:
+      operationId: record_departure
+      description: Record the departure at the server's time. A second departure is
+        ignored.
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckInInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attendance/workbook:
+    get:
+      operationId: export_attendance
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      tags:
+      - attendance
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -749,6 +838,209 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/arrivals:
+    post:
+      operationId: record_arrivals
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArrivalBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/arrivals/undo:
+    post:
+      operationId: undo_arrivals
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/departures:
+    post:
+      operationId: record_departures
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/departures/undo:
+    post:
+      operationId: undo_departures
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/students/{student_id}/attendance:
+    delete:
+      operationId: delete_attendance
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/students/{student_id}/excuse:
+    post:
+      operationId: excuse_absence
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/students/{student_id}/missing-alert:
+    post:
+      operationId: send_missing_alert
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: get_account
@@ -1155,6 +1447,53 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/absence-reports:
+    get:
+      operationId: get_absence_overview
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOverview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_absence_reports
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AbsenceReportInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/archive:
     put:
       operationId: archive_student
@@ -1217,6 +1556,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AttendanceMonth'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/attendance/history:
+    get:
+      operationId: get_attendance_history
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceHistory'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: save_attendance
+      description: Enter or replace the student's attendance for one class and date.
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttendanceInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRecord'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1520,6 +1916,49 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /today:
+    get:
+      operationId: get_today
+      tags:
+      - today
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Today'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /today/unscheduled-students:
+    get:
+      operationId: search_unscheduled_students
+      description: List the first 100 matching students who have no lesson today.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+          minLength: 1
+        required: true
+      tags:
+      - today
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UnscheduledStudent'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /units/{unit_id}:
     put:
       operationId: update_unit
@@ -1611,6 +2050,36 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AbsenceOverview:
+      type: object
+      properties:
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportedAbsence'
+        reportable_days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - reportable_days
+      - reports
+    AbsenceReportInput:
+      type: object
+      properties:
+        lesson_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+        reason:
+          type: string
+          maxLength: 500
+      required:
+      - lesson_ids
+      - reason
     Academy:
       type: object
       properties:
@@ -1756,6 +2225,33 @@ components:
       required:
       - candidates
       - text
+    ArrivalBatchInput:
+      type: object
+      properties:
+        student_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        were_on_time:
+          type: boolean
+          description: Records the students as present even after the grace period.
+      required:
+      - student_ids
+      - were_on_time
+    AttendanceClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     AttendanceDay:
       type: object
       properties:
@@ -1819,6 +2315,79 @@ components:
       - phase
       - starts_at
       - status
+    AttendanceHistory:
+      type: object
+      properties:
+        student_name:
+          type: string
+        summary:
+          $ref: '#/components/schemas/AttendanceSummary'
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceHistoryEntry'
+        classes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceClass'
+      required:
+      - classes
+      - entries
+      - student_name
+      - summary
+    AttendanceHistoryEntry:
+      type: object
+      properties:
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+        changed_at:
+          type: string
+          format: date-time
+          nullable: true
+        changed_by_name:
+          type: string
+          nullable: true
+        reported_reason:
+          type: string
+          nullable: true
+      required:
+      - changed_at
+      - changed_by_name
+      - day
+      - reported_reason
+    AttendanceInput:
+      type: object
+      properties:
+        class_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+        arrival_time:
+          type: string
+          format: time
+          nullable: true
+        departure_time:
+          type: string
+          format: time
+          nullable: true
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - class_id
+      - date
+      - status
     AttendanceMonth:
       type: object
       properties:
@@ -1840,6 +2409,41 @@ components:
       - month
       - summary
       - trend
+    AttendanceRecord:
+      type: object
+      description: Also the payload of `attendance.changed`. `status` is null if nothing
+        is recorded.
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        lesson_id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          - null
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+        arrived_at:
+          type: string
+          format: date-time
+          nullable: true
+        left_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - arrived_at
+      - left_at
+      - lesson_id
+      - status
+      - student_id
     AttendanceSummary:
       type: object
       properties:
@@ -1866,6 +2470,18 @@ components:
       - late_count
       - present_count
       - rate
+    CheckInInput:
+      type: object
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        lesson_id:
+          type: string
+          format: uuid
+          description: Defaults to the student's own lesson of today.
+      required:
+      - student_id
     Child:
       type: object
       properties:
@@ -3238,6 +3854,20 @@ components:
       - comment
       - improvements
       - strengths
+    ReportedAbsence:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - day
+      - id
+      - reason
     RosterColumn:
       type: object
       properties:
@@ -3558,6 +4188,18 @@ components:
       - id
       - name
       - school_level
+    StudentBatchInput:
+      type: object
+      properties:
+        student_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - student_ids
     StudentCounts:
       type: object
       description: The number of students under each filter, whatever the search text.
@@ -3764,6 +4406,135 @@ components:
       - session_count
       - streak
       - xp
+    Today:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        counts:
+          $ref: '#/components/schemas/TodayCounts'
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/TodayLesson'
+      required:
+      - counts
+      - date
+      - lessons
+    TodayCounts:
+      type: object
+      properties:
+        arrived:
+          type: integer
+        here:
+          type: integer
+          description: Arrived and not left.
+        late:
+          type: integer
+        missing:
+          type: integer
+      required:
+      - arrived
+      - here
+      - late
+      - missing
+    TodayLesson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        phase:
+          enum:
+          - upcoming
+          - running
+          - ended
+          type: string
+          x-spec-enum-id: 5a64533830149f7f
+        is_cancelled:
+          type: boolean
+        is_past_grace:
+          type: boolean
+        is_past_midpoint:
+          type: boolean
+        counts:
+          $ref: '#/components/schemas/TodayCounts'
+        students:
+          type: array
+          items:
+            $ref: '#/components/schemas/TodayStudent'
+      required:
+      - class_name
+      - counts
+      - ends_at
+      - id
+      - is_cancelled
+      - is_past_grace
+      - is_past_midpoint
+      - phase
+      - starts_at
+      - students
+    TodayStudent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          - null
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+        arrived_at:
+          type: string
+          format: date-time
+          nullable: true
+        left_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_makeup:
+          type: boolean
+        is_consent_missing:
+          type: boolean
+        is_recording_allowed:
+          type: boolean
+        is_missing:
+          type: boolean
+          description: Has no arrival, excuse or absence report after the grace period.
+        is_missing_alert_sent:
+          type: boolean
+        reported_reason:
+          type: string
+          nullable: true
+      required:
+      - arrived_at
+      - id
+      - is_consent_missing
+      - is_makeup
+      - is_missing
+      - is_missing_alert_sent
+      - is_recording_allowed
+      - left_at
+      - name
+      - reported_reason
+      - status
     UnitDetail:
       type: object
       properties:
@@ -3935,6 +4706,20 @@ components:
       - score
       - unit
       - weak_reason
+    UnscheduledStudent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        age:
+          type: integer
+      required:
+      - age
+      - id
+      - name
     ErrorBody:
       type: object
       properties:

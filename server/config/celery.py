@@ -9,6 +9,11 @@ celery_app = Celery("codetrail")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
 celery_app.conf.beat_schedule = {
+    "run-cutoff": {
+        "task": "codetrail.attendance.tasks.run_cutoff",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
     "deliver-pushes": {
         "task": "codetrail.notifications.tasks.deliver_pushes",
         "schedule": 5,

@@ -5,6 +5,7 @@ from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.display_name import DisplayNameView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
+from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListView
 
 urlpatterns = [
     path("admin/overview", AdminOverviewView.as_view()),
@@ -12,4 +13,6 @@ urlpatterns = [
     path("me/display-name", DisplayNameView.as_view()),
     path("students/<uuid:student_id>/home", HomeView.as_view()),
     path("grading", GradingView.as_view()),
+    path("today", TodayView.as_view()),
+    path("today/unscheduled-students", UnscheduledStudentListView.as_view()),
 ]

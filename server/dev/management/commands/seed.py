@@ -3,6 +3,7 @@ from django.db import transaction
 
 from codetrail.accounts.models import User
 from dev.seed.academy import seed_academy
+from dev.seed.attendance import seed_attendance
 from dev.seed.courses import seed_courses
 from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
@@ -22,5 +23,6 @@ class Command(BaseCommand):
         academy = seed_academy(timezone_name=str(options["timezone"]))
         seed_courses(academy=academy)
         seed_students(academy=academy)
+        seed_attendance(academy=academy)
         seed_learning(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")

@@ -1,0 +1,41 @@
+from codetrail.core.errors import ConflictError
+
+
+class MissingArrivalError(ConflictError):
+    code = "missing_arrival"
+    message = "No arrival recorded"
+
+
+class NoLessonTodayError(ConflictError):
+    code = "no_lesson_today"
+    message = "This student has no class today. Choose one of today’s classes as a make-up."
+
+
+class LessonNotTodayError(ConflictError):
+    code = "lesson_not_today"
+    message = "This class is not today. Change other days in the student’s attendance history."
+
+
+class LessonCancelledError(ConflictError):
+    code = "lesson_cancelled"
+    message = "This class is cancelled by a closure notice."
+
+
+class StudentArchivedError(ConflictError):
+    code = "student_archived"
+    message = "This student is archived."
+
+
+class AlreadyArrivedError(ConflictError):
+    code = "already_arrived"
+    message = "This student has already arrived."
+
+
+class StudentNotMissingError(ConflictError):
+    code = "student_not_missing"
+    message = "This student isn’t missing from a class right now."
+
+
+class NoGuardianError(ConflictError):
+    code = "no_guardian"
+    message = "No guardian follows this student in the app. Please phone them."

@@ -1,0 +1,20 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from codetrail.accounts.models import STAFF_ROLES, User
+from codetrail.attendance.records import AttendanceRecord
+from codetrail.attendance.serializers.check_ins import AttendanceRecordSerializer
+from codetrail.notifications.realtime import Event, emit_for_students, emit_to_users
+
+
+def emit_attendance_changed(records: Iterable[AttendanceRecord], *, academy_id: UUID) -> None:
+    payloads = {record.student_id: AttendanceRecordSerializer(record).data for record in records}
+    emit_for_students(Event.ATTENDANCE_CHANGED, payloads, academy_id=academy_id)
+
+
+def emit_absence_report_changed(record: AttendanceRecord, *, parent: User) -> None:
+    """Emit `record` to staff and to `parent` only: the other guardians do not see a report."""
+    staff = User.objects.filter(academy=parent.academy_id, role__in=STAFF_ROLES)
+    user_ids = [parent.id, *staff.values_list("id", flat=True)]
+    payload = AttendanceRecordSerializer(record).data
+    emit_to_users(Event.ATTENDANCE_CHANGED, payload, user_ids=user_ids)

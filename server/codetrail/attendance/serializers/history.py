@@ -1,0 +1,52 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
+from codetrail.attendance.serializers.days import (
+    AttendanceDaySerializer,
+    AttendanceSummarySerializer,
+)
+from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.core.serializers import BoundedDateField, RelatedIdField
+from codetrail.courses.models import CourseClass
+
+
+class AttendanceInputSerializer(serializers.Serializer):
+    class_id = RelatedIdField(queryset=CourseClass.objects.all(), source="course_class")
+    date = BoundedDateField()
+    status = serializers.ChoiceField(AttendanceStatus.choices)
+    arrival_time = serializers.TimeField(allow_null=True, default=None)
+    departure_time = serializers.TimeField(allow_null=True, default=None)
+    note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        arrival_time, departure_time = attrs["arrival_time"], attrs["departure_time"]
+        if departure_time and not arrival_time:
+            raise serializers.ValidationError({"arrival_time": "Choose the arrival time too."})
+        if arrival_time and attrs["status"] not in ATTENDED_STATUSES:
+            message = "An absent or excused day has no times."
+            raise serializers.ValidationError({"status": message})
+        if departure_time and departure_time < arrival_time:
+            message = "The departure can’t be before the arrival."
+            raise serializers.ValidationError({"departure_time": message})
+        return attrs
+
+
+class AttendanceHistoryEntrySerializer(serializers.Serializer):
+    day = AttendanceDaySerializer()
+    changed_at = serializers.DateTimeField(allow_null=True)
+    changed_by_name = serializers.CharField(allow_null=True)
+    reported_reason = serializers.CharField(allow_null=True)
+
+
+class AttendanceClassSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+
+
+class AttendanceHistorySerializer(serializers.Serializer):
+    student_name = serializers.CharField()
+    summary = AttendanceSummarySerializer()
+    entries = AttendanceHistoryEntrySerializer(many=True)
+    classes = AttendanceClassSerializer(many=True)

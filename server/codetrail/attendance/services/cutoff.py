@@ -1,0 +1,41 @@
+from contextlib import suppress
+from dataclasses import replace
+from uuid import UUID
+
+from django.db import transaction
+from django.http import Http404
+from django.utils import timezone
+
+from codetrail.attendance.models import AttendanceStatus, CutoffRun, LessonCutoff
+from codetrail.attendance.records import AttendanceChange
+from codetrail.attendance.selectors.cutoff import get_expected_student_ids
+from codetrail.attendance.selectors.records import list_student_records, lock_lesson
+from codetrail.attendance.services.changes import save_changes
+from codetrail.courses.models import Lesson
+
+CUTOFF_RUN_ID = 1
+
+
+def process_ended_lessons() -> None:
+    """Record the absences of each ended lesson once. After downtime, today's come first."""
+    lessons = Lesson.objects.filter(ends_at__lte=timezone.now(), cutoff=None).order_by("-ends_at")
+    for lesson_id in lessons.values_list("id", flat=True):
+        # A concurrent request can delete the lesson's class.
+        with suppress(Http404):
+            _record_absences(lesson_id)
+    CutoffRun.objects.update_or_create(id=CUTOFF_RUN_ID, defaults={"finished_at": timezone.now()})
+
+
+@transaction.atomic
+def _record_absences(lesson_id: UUID) -> None:
+    lesson = lock_lesson(lesson_id=lesson_id)
+    _, is_first_run = LessonCutoff.objects.get_or_create(lesson=lesson)
+    if not is_first_run:
+        return
+    student_ids = get_expected_student_ids(lesson=lesson)
+    changes = [
+        AttendanceChange(student, record, replace(record, status=AttendanceStatus.ABSENT))
+        for student, record in list_student_records(lesson_id=lesson.id, student_ids=student_ids)
+        if record.status is None
+    ]
+    save_changes(changes, lesson=lesson, user=None)

@@ -1,0 +1,21 @@
+from django.http import HttpResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.views import APIView
+
+from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.attendance.selectors.workbook import build_attendance_sheets
+from codetrail.attendance.views.month_query import get_requested_month
+from codetrail.core.months import MonthQuerySerializer
+from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
+
+
+class AttendanceWorkbookView(APIView):
+    @extend_schema(
+        operation_id="export_attendance",
+        parameters=[MonthQuerySerializer],
+        responses=WORKBOOK_RESPONSES,
+    )
+    def get(self, request: AuthenticatedRequest) -> HttpResponse:
+        month = get_requested_month(request)
+        sheets = build_attendance_sheets(academy=request.user.get_academy(), month=month)
+        return build_workbook_response(file_name=f"attendance-{month:%Y-%m}.xlsx", sheets=sheets)

@@ -1,0 +1,57 @@
+from rest_framework import serializers
+
+from codetrail.attendance.days import LessonPhase
+from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.limits import MAX_NAME_LENGTH
+
+
+class TodayCountsSerializer(serializers.Serializer):
+    arrived = serializers.IntegerField()
+    here = serializers.IntegerField(help_text="Arrived and not left.")
+    late = serializers.IntegerField()
+    missing = serializers.IntegerField()
+
+
+class TodayStudentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
+    arrived_at = serializers.DateTimeField(allow_null=True)
+    left_at = serializers.DateTimeField(allow_null=True)
+    is_makeup = serializers.BooleanField()
+    is_consent_missing = serializers.BooleanField()
+    is_recording_allowed = serializers.BooleanField()
+    is_missing = serializers.BooleanField(
+        help_text="Has no arrival, excuse or absence report after the grace period."
+    )
+    is_missing_alert_sent = serializers.BooleanField()
+    reported_reason = serializers.CharField(allow_null=True)
+
+
+class TodayLessonSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    class_name = serializers.CharField()
+    starts_at = serializers.DateTimeField()
+    ends_at = serializers.DateTimeField()
+    phase = serializers.ChoiceField(LessonPhase.choices)
+    is_cancelled = serializers.BooleanField()
+    is_past_grace = serializers.BooleanField()
+    is_past_midpoint = serializers.BooleanField()
+    counts = TodayCountsSerializer()
+    students = TodayStudentSerializer(many=True)
+
+
+class TodaySerializer(serializers.Serializer):
+    date = serializers.DateField()
+    counts = TodayCountsSerializer()
+    lessons = TodayLessonSerializer(many=True)
+
+
+class UnscheduledStudentQuerySerializer(serializers.Serializer):
+    search = serializers.CharField(source="search_text", max_length=MAX_NAME_LENGTH)
+
+
+class UnscheduledStudentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    age = serializers.IntegerField()

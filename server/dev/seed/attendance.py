@@ -1,0 +1,92 @@
+from datetime import timedelta
+from random import Random
+
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy
+from codetrail.attendance.models import (
+    ATTENDED_STATUSES,
+    AbsenceReport,
+    Attendance,
+    AttendanceStatus,
+    LessonCutoff,
+)
+from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.courses.models import Lesson
+from codetrail.students.consent_rules import is_recording_allowed
+from codetrail.students.models import Student
+
+STATUS_WEIGHTS = {
+    AttendanceStatus.PRESENT: 82,
+    AttendanceStatus.LATE: 8,
+    AttendanceStatus.ABSENT: 6,
+    AttendanceStatus.EXCUSED: 4,
+}
+EXCUSE_NOTES = ["Family trip", "Fever", "School event", "Dentist appointment"]
+# The statuses of a student's latest lessons, starting with today's. None leaves it to the desk.
+RECENT_STATUSES: dict[str, list[str | None]] = {
+    "Mina Park": ["present", "late", "absent", "excused"],
+    "Jun Park": ["present"],
+    "Leo Kim": ["late"],
+    "Ethan Yoo": [None],
+    "Zoë Müller": [None],
+    "Dylan Han": [None, "absent", "absent"],
+}
+REPORTED_STUDENT_NAME = "Zoë Müller"
+
+
+def seed_attendance(*, academy: Academy) -> None:
+    today = academy.get_today()
+    rows = []
+    for course_class in academy.classes.prefetch_related("enrollments__student__consents"):
+        lessons = course_class.lessons.filter(~IS_LESSON_CANCELLED, date__lte=today)
+        newest_first = list(lessons.order_by("-date"))
+        for enrollment in course_class.enrollments.all():
+            if is_recording_allowed(student=enrollment.student, today=today):
+                rows += _build_history(enrollment.student, newest_first)
+    Attendance.objects.bulk_create(rows)
+    past_lessons = academy.lessons.filter(date__lt=today)
+    LessonCutoff.objects.bulk_create(LessonCutoff(lesson=lesson) for lesson in past_lessons)
+    _create_absence_report(academy)
+
+
+def _build_history(student: Student, lessons: list[Lesson]) -> list[Attendance]:
+    random = Random(student.name)
+    statuses = [
+        *RECENT_STATUSES.get(student.name, ["present"]),
+        *random.choices(list(STATUS_WEIGHTS), list(STATUS_WEIGHTS.values()), k=len(lessons)),
+    ]
+    rows = [
+        _build_row(student, lesson, status, random)
+        for lesson, status in zip(lessons, statuses, strict=False)
+        if status is not None
+    ]
+    return [row for row in rows if row.changed_at <= timezone.now()]
+
+
+def _build_row(student: Student, lesson: Lesson, status: str, random: Random) -> Attendance:
+    row = Attendance(student=student, lesson=lesson, status=status, changed_at=lesson.ends_at)
+    if status != AttendanceStatus.ABSENT:
+        row.changed_by_id = lesson.course_class.teacher_id
+    if status == AttendanceStatus.EXCUSED:
+        row.note = random.choice(EXCUSE_NOTES)
+    if status in ATTENDED_STATUSES:
+        delay_range = (11, 20) if status == AttendanceStatus.LATE else (-12, -1)
+        row.arrived_at = lesson.starts_at + timedelta(minutes=random.randint(*delay_range))
+        left_at = lesson.ends_at + timedelta(minutes=random.randint(0, 8))
+        row.left_at = left_at if left_at <= timezone.now() else None
+        row.changed_at = row.left_at or row.arrived_at
+    return row
+
+
+def _create_absence_report(academy: Academy) -> None:
+    students = {student.name: student for student in academy.students.all()}
+    student = students[REPORTED_STUDENT_NAME]
+    AbsenceReport.objects.create(
+        parent=student.guardian_links.earliest("created_at").parent,
+        student=student,
+        lesson=academy.lessons.get(
+            date=academy.get_today(), course_class__enrollments__student=student
+        ),
+        reason="Home with a cold",
+    )
