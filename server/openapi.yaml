@@ -2208,9 +2208,15 @@ components:
           - $ref: '#/components/schemas/SetupProgress'
           nullable: true
           description: Null for a teacher.
+        cutoff:
+          allOf:
+          - $ref: '#/components/schemas/CutoffStatus'
+          nullable: true
+          description: Null for a teacher.
       required:
       - class_count
       - course_count
+      - cutoff
       - setup
       - staff_count
     AmbiguousDate:
@@ -2851,6 +2857,22 @@ components:
       required:
       - next_lesson
       - today
+    CutoffStatus:
+      type: object
+      properties:
+        last_run_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_running:
+          type: boolean
+          description: False after 2 minutes without a run.
+        absent_today_count:
+          type: integer
+      required:
+      - absent_today_count
+      - is_running
+      - last_run_at
     DateCandidate:
       type: object
       properties:

@@ -10,6 +10,8 @@ import type { TabScreenProps } from "@/navigation/stack";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 
+import { AttendanceExportRow } from "./AttendanceExportRow";
+import { CutoffStatusRow } from "./CutoffStatusRow";
 import { SetupChecklist } from "./SetupChecklist";
 
 export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
@@ -50,6 +52,8 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
             </ListCard>
             {isAdmin && (
               <ListCard>
+                {overview.cutoff && <CutoffStatusRow status={overview.cutoff} />}
+                <AttendanceExportRow />
                 <ListRow
                   leading={<IconTile icon="domain" />}
                   title="Academy settings"

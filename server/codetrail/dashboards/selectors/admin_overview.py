@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from codetrail.accounts.models import STAFF_ROLES, Role, User
+from codetrail.attendance.selectors.cutoff import CutoffStatus, get_cutoff_status
 from codetrail.dashboards.selectors.setup import SetupProgress, get_setup_progress
 
 
@@ -10,6 +11,7 @@ class AdminOverview:
     class_count: int
     staff_count: int
     setup: SetupProgress | None
+    cutoff: CutoffStatus | None
 
 
 def get_admin_overview(*, user: User) -> AdminOverview:
@@ -20,4 +22,5 @@ def get_admin_overview(*, user: User) -> AdminOverview:
         class_count=academy.classes.filter(archived=False).count(),
         staff_count=academy.users.filter(role__in=STAFF_ROLES, is_active=True).count(),
         setup=get_setup_progress(academy=academy) if is_admin else None,
+        cutoff=get_cutoff_status(academy=academy) if is_admin else None,
     )

@@ -1,5 +1,7 @@
 from rest_framework import serializers
 
+from codetrail.attendance.serializers.cutoff import CutoffStatusSerializer
+
 
 class SetupProgressSerializer(serializers.Serializer):
     has_units = serializers.BooleanField()
@@ -13,3 +15,4 @@ class AdminOverviewSerializer(serializers.Serializer):
     class_count = serializers.IntegerField()
     staff_count = serializers.IntegerField()
     setup = SetupProgressSerializer(allow_null=True, help_text="Null for a teacher.")
+    cutoff = CutoffStatusSerializer(allow_null=True, help_text="Null for a teacher.")

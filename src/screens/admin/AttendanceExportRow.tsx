@@ -1,0 +1,48 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { MonthPicker } from "@/components/ui/MonthPicker";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/academyTime";
+import { useShareAttendanceWorkbook } from "@/hooks/attendance";
+import { getMonth } from "@/utils/months";
+
+export function AttendanceExportRow() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="file-table-outline" />}
+        title="Export attendance"
+        description="One month as an Excel workbook"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <AttendanceExportSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function AttendanceExportSheet({ onClose }: { onClose: () => void }) {
+  const currentMonth = getMonth(useToday());
+  const [month, setMonth] = useState(currentMonth);
+  const shareWorkbook = useShareAttendanceWorkbook(onClose);
+  return (
+    <Sheet title="Export attendance" onClose={onClose}>
+      <Text color="textSecondary">
+        The workbook has each student’s totals and rate, and every day with its times. It names
+        children, so share it with care.
+      </Text>
+      <MonthPicker month={month} maxMonth={currentMonth} onChange={setMonth} />
+      <Button
+        label="Export workbook"
+        icon="export-variant"
+        requiresConnection
+        isLoading={shareWorkbook.isPending}
+        onPress={() => shareWorkbook.mutate(month)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useToday } from "@/hooks/academyTime";
+import type { CutoffStatus } from "@/services/generated/api.schemas";
+import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+export function CutoffStatusRow({ status }: { status: CutoffStatus }) {
+  const lastRunText = formatLastRun(status.last_run_at, useToday());
+  if (!status.is_running) {
+    return (
+      <ListRow
+        leading={<IconTile icon="alert" tone="error" />}
+        title="Absence check has stopped"
+        titleColor="error"
+        description={`${lastRunText}. Absences and their alerts are delayed. Tell whoever runs your server.`}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<IconTile icon="check-decagram" tone="success" />}
+      title="Absence check is running"
+      description={joinDetails(lastRunText, `${status.absent_today_count} marked absent today`)}
+    />
+  );
+}
+
+function formatLastRun(lastRunAt: string | null, today: string): string {
+  if (lastRunAt === null) {
+    return "It has never run";
+  }
+  const datePrefix = formatIsoDate(lastRunAt) === today ? "" : `${formatDay(lastRunAt)}, `;
+  return `Last run ${datePrefix}${formatTime(lastRunAt)}`;
+}
