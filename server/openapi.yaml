@@ -1819,6 +1819,34 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/monthly-report:
+    get:
+      operationId: get_monthly_report
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthlyReport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/paper-consent:
     post:
       operationId: add_paper_consent
@@ -3512,6 +3540,37 @@ components:
       required:
       - code
       - relation
+    MonthFigures:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        completed_unit_count:
+          type: integer
+        minutes:
+          type: integer
+        xp:
+          type: integer
+        solved_count:
+          type: integer
+        accuracy:
+          type: integer
+          nullable: true
+        average_score:
+          type: integer
+          nullable: true
+        attendance:
+          $ref: '#/components/schemas/AttendanceSummary'
+      required:
+      - accuracy
+      - attendance
+      - average_score
+      - completed_unit_count
+      - minutes
+      - month
+      - solved_count
+      - xp
     MonthlyRate:
       type: object
       properties:
@@ -3524,6 +3583,34 @@ components:
       required:
       - month
       - rate
+    MonthlyReport:
+      type: object
+      properties:
+        student_name:
+          type: string
+        current:
+          $ref: '#/components/schemas/MonthFigures'
+        previous:
+          $ref: '#/components/schemas/MonthFigures'
+        completed_units:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitLabel'
+        unit_scores:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitScore'
+        highlights:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedbackEntry'
+      required:
+      - completed_units
+      - current
+      - highlights
+      - previous
+      - student_name
+      - unit_scores
     NewClass:
       type: object
       properties:
@@ -4728,6 +4815,16 @@ components:
       - score
       - unit
       - weak_reason
+    UnitScore:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/UnitLabel'
+        record:
+          $ref: '#/components/schemas/ScoreRecord'
+      required:
+      - record
+      - unit
     UnscheduledStudent:
       type: object
       properties:

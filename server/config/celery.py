@@ -33,6 +33,11 @@ celery_app.conf.beat_schedule = {
         "task": "codetrail.courses.tasks.generate_upcoming_lessons",
         "schedule": crontab(minute="20"),
     },
+    # Every UTC offset is a multiple of 15 minutes, so one run is at 10:00 in each academy.
+    "announce-monthly-reports": {
+        "task": "codetrail.dashboards.tasks.announce_monthly_reports",
+        "schedule": crontab(minute="*/15"),
+    },
     "delete-expired-credentials": {
         "task": "codetrail.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute="5"),

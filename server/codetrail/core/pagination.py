@@ -1,8 +1,13 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
+from django.db.models import QuerySet
+from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
+from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 
 class FeedPagination(CursorPagination):
@@ -10,6 +15,15 @@ class FeedPagination(CursorPagination):
 
     ordering: str | tuple[str, ...] = ("-created_at", "-id")
     page_size = 30
+
+    def paginate_queryset(
+        self, queryset: QuerySet[Any], request: Request, view: APIView | None = None
+    ) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(queryset, request, view)
+        except ValidationError as error:
+            # The base class filters by the cursor's position without validating it.
+            raise NotFound from error
 
     def get_paginated_response(self, data: object) -> Response:
         return Response({"results": data, "next_cursor": self._get_next_cursor()})

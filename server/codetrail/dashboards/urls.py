@@ -5,6 +5,7 @@ from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.display_name import DisplayNameView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
+from codetrail.dashboards.views.monthly_report import MonthlyReportView
 from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListView
 
 urlpatterns = [
@@ -15,4 +16,5 @@ urlpatterns = [
     path("grading", GradingView.as_view()),
     path("today", TodayView.as_view()),
     path("today/unscheduled-students", UnscheduledStudentListView.as_view()),
+    path("students/<uuid:student_id>/monthly-report", MonthlyReportView.as_view()),
 ]

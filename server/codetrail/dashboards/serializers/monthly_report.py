@@ -1,0 +1,32 @@
+from rest_framework import serializers
+
+from codetrail.attendance.serializers.days import AttendanceSummarySerializer
+from codetrail.core.months import MonthField
+from codetrail.learning.serializers.course_progress import UnitLabelSerializer
+from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
+from codetrail.learning.serializers.results import ScoreRecordSerializer
+
+
+class MonthFiguresSerializer(serializers.Serializer):
+    month = MonthField()
+    completed_unit_count = serializers.IntegerField(source="learning.completed_unit_count")
+    minutes = serializers.IntegerField(source="learning.study.minutes")
+    xp = serializers.IntegerField(source="learning.study.xp")
+    solved_count = serializers.IntegerField(source="learning.solved_count")
+    accuracy = serializers.IntegerField(source="learning.accuracy", allow_null=True)
+    average_score = serializers.IntegerField(source="learning.average_score", allow_null=True)
+    attendance = AttendanceSummarySerializer()
+
+
+class UnitScoreSerializer(serializers.Serializer):
+    unit = UnitLabelSerializer()
+    record = ScoreRecordSerializer()
+
+
+class MonthlyReportSerializer(serializers.Serializer):
+    student_name = serializers.CharField(source="student.name")
+    current = MonthFiguresSerializer()
+    previous = MonthFiguresSerializer()
+    completed_units = UnitLabelSerializer(many=True)
+    unit_scores = UnitScoreSerializer(many=True)
+    highlights = FeedbackEntrySerializer(many=True)
