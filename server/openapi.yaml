@@ -66,6 +66,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /academy/deletion:
+    post:
+      operationId: delete_academy
+      tags:
+      - academy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionConfirmation'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /admin/overview:
     get:
       operationId: get_admin_overview
@@ -603,6 +621,74 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /deletion-requests:
+    get:
+      operationId: list_deletion_requests
+      tags:
+      - deletion-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AdminDeletionRequest'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /deletion-requests/{request_id}/complete:
+    post:
+      operationId: complete_deletion_request
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deletion-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionConfirmation'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /deletion-requests/{request_id}/reject:
+    post:
+      operationId: reject_deletion_request
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deletion-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionRejection'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /enrollments/{enrollment_id}/end:
     post:
       operationId: end_enrollment
@@ -1055,6 +1141,82 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/deletion:
+    post:
+      operationId: delete_account
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionConfirmation'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/deletion-requests:
+    get:
+      operationId: list_own_deletion_requests
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_deletion_request
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionRequestInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/deletion-requests/{request_id}:
+    delete:
+      operationId: cancel_deletion_request
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /me/display-name:
@@ -2222,6 +2384,68 @@ components:
       - role
       - server_time
       - unread_feedback_counts
+    AdminDeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - pending
+          - done
+          - rejected
+          type: string
+          x-spec-enum-id: 4de70d44512559fe
+        rejection_reason:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        due_on:
+          type: string
+          format: date
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        subject_name:
+          type: string
+          readOnly: true
+          description: Blank after the deletion.
+        requester_name:
+          type: string
+          nullable: true
+        requester_email:
+          type: string
+          nullable: true
+        days_left:
+          type: integer
+          readOnly: true
+          description: Negative if overdue.
+        guardian_links:
+          type: array
+          items:
+            $ref: '#/components/schemas/AffectedGuardianLink'
+          readOnly: true
+          description: Links that Done removes.
+      required:
+      - closed_at
+      - created_at
+      - days_left
+      - due_on
+      - guardian_links
+      - id
+      - rejection_reason
+      - requester_email
+      - requester_name
+      - status
+      - student_id
+      - subject_name
     AdminOverview:
       type: object
       properties:
@@ -2247,6 +2471,26 @@ components:
       - cutoff
       - setup
       - staff_count
+    AffectedGuardianLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        guardian_name:
+          type: string
+        guardian_email:
+          type: string
+        student_name:
+          type: string
+        relation:
+          type: string
+      required:
+      - guardian_email
+      - guardian_name
+      - id
+      - relation
+      - student_name
     AmbiguousDate:
       type: object
       properties:
@@ -2917,6 +3161,73 @@ components:
       required:
       - date
       - order
+    DeletionConfirmation:
+      type: object
+      properties:
+        confirmation:
+          type: string
+          maxLength: 500
+      required:
+      - confirmation
+    DeletionRejection:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 500
+      required:
+      - reason
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - pending
+          - done
+          - rejected
+          type: string
+          x-spec-enum-id: 4de70d44512559fe
+        rejection_reason:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        due_on:
+          type: string
+          format: date
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - closed_at
+      - created_at
+      - due_on
+      - id
+      - rejection_reason
+      - status
+      - student_id
+    DeletionRequestInput:
+      type: object
+      properties:
+        confirmation:
+          type: string
+          maxLength: 500
+        student_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the own account.
+      required:
+      - confirmation
+      - student_id
     DisplayNameInput:
       type: object
       properties:

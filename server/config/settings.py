@@ -51,6 +51,11 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 
+# Operator: the privacy policy and the account deletion page name it as the contact.
+
+OPERATOR_NAME: str = env.str("OPERATOR_NAME")
+OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
+
 # HTTPS
 
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")

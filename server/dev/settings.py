@@ -12,6 +12,8 @@ DEFAULT_ENVIRONMENT = {
     "SECRET_KEY": "development-secret-key",
     "FIELD_ENCRYPTION_KEYS": base64.b64encode(b"development-field-encryption-key").decode(),
     "ALLOWED_HOSTS": "*",
+    "OPERATOR_NAME": "Example Learning Ltd.",
+    "OPERATOR_EMAIL": "privacy@example.com",
     "EMAIL_URL": "smtp://127.0.0.1:25",
     "DEFAULT_FROM_EMAIL": "Codetrail <no-reply@example.com>",
 }

@@ -14,7 +14,11 @@ from codetrail.notifications.services.delivery_queue import (
     set_delivery_status,
 )
 
-EMAIL_FALLBACK_TYPES = [NotificationType.LATE, NotificationType.ABSENT]
+EMAIL_FALLBACK_TYPES = [
+    NotificationType.LATE,
+    NotificationType.ABSENT,
+    NotificationType.DELETION_REQUEST,
+]
 EMAIL_FALLBACK_DELAY = timedelta(seconds=45)
 
 

@@ -1,0 +1,58 @@
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.privacy.selectors.deletion_requests import get_subject_name
+from codetrail.students.models import DeletionRequest, DeletionStatus
+
+
+class DeletionConfirmationSerializer(serializers.Serializer):
+    confirmation = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+
+
+class DeletionRequestInputSerializer(DeletionConfirmationSerializer):
+    student_id = serializers.UUIDField(allow_null=True, help_text="Null for the own account.")
+
+
+class DeletionRejectionSerializer(serializers.Serializer):
+    reason = serializers.CharField(
+        max_length=MAX_NOTE_LENGTH, error_messages={"blank": "Give the parent a reason."}
+    )
+
+
+class DeletionRequestSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    student_id = serializers.UUIDField(allow_null=True)
+    status = serializers.ChoiceField(DeletionStatus.choices)
+    rejection_reason = serializers.CharField()
+    created_at = serializers.DateTimeField()
+    due_on = serializers.DateField()
+    closed_at = serializers.DateTimeField(allow_null=True)
+
+
+class AffectedGuardianLinkSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    guardian_name = serializers.CharField(source="parent.display_name")
+    guardian_email = serializers.CharField(source="parent.email")
+    student_name = serializers.CharField(source="student.name")
+    relation = serializers.CharField()
+
+
+class AdminDeletionRequestSerializer(DeletionRequestSerializer):
+    subject_name = serializers.SerializerMethodField(help_text="Blank after the deletion.")
+    requester_name = serializers.CharField(source="parent.display_name", allow_null=True)
+    requester_email = serializers.CharField(source="parent.email", allow_null=True)
+    days_left = serializers.SerializerMethodField(help_text="Negative if overdue.")
+    guardian_links = serializers.SerializerMethodField(help_text="Links that Done removes.")
+
+    def get_subject_name(self, request: DeletionRequest) -> str:
+        return get_subject_name(request=request)
+
+    def get_days_left(self, request: DeletionRequest) -> int:
+        return request.count_days_left(today=request.academy.get_today())
+
+    @extend_schema_field(AffectedGuardianLinkSerializer(many=True))
+    def get_guardian_links(self, request: DeletionRequest) -> object:
+        subject = request.student or request.parent
+        links = subject.guardian_links.all() if subject else []
+        return AffectedGuardianLinkSerializer(links, many=True).data

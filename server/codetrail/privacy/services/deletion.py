@@ -1,0 +1,66 @@
+"""Deletes a student, an account or an academy.
+
+Row security is bypassed, because the cascade must reach rows that the caller cannot read.
+"""
+
+from django.db import transaction
+
+from codetrail.accounts.models import STAFF_ROLES, Academy, EmailCode, Role, StaffInvitation, User
+from codetrail.accounts.services.staff import check_other_admin_exists
+from codetrail.core.row_security import bypass_row_security
+from codetrail.meetings.services.release import (
+    cancel_teacher_meetings,
+    release_parent_meetings,
+    release_student_meetings,
+)
+from codetrail.notifications.student_events import emit_account_changed
+from codetrail.privacy.confirmation import check_confirmation
+from codetrail.privacy.errors import OtherAdminExistsError
+from codetrail.rosters.events import emit_roster_changed
+from codetrail.rosters.services.invitations import delete_guardian_invitations
+from codetrail.students.models import Student
+
+
+@bypass_row_security()
+def delete_student(*, student: Student) -> None:
+    release_student_meetings(student=student)
+    emit_account_changed(user_ids=student.guardian_links.values_list("parent_id", flat=True))
+    emit_roster_changed(academy_id=student.academy_id)
+    student.delete()
+
+
+@bypass_row_security()
+def delete_user(*, user: User) -> None:
+    if user.role == Role.PARENT:
+        release_parent_meetings(parent=user)
+        delete_guardian_invitations(parent=user)
+        emit_roster_changed(academy_id=user.get_academy().id)
+    if user.role in STAFF_ROLES:
+        cancel_teacher_meetings(teacher=user)
+    _delete_email_rows([user.email])
+    user.delete()
+
+
+@transaction.atomic
+def delete_own_account(*, user: User, confirmation: str) -> None:
+    check_confirmation(confirmation)
+    if user.role == Role.ADMIN:
+        check_other_admin_exists(user=user)
+    delete_user(user=user)
+
+
+@bypass_row_security()
+def delete_academy(*, admin: User, confirmation: str) -> None:
+    """Delete the academy of its last `admin`, with every account, record and file in it."""
+    academy = Academy.objects.select_for_update().get(id=admin.get_academy().id)
+    check_confirmation(confirmation, expected_text=academy.name)
+    if academy.users.filter(role=Role.ADMIN, is_active=True).exclude(id=admin.id).exists():
+        raise OtherAdminExistsError
+    _delete_email_rows(list(academy.users.values_list("email", flat=True)))
+    academy.delete()
+
+
+def _delete_email_rows(emails: list[str]) -> None:
+    """Delete the rows that store one of `emails` without a foreign key to its account."""
+    EmailCode.objects.filter(email__in=emails).delete()
+    StaffInvitation.objects.filter(email__in=emails).delete()

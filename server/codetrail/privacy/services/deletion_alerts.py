@@ -1,0 +1,45 @@
+"""Admins' notifications about deletion requests. They name nobody: they outlive the deletion."""
+
+from datetime import timedelta
+
+from django.utils import dateformat, timezone
+
+from codetrail.accounts.models import Role
+from codetrail.notifications.models import Notification, NotificationType
+from codetrail.notifications.services.creation import create_notifications
+from codetrail.students.models import DeletionRequest, DeletionStatus
+
+REMINDER_DAYS = (7, 25)
+
+
+def notify_admins_of_request(*, request: DeletionRequest) -> None:
+    _notify_admins(request=request, title="New deletion request", day_number=0)
+
+
+def remind_admins_of_requests() -> None:
+    """Send each pending request's latest reminder. Its idempotency key prevents a repeat."""
+    now = timezone.now()
+    requests = DeletionRequest.objects.filter(
+        status=DeletionStatus.PENDING, created_at__lte=now - timedelta(days=min(REMINDER_DAYS))
+    )
+    for request in requests.select_related("academy"):
+        age_in_days = (now - request.created_at).days
+        day_number = max(day for day in REMINDER_DAYS if day <= age_in_days)
+        _notify_admins(
+            request=request, title="A deletion request is waiting", day_number=day_number
+        )
+
+
+def _notify_admins(*, request: DeletionRequest, title: str, day_number: int) -> None:
+    due_date = dateformat.format(request.due_on, "j F")
+    notifications = [
+        Notification(
+            recipient=admin,
+            type=NotificationType.DELETION_REQUEST,
+            title=title,
+            body=f"A parent asked for data to be deleted. Please answer by {due_date}.",
+            idempotency_key=f"deletion-request:{request.id}:{day_number}",
+        )
+        for admin in request.academy.users.filter(role=Role.ADMIN, is_active=True)
+    ]
+    create_notifications(notifications)

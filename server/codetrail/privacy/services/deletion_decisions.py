@@ -1,0 +1,77 @@
+"""What an admin does with a deletion request. Repeating a decision changes nothing."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy, User
+from codetrail.privacy.confirmation import check_confirmation
+from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
+from codetrail.privacy.events import emit_deletion_request_changed
+from codetrail.privacy.selectors.deletion_requests import get_subject_name
+from codetrail.privacy.services.deletion import delete_student, delete_user
+from codetrail.privacy.tasks import send_deletion_outcomes
+from codetrail.students.models import DeletionRequest, DeletionStatus
+
+
+@transaction.atomic
+def complete_deletion_request(*, academy: Academy, request_id: UUID, confirmation: str) -> None:
+    request = _lock_request(academy=academy, request_id=request_id)
+    if request.status == DeletionStatus.DONE:
+        return
+    if request.status == DeletionStatus.REJECTED:
+        raise RequestClosedError
+    check_confirmation(confirmation, expected_text=get_subject_name(request=request))
+    if request.student is not None:
+        _complete_and_anonymize(request.student.deletion_requests.all())
+        delete_student(student=request.student)
+    elif request.parent is not None:
+        _check_no_pending_child_request(request.parent)
+        _complete_and_anonymize(request.parent.deletion_requests.all())
+        delete_user(user=request.parent)
+
+
+@transaction.atomic
+def reject_deletion_request(*, academy: Academy, request_id: UUID, reason: str) -> None:
+    request = _lock_request(academy=academy, request_id=request_id)
+    if request.status == DeletionStatus.REJECTED:
+        return
+    if request.status == DeletionStatus.DONE:
+        raise RequestClosedError
+    request.rejection_reason = reason
+    _close_request(request, status=DeletionStatus.REJECTED)
+
+
+def _lock_request(*, academy: Academy, request_id: UUID) -> DeletionRequest:
+    # One decision can close several requests, so row locks alone could deadlock two admins.
+    Academy.objects.select_for_update(no_key=True).get(id=academy.id)
+    return get_object_or_404(academy.deletion_requests.select_for_update(), id=request_id)
+
+
+def _check_no_pending_child_request(parent: User) -> None:
+    if (
+        parent.deletion_requests.filter(status=DeletionStatus.PENDING)
+        .exclude(student=None)
+        .exists()
+    ):
+        raise PendingChildRequestError
+
+
+def _complete_and_anonymize(requests: QuerySet[DeletionRequest]) -> None:
+    """Mark the pending `requests` as done, and keep only the dates and status of all."""
+    for request in requests.filter(status=DeletionStatus.PENDING).select_for_update():
+        _close_request(request, status=DeletionStatus.DONE)
+    requests.update(parent=None, student=None, rejection_reason="")
+
+
+def _close_request(request: DeletionRequest, *, status: DeletionStatus) -> None:
+    request.status = status
+    request.closed_at = timezone.now()
+    request.outcome_email = request.parent.email if request.parent else None
+    request.save()
+    emit_deletion_request_changed(request=request)
+    # If Redis is unreachable, the task's next periodic run sends the e-mail.
+    transaction.on_commit(send_deletion_outcomes.delay, robust=True)

@@ -1,0 +1,79 @@
+{% extends "privacy/base.html" %}
+
+{% block title %}Privacy policy{% endblock %}
+{% block heading %}Privacy policy{% endblock %}
+
+{% block content %}
+<section>
+  <h2>Who is responsible</h2>
+  <p>
+    Codetrail lets parents follow their child at a coding academy. Your academy decides what is
+    recorded about its students. {{ operator_name }} runs the service and stores the data for the
+    academy.
+  </p>
+</section>
+<section>
+  <h2>What we record</h2>
+  <ul>
+    <li>
+      <strong>Students:</strong> name, birth date, school level, classes, attendance with arrival
+      and departure times, progress, study time, XP, problem results, scores and teacher feedback.
+    </li>
+    <li>
+      <strong>Guardians:</strong> name, e-mail address, relation to the child, consent, meetings and
+      their notes, absence reports, deletion requests, and which notices and feedback were opened.
+    </li>
+    <li><strong>Staff:</strong> name, e-mail address, role, and what they record or post.</li>
+    <li>
+      <strong>Your phone:</strong> its sign-in session, its token for push notifications, your alert
+      settings and the public part of any passkey. Sign-in attempts are counted per network address
+      to prevent abuse.
+    </li>
+  </ul>
+  <p>The app has no advertising or analytics, and never reads your location or contacts.</p>
+</section>
+<section>
+  <h2>Why, and who sees it</h2>
+  <p>
+    The data is used to teach the child and keep guardians informed. The academy’s staff see it, and
+    so does each linked guardian who has given consent. Guardians never see each other, or another
+    family’s data. Nothing is sold.
+  </p>
+  <p>
+    Push notifications travel through Apple or Google, and e-mails through a mail provider. They can
+    name the child, but never contain a score or a teacher’s comment.
+  </p>
+</section>
+<section>
+  <h2>Children under 14</h2>
+  <p>
+    The academy enters a student’s name, birth date, school level and classes, and a guardian’s
+    e-mail address, so that it can ask for consent. Attendance and results of a student under 14 are
+    recorded only after a legal guardian agrees, in the app or on a signed form. You can say no. The
+    child’s data then stays hidden from you.
+  </p>
+</section>
+<section>
+  <h2>How it is protected</h2>
+  <p>
+    Everything is encrypted in transit. Students’ names, birth dates, results and feedback are also
+    encrypted in the database. The copy that your phone keeps for offline use is encrypted, and is
+    removed when you sign out.
+  </p>
+</section>
+<section>
+  <h2>How long we keep it</h2>
+  <p>
+    Until you ask for it to be deleted, or the academy deletes itself. Withdrawing consent hides the
+    data from you but does not delete it.
+  </p>
+</section>
+<section>
+  <h2>Your choices</h2>
+  <p>
+    Under Settings in the app you can download your child’s data, withdraw your consent, and
+    <a href="account-deletion">delete your account or your child’s data</a>. To correct a record,
+    tell the academy. You can also complain to your data protection authority.
+  </p>
+</section>
+{% endblock %}

@@ -1,0 +1,59 @@
+from codetrail.accounts.models import Role
+from codetrail.accounts.tests.factories import UserFactory
+from codetrail.privacy.tests.factories import DeletionRequestFactory
+from tests.permissions.route_case import (
+    ALL_ADMINS,
+    ALL_PARENTS,
+    OWN_STAFF,
+    Caller,
+    RouteCase,
+    RouteInput,
+)
+
+
+def build_request_input(tenant):
+    request = DeletionRequestFactory(parent=tenant.parent, student=tenant.student)
+    return RouteInput(path_parameters={"request_id": request.id})
+
+
+def build_creation_input(tenant):
+    return RouteInput(data={"student_id": tenant.student.id, "confirmation": "DELETE"})
+
+
+def build_completion_input(tenant):
+    path_parameters = build_request_input(tenant).path_parameters
+    return RouteInput(path_parameters, data={"confirmation": tenant.student.name})
+
+
+def build_rejection_input(tenant):
+    path_parameters = build_request_input(tenant).path_parameters
+    return RouteInput(path_parameters, data={"reason": "Sent by mistake."})
+
+
+def build_account_deletion_input(tenant):
+    UserFactory(academy=tenant.academy, role=Role.ADMIN)
+    return RouteInput(data={"confirmation": "DELETE"})
+
+
+def build_academy_deletion_input(tenant):
+    return RouteInput(data={"confirmation": tenant.academy.name})
+
+
+ROUTE_CASES = [
+    RouteCase("GET /me/deletion-requests", ALL_PARENTS, build_request_input),
+    RouteCase(
+        "POST /me/deletion-requests",
+        {Caller.LINKED_PARENT, Caller.UNCONSENTED_PARENT},
+        build_creation_input,
+    ),
+    RouteCase(
+        "DELETE /me/deletion-requests/{request_id}", {Caller.LINKED_PARENT}, build_request_input
+    ),
+    RouteCase("GET /deletion-requests", ALL_ADMINS, build_request_input),
+    RouteCase(
+        "POST /deletion-requests/{request_id}/complete", {Caller.ADMIN}, build_completion_input
+    ),
+    RouteCase("POST /deletion-requests/{request_id}/reject", {Caller.ADMIN}, build_rejection_input),
+    RouteCase("POST /me/deletion", OWN_STAFF | {Caller.NEW_USER}, build_account_deletion_input),
+    RouteCase("POST /academy/deletion", ALL_ADMINS, build_academy_deletion_input),
+]
