@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.encrypted_fields import EncryptedTextField
@@ -16,6 +17,8 @@ from codetrail.core.policy_conditions import (
 )
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
+
+CANCELLATION_NOTICE = timedelta(hours=24)
 
 # The policy on enrollments limits this subquery to the parent's own children.
 CHILD_TEACHER_IDS = (
@@ -75,6 +78,14 @@ class MeetingSlot(UUIDModel):
     @property
     def ends_at(self) -> datetime:
         return self.starts_at + timedelta(minutes=self.duration_min)
+
+    @property
+    def has_started(self) -> bool:
+        return self.starts_at <= timezone.now()
+
+    @property
+    def parent_can_cancel(self) -> bool:
+        return self.starts_at - timezone.now() >= CANCELLATION_NOTICE
 
     def get_student(self) -> Student:
         if self.student is None:

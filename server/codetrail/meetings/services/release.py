@@ -22,11 +22,20 @@ def release_parent_meetings(*, parent: User, student: Student | None = None) -> 
     _reopen_future_meetings(condition)
 
 
-@bypass_row_security()
 def cancel_teacher_meetings(*, teacher: User) -> None:
     """Cancel the future meetings of `teacher`. Call it before deleting the account."""
-    for slot in _lock_future_meetings(Q(teacher=teacher)):
-        cancel_for_academy(slot=slot, reason="The teacher is no longer available.")
+    _cancel_future_meetings(Q(teacher=teacher))
+
+
+def cancel_deactivated_teacher_meetings() -> None:
+    _cancel_future_meetings(Q(teacher__is_active=False))
+
+
+@bypass_row_security()
+def _cancel_future_meetings(condition: Q) -> None:
+    reason = "The teacher is no longer available."
+    for slot in _lock_future_meetings(condition):
+        cancel_for_academy(slot=slot, reason=reason, cancelled_by=slot.teacher)
 
 
 @bypass_row_security()

@@ -1,0 +1,29 @@
+from codetrail.core.errors import ConflictError
+
+
+class SlotTakenError(ConflictError):
+    code = "slot_taken"
+    message = "Slot just taken"
+
+
+class SlotStartedError(ConflictError):
+    code = "slot_started"
+    message = "This time has already passed."
+
+
+class SlotBookedError(ConflictError):
+    code = "slot_booked"
+    message = "A parent has requested this slot, so it can’t be removed."
+
+
+class MeetingCancelledError(ConflictError):
+    code = "meeting_cancelled"
+    message = "This meeting was already cancelled."
+
+
+class LateCancellationError(ConflictError):
+    code = "late_cancellation"
+
+    def __init__(self, *, phone_number: str) -> None:
+        contact = f"call the academy on {phone_number}" if phone_number else "contact the academy"
+        super().__init__(f"This meeting is less than 24 hours away. To cancel, {contact}.")

@@ -1,0 +1,63 @@
+"""A parent requests and cancels a meeting."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.core.row_security import bypass_row_security
+from codetrail.meetings.errors import LateCancellationError, SlotStartedError, SlotTakenError
+from codetrail.meetings.models import (
+    BOOKED_STATUSES,
+    CANCELLATION_NOTICE,
+    MeetingSlot,
+    MeetingStatus,
+)
+from codetrail.meetings.selectors import list_teacher_ids
+from codetrail.meetings.services.alerts import notify_teacher
+from codetrail.meetings.services.transitions import lock_slots, reopen_slot, save_status
+from codetrail.students.models import Student
+
+
+@transaction.atomic
+def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str) -> MeetingSlot:
+    teacher_ids = list_teacher_ids(student=student)
+    # Row security hides a slot that another parent holds, which would give 404 instead of 409.
+    with bypass_row_security():
+        slot = get_object_or_404(lock_slots(), id=slot_id, teacher__in=teacher_ids)
+    is_own_slot = slot.parent_id == parent.id and slot.student_id == student.id
+    if is_own_slot and slot.status in BOOKED_STATUSES:
+        return slot
+    if slot.status != MeetingStatus.OPEN:
+        raise SlotTakenError
+    if slot.has_started:
+        raise SlotStartedError
+    slot.parent = parent
+    slot.student = student
+    slot.note = note
+    with bypass_row_security():
+        save_status(slot=slot, status=MeetingStatus.REQUESTED)
+    title = f"Meeting request about {student.name}"
+    notify_teacher(slot=slot, title=title, detail="Please confirm or decline it.")
+    return slot
+
+
+@transaction.atomic
+def cancel_own_meeting(*, parent: User, slot_id: UUID) -> None:
+    student = get_object_or_404(parent.meetings, id=slot_id).get_student()
+    with bypass_row_security():
+        slot = get_object_or_404(lock_slots(), id=slot_id, parent=parent)
+    if slot.status == MeetingStatus.CANCELLED:
+        return
+    if not slot.parent_can_cancel:
+        raise LateCancellationError(phone_number=slot.academy.phone_number)
+    # Notify first: the alert must reference the student, whom reopening removes from the slot.
+    title = f"Meeting about {student.name} cancelled"
+    notify_teacher(slot=slot, title=title, detail="The parent cancelled it.")
+    with bypass_row_security():
+        if slot.starts_at - timezone.now() > CANCELLATION_NOTICE:
+            reopen_slot(slot=slot)
+        else:
+            save_status(slot=slot, status=MeetingStatus.CANCELLED)

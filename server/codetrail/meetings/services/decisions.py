@@ -1,0 +1,52 @@
+"""Staff confirm and cancel meetings. Row security limits a teacher to their own slots."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.meetings.errors import MeetingCancelledError, SlotStartedError
+from codetrail.meetings.models import MeetingSlot, MeetingStatus
+from codetrail.meetings.services.alerts import notify_parent, notify_teacher
+from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots, save_status
+
+
+@transaction.atomic
+def confirm_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSlot:
+    slot = _lock_meeting(slot_id=slot_id, student_id=student_id)
+    if slot.status == MeetingStatus.CONFIRMED:
+        return slot
+    if slot.status == MeetingStatus.CANCELLED:
+        raise MeetingCancelledError
+    save_status(slot=slot, status=MeetingStatus.CONFIRMED)
+    title = f"Meeting about {slot.get_student().name} confirmed"
+    notify_parent(slot=slot, title=title, detail="See you then.")
+    if staff != slot.teacher:
+        notify_teacher(slot=slot, title=title, detail="An admin confirmed it for you.")
+    return slot
+
+
+@transaction.atomic
+def cancel_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSlot:
+    slot = _lock_meeting(slot_id=slot_id, student_id=student_id)
+    if slot.status != MeetingStatus.CANCELLED:
+        cancel_for_academy(slot=slot, reason="The academy had to cancel it.", cancelled_by=staff)
+    return slot
+
+
+@transaction.atomic
+def cancel_expired_requests() -> None:
+    """Cancel the requests that are still unconfirmed at their start."""
+    for slot in lock_slots().filter(status=MeetingStatus.REQUESTED, starts_at__lte=timezone.now()):
+        cancel_for_academy(slot=slot, reason="It was not confirmed in time.")
+
+
+def _lock_meeting(*, slot_id: UUID, student_id: UUID) -> MeetingSlot:
+    slot = get_object_or_404(lock_slots(), id=slot_id)
+    if slot.student_id != student_id:
+        raise MeetingCancelledError
+    if slot.has_started:
+        raise SlotStartedError
+    return slot

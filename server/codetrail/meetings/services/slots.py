@@ -1,0 +1,94 @@
+"""Staff offer and remove open slots."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import Role, User
+from codetrail.accounts.services.academies import lock_user
+from codetrail.core.errors import ForbiddenError, InvalidInputError
+from codetrail.meetings.errors import SlotBookedError
+from codetrail.meetings.events import emit_meeting_changed
+from codetrail.meetings.models import MeetingSlot, MeetingStatus
+from codetrail.meetings.services.transitions import lock_slots
+
+MAX_UPCOMING_SLOT_COUNT = 300
+
+
+@transaction.atomic
+def offer_slots(
+    *,
+    staff: User,
+    teacher: User,
+    slot_date: date,
+    start_time: time,
+    end_time: time,
+    duration_min: int,
+) -> list[MeetingSlot]:
+    """Divide the time range into slots. An identical slot is reused, so a retry creates none."""
+    if staff.role != Role.ADMIN and teacher != staff:
+        raise ForbiddenError
+    # Lock the teacher, so that concurrent offers read each other's slots.
+    teacher = lock_user(user=teacher)
+    academy = teacher.get_academy()
+    # Arithmetic in UTC keeps the durations exact across a daylight saving change.
+    range_start = datetime.combine(slot_date, start_time, academy.get_zone()).astimezone(UTC)
+    range_end = datetime.combine(slot_date, end_time, academy.get_zone()).astimezone(UTC)
+    existing_slots = _list_unfinished_slots(teacher)
+    slots = []
+    for starts_at in _divide_range(range_start, range_end, duration_min):
+        slot = MeetingSlot(
+            academy=academy, teacher=teacher, starts_at=starts_at, duration_min=duration_min
+        )
+        slots.append(_resolve_overlap(slot, existing_slots))
+
+    new_slots = [slot for slot in slots if slot not in existing_slots]
+    if len(existing_slots) + len(new_slots) > MAX_UPCOMING_SLOT_COUNT:
+        raise InvalidInputError(
+            f"A teacher can have up to {MAX_UPCOMING_SLOT_COUNT} upcoming slots."
+        )
+    MeetingSlot.objects.bulk_create(new_slots)
+    emit_meeting_changed(slot=slots[0], parent_id=None)
+    return slots
+
+
+@transaction.atomic
+def remove_slot(*, slot_id: UUID) -> None:
+    slot = get_object_or_404(lock_slots(), id=slot_id)
+    if slot.status != MeetingStatus.OPEN:
+        raise SlotBookedError
+    emit_meeting_changed(slot=slot, parent_id=None)
+    slot.delete()
+
+
+def _divide_range(range_start: datetime, range_end: datetime, duration_min: int) -> list[datetime]:
+    """Return the start of each whole slot in the range."""
+    duration = timedelta(minutes=duration_min)
+    slot_count = (range_end - range_start) // duration
+    if range_start <= timezone.now():
+        raise InvalidInputError(fields={"start_time": "Choose a date and time in the future."})
+    if slot_count < 1:
+        message = f"End at least {duration_min} minutes after the start."
+        raise InvalidInputError(fields={"end_time": message})
+    return [range_start + index * duration for index in range(slot_count)]
+
+
+def _list_unfinished_slots(teacher: User) -> list[MeetingSlot]:
+    now = timezone.now()
+    recent_slots = teacher.meeting_slots.filter(starts_at__gt=now - timedelta(days=1))
+    uncancelled_slots = recent_slots.exclude(status=MeetingStatus.CANCELLED)
+    return [slot for slot in uncancelled_slots if slot.ends_at > now]
+
+
+def _resolve_overlap(slot: MeetingSlot, existing_slots: list[MeetingSlot]) -> MeetingSlot:
+    """Return the existing slot with the same times, or `slot` if it overlaps none."""
+    for existing in existing_slots:
+        if (existing.starts_at, existing.ends_at) == (slot.starts_at, slot.ends_at):
+            return existing
+        if existing.starts_at < slot.ends_at and slot.starts_at < existing.ends_at:
+            local_start = existing.starts_at.astimezone(slot.academy.get_zone())
+            raise InvalidInputError(f"These times overlap the slot at {local_start:%H:%M}.")
+    return slot
