@@ -1350,6 +1350,186 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /meeting-slots:
+    get:
+      operationId: list_meeting_slots
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - upcoming
+          - requested
+          - confirmed
+          - past
+          type: string
+          x-spec-enum-id: 2ab2503b91d08665
+          default: upcoming
+          minLength: 1
+      tags:
+      - meeting-slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: offer_meeting_slots
+      tags:
+      - meeting-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingOffer'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferedSlots'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meeting-slots/{slot_id}:
+    delete:
+      operationId: remove_meeting_slot
+      parameters:
+      - in: path
+        name: slot_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meeting-slots
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meeting-slots/{slot_id}/cancel:
+    post:
+      operationId: cancel_meeting
+      parameters:
+      - in: path
+        name: slot_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meeting-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingDecision'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meeting-slots/{slot_id}/confirm:
+    post:
+      operationId: confirm_meeting
+      parameters:
+      - in: path
+        name: slot_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meeting-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingDecision'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meeting-slots/{slot_id}/request:
+    post:
+      operationId: request_meeting
+      parameters:
+      - in: path
+        name: slot_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meeting-slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: cancel_own_meeting
+      parameters:
+      - in: path
+        name: slot_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meeting-slots
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /paper-consents:
     post:
       operationId: add_paper_consents
@@ -1978,6 +2158,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/InviteCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/meeting-alerts:
+    get:
+      operationId: list_meeting_alerts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/meeting-slots:
+    get:
+      operationId: list_open_slots
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MeetingSlot'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/meetings:
+    get:
+      operationId: get_student_meetings
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentMeetings'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3851,6 +4108,154 @@ components:
       required:
       - code
       - relation
+    Meeting:
+      type: object
+      description: A slot with its family, whose fields are null while the slot is
+        open.
+      properties:
+        id:
+          type: string
+          format: uuid
+        teacher_id:
+          type: string
+          format: uuid
+        teacher_name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+        status:
+          enum:
+          - open
+          - requested
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 5b5cbcda98b2574b
+        has_started:
+          type: boolean
+        parent_can_cancel:
+          type: boolean
+        student_id:
+          type: string
+          format: uuid
+          nullable: true
+        student_name:
+          type: string
+          nullable: true
+        parent_name:
+          type: string
+          nullable: true
+        note:
+          type: string
+      required:
+      - duration_min
+      - ends_at
+      - has_started
+      - id
+      - note
+      - parent_can_cancel
+      - parent_name
+      - starts_at
+      - status
+      - student_id
+      - student_name
+      - teacher_id
+      - teacher_name
+    MeetingDecision:
+      type: object
+      properties:
+        student_id:
+          type: string
+          format: uuid
+          description: The student that the caller saw, since a reopened slot can
+            have another.
+      required:
+      - student_id
+    MeetingOffer:
+      type: object
+      properties:
+        teacher_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+        duration_min:
+          type: integer
+          maximum: 120
+          minimum: 5
+      required:
+      - date
+      - duration_min
+      - end_time
+      - start_time
+      - teacher_id
+    MeetingRequest:
+      type: object
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - student_id
+    MeetingSlot:
+      type: object
+      description: The fields of a slot that identify no family.
+      properties:
+        id:
+          type: string
+          format: uuid
+        teacher_id:
+          type: string
+          format: uuid
+        teacher_name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+        status:
+          enum:
+          - open
+          - requested
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 5b5cbcda98b2574b
+        has_started:
+          type: boolean
+        parent_can_cancel:
+          type: boolean
+      required:
+      - duration_min
+      - ends_at
+      - has_started
+      - id
+      - parent_can_cancel
+      - starts_at
+      - status
+      - teacher_id
+      - teacher_name
     MonthFigures:
       type: object
       properties:
@@ -4041,6 +4446,55 @@ components:
           maxItems: 200
       required:
       - units
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipient_id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - arrival
+          - departure
+          - late
+          - absent
+          - feedback
+          - meeting
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          - monthly_report
+          - deletion_request
+          type: string
+          x-spec-enum-id: 725867565c3ff252
+        title:
+          type: string
+        body:
+          type: string
+        target:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - id
+      - recipient_id
+      - student_id
+      - target
+      - title
+      - type
     NotificationPreference:
       type: object
       properties:
@@ -4067,6 +4521,15 @@ components:
       required:
       - enabled
       - type
+    OfferedSlots:
+      type: object
+      properties:
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeetingSlot'
+      required:
+      - slots
     PaginatedFeedbackMessageList:
       type: object
       properties:
@@ -4087,6 +4550,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GradeHistoryEntry'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
+    PaginatedMeetingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next_cursor:
           type: string
           nullable: true
@@ -4719,6 +5208,20 @@ components:
       - birth_date
       - name
       - school_level
+    StudentMeetings:
+      type: object
+      properties:
+        meetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        latest_alert:
+          allOf:
+          - $ref: '#/components/schemas/Notification'
+          nullable: true
+      required:
+      - latest_alert
+      - meetings
     StudentPage:
       type: object
       properties:

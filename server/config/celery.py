@@ -38,6 +38,11 @@ celery_app.conf.beat_schedule = {
         "task": "codetrail.dashboards.tasks.announce_monthly_reports",
         "schedule": crontab(minute="*/15"),
     },
+    "cancel-expired-meeting-requests": {
+        "task": "codetrail.meetings.tasks.cancel_expired_meeting_requests",
+        "schedule": crontab(),
+        "options": {"expires": 60},
+    },
     "delete-expired-credentials": {
         "task": "codetrail.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute="5"),

@@ -1,10 +1,8 @@
 from celery import shared_task
 
 from codetrail.meetings.services.decisions import cancel_expired_requests
-from codetrail.meetings.services.release import cancel_deactivated_teacher_meetings
 
 
 @shared_task
-def cancel_stale_meetings() -> None:
+def cancel_expired_meeting_requests() -> None:
     cancel_expired_requests()
-    cancel_deactivated_teacher_meetings()

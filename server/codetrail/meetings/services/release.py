@@ -22,20 +22,12 @@ def release_parent_meetings(*, parent: User, student: Student | None = None) -> 
     _reopen_future_meetings(condition)
 
 
-def cancel_teacher_meetings(*, teacher: User) -> None:
-    """Cancel the future meetings of `teacher`. Call it before deleting the account."""
-    _cancel_future_meetings(Q(teacher=teacher))
-
-
-def cancel_deactivated_teacher_meetings() -> None:
-    _cancel_future_meetings(Q(teacher__is_active=False))
-
-
 @bypass_row_security()
-def _cancel_future_meetings(condition: Q) -> None:
+def cancel_teacher_meetings(*, teacher: User) -> None:
+    """Cancel the future meetings of `teacher`, whose account is being deactivated or deleted."""
     reason = "The teacher is no longer available."
-    for slot in _lock_future_meetings(condition):
-        cancel_for_academy(slot=slot, reason=reason, cancelled_by=slot.teacher)
+    for slot in _lock_future_meetings(Q(teacher=teacher)):
+        cancel_for_academy(slot=slot, reason=reason, cancelled_by=teacher)
 
 
 @bypass_row_security()

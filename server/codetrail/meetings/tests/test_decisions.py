@@ -2,7 +2,7 @@ import pytest
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
-from codetrail.meetings.tasks import cancel_stale_meetings
+from codetrail.meetings.tasks import cancel_expired_meeting_requests
 from codetrail.meetings.tests.meeting_requests import (
     delete_request,
     get_status,
@@ -16,6 +16,7 @@ from codetrail.notifications.tests.pushes import (
     register_device,
     run_delivery_tasks,
 )
+from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import create_client
 
 DECISIONS = ["confirm", "cancel"]
@@ -124,7 +125,7 @@ def test_job_cancels_a_request_that_is_unconfirmed_at_its_start(
     set_status(meeting, status)
     time_machine.move_to(now, tick=False)
 
-    cancel_stale_meetings()
+    cancel_expired_meeting_requests()
 
     assert get_status(meeting) == expected_status
 
@@ -133,8 +134,8 @@ def test_expiry_is_pushed_to_the_parent_once(parent, meeting, time_machine):
     register_device(parent)
     time_machine.move_to("2026-06-05T18:30:00+09:00", tick=False)
 
-    cancel_stale_meetings()
-    cancel_stale_meetings()
+    cancel_expired_meeting_requests()
+    cancel_expired_meeting_requests()
     run_delivery_tasks()
 
     assert [push["body"] for push in list_pushes(parent)] == [

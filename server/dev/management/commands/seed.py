@@ -7,6 +7,7 @@ from dev.seed.attendance import seed_attendance
 from dev.seed.courses import seed_courses
 from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
+from dev.seed.meetings import seed_meetings
 from dev.seed.students import seed_students
 
 
@@ -25,4 +26,5 @@ class Command(BaseCommand):
         seed_students(academy=academy)
         seed_attendance(academy=academy)
         seed_learning(academy=academy)
+        seed_meetings(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")
