@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import * as api from "@/services/generated/api";
 import type { EmailCodeVerification } from "@/services/generated/api.schemas";
-import { endSession, startSession } from "@/services/session";
+import { signOut, startSession } from "@/services/session";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { useActionMutation } from "./mutations";
@@ -24,11 +24,7 @@ export function useEmailCodeSignIn(): (verification: EmailCodeVerification) => P
   };
 }
 
-/** Removes the session from the phone even if the server is unreachable. */
 export function useSignOut() {
   const adapters = useAdapters();
-  return useMutation({
-    mutationFn: () => api.deleteSession(),
-    onSettled: () => endSession(adapters),
-  });
+  return useMutation({ mutationFn: () => signOut(adapters) });
 }

@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
 import { configureHttpClient } from "@/services/httpInterceptors";
+import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { restoreSession } from "@/services/session";
 import { useSessionStore } from "@/state/sessionStore";
@@ -22,6 +23,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   useEffect(() => {
     configureHttpClient(apiUrl, adapters);
     void restoreSession(adapters);
+    return monitorPendingSignOuts(adapters.secureStorage);
   }, [apiUrl, adapters]);
   useEffect(() => subscribeToQueryChanges(), []);
   useEffect(() => monitorConnectivity(), []);

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useAccount, useSelectedChild } from "@/hooks/account";
+import { useSharedFileCleanup } from "@/hooks/dataExport";
 import { usePendingConsentPrompt } from "@/hooks/family";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
@@ -27,6 +28,7 @@ export function ParentTabs() {
   const account = useAccount();
   const child = useSelectedChild();
   usePendingConsentPrompt();
+  useSharedFileCleanup();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Home" component={HomeScreen} />

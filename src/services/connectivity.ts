@@ -10,22 +10,30 @@ import { resetExpiredQueries } from "./queryPersistence";
 
 const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 
+let probeController = new AbortController();
+
 /** Requests /health, whose outcome the HTTP interceptors record, and refetches after an outage. */
 export async function probeServer(): Promise<void> {
-  const wasOffline = useConnectionStore.getState().isOffline;
-  const [probe] = await Promise.allSettled([getHealth()]);
-  if (wasOffline && probe.status === "fulfilled") {
+  const [probe] = await Promise.allSettled([getHealth({ signal: probeController.signal })]);
+  if (probe.status === "rejected") {
+    return;
+  }
+  // The late timeout of an earlier probe would report the server as unreachable again.
+  abortProbes();
+  if (useConnectionStore.getState().needsRefetch) {
+    useConnectionStore.setState({ needsRefetch: false });
     await invalidateAllQueries();
   }
 }
 
-/** Probes after each network change, and periodically while offline. Returns a cleanup function. */
+/** Probes after each network change, and periodically in an outage. Returns a cleanup function. */
 export function monitorConnectivity(): () => void {
   // By default, NetInfo probes a third-party URL.
   configure({ reachabilityShouldRun: () => false });
   const removeNetworkListener = addEventListener(() => void probeServer());
   const intervalId = setInterval(() => {
-    if (useConnectionStore.getState().isOffline) {
+    if (useConnectionStore.getState().needsRefetch) {
+      resetExpiredQueries();
       void probeServer();
     }
   }, OFFLINE_PROBE_INTERVAL_MS);
@@ -33,6 +41,7 @@ export function monitorConnectivity(): () => void {
   return () => {
     removeNetworkListener();
     clearInterval(intervalId);
+    abortProbes();
   };
 }
 
@@ -43,4 +52,9 @@ export function monitorAppState(): () => void {
     focusManager.setFocused(appState === "active");
   });
   return () => subscription.remove();
+}
+
+function abortProbes(): void {
+  probeController.abort();
+  probeController = new AbortController();
 }

@@ -1,6 +1,6 @@
 import { isAxiosError, isCancel } from "axios";
 
-import { useConnectionStore } from "@/state/connectionStore";
+import { markServerReachable, markServerUnreachable } from "@/state/connectionStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isUnreachableError } from "@/utils/apiError";
@@ -20,7 +20,7 @@ export function configureHttpClient(apiUrl: string, adapters: SessionAdapters): 
   });
   httpClient.interceptors.response.use(
     (response) => {
-      useConnectionStore.setState({ isOffline: false });
+      markServerReachable();
       return response;
     },
     async (error: unknown) => {
@@ -40,7 +40,11 @@ async function handleRequestError(error: unknown, adapters: SessionAdapters): Pr
     return;
   }
   const apiError = createApiError(error.response);
-  useConnectionStore.setState({ isOffline: isUnreachableError(apiError) });
+  if (isUnreachableError(apiError)) {
+    markServerUnreachable();
+    return;
+  }
+  markServerReachable();
 
   // A late 401 for a previous session must not end the current one.
   const sentHeader = error.config?.headers.Authorization;

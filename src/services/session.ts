@@ -4,6 +4,7 @@ import { useSessionStore } from "@/state/sessionStore";
 import { hideSnackbar } from "@/state/snackbarStore";
 
 import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
+import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
 
@@ -33,6 +34,7 @@ export async function startSession(
   { cipher, secureStorage }: SessionAdapters,
 ): Promise<void> {
   const encryptionKey = await cipher.generateKey();
+  queryClient.clear();
   await clearEncryptedStorage();
   await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
   await secureStorage.setItem(TOKEN_ITEM, token);
@@ -40,6 +42,17 @@ export async function startSession(
   useSessionStore.setState({ token, isNewSession: true });
 }
 
+/** Ends the session on the phone at once, and on the server as soon as it is reachable. */
+export async function signOut(adapters: SessionAdapters): Promise<void> {
+  const { token } = useSessionStore.getState();
+  if (token === null) {
+    return;
+  }
+  await Promise.all([addPendingSignOut(token, adapters.secureStorage), endSession(adapters)]);
+  await sendPendingSignOuts(adapters.secureStorage);
+}
+
+/** Removes the session and all of its data from the phone. */
 export async function endSession({ secureStorage, sharing }: SessionAdapters): Promise<void> {
   useSessionStore.setState({ token: null, selectedChildId: null });
   hideSnackbar();

@@ -1,7 +1,24 @@
 import { create } from "zustand";
 
-/** `isOffline` is true from a request that found the server unreachable until the next response. */
-export const useConnectionStore = create(() => ({ isOffline: false }));
+interface ConnectionState {
+  /** True from a request that found the server unreachable until the next response. */
+  isOffline: boolean;
+  /** True from such a request until the refetch that follows the outage. */
+  needsRefetch: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({
+  isOffline: false,
+  needsRefetch: false,
+}));
+
+export function markServerReachable(): void {
+  useConnectionStore.setState({ isOffline: false });
+}
+
+export function markServerUnreachable(): void {
+  useConnectionStore.setState({ isOffline: true, needsRefetch: true });
+}
 
 export function useIsOffline(): boolean {
   return useConnectionStore((state) => state.isOffline);

@@ -1,9 +1,10 @@
 from django.urls import path
 
-from codetrail.privacy.views import account_deletion, consents, deletion_requests, pages
+from codetrail.privacy.views import account_deletion, consents, deletion_requests, export, pages
 
 urlpatterns = [
     path("students/<uuid:student_id>/consent", consents.ConsentView.as_view()),
+    path("students/<uuid:student_id>/export", export.ChildDataExportView.as_view()),
     path("guardian-links/<uuid:guardian_link_id>", consents.GuardianLinkView.as_view()),
     path("me/deletion-requests", deletion_requests.OwnDeletionRequestListView.as_view()),
     path(

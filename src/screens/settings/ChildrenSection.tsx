@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { ActivityIndicator } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
@@ -8,9 +9,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAccount } from "@/hooks/account";
+import { useShareChildData } from "@/hooks/dataExport";
 import { useWithdrawConsent } from "@/hooks/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
+import { useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
 export function ChildrenSection() {
@@ -45,8 +48,25 @@ function ChildCard({ child }: { child: Child }) {
         title={child.name}
         badge={<ConsentPill status={child.consent_status} />}
       />
+      {hasConsent && <DownloadDataRow child={child} />}
       {hasConsent ? <WithdrawConsentRow child={child} /> : <ReviewConsentRow child={child} />}
     </ListCard>
+  );
+}
+
+function DownloadDataRow({ child }: { child: Child }) {
+  const colors = useColors();
+  const download = useShareChildData(child);
+  return (
+    <ListRow
+      leading={<IconTile icon="tray-arrow-down" />}
+      title="Download my child’s data"
+      description={`All of ${getFirstName(child.name)}’s records, as an Excel file`}
+      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
+      requiresConnection
+      disabled={download.isPending}
+      onPress={() => download.mutate()}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -5,30 +6,15 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useIsAdmin } from "@/hooks/account";
 import { useArchiveStudent, useRestoreStudent } from "@/hooks/students";
 import type { Student } from "@/services/generated/api.schemas";
-import { requestConfirmation } from "@/state/confirmationStore";
 
 export function ArchiveStudentButton({ student }: { student: Student }) {
   const archiving = useArchiveStudent(student);
-
-  function confirmArchiving() {
-    requestConfirmation({
-      title: `Archive ${student.name}?`,
-      message:
-        "They leave all their classes, and unused invite codes stop working. Their history is kept, and you can restore them later.",
-      confirmLabel: "Archive",
-      isDestructive: true,
-      onConfirm: archiving.mutate,
-    });
-  }
-
   return (
-    <Button
-      label="Archive student"
-      icon="archive-outline"
-      variant="text"
-      requiresConnection
+    <ArchiveButton
+      noun="student"
+      warning={`${student.name} leaves all classes, and unused invite codes stop working. Their history is kept, and you can restore them later.`}
       isLoading={archiving.isPending}
-      onPress={confirmArchiving}
+      onArchive={archiving.mutate}
     />
   );
 }

@@ -1,0 +1,35 @@
+"""Sheets of the rows that belong to one guardian, which other guardians may not see."""
+
+from codetrail.core.workbooks import Sheet
+from codetrail.meetings.models import MeetingStatus
+from codetrail.students.models import GuardianLink
+
+
+def build_meeting_sheet(link: GuardianLink) -> Sheet:
+    meetings = link.parent.meetings.filter(student=link.student).order_by("starts_at")
+    records = meetings.values_list(
+        "starts_at", "duration_min", "teacher__display_name", "status", "note"
+    )
+    rows = [
+        (starts_at, duration_min, teacher_name, MeetingStatus(status).label, note)
+        for starts_at, duration_min, teacher_name, status, note in records
+    ]
+    return Sheet("Your meetings", ["Start", "Minutes", "Teacher", "Status", "Your note"], rows)
+
+
+def build_absence_report_sheet(link: GuardianLink) -> Sheet:
+    reports = link.parent.absence_reports.filter(student=link.student).order_by("lesson__starts_at")
+    rows = reports.values_list("lesson__date", "lesson__course_class__name", "reason")
+    return Sheet("Your absence reports", ["Date", "Class", "Reason"], list(rows))
+
+
+def build_alert_sheet(link: GuardianLink) -> Sheet:
+    notifications = link.parent.notifications.filter(student=link.student).order_by("created_at")
+    rows = notifications.values_list("created_at", "title", "body")
+    return Sheet("Your alerts", ["Sent", "Title", "Message"], list(rows))
+
+
+def build_consent_sheet(link: GuardianLink) -> Sheet:
+    consents = link.parent.consents.filter(student=link.student).order_by("agreed_at")
+    rows = consents.values_list("guardian_name", "text_version", "agreed_at", "withdrawn_at")
+    return Sheet("Your consent", ["Guardian", "Text version", "Agreed", "Withdrawn"], list(rows))

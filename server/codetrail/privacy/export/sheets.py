@@ -1,0 +1,44 @@
+from django.utils import timezone
+
+from codetrail.core.workbooks import CellValue, Sheet
+from codetrail.learning.selectors.records import list_session_records
+from codetrail.learning.study_summary import calculate_study_summary
+from codetrail.privacy.export import attendance_sheets, guardian_sheets, learning_sheets
+from codetrail.students.models import GuardianLink, SchoolLevel
+
+
+def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
+    """Return everything that the guardian of `link` may see about its student."""
+    return [
+        _build_overview_sheet(link),
+        attendance_sheets.build_class_sheet(link.student),
+        attendance_sheets.build_attendance_sheet(link.student),
+        learning_sheets.build_unit_sheet(link.student),
+        learning_sheets.build_study_time_sheet(link.student),
+        learning_sheets.build_problem_sheet(link.student),
+        learning_sheets.build_score_sheet(link.student),
+        learning_sheets.build_feedback_sheet(link.student),
+        guardian_sheets.build_meeting_sheet(link),
+        guardian_sheets.build_absence_report_sheet(link),
+        guardian_sheets.build_alert_sheet(link),
+        guardian_sheets.build_consent_sheet(link),
+    ]
+
+
+def _build_overview_sheet(link: GuardianLink) -> Sheet:
+    student = link.student
+    session_records = list_session_records(student_id=student.id)
+    study_summary = calculate_study_summary(session_records, today=student.academy.get_today())
+    rows: list[list[CellValue]] = [
+        ["Name", student.name],
+        ["Date of birth", student.birth_date],
+        ["School level", SchoolLevel(student.school_level).label],
+        ["Academy", student.academy.name],
+        ["Your relation", link.relation],
+        ["Total study minutes", study_summary.minutes],
+        ["Total XP", study_summary.xp],
+        ["Study streak in days", study_summary.streak],
+        ["Downloaded", timezone.now()],
+        ["Time zone of all times", student.academy.timezone],
+    ]
+    return Sheet("Overview", ["Item", "Value"], rows)

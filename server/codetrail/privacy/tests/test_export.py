@@ -1,0 +1,118 @@
+from datetime import time
+from io import BytesIO
+
+import pytest
+from openpyxl import load_workbook
+
+from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
+from codetrail.courses.tests.factories import ClosureFactory, LessonFactory, UnitFactory
+from codetrail.learning.tests.factories import (
+    AssessmentFactory,
+    FeedbackFactory,
+    ProblemAttemptFactory,
+    StudySessionFactory,
+    UnitProgressFactory,
+)
+from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.students.tests.factories import (
+    ConsentFactory,
+    GuardianLinkFactory,
+    StudentFactory,
+    create_consented_parent,
+)
+from tests.clients import count_queries
+
+
+@pytest.fixture
+def lesson(course_class):
+    return LessonFactory(course_class=course_class)
+
+
+@pytest.fixture(autouse=True)
+def _create_history(parent, student, enrollment, lesson):
+    create_student_rows(student, lesson)
+    create_guardian_rows(parent, student, lesson)
+
+
+def create_student_rows(student, lesson):
+    unit = UnitFactory(course=lesson.course_class.course, title="Loops")
+    AttendanceFactory(student=student, lesson=lesson, status="late", arrived_at="2026-06-01T07:15Z")
+    UnitProgressFactory(student=student, unit=unit, status="in_progress")
+    StudySessionFactory(student=student)
+    ProblemAttemptFactory(student=student, unit=unit)
+    AssessmentFactory(student=student, unit=unit, score=55)
+    FeedbackFactory(student=student, comment="=1+1")
+
+
+def create_guardian_rows(parent, student, lesson):
+    MeetingFactory(teacher=lesson.course_class.teacher, parent=parent, student=student)
+    AbsenceReportFactory(parent=parent, student=student, lesson=lesson)
+    parent.notifications.create(student=student, type="late", idempotency_key=student.id)
+
+
+def request_export(client, student):
+    return client.get(f"/students/{student.id}/export")
+
+
+def download_workbook(client, student):
+    return load_workbook(BytesIO(request_export(client, student).content))
+
+
+def count_records(workbook):
+    """Return the number of rows below the header of each sheet after the overview."""
+    return [worksheet.max_row - 1 for worksheet in workbook.worksheets[1:]]
+
+
+def test_overview_names_the_child(parent_client, student):
+    assert download_workbook(parent_client, student)["Overview"]["B2"].value == "Mina Park"
+
+
+def test_every_kind_of_record_is_exported(parent_client, student):
+    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+
+
+def test_rows_of_another_guardian_are_omitted(parent_client, student, lesson):
+    create_guardian_rows(create_consented_parent(student), student, lesson)
+
+    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+
+
+def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
+    sibling = StudentFactory(academy=student.academy)
+    GuardianLinkFactory(student=sibling, parent=parent)
+    ConsentFactory(student=sibling, parent=parent)
+    create_student_rows(sibling, lesson)
+    create_guardian_rows(parent, sibling, lesson)
+
+    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+
+
+def test_arrival_is_in_the_academy_time_zone(parent_client, student):
+    assert download_workbook(parent_client, student)["Attendance"]["D2"].value == time(16, 15)
+
+
+def test_cancelled_lesson_reads_closed(parent_client, student, lesson):
+    ClosureFactory(academy=student.academy, start_date=lesson.date)
+
+    assert download_workbook(parent_client, student)["Attendance"]["C2"].value == "Closed"
+
+
+def test_unit_status_is_a_label(parent_client, student):
+    assert download_workbook(parent_client, student)["Units"]["C2"].value == "In progress"
+
+
+def test_score_is_a_number(parent_client, student):
+    assert download_workbook(parent_client, student)["Scores"]["D2"].value == 55
+
+
+def test_comment_is_not_a_formula(parent_client, student):
+    cell = download_workbook(parent_client, student)["Feedback"]["D2"]
+
+    assert (cell.value, cell.data_type) == ("=1+1", "s")
+
+
+def test_query_count_does_not_grow_with_history(parent_client, student, course):
+    initial_count = count_queries(lambda: request_export(parent_client, student))
+    create_student_rows(student, LessonFactory(course_class__course=course))
+
+    assert count_queries(lambda: request_export(parent_client, student)) == initial_count
