@@ -1,9 +1,11 @@
+import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import * as api from "@/services/generated/api";
 import type { NewClass, NewStudent } from "@/services/generated/api.schemas";
 
 import { createAdminSession, createSession, type Session } from "./accounts";
+import { openTab, pressControl } from "./actions";
 import { getAcademyDate } from "./clock";
 import { createClass, createCourse, createTeacherSession } from "./courses";
 
@@ -58,4 +60,9 @@ export async function createEnrolledFamily(classFields: Partial<NewClass> = {}) 
   const student = await createStudent(admin, { class_id: courseClass.id });
   const parent = await createConsentedParent(admin, student.id);
   return { admin, teacher, course, courseClass, student, parent };
+}
+
+export async function openStudent(page: Page, name: string) {
+  await openTab(page, "Students");
+  await pressControl(page, new RegExp(`^${name} Age`));
 }

@@ -8,7 +8,7 @@ def build_unit_sheet(student: Student) -> Sheet:
         "unit__course__title", "unit__title", "status", "reached_on"
     )
     rows = [
-        [course_title, unit_title, UnitStatus(status).label.capitalize(), reached_on]
+        (course_title, unit_title, UnitStatus(status).label.capitalize(), reached_on)
         for course_title, unit_title, status, reached_on in records
     ]
     return Sheet("Units", ["Course", "Unit", "Status", "Since"], rows)

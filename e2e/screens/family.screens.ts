@@ -1,0 +1,69 @@
+import * as api from "@/services/generated/api";
+
+import { createAdminSession, createSession } from "../support/accounts";
+import { confirmDialog, enterText, getText, pressControl } from "../support/actions";
+import { test } from "../support/fixtures";
+import { createInviteCode, createStudent } from "../support/students";
+import { captureScreen } from "./capture";
+import { getSeededSession } from "./seededSessions";
+
+test("linking a child", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  const student = await createStudent(admin);
+  const page = await openApp(await createSession());
+  await pressControl(page, "Enter invite code");
+  await captureScreen(page, "invite-code");
+
+  await enterText(page, "Invite code", "WXYZ-9999");
+  await pressControl(page, "Mother", "radio");
+  await pressControl(page, "Continue");
+  await getText(page, "Code invalid or expired").waitFor();
+  await captureScreen(page, "invite-code-invalid");
+
+  await enterText(page, "Invite code", await createInviteCode(admin, student.id));
+  await pressControl(page, "Continue");
+  await getText(page, "Your consent").waitFor();
+  await captureScreen(page, "consent");
+
+  await pressControl(page, "Agree");
+  await captureScreen(page, "consent-invalid");
+
+  await pressControl(page, "Decline");
+  await captureScreen(page, "consent-declined");
+
+  const { guardians } = await api.getStudentProfile(student.id, admin.options);
+  await api.unlinkGuardian(guardians[0].guardian_link_id, admin.options);
+  await getText(page, "No child linked").waitFor();
+  await captureScreen(page, "no-child");
+});
+
+test("parent settings", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("parent"));
+  await pressControl(page, /Switch child$/);
+  await captureScreen(page, "child-switcher");
+  await pressControl(page, "Close");
+
+  await pressControl(page, "Settings");
+  await captureScreen(page, "settings");
+
+  await pressControl(page, "Withdraw consent for Mina Park");
+  await captureScreen(page, "settings-withdraw-dialog");
+  await confirmDialog(page, "Cancel");
+
+  await pressControl(page, "Sign out");
+  await captureScreen(page, "settings-sign-out-dialog");
+});
+
+test("staff settings", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("teacher"));
+  await pressControl(page, "Settings");
+  await captureScreen(page, "settings-staff");
+
+  await pressControl(page, /teacher@example.com/);
+  await captureScreen(page, "settings-name");
+  await pressControl(page, "Back");
+
+  await page.context().setOffline(true);
+  await getText(page, /^Offline — /).waitFor();
+  await captureScreen(page, "settings-offline");
+});
