@@ -17,7 +17,7 @@ export function getFeedbackQueryOptions(studentId: string) {
   );
 }
 
-export function useFeedback(studentId: string) {
+export function useFeedbackQuery(studentId: string) {
   return useFeedQuery(getFeedbackQueryOptions(studentId));
 }
 

@@ -8,6 +8,6 @@ export function getHomeQueryOptions(studentId: string) {
   return queryOptions({ queryKey: ["home", studentId], queryFn: () => api.getHome(studentId) });
 }
 
-export function useHome(studentId: string) {
+export function useHomeQuery(studentId: string) {
   return useScreenQuery(getHomeQueryOptions(studentId));
 }

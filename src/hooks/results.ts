@@ -11,20 +11,20 @@ export function getResultsQueryOptions(studentId: string) {
   });
 }
 
-export function useResults(studentId: string) {
+export function useResultsQuery(studentId: string) {
   return useScreenQuery(getResultsQueryOptions(studentId));
 }
 
-export function useSolvedProblems(studentId: string, courseId: string) {
+export function useSolvedProblemsQuery(studentId: string, courseId: string) {
   return useScreenQuery({
-    queryKey: ["solvedProblems", studentId, courseId],
+    queryKey: ["solved-problems", studentId, courseId],
     queryFn: () => api.listSolvedProblems(studentId, courseId),
   });
 }
 
-export function useUnitDetail(studentId: string, unitId: string) {
+export function useUnitDetailQuery(studentId: string, unitId: string) {
   return useScreenQuery({
-    queryKey: ["unitDetail", studentId, unitId],
+    queryKey: ["unit-detail", studentId, unitId],
     queryFn: () => api.getUnitDetail(studentId, unitId),
   });
 }

@@ -5,14 +5,14 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { Row } from "@/components/ui/Row";
-import { useResults } from "@/hooks/results";
+import { useResultsQuery } from "@/hooks/results";
 import type { CourseResults } from "@/services/generated/api.schemas";
 import { formatCount, getFirstName, joinDetails } from "@/utils/text";
 
 import { CourseResultsView, type StudentLabel } from "./CourseResultsView";
 
 export function ResultsBody({ student }: { student: StudentLabel }) {
-  const query = useResults(student.id);
+  const query = useResultsQuery(student.id);
   return (
     <QueryBody
       query={query}

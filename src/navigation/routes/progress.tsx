@@ -1,16 +1,22 @@
+import { MonthlyReportScreen } from "@/screens/monthly-report/MonthlyReportScreen";
 import { SolvedProblemsScreen } from "@/screens/results/SolvedProblemsScreen";
 import { UnitDetailScreen } from "@/screens/results/UnitDetailScreen";
+import { StudentProgressScreen } from "@/screens/student-progress/StudentProgressScreen";
 
 import { Stack } from "../stack";
 
 export type ProgressRoutes = {
+  MonthlyReport: { studentId: string; month: string };
   SolvedProblems: { studentId: string; courseId: string };
+  StudentProgress: { studentId: string };
   UnitDetail: { studentId: string; unitId: string };
 };
 
 export const progressRoutes = (
   <>
+    <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
     <Stack.Screen name="SolvedProblems" component={SolvedProblemsScreen} />
+    <Stack.Screen name="StudentProgress" component={StudentProgressScreen} />
     <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
   </>
 );

@@ -6,10 +6,12 @@ import { CourseCards } from "@/components/learning/CourseCards";
 import { StudyTiles } from "@/components/learning/StudyTiles";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
-import { useHome } from "@/hooks/home";
+import { ListCard } from "@/components/ui/Card";
+import { useHomeQuery } from "@/hooks/home";
 import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
+import { MonthlyReportRow } from "@/screens/monthly-report/MonthlyReportRow";
 import type { Child } from "@/services/generated/api.schemas";
-import { spacing } from "@/theme";
+import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
 import { HomeTitleBar } from "./HomeTitleBar";
@@ -20,12 +22,12 @@ export function HomeScreen() {
 }
 
 function ChildHome({ child }: { child: Child }) {
-  const query = useHome(child.id);
+  const query = useHomeQuery(child.id);
   return (
     <View style={styles.screen}>
       <HeroHeader>
         <HomeTitleBar child={child} />
-        {query.data && <CurrentStatusCard status={query.data.current_status} />}
+        {query.data ? <CurrentStatusCard status={query.data.current_status} /> : <StatusSkeleton />}
         <StudyTiles study={query.data?.study} />
       </HeroHeader>
       <QueryBody
@@ -37,11 +39,19 @@ function ChildHome({ child }: { child: Child }) {
           <>
             <CourseCards studentId={child.id} courses={home.courses} />
             <LatestFeedbackCard feedback={home.latest_feedback} />
+            <ListCard>
+              <MonthlyReportRow studentId={child.id} />
+            </ListCard>
           </>
         )}
       </QueryBody>
     </View>
   );
+}
+
+function StatusSkeleton() {
+  const colors = useColors();
+  return <View style={[styles.statusSkeleton, { backgroundColor: colors.heroFill }]} />;
 }
 
 function HomeSkeleton() {
@@ -55,4 +65,5 @@ function HomeSkeleton() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.md },
+  statusSkeleton: { height: 62, borderRadius: radii.tile },
 });

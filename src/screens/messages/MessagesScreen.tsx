@@ -3,7 +3,7 @@ import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { FeedbackList } from "@/components/learning/FeedbackList";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useFeedback, useFeedbackReadMarks } from "@/hooks/feedback";
+import { useFeedbackQuery, useFeedbackReadMarks } from "@/hooks/feedback";
 import type { Child } from "@/services/generated/api.schemas";
 
 import { ThanksButton } from "./ThanksButton";
@@ -13,7 +13,7 @@ export function MessagesScreen() {
 }
 
 function ChildMessages({ child }: { child: Child }) {
-  const query = useFeedback(child.id);
+  const query = useFeedbackQuery(child.id);
   const newFeedbackIds = useFeedbackReadMarks(child.id, query);
   return (
     <ChildScreen title="Messages">

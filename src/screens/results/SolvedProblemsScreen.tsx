@@ -2,12 +2,12 @@ import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { getProblemKey, ProblemRow } from "@/components/learning/ProblemRow";
 import { EmptyState } from "@/components/states/EmptyState";
-import { useSolvedProblems } from "@/hooks/results";
+import { useSolvedProblemsQuery } from "@/hooks/results";
 import type { StackScreenProps } from "@/navigation/stack";
 import { formatCount } from "@/utils/text";
 
 export function SolvedProblemsScreen({ route }: StackScreenProps<"SolvedProblems">) {
-  const query = useSolvedProblems(route.params.studentId, route.params.courseId);
+  const query = useSolvedProblemsQuery(route.params.studentId, route.params.courseId);
   return (
     <Screen
       title="Problems solved"

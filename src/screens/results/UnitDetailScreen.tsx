@@ -7,7 +7,7 @@ import { WeakUnitsCard } from "@/components/learning/WeakUnitsCard";
 import { EmptyState } from "@/components/states/EmptyState";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useUnitDetail } from "@/hooks/results";
+import { useUnitDetailQuery } from "@/hooks/results";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { UnitDetail } from "@/services/generated/api.schemas";
 import { formatNumber, formatPercent } from "@/utils/text";
@@ -17,7 +17,7 @@ import { ScoreHistory } from "./ScoreHistory";
 import { UnitStatusCard } from "./UnitStatusCard";
 
 export function UnitDetailScreen({ route }: StackScreenProps<"UnitDetail">) {
-  const query = useUnitDetail(route.params.studentId, route.params.unitId);
+  const query = useUnitDetailQuery(route.params.studentId, route.params.unitId);
   return (
     <Screen
       title={query.data ? formatUnitLabel(query.data.result.unit) : "Unit"}

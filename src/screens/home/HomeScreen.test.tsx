@@ -1,0 +1,87 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { queryClient } from "@/services/queryClient";
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
+import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
+import { pressControl, renderApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+function buildHomeWithPercent(percent: number) {
+  return buildHome({ courses: [buildEnrolledCourse({ percent })] });
+}
+
+test("units are grouped as Completed, In progress and Next", async () => {
+  mockOperation("getHome", buildHome());
+
+  await renderApp(buildParentAccount());
+
+  expect(
+    await screen.findByLabelText("Completed · 4 units: Printing, Variables and 2 more"),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("In progress: 5. Lists")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Next: 6. Functions")).toBeOnTheScreen();
+});
+
+test("the Completed group expands to its units", async () => {
+  mockOperation("getHome", buildHome());
+  await renderApp(buildParentAccount());
+
+  await pressControl(/^Completed/);
+
+  expect(screen.getByRole("button", { name: "3. Conditions" })).toBeOnTheScreen();
+});
+
+test("a child without study sessions has the empty message", async () => {
+  mockOperation(
+    "getHome",
+    buildHome({ study: { session_count: 0, minutes: 0, xp: 0, streak: 0 } }),
+  );
+
+  await renderApp(buildParentAccount());
+
+  expect(await screen.findByText("No sessions yet")).toBeOnTheScreen();
+});
+
+test("a progress event updates the percentage", async () => {
+  mockOperation("getHome", buildHomeWithPercent(30));
+  await renderApp(buildParentAccount());
+  await screen.findByText("30%");
+  mockOperation("getHome", buildHomeWithPercent(40));
+
+  await emitEvent("student:mina", "progress.updated");
+
+  expect(await screen.findByText("40%")).toBeOnTheScreen();
+});
+
+test("Try again loads Home after an error", async () => {
+  mockOperation("getHome", buildErrorResponse(500));
+  await renderApp(buildParentAccount());
+  await screen.findByText("We couldn’t load Mina’s progress");
+  mockOperation("getHome", buildHomeWithPercent(40));
+
+  await pressControl("Try again");
+
+  expect(await screen.findByText("40%")).toBeOnTheScreen();
+});
+
+test("a late response for the previous child does not replace the selected child", async () => {
+  let sendMinaResponse;
+  const minaResponse = new Promise((resolve) => {
+    sendMinaResponse = resolve;
+  });
+  mockOperation("getHome", ({ pathParameters }) =>
+    pathParameters.student_id === "mina" ? minaResponse : buildHomeWithPercent(10),
+  );
+  const children = [buildChild(), buildChild({ id: "jun", name: "Jun Park" })];
+  await renderApp(buildParentAccount({ children }));
+  await pressControl("Mina Park. Switch child");
+  await pressControl(/Jun Park/, "radio");
+  await screen.findByText("10%");
+
+  sendMinaResponse(buildHomeWithPercent(40));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(screen.getByText("Jun Park")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Course progress")).toHaveTextContent("10%");
+});

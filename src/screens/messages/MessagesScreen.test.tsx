@@ -1,0 +1,77 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { FeedbackMessage } from "@/services/generated/api.schemas";
+import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildFeedbackMessage } from "@/testing/builders/progress";
+import { pressControl, renderApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+function mockFeed(overrides: Partial<FeedbackMessage> = {}) {
+  mockOperation("listFeedback", { results: [buildFeedbackMessage(overrides)], next_cursor: null });
+}
+
+describe("with unread feedback", () => {
+  let readRequests;
+
+  beforeEach(async () => {
+    readRequests = mockOperation("markFeedbackRead", () => {
+      mockOperation("getAccount", buildParentAccount());
+      return { feedback_ids: ["feedback-1"] };
+    });
+    await renderApp(buildParentAccount({ unread_feedback_counts: { mina: 1 } }));
+  });
+
+  test("opening Messages clears the tab's badge", async () => {
+    mockFeed({ is_read: false });
+
+    await pressControl("Messages, 1 unread", "tab");
+
+    await waitFor(() => expect(screen.queryByLabelText("Messages, 1 unread")).toBeNull());
+  });
+
+  test("a feed that fails to load marks nothing as read", async () => {
+    mockOperation("listFeedback", buildErrorResponse(500));
+
+    await pressControl("Messages, 1 unread", "tab");
+    await screen.findByText("We couldn’t load Mina’s feedback");
+
+    expect(readRequests).toEqual([]);
+  });
+});
+
+describe("with the feed open", () => {
+  beforeEach(async () => {
+    mockFeed();
+    await renderApp(buildParentAccount());
+    await pressControl("Messages", "tab");
+    await screen.findByText("Mina found the bug by herself.");
+  });
+
+  test("a feedback event shows the new comment", async () => {
+    mockFeed({ id: "feedback-2", comment: "Loops clicked today." });
+
+    await emitEvent("student:mina", "feedback.created");
+
+    expect(await screen.findByText("Loops clicked today.")).toBeOnTheScreen();
+  });
+
+  test("one press thanks the teacher", async () => {
+    const requests = mockOperation("sendThanks");
+    mockFeed({ is_thanked: true });
+
+    await pressControl("Say thanks");
+
+    await screen.findByText("You said thanks");
+    expect(requests[0].pathParameters).toEqual({ feedback_id: "feedback-1" });
+  });
+
+  test("Say thanks is disabled while offline", async () => {
+    disconnectApiServer();
+
+    await pressControl("Say thanks");
+
+    await screen.findByText(/^Offline — /);
+    expect(screen.getByRole("button", { name: "Say thanks" })).toBeDisabled();
+  });
+});

@@ -1,0 +1,99 @@
+import { StyleSheet } from "react-native";
+
+import { ListCard } from "@/components/ui/Card";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import type { MonthFigures } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
+import { parseAcademyTime } from "@/utils/dates";
+import { formatDuration } from "@/utils/durations";
+import { formatNumber, formatPercent } from "@/utils/text";
+import { formatScore } from "@/utils/units";
+
+interface Metric {
+  label: string;
+  icon: IconName;
+  formatValue: (figures: MonthFigures) => string;
+}
+
+const METRICS: Metric[] = [
+  {
+    label: "Units completed",
+    icon: "check-circle-outline",
+    formatValue: (figures) => formatNumber(figures.completed_unit_count),
+  },
+  {
+    label: "Study time",
+    icon: "clock-outline",
+    formatValue: (figures) => formatDuration(figures.minutes),
+  },
+  {
+    label: "XP earned",
+    icon: "lightning-bolt-outline",
+    formatValue: (figures) => formatNumber(figures.xp),
+  },
+  {
+    label: "Problems solved",
+    icon: "code-braces",
+    formatValue: (figures) => formatNumber(figures.solved_count),
+  },
+  { label: "Accuracy", icon: "target", formatValue: (figures) => formatPercent(figures.accuracy) },
+  {
+    label: "Average score",
+    icon: "chart-box-outline",
+    formatValue: (figures) => formatScore(figures.average_score),
+  },
+  {
+    label: "Attendance",
+    icon: "calendar-check-outline",
+    formatValue: (figures) => formatPercent(figures.attendance.rate),
+  },
+];
+
+interface MonthComparisonProps {
+  current: MonthFigures;
+  previous: MonthFigures;
+}
+
+export function MonthComparison({ current, previous }: MonthComparisonProps) {
+  return (
+    <ListCard>
+      <Row style={styles.row} aria-hidden>
+        <Text variant="overline" color="textSecondary" style={styles.previous}>
+          {parseAcademyTime(previous.month).format("MMM")}
+        </Text>
+        <Text variant="overline" color="accent" style={styles.current}>
+          {parseAcademyTime(current.month).format("MMM")}
+        </Text>
+      </Row>
+      {METRICS.map(({ label, icon, formatValue }) => (
+        <Row
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${formatValue(current)}. Month before: ${formatValue(previous)}`}
+          style={styles.row}
+        >
+          <Icon name={icon} color="accent" />
+          <Text variant="captionBold" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary" style={styles.previous}>
+            {formatValue(previous)}
+          </Text>
+          <Text variant="heading" style={styles.current}>
+            {formatValue(current)}
+          </Text>
+        </Row>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "flex-end", paddingVertical: spacing.md },
+  label: { flex: 1 },
+  previous: { width: "22%", textAlign: "right" },
+  current: { width: "29%", textAlign: "right" },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useToday } from "@/hooks/academyTime";
+import { getMonth } from "@/utils/months";
+
+export function MonthlyReportRow({ studentId }: { studentId: string }) {
+  const navigation = useNavigation();
+  const month = getMonth(useToday());
+  return (
+    <ListRow
+      leading={<IconTile icon="file-chart-outline" />}
+      title="Monthly report"
+      description="Progress, attendance and highlights"
+      onPress={() => navigation.navigate("MonthlyReport", { studentId, month })}
+    />
+  );
+}

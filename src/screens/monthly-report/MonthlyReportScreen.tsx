@@ -1,0 +1,47 @@
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { MonthPicker } from "@/components/ui/MonthPicker";
+import { useToday } from "@/hooks/academyTime";
+import { useAcademy } from "@/hooks/account";
+import { useMonthlyReportQuery } from "@/hooks/monthlyReport";
+import type { StackScreenProps } from "@/navigation/stack";
+import { getMonth } from "@/utils/months";
+
+import { ReportContent } from "./ReportContent";
+
+export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"MonthlyReport">) {
+  const { studentId, month } = route.params;
+  const academy = useAcademy();
+  const currentMonth = getMonth(useToday());
+  const query = useMonthlyReportQuery(studentId, month);
+  const monthPicker = (
+    <MonthPicker
+      month={month}
+      maxMonth={currentMonth}
+      onChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
+    />
+  );
+  const skeleton = (
+    <>
+      <SkeletonBlock height={130} />
+      <ListSkeleton rowCount={6} />
+    </>
+  );
+  return (
+    <Screen
+      title="Monthly report"
+      overline={query.data?.student_name ?? academy.name}
+      toolbar={monthPicker}
+    >
+      <QueryBody
+        key={month}
+        query={query}
+        errorTitle="We couldn’t load this report"
+        skeleton={skeleton}
+      >
+        {(report) => <ReportContent report={report} isOngoing={month === currentMonth} />}
+      </QueryBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { FeedbackCard } from "@/components/learning/FeedbackCard";
+import { FeedbackList } from "@/components/learning/FeedbackList";
+import { ReceiptPill } from "@/components/learning/ReceiptPill";
+import { Row } from "@/components/ui/Row";
+import { useFeedbackQuery } from "@/hooks/feedback";
+import type { Student } from "@/services/generated/api.schemas";
+
+export function FeedbackBody({ student }: { student: Student }) {
+  const query = useFeedbackQuery(student.id);
+  return (
+    <FeedbackList
+      studentName={student.name}
+      query={query}
+      renderItem={(feedback) => (
+        <FeedbackCard
+          feedback={feedback}
+          footer={
+            <Row>
+              <ReceiptPill isRead={feedback.is_read} isThanked={feedback.is_thanked} />
+            </Row>
+          }
+        />
+      )}
+    />
+  );
+}

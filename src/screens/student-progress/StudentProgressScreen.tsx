@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { QueryFallback } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { ResultsBody } from "@/components/learning/ResultsBody";
+import type { Option } from "@/components/ui/Chip";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { useStudentProfileQuery } from "@/hooks/students";
+import type { StackScreenProps } from "@/navigation/stack";
+
+import { FeedbackBody } from "./FeedbackBody";
+import { OverviewBody } from "./OverviewBody";
+
+const SECTION_BODIES = { overview: OverviewBody, results: ResultsBody, feedback: FeedbackBody };
+
+type Section = keyof typeof SECTION_BODIES;
+
+const SECTION_OPTIONS: Option<Section>[] = [
+  { value: "overview", label: "Overview" },
+  { value: "results", label: "Results" },
+  { value: "feedback", label: "Feedback" },
+];
+
+/** Shows staff the content of a parent's Home, Results and Messages. */
+export function StudentProgressScreen({ route }: StackScreenProps<"StudentProgress">) {
+  const [section, setSection] = useState<Section>("overview");
+  const profileQuery = useStudentProfileQuery(route.params.studentId);
+  const student = profileQuery.data?.student;
+  const SectionBody = SECTION_BODIES[section];
+  return (
+    <Screen
+      overline="What parents see"
+      title={student?.name ?? "Progress"}
+      toolbar={
+        <FilterChips
+          aria-label="Section"
+          options={SECTION_OPTIONS}
+          value={section}
+          onChange={setSection}
+        />
+      }
+    >
+      {student ? (
+        <SectionBody student={student} />
+      ) : (
+        <QueryFallback query={profileQuery} errorTitle="We couldn’t load this student" />
+      )}
+    </Screen>
+  );
+}
