@@ -1691,11 +1691,12 @@ paths:
         schema:
           enum:
           - all
+          - needs_attention
           - consent_missing
           - no_guardian
           - archived
           type: string
-          x-spec-enum-id: 0be49233f896df87
+          x-spec-enum-id: c7678a37caab82c7
           default: all
           minLength: 1
       - in: query
@@ -3029,6 +3030,20 @@ components:
       - late_count
       - present_count
       - rate
+    Attention:
+      type: object
+      properties:
+        absence_streak:
+          type: integer
+          nullable: true
+          description: Null if below 2.
+        low_score:
+          allOf:
+          - $ref: '#/components/schemas/LowScore'
+          nullable: true
+      required:
+      - absence_streak
+      - low_score
     CheckInInput:
       type: object
       properties:
@@ -4132,6 +4147,26 @@ components:
       required:
       - code
       - relation
+    LowScore:
+      type: object
+      properties:
+        score:
+          type: integer
+        unit_id:
+          type: string
+          format: uuid
+        unit_title:
+          type: string
+        retest_class_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The student's current class in the unit's course.
+      required:
+      - retest_class_id
+      - score
+      - unit_id
+      - unit_title
     Meeting:
       type: object
       description: A slot with its family, whose fields are null while the slot is
@@ -5139,6 +5174,8 @@ components:
       properties:
         all:
           type: integer
+        needs_attention:
+          type: integer
         consent_missing:
           type: integer
         no_guardian:
@@ -5149,6 +5186,7 @@ components:
       - all
       - archived
       - consent_missing
+      - needs_attention
       - no_guardian
     StudentEnrollment:
       type: object
@@ -5284,6 +5322,8 @@ components:
           type: boolean
         is_recording_allowed:
           type: boolean
+        attention:
+          $ref: '#/components/schemas/Attention'
         paper_consent:
           allOf:
           - $ref: '#/components/schemas/StudentPaperConsent'
@@ -5303,6 +5343,7 @@ components:
           description: Empty for teachers.
       required:
       - age
+      - attention
       - enrollments
       - guardians
       - invite_codes
@@ -5329,9 +5370,17 @@ components:
         is_invited:
           type: boolean
           description: Has an unused code. False for teachers.
+        absence_streak:
+          type: integer
+          nullable: true
+          description: Null if below 2.
+        has_low_score:
+          type: boolean
       required:
+      - absence_streak
       - age
       - class_names
+      - has_low_score
       - id
       - is_consent_missing
       - is_invited

@@ -12,6 +12,12 @@ const EMPTY_STATES: Record<ListStudentsFilter, ComponentProps<typeof EmptyState>
     title: "No students yet",
     message: "Students appear here once an admin adds them.",
   },
+  needs_attention: {
+    icon: "check-decagram-outline",
+    title: "Nobody needs attention",
+    message:
+      "Students appear here for missing consent, two absences in a row or a latest score under 60.",
+  },
   consent_missing: {
     icon: "shield-check-outline",
     title: "No consent is missing",

@@ -30,6 +30,12 @@ function renderBadge(student: StudentRow) {
   if (student.is_consent_missing) {
     return <Pill label="Consent missing" tone="error" />;
   }
+  if (student.absence_streak) {
+    return <Pill label={formatCount(student.absence_streak, "absence")} tone="warning" />;
+  }
+  if (student.has_low_score) {
+    return <Pill label="Low score" tone="warning" />;
+  }
   if (student.is_invited) {
     return <Pill label="Invited" tone="info" />;
   }

@@ -3,6 +3,7 @@ import type { ListStudentsFilter, StudentCounts } from "@/services/generated/api
 import { formatNumber, joinDetails } from "@/utils/text";
 
 const COUNTED_FILTERS: Option<ListStudentsFilter>[] = [
+  { value: "needs_attention", label: "Needs attention" },
   { value: "consent_missing", label: "No consent" },
   { value: "no_guardian", label: "No guardian" },
   { value: "archived", label: "Archived" },

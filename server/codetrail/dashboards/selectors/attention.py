@@ -1,4 +1,4 @@
-"""The reasons, other than missing consent, for which a student needs attention."""
+"""The reasons for which a student is listed under "Needs attention"."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -12,9 +12,11 @@ from django.db.models.functions import Rank
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.courses.models import Unit
 from codetrail.learning.models import Assessment
-from codetrail.learning.scores import PASSING_SCORE
+from codetrail.learning.scores import ScoreRecord
 from codetrail.students.models import Student
+from codetrail.students.selectors.consents import get_consent_missing_ids
 
 MIN_ABSENCE_STREAK = 2
 # Bounds the rows that the Students tab reads, whatever the length of the history.
@@ -24,11 +26,47 @@ ABSENCE_LOOKBACK = timedelta(days=60)
 @dataclass(frozen=True)
 class LowScore:
     score: int
-    unit_id: UUID
-    unit_title: str
+    unit: Unit
+    retest_class_id: UUID | None
 
 
-def get_absence_streaks(*, academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
+@dataclass(frozen=True)
+class Attention:
+    absence_streak: int | None
+    low_score: LowScore | None
+
+
+@dataclass(frozen=True)
+class AcademyAttention:
+    consent_missing_ids: set[UUID]
+    absence_streaks: dict[UUID, int]
+    low_score_ids: set[UUID]
+
+    @property
+    def student_ids(self) -> set[UUID]:
+        return {*self.consent_missing_ids, *self.absence_streaks, *self.low_score_ids}
+
+
+def get_academy_attention(*, academy: Academy) -> AcademyAttention:
+    students = academy.students.filter(archived=False)
+    return AcademyAttention(
+        consent_missing_ids=get_consent_missing_ids(academy=academy),
+        absence_streaks=_get_absence_streaks(academy, students),
+        low_score_ids=set(_get_low_scores(students)),
+    )
+
+
+def get_attention(*, student: Student) -> Attention:
+    students = Student.objects.filter(id=student.id, archived=False)
+    absence_streaks = _get_absence_streaks(student.academy, students)
+    score_record = _get_low_scores(students).get(student.id)
+    return Attention(
+        absence_streak=absence_streaks.get(student.id),
+        low_score=_build_low_score(student, score_record) if score_record else None,
+    )
+
+
+def _get_absence_streaks(academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
     """Return, by student id, the number of absences since the last attended lesson, if 2 or more.
 
     An excused or cancelled lesson neither extends nor ends a streak.
@@ -48,8 +86,8 @@ def get_absence_streaks(*, academy: Academy, students: QuerySet[Student]) -> dic
     }
 
 
-def get_low_scores(*, students: QuerySet[Student]) -> dict[UUID, LowScore]:
-    """Return, by student id, the latest score if it is below `PASSING_SCORE`."""
+def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
+    """Return, by student id, the latest score if it is not a passing one."""
     # One publish can score several units, and all of those have rank 1.
     recency = Window(Rank(), partition_by="student", order_by=["-taken_at", "-published_at"])
     rows = (
@@ -57,13 +95,17 @@ def get_low_scores(*, students: QuerySet[Student]) -> dict[UUID, LowScore]:
         .annotate(rank=recency)
         .filter(rank=1)
         .order_by("unit__seq")
-        .values_list("student_id", "score", "unit_id", "unit__title")
+        .values_list("student_id", "unit_id", "score", "taken_at", "published_at")
     )
-    return {
-        student_id: LowScore(score=score, unit_id=unit_id, unit_title=unit_title)
-        for student_id, score, unit_id, unit_title in rows
-        if score < PASSING_SCORE
-    }
+    latest_scores = [(student_id, ScoreRecord(*values)) for student_id, *values in rows]
+    return {student_id: record for student_id, record in latest_scores if not record.is_passing}
+
+
+def _build_low_score(student: Student, record: ScoreRecord) -> LowScore:
+    unit = Unit.objects.get(id=record.unit_id)
+    enrollments = student.enrollments.filter(active=True, course_class__course=unit.course_id)
+    class_id = enrollments.values_list("course_class_id", flat=True).first()
+    return LowScore(score=record.score, unit=unit, retest_class_id=class_id)
 
 
 def _count_leading_absences(statuses: list[str]) -> int:

@@ -8,16 +8,17 @@ from django.db import models
 
 from codetrail.accounts.models import Academy
 from codetrail.courses.models import Enrollment
+from codetrail.dashboards.selectors.attention import AcademyAttention, get_academy_attention
 from codetrail.students.ages import calculate_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import matches_search, normalize_name
-from codetrail.students.selectors.consents import get_consent_missing_ids
 
 PAGE_SIZE = 100
 
 
 class StudentFilter(models.TextChoices):
     ALL = "all"
+    NEEDS_ATTENTION = "needs_attention"
     CONSENT_MISSING = "consent_missing"
     NO_GUARDIAN = "no_guardian"
     ARCHIVED = "archived"
@@ -31,6 +32,8 @@ class StudentRow:
     class_names: list[str]
     is_consent_missing: bool
     is_invited: bool
+    absence_streak: int | None
+    has_low_score: bool
 
 
 @dataclass(frozen=True)
@@ -43,23 +46,27 @@ class StudentPage:
 def get_student_page(
     *, academy: Academy, student_filter: StudentFilter, search_text: str, offset: int
 ) -> StudentPage:
-    ids_by_filter = _get_ids_by_filter(academy)
+    attention = get_academy_attention(academy=academy)
+    ids_by_filter = _get_ids_by_filter(academy, attention)
     matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
     next_offset = offset + PAGE_SIZE
     return StudentPage(
-        results=_build_rows(academy, matching_ids[offset:next_offset], ids_by_filter),
+        results=_build_rows(academy, matching_ids[offset:next_offset], attention),
         next_cursor=next_offset if next_offset < len(matching_ids) else None,
         counts={key: len(student_ids) for key, student_ids in ids_by_filter.items()},
     )
 
 
-def _get_ids_by_filter(academy: Academy) -> dict[StudentFilter, set[UUID]]:
+def _get_ids_by_filter(
+    academy: Academy, attention: AcademyAttention
+) -> dict[StudentFilter, set[UUID]]:
     student_ids = academy.students.values_list("id", flat=True)
     active_ids = student_ids.filter(archived=False)
     has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
     return {
         StudentFilter.ALL: set(active_ids),
-        StudentFilter.CONSENT_MISSING: get_consent_missing_ids(academy=academy),
+        StudentFilter.NEEDS_ATTENTION: attention.student_ids,
+        StudentFilter.CONSENT_MISSING: attention.consent_missing_ids,
         StudentFilter.NO_GUARDIAN: set(active_ids.exclude(has_guardian)),
         StudentFilter.ARCHIVED: set(student_ids.filter(archived=True)),
     }
@@ -76,7 +83,7 @@ def _search_students(academy: Academy, student_ids: set[UUID], search_text: str)
 
 
 def _build_rows(
-    academy: Academy, student_ids: list[UUID], ids_by_filter: dict[StudentFilter, set[UUID]]
+    academy: Academy, student_ids: list[UUID], attention: AcademyAttention
 ) -> list[StudentRow]:
     students = academy.students.in_bulk(student_ids)
     class_names = _get_class_names(student_ids)
@@ -89,8 +96,10 @@ def _build_rows(
             name=students[student_id].name,
             age=calculate_age(birth_date=students[student_id].birth_date, today=today),
             class_names=class_names[student_id],
-            is_consent_missing=student_id in ids_by_filter[StudentFilter.CONSENT_MISSING],
+            is_consent_missing=student_id in attention.consent_missing_ids,
             is_invited=student_id in invited_ids,
+            absence_streak=attention.absence_streaks.get(student_id),
+            has_low_score=student_id in attention.low_score_ids,
         )
         for student_id in student_ids
         # A concurrent request can delete a student between the queries.

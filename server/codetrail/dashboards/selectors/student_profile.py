@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from django.db.models import prefetch_related_objects
 
 from codetrail.courses.models import Enrollment
+from codetrail.dashboards.selectors.attention import Attention, get_attention
 from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import (
     ConsentStatus,
@@ -25,6 +26,7 @@ class StudentProfile:
     age: int
     is_consent_missing: bool
     is_recording_allowed: bool
+    attention: Attention
     paper_consent: Consent | None
     enrollments: list[Enrollment]
     guardians: list[Guardian]
@@ -42,6 +44,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         age=calculate_age(birth_date=student.birth_date, today=today),
         is_consent_missing=is_consent_missing(student=student),
         is_recording_allowed=is_recording_allowed(student=student, today=today),
+        attention=get_attention(student=student),
         paper_consent=student.consents.filter(parent=None, withdrawn_at=None).first(),
         enrollments=list(enrollments.order_by("-active", "-started_at", "created_at")),
         guardians=_list_guardians(student),

@@ -21,12 +21,15 @@ class StudentRowSerializer(serializers.Serializer):
     class_names = serializers.ListField(child=serializers.CharField())
     is_consent_missing = serializers.BooleanField()
     is_invited = serializers.BooleanField(help_text="Has an unused code. False for teachers.")
+    absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
+    has_low_score = serializers.BooleanField()
 
 
 class StudentCountsSerializer(serializers.Serializer):
     """The number of students under each filter, whatever the search text."""
 
     all = serializers.IntegerField()
+    needs_attention = serializers.IntegerField()
     consent_missing = serializers.IntegerField()
     no_guardian = serializers.IntegerField()
     archived = serializers.IntegerField()

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.dashboards.serializers.attention import AttentionSerializer
 from codetrail.students.consent_rules import ConsentStatus
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
@@ -36,6 +37,7 @@ class StudentProfileSerializer(serializers.Serializer):
     age = serializers.IntegerField()
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
+    attention = AttentionSerializer()
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
     enrollments = StudentEnrollmentSerializer(many=True)
     guardians = StudentGuardianSerializer(many=True)

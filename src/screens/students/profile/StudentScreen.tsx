@@ -10,6 +10,7 @@ import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
 import { ClassesSection } from "./ClassesSection";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
+import { RecordsCard } from "./RecordsCard";
 import { StudentHero } from "./StudentHero";
 
 export function StudentScreen({ navigation, route }: StackScreenProps<"Student">) {
@@ -42,6 +43,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             {!profile.student.archived && profile.is_consent_missing && (
               <MissingConsentCard profile={profile} />
             )}
+            <RecordsCard studentId={profile.student.id} />
             <ClassesSection profile={profile} />
             <GuardiansSection profile={profile} />
             {isAdmin && !profile.student.archived && (

@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+
+export function RecordsCard({ studentId }: { studentId: string }) {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="chart-box-outline" />}
+        title="Progress"
+        description="Results and feedback, as parents see them"
+        onPress={() => navigation.navigate("StudentProgress", { studentId })}
+      />
+    </ListCard>
+  );
+}
