@@ -3845,12 +3845,10 @@ components:
           type: string
         class_name:
           type: string
-        is_course_ordered:
-          type: boolean
         graded_units:
           type: array
           items:
-            $ref: '#/components/schemas/GradingUnit'
+            $ref: '#/components/schemas/UnitLabel'
           readOnly: true
         is_feedback_read:
           type: boolean
@@ -3863,7 +3861,6 @@ components:
       - feedback
       - graded_units
       - id
-      - is_course_ordered
       - is_feedback_read
       - is_feedback_thanked
       - minutes
@@ -3912,8 +3909,6 @@ components:
           format: uuid
         class_name:
           type: string
-        is_course_ordered:
-          type: boolean
         date:
           type: string
           format: date
@@ -3923,7 +3918,7 @@ components:
         units:
           type: array
           items:
-            $ref: '#/components/schemas/GradingUnit'
+            $ref: '#/components/schemas/UnitLabel'
         suggested_unit_id:
           type: string
           format: uuid
@@ -3938,7 +3933,6 @@ components:
       - class_id
       - class_name
       - date
-      - is_course_ordered
       - lesson_minutes
       - recent_phrases
       - students
@@ -3988,23 +3982,6 @@ components:
       - is_recording_allowed
       - name
       - prior_statuses
-    GradingUnit:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        seq:
-          type: integer
-        title:
-          type: string
-        archived:
-          type: boolean
-      required:
-      - archived
-      - id
-      - seq
-      - title
     GroupInvitationInput:
       type: object
       properties:

@@ -32,18 +32,8 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
 }: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
 
-  function isFieldPath(path: string): path is FieldPath<Input> {
-    return get(form.getValues(), path) !== undefined;
-  }
-
   function showError(error: unknown) {
-    let hasFieldError = false;
-    for (const [path, message] of Object.entries(error instanceof ApiError ? error.fields : {})) {
-      if (isFieldPath(path)) {
-        form.setError(path, { message }, { shouldFocus: !hasFieldError });
-        hasFieldError = true;
-      }
-    }
+    const hasFieldError = error instanceof ApiError && showFieldErrors(form, error.fields);
     if (!hasFieldError) {
       const type = isUnreachableError(error) ? "unreachable" : "refused";
       form.setError("root.request", { type, message: getErrorMessage(error) });
@@ -52,6 +42,22 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
 
   const submitValues = form.handleSubmit((values) => onSubmit(values).catch(showError));
   return { ...form, submit: () => void submitValues() };
+}
+
+/** Sets `messages` by field path and focuses the first. Returns whether any path is a field. */
+export function showFieldErrors<Input extends FieldValues>(
+  form: Pick<UseFormReturn<Input>, "getValues" | "setError">,
+  messages: Record<string, string>,
+): boolean {
+  function isFieldPath(path: string): path is FieldPath<Input> {
+    return get(form.getValues(), path) !== undefined;
+  }
+
+  const paths = Object.keys(messages).filter(isFieldPath);
+  for (const [index, path] of paths.entries()) {
+    form.setError(path, { message: messages[path] }, { shouldFocus: index === 0 });
+  }
+  return paths.length > 0;
 }
 
 /** Asks for confirmation before the screen closes while `hasUnsavedInput` is true. */

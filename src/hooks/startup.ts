@@ -5,6 +5,7 @@ import { useEffect } from "react";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
+import { subscribeToDraftChanges } from "@/services/draftPersistence";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
@@ -26,6 +27,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
     return monitorPendingSignOuts(adapters.secureStorage);
   }, [apiUrl, adapters]);
   useEffect(() => subscribeToQueryChanges(), []);
+  useEffect(() => subscribeToDraftChanges(), []);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorAppState(), []);
   useEffect(() => {

@@ -1,8 +1,10 @@
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { closeConfirmation } from "@/state/confirmationStore";
+import { clearGradingStore } from "@/state/gradingStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { hideSnackbar } from "@/state/snackbarStore";
 
+import { restoreDrafts } from "./draftPersistence";
 import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
 import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";
@@ -19,7 +21,7 @@ export async function restoreSession({ cipher, secureStorage }: SessionAdapters)
     const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM);
     if (token !== null && encryptionKey !== null) {
       openEncryptedStorage(cipher, encryptionKey);
-      await restoreQueries();
+      await Promise.all([restoreQueries(), restoreDrafts()]);
       useSessionStore.setState({ token });
     }
   } finally {
@@ -34,6 +36,7 @@ export async function startSession(
   { cipher, secureStorage }: SessionAdapters,
 ): Promise<void> {
   const encryptionKey = await cipher.generateKey();
+  clearGradingStore();
   queryClient.clear();
   await clearEncryptedStorage();
   await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);

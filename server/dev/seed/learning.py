@@ -69,7 +69,7 @@ def _build_entry(student: Student, course_class: CourseClass, entry_date: date) 
 def _build_history(*, student: Student, units: list[Unit], dates: list[date]) -> dict[date, Grades]:
     """Divide `dates` evenly among `units`, of which only the last is still in progress."""
     random = Random(student.name)
-    history = {}
+    history: dict[date, Grades] = {}
     for index, score in enumerate(_choose_scores(student, len(units), random)):
         unit = units[index]
         unit_dates = dates[

@@ -17,6 +17,7 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   /** "rows" joins the items in one card, "cards" spaces them, and "plain" adds no wrapper. */
   layout: "rows" | "cards" | "plain";
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState: ReactElement;
 }
 
@@ -26,6 +27,7 @@ export function QueryList<Item extends { id: string }>({
   renderItem,
   layout,
   header,
+  footer,
   emptyState,
   ...stateProps
 }: QueryListProps<Item>) {
@@ -68,7 +70,9 @@ export function QueryList<Item extends { id: string }>({
             color={colors.accent}
             style={styles.spinner}
           />
-        ) : null
+        ) : (
+          <View style={styles.footer}>{footer}</View>
+        )
       }
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
@@ -87,5 +91,6 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md },
   spinner: { padding: spacing.lg },
 });

@@ -1,10 +1,49 @@
 import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { SkeletonBlock } from "@/components/states/Skeleton";
+import { Button } from "@/components/ui/Button";
+import { useIsAdmin } from "@/hooks/account";
+import { useSelectedGradingQuery } from "@/hooks/grading";
+import type { TabScreenProps } from "@/navigation/stack";
 
-export function GradingScreen() {
+import { SheetView } from "./sheet/SheetView";
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={72} />
+    <SkeletonBlock height={132} />
+    <SkeletonBlock height={132} />
+    <SkeletonBlock height={132} />
+  </>
+);
+
+export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
+  const query = useSelectedGradingQuery();
+  const isAdmin = useIsAdmin();
+  if (query.data?.sheet) {
+    const { sheet, classes } = query.data;
+    return (
+      <SheetView key={sheet.class_id + sheet.date} query={query} sheet={sheet} classes={classes} />
+    );
+  }
   return (
     <Screen title="Grading" leading={null} trailing={<SettingsButton />}>
-      {null}
+      <QueryBody query={query} errorTitle="We couldn’t load your class" skeleton={skeleton}>
+        {() => (
+          <EmptyState
+            icon="clipboard-edit-outline"
+            title="No classes yet"
+            message="Once the academy has a class, you can record its results and feedback here."
+            action={
+              isAdmin && (
+                <Button label="Set up a class" onPress={() => navigation.navigate("Admin")} />
+              )
+            }
+          />
+        )}
+      </QueryBody>
     </Screen>
   );
 }

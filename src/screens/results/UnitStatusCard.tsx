@@ -1,3 +1,4 @@
+import { UNIT_STATUS_APPEARANCES } from "@/components/learning/unitStatusAppearances";
 import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -5,15 +6,9 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useOpenLink } from "@/hooks/links";
 import type { UnitDetail } from "@/services/generated/api.schemas";
 
-const STATUS_APPEARANCES = {
-  not_started: { label: "Not started", icon: "circle-outline", tone: "neutral" },
-  in_progress: { label: "In progress", icon: "play", tone: "accent" },
-  completed: { label: "Completed", icon: "check-bold", tone: "success" },
-} as const;
-
 export function UnitStatusCard({ detail }: { detail: UnitDetail }) {
   const openLink = useOpenLink();
-  const { label, icon, tone } = STATUS_APPEARANCES[detail.status];
+  const { label, icon, tone } = UNIT_STATUS_APPEARANCES[detail.status];
   const materialUrl = detail.material_url;
   return (
     <ListCard>

@@ -2,7 +2,9 @@
 
 from dataclasses import dataclass
 from datetime import date
+from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.models import User
@@ -21,18 +23,20 @@ class Grading:
 
 
 def get_grading(
-    *, teacher: User, course_class: CourseClass | None = None, sheet_date: date | None = None
+    *, teacher: User, class_id: UUID | None = None, sheet_date: date | None = None
 ) -> Grading:
-    """Without `course_class` and `sheet_date`, select the teacher's current or last lesson."""
+    """Without `class_id` and `sheet_date`, select the teacher's current or last lesson."""
     classes = sorted(
         CourseClass.objects.filter(archived=False).select_related("course", "teacher"),
         key=lambda item: (item.teacher_id != teacher.id, item.name.casefold()),
     )
     today = teacher.get_academy().get_today()
     default_date = today
-    if course_class is None:
-        if not classes:
-            return Grading(classes=[], sheet=None)
+    if class_id is not None:
+        course_class = get_object_or_404(CourseClass.objects.select_related("course"), id=class_id)
+    elif not classes:
+        return Grading(classes=[], sheet=None)
+    else:
         own_classes = [item for item in classes if item.teacher_id == teacher.id]
         lesson = _find_latest_lesson(classes=own_classes or classes, today=today)
         course_class = lesson.course_class if lesson else classes[0]

@@ -8,11 +8,12 @@ from django.db.models import Q
 from codetrail.accounts.models import User
 from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import CourseClass, Enrollment, Lesson, Unit
+from codetrail.courses.models import Course, CourseClass, Enrollment, Lesson, Unit
 from codetrail.learning.models import GradeEntry, UnitStatus, UnitStatusChange
-from codetrail.learning.selectors.grade_entries import get_entries
+from codetrail.learning.selectors.grade_entries import get_entries, list_graded_units
 from codetrail.learning.selectors.grading_suggestions import RecentPhrases, get_recent_phrases
 from codetrail.learning.selectors.status_changes import get_effective_changes
+from codetrail.learning.unit_labels import UnitLabel, build_unit_label
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
@@ -36,7 +37,7 @@ class GradingSheet:
     course_class: CourseClass
     date: date
     lesson_minutes: int | None
-    units: list[Unit]
+    units: list[UnitLabel]
     suggested_unit_id: UUID | None
     students: list[GradingStudent]
     recent_phrases: RecentPhrases
@@ -46,7 +47,7 @@ def get_grading_sheet(
     *, teacher: User, course_class: CourseClass, sheet_date: date
 ) -> GradingSheet:
     lesson = course_class.lessons.filter(date=sheet_date).exclude(IS_LESSON_CANCELLED).first()
-    units = list(course_class.course.units.all())
+    units = list(course_class.course.units.filter(archived=False))
     students = _list_grading_students(
         course_class=course_class,
         sheet_date=sheet_date,
@@ -57,7 +58,7 @@ def get_grading_sheet(
         course_class=course_class,
         date=sheet_date,
         lesson_minutes=_calculate_minutes(lesson) if lesson else None,
-        units=units,
+        units=_list_unit_labels(course_class.course, units, students),
         suggested_unit_id=_suggest_unit_id(units, students),
         students=students,
         recent_phrases=get_recent_phrases(teacher=teacher),
@@ -114,9 +115,19 @@ def _list_grading_students(
     return [build_grading_student(student) for student in sorted_students]
 
 
+def _list_unit_labels(
+    course: Course, units: list[Unit], students: list[GradingStudent]
+) -> list[UnitLabel]:
+    """Label `units`, and after them each archived unit that has a result on the sheet."""
+    entries = [student.entry for student in students if student.entry]
+    graded_units = [unit for entry in entries for unit in list_graded_units(entry)]
+    distinct_units = dict.fromkeys(units + graded_units)
+    return [build_unit_label(unit=unit, course=course) for unit in distinct_units]
+
+
 def _suggest_unit_id(units: list[Unit], students: list[GradingStudent]) -> UUID | None:
     """Return the unit that most students are working on."""
-    unit_ids = [unit.id for unit in units if not unit.archived]
+    unit_ids = [unit.id for unit in units]
     if not unit_ids:
         return None
     counts = Counter(_find_current_unit_id(unit_ids, student) for student in students)

@@ -1,17 +1,14 @@
 from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
-from codetrail.core.serializers import RelatedIdField
-from codetrail.courses.models import CourseClass
 from codetrail.learning.models import UnitStatus
-from codetrail.learning.serializers.grade_entries import GradeEntrySerializer, GradingUnitSerializer
+from codetrail.learning.serializers.course_progress import UnitLabelSerializer
+from codetrail.learning.serializers.grade_entries import GradeEntrySerializer
 from codetrail.learning.serializers.publishing import GradingDateField
 
 
 class GradingQuerySerializer(serializers.Serializer):
-    class_id = RelatedIdField(
-        queryset=CourseClass.objects.select_related("course"), source="course_class", required=False
-    )
+    class_id = serializers.UUIDField(required=False)
     date = GradingDateField(source="sheet_date", required=False)
 
 
@@ -43,10 +40,9 @@ class RecentPhrasesSerializer(serializers.Serializer):
 class GradingSheetSerializer(serializers.Serializer):
     class_id = serializers.UUIDField(source="course_class.id")
     class_name = serializers.CharField(source="course_class.name")
-    is_course_ordered = serializers.BooleanField(source="course_class.course.ordered")
     date = serializers.DateField()
     lesson_minutes = serializers.IntegerField(allow_null=True)
-    units = GradingUnitSerializer(many=True)
+    units = UnitLabelSerializer(many=True)
     suggested_unit_id = serializers.UUIDField(allow_null=True)
     students = GradingStudentSerializer(many=True)
     recent_phrases = RecentPhrasesSerializer()

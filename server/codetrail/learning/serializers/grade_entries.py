@@ -3,6 +3,8 @@ from rest_framework import serializers
 
 from codetrail.learning.models import GradeEntry, UnitStatus
 from codetrail.learning.selectors.grade_entries import list_graded_units, read_unit_grades
+from codetrail.learning.serializers.course_progress import UnitLabelSerializer
+from codetrail.learning.unit_labels import build_unit_label
 
 
 class ProblemGradeSerializer(serializers.Serializer):
@@ -52,26 +54,20 @@ class GradeEntrySerializer(serializers.Serializer):
         return UnitGradesSerializer(read_unit_grades(entry), many=True).data
 
 
-class GradingUnitSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    seq = serializers.IntegerField()
-    title = serializers.CharField()
-    archived = serializers.BooleanField()
-
-
 class GradeHistoryEntrySerializer(GradeEntrySerializer):
     """An entry with the names and receipts that staff see in its history."""
 
     student_name = serializers.CharField(source="student.name")
     class_name = serializers.CharField(source="course_class.name")
-    is_course_ordered = serializers.BooleanField(source="course_class.course.ordered")
     graded_units = serializers.SerializerMethodField()
     is_feedback_read = serializers.BooleanField()
     is_feedback_thanked = serializers.BooleanField()
 
-    @extend_schema_field(GradingUnitSerializer(many=True))
+    @extend_schema_field(UnitLabelSerializer(many=True))
     def get_graded_units(self, entry: GradeEntry) -> object:
-        return GradingUnitSerializer(list_graded_units(entry), many=True).data
+        course = entry.course_class.course
+        labels = [build_unit_label(unit=unit, course=course) for unit in list_graded_units(entry)]
+        return UnitLabelSerializer(labels, many=True).data
 
 
 class GradeHistoryQuerySerializer(serializers.Serializer):

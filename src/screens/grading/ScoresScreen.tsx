@@ -1,0 +1,109 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { Controller } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { Field } from "@/components/forms/Field";
+import { Input } from "@/components/forms/Input";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { useAutosavedForm } from "@/hooks/autosavedForm";
+import { useSheetDraft } from "@/hooks/gradingDraft";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import { saveDraft } from "@/state/gradingStore";
+import { spacing } from "@/theme";
+import { setScores } from "@/utils/grading/draft";
+import { getScore } from "@/utils/grading/entryValues";
+import { scoreSchema } from "@/utils/grading/schemas";
+
+import { findUnitLabel } from "./gradingText";
+import { SheetLoader } from "./SheetLoader";
+
+const scoresSchema = z.object({ scores: z.array(scoreSchema) });
+
+export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
+  return (
+    <SheetLoader sheetKey={route.params}>{(sheet) => <ScoresForm sheet={sheet} />}</SheetLoader>
+  );
+}
+
+function ScoresForm({ sheet }: { sheet: GradingSheet }) {
+  const navigation = useNavigation();
+  // The rows are fixed, so that a late check-in does not shift them during the run.
+  const [{ draft, includedRows: rows }] = useState(useSheetDraft(sheet));
+  const { control, handleSubmit, setFocus, trigger } = useAutosavedForm({
+    schema: scoresSchema,
+    defaultValues: { scores: rows.map((row) => getScore(row.values)) },
+    onChange: ({ scores }) => saveDraft(sheet, setScores(draft, rows, scores)),
+  });
+  useEffect(() => void trigger(), [trigger]);
+  const closeIfValid = handleSubmit(() => navigation.goBack());
+  const lastIndex = rows.length - 1;
+
+  function submitScore(index: number) {
+    if (index === lastIndex) {
+      void closeIfValid();
+    } else {
+      setFocus(`scores.${index + 1}`);
+    }
+  }
+
+  return (
+    <Screen
+      title="Scores"
+      overline={sheet.class_name}
+      footer={<Button label="Done" onPress={() => void closeIfValid()} />}
+    >
+      <ScrollBody>
+        <ListCard>
+          {rows.map(({ student, values }, index) => (
+            <Controller
+              key={student.id}
+              control={control}
+              name={`scores.${index}`}
+              render={({ field, fieldState }) => (
+                <Field
+                  errorMessage={fieldState.error?.message}
+                  style={fieldState.invalid && styles.invalidField}
+                >
+                  <ListRow
+                    leading={<Avatar name={student.name} />}
+                    title={student.name}
+                    description={findUnitLabel(sheet.units, values.units[0]?.unit_id)}
+                    trailing={
+                      <Input
+                        ref={field.ref}
+                        aria-label={`Score of ${student.name}`}
+                        placeholder="0–100"
+                        inputMode="numeric"
+                        returnKeyType={index === lastIndex ? "done" : "next"}
+                        submitBehavior="submit"
+                        autoFocus={index === 0}
+                        style={styles.input}
+                        value={field.value}
+                        isInvalid={fieldState.invalid}
+                        onChangeText={field.onChange}
+                        onSubmitEditing={() => submitScore(index)}
+                      />
+                    }
+                  />
+                </Field>
+              )}
+            />
+          ))}
+        </ListCard>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  invalidField: { gap: 0, paddingBottom: spacing.md },
+  input: { width: 96, paddingHorizontal: 0, textAlign: "center" },
+});

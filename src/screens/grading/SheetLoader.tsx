@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import { QueryFallback } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { useGradingQuery } from "@/hooks/grading";
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import type { SheetKey } from "@/state/gradingStore";
+
+interface SheetLoaderProps {
+  sheetKey: SheetKey;
+  children: (sheet: GradingSheet) => ReactNode;
+}
+
+/** Renders a loading or error screen until the sheet is available. */
+export function SheetLoader({ sheetKey, children }: SheetLoaderProps) {
+  const query = useGradingQuery(sheetKey);
+  if (query.data?.sheet) {
+    return children(query.data.sheet);
+  }
+  return (
+    <Screen title="Grading">
+      <QueryFallback query={query} errorTitle="We couldn’t load this class" />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import type { GradeEntry, UnitLabel } from "@/services/generated/api.schemas";
+
+import { EntrySummary } from "./EntrySummary";
+
+interface ConflictCardProps {
+  /** The newer entry, or null if it was deleted. */
+  entry: GradeEntry | null;
+  units: UnitLabel[];
+  onKeepMine: () => void;
+  onKeepTheirs: () => void;
+}
+
+export function ConflictCard({ entry, units, onKeepMine, onKeepTheirs }: ConflictCardProps) {
+  const editorName = entry?.updated_by_name ?? "A colleague";
+  const change = entry ? "published the version below" : "deleted these results";
+  return (
+    <Card>
+      <Banner
+        tone="warning"
+        icon="account-edit-outline"
+        message={`${editorName} ${change} after you started. Choose which to keep.`}
+      />
+      {entry && (
+        <>
+          <Text variant="overline" color="accent">
+            Their version
+          </Text>
+          <EntrySummary entry={entry} units={units} />
+        </>
+      )}
+      <Row wraps>
+        <Button
+          label="Keep theirs"
+          variant="secondary"
+          isCompact
+          style={styles.button}
+          onPress={onKeepTheirs}
+        />
+        <Button
+          label="Keep mine"
+          variant="secondary"
+          isCompact
+          style={styles.button}
+          onPress={onKeepMine}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,17 @@
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { EmptyState } from "@/components/states/EmptyState";
+
+export function MissingStudentScreen({ className }: { className: string }) {
+  return (
+    <Screen title="Grading" overline={className}>
+      <ScrollBody>
+        <EmptyState
+          icon="account-off-outline"
+          title="No longer in this class"
+          message="An admin can enrol the student again under Students."
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

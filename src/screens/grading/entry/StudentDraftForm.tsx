@@ -1,0 +1,45 @@
+import { useEffect, useState } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { useAutosavedForm } from "@/hooks/autosavedForm";
+import { showFieldErrors } from "@/hooks/forms";
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import type { DraftRow } from "@/utils/grading/draft";
+import type { EntryEdit } from "@/utils/grading/entryInput";
+import { entrySchema, findDraftErrors } from "@/utils/grading/schemas";
+
+import { EntryFields } from "./EntryFields";
+
+interface StudentDraftFormProps {
+  sheet: GradingSheet;
+  row: DraftRow;
+  /** The reasons for which Publish led to this student, by field path. */
+  fieldErrors: Record<string, string> | undefined;
+  onChange: (edit: EntryEdit) => void;
+}
+
+export function StudentDraftForm({ sheet, row, fieldErrors, onChange }: StudentDraftFormProps) {
+  const { student } = row;
+  // The form keeps its initial values when a newer entry arrives, so it keeps their revision too.
+  const [baseRevision] = useState(row.baseRevision);
+  const [initialErrors] = useState(fieldErrors ?? findDraftErrors(row.values));
+  const form = useAutosavedForm({
+    schema: entrySchema,
+    defaultValues: row.values,
+    onChange: (values) => onChange({ student, baseRevision, values }),
+  });
+  const { getValues, setError } = form;
+  useEffect(() => {
+    showFieldErrors({ getValues, setError }, initialErrors);
+  }, [getValues, setError, initialErrors]);
+
+  const studentError = initialErrors.student_id;
+  return (
+    <>
+      {studentError !== undefined && student.is_recording_allowed && (
+        <Banner tone="error" icon="alert-circle-outline" message={studentError} />
+      )}
+      <EntryFields form={form} sheet={sheet} student={student} />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { StyleSheet } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { useSheetDraft } from "@/hooks/gradingDraft";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import { saveDraft } from "@/state/gradingStore";
+import {
+  type Draft,
+  type DraftRow,
+  rebaseStudent,
+  resetStudent,
+  setStudentsIncluded,
+  setStudentValues,
+} from "@/utils/grading/draft";
+import { joinDetails } from "@/utils/text";
+
+import { findUnitLabel } from "../gradingText";
+import { SheetLoader } from "../SheetLoader";
+import { ConflictCard } from "./ConflictCard";
+import { MissingStudentScreen } from "./MissingStudentScreen";
+import { StudentDraftForm } from "./StudentDraftForm";
+
+type ScreenProps = StackScreenProps<"GradingStudent">;
+
+/** One student's part of the sheet's draft. */
+export function StudentDraftScreen(props: ScreenProps) {
+  return (
+    <SheetLoader sheetKey={props.route.params}>
+      {(sheet) => <StudentPage {...props} sheet={sheet} />}
+    </SheetLoader>
+  );
+}
+
+function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: GradingSheet }) {
+  const { studentId, fieldErrors } = route.params;
+  const { draft, rows, pendingRows, hasConflict } = useSheetDraft(sheet);
+  const pagedRows = rows.filter(({ id, isIncluded }) => isIncluded || id === studentId);
+  const index = pagedRows.findIndex(({ id }) => id === studentId);
+  const row = pagedRows[index];
+  if (row === undefined) {
+    return <MissingStudentScreen className={sheet.class_name} />;
+  }
+  const previousRow = pagedRows[index - 1];
+  const nextRow = pagedRows[index + 1];
+
+  function openRowOrGoBack(targetRow: DraftRow | undefined) {
+    if (targetRow) {
+      navigation.setParams({ studentId: targetRow.id, fieldErrors: undefined });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function resolveConflict(resolvedDraft: Draft) {
+    saveDraft(sheet, resolvedDraft);
+    openRowOrGoBack(pendingRows.filter(hasConflict).find(({ id }) => id !== studentId));
+  }
+
+  function excludeStudent({ student }: DraftRow) {
+    saveDraft(sheet, setStudentsIncluded(draft, [student], false));
+    navigation.goBack();
+  }
+
+  const footer = (
+    <Row>
+      {previousRow && (
+        <Button label="Previous" variant="secondary" onPress={() => openRowOrGoBack(previousRow)} />
+      )}
+      <Button
+        label={nextRow ? `Next: ${nextRow.student.name}` : "Done"}
+        style={styles.nextButton}
+        onPress={() => openRowOrGoBack(nextRow)}
+      />
+    </Row>
+  );
+  const unitLabel = findUnitLabel(sheet.units, row.values.units[0]?.unit_id);
+  return (
+    <Screen
+      title={row.student.name}
+      overline={joinDetails(unitLabel, `${index + 1} of ${pagedRows.length}`)}
+      footer={footer}
+    >
+      <ScrollBody key={studentId}>
+        {hasConflict(row) && (
+          <ConflictCard
+            entry={row.student.entry}
+            units={sheet.units}
+            onKeepMine={() => resolveConflict(rebaseStudent(draft, row))}
+            onKeepTheirs={() => resolveConflict(resetStudent(draft, row.student))}
+          />
+        )}
+        <StudentDraftForm
+          sheet={sheet}
+          row={row}
+          fieldErrors={fieldErrors}
+          onChange={(edit) => saveDraft(sheet, setStudentValues(draft, edit))}
+        />
+        <Button
+          label="Leave out of this publish"
+          variant="text"
+          isCompact
+          onPress={() => excludeStudent(row)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextButton: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import type { UseFormReturn } from "react-hook-form";
+
+import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
+import type { EntryValues, ParsedEntry } from "@/utils/grading/schemas";
+
+export type EntryForm = UseFormReturn<EntryValues, unknown, ParsedEntry>;
+
+export interface EntryFormProps {
+  form: EntryForm;
+  sheet: GradingSheet;
+  student: GradingStudent;
+}

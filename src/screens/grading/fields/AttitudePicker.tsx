@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Row";
+import { radii, spacing } from "@/theme";
+
+const ATTITUDES = [1, 2, 3, 4, 5];
+
+interface AttitudePickerProps {
+  label: string;
+  value: number | null;
+  onChange: (attitude: number | null) => void;
+}
+
+/** Pressing the selected attitude clears it. */
+export function AttitudePicker({ label, value, onChange }: AttitudePickerProps) {
+  return (
+    <Row role="radiogroup" aria-label={label} style={styles.group}>
+      {ATTITUDES.map((attitude) => (
+        <Chip
+          key={attitude}
+          label={String(attitude)}
+          aria-label={`${label}: ${attitude} of 5`}
+          isSelected={attitude === value}
+          style={styles.chip}
+          onPress={() => onChange(attitude === value ? null : attitude)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexGrow: 1, gap: spacing.xs },
+  chip: { flexGrow: 1, paddingHorizontal: 0, borderRadius: radii.control },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { spacing } from "@/theme";
+
+// Aligns the button with the control below the field's label.
+const BUTTON_OFFSET = 28;
+
+interface RemovableFieldProps {
+  removeLabel: string;
+  /** Without it, no button is shown. */
+  onRemove?: () => void;
+  children: ReactNode;
+}
+
+export function RemovableField({ removeLabel, onRemove, children }: RemovableFieldProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>{children}</View>
+      {onRemove && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          aria-label={removeLabel}
+          style={styles.button}
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  field: { flex: 1 },
+  button: { marginTop: BUTTON_OFFSET, marginRight: -spacing.sm },
+});

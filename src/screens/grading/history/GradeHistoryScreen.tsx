@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { SkeletonBlock } from "@/components/states/Skeleton";
+import { Button } from "@/components/ui/Button";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useToday } from "@/hooks/academyTime";
+import { useGradeHistoryQuery } from "@/hooks/grading";
+import type { StackScreenProps } from "@/navigation/stack";
+import { spacing } from "@/theme";
+
+import { formatSheetDate } from "../gradingText";
+import { HistoryEntryCard } from "./HistoryEntryCard";
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={22} width="40%" />
+    <SkeletonBlock height={190} />
+    <SkeletonBlock height={190} />
+  </>
+);
+
+export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"GradeHistory">) {
+  const today = useToday();
+  const query = useGradeHistoryQuery(route.params);
+  const entries = query.data;
+  const items = entries?.map((entry, index) => ({
+    id: entry.id,
+    entry,
+    isFirstOfDate: entry.date !== entries[index - 1]?.date,
+  }));
+  const firstEntry = entries?.[0];
+  const subject = route.params.studentId ? firstEntry?.student_name : firstEntry?.class_name;
+
+  return (
+    <Screen title="History" overline={subject ?? "Grading"}>
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load the history"
+        skeleton={skeleton}
+        layout="cards"
+        items={items}
+        renderItem={({ entry, isFirstOfDate }) => (
+          <View style={styles.item}>
+            {isFirstOfDate && <SectionHeading title={formatSheetDate(entry.date, today)} />}
+            <HistoryEntryCard entry={entry} />
+          </View>
+        )}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title="Nothing published yet"
+            message="Published results and feedback appear here, where you can edit or delete them."
+            action={
+              <Button
+                label="Open Grading"
+                onPress={() => navigation.popTo("Tabs", { screen: "Grading" })}
+              />
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.md },
+});

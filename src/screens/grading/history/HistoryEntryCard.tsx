@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { ReceiptPill } from "@/components/learning/ReceiptPill";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import { useDeleteGradeEntry } from "@/hooks/grading";
+import type { GradeHistoryEntry } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { spacing } from "@/theme";
+import { formatDay } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import { EntrySummary } from "../entry/EntrySummary";
+
+export function HistoryEntryCard({ entry }: { entry: GradeHistoryEntry }) {
+  const navigation = useNavigation();
+  const deletion = useDeleteGradeEntry();
+  const entryName = `${entry.student_name}’s entry of ${formatDay(entry.date)}`;
+
+  function openEditor() {
+    const { class_id, date, student_id } = entry;
+    navigation.navigate("GradeEntry", { classId: class_id, date, studentId: student_id });
+  }
+
+  function confirmDeletion() {
+    requestConfirmation({
+      title: "Delete this entry?",
+      message: `${entryName} is removed with its results and feedback, for the family too.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+      onConfirm: () => deletion.mutate(entry),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar name={entry.student_name} />}
+        title={entry.student_name}
+        description={joinDetails(entry.class_name, entry.updated_by_name)}
+        badge={
+          entry.feedback && (
+            <ReceiptPill isRead={entry.is_feedback_read} isThanked={entry.is_feedback_thanked} />
+          )
+        }
+      />
+      <EntrySummary entry={entry} units={entry.graded_units} />
+      <Row style={styles.actions}>
+        <Button
+          label="Edit"
+          aria-label={`Edit ${entryName}`}
+          icon="pencil-outline"
+          variant="secondary"
+          isCompact
+          requiresConnection
+          style={styles.editButton}
+          onPress={openEditor}
+        />
+        <Button
+          label="Delete"
+          aria-label={`Delete ${entryName}`}
+          variant="secondary"
+          isCompact
+          requiresConnection
+          isLoading={deletion.isPending && deletion.variables.id === entry.id}
+          onPress={confirmDeletion}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: 6 },
+  actions: { marginTop: spacing.sm },
+  editButton: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { type SheetDraft, usePublishDraft } from "@/hooks/gradingDraft";
+import { getSheetKey } from "@/state/gradingStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage } from "@/utils/apiError";
+import { hasPublishedEntries } from "@/utils/grading/draft";
+import { findInvalidStudent, findRefusedStudent } from "@/utils/grading/publishErrors";
+import { sharedSchema } from "@/utils/grading/schemas";
+import { formatCount } from "@/utils/text";
+
+export function PublishFooter({ sheetDraft }: { sheetDraft: SheetDraft }) {
+  const navigation = useNavigation();
+  const { sheet, draft, pendingRows } = sheetDraft;
+  const { mutate, isPending, error, variables: sentRows = [] } = usePublishDraft(sheetDraft);
+  const sheetKey = getSheetKey(sheet);
+  const studentCount = formatCount((isPending ? sentRows : pendingRows).length, "student");
+
+  function publishDraft() {
+    const invalidStudent = findInvalidStudent(pendingRows);
+    if (!sharedSchema.safeParse(draft.shared).success) {
+      navigation.navigate("GradingSharedValues", sheetKey);
+    } else if (invalidStudent) {
+      navigation.navigate("GradingStudent", { ...sheetKey, ...invalidStudent });
+    } else {
+      mutate(pendingRows, { onSuccess: announceSuccess, onError: openRefusedStudent });
+    }
+  }
+
+  function announceSuccess() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    showSnackbar(`Published for ${studentCount}`);
+  }
+
+  function openRefusedStudent(refusal: Error) {
+    const refusedStudent = findRefusedStudent(pendingRows, refusal);
+    if (refusedStudent) {
+      navigation.navigate("GradingStudent", { ...sheetKey, ...refusedStudent });
+    }
+  }
+
+  if (pendingRows.length === 0 && !isPending) {
+    const label = hasPublishedEntries(sheet) ? "All published" : "Nothing to publish yet";
+    return <Button label={label} disabled />;
+  }
+  return (
+    <>
+      {error && !findRefusedStudent(sentRows, error) && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={`${getErrorMessage(error)} Your draft is kept.`}
+        />
+      )}
+      <Button
+        label={`Publish for ${studentCount}`}
+        requiresConnection
+        isLoading={isPending}
+        onPress={publishDraft}
+      />
+    </>
+  );
+}

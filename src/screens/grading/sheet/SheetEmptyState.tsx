@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { useIsAdmin } from "@/hooks/account";
+
+interface SheetEmptyStateProps {
+  classId: string;
+  hasStudents: boolean;
+}
+
+export function SheetEmptyState({ classId, hasStudents }: SheetEmptyStateProps) {
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  if (hasStudents) {
+    return (
+      <EmptyState
+        icon="account-plus-outline"
+        title="Nobody to grade yet"
+        message="Add a student from the list below to record results for this day."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="account-group-outline"
+      title="No students in this class"
+      message="Students appear here once an admin has enrolled them."
+      action={
+        isAdmin && (
+          <Button
+            label="Enrol students"
+            onPress={() => navigation.navigate("Class", { classId })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { SheetDraft } from "@/hooks/gradingDraft";
+import { getSheetKey } from "@/state/gradingStore";
+import { formatCount } from "@/utils/text";
+
+import { summarizeSharedValues } from "../gradingText";
+import { OtherDraftBanners } from "./OtherDraftBanners";
+
+export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
+  const navigation = useNavigation();
+  const { sheet, draft, includedRows } = sheetDraft;
+  if (includedRows.length === 0) {
+    return <OtherDraftBanners sheet={sheet} />;
+  }
+  const summary = summarizeSharedValues(draft.shared, sheet);
+  const scoresButton = (
+    <Button
+      label="Enter scores"
+      icon="dialpad"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate("GradingScores", getSheetKey(sheet))}
+    />
+  );
+  return (
+    <>
+      <OtherDraftBanners sheet={sheet} />
+      <Touchable onPress={() => navigation.navigate("GradingSharedValues", getSheetKey(sheet))}>
+        <HeroSurface style={styles.hero}>
+          <View style={styles.text}>
+            <Text variant="overline" color="onHeroAccent">
+              For everyone
+            </Text>
+            <Text variant="bodyBold" color="onHero">
+              {summary || "Set minutes and a comment once"}
+            </Text>
+          </View>
+          <Icon name="pencil-outline" color="onHeroAccent" size={22} />
+        </HeroSurface>
+      </Touchable>
+      <SectionHeading
+        title={formatCount(includedRows.length, "student")}
+        action={sheet.units.length > 0 && scoresButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,90 @@
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import type { Draft } from "@/utils/grading/draft";
+
+const SELECTION_TIMEOUT_MS = 10 * 60 * 1000;
+const DRAFT_SELECTION_TIMEOUT_MS = 60 * 60 * 1000;
+
+/** Identifies a grading sheet. */
+export type SheetKey = { classId: string; date: string };
+
+interface StoredDraft extends SheetKey {
+  className: string;
+  /** Stays the same across retries, by which the server recognizes them. */
+  publishId: string;
+  savedAt: number;
+  draft: Draft;
+}
+
+export interface GradingState {
+  drafts: StoredDraft[];
+  /** The sheet that the tab shows instead of the teacher's current or last lesson. */
+  selection: { sheetKey: SheetKey; selectedAt: number } | null;
+}
+
+export const useGradingStore = create<GradingState>(() => ({ drafts: [], selection: null }));
+
+export function getSheetKey(sheet: GradingSheet): SheetKey {
+  return { classId: sheet.class_id, date: sheet.date };
+}
+
+function isSameSheet(first: SheetKey, second: SheetKey): boolean {
+  return first.classId === second.classId && first.date === second.date;
+}
+
+export function findStoredDraft(state: GradingState, sheet: GradingSheet): StoredDraft | undefined {
+  return state.drafts.find((storedDraft) => isSameSheet(storedDraft, getSheetKey(sheet)));
+}
+
+export function listOtherDrafts(state: GradingState, sheet: GradingSheet): StoredDraft[] {
+  return state.drafts.filter((storedDraft) => !isSameSheet(storedDraft, getSheetKey(sheet)));
+}
+
+export function selectSheet({ classId, date }: SheetKey): void {
+  useGradingStore.setState({ selection: { sheetKey: { classId, date }, selectedAt: Date.now() } });
+}
+
+export function clearExpiredSelection(): void {
+  const { drafts, selection } = useGradingStore.getState();
+  if (selection === null) {
+    return;
+  }
+  const hasDraft = drafts.some((storedDraft) => isSameSheet(storedDraft, selection.sheetKey));
+  const timeout = hasDraft ? DRAFT_SELECTION_TIMEOUT_MS : SELECTION_TIMEOUT_MS;
+  if (Date.now() - selection.selectedAt > timeout) {
+    useGradingStore.setState({ selection: null });
+  }
+}
+
+/** Also selects `sheet`, so that the start of the next lesson does not replace it mid-edit. */
+export function saveDraft(sheet: GradingSheet, draft: Draft): StoredDraft {
+  const state = useGradingStore.getState();
+  const storedDraft = {
+    ...getSheetKey(sheet),
+    className: sheet.class_name,
+    publishId: findStoredDraft(state, sheet)?.publishId ?? randomUUID(),
+    savedAt: Date.now(),
+    draft,
+  };
+  useGradingStore.setState({ drafts: [...listOtherDrafts(state, sheet), storedDraft] });
+  selectSheet(storedDraft);
+  return storedDraft;
+}
+
+export function discardDraft(sheet: GradingSheet): void {
+  useGradingStore.setState((state) => ({ drafts: listOtherDrafts(state, sheet) }));
+}
+
+/** Removes the selection and the drafts of a class that no longer exists. */
+export function removeClass(classId: string): void {
+  useGradingStore.setState(({ drafts }) => ({
+    drafts: drafts.filter((storedDraft) => storedDraft.classId !== classId),
+    selection: null,
+  }));
+}
+
+export function clearGradingStore(): void {
+  useGradingStore.setState(useGradingStore.getInitialState());
+}
