@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 import { sharing } from "./sharing";
 
@@ -9,6 +10,14 @@ async function shareFile(fileName: string) {
   await sharing.shareFile(fileName, new Uint8Array([80, 75]));
   return new File(jest.mocked(shareAsync).mock.lastCall[0]);
 }
+
+test("shareText opens the share sheet with the message", async () => {
+  jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+
+  await sharing.shareText("ABCD-2345");
+
+  expect(Share.share).toHaveBeenCalledWith({ message: "ABCD-2345" });
+});
 
 test("shareFile shares a file with the content", async () => {
   const file = await shareFile("june.xlsx");

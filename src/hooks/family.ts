@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
+import { markConsentWithdrawn } from "@/services/account";
 import * as api from "@/services/generated/api";
 import type { Child, ConsentInput, InviteCodeRedemption } from "@/services/generated/api.schemas";
 import { selectChild, useSessionStore } from "@/state/sessionStore";
@@ -22,7 +23,10 @@ export function grantConsent(studentId: string, input: ConsentInput): Promise<vo
 
 export function useWithdrawConsent(studentId: string) {
   return useActionMutation(
-    () => api.withdrawConsent(studentId),
+    async () => {
+      await api.withdrawConsent(studentId);
+      markConsentWithdrawn(studentId);
+    },
     () => showSnackbar("You have withdrawn your consent."),
   );
 }

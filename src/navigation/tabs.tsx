@@ -3,6 +3,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import { useSharedFileCleanup } from "@/hooks/dataExport";
 import { usePendingConsentPrompt } from "@/hooks/family";
+import { useParentTabPrefetch } from "@/hooks/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
 import { GradingScreen } from "@/screens/grading/GradingScreen";
@@ -28,6 +29,7 @@ export function ParentTabs() {
   const account = useAccount();
   const child = useSelectedChild();
   usePendingConsentPrompt();
+  useParentTabPrefetch();
   useSharedFileCleanup();
   return (
     <Tab.Navigator {...navigatorProps}>

@@ -14,20 +14,41 @@ export function getConsentedChildIds(account: Account): string[] {
     .map((child) => child.id);
 }
 
+/** Applies a withdrawal to the cache without a refetch, which could fail and leave the data. */
+export function markConsentWithdrawn(studentId: string): void {
+  const cachedAccount = getCachedAccount();
+  if (cachedAccount === undefined) {
+    return;
+  }
+  const account: Account = {
+    ...cachedAccount,
+    children: cachedAccount.children.map((child) =>
+      child.id === studentId ? { ...child, consent_status: "withdrawn" } : child,
+    ),
+  };
+  discardInaccessibleData(account);
+  queryClient.setQueryData([ACCOUNT_KEY], account);
+}
+
 async function fetchAccount(): Promise<Account> {
   const account = await getAccount();
-  const cachedAccount = queryClient.getQueryData<Account>([ACCOUNT_KEY]);
-  const childIds = getConsentedChildIds(account);
-  if (cachedAccount && getConsentedChildIds(cachedAccount).some((id) => !childIds.includes(id))) {
-    resetQueriesExceptFor(childIds);
-  }
+  discardInaccessibleData(account);
   return account;
 }
 
-/** Discards all cached data that could concern a child who is not in `childIds`. */
-function resetQueriesExceptFor(childIds: string[]): void {
-  void queryClient.resetQueries({
-    predicate: ({ queryKey }) =>
-      queryKey[0] !== ACCOUNT_KEY && !childIds.some((id) => queryKey.includes(id)),
-  });
+function getCachedAccount(): Account | undefined {
+  return queryClient.getQueryData([ACCOUNT_KEY]);
+}
+
+/** If `account` has lost access to a child, resets each query that could concern that child. */
+function discardInaccessibleData(account: Account): void {
+  const cachedAccount = getCachedAccount();
+  const previousIds = cachedAccount ? getConsentedChildIds(cachedAccount) : [];
+  const childIds = getConsentedChildIds(account);
+  if (previousIds.some((id) => !childIds.includes(id))) {
+    void queryClient.resetQueries({
+      predicate: ({ queryKey }) =>
+        queryKey[0] !== ACCOUNT_KEY && !childIds.some((id) => queryKey.includes(id)),
+    });
+  }
 }

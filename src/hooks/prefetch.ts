@@ -1,0 +1,31 @@
+import { useEffect } from "react";
+
+import { getConsentedChildIds } from "@/services/account";
+import { queryClient } from "@/services/queryClient";
+
+import { useAccount } from "./account";
+import { getAttendanceQueryOptions } from "./attendance";
+import { getFeedbackQueryOptions } from "./feedback";
+import { getHomeQueryOptions } from "./home";
+import { getResultsQueryOptions } from "./results";
+
+// An event or a write invalidates the queries, which makes them stale at any age.
+const PREFETCH_OPTIONS = { staleTime: 5 * 60_000 };
+
+/** Caches every tab of every child for offline use, after each refetch of the account. */
+export function useParentTabPrefetch(): void {
+  const account = useAccount();
+  useEffect(() => {
+    // A tab reports its own error when it is opened.
+    void Promise.allSettled(getConsentedChildIds(account).flatMap(fetchChildTabs));
+  }, [account]);
+}
+
+function fetchChildTabs(studentId: string): Promise<unknown>[] {
+  return [
+    queryClient.query({ ...getHomeQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    queryClient.query({ ...getAttendanceQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+  ];
+}

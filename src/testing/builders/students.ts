@@ -1,0 +1,49 @@
+import type { StudentPage, StudentProfile, StudentRow } from "@/services/generated/api.schemas";
+
+export function buildStudentRow(overrides: Partial<StudentRow> = {}): StudentRow {
+  return {
+    id: "mina",
+    name: "Mina Park",
+    age: 10,
+    class_names: ["Python Beginner A"],
+    is_consent_missing: false,
+    is_invited: false,
+    ...overrides,
+  };
+}
+
+export function buildStudentPage(results: StudentRow[]): StudentPage {
+  return {
+    results,
+    next_cursor: null,
+    counts: { all: results.length, consent_missing: 0, no_guardian: 0, archived: 0 },
+  };
+}
+
+export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): StudentProfile {
+  return {
+    student: {
+      id: "mina",
+      name: "Mina Park",
+      birth_date: "2016-03-14",
+      school_level: "elementary",
+      archived: false,
+    },
+    age: 10,
+    is_consent_missing: false,
+    is_recording_allowed: true,
+    paper_consent: null,
+    enrollments: [],
+    guardians: [
+      {
+        guardian_link_id: "grace-link",
+        name: "Grace Park",
+        email: "grace@example.com",
+        relation: "Mother",
+        consent_status: "active",
+      },
+    ],
+    invite_codes: [],
+    ...overrides,
+  };
+}
