@@ -2944,6 +2944,10 @@ components:
           type: string
           default: ''
           maxLength: 500
+        replaces_record:
+          type: boolean
+          default: true
+          description: False refuses the request if the day already has a record.
       required:
       - class_id
       - date

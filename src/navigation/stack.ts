@@ -25,7 +25,8 @@ import type { StudentsRoutes } from "./routes/students";
 
 export type TabRoutes = {
   Home: undefined;
-  Attendance: undefined;
+  /** `month` is "YYYY-MM" and defaults to the current month. */
+  Attendance: { month: string } | undefined;
   Results: undefined;
   Messages: undefined;
   Notices: undefined;

@@ -31,6 +31,11 @@ export function formatTime(timestamp: string): string {
   return parseAcademyTime(timestamp).format("HH:mm");
 }
 
+/** Returns, for example, "16:00 – 18:00". */
+export function formatTimeRange(startTimestamp: string, endTimestamp: string): string {
+  return `${formatTime(startTimestamp)} – ${formatTime(endTimestamp)}`;
+}
+
 /** Returns "16:05" for the API time "16:05:00". */
 export function formatTimeOfDay(time: string): string {
   return time.slice(0, "HH:mm".length);

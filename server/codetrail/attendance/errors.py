@@ -31,6 +31,11 @@ class AlreadyArrivedError(ConflictError):
     message = "This student has already arrived."
 
 
+class AlreadyRecordedError(ConflictError):
+    code = "already_recorded"
+    message = "This day already has a record. Open it from the list to change it."
+
+
 class StudentNotMissingError(ConflictError):
     code = "student_not_missing"
     message = "This student isn’t missing from a class right now."

@@ -1,10 +1,119 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
-export function AttendanceScreen() {
+import { ChildScreen } from "@/components/layout/ChildScreen";
+import { QueryBody } from "@/components/layout/QueryBody";
+import { ConsentGuard } from "@/components/states/ConsentGuard";
+import { EmptyState } from "@/components/states/EmptyState";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { MonthPicker } from "@/components/ui/MonthPicker";
+import { useToday } from "@/hooks/academyTime";
+import { useAttendanceQuery } from "@/hooks/attendance";
+import type { TabScreenProps } from "@/navigation/stack";
+import type { AttendanceMonth, Child } from "@/services/generated/api.schemas";
+import { getMonth } from "@/utils/months";
+import { getFirstName } from "@/utils/text";
+
+import { AttendanceCalendar } from "./AttendanceCalendar";
+import { AttendanceDayRow } from "./AttendanceDayRow";
+import { AttendanceSkeleton } from "./AttendanceSkeleton";
+import { RateCard } from "./RateCard";
+import { RateChart } from "./RateChart";
+
+export function AttendanceScreen({ navigation, route }: TabScreenProps<"Attendance">) {
   return (
-    <Screen title="Attendance" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <ConsentGuard title="Attendance">
+      {(child) => (
+        <ChildAttendance
+          child={child}
+          selectedMonth={route.params?.month}
+          onMonthChange={(month) => navigation.setParams({ month })}
+        />
+      )}
+    </ConsentGuard>
+  );
+}
+
+interface ChildAttendanceProps {
+  child: Child;
+  selectedMonth: string | undefined;
+  onMonthChange: (month: string) => void;
+}
+
+function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanceProps) {
+  const currentMonth = getMonth(useToday());
+  // The current month always has the query key that the offline prefetch fills.
+  const requestedMonth = selectedMonth === currentMonth ? undefined : selectedMonth;
+  const query = useAttendanceQuery(child.id, requestedMonth);
+  const month = query.data?.month ?? requestedMonth ?? currentMonth;
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const calendar = { isOpen: isCalendarOpen, onToggle: () => setIsCalendarOpen(!isCalendarOpen) };
+  return (
+    <ChildScreen
+      title="Attendance"
+      toolbar={<MonthPicker month={month} calendar={calendar} onChange={onMonthChange} />}
+    >
+      <QueryBody
+        query={query}
+        errorTitle={`We couldn’t load ${getFirstName(child.name)}’s attendance`}
+        skeleton={<AttendanceSkeleton rateCardHeight={250} />}
+      >
+        {(attendance) => (
+          <>
+            {isCalendarOpen && (
+              <AttendanceCalendar
+                month={month}
+                days={attendance.days}
+                onMonthChange={onMonthChange}
+              />
+            )}
+            <MonthDetails studentId={child.id} attendance={attendance} />
+          </>
+        )}
+      </QueryBody>
+    </ChildScreen>
+  );
+}
+
+function MonthDetails({
+  studentId,
+  attendance,
+}: {
+  studentId: string;
+  attendance: AttendanceMonth;
+}) {
+  const navigation = useNavigation();
+  const { summary, trend, days } = attendance;
+  return (
+    <>
+      {days.length === 0 && (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title="No attendance recorded this month."
+          message="Arrival and departure times appear here after each class."
+        />
+      )}
+      <RateCard summary={summary}>
+        {trend.some(({ rate }) => rate !== null) && <RateChart trend={trend} />}
+      </RateCard>
+      <Button
+        label="Report an absence"
+        icon="calendar-remove-outline"
+        variant="secondary"
+        isCompact
+        requiresConnection
+        onPress={() => navigation.navigate("AbsenceReport", { studentId })}
+      />
+      {days.length > 0 && (
+        <ListCard>
+          {days.map((day) => (
+            <AttendanceDayRow key={day.lesson_id} day={day} />
+          ))}
+        </ListCard>
+      )}
+      <TimezoneNote />
+    </>
   );
 }

@@ -5,9 +5,10 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useToday } from "@/hooks/academyTime";
+import type { CurrentStatus } from "@/services/generated/api.schemas";
 import { radii } from "@/theme";
 
-import { type CurrentStatus, describeCurrentStatus } from "./currentStatusText";
+import { describeCurrentStatus } from "./currentStatusText";
 
 /** Home's top card: where the child is today, or else the next lesson. */
 export function CurrentStatusCard({ status }: { status: CurrentStatus }) {

@@ -1,13 +1,8 @@
 import type { IconName } from "@/components/ui/Icon";
-import type { AttendanceDay } from "@/services/generated/api.schemas";
+import type { AttendanceDay, CurrentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 import { formatDay, formatTime, parseAcademyTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
-
-export interface CurrentStatus {
-  today: AttendanceDay | null;
-  next_lesson: AttendanceDay | null;
-}
 
 interface CurrentStatusText {
   icon: IconName;

@@ -1,10 +1,71 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { QueryList } from "@/components/layout/QueryList";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useTodayQuery, useUnscheduledStudents } from "@/hooks/today";
+import { spacing } from "@/theme";
+
+import { LessonHeading } from "./LessonHeading";
+import { buildLessonItems, buildUnscheduledItems, type TodayItem } from "./listItems";
+import type { SheetState } from "./sheetState";
+import { StudentRow } from "./StudentRow";
+import { NoLessonsState, NoMatchState } from "./TodayEmptyState";
+import { TodayHeader } from "./TodayHeader";
+import { TodaySheet } from "./TodaySheet";
+import { UnscheduledStudentRow } from "./UnscheduledStudentRow";
+import { useStableLessonOrder } from "./useStableLessonOrder";
 
 export function TodayScreen() {
+  const query = useTodayQuery();
+  const [typedText, setTypedText] = useState("");
+  const [sheet, setSheet] = useState<SheetState | null>(null);
+  const searchText = typedText.trim();
+  const unscheduled = useUnscheduledStudents(searchText);
+  const { orderedLessons, freezeOrder } = useStableLessonOrder(query.data?.lessons ?? []);
+  const items = [
+    ...orderedLessons.flatMap((lesson) => buildLessonItems(lesson, searchText)),
+    ...buildUnscheduledItems(unscheduled.students),
+  ];
+
+  function renderItem(item: TodayItem) {
+    switch (item.kind) {
+      case "lesson":
+        return <LessonHeading lesson={item.lesson} onOpenSheet={setSheet} />;
+      case "student":
+        return <StudentRow {...item} onOpenSheet={setSheet} />;
+      case "unscheduledHeading":
+        return (
+          <View style={styles.heading}>
+            <SectionHeading title="No class today" />
+          </View>
+        );
+      case "unscheduledStudent":
+        return <UnscheduledStudentRow {...item} onOpenSheet={setSheet} />;
+    }
+  }
+
   return (
-    <Screen title="Today" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <View style={styles.screen} onTouchStart={freezeOrder}>
+      <TodayHeader today={query.data} searchText={typedText} onSearchTextChange={setTypedText} />
+      <TimezoneNote />
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load today’s classes"
+        items={items}
+        layout="plain"
+        renderItem={renderItem}
+        emptyState={searchText === "" ? <NoLessonsState /> : <NoMatchState {...unscheduled} />}
+      />
+      {sheet && (
+        <TodaySheet sheet={sheet} lessons={orderedLessons} onClose={() => setSheet(null)} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: spacing.md },
+  heading: { paddingBottom: spacing.md },
+});

@@ -19,6 +19,9 @@ class AttendanceInputSerializer(serializers.Serializer):
     arrival_time = serializers.TimeField(allow_null=True, default=None)
     departure_time = serializers.TimeField(allow_null=True, default=None)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
+    replaces_record = serializers.BooleanField(
+        default=True, help_text="False refuses the request if the day already has a record."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         arrival_time, departure_time = attrs["arrival_time"], attrs["departure_time"]

@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from codetrail.accounts.models import User
-from codetrail.attendance.errors import AlreadyArrivedError
+from codetrail.attendance.errors import AlreadyArrivedError, AlreadyRecordedError
 from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus, LessonCutoff
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
@@ -30,10 +30,13 @@ def save_attendance(
     arrival_time: time | None,
     departure_time: time | None,
     note: str,
+    replaces_record: bool,
     user: User,
 ) -> AttendanceRecord:
     lesson = lock_lesson(lesson_id=_get_or_create_lesson(course_class, date).id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
+    if previous.status and not replaces_record:
+        raise AlreadyRecordedError
     current = replace(
         previous,
         status=status,

@@ -9,6 +9,12 @@ export function RecordsCard({ studentId }: { studentId: string }) {
   return (
     <ListCard>
       <ListRow
+        leading={<IconTile icon="calendar-check-outline" />}
+        title="Attendance history"
+        description="Correct, enter or excuse a day"
+        onPress={() => navigation.navigate("StudentAttendance", { studentId })}
+      />
+      <ListRow
         leading={<IconTile icon="chart-box-outline" />}
         title="Progress"
         description="Results and feedback, as parents see them"

@@ -1,0 +1,46 @@
+import { Button } from "@/components/ui/Button";
+import { DateBadge } from "@/components/ui/DateBadge";
+import { ListRow } from "@/components/ui/ListRow";
+import { useWithdrawAbsenceReport } from "@/hooks/absenceReports";
+import type { ReportedAbsence } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { formatDay } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
+  const withdrawReport = useWithdrawAbsenceReport(report.id);
+  const { day } = report;
+  const isExcused = day.status === "excused";
+
+  function confirmWithdrawal() {
+    requestConfirmation({
+      title: "Withdraw this report?",
+      message: isExcused
+        ? "The academy has already excused this class. It stays excused until your child is checked in."
+        : `The academy will expect your child on ${formatDay(day.date)}.`,
+      confirmLabel: "Withdraw",
+      isDestructive: true,
+      onConfirm: withdrawReport.mutate,
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<DateBadge date={day.date} overline="month" />}
+      title={isExcused ? "Excused" : "Sent to the academy"}
+      titleColor={isExcused ? "info" : "text"}
+      description={joinDetails(day.class_name, report.reason)}
+      badge={
+        <Button
+          label="Withdraw"
+          aria-label={`Withdraw the report for ${formatDay(day.date)}`}
+          variant="secondary"
+          isCompact
+          requiresConnection
+          isLoading={withdrawReport.isPending}
+          onPress={confirmWithdrawal}
+        />
+      }
+    />
+  );
+}

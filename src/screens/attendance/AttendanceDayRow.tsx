@@ -1,0 +1,66 @@
+import { DateBadge } from "@/components/ui/DateBadge";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import type { AttendanceDay } from "@/services/generated/api.schemas";
+import { formatTime, formatTimeRange } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import { getDayStyle } from "./statusStyles";
+
+interface AttendanceDayRowProps {
+  day: AttendanceDay;
+  /** Whether a guardian has reported an absence for the day. */
+  isReported?: boolean;
+  onPress?: () => void;
+}
+
+export function AttendanceDayRow({ day, isReported, onPress }: AttendanceDayRowProps) {
+  return (
+    <ListRow
+      leading={<DateBadge date={day.date} overline="weekday" />}
+      title={getTitle(day)}
+      description={getDescription(day)}
+      badge={renderStatus(day) ?? (isReported && <Pill label="Absence reported" tone="info" />)}
+      onPress={onPress}
+    />
+  );
+}
+
+function renderStatus(day: AttendanceDay) {
+  const style = getDayStyle(day);
+  if (style && day.status === "late" && day.arrived_at && !day.is_cancelled) {
+    return <Pill {...style} label={`Late ${formatTime(day.arrived_at)}`} />;
+  }
+  return style && <Pill {...style} />;
+}
+
+function getTitle(day: AttendanceDay): string {
+  if (day.arrived_at) {
+    return day.left_at
+      ? formatTimeRange(day.arrived_at, day.left_at)
+      : `Arrived ${formatTime(day.arrived_at)}`;
+  }
+  if (day.is_cancelled) {
+    return "No class";
+  }
+  switch (day.status) {
+    case "absent":
+      return "No arrival";
+    case "excused":
+      return day.note || "Excused absence";
+    case null:
+      return day.phase === "upcoming" ? `Starts ${formatTime(day.starts_at)}` : "Not recorded";
+    default:
+      return "Times not recorded";
+  }
+}
+
+function getDescription(day: AttendanceDay): string {
+  const departureText = day.phase === "ended" ? "Departure not recorded" : "In class now";
+  const isNoteInTitle = day.status === "excused" && !day.is_cancelled;
+  const lines = [
+    day.arrived_at && !day.left_at && departureText,
+    joinDetails(day.class_name, !isNoteInTitle && day.note),
+  ];
+  return lines.filter(Boolean).join("\n");
+}

@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+
+import type { MonthlyRate } from "@/services/generated/api.schemas";
+import { radii, typography, useColors } from "@/theme";
+import { parseAcademyTime } from "@/utils/dates";
+
+const PLOT_HEIGHT = 88;
+const CHART_HEIGHT = 128;
+const Y_AXIS_WIDTH = 40;
+const EDGE_SPACING = 16;
+const POINT_SIZE = 10;
+const LAST_POINT_SIZE = 14;
+
+/** The monthly rates as a line. A month without a rate is a gap. */
+export function RateChart({ trend }: { trend: MonthlyRate[] }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTrend(trend)}
+      style={styles.chart}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && <RateLine trend={trend} plotWidth={width - Y_AXIS_WIDTH} />}
+    </View>
+  );
+}
+
+function RateLine({ trend, plotWidth }: { trend: MonthlyRate[]; plotWidth: number }) {
+  const colors = useColors();
+  const labelStyle = { ...typography.small, color: colors.textSecondary };
+  const points = trend.map(({ month, rate }, index) => {
+    const isLast = index === trend.length - 1;
+    const size = isLast ? LAST_POINT_SIZE : POINT_SIZE;
+    const pointStyle = {
+      width: size,
+      height: size,
+      borderColor: colors.text,
+      backgroundColor: isLast ? colors.action : colors.surface,
+    };
+    return {
+      value: rate ?? undefined,
+      label: parseAcademyTime(month).format("MMM"),
+      dataPointWidth: size,
+      dataPointHeight: size,
+      customDataPoint: () => <View style={[styles.point, pointStyle]} />,
+    };
+  });
+  return (
+    <LineChart
+      data={points}
+      interpolateMissingValues={false}
+      width={plotWidth}
+      height={PLOT_HEIGHT}
+      initialSpacing={EDGE_SPACING}
+      endSpacing={0}
+      spacing={(plotWidth - 2 * EDGE_SPACING) / (trend.length - 1)}
+      disableScroll
+      maxValue={100}
+      noOfSections={2}
+      color={colors.text}
+      thickness={2.5}
+      areaChart
+      startFillColor={colors.action}
+      endFillColor={colors.action}
+      startOpacity={0.45}
+      endOpacity={0}
+      rulesColor={colors.border}
+      xAxisColor={colors.border}
+      xAxisLabelTextStyle={labelStyle}
+      yAxisThickness={0}
+      yAxisLabelSuffix="%"
+      yAxisLabelWidth={Y_AXIS_WIDTH}
+      yAxisTextStyle={labelStyle}
+    />
+  );
+}
+
+function describeTrend(trend: MonthlyRate[]): string {
+  const months = trend.map(({ month, rate }) => {
+    const monthName = parseAcademyTime(month).format("MMMM");
+    return rate === null ? `${monthName} no classes` : `${monthName} ${rate}%`;
+  });
+  return `Attendance rate by month: ${months.join(", ")}`;
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT, pointerEvents: "box-only" },
+  point: { borderWidth: 2, borderRadius: radii.pill },
+});

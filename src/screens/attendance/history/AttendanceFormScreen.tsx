@@ -1,0 +1,126 @@
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { SelectField } from "@/components/forms/SelectField";
+import { TextField } from "@/components/forms/TextField";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { saveAttendance, useDeleteAttendance } from "@/hooks/attendance";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatDay, formatTime, formatTimeRange } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import { ATTENDANCE_STATUSES, STATUS_STYLES } from "../statusStyles";
+import { attendanceSchema, getDayValues, getNewDayValues } from "./attendanceSchema";
+import { AttendanceTimeFields } from "./AttendanceTimeFields";
+
+const STATUS_OPTIONS = ATTENDANCE_STATUSES.map((value) => ({
+  value,
+  label: STATUS_STYLES[value].label,
+}));
+
+export function AttendanceFormScreen({ navigation, route }: StackScreenProps<"AttendanceForm">) {
+  const { studentId, studentName, classes, entry } = route.params;
+  const day = entry?.day;
+
+  function closeForm(message: string) {
+    showSnackbar(message);
+    navigation.goBack();
+  }
+
+  const form = useApiForm({
+    schema: attendanceSchema,
+    defaultValues: day ? getDayValues(day) : getNewDayValues(classes[0]?.id),
+    async onSubmit(values) {
+      await saveAttendance(studentId, { ...values, replaces_record: Boolean(day?.status) });
+      closeForm("Attendance saved");
+    },
+  });
+  const deleteAttendance = useDeleteAttendance(studentId, () => closeForm("Record removed"));
+
+  function confirmRemoval(lessonId: string) {
+    requestConfirmation({
+      title: "Remove this record?",
+      message: "The day no longer counts in the rate. Guardians who got an alert get a correction.",
+      confirmLabel: "Remove",
+      isDestructive: true,
+      onConfirm() {
+        form.reset();
+        deleteAttendance.mutate(lessonId);
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      overline={studentName}
+      title={day ? formatDay(day.date) : "Add a day"}
+      form={form}
+      submitLabel="Save"
+    >
+      {entry?.reported_reason && (
+        <Banner
+          tone="info"
+          icon="message-text-outline"
+          message={`A guardian reported an absence: ${entry.reported_reason}`}
+        />
+      )}
+      <Card>
+        {day ? (
+          <Text variant="heading">
+            {joinDetails(day.class_name, formatTimeRange(day.starts_at, day.ends_at))}
+          </Text>
+        ) : (
+          <>
+            <SelectField
+              control={form.control}
+              name="class_id"
+              label="Class"
+              options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+            <DateTimeField control={form.control} name="date" label="Date" mode="date" />
+          </>
+        )}
+        <ChoiceField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />
+        <AttendanceTimeFields form={form} day={day} />
+        <TextField
+          control={form.control}
+          name="note"
+          label="Note"
+          hint="Optional. Every guardian can read it."
+          multiline
+        />
+      </Card>
+      {entry && <LastChange entry={entry} />}
+      <TimezoneNote />
+      {day?.status && (
+        <Button
+          label="Remove record"
+          variant="danger"
+          requiresConnection
+          isLoading={deleteAttendance.isPending}
+          onPress={() => confirmRemoval(day.lesson_id)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function LastChange({ entry }: { entry: AttendanceHistoryEntry }) {
+  if (entry.changed_at === null) {
+    return null;
+  }
+  const author = entry.changed_by_name ? ` by ${entry.changed_by_name}` : "";
+  return (
+    <Text variant="caption" color="textSecondary" isCentered>
+      Recorded{author} on {formatDay(entry.changed_at)} at {formatTime(entry.changed_at)}
+    </Text>
+  );
+}

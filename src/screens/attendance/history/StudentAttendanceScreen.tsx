@@ -1,0 +1,81 @@
+import { useState } from "react";
+
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { MonthPicker } from "@/components/ui/MonthPicker";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/academyTime";
+import { useAttendanceHistoryQuery } from "@/hooks/attendance";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
+import { getMonth } from "@/utils/months";
+
+import { AttendanceDayRow } from "../AttendanceDayRow";
+import { AttendanceSkeleton } from "../AttendanceSkeleton";
+import { RateCard } from "../RateCard";
+
+export function StudentAttendanceScreen({
+  navigation,
+  route,
+}: StackScreenProps<"StudentAttendance">) {
+  const { studentId } = route.params;
+  const [month, setMonth] = useState(getMonth(useToday()));
+  const query = useAttendanceHistoryQuery(studentId, month);
+  const studentName = query.data?.student_name ?? "Student";
+  const classes = query.data?.classes ?? [];
+
+  function openForm(entry?: AttendanceHistoryEntry) {
+    navigation.navigate("AttendanceForm", { studentId, studentName, classes, entry });
+  }
+
+  return (
+    <Screen
+      overline={studentName}
+      title="Attendance"
+      toolbar={<MonthPicker month={month} onChange={setMonth} />}
+      footer={
+        classes.length > 0 && (
+          <Button label="Add a day" icon="plus" requiresConnection onPress={() => openForm()} />
+        )
+      }
+    >
+      <QueryBody
+        query={query}
+        errorTitle="We couldn’t load this attendance"
+        skeleton={<AttendanceSkeleton rateCardHeight={120} />}
+      >
+        {({ summary, entries }) =>
+          entries.length === 0 ? (
+            <EmptyState
+              icon="calendar-blank-outline"
+              title="No classes this month"
+              message="Each day of the student’s classes appears here while they are enrolled."
+            />
+          ) : (
+            <>
+              <RateCard summary={summary} />
+              <Text variant="caption" color="textSecondary" isCentered>
+                Tap a day to correct or excuse it.
+              </Text>
+              <ListCard>
+                {entries.map((entry) => (
+                  <AttendanceDayRow
+                    key={entry.day.lesson_id}
+                    day={entry.day}
+                    isReported={entry.reported_reason !== null}
+                    onPress={() => openForm(entry)}
+                  />
+                ))}
+              </ListCard>
+              <TimezoneNote />
+            </>
+          )
+        }
+      </QueryBody>
+    </Screen>
+  );
+}

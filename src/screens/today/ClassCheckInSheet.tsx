@@ -1,0 +1,144 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import type { Option } from "@/components/ui/Chip";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { OptionRow } from "@/components/ui/OptionRow";
+import { Row } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { type CheckInAction, useClassCheckIn } from "@/hooks/checkIns";
+import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
+import { formatTime } from "@/utils/dates";
+import { formatCount } from "@/utils/text";
+
+import { describeStudentStatus } from "./studentStatusText";
+
+const ACTION_OPTIONS: Option<CheckInAction>[] = [
+  { value: "arrival", label: "Arrived" },
+  { value: "departure", label: "Left" },
+];
+
+interface ClassCheckInSheetProps {
+  lesson: TodayLesson;
+  onClose: () => void;
+}
+
+export function ClassCheckInSheet({ lesson, onClose }: ClassCheckInSheetProps) {
+  const [action, setAction] = useState(() => suggestAction(lesson));
+  return (
+    <Sheet
+      overline={lesson.class_name}
+      title={action === "arrival" ? "Everyone arrived" : "Everyone left"}
+      onClose={onClose}
+    >
+      <FilterChips
+        aria-label="Action"
+        options={ACTION_OPTIONS}
+        value={action}
+        onChange={setAction}
+      />
+      <StudentChecklist key={action} lesson={lesson} action={action} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function StudentChecklist({
+  lesson,
+  action,
+  onClose,
+}: ClassCheckInSheetProps & { action: CheckInAction }) {
+  const checkIn = useClassCheckIn(onClose);
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const students = lesson.students.filter((student) => isCandidate(student, action));
+  const studentIds = students
+    .filter((student) => choices[student.id] ?? isSelectedByDefault(student, action))
+    .map((student) => student.id);
+
+  function renderSubmitButton(label: string, wereOnTime: boolean) {
+    return (
+      <Button
+        label={label}
+        variant={wereOnTime ? "primary" : "secondary"}
+        requiresConnection
+        disabled={studentIds.length === 0 || checkIn.isPending}
+        isLoading={checkIn.isPending && checkIn.variables.wereOnTime === wereOnTime}
+        style={styles.button}
+        onPress={() => checkIn.mutate({ action, lessonId: lesson.id, studentIds, wereOnTime })}
+      />
+    );
+  }
+
+  if (students.length === 0) {
+    return (
+      <Text color="textSecondary">
+        {action === "arrival" ? "Everyone is already checked in." : "Nobody is here to check out."}
+      </Text>
+    );
+  }
+  const studentCount = formatCount(studentIds.length, "student");
+  const verb = action === "arrival" ? "Check in" : "Check out";
+  return (
+    <>
+      {action === "arrival" && lesson.is_past_grace ? (
+        <>
+          <Text variant="bodyBold">
+            Class started at {formatTime(lesson.starts_at)}. Were they on time?
+          </Text>
+          <Row wraps>
+            {renderSubmitButton(`${studentIds.length} on time`, true)}
+            {renderSubmitButton(`${studentIds.length} late`, false)}
+          </Row>
+        </>
+      ) : (
+        <Row>{renderSubmitButton(`${verb} ${studentCount}`, true)}</Row>
+      )}
+      <Text variant="caption" color="textSecondary">
+        First untick anyone who {action === "arrival" ? "isn’t here" : "is staying"}.
+      </Text>
+      <ListCard>
+        {students.map((student) => {
+          const isSelected = studentIds.includes(student.id);
+          return (
+            <OptionRow
+              key={student.id}
+              role="checkbox"
+              label={student.name}
+              description={describeStudentStatus(student).text}
+              isSelected={isSelected}
+              disabled={!student.is_recording_allowed}
+              onPress={() => setChoices({ ...choices, [student.id]: !isSelected })}
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}
+
+function isCandidate(student: TodayStudent, action: CheckInAction): boolean {
+  const hasArrived = student.arrived_at !== null;
+  return action === "arrival" ? !hasArrived : hasArrived && student.left_at === null;
+}
+
+function isSelectedByDefault(student: TodayStudent, action: CheckInAction): boolean {
+  const isKnownAway =
+    student.status === "excused" ||
+    student.reported_reason !== null ||
+    student.is_missing_alert_sent;
+  return student.is_recording_allowed && (action === "departure" || !isKnownAway);
+}
+
+function suggestAction(lesson: TodayLesson): CheckInAction {
+  const isAnyoneExpected = lesson.students.some(
+    (student) => isCandidate(student, "arrival") && isSelectedByDefault(student, "arrival"),
+  );
+  const isDepartureLikely = lesson.is_past_midpoint || !isAnyoneExpected;
+  return lesson.counts.here > 0 && isDepartureLikely ? "departure" : "arrival";
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,101 @@
+import { memo } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useCheckIn } from "@/hooks/checkIns";
+import type { TodayStudent } from "@/services/generated/api.schemas";
+
+import { CheckInButtons } from "./CheckInButtons";
+import { ExcuseButton, MissingAlertButton } from "./FollowUpButton";
+import type { CardPosition } from "./listItems";
+import type { OpenSheet } from "./sheetState";
+import { StudentRowLayout } from "./StudentRowLayout";
+import { describeStudentStatus, hasOpenAbsenceReport } from "./studentStatusText";
+
+interface StudentRowProps extends CardPosition {
+  lessonId: string;
+  student: TodayStudent;
+  onOpenSheet: OpenSheet;
+}
+
+// A refetch keeps the identity of each unchanged student, so only changed rows render again.
+export const StudentRow = memo(function StudentRow({
+  lessonId,
+  student,
+  isFirst,
+  isLast,
+  onOpenSheet,
+}: StudentRowProps) {
+  const { submit, isArriving, isLeaving } = useCheckIn(lessonId, student);
+  const { text, tone } = describeStudentStatus(student);
+  const isPending = isArriving || isLeaving;
+  const statusTone = isPending ? undefined : tone;
+  return (
+    <StudentRowLayout
+      isFirst={isFirst}
+      isLast={isLast}
+      leading={isArriving ? <Avatar name={student.name} /> : renderLeading(lessonId, student)}
+      name={student.name}
+      buttons={
+        <CheckInButtons
+          studentName={student.name}
+          hasArrived={isArriving || student.arrived_at !== null}
+          isLate={student.status === "late" || student.is_missing}
+          hasLeft={student.left_at !== null || (isLeaving && student.arrived_at !== null)}
+          onPress={submit}
+        />
+      }
+      onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}
+    >
+      <Row>
+        <Text
+          variant={statusTone ? "captionBold" : "caption"}
+          color={statusTone ?? "textSecondary"}
+        >
+          {isPending ? "Saving…" : text}
+        </Text>
+        {student.is_missing_alert_sent && (
+          <Row role="img" aria-label="Guardians told">
+            <Icon name="bell-check" color="warning" size={16} />
+          </Row>
+        )}
+      </Row>
+      <StudentRemarks student={student} />
+    </StudentRowLayout>
+  );
+});
+
+function renderLeading(lessonId: string, student: TodayStudent) {
+  // The key discards a button's pending state when the list recycles the row.
+  if (student.is_missing && !student.is_missing_alert_sent) {
+    return <MissingAlertButton key={student.id} lessonId={lessonId} student={student} />;
+  }
+  if (hasOpenAbsenceReport(student)) {
+    return <ExcuseButton key={student.id} lessonId={lessonId} student={student} />;
+  }
+  return <Avatar name={student.name} />;
+}
+
+function StudentRemarks({ student }: { student: TodayStudent }) {
+  return (
+    <>
+      {student.is_makeup && (
+        <Text variant="captionBold" color="accent">
+          Make-up
+        </Text>
+      )}
+      {student.is_consent_missing && student.is_recording_allowed && (
+        <Text variant="captionBold" color="error">
+          Consent missing
+        </Text>
+      )}
+      {student.reported_reason !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          “{student.reported_reason}”
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Banner } from "@/components/ui/Banner";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useExcuseAbsence, useSendMissingAlert, useUndoCheckIn } from "@/hooks/checkIns";
+import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
+import { joinDetails } from "@/utils/text";
+
+import { describeStudentStatus } from "./studentStatusText";
+
+interface StudentSheetProps {
+  lesson: TodayLesson;
+  student: TodayStudent;
+  onClose: () => void;
+}
+
+export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
+  const navigation = useNavigation();
+  const undoCheckIn = useUndoCheckIn();
+  const sendAlert = useSendMissingAlert(lesson.id, student);
+  const excuseAbsence = useExcuseAbsence(lesson.id, student);
+  const action = student.left_at ? "departure" : "arrival";
+  const canExcuse = !student.arrived_at && student.status !== "excused";
+
+  function closeAndRun(callback: () => void) {
+    onClose();
+    callback();
+  }
+
+  function undoLastAction() {
+    undoCheckIn.mutate({ action, lessonId: lesson.id, studentIds: [student.id] });
+  }
+
+  function openScreen(name: "StudentAttendance" | "Student") {
+    closeAndRun(() => navigation.navigate(name, { studentId: student.id }));
+  }
+
+  return (
+    <Sheet
+      overline={joinDetails(lesson.class_name, describeStudentStatus(student).text)}
+      title={student.name}
+      onClose={onClose}
+    >
+      {student.reported_reason !== null && (
+        <Banner
+          tone="info"
+          icon="message-text-outline"
+          message={`A guardian reported an absence: ${student.reported_reason}`}
+        />
+      )}
+      {student.is_missing_alert_sent && (
+        <Banner tone="warning" icon="bell-check" message="The guardians have been told." />
+      )}
+      <ListCard>
+        {student.arrived_at && (
+          <ListRow
+            leading={<IconTile icon="undo" />}
+            title={`Undo ${action}`}
+            description="Guardians get a correction"
+            requiresConnection
+            onPress={() => closeAndRun(undoLastAction)}
+          />
+        )}
+        {student.is_missing && !student.is_missing_alert_sent && (
+          <ListRow
+            leading={<IconTile icon="bell-ring-outline" tone="warning" />}
+            title="Tell guardians"
+            description="Sends a “not here yet” alert"
+            requiresConnection
+            onPress={() => closeAndRun(sendAlert.mutate)}
+          />
+        )}
+        {canExcuse && student.is_recording_allowed && (
+          <ListRow
+            leading={<IconTile icon="calendar-check-outline" tone="info" />}
+            title="Excuse today"
+            description="Doesn’t lower the attendance rate"
+            requiresConnection
+            onPress={() => closeAndRun(excuseAbsence.mutate)}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="history" />}
+          title="Attendance history"
+          description="Correct today or any other day"
+          onPress={() => openScreen("StudentAttendance")}
+        />
+        <ListRow
+          leading={<IconTile icon="account-outline" />}
+          title="Student page"
+          description="Classes, guardians and consent"
+          onPress={() => openScreen("Student")}
+        />
+      </ListCard>
+    </Sheet>
+  );
+}

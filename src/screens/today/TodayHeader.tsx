@@ -1,0 +1,45 @@
+import { View } from "react-native";
+
+import { HeroStatTiles } from "@/components/dashboard/StatTiles";
+import { SearchInput } from "@/components/forms/SearchInput";
+import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { HeroHeader } from "@/components/layout/HeroHeader";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/academyTime";
+import type { Today } from "@/services/generated/api.schemas";
+import { parseAcademyTime } from "@/utils/dates";
+
+interface TodayHeaderProps {
+  today: Today | undefined;
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+}
+
+export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHeaderProps) {
+  const currentDate = useToday();
+  const counts = today?.counts;
+  return (
+    <HeroHeader>
+      <Row isSpread>
+        <View>
+          <Text variant="overline" color="onHeroAccent" maxFontSizeMultiplier={1.2}>
+            {parseAcademyTime(today?.date ?? currentDate).format("dddd D MMMM")}
+          </Text>
+          <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
+            Today
+          </Text>
+        </View>
+        <SettingsButton variant="hero" />
+      </Row>
+      <HeroStatTiles
+        stats={[
+          { label: "Here", value: `${counts?.here ?? "—"}`, icon: "check-circle" },
+          { label: "Late", value: `${counts?.late ?? "—"}`, icon: "clock-outline" },
+          { label: "Not here yet", value: `${counts?.missing ?? "—"}`, icon: "account-clock" },
+        ]}
+      />
+      <SearchInput label="Search a student" value={searchText} onChangeText={onSearchTextChange} />
+    </HeroHeader>
+  );
+}
