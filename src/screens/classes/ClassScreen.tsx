@@ -103,6 +103,7 @@ function EnrollmentList({ enrollments }: { enrollments: ClassEnrollment[] }) {
             leading={<Avatar name={student.name} />}
             title={student.name}
             description={`${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`}
+            onPress={() => navigation.navigate("Student", { studentId: student.id })}
           />
         ))}
       </ListCard>

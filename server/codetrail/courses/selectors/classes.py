@@ -10,6 +10,7 @@ from codetrail.accounts.models import Academy
 from codetrail.courses.cancellation import IS_LESSON_CANCELLED
 from codetrail.courses.models import CourseClass, Enrollment, Lesson
 from codetrail.students.models import Student
+from codetrail.students.name_search import normalize_name
 
 
 @dataclass(frozen=True)
@@ -39,7 +40,9 @@ def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
     return ClassDetail(
         course_class=course_class,
         next_lesson=upcoming_lessons.exclude(IS_LESSON_CANCELLED).order_by("date").first(),
-        enrollments=sorted(enrollments, key=lambda enrollment: enrollment.student.name.casefold()),
+        enrollments=sorted(
+            enrollments, key=lambda enrollment: normalize_name(enrollment.student.name)
+        ),
     )
 
 
@@ -47,7 +50,7 @@ def list_enrollable_students(*, course_class: CourseClass) -> list[Student]:
     enrolled_ids = course_class.enrollments.filter(active=True).values("student_id")
     students = Student.objects.filter(academy_id=course_class.academy_id, archived=False)
     return sorted(
-        students.exclude(id__in=enrolled_ids), key=lambda student: student.name.casefold()
+        students.exclude(id__in=enrolled_ids), key=lambda student: normalize_name(student.name)
     )
 
 

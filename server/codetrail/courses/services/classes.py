@@ -8,6 +8,7 @@ from codetrail.accounts.models import Academy, User
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
 from codetrail.courses.errors import ArchivedClassError, ArchivedCourseError
+from codetrail.courses.events import emit_enrollments_changed
 from codetrail.courses.models import Course, CourseClass
 from codetrail.courses.selectors.classes import lock_class
 from codetrail.courses.services.courses import lock_course
@@ -53,6 +54,7 @@ def update_class(*, class_id: UUID, **values: Unpack[ClassValues]) -> CourseClas
     course_class.end_time = values["end_time"]
     course_class.save()
     reschedule_lessons(course_class=course_class)
+    emit_enrollments_changed(enrollments=course_class.enrollments.all())
     return course_class
 
 

@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.courses.errors import CourseInUseError
+from codetrail.courses.events import emit_course_changed
 from codetrail.courses.models import Course
 
 
@@ -26,6 +27,7 @@ def update_course(*, course_id: UUID, title: str, track: str, ordered: bool) -> 
     course.track = track
     course.ordered = ordered
     course.save()
+    emit_course_changed(course=course)
     return course
 
 

@@ -8,6 +8,7 @@ from django.utils import timezone
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.errors import ArchivedClassError, ClassSizeLimitError
+from codetrail.courses.events import emit_enrollments_changed
 from codetrail.courses.models import CourseClass, Enrollment, Lesson
 from codetrail.courses.selectors.classes import lock_class
 from codetrail.students.models import Student
@@ -23,17 +24,20 @@ def enroll_students(
         raise ArchivedClassError
     _lock_unarchived_students(academy_id=course_class.academy_id, student_ids=student_ids)
     today = course_class.academy.get_today()
+    started_at = started_at or today
     enrollments = course_class.enrollments.filter(student_id__in=student_ids)
-    enrollments.filter(ended_at=today).update(ended_at=None)
+    if started_at <= today:
+        enrollments.filter(ended_at=today).update(ended_at=None)
 
     enrolled_ids = enrollments.filter(active=True).values_list("student_id", flat=True)
     _create_enrollments(
         course_class=course_class,
         student_ids=set(student_ids) - set(enrolled_ids),
-        started_at=started_at or today,
+        started_at=started_at,
     )
     if course_class.enrollments.filter(active=True).count() > MAX_STUDENTS_PER_CLASS:
         raise ClassSizeLimitError
+    emit_enrollments_changed(enrollments=enrollments)
     return enrollments.filter(active=True)
 
 
@@ -43,6 +47,7 @@ def end_enrollments(*, enrollments: QuerySet[Enrollment], today: date) -> None:
 
     The end date is `today`, or yesterday if today's lesson would still mark the student absent.
     """
+    emit_enrollments_changed(enrollments=enrollments)
     active_enrollments = enrollments.filter(active=True)
     pending_lessons = Lesson.objects.filter(
         course_class=OuterRef("course_class"), date=today, ends_at__gt=timezone.now()

@@ -7,6 +7,7 @@ from django.shortcuts import get_object_or_404
 
 from codetrail.core.errors import ConflictError
 from codetrail.courses.errors import StaleUnitOrderError, UnitLimitError
+from codetrail.courses.events import emit_course_changed
 from codetrail.courses.limits import MAX_UNITS_PER_COURSE
 from codetrail.courses.models import Course, Unit
 from codetrail.courses.services.courses import lock_course
@@ -33,6 +34,7 @@ def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
         Unit.objects.bulk_create(new_rows)
     except IntegrityError as error:
         raise ConflictError from error
+    emit_course_changed(course=course)
     return course
 
 
@@ -41,6 +43,7 @@ def update_unit(*, unit_id: UUID, title: str, material_url: str | None) -> Unit:
     unit.title = title
     unit.material_url = material_url
     unit.save(update_fields=["title", "material_url"])
+    emit_course_changed(course=unit.course)
     return unit
 
 
@@ -52,6 +55,7 @@ def reorder_units(*, course_id: UUID, unit_ids: list[UUID]) -> Course:
     if sorted(unit_ids) != sorted(units_by_id):
         raise StaleUnitOrderError
     _renumber_units(units_by_id[unit_id] for unit_id in unit_ids)
+    emit_course_changed(course=course)
     return course
 
 
@@ -60,6 +64,7 @@ def archive_unit(*, unit_id: UUID) -> None:
     course = _lock_course_of_unit(unit_id=unit_id)
     course.units.filter(id=unit_id).update(archived=True)
     _renumber_units(course.units.filter(archived=False))
+    emit_course_changed(course=course)
 
 
 @transaction.atomic
@@ -74,6 +79,7 @@ def restore_unit(*, unit_id: UUID) -> None:
     unit.save(update_fields=["archived"])
     units.insert(unit.seq - 1, unit)
     _renumber_units(units)
+    emit_course_changed(course=course)
 
 
 def _lock_course_of_unit(*, unit_id: UUID) -> Course:

@@ -1,0 +1,26 @@
+from codetrail.accounts.services.staff_invitations import invite_staff_member
+from tests.permissions.route_case import (
+    ALL_ADMINS,
+    SIGNED_IN_CALLERS,
+    Caller,
+    RouteCase,
+    RouteInput,
+)
+
+INVITATION = {"email": "priya@example.com", "display_name": "Priya Nair", "role": "teacher"}
+
+
+def build_invitation_input(tenant):
+    invitation = invite_staff_member(inviter=tenant.admin, **INVITATION)
+    return RouteInput({"invitation_id": invitation.id})
+
+
+ROUTE_CASES = [
+    RouteCase("GET /staff", ALL_ADMINS),
+    RouteCase("POST /staff-invitations", ALL_ADMINS, lambda tenant: RouteInput(data=INVITATION)),
+    RouteCase("DELETE /staff-invitations/{invitation_id}", {Caller.ADMIN}, build_invitation_input),
+    RouteCase("GET /me/staff-invitations", SIGNED_IN_CALLERS),
+    # No caller of the matrix owns the invited address.
+    RouteCase("POST /me/staff-invitations/{invitation_id}/accept", set(), build_invitation_input),
+    RouteCase("POST /me/staff-invitations/{invitation_id}/decline", set(), build_invitation_input),
+]

@@ -1,0 +1,70 @@
+from codetrail.courses.tests.factories import CourseFactory
+from codetrail.courses.tests.request_bodies import (
+    ACADEMY_SETTINGS,
+    build_class_body,
+    build_course_body,
+    build_unit_body,
+)
+from tests.permissions.route_case import (
+    ALL_ADMINS,
+    ALL_STAFF,
+    OWN_STAFF,
+    Caller,
+    RouteCase,
+    RouteInput,
+)
+
+OWN_ADMIN = {Caller.ADMIN}
+
+
+def build_new_course_input(tenant):
+    return RouteInput(data=build_course_body())
+
+
+def build_unit_input(tenant):
+    return RouteInput(data=build_unit_body())
+
+
+def build_unit_list_input(tenant):
+    return RouteInput(data={"units": [build_unit_body()]})
+
+
+def build_unit_order_input(tenant):
+    return RouteInput(data={"unit_ids": [tenant.unit.id]})
+
+
+def build_class_input(tenant):
+    return RouteInput(data=build_class_body(tenant.course, tenant.teacher))
+
+
+def build_enrollment_input(tenant):
+    return RouteInput(data={"student_ids": [tenant.student.id]})
+
+
+ROUTE_CASES = [
+    RouteCase("PUT /academy", ALL_ADMINS, lambda tenant: RouteInput(data=ACADEMY_SETTINGS)),
+    RouteCase("GET /courses", ALL_STAFF),
+    RouteCase("POST /courses", ALL_ADMINS, build_new_course_input),
+    RouteCase("GET /courses/{course_id}", OWN_STAFF),
+    RouteCase("PUT /courses/{course_id}", OWN_ADMIN, build_new_course_input),
+    RouteCase(
+        "PUT /courses/{course_id}/archive",
+        OWN_ADMIN,
+        lambda tenant: RouteInput({"course_id": CourseFactory(academy=tenant.academy).id}),
+    ),
+    RouteCase("DELETE /courses/{course_id}/archive", OWN_ADMIN),
+    RouteCase("POST /courses/{course_id}/units", OWN_ADMIN, build_unit_list_input),
+    RouteCase("PUT /courses/{course_id}/unit-order", OWN_ADMIN, build_unit_order_input),
+    RouteCase("PUT /units/{unit_id}", OWN_ADMIN, build_unit_input),
+    RouteCase("PUT /units/{unit_id}/archive", OWN_ADMIN),
+    RouteCase("DELETE /units/{unit_id}/archive", OWN_ADMIN),
+    RouteCase("GET /classes", ALL_STAFF),
+    RouteCase("POST /classes", OWN_ADMIN, build_class_input),
+    RouteCase("GET /classes/{class_id}", OWN_ADMIN),
+    RouteCase("PUT /classes/{class_id}", OWN_ADMIN, build_class_input),
+    RouteCase("PUT /classes/{class_id}/archive", OWN_ADMIN),
+    RouteCase("DELETE /classes/{class_id}/archive", OWN_ADMIN),
+    RouteCase("GET /classes/{class_id}/enrollable-students", OWN_ADMIN),
+    RouteCase("POST /classes/{class_id}/enrollments", OWN_ADMIN, build_enrollment_input),
+    RouteCase("POST /enrollments/{enrollment_id}/end", OWN_ADMIN),
+]
