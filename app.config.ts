@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/branding/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // The host must equal the server's PASSKEY_DOMAIN.
+    associatedDomains: [`webcredentials:${new URL(apiUrl).hostname}`],
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,

@@ -210,6 +210,44 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /auth/passkey/options:
+    post:
+      operationId: create_passkey_sign_in_options
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeySignInOptions'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/passkey/verify:
+    post:
+      operationId: verify_passkey
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyAssertion'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /auth/session:
     delete:
       operationId: delete_session
@@ -1273,6 +1311,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/passkeys:
+    get:
+      operationId: list_passkeys
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: register_passkey
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/passkeys/{passkey_id}:
+    delete:
+      operationId: delete_passkey
+      parameters:
+      - in: path
+        name: passkey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/passkeys/offer:
+    post:
+      operationId: claim_passkey_offer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOffer'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/passkeys/options:
+    post:
+      operationId: create_passkey_registration_options
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyRegistrationOptions'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2801,6 +2929,22 @@ components:
       required:
       - student_ids
       - were_on_time
+    AssertionResponse:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+        authenticatorData:
+          type: string
+        signature:
+          type: string
+        userHandle:
+          type: string
+          nullable: true
+      required:
+      - authenticatorData
+      - clientDataJSON
+      - signature
     AttendanceClass:
       type: object
       properties:
@@ -3048,6 +3192,16 @@ components:
       required:
       - absence_streak
       - low_score
+    AttestationResponse:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+        attestationObject:
+          type: string
+      required:
+      - attestationObject
+      - clientDataJSON
     CheckInInput:
       type: object
       properties:
@@ -4661,6 +4815,204 @@ components:
       - guardian_name
       - signed_on
       - student_id
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        last_used_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - created_at
+      - id
+      - last_used_at
+      - name
+    PasskeyAlgorithm:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          x-spec-enum-id: 027fd6adb4f51752
+        alg:
+          type: integer
+      required:
+      - alg
+      - type
+    PasskeyAssertion:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          x-spec-enum-id: 027fd6adb4f51752
+        id:
+          type: string
+        rawId:
+          type: string
+        response:
+          $ref: '#/components/schemas/AssertionResponse'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    PasskeyAttestation:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          x-spec-enum-id: 027fd6adb4f51752
+        id:
+          type: string
+        rawId:
+          type: string
+        response:
+          $ref: '#/components/schemas/AttestationResponse'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    PasskeyDescriptor:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          x-spec-enum-id: 027fd6adb4f51752
+        id:
+          type: string
+      required:
+      - id
+      - type
+    PasskeyInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        credential:
+          $ref: '#/components/schemas/PasskeyAttestation'
+      required:
+      - credential
+      - name
+    PasskeyOffer:
+      type: object
+      properties:
+        should_offer:
+          type: boolean
+      required:
+      - should_offer
+    PasskeyRegistrationOptions:
+      type: object
+      properties:
+        challenge:
+          type: string
+        timeout:
+          type: integer
+        rp:
+          $ref: '#/components/schemas/PasskeyRelyingParty'
+        user:
+          $ref: '#/components/schemas/PasskeyUser'
+        pubKeyCredParams:
+          type: array
+          items:
+            $ref: '#/components/schemas/PasskeyAlgorithm'
+        excludeCredentials:
+          type: array
+          items:
+            $ref: '#/components/schemas/PasskeyDescriptor'
+        authenticatorSelection:
+          $ref: '#/components/schemas/PasskeySelection'
+        attestation:
+          enum:
+          - none
+          type: string
+          x-spec-enum-id: d2e3280f820f9fdf
+      required:
+      - attestation
+      - authenticatorSelection
+      - challenge
+      - excludeCredentials
+      - pubKeyCredParams
+      - rp
+      - timeout
+      - user
+    PasskeyRelyingParty:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    PasskeySelection:
+      type: object
+      properties:
+        residentKey:
+          enum:
+          - required
+          type: string
+          x-spec-enum-id: 41fd367203623dbd
+        requireResidentKey:
+          type: boolean
+        userVerification:
+          enum:
+          - required
+          type: string
+          x-spec-enum-id: 41fd367203623dbd
+      required:
+      - requireResidentKey
+      - residentKey
+      - userVerification
+    PasskeySignInOptions:
+      type: object
+      properties:
+        challenge:
+          type: string
+        timeout:
+          type: integer
+        rpId:
+          type: string
+        userVerification:
+          enum:
+          - required
+          type: string
+          x-spec-enum-id: 41fd367203623dbd
+      required:
+      - challenge
+      - rpId
+      - timeout
+      - userVerification
+    PasskeyUser:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - name
     ProblemGrade:
       type: object
       properties:

@@ -10,8 +10,10 @@ import { viewer } from "@/adapters/viewer";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserFilePicker } from "./browserFilePicker";
+import { browserPasskeyAuthenticator } from "./browserPasskeyAuthenticator";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
+import { expoGoPasskeyAuthenticator } from "./expoGoPasskeyAuthenticator";
 
 const isBrowser = Platform.OS === "web";
 
@@ -20,6 +22,7 @@ export const devAdapters: Adapters = {
   cipher,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   filePicker: isBrowser ? browserFilePicker : filePicker,
+  passkeyAuthenticator: isBrowser ? browserPasskeyAuthenticator : expoGoPasskeyAuthenticator,
   secureStorage: isBrowser ? browserStorage : secureStorage,
   sharing: isBrowser ? browserSharing : sharing,
   viewer,

@@ -43,6 +43,10 @@ celery_app.conf.beat_schedule = {
         "schedule": crontab(),
         "options": {"expires": 60},
     },
+    "delete-expired-passkey-challenges": {
+        "task": "codetrail.passkeys.tasks.delete_expired_challenges",
+        "schedule": crontab(minute="5"),
+    },
     "delete-expired-credentials": {
         "task": "codetrail.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute="5"),

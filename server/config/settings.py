@@ -115,6 +115,17 @@ PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="")
 # The bundle identifier and package name in app.config.ts.
 APPLICATION_ID = "app.codetrail.mobile"
 
+# Passkeys
+
+# The host of the app's API_URL. Changing it invalidates every passkey.
+PASSKEY_DOMAIN: str = env.str("PASSKEY_DOMAIN")
+PASSKEY_WEB_ORIGINS = [f"https://{PASSKEY_DOMAIN}"]
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERTIFICATE_FINGERPRINTS = [
+    bytes.fromhex(fingerprint.replace(":", ""))
+    for fingerprint in env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+]
+
 # API
 
 REST_FRAMEWORK = {

@@ -15,6 +15,7 @@ DEFAULT_ENVIRONMENT = {
     "OPERATOR_NAME": "Example Learning Ltd.",
     "OPERATOR_EMAIL": "privacy@example.com",
     "EMAIL_URL": "smtp://127.0.0.1:25",
+    "PASSKEY_DOMAIN": "localhost",
     "DEFAULT_FROM_EMAIL": "Codetrail <no-reply@example.com>",
 }
 
@@ -30,6 +31,12 @@ ROOT_URLCONF = "dev.urls"
 SECURE_SSL_REDIRECT = False
 # The browser preview runs on another port of this machine.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+# Expo serves the preview on 8081, or on 8082 if that is in use.
+preview_ports = [8081, 8082, env.int("E2E_PORT", default=8100) + 1]
+PASSKEY_WEB_ORIGINS = [
+    *PASSKEY_WEB_ORIGINS,
+    *(f"http://localhost:{port}" for port in preview_ports),
+]
 
 EMAIL_BACKEND = "dev.fake_email_backend.FakeEmailBackend"
 PUSH_GATEWAY = "dev.fake_push_gateway.FakePushGateway"

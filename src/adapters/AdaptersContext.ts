@@ -3,6 +3,7 @@ import { type ComponentType, createContext, use } from "react";
 import type { Cipher } from "./cipher";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { FilePicker } from "./filePicker";
+import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
 import type { SecureStorage } from "./secureStorage";
 import type { Sharing } from "./sharing";
 import type { Viewer } from "./viewer";
@@ -12,6 +13,7 @@ export interface Adapters {
   cipher: Cipher;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
+  passkeyAuthenticator: PasskeyAuthenticator;
   secureStorage: SecureStorage;
   sharing: Sharing;
   viewer: Viewer;

@@ -3,7 +3,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import * as api from "@/services/generated/api";
 import type { EmailCodeVerification } from "@/services/generated/api.schemas";
+import { claimPasskeyOffer } from "@/services/passkeys";
 import { signOut, startSession } from "@/services/session";
+import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { useActionMutation } from "./mutations";
@@ -20,6 +22,8 @@ export function useEmailCodeSignIn(): (verification: EmailCodeVerification) => P
   const adapters = useAdapters();
   return async (verification) => {
     const { token } = await api.verifyEmailCode(verification);
+    const isPasskeyOfferOpen = await claimPasskeyOffer(token, adapters.passkeyAuthenticator);
+    useSessionStore.setState({ isPasskeyOfferOpen });
     await startSession(token, adapters);
   };
 }

@@ -3,7 +3,9 @@ import { Portal } from "react-native-paper";
 import { AccountContext, useAccount, useAccountQuery } from "@/hooks/account";
 import { useRealtimeConnection } from "@/hooks/realtime";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
+import { PasskeyOfferScreen } from "@/screens/passkeys/PasskeyOfferScreen";
 import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
+import { useSessionStore } from "@/state/sessionStore";
 
 import { academyRoutes } from "./routes/academy";
 import { accountRoutes } from "./routes/account";
@@ -23,6 +25,10 @@ import { ParentTabs, StaffTabs } from "./tabs";
 
 export function SignedInNavigator() {
   const { data: account, error, refetch } = useAccountQuery();
+  const isPasskeyOfferOpen = useSessionStore((state) => state.isPasskeyOfferOpen);
+  if (isPasskeyOfferOpen) {
+    return <PasskeyOfferScreen />;
+  }
   if (account === undefined) {
     return <AccountLoadingScreen error={error} onRetry={() => void refetch()} />;
   }

@@ -57,7 +57,7 @@ export async function signOut(adapters: SessionAdapters): Promise<void> {
 
 /** Removes the session and all of its data from the phone. */
 export async function endSession({ secureStorage, sharing }: SessionAdapters): Promise<void> {
-  useSessionStore.setState({ token: null, selectedChildId: null });
+  useSessionStore.setState({ token: null, isPasskeyOfferOpen: false, selectedChildId: null });
   hideSnackbar();
   closeConfirmation();
   queryClient.clear();

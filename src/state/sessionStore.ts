@@ -5,6 +5,7 @@ interface SessionState {
   token: string | null;
   /** True after a sign-in, and false if the session was restored from storage. */
   isNewSession: boolean;
+  isPasskeyOfferOpen: boolean;
   selectedChildId: string | null;
 }
 
@@ -12,9 +13,14 @@ export const useSessionStore = create<SessionState>(() => ({
   isRestored: false,
   token: null,
   isNewSession: false,
+  isPasskeyOfferOpen: false,
   selectedChildId: null,
 }));
 
 export function selectChild(childId: string): void {
   useSessionStore.setState({ selectedChildId: childId });
+}
+
+export function closePasskeyOffer(): void {
+  useSessionStore.setState({ isPasskeyOfferOpen: false });
 }

@@ -35,6 +35,12 @@ export function createFakeAdapters(): Adapters {
     cipher: fakeCipher,
     DateTimePicker: FakeDateTimePicker,
     filePicker: { pickDocuments: jest.fn(async () => []), pickPhotos: jest.fn(async () => []) },
+    passkeyAuthenticator: {
+      deviceName: "iPhone",
+      isAvailable: jest.fn(async () => false),
+      createCredential: jest.fn(async () => null),
+      getCredential: jest.fn(async () => null),
+    },
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
     viewer: { openUrl: jest.fn(async () => undefined) },

@@ -1,3 +1,9 @@
-export type PasskeysRoutes = Record<never, never>;
+import { PasskeysScreen } from "@/screens/passkeys/PasskeysScreen";
 
-export const passkeysRoutes = <></>;
+import { Stack } from "../stack";
+
+export type PasskeysRoutes = {
+  Passkeys: undefined;
+};
+
+export const passkeysRoutes = <Stack.Screen name="Passkeys" component={PasskeysScreen} />;

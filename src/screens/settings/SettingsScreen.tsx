@@ -6,6 +6,7 @@ import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SignOutButton } from "@/components/ui/SignOutButton";
 import { Text } from "@/components/ui/Text";
@@ -32,6 +33,14 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           />
         </ListCard>
         {account.role === "parent" && <ChildrenSection />}
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="fingerprint" />}
+            title="Passkeys"
+            description="Sign in without a code"
+            onPress={() => navigation.navigate("Passkeys")}
+          />
+        </ListCard>
         <SignOutButton />
         <Text variant="caption" color="textSecondary" isCentered>
           Codetrail {Constants.expoConfig?.version}

@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/Text";
 import { useApiForm } from "@/hooks/forms";
 import { requestEmailCode } from "@/hooks/session";
 import type { StackScreenProps } from "@/navigation/stack";
+import { PasskeySignInButton } from "@/screens/passkeys/PasskeySignInButton";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
@@ -77,6 +78,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           onSubmitEditing={form.submit}
         />
         <SubmitButton form={form} label="E-mail me a code" requiresConnection={false} />
+        <PasskeySignInButton />
         <Text variant="caption" color="textSecondary" isCentered>
           New here? Start with your e-mail. Next you can enter an invite code or set up your
           academy.

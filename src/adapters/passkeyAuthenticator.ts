@@ -1,0 +1,34 @@
+import Constants from "expo-constants";
+import { create, get, isSupported } from "react-native-passkeys";
+
+import type {
+  PasskeyAssertion,
+  PasskeyAttestation,
+  PasskeyRegistrationOptions,
+  PasskeySignInOptions,
+} from "@/services/generated/api.schemas";
+
+// The native modules reject with "User cancelled …" on iOS and "UserCancelled" on Android.
+const CANCELLATION_MESSAGE = /user ?cancelled/i;
+
+/** The system's passkey dialogs. A credential is null if the user cancels. */
+export interface PasskeyAuthenticator {
+  deviceName: string;
+  isAvailable: () => Promise<boolean>;
+  createCredential: (options: PasskeyRegistrationOptions) => Promise<PasskeyAttestation | null>;
+  getCredential: (options: PasskeySignInOptions) => Promise<PasskeyAssertion | null>;
+}
+
+export const passkeyAuthenticator: PasskeyAuthenticator = {
+  deviceName: Constants.deviceName || "Phone",
+  isAvailable: async () => isSupported(),
+  createCredential: (options) => create(options).catch(ignoreCancellation),
+  getCredential: (options) => get(options).catch(ignoreCancellation),
+};
+
+function ignoreCancellation(error: unknown): null {
+  if (CANCELLATION_MESSAGE.test(String(error))) {
+    return null;
+  }
+  throw error;
+}

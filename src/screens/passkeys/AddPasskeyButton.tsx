@@ -1,0 +1,15 @@
+import { Button } from "@/components/ui/Button";
+import { useAddPasskey } from "@/hooks/passkeys";
+
+export function AddPasskeyButton() {
+  const addPasskey = useAddPasskey();
+  return (
+    <Button
+      label="Add a passkey"
+      icon="fingerprint"
+      requiresConnection
+      isLoading={addPasskey.isPending}
+      onPress={() => addPasskey.mutate()}
+    />
+  );
+}

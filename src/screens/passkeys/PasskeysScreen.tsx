@@ -1,0 +1,70 @@
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ListSkeleton } from "@/components/states/Skeleton";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useDeletePasskey, usePasskeysQuery } from "@/hooks/passkeys";
+import type { Passkey } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { formatFullDate } from "@/utils/dates";
+
+import { AddPasskeyButton } from "./AddPasskeyButton";
+
+export function PasskeysScreen() {
+  const query = usePasskeysQuery();
+  return (
+    <Screen overline="Settings" title="Passkeys" footer={<AddPasskeyButton />}>
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load your passkeys"
+        skeleton={<ListSkeleton rowCount={2} />}
+        items={query.data}
+        layout="rows"
+        renderItem={(passkey) => <PasskeyRow passkey={passkey} />}
+        emptyState={
+          <EmptyState
+            icon="fingerprint"
+            title="No passkeys yet"
+            message="Add one to sign in with your face, fingerprint or screen lock instead of an e-mail code."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function PasskeyRow({ passkey }: { passkey: Passkey }) {
+  const deletePasskey = useDeletePasskey();
+  const lastUse = passkey.last_used_at
+    ? `Last used ${formatFullDate(passkey.last_used_at)}`
+    : "Not used yet";
+
+  function confirmRemoval() {
+    requestConfirmation({
+      title: "Remove this passkey?",
+      message: "It stops working for Codetrail. You can still sign in with an e-mail code.",
+      confirmLabel: "Remove",
+      isDestructive: true,
+      onConfirm: () => deletePasskey.mutate(passkey.id),
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="key-variant" />}
+      title={passkey.name}
+      description={`Added ${formatFullDate(passkey.created_at)}\n${lastUse}`}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          aria-label={`Remove ${passkey.name}`}
+          requiresConnection
+          disabled={deletePasskey.isPending}
+          onPress={confirmRemoval}
+        />
+      }
+    />
+  );
+}
