@@ -76,4 +76,4 @@ export const darkColors: Colors = {
   infoFill: "#12304F",
 };
 
-export const avatarColors = ["#F7A6C1", "#7DB7FF", "#70D6A3", "#F0C75E", "#C4B5FD", "#FDBA8C"];
+export const avatarColors = ["#70D6A3", "#7DB7FF", "#F0C75E", "#F7A6C1", "#C4B5FD", "#FDBA8C"];

@@ -63,6 +63,11 @@ export function HeroStatTiles({ stats }: { stats: (Stat & { icon: IconName })[] 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: { flexGrow: 1, minWidth: "28%", padding: 10, borderWidth: 1, borderRadius: radii.tile },
-  cardTile: { alignItems: "center", boxShadow: shadows.card },
+  cardTile: {
+    minWidth: "30%",
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    boxShadow: shadows.card,
+  },
   valueRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

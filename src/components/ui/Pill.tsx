@@ -9,14 +9,15 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  numberOfLines?: number;
 }
 
-export function Pill({ label, tone = "accent", icon }: PillProps) {
+export function Pill({ label, tone = "accent", icon, numberOfLines }: PillProps) {
   const colors = useColors();
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Fill`] }]}>
       {icon && <Icon name={icon} color={tone} size={14} />}
-      <Text variant="small" color={tone}>
+      <Text variant="small" color={tone} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </View>

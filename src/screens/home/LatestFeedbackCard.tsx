@@ -41,8 +41,12 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
         <Text numberOfLines={4}>{comment}</Text>
         {Boolean(strengths || improvements) && (
           <Row wraps>
-            {strengths !== "" && <Pill icon="thumb-up" tone="success" label={strengths} />}
-            {improvements !== "" && <Pill icon="trending-up" tone="warning" label={improvements} />}
+            {strengths !== "" && (
+              <Pill icon="thumb-up" tone="success" label={strengths} numberOfLines={1} />
+            )}
+            {improvements !== "" && (
+              <Pill icon="trending-up" tone="warning" label={improvements} numberOfLines={1} />
+            )}
           </Row>
         )}
       </Card>
@@ -50,14 +54,14 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
   );
 }
 
-/** Returns "Today", a weekday within the last week, or else a date such as "3 June". */
+/** Returns "Today", a weekday within the last week, or else a date such as "3 Jun". */
 function formatPastDay(date: string, today: string): string {
   if (date === today) {
     return "Today";
   }
   const day = parseAcademyTime(date);
   const isWithinWeek = parseAcademyTime(today).diff(day, "day") < DAYS_PER_WEEK;
-  return day.format(isWithinWeek ? "dddd" : "D MMMM");
+  return day.format(isWithinWeek ? "ddd" : "D MMM");
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ export function RecordsCard({ studentId }: { studentId: string }) {
       <ListRow
         leading={<IconTile icon="chart-box-outline" />}
         title="Progress"
-        description="Results and feedback, as parents see them"
+        description="What parents see"
         onPress={() => navigation.navigate("StudentProgress", { studentId })}
       />
     </ListCard>

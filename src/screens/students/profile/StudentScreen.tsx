@@ -7,6 +7,7 @@ import { useStudentProfileQuery } from "@/hooks/students";
 import type { StackScreenProps } from "@/navigation/stack";
 
 import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
+import { AttentionCard } from "./AttentionCard";
 import { ClassesSection } from "./ClassesSection";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
@@ -43,6 +44,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             {!profile.student.archived && profile.is_consent_missing && (
               <MissingConsentCard profile={profile} />
             )}
+            <AttentionCard studentId={profile.student.id} attention={profile.attention} />
             <RecordsCard studentId={profile.student.id} />
             <ClassesSection profile={profile} />
             <GuardiansSection profile={profile} />
