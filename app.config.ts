@@ -5,6 +5,7 @@ import { version } from "./package.json";
 const APPLICATION_ID = "app.codetrail.mobile";
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
+const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
 
 // The default is a reserved domain, so the app bundles without configuration but reaches no host.
 const apiUrl = process.env.API_URL ?? "https://api.codetrail.example";
@@ -28,6 +29,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Android issues a push token only to an app that is built with this file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/branding/adaptive-icon.png",
       monochromeImage: "./assets/branding/adaptive-icon.png",
@@ -37,12 +40,25 @@ const config: ExpoConfig = {
   plugins: [
     "@react-native-community/datetimepicker",
     [
+      "expo-calendar",
+      {
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: CALENDAR_PERMISSION,
+        calendarPermission: CALENDAR_PERMISSION,
+        remindersPermission: false,
+      },
+    ],
+    [
       "expo-image-picker",
       {
         photosPermission: "Codetrail uses the photos that you choose to attach to a notice.",
         cameraPermission: false,
         microphonePermission: false,
       },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/branding/notification-icon.png", color: NAVY, defaultChannel: "alerts" },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1422,6 +1422,17 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: unregister_push_device
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me/staff-invitations:
     get:
       operationId: list_received_invitations
@@ -1494,10 +1505,10 @@ paths:
           enum:
           - upcoming
           - requested
-          - confirmed
+          - open
           - past
           type: string
-          x-spec-enum-id: 2ab2503b91d08665
+          x-spec-enum-id: 22aa17257084cdf2
           default: upcoming
           minLength: 1
       tags:
@@ -2865,6 +2876,10 @@ components:
           type: integer
         staff_count:
           type: integer
+        open_slot_count:
+          type: integer
+        meeting_request_count:
+          type: integer
         setup:
           allOf:
           - $ref: '#/components/schemas/SetupProgress'
@@ -2879,6 +2894,8 @@ components:
       - class_count
       - course_count
       - cutoff
+      - meeting_request_count
+      - open_slot_count
       - setup
       - staff_count
     AffectedGuardianLink:
@@ -5747,10 +5764,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TodayLesson'
+        meeting_request_count:
+          type: integer
       required:
       - counts
       - date
       - lessons
+      - meeting_request_count
     TodayCounts:
       type: object
       properties:

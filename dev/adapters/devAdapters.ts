@@ -1,4 +1,5 @@
-import { Platform } from "react-native";
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { Platform, TextInput } from "react-native";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { cipher } from "@/adapters/cipher";
@@ -14,16 +15,21 @@ import { browserPasskeyAuthenticator } from "./browserPasskeyAuthenticator";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
 import { expoGoPasskeyAuthenticator } from "./expoGoPasskeyAuthenticator";
+import { fakeCalendar } from "./fakeCalendar";
+import { fakePush } from "./fakePush";
 
 const isBrowser = Platform.OS === "web";
 
 /** The phone's adapters, with a substitute for each that a browser or Expo Go cannot run. */
 export const devAdapters: Adapters = {
+  calendar: fakeCalendar,
   cipher,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   filePicker: isBrowser ? browserFilePicker : filePicker,
   passkeyAuthenticator: isBrowser ? browserPasskeyAuthenticator : expoGoPasskeyAuthenticator,
+  push: fakePush,
   secureStorage: isBrowser ? browserStorage : secureStorage,
   sharing: isBrowser ? browserSharing : sharing,
+  SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
   viewer,
 };

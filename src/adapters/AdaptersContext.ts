@@ -1,21 +1,28 @@
 import { type ComponentType, createContext, use } from "react";
+import type { TextInputProps } from "react-native";
 
+import type { DeviceCalendar } from "./calendar";
 import type { Cipher } from "./cipher";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { FilePicker } from "./filePicker";
 import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
+import type { Push } from "./push";
 import type { SecureStorage } from "./secureStorage";
 import type { Sharing } from "./sharing";
 import type { Viewer } from "./viewer";
 
 /** The device features that the entry point passes to `<App>`. */
 export interface Adapters {
+  calendar: DeviceCalendar;
   cipher: Cipher;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   passkeyAuthenticator: PasskeyAuthenticator;
+  push: Push;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  /** A text input that moves its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
   viewer: Viewer;
 }
 

@@ -1,18 +1,25 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+
 import type { Adapters } from "./AdaptersContext";
+import { calendar } from "./calendar";
 import { cipher } from "./cipher";
 import { DateTimePicker } from "./DateTimePicker";
 import { filePicker } from "./filePicker";
 import { passkeyAuthenticator } from "./passkeyAuthenticator";
+import { push } from "./push";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 import { viewer } from "./viewer";
 
 export const phoneAdapters: Adapters = {
+  calendar,
   cipher,
   DateTimePicker,
   filePicker,
   passkeyAuthenticator,
+  push,
   secureStorage,
   sharing,
+  SheetTextInput: BottomSheetTextInput,
   viewer,
 };

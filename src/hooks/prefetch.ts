@@ -7,6 +7,7 @@ import { useAccount } from "./account";
 import { getAttendanceQueryOptions } from "./attendance";
 import { getFeedbackQueryOptions } from "./feedback";
 import { getHomeQueryOptions } from "./home";
+import { getMeetingsQueryOptions } from "./meetings";
 import { getResultsQueryOptions } from "./results";
 
 // An event or a write invalidates the queries, which makes them stale at any age.
@@ -26,6 +27,7 @@ function fetchChildTabs(studentId: string): Promise<unknown>[] {
     queryClient.query({ ...getHomeQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     queryClient.query({ ...getAttendanceQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    queryClient.query({ ...getMeetingsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
   ];
 }

@@ -1,7 +1,9 @@
 import { Portal } from "react-native-paper";
 
 import { AccountContext, useAccount, useAccountQuery } from "@/hooks/account";
+import { usePushRegistration } from "@/hooks/push";
 import { useRealtimeConnection } from "@/hooks/realtime";
+import { PushPrompt } from "@/screens/notifications/PushPrompt";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { PasskeyOfferScreen } from "@/screens/passkeys/PasskeyOfferScreen";
 import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
@@ -52,7 +54,7 @@ function SignedInStack() {
         {role === null ? (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         ) : (
-          <Stack.Screen name="Tabs" component={role === "parent" ? ParentTabs : StaffTabs} />
+          <Stack.Screen name="Tabs" component={TabsScreen} />
         )}
         {academyRoutes}
         {accountRoutes}
@@ -69,5 +71,16 @@ function SignedInStack() {
         {studentsRoutes}
       </Stack.Group>
     </Stack.Navigator>
+  );
+}
+
+function TabsScreen() {
+  const { role } = useAccount();
+  usePushRegistration();
+  return (
+    <>
+      {role === "parent" ? <ParentTabs /> : <StaffTabs />}
+      <PushPrompt />
+    </>
   );
 }

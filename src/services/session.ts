@@ -10,7 +10,7 @@ import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
 
-export type SessionAdapters = Pick<Adapters, "cipher" | "secureStorage" | "sharing">;
+export type SessionAdapters = Pick<Adapters, "cipher" | "push" | "secureStorage" | "sharing">;
 
 const TOKEN_ITEM = "session-token";
 const ENCRYPTION_KEY_ITEM = "storage-encryption-key";
@@ -56,10 +56,12 @@ export async function signOut(adapters: SessionAdapters): Promise<void> {
 }
 
 /** Removes the session and all of its data from the phone. */
-export async function endSession({ secureStorage, sharing }: SessionAdapters): Promise<void> {
+export async function endSession({ push, secureStorage, sharing }: SessionAdapters): Promise<void> {
   useSessionStore.setState({ token: null, isPasskeyOfferOpen: false, selectedChildId: null });
   hideSnackbar();
   closeConfirmation();
+  // Not awaited, because deleting an FCM token needs the network.
+  void push.unregister();
   queryClient.clear();
   await Promise.all([
     clearEncryptedStorage(),

@@ -6,6 +6,8 @@ import type { Cipher } from "@/adapters/cipher";
 import type { DateTimePickerProps } from "@/adapters/DateTimePicker";
 import type { SecureStorage } from "@/adapters/secureStorage";
 
+import { createFakePush } from "./fakePush";
+
 const ZERO_IV = Buffer.alloc(16);
 
 const fakeCipher: Cipher = {
@@ -32,6 +34,7 @@ function createFakeSecureStorage(): SecureStorage {
 
 export function createFakeAdapters(): Adapters {
   return {
+    calendar: { addEvent: jest.fn(async () => "added") },
     cipher: fakeCipher,
     DateTimePicker: FakeDateTimePicker,
     filePicker: { pickDocuments: jest.fn(async () => []), pickPhotos: jest.fn(async () => []) },
@@ -41,8 +44,10 @@ export function createFakeAdapters(): Adapters {
       createCredential: jest.fn(async () => null),
       getCredential: jest.fn(async () => null),
     },
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    SheetTextInput: TextInput,
     viewer: { openUrl: jest.fn(async () => undefined) },
   };
 }

@@ -29,6 +29,7 @@ beforeEach(() => {
       .mockImplementation((...args) => consoleMessages.push(format(...args)));
   }
   mockOperation("getHealth");
+  mockOperation("registerPushDevice");
 });
 
 afterEach(async () => {

@@ -46,6 +46,11 @@ export function formatDay(value: string): string {
   return parseAcademyTime(value).format("ddd D MMMM");
 }
 
+/** Returns, for example, "Mon 1 June, 16:05". */
+export function formatDayAndTime(timestamp: string): string {
+  return `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
+}
+
 /** Returns, for example, "1 June 2026". */
 export function formatFullDate(value: string): string {
   return parseAcademyTime(value).format("D MMMM YYYY");

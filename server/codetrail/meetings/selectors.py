@@ -15,7 +15,7 @@ from codetrail.students.models import Student
 class ScheduleFilter(models.TextChoices):
     UPCOMING = "upcoming"
     REQUESTED = "requested"
-    CONFIRMED = "confirmed"
+    OPEN = "open"
     PAST = "past"
 
 
@@ -61,16 +61,21 @@ def list_schedule(*, staff: User, schedule_filter: ScheduleFilter) -> QuerySet[M
         slots = slots.filter(teacher=staff)
     now = timezone.now()
     day_start = _get_day_start(staff.get_academy())
-    slots = slots.exclude(status=MeetingStatus.OPEN, starts_at__lte=now)
     match schedule_filter:
         case ScheduleFilter.UPCOMING:
-            return slots.filter(starts_at__gte=day_start)
+            return slots.filter(starts_at__gte=day_start).exclude(status=MeetingStatus.OPEN)
         case ScheduleFilter.REQUESTED:
             return slots.filter(starts_at__gt=now, status=MeetingStatus.REQUESTED)
-        case ScheduleFilter.CONFIRMED:
-            return slots.filter(starts_at__gte=day_start, status=MeetingStatus.CONFIRMED)
+        case ScheduleFilter.OPEN:
+            return slots.filter(
+                starts_at__gt=now, status=MeetingStatus.OPEN, teacher__is_active=True
+            )
         case ScheduleFilter.PAST:
-            return slots.filter(starts_at__lt=day_start)
+            return slots.filter(starts_at__lt=day_start).exclude(status=MeetingStatus.OPEN)
+
+
+def count_requests(*, staff: User) -> int:
+    return list_schedule(staff=staff, schedule_filter=ScheduleFilter.REQUESTED).count()
 
 
 def _list_slots() -> QuerySet[MeetingSlot]:

@@ -27,6 +27,11 @@ class PushDeviceView(APIView):
         get_push_gateway().register(session=request.auth, **data)
         return Response(status=204)
 
+    @extend_schema(operation_id="unregister_push_device", responses={204: None})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        get_push_gateway().unregister(session=request.auth)
+        return Response(status=204)
+
 
 class NotificationPreferenceListView(APIView):
     permission_classes = [IsAcademyMember]

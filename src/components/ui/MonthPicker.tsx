@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { radii, spacing } from "@/theme";
 import { addMonths, formatMonth } from "@/utils/months";
@@ -16,16 +16,17 @@ interface MonthPickerProps {
   onChange: (month: string) => void;
   /** Makes the month's name a button that shows and hides the caller's calendar. */
   calendar?: { isOpen: boolean; onToggle: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function MonthPicker({ month, maxMonth, onChange, calendar }: MonthPickerProps) {
+export function MonthPicker({ month, maxMonth, onChange, calendar, style }: MonthPickerProps) {
   const monthName = (
     <Text variant="heading" aria-live="polite" isCentered>
       {formatMonth(month)}
     </Text>
   );
   return (
-    <Card style={styles.picker}>
+    <Card style={[styles.picker, style]}>
       <IconButton
         icon="chevron-left"
         aria-label="Previous month"

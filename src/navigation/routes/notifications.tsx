@@ -1,3 +1,11 @@
-export type NotificationsRoutes = Record<never, never>;
+import { NotificationSettingsScreen } from "@/screens/notifications/NotificationSettingsScreen";
 
-export const notificationsRoutes = <></>;
+import { Stack } from "../stack";
+
+export type NotificationsRoutes = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsRoutes = (
+  <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+);

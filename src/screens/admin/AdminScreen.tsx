@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useAdminOverviewQuery } from "@/hooks/academy";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/stack";
+import { MeetingsRow } from "@/screens/meetings/staff/MeetingsRow";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 
@@ -49,6 +50,10 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                   onPress={() => navigation.navigate("Staff")}
                 />
               )}
+              <MeetingsRow
+                openSlotCount={overview.open_slot_count}
+                requestCount={overview.meeting_request_count}
+              />
             </ListCard>
             {isAdmin && (
               <ListCard>

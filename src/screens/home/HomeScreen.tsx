@@ -10,6 +10,7 @@ import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
 import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
 import { MonthlyReportRow } from "@/screens/monthly-report/MonthlyReportRow";
+import { PushDisabledBanner } from "@/screens/notifications/PushDisabledBanner";
 import type { Child } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
@@ -37,6 +38,7 @@ function ChildHome({ child }: { child: Child }) {
       >
         {(home) => (
           <>
+            <PushDisabledBanner action="openNotices" />
             <CourseCards studentId={child.id} courses={home.courses} />
             <LatestFeedbackCard feedback={home.latest_feedback} />
             <ListCard>

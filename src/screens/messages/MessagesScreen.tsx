@@ -4,6 +4,8 @@ import { FeedbackList } from "@/components/learning/FeedbackList";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useFeedbackQuery, useFeedbackReadMarks } from "@/hooks/feedback";
+import { useMeetingsQuery } from "@/hooks/meetings";
+import { MeetingsSection } from "@/screens/meetings/parent/MeetingsSection";
 import type { Child } from "@/services/generated/api.schemas";
 
 import { ThanksButton } from "./ThanksButton";
@@ -15,12 +17,24 @@ export function MessagesScreen() {
 function ChildMessages({ child }: { child: Child }) {
   const query = useFeedbackQuery(child.id);
   const newFeedbackIds = useFeedbackReadMarks(child.id, query);
+  const meetingsQuery = useMeetingsQuery(child.id);
+
+  function refreshMessages() {
+    query.refresh();
+    meetingsQuery.refresh();
+  }
+
   return (
     <ChildScreen title="Messages">
       <FeedbackList
         studentName={child.name}
-        query={query}
-        header={<SectionHeading title="Teacher feedback" />}
+        query={{ ...query, refresh: refreshMessages }}
+        header={
+          <>
+            <MeetingsSection studentId={child.id} query={meetingsQuery} />
+            <SectionHeading title="Teacher feedback" />
+          </>
+        }
         renderItem={(feedback) => (
           <FeedbackCard
             feedback={feedback}

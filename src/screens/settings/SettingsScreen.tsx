@@ -34,6 +34,14 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
         </ListCard>
         {account.role === "parent" && <ChildrenSection />}
         <ListCard>
+          {account.role !== null && (
+            <ListRow
+              leading={<IconTile icon="bell-outline" />}
+              title="Notifications"
+              description="Choose what reaches your phone"
+              onPress={() => navigation.navigate("NotificationSettings")}
+            />
+          )}
           <ListRow
             leading={<IconTile icon="fingerprint" />}
             title="Passkeys"

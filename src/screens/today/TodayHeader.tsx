@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { HeroStatTiles } from "@/components/dashboard/StatTiles";
 import { SearchInput } from "@/components/forms/SearchInput";
@@ -7,6 +7,7 @@ import { HeroHeader } from "@/components/layout/HeroHeader";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
+import { MeetingRequestsButton } from "@/screens/meetings/staff/MeetingRequestsButton";
 import type { Today } from "@/services/generated/api.schemas";
 import { parseAcademyTime } from "@/utils/dates";
 
@@ -21,8 +22,8 @@ export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHead
   const counts = today?.counts;
   return (
     <HeroHeader>
-      <Row isSpread>
-        <View>
+      <Row>
+        <View style={styles.titles}>
           <Text variant="overline" color="onHeroAccent" maxFontSizeMultiplier={1.2}>
             {parseAcademyTime(today?.date ?? currentDate).format("dddd D MMMM")}
           </Text>
@@ -30,6 +31,7 @@ export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHead
             Today
           </Text>
         </View>
+        <MeetingRequestsButton requestCount={today?.meeting_request_count} />
         <SettingsButton variant="hero" />
       </Row>
       <HeroStatTiles
@@ -43,3 +45,7 @@ export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHead
     </HeroHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+});

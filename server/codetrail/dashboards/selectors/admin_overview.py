@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from codetrail.accounts.models import STAFF_ROLES, Role, User
 from codetrail.attendance.selectors.cutoff import CutoffStatus, get_cutoff_status
 from codetrail.dashboards.selectors.setup import SetupProgress, get_setup_progress
+from codetrail.meetings.selectors import ScheduleFilter, count_requests, list_schedule
 
 
 @dataclass(frozen=True)
@@ -10,6 +11,8 @@ class AdminOverview:
     course_count: int
     class_count: int
     staff_count: int
+    open_slot_count: int
+    meeting_request_count: int
     setup: SetupProgress | None
     cutoff: CutoffStatus | None
 
@@ -21,6 +24,8 @@ def get_admin_overview(*, user: User) -> AdminOverview:
         course_count=academy.courses.filter(archived=False).count(),
         class_count=academy.classes.filter(archived=False).count(),
         staff_count=academy.users.filter(role__in=STAFF_ROLES, is_active=True).count(),
+        open_slot_count=list_schedule(staff=user, schedule_filter=ScheduleFilter.OPEN).count(),
+        meeting_request_count=count_requests(staff=user),
         setup=get_setup_progress(academy=academy) if is_admin else None,
         cutoff=get_cutoff_status(academy=academy) if is_admin else None,
     )

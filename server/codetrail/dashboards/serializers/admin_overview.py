@@ -14,5 +14,7 @@ class AdminOverviewSerializer(serializers.Serializer):
     course_count = serializers.IntegerField()
     class_count = serializers.IntegerField()
     staff_count = serializers.IntegerField()
+    open_slot_count = serializers.IntegerField()
+    meeting_request_count = serializers.IntegerField()
     setup = SetupProgressSerializer(allow_null=True, help_text="Null for a teacher.")
     cutoff = CutoffStatusSerializer(allow_null=True, help_text="Null for a teacher.")

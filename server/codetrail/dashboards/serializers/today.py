@@ -45,6 +45,7 @@ class TodaySerializer(serializers.Serializer):
     date = serializers.DateField()
     counts = TodayCountsSerializer()
     lessons = TodayLessonSerializer(many=True)
+    meeting_request_count = serializers.IntegerField()
 
 
 class UnscheduledStudentQuerySerializer(serializers.Serializer):

@@ -19,7 +19,7 @@ class TodayView(APIView):
 
     @extend_schema(operation_id="get_today", responses=TodaySerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(TodaySerializer(get_today(academy=request.user.get_academy())).data)
+        return Response(TodaySerializer(get_today(staff=request.user)).data)
 
 
 class UnscheduledStudentListView(APIView):

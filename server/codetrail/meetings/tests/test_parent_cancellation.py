@@ -83,7 +83,7 @@ def test_next_parent_sees_no_previous_note(
 def test_teacher_sees_no_previous_note(parent_client, teacher_client, meeting):
     delete_request(parent_client, meeting)
 
-    assert teacher_client.get("/meeting-slots").json()["results"][0]["note"] == ""
+    assert teacher_client.get("/meeting-slots?filter=open").json()["results"][0]["note"] == ""
 
 
 def test_other_guardian_of_the_child_cannot_cancel(student, meeting):

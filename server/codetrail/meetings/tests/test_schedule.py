@@ -37,9 +37,9 @@ def schedule(teacher, parent, student):
 @pytest.mark.parametrize(
     ("schedule_filter", "expected_dates"),
     [
-        ("upcoming", ["2026-06-01", "2026-06-02", "2026-06-03"]),
+        ("upcoming", ["2026-06-01", "2026-06-03"]),
         ("requested", ["2026-06-03"]),
-        ("confirmed", ["2026-06-01"]),
+        ("open", ["2026-06-02"]),
         ("past", ["2026-05-29", "2026-05-28"]),
     ],
 )
@@ -54,7 +54,9 @@ def test_filter_lists_its_slots_nearest_first(
 def test_teacher_lists_only_own_slots(teacher_client, admin, slot):
     MeetingSlotFactory(teacher=admin)
 
-    assert [slot["teacher_name"] for slot in list_slots(teacher_client)] == ["Daniel Oh"]
+    assert [slot["teacher_name"] for slot in list_slots(teacher_client, filter="open")] == [
+        "Daniel Oh"
+    ]
 
 
 def test_admin_lists_the_meetings_of_a_teacher(admin_client, meeting):
@@ -67,3 +69,11 @@ def test_query_count_does_not_grow_with_slots(admin_client, admin, parent, class
     MeetingFactory.create_batch(3, teacher=admin, parent=parent, student=classmate)
 
     assert count_queries(lambda: admin_client.get("/meeting-slots")) == expected_count
+
+
+def test_today_counts_the_pending_requests(teacher_client, schedule):
+    assert teacher_client.get("/today").json()["meeting_request_count"] == 1
+
+
+def test_admin_overview_counts_the_future_open_slots(admin_client, schedule):
+    assert admin_client.get("/admin/overview").json()["open_slot_count"] == 1

@@ -39,10 +39,13 @@ class PushGateway(ABC):
         # Lock the row, so that the session's registrations and its sign-out run in sequence.
         if not SessionToken.objects.select_for_update().filter(id=session.id).exists():
             raise UnauthenticatedError
-        PushDevice.objects.filter(session=session).delete()
+        self.unregister(session=session)
         PushDevice.objects.update_or_create(
             token=token, defaults={"session": session, "platform": platform}
         )
+
+    def unregister(self, *, session: SessionToken) -> None:
+        PushDevice.objects.filter(session=session).delete()
 
     @abstractmethod
     def send(self, messages: Sequence[PushMessage]) -> dict[UUID, PushResult]:

@@ -8,6 +8,7 @@ ROUTE_CASES = [
         ALL_MEMBERS,
         lambda tenant: RouteInput(data={"token": "device-token", "platform": "ios"}),
     ),
+    RouteCase("DELETE /me/push-device", ALL_MEMBERS),
     RouteCase("GET /me/notification-preferences", ALL_MEMBERS),
     RouteCase(
         "POST /me/notification-preferences",

@@ -34,6 +34,15 @@ def test_alert_without_a_device_is_emailed(parent, student, mailoutbox, alert_ty
     assert [(email.to, email.subject) for email in mailoutbox] == [([parent.email], "Mina Park")]
 
 
+def test_alert_is_emailed_after_push_permission_is_revoked(parent, student, mailoutbox):
+    register_device(parent).delete("/me/push-device")
+    store_alert(student)
+
+    run_delivery_tasks()
+
+    assert len(mailoutbox) == 1
+
+
 def test_other_type_is_not_emailed(parent, student, mailoutbox):
     store_alert(student, type="arrival")
 

@@ -1,0 +1,100 @@
+import * as Notifications from "expo-notifications";
+import { Linking, Platform } from "react-native";
+
+import type { PushDeviceInput } from "@/services/generated/api.schemas";
+
+/** "requestable" means not granted while the system can still show its prompt. */
+export type PushPermission = "granted" | "requestable" | "denied";
+
+type Unsubscribe = () => void;
+
+export interface Push {
+  getPermission: () => Promise<PushPermission>;
+  requestPermission: () => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+  getDevice: () => Promise<PushDeviceInput>;
+  subscribeToTokenChanges: (listener: (device: PushDeviceInput) => void) => Unsubscribe;
+  /** Passes the link data of each tapped push, including the one that launched the app. */
+  subscribeToTaps: (listener: (link: unknown) => void) => Unsubscribe;
+  /** Invalidates the token and removes the delivered pushes from the phone. */
+  unregister: () => Promise<void>;
+}
+
+// The `defaultChannel` in app.config.ts.
+const ANDROID_CHANNEL_ID = "alerts";
+
+// Without a handler, a push that arrives in the foreground is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+export const push: Push = {
+  async getPermission() {
+    // Android reports "denied" even before the first prompt, so `canAskAgain` decides.
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === "granted") {
+      return "granted";
+    }
+    return canAskAgain ? "requestable" : "denied";
+  },
+
+  async requestPermission() {
+    await createAndroidChannel();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  openSystemSettings: () => Linking.openSettings(),
+
+  async getDevice() {
+    await createAndroidChannel();
+    return convertToDevice(await Notifications.getDevicePushTokenAsync());
+  },
+
+  subscribeToTokenChanges(listener) {
+    const subscription = Notifications.addPushTokenListener((token) =>
+      listener(convertToDevice(token)),
+    );
+    return () => subscription.remove();
+  },
+
+  subscribeToTaps(listener) {
+    function handleResponse(response: Notifications.NotificationResponse) {
+      // Otherwise the next subscription would receive this response again.
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) {
+      handleResponse(launchResponse);
+    }
+    return () => subscription.remove();
+  },
+
+  async unregister() {
+    // A failure is tolerable: the server deletes the device together with its session.
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
+};
+
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name: "Alerts and notices",
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+function convertToDevice(token: Notifications.DevicePushToken): PushDeviceInput {
+  return { token: token.data, platform: token.type === "ios" ? "ios" : "android" };
+}

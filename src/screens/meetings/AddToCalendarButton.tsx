@@ -1,0 +1,24 @@
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { useAddMeetingToCalendar } from "@/hooks/meetings";
+import type { Meeting } from "@/services/generated/api.schemas";
+
+export function AddToCalendarButton({ meeting }: { meeting: Meeting }) {
+  const addToCalendar = useAddMeetingToCalendar();
+  return (
+    <Button
+      label="Add to calendar"
+      icon="calendar-plus"
+      variant="secondary"
+      isCompact
+      isLoading={addToCalendar.isPending}
+      style={styles.button}
+      onPress={() => addToCalendar.mutate(meeting)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,141 @@
+import { useController } from "react-hook-form";
+import { z } from "zod";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { FormBanner } from "@/components/forms/FormBanner";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ErrorState } from "@/components/states/ErrorState";
+import { Skeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useApiForm } from "@/hooks/forms";
+import { requestMeeting, useOpenSlotsQuery } from "@/hooks/meetings";
+import type { ScreenQuery } from "@/hooks/queries";
+import type { MeetingSlot } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatDayAndTime } from "@/utils/dates";
+import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
+import { joinDetails } from "@/utils/text";
+
+import { SlotPicker } from "./SlotPicker";
+
+const bookingSchema = z.object({
+  slot_id: z.string().min(1, "Choose a time."),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+});
+
+interface BookMeetingSheetProps {
+  studentId: string;
+  initialNote: string;
+  onClose: (unsentNote: string) => void;
+}
+
+export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetingSheetProps) {
+  const { SheetTextInput } = useAdapters();
+  const query = useOpenSlotsQuery(studentId);
+  const form = useApiForm({
+    schema: bookingSchema,
+    defaultValues: { slot_id: "", note: initialNote },
+    async onSubmit({ slot_id, note }) {
+      await requestMeeting(slot_id, { student_id: studentId, note });
+      showSnackbar("Request sent. We’ll tell you when the teacher answers.");
+      onClose("");
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: "slot_id" });
+  const slots = query.data ?? [];
+  const selectedSlot = slots.find((slot) => slot.id === field.value);
+
+  function selectSlot(slotId: string) {
+    form.clearErrors();
+    form.setValue("slot_id", slotId);
+  }
+
+  return (
+    <Sheet
+      overline={describeSlots(selectedSlot ? [selectedSlot] : slots)}
+      title="Book a meeting"
+      onClose={() => onClose(form.getValues("note"))}
+    >
+      {slots.length === 0 ? (
+        <>
+          <FormBanner form={form} />
+          <NoSlotsState query={query} />
+        </>
+      ) : (
+        <>
+          <SlotPicker
+            slots={slots}
+            selectedSlotId={field.value}
+            errorMessage={fieldState.error?.message}
+            onChange={selectSlot}
+          />
+          <TextField
+            control={form.control}
+            name="note"
+            label="Note for the teacher"
+            placeholder="What would you like to discuss?"
+            returnKeyType="done"
+            inputComponent={SheetTextInput}
+          />
+          <FormBanner form={form} />
+          <SubmitButton
+            form={form}
+            label={`Request ${selectedSlot ? formatDayAndTime(selectedSlot.starts_at) : "meeting"}`}
+          />
+          <Text variant="caption" color="textSecondary" isCentered>
+            {selectedSlot?.parent_can_cancel === false
+              ? "This is less than 24 hours away, so you can’t cancel it in the app."
+              : "You can cancel up to 24 hours before."}
+          </Text>
+          <TimezoneNote />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
+  if (query.data !== undefined) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title="No open times right now"
+        message="Times appear here when your child’s teacher offers them."
+      />
+    );
+  }
+  if (query.error !== null) {
+    return (
+      <ErrorState
+        title="We couldn’t load the open times"
+        error={query.error}
+        isRetrying={query.isRefreshing}
+        onRetry={query.refresh}
+      />
+    );
+  }
+  return (
+    <Skeleton>
+      <SkeletonBlock height={310} />
+      <SkeletonBlock height={44} width="70%" />
+      <SkeletonBlock height={54} />
+    </Skeleton>
+  );
+}
+
+/** Returns the teacher and the duration, each only if all of `slots` share it. */
+function describeSlots([first, ...others]: MeetingSlot[]): string | undefined {
+  if (first === undefined) {
+    return undefined;
+  }
+  const hasOneTeacher = others.every((slot) => slot.teacher_id === first.teacher_id);
+  const hasOneDuration = others.every((slot) => slot.duration_min === first.duration_min);
+  return joinDetails(
+    hasOneTeacher && first.teacher_name,
+    hasOneDuration && `${first.duration_min} minutes`,
+  );
+}

@@ -1,0 +1,64 @@
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useAcademy } from "@/hooks/account";
+import { useCancelOwnMeeting } from "@/hooks/meetings";
+import type { Meeting } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { formatDayAndTime } from "@/utils/dates";
+
+import { AddToCalendarButton } from "../AddToCalendarButton";
+import { MeetingSummary } from "../MeetingSummary";
+
+export function MeetingCard({ meeting }: { meeting: Meeting }) {
+  const isUpcoming = meeting.status !== "cancelled" && !meeting.has_started;
+  return (
+    <Card>
+      <MeetingSummary title={`Meeting with ${meeting.teacher_name}`} meeting={meeting} />
+      {isUpcoming && (
+        <Row wraps>
+          <AddToCalendarButton meeting={meeting} />
+          {meeting.parent_can_cancel && <CancelButton meeting={meeting} />}
+        </Row>
+      )}
+      {isUpcoming && !meeting.parent_can_cancel && <LateCancellationNote />}
+    </Card>
+  );
+}
+
+function CancelButton({ meeting }: { meeting: Meeting }) {
+  const cancelMeeting = useCancelOwnMeeting();
+
+  function confirmCancellation() {
+    requestConfirmation({
+      title: "Cancel this meeting?",
+      message: `We’ll tell ${meeting.teacher_name} that you can’t come on ${formatDayAndTime(meeting.starts_at)}.`,
+      confirmLabel: "Cancel meeting",
+      cancelLabel: "Keep meeting",
+      isDestructive: true,
+      onConfirm: () => cancelMeeting.mutate(meeting.id),
+    });
+  }
+
+  return (
+    <Button
+      label="Cancel"
+      variant="secondary"
+      isCompact
+      requiresConnection
+      isLoading={cancelMeeting.isPending}
+      onPress={confirmCancellation}
+    />
+  );
+}
+
+function LateCancellationNote() {
+  const phoneNumber = useAcademy().phone_number;
+  const contact = phoneNumber ? `call the academy on ${phoneNumber}` : "contact the academy";
+  return (
+    <Text variant="caption" color="textSecondary" selectable>
+      This meeting is less than 24 hours away. To cancel, {contact}.
+    </Text>
+  );
+}

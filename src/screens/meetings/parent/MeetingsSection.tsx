@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Banner } from "@/components/ui/Banner";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import type { ScreenQuery } from "@/hooks/queries";
+import type { StudentMeetings } from "@/services/generated/api.schemas";
+
+import { BookMeetingButton } from "./BookMeetingButton";
+import { MeetingCard } from "./MeetingCard";
+
+interface MeetingsSectionProps {
+  studentId: string;
+  query: ScreenQuery<StudentMeetings>;
+}
+
+export function MeetingsSection({ studentId, query }: MeetingsSectionProps) {
+  const navigation = useNavigation();
+  const meetings = query.data?.meetings ?? [];
+  const latestAlert = query.data?.latest_alert;
+  return (
+    <>
+      {query.data === undefined && query.error !== null && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message="We couldn’t load your meetings."
+          action={{ label: "Reload", onPress: query.refresh }}
+        />
+      )}
+      {meetings.map((meeting) => (
+        <MeetingCard key={meeting.id} meeting={meeting} />
+      ))}
+      {meetings.length > 0 && <TimezoneNote />}
+      <BookMeetingButton studentId={studentId} />
+      {latestAlert && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="bell-outline" />}
+            title="Meeting updates"
+            description={latestAlert.title}
+            onPress={() => navigation.navigate("MeetingUpdates", { studentId })}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+
+import type { Meeting } from "@/services/generated/api.schemas";
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildMeeting } from "@/testing/builders/meetings";
+import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+async function renderSchedule(meetings: Meeting[]) {
+  mockOperation("listMeetingSlots", { results: meetings, next_cursor: null });
+  await renderApp(buildStaffAccount("teacher"));
+  await openScreen("Meetings");
+}
+
+test("declining names the student whose request was shown", async () => {
+  const requests = mockOperation("cancelMeeting", buildMeeting({ status: "cancelled" }));
+  await renderSchedule([buildMeeting()]);
+
+  await pressControl("Decline");
+  await pressControl("Decline request");
+
+  await screen.findByText("Meeting cancelled");
+  expect(requests).toMatchObject([
+    { pathParameters: { slot_id: "friday" }, body: { student_id: "mina" } },
+  ]);
+});
+
+test("a refused confirmation shows the reason", async () => {
+  const message = "This meeting was already cancelled.";
+  mockOperation("confirmMeeting", buildErrorResponse(409, { message }));
+  await renderSchedule([buildMeeting()]);
+
+  await pressControl("Confirm");
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test("a teacher without a class is told why no times can be offered", async () => {
+  mockOperation("listClasses", []);
+  await renderSchedule([]);
+
+  await pressControl("Offer times");
+
+  expect(await screen.findByText("You don’t teach a class yet")).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import type { Option } from "@/components/ui/Chip";
+import { useAccount, useIsAdmin } from "@/hooks/account";
+import { useClassesQuery } from "@/hooks/classes";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { CourseClass } from "@/services/generated/api.schemas";
+
+import { OfferSlotsForm } from "./OfferSlotsForm";
+
+export function OfferSlotsScreen({ navigation }: StackScreenProps<"OfferSlots">) {
+  const account = useAccount();
+  const isAdmin = useIsAdmin();
+  const query = useClassesQuery();
+  const teacherOptions = listTeacherOptions(query.data ?? []).filter(
+    (option) => isAdmin || option.value === account.id,
+  );
+  if (teacherOptions.length > 0) {
+    return <OfferSlotsForm teacherOptions={teacherOptions} />;
+  }
+  return (
+    <Screen overline="Meetings" title="Offer times">
+      <QueryBody query={query} errorTitle="We couldn’t load the classes">
+        {() => (
+          <EmptyState
+            icon="timetable"
+            title={isAdmin ? "No class has a teacher yet" : "You don’t teach a class yet"}
+            message="Parents book meetings with the teachers of their child’s classes."
+            action={
+              isAdmin && (
+                <Button label="Open classes" onPress={() => navigation.navigate("Classes")} />
+              )
+            }
+          />
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+/** Lists only staff who teach a class, because no parent would see the slots of the others. */
+function listTeacherOptions(classes: CourseClass[]): Option<string>[] {
+  const options = new Map<string, Option<string>>();
+  for (const { teacher, archived } of classes) {
+    if (teacher?.is_active && !archived) {
+      options.set(teacher.id, { value: teacher.id, label: teacher.display_name });
+    }
+  }
+  return [...options.values()];
+}

@@ -1,0 +1,37 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { openScreen, renderApp } from "@/testing/renderApp";
+
+function findMeetingsSwitch() {
+  return screen.findByRole("switch", { name: "Meetings" });
+}
+
+beforeEach(async () => {
+  mockOperation("listNotificationPreferences", [{ type: "meeting", enabled: true }]);
+  await renderApp(buildStaffAccount("teacher"));
+  await openScreen("NotificationSettings");
+});
+
+test("only the toggles of the user's role are shown", async () => {
+  expect(await screen.findAllByRole("switch")).toHaveLength(1);
+});
+
+test("a change is saved at once", async () => {
+  const requests = mockOperation("setNotificationPreference");
+
+  await fireEventAsync(await findMeetingsSwitch(), "valueChange", false);
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].body).toEqual({ type: "meeting", enabled: false });
+});
+
+test("a failed save restores the toggle", async () => {
+  mockOperation("setNotificationPreference", buildErrorResponse(500, { message: "Not saved." }));
+
+  await fireEventAsync(await findMeetingsSwitch(), "valueChange", false);
+
+  await screen.findByText("Not saved.");
+  expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
+});

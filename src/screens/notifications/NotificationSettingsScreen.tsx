@@ -1,0 +1,65 @@
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { ListCard } from "@/components/ui/Card";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Text } from "@/components/ui/Text";
+import { useNotificationPreferencesQuery } from "@/hooks/notificationPreferences";
+import type { NotificationPreference } from "@/services/generated/api.schemas";
+
+import { PreferenceRow } from "./PreferenceRow";
+import { PREFERENCE_SECTIONS, type PreferenceSection } from "./preferenceSections";
+import { PushDisabledBanner } from "./PushDisabledBanner";
+
+export function NotificationSettingsScreen() {
+  const query = useNotificationPreferencesQuery();
+  return (
+    <Screen overline="Settings" title="Notifications">
+      <QueryBody query={query} errorTitle="We couldn’t load your notification settings">
+        {(preferences) => (
+          <>
+            <PushDisabledBanner action="enablePush" />
+            {PREFERENCE_SECTIONS.map((section) => (
+              <ToggleSection key={section.title} section={section} preferences={preferences} />
+            ))}
+            <Text variant="caption" color="textSecondary" isCentered>
+              Whatever you turn off still appears in the app.
+            </Text>
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+interface ToggleSectionProps {
+  section: PreferenceSection;
+  /** Has only the types of the user's role. */
+  preferences: NotificationPreference[];
+}
+
+function ToggleSection({ section, preferences }: ToggleSectionProps) {
+  const enabledByType = new Map(preferences.map(({ type, enabled }) => [type, enabled]));
+  const toggles = section.toggles.filter((toggle) => enabledByType.has(toggle.type));
+  if (toggles.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading title={section.title} />
+      <ListCard>
+        {toggles.map((toggle) => (
+          <PreferenceRow
+            key={toggle.type}
+            toggle={toggle}
+            isEnabled={enabledByType.get(toggle.type) === true}
+          />
+        ))}
+      </ListCard>
+      {section.hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {section.hint}
+        </Text>
+      )}
+    </>
+  );
+}

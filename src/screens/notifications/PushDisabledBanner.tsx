@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Banner } from "@/components/ui/Banner";
+import { useAccount } from "@/hooks/account";
+import { useEnablePush, usePushStatus } from "@/hooks/push";
+
+/** Renders only while push permission is refused. */
+export function PushDisabledBanner({ action }: { action: "openNotices" | "enablePush" }) {
+  const navigation = useNavigation();
+  const isParent = useAccount().role === "parent";
+  const status = usePushStatus();
+  const enablePush = useEnablePush();
+  if (status !== "disabled") {
+    return null;
+  }
+  const actions = {
+    openNotices: {
+      label: "Open Notices",
+      onPress: () => navigation.navigate("Tabs", { screen: "Notices" }),
+    },
+    enablePush: { label: "Turn on", onPress: () => enablePush.mutate() },
+  };
+  const alternative = isParent
+    ? "Alerts still appear in the Notices tab."
+    : "Meeting requests still appear on Today.";
+  return (
+    <Banner
+      tone="info"
+      icon="bell-off-outline"
+      message={`Notifications are off. ${alternative}`}
+      action={actions[action]}
+    />
+  );
+}

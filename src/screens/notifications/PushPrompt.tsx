@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native";
+
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useAccount, useIsAdmin } from "@/hooks/account";
+import { useDismissPushPrompt, useEnablePush, usePushStatus } from "@/hooks/push";
+
+/** Gives the reason for push permission before the system asks. A parent sees it after consent. */
+export function PushPrompt() {
+  const account = useAccount();
+  const status = usePushStatus();
+  const isFocused = useIsFocused();
+  const enablePush = useEnablePush();
+  const dismissPrompt = useDismissPushPrompt();
+  const isParent = account.role === "parent";
+  const hasConsented = account.children.some((child) => child.consent_status === "active");
+  if (status !== "unprompted" || !isFocused || (isParent && !hasConsented)) {
+    return null;
+  }
+  return (
+    <Sheet overline="Notifications" title="Know right away" onClose={() => dismissPrompt.mutate()}>
+      {isParent ? <ParentReasons /> : <StaffReasons />}
+      <Text variant="caption" color="textSecondary" isCentered>
+        You can change this at any time in Settings.
+      </Text>
+      <Button
+        label="Turn on notifications"
+        icon="bell-ring-outline"
+        isLoading={enablePush.isPending}
+        onPress={() => enablePush.mutate()}
+      />
+      <Button label="Not now" variant="text" isCompact onPress={() => dismissPrompt.mutate()} />
+    </Sheet>
+  );
+}
+
+function ParentReasons() {
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="map-marker-check-outline" tone="success" />}
+        title="Arrived and left"
+        description="The moment your child checks in or out."
+      />
+      <ListRow
+        leading={<IconTile icon="clock-alert-outline" tone="warning" />}
+        title="Late or absent"
+        description="An alert within a minute."
+      />
+      <ListRow
+        leading={<IconTile icon="bullhorn-outline" tone="info" />}
+        title="News from the academy"
+        description="Feedback, meetings and closures."
+      />
+    </ListCard>
+  );
+}
+
+function StaffReasons() {
+  const isAdmin = useIsAdmin();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="calendar-account-outline" tone="info" />}
+        title="Meetings"
+        description="When a parent requests or cancels one."
+      />
+      {isAdmin && (
+        <ListRow
+          leading={<IconTile icon="delete-clock-outline" tone="warning" />}
+          title="Deletion requests"
+          description="Each must be closed within 30 days."
+        />
+      )}
+    </ListCard>
+  );
+}
