@@ -15,5 +15,7 @@ IS_PARENT = f"{USER_ROLE} = 'parent'"
 
 IS_OWN_ACADEMY = f"academy_id = {ACADEMY_ID}"
 IS_VISIBLE_STUDENT = f"student_id = ANY ({VISIBLE_STUDENT_IDS})"
+# The same rows, by hash lookup instead of array search: for tables that staff read in full.
+IS_VISIBLE_STUDENT_HASHED = "student_id IN (SELECT unnest(get_visible_student_ids()))"
 # The table is accessible only inside bypass_row_security().
 NO_ROWS = "false"

@@ -12,7 +12,7 @@ import { useApiForm } from "@/hooks/forms";
 import type { StackScreenProps } from "@/navigation/stack";
 import { createCodeSchema } from "@/utils/schemas";
 
-const RELATIONS = ["Mother", "Father", "Grandparent", "Other guardian"];
+const RELATIONS = ["Mother", "Father", "Other guardian"];
 
 const redemptionSchema = z.object({
   code: createCodeSchema(8, "Enter the 8 characters of your code."),
@@ -55,7 +55,7 @@ export function InviteCodeScreen({ navigation }: StackScreenProps<"InviteCode">)
         <ListRow
           leading={<IconTile icon="ticket-confirmation-outline" />}
           title="One code for each guardian"
-          description="A code works once and expires after 14 days. The front desk can give you a new one."
+          description="A code works once and expires after 14 days. Ask the front desk for a new one."
         />
       </ListCard>
     </FormScreen>

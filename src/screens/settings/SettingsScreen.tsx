@@ -28,7 +28,6 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             title={account.display_name || "Add your name"}
             description={account.email}
             trailing={<Icon name="pencil-outline" color="textSecondary" />}
-            requiresConnection
             onPress={() => navigation.navigate("DisplayName")}
           />
         </ListCard>

@@ -8,6 +8,8 @@ export function buildStudentRow(overrides: Partial<StudentRow> = {}): StudentRow
     class_names: ["Python Beginner A"],
     is_consent_missing: false,
     is_invited: false,
+    absence_streak: null,
+    has_low_score: false,
     ...overrides,
   };
 }
@@ -16,7 +18,7 @@ export function buildStudentPage(results: StudentRow[]): StudentPage {
   return {
     results,
     next_cursor: null,
-    counts: { all: results.length, consent_missing: 0, no_guardian: 0, archived: 0 },
+    counts: { all: results.length, needs_attention: 0, consent_missing: 0, no_guardian: 0, archived: 0 },
   };
 }
 
@@ -44,6 +46,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
       },
     ],
     invite_codes: [],
+    attention: { absence_streak: null, low_score: null },
     ...overrides,
   };
 }

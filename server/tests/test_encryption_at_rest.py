@@ -1,0 +1,53 @@
+"""Searches the seeded database, in the format that pg_dump writes, for children's data."""
+
+import pytest
+from django.core.management import call_command
+from django.db import connection
+
+from codetrail.learning.models import Feedback, ProblemAttempt, UnitStatus
+from codetrail.students.models import Student
+from tests.database import execute_sql
+
+pytestmark = pytest.mark.django_db
+
+
+def dump_table(table_name):
+    with connection.cursor() as cursor, cursor.copy(f"COPY {table_name} TO STDOUT") as blocks:
+        return b"".join(bytes(block) for block in blocks).decode()
+
+
+def dump_database():
+    return "".join(dump_table(table_name) for table_name in connection.introspection.table_names())
+
+
+def find_plain_values(dump, values):
+    # A bytea column is dumped as hex.
+    return {value for value in values if value in dump or value.encode().hex() in dump}
+
+
+def list_values(model, *field_names):
+    return {str(value) for row in model.objects.values_list(*field_names) for value in row if value}
+
+
+def test_dump_holds_no_name_birth_date_or_learning_text():
+    call_command("seed")
+    values = {
+        *list_values(Student, "name", "birth_date"),
+        *list_values(Feedback, "comment", "strengths", "improvements"),
+        *list_values(ProblemAttempt, "problem_title"),
+        *UnitStatus.values,
+    }
+
+    # The academy's name is plain, and shows that the search works.
+    academy_name = "Maple Coding Academy"
+    assert find_plain_values(dump_database(), {academy_name, *values}) == {academy_name}
+
+
+def test_learning_tables_have_no_plain_number_or_text():
+    plain_columns = execute_sql(
+        "SELECT table_name || '.' || column_name FROM information_schema.columns"
+        " WHERE starts_with(table_name, 'learning_')"
+        " AND udt_name NOT IN ('bytea', 'uuid', 'date', 'timestamptz', 'bool')"
+    )
+
+    assert plain_columns == ["learning_problemattempt.index"]
