@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import { markConsentWithdrawn } from "@/services/account";
 import * as api from "@/services/generated/api";
@@ -32,20 +32,26 @@ export function useWithdrawConsent(studentId: string) {
 }
 
 /**
- * Opens Consent once, on mount, for a child whose consent is pending. A restart opens it only if
- * there is nothing else to show, so a parent who declined for one child is not asked every time.
+ * Opens Consent for a pending child when the parent tabs appear. A restart opens it only if there
+ * is nothing else to show, so a parent who declined for one child is not asked every time.
+ * Call it above the stack navigator, which discards navigation from its screens' mount effects.
  */
 export function usePendingConsentPrompt(): void {
   const navigation = useNavigation();
-  const { children } = useAccount();
+  const { role, children } = useAccount();
   const isNewSession = useSessionStore((state) => state.isNewSession);
-  const hasVisibleChild = children.some((child) => child.consent_status === "active");
-  const pendingChild = children.find((child) => child.consent_status === "pending");
-  const [studentId] = useState(isNewSession || !hasVisibleChild ? pendingChild?.id : undefined);
+
+  const openPendingConsent = useEffectEvent(() => {
+    const hasVisibleChild = children.some((child) => child.consent_status === "active");
+    const pendingChild = children.find((child) => child.consent_status === "pending");
+    if (pendingChild && (isNewSession || !hasVisibleChild)) {
+      navigation.navigate("Consent", { studentId: pendingChild.id });
+    }
+  });
 
   useEffect(() => {
-    if (studentId !== undefined) {
-      navigation.navigate("Consent", { studentId });
+    if (role === "parent") {
+      openPendingConsent();
     }
-  }, [navigation, studentId]);
+  }, [role]);
 }

@@ -24,11 +24,15 @@ export function useStudentListQuery(filter: ListStudentsFilter, searchText: stri
   return useFeedQuery(
     infiniteQueryOptions({
       queryKey: ["students", filter, search],
-      queryFn: ({ pageParam }) => api.listStudents({ filter, search, cursor: pageParam }),
+      queryFn: async ({ pageParam }) => {
+        const page = await api.listStudents({ filter, search, cursor: pageParam });
+        // Identifies the rows while they are the placeholder of the next filter or search.
+        return { ...page, listKey: `${filter}:${search}` };
+      },
       initialPageParam: 0,
       getNextPageParam: (page) => page.next_cursor,
       select: ({ pages }) => ({
-        search,
+        listKey: pages[0]?.listKey,
         counts: pages[0]?.counts,
         students: pages
           .flatMap((page) => page.results)

@@ -1,6 +1,7 @@
 import { Portal } from "react-native-paper";
 
 import { AccountContext, useAccount, useAccountQuery } from "@/hooks/account";
+import { usePendingConsentPrompt } from "@/hooks/family";
 import { usePushRegistration } from "@/hooks/push";
 import { useRealtimeConnection } from "@/hooks/realtime";
 import { PushPrompt } from "@/screens/notifications/PushPrompt";
@@ -47,6 +48,7 @@ export function SignedInNavigator() {
 function SignedInStack() {
   const { role } = useAccount();
   useRealtimeConnection();
+  usePendingConsentPrompt();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {/* A change of role closes the screens that were opened in the previous one. */}

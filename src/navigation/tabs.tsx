@@ -2,7 +2,6 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import { useSharedFileCleanup } from "@/hooks/dataExport";
-import { usePendingConsentPrompt } from "@/hooks/family";
 import { useParentTabPrefetch } from "@/hooks/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
@@ -28,7 +27,6 @@ const navigatorProps = {
 export function ParentTabs() {
   const account = useAccount();
   const child = useSelectedChild();
-  usePendingConsentPrompt();
   useParentTabPrefetch();
   useSharedFileCleanup();
   return (

@@ -54,7 +54,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
     >
       <QueryList
         // Another filter or search starts at the top of the list.
-        key={`${filter}:${query.data?.search}`}
+        key={query.data?.listKey}
         query={query}
         errorTitle="We couldn’t load the students"
         items={query.data?.students}
