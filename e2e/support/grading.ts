@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import * as api from "@/services/generated/api";
 import type { GradeEntryInput } from "@/services/generated/api.schemas";
 
-import type { Session } from "./accounts";
+import { createAdminSession, type Session } from "./accounts";
 import { getAcademyDate } from "./clock";
+import { createClass, createCourse, createTeacherSession } from "./courses";
+import { createStudent } from "./students";
 
 /** Publishes `entries`. Each replaces what its student has for the class and date. */
 export async function publishGrades(
@@ -23,4 +25,25 @@ export async function publishGrades(
     { id: randomUUID(), date, entries: revisedEntries },
     teacher.options,
   );
+}
+
+/** Creates an academy in which Daniel Oh teaches the students, who all have paper consent. */
+export async function createGradableClass(studentNames: string[]) {
+  const admin = await createAdminSession();
+  const teacher = await createTeacherSession(admin);
+  const course = await createCourse(admin);
+  const courseClass = await createClass(admin, { course_id: course.id, teacher_id: teacher.id });
+  const paperConsent = { guardian_name: "Grace Park", signed_on: getAcademyDate() };
+  const students = [];
+  for (const name of studentNames) {
+    const fields = { name, class_id: courseClass.id, paper_consent: paperConsent };
+    students.push(await createStudent(admin, fields));
+  }
+  return { admin, teacher, course, courseClass, students };
+}
+
+/** Returns, by student name, the entries of a class that has been graded on one date. */
+export async function fetchPublishedEntries(teacher: Session, classId: string) {
+  const { results } = await api.listGradeEntries({ class_id: classId }, teacher.options);
+  return Object.fromEntries(results.map((entry) => [entry.student_name, entry]));
 }
