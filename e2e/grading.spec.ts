@@ -1,7 +1,5 @@
 import { expect, type Page } from "@playwright/test";
 
-import * as api from "@/services/generated/api";
-
 import {
   confirmDialog,
   enterText,

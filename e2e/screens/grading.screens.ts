@@ -43,6 +43,9 @@ test("grading draft", async ({ openApp }) => {
   await captureScreen(page, "grading-student-feedback");
 
   await pressControl(page, "Leave out of this publish");
+  await captureScreen(page, "grading-leave-out-dialog");
+
+  await pressControl(page, "Leave out");
   await getControl(page, "Discard draft").scrollIntoViewIfNeeded();
   await captureScreen(page, "grading-not-included");
 
@@ -64,6 +67,14 @@ test("grading another class", async ({ openApp }) => {
   await pressControl(page, "Open");
   await getText(page, /^Unpublished draft/).waitFor();
   await captureScreen(page, "grading-other-draft");
+});
+
+test("grading without consent", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("teacher"));
+  await openTab(page, "Grading");
+  await pressControl(page, "Add Noah Lee");
+  await pressControl(page, /^Noah Lee/);
+  await captureScreen(page, "grading-student-no-consent");
 });
 
 test("grading history", async ({ openApp }) => {

@@ -1,5 +1,6 @@
 """Earlier input that the app offers as chips."""
 
+import re
 from collections import Counter
 from dataclasses import dataclass
 
@@ -13,6 +14,7 @@ RECENT_ROW_COUNT = 200
 MAX_TITLE_COUNT = 12
 MAX_PHRASE_COUNT = 6
 MAX_PHRASE_LENGTH = 60
+SENTENCE_SEPARATOR = re.compile(r"(?<=[.!?])\s+|\n")
 
 
 @dataclass(frozen=True)
@@ -43,13 +45,14 @@ def get_recent_phrases(*, teacher: User) -> RecentPhrases:
 
 
 def _select_phrases(names_and_texts: list[tuple[str, str]]) -> list[str]:
-    """Return the most frequent short texts. One that names its student is not reusable."""
+    """Return the most frequent short sentences. One that names its student is not reusable."""
     counts = Counter(
-        text
+        sentence.removesuffix(".")
         for student_name, text in names_and_texts
-        if 0 < len(text) <= MAX_PHRASE_LENGTH and not _contains_name(text, student_name)
+        for sentence in SENTENCE_SEPARATOR.split(text)
+        if 1 < len(sentence) <= MAX_PHRASE_LENGTH and not _contains_name(sentence, student_name)
     )
-    return [text for text, _ in counts.most_common(MAX_PHRASE_COUNT)]
+    return [phrase for phrase, _ in counts.most_common(MAX_PHRASE_COUNT)]
 
 
 def _contains_name(text: str, student_name: str) -> bool:

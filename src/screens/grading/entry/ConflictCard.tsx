@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import type { GradeEntry, UnitLabel } from "@/services/generated/api.schemas";
 
@@ -21,37 +22,38 @@ export function ConflictCard({ entry, units, onKeepMine, onKeepTheirs }: Conflic
   const editorName = entry?.updated_by_name ?? "A colleague";
   const change = entry ? "published the version below" : "deleted these results";
   return (
-    <Card>
-      <Banner
-        tone="warning"
-        icon="account-edit-outline"
-        message={`${editorName} ${change} after you started. Choose which to keep.`}
-      />
-      {entry && (
-        <>
-          <Text variant="overline" color="accent">
-            Their version
-          </Text>
-          <EntrySummary entry={entry} units={units} />
-        </>
-      )}
-      <Row wraps>
-        <Button
-          label="Keep theirs"
-          variant="secondary"
-          isCompact
-          style={styles.button}
-          onPress={onKeepTheirs}
+    <>
+      <Card>
+        <Banner
+          tone="warning"
+          icon="account-edit-outline"
+          message={`${editorName} ${change} after you started. Choose which to keep.`}
         />
-        <Button
-          label="Keep mine"
-          variant="secondary"
-          isCompact
-          style={styles.button}
-          onPress={onKeepMine}
-        />
-      </Row>
-    </Card>
+        {entry && (
+          <>
+            <SectionHeading title="Their version" />
+            <EntrySummary entry={entry} units={units} />
+          </>
+        )}
+        <Row wraps>
+          <Button
+            label="Keep theirs"
+            variant="secondary"
+            isCompact
+            style={styles.button}
+            onPress={onKeepTheirs}
+          />
+          <Button
+            label="Keep mine"
+            variant="secondary"
+            isCompact
+            style={styles.button}
+            onPress={onKeepMine}
+          />
+        </Row>
+      </Card>
+      <SectionHeading title="Your version" />
+    </>
   );
 }
 

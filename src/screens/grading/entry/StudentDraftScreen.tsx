@@ -60,9 +60,16 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
     openRowOrGoBack(pendingRows.filter(hasConflict).find(({ id }) => id !== studentId));
   }
 
-  function excludeStudent({ student }: DraftRow) {
-    saveDraft(sheet, setStudentsIncluded(draft, [student], false));
-    navigation.goBack();
+  function confirmExclusion({ student }: DraftRow) {
+    requestConfirmation({
+      title: `Leave out ${student.name}?`,
+      message: "What you entered for this student is discarded when you publish the others.",
+      confirmLabel: "Leave out",
+      onConfirm() {
+        saveDraft(sheet, setStudentsIncluded(draft, [student], false));
+        navigation.goBack();
+      },
+    });
   }
 
   const footer = (
@@ -103,7 +110,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
           label="Leave out of this publish"
           variant="text"
           isCompact
-          onPress={() => excludeStudent(row)}
+          onPress={() => confirmExclusion(row)}
         />
       </ScrollBody>
     </Screen>

@@ -32,7 +32,8 @@ export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"Grad
     isFirstOfDate: entry.date !== entries[index - 1]?.date,
   }));
   const firstEntry = entries?.[0];
-  const subject = route.params.studentId ? firstEntry?.student_name : firstEntry?.class_name;
+  const isStudentHistory = route.params.studentId !== undefined;
+  const subject = isStudentHistory ? firstEntry?.student_name : firstEntry?.class_name;
 
   return (
     <Screen title="History" overline={subject ?? "Grading"}>
@@ -45,7 +46,7 @@ export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"Grad
         renderItem={({ entry, isFirstOfDate }) => (
           <View style={styles.item}>
             {isFirstOfDate && <SectionHeading title={formatSheetDate(entry.date, today)} />}
-            <HistoryEntryCard entry={entry} />
+            <HistoryEntryCard entry={entry} showsClass={isStudentHistory} />
           </View>
         )}
         emptyState={

@@ -16,7 +16,12 @@ import { joinDetails } from "@/utils/text";
 
 import { EntrySummary } from "../entry/EntrySummary";
 
-export function HistoryEntryCard({ entry }: { entry: GradeHistoryEntry }) {
+interface HistoryEntryCardProps {
+  entry: GradeHistoryEntry;
+  showsClass: boolean;
+}
+
+export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
   const navigation = useNavigation();
   const deletion = useDeleteGradeEntry();
   const entryName = `${entry.student_name}’s entry of ${formatDay(entry.date)}`;
@@ -41,7 +46,10 @@ export function HistoryEntryCard({ entry }: { entry: GradeHistoryEntry }) {
       <ListRow
         leading={<Avatar name={entry.student_name} />}
         title={entry.student_name}
-        description={joinDetails(entry.class_name, entry.updated_by_name)}
+        description={joinDetails(
+          showsClass && entry.class_name,
+          entry.updated_by_name && `By ${entry.updated_by_name}`,
+        )}
         badge={
           entry.feedback && (
             <ReceiptPill isRead={entry.is_feedback_read} isThanked={entry.is_feedback_thanked} />

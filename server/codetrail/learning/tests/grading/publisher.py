@@ -1,0 +1,32 @@
+from dataclasses import dataclass
+from uuid import uuid4
+
+from codetrail.courses.models import CourseClass
+from codetrail.learning.models import GradeEntry
+from codetrail.students.models import Student
+from tests.clients import RowSecurityClient
+
+TODAY = "2026-06-01"
+
+
+@dataclass(frozen=True)
+class GradePublisher:
+    client: RowSecurityClient
+    course_class: CourseClass
+    student: Student
+
+    def post_entries(self, entries, *, date=TODAY, publish_id=None):
+        body = {"id": publish_id or uuid4(), "date": date, "entries": entries}
+        return self.client.post(f"/classes/{self.course_class.id}/grades", body)
+
+    def post_entry(self, *, date=TODAY, publish_id=None, **values):
+        """Publish for `student`. `base_revision` defaults to the stored entry's revision."""
+        entries = GradeEntry.objects.filter(
+            student=self.student, course_class=self.course_class, date=date
+        )
+        revision = entries.values_list("revision", flat=True).first()
+        entry = {"student_id": self.student.id, "base_revision": revision, **values}
+        return self.post_entries([entry], date=date, publish_id=publish_id)
+
+    def post_unit(self, unit, *, date=TODAY, **values):
+        return self.post_entry(date=date, units=[{"unit_id": unit.id, **values}])

@@ -1,0 +1,102 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { encryptedStorage } from "@/services/encryptedStorage";
+import { endSession, startSession } from "@/services/session";
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildGradeEntry, buildGrading, buildSheet } from "@/testing/builders/grading";
+import { renderGrading } from "@/testing/grading";
+import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+const DRAFT_SUMMARY = "4. Loops · 120 min · Comment";
+const INITIAL_SUMMARY = "4. Loops · 120 min";
+
+async function renderWithDraft() {
+  const adapters = await renderGrading();
+  await pressControl(/^For everyone/);
+  await enterText("Comment", "We wrote loops.");
+  await pressControl("Done");
+  await waitFor(async () => {
+    expect(await encryptedStorage.getItem("grading-drafts")).toContain("We wrote loops.");
+  });
+  return adapters;
+}
+
+test("the draft survives a tab change", async () => {
+  await renderWithDraft();
+
+  await pressControl(/Students/, "tab");
+  await pressControl(/Grading/, "tab");
+
+  expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("the draft survives a restart", async () => {
+  await restartApp(await renderWithDraft());
+
+  await openScreen("Tabs", { screen: "Grading" });
+
+  expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("the draft survives a timeout", async () => {
+  mockOperation("publishGrades", buildErrorResponse(504));
+  await renderWithDraft();
+
+  await pressControl("Publish for 2 students");
+
+  await screen.findByText(/Your draft is kept/);
+  expect(screen.getByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("the draft is stored encrypted", async () => {
+  await renderWithDraft();
+
+  expect(await AsyncStorage.getItem("encrypted:grading-drafts")).not.toContain("We wrote loops.");
+});
+
+test("the next session does not see the draft", async () => {
+  const adapters = await renderWithDraft();
+
+  await act(() => endSession(adapters));
+  await act(() => startSession("next-token", adapters));
+  await pressControl(/Grading/, "tab");
+
+  expect(await screen.findByText(INITIAL_SUMMARY)).toBeOnTheScreen();
+});
+
+test("discarding the draft restores the sheet", async () => {
+  await renderWithDraft();
+
+  await pressControl("Discard draft");
+  await pressControl("Discard");
+
+  expect(await screen.findByText(INITIAL_SUMMARY)).toBeOnTheScreen();
+});
+
+test("another class's sheet links back to the draft", async () => {
+  await renderWithDraft();
+  mockOperation("getGrading", ({ query }) => buildGrading({ ...buildSheet(), ...query }));
+  await pressControl("Change class or date");
+  await pressControl(/^Kids IT/, "radio");
+  await pressControl("Open");
+  await screen.findByText("Unpublished draft: Python Beginner A · Mon 1 June");
+
+  await pressControl("Open");
+
+  expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("a draft is dropped once its timed-out publish turns out to be saved", async () => {
+  const requests = mockOperation("publishGrades", buildErrorResponse(504));
+  await renderGrading();
+  await pressControl("Publish for 2 students");
+  await screen.findByText(/Your draft is kept/);
+  const entry = buildGradeEntry({ minutes: 120, xp: 120, publish_id: requests[0].body.id });
+  mockOperation("getGrading", buildGrading(buildSheet({ entry }, { entry })));
+
+  await emitEvent("user:daniel", "progress.updated");
+
+  await waitFor(() => expect(screen.queryByText("Discard draft")).toBeNull());
+});

@@ -1,0 +1,96 @@
+import type {
+  GradeEntry,
+  GradeFeedback,
+  Grading,
+  GradingSheet,
+  GradingStudent,
+  UnitGrades,
+} from "@/services/generated/api.schemas";
+
+export function buildUnitGrades(overrides: Partial<UnitGrades> = {}): UnitGrades {
+  return {
+    unit_id: "loops",
+    status: null,
+    is_status_class_wide: false,
+    score: null,
+    problems: [],
+    ...overrides,
+  };
+}
+
+export function buildGradeFeedback(overrides: Partial<GradeFeedback> = {}): GradeFeedback {
+  return {
+    id: "feedback",
+    student_id: "ava",
+    class_date: "2026-06-01",
+    comment: "Good work.",
+    attitude: null,
+    strengths: "",
+    improvements: "",
+    ...overrides,
+  };
+}
+
+export function buildGradeEntry(overrides: Partial<GradeEntry> = {}): GradeEntry {
+  return {
+    id: "entry",
+    student_id: "ava",
+    class_id: "python-a",
+    date: "2026-06-01",
+    revision: "revision-1",
+    publish_id: "earlier-publish",
+    updated_by_name: "Helen Cho",
+    updated_at: "2026-06-01T18:00:00+09:00",
+    minutes: null,
+    xp: null,
+    units: [],
+    feedback: null,
+    ...overrides,
+  };
+}
+
+export function buildGradingStudent(overrides: Partial<GradingStudent> = {}): GradingStudent {
+  return {
+    id: "ava",
+    name: "Ava Chen",
+    attendance_status: "present",
+    is_recording_allowed: true,
+    is_included: true,
+    prior_statuses: {},
+    entry: null,
+    ...overrides,
+  };
+}
+
+/** A sheet with two students, Ava Chen and Leo Kim. */
+export function buildSheet(
+  ava: Partial<GradingStudent> = {},
+  leo: Partial<GradingStudent> = {},
+): GradingSheet {
+  return {
+    class_id: "python-a",
+    class_name: "Python Beginner A",
+    date: "2026-06-01",
+    lesson_minutes: 120,
+    units: [
+      { id: "loops", number: 4, title: "Loops" },
+      { id: "lists", number: 5, title: "Lists" },
+    ],
+    suggested_unit_id: "loops",
+    students: [
+      buildGradingStudent(ava),
+      buildGradingStudent({ id: "leo", name: "Leo Kim", ...leo }),
+    ],
+    recent_phrases: { comment: [], strengths: ["Helps others"], improvements: [] },
+  };
+}
+
+export function buildGrading(sheet = buildSheet()): Grading {
+  return {
+    classes: [
+      { id: "python-a", name: "Python Beginner A", teacher_name: "Daniel Oh" },
+      { id: "kids-it", name: "Kids IT", teacher_name: "Priya Nair" },
+    ],
+    sheet,
+  };
+}

@@ -1,0 +1,42 @@
+import { buildGradingStudent } from "@/testing/builders/grading";
+
+import { buildBlankUnit, buildEntryValues, setAttitude, setScore } from "./entryValues";
+import { findDraftErrors, findEntryErrors } from "./schemas";
+
+const blankValues = buildEntryValues(buildGradingStudent(), "loops");
+const COMMENT_ERRORS = { "feedback.comment": "A comment needs 1–2,000 characters." };
+
+test.each(["", "0", "100"])("the score %j is accepted", (score) => {
+  expect(findEntryErrors(setScore(blankValues, score))).toEqual({});
+});
+
+test.each(["-1", "101", "7.5", "A"])("the score %j is refused", (score) => {
+  expect(findEntryErrors(setScore(blankValues, score))).toEqual({
+    "units.0.score": "Score must be 0–100.",
+  });
+});
+
+test.each(["", "0", "600"])("%j minutes are accepted", (minutes) => {
+  expect(findEntryErrors({ ...blankValues, minutes })).toEqual({});
+});
+
+test.each([
+  [{ correct: "6" }, "correct", "Correct cannot exceed attempts."],
+  [{ correct: "" }, "correct", "Enter how many were correct."],
+  [{ attempts: "" }, "attempts", "Enter the number of attempts."],
+  [{ attempts: "1000" }, "attempts", "Attempts must be 0–999."],
+  [{ title: " " }, "title", "Enter the problem’s title."],
+])("a problem with %j is refused", (overrides, field, expectedMessage) => {
+  const problems = [{ title: "Countdown", attempts: "5", correct: "5", ...overrides }];
+  const values = { ...blankValues, units: [{ ...buildBlankUnit("loops"), problems }] };
+
+  expect(findEntryErrors(values)).toEqual({ [`units.0.problems.0.${field}`]: expectedMessage });
+});
+
+test("an attitude cannot be published without a comment", () => {
+  expect(findEntryErrors(setAttitude(blankValues, 4))).toEqual(COMMENT_ERRORS);
+});
+
+test("a draft may have an attitude without a comment", () => {
+  expect(findDraftErrors(setAttitude(blankValues, 4))).toEqual({});
+});
