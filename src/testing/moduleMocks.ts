@@ -23,3 +23,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
+
+// The packaged mock of randomUUID returns undefined.
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+}));

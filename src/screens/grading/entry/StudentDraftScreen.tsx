@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { useSheetDraft } from "@/hooks/gradingDraft";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { GradingSheet } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
 import { saveDraft } from "@/state/gradingStore";
 import {
   type Draft,

@@ -20,6 +20,12 @@ export function RecordsCard({ studentId }: { studentId: string }) {
         description="What parents see"
         onPress={() => navigation.navigate("StudentProgress", { studentId })}
       />
+      <ListRow
+        leading={<IconTile icon="history" />}
+        title="Grading history"
+        description="Edit or delete results and feedback"
+        onPress={() => navigation.navigate("GradeHistory", { studentId })}
+      />
     </ListCard>
   );
 }

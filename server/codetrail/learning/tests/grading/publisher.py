@@ -7,6 +7,13 @@ from codetrail.students.models import Student
 from tests.clients import RowSecurityClient
 
 TODAY = "2026-06-01"
+PROBLEM = {"title": "Countdown", "attempts": 6, "correct": 1}
+FEEDBACK = {"comment": "Good.", "attitude": 4, "strengths": "Focus", "improvements": "Ranges"}
+
+
+def build_full_entry(unit):
+    unit_grades = {"unit_id": unit.id, "status": "completed", "score": 92, "problems": [PROBLEM]}
+    return {"minutes": 120, "xp": 180, "units": [unit_grades], "feedback": FEEDBACK}
 
 
 @dataclass(frozen=True)

@@ -6,15 +6,8 @@ from django.utils import timezone
 
 from codetrail.learning.models import Assessment, Feedback, GradeEntry, ProblemAttempt
 from codetrail.learning.tests.factories import FeedbackReceiptFactory
+from codetrail.learning.tests.grading.publisher import FEEDBACK, PROBLEM, build_full_entry
 from tests.clients import count_queries
-
-PROBLEM = {"title": "Countdown", "attempts": 6, "correct": 1}
-FEEDBACK = {"comment": "Good.", "attitude": 4, "strengths": "Focus", "improvements": "Ranges"}
-
-
-def build_full_entry(unit):
-    unit_grades = {"unit_id": unit.id, "status": "completed", "score": 92, "problems": [PROBLEM]}
-    return {"minutes": 120, "xp": 180, "units": [unit_grades], "feedback": FEEDBACK}
 
 
 def count_weak_units(parent_client, student):
