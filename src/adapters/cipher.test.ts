@@ -1,0 +1,40 @@
+import { createDecipheriv } from "node:crypto";
+
+import { cipher } from "./cipher";
+
+// The package's Web Crypto implementation has the interface of its native module and runs on Node.
+jest.mock("expo-crypto", () => {
+  const webModule = jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web").default;
+  return {
+    AESEncryptionKey: webModule.EncryptionKey,
+    AESSealedData: webModule.SealedData,
+    aesEncryptAsync: webModule.encryptAsync,
+    aesDecryptAsync: webModule.decryptAsync,
+  };
+});
+
+const TEXT = "Zoë and 홍길동";
+
+test("decryption returns the original text", async () => {
+  const key = await cipher.generateKey();
+
+  const ciphertext = await cipher.encryptText(TEXT, key);
+
+  expect(await cipher.decryptText(ciphertext, key)).toBe(TEXT);
+});
+
+test("the ciphertext is AES-256-GCM", async () => {
+  const key = await cipher.generateKey();
+  const bytes = Buffer.from(await cipher.encryptText(TEXT, key), "base64");
+  const [nonce, body] = [bytes.subarray(0, 12), bytes.subarray(12, -16)];
+
+  const decipher = createDecipheriv("aes-256-gcm", Buffer.from(key, "base64"), nonce);
+
+  expect(decipher.update(body).toString()).toBe(TEXT);
+});
+
+test("another key cannot decrypt", async () => {
+  const ciphertext = await cipher.encryptText(TEXT, await cipher.generateKey());
+
+  await expect(cipher.decryptText(ciphertext, await cipher.generateKey())).rejects.toThrow();
+});

@@ -1,0 +1,57 @@
+import { screen } from "@testing-library/react-native";
+
+import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildStudentProfile } from "@/testing/builders/students";
+import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+let requests;
+
+beforeEach(async () => {
+  mockOperation("listClasses", []);
+  mockOperation("getStudentProfile", buildStudentProfile());
+  requests = mockOperation("createStudent", buildStudentProfile().student);
+  await renderApp(buildStaffAccount("admin"));
+  await openScreen("NewStudent");
+  await enterText("Full name", "Mina Park");
+  await pressControl(/^Date of birth/);
+  await enterText("Date of birth picker", "2016-03-14");
+});
+
+test("a paper consent needs the guardian's name", async () => {
+  await pressControl(/paper consent/, "checkbox");
+
+  await pressControl("Add student");
+
+  expect(await screen.findByText("Enter the guardian’s name.")).toBeOnTheScreen();
+});
+
+test("a paper consent is sent with the student", async () => {
+  await pressControl(/paper consent/, "checkbox");
+  await enterText("Guardian’s full name", "Grace Park");
+
+  await pressControl("Add student");
+
+  await screen.findByText("Mina Park added");
+  expect(requests[0].body.paper_consent.guardian_name).toBe("Grace Park");
+});
+
+test("a paper consent is not sent after its checkbox is cleared", async () => {
+  await pressControl(/paper consent/, "checkbox");
+  await enterText("Guardian’s full name", "Grace Park");
+  await pressControl(/paper consent/, "checkbox");
+
+  await pressControl("Add student");
+
+  await screen.findByText("Mina Park added");
+  expect(requests[0].body).not.toHaveProperty("paper_consent");
+});
+
+test("a failed save keeps the input", async () => {
+  disconnectApiServer();
+
+  await pressControl("Add student");
+
+  await screen.findByText(/can’t reach Codetrail/);
+  expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Mina Park");
+});

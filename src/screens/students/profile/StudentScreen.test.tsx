@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+
+import { mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildStudentProfile } from "@/testing/builders/students";
+import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+const INVITE_CODE = { id: "code-1", code: "ABCD2345", expires_at: "2026-06-15T15:00:00+09:00" };
+
+async function renderStudent(role, overrides = {}) {
+  mockOperation("getStudentProfile", buildStudentProfile(overrides));
+  const adapters = await renderApp(buildStaffAccount(role));
+  await openScreen("Student", { studentId: "mina" });
+  await screen.findByText("Age 10");
+  return adapters;
+}
+
+test("a new invite code can be shared", async () => {
+  const { sharing } = await renderStudent("admin");
+  mockOperation("createInviteCode", INVITE_CODE);
+  mockOperation("getStudentProfile", buildStudentProfile({ invite_codes: [INVITE_CODE] }));
+
+  await pressControl("Invite a guardian");
+  await pressControl("Share code");
+
+  expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("ABCD-2345"));
+});
+
+test("a guardian is unlinked after confirmation", async () => {
+  const requests = mockOperation("unlinkGuardian");
+  await renderStudent("admin");
+
+  await pressControl("Remove Grace Park");
+  await pressControl("Remove guardian");
+
+  await screen.findByText("Guardian removed");
+  expect(requests[0].pathParameters).toEqual({ guardian_link_id: "grace-link" });
+});
+
+test("missing consent states that recording is blocked", async () => {
+  await renderStudent("teacher", { is_consent_missing: true, is_recording_allowed: false });
+
+  expect(screen.getByText(/Attendance and grades can’t be recorded/)).toBeOnTheScreen();
+});
+
+test("a teacher sees no admin control", async () => {
+  await renderStudent("teacher", { is_consent_missing: true });
+
+  const name = /^(Edit|Enrol|Invite|Remove|Record paper|Archive)/;
+  expect(screen.queryAllByRole("button", { name })).toEqual([]);
+});

@@ -1,0 +1,92 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
+import { openScreen, renderApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+import { getHealth } from "./generated/api";
+import { httpClient } from "./httpClient";
+
+const OFFLINE_BANNER = /^Offline — updated/;
+
+beforeEach(async () => {
+  mockOperation("getHome", buildHome());
+  await renderApp(buildParentAccount());
+  await screen.findByText("40%");
+});
+
+function triggerRefetch() {
+  return emitEvent("student:mina", "progress.updated");
+}
+
+async function startOutage() {
+  disconnectApiServer();
+  await triggerRefetch();
+  await screen.findByText(OFFLINE_BANNER);
+}
+
+function endOutage() {
+  mockOperation("getHealth");
+  mockOperation("getAccount", buildParentAccount());
+  mockOperation("getHome", buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] }));
+}
+
+test("requests have a timeout of 15 seconds", async () => {
+  const timeouts = [];
+  httpClient.interceptors.request.use((config) => {
+    timeouts.push(config.timeout);
+    return config;
+  });
+
+  await triggerRefetch();
+
+  await waitFor(() => expect(new Set(timeouts)).toEqual(new Set([15_000])));
+});
+
+test.each([502, 503, 504])("status %d shows the cached data as offline", async (status) => {
+  for (const operationName of ["getHealth", "getAccount", "getHome"]) {
+    mockOperation(operationName, buildErrorResponse(status));
+  }
+
+  await triggerRefetch();
+
+  await screen.findByText(OFFLINE_BANNER);
+  expect(screen.getByText("40%")).toBeOnTheScreen();
+});
+
+test.each([403, 404, 500])("status %d shows an error instead of cached data", async (status) => {
+  mockOperation("getHome", buildErrorResponse(status));
+
+  await triggerRefetch();
+
+  await screen.findByText("We couldn’t load Mina’s progress");
+  expect(screen.queryByText("40%")).not.toBeOnTheScreen();
+});
+
+test("a write is disabled during an outage", async () => {
+  await startOutage();
+
+  await openScreen("Settings");
+
+  expect(await screen.findByRole("button", { name: /^Withdraw consent/ })).toBeDisabled();
+});
+
+test("the screen refetches by itself after an outage", async () => {
+  await startOutage();
+
+  endOutage();
+
+  await screen.findByText("50%");
+  expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen();
+});
+
+test("the screen also refetches if another request detects the end of the outage", async () => {
+  await startOutage();
+
+  endOutage();
+  await getHealth();
+
+  expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
