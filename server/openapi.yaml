@@ -2885,6 +2885,11 @@ components:
           - $ref: '#/components/schemas/SetupProgress'
           nullable: true
           description: Null for a teacher.
+        deletion_requests:
+          allOf:
+          - $ref: '#/components/schemas/DeletionSummary'
+          nullable: true
+          description: Null for a teacher.
         cutoff:
           allOf:
           - $ref: '#/components/schemas/CutoffStatus'
@@ -2894,6 +2899,7 @@ components:
       - class_count
       - course_count
       - cutoff
+      - deletion_requests
       - meeting_request_count
       - open_slot_count
       - setup
@@ -3699,6 +3705,18 @@ components:
       required:
       - confirmation
       - student_id
+    DeletionSummary:
+      type: object
+      properties:
+        pending_count:
+          type: integer
+        days_left:
+          type: integer
+          nullable: true
+          description: Of the oldest request.
+      required:
+      - days_left
+      - pending_count
     DisplayNameInput:
       type: object
       properties:
@@ -4796,6 +4814,9 @@ components:
     PaperConsentBatch:
       type: object
       properties:
+        signed_on:
+          type: string
+          format: date
         consents:
           type: array
           items:
@@ -4804,6 +4825,7 @@ components:
           minItems: 1
       required:
       - consents
+      - signed_on
     PaperConsentInput:
       type: object
       properties:
@@ -4819,18 +4841,14 @@ components:
     PaperConsentItem:
       type: object
       properties:
-        guardian_name:
-          type: string
-          maxLength: 100
-        signed_on:
-          type: string
-          format: date
         student_id:
           type: string
           format: uuid
+        guardian_name:
+          type: string
+          maxLength: 100
       required:
       - guardian_name
-      - signed_on
       - student_id
     Passkey:
       type: object
@@ -5690,12 +5708,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/InviteCode'
+          description: Not e-mailed. Empty for teachers.
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuardianInvitation'
           description: Empty for teachers.
       required:
       - age
       - attention
       - enrollments
       - guardians
+      - invitations
       - invite_codes
       - is_consent_missing
       - is_recording_allowed
@@ -5720,6 +5744,11 @@ components:
         is_invited:
           type: boolean
           description: Has an unused code. False for teachers.
+        has_guardian:
+          type: boolean
+        has_consented_guardian:
+          type: boolean
+          description: Not counting paper consent.
         absence_streak:
           type: integer
           nullable: true
@@ -5730,6 +5759,8 @@ components:
       - absence_streak
       - age
       - class_names
+      - has_consented_guardian
+      - has_guardian
       - has_low_score
       - id
       - is_consent_missing

@@ -29,6 +29,15 @@ celery_app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "send-deletion-outcomes": {
+        "task": "codetrail.privacy.tasks.send_deletion_outcomes",
+        "schedule": 30,
+        "options": {"expires": 30},
+    },
+    "send-deletion-reminders": {
+        "task": "codetrail.privacy.tasks.send_deletion_reminders",
+        "schedule": crontab(minute="10"),
+    },
     "generate-upcoming-lessons": {
         "task": "codetrail.courses.tasks.generate_upcoming_lessons",
         "schedule": crontab(minute="20"),

@@ -12,6 +12,7 @@ from codetrail.dashboards.selectors.attention import AcademyAttention, get_acade
 from codetrail.students.ages import calculate_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import matches_search, normalize_name
+from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 PAGE_SIZE = 100
 
@@ -32,6 +33,8 @@ class StudentRow:
     class_names: list[str]
     is_consent_missing: bool
     is_invited: bool
+    has_guardian: bool
+    has_consented_guardian: bool
     absence_streak: int | None
     has_low_score: bool
 
@@ -89,6 +92,9 @@ def _build_rows(
     class_names = _get_class_names(student_ids)
     invite_codes = InviteCode.objects.filter_redeemable().filter(student_id__in=student_ids)
     invited_ids = set(invite_codes.values_list("student_id", flat=True))
+    links = GuardianLink.objects.filter(student_id__in=student_ids)
+    linked_ids = set(links.values_list("student_id", flat=True))
+    consented_guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
     today = academy.get_today()
     return [
         StudentRow(
@@ -98,6 +104,8 @@ def _build_rows(
             class_names=class_names[student_id],
             is_consent_missing=student_id in attention.consent_missing_ids,
             is_invited=student_id in invited_ids,
+            has_guardian=student_id in linked_ids,
+            has_consented_guardian=bool(consented_guardian_ids[student_id]),
             absence_streak=attention.absence_streaks.get(student_id),
             has_low_score=student_id in attention.low_score_ids,
         )

@@ -12,6 +12,7 @@ from codetrail.students.consent_rules import (
     is_recording_allowed,
 )
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
+from codetrail.students.selectors.invitations import InvitationRow, list_invitations
 
 
 @dataclass(frozen=True)
@@ -31,6 +32,7 @@ class StudentProfile:
     enrollments: list[Enrollment]
     guardians: list[Guardian]
     invite_codes: list[InviteCode]
+    invitations: list[InvitationRow]
 
 
 def get_student_profile(*, student: Student) -> StudentProfile:
@@ -38,7 +40,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
     today = student.academy.get_today()
     enrollments = student.enrollments.select_related("course_class")
     # Row security shows no invite code to a teacher.
-    invite_codes = InviteCode.objects.filter_redeemable().filter(student=student)
+    invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
     return StudentProfile(
         student=student,
         age=calculate_age(birth_date=student.birth_date, today=today),
@@ -49,6 +51,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         enrollments=list(enrollments.order_by("-active", "-started_at", "created_at")),
         guardians=_list_guardians(student),
         invite_codes=list(invite_codes.order_by("created_at")),
+        invitations=list_invitations(students=Student.objects.filter(id=student.id)),
     )
 
 

@@ -10,6 +10,11 @@ class SetupProgressSerializer(serializers.Serializer):
     has_invited_parents = serializers.BooleanField()
 
 
+class DeletionSummarySerializer(serializers.Serializer):
+    pending_count = serializers.IntegerField()
+    days_left = serializers.IntegerField(allow_null=True, help_text="Of the oldest request.")
+
+
 class AdminOverviewSerializer(serializers.Serializer):
     course_count = serializers.IntegerField()
     class_count = serializers.IntegerField()
@@ -17,4 +22,5 @@ class AdminOverviewSerializer(serializers.Serializer):
     open_slot_count = serializers.IntegerField()
     meeting_request_count = serializers.IntegerField()
     setup = SetupProgressSerializer(allow_null=True, help_text="Null for a teacher.")
+    deletion_requests = DeletionSummarySerializer(allow_null=True, help_text="Null for a teacher.")
     cutoff = CutoffStatusSerializer(allow_null=True, help_text="Null for a teacher.")

@@ -21,6 +21,8 @@ class StudentRowSerializer(serializers.Serializer):
     class_names = serializers.ListField(child=serializers.CharField())
     is_consent_missing = serializers.BooleanField()
     is_invited = serializers.BooleanField(help_text="Has an unused code. False for teachers.")
+    has_guardian = serializers.BooleanField()
+    has_consented_guardian = serializers.BooleanField(help_text="Not counting paper consent.")
     absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
     has_low_score = serializers.BooleanField()
 

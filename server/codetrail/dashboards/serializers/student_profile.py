@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.dashboards.serializers.attention import AttentionSerializer
 from codetrail.students.consent_rules import ConsentStatus
+from codetrail.students.serializers.invitations import GuardianInvitationSerializer
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
 
@@ -41,4 +42,5 @@ class StudentProfileSerializer(serializers.Serializer):
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
     enrollments = StudentEnrollmentSerializer(many=True)
     guardians = StudentGuardianSerializer(many=True)
-    invite_codes = InviteCodeSerializer(many=True, help_text="Empty for teachers.")
+    invite_codes = InviteCodeSerializer(many=True, help_text="Not e-mailed. Empty for teachers.")
+    invitations = GuardianInvitationSerializer(many=True, help_text="Empty for teachers.")

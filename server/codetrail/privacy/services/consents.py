@@ -5,6 +5,7 @@ from codetrail.attendance.models import AbsenceReport
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import release_parent_meetings
 from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
+from codetrail.rosters.services.invitations import delete_guardian_invitations
 from codetrail.students.models import Consent, GuardianLink
 from codetrail.students.services.paper_consents import end_paper_consent
 
@@ -38,7 +39,8 @@ def withdraw_consent(*, link: GuardianLink) -> None:
 
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
-    """Delete `link` with its guardian's consents and absence reports, and release the meetings."""
+    """Delete `link` with its guardian's consents, reports and invitation; release the meetings."""
+    delete_guardian_invitations(parent=link.parent, student_id=link.student_id)
     release_parent_meetings(parent=link.parent, student=link.student)
     with bypass_row_security():
         Consent.objects.filter(parent=link.parent, student=link.student).delete()

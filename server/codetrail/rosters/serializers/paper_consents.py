@@ -1,15 +1,18 @@
 from rest_framework import serializers
 
-from codetrail.students.serializers.students import PaperConsentInputSerializer
+from codetrail.core.serializers import BoundedDateField, NameField
+from codetrail.students.serializers.students import validate_not_future
 
 MAX_BATCH_SIZE = 500
 
 
-class PaperConsentItemSerializer(PaperConsentInputSerializer):
+class PaperConsentItemSerializer(serializers.Serializer):
     student_id = serializers.UUIDField()
+    guardian_name = NameField()
 
 
 class PaperConsentBatchSerializer(serializers.Serializer):
+    signed_on = BoundedDateField(validators=[validate_not_future])
     consents = serializers.ListField(
         child=PaperConsentItemSerializer(),
         min_length=1,

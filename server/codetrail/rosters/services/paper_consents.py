@@ -1,17 +1,21 @@
+from datetime import date
+from typing import TypedDict
 from uuid import UUID
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.rosters.events import emit_roster_changed
-from codetrail.rosters.services.students import PaperConsentFields
 from codetrail.students.services.paper_consents import PaperConsent, record_paper_consents
 
 
-class PaperConsentItem(PaperConsentFields):
+class PaperConsentItem(TypedDict):
     student_id: UUID
+    guardian_name: str
 
 
-def add_paper_consents(*, academy: Academy, consents: list[PaperConsentItem]) -> None:
+def add_paper_consents(
+    *, academy: Academy, signed_on: date, consents: list[PaperConsentItem]
+) -> None:
     student_ids = {item["student_id"] for item in consents}
     students = academy.students.in_bulk(student_ids)
     if len(students) < len(student_ids):
@@ -20,7 +24,7 @@ def add_paper_consents(*, academy: Academy, consents: list[PaperConsentItem]) ->
         PaperConsent(
             student=students[item["student_id"]],
             guardian_name=item["guardian_name"],
-            signed_on=item["signed_on"],
+            signed_on=signed_on,
         )
         for item in consents
     ]

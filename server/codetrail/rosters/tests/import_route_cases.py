@@ -12,8 +12,8 @@ def build_invitation_input(tenant):
 
 
 def build_paper_consents_input(tenant):
-    consent = {"student_id": tenant.student.id, "guardian_name": "Jo", "signed_on": "2026-05-01"}
-    return RouteInput(data={"consents": [consent]})
+    consent = {"student_id": tenant.student.id, "guardian_name": "Jo"}
+    return RouteInput(data={"signed_on": "2026-05-01", "consents": [consent]})
 
 
 ROUTE_CASES = [

@@ -5,6 +5,8 @@ from codetrail.accounts.models import User
 from dev.seed.academy import seed_academy
 from dev.seed.attendance import seed_attendance
 from dev.seed.courses import seed_courses
+from dev.seed.deletion_requests import seed_deletion_requests
+from dev.seed.invitations import seed_invitations
 from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
@@ -27,4 +29,6 @@ class Command(BaseCommand):
         seed_attendance(academy=academy)
         seed_learning(academy=academy)
         seed_meetings(academy=academy)
+        seed_invitations(academy=academy)
+        seed_deletion_requests(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")

@@ -1,0 +1,85 @@
+"""Each test deletes from the seeded academy, which has rows in every app, and reads all tables."""
+
+import pytest
+from django.apps import apps
+from django.core.management import call_command
+
+from codetrail.accounts.models import User
+from codetrail.learning.models import Feedback
+from codetrail.privacy.tests.deletion_helpers import (
+    complete_request,
+    list_models_containing,
+    request_deletion,
+)
+from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
+
+
+@pytest.fixture(autouse=True)
+def _seed_academy(db, settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path
+    call_command("seed")
+
+
+@pytest.fixture
+def admin():
+    return User.objects.get(email=ADMIN_EMAIL)
+
+
+@pytest.fixture
+def teacher():
+    return User.objects.get(email=TEACHER_EMAIL)
+
+
+@pytest.fixture
+def parent():
+    return User.objects.get(email=PARENT_EMAIL)
+
+
+def list_files(directory):
+    return [path for path in directory.rglob("*") if path.is_file()]
+
+
+def test_no_table_mentions_a_deleted_student(admin_client, parent_client, parent):
+    [student] = [row for row in parent.academy.students.all() if row.name == "Mina Park"]
+    request_id = request_deletion(parent_client, student).json()["id"]
+    assert list_models_containing(student.id) >= {"Attendance", "Feedback", "MeetingSlot"}
+
+    complete_request(admin_client, request_id)
+
+    assert list_models_containing(student.id, "Mina") == set()
+
+
+def test_no_table_mentions_a_deleted_parent(admin_client, parent_client, parent):
+    request_id = request_deletion(parent_client).json()["id"]
+
+    complete_request(admin_client, request_id, confirmation="Grace Park")
+
+    assert list_models_containing(parent.id, repr(PARENT_EMAIL), "Grace Park") == set()
+
+
+def test_no_table_references_a_deleted_teacher(teacher_client, teacher):
+    teacher_client.post("/me/deletion", {"confirmation": "DELETE"})
+
+    assert list_models_containing(teacher.id, TEACHER_EMAIL) == set()
+
+
+def test_feedback_of_a_deleted_teacher_is_kept(teacher_client):
+    expected_count = Feedback.objects.count()
+
+    teacher_client.post("/me/deletion", {"confirmation": "DELETE"})
+
+    assert Feedback.objects.count() == expected_count
+
+
+def test_every_table_is_empty_after_deleting_the_academy(admin_client):
+    admin_client.post("/academy/deletion", {"confirmation": "Maple Coding Academy"})
+
+    assert [model.__name__ for model in apps.get_models() if model.objects.exists()] == []
+
+
+def test_no_file_remains_after_deleting_the_academy(admin_client, tmp_path):
+    assert list_files(tmp_path) != []
+
+    admin_client.post("/academy/deletion", {"confirmation": "Maple Coding Academy"})
+
+    assert list_files(tmp_path) == []
