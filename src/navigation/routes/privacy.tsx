@@ -1,3 +1,33 @@
-export type PrivacyRoutes = Record<never, never>;
+import { DataDeletionScreen } from "@/screens/privacy/DataDeletionScreen";
+import { DeleteAcademyScreen } from "@/screens/privacy/DeleteAcademyScreen";
+import { DeleteAccountScreen } from "@/screens/privacy/DeleteAccountScreen";
+import { DeletionRejectionScreen } from "@/screens/privacy/DeletionRejectionScreen";
+import { DeletionRequestsScreen } from "@/screens/privacy/DeletionRequestsScreen";
+import { DeletionReviewScreen } from "@/screens/privacy/DeletionReviewScreen";
+import { NewDeletionRequestScreen } from "@/screens/privacy/NewDeletionRequestScreen";
+import type { Child } from "@/services/generated/api.schemas";
 
-export const privacyRoutes = <></>;
+import { Stack } from "../stack";
+
+export type PrivacyRoutes = {
+  DataDeletion: undefined;
+  DeleteAcademy: undefined;
+  DeleteAccount: undefined;
+  DeletionRejection: { requestId: string };
+  DeletionRequests: undefined;
+  DeletionReview: { requestId: string };
+  /** `child` is null for the parent's own account. */
+  NewDeletionRequest: { child: Child | null };
+};
+
+export const privacyRoutes = (
+  <>
+    <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+    <Stack.Screen name="DeleteAcademy" component={DeleteAcademyScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="DeletionRejection" component={DeletionRejectionScreen} />
+    <Stack.Screen name="DeletionRequests" component={DeletionRequestsScreen} />
+    <Stack.Screen name="DeletionReview" component={DeletionReviewScreen} />
+    <Stack.Screen name="NewDeletionRequest" component={NewDeletionRequestScreen} />
+  </>
+);

@@ -8,6 +8,7 @@ import { useAdminOverviewQuery } from "@/hooks/academy";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/stack";
 import { MeetingsRow } from "@/screens/meetings/staff/MeetingsRow";
+import { DeletionRequestsRow } from "@/screens/privacy/DeletionRequestsRow";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 
@@ -54,6 +55,9 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                 openSlotCount={overview.open_slot_count}
                 requestCount={overview.meeting_request_count}
               />
+              {overview.deletion_requests && (
+                <DeletionRequestsRow summary={overview.deletion_requests} />
+              )}
             </ListCard>
             {isAdmin && (
               <ListCard>

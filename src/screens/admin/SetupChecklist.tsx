@@ -40,7 +40,7 @@ export function SetupChecklist({ progress, hasCourses }: SetupChecklistProps) {
       title: "Invite their parents",
       buttonLabel: "Next: invite parents",
       isDone: progress.has_invited_parents,
-      onPress: () => navigation.navigate("Tabs", { screen: "Students" }),
+      onPress: () => navigation.navigate("Invitations"),
     },
   ];
   const nextStep = steps.find((step) => !step.isDone);

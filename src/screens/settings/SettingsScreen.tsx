@@ -12,6 +12,7 @@ import { SignOutButton } from "@/components/ui/SignOutButton";
 import { Text } from "@/components/ui/Text";
 import { useAccount, useAccountQuery } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/stack";
+import { PrivacySection } from "@/screens/privacy/PrivacySection";
 
 import { ChildrenSection } from "./ChildrenSection";
 
@@ -48,6 +49,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             onPress={() => navigation.navigate("Passkeys")}
           />
         </ListCard>
+        <PrivacySection />
         <SignOutButton />
         <Text variant="caption" color="textSecondary" isCentered>
           Codetrail {Constants.expoConfig?.version}

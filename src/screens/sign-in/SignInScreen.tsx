@@ -14,6 +14,7 @@ import { useApiForm } from "@/hooks/forms";
 import { requestEmailCode } from "@/hooks/session";
 import type { StackScreenProps } from "@/navigation/stack";
 import { PasskeySignInButton } from "@/screens/passkeys/PasskeySignInButton";
+import { PublicPageLinks } from "@/screens/privacy/PublicPageLinks";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
@@ -83,6 +84,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           New here? Start with your e-mail. Next you can enter an invite code or set up your
           academy.
         </Text>
+        <PublicPageLinks />
       </View>
     </KeyboardAwareScrollView>
   );

@@ -58,12 +58,21 @@ export function StudentListEmptyState({ filter, searchText }: StudentListEmptySt
         {...EMPTY_STATES.all}
         message="Add your students, then invite their parents."
         action={
-          <Button
-            label="Add a student"
-            icon="plus"
-            requiresConnection
-            onPress={() => navigation.navigate("NewStudent")}
-          />
+          <>
+            <Button
+              label="Add a student"
+              icon="plus"
+              requiresConnection
+              onPress={() => navigation.navigate("NewStudent")}
+            />
+            <Button
+              label="Import a roster"
+              icon="file-upload-outline"
+              variant="secondary"
+              requiresConnection
+              onPress={() => navigation.navigate("RosterImport")}
+            />
+          </>
         }
       />
     );

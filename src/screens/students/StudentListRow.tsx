@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
 import type { StudentRow } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
 import { formatCount, joinDetails } from "@/utils/text";
 
 export function StudentListRow({ student }: { student: StudentRow }) {
@@ -13,7 +17,12 @@ export function StudentListRow({ student }: { student: StudentRow }) {
       leading={<Avatar name={student.name} />}
       title={student.name}
       description={joinDetails(`Age ${student.age}`, formatClasses(student.class_names))}
-      badge={renderBadge(student)}
+      badge={
+        <Row wraps style={styles.badges}>
+          {renderAttentionBadge(student)}
+          {renderGuardianStatus(student)}
+        </Row>
+      }
       onPress={() => navigation.navigate("Student", { studentId: student.id })}
     />
   );
@@ -26,7 +35,7 @@ function formatClasses(classNames: string[]): string {
   return classNames[0] ?? "No class";
 }
 
-function renderBadge(student: StudentRow) {
+function renderAttentionBadge(student: StudentRow) {
   if (student.is_consent_missing) {
     return <Pill label="Consent missing" tone="error" />;
   }
@@ -36,8 +45,26 @@ function renderBadge(student: StudentRow) {
   if (student.has_low_score) {
     return <Pill label="Low score" tone="warning" />;
   }
+  return null;
+}
+
+function renderGuardianStatus(student: StudentRow) {
+  if (student.has_consented_guardian) {
+    return (
+      <View role="img" aria-label="Consented">
+        <Icon name="shield-check" color="success" />
+      </View>
+    );
+  }
+  if (student.has_guardian) {
+    return <Pill label="Joined" tone="accent" />;
+  }
   if (student.is_invited) {
     return <Pill label="Invited" tone="info" />;
   }
   return null;
 }
+
+const styles = StyleSheet.create({
+  badges: { maxWidth: "100%", gap: spacing.xs },
+});

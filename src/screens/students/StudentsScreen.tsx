@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import { useStudentListQuery } from "@/hooks/students";
 import type { TabScreenProps } from "@/navigation/stack";
+import { RosterActions } from "@/screens/rosters/RosterActions";
 import type { ListStudentsFilter } from "@/services/generated/api.schemas";
 import { formatCount } from "@/utils/text";
 
@@ -32,6 +33,14 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
       onPress={() => navigation.navigate("NewStudent")}
     />
   );
+  const importButton = (
+    <IconButton
+      icon="file-upload-outline"
+      aria-label="Import students"
+      requiresConnection
+      onPress={() => navigation.navigate("RosterImport")}
+    />
+  );
   const toolbar = (
     <>
       <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
@@ -48,7 +57,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
     <Screen
       overline={counts ? formatCount(counts.all, "student") : academy.name}
       title="Students"
-      leading={null}
+      leading={isAdmin ? importButton : null}
       trailing={isAdmin ? addButton : <SettingsButton />}
       toolbar={toolbar}
     >
@@ -59,6 +68,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
         errorTitle="We couldn’t load the students"
         items={query.data?.students}
         layout="rows"
+        header={isAdmin && Boolean(counts?.all) && searchText === "" && <RosterActions />}
         renderItem={(student) => <StudentListRow student={student} />}
         emptyState={<StudentListEmptyState filter={filter} searchText={searchText} />}
       />

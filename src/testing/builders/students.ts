@@ -8,6 +8,8 @@ export function buildStudentRow(overrides: Partial<StudentRow> = {}): StudentRow
     class_names: ["Python Beginner A"],
     is_consent_missing: false,
     is_invited: false,
+    has_guardian: false,
+    has_consented_guardian: false,
     absence_streak: null,
     has_low_score: false,
     ...overrides,
@@ -18,7 +20,13 @@ export function buildStudentPage(results: StudentRow[]): StudentPage {
   return {
     results,
     next_cursor: null,
-    counts: { all: results.length, needs_attention: 0, consent_missing: 0, no_guardian: 0, archived: 0 },
+    counts: {
+      all: results.length,
+      needs_attention: 0,
+      consent_missing: 0,
+      no_guardian: 0,
+      archived: 0,
+    },
   };
 }
 
@@ -46,6 +54,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
       },
     ],
     invite_codes: [],
+    invitations: [],
     attention: { absence_streak: null, low_score: null },
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -7,6 +8,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useIsAdmin } from "@/hooks/account";
 import { useCreateInviteCode } from "@/hooks/guardians";
+import { hasJoined, InvitationRow } from "@/screens/rosters/invitations/InvitationRow";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { formatDay } from "@/utils/dates";
 
@@ -16,6 +18,8 @@ import { PaperConsentRow } from "./PaperConsentRow";
 
 export function GuardiansSection({ profile }: { profile: StudentProfile }) {
   const { student, guardians, invite_codes: inviteCodes, paper_consent: paperConsent } = profile;
+  const openInvitations = profile.invitations.filter((invitation) => !hasJoined(invitation));
+  const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [openCodeId, setOpenCodeId] = useState<string | null>(null);
   const creation = useCreateInviteCode(student.id, ({ id }) => setOpenCodeId(id));
@@ -40,6 +44,9 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
             studentName={student.name}
           />
         ))}
+        {openInvitations.map((invitation) => (
+          <InvitationRow key={invitation.id} invitation={invitation} />
+        ))}
         {inviteCodes.map((inviteCode) => (
           <ListRow
             key={inviteCode.id}
@@ -52,14 +59,23 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
         {paperConsent && <PaperConsentRow studentId={student.id} paperConsent={paperConsent} />}
       </ListCard>
       {isAdmin && !student.archived && (
-        <Button
-          label="Invite a guardian"
-          icon="account-plus-outline"
-          variant={guardians.length === 0 ? "primary" : "secondary"}
-          requiresConnection
-          isLoading={creation.isPending}
-          onPress={() => creation.mutate()}
-        />
+        <>
+          <Button
+            label="Invite a guardian"
+            icon="account-plus-outline"
+            variant={guardians.length === 0 ? "primary" : "secondary"}
+            requiresConnection
+            isLoading={creation.isPending}
+            onPress={() => creation.mutate()}
+          />
+          <Button
+            label="Invite by e-mail"
+            icon="email-fast-outline"
+            variant="secondary"
+            requiresConnection
+            onPress={() => navigation.navigate("InviteByEmail", { student })}
+          />
+        </>
       )}
       {openCode && (
         <InviteCodeSheet

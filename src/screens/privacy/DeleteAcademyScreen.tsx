@@ -1,0 +1,24 @@
+import { useAcademy } from "@/hooks/account";
+import { useDeleteAcademy } from "@/hooks/deletion";
+
+import { Consequences } from "./Consequences";
+import { DeletionForm } from "./DeletionForm";
+
+export function DeleteAcademyScreen() {
+  const academy = useAcademy();
+  const deleteAcademy = useDeleteAcademy();
+  return (
+    <DeletionForm
+      overline={academy.name}
+      title="Delete academy"
+      expectedText={academy.name}
+      submitLabel="Delete everything"
+      onConfirm={deleteAcademy}
+    >
+      <Consequences
+        deletedData="Every student, record, course, notice and file, and the accounts of all parents and staff, including yours."
+        keptData="Nothing. Nobody is notified, so tell parents and staff first."
+      />
+    </DeletionForm>
+  );
+}

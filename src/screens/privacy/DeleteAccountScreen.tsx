@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { useAccount, useIsAdmin } from "@/hooks/account";
+import { useDeleteAccount } from "@/hooks/deletion";
+import { useStaffDirectoryQuery } from "@/hooks/staff";
+
+import { Consequences } from "./Consequences";
+import { DeletionForm } from "./DeletionForm";
+
+export function DeleteAccountScreen() {
+  return useIsAdmin() ? <AdminAccountDeletion /> : <AccountDeletionForm />;
+}
+
+function AccountDeletionForm() {
+  const account = useAccount();
+  const deleteAccount = useDeleteAccount();
+  return (
+    <DeletionForm
+      overline="Settings"
+      title="Delete account"
+      submitLabel="Delete my account"
+      onConfirm={deleteAccount}
+    >
+      {account.academy ? (
+        <Consequences
+          deletedData={`The account ${account.email}, with its passkeys and meetings. Parents who booked one are told.`}
+          keptData="The grades, feedback and notices you wrote, without an author."
+        />
+      ) : (
+        <Consequences
+          deletedData={`The account ${account.email}, with its passkeys.`}
+          keptData="Nothing."
+        />
+      )}
+    </DeletionForm>
+  );
+}
+
+function AdminAccountDeletion() {
+  const account = useAccount();
+  const query = useStaffDirectoryQuery();
+  const hasOtherAdmin = query.data?.members.some(
+    (member) => member.role === "admin" && member.is_active && member.id !== account.id,
+  );
+  if (hasOtherAdmin) {
+    return <AccountDeletionForm />;
+  }
+  return (
+    <Screen overline="Settings" title="Delete account">
+      <QueryBody query={query} errorTitle="We couldn’t load your academy’s admins">
+        {() => <LastAdminState />}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function LastAdminState() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="shield-account-outline"
+      title="You are the only admin"
+      message="Appoint another admin before you delete your account, or delete the whole academy with it."
+      action={
+        <>
+          <Button label="Appoint an admin" onPress={() => navigation.navigate("Staff")} />
+          <Button
+            label="Delete the academy"
+            variant="danger"
+            requiresConnection
+            onPress={() => navigation.navigate("DeleteAcademy")}
+          />
+        </>
+      }
+    />
+  );
+}

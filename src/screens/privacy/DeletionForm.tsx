@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { z } from "zod";
+
+import { FormBanner } from "@/components/forms/FormBanner";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Card } from "@/components/ui/Card";
+import { useApiForm } from "@/hooks/forms";
+
+const CONFIRMATION_WORD = "DELETE";
+
+interface DeletionFormProps {
+  overline: string;
+  title: string;
+  /** What the user must type. The server compares it. */
+  expectedText?: string;
+  submitLabel: string;
+  secondaryButton?: ReactNode;
+  onConfirm: (confirmation: string) => Promise<void>;
+  /** What the deletion affects. */
+  children: ReactNode;
+}
+
+/** A screen that explains a deletion and asks for a typed confirmation. */
+export function DeletionForm({
+  expectedText = CONFIRMATION_WORD,
+  submitLabel,
+  secondaryButton,
+  onConfirm,
+  children,
+  ...screenProps
+}: DeletionFormProps) {
+  const label = `Type “${expectedText}” to confirm`;
+  const form = useApiForm({
+    schema: z.object({ confirmation: z.string().trim().min(1, "This is needed to continue.") }),
+    defaultValues: { confirmation: "" },
+    onSubmit: ({ confirmation }) => onConfirm(confirmation),
+  });
+  const footer = (
+    <>
+      <FormBanner form={form} />
+      <SubmitButton form={form} label={submitLabel} variant="danger" />
+    </>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer}>
+      <ScrollBody>
+        {children}
+        <Card>
+          <TextField
+            control={form.control}
+            name="confirmation"
+            label={label}
+            autoCapitalize={expectedText === CONFIRMATION_WORD ? "characters" : "words"}
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+        {secondaryButton}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { rejectDeletionRequest } from "@/hooks/deletion";
+import { useApiForm } from "@/hooks/forms";
+import type { StackScreenProps } from "@/navigation/stack";
+import { showSnackbar } from "@/state/snackbarStore";
+import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
+
+const rejectionSchema = z.object({
+  reason: createTextSchema(MAX_NOTE_LENGTH).min(1, "Give the parent a reason."),
+});
+
+export function DeletionRejectionScreen({
+  navigation,
+  route,
+}: StackScreenProps<"DeletionRejection">) {
+  const form = useApiForm({
+    schema: rejectionSchema,
+    defaultValues: { reason: "" },
+    onSubmit: async ({ reason }) => {
+      await rejectDeletionRequest(route.params.requestId, reason);
+      showSnackbar("Request rejected");
+      navigation.popTo("DeletionRequests");
+    },
+  });
+
+  return (
+    <FormScreen
+      overline="Deletion request"
+      title="Reject request"
+      form={form}
+      submitLabel="Reject and tell the parent"
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="reason"
+          label="Reason"
+          hint="The parent gets this by e-mail and sees it in the app. Nothing is deleted."
+          multiline
+          autoFocus
+        />
+      </Card>
+    </FormScreen>
+  );
+}

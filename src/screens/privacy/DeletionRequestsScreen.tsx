@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Avatar } from "@/components/ui/Avatar";
+import { Banner } from "@/components/ui/Banner";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { useDeletionRequestsQuery } from "@/hooks/deletion";
+import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
+import { formatDay, formatFullDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import { DeadlinePill } from "./DeadlinePill";
+
+export function DeletionRequestsScreen() {
+  const query = useDeletionRequestsQuery();
+  const hasPendingRequest = query.data?.some((request) => request.status === "pending");
+  return (
+    <Screen overline="Admin" title="Deletion requests">
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load the requests"
+        items={query.data}
+        layout="rows"
+        header={
+          hasPendingRequest && (
+            <Banner
+              tone="info"
+              icon="timer-sand"
+              message="Close each request within 30 days. The parent gets the outcome by e-mail."
+            />
+          )
+        }
+        renderItem={(request) =>
+          request.status === "pending" ? (
+            <PendingRow request={request} />
+          ) : (
+            <ClosedRow request={request} />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon="delete-clock-outline"
+            title="No deletion requests"
+            message="When a parent asks for data to be deleted, you are told at once and have 30 days to answer."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function PendingRow({ request }: { request: AdminDeletionRequest }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={request.subject_name} size={40} />}
+      title={request.subject_name}
+      description={joinDetails(
+        request.student_id ? "Student" : "Parent account",
+        formatDay(request.created_at),
+      )}
+      badge={<DeadlinePill daysLeft={request.days_left} />}
+      onPress={() => navigation.navigate("DeletionReview", { requestId: request.id })}
+    />
+  );
+}
+
+function ClosedRow({ request }: { request: AdminDeletionRequest }) {
+  const isDone = request.status === "done";
+  const tone = isDone ? "success" : "neutral";
+  return (
+    <ListRow
+      leading={<IconTile icon={isDone ? "check" : "close"} tone={tone} />}
+      title={request.subject_name || `Sent ${formatFullDate(request.created_at)}`}
+      description={joinDetails(
+        request.closed_at && `Closed ${formatFullDate(request.closed_at)}`,
+        request.rejection_reason,
+      )}
+      badge={<Pill label={isDone ? "Done" : "Rejected"} tone={tone} />}
+    />
+  );
+}

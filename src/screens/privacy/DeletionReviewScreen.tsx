@@ -1,0 +1,92 @@
+import { View } from "react-native";
+
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { completeDeletionRequest, useDeletionRequestsQuery } from "@/hooks/deletion";
+import type { StackScreenProps } from "@/navigation/stack";
+import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatFullDate } from "@/utils/dates";
+
+import { AffectedLinks } from "./AffectedLinks";
+import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
+import { DeadlinePill } from "./DeadlinePill";
+import { DeletionForm } from "./DeletionForm";
+
+export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"DeletionReview">) {
+  const { requestId } = route.params;
+  const query = useDeletionRequestsQuery();
+  const request = query.data?.find(({ id }) => id === requestId);
+
+  async function handleConfirm(confirmation: string) {
+    await completeDeletionRequest(requestId, confirmation);
+    showSnackbar("The data has been deleted");
+    navigation.goBack();
+  }
+
+  if (request?.status !== "pending") {
+    return (
+      <Screen overline="Admin" title="Deletion request">
+        <QueryBody query={query} errorTitle="We couldn’t load this request">
+          {() => (
+            <EmptyState
+              icon="check-circle-outline"
+              title="Nothing left to do"
+              message="This request has been closed, or the parent has cancelled it."
+            />
+          )}
+        </QueryBody>
+      </Screen>
+    );
+  }
+  return (
+    <DeletionForm
+      overline="Admin"
+      title="Deletion request"
+      expectedText={request.subject_name}
+      submitLabel="Delete and mark done"
+      secondaryButton={
+        <Button
+          label="Reject request"
+          variant="secondary"
+          requiresConnection
+          onPress={() => navigation.navigate("DeletionRejection", { requestId })}
+        />
+      }
+      onConfirm={handleConfirm}
+    >
+      <RequestHero request={request} />
+      <AffectedLinks request={request} />
+      <Consequences
+        {...(request.student_id ? STUDENT_CONSEQUENCES : PARENT_ACCOUNT_CONSEQUENCES)}
+      />
+    </DeletionForm>
+  );
+}
+
+function RequestHero({ request }: { request: AdminDeletionRequest }) {
+  return (
+    <HeroSurface>
+      <Row isSpread wraps>
+        <Text variant="overline" color="onHeroAccent">
+          {request.student_id ? "Student" : "Parent account"}
+        </Text>
+        <DeadlinePill daysLeft={request.days_left} />
+      </Row>
+      <View>
+        <Text role="heading" variant="title" color="onHero">
+          {request.subject_name}
+        </Text>
+        <Text variant="caption" color="onHeroSecondary">
+          Asked by {request.requester_name || request.requester_email} on{" "}
+          {formatFullDate(request.created_at)}
+        </Text>
+      </View>
+    </HeroSurface>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+
+/** An admin's actions on many students, above the list of students. */
+export function RosterActions() {
+  const navigation = useNavigation();
+  return (
+    <Row wraps>
+      <Button
+        label="Invitations"
+        icon="email-outline"
+        variant="secondary"
+        isCompact
+        style={styles.button}
+        onPress={() => navigation.navigate("Invitations")}
+      />
+      <Button
+        label="Paper consents"
+        icon="file-sign"
+        variant="secondary"
+        isCompact
+        requiresConnection
+        style={styles.button}
+        onPress={() => navigation.navigate("PaperConsentSelection")}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

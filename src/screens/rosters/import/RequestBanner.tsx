@@ -1,0 +1,17 @@
+import { Banner } from "@/components/ui/Banner";
+import { useIsOffline } from "@/state/connectionStore";
+import { getErrorMessage } from "@/utils/apiError";
+
+/** Shows why the last request failed, or why the buttons are disabled. */
+export function RequestBanner({ error }: { error: Error | null }) {
+  const isOffline = useIsOffline();
+  if (isOffline) {
+    return (
+      <Banner tone="warning" icon="cloud-off-outline" message="Offline — reconnect to import" />
+    );
+  }
+  if (error) {
+    return <Banner tone="error" icon="alert-circle-outline" message={getErrorMessage(error)} />;
+  }
+  return null;
+}

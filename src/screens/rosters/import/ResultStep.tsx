@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useInviteGroup } from "@/hooks/invitations";
+import type { RosterImportResult } from "@/services/generated/api.schemas";
+import { formatCount } from "@/utils/text";
+
+export function ResultStep({ result }: { result: RosterImportResult }) {
+  const navigation = useNavigation();
+  const inviting = useInviteGroup(() => navigation.goBack());
+  const hasUninvitedGuardians = result.uninvited_guardian_count > 0;
+  const guardians = formatCount(result.uninvited_guardian_count, "guardian");
+
+  const footer = hasUninvitedGuardians ? (
+    <>
+      <Button
+        label={`Invite ${guardians}`}
+        icon="email-fast-outline"
+        requiresConnection
+        isLoading={inviting.isPending}
+        onPress={() => inviting.mutate("not_invited")}
+      />
+      <Button
+        label="Not now"
+        variant="secondary"
+        disabled={inviting.isPending}
+        onPress={() => navigation.goBack()}
+      />
+    </>
+  ) : (
+    <Button label="Done" onPress={() => navigation.goBack()} />
+  );
+
+  return (
+    <Screen overline="Step 3 of 3" title="Invite guardians" footer={footer}>
+      <ScrollBody>
+        <EmptyState
+          icon="account-multiple-check-outline"
+          title={`${formatCount(result.student_count, "student")} imported`}
+          message={`${formatCount(result.enrollment_count, "class enrollment")} added.`}
+        />
+        <ListCard>
+          {hasUninvitedGuardians ? (
+            <ListRow
+              leading={<IconTile icon="email-outline" tone="info" />}
+              title={`${guardians} to invite`}
+              description="Each gets one e-mail with the invite codes for their children."
+            />
+          ) : (
+            <ListRow
+              leading={<IconTile icon="email-outline" tone="neutral" />}
+              title="No new addresses to invite"
+              description="You can invite a guardian from each student’s page."
+            />
+          )}
+          <ListRow
+            leading={<IconTile icon="shield-check-outline" />}
+            title="Consent comes next"
+            description="Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper."
+          />
+        </ListCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

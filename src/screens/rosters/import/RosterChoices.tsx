@@ -1,0 +1,58 @@
+import { Banner } from "@/components/ui/Banner";
+import { FilterChips } from "@/components/ui/FilterChips";
+import type { RosterDraft } from "@/hooks/rosterImport";
+import type { RosterInput } from "@/services/generated/api.schemas";
+
+import { ColumnsCard } from "./ColumnsCard";
+import { DateOrderCard } from "./DateOrderCard";
+
+interface RosterChoicesProps {
+  draft: RosterDraft;
+  disabled: boolean;
+  onChange: (input: RosterInput) => void;
+}
+
+/** The choices that decide how a roster is read: its sheet, columns and date order. */
+export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps) {
+  const { input, preview } = draft;
+  return (
+    <>
+      {preview.sheet_names.length > 1 && (
+        <>
+          <Banner
+            tone="info"
+            icon="table-multiple"
+            message={`This workbook has ${preview.sheet_names.length} sheets. Import one at a time.`}
+          />
+          <FilterChips
+            aria-label="Sheet"
+            options={preview.sheet_names.map((name) => ({ value: name, label: name }))}
+            value={preview.sheet_name}
+            onChange={(sheetName) => onChange({ file: input.file, sheet_name: sheetName })}
+          />
+        </>
+      )}
+      {!preview.has_required_columns && (
+        <Banner
+          tone="warning"
+          icon="table-question"
+          message="Tap the columns that hold the name and the birth date."
+        />
+      )}
+      <ColumnsCard
+        key={preview.sheet_name}
+        preview={preview}
+        disabled={disabled}
+        onChange={(fields) => onChange({ ...input, column_fields: fields })}
+      />
+      {preview.ambiguous_date && (
+        <DateOrderCard
+          ambiguousDate={preview.ambiguous_date}
+          value={input.date_order}
+          disabled={disabled}
+          onChange={(order) => onChange({ ...input, date_order: order })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState } from "react";
+
+import { useUnsavedInputPrompt } from "@/hooks/forms";
+import type { RosterDraft } from "@/hooks/rosterImport";
+import type { RosterImportResult } from "@/services/generated/api.schemas";
+
+import { PreviewStep } from "./PreviewStep";
+import { ResultStep } from "./ResultStep";
+import { SourceStep } from "./SourceStep";
+
+/** The steps share one route, because a picked file cannot be a route parameter. */
+export function RosterImportScreen() {
+  const [pastedText, setPastedText] = useState("");
+  const [draft, setDraft] = useState<RosterDraft | null>(null);
+  const [result, setResult] = useState<RosterImportResult | null>(null);
+  useUnsavedInputPrompt(result === null && (draft !== null || pastedText !== ""));
+
+  if (result !== null) {
+    return <ResultStep result={result} />;
+  }
+  if (draft !== null) {
+    return <PreviewStep draft={draft} onDraftChange={setDraft} onImport={setResult} />;
+  }
+  return (
+    <SourceStep pastedText={pastedText} onPastedTextChange={setPastedText} onPreview={setDraft} />
+  );
+}

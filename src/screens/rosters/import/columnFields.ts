@@ -1,0 +1,33 @@
+import type { Option } from "@/components/ui/Chip";
+import type { RosterColumn, RosterColumnField } from "@/services/generated/api.schemas";
+
+export const FIELD_OPTIONS: Option<RosterColumnField>[] = [
+  { value: "name", label: "Name" },
+  { value: "first_name", label: "First name" },
+  { value: "last_name", label: "Last name" },
+  { value: "birth_date", label: "Birth date" },
+  { value: "school_level", label: "School level" },
+  { value: "class", label: "Class" },
+  { value: "guardian_email", label: "Guardian e-mail" },
+  { value: "ignored", label: "Not imported" },
+];
+
+const REPEATABLE_FIELDS: RosterColumnField[] = ["class", "guardian_email", "ignored"];
+
+export function getFieldLabel(field: RosterColumnField): string {
+  return FIELD_OPTIONS.find((option) => option.value === field)?.label ?? "";
+}
+
+/** Returns each column's field. A field that is not repeatable leaves its previous column. */
+export function assignField(
+  columns: RosterColumn[],
+  columnIndex: number,
+  field: RosterColumnField,
+): RosterColumnField[] {
+  return columns.map((column, index) => {
+    if (index === columnIndex) {
+      return field;
+    }
+    return column.field === field && !REPEATABLE_FIELDS.includes(field) ? "ignored" : column.field;
+  });
+}

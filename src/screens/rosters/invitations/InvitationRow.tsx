@@ -1,0 +1,103 @@
+import type { ComponentProps } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { useRevokeInvitation, useSendInvitation } from "@/hooks/invitations";
+import type {
+  GuardianInvitation,
+  GuardianInvitationStatus,
+} from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+const STATUS_PILLS: Record<GuardianInvitationStatus, ComponentProps<typeof Pill>> = {
+  not_invited: { label: "Not invited", tone: "neutral" },
+  sending: { label: "Sending", tone: "info" },
+  invited: { label: "Invited", tone: "info" },
+  expired: { label: "Code expired", tone: "warning" },
+  undeliverable: { label: "Not delivered", tone: "error" },
+  joined: { label: "Joined", tone: "accent" },
+  consented: { label: "Consented", tone: "success" },
+};
+
+interface InvitationRowProps {
+  invitation: GuardianInvitation;
+  description?: string;
+}
+
+export function hasJoined({ status }: GuardianInvitation): boolean {
+  return status === "joined" || status === "consented";
+}
+
+export function InvitationRow({ invitation, description }: InvitationRowProps) {
+  const pillProps = STATUS_PILLS[invitation.status];
+  const rowProps = {
+    leading: <IconTile icon="email-outline" tone={pillProps.tone} />,
+    title: invitation.email,
+    description,
+  };
+  if (hasJoined(invitation)) {
+    return <ListRow {...rowProps} badge={<Pill {...pillProps} />} />;
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      badge={
+        <Row wraps style={styles.statusRow}>
+          <Pill {...pillProps} />
+          <SendButton key={invitation.id} invitation={invitation} />
+        </Row>
+      }
+      trailing={<RemoveButton key={invitation.id} invitation={invitation} />}
+    />
+  );
+}
+
+function SendButton({ invitation }: { invitation: GuardianInvitation }) {
+  const sending = useSendInvitation(invitation);
+  const label = invitation.status === "not_invited" ? "Send" : "Resend";
+  return (
+    <Button
+      label={label}
+      aria-label={`${label} to ${invitation.email}`}
+      variant="text"
+      isCompact
+      requiresConnection
+      isLoading={sending.isPending}
+      onPress={() => sending.mutate()}
+    />
+  );
+}
+
+function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
+  const revocation = useRevokeInvitation(invitation.id);
+
+  function confirmRevocation() {
+    requestConfirmation({
+      title: "Remove this invitation?",
+      message: `${invitation.email} is removed from ${invitation.student_name}, and any code sent to it stops working.`,
+      confirmLabel: "Remove",
+      isDestructive: true,
+      onConfirm: revocation.mutate,
+    });
+  }
+
+  return (
+    <IconButton
+      icon="close"
+      aria-label={`Remove the invitation to ${invitation.email}`}
+      variant="plain"
+      requiresConnection
+      disabled={revocation.isPending}
+      onPress={confirmRevocation}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  statusRow: { width: "100%", gap: 0 },
+});

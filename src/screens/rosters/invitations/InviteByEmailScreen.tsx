@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { useApiForm } from "@/hooks/forms";
+import { inviteGuardian } from "@/hooks/invitations";
+import type { StackScreenProps } from "@/navigation/stack";
+import { showSnackbar } from "@/state/snackbarStore";
+import { emailSchema } from "@/utils/schemas";
+
+const invitationSchema = z.object({ email: emailSchema });
+
+export function InviteByEmailScreen({ navigation, route }: StackScreenProps<"InviteByEmail">) {
+  const { student } = route.params;
+  const form = useApiForm({
+    schema: invitationSchema,
+    defaultValues: { email: "" },
+    onSubmit: async ({ email }) => {
+      await inviteGuardian(student.id, email);
+      showSnackbar(`Sending the invitation to ${email}`);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      overline={student.name}
+      title="Invite by e-mail"
+      form={form}
+      submitLabel="Send invitation"
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="email"
+          label="Guardian’s e-mail address"
+          hint={`Check it carefully: whoever gets the code can follow ${student.name}.`}
+          icon="email-outline"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

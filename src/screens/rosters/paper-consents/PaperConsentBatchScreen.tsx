@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useToday } from "@/hooks/academyTime";
+import { useApiForm } from "@/hooks/forms";
+import { addPaperConsents } from "@/hooks/paperConsents";
+import type { StackScreenProps } from "@/navigation/stack";
+import { paperConsentSchema } from "@/screens/students/forms/schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+import { formatCount } from "@/utils/text";
+
+const batchSchema = z.object({
+  signed_on: z.string(),
+  consents: z.array(
+    paperConsentSchema.omit({ signed_on: true }).extend({ student_id: z.string() }),
+  ),
+});
+
+export function PaperConsentBatchScreen({
+  navigation,
+  route,
+}: StackScreenProps<"PaperConsentBatch">) {
+  const { students } = route.params;
+  const today = useToday();
+  const form = useApiForm({
+    schema: batchSchema,
+    defaultValues: {
+      signed_on: today,
+      consents: students.map(({ id }) => ({ student_id: id, guardian_name: "" })),
+    },
+    onSubmit: async (batch) => {
+      await addPaperConsents(batch);
+      showSnackbar(`${formatCount(batch.consents.length, "paper consent")} recorded`);
+      navigation.popToTop();
+    },
+  });
+
+  return (
+    <FormScreen
+      overline="Step 2 of 2"
+      title="Paper consents"
+      form={form}
+      submitLabel={`Record ${formatCount(students.length, "consent")}`}
+    >
+      <Card>
+        <DateTimeField
+          control={form.control}
+          name="signed_on"
+          label="Signed on"
+          hint="Keep the forms. They let staff record, and show nothing to parents."
+          mode="date"
+        />
+      </Card>
+      <SectionHeading title="Who signed?" />
+      <Card>
+        {students.map((student, index) => (
+          <TextField
+            key={student.id}
+            control={form.control}
+            name={`consents.${index}.guardian_name`}
+            label={`Guardian of ${student.name}`}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType={index < students.length - 1 ? "next" : "done"}
+            onSubmitEditing={() => form.setFocus(`consents.${index + 1}.guardian_name`)}
+          />
+        ))}
+      </Card>
+    </FormScreen>
+  );
+}
