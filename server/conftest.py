@@ -44,6 +44,11 @@ def _use_test_redis_keys(settings):
 
 
 @pytest.fixture(autouse=True)
+def _use_temporary_media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
+@pytest.fixture(autouse=True)
 def _clear_cache():
     cache.clear()
 

@@ -95,6 +95,10 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 
+# Files: every web and worker process needs the same directory, and no proxy may serve it.
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT")
+
 # E-mail
 
 email_config = env.email_url("EMAIL_URL")

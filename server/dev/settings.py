@@ -11,6 +11,7 @@ DEFAULT_ENVIRONMENT = {
     "REDIS_URL": "redis://127.0.0.1:6379",
     "SECRET_KEY": "development-secret-key",
     "FIELD_ENCRYPTION_KEYS": base64.b64encode(b"development-field-encryption-key").decode(),
+    "MEDIA_ROOT": str(Path(__file__).resolve().parents[1] / "media"),
     "ALLOWED_HOSTS": "*",
     "OPERATOR_NAME": "Example Learning Ltd.",
     "OPERATOR_EMAIL": "privacy@example.com",

@@ -2,6 +2,7 @@ from django.urls import path
 
 from codetrail.dashboards.views.account import AccountView
 from codetrail.dashboards.views.admin_overview import AdminOverviewView
+from codetrail.dashboards.views.coming_up import ComingUpView
 from codetrail.dashboards.views.display_name import DisplayNameView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
@@ -17,4 +18,5 @@ urlpatterns = [
     path("today", TodayView.as_view()),
     path("today/unscheduled-students", UnscheduledStudentListView.as_view()),
     path("students/<uuid:student_id>/monthly-report", MonthlyReportView.as_view()),
+    path("coming-up", ComingUpView.as_view()),
 ]

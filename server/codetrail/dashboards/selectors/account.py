@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Role, User
 from codetrail.learning.selectors.feedback_feed import count_unread_feedback
+from codetrail.notices.selectors.inbox import count_unread_items
 from codetrail.students.selectors.guardians import Child, list_children
 
 
@@ -15,6 +16,7 @@ class Account:
     children: list[Child]
     server_time: datetime
     needs_setup: bool
+    unread_notice_count: int
     unread_feedback_counts: dict[UUID, int]
 
 
@@ -26,5 +28,6 @@ def get_account(*, user: User) -> Account:
         children=children,
         server_time=timezone.now(),
         needs_setup=user.role == Role.ADMIN and not user.get_academy().students.exists(),
+        unread_notice_count=count_unread_items(parent=user) if children else 0,
         unread_feedback_counts=count_unread_feedback(parent_id=user.id, student_ids=child_ids),
     )

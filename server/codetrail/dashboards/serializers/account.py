@@ -21,6 +21,7 @@ class AccountSerializer(serializers.Serializer):
     children = ChildSerializer(many=True)
     needs_setup = serializers.BooleanField(help_text="True for an admin without any student.")
     server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")
+    unread_notice_count = serializers.IntegerField(help_text="Includes late and absent alerts.")
     unread_feedback_counts = serializers.DictField(
         child=serializers.IntegerField(), help_text="By child id. A count of 0 is omitted."
     )

@@ -1,0 +1,127 @@
+"""The next 14 days of all of a guardian's consented children."""
+
+from dataclasses import dataclass, field
+from datetime import date, timedelta
+
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.attendance.models import Attendance, AttendanceStatus
+from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.courses.models import Enrollment, Lesson
+from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
+from codetrail.notices.models import Notice
+from codetrail.students.models import Student
+
+DAY_COUNT = 14
+
+
+class AgendaLessonStatus(models.TextChoices):
+    SCHEDULED = "scheduled"
+    CLOSED = "closed"
+    EXCUSED = "excused"
+    ABSENCE_REPORTED = "absence_reported"
+
+
+@dataclass(frozen=True)
+class AgendaLesson:
+    lesson: Lesson
+    student: Student
+    status: AgendaLessonStatus
+
+
+@dataclass(frozen=True)
+class AgendaDay:
+    date: date
+    notices: list[Notice] = field(default_factory=list)
+    lessons: list[AgendaLesson] = field(default_factory=list)
+    meetings: list[MeetingSlot] = field(default_factory=list)
+
+
+def list_agenda_days(*, parent: User) -> list[AgendaDay]:
+    """Return the days that have an entry. A closure's notice is on its first remaining day."""
+    academy = parent.get_academy()
+    today = academy.get_today()
+    dates = [today + timedelta(days=offset) for offset in range(DAY_COUNT)]
+    days = {day_date: AgendaDay(day_date) for day_date in dates}
+    enrollments = list(
+        Enrollment.objects.filter(student__guardian_links__parent=parent)
+        .exclude(ended_at__lt=today)
+        .select_related("student")
+        .order_by("student__created_at", "student_id")
+    )
+
+    for notice in _list_dated_notices(parent=parent, enrollments=enrollments, dates=dates):
+        days[max(notice.event_date or today, today)].notices.append(notice)
+    for entry in _list_lessons(parent=parent, enrollments=enrollments, dates=dates):
+        days[entry.lesson.date].lessons.append(entry)
+    for meeting in _list_meetings(parent=parent):
+        meeting_date = meeting.starts_at.astimezone(academy.get_zone()).date()
+        if meeting_date in days:
+            days[meeting_date].meetings.append(meeting)
+    return [day for day in days.values() if day.notices or day.lessons or day.meetings]
+
+
+def _list_dated_notices(
+    *, parent: User, enrollments: list[Enrollment], dates: list[date]
+) -> list[Notice]:
+    """Omit a notice that adds a lesson, because that lesson is listed."""
+    class_ids = [enrollment.course_class_id for enrollment in enrollments]
+    notices = Notice.objects.filter(
+        Q(course_class=None) | Q(course_class__in=class_ids),
+        Q(event_date__gte=dates[0]) | Q(end_date__gte=dates[0]),
+        event_date__lte=dates[-1],
+        academy=parent.get_academy(),
+        lesson=None,
+    )
+    return list(notices.select_related("course_class").order_by("published_at", "id"))
+
+
+def _list_lessons(
+    *, parent: User, enrollments: list[Enrollment], dates: list[date]
+) -> list[AgendaLesson]:
+    class_ids = [enrollment.course_class_id for enrollment in enrollments]
+    lessons = list(
+        Lesson.objects.filter(
+            course_class__in=class_ids, date__in=dates, ends_at__gt=timezone.now()
+        )
+        .annotate(is_cancelled=IS_LESSON_CANCELLED)
+        .select_related("course_class")
+        .order_by("starts_at", "id")
+    )
+    reports = parent.absence_reports.filter(lesson__in=lessons)
+    excuses = Attendance.objects.filter(lesson__in=lessons, status=AttendanceStatus.EXCUSED)
+    reported_keys = set(reports.values_list("lesson_id", "student_id"))
+    excused_keys = set(excuses.values_list("lesson_id", "student_id"))
+
+    entries = []
+    for lesson in lessons:
+        for student in _list_enrolled_students(lesson=lesson, enrollments=enrollments):
+            if lesson.is_cancelled:
+                status = AgendaLessonStatus.CLOSED
+            elif (lesson.id, student.id) in excused_keys:
+                status = AgendaLessonStatus.EXCUSED
+            elif (lesson.id, student.id) in reported_keys:
+                status = AgendaLessonStatus.ABSENCE_REPORTED
+            else:
+                status = AgendaLessonStatus.SCHEDULED
+            entries.append(AgendaLesson(lesson, student, status))
+    return entries
+
+
+def _list_enrolled_students(*, lesson: Lesson, enrollments: list[Enrollment]) -> list[Student]:
+    # A student who leaves and rejoins a class on one date has two enrollments that include it.
+    students_by_id = {
+        enrollment.student_id: enrollment.student
+        for enrollment in enrollments
+        if enrollment.course_class_id == lesson.course_class_id
+        and enrollment.started_at <= lesson.date <= (enrollment.ended_at or date.max)
+    }
+    return list(students_by_id.values())
+
+
+def _list_meetings(*, parent: User) -> list[MeetingSlot]:
+    meetings = parent.meetings.filter(status__in=BOOKED_STATUSES, starts_at__gt=timezone.now())
+    return list(meetings.select_related("teacher", "student").order_by("starts_at", "id"))

@@ -1,0 +1,39 @@
+from rest_framework import serializers
+
+from codetrail.courses.models import LessonKind
+from codetrail.dashboards.selectors.coming_up import AgendaLessonStatus
+from codetrail.meetings.serializers import MeetingSlotSerializer
+from codetrail.notices.models import NoticeType
+
+
+class AgendaNoticeSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    type = serializers.ChoiceField(NoticeType.choices)
+    title = serializers.CharField()
+    class_name = serializers.CharField(source="course_class.name", allow_null=True)
+    end_date = serializers.DateField(allow_null=True)
+
+
+class AgendaLessonSerializer(serializers.Serializer):
+    lesson_id = serializers.UUIDField(source="lesson.id")
+    student_id = serializers.UUIDField(source="student.id")
+    student_name = serializers.CharField(source="student.name")
+    class_name = serializers.CharField(source="lesson.course_class.name")
+    kind = serializers.ChoiceField(LessonKind.choices, source="lesson.kind")
+    starts_at = serializers.DateTimeField(source="lesson.starts_at")
+    ends_at = serializers.DateTimeField(source="lesson.ends_at")
+    status = serializers.ChoiceField(AgendaLessonStatus.choices)
+
+
+class AgendaMeetingSerializer(MeetingSlotSerializer):
+    """A requested or confirmed meeting of the guardian."""
+
+    student_id = serializers.UUIDField()
+    student_name = serializers.CharField(source="student.name")
+
+
+class AgendaDaySerializer(serializers.Serializer):
+    date = serializers.DateField()
+    notices = AgendaNoticeSerializer(many=True)
+    lessons = AgendaLessonSerializer(many=True)
+    meetings = AgendaMeetingSerializer(many=True)

@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from codetrail.accounts.models import User
+from codetrail.notices.models import Notice
+
+
+def list_notices(*, user: User) -> QuerySet[Notice]:
+    """Return the academy's notices, which row security limits to those that `user` may read."""
+    return (
+        Notice.objects.filter(academy=user.get_academy())
+        .select_related("author", "course_class")
+        .prefetch_related("attachments")
+    )
+
+
+def get_notice(*, user: User, notice_id: UUID) -> Notice:
+    return get_object_or_404(list_notices(user=user), id=notice_id)

@@ -1,0 +1,20 @@
+from rest_framework import serializers
+
+from codetrail.core.serializers import NameField
+from codetrail.core.uploads import UploadField
+
+
+class AttachmentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    size = serializers.IntegerField(help_text="In bytes.")
+
+
+class AttachmentUploadSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = NameField()
+    file = UploadField()
+
+
+class AttachmentLinkSerializer(serializers.Serializer):
+    url = serializers.URLField(help_text="Needs no session and expires after 5 minutes.")

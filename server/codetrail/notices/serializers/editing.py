@@ -1,0 +1,90 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from codetrail.core.serializers import BoundedDateField, NameField, RelatedIdField
+from codetrail.courses.models import CourseClass
+from codetrail.courses.serializers.classes import TIME_FORMAT
+from codetrail.notices.content import NoticeContent
+from codetrail.notices.limits import MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH, MAX_CLOSURE_DAY_COUNT
+from codetrail.notices.models import NoticeType
+from codetrail.notices.services.lessons import LessonChange
+
+LESSON_TYPES = (NoticeType.MAKEUP, NoticeType.SPECIAL)
+DATED_TYPES = (NoticeType.CLOSURE, *LESSON_TYPES)
+
+
+class NoticeInputSerializer(serializers.Serializer):
+    type = serializers.ChoiceField(NoticeType.choices)
+    title = NameField()
+    body = serializers.CharField(max_length=MAX_BODY_LENGTH, allow_blank=True)
+    class_id = RelatedIdField(
+        queryset=CourseClass.objects.all(), source="course_class", allow_null=True
+    )
+    event_date = BoundedDateField(allow_null=True, default=None)
+    end_date = BoundedDateField(allow_null=True, default=None, help_text="A closure's last day.")
+    start_time = serializers.TimeField(
+        input_formats=[TIME_FORMAT],
+        allow_null=True,
+        default=None,
+        help_text="With `end_time`, adds a make-up or special lesson to the class.",
+    )
+    end_time = serializers.TimeField(input_formats=[TIME_FORMAT], allow_null=True, default=None)
+    attachment_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        max_length=MAX_ATTACHMENT_COUNT,
+        default=list,
+        error_messages={"max_length": "A notice can have up to {max_length} attachments."},
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        """Return `attachment_ids`, any `id`, and the other fields as `content`."""
+        notice_id = attrs.pop("id", None)
+        attachment_ids = attrs.pop("attachment_ids")
+        # One representation of a one-day closure keeps an edit from counting as a date change.
+        if attrs["end_date"] == attrs["event_date"]:
+            attrs["end_date"] = None
+        content = NoticeContent(**attrs)
+        errors = _find_date_errors(content) | _find_lesson_errors(content)
+        if errors:
+            raise serializers.ValidationError(errors)
+        return {"id": notice_id, "content": content, "attachment_ids": attachment_ids}
+
+
+class NoticeDraftSerializer(NoticeInputSerializer):
+    id = serializers.UUIDField()
+
+
+class NoticeEffectsSerializer(serializers.Serializer):
+    notified_guardian_count = serializers.IntegerField()
+    cancelled_lesson_count = serializers.IntegerField()
+    restored_lesson_count = serializers.IntegerField()
+    lesson_change = serializers.ChoiceField(LessonChange.choices, allow_null=True)
+
+
+def _find_date_errors(content: NoticeContent) -> dict[str, str]:
+    if content.type in DATED_TYPES and content.event_date is None:
+        return {"event_date": "Choose a date."}
+    if content.end_date is None:
+        return {}
+    if content.type != NoticeType.CLOSURE or content.event_date is None:
+        return {"end_date": "Only a closure can have a last day."}
+    if content.end_date < content.event_date:
+        return {"end_date": "The last day can’t be before the first."}
+    if (content.end_date - content.event_date).days >= MAX_CLOSURE_DAY_COUNT:
+        return {"end_date": f"A closure can last up to {MAX_CLOSURE_DAY_COUNT} days."}
+    return {}
+
+
+def _find_lesson_errors(content: NoticeContent) -> dict[str, str]:
+    if content.start_time is None and content.end_time is None:
+        return {}
+    if content.type not in LESSON_TYPES:
+        return {"start_time": "Only a make-up or special class can have times."}
+    if content.course_class is None:
+        return {"class_id": "Choose the class that gets the lesson."}
+    if content.start_time is None:
+        return {"start_time": "Choose a start time."}
+    if content.end_time is None or content.end_time <= content.start_time:
+        return {"end_time": "Choose a time after the start."}
+    return {}

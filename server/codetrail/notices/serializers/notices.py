@@ -1,0 +1,41 @@
+from rest_framework import serializers
+
+from codetrail.courses.serializers.classes import TIME_FORMAT
+from codetrail.notices.models import NoticeType
+from codetrail.notices.serializers.attachments import AttachmentSerializer
+
+
+class NoticeSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    type = serializers.ChoiceField(NoticeType.choices)
+    title = serializers.CharField()
+    body = serializers.CharField()
+    class_id = serializers.UUIDField(source="course_class_id", allow_null=True)
+    class_name = serializers.CharField(source="course_class.name", allow_null=True)
+    author_name = serializers.CharField(source="author.display_name", allow_null=True)
+    event_date = serializers.DateField(allow_null=True)
+    end_date = serializers.DateField(allow_null=True)
+    start_time = serializers.TimeField(format=TIME_FORMAT, allow_null=True)
+    end_time = serializers.TimeField(format=TIME_FORMAT, allow_null=True)
+    attachments = AttachmentSerializer(many=True)
+    published_at = serializers.DateTimeField()
+
+
+class NoticeReadershipSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="notice.id")
+    notice = NoticeSerializer()
+    read_count = serializers.IntegerField()
+    recipient_count = serializers.IntegerField()
+    read_percent = serializers.IntegerField(allow_null=True)
+
+
+class UnreadGuardianSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    child_names = serializers.ListField(child=serializers.CharField())
+
+
+class NoticeReadershipDetailSerializer(serializers.Serializer):
+    readership = NoticeReadershipSerializer()
+    unread_guardians = UnreadGuardianSerializer(many=True)
+    can_edit = serializers.BooleanField()

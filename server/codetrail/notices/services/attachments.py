@@ -1,0 +1,48 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.core.files import File
+from django.db import transaction
+from django.db.models import Q
+
+from codetrail.accounts.models import User
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.errors import InvalidInputError
+from codetrail.notices.content_types import SIGNATURE_SIZE, detect_content_type
+from codetrail.notices.models import Attachment, Notice
+
+
+@transaction.atomic
+def create_attachment(*, uploader: User, id: UUID, name: str, file: File[bytes]) -> Attachment:
+    attachment, is_created = get_or_create_by_id(
+        Attachment.objects.filter(uploader=uploader),
+        id=id,
+        academy=uploader.get_academy(),
+        uploader=uploader,
+        name=name,
+        size=file.size,
+        content_type=detect_content_type(file.read(SIGNATURE_SIZE)),
+    )
+    if is_created:
+        # The storage key is the id, because `name` can identify a child.
+        attachment.file.save(str(id), file)
+    return attachment
+
+
+def set_attachments(*, user: User, notice: Notice, attachment_ids: Sequence[UUID]) -> None:
+    """Replace the files of `notice`. An id names one of them or an unattached upload of `user`."""
+    is_available = Q(notice=notice) | Q(notice=None, uploader=user)
+    attachments = Attachment.objects.filter(is_available, id__in=attachment_ids)
+    if attachments.update(notice=notice) != len(set(attachment_ids)):
+        message = "A file is no longer available. Remove the new files and attach them again."
+        raise InvalidInputError(fields={"attachment_ids": message})
+    notice.attachments.exclude(id__in=attachment_ids).delete()
+
+
+def delete_stored_file(*, instance: Attachment, **kwargs: object) -> None:
+    """`post_delete` receiver. It waits for the commit, because a rollback restores the row."""
+
+    def delete_file() -> None:
+        instance.file.delete(save=False)
+
+    transaction.on_commit(delete_file, robust=True)

@@ -1,0 +1,103 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import User
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.notices.access_rules import check_can_edit, check_can_post
+from codetrail.notices.content import NoticeContent
+from codetrail.notices.events import emit_notice_event
+from codetrail.notices.models import Notice
+from codetrail.notices.selectors.recipients import RecipientIndex
+from codetrail.notices.services.attachments import set_attachments
+from codetrail.notices.services.closures import delete_closure, replace_closure
+from codetrail.notices.services.lessons import delete_unstarted_lesson, save_lesson
+from codetrail.notices.services.pushes import delete_notifications, notify_recipients
+from codetrail.notifications.realtime import Event
+
+
+@transaction.atomic
+def create_notice(
+    *, user: User, notice_id: UUID, content: NoticeContent, attachment_ids: Sequence[UUID]
+) -> Notice:
+    check_can_post(user=user, course_class=content.course_class)
+    academy = user.get_academy()
+    notice, is_created = get_or_create_by_id(
+        Notice.objects.filter(author=user),
+        id=notice_id,
+        academy=academy,
+        author=user,
+        published_at=timezone.now(),
+        published_on=academy.get_today(),
+        **vars(content),
+    )
+    if not is_created:
+        # After a lost response, the author can change the form before retrying.
+        return update_notice(
+            user=user, notice_id=notice_id, content=content, attachment_ids=attachment_ids
+        )
+    _save_content(notice=notice, content=content)
+    set_attachments(user=user, notice=notice, attachment_ids=attachment_ids)
+
+    recipients = RecipientIndex(academy_id=academy.id).get_notice_recipients(notice)
+    emit_notice_event(Event.NOTICE_CREATED, notice=notice, guardian_ids=recipients)
+    notify_recipients(notice=notice, recipients=recipients)
+    return notice
+
+
+@transaction.atomic
+def update_notice(
+    *, user: User, notice_id: UUID, content: NoticeContent, attachment_ids: Sequence[UUID]
+) -> Notice:
+    notice = _lock_editable_notice(user=user, notice_id=notice_id)
+    check_can_post(user=user, course_class=content.course_class)
+    recipient_index = RecipientIndex(academy_id=notice.academy_id)
+    is_rescheduled = content.changes_date_or_time(notice)
+    is_retargeted = content.changes_class(notice)
+    if is_rescheduled or is_retargeted:
+        # A guardian who loses access needs an event too, but without the new content.
+        previous_recipients = recipient_index.get_notice_recipients(notice)
+        emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=previous_recipients)
+        notice.published_at = timezone.now()
+        notice.published_on = notice.academy.get_today()
+    _save_content(notice=notice, content=content)
+    set_attachments(user=user, notice=notice, attachment_ids=attachment_ids)
+
+    recipients = recipient_index.get_notice_recipients(notice)
+    emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=recipients)
+    if is_rescheduled:
+        notice.receipts.all().delete()
+        delete_notifications(notice=notice)
+        notify_recipients(notice=notice, recipients=recipients, title_prefix="Changed: ")
+    elif is_retargeted:
+        delete_notifications(notice=notice, kept_guardian_ids=list(recipients))
+        notify_recipients(notice=notice, recipients=recipients)
+    return notice
+
+
+@transaction.atomic
+def delete_notice(*, user: User, notice_id: UUID) -> None:
+    notice = _lock_editable_notice(user=user, notice_id=notice_id)
+    recipients = RecipientIndex(academy_id=notice.academy_id).get_notice_recipients(notice)
+    emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=recipients)
+    delete_closure(notice=notice)
+    delete_unstarted_lesson(notice=notice)
+    delete_notifications(notice=notice)
+    notice.delete()
+
+
+def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:
+    # Row security hides a read-only row from a locking query, which would give 404 for 403.
+    check_can_edit(user=user, notice=get_object_or_404(Notice, id=notice_id))
+    return get_object_or_404(Notice.objects.select_for_update(), id=notice_id)
+
+
+def _save_content(*, notice: Notice, content: NoticeContent) -> None:
+    notice.lesson = save_lesson(notice=notice, content=content)
+    notice.closure = replace_closure(notice=notice, content=content)
+    for field_name, value in vars(content).items():
+        setattr(notice, field_name, value)
+    notice.save()

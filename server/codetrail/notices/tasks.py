@@ -1,0 +1,14 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+
+from codetrail.notices.models import Attachment
+
+UNATTACHED_UPLOAD_LIFETIME = timedelta(hours=24)
+
+
+@shared_task
+def delete_abandoned_uploads() -> None:
+    uploaded_before = timezone.now() - UNATTACHED_UPLOAD_LIFETIME
+    Attachment.objects.filter(notice=None, created_at__lt=uploaded_before).delete()

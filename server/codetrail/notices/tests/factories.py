@@ -1,0 +1,31 @@
+import factory
+from django.utils import timezone
+
+from codetrail.notices.models import Attachment, Notice, NoticeType
+
+
+class NoticeFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Notice
+
+    type = NoticeType.GENERAL
+    title = "Pick-up moves"
+    body = "Please use the side door."
+    published_at = factory.LazyFunction(timezone.now)
+    published_on = factory.LazyAttribute(lambda notice: notice.academy.get_today())
+
+
+class ClassNoticeFactory(NoticeFactory):
+    academy = factory.SelfAttribute("course_class.academy")
+    author = factory.SelfAttribute("course_class.teacher")
+
+
+class AttachmentFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Attachment
+
+    academy = factory.SelfAttribute("notice.academy")
+    file = factory.django.FileField(data=b"%PDF-")
+    name = "loops.pdf"
+    size = 5
+    content_type = "application/pdf"

@@ -1,0 +1,144 @@
+from datetime import date
+
+import pytest
+
+from codetrail.attendance.models import Attendance
+from codetrail.attendance.tasks import run_cutoff
+from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.courses.models import Lesson
+from codetrail.courses.services.lessons import generate_lessons
+from codetrail.notices.models import Notice
+from codetrail.notices.tests.notice_requests import (
+    CLOSURE,
+    delete_notice,
+    edit_notice,
+    post_notice,
+    preview_notice,
+)
+
+
+@pytest.fixture(autouse=True)
+def _generate_lessons(course_class):
+    generate_lessons(course_class=course_class)
+
+
+def list_cancelled_days():
+    return [
+        lesson.date.day for lesson in Lesson.objects.filter(IS_LESSON_CANCELLED).order_by("date")
+    ]
+
+
+def record_attendance(student, *, day, status="present"):
+    lesson = Lesson.objects.get(date=date(2026, 6, day))
+    AttendanceFactory(student=student, lesson=lesson, status=status)
+
+
+def get_june_rate(client, student):
+    response = client.get(f"/students/{student.id}/attendance", {"month": "2026-06"})
+    return response.json()["summary"]["rate"]
+
+
+def test_closed_day_leaves_no_absence_no_alert_and_a_full_rate(
+    admin_client, parent_client, student, enrollment, time_machine
+):
+    post_notice(admin_client, **CLOSURE)
+    for day in [1, 8, 10, 15, 17, 22, 24, 29]:
+        record_attendance(student, day=day)
+
+    for timestamp in ["2026-06-03T18:00:10+09:00", "2026-07-01T09:00+09:00"]:
+        time_machine.move_to(timestamp, tick=False)
+        run_cutoff()
+
+    assert not Attendance.objects.filter(status="absent").exists()
+    assert parent_client.get("/inbox", {"type": "alert"}).json()["results"] == []
+    assert get_june_rate(parent_client, student) == 100
+
+
+def test_closure_posted_after_an_absence_restores_the_rate(
+    admin_client, parent_client, student, enrollment, time_machine
+):
+    record_attendance(student, day=1)
+    record_attendance(student, day=3, status="absent")
+    time_machine.move_to("2026-06-04T09:00+09:00", tick=False)
+
+    post_notice(admin_client, **CLOSURE)
+
+    assert get_june_rate(parent_client, student) == 100
+
+
+def test_closure_deleted_after_the_lesson_makes_no_absence(
+    admin_client, parent, student, enrollment, time_machine
+):
+    record_attendance(student, day=1)
+    notice = post_notice(admin_client, **CLOSURE).json()
+    time_machine.move_to("2026-06-03T19:00+09:00", tick=False)
+    run_cutoff()
+
+    delete_notice(admin_client, notice)
+    run_cutoff()
+
+    assert not Attendance.objects.filter(status="absent").exists()
+
+
+def test_range_includes_its_first_and_last_day(admin_client):
+    post_notice(admin_client, **CLOSURE, end_date="2026-06-10")
+
+    assert list_cancelled_days() == [3, 8, 10]
+
+
+def test_closure_of_one_class_cancels_no_other(admin_client, other_class):
+    post_notice(admin_client, **CLOSURE, class_id=other_class.id)
+
+    assert list_cancelled_days() == []
+
+
+def test_teacher_moves_a_closure_by_editing_its_date(teacher_client, course_class):
+    notice = post_notice(teacher_client, **CLOSURE, class_id=course_class.id).json()
+
+    edit_notice(teacher_client, notice, event_date="2026-06-08")
+
+    assert list_cancelled_days() == [8]
+
+
+def test_changing_the_type_restores_the_lessons(admin_client):
+    edit_notice(admin_client, post_notice(admin_client, **CLOSURE).json(), type="general")
+
+    assert list_cancelled_days() == []
+
+
+def test_deleting_the_notice_restores_the_lessons(admin_client):
+    delete_notice(admin_client, post_notice(admin_client, **CLOSURE).json())
+
+    assert list_cancelled_days() == []
+
+
+def test_preview_saves_nothing(admin_client):
+    preview_notice(admin_client, **CLOSURE)
+
+    assert (Notice.objects.count(), list_cancelled_days()) == (0, [])
+
+
+def test_preview_does_not_count_lessons_that_are_already_cancelled(admin_client):
+    post_notice(admin_client, **CLOSURE)
+
+    effects = preview_notice(admin_client, **CLOSURE, end_date="2026-06-10").json()
+
+    assert effects["cancelled_lesson_count"] == 2
+
+
+def test_preview_counts_lessons_that_are_not_generated_yet(admin_client):
+    dates = {"event_date": "2026-12-21", "end_date": "2026-12-31"}
+
+    effects = preview_notice(admin_client, type="closure", **dates).json()
+
+    assert effects["cancelled_lesson_count"] == 4
+
+
+def test_preview_of_an_edit_counts_the_difference(admin_client):
+    notice = post_notice(admin_client, **CLOSURE, end_date="2026-06-08").json()
+    dates = {"event_date": "2026-06-08", "end_date": "2026-06-15"}
+
+    effects = preview_notice(admin_client, id=notice["id"], type="closure", **dates).json()
+
+    assert (effects["cancelled_lesson_count"], effects["restored_lesson_count"]) == (2, 1)

@@ -1,0 +1,106 @@
+from codetrail.courses.tests.factories import EnrollmentFactory
+from codetrail.notices.tests.notice_requests import (
+    CLOSURE,
+    delete_notice,
+    edit_notice,
+    post_notice,
+    preview_notice,
+)
+from codetrail.notifications.models import Notification
+from codetrail.students.tests.factories import (
+    GuardianLinkFactory,
+    StudentFactory,
+    create_consented_parent,
+)
+from tests.clients import count_queries
+
+
+def test_notification_names_the_child_and_opens_the_notice(admin_client, parent):
+    notice = post_notice(admin_client, **CLOSURE, title="Closed", body="Power is off.").json()
+
+    assert list(parent.notifications.values_list("type", "title", "body", "target")) == [
+        ("closure", "Closed · Mina Park’s academy", "Wed 3 June. Power is off.", notice["id"])
+    ]
+
+
+def test_guardian_of_two_children_is_notified_once(admin_client, academy):
+    parent = create_consented_parent(*StudentFactory.create_batch(2, academy=academy))
+
+    post_notice(admin_client)
+
+    assert parent.notifications.count() == 1
+
+
+def test_class_notice_notifies_only_its_consented_guardians(
+    admin_client, parent, enrollment, other_parent
+):
+    GuardianLinkFactory(student=enrollment.student)
+
+    post_notice(admin_client, class_id=enrollment.course_class_id)
+
+    assert Notification.objects.get().recipient == parent
+
+
+def test_retry_notifies_nobody_again(admin_client, parent):
+    notice = post_notice(admin_client, **CLOSURE).json()
+    notification = Notification.objects.get()
+
+    post_notice(admin_client, **CLOSURE, id=notice["id"])
+
+    assert Notification.objects.get() == notification
+
+
+def test_text_edit_notifies_nobody_again(admin_client, parent):
+    notice = post_notice(admin_client, **CLOSURE).json()
+    notification = Notification.objects.get()
+
+    edit_notice(admin_client, notice, title="Corrected", end_date="2026-06-03")
+
+    assert Notification.objects.get() == notification
+
+
+def test_date_edit_notifies_again(admin_client, parent):
+    notice = post_notice(admin_client, **CLOSURE, title="Closed").json()
+
+    edit_notice(admin_client, notice, end_date="2026-06-05")
+
+    assert list(parent.notifications.values_list("title", "body")) == [
+        ("Changed: Closed · Mina Park’s academy", "Wed 3 June – Fri 5 June")
+    ]
+
+
+def test_widened_notice_notifies_only_its_new_readers(
+    admin_client, parent, enrollment, other_parent
+):
+    notice = post_notice(admin_client, class_id=enrollment.course_class_id).json()
+    first_notification = Notification.objects.get()
+
+    edit_notice(admin_client, notice, class_id=None)
+
+    assert Notification.objects.exclude(id=first_notification.id).get().recipient == other_parent
+
+
+def test_deleting_a_notice_deletes_its_notifications(admin_client, parent):
+    delete_notice(admin_client, post_notice(admin_client).json())
+
+    assert not Notification.objects.exists()
+
+
+def test_preview_counts_the_guardians_to_notify(admin_client, parent, other_parent):
+    assert preview_notice(admin_client).json()["notified_guardian_count"] == 2
+
+
+def test_preview_of_a_text_edit_counts_nobody(admin_client, parent):
+    notice = post_notice(admin_client).json()
+
+    response = preview_notice(admin_client, id=notice["id"], title="Corrected")
+
+    assert response.json()["notified_guardian_count"] == 0
+
+
+def test_query_count_does_not_grow_with_guardians(admin_client, parent, course_class):
+    expected_count = count_queries(lambda: post_notice(admin_client))
+    for enrollment in EnrollmentFactory.create_batch(5, course_class=course_class):
+        create_consented_parent(enrollment.student)
+
+    assert count_queries(lambda: post_notice(admin_client)) == expected_count

@@ -1,0 +1,111 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.generics import GenericAPIView
+from rest_framework.permissions import SAFE_METHODS, BasePermission
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.accounts.permissions import IsAcademyMember, IsStaff
+from codetrail.core.pagination import FeedPagination
+from codetrail.core.validation import validate_body
+from codetrail.notices.models import Notice
+from codetrail.notices.selectors.notices import get_notice, list_notices
+from codetrail.notices.selectors.readership import get_readership_detail, list_readerships
+from codetrail.notices.serializers.editing import (
+    NoticeDraftSerializer,
+    NoticeEffectsSerializer,
+    NoticeInputSerializer,
+)
+from codetrail.notices.serializers.notices import (
+    NoticeReadershipDetailSerializer,
+    NoticeReadershipSerializer,
+    NoticeSerializer,
+)
+from codetrail.notices.services.notices import create_notice, delete_notice, update_notice
+from codetrail.notices.services.previews import preview_notice
+
+
+class NoticePagination(FeedPagination):
+    ordering = ("-published_at", "-id")
+
+
+class NoticeListView(GenericAPIView[Notice]):
+    permission_classes = [IsStaff]
+    pagination_class = NoticePagination
+
+    @extend_schema(operation_id="list_notices", responses=NoticeReadershipSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        notices = self.paginate_queryset(list_notices(user=request.user)) or []
+        readerships = list_readerships(academy_id=request.user.get_academy().id, notices=notices)
+        return self.get_paginated_response(NoticeReadershipSerializer(readerships, many=True).data)
+
+    @extend_schema(
+        operation_id="create_notice",
+        request=NoticeDraftSerializer,
+        responses={201: NoticeSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        values = validate_body(request, NoticeDraftSerializer)
+        notice = create_notice(
+            user=request.user,
+            notice_id=values["id"],
+            content=values["content"],
+            attachment_ids=values["attachment_ids"],
+        )
+        return Response(NoticeSerializer(notice).data, status=201)
+
+
+class NoticePreviewView(APIView):
+    permission_classes = [IsStaff]
+
+    @extend_schema(
+        operation_id="preview_notice",
+        request=NoticeDraftSerializer,
+        responses=NoticeEffectsSerializer,
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Validate a new or edited notice and report what saving it would do."""
+        values = validate_body(request, NoticeDraftSerializer)
+        effects = preview_notice(
+            user=request.user, notice_id=values["id"], content=values["content"]
+        )
+        return Response(NoticeEffectsSerializer(effects).data)
+
+
+class NoticeView(APIView):
+    def get_permissions(self) -> list[BasePermission]:
+        return [IsAcademyMember() if self.request.method in SAFE_METHODS else IsStaff()]
+
+    @extend_schema(operation_id="get_notice", responses=NoticeSerializer)
+    def get(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
+        return Response(NoticeSerializer(get_notice(user=request.user, notice_id=notice_id)).data)
+
+    @extend_schema(
+        operation_id="update_notice", request=NoticeInputSerializer, responses=NoticeSerializer
+    )
+    def put(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
+        values = validate_body(request, NoticeInputSerializer)
+        notice = update_notice(
+            user=request.user,
+            notice_id=notice_id,
+            content=values["content"],
+            attachment_ids=values["attachment_ids"],
+        )
+        return Response(NoticeSerializer(notice).data)
+
+    @extend_schema(operation_id="delete_notice", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
+        delete_notice(user=request.user, notice_id=notice_id)
+        return Response(status=204)
+
+
+class NoticeReadershipView(APIView):
+    permission_classes = [IsStaff]
+
+    @extend_schema(operation_id="get_notice_readership", responses=NoticeReadershipDetailSerializer)
+    def get(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
+        notice = get_notice(user=request.user, notice_id=notice_id)
+        detail = get_readership_detail(user=request.user, notice=notice)
+        return Response(NoticeReadershipDetailSerializer(detail).data)
