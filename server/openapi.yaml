@@ -100,6 +100,53 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /attachments:
+    post:
+      operationId: upload_attachment
+      description: Store a file. It is deleted after 24 hours unless a notice is saved
+        with its id.
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentUpload'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attachments/{attachment_id}/link:
+    get:
+      operationId: get_attachment_link
+      parameters:
+      - in: path
+        name: attachment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttachmentLink'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /attendance/arrive:
     post:
       operationId: record_arrival
@@ -474,6 +521,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /coming-up:
+    get:
+      operationId: list_agenda_days
+      tags:
+      - coming-up
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AgendaDay'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /courses:
     get:
       operationId: list_courses
@@ -765,6 +830,31 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /files/{token}:
+    get:
+      operationId: download_attachment
+      description: Display an image or a PDF. Any other file is a download, so none
+        runs as a page.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - files
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /grade-entries:
     get:
       operationId: list_grade_entries
@@ -918,6 +1008,91 @@ paths:
       - {}
       responses:
         '200':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox:
+    get:
+      operationId: get_inbox
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: type
+        schema:
+          enum:
+          - alert
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 60d5ca9fbec2fb73
+          minLength: 1
+      tags:
+      - inbox
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox/alerts/{alert_id}/read:
+    post:
+      operationId: mark_alert_read
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox/notices/{notice_id}/read:
+    post:
+      operationId: mark_notice_read
+      parameters:
+      - in: path
+        name: notice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox/read:
+    post:
+      operationId: mark_inbox_read
+      tags:
+      - inbox
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
           description: No response body
         default:
           $ref: '#/components/responses/Error'
@@ -1667,6 +1842,166 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /notices:
+    get:
+      operationId: list_notices
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoticeReadershipList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_notice
+      tags:
+      - notices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeDraft'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /notices/{notice_id}:
+    get:
+      operationId: get_notice
+      parameters:
+      - in: path
+        name: notice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: update_notice
+      parameters:
+      - in: path
+        name: notice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_notice
+      parameters:
+      - in: path
+        name: notice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notices
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /notices/{notice_id}/readership:
+    get:
+      operationId: get_notice_readership
+      parameters:
+      - in: path
+        name: notice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticeReadershipDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /notices/preview:
+    post:
+      operationId: preview_notice
+      description: Validate a new or edited notice and report what saving it would
+        do.
+      tags:
+      - notices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeDraft'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticeEffects'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /paper-consents:
@@ -2790,6 +3125,9 @@ components:
           type: string
           format: date-time
           description: Has the academy's current UTC offset.
+        unread_notice_count:
+          type: integer
+          description: Includes late and absent alerts.
         unread_feedback_counts:
           type: object
           additionalProperties:
@@ -2805,6 +3143,7 @@ components:
       - role
       - server_time
       - unread_feedback_counts
+      - unread_notice_count
     AdminDeletionRequest:
       type: object
       properties:
@@ -2924,6 +3263,152 @@ components:
       - id
       - relation
       - student_name
+    AgendaDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgendaNotice'
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgendaLesson'
+        meetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgendaMeeting'
+      required:
+      - date
+      - lessons
+      - meetings
+      - notices
+    AgendaLesson:
+      type: object
+      properties:
+        lesson_id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        class_name:
+          type: string
+        kind:
+          enum:
+          - regular
+          - makeup
+          - special
+          type: string
+          x-spec-enum-id: b743fa85307f2010
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - scheduled
+          - closed
+          - excused
+          - absence_reported
+          type: string
+          x-spec-enum-id: 268759fab2baaac9
+      required:
+      - class_name
+      - ends_at
+      - kind
+      - lesson_id
+      - starts_at
+      - status
+      - student_id
+      - student_name
+    AgendaMeeting:
+      type: object
+      description: A requested or confirmed meeting of the guardian.
+      properties:
+        id:
+          type: string
+          format: uuid
+        teacher_id:
+          type: string
+          format: uuid
+        teacher_name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+        status:
+          enum:
+          - open
+          - requested
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 5b5cbcda98b2574b
+        has_started:
+          type: boolean
+        parent_can_cancel:
+          type: boolean
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+      required:
+      - duration_min
+      - ends_at
+      - has_started
+      - id
+      - parent_can_cancel
+      - starts_at
+      - status
+      - student_id
+      - student_name
+      - teacher_id
+      - teacher_name
+    AgendaNotice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+        class_name:
+          type: string
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - class_name
+      - end_date
+      - id
+      - title
+      - type
     AmbiguousDate:
       type: object
       properties:
@@ -2968,6 +3453,46 @@ components:
       - authenticatorData
       - clientDataJSON
       - signature
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        size:
+          type: integer
+          description: In bytes.
+      required:
+      - id
+      - name
+      - size
+    AttachmentLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+          description: Needs no session and expires after 5 minutes.
+      required:
+      - url
+    AttachmentUpload:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+      - name
     AttendanceClass:
       type: object
       properties:
@@ -4282,6 +4807,74 @@ components:
       - current_status
       - latest_feedback
       - study
+    InboxAlert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - late
+          - absent
+          type: string
+          x-spec-enum-id: 142e069fef76d5f0
+        title:
+          type: string
+        body:
+          type: string
+        student_id:
+          type: string
+          format: uuid
+        target:
+          type: string
+          description: The lesson's date.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - id
+      - student_id
+      - target
+      - title
+      - type
+    InboxItem:
+      type: object
+      description: Exactly one of `notice` and `alert` is not null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        is_read:
+          type: boolean
+        notice:
+          allOf:
+          - $ref: '#/components/schemas/Notice'
+          nullable: true
+        alert:
+          allOf:
+          - $ref: '#/components/schemas/InboxAlert'
+          nullable: true
+      required:
+      - alert
+      - id
+      - is_read
+      - notice
+    InboxPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InboxItem'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     InviteCode:
       type: object
       properties:
@@ -4675,6 +5268,240 @@ components:
           maxItems: 200
       required:
       - units
+    Notice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+        body:
+          type: string
+        class_id:
+          type: string
+          format: uuid
+          nullable: true
+        class_name:
+          type: string
+          nullable: true
+        author_name:
+          type: string
+          nullable: true
+        event_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        start_time:
+          type: string
+          format: time
+          nullable: true
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        published_at:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - author_name
+      - body
+      - class_id
+      - class_name
+      - end_date
+      - end_time
+      - event_date
+      - id
+      - published_at
+      - start_time
+      - title
+      - type
+    NoticeDraft:
+      type: object
+      properties:
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 10000
+        class_id:
+          type: string
+          format: uuid
+          nullable: true
+        event_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: A closure's last day.
+        start_time:
+          type: string
+          format: time
+          nullable: true
+          description: With `end_time`, adds a make-up or special lesson to the class.
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        id:
+          type: string
+          format: uuid
+      required:
+      - body
+      - class_id
+      - id
+      - title
+      - type
+    NoticeEffects:
+      type: object
+      properties:
+        notified_guardian_count:
+          type: integer
+        cancelled_lesson_count:
+          type: integer
+        restored_lesson_count:
+          type: integer
+        lesson_change:
+          enum:
+          - added
+          - moved
+          - removed
+          - null
+          type: string
+          x-spec-enum-id: 31f1bda2b857410c
+          nullable: true
+      required:
+      - cancelled_lesson_count
+      - lesson_change
+      - notified_guardian_count
+      - restored_lesson_count
+    NoticeInput:
+      type: object
+      properties:
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 10000
+        class_id:
+          type: string
+          format: uuid
+          nullable: true
+        event_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: A closure's last day.
+        start_time:
+          type: string
+          format: time
+          nullable: true
+          description: With `end_time`, adds a make-up or special lesson to the class.
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - body
+      - class_id
+      - title
+      - type
+    NoticeReadership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        notice:
+          $ref: '#/components/schemas/Notice'
+        read_count:
+          type: integer
+        recipient_count:
+          type: integer
+        read_percent:
+          type: integer
+          nullable: true
+      required:
+      - id
+      - notice
+      - read_count
+      - read_percent
+      - recipient_count
+    NoticeReadershipDetail:
+      type: object
+      properties:
+        readership:
+          $ref: '#/components/schemas/NoticeReadership'
+        unread_guardians:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnreadGuardian'
+        can_edit:
+          type: boolean
+      required:
+      - can_edit
+      - readership
+      - unread_guardians
     Notification:
       type: object
       properties:
@@ -4792,6 +5619,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Meeting'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
+    PaginatedNoticeReadershipList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoticeReadership'
         next_cursor:
           type: string
           nullable: true
@@ -6096,6 +6936,22 @@ components:
       required:
       - record
       - unit
+    UnreadGuardian:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        child_names:
+          type: array
+          items:
+            type: string
+      required:
+      - child_names
+      - id
+      - name
     UnscheduledStudent:
       type: object
       properties:

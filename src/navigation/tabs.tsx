@@ -39,7 +39,11 @@ export function ParentTabs() {
         component={MessagesScreen}
         options={{ tabBarBadge: child && account.unread_feedback_counts[child.id] }}
       />
-      <Tab.Screen name="Notices" component={ParentNoticesScreen} />
+      <Tab.Screen
+        name="Notices"
+        component={ParentNoticesScreen}
+        options={{ tabBarBadge: account.unread_notice_count }}
+      />
     </Tab.Navigator>
   );
 }

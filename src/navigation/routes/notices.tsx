@@ -1,3 +1,20 @@
-export type NoticesRoutes = Record<never, never>;
+import { ComingUpScreen } from "@/screens/coming-up/ComingUpScreen";
+import { NoticeScreen } from "@/screens/notices/detail/NoticeScreen";
+import { NoticeFormScreen } from "@/screens/notices/form/NoticeFormScreen";
+import type { Notice } from "@/services/generated/api.schemas";
 
-export const noticesRoutes = <></>;
+import { Stack } from "../stack";
+
+export type NoticesRoutes = {
+  ComingUp: undefined;
+  Notice: { noticeId: string };
+  NoticeForm: { notice: Notice } | undefined;
+};
+
+export const noticesRoutes = (
+  <>
+    <Stack.Screen name="ComingUp" component={ComingUpScreen} />
+    <Stack.Screen name="Notice" component={NoticeScreen} />
+    <Stack.Screen name="NoticeForm" component={NoticeFormScreen} />
+  </>
+);

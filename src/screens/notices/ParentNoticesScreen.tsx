@@ -1,10 +1,120 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { useState } from "react";
+
+import { ChildScreen } from "@/components/layout/ChildScreen";
+import { QueryList } from "@/components/layout/QueryList";
+import { ConsentGuard } from "@/components/states/ConsentGuard";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import type { Option } from "@/components/ui/Chip";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useAcademy, useAccount } from "@/hooks/account";
+import { useInboxQuery, useMarkInboxRead } from "@/hooks/inbox";
+import type { GetInboxType } from "@/services/generated/api.schemas";
+import { formatNumber } from "@/utils/text";
+
+import { FeedSkeleton } from "./FeedSkeleton";
+import { InboxCard } from "./InboxCard";
+import { NOTICE_TYPE_OPTIONS } from "./noticeTypes";
+
+type TypeFilter = GetInboxType | undefined;
+
+const FILTER_OPTIONS: Option<TypeFilter>[] = [
+  { value: undefined, label: "All" },
+  { value: "alert", label: "Alerts" },
+  ...NOTICE_TYPE_OPTIONS,
+];
 
 export function ParentNoticesScreen() {
+  // The feed covers all children, so it needs consent for any one, not for the selected one.
+  const hasConsent = useAccount().children.some((child) => child.consent_status === "active");
+  return hasConsent ? <Inbox /> : <ConsentGuard title="Notices">{() => <Inbox />}</ConsentGuard>;
+}
+
+function Inbox() {
+  const academy = useAcademy();
+  const unreadCount = useAccount().unread_notice_count;
+  const [typeFilter, setTypeFilter] = useState<TypeFilter>(undefined);
+  const query = useInboxQuery(typeFilter);
   return (
-    <Screen title="Notices" leading={null} trailing={<SettingsButton />}>
-      {null}
-    </Screen>
+    <ChildScreen
+      overline={academy.name}
+      title="Notices"
+      toolbar={
+        <FilterChips
+          aria-label="Type"
+          options={FILTER_OPTIONS}
+          value={typeFilter}
+          onChange={setTypeFilter}
+        />
+      }
+    >
+      <QueryList
+        // The key resets the scroll position for each filter.
+        key={typeFilter}
+        query={query}
+        items={query.data}
+        layout="cards"
+        errorTitle="We couldn’t load the notices"
+        skeleton={<FeedSkeleton />}
+        header={
+          typeFilter === undefined && unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />
+        }
+        emptyState={
+          <EmptyInbox typeFilter={typeFilter} onShowAll={() => setTypeFilter(undefined)} />
+        }
+        renderItem={(item) => <InboxCard item={item} />}
+      />
+    </ChildScreen>
+  );
+}
+
+function UnreadSummary({ unreadCount }: { unreadCount: number }) {
+  const markAllRead = useMarkInboxRead();
+  return (
+    <Row isSpread wraps>
+      <Text variant="heading">{formatNumber(unreadCount)} unread</Text>
+      <Button
+        label="Mark all read"
+        icon="check-all"
+        variant="text"
+        isCompact
+        requiresConnection
+        isLoading={markAllRead.isPending}
+        onPress={() => markAllRead.mutate()}
+      />
+    </Row>
+  );
+}
+
+function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowAll: () => void }) {
+  if (typeFilter === undefined) {
+    return (
+      <EmptyState
+        icon="bullhorn-outline"
+        title="No notices yet"
+        message="Closures, materials and other news from the academy appear here."
+      />
+    );
+  }
+  const showAllButton = <Button label="Show all" variant="secondary" onPress={onShowAll} />;
+  if (typeFilter === "alert") {
+    return (
+      <EmptyState
+        icon="clock-check-outline"
+        title="No alerts"
+        message="If your child is late or absent, we tell you here."
+        action={showAllButton}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="filter-variant"
+      title="No notices of this type"
+      message="They appear here as soon as the academy posts one."
+      action={showAllButton}
+    />
   );
 }

@@ -1,10 +1,65 @@
-import { SettingsButton } from "@/components/layout/HeaderButtons";
-import { Screen } from "@/components/layout/Screen";
+import { StyleSheet, View } from "react-native";
 
-export function StaffNoticesScreen() {
+import { SettingsButton } from "@/components/layout/HeaderButtons";
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { Touchable } from "@/components/ui/Touchable";
+import { useAcademy } from "@/hooks/account";
+import { useNoticesQuery } from "@/hooks/notices";
+import type { TabScreenProps } from "@/navigation/stack";
+import { spacing } from "@/theme";
+
+import { FeedSkeleton } from "./FeedSkeleton";
+import { NoticeCard } from "./NoticeCard";
+import { ReadershipBar } from "./ReadershipBar";
+
+export function StaffNoticesScreen({ navigation }: TabScreenProps<"Notices">) {
+  const academy = useAcademy();
+  const query = useNoticesQuery();
   return (
-    <Screen title="Notices" leading={null} trailing={<SettingsButton />}>
-      {null}
+    <Screen
+      overline={academy.name}
+      title="Notices"
+      leading={null}
+      trailing={<SettingsButton />}
+      footer={
+        <Button
+          label="Post a notice"
+          icon="plus"
+          requiresConnection
+          onPress={() => navigation.navigate("NoticeForm")}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        items={query.data}
+        layout="cards"
+        errorTitle="We couldn’t load the notices"
+        skeleton={<FeedSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="bullhorn-outline"
+            title="No notices yet"
+            message="Post closures, make-up classes and materials, and see who has read them."
+          />
+        }
+        renderItem={(readership) => (
+          <Touchable onPress={() => navigation.navigate("Notice", { noticeId: readership.id })}>
+            <NoticeCard notice={readership.notice}>
+              <View style={styles.readership}>
+                <ReadershipBar readership={readership} textVariant="captionBold" />
+              </View>
+            </NoticeCard>
+          </Touchable>
+        )}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  readership: { marginTop: spacing.sm },
+});

@@ -20,6 +20,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
     children: [buildChild()],
     needs_setup: false,
     server_time: "2026-06-01T15:00:00+09:00",
+    unread_notice_count: 0,
     unread_feedback_counts: {},
     ...overrides,
   };

@@ -1,0 +1,54 @@
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { useComingUpQuery } from "@/hooks/comingUp";
+
+import { AgendaDaySection } from "./AgendaDaySection";
+import { ReportAbsenceButton } from "./ReportAbsenceButton";
+
+export function ComingUpScreen() {
+  const query = useComingUpQuery();
+  return (
+    <Screen
+      overline="Next 14 days"
+      title="Coming up"
+      footer={Boolean(query.data?.length) && <ReportAbsenceButton />}
+    >
+      <QueryBody
+        query={query}
+        errorTitle="We couldn’t load what’s coming up"
+        skeleton={<AgendaSkeleton />}
+      >
+        {(days) =>
+          days.length === 0 ? (
+            <EmptyState
+              icon="calendar-blank-outline"
+              title="Nothing in the next 14 days"
+              message="Lessons, closures, make-up classes and meetings appear here."
+            />
+          ) : (
+            <>
+              <TimezoneNote />
+              {days.map((day) => (
+                <AgendaDaySection key={day.date} day={day} />
+              ))}
+            </>
+          )
+        }
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function AgendaSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={22} width="35%" />
+      <ListSkeleton rowCount={2} />
+      <SkeletonBlock height={22} width="45%" />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/academyTime";
+import { radii, spacing, useColors } from "@/theme";
+
+import { formatFeedTimestamp } from "./noticeText";
+import type { Category } from "./noticeTypes";
+
+// More than two lines hold. A screen reader would otherwise read the whole clipped text.
+const MAX_EXCERPT_LENGTH = 200;
+
+interface FeedCardProps {
+  category: Category;
+  title: string;
+  body: string;
+  /** Undefined in the preview of an unsaved notice. */
+  timestamp: string | undefined;
+  isUnread?: boolean;
+  children?: ReactNode;
+}
+
+export function FeedCard({ category, title, body, timestamp, isUnread, children }: FeedCardProps) {
+  const colors = useColors();
+  const today = useToday();
+  const excerpt = body.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ");
+  return (
+    <Card style={styles.card}>
+      <IconTile icon={category.icon} tone={category.tone} />
+      <View style={styles.content}>
+        <Row>
+          <Text variant="overline" color="accent" style={styles.category}>
+            {category.label}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {timestamp === undefined ? "Now" : formatFeedTimestamp(timestamp, today)}
+          </Text>
+          {isUnread && (
+            <View
+              role="img"
+              aria-label="Unread"
+              style={[styles.unreadMark, { backgroundColor: colors.badge }]}
+            />
+          )}
+        </Row>
+        <Text variant="heading">{title}</Text>
+        {excerpt !== "" && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {excerpt}
+          </Text>
+        )}
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
+  content: { flex: 1, gap: 2 },
+  category: { flexGrow: 1 },
+  unreadMark: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Touchable } from "@/components/ui/Touchable";
+import { useMarkAlertRead } from "@/hooks/inbox";
+import type { InboxAlert, InboxItem } from "@/services/generated/api.schemas";
+import { selectChild } from "@/state/sessionStore";
+import { getMonth } from "@/utils/months";
+
+import { FeedCard } from "./FeedCard";
+import { NoticeCard } from "./NoticeCard";
+import type { Category } from "./noticeTypes";
+
+// A correction has the type of the alert that it corrects, so all alerts share one category.
+const ALERT_CATEGORY: Category = { label: "Alert", icon: "clock-alert-outline", tone: "warning" };
+
+export function InboxCard({ item }: { item: InboxItem }) {
+  const navigation = useNavigation();
+  if (item.notice) {
+    return (
+      <Touchable onPress={() => navigation.navigate("Notice", { noticeId: item.id })}>
+        <NoticeCard notice={item.notice} isUnread={!item.is_read} />
+      </Touchable>
+    );
+  }
+  return item.alert && <AlertCard alert={item.alert} isUnread={!item.is_read} />;
+}
+
+function AlertCard({ alert, isUnread }: { alert: InboxAlert; isUnread: boolean }) {
+  const navigation = useNavigation();
+  const markRead = useMarkAlertRead();
+
+  function openAttendance() {
+    if (isUnread) {
+      markRead.mutate(alert.id);
+    }
+    selectChild(alert.student_id);
+    navigation.navigate("Tabs", {
+      screen: "Attendance",
+      params: { month: getMonth(alert.target) },
+    });
+  }
+
+  return (
+    <Touchable onPress={openAttendance}>
+      <FeedCard
+        category={ALERT_CATEGORY}
+        title={alert.title}
+        body={alert.body}
+        timestamp={alert.created_at}
+        isUnread={isUnread}
+      />
+    </Touchable>
+  );
+}

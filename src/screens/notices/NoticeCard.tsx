@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import type { Attachment, Notice } from "@/services/generated/api.schemas";
+import { formatCount, joinDetails } from "@/utils/text";
+
+import { FeedCard } from "./FeedCard";
+import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeText";
+import { NOTICE_CATEGORIES } from "./noticeTypes";
+
+export type NoticeCardContent = NoticeEvent &
+  Pick<Notice, "type" | "title" | "body" | "class_name" | "attachments"> & {
+    published_at?: string;
+  };
+
+interface NoticeCardProps {
+  notice: NoticeCardContent;
+  isUnread?: boolean;
+  children?: ReactNode;
+}
+
+export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
+  const eventLabel = formatNoticeEvent(notice);
+  const attachmentsLabel = formatAttachments(notice.attachments);
+  const hasPills = Boolean(eventLabel ?? attachmentsLabel ?? notice.class_name);
+  return (
+    <FeedCard
+      category={NOTICE_CATEGORIES[notice.type]}
+      title={notice.title}
+      body={notice.body}
+      timestamp={notice.published_at}
+      isUnread={isUnread}
+    >
+      {hasPills && (
+        <Row wraps style={styles.pills}>
+          {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
+          {attachmentsLabel !== null && <Pill icon="paperclip" label={attachmentsLabel} />}
+          {notice.class_name !== null && <Pill tone="neutral" label={notice.class_name} />}
+        </Row>
+      )}
+      {children}
+    </FeedCard>
+  );
+}
+
+function formatAttachments(attachments: Attachment[]): string | null {
+  if (attachments.length > 1) {
+    return formatCount(attachments.length, "file");
+  }
+  const [attachment] = attachments;
+  return attachment ? joinDetails(attachment.name, formatFileSize(attachment.size)) : null;
+}
+
+const styles = StyleSheet.create({
+  pills: { gap: 6, marginTop: 6 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { useDeleteNotice } from "@/hooks/notices";
+import type { Notice } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+export function NoticeActions({ notice }: { notice: Notice }) {
+  const navigation = useNavigation();
+  const deleteNotice = useDeleteNotice(() => navigation.goBack());
+
+  function confirmDeletion() {
+    requestConfirmation({
+      title: "Delete this notice?",
+      message: describeDeletion(notice),
+      confirmLabel: "Delete",
+      isDestructive: true,
+      onConfirm: () => deleteNotice.mutate(notice.id),
+    });
+  }
+
+  return (
+    <Row wraps>
+      <Button
+        label="Delete"
+        variant="danger"
+        requiresConnection
+        isLoading={deleteNotice.isPending}
+        style={styles.deleteButton}
+        onPress={confirmDeletion}
+      />
+      <Button
+        label="Edit"
+        icon="pencil-outline"
+        requiresConnection
+        style={styles.editButton}
+        onPress={() => navigation.navigate("NoticeForm", { notice })}
+      />
+    </Row>
+  );
+}
+
+function describeDeletion(notice: Notice): string {
+  const sentences = ["Parents will no longer see it, and are not notified."];
+  if (notice.type === "closure") {
+    sentences.push("The lessons that it cancelled go back on the timetable.");
+  }
+  if (notice.start_time !== null) {
+    sentences.push("The lesson that it added is removed, unless it has started.");
+  }
+  if (notice.attachments.length > 0) {
+    sentences.push("Its files are deleted too.");
+  }
+  return sentences.join(" ");
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { flexGrow: 1 },
+  editButton: { flexGrow: 3 },
+});

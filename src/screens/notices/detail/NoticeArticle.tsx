@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+
+import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import type { Notice } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
+import { formatFullDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+import { ALL_PARENTS_LABEL, formatNoticeEvent } from "../noticeText";
+import { NOTICE_CATEGORIES } from "../noticeTypes";
+import { AttachmentList } from "./AttachmentList";
+
+export function NoticeArticle({ notice }: { notice: Notice }) {
+  const category = NOTICE_CATEGORIES[notice.type];
+  const eventLabel = formatNoticeEvent(notice);
+  return (
+    <>
+      <Card>
+        <Row style={styles.header}>
+          <IconTile icon={category.icon} tone={category.tone} />
+          <View style={styles.byline}>
+            <Text variant="overline" color="accent">
+              {category.label}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(notice.author_name, formatFullDate(notice.published_at))}
+            </Text>
+          </View>
+        </Row>
+        <Text role="heading" variant="title">
+          {notice.title}
+        </Text>
+        <Row wraps>
+          {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
+          <Pill tone="neutral" label={notice.class_name ?? ALL_PARENTS_LABEL} />
+        </Row>
+        {notice.body !== "" && <Text selectable>{notice.body}</Text>}
+      </Card>
+      {notice.start_time !== null && <TimezoneNote />}
+      {notice.attachments.length > 0 && <AttachmentList attachments={notice.attachments} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  byline: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import type { PickedFile } from "@/adapters/filePicker";
+import { Field } from "@/components/forms/Field";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import type { Uploader } from "@/hooks/attachments";
+
+import {
+  applyAttachmentLimits,
+  MAX_ATTACHMENT_COUNT,
+  MAX_ATTACHMENT_MEGABYTES,
+} from "./attachmentLimits";
+import type { NoticeForm } from "./noticeSchema";
+import { UploadRow } from "./UploadRow";
+
+export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploader: Uploader }) {
+  const { filePicker } = useAdapters();
+  const { field, fieldState } = useController({ control: form.control, name: "attachments" });
+  const { ref, value: attachments, onChange } = field;
+  const [pickerMessage, setPickerMessage] = useState("");
+  const buttonProps = {
+    isCompact: true,
+    requiresConnection: true,
+    disabled: attachments.length >= MAX_ATTACHMENT_COUNT,
+    style: styles.button,
+  };
+
+  function addFiles(files: PickedFile[]) {
+    // The value can change while a picker downloads or converts its files.
+    const currentAttachments = form.getValues("attachments");
+    const { acceptedFiles, refusalMessages } = applyAttachmentLimits(
+      files,
+      currentAttachments.length,
+    );
+    setPickerMessage(refusalMessages.join(" "));
+    const newAttachments = acceptedFiles.map(uploader.startUpload);
+    form.setValue("attachments", [...currentAttachments, ...newAttachments], { shouldDirty: true });
+  }
+
+  function addPickerResult(result: Promise<PickedFile[]>) {
+    result.then(addFiles, () => setPickerMessage("We couldn’t read that file. Please try again."));
+  }
+
+  function removeAttachment(attachmentId: string) {
+    uploader.cancelUpload(attachmentId);
+    onChange(attachments.filter(({ id }) => id !== attachmentId));
+  }
+
+  return (
+    <Field
+      label="Attachments"
+      hint={`Up to ${MAX_ATTACHMENT_COUNT} files of any type, ${MAX_ATTACHMENT_MEGABYTES} MB each.`}
+      // The field's only error is a pending upload, and its completion does not revalidate.
+      errorMessage={uploader.pendingUploads.length > 0 ? fieldState.error?.message : undefined}
+      focusRef={ref}
+    >
+      {attachments.map((attachment) => (
+        <UploadRow
+          key={attachment.id}
+          attachment={attachment}
+          upload={uploader.pendingUploads.find(({ id }) => id === attachment.id)}
+          onRetry={uploader.retryUpload}
+          onRemove={() => removeAttachment(attachment.id)}
+        />
+      ))}
+      {pickerMessage !== "" && (
+        <Banner tone="error" icon="alert-circle-outline" message={pickerMessage} />
+      )}
+      <Row wraps>
+        <Button
+          {...buttonProps}
+          label="Add files"
+          icon="paperclip"
+          variant="secondary"
+          onPress={() => addPickerResult(filePicker.pickDocuments({ allowsMultiple: true }))}
+        />
+        <Button
+          {...buttonProps}
+          label="Add photos"
+          icon="image-outline"
+          variant="secondary"
+          onPress={() => addPickerResult(filePicker.pickPhotos())}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

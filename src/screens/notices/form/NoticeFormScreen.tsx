@@ -1,0 +1,106 @@
+import { useState } from "react";
+
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { Card } from "@/components/ui/Card";
+import { useUploader } from "@/hooks/attachments";
+import { useClassesQuery } from "@/hooks/classes";
+import { useClientId } from "@/hooks/clientId";
+import { useApiForm } from "@/hooks/forms";
+import { createNotice, previewNotice, updateNotice } from "@/hooks/notices";
+import type { StackScreenProps } from "@/navigation/stack";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { NOTICE_TYPE_OPTIONS } from "../noticeTypes";
+import { AttachmentsField } from "./AttachmentsField";
+import {
+  buildNoticeDraft,
+  getDefaultFields,
+  type NoticeForm,
+  noticeSchema,
+  type NoticeValues,
+} from "./noticeSchema";
+import { type NoticePreview, PreviewSheet } from "./PreviewSheet";
+import { RecipientsField } from "./RecipientsField";
+import { ScheduleFields } from "./ScheduleFields";
+
+const CREATE_MODE = {
+  title: "New notice",
+  saveLabel: "Post notice",
+  savedMessage: "Notice posted",
+  saveDraft: createNotice,
+};
+const EDIT_MODE = {
+  title: "Edit notice",
+  saveLabel: "Save changes",
+  savedMessage: "Notice saved",
+  saveDraft: updateNotice,
+};
+
+/** The first submission opens the preview, and the one from the preview saves. */
+export function NoticeFormScreen({ route, navigation }: StackScreenProps<"NoticeForm">) {
+  const notice = route.params?.notice;
+  const mode = notice ? EDIT_MODE : CREATE_MODE;
+  const clientId = useClientId();
+  const noticeId = notice?.id ?? clientId;
+  const classesQuery = useClassesQuery();
+  const uploader = useUploader();
+  const [preview, setPreview] = useState<NoticePreview | null>(null);
+  const form: NoticeForm = useApiForm({
+    schema: noticeSchema.refine(() => uploader.pendingUploads.length === 0, {
+      path: ["attachments"],
+      error: "A file isn’t uploaded yet. Wait for it, or remove it.",
+    }),
+    defaultValues: getDefaultFields(notice),
+    onSubmit: preview === null ? openPreview : saveNotice,
+  });
+
+  async function openPreview(values: NoticeValues) {
+    const effects = await previewNotice(buildNoticeDraft(noticeId, values));
+    const courseClass = classesQuery.data?.find(({ id }) => id === values.class_id);
+    setPreview({ notice: { ...values, class_name: courseClass?.name ?? null }, effects });
+  }
+
+  async function saveNotice(values: NoticeValues) {
+    // The sheet also closes after a failure, because it covers the form's error messages.
+    await mode.saveDraft(buildNoticeDraft(noticeId, values)).finally(() => setPreview(null));
+    showSnackbar(mode.savedMessage);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen overline="Notices" title={mode.title} form={form} submitLabel="Preview">
+      <Card>
+        <ChoiceField
+          control={form.control}
+          name="type"
+          label="Type"
+          options={NOTICE_TYPE_OPTIONS}
+        />
+        <RecipientsField form={form} classesQuery={classesQuery} />
+        <ScheduleFields form={form} />
+      </Card>
+      <Card>
+        <TextField
+          control={form.control}
+          name="title"
+          label="Title"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("body")}
+        />
+        <TextField control={form.control} name="body" label="Message" multiline />
+      </Card>
+      <Card>
+        <AttachmentsField form={form} uploader={uploader} />
+      </Card>
+      {preview && (
+        <PreviewSheet preview={preview} onClose={() => setPreview(null)}>
+          <SubmitButton form={form} label={mode.saveLabel} />
+        </PreviewSheet>
+      )}
+    </FormScreen>
+  );
+}

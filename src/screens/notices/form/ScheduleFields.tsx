@@ -1,0 +1,124 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { CheckboxField } from "@/components/forms/CheckboxField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+
+import { isLessonType, type NoticeForm } from "./noticeSchema";
+
+// Centres the clear button on the picker, which is below the field's label.
+const CLEAR_BUTTON_OFFSET = 28;
+
+/** The date and time fields of the chosen type. */
+export function ScheduleFields({ form }: { form: NoticeForm }) {
+  const [type, eventDate] = useWatch({ control: form.control, name: ["type", "event_date"] });
+  if (type === "closure") {
+    return (
+      <>
+        <DateTimeField control={form.control} name="event_date" label="First day" mode="date" />
+        <OptionalDateField
+          form={form}
+          name="end_date"
+          label="Last day"
+          hint="Leave empty to close for one day."
+          initialPickerValue={eventDate}
+        />
+      </>
+    );
+  }
+  if (isLessonType(type)) {
+    return <LessonFields form={form} />;
+  }
+  return (
+    <OptionalDateField
+      form={form}
+      name="event_date"
+      label="Date"
+      hint="Optional. With a date, parents also see it in Coming up."
+    />
+  );
+}
+
+function LessonFields({ form: { control } }: { form: NoticeForm }) {
+  const [classId, addsLesson, startTime] = useWatch({
+    control,
+    name: ["class_id", "adds_lesson", "start_time"],
+  });
+  const hasClass = classId !== null;
+  return (
+    <>
+      <DateTimeField
+        control={control}
+        name="event_date"
+        label="Date"
+        mode="date"
+        hint={hasClass ? undefined : "To add a lesson to the timetable, send this to one class."}
+      />
+      {hasClass && (
+        <CheckboxField
+          control={control}
+          name="adds_lesson"
+          label="Add this lesson to the timetable"
+        />
+      )}
+      {hasClass && addsLesson && (
+        <Row style={styles.row}>
+          <DateTimeField
+            control={control}
+            name="start_time"
+            label="Starts"
+            mode="time"
+            style={styles.field}
+          />
+          <DateTimeField
+            control={control}
+            name="end_time"
+            label="Ends"
+            mode="time"
+            initialPickerValue={startTime}
+            style={styles.field}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+interface OptionalDateFieldProps {
+  form: NoticeForm;
+  name: "event_date" | "end_date";
+  label: string;
+  hint: string;
+  initialPickerValue?: string;
+}
+
+function OptionalDateField({ form, name, ...fieldProps }: OptionalDateFieldProps) {
+  const value = useWatch({ control: form.control, name });
+  return (
+    <Row style={styles.row}>
+      <DateTimeField
+        {...fieldProps}
+        control={form.control}
+        name={name}
+        mode="date"
+        style={styles.field}
+      />
+      {value !== "" && (
+        <IconButton
+          icon="close"
+          aria-label={`Clear ${fieldProps.label.toLowerCase()}`}
+          style={styles.clearButton}
+          onPress={() => form.setValue(name, "", { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start" },
+  field: { flex: 1 },
+  clearButton: { marginTop: CLEAR_BUTTON_OFFSET },
+});

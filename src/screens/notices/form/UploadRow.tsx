@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+
+import { ProgressBar } from "@/components/dashboard/ProgressBar";
+import { Banner } from "@/components/ui/Banner";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import type { PendingUpload } from "@/hooks/attachments";
+import type { Attachment } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
+import { joinDetails } from "@/utils/text";
+
+import { FileIconTile } from "../FileIconTile";
+import { formatFileSize } from "../noticeText";
+
+interface UploadRowProps {
+  attachment: Attachment;
+  /** Undefined once the server has the file. */
+  upload: PendingUpload | undefined;
+  onRetry: (upload: PendingUpload) => void;
+  onRemove: () => void;
+}
+
+export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowProps) {
+  return (
+    <View style={upload && styles.pending}>
+      <ListRow
+        title={attachment.name}
+        description={joinDetails(formatFileSize(attachment.size), upload && describeUpload(upload))}
+        leading={<FileIconTile fileName={attachment.name} />}
+        trailing={
+          <IconButton
+            icon="close"
+            variant="plain"
+            aria-label={`Remove ${attachment.name}`}
+            onPress={onRemove}
+          />
+        }
+      />
+      {upload && upload.errorMessage === undefined && (
+        <ProgressBar aria-label={`Uploading ${attachment.name}`} percent={upload.percent} />
+      )}
+      {upload?.errorMessage !== undefined && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={upload.errorMessage}
+          action={{ label: "Try again", onPress: () => onRetry(upload) }}
+        />
+      )}
+    </View>
+  );
+}
+
+function describeUpload(upload: PendingUpload): string {
+  return upload.errorMessage === undefined ? `Uploading ${upload.percent}%` : "Not uploaded";
+}
+
+const styles = StyleSheet.create({
+  pending: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import type { Notice } from "@/services/generated/api.schemas";
+import { formatDay, formatIsoDate, formatTime, parseAcademyTime } from "@/utils/dates";
+
+export const ALL_PARENTS_LABEL = "All parents";
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+const BYTES_PER_KILOBYTE = 1024;
+const DAYS_PER_WEEK = 7;
+
+export type NoticeEvent = Pick<Notice, "event_date" | "end_date" | "start_time" | "end_time">;
+
+/** Returns, for example, "Sat 6 June, 10:00–12:00", or null for a notice without a date. */
+export function formatNoticeEvent(event: NoticeEvent): string | null {
+  if (event.event_date === null) {
+    return null;
+  }
+  const firstDay = formatDay(event.event_date);
+  if (event.end_date !== null && event.end_date !== event.event_date) {
+    return `${firstDay} – ${formatDay(event.end_date)}`;
+  }
+  return event.start_time === null
+    ? firstDay
+    : `${firstDay}, ${event.start_time}–${event.end_time}`;
+}
+
+/** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */
+export function formatFeedTimestamp(timestamp: string, today: string): string {
+  const day = parseAcademyTime(formatIsoDate(timestamp));
+  const currentDay = parseAcademyTime(today);
+  const ageInDays = currentDay.diff(day, "day");
+  if (ageInDays <= 0) {
+    return formatTime(timestamp);
+  }
+  if (ageInDays < DAYS_PER_WEEK) {
+    return day.format("ddd");
+  }
+  return day.format(day.year() === currentDay.year() ? "D MMM" : "D MMM YYYY");
+}
+
+export function formatFileSize(byteCount: number): string {
+  if (byteCount < BYTES_PER_MEGABYTE) {
+    return `${Math.ceil(byteCount / BYTES_PER_KILOBYTE)} KB`;
+  }
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+}
