@@ -1,9 +1,10 @@
-from datetime import date
+from datetime import date, time
 
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory, LessonFactory
-from codetrail.students.tests.factories import StudentFactory, create_consented_parent
+from codetrail.attendance.tests.factories import create_classmate
+from codetrail.courses.tests.factories import CourseClassFactory, EnrollmentFactory, LessonFactory
+from codetrail.notifications.tests.pushes import register_device
 
 
 @pytest.fixture
@@ -18,18 +19,26 @@ def next_lesson(course_class, enrollment):
 
 
 @pytest.fixture
+def evening_lesson(student, course):
+    evening_class = CourseClassFactory(course=course, start_time=time(19), end_time=time(21))
+    EnrollmentFactory(student=student, course_class=evening_class)
+    return LessonFactory(course_class=evening_class)
+
+
+@pytest.fixture
 def june_lessons(course_class, enrollment):
     days = [1, 3, 8, 10, 15, 17, 22, 24, 29]
     return [LessonFactory(course_class=course_class, date=date(2026, 6, day)) for day in days]
 
 
 @pytest.fixture
-def classmate(academy, course_class):
-    """A second student of the class, with a consented guardian."""
-    classmate = StudentFactory(academy=academy, name="Leo Kim")
-    EnrollmentFactory(student=classmate, course_class=course_class)
-    create_consented_parent(classmate)
-    return classmate
+def classmate(course_class):
+    return create_classmate(course_class, name="Leo Kim")
+
+
+@pytest.fixture
+def push_device(parent):
+    register_device(parent)
 
 
 @pytest.fixture

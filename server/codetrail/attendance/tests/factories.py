@@ -6,8 +6,8 @@ from codetrail.attendance.models import (
     Attendance,
     AttendanceStatus,
 )
-from codetrail.courses.tests.factories import LessonFactory
-from codetrail.students.tests.factories import StudentFactory
+from codetrail.courses.tests.factories import EnrollmentFactory, LessonFactory
+from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 
 
 class AttendanceFactory(factory.django.DjangoModelFactory):
@@ -28,3 +28,11 @@ class AbsenceReportFactory(factory.django.DjangoModelFactory):
         model = AbsenceReport
 
     reason = "Family trip"
+
+
+def create_classmate(course_class, **fields):
+    """Return a new student of `course_class` who has a consented guardian."""
+    student = StudentFactory(academy=course_class.academy, **fields)
+    EnrollmentFactory(student=student, course_class=course_class)
+    create_consented_parent(student)
+    return student

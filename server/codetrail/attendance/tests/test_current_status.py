@@ -1,22 +1,10 @@
-from datetime import date, time
-
-import pytest
+from datetime import date
 
 from codetrail.attendance.selectors.current_status import get_current_status
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.courses.tests.factories import (
     ClosureFactory,
-    CourseClassFactory,
-    EnrollmentFactory,
-    LessonFactory,
 )
-
-
-@pytest.fixture
-def evening_lesson(student, course):
-    evening_class = CourseClassFactory(course=course, start_time=time(19), end_time=time(21))
-    EnrollmentFactory(student=student, course_class=evening_class)
-    return LessonFactory(course_class=evening_class)
 
 
 def get_status(student):

@@ -1,0 +1,55 @@
+"""Requests and job runs that the attendance tests share."""
+
+from codetrail.attendance.tasks import run_cutoff
+from codetrail.notifications.tests.pushes import run_delivery_tasks
+
+
+def post_arrival(client, student, lesson=None):
+    return client.post("/attendance/arrive", _build_check_in_body(student, lesson))
+
+
+def post_departure(client, student, lesson=None):
+    return client.post("/attendance/leave", _build_check_in_body(student, lesson))
+
+
+def post_batch(client, path, lesson, students, **fields):
+    body = {"student_ids": [student.id for student in students], **fields}
+    return client.post(f"/lessons/{lesson.id}/{path}", body)
+
+
+def post_excuse(client, student, lesson):
+    return client.post(f"/lessons/{lesson.id}/students/{student.id}/excuse")
+
+
+def post_missing_alert(client, student, lesson):
+    return client.post(f"/lessons/{lesson.id}/students/{student.id}/missing-alert")
+
+
+def post_correction(client, student, lesson, **fields):
+    body = {"class_id": lesson.course_class_id, "date": lesson.date, **fields}
+    return client.post(f"/students/{student.id}/attendance/history", body)
+
+
+def post_absence_report(client, student, lessons, reason="Family trip"):
+    body = {"lesson_ids": [lesson.id for lesson in lessons], "reason": reason}
+    return client.post(f"/students/{student.id}/absence-reports", body)
+
+
+def fetch_month(client, student, month="2026-06"):
+    return client.get(f"/students/{student.id}/attendance", {"month": month}).json()
+
+
+def run_cutoff_job():
+    run_cutoff.delay()
+    run_delivery_tasks()
+
+
+def list_statuses(student):
+    rows = student.attendances.order_by("lesson__starts_at")
+    return list(rows.values_list("status", flat=True))
+
+
+def _build_check_in_body(student, lesson):
+    if lesson is None:
+        return {"student_id": student.id}
+    return {"student_id": student.id, "lesson_id": lesson.id}
