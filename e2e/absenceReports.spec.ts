@@ -1,0 +1,38 @@
+import { expect, type Page } from "@playwright/test";
+
+import { confirmDialog, enterText, getText, openTab, pressControl } from "./support/actions";
+import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
+import { test } from "./support/fixtures";
+
+async function reportAbsenceForToday(page: Page) {
+  await openTab(page, "Attendance");
+  await pressControl(page, "Report an absence");
+  await pressControl(page, /^Today/, "checkbox");
+  await enterText(page, "Reason", "Family trip");
+  await pressControl(page, "Send report");
+}
+
+test("absence reports: staff excuse a parent's report with one tap", async ({ openApp }) => {
+  const { teacher, parent } = await createFamilyWithLesson();
+  const parentPage = await openApp(parent);
+  await reportAbsenceForToday(parentPage);
+
+  await pressControl(await openApp(teacher), "Excuse Mina Park");
+
+  await expect(getText(parentPage, "1 excused")).toBeVisible();
+  await expect(getText(parentPage, "Family trip")).toBeVisible();
+});
+
+test("absence reports: a withdrawn report leaves Today", async ({ openApp }) => {
+  const { teacher, parent } = await createFamilyWithLesson();
+  const parentPage = await openApp(parent);
+  await reportAbsenceForToday(parentPage);
+  const deskPage = await openApp(teacher);
+  await getTodayRow(deskPage, "Mina Park", "Absence reported").waitFor();
+
+  await pressControl(parentPage, "Report an absence");
+  await pressControl(parentPage, /^Withdraw the report/);
+  await confirmDialog(parentPage, "Withdraw");
+
+  await expect(getTodayRow(deskPage, "Mina Park", "Not checked in")).toBeVisible();
+});

@@ -1,0 +1,122 @@
+import { expect } from "@playwright/test";
+import { readFile } from "node:fs/promises";
+
+import * as api from "@/services/generated/api";
+
+import { getControl, getText, openTab, pickDateTime, pressControl } from "./support/actions";
+import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
+import { getAcademyDate, getAcademyTime } from "./support/clock";
+import { test } from "./support/fixtures";
+import { fetchPushes, fetchPushTitles } from "./support/pushes";
+
+// Up to 90 seconds until the lesson ends and 15 until the job runs, with a margin.
+const CUTOFF_TIMEOUT_MS = 180_000;
+
+/** Returns the previous month as "YYYY-MM". Unlike the current one, all of its days are past. */
+function getPreviousMonth() {
+  const dayOfMonth = Number(getAcademyDate().slice(8));
+  return getAcademyDate(-dayOfMonth).slice(0, 7);
+}
+
+test("acceptance 3: an arrival after the grace period is late and alerts the parent", async ({
+  openApp,
+}) => {
+  const { teacher, parent } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
+  const parentPage = await openApp(parent);
+  await openTab(parentPage, "Attendance");
+  await getText(parentPage, "No attendance recorded this month.").waitFor();
+  const deskPage = await openApp(teacher);
+
+  await pressControl(deskPage, "Arrive, Mina Park");
+
+  const statusText = await getText(deskPage, /^Late \d\d:\d\d$/).textContent();
+  await expect(getText(parentPage, statusText)).toBeVisible();
+  await expect
+    .poll(() => fetchPushes(parent))
+    .toMatchObject([{ type: "late", title: "Mina Park arrived late" }]);
+});
+
+test("acceptance 4: the cutoff job marks an absence and alerts the parent", async ({ openApp }) => {
+  test.slow();
+  const { admin, teacher, parent, courseClass } = await createFamilyWithLesson();
+
+  // The end time is set last, so that a slow setup cannot outlast the lesson.
+  await api.updateClass(
+    courseClass.id,
+    {
+      name: courseClass.name,
+      teacher_id: teacher.id,
+      weekdays: courseClass.weekdays,
+      start_time: getAcademyTime(-60),
+      end_time: getAcademyTime(1.5),
+    },
+    admin.options,
+  );
+
+  await expect
+    .poll(() => fetchPushes(parent), { timeout: CUTOFF_TIMEOUT_MS })
+    .toMatchObject([{ type: "absent", title: "Mina Park was absent" }]);
+  const page = await openApp(parent);
+  await openTab(page, "Attendance");
+  await expect(getText(page, "Absent")).toBeVisible();
+});
+
+test("acceptance 5: Leave without an arrival is refused", async ({ openApp }) => {
+  const { teacher, student } = await createFamilyWithLesson();
+  const page = await openApp(teacher);
+
+  await pressControl(page, "Leave, Mina Park");
+
+  await expect(getText(page, "No arrival recorded")).toBeVisible();
+  const { days } = await api.getAttendanceMonth(student.id, {}, teacher.options);
+  expect(days).toEqual([]);
+});
+
+test("acceptance 6: six present, one late and one excused day give 100%", async ({ openApp }) => {
+  const { teacher, parent, student, courseClass } = await createFamilyWithLesson();
+  const month = getPreviousMonth();
+  const statuses = [...Array(6).fill("present"), "late", "excused"];
+  for (const [index, status] of statuses.entries()) {
+    const day = { class_id: courseClass.id, date: `${month}-0${index + 1}`, status };
+    await api.saveAttendance(student.id, day, teacher.options);
+  }
+  const page = await openApp(parent);
+
+  await openTab(page, "Attendance");
+  await pressControl(page, "Previous month");
+
+  await expect(getControl(page, "Attendance rate: 100%", "group")).toBeVisible();
+  await expect(getText(page, "7 of 7 classes")).toBeVisible();
+});
+
+test("a teacher corrects a late arrival, and the parent gets a correction", async ({ openApp }) => {
+  const { teacher, parent, student } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
+  await api.recordArrival({ student_id: student.id }, teacher.options);
+  const page = await openApp(teacher);
+  const arrivalTime = getAcademyTime(-20);
+
+  await getTodayRow(page, "Mina Park", "Late").click();
+  await pressControl(page, /^Attendance history/);
+  await pressControl(page, /In class now/);
+  await pressControl(page, "Present", "radio");
+  await pickDateTime(page, "Arrived", arrivalTime);
+  await pressControl(page, "Save");
+
+  await expect(getText(page, `Arrived ${arrivalTime}`)).toBeVisible();
+  await expect.poll(() => fetchPushTitles(parent)).toContain("Correction for Mina Park");
+});
+
+test("attendance workbook: an admin exports a month", async ({ openApp }) => {
+  const { admin } = await createFamilyWithLesson();
+  const page = await openApp(admin);
+  await openTab(page, "Admin");
+  await pressControl(page, /^Export attendance/);
+  await pressControl(page, "Previous month");
+  const downloadPromise = page.waitForEvent("download");
+
+  await pressControl(page, "Export workbook");
+
+  const download = await downloadPromise;
+  expect(download.suggestedFilename()).toBe(`attendance-${getPreviousMonth()}.xlsx`);
+  expect(await readFile(await download.path(), "latin1")).toContain("xl/workbook.xml");
+});

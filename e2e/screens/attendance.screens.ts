@@ -1,0 +1,85 @@
+import type { Page } from "@playwright/test";
+
+import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
+import { createFamilyWithLesson } from "../support/attendance";
+import { test } from "../support/fixtures";
+import { captureQueryStates, captureScreen } from "./capture";
+import { getSeededSession } from "./seededSessions";
+
+async function openHistory(page: Page) {
+  await enterText(page, "Search a student", "Mina");
+  await pressControl(page, /^Mina Park/);
+  await pressControl(page, /^Attendance history/);
+}
+
+async function openAbsenceReport(page: Page) {
+  await openTab(page, "Attendance");
+  await pressControl(page, "Report an absence");
+}
+
+test("attendance", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("parent"));
+  await openTab(page, "Attendance");
+  await captureScreen(page, "attendance");
+
+  await pressControl(page, "Previous month");
+  await pressControl(page, /, calendar$/);
+  await captureScreen(page, "attendance-calendar");
+
+  await getText(page, "Python Beginner A").last().scrollIntoViewIfNeeded();
+  await captureScreen(page, "attendance-days");
+
+  await captureQueryStates(page, "attendance", /\/attendance$/, () => openTab(page, "Attendance"));
+});
+
+test("attendance history", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("teacher"));
+  await openHistory(page);
+  await getControl(page, "Add a day").waitFor();
+  await captureScreen(page, "attendance-history");
+
+  await pressControl(page, "Add a day");
+  await pressControl(page, "Save");
+  await captureScreen(page, "attendance-form-invalid");
+
+  await pressControl(page, "Back");
+  await pressControl(page, /In class now/);
+  await captureScreen(page, "attendance-form");
+
+  await pressControl(page, "Remove record");
+  await captureScreen(page, "attendance-remove-dialog");
+
+  await captureQueryStates(page, "attendance-history", /\/history$/, () => openHistory(page));
+});
+
+test("absence report", async ({ openApp }) => {
+  const { parent } = await createFamilyWithLesson();
+  const page = await openApp(parent);
+  await openTab(page, "Attendance");
+  await captureScreen(page, "attendance-empty");
+
+  await pressControl(page, "Report an absence");
+  await pressControl(page, "Send report");
+  await captureScreen(page, "absence-report-invalid");
+
+  await pressControl(page, /^Today/, "checkbox");
+  await enterText(page, "Reason", "Dentist appointment");
+  await pressControl(page, "Send report");
+  await pressControl(page, "Report an absence");
+  await getText(page, "Sent to the academy").waitFor();
+  await captureScreen(page, "absence-report");
+
+  await pressControl(page, /^Withdraw the report/);
+  await captureScreen(page, "absence-report-withdraw-dialog");
+
+  await captureQueryStates(page, "absence-report", /\/absence-reports$/, () =>
+    openAbsenceReport(page),
+  );
+});
+
+test("attendance export", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openTab(page, "Admin");
+  await pressControl(page, /^Export attendance/);
+  await captureScreen(page, "attendance-export-sheet");
+});

@@ -1,0 +1,60 @@
+import { screen } from "@testing-library/react-native";
+
+import { mockOperation } from "@/testing/apiServer";
+import { buildParentAccount } from "@/testing/builders/accounts";
+import {
+  buildAttendanceDay,
+  buildAttendanceMonth,
+  buildTimestamp,
+} from "@/testing/builders/attendance";
+import { pressControl, renderApp } from "@/testing/renderApp";
+
+const LATE_ARRIVAL = { status: "late", arrived_at: buildTimestamp("16:15") };
+
+async function renderAttendance(...days) {
+  mockOperation("getAttendanceMonth", buildAttendanceMonth({ days }));
+  await renderApp(buildParentAccount());
+  await pressControl("Attendance", "tab");
+  await screen.findByText("87%");
+}
+
+test("a late day shows its times and status", async () => {
+  await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, left_at: buildTimestamp("18:02") }));
+
+  expect(screen.getByText("16:15 – 18:02")).toBeOnTheScreen();
+  expect(screen.getByText("Late 16:15")).toBeOnTheScreen();
+});
+
+test("an ended day without a departure says so", async () => {
+  await renderAttendance(buildAttendanceDay(LATE_ARRIVAL));
+
+  expect(screen.getByText(/^Departure not recorded/)).toBeOnTheScreen();
+});
+
+test("a cancelled day reads Closed and keeps its time", async () => {
+  await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, is_cancelled: true }));
+
+  expect(screen.getByText("Closed")).toBeOnTheScreen();
+  expect(screen.getByText("Arrived 16:15")).toBeOnTheScreen();
+});
+
+test("a month without days shows the empty state", async () => {
+  await renderAttendance();
+
+  expect(screen.getByText("No attendance recorded this month.")).toBeOnTheScreen();
+});
+
+test("the graph has a spoken summary that names a gap", async () => {
+  await renderAttendance();
+
+  const expectedLabel = "Attendance rate by month: May no classes, June 87%";
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("the calendar names each day's status", async () => {
+  await renderAttendance(buildAttendanceDay({ status: "absent" }));
+
+  await pressControl("June 2026, calendar");
+
+  expect(screen.getByLabelText("Mon 1 June, Absent")).toBeOnTheScreen();
+});

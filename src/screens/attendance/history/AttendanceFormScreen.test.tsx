@@ -1,0 +1,69 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import {
+  buildAttendanceDay,
+  buildAttendanceRecord,
+  buildAttendanceSummary,
+  buildTimestamp,
+} from "@/testing/builders/attendance";
+import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+beforeEach(async () => {
+  const day = buildAttendanceDay({ status: "present", arrived_at: buildTimestamp("15:56") });
+  mockOperation("getAttendanceHistory", {
+    student_name: "Mina Park",
+    summary: buildAttendanceSummary(),
+    entries: [
+      { day, changed_at: day.arrived_at, changed_by_name: "Helen Cho", reported_reason: null },
+    ],
+    classes: [{ id: "python-a", name: "Python Beginner A" }],
+  });
+  await renderApp(buildStaffAccount("teacher"));
+  await openScreen("StudentAttendance", { studentId: "mina" });
+});
+
+test("excusing an attended day sends no times", async () => {
+  const requests = mockOperation("saveAttendance", buildAttendanceRecord());
+  await pressControl(/Arrived 15:56/);
+
+  await pressControl("Excused", "radio");
+  await pressControl("Save");
+
+  await screen.findByText("Attendance saved");
+  expect(requests[0].body).toMatchObject({ status: "excused", arrival_time: null });
+});
+
+test("an added day must not replace a record", async () => {
+  const requests = mockOperation("saveAttendance", buildAttendanceRecord());
+  await pressControl("Add a day");
+
+  await pressControl(/^Date/);
+  await enterText("Date picker", "2026-05-27");
+  await pressControl("Save");
+
+  await screen.findByText("Attendance saved");
+  expect(requests[0].body).toMatchObject({ date: "2026-05-27", replaces_record: false });
+});
+
+test("a time that the server refuses shows its message", async () => {
+  const fields = { departure_time: "This time is still to come." };
+  mockOperation("saveAttendance", buildErrorResponse(422, { fields }));
+  await pressControl(/Arrived 15:56/);
+
+  await pressControl("Save");
+
+  expect(await screen.findByText("This time is still to come.")).toBeOnTheScreen();
+});
+
+test("a record is removed after a confirmation", async () => {
+  const requests = mockOperation("deleteAttendance");
+  await pressControl(/Arrived 15:56/);
+
+  await pressControl("Remove record");
+  await pressControl("Remove");
+
+  await screen.findByText("Record removed");
+  expect(requests[0].pathParameters).toEqual({ lesson_id: "lesson", student_id: "mina" });
+});

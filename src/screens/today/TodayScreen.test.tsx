@@ -1,0 +1,152 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import * as checkInHooks from "@/hooks/checkIns";
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import {
+  buildAttendanceRecord,
+  buildTimestamp,
+  buildToday,
+  buildTodayLesson,
+  buildTodayStudent,
+} from "@/testing/builders/attendance";
+import { enterText, pressControl, renderApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+const ARRIVAL = { status: "present", arrived_at: buildTimestamp("15:56") };
+
+async function renderToday(...lessons) {
+  mockOperation("getToday", buildToday(...lessons));
+  await renderApp(buildStaffAccount("teacher"));
+  await screen.findByText("Python Beginner A");
+}
+
+test("two taps show at once while both requests are pending", async () => {
+  const requests = mockOperation("recordArrival", () => new Promise(() => {}));
+  await renderToday(buildTodayLesson());
+
+  await pressControl("Arrive, Mina Park");
+  await pressControl("Arrive, Leo Kim");
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText("Saving…")).toHaveLength(2));
+});
+
+test("one Arrive among 300 students renders only that row again", async () => {
+  const students = Array.from({ length: 300 }, (_, index) =>
+    buildTodayStudent({ id: `id-${index}`, name: `Student ${index}` }),
+  );
+  // Each render of a row calls this hook.
+  const useCheckIn = jest.spyOn(checkInHooks, "useCheckIn");
+  await renderToday(buildTodayLesson({ students }));
+  const updatedLesson = buildTodayLesson({
+    students: students.with(3, { ...students[3], ...ARRIVAL }),
+    counts: { arrived: 1, here: 1, late: 0, missing: 0 },
+  });
+  mockOperation("getToday", buildToday(updatedLesson));
+  mockOperation("recordArrival", buildAttendanceRecord({ student_id: "id-3" }));
+  useCheckIn.mockClear();
+
+  await pressControl("Arrive, Student 3");
+  await screen.findByText(/1 of 300 here/);
+
+  const renderedIds = useCheckIn.mock.calls.map(([, student]) => student.id);
+  expect(new Set(renderedIds)).toEqual(new Set(["id-3"]));
+});
+
+test("the snackbar undoes an arrival", async () => {
+  mockOperation("recordArrival", buildAttendanceRecord());
+  const requests = mockOperation("undoArrivals", []);
+  await renderToday(buildTodayLesson());
+  await pressControl("Arrive, Mina Park");
+  await screen.findByText("Mina Park arrived at 15:56");
+
+  await pressControl("Undo");
+
+  await screen.findByText("Arrival undone");
+  expect(requests[0].body).toEqual({ student_ids: ["mina"] });
+});
+
+test("a refused Arrive shows the reason and restores the button", async () => {
+  mockOperation("recordArrival", buildErrorResponse(409, { message: "Consent is needed." }));
+  await renderToday(buildTodayLesson());
+
+  await pressControl("Arrive, Mina Park");
+
+  await screen.findByText("Consent is needed.");
+  expect(await screen.findByRole("button", { name: "Arrive, Mina Park" })).toBeEnabled();
+});
+
+test.each([
+  ["길동".normalize("NFD"), "Arrive, 홍길동"],
+  ["zoe", "Arrive, Zoë Müller"],
+])("searching %s finds one student and keeps the typed text", async (text, expectedLabel) => {
+  mockOperation("searchUnscheduledStudents", []);
+  const students = ["홍길동", "Zoë Müller"].map((name) => buildTodayStudent({ id: name, name }));
+  await renderToday(buildTodayLesson({ students }));
+
+  await enterText("Search a student", text);
+
+  expect(screen.getByRole("button", { name: /^Arrive/ })).toHaveAccessibleName(expectedLabel);
+  expect(screen.getByLabelText("Search a student")).toHaveDisplayValue(text);
+});
+
+test("lessons keep their order after a touch", async () => {
+  const secondLesson = buildTodayLesson({ id: "second", class_name: "Python Advanced" });
+  await renderToday(buildTodayLesson(), secondLesson);
+  mockOperation("getToday", buildToday(secondLesson, buildTodayLesson({ phase: "ended" })));
+
+  fireEvent(screen.getByText("Python Beginner A"), "touchStart");
+  await emitEvent("user:daniel", "attendance.changed");
+  await screen.findByText(/0 of 2 attended/);
+
+  expect(screen.getAllByText(/^Python/)[0]).toHaveTextContent("Python Beginner A");
+});
+
+test("Everyone leaves out unticked, excused and reported students", async () => {
+  const requests = mockOperation("recordArrivals", [buildAttendanceRecord()]);
+  const students = [
+    buildTodayStudent(),
+    buildTodayStudent({ id: "leo", name: "Leo Kim" }),
+    buildTodayStudent({ id: "ava", name: "Ava Chen", status: "excused" }),
+    buildTodayStudent({ id: "noah", name: "Noah Lee", reported_reason: "Fever" }),
+  ];
+  await renderToday(buildTodayLesson({ students }));
+
+  await pressControl(/^Everyone/);
+  await pressControl(/^Leo Kim/, "checkbox");
+  await pressControl("Check in 1 student");
+
+  await screen.findByText("1 student arrived at 15:56");
+  expect(requests[0].body).toEqual({ student_ids: ["mina"], were_on_time: true });
+});
+
+test("Everyone asks after the grace period whether they were late", async () => {
+  const requests = mockOperation("recordArrivals", [buildAttendanceRecord()]);
+  await renderToday(buildTodayLesson({ is_past_grace: true }));
+
+  await pressControl(/^Everyone/);
+  await pressControl("2 late");
+
+  await screen.findByText(/arrived at 15:56/);
+  expect(requests[0].body).toEqual({ student_ids: ["mina", "leo"], were_on_time: false });
+});
+
+test("Everyone checks out those who are here in the second half of the lesson", async () => {
+  const requests = mockOperation("recordDepartures", [
+    buildAttendanceRecord({ left_at: buildTimestamp("18:02") }),
+  ]);
+  await renderToday(
+    buildTodayLesson({
+      is_past_midpoint: true,
+      counts: { arrived: 1, here: 1, late: 0, missing: 1 },
+      students: [buildTodayStudent(ARRIVAL), buildTodayStudent({ id: "leo", name: "Leo Kim" })],
+    }),
+  );
+
+  await pressControl(/^Everyone/);
+  await pressControl("Check out 1 student");
+
+  await screen.findByText("1 student left at 18:02");
+  expect(requests[0].body).toEqual({ student_ids: ["mina"] });
+});
