@@ -23,10 +23,10 @@ class AttendanceDay:
     ends_at: datetime
     phase: LessonPhase
     is_cancelled: bool
-    status: str | None
-    arrived_at: datetime | None
-    left_at: datetime | None
-    note: str | None
+    status: str | None = None
+    arrived_at: datetime | None = None
+    left_at: datetime | None = None
+    note: str | None = None
 
 
 def get_lesson_phase(*, starts_at: datetime, ends_at: datetime, now: datetime) -> LessonPhase:

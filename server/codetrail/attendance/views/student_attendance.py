@@ -31,9 +31,8 @@ class AttendanceMonthView(APIView):
         responses=AttendanceMonthSerializer,
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        student = get_object_or_404(Student.objects.only("id"), id=student_id)
         attendance_month = get_attendance_month(
-            student_id=student.id, month=get_requested_month(request), viewer=request.user
+            student_id=student_id, month=get_requested_month(request), viewer=request.user
         )
         return Response(AttendanceMonthSerializer(attendance_month).data)
 
