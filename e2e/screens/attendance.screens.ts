@@ -7,7 +7,6 @@ import { captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 async function openHistory(page: Page) {
-  await enterText(page, "Search a student", "Mina");
   await pressControl(page, /^Mina Park/);
   await pressControl(page, /^Attendance history/);
 }
@@ -28,6 +27,11 @@ test("attendance", async ({ openApp }) => {
 
   await getText(page, "Python Beginner A").last().scrollIntoViewIfNeeded();
   await captureScreen(page, "attendance-days");
+
+  await pressControl(page, /, calendar$/);
+  await pressControl(page, "Previous month");
+  await pressControl(page, "Previous month");
+  await captureScreen(page, "attendance-graph-gap");
 
   await captureQueryStates(page, "attendance", /\/attendance$/, () => openTab(page, "Attendance"));
 });

@@ -56,6 +56,8 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
       toolbar={<MonthPicker month={month} calendar={calendar} onChange={onMonthChange} />}
     >
       <QueryBody
+        // A new key scrolls back to the top, where the calendar opens.
+        key={String(isCalendarOpen)}
         query={query}
         errorTitle={`We couldn’t load ${getFirstName(child.name)}’s attendance`}
         skeleton={<AttendanceSkeleton rateCardHeight={250} />}

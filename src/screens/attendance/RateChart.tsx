@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
 import type { MonthlyRate } from "@/services/generated/api.schemas";
-import { radii, typography, useColors } from "@/theme";
+import { radii, spacing, typography, useColors } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
 
 const PLOT_HEIGHT = 88;
@@ -88,6 +88,6 @@ function describeTrend(trend: MonthlyRate[]): string {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, pointerEvents: "box-only" },
+  chart: { height: CHART_HEIGHT, paddingTop: spacing.sm, pointerEvents: "box-only" },
   point: { borderWidth: 2, borderRadius: radii.pill },
 });

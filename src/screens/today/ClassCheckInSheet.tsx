@@ -82,6 +82,9 @@ function StudentChecklist({
   const verb = action === "arrival" ? "Check in" : "Check out";
   return (
     <>
+      <Text color="textSecondary">
+        First untick anyone below who {action === "arrival" ? "isn’t here" : "is staying"}.
+      </Text>
       {action === "arrival" && lesson.is_past_grace ? (
         <>
           <Text variant="bodyBold">
@@ -95,9 +98,6 @@ function StudentChecklist({
       ) : (
         <Row>{renderSubmitButton(`${verb} ${studentCount}`, true)}</Row>
       )}
-      <Text variant="caption" color="textSecondary">
-        First untick anyone who {action === "arrival" ? "isn’t here" : "is staying"}.
-      </Text>
       <ListCard>
         {students.map((student) => {
           const isSelected = studentIds.includes(student.id);

@@ -14,6 +14,17 @@ interface FollowUpProps {
 
 export function MissingAlertButton({ lessonId, student }: FollowUpProps) {
   const sendAlert = useSendMissingAlert(lessonId, student);
+  if (student.is_missing_alert_sent) {
+    return (
+      <FollowUpButton
+        label="Told"
+        aria-label={`Told ${student.name}’s guardians`}
+        icon="bell-check"
+        tone="neutral"
+        disabled
+      />
+    );
+  }
   return (
     <FollowUpButton
       label="Tell"
@@ -44,7 +55,7 @@ interface FollowUpButtonProps extends ControlProps {
   label: string;
   icon: IconName;
   tone: Tone;
-  isLoading: boolean;
+  isLoading?: boolean;
 }
 
 /** Has the size of the avatar that it replaces, so the row's height does not change. */
@@ -52,9 +63,9 @@ function FollowUpButton({ label, icon, tone, isLoading, ...controlProps }: Follo
   const colors = useColors();
   return (
     <Touchable
-      {...controlProps}
       requiresConnection
       disabled={isLoading}
+      {...controlProps}
       style={[styles.button, { backgroundColor: colors[`${tone}Fill`] }]}
     >
       {isLoading ? (

@@ -1,8 +1,6 @@
 import { memo } from "react";
 
 import { Avatar } from "@/components/ui/Avatar";
-import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useCheckIn } from "@/hooks/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
@@ -49,19 +47,9 @@ export const StudentRow = memo(function StudentRow({
       }
       onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}
     >
-      <Row>
-        <Text
-          variant={statusTone ? "captionBold" : "caption"}
-          color={statusTone ?? "textSecondary"}
-        >
-          {isPending ? "Saving…" : text}
-        </Text>
-        {student.is_missing_alert_sent && (
-          <Row role="img" aria-label="Guardians told">
-            <Icon name="bell-check" color="warning" size={16} />
-          </Row>
-        )}
-      </Row>
+      <Text variant={statusTone ? "captionBold" : "caption"} color={statusTone ?? "textSecondary"}>
+        {isPending ? "Saving…" : text}
+      </Text>
       <StudentRemarks student={student} />
     </StudentRowLayout>
   );
@@ -69,7 +57,7 @@ export const StudentRow = memo(function StudentRow({
 
 function renderLeading(lessonId: string, student: TodayStudent) {
   // The key discards a button's pending state when the list recycles the row.
-  if (student.is_missing && !student.is_missing_alert_sent) {
+  if (student.is_missing) {
     return <MissingAlertButton key={student.id} lessonId={lessonId} student={student} />;
   }
   if (hasOpenAbsenceReport(student)) {

@@ -26,7 +26,7 @@ export function TodayScreen() {
   const { orderedLessons, freezeOrder } = useStableLessonOrder(query.data?.lessons ?? []);
   const items = [
     ...orderedLessons.flatMap((lesson) => buildLessonItems(lesson, searchText)),
-    ...buildUnscheduledItems(unscheduled.students),
+    ...buildUnscheduledItems(unscheduled.students, orderedLessons),
   ];
 
   function renderItem(item: TodayItem) {

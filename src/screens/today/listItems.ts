@@ -33,7 +33,13 @@ export function buildLessonItems(lesson: TodayLesson, searchText: string): Today
   return [{ id: lesson.id, kind: "lesson", lesson }, ...rows];
 }
 
-export function buildUnscheduledItems(students: UnscheduledStudent[]): TodayItem[] {
+export function buildUnscheduledItems(
+  matches: UnscheduledStudent[],
+  lessons: TodayLesson[],
+): TodayItem[] {
+  // After a make-up check-in, `lessons` can be newer than `matches`.
+  const scheduledIds = new Set(lessons.flatMap((lesson) => lesson.students).map(({ id }) => id));
+  const students = matches.filter(({ id }) => !scheduledIds.has(id));
   if (students.length === 0) {
     return [];
   }

@@ -101,5 +101,10 @@ export function buildTodayLesson(overrides: Partial<TodayLesson> = {}): TodayLes
 }
 
 export function buildToday(...lessons: TodayLesson[]): Today {
-  return { date: "2026-06-01", counts: { arrived: 0, here: 0, late: 0, missing: 0 }, lessons };
+  return {
+    date: "2026-06-01",
+    counts: { arrived: 0, here: 0, late: 0, missing: 0 },
+    lessons,
+    meeting_request_count: 0,
+  };
 }

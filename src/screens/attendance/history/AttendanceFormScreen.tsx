@@ -14,7 +14,7 @@ import type { StackScreenProps } from "@/navigation/stack";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatDay, formatTime, formatTimeRange } from "@/utils/dates";
+import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import { ATTENDANCE_STATUSES, STATUS_STYLES } from "../statusStyles";
@@ -120,7 +120,7 @@ function LastChange({ entry }: { entry: AttendanceHistoryEntry }) {
   const author = entry.changed_by_name ? ` by ${entry.changed_by_name}` : "";
   return (
     <Text variant="caption" color="textSecondary" isCentered>
-      Recorded{author} on {formatDay(entry.changed_at)} at {formatTime(entry.changed_at)}
+      Recorded{author} on {formatDayAndTime(entry.changed_at)}
     </Text>
   );
 }

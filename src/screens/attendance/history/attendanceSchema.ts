@@ -15,7 +15,7 @@ export const attendanceSchema = z
     departure_time: z.string(),
     note: createTextSchema(MAX_NOTE_LENGTH),
   })
-  // The form hides the times of an absent or excused day, but keeps them for a change of mind.
+  // The time fields keep their values while an absent or excused status hides them.
   .transform((values) =>
     isAttendedStatus(values.status)
       ? {
