@@ -13,7 +13,7 @@ const TRAILING_SEPARATOR = /[-–—:,|]$/;
 const BULLET = /^(?:[•◦▪●○·\uf0b7]|(?:[-–—*+]|#+)(?=\s|$))\s*(?:\[[ x]\]\s*)?/;
 const NUMBER_PREFIXES = [
   // "Unit 1:", "Week 2 -"
-  /^(?:unit|week|lesson|chapter|module)\s*\d+\s*[-–—:.)\s]\s*/i,
+  /^(?:unit|week|lesson|chapter|module) *\d+ *[-–—:.)\t]\s*/i,
   // "1강", "제2장."
   /^제?\d+(?:강|장|단원|주차|차시)\s*[-–—:.)\s]\s*/,
   // "1.", "(2)", but not "1.5"
@@ -22,8 +22,8 @@ const NUMBER_PREFIXES = [
   /^\d+(?: *[-–—:] |\t)\s*/,
   /^[①-⑳]\s*/,
 ];
-const BARE_NUMBER = /^\d+(?:\.\d+)*\.?\s+/;
-const COLUMN_HEADER = /^(?:#|no\.?|number|week|units?|(?:unit )?title|topic|material|link|url)$/i;
+const BARE_NUMBER = /^(?:(?:unit|week|lesson|chapter|module) *)?\d+(?:\.\d+)*\.?\s+/i;
+const COLUMN_HEADER = /^(?:#|no\.?|week|units?|(?:unit )?title|topic|material|link|url)$/i;
 
 interface ParsedLine {
   lineNumber: number;

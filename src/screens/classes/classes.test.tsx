@@ -1,0 +1,79 @@
+import { screen } from "@testing-library/react-native";
+
+import { mockOperation } from "@/testing/apiServer";
+import { buildCourse, buildCourseClass, buildStaffMember } from "@/testing/builders/academy";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+const courseClass = buildCourseClass();
+
+beforeEach(async () => {
+  mockOperation("listCourses", [{ ...buildCourse(), unit_count: 3, class_count: 1 }]);
+  mockOperation("getStaffDirectory", { members: [buildStaffMember()], invitations: [] });
+  mockOperation("listEnrollableStudents", [
+    { id: "ava", name: "Ava Chen", birth_date: "2016-03-14" },
+    { id: "zoe", name: "Zoë Müller", birth_date: "2015-11-02" },
+  ]);
+  await renderApp(buildStaffAccount("admin"));
+});
+
+test("a class whose teacher is deactivated has a badge", async () => {
+  mockOperation("listClasses", [
+    buildCourseClass({ teacher: buildStaffMember({ is_active: false }) }),
+  ]);
+
+  await openScreen("Classes");
+
+  expect(await screen.findByText("Needs a teacher")).toBeOnTheScreen();
+});
+
+test("the class form asks for a course if there is none", async () => {
+  mockOperation("listCourses", []);
+
+  await openScreen("ClassForm");
+
+  expect(await screen.findByText("Add a course first")).toBeOnTheScreen();
+});
+
+test("an end before the start shows an inline error", async () => {
+  await openScreen("ClassForm", { courseClass });
+
+  await pressControl(/^Ends:/);
+  await enterText("Ends picker", "15:00");
+  await pressControl("Save class");
+
+  expect(await screen.findByText("Choose a time after the start.")).toBeOnTheScreen();
+});
+
+test("the form submits the toggled weekdays", async () => {
+  const requests = mockOperation("updateClass", courseClass);
+  await openScreen("ClassForm", { courseClass });
+
+  await pressControl("Monday", "checkbox");
+  await pressControl("Friday", "checkbox");
+  await pressControl("Save class");
+
+  await screen.findByText("Class saved");
+  expect(requests[0].body.weekdays).toEqual([3, 5]);
+});
+
+test("a search keeps the students who are already selected", async () => {
+  const requests = mockOperation("enrollStudents", []);
+  await openScreen("EnrollStudents", { courseClass });
+  await pressControl(/Ava Chen/, "checkbox");
+
+  await enterText("Search by name", "zoe");
+  await pressControl(/Zoë Müller/, "checkbox");
+  await pressControl("Enrol 2 students");
+
+  await screen.findByText("2 students enrolled");
+  expect(requests[0].body.student_ids).toEqual(["ava", "zoe"]);
+});
+
+test("an empty selection shows an error", async () => {
+  await openScreen("EnrollStudents", { courseClass });
+
+  await pressControl("Enrol");
+
+  expect(await screen.findByText("Choose at least one student.")).toBeOnTheScreen();
+});

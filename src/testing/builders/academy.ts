@@ -1,0 +1,50 @@
+import type {
+  Course,
+  CourseClass,
+  CourseUnit,
+  StaffMember,
+} from "@/services/generated/api.schemas";
+
+export function buildUnit(seq: number, title: string): CourseUnit {
+  return { id: title.toLowerCase(), seq, title, material_url: null, archived: false };
+}
+
+export function buildCourse(overrides: Partial<Course> = {}): Course {
+  return {
+    id: "python",
+    title: "Python Beginner",
+    track: "python_intro",
+    ordered: true,
+    archived: false,
+    units: [buildUnit(1, "Printing"), buildUnit(2, "Variables"), buildUnit(3, "Loops")],
+    ...overrides,
+  };
+}
+
+export function buildStaffMember(overrides: Partial<StaffMember> = {}): StaffMember {
+  return {
+    id: "priya",
+    email: "priya@example.com",
+    display_name: "Priya Nair",
+    role: "teacher",
+    is_active: true,
+    ...overrides,
+  };
+}
+
+export function buildCourseClass(overrides: Partial<CourseClass> = {}): CourseClass {
+  return {
+    id: "python-a",
+    name: "Python Beginner A",
+    course_id: "python",
+    course_title: "Python Beginner",
+    track: "python_intro",
+    teacher: buildStaffMember(),
+    weekdays: [1, 3],
+    start_time: "16:00",
+    end_time: "18:00",
+    archived: false,
+    student_count: 8,
+    ...overrides,
+  };
+}
