@@ -10,6 +10,7 @@ import { PasskeyOfferScreen } from "@/screens/passkeys/PasskeyOfferScreen";
 import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
 import { useSessionStore } from "@/state/sessionStore";
 
+import { usePushLinks } from "./pushLinks";
 import { academyRoutes } from "./routes/academy";
 import { accountRoutes } from "./routes/account";
 import { attendanceRoutes } from "./routes/attendance";
@@ -48,6 +49,7 @@ export function SignedInNavigator() {
 function SignedInStack() {
   const { role } = useAccount();
   useRealtimeConnection();
+  usePushLinks();
   usePendingConsentPrompt();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

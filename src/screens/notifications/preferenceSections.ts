@@ -16,7 +16,7 @@ export interface PreferenceSection {
 export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     title: "Attendance",
-    hint: "If a late or absent alert can’t reach your phone, we e-mail it.",
+    hint: "If a late or absent alert can’t reach your phone, we send it to you by e-mail instead.",
     toggles: [
       { type: "arrival", icon: "map-marker-check-outline", label: "Arrival" },
       { type: "departure", icon: "exit-run", label: "Departure" },

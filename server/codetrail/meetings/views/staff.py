@@ -29,7 +29,7 @@ class SchedulePagination(FeedPagination):
 
     def get_ordering(self, request: Request, queryset: object, view: object) -> tuple[str, ...]:
         is_past = request.query_params.get("filter") == ScheduleFilter.PAST
-        return ("-starts_at", "id") if is_past else ("starts_at", "id")
+        return ("-starts_at" if is_past else "starts_at", "teacher_id", "id")
 
 
 @extend_schema_view(

@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -16,6 +17,7 @@ import { requestMeeting, useOpenSlotsQuery } from "@/hooks/meetings";
 import type { ScreenQuery } from "@/hooks/queries";
 import type { MeetingSlot } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import { sizes } from "@/theme";
 import { formatDayAndTime } from "@/utils/dates";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 import { joinDetails } from "@/utils/text";
@@ -78,7 +80,10 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
             name="note"
             label="Note for the teacher"
             placeholder="What would you like to discuss?"
+            multiline
             returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            inputStyle={styles.note}
             inputComponent={SheetTextInput}
           />
           <FormBanner form={form} />
@@ -139,3 +144,7 @@ function describeSlots([first, ...others]: MeetingSlot[]): string | undefined {
     hasOneDuration && `${first.duration_min} minutes`,
   );
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: sizes.input },
+});

@@ -1,10 +1,15 @@
+import { StyleSheet, View } from "react-native";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
 import { useMeetingAlertsQuery } from "@/hooks/meetings";
 import type { StackScreenProps } from "@/navigation/stack";
+import type { Notification } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
 import { formatDayAndTime } from "@/utils/dates";
 
 export function MeetingUpdatesScreen({ route }: StackScreenProps<"MeetingUpdates">) {
@@ -14,15 +19,9 @@ export function MeetingUpdatesScreen({ route }: StackScreenProps<"MeetingUpdates
       <QueryList
         query={query}
         items={query.data}
-        layout="rows"
+        layout="cards"
         errorTitle="We couldn’t load your meeting updates"
-        renderItem={(alert) => (
-          <ListRow
-            leading={<IconTile icon="calendar-account-outline" />}
-            title={alert.title}
-            description={`${alert.body}\nSent ${formatDayAndTime(alert.created_at)}`}
-          />
-        )}
+        renderItem={(alert) => <AlertCard alert={alert} />}
         emptyState={
           <EmptyState
             icon="bell-outline"
@@ -34,3 +33,25 @@ export function MeetingUpdatesScreen({ route }: StackScreenProps<"MeetingUpdates
     </Screen>
   );
 }
+
+function AlertCard({ alert }: { alert: Notification }) {
+  return (
+    <Card style={styles.card}>
+      <IconTile icon="calendar-account-outline" />
+      <View style={styles.text}>
+        <Text variant="overline" color="accent">
+          Sent {formatDayAndTime(alert.created_at)}
+        </Text>
+        <Text variant="bodyBold">{alert.title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {alert.body}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
+  text: { flex: 1, gap: spacing.xs },
+});

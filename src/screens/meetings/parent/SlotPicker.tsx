@@ -5,6 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import type { MeetingSlot } from "@/services/generated/api.schemas";
 import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+import { getMonth } from "@/utils/months";
 import { joinDetails } from "@/utils/text";
 
 import { SlotCalendar } from "./SlotCalendar";
@@ -33,9 +34,21 @@ export function SlotPicker({ slots, selectedSlotId, errorMessage, onChange }: Sl
     onChange("");
   }
 
+  function selectSlot(slotId: string) {
+    // Keeps this date selected if a refetch adds an earlier one.
+    setPressedDate(selectedDate);
+    onChange(slotId);
+  }
+
   return (
     <>
-      <SlotCalendar openDates={openDates} selectedDate={selectedDate} onSelect={selectDate} />
+      <SlotCalendar
+        // The key shows the next month when the last slot of this one is taken.
+        key={getMonth(selectedDate)}
+        openDates={openDates}
+        selectedDate={selectedDate}
+        onSelect={selectDate}
+      />
       <Field errorMessage={errorMessage}>
         <Row wraps role="radiogroup" aria-label={`Times on ${formatDay(selectedDate)}`}>
           {daySlots.map((slot) => (
@@ -46,7 +59,7 @@ export function SlotPicker({ slots, selectedSlotId, errorMessage, onChange }: Sl
                 hasSeveralTeachers && slot.teacher_name,
               )}
               isSelected={slot.id === selectedSlotId}
-              onPress={() => onChange(slot.id)}
+              onPress={() => selectSlot(slot.id)}
             />
           ))}
         </Row>
