@@ -9,6 +9,10 @@ celery_app = Celery("codetrail")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
 celery_app.conf.beat_schedule = {
+    "delete-abandoned-uploads": {
+        "task": "codetrail.notices.tasks.delete_abandoned_uploads",
+        "schedule": crontab(minute="35"),
+    },
     "run-cutoff": {
         "task": "codetrail.attendance.tasks.run_cutoff",
         "schedule": 15,

@@ -10,6 +10,7 @@ from dev.seed.invitations import seed_invitations
 from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
+from dev.seed.notices import seed_notices
 from dev.seed.students import seed_students
 
 
@@ -26,6 +27,7 @@ class Command(BaseCommand):
         academy = seed_academy(timezone_name=str(options["timezone"]))
         seed_courses(academy=academy)
         seed_students(academy=academy)
+        seed_notices(academy=academy)
         seed_attendance(academy=academy)
         seed_learning(academy=academy)
         seed_meetings(academy=academy)
