@@ -5,8 +5,10 @@ import { queryClient } from "@/services/queryClient";
 
 import { useAccount } from "./account";
 import { getAttendanceQueryOptions } from "./attendance";
+import { getComingUpQueryOptions } from "./comingUp";
 import { getFeedbackQueryOptions } from "./feedback";
 import { getHomeQueryOptions } from "./home";
+import { getInboxQueryOptions } from "./inbox";
 import { getMeetingsQueryOptions } from "./meetings";
 import { getResultsQueryOptions } from "./results";
 
@@ -17,8 +19,9 @@ const PREFETCH_OPTIONS = { staleTime: 5 * 60_000 };
 export function useParentTabPrefetch(): void {
   const account = useAccount();
   useEffect(() => {
+    const childRequests = getConsentedChildIds(account).flatMap(fetchChildTabs);
     // A tab reports its own error when it is opened.
-    void Promise.allSettled(getConsentedChildIds(account).flatMap(fetchChildTabs));
+    void Promise.allSettled([...childRequests, ...fetchFamilyScreens()]);
   }, [account]);
 }
 
@@ -29,5 +32,12 @@ function fetchChildTabs(studentId: string): Promise<unknown>[] {
     queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     queryClient.query({ ...getMeetingsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+  ];
+}
+
+function fetchFamilyScreens(): Promise<unknown>[] {
+  return [
+    queryClient.query({ ...getComingUpQueryOptions(), ...PREFETCH_OPTIONS }),
+    queryClient.infiniteQuery({ ...getInboxQueryOptions(), ...PREFETCH_OPTIONS }),
   ];
 }

@@ -7,7 +7,7 @@ import { Pill } from "@/components/ui/Pill";
 import { NOTICE_CATEGORIES } from "@/screens/notices/noticeTypes";
 import type { AgendaLesson, AgendaMeeting, AgendaNotice } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
-import { formatDay, formatTime } from "@/utils/dates";
+import { formatDay, formatTimeRange } from "@/utils/dates";
 import { getFirstName, joinDetails } from "@/utils/text";
 
 const STATUS_PILLS = {
@@ -75,6 +75,6 @@ export function MeetingRow({ meeting }: { meeting: AgendaMeeting }) {
 }
 
 function formatChildAndTimes(entry: AgendaLesson | AgendaMeeting): string {
-  const times = `${formatTime(entry.starts_at)}–${formatTime(entry.ends_at)}`;
+  const times = formatTimeRange(entry.starts_at, entry.ends_at);
   return joinDetails(getFirstName(entry.student_name), times);
 }

@@ -9,6 +9,7 @@ import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
 import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
+import { ComingUpRow } from "@/screens/coming-up/ComingUpRow";
 import { MonthlyReportRow } from "@/screens/monthly-report/MonthlyReportRow";
 import { PushDisabledBanner } from "@/screens/notifications/PushDisabledBanner";
 import type { Child } from "@/services/generated/api.schemas";
@@ -42,6 +43,7 @@ function ChildHome({ child }: { child: Child }) {
             <CourseCards studentId={child.id} courses={home.courses} />
             <LatestFeedbackCard feedback={home.latest_feedback} />
             <ListCard>
+              <ComingUpRow />
               <MonthlyReportRow studentId={child.id} />
             </ListCard>
           </>

@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAcademy, useAccount } from "@/hooks/account";
 import { useInboxQuery, useMarkInboxRead } from "@/hooks/inbox";
+import { PushDisabledBanner } from "@/screens/notifications/PushDisabledBanner";
 import type { GetInboxType } from "@/services/generated/api.schemas";
 import { formatNumber } from "@/utils/text";
 
@@ -42,12 +43,15 @@ function Inbox() {
       overline={academy.name}
       title="Notices"
       toolbar={
-        <FilterChips
-          aria-label="Type"
-          options={FILTER_OPTIONS}
-          value={typeFilter}
-          onChange={setTypeFilter}
-        />
+        <>
+          <FilterChips
+            aria-label="Type"
+            options={FILTER_OPTIONS}
+            value={typeFilter}
+            onChange={setTypeFilter}
+          />
+          <PushDisabledBanner action="enablePush" />
+        </>
       }
     >
       <QueryList

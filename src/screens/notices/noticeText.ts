@@ -9,7 +9,7 @@ const DAYS_PER_WEEK = 7;
 
 export type NoticeEvent = Pick<Notice, "event_date" | "end_date" | "start_time" | "end_time">;
 
-/** Returns, for example, "Sat 6 June, 10:00–12:00", or null for a notice without a date. */
+/** Returns, for example, "Sat 6 June, 10:00 – 12:00", or null for a notice without a date. */
 export function formatNoticeEvent(event: NoticeEvent): string | null {
   if (event.event_date === null) {
     return null;
@@ -20,7 +20,7 @@ export function formatNoticeEvent(event: NoticeEvent): string | null {
   }
   return event.start_time === null
     ? firstDay
-    : `${firstDay}, ${event.start_time}–${event.end_time}`;
+    : `${firstDay}, ${event.start_time} – ${event.end_time}`;
 }
 
 /** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */
