@@ -7,6 +7,7 @@ from django.db.models import Case, When
 from django.utils import timezone
 
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
+from codetrail.notifications.selectors import get_sendable_ids
 
 URGENT_TYPES = [
     NotificationType.ARRIVAL,
@@ -35,6 +36,15 @@ def lock_due_notifications(*, status: DeliveryStatus, batch_size: int) -> list[N
         .order_by(priority, "created_at")
     )
     return list(batch[:batch_size])
+
+
+def skip_unsendable_notifications(batch: Sequence[Notification]) -> list[Notification]:
+    """Mark as skipped what consent, link or toggle now forbids, and return the rest of `batch`."""
+    sendable_ids = get_sendable_ids(batch)
+    for notification in batch:
+        if notification.id not in sendable_ids:
+            set_delivery_status(notification, DeliveryStatus.SKIPPED)
+    return [notification for notification in batch if notification.id in sendable_ids]
 
 
 def set_delivery_status(notification: Notification, status: DeliveryStatus) -> None:

@@ -6,12 +6,12 @@ from django.utils import timezone
 from codetrail.notifications.events import emit_notifications_created
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
 from codetrail.notifications.push.gateway import PushMessage, PushResult, get_push_gateway
-from codetrail.notifications.selectors import get_sendable_ids
 from codetrail.notifications.services.delivery_queue import (
     lock_due_notifications,
     save_delivery_states,
     schedule_retry,
     set_delivery_status,
+    skip_unsendable_notifications,
 )
 
 EMAIL_FALLBACK_TYPES = [
@@ -30,15 +30,11 @@ def deliver_push_batch(*, batch_size: int) -> list[str]:
         return []
     first_attempts = [notification for notification in batch if notification.retry_at is None]
     emit_notifications_created(first_attempts)
-    sendable_ids = get_sendable_ids(batch)
-    results = get_push_gateway().send(
-        [_build_message(notification) for notification in batch if notification.id in sendable_ids]
-    )
-    for notification in batch:
-        if notification.id in sendable_ids:
-            _apply_result(notification, results[notification.id])
-        else:
-            set_delivery_status(notification, DeliveryStatus.SKIPPED)
+    notifications = skip_unsendable_notifications(batch)
+    messages = [_build_message(notification) for notification in notifications]
+    results = get_push_gateway().send(messages)
+    for notification in notifications:
+        _apply_result(notification, results[notification.id])
     return save_delivery_states(batch)
 
 
