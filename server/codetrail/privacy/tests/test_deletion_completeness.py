@@ -15,8 +15,7 @@ from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
 
 
 @pytest.fixture(autouse=True)
-def _seed_academy(db, settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path
+def _seed_academy(db):
     call_command("seed")
 
 

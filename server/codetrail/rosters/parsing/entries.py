@@ -104,11 +104,11 @@ def _validate_name(name: str) -> None:
 def _parse_birth_date(text: str, *, date_orders: Sequence[DateOrder], today: date) -> date:
     if not text:
         raise InvalidRowError("The birth date is missing.")
-    if not parse_date(text):
-        raise InvalidRowError(f"“{truncate_text(text)}” isn’t a date. Write it like 14 March 2016.")
     candidates = list_date_candidates(text, orders=date_orders)
-    if not candidates:
+    if not candidates and parse_date(text):
         raise InvalidRowError(f"“{text}” isn’t in the same order as the other dates.")
+    if not candidates:
+        raise InvalidRowError(f"“{truncate_text(text)}” isn’t a date. Write it like 14 March 2016.")
     birth_date = candidates[0].date
     if birth_date > today:
         raise InvalidRowError(f"The birth date “{text}” is in the future.")

@@ -110,13 +110,15 @@ def _plan_rows(
 
 
 def _create_planner(academy: Academy) -> ImportPlanner:
-    enrollments = Enrollment.objects.filter(course_class__academy=academy, active=True)
-    invitations = GuardianInvitation.objects.filter(student__academy=academy)
+    # Of two students with one name and birth date, the planner matches the last in this order.
+    students = academy.students.order_by("-archived", "-created_at").in_bulk()
+    # Just after a large import the table statistics are stale, and a join takes quadratic time.
+    enrollments = Enrollment.objects.filter(student_id__in=students, active=True)
+    invitations = GuardianInvitation.objects.filter(student_id__in=students)
     links = GuardianLink.objects.filter(parent__academy=academy)
     return ImportPlanner(
         academy_id=academy.id,
-        # Of two students with one name and birth date, the planner keeps the later.
-        students=academy.students.order_by("-archived", "-created_at"),
+        students=students.values(),
         classes=academy.classes.filter(archived=False),
         student_and_class_ids=enrollments.values_list("student_id", "course_class_id"),
         student_ids_and_emails=[

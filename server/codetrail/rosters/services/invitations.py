@@ -70,15 +70,23 @@ def _queue_invitations(*, academy_id: UUID, invitation_ids: list[UUID]) -> None:
     invitations = GuardianInvitation.objects.filter(id__in=invitation_ids)
     # The update locks the rows, so that a concurrent request finds the codes assigned below.
     invitations.update(delivery=InvitationDelivery.QUEUED, queued_at=timezone.now())
-    _assign_new_codes(invitations.exclude(invite_code__expires_at__gt=timezone.now()))
+    _assign_new_codes(invitations)
     # If Redis is unreachable, the task's next periodic run sends the queued rows.
     transaction.on_commit(send_queued_invitations.delay, robust=True)
     emit_roster_changed(academy_id=academy_id)
 
 
 def _assign_new_codes(queryset: QuerySet[GuardianInvitation]) -> None:
-    invitations = list(queryset.select_related("student"))
+    """Create a code for each invitation of `queryset` whose code is missing or has expired."""
+    invitations = [
+        invitation
+        for invitation in queryset.prefetch_related("student", "invite_code")
+        if invitation.invite_code is None or invitation.invite_code.expires_at <= timezone.now()
+    ]
     codes = create_invite_codes(students=[invitation.student for invitation in invitations])
     for invitation, code in zip(invitations, codes, strict=True):
         invitation.invite_code = code
-    GuardianInvitation.objects.bulk_update(invitations, ["invite_code"], batch_size=500)
+    # An upsert of the locked rows is faster than the CASE expression of bulk_update.
+    GuardianInvitation.objects.bulk_create(
+        invitations, update_conflicts=True, unique_fields=["id"], update_fields=["invite_code"]
+    )
