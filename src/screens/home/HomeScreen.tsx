@@ -29,7 +29,8 @@ function ChildHome({ child }: { child: Child }) {
     <View style={styles.screen}>
       <HeroHeader>
         <HomeTitleBar child={child} />
-        {query.data ? <CurrentStatusCard status={query.data.current_status} /> : <StatusSkeleton />}
+        {query.data && <CurrentStatusCard status={query.data.current_status} />}
+        {!query.data && !query.error && <StatusSkeleton />}
         <StudyTiles study={query.data?.study} />
       </HeroHeader>
       <QueryBody

@@ -97,7 +97,10 @@ def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
         .order_by("unit__seq")
         .values_list("student_id", "unit_id", "score", "taken_at", "published_at")
     )
-    latest_scores = [(student_id, ScoreRecord(*values)) for student_id, *values in rows]
+    latest_scores = [
+        (student_id, ScoreRecord(unit_id, score, taken_at, published_at))
+        for student_id, unit_id, score, taken_at, published_at in rows
+    ]
     return {student_id: record for student_id, record in latest_scores if not record.is_passing}
 
 
