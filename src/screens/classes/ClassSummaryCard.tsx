@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { ClassDetail } from "@/services/generated/api.schemas";
-import { formatDay, formatTime } from "@/utils/dates";
+import { formatDayAndTime } from "@/utils/dates";
 import { formatSchedule } from "@/utils/schedules";
 
 export function ClassSummaryCard({ detail }: { detail: ClassDetail }) {
@@ -37,7 +37,5 @@ function describeNextLesson(detail: ClassDetail): string {
     return "Archived: no further lessons";
   }
   const startsAt = detail.next_lesson_starts_at;
-  return startsAt === null
-    ? "No upcoming lesson"
-    : `Next: ${formatDay(startsAt)}, ${formatTime(startsAt)}`;
+  return startsAt === null ? "No upcoming lesson" : `Next: ${formatDayAndTime(startsAt)}`;
 }

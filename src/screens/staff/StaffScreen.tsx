@@ -93,7 +93,7 @@ function InvitationRow({ invitation }: { invitation: StaffInvitation }) {
           invitation.is_expired ? (
             <Pill label="Expired" tone="error" />
           ) : (
-            <Pill label="Invited" tone="success" />
+            <Pill label="Invited" tone="info" />
           )
         }
         onPress={() => setIsOpen(true)}

@@ -1,8 +1,6 @@
-import logging
 from datetime import timedelta
 from uuid import UUID
 
-from django.core.mail import send_mail
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -10,11 +8,10 @@ from django.utils import timezone
 from codetrail.accounts.errors import AlreadyMemberError, EmailDeliveryError
 from codetrail.accounts.models import Academy, Role, StaffInvitation, User
 from codetrail.accounts.services.academies import lock_user
+from codetrail.core.emails import EmailResult, send_email
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
-
-logger = logging.getLogger(__name__)
 
 INVITATION_LIFETIME = timedelta(days=14)
 INVITATION_LIMIT = HourlyRateLimit(name="staff-invitation", max_attempt_count=50)
@@ -32,11 +29,11 @@ def invite_staff_member(
     invitation, _ = academy.staff_invitations.update_or_create(
         email=email, defaults={"display_name": display_name, "role": role, "expires_at": expires_at}
     )
-    try:
-        _send_invitation_email(invitation=invitation, inviter=inviter)
-    except OSError as error:
-        logger.error("SMTP delivery of a staff invitation failed with %s.", type(error).__name__)
-        raise EmailDeliveryError from error
+    result = _send_invitation_email(invitation=invitation, inviter=inviter)
+    if result == EmailResult.PERMANENT_FAILURE:
+        raise InvalidInputError(fields={"email": "We can’t deliver e-mail to this address."})
+    if result == EmailResult.TEMPORARY_FAILURE:
+        raise EmailDeliveryError
     return invitation
 
 
@@ -81,17 +78,16 @@ def _check_not_member(*, academy: Academy, email: str) -> None:
     raise InvalidInputError(fields={"email": message})
 
 
-def _send_invitation_email(*, invitation: StaffInvitation, inviter: User) -> None:
+def _send_invitation_email(*, invitation: StaffInvitation, inviter: User) -> EmailResult:
     role_name = "an admin" if invitation.role == Role.ADMIN else "a teacher"
-    send_mail(
+    return send_email(
+        recipient=invitation.email,
         subject=f"Join {invitation.academy.name} on Codetrail",
-        message=(
+        body=(
             f"{inviter.display_name} invited you to join {invitation.academy.name} "
             f"as {role_name}.\n\n"
             f"Open the Codetrail app, sign in with {invitation.email} and tap Accept. "
             f"The invitation expires in {INVITATION_LIFETIME.days} days. "
             "If you did not expect it, you can ignore this e-mail."
         ),
-        from_email=None,
-        recipient_list=[invitation.email],
     )

@@ -1,3 +1,6 @@
+from smtplib import SMTPDataError
+from unittest.mock import Mock
+
 import pytest
 from django.core import mail
 
@@ -91,15 +94,15 @@ def test_parent_role_cannot_be_invited(admin_client):
     assert post_invitation(admin_client, "priya@example.com", role="parent").status_code == 422
 
 
-def test_failed_delivery_saves_no_invitation(admin_client, monkeypatch):
-    def raise_connection_error(*args, **kwargs):
-        raise ConnectionError
-
-    monkeypatch.setattr(mail.EmailMessage, "send", raise_connection_error)
+@pytest.mark.parametrize(
+    ("error", "expected_status"), [(ConnectionError(), 503), (SMTPDataError(550, "Rejected"), 422)]
+)
+def test_failed_delivery_saves_no_invitation(admin_client, monkeypatch, error, expected_status):
+    monkeypatch.setattr(mail.EmailMessage, "send", Mock(side_effect=error))
 
     response = post_invitation(admin_client, "priya@example.com")
 
-    assert (response.status_code, StaffInvitation.objects.count()) == (503, 0)
+    assert (response.status_code, StaffInvitation.objects.count()) == (expected_status, 0)
 
 
 def test_teacher_reads_no_invitation_row(teacher, invitation_id):
