@@ -1,7 +1,8 @@
 import * as api from "@/services/generated/api";
 
 import { createAdminSession, createSession } from "../support/accounts";
-import { confirmDialog, enterText, getText, pressControl } from "../support/actions";
+import { confirmDialog, getText, pressControl } from "../support/actions";
+import { submitInviteCode } from "../support/family";
 import { test } from "../support/fixtures";
 import { createInviteCode, createStudent } from "../support/students";
 import { captureScreen } from "./capture";
@@ -14,14 +15,11 @@ test("linking a child", async ({ openApp }) => {
   await pressControl(page, "Enter invite code");
   await captureScreen(page, "invite-code");
 
-  await enterText(page, "Invite code", "WXYZ-9999");
-  await pressControl(page, "Mother", "radio");
-  await pressControl(page, "Continue");
+  await submitInviteCode(page, "WXYZ-9999");
   await getText(page, "Code invalid or expired").waitFor();
   await captureScreen(page, "invite-code-invalid");
 
-  await enterText(page, "Invite code", await createInviteCode(admin, student.id));
-  await pressControl(page, "Continue");
+  await submitInviteCode(page, await createInviteCode(admin, student.id));
   await getText(page, "Your consent").waitFor();
   await captureScreen(page, "consent");
 

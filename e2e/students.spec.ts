@@ -1,0 +1,102 @@
+import { expect } from "@playwright/test";
+
+import * as api from "@/services/generated/api";
+
+import { createAdminSession, createSession } from "./support/accounts";
+import { confirmDialog, enterText, getControl, getText, pressControl } from "./support/actions";
+import { createClass } from "./support/courses";
+import { test } from "./support/fixtures";
+import {
+  createEnrolledFamily,
+  createInviteCode,
+  createStudent,
+  openStudent,
+} from "./support/students";
+
+test("an edited name reaches the parent's open app", async ({ openApp }) => {
+  const { admin, parent } = await createEnrolledFamily();
+  const parentPage = await openApp(parent);
+  await getText(parentPage, "Mina Park").waitFor();
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, "Edit student");
+  await enterText(page, "Full name", "Mina Kim");
+  await pressControl(page, "Save");
+
+  await expect(getText(parentPage, "Mina Kim")).toBeVisible();
+});
+
+test("an unlinked guardian's open app drops the child", async ({ openApp }) => {
+  const { admin, parent } = await createEnrolledFamily();
+  const parentPage = await openApp(parent);
+  await getText(parentPage, "Mina Park").waitFor();
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, "Remove Grace Park");
+  await confirmDialog(page, "Remove guardian");
+
+  await expect(getText(parentPage, "No child linked")).toBeVisible();
+});
+
+test("an admin moves a student to another class", async ({ openApp }) => {
+  const { admin, course } = await createEnrolledFamily();
+  await createClass(admin, { course_id: course.id, name: "Python Beginner B" });
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, "Remove from Python Beginner A");
+  await confirmDialog(page, "Remove from class");
+  await pressControl(page, "Enrol in a class");
+  await pressControl(page, /^Python Beginner B/);
+  await pressControl(page, "Back");
+
+  await expect(getText(page, "Age 10 · Python Beginner B")).toBeVisible();
+});
+
+test("an archived student can be found and restored", async ({ openApp }) => {
+  const { admin } = await createEnrolledFamily();
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+  await pressControl(page, "Archive student");
+  await confirmDialog(page, "Archive");
+  await pressControl(page, "Back");
+
+  await pressControl(page, "Archived · 1", "radio");
+  await openStudent(page, "Mina Park");
+  await pressControl(page, "Restore");
+
+  await expect(getControl(page, "Enrol in a class")).toBeVisible();
+});
+
+test("a paper consent clears the badge", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  await createStudent(admin);
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, "Record paper consent");
+  await enterText(page, "Guardian’s full name", "Grace Park");
+  await pressControl(page, "Record consent");
+
+  await getText(page, "Signed paper consent").waitFor();
+  await expect(getText(page, "Consent missing")).toBeHidden();
+});
+
+test("a revoked invite code is refused", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  const student = await createStudent(admin);
+  const code = await createInviteCode(admin, student.id);
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, /^Invite code/);
+  await pressControl(page, "Revoke code");
+  await confirmDialog(page, "Revoke");
+  await getText(page, "Code revoked").waitFor();
+
+  const parent = await createSession();
+  const redemption = api.redeemInviteCode({ code, relation: "Mother" }, parent.options);
+  await expect(redemption).rejects.toThrow("Code invalid or expired");
+});
