@@ -13,7 +13,13 @@ from django.utils import timezone
 from codetrail.accounts.models import User
 from codetrail.core.encrypted_fields import EncryptedIntegerField, EncryptedTextField
 from codetrail.core.models import UUIDModel
-from codetrail.core.policy_conditions import IS_PARENT, IS_STAFF, IS_VISIBLE_STUDENT, USER_ID
+from codetrail.core.policy_conditions import (
+    IS_PARENT,
+    IS_STAFF,
+    IS_VISIBLE_STUDENT,
+    IS_VISIBLE_STUDENT_HASHED,
+    USER_ID,
+)
 from codetrail.core.row_security import RowPolicy, build_row_policies
 from codetrail.courses.models import CourseClass, Unit
 from codetrail.students.models import Student
@@ -129,7 +135,7 @@ class Assessment(UUIDModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(name="assessment_one_per_entry", fields=["entry", "unit"]),
-            *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+            *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT_HASHED, writers=IS_STAFF),
         ]
 
 

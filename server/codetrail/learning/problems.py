@@ -1,4 +1,3 @@
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -19,12 +18,12 @@ class AttemptRecord(NamedTuple):
     published_at: datetime
 
 
-@dataclass(frozen=True)
+@dataclass
 class ProblemTotal:
     unit_id: UUID
     title: str
-    attempts: int
-    correct: int
+    attempts: int = 0
+    correct: int = 0
 
     @property
     def accuracy(self) -> int | None:
@@ -49,18 +48,13 @@ def calculate_accuracy(records: Sequence[AttemptRecord]) -> int | None:
 
 def calculate_problem_totals(records: Iterable[AttemptRecord]) -> list[ProblemTotal]:
     """Sum `records` by problem. A problem has the position and title of its first record."""
-    groups: defaultdict[tuple[UUID, str], list[AttemptRecord]] = defaultdict(list)
+    totals: dict[tuple[UUID, str], ProblemTotal] = {}
     for record in records:
-        groups[record.unit_id, normalize_problem_title(record.title)].append(record)
-    return [
-        ProblemTotal(
-            unit_id=group[0].unit_id,
-            title=group[0].title,
-            attempts=sum(record.attempts for record in group),
-            correct=sum(record.correct for record in group),
-        )
-        for group in groups.values()
-    ]
+        key = (record.unit_id, normalize_problem_title(record.title))
+        total = totals.setdefault(key, ProblemTotal(record.unit_id, record.title))
+        total.attempts += record.attempts
+        total.correct += record.correct
+    return list(totals.values())
 
 
 def list_solved_problems(records: Iterable[AttemptRecord]) -> list[ProblemTotal]:
