@@ -1,9 +1,8 @@
-from contextlib import suppress
+import logging
 from dataclasses import replace
 from uuid import UUID
 
 from django.db import transaction
-from django.http import Http404
 from django.utils import timezone
 
 from codetrail.attendance.models import AttendanceStatus, CutoffRun, LessonCutoff
@@ -15,14 +14,18 @@ from codetrail.courses.models import Lesson
 
 CUTOFF_RUN_ID = 1
 
+logger = logging.getLogger(__name__)
+
 
 def process_ended_lessons() -> None:
     """Record the absences of each ended lesson once. After downtime, today's come first."""
     lessons = Lesson.objects.filter(ends_at__lte=timezone.now(), cutoff=None).order_by("-ends_at")
     for lesson_id in lessons.values_list("id", flat=True):
-        # A concurrent request can delete the lesson's class.
-        with suppress(Http404):
+        try:
             _record_absences(lesson_id)
+        except Exception:
+            # One failure must not block the other lessons. The next run retries this one.
+            logger.exception("Cutoff failed for lesson_id=%s.", lesson_id)
     CutoffRun.objects.update_or_create(id=CUTOFF_RUN_ID, defaults={"finished_at": timezone.now()})
 
 

@@ -1,8 +1,9 @@
-from datetime import date
+from datetime import date, time
 
 import pytest
 from django.utils import timezone
 
+from codetrail.accounts.models import Academy
 from codetrail.attendance.tests.actions import list_statuses, post_arrival, run_cutoff_job
 from codetrail.attendance.tests.factories import AttendanceFactory, create_classmate
 from codetrail.courses.tests.factories import ClosureFactory, EnrollmentFactory, LessonFactory
@@ -135,6 +136,17 @@ def test_enrollment_recorded_after_the_lesson_causes_no_absence(
     run_cutoff_job()
 
     assert list_statuses(student) == []
+
+
+def test_failing_lesson_does_not_block_the_others(parent, student, lesson, set_clock):
+    failing_lesson = LessonFactory(course_class__end_time=time(18, 30))
+    create_classmate(failing_lesson.course_class)
+    Academy.objects.filter(id=failing_lesson.academy_id).update(timezone="Invalid/Zone")
+    set_clock("18:30")
+
+    run_cutoff_job()
+
+    assert (failing_lesson.attendances.count(), list_statuses(student)) == (0, ["absent"])
 
 
 def test_status_counts_only_the_academy_of_the_admin(admin_client, parent, lesson, set_clock):
