@@ -1,4 +1,4 @@
-from datetime import time
+from datetime import date, time
 from io import BytesIO
 
 import pytest
@@ -111,8 +111,8 @@ def test_comment_is_not_a_formula(parent_client, student):
     assert (cell.value, cell.data_type) == ("=1+1", "s")
 
 
-def test_query_count_does_not_grow_with_history(parent_client, student, course):
+def test_query_count_does_not_grow_with_history(parent_client, student, course_class):
     initial_count = count_queries(lambda: request_export(parent_client, student))
-    create_student_rows(student, LessonFactory(course_class__course=course))
+    create_student_rows(student, LessonFactory(course_class=course_class, date=date(2026, 6, 3)))
 
     assert count_queries(lambda: request_export(parent_client, student)) == initial_count
