@@ -19,17 +19,19 @@ HAS_UNARCHIVED_CHILD = (
     "EXISTS (SELECT FROM students_student AS student"
     f" WHERE student.id = ANY ({VISIBLE_STUDENT_IDS}) AND NOT student.archived)"
 )
-# The policy on enrollments limits this subquery to the parent's consented children.
+# The policy on enrollments limits both subqueries to the parent's consented children. The first
+# runs once per statement and spares the second, which runs per row, the other classes' notices.
 HAS_CHILD_IN_CLASS = (
-    "EXISTS (SELECT FROM courses_enrollment AS enrollment"
+    "course_class_id = ANY (ARRAY(SELECT course_class_id FROM courses_enrollment))"
+    " AND EXISTS (SELECT FROM courses_enrollment AS enrollment"
     " WHERE enrollment.course_class_id = notices_notice.course_class_id"
     " AND (enrollment.ended_at IS NULL OR enrollment.ended_at >= published_on))"
 )
 IS_OWN_CLASS = (
     f"course_class_id IN (SELECT id FROM courses_courseclass WHERE teacher_id = {USER_ID})"
 )
-# The policies on notices apply to this subquery.
-IS_VISIBLE_NOTICE = "EXISTS (SELECT FROM notices_notice WHERE notices_notice.id = notice_id)"
+# The policies on notices apply to this subquery, which runs once per statement, not per row.
+IS_VISIBLE_NOTICE = f"notice_id IN (SELECT id FROM notices_notice WHERE {IS_OWN_ACADEMY})"
 
 
 class NoticeType(models.TextChoices):
@@ -69,7 +71,7 @@ class Notice(UUIDModel):
             RowPolicy(
                 name="notice_read",
                 command="SELECT",
-                condition=f"{IS_OWN_ACADEMY} AND ({IS_STAFF} OR {HAS_CHILD_IN_CLASS}"
+                condition=f"{IS_OWN_ACADEMY} AND ({IS_STAFF} OR ({HAS_CHILD_IN_CLASS})"
                 f" OR (course_class_id IS NULL AND {HAS_UNARCHIVED_CHILD}))",
             ),
             RowPolicy(
@@ -113,8 +115,13 @@ class NoticeReceipt(UUIDModel):
         constraints = [
             models.UniqueConstraint(name="notice_receipt_unique", fields=["notice", "parent"]),
             RowPolicy(
-                name="notice_receipt_owner",
-                command="ALL",
+                name="notice_receipt_owner_read",
+                command="SELECT",
+                condition=f"parent_id = {USER_ID}",
+            ),
+            RowPolicy(
+                name="notice_receipt_owner_insert",
+                command="INSERT",
                 condition=f"{IS_PARENT} AND parent_id = {USER_ID} AND {IS_VISIBLE_NOTICE}",
             ),
             RowPolicy(

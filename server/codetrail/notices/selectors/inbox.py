@@ -5,11 +5,11 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import QuerySet
 
 from codetrail.accounts.models import User
 from codetrail.core.pagination import FeedPagination
-from codetrail.notices.models import Notice, NoticeReceipt
+from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
 
@@ -59,7 +59,7 @@ def count_unread_items(*, parent: User) -> int:
 
 
 def list_unread_notices(*, parent: User) -> QuerySet[Notice]:
-    return list_notices(user=parent).exclude(receipts__parent=parent)
+    return list_notices(user=parent).exclude(id__in=parent.notice_receipts.values("notice_id"))
 
 
 def list_alerts(*, parent: User) -> QuerySet[Notification]:
@@ -69,16 +69,19 @@ def list_alerts(*, parent: User) -> QuerySet[Notification]:
 def _list_notice_items(
     *, parent: User, notice_type: str | None, cursor: InboxCursor | None
 ) -> list[InboxItem]:
-    receipts = NoticeReceipt.objects.filter(notice=OuterRef("id"), parent=parent)
-    notices = list_notices(user=parent).annotate(is_read=Exists(receipts))
+    notices = list_notices(user=parent)
     if notice_type is not None:
         notices = notices.filter(type=notice_type)
     if cursor is not None:
         notices = notices.filter(published_at__lte=cursor.timestamp)
         notices = notices.exclude(published_at=cursor.timestamp, id__gte=cursor.id)
+    page = list(notices.order_by("-published_at", "-id")[: PAGE_SIZE + 1])
+    read_ids = set(
+        parent.notice_receipts.filter(notice__in=page).values_list("notice_id", flat=True)
+    )
     return [
-        InboxItem(InboxCursor(notice.published_at, notice.id), notice.is_read, notice=notice)
-        for notice in notices.order_by("-published_at", "-id")[: PAGE_SIZE + 1]
+        InboxItem(InboxCursor(notice.published_at, notice.id), notice.id in read_ids, notice=notice)
+        for notice in page
     ]
 
 
