@@ -4,7 +4,11 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
+from django.utils import timezone
+
 from codetrail.accounts.models import Academy
+from codetrail.attendance.models import LessonCutoff
+from codetrail.courses.cancellation import IS_LESSON_CANCELLED
 from codetrail.courses.models import Closure
 from codetrail.courses.schedules import build_lessons
 from codetrail.notices.content import NoticeContent
@@ -35,6 +39,7 @@ def replace_closure(*, notice: Notice, content: NoticeContent) -> Closure | None
 
 def delete_closure(*, notice: Notice) -> None:
     if notice.closure is not None:
+        _exempt_started_lessons_from_cutoff(notice)
         notice.closure.delete()
 
 
@@ -50,6 +55,15 @@ def get_cancelled_lesson_keys(
         if _is_cancelled_by(closure, key)
         and not any(_is_cancelled_by(other_closure, key) for other_closure in other_closures)
     }
+
+
+def _exempt_started_lessons_from_cutoff(notice: Notice) -> None:
+    """Prevent absences for the lessons that started while `notice` announced them as cancelled."""
+    lessons = notice.academy.lessons.filter(
+        IS_LESSON_CANCELLED, starts_at__range=(notice.published_at, timezone.now()), cutoff=None
+    )
+    cutoffs = [LessonCutoff(lesson=lesson) for lesson in lessons]
+    LessonCutoff.objects.bulk_create(cutoffs, ignore_conflicts=True)
 
 
 def _is_cancelled_by(closure: Closure, key: LessonKey) -> bool:

@@ -39,7 +39,8 @@ def create_notice(
         return update_notice(
             user=user, notice_id=notice_id, content=content, attachment_ids=attachment_ids
         )
-    _save_content(notice=notice, content=content)
+    _update_timetable(notice=notice, content=content)
+    notice.save()
     set_attachments(user=user, notice=notice, attachment_ids=attachment_ids)
 
     recipients = RecipientIndex(academy_id=academy.id).get_notice_recipients(notice)
@@ -57,6 +58,7 @@ def update_notice(
     recipient_index = RecipientIndex(academy_id=notice.academy_id)
     is_rescheduled = content.changes_date_or_time(notice)
     is_retargeted = content.changes_class(notice)
+    _update_timetable(notice=notice, content=content)
     if is_rescheduled or is_retargeted:
         # A guardian who loses access needs an event too, but without the new content.
         previous_recipients = recipient_index.get_notice_recipients(notice)
@@ -95,9 +97,12 @@ def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:
     return get_object_or_404(Notice.objects.select_for_update(), id=notice_id)
 
 
-def _save_content(*, notice: Notice, content: NoticeContent) -> None:
+def _update_timetable(*, notice: Notice, content: NoticeContent) -> None:
     notice.lesson = save_lesson(notice=notice, content=content)
     notice.closure = replace_closure(notice=notice, content=content)
+
+
+def _save_content(*, notice: Notice, content: NoticeContent) -> None:
     for field_name, value in vars(content).items():
         setattr(notice, field_name, value)
     notice.save()

@@ -67,18 +67,21 @@ def test_closure_posted_after_an_absence_restores_the_rate(
     assert get_june_rate(parent_client, student) == 100
 
 
-def test_closure_deleted_after_the_lesson_makes_no_absence(
-    admin_client, parent, student, enrollment, time_machine
+@pytest.mark.parametrize(
+    ("deleted_at", "expected_count"), [("15:00", 1), ("17:50", 0), ("19:00", 0)]
+)
+def test_restored_lesson_makes_an_absence_only_if_it_had_not_started(
+    admin_client, parent, student, enrollment, time_machine, deleted_at, expected_count
 ):
     record_attendance(student, day=1)
     notice = post_notice(admin_client, **CLOSURE).json()
+    time_machine.move_to(f"2026-06-03T{deleted_at}+09:00", tick=False)
+
+    delete_notice(admin_client, notice)
     time_machine.move_to("2026-06-03T19:00+09:00", tick=False)
     run_cutoff()
 
-    delete_notice(admin_client, notice)
-    run_cutoff()
-
-    assert not Attendance.objects.filter(status="absent").exists()
+    assert Attendance.objects.filter(status="absent").count() == expected_count
 
 
 def test_range_includes_its_first_and_last_day(admin_client):
