@@ -108,7 +108,7 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
       <EmptyState
         icon="clock-check-outline"
         title="No alerts"
-        message="If your child is late or absent, we tell you here."
+        message="If your child is ever late or absent, the alert appears here."
         action={showAllButton}
       />
     );

@@ -41,7 +41,7 @@ export function PreviewSheet({
         {effects.cancelled_lesson_count > 0 && (
           <ListRow
             title={`Cancels ${formatCount(effects.cancelled_lesson_count, "lesson")}`}
-            description="No absences, and no effect on attendance rates."
+            description="Nobody is counted as absent."
             leading={<IconTile icon="calendar-remove-outline" tone="error" />}
           />
         )}

@@ -36,7 +36,7 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
       form={form}
       name="event_date"
       label="Date"
-      hint="Optional. With a date, parents also see it in Coming up."
+      hint="Optional. Shows the notice in Coming up."
     />
   );
 }

@@ -5,23 +5,32 @@ import { BYTES_PER_MEGABYTE } from "../noticeText";
 export const MAX_ATTACHMENT_COUNT = 10;
 export const MAX_ATTACHMENT_MEGABYTES = 20;
 
+const MAX_FILE_NAME_LENGTH = 100;
+
 interface LimitResult {
   acceptedFiles: PickedFile[];
-  /** One for each limit that excluded a file. */
   refusalMessages: string[];
 }
 
 export function applyAttachmentLimits(files: PickedFile[], attachedCount: number): LimitResult {
-  const maxSize = MAX_ATTACHMENT_MEGABYTES * BYTES_PER_MEGABYTE;
-  const filesWithinSize = files.filter((file) => file.size <= maxSize);
-  const acceptedFiles = filesWithinSize.slice(0, MAX_ATTACHMENT_COUNT - attachedCount);
-  const refusalMessages = files
-    .filter((file) => file.size > maxSize)
-    .map((file) => `${file.name} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it wasn’t added.`);
-  if (acceptedFiles.length < filesWithinSize.length) {
+  const validFiles = files.filter((file) => getRefusalMessage(file) === null);
+  const acceptedFiles = validFiles.slice(0, MAX_ATTACHMENT_COUNT - attachedCount);
+  const refusalMessages = files.map(getRefusalMessage).filter((message) => message !== null);
+  if (acceptedFiles.length < validFiles.length) {
     refusalMessages.push(
       `A notice holds up to ${MAX_ATTACHMENT_COUNT} files, so the rest weren’t added.`,
     );
   }
   return { acceptedFiles, refusalMessages };
+}
+
+function getRefusalMessage({ name, size }: PickedFile): string | null {
+  if (size > MAX_ATTACHMENT_MEGABYTES * BYTES_PER_MEGABYTE) {
+    return `${name} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it wasn’t added.`;
+  }
+  // iOS decomposes file names, and the server counts composed characters.
+  if (name.normalize().length > MAX_FILE_NAME_LENGTH) {
+    return `${name} wasn’t added. Shorten its name to ${MAX_FILE_NAME_LENGTH} characters.`;
+  }
+  return null;
 }

@@ -1,0 +1,137 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildPickedFile } from "@/testing/builders/files";
+import { buildNotice, buildNoticeEffects } from "@/testing/builders/notices";
+import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+async function openForm() {
+  const adapters = await renderApp(buildStaffAccount("admin"));
+  await openScreen("NoticeForm");
+  await enterText("Title", "Loops practice");
+  return adapters;
+}
+
+async function openFormWithFiles(files) {
+  const { filePicker } = await openForm();
+  filePicker.pickDocuments.mockResolvedValue(files);
+  await pressControl("Add files");
+}
+
+async function postNotice() {
+  await pressControl("Preview");
+  await pressControl("Post notice");
+}
+
+beforeEach(() => {
+  mockOperation("listClasses", []);
+  mockOperation("previewNotice", buildNoticeEffects());
+  mockOperation("uploadAttachment");
+});
+
+test("a closure needs a date", async () => {
+  await openForm();
+  await pressControl("Closure", "radio");
+
+  await pressControl("Preview");
+
+  expect(await screen.findByText("Choose a date.")).toBeOnTheScreen();
+});
+
+test("the preview says what will change and posts nothing", async () => {
+  const requests = mockOperation("createNotice", buildNotice());
+  mockOperation("previewNotice", buildNoticeEffects({ cancelled_lesson_count: 1 }));
+  await openForm();
+
+  await pressControl("Preview");
+
+  expect(await screen.findByText("Cancels 1 lesson")).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test("a retry after a failure posts the same notice", async () => {
+  const failedRequests = mockOperation("createNotice", buildErrorResponse(500));
+  await openForm();
+  await postNotice();
+  await screen.findByText("Failed.");
+  const requests = mockOperation("createNotice", buildNotice());
+
+  await postNotice();
+
+  await screen.findByText("Notice posted");
+  expect(requests[0].body).toEqual(failedRequests[0].body);
+});
+
+test("a field that the new type hides is not sent", async () => {
+  const requests = mockOperation("updateNotice", buildNotice());
+  const notice = buildNotice({ type: "closure", event_date: "2026-06-03", end_date: "2026-06-05" });
+  await renderApp(buildStaffAccount("admin"));
+  await openScreen("NoticeForm", { notice });
+
+  await pressControl("General", "radio");
+  await pressControl("Preview");
+  await pressControl("Save changes");
+
+  await screen.findByText("Notice saved");
+  expect(requests[0].body).toMatchObject({ type: "general", end_date: null });
+});
+
+test("a failed upload blocks the preview and keeps the input", async () => {
+  mockOperation("uploadAttachment", buildErrorResponse(500));
+  await openFormWithFiles([buildPickedFile()]);
+  await screen.findByText("420 KB · Not uploaded");
+
+  await pressControl("Preview");
+
+  expect(await screen.findByText(/^A file isn’t uploaded yet/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Loops practice");
+});
+
+test("a retried upload is posted with the notice", async () => {
+  const requests = mockOperation("createNotice", buildNotice());
+  mockOperation("uploadAttachment", buildErrorResponse(500));
+  await openFormWithFiles([buildPickedFile()]);
+  await screen.findByText("420 KB · Not uploaded");
+  mockOperation("uploadAttachment");
+
+  await pressControl("Try again");
+  await screen.findByText("420 KB");
+  await postNotice();
+
+  await screen.findByText("Notice posted");
+  expect(requests[0].body.attachment_ids).toHaveLength(1);
+});
+
+test("a removed file is not posted", async () => {
+  const requests = mockOperation("createNotice", buildNotice());
+  await openFormWithFiles([buildPickedFile()]);
+
+  await pressControl("Remove loops.pdf");
+  await postNotice();
+
+  await screen.findByText("Notice posted");
+  expect(requests[0].body.attachment_ids).toEqual([]);
+});
+
+test("a file over 20 MB is refused before its upload", async () => {
+  const requests = mockOperation("uploadAttachment");
+
+  await openFormWithFiles([buildPickedFile({ size: 20 * 1024 * 1024 + 1 })]);
+
+  await screen.findByText("loops.pdf is over 20 MB, so it wasn’t added.");
+  expect(requests).toEqual([]);
+});
+
+test("a file with too long a name is refused with the limit", async () => {
+  await openFormWithFiles([buildPickedFile({ name: "x".repeat(101) })]);
+
+  expect(await screen.findByText(/Shorten its name to 100 characters/)).toBeOnTheScreen();
+});
+
+test("only the first 10 files are added", async () => {
+  await openFormWithFiles(Array.from({ length: 11 }, () => buildPickedFile()));
+
+  await screen.findByText("A notice holds up to 10 files, so the rest weren’t added.");
+  expect(screen.getAllByText("loops.pdf")).toHaveLength(10);
+});

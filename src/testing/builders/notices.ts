@@ -1,0 +1,43 @@
+import type {
+  InboxItem,
+  Notice,
+  NoticeEffects,
+  NoticeReadership,
+} from "@/services/generated/api.schemas";
+
+export function buildNotice(overrides: Partial<Notice> = {}): Notice {
+  return {
+    id: "pick-up",
+    type: "general",
+    title: "Pick-up moves",
+    body: "Please use the side door.",
+    class_id: null,
+    class_name: null,
+    author_name: "Helen Cho",
+    event_date: null,
+    end_date: null,
+    start_time: null,
+    end_time: null,
+    attachments: [],
+    published_at: "2026-06-01T14:05:00+09:00",
+    ...overrides,
+  };
+}
+
+export function buildInboxItem(notice = buildNotice()): InboxItem {
+  return { id: notice.id, is_read: false, notice, alert: null };
+}
+
+export function buildReadership(notice = buildNotice()): NoticeReadership {
+  return { id: notice.id, notice, read_count: 14, recipient_count: 18, read_percent: 77 };
+}
+
+export function buildNoticeEffects(overrides: Partial<NoticeEffects> = {}): NoticeEffects {
+  return {
+    notified_guardian_count: 18,
+    cancelled_lesson_count: 0,
+    restored_lesson_count: 0,
+    lesson_change: null,
+    ...overrides,
+  };
+}
