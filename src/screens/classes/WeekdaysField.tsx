@@ -2,7 +2,6 @@ import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { Field, type FormFieldProps } from "@/components/forms/Field";
-import { Input } from "@/components/forms/Input";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/theme";
