@@ -22,8 +22,8 @@ export function StaffScreen({ navigation }: StackScreenProps<"Staff">) {
   const query = useStaffDirectoryQuery();
   return (
     <Screen
-      overline="Admin"
-      title="Teachers and admins"
+      overline="Teachers and admins"
+      title="Staff"
       footer={
         <Button
           label="Invite by e-mail"
