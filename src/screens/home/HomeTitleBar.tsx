@@ -10,6 +10,8 @@ import { useAcademy, useAccount } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 
+const MAX_TITLE_LENGTH = 20;
+
 export function HomeTitleBar({ child }: { child: Child }) {
   const academy = useAcademy();
   const hasSiblings = useAccount().children.length > 1;
@@ -22,7 +24,12 @@ export function HomeTitleBar({ child }: { child: Child }) {
             {academy.name}
           </Text>
           <Row style={styles.name}>
-            <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant={child.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+              color="onHero"
+              maxFontSizeMultiplier={1.4}
+            >
               {child.name}
             </Text>
             {hasSiblings && <Icon name="chevron-down" color="action" size={22} />}
