@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import * as api from "@/services/generated/api";
@@ -26,4 +27,19 @@ export function fetchPushes(session: Session) {
 export async function fetchPushTitles(session: Session) {
   const pushes = await fetchPushes(session);
   return pushes.map((push) => push.title);
+}
+
+/** Restarts the app as a tap on `push` does. */
+export async function launchFromPush(page: Page, push: Push) {
+  await page.evaluate(
+    (link) => localStorage.setItem("tapped-push", link),
+    JSON.stringify(push.link),
+  );
+  await page.reload();
+}
+
+/** Restarts the app on a phone that has not been asked for push permission. */
+export async function resetPushPermission(page: Page) {
+  await page.evaluate(() => localStorage.setItem("push-permission", "requestable"));
+  await page.reload();
 }
