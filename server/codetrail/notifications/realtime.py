@@ -33,6 +33,7 @@ class Event(StrEnum):
     MEETING_CHANGED = "meeting.changed"
     NOTIFICATION_CREATED = "notification.created"
     STUDENT_CHANGED = "student.changed"
+    STUDENT_DELETED = "student.deleted"
     ROSTER_CHANGED = "roster.changed"
     ACCOUNT_CHANGED = "account.changed"
 

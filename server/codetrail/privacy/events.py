@@ -1,4 +1,5 @@
-from codetrail.accounts.models import Role
+from codetrail.accounts.models import STAFF_ROLES, Academy, Role
+from codetrail.notifications.realtime import Event, emit_to_users
 from codetrail.notifications.student_events import emit_account_changed
 from codetrail.students.models import DeletionRequest
 
@@ -9,3 +10,9 @@ def emit_deletion_request_changed(*, request: DeletionRequest) -> None:
     if request.parent_id is not None:
         user_ids.append(request.parent_id)
     emit_account_changed(user_ids=user_ids)
+
+
+def emit_student_deleted(*, academy: Academy) -> None:
+    """Make the staff's open apps discard their cached screens. The event has no payload."""
+    staff_ids = academy.users.filter(role__in=STAFF_ROLES).values_list("id", flat=True)
+    emit_to_users(Event.STUDENT_DELETED, {}, user_ids=staff_ids)

@@ -16,6 +16,7 @@ from codetrail.meetings.services.release import (
 from codetrail.notifications.student_events import emit_account_changed
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import OtherAdminExistsError
+from codetrail.privacy.events import emit_student_deleted
 from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.services.invitations import delete_guardian_invitations
 from codetrail.students.models import Student
@@ -25,7 +26,7 @@ from codetrail.students.models import Student
 def delete_student(*, student: Student) -> None:
     release_student_meetings(student=student)
     emit_account_changed(user_ids=student.guardian_links.values_list("parent_id", flat=True))
-    emit_roster_changed(academy_id=student.academy_id)
+    emit_student_deleted(academy=student.academy)
     student.delete()
 
 
