@@ -4,7 +4,7 @@ import { subtle } from "node:crypto";
 const NONCE_SIZE = 12;
 
 /** Returns the decrypted query cache that the phone's storage holds. */
-async function readStoredCache(page: Page) {
+export async function readStoredCache(page: Page) {
   const items = await page.evaluate(() => ({ ...localStorage }));
   if (items["encrypted:queries"] === undefined) {
     return "";

@@ -37,11 +37,10 @@ export function mockOperation<Name extends OperationName>(
   const handler = http[method](
     getServerUrl() + path.replace(/{(\w+)}/g, ":$1"),
     async ({ request, params }) => {
-      const isJson = request.headers.get("Content-Type") === "application/json";
       const recordedRequest = {
         pathParameters: params,
         query: Object.fromEntries(new URL(request.url).searchParams),
-        body: isJson ? await request.json() : undefined,
+        body: await readBody(request),
       };
       requests.push(recordedRequest);
       const result = typeof reply === "function" ? await reply(recordedRequest) : reply;
@@ -58,6 +57,14 @@ export function buildErrorResponse(status: number, body: Partial<ErrorBody> = {}
 
 export function disconnectApiServer(): void {
   apiServer.use(http.all("*", () => HttpResponse.error()));
+}
+
+async function readBody(request: Request): Promise<unknown> {
+  const contentType = request.headers.get("Content-Type");
+  if (contentType?.startsWith("multipart/form-data")) {
+    return request.formData();
+  }
+  return contentType === "application/json" ? request.json() : undefined;
 }
 
 function findRoute(name: string) {

@@ -43,7 +43,7 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
         <EmptyState
           icon="account-multiple-check-outline"
           title={`${formatCount(result.student_count, "student")} imported`}
-          message={`${formatCount(result.enrollment_count, "class enrollment")} added.`}
+          message={`${formatCount(result.enrollment_count, "class enrolment")} added.`}
         />
         <ListCard>
           {hasUninvitedGuardians ? (

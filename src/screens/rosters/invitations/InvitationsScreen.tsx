@@ -27,7 +27,7 @@ export function InvitationsScreen() {
         errorTitle="We couldn’t load the invitations"
         items={query.data?.invitations}
         layout="rows"
-        header={counts && <GuardianTiles counts={counts} />}
+        header={counts && query.data?.invitations.length !== 0 && <GuardianTiles counts={counts} />}
         renderItem={(invitation) => (
           <InvitationRow invitation={invitation} description={`For ${invitation.student_name}`} />
         )}

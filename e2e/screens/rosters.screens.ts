@@ -1,0 +1,99 @@
+import type { Page } from "@playwright/test";
+
+import { createAdminSession } from "../support/accounts";
+import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
+import { createClass, createCourse } from "../support/courses";
+import { test } from "../support/fixtures";
+import { chooseRosterFile } from "../support/rosters";
+import { createStudent } from "../support/students";
+import { captureQueryStates, captureScreen } from "./capture";
+import { getSeededSession } from "./seededSessions";
+
+const ROSTER_LINES = [
+  "Student,Date of birth,Class,Parent email,Locker",
+  "Zoë Müller,14/03/2016,Python Beginner A,anna.mueller@example.com,12",
+  "Alexandria Montgomery-Featherstonehaugh,02/11/2015,Python Beginner A,montgomery.featherstonehaugh@example.com,7",
+  "홍길동,25/07/2013,,,9",
+  "Mina Park,20/05/2016,Python Beginner A,,3",
+];
+
+async function openFromStudents(page: Page, buttonName: string) {
+  await openTab(page, "Students");
+  await pressControl(page, buttonName);
+}
+
+test("roster import, invitations and paper consents", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  await createClass(admin, { course_id: (await createCourse(admin)).id });
+  await createStudent(admin, { birth_date: "2016-05-20" });
+  const page = await openApp(admin);
+  await openFromStudents(page, "Invitations");
+  await captureScreen(page, "invitations-empty");
+  await pressControl(page, "Import a roster");
+  await captureScreen(page, "roster-import");
+  await chooseRosterFile(page, ROSTER_LINES);
+  await getText(page, "Check the roster").waitFor();
+  await captureScreen(page, "roster-preview");
+  await pressControl(page, "Import 3 students");
+  await getText(page, "3 students imported").waitFor();
+  await captureScreen(page, "roster-imported");
+
+  await pressControl(page, "Invite 2 guardians");
+  await pressControl(page, "Resend to 2 guardians");
+  await captureScreen(page, "invitations-resend-dialog");
+  await pressControl(page, "Cancel");
+  await pressControl(page, "Back");
+  await getControl(page, /^Zoë/).waitFor();
+  await captureScreen(page, "roster-students-invited");
+
+  await pressControl(page, "Paper consents");
+  await pressControl(page, /^Alexandria/, "checkbox");
+  await pressControl(page, /^Zoë/, "checkbox");
+  await captureScreen(page, "paper-consents-selection");
+  await pressControl(page, "Next: 2 students");
+  await enterText(page, "Guardian of Zoë Müller", "Anna Müller");
+  await pressControl(page, "Record 2 consents");
+  await captureScreen(page, "paper-consents-invalid");
+});
+
+test("roster problems", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openFromStudents(page, "Import students");
+  await enterText(page, "Or paste cells", "Dear parents");
+  await pressControl(page, "Preview pasted cells");
+  await getText(page, /look like a roster/).waitFor();
+  await captureScreen(page, "roster-refused");
+
+  await chooseRosterFile(page, [...ROSTER_LINES, "Leo Kim,31/02/2016", "Ian Roe,1/1/2016,Robots"]);
+  await getText(page, "To fix").waitFor();
+  await captureScreen(page, "roster-preview-invalid");
+
+  await pressControl(page, "Back");
+  await chooseRosterFile(page, ["Kid,Birthday,Locker", "Zoë Müller,03/04/2015,12"]);
+  await getText(page, "Which date is 03/04/2015?").waitFor();
+  await captureScreen(page, "roster-preview-questions");
+  await pressControl(page, /^Kid/);
+  await captureScreen(page, "roster-column-sheet");
+});
+
+test("invitations", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openFromStudents(page, "Invitations");
+  await captureScreen(page, "invitations");
+  await pressControl(page, "Remove the invitation to susan.lee@example.com");
+  await captureScreen(page, "invitations-remove-dialog");
+  await captureQueryStates(page, "invitations", /^\/guardian-invitations$/, () =>
+    openFromStudents(page, "Invitations"),
+  );
+});
+
+test("invitation by e-mail", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openTab(page, "Students");
+  await enterText(page, "Search by name", "Hana Seo");
+  await pressControl(page, /^Hana Seo/);
+  await getControl(page, "Invite by e-mail").scrollIntoViewIfNeeded();
+  await captureScreen(page, "invitations-student");
+  await pressControl(page, "Invite by e-mail");
+  await captureScreen(page, "invitations-by-email");
+});
