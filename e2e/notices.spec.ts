@@ -1,0 +1,148 @@
+import { expect } from "@playwright/test";
+import { readFileSync } from "node:fs";
+
+import * as api from "@/services/generated/api";
+
+import {
+  confirmDialog,
+  enterText,
+  getControl,
+  getText,
+  openTab,
+  pickDateTime,
+  pressControl,
+} from "./support/actions";
+import { getAcademyDate, getAcademyTime } from "./support/clock";
+import { ROOT_DIRECTORY } from "./support/environment";
+import { test } from "./support/fixtures";
+import { attachFile, buildWeeklySchedule, createNotice } from "./support/notices";
+import { fetchPushTitles, registerPushDevice } from "./support/pushes";
+import { createEnrolledFamily } from "./support/students";
+
+test("a parent opens the photo that a teacher attaches to a notice", async ({ openApp }) => {
+  const { teacher, parent } = await createEnrolledFamily();
+  const photo = readFileSync(`${ROOT_DIRECTORY}/assets/branding/logo.png`);
+  const teacherPage = await openApp(teacher);
+  await openTab(teacherPage, "Notices");
+  await pressControl(teacherPage, "Post a notice");
+  await getControl(teacherPage, "Send to: Python Beginner A").waitFor();
+  await enterText(teacherPage, "Title", "Our first game");
+  await attachFile(teacherPage, "게임.png", photo);
+  await getText(teacherPage, /^\d+ KB$/).waitFor();
+  await pressControl(teacherPage, "Preview");
+  await pressControl(teacherPage, "Post notice");
+  await getText(teacherPage, "Read by 0 of 1").waitFor();
+
+  const parentPage = await openApp(parent);
+  await openTab(parentPage, "Notices");
+  await pressControl(parentPage, /Our first game/);
+  const [viewerPage] = await Promise.all([
+    parentPage.context().waitForEvent("page"),
+    pressControl(parentPage, /^게임\.png/),
+  ]);
+  await viewerPage.waitForURL(/\/files\//);
+
+  const response = await viewerPage.request.get(viewerPage.url());
+  expect(await response.body()).toEqual(photo);
+});
+
+test("a new notice is pushed to the parent", async () => {
+  const { admin, parent } = await createEnrolledFamily();
+  await registerPushDevice(parent);
+
+  await createNotice(admin);
+
+  await expect.poll(() => fetchPushTitles(parent)).toEqual(["Pick-up moves · Mina Park’s academy"]);
+});
+
+test("a parent sees a new, edited and deleted notice live", async ({ openApp }) => {
+  const { admin, parent } = await createEnrolledFamily();
+  const parentPage = await openApp(parent);
+  await openTab(parentPage, "Notices");
+  await getText(parentPage, "No notices yet").waitFor();
+
+  await createNotice(admin);
+  await expect(getText(parentPage, "Pick-up moves")).toBeVisible();
+
+  const adminPage = await openApp(admin);
+  await openTab(adminPage, "Notices");
+  await pressControl(adminPage, /Pick-up moves/);
+  await pressControl(adminPage, "Edit");
+  await enterText(adminPage, "Title", "Pick-up is unchanged");
+  await pressControl(adminPage, "Preview");
+  await pressControl(adminPage, "Save changes");
+  await expect(getText(parentPage, "Pick-up is unchanged")).toBeVisible();
+
+  await pressControl(adminPage, "Delete");
+  await confirmDialog(adminPage, "Delete");
+  await expect(getText(parentPage, "No notices yet")).toBeVisible();
+});
+
+test("opening a notice clears the badge and counts as read", async ({ openApp }) => {
+  const { admin, parent } = await createEnrolledFamily();
+  await createNotice(admin);
+  const parentPage = await openApp(parent);
+
+  await pressControl(parentPage, "Notices, 1 unread", "tab");
+  await pressControl(parentPage, /Pick-up moves/);
+  await pressControl(parentPage, "Back");
+  await expect(getControl(parentPage, "Notices", "tab")).toBeVisible();
+
+  const adminPage = await openApp(admin);
+  await openTab(adminPage, "Notices");
+  await expect(getText(adminPage, "Read by 1 of 1")).toBeVisible();
+});
+
+test("a closure says what it cancels before it is posted", async ({ openApp }) => {
+  const { admin, parent } = await createEnrolledFamily();
+  const page = await openApp(admin);
+  await openTab(page, "Notices");
+  await pressControl(page, "Post a notice");
+  await pressControl(page, "Closure", "radio");
+  await pickDateTime(page, "First day", getAcademyDate(2));
+  await pickDateTime(page, "Last day", getAcademyDate(3));
+  await enterText(page, "Title", "Closed for repairs");
+
+  await pressControl(page, "Preview");
+  await expect(getText(page, "Cancels 2 lessons")).toBeVisible();
+  await pressControl(page, "Post notice");
+  await getText(page, "Read by 0 of 1").waitFor();
+
+  const days = await api.listAgendaDays(parent.options);
+  const closedDays = days.filter((day) => day.lessons[0].status === "closed");
+  expect(closedDays.map((day) => day.date)).toEqual([getAcademyDate(2), getAcademyDate(3)]);
+});
+
+test("a make-up notice adds its lesson", async ({ openApp }) => {
+  const { teacher, parent } = await createEnrolledFamily(buildWeeklySchedule());
+  const page = await openApp(teacher);
+  await openTab(page, "Notices");
+  await pressControl(page, "Post a notice");
+  await pressControl(page, "Make-up", "radio");
+  await pickDateTime(page, "Date", getAcademyDate(2));
+  await pickDateTime(page, "Starts", "10:00");
+  await pickDateTime(page, "Ends", "12:00");
+  await enterText(page, "Title", "Python make-up class");
+
+  await pressControl(page, "Preview");
+  await expect(getText(page, "Adds 1 lesson")).toBeVisible();
+  await pressControl(page, "Post notice");
+  await getText(page, "Read by 0 of 1").waitFor();
+
+  const days = await api.listAgendaDays(parent.options);
+  expect(days[1]).toMatchObject({ date: getAcademyDate(2), lessons: [{ kind: "makeup" }] });
+});
+
+test("a late alert is listed under Alerts and opens Attendance", async ({ openApp }) => {
+  const { admin, parent, student } = await createEnrolledFamily({
+    start_time: getAcademyTime(-15),
+  });
+  await api.recordArrival({ student_id: student.id }, admin.options);
+  const page = await openApp(parent);
+
+  await openTab(page, "Notices");
+  await pressControl(page, "Alerts", "radio");
+  await pressControl(page, /Mina Park arrived late/);
+
+  await expect(getText(page, /^Late \d\d:\d\d$/)).toBeVisible();
+});
