@@ -27,6 +27,14 @@ export const queryClient = new QueryClient({
 });
 
 /** Refetches the queries of the visible screen, and marks all others as stale. */
-export function invalidateAllQueries(): Promise<void> {
-  return queryClient.invalidateQueries();
+export async function invalidateAllQueries(): Promise<void> {
+  // A first load is not restarted, and its response can predate the change, so it is repeated.
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    fetchStatus: "fetching",
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query) && query.state.status === "success",
+  });
 }

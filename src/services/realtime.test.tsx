@@ -1,0 +1,38 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { mockOperation } from "@/testing/apiServer";
+import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
+import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
+import { renderApp } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
+
+const UPDATED_HOME = buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] });
+
+test("an event during the first load is not lost", async () => {
+  let resolveFirstLoad;
+  const firstLoad = new Promise((resolve) => (resolveFirstLoad = resolve));
+  const homeRequests = mockOperation("getHome", () => firstLoad);
+  await renderApp(buildParentAccount());
+  await waitFor(() => expect(homeRequests).toHaveLength(1));
+  mockOperation("getHome", UPDATED_HOME);
+  const accountRequests = mockOperation("getAccount", buildParentAccount());
+
+  await emitEvent("student:mina", "progress.updated");
+  await waitFor(() => expect(accountRequests).toHaveLength(1));
+  resolveFirstLoad(buildHome());
+
+  expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
+
+test("the app joins a child's room once consent is renewed", async () => {
+  mockOperation("getHome", buildHome());
+  await renderApp(buildParentAccount({ children: [buildChild({ consent_status: "withdrawn" })] }));
+  mockOperation("getAccount", buildParentAccount());
+  await emitEvent("user:grace", "account.changed");
+  await screen.findByText("40%");
+  mockOperation("getHome", UPDATED_HOME);
+
+  await emitEvent("student:mina", "progress.updated");
+
+  expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
