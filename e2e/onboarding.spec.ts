@@ -65,7 +65,7 @@ async function addStudent(page: Page) {
 }
 
 async function createInviteCode(page: Page) {
-  await pressControl(page, "Invite a guardian");
+  await pressControl(page, "Invite with a code");
   return getText(page, /^[A-Z2-9]{4}-[A-Z2-9]{4}$/).innerText();
 }
 

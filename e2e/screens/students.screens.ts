@@ -63,7 +63,7 @@ test("student management", async ({ openApp }) => {
   await captureScreen(page, "student-enrol-sheet");
   await pressControl(page, "Close");
 
-  await pressControl(page, "Invite a guardian");
+  await pressControl(page, "Invite with a code");
   await getText(page, "Share code").waitFor();
   await captureScreen(page, "student-invite-code-sheet");
   await pressControl(page, "Revoke code");

@@ -61,8 +61,8 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
       {isAdmin && !student.archived && (
         <>
           <Button
-            label="Invite a guardian"
-            icon="account-plus-outline"
+            label="Invite with a code"
+            icon="ticket-confirmation-outline"
             variant={guardians.length === 0 ? "primary" : "secondary"}
             requiresConnection
             isLoading={creation.isPending}

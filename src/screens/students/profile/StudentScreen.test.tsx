@@ -20,7 +20,7 @@ test("a new invite code can be shared", async () => {
   mockOperation("createInviteCode", INVITE_CODE);
   mockOperation("getStudentProfile", buildStudentProfile({ invite_codes: [INVITE_CODE] }));
 
-  await pressControl("Invite a guardian");
+  await pressControl("Invite with a code");
   await pressControl("Share code");
 
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("ABCD-2345"));
