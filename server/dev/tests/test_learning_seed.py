@@ -15,4 +15,5 @@ def test_seeded_parents_first_child_has_one_weak_unit():
 
     [course_results] = client.get(f"/students/{child_id}/results").json()
 
-    assert [weak_unit["unit"]["title"] for weak_unit in course_results["weak_units"]] == ["Loops"]
+    weak_results = [result for result in course_results["unit_results"] if result["weak_reason"]]
+    assert [result["unit"]["title"] for result in weak_results] == ["Loops"]

@@ -10,9 +10,9 @@ from codetrail.learning.tests.grading.publisher import FEEDBACK, PROBLEM, build_
 from tests.clients import count_queries
 
 
-def count_weak_units(parent_client, student):
+def get_weak_reason(parent_client, student):
     [course_results] = parent_client.get(f"/students/{student.id}/results").json()
-    return len(course_results["weak_units"])
+    return course_results["unit_results"][0]["weak_reason"]
 
 
 def test_publish_stores_the_study_session(publisher):
@@ -122,7 +122,7 @@ def test_score_added_by_a_later_publish_clears_low_accuracy(
 
     publisher.post_unit(unit, score=70, problems=[PROBLEM])
 
-    assert count_weak_units(parent_client, student) == 0
+    assert get_weak_reason(parent_client, student) is None
 
 
 def test_unrelated_edit_does_not_clear_low_accuracy(
@@ -133,7 +133,7 @@ def test_unrelated_edit_does_not_clear_low_accuracy(
 
     publisher.post_unit(unit, status="completed", score=70, problems=[PROBLEM])
 
-    assert count_weak_units(parent_client, student) == 1
+    assert get_weak_reason(parent_client, student) == "low_accuracy"
 
 
 def test_entry_can_be_deleted_after_consent_is_withdrawn(publisher, student):
