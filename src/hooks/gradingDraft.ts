@@ -1,32 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { discardDraft, findStoredDraft, saveDraft, useGradingStore } from "@/state/gradingStore";
+import {
+  discardDraft,
+  getStoredDraft,
+  saveDraft,
+  type StoredDraft,
+  useGradingStore,
+} from "@/state/gradingStore";
 import { createDraft, type DraftRow, listDraftRows } from "@/utils/grading/draft";
 import { isEditOutdated } from "@/utils/grading/entryInput";
 
 import { publishEntries } from "./grading";
 
-export type SheetDraft = ReturnType<typeof useSheetDraft>;
+export type SheetDraft = ReturnType<typeof buildSheetDraft>;
 
-/** Returns the stored draft of `sheet`, or the draft with which editing would start. */
-export function useSheetDraft(sheet: GradingSheet) {
-  const storedDraft = useGradingStore((state) => findStoredDraft(state, sheet));
-  const draft = storedDraft?.draft ?? createDraft(sheet);
-  const publishId = storedDraft?.publishId;
-  const rows = listDraftRows(draft, sheet);
-  const includedRows = rows.filter((row) => row.isIncluded);
-  return {
-    sheet,
-    draft,
-    publishId,
-    isStored: storedDraft !== undefined,
-    rows,
-    includedRows,
-    pendingRows: includedRows.filter((row) => row.hasChanges),
-    hasConflict: (row: DraftRow) => row.hasChanges && isEditOutdated(row, publishId),
-  };
+/** Follows the draft only while the screen is focused, so typing re-renders no hidden screen. */
+export function useSheetDraft(sheet: GradingSheet): SheetDraft {
+  const subscribe = useIsFocused() ? useGradingStore.subscribe : skipSubscription;
+  const storedDraft = useSyncExternalStore(subscribe, () => getStoredDraft(sheet));
+  return buildSheetDraft(sheet, storedDraft);
+}
+
+/** Returns the draft as it was when the screen opened. */
+export function useInitialSheetDraft(sheet: GradingSheet): SheetDraft {
+  const [sheetDraft] = useState(() => buildSheetDraft(sheet, getStoredDraft(sheet)));
+  return sheetDraft;
 }
 
 export function usePublishDraft({ sheet, draft, publishId, pendingRows }: SheetDraft) {
@@ -44,10 +45,32 @@ export function usePublishDraft({ sheet, draft, publishId, pendingRows }: SheetD
     const sentDraft = saveDraft(sheet, draft);
     await publishEntries(sheet, sentDraft.publishId, rows);
     // An edit that was made while the request was pending keeps the draft.
-    if (findStoredDraft(useGradingStore.getState(), sheet) === sentDraft) {
+    if (getStoredDraft(sheet) === sentDraft) {
       discardDraft(sheet);
     }
   }
 
   return useMutation({ mutationFn: publishDraft });
+}
+
+/** Without `storedDraft`, uses the draft with which editing would start. */
+function buildSheetDraft(sheet: GradingSheet, storedDraft: StoredDraft | undefined) {
+  const draft = storedDraft?.draft ?? createDraft(sheet);
+  const publishId = storedDraft?.publishId;
+  const rows = listDraftRows(draft, sheet);
+  const includedRows = rows.filter((row) => row.isIncluded);
+  return {
+    sheet,
+    draft,
+    publishId,
+    isStored: storedDraft !== undefined,
+    rows,
+    includedRows,
+    pendingRows: includedRows.filter((row) => row.hasChanges),
+    hasConflict: (row: DraftRow) => row.hasChanges && isEditOutdated(row, publishId),
+  };
+}
+
+function skipSubscription(): () => void {
+  return () => undefined;
 }

@@ -10,7 +10,7 @@ const DRAFT_SELECTION_TIMEOUT_MS = 60 * 60 * 1000;
 /** Identifies a grading sheet. */
 export type SheetKey = { classId: string; date: string };
 
-interface StoredDraft extends SheetKey {
+export interface StoredDraft extends SheetKey {
   className: string;
   /** Stays the same across retries, by which the server recognizes them. */
   publishId: string;
@@ -34,8 +34,9 @@ function isSameSheet(first: SheetKey, second: SheetKey): boolean {
   return first.classId === second.classId && first.date === second.date;
 }
 
-export function findStoredDraft(state: GradingState, sheet: GradingSheet): StoredDraft | undefined {
-  return state.drafts.find((storedDraft) => isSameSheet(storedDraft, getSheetKey(sheet)));
+export function getStoredDraft(sheet: GradingSheet): StoredDraft | undefined {
+  const { drafts } = useGradingStore.getState();
+  return drafts.find((storedDraft) => isSameSheet(storedDraft, getSheetKey(sheet)));
 }
 
 export function listOtherDrafts(state: GradingState, sheet: GradingSheet): StoredDraft[] {
@@ -60,15 +61,16 @@ export function clearExpiredSelection(): void {
 
 /** Also selects `sheet`, so that the start of the next lesson does not replace it mid-edit. */
 export function saveDraft(sheet: GradingSheet, draft: Draft): StoredDraft {
-  const state = useGradingStore.getState();
   const storedDraft = {
     ...getSheetKey(sheet),
     className: sheet.class_name,
-    publishId: findStoredDraft(state, sheet)?.publishId ?? randomUUID(),
+    publishId: getStoredDraft(sheet)?.publishId ?? randomUUID(),
     savedAt: Date.now(),
     draft,
   };
-  useGradingStore.setState({ drafts: [...listOtherDrafts(state, sheet), storedDraft] });
+  useGradingStore.setState((state) => ({
+    drafts: [...listOtherDrafts(state, sheet), storedDraft],
+  }));
   selectSheet(storedDraft);
   return storedDraft;
 }

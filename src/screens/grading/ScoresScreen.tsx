@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { Controller } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useEffect, useRef } from "react";
+import { useFormState } from "react-hook-form";
+import { StyleSheet, type TextInput } from "react-native";
 import { z } from "zod";
 
 import { Field } from "@/components/forms/Field";
-import { Input } from "@/components/forms/Input";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Avatar } from "@/components/ui/Avatar";
@@ -13,7 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
-import { useSheetDraft } from "@/hooks/gradingDraft";
+import { useInitialSheetDraft } from "@/hooks/gradingDraft";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
@@ -22,6 +21,7 @@ import { setScores } from "@/utils/grading/draft";
 import { getScore } from "@/utils/grading/entryValues";
 import { scoreSchema } from "@/utils/grading/schemas";
 
+import { NumberInput } from "./fields/NumberInput";
 import { findUnitLabel } from "./gradingText";
 import { SheetLoader } from "./SheetLoader";
 
@@ -36,12 +36,14 @@ export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
 function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const navigation = useNavigation();
   // The rows are fixed, so that a late check-in does not shift them during the run.
-  const [{ draft, includedRows: rows }] = useState(useSheetDraft(sheet));
-  const { control, handleSubmit, setFocus, trigger } = useAutosavedForm({
+  const { draft, includedRows: rows } = useInitialSheetDraft(sheet);
+  const { control, handleSubmit, trigger } = useAutosavedForm({
     schema: scoresSchema,
     defaultValues: { scores: rows.map((row) => getScore(row.values)) },
     onChange: ({ scores }) => saveDraft(sheet, setScores(draft, rows, scores)),
   });
+  const { errors } = useFormState({ control });
+  const inputsRef = useRef<(TextInput | null)[]>([]);
   useEffect(() => void trigger(), [trigger]);
   const closeIfValid = handleSubmit(() => navigation.goBack());
   const lastIndex = rows.length - 1;
@@ -50,7 +52,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
     if (index === lastIndex) {
       void closeIfValid();
     } else {
-      setFocus(`scores.${index + 1}`);
+      inputsRef.current[index + 1]?.focus();
     }
   }
 
@@ -63,39 +65,30 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
       <ScrollBody>
         <ListCard>
           {rows.map(({ student, values }, index) => (
-            <Controller
+            <Field
               key={student.id}
-              control={control}
-              name={`scores.${index}`}
-              render={({ field, fieldState }) => (
-                <Field
-                  errorMessage={fieldState.error?.message}
-                  style={fieldState.invalid && styles.invalidField}
-                >
-                  <ListRow
-                    leading={<Avatar name={student.name} />}
-                    title={student.name}
-                    description={findUnitLabel(sheet.units, values.units[0]?.unit_id)}
-                    trailing={
-                      <Input
-                        ref={field.ref}
-                        aria-label={`Score of ${student.name}`}
-                        placeholder="0–100"
-                        inputMode="numeric"
-                        returnKeyType={index === lastIndex ? "done" : "next"}
-                        submitBehavior="submit"
-                        autoFocus={index === 0}
-                        style={styles.input}
-                        value={field.value}
-                        isInvalid={fieldState.invalid}
-                        onChangeText={field.onChange}
-                        onSubmitEditing={() => submitScore(index)}
-                      />
-                    }
+              errorMessage={errors.scores?.[index]?.message}
+              style={errors.scores?.[index] && styles.invalidField}
+            >
+              <ListRow
+                leading={<Avatar name={student.name} />}
+                title={student.name}
+                description={findUnitLabel(sheet.units, values.units[0]?.unit_id)}
+                trailing={
+                  <NumberInput
+                    control={control}
+                    name={`scores.${index}`}
+                    aria-label={`Score of ${student.name}`}
+                    placeholder="0–100"
+                    returnKeyType={index === lastIndex ? "done" : "next"}
+                    autoFocus={index === 0}
+                    style={styles.input}
+                    onInputRef={(input) => (inputsRef.current[index] = input)}
+                    onSubmitEditing={() => submitScore(index)}
                   />
-                </Field>
-              )}
-            />
+                }
+              />
+            </Field>
           ))}
         </ListCard>
       </ScrollBody>

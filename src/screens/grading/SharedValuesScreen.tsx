@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
@@ -10,7 +10,7 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
-import { useSheetDraft } from "@/hooks/gradingDraft";
+import { useInitialSheetDraft } from "@/hooks/gradingDraft";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
@@ -41,7 +41,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   const navigation = useNavigation();
   // Every edit is applied to the initial draft. Otherwise a half-typed value that equals a
   // student's own would replace it with the next keystroke.
-  const [initial] = useState(useSheetDraft(sheet));
+  const initial = useInitialSheetDraft(sheet);
   const { control, handleSubmit, trigger } = useAutosavedForm({
     schema: sharedSchema,
     defaultValues: initial.draft.shared,

@@ -5,7 +5,6 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { Text } from "@/components/ui/Text";
 import type { GradeEntry, UnitLabel } from "@/services/generated/api.schemas";
 
 import { EntrySummary } from "./EntrySummary";

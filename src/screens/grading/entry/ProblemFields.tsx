@@ -1,18 +1,14 @@
-import { Controller, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useRef } from "react";
+import { useFormState } from "react-hook-form";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { Field } from "@/components/forms/Field";
-import { Input } from "@/components/forms/Input";
 import { TextField } from "@/components/forms/TextField";
 import { Row } from "@/components/ui/Row";
 
+import { NumberInput } from "../fields/NumberInput";
 import { RemovableField } from "../fields/RemovableField";
 import type { EntryForm } from "./entryForm";
-
-const COUNT_FIELDS = [
-  { name: "attempts", label: "Attempts", returnKeyType: "next" },
-  { name: "correct", label: "Correct", returnKeyType: "done" },
-] as const;
 
 interface ProblemFieldsProps {
   form: EntryForm;
@@ -24,6 +20,8 @@ interface ProblemFieldsProps {
 export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemFieldsProps) {
   const { control } = form;
   const path = `units.${unitIndex}.problems.${index}` as const;
+  const attemptsRef = useRef<TextInput>(null);
+  const correctRef = useRef<TextInput>(null);
   const formState = useFormState({ control });
   const errors = formState.errors.units?.[unitIndex]?.problems?.[index];
   const countError = errors?.attempts ?? errors?.correct;
@@ -45,37 +43,32 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
           placeholder="Title"
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus(`${path}.attempts`)}
+          onSubmitEditing={() => attemptsRef.current?.focus()}
         />
       </RemovableField>
       <Field errorMessage={countError?.message}>
         <Row>
-          {COUNT_FIELDS.map(({ name, label, returnKeyType }) => (
-            <Controller
-              key={name}
+          <Field label="Attempts" style={styles.count}>
+            <NumberInput
               control={control}
-              name={`${path}.${name}`}
-              render={({ field, fieldState }) => (
-                <Field label={label} style={styles.count}>
-                  <Input
-                    ref={field.ref}
-                    aria-label={label}
-                    inputMode="numeric"
-                    returnKeyType={returnKeyType}
-                    value={field.value}
-                    isInvalid={fieldState.invalid}
-                    onChangeText={(text) => {
-                      field.onChange(text);
-                      revalidateCounts();
-                    }}
-                    onSubmitEditing={
-                      name === "attempts" ? () => form.setFocus(`${path}.correct`) : undefined
-                    }
-                  />
-                </Field>
-              )}
+              name={`${path}.attempts`}
+              aria-label="Attempts"
+              returnKeyType="next"
+              onInputRef={(input) => (attemptsRef.current = input)}
+              onChangeText={revalidateCounts}
+              onSubmitEditing={() => correctRef.current?.focus()}
             />
-          ))}
+          </Field>
+          <Field label="Correct" style={styles.count}>
+            <NumberInput
+              control={control}
+              name={`${path}.correct`}
+              aria-label="Correct"
+              returnKeyType="done"
+              onInputRef={(input) => (correctRef.current = input)}
+              onChangeText={revalidateCounts}
+            />
+          </Field>
         </Row>
       </Field>
     </>
