@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { formatNumber } from "./text";
 
-const MAX_NAME_LENGTH = 100;
+export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 500;
 
 export const emailSchema = z

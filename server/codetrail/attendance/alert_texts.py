@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
+from codetrail.core.date_formats import format_day
 from codetrail.courses.models import Lesson
 from codetrail.notifications.models import NotificationType
 
@@ -44,7 +45,7 @@ def build_correction_text(change: AttendanceChange, *, lesson: Lesson) -> AlertT
     summary = _summarize_record(change.current, lesson)
     if change.current.arrived_at and change.previous.left_at and not change.current.left_at:
         summary += "; no departure is recorded"
-    day = f"{lesson.date:%a} {lesson.date.day} {lesson.date:%B}"
+    day = format_day(lesson.date)
     body = f"{lesson.course_class.name}, {day}: {summary}. This replaces our earlier alert."
     return AlertText(f"Correction for {change.student.name}", body)
 

@@ -2,8 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from django.utils import dateformat
-
+from codetrail.core.date_formats import format_day
 from codetrail.meetings.models import MeetingSlot
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
@@ -37,4 +36,5 @@ def _create_alert(*, slot: MeetingSlot, recipient_id: UUID, title: str, body: st
 
 def _format_start(slot: MeetingSlot) -> str:
     """Return, for example, "Fri 5 June, 18:30"."""
-    return dateformat.format(slot.starts_at.astimezone(slot.academy.get_zone()), "D j F, H:i")
+    starts_at = slot.starts_at.astimezone(slot.academy.get_zone())
+    return f"{format_day(starts_at)}, {starts_at:%H:%M}"

@@ -3,9 +3,9 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.utils import dateformat
 from django.utils.text import Truncator
 
+from codetrail.core.date_formats import format_day
 from codetrail.core.row_security import bypass_row_security
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.recipients import Recipients
@@ -13,7 +13,6 @@ from codetrail.notifications.models import Notification
 from codetrail.notifications.services.creation import create_notifications
 
 MAX_EXCERPT_LENGTH = 140
-DAY_FORMAT = "D j F"
 
 
 def notify_recipients(*, notice: Notice, recipients: Recipients, title_prefix: str = "") -> None:
@@ -56,9 +55,9 @@ def _format_date_and_time(notice: Notice) -> str:
     """Return, for example, "Sat 6 June, 10:00" or "Wed 3 June – Fri 5 June"."""
     if notice.event_date is None:
         return ""
-    first_day = dateformat.format(notice.event_date, DAY_FORMAT)
+    first_day = format_day(notice.event_date)
     if notice.end_date is not None:
-        return f"{first_day} – {dateformat.format(notice.end_date, DAY_FORMAT)}"
+        return f"{first_day} – {format_day(notice.end_date)}"
     if notice.start_time is not None:
         return f"{first_day}, {notice.start_time:%H:%M}"
     return first_day

@@ -1,11 +1,10 @@
 import type { PickedFile } from "@/adapters/filePicker";
+import { MAX_NAME_LENGTH } from "@/utils/schemas";
 
 import { BYTES_PER_MEGABYTE } from "../noticeText";
 
 export const MAX_ATTACHMENT_COUNT = 10;
 export const MAX_ATTACHMENT_MEGABYTES = 20;
-
-const MAX_FILE_NAME_LENGTH = 100;
 
 interface LimitResult {
   acceptedFiles: PickedFile[];
@@ -29,8 +28,8 @@ function getRefusalMessage({ name, size }: PickedFile): string | null {
     return `${name} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it wasn’t added.`;
   }
   // iOS decomposes file names, and the server counts composed characters.
-  if (name.normalize().length > MAX_FILE_NAME_LENGTH) {
-    return `${name} wasn’t added. Shorten its name to ${MAX_FILE_NAME_LENGTH} characters.`;
+  if (name.normalize().length > MAX_NAME_LENGTH) {
+    return `${name} wasn’t added. Shorten its name to ${MAX_NAME_LENGTH} characters.`;
   }
   return null;
 }
