@@ -9,7 +9,7 @@ from codetrail.accounts.tests.sign_in_requests import (
     post_code,
     post_code_request,
 )
-from tests.processes import get_free_port
+from dev.processes import get_free_port
 
 
 class RecordingHandler:

@@ -6,7 +6,7 @@ from django.test import override_settings
 from django.utils import timezone
 
 from codetrail.notifications.tests.pushes import register_device, run_delivery_tasks, store_alert
-from tests.processes import get_free_port
+from dev.processes import get_free_port
 
 
 class RefusingEmailBackend(EmailBackend):

@@ -5,7 +5,7 @@ from django.utils import timezone
 from codetrail.accounts.services.sessions import create_session
 from codetrail.notifications.realtime import Event, emit_for_students, emit_to_users
 from codetrail.students.tests.factories import GuardianLinkFactory, StudentFactory
-from tests.processes import run_web_process
+from dev.processes import run_web_process
 
 pytestmark = [pytest.mark.real_processes, pytest.mark.django_db(transaction=True)]
 
@@ -14,8 +14,8 @@ TIMEOUT_SECONDS = 30
 
 @pytest.fixture(scope="module")
 def server_url(django_db_setup):
-    with run_web_process() as url:
-        yield url
+    with run_web_process() as web_process:
+        yield web_process.url
 
 
 @pytest.fixture

@@ -1,0 +1,97 @@
+"""Starts real server processes on this process's database, for tests and benchmarks."""
+
+import os
+import signal
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
+from dataclasses import dataclass
+from tempfile import TemporaryDirectory
+from urllib.parse import urlsplit
+
+from django.conf import settings
+from django.db import connection
+
+# Variables that are added to those of this process.
+Environment = Mapping[str, str] | None
+
+
+@dataclass(frozen=True)
+class WebProcess:
+    url: str
+    process: subprocess.Popen[bytes]
+
+
+def get_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return int(server.getsockname()[1])
+
+
+def is_port_open(port: int) -> bool:
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0
+
+
+def wait_until(predicate: Callable[[], object], *, timeout_seconds: float = 60) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not predicate():
+        if time.monotonic() > deadline:
+            raise TimeoutError(
+                f"predicate was still false after timeout_seconds={timeout_seconds}."
+            )
+        time.sleep(0.05)
+
+
+def get_database_url() -> str:
+    """Return DATABASE_URL with the name of the database that this process uses."""
+    url = urlsplit(os.environ["DATABASE_URL"])
+    return f"{url.scheme}://{url.netloc}/{connection.settings_dict['NAME']}?{url.query}"
+
+
+def kill_process_group(process: subprocess.Popen[bytes]) -> None:
+    """Kill a process that `run_process` started, with its children."""
+    with suppress(ProcessLookupError):
+        os.killpg(process.pid, signal.SIGKILL)
+    process.wait()
+
+
+@contextmanager
+def run_process(
+    command: Sequence[str], *, environment: Environment = None
+) -> Iterator[subprocess.Popen[bytes]]:
+    variables = {
+        **os.environ,
+        "DJANGO_SETTINGS_MODULE": "dev.settings",
+        "DATABASE_URL": get_database_url(),
+        **(environment or {}),
+    }
+    process = subprocess.Popen(command, cwd=settings.BASE_DIR, env=variables, process_group=0)
+    try:
+        yield process
+    finally:
+        kill_process_group(process)
+
+
+@contextmanager
+def run_web_process(
+    *, port: int | None = None, worker_count: int = 1, environment: Environment = None
+) -> Iterator[WebProcess]:
+    port = port or get_free_port()
+    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-access-log"]
+    options = [f"--port={port}", f"--workers={worker_count}", "--log-level=warning"]
+    with run_process([*command, *options], environment=environment) as process:
+        wait_until(lambda: is_port_open(port))
+        yield WebProcess(url=f"http://127.0.0.1:{port}", process=process)
+
+
+@contextmanager
+def run_worker_process(*, environment: Environment = None) -> Iterator[subprocess.Popen[bytes]]:
+    """Start a Celery worker with beat. It is not yet ready when this yields."""
+    command = [sys.executable, "-m", "celery", "--app=config", "--quiet", "worker", "--beat"]
+    with TemporaryDirectory() as state_directory:
+        options = ["--concurrency=2", f"--schedule={state_directory}/schedule"]
+        with run_process([*command, *options], environment=environment) as process:
+            yield process
