@@ -34,5 +34,5 @@ test("absence reports: a withdrawn report leaves Today", async ({ openApp }) => 
   await pressControl(parentPage, /^Withdraw the report/);
   await confirmDialog(parentPage, "Withdraw");
 
-  await expect(getTodayRow(deskPage, "Mina Park", "Not checked in")).toBeVisible();
+  await expect(getTodayRow(deskPage, "Mina Park", "Not arrived")).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
 import type { MonthlyRate } from "@/services/generated/api.schemas";
-import { radii, spacing, typography, useColors } from "@/theme";
+import { radii, typography, useColors } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
 
 const PLOT_HEIGHT = 88;
@@ -71,6 +71,7 @@ function RateLine({ trend, plotWidth }: { trend: MonthlyRate[]; plotWidth: numbe
       rulesColor={colors.border}
       xAxisColor={colors.border}
       xAxisLabelTextStyle={labelStyle}
+      yAxisExtraHeight={POINT_SIZE}
       yAxisThickness={0}
       yAxisLabelSuffix="%"
       yAxisLabelWidth={Y_AXIS_WIDTH}
@@ -88,6 +89,6 @@ function describeTrend(trend: MonthlyRate[]): string {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, paddingTop: spacing.sm, pointerEvents: "box-only" },
+  chart: { height: CHART_HEIGHT, pointerEvents: "box-only" },
   point: { borderWidth: 2, borderRadius: radii.pill },
 });

@@ -6,7 +6,7 @@ import { useCheckIn } from "@/hooks/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 
 import { CheckInButtons } from "./CheckInButtons";
-import { ExcuseButton, MissingAlertButton } from "./FollowUpButton";
+import { ExcuseButton, MissingAlertButton } from "./FollowUpButtons";
 import type { CardPosition } from "./listItems";
 import type { OpenSheet } from "./sheetState";
 import { StudentRowLayout } from "./StudentRowLayout";

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   lastRow: { paddingBottom: spacing.lg },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, justifyContent: "center" },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, justifyContent: "center" },
 });

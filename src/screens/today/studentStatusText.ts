@@ -20,9 +20,7 @@ export function describeStudentStatus(student: TodayStudent): { text: string; to
   if (student.reported_reason !== null) {
     return { text: "Absence reported", tone: "info" };
   }
-  return student.is_missing
-    ? { text: "Not here yet", tone: "warning" }
-    : { text: "Not checked in" };
+  return student.is_missing ? { text: "Not here yet", tone: "warning" } : { text: "Not arrived" };
 }
 
 export function hasOpenAbsenceReport(student: TodayStudent): boolean {

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -15,7 +17,6 @@ import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
 
 import { ATTENDANCE_STATUSES, STATUS_STYLES } from "../statusStyles";
 import { attendanceSchema, getDayValues, getNewDayValues } from "./attendanceSchema";
@@ -74,9 +75,12 @@ export function AttendanceFormScreen({ navigation, route }: StackScreenProps<"At
       )}
       <Card>
         {day ? (
-          <Text variant="heading">
-            {joinDetails(day.class_name, formatTimeRange(day.starts_at, day.ends_at))}
-          </Text>
+          <View>
+            <Text variant="heading">{day.class_name}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatTimeRange(day.starts_at, day.ends_at)}
+            </Text>
+          </View>
         ) : (
           <>
             <SelectField
