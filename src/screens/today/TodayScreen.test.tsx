@@ -22,7 +22,9 @@ async function renderToday(...lessons) {
 }
 
 test("two taps show at once while both requests are pending", async () => {
-  const requests = mockOperation("recordArrival", () => new Promise(() => {}));
+  let resolveReply;
+  const reply = new Promise((resolve) => (resolveReply = resolve));
+  const requests = mockOperation("recordArrival", () => reply);
   await renderToday(buildTodayLesson());
 
   await pressControl("Arrive, Mina Park");
@@ -30,6 +32,10 @@ test("two taps show at once while both requests are pending", async () => {
 
   await waitFor(() => expect(requests).toHaveLength(2));
   await waitFor(() => expect(screen.getAllByText("Saving…")).toHaveLength(2));
+
+  // A request that stays pending would time out during a later test.
+  resolveReply(buildAttendanceRecord());
+  await waitFor(() => expect(screen.queryAllByText("Saving…")).toHaveLength(0));
 });
 
 test("one Arrive among 300 students renders only that row again", async () => {
