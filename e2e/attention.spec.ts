@@ -7,20 +7,32 @@ import { getAcademyDate } from "./support/clock";
 import { test } from "./support/fixtures";
 import { publishGrades } from "./support/grading";
 import { createFamilyWithPastEnrollment } from "./support/history";
-import { createStudent } from "./support/students";
+import { createConsentedParent, createStudent } from "./support/students";
+
+/** Adds Ava Chen, who needs no attention. */
+async function createFamilyWithClassmate() {
+  const family = await createFamilyWithPastEnrollment();
+  const classmate = await createStudent(family.admin, {
+    name: "Ava Chen",
+    class_id: family.courseClass.id,
+  });
+  await createConsentedParent(family.admin, classmate.id);
+  return family;
+}
 
 async function openListedStudent(page: Page, rowName: RegExp) {
   await openTab(page, "Students");
   await pressControl(page, "Needs attention · 1", "radio");
+  await expect(getControl(page, /^Ava Chen/)).toBeHidden();
   await pressControl(page, rowName);
 }
 
 test("needs attention: a low score leads to a retest that clears it", async ({ openApp }) => {
-  const { admin, course, courseClass, student } = await createFamilyWithPastEnrollment();
+  const { admin, course, courseClass, student } = await createFamilyWithClassmate();
   const entry = { student_id: student.id, units: [{ unit_id: course.units[3].id, score: 55 }] };
   await publishGrades(admin, courseClass.id, [entry], getAcademyDate(-1));
   const page = await openApp(admin);
-  await openListedStudent(page, /^Mina Park.*Low score$/);
+  await openListedStudent(page, /^Mina Park.*Low score/);
 
   await pressControl(page, /^Scored 55 in Unit 4/);
   await enterText(page, "Score", "70");
@@ -32,7 +44,7 @@ test("needs attention: a low score leads to a retest that clears it", async ({ o
 });
 
 test("needs attention: two absences in a row lead to excusing one", async ({ openApp }) => {
-  const { admin, courseClass, student } = await createFamilyWithPastEnrollment();
+  const { admin, courseClass, student } = await createFamilyWithClassmate();
   for (const date of [getAcademyDate(-1), getAcademyDate()]) {
     await api.saveAttendance(
       student.id,
@@ -41,7 +53,7 @@ test("needs attention: two absences in a row lead to excusing one", async ({ ope
     );
   }
   const page = await openApp(admin);
-  await openListedStudent(page, /^Mina Park.*2 absences$/);
+  await openListedStudent(page, /^Mina Park.*2 absences/);
 
   await pressControl(page, /^2 absences in a row/);
   await pressControl(page, /Absent/);
@@ -56,11 +68,11 @@ test("needs attention: two absences in a row lead to excusing one", async ({ ope
 });
 
 test("needs attention: missing consent leads to recording a paper consent", async ({ openApp }) => {
-  const { admin } = await createFamilyWithPastEnrollment();
+  const { admin } = await createFamilyWithClassmate();
   await createStudent(admin, { name: "Noah Lee" });
   const page = await openApp(admin);
 
-  await openListedStudent(page, /^Noah Lee.*Consent missing$/);
+  await openListedStudent(page, /^Noah Lee.*Consent missing/);
 
   await expect(getControl(page, "Record paper consent")).toBeVisible();
 });

@@ -129,4 +129,18 @@ test("the staff page of a student's progress", async ({ openApp }) => {
     await pressControl(page, section, "radio");
     await captureScreen(page, `student-progress-${section.toLowerCase()}`);
   }
+  await captureQueryStates(page, "student-progress", /\/home$/, async () => {
+    await openTab(page, "Students");
+    await pressControl(page, /^Ava Chen/);
+    await pressControl(page, /^Progress/);
+  });
+});
+
+test("nobody needs attention", async ({ openApp }) => {
+  const { teacher } = await createEnrolledFamily();
+  const page = await openApp(teacher);
+  await openTab(page, "Students");
+  await pressControl(page, "Needs attention", "radio");
+  await getText(page, "Nobody needs attention").waitFor();
+  await captureScreen(page, "needs-attention-empty");
 });

@@ -10,7 +10,7 @@ import type {
 
 const UNIT_TITLES = ["Printing", "Variables", "Conditions", "Loops", "Lists", "Functions"];
 
-export function buildUnitLabel(number: number): UnitLabel {
+function buildUnitLabel(number: number): UnitLabel {
   return { id: `unit-${number}`, number, title: UNIT_TITLES[number - 1] };
 }
 

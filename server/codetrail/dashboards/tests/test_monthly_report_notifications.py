@@ -7,6 +7,11 @@ from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.courses.tests.factories import LessonFactory
 from codetrail.dashboards.tasks import announce_monthly_reports
 from codetrail.learning.tests.factories import StudySessionFactory
+from codetrail.notifications.tests.pushes import (
+    list_push_titles,
+    register_device,
+    run_delivery_tasks,
+)
 
 
 @pytest.fixture
@@ -44,11 +49,14 @@ def test_notification_names_the_child_and_targets_the_month(parent, may_session)
     ]
 
 
-def test_repeated_job_notifies_once(parent, may_session):
-    announce_monthly_reports()
-    announce_monthly_reports()
+def test_repeated_job_sends_one_push(parent, may_session):
+    register_device(parent)
 
-    assert parent.notifications.count() == 1
+    announce_monthly_reports()
+    announce_monthly_reports()
+    run_delivery_tasks()
+
+    assert list_push_titles(parent) == ["Mina Park’s May report is ready"]
 
 
 def test_month_with_only_attendance_is_announced(parent, student, course_class):
