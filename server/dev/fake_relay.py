@@ -56,6 +56,9 @@ class FakeRelayHandler(BaseHTTPRequestHandler):
         self.end_headers()
         self.wfile.write(json.dumps(self.server.build_body(pushes)).encode())
 
+    def log_request(self, code: int | str = "-", size: int | str = "-") -> None:
+        """Write no access log."""
+
 
 @contextmanager
 def run_fake_relay() -> Iterator[FakeRelayServer]:

@@ -31,12 +31,12 @@ def seed_students(*, academy: Academy) -> None:
     }
 
     parent = create_user(academy=academy, name="Grace Park", email=PARENT_EMAIL, role=Role.PARENT)
-    _link_guardian(parent=parent, student=students.pop("Mina Park"))
-    _link_guardian(parent=parent, student=students.pop("Jun Park"))
+    link_guardian(parent=parent, student=students.pop("Mina Park"))
+    link_guardian(parent=parent, student=students.pop("Jun Park"))
     other_parent = create_user(
         academy=academy, name="Wei Chen", email=OTHER_PARENT_EMAIL, role=Role.PARENT
     )
-    _link_guardian(parent=other_parent, student=students.pop("Ava Chen"))
+    link_guardian(parent=other_parent, student=students.pop("Ava Chen"))
     _create_unused_invite_code(student=students.pop("Noah Lee"))
 
     for index, student in enumerate(students.values()):
@@ -47,7 +47,7 @@ def seed_students(*, academy: Academy) -> None:
             email=f"family{index + 1}@example.com",
             role=Role.PARENT,
         )
-        _link_guardian(parent=guardian, student=student)
+        link_guardian(parent=guardian, student=student)
 
 
 def _create_student(*, course_class: CourseClass, name: str, age: int) -> Student:
@@ -70,7 +70,7 @@ def _create_student(*, course_class: CourseClass, name: str, age: int) -> Studen
     return student
 
 
-def _link_guardian(*, parent: User, student: Student) -> None:
+def link_guardian(*, parent: User, student: Student) -> None:
     GuardianLink.objects.create(
         parent=parent, student=student, relation="Parent", created_at=student.created_at
     )
