@@ -5,12 +5,14 @@ from django.apps import apps
 from django.core.management import call_command
 
 from codetrail.accounts.models import User
+from codetrail.attendance.tests.factories import AbsenceReportFactory
 from codetrail.learning.models import Feedback
 from codetrail.privacy.tests.deletion_helpers import (
     complete_request,
     list_models_containing,
     request_deletion,
 )
+from codetrail.students.models import Student
 from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
 
 
@@ -34,14 +36,20 @@ def parent():
     return User.objects.get(email=PARENT_EMAIL)
 
 
+@pytest.fixture
+def student():
+    return next(student for student in Student.objects.all() if student.name == "Mina Park")
+
+
 def list_files(directory):
     return [path for path in directory.rglob("*") if path.is_file()]
 
 
-def test_no_table_mentions_a_deleted_student(admin_client, parent_client, parent):
-    [student] = [row for row in parent.academy.students.all() if row.name == "Mina Park"]
+def test_no_table_mentions_a_deleted_student(admin_client, parent_client, parent, student):
+    AbsenceReportFactory(parent=parent, student=student, lesson=student.academy.lessons.first())
     request_id = request_deletion(parent_client, student).json()["id"]
-    assert list_models_containing(student.id) >= {"Attendance", "Feedback", "MeetingSlot"}
+    related_names = {relation.related_model.__name__ for relation in Student._meta.related_objects}
+    assert related_names - list_models_containing(student.id) == set()
 
     complete_request(admin_client, request_id)
 

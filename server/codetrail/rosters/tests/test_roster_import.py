@@ -170,7 +170,7 @@ def test_rows_beyond_the_class_size_limit_are_invalid(admin_client, enrollment):
     assert statuses == ["new"] * 99 + ["invalid"]
 
 
-def test_query_count_does_not_grow_with_rows(admin_client):
+def test_query_count_does_not_grow_with_rows(admin_client, student):
     small_count = count_queries(lambda: post_import(admin_client, build_numbered_roster(range(2))))
     large_count = count_queries(lambda: post_import(admin_client, build_numbered_roster(range(50))))
 
