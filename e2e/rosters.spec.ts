@@ -1,0 +1,121 @@
+import { expect, type Page } from "@playwright/test";
+
+import * as api from "@/services/generated/api";
+
+import { createAdminSession, createSession, fetchEmails, generateEmail } from "./support/accounts";
+import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
+import { createClass, createCourse } from "./support/courses";
+import { test } from "./support/fixtures";
+import { chooseRosterFile } from "./support/rosters";
+import { createStudent } from "./support/students";
+
+// Other tests' invitations can be ahead in the queue.
+const DELIVERY_OPTIONS = { timeout: 60_000 };
+
+async function fetchInviteCodes(email: string) {
+  const messages = await fetchEmails(email);
+  return messages.flatMap(({ body }) => body.match(/\w{8}(?= \(until)/g) ?? []);
+}
+
+/** Returns a function that reads the number of taps on `page` since this call. */
+async function createTapCounter(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}
+
+test("roster import: 150 students are imported and their guardians invited in 5 taps", async ({
+  openApp,
+}) => {
+  const admin = await createAdminSession();
+  const course = await createCourse(admin);
+  await createClass(admin, { course_id: course.id, name: "Class 0" });
+  await createClass(admin, { course_id: course.id, name: "Class 1" });
+  const emails = Array.from({ length: 75 }, generateEmail);
+  const lines = Array.from(
+    { length: 150 },
+    (_, index) => `Student ${index};14.03.2016;Class ${index % 2};${emails[index % 75]}`,
+  );
+  const page = await openApp(admin);
+  const getTapCount = await createTapCounter(page);
+
+  await openTab(page, "Students");
+  await pressControl(page, "Import students");
+  await chooseRosterFile(page, ["Student name;Date of birth;Class;Parent email", ...lines]);
+  await pressControl(page, "Import 150 students");
+  await pressControl(page, "Invite 75 guardians");
+
+  await expect(getText(page, "150 students")).toBeVisible();
+  expect(await getTapCount()).toBe(5);
+  await expect.poll(() => fetchInviteCodes(emails[74]), DELIVERY_OPTIONS).toHaveLength(2);
+});
+
+test("roster import: pasted cells with unknown titles and an ambiguous date", async ({
+  openApp,
+}) => {
+  const page = await openApp(await createAdminSession());
+  await openTab(page, "Students");
+  await pressControl(page, "Import a roster");
+  await enterText(page, "Or paste cells", "Kid\tBirthday\nZoë Müller\t03/04/2015");
+  await pressControl(page, "Preview pasted cells");
+
+  await pressControl(page, /^Kid/);
+  await pressControl(page, "Name", "radio");
+  await getText(page, "Columns: 2 of 2 used").waitFor();
+  await pressControl(page, "3 April 2015", "radio");
+  await pressControl(page, "Import 1 student");
+  await pressControl(page, "Done");
+
+  await pressControl(page, /^Zoë Müller/);
+  await expect(getText(page, /3 April 2015/)).toBeVisible();
+});
+
+test("invitations: a resent code takes a guardian from invited to joined to consented", async ({
+  openApp,
+}) => {
+  const admin = await createAdminSession();
+  const student = await createStudent(admin);
+  const parent = await createSession();
+  const page = await openApp(admin);
+  await openTab(page, "Students");
+  await pressControl(page, /^Mina Park/);
+  await pressControl(page, "Invite by e-mail");
+  await enterText(page, "Guardian’s e-mail address", parent.email);
+  await pressControl(page, "Send invitation");
+  await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(1);
+  await getText(page, "Invited").waitFor();
+
+  await pressControl(page, `Resend to ${parent.email}`);
+  await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(2);
+  await pressControl(page, "Back");
+  await expect(getControl(page, /^Mina Park.*Invited$/)).toBeVisible();
+
+  const [code] = await fetchInviteCodes(parent.email);
+  await api.redeemInviteCode({ code, relation: "Mother" }, parent.options);
+  await expect(getControl(page, /^Mina Park.*Joined$/)).toBeVisible();
+
+  await api.grantConsent(student.id, { guardian_name: "Grace", text_version: 1 }, parent.options);
+  await expect(getControl(page, /^Mina Park.*Consented$/)).toBeVisible();
+});
+
+test("paper consent is recorded for many students at once", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  await createStudent(admin);
+  await createStudent(admin, { name: "Leo Kim" });
+  const page = await openApp(admin);
+  await openTab(page, "Students");
+  await expect(getText(page, "Consent missing")).toHaveCount(2);
+
+  await pressControl(page, "Paper consents");
+  await pressControl(page, "Select all");
+  await pressControl(page, "Next: 2 students");
+  await enterText(page, "Guardian of Leo Kim", "David Kim");
+  await enterText(page, "Guardian of Mina Park", "Grace Park");
+  await pressControl(page, "Record 2 consents");
+
+  await getControl(page, /^Mina Park/).waitFor();
+  await expect(getText(page, "Consent missing")).toHaveCount(0);
+});
