@@ -8,7 +8,6 @@ from codetrail.core.policy_conditions import (
     IS_PARENT,
     IS_STAFF,
     IS_VISIBLE_STUDENT,
-    IS_VISIBLE_STUDENT_HASHED,
     NO_ROWS,
     USER_ID,
 )
@@ -45,7 +44,7 @@ class Attendance(UUIDModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(name="attendance_one_per_lesson", fields=["student", "lesson"]),
-            *build_row_policies("attendance", rows=IS_VISIBLE_STUDENT_HASHED, writers=IS_STAFF),
+            *build_row_policies("attendance", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
         ]
 
 

@@ -14,8 +14,8 @@ IS_STAFF = f"{USER_ROLE} IN ('teacher', 'admin')"
 IS_PARENT = f"{USER_ROLE} = 'parent'"
 
 IS_OWN_ACADEMY = f"academy_id = {ACADEMY_ID}"
-IS_VISIBLE_STUDENT = f"student_id = ANY ({VISIBLE_STUDENT_IDS})"
-# The same rows, by hash lookup instead of array search: for tables that staff read in full.
-IS_VISIBLE_STUDENT_HASHED = "student_id IN (SELECT unnest(get_visible_student_ids()))"
+# One hash lookup per row, where `= ANY` would search an array of all the academy's students. It
+# cannot select rows through an index, so a query needs a filter of its own to be fast.
+IS_VISIBLE_STUDENT = "student_id IN (SELECT unnest(get_visible_student_ids()))"
 # The table is accessible only inside bypass_row_security().
 NO_ROWS = "false"

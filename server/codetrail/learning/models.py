@@ -17,7 +17,6 @@ from codetrail.core.policy_conditions import (
     IS_PARENT,
     IS_STAFF,
     IS_VISIBLE_STUDENT,
-    IS_VISIBLE_STUDENT_HASHED,
     USER_ID,
 )
 from codetrail.core.row_security import RowPolicy, build_row_policies
@@ -135,7 +134,7 @@ class Assessment(UUIDModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(name="assessment_one_per_entry", fields=["entry", "unit"]),
-            *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT_HASHED, writers=IS_STAFF),
+            *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
         ]
 
 

@@ -14,16 +14,17 @@ from codetrail.core.policy_conditions import (
     IS_STAFF,
     IS_VISIBLE_STUDENT,
     USER_ID,
+    VISIBLE_STUDENT_IDS,
 )
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
 CANCELLATION_NOTICE = timedelta(hours=24)
 
-# The policy on enrollments limits this subquery to the parent's own children.
 CHILD_TEACHER_IDS = (
     "(SELECT course_class.teacher_id FROM courses_courseclass AS course_class"
-    " JOIN courses_enrollment AS enrollment ON enrollment.course_class_id = course_class.id)"
+    " JOIN courses_enrollment AS enrollment ON enrollment.course_class_id = course_class.id"
+    f" WHERE enrollment.student_id = ANY ({VISIBLE_STUDENT_IDS}))"
 )
 
 

@@ -22,7 +22,8 @@ HAS_UNARCHIVED_CHILD = (
 # The policy on enrollments limits both subqueries to the parent's consented children. The first
 # runs once per statement and spares the second, which runs per row, the other classes' notices.
 HAS_CHILD_IN_CLASS = (
-    "course_class_id = ANY (ARRAY(SELECT course_class_id FROM courses_enrollment))"
+    "course_class_id = ANY (ARRAY(SELECT course_class_id FROM courses_enrollment"
+    f" WHERE student_id = ANY ({VISIBLE_STUDENT_IDS})))"
     " AND EXISTS (SELECT FROM courses_enrollment AS enrollment"
     " WHERE enrollment.course_class_id = notices_notice.course_class_id"
     " AND (enrollment.ended_at IS NULL OR enrollment.ended_at >= published_on))"

@@ -14,7 +14,6 @@ from codetrail.core.policy_conditions import (
     IS_PARENT,
     IS_STAFF,
     IS_VISIBLE_STUDENT,
-    IS_VISIBLE_STUDENT_HASHED,
     USER_ID,
     VISIBLE_STUDENT_IDS,
 )
@@ -61,7 +60,7 @@ class GuardianLink(UUIDModel):
             RowPolicy(
                 name="guardian_link_read",
                 command="SELECT",
-                condition=f"parent_id = {USER_ID} OR ({IS_STAFF} AND {IS_VISIBLE_STUDENT_HASHED})",
+                condition=f"parent_id = {USER_ID} OR ({IS_STAFF} AND {IS_VISIBLE_STUDENT})",
             ),
             RowPolicy(
                 name="guardian_link_admin_delete",
@@ -129,12 +128,12 @@ class Consent(UUIDModel):
             RowPolicy(
                 name="consent_staff_read",
                 command="SELECT",
-                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT_HASHED}",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
             ),
             RowPolicy(
                 name="consent_admin_write_paper",
                 command="ALL",
-                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT_HASHED} AND parent_id IS NULL",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT} AND parent_id IS NULL",
             ),
         ]
 
