@@ -11,6 +11,10 @@ const UI_IMPORTS = {
   group: ["@/screens/**", "@/components/**"],
   message: "Imports must follow the direction screens, hooks, services.",
 };
+const SCREEN_IMPORTS = {
+  group: ["@/screens/**"],
+  message: "Code that two screen directories share belongs in src/components or src/utils.",
+};
 const HOOK_IMPORTS = { ...UI_IMPORTS, group: ["@/hooks/**"] };
 
 function restrictImports(files, patterns) {
@@ -43,7 +47,7 @@ module.exports = defineConfig([
     },
   },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),
-  restrictImports(["src/{screens,components}/**/*.{ts,tsx}"], [SERVICE_IMPORTS]),
+  restrictImports(["src/{screens,components}/**/*.{ts,tsx}"], [SERVICE_IMPORTS, SCREEN_IMPORTS]),
   restrictImports(["src/hooks/**/*.{ts,tsx}"], [UI_IMPORTS]),
   restrictImports(["src/{services,state,utils}/**/*.{ts,tsx}"], [UI_IMPORTS, HOOK_IMPORTS]),
 ]);

@@ -1,6 +1,6 @@
-import { MeetingUpdatesScreen } from "@/screens/meetings/parent/MeetingUpdatesScreen";
-import { MeetingsScreen } from "@/screens/meetings/staff/MeetingsScreen";
-import { OfferSlotsScreen } from "@/screens/meetings/staff/OfferSlotsScreen";
+import { MeetingsScreen } from "@/screens/meetings/MeetingsScreen";
+import { OfferSlotsScreen } from "@/screens/meetings/OfferSlotsScreen";
+import { MeetingUpdatesScreen } from "@/screens/messages/meetings/MeetingUpdatesScreen";
 import type { ListMeetingSlotsFilter } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";

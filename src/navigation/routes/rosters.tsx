@@ -1,8 +1,8 @@
 import { RosterImportScreen } from "@/screens/rosters/import/RosterImportScreen";
 import { InvitationsScreen } from "@/screens/rosters/invitations/InvitationsScreen";
 import { InviteByEmailScreen } from "@/screens/rosters/invitations/InviteByEmailScreen";
-import { PaperConsentBatchScreen } from "@/screens/rosters/paper-consents/PaperConsentBatchScreen";
-import { PaperConsentSelectionScreen } from "@/screens/rosters/paper-consents/PaperConsentSelectionScreen";
+import { PaperConsentBatchScreen } from "@/screens/students/paper-consents/PaperConsentBatchScreen";
+import { PaperConsentSelectionScreen } from "@/screens/students/paper-consents/PaperConsentSelectionScreen";
 import type { Student, StudentRow } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";

@@ -7,13 +7,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { useAdminOverviewQuery } from "@/hooks/academy";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/stack";
-import { MeetingsRow } from "@/screens/meetings/staff/MeetingsRow";
-import { DeletionRequestsRow } from "@/screens/privacy/DeletionRequestsRow";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 
 import { AttendanceExportRow } from "./AttendanceExportRow";
 import { CutoffStatusRow } from "./CutoffStatusRow";
+import { DeletionRequestsRow } from "./DeletionRequestsRow";
+import { MeetingsRow } from "./MeetingsRow";
 import { SetupChecklist } from "./SetupChecklist";
 
 export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {

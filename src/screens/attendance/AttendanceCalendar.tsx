@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { getDayStyle } from "@/components/attendance/statusStyles";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -7,8 +8,6 @@ import { ThemedCalendar } from "@/components/ui/ThemedCalendar";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
 import { formatDay, parseAcademyTime } from "@/utils/dates";
-
-import { getDayStyle } from "./statusStyles";
 
 interface AttendanceCalendarProps {
   month: string;

@@ -1,11 +1,10 @@
+import { getDayStyle } from "@/components/attendance/statusStyles";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatTime, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
-
-import { getDayStyle } from "./statusStyles";
 
 interface AttendanceDayRowProps {
   day: AttendanceDay;

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { AttendanceSummary } from "@/services/generated/api.schemas";
 import { formatCount, formatPercent } from "@/utils/text";
-
-import { ATTENDANCE_STATUSES, STATUS_STYLES } from "./statusStyles";
 
 interface RateCardProps {
   summary: AttendanceSummary;

@@ -1,5 +1,6 @@
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
+import { TRACKS } from "@/components/learning/tracks";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
@@ -7,7 +8,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useClassesQuery } from "@/hooks/classes";
 import type { StackScreenProps } from "@/navigation/stack";
-import { TRACKS } from "@/screens/courses/tracks";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { formatSchedule } from "@/utils/schedules";
 import { formatCount, joinDetails } from "@/utils/text";

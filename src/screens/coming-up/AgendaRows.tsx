@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
-import { NOTICE_CATEGORIES } from "@/screens/notices/noticeTypes";
 import type { AgendaLesson, AgendaMeeting, AgendaNotice } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { formatDay, formatTimeRange } from "@/utils/dates";

@@ -4,6 +4,7 @@ import { CheckboxField } from "@/components/forms/CheckboxField";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { TRACKS } from "@/components/learning/tracks";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
 import { createCourse, updateCourse } from "@/hooks/courses";
@@ -12,8 +13,6 @@ import type { StackScreenProps } from "@/navigation/stack";
 import type { Course } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
-
-import { TRACKS } from "./tracks";
 
 const TRACK_OPTIONS = Object.entries(TRACKS).map(([value, { label }]) => ({ value, label }));
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { TRACKS } from "@/components/learning/tracks";
 import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
@@ -17,7 +18,6 @@ import type { Course } from "@/services/generated/api.schemas";
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { ArchivedUnitList } from "./ArchivedUnitList";
-import { TRACKS } from "./tracks";
 import { UnitList } from "./UnitList";
 
 export function CourseScreen({ navigation, route }: StackScreenProps<"Course">) {

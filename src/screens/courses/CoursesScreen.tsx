@@ -1,5 +1,6 @@
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
+import { TRACKS } from "@/components/learning/tracks";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
@@ -9,8 +10,6 @@ import { useIsAdmin } from "@/hooks/account";
 import { useCoursesQuery } from "@/hooks/courses";
 import type { StackScreenProps } from "@/navigation/stack";
 import { formatCount, joinDetails } from "@/utils/text";
-
-import { TRACKS } from "./tracks";
 
 export function CoursesScreen({ navigation }: StackScreenProps<"Courses">) {
   const isAdmin = useIsAdmin();

@@ -1,21 +1,21 @@
 import { StyleSheet, View } from "react-native";
 
+import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
 import { HeroHeader } from "@/components/layout/HeroHeader";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
+import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StudyTiles } from "@/components/learning/StudyTiles";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
+import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
-import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
-import { ComingUpRow } from "@/screens/coming-up/ComingUpRow";
-import { MonthlyReportRow } from "@/screens/monthly-report/MonthlyReportRow";
-import { PushDisabledBanner } from "@/screens/notifications/PushDisabledBanner";
 import type { Child } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
+import { ComingUpRow } from "./ComingUpRow";
 import { HomeTitleBar } from "./HomeTitleBar";
 import { LatestFeedbackCard } from "./LatestFeedbackCard";
 

@@ -5,9 +5,9 @@ import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useFeedbackQuery, useFeedbackReadMarks } from "@/hooks/feedback";
 import { useMeetingsQuery } from "@/hooks/meetings";
-import { MeetingsSection } from "@/screens/meetings/parent/MeetingsSection";
 import type { Child } from "@/services/generated/api.schemas";
 
+import { MeetingsSection } from "./meetings/MeetingsSection";
 import { ThanksButton } from "./ThanksButton";
 
 export function MessagesScreen() {

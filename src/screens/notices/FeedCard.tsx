@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Category } from "@/components/notices/noticeTypes";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
@@ -9,7 +10,6 @@ import { useToday } from "@/hooks/academyTime";
 import { radii, spacing, useColors } from "@/theme";
 
 import { formatFeedTimestamp } from "./noticeText";
-import type { Category } from "./noticeTypes";
 
 // More than two lines hold. A screen reader would otherwise read the whole clipped text.
 const MAX_EXCERPT_LENGTH = 200;

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import type { Category } from "@/components/notices/noticeTypes";
 import { Touchable } from "@/components/ui/Touchable";
 import { useMarkAlertRead } from "@/hooks/inbox";
 import type { InboxAlert, InboxItem } from "@/services/generated/api.schemas";
@@ -8,7 +9,6 @@ import { getMonth } from "@/utils/months";
 
 import { FeedCard } from "./FeedCard";
 import { NoticeCard } from "./NoticeCard";
-import type { Category } from "./noticeTypes";
 
 // A correction has the type of the alert that it corrects, so all alerts share one category.
 const ALERT_CATEGORY: Category = { label: "Alert", icon: "clock-alert-outline", tone: "warning" };

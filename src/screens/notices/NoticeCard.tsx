@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import type { Attachment, Notice } from "@/services/generated/api.schemas";
@@ -8,7 +9,6 @@ import { formatCount, joinDetails } from "@/utils/text";
 
 import { FeedCard } from "./FeedCard";
 import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeText";
-import { NOTICE_CATEGORIES } from "./noticeTypes";
 
 export type NoticeCardContent = NoticeEvent &
   Pick<Notice, "type" | "title" | "body" | "class_name" | "attachments"> & {

@@ -2,8 +2,10 @@ import { useState } from "react";
 
 import { ChildScreen } from "@/components/layout/ChildScreen";
 import { QueryList } from "@/components/layout/QueryList";
+import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { EmptyState } from "@/components/states/EmptyState";
+import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
@@ -11,13 +13,11 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAcademy, useAccount } from "@/hooks/account";
 import { useInboxQuery, useMarkInboxRead } from "@/hooks/inbox";
-import { PushDisabledBanner } from "@/screens/notifications/PushDisabledBanner";
 import type { GetInboxType } from "@/services/generated/api.schemas";
 import { formatNumber } from "@/utils/text";
 
 import { FeedSkeleton } from "./FeedSkeleton";
 import { InboxCard } from "./InboxCard";
-import { NOTICE_TYPE_OPTIONS } from "./noticeTypes";
 
 type TypeFilter = GetInboxType | undefined;
 

@@ -1,5 +1,6 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
@@ -8,7 +9,6 @@ import type { NotificationPreference } from "@/services/generated/api.schemas";
 
 import { PreferenceRow } from "./PreferenceRow";
 import { PREFERENCE_SECTIONS, type PreferenceSection } from "./preferenceSections";
-import { PushDisabledBanner } from "./PushDisabledBanner";
 
 export function NotificationSettingsScreen() {
   const query = useNotificationPreferencesQuery();

@@ -6,7 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { StackScreenProps } from "@/navigation/stack";
-import { ReceivedInvitations } from "@/screens/staff/ReceivedInvitations";
+
+import { ReceivedInvitations } from "./ReceivedInvitations";
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
   return (

@@ -5,6 +5,7 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
+import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
@@ -12,8 +13,6 @@ import { useDeletionRequestsQuery } from "@/hooks/deletion";
 import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
 import { formatDay, formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
-
-import { DeadlinePill } from "./DeadlinePill";
 
 export function DeletionRequestsScreen() {
   const query = useDeletionRequestsQuery();

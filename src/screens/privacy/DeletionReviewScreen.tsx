@@ -5,6 +5,7 @@ import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
+import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { completeDeletionRequest, useDeletionRequestsQuery } from "@/hooks/deletion";
@@ -15,7 +16,6 @@ import { formatFullDate } from "@/utils/dates";
 
 import { AffectedLinks } from "./AffectedLinks";
 import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
-import { DeadlinePill } from "./DeadlinePill";
 import { DeletionForm } from "./DeletionForm";
 
 export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"DeletionReview">) {

@@ -12,9 +12,9 @@ import { SignOutButton } from "@/components/ui/SignOutButton";
 import { Text } from "@/components/ui/Text";
 import { useAccount, useAccountQuery } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/stack";
-import { PrivacySection } from "@/screens/privacy/PrivacySection";
 
 import { ChildrenSection } from "./ChildrenSection";
+import { PrivacySection } from "./PrivacySection";
 
 export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
   const account = useAccount();

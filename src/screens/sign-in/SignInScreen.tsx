@@ -13,12 +13,12 @@ import { Text } from "@/components/ui/Text";
 import { useApiForm } from "@/hooks/forms";
 import { requestEmailCode } from "@/hooks/session";
 import type { StackScreenProps } from "@/navigation/stack";
-import { PasskeySignInButton } from "@/screens/passkeys/PasskeySignInButton";
-import { PublicPageLinks } from "@/screens/privacy/PublicPageLinks";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
 import logo from "../../../assets/branding/logo.png";
+import { PasskeySignInButton } from "./PasskeySignInButton";
+import { PublicPageLinks } from "./PublicPageLinks";
 
 // Keeps the submit button visible above the keyboard.
 const KEYBOARD_OFFSET = 110;

@@ -10,8 +10,7 @@ import { inviteStaffMember } from "@/hooks/staff";
 import type { StackScreenProps } from "@/navigation/stack";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema, emailSchema } from "@/utils/schemas";
-
-import { STAFF_ROLES } from "./roles";
+import { STAFF_ROLES } from "@/utils/staffRoles";
 
 const ROLE_OPTIONS = Object.entries(STAFF_ROLES).map(([value, { label }]) => ({ value, label }));
 

@@ -4,8 +4,7 @@ import { Text } from "@/components/ui/Text";
 import { useUpdateStaffMember } from "@/hooks/staff";
 import type { StaffMember } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-
-import { STAFF_ROLES } from "./roles";
+import { STAFF_ROLES } from "@/utils/staffRoles";
 
 interface StaffMemberSheetProps {
   member: StaffMember;

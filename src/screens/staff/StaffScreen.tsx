@@ -13,8 +13,8 @@ import { useAccount } from "@/hooks/account";
 import { useStaffDirectoryQuery } from "@/hooks/staff";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { StaffInvitation, StaffMember } from "@/services/generated/api.schemas";
+import { STAFF_ROLES } from "@/utils/staffRoles";
 
-import { STAFF_ROLES } from "./roles";
 import { StaffInvitationSheet } from "./StaffInvitationSheet";
 import { StaffMemberSheet } from "./StaffMemberSheet";
 

@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 
+import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
+import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StudyTiles } from "@/components/learning/StudyTiles";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
-import { CurrentStatusCard } from "@/screens/attendance/CurrentStatusCard";
-import { MonthlyReportRow } from "@/screens/monthly-report/MonthlyReportRow";
 import type { Student } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { getFirstName } from "@/utils/text";

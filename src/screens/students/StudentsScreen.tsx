@@ -9,11 +9,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import { useStudentListQuery } from "@/hooks/students";
 import type { TabScreenProps } from "@/navigation/stack";
-import { RosterActions } from "@/screens/rosters/RosterActions";
 import type { ListStudentsFilter } from "@/services/generated/api.schemas";
 import { formatCount } from "@/utils/text";
 
 import { buildFilterOptions } from "./filterOptions";
+import { RosterActions } from "./RosterActions";
 import { StudentListEmptyState } from "./StudentListEmptyState";
 import { StudentListRow } from "./StudentListRow";
 

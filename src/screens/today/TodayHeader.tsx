@@ -7,9 +7,10 @@ import { HeroHeader } from "@/components/layout/HeroHeader";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
-import { MeetingRequestsButton } from "@/screens/meetings/staff/MeetingRequestsButton";
 import type { Today } from "@/services/generated/api.schemas";
 import { parseAcademyTime } from "@/utils/dates";
+
+import { MeetingRequestsButton } from "./MeetingRequestsButton";
 
 interface TodayHeaderProps {
   today: Today | undefined;

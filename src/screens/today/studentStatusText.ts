@@ -1,4 +1,4 @@
-import { STATUS_STYLES } from "@/screens/attendance/statusStyles";
+import { STATUS_STYLES } from "@/components/attendance/statusStyles";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 import { formatTime } from "@/utils/dates";

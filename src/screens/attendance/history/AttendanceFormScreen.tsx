@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -18,7 +19,6 @@ import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
 
-import { ATTENDANCE_STATUSES, STATUS_STYLES } from "../statusStyles";
 import { attendanceSchema, getDayValues, getNewDayValues } from "./attendanceSchema";
 import { AttendanceTimeFields } from "./AttendanceTimeFields";
 

@@ -1,10 +1,9 @@
 import { z } from "zod";
 
+import { ATTENDANCE_STATUSES } from "@/components/attendance/statusStyles";
 import type { AttendanceDay, AttendanceInputStatus } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
-
-import { ATTENDANCE_STATUSES } from "../statusStyles";
 
 export const attendanceSchema = z
   .object({

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -12,7 +13,6 @@ import { formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import { ALL_PARENTS_LABEL, formatNoticeEvent } from "../noticeText";
-import { NOTICE_CATEGORIES } from "../noticeTypes";
 import { AttachmentList } from "./AttachmentList";
 
 export function NoticeArticle({ notice }: { notice: Notice }) {

@@ -4,6 +4,7 @@ import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
+import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
 import { Card } from "@/components/ui/Card";
 import { useUploader } from "@/hooks/attachments";
 import { useClassesQuery } from "@/hooks/classes";
@@ -13,7 +14,6 @@ import { createNotice, previewNotice, updateNotice } from "@/hooks/notices";
 import type { StackScreenProps } from "@/navigation/stack";
 import { showSnackbar } from "@/state/snackbarStore";
 
-import { NOTICE_TYPE_OPTIONS } from "../noticeTypes";
 import { AttachmentsField } from "./AttachmentsField";
 import {
   buildNoticeDraft,

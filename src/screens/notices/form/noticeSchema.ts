@@ -1,10 +1,9 @@
 import { z } from "zod";
 
+import { NOTICE_TYPES } from "@/components/notices/noticeTypes";
 import type { ApiForm } from "@/hooks/forms";
 import type { Notice, NoticeDraft, NoticeType } from "@/services/generated/api.schemas";
 import { createNameSchema, createTextSchema } from "@/utils/schemas";
-
-import { NOTICE_TYPES } from "../noticeTypes";
 
 const MAX_BODY_LENGTH = 10_000;
 

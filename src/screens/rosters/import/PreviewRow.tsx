@@ -4,9 +4,9 @@ import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
-import { SCHOOL_LEVEL_LABELS } from "@/screens/students/schoolLevels";
 import type { RosterRow, RosterRowStatus } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
+import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 import { joinDetails } from "@/utils/text";
 
 const STATUS_PILLS: Record<Exclude<RosterRowStatus, "invalid">, ComponentProps<typeof Pill>> = {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { StatTiles } from "@/components/dashboard/StatTiles";
+import { InvitationRow } from "@/components/invitations/InvitationRow";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -9,8 +10,6 @@ import { useInvitationsQuery, useInviteGroup } from "@/hooks/invitations";
 import type { GuardianCounts } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatCount, formatNumber } from "@/utils/text";
-
-import { InvitationRow } from "./InvitationRow";
 
 export function InvitationsScreen() {
   const query = useInvitationsQuery();

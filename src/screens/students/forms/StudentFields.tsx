@@ -6,8 +6,8 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { TextField } from "@/components/forms/TextField";
 import { useToday } from "@/hooks/academyTime";
 import { parseAcademyTime } from "@/utils/dates";
+import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 
-import { SCHOOL_LEVEL_LABELS } from "../schoolLevels";
 import type { studentSchema } from "./schemas";
 
 const TYPICAL_STUDENT_AGE = 10;

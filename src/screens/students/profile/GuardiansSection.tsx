@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { hasJoined, InvitationRow } from "@/components/invitations/InvitationRow";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -8,7 +9,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useIsAdmin } from "@/hooks/account";
 import { useCreateInviteCode } from "@/hooks/guardians";
-import { hasJoined, InvitationRow } from "@/screens/rosters/invitations/InvitationRow";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { formatDay } from "@/utils/dates";
 

@@ -6,8 +6,7 @@ import { Text } from "@/components/ui/Text";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
-
-import { SCHOOL_LEVEL_LABELS } from "../schoolLevels";
+import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 
 export function StudentHero({ profile }: { profile: StudentProfile }) {
   const { student, age } = profile;

@@ -12,8 +12,7 @@ import {
 } from "@/hooks/staff";
 import type { ReceivedInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-
-import { STAFF_ROLES } from "./roles";
+import { STAFF_ROLES } from "@/utils/staffRoles";
 
 /** The staff invitations of an account that has no academy. */
 export function ReceivedInvitations() {

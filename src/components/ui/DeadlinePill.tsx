@@ -1,5 +1,6 @@
-import { Pill } from "@/components/ui/Pill";
 import { formatCount } from "@/utils/text";
+
+import { Pill } from "./Pill";
 
 const URGENT_DAY_COUNT = 5;
 

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { DeletionSummary } from "@/services/generated/api.schemas";
 import { formatNumber } from "@/utils/text";
-
-import { DeadlinePill } from "./DeadlinePill";
 
 /** The row on the Admin tab. */
 export function DeletionRequestsRow({ summary }: { summary: DeletionSummary }) {

@@ -1,3 +1,5 @@
+import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
+import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
@@ -7,9 +9,6 @@ import { useCancelOwnMeeting } from "@/hooks/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatDayAndTime } from "@/utils/dates";
-
-import { AddToCalendarButton } from "../AddToCalendarButton";
-import { MeetingSummary } from "../MeetingSummary";
 
 export function MeetingCard({ meeting }: { meeting: Meeting }) {
   const isUpcoming = meeting.status !== "cancelled" && !meeting.has_started;

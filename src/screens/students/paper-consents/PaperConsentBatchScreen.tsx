@@ -9,9 +9,10 @@ import { useToday } from "@/hooks/academyTime";
 import { useApiForm } from "@/hooks/forms";
 import { addPaperConsents } from "@/hooks/paperConsents";
 import type { StackScreenProps } from "@/navigation/stack";
-import { paperConsentSchema } from "@/screens/students/forms/schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatCount } from "@/utils/text";
+
+import { paperConsentSchema } from "../forms/schemas";
 
 const batchSchema = z.object({
   signed_on: z.string(),

@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
 
+import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
+import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
@@ -9,9 +11,6 @@ import { useCancelMeeting, useConfirmMeeting } from "@/hooks/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { joinDetails } from "@/utils/text";
-
-import { AddToCalendarButton } from "../AddToCalendarButton";
-import { MeetingSummary } from "../MeetingSummary";
 
 export function StaffMeetingCard({ meeting }: { meeting: Meeting }) {
   const isAdmin = useIsAdmin();
