@@ -10,6 +10,16 @@ class TooManyRowsError(InvalidInputError):
     message = "This roster has more than 5,000 rows. Split it and import each part."
 
 
+class TooManyColumnsError(InvalidInputError):
+    code = "too_many_columns"
+    message = "This roster has more than 100 columns. Remove the columns and sheets you don’t need."
+
+
+class TooManyCellsError(InvalidInputError):
+    code = "too_many_cells"
+    message = "This workbook spans more than 10 million cells. Copy the roster to a new workbook."
+
+
 class TooManySheetsError(InvalidInputError):
     code = "too_many_sheets"
     message = "This workbook has more than 50 sheets. Save the roster in a file of its own."

@@ -16,6 +16,8 @@ from codetrail.core.uploads import BYTES_PER_MEGABYTE
 from codetrail.rosters.parsing.errors import (
     MalformedRowError,
     RosterTooLargeError,
+    TooManyCellsError,
+    TooManyColumnsError,
     TooManyRowsError,
     TooManySheetsError,
     UnreadableFileError,
@@ -30,9 +32,9 @@ MAX_STUDENT_ROW_COUNT = 5000
 # The header and the title rows above it.
 MAX_LEADING_ROW_COUNT = 20
 MAX_SHEET_COUNT = 50
-# Cells outside this range are not read. Formatting alone can extend a sheet to a million rows.
-MAX_WORKSHEET_ROW_NUMBER = 20_000
 MAX_COLUMN_COUNT = 100
+# Includes blank cells: formatting alone can extend a sheet to a million rows.
+MAX_CELL_COUNT = 10_000_000
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # With more candidates, a short Windows-1252 file is detected as another code page.
@@ -78,7 +80,7 @@ def _split_records(text: str) -> Iterator[list[str]]:
     row_number = 1
     try:
         for record in reader:
-            yield record[:MAX_COLUMN_COUNT]
+            yield record
             row_number += 1
     except csv.Error as error:
         raise MalformedRowError(row_number=row_number) from error
@@ -112,44 +114,50 @@ def _read_visible_sheets(content: bytes) -> list[Sheet]:
     with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
         if len(workbook.worksheets) > MAX_SHEET_COUNT:
             raise TooManySheetsError
-        return _build_sheets(
-            {
-                worksheet.title: worksheet.iter_rows(
-                    max_row=MAX_WORKSHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
-                )
-                for worksheet in workbook.worksheets
-                if worksheet.sheet_state == "visible"
-            }
-        )
+        records_by_name: dict[str, Iterable[Sequence[object]]] = {}
+        for worksheet in workbook.worksheets:
+            if worksheet.sheet_state == "visible":
+                # openpyxl otherwise stops at the declared dimensions, which can be too small.
+                worksheet.reset_dimensions()
+                records_by_name[worksheet.title] = worksheet.iter_rows(values_only=True)
+        return _build_sheets(records_by_name)
 
 
 def _build_sheets(records_by_name: dict[str, Iterable[Sequence[object]]]) -> list[Sheet]:
     """Consume the records lazily, so that reading stops at the first exceeded limit."""
     sheets = []
+    cell_count = 0
     # A workbook stores a repeated string once, so its size does not bound the text's.
     character_count = 0
     for name, records in records_by_name.items():
         rows = []
-        for row in _iterate_rows(records):
-            rows.append(row)
-            character_count += sum(map(len, row.cells))
+        for number, record in enumerate(records, start=1):
+            cell_count += len(record) or 1
+            if cell_count > MAX_CELL_COUNT:
+                raise TooManyCellsError
+            cells = _format_cells(record)
+            if not cells:
+                continue
+            rows.append(Row(number=number, cells=cells))
+            character_count += sum(map(len, cells))
             if character_count > MAX_ROSTER_SIZE:
                 raise RosterTooLargeError
+            if len(cells) > MAX_COLUMN_COUNT:
+                raise TooManyColumnsError
             if len(rows) > MAX_LEADING_ROW_COUNT + MAX_STUDENT_ROW_COUNT:
                 raise TooManyRowsError
         sheets.append(Sheet(name=name, rows=rows))
     return sheets
 
 
-def _iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
-    for number, record in enumerate(records, start=1):
-        if not any(record):
-            continue
-        cells = [_format_cell(value) for value in record]
-        while cells and not cells[-1]:
-            cells.pop()
-        if cells:
-            yield Row(number=number, cells=cells)
+def _format_cells(record: Sequence[object]) -> list[str]:
+    """Return the text of each value of `record`, without trailing blank cells."""
+    if not any(record):
+        return []
+    cells = [_format_cell(value) for value in record]
+    while cells and not cells[-1]:
+        cells.pop()
+    return cells
 
 
 def _format_cell(value: object) -> str:

@@ -31,6 +31,9 @@ REFUSED_FILES = {
         "payload_too_large",
     ),
     "5,001 rows": (build_numbered_roster(range(5001)).encode(), "too_many_rows"),
+    "text with 101 columns": (b"Name,DOB" + b"," * 99 + b"Class", "too_many_columns"),
+    "workbook with 101 columns": (build_workbook(Students=[["a"] * 101]), "too_many_columns"),
+    "11 million cells": (build_workbook(Students=[[None] * 16_000 + [0]] * 700), "too_many_cells"),
     "51 sheets": (
         build_workbook(**{f"Sheet{index}": [] for index in range(51)}),
         "too_many_sheets",
@@ -58,6 +61,20 @@ def test_roster_at_the_row_limit_is_imported(admin_client):
     post_import(admin_client, build_numbered_roster(range(5000)).encode())
 
     assert Student.objects.count() == 5000
+
+
+def test_student_after_many_blank_rows_is_imported(admin_client):
+    rows = [["Name", "DOB"], *[[]] * 30_000, ["Ava Chen", "2016-03-14"]]
+
+    post_import(admin_client, build_workbook(Students=rows))
+
+    assert Student.objects.get().name == "Ava Chen"
+
+
+def test_trailing_blank_columns_do_not_count_toward_the_limit(admin_client):
+    post_import(admin_client, "Name,DOB\nAva Chen,2016-03-14" + "," * 200)
+
+    assert Student.objects.get().name == "Ava Chen"
 
 
 def test_unclosed_quotation_mark_is_reported_with_its_row(admin_client):
