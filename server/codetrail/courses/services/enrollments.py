@@ -58,7 +58,18 @@ def end_enrollments(*, enrollments: QuerySet[Enrollment], today: date) -> None:
     expected_today = active_enrollments.filter(Exists(pending_lessons), ~Exists(recorded_lessons))
     expected_today.update(ended_at=today - timedelta(days=1))
     active_enrollments.update(ended_at=today)
-    Enrollment.objects.filter(id__in=enrollment_ids, ended_at__lt=F("started_at")).delete()
+    ended_enrollments = Enrollment.objects.filter(id__in=enrollment_ids)
+    _delete_future_excuses(enrollments=ended_enrollments, today=today)
+    ended_enrollments.filter(ended_at__lt=F("started_at")).delete()
+
+
+def _delete_future_excuses(*, enrollments: QuerySet[Enrollment], today: date) -> None:
+    """Without its enrollment, an excused lesson would be listed as the student's make-up."""
+    excused_enrollments = enrollments.filter(student__attendances__lesson__date__gt=today)
+    for enrollment in excused_enrollments.distinct():
+        enrollment.student.attendances.filter(
+            lesson__course_class=enrollment.course_class_id, lesson__date__gt=today
+        ).delete()
 
 
 def _lock_unarchived_students(*, academy_id: UUID, student_ids: list[UUID]) -> None:

@@ -121,6 +121,19 @@ def test_end_date_includes_a_lesson_that_the_student_attends(admin_client, may_e
     assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 1))]
 
 
+def test_ending_deletes_only_the_future_excuses_of_that_class(admin_client, may_enrollment):
+    student, course_class = may_enrollment.student, may_enrollment.course_class
+    past_lesson = LessonFactory(course_class=course_class, date=date(2026, 5, 27))
+    future_lesson = LessonFactory(course_class=course_class, date=date(2026, 6, 3))
+    other_lesson = LessonFactory(course_class__course=course_class.course, date=date(2026, 6, 3))
+    for lesson in (past_lesson, future_lesson, other_lesson):
+        AttendanceFactory(student=student, lesson=lesson, status="excused")
+
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end")
+
+    assert {row.lesson for row in student.attendances.all()} == {past_lesson, other_lesson}
+
+
 def test_ending_a_future_enrollment_deletes_it(admin_client, course_class):
     enrollment = EnrollmentFactory(course_class=course_class, started_at=date(2026, 7, 1))
 
