@@ -1,9 +1,7 @@
-import logging
 import secrets
 from datetime import timedelta
 
 from django.contrib.auth.hashers import make_password
-from django.core.mail import send_mail
 from django.utils import timezone
 
 from codetrail.accounts.errors import (
@@ -12,12 +10,11 @@ from codetrail.accounts.errors import (
     InvalidEmailCodeError,
 )
 from codetrail.accounts.models import EmailCode, User
+from codetrail.accounts.services.emails import send_email_or_raise
 from codetrail.accounts.services.sessions import create_session
 from codetrail.core.hashing import calculate_hmac
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
-
-logger = logging.getLogger(__name__)
 
 CODE_LIFETIME_MINUTES = 10
 MAX_FAILED_ATTEMPT_COUNT = 5
@@ -38,11 +35,9 @@ def request_email_code(*, email: str) -> None:
         email_code.save()
     try:
         _send_code_email(email=email, code=code)
-    except OSError as error:
-        # The exception's text can contain the recipient's address.
-        logger.error("SMTP delivery of a sign-in code failed with %s.", type(error).__name__)
+    except EmailDeliveryError:
         UNUSED_CODE_LIMIT.remove_attempt(email)
-        raise EmailDeliveryError from error
+        raise
 
 
 def verify_email_code(*, email: str, code: str) -> str:
@@ -79,13 +74,12 @@ def _hash_code(*, email: str, code: str) -> str:
 
 
 def _send_code_email(*, email: str, code: str) -> None:
-    send_mail(
+    send_email_or_raise(
+        recipient=email,
         subject="Your Codetrail sign-in code",
-        message=(
+        body=(
             f"Your Codetrail sign-in code is {code}.\n\n"
             f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
             "If you did not ask for it, you can ignore this e-mail."
         ),
-        from_email=None,
-        recipient_list=[email],
     )

@@ -5,10 +5,10 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from codetrail.accounts.errors import AlreadyMemberError, EmailDeliveryError
+from codetrail.accounts.errors import AlreadyMemberError
 from codetrail.accounts.models import Academy, Role, StaffInvitation, User
 from codetrail.accounts.services.academies import lock_user
-from codetrail.core.emails import EmailResult, send_email
+from codetrail.accounts.services.emails import send_email_or_raise
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
@@ -29,11 +29,7 @@ def invite_staff_member(
     invitation, _ = academy.staff_invitations.update_or_create(
         email=email, defaults={"display_name": display_name, "role": role, "expires_at": expires_at}
     )
-    result = _send_invitation_email(invitation=invitation, inviter=inviter)
-    if result == EmailResult.PERMANENT_FAILURE:
-        raise InvalidInputError(fields={"email": "We can’t deliver e-mail to this address."})
-    if result == EmailResult.TEMPORARY_FAILURE:
-        raise EmailDeliveryError
+    _send_invitation_email(invitation=invitation, inviter=inviter)
     return invitation
 
 
@@ -78,9 +74,9 @@ def _check_not_member(*, academy: Academy, email: str) -> None:
     raise InvalidInputError(fields={"email": message})
 
 
-def _send_invitation_email(*, invitation: StaffInvitation, inviter: User) -> EmailResult:
+def _send_invitation_email(*, invitation: StaffInvitation, inviter: User) -> None:
     role_name = "an admin" if invitation.role == Role.ADMIN else "a teacher"
-    return send_email(
+    send_email_or_raise(
         recipient=invitation.email,
         subject=f"Join {invitation.academy.name} on Codetrail",
         body=(

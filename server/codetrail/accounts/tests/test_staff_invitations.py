@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 from django.core import mail
+from django.core.mail.backends.locmem import EmailBackend
 
 from codetrail.accounts.models import Role, StaffInvitation
 from codetrail.accounts.tests.factories import UserFactory
@@ -98,7 +99,7 @@ def test_parent_role_cannot_be_invited(admin_client):
     ("error", "expected_status"), [(ConnectionError(), 503), (SMTPDataError(550, "Rejected"), 422)]
 )
 def test_failed_delivery_saves_no_invitation(admin_client, monkeypatch, error, expected_status):
-    monkeypatch.setattr(mail.EmailMessage, "send", Mock(side_effect=error))
+    monkeypatch.setattr(EmailBackend, "send_messages", Mock(side_effect=error))
 
     response = post_invitation(admin_client, "priya@example.com")
 
