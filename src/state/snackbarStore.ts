@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { sizes } from "@/theme";
+
 interface SnackbarAction {
   label: string;
   onPress: () => void;
@@ -9,9 +11,15 @@ interface SnackbarState {
   messageCount: number;
   message: string | null;
   action?: SnackbarAction;
+  /** The height of the tab bar and footer that the snackbar must not cover. */
+  bottomOffset: number;
 }
 
-export const useSnackbarStore = create<SnackbarState>(() => ({ messageCount: 0, message: null }));
+export const useSnackbarStore = create<SnackbarState>(() => ({
+  messageCount: 0,
+  message: null,
+  bottomOffset: sizes.tabBar,
+}));
 
 export function showSnackbar(message: string, action?: SnackbarAction): void {
   useSnackbarStore.setState((state) => ({ messageCount: state.messageCount + 1, message, action }));
@@ -19,4 +27,12 @@ export function showSnackbar(message: string, action?: SnackbarAction): void {
 
 export function hideSnackbar(): void {
   useSnackbarStore.setState({ message: null, action: undefined });
+}
+
+export function setSnackbarOffset(bottomOffset: number): void {
+  useSnackbarStore.setState({ bottomOffset });
+}
+
+export function resetSnackbarOffset(): void {
+  setSnackbarOffset(sizes.tabBar);
 }

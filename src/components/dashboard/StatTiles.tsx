@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
 import { radii, shadows, spacing, useColors } from "@/theme";
-
-// In a narrower window, three hero tiles fit in one row only without their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
 
 interface Stat {
   label: string;
@@ -17,19 +16,15 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <View style={styles.tiles}>
-      {stats.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.tile, styles.centeredTile, styles.cardTile, colorStyle]}
-        >
-          <Text variant="title">{value}</Text>
-          <Text variant="caption" color="textSecondary">
-            {label}
+      {stats.map((stat) => (
+        <Tile key={stat.label} stat={stat} style={[styles.centered, styles.card, colorStyle]}>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {stat.value}
           </Text>
-        </View>
+          <Text variant="caption" color="textSecondary" isCentered>
+            {stat.label}
+          </Text>
+        </Tile>
       ))}
     </View>
   );
@@ -38,36 +33,67 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
 export function HeroStatTiles({ stats }: { stats: (Stat & { icon: IconName })[] }) {
   const colors = useColors();
   const colorStyle = { backgroundColor: colors.heroFill, borderColor: colors.heroBorder };
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.tiles}>
-      {stats.map(({ label, value, icon }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.tile, isNarrow && styles.centeredTile, colorStyle]}
-        >
-          <View style={styles.valueRow}>
-            {!isNarrow && <Icon name={icon} color="action" size={16} />}
-            <Text variant="heading" color="onHero">
-              {value}
+      {stats.map((stat) => (
+        <Tile key={stat.label} stat={stat} style={[isNarrow && styles.centered, colorStyle]}>
+          <View style={styles.heroValueRow}>
+            {!isNarrow && <Icon name={stat.icon} color="action" size={16} />}
+            <Text
+              variant="heading"
+              color="onHero"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.heroValue}
+            >
+              {stat.value}
             </Text>
           </View>
           <Text variant="caption" color="onHeroSecondary">
-            {label}
+            {stat.label}
           </Text>
-        </View>
+        </Tile>
       ))}
+    </View>
+  );
+}
+
+interface TileProps {
+  stat: Stat;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Tiles share a row in equal widths. With large text, each takes a row of its own. */
+function Tile({ stat, style, children }: TileProps) {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${stat.label}: ${stat.value}`}
+      style={[styles.tile, style, hasLargeText && styles.fullWidth]}
+    >
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: "28%", padding: 10, borderWidth: 1, borderRadius: radii.tile },
-  centeredTile: { alignItems: "center", paddingHorizontal: spacing.xs },
-  cardTile: { minWidth: "29%", boxShadow: shadows.card },
-  valueRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  tile: { flex: 1, paddingVertical: 10, paddingLeft: 10, borderWidth: 1, borderRadius: radii.tile },
+  centered: { alignItems: "center", paddingLeft: 0 },
+  card: { boxShadow: shadows.card },
+  fullWidth: {
+    minWidth: "100%",
+    flexDirection: "row-reverse",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
+  },
+  heroValueRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  heroValue: { letterSpacing: -0.4 },
 });

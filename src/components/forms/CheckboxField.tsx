@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -19,8 +20,13 @@ export function CheckboxField<Input extends FieldValues, Output>({
         role="checkbox"
         label={label}
         isSelected={value}
+        style={styles.row}
         onPress={() => onChange(!value)}
       />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0, marginVertical: -6 },
+});

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "@/theme";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { Chip, type Option } from "@/components/ui/Chip";
@@ -29,6 +31,7 @@ export function ChoiceField<Input extends FieldValues, Output>({
             key={String(option.value)}
             label={option.label}
             isSelected={option.value === value}
+            style={styles.chip}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -36,3 +39,7 @@ export function ChoiceField<Input extends FieldValues, Output>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, minWidth: "22%", paddingHorizontal: spacing.sm },
+});

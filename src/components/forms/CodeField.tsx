@@ -12,7 +12,7 @@ export function CodeField<Input extends FieldValues, Output>(props: TextFieldPro
       autoFocus
       autoCapitalize="characters"
       autoCorrect={false}
-      returnKeyType="done"
+      maxFontSizeMultiplier={1.2}
       inputStyle={styles.input}
       {...props}
     />

@@ -1,6 +1,6 @@
-import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from "react";
+import { type ReactNode, type Ref, type RefObject, use, useImperativeHandle, useRef } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type TextInput, View, type ViewStyle } from "react-native";
 
 import { ScrollToViewContext } from "@/components/layout/ScrollBody";
 import { Icon } from "@/components/ui/Icon";
@@ -22,16 +22,27 @@ interface FieldProps {
   errorMessage?: string;
   /** The form calls `focus` on its first invalid field, which scrolls the field into view. */
   focusRef?: Ref<{ focus: () => void }>;
+  /** A text input that receives the focus at the same time. */
+  inputRef?: RefObject<TextInput | null>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The label above a control, and its hint or error below. */
-export function Field({ label, hint, errorMessage, focusRef, style, children }: FieldProps) {
+export function Field({
+  label,
+  hint,
+  errorMessage,
+  focusRef,
+  inputRef,
+  style,
+  children,
+}: FieldProps) {
   const viewRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
   useImperativeHandle(focusRef, () => ({
     focus() {
+      inputRef?.current?.focus();
       if (viewRef.current) {
         scrollToView?.(viewRef.current);
       }

@@ -28,6 +28,7 @@ export function Input({
   return (
     <View style={styles.container}>
       <NativeInput
+        returnKeyType={inputProps.multiline ? "default" : "done"}
         {...inputProps}
         placeholderTextColor={colors.textSecondary}
         style={[

@@ -1,3 +1,5 @@
+import { useRef } from "react";
+import type { TextInput } from "react-native";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { Field, type FormFieldProps } from "./Field";
@@ -18,12 +20,20 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const inputRef = useRef<TextInput>(null);
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <Field
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+      focusRef={ref}
+      inputRef={inputRef}
+      style={style}
+    >
       <Input
         aria-label={label}
         {...inputProps}
-        ref={ref}
+        ref={inputRef}
         style={inputStyle}
         value={value}
         isInvalid={fieldState.invalid}

@@ -47,12 +47,14 @@ export function InvitationRow({ invitation, description }: InvitationRowProps) {
     <ListRow
       {...rowProps}
       badge={
-        <Row wraps style={styles.statusRow}>
+        <Row wraps isSpread style={styles.statusRow}>
           <Pill {...pillProps} />
-          <SendButton key={invitation.id} invitation={invitation} />
+          <Row key={invitation.id} style={styles.buttons}>
+            <SendButton invitation={invitation} />
+            <RemoveButton invitation={invitation} />
+          </Row>
         </Row>
       }
-      trailing={<RemoveButton key={invitation.id} invitation={invitation} />}
     />
   );
 }
@@ -90,7 +92,7 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
     <IconButton
       icon="close"
       aria-label={`Remove the invitation to ${invitation.email}`}
-      variant="plain"
+      variant="trailing"
       requiresConnection
       disabled={revocation.isPending}
       onPress={confirmRevocation}
@@ -99,5 +101,6 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
 }
 
 const styles = StyleSheet.create({
-  statusRow: { width: "100%", gap: 0 },
+  statusRow: { width: "100%", columnGap: 0 },
+  buttons: { marginVertical: -6 },
 });

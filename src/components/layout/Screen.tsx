@@ -1,14 +1,14 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/ui/Text";
-import { useBottomInset } from "@/hooks/insets";
+import { useTitleVariant } from "@/hooks/windowSize";
 import { sizes, spacing, useColors } from "@/theme";
 
 import { BackButton } from "./HeaderButtons";
+import { ScreenFooter } from "./ScreenFooter";
 
 const GRADIENT_HEIGHT = 170;
 
@@ -38,6 +38,7 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
+  const titleVariant = useTitleVariant(title);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <LinearGradient
@@ -48,11 +49,11 @@ export function Screen({
         <View style={styles.headerButton}>{leading === undefined ? <BackButton /> : leading}</View>
         <View style={styles.titles}>
           {Boolean(overline) && (
-            <Text variant="overline" color="accent" isCentered>
+            <Text variant="overline" color="accent" maxFontSizeMultiplier={1.2} isCentered>
               {overline}
             </Text>
           )}
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} isCentered>
+          <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={1.4} isCentered>
             {title}
           </Text>
         </View>
@@ -62,26 +63,6 @@ export function Screen({
       {children}
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
-  );
-}
-
-function ScreenFooter({ children }: { children: ReactNode }) {
-  const colors = useColors();
-  const bottomInset = useBottomInset();
-  return (
-    <KeyboardStickyView
-      offset={{ opened: bottomInset }}
-      style={[
-        styles.footer,
-        {
-          paddingBottom: bottomInset + spacing.md,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-        },
-      ]}
-    >
-      {children}
-    </KeyboardStickyView>
   );
 }
 
@@ -98,10 +79,4 @@ const styles = StyleSheet.create({
   headerButton: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   titles: { flex: 1 },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
 });

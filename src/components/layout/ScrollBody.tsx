@@ -28,7 +28,9 @@ export function ScrollBody({ isRefreshing = false, onRefresh, children }: Scroll
 
   function scrollToView(view: View) {
     if (contentRef.current) {
-      view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+      view.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - spacing.xl }),
+      );
     }
   }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { QueryList } from "@/components/layout/QueryList";
 import { EmptyState } from "@/components/states/EmptyState";
-import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import type { ScreenQuery } from "@/hooks/queries";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { getFirstName } from "@/utils/text";
@@ -25,8 +25,8 @@ export function FeedbackList({ studentName, query, ...listProps }: FeedbackListP
       skeleton={
         <>
           <SkeletonBlock height={54} />
-          <SkeletonBlock height={220} />
-          <SkeletonBlock height={220} />
+          <CardSkeleton height={220} />
+          <CardSkeleton height={220} />
         </>
       }
       emptyState={

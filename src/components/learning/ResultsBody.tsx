@@ -2,9 +2,8 @@ import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
 import { EmptyState } from "@/components/states/EmptyState";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
-import { Row } from "@/components/ui/Row";
 import { useResultsQuery } from "@/hooks/results";
 import type { CourseResults } from "@/services/generated/api.schemas";
 import { formatCount, getFirstName, joinDetails } from "@/utils/text";
@@ -66,12 +65,8 @@ function createCourseOption({ id, title, unit_results: results }: CourseResults)
 export function ResultsSkeleton() {
   return (
     <>
-      <Row isSpread>
-        <SkeletonBlock height={70} width="31%" />
-        <SkeletonBlock height={70} width="31%" />
-        <SkeletonBlock height={70} width="31%" />
-      </Row>
-      <SkeletonBlock height={170} />
+      <CardSkeleton height={70} />
+      <CardSkeleton height={170} />
       <ListSkeleton rowCount={4} />
     </>
   );

@@ -40,5 +40,5 @@ export function MeetingSummary({ title, meeting }: { title: string; meeting: Mee
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

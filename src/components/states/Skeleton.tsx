@@ -7,15 +7,17 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { ListCard } from "@/components/ui/Card";
+import { Card, ListCard } from "@/components/ui/Card";
 import { radii, spacing, useColors } from "@/theme";
+
+const ROW_HEIGHT = 64;
 
 /** Pulses its `SkeletonBlock`s and announces them as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }) {
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0.6);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), Infinity, true));
+    opacity.set(withRepeat(withTiming(1, { duration: 800 }), Infinity, true));
   }, [opacity]);
 
   return (
@@ -39,21 +41,43 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return (
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <SkeletonBlock height={40} width={40} />
-          <View style={styles.lines}>
-            <SkeletonBlock height={14} width="55%" />
-            <SkeletonBlock height={10} width="80%" />
-          </View>
-        </View>
+        <SkeletonRow key={index} />
       ))}
     </ListCard>
   );
 }
 
+export function CardSkeleton({ height }: { height: number }) {
+  const bodyHeight = height - ROW_HEIGHT - spacing.xxxl;
+  return (
+    <Card style={[styles.card, { height }]}>
+      <SkeletonRow />
+      {bodyHeight > 0 && (
+        <View style={styles.cardBody}>
+          <SkeletonBlock height={bodyHeight} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function SkeletonRow() {
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock height={40} width={40} />
+      <View style={styles.lines}>
+        <SkeletonBlock height={14} width="55%" />
+        <SkeletonBlock height={10} width="80%" />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
-  block: { borderRadius: radii.card },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+  block: { borderRadius: radii.control },
+  card: { gap: 0, justifyContent: "center", paddingVertical: 0 },
+  cardBody: { paddingBottom: spacing.md },
+  row: { height: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -15,12 +15,11 @@ interface BannerProps {
 
 export function Banner({ tone, icon, message, action }: BannerProps) {
   const colors = useColors();
+  const backgroundColor = colors[`${tone}Fill`];
+  // The warning fill alone is indistinguishable from the header gradient.
+  const borderColor = tone === "warning" ? colors.warningBorder : backgroundColor;
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}
-    >
+    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor, borderColor }]}>
       <Icon name={icon} color={tone} />
       <Text variant="captionBold" color={tone} style={styles.message}>
         {message}
@@ -40,12 +39,15 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
     paddingHorizontal: 14,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: "50%", paddingVertical: spacing.md },
   action: { justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
 });

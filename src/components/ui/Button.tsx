@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: spacing.xs },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
 });

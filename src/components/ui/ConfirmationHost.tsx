@@ -31,7 +31,7 @@ export function ConfirmationHost() {
 
   return (
     <Portal>
-      <Dialog visible onDismiss={closeConfirmation}>
+      <Dialog visible style={styles.dialog} onDismiss={closeConfirmation}>
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
@@ -52,6 +52,7 @@ export function ConfirmationHost() {
 }
 
 const styles = StyleSheet.create({
+  dialog: { maxHeight: "90%" },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
   message: { marginBottom: spacing.md },
 });

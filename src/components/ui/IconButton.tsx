@@ -8,7 +8,8 @@ import { type ControlProps, Touchable } from "./Touchable";
 interface IconButtonProps extends ControlProps {
   icon: IconName;
   "aria-label": string;
-  variant?: "surface" | "hero" | "plain";
+  /** "trailing" ends a list row, with its icon aligned to the chevrons of other rows. */
+  variant?: "surface" | "hero" | "plain" | "trailing";
 }
 
 export function IconButton({ icon, variant = "surface", style, ...controlProps }: IconButtonProps) {
@@ -17,6 +18,7 @@ export function IconButton({ icon, variant = "surface", style, ...controlProps }
     surface: { backgroundColor: colors.surface, borderColor: colors.border },
     hero: { backgroundColor: colors.heroFill, borderColor: colors.heroBorder },
     plain: { borderWidth: 0 },
+    trailing: { borderWidth: 0, marginHorizontal: -10 },
   };
   return (
     <Touchable {...controlProps} style={[styles.button, variantStyles[variant], style]}>

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { type ControlProps, Touchable } from "./Touchable";
 
-interface OptionRowProps extends Omit<ControlProps, "style"> {
+interface OptionRowProps extends ControlProps {
   role: "checkbox" | "radio";
   label: string;
   description?: string;
@@ -26,10 +26,11 @@ export function OptionRow({
   description,
   isSelected,
   trailing,
+  style,
   ...controlProps
 }: OptionRowProps) {
   return (
-    <Touchable {...controlProps} role={role} aria-checked={isSelected} style={styles.row}>
+    <Touchable {...controlProps} role={role} aria-checked={isSelected} style={[styles.row, style]}>
       <Icon
         name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
         color={isSelected ? "selected" : "textSecondary"}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
 
@@ -8,15 +8,17 @@ import { Text } from "./Text";
 
 export function SectionHeading({ title, action }: { title: string; action?: ReactNode }) {
   return (
-    <Row isSpread style={styles.heading}>
+    <Row isSpread wraps style={styles.heading}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.xs },
+  // A button's touch target extends into the gaps, so that every heading has the same height.
+  action: { marginVertical: -10 },
 });

@@ -6,12 +6,9 @@ import { radii, sizes, spacing, typography } from "@/theme";
 
 import { Text } from "./Text";
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 78;
-
 /** Shows the message of `showSnackbar`. */
 export function SnackbarHost() {
-  const { messageCount, message, action } = useSnackbarStore();
+  const { messageCount, message, action, bottomOffset } = useSnackbarStore();
   if (message === null) {
     return null;
   }
@@ -22,7 +19,7 @@ export function SnackbarHost() {
       visible
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       action={action && { ...action, labelStyle: typography.bodyBold, contentStyle: styles.action }}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: bottomOffset }}
       style={styles.snackbar}
       onDismiss={hideSnackbar}
     >
@@ -32,7 +29,6 @@ export function SnackbarHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.control },
   action: { minHeight: sizes.touchTarget },
 });

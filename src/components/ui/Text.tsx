@@ -12,6 +12,7 @@ export function Text({ variant = "body", color = "text", isCentered, style, ...p
   const colors = useColors();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         styles.text,

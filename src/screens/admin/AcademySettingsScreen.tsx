@@ -37,7 +37,15 @@ export function AcademySettingsScreen({ navigation }: StackScreenProps<"AcademyS
   return (
     <FormScreen overline="Admin" title="Academy settings" form={form} submitLabel="Save settings">
       <Card>
-        <TextField control={form.control} name="name" label="Academy name" autoCapitalize="words" />
+        <TextField
+          control={form.control}
+          name="name"
+          label="Academy name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("phone_number")}
+        />
         <TextField
           control={form.control}
           name="phone_number"

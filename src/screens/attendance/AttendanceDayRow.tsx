@@ -57,9 +57,9 @@ function getTitle(day: AttendanceDay): string {
 function getDescription(day: AttendanceDay): string {
   const departureText = day.phase === "ended" ? "Departure not recorded" : "In class now";
   const isNoteInTitle = day.status === "excused" && !day.is_cancelled;
-  const lines = [
-    day.arrived_at && !day.left_at && departureText,
-    joinDetails(day.class_name, !isNoteInTitle && day.note),
-  ];
-  return lines.filter(Boolean).join("\n");
+  const isDepartureMissing = day.arrived_at !== null && day.left_at === null;
+  return joinDetails(
+    isDepartureMissing ? departureText : day.class_name,
+    !isNoteInTitle && day.note,
+  );
 }

@@ -1,9 +1,9 @@
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 
 export function AttendanceSkeleton({ rateCardHeight }: { rateCardHeight: number }) {
   return (
     <>
-      <SkeletonBlock height={rateCardHeight} />
+      <CardSkeleton height={rateCardHeight} />
       <ListSkeleton />
     </>
   );

@@ -26,11 +26,9 @@ export function RateCard({ summary, children }: RateCardProps) {
           </Text>
           <Text variant="display">{rate}</Text>
         </View>
-        {summary.expected_count > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {summary.attended_count} of {formatCount(summary.expected_count, "class", "classes")}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {formatAttendedCount(summary)}
+        </Text>
       </Row>
       {recordedStatuses.length > 0 && (
         <Row wraps>
@@ -46,4 +44,11 @@ export function RateCard({ summary, children }: RateCardProps) {
       {children}
     </Card>
   );
+}
+
+function formatAttendedCount({ attended_count, expected_count }: AttendanceSummary): string {
+  if (expected_count === 0) {
+    return "No classes to count";
+  }
+  return `${attended_count} of ${formatCount(expected_count, "class", "classes")}`;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
 import type { MonthlyRate } from "@/services/generated/api.schemas";
-import { radii, typography, useColors } from "@/theme";
+import { radii, spacing, typography, useColors } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
 
 const PLOT_HEIGHT = 88;
@@ -59,6 +59,7 @@ function RateLine({ trend, plotWidth }: { trend: MonthlyRate[]; plotWidth: numbe
       endSpacing={0}
       spacing={(plotWidth - 2 * EDGE_SPACING) / (trend.length - 1)}
       disableScroll
+      allowFontScaling={false}
       maxValue={100}
       noOfSections={2}
       color={colors.text}
@@ -89,6 +90,6 @@ function describeTrend(trend: MonthlyRate[]): string {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, pointerEvents: "box-only" },
+  chart: { height: CHART_HEIGHT, marginBottom: -spacing.xs, pointerEvents: "box-only" },
   point: { borderWidth: 2, borderRadius: radii.pill },
 });

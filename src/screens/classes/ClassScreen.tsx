@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
@@ -57,7 +57,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
         errorTitle="We couldn’t load this class"
         skeleton={
           <>
-            <SkeletonBlock height={150} />
+            <CardSkeleton height={150} />
             <ListSkeleton />
           </>
         }

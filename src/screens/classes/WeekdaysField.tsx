@@ -38,5 +38,5 @@ export function WeekdaysField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: 57, paddingHorizontal: spacing.sm },
+  chip: { flexGrow: 1, minWidth: "22%", paddingHorizontal: spacing.sm },
 });

@@ -44,17 +44,25 @@ export function UnitFormScreen({ navigation, route }: StackScreenProps<"UnitForm
       submitLabel="Save unit"
     >
       <Card>
-        <TextField control={form.control} name="title" label="Unit title" autoFocus={!unit} />
+        <TextField
+          control={form.control}
+          name="title"
+          label="Unit title"
+          autoFocus={!unit}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("material_url")}
+        />
         <TextField
           control={form.control}
           name="material_url"
           label="Material link"
           hint="Optional. Parents get this link when their child needs practice on the unit."
           icon="link-variant"
+          placeholder="https://"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          returnKeyType="done"
           onSubmitEditing={form.submit}
         />
       </Card>

@@ -77,7 +77,7 @@ function UnitRow({ course, unit, isEditable }: UnitListProps & { unit: CourseUni
           <IconButton
             icon="open-in-new"
             aria-label={`Open material for ${unit.title}`}
-            variant="plain"
+            variant="trailing"
             onPress={() => openLink(materialUrl)}
           />
         )

@@ -97,7 +97,6 @@ function ConsentForm({ child }: { child: Child }) {
           label="Guardian’s full name"
           autoCapitalize="words"
           autoComplete="name"
-          returnKeyType="done"
         />
         <CheckboxField
           control={form.control}

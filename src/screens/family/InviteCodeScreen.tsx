@@ -41,6 +41,7 @@ export function InviteCodeScreen({ navigation }: StackScreenProps<"InviteCode">)
           name="code"
           label="Invite code"
           hint="8 letters and digits, from your academy."
+          placeholder="XXXX-XXXX"
           autoComplete="off"
           keyboardType="ascii-capable"
         />

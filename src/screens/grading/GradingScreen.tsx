@@ -2,9 +2,9 @@ import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
-import { useIsAdmin } from "@/hooks/account";
+import { useAcademy, useIsAdmin } from "@/hooks/account";
 import { useSelectedGradingQuery } from "@/hooks/grading";
 import type { TabScreenProps } from "@/navigation/stack";
 
@@ -12,15 +12,16 @@ import { SheetView } from "./sheet/SheetView";
 
 const skeleton = (
   <>
-    <SkeletonBlock height={72} />
-    <SkeletonBlock height={132} />
-    <SkeletonBlock height={132} />
-    <SkeletonBlock height={132} />
+    <CardSkeleton height={72} />
+    <CardSkeleton height={132} />
+    <CardSkeleton height={132} />
+    <CardSkeleton height={132} />
   </>
 );
 
 export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
   const query = useSelectedGradingQuery();
+  const academy = useAcademy();
   const isAdmin = useIsAdmin();
   if (query.data?.sheet) {
     const { sheet, classes } = query.data;
@@ -29,7 +30,7 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
     );
   }
   return (
-    <Screen title="Grading" leading={null} trailing={<SettingsButton />}>
+    <Screen overline={academy.name} title="Grading" leading={null} trailing={<SettingsButton />}>
       <QueryBody query={query} errorTitle="We couldn’t load your class" skeleton={skeleton}>
         {() => (
           <EmptyState

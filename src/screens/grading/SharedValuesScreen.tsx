@@ -82,7 +82,6 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
             label="Minutes"
             placeholder="0–600"
             inputMode="numeric"
-            returnKeyType="done"
           />
         </Card>
         <Card>

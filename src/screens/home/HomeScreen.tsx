@@ -8,7 +8,7 @@ import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StudyTiles } from "@/components/learning/StudyTiles";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
 import type { Child } from "@/services/generated/api.schemas";
@@ -63,7 +63,7 @@ function HomeSkeleton() {
   return (
     <>
       <ListSkeleton rowCount={4} />
-      <SkeletonBlock height={160} />
+      <CardSkeleton height={160} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useTitleVariant } from "@/hooks/windowSize";
 import { StyleSheet, View } from "react-native";
 
 import { ChildSwitcher } from "@/components/layout/ChildSwitcher";
@@ -10,26 +11,20 @@ import { useAcademy, useAccount } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 
-const MAX_TITLE_LENGTH = 20;
-
 export function HomeTitleBar({ child }: { child: Child }) {
   const academy = useAcademy();
   const hasSiblings = useAccount().children.length > 1;
+  const titleVariant = useTitleVariant(child.name);
   return (
     <Row>
       <ChildSwitcher indicator={null} style={styles.switcher}>
         <Avatar name={child.name} />
         <View style={styles.titles}>
-          <Text variant="overline" color="onHeroAccent">
+          <Text variant="overline" color="onHeroAccent" maxFontSizeMultiplier={1.2}>
             {academy.name}
           </Text>
           <Row style={styles.name}>
-            <Text
-              role="heading"
-              variant={child.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
-              color="onHero"
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text role="heading" variant={titleVariant} color="onHero" maxFontSizeMultiplier={1.4}>
               {child.name}
             </Text>
             {hasSiblings && <Icon name="chevron-down" color="action" size={22} />}

@@ -32,7 +32,7 @@ export function OpenSlotRow({ slot }: { slot: Meeting }) {
         <IconButton
           icon="trash-can-outline"
           aria-label={`Remove ${startText}`}
-          variant="plain"
+          variant="trailing"
           requiresConnection
           disabled={removeSlot.isPending}
           onPress={confirmRemoval}

@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -57,6 +58,7 @@ interface MonthComparisonProps {
 }
 
 export function MonthComparison({ current, previous }: MonthComparisonProps) {
+  const styles = useHasLargeText() ? twoLineStyles : oneLineStyles;
   return (
     <ListCard>
       <Row style={styles.row} aria-hidden>
@@ -91,9 +93,16 @@ export function MonthComparison({ current, previous }: MonthComparisonProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const oneLineStyles = StyleSheet.create({
   row: { justifyContent: "flex-end", paddingVertical: spacing.md },
   label: { flex: 1 },
   previous: { width: "22%", textAlign: "right" },
   current: { width: "29%", textAlign: "right" },
+});
+
+const twoLineStyles = StyleSheet.create({
+  row: { flexWrap: "wrap", justifyContent: "flex-end", paddingVertical: spacing.md },
+  label: { flexGrow: 1, flexBasis: "80%" },
+  previous: { width: "40%", textAlign: "right" },
+  current: { width: "55%", textAlign: "right" },
 });

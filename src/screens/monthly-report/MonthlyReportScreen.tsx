@@ -1,6 +1,6 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { MonthPicker } from "@/components/ui/MonthPicker";
 import { useToday } from "@/hooks/academyTime";
 import { useAcademy } from "@/hooks/account";
@@ -24,7 +24,7 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
   );
   const skeleton = (
     <>
-      <SkeletonBlock height={130} />
+      <CardSkeleton height={130} />
       <ListSkeleton rowCount={6} />
     </>
   );

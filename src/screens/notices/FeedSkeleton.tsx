@@ -1,12 +1,12 @@
-import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton } from "@/components/states/Skeleton";
 
 export function FeedSkeleton() {
   return (
     <>
-      <SkeletonBlock height={140} />
-      <SkeletonBlock height={124} />
-      <SkeletonBlock height={92} />
-      <SkeletonBlock height={124} />
+      <CardSkeleton height={140} />
+      <CardSkeleton height={124} />
+      <CardSkeleton height={92} />
+      <CardSkeleton height={124} />
     </>
   );
 }

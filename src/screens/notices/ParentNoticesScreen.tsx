@@ -1,3 +1,4 @@
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useState } from "react";
 
 import { ChildScreen } from "@/components/layout/ChildScreen";
@@ -9,8 +10,6 @@ import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
-import { Row } from "@/components/ui/Row";
-import { Text } from "@/components/ui/Text";
 import { useAcademy, useAccount } from "@/hooks/account";
 import { useInboxQuery, useMarkInboxRead } from "@/hooks/inbox";
 import type { GetInboxType } from "@/services/generated/api.schemas";
@@ -76,20 +75,18 @@ function Inbox() {
 
 function UnreadSummary({ unreadCount }: { unreadCount: number }) {
   const markAllRead = useMarkInboxRead();
-  return (
-    <Row isSpread wraps>
-      <Text variant="heading">{formatNumber(unreadCount)} unread</Text>
-      <Button
-        label="Mark all read"
-        icon="check-all"
-        variant="text"
-        isCompact
-        requiresConnection
-        isLoading={markAllRead.isPending}
-        onPress={() => markAllRead.mutate()}
-      />
-    </Row>
+  const markAllButton = (
+    <Button
+      label="Mark all read"
+      icon="check-all"
+      variant="text"
+      isCompact
+      requiresConnection
+      isLoading={markAllRead.isPending}
+      onPress={() => markAllRead.mutate()}
+    />
   );
+  return <SectionHeading title={`${formatNumber(unreadCount)} unread`} action={markAllButton} />;
 }
 
 function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowAll: () => void }) {

@@ -31,6 +31,9 @@ export function CreateAcademyScreen() {
           label="Academy name"
           hint="Parents see this name in the app."
           autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("admin_name")}
         />
         <TextField
           control={form.control}

@@ -60,6 +60,7 @@ function PasskeyRow({ passkey }: { passkey: Passkey }) {
         <IconButton
           icon="trash-can-outline"
           aria-label={`Remove ${passkey.name}`}
+          variant="trailing"
           requiresConnection
           disabled={deletePasskey.isPending}
           onPress={confirmRemoval}

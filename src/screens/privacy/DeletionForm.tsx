@@ -57,7 +57,6 @@ export function DeletionForm({
             autoCapitalize={expectedText === CONFIRMATION_WORD ? "characters" : "words"}
             autoComplete="off"
             autoCorrect={false}
-            returnKeyType="done"
           />
         </Card>
         {secondaryButton}

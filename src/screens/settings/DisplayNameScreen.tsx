@@ -39,7 +39,6 @@ export function DisplayNameScreen({ navigation }: StackScreenProps<"DisplayName"
           autoFocus
           autoCapitalize="words"
           autoComplete="name"
-          returnKeyType="done"
           onSubmitEditing={form.submit}
         />
       </Card>

@@ -1,7 +1,7 @@
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ErrorState } from "@/components/states/ErrorState";
-import { ListSkeleton, Skeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, Skeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { SignOutButton } from "@/components/ui/SignOutButton";
 
 interface AccountLoadingScreenProps {
@@ -25,7 +25,7 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
           </>
         ) : (
           <Skeleton>
-            <SkeletonBlock height={150} />
+            <CardSkeleton height={150} />
             <ListSkeleton />
           </Skeleton>
         )}

@@ -47,6 +47,9 @@ export function InviteStaffScreen({ navigation }: StackScreenProps<"InviteStaff"
           hint="Parents see this name on feedback and meetings."
           autoCapitalize="words"
           autoComplete="off"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("email")}
         />
         <TextField
           control={form.control}
@@ -54,6 +57,7 @@ export function InviteStaffScreen({ navigation }: StackScreenProps<"InviteStaff"
           label="E-mail address"
           hint="They sign in with this address and have 14 days to accept."
           icon="email-outline"
+          placeholder="name@example.com"
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"

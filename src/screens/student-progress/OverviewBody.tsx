@@ -36,5 +36,5 @@ export function OverviewBody({ student }: { student: Student }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { padding: spacing.md },
+  hero: { gap: spacing.sm, padding: spacing.sm },
 });

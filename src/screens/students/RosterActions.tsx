@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from "@/hooks/windowSize";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -7,11 +8,12 @@ import { Row } from "@/components/ui/Row";
 /** An admin's actions on many students, above the list of students. */
 export function RosterActions() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row wraps>
       <Button
         label="Invitations"
-        icon="email-outline"
+        icon={isNarrow ? undefined : "email-outline"}
         variant="secondary"
         isCompact
         style={styles.button}
@@ -19,7 +21,7 @@ export function RosterActions() {
       />
       <Button
         label="Paper consents"
-        icon="file-sign"
+        icon={isNarrow ? undefined : "file-sign"}
         variant="secondary"
         isCompact
         requiresConnection

@@ -8,6 +8,9 @@ import { spacing } from "@/theme";
 
 import type { CardPosition } from "./listItems";
 
+// Wrapping depends on the name alone, so that a status change never moves the buttons.
+const MAX_INLINE_NAME_LENGTH = 22;
+
 interface StudentRowLayoutProps extends CardPosition {
   leading: ReactNode;
   name: string;
@@ -26,12 +29,13 @@ export function StudentRowLayout({
   onPressName,
   ...position
 }: StudentRowLayoutProps) {
+  const hasLongName = name.length > MAX_INLINE_NAME_LENGTH;
   return (
     <View style={position.isLast && styles.lastRow}>
       <ListCardSegment {...position}>
         <View style={styles.row}>
           {leading}
-          <Touchable style={styles.text} onPress={onPressName}>
+          <Touchable style={[styles.text, hasLongName && styles.wideText]} onPress={onPressName}>
             <Text variant="bodyBold">{name}</Text>
             {children}
           </Touchable>
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
   },
   lastRow: { paddingBottom: spacing.lg },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, justifyContent: "center" },
+  wideText: { flexBasis: "70%" },
 });

@@ -64,7 +64,6 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
               control={control}
               name={`${path}.correct`}
               aria-label="Correct"
-              returnKeyType="done"
               onInputRef={(input) => (correctRef.current = input)}
               onChangeText={revalidateCounts}
             />

@@ -34,7 +34,6 @@ export function StudyFields({ form, student }: Omit<EntryFormProps, "sheet">) {
         label="Minutes"
         placeholder="0–600"
         inputMode="numeric"
-        returnKeyType="done"
         style={styles.field}
       />
       <Field label="XP" errorMessage={fieldState.error?.message} style={styles.field}>
@@ -42,7 +41,6 @@ export function StudyFields({ form, student }: Omit<EntryFormProps, "sheet">) {
           ref={ref}
           aria-label="XP"
           inputMode="numeric"
-          returnKeyType="done"
           value={xp}
           isInvalid={fieldState.invalid}
           onChangeText={editXp}

@@ -75,7 +75,7 @@ export function UnitFields({
           <Text variant="heading">{label}</Text>
           <IconButton
             icon="trash-can-outline"
-            variant="plain"
+            variant="trailing"
             aria-label={`Remove ${label}`}
             onPress={confirmRemoval}
           />
@@ -100,7 +100,6 @@ export function UnitFields({
         label="Score"
         placeholder="0–100"
         inputMode="numeric"
-        returnKeyType="done"
       />
       <Divider bold />
       {fields.map((field, problemIndex) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
@@ -17,8 +17,8 @@ import { HistoryEntryCard } from "./HistoryEntryCard";
 const skeleton = (
   <>
     <SkeletonBlock height={22} width="40%" />
-    <SkeletonBlock height={190} />
-    <SkeletonBlock height={190} />
+    <CardSkeleton height={190} />
+    <CardSkeleton height={190} />
   </>
 );
 

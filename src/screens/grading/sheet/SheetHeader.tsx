@@ -25,7 +25,7 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
     <Button
       label="Enter scores"
       icon="dialpad"
-      variant="secondary"
+      variant="text"
       isCompact
       onPress={() => navigation.navigate("GradingScores", getSheetKey(sheet))}
     />

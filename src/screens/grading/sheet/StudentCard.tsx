@@ -78,5 +78,5 @@ function summarizeRow({ student, values, hasChanges }: DraftRow): string {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   body: { flex: 1, gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

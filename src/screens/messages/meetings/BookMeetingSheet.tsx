@@ -8,7 +8,7 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { EmptyState } from "@/components/states/EmptyState";
 import { ErrorState } from "@/components/states/ErrorState";
-import { Skeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { Skeleton, CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
@@ -125,7 +125,7 @@ function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
   }
   return (
     <Skeleton>
-      <SkeletonBlock height={310} />
+      <CardSkeleton height={310} />
       <SkeletonBlock height={44} width="70%" />
       <SkeletonBlock height={54} />
     </Skeleton>

@@ -1,6 +1,6 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton } from "@/components/states/Skeleton";
 import { useAcademy } from "@/hooks/account";
 import { useNoticeQuery, useNoticeReceipt } from "@/hooks/inbox";
 import type { Notice } from "@/services/generated/api.schemas";
@@ -20,7 +20,7 @@ export function ParentNoticeView({ noticeId }: { noticeId: string }) {
       <QueryBody
         query={query}
         errorTitle="We couldn’t load this notice"
-        skeleton={<SkeletonBlock height={260} />}
+        skeleton={<CardSkeleton height={260} />}
       >
         {(notice) => <ArticleWithReceipt notice={notice} />}
       </QueryBody>

@@ -1,6 +1,6 @@
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -36,7 +36,7 @@ export function StaffNoticeView({ noticeId }: { noticeId: string }) {
         errorTitle="We couldn’t load this notice"
         skeleton={
           <>
-            <SkeletonBlock height={220} />
+            <CardSkeleton height={220} />
             <ListSkeleton rowCount={3} />
           </>
         }

@@ -30,7 +30,7 @@ export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowPr
         trailing={
           <IconButton
             icon="close"
-            variant="plain"
+            variant="trailing"
             aria-label={`Remove ${attachment.name}`}
             onPress={onRemove}
           />

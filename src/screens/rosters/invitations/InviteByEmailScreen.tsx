@@ -37,6 +37,7 @@ export function InviteByEmailScreen({ navigation, route }: StackScreenProps<"Inv
           label="Guardian’s e-mail address"
           hint={`Check it carefully: whoever gets the code can follow ${student.name}.`}
           icon="email-outline"
+          placeholder="name@example.com"
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}

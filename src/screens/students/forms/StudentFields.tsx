@@ -25,7 +25,6 @@ export function StudentFields() {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
       />
       <DateTimeField
         control={control}

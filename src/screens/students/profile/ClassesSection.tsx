@@ -97,7 +97,7 @@ function EnrollmentRow({ enrollment, studentName }: EnrollmentRowProps) {
     <IconButton
       icon="close"
       aria-label={`Remove from ${enrollment.class_name}`}
-      variant="plain"
+      variant="trailing"
       requiresConnection
       disabled={ending.isPending}
       onPress={confirmEnding}

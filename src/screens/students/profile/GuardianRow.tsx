@@ -37,7 +37,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
     <IconButton
       icon="close"
       aria-label={`Remove ${title}`}
-      variant="plain"
+      variant="trailing"
       requiresConnection
       disabled={unlinking.isPending}
       onPress={confirmUnlinking}

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import { Row } from "@/components/ui/Row";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -59,23 +61,27 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
         {paperConsent && <PaperConsentRow studentId={student.id} paperConsent={paperConsent} />}
       </ListCard>
       {isAdmin && !student.archived && (
-        <>
+        <Row wraps>
           <Button
             label="Invite with a code"
             icon="ticket-confirmation-outline"
             variant={guardians.length === 0 ? "primary" : "secondary"}
+            isCompact
             requiresConnection
             isLoading={creation.isPending}
+            style={styles.button}
             onPress={() => creation.mutate()}
           />
           <Button
             label="Invite by e-mail"
             icon="email-fast-outline"
             variant="secondary"
+            isCompact
             requiresConnection
+            style={styles.button}
             onPress={() => navigation.navigate("InviteByEmail", { student })}
           />
-        </>
+        </Row>
       )}
       {openCode && (
         <InviteCodeSheet
@@ -87,3 +93,7 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -32,7 +32,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
     <IconButton
       icon="close"
       aria-label="End paper consent"
-      variant="plain"
+      variant="trailing"
       requiresConnection
       disabled={removal.isPending}
       onPress={confirmRemoval}

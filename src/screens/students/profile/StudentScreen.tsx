@@ -1,6 +1,6 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
 import { IconButton } from "@/components/ui/IconButton";
 import { useIsAdmin } from "@/hooks/account";
 import { useStudentProfileQuery } from "@/hooks/students";
@@ -28,7 +28,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
   );
   const skeleton = (
     <>
-      <SkeletonBlock height={96} />
+      <CardSkeleton height={96} />
       <ListSkeleton rowCount={2} />
       <ListSkeleton rowCount={3} />
     </>
