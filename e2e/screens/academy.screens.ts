@@ -1,55 +1,120 @@
-import * as api from "@/services/generated/api";
-
-import { createAdminSession, createSession } from "../support/accounts";
-import { enterText, getText, pressControl } from "../support/actions";
+import { createAdminSession } from "../support/accounts";
+import { confirmDialog, enterText, getText, pressControl } from "../support/actions";
 import { openAdminRows } from "../support/admin";
-import { createTeacherSession } from "../support/courses";
+import { createClass, createCourse } from "../support/courses";
 import { test } from "../support/fixtures";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureOfflineState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 const COURSE_ROWS = [/^Courses/, /^Python Beginner/];
 const CLASS_ROWS = [/^Classes/, /^Python Beginner A/];
 
-const SEEDED_SCREENS = {
-  admin: [],
-  "academy-settings": [/^Academy settings/],
-  courses: [/^Courses/],
-  course: COURSE_ROWS,
-  "course-archive-dialog": [...COURSE_ROWS, /^Archive course/],
-  "unit-form": [...COURSE_ROWS, /Loops/],
-  "unit-order": [...COURSE_ROWS, /^Reorder/],
-  "unit-order-sheet": [...COURSE_ROWS, /^Reorder/, /^Loops, position/],
-  classes: [/^Classes/],
-  class: CLASS_ROWS,
-  "class-form": [...CLASS_ROWS, /^Edit class/],
-  "class-enroll": [...CLASS_ROWS, /^Enrol students/],
-};
+test("academy settings", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openAdminRows(page);
+  await captureScreen(page, "admin");
 
-for (const [name, rowNames] of Object.entries(SEEDED_SCREENS)) {
-  test(name, async ({ openApp }) => {
-    const page = await openApp(getSeededSession("admin"));
-    await openAdminRows(page, ...rowNames);
-    await captureScreen(page, name);
-  });
-}
+  await pressControl(page, /^Academy settings/);
+  await captureScreen(page, "academy-settings");
 
-const QUERY_PATHS = {
-  admin: /^\/admin\/overview$/,
-  courses: /^\/courses$/,
-  course: /^\/courses\/.+/,
-  classes: /^\/classes$/,
-  class: /^\/classes\/.+/,
-};
+  await enterText(page, "Grace period in minutes", "999");
+  await pressControl(page, "Save settings");
+  await captureScreen(page, "academy-settings-invalid");
 
-for (const [name, pathPattern] of Object.entries(QUERY_PATHS)) {
-  test(`${name} states`, async ({ openApp }) => {
-    const page = await openApp(getSeededSession("admin"));
-    await captureQueryStates(page, name, pathPattern, () =>
-      openAdminRows(page, ...SEEDED_SCREENS[name]),
-    );
-  });
-}
+  await captureQueryStates(page, "admin", /^\/admin\/overview$/, () => openAdminRows(page));
+});
+
+test("courses", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openAdminRows(page, /^Courses/);
+  await captureScreen(page, "courses");
+
+  await pressControl(page, /^Python Beginner/);
+  await captureScreen(page, "course");
+  await captureDialog(page, "course-archive", /^Archive course/);
+
+  await pressControl(page, /^Edit course/);
+  await captureScreen(page, "course-form");
+
+  await captureQueryStates(page, "courses", /^\/courses$/, () => openAdminRows(page, /^Courses/));
+  await captureQueryStates(page, "course", /^\/courses\/.+/, () =>
+    openAdminRows(page, ...COURSE_ROWS),
+  );
+});
+
+test("units", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openAdminRows(page, ...COURSE_ROWS, /Loops/);
+  await captureScreen(page, "unit-form");
+  await captureDialog(page, "unit-archive", /^Archive unit/);
+
+  await enterText(page, "Material link", "not a link");
+  await pressControl(page, "Save unit");
+  await captureScreen(page, "unit-form-invalid");
+
+  await pressControl(page, "Back");
+  await confirmDialog(page, "Discard");
+  await pressControl(page, /^Reorder/);
+  await captureScreen(page, "unit-order");
+
+  await pressControl(page, /^Loops, position/);
+  await captureScreen(page, "unit-order-sheet");
+
+  await pressControl(page, "Close");
+  await captureOfflineState(page, "unit-order");
+});
+
+test("classes", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openAdminRows(page, /^Classes/);
+  await captureScreen(page, "classes");
+
+  await pressControl(page, /^Python Beginner A/);
+  await captureScreen(page, "class");
+
+  await captureQueryStates(page, "classes", /^\/classes$/, () => openAdminRows(page, /^Classes/));
+  await captureQueryStates(page, "class", /^\/classes\/.+/, () =>
+    openAdminRows(page, ...CLASS_ROWS),
+  );
+});
+
+test("class form", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  const openClassForm = () => openAdminRows(page, ...CLASS_ROWS, /^Edit class/);
+  await openClassForm();
+  await captureScreen(page, "class-form");
+
+  await enterText(page, "Class name", "");
+  await pressControl(page, "Save class");
+  await captureScreen(page, "class-form-invalid");
+
+  await captureQueryStates(page, "class-form", /^\/(courses|staff)$/, openClassForm);
+});
+
+test("class enrollment", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  const openEnrollment = () => openAdminRows(page, ...CLASS_ROWS, /^Enrol students/);
+  await openEnrollment();
+  await captureScreen(page, "class-enroll");
+
+  await pressControl(page, "Enrol");
+  await captureScreen(page, "class-enroll-invalid");
+
+  await captureQueryStates(page, "class-enroll", /\/enrollable-students$/, openEnrollment);
+});
+
+test("class without students", async ({ openApp }) => {
+  const admin = await createAdminSession();
+  const course = await createCourse(admin);
+  await createClass(admin, { course_id: course.id });
+  const page = await openApp(admin);
+  await openAdminRows(page, ...CLASS_ROWS);
+  await captureScreen(page, "class-empty");
+  await captureDialog(page, "class-archive", /^Archive class/);
+
+  await pressControl(page, /^Enrol students/);
+  await captureScreen(page, "class-enroll-empty");
+});
 
 test("teacher's admin tab", async ({ openApp }) => {
   const page = await openApp(getSeededSession("teacher"));
@@ -82,38 +147,8 @@ test("new academy", async ({ openApp }) => {
   await captureScreen(page, "course-empty");
 
   await pressControl(page, "Paste a list");
+  await pressControl(page, "Add units");
+  await captureScreen(page, "unit-paste-invalid");
   await enterText(page, "Unit titles", "1. Sorting\n2. Graphs https://example.com/graphs");
   await captureScreen(page, "unit-paste");
-});
-
-test("staff", async ({ openApp }) => {
-  const admin = await createAdminSession();
-  await createTeacherSession(admin);
-  const formerTeacher = await createTeacherSession(
-    admin,
-    "Alexandria Montgomery-Featherstonehaugh",
-  );
-  await api.updateStaffMember(formerTeacher.id, { is_active: false }, admin.options);
-  const invitee = await createSession();
-  await api.inviteStaffMember(
-    { email: invitee.email, display_name: "Priya Nair", role: "teacher" },
-    admin.options,
-  );
-
-  const page = await openApp(admin);
-  await openAdminRows(page, /^Teachers/);
-  await captureScreen(page, "staff");
-  await pressControl(page, /^Daniel Oh/);
-  await captureScreen(page, "staff-member-sheet");
-  await pressControl(page, "Close");
-  await pressControl(page, /^Priya Nair/);
-  await captureScreen(page, "staff-invitation-sheet");
-  await pressControl(page, "Close");
-  await pressControl(page, "Invite by e-mail");
-  await captureScreen(page, "staff-invite");
-  await captureQueryStates(page, "staff", /^\/staff$/, () => openAdminRows(page, /^Teachers/));
-
-  const inviteePage = await openApp(invitee);
-  await getText(inviteePage, "Join Oak Coding Academy").waitFor();
-  await captureScreen(inviteePage, "welcome-invitation");
 });

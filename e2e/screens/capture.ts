@@ -1,8 +1,8 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page, type Route, test } from "@playwright/test";
 
-import { getControl, getText } from "../support/actions";
+import { getControl, getText, pressControl } from "../support/actions";
 import { API_URL, ROOT_DIRECTORY } from "../support/environment";
+import { findSeriousViolations, findSmallTouchTargets } from "./accessibility";
 
 // Paper's transitions ignore the reduced motion setting in a browser.
 const TRANSITION_DURATION_MS = 300;
@@ -12,6 +12,14 @@ export async function captureScreen(page: Page, name: string) {
   await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
   await saveScreenshot(page, name);
   expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+  expect.soft(await findSmallTouchTargets(page), `Touch targets of ${name}`).toEqual([]);
+}
+
+/** Captures the confirmation that the button `buttonName` opens, and cancels it. */
+export async function captureDialog(page: Page, name: string, buttonName: string | RegExp) {
+  await pressControl(page, buttonName);
+  await captureScreen(page, `${name}-dialog`);
+  await page.getByRole("alertdialog").getByRole("button").last().click();
 }
 
 /**
@@ -41,12 +49,17 @@ export async function captureQueryStates(
   await refetchVisibleScreen(page);
   await expect(getControl(page, "Try again")).toBeHidden();
   await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
+  await captureOfflineState(page, name);
+}
+
+export async function captureOfflineState(page: Page, name: string) {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await refetchVisibleScreen(page);
   await getText(page, /^Offline — /)
     .first()
     .waitFor();
   await captureScreen(page, `${name}-offline`);
+  await page.unrouteAll();
 }
 
 async function reloadWithoutCache(page: Page) {
@@ -69,15 +82,4 @@ async function saveScreenshot(page: Page, name: string) {
   await page.screenshot({
     path: `${ROOT_DIRECTORY}/e2e/screenshots/${test.info().project.name}/${name}.png`,
   });
-}
-
-async function findSeriousViolations(page: Page) {
-  // Keyboard scrolling applies to a browser, not to a phone.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .disableRules("scrollable-region-focusable")
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }

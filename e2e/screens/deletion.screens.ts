@@ -54,6 +54,8 @@ test("the admin's deletion queue", async ({ openApp }) => {
   await captureScreen(page, "deletion-review");
   await pressControl(page, "Reject request");
   await captureScreen(page, "deletion-rejection");
+  await pressControl(page, "Reject and tell the parent");
+  await captureScreen(page, "deletion-rejection-invalid");
   await captureQueryStates(page, "deletion-queue", /^\/deletion-requests$/, () =>
     openDeletionRequests(page),
   );

@@ -1,11 +1,11 @@
 import * as api from "@/services/generated/api";
 
 import { createAdminSession, createSession } from "../support/accounts";
-import { confirmDialog, getText, pressControl } from "../support/actions";
+import { getText, openTab, pressControl } from "../support/actions";
 import { submitInviteCode } from "../support/family";
 import { test } from "../support/fixtures";
 import { createInviteCode, createStudent } from "../support/students";
-import { captureScreen } from "./capture";
+import { captureDialog, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("linking a child", async ({ openApp }) => {
@@ -28,6 +28,10 @@ test("linking a child", async ({ openApp }) => {
 
   await pressControl(page, "Decline");
   await captureScreen(page, "consent-declined");
+  for (const tabName of ["Attendance", "Results", "Messages"]) {
+    await openTab(page, tabName);
+    await captureScreen(page, `${tabName.toLowerCase()}-no-consent`);
+  }
 
   const { guardians } = await api.getStudentProfile(student.id, admin.options);
   await api.unlinkGuardian(guardians[0].guardian_link_id, admin.options);
@@ -44,12 +48,8 @@ test("parent settings", async ({ openApp }) => {
   await pressControl(page, "Settings");
   await captureScreen(page, "settings");
 
-  await pressControl(page, "Withdraw consent for Mina Park");
-  await captureScreen(page, "settings-withdraw-dialog");
-  await confirmDialog(page, "Cancel");
-
-  await pressControl(page, "Sign out");
-  await captureScreen(page, "settings-sign-out-dialog");
+  await captureDialog(page, "settings-withdraw", "Withdraw consent for Mina Park");
+  await captureDialog(page, "settings-sign-out", "Sign out");
 });
 
 test("staff settings", async ({ openApp }) => {

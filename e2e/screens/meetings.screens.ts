@@ -19,7 +19,7 @@ import {
   requestFirstSlot,
 } from "../support/meetings";
 import { createEnrolledFamily } from "../support/students";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureOfflineState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 async function openBookingSheet(page: Page) {
@@ -38,9 +38,7 @@ test("parent meetings", async ({ openApp }) => {
   await getControl(page, "Add to calendar").waitFor();
   await captureScreen(page, "meeting-card");
 
-  await pressControl(page, "Cancel");
-  await captureScreen(page, "meeting-cancel-dialog");
-  await pressControl(page, "Keep meeting");
+  await captureDialog(page, "meeting-cancel", "Cancel");
 
   await pressControl(page, "Book Meeting");
   await pressControl(page, "Request meeting");
@@ -49,12 +47,16 @@ test("parent meetings", async ({ openApp }) => {
   await pressControl(page, "18:50", "radio");
   await enterText(page, "Note for the teacher", "Which course suits Mina next?");
   await captureScreen(page, "book-meeting");
-  await pressControl(page, "Close");
-
-  await pressControl(page, /^Meeting updates/);
-  await captureScreen(page, "meeting-updates");
 
   await captureQueryStates(page, "book-meeting", /meeting-slots$/, () => openBookingSheet(page));
+});
+
+test("meeting updates", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("parent"));
+  await openTab(page, "Messages");
+  await pressControl(page, /^Meeting updates/);
+  await captureScreen(page, "meeting-updates");
+  await captureOfflineState(page, "meeting-updates");
 });
 
 test("booking conflict", async ({ openApp }) => {
@@ -96,9 +98,9 @@ test("staff meetings", async ({ openApp }) => {
   await captureScreen(page, "meeting-requests-on-today");
 
   await pressControl(page, "2 meeting requests");
-  await pressControl(page, "Decline");
-  await captureScreen(page, "meetings-decline-dialog");
-  await pressControl(page, "Keep it");
+  await captureDialog(page, "meetings-decline", "Decline");
+  await pressControl(page, "Upcoming", "radio");
+  await captureDialog(page, "meetings-cancel", "Cancel");
 
   for (const filter of ["Requests", "Upcoming", "Past", "Open"]) {
     await pressControl(page, filter, "radio");
@@ -127,6 +129,11 @@ test("slot offer", async ({ openApp }) => {
   await pickDateTime(page, "From", "18:00");
   await pickDateTime(page, "Until", "19:00");
   await captureScreen(page, "offer-slots");
+
+  await captureQueryStates(page, "offer-slots", /^\/classes$/, async () => {
+    await openMeetings(page);
+    await pressControl(page, "Offer times");
+  });
 });
 
 test("meetings of a new academy", async ({ openApp }) => {

@@ -24,11 +24,20 @@ test("parent notices", async ({ openApp }) => {
   await pressControl(page, "Alerts", "radio");
   await captureScreen(page, "notices-alerts");
 
-  await pressControl(page, "Material", "radio");
-  await pressControl(page, /Loops practice pack/);
-  await captureScreen(page, "notice");
-
   await captureQueryStates(page, "notices", /^\/inbox$/, () => openTab(page, "Notices"));
+});
+
+test("parent notice", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("parent"));
+  async function openNotice() {
+    await openTab(page, "Notices");
+    await pressControl(page, "Material", "radio");
+    await pressControl(page, /Loops practice pack/);
+  }
+
+  await openNotice();
+  await captureScreen(page, "notice");
+  await captureQueryStates(page, "notice", /^\/notices\/[^/]+$/, openNotice);
 });
 
 test("parent notices without content", async ({ openApp }) => {

@@ -7,6 +7,8 @@ export default defineConfig({
   testMatch: "*.screens.ts",
   tsconfig: "../tsconfig.json",
   globalSetup: "./seededSessions.ts",
+  // One test takes up to a dozen captures.
+  timeout: 240_000,
   projects: [
     { name: "light" },
     { name: "dark", use: { colorScheme: "dark" } },

@@ -5,7 +5,7 @@ import { enterText, getControl, getText, openTab, pressControl } from "../suppor
 import { createClass, createCourse } from "../support/courses";
 import { test } from "../support/fixtures";
 import { chooseRosterFile } from "../support/rosters";
-import { createStudent } from "../support/students";
+import { createEnrolledFamily, createStudent } from "../support/students";
 import { captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
@@ -56,6 +56,14 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
   await captureScreen(page, "paper-consents-invalid");
 });
 
+test("paper consents with no consent missing", async ({ openApp }) => {
+  const { admin } = await createEnrolledFamily();
+  const page = await openApp(admin);
+  await openFromStudents(page, "Paper consents");
+  await captureScreen(page, "paper-consents-empty");
+  await captureOfflineState(page, "paper-consents");
+});
+
 test("roster problems", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
   await openFromStudents(page, "Import students");
@@ -96,4 +104,6 @@ test("invitation by e-mail", async ({ openApp }) => {
   await captureScreen(page, "invitations-student");
   await pressControl(page, "Invite by e-mail");
   await captureScreen(page, "invitations-by-email");
+  await pressControl(page, "Send invitation");
+  await captureScreen(page, "invitations-by-email-invalid");
 });

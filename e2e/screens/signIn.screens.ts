@@ -1,7 +1,8 @@
 import { createSession, generateEmail } from "../support/accounts";
 import { enterText, getControl, getText, pressControl } from "../support/actions";
 import { test } from "../support/fixtures";
-import { captureScreen } from "./capture";
+import { captureQueryStates, captureScreen } from "./capture";
+import { getSeededSession } from "./seededSessions";
 
 test("sign-in", async ({ openApp }) => {
   const page = await openApp();
@@ -19,6 +20,9 @@ test("sign-in", async ({ openApp }) => {
 
   await page.context().setOffline(false);
   await pressControl(page, "Try again");
+  await getText(page, "Check your e-mail").waitFor();
+  await captureScreen(page, "sign-in-code");
+
   await enterText(page, "Sign-in code", "ABCDEF");
   await pressControl(page, "Sign in");
   await getText(page, "That code is wrong or has expired.").waitFor();
@@ -31,6 +35,10 @@ test("academy creation", async ({ openApp }) => {
   await captureScreen(page, "welcome");
 
   await pressControl(page, "Create academy");
+  await getControl(page, "Academy name", "textbox").waitFor();
+  await pressControl(page, "Create academy");
+  await captureScreen(page, "create-academy-invalid");
+
   await enterText(page, "Academy name", "Oak Coding Academy");
   await pressControl(page, /^Time zone/);
   await enterText(page, "Search a city or country", "korea");
@@ -38,6 +46,11 @@ test("academy creation", async ({ openApp }) => {
 
   await pressControl(page, "Back");
   await captureScreen(page, "discard-dialog");
+});
+
+test("account loading", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("otherParent"));
+  await captureQueryStates(page, "account", /^\/me$/, () => getText(page, "Codetrail").waitFor());
 });
 
 test("test logins", async ({ openApp }) => {

@@ -5,7 +5,7 @@ import { confirmDialog, enterText, getText, openTab, pressControl } from "../sup
 import { createClass } from "../support/courses";
 import { test } from "../support/fixtures";
 import { createEnrolledFamily, linkParent, openStudent } from "../support/students";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("student list", async ({ openApp }) => {
@@ -58,29 +58,29 @@ test("student management", async ({ openApp }) => {
   const page = await openApp(admin);
   await openStudent(page, "Mina Park");
   await captureScreen(page, "student-consent-missing");
+  await captureDialog(page, "student-unenroll", "Remove from Python Beginner A");
 
   await pressControl(page, "Enrol in a class");
-  await captureScreen(page, "student-enrol-sheet");
+  await captureScreen(page, "student-enroll-sheet");
   await pressControl(page, "Close");
 
   await pressControl(page, "Invite with a code");
   await getText(page, "Share code").waitFor();
   await captureScreen(page, "student-invite-code-sheet");
-  await pressControl(page, "Revoke code");
-  await captureScreen(page, "student-revoke-dialog");
-  await confirmDialog(page, "Cancel");
+  await captureDialog(page, "student-revoke", "Revoke code");
   await pressControl(page, "Close");
 
   await pressControl(page, "Record paper consent");
+  await pressControl(page, "Record consent");
+  await captureScreen(page, "student-paper-consent-invalid");
   await enterText(page, "Guardian’s full name", "Joon Park");
   await captureScreen(page, "student-paper-consent");
   await pressControl(page, "Record consent");
-  await pressControl(page, "Remove Grace Park");
-  await captureScreen(page, "student-unlink-dialog");
-  await confirmDialog(page, "Cancel");
+  await captureDialog(page, "student-unlink", "Remove Grace Park");
 
   await getText(page, "Archive student").scrollIntoViewIfNeeded();
   await captureScreen(page, "student-guardians");
+  await captureDialog(page, "student-end-consent", "End paper consent");
   await pressControl(page, "Archive student");
   await captureScreen(page, "student-archive-dialog");
   await confirmDialog(page, "Archive");
