@@ -9,9 +9,11 @@ USER_ROLE = "(SELECT get_current_user_role())"
 # For staff, the academy's students; for a parent, the linked children with that parent's consent.
 VISIBLE_STUDENT_IDS = "(SELECT get_visible_student_ids())::uuid[]"
 
-IS_ADMIN = f"{USER_ROLE} = 'admin'"
-IS_STAFF = f"{USER_ROLE} IN ('teacher', 'admin')"
-IS_PARENT = f"{USER_ROLE} = 'parent'"
+# The comparison is inside the subquery. Outside it, the planner assumes that 1% of the rows pass,
+# and chooses nested loops that are quadratic when all of them do.
+IS_ADMIN = "(SELECT get_current_user_role() = 'admin')"
+IS_STAFF = "(SELECT get_current_user_role() IN ('teacher', 'admin'))"
+IS_PARENT = "(SELECT get_current_user_role() = 'parent')"
 
 IS_OWN_ACADEMY = f"academy_id = {ACADEMY_ID}"
 # One hash lookup per row, where `= ANY` would search an array of all the academy's students. It
