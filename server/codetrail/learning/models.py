@@ -46,6 +46,7 @@ class GradeEntry(UUIDModel):
     updated_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
+        indexes = [models.Index(fields=["-date", "student"])]
         constraints = [
             models.UniqueConstraint(
                 name="grade_entry_one_per_date", fields=["course_class", "date", "student"]

@@ -53,9 +53,10 @@ def _find_latest_lesson(*, classes: list[CourseClass], today: date) -> Lesson | 
         Lesson.objects.filter(course_class__in=classes, date__lte=today)
         .exclude(IS_LESSON_CANCELLED)
         .select_related("course_class__course")
+        .order_by("date", "starts_at")
     )
-    started_lesson = lessons.filter(starts_at__lte=timezone.now()).order_by("starts_at").last()
+    started_lesson = lessons.filter(starts_at__lte=timezone.now()).last()
     if started_lesson and started_lesson.date == today:
         return started_lesson
     attended_lessons = lessons.filter(date=today, attendances__status__in=ATTENDED_STATUSES)
-    return attended_lessons.order_by("starts_at").first() or started_lesson
+    return attended_lessons.first() or started_lesson
