@@ -8,6 +8,8 @@ from functools import cache
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
+from django.core.signals import setting_changed
+from django.dispatch import receiver
 
 KEY_SIZE = 32
 KEY_ID_SIZE = 4
@@ -32,13 +34,10 @@ def decrypt_text(stored_value: bytes) -> str:
     return _remove_padding(cipher.decrypt(nonce, stored_value[HEADER_SIZE:], None)).decode()
 
 
+@cache
 def get_ciphers() -> dict[bytes, AESGCM]:
     """Return the ciphers by key id, in the order of FIELD_ENCRYPTION_KEYS."""
-    return _create_ciphers(*settings.FIELD_ENCRYPTION_KEYS)
-
-
-@cache
-def _create_ciphers(*encoded_keys: str) -> dict[bytes, AESGCM]:
+    encoded_keys = settings.FIELD_ENCRYPTION_KEYS
     message = f"FIELD_ENCRYPTION_KEYS must list one or more base64 keys of {KEY_SIZE} bytes."
     try:
         keys = [base64.b64decode(encoded_key, validate=True) for encoded_key in encoded_keys]
@@ -47,6 +46,11 @@ def _create_ciphers(*encoded_keys: str) -> dict[bytes, AESGCM]:
     if not keys or any(len(key) != KEY_SIZE for key in keys):
         raise ImproperlyConfigured(message)
     return {hashlib.sha256(key).digest()[:KEY_ID_SIZE]: AESGCM(key) for key in keys}
+
+
+@receiver(setting_changed)
+def _clear_ciphers(**kwargs: object) -> None:
+    get_ciphers.cache_clear()
 
 
 def _add_padding(data: bytes) -> bytes:

@@ -24,6 +24,8 @@ from codetrail.students.models import Student
 
 class AttendanceMonthView(APIView):
     permission_classes = [IsAcademyMember]
+    # Shared by all requests, because each new instance copies all its nested fields.
+    serializer = AttendanceMonthSerializer()
 
     @extend_schema(
         operation_id="get_attendance_month",
@@ -34,7 +36,7 @@ class AttendanceMonthView(APIView):
         attendance_month = get_attendance_month(
             student_id=student_id, month=get_requested_month(request), viewer=request.user
         )
-        return Response(AttendanceMonthSerializer(attendance_month).data)
+        return Response(self.serializer.to_representation(attendance_month))
 
 
 class AttendanceHistoryView(APIView):

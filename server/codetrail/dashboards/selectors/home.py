@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from uuid import UUID
 
 from codetrail.accounts.models import User
 from codetrail.attendance.selectors.current_status import CurrentStatus, get_current_status
@@ -7,7 +8,6 @@ from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, list_e
 from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import StudySummary, calculate_study_summary
-from codetrail.students.models import Student
 
 
 @dataclass(frozen=True)
@@ -18,12 +18,12 @@ class Home:
     latest_feedback: Feedback | None
 
 
-def get_home(*, user: User, student: Student) -> Home:
+def get_home(*, user: User, student_id: UUID) -> Home:
     today = user.get_academy().get_today()
-    session_records = list_session_records(student_id=student.id)
+    session_records = list_session_records(student_id=student_id)
     return Home(
-        current_status=get_current_status(student_id=student.id, today=today),
-        courses=list_enrolled_courses(student_id=student.id),
+        current_status=get_current_status(student_id=student_id, today=today),
+        courses=list_enrolled_courses(student_id=student_id),
         study=calculate_study_summary(session_records, today=today),
-        latest_feedback=list_feedback(student_id=student.id).first(),
+        latest_feedback=list_feedback(student_id=student_id).first(),
     )
