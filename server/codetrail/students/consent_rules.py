@@ -9,7 +9,7 @@ from django.db import models
 
 from codetrail.students.ages import requires_guardian_consent
 from codetrail.students.errors import ConsentRequiredError
-from codetrail.students.models import Student
+from codetrail.students.models import Consent, Student
 
 
 class ConsentStatus(models.TextChoices):
@@ -29,7 +29,7 @@ class ConsentRow(Protocol):
 
 
 def get_consent_status(*, student: Student, parent_id: UUID) -> ConsentStatus:
-    consents = [consent for consent in student.consents.all() if consent.parent_id == parent_id]
+    consents = [consent for consent in _list_consents(student) if consent.parent_id == parent_id]
     if not consents:
         return ConsentStatus.PENDING
     if any(consent.withdrawn_at is None for consent in consents):
@@ -44,7 +44,7 @@ def has_active_consent(*, student: Student) -> bool:
 def is_consent_missing(*, student: Student) -> bool:
     """Return whether staff see the "Consent missing" badge on `student`."""
     return are_consents_incomplete(
-        consents=list(student.consents.all()),
+        consents=_list_consents(student),
         guardian_ids={link.parent_id for link in student.guardian_links.all()},
     )
 
@@ -66,3 +66,7 @@ def is_recording_allowed(*, student: Student, today: date) -> bool:
 def check_recording_allowed(*, student: Student, today: date) -> None:
     if not is_recording_allowed(student=student, today=today):
         raise ConsentRequiredError(student_name=student.name)
+
+
+def _list_consents(student: Student) -> list[Consent]:
+    return [consent for consent in student.consents.all() if not consent.is_unlinked]

@@ -109,6 +109,8 @@ class Consent(UUIDModel):
     signed_on = models.DateField(null=True)
     agreed_at = models.DateTimeField(default=timezone.now)
     withdrawn_at = models.DateTimeField(null=True)
+    # True after `parent` was unlinked. The row is then only a record, and affects no status.
+    is_unlinked = models.BooleanField(default=False)
 
     class Meta:
         constraints = [

@@ -89,7 +89,7 @@ function WithdrawConsentRow({ child }: { child: Child }) {
   function confirmWithdrawal() {
     requestConfirmation({
       title: `Withdraw consent for ${firstName}?`,
-      message: `You will no longer see ${firstName}’s data or get alerts. Any paper consent ends too. Nothing is deleted, and you can agree again later.`,
+      message: `You will no longer see ${firstName}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
       confirmLabel: "Withdraw consent",
       isDestructive: true,
       onConfirm: withdrawal.mutate,

@@ -1,4 +1,6 @@
-"""Ends the future meetings of a family or teacher who leaves the academy."""
+"""Ends the future meetings of a family or teacher who loses access to them."""
+
+from uuid import UUID
 
 from django.db.models import Q
 from django.utils import timezone
@@ -16,9 +18,9 @@ def release_student_meetings(*, student: Student) -> None:
     _reopen_future_meetings(Q(student=student))
 
 
-def release_parent_meetings(*, parent: User, student: Student | None = None) -> None:
-    """Reopen the future slots that `parent` booked for `student`, or for any child if None."""
-    condition = Q(parent=parent) if student is None else Q(parent=parent, student=student)
+def release_parent_meetings(*, parent: User, student_id: UUID | None = None) -> None:
+    """Reopen the future slots that `parent` booked for `student_id`, or for any child if None."""
+    condition = Q(parent=parent) if student_id is None else Q(parent=parent, student=student_id)
     _reopen_future_meetings(condition)
 
 

@@ -33,7 +33,7 @@ def test_cancelled_slot_is_not_reopened(student, meeting):
 def test_release_for_one_child_keeps_the_meeting_about_another(parent, student, classmate, meeting):
     other_meeting = MeetingFactory(teacher=meeting.teacher, parent=parent, student=classmate)
 
-    release_parent_meetings(parent=parent, student=student)
+    release_parent_meetings(parent=parent, student_id=student.id)
 
     assert (get_status(meeting), get_status(other_meeting)) == ("open", "requested")
 

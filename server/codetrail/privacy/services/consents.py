@@ -27,23 +27,26 @@ def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) 
 
 @transaction.atomic
 def withdraw_consent(*, link: GuardianLink) -> None:
-    """End the consent of the guardian of `link`, and the student's paper consent with it."""
+    """End the guardian's consent and future meetings, and the student's paper consent."""
     consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
     ended_count = consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
     # A repeated request must not end a paper consent that was recorded after the withdrawal.
     if ended_count > 0:
         with bypass_row_security():
             end_paper_consent(student_id=link.student_id)
+        release_parent_meetings(parent=link.parent, student_id=link.student_id)
         _emit_access_changed(link)
 
 
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
-    """Delete `link` with its guardian's consents, reports and invitation; release the meetings."""
+    """Delete `link`, its reports and its invitation. Its consent and future meetings end."""
     delete_guardian_invitations(parent=link.parent, student_id=link.student_id)
-    release_parent_meetings(parent=link.parent, student=link.student)
+    release_parent_meetings(parent=link.parent, student_id=link.student_id)
+    consents = Consent.objects.filter(parent=link.parent, student=link.student)
     with bypass_row_security():
-        Consent.objects.filter(parent=link.parent, student=link.student).delete()
+        consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
+        consents.update(is_unlinked=True)
         AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
     _emit_access_changed(link)
     link.delete()

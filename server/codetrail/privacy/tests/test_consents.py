@@ -91,6 +91,15 @@ def test_repeated_withdrawal_keeps_a_later_paper_consent(parent_client, student)
     assert student.consents.get(parent=None).withdrawn_at is None
 
 
+def test_withdrawal_reopens_the_guardians_meeting(parent_client, parent, student, teacher):
+    meeting = MeetingFactory(teacher=teacher, parent=parent, student=student)
+
+    withdraw_consent(parent_client, student)
+
+    meeting.refresh_from_db()
+    assert meeting.status == "open"
+
+
 def test_withdrawal_notifies_the_open_apps(
     parent_client, admin_client, parent, admin, student, emitted_events
 ):
@@ -112,6 +121,21 @@ def test_consent_of_an_unlinked_guardian_does_not_allow_recording(admin_client, 
     unlink_guardian(admin_client, parent)
 
     assert admin_client.get(f"/students/{student.id}").json()["is_recording_allowed"] is False
+
+
+def test_unlinking_keeps_the_ended_consent_as_a_record(admin_client, parent):
+    unlink_guardian(admin_client, parent)
+
+    assert parent.consents.get().withdrawn_at == timezone.now()
+
+
+def test_relinked_guardian_does_not_count_as_withdrawn(admin_client, parent, student):
+    create_consented_parent(student)
+    unlink_guardian(admin_client, parent)
+
+    GuardianLinkFactory(student=student, parent=parent)
+
+    assert admin_client.get("/students").json()["counts"]["consent_missing"] == 0
 
 
 def test_relinked_guardian_is_asked_for_consent_again(admin_client, parent_client, parent, student):

@@ -9,7 +9,7 @@ from codetrail.students.models import Consent, GuardianLink
 def get_consent_missing_ids(*, academy: Academy) -> set[UUID]:
     """Return the ids of the unarchived students who have the "Consent missing" badge."""
     consents: defaultdict[UUID, list[ConsentRow]] = defaultdict(list)
-    academy_consents = Consent.objects.filter(student__academy=academy)
+    academy_consents = Consent.objects.filter(student__academy=academy, is_unlinked=False)
     for row in academy_consents.values_list("student_id", "parent_id", "withdrawn_at", named=True):
         consents[row.student_id].append(row)
 
