@@ -1,9 +1,8 @@
 from django.urls import path
 
-from codetrail.courses.views import academy_settings, classes, courses, enrollments, units
+from codetrail.courses.views import classes, courses, enrollments, units
 
 urlpatterns = [
-    path("academy", academy_settings.AcademySettingsView.as_view()),
     path("courses", courses.CourseListView.as_view()),
     path("courses/<uuid:course_id>", courses.CourseView.as_view()),
     path("courses/<uuid:course_id>/archive", courses.CourseArchiveView.as_view()),

@@ -1,6 +1,7 @@
 from django.urls import path
 
 from codetrail.rosters.views import (
+    academy_settings,
     imports,
     invitations,
     paper_consents,
@@ -10,6 +11,7 @@ from codetrail.rosters.views import (
 )
 
 urlpatterns = [
+    path("academy", academy_settings.AcademySettingsView.as_view()),
     path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("students", students.StudentListView.as_view()),
     path("students/<uuid:student_id>", students.StudentView.as_view()),

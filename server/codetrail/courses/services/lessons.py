@@ -1,7 +1,9 @@
-"""Keeps a class's regular lessons equal to its schedule. Callers hold the class's row lock."""
+"""Keeps a class's lessons equal to its schedule. Callers hold the class's row lock."""
 
 from datetime import date, timedelta
+from zoneinfo import ZoneInfo
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from codetrail.core.row_security import bypass_row_security
@@ -34,7 +36,7 @@ def reschedule_lessons(*, course_class: CourseClass) -> None:
     scheduled_lessons = build_lessons(
         course_class=course_class, start_date=today, end_date=end_date
     )
-    editable_dates = _lock_editable_lesson_dates(course_class=course_class)
+    editable_dates = _lock_editable_dates(course_class.lessons.filter(kind=LessonKind.REGULAR))
 
     # Updating in place keeps the excused absences that reference these lessons.
     moved_lessons = [
@@ -57,14 +59,25 @@ def reschedule_lessons(*, course_class: CourseClass) -> None:
     course_class.save(update_fields=["lessons_generated_until"])
 
 
+def move_added_lessons_to_zone(*, course_class: CourseClass, previous_zone: ZoneInfo) -> None:
+    """Keep the local times of make-up and special lessons. None is moved into the past."""
+    zone = course_class.academy.get_zone()
+    added_lessons = course_class.lessons.exclude(kind=LessonKind.REGULAR)
+    for lesson in added_lessons.filter(date__in=_lock_editable_dates(added_lessons)):
+        lesson.starts_at = lesson.starts_at.astimezone(previous_zone).replace(tzinfo=zone)
+        lesson.ends_at = lesson.ends_at.astimezone(previous_zone).replace(tzinfo=zone)
+        if lesson.ends_at > timezone.now():
+            lesson.save()
+
+
 def delete_upcoming_lessons(*, course_class: CourseClass) -> None:
-    editable_dates = _lock_editable_lesson_dates(course_class=course_class)
+    editable_dates = _lock_editable_dates(course_class.lessons.filter(kind=LessonKind.REGULAR))
     _delete_lessons(course_class=course_class, dates=editable_dates)
 
 
-def _lock_editable_lesson_dates(*, course_class: CourseClass) -> set[date]:
-    """Return the dates of the regular lessons that have not started and have no arrival."""
-    lessons = course_class.lessons.filter(kind=LessonKind.REGULAR, starts_at__gt=timezone.now())
+def _lock_editable_dates(class_lessons: QuerySet[Lesson]) -> set[date]:
+    """Return the dates of the `class_lessons` that have not started and have no arrival."""
+    lessons = class_lessons.filter(starts_at__gt=timezone.now())
     upcoming_dates = set(lessons.select_for_update().values_list("date", flat=True))
     # A separate statement also reads the arrivals that were committed during the lock wait.
     attended_lessons = lessons.filter(attendances__arrived_at__isnull=False)

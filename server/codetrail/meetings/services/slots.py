@@ -2,12 +2,13 @@
 
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from codetrail.accounts.models import Role, User
+from codetrail.accounts.models import Academy, Role, User
 from codetrail.accounts.services.academies import lock_user
 from codetrail.core.errors import ForbiddenError, InvalidInputError
 from codetrail.meetings.errors import SlotBookedError
@@ -62,6 +63,14 @@ def remove_slot(*, slot_id: UUID) -> None:
         raise SlotBookedError
     emit_meeting_changed(slot=slot, parent_id=None)
     slot.delete()
+
+
+def move_slots_to_zone(*, academy: Academy, previous_zone: ZoneInfo) -> None:
+    """Give the future slots of `academy` the local times that they had in `previous_zone`."""
+    slots = list(lock_slots().filter(academy=academy, starts_at__gt=timezone.now()))
+    for slot in slots:
+        slot.starts_at = slot.starts_at.astimezone(previous_zone).replace(tzinfo=academy.get_zone())
+    MeetingSlot.objects.bulk_update(slots, ["starts_at"])
 
 
 def _divide_range(range_start: datetime, range_end: datetime, duration_min: int) -> list[datetime]:

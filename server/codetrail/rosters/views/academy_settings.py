@@ -5,8 +5,8 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.core.validation import validate_body
-from codetrail.courses.serializers.academy_settings import AcademySettingsSerializer
-from codetrail.courses.services.academy_settings import update_academy
+from codetrail.rosters.serializers.academy_settings import AcademySettingsSerializer
+from codetrail.rosters.services.academy_settings import update_academy
 
 
 class AcademySettingsView(APIView):
