@@ -91,15 +91,15 @@ def _build_notification(
 ) -> Notification | None:
     is_today = lesson.date == lesson.academy.get_today()
     alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None
-    outdated_types = {alert.type for alert in sent_alerts if is_alert_outdated(alert, change)}
-    if outdated_types:
+    outdated_alerts = [alert for alert in sent_alerts if is_alert_outdated(alert, change)]
+    if outdated_alerts:
         text = build_correction_text(change, lesson=lesson)
     elif alert_type:
         text = build_alert_text(alert_type, change, lesson=lesson, is_reporter=is_reporter)
     else:
         return None
     # The most urgent type gives a correction the toggle and e-mail fallback of its alert.
-    concerned_types = {alert_type, *outdated_types}
+    concerned_types = {alert_type, *(alert.type for alert in outdated_alerts)}
     return Notification(
         recipient_id=recipient_id,
         student=change.student,
@@ -109,4 +109,5 @@ def _build_notification(
         target=lesson.date.isoformat(),
         # A repeated write finds no change under the lesson's lock, so the suffix can be random.
         idempotency_key=f"{get_alert_key_prefix(lesson.id)}{uuid4()}",
+        corrected_keys=[alert.idempotency_key for alert in outdated_alerts] or None,
     )

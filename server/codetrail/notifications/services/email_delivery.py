@@ -20,7 +20,7 @@ def deliver_email_batch(*, batch_size: int) -> list[str]:
     batch = lock_due_notifications(status=DeliveryStatus.EMAIL_PENDING, batch_size=batch_size)
     if not batch:
         return []
-    notifications = skip_unsendable_notifications(batch)
+    notifications = _skip_corrected_alerts(skip_unsendable_notifications(batch))
     results = send_emails([_build_email(notification) for notification in notifications])
     for notification, result in zip(notifications, results, strict=True):
         match result:
@@ -31,6 +31,20 @@ def deliver_email_batch(*, batch_size: int) -> list[str]:
             case EmailResult.TEMPORARY_FAILURE:
                 schedule_retry(notification)
     return save_delivery_states(batch)
+
+
+def _skip_corrected_alerts(alerts: list[Notification]) -> list[Notification]:
+    """Mark as skipped each alert whose correction was already pushed, and return the others."""
+    uncorrected_alerts = []
+    for alert in alerts:
+        pushed_corrections = alert.recipient.notifications.filter(
+            corrected_keys__contains=[alert.idempotency_key], delivery_status=DeliveryStatus.PUSHED
+        )
+        if pushed_corrections.exists():
+            set_delivery_status(alert, DeliveryStatus.SKIPPED)
+        else:
+            uncorrected_alerts.append(alert)
+    return uncorrected_alerts
 
 
 def _build_email(notification: Notification) -> EmailMessage:

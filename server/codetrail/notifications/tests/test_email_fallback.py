@@ -1,10 +1,13 @@
 from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
 
 import pytest
 from django.core.mail.backends.locmem import EmailBackend
 from django.test import override_settings
 from django.utils import timezone
 
+from codetrail.attendance.tests.actions import post_excuse, run_cutoff_job
+from codetrail.courses.tests.factories import LessonFactory
 from codetrail.notifications.tests.pushes import register_device, run_delivery_tasks, store_alert
 from dev.processes import get_free_port
 
@@ -121,6 +124,22 @@ def test_withdrawal_during_an_smtp_outage_stops_the_email(
     run_delivery_without_smtp_server()
 
     parent.consents.update(withdrawn_at=timezone.now())
+    time_machine.shift(15)
+    run_delivery_tasks()
+
+    assert mailoutbox == []
+
+
+def test_alert_is_not_emailed_after_its_correction_was_pushed(
+    teacher_client, parent, enrollment, mailoutbox, time_machine
+):
+    lesson = LessonFactory(course_class=enrollment.course_class)
+    time_machine.move_to("2026-06-01T18:00:00+09:00", tick=False)
+    with patch.object(EmailBackend, "send_messages", side_effect=ConnectionRefusedError):
+        run_cutoff_job()
+    register_device(parent)
+
+    post_excuse(teacher_client, enrollment.student, lesson)
     time_machine.shift(15)
     run_delivery_tasks()
 
