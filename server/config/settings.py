@@ -72,7 +72,7 @@ CSRF_COOKIE_SECURE = True
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["ATOMIC_REQUESTS"] = True
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 10)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
 
@@ -81,6 +81,7 @@ WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
+REDIS_CIRCUIT_OPEN_SECONDS = 3
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
@@ -90,7 +91,12 @@ CACHES = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX, **REDIS_TIMEOUT_OPTIONS}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": REDIS_KEY_PREFIX,
+    # A request that enqueues a task must not wait for a reconnection.
+    "max_retries": 0,
+    **REDIS_TIMEOUT_OPTIONS,
+}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False

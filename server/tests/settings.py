@@ -4,3 +4,5 @@ ROOT_URLCONF = "config.urls"
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+# A Redis failure in one test must not skip the tasks of the next.
+REDIS_CIRCUIT_OPEN_SECONDS = 0

@@ -6,17 +6,17 @@ Recipients are resolved at that moment. A failed emit is logged and does not fai
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from enum import StrEnum
-from functools import cache
+from functools import partial
 from uuid import UUID
 
-import socketio
-from django.conf import settings
 from django.db import transaction
 from django.db.models import Q
 
 from codetrail.accounts.models import STAFF_ROLES, SessionToken
+from codetrail.core.circuit_breaker import REDIS_CIRCUIT_BREAKER
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.rooms import get_redis_channel, get_student_room, get_user_room
+from codetrail.notifications.publisher import get_publisher
+from codetrail.notifications.rooms import get_student_room, get_user_room
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 # The `data` of a serializer that is also an OpenAPI component.
@@ -80,7 +80,8 @@ def emit_for_students(event: Event, payloads: Mapping[UUID, Payload], *, academy
 def publish_event(event: Event, payload: Payload, rooms: list[str]) -> None:
     # python-socketio raises in the listening process on an empty room list.
     if rooms:
-        _get_redis_manager().emit(event.value, dict(payload), to=rooms)
+        emit_event = partial(get_publisher().emit, event.value, dict(payload), to=rooms)
+        REDIS_CIRCUIT_BREAKER.call_function(emit_event)
 
 
 def _list_sessions(condition: Q) -> list[tuple[UUID, UUID]]:
@@ -105,13 +106,3 @@ def _get_guardian_rooms(student_ids: list[UUID]) -> dict[UUID, list[str]]:
         ]
         for student_id in student_ids
     }
-
-
-@cache
-def _get_redis_manager() -> socketio.RedisManager:
-    return socketio.RedisManager(
-        settings.REDIS_URL,
-        channel=get_redis_channel(),
-        write_only=True,
-        redis_options=settings.REDIS_TIMEOUT_OPTIONS,
-    )

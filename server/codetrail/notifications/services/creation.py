@@ -2,9 +2,8 @@ from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from django.db import transaction
-
 from codetrail.core.row_security import bypass_row_security
+from codetrail.core.task_queue import enqueue_task
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
 from codetrail.notifications.tasks import deliver_pushes
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
@@ -42,5 +41,4 @@ def create_notifications(notifications: Sequence[Notification]) -> None:
         notification.delivery_status = DeliveryStatus.PUSH_PENDING
     with bypass_row_security():
         Notification.objects.bulk_create(notifications, ignore_conflicts=True)
-    # If the broker is unreachable, the write succeeds and the task's periodic run delivers.
-    transaction.on_commit(deliver_pushes.delay, robust=True)
+    enqueue_task(deliver_pushes)

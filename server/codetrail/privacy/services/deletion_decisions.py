@@ -8,6 +8,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
+from codetrail.core.task_queue import enqueue_task
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
@@ -73,5 +74,4 @@ def _close_request(request: DeletionRequest, *, status: DeletionStatus) -> None:
     request.outcome_email = request.parent.email if request.parent else None
     request.save()
     emit_deletion_request_changed(request=request)
-    # If Redis is unreachable, the task's next periodic run sends the e-mail.
-    transaction.on_commit(send_deletion_outcomes.delay, robust=True)
+    enqueue_task(send_deletion_outcomes)

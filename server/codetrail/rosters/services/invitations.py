@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.errors import ConflictError
+from codetrail.core.task_queue import enqueue_task
 from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.selectors.invitations import (
     InvitationGroup,
@@ -71,8 +72,7 @@ def _queue_invitations(*, academy_id: UUID, invitation_ids: list[UUID]) -> None:
     # The update locks the rows, so that a concurrent request finds the codes assigned below.
     invitations.update(delivery=InvitationDelivery.QUEUED, queued_at=timezone.now())
     _assign_new_codes(invitations)
-    # If Redis is unreachable, the task's next periodic run sends the queued rows.
-    transaction.on_commit(send_queued_invitations.delay, robust=True)
+    enqueue_task(send_queued_invitations)
     emit_roster_changed(academy_id=academy_id)
 
 
