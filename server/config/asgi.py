@@ -12,12 +12,11 @@ from codetrail.core.row_security import APPLICATION_ROLE
 
 
 def configure_web_database() -> None:
-    """Pool connections and open them as the role to which row security applies."""
-    options = settings.DATABASES["default"]["OPTIONS"]
-    # Django's `assume_role` option deadlocks with the pool, so the role is a startup parameter.
-    options["options"] = f"-c role={APPLICATION_ROLE}"
-    # Socket.IO handlers query on one additional thread.
-    options["pool"] = {"min_size": 1, "max_size": settings.WEB_THREAD_COUNT + 1, "timeout": 10}
+    """Keep one connection per thread, opened as the role to which row security applies."""
+    database = settings.DATABASES["default"]
+    # psycopg's pool backs off after each dropped connection, and times out if all were dropped.
+    database["CONN_MAX_AGE"] = None
+    database["OPTIONS"]["options"] = f"-c role={APPLICATION_ROLE}"
 
 
 def create_application() -> socketio.ASGIApp:

@@ -4,7 +4,7 @@ import { mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
 import { renderApp } from "@/testing/renderApp";
-import { emitEvent } from "@/testing/socketServer";
+import { disconnectSocket, emitEvent } from "@/testing/socketServer";
 
 const UPDATED_HOME = buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] });
 
@@ -30,6 +30,20 @@ test("the app joins a child's room once consent is renewed", async () => {
   mockOperation("getAccount", buildParentAccount());
   await emitEvent("user:grace", "account.changed");
   await screen.findByText("40%");
+  mockOperation("getHome", UPDATED_HOME);
+
+  await emitEvent("student:mina", "progress.updated");
+
+  expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
+
+test("the app reconnects after the server disconnects it", async () => {
+  mockOperation("getHome", buildHome());
+  await renderApp(buildParentAccount());
+  await screen.findByText("40%");
+  const homeRequests = mockOperation("getHome", buildHome());
+  await disconnectSocket("student:mina");
+  await waitFor(() => expect(homeRequests).toHaveLength(1));
   mockOperation("getHome", UPDATED_HOME);
 
   await emitEvent("student:mina", "progress.updated");

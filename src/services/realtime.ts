@@ -6,7 +6,7 @@ import { invalidateAllQueries, queryClient } from "./queryClient";
 
 // One write can emit many events; those within this interval cause one refetch.
 const REFETCH_DELAY_MS = 100;
-const REFUSED_RECONNECT_DELAY_MS = 10_000;
+const REFUSED_RECONNECT_DELAY_MS = 5_000;
 
 /** Joins `rooms` and refetches after every event and reconnection. Returns a cleanup function. */
 export function connectRealtime(token: string, rooms: string[]): () => void {
@@ -25,6 +25,14 @@ export function connectRealtime(token: string, rooms: string[]): () => void {
     }, REFETCH_DELAY_MS);
   }
 
+  // Socket.IO does not reconnect by itself after the server refuses or ends the connection.
+  function scheduleReconnect() {
+    if (!socket.active) {
+      scheduleRefetch();
+      reconnectTimeout = setTimeout(() => socket.connect(), REFUSED_RECONNECT_DELAY_MS);
+    }
+  }
+
   socket.onAny(scheduleRefetch);
   // The cached data of screens that are not visible can contain the deleted student.
   socket.on("student.deleted", () => void queryClient.resetQueries({ type: "inactive" }));
@@ -32,17 +40,12 @@ export function connectRealtime(token: string, rooms: string[]): () => void {
     // Refetch after the acknowledgement, so that no change falls between the fetch and the join.
     rooms.forEach((room) => socket.emit("join", room, scheduleRefetch));
   });
-  socket.on("connect_error", () => {
-    // Socket.IO does not reconnect by itself after the server refuses the handshake.
-    if (!socket.active) {
-      scheduleRefetch();
-      reconnectTimeout = setTimeout(() => socket.connect(), REFUSED_RECONNECT_DELAY_MS);
-    }
-  });
+  socket.on("connect_error", scheduleReconnect);
+  socket.on("disconnect", scheduleReconnect);
   socket.on("disconnect", probeServer);
 
   return () => {
-    socket.off("disconnect", probeServer);
+    socket.off("disconnect");
     socket.disconnect();
     clearTimeout(refetchTimeout);
     clearTimeout(reconnectTimeout);

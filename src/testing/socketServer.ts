@@ -3,6 +3,9 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { Server } from "socket.io";
 
+// Exceeds the delay after which the app reconnects.
+const JOIN_TIMEOUT_MS = 30_000;
+
 const httpServer = createServer();
 const socketServer = new Server(httpServer, { serveClient: false });
 
@@ -23,6 +26,17 @@ export function getServerUrl(): string {
 
 /** Emits `event` as soon as the app has joined `room`. */
 export async function emitEvent(room: string, event: string): Promise<void> {
-  await waitFor(() => expect(socketServer.sockets.adapter.rooms.has(room)).toBe(true));
+  await waitForJoin(room);
   socketServer.to(room).emit(event, {});
+}
+
+/** Disconnects the app as soon as it has joined `room`. */
+export async function disconnectSocket(room: string): Promise<void> {
+  await waitForJoin(room);
+  socketServer.in(room).disconnectSockets();
+}
+
+function waitForJoin(room: string): Promise<void> {
+  const { rooms } = socketServer.sockets.adapter;
+  return waitFor(() => expect(rooms.has(room)).toBe(true), { timeout: JOIN_TIMEOUT_MS });
 }

@@ -1,12 +1,9 @@
 """Authenticates Socket.IO connections and authorizes their room joins."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
-
 import socketio
 from asgiref.sync import sync_to_async
 from django.conf import settings
-from django.db import close_old_connections, transaction
+from django.db import DatabaseError, close_old_connections, transaction
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.services.sessions import authenticate_session
@@ -25,14 +22,24 @@ def create_socket_server() -> socketio.AsyncServer:
 
     async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
-        if not isinstance(token, str) or not await _get_allowed_rooms(token):
+        try:
+            is_authenticated = isinstance(token, str) and await _get_allowed_rooms(token)
+        except DatabaseError as error:
+            # After any other exception, the client gets no response and does not retry.
+            raise socketio.exceptions.ConnectionRefusedError("Database is unavailable.") from error
+        if not is_authenticated:
             raise socketio.exceptions.ConnectionRefusedError("auth.token is missing or invalid.")
         await server.save_session(sid, {"token": token})
 
     async def handle_join(sid: str, room_name: object = None) -> bool:
         """Join `room_name`, and acknowledge with whether the join was allowed."""
         socket_session = await server.get_session(sid)
-        allowed_rooms = await _get_allowed_rooms(socket_session["token"])
+        try:
+            allowed_rooms = await _get_allowed_rooms(socket_session["token"])
+        except DatabaseError:
+            # The client reconnects and joins its rooms again.
+            await server.disconnect(sid)
+            return False
         room = allowed_rooms.get(str(room_name))
         if room is None or not server.manager.is_connected(sid, "/"):
             return False
@@ -47,7 +54,9 @@ def create_socket_server() -> socketio.AsyncServer:
 @sync_to_async
 def _get_allowed_rooms(token: str) -> dict[str, str]:
     """Map each room name that the session of `token` may join to that session's own room."""
-    with _open_transaction():
+    # No request_started signal schedules the connection's health check here.
+    close_old_connections()
+    with transaction.atomic():
         session = authenticate_session(token=token)
         if session is None:
             return {}
@@ -60,13 +69,3 @@ def _get_allowed_rooms(token: str) -> dict[str, str]:
                 room = get_student_room(student_id=student_id, session_id=session.id)
                 rooms[f"student:{student_id}"] = room
         return rooms
-
-
-@contextmanager
-def _open_transaction() -> Iterator[None]:
-    try:
-        with transaction.atomic():
-            yield
-    finally:
-        # No request_finished signal returns the connection to the pool here.
-        close_old_connections()
