@@ -3626,11 +3626,11 @@ components:
           x-spec-enum-id: 148276fc9a4f3932
         arrival_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         departure_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         note:
           type: string
@@ -3835,10 +3835,10 @@ components:
           maxItems: 7
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       required:
       - end_time
       - name
@@ -3962,10 +3962,10 @@ components:
           description: Monday is 1.
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         archived:
           type: boolean
         student_count:
@@ -4286,7 +4286,7 @@ components:
             type: integer
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         progress:
           $ref: '#/components/schemas/CourseProgress'
       required:
@@ -5010,10 +5010,10 @@ components:
           format: date
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         duration_min:
           type: integer
           maximum: 120
@@ -5168,10 +5168,10 @@ components:
           maxItems: 7
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         id:
           type: string
           format: uuid
@@ -5308,11 +5308,11 @@ components:
           nullable: true
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         attachments:
           type: array
@@ -5369,12 +5369,12 @@ components:
           description: A closure's last day.
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
           description: With `end_time`, adds a make-up or special lesson to the class.
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         attachment_ids:
           type: array
@@ -5448,12 +5448,12 @@ components:
           description: A closure's last day.
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
           description: With `end_time`, adds a make-up or special lesson to the class.
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         attachment_ids:
           type: array
@@ -6413,10 +6413,10 @@ components:
             type: integer
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         started_at:
           type: string
           format: date

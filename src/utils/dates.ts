@@ -36,11 +36,6 @@ export function formatTimeRange(startTimestamp: string, endTimestamp: string): s
   return `${formatTime(startTimestamp)} – ${formatTime(endTimestamp)}`;
 }
 
-/** Returns "16:05" for the API time "16:05:00". */
-export function formatTimeOfDay(time: string): string {
-  return time.slice(0, "HH:mm".length);
-}
-
 /** Returns, for example, "Mon 1 June". */
 export function formatDay(value: string): string {
   return parseAcademyTime(value).format("ddd D MMMM");

@@ -1,4 +1,3 @@
-import { formatTimeOfDay } from "./dates";
 import { joinDetails } from "./text";
 
 export const WEEKDAYS = [
@@ -19,7 +18,7 @@ interface Schedule {
 
 /** Returns, for example, "Mon, Wed · 16:00–18:00". */
 export function formatSchedule(schedule: Schedule): string {
-  const timeRange = `${formatTimeOfDay(schedule.start_time)}–${formatTimeOfDay(schedule.end_time)}`;
+  const timeRange = `${schedule.start_time}–${schedule.end_time}`;
   return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
 }
 

@@ -6,12 +6,14 @@ from datetime import date
 from typing import Any
 
 from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NAME_LENGTH
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+CLOCK_TIME_FORMAT = "%H:%M"
 
 
 class NameField(serializers.CharField):
@@ -54,6 +56,14 @@ class BoundedDateField(serializers.DateField):
         if not MIN_YEAR <= value.year <= MAX_YEAR:
             raise serializers.ValidationError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
         return value
+
+
+@extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
+class ClockTimeField(serializers.TimeField):
+    """A local time of the academy as "HH:MM". OpenAPI's `time` format requires a UTC offset."""
+
+    format = CLOCK_TIME_FORMAT
+    input_formats = [CLOCK_TIME_FORMAT]
 
 
 class RelatedIdField(serializers.PrimaryKeyRelatedField):

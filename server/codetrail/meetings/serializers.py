@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES, User
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import BoundedDateField, RelatedIdField
+from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
 from codetrail.meetings.models import MeetingStatus
 from codetrail.meetings.selectors import ScheduleFilter
 from codetrail.notifications.serializers import NotificationSerializer
@@ -53,8 +53,8 @@ class MeetingOfferSerializer(serializers.Serializer):
         queryset=User.objects.filter(role__in=STAFF_ROLES, is_active=True), source="teacher"
     )
     date = BoundedDateField(source="slot_date")
-    start_time = serializers.TimeField()
-    end_time = serializers.TimeField()
+    start_time = ClockTimeField()
+    end_time = ClockTimeField()
     duration_min = serializers.IntegerField(min_value=MIN_DURATION_MIN, max_value=MAX_DURATION_MIN)
 
 

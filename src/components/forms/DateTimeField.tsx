@@ -3,7 +3,7 @@ import { type FieldValues, useController } from "react-hook-form";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useToday } from "@/hooks/academyTime";
-import { formatFullDate, formatTimeOfDay } from "@/utils/dates";
+import { formatFullDate } from "@/utils/dates";
 
 import { Field, type FormFieldProps } from "./Field";
 import { PickerButton } from "./PickerButton";
@@ -32,7 +32,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const { ref, value, onChange } = field;
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
-  const formatValue = mode === "date" ? formatFullDate : formatTimeOfDay;
+  const valueText = value && mode === "date" ? formatFullDate(value) : value;
   const defaultValue = mode === "date" ? today : DEFAULT_TIME;
 
   function handleConfirm(selectedValue: string) {
@@ -44,7 +44,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
       <PickerButton
         label={fieldProps.label}
-        valueText={value ? formatValue(value) : undefined}
+        valueText={valueText || undefined}
         icon={mode === "date" ? "calendar-blank-outline" : "clock-outline"}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

@@ -5,7 +5,6 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { EnrolledCourse } from "@/services/generated/api.schemas";
-import { formatTimeOfDay } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 import { formatCount, joinDetails } from "@/utils/text";
 
@@ -71,7 +70,7 @@ function describeCourse({ progress, weekdays, start_time }: EnrolledCourse): str
   const unitSummary = `${progress.completed_units.length} of ${formatCount(progress.unit_count, "unit")}`;
   return joinDetails(
     progress.unit_count === 0 ? "No units yet" : unitSummary,
-    `${formatWeekdays(weekdays)} ${formatTimeOfDay(start_time)}`,
+    `${formatWeekdays(weekdays)} ${start_time}`,
   );
 }
 

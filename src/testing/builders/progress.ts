@@ -19,7 +19,7 @@ export function buildEnrolledCourse(progress: Partial<CourseProgress> = {}): Enr
     class_id: "python-a",
     title: "Python Beginner",
     weekdays: [1, 3],
-    start_time: "16:00:00",
+    start_time: "16:00",
     progress: {
       unit_count: 10,
       percent: 40,

@@ -8,7 +8,7 @@ from codetrail.attendance.serializers.days import (
     AttendanceSummarySerializer,
 )
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import BoundedDateField, RelatedIdField
+from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
 from codetrail.courses.models import CourseClass
 
 
@@ -16,8 +16,8 @@ class AttendanceInputSerializer(serializers.Serializer):
     class_id = RelatedIdField(queryset=CourseClass.objects.all(), source="course_class")
     date = BoundedDateField()
     status = serializers.ChoiceField(AttendanceStatus.choices)
-    arrival_time = serializers.TimeField(allow_null=True, default=None)
-    departure_time = serializers.TimeField(allow_null=True, default=None)
+    arrival_time = ClockTimeField(allow_null=True, default=None)
+    departure_time = ClockTimeField(allow_null=True, default=None)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
     replaces_record = serializers.BooleanField(
         default=True, help_text="False refuses the request if the day already has a record."

@@ -3,11 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES, User
-from codetrail.core.serializers import NameField, RelatedIdField
+from codetrail.core.serializers import ClockTimeField, NameField, RelatedIdField
 from codetrail.courses.models import Course, Track
 from codetrail.courses.serializers.enrollments import ClassEnrollmentSerializer
-
-TIME_FORMAT = "%H:%M"
 
 
 class ClassTeacherSerializer(serializers.Serializer):
@@ -24,8 +22,8 @@ class CourseClassSerializer(serializers.Serializer):
     track = serializers.ChoiceField(Track.choices, source="course.track")
     teacher = ClassTeacherSerializer(allow_null=True)
     weekdays = serializers.ListField(child=serializers.IntegerField(), help_text="Monday is 1.")
-    start_time = serializers.TimeField(format=TIME_FORMAT)
-    end_time = serializers.TimeField(format=TIME_FORMAT)
+    start_time = ClockTimeField()
+    end_time = ClockTimeField()
     archived = serializers.BooleanField()
     student_count = serializers.IntegerField()
 
@@ -50,8 +48,8 @@ class ClassInputSerializer(serializers.Serializer):
         error_messages={"empty": "Choose at least one day."},
         help_text="Monday is 1.",
     )
-    start_time = serializers.TimeField(input_formats=[TIME_FORMAT])
-    end_time = serializers.TimeField(input_formats=[TIME_FORMAT])
+    start_time = ClockTimeField()
+    end_time = ClockTimeField()
 
     def validate_weekdays(self, weekdays: list[int]) -> list[int]:
         return sorted(set(weekdays))

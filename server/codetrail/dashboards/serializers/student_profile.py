@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ClockTimeField
 from codetrail.dashboards.serializers.attention import AttentionSerializer
 from codetrail.students.consent_rules import ConsentStatus
 from codetrail.students.serializers.invitations import GuardianInvitationSerializer
@@ -14,8 +15,8 @@ class StudentEnrollmentSerializer(serializers.Serializer):
     weekdays = serializers.ListField(
         source="course_class.weekdays", child=serializers.IntegerField()
     )
-    start_time = serializers.TimeField(source="course_class.start_time")
-    end_time = serializers.TimeField(source="course_class.end_time")
+    start_time = ClockTimeField(source="course_class.start_time")
+    end_time = ClockTimeField(source="course_class.end_time")
     started_at = serializers.DateField()
     ended_at = serializers.DateField(allow_null=True)
 

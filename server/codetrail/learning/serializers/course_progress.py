@@ -1,5 +1,7 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ClockTimeField
+
 
 class UnitLabelSerializer(serializers.Serializer):
     id = serializers.UUIDField()
@@ -23,7 +25,7 @@ class EnrolledCourseSerializer(serializers.Serializer):
     weekdays = serializers.ListField(
         source="course_class.weekdays", child=serializers.IntegerField()
     )
-    start_time = serializers.TimeField(source="course_class.start_time")
+    start_time = ClockTimeField(source="course_class.start_time")
     progress = CourseProgressSerializer()
 
 

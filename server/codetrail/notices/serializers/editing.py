@@ -2,9 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from codetrail.core.serializers import BoundedDateField, NameField, RelatedIdField
+from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
 from codetrail.courses.models import CourseClass
-from codetrail.courses.serializers.classes import TIME_FORMAT
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.limits import MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH, MAX_CLOSURE_DAY_COUNT
 from codetrail.notices.models import NoticeType
@@ -23,13 +22,12 @@ class NoticeInputSerializer(serializers.Serializer):
     )
     event_date = BoundedDateField(allow_null=True, default=None)
     end_date = BoundedDateField(allow_null=True, default=None, help_text="A closure's last day.")
-    start_time = serializers.TimeField(
-        input_formats=[TIME_FORMAT],
+    start_time = ClockTimeField(
         allow_null=True,
         default=None,
         help_text="With `end_time`, adds a make-up or special lesson to the class.",
     )
-    end_time = serializers.TimeField(input_formats=[TIME_FORMAT], allow_null=True, default=None)
+    end_time = ClockTimeField(allow_null=True, default=None)
     attachment_ids = serializers.ListField(
         child=serializers.UUIDField(),
         max_length=MAX_ATTACHMENT_COUNT,

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.courses.serializers.classes import TIME_FORMAT
+from codetrail.core.serializers import ClockTimeField
 from codetrail.notices.models import NoticeType
 from codetrail.notices.serializers.attachments import AttachmentSerializer
 
@@ -15,8 +15,8 @@ class NoticeSerializer(serializers.Serializer):
     author_name = serializers.CharField(source="author.display_name", allow_null=True)
     event_date = serializers.DateField(allow_null=True)
     end_date = serializers.DateField(allow_null=True)
-    start_time = serializers.TimeField(format=TIME_FORMAT, allow_null=True)
-    end_time = serializers.TimeField(format=TIME_FORMAT, allow_null=True)
+    start_time = ClockTimeField(allow_null=True)
+    end_time = ClockTimeField(allow_null=True)
     attachments = AttachmentSerializer(many=True)
     published_at = serializers.DateTimeField()
 
