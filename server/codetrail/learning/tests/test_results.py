@@ -112,6 +112,7 @@ def test_results_count_all_solved_problems_and_list_ten(get_results, eleven_prob
     assert (course["solved_count"], len(course["recent_problems"])) == (11, 10)
 
 
+@pytest.mark.usefixtures("enrollment")
 def test_problem_list_is_complete_and_newest_first(parent_client, student, course, eleven_problems):
     response = parent_client.get(f"/students/{student.id}/courses/{course.id}/problems")
 
@@ -120,6 +121,7 @@ def test_problem_list_is_complete_and_newest_first(parent_client, student, cours
     assert titles == [f"Problem {day}" for day in range(11, 0, -1)]
 
 
+@pytest.mark.usefixtures("enrollment")
 def test_problem_list_omits_other_courses(parent_client, academy, student, course):
     ProblemAttemptFactory(student=student, unit=UnitFactory(course__academy=academy))
 

@@ -12,7 +12,7 @@ def unit(course):
 
 
 @pytest.fixture
-def get_detail(parent_client, student):
+def get_detail(parent_client, student, enrollment):
     return lambda unit: parent_client.get(f"/students/{student.id}/units/{unit.id}")
 
 
@@ -47,3 +47,10 @@ def test_attempts_in_other_units_are_not_counted(get_detail, student, course, un
 
 def test_unit_of_another_academy_is_not_found(get_detail):
     assert get_detail(UnitFactory()).status_code == 404
+
+
+def test_graded_unit_stays_readable_without_enrollment(get_detail, enrollment, student, unit):
+    AssessmentFactory(student=student, unit=unit, entry__course_class=enrollment.course_class)
+    enrollment.delete()
+
+    assert get_detail(unit).status_code == 200

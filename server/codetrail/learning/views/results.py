@@ -7,8 +7,9 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember
-from codetrail.courses.models import Course, Unit
+from codetrail.courses.models import Unit
 from codetrail.learning.selectors.results import list_course_results, list_solved_course_problems
+from codetrail.learning.selectors.student_courses import get_student_courses
 from codetrail.learning.selectors.unit_detail import get_unit_detail
 from codetrail.learning.serializers.results import (
     CourseResultsSerializer,
@@ -40,7 +41,7 @@ class SolvedProblemsView(APIView):
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID, course_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        course = get_object_or_404(Course, id=course_id)
+        course = get_object_or_404(get_student_courses(student=student), id=course_id)
         problems = list_solved_course_problems(student_id=student.id, course=course)
         return Response(SolvedProblemSerializer(problems, many=True).data)
 
@@ -51,5 +52,6 @@ class StudentUnitView(APIView):
     @extend_schema(operation_id="get_unit_detail", responses=UnitDetailSerializer)
     def get(self, request: AuthenticatedRequest, student_id: UUID, unit_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        unit = get_object_or_404(Unit.objects.select_related("course"), id=unit_id)
+        units = Unit.objects.filter(course__in=get_student_courses(student=student))
+        unit = get_object_or_404(units.select_related("course"), id=unit_id)
         return Response(UnitDetailSerializer(get_unit_detail(student=student, unit=unit)).data)
