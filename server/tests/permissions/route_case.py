@@ -1,12 +1,13 @@
-"""Types of the role-by-route matrix. Each app lists its rows in `tests/route_cases.py`."""
+"""Types of the role-by-route matrix. Each app lists its rows in `tests/*route_cases.py`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from importlib import import_module
 
-from codetrail.accounts.models import Academy, User
-from codetrail.courses.models import Course, CourseClass, Enrollment, Unit
-from codetrail.students.models import Student
+from django.conf import settings
+
+from tests.permissions.tenants import Tenant
 
 
 class Caller(Enum):
@@ -14,34 +15,27 @@ class Caller(Enum):
     NEW_USER = auto()
     UNLINKED_PARENT = auto()
     UNCONSENTED_PARENT = auto()
+    WITHDRAWN_PARENT = auto()
     LINKED_PARENT = auto()
+    # Belongs to the academy, but does not teach the student's class.
+    OTHER_TEACHER = auto()
     TEACHER = auto()
     ADMIN = auto()
     FOREIGN_ADMIN = auto()
 
 
+# The users of a `Tenant`, one per role.
+TENANT_CALLERS = [Caller.NEW_USER, Caller.LINKED_PARENT, Caller.TEACHER, Caller.ADMIN]
+
 ALL_CALLERS = set(Caller)
 SIGNED_IN_CALLERS = ALL_CALLERS - {Caller.ANONYMOUS}
-ALL_PARENTS = {Caller.UNLINKED_PARENT, Caller.UNCONSENTED_PARENT, Caller.LINKED_PARENT}
-OWN_STAFF = {Caller.TEACHER, Caller.ADMIN}
+GUARDIANS = {Caller.UNCONSENTED_PARENT, Caller.WITHDRAWN_PARENT, Caller.LINKED_PARENT}
+ALL_PARENTS = GUARDIANS | {Caller.UNLINKED_PARENT}
+CLASS_STAFF = {Caller.TEACHER, Caller.ADMIN}
+OWN_STAFF = CLASS_STAFF | {Caller.OTHER_TEACHER}
 # For routes that take no id and therefore act on the caller's own academy.
 ALL_STAFF = OWN_STAFF | {Caller.FOREIGN_ADMIN}
 ALL_ADMINS = {Caller.ADMIN, Caller.FOREIGN_ADMIN}
-
-
-@dataclass(frozen=True)
-class Tenant:
-    """The academy that every request targets. `parent` has consented for `student`."""
-
-    academy: Academy
-    admin: User
-    teacher: User
-    parent: User
-    student: Student
-    course: Course
-    unit: Unit
-    course_class: CourseClass
-    enrollment: Enrollment
 
 
 @dataclass(frozen=True)
@@ -59,3 +53,15 @@ class RouteCase:
     route: str
     allowed_callers: set[Caller]
     build_input: Callable[[Tenant], RouteInput] = lambda tenant: RouteInput()
+    # The id fields that `build_input` leaves to another case of the same route.
+    omitted_id_fields: set[str] = field(default_factory=set)
+    # The id fields, such as filters, in which a foreign id is no error and matches nothing.
+    unvalidated_id_fields: set[str] = field(default_factory=set)
+
+
+def load_route_cases():
+    paths = sorted(settings.BASE_DIR.glob("codetrail/*/tests/*route_cases.py"))
+    modules = [
+        import_module(f"codetrail.{path.parents[1].name}.tests.{path.stem}") for path in paths
+    ]
+    return [case for module in modules for case in module.ROUTE_CASES]

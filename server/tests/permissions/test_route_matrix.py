@@ -1,19 +1,12 @@
-from importlib import import_module
-
 import pytest
-from django.conf import settings
 from drf_spectacular.generators import EndpointEnumerator
 
-from codetrail.accounts.models import Role
-from codetrail.accounts.tests.factories import UserFactory
-from codetrail.courses.tests.factories import UnitFactory
-from codetrail.students.tests.factories import (
-    GuardianLinkFactory,
-    StudentFactory,
-    create_consented_parent,
+from tests.permissions.route_case import Caller, load_route_cases
+from tests.permissions.route_requests import (
+    build_route_input,
+    create_caller_client,
+    send_route_input,
 )
-from tests.clients import RowSecurityClient, create_client
-from tests.permissions.route_case import Caller, Tenant
 
 REFUSAL_STATUS_CODES = {401, 403, 404, 409, 422}
 CALLERS_WITHOUT_STUDENT = {
@@ -22,14 +15,6 @@ CALLERS_WITHOUT_STUDENT = {
     Caller.UNLINKED_PARENT,
     Caller.FOREIGN_ADMIN,
 }
-
-
-def load_route_cases():
-    paths = sorted(settings.BASE_DIR.glob("codetrail/*/tests/*route_cases.py"))
-    modules = [
-        import_module(f"codetrail.{path.parents[1].name}.tests.{path.stem}") for path in paths
-    ]
-    return [case for module in modules for case in module.ROUTE_CASES]
 
 
 def select_cells(predicate):
@@ -41,48 +26,9 @@ def select_cells(predicate):
     ]
 
 
-@pytest.fixture
-def tenant(academy, admin, teacher, parent, student, course, course_class, enrollment):
-    unit = UnitFactory(course=course)
-    return Tenant(academy, admin, teacher, parent, student, course, unit, course_class, enrollment)
-
-
-def create_caller_client(caller, tenant):
-    match caller:
-        case Caller.ANONYMOUS:
-            return RowSecurityClient()
-        case Caller.NEW_USER:
-            return create_client(UserFactory(academy=None, role=None))
-        case Caller.UNLINKED_PARENT:
-            return create_client(create_consented_parent(StudentFactory(academy=tenant.academy)))
-        case Caller.UNCONSENTED_PARENT:
-            return create_client(GuardianLinkFactory(student=tenant.student).parent)
-        case Caller.LINKED_PARENT:
-            return create_client(tenant.parent)
-        case Caller.TEACHER:
-            return create_client(tenant.teacher)
-        case Caller.ADMIN:
-            return create_client(tenant.admin)
-        case Caller.FOREIGN_ADMIN:
-            return create_client(UserFactory(role=Role.ADMIN))
-
-
 def send_request(case, caller, tenant):
-    route_input = case.build_input(tenant)
-    method, path_template = case.route.split()
-    path_parameters = {
-        "student_id": tenant.student.id,
-        "course_id": tenant.course.id,
-        "unit_id": tenant.unit.id,
-        "class_id": tenant.course_class.id,
-        "enrollment_id": tenant.enrollment.id,
-        **route_input.path_parameters,
-    }
-    path = path_template.format(**path_parameters)
-    client = create_caller_client(caller, tenant)
-    if method == "GET":
-        return client.get(path, route_input.data)
-    return getattr(client, method.lower())(path, route_input.data, format=route_input.format)
+    route_input = build_route_input(case, tenant)
+    return send_route_input(create_caller_client(caller, tenant), case.route, route_input)
 
 
 def test_matrix_covers_every_route():

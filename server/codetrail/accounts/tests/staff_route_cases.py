@@ -11,7 +11,8 @@ INVITATION = {"email": "priya@example.com", "display_name": "Priya Nair", "role"
 
 
 def build_invitation_input(tenant):
-    invitation = invite_staff_member(inviter=tenant.admin, **INVITATION)
+    fields = {**INVITATION, "email": tenant.new_user.email}
+    invitation = invite_staff_member(inviter=tenant.admin, **fields)
     return RouteInput({"invitation_id": invitation.id})
 
 
@@ -20,7 +21,14 @@ ROUTE_CASES = [
     RouteCase("POST /staff-invitations", ALL_ADMINS, lambda tenant: RouteInput(data=INVITATION)),
     RouteCase("DELETE /staff-invitations/{invitation_id}", {Caller.ADMIN}, build_invitation_input),
     RouteCase("GET /me/staff-invitations", SIGNED_IN_CALLERS),
-    # No caller of the matrix owns the invited address.
-    RouteCase("POST /me/staff-invitations/{invitation_id}/accept", set(), build_invitation_input),
-    RouteCase("POST /me/staff-invitations/{invitation_id}/decline", set(), build_invitation_input),
+    RouteCase(
+        "POST /me/staff-invitations/{invitation_id}/accept",
+        {Caller.NEW_USER},
+        build_invitation_input,
+    ),
+    RouteCase(
+        "POST /me/staff-invitations/{invitation_id}/decline",
+        {Caller.NEW_USER},
+        build_invitation_input,
+    ),
 ]

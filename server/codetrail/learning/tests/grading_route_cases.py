@@ -1,7 +1,11 @@
 from uuid import uuid4
 
-from codetrail.learning.tests.factories import FeedbackFactory
+from codetrail.learning.tests.factories import GradeEntryFactory
 from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, RouteCase, RouteInput
+
+
+def create_entry(tenant):
+    return GradeEntryFactory(student=tenant.student, course_class=tenant.course_class)
 
 
 def build_publish_input(tenant):
@@ -9,13 +13,56 @@ def build_publish_input(tenant):
     return RouteInput(data={"id": uuid4(), "date": "2026-06-01", "entries": [entry]})
 
 
+def build_edit_input(tenant):
+    stored_entry = create_entry(tenant)
+    route_input = build_publish_input(tenant)
+    route_input.data["entries"][0]["base_revision"] = stored_entry.revision
+    return route_input
+
+
 def build_history_input(tenant):
-    FeedbackFactory(student=tenant.student)
-    return RouteInput(data={"student_id": tenant.student.id})
+    create_entry(tenant)
+    return RouteInput()
+
+
+def build_student_history_input(tenant):
+    return RouteInput(data={"student_id": create_entry(tenant).student_id})
+
+
+def build_class_history_input(tenant):
+    return RouteInput(data={"class_id": create_entry(tenant).course_class_id})
 
 
 ROUTE_CASES = [
-    RouteCase("POST /classes/{class_id}/grades", OWN_STAFF, build_publish_input),
-    RouteCase("GET /grade-entries", ALL_STAFF, build_history_input),
+    RouteCase(
+        "POST /classes/{class_id}/grades",
+        OWN_STAFF,
+        build_publish_input,
+        omitted_id_fields={"entries.0.base_revision"},
+        unvalidated_id_fields={"id"},
+    ),
+    RouteCase(
+        "POST /classes/{class_id}/grades", OWN_STAFF, build_edit_input, unvalidated_id_fields={"id"}
+    ),
+    RouteCase(
+        "GET /grade-entries",
+        ALL_STAFF,
+        build_history_input,
+        omitted_id_fields={"class_id", "student_id"},
+    ),
+    RouteCase(
+        "GET /grade-entries",
+        ALL_STAFF,
+        build_student_history_input,
+        omitted_id_fields={"class_id"},
+        unvalidated_id_fields={"student_id"},
+    ),
+    RouteCase(
+        "GET /grade-entries",
+        ALL_STAFF,
+        build_class_history_input,
+        omitted_id_fields={"student_id"},
+        unvalidated_id_fields={"class_id"},
+    ),
     RouteCase("GET /units/{unit_id}/problem-titles", OWN_STAFF),
 ]

@@ -1,5 +1,5 @@
 from codetrail.meetings.tests.factories import MeetingFactory, MeetingSlotFactory
-from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, Caller, RouteCase, RouteInput
+from tests.permissions.route_case import ALL_STAFF, CLASS_STAFF, Caller, RouteCase, RouteInput
 
 
 def build_slot_input(tenant):
@@ -26,8 +26,8 @@ ROUTE_CASES = [
         "DELETE /meeting-slots/{slot_id}/request", {Caller.LINKED_PARENT}, build_meeting_input
     ),
     RouteCase("GET /meeting-slots", ALL_STAFF, build_meeting_input),
-    RouteCase("POST /meeting-slots", OWN_STAFF, build_offer_input),
-    RouteCase("DELETE /meeting-slots/{slot_id}", OWN_STAFF, build_slot_input),
-    RouteCase("POST /meeting-slots/{slot_id}/confirm", OWN_STAFF, build_meeting_input),
-    RouteCase("POST /meeting-slots/{slot_id}/cancel", OWN_STAFF, build_meeting_input),
+    RouteCase("POST /meeting-slots", CLASS_STAFF, build_offer_input),
+    RouteCase("DELETE /meeting-slots/{slot_id}", CLASS_STAFF, build_slot_input),
+    RouteCase("POST /meeting-slots/{slot_id}/confirm", CLASS_STAFF, build_meeting_input),
+    RouteCase("POST /meeting-slots/{slot_id}/cancel", CLASS_STAFF, build_meeting_input),
 ]

@@ -3,9 +3,11 @@ from codetrail.notices.tests.factories import AttachmentFactory, ClassNoticeFact
 from codetrail.notices.tests.notice_requests import build_notice_body, build_upload_body
 from codetrail.notifications.tests.factories import NotificationFactory
 from tests.permissions.route_case import (
+    ALL_ADMINS,
     ALL_CALLERS,
     ALL_PARENTS,
     ALL_STAFF,
+    CLASS_STAFF,
     OWN_STAFF,
     Caller,
     RouteCase,
@@ -20,8 +22,9 @@ def build_draft_input(tenant):
 
 
 def build_draft_with_upload_input(tenant):
-    upload = AttachmentFactory(notice=None, academy=tenant.academy, uploader=tenant.admin)
-    return RouteInput(data=build_notice_body(attachment_ids=[upload.id]))
+    upload = AttachmentFactory(notice=None, academy=tenant.academy, uploader=tenant.teacher)
+    body = build_notice_body(class_id=tenant.course_class.id, attachment_ids=[upload.id])
+    return RouteInput(data=body)
 
 
 def build_notice_input(tenant):
@@ -30,6 +33,11 @@ def build_notice_input(tenant):
 
 def build_edit_input(tenant):
     return RouteInput(build_notice_input(tenant).path_parameters, build_draft_input(tenant).data)
+
+
+def build_edit_with_upload_input(tenant):
+    body = build_draft_with_upload_input(tenant).data
+    return RouteInput(build_notice_input(tenant).path_parameters, body)
 
 
 def build_alert_input(tenant):
@@ -49,12 +57,31 @@ def build_attachment_input(tenant):
 
 ROUTE_CASES = [
     RouteCase("GET /notices", ALL_STAFF),
-    RouteCase("POST /notices", OWN_STAFF, build_draft_input),
-    RouteCase("POST /notices", {Caller.ADMIN}, build_draft_with_upload_input),
-    RouteCase("POST /notices/preview", OWN_STAFF, build_draft_input),
+    RouteCase(
+        "POST /notices",
+        ALL_ADMINS,
+        lambda tenant: RouteInput(data=build_notice_body(class_id=None)),
+        omitted_id_fields={"class_id", "attachment_ids.0"},
+    ),
+    RouteCase(
+        "POST /notices", CLASS_STAFF, build_draft_input, omitted_id_fields={"attachment_ids.0"}
+    ),
+    RouteCase("POST /notices", {Caller.TEACHER}, build_draft_with_upload_input),
+    RouteCase(
+        "POST /notices/preview",
+        CLASS_STAFF,
+        build_draft_with_upload_input,
+        unvalidated_id_fields={"id", "attachment_ids.0"},
+    ),
     RouteCase("GET /notices/{notice_id}", READERS, build_notice_input),
-    RouteCase("PUT /notices/{notice_id}", OWN_STAFF, build_edit_input),
-    RouteCase("DELETE /notices/{notice_id}", OWN_STAFF, build_notice_input),
+    RouteCase(
+        "PUT /notices/{notice_id}",
+        CLASS_STAFF,
+        build_edit_input,
+        omitted_id_fields={"attachment_ids.0"},
+    ),
+    RouteCase("PUT /notices/{notice_id}", {Caller.TEACHER}, build_edit_with_upload_input),
+    RouteCase("DELETE /notices/{notice_id}", CLASS_STAFF, build_notice_input),
     RouteCase("GET /notices/{notice_id}/readership", OWN_STAFF, build_notice_input),
     RouteCase("GET /inbox", ALL_PARENTS, build_alert_input),
     RouteCase("POST /inbox/read", ALL_PARENTS, build_notice_input),

@@ -1,6 +1,4 @@
-from tests.permissions.route_case import Caller, RouteCase, RouteInput
-
-GUARDIANS = {Caller.UNCONSENTED_PARENT, Caller.LINKED_PARENT}
+from tests.permissions.route_case import GUARDIANS, Caller, RouteCase, RouteInput
 
 
 def build_consent_input(tenant):

@@ -4,6 +4,7 @@ from codetrail.privacy.tests.factories import DeletionRequestFactory
 from tests.permissions.route_case import (
     ALL_ADMINS,
     ALL_PARENTS,
+    GUARDIANS,
     OWN_STAFF,
     Caller,
     RouteCase,
@@ -41,11 +42,7 @@ def build_academy_deletion_input(tenant):
 
 ROUTE_CASES = [
     RouteCase("GET /me/deletion-requests", ALL_PARENTS, build_request_input),
-    RouteCase(
-        "POST /me/deletion-requests",
-        {Caller.LINKED_PARENT, Caller.UNCONSENTED_PARENT},
-        build_creation_input,
-    ),
+    RouteCase("POST /me/deletion-requests", GUARDIANS, build_creation_input),
     RouteCase(
         "DELETE /me/deletion-requests/{request_id}", {Caller.LINKED_PARENT}, build_request_input
     ),
