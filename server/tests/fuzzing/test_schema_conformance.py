@@ -1,0 +1,63 @@
+import os
+
+import pytest
+from django.db import connection, transaction
+from hypothesis import HealthCheck, Phase, given, settings
+from schemathesis import checks
+
+from tests.fuzzing.strategies import build_case_strategy
+from tests.permissions.route_case import TENANT_CALLERS, Caller, load_route_cases
+from tests.permissions.route_requests import build_route_input, create_caller_client
+
+pytestmark = pytest.mark.parametrize("route_case", load_route_cases(), ids=lambda case: case.route)
+
+CALLERS = [Caller.ANONYMOUS, *TENANT_CALLERS]
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "15"))
+CHECKS = [
+    checks.not_a_server_error,
+    checks.status_code_conformance,
+    checks.content_type_conformance,
+    checks.response_schema_conformance,
+]
+
+
+def create_wsgi_application(client):
+    """Return an application that handles each request with `client` and then rolls it back."""
+
+    def handle_request(environ, start_response):
+        with transaction.atomic():
+            response = client.request(**environ)
+            # A commit would check the deferred foreign keys.
+            connection.check_constraints()
+            transaction.set_rollback(True)
+        start_response(f"{response.status_code} {response.reason_phrase}", list(response.items()))
+        return [response.getvalue()]
+
+    return handle_request
+
+
+def check_responses(route_case, tenant, *, callers, example_count):
+    clients = [create_caller_client(caller, tenant) for caller in callers]
+
+    @settings(
+        max_examples=example_count, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
+    )
+    @given(build_case_strategy(route_case.route, build_route_input(route_case, tenant)))
+    def check_case(case):
+        for client in clients:
+            response = case.call(app=create_wsgi_application(client))
+            case.validate_response(response, checks=CHECKS)
+
+    check_case()
+
+
+def test_responses_to_allowed_roles_conform_to_schema(route_case, tenant):
+    callers = [caller for caller in CALLERS if caller in route_case.allowed_callers]
+
+    check_responses(route_case, tenant, callers=callers, example_count=EXAMPLE_COUNT)
+
+
+def test_responses_to_other_roles_conform_to_schema(route_case, tenant):
+    callers = [caller for caller in CALLERS if caller not in route_case.allowed_callers]
+
+    check_responses(route_case, tenant, callers=callers, example_count=EXAMPLE_COUNT // 10)
