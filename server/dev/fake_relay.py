@@ -19,6 +19,9 @@ class FakeRelayServer(ThreadingHTTPServer):
         self.requests: list[list[Push]] = []
         # By `notif_id`, the POSIX timestamp of the push's first request.
         self.receipt_times: dict[str, float] = {}
+        self.accepted_tokens: list[str] = []
+        # The requests that got no response, or an error status.
+        self.failure_count = 0
         self.status_code = 200
         self.errors_by_token: dict[str, str] = {}
         self.enabled_platforms = {1, 2}
@@ -28,10 +31,14 @@ class FakeRelayServer(ThreadingHTTPServer):
     def list_pushes(self) -> list[Push]:
         return [push for pushes in self.requests for push in pushes]
 
-    def record_request(self, pushes: list[Push]) -> None:
+    def record_request(self, pushes: list[Push], *, status_code: int) -> None:
         for push in pushes:
             self.receipt_times.setdefault(push["notif_id"], time.time())
         self.requests.append(pushes)
+        if status_code == 200:
+            self.accepted_tokens.extend(push["tokens"][0] for push in pushes)
+        else:
+            self.failure_count += 1
 
     def build_body(self, pushes: list[Push]) -> dict[str, object]:
         accepted_pushes = [push for push in pushes if push["platform"] in self.enabled_platforms]
@@ -49,10 +56,12 @@ class FakeRelayHandler(BaseHTTPRequestHandler):
     def do_POST(self) -> None:
         pushes = json.loads(self.rfile.read(int(self.headers["Content-Length"])))["notifications"]
         if not self.server.can_respond.is_set():
+            self.server.failure_count += 1
             self.server.can_respond.wait()
             return
-        self.server.record_request(pushes)
-        self.send_response(self.server.status_code if self.path == "/api/push" else 404)
+        status_code = self.server.status_code if self.path == "/api/push" else 404
+        self.server.record_request(pushes, status_code=status_code)
+        self.send_response(status_code)
         self.end_headers()
         self.wfile.write(json.dumps(self.server.build_body(pushes)).encode())
 

@@ -35,7 +35,7 @@ def is_port_open(port: int) -> bool:
         return client.connect_ex(("127.0.0.1", port)) == 0
 
 
-def wait_until(predicate: Callable[[], object], *, timeout_seconds: float = 60) -> None:
+def wait_until(predicate: Callable[[], object], *, timeout_seconds: float = 180) -> None:
     deadline = time.monotonic() + timeout_seconds
     while not predicate():
         if time.monotonic() > deadline:

@@ -1,7 +1,6 @@
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from codetrail.accounts.tests.sign_in_requests import (
     EMAIL,
@@ -10,15 +9,7 @@ from codetrail.accounts.tests.sign_in_requests import (
     post_code_request,
 )
 from dev.processes import get_free_port
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):
-        self.envelopes.append(envelope)
-        return "250 OK"
+from tests.smtp_server import run_smtp_server
 
 
 @pytest.fixture
@@ -31,11 +22,8 @@ def smtp_port(settings):
 
 @pytest.fixture
 def smtp_envelopes(smtp_port):
-    handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=smtp_port)
-    controller.start()
-    yield handler.envelopes
-    controller.stop()
+    with run_smtp_server(smtp_port) as smtp_server:
+        yield smtp_server.envelopes
 
 
 def test_code_is_sent_only_to_the_requested_address(anonymous_client, smtp_envelopes):
