@@ -51,6 +51,13 @@ export function mockOperation<Name extends OperationName>(
   return requests;
 }
 
+/** Returns a reply for `mockOperation` that stays pending until `resolveReply` is called. */
+export function createDeferredReply() {
+  let resolveReply;
+  const promise = new Promise((resolve) => (resolveReply = resolve));
+  return { getReply: () => promise, resolveReply };
+}
+
 export function buildErrorResponse(status: number, body: Partial<ErrorBody> = {}): Response {
   return HttpResponse.json({ code: "error", message: "Failed.", fields: {}, ...body }, { status });
 }

@@ -1,5 +1,6 @@
 import { cleanupAsync } from "@testing-library/react-native";
 
+import { httpClient } from "@/services/httpClient";
 import { queryClient } from "@/services/queryClient";
 import { useConfirmationStore } from "@/state/confirmationStore";
 import { useConnectionStore } from "@/state/connectionStore";
@@ -15,9 +16,18 @@ const STORES = [
   useSnackbarStore,
 ];
 
+let requestController = new AbortController();
+
 /** Discards what the end of the process would: everything but the phone's storage. */
 export async function closeApp(): Promise<void> {
+  abortRequests();
   await cleanupAsync();
   queryClient.clear();
   STORES.forEach((store) => store.setState(store.getInitialState(), true));
+}
+
+function abortRequests(): void {
+  requestController.abort();
+  requestController = new AbortController();
+  httpClient.defaults.signal = requestController.signal;
 }

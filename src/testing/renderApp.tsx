@@ -1,9 +1,11 @@
+import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { App } from "@/App";
 import { navigationRef } from "@/navigation/stack";
 import type { Account } from "@/services/generated/api.schemas";
+import { invalidateAllQueries } from "@/services/queryClient";
 import { startSession } from "@/services/session";
 
 import { mockOperation } from "./apiServer";
@@ -29,6 +31,14 @@ export async function restartApp(adapters: Adapters) {
 
 export async function openScreen(...args: Parameters<typeof navigationRef.navigate>) {
   await act(async () => navigationRef.navigate(...args));
+}
+
+/** Refetches the queries of the visible screen and renders their results. */
+export async function refetchScreen() {
+  await act(async () => {
+    await invalidateAllQueries();
+    await new Promise((resolve) => notifyManager.schedule(resolve));
+  });
 }
 
 /** Presses the last enabled match, which is the one in an open dialog or sheet. */
