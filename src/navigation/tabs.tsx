@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import { useSharedFileCleanup } from "@/hooks/dataExport";
+import { useGradingDraftCleanup } from "@/hooks/gradingDraftCleanup";
 import { useParentTabPrefetch } from "@/hooks/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
@@ -50,6 +51,7 @@ export function ParentTabs() {
 
 export function StaffTabs() {
   const initialTab = useAccount().needs_setup ? "Admin" : "Today";
+  useGradingDraftCleanup();
   return (
     <Tab.Navigator {...navigatorProps} initialRouteName={initialTab}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -33,6 +33,7 @@ export function markConsentWithdrawn(studentId: string): void {
 async function fetchAccount(): Promise<Account> {
   const account = await getAccount();
   discardInaccessibleData(account);
+  discardDeletedStudents(account);
   return account;
 }
 
@@ -50,5 +51,13 @@ function discardInaccessibleData(account: Account): void {
       predicate: ({ queryKey }) =>
         queryKey[0] !== ACCOUNT_KEY && !childIds.some((id) => queryKey.includes(id)),
     });
+  }
+}
+
+/** After a deletion, resets the queries of hidden screens. The visible screen is refetched. */
+function discardDeletedStudents(account: Account): void {
+  const previousCount = getCachedAccount()?.deleted_student_count ?? 0;
+  if (account.deleted_student_count !== previousCount) {
+    void queryClient.resetQueries({ type: "inactive" });
   }
 }

@@ -39,6 +39,12 @@ export function getStoredDraft(sheet: GradingSheet): StoredDraft | undefined {
   return drafts.find((storedDraft) => isSameSheet(storedDraft, getSheetKey(sheet)));
 }
 
+function setStoredDraft(sheet: GradingSheet, storedDraft: StoredDraft): void {
+  useGradingStore.setState((state) => ({
+    drafts: [...listOtherDrafts(state, sheet), storedDraft],
+  }));
+}
+
 export function listOtherDrafts(state: GradingState, sheet: GradingSheet): StoredDraft[] {
   return state.drafts.filter((storedDraft) => !isSameSheet(storedDraft, getSheetKey(sheet)));
 }
@@ -68,15 +74,28 @@ export function saveDraft(sheet: GradingSheet, draft: Draft): StoredDraft {
     savedAt: Date.now(),
     draft,
   };
-  useGradingStore.setState((state) => ({
-    drafts: [...listOtherDrafts(state, sheet), storedDraft],
-  }));
+  setStoredDraft(sheet, storedDraft);
   selectSheet(storedDraft);
   return storedDraft;
 }
 
 export function discardDraft(sheet: GradingSheet): void {
   useGradingStore.setState((state) => ({ drafts: listOtherDrafts(state, sheet) }));
+}
+
+/** Removes from the draft of `sheet` the input for students whom `sheet` no longer lists. */
+export function removeUnlistedStudents(sheet: GradingSheet): void {
+  const storedDraft = getStoredDraft(sheet);
+  if (storedDraft === undefined) {
+    return;
+  }
+  const listedIds = new Set(sheet.students.map((student) => student.id));
+  const entries = Object.entries(storedDraft.draft.students);
+  const listedEntries = entries.filter(([studentId]) => listedIds.has(studentId));
+  if (listedEntries.length < entries.length) {
+    const draft = { ...storedDraft.draft, students: Object.fromEntries(listedEntries) };
+    setStoredDraft(sheet, { ...storedDraft, draft });
+  }
 }
 
 /** Removes the selection and the drafts of a class that no longer exists. */

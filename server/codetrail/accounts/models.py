@@ -29,6 +29,7 @@ class Academy(UUIDModel):
     timezone = models.CharField(max_length=64)
     late_grace_min = models.PositiveSmallIntegerField(default=10)
     phone_number = models.CharField(max_length=30, blank=True)
+    deleted_student_count = models.PositiveIntegerField(db_default=0, default=0)
 
     class Meta:
         constraints = [

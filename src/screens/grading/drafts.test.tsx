@@ -4,7 +4,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { endSession, startSession } from "@/services/session";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
-import { buildGradeEntry, buildGrading, buildSheet } from "@/testing/builders/grading";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import {
+  buildGradeEntry,
+  buildGrading,
+  buildGradingStudent,
+  buildSheet,
+} from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
 import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
@@ -99,4 +105,17 @@ test("a draft is dropped once its timed-out publish turns out to be saved", asyn
   await emitEvent("user:daniel", "progress.updated");
 
   await waitFor(() => expect(screen.queryByText("Discard draft")).toBeNull());
+});
+
+test("a student who was deleted while the app was closed is removed from the draft", async () => {
+  const adapters = await renderWithDraft();
+  mockOperation("getAccount", { ...buildStaffAccount("teacher"), deleted_student_count: 1 });
+  mockOperation("getGrading", buildGrading({ ...buildSheet(), students: [buildGradingStudent()] }));
+
+  await restartApp(adapters);
+
+  await waitFor(async () => {
+    const { drafts } = JSON.parse(await encryptedStorage.getItem("grading-drafts"));
+    expect(Object.keys(drafts[0].draft.students)).toEqual(["ava"]);
+  });
 });

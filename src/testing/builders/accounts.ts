@@ -19,6 +19,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
     },
     children: [buildChild()],
     needs_setup: false,
+    deleted_student_count: 0,
     server_time: "2026-06-01T15:00:00+09:00",
     unread_notice_count: 0,
     unread_feedback_counts: {},

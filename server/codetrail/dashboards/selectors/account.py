@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from codetrail.accounts.models import Role, User
+from codetrail.accounts.models import STAFF_ROLES, Role, User
 from codetrail.learning.selectors.feedback_feed import count_unread_feedback
 from codetrail.notices.selectors.inbox import count_unread_items
 from codetrail.students.selectors.guardians import Child, list_children
@@ -16,6 +16,7 @@ class Account:
     children: list[Child]
     server_time: datetime
     needs_setup: bool
+    deleted_student_count: int
     unread_notice_count: int
     unread_feedback_counts: dict[UUID, int]
 
@@ -23,11 +24,13 @@ class Account:
 def get_account(*, user: User) -> Account:
     children = list_children(parent=user) if user.role == Role.PARENT else []
     child_ids = [child.id for child in children]
+    is_staff = user.role in STAFF_ROLES
     return Account(
         user=user,
         children=children,
         server_time=timezone.now(),
         needs_setup=user.role == Role.ADMIN and not user.get_academy().students.exists(),
+        deleted_student_count=user.get_academy().deleted_student_count if is_staff else 0,
         unread_notice_count=count_unread_items(parent=user) if children else 0,
         unread_feedback_counts=count_unread_feedback(parent_id=user.id, student_ids=child_ids),
     )

@@ -20,6 +20,9 @@ class AccountSerializer(serializers.Serializer):
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)
     needs_setup = serializers.BooleanField(help_text="True for an admin without any student.")
+    deleted_student_count = serializers.IntegerField(
+        help_text="0 except for staff, whose app discards its cached screens when this changes."
+    )
     server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")
     unread_notice_count = serializers.IntegerField(help_text="Includes late and absent alerts.")
     unread_feedback_counts = serializers.DictField(

@@ -4,6 +4,7 @@ Row security is bypassed, because the cascade must reach rows that the caller ca
 """
 
 from django.db import transaction
+from django.db.models import F
 
 from codetrail.accounts.models import STAFF_ROLES, Academy, EmailCode, Role, StaffInvitation, User
 from codetrail.accounts.services.staff import check_other_admin_exists
@@ -27,6 +28,9 @@ def delete_student(*, student: Student) -> None:
     release_student_meetings(student=student)
     emit_account_changed(user_ids=student.guardian_links.values_list("parent_id", flat=True))
     emit_student_deleted(academy=student.academy)
+    Academy.objects.filter(id=student.academy_id).update(
+        deleted_student_count=F("deleted_student_count") + 1
+    )
     student.delete()
 
 

@@ -28,6 +28,18 @@ def test_done_removes_the_child_from_the_account(admin_client, parent_client, re
     assert parent_client.get("/me").json()["children"] == []
 
 
+def test_done_increments_the_deleted_student_count(admin_client, teacher_client, request_id):
+    complete_request(admin_client, request_id)
+
+    assert teacher_client.get("/me").json()["deleted_student_count"] == 1
+
+
+def test_deleted_student_count_is_hidden_from_parents(admin_client, parent_client, request_id):
+    complete_request(admin_client, request_id)
+
+    assert parent_client.get("/me").json()["deleted_student_count"] == 0
+
+
 def test_wrong_name_deletes_nothing(admin_client, request_id):
     response = complete_request(admin_client, request_id, confirmation="Jun Park")
 
