@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import {
   type DefaultValues,
   type FieldPath,
@@ -10,7 +10,7 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 
-import { requestConfirmation } from "@/state/confirmationStore";
+import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
 
 interface ApiFormOptions<Input extends FieldValues, Output> {
@@ -31,8 +31,21 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   onSubmit,
 }: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const isMountedRef = useRef(false);
+  const isSubmittingRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showError(error: unknown) {
+    if (!isMountedRef.current) {
+      showSnackbar(`We couldn’t save that. ${getErrorMessage(error)}`);
+      return;
+    }
     const hasFieldError = error instanceof ApiError && showFieldErrors(form, error.fields);
     if (!hasFieldError) {
       const type = isUnreachableError(error) ? "unreachable" : "refused";
@@ -40,8 +53,19 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     }
   }
 
-  const submitValues = form.handleSubmit((values) => onSubmit(values).catch(showError));
-  return { ...form, submit: () => void submitValues() };
+  function submit() {
+    // The keyboard's return key stays enabled while the submit button is disabled.
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    const submitValues = form.handleSubmit((values) => onSubmit(values).catch(showError));
+    void submitValues().finally(() => {
+      isSubmittingRef.current = false;
+    });
+  }
+
+  return { ...form, submit };
 }
 
 /** Sets `messages` by field path and focuses the first. Returns whether any path is a field. */
@@ -58,19 +82,4 @@ export function showFieldErrors<Input extends FieldValues>(
     form.setError(path, { message: messages[path] }, { shouldFocus: index === 0 });
   }
   return paths.length > 0;
-}
-
-/** Asks for confirmation before the screen closes while `hasUnsavedInput` is true. */
-export function useUnsavedInputPrompt(hasUnsavedInput: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    requestConfirmation({
-      title: "Discard your changes?",
-      message: "What you entered here has not been saved.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    });
-  });
 }

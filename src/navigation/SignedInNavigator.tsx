@@ -11,6 +11,7 @@ import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
 import { useSessionStore } from "@/state/sessionStore";
 
 import { usePushLinks } from "./pushLinks";
+import { extendStackRouter } from "./router";
 import { academyRoutes } from "./routes/academy";
 import { accountRoutes } from "./routes/account";
 import { attendanceRoutes } from "./routes/attendance";
@@ -52,7 +53,7 @@ function SignedInStack() {
   usePushLinks();
   usePendingConsentPrompt();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator UNSTABLE_router={extendStackRouter} screenOptions={{ headerShown: false }}>
       {/* A change of role closes the screens that were opened in the previous one. */}
       <Stack.Group navigationKey={role ?? "none"}>
         {role === null ? (

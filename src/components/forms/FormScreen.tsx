@@ -2,7 +2,8 @@ import { type FieldValues, useFormState } from "react-hook-form";
 
 import { Screen, type ScreenProps } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { type ApiForm, useUnsavedInputPrompt } from "@/hooks/forms";
+import type { ApiForm } from "@/hooks/forms";
+import { useUnsavedInputPrompt } from "@/hooks/unsavedInput";
 
 import { FormBanner } from "./FormBanner";
 import { SubmitButton } from "./SubmitButton";

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
@@ -44,7 +44,7 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
     async onSubmit(offer) {
       const { slots } = await offerMeetingSlots(offer);
       showSnackbar(`${formatCount(slots.length, "slot")} offered`);
-      navigation.navigate("Meetings", { filter: "open" }, { pop: true });
+      navigation.dispatch(StackActions.popTo("Meetings", { filter: "open" }));
     },
   });
   const { control } = form;

@@ -36,7 +36,7 @@ export function PaperConsentBatchScreen({
     onSubmit: async (batch) => {
       await addPaperConsents(batch);
       showSnackbar(`${formatCount(batch.consents.length, "paper consent")} recorded`);
-      navigation.popToTop();
+      navigation.popTo("Tabs");
     },
   });
 
@@ -67,6 +67,7 @@ export function PaperConsentBatchScreen({
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType={index < students.length - 1 ? "next" : "done"}
+            submitBehavior={index < students.length - 1 ? "submit" : "blurAndSubmit"}
             onSubmitEditing={() => form.setFocus(`consents.${index + 1}.guardian_name`)}
           />
         ))}

@@ -1,0 +1,18 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+
+import { requestConfirmation } from "@/state/confirmationStore";
+
+/** Asks for confirmation before the screen closes while `hasUnsavedInput` is true. */
+export function useUnsavedInputPrompt(hasUnsavedInput: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    requestConfirmation({
+      title: "Discard your changes?",
+      message: "What you entered here has not been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+      onConfirm: () => navigation.dispatch(data.action),
+    });
+  });
+}
