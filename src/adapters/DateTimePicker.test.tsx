@@ -1,4 +1,5 @@
 import NativeDateTimePicker from "@react-native-community/datetimepicker";
+import { NavigationContainer } from "@react-navigation/native";
 import { act, renderAsync } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -13,9 +14,11 @@ jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
 async function renderPicker(mode, initialValue) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   await renderAsync(
-    <PaperProvider theme={lightTheme}>
-      <DateTimePicker title="Start" mode={mode} initialValue={initialValue} {...callbacks} />
-    </PaperProvider>,
+    <NavigationContainer>
+      <PaperProvider theme={lightTheme}>
+        <DateTimePicker title="Start" mode={mode} initialValue={initialValue} {...callbacks} />
+      </PaperProvider>
+    </NavigationContainer>,
   );
   return callbacks;
 }

@@ -1,10 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Account } from "@/services/generated/api.schemas";
 import { buildChild, buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { createFakeAdapters } from "@/testing/fakeAdapters";
 import { createFakePush } from "@/testing/fakePush";
-import { openScreen, renderApp } from "@/testing/renderApp";
+import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 import { navigationRef } from "./stack";
 
@@ -98,4 +98,14 @@ test.each([
   await tapPush(link);
 
   expect(navigationRef.getCurrentRoute().name).toBe("Home");
+});
+
+test("an open sheet does not cover the screen that a push opens", async () => {
+  const tapPush = await renderWithPush(PARENT);
+  await pressControl("Mina Park. Switch child");
+  await screen.findByText("Switch child");
+
+  await tapPush({ type: "general" });
+
+  await waitFor(() => expect(screen.queryByText("Switch child")).toBeNull());
 });

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useAccount } from "@/hooks/account";
 import { type Account, NotificationType } from "@/services/generated/api.schemas";
+import { closeConfirmation } from "@/state/confirmationStore";
 import { selectChild } from "@/state/sessionStore";
 import { getMonth } from "@/utils/months";
 
@@ -38,6 +39,7 @@ function openPushLink(data: unknown, account: Account): void {
     }
     selectChild(link.student_id);
   }
+  closeConfirmation();
   openLinkedScreen(link, account);
 }
 

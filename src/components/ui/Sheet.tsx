@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,7 +19,12 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet that fits its content. It is open while it is mounted. */
-export function Sheet({ title, overline, onClose, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  // The portal is above the navigator, so the sheet would cover a screen that a push opens.
+  return useIsFocused() ? <VisibleSheet {...props} /> : null;
+}
+
+function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -78,16 +84,18 @@ export function Sheet({ title, overline, onClose, children }: SheetProps) {
 }
 
 function useAndroidBackButton(onPress: () => void): void {
+  // Subscribing again after a render would take precedence over a dialog above the sheet.
+  const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (Platform.OS !== "android") {
       return;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [onPress]);
+  }, []);
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -13,12 +11,11 @@ import { useDismissPushPrompt, useEnablePush, usePushStatus } from "@/hooks/push
 export function PushPrompt() {
   const account = useAccount();
   const status = usePushStatus();
-  const isFocused = useIsFocused();
   const enablePush = useEnablePush();
   const dismissPrompt = useDismissPushPrompt();
   const isParent = account.role === "parent";
   const hasConsented = account.children.some((child) => child.consent_status === "active");
-  if (status !== "unprompted" || !isFocused || (isParent && !hasConsented)) {
+  if (status !== "unprompted" || (isParent && !hasConsented)) {
     return null;
   }
   return (
