@@ -62,6 +62,7 @@ export async function endSession({ push, secureStorage, sharing }: SessionAdapte
   closeConfirmation();
   // Not awaited, because deleting an FCM token needs the network.
   void push.unregister();
+  clearGradingStore();
   queryClient.clear();
   await Promise.all([
     clearEncryptedStorage(),
