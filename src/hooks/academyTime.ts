@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 
 import { convertToAcademyTime, formatIsoDate, getUtcOffsetMinutes } from "@/utils/dates";
 
@@ -12,10 +12,15 @@ export function useAcademyUtcOffset(): number {
 
 /** Returns the current date in the academy's time zone as "YYYY-MM-DD". */
 export function useToday(): string {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const intervalId = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, []);
-  return formatIsoDate(convertToAcademyTime(now, useAcademyUtcOffset()));
+  const utcOffset = useAcademyUtcOffset();
+  return useSyncExternalStore(subscribeToClock, () => getCurrentDate(utcOffset));
+}
+
+function getCurrentDate(utcOffsetMinutes: number): string {
+  return formatIsoDate(convertToAcademyTime(Date.now(), utcOffsetMinutes));
+}
+
+function subscribeToClock(listener: () => void): () => void {
+  const intervalId = setInterval(listener, CLOCK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
 }
