@@ -3121,6 +3121,10 @@ components:
         needs_setup:
           type: boolean
           description: True for an admin without any student.
+        deleted_student_count:
+          type: integer
+          description: 0 except for staff, whose app discards its cached screens when
+            this changes.
         server_time:
           type: string
           format: date-time
@@ -3136,6 +3140,7 @@ components:
       required:
       - academy
       - children
+      - deleted_student_count
       - display_name
       - email
       - id

@@ -15,6 +15,8 @@ import { isUnreachableError } from "@/utils/apiError";
 export interface ScreenQuery<Data> {
   /** Undefined while loading, and after any error other than an unreachable server. */
   data: Data | undefined;
+  /** Like `data`, but kept after a server error, which must not unmount a form with its input. */
+  lastData: Data | undefined;
   error: Error | null;
   updatedAt: number;
   /** True only during `refresh`, not during background refetches. */
@@ -80,6 +82,7 @@ function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> 
 
   return {
     data: isDataUsable ? query.data : undefined,
+    lastData: query.data,
     error: query.error,
     updatedAt: query.dataUpdatedAt,
     isRefreshing,

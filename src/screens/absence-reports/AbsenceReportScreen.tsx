@@ -34,7 +34,7 @@ export function AbsenceReportScreen({ navigation, route }: StackScreenProps<"Abs
   const { studentId } = route.params;
   const child = useAccount().children.find(({ id }) => id === studentId);
   const query = useAbsenceOverviewQuery(studentId);
-  const days = query.data?.reportable_days ?? [];
+  const days = query.lastData?.reportable_days ?? [];
   const form = useApiForm({
     schema: createReportSchema(days),
     defaultValues: { lesson_ids: [], reason: "" },

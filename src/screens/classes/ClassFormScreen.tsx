@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -13,11 +11,7 @@ export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassFo
   const courseClass = route.params?.courseClass;
   const query = useClassFormOptionsQuery();
   const title = courseClass ? "Edit class" : "New class";
-  // A failed refetch clears `query.data`, which must not unmount the form and its input.
-  const [options, setOptions] = useState(query.data);
-  if (query.data !== undefined && query.data !== options) {
-    setOptions(query.data);
-  }
+  const options = query.lastData;
 
   if (options !== undefined && options.courses.length > 0) {
     return <ClassForm title={title} courseClass={courseClass} {...options} />;

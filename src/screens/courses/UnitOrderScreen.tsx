@@ -21,7 +21,7 @@ export function UnitOrderScreen({ navigation, route }: StackScreenProps<"UnitOrd
   const { courseId } = route.params;
   const query = useCourseQuery(courseId);
   const [movingUnit, setMovingUnit] = useState<CourseUnit | null>(null);
-  const savedUnits = query.data?.units.filter((unit) => !unit.archived) ?? [];
+  const savedUnits = query.lastData?.units.filter((unit) => !unit.archived) ?? [];
   const form = useApiForm({
     schema: z.object({ unitIds: z.array(z.string()) }),
     defaultValues: { unitIds: [] },

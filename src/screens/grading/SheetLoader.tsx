@@ -14,8 +14,8 @@ interface SheetLoaderProps {
 /** Renders a loading or error screen until the sheet is available. */
 export function SheetLoader({ sheetKey, children }: SheetLoaderProps) {
   const query = useGradingQuery(sheetKey);
-  if (query.data?.sheet) {
-    return children(query.data.sheet);
+  if (query.lastData?.sheet) {
+    return children(query.lastData.sheet);
   }
   return (
     <Screen title="Grading">

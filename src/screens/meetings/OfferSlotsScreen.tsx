@@ -14,7 +14,7 @@ export function OfferSlotsScreen({ navigation }: StackScreenProps<"OfferSlots">)
   const account = useAccount();
   const isAdmin = useIsAdmin();
   const query = useClassesQuery();
-  const teacherOptions = listTeacherOptions(query.data ?? []).filter(
+  const teacherOptions = listTeacherOptions(query.lastData ?? []).filter(
     (option) => isAdmin || option.value === account.id,
   );
   if (teacherOptions.length > 0) {

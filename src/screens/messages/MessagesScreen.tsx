@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { ChildScreen } from "@/components/layout/ChildScreen";
 import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { FeedbackList } from "@/components/learning/FeedbackList";
@@ -7,6 +9,7 @@ import { useFeedbackQuery, useFeedbackReadMarks } from "@/hooks/feedback";
 import { useMeetingsQuery } from "@/hooks/meetings";
 import type { Child } from "@/services/generated/api.schemas";
 
+import { BookMeetingSheet } from "./meetings/BookMeetingSheet";
 import { MeetingsSection } from "./meetings/MeetingsSection";
 import { ThanksButton } from "./ThanksButton";
 
@@ -18,6 +21,13 @@ function ChildMessages({ child }: { child: Child }) {
   const query = useFeedbackQuery(child.id);
   const newFeedbackIds = useFeedbackReadMarks(child.id, query);
   const meetingsQuery = useMeetingsQuery(child.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [draftNote, setDraftNote] = useState("");
+
+  function closeSheet(unsentNote: string) {
+    setDraftNote(unsentNote);
+    setIsSheetOpen(false);
+  }
 
   function refreshMessages() {
     query.refresh();
@@ -31,7 +41,11 @@ function ChildMessages({ child }: { child: Child }) {
         query={{ ...query, refresh: refreshMessages }}
         header={
           <>
-            <MeetingsSection studentId={child.id} query={meetingsQuery} />
+            <MeetingsSection
+              studentId={child.id}
+              query={meetingsQuery}
+              onBook={() => setIsSheetOpen(true)}
+            />
             <SectionHeading title="Teacher feedback" />
           </>
         }
@@ -44,6 +58,9 @@ function ChildMessages({ child }: { child: Child }) {
           />
         )}
       />
+      {isSheetOpen && (
+        <BookMeetingSheet studentId={child.id} initialNote={draftNote} onClose={closeSheet} />
+      )}
     </ChildScreen>
   );
 }

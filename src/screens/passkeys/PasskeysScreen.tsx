@@ -22,7 +22,7 @@ export function PasskeysScreen() {
         skeleton={<ListSkeleton rowCount={2} />}
         items={query.data}
         layout="rows"
-        renderItem={(passkey) => <PasskeyRow passkey={passkey} />}
+        renderItem={(passkey) => <PasskeyRow key={passkey.id} passkey={passkey} />}
         emptyState={
           <EmptyState
             icon="fingerprint"

@@ -43,7 +43,7 @@ function AccountDeletionForm() {
 function AdminAccountDeletion() {
   const account = useAccount();
   const query = useStaffDirectoryQuery();
-  const hasOtherAdmin = query.data?.members.some(
+  const hasOtherAdmin = query.lastData?.members.some(
     (member) => member.role === "admin" && member.is_active && member.id !== account.id,
   );
   if (hasOtherAdmin) {

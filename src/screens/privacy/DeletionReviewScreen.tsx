@@ -21,7 +21,7 @@ import { DeletionForm } from "./DeletionForm";
 export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"DeletionReview">) {
   const { requestId } = route.params;
   const query = useDeletionRequestsQuery();
-  const request = query.data?.find(({ id }) => id === requestId);
+  const request = query.lastData?.find(({ id }) => id === requestId);
 
   async function handleConfirm(confirmation: string) {
     await completeDeletionRequest(requestId, confirmation);

@@ -9,7 +9,7 @@ import {
   buildUnitGrades,
 } from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
-import { enterText, pressControl } from "@/testing/renderApp";
+import { enterText, pressControl, refetchScreen } from "@/testing/renderApp";
 
 const entry = buildGradeEntry({
   units: [buildUnitGrades({ score: 55 })],
@@ -82,4 +82,14 @@ test("a confirmed deletion sends a blank entry with its revision", async () => {
 
   await screen.findByText("Entry deleted");
   expect(requests[0].body.entries).toEqual([{ student_id: "ava", base_revision: "revision-1" }]);
+});
+
+test("a failed refetch keeps the input of an edit", async () => {
+  await pressControl(/^Edit Ava Chen/);
+  await enterText("Score", "70");
+  mockOperation("getGrading", buildErrorResponse(500));
+
+  await refetchScreen();
+
+  expect(screen.getByLabelText("Score")).toHaveDisplayValue("70");
 });

@@ -4,7 +4,7 @@ import type { MeetingSlot } from "@/services/generated/api.schemas";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
 import { buildMeeting, buildMeetingSlot } from "@/testing/builders/meetings";
-import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+import { enterText, openScreen, pressControl, refetchScreen, renderApp } from "@/testing/renderApp";
 
 const NOTE_LABEL = "Note for the teacher";
 const FRIDAY_SLOT = buildMeetingSlot();
@@ -99,4 +99,14 @@ test("the next month shows the times of its first open date", async () => {
   await pressControl("Next month");
 
   expect(await screen.findByRole("radio", { name: "10:00" })).toBeOnTheScreen();
+});
+
+test("a failed refetch of the feedback keeps the sheet and its note", async () => {
+  await openSheet([FRIDAY_SLOT]);
+  await enterText(NOTE_LABEL, "Loops");
+  mockOperation("listFeedback", buildErrorResponse(500));
+
+  await refetchScreen();
+
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Loops");
 });

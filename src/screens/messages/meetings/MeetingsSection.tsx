@@ -2,21 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { ScreenQuery } from "@/hooks/queries";
 import type { StudentMeetings } from "@/services/generated/api.schemas";
 
-import { BookMeetingButton } from "./BookMeetingButton";
 import { MeetingCard } from "./MeetingCard";
 
 interface MeetingsSectionProps {
   studentId: string;
   query: ScreenQuery<StudentMeetings>;
+  onBook: () => void;
 }
 
-export function MeetingsSection({ studentId, query }: MeetingsSectionProps) {
+export function MeetingsSection({ studentId, query, onBook }: MeetingsSectionProps) {
   const navigation = useNavigation();
   const meetings = query.data?.meetings ?? [];
   const latestAlert = query.data?.latest_alert;
@@ -34,7 +35,12 @@ export function MeetingsSection({ studentId, query }: MeetingsSectionProps) {
         <MeetingCard key={meeting.id} meeting={meeting} />
       ))}
       {meetings.length > 0 && <TimezoneNote />}
-      <BookMeetingButton studentId={studentId} />
+      <Button
+        label="Book Meeting"
+        icon="calendar-account-outline"
+        requiresConnection
+        onPress={onBook}
+      />
       {latestAlert && (
         <ListCard>
           <ListRow

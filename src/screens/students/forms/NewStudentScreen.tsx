@@ -22,7 +22,7 @@ import { StudentFields } from "./StudentFields";
 export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">) {
   const id = useClientId();
   const today = useToday();
-  const classes = useClassesQuery().data ?? [];
+  const classes = useClassesQuery().lastData ?? [];
   const form = useApiForm({
     schema: newStudentSchema,
     defaultValues: buildDefaultValues(today),
