@@ -34,6 +34,7 @@ INSTALLED_APPS = [
     "codetrail.dashboards",
     "codetrail.rosters",
     "codetrail.privacy",
+    "codetrail.operations",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -161,11 +162,24 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": ["codetrail.core.schema.add_error_responses"],
 }
 
+# Logging
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {
+        "redacting": {
+            "class": "codetrail.core.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Django logs every 4xx response as a warning.
-    "loggers": {"django.request": {"level": "ERROR"}},
+    "loggers": {
+        # Django logs every 4xx response as a warning.
+        "django.request": {"level": "ERROR"},
+        # The access log would contain searched names and signed links.
+        "uvicorn.access": {"level": "WARNING"},
+    },
 }
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

@@ -14,6 +14,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("codetrail.dashboards.urls")),
     path("", include("codetrail.rosters.urls")),
     path("", include("codetrail.privacy.urls")),
+    path("", include("codetrail.operations.urls")),
 ]
 
 handler404 = "codetrail.core.error_handlers.handle_unknown_route"

@@ -9,7 +9,8 @@ import environ
 DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": "postgres:///codetrail",
     "REDIS_URL": "redis://127.0.0.1:6379",
-    "SECRET_KEY": "development-secret-key",
+    # `check --deploy` reports a key with this prefix.
+    "SECRET_KEY": "django-insecure-public-secret-key-for-development-only",
     "FIELD_ENCRYPTION_KEYS": base64.b64encode(b"development-field-encryption-key").decode(),
     "MEDIA_ROOT": str(Path(__file__).resolve().parents[1] / "media"),
     "ALLOWED_HOSTS": "*",

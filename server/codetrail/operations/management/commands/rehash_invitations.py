@@ -1,0 +1,11 @@
+from django.core.management import BaseCommand
+
+from codetrail.operations.services.rehashing import rehash_invitations
+
+
+class Command(BaseCommand):
+    help = "Keep invite codes and guardian invitations valid after a change of SECRET_KEY."
+
+    def handle(self, *args: object, **options: object) -> None:
+        rehash_invitations()
+        self.stdout.write("Every invite code and guardian invitation uses the current SECRET_KEY.")

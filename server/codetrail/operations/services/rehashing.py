@@ -1,0 +1,16 @@
+from django.db import transaction
+
+from codetrail.students.guardian_emails import hash_guardian_email
+from codetrail.students.invite_codes import hash_invite_code
+from codetrail.students.models import GuardianInvitation, InviteCode
+
+
+@transaction.atomic
+def rehash_invitations() -> None:
+    """Recalculate the long-lived hashes that depend on SECRET_KEY from their encrypted values."""
+    for invite_code in InviteCode.objects.iterator():
+        invite_code.code_hash = hash_invite_code(invite_code.code)
+        invite_code.save(update_fields=["code_hash"])
+    for invitation in GuardianInvitation.objects.iterator():
+        invitation.email_hash = hash_guardian_email(invitation.email)
+        invitation.save(update_fields=["email_hash"])
