@@ -6,6 +6,7 @@ import { queryClient } from "@/services/queryClient";
 
 import { apiServer, mockOperation } from "./apiServer";
 import { closeApp } from "./appState";
+import { setFontScale } from "./fontScale";
 import { startSocketServer, stopSocketServer } from "./socketServer";
 
 // With a cold transform cache, a wait can include the compilation of lazily required modules.
@@ -15,6 +16,9 @@ configure({ asyncUtilTimeout: 45_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React Native's Jest preset reports a font scale of 2.
+beforeEach(() => setFontScale(1));
 
 let consoleMessages: string[] = [];
 

@@ -16,9 +16,9 @@ interface Schedule {
   end_time: string;
 }
 
-/** Returns, for example, "Mon, Wed · 16:00–18:00". */
+/** Returns, for example, "Mon, Wed · 16:00 – 18:00". */
 export function formatSchedule(schedule: Schedule): string {
-  const timeRange = `${schedule.start_time}–${schedule.end_time}`;
+  const timeRange = `${schedule.start_time} – ${schedule.end_time}`;
   return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
 }
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { radii, spacing } from "@/theme";
 
-/** The fixed navy top of a dashboard. With large text it scrolls, to leave room for the body. */
+/** The fixed navy top of a dashboard. In a short window it scrolls, to leave room for the body. */
 export function HeroHeader({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

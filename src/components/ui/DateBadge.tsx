@@ -15,7 +15,7 @@ export function DateBadge({ date, overline }: DateBadgeProps) {
   const day = parseAcademyTime(date);
   return (
     <View accessible role="img" aria-label={formatDay(date)} style={styles.badge}>
-      <Text variant="overline" color="accent">
+      <Text variant="overline" color="accent" maxFontSizeMultiplier={1.3}>
         {day.format(overline === "weekday" ? "ddd" : "MMM")}
       </Text>
       <Text variant="heading">{day.date()}</Text>

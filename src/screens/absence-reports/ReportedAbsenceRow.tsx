@@ -5,7 +5,6 @@ import { useWithdrawAbsenceReport } from "@/hooks/absenceReports";
 import type { ReportedAbsence } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatDay } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
 
 export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
   const withdrawReport = useWithdrawAbsenceReport(report.id);
@@ -29,7 +28,7 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
       leading={<DateBadge date={day.date} overline="month" />}
       title={isExcused ? "Excused" : "Sent to the academy"}
       titleColor={isExcused ? "info" : "text"}
-      description={joinDetails(day.class_name, report.reason)}
+      description={`${day.class_name}\n“${report.reason}”`}
       badge={
         <Button
           label="Withdraw"

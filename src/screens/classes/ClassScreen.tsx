@@ -68,7 +68,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
             {isEditable && <EnrollmentList enrollments={detail.enrollments} />}
             <ArchiveButton
               noun="class"
-              warning="Its upcoming lessons are removed and every enrollment ends, even if you restore the class later. Attendance and results are kept."
+              warning="Its upcoming lessons are removed and every enrolment ends, even if you restore the class later. Attendance and results are kept."
               isArchived={detail.course_class.archived}
               isLoading={archiveClass.isPending || restoreClass.isPending}
               onArchive={() => archiveClass.mutate(classId)}

@@ -5,13 +5,15 @@ import { HeroHeader } from "@/components/layout/HeroHeader";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
+import { StatusHero } from "@/components/learning/StatusHero";
 import { StudyTiles } from "@/components/learning/StudyTiles";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
-import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
-import type { Child } from "@/services/generated/api.schemas";
+import { useHasLargeText } from "@/hooks/windowSize";
+import type { Child, Home } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
@@ -25,13 +27,13 @@ export function HomeScreen() {
 
 function ChildHome({ child }: { child: Child }) {
   const query = useHomeQuery(child.id);
+  // With large text, the status scrolls with the body instead of filling the fixed header.
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.screen}>
       <HeroHeader>
         <HomeTitleBar child={child} />
-        {query.data && <CurrentStatusCard status={query.data.current_status} />}
-        {!query.data && !query.error && <StatusSkeleton />}
-        <StudyTiles study={query.data?.study} />
+        {!hasLargeText && <HeaderStatus home={query.data} hasError={Boolean(query.error)} />}
       </HeroHeader>
       <QueryBody
         query={query}
@@ -40,6 +42,7 @@ function ChildHome({ child }: { child: Child }) {
       >
         {(home) => (
           <>
+            {hasLargeText && <StatusHero status={home.current_status} study={home.study} />}
             <PushDisabledBanner action="openNotices" />
             <CourseCards studentId={child.id} courses={home.courses} />
             <LatestFeedbackCard feedback={home.latest_feedback} />
@@ -51,6 +54,16 @@ function ChildHome({ child }: { child: Child }) {
         )}
       </QueryBody>
     </View>
+  );
+}
+
+function HeaderStatus({ home, hasError }: { home: Home | undefined; hasError: boolean }) {
+  return (
+    <>
+      {home && <CurrentStatusCard status={home.current_status} />}
+      {!home && !hasError && <StatusSkeleton />}
+      <StudyTiles study={home?.study} />
+    </>
   );
 }
 

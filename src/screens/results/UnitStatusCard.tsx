@@ -21,7 +21,7 @@ export function UnitStatusCard({ detail }: { detail: UnitDetail }) {
         <ListRow
           leading={<IconTile icon="book-open-variant" />}
           title="Unit material"
-          description="Read or practice at home"
+          description="Read or practise at home"
           trailing={<Icon name="open-in-new" color="textSecondary" />}
           onPress={() => openLink(materialUrl)}
         />

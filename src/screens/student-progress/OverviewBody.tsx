@@ -1,15 +1,10 @@
-import { StyleSheet } from "react-native";
-
-import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
-import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
-import { StudyTiles } from "@/components/learning/StudyTiles";
+import { StatusHero } from "@/components/learning/StatusHero";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/hooks/home";
 import type { Student } from "@/services/generated/api.schemas";
-import { spacing } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
 export function OverviewBody({ student }: { student: Student }) {
@@ -21,10 +16,7 @@ export function OverviewBody({ student }: { student: Student }) {
     >
       {(home) => (
         <>
-          <HeroSurface style={styles.hero}>
-            <CurrentStatusCard status={home.current_status} />
-            <StudyTiles study={home.study} />
-          </HeroSurface>
+          <StatusHero status={home.current_status} study={home.study} />
           <CourseCards studentId={student.id} courses={home.courses} />
           <ListCard>
             <MonthlyReportRow studentId={student.id} />
@@ -34,7 +26,3 @@ export function OverviewBody({ student }: { student: Student }) {
     </QueryBody>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { gap: spacing.sm, padding: spacing.sm },
-});

@@ -12,17 +12,22 @@ import { formatCount, joinDetails } from "@/utils/text";
 
 export function StudentListRow({ student }: { student: StudentRow }) {
   const navigation = useNavigation();
+  const attentionBadge = renderAttentionBadge(student);
+  const guardianBadge = !student.has_consented_guardian && renderGuardianStatus(student);
   return (
     <ListRow
       leading={<Avatar name={student.name} />}
       title={student.name}
       description={joinDetails(`Age ${student.age}`, formatClasses(student.class_names))}
       badge={
-        <Row wraps style={styles.badges}>
-          {renderAttentionBadge(student)}
-          {renderGuardianStatus(student)}
-        </Row>
+        (attentionBadge || guardianBadge) && (
+          <Row wraps style={styles.badges}>
+            {attentionBadge}
+            {guardianBadge}
+          </Row>
+        )
       }
+      trailing={student.has_consented_guardian && <ConsentedIcon />}
       onPress={() => navigation.navigate("Student", { studentId: student.id })}
     />
   );
@@ -49,13 +54,6 @@ function renderAttentionBadge(student: StudentRow) {
 }
 
 function renderGuardianStatus(student: StudentRow) {
-  if (student.has_consented_guardian) {
-    return (
-      <View role="img" aria-label="Consented">
-        <Icon name="shield-check" color="success" />
-      </View>
-    );
-  }
   if (student.has_guardian) {
     return <Pill label="Joined" tone="accent" />;
   }
@@ -63,6 +61,14 @@ function renderGuardianStatus(student: StudentRow) {
     return <Pill label="Invited" tone="info" />;
   }
   return null;
+}
+
+function ConsentedIcon() {
+  return (
+    <View role="img" aria-label="Consented">
+      <Icon name="shield-check" color="success" />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

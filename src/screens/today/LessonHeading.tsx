@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { TodayLesson } from "@/services/generated/api.schemas";
 import { radii, sizes, spacing } from "@/theme";
 import { formatTimeRange } from "@/utils/dates";
@@ -17,9 +18,10 @@ interface LessonHeadingProps {
 }
 
 export function LessonHeading({ lesson, onOpenSheet }: LessonHeadingProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row wraps style={styles.heading}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, hasLargeText && styles.fullWidth]}>
         <Text role="heading" variant="heading">
           {lesson.class_name}
         </Text>
@@ -57,5 +59,6 @@ function describeCounts({ students, counts, phase, is_cancelled }: TodayLesson):
 const styles = StyleSheet.create({
   heading: { paddingBottom: spacing.md },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: sizes.touchTarget },
+  fullWidth: { flexBasis: "100%" },
   button: { borderRadius: radii.pill },
 });

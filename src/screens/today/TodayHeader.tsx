@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HeroStatTiles } from "@/components/dashboard/StatTiles";
 import { SearchInput } from "@/components/forms/SearchInput";
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { HeroHeader } from "@/components/layout/HeroHeader";
@@ -16,11 +16,12 @@ interface TodayHeaderProps {
   today: Today | undefined;
   searchText: string;
   onSearchTextChange: (text: string) => void;
+  /** Shown between the title and the search field. */
+  children: ReactNode;
 }
 
-export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHeaderProps) {
+export function TodayHeader({ today, searchText, onSearchTextChange, children }: TodayHeaderProps) {
   const currentDate = useToday();
-  const counts = today?.counts;
   return (
     <HeroHeader>
       <Row>
@@ -35,13 +36,7 @@ export function TodayHeader({ today, searchText, onSearchTextChange }: TodayHead
         <MeetingRequestsButton requestCount={today?.meeting_request_count} />
         <SettingsButton variant="hero" />
       </Row>
-      <HeroStatTiles
-        stats={[
-          { label: "Here", value: `${counts?.here ?? "—"}`, icon: "check-circle" },
-          { label: "Late", value: `${counts?.late ?? "—"}`, icon: "clock-outline" },
-          { label: "Not here yet", value: `${counts?.missing ?? "—"}`, icon: "account-clock" },
-        ]}
-      />
+      {children}
       <SearchInput label="Search a student" value={searchText} onChangeText={onSearchTextChange} />
     </HeroHeader>
   );

@@ -1,12 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryList } from "@/components/layout/QueryList";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useTodayQuery, useUnscheduledStudents } from "@/hooks/today";
+import { useHasLargeText } from "@/hooks/windowSize";
 import { spacing } from "@/theme";
 
+import { CountTiles } from "./CountTiles";
 import { LessonHeading } from "./LessonHeading";
 import { buildLessonItems, buildUnscheduledItems, type TodayItem } from "./listItems";
 import type { SheetState } from "./sheetState";
@@ -28,6 +31,9 @@ export function TodayScreen() {
     ...orderedLessons.flatMap((lesson) => buildLessonItems(lesson, searchText)),
     ...buildUnscheduledItems(unscheduled.students, orderedLessons),
   ];
+  // With large text, the counts scroll with the list instead of filling the fixed header.
+  const hasLargeText = useHasLargeText();
+  const countTiles = <CountTiles counts={query.data?.counts} />;
 
   function renderItem(item: TodayItem) {
     switch (item.kind) {
@@ -48,13 +54,16 @@ export function TodayScreen() {
 
   return (
     <View style={styles.screen} onTouchStart={freezeOrder}>
-      <TodayHeader today={query.data} searchText={typedText} onSearchTextChange={setTypedText} />
+      <TodayHeader today={query.data} searchText={typedText} onSearchTextChange={setTypedText}>
+        {!hasLargeText && countTiles}
+      </TodayHeader>
       <TimezoneNote />
       <QueryList
         query={query}
         errorTitle="We couldn’t load today’s classes"
         items={items}
         layout="plain"
+        header={hasLargeText && searchText === "" && <HeroSurface>{countTiles}</HeroSurface>}
         renderItem={renderItem}
         emptyState={searchText === "" ? <NoLessonsState /> : <NoMatchState {...unscheduled} />}
       />
