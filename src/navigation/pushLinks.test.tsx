@@ -49,6 +49,14 @@ test.each(["closure", "makeup", "special", "general", "term", "material"])(
   },
 );
 
+test("a cancelled closure opens Coming up", async () => {
+  const tapPush = await renderWithPush(PARENT);
+
+  await tapPush({ type: "closure", target: "" });
+
+  expect(navigationRef.getCurrentRoute().name).toBe("ComingUp");
+});
+
 test.each(["feedback", "meeting"])("type %s opens Messages", async (type) => {
   const tapPush = await renderWithPush(PARENT);
 

@@ -62,7 +62,10 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
     case "general":
     case "term":
     case "material":
-      return navigationRef.navigate("Notice", { noticeId: target });
+      // The push about a cancelled closure or lesson has no notice.
+      return target === ""
+        ? navigationRef.navigate("ComingUp")
+        : navigationRef.navigate("Notice", { noticeId: target });
     case "monthly_report":
       if (student_id) {
         navigationRef.navigate("MonthlyReport", { studentId: student_id, month: target });

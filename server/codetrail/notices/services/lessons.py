@@ -73,7 +73,7 @@ def save_lesson(*, notice: Notice, content: NoticeContent) -> Lesson | None:
 
 
 def delete_unstarted_lesson(*, notice: Notice) -> None:
-    if notice.lesson is not None and not _has_started(notice.lesson):
+    if notice.lesson is not None and not has_lesson_started(notice.lesson):
         # The cascade includes absence reports, which only their guardian may delete.
         with bypass_row_security():
             notice.lesson.delete()
@@ -92,7 +92,7 @@ def _insert_lesson(lesson: Lesson) -> None:
         raise ConflictError from error
 
 
-def _has_started(lesson: Lesson) -> bool:
+def has_lesson_started(lesson: Lesson) -> bool:
     # Lock the row so that a concurrent arrival commits before the check or waits until after it.
     Lesson.objects.select_for_update().get(id=lesson.id)
     has_arrival = lesson.attendances.filter(status__in=ATTENDED_STATUSES).exists()
@@ -100,7 +100,7 @@ def _has_started(lesson: Lesson) -> bool:
 
 
 def _check_not_started(lesson: Lesson) -> None:
-    if _has_started(lesson):
+    if has_lesson_started(lesson):
         message = "This lesson has started, so its class, date and times can’t change."
         raise InvalidInputError(fields={"event_date": message})
 

@@ -10,12 +10,20 @@ from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.notices.access_rules import check_can_edit, check_can_post
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.events import emit_notice_event
-from codetrail.notices.models import Notice
-from codetrail.notices.selectors.recipients import RecipientIndex
+from codetrail.notices.models import Notice, NoticeType
+from codetrail.notices.selectors.recipients import RecipientIndex, Recipients
 from codetrail.notices.services.attachments import set_attachments
 from codetrail.notices.services.closures import delete_closure, replace_closure
-from codetrail.notices.services.lessons import delete_unstarted_lesson, save_lesson
-from codetrail.notices.services.pushes import delete_notifications, notify_recipients
+from codetrail.notices.services.lessons import (
+    delete_unstarted_lesson,
+    has_lesson_started,
+    save_lesson,
+)
+from codetrail.notices.services.pushes import (
+    delete_notifications,
+    notify_cancellation,
+    notify_recipients,
+)
 from codetrail.notifications.realtime import Event
 
 
@@ -58,6 +66,9 @@ def update_notice(
     recipient_index = RecipientIndex(academy_id=notice.academy_id)
     is_rescheduled = content.changes_date_or_time(notice)
     is_retargeted = content.changes_class(notice)
+    if _affects_upcoming_lessons(notice):
+        former_recipients = _get_former_recipients(notice, content, recipient_index)
+        notify_cancellation(notice=notice, recipients=former_recipients)
     _update_timetable(notice=notice, content=content)
     if is_rescheduled or is_retargeted:
         # A guardian who loses access needs an event too, but without the new content.
@@ -85,6 +96,8 @@ def delete_notice(*, user: User, notice_id: UUID) -> None:
     notice = _lock_editable_notice(user=user, notice_id=notice_id)
     recipients = RecipientIndex(academy_id=notice.academy_id).get_notice_recipients(notice)
     emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=recipients)
+    if _affects_upcoming_lessons(notice):
+        notify_cancellation(notice=notice, recipients=recipients)
     delete_closure(notice=notice)
     delete_unstarted_lesson(notice=notice)
     delete_notifications(notice=notice)
@@ -95,6 +108,27 @@ def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:
     # Row security hides a read-only row from a locking query, which would give 404 for 403.
     check_can_edit(user=user, notice=get_object_or_404(Notice, id=notice_id))
     return get_object_or_404(Notice.objects.select_for_update(), id=notice_id)
+
+
+def _affects_upcoming_lessons(notice: Notice) -> bool:
+    if notice.closure is not None:
+        return notice.closure.end_date >= notice.academy.get_today()
+    return notice.lesson is not None and not has_lesson_started(notice.lesson)
+
+
+def _get_former_recipients(
+    notice: Notice, content: NoticeContent, index: RecipientIndex
+) -> Recipients:
+    """Return the recipients for whom `content` removes the closure or lesson of `notice`."""
+    recipients = index.get_notice_recipients(notice)
+    if notice.type == NoticeType.CLOSURE and content.type != NoticeType.CLOSURE:
+        return recipients
+    kept_ids = index.get_recipients(class_id=content.class_id, published_on=notice.published_on)
+    return {
+        guardian_id: student_ids
+        for guardian_id, student_ids in recipients.items()
+        if guardian_id not in kept_ids
+    }
 
 
 def _update_timetable(*, notice: Notice, content: NoticeContent) -> None:

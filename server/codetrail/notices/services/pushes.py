@@ -1,7 +1,7 @@
 """The notifications of a notice: one per guardian, however many children it concerns."""
 
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.utils.text import Truncator
 
@@ -17,28 +17,60 @@ MAX_EXCERPT_LENGTH = 140
 
 def notify_recipients(*, notice: Notice, recipients: Recipients, title_prefix: str = "") -> None:
     """Notify those of `recipients` who have no notification of `notice`."""
-    student_names = dict(notice.academy.students.values_list("id", "name"))
-    scope = "academy" if notice.course_class_id is None else "class"
-    body = _build_body(notice)
-    notifications = [
-        Notification(
-            recipient_id=guardian_id,
-            student_id=student_ids[0],
-            type=notice.type,
-            title=f"{title_prefix}{notice.title} · {student_names[student_ids[0]]}’s {scope}",
-            body=body,
-            target=str(notice.id),
-            idempotency_key=_get_idempotency_key(notice),
-        )
-        for guardian_id, student_ids in recipients.items()
-    ]
-    create_notifications(notifications)
+    _create_notifications(
+        notice=notice,
+        recipients=recipients,
+        title=f"{title_prefix}{notice.title}",
+        body=_build_body(notice),
+        target=str(notice.id),
+        idempotency_key=_get_idempotency_key(notice),
+    )
+
+
+def notify_cancellation(*, notice: Notice, recipients: Recipients) -> None:
+    """Notify `recipients` that the closure or added lesson of `notice` no longer applies."""
+    detail = "Classes take place as usual." if notice.closure else "This class won’t take place."
+    _create_notifications(
+        notice=notice,
+        recipients=recipients,
+        title=f"Cancelled: {notice.title}",
+        body=f"{_format_date_and_time(notice)}. {detail}",
+        # `recipients` may be unable to read `notice`. Without a target, a tap opens Coming up.
+        target="",
+        idempotency_key=f"notice-cancellation:{uuid4()}",
+    )
 
 
 def delete_notifications(*, notice: Notice, kept_guardian_ids: Iterable[UUID] = ()) -> None:
     notifications = Notification.objects.filter(idempotency_key=_get_idempotency_key(notice))
     with bypass_row_security():
         notifications.exclude(recipient__in=kept_guardian_ids).delete()
+
+
+def _create_notifications(
+    *,
+    notice: Notice,
+    recipients: Recipients,
+    title: str,
+    body: str,
+    target: str,
+    idempotency_key: str,
+) -> None:
+    student_names = dict(notice.academy.students.values_list("id", "name"))
+    scope = "academy" if notice.course_class_id is None else "class"
+    notifications = [
+        Notification(
+            recipient_id=guardian_id,
+            student_id=student_ids[0],
+            type=notice.type,
+            title=f"{title} · {student_names[student_ids[0]]}’s {scope}",
+            body=body,
+            target=target,
+            idempotency_key=idempotency_key,
+        )
+        for guardian_id, student_ids in recipients.items()
+    ]
+    create_notifications(notifications)
 
 
 def _get_idempotency_key(notice: Notice) -> str:

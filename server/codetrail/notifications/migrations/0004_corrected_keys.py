@@ -5,15 +5,16 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('notifications', '0003_hashed_student_policies'),
+        ("notifications", "0003_hashed_student_policies"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='notification',
-            name='corrected_keys',
-            field=django.contrib.postgres.fields.ArrayField(base_field=models.CharField(max_length=200), null=True, size=None),
+            model_name="notification",
+            name="corrected_keys",
+            field=django.contrib.postgres.fields.ArrayField(
+                base_field=models.CharField(max_length=200), null=True, size=None
+            ),
         ),
     ]

@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('students', '0006_boolean_role_conditions'),
+        ("students", "0006_boolean_role_conditions"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='consent',
-            name='is_unlinked',
+            model_name="consent",
+            name="is_unlinked",
             field=models.BooleanField(default=False),
         ),
     ]

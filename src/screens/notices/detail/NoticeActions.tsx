@@ -43,12 +43,13 @@ export function NoticeActions({ notice }: { notice: Notice }) {
 }
 
 function describeDeletion(notice: Notice): string {
-  const sentences = ["Parents will no longer see it, and are not notified."];
+  const sentences = ["Parents will no longer see it."];
   if (notice.type === "closure") {
     sentences.push("The lessons that it cancelled go back on the timetable.");
+    sentences.push("Parents are told, unless the closure is over.");
   }
   if (notice.start_time !== null) {
-    sentences.push("The lesson that it added is removed, unless it has started.");
+    sentences.push("The lesson that it added is removed and parents are told, unless it has started.");
   }
   if (notice.attachments.length > 0) {
     sentences.push("Its files are deleted too.");
