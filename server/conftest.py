@@ -65,17 +65,21 @@ def _run_tasks_as_table_owner(monkeypatch):
     monkeypatch.setattr(Task, "apply", apply_task_as_table_owner)
 
 
+def get_room_user_id(room):
+    kind, subject_id, session_id = room.split(":")
+    if kind == "user":
+        return UUID(subject_id)
+    with use_database_role("none"):
+        return SessionToken.objects.get(id=session_id).user_id
+
+
 @pytest.fixture
 def emitted_events(monkeypatch):
     """The Socket.IO events of the test. Only a user with a session (a client) is a recipient."""
     events = []
 
     def record_event(event, payload, rooms):
-        session_ids = [room.split(":")[-1] for room in rooms]
-        with use_database_role("none"):
-            user_ids = {
-                session.user_id for session in SessionToken.objects.filter(id__in=session_ids)
-            }
+        user_ids = {get_room_user_id(room) for room in rooms}
         events.append(EmittedEvent(event.value, dict(payload), user_ids))
 
     monkeypatch.setattr(realtime, "publish_event", record_event)

@@ -49,6 +49,20 @@ def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -
     transaction.on_commit(emit_event, robust=True)
 
 
+def emit_sessions_ended(*, user_ids: Iterable[UUID]) -> None:
+    """Make the open apps of `user_ids` refetch, get 401 and clear their caches.
+
+    Call it while the sessions are still valid: it resolves the recipients before the commit.
+    """
+    with bypass_row_security():
+        rooms = _list_user_rooms(Q(user_id__in=list(user_ids)))
+
+    def emit_event() -> None:
+        publish_event(Event.ACCOUNT_CHANGED, {}, rooms)
+
+    transaction.on_commit(emit_event, robust=True)
+
+
 def emit_per_user(event: Event, payloads: Sequence[tuple[UUID, Payload]]) -> None:
     """Emit each payload to the user whose id it is paired with."""
 

@@ -14,6 +14,7 @@ from codetrail.meetings.services.release import (
     release_parent_meetings,
     release_student_meetings,
 )
+from codetrail.notifications.realtime import emit_sessions_ended
 from codetrail.notifications.student_events import emit_account_changed
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import OtherAdminExistsError
@@ -43,6 +44,7 @@ def delete_user(*, user: User) -> None:
     if user.role in STAFF_ROLES:
         cancel_teacher_meetings(teacher=user)
     _delete_email_rows([user.email])
+    emit_sessions_ended(user_ids=[user.id])
     user.delete()
 
 
@@ -62,6 +64,7 @@ def delete_academy(*, admin: User, confirmation: str) -> None:
     if academy.users.filter(role=Role.ADMIN, is_active=True).exclude(id=admin.id).exists():
         raise OtherAdminExistsError
     _delete_email_rows(list(academy.users.values_list("email", flat=True)))
+    emit_sessions_ended(user_ids=academy.users.values_list("id", flat=True))
     academy.delete()
 
 

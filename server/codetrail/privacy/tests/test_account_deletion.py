@@ -72,3 +72,17 @@ def test_academy_deletion_keeps_other_academies(admin_client, student):
     delete_academy(admin_client)
 
     assert Student.objects.get() == other_student
+
+
+def test_account_deletion_is_emitted_to_the_ended_sessions(teacher_client, teacher, emitted_events):
+    delete_account(teacher_client)
+
+    assert [event.user_ids for event in emitted_events] == [{teacher.id}]
+
+
+def test_academy_deletion_is_emitted_to_the_ended_sessions(
+    admin_client, parent_client, admin, parent, emitted_events
+):
+    delete_academy(admin_client)
+
+    assert [event.user_ids for event in emitted_events] == [{admin.id, parent.id}]

@@ -7,6 +7,7 @@ from codetrail.accounts.models import STAFF_ROLES, Academy, Role, User
 from codetrail.accounts.services.staff import check_other_admin_exists
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import cancel_teacher_meetings
+from codetrail.notifications.realtime import emit_sessions_ended
 from codetrail.notifications.student_events import emit_account_changed
 
 
@@ -22,12 +23,17 @@ def update_staff_member(
         member.role = role
         member.save(update_fields=["role"])
         emit_account_changed(user_ids=[member.id])
+    if is_active is False:
+        cancel_teacher_meetings(teacher=member)
+        _end_sessions(member)
     if is_active is not None:
         member.is_active = is_active
         member.save(update_fields=["is_active"])
-    if is_active is False:
-        cancel_teacher_meetings(teacher=member)
-        # Deleting the sessions keeps a later reactivation from making them valid again.
-        with bypass_row_security():
-            member.session_tokens.all().delete()
     return member
+
+
+def _end_sessions(member: User) -> None:
+    emit_sessions_ended(user_ids=[member.id])
+    # Deleting the sessions keeps a later reactivation from making them valid again.
+    with bypass_row_security():
+        member.session_tokens.all().delete()

@@ -18,6 +18,14 @@ def test_deactivation_ends_access_at_once(admin_client, teacher, teacher_client)
     assert teacher_client.get("/me").status_code == 401
 
 
+def test_deactivation_is_emitted_to_the_ended_sessions(
+    admin_client, teacher, teacher_client, emitted_events
+):
+    patch_member(admin_client, teacher, is_active=False)
+
+    assert [event.user_ids for event in emitted_events] == [{teacher.id}]
+
+
 def test_deactivation_keeps_the_teachers_feedback(admin_client, parent_client, teacher, student):
     FeedbackFactory(student=student, teacher=teacher)
 
