@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.errors import ConflictError
+from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.task_queue import enqueue_task
 from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.selectors.invitations import (
@@ -19,6 +20,11 @@ from codetrail.students.models import GuardianInvitation, InvitationDelivery, In
 from codetrail.students.selectors.invitations import JOINED_STATUSES, list_invitations
 from codetrail.students.services.invite_codes import create_invite_codes
 
+# Each limit applies per academy.
+GROUP_LIMIT = HourlyRateLimit(name="group-invitation", max_attempt_count=10)
+SINGLE_INVITATION_LIMIT = HourlyRateLimit(name="single-invitation", max_attempt_count=200)
+ADDRESS_LIMIT = HourlyRateLimit(name="invited-address", max_attempt_count=10)
+
 
 class GuardianJoinedError(ConflictError):
     code = "guardian_joined"
@@ -28,6 +34,7 @@ class GuardianJoinedError(ConflictError):
 @transaction.atomic
 def invite_group(*, academy: Academy, group: InvitationGroup) -> int:
     """Queue the invitations of `group`, and return the number of guardians who get an e-mail."""
+    GROUP_LIMIT.record_attempt(str(academy.id))
     rows = group_invitations(academy=academy)[group]
     _queue_invitations(academy_id=academy.id, invitation_ids=[row.id for row in rows])
     return count_guardians(rows)
@@ -36,6 +43,8 @@ def invite_group(*, academy: Academy, group: InvitationGroup) -> int:
 @transaction.atomic
 def invite_guardian(*, student: Student, email: str) -> None:
     """Queue the invitation of `email` for `student`, for the first time or again."""
+    SINGLE_INVITATION_LIMIT.record_attempt(str(student.academy_id))
+    ADDRESS_LIMIT.record_attempt(f"{student.academy_id}:{email}")
     invitation, _ = student.invitations.get_or_create(
         email_hash=hash_guardian_email(email), defaults={"email": email}
     )

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from codetrail.rosters.services.invitations import SINGLE_INVITATION_LIMIT
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
 from codetrail.rosters.tests.invitation_requests import (
     get_latest_codes,
@@ -102,6 +103,23 @@ def test_resend_skips_a_guardian_who_joined(admin_client, new_user_client, stude
     redeem_code(new_user_client, get_latest_codes()["Mina Park"])
 
     assert invite_group(admin_client, "invited").json() == {"guardian_count": 0}
+
+
+def test_address_is_invited_at_most_10_times_an_hour(admin_client, student):
+    status_codes = [invite_guardian(admin_client, student).status_code for _ in range(11)]
+
+    assert status_codes == [204] * 10 + [429]
+
+
+def test_group_is_invited_at_most_10_times_an_hour(admin_client):
+    assert [invite_group(admin_client).status_code for _ in range(11)] == [200] * 10 + [429]
+
+
+def test_academy_sends_at_most_200_single_invitations_an_hour(admin_client, student):
+    for _ in range(199):
+        SINGLE_INVITATION_LIMIT.record_attempt(str(student.academy_id))
+
+    assert [invite_guardian(admin_client, student).status_code for _ in range(2)] == [204, 429]
 
 
 def test_linked_guardian_cannot_be_invited(admin_client, student, parent):
