@@ -1,7 +1,7 @@
 from codetrail.accounts.models import STAFF_ROLES, Academy, Role
 from codetrail.notifications.realtime import Event, emit_to_users
 from codetrail.notifications.student_events import emit_account_changed
-from codetrail.students.models import DeletionRequest
+from codetrail.privacy.models import DeletionRequest
 
 
 def emit_deletion_request_changed(*, request: DeletionRequest) -> None:

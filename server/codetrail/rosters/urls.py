@@ -13,8 +13,6 @@ from codetrail.rosters.views import (
 urlpatterns = [
     path("academy", academy_settings.AcademySettingsView.as_view()),
     path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
-    path("students", students.StudentListView.as_view()),
-    path("students/<uuid:student_id>", students.StudentView.as_view()),
     path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),
     path("students/<uuid:student_id>/paper-consent", students.PaperConsentView.as_view()),
     path("invite-codes/redeem", redemption.InviteCodeRedemptionView.as_view()),

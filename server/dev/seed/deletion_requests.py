@@ -1,8 +1,8 @@
 from datetime import timedelta
 
 from codetrail.accounts.models import Academy
+from codetrail.privacy.models import DeletionStatus
 from codetrail.privacy.services.deletion_requests import RESPONSE_PERIOD
-from codetrail.students.models import DeletionStatus
 
 
 def seed_deletion_requests(*, academy: Academy) -> None:

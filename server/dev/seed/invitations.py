@@ -1,6 +1,7 @@
 from codetrail.accounts.models import Academy
-from codetrail.students.guardian_emails import hash_guardian_email
-from codetrail.students.models import GuardianInvitation, GuardianLink, InvitationDelivery, Student
+from codetrail.rosters.guardian_emails import hash_guardian_email
+from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
+from codetrail.students.models import GuardianLink, Student
 from codetrail.students.services.invite_codes import create_invite_codes
 
 # Guardians who have not joined, by student name.

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 
 from codetrail.accounts.models import Academy
-from codetrail.students.models import DeletionStatus
+from codetrail.privacy.models import DeletionStatus
 
 
 @dataclass(frozen=True)

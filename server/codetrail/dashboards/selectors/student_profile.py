@@ -4,6 +4,7 @@ from django.db.models import prefetch_related_objects
 
 from codetrail.courses.models import Enrollment
 from codetrail.dashboards.selectors.attention import Attention, get_attention
+from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
 from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import (
     ConsentStatus,
@@ -12,7 +13,6 @@ from codetrail.students.consent_rules import (
     is_recording_allowed,
 )
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
-from codetrail.students.selectors.invitations import InvitationRow, list_invitations
 
 
 @dataclass(frozen=True)

@@ -2,14 +2,7 @@ from rest_framework import serializers
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.serializers.academies import AcademySerializer
-from codetrail.students.consent_rules import ConsentStatus
-
-
-class ChildSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    name = serializers.CharField()
-    age = serializers.IntegerField()
-    consent_status = serializers.ChoiceField(ConsentStatus.choices)
+from codetrail.students.serializers.students import ChildSerializer
 
 
 class AccountSerializer(serializers.Serializer):

@@ -2,8 +2,8 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import ClockTimeField
 from codetrail.dashboards.serializers.attention import AttentionSerializer
+from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.students.consent_rules import ConsentStatus
-from codetrail.students.serializers.invitations import GuardianInvitationSerializer
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
 

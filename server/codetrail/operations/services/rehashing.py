@@ -1,8 +1,9 @@
 from django.db import transaction
 
-from codetrail.students.guardian_emails import hash_guardian_email
+from codetrail.rosters.guardian_emails import hash_guardian_email
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.students.invite_codes import hash_invite_code
-from codetrail.students.models import GuardianInvitation, InviteCode
+from codetrail.students.models import InviteCode
 
 
 @transaction.atomic

@@ -1,8 +1,8 @@
 from django.core.management import call_command
 
 from codetrail.privacy.services.deletion import delete_user
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
-from codetrail.students.models import GuardianInvitation
 from codetrail.students.tests.factories import InviteCodeFactory
 
 

@@ -2,7 +2,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from codetrail.accounts.models import Academy, User
-from codetrail.students.models import DeletionRequest
+from codetrail.privacy.models import DeletionRequest
 from codetrail.students.tests.factories import StudentFactory
 
 

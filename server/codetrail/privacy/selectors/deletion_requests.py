@@ -1,7 +1,7 @@
 from django.db.models import QuerySet
 
 from codetrail.accounts.models import Academy, User
-from codetrail.students.models import DeletionRequest, DeletionStatus
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 
 MAX_CLOSED_REQUEST_COUNT = 100
 

@@ -2,8 +2,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.selectors.deletion_requests import get_subject_name
-from codetrail.students.models import DeletionRequest, DeletionStatus
 
 
 class DeletionConfirmationSerializer(serializers.Serializer):

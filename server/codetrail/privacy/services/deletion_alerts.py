@@ -7,7 +7,7 @@ from django.utils import dateformat, timezone
 from codetrail.accounts.models import Role
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
-from codetrail.students.models import DeletionRequest, DeletionStatus
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 
 REMINDER_DAYS = (7, 25)
 

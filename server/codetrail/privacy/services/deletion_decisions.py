@@ -12,10 +12,10 @@ from codetrail.core.task_queue import enqueue_task
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.selectors.deletion_requests import get_subject_name
 from codetrail.privacy.services.deletion import delete_student, delete_user
 from codetrail.privacy.tasks import send_deletion_outcomes
-from codetrail.students.models import DeletionRequest, DeletionStatus
 
 
 @transaction.atomic

@@ -2,7 +2,7 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from codetrail.core.emails import EmailResult, send_email
-from codetrail.students.models import DeletionRequest, DeletionStatus
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 
 
 def send_outcome_emails() -> None:

@@ -10,8 +10,8 @@ from codetrail.core.errors import NotFoundError
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
+from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.services.deletion_alerts import notify_admins_of_request
-from codetrail.students.models import DeletionRequest, DeletionStatus
 
 RESPONSE_PERIOD = timedelta(days=30)
 

@@ -2,7 +2,7 @@ from datetime import date
 
 import factory
 
-from codetrail.students.models import DeletionRequest
+from codetrail.privacy.models import DeletionRequest
 
 
 class DeletionRequestFactory(factory.django.DjangoModelFactory):

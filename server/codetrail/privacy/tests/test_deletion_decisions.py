@@ -5,10 +5,11 @@ from django.core import mail
 from django.core.mail.backends.locmem import EmailBackend
 
 from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.privacy.models import DeletionRequest
 from codetrail.privacy.tasks import send_deletion_outcomes
 from codetrail.privacy.tests.deletion_helpers import complete_request, reject_request
 from codetrail.privacy.tests.factories import DeletionRequestFactory
-from codetrail.students.models import DeletionRequest, Student
+from codetrail.students.models import Student
 from codetrail.students.tests.factories import GuardianLinkFactory, create_consented_parent
 from tests.clients import create_client
 

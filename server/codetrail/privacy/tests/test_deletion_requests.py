@@ -5,10 +5,10 @@ from django.core import mail
 from django.db import ProgrammingError
 
 from codetrail.notifications.tests.pushes import list_push_titles, register_device
+from codetrail.privacy.models import DeletionRequest
 from codetrail.privacy.tasks import send_deletion_reminders
 from codetrail.privacy.tests.deletion_helpers import reject_request, request_deletion
 from codetrail.privacy.tests.factories import DeletionRequestFactory
-from codetrail.students.models import DeletionRequest
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     StudentFactory,
@@ -143,7 +143,7 @@ def test_teacher_reads_no_request_row(teacher, deletion_request):
 
 def test_parent_cannot_update_a_request_row(parent, deletion_request):
     with use_row_security_context(parent):
-        assert execute_sql("UPDATE students_deletionrequest SET status = 'done'") == 0
+        assert execute_sql("UPDATE privacy_deletionrequest SET status = 'done'") == 0
 
 
 def test_parent_cannot_insert_a_request_row_for_an_unlinked_student(parent, academy):

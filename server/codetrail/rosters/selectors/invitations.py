@@ -1,55 +1,73 @@
 from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
 
 from django.db import models
+from django.db.models import QuerySet
+from django.utils import timezone
 
-from codetrail.accounts.models import Academy
-from codetrail.students.selectors.invitations import (
-    JOINED_STATUSES,
-    InvitationRow,
-    InvitationStatus,
-    list_invitations,
-)
-
-PAGE_SIZE = 100
+from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
+from codetrail.students.models import GuardianLink, Student
+from codetrail.students.name_search import normalize_name
+from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
-class InvitationGroup(models.TextChoices):
+class InvitationStatus(models.TextChoices):
     NOT_INVITED = "not_invited"
+    SENDING = "sending"
     INVITED = "invited"
+    EXPIRED = "expired"
+    UNDELIVERABLE = "undeliverable"
     JOINED = "joined"
+    CONSENTED = "consented"
+
+
+JOINED_STATUSES = {InvitationStatus.JOINED, InvitationStatus.CONSENTED}
 
 
 @dataclass(frozen=True)
-class InvitationPage:
-    results: list[InvitationRow]
-    next_cursor: int | None
-    guardian_counts: dict[InvitationGroup, int]
+class InvitationRow:
+    id: UUID
+    student_id: UUID
+    student_name: str
+    email: str
+    status: InvitationStatus
 
 
-def get_invitation_page(*, academy: Academy, offset: int) -> InvitationPage:
-    """Return invitations in the order of `InvitationGroup`, so those that need action are first."""
-    groups = group_invitations(academy=academy)
-    rows = [row for group_rows in groups.values() for row in group_rows]
-    next_offset = offset + PAGE_SIZE
-    return InvitationPage(
-        results=rows[offset:next_offset],
-        next_cursor=next_offset if next_offset < len(rows) else None,
-        guardian_counts={group: count_guardians(groups[group]) for group in groups},
+def list_invitations(*, students: QuerySet[Student]) -> list[InvitationRow]:
+    """Return the invitations of `students`, ordered by student name."""
+    links = GuardianLink.objects.filter(student__in=students)
+    linked_parent_ids = {
+        (student_id, email): parent_id
+        for student_id, email, parent_id in links.values_list("student", "parent__email", "parent")
+    }
+    consented_ids = get_consented_guardian_ids(student_ids=students.values_list("id", flat=True))
+    names = dict(students.values_list("id", "name"))
+    invitations = GuardianInvitation.objects.filter(student_id__in=names).values_list(
+        "id", "student_id", "email", "delivery", "invite_code__expires_at", "invite_code__used_by"
     )
 
+    rows = []
+    for invitation_id, student_id, email, delivery, expires_at, redeemer_id in invitations:
+        # A guardian can use the code with another address, or join with another code.
+        parent_id = redeemer_id or linked_parent_ids.get((student_id, email))
+        if parent_id is None:
+            status = _get_delivery_status(delivery=delivery, expires_at=expires_at)
+        elif parent_id in consented_ids[student_id]:
+            status = InvitationStatus.CONSENTED
+        else:
+            status = InvitationStatus.JOINED
+        rows.append(InvitationRow(invitation_id, student_id, names[student_id], email, status))
+    return sorted(rows, key=lambda row: (normalize_name(row.student_name), row.email, row.id))
 
-def group_invitations(*, academy: Academy) -> dict[InvitationGroup, list[InvitationRow]]:
-    groups: dict[InvitationGroup, list[InvitationRow]] = {group: [] for group in InvitationGroup}
-    for row in list_invitations(students=academy.students.filter(archived=False)):
-        groups[_get_group(row.status)].append(row)
-    return groups
 
-
-def count_guardians(rows: list[InvitationRow]) -> int:
-    return len({row.email for row in rows})
-
-
-def _get_group(status: InvitationStatus) -> InvitationGroup:
-    if status == InvitationStatus.NOT_INVITED:
-        return InvitationGroup.NOT_INVITED
-    return InvitationGroup.JOINED if status in JOINED_STATUSES else InvitationGroup.INVITED
+def _get_delivery_status(*, delivery: str, expires_at: datetime | None) -> InvitationStatus:
+    if expires_at is None:
+        return InvitationStatus.NOT_INVITED
+    if delivery == InvitationDelivery.REFUSED:
+        return InvitationStatus.UNDELIVERABLE
+    if expires_at <= timezone.now():
+        return InvitationStatus.EXPIRED
+    if delivery == InvitationDelivery.QUEUED:
+        return InvitationStatus.SENDING
+    return InvitationStatus.INVITED

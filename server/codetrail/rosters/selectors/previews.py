@@ -4,6 +4,7 @@ from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.courses.models import Enrollment
 from codetrail.rosters.import_plan import ImportPlanner, PlannedRow, RowStatus
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.parsing.dates import (
     AmbiguousDate,
     DateOrder,
@@ -20,7 +21,7 @@ from codetrail.rosters.parsing.headers import RosterField, has_required_fields, 
 from codetrail.rosters.parsing.sheets import Sheet
 from codetrail.rosters.parsing.tables import Table, find_tables
 from codetrail.rosters.parsing.text import truncate_text
-from codetrail.students.models import GuardianInvitation, GuardianLink
+from codetrail.students.models import GuardianLink
 
 
 @dataclass(frozen=True)

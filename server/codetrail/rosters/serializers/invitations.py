@@ -1,8 +1,16 @@
 from rest_framework import serializers
 
 from codetrail.core.serializers import LowercaseEmailField
-from codetrail.rosters.selectors.invitations import InvitationGroup
-from codetrail.students.serializers.invitations import GuardianInvitationSerializer
+from codetrail.rosters.selectors.invitation_groups import InvitationGroup
+from codetrail.rosters.selectors.invitations import InvitationStatus
+
+
+class GuardianInvitationSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    student_id = serializers.UUIDField()
+    student_name = serializers.CharField()
+    email = serializers.CharField()
+    status = serializers.ChoiceField(InvitationStatus.choices)
 
 
 class InvitationPageQuerySerializer(serializers.Serializer):

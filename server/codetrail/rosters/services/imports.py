@@ -8,16 +8,17 @@ from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.courses.services.enrollments import enroll_students
 from codetrail.rosters.events import emit_roster_changed
+from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import RowStatus
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.parsing.sheets import Sheet
-from codetrail.rosters.selectors.invitations import (
+from codetrail.rosters.selectors.invitation_groups import (
     InvitationGroup,
     count_guardians,
     group_invitations,
 )
 from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
-from codetrail.students.guardian_emails import hash_guardian_email
-from codetrail.students.models import GuardianInvitation, Student
+from codetrail.students.models import Student
 
 
 @dataclass(frozen=True)

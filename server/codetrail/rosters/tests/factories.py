@@ -1,7 +1,7 @@
 import factory
 
-from codetrail.students.guardian_emails import hash_guardian_email
-from codetrail.students.models import GuardianInvitation
+from codetrail.rosters.guardian_emails import hash_guardian_email
+from codetrail.rosters.models import GuardianInvitation
 
 
 class GuardianInvitationFactory(factory.django.DjangoModelFactory):

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.services.invitations import SINGLE_INVITATION_LIMIT
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
 from codetrail.rosters.tests.invitation_requests import (
@@ -12,7 +13,6 @@ from codetrail.rosters.tests.invitation_requests import (
     list_statuses,
     redeem_code,
 )
-from codetrail.students.models import GuardianInvitation
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import count_queries
 from tests.database import select_visible_ids

@@ -4,13 +4,14 @@ import pytest
 from django.core import mail
 
 from codetrail.courses.tests.factories import CourseClassFactory
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.tests.roster_requests import (
     build_numbered_roster,
     list_row_values,
     post_import,
     post_preview,
 )
-from codetrail.students.models import GuardianInvitation, Student
+from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import count_queries, create_client
 from tests.concurrency import run_concurrently
@@ -46,7 +47,7 @@ def test_import_sends_no_email(admin_client):
 def test_guardian_email_is_stored_encrypted(admin_client):
     post_import(admin_client, ROSTER)
 
-    [stored_value] = execute_sql("SELECT email FROM students_guardianinvitation")
+    [stored_value] = execute_sql("SELECT email FROM rosters_guardianinvitation")
 
     assert b"wei@example.com" not in stored_value
 

@@ -7,7 +7,8 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.core.validation import validate_body, validate_query
-from codetrail.rosters.selectors.invitations import get_invitation_page
+from codetrail.rosters.models import GuardianInvitation
+from codetrail.rosters.selectors.invitation_groups import get_invitation_page
 from codetrail.rosters.serializers.invitations import (
     GroupInvitationInputSerializer,
     GroupInvitationResultSerializer,
@@ -16,7 +17,7 @@ from codetrail.rosters.serializers.invitations import (
     InvitationPageQuerySerializer,
 )
 from codetrail.rosters.services.invitations import invite_group, invite_guardian, revoke_invitation
-from codetrail.students.models import GuardianInvitation, Student
+from codetrail.students.models import Student
 
 
 class InvitationListView(APIView):

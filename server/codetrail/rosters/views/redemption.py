@@ -5,9 +5,9 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.core.validation import validate_body
-from codetrail.dashboards.serializers.account import ChildSerializer
 from codetrail.rosters.services.redemption import redeem_invite_code
 from codetrail.students.serializers.invite_codes import InviteCodeRedemptionSerializer
+from codetrail.students.serializers.students import ChildSerializer
 
 
 class InviteCodeRedemptionView(APIView):

@@ -4,6 +4,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from codetrail.core.serializers import BoundedDateField, NameField
+from codetrail.students.consent_rules import ConsentStatus
 from codetrail.students.models import SchoolLevel
 
 
@@ -30,3 +31,10 @@ class StudentInputSerializer(serializers.Serializer):
 class PaperConsentInputSerializer(serializers.Serializer):
     guardian_name = NameField()
     signed_on = BoundedDateField(validators=[validate_not_future])
+
+
+class ChildSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    age = serializers.IntegerField()
+    consent_status = serializers.ChoiceField(ConsentStatus.choices)
