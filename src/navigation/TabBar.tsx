@@ -5,7 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useSnackbarOffset } from "@/hooks/snackbarOffset";
 import { radii, spacing, useColors } from "@/theme";
+
+const BAR_HEIGHT = 64;
 
 const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = {
   Home: { selected: "home-variant", unselected: "home-variant-outline" },
@@ -21,6 +24,7 @@ const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = 
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  useSnackbarOffset(BAR_HEIGHT);
 
   function selectTab(name: string) {
     void selectionAsync();

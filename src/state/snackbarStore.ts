@@ -1,7 +1,5 @@
 import { create } from "zustand";
 
-import { sizes } from "@/theme";
-
 interface SnackbarAction {
   label: string;
   onPress: () => void;
@@ -18,7 +16,7 @@ interface SnackbarState {
 export const useSnackbarStore = create<SnackbarState>(() => ({
   messageCount: 0,
   message: null,
-  bottomOffset: sizes.tabBar,
+  bottomOffset: 0,
 }));
 
 export function showSnackbar(message: string, action?: SnackbarAction): void {
@@ -29,10 +27,6 @@ export function hideSnackbar(): void {
   useSnackbarStore.setState({ message: null, action: undefined });
 }
 
-export function setSnackbarOffset(bottomOffset: number): void {
-  useSnackbarStore.setState({ bottomOffset });
-}
-
-export function resetSnackbarOffset(): void {
-  setSnackbarOffset(sizes.tabBar);
+export function addSnackbarOffset(offset: number): void {
+  useSnackbarStore.setState((state) => ({ bottomOffset: state.bottomOffset + offset }));
 }

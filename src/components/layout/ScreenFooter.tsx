@@ -1,11 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
-import { useBottomInset, useIsInTab } from "@/hooks/insets";
-import { resetSnackbarOffset, setSnackbarOffset } from "@/state/snackbarStore";
-import { sizes, spacing, useColors } from "@/theme";
+import { useBottomInset } from "@/hooks/insets";
+import { useSnackbarOffset } from "@/hooks/snackbarOffset";
+import { spacing, useColors } from "@/theme";
 
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const colors = useColors();
@@ -25,19 +24,6 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
       </View>
     </KeyboardStickyView>
   );
-}
-
-/** Keeps the snackbar above the footer while its screen is focused. */
-function useSnackbarOffset(footerHeight: number): void {
-  const isFocused = useIsFocused();
-  const tabBarHeight = useIsInTab() ? sizes.tabBar : 0;
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    setSnackbarOffset(tabBarHeight + footerHeight);
-    return resetSnackbarOffset;
-  }, [isFocused, tabBarHeight, footerHeight]);
 }
 
 const styles = StyleSheet.create({

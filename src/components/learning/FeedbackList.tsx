@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { QueryList } from "@/components/layout/QueryList";
 import { EmptyState } from "@/components/states/EmptyState";
-import { CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { CardSkeleton } from "@/components/states/Skeleton";
 import type { ScreenQuery } from "@/hooks/queries";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { getFirstName } from "@/utils/text";
@@ -24,7 +24,7 @@ export function FeedbackList({ studentName, query, ...listProps }: FeedbackListP
       errorTitle={`We couldn’t load ${getFirstName(studentName)}’s feedback`}
       skeleton={
         <>
-          <SkeletonBlock height={54} />
+          <CardSkeleton height={72} />
           <CardSkeleton height={220} />
           <CardSkeleton height={220} />
         </>

@@ -16,7 +16,7 @@ export function StudentListRow({ student }: { student: StudentRow }) {
   const guardianBadge = !student.has_consented_guardian && renderGuardianStatus(student);
   return (
     <ListRow
-      leading={<Avatar name={student.name} />}
+      leading={<Avatar name={student.name} size={40} />}
       title={student.name}
       description={joinDetails(`Age ${student.age}`, formatClasses(student.class_names))}
       badge={
@@ -65,12 +65,13 @@ function renderGuardianStatus(student: StudentRow) {
 
 function ConsentedIcon() {
   return (
-    <View role="img" aria-label="Consented">
-      <Icon name="shield-check" color="success" />
+    <View role="img" aria-label="Consented" style={styles.consentedIcon}>
+      <Icon name="shield-check" color="success" size={18} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  consentedIcon: { marginLeft: -6 },
   badges: { maxWidth: "100%", gap: spacing.xs },
 });
