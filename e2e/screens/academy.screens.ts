@@ -3,7 +3,13 @@ import { confirmDialog, enterText, getText, pressControl } from "../support/acti
 import { openAdminRows } from "../support/admin";
 import { createClass, createCourse } from "../support/courses";
 import { test } from "../support/fixtures";
-import { captureDialog, captureOfflineState, captureQueryStates, captureScreen } from "./capture";
+import {
+  captureDialog,
+  captureInvalidState,
+  captureOfflineState,
+  captureQueryStates,
+  captureScreen,
+} from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 const COURSE_ROWS = [/^Courses/, /^Python Beginner/];
@@ -19,7 +25,7 @@ test("academy settings", async ({ openApp }) => {
 
   await enterText(page, "Grace period in minutes", "999");
   await pressControl(page, "Save settings");
-  await captureScreen(page, "academy-settings-invalid");
+  await captureInvalidState(page, "academy-settings");
 
   await captureQueryStates(page, "admin", /^\/admin\/overview$/, () => openAdminRows(page));
 });
@@ -50,7 +56,7 @@ test("units", async ({ openApp }) => {
 
   await enterText(page, "Material link", "not a link");
   await pressControl(page, "Save unit");
-  await captureScreen(page, "unit-form-invalid");
+  await captureInvalidState(page, "unit-form");
 
   await pressControl(page, "Back");
   await confirmDialog(page, "Discard");
@@ -86,7 +92,7 @@ test("class form", async ({ openApp }) => {
 
   await enterText(page, "Class name", "");
   await pressControl(page, "Save class");
-  await captureScreen(page, "class-form-invalid");
+  await captureInvalidState(page, "class-form");
 
   await captureQueryStates(page, "class-form", /^\/(courses|staff)$/, openClassForm);
 });
@@ -98,7 +104,7 @@ test("class enrollment", async ({ openApp }) => {
   await captureScreen(page, "class-enroll");
 
   await pressControl(page, "Enrol");
-  await captureScreen(page, "class-enroll-invalid");
+  await captureInvalidState(page, "class-enroll");
 
   await captureQueryStates(page, "class-enroll", /\/enrollable-students$/, openEnrollment);
 });
@@ -139,7 +145,7 @@ test("new academy", async ({ openApp }) => {
 
   await pressControl(page, "Add a course");
   await pressControl(page, "Save course");
-  await captureScreen(page, "course-form-invalid");
+  await captureInvalidState(page, "course-form");
   await enterText(page, "Course title", "Informatics Olympiad Preparation 정보올림피아드");
   await pressControl(page, "Informatics olympiad", "radio");
   await pressControl(page, "Save course");
@@ -148,7 +154,7 @@ test("new academy", async ({ openApp }) => {
 
   await pressControl(page, "Paste a list");
   await pressControl(page, "Add units");
-  await captureScreen(page, "unit-paste-invalid");
+  await captureInvalidState(page, "unit-paste");
   await enterText(page, "Unit titles", "1. Sorting\n2. Graphs https://example.com/graphs");
   await captureScreen(page, "unit-paste");
 });

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
 import { createFamilyWithLesson } from "../support/attendance";
 import { test } from "../support/fixtures";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 async function openHistory(page: Page) {
@@ -44,7 +44,7 @@ test("attendance history", async ({ openApp }) => {
 
   await pressControl(page, "Add a day");
   await pressControl(page, "Save");
-  await captureScreen(page, "attendance-form-invalid");
+  await captureInvalidState(page, "attendance-form");
 
   await pressControl(page, "Back");
   await pressControl(page, /In class now/);
@@ -64,7 +64,7 @@ test("absence report", async ({ openApp }) => {
 
   await pressControl(page, "Report an absence");
   await pressControl(page, "Send report");
-  await captureScreen(page, "absence-report-invalid");
+  await captureInvalidState(page, "absence-report");
 
   await pressControl(page, /^Today/, "checkbox");
   await enterText(page, "Reason", "Dentist appointment");

@@ -15,6 +15,12 @@ export async function captureScreen(page: Page, name: string) {
   expect.soft(await findSmallTouchTargets(page), `Touch targets of ${name}`).toEqual([]);
 }
 
+/** Captures a form whose first error message must be scrolled into view. */
+export async function captureInvalidState(page: Page, name: string) {
+  await expect.soft(page.getByRole("alert").first(), `Error message of ${name}`).toBeInViewport();
+  await captureScreen(page, `${name}-invalid`);
+}
+
 /** Captures the confirmation that the button `buttonName` opens, and cancels it. */
 export async function captureDialog(page: Page, name: string, buttonName: string | RegExp) {
   await pressControl(page, buttonName);

@@ -7,7 +7,7 @@ import { enterText, getText, openTab, pressControl } from "../support/actions";
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
 import { createEnrolledFamily } from "../support/students";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 async function openDataDeletion(page: Page) {
@@ -35,7 +35,7 @@ test("a parent's deletion requests", async ({ openApp }) => {
   await openDataDeletion(page);
   await pressControl(page, /^Mina Park Every record/);
   await pressControl(page, "Request deletion");
-  await captureScreen(page, "deletion-request-invalid");
+  await captureInvalidState(page, "deletion-request");
 
   await enterText(page, "Type “DELETE” to confirm", "DELETE");
   await pressControl(page, "Request deletion");
@@ -55,7 +55,7 @@ test("the admin's deletion queue", async ({ openApp }) => {
   await pressControl(page, "Reject request");
   await captureScreen(page, "deletion-rejection");
   await pressControl(page, "Reject and tell the parent");
-  await captureScreen(page, "deletion-rejection-invalid");
+  await captureInvalidState(page, "deletion-rejection");
   await captureQueryStates(page, "deletion-queue", /^\/deletion-requests$/, () =>
     openDeletionRequests(page),
   );

@@ -5,7 +5,7 @@ import { getText, openTab, pressControl } from "../support/actions";
 import { submitInviteCode } from "../support/family";
 import { test } from "../support/fixtures";
 import { createInviteCode, createStudent } from "../support/students";
-import { captureDialog, captureScreen } from "./capture";
+import { captureDialog, captureInvalidState, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("linking a child", async ({ openApp }) => {
@@ -17,14 +17,14 @@ test("linking a child", async ({ openApp }) => {
 
   await submitInviteCode(page, "WXYZ-9999");
   await getText(page, "Code invalid or expired").waitFor();
-  await captureScreen(page, "invite-code-invalid");
+  await captureInvalidState(page, "invite-code");
 
   await submitInviteCode(page, await createInviteCode(admin, student.id));
   await getText(page, "Your consent").waitFor();
   await captureScreen(page, "consent");
 
   await pressControl(page, "Agree");
-  await captureScreen(page, "consent-invalid");
+  await captureInvalidState(page, "consent");
 
   await pressControl(page, "Decline");
   await captureScreen(page, "consent-declined");

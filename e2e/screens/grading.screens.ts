@@ -2,7 +2,7 @@ import { createAdminSession } from "../support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
 import { test } from "../support/fixtures";
 import { createGradableClass, publishGrades } from "../support/grading";
-import { captureDialog, captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("grading draft", async ({ openApp }) => {
@@ -28,7 +28,7 @@ test("grading draft", async ({ openApp }) => {
   const scoreInputs = page.getByRole("textbox", { name: /^Score of/ });
   await scoreInputs.nth(0).fill("92");
   await scoreInputs.nth(1).fill("780");
-  await captureScreen(page, "grading-scores-invalid");
+  await captureInvalidState(page, "grading-scores");
 
   await scoreInputs.nth(1).fill("78");
   await pressControl(page, "Done");
@@ -37,7 +37,7 @@ test("grading draft", async ({ openApp }) => {
   await pressControl(page, /Score 78/);
   await enterText(page, "Attempts", "5");
   await enterText(page, "Correct", "6");
-  await captureScreen(page, "grading-student-invalid");
+  await captureInvalidState(page, "grading-student");
 
   await getControl(page, "Leave out of this publish").scrollIntoViewIfNeeded();
   await captureScreen(page, "grading-student-feedback");

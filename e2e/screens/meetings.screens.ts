@@ -19,7 +19,13 @@ import {
   requestFirstSlot,
 } from "../support/meetings";
 import { createEnrolledFamily } from "../support/students";
-import { captureDialog, captureOfflineState, captureQueryStates, captureScreen } from "./capture";
+import {
+  captureDialog,
+  captureInvalidState,
+  captureOfflineState,
+  captureQueryStates,
+  captureScreen,
+} from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 async function openBookingSheet(page: Page) {
@@ -42,7 +48,7 @@ test("parent meetings", async ({ openApp }) => {
 
   await pressControl(page, "Book Meeting");
   await pressControl(page, "Request meeting");
-  await captureScreen(page, "book-meeting-invalid");
+  await captureInvalidState(page, "book-meeting");
 
   await pressControl(page, "18:50", "radio");
   await enterText(page, "Note for the teacher", "Which course suits Mina next?");
@@ -121,7 +127,7 @@ test("slot offer", async ({ openApp }) => {
   await openMeetings(page);
   await pressControl(page, "Offer times");
   await pressControl(page, "Offer slots");
-  await captureScreen(page, "offer-slots-invalid");
+  await captureInvalidState(page, "offer-slots");
 
   await pressControl(page, /^Teacher:/);
   await pressControl(page, "Daniel Oh", "radio");

@@ -6,7 +6,12 @@ import { createClass, createCourse } from "../support/courses";
 import { test } from "../support/fixtures";
 import { chooseRosterFile } from "../support/rosters";
 import { createEnrolledFamily, createStudent } from "../support/students";
-import { captureQueryStates, captureScreen } from "./capture";
+import {
+  captureInvalidState,
+  captureOfflineState,
+  captureQueryStates,
+  captureScreen,
+} from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 const ROSTER_LINES = [
@@ -53,7 +58,7 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
   await pressControl(page, "Next: 2 students");
   await enterText(page, "Guardian of Zoë Müller", "Anna Müller");
   await pressControl(page, "Record 2 consents");
-  await captureScreen(page, "paper-consents-invalid");
+  await captureInvalidState(page, "paper-consents");
 });
 
 test("paper consents with no consent missing", async ({ openApp }) => {
@@ -74,7 +79,7 @@ test("roster problems", async ({ openApp }) => {
 
   await chooseRosterFile(page, [...ROSTER_LINES, "Leo Kim,31/02/2016", "Ian Roe,1/1/2016,Robots"]);
   await getText(page, "To fix").waitFor();
-  await captureScreen(page, "roster-preview-invalid");
+  await captureInvalidState(page, "roster-preview");
 
   await pressControl(page, "Back");
   await chooseRosterFile(page, ["Kid,Birthday,Locker", "Zoë Müller,03/04/2015,12"]);
@@ -105,5 +110,5 @@ test("invitation by e-mail", async ({ openApp }) => {
   await pressControl(page, "Invite by e-mail");
   await captureScreen(page, "invitations-by-email");
   await pressControl(page, "Send invitation");
-  await captureScreen(page, "invitations-by-email-invalid");
+  await captureInvalidState(page, "invitations-by-email");
 });

@@ -5,7 +5,7 @@ import { getText, pressControl } from "../support/actions";
 import { openAdminRows } from "../support/admin";
 import { createTeacherSession } from "../support/courses";
 import { test } from "../support/fixtures";
-import { captureDialog, captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 
 test("staff", async ({ openApp }) => {
   const admin = await createAdminSession();
@@ -36,7 +36,7 @@ test("staff", async ({ openApp }) => {
   await pressControl(page, "Invite by e-mail");
   await captureScreen(page, "staff-invite");
   await pressControl(page, "Send invitation");
-  await captureScreen(page, "staff-invite-invalid");
+  await captureInvalidState(page, "staff-invite");
   await captureQueryStates(page, "staff", /^\/staff$/, () => openAdminRows(page, /^Teachers/));
 
   const inviteePage = await openApp(invitee);

@@ -5,7 +5,7 @@ import { confirmDialog, enterText, getText, openTab, pressControl } from "../sup
 import { createClass } from "../support/courses";
 import { test } from "../support/fixtures";
 import { createEnrolledFamily, linkParent, openStudent } from "../support/students";
-import { captureDialog, captureQueryStates, captureScreen } from "./capture";
+import { captureDialog, captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("student list", async ({ openApp }) => {
@@ -34,7 +34,7 @@ test("new student", async ({ openApp }) => {
 
   await pressControl(page, /paper consent/, "checkbox");
   await pressControl(page, "Add student");
-  await captureScreen(page, "student-new-invalid");
+  await captureInvalidState(page, "student-new");
 });
 
 test("student page", async ({ openApp }) => {
@@ -72,7 +72,7 @@ test("student management", async ({ openApp }) => {
 
   await pressControl(page, "Record paper consent");
   await pressControl(page, "Record consent");
-  await captureScreen(page, "student-paper-consent-invalid");
+  await captureInvalidState(page, "student-paper-consent");
   await enterText(page, "Guardian’s full name", "Joon Park");
   await captureScreen(page, "student-paper-consent");
   await pressControl(page, "Record consent");
