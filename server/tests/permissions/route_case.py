@@ -40,7 +40,7 @@ ALL_ADMINS = {Caller.ADMIN, Caller.FOREIGN_ADMIN}
 
 @dataclass(frozen=True)
 class RouteInput:
-    # In addition to student_id, course_id, unit_id, class_id and enrollment_id of the tenant.
+    # In addition to those of `Tenant.get_path_parameters`.
     path_parameters: dict = field(default_factory=dict)
     # The query of a GET request, or the body of any other.
     data: dict | None = None

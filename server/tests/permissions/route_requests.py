@@ -42,14 +42,7 @@ def create_caller_client(caller, tenant):
 def build_route_input(case, tenant):
     """Return the input of `case` with exactly the path parameters of its route."""
     route_input = case.build_input(tenant)
-    parameters = {
-        "student_id": tenant.student.id,
-        "course_id": tenant.course.id,
-        "unit_id": tenant.unit.id,
-        "class_id": tenant.course_class.id,
-        "enrollment_id": tenant.enrollment.id,
-        **route_input.path_parameters,
-    }
+    parameters = tenant.get_path_parameters() | route_input.path_parameters
     path_parameters = {
         name: value for name, value in parameters.items() if f"{{{name}}}" in case.route
     }

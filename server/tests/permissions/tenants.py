@@ -23,6 +23,15 @@ class Tenant:
     course_class: CourseClass
     enrollment: Enrollment
 
+    def get_path_parameters(self):
+        return {
+            "student_id": self.student.id,
+            "course_id": self.course.id,
+            "unit_id": self.unit.id,
+            "class_id": self.course_class.id,
+            "enrollment_id": self.enrollment.id,
+        }
+
 
 def create_tenant(academy, *, student_name="Mina Park"):
     student = StudentFactory(academy=academy, name=student_name)
