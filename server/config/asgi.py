@@ -16,7 +16,8 @@ def configure_web_database() -> None:
     database = settings.DATABASES["default"]
     # psycopg's pool backs off after each dropped connection, and times out if all were dropped.
     database["CONN_MAX_AGE"] = None
-    database["OPTIONS"]["options"] = f"-c role={APPLICATION_ROLE}"
+    # Row policies inflate cost estimates, so JIT would spend 60 ms on queries that take 1 ms.
+    database["OPTIONS"]["options"] = f"-c role={APPLICATION_ROLE} -c jit=off"
 
 
 def create_application() -> socketio.ASGIApp:
