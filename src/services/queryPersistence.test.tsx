@@ -57,6 +57,23 @@ test("a cold start without a network shows the cached Home", async () => {
   expect(screen.getByText("Python Beginner")).toBeOnTheScreen();
 });
 
+test("a cold start shows the cached Home before any response", async () => {
+  let resolveReply;
+  const reply = new Promise((resolve) => (resolveReply = resolve));
+  mockOperation("getAccount", () => reply);
+  mockOperation("getHome", () => reply);
+
+  await restartApp(adapters);
+
+  expect(await screen.findByText("Python Beginner")).toBeOnTheScreen();
+  // A timeout would have shown this banner.
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+
+  // A request that stays pending would time out during a later test.
+  resolveReply(buildErrorResponse(503));
+  await screen.findByText(/^Offline/);
+});
+
 test("an unopened tab of the second child is available offline", async () => {
   await restartOffline();
 
