@@ -21,11 +21,6 @@ class LessonCancelledError(ConflictError):
     message = "This class is cancelled by a closure notice."
 
 
-class StudentArchivedError(ConflictError):
-    code = "student_archived"
-    message = "This student is archived."
-
-
 class AlreadyArrivedError(ConflictError):
     code = "already_arrived"
     message = "This student has already arrived."

@@ -1,7 +1,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from codetrail.accounts.models import STAFF_ROLES, User
+from codetrail.accounts.models import User
+from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.serializers.check_ins import AttendanceRecordSerializer
 from codetrail.notifications.realtime import Event, emit_for_students, emit_to_users
@@ -14,7 +15,6 @@ def emit_attendance_changed(records: Iterable[AttendanceRecord], *, academy_id: 
 
 def emit_absence_report_changed(record: AttendanceRecord, *, parent: User) -> None:
     """Emit `record` to staff and to `parent` only: the other guardians do not see a report."""
-    staff = User.objects.filter(academy=parent.academy_id, role__in=STAFF_ROLES)
-    user_ids = [parent.id, *staff.values_list("id", flat=True)]
+    user_ids = [parent.id, *list_staff_ids(academy_id=parent.get_academy().id)]
     payload = AttendanceRecordSerializer(record).data
     emit_to_users(Event.ATTENDANCE_CHANGED, payload, user_ids=user_ids)

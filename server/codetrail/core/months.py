@@ -3,10 +3,13 @@
 from calendar import monthrange
 from datetime import date
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+from rest_framework.request import Request
 
 from codetrail.core.serializers import BoundedDateField
+from codetrail.core.validation import validate_query
 
 MONTH_FORMAT = "%Y-%m"
 
@@ -33,3 +36,9 @@ class MonthQuerySerializer(serializers.Serializer[None]):
     """`month` defaults to the academy's current month."""
 
     month = MonthField(required=False)
+
+
+def get_requested_month(request: Request) -> date:
+    month: date | None = validate_query(request, MonthQuerySerializer).get("month")
+    # Authentication activates the academy's time zone.
+    return month or timezone.localdate().replace(day=1)

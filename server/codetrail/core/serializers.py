@@ -6,6 +6,7 @@ from datetime import date
 from typing import Any
 
 from django.db.models import QuerySet
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -64,6 +65,15 @@ class ClockTimeField(serializers.TimeField):
 
     format = CLOCK_TIME_FORMAT
     input_formats = [CLOCK_TIME_FORMAT]
+
+
+class NonFutureDateField(BoundedDateField):
+    def to_internal_value(self, data: date | str) -> date:
+        value = super().to_internal_value(data)
+        # Authentication activates the academy's time zone.
+        if value > timezone.localdate():
+            raise serializers.ValidationError("Choose today or an earlier date.")
+        return value
 
 
 class RelatedIdField(serializers.PrimaryKeyRelatedField):

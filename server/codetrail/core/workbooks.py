@@ -53,6 +53,11 @@ def build_workbook_response(*, file_name: str, sheets: Sequence[Sheet]) -> HttpR
     )
 
 
+def get_local_time(timestamp: datetime | None) -> time | None:
+    """Return the time of day of `timestamp` in the active time zone, as a cell value."""
+    return timezone.localtime(timestamp).time().replace(microsecond=0) if timestamp else None
+
+
 def _write_sheet(worksheet: Worksheet, sheet: Sheet) -> None:
     for row in [sheet.headers, *sheet.rows]:
         worksheet.append([_build_cell(worksheet, value) for value in row])

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from codetrail.accounts.models import Role, User
+from codetrail.accounts.selectors.staff import list_admin_ids
 from codetrail.meetings.models import MeetingSlot
 from codetrail.meetings.serializers import MeetingSlotSerializer
 from codetrail.notifications.realtime import Event, emit_to_users
@@ -10,8 +10,7 @@ from codetrail.notifications.realtime import Event, emit_to_users
 
 def emit_meeting_changed(*, slot: MeetingSlot, parent_id: UUID | None) -> None:
     """Emit `slot` to its teacher, the admins, and the parent who holds or last held it."""
-    admins = User.objects.filter(academy=slot.academy_id, role=Role.ADMIN)
-    user_ids = [slot.teacher_id, *admins.values_list("id", flat=True)]
+    user_ids = [slot.teacher_id, *list_admin_ids(academy_id=slot.academy_id)]
     if parent_id is not None:
         user_ids.append(parent_id)
     # The worker has no active time zone.

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from codetrail.accounts.models import STAFF_ROLES, User
+from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.notices.models import Notice
 from codetrail.notices.serializers.notices import NoticeSerializer
 from codetrail.notifications.realtime import Event, emit_to_users
@@ -9,6 +9,5 @@ from codetrail.notifications.realtime import Event, emit_to_users
 
 def emit_notice_event(event: Event, *, notice: Notice, guardian_ids: Iterable[UUID]) -> None:
     """Emit the current state of `notice` to `guardian_ids` and the academy's staff."""
-    staff = User.objects.filter(academy=notice.academy_id, role__in=STAFF_ROLES)
-    user_ids = [*guardian_ids, *staff.values_list("id", flat=True)]
+    user_ids = [*guardian_ids, *list_staff_ids(academy_id=notice.academy_id)]
     emit_to_users(event, NoticeSerializer(notice).data, user_ids=user_ids)

@@ -20,7 +20,7 @@ HAS_UNARCHIVED_CHILD = (
     f" WHERE student.id = ANY ({VISIBLE_STUDENT_IDS}) AND NOT student.archived)"
 )
 # The policy on enrollments limits both subqueries to the parent's consented children. The first
-# runs once per statement and spares the second, which runs per row, the other classes' notices.
+# runs once per statement and excludes other classes' notices before the second runs per row.
 HAS_CHILD_IN_CLASS = (
     "course_class_id = ANY (ARRAY(SELECT course_class_id FROM courses_enrollment"
     f" WHERE student_id = ANY ({VISIBLE_STUDENT_IDS})))"

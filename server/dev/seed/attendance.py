@@ -23,7 +23,7 @@ STATUS_WEIGHTS = {
     AttendanceStatus.EXCUSED: 4,
 }
 EXCUSE_NOTES = ["Family trip", "Fever", "School event", "Dentist appointment"]
-# The statuses of a student's latest lessons, starting with today's. None leaves it to the desk.
+# The statuses of a student's latest lessons, starting with today's. None creates no row.
 RECENT_STATUSES: dict[str, list[str | None]] = {
     "Mina Park": ["present", "late", "absent", "excused"],
     "Jun Park": ["present"],

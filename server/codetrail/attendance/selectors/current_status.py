@@ -9,7 +9,7 @@ from codetrail.attendance.selectors.days import list_attendance_days
 
 @dataclass(frozen=True)
 class CurrentStatus:
-    # The lesson of today that tells where the student is; None before there is anything to tell.
+    # The lesson that determines today's status; None without a lesson, or until one is due.
     today: AttendanceDay | None
     next_lesson: AttendanceDay | None
 

@@ -1,14 +1,12 @@
 from collections import defaultdict
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
-
-from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.rates import summarize_statuses
 from codetrail.core.months import get_month_end
-from codetrail.core.workbooks import CellValue, Sheet
+from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.courses.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
@@ -72,12 +70,8 @@ def _build_day_cells(row: Attendance, *, is_cancelled: bool) -> list[CellValue]:
         row.lesson.course_class.name,
         row.student.name,
         "Closed" if is_cancelled else row.status.capitalize(),
-        _get_local_time(row.arrived_at),
-        _get_local_time(row.left_at),
+        get_local_time(row.arrived_at),
+        get_local_time(row.left_at),
         row.note or None,
         row.changed_by.display_name if row.changed_by else None,
     ]
-
-
-def _get_local_time(timestamp: datetime | None) -> time | None:
-    return timezone.localtime(timestamp).time().replace(microsecond=0) if timestamp else None

@@ -12,7 +12,6 @@ from codetrail.attendance.errors import (
     LessonCancelledError,
     LessonNotTodayError,
     MissingArrivalError,
-    StudentArchivedError,
 )
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord, get_grace_end
@@ -25,6 +24,7 @@ from codetrail.attendance.selectors.records import (
 from codetrail.attendance.services.changes import save_changes
 from codetrail.courses.models import Lesson
 from codetrail.students.consent_rules import check_recording_allowed
+from codetrail.students.errors import ArchivedStudentError
 
 
 @transaction.atomic
@@ -42,7 +42,7 @@ def record_arrivals(
     changes = []
     for student, record in list_student_records(lesson_id=lesson.id, student_ids=student_ids):
         if student.archived:
-            raise StudentArchivedError
+            raise ArchivedStudentError
         check_recording_allowed(student=student, today=lesson.date)
         if record.arrived_at is None:
             arrival = replace(record, status=status, arrived_at=now, replaced_status=record.status)

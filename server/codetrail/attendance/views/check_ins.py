@@ -6,16 +6,11 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
-from codetrail.attendance.selectors.default_lessons import (
-    get_arrival_lesson_id,
-    get_departure_lesson_id,
-)
-from codetrail.attendance.selectors.records import get_student_record
 from codetrail.attendance.serializers.check_ins import (
     AttendanceRecordSerializer,
     CheckInInputSerializer,
 )
-from codetrail.attendance.services.check_ins import record_arrivals, record_departures
+from codetrail.attendance.services.single_check_ins import record_arrival, record_departure
 from codetrail.core.validation import validate_body
 
 
@@ -30,12 +25,7 @@ class ArrivalView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Record the arrival at the server's time. A second arrival is ignored."""
         data = validate_body(request, CheckInInputSerializer)
-        student_id = data["student_id"]
-        lesson_id = data.get("lesson_id") or get_arrival_lesson_id(
-            student_id=student_id, today=request.user.get_academy().get_today()
-        )
-        record_arrivals(lesson_id=lesson_id, student_ids=[student_id], user=request.user)
-        _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
+        record = record_arrival(user=request.user, **data)
         return Response(AttendanceRecordSerializer(record).data)
 
 
@@ -50,10 +40,5 @@ class DepartureView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Record the departure at the server's time. A second departure is ignored."""
         data = validate_body(request, CheckInInputSerializer)
-        student_id = data["student_id"]
-        lesson_id = data.get("lesson_id") or get_departure_lesson_id(
-            student_id=student_id, today=request.user.get_academy().get_today()
-        )
-        record_departures(lesson_id=lesson_id, student_ids=[student_id], user=request.user)
-        _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
+        record = record_departure(user=request.user, **data)
         return Response(AttendanceRecordSerializer(record).data)

@@ -16,8 +16,7 @@ from codetrail.attendance.serializers.history import (
     AttendanceInputSerializer,
 )
 from codetrail.attendance.services.corrections import save_attendance
-from codetrail.attendance.views.month_query import get_requested_month
-from codetrail.core.months import MonthQuerySerializer
+from codetrail.core.months import MonthQuerySerializer, get_requested_month
 from codetrail.core.validation import validate_body
 from codetrail.students.models import Student
 

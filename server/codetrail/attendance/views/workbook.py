@@ -4,8 +4,7 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.attendance.selectors.workbook import build_attendance_sheets
-from codetrail.attendance.views.month_query import get_requested_month
-from codetrail.core.months import MonthQuerySerializer
+from codetrail.core.months import MonthQuerySerializer, get_requested_month
 from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
 
 

@@ -112,14 +112,12 @@ def _list_lessons(
 
 
 def _list_enrolled_students(*, lesson: Lesson, enrollments: list[Enrollment]) -> list[Student]:
-    # A student who leaves and rejoins a class on one date has two enrollments that include it.
-    students_by_id = {
-        enrollment.student_id: enrollment.student
+    return [
+        enrollment.student
         for enrollment in enrollments
         if enrollment.course_class_id == lesson.course_class_id
         and enrollment.started_at <= lesson.date <= (enrollment.ended_at or date.max)
-    }
-    return list(students_by_id.values())
+    ]
 
 
 def _list_meetings(*, parent: User) -> list[MeetingSlot]:

@@ -1,15 +1,15 @@
 from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.serializers import NonFutureDateField
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.serializers.grade_entries import GradeEntrySerializer
-from codetrail.learning.serializers.publishing import GradingDateField
 
 
 class GradingQuerySerializer(serializers.Serializer):
     class_id = serializers.UUIDField(required=False)
-    date = GradingDateField(source="sheet_date", required=False)
+    date = NonFutureDateField(source="sheet_date", required=False)
 
 
 class GradingClassSerializer(serializers.Serializer):

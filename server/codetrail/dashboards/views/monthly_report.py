@@ -7,8 +7,7 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember
-from codetrail.core.months import MonthQuerySerializer
-from codetrail.core.validation import validate_query
+from codetrail.core.months import MonthQuerySerializer, get_requested_month
 from codetrail.dashboards.selectors.monthly_report import get_monthly_report
 from codetrail.dashboards.serializers.monthly_report import MonthlyReportSerializer
 from codetrail.students.models import Student
@@ -24,7 +23,5 @@ class MonthlyReportView(APIView):
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        current_month = request.user.get_academy().get_today().replace(day=1)
-        month = validate_query(request, MonthQuerySerializer).get("month", current_month)
-        report = get_monthly_report(student=student, month=month)
+        report = get_monthly_report(student=student, month=get_requested_month(request))
         return Response(MonthlyReportSerializer(report).data)

@@ -1,13 +1,11 @@
 """The input of a publish. A null or omitted value is blank and saves nothing."""
 
-from datetime import date
 from typing import Any
 
-from django.utils import timezone
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.core.serializers import BoundedDateField, NameField
+from codetrail.core.serializers import NameField, NonFutureDateField
 from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.services.publishing import EntryInput
@@ -16,15 +14,6 @@ MAX_FEEDBACK_LENGTH = 2000
 MAX_UNITS_PER_ENTRY = 200
 MAX_PROBLEMS_PER_UNIT = 50
 COMMENT_LENGTH_MESSAGE = f"A comment needs 1–{MAX_FEEDBACK_LENGTH:,} characters."
-
-
-class GradingDateField(BoundedDateField):
-    def to_internal_value(self, data: date | str) -> date:
-        value = super().to_internal_value(data)
-        # Authentication has activated the academy's time zone.
-        if value > timezone.localdate():
-            raise serializers.ValidationError("Choose today or an earlier date.")
-        return value
 
 
 def _build_integer_field(label: str, *, minimum: int = 0, maximum: int) -> serializers.IntegerField:
@@ -127,7 +116,7 @@ class GradeEntryInputSerializer(serializers.Serializer):
 
 class PublishInputSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="publish_id", help_text="A retry sends the same id.")
-    date = GradingDateField(source="entry_date")
+    date = NonFutureDateField(source="entry_date")
     entries = serializers.ListSerializer[Any](
         source="inputs",
         child=GradeEntryInputSerializer(),

@@ -9,7 +9,8 @@ from django.utils import timezone
 from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.models import Course, CourseClass
+from codetrail.courses.models import CourseClass
+from codetrail.courses.services.courses import lock_course
 from codetrail.learning.grades import Grades, UnitGrades
 from codetrail.learning.models import GradeEntry
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
@@ -81,7 +82,7 @@ def _lock_course(course_id: UUID) -> None:
     """Serialize the publishes of a course, whose classes share their students' unit statuses."""
     # Locking a row needs an UPDATE policy, which teachers do not have on courses.
     with bypass_row_security():
-        Course.objects.select_for_update(no_key=True).filter(id=course_id).first()
+        lock_course(course_id=course_id)
 
 
 def _list_changes(

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework import status
 from rest_framework.generics import ListAPIView
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -57,4 +56,4 @@ class FeedbackThanksView(APIView):
     @extend_schema(operation_id="send_thanks", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, feedback_id: UUID) -> Response:
         send_thanks(parent=request.user, feedback=get_object_or_404(Feedback, id=feedback_id))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

@@ -1,10 +1,8 @@
-from datetime import date, datetime, time
-
-from django.utils import timezone
+from datetime import date
 
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.selectors.days import list_attendance_days
-from codetrail.core.workbooks import CellValue, Sheet
+from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.students.models import Student
 
 
@@ -26,15 +24,11 @@ def build_attendance_sheet(student: Student) -> Sheet:
             day.date,
             day.class_name,
             "Closed" if day.is_cancelled else AttendanceStatus(day.status).label,
-            _get_local_time(day.arrived_at),
-            _get_local_time(day.left_at),
+            get_local_time(day.arrived_at),
+            get_local_time(day.left_at),
             day.note,
         ]
         for day in days
         if day.status is not None
     ]
     return Sheet("Attendance", ["Date", "Class", "Status", "Arrived", "Left", "Note"], rows)
-
-
-def _get_local_time(timestamp: datetime | None) -> time | None:
-    return None if timestamp is None else timezone.localtime(timestamp).time()

@@ -7,6 +7,7 @@ from django.db import transaction
 from django.db.models import F
 
 from codetrail.accounts.models import STAFF_ROLES, Academy, EmailCode, Role, StaffInvitation, User
+from codetrail.accounts.selectors.staff import has_other_admin
 from codetrail.accounts.services.staff import check_other_admin_exists
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import (
@@ -61,7 +62,7 @@ def delete_academy(*, admin: User, confirmation: str) -> None:
     """Delete the academy of its last `admin`, with every account, record and file in it."""
     academy = Academy.objects.select_for_update().get(id=admin.get_academy().id)
     check_confirmation(confirmation, expected_text=academy.name)
-    if academy.users.filter(role=Role.ADMIN, is_active=True).exclude(id=admin.id).exists():
+    if has_other_admin(academy_id=academy.id, user=admin):
         raise OtherAdminExistsError
     _delete_email_rows(list(academy.users.values_list("email", flat=True)))
     emit_sessions_ended(user_ids=academy.users.values_list("id", flat=True))

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from django.utils import dateformat, timezone
 
-from codetrail.accounts.models import Role
+from codetrail.accounts.selectors.staff import list_admin_ids
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
@@ -22,7 +22,7 @@ def remind_admins_of_requests() -> None:
     requests = DeletionRequest.objects.filter(
         status=DeletionStatus.PENDING, created_at__lte=now - timedelta(days=min(REMINDER_DAYS))
     )
-    for request in requests.select_related("academy"):
+    for request in requests:
         age_in_days = (now - request.created_at).days
         day_number = max(day for day in REMINDER_DAYS if day <= age_in_days)
         _notify_admins(
@@ -34,12 +34,12 @@ def _notify_admins(*, request: DeletionRequest, title: str, day_number: int) -> 
     due_date = dateformat.format(request.due_on, "j F")
     notifications = [
         Notification(
-            recipient=admin,
+            recipient_id=admin_id,
             type=NotificationType.DELETION_REQUEST,
             title=title,
             body=f"A parent asked for data to be deleted. Please answer by {due_date}.",
             idempotency_key=f"deletion-request:{request.id}:{day_number}",
         )
-        for admin in request.academy.users.filter(role=Role.ADMIN, is_active=True)
+        for admin_id in list_admin_ids(academy_id=request.academy_id)
     ]
     create_notifications(notifications)

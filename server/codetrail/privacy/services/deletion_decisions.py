@@ -8,6 +8,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
+from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.task_queue import enqueue_task
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
@@ -48,16 +49,13 @@ def reject_deletion_request(*, academy: Academy, request_id: UUID, reason: str) 
 
 def _lock_request(*, academy: Academy, request_id: UUID) -> DeletionRequest:
     # One decision can close several requests, so row locks alone could deadlock two admins.
-    Academy.objects.select_for_update(no_key=True).get(id=academy.id)
+    lock_academy(academy_id=academy.id)
     return get_object_or_404(academy.deletion_requests.select_for_update(), id=request_id)
 
 
 def _check_no_pending_child_request(parent: User) -> None:
-    if (
-        parent.deletion_requests.filter(status=DeletionStatus.PENDING)
-        .exclude(student=None)
-        .exists()
-    ):
+    pending_requests = parent.deletion_requests.filter(status=DeletionStatus.PENDING)
+    if pending_requests.exclude(student=None).exists():
         raise PendingChildRequestError
 
 

@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import BoundedDateField, NameField
-from codetrail.students.serializers.students import validate_not_future
+from codetrail.core.serializers import NameField, NonFutureDateField
 
 MAX_BATCH_SIZE = 500
 
@@ -12,7 +11,7 @@ class PaperConsentItemSerializer(serializers.Serializer):
 
 
 class PaperConsentBatchSerializer(serializers.Serializer):
-    signed_on = BoundedDateField(validators=[validate_not_future])
+    signed_on = NonFutureDateField()
     consents = serializers.ListField(
         child=PaperConsentItemSerializer(),
         min_length=1,

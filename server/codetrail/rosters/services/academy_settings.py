@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
+from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.courses.services.lessons import move_added_lessons_to_zone, reschedule_lessons
 from codetrail.meetings.services.slots import move_slots_to_zone
 from codetrail.notifications.student_events import emit_account_changed
@@ -13,7 +14,7 @@ from codetrail.notifications.student_events import emit_account_changed
 def update_academy(
     *, academy_id: UUID, name: str, timezone: str, late_grace_min: int, phone_number: str
 ) -> Academy:
-    academy = Academy.objects.select_for_update(no_key=True).get(id=academy_id)
+    academy = lock_academy(academy_id=academy_id)
     previous_zone = academy.get_zone()
     academy.name = name
     academy.timezone = timezone

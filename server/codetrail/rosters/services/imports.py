@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
+from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.courses.services.enrollments import enroll_students
 from codetrail.rosters.events import emit_roster_changed
@@ -32,7 +33,7 @@ class ImportResult:
 def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptions) -> ImportResult:
     """Save every row or none. Students, enrollments and addresses that exist are kept."""
     # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
-    Academy.objects.select_for_update(no_key=True).get(id=academy.id)
+    lock_academy(academy_id=academy.id)
     preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
     _check_importable(preview)
 

@@ -1,17 +1,8 @@
-from datetime import date
-
-from django.utils import timezone
 from rest_framework import serializers
 
-from codetrail.core.serializers import BoundedDateField, NameField
+from codetrail.core.serializers import NameField, NonFutureDateField
 from codetrail.students.consent_rules import ConsentStatus
 from codetrail.students.models import SchoolLevel
-
-
-def validate_not_future(value: date) -> None:
-    # Authentication activates the academy's time zone.
-    if value > timezone.localdate():
-        raise serializers.ValidationError("Choose a date that is not in the future.")
 
 
 class StudentSerializer(serializers.Serializer):
@@ -24,13 +15,13 @@ class StudentSerializer(serializers.Serializer):
 
 class StudentInputSerializer(serializers.Serializer):
     name = NameField()
-    birth_date = BoundedDateField(validators=[validate_not_future])
+    birth_date = NonFutureDateField()
     school_level = serializers.ChoiceField(SchoolLevel.choices)
 
 
 class PaperConsentInputSerializer(serializers.Serializer):
     guardian_name = NameField()
-    signed_on = BoundedDateField(validators=[validate_not_future])
+    signed_on = NonFutureDateField()
 
 
 class ChildSerializer(serializers.Serializer):

@@ -1,0 +1,34 @@
+"""Arrive and Leave for one student. Each function returns the record, changed or not."""
+
+from uuid import UUID
+
+from codetrail.accounts.models import User
+from codetrail.attendance.records import AttendanceRecord
+from codetrail.attendance.selectors.default_lessons import (
+    get_arrival_lesson_id,
+    get_departure_lesson_id,
+)
+from codetrail.attendance.selectors.records import get_student_record
+from codetrail.attendance.services.check_ins import record_arrivals, record_departures
+
+
+def record_arrival(
+    *, student_id: UUID, user: User, lesson_id: UUID | None = None
+) -> AttendanceRecord:
+    if lesson_id is None:
+        today = user.get_academy().get_today()
+        lesson_id = get_arrival_lesson_id(student_id=student_id, today=today)
+    record_arrivals(lesson_id=lesson_id, student_ids=[student_id], user=user)
+    _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
+    return record
+
+
+def record_departure(
+    *, student_id: UUID, user: User, lesson_id: UUID | None = None
+) -> AttendanceRecord:
+    if lesson_id is None:
+        today = user.get_academy().get_today()
+        lesson_id = get_departure_lesson_id(student_id=student_id, today=today)
+    record_departures(lesson_id=lesson_id, student_ids=[student_id], user=user)
+    _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
+    return record
