@@ -12,7 +12,12 @@ from hypothesis import settings as hypothesis_settings
 
 from codetrail.accounts.models import Role, SessionToken
 from codetrail.accounts.tests.factories import AcademyFactory, UserFactory
-from codetrail.courses.tests.factories import CourseClassFactory, CourseFactory, EnrollmentFactory
+from codetrail.courses.tests.factories import (
+    CourseClassFactory,
+    CourseFactory,
+    EnrollmentFactory,
+    UnitFactory,
+)
 from codetrail.notifications import realtime
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import RowSecurityClient, create_client
@@ -121,6 +126,11 @@ def new_user(db):
 @pytest.fixture
 def course(academy):
     return CourseFactory(academy=academy)
+
+
+@pytest.fixture
+def unit(course):
+    return UnitFactory(course=course, title="Loops")
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Types of the role-by-route matrix. Each app lists its rows in `tests/*route_cases.py`."""
+"""Types of the role-by-route matrix. Each app lists its rows in `tests/route_cases.py`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
@@ -60,8 +60,8 @@ class RouteCase:
 
 
 def load_route_cases():
-    paths = sorted(settings.BASE_DIR.glob("codetrail/*/tests/*route_cases.py"))
+    paths = sorted(settings.BASE_DIR.glob("codetrail/*/tests/route_cases.py"))
     modules = [
-        import_module(f"codetrail.{path.parents[1].name}.tests.{path.stem}") for path in paths
+        import_module(f"codetrail.{path.parents[1].name}.tests.route_cases") for path in paths
     ]
     return [case for module in modules for case in module.ROUTE_CASES]

@@ -134,7 +134,7 @@ def test_arrival_is_emitted_to_staff_and_guardians(
 
 
 @pytest.mark.parametrize(("were_on_time", "expected_status"), [(True, "present"), (False, "late")])
-def test_class_arrival_after_the_grace_period_follows_the_answer(
+def test_class_arrival_after_the_grace_period_depends_on_were_on_time(
     teacher_client, student, classmate, lesson, set_clock, were_on_time, expected_status
 ):
     set_clock("16:25")

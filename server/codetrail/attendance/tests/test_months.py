@@ -17,7 +17,7 @@ def create_rows(student, lessons, statuses):
         AttendanceFactory(student=student, lesson=lesson, status=status)
 
 
-def test_late_counts_as_attended_and_excused_is_left_out(parent_client, student, june_lessons):
+def test_rate_is_100_with_one_late_and_one_excused_day(parent_client, student, june_lessons):
     create_rows(student, june_lessons[:8], ["present"] * 6 + ["late", "excused"])
 
     assert fetch_month(parent_client, student)["summary"] == {

@@ -1,6 +1,7 @@
 from datetime import date, time
 from io import BytesIO
 
+import pytest
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AttendanceFactory
@@ -46,15 +47,21 @@ def test_days_have_local_times(admin_client, teacher, student, lesson):
     )
 
 
-def test_cancelled_day_reads_closed_and_is_not_counted(admin_client, student, lesson):
+@pytest.fixture
+def cancelled_absence(student, lesson):
     AttendanceFactory(student=student, lesson=lesson, status="absent")
     ClosureFactory(academy=lesson.academy, start_date=lesson.date)
 
+
+def test_cancelled_day_reads_closed(admin_client, cancelled_absence):
     assert fetch_sheet(admin_client, "Days")["D2"].value == "Closed"
+
+
+def test_cancelled_day_is_not_counted(admin_client, cancelled_absence):
     assert fetch_rows(admin_client, "Summary") == []
 
 
-def test_other_months_and_academies_are_left_out(admin_client, student, course_class):
+def test_other_months_and_academies_are_omitted(admin_client, student, course_class):
     july_lesson = LessonFactory(course_class=course_class, date=date(2026, 7, 1))
     AttendanceFactory(student=student, lesson=july_lesson)
     AttendanceFactory()

@@ -36,10 +36,12 @@ def test_timestamp_is_in_the_active_time_zone():
     assert worksheet["A2"].value.isoformat() == "2026-08-01T08:55:00"
 
 
-def test_header_row_is_bold_and_frozen():
-    worksheet = build_worksheet(1)
+def test_header_row_is_bold():
+    assert build_worksheet(1)["A1"].font.bold
 
-    assert (worksheet["A1"].font.bold, worksheet.freeze_panes) == (True, "A2")
+
+def test_header_row_is_frozen():
+    assert build_worksheet(1).freeze_panes == "A2"
 
 
 @pytest.mark.parametrize(

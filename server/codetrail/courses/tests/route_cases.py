@@ -1,6 +1,5 @@
 from codetrail.courses.tests.factories import CourseFactory
 from codetrail.courses.tests.request_bodies import (
-    ACADEMY_SETTINGS,
     build_class_body,
     build_course_body,
     build_unit_body,
@@ -42,7 +41,6 @@ def build_enrollment_input(tenant):
 
 
 ROUTE_CASES = [
-    RouteCase("PUT /academy", ALL_ADMINS, lambda tenant: RouteInput(data=ACADEMY_SETTINGS)),
     RouteCase("GET /courses", ALL_STAFF),
     RouteCase("POST /courses", ALL_ADMINS, build_new_course_input),
     RouteCase("GET /courses/{course_id}", OWN_STAFF),

@@ -10,11 +10,6 @@ from codetrail.students.tests.factories import StudentFactory
 pytestmark = pytest.mark.usefixtures("parent")
 
 
-@pytest.fixture
-def unit(course):
-    return UnitFactory(course=course, title="Loops")
-
-
 def list_rows(client):
     return client.get("/students", {"filter": "needs_attention"}).json()["results"]
 

@@ -148,10 +148,10 @@ def test_phrase_that_names_its_student_is_not_offered(
 def test_query_count_does_not_grow_with_students(teacher_client, course_class, ava, units):
     get_grading = partial(teacher_client.get, "/grading")
     AssessmentFactory(student=ava, unit=units[0], entry__course_class=course_class)
-    initial_query_count = count_queries(get_grading)
+    expected_count = count_queries(get_grading)
 
     for unit in units:
         student = create_student(course_class, "Cleo")
         AssessmentFactory(student=student, unit=unit, entry__course_class=course_class)
 
-    assert count_queries(get_grading) == initial_query_count
+    assert count_queries(get_grading) == expected_count

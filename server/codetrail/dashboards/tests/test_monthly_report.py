@@ -20,11 +20,6 @@ JUNE_1 = date(2026, 6, 1)
 
 
 @pytest.fixture
-def unit(course):
-    return UnitFactory(course=course, title="Loops")
-
-
-@pytest.fixture
 def get_report(parent_client, student):
     path = f"/students/{student.id}/monthly-report"
     return lambda month="2026-05": parent_client.get(path, {"month": month})

@@ -73,8 +73,8 @@ def test_second_page_starts_after_100_rows(teacher_client, academy):
 
 
 def test_query_count_does_not_grow_with_students(admin_client, parent, enrollment, course_class):
-    initial_count = count_queries(lambda: admin_client.get("/students"))
+    expected_count = count_queries(lambda: admin_client.get("/students"))
     for other_enrollment in EnrollmentFactory.create_batch(5, course_class=course_class):
         create_consented_parent(other_enrollment.student)
 
-    assert count_queries(lambda: admin_client.get("/students")) == initial_count
+    assert count_queries(lambda: admin_client.get("/students")) == expected_count

@@ -46,8 +46,8 @@ def test_teacher_reads_no_invite_code(teacher_client, student):
 
 
 def test_query_count_does_not_grow_with_rows(admin_client, student, parent, enrollment, course):
-    initial_count = count_queries(lambda: get_profile(admin_client, student))
+    expected_count = count_queries(lambda: get_profile(admin_client, student))
     create_consented_parent(student)
     EnrollmentFactory(student=student, course_class__course=course)
 
-    assert count_queries(lambda: get_profile(admin_client, student)) == initial_count
+    assert count_queries(lambda: get_profile(admin_client, student)) == expected_count

@@ -50,13 +50,16 @@ def test_running_lesson_is_first(teacher_client, lesson, course):
     assert [lesson["class_name"] for lesson in lessons] == expected_names
 
 
-def test_rows_are_ordered_by_name_and_include_makeups(teacher_client, lesson):
-    AttendanceFactory(lesson=lesson, student__name="Émile Roux")
+def test_rows_are_ordered_by_name(teacher_client, lesson):
+    create_classmate(lesson.course_class, name="Émile Roux")
 
-    assert [(row["name"], row["is_makeup"]) for row in fetch_rows(teacher_client)] == [
-        ("Émile Roux", True),
-        ("Mina Park", False),
-    ]
+    assert [row["name"] for row in fetch_rows(teacher_client)] == ["Émile Roux", "Mina Park"]
+
+
+def test_attending_student_without_an_enrollment_is_a_makeup(teacher_client, lesson):
+    AttendanceFactory(lesson=lesson, student__name="Leo Kim")
+
+    assert [row["name"] for row in fetch_rows(teacher_client) if row["is_makeup"]] == ["Leo Kim"]
 
 
 def test_counts_cover_here_late_and_missing(teacher_client, parent, lesson):

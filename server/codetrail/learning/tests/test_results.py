@@ -11,11 +11,6 @@ SECOND_URL = "https://example.com/second"
 
 
 @pytest.fixture
-def unit(course):
-    return UnitFactory(course=course, title="Loops")
-
-
-@pytest.fixture
 def get_results(parent_client, student):
     return lambda: parent_client.get(f"/students/{student.id}/results")
 
@@ -106,10 +101,12 @@ def test_archived_unit_keeps_its_score_but_is_not_weak(get_unit_results, student
     assert (result["score"], result["weak_reason"]) == (55, None)
 
 
-def test_results_count_all_solved_problems_and_list_ten(get_results, eleven_problems):
-    [course] = get_results().json()
+def test_every_solved_problem_is_counted(get_results, eleven_problems):
+    assert get_results().json()[0]["solved_count"] == 11
 
-    assert (course["solved_count"], len(course["recent_problems"])) == (11, 10)
+
+def test_ten_recent_problems_are_listed(get_results, eleven_problems):
+    assert len(get_results().json()[0]["recent_problems"]) == 10
 
 
 @pytest.mark.usefixtures("enrollment")

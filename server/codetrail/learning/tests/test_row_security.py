@@ -3,7 +3,6 @@ from django.db import ProgrammingError
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
-from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.models import FeedbackReceipt
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
@@ -31,9 +30,9 @@ UNIT_FACTORIES = [
 
 
 @pytest.fixture(params=[GradeEntryFactory, StudySessionFactory, FeedbackFactory, *UNIT_FACTORIES])
-def row(request, student, course):
+def row(request, student, unit):
     if request.param in UNIT_FACTORIES:
-        return request.param(student=student, unit=UnitFactory(course=course))
+        return request.param(student=student, unit=unit)
     return request.param(student=student)
 
 

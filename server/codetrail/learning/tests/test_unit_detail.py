@@ -7,11 +7,6 @@ from codetrail.learning.tests.factories import AssessmentFactory, ProblemAttempt
 
 
 @pytest.fixture
-def unit(course):
-    return UnitFactory(course=course)
-
-
-@pytest.fixture
 def get_detail(parent_client, student, enrollment):
     return lambda unit: parent_client.get(f"/students/{student.id}/units/{unit.id}")
 

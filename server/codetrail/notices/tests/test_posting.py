@@ -21,6 +21,16 @@ def test_parent_reads_the_text_as_it_was_typed(admin_client, parent_client):
     assert parent_client.get(f"/notices/{notice['id']}").json()["body"] == "<b>안녕</b>\nif a < b"
 
 
+def test_class_notice_is_hidden_from_a_parent_of_another_class(
+    teacher_client, course_class, other_parent
+):
+    notice = post_notice(teacher_client, class_id=course_class.id).json()
+    client = create_client(other_parent)
+
+    assert client.get("/inbox").json()["results"] == []
+    assert client.get(f"/notices/{notice['id']}").status_code == 404
+
+
 def test_teacher_cannot_post_to_all_parents(teacher_client):
     response = post_notice(teacher_client, class_id=None)
 

@@ -112,7 +112,7 @@ def test_comment_is_not_a_formula(parent_client, student):
 
 
 def test_query_count_does_not_grow_with_history(parent_client, student, course_class):
-    initial_count = count_queries(lambda: request_export(parent_client, student))
+    expected_count = count_queries(lambda: request_export(parent_client, student))
     create_student_rows(student, LessonFactory(course_class=course_class, date=date(2026, 6, 3)))
 
-    assert count_queries(lambda: request_export(parent_client, student)) == initial_count
+    assert count_queries(lambda: request_export(parent_client, student)) == expected_count

@@ -60,10 +60,11 @@ def test_formatted_date_round_trips_in_its_order(order, pattern, birth_date):
 
 
 @pytest.mark.parametrize(
-    ("settling_text", "expected_date"), [("25/07/2013", "2015-04-03"), ("7/25/2013", "2015-03-04")]
+    ("unambiguous_text", "expected_date"),
+    [("25/07/2013", "2015-04-03"), ("7/25/2013", "2015-03-04")],
 )
-def test_one_date_settles_the_order_of_the_column(admin_client, settling_text, expected_date):
-    roster = build_roster("03/04/2015", settling_text)
+def test_one_date_determines_the_order_of_the_column(admin_client, unambiguous_text, expected_date):
+    roster = build_roster("03/04/2015", unambiguous_text)
 
     assert list_row_values(admin_client, roster, "birth_date")[0] == expected_date
 
@@ -71,7 +72,7 @@ def test_one_date_settles_the_order_of_the_column(admin_client, settling_text, e
 @pytest.mark.parametrize(
     "other_texts", [["05/06/2016"], ["2013-07-25"], ["25/07/2013", "07/25/2013"]]
 )
-def test_unsettled_order_is_asked(admin_client, other_texts):
+def test_ambiguous_order_is_asked(admin_client, other_texts):
     roster = build_roster("03/04/2015", *other_texts)
 
     assert list_candidate_dates(admin_client, roster) == ["2015-04-03", "2015-03-04"]

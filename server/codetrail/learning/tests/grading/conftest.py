@@ -1,13 +1,8 @@
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory, UnitFactory
+from codetrail.courses.tests.factories import EnrollmentFactory
 from codetrail.learning.tests.grading.publisher import GradePublisher
 from codetrail.students.tests.factories import create_consented_parent
-
-
-@pytest.fixture
-def unit(course):
-    return UnitFactory(course=course, title="Loops")
 
 
 @pytest.fixture

@@ -84,12 +84,12 @@ def test_teacher_sees_that_feedback_was_thanked(teacher_client, feedback, parent
 def test_query_count_does_not_grow_with_entries(publisher, teacher_client, unit):
     get_history = partial(teacher_client.get, "/grade-entries")
     publisher.post_unit(unit, score=80)
-    initial_query_count = count_queries(get_history)
+    expected_count = count_queries(get_history)
 
     for day in range(1, 6):
         publisher.post_unit(unit, date=f"2026-05-0{day}", status="in_progress", score=70)
 
-    assert count_queries(get_history) == initial_query_count
+    assert count_queries(get_history) == expected_count
 
 
 def test_problem_titles_are_distinct_ignoring_case(teacher_client, student, unit):

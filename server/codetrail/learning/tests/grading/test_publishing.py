@@ -153,6 +153,6 @@ def test_result_of_an_archived_unit_can_be_edited(publisher, unit, course):
 def test_query_count_does_not_grow_with_students(publisher, unit, create_classmate):
     entries = [{"student_id": create_classmate().id, **build_full_entry(unit)} for _ in range(9)]
 
-    query_count_for_one = count_queries(partial(publisher.post_entries, entries[:1]))
+    expected_count = count_queries(partial(publisher.post_entries, entries[:1]))
 
-    assert count_queries(partial(publisher.post_entries, entries[1:])) == query_count_for_one
+    assert count_queries(partial(publisher.post_entries, entries[1:])) == expected_count

@@ -1,7 +1,9 @@
 from uuid import uuid4
 
-from codetrail.learning.tests.factories import GradeEntryFactory
-from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, RouteCase, RouteInput
+from codetrail.learning.tests.factories import FeedbackFactory, GradeEntryFactory
+from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, Caller, RouteCase, RouteInput
+
+READERS = OWN_STAFF | {Caller.LINKED_PARENT}
 
 
 def create_entry(tenant):
@@ -31,6 +33,10 @@ def build_student_history_input(tenant):
 
 def build_class_history_input(tenant):
     return RouteInput(data={"class_id": create_entry(tenant).course_class_id})
+
+
+def build_feedback_input(tenant):
+    return RouteInput(path_parameters={"feedback_id": FeedbackFactory(student=tenant.student).id})
 
 
 ROUTE_CASES = [
@@ -65,4 +71,10 @@ ROUTE_CASES = [
         unvalidated_id_fields={"class_id"},
     ),
     RouteCase("GET /units/{unit_id}/problem-titles", OWN_STAFF),
+    RouteCase("GET /students/{student_id}/results", READERS),
+    RouteCase("GET /students/{student_id}/courses/{course_id}/problems", READERS),
+    RouteCase("GET /students/{student_id}/units/{unit_id}", READERS),
+    RouteCase("GET /students/{student_id}/feedback", READERS),
+    RouteCase("POST /students/{student_id}/feedback/read", {Caller.LINKED_PARENT}),
+    RouteCase("POST /feedback/{feedback_id}/thanks", {Caller.LINKED_PARENT}, build_feedback_input),
 ]

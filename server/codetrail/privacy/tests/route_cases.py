@@ -12,6 +12,14 @@ from tests.permissions.route_case import (
 )
 
 
+def build_consent_input(tenant):
+    return RouteInput(data={"guardian_name": "Grace Park", "text_version": 1})
+
+
+def build_link_input(tenant):
+    return RouteInput(path_parameters={"guardian_link_id": tenant.parent.guardian_links.get().id})
+
+
 def build_request_input(tenant):
     request = DeletionRequestFactory(parent=tenant.parent, student=tenant.student)
     return RouteInput(path_parameters={"request_id": request.id})
@@ -41,6 +49,9 @@ def build_academy_deletion_input(tenant):
 
 
 ROUTE_CASES = [
+    RouteCase("POST /students/{student_id}/consent", GUARDIANS, build_consent_input),
+    RouteCase("DELETE /students/{student_id}/consent", GUARDIANS),
+    RouteCase("DELETE /guardian-links/{guardian_link_id}", {Caller.ADMIN}, build_link_input),
     RouteCase("GET /me/deletion-requests", ALL_PARENTS, build_request_input),
     RouteCase("POST /me/deletion-requests", GUARDIANS, build_creation_input),
     RouteCase(
@@ -53,4 +64,5 @@ ROUTE_CASES = [
     RouteCase("POST /deletion-requests/{request_id}/reject", {Caller.ADMIN}, build_rejection_input),
     RouteCase("POST /me/deletion", OWN_STAFF | {Caller.NEW_USER}, build_account_deletion_input),
     RouteCase("POST /academy/deletion", ALL_ADMINS, build_academy_deletion_input),
+    RouteCase("GET /students/{student_id}/export", {Caller.LINKED_PARENT}),
 ]
