@@ -2,7 +2,7 @@ import { io } from "socket.io-client";
 
 import { probeServer } from "./connectivity";
 import { httpClient } from "./httpClient";
-import { invalidateAllQueries, queryClient } from "./queryClient";
+import { invalidateAllQueries } from "./queryClient";
 
 // One write can emit many events; those within this interval cause one refetch.
 const REFETCH_DELAY_MS = 100;
@@ -34,8 +34,6 @@ export function connectRealtime(token: string, rooms: string[]): () => void {
   }
 
   socket.onAny(scheduleRefetch);
-  // The cached data of screens that are not visible can contain the deleted student.
-  socket.on("student.deleted", () => void queryClient.resetQueries({ type: "inactive" }));
   socket.on("connect", () => {
     // Refetch after the acknowledgement, so that no change falls between the fetch and the join.
     rooms.forEach((room) => socket.emit("join", room, scheduleRefetch));
