@@ -1,5 +1,6 @@
 import { type FieldValues, useFormState } from "react-hook-form";
 
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import type { ApiForm } from "@/hooks/forms";
 import { useIsOffline } from "@/state/connectionStore";
@@ -14,13 +15,10 @@ export function FormBanner<Input extends FieldValues, Output>({
   const isOffline = useIsOffline();
   const error = errors.root?.request;
   if (error?.message) {
-    const retryAction = { label: "Try again", onPress: form.submit };
     return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
+      <ErrorBanner
         message={error.message}
-        action={error.type === "unreachable" ? retryAction : undefined}
+        onRetry={error.type === "unreachable" ? form.submit : undefined}
       />
     );
   }

@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 
-import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
+import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { type ClassFormOptions, createClass, updateClass } from "@/hooks/classes";
 import { useClientId } from "@/hooks/clientId";
@@ -63,7 +60,6 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
       navigation.goBack();
     },
   });
-  const startTime = useWatch({ control: form.control, name: "start_time" });
 
   return (
     <FormScreen
@@ -96,23 +92,11 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
       </Card>
       <Card>
         <WeekdaysField control={form.control} name="weekdays" label="Days" />
-        <Row wraps style={styles.times}>
-          <DateTimeField
-            control={form.control}
-            name="start_time"
-            label="Starts"
-            mode="time"
-            style={styles.time}
-          />
-          <DateTimeField
-            control={form.control}
-            name="end_time"
-            label="Ends"
-            mode="time"
-            initialPickerValue={startTime}
-            style={styles.time}
-          />
-        </Row>
+        <TimeRangeFields
+          control={form.control}
+          start={{ name: "start_time", label: "Starts" }}
+          end={{ name: "end_time", label: "Ends" }}
+        />
         {courseClass && (
           <Text variant="caption" color="textSecondary">
             New days and times apply to lessons that have not started. Past attendance stays as it
@@ -130,8 +114,3 @@ function getSoleId(options: { id: string }[]): string {
   const [firstOption] = options;
   return firstOption && options.length === 1 ? firstOption.id : "";
 }
-
-const styles = StyleSheet.create({
-  times: { alignItems: "flex-start" },
-  time: { flexGrow: 1, flexBasis: 110 },
-});

@@ -7,8 +7,8 @@ import { FormLayout } from "@/components/forms/FormScreen";
 import { SearchInput } from "@/components/forms/SearchInput";
 import { QueryList } from "@/components/layout/QueryList";
 import { EmptyState } from "@/components/states/EmptyState";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Avatar } from "@/components/ui/Avatar";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { useToday } from "@/hooks/academyTime";
@@ -48,7 +48,7 @@ export function EnrollStudentsScreen({ navigation, route }: StackScreenProps<"En
   const toolbar = (
     <>
       <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
-      {errorMessage && <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />}
+      {errorMessage && <ErrorBanner message={errorMessage} />}
     </>
   );
   const noMatchState = (

@@ -1,15 +1,14 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
+import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import type { Option } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Row";
 import { useIsAdmin } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
 import { offerMeetingSlots } from "@/hooks/meetings";
@@ -61,24 +60,11 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
           />
         )}
         <DateTimeField control={control} name="date" label="Date" mode="date" />
-        <Row style={styles.times}>
-          <DateTimeField
-            control={control}
-            name="start_time"
-            label="From"
-            mode="time"
-            initialPickerValue="18:00"
-            style={styles.time}
-          />
-          <DateTimeField
-            control={control}
-            name="end_time"
-            label="Until"
-            mode="time"
-            initialPickerValue="19:00"
-            style={styles.time}
-          />
-        </Row>
+        <TimeRangeFields
+          control={control}
+          start={{ name: "start_time", label: "From", initialPickerValue: "18:00" }}
+          end={{ name: "end_time", label: "Until", initialPickerValue: "19:00" }}
+        />
         <ChoiceField
           control={control}
           name="duration_min"
@@ -91,8 +77,3 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  times: { alignItems: "flex-start" },
-  time: { flex: 1 },
-});

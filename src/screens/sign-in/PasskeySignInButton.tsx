@@ -1,4 +1,4 @@
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { usePasskeySignIn } from "@/hooks/passkeys";
 
@@ -13,14 +13,7 @@ export function PasskeySignInButton() {
         isLoading={isPending}
         onPress={signIn}
       />
-      {errorMessage !== null && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={errorMessage}
-          action={{ label: "Try again", onPress: signIn }}
-        />
-      )}
+      {errorMessage !== null && <ErrorBanner message={errorMessage} onRetry={signIn} />}
     </>
   );
 }

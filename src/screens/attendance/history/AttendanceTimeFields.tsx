@@ -1,9 +1,7 @@
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
-import { DateTimeField } from "@/components/forms/DateTimeField";
+import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
 import type { ApiForm } from "@/hooks/forms";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
@@ -26,24 +24,19 @@ export function AttendanceTimeFields({ form, day }: AttendanceTimeFieldsProps) {
   const lastFilledField = departureTime ? "departure_time" : "arrival_time";
   return (
     <>
-      <Row wraps style={styles.fields}>
-        <DateTimeField
-          control={form.control}
-          name="arrival_time"
-          label="Arrived"
-          mode="time"
-          initialPickerValue={day && formatTime(day.starts_at)}
-          style={styles.field}
-        />
-        <DateTimeField
-          control={form.control}
-          name="departure_time"
-          label="Left"
-          mode="time"
-          initialPickerValue={day && formatTime(day.ends_at)}
-          style={styles.field}
-        />
-      </Row>
+      <TimeRangeFields
+        control={form.control}
+        start={{
+          name: "arrival_time",
+          label: "Arrived",
+          initialPickerValue: day && formatTime(day.starts_at),
+        }}
+        end={{
+          name: "departure_time",
+          label: "Left",
+          initialPickerValue: day && formatTime(day.ends_at),
+        }}
+      />
       {Boolean(arrivalTime || departureTime) && (
         <Button
           label={departureTime ? "Clear departure time" : "Clear arrival time"}
@@ -55,8 +48,3 @@ export function AttendanceTimeFields({ form, day }: AttendanceTimeFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: "flex-start" },
-  field: { flexGrow: 1, flexBasis: 110 },
-});

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { showFieldErrors } from "@/hooks/forms";
 import type { GradingSheet } from "@/services/generated/api.schemas";
@@ -37,7 +37,7 @@ export function StudentDraftForm({ sheet, row, fieldErrors, onChange }: StudentD
   return (
     <>
       {studentError !== undefined && student.is_recording_allowed && (
-        <Banner tone="error" icon="alert-circle-outline" message={studentError} />
+        <ErrorBanner message={studentError} />
       )}
       <EntryFields form={form} sheet={sheet} student={student} />
     </>

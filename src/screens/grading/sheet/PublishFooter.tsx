@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { type SheetDraft, usePublishDraft } from "@/hooks/gradingDraft";
 import { getSheetKey } from "@/state/gradingStore";
@@ -49,11 +49,7 @@ export function PublishFooter({ sheetDraft }: { sheetDraft: SheetDraft }) {
   return (
     <>
       {error && !findRefusedStudent(sentRows, error) && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={`${getErrorMessage(error)} Your draft is kept.`}
-        />
+        <ErrorBanner message={`${getErrorMessage(error)} Your draft is kept.`} />
       )}
       <Button
         label={`Publish for ${studentCount}`}

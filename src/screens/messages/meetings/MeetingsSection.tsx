@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -24,12 +24,7 @@ export function MeetingsSection({ studentId, query, onBook }: MeetingsSectionPro
   return (
     <>
       {query.data === undefined && query.error !== null && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message="We couldn’t load your meetings."
-          action={{ label: "Reload", onPress: query.refresh }}
-        />
+        <ErrorBanner message="We couldn’t load your meetings." onRetry={query.refresh} />
       )}
       {meetings.map((meeting) => (
         <MeetingCard key={meeting.id} meeting={meeting} />

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import type { PickedFile } from "@/adapters/filePicker";
 import { Field } from "@/components/forms/Field";
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import type { Uploader } from "@/hooks/attachments";
@@ -68,9 +68,7 @@ export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploade
           onRemove={() => removeAttachment(attachment.id)}
         />
       ))}
-      {pickerMessage !== "" && (
-        <Banner tone="error" icon="alert-circle-outline" message={pickerMessage} />
-      )}
+      {pickerMessage !== "" && <ErrorBanner message={pickerMessage} />}
       <Row wraps>
         <Button
           {...buttonProps}

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 
 import { SelectField } from "@/components/forms/SelectField";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useAccount, useIsAdmin } from "@/hooks/account";
 import type { ScreenQuery } from "@/hooks/queries";
@@ -45,12 +46,7 @@ export function RecipientsField({ form, classesQuery }: RecipientsFieldProps) {
     <>
       <SelectField control={control} name="class_id" label="Send to" options={options} />
       {classesQuery.data === undefined && classesQuery.error !== null && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message="We couldn’t load the classes."
-          action={{ label: "Try again", onPress: classesQuery.refresh }}
-        />
+        <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refresh} />
       )}
       {classesQuery.data !== undefined && options.length === 0 && (
         <Banner

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { CheckboxField } from "@/components/forms/CheckboxField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 
@@ -42,10 +43,7 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
 }
 
 function LessonFields({ form: { control } }: { form: NoticeForm }) {
-  const [classId, addsLesson, startTime] = useWatch({
-    control,
-    name: ["class_id", "adds_lesson", "start_time"],
-  });
+  const [classId, addsLesson] = useWatch({ control, name: ["class_id", "adds_lesson"] });
   const hasClass = classId !== null;
   return (
     <>
@@ -64,23 +62,11 @@ function LessonFields({ form: { control } }: { form: NoticeForm }) {
         />
       )}
       {hasClass && addsLesson && (
-        <Row style={styles.row}>
-          <DateTimeField
-            control={control}
-            name="start_time"
-            label="Starts"
-            mode="time"
-            style={styles.field}
-          />
-          <DateTimeField
-            control={control}
-            name="end_time"
-            label="Ends"
-            mode="time"
-            initialPickerValue={startTime}
-            style={styles.field}
-          />
-        </Row>
+        <TimeRangeFields
+          control={control}
+          start={{ name: "start_time", label: "Starts" }}
+          end={{ name: "end_time", label: "Ends" }}
+        />
       )}
     </>
   );

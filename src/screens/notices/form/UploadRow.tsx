@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { ProgressBar } from "@/components/dashboard/ProgressBar";
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import type { PendingUpload } from "@/hooks/attachments";
@@ -40,12 +40,7 @@ export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowPr
         <ProgressBar aria-label={`Uploading ${attachment.name}`} percent={upload.percent} />
       )}
       {upload?.errorMessage !== undefined && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={upload.errorMessage}
-          action={{ label: "Try again", onPress: () => onRetry(upload) }}
-        />
+        <ErrorBanner message={upload.errorMessage} onRetry={() => onRetry(upload)} />
       )}
     </View>
   );

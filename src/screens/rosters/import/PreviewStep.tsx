@@ -1,6 +1,6 @@
 import { StatTiles } from "@/components/dashboard/StatTiles";
 import { Screen } from "@/components/layout/Screen";
-import { Banner } from "@/components/ui/Banner";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/hooks/rosterImport";
@@ -53,9 +53,7 @@ export function PreviewStep({ draft, onDraftChange, onImport }: PreviewStepProps
       )}
       <RosterChoices draft={draft} disabled={isPending} onChange={handleInputChange} />
       {invalidRows.length > 0 && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
+        <ErrorBanner
           message={`Fix ${formatCount(invalidRows.length, "row")} in your roster and load it again, or change the columns above.`}
         />
       )}

@@ -1,3 +1,4 @@
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useIsOffline } from "@/state/connectionStore";
 import { getErrorMessage } from "@/utils/apiError";
@@ -11,7 +12,7 @@ export function RequestBanner({ error }: { error: Error | null }) {
     );
   }
   if (error) {
-    return <Banner tone="error" icon="alert-circle-outline" message={getErrorMessage(error)} />;
+    return <ErrorBanner message={getErrorMessage(error)} />;
   }
   return null;
 }

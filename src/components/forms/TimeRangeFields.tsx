@@ -1,0 +1,44 @@
+import { type Control, type FieldPath, type FieldValues, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { Row } from "@/components/ui/Row";
+
+import { DateTimeField } from "./DateTimeField";
+
+interface TimeField<Input extends FieldValues> {
+  name: FieldPath<Input>;
+  label: string;
+  initialPickerValue?: string;
+}
+
+interface TimeRangeFieldsProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  start: TimeField<Input>;
+  /** Without `initialPickerValue`, its picker opens at the start time. */
+  end: TimeField<Input>;
+}
+
+export function TimeRangeFields<Input extends FieldValues, Output>({
+  control,
+  start,
+  end,
+}: TimeRangeFieldsProps<Input, Output>) {
+  const startTime = useWatch({ control, name: start.name });
+  return (
+    <Row wraps style={styles.row}>
+      <DateTimeField control={control} mode="time" style={styles.field} {...start} />
+      <DateTimeField
+        control={control}
+        mode="time"
+        initialPickerValue={startTime}
+        style={styles.field}
+        {...end}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start" },
+  field: { flexGrow: 1, flexBasis: 110 },
+});
