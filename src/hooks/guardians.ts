@@ -2,10 +2,10 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import * as api from "@/services/generated/api";
-import type { InviteCode, PaperConsentInput } from "@/services/generated/api.schemas";
+import type { InviteCode } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
-import { performWrite, useActionMutation } from "./mutations";
+import { useActionMutation } from "./mutations";
 
 export function useCreateInviteCode(studentId: string, onCreated: (code: InviteCode) => void) {
   // The id changes only after a success, so a retry creates no second code.
@@ -30,16 +30,5 @@ export function useUnlinkGuardian(guardianLinkId: string) {
   return useActionMutation(
     () => api.unlinkGuardian(guardianLinkId),
     () => showSnackbar("Guardian removed"),
-  );
-}
-
-export function addPaperConsent(studentId: string, input: PaperConsentInput): Promise<void> {
-  return performWrite(api.addPaperConsent(studentId, input));
-}
-
-export function useRemovePaperConsent(studentId: string) {
-  return useActionMutation(
-    () => api.removePaperConsent(studentId),
-    () => showSnackbar("Paper consent ended"),
   );
 }

@@ -6,11 +6,11 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
 import { Card } from "@/components/ui/Card";
-import { useUploader } from "@/hooks/attachments";
 import { useClassesQuery } from "@/hooks/classes";
 import { useClientId } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
 import { createNotice, previewNotice, updateNotice } from "@/hooks/notices";
+import { useUploader } from "@/hooks/uploads";
 import type { StackScreenProps } from "@/navigation/stack";
 import { showSnackbar } from "@/state/snackbarStore";
 

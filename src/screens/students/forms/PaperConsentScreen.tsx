@@ -6,7 +6,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import { useApiForm } from "@/hooks/forms";
-import { addPaperConsent } from "@/hooks/guardians";
+import { addPaperConsent } from "@/hooks/paperConsents";
 import type { StackScreenProps } from "@/navigation/stack";
 import { showSnackbar } from "@/state/snackbarStore";
 
