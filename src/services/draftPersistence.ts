@@ -23,11 +23,11 @@ export function subscribeToDraftChanges(): () => void {
   // Writes are chained, because encryption could otherwise finish them out of order.
   let lastWrite = Promise.resolve();
   return useGradingStore.subscribe((state) => {
-    lastWrite = lastWrite.then(() => writeIfCurrent(state));
+    lastWrite = lastWrite.then(() => writeLatestState(state));
   });
 }
 
-async function writeIfCurrent(state: GradingState): Promise<void> {
+async function writeLatestState(state: GradingState): Promise<void> {
   if (state !== useGradingStore.getState()) {
     return;
   }

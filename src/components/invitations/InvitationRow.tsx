@@ -60,7 +60,7 @@ export function InvitationRow({ invitation, description }: InvitationRowProps) {
 }
 
 function SendButton({ invitation }: { invitation: GuardianInvitation }) {
-  const sending = useSendInvitation(invitation);
+  const sendInvitation = useSendInvitation(invitation);
   const label = invitation.status === "not_invited" ? "Send" : "Resend";
   return (
     <Button
@@ -69,14 +69,14 @@ function SendButton({ invitation }: { invitation: GuardianInvitation }) {
       variant="text"
       isCompact
       requiresConnection
-      isLoading={sending.isPending}
-      onPress={() => sending.mutate()}
+      isLoading={sendInvitation.isPending}
+      onPress={() => sendInvitation.mutate()}
     />
   );
 }
 
 function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
-  const revocation = useRevokeInvitation(invitation.id);
+  const revokeInvitation = useRevokeInvitation(invitation.id);
 
   function confirmRevocation() {
     requestConfirmation({
@@ -84,7 +84,7 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
       message: `${invitation.email} is removed from ${invitation.student_name}, and any code sent to it stops working.`,
       confirmLabel: "Remove",
       isDestructive: true,
-      onConfirm: revocation.mutate,
+      onConfirm: revokeInvitation.mutate,
     });
   }
 
@@ -94,7 +94,7 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
       aria-label={`Remove the invitation to ${invitation.email}`}
       variant="trailing"
       requiresConnection
-      disabled={revocation.isPending}
+      disabled={revokeInvitation.isPending}
       onPress={confirmRevocation}
     />
   );

@@ -8,7 +8,7 @@ import type { EnrolledCourse } from "@/services/generated/api.schemas";
 import { formatWeekdays } from "@/utils/schedules";
 import { formatCount, joinDetails } from "@/utils/text";
 
-import { UnitTrail } from "./UnitTrail";
+import { UnitTimeline } from "./UnitTimeline";
 
 interface CourseCardsProps {
   studentId: string;
@@ -35,7 +35,7 @@ export function CourseCards({ studentId, courses }: CourseCardsProps) {
         percent={course.progress.percent}
       />
       {course.progress.unit_count > 0 && (
-        <UnitTrail studentId={studentId} progress={course.progress} />
+        <UnitTimeline studentId={studentId} progress={course.progress} />
       )}
     </Card>
   ));

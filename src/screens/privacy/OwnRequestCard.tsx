@@ -11,7 +11,7 @@ import { formatFullDate } from "@/utils/dates";
 /** A parent's request is pending or rejected: a completed one no longer names its requester. */
 export function OwnRequestCard({ request }: { request: DeletionRequest }) {
   const { children } = useAccount();
-  const cancellation = useCancelDeletionRequest(request.id);
+  const cancelRequest = useCancelDeletionRequest(request.id);
   const childName = children.find(({ id }) => id === request.student_id)?.name ?? "A child";
   const isPending = request.status === "pending";
   return (
@@ -36,8 +36,8 @@ export function OwnRequestCard({ request }: { request: DeletionRequest }) {
           variant="secondary"
           isCompact
           requiresConnection
-          isLoading={cancellation.isPending}
-          onPress={() => cancellation.mutate()}
+          isLoading={cancelRequest.isPending}
+          onPress={() => cancelRequest.mutate()}
         />
       ) : (
         <Text>Reason: {request.rejection_reason}</Text>

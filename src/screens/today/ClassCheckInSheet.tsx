@@ -124,11 +124,11 @@ function isCandidate(student: TodayStudent, action: CheckInAction): boolean {
 }
 
 function isSelectedByDefault(student: TodayStudent, action: CheckInAction): boolean {
-  const isKnownAway =
+  const isKnownAbsent =
     student.status === "excused" ||
     student.reported_reason !== null ||
     student.is_missing_alert_sent;
-  return student.is_recording_allowed && (action === "departure" || !isKnownAway);
+  return student.is_recording_allowed && (action === "departure" || !isKnownAbsent);
 }
 
 function suggestAction(lesson: TodayLesson): CheckInAction {

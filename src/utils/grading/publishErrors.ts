@@ -14,8 +14,8 @@ export function findInvalidStudent(rows: DraftRow[]): StudentErrors | undefined 
     .find(hasErrors);
 }
 
-/** `rows` are those of the refused request, in the same order. */
-export function findRefusedStudent(rows: DraftRow[], error: unknown): StudentErrors | undefined {
+/** `rows` are those of the rejected request, in the same order. */
+export function findRejectedStudent(rows: DraftRow[], error: unknown): StudentErrors | undefined {
   if (!(error instanceof ApiError)) {
     return undefined;
   }

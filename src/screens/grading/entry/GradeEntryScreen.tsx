@@ -60,12 +60,12 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
     },
   });
 
-  function keepTheirs() {
+  function discardEdit() {
     form.reset(publishedValues);
     setBaseRevision(revision);
   }
 
-  function keepMine() {
+  function rebaseEdit() {
     form.clearErrors("root");
     setBaseRevision(revision);
   }
@@ -81,8 +81,8 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
         <ConflictCard
           entry={student.entry}
           units={sheet.units}
-          onKeepMine={keepMine}
-          onKeepTheirs={keepTheirs}
+          onKeepMine={rebaseEdit}
+          onKeepTheirs={discardEdit}
         />
       )}
       <EntryFields form={form} sheet={sheet} student={student} />

@@ -23,7 +23,7 @@ interface HistoryEntryCardProps {
 
 export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
   const navigation = useNavigation();
-  const deletion = useDeleteGradeEntry();
+  const deleteEntry = useDeleteGradeEntry();
   const entryName = `${entry.student_name}’s entry of ${formatDay(entry.date)}`;
 
   function openEditor() {
@@ -37,7 +37,7 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
       message: `${entryName} is removed with its results and feedback, for the family too.`,
       confirmLabel: "Delete",
       isDestructive: true,
-      onConfirm: () => deletion.mutate(entry),
+      onConfirm: () => deleteEntry.mutate(entry),
     });
   }
 
@@ -74,7 +74,7 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
           variant="secondary"
           isCompact
           requiresConnection
-          isLoading={deletion.isPending && deletion.variables.id === entry.id}
+          isLoading={deleteEntry.isPending && deleteEntry.variables.id === entry.id}
           onPress={confirmDeletion}
         />
       </Row>

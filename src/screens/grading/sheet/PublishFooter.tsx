@@ -8,7 +8,7 @@ import { getSheetKey } from "@/state/gradingStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";
 import { hasPublishedEntries } from "@/utils/grading/draft";
-import { findInvalidStudent, findRefusedStudent } from "@/utils/grading/publishErrors";
+import { findInvalidStudent, findRejectedStudent } from "@/utils/grading/publishErrors";
 import { sharedSchema } from "@/utils/grading/schemas";
 import { formatCount } from "@/utils/text";
 
@@ -26,19 +26,19 @@ export function PublishFooter({ sheetDraft }: { sheetDraft: SheetDraft }) {
     } else if (invalidStudent) {
       navigation.navigate("GradingStudent", { ...sheetKey, ...invalidStudent });
     } else {
-      mutate(pendingRows, { onSuccess: announceSuccess, onError: openRefusedStudent });
+      mutate(pendingRows, { onSuccess: handleSuccess, onError: openRejectedStudent });
     }
   }
 
-  function announceSuccess() {
+  function handleSuccess() {
     void impactAsync(ImpactFeedbackStyle.Light);
     showSnackbar(`Published for ${studentCount}`);
   }
 
-  function openRefusedStudent(refusal: Error) {
-    const refusedStudent = findRefusedStudent(pendingRows, refusal);
-    if (refusedStudent) {
-      navigation.navigate("GradingStudent", { ...sheetKey, ...refusedStudent });
+  function openRejectedStudent(publishError: Error) {
+    const rejectedStudent = findRejectedStudent(pendingRows, publishError);
+    if (rejectedStudent) {
+      navigation.navigate("GradingStudent", { ...sheetKey, ...rejectedStudent });
     }
   }
 
@@ -48,7 +48,7 @@ export function PublishFooter({ sheetDraft }: { sheetDraft: SheetDraft }) {
   }
   return (
     <>
-      {error && !findRefusedStudent(sentRows, error) && (
+      {error && !findRejectedStudent(sentRows, error) && (
         <ErrorBanner message={`${getErrorMessage(error)} Your draft is kept.`} />
       )}
       <Button

@@ -33,11 +33,11 @@ export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploade
   function addFiles(files: PickedFile[]) {
     // The value can change while a picker downloads or converts its files.
     const currentAttachments = form.getValues("attachments");
-    const { acceptedFiles, refusalMessages } = applyAttachmentLimits(
+    const { acceptedFiles, errorMessages } = applyAttachmentLimits(
       files,
       currentAttachments.length,
     );
-    setPickerMessage(refusalMessages.join(" "));
+    setPickerMessage(errorMessages.join(" "));
     const newAttachments = acceptedFiles.map(uploader.startUpload);
     form.setValue("attachments", [...currentAttachments, ...newAttachments], { shouldDirty: true });
   }

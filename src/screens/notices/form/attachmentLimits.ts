@@ -8,22 +8,22 @@ export const MAX_ATTACHMENT_MEGABYTES = 20;
 
 interface LimitResult {
   acceptedFiles: PickedFile[];
-  refusalMessages: string[];
+  errorMessages: string[];
 }
 
 export function applyAttachmentLimits(files: PickedFile[], attachedCount: number): LimitResult {
-  const validFiles = files.filter((file) => getRefusalMessage(file) === null);
+  const validFiles = files.filter((file) => getLimitError(file) === null);
   const acceptedFiles = validFiles.slice(0, MAX_ATTACHMENT_COUNT - attachedCount);
-  const refusalMessages = files.map(getRefusalMessage).filter((message) => message !== null);
+  const errorMessages = files.map(getLimitError).filter((message) => message !== null);
   if (acceptedFiles.length < validFiles.length) {
-    refusalMessages.push(
+    errorMessages.push(
       `A notice holds up to ${MAX_ATTACHMENT_COUNT} files, so the rest weren’t added.`,
     );
   }
-  return { acceptedFiles, refusalMessages };
+  return { acceptedFiles, errorMessages };
 }
 
-function getRefusalMessage({ name, size }: PickedFile): string | null {
+function getLimitError({ name, size }: PickedFile): string | null {
   if (size > MAX_ATTACHMENT_MEGABYTES * BYTES_PER_MEGABYTE) {
     return `${name} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it wasn’t added.`;
   }

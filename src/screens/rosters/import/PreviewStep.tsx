@@ -19,17 +19,17 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ draft, onDraftChange, onImport }: PreviewStepProps) {
-  const previewing = usePreviewRoster(onDraftChange);
-  const importing = useImportRoster(onImport);
-  const isPending = previewing.isPending || importing.isPending;
+  const previewRoster = usePreviewRoster(onDraftChange);
+  const importRoster = useImportRoster(onImport);
+  const isPending = previewRoster.isPending || importRoster.isPending;
   const { rows } = draft.preview;
   const invalidRows = rows.filter((row) => row.status === "invalid");
   const newRows = rows.filter((row) => row.status === "new");
   const knownRows = rows.filter((row) => row.status !== "invalid" && row.status !== "new");
 
   function handleInputChange(input: RosterInput) {
-    importing.reset();
-    previewing.mutate(input);
+    importRoster.reset();
+    previewRoster.mutate(input);
   }
 
   const backButton = (
@@ -61,13 +61,13 @@ export function PreviewStep({ draft, onDraftChange, onImport }: PreviewStepProps
   );
   const footer = (
     <>
-      <RequestBanner error={importing.error ?? previewing.error} />
+      <RequestBanner error={importRoster.error ?? previewRoster.error} />
       <Button
         label={newRows.length > 0 ? `Import ${formatCount(newRows.length, "student")}` : "Import"}
         requiresConnection
         disabled={rows.length === 0 || invalidRows.length > 0}
         isLoading={isPending}
-        onPress={() => importing.mutate(draft.input)}
+        onPress={() => importRoster.mutate(draft.input)}
       />
     </>
   );

@@ -13,7 +13,7 @@ import { formatCount } from "@/utils/text";
 
 export function ResultStep({ result }: { result: RosterImportResult }) {
   const navigation = useNavigation();
-  const inviting = useInviteGroup(() => navigation.goBack());
+  const inviteGuardians = useInviteGroup(() => navigation.goBack());
   const hasUninvitedGuardians = result.uninvited_guardian_count > 0;
   const guardians = formatCount(result.uninvited_guardian_count, "guardian");
 
@@ -23,13 +23,13 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
         label={`Invite ${guardians}`}
         icon="email-fast-outline"
         requiresConnection
-        isLoading={inviting.isPending}
-        onPress={() => inviting.mutate("not_invited")}
+        isLoading={inviteGuardians.isPending}
+        onPress={() => inviteGuardians.mutate("not_invited")}
       />
       <Button
         label="Not now"
         variant="secondary"
-        disabled={inviting.isPending}
+        disabled={inviteGuardians.isPending}
         onPress={() => navigation.goBack()}
       />
     </>

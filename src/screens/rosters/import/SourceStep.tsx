@@ -24,15 +24,15 @@ interface SourceStepProps {
 
 export function SourceStep({ pastedText, onPastedTextChange, onPreview }: SourceStepProps) {
   const { filePicker } = useAdapters();
-  const previewing = usePreviewRoster(onPreview);
+  const previewRoster = usePreviewRoster(onPreview);
   const hasPastedText = pastedText.trim() !== "";
-  const isFileRequest = previewing.variables?.file !== undefined;
+  const isFileRequest = previewRoster.variables?.file !== undefined;
 
   async function previewFile() {
     try {
       const [file] = await filePicker.pickDocuments({ allowsMultiple: false });
       if (file) {
-        previewing.mutate({ file: file.formValue });
+        previewRoster.mutate({ file: file.formValue });
       }
     } catch {
       showSnackbar("We couldn’t open that file. Please try again.");
@@ -41,14 +41,14 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
 
   const footer = (
     <>
-      <RequestBanner error={previewing.error} />
+      <RequestBanner error={previewRoster.error} />
       {hasPastedText && (
         <Button
           label="Preview pasted cells"
           requiresConnection
-          disabled={previewing.isPending}
-          isLoading={previewing.isPending && !isFileRequest}
-          onPress={() => previewing.mutate({ text: pastedText })}
+          disabled={previewRoster.isPending}
+          isLoading={previewRoster.isPending && !isFileRequest}
+          onPress={() => previewRoster.mutate({ text: pastedText })}
         />
       )}
       <Button
@@ -56,8 +56,8 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
         icon="file-upload-outline"
         variant={hasPastedText ? "secondary" : "primary"}
         requiresConnection
-        disabled={previewing.isPending}
-        isLoading={previewing.isPending && isFileRequest}
+        disabled={previewRoster.isPending}
+        isLoading={previewRoster.isPending && isFileRequest}
         onPress={previewFile}
       />
     </>

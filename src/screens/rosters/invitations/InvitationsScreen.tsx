@@ -49,8 +49,8 @@ function GuardianTiles({ counts }: { counts: GuardianCounts }) {
 }
 
 function GroupButtons({ counts }: { counts: GuardianCounts }) {
-  const inviting = useInviteGroup();
-  const resending = useInviteGroup();
+  const inviteGuardians = useInviteGroup();
+  const resendInvitations = useInviteGroup();
   const resendLabel = `Resend to ${formatCount(counts.invited, "guardian")}`;
 
   function confirmResend() {
@@ -58,7 +58,7 @@ function GroupButtons({ counts }: { counts: GuardianCounts }) {
       title: `${resendLabel}?`,
       message: "Everyone who hasn’t joined gets their codes again. Expired codes are replaced.",
       confirmLabel: "Resend",
-      onConfirm: () => resending.mutate("invited"),
+      onConfirm: () => resendInvitations.mutate("invited"),
     });
   }
 
@@ -69,8 +69,8 @@ function GroupButtons({ counts }: { counts: GuardianCounts }) {
           label={`Invite ${formatCount(counts.not_invited, "guardian")}`}
           icon="email-fast-outline"
           requiresConnection
-          isLoading={inviting.isPending}
-          onPress={() => inviting.mutate("not_invited")}
+          isLoading={inviteGuardians.isPending}
+          onPress={() => inviteGuardians.mutate("not_invited")}
         />
       )}
       {counts.invited > 0 && (
@@ -78,7 +78,7 @@ function GroupButtons({ counts }: { counts: GuardianCounts }) {
           label={resendLabel}
           variant="secondary"
           requiresConnection
-          isLoading={resending.isPending}
+          isLoading={resendInvitations.isPending}
           onPress={confirmResend}
         />
       )}

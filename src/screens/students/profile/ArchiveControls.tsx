@@ -8,27 +8,27 @@ import { useArchiveStudent, useRestoreStudent } from "@/hooks/students";
 import type { Student } from "@/services/generated/api.schemas";
 
 export function ArchiveStudentButton({ student }: { student: Student }) {
-  const archiving = useArchiveStudent(student);
+  const archiveStudent = useArchiveStudent(student);
   return (
     <ArchiveButton
       noun="student"
       warning={`${student.name} leaves all classes, and unused invite codes stop working. Their history is kept, and you can restore them later.`}
-      isLoading={archiving.isPending}
-      onArchive={archiving.mutate}
+      isLoading={archiveStudent.isPending}
+      onArchive={archiveStudent.mutate}
     />
   );
 }
 
 export function RestoreStudentCard({ student }: { student: Student }) {
   const isAdmin = useIsAdmin();
-  const restoration = useRestoreStudent(student);
+  const restoreStudent = useRestoreStudent(student);
   const restoreButton = isAdmin && (
     <Button
       label="Restore"
       isCompact
       requiresConnection
-      isLoading={restoration.isPending}
-      onPress={() => restoration.mutate()}
+      isLoading={restoreStudent.isPending}
+      onPress={() => restoreStudent.mutate()}
     />
   );
   return (

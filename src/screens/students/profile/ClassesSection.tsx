@@ -20,7 +20,7 @@ export function ClassesSection({ profile }: { profile: StudentProfile }) {
   const { student, enrollments } = profile;
   const isAdmin = useIsAdmin();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const enrolling = useEnrollStudent(student);
+  const enrollStudent = useEnrollStudent(student);
   const enrollButton = isAdmin && !student.archived && (
     <Button
       label="Enrol"
@@ -29,14 +29,14 @@ export function ClassesSection({ profile }: { profile: StudentProfile }) {
       variant="text"
       isCompact
       requiresConnection
-      isLoading={enrolling.isPending}
+      isLoading={enrollStudent.isPending}
       onPress={() => setIsSheetOpen(true)}
     />
   );
 
   function handleSelect(classId: string) {
     setIsSheetOpen(false);
-    enrolling.mutate(classId);
+    enrollStudent.mutate(classId);
   }
 
   return (
@@ -72,7 +72,7 @@ interface EnrollmentRowProps {
 
 function EnrollmentRow({ enrollment, studentName }: EnrollmentRowProps) {
   const isAdmin = useIsAdmin();
-  const ending = useEndEnrollment();
+  const endEnrollment = useEndEnrollment();
   if (enrollment.ended_at !== null) {
     return (
       <ListRow
@@ -83,13 +83,13 @@ function EnrollmentRow({ enrollment, studentName }: EnrollmentRowProps) {
     );
   }
 
-  function confirmEnding() {
+  function confirmRemoval() {
     requestConfirmation({
       title: `Remove from ${enrollment.class_name}?`,
       message: `${studentName} will no longer be expected at its lessons. Their history is kept.`,
       confirmLabel: "Remove from class",
       isDestructive: true,
-      onConfirm: () => ending.mutate(enrollment.id),
+      onConfirm: () => endEnrollment.mutate(enrollment.id),
     });
   }
 
@@ -99,8 +99,8 @@ function EnrollmentRow({ enrollment, studentName }: EnrollmentRowProps) {
       aria-label={`Remove from ${enrollment.class_name}`}
       variant="trailing"
       requiresConnection
-      disabled={ending.isPending}
-      onPress={confirmEnding}
+      disabled={endEnrollment.isPending}
+      onPress={confirmRemoval}
     />
   );
   return (

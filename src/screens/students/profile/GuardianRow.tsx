@@ -19,7 +19,7 @@ interface GuardianRowProps {
 
 export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   const isAdmin = useIsAdmin();
-  const unlinking = useUnlinkGuardian(guardian.guardian_link_id);
+  const unlinkGuardian = useUnlinkGuardian(guardian.guardian_link_id);
   // A guardian has no name until they agree on Consent.
   const title = guardian.name || guardian.email;
 
@@ -29,7 +29,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
       message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled.`,
       confirmLabel: "Remove guardian",
       isDestructive: true,
-      onConfirm: unlinking.mutate,
+      onConfirm: unlinkGuardian.mutate,
     });
   }
 
@@ -39,7 +39,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
       aria-label={`Remove ${title}`}
       variant="trailing"
       requiresConnection
-      disabled={unlinking.isPending}
+      disabled={unlinkGuardian.isPending}
       onPress={confirmUnlinking}
     />
   );

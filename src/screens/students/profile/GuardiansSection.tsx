@@ -1,13 +1,13 @@
-import { StyleSheet } from "react-native";
-import { Row } from "@/components/ui/Row";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { hasJoined, InvitationRow } from "@/components/invitations/InvitationRow";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useIsAdmin } from "@/hooks/account";
 import { useCreateInviteCode } from "@/hooks/guardians";
@@ -24,7 +24,7 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [openCodeId, setOpenCodeId] = useState<string | null>(null);
-  const creation = useCreateInviteCode(student.id, ({ id }) => setOpenCodeId(id));
+  const createCode = useCreateInviteCode(student.id, ({ id }) => setOpenCodeId(id));
   // The sheet closes when its code is redeemed or revoked.
   const openCode = inviteCodes.find(({ id }) => id === openCodeId);
 
@@ -68,9 +68,9 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
             variant={guardians.length === 0 ? "primary" : "secondary"}
             isCompact
             requiresConnection
-            isLoading={creation.isPending}
+            isLoading={createCode.isPending}
             style={styles.button}
-            onPress={() => creation.mutate()}
+            onPress={() => createCode.mutate()}
           />
           <Button
             label="Invite by e-mail"

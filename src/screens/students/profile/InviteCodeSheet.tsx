@@ -27,7 +27,7 @@ export function formatInviteCode(code: string): string {
 export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCodeSheetProps) {
   const { sharing } = useAdapters();
   const academy = useAcademy();
-  const revocation = useRevokeInviteCode();
+  const revokeCode = useRevokeInviteCode();
   const code = formatInviteCode(inviteCode.code);
   const validity = `It works once and expires on ${formatDay(inviteCode.expires_at)}.`;
   const invitationText =
@@ -40,7 +40,7 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
       message: "Whoever has it can no longer use it. You can create another one.",
       confirmLabel: "Revoke",
       isDestructive: true,
-      onConfirm: () => revocation.mutate(inviteCode.id),
+      onConfirm: () => revokeCode.mutate(inviteCode.id),
     });
   }
 
@@ -63,7 +63,7 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
         label="Revoke code"
         variant="secondary"
         requiresConnection
-        isLoading={revocation.isPending}
+        isLoading={revokeCode.isPending}
         onPress={confirmRevocation}
       />
     </Sheet>

@@ -15,7 +15,7 @@ interface PaperConsentRowProps {
 
 export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProps) {
   const isAdmin = useIsAdmin();
-  const removal = useRemovePaperConsent(studentId);
+  const removeConsent = useRemovePaperConsent(studentId);
 
   function confirmRemoval() {
     requestConfirmation({
@@ -24,7 +24,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
         "Without another consent, attendance and grades can’t be recorded for a student under 14.",
       confirmLabel: "End consent",
       isDestructive: true,
-      onConfirm: removal.mutate,
+      onConfirm: removeConsent.mutate,
     });
   }
 
@@ -34,7 +34,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
       aria-label="End paper consent"
       variant="trailing"
       requiresConnection
-      disabled={removal.isPending}
+      disabled={removeConsent.isPending}
       onPress={confirmRemoval}
     />
   );

@@ -9,7 +9,7 @@ const MARKER_SIZE = 28;
 
 type Marker = "completed" | "inProgress" | "next";
 
-interface TrailStepProps {
+interface TimelineStepProps {
   /** Without a marker, the step continues the previous step's group. */
   marker?: Marker;
   label?: string;
@@ -20,13 +20,13 @@ interface TrailStepProps {
 }
 
 /** A row of the vertical line from the completed units to the next one. */
-export function TrailStep({ marker, label, title, isExpanded, onPress }: TrailStepProps) {
+export function TimelineStep({ marker, label, title, isExpanded, onPress }: TimelineStepProps) {
   const colors = useColors();
   const lineStyle = { backgroundColor: colors.border };
   const toggleIcon = isExpanded ? "chevron-up" : "chevron-down";
   const content = (
     <>
-      <View style={styles.rail}>
+      <View style={styles.markerColumn}>
         <View style={[styles.line, marker !== "completed" && lineStyle]} />
         {marker && <StepMarker marker={marker} />}
         <View style={[styles.line, marker !== "next" && lineStyle]} />
@@ -78,7 +78,7 @@ function StepMarker({ marker }: { marker: Marker }) {
 
 const styles = StyleSheet.create({
   step: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  rail: { width: MARKER_SIZE, alignSelf: "stretch", alignItems: "center" },
+  markerColumn: { width: MARKER_SIZE, alignSelf: "stretch", alignItems: "center" },
   line: { flex: 1, width: 2 },
   text: { flex: 1, paddingVertical: 5 },
   marker: {

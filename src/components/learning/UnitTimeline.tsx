@@ -6,15 +6,15 @@ import type { CourseProgress, UnitLabel } from "@/services/generated/api.schemas
 import { formatCount } from "@/utils/text";
 import { formatUnitLabel, summarizeUnits } from "@/utils/units";
 
-import { TrailStep } from "./TrailStep";
+import { TimelineStep } from "./TimelineStep";
 
-interface UnitTrailProps {
+interface UnitTimelineProps {
   studentId: string;
   progress: CourseProgress;
 }
 
 /** A course's units, grouped as Completed, In progress and Next. */
-export function UnitTrail({ studentId, progress }: UnitTrailProps) {
+export function UnitTimeline({ studentId, progress }: UnitTimelineProps) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { completed_units: completedUnits, next_unit: nextUnit } = progress;
@@ -30,7 +30,7 @@ export function UnitTrail({ studentId, progress }: UnitTrailProps) {
   return (
     <View>
       {completedUnits.length > 0 ? (
-        <TrailStep
+        <TimelineStep
           marker="completed"
           label={`Completed · ${formatCount(completedUnits.length, "unit")}`}
           title={summarizeUnits(completedUnits)}
@@ -38,24 +38,24 @@ export function UnitTrail({ studentId, progress }: UnitTrailProps) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       ) : (
-        <TrailStep marker="completed" label="Completed" title="None yet" />
+        <TimelineStep marker="completed" label="Completed" title="None yet" />
       )}
       {isExpanded &&
-        completedUnits.map((unit) => <TrailStep key={unit.id} {...getUnitProps(unit)} />)}
+        completedUnits.map((unit) => <TimelineStep key={unit.id} {...getUnitProps(unit)} />)}
 
       {firstStartedUnit ? (
-        <TrailStep marker="inProgress" label="In progress" {...getUnitProps(firstStartedUnit)} />
+        <TimelineStep marker="inProgress" label="In progress" {...getUnitProps(firstStartedUnit)} />
       ) : (
-        <TrailStep marker="inProgress" label="In progress" title="None right now" />
+        <TimelineStep marker="inProgress" label="In progress" title="None right now" />
       )}
       {otherStartedUnits.map((unit) => (
-        <TrailStep key={unit.id} {...getUnitProps(unit)} />
+        <TimelineStep key={unit.id} {...getUnitProps(unit)} />
       ))}
 
       {nextUnit ? (
-        <TrailStep marker="next" label="Next" {...getUnitProps(nextUnit)} />
+        <TimelineStep marker="next" label="Next" {...getUnitProps(nextUnit)} />
       ) : (
-        <TrailStep marker="next" label="Next" title="No units left to start" />
+        <TimelineStep marker="next" label="Next" title="No units left to start" />
       )}
     </View>
   );
