@@ -1,11 +1,12 @@
 import { expect } from "@playwright/test";
-import { readFile } from "node:fs/promises";
 
 import * as api from "@/services/generated/api";
 
 import { getControl, getText, openTab, pickDateTime, pressControl } from "./support/actions";
+import { openAdminRows } from "./support/admin";
 import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
-import { getAcademyDate, getAcademyTime } from "./support/clock";
+import { getAcademyTime, getDateMonthsAgo } from "./support/clock";
+import { downloadFile } from "./support/files";
 import { test } from "./support/fixtures";
 import { fetchPushes, fetchPushTitles } from "./support/pushes";
 
@@ -14,8 +15,7 @@ const CUTOFF_TIMEOUT_MS = 180_000;
 
 /** Returns the previous month as "YYYY-MM". Unlike the current one, all of its days are past. */
 function getPreviousMonth() {
-  const dayOfMonth = Number(getAcademyDate().slice(8));
-  return getAcademyDate(-dayOfMonth).slice(0, 7);
+  return getDateMonthsAgo(1).slice(0, "YYYY-MM".length);
 }
 
 test("acceptance 3: an arrival after the grace period is late and alerts the parent", async ({
@@ -109,14 +109,10 @@ test("a teacher corrects a late arrival, and the parent gets a correction", asyn
 test("attendance workbook: an admin exports a month", async ({ openApp }) => {
   const { admin } = await createFamilyWithLesson();
   const page = await openApp(admin);
-  await openTab(page, "Admin");
-  await pressControl(page, /^Export attendance/);
+  await openAdminRows(page, /^Export attendance/);
   await pressControl(page, "Previous month");
-  const downloadPromise = page.waitForEvent("download");
+  const workbook = await downloadFile(page, "Export workbook");
 
-  await pressControl(page, "Export workbook");
-
-  const download = await downloadPromise;
-  expect(download.suggestedFilename()).toBe(`attendance-${getPreviousMonth()}.xlsx`);
-  expect(await readFile(await download.path(), "latin1")).toContain("xl/workbook.xml");
+  expect(workbook.name).toBe(`attendance-${getPreviousMonth()}.xlsx`);
+  expect(workbook.content).toContain("xl/workbook.xml");
 });

@@ -4,6 +4,7 @@ import * as api from "@/services/generated/api";
 
 import { fetchEmails } from "./support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
+import { openAdminRows } from "./support/admin";
 import { test } from "./support/fixtures";
 import { readStoredCache, waitForStoredQuery } from "./support/storage";
 import { createEnrolledFamily, createStudent, linkParent } from "./support/students";
@@ -18,8 +19,7 @@ async function requestChildDeletion(page: Page) {
 }
 
 async function openPendingRequest(page: Page) {
-  await openTab(page, "Admin");
-  await pressControl(page, /^Deletion requests/);
+  await openAdminRows(page, /^Deletion requests/);
   await pressControl(page, /^Mina Park/);
 }
 

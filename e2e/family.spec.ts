@@ -1,11 +1,11 @@
 import { expect } from "@playwright/test";
-import { readFileSync } from "node:fs";
 
 import * as api from "@/services/generated/api";
 
 import { createSession } from "./support/accounts";
 import { confirmDialog, getControl, getText, openTab, pressControl } from "./support/actions";
 import { submitConsent, submitInviteCode } from "./support/family";
+import { downloadFile } from "./support/files";
 import { test } from "./support/fixtures";
 import { createEnrolledFamily, createInviteCode, createStudent } from "./support/students";
 
@@ -75,10 +75,7 @@ test("a parent downloads the child's data as a workbook", async ({ openApp }) =>
   const { parent } = await createEnrolledFamily();
   const page = await openApp(parent);
   await pressControl(page, "Settings");
-  const downloadEvent = page.waitForEvent("download");
+  const workbook = await downloadFile(page, /^Download my child’s data/);
 
-  await pressControl(page, /^Download my child’s data/);
-
-  const download = await downloadEvent;
-  expect(readFileSync(await download.path(), "latin1")).toContain("xl/workbook.xml");
+  expect(workbook.content).toContain("xl/workbook.xml");
 });

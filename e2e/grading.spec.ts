@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import {
   confirmDialog,
@@ -11,21 +11,15 @@ import {
 } from "./support/actions";
 import { getAcademyDate } from "./support/clock";
 import { test } from "./support/fixtures";
-import { createGradableClass, fetchPublishedEntries, publishGrades } from "./support/grading";
+import {
+  completeUnitForEveryone,
+  createGradableClass,
+  fetchPublishedEntries,
+  publishGrades,
+  publishSheet,
+} from "./support/grading";
 import { createEnrolledFamily } from "./support/students";
-
-async function publishSheet(page: Page) {
-  await pressControl(page, /^Publish for/);
-  await getControl(page, "All published").waitFor();
-}
-
-async function completeUnitForEveryone(page: Page, unitLabel: string) {
-  await pressControl(page, /^For everyone/);
-  await pressControl(page, /^Unit:/);
-  await pressControl(page, unitLabel, "radio");
-  await pressControl(page, "Completed", "radio");
-  await pressControl(page, "Done");
-}
+import { createTapCounter } from "./support/taps";
 
 test("acceptance 11: correct above attempts blocks saving with an inline error", async ({
   openApp,
@@ -48,17 +42,12 @@ test("acceptance 11: correct above attempts blocks saving with an inline error",
   expect(await fetchPublishedEntries(teacher, courseClass.id)).toEqual({});
 });
 
-test("eight students get own scores and shared feedback in at most 11 taps", async ({
-  openApp,
-}) => {
+test("eight students get own scores and shared feedback in 7 taps", async ({ openApp }) => {
   const scores = { Ava: 92, Ben: 55, Cleo: 100, Dan: 0, Eve: 78, Finn: 64, Gia: 88, Hugo: 71 };
   const feedback = { comment: "We built our first lists.", attitude: 4 };
   const { teacher, courseClass } = await createGradableClass(Object.keys(scores));
   const page = await openApp(teacher);
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    document.addEventListener("pointerdown", () => (window.tapCount += 1), true);
-  });
+  const getTapCount = await createTapCounter(page);
 
   await openTab(page, "Grading");
   await pressControl(page, /^For everyone/);
@@ -73,7 +62,7 @@ test("eight students get own scores and shared feedback in at most 11 taps", asy
   }
   await publishSheet(page);
 
-  expect(await page.evaluate(() => window.tapCount)).toBe(7);
+  expect(await getTapCount()).toBe(7);
   const entries = await fetchPublishedEntries(teacher, courseClass.id);
   for (const [name, score] of Object.entries(scores)) {
     expect(entries[name]).toMatchObject({ units: [{ score }], feedback });

@@ -11,6 +11,7 @@ import {
   pickDateTime,
   pressControl,
 } from "./support/actions";
+import { openAdminRows } from "./support/admin";
 import { getAcademyDate } from "./support/clock";
 import { test } from "./support/fixtures";
 import { createClassmateFamily, createFamilyWithSlots, requestFirstSlot } from "./support/meetings";
@@ -88,8 +89,7 @@ test("a parent's early cancellation reopens the slot", async ({ openApp }) => {
 
 test("a teacher offers slots from a time range", async ({ openApp }) => {
   const page = await openApp((await createEnrolledFamily()).teacher);
-  await openTab(page, "Admin");
-  await pressControl(page, /^Meetings/);
+  await openAdminRows(page, /^Meetings/);
 
   await pressControl(page, "Offer times");
   await pickDateTime(page, "Date", getAcademyDate(3));
@@ -102,8 +102,7 @@ test("a teacher offers slots from a time range", async ({ openApp }) => {
 
 test("an admin removes a teacher's open slot", async ({ openApp }) => {
   const page = await openApp((await createFamilyWithSlots()).admin);
-  await openTab(page, "Admin");
-  await pressControl(page, /^Meetings/);
+  await openAdminRows(page, /^Meetings/);
   await pressControl(page, "Open", "radio");
 
   await pressControl(page, /^Remove .*18:00$/);

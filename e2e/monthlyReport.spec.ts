@@ -4,14 +4,10 @@ import dayjs from "dayjs";
 import * as api from "@/services/generated/api";
 
 import { getControl, getText, pressControl } from "./support/actions";
-import { getAcademyDate } from "./support/clock";
+import { getDateMonthsAgo } from "./support/clock";
 import { test } from "./support/fixtures";
 import { publishGrades } from "./support/grading";
 import { createFamilyWithPastEnrollment } from "./support/history";
-
-function getDateMonthsAgo(monthCount: number) {
-  return dayjs(getAcademyDate()).subtract(monthCount, "month").format("YYYY-MM-DD");
-}
 
 test("monthly report: last month is shown beside the month before", async ({ openApp }) => {
   const { admin, course, courseClass, student, parent } = await createFamilyWithPastEnrollment();

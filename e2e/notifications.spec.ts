@@ -3,10 +3,11 @@ import { expect } from "@playwright/test";
 import * as api from "@/services/generated/api";
 
 import { fetchEmails, type Session } from "./support/accounts";
-import { confirmDialog, getControl, getText, pressControl } from "./support/actions";
+import { getControl, getText, pressControl } from "./support/actions";
 import { getAcademyTime } from "./support/clock";
 import { test } from "./support/fixtures";
 import { fetchPushes, fetchPushTitles, launchFromPush, registerPushDevice } from "./support/pushes";
+import { signOutFromSettings } from "./support/settings";
 import { createConsentedParent, createEnrolledFamily, createStudent } from "./support/students";
 
 /** Returns the parent of Mina and Jun, who has a device. Their class is past its grace period. */
@@ -50,9 +51,8 @@ test("after signing out, a late alert goes by e-mail and not to the device", asy
   const { admin, parent, mina } = await createLateSiblings();
   const page = await openApp(parent);
   await pressControl(page, "Settings");
-  await pressControl(page, "Sign out");
   const signOutResponse = page.waitForResponse(/\/auth\/session$/);
-  await confirmDialog(page, "Sign out");
+  await signOutFromSettings(page);
   await signOutResponse;
 
   await api.recordArrival({ student_id: mina.id }, admin.options);

@@ -2,10 +2,11 @@ import { expect, type Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { confirmDialog, getControl, getText, openTab, pressControl } from "./support/actions";
+import { getControl, getText, openTab, pressControl } from "./support/actions";
 import { API_URL } from "./support/environment";
 import { test } from "./support/fixtures";
 import { publishGrades } from "./support/grading";
+import { signOutFromSettings } from "./support/settings";
 import { waitForStoredQuery } from "./support/storage";
 import { createEnrolledFamily } from "./support/students";
 
@@ -98,8 +99,7 @@ test("an offline sign-out ends the server session after reconnection", async ({ 
   const page = await openApp(parent);
   await pressControl(page, "Settings");
   await page.context().setOffline(true);
-  await pressControl(page, "Sign out");
-  await confirmDialog(page, "Sign out");
+  await signOutFromSettings(page);
   await getControl(page, "E-mail me a code").waitFor();
 
   await page.context().setOffline(false);

@@ -12,6 +12,7 @@ import {
 } from "./support/actions";
 import { submitConsent, submitInviteCode } from "./support/family";
 import { test } from "./support/fixtures";
+import { completeUnitForEveryone, publishSheet } from "./support/grading";
 import { TEN_YEAR_OLD_BIRTH_DATE } from "./support/students";
 
 async function createAcademy(page: Page) {
@@ -69,14 +70,6 @@ async function createInviteCode(page: Page) {
   return getText(page, /^[A-Z2-9]{4}-[A-Z2-9]{4}$/).innerText();
 }
 
-async function completeFirstUnit(page: Page) {
-  await openTab(page, "Grading");
-  await pressControl(page, /^For everyone/);
-  await pressControl(page, "Completed", "radio");
-  await pressControl(page, "Done");
-  await pressControl(page, /^Publish for/);
-}
-
 test("an empty academy reaches a parent's live Home through the screens", async ({ openApp }) => {
   test.slow();
   const teacherEmail = generateEmail();
@@ -92,6 +85,7 @@ test("an empty academy reaches a parent's live Home through the screens", async 
 
   await addCourse(adminPage);
   await addClass(adminPage);
+  await getText(adminPage, "2 of 4 steps done").waitFor();
   await addStudent(adminPage);
   const inviteCode = await createInviteCode(adminPage);
 
@@ -102,7 +96,9 @@ test("an empty academy reaches a parent's live Home through the screens", async 
   await submitConsent(parentPage);
   await getText(parentPage, "0%").waitFor();
 
-  await completeFirstUnit(teacherPage);
+  await openTab(teacherPage, "Grading");
+  await completeUnitForEveryone(teacherPage, "1. Printing");
+  await publishSheet(teacherPage);
 
   await expect(getText(parentPage, "25%")).toBeVisible();
 });

@@ -1,14 +1,10 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { createSession, generateEmail } from "./support/accounts";
 import { confirmDialog, getText, pressControl, signInWithEmailCode } from "./support/actions";
 import { test } from "./support/fixtures";
 import { addPasskey, addVirtualAuthenticator, openPasskeys } from "./support/passkeys";
-
-async function signOutFromSettings(page: Page) {
-  await pressControl(page, "Sign out");
-  await confirmDialog(page, "Sign out");
-}
+import { signOutFromSettings } from "./support/settings";
 
 test("a passkey from the offer signs in without an address", async ({ openApp }) => {
   const email = generateEmail();

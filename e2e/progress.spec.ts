@@ -2,8 +2,13 @@ import { expect, type Page } from "@playwright/test";
 
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
 import { test } from "./support/fixtures";
-import { publishGrades } from "./support/grading";
-import { createConsentedParent, createEnrolledFamily, createStudent } from "./support/students";
+import { completeUnitForEveryone, publishGrades, publishSheet } from "./support/grading";
+import {
+  createConsentedParent,
+  createEnrolledFamily,
+  createStudent,
+  openStudent,
+} from "./support/students";
 
 function buildCompletedUnits(units: { id: string }[], unitCount: number) {
   return units.slice(0, unitCount).map((unit) => ({ unit_id: unit.id, status: "completed" }));
@@ -17,8 +22,7 @@ async function publishScore(teacherPage: Page, score: string) {
   await pressControl(teacherPage, /^Mina Park/);
   await enterText(teacherPage, "Score", score);
   await pressControl(teacherPage, "Done");
-  await pressControl(teacherPage, /^Publish for/);
-  await getControl(teacherPage, "All published").waitFor();
+  await publishSheet(teacherPage);
 }
 
 test("acceptance 2: completing unit 4 shows 40% and unit 5 next within 5 seconds", async ({
@@ -33,13 +37,8 @@ test("acceptance 2: completing unit 4 shows 40% and unit 5 next within 5 seconds
   const teacherPage = await openApp(teacher);
 
   await openTab(teacherPage, "Grading");
-  await pressControl(teacherPage, /^For everyone/);
-  await pressControl(teacherPage, /^Unit:/);
-  await pressControl(teacherPage, "4. Unit 4", "radio");
-  await pressControl(teacherPage, "Completed", "radio");
-  await pressControl(teacherPage, "Done");
-  await pressControl(teacherPage, /^Publish for/);
-  await getControl(teacherPage, "All published").waitFor();
+  await completeUnitForEveryone(teacherPage, "4. Unit 4");
+  await publishSheet(teacherPage);
 
   await expect(getCourseProgress(parentPage)).toHaveText("40%", { timeout: 5000 });
   await expect(getControl(parentPage, "Next: 5. Unit 5")).toBeVisible();
@@ -113,8 +112,7 @@ test("the teacher sees a parent's thanks live", async ({ openApp }) => {
     { student_id: student.id, feedback: { comment: "A great first class." } },
   ]);
   const teacherPage = await openApp(teacher);
-  await openTab(teacherPage, "Students");
-  await pressControl(teacherPage, /^Mina Park/);
+  await openStudent(teacherPage, "Mina Park");
   await pressControl(teacherPage, /^Progress/);
   await pressControl(teacherPage, "Feedback", "radio");
   await getText(teacherPage, "Not read yet").waitFor();

@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
@@ -8,6 +8,7 @@ import { createClass, createCourse } from "./support/courses";
 import { test } from "./support/fixtures";
 import { chooseRosterFile } from "./support/rosters";
 import { createStudent } from "./support/students";
+import { createTapCounter } from "./support/taps";
 
 // Other tests' invitations can be ahead in the queue.
 const DELIVERY_OPTIONS = { timeout: 60_000 };
@@ -15,16 +16,6 @@ const DELIVERY_OPTIONS = { timeout: 60_000 };
 async function fetchInviteCodes(email: string) {
   const messages = await fetchEmails(email);
   return messages.flatMap(({ body }) => body.match(/\w{8}(?= \(until)/g) ?? []);
-}
-
-/** Returns a function that reads the number of taps on `page` since this call. */
-async function createTapCounter(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
 }
 
 test("roster import: 150 students are imported and their guardians invited in 5 taps", async ({

@@ -1,3 +1,5 @@
+import dayjs from "dayjs";
+
 function formatLocalTimestamp(timeZone: string, offsetMinutes: number) {
   // The Swedish locale formats as "YYYY-MM-DD HH:mm:ss".
   return new Date(Date.now() + offsetMinutes * 60_000).toLocaleString("sv-SE", { timeZone });
@@ -18,4 +20,8 @@ export function getAcademyTime(offsetMinutes = 0) {
 /** Returns the academy's date at `offsetDays` from today, as "YYYY-MM-DD". */
 export function getAcademyDate(offsetDays = 0) {
   return formatLocalTimestamp(ACADEMY_TIMEZONE, offsetDays * 24 * 60).slice(0, 10);
+}
+
+export function getDateMonthsAgo(monthCount: number) {
+  return dayjs(getAcademyDate()).subtract(monthCount, "month").format("YYYY-MM-DD");
 }

@@ -15,19 +15,19 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   openApp: async ({ browser }, provideFixture) => {
     const contexts: BrowserContext[] = [];
-    const loggedProblems: string[] = [];
+    const errorMessages: string[] = [];
 
     await provideFixture(async (session) => {
       const context = await browser.newContext({ storageState: buildStorageState(session) });
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => loggedProblems.push(error.stack ?? error.message));
+      page.on("pageerror", (error) => errorMessages.push(error.stack ?? error.message));
       page.on("console", (message) => {
         if (
           ["warning", "error"].includes(message.type()) &&
           !BROWSER_MESSAGES.test(message.text())
         ) {
-          loggedProblems.push(message.text());
+          errorMessages.push(message.text());
         }
       });
       await page.goto("/");
@@ -35,7 +35,7 @@ export const test = base.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(loggedProblems).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });
 

@@ -1,12 +1,14 @@
+import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import * as api from "@/services/generated/api";
 import type { GradeEntryInput } from "@/services/generated/api.schemas";
 
 import { createAdminSession, type Session } from "./accounts";
+import { getControl, pressControl } from "./actions";
+import { createClassmate } from "./attendance";
 import { getAcademyDate } from "./clock";
 import { createClass, createCourse, createTeacherSession } from "./courses";
-import { createStudent } from "./students";
 
 /** Publishes `entries`. Each replaces what its student has for the class and date. */
 export async function publishGrades(
@@ -33,11 +35,9 @@ export async function createGradableClass(studentNames: string[]) {
   const teacher = await createTeacherSession(admin);
   const course = await createCourse(admin);
   const courseClass = await createClass(admin, { course_id: course.id, teacher_id: teacher.id });
-  const paperConsent = { guardian_name: "Grace Park", signed_on: getAcademyDate() };
   const students = [];
   for (const name of studentNames) {
-    const fields = { name, class_id: courseClass.id, paper_consent: paperConsent };
-    students.push(await createStudent(admin, fields));
+    students.push(await createClassmate(admin, courseClass.id, name));
   }
   return { admin, teacher, course, courseClass, students };
 }
@@ -46,4 +46,17 @@ export async function createGradableClass(studentNames: string[]) {
 export async function fetchPublishedEntries(teacher: Session, classId: string) {
   const { results } = await api.listGradeEntries({ class_id: classId }, teacher.options);
   return Object.fromEntries(results.map((entry) => [entry.student_name, entry]));
+}
+
+export async function publishSheet(page: Page) {
+  await pressControl(page, /^Publish for/);
+  await getControl(page, "All published").waitFor();
+}
+
+export async function completeUnitForEveryone(page: Page, unitLabel: string) {
+  await pressControl(page, /^For everyone/);
+  await pressControl(page, /^Unit:/);
+  await pressControl(page, unitLabel, "radio");
+  await pressControl(page, "Completed", "radio");
+  await pressControl(page, "Done");
 }

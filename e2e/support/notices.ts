@@ -5,8 +5,8 @@ import * as api from "@/services/generated/api";
 import type { NoticeDraft } from "@/services/generated/api.schemas";
 
 import type { Session } from "./accounts";
-import { pressControl } from "./actions";
 import { getAcademyDate } from "./clock";
+import { pickFile } from "./files";
 
 export function createNotice(staff: Session, fields: Partial<NoticeDraft> = {}) {
   return api.createNotice(
@@ -22,12 +22,8 @@ export function createNotice(staff: Session, fields: Partial<NoticeDraft> = {}) 
   );
 }
 
-export async function attachFile(page: Page, name: string, buffer: Buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    pressControl(page, "Add files"),
-  ]);
-  await fileChooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
+export function attachFile(page: Page, name: string, buffer: Buffer) {
+  return pickFile(page, "Add files", name, buffer);
 }
 
 /** Returns the fields of a class that meets once a week, starting tomorrow. */
