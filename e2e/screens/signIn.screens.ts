@@ -24,7 +24,6 @@ test("sign-in", async ({ openApp }) => {
   await captureScreen(page, "sign-in-code");
 
   await enterText(page, "Sign-in code", "ABCDEF");
-  await pressControl(page, "Sign in");
   await getText(page, "That code is wrong or has expired.").waitFor();
   await captureScreen(page, "sign-in-code-refused");
 });

@@ -50,5 +50,4 @@ export async function signInWithEmailCode(page: Page, email: string) {
   await pressControl(page, "E-mail me a code");
   await getText(page, "Check your e-mail").waitFor();
   await enterText(page, "Sign-in code", await fetchEmailCode(email));
-  await pressControl(page, "Sign in");
 }

@@ -22,7 +22,6 @@ async function signInWithCode() {
   await enterText("E-mail address", "grace@example.com");
   await pressControl("E-mail me a code");
   await enterText("Sign-in code", "123456");
-  await pressControl("Sign in");
 }
 
 function findWelcomeHeading() {

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from "react";
+import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { CodeField } from "@/components/forms/CodeField";
@@ -26,6 +28,15 @@ export function EmailCodeScreen({ route }: StackScreenProps<"EmailCode">) {
     onSubmit: ({ code }) => signIn({ email, code }),
   });
 
+  const typedCode = useWatch({ control: form.control, name: "code" });
+  const completeCode = emailCodeSchema.safeParse({ code: typedCode }).data?.code;
+  const submitForm = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (completeCode !== undefined) {
+      submitForm();
+    }
+  }, [completeCode]);
+
   return (
     <Screen overline="Sign in" title="Check your e-mail">
       <ScrollBody>
@@ -43,7 +54,6 @@ export function EmailCodeScreen({ route }: StackScreenProps<"EmailCode">) {
           label="Sign-in code"
           inputMode="numeric"
           autoComplete="one-time-code"
-          onSubmitEditing={form.submit}
         />
         <SubmitButton form={form} label="Sign in" requiresConnection={false} />
         <Button

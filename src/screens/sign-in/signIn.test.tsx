@@ -10,11 +10,10 @@ async function submitEmail(email = "grace@example.com") {
   await pressControl("E-mail me a code");
 }
 
-async function submitCode(code: string) {
+async function enterCode(code: string) {
   mockOperation("requestEmailCode");
   await submitEmail();
   await enterText("Sign-in code", code);
-  await pressControl("Sign in");
 }
 
 test("an invalid address shows an inline error", async () => {
@@ -23,13 +22,23 @@ test("an invalid address shows an inline error", async () => {
   expect(await screen.findByText("Enter a valid e-mail address.")).toBeOnTheScreen();
 });
 
-test("a valid code opens Welcome for a new account", async () => {
+test("a complete code signs in without a tap", async () => {
   mockOperation("verifyEmailCode", { token: "session-token" });
   mockOperation("getAccount", buildNewAccount());
 
-  await submitCode("123 456");
+  await enterCode("123 456");
 
   expect(await screen.findByRole("heading", { name: "Welcome" })).toBeOnTheScreen();
+});
+
+test("an incomplete code is not sent", async () => {
+  const requests = mockOperation("verifyEmailCode", { token: "session-token" });
+  await enterCode("12345");
+
+  await pressControl("Sign in");
+
+  await screen.findByText("Enter the 6-digit code.");
+  expect(requests).toEqual([]);
 });
 
 test.each([
@@ -38,7 +47,7 @@ test.each([
 ])("status %i shows its message and keeps the code", async (status, message) => {
   mockOperation("verifyEmailCode", buildErrorResponse(status, { message }));
 
-  await submitCode("123456");
+  await enterCode("123456");
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("123456");
