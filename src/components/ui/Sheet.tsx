@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "re
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { hideSnackbar } from "@/state/snackbarStore";
 import { radii, spacing, useColors } from "@/theme";
 
 import { IconButton } from "./IconButton";
@@ -29,6 +30,8 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => Keyboard.dismiss(), []);
+  // An earlier snackbar would cover the sheet's controls with its own action.
+  useEffect(() => hideSnackbar(), []);
   useAndroidBackButton(onClose);
 
   return (

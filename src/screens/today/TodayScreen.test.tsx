@@ -73,6 +73,17 @@ test("the snackbar undoes an arrival", async () => {
   expect(requests[0].body).toEqual({ student_ids: ["mina"] });
 });
 
+test("opening a sheet hides the snackbar", async () => {
+  mockOperation("recordArrival", buildAttendanceRecord());
+  await renderToday(buildTodayLesson());
+  await pressControl("Arrive, Mina Park");
+  await screen.findByText("Mina Park arrived at 15:56");
+
+  await pressControl(/^Everyone/);
+
+  expect(screen.queryByText("Undo", { includeHiddenElements: true })).toBeNull();
+});
+
 test("a refused Arrive shows the reason and restores the button", async () => {
   mockOperation("recordArrival", buildErrorResponse(409, { message: "Consent is needed." }));
   await renderToday(buildTodayLesson());
