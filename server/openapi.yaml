@@ -3062,6 +3062,13 @@ components:
         admin_name:
           type: string
           maxLength: 100
+        phone_number:
+          oneOf:
+          - type: string
+            maxLength: 30
+            pattern: ^[+( ]*[0-9][0-9 ()./-]{2,}$
+          - type: string
+            maxLength: 0
       required:
       - admin_name
       - name

@@ -4,6 +4,7 @@ import { formatNumber } from "./text";
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_PHONE_NUMBER_LENGTH = 30;
 
 export const emailSchema = z
   .string()

@@ -10,10 +10,9 @@ import { useApiForm } from "@/hooks/forms";
 import type { StackScreenProps } from "@/navigation/stack";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createIntegerSchema } from "@/utils/integerSchemas";
-import { createNameSchema, createTextSchema } from "@/utils/schemas";
+import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
 
 const MAX_GRACE_MINUTES = 120;
-const MAX_PHONE_NUMBER_LENGTH = 30;
 
 const settingsSchema = z.object({
   name: createNameSchema("Enter the academy’s name."),
@@ -50,7 +49,7 @@ export function AcademySettingsScreen({ navigation }: StackScreenProps<"AcademyS
           control={form.control}
           name="phone_number"
           label="Phone number"
-          hint="Optional. Parents see it when they need to call you."
+          hint="Optional. Parents can call it from the app."
           icon="phone-outline"
           inputMode="tel"
           autoComplete="tel"

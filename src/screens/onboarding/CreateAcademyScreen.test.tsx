@@ -23,8 +23,19 @@ test("the form submits a time zone found by city", async () => {
   expect(requests[0].body).toEqual({
     name: "Oak Academy",
     admin_name: "Helen Cho",
+    phone_number: "",
     timezone: "Asia/Seoul",
   });
+});
+
+test("the form submits the phone number", async () => {
+  const requests = mockOperation("createAcademy");
+
+  await enterText("Academy’s phone number", "02-555-0134");
+  await pressControl("Create academy");
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].body.phone_number).toBe("02-555-0134");
 });
 
 test("a field error from the server is shown", async () => {

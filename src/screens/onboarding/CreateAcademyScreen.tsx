@@ -6,19 +6,20 @@ import { TimezoneField } from "@/components/forms/TimezoneField";
 import { Card } from "@/components/ui/Card";
 import { createAcademy } from "@/hooks/academy";
 import { useApiForm } from "@/hooks/forms";
-import { createNameSchema } from "@/utils/schemas";
+import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
 import { getDeviceTimezone } from "@/utils/timezones";
 
 const academySchema = z.object({
   name: createNameSchema("Enter the academy’s name."),
   admin_name: createNameSchema("Enter your name."),
+  phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
   timezone: z.string(),
 });
 
 export function CreateAcademyScreen() {
   const form = useApiForm({
     schema: academySchema,
-    defaultValues: { name: "", admin_name: "", timezone: getDeviceTimezone() },
+    defaultValues: { name: "", admin_name: "", phone_number: "", timezone: getDeviceTimezone() },
     onSubmit: createAcademy,
   });
 
@@ -42,6 +43,14 @@ export function CreateAcademyScreen() {
           hint="You will be the academy’s first admin."
           autoCapitalize="words"
           autoComplete="name"
+        />
+        <TextField
+          control={form.control}
+          name="phone_number"
+          label="Academy’s phone number"
+          hint="Optional. Parents can call it from the app."
+          icon="phone-outline"
+          inputMode="tel"
         />
         <TimezoneField
           control={form.control}

@@ -3,6 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
+import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { ListCard } from "@/components/ui/Card";
 import { ConsentPill } from "@/components/ui/ConsentPill";
 import { IconTile } from "@/components/ui/IconTile";
@@ -35,6 +36,7 @@ export function ChildrenSection() {
       {account.children.map((child) => (
         <ChildCard key={child.id} child={child} />
       ))}
+      <CallAcademyButton />
     </>
   );
 }

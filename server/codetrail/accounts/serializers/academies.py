@@ -14,6 +14,17 @@ def validate_timezone_name(name: str) -> None:
         raise serializers.ValidationError("Choose a time zone from the list.")
 
 
+class PhoneNumberField(serializers.RegexField):
+    def __init__(self, *, required: bool = True) -> None:
+        super().__init__(
+            r"^[+( ]*[0-9][0-9 ()./-]{2,}$",
+            max_length=30,
+            allow_blank=True,
+            required=required,
+            error_messages={"invalid": "Enter a phone number, such as 02-555-0134."},
+        )
+
+
 class AcademySerializer(serializers.ModelSerializer):
     class Meta:
         model = Academy
@@ -25,3 +36,4 @@ class AcademyInputSerializer(serializers.Serializer):
     name = NameField()
     timezone = serializers.CharField(validators=[validate_timezone_name])
     admin_name = NameField()
+    phone_number = PhoneNumberField(required=False)

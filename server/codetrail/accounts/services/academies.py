@@ -6,7 +6,9 @@ from codetrail.core.row_security import bypass_row_security
 
 
 @transaction.atomic
-def create_academy(*, user: User, name: str, timezone: str, admin_name: str) -> Academy:
+def create_academy(
+    *, user: User, name: str, timezone: str, admin_name: str, phone_number: str = ""
+) -> Academy:
     """Create an academy with `user` as its admin. A retry returns the same academy."""
     user = lock_user(user=user)
     if user.role == Role.ADMIN and user.get_academy().name == name:
@@ -16,7 +18,9 @@ def create_academy(*, user: User, name: str, timezone: str, admin_name: str) -> 
     user.role = Role.ADMIN
     user.display_name = admin_name
     with bypass_row_security():
-        user.academy = Academy.objects.create(name=name, timezone=timezone)
+        user.academy = Academy.objects.create(
+            name=name, timezone=timezone, phone_number=phone_number
+        )
         user.save()
     return user.academy
 

@@ -15,6 +15,12 @@ def test_default_grace_period_is_ten_minutes(new_user_client):
     assert new_user_client.post("/academies", ACADEMY_INPUT).json()["late_grace_min"] == 10
 
 
+def test_phone_number_is_saved(new_user_client):
+    response = new_user_client.post("/academies", {**ACADEMY_INPUT, "phone_number": "030 5550134"})
+
+    assert response.json()["phone_number"] == "030 5550134"
+
+
 def test_retry_creates_no_second_academy(new_user_client):
     new_user_client.post("/academies", ACADEMY_INPUT)
 

@@ -71,6 +71,12 @@ test("the conflict message stays when no slot remains", async () => {
   expect(screen.getByText("Slot just taken")).toBeOnTheScreen();
 });
 
+test("without open slots the parent can call the academy", async () => {
+  await openSheet([]);
+
+  expect(await screen.findByRole("button", { name: "Call the academy" })).toBeOnTheScreen();
+});
+
 test("closing the sheet keeps the note", async () => {
   await openSheet([FRIDAY_SLOT]);
   await enterText(NOTE_LABEL, "Loops");

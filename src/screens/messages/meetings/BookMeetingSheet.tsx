@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { ErrorState } from "@/components/states/ErrorState";
 import { Skeleton, CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useApiForm } from "@/hooks/forms";
@@ -110,6 +111,7 @@ function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
         icon="calendar-blank-outline"
         title="No open times right now"
         message="Times appear here when your child’s teacher offers them."
+        action={<CallAcademyButton />}
       />
     );
   }

@@ -33,6 +33,7 @@ test("within 24 hours the phone number replaces Cancel", async () => {
   await renderMeeting({ parent_can_cancel: false });
 
   expect(screen.getByText(/call the academy on 02-555-0134/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Call the academy" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
 });
 

@@ -1,6 +1,7 @@
 import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
 import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
+import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -18,7 +19,7 @@ export function MeetingCard({ meeting }: { meeting: Meeting }) {
       {isUpcoming && (
         <Row wraps>
           <AddToCalendarButton meeting={meeting} />
-          {meeting.parent_can_cancel && <CancelButton meeting={meeting} />}
+          {meeting.parent_can_cancel ? <CancelButton meeting={meeting} /> : <CallAcademyButton />}
         </Row>
       )}
       {isUpcoming && !meeting.parent_can_cancel && <LateCancellationNote />}

@@ -1,0 +1,36 @@
+import { Linking } from "react-native";
+
+import { useAcademy } from "@/hooks/account";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { Button } from "./Button";
+
+/** Opens the dialer. Renders nothing if the academy has no phone number. */
+export function CallAcademyButton() {
+  const phoneNumber = useAcademy().phone_number;
+  if (phoneNumber === "") {
+    return null;
+  }
+
+  function openDialer() {
+    Linking.openURL(buildTelUrl(phoneNumber)).catch(() =>
+      showSnackbar(`This device can’t make calls. The number is ${phoneNumber}.`),
+    );
+  }
+
+  return (
+    <Button
+      label="Call the academy"
+      icon="phone-outline"
+      variant="secondary"
+      isCompact
+      onPress={openDialer}
+    />
+  );
+}
+
+function buildTelUrl(phoneNumber: string): string {
+  // The trunk prefix in "+44 (0)20 …" is not dialled after a country code.
+  const dialledNumber = phoneNumber.startsWith("+") ? phoneNumber.replace("(0)", "") : phoneNumber;
+  return `tel:${dialledNumber.replace(/[^+\d]/g, "")}`;
+}
