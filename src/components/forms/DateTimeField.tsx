@@ -17,6 +17,8 @@ interface DateTimeFieldProps<Input extends FieldValues, Output> extends FormFiel
   mode: "date" | "time";
   /** The value at which the picker opens while the field is empty. */
   initialPickerValue?: string;
+  /** Called after the user has set the field. */
+  onPick?: (value: string) => void;
 }
 
 /** A field whose value is "YYYY-MM-DD" or "HH:mm", or "" while empty. */
@@ -25,6 +27,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   name,
   mode,
   initialPickerValue,
+  onPick,
   ...fieldProps
 }: DateTimeFieldProps<Input, Output>) {
   const { DateTimePicker } = useAdapters();
@@ -38,6 +41,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   function handleConfirm(selectedValue: string) {
     setIsOpen(false);
     onChange(selectedValue);
+    onPick?.(selectedValue);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import dayjs from "dayjs";
 
 import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
@@ -14,11 +15,33 @@ beforeEach(async () => {
   await renderApp(buildStaffAccount("admin"));
   await openScreen("NewStudent");
   await enterText("Full name", "Mina Park");
+});
+
+async function pickBirthDate({ age }) {
+  const birthDate = dayjs().subtract(age, "year").subtract(1, "month");
   await pressControl(/^Date of birth/);
-  await enterText("Date of birth picker", "2016-03-14");
+  await enterText("Date of birth picker", birthDate.format("YYYY-MM-DD"));
+}
+
+test.each([
+  [12, "Elementary school"],
+  [13, "Middle school"],
+])("age %i selects %s", async (age, expectedLabel) => {
+  await pickBirthDate({ age });
+
+  expect(screen.getByRole("radio", { name: expectedLabel })).toBeChecked();
+});
+
+test("a birth date keeps a chosen school level", async () => {
+  await pressControl("Middle school", "radio");
+
+  await pickBirthDate({ age: 11 });
+
+  expect(screen.getByRole("radio", { name: "Middle school" })).toBeChecked();
 });
 
 test("a paper consent needs the guardian's name", async () => {
+  await pickBirthDate({ age: 10 });
   await pressControl(/paper consent/, "checkbox");
 
   await pressControl("Add student");
@@ -27,6 +50,7 @@ test("a paper consent needs the guardian's name", async () => {
 });
 
 test("a paper consent is sent with the student", async () => {
+  await pickBirthDate({ age: 10 });
   await pressControl(/paper consent/, "checkbox");
   await enterText("Guardian’s full name", "Grace Park");
 
@@ -37,6 +61,7 @@ test("a paper consent is sent with the student", async () => {
 });
 
 test("a paper consent is not sent after its checkbox is cleared", async () => {
+  await pickBirthDate({ age: 10 });
   await pressControl(/paper consent/, "checkbox");
   await enterText("Guardian’s full name", "Grace Park");
   await pressControl(/paper consent/, "checkbox");
@@ -48,6 +73,7 @@ test("a paper consent is not sent after its checkbox is cleared", async () => {
 });
 
 test("a failed save keeps the input", async () => {
+  await pickBirthDate({ age: 10 });
   disconnectApiServer();
 
   await pressControl("Add student");

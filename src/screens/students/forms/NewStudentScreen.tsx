@@ -80,7 +80,7 @@ function buildDefaultValues(today: string) {
   return {
     name: "",
     birth_date: "",
-    school_level: "elementary",
+    school_level: undefined,
     class_id: null,
     hasPaperConsent: false,
     paper_consent: { guardian_name: "", signed_on: today },

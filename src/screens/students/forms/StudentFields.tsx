@@ -11,11 +11,22 @@ import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 import type { studentSchema } from "./schemas";
 
 const TYPICAL_STUDENT_AGE = 10;
+const MIDDLE_SCHOOL_AGE = 13;
 
 /** The fields of `studentSchema`, for the enclosing `FormProvider`. */
 export function StudentFields() {
-  const { control } = useFormContext<z.input<typeof studentSchema>>();
-  const typicalBirthYear = parseAcademyTime(useToday()).year() - TYPICAL_STUDENT_AGE;
+  const { control, getValues, setValue } = useFormContext<z.input<typeof studentSchema>>();
+  const today = parseAcademyTime(useToday());
+  const typicalBirthYear = today.year() - TYPICAL_STUDENT_AGE;
+
+  function suggestSchoolLevel(birthDate: string) {
+    if (getValues("school_level") === undefined) {
+      const age = today.diff(parseAcademyTime(birthDate), "year");
+      const schoolLevel = age < MIDDLE_SCHOOL_AGE ? "elementary" : "middle";
+      setValue("school_level", schoolLevel, { shouldValidate: true });
+    }
+  }
+
   return (
     <>
       <TextField
@@ -32,6 +43,7 @@ export function StudentFields() {
         label="Date of birth"
         mode="date"
         initialPickerValue={`${typicalBirthYear}-01-01`}
+        onPick={suggestSchoolLevel}
       />
       <ChoiceField
         control={control}

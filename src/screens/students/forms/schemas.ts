@@ -5,7 +5,7 @@ import { createNameSchema } from "@/utils/schemas";
 export const studentSchema = z.object({
   name: createNameSchema("Enter the student’s name."),
   birth_date: z.string().min(1, "Choose the date of birth."),
-  school_level: z.enum(["elementary", "middle"]),
+  school_level: z.enum(["elementary", "middle"], "Choose a school level."),
 });
 
 export const paperConsentSchema = z.object({
