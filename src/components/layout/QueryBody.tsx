@@ -1,9 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { EmptyState } from "@/components/states/EmptyState";
 import { ErrorState } from "@/components/states/ErrorState";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import { Button } from "@/components/ui/Button";
 import type { ScreenQuery } from "@/hooks/queries";
+import { getErrorMessage, hasErrorStatus } from "@/utils/apiError";
 
 import { ScrollBody } from "./ScrollBody";
 
@@ -35,6 +39,20 @@ export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data
 
 /** The body of a screen whose query has no data: the error, or else the skeleton. */
 export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<unknown>) {
+  const navigation = useNavigation();
+  // A retry cannot load a deleted record.
+  if (hasErrorStatus(query.error, [404]) && navigation.canGoBack()) {
+    return (
+      <ScrollBody>
+        <EmptyState
+          icon="text-box-remove-outline"
+          title={errorTitle}
+          message={getErrorMessage(query.error)}
+          action={<Button label="Go back" onPress={() => navigation.goBack()} />}
+        />
+      </ScrollBody>
+    );
+  }
   return (
     <ScrollBody>
       {query.error ? (

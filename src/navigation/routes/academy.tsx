@@ -26,7 +26,7 @@ export type AcademyRoutes = {
   Classes: undefined;
   Class: { classId: string };
   ClassForm: { courseClass: CourseClass } | undefined;
-  EnrollStudents: { courseClass: CourseClass };
+  EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
   Staff: undefined;
   InviteStaff: undefined;
 };

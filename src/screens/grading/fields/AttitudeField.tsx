@@ -11,7 +11,7 @@ export function AttitudeField<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output>) {
   const { field } = useController({ control, name });
   return (
-    <Field {...fieldProps}>
+    <Field hint="An attitude needs a comment." {...fieldProps}>
       <AttitudePicker label={fieldProps.label} value={field.value} onChange={field.onChange} />
     </Field>
   );

@@ -3,15 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { useIsAdmin } from "@/hooks/account";
+import type { GradingSheet } from "@/services/generated/api.schemas";
 
 interface SheetEmptyStateProps {
-  classId: string;
+  sheet: GradingSheet;
   hasStudents: boolean;
 }
 
-export function SheetEmptyState({ classId, hasStudents }: SheetEmptyStateProps) {
+export function SheetEmptyState({ sheet, hasStudents }: SheetEmptyStateProps) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
+  const courseClass = { id: sheet.class_id, name: sheet.class_name };
   if (hasStudents) {
     return (
       <EmptyState
@@ -30,7 +32,7 @@ export function SheetEmptyState({ classId, hasStudents }: SheetEmptyStateProps) 
         isAdmin && (
           <Button
             label="Enrol students"
-            onPress={() => navigation.navigate("Class", { classId })}
+            onPress={() => navigation.navigate("EnrollStudents", { courseClass })}
           />
         )
       }

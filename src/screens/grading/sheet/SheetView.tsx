@@ -78,7 +78,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
         items={includedRows}
         renderItem={renderCard}
         header={<SheetHeader sheetDraft={sheetDraft} />}
-        emptyState={<SheetEmptyState classId={classId} hasStudents={rows.length > 0} />}
+        emptyState={<SheetEmptyState sheet={sheet} hasStudents={rows.length > 0} />}
         footer={
           <>
             <ExcludedStudents sheetDraft={sheetDraft} />

@@ -1,6 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { EmptyState } from "@/components/states/EmptyState";
 import { ErrorState } from "@/components/states/ErrorState";
 import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -18,13 +21,25 @@ interface EnrollSheetProps {
 }
 
 export function EnrollSheet({ profile, onSelect, onClose }: EnrollSheetProps) {
+  const navigation = useNavigation();
   const query = useClassesQuery();
   const enrolledClassIds = profile.enrollments
     .filter((enrollment) => enrollment.ended_at === null)
     .map((enrollment) => enrollment.class_id);
+
+  function openClassForm() {
+    onClose();
+    navigation.navigate("ClassForm");
+  }
+
   return (
     <Sheet overline={profile.student.name} title="Enrol in a class" onClose={onClose}>
-      <ClassOptions query={query} enrolledClassIds={enrolledClassIds} onSelect={onSelect} />
+      <ClassOptions
+        query={query}
+        enrolledClassIds={enrolledClassIds}
+        onSelect={onSelect}
+        onAddClass={openClassForm}
+      />
     </Sheet>
   );
 }
@@ -33,9 +48,10 @@ interface ClassOptionsProps {
   query: ScreenQuery<CourseClass[]>;
   enrolledClassIds: string[];
   onSelect: (classId: string) => void;
+  onAddClass: () => void;
 }
 
-function ClassOptions({ query, enrolledClassIds, onSelect }: ClassOptionsProps) {
+function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOptionsProps) {
   if (query.error) {
     return (
       <ErrorState
@@ -61,7 +77,8 @@ function ClassOptions({ query, enrolledClassIds, onSelect }: ClassOptionsProps) 
       <EmptyState
         icon="school-outline"
         title="No class to join"
-        message="Add a class under Admin, then come back."
+        message="Add a class, then enrol this student in it."
+        action={<Button label="Add a class" requiresConnection onPress={onAddClass} />}
       />
     );
   }

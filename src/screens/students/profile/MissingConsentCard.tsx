@@ -17,6 +17,14 @@ export function MissingConsentCard({ profile }: { profile: StudentProfile }) {
         titleColor="error"
         description={describeMissingConsent(profile)}
       />
+      {isAdmin && profile.guardians.length === 0 && (
+        <ListRow
+          leading={<IconTile icon="email-fast-outline" />}
+          title="Invite a guardian"
+          requiresConnection
+          onPress={() => navigation.navigate("InviteByEmail", { student: profile.student })}
+        />
+      )}
       {isAdmin && profile.paper_consent === null && (
         <ListRow
           leading={<IconTile icon="file-sign" />}

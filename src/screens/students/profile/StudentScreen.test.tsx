@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { mockOperation } from "@/testing/apiServer";
+import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentProfile } from "@/testing/builders/students";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
@@ -41,6 +41,36 @@ test("missing consent states that recording is blocked", async () => {
   await renderStudent("teacher", { is_consent_missing: true, is_recording_allowed: false });
 
   expect(screen.getByText(/Attendance and grades can’t be recorded/)).toBeOnTheScreen();
+});
+
+test("missing consent leads to inviting the first guardian", async () => {
+  await renderStudent("admin", { is_consent_missing: true, guardians: [] });
+
+  await pressControl(/Invite a guardian/);
+
+  expect(await screen.findByLabelText("Guardian’s e-mail address")).toBeOnTheScreen();
+});
+
+test("enrolling without a class to join leads to a new class", async () => {
+  mockOperation("listClasses", []);
+  mockOperation("listCourses", []);
+  mockOperation("getStaffDirectory", { members: [], invitations: [] });
+  await renderStudent("admin");
+
+  await pressControl("Enrol in a class");
+  await pressControl("Add a class");
+
+  expect(await screen.findByRole("heading", { name: "New class" })).toBeOnTheScreen();
+});
+
+test("the page of a deleted student leads back", async () => {
+  mockOperation("getStudentProfile", buildErrorResponse(404));
+  await renderApp(buildStaffAccount("teacher"));
+  await openScreen("Student", { studentId: "mina" });
+
+  await pressControl("Go back");
+
+  expect(await screen.findByRole("heading", { name: "Today" })).toBeOnTheScreen();
 });
 
 test("a teacher sees no admin control", async () => {

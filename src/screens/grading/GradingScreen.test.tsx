@@ -1,0 +1,26 @@
+import { screen } from "@testing-library/react-native";
+
+import { mockOperation } from "@/testing/apiServer";
+import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildGrading, buildSheet } from "@/testing/builders/grading";
+import { renderGrading } from "@/testing/grading";
+import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+test("a class without students leads an admin to its enrollment form", async () => {
+  mockOperation("getGrading", buildGrading({ ...buildSheet(), students: [] }));
+  mockOperation("listEnrollableStudents", []);
+  await renderApp(buildStaffAccount("admin"));
+  await openScreen("Tabs", { screen: "Grading" });
+
+  await pressControl("Enrol students");
+
+  expect(await screen.findByText("Nobody left to enrol")).toBeOnTheScreen();
+});
+
+test("For everyone states that an attitude needs a comment", async () => {
+  await renderGrading();
+
+  await pressControl(/For everyone/);
+
+  expect(await screen.findByText("An attitude needs a comment.")).toBeOnTheScreen();
+});
