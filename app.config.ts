@@ -3,6 +3,8 @@ import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const APPLICATION_ID = "app.codetrail.mobile";
+// Each upload to a store needs a higher number.
+const BUILD_NUMBER = 1;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
 const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
@@ -23,12 +25,22 @@ const config: ExpoConfig = {
   icon: "./assets/branding/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     // The host must equal the server's PASSKEY_DOMAIN.
     associatedDomains: [`webcredentials:${new URL(apiUrl).hostname}`],
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
+    // Expo's template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     // Android issues a push token only to an app that is built with this file.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
