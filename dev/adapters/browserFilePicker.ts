@@ -5,6 +5,7 @@ import type { FilePicker, PickedFile } from "@/adapters/filePicker";
 export const browserFilePicker: FilePicker = {
   pickDocuments: ({ allowsMultiple }) => pickFiles({ multiple: allowsMultiple }),
   pickPhotos: () => pickFiles({ type: "image/*", multiple: true }),
+  deleteCopies: async () => {},
 };
 
 async function pickFiles(options: DocumentPickerOptions): Promise<PickedFile[]> {

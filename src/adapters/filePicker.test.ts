@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import NativeFormData from "react-native/Libraries/Network/FormData";
 
@@ -6,12 +7,16 @@ import { filePicker } from "./filePicker";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
-jest.mock("expo-file-system", () => ({
-  File: jest.fn((uri) => ({ name: uri.split("/").at(-1), size: 2048 })),
-}));
+
+function createCopy(directoryName: string, fileName: string) {
+  const file = new File(Paths.cache, directoryName, fileName);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(new Uint8Array(2048));
+  return file;
+}
 
 test("React Native sends a picked document from its URI, with a content type", async () => {
-  const asset = { uri: "file:///cache/1.py", name: "loops.py" };
+  const asset = { uri: createCopy("DocumentPicker", "1.py").uri, name: "loops.py" };
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [asset] });
   const formData = new NativeFormData();
 
@@ -19,12 +24,12 @@ test("React Native sends a picked document from its URI, with a content type", a
   formData.append("file", file.formValue);
 
   expect(formData.getParts()).toMatchObject([
-    { uri: "file:///cache/1.py", headers: { "content-type": "application/octet-stream" } },
+    { uri: asset.uri, headers: { "content-type": "application/octet-stream" } },
   ]);
 });
 
 test("a photo without a name takes the name of its file", async () => {
-  const asset = { uri: "file:///cache/2.jpg", fileName: null };
+  const asset = { uri: createCopy("ImagePicker", "2.jpg").uri, fileName: null };
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [asset] });
 
   expect(await filePicker.pickPhotos()).toMatchObject([{ name: "2.jpg", size: 2048 }]);
@@ -34,4 +39,12 @@ test("a cancelled picker returns no file", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await filePicker.pickDocuments({ allowsMultiple: true })).toEqual([]);
+});
+
+test.each(["DocumentPicker", "ImagePicker"])("deleteCopies clears %s", async (directoryName) => {
+  const file = createCopy(directoryName, "roster.csv");
+
+  await filePicker.deleteCopies();
+
+  expect(file.exists).toBe(false);
 });

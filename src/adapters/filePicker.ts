@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -17,11 +17,15 @@ export interface PickedFile {
 export interface FilePicker {
   pickDocuments: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
   pickPhotos: () => Promise<PickedFile[]>;
+  /** Deletes the unencrypted copies that the pickers make of each picked file. */
+  deleteCopies: () => Promise<void>;
 }
 
 const PHOTO_QUALITY = 0.8;
 // Android refuses to send a file part without a content type.
 const DEFAULT_MIME_TYPE = "application/octet-stream";
+// The cache directories of expo-document-picker and expo-image-picker.
+const COPY_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker"];
 
 export const filePicker: FilePicker = {
   async pickDocuments({ allowsMultiple }) {
@@ -40,6 +44,15 @@ export const filePicker: FilePicker = {
     return (assets ?? []).map((asset) =>
       createPickedFile(asset.uri, asset.fileName ?? new File(asset.uri).name, asset.mimeType),
     );
+  },
+
+  async deleteCopies() {
+    for (const name of COPY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
+    }
   },
 };
 

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 import { secureStorage } from "./secureStorage";
@@ -20,6 +21,12 @@ test("a stored item can be read", async () => {
 
 test("a removed item reads as null", async () => {
   await secureStorage.removeItem("session-token");
+
+  expect(await secureStorage.getItem("session-token")).toBeNull();
+});
+
+test("an item of a previous installation reads as null", async () => {
+  await AsyncStorage.clear();
 
   expect(await secureStorage.getItem("session-token")).toBeNull();
 });

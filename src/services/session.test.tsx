@@ -55,6 +55,12 @@ test("sign-out deletes the session on the server", async () => {
   await waitFor(() => expect(requests).toHaveLength(1));
 });
 
+test("sign-out deletes the copies of picked files", async () => {
+  await signOut();
+
+  expect(adapters.filePicker.deleteCopies).toHaveBeenCalled();
+});
+
 test("an offline sign-out reaches the server after reconnection", async () => {
   await signOutOffline();
 

@@ -10,7 +10,10 @@ import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
 
-export type SessionAdapters = Pick<Adapters, "cipher" | "push" | "secureStorage" | "sharing">;
+export type SessionAdapters = Pick<
+  Adapters,
+  "cipher" | "filePicker" | "push" | "secureStorage" | "sharing"
+>;
 
 const TOKEN_ITEM = "session-token";
 const ENCRYPTION_KEY_ITEM = "storage-encryption-key";
@@ -56,7 +59,8 @@ export async function signOut(adapters: SessionAdapters): Promise<void> {
 }
 
 /** Removes the session and all of its data from the phone. */
-export async function endSession({ push, secureStorage, sharing }: SessionAdapters): Promise<void> {
+export async function endSession(adapters: SessionAdapters): Promise<void> {
+  const { filePicker, push, secureStorage, sharing } = adapters;
   useSessionStore.setState({ token: null, isPasskeyOfferOpen: false, selectedChildId: null });
   hideSnackbar();
   closeConfirmation();
@@ -69,5 +73,6 @@ export async function endSession({ push, secureStorage, sharing }: SessionAdapte
     secureStorage.removeItem(TOKEN_ITEM),
     secureStorage.removeItem(ENCRYPTION_KEY_ITEM),
     sharing.deleteSharedFiles(),
+    filePicker.deleteCopies(),
   ]);
 }

@@ -37,7 +37,11 @@ export function createFakeAdapters(): Adapters {
     calendar: { addEvent: jest.fn(async () => "added") },
     cipher: fakeCipher,
     DateTimePicker: FakeDateTimePicker,
-    filePicker: { pickDocuments: jest.fn(async () => []), pickPhotos: jest.fn(async () => []) },
+    filePicker: {
+      pickDocuments: jest.fn(async () => []),
+      pickPhotos: jest.fn(async () => []),
+      deleteCopies: jest.fn(),
+    },
     passkeyAuthenticator: {
       deviceName: "iPhone",
       isAvailable: jest.fn(async () => false),
