@@ -17,7 +17,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ["<rootDir>/src"],
+    roots: ["<rootDir>/src", "<rootDir>/dev"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testing/moduleMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
     transform: {
