@@ -2,3 +2,10 @@
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** Returns `items` in the order of `ids`. Items that `ids` omits come last. */
+export function sortByIds<Item extends { id: string }>(items: Item[], ids: string[]): Item[] {
+  const listedItems = ids.flatMap((id) => items.filter((item) => item.id === id));
+  const otherItems = items.filter((item) => !ids.includes(item.id));
+  return [...listedItems, ...otherItems];
+}

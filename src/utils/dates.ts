@@ -50,3 +50,18 @@ export function formatDayAndTime(timestamp: string): string {
 export function formatFullDate(value: string): string {
   return parseAcademyTime(value).format("D MMMM YYYY");
 }
+
+/** Returns "Today" or, for example, "Mon 1 June". */
+export function formatRelativeDay(date: string, today: string): string {
+  return date === today ? "Today" : formatDay(date);
+}
+
+/** Returns "16:05" for a timestamp of `today`, or else, for example, "Mon 1 June, 16:05". */
+export function formatRelativeTime(timestamp: string, today: string): string {
+  return formatIsoDate(timestamp) === today ? formatTime(timestamp) : formatDayAndTime(timestamp);
+}
+
+/** The result is negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return parseAcademyTime(endDate).diff(parseAcademyTime(startDate), "day");
+}

@@ -1,7 +1,7 @@
 import type { IconName } from "@/components/ui/Icon";
 import type { AttendanceDay, CurrentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
-import { formatDay, formatTime, parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, formatDay, formatTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 interface CurrentStatusText {
@@ -84,7 +84,7 @@ function describeArrival(day: AttendanceDay, arrivedAt: string): CurrentStatusTe
 }
 
 function formatLessonStart(lesson: AttendanceDay, today: string): string {
-  const dayOffset = parseAcademyTime(lesson.date).diff(parseAcademyTime(today), "day");
+  const dayOffset = countDaysBetween(today, lesson.date);
   const dayName = ["today", "tomorrow"][dayOffset] ?? formatDay(lesson.date);
   return `${dayName} at ${formatTime(lesson.starts_at)}`;
 }

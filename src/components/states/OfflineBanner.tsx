@@ -1,7 +1,7 @@
 import { Banner } from "@/components/ui/Banner";
 import { useAcademyUtcOffset, useToday } from "@/hooks/academyTime";
 import { useIsOffline } from "@/state/connectionStore";
-import { convertToAcademyTime, formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+import { convertToAcademyTime, formatRelativeTime } from "@/utils/dates";
 
 /** Renders only while offline. `updatedAt` is in epoch milliseconds. */
 export function OfflineBanner({ updatedAt }: { updatedAt: number }) {
@@ -11,12 +11,11 @@ export function OfflineBanner({ updatedAt }: { updatedAt: number }) {
   if (!isOffline) {
     return null;
   }
-  const datePrefix = formatIsoDate(timestamp) === today ? "" : `${formatDay(timestamp)}, `;
   return (
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      message={`Offline — updated ${datePrefix}${formatTime(timestamp)}`}
+      message={`Offline — updated ${formatRelativeTime(timestamp, today)}`}
     />
   );
 }

@@ -4,10 +4,10 @@ import { Calendar, type DateData } from "react-native-calendars";
 
 import { spacing } from "@/theme";
 import { getMonth } from "@/utils/months";
+import { WEEKDAYS } from "@/utils/schedules";
 
 import { Text } from "./Text";
 
-const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 const MONDAY_INDEX = 1;
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 2 };
 
@@ -53,16 +53,16 @@ function CalendarDay({ date }: { date?: DateData }) {
 function WeekdayNames() {
   return (
     <View aria-hidden style={styles.weekdays}>
-      {WEEKDAY_NAMES.map((name) => (
+      {WEEKDAYS.map(({ shortName }) => (
         <Text
-          key={name}
+          key={shortName}
           variant="small"
           color="textSecondary"
           maxFontSizeMultiplier={1.2}
           isCentered
           style={styles.weekday}
         >
-          {name}
+          {shortName}
         </Text>
       ))}
     </View>

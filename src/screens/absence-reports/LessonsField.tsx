@@ -8,7 +8,7 @@ import { OptionRow } from "@/components/ui/OptionRow";
 import { useToday } from "@/hooks/academyTime";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { toggleItem } from "@/utils/arrays";
-import { formatDay, formatTimeRange } from "@/utils/dates";
+import { formatRelativeDay, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 const PAGE_SIZE = 5;
@@ -31,7 +31,7 @@ export function LessonsField<Input extends FieldValues, Output>({
           <OptionRow
             key={day.lesson_id}
             role="checkbox"
-            label={day.date === today ? "Today" : formatDay(day.date)}
+            label={formatRelativeDay(day.date, today)}
             description={joinDetails(day.class_name, formatTimeRange(day.starts_at, day.ends_at))}
             isSelected={value.includes(day.lesson_id)}
             onPress={() => onChange(toggleItem(value, day.lesson_id))}

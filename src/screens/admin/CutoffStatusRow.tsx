@@ -2,7 +2,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import type { CutoffStatus } from "@/services/generated/api.schemas";
-import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+import { formatRelativeTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 export function CutoffStatusRow({ status }: { status: CutoffStatus }) {
@@ -30,6 +30,5 @@ function formatLastRun(lastRunAt: string | null, today: string): string {
   if (lastRunAt === null) {
     return "It has never run";
   }
-  const datePrefix = formatIsoDate(lastRunAt) === today ? "" : `${formatDay(lastRunAt)}, `;
-  return `Last run ${datePrefix}${formatTime(lastRunAt)}`;
+  return `Last run ${formatRelativeTime(lastRunAt, today)}`;
 }

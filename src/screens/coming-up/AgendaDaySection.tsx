@@ -3,7 +3,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
 import type { AgendaDay } from "@/services/generated/api.schemas";
-import { formatDay, parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, formatDay } from "@/utils/dates";
 
 import { LessonRow, MeetingRow, NoticeRow } from "./AgendaRows";
 
@@ -40,7 +40,7 @@ export function AgendaDaySection({ day }: { day: AgendaDay }) {
 }
 
 function formatDaysAhead(date: string, today: string): string {
-  const dayCount = parseAcademyTime(date).diff(parseAcademyTime(today), "day");
+  const dayCount = countDaysBetween(today, date);
   // An offline copy can contain past days.
   if (dayCount < 0) {
     return "Past";

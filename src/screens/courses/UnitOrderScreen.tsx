@@ -14,6 +14,7 @@ import { useApiForm } from "@/hooks/forms";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { CourseUnit } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import { sortByIds } from "@/utils/arrays";
 
 import { UnitOrderRow } from "./UnitOrderRow";
 
@@ -97,9 +98,7 @@ export function UnitOrderScreen({ navigation, route }: StackScreenProps<"UnitOrd
   );
 }
 
-/** Numbers `units` in the order of `unitIds`. Units that `unitIds` omits come last. */
+/** Numbers `units` in the order of `unitIds`. */
 function sortUnits(units: CourseUnit[], unitIds: string[]): CourseUnit[] {
-  const listedUnits = unitIds.flatMap((id) => units.filter((unit) => unit.id === id));
-  const otherUnits = units.filter((unit) => !unitIds.includes(unit.id));
-  return [...listedUnits, ...otherUnits].map((unit, index) => ({ ...unit, seq: index + 1 }));
+  return sortByIds(units, unitIds).map((unit, index) => ({ ...unit, seq: index + 1 }));
 }

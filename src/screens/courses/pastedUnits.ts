@@ -1,7 +1,7 @@
 import type { UnitInput } from "@/services/generated/api.schemas";
+import { MAX_NAME_LENGTH } from "@/utils/schemas";
 
 export const MAX_UNIT_COUNT = 200;
-const MAX_TITLE_LENGTH = 100;
 
 const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
 const ZERO_WIDTH_CHARACTERS = /[\u200b\ufeff]/g;
@@ -90,8 +90,8 @@ function findErrorMessage(lines: ParsedLine[]): string | undefined {
     if (text.includes("\t")) {
       return `Line ${lineNumber} has several columns of text. Copy only the titles and links.`;
     }
-    if (text.length > MAX_TITLE_LENGTH) {
-      return `The title on line ${lineNumber} is longer than ${MAX_TITLE_LENGTH} characters.`;
+    if (text.length > MAX_NAME_LENGTH) {
+      return `The title on line ${lineNumber} is longer than ${MAX_NAME_LENGTH} characters.`;
     }
   }
   return undefined;

@@ -1,13 +1,8 @@
 import type { GradingSheet, UnitLabel } from "@/services/generated/api.schemas";
-import { formatDay } from "@/utils/dates";
 import type { SharedValues, UnitValues } from "@/utils/grading/schemas";
 import { parseCount } from "@/utils/grading/xp";
 import { formatCount, joinDetails } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
-
-export function formatSheetDate(date: string, today: string): string {
-  return date === today ? "Today" : formatDay(date);
-}
 
 export function findUnitLabel(units: readonly UnitLabel[], unitId: string | null | undefined) {
   const unit = units.find(({ id }) => id === unitId);

@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, parseAcademyTime } from "@/utils/dates";
 
 const DAYS_PER_WEEK = 7;
 
@@ -60,7 +60,7 @@ function formatPastDay(date: string, today: string): string {
     return "Today";
   }
   const day = parseAcademyTime(date);
-  const isWithinWeek = parseAcademyTime(today).diff(day, "day") < DAYS_PER_WEEK;
+  const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
   return day.format(isWithinWeek ? "ddd" : "D MMM");
 }
 

@@ -1,5 +1,11 @@
 import type { Notice } from "@/services/generated/api.schemas";
-import { formatDay, formatIsoDate, formatTime, parseAcademyTime } from "@/utils/dates";
+import {
+  countDaysBetween,
+  formatDay,
+  formatIsoDate,
+  formatTime,
+  parseAcademyTime,
+} from "@/utils/dates";
 
 export const ALL_PARENTS_LABEL = "All parents";
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -25,16 +31,15 @@ export function formatNoticeEvent(event: NoticeEvent): string | null {
 
 /** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */
 export function formatFeedTimestamp(timestamp: string, today: string): string {
-  const day = parseAcademyTime(formatIsoDate(timestamp));
-  const currentDay = parseAcademyTime(today);
-  const ageInDays = currentDay.diff(day, "day");
+  const day = parseAcademyTime(timestamp);
+  const ageInDays = countDaysBetween(formatIsoDate(timestamp), today);
   if (ageInDays <= 0) {
     return formatTime(timestamp);
   }
   if (ageInDays < DAYS_PER_WEEK) {
     return day.format("ddd");
   }
-  return day.format(day.year() === currentDay.year() ? "D MMM" : "D MMM YYYY");
+  return day.format(day.year() === parseAcademyTime(today).year() ? "D MMM" : "D MMM YYYY");
 }
 
 export function formatFileSize(byteCount: number): string {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import type { TodayLesson } from "@/services/generated/api.schemas";
+import { sortByIds } from "@/utils/arrays";
 
 const FREEZE_DURATION_MS = 10_000;
 
@@ -19,10 +20,4 @@ export function useStableLessonOrder(lessons: TodayLesson[]) {
 
   const orderedLessons = frozenIds === null ? lessons : sortByIds(lessons, frozenIds);
   return { orderedLessons, freezeOrder: () => setFrozenIds(orderedLessons.map(({ id }) => id)) };
-}
-
-function sortByIds(lessons: TodayLesson[], ids: string[]): TodayLesson[] {
-  const listedLessons = ids.flatMap((id) => lessons.filter((lesson) => lesson.id === id));
-  const newLessons = lessons.filter((lesson) => !ids.includes(lesson.id));
-  return [...listedLessons, ...newLessons];
 }

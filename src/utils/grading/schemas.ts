@@ -3,9 +3,8 @@ import { z } from "zod";
 import { UnitGradesStatus } from "@/services/generated/api.schemas";
 
 import { createOptionalIntegerSchema } from "../integerSchemas";
-import { createTextSchema } from "../schemas";
+import { createTextSchema, MAX_NAME_LENGTH } from "../schemas";
 
-const MAX_TITLE_LENGTH = 100;
 const MAX_FEEDBACK_LENGTH = 2000;
 const COMMENT_LENGTH_MESSAGE = "A comment needs 1–2,000 characters.";
 
@@ -14,7 +13,7 @@ export const MAX_PROBLEM_COUNT = 50;
 export const scoreSchema = createOptionalIntegerSchema(0, 100, "Score must be 0–100.");
 const minutesSchema = createOptionalIntegerSchema(0, 600, "Minutes must be 0–600.");
 const statusSchema = z.enum(UnitGradesStatus).nullable();
-const titleSchema = createTextSchema(MAX_TITLE_LENGTH);
+const titleSchema = createTextSchema(MAX_NAME_LENGTH);
 const commentSchema = z.string().trim().max(MAX_FEEDBACK_LENGTH, COMMENT_LENGTH_MESSAGE);
 const attitudeSchema = z.number().nullable();
 

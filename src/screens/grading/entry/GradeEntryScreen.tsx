@@ -9,12 +9,12 @@ import { publishEntry } from "@/hooks/grading";
 import type { StackScreenProps } from "@/navigation/stack";
 import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import { formatRelativeDay } from "@/utils/dates";
 import { hasUnpublishedChanges, isEditOutdated } from "@/utils/grading/entryInput";
 import { buildEntryValues, moveUnitToFront } from "@/utils/grading/entryValues";
 import { entrySchema } from "@/utils/grading/schemas";
 import { joinDetails } from "@/utils/text";
 
-import { formatSheetDate } from "../gradingText";
 import { SheetLoader } from "../SheetLoader";
 import { ConflictCard } from "./ConflictCard";
 import { EntryFields } from "./EntryFields";
@@ -73,7 +73,7 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
   return (
     <FormScreen
       title={student.name}
-      overline={joinDetails(sheet.class_name, formatSheetDate(sheet.date, today))}
+      overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
       form={form}
       submitLabel="Publish"
     >

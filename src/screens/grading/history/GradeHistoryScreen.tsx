@@ -10,8 +10,8 @@ import { useToday } from "@/hooks/academyTime";
 import { useGradeHistoryQuery } from "@/hooks/grading";
 import type { StackScreenProps } from "@/navigation/stack";
 import { spacing } from "@/theme";
+import { formatRelativeDay } from "@/utils/dates";
 
-import { formatSheetDate } from "../gradingText";
 import { HistoryEntryCard } from "./HistoryEntryCard";
 
 const skeleton = (
@@ -45,7 +45,7 @@ export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"Grad
         items={items}
         renderItem={({ entry, isFirstOfDate }) => (
           <View style={styles.item}>
-            {isFirstOfDate && <SectionHeading title={formatSheetDate(entry.date, today)} />}
+            {isFirstOfDate && <SectionHeading title={formatRelativeDay(entry.date, today)} />}
             <HistoryEntryCard entry={entry} showsClass={isStudentHistory} />
           </View>
         )}

@@ -2,8 +2,7 @@ import { Banner } from "@/components/ui/Banner";
 import { useToday } from "@/hooks/academyTime";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { listOtherDrafts, selectSheet, useGradingStore } from "@/state/gradingStore";
-
-import { formatSheetDate } from "../gradingText";
+import { formatRelativeDay } from "@/utils/dates";
 
 export function OtherDraftBanners({ sheet }: { sheet: GradingSheet }) {
   const today = useToday();
@@ -13,7 +12,7 @@ export function OtherDraftBanners({ sheet }: { sheet: GradingSheet }) {
       key={draft.publishId}
       tone="info"
       icon="file-document-edit-outline"
-      message={`Unpublished draft: ${draft.className} · ${formatSheetDate(draft.date, today)}`}
+      message={`Unpublished draft: ${draft.className} · ${formatRelativeDay(draft.date, today)}`}
       action={{ label: "Open", onPress: () => selectSheet(draft) }}
     />
   ));

@@ -8,11 +8,11 @@ import { useSheetDraft } from "@/hooks/gradingDraft";
 import type { ScreenQuery } from "@/hooks/queries";
 import type { Grading, GradingClass, GradingSheet } from "@/services/generated/api.schemas";
 import { getSheetKey, saveDraft } from "@/state/gradingStore";
+import { formatRelativeDay } from "@/utils/dates";
 import { type DraftRow, setStudentValues } from "@/utils/grading/draft";
 import { setAttitude } from "@/utils/grading/entryValues";
 import { joinDetails } from "@/utils/text";
 
-import { formatSheetDate } from "../gradingText";
 import { DiscardDraftButton } from "./DiscardDraftButton";
 import { ExcludedStudents } from "./ExcludedStudents";
 import { PublishFooter } from "./PublishFooter";
@@ -54,7 +54,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
   return (
     <Screen
       title="Grading"
-      overline={joinDetails(sheet.class_name, formatSheetDate(sheet.date, today))}
+      overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
       leading={
         <IconButton
           icon="swap-horizontal"
