@@ -35,4 +35,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  globalSetup: "<rootDir>/src/testing/globalSetup.ts",
+  testTimeout: 180_000,
+};

@@ -1,7 +1,5 @@
 import { http, HttpResponse, passthrough } from "msw";
 import { setupServer } from "msw/node";
-import { readFileSync } from "node:fs";
-import { parse } from "yaml";
 
 import type * as api from "@/services/generated/api";
 import type { ErrorBody } from "@/services/generated/api.schemas";
@@ -17,7 +15,7 @@ interface RecordedRequest {
   body: unknown;
 }
 
-const { paths } = parse(readFileSync("server/openapi.yaml", "utf8"));
+const routesByOperationId = JSON.parse(process.env.API_ROUTES);
 
 /** An in-memory server whose routes come from the OpenAPI file. */
 export const apiServer = setupServer(
@@ -76,13 +74,9 @@ async function readBody(request: Request): Promise<unknown> {
 
 function findRoute(name: string) {
   const operationId = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-  for (const [path, operations] of Object.entries(paths)) {
-    const method = Object.keys(operations).find(
-      (key) => operations[key].operationId === operationId,
-    );
-    if (method) {
-      return { method, path };
-    }
+  const route = routesByOperationId[operationId];
+  if (route === undefined) {
+    throw new Error(`server/openapi.yaml has no operationId "${operationId}".`);
   }
-  throw new Error(`server/openapi.yaml has no operationId "${operationId}".`);
+  return route;
 }
