@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import dayjs from "dayjs";
 
 import * as api from "@/services/generated/api";
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { mockOperation } from "@/testing/apiServer";
+import { createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
 import { renderApp } from "@/testing/renderApp";
@@ -9,9 +9,8 @@ import { disconnectSocket, emitEvent } from "@/testing/socketServer";
 const UPDATED_HOME = buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] });
 
 test("an event during the first load is not lost", async () => {
-  let resolveFirstLoad;
-  const firstLoad = new Promise((resolve) => (resolveFirstLoad = resolve));
-  const homeRequests = mockOperation("getHome", () => firstLoad);
+  const { getReply, resolveReply } = createDeferredReply();
+  const homeRequests = mockOperation("getHome", getReply);
   await renderApp(buildParentAccount());
   await waitFor(() => expect(homeRequests).toHaveLength(1));
   mockOperation("getHome", UPDATED_HOME);
@@ -19,7 +18,7 @@ test("an event during the first load is not lost", async () => {
 
   await emitEvent("student:mina", "progress.updated");
   await waitFor(() => expect(accountRequests).toHaveLength(1));
-  resolveFirstLoad(buildHome());
+  resolveReply(buildHome());
 
   expect(await screen.findByText("50%")).toBeOnTheScreen();
 });

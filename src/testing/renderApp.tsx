@@ -5,7 +5,7 @@ import type { Adapters } from "@/adapters/AdaptersContext";
 import { App } from "@/App";
 import { navigationRef } from "@/navigation/stack";
 import type { Account } from "@/services/generated/api.schemas";
-import { invalidateAllQueries } from "@/services/queryClient";
+import { invalidateAllQueries, queryClient } from "@/services/queryClient";
 import { startSession } from "@/services/session";
 
 import { mockOperation } from "./apiServer";
@@ -31,6 +31,10 @@ export async function restartApp(adapters: Adapters) {
 
 export async function openScreen(...args: Parameters<typeof navigationRef.navigate>) {
   await act(async () => navigationRef.navigate(...args));
+}
+
+export function waitForQueries() {
+  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** Refetches the queries of the visible screen and renders their results. */

@@ -1,10 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { queryClient } from "@/services/queryClient";
-import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
-import { pressControl, renderApp } from "@/testing/renderApp";
+import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
 function buildHomeWithPercent(percent: number) {
@@ -66,12 +65,9 @@ test("Try again loads Home after an error", async () => {
 });
 
 test("a late response for the previous child does not replace the selected child", async () => {
-  let sendMinaResponse;
-  const minaResponse = new Promise((resolve) => {
-    sendMinaResponse = resolve;
-  });
+  const { getReply, resolveReply } = createDeferredReply();
   mockOperation("getHome", ({ pathParameters }) =>
-    pathParameters.student_id === "mina" ? minaResponse : buildHomeWithPercent(10),
+    pathParameters.student_id === "mina" ? getReply() : buildHomeWithPercent(10),
   );
   const children = [buildChild(), buildChild({ id: "jun", name: "Jun Park" })];
   await renderApp(buildParentAccount({ children }));
@@ -79,8 +75,8 @@ test("a late response for the previous child does not replace the selected child
   await pressControl(/Jun Park/, "radio");
   await screen.findByText("10%");
 
-  sendMinaResponse(buildHomeWithPercent(40));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  resolveReply(buildHomeWithPercent(40));
+  await waitForQueries();
 
   expect(screen.getByText("Jun Park")).toBeOnTheScreen();
   expect(screen.getByLabelText("Course progress")).toHaveTextContent("10%");

@@ -4,7 +4,7 @@ import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
 import { buildFeedbackMessage } from "@/testing/builders/progress";
-import { pressControl, renderApp } from "@/testing/renderApp";
+import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
 function mockFeed(overrides: Partial<FeedbackMessage> = {}) {
@@ -46,6 +46,8 @@ describe("with the feed open", () => {
     await renderApp(buildParentAccount());
     await pressControl("Messages", "tab");
     await screen.findByText("Mina found the bug by herself.");
+    // The tab shows its prefetched data while it refetches.
+    await waitForQueries();
   });
 
   test("a feedback event shows the new comment", async () => {

@@ -62,7 +62,7 @@ test("Mark all read clears the tab's badge", async () => {
   await pressControl("Mark all read");
 
   await screen.findByText("All marked as read");
-  expect(screen.queryByLabelText("Notices, 1 unread")).toBeNull();
+  await waitFor(() => expect(screen.queryByLabelText("Notices, 1 unread")).toBeNull());
 });
 
 test("an alert opens the attendance of its child and month", async () => {
