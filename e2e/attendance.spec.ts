@@ -61,7 +61,7 @@ test("acceptance 4: the cutoff job marks an absence and alerts the parent", asyn
   await expect(getText(page, "Absent")).toBeVisible();
 });
 
-test("acceptance 5: Leave without an arrival is refused", async ({ openApp }) => {
+test("acceptance 5: Leave without an arrival is rejected", async ({ openApp }) => {
   const { teacher, student } = await createFamilyWithLesson();
   const page = await openApp(teacher);
 

@@ -129,7 +129,7 @@ test("home study is published for a day without a lesson", async ({ openApp }) =
   });
 });
 
-test("a draft refused over a colleague's edit is published after Keep mine", async ({
+test("a draft rejected over a colleague's edit is published after Keep mine", async ({
   openApp,
 }) => {
   const { admin, teacher, courseClass, students } = await createGradableClass(["Ava"]);

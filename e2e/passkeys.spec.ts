@@ -35,7 +35,7 @@ test("a declined offer is not repeated at the next sign-in", async ({ openApp })
   await expect(getText(page, "Welcome")).toBeVisible();
 });
 
-test("a passkey that was removed in Settings is refused", async ({ openApp }) => {
+test("a passkey that was removed in Settings is rejected", async ({ openApp }) => {
   const page = await openApp(await createSession());
   await addVirtualAuthenticator(page);
   await openPasskeys(page);

@@ -84,7 +84,7 @@ test("a paper consent clears the badge", async ({ openApp }) => {
   await expect(getText(page, "Consent missing")).toBeHidden();
 });
 
-test("a revoked invite code is refused", async ({ openApp }) => {
+test("a revoked invite code is rejected", async ({ openApp }) => {
   const admin = await createAdminSession();
   const student = await createStudent(admin);
   const code = await createInviteCode(admin, student.id);

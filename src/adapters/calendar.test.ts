@@ -52,7 +52,7 @@ test("a phone without a writable calendar is reported", async () => {
   expect(await calendar.addEvent(EVENT)).toBe("unavailable");
 });
 
-test("a refused permission is reported", async () => {
+test("a denied permission is reported", async () => {
   calendarModule.requestCalendarPermissions.mockResolvedValue({ granted: false });
 
   expect(await calendar.addEvent(EVENT)).toBe("denied");

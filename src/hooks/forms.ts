@@ -48,7 +48,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     }
     const hasFieldError = error instanceof ApiError && showFieldErrors(form, error.fields);
     if (!hasFieldError) {
-      const type = isUnreachableError(error) ? "unreachable" : "refused";
+      const type = isUnreachableError(error) ? "unreachable" : "rejected";
       form.setError("root.request", { type, message: getErrorMessage(error) });
     }
   }

@@ -26,8 +26,8 @@ export function useNoticeQuery(noticeId: string): ScreenQuery<Notice> {
   });
   const inbox = useFeedQuery({ ...getInboxQueryOptions(), enabled: false });
   const listedNotice = inbox.data?.find((item) => item.id === noticeId)?.notice;
-  const isRefused = query.error !== null && !isUnreachableError(query.error);
-  if (query.data === undefined && listedNotice && !isRefused) {
+  const isRejected = query.error !== null && !isUnreachableError(query.error);
+  if (query.data === undefined && listedNotice && !isRejected) {
     return { ...query, data: listedNotice, updatedAt: inbox.updatedAt };
   }
   return query;

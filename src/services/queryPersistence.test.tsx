@@ -109,7 +109,7 @@ test("a cache that is over 14 days old is cleared", async () => {
   await waitFor(async () => expect(await readStoredCache()).not.toContain("Mina"));
 });
 
-test("data that the server refused is not shown offline", async () => {
+test("data that the server rejected is not shown offline", async () => {
   mockOperation("getHome", buildErrorResponse(404, { message: "Not available." }));
   await emitEvent("user:grace", "account.changed");
   await screen.findByText("Not available.");

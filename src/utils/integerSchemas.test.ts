@@ -8,7 +8,7 @@ test.each([
   expect(createIntegerSchema(0, 120).parse(text)).toBe(expectedValue);
 });
 
-test.each(["", "121", "-1", "1.5", "1e2", "ten"])("%j is refused with the range", (text) => {
+test.each(["", "121", "-1", "1.5", "1e2", "ten"])("%j is rejected with the range", (text) => {
   const { error } = createIntegerSchema(0, 120).safeParse(text);
 
   expect(error.issues[0].message).toBe("Enter a whole number from 0 to 120.");

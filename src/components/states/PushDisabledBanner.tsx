@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { useAccount } from "@/hooks/account";
 import { useEnablePush, usePushStatus } from "@/hooks/push";
 
-/** Renders only while push permission is refused. */
+/** Renders only while push permission is denied. */
 export function PushDisabledBanner({ action }: { action: "openNotices" | "enablePush" }) {
   const navigation = useNavigation();
   const isParent = useAccount().role === "parent";

@@ -59,7 +59,7 @@ test("a link with another scheme shows an inline error", async () => {
   expect(await screen.findByText("Enter a web link, such as example.com/loops.")).toBeOnTheScreen();
 });
 
-test("a refused list keeps the pasted text", async () => {
+test("a rejected list keeps the pasted text", async () => {
   mockOperation("createUnits", buildErrorResponse(422, { message: "Too many units." }));
   await openCourse();
   await pressControl("Paste a list");

@@ -48,7 +48,7 @@ test("the code of a second child leads to that child's Consent", async () => {
   expect(await screen.findByText("Jun Park, age 8")).toBeOnTheScreen();
 });
 
-test("a refused code stays in its field", async () => {
+test("a rejected code stays in its field", async () => {
   const fields = { code: "Code invalid or expired" };
   mockOperation("redeemInviteCode", buildErrorResponse(422, { fields }));
   await renderApp(buildNewAccount());

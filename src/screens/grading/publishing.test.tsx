@@ -86,7 +86,7 @@ test("a server error leads to its student and field", async () => {
   expect(await screen.findByText("This unit is no longer in the course.")).toBeOnTheScreen();
 });
 
-describe("after a refusal over a colleague's edit of Ava", () => {
+describe("after a rejection over a colleague's edit of Ava", () => {
   let requests;
 
   beforeEach(async () => {

@@ -25,7 +25,7 @@ test("declining names the student whose request was shown", async () => {
   ]);
 });
 
-test("a refused confirmation shows the reason", async () => {
+test("a rejected confirmation shows the reason", async () => {
   const message = "This meeting was already cancelled.";
   mockOperation("confirmMeeting", buildErrorResponse(409, { message }));
   await renderSchedule([buildMeeting()]);

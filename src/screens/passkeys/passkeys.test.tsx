@@ -47,7 +47,7 @@ test("a phone without a passkey suggests an e-mail code", async () => {
   expect(await screen.findByText(/Sign in with an e-mail code/)).toBeOnTheScreen();
 });
 
-test("a refused passkey shows the server's message", async () => {
+test("a rejected passkey shows the server's message", async () => {
   const authenticator = await renderSignIn();
   authenticator.getCredential.mockResolvedValue(CREDENTIAL);
   mockOperation("verifyPasskey", buildErrorResponse(401, { message: "That passkey didn’t work." }));

@@ -5,7 +5,7 @@ import { buildStaffMember } from "@/testing/builders/academy";
 import { buildNewAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
-test("a refused deactivation shows the server's reason", async () => {
+test("a rejected deactivation shows the server's reason", async () => {
   const message = "The academy needs at least one admin.";
   mockOperation("getStaffDirectory", {
     members: [buildStaffMember({ role: "admin" })],

@@ -84,7 +84,7 @@ test("opening a sheet hides the snackbar", async () => {
   expect(screen.queryByText("Undo", { includeHiddenElements: true })).toBeNull();
 });
 
-test("a refused Arrive shows the reason and restores the button", async () => {
+test("a rejected Arrive shows the reason and restores the button", async () => {
   mockOperation("recordArrival", buildErrorResponse(409, { message: "Consent is needed." }));
   await renderToday(buildTodayLesson());
 

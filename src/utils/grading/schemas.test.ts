@@ -10,7 +10,7 @@ test.each(["", "0", "100"])("the score %j is accepted", (score) => {
   expect(findEntryErrors(setScore(blankValues, score))).toEqual({});
 });
 
-test.each(["-1", "101", "7.5", "A"])("the score %j is refused", (score) => {
+test.each(["-1", "101", "7.5", "A"])("the score %j is rejected", (score) => {
   expect(findEntryErrors(setScore(blankValues, score))).toEqual({
     "units.0.score": "Score must be 0–100.",
   });
@@ -26,7 +26,7 @@ test.each([
   [{ attempts: "" }, "attempts", "Enter the number of attempts."],
   [{ attempts: "1000" }, "attempts", "Attempts must be 0–999."],
   [{ title: " " }, "title", "Enter the problem’s title."],
-])("a problem with %j is refused", (overrides, field, expectedMessage) => {
+])("a problem with %j is rejected", (overrides, field, expectedMessage) => {
   const problems = [{ title: "Countdown", attempts: "5", correct: "5", ...overrides }];
   const values = { ...blankValues, units: [{ ...buildBlankUnit("loops"), problems }] };
 

@@ -47,7 +47,7 @@ test("an added day must not replace a record", async () => {
   expect(requests[0].body).toMatchObject({ date: "2026-05-27", replaces_record: false });
 });
 
-test("a time that the server refuses shows its message", async () => {
+test("a time that the server rejects shows its message", async () => {
   const fields = { departure_time: "This time is still to come." };
   mockOperation("saveAttendance", buildErrorResponse(422, { fields }));
   await pressControl(/Arrived 15:56/);

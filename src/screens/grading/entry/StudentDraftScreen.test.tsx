@@ -14,7 +14,7 @@ test.each([
   { label: "Score", text: "101", expectedMessage: "Score must be 0–100." },
   { label: "Minutes", text: "601", expectedMessage: "Minutes must be 0–600." },
   { label: "Comment", text: "a".repeat(2001), expectedMessage: /^A comment needs 1–2,000/ },
-])("an invalid $label is refused inline", async ({ label, text, expectedMessage }) => {
+])("an invalid $label is rejected inline", async ({ label, text, expectedMessage }) => {
   await enterText(label, text);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

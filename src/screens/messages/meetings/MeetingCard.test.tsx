@@ -57,7 +57,7 @@ test("Add to calendar creates an event at the meeting's instant", async () => {
   });
 });
 
-test("a refused calendar permission is explained", async () => {
+test("a denied calendar permission is explained", async () => {
   const { calendar } = await renderMeeting({ status: "confirmed" });
   jest.mocked(calendar.addEvent).mockResolvedValue("denied");
 

@@ -114,7 +114,7 @@ test("a removed file is not posted", async () => {
   expect(requests[0].body.attachment_ids).toEqual([]);
 });
 
-test("a file over 20 MB is refused before its upload", async () => {
+test("a file over 20 MB is rejected before its upload", async () => {
   const requests = mockOperation("uploadAttachment");
 
   await openFormWithFiles([buildPickedFile({ size: 20 * 1024 * 1024 + 1 })]);
@@ -123,7 +123,7 @@ test("a file over 20 MB is refused before its upload", async () => {
   expect(requests).toEqual([]);
 });
 
-test("a file with too long a name is refused with the limit", async () => {
+test("a file with too long a name is rejected with the limit", async () => {
   await openFormWithFiles([buildPickedFile({ name: "x".repeat(101) })]);
 
   expect(await screen.findByText(/Shorten its name to 100 characters/)).toBeOnTheScreen();

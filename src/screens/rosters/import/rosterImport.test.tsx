@@ -14,7 +14,7 @@ async function previewPastedCells(reply = buildRosterPreview()) {
   return requests;
 }
 
-test("a refused roster shows the cause and keeps the pasted text", async () => {
+test("a rejected roster shows the cause and keeps the pasted text", async () => {
   await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
 
   expect(await screen.findByText("This isn’t a roster.")).toBeOnTheScreen();
