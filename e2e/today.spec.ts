@@ -47,8 +47,6 @@ test("a student without a lesson today is found and checked in as a make-up", as
   const { admin, teacher } = await createFamilyWithLesson();
   await createStudent(admin, { name: "Zoë Müller", birth_date: getAcademyDate(-15 * 365) });
   const page = await openApp(teacher);
-  // In a browser, FlashList throws if a row is removed before its first layout event.
-  await getControl(page, "Arrive, Mina Park").click({ trial: true });
 
   await enterText(page, "Search a student", "zoe");
   await pressControl(page, "Arrive, Zoë Müller");

@@ -7,6 +7,9 @@ import { API_URL, APP_URL } from "./environment";
 // Chromium logs failed requests itself, and Paper requests an animation driver that only phones have.
 const BROWSER_MESSAGES = /Failed to load resource|WebSocket connection to|`useNativeDriver`/;
 
+// react-native-web defers onLayout, so FlashList can receive it for a row that has been removed.
+const STALE_LAYOUT_MESSAGE = "index out of bounds, not enough layouts";
+
 interface Fixtures {
   /** Opens the app on a separate phone, with `session` stored on it if one is given. */
   openApp: (session?: Session) => Promise<Page>;
@@ -21,7 +24,11 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ storageState: buildStorageState(session) });
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => errorMessages.push(error.stack ?? error.message));
+      page.on("pageerror", (error) => {
+        if (error.message !== STALE_LAYOUT_MESSAGE) {
+          errorMessages.push(error.stack ?? error.message);
+        }
+      });
       page.on("console", (message) => {
         if (
           ["warning", "error"].includes(message.type()) &&
