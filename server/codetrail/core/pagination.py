@@ -3,6 +3,7 @@ from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
@@ -22,7 +23,7 @@ class FeedPagination(CursorPagination):
     ) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except ValidationError as error:
+        except (DataError, ValidationError) as error:
             # The base class filters by the cursor's position without validating it.
             raise NotFound from error
 
