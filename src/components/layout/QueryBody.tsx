@@ -2,22 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { EmptyState } from "@/components/states/EmptyState";
-import { ErrorState } from "@/components/states/ErrorState";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
-import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import { QueryPlaceholder, type QueryStateProps } from "@/components/states/QueryPlaceholder";
 import { Button } from "@/components/ui/Button";
-import type { ScreenQuery } from "@/hooks/queries";
 import { getErrorMessage, hasErrorStatus } from "@/utils/apiError";
 
 import { ScrollBody } from "./ScrollBody";
-
-export interface QueryStateProps<Data> {
-  query: ScreenQuery<Data>;
-  /** For example, "We couldn’t load Mina’s results". */
-  errorTitle: string;
-  /** `SkeletonBlock`s in the shape of the content. Defaults to a card of rows. */
-  skeleton?: ReactNode;
-}
 
 interface QueryBodyProps<Data> extends QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
@@ -37,7 +27,7 @@ export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data
   );
 }
 
-/** The body of a screen whose query has no data: the error, or else the skeleton. */
+/** The body of a screen whose query has no data. */
 export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<unknown>) {
   const navigation = useNavigation();
   // A retry cannot load a deleted record.
@@ -55,16 +45,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<u
   }
   return (
     <ScrollBody>
-      {query.error ? (
-        <ErrorState
-          title={errorTitle}
-          error={query.error}
-          isRetrying={query.isRefreshing}
-          onRetry={query.refresh}
-        />
-      ) : (
-        <Skeleton>{skeleton ?? <ListSkeleton />}</Skeleton>
-      )}
+      <QueryPlaceholder query={query} errorTitle={errorTitle} skeleton={skeleton} />
     </ScrollBody>
   );
 }

@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/states/OfflineBanner";
+import type { QueryStateProps } from "@/components/states/QueryPlaceholder";
 import { ListCardSegment } from "@/components/ui/Card";
 import { useBottomInset } from "@/hooks/insets";
 import { useIsOffline } from "@/state/connectionStore";
 import { spacing, useColors } from "@/theme";
 
-import { QueryFallback, type QueryStateProps } from "./QueryBody";
+import { QueryFallback } from "./QueryBody";
 
 interface QueryListProps<Item> extends QueryStateProps<unknown> {
   /** Derived from `query.data`. */

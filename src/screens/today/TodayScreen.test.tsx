@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import * as checkInHooks from "@/hooks/checkIns";
-import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
   buildAttendanceRecord,
@@ -22,9 +22,8 @@ async function renderToday(...lessons) {
 }
 
 test("two taps show at once while both requests are pending", async () => {
-  let resolveReply;
-  const reply = new Promise((resolve) => (resolveReply = resolve));
-  const requests = mockOperation("recordArrival", () => reply);
+  const { getReply, resolveReply } = createDeferredReply();
+  const requests = mockOperation("recordArrival", getReply);
   await renderToday(buildTodayLesson());
 
   await pressControl("Arrive, Mina Park");
@@ -33,7 +32,6 @@ test("two taps show at once while both requests are pending", async () => {
   await waitFor(() => expect(requests).toHaveLength(2));
   await waitFor(() => expect(screen.getAllByText("Saving…")).toHaveLength(2));
 
-  // A request that stays pending would time out during a later test.
   resolveReply(buildAttendanceRecord());
   await waitFor(() => expect(screen.queryAllByText("Saving…")).toHaveLength(0));
 });

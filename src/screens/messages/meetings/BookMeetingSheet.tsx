@@ -7,8 +7,8 @@ import { FormBanner } from "@/components/forms/FormBanner";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { EmptyState } from "@/components/states/EmptyState";
-import { ErrorState } from "@/components/states/ErrorState";
-import { Skeleton, CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { QueryPlaceholder } from "@/components/states/QueryPlaceholder";
+import { CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { Sheet } from "@/components/ui/Sheet";
@@ -115,22 +115,19 @@ function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
       />
     );
   }
-  if (query.error !== null) {
-    return (
-      <ErrorState
-        title="We couldn’t load the open times"
-        error={query.error}
-        isRetrying={query.isRefreshing}
-        onRetry={query.refresh}
-      />
-    );
-  }
-  return (
-    <Skeleton>
+  const skeleton = (
+    <>
       <CardSkeleton height={310} />
       <SkeletonBlock height={44} width="70%" />
       <SkeletonBlock height={54} />
-    </Skeleton>
+    </>
+  );
+  return (
+    <QueryPlaceholder
+      query={query}
+      errorTitle="We couldn’t load the open times"
+      skeleton={skeleton}
+    />
   );
 }
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/states/EmptyState";
-import { ErrorState } from "@/components/states/ErrorState";
-import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
+import { QueryPlaceholder } from "@/components/states/QueryPlaceholder";
+import { ListSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -52,21 +52,13 @@ interface ClassOptionsProps {
 }
 
 function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOptionsProps) {
-  if (query.error) {
-    return (
-      <ErrorState
-        title="We couldn’t load the classes"
-        error={query.error}
-        isRetrying={query.isRefreshing}
-        onRetry={query.refresh}
-      />
-    );
-  }
   if (query.data === undefined) {
     return (
-      <Skeleton>
-        <ListSkeleton rowCount={3} />
-      </Skeleton>
+      <QueryPlaceholder
+        query={query}
+        errorTitle="We couldn’t load the classes"
+        skeleton={<ListSkeleton rowCount={3} />}
+      />
     );
   }
   const classes = query.data.filter(
