@@ -5,6 +5,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Card } from "@/components/ui/Card";
 import { useToday } from "@/hooks/academyTime";
 import { useClassesQuery } from "@/hooks/classes";
@@ -22,7 +23,7 @@ import { StudentFields } from "./StudentFields";
 export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">) {
   const id = useClientId();
   const today = useToday();
-  const classes = useClassesQuery().lastData ?? [];
+  const classesQuery = useClassesQuery();
   const form = useApiForm({
     schema: newStudentSchema,
     defaultValues: buildDefaultValues(today),
@@ -44,8 +45,11 @@ export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">)
           control={form.control}
           name="class_id"
           label="Class"
-          options={buildClassOptions(classes)}
+          options={buildClassOptions(classesQuery.lastData ?? [])}
         />
+        {classesQuery.lastData === undefined && classesQuery.error !== null && (
+          <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refresh} />
+        )}
       </Card>
       <Card>
         <CheckboxField
