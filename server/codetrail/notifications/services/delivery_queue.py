@@ -1,9 +1,10 @@
 """Reads and updates the delivery state of notifications, for both push and e-mail."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 
-from django.db.models import Case, When
+from django.db.models import Case, Q, When
 from django.utils import timezone
 
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
@@ -26,11 +27,13 @@ def lock_due_notifications(*, status: DeliveryStatus, batch_size: int) -> list[N
     Other workers skip the locked rows, and the locks of a killed worker are released.
     """
     pending = Notification.objects.filter(delivery_status=status)
+    is_due = ~Q(retry_at__gt=timezone.now())
     # A recipient's earlier retries join the batch, so a correction cannot overtake its alert.
-    due_recipients = pending.exclude(retry_at__gt=timezone.now()).values("recipient")
+    has_due_recipient = Q(recipient__in=pending.filter(is_due).values("recipient"))
     priority = Case(When(type__in=URGENT_TYPES, then=0), default=1)
     batch = (
-        pending.filter(recipient__in=due_recipients)
+        # Alone, the subquery becomes a join, which is quadratic until a broadcast is analyzed.
+        pending.filter(is_due | has_due_recipient)
         .prefetch_related("recipient__academy")
         .select_for_update(skip_locked=True)
         .order_by(priority, "created_at")
@@ -64,5 +67,12 @@ def schedule_retry(notification: Notification) -> None:
 
 def save_delivery_states(notifications: Sequence[Notification]) -> list[str]:
     """Save `notifications` and return their delivery statuses."""
-    Notification.objects.bulk_update(notifications, ["delivery_status", "retry_at"])
+    # bulk_update() builds a CASE branch per row, so only retries, whose times differ, use it.
+    ids_by_status = defaultdict(list)
+    for notification in notifications:
+        ids_by_status[notification.delivery_status].append(notification.id)
+    for status, ids in ids_by_status.items():
+        Notification.objects.filter(id__in=ids).update(delivery_status=status, retry_at=None)
+    retries = [notification for notification in notifications if notification.retry_at]
+    Notification.objects.bulk_update(retries, ["retry_at"])
     return [notification.delivery_status for notification in notifications]
