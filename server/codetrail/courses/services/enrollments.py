@@ -2,43 +2,61 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, F, Max, OuterRef, QuerySet
+from django.db.models import Count, Exists, F, OuterRef, QuerySet
 from django.utils import timezone
 
+from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.errors import ArchivedClassError, ClassSizeLimitError
 from codetrail.courses.events import emit_enrollments_changed
-from codetrail.courses.models import CourseClass, Enrollment, Lesson
+from codetrail.courses.models import Enrollment, Lesson
 from codetrail.courses.selectors.classes import lock_class
-from codetrail.students.models import Student
+
+# A class id and a student id.
+EnrollmentKey = tuple[UUID, UUID]
 
 
 @transaction.atomic
 def enroll_students(
     *, class_id: UUID, student_ids: list[UUID], started_at: date | None = None
 ) -> QuerySet[Enrollment]:
-    """Enroll the students from `started_at` (default today). An active enrollment is unchanged."""
     course_class = lock_class(class_id=class_id)
-    if course_class.archived:
-        raise ArchivedClassError
-    _lock_unarchived_students(academy_id=course_class.academy_id, student_ids=student_ids)
-    today = course_class.academy.get_today()
-    started_at = started_at or today
-    enrollments = course_class.enrollments.filter(student_id__in=student_ids)
-    if started_at <= today:
-        enrollments.filter(ended_at=today).update(ended_at=None)
+    keys = {(class_id, student_id) for student_id in student_ids}
+    add_enrollments(academy=course_class.academy, keys=keys, started_at=started_at)
+    return course_class.enrollments.filter(student_id__in=student_ids, active=True)
 
-    enrolled_ids = enrollments.filter(active=True).values_list("student_id", flat=True)
-    _create_enrollments(
-        course_class=course_class,
-        student_ids=set(student_ids) - set(enrolled_ids),
-        started_at=started_at,
+
+@transaction.atomic
+def add_enrollments(
+    *, academy: Academy, keys: set[EnrollmentKey], started_at: date | None = None
+) -> None:
+    """Enroll the students from `started_at` (default today). An active enrollment is unchanged."""
+    class_ids = {class_id for class_id, _ in keys}
+    student_ids = {student_id for _, student_id in keys}
+    _lock_unarchived_classes(academy=academy, class_ids=class_ids)
+    _lock_unarchived_students(academy=academy, student_ids=student_ids)
+    today = academy.get_today()
+    started_at = started_at or today
+    class_enrollments = Enrollment.objects.filter(course_class__in=class_ids)
+    active_enrollments = class_enrollments.filter(active=True)
+    missing_keys = keys - set(active_enrollments.values_list("course_class_id", "student_id"))
+    # The last row of a key is kept, which is the one that ends latest.
+    overlaps = {
+        (enrollment.course_class_id, enrollment.student_id): enrollment
+        for enrollment in class_enrollments.filter(ended_at__gte=started_at).order_by("ended_at")
+    }
+    enrollments = [
+        _build_enrollment(key, overlap=overlaps.get(key), started_at=started_at, today=today)
+        for key in missing_keys
+    ]
+    Enrollment.objects.bulk_create(
+        enrollments, update_conflicts=True, unique_fields=["id"], update_fields=["ended_at"]
     )
-    if course_class.enrollments.filter(active=True).count() > MAX_STUDENTS_PER_CLASS:
+    class_sizes = active_enrollments.values("course_class").annotate(size=Count("id"))
+    if class_sizes.filter(size__gt=MAX_STUDENTS_PER_CLASS).exists():
         raise ClassSizeLimitError
-    emit_enrollments_changed(enrollments=enrollments)
-    return enrollments.filter(active=True)
+    emit_enrollments_changed(enrollments=class_enrollments.filter(student__in=student_ids))
 
 
 @transaction.atomic
@@ -72,24 +90,30 @@ def _delete_future_excuses(*, enrollments: QuerySet[Enrollment], today: date) ->
         ).delete()
 
 
-def _lock_unarchived_students(*, academy_id: UUID, student_ids: list[UUID]) -> None:
+def _lock_unarchived_classes(*, academy: Academy, class_ids: set[UUID]) -> None:
+    classes = academy.classes.filter(archived=False, id__in=class_ids)
+    locked_classes = classes.select_for_update(no_key=True).order_by("id")
+    if set(locked_classes.values_list("id", flat=True)) != class_ids:
+        raise ArchivedClassError
+
+
+def _lock_unarchived_students(*, academy: Academy, student_ids: set[UUID]) -> None:
     """Lock the students, so that none is archived before its enrollment is committed."""
-    students = Student.objects.filter(academy_id=academy_id, archived=False, id__in=student_ids)
+    students = academy.students.filter(archived=False, id__in=student_ids)
     locked_students = students.select_for_update(no_key=True).order_by("id")
-    if set(locked_students.values_list("id", flat=True)) != set(student_ids):
+    if set(locked_students.values_list("id", flat=True)) != student_ids:
         message = "A student you chose is archived or no longer available."
         raise InvalidInputError(message, fields={"student_ids": message})
 
 
-def _create_enrollments(
-    *, course_class: CourseClass, student_ids: set[UUID], started_at: date
-) -> None:
-    start_dates = dict.fromkeys(student_ids, started_at)
-    # A student's date ranges in one class must not overlap.
-    overlaps = course_class.enrollments.filter(student_id__in=student_ids, ended_at__gte=started_at)
-    for student_id, last_end_date in overlaps.values_list("student_id").annotate(Max("ended_at")):
-        start_dates[student_id] = last_end_date + timedelta(days=1)
-    Enrollment.objects.bulk_create(
-        Enrollment(student_id=student_id, course_class=course_class, started_at=start_date)
-        for student_id, start_date in start_dates.items()
-    )
+def _build_enrollment(
+    key: EnrollmentKey, *, overlap: Enrollment | None, started_at: date, today: date
+) -> Enrollment:
+    """Resume `overlap` if it ends today. Otherwise, return a new enrollment that follows it."""
+    if overlap and overlap.ended_at == today:
+        overlap.ended_at = None
+        return overlap
+    if overlap and overlap.ended_at:
+        started_at = overlap.ended_at + timedelta(days=1)
+    class_id, student_id = key
+    return Enrollment(course_class_id=class_id, student_id=student_id, started_at=started_at)

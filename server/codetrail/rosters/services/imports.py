@@ -1,13 +1,11 @@
-from collections import defaultdict
 from dataclasses import dataclass
-from uuid import UUID
 
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.errors import InvalidInputError
-from codetrail.courses.services.enrollments import enroll_students
+from codetrail.courses.services.enrollments import add_enrollments
 from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import RowStatus
@@ -39,14 +37,14 @@ def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptio
 
     new_students = []
     invitations = []
-    student_ids_by_class: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    enrollment_keys = set()
     for row in preview.rows:
         if row.student is None:
             raise InvalidInputError(f"Row {row.number}: {row.error_message} Nothing was imported.")
         if row.status == RowStatus.NEW:
             new_students.append(row.student)
         for course_class in row.added_classes:
-            student_ids_by_class[course_class.id].append(row.student.id)
+            enrollment_keys.add((course_class.id, row.student.id))
         invitations += [
             GuardianInvitation(
                 student_id=row.student.id, email=email, email_hash=hash_guardian_email(email)
@@ -56,13 +54,12 @@ def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptio
 
     Student.objects.bulk_create(new_students)
     GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
-    for class_id, student_ids in student_ids_by_class.items():
-        enroll_students(class_id=class_id, student_ids=student_ids)
+    add_enrollments(academy=academy, keys=enrollment_keys)
     emit_roster_changed(academy_id=academy.id)
     uninvited_rows = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
     return ImportResult(
         student_count=len(new_students),
-        enrollment_count=sum(map(len, student_ids_by_class.values())),
+        enrollment_count=len(enrollment_keys),
         uninvited_guardian_count=count_guardians(uninvited_rows),
     )
 

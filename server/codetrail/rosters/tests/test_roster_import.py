@@ -176,3 +176,14 @@ def test_query_count_does_not_grow_with_rows(admin_client, student):
     large_count = count_queries(lambda: post_import(admin_client, build_numbered_roster(range(50))))
 
     assert large_count == small_count
+
+
+def test_query_count_does_not_grow_with_classes(admin_client, course, student):
+    for name in ["A", "B", "C"]:
+        CourseClassFactory(course=course, name=name)
+    one_class = "Name,Birth date,Class\nAva Chen,2016-03-14,A"
+    three_classes = "Name,Birth date,Class\nLeo Kim,2016-03-14,A; B; C"
+
+    expected_count = count_queries(lambda: post_import(admin_client, one_class))
+
+    assert count_queries(lambda: post_import(admin_client, three_classes)) == expected_count
