@@ -257,6 +257,18 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /auth/other-sessions:
+    delete:
+      operationId: delete_other_sessions
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /auth/passkey/options:
     post:
       operationId: create_passkey_sign_in_options

@@ -32,3 +32,10 @@ export function useSignOut() {
   const adapters = useAdapters();
   return useMutation({ mutationFn: () => signOut(adapters) });
 }
+
+export function useSignOutOtherDevices() {
+  return useActionMutation(
+    () => api.deleteOtherSessions(),
+    () => showSnackbar("Your other phones are signed out"),
+  );
+}

@@ -14,6 +14,7 @@ import { useAccount, useAccountQuery } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/stack";
 
 import { ChildrenSection } from "./ChildrenSection";
+import { OtherDevicesRow } from "./OtherDevicesRow";
 import { PrivacySection } from "./PrivacySection";
 
 export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
@@ -48,6 +49,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             description="Sign in without a code"
             onPress={() => navigation.navigate("Passkeys")}
           />
+          <OtherDevicesRow />
         </ListCard>
         <PrivacySection />
         <SignOutButton />

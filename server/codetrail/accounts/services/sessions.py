@@ -42,5 +42,9 @@ def delete_session(*, session: SessionToken) -> None:
     session.delete()
 
 
+def delete_other_sessions(*, session: SessionToken) -> None:
+    session.user.session_tokens.exclude(id=session.id).delete()
+
+
 def _hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
