@@ -5,6 +5,7 @@ from datetime import date
 
 from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AttendanceStatus
+from codetrail.core.months import get_month_end
 from codetrail.core.percentages import calculate_percent
 
 
@@ -42,4 +43,5 @@ def summarize_month(days: Iterable[AttendanceDay], *, month: date) -> Attendance
 
 
 def filter_days_in_month(days: Iterable[AttendanceDay], *, month: date) -> list[AttendanceDay]:
-    return [day for day in days if day.date.replace(day=1) == month]
+    month_end = get_month_end(month)
+    return [day for day in days if month <= day.date <= month_end]

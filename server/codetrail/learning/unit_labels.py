@@ -12,5 +12,9 @@ class UnitLabel:
 
 
 def build_unit_label(*, unit: Unit, course: Course) -> UnitLabel:
-    is_numbered = course.ordered and not unit.archived
-    return UnitLabel(id=unit.id, number=unit.seq if is_numbered else None, title=unit.title)
+    number = get_unit_number(seq=unit.seq, is_archived=unit.archived, is_ordered=course.ordered)
+    return UnitLabel(id=unit.id, number=number, title=unit.title)
+
+
+def get_unit_number(*, seq: int, is_archived: bool, is_ordered: bool) -> int | None:
+    return seq if is_ordered and not is_archived else None

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from codetrail.courses.models import Unit
@@ -18,9 +18,12 @@ class UnitResult:
 
 
 def calculate_unit_result(
-    *, unit: Unit, latest_score: ScoreRecord | None, attempt_records: Sequence[AttemptRecord]
+    *,
+    unit: Unit,
+    course_units: Iterable[Unit],
+    latest_score: ScoreRecord | None,
+    attempt_records: Sequence[AttemptRecord],
 ) -> UnitResult:
-    """Reads `unit.course.units` if the unit is weak: prefetch for lists."""
     weak_reason = None
     # An archived unit takes no new score, so its recommendation could never clear.
     if not unit.archived:
@@ -30,15 +33,13 @@ def calculate_unit_result(
         score=latest_score.score if latest_score else None,
         accuracy=calculate_accuracy(attempt_records),
         weak_reason=weak_reason,
-        practice_url=_find_practice_url(unit) if weak_reason else None,
+        practice_url=_find_practice_url(unit, course_units) if weak_reason else None,
     )
 
 
-def _find_practice_url(unit: Unit) -> str | None:
+def _find_practice_url(unit: Unit, course_units: Iterable[Unit]) -> str | None:
     """Return the material of `unit`, or else that of the unit before it."""
     material_urls = {
-        sibling.seq: sibling.material_url
-        for sibling in unit.course.units.all()
-        if not sibling.archived
+        sibling.seq: sibling.material_url for sibling in course_units if not sibling.archived
     }
     return unit.material_url or material_urls.get(unit.seq - 1)

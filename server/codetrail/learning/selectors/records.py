@@ -7,31 +7,30 @@ from codetrail.learning.problems import AttemptRecord
 from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.study_summary import SessionRecord
 
+# Built once, so that no request resolves their columns.
+STATUS_VALUES = UnitProgress.objects.values_list("unit_id", "status")
+SESSION_VALUES = StudySession.objects.values_list("date", "minutes", "xp")
+ATTEMPT_VALUES = ProblemAttempt.objects.order_by("-date", "-published_at", "index").values_list(
+    "unit_id", "problem_title", "attempts", "correct", "date", "published_at"
+)
+SCORE_VALUES = Assessment.objects.order_by("-taken_at", "-published_at").values_list(
+    "unit_id", "score", "taken_at", "published_at"
+)
+
 
 def get_unit_statuses(*, student_id: UUID) -> dict[UUID, str]:
-    return dict(UnitProgress.objects.filter(student_id=student_id).values_list("unit_id", "status"))
+    return dict(STATUS_VALUES.filter(student=student_id))
 
 
 def list_session_records(*, student_id: UUID) -> list[SessionRecord]:
-    rows = StudySession.objects.filter(student_id=student_id).values_list("date", "minutes", "xp")
-    return [SessionRecord(*row) for row in rows]
+    return [SessionRecord(*row) for row in SESSION_VALUES.filter(student=student_id)]
 
 
 def list_attempt_records(*, student_id: UUID) -> list[AttemptRecord]:
     """Return the records newest first."""
-    rows = (
-        ProblemAttempt.objects.filter(student_id=student_id)
-        .order_by("-date", "-published_at", "index")
-        .values_list("unit_id", "problem_title", "attempts", "correct", "date", "published_at")
-    )
-    return [AttemptRecord(*row) for row in rows]
+    return [AttemptRecord(*row) for row in ATTEMPT_VALUES.filter(student=student_id)]
 
 
 def list_score_records(*, student_id: UUID) -> list[ScoreRecord]:
     """Return the records newest first."""
-    rows = (
-        Assessment.objects.filter(student_id=student_id)
-        .order_by("-taken_at", "-published_at")
-        .values_list("unit_id", "score", "taken_at", "published_at")
-    )
-    return [ScoreRecord(*row) for row in rows]
+    return [ScoreRecord(*row) for row in SCORE_VALUES.filter(student=student_id)]

@@ -1,6 +1,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
+from operator import attrgetter
 from uuid import UUID
 
 from codetrail.courses.models import Course, Unit
@@ -15,6 +16,8 @@ from codetrail.learning.selectors.records import list_attempt_records, list_scor
 from codetrail.learning.unit_results import UnitResult, calculate_unit_result
 
 RECENT_PROBLEM_COUNT = 10
+
+AttemptsByUnit = defaultdict[UUID, list[AttemptRecord]]
 
 
 @dataclass(frozen=True)
@@ -36,14 +39,14 @@ class CourseResults:
 
 def list_course_results(*, student_id: UUID) -> list[CourseResults]:
     """Return the courses in which the student has a result, the most recently graded first."""
-    attempt_records = list_attempt_records(student_id=student_id)
+    attempts_by_unit: AttemptsByUnit = defaultdict(list)
+    for record in list_attempt_records(student_id=student_id):
+        attempts_by_unit[record.unit_id].append(record)
     score_records = list_score_records(student_id=student_id)
-    unit_ids = {record.unit_id for record in attempt_records}
-    unit_ids.update(record.unit_id for record in score_records)
-    courses = Course.objects.filter(units__in=unit_ids).distinct().order_by("title")
+    unit_ids = {*attempts_by_unit, *(record.unit_id for record in score_records)}
     course_results = [
-        _calculate_course_results(course, attempt_records, score_records)
-        for course in courses.prefetch_related("units")
+        _calculate_course_results(course, units, attempts_by_unit, score_records)
+        for course, units in _get_units_by_course(unit_ids).items()
     ]
     return sorted(course_results, key=lambda results: results.last_graded_on, reverse=True)
 
@@ -58,41 +61,46 @@ def list_solved_course_problems(*, student_id: UUID, course: Course) -> list[Sol
     ]
 
 
+def _get_units_by_course(unit_ids: set[UUID]) -> dict[Course, dict[UUID, Unit]]:
+    """Return, in order, all units of each course that has one of `unit_ids`."""
+    units = Unit.objects.filter(course__units__in=unit_ids).distinct().select_related("course")
+    units_by_course: dict[Course, dict[UUID, Unit]] = defaultdict(dict)
+    for unit in units.order_by("course__title", "seq"):
+        units_by_course[unit.course][unit.id] = unit
+    return units_by_course
+
+
 def _calculate_course_results(
-    course: Course, all_attempt_records: list[AttemptRecord], all_score_records: list[ScoreRecord]
+    course: Course,
+    units: dict[UUID, Unit],
+    attempts_by_unit: AttemptsByUnit,
+    all_score_records: list[ScoreRecord],
 ) -> CourseResults:
-    units = {unit.id: unit for unit in course.units.all()}
-    attempt_records = [record for record in all_attempt_records if record.unit_id in units]
+    attempt_records = [record for unit_id in units for record in attempts_by_unit[unit_id]]
+    attempt_records.sort(key=attrgetter("date", "published_at"), reverse=True)
     score_records = [record for record in all_score_records if record.unit_id in units]
+    latest_scores = get_latest_scores(score_records)
     dates = [record.date for record in attempt_records] + [record.date for record in score_records]
     solved_problems = list_solved_problems(attempt_records)
+    unit_results = [
+        calculate_unit_result(
+            unit=unit,
+            course_units=units.values(),
+            latest_score=latest_scores.get(unit.id),
+            attempt_records=attempts_by_unit[unit.id],
+        )
+        for unit in units.values()
+        if unit.id in latest_scores or attempts_by_unit[unit.id]
+    ]
     return CourseResults(
         course=course,
         last_graded_on=max(dates),
         solved_count=len(solved_problems),
         accuracy=calculate_accuracy(attempt_records),
         average_score=calculate_average_score(score_records),
-        unit_results=_calculate_unit_results(course, attempt_records, score_records),
+        unit_results=unit_results,
         recent_problems=[
             SolvedProblem(problem=problem, unit=units[problem.unit_id])
             for problem in solved_problems[:RECENT_PROBLEM_COUNT]
         ],
     )
-
-
-def _calculate_unit_results(
-    course: Course, attempt_records: list[AttemptRecord], score_records: list[ScoreRecord]
-) -> list[UnitResult]:
-    latest_scores = get_latest_scores(score_records)
-    attempts_by_unit: defaultdict[UUID, list[AttemptRecord]] = defaultdict(list)
-    for record in attempt_records:
-        attempts_by_unit[record.unit_id].append(record)
-    return [
-        calculate_unit_result(
-            unit=unit,
-            latest_score=latest_scores.get(unit.id),
-            attempt_records=attempts_by_unit[unit.id],
-        )
-        for unit in course.units.all()
-        if unit.id in latest_scores or unit.id in attempts_by_unit
-    ]

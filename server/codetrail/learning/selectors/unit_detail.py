@@ -39,6 +39,7 @@ def get_unit_detail(*, student: Student, unit: Unit) -> UnitDetail:
         status=get_unit_statuses(student_id=student.id).get(unit.id, UnitStatus.NOT_STARTED),
         result=calculate_unit_result(
             unit=unit,
+            course_units=unit.course.units.all(),
             latest_score=get_latest_scores(score_records).get(unit.id),
             attempt_records=attempt_records,
         ),

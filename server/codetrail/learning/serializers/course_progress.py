@@ -20,12 +20,10 @@ class CourseProgressSerializer(serializers.Serializer):
 
 
 class EnrolledCourseSerializer(serializers.Serializer):
-    class_id = serializers.UUIDField(source="course_class.id")
-    title = serializers.CharField(source="course_class.course.title")
-    weekdays = serializers.ListField(
-        source="course_class.weekdays", child=serializers.IntegerField()
-    )
-    start_time = ClockTimeField(source="course_class.start_time")
+    class_id = serializers.UUIDField()
+    title = serializers.CharField()
+    weekdays = serializers.ListField(child=serializers.IntegerField())
+    start_time = ClockTimeField()
     progress = CourseProgressSerializer()
 
 
