@@ -11,8 +11,6 @@ class NativeTimestampCursor(ClientCursor[Any]):
     Both return UTC, because Django sets that as the time zone of the database session.
     """
 
-    def __init__(
-        self, connection: Connection[Any], *, row_factory: RowFactory[Any] | None = None
-    ) -> None:
+    def __init__(self, connection: Connection[Any], *, row_factory: RowFactory[Any]) -> None:
         super().__init__(connection, row_factory=row_factory)
         self.adapters.register_loader("timestamptz", TimestamptzLoader)
