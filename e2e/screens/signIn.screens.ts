@@ -1,7 +1,7 @@
 import { createSession, generateEmail } from "../support/accounts";
 import { enterText, getControl, getText, pressControl } from "../support/actions";
 import { test } from "../support/fixtures";
-import { captureQueryStates, captureScreen } from "./capture";
+import { captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
 test("sign-in", async ({ openApp }) => {
@@ -10,7 +10,7 @@ test("sign-in", async ({ openApp }) => {
   await captureScreen(page, "sign-in");
 
   await pressControl(page, "E-mail me a code");
-  await captureScreen(page, "sign-in-invalid");
+  await captureInvalidState(page, "sign-in");
 
   await page.context().setOffline(true);
   await enterText(page, "E-mail address", generateEmail());
@@ -36,9 +36,10 @@ test("academy creation", async ({ openApp }) => {
   await pressControl(page, "Create academy");
   await getControl(page, "Academy name", "textbox").waitFor();
   await pressControl(page, "Create academy");
-  await captureScreen(page, "create-academy-invalid");
+  await captureInvalidState(page, "create-academy");
 
   await enterText(page, "Academy name", "Oak Coding Academy");
+  await enterText(page, "Your name", "Helen Cho");
   await pressControl(page, /^Time zone/);
   await enterText(page, "Search a city or country", "korea");
   await captureScreen(page, "create-academy");

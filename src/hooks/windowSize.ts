@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_WIDTH = 375;
 const MAX_REGULAR_FONT_SCALE = 1.25;
-const MAX_TITLE_LENGTH = { narrow: 16, regular: 20 };
+const MAX_TITLE_LENGTH = { narrow: 15, regular: 20 };
 
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;

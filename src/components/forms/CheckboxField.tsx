@@ -28,5 +28,5 @@ export function CheckboxField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 0, marginVertical: -6 },
+  row: { paddingVertical: 6, marginVertical: -6 },
 });
