@@ -24,3 +24,9 @@ test("For everyone states that an attitude needs a comment", async () => {
 
   expect(await screen.findByText("An attitude needs a comment.")).toBeOnTheScreen();
 });
+
+test("a course without units explains why it has no scores", async () => {
+  await renderGrading({ ...buildSheet(), units: [] });
+
+  expect(await screen.findByText(/^Scores and problems need a unit/)).toBeOnTheScreen();
+});

@@ -1,3 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -15,13 +18,23 @@ interface MakeupProps {
 }
 
 export function MakeupSheet({ lessons, ...props }: MakeupProps & { lessons: TodayLesson[] }) {
+  const navigation = useNavigation();
   const openLessons = lessons.filter((lesson) => !lesson.is_cancelled);
+
+  function openNoticeForm() {
+    props.onClose();
+    navigation.navigate("NoticeForm");
+  }
+
   return (
     <Sheet overline={props.student.name} title="Make-up check-in" onClose={props.onClose}>
       {openLessons.length === 0 ? (
-        <Text color="textSecondary">
-          No class meets today. Post a make-up notice to add a class for today.
-        </Text>
+        <>
+          <Text color="textSecondary">
+            No class meets today. Post a make-up notice to add a class for today.
+          </Text>
+          <Button label="Post a notice" requiresConnection onPress={openNoticeForm} />
+        </>
       ) : (
         <>
           <Text color="textSecondary">Which of today’s classes are they joining?</Text>

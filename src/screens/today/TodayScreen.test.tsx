@@ -106,6 +106,18 @@ test.each([
   expect(screen.getByLabelText("Search a student")).toHaveDisplayValue(text);
 });
 
+test("a make-up on a day without lessons leads to a new notice", async () => {
+  mockOperation("searchUnscheduledStudents", [{ id: "ava", name: "Ava Chen", age: 10 }]);
+  mockOperation("listClasses", []);
+  await renderToday(buildTodayLesson({ is_cancelled: true }));
+  await enterText("Search a student", "ava");
+
+  await pressControl("Arrive, Ava Chen");
+  await pressControl("Post a notice");
+
+  expect(await screen.findByRole("heading", { name: "New notice" })).toBeOnTheScreen();
+});
+
 test("lessons keep their order after a touch", async () => {
   const secondLesson = buildTodayLesson({ id: "second", class_name: "Python Advanced" });
   await renderToday(buildTodayLesson(), secondLesson);

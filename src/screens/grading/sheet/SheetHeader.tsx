@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { SectionHeading } from "@/components/ui/SectionHeading";
@@ -33,6 +34,13 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   return (
     <>
       <OtherDraftBanners sheet={sheet} />
+      {sheet.units.length === 0 && (
+        <Banner
+          tone="info"
+          icon="information-outline"
+          message="Scores and problems need a unit. An admin can add units to this course under Admin."
+        />
+      )}
       <Touchable onPress={() => navigation.navigate("GradingSharedValues", getSheetKey(sheet))}>
         <HeroSurface style={styles.hero}>
           <View style={styles.text}>
