@@ -1,4 +1,5 @@
 import { cleanupAsync } from "@testing-library/react-native";
+import { setMaxListeners } from "node:events";
 
 import { httpClient } from "@/services/httpClient";
 import { queryClient } from "@/services/queryClient";
@@ -29,5 +30,7 @@ export async function closeApp(): Promise<void> {
 function abortRequests(): void {
   requestController.abort();
   requestController = new AbortController();
+  // Each pending request adds a listener, and Node warns above 10.
+  setMaxListeners(Infinity, requestController.signal);
   httpClient.defaults.signal = requestController.signal;
 }

@@ -49,7 +49,9 @@ function describeDeletion(notice: Notice): string {
     sentences.push("Parents are told, unless the closure is over.");
   }
   if (notice.start_time !== null) {
-    sentences.push("The lesson that it added is removed and parents are told, unless it has started.");
+    sentences.push(
+      "The lesson that it added is removed and parents are told, unless it has started.",
+    );
   }
   if (notice.attachments.length > 0) {
     sentences.push("Its files are deleted too.");
