@@ -20,5 +20,5 @@ export function SectionHeading({ title, action }: { title: string; action?: Reac
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.xs },
   // A button's touch target extends into the gaps, so that every heading has the same height.
-  action: { marginVertical: -10 },
+  action: { marginVertical: -10, marginLeft: "auto" },
 });

@@ -21,11 +21,11 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   const isAdmin = useIsAdmin();
   const unlinkGuardian = useUnlinkGuardian(guardian.guardian_link_id);
   // A guardian has no name until they agree on Consent.
-  const title = guardian.name || guardian.email;
+  const displayName = guardian.name || guardian.email;
 
   function confirmUnlinking() {
     requestConfirmation({
-      title: `Remove ${title}?`,
+      title: `Remove ${displayName}?`,
       message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled.`,
       confirmLabel: "Remove guardian",
       isDestructive: true,
@@ -36,7 +36,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   const removeButton = isAdmin && (
     <IconButton
       icon="close"
-      aria-label={`Remove ${title}`}
+      aria-label={`Remove ${displayName}`}
       variant="trailing"
       requiresConnection
       disabled={unlinkGuardian.isPending}
@@ -45,9 +45,9 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   );
   return (
     <ListRow
-      leading={<Avatar name={title} size={40} />}
-      title={title}
-      description={guardian.name ? guardian.email : undefined}
+      leading={<Avatar name={displayName} size={40} />}
+      title={guardian.name || "New guardian"}
+      description={guardian.email}
       badge={
         <Row wraps style={styles.pills}>
           <Pill label={guardian.relation} tone="neutral" />
