@@ -1,4 +1,3 @@
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -54,7 +53,8 @@ class Notification(UUIDModel):
     # Identifies the cause, so that a retry or a repeated job notifies a recipient once.
     idempotency_key = models.CharField(max_length=200)
     # The `idempotency_key` of each notification that this one corrects. Null unless a correction.
-    corrected_keys = ArrayField(models.CharField(max_length=200), null=True)
+    # An ArrayField would disable the UNNEST form of bulk_create(), which a broadcast needs.
+    corrected_keys = models.JSONField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
     # Only a row that `create_notifications` stores is delivered.
