@@ -6,6 +6,7 @@ export function PasskeySignInButton() {
   const { signIn, isPending, errorMessage } = usePasskeySignIn();
   return (
     <>
+      {errorMessage !== null && <ErrorBanner message={errorMessage} onRetry={signIn} />}
       <Button
         label="Use a passkey"
         icon="fingerprint"
@@ -13,7 +14,6 @@ export function PasskeySignInButton() {
         isLoading={isPending}
         onPress={signIn}
       />
-      {errorMessage !== null && <ErrorBanner message={errorMessage} onRetry={signIn} />}
     </>
   );
 }
