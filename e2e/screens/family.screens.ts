@@ -49,6 +49,7 @@ test("parent settings", async ({ openApp }) => {
   await captureScreen(page, "settings");
 
   await captureDialog(page, "settings-withdraw", "Withdraw consent for Mina Park");
+  await captureDialog(page, "settings-other-phones", /^Sign out other phones/);
   await captureDialog(page, "settings-sign-out", "Sign out");
 });
 

@@ -58,7 +58,7 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
           enablePanDownToClose
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.xxl}
-          style={[styles.sheet, { backgroundColor: colors.background }]}
+          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
           onClose={onClose}
         >
           <BottomSheetScrollView
@@ -103,6 +103,7 @@ function useAndroidBackButton(onPress: () => void): void {
 
 const styles = StyleSheet.create({
   sheet: {
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     overflow: "hidden",
