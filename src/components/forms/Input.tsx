@@ -33,7 +33,11 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         style={[
           styles.input,
-          { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border },
+          {
+            color: colors.text,
+            backgroundColor: colors.surface,
+            borderColor: colors.controlBorder,
+          },
           isFocused && { borderColor: colors.selected },
           isInvalid && { borderColor: colors.error },
           icon && styles.withIcon,

@@ -18,7 +18,7 @@ interface PickerButtonProps {
 export function PickerButton({ label, valueText, icon, isInvalid, onPress }: PickerButtonProps) {
   const colors = useColors();
   const text = valueText ?? "Choose";
-  const borderColor = isInvalid ? colors.error : colors.border;
+  const borderColor = isInvalid ? colors.error : colors.controlBorder;
   return (
     <Touchable
       aria-label={`${label}: ${text}`}

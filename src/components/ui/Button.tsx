@@ -21,7 +21,7 @@ const VARIANT_COLORS: Record<
   { text: ColorName; fill?: ColorName; border?: ColorName }
 > = {
   primary: { text: "onAction", fill: "action" },
-  secondary: { text: "text", fill: "surface", border: "border" },
+  secondary: { text: "text", fill: "surface", border: "controlBorder" },
   danger: { text: "error", fill: "errorFill" },
   text: { text: "accent" },
 };

@@ -20,7 +20,7 @@ export function Chip({ role = "radio", label, isSelected, style, ...controlProps
   const colors = useColors();
   const colorStyle = isSelected
     ? { backgroundColor: colors.selected, borderColor: colors.selected }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
+    : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
   return (
     <Touchable
       {...controlProps}
