@@ -5,12 +5,17 @@ import { Banner } from "@/components/ui/Banner";
 import type { ApiForm } from "@/hooks/forms";
 import { useIsOffline } from "@/state/connectionStore";
 
+export interface FormBannerProps<Input extends FieldValues, Output> {
+  form: ApiForm<Input, Output>;
+  /** True if the screen already shows the offline banner of a query. */
+  hasOfflineBanner?: boolean;
+}
+
 /** Shows a failure that belongs to no field, or the reason that submitting is disabled. */
 export function FormBanner<Input extends FieldValues, Output>({
   form,
-}: {
-  form: ApiForm<Input, Output>;
-}) {
+  hasOfflineBanner,
+}: FormBannerProps<Input, Output>) {
   const { errors } = useFormState({ control: form.control });
   const isOffline = useIsOffline();
   const error = errors.root?.request;
@@ -22,7 +27,7 @@ export function FormBanner<Input extends FieldValues, Output>({
       />
     );
   }
-  if (isOffline) {
+  if (isOffline && !hasOfflineBanner) {
     return (
       <Banner tone="warning" icon="cloud-off-outline" message="Offline — reconnect to continue" />
     );

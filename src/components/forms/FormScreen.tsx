@@ -5,7 +5,7 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import type { ApiForm } from "@/hooks/forms";
 import { useUnsavedInputPrompt } from "@/hooks/unsavedInput";
 
-import { FormBanner } from "./FormBanner";
+import { FormBanner, type FormBannerProps } from "./FormBanner";
 import { SubmitButton } from "./SubmitButton";
 
 interface FormScreenProps<Input extends FieldValues, Output> extends Omit<ScreenProps, "footer"> {
@@ -29,14 +29,15 @@ export function FormScreen<Input extends FieldValues, Output>({
 export function FormLayout<Input extends FieldValues, Output>({
   form,
   submitLabel,
+  hasOfflineBanner,
   children,
   ...screenProps
-}: FormScreenProps<Input, Output>) {
+}: FormScreenProps<Input, Output> & FormBannerProps<Input, Output>) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useUnsavedInputPrompt(isDirty && !isSubmitting);
   const footer = (
     <>
-      <FormBanner form={form} />
+      <FormBanner form={form} hasOfflineBanner={hasOfflineBanner} />
       <SubmitButton form={form} label={submitLabel} />
     </>
   );

@@ -79,7 +79,7 @@ export function AbsenceReportScreen({ navigation, route }: StackScreenProps<"Abs
     return <Screen {...titles}>{body}</Screen>;
   }
   return (
-    <FormLayout {...titles} form={form} submitLabel="Send report">
+    <FormLayout {...titles} form={form} hasOfflineBanner submitLabel="Send report">
       {body}
     </FormLayout>
   );

@@ -79,6 +79,7 @@ export function EnrollStudentsScreen({ navigation, route }: StackScreenProps<"En
       title="Enrol students"
       toolbar={toolbar}
       form={form}
+      hasOfflineBanner
       submitLabel={submitLabel}
     >
       <QueryList

@@ -47,6 +47,7 @@ export function UnitOrderScreen({ navigation, route }: StackScreenProps<"UnitOrd
       overline={query.data?.title}
       title="Reorder units"
       form={form}
+      hasOfflineBanner
       submitLabel="Save order"
     >
       <QueryList
