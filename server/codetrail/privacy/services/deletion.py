@@ -6,9 +6,18 @@ Row security is bypassed, because the cascade must reach rows that the caller ca
 from django.db import transaction
 from django.db.models import F
 
-from codetrail.accounts.models import STAFF_ROLES, Academy, EmailCode, Role, StaffInvitation, User
+from codetrail.accounts.models import (
+    STAFF_ROLES,
+    Academy,
+    EmailCode,
+    Role,
+    SessionToken,
+    StaffInvitation,
+    User,
+)
 from codetrail.accounts.selectors.staff import has_other_admin
 from codetrail.accounts.services.staff import check_other_admin_exists
+from codetrail.core.deletion import lock_and_delete_rows
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import (
     cancel_teacher_meetings,
@@ -33,7 +42,7 @@ def delete_student(*, student: Student) -> None:
     Academy.objects.filter(id=student.academy_id).update(
         deleted_student_count=F("deleted_student_count") + 1
     )
-    student.delete()
+    lock_and_delete_rows(Student.objects.filter(id=student.id))
 
 
 @bypass_row_security()
@@ -46,6 +55,7 @@ def delete_user(*, user: User) -> None:
         cancel_teacher_meetings(teacher=user)
     _delete_email_rows([user.email])
     emit_sessions_ended(user_ids=[user.id])
+    lock_and_delete_rows(user.session_tokens.all())
     user.delete()
 
 
@@ -66,6 +76,7 @@ def delete_academy(*, admin: User, confirmation: str) -> None:
         raise OtherAdminExistsError
     _delete_email_rows(list(academy.users.values_list("email", flat=True)))
     emit_sessions_ended(user_ids=academy.users.values_list("id", flat=True))
+    lock_and_delete_rows(SessionToken.objects.filter(user__academy=academy))
     academy.delete()
 
 
