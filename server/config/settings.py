@@ -99,6 +99,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     # A request that enqueues a task must not wait for a reconnection.
     "max_retries": 0,
+    # With emulation, Celery 5.7 exits if Redis stops while a message is unacknowledged. Every
+    # task also runs on a schedule, so none needs redelivery.
+    "ack_emulation": False,
     **REDIS_TIMEOUT_OPTIONS,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -1,3 +1,4 @@
+import sys
 from tempfile import TemporaryDirectory
 
 from dev.fake_relay import run_fake_relay
@@ -43,6 +44,13 @@ class Deployment:
     def start_web_process(self, port=None):
         web_process = run_web_process(port=port, environment=self._build_environment())
         return self._exit_stack.enter_context(web_process)
+
+    def enqueue_delayed_task(self):
+        """Enqueue a task that the worker receives and leaves unacknowledged for an hour."""
+        command = [sys.executable, "-m", "celery", "--app=config", "call", "--countdown=3600"]
+        task_name = "codetrail.notifications.tasks.deliver_pushes"
+        with run_process([*command, task_name], environment=self._build_environment()) as process:
+            assert process.wait() == 0
 
     def _build_environment(self):
         return {

@@ -12,6 +12,7 @@ from tests.faults.deployment import APPLICATION_NAME
 
 
 def stop_redis(deployment, stream):
+    deployment.enqueue_delayed_task()
     kill_process_group(deployment.redis_process)
     stream.wait_for_check_ins()
     deployment.start_redis()
