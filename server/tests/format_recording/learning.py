@@ -1,0 +1,63 @@
+def publish_grades(scenario):
+    problems = [
+        {"title": "Swap", "attempts": 3, "correct": 1},
+        {"title": "Sum", "attempts": 2, "correct": 0},
+    ]
+    feedback = {
+        "comment": "Found the bug alone.",
+        "attitude": 5,
+        "strengths": "Debugging",
+        "improvements": "Naming",
+    }
+    _publish_entry(
+        scenario,
+        "teacher",
+        "2026-05-04",
+        minutes=90,
+        xp=120,
+        feedback=feedback,
+        units=[
+            {
+                "unit_id": scenario.ids["variables"],
+                "status": "completed",
+                "score": 92,
+                "problems": problems,
+            },
+            {"unit_id": scenario.ids["turtle"], "status": "in_progress", "score": 55},
+        ],
+    )
+    scenario.send_request("mother", "POST /students/{mina}/feedback/read")
+    [published] = scenario.send_request("mother", "GET /students/{mina}/feedback")["results"]
+    scenario.send_request("mother", f"POST /feedback/{published['id']}/thanks")
+    _publish_entry(
+        scenario,
+        "deleted_teacher",
+        "2026-05-16",
+        minutes=45,
+        feedback={"comment": "Started loops."},
+        units=[
+            {
+                "unit_id": scenario.ids["loops"],
+                "status": "in_progress",
+                "is_status_class_wide": True,
+            }
+        ],
+    )
+
+    scenario.add_case("grade_entries", "teacher", "/grade-entries")
+    scenario.add_case(
+        "grading_sheet", "teacher", "/grading?class_id={monday_class}&date=2026-05-04"
+    )
+    scenario.add_case("feedback", "mother", "/students/{mina}/feedback")
+    scenario.add_case("results", "mother", "/students/{mina}/results")
+    scenario.add_case("unit_results", "mother", "/students/{mina}/units/{variables}")
+    scenario.add_case("solved_problems", "mother", "/students/{mina}/courses/{python}/problems")
+    scenario.add_case("monthly_report", "mother", "/students/{mina}/monthly-report?month=2026-05")
+    scenario.add_case("home", "mother", "/students/{mina}/home")
+
+
+def _publish_entry(scenario, user, date, **values):
+    entry = {"student_id": scenario.ids["mina"], **values}
+    scenario.create_record(
+        "publish", user, "POST /classes/{monday_class}/grades", date=date, entries=[entry]
+    )

@@ -1,0 +1,43 @@
+user: admin
+function: get_workbook
+arguments: {path: '/attendance/workbook?month=2026-05'}
+response:
+  Summary:
+  - {Student: Jun Kim, Classes: 'Python A, Web B', Present: '1', Late: '0', Absent: '3', Excused: '1',
+    Rate (%): '25'}
+  - {Student: Léo Shin, Classes: Python A, Present: '1', Late: '0', Absent: '1', Excused: '0', Rate (%): '50'}
+  - {Student: Sora Lim, Classes: Python A, Present: '0', Late: '1', Absent: '1', Excused: '0', Rate (%): '50'}
+  - {Student: 박민아, Classes: 'Python A, Web B', Present: '2', Late: '0', Absent: '4', Excused: '0', Rate (%): '33'}
+  Days:
+  - {Date: '2026-05-04 00:00:00', Class: Python A, Student: Jun Kim, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-04 00:00:00', Class: Python A, Student: Léo Shin, Status: Present, Arrived: '15:58:02',
+    Left: None, Note: None, Recorded by: Helen Cho}
+  - {Date: '2026-05-04 00:00:00', Class: Python A, Student: Sora Lim, Status: Late, Arrived: '16:20:01',
+    Left: None, Note: None, Recorded by: Helen Cho}
+  - {Date: '2026-05-04 00:00:00', Class: Python A, Student: 박민아, Status: Present, Arrived: '15:58:01',
+    Left: '18:01:01', Note: None, Recorded by: Daniel Oh}
+  - {Date: '2026-05-08 00:00:00', Class: Web B, Student: Jun Kim, Status: Present, Arrived: '16:00:02',
+    Left: None, Note: None, Recorded by: Helen Cho}
+  - {Date: '2026-05-08 00:00:00', Class: Web B, Student: 박민아, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-11 00:00:00', Class: Python A, Student: 박민아, Status: Closed, Arrived: '16:12:01',
+    Left: None, Note: None, Recorded by: Helen Cho}
+  - {Date: '2026-05-15 00:00:00', Class: Web B, Student: 박민아, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-16 00:00:00', Class: Python A, Student: Jun Kim, Status: Excused, Arrived: None, Left: None,
+    Note: School trip, Recorded by: Daniel Oh}
+  - {Date: '2026-05-16 00:00:00', Class: Python A, Student: Léo Shin, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-16 00:00:00', Class: Python A, Student: Sora Lim, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-16 00:00:00', Class: Python A, Student: 박민아, Status: Present, Arrived: '10:00:01',
+    Left: None, Note: None, Recorded by: Helen Cho}
+  - {Date: '2026-05-18 00:00:00', Class: Python A, Student: Jun Kim, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-18 00:00:00', Class: Python A, Student: 박민아, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-25 00:00:00', Class: Python A, Student: Jun Kim, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
+  - {Date: '2026-05-25 00:00:00', Class: Python A, Student: 박민아, Status: Absent, Arrived: None, Left: None,
+    Note: None, Recorded by: None}
