@@ -2,17 +2,6 @@ import { createDecipheriv } from "node:crypto";
 
 import { cipher } from "./cipher";
 
-// The package's Web Crypto implementation has the interface of its native module and runs on Node.
-beforeAll(() => {
-  const webModule = jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web").default;
-  Object.assign(jest.requireMock("expo-crypto"), {
-    AESEncryptionKey: webModule.EncryptionKey,
-    AESSealedData: webModule.SealedData,
-    aesEncryptAsync: webModule.encryptAsync,
-    aesDecryptAsync: webModule.decryptAsync,
-  });
-});
-
 const TEXT = "Zoë and 홍길동";
 
 test("decryption returns the original text", async () => {

@@ -3,16 +3,6 @@ import * as SecureStore from "expo-secure-store";
 
 import { secureStorage } from "./secureStorage";
 
-jest.mock("expo-secure-store", () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this-device-only",
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
-    deleteItemAsync: async (key) => void items.delete(key),
-  };
-});
-
 beforeEach(() => secureStorage.setItem("session-token", "secret"));
 
 test("a stored item can be read", async () => {

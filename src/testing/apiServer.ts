@@ -12,6 +12,7 @@ type Reply<Name extends OperationName> = Awaited<ReturnType<(typeof api)[Name]>>
 interface RecordedRequest {
   pathParameters: Record<string, string>;
   query: Record<string, string>;
+  headers: Record<string, string>;
   body: unknown;
 }
 
@@ -38,6 +39,7 @@ export function mockOperation<Name extends OperationName>(
       const recordedRequest = {
         pathParameters: params,
         query: Object.fromEntries(new URL(request.url).searchParams),
+        headers: Object.fromEntries(request.headers),
         body: await readBody(request),
       };
       requests.push(recordedRequest);

@@ -24,8 +24,24 @@ jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
 
-// The packaged mock of randomUUID returns undefined.
-jest.mock("expo-crypto", () => ({
-  ...jest.requireActual("expo-crypto"),
-  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
-}));
+jest.mock("expo-crypto", () => {
+  // The Web Crypto implementation has the interface of the native module, and runs on Node.
+  const webModule = jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web").default;
+  return {
+    AESEncryptionKey: webModule.EncryptionKey,
+    AESSealedData: webModule.SealedData,
+    aesEncryptAsync: webModule.encryptAsync,
+    aesDecryptAsync: webModule.decryptAsync,
+    randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+  };
+});
+
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this-device-only",
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
