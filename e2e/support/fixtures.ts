@@ -3,12 +3,7 @@ import { randomBytes } from "node:crypto";
 
 import type { Session } from "./accounts";
 import { API_URL, APP_URL } from "./environment";
-
-// Chromium logs failed requests itself, and Paper requests an animation driver that only phones have.
-const BROWSER_MESSAGES = /Failed to load resource|WebSocket connection to|`useNativeDriver`/;
-
-// react-native-web defers onLayout, so FlashList can receive it for a row that has been removed.
-const STALE_LAYOUT_MESSAGE = "index out of bounds, not enough layouts";
+import { recordAppServerErrors, recordPageErrors, recordTestServerErrors } from "./errors";
 
 interface Fixtures {
   /** Opens the app on a separate phone, with `session` stored on it if one is given. */
@@ -16,34 +11,29 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  openApp: async ({ browser }, provideFixture) => {
-    const contexts: BrowserContext[] = [];
-    const errorMessages: string[] = [];
+  openApp: [
+    async ({ browser }, provideFixture) => {
+      const contexts: BrowserContext[] = [];
+      const errorMessages: string[] = [];
+      const stopRecording = recordTestServerErrors(errorMessages);
 
-    await provideFixture(async (session) => {
-      const context = await browser.newContext({ storageState: buildStorageState(session) });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on("pageerror", (error) => {
-        if (error.message !== STALE_LAYOUT_MESSAGE) {
-          errorMessages.push(error.stack ?? error.message);
-        }
+      await provideFixture(async (session) => {
+        const context = await browser.newContext({ storageState: buildStorageState(session) });
+        contexts.push(context);
+        recordAppServerErrors(context, errorMessages);
+        const page = await context.newPage();
+        recordPageErrors(page, errorMessages);
+        await page.goto("/");
+        return page;
       });
-      page.on("console", (message) => {
-        if (
-          ["warning", "error"].includes(message.type()) &&
-          !BROWSER_MESSAGES.test(message.text())
-        ) {
-          errorMessages.push(message.text());
-        }
-      });
-      await page.goto("/");
-      return page;
-    });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(errorMessages).toEqual([]);
-  },
+      await Promise.all(contexts.map((context) => context.close()));
+      stopRecording();
+      expect(errorMessages).toEqual([]);
+    },
+    // An automatic fixture also covers the API calls of hooks and of tests that open no app.
+    { auto: true },
+  ],
 });
 
 function buildStorageState(session?: Session) {
