@@ -5,17 +5,27 @@ const DEV_IMPORTS = { group: ["**/dev/**"], message: "Production code must not i
 const SERVICE_IMPORTS = {
   group: ["@/services/**"],
   allowTypeImports: true,
-  message: "Screens and components access services through hooks.",
-};
-const UI_IMPORTS = {
-  group: ["@/screens/**", "@/components/**"],
-  message: "Imports must follow the direction screens, hooks, services.",
+  message: "Screens and components access services through src/queries and src/hooks.",
 };
 const SCREEN_IMPORTS = {
   group: ["@/screens/**"],
   message: "Code that two screen directories share belongs in src/components or src/utils.",
 };
-const HOOK_IMPORTS = { ...UI_IMPORTS, group: ["@/hooks/**"] };
+const NAVIGATOR_IMPORTS = {
+  group: ["@/navigation/*", "!@/navigation/types"],
+  message: "The navigators import every screen. Import only @/navigation/types.",
+};
+const API_IMPORTS = {
+  regex: "^@/services/generated/api$",
+  message: "An API call belongs in its domain's module in src/queries.",
+};
+
+function restrictLayers(...layers) {
+  return {
+    group: layers.map((layer) => `@/${layer}/**`),
+    message: "Imports must follow the direction screens, components, queries, hooks, services.",
+  };
+}
 
 function restrictImports(files, patterns) {
   return {
@@ -36,7 +46,16 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-nested-ternary": "error",
+      "no-restricted-properties": [
+        "error",
+        ...["goBack", "popTo", "replace"].map((property) => ({
+          object: "navigation",
+          property,
+          message: "It closes whichever screen is on top. Call useScreenExit.",
+        })),
+      ],
       "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
       "@typescript-eslint/no-empty-object-type": [
         "error",
@@ -47,7 +66,20 @@ module.exports = defineConfig([
     },
   },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),
-  restrictImports(["src/{screens,components}/**/*.{ts,tsx}"], [SERVICE_IMPORTS, SCREEN_IMPORTS]),
-  restrictImports(["src/hooks/**/*.{ts,tsx}"], [UI_IMPORTS]),
-  restrictImports(["src/{services,state,utils}/**/*.{ts,tsx}"], [UI_IMPORTS, HOOK_IMPORTS]),
+  restrictImports(
+    ["src/{screens,components}/**/*.{ts,tsx}"],
+    [NAVIGATOR_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS],
+  ),
+  restrictImports(
+    ["src/queries/**/*.{ts,tsx}"],
+    [NAVIGATOR_IMPORTS, restrictLayers("screens", "components")],
+  ),
+  restrictImports(
+    ["src/hooks/**/*.{ts,tsx}"],
+    [NAVIGATOR_IMPORTS, API_IMPORTS, restrictLayers("screens", "components", "queries")],
+  ),
+  restrictImports(
+    ["src/{adapters,services,state,theme,utils}/**/*.{ts,tsx}"],
+    [restrictLayers("navigation", "screens", "components", "queries", "hooks")],
+  ),
 ]);

@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useActionMutation } from "@/hooks/mutations";
-import { requestEmailCode, useEmailCodeSignIn } from "@/hooks/session";
+import { requestEmailCode, useEmailCodeSignIn } from "@/queries/session";
 import { sendRequest } from "@/services/httpClient";
 import { useSessionStore } from "@/state/sessionStore";
 import { spacing } from "@/theme";

@@ -1,15 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { createContext, use } from "react";
 
-import { accountQueryOptions } from "@/services/account";
 import type { Academy, Account, Child } from "@/services/generated/api.schemas";
 import { useSessionStore } from "@/state/sessionStore";
 
 export const AccountContext = createContext<Account | null>(null);
-
-export function useAccountQuery() {
-  return useQuery(accountQueryOptions);
-}
 
 export function useAccount(): Account {
   const account = use(AccountContext);

@@ -1,4 +1,5 @@
 import { useAdapters } from "@/adapters/AdaptersContext";
+import { httpClient } from "@/services/httpClient";
 import { showSnackbar } from "@/state/snackbarStore";
 
 /** Returns a function that opens a URL in the in-app browser. A failure is shown in a snackbar. */
@@ -7,4 +8,10 @@ export function useOpenLink(): (url: string) => void {
   return (url) => {
     viewer.openUrl(url).catch(() => showSnackbar("We couldn’t open that link on this phone."));
   };
+}
+
+/** Returns a function that opens one of the server's web pages in the in-app browser. */
+export function useOpenPublicPage(): (path: "/privacy" | "/account-deletion") => void {
+  const openLink = useOpenLink();
+  return (path) => openLink(httpClient.getUri({ url: path }));
 }

@@ -1,9 +1,10 @@
 import { Portal } from "react-native-paper";
 
-import { AccountContext, useAccount, useAccountQuery } from "@/hooks/account";
-import { usePendingConsentPrompt } from "@/hooks/family";
-import { usePushRegistration } from "@/hooks/push";
+import { AccountContext, useAccount } from "@/hooks/account";
 import { useRealtimeConnection } from "@/hooks/realtime";
+import { useAccountQuery } from "@/queries/account";
+import { usePendingConsentPrompt } from "@/queries/family";
+import { usePushRegistration } from "@/queries/notifications";
 import { PushPrompt } from "@/screens/notifications/PushPrompt";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { PasskeyOfferScreen } from "@/screens/passkeys/PasskeyOfferScreen";
@@ -11,16 +12,12 @@ import { AccountLoadingScreen } from "@/screens/sign-in/AccountLoadingScreen";
 import { useSessionStore } from "@/state/sessionStore";
 
 import { usePushLinks } from "./pushLinks";
-import { extendStackRouter } from "./router";
 import { academyRoutes } from "./routes/academy";
 import { accountRoutes } from "./routes/account";
 import { attendanceRoutes } from "./routes/attendance";
-import { familyRoutes } from "./routes/family";
 import { gradingRoutes } from "./routes/grading";
 import { meetingsRoutes } from "./routes/meetings";
 import { noticesRoutes } from "./routes/notices";
-import { notificationsRoutes } from "./routes/notifications";
-import { passkeysRoutes } from "./routes/passkeys";
 import { privacyRoutes } from "./routes/privacy";
 import { progressRoutes } from "./routes/progress";
 import { rostersRoutes } from "./routes/rosters";
@@ -53,7 +50,7 @@ function SignedInStack() {
   usePushLinks();
   usePendingConsentPrompt();
   return (
-    <Stack.Navigator UNSTABLE_router={extendStackRouter} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {/* A change of role closes the screens that were opened in the previous one. */}
       <Stack.Group navigationKey={role ?? "none"}>
         {role === null ? (
@@ -64,12 +61,9 @@ function SignedInStack() {
         {academyRoutes}
         {accountRoutes}
         {attendanceRoutes}
-        {familyRoutes}
         {gradingRoutes}
         {meetingsRoutes}
         {noticesRoutes}
-        {notificationsRoutes}
-        {passkeysRoutes}
         {privacyRoutes}
         {progressRoutes}
         {rostersRoutes}

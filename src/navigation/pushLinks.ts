@@ -9,7 +9,8 @@ import { closeConfirmation } from "@/state/confirmationStore";
 import { selectChild } from "@/state/sessionStore";
 import { getMonth } from "@/utils/months";
 
-import { navigationRef, type TabRoutes } from "./stack";
+import { navigationRef } from "./stack";
+import type { TabRoutes } from "./types";
 
 const pushLinkSchema = z.object({
   recipient_id: z.string(),

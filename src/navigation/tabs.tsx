@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useAccount, useSelectedChild } from "@/hooks/account";
-import { useSharedFileCleanup } from "@/hooks/dataExport";
-import { useGradingDraftCleanup } from "@/hooks/gradingDraftCleanup";
-import { useParentTabPrefetch } from "@/hooks/prefetch";
+import { useGradingDraftCleanup } from "@/queries/gradingDraft";
+import { useParentTabPrefetch } from "@/queries/prefetch";
+import { useSharedFileCleanup } from "@/queries/privacy";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
 import { GradingScreen } from "@/screens/grading/GradingScreen";
@@ -15,8 +15,8 @@ import { ResultsScreen } from "@/screens/results/ResultsScreen";
 import { StudentsScreen } from "@/screens/students/StudentsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 
-import type { TabRoutes } from "./stack";
 import { TabBar } from "./TabBar";
+import type { TabRoutes } from "./types";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

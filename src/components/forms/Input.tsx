@@ -72,9 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    // The border indicates focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   withIcon: { paddingLeft: 42 },
   multiline: { minHeight: 96, textAlignVertical: "top" },

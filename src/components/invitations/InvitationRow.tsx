@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
-import { useRevokeInvitation, useSendInvitation } from "@/hooks/invitations";
+import { useRevokeInvitation, useSendInvitation } from "@/queries/invitations";
 import type {
   GuardianInvitation,
   GuardianInvitationStatus,

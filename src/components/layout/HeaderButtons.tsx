@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { useScreenExit } from "@/hooks/screenExit";
 
 export function BackButton() {
-  const navigation = useNavigation();
-  return <IconButton icon="chevron-left" aria-label="Back" onPress={() => navigation.goBack()} />;
+  const { closeScreen } = useScreenExit();
+  return <IconButton icon="chevron-left" aria-label="Back" onPress={closeScreen} />;
 }
 
 export function SettingsButton({ variant }: { variant?: "surface" | "hero" }) {

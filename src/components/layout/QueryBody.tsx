@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { QueryPlaceholder, type QueryStateProps } from "@/components/states/QueryPlaceholder";
 import { Button } from "@/components/ui/Button";
+import { useScreenExit } from "@/hooks/screenExit";
 import { getErrorMessage, hasErrorStatus } from "@/utils/apiError";
 
 import { ScrollBody } from "./ScrollBody";
@@ -30,6 +31,7 @@ export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data
 /** The body of a screen whose query has no data. */
 export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<unknown>) {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   // A retry cannot load a deleted record.
   if (hasErrorStatus(query.error, [404]) && navigation.canGoBack()) {
     return (
@@ -38,7 +40,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<u
           icon="text-box-remove-outline"
           title={errorTitle}
           message={getErrorMessage(query.error)}
-          action={<Button label="Go back" onPress={() => navigation.goBack()} />}
+          action={<Button label="Go back" onPress={closeScreen} />}
         />
       </ScrollBody>
     );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { QueryList } from "@/components/layout/QueryList";
 import { EmptyState } from "@/components/states/EmptyState";
 import { CardSkeleton } from "@/components/states/Skeleton";
-import type { ScreenQuery } from "@/hooks/queries";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { getFirstName } from "@/utils/text";
 

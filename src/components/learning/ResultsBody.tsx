@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
 import { EmptyState } from "@/components/states/EmptyState";
-import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
-import { useResultsQuery } from "@/hooks/results";
+import { useResultsQuery } from "@/queries/progress";
 import type { CourseResults } from "@/services/generated/api.schemas";
 import { formatCount, getFirstName, joinDetails } from "@/utils/text";
 

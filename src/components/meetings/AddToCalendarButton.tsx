@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { useAddMeetingToCalendar } from "@/hooks/meetings";
+import { useAddMeetingToCalendar } from "@/queries/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 
 export function AddToCalendarButton({ meeting }: { meeting: Meeting }) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Banner } from "@/components/ui/Banner";
 import { useAccount } from "@/hooks/account";
-import { useEnablePush, usePushStatus } from "@/hooks/push";
+import { useEnablePush, usePushStatus } from "@/queries/notifications";
 
 /** Renders only while push permission is denied. */
 export function PushDisabledBanner({ action }: { action: "openNotices" | "enablePush" }) {

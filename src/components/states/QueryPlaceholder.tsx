@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { ScreenQuery } from "@/hooks/queries";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 
 import { ErrorState } from "./ErrorState";
 import { ListSkeleton, Skeleton } from "./Skeleton";

@@ -1,4 +1,4 @@
-import { useSignOut } from "@/hooks/session";
+import { useSignOut } from "@/queries/session";
 import { requestConfirmation } from "@/state/confirmationStore";
 
 import { Button } from "./Button";

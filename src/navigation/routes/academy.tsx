@@ -11,25 +11,8 @@ import { UnitFormScreen } from "@/screens/courses/UnitFormScreen";
 import { UnitOrderScreen } from "@/screens/courses/UnitOrderScreen";
 import { InviteStaffScreen } from "@/screens/staff/InviteStaffScreen";
 import { StaffScreen } from "@/screens/staff/StaffScreen";
-import type { Course, CourseClass, CourseUnit } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";
-
-export type AcademyRoutes = {
-  AcademySettings: undefined;
-  Courses: undefined;
-  Course: { courseId: string };
-  CourseForm: { course: Course } | undefined;
-  UnitForm: { course: Course; unit?: CourseUnit };
-  PasteUnits: { course: Course };
-  UnitOrder: { courseId: string };
-  Classes: undefined;
-  Class: { classId: string };
-  ClassForm: { courseClass: CourseClass } | undefined;
-  EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
-  Staff: undefined;
-  InviteStaff: undefined;
-};
 
 export const academyRoutes = (
   <>

@@ -1,15 +1,8 @@
 import { ComingUpScreen } from "@/screens/coming-up/ComingUpScreen";
 import { NoticeScreen } from "@/screens/notices/detail/NoticeScreen";
 import { NoticeFormScreen } from "@/screens/notices/form/NoticeFormScreen";
-import type { Notice } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";
-
-export type NoticesRoutes = {
-  ComingUp: undefined;
-  Notice: { noticeId: string };
-  NoticeForm: { notice: Notice } | undefined;
-};
 
 export const noticesRoutes = (
   <>

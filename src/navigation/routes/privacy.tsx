@@ -5,20 +5,8 @@ import { DeletionRejectionScreen } from "@/screens/privacy/DeletionRejectionScre
 import { DeletionRequestsScreen } from "@/screens/privacy/DeletionRequestsScreen";
 import { DeletionReviewScreen } from "@/screens/privacy/DeletionReviewScreen";
 import { NewDeletionRequestScreen } from "@/screens/privacy/NewDeletionRequestScreen";
-import type { Child } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";
-
-export type PrivacyRoutes = {
-  DataDeletion: undefined;
-  DeleteAcademy: undefined;
-  DeleteAccount: undefined;
-  DeletionRejection: { requestId: string };
-  DeletionRequests: undefined;
-  DeletionReview: { requestId: string };
-  /** `child` is null for the parent's own account. */
-  NewDeletionRequest: { child: Child | null };
-};
 
 export const privacyRoutes = (
   <>

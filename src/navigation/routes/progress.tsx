@@ -5,13 +5,6 @@ import { StudentProgressScreen } from "@/screens/student-progress/StudentProgres
 
 import { Stack } from "../stack";
 
-export type ProgressRoutes = {
-  MonthlyReport: { studentId: string; month: string };
-  SolvedProblems: { studentId: string; courseId: string };
-  StudentProgress: { studentId: string };
-  UnitDetail: { studentId: string; unitId: string };
-};
-
 export const progressRoutes = (
   <>
     <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />

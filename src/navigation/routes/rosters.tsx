@@ -3,17 +3,8 @@ import { InvitationsScreen } from "@/screens/rosters/invitations/InvitationsScre
 import { InviteByEmailScreen } from "@/screens/rosters/invitations/InviteByEmailScreen";
 import { PaperConsentBatchScreen } from "@/screens/students/paper-consents/PaperConsentBatchScreen";
 import { PaperConsentSelectionScreen } from "@/screens/students/paper-consents/PaperConsentSelectionScreen";
-import type { Student, StudentRow } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";
-
-export type RostersRoutes = {
-  RosterImport: undefined;
-  Invitations: undefined;
-  InviteByEmail: { student: Student };
-  PaperConsentSelection: undefined;
-  PaperConsentBatch: { students: StudentRow[] };
-};
 
 export const rostersRoutes = (
   <>

@@ -2,16 +2,8 @@ import { EditStudentScreen } from "@/screens/students/forms/EditStudentScreen";
 import { NewStudentScreen } from "@/screens/students/forms/NewStudentScreen";
 import { PaperConsentScreen } from "@/screens/students/forms/PaperConsentScreen";
 import { StudentScreen } from "@/screens/students/profile/StudentScreen";
-import type { Student } from "@/services/generated/api.schemas";
 
 import { Stack } from "../stack";
-
-export type StudentsRoutes = {
-  Student: { studentId: string };
-  NewStudent: undefined;
-  EditStudent: { student: Student };
-  PaperConsent: { student: Student };
-};
 
 export const studentsRoutes = (
   <>

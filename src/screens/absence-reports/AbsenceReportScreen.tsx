@@ -7,10 +7,11 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card, ListCard } from "@/components/ui/Card";
-import { createAbsenceReports, useAbsenceOverviewQuery } from "@/hooks/absenceReports";
 import { useAccount } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { createAbsenceReports, useAbsenceOverviewQuery } from "@/queries/absenceReports";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
@@ -30,7 +31,8 @@ function createReportSchema(days: AttendanceDay[]) {
   });
 }
 
-export function AbsenceReportScreen({ navigation, route }: StackScreenProps<"AbsenceReport">) {
+export function AbsenceReportScreen({ route }: StackScreenProps<"AbsenceReport">) {
+  const { closeScreen } = useScreenExit();
   const { studentId } = route.params;
   const child = useAccount().children.find(({ id }) => id === studentId);
   const query = useAbsenceOverviewQuery(studentId);
@@ -41,7 +43,7 @@ export function AbsenceReportScreen({ navigation, route }: StackScreenProps<"Abs
     async onSubmit(values) {
       await createAbsenceReports(studentId, values);
       showSnackbar("Absence reported to the academy");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,7 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
-import { useWithdrawAbsenceReport } from "@/hooks/absenceReports";
+import { useWithdrawAbsenceReport } from "@/queries/absenceReports";
 import type { ReportedAbsence } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatDay } from "@/utils/dates";

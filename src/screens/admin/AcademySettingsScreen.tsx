@@ -4,10 +4,10 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { TimezoneField } from "@/components/forms/TimezoneField";
 import { Card } from "@/components/ui/Card";
-import { updateAcademy } from "@/hooks/academy";
 import { useAcademy } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import { updateAcademy } from "@/queries/academy";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createIntegerSchema } from "@/utils/integerSchemas";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
@@ -21,7 +21,8 @@ const settingsSchema = z.object({
   timezone: z.string(),
 });
 
-export function AcademySettingsScreen({ navigation }: StackScreenProps<"AcademySettings">) {
+export function AcademySettingsScreen() {
+  const { closeScreen } = useScreenExit();
   const academy = useAcademy();
   const form = useApiForm({
     schema: settingsSchema,
@@ -29,7 +30,7 @@ export function AcademySettingsScreen({ navigation }: StackScreenProps<"AcademyS
     onSubmit: async (settings) => {
       await updateAcademy(settings);
       showSnackbar("Academy settings saved");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

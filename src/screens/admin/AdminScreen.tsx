@@ -4,9 +4,9 @@ import { Screen } from "@/components/layout/Screen";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useAdminOverviewQuery } from "@/hooks/academy";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
-import type { TabScreenProps } from "@/navigation/stack";
+import type { TabScreenProps } from "@/navigation/types";
+import { useAdminOverviewQuery } from "@/queries/academy";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 

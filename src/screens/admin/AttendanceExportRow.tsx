@@ -7,7 +7,7 @@ import { MonthPicker } from "@/components/ui/MonthPicker";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
-import { useShareAttendanceWorkbook } from "@/hooks/attendance";
+import { useShareAttendanceWorkbook } from "@/queries/attendance";
 import { getMonth } from "@/utils/months";
 
 export function AttendanceExportRow() {

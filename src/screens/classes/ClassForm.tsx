@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -8,9 +7,10 @@ import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { type ClassFormOptions, createClass, updateClass } from "@/hooks/classes";
 import { useClientId } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
+import { useScreenExit } from "@/hooks/screenExit";
+import { type ClassFormOptions, createClass, updateClass } from "@/queries/classes";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
@@ -38,7 +38,7 @@ interface ClassFormProps extends ClassFormOptions {
 }
 
 export function ClassForm({ title, courseClass, courses, teachers }: ClassFormProps) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const newClassId = useClientId();
   const form = useApiForm({
     schema: classSchema,
@@ -57,7 +57,7 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
         await createClass({ id: newClassId, course_id, ...values });
       }
       showSnackbar("Class saved");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -2,8 +2,8 @@ import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
-import { useClassFormOptionsQuery } from "@/hooks/classes";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useClassFormOptionsQuery } from "@/queries/classes";
 
 import { ClassForm } from "./ClassForm";
 

@@ -12,9 +12,10 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { useToday } from "@/hooks/academyTime";
-import { enrollStudents, useEnrollableStudentsQuery } from "@/hooks/classes";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { enrollStudents, useEnrollableStudentsQuery } from "@/queries/classes";
 import { showSnackbar } from "@/state/snackbarStore";
 import { toggleItem } from "@/utils/arrays";
 import { formatFullDate } from "@/utils/dates";
@@ -26,7 +27,8 @@ const enrollmentSchema = z.object({
   started_at: z.string(),
 });
 
-export function EnrollStudentsScreen({ navigation, route }: StackScreenProps<"EnrollStudents">) {
+export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents">) {
+  const { closeScreen, popToScreen } = useScreenExit();
   const { courseClass } = route.params;
   const query = useEnrollableStudentsQuery(courseClass.id);
   const [searchText, setSearchText] = useState("");
@@ -36,7 +38,7 @@ export function EnrollStudentsScreen({ navigation, route }: StackScreenProps<"En
     onSubmit: async (values) => {
       await enrollStudents(courseClass.id, values);
       showSnackbar(`${formatCount(values.student_ids.length, "student")} enrolled`);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: "student_ids" });
@@ -67,7 +69,7 @@ export function EnrollStudentsScreen({ navigation, route }: StackScreenProps<"En
         <Button
           label="Go to Students"
           variant="secondary"
-          onPress={() => navigation.popTo("Tabs", { screen: "Students" })}
+          onPress={() => popToScreen("Tabs", { screen: "Students" })}
         />
       }
     />

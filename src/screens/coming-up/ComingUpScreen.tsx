@@ -3,7 +3,7 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
-import { useComingUpQuery } from "@/hooks/comingUp";
+import { useComingUpQuery } from "@/queries/home";
 
 import { AgendaDaySection } from "./AgendaDaySection";
 import { ReportAbsenceButton } from "./ReportAbsenceButton";

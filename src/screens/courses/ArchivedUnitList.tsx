@@ -2,7 +2,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useRestoreUnit } from "@/hooks/courses";
+import { useRestoreUnit } from "@/queries/courses";
 import type { Course } from "@/services/generated/api.schemas";
 
 export function ArchivedUnitList({ course }: { course: Course }) {

@@ -7,9 +7,10 @@ import { TextField } from "@/components/forms/TextField";
 import { TRACKS } from "@/components/learning/tracks";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
-import { createCourse, updateCourse } from "@/hooks/courses";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { createCourse, updateCourse } from "@/queries/courses";
 import type { Course } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
@@ -22,7 +23,8 @@ const courseSchema = z.object({
   ordered: z.boolean(),
 });
 
-export function CourseFormScreen({ navigation, route }: StackScreenProps<"CourseForm">) {
+export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
+  const { closeScreen, replaceScreen } = useScreenExit();
   const course = route.params?.course;
   const newCourseId = useClientId();
   const form = useApiForm({
@@ -31,10 +33,10 @@ export function CourseFormScreen({ navigation, route }: StackScreenProps<"Course
     onSubmit: async (values) => {
       if (course) {
         await updateCourse(course.id, values);
-        navigation.goBack();
+        closeScreen();
       } else {
         await createCourse(newCourseId, values);
-        navigation.replace("Course", { courseId: newCourseId });
+        replaceScreen("Course", { courseId: newCourseId });
       }
       showSnackbar("Course saved");
     },

@@ -12,8 +12,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
-import { useArchiveCourse, useCourseQuery, useRestoreCourse } from "@/hooks/courses";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useArchiveCourse, useCourseQuery, useRestoreCourse } from "@/queries/courses";
 import type { Course } from "@/services/generated/api.schemas";
 import { formatCount, joinDetails } from "@/utils/text";
 

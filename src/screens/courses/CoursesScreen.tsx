@@ -7,8 +7,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useIsAdmin } from "@/hooks/account";
-import { useCoursesQuery } from "@/hooks/courses";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useCoursesQuery } from "@/queries/courses";
 import { formatCount, joinDetails } from "@/utils/text";
 
 export function CoursesScreen({ navigation }: StackScreenProps<"Courses">) {

@@ -8,9 +8,10 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useClientIdList } from "@/hooks/clientId";
-import { createUnits } from "@/hooks/courses";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { createUnits } from "@/queries/courses";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatCount } from "@/utils/text";
 
@@ -27,7 +28,8 @@ const pasteSchema = z.object({
   }),
 });
 
-export function PasteUnitsScreen({ navigation, route }: StackScreenProps<"PasteUnits">) {
+export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
+  const { closeScreen } = useScreenExit();
   const { course } = route.params;
   const getUnitId = useClientIdList();
   const form = useApiForm({
@@ -38,7 +40,7 @@ export function PasteUnitsScreen({ navigation, route }: StackScreenProps<"PasteU
       const newUnits = units.map((unit, index) => ({ id: getUnitId(index), ...unit }));
       await createUnits(course.id, newUnits);
       showSnackbar(`${formatCount(units.length, "unit")} added`);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const { units } = parsePastedUnits(useWatch({ control: form.control, name: "text" }));

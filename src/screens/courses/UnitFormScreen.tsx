@@ -5,9 +5,10 @@ import { TextField } from "@/components/forms/TextField";
 import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
-import { createUnits, updateUnit, useArchiveUnit } from "@/hooks/courses";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { createUnits, updateUnit, useArchiveUnit } from "@/queries/courses";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
 
@@ -18,10 +19,11 @@ const unitSchema = z.object({
   material_url: materialUrlSchema,
 });
 
-export function UnitFormScreen({ navigation, route }: StackScreenProps<"UnitForm">) {
+export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
+  const { closeScreen } = useScreenExit();
   const { course, unit } = route.params;
   const newUnitId = useClientId();
-  const archiveUnit = useArchiveUnit(() => navigation.goBack());
+  const archiveUnit = useArchiveUnit(closeScreen);
   const form = useApiForm({
     schema: unitSchema,
     defaultValues: { title: unit?.title ?? "", material_url: unit?.material_url ?? "" },
@@ -32,7 +34,7 @@ export function UnitFormScreen({ navigation, route }: StackScreenProps<"UnitForm
         await createUnits(course.id, [{ id: newUnitId, ...values }]);
       }
       showSnackbar("Unit saved");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

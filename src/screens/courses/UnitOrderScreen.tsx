@@ -9,16 +9,18 @@ import { ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { reorderUnits, useCourseQuery } from "@/hooks/courses";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { reorderUnits, useCourseQuery } from "@/queries/courses";
 import type { CourseUnit } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { sortByIds } from "@/utils/arrays";
 
 import { UnitOrderRow } from "./UnitOrderRow";
 
-export function UnitOrderScreen({ navigation, route }: StackScreenProps<"UnitOrder">) {
+export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
+  const { closeScreen } = useScreenExit();
   const { courseId } = route.params;
   const query = useCourseQuery(courseId);
   const [movingUnit, setMovingUnit] = useState<CourseUnit | null>(null);
@@ -30,7 +32,7 @@ export function UnitOrderScreen({ navigation, route }: StackScreenProps<"UnitOrd
       const currentIds = sortUnits(savedUnits, unitIds).map((unit) => unit.id);
       await reorderUnits(courseId, currentIds);
       showSnackbar("Order saved");
-      navigation.goBack();
+      closeScreen();
     },
   });
   const units = sortUnits(savedUnits, useWatch({ control: form.control, name: "unitIds" }));

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
@@ -15,9 +14,10 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import { useAccount } from "@/hooks/account";
-import { grantConsent } from "@/hooks/family";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { grantConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { createNameSchema } from "@/utils/schemas";
 import { getFirstName } from "@/utils/text";
@@ -50,7 +50,7 @@ export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
 }
 
 function ConsentForm({ child }: { child: Child }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const account = useAccount();
   const firstName = getFirstName(child.name);
   const form = useApiForm({
@@ -58,19 +58,14 @@ function ConsentForm({ child }: { child: Child }) {
     defaultValues: { guardian_name: account.display_name, isAgreed: false },
     async onSubmit({ guardian_name }) {
       await grantConsent(child.id, { guardian_name, text_version: CONSENT_TEXT_VERSION });
-      navigation.goBack();
+      closeScreen();
     },
   });
   const footer = (
     <>
       <FormBanner form={form} />
       <Row>
-        <Button
-          label="Decline"
-          variant="secondary"
-          style={styles.decline}
-          onPress={() => navigation.goBack()}
-        />
+        <Button label="Decline" variant="secondary" style={styles.decline} onPress={closeScreen} />
         <SubmitButton form={form} label="Agree" style={styles.agree} />
       </Row>
     </>

@@ -7,9 +7,9 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAccount } from "@/hooks/account";
-import { redeemInviteCode } from "@/hooks/family";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import { redeemInviteCode } from "@/queries/family";
 import { createCodeSchema } from "@/utils/schemas";
 
 const RELATIONS = ["Mother", "Father", "Other guardian"];
@@ -19,7 +19,8 @@ const redemptionSchema = z.object({
   relation: z.string().min(1, "Choose your relation to the child."),
 });
 
-export function InviteCodeScreen({ navigation }: StackScreenProps<"InviteCode">) {
+export function InviteCodeScreen() {
+  const { replaceScreen } = useScreenExit();
   const { role } = useAccount();
   const form = useApiForm({
     schema: redemptionSchema,
@@ -28,7 +29,7 @@ export function InviteCodeScreen({ navigation }: StackScreenProps<"InviteCode">)
       const child = await redeemInviteCode(values);
       // For a new account, the parent tabs replace this screen and open Consent themselves.
       if (role === "parent") {
-        navigation.replace("Consent", { studentId: child.id });
+        replaceScreen("Consent", { studentId: child.id });
       }
     },
   });

@@ -5,8 +5,8 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
-import { useSelectedGradingQuery } from "@/hooks/grading";
-import type { TabScreenProps } from "@/navigation/stack";
+import type { TabScreenProps } from "@/navigation/types";
+import { useSelectedGradingQuery } from "@/queries/grading";
 
 import { SheetView } from "./sheet/SheetView";
 

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
@@ -12,8 +11,9 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
-import { useInitialSheetDraft } from "@/hooks/gradingDraft";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { useInitialSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
 import { spacing } from "@/theme";
@@ -34,7 +34,7 @@ export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
 }
 
 function ScoresForm({ sheet }: { sheet: GradingSheet }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   // The rows are fixed, so that a late check-in does not shift them during the run.
   const { draft, includedRows: rows } = useInitialSheetDraft(sheet);
   const { control, handleSubmit, trigger } = useAutosavedForm({
@@ -45,7 +45,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const { errors } = useFormState({ control });
   const inputsRef = useRef<(TextInput | null)[]>([]);
   useEffect(() => void trigger(), [trigger]);
-  const closeIfValid = handleSubmit(() => navigation.goBack());
+  const closeIfValid = handleSubmit(closeScreen);
   const lastIndex = rows.length - 1;
 
   function submitScore(index: number) {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -10,8 +9,9 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
-import { useInitialSheetDraft } from "@/hooks/gradingDraft";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { useInitialSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
 import { setSharedValues } from "@/utils/grading/draft";
@@ -38,7 +38,7 @@ export function SharedValuesScreen({ route }: StackScreenProps<"GradingSharedVal
 }
 
 function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   // Every edit is applied to the initial draft. Otherwise a half-typed value that equals a
   // student's own would replace it with the next keystroke.
   const initial = useInitialSheetDraft(sheet);
@@ -49,7 +49,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   });
   const unitId = useWatch({ control, name: "unitId" });
   useEffect(() => void trigger(undefined, { shouldFocus: true }), [trigger]);
-  const closeIfValid = handleSubmit(() => navigation.goBack());
+  const closeIfValid = handleSubmit(closeScreen);
 
   return (
     <Screen

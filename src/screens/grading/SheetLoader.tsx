@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { useGradingQuery } from "@/hooks/grading";
+import { useGradingQuery } from "@/queries/grading";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import type { SheetKey } from "@/state/gradingStore";
 

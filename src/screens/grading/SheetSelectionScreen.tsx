@@ -10,7 +10,8 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
 import { selectSheet } from "@/state/gradingStore";
 
 function createSelectionSchema(today: string) {
@@ -20,7 +21,8 @@ function createSelectionSchema(today: string) {
   });
 }
 
-export function SheetSelectionScreen({ route, navigation }: StackScreenProps<"GradingSelection">) {
+export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelection">) {
+  const { closeScreen } = useScreenExit();
   const today = useToday();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),
@@ -30,7 +32,7 @@ export function SheetSelectionScreen({ route, navigation }: StackScreenProps<"Gr
   const { field: classField } = useController({ control, name: "classId" });
   const openSheet = handleSubmit((sheetKey) => {
     selectSheet(sheetKey);
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
@@ -11,13 +12,14 @@ import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
-import { useHomeQuery } from "@/hooks/home";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
 import { useHasLargeText } from "@/hooks/windowSize";
+import { useHomeQuery } from "@/queries/home";
 import type { Child, Home } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
-import { ComingUpRow } from "./ComingUpRow";
 import { HomeTitleBar } from "./HomeTitleBar";
 import { LatestFeedbackCard } from "./LatestFeedbackCard";
 
@@ -78,6 +80,18 @@ function HomeSkeleton() {
       <ListSkeleton rowCount={4} />
       <CardSkeleton height={160} />
     </>
+  );
+}
+
+function ComingUpRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title="Coming up"
+      description="Lessons, closures and meetings"
+      leading={<IconTile icon="calendar-clock-outline" />}
+      onPress={() => navigation.navigate("ComingUp")}
+    />
   );
 }
 

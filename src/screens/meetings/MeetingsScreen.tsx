@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useAccount } from "@/hooks/account";
-import { useMeetingScheduleQuery } from "@/hooks/meetings";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useMeetingScheduleQuery } from "@/queries/meetings";
 import type { ListMeetingSlotsFilter, Meeting } from "@/services/generated/api.schemas";
 
 import { OpenSlotRow } from "./OpenSlotRow";

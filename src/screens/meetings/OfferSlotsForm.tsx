@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { z } from "zod";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
@@ -11,7 +10,8 @@ import { Card } from "@/components/ui/Card";
 import type { Option } from "@/components/ui/Chip";
 import { useIsAdmin } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
-import { offerMeetingSlots } from "@/hooks/meetings";
+import { useScreenExit } from "@/hooks/screenExit";
+import { offerMeetingSlots } from "@/queries/meetings";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatCount } from "@/utils/text";
 
@@ -29,7 +29,7 @@ const offerSchema = z.object({
 });
 
 export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<string>[] }) {
-  const navigation = useNavigation();
+  const { popToScreen } = useScreenExit();
   const isAdmin = useIsAdmin();
   const form = useApiForm({
     schema: offerSchema,
@@ -43,7 +43,7 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
     async onSubmit(offer) {
       const { slots } = await offerMeetingSlots(offer);
       showSnackbar(`${formatCount(slots.length, "slot")} offered`);
-      navigation.dispatch(StackActions.popTo("Meetings", { filter: "open" }));
+      popToScreen("Meetings", { filter: "open" });
     },
   });
   const { control } = form;

@@ -4,8 +4,8 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { useAccount, useIsAdmin } from "@/hooks/account";
-import { useClassesQuery } from "@/hooks/classes";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useClassesQuery } from "@/queries/classes";
 import type { CourseClass } from "@/services/generated/api.schemas";
 
 import { OfferSlotsForm } from "./OfferSlotsForm";

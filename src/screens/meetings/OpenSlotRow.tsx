@@ -2,7 +2,7 @@ import { DateBadge } from "@/components/ui/DateBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { useIsAdmin } from "@/hooks/account";
-import { useRemoveMeetingSlot } from "@/hooks/meetings";
+import { useRemoveMeetingSlot } from "@/queries/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatDayAndTime, parseAcademyTime } from "@/utils/dates";

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
-import { useCancelMeeting, useConfirmMeeting } from "@/hooks/meetings";
+import { useCancelMeeting, useConfirmMeeting } from "@/queries/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { joinDetails } from "@/utils/text";

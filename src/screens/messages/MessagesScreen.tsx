@@ -5,8 +5,8 @@ import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { FeedbackList } from "@/components/learning/FeedbackList";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useFeedbackQuery, useFeedbackReadMarks } from "@/hooks/feedback";
-import { useMeetingsQuery } from "@/hooks/meetings";
+import { useFeedbackQuery, useFeedbackReadMarks } from "@/queries/feedback";
+import { useMeetingsQuery } from "@/queries/meetings";
 import type { Child } from "@/services/generated/api.schemas";
 
 import { BookMeetingSheet } from "./meetings/BookMeetingSheet";

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { useSendThanks } from "@/hooks/feedback";
+import { useSendThanks } from "@/queries/feedback";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { sizes, spacing } from "@/theme";
 

@@ -1,11 +1,11 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { MonthPicker } from "@/components/ui/MonthPicker";
 import { useToday } from "@/hooks/academyTime";
 import { useAcademy } from "@/hooks/account";
-import { useMonthlyReportQuery } from "@/hooks/monthlyReport";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useMonthlyReportQuery } from "@/queries/progress";
 import { getMonth } from "@/utils/months";
 
 import { ReportContent } from "./ReportContent";

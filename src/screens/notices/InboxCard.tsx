@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { Category } from "@/components/notices/noticeTypes";
 import { Touchable } from "@/components/ui/Touchable";
-import { useMarkAlertRead } from "@/hooks/inbox";
+import { useMarkAlertRead } from "@/queries/inbox";
 import type { InboxAlert, InboxItem } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { getMonth } from "@/utils/months";

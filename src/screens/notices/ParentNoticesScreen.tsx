@@ -11,7 +11,7 @@ import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useAcademy, useAccount } from "@/hooks/account";
-import { useInboxQuery, useMarkInboxRead } from "@/hooks/inbox";
+import { useInboxQuery, useMarkInboxRead } from "@/queries/inbox";
 import type { GetInboxType } from "@/services/generated/api.schemas";
 import { formatNumber } from "@/utils/text";
 

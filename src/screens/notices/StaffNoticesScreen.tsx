@@ -7,8 +7,8 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAcademy } from "@/hooks/account";
-import { useNoticesQuery } from "@/hooks/notices";
-import type { TabScreenProps } from "@/navigation/stack";
+import type { TabScreenProps } from "@/navigation/types";
+import { useNoticesQuery } from "@/queries/notices";
 import { spacing } from "@/theme";
 
 import { FeedSkeleton } from "./FeedSkeleton";

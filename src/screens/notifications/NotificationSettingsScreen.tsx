@@ -4,7 +4,7 @@ import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
-import { useNotificationPreferencesQuery } from "@/hooks/notificationPreferences";
+import { useNotificationPreferencesQuery } from "@/queries/notifications";
 import type { NotificationPreference } from "@/services/generated/api.schemas";
 
 import { PreferenceRow } from "./PreferenceRow";

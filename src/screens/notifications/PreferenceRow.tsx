@@ -2,7 +2,7 @@ import { Switch } from "react-native-paper";
 
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useSetNotificationPreference } from "@/hooks/notificationPreferences";
+import { useSetNotificationPreference } from "@/queries/notifications";
 import { useIsOffline } from "@/state/connectionStore";
 import { spacing } from "@/theme";
 

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useAccount, useIsAdmin } from "@/hooks/account";
-import { useDismissPushPrompt, useEnablePush, usePushStatus } from "@/hooks/push";
+import { useDismissPushPrompt, useEnablePush, usePushStatus } from "@/queries/notifications";
 
 /** Gives the reason for push permission before the system asks. A parent sees it after consent. */
 export function PushPrompt() {

@@ -4,8 +4,8 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { TimezoneField } from "@/components/forms/TimezoneField";
 import { Card } from "@/components/ui/Card";
-import { createAcademy } from "@/hooks/academy";
 import { useApiForm } from "@/hooks/forms";
+import { createAcademy } from "@/queries/academy";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
 import { getDeviceTimezone } from "@/utils/timezones";
 

@@ -9,7 +9,7 @@ import {
   useAcceptStaffInvitation,
   useDeclineStaffInvitation,
   useReceivedInvitationsQuery,
-} from "@/hooks/staff";
+} from "@/queries/staff";
 import type { ReceivedInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { STAFF_ROLES } from "@/utils/staffRoles";

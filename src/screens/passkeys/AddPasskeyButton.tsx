@@ -1,5 +1,5 @@
 import { Button } from "@/components/ui/Button";
-import { useAddPasskey } from "@/hooks/passkeys";
+import { useAddPasskey } from "@/queries/passkeys";
 
 export function AddPasskeyButton() {
   const addPasskey = useAddPasskey();

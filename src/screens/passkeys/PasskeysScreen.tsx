@@ -5,7 +5,7 @@ import { ListSkeleton } from "@/components/states/Skeleton";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useDeletePasskey, usePasskeysQuery } from "@/hooks/passkeys";
+import { useDeletePasskey, usePasskeysQuery } from "@/queries/passkeys";
 import type { Passkey } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatFullDate } from "@/utils/dates";

@@ -10,7 +10,7 @@ import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { useAcademy, useAccount } from "@/hooks/account";
-import { useOwnDeletionRequestsQuery } from "@/hooks/deletion";
+import { useOwnDeletionRequestsQuery } from "@/queries/privacy";
 import type { Child, DeletionRequest } from "@/services/generated/api.schemas";
 
 import { OwnRequestCard } from "./OwnRequestCard";

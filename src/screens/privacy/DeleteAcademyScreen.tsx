@@ -1,5 +1,5 @@
 import { useAcademy } from "@/hooks/account";
-import { useDeleteAcademy } from "@/hooks/deletion";
+import { useDeleteAcademy } from "@/queries/privacy";
 
 import { Consequences } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";

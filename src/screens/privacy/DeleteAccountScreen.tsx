@@ -5,8 +5,8 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { useAccount, useIsAdmin } from "@/hooks/account";
-import { useDeleteAccount } from "@/hooks/deletion";
-import { useStaffDirectoryQuery } from "@/hooks/staff";
+import { useDeleteAccount } from "@/queries/privacy";
+import { useStaffDirectoryQuery } from "@/queries/staff";
 
 import { Consequences } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";

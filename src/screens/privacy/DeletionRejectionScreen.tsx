@@ -3,9 +3,10 @@ import { z } from "zod";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
-import { rejectDeletionRequest } from "@/hooks/deletion";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { rejectDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 
@@ -13,17 +14,15 @@ const rejectionSchema = z.object({
   reason: createTextSchema(MAX_NOTE_LENGTH).min(1, "Give the parent a reason."),
 });
 
-export function DeletionRejectionScreen({
-  navigation,
-  route,
-}: StackScreenProps<"DeletionRejection">) {
+export function DeletionRejectionScreen({ route }: StackScreenProps<"DeletionRejection">) {
+  const { popToScreen } = useScreenExit();
   const form = useApiForm({
     schema: rejectionSchema,
     defaultValues: { reason: "" },
     onSubmit: async ({ reason }) => {
       await rejectDeletionRequest(route.params.requestId, reason);
       showSnackbar("Request rejected");
-      navigation.popTo("DeletionRequests");
+      popToScreen("DeletionRequests");
     },
   });
 

@@ -9,7 +9,7 @@ import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
-import { useDeletionRequestsQuery } from "@/hooks/deletion";
+import { useDeletionRequestsQuery } from "@/queries/privacy";
 import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
 import { formatDay, formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";

@@ -8,8 +8,9 @@ import { Button } from "@/components/ui/Button";
 import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { completeDeletionRequest, useDeletionRequestsQuery } from "@/hooks/deletion";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { completeDeletionRequest, useDeletionRequestsQuery } from "@/queries/privacy";
 import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatFullDate } from "@/utils/dates";
@@ -19,6 +20,7 @@ import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from 
 import { DeletionForm } from "./DeletionForm";
 
 export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"DeletionReview">) {
+  const { closeScreen } = useScreenExit();
   const { requestId } = route.params;
   const query = useDeletionRequestsQuery();
   const request = query.lastData?.find(({ id }) => id === requestId);
@@ -26,7 +28,7 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
   async function handleConfirm(confirmation: string) {
     await completeDeletionRequest(requestId, confirmation);
     showSnackbar("The data has been deleted");
-    navigation.goBack();
+    closeScreen();
   }
 
   if (request?.status !== "pending") {

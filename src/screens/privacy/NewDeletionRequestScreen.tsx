@@ -1,21 +1,20 @@
-import { createDeletionRequest } from "@/hooks/deletion";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { createDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getFirstName } from "@/utils/text";
 
 import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";
 
-export function NewDeletionRequestScreen({
-  navigation,
-  route,
-}: StackScreenProps<"NewDeletionRequest">) {
+export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletionRequest">) {
+  const { closeScreen } = useScreenExit();
   const { child } = route.params;
 
   async function handleConfirm(confirmation: string) {
     await createDeletionRequest({ student_id: child?.id ?? null, confirmation });
     showSnackbar("Request sent to the academy");
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -4,7 +4,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/account";
-import { useCancelDeletionRequest } from "@/hooks/deletion";
+import { useCancelDeletionRequest } from "@/queries/privacy";
 import type { DeletionRequest } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
 

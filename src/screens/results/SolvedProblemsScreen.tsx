@@ -2,8 +2,8 @@ import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { getProblemKey, ProblemRow } from "@/components/learning/ProblemRow";
 import { EmptyState } from "@/components/states/EmptyState";
-import { useSolvedProblemsQuery } from "@/hooks/results";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useSolvedProblemsQuery } from "@/queries/progress";
 import { formatCount } from "@/utils/text";
 
 export function SolvedProblemsScreen({ route }: StackScreenProps<"SolvedProblems">) {

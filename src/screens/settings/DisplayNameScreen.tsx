@@ -5,21 +5,22 @@ import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { useAccount } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
-import { updateDisplayName } from "@/hooks/settings";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import { updateDisplayName } from "@/queries/account";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
 
 const displayNameSchema = z.object({ display_name: createNameSchema("Enter your name.") });
 
-export function DisplayNameScreen({ navigation }: StackScreenProps<"DisplayName">) {
+export function DisplayNameScreen() {
+  const { closeScreen } = useScreenExit();
   const account = useAccount();
   const form = useApiForm({
     schema: displayNameSchema,
     defaultValues: { display_name: account.display_name },
     async onSubmit(values) {
       await updateDisplayName(values);
-      navigation.goBack();
+      closeScreen();
       showSnackbar("Name saved");
     },
   });

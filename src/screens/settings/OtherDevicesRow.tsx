@@ -1,6 +1,6 @@
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useSignOutOtherDevices } from "@/hooks/session";
+import { useSignOutOtherDevices } from "@/queries/session";
 import { requestConfirmation } from "@/state/confirmationStore";
 
 export function OtherDevicesRow() {

@@ -6,7 +6,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAccount } from "@/hooks/account";
-import { useOpenPublicPage } from "@/hooks/publicPages";
+import { useOpenPublicPage } from "@/hooks/links";
 
 /** The privacy rows of Settings. */
 export function PrivacySection() {

@@ -10,8 +10,9 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SignOutButton } from "@/components/ui/SignOutButton";
 import { Text } from "@/components/ui/Text";
-import { useAccount, useAccountQuery } from "@/hooks/account";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useAccount } from "@/hooks/account";
+import type { StackScreenProps } from "@/navigation/types";
+import { useAccountQuery } from "@/queries/account";
 
 import { ChildrenSection } from "./ChildrenSection";
 import { OtherDevicesRow } from "./OtherDevicesRow";

@@ -12,8 +12,8 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useApiForm } from "@/hooks/forms";
-import { useEmailCodeSignIn, useResendEmailCode } from "@/hooks/session";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useEmailCodeSignIn, useResendEmailCode } from "@/queries/session";
 import { createCodeSchema } from "@/utils/schemas";
 
 const emailCodeSchema = z.object({ code: createCodeSchema(6, "Enter the 6-digit code.") });

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useOpenPublicPage } from "@/hooks/publicPages";
+import { useOpenPublicPage } from "@/hooks/links";
 import { spacing } from "@/theme";
 
 const LINKS = [

@@ -9,15 +9,17 @@ import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { FormBanner } from "@/components/forms/FormBanner";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
+import { ErrorBanner } from "@/components/states/ErrorBanner";
+import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useApiForm } from "@/hooks/forms";
-import { requestEmailCode } from "@/hooks/session";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { usePasskeySignIn } from "@/queries/passkeys";
+import { requestEmailCode } from "@/queries/session";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
 import logo from "../../../assets/branding/logo.png";
-import { PasskeySignInButton } from "./PasskeySignInButton";
 import { PublicPageLinks } from "./PublicPageLinks";
 
 // Keeps the submit button visible above the keyboard.
@@ -87,6 +89,22 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
         <PublicPageLinks />
       </View>
     </KeyboardAwareScrollView>
+  );
+}
+
+function PasskeySignInButton() {
+  const { signIn, isPending, errorMessage } = usePasskeySignIn();
+  return (
+    <>
+      {errorMessage !== null && <ErrorBanner message={errorMessage} onRetry={signIn} />}
+      <Button
+        label="Use a passkey"
+        icon="fingerprint"
+        variant="secondary"
+        isLoading={isPending}
+        onPress={signIn}
+      />
+    </>
   );
 }
 

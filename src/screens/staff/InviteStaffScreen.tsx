@@ -6,8 +6,8 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { useApiForm } from "@/hooks/forms";
-import { inviteStaffMember } from "@/hooks/staff";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import { inviteStaffMember } from "@/queries/staff";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema, emailSchema } from "@/utils/schemas";
 import { STAFF_ROLES } from "@/utils/staffRoles";
@@ -20,14 +20,15 @@ const invitationSchema = z.object({
   role: z.enum(["teacher", "admin"]),
 });
 
-export function InviteStaffScreen({ navigation }: StackScreenProps<"InviteStaff">) {
+export function InviteStaffScreen() {
+  const { closeScreen } = useScreenExit();
   const form = useApiForm({
     schema: invitationSchema,
     defaultValues: { display_name: "", email: "", role: "teacher" },
     onSubmit: async (values) => {
       await inviteStaffMember(values);
       showSnackbar(`Invitation sent to ${values.email}`);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const role = useWatch({ control: form.control, name: "role" });

@@ -1,7 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useResendStaffInvitation, useRevokeStaffInvitation } from "@/hooks/staff";
+import { useResendStaffInvitation, useRevokeStaffInvitation } from "@/queries/staff";
 import type { StaffInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 

@@ -1,7 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useUpdateStaffMember } from "@/hooks/staff";
+import { useUpdateStaffMember } from "@/queries/staff";
 import type { StaffMember } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { STAFF_ROLES } from "@/utils/staffRoles";

@@ -10,8 +10,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAccount } from "@/hooks/account";
-import { useStaffDirectoryQuery } from "@/hooks/staff";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useStaffDirectoryQuery } from "@/queries/staff";
 import type { StaffInvitation, StaffMember } from "@/services/generated/api.schemas";
 import { STAFF_ROLES } from "@/utils/staffRoles";
 

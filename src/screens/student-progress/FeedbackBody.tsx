@@ -2,7 +2,7 @@ import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { FeedbackList } from "@/components/learning/FeedbackList";
 import { ReceiptPill } from "@/components/learning/ReceiptPill";
 import { Row } from "@/components/ui/Row";
-import { useFeedbackQuery } from "@/hooks/feedback";
+import { useFeedbackQuery } from "@/queries/feedback";
 import type { Student } from "@/services/generated/api.schemas";
 
 export function FeedbackBody({ student }: { student: Student }) {

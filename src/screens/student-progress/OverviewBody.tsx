@@ -3,7 +3,7 @@ import { CourseCards } from "@/components/learning/CourseCards";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
 import { ListCard } from "@/components/ui/Card";
-import { useHomeQuery } from "@/hooks/home";
+import { useHomeQuery } from "@/queries/home";
 import type { Student } from "@/services/generated/api.schemas";
 import { getFirstName } from "@/utils/text";
 

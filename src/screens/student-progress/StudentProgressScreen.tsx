@@ -5,8 +5,8 @@ import { Screen } from "@/components/layout/Screen";
 import { ResultsBody } from "@/components/learning/ResultsBody";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
-import { useStudentProfileQuery } from "@/hooks/students";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useStudentProfileQuery } from "@/queries/students";
 
 import { FeedbackBody } from "./FeedbackBody";
 import { OverviewBody } from "./OverviewBody";

@@ -4,18 +4,25 @@ import { SearchInput } from "@/components/forms/SearchInput";
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
+import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
-import { useStudentListQuery } from "@/hooks/students";
-import type { TabScreenProps } from "@/navigation/stack";
-import type { ListStudentsFilter } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
+import type { TabScreenProps } from "@/navigation/types";
+import { useStudentListQuery } from "@/queries/students";
+import type { ListStudentsFilter, StudentCounts } from "@/services/generated/api.schemas";
+import { formatCount, formatNumber, joinDetails } from "@/utils/text";
 
-import { buildFilterOptions } from "./filterOptions";
 import { RosterActions } from "./RosterActions";
 import { StudentListEmptyState } from "./StudentListEmptyState";
 import { StudentListRow } from "./StudentListRow";
+
+const COUNTED_FILTERS: Option<ListStudentsFilter>[] = [
+  { value: "needs_attention", label: "Needs attention" },
+  { value: "consent_missing", label: "No consent" },
+  { value: "no_guardian", label: "No guardian" },
+  { value: "archived", label: "Archived" },
+];
 
 export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
   const academy = useAcademy();
@@ -74,4 +81,12 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
       />
     </Screen>
   );
+}
+
+function buildFilterOptions(counts?: StudentCounts): Option<ListStudentsFilter>[] {
+  const countedOptions = COUNTED_FILTERS.map(({ value, label }) => {
+    const count = counts?.[value] ?? 0;
+    return { value, label: joinDetails(label, count > 0 && formatNumber(count)) };
+  });
+  return [{ value: "all", label: "All" }, ...countedOptions];
 }

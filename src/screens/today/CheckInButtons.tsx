@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
-import type { CheckInAction } from "@/hooks/checkIns";
+import type { CheckInAction } from "@/queries/checkIns";
 import { sizes, spacing } from "@/theme";
 
 const SLOT_WIDTH = 66;

@@ -9,7 +9,7 @@ import { OptionRow } from "@/components/ui/OptionRow";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { type CheckInAction, useClassCheckIn } from "@/hooks/checkIns";
+import { type CheckInAction, useClassCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
 import { formatCount } from "@/utils/text";

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useExcuseAbsence, useSendMissingAlert } from "@/hooks/checkIns";
+import { useExcuseAbsence, useSendMissingAlert } from "@/queries/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 import { radii, sizes, type Tone, useColors } from "@/theme";
 

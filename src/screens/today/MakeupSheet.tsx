@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useCheckIn } from "@/hooks/checkIns";
+import { useCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, UnscheduledStudent } from "@/services/generated/api.schemas";
 import { formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";

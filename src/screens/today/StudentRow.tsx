@@ -2,7 +2,7 @@ import { memo } from "react";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
-import { useCheckIn } from "@/hooks/checkIns";
+import { useCheckIn } from "@/queries/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 
 import { CheckInButtons } from "./CheckInButtons";

@@ -5,7 +5,7 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { useExcuseAbsence, useSendMissingAlert, useUndoCheckIn } from "@/hooks/checkIns";
+import { useExcuseAbsence, useSendMissingAlert, useUndoCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
 import { joinDetails } from "@/utils/text";
 

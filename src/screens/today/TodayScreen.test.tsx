@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import * as checkInHooks from "@/hooks/checkIns";
+import * as checkInHooks from "@/queries/checkIns";
 import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
+import { HeroStatTiles } from "@/components/dashboard/StatTiles";
 import { QueryList } from "@/components/layout/QueryList";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useTodayQuery, useUnscheduledStudents } from "@/hooks/today";
 import { useHasLargeText } from "@/hooks/windowSize";
+import { useTodayQuery, useUnscheduledStudents } from "@/queries/today";
+import type { Today } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 
-import { CountTiles } from "./CountTiles";
 import { LessonHeading } from "./LessonHeading";
 import { buildLessonItems, buildUnscheduledItems, type TodayItem } from "./listItems";
 import type { SheetState } from "./sheetState";
@@ -71,6 +72,18 @@ export function TodayScreen() {
         <TodaySheet sheet={sheet} lessons={orderedLessons} onClose={() => setSheet(null)} />
       )}
     </View>
+  );
+}
+
+function CountTiles({ counts }: { counts: Today["counts"] | undefined }) {
+  return (
+    <HeroStatTiles
+      stats={[
+        { label: "Here", value: `${counts?.here ?? "—"}`, icon: "check-circle" },
+        { label: "Late", value: `${counts?.late ?? "—"}`, icon: "clock-outline" },
+        { label: "Not here yet", value: `${counts?.missing ?? "—"}`, icon: "account-clock" },
+      ]}
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
-import { type CheckInAction, useCheckIn } from "@/hooks/checkIns";
+import { type CheckInAction, useCheckIn } from "@/queries/checkIns";
 import type { UnscheduledStudent } from "@/services/generated/api.schemas";
 
 import { CheckInButtons } from "./CheckInButtons";

@@ -11,9 +11,10 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { saveAttendance, useDeleteAttendance } from "@/hooks/attendance";
 import { useApiForm } from "@/hooks/forms";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { saveAttendance, useDeleteAttendance } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
@@ -27,13 +28,14 @@ const STATUS_OPTIONS = ATTENDANCE_STATUSES.map((value) => ({
   label: STATUS_STYLES[value].label,
 }));
 
-export function AttendanceFormScreen({ navigation, route }: StackScreenProps<"AttendanceForm">) {
+export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm">) {
+  const { closeScreen } = useScreenExit();
   const { studentId, studentName, classes, entry } = route.params;
   const day = entry?.day;
 
   function closeForm(message: string) {
     showSnackbar(message);
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useApiForm({

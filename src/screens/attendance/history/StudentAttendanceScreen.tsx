@@ -9,8 +9,8 @@ import { ListCard } from "@/components/ui/Card";
 import { MonthPicker } from "@/components/ui/MonthPicker";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
-import { useAttendanceHistoryQuery } from "@/hooks/attendance";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useAttendanceHistoryQuery } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { getMonth } from "@/utils/months";
 

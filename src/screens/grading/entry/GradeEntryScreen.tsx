@@ -1,12 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useToday } from "@/hooks/academyTime";
 import { useClientId } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
-import { publishEntry } from "@/hooks/grading";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { publishEntry } from "@/queries/grading";
 import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatRelativeDay } from "@/utils/dates";
@@ -41,7 +41,7 @@ interface GradeEntryFormProps {
 }
 
 function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const today = useToday();
   const publishId = useClientId();
   const revision = student.entry?.revision ?? null;
@@ -56,7 +56,7 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
         await publishEntry(sheet, publishId, { student, baseRevision, values });
         showSnackbar(`Published for ${student.name}`);
       }
-      navigation.goBack();
+      closeScreen();
     },
   });
 

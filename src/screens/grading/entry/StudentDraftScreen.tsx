@@ -4,8 +4,9 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import { useSheetDraft } from "@/hooks/gradingDraft";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { saveDraft } from "@/state/gradingStore";
@@ -37,6 +38,7 @@ export function StudentDraftScreen(props: ScreenProps) {
 }
 
 function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: GradingSheet }) {
+  const { closeScreen } = useScreenExit();
   const { studentId, fieldErrors } = route.params;
   const { draft, rows, pendingRows, hasConflict } = useSheetDraft(sheet);
   const pagedRows = rows.filter(({ id, isIncluded }) => isIncluded || id === studentId);
@@ -52,7 +54,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
     if (targetRow) {
       navigation.setParams({ studentId: targetRow.id, fieldErrors: undefined });
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   }
 
@@ -68,7 +70,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
       confirmLabel: "Leave out",
       onConfirm() {
         saveDraft(sheet, setStudentsIncluded(draft, [student], false));
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

@@ -7,8 +7,9 @@ import { CardSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
-import { useGradeHistoryQuery } from "@/hooks/grading";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { useGradeHistoryQuery } from "@/queries/grading";
 import { spacing } from "@/theme";
 import { formatRelativeDay } from "@/utils/dates";
 
@@ -22,7 +23,8 @@ const skeleton = (
   </>
 );
 
-export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"GradeHistory">) {
+export function GradeHistoryScreen({ route }: StackScreenProps<"GradeHistory">) {
+  const { popToScreen } = useScreenExit();
   const today = useToday();
   const query = useGradeHistoryQuery(route.params);
   const entries = query.data;
@@ -57,7 +59,7 @@ export function GradeHistoryScreen({ route, navigation }: StackScreenProps<"Grad
             action={
               <Button
                 label="Open Grading"
-                onPress={() => navigation.popTo("Tabs", { screen: "Grading" })}
+                onPress={() => popToScreen("Tabs", { screen: "Grading" })}
               />
             }
           />

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
-import { useDeleteGradeEntry } from "@/hooks/grading";
+import { useDeleteGradeEntry } from "@/queries/grading";
 import type { GradeHistoryEntry } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import type { SheetDraft } from "@/hooks/gradingDraft";
+import type { SheetDraft } from "@/queries/gradingDraft";
 import type { GradingStudent } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
 import { setStudentsIncluded } from "@/utils/grading/draft";

@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
-import { type SheetDraft, usePublishDraft } from "@/hooks/gradingDraft";
+import { type SheetDraft, usePublishDraft } from "@/queries/gradingDraft";
 import { getSheetKey } from "@/state/gradingStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";

@@ -8,12 +8,14 @@ import { Icon } from "@/components/ui/Icon";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { SheetDraft } from "@/hooks/gradingDraft";
-import { getSheetKey } from "@/state/gradingStore";
+import { useToday } from "@/hooks/academyTime";
+import type { SheetDraft } from "@/queries/gradingDraft";
+import type { GradingSheet } from "@/services/generated/api.schemas";
+import { getSheetKey, listOtherDrafts, selectSheet, useGradingStore } from "@/state/gradingStore";
+import { formatRelativeDay } from "@/utils/dates";
 import { formatCount } from "@/utils/text";
 
 import { summarizeSharedValues } from "../gradingText";
-import { OtherDraftBanners } from "./OtherDraftBanners";
 
 export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   const navigation = useNavigation();
@@ -60,6 +62,20 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
       />
     </>
   );
+}
+
+function OtherDraftBanners({ sheet }: { sheet: GradingSheet }) {
+  const today = useToday();
+  const otherDrafts = listOtherDrafts(useGradingStore(), sheet);
+  return otherDrafts.map((draft) => (
+    <Banner
+      key={draft.publishId}
+      tone="info"
+      icon="file-document-edit-outline"
+      message={`Unpublished draft: ${draft.className} · ${formatRelativeDay(draft.date, today)}`}
+      action={{ label: "Open", onPress: () => selectSheet(draft) }}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
-import { useCancelOwnMeeting } from "@/hooks/meetings";
+import { useCancelOwnMeeting } from "@/queries/meetings";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatDayAndTime } from "@/utils/dates";

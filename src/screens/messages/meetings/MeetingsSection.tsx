@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import type { ScreenQuery } from "@/hooks/queries";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { StudentMeetings } from "@/services/generated/api.schemas";
 
 import { MeetingCard } from "./MeetingCard";

@@ -4,7 +4,7 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useOpenAttachment } from "@/hooks/attachments";
+import { useOpenAttachment } from "@/queries/attachments";
 import type { Attachment } from "@/services/generated/api.schemas";
 import { useColors } from "@/theme";
 

@@ -3,13 +3,15 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import { useDeleteNotice } from "@/hooks/notices";
+import { useScreenExit } from "@/hooks/screenExit";
+import { useDeleteNotice } from "@/queries/notices";
 import type { Notice } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 
 export function NoticeActions({ notice }: { notice: Notice }) {
   const navigation = useNavigation();
-  const deleteNotice = useDeleteNotice(() => navigation.goBack());
+  const { closeScreen } = useScreenExit();
+  const deleteNotice = useDeleteNotice(closeScreen);
 
   function confirmDeletion() {
     requestConfirmation({

@@ -1,5 +1,5 @@
 import { useAccount } from "@/hooks/account";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
 
 import { ParentNoticeView } from "./ParentNoticeView";
 import { StaffNoticeView } from "./StaffNoticeView";

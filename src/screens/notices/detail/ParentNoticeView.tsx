@@ -2,7 +2,7 @@ import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import { useAcademy } from "@/hooks/account";
-import { useNoticeQuery, useNoticeReceipt } from "@/hooks/inbox";
+import { useNoticeQuery, useNoticeReceipt } from "@/queries/inbox";
 import type { Notice } from "@/services/generated/api.schemas";
 import { hasErrorStatus } from "@/utils/apiError";
 

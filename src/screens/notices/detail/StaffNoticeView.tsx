@@ -1,13 +1,13 @@
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
-import { useNoticeReadershipQuery } from "@/hooks/notices";
+import { useNoticeReadershipQuery } from "@/queries/notices";
 import type { NoticeReadership } from "@/services/generated/api.schemas";
 import { hasErrorStatus } from "@/utils/apiError";
 

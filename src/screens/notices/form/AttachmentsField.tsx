@@ -8,7 +8,7 @@ import { Field } from "@/components/forms/Field";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import type { Uploader } from "@/hooks/uploads";
+import type { Uploader } from "@/queries/attachments";
 
 import {
   applyAttachmentLimits,

@@ -6,12 +6,13 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
 import { Card } from "@/components/ui/Card";
-import { useClassesQuery } from "@/hooks/classes";
 import { useClientId } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
-import { createNotice, previewNotice, updateNotice } from "@/hooks/notices";
-import { useUploader } from "@/hooks/uploads";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { useUploader } from "@/queries/attachments";
+import { useClassesQuery } from "@/queries/classes";
+import { createNotice, previewNotice, updateNotice } from "@/queries/notices";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { AttachmentsField } from "./AttachmentsField";
@@ -40,7 +41,8 @@ const EDIT_MODE = {
 };
 
 /** The first submission opens the preview, and the one from the preview saves. */
-export function NoticeFormScreen({ route, navigation }: StackScreenProps<"NoticeForm">) {
+export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
+  const { closeScreen } = useScreenExit();
   const notice = route.params?.notice;
   const mode = notice ? EDIT_MODE : CREATE_MODE;
   const clientId = useClientId();
@@ -67,7 +69,7 @@ export function NoticeFormScreen({ route, navigation }: StackScreenProps<"Notice
     // The sheet also closes after a failure, because it covers the form's error messages.
     await mode.saveDraft(buildNoticeDraft(noticeId, values)).finally(() => setPreview(null));
     showSnackbar(mode.savedMessage);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

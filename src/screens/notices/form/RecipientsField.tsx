@@ -5,7 +5,7 @@ import { SelectField } from "@/components/forms/SelectField";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useAccount, useIsAdmin } from "@/hooks/account";
-import type { ScreenQuery } from "@/hooks/queries";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { formatSchedule } from "@/utils/schedules";
 

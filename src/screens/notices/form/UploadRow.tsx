@@ -4,7 +4,7 @@ import { ProgressBar } from "@/components/dashboard/ProgressBar";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import type { PendingUpload } from "@/hooks/uploads";
+import type { PendingUpload } from "@/queries/attachments";
 import type { Attachment } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/text";

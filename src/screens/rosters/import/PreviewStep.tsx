@@ -3,7 +3,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/hooks/rosterImport";
+import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/queries/rosterImport";
 import type { RosterImportResult, RosterInput } from "@/services/generated/api.schemas";
 import { formatCount, formatNumber } from "@/utils/text";
 

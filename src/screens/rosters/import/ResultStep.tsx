@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -7,13 +5,14 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useInviteGroup } from "@/hooks/invitations";
+import { useScreenExit } from "@/hooks/screenExit";
+import { useInviteGroup } from "@/queries/invitations";
 import type { RosterImportResult } from "@/services/generated/api.schemas";
 import { formatCount } from "@/utils/text";
 
 export function ResultStep({ result }: { result: RosterImportResult }) {
-  const navigation = useNavigation();
-  const inviteGuardians = useInviteGroup(() => navigation.goBack());
+  const { closeScreen } = useScreenExit();
+  const inviteGuardians = useInviteGroup(closeScreen);
   const hasUninvitedGuardians = result.uninvited_guardian_count > 0;
   const guardians = formatCount(result.uninvited_guardian_count, "guardian");
 
@@ -30,11 +29,11 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
         label="Not now"
         variant="secondary"
         disabled={inviteGuardians.isPending}
-        onPress={() => navigation.goBack()}
+        onPress={closeScreen}
       />
     </>
   ) : (
-    <Button label="Done" onPress={() => navigation.goBack()} />
+    <Button label="Done" onPress={closeScreen} />
   );
 
   return (

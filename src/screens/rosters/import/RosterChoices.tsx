@@ -1,6 +1,6 @@
 import { Banner } from "@/components/ui/Banner";
 import { FilterChips } from "@/components/ui/FilterChips";
-import type { RosterDraft } from "@/hooks/rosterImport";
+import type { RosterDraft } from "@/queries/rosterImport";
 import type { RosterInput } from "@/services/generated/api.schemas";
 
 import { ColumnsCard } from "./ColumnsCard";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import type { RosterDraft } from "@/hooks/rosterImport";
 import { useUnsavedInputPrompt } from "@/hooks/unsavedInput";
+import type { RosterDraft } from "@/queries/rosterImport";
 import type { RosterImportResult } from "@/services/generated/api.schemas";
 
 import { PreviewStep } from "./PreviewStep";

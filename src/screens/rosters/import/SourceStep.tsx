@@ -11,7 +11,7 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
-import { type RosterDraft, usePreviewRoster } from "@/hooks/rosterImport";
+import { type RosterDraft, usePreviewRoster } from "@/queries/rosterImport";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { RequestBanner } from "./RequestBanner";

@@ -6,7 +6,7 @@ import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
-import { useInvitationsQuery, useInviteGroup } from "@/hooks/invitations";
+import { useInvitationsQuery, useInviteGroup } from "@/queries/invitations";
 import type { GuardianCounts } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatCount, formatNumber } from "@/utils/text";

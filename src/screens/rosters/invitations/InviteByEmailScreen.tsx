@@ -4,14 +4,16 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { useApiForm } from "@/hooks/forms";
-import { inviteGuardian } from "@/hooks/invitations";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { inviteGuardian } from "@/queries/invitations";
 import { showSnackbar } from "@/state/snackbarStore";
 import { emailSchema } from "@/utils/schemas";
 
 const invitationSchema = z.object({ email: emailSchema });
 
-export function InviteByEmailScreen({ navigation, route }: StackScreenProps<"InviteByEmail">) {
+export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">) {
+  const { closeScreen } = useScreenExit();
   const { student } = route.params;
   const form = useApiForm({
     schema: invitationSchema,
@@ -19,7 +21,7 @@ export function InviteByEmailScreen({ navigation, route }: StackScreenProps<"Inv
     onSubmit: async ({ email }) => {
       await inviteGuardian(student.id, email);
       showSnackbar(`Sending the invitation to ${email}`);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

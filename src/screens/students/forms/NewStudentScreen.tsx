@@ -8,11 +8,11 @@ import { TextField } from "@/components/forms/TextField";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Card } from "@/components/ui/Card";
 import { useToday } from "@/hooks/academyTime";
-import { useClassesQuery } from "@/hooks/classes";
 import { useClientId } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
-import { createStudent } from "@/hooks/students";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import { useClassesQuery } from "@/queries/classes";
+import { createStudent } from "@/queries/students";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatSchedule } from "@/utils/schedules";
@@ -20,7 +20,8 @@ import { formatSchedule } from "@/utils/schedules";
 import { newStudentSchema } from "./schemas";
 import { StudentFields } from "./StudentFields";
 
-export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">) {
+export function NewStudentScreen() {
+  const { replaceScreen } = useScreenExit();
   const id = useClientId();
   const today = useToday();
   const classesQuery = useClassesQuery();
@@ -29,7 +30,7 @@ export function NewStudentScreen({ navigation }: StackScreenProps<"NewStudent">)
     defaultValues: buildDefaultValues(today),
     async onSubmit({ hasPaperConsent, class_id, ...fields }) {
       const student = await createStudent({ id, class_id: class_id ?? undefined, ...fields });
-      navigation.replace("Student", { studentId: student.id });
+      replaceScreen("Student", { studentId: student.id });
       showSnackbar(`${student.name} added`);
     },
   });

@@ -6,20 +6,22 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import { useApiForm } from "@/hooks/forms";
-import { addPaperConsent } from "@/hooks/paperConsents";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { addPaperConsent } from "@/queries/students";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { paperConsentSchema } from "./schemas";
 
-export function PaperConsentScreen({ navigation, route }: StackScreenProps<"PaperConsent">) {
+export function PaperConsentScreen({ route }: StackScreenProps<"PaperConsent">) {
+  const { closeScreen } = useScreenExit();
   const { student } = route.params;
   const form = useApiForm({
     schema: paperConsentSchema,
     defaultValues: { guardian_name: "", signed_on: useToday() },
     async onSubmit(values) {
       await addPaperConsent(student.id, values);
-      navigation.goBack();
+      closeScreen();
       showSnackbar("Paper consent recorded");
     },
   });

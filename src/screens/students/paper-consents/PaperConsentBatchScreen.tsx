@@ -7,8 +7,9 @@ import { Card } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
 import { useApiForm } from "@/hooks/forms";
-import { addPaperConsents } from "@/hooks/paperConsents";
-import type { StackScreenProps } from "@/navigation/stack";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { addPaperConsents } from "@/queries/students";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatCount } from "@/utils/text";
 
@@ -21,10 +22,8 @@ const batchSchema = z.object({
   ),
 });
 
-export function PaperConsentBatchScreen({
-  navigation,
-  route,
-}: StackScreenProps<"PaperConsentBatch">) {
+export function PaperConsentBatchScreen({ route }: StackScreenProps<"PaperConsentBatch">) {
+  const { popToScreen } = useScreenExit();
   const { students } = route.params;
   const today = useToday();
   const form = useApiForm({
@@ -36,7 +35,7 @@ export function PaperConsentBatchScreen({
     onSubmit: async (batch) => {
       await addPaperConsents(batch);
       showSnackbar(`${formatCount(batch.consents.length, "paper consent")} recorded`);
-      navigation.popTo("Tabs");
+      popToScreen("Tabs");
     },
   });
 

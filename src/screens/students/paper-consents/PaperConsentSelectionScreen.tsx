@@ -7,8 +7,8 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useStudentListQuery } from "@/hooks/students";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useStudentListQuery } from "@/queries/students";
 import type { StudentRow } from "@/services/generated/api.schemas";
 import { formatCount, joinDetails } from "@/utils/text";
 

@@ -4,7 +4,7 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useIsAdmin } from "@/hooks/account";
-import { useArchiveStudent, useRestoreStudent } from "@/hooks/students";
+import { useArchiveStudent, useRestoreStudent } from "@/queries/students";
 import type { Student } from "@/services/generated/api.schemas";
 
 export function ArchiveStudentButton({ student }: { student: Student }) {

@@ -9,8 +9,8 @@ import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { useClassesQuery } from "@/hooks/classes";
-import type { ScreenQuery } from "@/hooks/queries";
+import type { ScreenQuery } from "@/hooks/screenQuery";
+import { useClassesQuery } from "@/queries/classes";
 import type { CourseClass, StudentProfile } from "@/services/generated/api.schemas";
 import { formatSchedule } from "@/utils/schedules";
 

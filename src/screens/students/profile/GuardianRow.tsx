@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { useIsAdmin } from "@/hooks/account";
-import { useUnlinkGuardian } from "@/hooks/guardians";
+import { useUnlinkGuardian } from "@/queries/guardians";
 import type { StudentGuardian } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";

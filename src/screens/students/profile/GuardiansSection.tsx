@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useIsAdmin } from "@/hooks/account";
-import { useCreateInviteCode } from "@/hooks/guardians";
+import { useCreateInviteCode } from "@/queries/guardians";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { formatDay } from "@/utils/dates";
 

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
-import { useRevokeInviteCode } from "@/hooks/guardians";
+import { useRevokeInviteCode } from "@/queries/guardians";
 import type { InviteCode } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";

@@ -2,7 +2,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useIsAdmin } from "@/hooks/account";
-import { useRemovePaperConsent } from "@/hooks/paperConsents";
+import { useRemovePaperConsent } from "@/queries/students";
 import type { StudentPaperConsent } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { formatFullDate } from "@/utils/dates";

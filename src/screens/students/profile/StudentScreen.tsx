@@ -1,10 +1,10 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { ListSkeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { IconButton } from "@/components/ui/IconButton";
 import { useIsAdmin } from "@/hooks/account";
-import { useStudentProfileQuery } from "@/hooks/students";
-import type { StackScreenProps } from "@/navigation/stack";
+import type { StackScreenProps } from "@/navigation/types";
+import { useStudentProfileQuery } from "@/queries/students";
 
 import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
 import { AttentionCard } from "./AttentionCard";

@@ -1,0 +1,159 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type {
+  AttendanceClass,
+  AttendanceHistoryEntry,
+  Child,
+  Course,
+  CourseClass,
+  CourseUnit,
+  GradingClass,
+  ListMeetingSlotsFilter,
+  Notice,
+  Student,
+  StudentRow,
+} from "@/services/generated/api.schemas";
+import type { SheetKey } from "@/state/gradingStore";
+
+export type TabRoutes = {
+  Home: undefined;
+  /** `month` is "YYYY-MM" and defaults to the current month. */
+  Attendance: { month: string } | undefined;
+  Results: undefined;
+  Messages: undefined;
+  Notices: undefined;
+  Today: undefined;
+  Students: undefined;
+  Grading: undefined;
+  Admin: undefined;
+};
+
+type EntryRoutes = {
+  SignIn: undefined;
+  EmailCode: { email: string };
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+type AcademyRoutes = {
+  AcademySettings: undefined;
+  Courses: undefined;
+  Course: { courseId: string };
+  CourseForm: { course: Course } | undefined;
+  UnitForm: { course: Course; unit?: CourseUnit };
+  PasteUnits: { course: Course };
+  UnitOrder: { courseId: string };
+  Classes: undefined;
+  Class: { classId: string };
+  ClassForm: { courseClass: CourseClass } | undefined;
+  EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
+  Staff: undefined;
+  InviteStaff: undefined;
+};
+
+type AccountRoutes = {
+  CreateAcademy: undefined;
+  Settings: undefined;
+  DisplayName: undefined;
+  InviteCode: undefined;
+  Consent: { studentId: string };
+  NotificationSettings: undefined;
+  Passkeys: undefined;
+};
+
+type AttendanceRoutes = {
+  AbsenceReport: { studentId: string };
+  AttendanceForm: {
+    studentId: string;
+    studentName: string;
+    classes: AttendanceClass[];
+    /** Undefined to add a day. */
+    entry?: AttendanceHistoryEntry;
+  };
+  StudentAttendance: { studentId: string };
+};
+
+type GradingRoutes = {
+  GradingSelection: { classes: GradingClass[]; classId: string };
+  GradingSharedValues: SheetKey;
+  GradingScores: SheetKey;
+  GradingStudent: SheetKey & { studentId: string; fieldErrors?: Record<string, string> };
+  GradeEntry: SheetKey & { studentId: string; unitId?: string };
+  GradeHistory: { classId?: string; studentId?: string };
+};
+
+type MeetingsRoutes = {
+  Meetings: { filter: ListMeetingSlotsFilter } | undefined;
+  MeetingUpdates: { studentId: string };
+  OfferSlots: undefined;
+};
+
+type NoticesRoutes = {
+  ComingUp: undefined;
+  Notice: { noticeId: string };
+  NoticeForm: { notice: Notice } | undefined;
+};
+
+type PrivacyRoutes = {
+  DataDeletion: undefined;
+  DeleteAcademy: undefined;
+  DeleteAccount: undefined;
+  DeletionRejection: { requestId: string };
+  DeletionRequests: undefined;
+  DeletionReview: { requestId: string };
+  /** `child` is null for the parent's own account. */
+  NewDeletionRequest: { child: Child | null };
+};
+
+type ProgressRoutes = {
+  MonthlyReport: { studentId: string; month: string };
+  SolvedProblems: { studentId: string; courseId: string };
+  StudentProgress: { studentId: string };
+  UnitDetail: { studentId: string; unitId: string };
+};
+
+type RostersRoutes = {
+  RosterImport: undefined;
+  Invitations: undefined;
+  InviteByEmail: { student: Student };
+  PaperConsentSelection: undefined;
+  PaperConsentBatch: { students: StudentRow[] };
+};
+
+type StudentsRoutes = {
+  Student: { studentId: string };
+  NewStudent: undefined;
+  EditStudent: { student: Student };
+  PaperConsent: { student: Student };
+};
+
+export type StackRoutes = EntryRoutes &
+  AcademyRoutes &
+  AccountRoutes &
+  AttendanceRoutes &
+  GradingRoutes &
+  MeetingsRoutes &
+  NoticesRoutes &
+  PrivacyRoutes &
+  ProgressRoutes &
+  RostersRoutes &
+  StudentsRoutes;
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<"Tabs">
+>;
+
+// Types useNavigation().
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,14 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { performWrite } from "@/hooks/mutations";
+import { accountQueryOptions } from "@/services/account";
+import * as api from "@/services/generated/api";
+import type { DisplayNameInput } from "@/services/generated/api.schemas";
+
+export function useAccountQuery() {
+  return useQuery(accountQueryOptions);
+}
+
+export function updateDisplayName(input: DisplayNameInput): Promise<void> {
+  return performWrite(api.updateDisplayName(input));
+}

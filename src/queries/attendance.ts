@@ -1,0 +1,46 @@
+import { queryOptions } from "@tanstack/react-query";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useScreenQuery } from "@/hooks/screenQuery";
+import { downloadFile } from "@/services/fileTransfer";
+import * as api from "@/services/generated/api";
+import type { AttendanceInput } from "@/services/generated/api.schemas";
+
+/** `month` is "YYYY-MM". Without it the server returns the academy's current month. */
+export function getAttendanceQueryOptions(studentId: string, month?: string) {
+  return queryOptions({
+    queryKey: ["attendance", studentId, month ?? "current"],
+    queryFn: () => api.getAttendanceMonth(studentId, { month }),
+  });
+}
+
+export function useAttendanceQuery(studentId: string, month?: string) {
+  return useScreenQuery(getAttendanceQueryOptions(studentId, month));
+}
+
+export function useAttendanceHistoryQuery(studentId: string, month: string) {
+  return useScreenQuery({
+    queryKey: ["attendance-history", studentId, month],
+    queryFn: () => api.getAttendanceHistory(studentId, { month }),
+  });
+}
+
+export function saveAttendance(studentId: string, input: AttendanceInput) {
+  return performWrite(api.saveAttendance(studentId, input));
+}
+
+export function useDeleteAttendance(studentId: string, onSuccess: () => void) {
+  return useActionMutation(
+    (lessonId: string) => api.deleteAttendance(lessonId, studentId),
+    onSuccess,
+  );
+}
+
+export function useShareAttendanceWorkbook(onSuccess: () => void) {
+  const { sharing } = useAdapters();
+  return useActionMutation(async (month: string) => {
+    const content = await downloadFile((options) => api.exportAttendance({ month }, options));
+    await sharing.shareFile(`attendance-${month}.xlsx`, content);
+  }, onSuccess);
+}

@@ -1,0 +1,113 @@
+import { type MutationKey, useIsMutating, useMutation } from "@tanstack/react-query";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+
+import { useActionMutation } from "@/hooks/mutations";
+import * as api from "@/services/generated/api";
+import type { AttendanceRecord, TodayStudent } from "@/services/generated/api.schemas";
+import { invalidateAllQueries } from "@/services/queryClient";
+import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage } from "@/utils/apiError";
+import { formatTime } from "@/utils/dates";
+import { formatCount } from "@/utils/text";
+
+import { updateTodayRow } from "./today";
+
+export type CheckInAction = "arrival" | "departure";
+type NamedStudent = Pick<TodayStudent, "id" | "name">;
+
+interface CheckInBatch {
+  action: CheckInAction;
+  lessonId: string;
+  studentIds: string[];
+}
+
+/** Arrive and Leave for one student. The requests of different students run concurrently. */
+export function useCheckIn(lessonId: string | undefined, student: NamedStudent) {
+  const showUndoSnackbar = useUndoSnackbar();
+  // The list recycles a row's component, so the pending state is read by key.
+  const mutationKey = ["check-in", lessonId, student.id];
+  const { mutate } = useMutation({
+    mutationKey,
+    // A Leave waits for the same student's pending Arrive.
+    scope: { id: mutationKey.join() },
+    mutationFn(action: CheckInAction) {
+      const recordAction = action === "arrival" ? api.recordArrival : api.recordDeparture;
+      return recordAction({ student_id: student.id, lesson_id: lessonId });
+    },
+    onMutate: () => void impactAsync(ImpactFeedbackStyle.Light),
+    onSuccess(record, action) {
+      updateTodayRow(record);
+      showUndoSnackbar(student.name, action, [record]);
+    },
+    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onSettled: () => void invalidateAllQueries(),
+  });
+  return {
+    submit: mutate,
+    isArriving: useIsActionPending(mutationKey, "arrival"),
+    isLeaving: useIsActionPending(mutationKey, "departure"),
+  };
+}
+
+export function useClassCheckIn(onSuccess: () => void) {
+  const showUndoSnackbar = useUndoSnackbar();
+  return useActionMutation(recordBatch, (records, { action }) => {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    showUndoSnackbar(formatCount(records.length, "student"), action, records);
+    onSuccess();
+  });
+}
+
+export function useUndoCheckIn() {
+  return useActionMutation(undoBatch, (_records, { action }) =>
+    showSnackbar(action === "arrival" ? "Arrival undone" : "Departure undone"),
+  );
+}
+
+export function useSendMissingAlert(lessonId: string, student: NamedStudent) {
+  return useActionMutation(
+    () => api.sendMissingAlert(lessonId, student.id),
+    () => showSnackbar(`${student.name}’s guardians were told`),
+  );
+}
+
+export function useExcuseAbsence(lessonId: string, student: NamedStudent) {
+  return useActionMutation(
+    () => api.excuseAbsence(lessonId, student.id),
+    () => showSnackbar(`${student.name} is excused`),
+  );
+}
+
+function useIsActionPending(mutationKey: MutationKey, action: CheckInAction): boolean {
+  return useIsMutating({ mutationKey, predicate: ({ state }) => state.variables === action }) > 0;
+}
+
+function useUndoSnackbar() {
+  const { mutate: undoCheckIn } = useUndoCheckIn();
+  return (subject: string, action: CheckInAction, records: AttendanceRecord[]) => {
+    const [record] = records;
+    const timestamp = action === "arrival" ? record?.arrived_at : record?.left_at;
+    if (!record || !timestamp) {
+      showSnackbar("Another desk has already recorded this");
+      return;
+    }
+    const studentIds = records.map(({ student_id }) => student_id);
+    const verb = action === "arrival" ? "arrived" : "left";
+    showSnackbar(`${subject} ${verb} at ${formatTime(timestamp)}`, {
+      label: "Undo",
+      onPress: () => undoCheckIn({ action, lessonId: record.lesson_id, studentIds }),
+    });
+  };
+}
+
+function recordBatch(batch: CheckInBatch & { wereOnTime: boolean }) {
+  const body = { student_ids: batch.studentIds };
+  return batch.action === "arrival"
+    ? api.recordArrivals(batch.lessonId, { ...body, were_on_time: batch.wereOnTime })
+    : api.recordDepartures(batch.lessonId, body);
+}
+
+function undoBatch({ action, lessonId, studentIds }: CheckInBatch) {
+  const undoAction = action === "arrival" ? api.undoArrivals : api.undoDepartures;
+  return undoAction(lessonId, { student_ids: studentIds });
+}

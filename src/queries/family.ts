@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import { useAccount } from "@/hooks/account";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { markConsentWithdrawn } from "@/services/account";
+import * as api from "@/services/generated/api";
+import type { Child, ConsentInput, InviteCodeRedemption } from "@/services/generated/api.schemas";
+import { selectChild, useSessionStore } from "@/state/sessionStore";
+import { showSnackbar } from "@/state/snackbarStore";
+
+/** Links the code's child to the account and selects that child. */
+export async function redeemInviteCode(redemption: InviteCodeRedemption): Promise<Child> {
+  const child = await performWrite(api.redeemInviteCode(redemption));
+  selectChild(child.id);
+  return child;
+}
+
+export function grantConsent(studentId: string, input: ConsentInput): Promise<void> {
+  return performWrite(api.grantConsent(studentId, input));
+}
+
+export function useWithdrawConsent(studentId: string) {
+  return useActionMutation(
+    async () => {
+      await api.withdrawConsent(studentId);
+      markConsentWithdrawn(studentId);
+    },
+    () => showSnackbar("You have withdrawn your consent."),
+  );
+}
+
+/**
+ * Opens Consent for a pending child when the parent tabs appear. A restart opens it only if there
+ * is nothing else to show, so a parent who declined for one child is not asked every time.
+ * Call it above the stack navigator, which discards navigation from its screens' mount effects.
+ */
+export function usePendingConsentPrompt(): void {
+  const navigation = useNavigation();
+  const { role, children } = useAccount();
+  const isNewSession = useSessionStore((state) => state.isNewSession);
+
+  const openPendingConsent = useEffectEvent(() => {
+    const hasVisibleChild = children.some((child) => child.consent_status === "active");
+    const pendingChild = children.find((child) => child.consent_status === "pending");
+    if (pendingChild && (isNewSession || !hasVisibleChild)) {
+      navigation.navigate("Consent", { studentId: pendingChild.id });
+    }
+  });
+
+  useEffect(() => {
+    if (role === "parent") {
+      openPendingConsent();
+    }
+  }, [role]);
+}

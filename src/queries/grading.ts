@@ -1,0 +1,106 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect } from "react";
+
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { GradeEntry, Grading, GradingSheet } from "@/services/generated/api.schemas";
+import { queryClient } from "@/services/queryClient";
+import {
+  clearExpiredSelection,
+  getSheetKey,
+  removeClass,
+  type SheetKey,
+  useGradingStore,
+} from "@/state/gradingStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { ApiError } from "@/utils/apiError";
+import { buildEntryInput, type EntryEdit } from "@/utils/grading/entryInput";
+import { selectEntryErrors } from "@/utils/grading/publishErrors";
+
+const SELECTION_CHECK_INTERVAL_MS = 5000;
+
+type GradeHistoryFilter = { classId?: string; studentId?: string };
+
+/** Without `sheetKey`, the server selects the teacher's current or last lesson. */
+export function useGradingQuery(sheetKey: SheetKey | undefined) {
+  return useScreenQuery({
+    queryKey: getGradingQueryKey(sheetKey),
+    queryFn: ({ signal }) => fetchGrading(sheetKey, signal),
+  });
+}
+
+export function useSelectedGradingQuery() {
+  useEffect(() => {
+    const intervalId = setInterval(clearExpiredSelection, SELECTION_CHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+  const sheetKey = useGradingStore((state) => state.selection?.sheetKey);
+  const query = useGradingQuery(sheetKey);
+  const isClassDeleted = query.error instanceof ApiError && query.error.code === "not_found";
+  useEffect(() => {
+    if (isClassDeleted && sheetKey) {
+      removeClass(sheetKey.classId);
+    }
+  }, [isClassDeleted, sheetKey]);
+  return query;
+}
+
+export function useProblemTitles(unitId: string): string[] {
+  const query = useScreenQuery({
+    queryKey: ["problem-titles", unitId],
+    queryFn: () => api.listProblemTitles(unitId),
+  });
+  return query.data?.titles ?? [];
+}
+
+export function useGradeHistoryQuery({ classId, studentId }: GradeHistoryFilter) {
+  return useFeedQuery(
+    createFeedOptions(["grade-history", classId, studentId], (cursor) =>
+      api.listGradeEntries({ class_id: classId, student_id: studentId, cursor }),
+    ),
+  );
+}
+
+export function publishEntries(sheet: GradingSheet, publishId: string, edits: EntryEdit[]) {
+  const entries = edits.map(buildEntryInput);
+  return performWrite(
+    api.publishGrades(sheet.class_id, { id: publishId, date: sheet.date, entries }),
+  );
+}
+
+/** Rejects with the field paths of the entry form. */
+export async function publishEntry(sheet: GradingSheet, publishId: string, edit: EntryEdit) {
+  try {
+    await publishEntries(sheet, publishId, [edit]);
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    const { status, code, message } = error;
+    throw new ApiError(status, { code, message, fields: selectEntryErrors(error, 0) });
+  }
+}
+
+export function useDeleteGradeEntry() {
+  return useActionMutation(deleteGradeEntry, () => showSnackbar("Entry deleted"));
+}
+
+function deleteGradeEntry({ class_id, date, student_id, revision }: GradeEntry) {
+  const blankEntry = { student_id, base_revision: revision };
+  return api.publishGrades(class_id, { id: randomUUID(), date, entries: [blankEntry] });
+}
+
+function getGradingQueryKey(sheetKey: SheetKey | undefined) {
+  return ["grading", sheetKey?.classId, sheetKey?.date];
+}
+
+async function fetchGrading(sheetKey: SheetKey | undefined, signal: AbortSignal): Promise<Grading> {
+  const parameters = { class_id: sheetKey?.classId, date: sheetKey?.date };
+  const grading = await api.getGrading(parameters, { signal });
+  if (sheetKey === undefined && grading.sheet !== null) {
+    // The sheet's other screens request it by class and date.
+    queryClient.setQueryData(getGradingQueryKey(getSheetKey(grading.sheet)), grading);
+  }
+  return grading;
+}

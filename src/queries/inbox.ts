@@ -1,0 +1,63 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import {
+  createFeedOptions,
+  type ScreenQuery,
+  useFeedQuery,
+  useScreenQuery,
+} from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { GetInboxType, Notice } from "@/services/generated/api.schemas";
+import { useIsOffline } from "@/state/connectionStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { isUnreachableError } from "@/utils/apiError";
+
+export function getInboxQueryOptions(type?: GetInboxType) {
+  return createFeedOptions(["inbox", type ?? "all"], (cursor) => api.getInbox({ type, cursor }));
+}
+
+export function useInboxQuery(type: GetInboxType | undefined) {
+  return useFeedQuery(getInboxQueryOptions(type));
+}
+
+/** Until a response arrives, returns the inbox's copy, so a listed notice also opens offline. */
+export function useNoticeQuery(noticeId: string): ScreenQuery<Notice> {
+  const query = useScreenQuery({
+    queryKey: ["notice", noticeId],
+    queryFn: () => api.getNotice(noticeId),
+  });
+  const inbox = useFeedQuery({ ...getInboxQueryOptions(), enabled: false });
+  const listedNotice = inbox.data?.find((item) => item.id === noticeId)?.notice;
+  const isRejected = query.error !== null && !isUnreachableError(query.error);
+  if (query.data === undefined && listedNotice && !isRejected) {
+    return { ...query, data: listedNotice, updatedAt: inbox.updatedAt };
+  }
+  return query;
+}
+
+/** Marks `notice` as read, and again if it is republished or the connection returns. */
+export function useNoticeReceipt(notice: Notice): void {
+  const isOffline = useIsOffline();
+  const { mutate: markRead } = useMutation({
+    mutationFn: (noticeId: string) => performWrite(api.markNoticeRead(noticeId)),
+  });
+  useEffect(() => {
+    if (!isOffline) {
+      markRead(notice.id);
+    }
+  }, [markRead, notice.id, notice.published_at, isOffline]);
+}
+
+/** A failure only leaves the unread mark, so it is not reported. */
+export function useMarkAlertRead() {
+  return useMutation({ mutationFn: (alertId: string) => performWrite(api.markAlertRead(alertId)) });
+}
+
+export function useMarkInboxRead() {
+  return useActionMutation(
+    () => api.markInboxRead(),
+    () => showSnackbar("All marked as read"),
+  );
+}

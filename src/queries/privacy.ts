@@ -1,0 +1,90 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { useAccount } from "@/hooks/account";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useScreenQuery } from "@/hooks/screenQuery";
+import { getConsentedChildIds } from "@/services/account";
+import { downloadFile } from "@/services/fileTransfer";
+import * as api from "@/services/generated/api";
+import type {
+  Child,
+  DeletionRequest,
+  DeletionRequestInput,
+} from "@/services/generated/api.schemas";
+import { endSession } from "@/services/session";
+import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage } from "@/utils/apiError";
+
+export function useOwnDeletionRequestsQuery() {
+  return useScreenQuery({
+    queryKey: ["own-deletion-requests"],
+    queryFn: () => api.listOwnDeletionRequests(),
+  });
+}
+
+export function useDeletionRequestsQuery() {
+  return useScreenQuery({
+    queryKey: ["deletion-requests"],
+    queryFn: () => api.listDeletionRequests(),
+  });
+}
+
+export function createDeletionRequest(input: DeletionRequestInput): Promise<DeletionRequest> {
+  return performWrite(api.createDeletionRequest(input));
+}
+
+export function useCancelDeletionRequest(requestId: string) {
+  return useActionMutation(
+    () => api.cancelDeletionRequest(requestId),
+    () => showSnackbar("Request cancelled"),
+  );
+}
+
+export function completeDeletionRequest(requestId: string, confirmation: string): Promise<void> {
+  return performWrite(api.completeDeletionRequest(requestId, { confirmation }));
+}
+
+export function rejectDeletionRequest(requestId: string, reason: string): Promise<void> {
+  return performWrite(api.rejectDeletionRequest(requestId, { reason }));
+}
+
+export function useDeleteAccount(): (confirmation: string) => Promise<void> {
+  const adapters = useAdapters();
+  return async (confirmation) => {
+    await api.deleteAccount({ confirmation });
+    await endSession(adapters);
+    showSnackbar("Your account has been deleted.");
+  };
+}
+
+export function useDeleteAcademy(): (confirmation: string) => Promise<void> {
+  const adapters = useAdapters();
+  return async (confirmation) => {
+    await api.deleteAcademy({ confirmation });
+    await endSession(adapters);
+    showSnackbar("The academy has been deleted.");
+  };
+}
+
+/** Downloads the workbook of `child` and opens the share sheet with it. */
+export function useShareChildData(child: Child) {
+  const { sharing } = useAdapters();
+  return useMutation({
+    async mutationFn() {
+      const content = await downloadFile((options) => api.exportChildData(child.id, options));
+      await sharing.shareFile(`Codetrail - ${child.name}.xlsx`, content);
+    },
+    onError: (error) => showSnackbar(getErrorMessage(error)),
+  });
+}
+
+/** Deletes the app's unencrypted copy of a download on mount, and when access to a child changes. */
+export function useSharedFileCleanup(): void {
+  const { sharing } = useAdapters();
+  const childIdList = getConsentedChildIds(useAccount()).join(",");
+  useEffect(() => {
+    void sharing.deleteSharedFiles();
+  }, [sharing, childIdList]);
+}

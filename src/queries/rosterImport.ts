@@ -1,0 +1,31 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { performWrite } from "@/hooks/mutations";
+import { createUploadOptions } from "@/services/fileTransfer";
+import * as api from "@/services/generated/api";
+import type {
+  RosterImportResult,
+  RosterInput,
+  RosterPreview,
+} from "@/services/generated/api.schemas";
+
+/** The server stores nothing for a preview, so the import sends `input` again. */
+export interface RosterDraft {
+  input: RosterInput;
+  preview: RosterPreview;
+}
+
+export function usePreviewRoster(onSuccess: (draft: RosterDraft) => void) {
+  return useMutation({
+    mutationFn: (input: RosterInput) => api.previewRoster(input, createUploadOptions()),
+    onSuccess: (preview, input) => onSuccess({ input, preview }),
+  });
+}
+
+export function useImportRoster(onSuccess: (result: RosterImportResult) => void) {
+  return useMutation({
+    mutationFn: (input: RosterInput) =>
+      performWrite(api.importRoster(input, createUploadOptions())),
+    onSuccess,
+  });
+}

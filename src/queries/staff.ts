@@ -1,0 +1,52 @@
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { StaffInvitationInput, StaffMemberInput } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+
+export function useStaffDirectoryQuery() {
+  return useScreenQuery({ queryKey: ["staff"], queryFn: () => api.getStaffDirectory() });
+}
+
+export function useUpdateStaffMember(userId: string, onUpdated: () => void) {
+  return useActionMutation(
+    (input: StaffMemberInput) => api.updateStaffMember(userId, input),
+    (member) => {
+      showSnackbar(`${member.display_name}’s access was changed`);
+      onUpdated();
+    },
+  );
+}
+
+export function inviteStaffMember(input: StaffInvitationInput) {
+  return performWrite(api.inviteStaffMember(input));
+}
+
+export function useResendStaffInvitation(onSent: () => void) {
+  return useActionMutation(api.inviteStaffMember, () => {
+    showSnackbar("Invitation sent again");
+    onSent();
+  });
+}
+
+export function useRevokeStaffInvitation(onRevoked: () => void) {
+  return useActionMutation(api.revokeStaffInvitation, () => {
+    showSnackbar("Invitation revoked");
+    onRevoked();
+  });
+}
+
+export function useReceivedInvitationsQuery() {
+  return useScreenQuery({
+    queryKey: ["received-invitations"],
+    queryFn: () => api.listReceivedInvitations(),
+  });
+}
+
+export function useAcceptStaffInvitation() {
+  return useActionMutation(api.acceptStaffInvitation);
+}
+
+export function useDeclineStaffInvitation() {
+  return useActionMutation(api.declineStaffInvitation, () => showSnackbar("Invitation declined"));
+}

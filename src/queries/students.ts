@@ -1,0 +1,97 @@
+import { infiniteQueryOptions, keepPreviousData } from "@tanstack/react-query";
+
+import { useDebouncedValue } from "@/hooks/debounce";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type {
+  ListStudentsFilter,
+  NewStudent,
+  PaperConsentBatch,
+  PaperConsentInput,
+  Student,
+  StudentInput,
+} from "@/services/generated/api.schemas";
+import { useIsOffline } from "@/state/connectionStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { matchesSearch } from "@/utils/search";
+
+/** The server searches the whole roster. While offline, the cached rows are searched instead. */
+export function useStudentListQuery(filter: ListStudentsFilter, searchText: string) {
+  const isOffline = useIsOffline();
+  const debouncedSearchText = useDebouncedValue(searchText.trim());
+  const search = isOffline ? "" : debouncedSearchText;
+  const localSearchText = isOffline ? searchText : "";
+  return useFeedQuery(
+    infiniteQueryOptions({
+      queryKey: ["students", filter, search],
+      queryFn: async ({ pageParam }) => {
+        const page = await api.listStudents({ filter, search, cursor: pageParam });
+        // Identifies the rows while they are the placeholder of the next filter or search.
+        return { ...page, listKey: `${filter}:${search}` };
+      },
+      initialPageParam: 0,
+      getNextPageParam: (page) => page.next_cursor,
+      select: ({ pages }) => ({
+        listKey: pages[0]?.listKey,
+        counts: pages[0]?.counts,
+        students: pages
+          .flatMap((page) => page.results)
+          .filter((student) => matchesSearch(student.name, localSearchText)),
+      }),
+      placeholderData: isOffline ? undefined : keepPreviousData,
+      gcTime: search === "" ? Infinity : 0,
+    }),
+  );
+}
+
+export function useStudentProfileQuery(studentId: string) {
+  return useScreenQuery({
+    queryKey: ["student-profile", studentId],
+    queryFn: () => api.getStudentProfile(studentId),
+  });
+}
+
+export function createStudent(student: NewStudent): Promise<Student> {
+  return performWrite(api.createStudent(student));
+}
+
+export function updateStudent(studentId: string, input: StudentInput): Promise<Student> {
+  return performWrite(api.updateStudent(studentId, input));
+}
+
+export function useArchiveStudent(student: Student) {
+  return useActionMutation(
+    () => api.archiveStudent(student.id),
+    () => showSnackbar(`${student.name} archived`),
+  );
+}
+
+export function useRestoreStudent(student: Student) {
+  return useActionMutation(
+    () => api.restoreStudent(student.id),
+    () => showSnackbar(`${student.name} restored`),
+  );
+}
+
+export function useEnrollStudent(student: Student) {
+  return useActionMutation(
+    (classId: string) => api.enrollStudents(classId, { student_ids: [student.id] }),
+    () => showSnackbar(`${student.name} enrolled`),
+  );
+}
+
+export function addPaperConsents(batch: PaperConsentBatch): Promise<void> {
+  return performWrite(api.addPaperConsents(batch));
+}
+
+export function addPaperConsent(studentId: string, input: PaperConsentInput): Promise<void> {
+  return performWrite(api.addPaperConsent(studentId, input));
+}
+
+export function useRemovePaperConsent(studentId: string) {
+  return useActionMutation(
+    () => api.removePaperConsent(studentId),
+    () => showSnackbar("Paper consent ended"),
+  );
+}
