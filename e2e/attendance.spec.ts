@@ -5,7 +5,7 @@ import * as api from "@/services/generated/api";
 import { getControl, getText, openTab, pickDateTime, pressControl } from "./support/actions";
 import { openAdminRows } from "./support/admin";
 import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
-import { getAcademyTime, getDateMonthsAgo } from "./support/clock";
+import { getAcademyDate, getAcademyTime, getDateMonthsAgo } from "./support/clock";
 import { downloadFile } from "./support/files";
 import { test } from "./support/fixtures";
 import { fetchPushes, fetchPushTitles } from "./support/pushes";
@@ -89,7 +89,7 @@ test("acceptance 6: six present, one late and one excused day give 100%", async 
   await expect(getText(page, "7 of 7 classes")).toBeVisible();
 });
 
-test("a teacher corrects a late arrival, and the parent gets a correction", async ({ openApp }) => {
+test("a teacher corrects a late arrival", async ({ openApp }) => {
   const { teacher, parent, student } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
   await api.recordArrival({ student_id: student.id }, teacher.options);
   const page = await openApp(teacher);
@@ -103,6 +103,17 @@ test("a teacher corrects a late arrival, and the parent gets a correction", asyn
   await pressControl(page, "Save");
 
   await expect(getText(page, `Arrived ${arrivalTime}`)).toBeVisible();
+});
+
+test("the correction of a late arrival is pushed to the parent", async () => {
+  const { teacher, parent, student, courseClass } = await createFamilyWithLesson({
+    startOffsetMinutes: -15,
+  });
+  await api.recordArrival({ student_id: student.id }, teacher.options);
+  const day = { class_id: courseClass.id, date: getAcademyDate(), status: "present" };
+
+  await api.saveAttendance(student.id, day, teacher.options);
+
   await expect.poll(() => fetchPushTitles(parent)).toContain("Correction for Mina Park");
 });
 

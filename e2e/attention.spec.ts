@@ -20,12 +20,25 @@ async function createFamilyWithClassmate() {
   return family;
 }
 
-async function openListedStudent(page: Page, rowName: RegExp) {
+async function openAttentionList(page: Page) {
   await openTab(page, "Students");
   await pressControl(page, "Needs attention · 1", "radio");
-  await expect(getControl(page, /^Ava Chen/)).toBeHidden();
+}
+
+async function openListedStudent(page: Page, rowName: RegExp) {
+  await openAttentionList(page);
   await pressControl(page, rowName);
 }
+
+test("needs attention: a student without a risk flag is not listed", async ({ openApp }) => {
+  const { admin } = await createFamilyWithClassmate();
+  await createStudent(admin, { name: "Noah Lee" });
+  const page = await openApp(admin);
+
+  await openAttentionList(page);
+
+  await expect(getControl(page, /^Ava Chen/)).toBeHidden();
+});
 
 test("needs attention: a low score leads to a retest that clears it", async ({ openApp }) => {
   const { admin, course, courseClass, student } = await createFamilyWithClassmate();

@@ -2,12 +2,19 @@ import { expect, type Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { fetchEmails } from "./support/accounts";
+import { fetchEmails, type Session } from "./support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
 import { openAdminRows } from "./support/admin";
 import { test } from "./support/fixtures";
 import { readStoredCache, waitForStoredQuery } from "./support/storage";
 import { createEnrolledFamily, createStudent, linkParent } from "./support/students";
+
+function createDeletionRequest(parent: Session, studentId: string) {
+  return api.createDeletionRequest(
+    { student_id: studentId, confirmation: "DELETE" },
+    parent.options,
+  );
+}
 
 async function requestChildDeletion(page: Page) {
   await pressControl(page, "Settings");
@@ -56,10 +63,7 @@ test("acceptance 12: a completed deletion removes the child from the open app an
 
 test("a completed deletion removes the student from a teacher's cache", async ({ openApp }) => {
   const { admin, teacher, parent, student } = await createEnrolledFamily();
-  const request = await api.createDeletionRequest(
-    { student_id: student.id, confirmation: "DELETE" },
-    parent.options,
-  );
+  const request = await createDeletionRequest(parent, student.id);
   const page = await openApp(teacher);
   await openTab(page, "Students");
   await waitForStoredQuery(page, "students");
@@ -71,7 +75,7 @@ test("a completed deletion removes the student from a teacher's cache", async ({
   await expect.poll(() => readStoredCache(page)).not.toContain("Mina");
 });
 
-test("a rejection's reason reaches the parent in the app and by e-mail", async ({ openApp }) => {
+test("a rejection's reason reaches the parent's open app", async ({ openApp }) => {
   const { admin, parent } = await createEnrolledFamily();
   const parentPage = await openApp(parent);
   await requestChildDeletion(parentPage);
@@ -83,6 +87,14 @@ test("a rejection's reason reaches the parent in the app and by e-mail", async (
   await pressControl(adminPage, "Reject and tell the parent");
 
   await expect(getText(parentPage, "Reason: Please call us first.")).toBeVisible();
+});
+
+test("a rejection's reason is e-mailed to the parent", async () => {
+  const { admin, parent, student } = await createEnrolledFamily();
+  const request = await createDeletionRequest(parent, student.id);
+
+  await api.rejectDeletionRequest(request.id, { reason: "Please call us first." }, admin.options);
+
   await expect
     .poll(async () => JSON.stringify(await fetchEmails(parent.email)), { timeout: 60_000 })
     .toContain("Please call us first.");

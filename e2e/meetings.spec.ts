@@ -56,9 +56,8 @@ test("a request appears on the teacher's Today with its note", async ({ openApp 
   await expect(getText(teacherPage, "“About loops”")).toBeVisible();
 });
 
-test("a confirmation reaches the parent live and by push", async ({ openApp }) => {
+test("a confirmation reaches the parent live", async ({ openApp }) => {
   const family = await createFamilyWithSlots();
-  await registerPushDevice(family.parent);
   await requestFirstSlot(family);
   const parentPage = await openApp(family.parent);
   await openTab(parentPage, "Messages");
@@ -68,6 +67,15 @@ test("a confirmation reaches the parent live and by push", async ({ openApp }) =
   await pressControl(teacherPage, "Confirm");
 
   await expect(getText(parentPage, "Confirmed")).toBeVisible();
+});
+
+test("a confirmation is pushed to the parent", async () => {
+  const family = await createFamilyWithSlots();
+  await registerPushDevice(family.parent);
+  const meeting = await requestFirstSlot(family);
+
+  await api.confirmMeeting(meeting.id, { student_id: family.student.id }, family.teacher.options);
+
   await expect
     .poll(() => fetchPushTitles(family.parent))
     .toContain("Meeting about Mina Park confirmed");

@@ -7,7 +7,7 @@ import { enterText, getControl, getText, openTab, pressControl } from "./support
 import { createClass, createCourse } from "./support/courses";
 import { test } from "./support/fixtures";
 import { chooseRosterFile } from "./support/rosters";
-import { createStudent } from "./support/students";
+import { createStudent, openStudent } from "./support/students";
 import { createTapCounter } from "./support/taps";
 
 // Other tests' invitations can be ahead in the queue.
@@ -64,31 +64,53 @@ test("roster import: pasted cells with unknown titles and an ambiguous date", as
   await expect(getText(page, /3 April 2015/)).toBeVisible();
 });
 
-test("invitations: a resent code takes a guardian from invited to joined to consented", async ({
+test("invitations: a guardian who is invited from the student's page receives a code", async ({
   openApp,
 }) => {
   const admin = await createAdminSession();
+  await createStudent(admin);
+  const email = generateEmail();
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+
+  await pressControl(page, "Invite by e-mail");
+  await enterText(page, "Guardian’s e-mail address", email);
+  await pressControl(page, "Send invitation");
+
+  await expect.poll(() => fetchInviteCodes(email), DELIVERY_OPTIONS).toHaveLength(1);
+});
+
+/** Returns a guardian of Mina Park whose invitation has been delivered. */
+async function createInvitedGuardian() {
+  const admin = await createAdminSession();
   const student = await createStudent(admin);
   const parent = await createSession();
-  const page = await openApp(admin);
-  await openTab(page, "Students");
-  await pressControl(page, /^Mina Park/);
-  await pressControl(page, "Invite by e-mail");
-  await enterText(page, "Guardian’s e-mail address", parent.email);
-  await pressControl(page, "Send invitation");
+  await api.inviteGuardian(student.id, { email: parent.email }, admin.options);
   await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(1);
-  await getText(page, "Invited").waitFor();
+  return { admin, student, parent };
+}
+
+test("invitations: Resend delivers another code", async ({ openApp }) => {
+  const { admin, parent } = await createInvitedGuardian();
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
 
   await pressControl(page, `Resend to ${parent.email}`);
+
   await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(2);
-  await pressControl(page, "Back");
-  await expect(getControl(page, /^Mina Park.*Invited$/)).toBeVisible();
+});
 
+test("invitations: Students follows a guardian's status live", async ({ openApp }) => {
+  const { admin, student, parent } = await createInvitedGuardian();
+  const page = await openApp(admin);
+  await openTab(page, "Students");
+  await getControl(page, /^Mina Park.*Invited$/).waitFor();
   const [code] = await fetchInviteCodes(parent.email);
-  await api.redeemInviteCode({ code, relation: "Mother" }, parent.options);
-  await expect(getControl(page, /^Mina Park.*Joined$/)).toBeVisible();
 
+  await api.redeemInviteCode({ code, relation: "Mother" }, parent.options);
+  await getControl(page, /^Mina Park.*Joined$/).waitFor();
   await api.grantConsent(student.id, { guardian_name: "Grace", text_version: 1 }, parent.options);
+
   await expect(getControl(page, /^Mina Park.*Consented$/)).toBeVisible();
 });
 

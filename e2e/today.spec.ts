@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+import * as api from "@/services/generated/api";
+
 import { enterText, getControl, getText, pressControl } from "./support/actions";
 import { createClassmate, createFamilyWithLesson, getTodayRow } from "./support/attendance";
 import { getAcademyDate } from "./support/clock";
@@ -7,17 +9,24 @@ import { test } from "./support/fixtures";
 import { fetchPushTitles } from "./support/pushes";
 import { createStudent } from "./support/students";
 
-test("an arrival reaches the second desk and the parent's Home live", async ({ openApp }) => {
-  const { admin, teacher, parent } = await createFamilyWithLesson();
-  const parentPage = await openApp(parent);
-  await getText(parentPage, /^Next class today/).waitFor();
-  const secondDeskPage = await openApp(admin);
-  await getControl(secondDeskPage, "Arrive, Mina Park").waitFor();
+test("an arrival reaches the second desk live", async ({ openApp }) => {
+  const { admin, teacher, student } = await createFamilyWithLesson();
+  const page = await openApp(admin);
+  await getControl(page, "Arrive, Mina Park").waitFor();
 
-  await pressControl(await openApp(teacher), "Arrive, Mina Park");
+  await api.recordArrival({ student_id: student.id }, teacher.options);
 
-  await expect(getTodayRow(secondDeskPage, "Mina Park", "Present")).toBeVisible();
-  await expect(getText(parentPage, "At the academy")).toBeVisible();
+  await expect(getTodayRow(page, "Mina Park", "Present")).toBeVisible();
+});
+
+test("an arrival reaches the parent's Home live", async ({ openApp }) => {
+  const { teacher, parent, student } = await createFamilyWithLesson();
+  const page = await openApp(parent);
+  await getText(page, /^Next class today/).waitFor();
+
+  await api.recordArrival({ student_id: student.id }, teacher.options);
+
+  await expect(getText(page, "At the academy")).toBeVisible();
 });
 
 test("a late roll call checks in the whole class on time in two taps", async ({ openApp }) => {
