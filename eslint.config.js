@@ -13,7 +13,7 @@ const SCREEN_IMPORTS = {
 };
 const NAVIGATOR_IMPORTS = {
   group: ["@/navigation/*", "!@/navigation/types"],
-  message: "The navigators import every screen. Import only @/navigation/types.",
+  message: "The navigators import every screen, so this import would create a cycle.",
 };
 const API_IMPORTS = {
   regex: "^@/services/generated/api$",
@@ -69,6 +69,11 @@ module.exports = defineConfig([
   restrictImports(
     ["src/{screens,components}/**/*.{ts,tsx}"],
     [NAVIGATOR_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS],
+  ),
+  // import/no-cycle ignores type imports, so this rule keeps the route types out of a cycle.
+  restrictImports(
+    ["src/navigation/types.ts"],
+    [{ ...NAVIGATOR_IMPORTS, group: ["./**"] }, restrictLayers("screens", "components", "queries")],
   ),
   restrictImports(
     ["src/queries/**/*.{ts,tsx}"],

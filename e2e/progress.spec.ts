@@ -77,8 +77,8 @@ test("Home shows the second child when the first child's response arrives last",
   await expect(getCourseProgress(page)).toHaveText("40%");
   const firstChildUrl = `**/students/${student.id}/home`;
   let releaseResponses;
-  const release = new Promise((resolve) => (releaseResponses = resolve));
-  await page.route(firstChildUrl, (route) => release.then(() => route.continue()));
+  const releasePromise = new Promise((resolve) => (releaseResponses = resolve));
+  await page.route(firstChildUrl, (route) => releasePromise.then(() => route.continue()));
   await page.reload();
 
   await pressControl(page, "Mina Park. Switch child");

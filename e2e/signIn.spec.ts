@@ -5,7 +5,7 @@ import { getControl, getText, pressControl, signInWithEmailCode } from "./suppor
 import { test } from "./support/fixtures";
 import { signOutFromSettings } from "./support/settings";
 
-test("the session survives a restart", async ({ openApp }) => {
+test("the session persists after a restart", async ({ openApp }) => {
   const page = await openApp();
   await signInWithEmailCode(page, generateEmail());
   await getText(page, "Welcome").waitFor();

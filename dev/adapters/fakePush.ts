@@ -22,7 +22,7 @@ export const fakePush: Push = {
     void consumeTappedPush(listener);
     return () => {};
   },
-  unregister: async () => {},
+  unregisterDevice: async () => {},
 };
 
 async function consumeTappedPush(listener: (link: unknown) => void): Promise<void> {

@@ -22,7 +22,7 @@ const ROSTER_LINES = [
   "Mina Park,20/05/2016,Python Beginner A,,3",
 ];
 
-async function openFromStudents(page: Page, buttonName: string) {
+async function openFromStudentsTab(page: Page, buttonName: string) {
   await openTab(page, "Students");
   await pressControl(page, buttonName);
 }
@@ -32,7 +32,7 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
   await createClass(admin, { course_id: (await createCourse(admin)).id });
   await createStudent(admin, { birth_date: "2016-05-20" });
   const page = await openApp(admin);
-  await openFromStudents(page, "Invitations");
+  await openFromStudentsTab(page, "Invitations");
   await captureScreen(page, "invitations-empty");
   await pressControl(page, "Import a roster");
   await captureScreen(page, "roster-import");
@@ -64,14 +64,14 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
 test("paper consents with no consent missing", async ({ openApp }) => {
   const { admin } = await createEnrolledFamily();
   const page = await openApp(admin);
-  await openFromStudents(page, "Paper consents");
+  await openFromStudentsTab(page, "Paper consents");
   await captureScreen(page, "paper-consents-empty");
   await captureOfflineState(page, "paper-consents");
 });
 
 test("roster problems", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
-  await openFromStudents(page, "Import students");
+  await openFromStudentsTab(page, "Import students");
   await enterText(page, "Or paste cells", "Dear parents");
   await pressControl(page, "Preview pasted cells");
   await getText(page, /look like a roster/).waitFor();
@@ -91,12 +91,12 @@ test("roster problems", async ({ openApp }) => {
 
 test("invitations", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
-  await openFromStudents(page, "Invitations");
+  await openFromStudentsTab(page, "Invitations");
   await captureScreen(page, "invitations");
   await pressControl(page, "Remove the invitation to susan.lee@example.com");
   await captureScreen(page, "invitations-remove-dialog");
   await captureQueryStates(page, "invitations", /^\/guardian-invitations$/, () =>
-    openFromStudents(page, "Invitations"),
+    openFromStudentsTab(page, "Invitations"),
   );
 });
 

@@ -5,7 +5,8 @@ function formatLocalTimestamp(timeZone: string, offsetMinutes: number) {
   return new Date(Date.now() + offsetMinutes * 60_000).toLocaleString("sv-SE", { timeZone });
 }
 
-// A zone in which it is afternoon, so times relative to now stay within today. Workers inherit it.
+// Selects a time zone in which it is now afternoon, so that times relative to now fall on the
+// current date. Playwright's worker processes inherit the environment variable.
 process.env.E2E_TIMEZONE ??= Intl.supportedValuesOf("timeZone").find((timeZone) =>
   / 1[45]:/.test(formatLocalTimestamp(timeZone, 0)),
 );

@@ -81,10 +81,10 @@ test("the tap that launched the app reaches only the first subscription", () => 
   expect(listener.mock.calls).toEqual([[{ type: "late" }]]);
 });
 
-test("unregister removes delivered pushes even if the token cannot be deleted", async () => {
+test("unregisterDevice removes delivered pushes even if the token cannot be deleted", async () => {
   notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error("Network error."));
 
-  await push.unregister();
+  await push.unregisterDevice();
 
   expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

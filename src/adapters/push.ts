@@ -17,7 +17,7 @@ export interface Push {
   /** Passes the link data of each tapped push, including the one that launched the app. */
   subscribeToTaps: (listener: (link: unknown) => void) => Unsubscribe;
   /** Invalidates the token and removes the delivered pushes from the phone. */
-  unregister: () => Promise<void>;
+  unregisterDevice: () => Promise<void>;
 }
 
 // The `defaultChannel` in app.config.ts.
@@ -52,19 +52,19 @@ export const push: Push = {
 
   async getDevice() {
     await createAndroidChannel();
-    return convertToDevice(await Notifications.getDevicePushTokenAsync());
+    return buildPushDevice(await Notifications.getDevicePushTokenAsync());
   },
 
   subscribeToTokenChanges(listener) {
     const subscription = Notifications.addPushTokenListener((token) =>
-      listener(convertToDevice(token)),
+      listener(buildPushDevice(token)),
     );
     return () => subscription.remove();
   },
 
   subscribeToTaps(listener) {
     function handleResponse(response: Notifications.NotificationResponse) {
-      // Otherwise the next subscription would receive this response again.
+      // Clear the stored tap response, or the next subscription would handle the same tap again.
       Notifications.clearLastNotificationResponse();
       listener(response.notification.request.content.data);
     }
@@ -77,7 +77,7 @@ export const push: Push = {
     return () => subscription.remove();
   },
 
-  async unregister() {
+  async unregisterDevice() {
     // A failure is tolerable: the server deletes the device together with its session.
     await Promise.allSettled([
       Notifications.dismissAllNotificationsAsync(),
@@ -95,6 +95,6 @@ async function createAndroidChannel(): Promise<void> {
   }
 }
 
-function convertToDevice(token: Notifications.DevicePushToken): PushDeviceInput {
+function buildPushDevice(token: Notifications.DevicePushToken): PushDeviceInput {
   return { token: token.data, platform: token.type === "ios" ? "ios" : "android" };
 }

@@ -21,7 +21,7 @@ interface ApiFormOptions<Input extends FieldValues, Output> {
 }
 
 export type ApiForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
-  submit: () => void;
+  submitForm: () => void;
 };
 
 /** A form that `schema` validates. Name its fields as the API does, to show the server's errors. */
@@ -53,7 +53,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     }
   }
 
-  function submit() {
+  function submitForm() {
     // The keyboard's return key stays enabled while the submit button is disabled.
     if (isSubmittingRef.current) {
       return;
@@ -65,7 +65,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     });
   }
 
-  return { ...form, submit };
+  return { ...form, submitForm };
 }
 
 /** Sets `messages` by field path and focuses the first. Returns whether any path is a field. */

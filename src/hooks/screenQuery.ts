@@ -19,9 +19,9 @@ export interface ScreenQuery<Data> {
   lastData: Data | undefined;
   error: Error | null;
   updatedAt: number;
-  /** True only during `refresh`, not during background refetches. */
+  /** True only during `refreshQuery`, not during background refetches. */
   isRefreshing: boolean;
-  refresh: () => void;
+  refreshQuery: () => void;
   /** Present if the feed has another page. */
   loadNextPage?: () => void;
 }
@@ -74,7 +74,7 @@ function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isDataUsable = query.error === null || isUnreachableError(query.error);
 
-  async function refresh() {
+  async function refreshQuery() {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
@@ -86,6 +86,6 @@ function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> 
     error: query.error,
     updatedAt: query.dataUpdatedAt,
     isRefreshing,
-    refresh,
+    refreshQuery,
   };
 }

@@ -69,7 +69,7 @@ type AttendanceRoutes = {
     studentId: string;
     studentName: string;
     classes: AttendanceClass[];
-    /** Undefined to add a day. */
+    /** The record to edit, or undefined if the form adds a record. */
     entry?: AttendanceHistoryEntry;
   };
   StudentAttendance: { studentId: string };
@@ -151,7 +151,7 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   StackScreenProps<"Tabs">
 >;
 
-// Types useNavigation().
+// Gives useNavigation() the route names and parameter types of the stack.
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends StackRoutes {}

@@ -28,7 +28,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
   const mutationKey = ["check-in", lessonId, student.id];
   const { mutate } = useMutation({
     mutationKey,
-    // A Leave waits for the same student's pending Arrive.
+    // Mutations with the same scope run serially, so a departure waits for the pending arrival.
     scope: { id: mutationKey.join() },
     mutationFn(action: CheckInAction) {
       const recordAction = action === "arrival" ? api.recordArrival : api.recordDeparture;
@@ -43,7 +43,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
     onSettled: () => void invalidateAllQueries(),
   });
   return {
-    submit: mutate,
+    recordCheckIn: mutate,
     isArriving: useIsActionPending(mutationKey, "arrival"),
     isLeaving: useIsActionPending(mutationKey, "departure"),
   };

@@ -69,7 +69,7 @@ export function publishEntries(sheet: GradingSheet, publishId: string, edits: En
   );
 }
 
-/** Rejects with the field paths of the entry form. */
+/** Publishes one entry. The `fields` of a rejection are keyed by the entry form's field paths. */
 export async function publishEntry(sheet: GradingSheet, publishId: string, edit: EntryEdit) {
   try {
     await publishEntries(sheet, publishId, [edit]);
@@ -99,7 +99,7 @@ async function fetchGrading(sheetKey: SheetKey | undefined, signal: AbortSignal)
   const parameters = { class_id: sheetKey?.classId, date: sheetKey?.date };
   const grading = await api.getGrading(parameters, { signal });
   if (sheetKey === undefined && grading.sheet !== null) {
-    // The sheet's other screens request it by class and date.
+    // Also cache the response under its class and date, the key that the other grading screens use.
     queryClient.setQueryData(getGradingQueryKey(getSheetKey(grading.sheet)), grading);
   }
   return grading;

@@ -50,7 +50,7 @@ export function useNoticeReceipt(notice: Notice): void {
   }, [markRead, notice.id, notice.published_at, isOffline]);
 }
 
-/** A failure only leaves the unread mark, so it is not reported. */
+/** Shows no error, because the only effect of a failure is that the alert stays unread. */
 export function useMarkAlertRead() {
   return useMutation({ mutationFn: (alertId: string) => performWrite(api.markAlertRead(alertId)) });
 }

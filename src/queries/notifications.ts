@@ -13,7 +13,7 @@ const PROMPT_ANSWERED_ITEM = "push-prompt-answered";
 
 type PushStatus = "enabled" | "disabled" | "unprompted";
 
-/** Like every query, it is refetched in the foreground, so it follows the system settings. */
+/** The query is refetched on return to the foreground, which detects a changed system setting. */
 export function usePushStatus(): PushStatus | undefined {
   const { push } = useAdapters();
   return useQuery({ queryKey: ["push-status"], queryFn: () => getPushStatus(push) }).data;

@@ -27,7 +27,8 @@ export function useStudentListQuery(filter: ListStudentsFilter, searchText: stri
       queryKey: ["students", filter, search],
       queryFn: async ({ pageParam }) => {
         const page = await api.listStudents({ filter, search, cursor: pageParam });
-        // Identifies the rows while they are the placeholder of the next filter or search.
+        // `listKey` names the filter and search that produced the page. They differ from the
+        // current ones while the page is shown as placeholder data.
         return { ...page, listKey: `${filter}:${search}` };
       },
       initialPageParam: 0,

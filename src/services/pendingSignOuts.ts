@@ -4,7 +4,8 @@ import { hasErrorStatus } from "@/utils/apiError";
 
 import { deleteSession } from "./generated/api";
 
-// The tokens of sessions that ended on the phone but may still exist, and push, on the server.
+// Holds the tokens of sessions that ended on the phone but are not yet deleted on the server, which
+// keeps sending their pushes.
 const PENDING_TOKENS_ITEM = "pending-sign-outs";
 const TOKEN_SEPARATOR = " ";
 

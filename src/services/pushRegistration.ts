@@ -19,7 +19,7 @@ export function startPushRegistration(
 
   async function registerDevice(changedDevice?: PushDeviceInput) {
     const device = changedDevice ?? (await push.getDevice());
-    // `getDevice` also reports its token as a change.
+    // `getDevice` also triggers the token change listener, so a token that was sent is skipped.
     if (!isStopped && device.token !== sentToken) {
       sentToken = device.token;
       await registerPushDevice(device);

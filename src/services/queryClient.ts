@@ -28,7 +28,8 @@ export const queryClient = new QueryClient({
 
 /** Refetches the queries of the visible screen, and marks all others as stale. */
 export async function invalidateAllQueries(): Promise<void> {
-  // A first load is not restarted, and its response can predate the change, so it is repeated.
+  // Invalidation does not restart a query's first fetch, whose response can predate the change.
+  // Such queries are therefore invalidated again after that fetch.
   const loadingQueries = queryClient.getQueryCache().findAll({
     fetchStatus: "fetching",
     predicate: (query) => query.state.data === undefined,

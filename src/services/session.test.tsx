@@ -41,7 +41,7 @@ function waitForNoPendingToken() {
   );
 }
 
-test("the session survives a restart", async () => {
+test("the session persists after a restart", async () => {
   await restartApp(adapters);
 
   expect(await screen.findByText("Mina Park")).toBeOnTheScreen();

@@ -65,7 +65,7 @@ export async function endSession(adapters: SessionAdapters): Promise<void> {
   hideSnackbar();
   closeConfirmation();
   // Not awaited, because deleting an FCM token needs the network.
-  void push.unregister();
+  void push.unregisterDevice();
   clearGradingStore();
   queryClient.clear();
   await Promise.all([

@@ -3,7 +3,7 @@ import { create } from "zustand";
 interface ConnectionState {
   /** True from a request that found the server unreachable until the next response. */
   isOffline: boolean;
-  /** True from such a request until the refetch that follows the outage. */
+  /** True from a request that found the server unreachable until the refetch after the outage. */
   needsRefetch: boolean;
 }
 

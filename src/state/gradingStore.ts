@@ -12,7 +12,7 @@ export type SheetKey = { classId: string; date: string };
 
 export interface StoredDraft extends SheetKey {
   className: string;
-  /** Stays the same across retries, by which the server recognizes them. */
+  /** The idempotency key of the publish request. It stays the same across retries. */
   publishId: string;
   savedAt: number;
   draft: Draft;

@@ -24,7 +24,7 @@ export function createFakePush({
     }),
     openSystemSettings: jest.fn(),
     getDevice: async (): Promise<PushDeviceInput> => ({ token: "first-token", platform: "ios" }),
-    unregister: jest.fn(async () => {}),
+    unregisterDevice: jest.fn(async () => {}),
 
     subscribeToTokenChanges(listener: (device: PushDeviceInput) => void) {
       tokenListeners.add(listener);

@@ -2,13 +2,13 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Returns whether `text` contains each word of `searchText`, ignoring case and accents. */
 export function matchesSearch(text: string, searchText: string): boolean {
-  const normalizedText = normalizeForSearch(text);
-  return normalizeForSearch(searchText)
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(searchText)
     .split(/\s+/)
     .every((word) => normalizedText.includes(word));
 }
 
-function normalizeForSearch(text: string): string {
+function normalizeSearchText(text: string): string {
   // The iOS keyboard types a curly apostrophe.
   return text.normalize("NFKD").replace(COMBINING_MARKS, "").replaceAll("’", "'").toLowerCase();
 }

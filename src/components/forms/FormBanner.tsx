@@ -23,7 +23,7 @@ export function FormBanner<Input extends FieldValues, Output>({
     return (
       <ErrorBanner
         message={error.message}
-        onRetry={error.type === "unreachable" ? form.submit : undefined}
+        onRetry={error.type === "unreachable" ? form.submitForm : undefined}
       />
     );
   }

@@ -16,6 +16,11 @@ export function SubmitButton<Input extends FieldValues, Output>({
 }: SubmitButtonProps<Input, Output>) {
   const { isSubmitting } = useFormState({ control: form.control });
   return (
-    <Button requiresConnection isLoading={isSubmitting} onPress={form.submit} {...buttonProps} />
+    <Button
+      requiresConnection
+      isLoading={isSubmitting}
+      onPress={form.submitForm}
+      {...buttonProps}
+    />
   );
 }

@@ -21,7 +21,7 @@ export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data
     return <QueryFallback {...stateProps} />;
   }
   return (
-    <ScrollBody isRefreshing={query.isRefreshing} onRefresh={query.refresh}>
+    <ScrollBody isRefreshing={query.isRefreshing} onRefresh={query.refreshQuery}>
       <OfflineBanner updatedAt={query.updatedAt} />
       {children(query.data)}
     </ScrollBody>

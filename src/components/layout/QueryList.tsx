@@ -84,7 +84,7 @@ export function QueryList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshing={query.isRefreshing}
-      onRefresh={query.refresh}
+      onRefresh={query.refreshQuery}
       onEndReached={query.loadNextPage}
     />
   );

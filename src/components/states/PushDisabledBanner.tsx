@@ -20,14 +20,14 @@ export function PushDisabledBanner({ action }: { action: "openNotices" | "enable
     },
     enablePush: { label: "Turn on", onPress: () => enablePush.mutate() },
   };
-  const alternative = isParent
+  const fallbackText = isParent
     ? "Alerts still appear in the Notices tab."
     : "Meeting requests still appear on Today.";
   return (
     <Banner
       tone="info"
       icon="bell-off-outline"
-      message={`Notifications are off. ${alternative}`}
+      message={`Notifications are off. ${fallbackText}`}
       action={actions[action]}
     />
   );

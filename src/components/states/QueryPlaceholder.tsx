@@ -23,7 +23,7 @@ export function QueryPlaceholder({ query, errorTitle, skeleton }: QueryStateProp
       title={errorTitle}
       error={query.error}
       isRetrying={query.isRefreshing}
-      onRetry={query.refresh}
+      onRetry={query.refreshQuery}
     />
   );
 }

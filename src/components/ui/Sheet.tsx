@@ -87,7 +87,8 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
 }
 
 function useAndroidBackButton(onPress: () => void): void {
-  // Subscribing again after a render would take precedence over a dialog above the sheet.
+  // BackHandler calls the newest listener first. Subscribe only on mount, so that a dialog opened
+  // above the sheet receives the event before the sheet does.
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (Platform.OS !== "android") {

@@ -44,7 +44,7 @@ interface ChildAttendanceProps {
 
 function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanceProps) {
   const currentMonth = getMonth(useToday());
-  // The current month always has the query key that the offline prefetch fills.
+  // The current month is requested without `month`, so that it uses the prefetched query's key.
   const requestedMonth = selectedMonth === currentMonth ? undefined : selectedMonth;
   const query = useAttendanceQuery(child.id, requestedMonth);
   const month = query.data?.month ?? requestedMonth ?? currentMonth;

@@ -44,8 +44,10 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
     schema: classSchema,
     defaultValues: {
       name: courseClass?.name ?? "",
-      course_id: courseClass?.course_id ?? getSoleId(courses),
-      teacher_id: courseClass?.teacher?.is_active ? courseClass.teacher.id : getSoleId(teachers),
+      course_id: courseClass?.course_id ?? getDefaultOptionId(courses),
+      teacher_id: courseClass?.teacher?.is_active
+        ? courseClass.teacher.id
+        : getDefaultOptionId(teachers),
       weekdays: courseClass?.weekdays ?? [],
       start_time: courseClass?.start_time ?? "",
       end_time: courseClass?.end_time ?? "",
@@ -110,7 +112,7 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
 }
 
 /** Returns the id to preselect if there is exactly one option, or else "". */
-function getSoleId(options: { id: string }[]): string {
+function getDefaultOptionId(options: { id: string }[]): string {
   const [firstOption] = options;
   return firstOption && options.length === 1 ? firstOption.id : "";
 }

@@ -55,8 +55,8 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
 
 function describeClass(courseClass: CourseClass): string {
   const studentCount = formatCount(courseClass.student_count, "student");
-  const people = joinDetails(courseClass.teacher?.display_name, studentCount);
-  return `${formatSchedule(courseClass)}\n${people}`;
+  const participantSummary = joinDetails(courseClass.teacher?.display_name, studentCount);
+  return `${formatSchedule(courseClass)}\n${participantSummary}`;
 }
 
 function renderBadge(courseClass: CourseClass) {

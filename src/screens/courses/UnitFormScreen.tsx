@@ -65,7 +65,7 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
       </Card>
       {unit && (

@@ -35,7 +35,7 @@ export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
 
 function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
-  // The rows are fixed, so that a late check-in does not shift them during the run.
+  // The rows are read once, so that a late check-in does not shift them while scores are typed.
   const { draft, includedRows: rows } = useInitialSheetDraft(sheet);
   const { control, handleSubmit, trigger } = useAutosavedForm({
     schema: scoresSchema,
@@ -45,12 +45,12 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const { errors } = useFormState({ control });
   const inputsRef = useRef<(TextInput | null)[]>([]);
   useEffect(() => void trigger(), [trigger]);
-  const closeIfValid = handleSubmit(closeScreen);
+  const submitForm = handleSubmit(closeScreen);
   const lastIndex = rows.length - 1;
 
   function submitScore(index: number) {
     if (index === lastIndex) {
-      void closeIfValid();
+      void submitForm();
     } else {
       inputsRef.current[index + 1]?.focus();
     }
@@ -60,7 +60,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
     <Screen
       title="Scores"
       overline={sheet.class_name}
-      footer={<Button label="Done" onPress={() => void closeIfValid()} />}
+      footer={<Button label="Done" onPress={() => void submitForm()} />}
     >
       <ScrollBody>
         <ListCard>

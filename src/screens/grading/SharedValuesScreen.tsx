@@ -39,23 +39,24 @@ export function SharedValuesScreen({ route }: StackScreenProps<"GradingSharedVal
 
 function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
-  // Every edit is applied to the initial draft. Otherwise a half-typed value that equals a
-  // student's own would replace it with the next keystroke.
-  const initial = useInitialSheetDraft(sheet);
+  // Every edit is applied to the initial draft. In the latest draft, a partly typed shared value
+  // can equal a student's individual value, which the next keystroke would then overwrite.
+  const initialSheetDraft = useInitialSheetDraft(sheet);
   const { control, handleSubmit, trigger } = useAutosavedForm({
     schema: sharedSchema,
-    defaultValues: initial.draft.shared,
-    onChange: (values) => saveDraft(sheet, setSharedValues(initial.draft, initial.sheet, values)),
+    defaultValues: initialSheetDraft.draft.shared,
+    onChange: (values) =>
+      saveDraft(sheet, setSharedValues(initialSheetDraft.draft, initialSheetDraft.sheet, values)),
   });
   const unitId = useWatch({ control, name: "unitId" });
   useEffect(() => void trigger(undefined, { shouldFocus: true }), [trigger]);
-  const closeIfValid = handleSubmit(closeScreen);
+  const submitForm = handleSubmit(closeScreen);
 
   return (
     <Screen
       title="For everyone"
       overline={sheet.class_name}
-      footer={<Button label="Done" onPress={() => void closeIfValid()} />}
+      footer={<Button label="Done" onPress={() => void submitForm()} />}
     >
       <ScrollBody>
         <Card>

@@ -29,7 +29,7 @@ async function renderWithDraft() {
   return adapters;
 }
 
-test("the draft survives a tab change", async () => {
+test("the draft persists after a tab change", async () => {
   await renderWithDraft();
 
   await pressControl(/Students/, "tab");
@@ -38,7 +38,7 @@ test("the draft survives a tab change", async () => {
   expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
 });
 
-test("the draft survives a restart", async () => {
+test("the draft persists after a restart", async () => {
   await restartApp(await renderWithDraft());
 
   await openScreen("Tabs", { screen: "Grading" });
@@ -46,7 +46,7 @@ test("the draft survives a restart", async () => {
   expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
 });
 
-test("the draft survives a timeout", async () => {
+test("the draft persists after a timeout", async () => {
   mockOperation("publishGrades", buildErrorResponse(504));
   await renderWithDraft();
 

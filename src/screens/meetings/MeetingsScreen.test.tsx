@@ -35,7 +35,7 @@ test("a rejected confirmation shows the reason", async () => {
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-test("a teacher without a class is told why no times can be offered", async () => {
+test("a teacher without a class sees why no times can be offered", async () => {
   mockOperation("listClasses", []);
   await renderSchedule([]);
 

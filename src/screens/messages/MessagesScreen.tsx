@@ -30,15 +30,15 @@ function ChildMessages({ child }: { child: Child }) {
   }
 
   function refreshMessages() {
-    query.refresh();
-    meetingsQuery.refresh();
+    query.refreshQuery();
+    meetingsQuery.refreshQuery();
   }
 
   return (
     <ChildScreen title="Messages">
       <FeedbackList
         studentName={child.name}
-        query={{ ...query, refresh: refreshMessages }}
+        query={{ ...query, refreshQuery: refreshMessages }}
         header={
           <>
             <MeetingsSection

@@ -15,40 +15,40 @@ import { formatScore } from "@/utils/units";
 interface Metric {
   label: string;
   icon: IconName;
-  formatValue: (figures: MonthFigures) => string;
+  formatValue: (metrics: MonthFigures) => string;
 }
 
 const METRICS: Metric[] = [
   {
     label: "Units completed",
     icon: "check-circle-outline",
-    formatValue: (figures) => formatNumber(figures.completed_unit_count),
+    formatValue: (metrics) => formatNumber(metrics.completed_unit_count),
   },
   {
     label: "Study time",
     icon: "clock-outline",
-    formatValue: (figures) => formatDuration(figures.minutes),
+    formatValue: (metrics) => formatDuration(metrics.minutes),
   },
   {
     label: "XP earned",
     icon: "lightning-bolt-outline",
-    formatValue: (figures) => formatNumber(figures.xp),
+    formatValue: (metrics) => formatNumber(metrics.xp),
   },
   {
     label: "Problems solved",
     icon: "code-braces",
-    formatValue: (figures) => formatNumber(figures.solved_count),
+    formatValue: (metrics) => formatNumber(metrics.solved_count),
   },
-  { label: "Accuracy", icon: "target", formatValue: (figures) => formatPercent(figures.accuracy) },
+  { label: "Accuracy", icon: "target", formatValue: (metrics) => formatPercent(metrics.accuracy) },
   {
     label: "Average score",
     icon: "chart-box-outline",
-    formatValue: (figures) => formatScore(figures.average_score),
+    formatValue: (metrics) => formatScore(metrics.average_score),
   },
   {
     label: "Attendance",
     icon: "calendar-check-outline",
-    formatValue: (figures) => formatPercent(figures.attendance.rate),
+    formatValue: (metrics) => formatPercent(metrics.attendance.rate),
   },
 ];
 

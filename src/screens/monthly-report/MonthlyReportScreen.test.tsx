@@ -7,7 +7,7 @@ import { addMonths } from "@/utils/months";
 
 const MINUTES_BY_MONTH = { "2026-04": 90, "2026-05": 480 };
 
-function buildFigures(month: string) {
+function buildMonthlyMetrics(month: string) {
   return {
     month,
     completed_unit_count: 0,
@@ -23,8 +23,8 @@ function buildFigures(month: string) {
 beforeEach(async () => {
   mockOperation("getMonthlyReport", ({ query }) => ({
     student_name: "Mina Park",
-    current: buildFigures(query.month),
-    previous: buildFigures(addMonths(query.month, -1)),
+    current: buildMonthlyMetrics(query.month),
+    previous: buildMonthlyMetrics(addMonths(query.month, -1)),
     completed_units: [],
     unit_scores: [],
     highlights: [],
@@ -32,7 +32,7 @@ beforeEach(async () => {
   await renderApp(buildParentAccount());
 });
 
-test("a figure is shown beside that of the month before", async () => {
+test("a metric is shown beside that of the month before", async () => {
   await openScreen("MonthlyReport", { studentId: "mina", month: "2026-05" });
 
   expect(await screen.findByLabelText("Study time: 8h. Month before: 1h 30m")).toBeOnTheScreen();

@@ -11,7 +11,8 @@ import { radii, spacing, useColors } from "@/theme";
 
 import { formatFeedTimestamp } from "./noticeText";
 
-// More than two lines hold. A screen reader would otherwise read the whole clipped text.
+// `numberOfLines` clips the body only visually, so a screen reader would read all of it. The
+// excerpt is cut at this length, which exceeds what the two visible lines can display.
 const MAX_EXCERPT_LENGTH = 200;
 
 interface FeedCardProps {

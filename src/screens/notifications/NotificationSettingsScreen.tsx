@@ -33,7 +33,7 @@ export function NotificationSettingsScreen() {
 
 interface ToggleSectionProps {
   section: PreferenceSection;
-  /** Has only the types of the user's role. */
+  /** The server returns only the notification types that the user's role receives. */
   preferences: NotificationPreference[];
 }
 

@@ -88,5 +88,5 @@ test("signing out invalidates the phone's token", async () => {
   await screen.findByText("Sign out?");
   await pressControl("Sign out");
 
-  await waitFor(() => expect(push.unregister).toHaveBeenCalled());
+  await waitFor(() => expect(push.unregisterDevice).toHaveBeenCalled());
 });

@@ -23,7 +23,7 @@ export function ReceivedInvitations() {
         tone="warning"
         icon="email-alert-outline"
         message="We couldn’t check for staff invitations."
-        action={{ label: "Check again", onPress: query.refresh }}
+        action={{ label: "Check again", onPress: query.refreshQuery }}
       />
     );
   }

@@ -40,7 +40,7 @@ export function DisplayNameScreen() {
           autoFocus
           autoCapitalize="words"
           autoComplete="name"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
       </Card>
     </FormScreen>

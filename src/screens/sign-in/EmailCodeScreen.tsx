@@ -30,7 +30,7 @@ export function EmailCodeScreen({ route }: StackScreenProps<"EmailCode">) {
 
   const typedCode = useWatch({ control: form.control, name: "code" });
   const completeCode = emailCodeSchema.safeParse({ code: typedCode }).data?.code;
-  const submitForm = useEffectEvent(form.submit);
+  const submitForm = useEffectEvent(form.submitForm);
   useEffect(() => {
     if (completeCode !== undefined) {
       submitForm();

@@ -78,7 +78,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
         <SubmitButton form={form} label="E-mail me a code" requiresConnection={false} />
         <PasskeySignInButton />

@@ -132,10 +132,10 @@ function isSelectedByDefault(student: TodayStudent, action: CheckInAction): bool
 }
 
 function suggestAction(lesson: TodayLesson): CheckInAction {
-  const isAnyoneExpected = lesson.students.some(
+  const hasExpectedStudents = lesson.students.some(
     (student) => isCandidate(student, "arrival") && isSelectedByDefault(student, "arrival"),
   );
-  const isDepartureLikely = lesson.is_past_midpoint || !isAnyoneExpected;
+  const isDepartureLikely = lesson.is_past_midpoint || !hasExpectedStudents;
   return lesson.counts.here > 0 && isDepartureLikely ? "departure" : "arrival";
 }
 

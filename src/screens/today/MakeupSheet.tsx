@@ -50,7 +50,7 @@ export function MakeupSheet({ lessons, ...props }: MakeupProps & { lessons: Toda
 }
 
 function MakeupLessonRow({ lesson, student, onClose }: MakeupProps & { lesson: TodayLesson }) {
-  const { submit, isArriving } = useCheckIn(lesson.id, student);
+  const { recordCheckIn, isArriving } = useCheckIn(lesson.id, student);
   const times = formatTimeRange(lesson.starts_at, lesson.ends_at);
   return (
     <ListRow
@@ -60,7 +60,7 @@ function MakeupLessonRow({ lesson, student, onClose }: MakeupProps & { lesson: T
       badge={lesson.phase === "running" && <Pill label="Now" tone="success" />}
       requiresConnection
       disabled={isArriving}
-      onPress={() => submit("arrival", { onSuccess: onClose })}
+      onPress={() => recordCheckIn("arrival", { onSuccess: onClose })}
     />
   );
 }

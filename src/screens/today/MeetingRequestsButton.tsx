@@ -5,7 +5,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { formatCount } from "@/utils/text";
 
-/** For Today's fixed header, where a new request moves no check-in row. */
+/** Rendered in Today's fixed header, so that a new request does not shift the check-in rows. */
 export function MeetingRequestsButton({ requestCount = 0 }: { requestCount?: number }) {
   const navigation = useNavigation();
   if (requestCount === 0) {

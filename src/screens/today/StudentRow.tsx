@@ -26,7 +26,7 @@ export const StudentRow = memo(function StudentRow({
   isLast,
   onOpenSheet,
 }: StudentRowProps) {
-  const { submit, isArriving, isLeaving } = useCheckIn(lessonId, student);
+  const { recordCheckIn, isArriving, isLeaving } = useCheckIn(lessonId, student);
   const { text, tone } = describeStudentStatus(student);
   const isPending = isArriving || isLeaving;
   const statusTone = isPending ? undefined : tone;
@@ -42,7 +42,7 @@ export const StudentRow = memo(function StudentRow({
           hasArrived={isArriving || student.arrived_at !== null}
           isLate={student.status === "late" || student.is_missing}
           hasLeft={student.left_at !== null || (isLeaving && student.arrived_at !== null)}
-          onPress={submit}
+          onPress={recordCheckIn}
         />
       }
       onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}

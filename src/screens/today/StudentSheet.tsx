@@ -25,7 +25,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
   const action = student.left_at ? "departure" : "arrival";
   const canExcuse = !student.arrived_at && student.status !== "excused";
 
-  function closeAndRun(callback: () => void) {
+  function runSheetAction(callback: () => void) {
     onClose();
     callback();
   }
@@ -35,7 +35,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
   }
 
   function openScreen(name: "StudentAttendance" | "Student") {
-    closeAndRun(() => navigation.navigate(name, { studentId: student.id }));
+    runSheetAction(() => navigation.navigate(name, { studentId: student.id }));
   }
 
   return (
@@ -61,7 +61,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
             title={`Undo ${action}`}
             description="Guardians get a correction"
             requiresConnection
-            onPress={() => closeAndRun(undoLastAction)}
+            onPress={() => runSheetAction(undoLastAction)}
           />
         )}
         {student.is_missing && !student.is_missing_alert_sent && (
@@ -70,7 +70,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
             title="Tell guardians"
             description="Sends a “not here yet” alert"
             requiresConnection
-            onPress={() => closeAndRun(sendAlert.mutate)}
+            onPress={() => runSheetAction(sendAlert.mutate)}
           />
         )}
         {canExcuse && student.is_recording_allowed && (
@@ -79,7 +79,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
             title="Excuse today"
             description="Doesn’t lower the attendance rate"
             requiresConnection
-            onPress={() => closeAndRun(excuseAbsence.mutate)}
+            onPress={() => runSheetAction(excuseAbsence.mutate)}
           />
         )}
         <ListRow

@@ -26,11 +26,11 @@ export function TodayScreen() {
   const [typedText, setTypedText] = useState("");
   const [sheet, setSheet] = useState<SheetState | null>(null);
   const searchText = typedText.trim();
-  const unscheduled = useUnscheduledStudents(searchText);
+  const unscheduledSearch = useUnscheduledStudents(searchText);
   const { orderedLessons, freezeOrder } = useStableLessonOrder(query.data?.lessons ?? []);
   const items = [
     ...orderedLessons.flatMap((lesson) => buildLessonItems(lesson, searchText)),
-    ...buildUnscheduledItems(unscheduled.students, orderedLessons),
+    ...buildUnscheduledItems(unscheduledSearch.students, orderedLessons),
   ];
   // With large text, the counts scroll with the list instead of filling the fixed header.
   const hasLargeText = useHasLargeText();
@@ -66,7 +66,9 @@ export function TodayScreen() {
         layout="plain"
         header={hasLargeText && searchText === "" && <HeroSurface>{countTiles}</HeroSurface>}
         renderItem={renderItem}
-        emptyState={searchText === "" ? <NoLessonsState /> : <NoMatchState {...unscheduled} />}
+        emptyState={
+          searchText === "" ? <NoLessonsState /> : <NoMatchState {...unscheduledSearch} />
+        }
       />
       {sheet && (
         <TodaySheet sheet={sheet} lessons={orderedLessons} onClose={() => setSheet(null)} />

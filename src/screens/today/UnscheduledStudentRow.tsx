@@ -22,13 +22,13 @@ export function UnscheduledStudentRow({
   onOpenSheet,
 }: UnscheduledStudentRowProps) {
   const navigation = useNavigation();
-  const { submit } = useCheckIn(undefined, student);
+  const { recordCheckIn } = useCheckIn(undefined, student);
 
   function handlePress(action: CheckInAction) {
     if (action === "arrival") {
       onOpenSheet({ kind: "makeup", student });
     } else {
-      submit(action);
+      recordCheckIn(action);
     }
   }
 

@@ -37,7 +37,7 @@ export function buildUnscheduledItems(
   matches: UnscheduledStudent[],
   lessons: TodayLesson[],
 ): TodayItem[] {
-  // After a make-up check-in, `lessons` can be newer than `matches`.
+  // After a make-up check-in, a student can be in `lessons` and still in the outdated `matches`.
   const scheduledIds = new Set(lessons.flatMap((lesson) => lesson.students).map(({ id }) => id));
   const students = matches.filter(({ id }) => !scheduledIds.has(id));
   if (students.length === 0) {

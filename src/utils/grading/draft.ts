@@ -7,14 +7,14 @@ import { applySharedChange, BLANK_SHARED_VALUES } from "./sharedChanges";
 import { buildSharedValues } from "./sharedDefaults";
 
 interface StudentDraft extends Omit<EntryEdit, "student"> {
-  /** Undefined while attendance decides. */
+  /** The teacher's choice. If undefined, the student's attendance determines the inclusion. */
   isIncluded?: boolean;
 }
 
 /** The unpublished input for one class and date. */
 export interface Draft {
   shared: SharedValues;
-  /** By student id. A student who is missing here follows the sheet from the server. */
+  /** Keyed by student id. A student without a key uses the values of the server's sheet. */
   students: Record<string, StudentDraft>;
 }
 

@@ -27,7 +27,7 @@ test("published XP that was prefilled follows an edit", () => {
   expect(getXpAfterMinutesEdit(120)).toBe(90);
 });
 
-test.each([500, null])("published XP of %j that the teacher chose survives an edit", (xp) => {
+test.each([500, null])("published XP of %j that the teacher chose persists after an edit", (xp) => {
   expect(getXpAfterMinutesEdit(xp)).toBe(xp);
 });
 

@@ -53,7 +53,7 @@ function getXp(parsedEntry: ParsedEntry, values: EntryValues, student: GradingSt
   return values.isXpEdited ? parsedEntry.xp : calculateXp(values, student);
 }
 
-/** Serializes what the server stores of `results`, in a fixed order. */
+/** Serializes the fields of `results` that the server stores, in a fixed order for comparison. */
 function serializeResults({ minutes, xp, units, feedback }: Results): string {
   const unitRecords = units.flatMap(serializeUnit).sort();
   const { comment, attitude, strengths, improvements } = feedback ?? {};

@@ -30,7 +30,7 @@ export function applySharedChange(
   return {
     ...values,
     units: changeUnit(values.units, student, change).map((unit) =>
-      unit.unit_id === next.unitId ? applyToUnit(unit, change) : unit,
+      unit.unit_id === next.unitId ? applyUnitChange(unit, change) : unit,
     ),
     minutes: values.minutes === previous.minutes ? next.minutes : values.minutes,
     feedback: {
@@ -63,7 +63,7 @@ function changeUnit(
   return [{ ...currentUnit, unit_id: next.unitId }, ...otherUnits];
 }
 
-function applyToUnit(unit: UnitValues, { previous, next }: SharedChange): UnitValues {
+function applyUnitChange(unit: UnitValues, { previous, next }: SharedChange): UnitValues {
   const problems = unit.problems.filter(
     (problem) =>
       hasCounts(problem) ||

@@ -5,7 +5,7 @@ import type { SharedValues } from "./schemas";
 /** Returns "For everyone" for a sheet without a draft: what its published entries share, if any. */
 export function buildSharedValues(sheet: GradingSheet): SharedValues {
   const entries = sheet.students.flatMap((student) => student.entry ?? []);
-  // A value that only one of several students has is that student's own.
+  // In a class of several students, a value counts as shared only if at least two have it.
   const minimumCount = Math.min(2, sheet.students.length);
 
   function findSharedValue<Value>(values: Value[]): Value | undefined {

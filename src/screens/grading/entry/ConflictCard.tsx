@@ -13,11 +13,11 @@ interface ConflictCardProps {
   /** The newer entry, or null if it was deleted. */
   entry: GradeEntry | null;
   units: UnitLabel[];
-  onKeepMine: () => void;
-  onKeepTheirs: () => void;
+  onKeepDraft: () => void;
+  onDiscardDraft: () => void;
 }
 
-export function ConflictCard({ entry, units, onKeepMine, onKeepTheirs }: ConflictCardProps) {
+export function ConflictCard({ entry, units, onKeepDraft, onDiscardDraft }: ConflictCardProps) {
   const editorName = entry?.updated_by_name ?? "A colleague";
   const change = entry ? "published the version below" : "deleted these results";
   return (
@@ -40,14 +40,14 @@ export function ConflictCard({ entry, units, onKeepMine, onKeepTheirs }: Conflic
             variant="secondary"
             isCompact
             style={styles.button}
-            onPress={onKeepTheirs}
+            onPress={onDiscardDraft}
           />
           <Button
             label="Keep mine"
             variant="secondary"
             isCompact
             style={styles.button}
-            onPress={onKeepMine}
+            onPress={onKeepDraft}
           />
         </Row>
       </Card>

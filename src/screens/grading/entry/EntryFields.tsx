@@ -30,7 +30,8 @@ export function EntryFields(props: EntryFormProps) {
       )}
       {fields.map((field, index) => (
         <UnitFields
-          // The index is part of the names of the unit's fields and of its nested field array.
+          // The key includes the index, because the names of the unit's fields and of its nested
+          // field array contain it.
           key={`${field.id}.${index}`}
           {...props}
           index={index}

@@ -81,8 +81,8 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
         <ConflictCard
           entry={student.entry}
           units={sheet.units}
-          onKeepMine={rebaseEdit}
-          onKeepTheirs={discardEdit}
+          onKeepDraft={rebaseEdit}
+          onDiscardDraft={discardEdit}
         />
       )}
       <EntryFields form={form} sheet={sheet} student={student} />

@@ -26,7 +26,8 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
   const errors = formState.errors.units?.[unitIndex]?.problems?.[index];
   const countError = errors?.attempts ?? errors?.correct;
 
-  // Each count's error depends on the other, but a missing one is not reported while typing.
+  // The two counts are validated against each other, so a change revalidates them. A count that is
+  // still blank is not reported while the user types.
   function revalidateCounts() {
     if (countError || form.getValues(`${path}.correct`) !== "") {
       void form.trigger([`${path}.attempts`, `${path}.correct`]);

@@ -13,14 +13,14 @@ import { EntryFields } from "./EntryFields";
 interface StudentDraftFormProps {
   sheet: GradingSheet;
   row: DraftRow;
-  /** The reasons for which Publish led to this student, by field path. */
+  /** The error messages of the failed publish that opened this form, by field path. */
   fieldErrors: Record<string, string> | undefined;
   onChange: (edit: EntryEdit) => void;
 }
 
 export function StudentDraftForm({ sheet, row, fieldErrors, onChange }: StudentDraftFormProps) {
   const { student } = row;
-  // The form keeps its initial values when a newer entry arrives, so it keeps their revision too.
+  // A refetch does not replace the form's values, so the base revision is also read only once.
   const [baseRevision] = useState(row.baseRevision);
   const [initialErrors] = useState(fieldErrors ?? findDraftErrors(row.values));
   const form = useAutosavedForm({

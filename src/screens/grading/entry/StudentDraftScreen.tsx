@@ -99,8 +99,8 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
           <ConflictCard
             entry={row.student.entry}
             units={sheet.units}
-            onKeepMine={() => resolveConflict(rebaseStudent(draft, row))}
-            onKeepTheirs={() => resolveConflict(resetStudent(draft, row.student))}
+            onKeepDraft={() => resolveConflict(rebaseStudent(draft, row))}
+            onDiscardDraft={() => resolveConflict(resetStudent(draft, row.student))}
           />
         )}
         <StudentDraftForm

@@ -9,7 +9,7 @@ const BUTTON_OFFSET = 28;
 
 interface RemovableFieldProps {
   removeLabel: string;
-  /** Without it, no button is shown. */
+  /** If undefined, the remove button is not rendered. */
   onRemove?: () => void;
   children: ReactNode;
 }

@@ -24,7 +24,7 @@ export function MeetingsSection({ studentId, query, onBook }: MeetingsSectionPro
   return (
     <>
       {query.data === undefined && query.error !== null && (
-        <ErrorBanner message="We couldn’t load your meetings." onRetry={query.refresh} />
+        <ErrorBanner message="We couldn’t load your meetings." onRetry={query.refreshQuery} />
       )}
       {meetings.map((meeting) => (
         <MeetingCard key={meeting.id} meeting={meeting} />

@@ -43,7 +43,7 @@ export function SlotPicker({ slots, selectedSlotId, errorMessage, onChange }: Sl
   return (
     <>
       <SlotCalendar
-        // The key shows the next month when the last slot of this one is taken.
+        // A new key remounts the calendar on the next month when this month's last slot is booked.
         key={getMonth(selectedDate)}
         openDates={openDates}
         selectedDate={selectedDate}

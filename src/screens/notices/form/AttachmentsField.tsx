@@ -55,7 +55,8 @@ export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploade
     <Field
       label="Attachments"
       hint={`Up to ${MAX_ATTACHMENT_COUNT} files of any type, ${MAX_ATTACHMENT_MEGABYTES} MB each.`}
-      // The field's only error is a pending upload, and its completion does not revalidate.
+      // The field's only error reports a pending upload. A finished upload does not revalidate the
+      // form, so the error is hidden once no upload is pending.
       errorMessage={uploader.pendingUploads.length > 0 ? fieldState.error?.message : undefined}
       focusRef={ref}
     >

@@ -46,7 +46,7 @@ export function RecipientsField({ form, classesQuery }: RecipientsFieldProps) {
     <>
       <SelectField control={control} name="class_id" label="Send to" options={options} />
       {classesQuery.data === undefined && classesQuery.error !== null && (
-        <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refresh} />
+        <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refreshQuery} />
       )}
       {classesQuery.data !== undefined && options.length === 0 && (
         <Banner

@@ -27,11 +27,11 @@ export const noticeSchema = fieldsSchema
     path: ["event_date"],
     error: "Choose a date.",
   })
-  .refine((fields) => !addsLesson(fields) || fields.start_time !== "", {
+  .refine((fields) => !shouldAddLesson(fields) || fields.start_time !== "", {
     path: ["start_time"],
     error: "Choose a start time.",
   })
-  .refine((fields) => !addsLesson(fields) || fields.end_time !== "", {
+  .refine((fields) => !shouldAddLesson(fields) || fields.end_time !== "", {
     path: ["end_time"],
     error: "Choose an end time.",
   })
@@ -71,7 +71,7 @@ function requiresDate(type: NoticeType): boolean {
   return type === "closure" || isLessonType(type);
 }
 
-function addsLesson(fields: NoticeFields): boolean {
+function shouldAddLesson(fields: NoticeFields): boolean {
   return isLessonType(fields.type) && fields.class_id !== null && fields.adds_lesson;
 }
 
@@ -82,8 +82,8 @@ function clearHiddenFields(fields: NoticeFields) {
     class_id: fields.class_id,
     event_date: fields.event_date || null,
     end_date: fields.type === "closure" && fields.end_date !== "" ? fields.end_date : null,
-    start_time: addsLesson(fields) ? fields.start_time : null,
-    end_time: addsLesson(fields) ? fields.end_time : null,
+    start_time: shouldAddLesson(fields) ? fields.start_time : null,
+    end_time: shouldAddLesson(fields) ? fields.end_time : null,
     title: fields.title,
     body: fields.body,
     attachments: fields.attachments,

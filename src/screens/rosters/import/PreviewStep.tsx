@@ -13,7 +13,7 @@ import { RosterChoices } from "./RosterChoices";
 
 interface PreviewStepProps {
   draft: RosterDraft;
-  /** Null returns to the first step. */
+  /** Called with null to return to the first step. */
   onDraftChange: (draft: RosterDraft | null) => void;
   onImport: (result: RosterImportResult) => void;
 }

@@ -18,7 +18,9 @@ export function getFieldLabel(field: RosterColumnField): string {
   return FIELD_OPTIONS.find((option) => option.value === field)?.label ?? "";
 }
 
-/** Returns each column's field. A field that is not repeatable leaves its previous column. */
+/**
+ * Returns each column's field. A field that is not repeatable is unassigned from its old column.
+ */
 export function assignField(
   columns: RosterColumn[],
   columnIndex: number,

@@ -45,7 +45,7 @@ export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">
           autoCorrect={false}
           autoFocus
           returnKeyType="send"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
       </Card>
     </FormScreen>

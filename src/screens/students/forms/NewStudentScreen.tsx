@@ -49,7 +49,10 @@ export function NewStudentScreen() {
           options={buildClassOptions(classesQuery.lastData ?? [])}
         />
         {classesQuery.lastData === undefined && classesQuery.error !== null && (
-          <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refresh} />
+          <ErrorBanner
+            message="We couldn’t load the classes."
+            onRetry={classesQuery.refreshQuery}
+          />
         )}
       </Card>
       <Card>

@@ -7,7 +7,7 @@ import { useToday } from "@/hooks/academyTime";
 import type { Attention, LowScore } from "@/services/generated/api.schemas";
 import { formatCount } from "@/utils/text";
 
-/** Each row opens the screen that remedies its reason. */
+/** Lists the student's risk flags. Each row opens the screen on which staff can act on the flag. */
 export function AttentionCard({
   studentId,
   attention,
