@@ -12,13 +12,8 @@ from hypothesis import settings as hypothesis_settings
 
 from codetrail.accounts.models import Role, SessionToken
 from codetrail.accounts.tests.factories import AcademyFactory, UserFactory
-from codetrail.courses.tests.factories import (
-    CourseClassFactory,
-    CourseFactory,
-    EnrollmentFactory,
-    UnitFactory,
-)
-from codetrail.notifications import realtime
+from codetrail.courses.tests.factories import CourseFactory, UnitFactory
+from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentFactory
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import RowSecurityClient, create_client
 from tests.database import use_database_role
@@ -87,7 +82,7 @@ def emitted_events(monkeypatch):
         user_ids = {get_room_user_id(room) for room in rooms}
         events.append(EmittedEvent(event.value, dict(payload), user_ids))
 
-    monkeypatch.setattr(realtime, "publish_event", record_event)
+    monkeypatch.setattr("codetrail.realtime.events.publish_event", record_event)
     return events
 
 

@@ -845,8 +845,6 @@ paths:
   /files/{token}:
     get:
       operationId: download_attachment
-      description: Display an image or a PDF. Any other file is a download, so none
-        runs as a page.
       parameters:
       - in: path
         name: token
@@ -3750,20 +3748,6 @@ components:
       - late_count
       - present_count
       - rate
-    Attention:
-      type: object
-      properties:
-        absence_streak:
-          type: integer
-          nullable: true
-          description: Null if below 2.
-        low_score:
-          allOf:
-          - $ref: '#/components/schemas/LowScore'
-          nullable: true
-      required:
-      - absence_streak
-      - low_score
     AttestationResponse:
       type: object
       properties:
@@ -5102,7 +5086,7 @@ components:
       - status
       - teacher_id
       - teacher_name
-    MonthFigures:
+    MonthlyMetrics:
       type: object
       properties:
         month:
@@ -5151,9 +5135,9 @@ components:
         student_name:
           type: string
         current:
-          $ref: '#/components/schemas/MonthFigures'
+          $ref: '#/components/schemas/MonthlyMetrics'
         previous:
-          $ref: '#/components/schemas/MonthFigures'
+          $ref: '#/components/schemas/MonthlyMetrics'
         completed_units:
           type: array
           items:
@@ -6555,7 +6539,7 @@ components:
         is_recording_allowed:
           type: boolean
         attention:
-          $ref: '#/components/schemas/Attention'
+          $ref: '#/components/schemas/StudentRiskFlags'
         paper_consent:
           allOf:
           - $ref: '#/components/schemas/StudentPaperConsent'
@@ -6589,6 +6573,20 @@ components:
       - is_recording_allowed
       - paper_consent
       - student
+    StudentRiskFlags:
+      type: object
+      properties:
+        absence_streak:
+          type: integer
+          nullable: true
+          description: Null if below 2.
+        low_score:
+          allOf:
+          - $ref: '#/components/schemas/LowScore'
+          nullable: true
+      required:
+      - absence_streak
+      - low_score
     StudentRow:
       type: object
       properties:

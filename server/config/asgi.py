@@ -9,6 +9,7 @@ from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 
 from codetrail.core.row_security import APPLICATION_ROLE
+from codetrail.realtime.socket_server import create_socket_server
 
 
 def configure_web_database() -> None:
@@ -25,10 +26,11 @@ def create_application() -> socketio.ASGIApp:
     configure_web_database()
     django.setup(set_prefix=False)
     # This module imports models, which requires django.setup().
-    from codetrail.notifications.socket_server import create_socket_server
+    from codetrail.students.socket_rooms import get_allowed_rooms
 
     http_application = WSGIMiddleware(WSGIHandler(), workers=settings.WEB_THREAD_COUNT)
-    return socketio.ASGIApp(create_socket_server(), http_application)
+    socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms)
+    return socketio.ASGIApp(socket_server, http_application)
 
 
 application = create_application()

@@ -43,12 +43,12 @@ celery_app.conf.beat_schedule = {
         "schedule": crontab(minute="10"),
     },
     "generate-upcoming-lessons": {
-        "task": "codetrail.courses.tasks.generate_upcoming_lessons",
+        "task": "codetrail.scheduling.tasks.generate_upcoming_lessons",
         "schedule": crontab(minute="20"),
     },
     # Every UTC offset is a multiple of 15 minutes, so one run is at 10:00 in each academy.
     "announce-monthly-reports": {
-        "task": "codetrail.dashboards.tasks.announce_monthly_reports",
+        "task": "codetrail.administration.tasks.announce_monthly_reports",
         "schedule": crontab(minute="*/15"),
     },
     "cancel-expired-meeting-requests": {

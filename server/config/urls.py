@@ -7,13 +7,15 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("codetrail.students.urls")),
     path("", include("codetrail.notifications.urls")),
     path("", include("codetrail.courses.urls")),
+    path("", include("codetrail.scheduling.urls")),
     path("", include("codetrail.attendance.urls")),
     path("", include("codetrail.learning.urls")),
     path("", include("codetrail.meetings.urls")),
     path("", include("codetrail.notices.urls")),
-    path("", include("codetrail.dashboards.urls")),
     path("", include("codetrail.rosters.urls")),
     path("", include("codetrail.privacy.urls")),
+    path("", include("codetrail.dashboards.urls")),
+    path("", include("codetrail.administration.urls")),
     path("", include("codetrail.operations.urls")),
 ]
 

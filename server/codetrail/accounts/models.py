@@ -47,7 +47,7 @@ class Academy(UUIDModel):
     def get_local_now(self) -> datetime:
         return datetime.now(self.get_zone())
 
-    def get_today(self) -> date:
+    def get_local_date(self) -> date:
         return self.get_local_now().date()
 
 

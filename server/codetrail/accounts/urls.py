@@ -1,6 +1,6 @@
 from django.urls import path
 
-from codetrail.accounts.views import academies, sign_in, staff, staff_invitations
+from codetrail.accounts.views import academies, profile, sign_in, staff, staff_invitations
 
 urlpatterns = [
     path("auth/code/request", sign_in.EmailCodeRequestView.as_view()),
@@ -20,4 +20,5 @@ urlpatterns = [
         "me/staff-invitations/<uuid:invitation_id>/decline",
         staff_invitations.InvitationDeclineView.as_view(),
     ),
+    path("me/display-name", profile.DisplayNameView.as_view()),
 ]

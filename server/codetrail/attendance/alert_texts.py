@@ -3,8 +3,8 @@ from datetime import datetime
 
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.core.date_formats import format_day
-from codetrail.courses.models import Lesson
 from codetrail.notifications.models import NotificationType
+from codetrail.scheduling.models import Lesson
 
 
 @dataclass(frozen=True)

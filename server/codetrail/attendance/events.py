@@ -1,11 +1,13 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.models import User
 from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.serializers.check_ins import AttendanceRecordSerializer
-from codetrail.notifications.realtime import Event, emit_for_students, emit_to_users
+from codetrail.realtime.events import Event
+from codetrail.students.events import emit_for_students
 
 
 def emit_attendance_changed(records: Iterable[AttendanceRecord], *, academy_id: UUID) -> None:

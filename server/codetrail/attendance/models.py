@@ -12,7 +12,7 @@ from codetrail.core.policy_conditions import (
     USER_ID,
 )
 from codetrail.core.row_security import RowPolicy, build_row_policies
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
 
@@ -82,12 +82,12 @@ class LessonCutoff(models.Model):
 
     class Meta:
         constraints = [
-            # The policies of courses_lesson limit the subquery to the user's academy.
+            # The policies of scheduling_lesson limit the subquery to the user's academy.
             RowPolicy(
                 name="lesson_cutoff_staff",
                 command="ALL",
                 condition=f"{IS_STAFF} AND EXISTS"
-                " (SELECT FROM courses_lesson WHERE courses_lesson.id = lesson_id)",
+                " (SELECT FROM scheduling_lesson WHERE scheduling_lesson.id = lesson_id)",
             )
         ]
 

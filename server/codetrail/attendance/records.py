@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
 

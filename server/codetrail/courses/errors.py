@@ -1,6 +1,5 @@
 from codetrail.core.errors import ConflictError, InvalidInputError
-from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.courses.limits import MAX_UNITS_PER_COURSE
+from codetrail.courses.models import MAX_UNITS_PER_COURSE
 
 
 class CourseInUseError(ConflictError):
@@ -13,11 +12,6 @@ class ArchivedCourseError(ConflictError):
     message = "This course is archived. Restore the course first."
 
 
-class ArchivedClassError(ConflictError):
-    code = "class_archived"
-    message = "This class is archived. Restore the class first."
-
-
 class StaleUnitOrderError(ConflictError):
     code = "stale_unit_order"
     message = "Someone else changed this course’s units. Please check the order and try again."
@@ -26,8 +20,3 @@ class StaleUnitOrderError(ConflictError):
 class UnitLimitError(InvalidInputError):
     code = "unit_limit"
     message = f"A course can have at most {MAX_UNITS_PER_COURSE} units."
-
-
-class ClassSizeLimitError(InvalidInputError):
-    code = "class_size_limit"
-    message = f"A class can have at most {MAX_STUDENTS_PER_CLASS} students."

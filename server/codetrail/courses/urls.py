@@ -1,6 +1,6 @@
 from django.urls import path
 
-from codetrail.courses.views import classes, courses, enrollments, units
+from codetrail.courses.views import courses, units
 
 urlpatterns = [
     path("courses", courses.CourseListView.as_view()),
@@ -10,13 +10,4 @@ urlpatterns = [
     path("courses/<uuid:course_id>/unit-order", units.UnitOrderView.as_view()),
     path("units/<uuid:unit_id>", units.UnitView.as_view()),
     path("units/<uuid:unit_id>/archive", units.UnitArchiveView.as_view()),
-    path("classes", classes.ClassListView.as_view()),
-    path("classes/<uuid:class_id>", classes.ClassView.as_view()),
-    path("classes/<uuid:class_id>/archive", classes.ClassArchiveView.as_view()),
-    path(
-        "classes/<uuid:class_id>/enrollable-students",
-        enrollments.EnrollableStudentListView.as_view(),
-    ),
-    path("classes/<uuid:class_id>/enrollments", enrollments.EnrollmentListView.as_view()),
-    path("enrollments/<uuid:enrollment_id>/end", enrollments.EnrollmentEndView.as_view()),
 ]

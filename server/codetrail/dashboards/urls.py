@@ -3,19 +3,14 @@ from django.urls import path
 from codetrail.dashboards.views.account import AccountView
 from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.coming_up import ComingUpView
-from codetrail.dashboards.views.display_name import DisplayNameView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
 from codetrail.dashboards.views.monthly_report import MonthlyReportView
-from codetrail.dashboards.views.students import StudentListView, StudentView
 from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListView
 
 urlpatterns = [
     path("admin/overview", AdminOverviewView.as_view()),
     path("me", AccountView.as_view()),
-    path("me/display-name", DisplayNameView.as_view()),
-    path("students", StudentListView.as_view()),
-    path("students/<uuid:student_id>", StudentView.as_view()),
     path("students/<uuid:student_id>/home", HomeView.as_view()),
     path("grading", GradingView.as_view()),
     path("today", TodayView.as_view()),

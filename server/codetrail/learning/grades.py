@@ -52,3 +52,11 @@ class Grades:
 
     def is_blank(self) -> bool:
         return self.has_same_values(Grades())
+
+
+@dataclass(frozen=True, kw_only=True)
+class EntryInput:
+    student_id: UUID
+    # The revision that the teacher edited, or None if the student had no entry.
+    base_revision: UUID | None
+    grades: Grades

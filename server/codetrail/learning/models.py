@@ -20,7 +20,8 @@ from codetrail.core.policy_conditions import (
     USER_ID,
 )
 from codetrail.core.row_security import RowPolicy, build_row_policies
-from codetrail.courses.models import CourseClass, Unit
+from codetrail.courses.models import Unit
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 
 

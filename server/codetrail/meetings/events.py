@@ -2,10 +2,11 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.selectors.staff import list_admin_ids
 from codetrail.meetings.models import MeetingSlot
 from codetrail.meetings.serializers import MeetingSlotSerializer
-from codetrail.notifications.realtime import Event, emit_to_users
+from codetrail.realtime.events import Event
 
 
 def emit_meeting_changed(*, slot: MeetingSlot, parent_id: UUID | None) -> None:

@@ -19,11 +19,11 @@ from codetrail.core.policy_conditions import (
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
-CANCELLATION_NOTICE = timedelta(hours=24)
+MIN_CANCELLATION_LEAD_TIME = timedelta(hours=24)
 
 CHILD_TEACHER_IDS = (
-    "(SELECT course_class.teacher_id FROM courses_courseclass AS course_class"
-    " JOIN courses_enrollment AS enrollment ON enrollment.course_class_id = course_class.id"
+    "(SELECT course_class.teacher_id FROM scheduling_courseclass AS course_class"
+    " JOIN scheduling_enrollment AS enrollment ON enrollment.course_class_id = course_class.id"
     f" WHERE enrollment.student_id = ANY ({VISIBLE_STUDENT_IDS}))"
 )
 
@@ -86,7 +86,7 @@ class MeetingSlot(UUIDModel):
 
     @property
     def parent_can_cancel(self) -> bool:
-        return self.starts_at - timezone.now() >= CANCELLATION_NOTICE
+        return self.starts_at - timezone.now() >= MIN_CANCELLATION_LEAD_TIME
 
     def get_student(self) -> Student:
         if self.student is None:

@@ -49,7 +49,7 @@ def list_open_slots(*, student: Student) -> QuerySet[MeetingSlot]:
 
 def list_teacher_ids(*, student: Student) -> list[UUID]:
     """Return the ids of the active teachers of the current and future classes of `student`."""
-    enrollments = student.enrollments.exclude(ended_at__lt=student.academy.get_today())
+    enrollments = student.enrollments.exclude(ended_at__lt=student.academy.get_local_date())
     teachers = User.objects.filter(is_active=True, classes__enrollments__in=enrollments)
     return list(teachers.values_list("id", flat=True))
 
@@ -84,4 +84,4 @@ def _list_slots() -> QuerySet[MeetingSlot]:
 
 
 def _get_day_start(academy: Academy) -> datetime:
-    return datetime.combine(academy.get_today(), time.min, academy.get_zone())
+    return datetime.combine(academy.get_local_date(), time.min, academy.get_zone())

@@ -2,8 +2,8 @@
 
 from codetrail.accounts.models import Role, User
 from codetrail.core.errors import ForbiddenError, InvalidInputError
-from codetrail.courses.models import CourseClass
 from codetrail.notices.models import Notice
+from codetrail.scheduling.models import CourseClass
 
 
 def check_can_post(*, user: User, course_class: CourseClass | None) -> None:

@@ -2,8 +2,10 @@ from dataclasses import dataclass
 from datetime import date, time
 from uuid import UUID
 
-from codetrail.courses.models import CourseClass
+from django.db import models
+
 from codetrail.notices.models import Notice
+from codetrail.scheduling.models import CourseClass
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,3 +35,9 @@ class NoticeContent:
             or self.start_time != notice.start_time
             or self.end_time != notice.end_time
         )
+
+
+class LessonChange(models.TextChoices):
+    ADDED = "added"
+    MOVED = "moved"
+    REMOVED = "removed"

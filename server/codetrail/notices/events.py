@@ -1,10 +1,11 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.notices.models import Notice
 from codetrail.notices.serializers.notices import NoticeSerializer
-from codetrail.notifications.realtime import Event, emit_to_users
+from codetrail.realtime.events import Event
 
 
 def emit_notice_event(event: Event, *, notice: Notice, guardian_ids: Iterable[UUID]) -> None:

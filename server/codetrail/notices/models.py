@@ -13,7 +13,7 @@ from codetrail.core.policy_conditions import (
     VISIBLE_STUDENT_IDS,
 )
 from codetrail.core.row_security import RowPolicy
-from codetrail.courses.models import Closure, CourseClass, Lesson
+from codetrail.scheduling.models import Closure, CourseClass, Lesson
 
 HAS_UNARCHIVED_CHILD = (
     "EXISTS (SELECT FROM students_student AS student"
@@ -22,14 +22,14 @@ HAS_UNARCHIVED_CHILD = (
 # The policy on enrollments limits both subqueries to the parent's consented children. The first
 # runs once per statement and excludes other classes' notices before the second runs per row.
 HAS_CHILD_IN_CLASS = (
-    "course_class_id = ANY (ARRAY(SELECT course_class_id FROM courses_enrollment"
+    "course_class_id = ANY (ARRAY(SELECT course_class_id FROM scheduling_enrollment"
     f" WHERE student_id = ANY ({VISIBLE_STUDENT_IDS})))"
-    " AND EXISTS (SELECT FROM courses_enrollment AS enrollment"
+    " AND EXISTS (SELECT FROM scheduling_enrollment AS enrollment"
     " WHERE enrollment.course_class_id = notices_notice.course_class_id"
     " AND (enrollment.ended_at IS NULL OR enrollment.ended_at >= published_on))"
 )
 IS_OWN_CLASS = (
-    f"course_class_id IN (SELECT id FROM courses_courseclass WHERE teacher_id = {USER_ID})"
+    f"course_class_id IN (SELECT id FROM scheduling_courseclass WHERE teacher_id = {USER_ID})"
 )
 # The policies on notices apply to this subquery, which runs once per statement, not per row.
 IS_VISIBLE_NOTICE = f"notice_id IN (SELECT id FROM notices_notice WHERE {IS_OWN_ACADEMY})"

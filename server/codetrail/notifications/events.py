@@ -2,10 +2,11 @@ from collections.abc import Sequence
 
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_per_user
 from codetrail.notifications.models import Notification
-from codetrail.notifications.realtime import Event, emit_per_user
 from codetrail.notifications.selectors import get_readable_ids
 from codetrail.notifications.serializers import NotificationSerializer
+from codetrail.realtime.events import Event
 
 
 def emit_notifications_created(notifications: Sequence[Notification]) -> None:

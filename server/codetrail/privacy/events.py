@@ -1,8 +1,8 @@
+from codetrail.accounts.events import emit_account_changed, emit_to_users
 from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.staff import list_admin_ids, list_staff_ids
-from codetrail.notifications.realtime import Event, emit_to_users
-from codetrail.notifications.student_events import emit_account_changed
 from codetrail.privacy.models import DeletionRequest
+from codetrail.realtime.events import Event
 
 
 def emit_deletion_request_changed(*, request: DeletionRequest) -> None:

@@ -10,9 +10,9 @@ from uuid import UUID
 from django.db import models
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.courses.models import CourseClass
 from codetrail.rosters.parsing.entries import Entry, InvalidRowError
 from codetrail.rosters.parsing.text import build_match_key, truncate_text
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
 

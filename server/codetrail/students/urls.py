@@ -1,8 +1,11 @@
 from django.urls import path
 
-from codetrail.students.views import invite_codes
+from codetrail.students.views import invite_codes, paper_consents
 
 urlpatterns = [
     path("students/<uuid:student_id>/invite-codes", invite_codes.InviteCodeListView.as_view()),
     path("invite-codes/<uuid:invite_code_id>", invite_codes.InviteCodeView.as_view()),
+    path("invite-codes/redeem", invite_codes.InviteCodeRedemptionView.as_view()),
+    path("students/<uuid:student_id>/paper-consent", paper_consents.PaperConsentView.as_view()),
+    path("paper-consents", paper_consents.PaperConsentListView.as_view()),
 ]

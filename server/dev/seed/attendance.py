@@ -11,8 +11,8 @@ from codetrail.attendance.models import (
     AttendanceStatus,
     LessonCutoff,
 )
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 
@@ -36,7 +36,7 @@ REPORTED_STUDENT_NAME = "Zoë Müller"
 
 
 def seed_attendance(*, academy: Academy) -> None:
-    today = academy.get_today()
+    today = academy.get_local_date()
     rows = []
     for course_class in academy.classes.prefetch_related("enrollments__student__consents"):
         lessons = course_class.lessons.filter(~IS_LESSON_CANCELLED, date__lte=today)
@@ -86,7 +86,7 @@ def _create_absence_report(academy: Academy) -> None:
         parent=student.guardian_links.earliest("created_at").parent,
         student=student,
         lesson=academy.lessons.get(
-            date=academy.get_today(), course_class__enrollments__student=student
+            date=academy.get_local_date(), course_class__enrollments__student=student
         ),
         reason="Home with a cold",
     )

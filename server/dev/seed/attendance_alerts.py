@@ -17,7 +17,7 @@ def seed_attendance_alerts(*, academy: Academy) -> None:
     attendances = Attendance.objects.filter(
         student__guardian_links__parent=parent,
         status__in=[AttendanceStatus.LATE, AttendanceStatus.ABSENT],
-        lesson__date__gte=academy.get_today() - ALERT_HISTORY_DURATION,
+        lesson__date__gte=academy.get_local_date() - ALERT_HISTORY_DURATION,
     )
     Notification.objects.bulk_create(_build_alert(parent, attendance) for attendance in attendances)
 

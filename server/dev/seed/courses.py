@@ -1,8 +1,9 @@
 from datetime import time, timedelta
 
 from codetrail.accounts.models import Academy
-from codetrail.courses.models import Course, CourseClass, Track, Unit
-from codetrail.courses.services.lessons import generate_lessons
+from codetrail.courses.models import Course, Track, Unit
+from codetrail.scheduling.models import CourseClass
+from codetrail.scheduling.services.lessons import generate_lessons
 from dev.seed.academy import HISTORY_DURATION
 from dev.seed.curricula import CURRICULA
 

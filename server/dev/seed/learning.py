@@ -8,11 +8,12 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES, Attendance
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import CourseClass, Unit
+from codetrail.courses.models import Unit
 from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import Feedback, FeedbackReceipt, GradeEntry, UnitStatus
 from codetrail.learning.services.entry_storage import save_entries
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 from dev.seed.learning_texts import FEEDBACK_TEXTS, PROBLEM_TITLES
 
@@ -32,7 +33,7 @@ FEATURED_FEEDBACK = FeedbackContent(
 
 
 def seed_learning(*, academy: Academy) -> None:
-    today = academy.get_today()
+    today = academy.get_local_date()
     absences = Attendance.objects.filter(student__academy=academy).exclude(
         status__in=ATTENDED_STATUSES
     )
@@ -137,7 +138,7 @@ def _seed_receipts(*, academy: Academy) -> None:
     read_feedback = Feedback.objects.filter(
         student__academy=academy,
         student__guardian_links__isnull=False,
-        class_date__lt=academy.get_today() - timedelta(days=3),
+        class_date__lt=academy.get_local_date() - timedelta(days=3),
     )
     rows = read_feedback.order_by(
         "student__guardian_links__parent__email", "class_date"

@@ -60,7 +60,7 @@ def seed_meetings(*, academy: Academy) -> None:
 
 
 def _build_start(academy: Academy, day_offset: int, start_time: time) -> datetime:
-    slot_date = academy.get_today() + timedelta(days=day_offset)
+    slot_date = academy.get_local_date() + timedelta(days=day_offset)
     return datetime.combine(slot_date, start_time, academy.get_zone())
 
 

@@ -6,13 +6,13 @@ from uuid import uuid4
 from django.core.files.base import ContentFile
 
 from codetrail.accounts.models import Academy
-from codetrail.courses.models import CourseClass
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.models import Notice, NoticeReceipt, NoticeType
 from codetrail.notices.selectors.recipients import RecipientIndex
 from codetrail.notices.services.attachments import create_attachment
 from codetrail.notices.services.closures import replace_closure
 from codetrail.notices.services.lessons import save_lesson
+from codetrail.scheduling.models import CourseClass
 from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
 
 HANDOUT_PATH = Path(__file__).parent / "files" / "loops-practice.pdf"
@@ -20,7 +20,7 @@ HANDOUT_PATH = Path(__file__).parent / "files" / "loops-practice.pdf"
 
 def seed_notices(*, academy: Academy) -> None:
     python_class = academy.classes.get(name="Python Beginner A")
-    for age, content in _list_contents(today=academy.get_today(), python_class=python_class):
+    for age, content in _list_contents(today=academy.get_local_date(), python_class=python_class):
         notice = _create_notice(academy=academy, content=content, age=age)
         _create_receipts(notice=notice, is_recent=age < timedelta(days=1))
     handout = create_attachment(

@@ -4,7 +4,7 @@ from random import Random
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, Role, User
-from codetrail.courses.models import CourseClass, Enrollment
+from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.students.invite_codes import INVITE_CODE_LIFETIME, hash_invite_code
 from codetrail.students.models import Consent, GuardianLink, InviteCode, SchoolLevel, Student
 from dev.seed.academy import HISTORY_DURATION, create_user
@@ -57,7 +57,7 @@ def _create_student(*, course_class: CourseClass, name: str, age: int) -> Studen
     student = Student.objects.create(
         academy=academy,
         name=name,
-        birth_date=academy.get_today() - timedelta(days=age_in_days),
+        birth_date=academy.get_local_date() - timedelta(days=age_in_days),
         school_level=SchoolLevel.ELEMENTARY if age < 13 else SchoolLevel.MIDDLE,
         created_at=enrolled_at,
     )

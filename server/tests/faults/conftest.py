@@ -5,7 +5,7 @@ import pytest
 from django.utils import timezone
 
 from codetrail.accounts.tests.factories import AcademyFactory
-from codetrail.courses.tests.factories import CourseClassFactory, LessonFactory
+from codetrail.scheduling.tests.factories import CourseClassFactory, LessonFactory
 from tests.faults.clients import create_http_client
 from tests.faults.deployment import Deployment
 
@@ -22,7 +22,7 @@ def lesson(academy, course, teacher):
     course_class = CourseClassFactory(
         course=course, teacher=teacher, start_time=time(11), end_time=time(15)
     )
-    return LessonFactory(course_class=course_class, date=academy.get_today())
+    return LessonFactory(course_class=course_class, date=academy.get_local_date())
 
 
 @pytest.fixture

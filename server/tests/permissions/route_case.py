@@ -31,6 +31,7 @@ ALL_CALLERS = set(Caller)
 SIGNED_IN_CALLERS = ALL_CALLERS - {Caller.ANONYMOUS}
 GUARDIANS = {Caller.UNCONSENTED_PARENT, Caller.WITHDRAWN_PARENT, Caller.LINKED_PARENT}
 ALL_PARENTS = GUARDIANS | {Caller.UNLINKED_PARENT}
+OWN_ADMIN = {Caller.ADMIN}
 CLASS_STAFF = {Caller.TEACHER, Caller.ADMIN}
 OWN_STAFF = CLASS_STAFF | {Caller.OTHER_TEACHER}
 # For routes that take no id and therefore act on the caller's own academy.

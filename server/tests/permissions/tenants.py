@@ -2,8 +2,10 @@ from dataclasses import dataclass
 
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.accounts.tests.factories import UserFactory
-from codetrail.courses.models import Course, CourseClass, Enrollment, Unit
-from codetrail.courses.tests.factories import CourseClassFactory, EnrollmentFactory, UnitFactory
+from codetrail.courses.models import Course, Unit
+from codetrail.courses.tests.factories import UnitFactory
+from codetrail.scheduling.models import CourseClass, Enrollment
+from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentFactory
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 

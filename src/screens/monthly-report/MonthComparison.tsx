@@ -5,7 +5,7 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { MonthFigures } from "@/services/generated/api.schemas";
+import type { MonthlyMetrics } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
 import { formatDuration } from "@/utils/durations";
@@ -15,7 +15,7 @@ import { formatScore } from "@/utils/units";
 interface Metric {
   label: string;
   icon: IconName;
-  formatValue: (metrics: MonthFigures) => string;
+  formatValue: (metrics: MonthlyMetrics) => string;
 }
 
 const METRICS: Metric[] = [
@@ -53,8 +53,8 @@ const METRICS: Metric[] = [
 ];
 
 interface MonthComparisonProps {
-  current: MonthFigures;
-  previous: MonthFigures;
+  current: MonthlyMetrics;
+  previous: MonthlyMetrics;
 }
 
 export function MonthComparison({ current, previous }: MonthComparisonProps) {

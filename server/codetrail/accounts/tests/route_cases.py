@@ -49,4 +49,9 @@ ROUTE_CASES = [
         {Caller.NEW_USER},
         build_invitation_input,
     ),
+    RouteCase(
+        "PUT /me/display-name",
+        SIGNED_IN_CALLERS,
+        lambda tenant: RouteInput(data={"display_name": "Grace Park"}),
+    ),
 ]

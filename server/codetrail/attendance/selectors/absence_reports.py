@@ -22,7 +22,7 @@ class AbsenceOverview:
 
 def get_absence_overview(*, parent: User, student_id: UUID) -> AbsenceOverview:
     """Split the student's remaining lessons by whether `parent` has reported them."""
-    today = parent.get_academy().get_today()
+    today = parent.get_academy().get_local_date()
     days = [
         day
         for day in list_attendance_days(student_id=student_id, start_date=today, end_date=date.max)

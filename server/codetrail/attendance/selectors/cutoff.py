@@ -8,8 +8,8 @@ from codetrail.accounts.models import Academy
 from codetrail.attendance.models import AttendanceStatus, CutoffRun
 from codetrail.attendance.selectors.records import is_lesson_cancelled
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Enrollment, Lesson
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Enrollment, Lesson
 from codetrail.students.ages import requires_guardian_consent
 from codetrail.students.models import Student
 
@@ -30,7 +30,9 @@ def is_cutoff_running() -> bool:
 def get_cutoff_status(*, academy: Academy) -> CutoffStatus:
     last_run_at = _get_last_run_time()
     absences = academy.lessons.filter(
-        ~IS_LESSON_CANCELLED, date=academy.get_today(), attendances__status=AttendanceStatus.ABSENT
+        ~IS_LESSON_CANCELLED,
+        date=academy.get_local_date(),
+        attendances__status=AttendanceStatus.ABSENT,
     )
     return CutoffStatus(last_run_at, _is_recent(last_run_at), absences.count())
 

@@ -7,8 +7,8 @@ from django.utils import timezone
 
 from codetrail.attendance.days import AttendanceDay, get_lesson_phase
 from codetrail.attendance.models import Attendance
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
 
 # Built once, because resolving the columns costs more than running the queries.
 LESSON_VALUES = Lesson.objects.values(

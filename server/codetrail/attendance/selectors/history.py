@@ -5,7 +5,7 @@ from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.rates import AttendanceSummary, summarize_month
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.months import get_month_end
-from codetrail.courses.models import CourseClass
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 
 

@@ -9,8 +9,8 @@ from django.shortcuts import get_object_or_404
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.core.errors import NotFoundError
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
 RECORD_FIELD_NAMES = [field.name for field in fields(AttendanceRecord)]

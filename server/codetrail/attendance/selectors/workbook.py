@@ -7,7 +7,7 @@ from codetrail.attendance.models import Attendance
 from codetrail.attendance.rates import summarize_statuses
 from codetrail.core.months import get_month_end
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
 

@@ -9,7 +9,7 @@ from codetrail.attendance.serializers.days import (
 )
 from codetrail.core.limits import MAX_NOTE_LENGTH
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
-from codetrail.courses.models import CourseClass
+from codetrail.scheduling.models import CourseClass
 
 
 class AttendanceInputSerializer(serializers.Serializer):

@@ -26,13 +26,13 @@ from codetrail.attendance.selectors.records import (
     is_lesson_cancelled,
     lock_lesson,
 )
-from codetrail.courses.models import Lesson
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import (
     GuardianMessage,
     create_notifications,
     notify_guardians,
 )
+from codetrail.scheduling.models import Lesson
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
@@ -89,7 +89,7 @@ def _build_notification(
     sent_alerts: list[SentAlert],
     is_reporter: bool,
 ) -> Notification | None:
-    is_today = lesson.date == lesson.academy.get_today()
+    is_today = lesson.date == lesson.academy.get_local_date()
     alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None
     outdated_alerts = [alert for alert in sent_alerts if is_alert_outdated(alert, change)]
     if outdated_alerts:

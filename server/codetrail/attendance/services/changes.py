@@ -6,7 +6,7 @@ from codetrail.attendance.events import emit_attendance_changed
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.services.alerts import send_change_alerts
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.models import Lesson
 
 UPDATED_FIELD_NAMES = [
     "status",

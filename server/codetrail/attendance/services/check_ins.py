@@ -22,7 +22,7 @@ from codetrail.attendance.selectors.records import (
     lock_lesson,
 )
 from codetrail.attendance.services.changes import save_changes
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import check_recording_allowed
 from codetrail.students.errors import ArchivedStudentError
 
@@ -101,6 +101,6 @@ def undo_departures(
 
 def _lock_lesson_of_today(lesson_id: UUID) -> Lesson:
     lesson = lock_lesson(lesson_id=lesson_id)
-    if lesson.date != lesson.academy.get_today():
+    if lesson.date != lesson.academy.get_local_date():
         raise LessonNotTodayError
     return lesson

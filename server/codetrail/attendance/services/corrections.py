@@ -14,7 +14,7 @@ from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
 from codetrail.attendance.services.changes import save_changes
 from codetrail.core.errors import InvalidInputError
-from codetrail.courses.models import CourseClass, Lesson
+from codetrail.scheduling.models import CourseClass, Lesson
 from codetrail.students.consent_rules import check_recording_allowed
 
 FUTURE_TIME_MESSAGE = "This time is still to come."
@@ -48,7 +48,7 @@ def save_attendance(
         ),
     )
     _validate_against_clock(current, lesson)
-    check_recording_allowed(student=student, today=lesson.academy.get_today())
+    check_recording_allowed(student=student, today=lesson.academy.get_local_date())
     save_changes([AttendanceChange(student, previous, current)], lesson=lesson, user=user)
     return current
 
@@ -59,7 +59,7 @@ def excuse_absence(*, lesson_id: UUID, student_id: UUID, user: User) -> Attendan
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
     if previous.status in ATTENDED_STATUSES:
         raise AlreadyArrivedError
-    check_recording_allowed(student=student, today=lesson.academy.get_today())
+    check_recording_allowed(student=student, today=lesson.academy.get_local_date())
     current = replace(previous, status=AttendanceStatus.EXCUSED)
     save_changes([AttendanceChange(student, previous, current)], lesson=lesson, user=user)
     return current
@@ -78,7 +78,7 @@ def _get_or_create_lesson(course_class: CourseClass, lesson_date: date) -> Lesso
     if lesson := course_class.lessons.filter(date=lesson_date).first():
         return lesson
     academy = course_class.academy
-    if lesson_date >= academy.get_today():
+    if lesson_date >= academy.get_local_date():
         raise InvalidInputError(fields={"date": "This class doesn’t meet on that day."})
     lesson, _ = course_class.lessons.get_or_create(
         date=lesson_date,
@@ -107,7 +107,7 @@ def _build_timestamp(
 
 def _validate_against_clock(record: AttendanceRecord, lesson: Lesson) -> None:
     now = timezone.now()
-    today = lesson.academy.get_today()
+    today = lesson.academy.get_local_date()
     is_attended = record.status in ATTENDED_STATUSES
     is_early_absence = record.status == AttendanceStatus.ABSENT and now < lesson.starts_at
     if is_early_absence or (is_attended and lesson.date > today):

@@ -10,7 +10,7 @@ from codetrail.attendance.records import AttendanceChange
 from codetrail.attendance.selectors.cutoff import get_expected_student_ids
 from codetrail.attendance.selectors.records import list_student_records, lock_lesson
 from codetrail.attendance.services.changes import save_changes
-from codetrail.courses.models import Lesson
+from codetrail.scheduling.models import Lesson
 
 CUTOFF_RUN_ID = 1
 

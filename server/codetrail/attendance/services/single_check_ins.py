@@ -16,7 +16,7 @@ def record_arrival(
     *, student_id: UUID, user: User, lesson_id: UUID | None = None
 ) -> AttendanceRecord:
     if lesson_id is None:
-        today = user.get_academy().get_today()
+        today = user.get_academy().get_local_date()
         lesson_id = get_arrival_lesson_id(student_id=student_id, today=today)
     record_arrivals(lesson_id=lesson_id, student_ids=[student_id], user=user)
     _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
@@ -27,7 +27,7 @@ def record_departure(
     *, student_id: UUID, user: User, lesson_id: UUID | None = None
 ) -> AttendanceRecord:
     if lesson_id is None:
-        today = user.get_academy().get_today()
+        today = user.get_academy().get_local_date()
         lesson_id = get_departure_lesson_id(student_id=student_id, today=today)
     record_departures(lesson_id=lesson_id, student_ids=[student_id], user=user)
     _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)

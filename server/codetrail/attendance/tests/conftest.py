@@ -3,8 +3,12 @@ from datetime import date, time
 import pytest
 
 from codetrail.attendance.tests.factories import create_classmate
-from codetrail.courses.tests.factories import CourseClassFactory, EnrollmentFactory, LessonFactory
 from codetrail.notifications.tests.pushes import register_device
+from codetrail.scheduling.tests.factories import (
+    CourseClassFactory,
+    EnrollmentFactory,
+    LessonFactory,
+)
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ from codetrail.attendance.models import (
     Attendance,
     AttendanceStatus,
 )
-from codetrail.courses.tests.factories import EnrollmentFactory, LessonFactory
+from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 
 

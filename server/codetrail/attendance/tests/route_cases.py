@@ -3,7 +3,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.tests.factories import LessonFactory
+from codetrail.scheduling.tests.factories import LessonFactory
 from tests.permissions.route_case import ALL_ADMINS, OWN_STAFF, Caller, RouteCase, RouteInput
 
 LESSON_PATH = "/lessons/{lesson_id}"

@@ -9,7 +9,7 @@ from codetrail.attendance.tests.actions import (
     run_cutoff_job,
 )
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import create_client
 

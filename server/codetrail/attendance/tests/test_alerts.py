@@ -9,8 +9,8 @@ from codetrail.attendance.tests.actions import (
     post_missing_alert,
     run_cutoff_job,
 )
-from codetrail.courses.tests.factories import ClosureFactory, EnrollmentFactory
 from codetrail.notifications.tests.pushes import list_push_titles, list_pushes, register_device
+from codetrail.scheduling.tests.factories import ClosureFactory, EnrollmentFactory
 from codetrail.students.tests.factories import PaperConsentFactory, create_consented_parent
 
 pytestmark = pytest.mark.usefixtures("push_device")

@@ -5,7 +5,7 @@ import pytest
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.tests.actions import fetch_month, list_statuses, post_arrival, post_batch
 from codetrail.attendance.tests.factories import AttendanceFactory, create_classmate
-from codetrail.courses.tests.factories import (
+from codetrail.scheduling.tests.factories import (
     ClosureFactory,
     CourseClassFactory,
     EnrollmentFactory,

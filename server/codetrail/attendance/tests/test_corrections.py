@@ -9,7 +9,7 @@ from codetrail.attendance.tests.actions import (
     run_cutoff_job,
 )
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import LessonFactory
+from codetrail.scheduling.tests.factories import LessonFactory
 from tests.clients import count_queries
 
 

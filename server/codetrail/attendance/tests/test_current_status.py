@@ -2,9 +2,7 @@ from datetime import date
 
 from codetrail.attendance.selectors.current_status import get_current_status
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import (
-    ClosureFactory,
-)
+from codetrail.scheduling.tests.factories import ClosureFactory
 
 
 def get_status(student):

@@ -6,8 +6,8 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy
 from codetrail.attendance.tests.actions import list_statuses, post_arrival, run_cutoff_job
 from codetrail.attendance.tests.factories import AttendanceFactory, create_classmate
-from codetrail.courses.tests.factories import ClosureFactory, EnrollmentFactory, LessonFactory
 from codetrail.notifications.tests.pushes import list_push_titles, list_pushes, register_device
+from codetrail.scheduling.tests.factories import ClosureFactory, EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import create_consented_parent
 
 

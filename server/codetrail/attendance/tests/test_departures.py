@@ -2,7 +2,7 @@ from django.utils import timezone
 
 from codetrail.attendance.tests.actions import list_statuses, post_batch, post_departure
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory
+from codetrail.scheduling.tests.factories import ClosureFactory
 
 
 def test_departure_has_the_server_time(teacher_client, parent, student, lesson, set_clock):

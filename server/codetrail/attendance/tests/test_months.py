@@ -8,7 +8,7 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.rates import summarize_statuses
 from codetrail.attendance.tests.actions import fetch_month, run_cutoff_job
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from tests.clients import count_queries
 
 

@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from codetrail.attendance.models import AbsenceReport, Attendance, LessonCutoff
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.tests.factories import LessonFactory
+from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.database import execute_sql, select_visible_ids, use_row_security_context
 

@@ -5,7 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from tests.clients import count_queries
 
 PATH = "/attendance/workbook?month=2026-06"

@@ -3,8 +3,7 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import NameField
 from codetrail.courses.errors import UnitLimitError
-from codetrail.courses.limits import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH
-from codetrail.courses.models import Track
+from codetrail.courses.models import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH, Track
 
 validate_material_url = URLValidator(
     schemes=["http", "https"], message="Enter a link that starts with http:// or https://."

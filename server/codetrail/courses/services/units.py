@@ -8,8 +8,7 @@ from django.shortcuts import get_object_or_404
 from codetrail.core.errors import ConflictError
 from codetrail.courses.errors import StaleUnitOrderError, UnitLimitError
 from codetrail.courses.events import emit_course_changed
-from codetrail.courses.limits import MAX_UNITS_PER_COURSE
-from codetrail.courses.models import Course, Unit
+from codetrail.courses.models import MAX_UNITS_PER_COURSE, Course, Unit
 from codetrail.courses.services.courses import lock_course
 
 

@@ -1,19 +1,13 @@
 from codetrail.courses.tests.factories import CourseFactory
-from codetrail.courses.tests.request_bodies import (
-    build_class_body,
-    build_course_body,
-    build_unit_body,
-)
+from codetrail.courses.tests.request_bodies import build_course_body, build_unit_body
 from tests.permissions.route_case import (
     ALL_ADMINS,
     ALL_STAFF,
+    OWN_ADMIN,
     OWN_STAFF,
-    Caller,
     RouteCase,
     RouteInput,
 )
-
-OWN_ADMIN = {Caller.ADMIN}
 
 
 def build_new_course_input(tenant):
@@ -32,14 +26,6 @@ def build_unit_order_input(tenant):
     return RouteInput(data={"unit_ids": [tenant.unit.id]})
 
 
-def build_class_input(tenant):
-    return RouteInput(data=build_class_body(tenant.course, tenant.teacher))
-
-
-def build_enrollment_input(tenant):
-    return RouteInput(data={"student_ids": [tenant.student.id]})
-
-
 ROUTE_CASES = [
     RouteCase("GET /courses", ALL_STAFF),
     RouteCase("POST /courses", ALL_ADMINS, build_new_course_input),
@@ -56,13 +42,4 @@ ROUTE_CASES = [
     RouteCase("PUT /units/{unit_id}", OWN_ADMIN, build_unit_input),
     RouteCase("PUT /units/{unit_id}/archive", OWN_ADMIN),
     RouteCase("DELETE /units/{unit_id}/archive", OWN_ADMIN),
-    RouteCase("GET /classes", ALL_STAFF),
-    RouteCase("POST /classes", OWN_ADMIN, build_class_input),
-    RouteCase("GET /classes/{class_id}", OWN_ADMIN),
-    RouteCase("PUT /classes/{class_id}", OWN_ADMIN, build_class_input),
-    RouteCase("PUT /classes/{class_id}/archive", OWN_ADMIN),
-    RouteCase("DELETE /classes/{class_id}/archive", OWN_ADMIN),
-    RouteCase("GET /classes/{class_id}/enrollable-students", OWN_ADMIN),
-    RouteCase("POST /classes/{class_id}/enrollments", OWN_ADMIN, build_enrollment_input),
-    RouteCase("POST /enrollments/{enrollment_id}/end", OWN_ADMIN),
 ]

@@ -1,6 +1,7 @@
 from codetrail.courses.models import Course
-from codetrail.courses.tests.factories import CourseClassFactory, CourseFactory, UnitFactory
+from codetrail.courses.tests.factories import CourseFactory, UnitFactory
 from codetrail.courses.tests.request_bodies import build_course_body
+from codetrail.scheduling.tests.factories import CourseClassFactory
 
 
 def test_created_course_is_listed(admin_client):

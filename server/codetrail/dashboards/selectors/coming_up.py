@@ -9,10 +9,10 @@ from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.attendance.models import Attendance, AttendanceStatus
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Enrollment, Lesson
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.notices.models import Notice
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Enrollment, Lesson
 from codetrail.students.models import Student
 
 DAY_COUNT = 14
@@ -43,7 +43,7 @@ class AgendaDay:
 def list_agenda_days(*, parent: User) -> list[AgendaDay]:
     """Return the days that have an entry. A closure's notice is on its first remaining day."""
     academy = parent.get_academy()
-    today = academy.get_today()
+    today = academy.get_local_date()
     dates = [today + timedelta(days=offset) for offset in range(DAY_COUNT)]
     days = {day_date: AgendaDay(day_date) for day_date in dates}
     enrollments = list(

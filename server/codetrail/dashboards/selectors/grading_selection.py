@@ -9,9 +9,9 @@ from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.attendance.models import ATTENDED_STATUSES
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import CourseClass, Lesson
 from codetrail.dashboards.selectors.grading_sheet import GradingSheet, get_grading_sheet
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import CourseClass, Lesson
 
 
 @dataclass(frozen=True)
@@ -30,7 +30,7 @@ def get_grading(
         CourseClass.objects.filter(archived=False).select_related("course", "teacher"),
         key=lambda item: (item.teacher_id != teacher.id, item.name.casefold()),
     )
-    today = teacher.get_academy().get_today()
+    today = teacher.get_academy().get_local_date()
     default_date = today
     if class_id is not None:
         course_class = get_object_or_404(CourseClass.objects.select_related("course"), id=class_id)

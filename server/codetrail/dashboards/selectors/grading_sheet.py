@@ -7,13 +7,14 @@ from django.db.models import Q
 
 from codetrail.accounts.models import User
 from codetrail.attendance.models import ATTENDED_STATUSES
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Course, CourseClass, Enrollment, Lesson, Unit
+from codetrail.courses.models import Course, Unit
 from codetrail.learning.models import GradeEntry, UnitStatus, UnitStatusChange
 from codetrail.learning.selectors.grade_entries import get_entries, list_graded_units
 from codetrail.learning.selectors.grading_suggestions import RecentPhrases, get_recent_phrases
 from codetrail.learning.selectors.status_changes import get_effective_changes
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import CourseClass, Enrollment, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
@@ -52,7 +53,7 @@ def get_grading_sheet(
         course_class=course_class,
         sheet_date=sheet_date,
         attendance=dict(lesson.attendances.values_list("student_id", "status")) if lesson else {},
-        today=teacher.get_academy().get_today(),
+        today=teacher.get_academy().get_local_date(),
     )
     return GradingSheet(
         course_class=course_class,

@@ -19,7 +19,7 @@ class Home:
 
 
 def get_home(*, user: User, student_id: UUID) -> Home:
-    today = user.get_academy().get_today()
+    today = user.get_academy().get_local_date()
     session_records = list_session_records(student_id=student_id)
     return Home(
         current_status=get_current_status(student_id=student_id, today=today),

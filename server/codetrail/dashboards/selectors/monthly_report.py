@@ -17,7 +17,7 @@ HIGHLIGHT_COUNT = 3
 
 
 @dataclass(frozen=True)
-class MonthFigures:
+class MonthlyMetrics:
     month: date
     learning: LearningMonth
     attendance: AttendanceSummary
@@ -32,8 +32,8 @@ class UnitScore:
 @dataclass(frozen=True)
 class MonthlyReport:
     student: Student
-    current: MonthFigures
-    previous: MonthFigures
+    current: MonthlyMetrics
+    previous: MonthlyMetrics
     completed_units: list[UnitLabel]
     unit_scores: list[UnitScore]
     highlights: list[Feedback]
@@ -48,8 +48,10 @@ def get_monthly_report(*, student: Student, month: date) -> MonthlyReport:
     units = _list_unit_labels(completed_unit_ids.union(latest_scores))
     return MonthlyReport(
         student=student,
-        current=MonthFigures(month, learning[month], attendance[month]),
-        previous=MonthFigures(previous_month, learning[previous_month], attendance[previous_month]),
+        current=MonthlyMetrics(month, learning[month], attendance[month]),
+        previous=MonthlyMetrics(
+            previous_month, learning[previous_month], attendance[previous_month]
+        ),
         completed_units=[unit for unit in units if unit.id in completed_unit_ids],
         unit_scores=[
             UnitScore(unit, latest_scores[unit.id]) for unit in units if unit.id in latest_scores

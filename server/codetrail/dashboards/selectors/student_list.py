@@ -7,8 +7,8 @@ from uuid import UUID
 from django.db import models
 
 from codetrail.accounts.models import Academy
-from codetrail.courses.models import Enrollment
-from codetrail.dashboards.selectors.attention import AcademyAttention, get_academy_attention
+from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import matches_search, normalize_name
@@ -49,27 +49,27 @@ class StudentPage:
 def get_student_page(
     *, academy: Academy, student_filter: StudentFilter, search_text: str, offset: int
 ) -> StudentPage:
-    attention = get_academy_attention(academy=academy)
-    ids_by_filter = _get_ids_by_filter(academy, attention)
+    risk_flags = get_academy_risk_flags(academy=academy)
+    ids_by_filter = _get_ids_by_filter(academy, risk_flags)
     matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
     next_offset = offset + PAGE_SIZE
     return StudentPage(
-        results=_build_rows(academy, matching_ids[offset:next_offset], attention),
+        results=_build_rows(academy, matching_ids[offset:next_offset], risk_flags),
         next_cursor=next_offset if next_offset < len(matching_ids) else None,
         counts={key: len(student_ids) for key, student_ids in ids_by_filter.items()},
     )
 
 
 def _get_ids_by_filter(
-    academy: Academy, attention: AcademyAttention
+    academy: Academy, risk_flags: AcademyRiskFlags
 ) -> dict[StudentFilter, set[UUID]]:
     student_ids = academy.students.values_list("id", flat=True)
     active_ids = student_ids.filter(archived=False)
     has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
     return {
         StudentFilter.ALL: set(active_ids),
-        StudentFilter.NEEDS_ATTENTION: attention.student_ids,
-        StudentFilter.CONSENT_MISSING: attention.consent_missing_ids,
+        StudentFilter.NEEDS_ATTENTION: risk_flags.student_ids,
+        StudentFilter.CONSENT_MISSING: risk_flags.consent_missing_ids,
         StudentFilter.NO_GUARDIAN: set(active_ids.exclude(has_guardian)),
         StudentFilter.ARCHIVED: set(student_ids.filter(archived=True)),
     }
@@ -86,7 +86,7 @@ def _search_students(academy: Academy, student_ids: set[UUID], search_text: str)
 
 
 def _build_rows(
-    academy: Academy, student_ids: list[UUID], attention: AcademyAttention
+    academy: Academy, student_ids: list[UUID], risk_flags: AcademyRiskFlags
 ) -> list[StudentRow]:
     students = academy.students.in_bulk(student_ids)
     class_names = _get_class_names(student_ids)
@@ -95,19 +95,19 @@ def _build_rows(
     links = GuardianLink.objects.filter(student_id__in=student_ids)
     linked_ids = set(links.values_list("student_id", flat=True))
     consented_guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
-    today = academy.get_today()
+    today = academy.get_local_date()
     return [
         StudentRow(
             id=student_id,
             name=students[student_id].name,
             age=calculate_age(birth_date=students[student_id].birth_date, today=today),
             class_names=class_names[student_id],
-            is_consent_missing=student_id in attention.consent_missing_ids,
+            is_consent_missing=student_id in risk_flags.consent_missing_ids,
             is_invited=student_id in invited_ids,
             has_guardian=student_id in linked_ids,
             has_consented_guardian=bool(consented_guardian_ids[student_id]),
-            absence_streak=attention.absence_streaks.get(student_id),
-            has_low_score=student_id in attention.low_score_ids,
+            absence_streak=risk_flags.absence_streaks.get(student_id),
+            has_low_score=student_id in risk_flags.low_score_ids,
         )
         for student_id in student_ids
         # A concurrent request can delete a student between the queries.

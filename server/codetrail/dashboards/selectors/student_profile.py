@@ -2,9 +2,9 @@ from dataclasses import dataclass
 
 from django.db.models import prefetch_related_objects
 
-from codetrail.courses.models import Enrollment
-from codetrail.dashboards.selectors.attention import Attention, get_attention
+from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import (
     ConsentStatus,
@@ -27,7 +27,7 @@ class StudentProfile:
     age: int
     is_consent_missing: bool
     is_recording_allowed: bool
-    attention: Attention
+    attention: StudentRiskFlags
     paper_consent: Consent | None
     enrollments: list[Enrollment]
     guardians: list[Guardian]
@@ -37,7 +37,7 @@ class StudentProfile:
 
 def get_student_profile(*, student: Student) -> StudentProfile:
     prefetch_related_objects([student], "consents", "guardian_links__parent")
-    today = student.academy.get_today()
+    today = student.academy.get_local_date()
     enrollments = student.enrollments.select_related("course_class")
     # Row security shows no invite code to a teacher.
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
@@ -46,7 +46,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         age=calculate_age(birth_date=student.birth_date, today=today),
         is_consent_missing=is_consent_missing(student=student),
         is_recording_allowed=is_recording_allowed(student=student, today=today),
-        attention=get_attention(student=student),
+        attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter(parent=None, withdrawn_at=None).first(),
         enrollments=list(enrollments.order_by("-active", "-started_at", "created_at")),
         guardians=_list_guardians(student),

@@ -6,10 +6,10 @@ from codetrail.accounts.models import Academy, User
 from codetrail.attendance.days import LessonPhase, get_lesson_phase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import get_grace_end, is_arrival_overdue
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Lesson
 from codetrail.dashboards.selectors.today_students import TodayStudent, get_today_students
 from codetrail.meetings.selectors import count_requests
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
 
 # An ended lesson stays above the upcoming ones for this long, while its students leave.
 DEPARTURE_PERIOD = timedelta(minutes=15)
@@ -38,18 +38,18 @@ class TodayLesson:
 
 
 @dataclass(frozen=True)
-class Today:
+class TodayDashboard:
     date: date
     counts: TodayCounts
     lessons: list[TodayLesson]
     meeting_request_count: int
 
 
-def get_today(*, staff: User) -> Today:
+def get_today_dashboard(*, staff: User) -> TodayDashboard:
     academy = staff.get_academy()
     now = academy.get_local_now()
     lessons = _list_lessons(academy, now)
-    return Today(
+    return TodayDashboard(
         date=now.date(),
         counts=_count_students([student for lesson in lessons for student in lesson.students]),
         lessons=sorted(lessons, key=lambda lesson: _get_sort_rank(lesson, now)),

@@ -10,7 +10,7 @@ from codetrail.attendance.alert_rules import get_missing_alert_key
 from codetrail.attendance.models import AbsenceReport, Attendance
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.alerts import filter_sent_keys
-from codetrail.courses.models import Enrollment
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name

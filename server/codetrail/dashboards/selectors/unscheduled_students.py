@@ -3,8 +3,8 @@ from uuid import UUID
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import Attendance
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
 from codetrail.dashboards.selectors.today_students import get_enrolled_keys
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.ages import calculate_age
 from codetrail.students.name_search import matches_search, normalize_name
 
@@ -20,7 +20,7 @@ class UnscheduledStudent:
 
 def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[UnscheduledStudent]:
     """Return the students who have no lesson today and whose name matches `search_text`."""
-    today = academy.get_today()
+    today = academy.get_local_date()
     lessons = academy.lessons.filter(~IS_LESSON_CANCELLED, date=today)
     lesson_ids = list(lessons.values_list("id", flat=True))
     enrolled_keys = get_enrolled_keys(today=today, lesson_ids=lesson_ids)

@@ -1,7 +1,5 @@
 from rest_framework import serializers
 
-from codetrail.attendance.serializers.cutoff import CutoffStatusSerializer
-
 
 class SetupProgressSerializer(serializers.Serializer):
     has_units = serializers.BooleanField()
@@ -13,6 +11,12 @@ class SetupProgressSerializer(serializers.Serializer):
 class DeletionSummarySerializer(serializers.Serializer):
     pending_count = serializers.IntegerField()
     days_left = serializers.IntegerField(allow_null=True, help_text="Of the oldest request.")
+
+
+class CutoffStatusSerializer(serializers.Serializer):
+    last_run_at = serializers.DateTimeField(allow_null=True)
+    is_running = serializers.BooleanField(help_text="False after 2 minutes without a run.")
+    absent_today_count = serializers.IntegerField()
 
 
 class AdminOverviewSerializer(serializers.Serializer):

@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
-from codetrail.courses.models import LessonKind
 from codetrail.dashboards.selectors.coming_up import AgendaLessonStatus
 from codetrail.meetings.serializers import MeetingSlotSerializer
 from codetrail.notices.models import NoticeType
+from codetrail.scheduling.models import LessonKind
 
 
 class AgendaNoticeSerializer(serializers.Serializer):

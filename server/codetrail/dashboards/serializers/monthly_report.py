@@ -7,7 +7,7 @@ from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 from codetrail.learning.serializers.results import ScoreRecordSerializer
 
 
-class MonthFiguresSerializer(serializers.Serializer):
+class MonthlyMetricsSerializer(serializers.Serializer):
     month = MonthField()
     completed_unit_count = serializers.IntegerField(source="learning.completed_unit_count")
     minutes = serializers.IntegerField(source="learning.study.minutes")
@@ -25,8 +25,8 @@ class UnitScoreSerializer(serializers.Serializer):
 
 class MonthlyReportSerializer(serializers.Serializer):
     student_name = serializers.CharField(source="student.name")
-    current = MonthFiguresSerializer()
-    previous = MonthFiguresSerializer()
+    current = MonthlyMetricsSerializer()
+    previous = MonthlyMetricsSerializer()
     completed_units = UnitLabelSerializer(many=True)
     unit_scores = UnitScoreSerializer(many=True)
     highlights = FeedbackEntrySerializer(many=True)

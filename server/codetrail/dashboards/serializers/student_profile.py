@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from codetrail.core.serializers import ClockTimeField
-from codetrail.dashboards.serializers.attention import AttentionSerializer
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.students.consent_rules import ConsentStatus
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
@@ -34,12 +33,26 @@ class StudentPaperConsentSerializer(serializers.Serializer):
     signed_on = serializers.DateField()
 
 
+class LowScoreSerializer(serializers.Serializer):
+    score = serializers.IntegerField()
+    unit_id = serializers.UUIDField(source="unit.id")
+    unit_title = serializers.CharField(source="unit.title")
+    retest_class_id = serializers.UUIDField(
+        allow_null=True, help_text="The student's current class in the unit's course."
+    )
+
+
+class StudentRiskFlagsSerializer(serializers.Serializer):
+    absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
+    low_score = LowScoreSerializer(allow_null=True)
+
+
 class StudentProfileSerializer(serializers.Serializer):
     student = StudentSerializer()
     age = serializers.IntegerField()
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
-    attention = AttentionSerializer()
+    attention = StudentRiskFlagsSerializer()
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
     enrollments = StudentEnrollmentSerializer(many=True)
     guardians = StudentGuardianSerializer(many=True)

@@ -1,4 +1,4 @@
-from codetrail.courses.tests.factories import LessonFactory
+from codetrail.scheduling.tests.factories import LessonFactory
 from tests.permissions.route_case import (
     ALL_PARENTS,
     ALL_STAFF,
@@ -21,11 +21,6 @@ ROUTE_CASES = [
     RouteCase("GET /me", SIGNED_IN_CALLERS),
     RouteCase("GET /admin/overview", ALL_STAFF),
     RouteCase("GET /coming-up", ALL_PARENTS, build_input_with_lesson),
-    RouteCase(
-        "PUT /me/display-name",
-        SIGNED_IN_CALLERS,
-        lambda tenant: RouteInput(data={"display_name": "Grace Park"}),
-    ),
     RouteCase("GET /grading", ALL_STAFF, omitted_id_fields={"class_id"}),
     RouteCase(
         "GET /grading",

@@ -4,10 +4,10 @@ import pytest
 from django.utils import timezone
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, EnrollmentFactory, LessonFactory
 from codetrail.meetings.tests.factories import MeetingFactory
 from codetrail.notices.tests.factories import NoticeFactory
 from codetrail.notices.tests.notice_requests import MAKEUP, post_notice
+from codetrail.scheduling.tests.factories import ClosureFactory, EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import count_queries, create_client
 

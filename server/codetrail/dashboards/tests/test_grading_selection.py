@@ -1,7 +1,7 @@
 from datetime import date, time
 
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, CourseClassFactory, LessonFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, CourseClassFactory, LessonFactory
 
 LAST_WEDNESDAY = date(2026, 5, 27)
 

@@ -4,12 +4,13 @@ from functools import partial
 import pytest
 
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import EnrollmentFactory, LessonFactory, UnitFactory
+from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
     UnitStatusChangeFactory,
 )
+from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import PaperConsentFactory, StudentFactory
 from tests.clients import count_queries
 

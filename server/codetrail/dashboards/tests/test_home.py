@@ -2,12 +2,13 @@ from datetime import date
 
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory, UnitFactory
+from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     FeedbackFactory,
     StudySessionFactory,
     UnitProgressFactory,
 )
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from tests.clients import count_queries
 
 

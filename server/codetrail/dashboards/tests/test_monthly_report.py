@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.tests.factories import LessonFactory, UnitFactory
+from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
@@ -11,6 +11,7 @@ from codetrail.learning.tests.factories import (
     StudySessionFactory,
     UnitProgressFactory,
 )
+from codetrail.scheduling.tests.factories import LessonFactory
 from tests.clients import count_queries
 
 APRIL_30 = date(2026, 4, 30)

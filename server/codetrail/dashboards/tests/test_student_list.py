@@ -1,7 +1,7 @@
 import pytest
 from django.utils import timezone
 
-from codetrail.courses.tests.factories import EnrollmentFactory
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import (
     InviteCodeFactory,
     PaperConsentFactory,

@@ -1,6 +1,6 @@
 from django.utils import timezone
 
-from codetrail.courses.tests.factories import EnrollmentFactory
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     InviteCodeFactory,

@@ -9,7 +9,7 @@ from codetrail.attendance.tests.factories import (
     AttendanceFactory,
     create_classmate,
 )
-from codetrail.courses.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import count_queries
 

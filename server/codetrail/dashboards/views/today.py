@@ -5,7 +5,7 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
 from codetrail.core.validation import validate_query
-from codetrail.dashboards.selectors.today import get_today
+from codetrail.dashboards.selectors.today import get_today_dashboard
 from codetrail.dashboards.selectors.unscheduled_students import search_unscheduled_students
 from codetrail.dashboards.serializers.today import (
     TodaySerializer,
@@ -19,7 +19,7 @@ class TodayView(APIView):
 
     @extend_schema(operation_id="get_today", responses=TodaySerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(TodaySerializer(get_today(staff=request.user)).data)
+        return Response(TodaySerializer(get_today_dashboard(staff=request.user)).data)
 
 
 class UnscheduledStudentListView(APIView):

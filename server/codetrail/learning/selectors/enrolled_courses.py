@@ -4,12 +4,14 @@ from itertools import groupby
 from operator import itemgetter
 from uuid import UUID
 
-from django.db.models import F
+from django.db.models import F, Q, QuerySet
 
-from codetrail.courses.models import Enrollment
+from codetrail.courses.models import Course
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
 from codetrail.learning.selectors.records import get_unit_statuses
 from codetrail.learning.unit_labels import UnitLabel, get_unit_number
+from codetrail.scheduling.models import Enrollment
+from codetrail.students.models import Student
 
 # One row per active enrollment and unit. A course without units has one row with a null unit.
 ENROLLED_UNIT_VALUES = (
@@ -60,3 +62,12 @@ def list_enrolled_courses(*, student_id: UUID) -> list[EnrolledCourse]:
         progress = calculate_course_progress(units=units, statuses=statuses)
         enrolled_courses.append(EnrolledCourse(class_id, title, weekdays, start_time, progress))
     return enrolled_courses
+
+
+def get_student_courses(*, student: Student) -> QuerySet[Course]:
+    """Return the courses in which `student` was ever enrolled or graded."""
+    # An enrollment that ends before its first lesson is deleted, but its grades remain.
+    return Course.objects.filter(
+        Q(id__in=student.enrollments.values("course_class__course"))
+        | Q(id__in=student.grade_entries.values("course_class__course"))
+    )

@@ -6,9 +6,8 @@ from rest_framework import serializers
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.core.serializers import NameField, NonFutureDateField
-from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
+from codetrail.learning.grades import EntryInput, FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import UnitStatus
-from codetrail.learning.services.publishing import EntryInput
 
 MAX_FEEDBACK_LENGTH = 2000
 MAX_UNITS_PER_ENTRY = 200

@@ -4,7 +4,8 @@ from uuid import UUID
 from codetrail.learning.models import GradeEntry
 from codetrail.learning.serializers.grade_entries import GradeEntrySerializer
 from codetrail.learning.services.entry_changes import EntryChange
-from codetrail.notifications.realtime import Event, Payload, emit_for_students
+from codetrail.realtime.events import Event, Payload
+from codetrail.students.events import emit_for_students
 
 BLANK_RESULTS: Payload = {"minutes": None, "xp": None, "units": [], "feedback": None}
 

@@ -3,10 +3,10 @@ from datetime import date
 
 from codetrail.accounts.models import User
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.models import CourseClass
 from codetrail.learning.services.entry_changes import EntryChange
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import GuardianMessage, notify_guardians
+from codetrail.scheduling.models import CourseClass
 
 
 def update_feedback_notifications(

@@ -3,11 +3,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.models import User
 from codetrail.learning.models import Feedback, FeedbackReceipt
 from codetrail.learning.selectors.feedback_feed import list_feedback_with_receipts
 from codetrail.learning.serializers.feedback import FeedbackMessageSerializer
-from codetrail.notifications.realtime import Event, emit_to_users
+from codetrail.realtime.events import Event
 from codetrail.students.models import Student
 
 

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import date
 from uuid import UUID, uuid4
 
@@ -9,9 +9,8 @@ from django.utils import timezone
 from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.models import CourseClass
 from codetrail.courses.services.courses import lock_course
-from codetrail.learning.grades import Grades, UnitGrades
+from codetrail.learning.grades import EntryInput, Grades, UnitGrades
 from codetrail.learning.models import GradeEntry
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.entry_changes import (
@@ -24,15 +23,8 @@ from codetrail.learning.services.entry_events import emit_entry_events
 from codetrail.learning.services.entry_storage import save_entries
 from codetrail.learning.services.feedback_notifications import update_feedback_notifications
 from codetrail.learning.unit_statuses import is_lower_status
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
-
-
-@dataclass(frozen=True, kw_only=True)
-class EntryInput:
-    student_id: UUID
-    # The revision that the teacher edited, or None if the student had no entry.
-    base_revision: UUID | None
-    grades: Grades
 
 
 @transaction.atomic
@@ -52,7 +44,7 @@ def publish_grades(
     )
     changes = _list_changes(inputs, stored_entries=list(entries), course_class=course_class)
     check_units(changes, course_id=course_class.course_id)
-    check_consent(changes, today=teacher.get_academy().get_today())
+    check_consent(changes, today=teacher.get_academy().get_local_date())
     check_revisions(changes, publish_id=publish_id)
 
     published_at = timezone.now()

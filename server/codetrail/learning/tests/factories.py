@@ -7,7 +7,6 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
-from codetrail.courses.tests.factories import CourseClassFactory
 from codetrail.learning.models import (
     Assessment,
     Feedback,
@@ -19,6 +18,7 @@ from codetrail.learning.models import (
     UnitStatus,
     UnitStatusChange,
 )
+from codetrail.scheduling.tests.factories import CourseClassFactory
 
 DEFAULT_DATE = date(2026, 6, 1)
 

@@ -26,7 +26,7 @@ def _build_publish_time(hour):
 
 
 @st.composite
-def _draw_attempt(draw):
+def _generate_attempt(draw):
     attempts = draw(st.integers(1, 10))
     return build_attempt(
         correct=draw(st.integers(0, attempts)),
@@ -36,4 +36,4 @@ def _draw_attempt(draw):
     )
 
 
-attempt_lists = st.lists(_draw_attempt(), min_size=1)
+attempt_lists = st.lists(_generate_attempt(), min_size=1)

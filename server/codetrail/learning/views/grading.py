@@ -11,7 +11,7 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
 from codetrail.core.pagination import FeedPagination
 from codetrail.core.validation import validate_body, validate_query
-from codetrail.courses.models import CourseClass, Unit
+from codetrail.courses.models import Unit
 from codetrail.learning.models import GradeEntry
 from codetrail.learning.selectors.grade_entries import get_history_entries
 from codetrail.learning.selectors.grading_suggestions import list_problem_titles
@@ -23,6 +23,7 @@ from codetrail.learning.serializers.grade_entries import (
 )
 from codetrail.learning.serializers.publishing import PublishInputSerializer
 from codetrail.learning.services.publishing import publish_grades
+from codetrail.scheduling.models import CourseClass
 
 
 class ClassGradesView(APIView):

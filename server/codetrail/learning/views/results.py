@@ -8,8 +8,8 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember
 from codetrail.courses.models import Unit
+from codetrail.learning.selectors.enrolled_courses import get_student_courses
 from codetrail.learning.selectors.results import list_course_results, list_solved_course_problems
-from codetrail.learning.selectors.student_courses import get_student_courses
 from codetrail.learning.selectors.unit_detail import get_unit_detail
 from codetrail.learning.serializers.results import (
     CourseResultsSerializer,

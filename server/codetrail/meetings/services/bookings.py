@@ -11,7 +11,7 @@ from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.errors import LateCancellationError, SlotStartedError, SlotTakenError
 from codetrail.meetings.models import (
     BOOKED_STATUSES,
-    CANCELLATION_NOTICE,
+    MIN_CANCELLATION_LEAD_TIME,
     MeetingSlot,
     MeetingStatus,
 )
@@ -57,7 +57,7 @@ def cancel_own_meeting(*, parent: User, slot_id: UUID) -> None:
     title = f"Meeting about {student.name} cancelled"
     notify_teacher(slot=slot, title=title, detail="The parent cancelled it.")
     with bypass_row_security():
-        if slot.starts_at - timezone.now() > CANCELLATION_NOTICE:
+        if slot.starts_at - timezone.now() > MIN_CANCELLATION_LEAD_TIME:
             reopen_slot(slot=slot)
         else:
             save_status(slot=slot, status=MeetingStatus.CANCELLED)

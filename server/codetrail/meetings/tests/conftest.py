@@ -1,7 +1,7 @@
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory
 from codetrail.meetings.tests.factories import MeetingFactory, MeetingSlotFactory
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import create_client
 

@@ -4,7 +4,9 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import User
-from codetrail.notices.models import Notice
+from codetrail.core.row_security import bypass_row_security
+from codetrail.files.links import get_linked_file_id
+from codetrail.notices.models import Attachment, Notice
 
 
 def list_notices(*, user: User) -> QuerySet[Notice]:
@@ -18,3 +20,9 @@ def list_notices(*, user: User) -> QuerySet[Notice]:
 
 def get_notice(*, user: User, notice_id: UUID) -> Notice:
     return get_object_or_404(list_notices(user=user), id=notice_id)
+
+
+def get_linked_attachment(*, token: str) -> Attachment:
+    attachment_id = get_linked_file_id(token=token)
+    with bypass_row_security():
+        return get_object_or_404(Attachment, id=attachment_id)

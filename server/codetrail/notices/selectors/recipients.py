@@ -6,8 +6,8 @@ from datetime import date
 from functools import cached_property
 from uuid import UUID
 
-from codetrail.courses.models import Enrollment
 from codetrail.notices.models import Notice
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.models import Student
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.core.serializers import NameField
-from codetrail.core.uploads import UploadField
+from codetrail.files.uploads import UploadField
 
 
 class AttachmentSerializer(serializers.Serializer):

@@ -3,11 +3,10 @@ from typing import Any
 from rest_framework import serializers
 
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
-from codetrail.courses.models import CourseClass
-from codetrail.notices.content import NoticeContent
+from codetrail.notices.content import LessonChange, NoticeContent
 from codetrail.notices.limits import MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH, MAX_CLOSURE_DAY_COUNT
 from codetrail.notices.models import NoticeType
-from codetrail.notices.services.lessons import LessonChange
+from codetrail.scheduling.models import CourseClass
 
 LESSON_TYPES = (NoticeType.MAKEUP, NoticeType.SPECIAL)
 DATED_TYPES = (NoticeType.CLOSURE, *LESSON_TYPES)

@@ -8,7 +8,7 @@ from django.db.models import Q
 from codetrail.accounts.models import User
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
-from codetrail.notices.content_types import SIGNATURE_SIZE, detect_content_type
+from codetrail.files.content_types import SIGNATURE_SIZE, detect_content_type
 from codetrail.notices.models import Attachment, Notice
 
 

@@ -8,11 +8,11 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import LessonCutoff
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Closure
-from codetrail.courses.schedules import build_lessons
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.models import Notice, NoticeType
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Closure
+from codetrail.scheduling.schedules import build_lessons
 
 # A class id and a date, which identify a lesson even before it is generated.
 LessonKey = tuple[UUID, date]
@@ -77,7 +77,7 @@ def _get_lesson_keys_in_range(closure: Closure) -> set[LessonKey]:
     lessons = academy.lessons.filter(date__range=(closure.start_date, closure.end_date))
     keys = set(lessons.values_list("course_class_id", "date"))
     for course_class in academy.classes.filter(archived=False):
-        generated_until = course_class.lessons_generated_until or academy.get_today()
+        generated_until = course_class.lessons_generated_until or academy.get_local_date()
         ungenerated_lessons = build_lessons(
             course_class=course_class,
             start_date=max(closure.start_date, generated_until + timedelta(days=1)),

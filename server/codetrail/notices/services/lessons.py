@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from django.db import IntegrityError, models, transaction
+from django.db import IntegrityError, transaction
 from django.db.models import Q
 from django.utils import timezone
 
@@ -10,15 +10,9 @@ from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.models import Lesson
-from codetrail.notices.content import NoticeContent
+from codetrail.notices.content import LessonChange, NoticeContent
 from codetrail.notices.models import Notice
-
-
-class LessonChange(models.TextChoices):
-    ADDED = "added"
-    MOVED = "moved"
-    REMOVED = "removed"
+from codetrail.scheduling.models import Lesson
 
 
 def build_lesson(*, academy: Academy, content: NoticeContent) -> Lesson | None:
@@ -135,5 +129,5 @@ def _has_other_lesson(lesson: Lesson, *, notice: Notice | None) -> bool:
     if stored_lesson is not None:
         return notice is None or notice.lesson_id != stored_lesson.id
     # The date can be beyond the last generated lesson.
-    is_future = lesson.date > lesson.academy.get_today()
+    is_future = lesson.date > lesson.academy.get_local_date()
     return is_future and lesson.date.isoweekday() in course_class.weekdays

@@ -24,7 +24,7 @@ from codetrail.notices.services.pushes import (
     notify_cancellation,
     notify_recipients,
 )
-from codetrail.notifications.realtime import Event
+from codetrail.realtime.events import Event
 
 
 @transaction.atomic
@@ -39,7 +39,7 @@ def create_notice(
         academy=academy,
         author=user,
         published_at=timezone.now(),
-        published_on=academy.get_today(),
+        published_on=academy.get_local_date(),
         **vars(content),
     )
     if not is_created:
@@ -75,7 +75,7 @@ def update_notice(
         previous_recipients = recipient_index.get_notice_recipients(notice)
         emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=previous_recipients)
         notice.published_at = timezone.now()
-        notice.published_on = notice.academy.get_today()
+        notice.published_on = notice.academy.get_local_date()
     _save_content(notice=notice, content=content)
     set_attachments(user=user, notice=notice, attachment_ids=attachment_ids)
 
@@ -112,7 +112,7 @@ def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:
 
 def _affects_upcoming_lessons(notice: Notice) -> bool:
     if notice.closure is not None:
-        return notice.closure.end_date >= notice.academy.get_today()
+        return notice.closure.end_date >= notice.academy.get_local_date()
     return notice.lesson is not None and not has_lesson_started(notice.lesson)
 
 

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from codetrail.accounts.models import Academy, User
 from codetrail.notices.access_rules import check_can_post
-from codetrail.notices.content import NoticeContent
+from codetrail.notices.content import LessonChange, NoticeContent
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.recipients import RecipientIndex
 from codetrail.notices.services.closures import build_closure, get_cancelled_lesson_keys
-from codetrail.notices.services.lessons import LessonChange, validate_lesson_change
+from codetrail.notices.services.lessons import validate_lesson_change
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,9 @@ def _count_notified_guardians(
     academy: Academy, notice: Notice | None, content: NoticeContent
 ) -> int:
     index = RecipientIndex(academy_id=academy.id)
-    recipients = index.get_recipients(class_id=content.class_id, published_on=academy.get_today())
+    recipients = index.get_recipients(
+        class_id=content.class_id, published_on=academy.get_local_date()
+    )
     if notice is None or content.changes_date_or_time(notice):
         return len(recipients)
     return len(recipients.keys() - index.get_notice_recipients(notice).keys())

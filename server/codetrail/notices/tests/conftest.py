@@ -1,6 +1,6 @@
 import pytest
 
-from codetrail.courses.tests.factories import CourseClassFactory, EnrollmentFactory
+from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentFactory
 from codetrail.students.tests.factories import create_consented_parent
 
 

@@ -12,7 +12,7 @@ class NoticeFactory(factory.django.DjangoModelFactory):
     title = "Pick-up moves"
     body = "Please use the side door."
     published_at = factory.LazyFunction(timezone.now)
-    published_on = factory.LazyAttribute(lambda notice: notice.academy.get_today())
+    published_on = factory.LazyAttribute(lambda notice: notice.academy.get_local_date())
 
 
 class ClassNoticeFactory(NoticeFactory):

@@ -1,4 +1,4 @@
-from codetrail.notices.selectors.attachment_links import create_link_token
+from codetrail.files.links import create_link_token
 from codetrail.notices.tests.factories import AttachmentFactory, ClassNoticeFactory
 from codetrail.notices.tests.notice_requests import build_notice_body, build_upload_body
 from codetrail.notifications.tests.factories import NotificationFactory

@@ -2,8 +2,6 @@ import pytest
 
 from codetrail.attendance.models import AbsenceReport
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.models import Lesson
-from codetrail.courses.tests.factories import LessonFactory
 from codetrail.notices.models import Notice
 from codetrail.notices.tests.notice_requests import (
     MAKEUP,
@@ -12,6 +10,8 @@ from codetrail.notices.tests.notice_requests import (
     post_notice,
     preview_notice,
 )
+from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.tests.factories import LessonFactory
 
 
 @pytest.fixture

@@ -5,9 +5,6 @@ import pytest
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.tasks import run_cutoff
 from codetrail.attendance.tests.factories import AttendanceFactory
-from codetrail.courses.cancellation import IS_LESSON_CANCELLED
-from codetrail.courses.models import Lesson
-from codetrail.courses.services.lessons import generate_lessons
 from codetrail.notices.models import Notice
 from codetrail.notices.tests.notice_requests import (
     CLOSURE,
@@ -16,6 +13,9 @@ from codetrail.notices.tests.notice_requests import (
     post_notice,
     preview_notice,
 )
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.services.lessons import generate_lessons
 
 
 @pytest.fixture(autouse=True)

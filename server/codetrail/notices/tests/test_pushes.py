@@ -1,4 +1,3 @@
-from codetrail.courses.tests.factories import EnrollmentFactory
 from codetrail.notices.tests.notice_requests import (
     CLOSURE,
     delete_notice,
@@ -7,6 +6,7 @@ from codetrail.notices.tests.notice_requests import (
     preview_notice,
 )
 from codetrail.notifications.models import Notification
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     StudentFactory,
@@ -41,7 +41,7 @@ def test_class_notice_notifies_only_its_consented_guardians(
     assert Notification.objects.get().recipient == parent
 
 
-def test_retry_notifies_nobody_again(admin_client, parent):
+def test_retry_sends_no_second_notification(admin_client, parent):
     notice = post_notice(admin_client, **CLOSURE).json()
     notification = Notification.objects.get()
 
@@ -50,7 +50,7 @@ def test_retry_notifies_nobody_again(admin_client, parent):
     assert Notification.objects.get() == notification
 
 
-def test_text_edit_notifies_nobody_again(admin_client, parent):
+def test_text_edit_sends_no_second_notification(admin_client, parent):
     notice = post_notice(admin_client, **CLOSURE).json()
     notification = Notification.objects.get()
 
@@ -90,7 +90,7 @@ def test_preview_counts_the_guardians_to_notify(admin_client, parent, other_pare
     assert preview_notice(admin_client).json()["notified_guardian_count"] == 2
 
 
-def test_preview_of_a_text_edit_counts_nobody(admin_client, parent):
+def test_preview_of_a_text_edit_has_no_recipients(admin_client, parent):
     notice = post_notice(admin_client).json()
 
     response = preview_notice(admin_client, id=notice["id"], title="Corrected")

@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 from django.utils import timezone
 
-from codetrail.courses.tests.factories import EnrollmentFactory
 from codetrail.notices.tests.factories import ClassNoticeFactory, NoticeFactory
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import count_queries

@@ -12,22 +12,20 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember, IsStaff
-from codetrail.core.uploads import check_upload_size
 from codetrail.core.validation import validate_body
 from codetrail.core.views import PublicAPIView
-from codetrail.notices.content_types import DOWNLOAD_CONTENT_TYPE
+from codetrail.files.links import create_link_token
+from codetrail.files.responses import build_file_response
+from codetrail.files.uploads import check_upload_size
 from codetrail.notices.limits import MAX_ATTACHMENT_MEGABYTES
 from codetrail.notices.models import Attachment
-from codetrail.notices.selectors.attachment_links import create_link_token, get_linked_attachment
+from codetrail.notices.selectors.notices import get_linked_attachment
 from codetrail.notices.serializers.attachments import (
     AttachmentLinkSerializer,
     AttachmentSerializer,
     AttachmentUploadSerializer,
 )
 from codetrail.notices.services.attachments import create_attachment
-
-# Each block crosses from the request's thread to the event loop, and the default is 4 KB.
-RESPONSE_BLOCK_SIZE = 256 * 1024
 
 
 class AttachmentUploadView(APIView):
@@ -52,7 +50,8 @@ class AttachmentLinkView(APIView):
 
     @extend_schema(operation_id="get_attachment_link", responses=AttachmentLinkSerializer)
     def get(self, request: AuthenticatedRequest, attachment_id: UUID) -> Response:
-        token = create_link_token(attachment=get_object_or_404(Attachment, id=attachment_id))
+        attachment = get_object_or_404(Attachment, id=attachment_id)
+        token = create_link_token(file_id=attachment.id)
         url = request.build_absolute_uri(reverse("attachment-file", kwargs={"token": token}))
         return Response(AttachmentLinkSerializer({"url": url}).data)
 
@@ -62,13 +61,7 @@ class AttachmentFileView(PublicAPIView):
         operation_id="download_attachment", responses={(200, "*/*"): OpenApiTypes.BINARY}
     )
     def get(self, request: Request, token: str) -> FileResponse:
-        """Display an image or a PDF. Any other file is a download, so none runs as a page."""
         attachment = get_linked_attachment(token=token)
-        response = FileResponse(
-            attachment.file.open(),
-            filename=attachment.name,
-            content_type=attachment.content_type,
-            as_attachment=attachment.content_type == DOWNLOAD_CONTENT_TYPE,
+        return build_file_response(
+            file=attachment.file, name=attachment.name, content_type=attachment.content_type
         )
-        response.block_size = RESPONSE_BLOCK_SIZE
-        return response

@@ -7,8 +7,8 @@ from django.test import override_settings
 from django.utils import timezone
 
 from codetrail.attendance.tests.actions import post_excuse, run_cutoff_job
-from codetrail.courses.tests.factories import LessonFactory
 from codetrail.notifications.tests.pushes import register_device, run_delivery_tasks, store_alert
+from codetrail.scheduling.tests.factories import LessonFactory
 from dev.processes import get_free_port
 
 

@@ -28,7 +28,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
 def _build_overview_sheet(link: GuardianLink) -> Sheet:
     student = link.student
     session_records = list_session_records(student_id=student.id)
-    study_summary = calculate_study_summary(session_records, today=student.academy.get_today())
+    study_summary = calculate_study_summary(session_records, today=student.academy.get_local_date())
     rows: list[list[CellValue]] = [
         ["Name", student.name],
         ["Date of birth", student.birth_date],

@@ -49,7 +49,7 @@ class AdminDeletionRequestSerializer(DeletionRequestSerializer):
         return get_subject_name(request=request)
 
     def get_days_left(self, request: DeletionRequest) -> int:
-        return request.count_days_left(today=request.academy.get_today())
+        return request.count_days_left(today=request.academy.get_local_date())
 
     @extend_schema_field(AffectedGuardianLinkSerializer(many=True))
     def get_guardian_links(self, request: DeletionRequest) -> object:

@@ -1,11 +1,12 @@
 from django.db import transaction
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_account_changed
 from codetrail.attendance.models import AbsenceReport
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import release_parent_meetings
-from codetrail.notifications.student_events import emit_account_changed, emit_student_changed
 from codetrail.rosters.services.invitations import delete_guardian_invitations
+from codetrail.students.events import emit_student_changed
 from codetrail.students.models import Consent, GuardianLink
 from codetrail.students.services.paper_consents import end_paper_consent
 

@@ -6,6 +6,7 @@ Row security is bypassed, because the cascade must reach rows that the caller ca
 from django.db import transaction
 from django.db.models import F
 
+from codetrail.accounts.events import emit_account_changed, emit_sessions_ended
 from codetrail.accounts.models import (
     STAFF_ROLES,
     Academy,
@@ -24,13 +25,11 @@ from codetrail.meetings.services.release import (
     release_parent_meetings,
     release_student_meetings,
 )
-from codetrail.notifications.realtime import emit_sessions_ended
-from codetrail.notifications.student_events import emit_account_changed
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import OtherAdminExistsError
 from codetrail.privacy.events import emit_student_deleted
-from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.services.invitations import delete_guardian_invitations
+from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
 
 

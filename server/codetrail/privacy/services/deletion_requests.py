@@ -29,7 +29,7 @@ def create_deletion_request(
         academy=academy,
         parent=parent,
         status=DeletionStatus.PENDING,
-        defaults={"student_id": student_id, "due_on": academy.get_today() + RESPONSE_PERIOD},
+        defaults={"student_id": student_id, "due_on": academy.get_local_date() + RESPONSE_PERIOD},
     )
     if is_created:
         notify_admins_of_request(request=request)

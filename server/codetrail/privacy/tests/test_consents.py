@@ -1,8 +1,8 @@
 from django.utils import timezone
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory
-from codetrail.courses.tests.factories import LessonFactory
 from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     PaperConsentFactory,

@@ -5,7 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.courses.tests.factories import ClosureFactory, LessonFactory, UnitFactory
+from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
@@ -14,6 +14,7 @@ from codetrail.learning.tests.factories import (
     UnitProgressFactory,
 )
 from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import (
     ConsentFactory,
     GuardianLinkFactory,

@@ -12,7 +12,7 @@ import charset_normalizer
 from openpyxl import load_workbook
 
 from codetrail.core.errors import ApiError
-from codetrail.core.uploads import BYTES_PER_MEGABYTE
+from codetrail.files.uploads import BYTES_PER_MEGABYTE
 from codetrail.rosters.parsing.errors import (
     MalformedRowError,
     RosterTooLargeError,

@@ -2,7 +2,6 @@ from dataclasses import dataclass
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
-from codetrail.courses.models import Enrollment
 from codetrail.rosters.import_plan import ImportPlanner, PlannedRow, RowStatus
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.parsing.dates import (
@@ -21,6 +20,7 @@ from codetrail.rosters.parsing.headers import RosterField, has_required_fields, 
 from codetrail.rosters.parsing.sheets import Sheet
 from codetrail.rosters.parsing.tables import Table, find_tables
 from codetrail.rosters.parsing.text import truncate_text
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.models import GuardianLink
 
 
@@ -93,7 +93,7 @@ def _plan_rows(
     academy: Academy, values_by_row_number: dict[int, RowValues], *, date_orders: list[DateOrder]
 ) -> list[PlannedRow]:
     planner = _create_planner(academy)
-    today = academy.get_today()
+    today = academy.get_local_date()
     rows = []
     for number, values in values_by_row_number.items():
         try:

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from codetrail.core.uploads import UploadField
+from codetrail.files.uploads import UploadField
 from codetrail.rosters.import_plan import PlannedRow, RowStatus
 from codetrail.rosters.parsing.dates import DateOrder
 from codetrail.rosters.parsing.headers import REPEATABLE_FIELDS, RosterField

@@ -5,8 +5,6 @@ from django.db import transaction
 from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.errors import InvalidInputError
-from codetrail.courses.services.enrollments import add_enrollments
-from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import RowStatus
 from codetrail.rosters.models import GuardianInvitation
@@ -17,6 +15,8 @@ from codetrail.rosters.selectors.invitation_groups import (
     group_invitations,
 )
 from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
+from codetrail.scheduling.services.enrollments import add_enrollments
+from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
 
 

@@ -8,8 +8,8 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.core.emails import EmailResult, send_email
-from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
+from codetrail.students.events import emit_roster_changed
 
 BATCH_SIZE = 20
 RETRY_DELAY = timedelta(minutes=1)

@@ -8,7 +8,6 @@ from codetrail.accounts.models import Academy, User
 from codetrail.core.errors import ConflictError
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.task_queue import enqueue_task
-from codetrail.rosters.events import emit_roster_changed
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
 from codetrail.rosters.selectors.invitation_groups import (
@@ -18,6 +17,7 @@ from codetrail.rosters.selectors.invitation_groups import (
 )
 from codetrail.rosters.selectors.invitations import JOINED_STATUSES, list_invitations
 from codetrail.rosters.tasks import send_queued_invitations
+from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import InviteCode, Student
 from codetrail.students.services.invite_codes import create_invite_codes
 

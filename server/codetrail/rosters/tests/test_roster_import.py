@@ -3,7 +3,6 @@ from datetime import date
 import pytest
 from django.core import mail
 
-from codetrail.courses.tests.factories import CourseClassFactory
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.tests.roster_requests import (
     build_numbered_roster,
@@ -11,6 +10,7 @@ from codetrail.rosters.tests.roster_requests import (
     post_import,
     post_preview,
 )
+from codetrail.scheduling.tests.factories import CourseClassFactory
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import count_queries, create_client
@@ -66,7 +66,7 @@ def test_second_import_adds_nothing(admin_client):
     assert result == {"student_count": 0, "enrollment_count": 0, "uninvited_guardian_count": 1}
 
 
-def test_concurrent_imports_duplicate_nobody(transactional_db, admin):
+def test_concurrent_imports_duplicate_no_student(transactional_db, admin):
     clients = [create_client(admin), create_client(admin)]
 
     run_concurrently([lambda client=client: post_import(client, ROSTER) for client in clients])

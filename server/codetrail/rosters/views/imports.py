@@ -4,8 +4,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
-from codetrail.core.uploads import check_upload_size
 from codetrail.core.validation import validate_body
+from codetrail.files.uploads import check_upload_size
 from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Sheet, read_file, read_text
 from codetrail.rosters.selectors.previews import RosterOptions, get_roster_preview
 from codetrail.rosters.serializers.imports import (

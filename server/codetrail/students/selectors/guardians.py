@@ -31,7 +31,7 @@ def list_children(*, parent: User) -> list[Child]:
     )
     with bypass_row_security():
         students = list(linked_students)
-    today = parent.get_academy().get_today()
+    today = parent.get_academy().get_local_date()
     return [
         Child(
             id=student.id,

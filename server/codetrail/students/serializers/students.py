@@ -19,11 +19,6 @@ class StudentInputSerializer(serializers.Serializer):
     school_level = serializers.ChoiceField(SchoolLevel.choices)
 
 
-class PaperConsentInputSerializer(serializers.Serializer):
-    guardian_name = NameField()
-    signed_on = NonFutureDateField()
-
-
 class ChildSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()

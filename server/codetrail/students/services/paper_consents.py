@@ -1,10 +1,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import TypedDict
 from uuid import UUID
 
 from django.utils import timezone
 
+from codetrail.accounts.models import Academy
+from codetrail.core.errors import InvalidInputError
+from codetrail.students.events import emit_roster_changed, emit_student_changed
 from codetrail.students.models import Consent, Student
 
 
@@ -13,6 +17,11 @@ class PaperConsent:
     student: Student
     guardian_name: str
     signed_on: date
+
+
+class PaperConsentItem(TypedDict):
+    student_id: UUID
+    guardian_name: str
 
 
 def record_paper_consents(paper_consents: Sequence[PaperConsent]) -> None:
@@ -27,3 +36,33 @@ def record_paper_consents(paper_consents: Sequence[PaperConsent]) -> None:
 def end_paper_consent(*, student_id: UUID) -> None:
     active_consents = Consent.objects.filter(student_id=student_id, withdrawn_at=None)
     active_consents.filter(parent=None).update(withdrawn_at=timezone.now())
+
+
+def add_paper_consent(*, student: Student, guardian_name: str, signed_on: date) -> None:
+    paper_consent = PaperConsent(student=student, guardian_name=guardian_name, signed_on=signed_on)
+    record_paper_consents([paper_consent])
+    emit_student_changed(student=student)
+
+
+def remove_paper_consent(*, student: Student) -> None:
+    end_paper_consent(student_id=student.id)
+    emit_student_changed(student=student)
+
+
+def add_paper_consents(
+    *, academy: Academy, signed_on: date, consents: list[PaperConsentItem]
+) -> None:
+    student_ids = {item["student_id"] for item in consents}
+    students = academy.students.in_bulk(student_ids)
+    if len(students) < len(student_ids):
+        raise InvalidInputError("A student you chose is no longer available.")
+    paper_consents = [
+        PaperConsent(
+            student=students[item["student_id"]],
+            guardian_name=item["guardian_name"],
+            signed_on=signed_on,
+        )
+        for item in consents
+    ]
+    record_paper_consents(paper_consents)
+    emit_roster_changed(academy_id=academy.id)

@@ -1,12 +1,30 @@
 from uuid import uuid4
 
 from codetrail.students.tests.factories import InviteCodeFactory
-from tests.permissions.route_case import Caller, RouteCase, RouteInput
+from tests.permissions.route_case import (
+    Caller,
+    RouteCase,
+    RouteInput,
+)
 
 
 def build_invite_code_input(tenant):
     invite_code = InviteCodeFactory(student=tenant.student)
     return RouteInput(path_parameters={"invite_code_id": invite_code.id})
+
+
+def build_paper_consents_input(tenant):
+    consent = {"student_id": tenant.student.id, "guardian_name": "Jo"}
+    return RouteInput(data={"signed_on": "2026-05-01", "consents": [consent]})
+
+
+def build_paper_consent_input(tenant):
+    return RouteInput(data={"guardian_name": "Grace Park", "signed_on": "2026-05-30"})
+
+
+def build_redemption_input(tenant):
+    invite_code = InviteCodeFactory(student=tenant.student)
+    return RouteInput(data={"code": invite_code.code, "relation": "Father"})
 
 
 ROUTE_CASES = [
@@ -16,4 +34,14 @@ ROUTE_CASES = [
         lambda tenant: RouteInput(data={"id": uuid4()}),
     ),
     RouteCase("DELETE /invite-codes/{invite_code_id}", {Caller.ADMIN}, build_invite_code_input),
+    RouteCase("POST /paper-consents", {Caller.ADMIN}, build_paper_consents_input),
+    RouteCase(
+        "POST /students/{student_id}/paper-consent", {Caller.ADMIN}, build_paper_consent_input
+    ),
+    RouteCase("DELETE /students/{student_id}/paper-consent", {Caller.ADMIN}),
+    RouteCase(
+        "POST /invite-codes/redeem",
+        {Caller.NEW_USER, Caller.UNLINKED_PARENT},
+        build_redemption_input,
+    ),
 ]

@@ -18,4 +18,4 @@ def test_planner_expects_staff_to_see_most_students(academy, teacher):
 
 
 def test_student_visibility_is_a_hash_lookup(teacher):
-    assert "hashed SubPlan" in explain_select(teacher, "courses_enrollment")["Filter"]
+    assert "hashed SubPlan" in explain_select(teacher, "scheduling_enrollment")["Filter"]

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import IsAuthenticated
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
@@ -10,9 +11,12 @@ from codetrail.core.validation import validate_body
 from codetrail.students.models import InviteCode, Student
 from codetrail.students.serializers.invite_codes import (
     InviteCodeInputSerializer,
+    InviteCodeRedemptionSerializer,
     InviteCodeSerializer,
 )
+from codetrail.students.serializers.students import ChildSerializer
 from codetrail.students.services.invite_codes import create_invite_code, revoke_invite_code
+from codetrail.students.services.redemption import redeem_invite_code
 
 
 class InviteCodeListView(APIView):
@@ -34,3 +38,17 @@ class InviteCodeView(APIView):
         invite_code = get_object_or_404(InviteCode, id=invite_code_id, used_by=None)
         revoke_invite_code(invite_code=invite_code)
         return Response(status=204)
+
+
+class InviteCodeRedemptionView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(
+        operation_id="redeem_invite_code",
+        request=InviteCodeRedemptionSerializer,
+        responses=ChildSerializer,
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        data = validate_body(request, InviteCodeRedemptionSerializer)
+        child = redeem_invite_code(user=request.user, **data)
+        return Response(ChildSerializer(child).data)

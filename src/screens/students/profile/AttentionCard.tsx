@@ -4,7 +4,7 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
-import type { Attention, LowScore } from "@/services/generated/api.schemas";
+import type { StudentRiskFlags, LowScore } from "@/services/generated/api.schemas";
 import { formatCount } from "@/utils/text";
 
 /** Lists the student's risk flags. Each row opens the screen on which staff can act on the flag. */
@@ -13,7 +13,7 @@ export function AttentionCard({
   attention,
 }: {
   studentId: string;
-  attention: Attention;
+  attention: StudentRiskFlags;
 }) {
   const navigation = useNavigation();
   const { absence_streak: absenceStreak, low_score: lowScore } = attention;

@@ -1,7 +1,7 @@
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory
 from codetrail.learning.tests.grading.publisher import GradePublisher
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import create_consented_parent
 
 

@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 from uuid import uuid4
 
-from codetrail.courses.models import CourseClass
 from codetrail.learning.models import GradeEntry
+from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 from tests.clients import RowSecurityClient
 

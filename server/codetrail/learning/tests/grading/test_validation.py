@@ -1,7 +1,8 @@
 import pytest
 
-from codetrail.courses.tests.factories import EnrollmentFactory, UnitFactory
+from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.models import GradeEntry
+from codetrail.scheduling.tests.factories import EnrollmentFactory
 from codetrail.students.tests.factories import StudentFactory
 
 COMMENT_MESSAGE = "A comment needs 1–2,000 characters."

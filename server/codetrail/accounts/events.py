@@ -1,0 +1,55 @@
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from django.db.models import Q
+
+from codetrail.accounts.models import SessionToken
+from codetrail.core.row_security import bypass_row_security
+from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
+from codetrail.realtime.rooms import get_user_room
+
+
+def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
+    is_recipient = Q(user_id__in=list(user_ids))
+    emit_on_commit(event, lambda: [EventMessage(payload, list_user_rooms(is_recipient))])
+
+
+def emit_per_user(event: Event, payloads: Sequence[tuple[UUID, Payload]]) -> None:
+    """Emit each payload to the user whose id it is paired with."""
+
+    def list_messages() -> list[EventMessage]:
+        sessions = list_sessions(Q(user_id__in=[user_id for user_id, _ in payloads]))
+        rooms = defaultdict(list)
+        for session_id, user_id in sessions:
+            rooms[user_id].append(get_user_room(user_id=user_id, session_id=session_id))
+        return [EventMessage(payload, rooms[user_id]) for user_id, payload in payloads]
+
+    emit_on_commit(event, list_messages)
+
+
+def emit_account_changed(*, user_ids: Iterable[UUID]) -> None:
+    """Make the open apps of `user_ids` refetch `GET /me`. The event has no payload."""
+    emit_to_users(Event.ACCOUNT_CHANGED, {}, user_ids=user_ids)
+
+
+def emit_sessions_ended(*, user_ids: Iterable[UUID]) -> None:
+    """Make the open apps of `user_ids` refetch, get 401 and clear their caches.
+
+    Call it while the sessions are still valid: it resolves the recipients before the commit.
+    """
+    with bypass_row_security():
+        rooms = list_user_rooms(Q(user_id__in=list(user_ids)))
+    emit_on_commit(Event.ACCOUNT_CHANGED, lambda: [EventMessage({}, rooms)])
+
+
+def list_sessions(condition: Q) -> list[tuple[UUID, UUID]]:
+    """Return the id and the user id of each valid session that matches `condition`."""
+    return list(SessionToken.objects.filter_valid().filter(condition).values_list("id", "user_id"))
+
+
+def list_user_rooms(condition: Q) -> list[str]:
+    return [
+        get_user_room(user_id=user_id, session_id=session_id)
+        for session_id, user_id in list_sessions(condition)
+    ]

@@ -1,6 +1,0 @@
-from codetrail.accounts.models import User
-
-
-def update_display_name(*, user: User, display_name: str) -> None:
-    user.display_name = display_name
-    user.save(update_fields=["display_name"])

@@ -1,0 +1,8 @@
+from codetrail.accounts.events import emit_account_changed
+from codetrail.accounts.models import User
+
+
+def update_display_name(*, user: User, display_name: str) -> None:
+    user.display_name = display_name
+    user.save(update_fields=["display_name"])
+    emit_account_changed(user_ids=[user.id])

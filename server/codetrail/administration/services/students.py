@@ -1,0 +1,68 @@
+from datetime import date
+from typing import TypedDict
+from uuid import UUID
+
+from django.db import transaction
+
+from codetrail.accounts.models import Academy
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.scheduling.models import CourseClass
+from codetrail.scheduling.services.enrollments import end_enrollments, enroll_students
+from codetrail.students.events import emit_student_changed
+from codetrail.students.models import SchoolLevel, Student
+from codetrail.students.services.paper_consents import (
+    PaperConsent,
+    record_paper_consents,
+)
+from codetrail.students.services.students import update_student
+
+
+class PaperConsentFields(TypedDict):
+    guardian_name: str
+    signed_on: date
+
+
+@transaction.atomic
+def create_student(
+    *,
+    academy: Academy,
+    student_id: UUID,
+    name: str,
+    birth_date: date,
+    school_level: SchoolLevel,
+    course_class: CourseClass | None = None,
+    paper_consent: PaperConsentFields | None = None,
+) -> Student:
+    """Create the student. A retry with the same `student_id` applies its values to that student."""
+    student, is_created = get_or_create_by_id(
+        academy.students.all(),
+        id=student_id,
+        academy=academy,
+        name=name,
+        birth_date=birth_date,
+        school_level=school_level,
+    )
+    if not is_created:
+        update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
+    if course_class is not None:
+        enroll_students(class_id=course_class.id, student_ids=[student.id])
+    if paper_consent is not None:
+        record_paper_consents([PaperConsent(student=student, **paper_consent)])
+    emit_student_changed(student=student)
+    return student
+
+
+@transaction.atomic
+def archive_student(*, student: Student) -> None:
+    """End the enrollments and revoke the unused invite codes of `student`. History is kept."""
+    student.archived = True
+    student.save(update_fields=["archived"])
+    end_enrollments(enrollments=student.enrollments.all(), today=student.academy.get_local_date())
+    student.invite_codes.filter(used_by=None).delete()
+    emit_student_changed(student=student)
+
+
+def restore_student(*, student: Student) -> None:
+    student.archived = False
+    student.save(update_fields=["archived"])
+    emit_student_changed(student=student)

@@ -1,0 +1,11 @@
+from django.urls import path
+
+from codetrail.administration.views import academy_settings, staff, students
+
+urlpatterns = [
+    path("academy", academy_settings.AcademySettingsView.as_view()),
+    path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
+    path("students", students.StudentListView.as_view()),
+    path("students/<uuid:student_id>", students.StudentView.as_view()),
+    path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),
+]

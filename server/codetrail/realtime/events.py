@@ -1,0 +1,59 @@
+"""Emits Socket.IO events from any process."""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import partial
+
+from django.db import transaction
+
+from codetrail.core.circuit_breaker import REDIS_CIRCUIT_BREAKER
+from codetrail.core.row_security import bypass_row_security
+from codetrail.realtime.publisher import get_publisher
+
+# The `data` of a serializer that is also an OpenAPI component.
+Payload = Mapping[str, object]
+
+
+class Event(StrEnum):
+    PROGRESS_UPDATED = "progress.updated"
+    FEEDBACK_CREATED = "feedback.created"
+    FEEDBACK_CHANGED = "feedback.changed"
+    ATTENDANCE_CHANGED = "attendance.changed"
+    NOTICE_CREATED = "notice.created"
+    NOTICE_CHANGED = "notice.changed"
+    MEETING_CHANGED = "meeting.changed"
+    NOTIFICATION_CREATED = "notification.created"
+    STUDENT_CHANGED = "student.changed"
+    STUDENT_DELETED = "student.deleted"
+    ROSTER_CHANGED = "roster.changed"
+    ACCOUNT_CHANGED = "account.changed"
+
+
+@dataclass(frozen=True)
+class EventMessage:
+    payload: Payload
+    rooms: list[str]
+
+
+def emit_on_commit(event: Event, list_messages: Callable[[], list[EventMessage]]) -> None:
+    """Call `list_messages` after the current transaction commits, and publish its result.
+
+    Recipients are therefore resolved at that moment. A failure is logged and does not fail the
+    write.
+    """
+
+    def publish_messages() -> None:
+        with bypass_row_security():
+            messages = list_messages()
+        for message in messages:
+            publish_event(event, message.payload, message.rooms)
+
+    transaction.on_commit(publish_messages, robust=True)
+
+
+def publish_event(event: Event, payload: Payload, rooms: list[str]) -> None:
+    # python-socketio raises in the listening process on an empty room list.
+    if rooms:
+        emit_event = partial(get_publisher().emit, event.value, dict(payload), to=rooms)
+        REDIS_CIRCUIT_BREAKER.call_function(emit_event)

@@ -1,0 +1,52 @@
+"""Authenticates Socket.IO connections and authorizes their room joins."""
+
+from collections.abc import Awaitable, Callable
+
+import socketio
+from django.conf import settings
+from django.db import DatabaseError
+
+from codetrail.realtime.rooms import get_redis_channel
+
+# Maps each room name that the session of a token may join to that session's own room.
+RoomResolver = Callable[[str], Awaitable[dict[str, str]]]
+
+
+def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncServer:
+    server = socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=get_redis_channel()),
+        transports=["websocket"],
+        # The handshake carries a bearer token and no cookie, so the origin grants no access.
+        cors_allowed_origins="*",
+    )
+
+    async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            is_authenticated = isinstance(token, str) and await get_allowed_rooms(token)
+        except DatabaseError as error:
+            # After any other exception, the client gets no response and does not retry.
+            raise socketio.exceptions.ConnectionRefusedError("Database is unavailable.") from error
+        if not is_authenticated:
+            raise socketio.exceptions.ConnectionRefusedError("auth.token is missing or invalid.")
+        await server.save_session(sid, {"token": token})
+
+    async def handle_join(sid: str, room_name: object = None) -> bool:
+        """Join `room_name`, and acknowledge with whether the join was allowed."""
+        socket_session = await server.get_session(sid)
+        try:
+            allowed_rooms = await get_allowed_rooms(socket_session["token"])
+        except DatabaseError:
+            # The client reconnects and joins its rooms again.
+            await server.disconnect(sid)
+            return False
+        room = allowed_rooms.get(str(room_name))
+        if room is None or not server.manager.is_connected(sid, "/"):
+            return False
+        await server.enter_room(sid, room)
+        return True
+
+    server.on("connect", handle_connect)
+    server.on("join", handle_join)
+    return server

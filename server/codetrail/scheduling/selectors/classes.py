@@ -1,0 +1,59 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet
+from django.db.models.functions import Lower
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from codetrail.accounts.models import Academy
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import CourseClass, Enrollment, Lesson
+from codetrail.students.models import Student
+from codetrail.students.name_search import normalize_name
+
+
+@dataclass(frozen=True)
+class ClassDetail:
+    course_class: CourseClass
+    next_lesson: Lesson | None
+    enrollments: list[Enrollment]
+
+
+def list_classes(*, academy: Academy) -> QuerySet[CourseClass]:
+    """Return the classes with `student_count`, archived ones last."""
+    return (
+        academy.classes.select_related("course", "teacher")
+        .annotate(student_count=Count("enrollments", filter=Q(enrollments__active=True)))
+        .order_by("archived", Lower("name"), "id")
+    )
+
+
+def get_class(*, academy: Academy, class_id: UUID) -> CourseClass:
+    return get_object_or_404(list_classes(academy=academy), id=class_id)
+
+
+def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
+    course_class = get_class(academy=academy, class_id=class_id)
+    upcoming_lessons = course_class.lessons.filter(starts_at__gt=timezone.now())
+    enrollments = course_class.enrollments.filter(active=True).select_related("student")
+    return ClassDetail(
+        course_class=course_class,
+        next_lesson=upcoming_lessons.exclude(IS_LESSON_CANCELLED).order_by("date").first(),
+        enrollments=sorted(
+            enrollments, key=lambda enrollment: normalize_name(enrollment.student.name)
+        ),
+    )
+
+
+def list_enrollable_students(*, course_class: CourseClass) -> list[Student]:
+    enrolled_ids = course_class.enrollments.filter(active=True).values("student_id")
+    students = Student.objects.filter(academy_id=course_class.academy_id, archived=False)
+    return sorted(
+        students.exclude(id__in=enrolled_ids), key=lambda student: normalize_name(student.name)
+    )
+
+
+def lock_class(*, class_id: UUID) -> CourseClass:
+    """Load the class under a row lock, which serializes changes to its lessons and enrollments."""
+    return get_object_or_404(CourseClass.objects.select_for_update(no_key=True), id=class_id)

@@ -1,0 +1,94 @@
+from datetime import time
+from typing import TypedDict, Unpack
+from uuid import UUID
+
+from django.db import transaction
+
+from codetrail.accounts.models import Academy, User
+from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.errors import InvalidInputError
+from codetrail.courses.errors import ArchivedCourseError
+from codetrail.courses.models import Course
+from codetrail.courses.services.courses import lock_course
+from codetrail.scheduling.errors import ArchivedClassError
+from codetrail.scheduling.events import emit_enrollments_changed
+from codetrail.scheduling.models import CourseClass
+from codetrail.scheduling.selectors.classes import lock_class
+from codetrail.scheduling.services.enrollments import end_enrollments
+from codetrail.scheduling.services.lessons import (
+    delete_upcoming_lessons,
+    generate_lessons,
+    reschedule_lessons,
+)
+
+
+class ClassValues(TypedDict):
+    name: str
+    teacher: User
+    weekdays: list[int]
+    start_time: time
+    end_time: time
+
+
+@transaction.atomic
+def create_class(*, id: UUID, course: Course, **values: Unpack[ClassValues]) -> CourseClass:
+    _check_course_unarchived(course_id=course.id)
+    _check_name_unused(academy=course.academy, class_id=id, name=values["name"])
+    course_class, is_created = get_or_create_by_id(
+        course.classes.all(), id=id, academy=course.academy, course=course, **values
+    )
+    if not is_created:
+        return update_class(class_id=id, **values)
+    generate_lessons(course_class=course_class)
+    return course_class
+
+
+@transaction.atomic
+def update_class(*, class_id: UUID, **values: Unpack[ClassValues]) -> CourseClass:
+    course_class = lock_class(class_id=class_id)
+    if course_class.archived:
+        raise ArchivedClassError
+    _check_name_unused(academy=course_class.academy, class_id=class_id, name=values["name"])
+    course_class.name = values["name"]
+    course_class.teacher = values["teacher"]
+    course_class.weekdays = values["weekdays"]
+    course_class.start_time = values["start_time"]
+    course_class.end_time = values["end_time"]
+    course_class.save()
+    reschedule_lessons(course_class=course_class)
+    emit_enrollments_changed(enrollments=course_class.enrollments.all())
+    return course_class
+
+
+@transaction.atomic
+def archive_class(*, class_id: UUID) -> None:
+    course_class = lock_class(class_id=class_id)
+    course_class.archived = True
+    course_class.save()
+    delete_upcoming_lessons(course_class=course_class)
+    end_enrollments(
+        enrollments=course_class.enrollments.all(), today=course_class.academy.get_local_date()
+    )
+
+
+@transaction.atomic
+def restore_class(*, class_id: UUID) -> None:
+    course_class = lock_class(class_id=class_id)
+    _check_course_unarchived(course_id=course_class.course_id)
+    _check_name_unused(academy=course_class.academy, class_id=class_id, name=course_class.name)
+    course_class.archived = False
+    course_class.save()
+    reschedule_lessons(course_class=course_class)
+
+
+def _check_course_unarchived(*, course_id: UUID) -> None:
+    if lock_course(course_id=course_id).archived:
+        raise ArchivedCourseError
+
+
+def _check_name_unused(*, academy: Academy, class_id: UUID, name: str) -> None:
+    """Pickers and roster files identify a class by its name."""
+    other_classes = academy.classes.filter(archived=False).exclude(id=class_id)
+    if other_classes.filter(name__iexact=name).exists():
+        message = "Another class already has this name."
+        raise InvalidInputError(message, fields={"name": message})

@@ -1,0 +1,148 @@
+from datetime import date
+
+import pytest
+
+from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.scheduling.models import CourseClass, Enrollment
+from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
+from codetrail.students.tests.factories import StudentFactory
+
+
+@pytest.fixture
+def post_enrollments(admin_client, course_class):
+    def send_request(*students, **values):
+        body = {"student_ids": [student.id for student in students], **values}
+        return admin_client.post(f"/classes/{course_class.id}/enrollments", body)
+
+    return send_request
+
+
+@pytest.fixture
+def may_enrollment(student, course_class):
+    return EnrollmentFactory(
+        student=student, course_class=course_class, started_at=date(2026, 5, 1)
+    )
+
+
+def list_date_ranges():
+    return list(Enrollment.objects.order_by("started_at").values_list("started_at", "ended_at"))
+
+
+def test_several_students_are_enrolled_from_today(post_enrollments, academy):
+    post_enrollments(*StudentFactory.create_batch(2, academy=academy))
+
+    assert list_date_ranges() == [(date(2026, 6, 1), None), (date(2026, 6, 1), None)]
+
+
+def test_active_enrollment_is_unchanged(post_enrollments, may_enrollment):
+    post_enrollments(may_enrollment.student)
+
+    assert list_date_ranges() == [(date(2026, 5, 1), None)]
+
+
+def test_enrollment_that_ended_today_is_resumed(post_enrollments, may_enrollment):
+    Enrollment.objects.update(ended_at=date(2026, 6, 1))
+
+    post_enrollments(may_enrollment.student)
+
+    assert list_date_ranges() == [(date(2026, 5, 1), None)]
+
+
+def test_future_start_does_not_resume_an_ended_enrollment(post_enrollments, may_enrollment):
+    Enrollment.objects.update(ended_at=date(2026, 6, 1))
+
+    post_enrollments(may_enrollment.student, started_at="2026-07-01")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 1)), (date(2026, 7, 1), None)]
+
+
+def test_backdated_enrollment_starts_after_the_previous_one(post_enrollments, may_enrollment):
+    Enrollment.objects.update(ended_at=date(2026, 5, 20))
+
+    post_enrollments(may_enrollment.student, started_at="2026-05-10")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 5, 20)), (date(2026, 5, 21), None)]
+
+
+def test_student_of_another_academy_fails_the_whole_request(post_enrollments, student):
+    response = post_enrollments(student, StudentFactory())
+
+    assert (response.status_code, list_date_ranges()) == (422, [])
+
+
+def test_archived_student_is_refused(post_enrollments, academy):
+    assert post_enrollments(StudentFactory(academy=academy, archived=True)).status_code == 422
+
+
+def test_archived_class_is_refused(post_enrollments, student):
+    CourseClass.objects.update(archived=True)
+
+    assert post_enrollments(student).json()["code"] == "class_archived"
+
+
+def test_class_has_at_most_100_students(post_enrollments, academy, student):
+    post_enrollments(*StudentFactory.create_batch(100, academy=academy))
+
+    assert post_enrollments(student).json()["message"] == "A class can have at most 100 students."
+
+
+def test_enrollable_students_exclude_enrolled_and_archived_ones(admin_client, academy, enrollment):
+    StudentFactory(academy=academy, name="Ava Chen")
+    StudentFactory(academy=academy, archived=True)
+
+    response = admin_client.get(f"/classes/{enrollment.course_class_id}/enrollable-students")
+
+    assert [student["name"] for student in response.json()] == ["Ava Chen"]
+
+
+def test_end_date_is_today(admin_client, may_enrollment):
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 1))]
+
+
+def test_end_date_excludes_a_lesson_that_would_become_an_absence(admin_client, may_enrollment):
+    LessonFactory(course_class=may_enrollment.course_class)
+
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 5, 31))]
+
+
+def test_end_date_includes_a_lesson_that_the_student_attends(admin_client, may_enrollment):
+    lesson = LessonFactory(course_class=may_enrollment.course_class)
+    AttendanceFactory(student=may_enrollment.student, lesson=lesson)
+
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 1))]
+
+
+def test_ending_deletes_only_the_future_excuses_of_that_class(admin_client, may_enrollment):
+    student, course_class = may_enrollment.student, may_enrollment.course_class
+    past_lesson = LessonFactory(course_class=course_class, date=date(2026, 5, 27))
+    future_lesson = LessonFactory(course_class=course_class, date=date(2026, 6, 3))
+    other_lesson = LessonFactory(course_class__course=course_class.course, date=date(2026, 6, 3))
+    for lesson in (past_lesson, future_lesson, other_lesson):
+        AttendanceFactory(student=student, lesson=lesson, status="excused")
+
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end")
+
+    assert {row.lesson for row in student.attendances.all()} == {past_lesson, other_lesson}
+
+
+def test_ending_a_future_enrollment_deletes_it(admin_client, course_class):
+    enrollment = EnrollmentFactory(course_class=course_class, started_at=date(2026, 7, 1))
+
+    admin_client.post(f"/enrollments/{enrollment.id}/end")
+
+    assert list_date_ranges() == []
+
+
+def test_enrollment_reaches_the_guardians_open_app(
+    post_enrollments, student, parent, parent_client, emitted_events
+):
+    post_enrollments(student)
+
+    [event] = emitted_events
+    assert parent.id in event.user_ids
