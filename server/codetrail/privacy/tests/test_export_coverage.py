@@ -1,0 +1,59 @@
+"""Every table that references a student, directly or not, is exported or excluded with a reason."""
+
+from django.apps import apps
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.students.models import Student
+
+EXPORTED_MODELS = {
+    "attendance.AbsenceReport",
+    "attendance.Attendance",
+    "learning.Assessment",
+    "learning.Feedback",
+    "learning.GradeEntry",
+    "learning.ProblemAttempt",
+    "learning.StudySession",
+    "learning.UnitProgress",
+    "meetings.MeetingSlot",
+    "notifications.Notification",
+    "scheduling.Enrollment",
+    "students.Consent",
+    "students.GuardianLink",
+    "students.Student",
+}
+EXCLUSION_REASONS = {
+    "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
+    "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
+    "rosters.GuardianInvitation": "Holds the e-mail addresses of other guardians.",
+    "students.InviteCode": "A credential that links a further guardian.",
+}
+
+
+def find_referencing_models(target_model):
+    """Return `target_model` and every model from which foreign keys lead to it."""
+    models = [target_model]
+    for model in models:
+        for field in model._meta.get_fields(include_hidden=True):
+            is_reverse_relation = field.auto_created and not field.concrete
+            if is_reverse_relation and field.related_model not in models:
+                models.append(field.related_model)
+    return models
+
+
+def test_every_table_with_child_data_is_exported_or_excluded():
+    labels = [model._meta.label for model in find_referencing_models(Student)]
+
+    assert sorted(labels) == sorted([*EXPORTED_MODELS, *EXCLUSION_REASONS])
+
+
+def test_export_reads_every_exported_table(parent_client, student, enrollment):
+    AttendanceFactory(student=student, lesson__course_class=enrollment.course_class)
+
+    with CaptureQueriesContext(connection) as queries:
+        parent_client.get(f"/students/{student.id}/export")
+
+    statements = " ".join(query["sql"] for query in queries)
+    table_names = [apps.get_model(label)._meta.db_table for label in EXPORTED_MODELS]
+    assert [name for name in table_names if f'"{name}"' not in statements] == []
