@@ -115,7 +115,8 @@ class ProblemAttempt(UUIDModel):
     attempts = EncryptedIntegerField()
     correct = EncryptedIntegerField()
     date = models.DateField()
-    # The class's start time on `date`. Never null, because null would reveal that `correct` is 0.
+    # The class's start time on `date`. It is also set for an unsolved problem, because a null in
+    # this unencrypted column would reveal that the encrypted `correct` is 0.
     solved_at = models.DateTimeField()
     published_at = models.DateTimeField(default=timezone.now)
 

@@ -12,7 +12,7 @@ class PasskeySignInError(UnauthenticatedError):
 class PasskeyRegistrationError(InvalidInputError):
     code = "invalid_passkey_registration"
     message = "We couldn’t add that passkey. Please try again."
-    # The challenge stays consumed.
+    # Commit the request's transaction, so that the deleted challenge cannot be used again.
     rolls_back_transaction = False
 
 

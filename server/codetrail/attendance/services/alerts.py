@@ -98,7 +98,8 @@ def _build_notification(
         text = build_alert_text(alert_type, change, lesson=lesson, is_reporter=is_reporter)
     else:
         return None
-    # The most urgent type gives a correction the toggle and e-mail fallback of its alert.
+    # A correction has the type of the most urgent alert that it corrects, so the same toggle and
+    # e-mail fallback apply to it.
     concerned_types = {alert_type, *(alert.type for alert in outdated_alerts)}
     return Notification(
         recipient_id=recipient_id,
@@ -107,7 +108,7 @@ def _build_notification(
         title=text.title,
         body=text.body,
         target=lesson.date.isoformat(),
-        # A repeated write finds no change under the lesson's lock, so the suffix can be random.
+        # The key needs no deduplication: a repeated write changes no record and so sends no alert.
         idempotency_key=f"{get_alert_key_prefix(lesson.id)}{uuid4()}",
         corrected_keys=[alert.idempotency_key for alert in outdated_alerts] or None,
     )

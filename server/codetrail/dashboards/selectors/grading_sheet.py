@@ -83,7 +83,7 @@ def _list_grading_students(
     # Without any check-in, every student who is not absent or excused is assumed to attend.
     included_ids = attended_ids or enrolled_ids - set(attendance)
 
-    # The course's enrollments also cover a make-up student from another class.
+    # Filter by course instead of class, to include a make-up student from another class.
     gradable_enrollments = Enrollment.objects.filter(
         Q(student__in=enrolled_ids | attended_ids) | Q(course_class=course_class, active=True),
         course_class__course=course_class.course_id,

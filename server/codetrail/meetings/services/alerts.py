@@ -28,7 +28,8 @@ def _create_alert(*, slot: MeetingSlot, recipient_id: UUID, title: str, body: st
         title=title,
         body=body,
         target=str(slot.id),
-        # The slot's row lock makes each transition run once, and a reopened slot repeats them.
+        # The key is random, because a reopened slot can be requested and confirmed again. The
+        # slot's row lock already prevents a duplicate.
         idempotency_key=f"meeting:{uuid4()}",
     )
     create_notifications([notification])

@@ -38,7 +38,8 @@ class NoticeInputSerializer(serializers.Serializer):
         """Return `attachment_ids`, any `id`, and the other fields as `content`."""
         notice_id = attrs.pop("id", None)
         attachment_ids = attrs.pop("attachment_ids")
-        # One representation of a one-day closure keeps an edit from counting as a date change.
+        # A one-day closure is always stored without `end_date`, so that saving it again is not
+        # detected as a change of dates.
         if attrs["end_date"] == attrs["event_date"]:
             attrs["end_date"] = None
         content = NoticeContent(**attrs)

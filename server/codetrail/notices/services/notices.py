@@ -105,7 +105,8 @@ def delete_notice(*, user: User, notice_id: UUID) -> None:
 
 
 def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:
-    # Row security hides a read-only row from a locking query, which would give 404 for 403.
+    # Read without a lock first. A locking query omits a row that the user may not update, so the
+    # response would be 404 instead of 403.
     check_can_edit(user=user, notice=get_object_or_404(Notice, id=notice_id))
     return get_object_or_404(Notice.objects.select_for_update(), id=notice_id)
 

@@ -41,7 +41,7 @@ def add_enrollments(
     class_enrollments = Enrollment.objects.filter(course_class__in=class_ids)
     active_enrollments = class_enrollments.filter(active=True)
     missing_keys = keys - set(active_enrollments.values_list("course_class_id", "student_id"))
-    # The last row of a key is kept, which is the one that ends latest.
+    # Of several enrollments with one key, the dictionary keeps the one that ends latest.
     overlaps = {
         (enrollment.course_class_id, enrollment.student_id): enrollment
         for enrollment in class_enrollments.filter(ended_at__gte=started_at).order_by("ended_at")
