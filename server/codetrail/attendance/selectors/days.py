@@ -1,5 +1,5 @@
+from dataclasses import replace
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from django.db.models import F, Q
@@ -10,19 +10,6 @@ from codetrail.attendance.models import Attendance
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Lesson
 
-# Built once, because resolving the columns costs more than running the queries.
-LESSON_VALUES = Lesson.objects.values(
-    "date",
-    "starts_at",
-    "ends_at",
-    lesson_id=F("id"),
-    class_id=F("course_class"),
-    class_name=F("course_class__name"),
-    is_cancelled=IS_LESSON_CANCELLED,
-)
-ATTENDANCE_VALUES = Attendance.objects.values(
-    "lesson_id", "status", "arrived_at", "left_at", "note"
-)
 IS_WITHIN_ENROLLMENT = Q(course_class__enrollments__started_at__lte=F("date")) & (
     Q(course_class__enrollments__ended_at=None)
     | Q(course_class__enrollments__ended_at__gte=F("date"))
@@ -34,20 +21,38 @@ def list_attendance_days(
 ) -> list[AttendanceDay]:
     """Return, in time order, the lessons for which the student is enrolled or has a row."""
     dates = (start_date, end_date)
-    rows = ATTENDANCE_VALUES.filter(student=student_id, lesson__date__range=dates)
-    rows_by_lesson = {row["lesson_id"]: row for row in rows}
-    enrolled_lessons = LESSON_VALUES.filter(
+    rows = Attendance.objects.filter(student=student_id, lesson__date__range=dates)
+    rows_by_lesson_id = {row.lesson_id: row for row in rows}
+    enrolled_lessons = Lesson.objects.filter(
         IS_WITHIN_ENROLLMENT, course_class__enrollments__student=student_id, date__range=dates
     )
-    lessons = {lesson["lesson_id"]: lesson for lesson in enrolled_lessons}
-    if makeup_ids := rows_by_lesson.keys() - lessons.keys():
-        makeup_lessons = LESSON_VALUES.filter(id__in=makeup_ids)
-        lessons |= {lesson["lesson_id"]: lesson for lesson in makeup_lessons}
+    lesson_ids = {*rows_by_lesson_id, *enrolled_lessons.values_list("id", flat=True)}
+    lessons = (
+        Lesson.objects.filter(id__in=lesson_ids)
+        .select_related("course_class")
+        .annotate(is_cancelled=IS_LESSON_CANCELLED)
+        .order_by("starts_at")
+    )
+    return [
+        _build_day(lesson, rows_by_lesson_id.get(lesson.id), is_cancelled=lesson.is_cancelled)
+        for lesson in lessons
+    ]
 
+
+def _build_day(lesson: Lesson, row: Attendance | None, *, is_cancelled: bool) -> AttendanceDay:
     now = timezone.now()
-    days = []
-    for lesson_id, lesson in lessons.items():
-        phase = get_lesson_phase(starts_at=lesson["starts_at"], ends_at=lesson["ends_at"], now=now)
-        values: dict[str, Any] = {**lesson, **rows_by_lesson.get(lesson_id, {})}
-        days.append(AttendanceDay(phase=phase, **values))
-    return sorted(days, key=lambda day: day.starts_at)
+    day = AttendanceDay(
+        lesson_id=lesson.id,
+        class_id=lesson.course_class_id,
+        class_name=lesson.course_class.name,
+        date=lesson.date,
+        starts_at=lesson.starts_at,
+        ends_at=lesson.ends_at,
+        phase=get_lesson_phase(starts_at=lesson.starts_at, ends_at=lesson.ends_at, now=now),
+        is_cancelled=is_cancelled,
+    )
+    if row is None:
+        return day
+    return replace(
+        day, status=row.status, arrived_at=row.arrived_at, left_at=row.left_at, note=row.note
+    )

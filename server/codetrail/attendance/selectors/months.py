@@ -8,9 +8,7 @@ from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AbsenceReport, AttendanceStatus
 from codetrail.attendance.rates import AttendanceSummary, filter_days_in_month, summarize_month
 from codetrail.attendance.selectors.days import list_attendance_days
-from codetrail.core.errors import NotFoundError
 from codetrail.core.months import add_months, get_month_end
-from codetrail.students.models import Student
 
 TREND_MONTH_COUNT = 6
 MISSED_STATUSES = (AttendanceStatus.ABSENT, AttendanceStatus.EXCUSED)
@@ -46,9 +44,6 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
     days = list_attendance_days(
         student_id=student_id, start_date=trend_months[0], end_date=get_month_end(month)
     )
-    # Row security returns no day of a hidden student, so only an empty result needs the check.
-    if not days and not Student.objects.filter(id=student_id).exists():
-        raise NotFoundError
     month_days = filter_days_in_month(reversed(days), month=month)
     listed_days = [day for day in month_days if day.status or day.is_cancelled]
     return AttendanceMonth(

@@ -23,8 +23,6 @@ from codetrail.students.models import Student
 
 class AttendanceMonthView(APIView):
     permission_classes = [IsAcademyMember]
-    # Shared by all requests, because each new instance copies all its nested fields.
-    serializer = AttendanceMonthSerializer()
 
     @extend_schema(
         operation_id="get_attendance_month",
@@ -32,10 +30,11 @@ class AttendanceMonthView(APIView):
         responses=AttendanceMonthSerializer,
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
+        student = get_object_or_404(Student, id=student_id)
         attendance_month = get_attendance_month(
-            student_id=student_id, month=get_requested_month(request), viewer=request.user
+            student_id=student.id, month=get_requested_month(request), viewer=request.user
         )
-        return Response(self.serializer.to_representation(attendance_month))
+        return Response(AttendanceMonthSerializer(attendance_month).data)
 
 
 class AttendanceHistoryView(APIView):

@@ -21,16 +21,12 @@ from codetrail.students.models import Student
 
 class ResultsView(APIView):
     permission_classes = [IsAcademyMember]
-    # Shared by all requests, because each new instance copies all its nested fields.
-    serializer = CourseResultsSerializer()
 
     @extend_schema(operation_id="list_results", responses=CourseResultsSerializer(many=True))
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        course_results = list_course_results(student_id=student_id)
-        # Row security returns no result of a hidden student, so only an empty list needs the check.
-        if not course_results:
-            get_object_or_404(Student, id=student_id)
-        return Response([self.serializer.to_representation(results) for results in course_results])
+        student = get_object_or_404(Student, id=student_id)
+        course_results = list_course_results(student_id=student.id)
+        return Response(CourseResultsSerializer(course_results, many=True).data)
 
 
 class SolvedProblemsView(APIView):
