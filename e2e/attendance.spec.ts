@@ -110,7 +110,12 @@ test("the correction of a late arrival is pushed to the parent", async () => {
     startOffsetMinutes: -15,
   });
   await api.recordArrival({ student_id: student.id }, teacher.options);
-  const day = { class_id: courseClass.id, date: getAcademyDate(), status: "present" };
+  const day = {
+    class_id: courseClass.id,
+    date: getAcademyDate(),
+    status: "present",
+    arrival_time: getAcademyTime(-20),
+  };
 
   await api.saveAttendance(student.id, day, teacher.options);
 

@@ -92,7 +92,15 @@ test("a 401 for a pending sign-out does not end the next session", async () => {
   expect(await adapters.secureStorage.getItem("session-token")).toBe("next-token");
 });
 
-test("a 401 response ends the session and clears the cache", async () => {
+test("a 401 response ends the session", async () => {
+  mockOperation("getAccount", buildErrorResponse(401));
+
+  await emitEvent("user:grace", "account.changed");
+
+  expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+test("a 401 response clears the cache", async () => {
   mockOperation("getAccount", buildErrorResponse(401));
 
   await emitEvent("user:grace", "account.changed");

@@ -15,11 +15,16 @@ beforeEach(async () => {
   await openScreen("AbsenceReport", { studentId: "mina" });
 });
 
-test("a report needs a lesson and a reason", async () => {
+test("a report needs a lesson", async () => {
   await pressControl("Send report");
 
   expect(await screen.findByText("Choose at least one class.")).toBeOnTheScreen();
-  expect(screen.getByText("Enter a reason.")).toBeOnTheScreen();
+});
+
+test("a report needs a reason", async () => {
+  await pressControl("Send report");
+
+  expect(await screen.findByText("Enter a reason.")).toBeOnTheScreen();
 });
 
 test("a selected lesson that is cancelled meanwhile is not sent", async () => {

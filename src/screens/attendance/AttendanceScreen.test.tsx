@@ -31,10 +31,15 @@ test("an ended day without a departure says so", async () => {
   expect(screen.getByText(/^Departure not recorded/)).toBeOnTheScreen();
 });
 
-test("a cancelled day reads Closed and keeps its time", async () => {
+test("a cancelled day reads Closed", async () => {
   await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, is_cancelled: true }));
 
   expect(screen.getByText("Closed")).toBeOnTheScreen();
+});
+
+test("a cancelled day keeps its arrival time", async () => {
+  await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, is_cancelled: true }));
+
   expect(screen.getByText("Arrived 16:15")).toBeOnTheScreen();
 });
 

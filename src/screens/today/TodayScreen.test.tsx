@@ -82,7 +82,16 @@ test("opening a sheet hides the snackbar", async () => {
   expect(screen.queryByText("Undo", { includeHiddenElements: true })).toBeNull();
 });
 
-test("a rejected Arrive shows the reason and restores the button", async () => {
+test("a rejected Arrive shows the reason", async () => {
+  mockOperation("recordArrival", buildErrorResponse(409, { message: "Consent is needed." }));
+  await renderToday(buildTodayLesson());
+
+  await pressControl("Arrive, Mina Park");
+
+  expect(await screen.findByText("Consent is needed.")).toBeOnTheScreen();
+});
+
+test("a rejected Arrive restores the button", async () => {
   mockOperation("recordArrival", buildErrorResponse(409, { message: "Consent is needed." }));
   await renderToday(buildTodayLesson());
 

@@ -39,14 +39,23 @@ test("a closure needs a date", async () => {
   expect(await screen.findByText("Choose a date.")).toBeOnTheScreen();
 });
 
-test("the preview says what will change and posts nothing", async () => {
-  const requests = mockOperation("createNotice", buildNotice());
+test("the preview states the change", async () => {
   mockOperation("previewNotice", buildNoticeEffects({ cancelled_lesson_count: 1 }));
   await openForm();
 
   await pressControl("Preview");
 
   expect(await screen.findByText("Cancels 1 lesson")).toBeOnTheScreen();
+});
+
+test("the preview posts nothing", async () => {
+  const requests = mockOperation("createNotice", buildNotice());
+  mockOperation("previewNotice", buildNoticeEffects({ cancelled_lesson_count: 1 }));
+  await openForm();
+
+  await pressControl("Preview");
+
+  await screen.findByText("Cancels 1 lesson");
   expect(requests).toEqual([]);
 });
 
@@ -77,7 +86,7 @@ test("a field that the new type hides is not sent", async () => {
   expect(requests[0].body).toMatchObject({ type: "general", end_date: null });
 });
 
-test("a failed upload blocks the preview and keeps the input", async () => {
+test("a failed upload blocks the preview", async () => {
   mockOperation("uploadAttachment", buildErrorResponse(500));
   await openFormWithFiles([buildPickedFile()]);
   await screen.findByText("420 KB · Not uploaded");
@@ -85,6 +94,16 @@ test("a failed upload blocks the preview and keeps the input", async () => {
   await pressControl("Preview");
 
   expect(await screen.findByText(/^A file isn’t uploaded yet/)).toBeOnTheScreen();
+});
+
+test("a blocked preview keeps the input", async () => {
+  mockOperation("uploadAttachment", buildErrorResponse(500));
+  await openFormWithFiles([buildPickedFile()]);
+  await screen.findByText("420 KB · Not uploaded");
+
+  await pressControl("Preview");
+
+  await screen.findByText(/^A file isn’t uploaded yet/);
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Loops practice");
 });
 

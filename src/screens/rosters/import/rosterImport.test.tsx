@@ -14,10 +14,16 @@ async function previewPastedCells(reply = buildRosterPreview()) {
   return requests;
 }
 
-test("a rejected roster shows the cause and keeps the pasted text", async () => {
+test("a rejected roster shows the cause", async () => {
   await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
 
   expect(await screen.findByText("This isn’t a roster.")).toBeOnTheScreen();
+});
+
+test("a rejected roster keeps the pasted text", async () => {
+  await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
+
+  await screen.findByText("This isn’t a roster.");
   expect(screen.getByLabelText("Or paste cells")).toHaveDisplayValue("Name\tKid\tDOB");
 });
 
