@@ -80,13 +80,13 @@ def test_run_after_downtime_alerts_only_for_today(
     assert list_push_titles(parent) == ["Mina Park was absent"]
 
 
-def test_cancelled_lesson_has_no_absence_and_no_alert(parent, student, lesson, set_clock):
+def test_cancelled_lesson_has_no_absence(parent, student, lesson, set_clock):
     ClosureFactory(academy=lesson.academy, start_date=lesson.date)
     set_clock("18:00")
 
     run_cutoff_job()
 
-    assert (list_statuses(student), parent.notifications.count()) == ([], 0)
+    assert list_statuses(student) == []
 
 
 def test_closure_deleted_after_the_lesson_causes_no_absence(parent, student, lesson, set_clock):

@@ -42,10 +42,12 @@ def test_excused_and_unrecorded_days_never_change_the_rate(statuses):
     assert summarize_statuses(extended_statuses).rate == summarize_statuses(statuses).rate
 
 
-def test_month_without_rows_has_no_rate_and_no_days(parent_client, student, june_lessons):
-    month = fetch_month(parent_client, student)
+def test_month_without_rows_has_no_rate(parent_client, student, june_lessons):
+    assert fetch_month(parent_client, student)["summary"]["rate"] is None
 
-    assert (month["summary"]["rate"], month["days"]) == (None, [])
+
+def test_month_without_rows_has_no_days(parent_client, student, june_lessons):
+    assert fetch_month(parent_client, student)["days"] == []
 
 
 def test_closure_does_not_lower_the_rate(parent_client, student, june_lessons, set_clock):

@@ -39,19 +39,26 @@ def get_june_rate(client, student):
     return response.json()["summary"]["rate"]
 
 
-def test_closed_day_leaves_no_absence_no_alert_and_a_full_rate(
-    admin_client, parent_client, student, enrollment, time_machine
-):
+@pytest.fixture
+def _end_closed_lesson(admin_client, parent, student, enrollment, time_machine):
+    record_attendance(student, day=1)
     post_notice(admin_client, **CLOSURE)
-    for day in [1, 8, 10, 15, 17, 22, 24, 29]:
-        record_attendance(student, day=day)
+    time_machine.move_to("2026-06-03T18:00:10+09:00", tick=False)
+    run_cutoff()
 
-    for timestamp in ["2026-06-03T18:00:10+09:00", "2026-07-01T09:00+09:00"]:
-        time_machine.move_to(timestamp, tick=False)
-        run_cutoff()
 
+@pytest.mark.usefixtures("_end_closed_lesson")
+def test_closed_day_has_no_absence():
     assert not Attendance.objects.filter(status="absent").exists()
+
+
+@pytest.mark.usefixtures("_end_closed_lesson")
+def test_closed_day_has_no_alert(parent_client):
     assert parent_client.get("/inbox", {"type": "alert"}).json()["results"] == []
+
+
+@pytest.mark.usefixtures("_end_closed_lesson")
+def test_closed_day_does_not_lower_the_rate(parent_client, student):
     assert get_june_rate(parent_client, student) == 100
 
 

@@ -45,13 +45,21 @@ def list_files(directory):
     return [path for path in directory.rglob("*") if path.is_file()]
 
 
-def test_no_table_mentions_a_deleted_student(admin_client, parent_client, parent, student):
+@pytest.fixture
+def student_request_id(parent_client, parent, student):
     AbsenceReportFactory(parent=parent, student=student, lesson=student.academy.lessons.first())
-    request_id = request_deletion(parent_client, student).json()["id"]
+    return request_deletion(parent_client, student).json()["id"]
+
+
+@pytest.mark.usefixtures("student_request_id")
+def test_student_fixture_has_a_row_in_every_related_table(student):
     related_names = {relation.related_model.__name__ for relation in Student._meta.related_objects}
+
     assert related_names - list_models_containing(student.id) == set()
 
-    complete_request(admin_client, request_id)
+
+def test_no_table_mentions_a_deleted_student(admin_client, student, student_request_id):
+    complete_request(admin_client, student_request_id)
 
     assert list_models_containing(student.id, "Mina") == set()
 
