@@ -28,16 +28,6 @@ celery_app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 15},
     },
-    "send-queued-invitations": {
-        "task": "codetrail.rosters.tasks.send_queued_invitations",
-        "schedule": 15,
-        "options": {"expires": 15},
-    },
-    "send-deletion-outcomes": {
-        "task": "codetrail.privacy.tasks.send_deletion_outcomes",
-        "schedule": 30,
-        "options": {"expires": 30},
-    },
     "send-deletion-reminders": {
         "task": "codetrail.privacy.tasks.send_deletion_reminders",
         "schedule": crontab(minute="10"),

@@ -90,14 +90,6 @@ REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 REDIS_CIRCUIT_OPEN_SECONDS = 3
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "KEY_PREFIX": f"{REDIS_KEY_PREFIX}cache",
-        "OPTIONS": REDIS_TIMEOUT_OPTIONS,
-    }
-}
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
@@ -128,6 +120,12 @@ EMAIL_USE_TLS = email_config.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+# By `EmailKind`. The queue cannot import the apps above it.
+EMAIL_RENDERERS = {
+    "alert": "codetrail.notifications.email_renderers.render_alert_email",
+    "guardian_invitation": "codetrail.rosters.email_renderers.render_guardian_invitation",
+    "text": "codetrail.notifications.email_renderers.render_text_email",
+}
 
 # Push: without a relay, late and absent alerts go by e-mail.
 

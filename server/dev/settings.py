@@ -42,3 +42,12 @@ PASSKEY_WEB_ORIGINS = [
 
 EMAIL_BACKEND = "dev.fake_email_backend.FakeEmailBackend"
 PUSH_GATEWAY = "dev.fake_push_gateway.FakePushGateway"
+# Holds the messages of both fakes, which the web process and the worker share.
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": f"{REDIS_KEY_PREFIX}cache",
+        "OPTIONS": REDIS_TIMEOUT_OPTIONS,
+    }
+}

@@ -2,10 +2,10 @@ from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from codetrail.accounts.models import SessionToken, User
+from codetrail.accounts.models import Academy, SessionToken, User
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
-from codetrail.core.policy_conditions import IS_VISIBLE_STUDENT, USER_ID
+from codetrail.core.policy_conditions import IS_ADMIN, IS_OWN_ACADEMY, IS_VISIBLE_STUDENT, USER_ID
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
@@ -61,7 +61,7 @@ class Notification(UUIDModel):
     delivery_status = models.CharField(
         max_length=16, choices=DeliveryStatus, default=DeliveryStatus.SKIPPED
     )
-    # Null unless the last delivery attempt failed and another will follow.
+    # Null unless the last push failed and another attempt will follow.
     retry_at = models.DateTimeField(null=True)
 
     class Meta:
@@ -69,7 +69,7 @@ class Notification(UUIDModel):
             models.Index(
                 name="notification_pending",
                 fields=["delivery_status"],
-                condition=Q(delivery_status__in=["push_pending", "email_pending"]),
+                condition=Q(delivery_status="push_pending"),
             )
         ]
         constraints = [
@@ -118,5 +118,55 @@ class PushDevice(UUIDModel):
                 command="ALL",
                 condition="session_id IN"
                 f" (SELECT id FROM accounts_sessiontoken WHERE user_id = {USER_ID})",
+            )
+        ]
+
+
+class EmailKind(models.TextChoices):
+    """Selects the function in EMAIL_RENDERERS that renders an e-mail when it is sent."""
+
+    ALERT = "alert"
+    GUARDIAN_INVITATION = "guardian_invitation"
+    TEXT = "text"
+
+
+class EmailStatus(models.TextChoices):
+    PENDING = "pending"
+    SENT = "sent"
+    SKIPPED = "skipped"
+    FAILED = "failed"
+
+
+class OutgoingEmail(UUIDModel):
+    """One e-mail to one recipient. The pending rows are the queue."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, null=True, related_name="outgoing_emails")
+    kind = models.CharField(max_length=32, choices=EmailKind)
+    # Null unless `kind` is ALERT.
+    notification = models.OneToOneField(
+        Notification, models.CASCADE, null=True, related_name="outgoing_email"
+    )
+    # These three are empty unless `kind` is TEXT and `status` is PENDING.
+    recipient = EncryptedTextField(default="")
+    subject = EncryptedTextField(default="")
+    body = EncryptedTextField(default="")
+    status = models.CharField(max_length=16, choices=EmailStatus, default=EmailStatus.PENDING)
+    due_at = models.DateTimeField(default=timezone.now)
+    first_attempt_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                name="outgoing_email_pending",
+                fields=["academy", "due_at"],
+                condition=Q(status="pending"),
+            )
+        ]
+        constraints = [
+            # Admins read the delivery status of their invitations.
+            RowPolicy(
+                name="outgoing_email_admin_read",
+                command="SELECT",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY} AND kind = 'guardian_invitation'",
             )
         ]

@@ -37,8 +37,6 @@ class DeletionRequest(UUIDModel):
     )
     status = models.CharField(max_length=16, choices=DeletionStatus, default=DeletionStatus.PENDING)
     rejection_reason = EncryptedTextField(default="")
-    # The address that the outcome is still to be sent to; null before closing and after sending.
-    outcome_email = EncryptedTextField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
     due_on = models.DateField()
     closed_at = models.DateTimeField(null=True)

@@ -1,5 +1,4 @@
 from django.db import models
-from django.db.models import Q
 
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
@@ -8,14 +7,8 @@ from codetrail.core.policy_conditions import (
     IS_VISIBLE_STUDENT,
 )
 from codetrail.core.row_security import RowPolicy
+from codetrail.notifications.models import OutgoingEmail
 from codetrail.students.models import InviteCode, Student
-
-
-class InvitationDelivery(models.TextChoices):
-    UNSENT = "unsent"
-    QUEUED = "queued"
-    SENT = "sent"
-    REFUSED = "refused"
 
 
 class GuardianInvitation(UUIDModel):
@@ -28,19 +21,12 @@ class GuardianInvitation(UUIDModel):
     invite_code = models.OneToOneField(
         InviteCode, models.CASCADE, null=True, related_name="invitation"
     )
-    delivery = models.CharField(
-        max_length=16, choices=InvitationDelivery, default=InvitationDelivery.UNSENT
+    # The latest e-mail. The invitations of siblings share one.
+    outgoing_email = models.ForeignKey(
+        OutgoingEmail, models.SET_NULL, null=True, related_name="guardian_invitations"
     )
-    queued_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [
-            models.Index(
-                name="invitation_queue",
-                fields=["queued_at"],
-                condition=Q(delivery=InvitationDelivery.QUEUED),
-            )
-        ]
         constraints = [
             models.UniqueConstraint(
                 name="guardian_invitation_unique", fields=["student", "email_hash"]

@@ -1,6 +1,6 @@
 from codetrail.accounts.models import Academy
 from codetrail.rosters.guardian_emails import hash_guardian_email
-from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.students.models import GuardianLink, Student
 from codetrail.students.services.invite_codes import create_invite_codes
 
@@ -20,7 +20,6 @@ def seed_invitations(*, academy: Academy) -> None:
     for name, email in INVITED_EMAILS.items():
         invitation = _build_invitation(students[name], email)
         [invitation.invite_code] = create_invite_codes(students=[students[name]])
-        invitation.delivery = InvitationDelivery.SENT
         invitations.append(invitation)
     GuardianInvitation.objects.bulk_create(invitations)
 

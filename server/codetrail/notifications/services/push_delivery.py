@@ -4,9 +4,15 @@ from django.db import transaction
 from django.utils import timezone
 
 from codetrail.notifications.events import emit_notifications_created
-from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
+from codetrail.notifications.models import (
+    DeliveryStatus,
+    EmailKind,
+    Notification,
+    NotificationType,
+    OutgoingEmail,
+)
 from codetrail.notifications.push.gateway import PushMessage, PushResult, get_push_gateway
-from codetrail.notifications.services.delivery_queue import (
+from codetrail.notifications.services.push_queue import (
     lock_due_notifications,
     save_delivery_states,
     schedule_retry,
@@ -25,7 +31,7 @@ EMAIL_FALLBACK_DELAY = timedelta(seconds=45)
 @transaction.atomic
 def deliver_push_batch(*, batch_size: int) -> list[str]:
     """Push up to `batch_size` due notifications, and return their new delivery statuses."""
-    batch = lock_due_notifications(status=DeliveryStatus.PUSH_PENDING, batch_size=batch_size)
+    batch = lock_due_notifications(batch_size=batch_size)
     if not batch:
         return []
     first_attempts = [notification for notification in batch if notification.retry_at is None]
@@ -35,6 +41,7 @@ def deliver_push_batch(*, batch_size: int) -> list[str]:
     results = get_push_gateway().send(messages)
     for notification in notifications:
         _apply_result(notification, results[notification.id])
+    _queue_fallback_emails(notifications)
     return save_delivery_states(batch)
 
 
@@ -71,3 +78,16 @@ def _is_email_fallback_due(notification: Notification, result: PushResult) -> bo
         return False
     age = timezone.now() - notification.created_at
     return result == PushResult.UNREACHABLE or age >= EMAIL_FALLBACK_DELAY
+
+
+def _queue_fallback_emails(notifications: list[Notification]) -> None:
+    OutgoingEmail.objects.bulk_create(
+        OutgoingEmail(
+            academy_id=notification.recipient.academy_id,
+            kind=EmailKind.ALERT,
+            notification=notification,
+            due_at=notification.created_at,
+        )
+        for notification in notifications
+        if notification.delivery_status == DeliveryStatus.EMAIL_PENDING
+    )

@@ -5,18 +5,18 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
+from django.template.loader import render_to_string
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.accounts.selectors.academies import lock_academy
-from codetrail.core.task_queue import enqueue_task
+from codetrail.notifications.services.email_queue import queue_text_email
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.selectors.deletion_requests import get_subject_name
 from codetrail.privacy.services.deletion import delete_student, delete_user
-from codetrail.privacy.tasks import send_deletion_outcomes
 
 
 @transaction.atomic
@@ -69,7 +69,19 @@ def _complete_and_anonymize(requests: QuerySet[DeletionRequest]) -> None:
 def _close_request(request: DeletionRequest, *, status: DeletionStatus) -> None:
     request.status = status
     request.closed_at = timezone.now()
-    request.outcome_email = request.parent.email if request.parent else None
     request.save()
     emit_deletion_request_changed(request=request)
-    enqueue_task(send_deletion_outcomes)
+    if request.parent is not None:
+        queue_text_email(
+            academy_id=request.academy_id,
+            recipient=request.parent.email,
+            subject=f"Your deletion request to {request.academy.name}",
+            body=_render_outcome(request),
+        )
+
+
+def _render_outcome(request: DeletionRequest) -> str:
+    is_done = request.status == DeletionStatus.DONE
+    template_name = "deletion_done_email.txt" if is_done else "deletion_rejected_email.txt"
+    with timezone.override(request.academy.get_zone()):
+        return render_to_string(f"privacy/{template_name}", {"request": request}).strip()

@@ -5,8 +5,8 @@ from django.core import mail
 from django.core.mail.backends.locmem import EmailBackend
 
 from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.notifications.tasks import deliver_emails
 from codetrail.privacy.models import DeletionRequest
-from codetrail.privacy.tasks import send_deletion_outcomes
 from codetrail.privacy.tests.deletion_helpers import complete_request, reject_request
 from codetrail.privacy.tests.factories import DeletionRequestFactory
 from codetrail.students.models import Student
@@ -111,12 +111,15 @@ def test_requester_is_emailed_when_done(admin_client, parent, request_id):
     assert "has completed the deletion you asked for on 1 June 2026" in body
 
 
-def test_outcome_is_emailed_once_after_an_smtp_outage(admin_client, parent, request_id):
+def test_outcome_is_emailed_once_after_an_smtp_outage(
+    admin_client, parent, request_id, time_machine
+):
     with patch.object(EmailBackend, "send_messages", side_effect=ConnectionRefusedError):
         complete_request(admin_client, request_id)
+    time_machine.shift(30)
 
-    send_deletion_outcomes()
-    send_deletion_outcomes()
+    deliver_emails()
+    deliver_emails()
 
     assert len(list_email_bodies(parent)) == 1
 

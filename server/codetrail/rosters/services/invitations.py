@@ -7,16 +7,16 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy, User
 from codetrail.core.errors import ConflictError
 from codetrail.core.rate_limits import HourlyRateLimit
-from codetrail.core.task_queue import enqueue_task
+from codetrail.notifications.models import EmailKind, OutgoingEmail
+from codetrail.notifications.services.email_queue import queue_emails
 from codetrail.rosters.guardian_emails import hash_guardian_email
-from codetrail.rosters.models import GuardianInvitation, InvitationDelivery
+from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.selectors.invitation_groups import (
     InvitationGroup,
     count_guardians,
     group_invitations,
 )
 from codetrail.rosters.selectors.invitations import JOINED_STATUSES, list_invitations
-from codetrail.rosters.tasks import send_queued_invitations
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import InviteCode, Student
 from codetrail.students.services.invite_codes import create_invite_codes
@@ -78,25 +78,39 @@ def _delete_with_codes(invitations: QuerySet[GuardianInvitation]) -> None:
 
 
 def _queue_invitations(*, academy_id: UUID, invitation_ids: list[UUID]) -> None:
-    invitations = GuardianInvitation.objects.filter(id__in=invitation_ids)
-    # The update locks the rows, so that a concurrent request finds the codes assigned below.
-    invitations.update(delivery=InvitationDelivery.QUEUED, queued_at=timezone.now())
+    # Lock the rows, so that a concurrent request finds the codes assigned below.
+    locked_rows = GuardianInvitation.objects.select_for_update().filter(id__in=invitation_ids)
+    invitations = list(locked_rows.order_by("id").prefetch_related("student", "invite_code"))
     _assign_new_codes(invitations)
-    enqueue_task(send_queued_invitations)
+    _assign_new_emails(invitations, academy_id=academy_id)
+    # An upsert of the locked rows is faster than the CASE expression of bulk_update.
+    GuardianInvitation.objects.bulk_create(
+        invitations,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["invite_code", "outgoing_email"],
+    )
     emit_roster_changed(academy_id=academy_id)
 
 
-def _assign_new_codes(queryset: QuerySet[GuardianInvitation]) -> None:
-    """Create a code for each invitation of `queryset` whose code is missing or has expired."""
+def _assign_new_codes(invitations: list[GuardianInvitation]) -> None:
+    """Create a code for each of `invitations` whose code is missing or has expired."""
     invitations = [
         invitation
-        for invitation in queryset.prefetch_related("student", "invite_code")
+        for invitation in invitations
         if invitation.invite_code is None or invitation.invite_code.expires_at <= timezone.now()
     ]
     codes = create_invite_codes(students=[invitation.student for invitation in invitations])
     for invitation, code in zip(invitations, codes, strict=True):
         invitation.invite_code = code
-    # An upsert of the locked rows is faster than the CASE expression of bulk_update.
-    GuardianInvitation.objects.bulk_create(
-        invitations, update_conflicts=True, unique_fields=["id"], update_fields=["invite_code"]
-    )
+
+
+def _assign_new_emails(invitations: list[GuardianInvitation], *, academy_id: UUID) -> None:
+    """Queue one e-mail per address. A pending e-mail that loses all its invitations is skipped."""
+    emails = {
+        email_hash: OutgoingEmail(academy_id=academy_id, kind=EmailKind.GUARDIAN_INVITATION)
+        for email_hash in {invitation.email_hash for invitation in invitations}
+    }
+    queue_emails(list(emails.values()))
+    for invitation in invitations:
+        invitation.outgoing_email = emails[invitation.email_hash]

@@ -6,7 +6,7 @@ import pytest
 from django.core.mail.backends.locmem import EmailBackend
 from kombu.exceptions import OperationalError
 
-from codetrail.rosters.tasks import send_queued_invitations
+from codetrail.notifications.tasks import deliver_emails
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
 from codetrail.rosters.tests.invitation_requests import (
     invite_group,
@@ -22,7 +22,7 @@ def fail_smtp(error):
 
 
 def fail_broker():
-    return patch.object(send_queued_invitations, "apply_async", side_effect=OperationalError)
+    return patch.object(deliver_emails, "apply_async", side_effect=OperationalError)
 
 
 @pytest.mark.parametrize(
@@ -35,7 +35,7 @@ def test_invitation_is_sent_after_a_temporary_smtp_failure(
         invite_guardian(admin_client, student)
     time_machine.shift(timedelta(minutes=1))
 
-    send_queued_invitations()
+    deliver_emails()
 
     assert list_recipients() == ["grace@example.com"]
 
@@ -45,7 +45,7 @@ def test_invitation_is_sent_after_a_broker_outage(admin_client, student):
         invite_guardian(admin_client, student)
     assert list_statuses(admin_client) == ["sending"]
 
-    send_queued_invitations()
+    deliver_emails()
 
     assert list_recipients() == ["grace@example.com"]
 
@@ -70,6 +70,6 @@ def test_concurrent_workers_send_an_invitation_once(transactional_db, admin_clie
     with fail_broker():
         invite_guardian(admin_client, student)
 
-    run_concurrently([send_queued_invitations, send_queued_invitations])
+    run_concurrently([deliver_emails, deliver_emails])
 
     assert list_recipients() == ["grace@example.com"]

@@ -1,4 +1,4 @@
-"""Reads and updates the delivery state of notifications, for both push and e-mail."""
+"""Reads and updates the delivery state of the notifications that wait for a push."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -7,6 +7,7 @@ from datetime import timedelta
 from django.db.models import Case, Q, When
 from django.utils import timezone
 
+from codetrail.notifications.backoff import calculate_retry_time
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
 from codetrail.notifications.selectors import get_sendable_ids
 
@@ -16,23 +17,24 @@ URGENT_TYPES = [
     NotificationType.LATE,
     NotificationType.ABSENT,
 ]
-MIN_RETRY_DELAY = timedelta(seconds=3)
-MAX_RETRY_DELAY = timedelta(minutes=5)
 RETRY_TIMEOUT = timedelta(hours=24)
 
 
-def lock_due_notifications(*, status: DeliveryStatus, batch_size: int) -> list[Notification]:
-    """Return the next batch with `status`, urgent types first, locked until the transaction ends.
+def lock_due_notifications(*, batch_size: int) -> list[Notification]:
+    """Return the next batch, urgent types first, locked until the transaction ends.
 
     Other workers skip the locked rows, and the locks of a killed worker are released.
     """
-    pending = Notification.objects.filter(delivery_status=status)
+    pending = Notification.objects.filter(delivery_status=DeliveryStatus.PUSH_PENDING)
     is_due = ~Q(retry_at__gt=timezone.now())
-    # A recipient's earlier retries join the batch, so a correction cannot overtake its alert.
+    # If one of a recipient's notifications is due, the others join the batch before their
+    # `retry_at`. Otherwise a correction could be pushed before the alert that it corrects.
     has_due_recipient = Q(recipient__in=pending.filter(is_due).values("recipient"))
     priority = Case(When(type__in=URGENT_TYPES, then=0), default=1)
     batch = (
-        # Alone, the subquery becomes a join, which is quadratic until a broadcast is analyzed.
+        # `is_due` implies `has_due_recipient`, but the OR makes PostgreSQL hash the subquery.
+        # Without it, the plan is a nested loop, which is quadratic in the rows of a broadcast
+        # that the table's statistics do not yet include.
         pending.filter(is_due | has_due_recipient)
         .prefetch_related("recipient__academy")
         .select_for_update(skip_locked=True)
@@ -56,13 +58,11 @@ def set_delivery_status(notification: Notification, status: DeliveryStatus) -> N
 
 
 def schedule_retry(notification: Notification) -> None:
-    """Back off by a tenth of the age of `notification`, or give up after RETRY_TIMEOUT."""
-    age = timezone.now() - notification.created_at
-    if age >= RETRY_TIMEOUT:
+    """Set the time of the next attempt, or give up after RETRY_TIMEOUT."""
+    if timezone.now() - notification.created_at >= RETRY_TIMEOUT:
         set_delivery_status(notification, DeliveryStatus.FAILED)
-        return
-    delay = min(max(age / 10, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
-    notification.retry_at = timezone.now() + delay
+    else:
+        notification.retry_at = calculate_retry_time(failing_since=notification.created_at)
 
 
 def save_delivery_states(notifications: Sequence[Notification]) -> list[str]:
