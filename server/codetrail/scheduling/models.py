@@ -3,7 +3,7 @@ from typing import Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
@@ -40,9 +40,11 @@ class CourseClass(UUIDModel):
 
 
 class EnrollmentQuerySet(models.QuerySet["Enrollment"]):
-    def filter_on_date(self, lesson_date: date) -> Self:
-        """Keep the enrollments whose date range includes `lesson_date`."""
-        return self.filter(started_at__lte=lesson_date).exclude(ended_at__lt=lesson_date)
+    def filter_in_range(self, first_date: date | F, last_date: date | F) -> Self:
+        """Keep the enrollments that include a date from `first_date` to `last_date`."""
+        return self.filter(
+            Q(ended_at=None) | Q(ended_at__gte=first_date), started_at__lte=last_date
+        )
 
 
 class Enrollment(UUIDModel):
@@ -67,6 +69,10 @@ class Enrollment(UUIDModel):
             ),
             *build_row_policies("enrollment", rows=IS_VISIBLE_STUDENT, writers=IS_ADMIN),
         ]
+
+    def includes_lesson(self, lesson: "Lesson") -> bool:
+        """`lesson` is one of the class's."""
+        return self.started_at <= lesson.date <= (self.ended_at or date.max)
 
 
 class Closure(UUIDModel):

@@ -6,10 +6,10 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import AttendanceStatus, CutoffRun
-from codetrail.attendance.selectors.records import is_lesson_cancelled
 from codetrail.core.row_security import bypass_row_security
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
-from codetrail.scheduling.models import Enrollment, Lesson
+from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import list_participants
 from codetrail.students.ages import requires_guardian_consent
 from codetrail.students.models import Student
 
@@ -39,12 +39,11 @@ def get_cutoff_status(*, academy: Academy) -> CutoffStatus:
 
 def get_expected_student_ids(*, lesson: Lesson) -> set[UUID]:
     """Return the students who are absent from `lesson` unless they have an attendance row."""
-    if is_lesson_cancelled(lesson=lesson):
-        return set()
-    enrollments = Enrollment.objects.filter_on_date(lesson.date).filter(
-        course_class=lesson.course_class_id, created_at__lt=lesson.ends_at
-    )
-    students = Student.objects.filter(enrollments__in=enrollments).prefetch_related("consents")
+    participants = list_participants(lessons=Lesson.objects.filter(id=lesson.id))
+    student_ids = [
+        participant.student_id for participant in participants if participant.is_expected
+    ]
+    students = Student.objects.filter(id__in=student_ids).prefetch_related("consents")
     return {student.id for student in students if _had_needed_consent(student, lesson)}
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, timedelta
+from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
@@ -11,8 +12,8 @@ from codetrail.accounts.models import User
 from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.notices.models import Notice
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Enrollment, Lesson
+from codetrail.scheduling.selectors.participants import list_participants
 from codetrail.students.models import Student
 
 DAY_COUNT = 14
@@ -46,16 +47,11 @@ def list_agenda_days(*, parent: User) -> list[AgendaDay]:
     today = academy.get_local_date()
     dates = [today + timedelta(days=offset) for offset in range(DAY_COUNT)]
     days = {day_date: AgendaDay(day_date) for day_date in dates}
-    enrollments = list(
-        Enrollment.objects.filter(student__guardian_links__parent=parent)
-        .exclude(ended_at__lt=today)
-        .select_related("student")
-        .order_by("student__created_at", "student_id")
-    )
+    students = Student.objects.filter(guardian_links__parent=parent).in_bulk()
 
-    for notice in _list_dated_notices(parent=parent, enrollments=enrollments, dates=dates):
+    for notice in _list_dated_notices(parent=parent, student_ids=list(students), dates=dates):
         days[max(notice.event_date or today, today)].notices.append(notice)
-    for entry in _list_lessons(parent=parent, enrollments=enrollments, dates=dates):
+    for entry in _list_lessons(parent=parent, students=students, dates=dates):
         days[entry.lesson.date].lessons.append(entry)
     for meeting in _list_meetings(parent=parent):
         meeting_date = meeting.starts_at.astimezone(academy.get_zone()).date()
@@ -65,10 +61,11 @@ def list_agenda_days(*, parent: User) -> list[AgendaDay]:
 
 
 def _list_dated_notices(
-    *, parent: User, enrollments: list[Enrollment], dates: list[date]
+    *, parent: User, student_ids: list[UUID], dates: list[date]
 ) -> list[Notice]:
     """Omit a notice that adds a lesson, because that lesson is listed."""
-    class_ids = [enrollment.course_class_id for enrollment in enrollments]
+    enrollments = Enrollment.objects.filter(student__in=student_ids)
+    class_ids = enrollments.filter_in_range(dates[0], date.max).values("course_class")
     notices = Notice.objects.filter(
         Q(course_class=None) | Q(course_class__in=class_ids),
         Q(event_date__gte=dates[0]) | Q(end_date__gte=dates[0]),
@@ -80,44 +77,32 @@ def _list_dated_notices(
 
 
 def _list_lessons(
-    *, parent: User, enrollments: list[Enrollment], dates: list[date]
+    *, parent: User, students: dict[UUID, Student], dates: list[date]
 ) -> list[AgendaLesson]:
-    class_ids = [enrollment.course_class_id for enrollment in enrollments]
-    lessons = list(
-        Lesson.objects.filter(
-            course_class__in=class_ids, date__in=dates, ends_at__gt=timezone.now()
-        )
-        .annotate(is_cancelled=IS_LESSON_CANCELLED)
-        .select_related("course_class")
-        .order_by("starts_at", "id")
-    )
+    lessons = parent.get_academy().lessons.filter(date__in=dates, ends_at__gt=timezone.now())
     reports = parent.absence_reports.filter(lesson__in=lessons)
-    excuses = Attendance.objects.filter(lesson__in=lessons, status=AttendanceStatus.EXCUSED)
+    excuses = Attendance.objects.filter(
+        student__in=students, lesson__in=lessons, status=AttendanceStatus.EXCUSED
+    )
     reported_keys = set(reports.values_list("lesson_id", "student_id"))
     excused_keys = set(excuses.values_list("lesson_id", "student_id"))
 
     entries = []
-    for lesson in lessons:
-        for student in _list_enrolled_students(lesson=lesson, enrollments=enrollments):
-            if lesson.is_cancelled:
-                status = AgendaLessonStatus.CLOSED
-            elif (lesson.id, student.id) in excused_keys:
-                status = AgendaLessonStatus.EXCUSED
-            elif (lesson.id, student.id) in reported_keys:
-                status = AgendaLessonStatus.ABSENCE_REPORTED
-            else:
-                status = AgendaLessonStatus.SCHEDULED
-            entries.append(AgendaLesson(lesson, student, status))
-    return entries
-
-
-def _list_enrolled_students(*, lesson: Lesson, enrollments: list[Enrollment]) -> list[Student]:
-    return [
-        enrollment.student
-        for enrollment in enrollments
-        if enrollment.course_class_id == lesson.course_class_id
-        and enrollment.started_at <= lesson.date <= (enrollment.ended_at or date.max)
-    ]
+    for participant in list_participants(lessons=lessons, student_ids=list(students)):
+        key = (participant.lesson.id, participant.student_id)
+        if participant.is_cancelled:
+            status = AgendaLessonStatus.CLOSED
+        elif key in excused_keys:
+            status = AgendaLessonStatus.EXCUSED
+        elif key in reported_keys:
+            status = AgendaLessonStatus.ABSENCE_REPORTED
+        else:
+            status = AgendaLessonStatus.SCHEDULED
+        entries.append(AgendaLesson(participant.lesson, students[participant.student_id], status))
+    return sorted(
+        entries,
+        key=lambda entry: (entry.lesson.starts_at, entry.student.created_at, entry.student.id),
+    )
 
 
 def _list_meetings(*, parent: User) -> list[MeetingSlot]:

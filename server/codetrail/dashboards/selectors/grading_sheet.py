@@ -7,6 +7,7 @@ from django.db.models import Q
 
 from codetrail.accounts.models import User
 from codetrail.attendance.models import ATTENDED_STATUSES
+from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.courses.models import Course, Unit
 from codetrail.learning.models import GradeEntry, UnitStatus, UnitStatusChange
 from codetrail.learning.selectors.grade_entries import get_entries, list_graded_units
@@ -52,7 +53,7 @@ def get_grading_sheet(
     students = _list_grading_students(
         course_class=course_class,
         sheet_date=sheet_date,
-        attendance=dict(lesson.attendances.values_list("student_id", "status")) if lesson else {},
+        attendance=_get_roster_statuses(course_class, sheet_date, lesson),
         today=teacher.get_academy().get_local_date(),
     )
     return GradingSheet(
@@ -70,22 +71,33 @@ def _calculate_minutes(lesson: Lesson) -> int:
     return (lesson.ends_at - lesson.starts_at) // timedelta(minutes=1)
 
 
+def _get_roster_statuses(
+    course_class: CourseClass, sheet_date: date, lesson: Lesson | None
+) -> dict[UUID, str | None]:
+    """Return the attendance status by student id. Without a lesson, the roster is the class."""
+    if lesson is None:
+        enrollments = course_class.enrollments.filter_in_range(sheet_date, sheet_date)
+        return dict.fromkeys(enrollments.values_list("student_id", flat=True))
+    entries = list_roster_entries(lessons=Lesson.objects.filter(id=lesson.id))
+    return {entry.student_id: entry.record.status for entry in entries}
+
+
 def _list_grading_students(
-    *, course_class: CourseClass, sheet_date: date, attendance: dict[UUID, str], today: date
+    *, course_class: CourseClass, sheet_date: date, attendance: dict[UUID, str | None], today: date
 ) -> list[GradingStudent]:
     sheet_entries = get_entries().filter(course_class=course_class, date=sheet_date)
     entries = {entry.student_id: entry for entry in sheet_entries}
-    enrollments = Enrollment.objects.filter(course_class=course_class).filter_on_date(sheet_date)
-    enrolled_ids = set(enrollments.values_list("student_id", flat=True))
     attended_ids = {
         student_id for student_id, status in attendance.items() if status in ATTENDED_STATUSES
     }
     # Without any check-in, every student who is not absent or excused is assumed to attend.
-    included_ids = attended_ids or enrolled_ids - set(attendance)
+    included_ids = attended_ids or {
+        student_id for student_id, status in attendance.items() if status is None
+    }
 
     # Filter by course instead of class, to include a make-up student from another class.
     gradable_enrollments = Enrollment.objects.filter(
-        Q(student__in=enrolled_ids | attended_ids) | Q(course_class=course_class, active=True),
+        Q(student__in=attendance) | Q(course_class=course_class, active=True),
         course_class__course=course_class.course_id,
         student__archived=False,
     )

@@ -67,7 +67,6 @@ def _list_lessons(academy: Academy, now: datetime) -> list[TodayLesson]:
     students = get_today_students(
         academy=academy,
         today=now.date(),
-        lesson_ids=[lesson.id for lesson in lessons],
         overdue_lesson_ids={
             lesson.id
             for lesson in lessons

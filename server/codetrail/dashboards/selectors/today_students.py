@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from codetrail.accounts.models import Academy
 from codetrail.attendance.alert_rules import get_missing_alert_key
-from codetrail.attendance.models import AbsenceReport, Attendance
-from codetrail.attendance.records import AttendanceRecord
+from codetrail.attendance.models import AbsenceReport
 from codetrail.attendance.selectors.alerts import filter_sent_keys
-from codetrail.scheduling.models import Enrollment
+from codetrail.attendance.selectors.rosters import list_roster_entries
+from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
@@ -36,38 +38,40 @@ class TodayStudent:
 
 
 def get_today_students(
-    *, academy: Academy, today: date, lesson_ids: list[UUID], overdue_lesson_ids: set[UUID]
+    *, academy: Academy, today: date, overdue_lesson_ids: set[UUID]
 ) -> defaultdict[UUID, list[TodayStudent]]:
-    """Return the enrolled and the make-up students by lesson id, ordered by name.
+    """Return the roster of each lesson of `today` by lesson id, ordered by name.
 
     A student without a row is missing from a lesson in `overdue_lesson_ids`.
     """
-    enrolled_keys = get_enrolled_keys(today=today, lesson_ids=lesson_ids)
-    records = {key: AttendanceRecord(*key) for key in enrolled_keys} | _get_records(lesson_ids)
-    names = _get_names({student_id for student_id, _ in records})
+    lessons = academy.lessons.filter(date=today)
+    entries = {
+        (entry.student_id, entry.lesson.id): entry for entry in list_roster_entries(lessons=lessons)
+    }
+    names = _get_names({student_id for student_id, _ in entries})
     consent_missing_ids = get_consent_missing_ids(academy=academy)
     blocked_ids = _get_blocked_ids(consent_missing_ids & names.keys(), today)
-    reasons = _get_reported_reasons(lesson_ids)
+    reasons = _get_reported_reasons(lessons)
     missing_keys = {
         key
-        for key, record in records.items()
-        if record.status is None
-        and record.lesson_id in overdue_lesson_ids
-        and record.student_id not in blocked_ids
+        for key, entry in entries.items()
+        if entry.record.status is None
+        and entry.lesson.id in overdue_lesson_ids
+        and entry.student_id not in blocked_ids
         and key not in reasons
     }
     alerted_keys = _filter_alerted_keys(missing_keys)
 
     students: defaultdict[UUID, list[TodayStudent]] = defaultdict(list)
-    for key in _sort_by_name(list(records), names):
-        record = records[key]
+    for key in _sort_by_name(list(entries), names):
+        record = entries[key].record
         student = TodayStudent(
             id=record.student_id,
             name=names[record.student_id],
             status=record.status,
             arrived_at=record.arrived_at,
             left_at=record.left_at,
-            is_makeup=key not in enrolled_keys,
+            is_makeup=entries[key].participant is None,
             is_consent_missing=record.student_id in consent_missing_ids,
             is_recording_allowed=record.student_id not in blocked_ids,
             is_missing=key in missing_keys,
@@ -76,20 +80,6 @@ def get_today_students(
         )
         students[record.lesson_id].append(student)
     return students
-
-
-def get_enrolled_keys(*, today: date, lesson_ids: list[UUID]) -> set[RowKey]:
-    enrollments = Enrollment.objects.filter_on_date(today).filter(
-        course_class__lessons__in=lesson_ids
-    )
-    return set(enrollments.values_list("student_id", "course_class__lessons__id"))
-
-
-def _get_records(lesson_ids: list[UUID]) -> dict[RowKey, AttendanceRecord]:
-    rows = Attendance.objects.filter(lesson__in=lesson_ids).values(
-        "student_id", "lesson_id", "status", "arrived_at", "left_at"
-    )
-    return {(row["student_id"], row["lesson_id"]): AttendanceRecord(**row) for row in rows}
 
 
 def _get_names(student_ids: set[UUID]) -> dict[UUID, str]:
@@ -103,8 +93,8 @@ def _get_blocked_ids(student_ids: set[UUID], today: date) -> set[UUID]:
     }
 
 
-def _get_reported_reasons(lesson_ids: list[UUID]) -> dict[RowKey, str]:
-    reports = AbsenceReport.objects.filter(lesson__in=lesson_ids).order_by("created_at")
+def _get_reported_reasons(lessons: QuerySet[Lesson]) -> dict[RowKey, str]:
+    reports = AbsenceReport.objects.filter(lesson__in=lessons).order_by("created_at")
     return {(report.student_id, report.lesson_id): report.reason for report in reports}
 
 

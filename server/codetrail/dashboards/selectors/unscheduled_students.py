@@ -2,8 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from codetrail.accounts.models import Academy
-from codetrail.attendance.models import Attendance
-from codetrail.dashboards.selectors.today_students import get_enrolled_keys
+from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.ages import calculate_age
 from codetrail.students.name_search import matches_search, normalize_name
@@ -22,13 +21,8 @@ def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[U
     """Return the students who have no lesson today and whose name matches `search_text`."""
     today = academy.get_local_date()
     lessons = academy.lessons.filter(~IS_LESSON_CANCELLED, date=today)
-    lesson_ids = list(lessons.values_list("id", flat=True))
-    enrolled_keys = get_enrolled_keys(today=today, lesson_ids=lesson_ids)
-    students = (
-        academy.students.filter(archived=False)
-        .exclude(id__in=[student_id for student_id, _ in enrolled_keys])
-        .exclude(id__in=Attendance.objects.filter(lesson__in=lesson_ids).values("student"))
-    )
+    scheduled_ids = {entry.student_id for entry in list_roster_entries(lessons=lessons)}
+    students = academy.students.filter(archived=False).exclude(id__in=scheduled_ids)
     matches = [
         UnscheduledStudent(student_id, name, calculate_age(birth_date=birth_date, today=today))
         for student_id, name, birth_date in students.values_list("id", "name", "birth_date")

@@ -1,0 +1,70 @@
+"""Joins the participants of lessons with their attendance."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from codetrail.attendance.models import Attendance
+from codetrail.attendance.records import AttendanceRecord
+from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import Participant, list_participants
+
+
+@dataclass(frozen=True, kw_only=True)
+class RosterEntry:
+    lesson: Lesson
+    is_cancelled: bool
+    # None for a walk-in: a student who has an attendance row but is not a participant.
+    participant: Participant | None
+    record: AttendanceRecord
+
+    @property
+    def student_id(self) -> UUID:
+        return self.record.student_id
+
+
+def list_roster_entries(
+    *, lessons: QuerySet[Lesson], student_ids: Collection[UUID] | None = None
+) -> list[RosterEntry]:
+    """Return the participants and walk-ins of `lessons` in time order."""
+    rows = Attendance.objects.filter(lesson__in=lessons)
+    if student_ids is not None:
+        rows = rows.filter(student__in=student_ids)
+    records = {
+        (row["student_id"], row["lesson_id"]): AttendanceRecord(**row)
+        for row in rows.values(*RECORD_FIELD_NAMES)
+    }
+    entries = []
+    for participant in list_participants(lessons=lessons, student_ids=student_ids):
+        key = (participant.student_id, participant.lesson.id)
+        entry = RosterEntry(
+            lesson=participant.lesson,
+            is_cancelled=participant.is_cancelled,
+            participant=participant,
+            record=records.pop(key, AttendanceRecord(*key)),
+        )
+        entries.append(entry)
+    entries += _list_walk_ins(lessons, records.values())
+    return sorted(entries, key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
+
+
+def _list_walk_ins(
+    lessons: QuerySet[Lesson], records: Collection[AttendanceRecord]
+) -> list[RosterEntry]:
+    lessons_by_id = (
+        lessons.annotate(is_cancelled=IS_LESSON_CANCELLED)
+        .select_related("course_class")
+        .in_bulk({record.lesson_id for record in records})
+    )
+    return [
+        RosterEntry(
+            lesson=lesson, is_cancelled=lesson.is_cancelled, participant=None, record=record
+        )
+        for record in records
+        # A concurrent request can remove a lesson between the queries.
+        if (lesson := lessons_by_id.get(record.lesson_id))
+    ]
