@@ -11,7 +11,7 @@ from codetrail.notifications.models import (
     NotificationType,
     PushDevice,
 )
-from codetrail.students.models import Consent
+from codetrail.students.models import GuardianLink
 
 # A deletion request has a legal deadline, so its notifications have no toggle.
 PARENT_TOGGLE_TYPES = [
@@ -59,14 +59,10 @@ def get_sendable_ids(notifications: Sequence[Notification]) -> set[UUID]:
 
 
 def _filter_readable(notifications: Sequence[Notification]) -> QuerySet[Notification]:
-    linked_consents = Consent.objects.filter(
-        parent=OuterRef("recipient"),
-        withdrawn_at=None,
-        student__guardian_links__parent=OuterRef("recipient"),
-    )
+    links = GuardianLink.objects.filter_consented().filter(parent=OuterRef("recipient"))
     is_staff = Q(recipient__role__in=STAFF_ROLES)
-    has_consent_for_student = Exists(linked_consents.filter(student=OuterRef("student")))
-    has_any_consent = Exists(linked_consents)
+    has_consent_for_student = Exists(links.filter(student=OuterRef("student")))
+    has_any_consent = Exists(links)
     return Notification.objects.filter(
         is_staff | has_consent_for_student | (Q(student=None) & has_any_consent),
         id__in=[notification.id for notification in notifications],

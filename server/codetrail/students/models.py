@@ -1,7 +1,7 @@
 from typing import Self
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import Case, Exists, OuterRef, Q, Value, When
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
@@ -47,11 +47,42 @@ class Student(UUIDModel):
         ]
 
 
+class ConsentStatus(models.TextChoices):
+    PENDING = "pending"
+    ACTIVE = "active"
+    WITHDRAWN = "withdrawn"
+
+
+class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
+    """The ORM's form of the rule that `get_visible_student_ids()` applies in row policies."""
+
+    def annotate_consent_status(self) -> Self:
+        consents = Consent.objects.filter(
+            student=OuterRef("student"), parent=OuterRef("parent"), is_unlinked=False
+        )
+        status = Case(
+            When(Exists(consents.filter_active()), then=Value(ConsentStatus.ACTIVE)),
+            When(Exists(consents), then=Value(ConsentStatus.WITHDRAWN)),
+            default=Value(ConsentStatus.PENDING),
+        )
+        return self.annotate(consent_status=status)
+
+    def filter_consent_status(self, status: ConsentStatus) -> Self:
+        return self.annotate_consent_status().filter(Q(consent_status=status))
+
+    def filter_consented(self) -> Self:
+        return self.filter_consent_status(ConsentStatus.ACTIVE)
+
+
 class GuardianLink(UUIDModel):
     parent = models.ForeignKey(User, models.CASCADE, related_name="guardian_links")
     student = models.ForeignKey(Student, models.CASCADE, related_name="guardian_links")
     relation = EncryptedTextField()
     created_at = models.DateTimeField(default=timezone.now)
+    # Set by annotate_consent_status().
+    consent_status: ConsentStatus
+
+    objects = GuardianLinkQuerySet.as_manager()
 
     class Meta:
         constraints = [
@@ -96,6 +127,11 @@ class InviteCode(UUIDModel):
         ]
 
 
+class ConsentQuerySet(models.QuerySet["Consent"]):
+    def filter_active(self) -> Self:
+        return self.filter(withdrawn_at=None)
+
+
 class Consent(UUIDModel):
     """One guardian's consent for one student. `parent` is null for a signed paper consent."""
 
@@ -110,6 +146,8 @@ class Consent(UUIDModel):
     withdrawn_at = models.DateTimeField(null=True)
     # True after `parent` was unlinked. The row is then only a record, and affects no status.
     is_unlinked = models.BooleanField(default=False)
+
+    objects = ConsentQuerySet.as_manager()
 
     class Meta:
         constraints = [

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import ClockTimeField
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
-from codetrail.students.consent_rules import ConsentStatus
+from codetrail.students.models import ConsentStatus
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
 
@@ -21,10 +21,10 @@ class StudentEnrollmentSerializer(serializers.Serializer):
 
 
 class StudentGuardianSerializer(serializers.Serializer):
-    guardian_link_id = serializers.UUIDField(source="link.id")
-    name = serializers.CharField(source="link.parent.display_name")
-    email = serializers.EmailField(source="link.parent.email")
-    relation = serializers.CharField(source="link.relation")
+    guardian_link_id = serializers.UUIDField(source="id")
+    name = serializers.CharField(source="parent.display_name")
+    email = serializers.EmailField(source="parent.email")
+    relation = serializers.CharField()
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
 
 

@@ -30,7 +30,7 @@ def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) 
 def withdraw_consent(*, link: GuardianLink) -> None:
     """End the guardian's consent and future meetings, and the student's paper consent."""
     consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
-    ended_count = consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
+    ended_count = consents.filter_active().update(withdrawn_at=timezone.now())
     # A repeated request must not end a paper consent that was recorded after the withdrawal.
     if ended_count > 0:
         with bypass_row_security():
@@ -46,7 +46,7 @@ def unlink_guardian(*, link: GuardianLink) -> None:
     release_parent_meetings(parent=link.parent, student_id=link.student_id)
     consents = Consent.objects.filter(parent=link.parent, student=link.student)
     with bypass_row_security():
-        consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
+        consents.filter_active().update(withdrawn_at=timezone.now())
         consents.update(is_unlinked=True)
         AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
     _emit_access_changed(link)

@@ -1,8 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.core.serializers import NameField, NonFutureDateField
-from codetrail.students.consent_rules import ConsentStatus
-from codetrail.students.models import SchoolLevel
+from codetrail.students.models import ConsentStatus, SchoolLevel
 
 
 class StudentSerializer(serializers.Serializer):

@@ -34,7 +34,7 @@ def record_paper_consents(paper_consents: Sequence[PaperConsent]) -> None:
 
 
 def end_paper_consent(*, student_id: UUID) -> None:
-    active_consents = Consent.objects.filter(student_id=student_id, withdrawn_at=None)
+    active_consents = Consent.objects.filter_active().filter(student_id=student_id)
     active_consents.filter(parent=None).update(withdrawn_at=timezone.now())
 
 

@@ -3,11 +3,8 @@ from datetime import date
 import pytest
 from django.utils import timezone
 
-from codetrail.students.consent_rules import (
-    get_consent_status,
-    is_consent_missing,
-    is_recording_allowed,
-)
+from codetrail.students.consent_rules import is_recording_allowed
+from codetrail.students.selectors.consents import is_consent_missing
 from codetrail.students.tests.factories import (
     ConsentFactory,
     GuardianLinkFactory,
@@ -16,6 +13,10 @@ from codetrail.students.tests.factories import (
 )
 
 TODAY = date(2026, 6, 1)
+
+
+def get_consent_status(parent):
+    return parent.guardian_links.annotate_consent_status().get().consent_status
 
 
 @pytest.fixture
@@ -28,11 +29,11 @@ def withdrawn_parent(student):
 def test_status_ignores_the_consent_of_another_guardian(student, parent):
     link = GuardianLinkFactory(student=student)
 
-    assert get_consent_status(student=student, parent_id=link.parent_id) == "pending"
+    assert get_consent_status(link.parent) == "pending"
 
 
 def test_status_after_withdrawal(student, withdrawn_parent):
-    assert get_consent_status(student=student, parent_id=withdrawn_parent.id) == "withdrawn"
+    assert get_consent_status(withdrawn_parent) == "withdrawn"
 
 
 def test_consent_is_missing_without_any(student):
