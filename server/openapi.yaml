@@ -875,9 +875,7 @@ paths:
           type: string
           format: uuid
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -932,9 +930,8 @@ paths:
       - in: query
         name: cursor
         schema:
-          type: integer
-          minimum: 0
-          default: 0
+          type: string
+          default: ''
       tags:
       - guardian-invitations
       security:
@@ -1029,6 +1026,7 @@ paths:
         name: cursor
         schema:
           type: string
+          default: ''
       - in: query
         name: type
         schema:
@@ -1679,9 +1677,7 @@ paths:
       operationId: list_meeting_slots
       parameters:
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: query
@@ -1859,9 +1855,7 @@ paths:
       operationId: list_notices
       parameters:
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       tags:
@@ -2167,9 +2161,8 @@ paths:
       - in: query
         name: cursor
         schema:
-          type: integer
-          minimum: 0
-          default: 0
+          type: string
+          default: ''
       - in: query
         name: filter
         schema:
@@ -2546,9 +2539,7 @@ paths:
       operationId: list_feedback
       parameters:
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: path
@@ -2675,9 +2666,7 @@ paths:
       operationId: list_meeting_alerts
       parameters:
       - name: cursor
-        required: false
         in: query
-        description: The pagination cursor value.
         schema:
           type: string
       - in: path
@@ -4782,13 +4771,13 @@ components:
     GuardianInvitationPage:
       type: object
       properties:
+        next_cursor:
+          type: string
+          nullable: true
         results:
           type: array
           items:
             $ref: '#/components/schemas/GuardianInvitation'
-        next_cursor:
-          type: integer
-          nullable: true
         guardian_counts:
           $ref: '#/components/schemas/GuardianCounts'
       required:
@@ -4873,13 +4862,13 @@ components:
     InboxPage:
       type: object
       properties:
+        next_cursor:
+          type: string
+          nullable: true
         results:
           type: array
           items:
             $ref: '#/components/schemas/InboxItem'
-        next_cursor:
-          type: string
-          nullable: true
       required:
       - next_cursor
       - results
@@ -6503,13 +6492,13 @@ components:
     StudentPage:
       type: object
       properties:
+        next_cursor:
+          type: string
+          nullable: true
         results:
           type: array
           items:
             $ref: '#/components/schemas/StudentRow'
-        next_cursor:
-          type: integer
-          nullable: true
         counts:
           $ref: '#/components/schemas/StudentCounts'
       required:

@@ -59,8 +59,8 @@ export function createFeedOptions<Item>(
 }
 
 /** Like `useScreenQuery`, for a paginated route. `data` is selected from all loaded pages. */
-export function useFeedQuery<Page, Data, Key extends QueryKey, Cursor>(
-  options: UseInfiniteQueryOptions<Page, Error, Data, Key, Cursor>,
+export function useFeedQuery<Page, Data, Key extends QueryKey>(
+  options: UseInfiniteQueryOptions<Page, Error, Data, Key, string>,
 ): ScreenQuery<Data> {
   const query = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });

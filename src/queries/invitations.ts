@@ -15,7 +15,7 @@ export function useInvitationsQuery() {
     infiniteQueryOptions({
       queryKey: ["guardian-invitations"],
       queryFn: ({ pageParam }) => api.listGuardianInvitations({ cursor: pageParam }),
-      initialPageParam: 0,
+      initialPageParam: "",
       getNextPageParam: (page) => page.next_cursor,
       select: ({ pages }) => ({
         guardianCounts: pages[0]?.guardian_counts,

@@ -31,7 +31,7 @@ export function useStudentListQuery(filter: ListStudentsFilter, searchText: stri
         // current ones while the page is shown as placeholder data.
         return { ...page, listKey: `${filter}:${search}` };
       },
-      initialPageParam: 0,
+      initialPageParam: "",
       getNextPageParam: (page) => page.next_cursor,
       select: ({ pages }) => ({
         listKey: pages[0]?.listKey,

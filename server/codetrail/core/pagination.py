@@ -1,34 +1,66 @@
-from collections.abc import Sequence
-from typing import Any
-from urllib.parse import parse_qs, urlsplit
+"""Pages of `{results, next_cursor}`. A cursor is the comma-separated sort key of the last item."""
 
-from django.core.exceptions import ValidationError
-from django.db import DataError
-from django.db.models import QuerySet
-from rest_framework.exceptions import NotFound
-from rest_framework.pagination import CursorPagination
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+
+from django.db.models import Model, Q, QuerySet
+from rest_framework import serializers
+from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from codetrail.core.errors import InvalidInputError
 
-class FeedPagination(CursorPagination):
-    """Pages of `{results, next_cursor}`, newest first. Subclass it to change `ordering`."""
+FEED_PAGE_SIZE = 30
+LIST_PAGE_SIZE = 100
 
-    ordering: str | tuple[str, ...] = ("-created_at", "-id")
-    page_size = 30
+SerializerField = serializers.Field[Any, Any, Any, Any]
+# By model field type, the serializer field that parses its value in a cursor.
+SORT_KEY_FIELDS: dict[str, type[SerializerField]] = {
+    "DateField": serializers.DateField,
+    "DateTimeField": serializers.DateTimeField,
+    "ForeignKey": serializers.UUIDField,
+    "UUIDField": serializers.UUIDField,
+}
+
+Item = TypeVar("Item")
+Row = TypeVar("Row", bound=Model)
+# Arguments of order_by(): non-null fields of the model, which together are unique.
+Ordering = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Page(Generic[Item]):
+    results: list[Item]
+    next_cursor: str | None
+
+
+class FeedPagination(BasePagination):
+    """Paginates a generic view, newest first. Subclass it to change `ordering`."""
+
+    ordering: Ordering = ("-created_at", "-id")
+
+    def get_ordering(self, request: Request) -> Ordering:
+        return self.ordering
 
     def paginate_queryset(
         self, queryset: QuerySet[Any] | Sequence[Any], request: Request, view: APIView | None = None
-    ) -> list[Any] | None:
-        try:
-            return super().paginate_queryset(queryset, request, view)
-        except (DataError, ValidationError) as error:
-            # The base class filters by the cursor's position without validating it.
-            raise NotFound from error
+    ) -> list[Any]:
+        if not isinstance(queryset, QuerySet):
+            raise TypeError("queryset must be a QuerySet. Use paginate_list() for a list.")
+        ordering = self.get_ordering(request)
+        cursor = request.query_params.get("cursor", "")
+        page = build_page(
+            list_rows_after(queryset, ordering=ordering, cursor=cursor),
+            get_sort_key=lambda row: [getattr(row, name.lstrip("-")) for name in ordering],
+        )
+        self.next_cursor = page.next_cursor
+        return page.results
 
     def get_paginated_response(self, data: object) -> Response:
-        return Response({"results": data, "next_cursor": self._get_next_cursor()})
+        return Response({"results": data, "next_cursor": self.next_cursor})
 
     def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
         return {
@@ -37,8 +69,56 @@ class FeedPagination(CursorPagination):
             "required": ["results", "next_cursor"],
         }
 
-    def _get_next_cursor(self) -> str | None:
-        next_url = self.get_next_link()
-        if next_url is None:
-            return None
-        return parse_qs(urlsplit(next_url).query)[self.cursor_query_param][0]
+    def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
+        return [{"name": "cursor", "in": "query", "schema": {"type": "string"}}]
+
+
+def list_rows_after(rows: QuerySet[Row], *, ordering: Ordering, cursor: str) -> list[Row]:
+    """Return a page of `rows` and one more row, from which `build_page` detects a next page."""
+    if cursor:
+        rows = rows.filter(_build_keyset_condition(rows.model, ordering, cursor))
+    return list(rows.order_by(*ordering)[: FEED_PAGE_SIZE + 1])
+
+
+def build_page(
+    items: list[Item],
+    *,
+    get_sort_key: Callable[[Item], Sequence[object]],
+    page_size: int = FEED_PAGE_SIZE,
+) -> Page[Item]:
+    """Return the first page of the sorted `items`."""
+    results = items[:page_size]
+    if len(items) <= page_size:
+        return Page(results, next_cursor=None)
+    return Page(results, next_cursor=",".join(map(str, get_sort_key(results[-1]))))
+
+
+def paginate_list(items: list[Item], *, cursor: str) -> Page[Item]:
+    """Return a page of `items`, which were sorted in Python by an encrypted field.
+
+    The sort key is the item's 1-based index, because a cursor appears in URLs and access logs.
+    """
+    [offset] = _parse_cursor(cursor or "0", [serializers.IntegerField(min_value=0)])
+    return build_page(
+        items[offset:], get_sort_key=lambda item: [items.index(item) + 1], page_size=LIST_PAGE_SIZE
+    )
+
+
+def _build_keyset_condition(model: type[Model], ordering: Ordering, cursor: str) -> Q:
+    names = [name.lstrip("-") for name in ordering]
+    field_types = [model._meta.get_field(name).get_internal_type() for name in names]
+    sort_key = _parse_cursor(cursor, [SORT_KEY_FIELDS[field_type]() for field_type in field_types])
+    condition = Q()
+    for index in reversed(range(len(ordering))):
+        lookup = f"{names[index]}__{'lt' if ordering[index].startswith('-') else 'gt'}"
+        # `a >= x AND (a > x OR ...)` lets an index scan start at the cursor.
+        condition = Q((f"{lookup}e", sort_key[index])) & (Q((lookup, sort_key[index])) | condition)
+    return condition
+
+
+def _parse_cursor(cursor: str, fields: Sequence[SerializerField]) -> list[Any]:
+    try:
+        values = zip(fields, cursor.split(","), strict=True)
+        return [field.run_validation(value) for field, value in values]
+    except (ValueError, serializers.ValidationError) as error:
+        raise InvalidInputError(fields={"cursor": "Refresh the list and try again."}) from error

@@ -1,4 +1,4 @@
-"""Serializer fields that more than one app uses."""
+"""Serializers and fields that more than one app uses."""
 
 import re
 import unicodedata
@@ -100,3 +100,11 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField):
             allow_null=allow_null,
             pk_field=serializers.UUIDField(),
         )
+
+
+class PageQuerySerializer(serializers.Serializer):
+    cursor = serializers.CharField(allow_blank=True, default="")
+
+
+class PageSerializer(serializers.Serializer):
+    next_cursor = serializers.CharField(allow_null=True)

@@ -7,14 +7,13 @@ from uuid import UUID
 from django.db import models
 
 from codetrail.accounts.models import Academy
+from codetrail.core.pagination import Page, paginate_list
 from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import matches_search, normalize_name
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
-
-PAGE_SIZE = 100
 
 
 class StudentFilter(models.TextChoices):
@@ -40,22 +39,20 @@ class StudentRow:
 
 
 @dataclass(frozen=True)
-class StudentPage:
-    results: list[StudentRow]
-    next_cursor: int | None
+class StudentPage(Page[StudentRow]):
     counts: dict[StudentFilter, int]
 
 
 def get_student_page(
-    *, academy: Academy, student_filter: StudentFilter, search_text: str, offset: int
+    *, academy: Academy, student_filter: StudentFilter, search_text: str, cursor: str
 ) -> StudentPage:
     risk_flags = get_academy_risk_flags(academy=academy)
     ids_by_filter = _get_ids_by_filter(academy, risk_flags)
     matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
-    next_offset = offset + PAGE_SIZE
+    page = paginate_list(matching_ids, cursor=cursor)
     return StudentPage(
-        results=_build_rows(academy, matching_ids[offset:next_offset], risk_flags),
-        next_cursor=next_offset if next_offset < len(matching_ids) else None,
+        results=_build_rows(academy, page.results, risk_flags),
+        next_cursor=page.next_cursor,
         counts={key: len(student_ids) for key, student_ids in ids_by_filter.items()},
     )
 

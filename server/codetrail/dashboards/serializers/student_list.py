@@ -1,17 +1,17 @@
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.core.serializers import PageQuerySerializer, PageSerializer
 from codetrail.dashboards.selectors.student_list import StudentFilter
 
 
-class StudentPageQuerySerializer(serializers.Serializer):
+class StudentPageQuerySerializer(PageQuerySerializer):
     filter = serializers.ChoiceField(
         StudentFilter.choices, source="student_filter", default=StudentFilter.ALL.value
     )
     search = serializers.CharField(
         source="search_text", max_length=MAX_NAME_LENGTH, allow_blank=True, default=""
     )
-    cursor = serializers.IntegerField(source="offset", min_value=0, default=0)
 
 
 class StudentRowSerializer(serializers.Serializer):
@@ -37,7 +37,6 @@ class StudentCountsSerializer(serializers.Serializer):
     archived = serializers.IntegerField()
 
 
-class StudentPageSerializer(serializers.Serializer):
+class StudentPageSerializer(PageSerializer):
     results = StudentRowSerializer(many=True)
-    next_cursor = serializers.IntegerField(allow_null=True)
     counts = StudentCountsSerializer()

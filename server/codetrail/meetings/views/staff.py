@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
-from codetrail.core.pagination import FeedPagination
+from codetrail.core.pagination import FeedPagination, Ordering
 from codetrail.core.validation import validate_body, validate_query
 from codetrail.meetings.models import MeetingSlot
 from codetrail.meetings.selectors import ScheduleFilter, list_schedule
@@ -27,7 +27,7 @@ from codetrail.meetings.services.slots import offer_slots, remove_slot
 class SchedulePagination(FeedPagination):
     """Starts at the slot that is nearest to today."""
 
-    def get_ordering(self, request: Request, queryset: object, view: object) -> tuple[str, ...]:
+    def get_ordering(self, request: Request) -> Ordering:
         is_past = request.query_params.get("filter") == ScheduleFilter.PAST
         return ("-starts_at" if is_past else "starts_at", "teacher_id", "id")
 

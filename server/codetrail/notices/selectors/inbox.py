@@ -2,13 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import QuerySet
 
 from codetrail.accounts.models import User
-from codetrail.core.pagination import FeedPagination
+from codetrail.core.pagination import Page, build_page, list_rows_after
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
@@ -16,41 +15,28 @@ from codetrail.notifications.models import Notification, NotificationType
 ALERT_TYPES = (NotificationType.LATE, NotificationType.ABSENT)
 # The value of the type filter that selects all of ALERT_TYPES.
 ALERT_FILTER = "alert"
-PAGE_SIZE = FeedPagination.page_size
-
-
-class InboxCursor(NamedTuple):
-    """The sort key of an item."""
-
-    timestamp: datetime
-    id: UUID
 
 
 @dataclass(frozen=True)
 class InboxItem:
-    cursor: InboxCursor
+    id: UUID
+    timestamp: datetime
     is_read: bool
     notice: Notice | None = None
     alert: Notification | None = None
 
-
-@dataclass(frozen=True)
-class InboxPage:
-    results: list[InboxItem]
-    next_cursor: InboxCursor | None
+    def get_sort_key(self) -> tuple[datetime, UUID]:
+        return self.timestamp, self.id
 
 
-def get_inbox_page(
-    *, parent: User, type_filter: str | None = None, cursor: InboxCursor | None = None
-) -> InboxPage:
+def get_inbox_page(*, parent: User, cursor: str, type_filter: str | None = None) -> Page[InboxItem]:
     items = []
     if type_filter != ALERT_FILTER:
         items += _list_notice_items(parent=parent, notice_type=type_filter, cursor=cursor)
     if type_filter in (None, ALERT_FILTER):
         items += _list_alert_items(parent=parent, cursor=cursor)
-    items.sort(key=lambda item: item.cursor, reverse=True)
-    results = items[:PAGE_SIZE]
-    return InboxPage(results, next_cursor=results[-1].cursor if len(items) > PAGE_SIZE else None)
+    items.sort(key=InboxItem.get_sort_key, reverse=True)
+    return build_page(items, get_sort_key=InboxItem.get_sort_key)
 
 
 def count_unread_items(*, parent: User) -> int:
@@ -66,31 +52,23 @@ def list_alerts(*, parent: User) -> QuerySet[Notification]:
     return Notification.objects.filter(recipient=parent, type__in=ALERT_TYPES)
 
 
-def _list_notice_items(
-    *, parent: User, notice_type: str | None, cursor: InboxCursor | None
-) -> list[InboxItem]:
+def _list_notice_items(*, parent: User, notice_type: str | None, cursor: str) -> list[InboxItem]:
     notices = list_notices(user=parent)
     if notice_type is not None:
         notices = notices.filter(type=notice_type)
-    if cursor is not None:
-        notices = notices.filter(published_at__lte=cursor.timestamp)
-        notices = notices.exclude(published_at=cursor.timestamp, id__gte=cursor.id)
-    page = list(notices.order_by("-published_at", "-id")[: PAGE_SIZE + 1])
+    rows = list_rows_after(notices, ordering=("-published_at", "-id"), cursor=cursor)
     read_ids = set(
-        parent.notice_receipts.filter(notice__in=page).values_list("notice_id", flat=True)
+        parent.notice_receipts.filter(notice__in=rows).values_list("notice_id", flat=True)
     )
     return [
-        InboxItem(InboxCursor(notice.published_at, notice.id), notice.id in read_ids, notice=notice)
-        for notice in page
+        InboxItem(notice.id, notice.published_at, notice.id in read_ids, notice=notice)
+        for notice in rows
     ]
 
 
-def _list_alert_items(*, parent: User, cursor: InboxCursor | None) -> list[InboxItem]:
+def _list_alert_items(*, parent: User, cursor: str) -> list[InboxItem]:
     alerts = list_alerts(parent=parent)
-    if cursor is not None:
-        alerts = alerts.filter(created_at__lte=cursor.timestamp)
-        alerts = alerts.exclude(created_at=cursor.timestamp, id__gte=cursor.id)
     return [
-        InboxItem(InboxCursor(alert.created_at, alert.id), alert.read_at is not None, alert=alert)
-        for alert in alerts.order_by("-created_at", "-id")[: PAGE_SIZE + 1]
+        InboxItem(alert.id, alert.created_at, alert.read_at is not None, alert=alert)
+        for alert in list_rows_after(alerts, ordering=("-created_at", "-id"), cursor=cursor)
     ]

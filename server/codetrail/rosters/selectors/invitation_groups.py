@@ -3,14 +3,13 @@ from dataclasses import dataclass
 from django.db import models
 
 from codetrail.accounts.models import Academy
+from codetrail.core.pagination import Page, paginate_list
 from codetrail.rosters.selectors.invitations import (
     JOINED_STATUSES,
     InvitationRow,
     InvitationStatus,
     list_invitations,
 )
-
-PAGE_SIZE = 100
 
 
 class InvitationGroup(models.TextChoices):
@@ -20,20 +19,18 @@ class InvitationGroup(models.TextChoices):
 
 
 @dataclass(frozen=True)
-class InvitationPage:
-    results: list[InvitationRow]
-    next_cursor: int | None
+class InvitationPage(Page[InvitationRow]):
     guardian_counts: dict[InvitationGroup, int]
 
 
-def get_invitation_page(*, academy: Academy, offset: int) -> InvitationPage:
+def get_invitation_page(*, academy: Academy, cursor: str) -> InvitationPage:
     """Return invitations in the order of `InvitationGroup`, so those that need action are first."""
     groups = group_invitations(academy=academy)
     rows = [row for group_rows in groups.values() for row in group_rows]
-    next_offset = offset + PAGE_SIZE
+    page = paginate_list(rows, cursor=cursor)
     return InvitationPage(
-        results=rows[offset:next_offset],
-        next_cursor=next_offset if next_offset < len(rows) else None,
+        results=page.results,
+        next_cursor=page.next_cursor,
         guardian_counts={group: count_guardians(groups[group]) for group in groups},
     )
 

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import LowercaseEmailField
+from codetrail.core.serializers import LowercaseEmailField, PageSerializer
 from codetrail.rosters.selectors.invitation_groups import InvitationGroup
 from codetrail.rosters.selectors.invitations import InvitationStatus
 
@@ -13,10 +13,6 @@ class GuardianInvitationSerializer(serializers.Serializer):
     status = serializers.ChoiceField(InvitationStatus.choices)
 
 
-class InvitationPageQuerySerializer(serializers.Serializer):
-    cursor = serializers.IntegerField(source="offset", min_value=0, default=0)
-
-
 class GuardianCountsSerializer(serializers.Serializer):
     """The number of distinct addresses in each group."""
 
@@ -25,9 +21,8 @@ class GuardianCountsSerializer(serializers.Serializer):
     joined = serializers.IntegerField()
 
 
-class GuardianInvitationPageSerializer(serializers.Serializer):
+class GuardianInvitationPageSerializer(PageSerializer):
     results = GuardianInvitationSerializer(many=True)
-    next_cursor = serializers.IntegerField(allow_null=True)
     guardian_counts = GuardianCountsSerializer()
 
 

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.core.serializers import PageQuerySerializer
 from codetrail.core.validation import validate_body, validate_query
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.selectors.invitation_groups import get_invitation_page
@@ -14,7 +15,6 @@ from codetrail.rosters.serializers.invitations import (
     GroupInvitationResultSerializer,
     GuardianInvitationInputSerializer,
     GuardianInvitationPageSerializer,
-    InvitationPageQuerySerializer,
 )
 from codetrail.rosters.services.invitations import invite_group, invite_guardian, revoke_invitation
 from codetrail.students.models import Student
@@ -23,11 +23,11 @@ from codetrail.students.models import Student
 class InvitationListView(APIView):
     @extend_schema(
         operation_id="list_guardian_invitations",
-        parameters=[InvitationPageQuerySerializer],
+        parameters=[PageQuerySerializer],
         responses=GuardianInvitationPageSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        query = validate_query(request, InvitationPageQuerySerializer)
+        query = validate_query(request, PageQuerySerializer)
         page = get_invitation_page(academy=request.user.get_academy(), **query)
         return Response(GuardianInvitationPageSerializer(page).data)
 
