@@ -26,6 +26,8 @@ EXPORTED_MODELS = {
 EXCLUSION_REASONS = {
     "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
     "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
+    "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",
+    "privacy.DeletionRequest": "A guardian's own request, which Settings shows in full.",
     "rosters.GuardianInvitation": "Holds the e-mail addresses of other guardians.",
     "students.InviteCode": "A credential that links a further guardian.",
 }
