@@ -4,6 +4,7 @@ import { setupServer } from "msw/node";
 import type * as api from "@/services/generated/api";
 import type { ErrorBody } from "@/services/generated/api.schemas";
 
+import { findOperation, findSchemaMismatch } from "./openApi";
 import { getServerUrl } from "./socketServer";
 
 type OperationName = keyof typeof api;
@@ -15,8 +16,6 @@ interface RecordedRequest {
   headers: Record<string, string>;
   body: unknown;
 }
-
-const routesByOperationId = JSON.parse(process.env.API_ROUTES);
 
 /** An in-memory server whose routes come from the OpenAPI file. */
 export const apiServer = setupServer(
@@ -32,7 +31,7 @@ export function mockOperation<Name extends OperationName>(
   reply?: Reply<Name> | ((request: RecordedRequest) => Reply<Name> | Promise<Reply<Name>>),
 ): RecordedRequest[] {
   const requests: RecordedRequest[] = [];
-  const { method, path } = findRoute(name);
+  const { method, path } = findOperation(name);
   const handler = http[method](
     getServerUrl() + path.replace(/{(\w+)}/g, ":$1"),
     async ({ request, params }) => {
@@ -44,7 +43,7 @@ export function mockOperation<Name extends OperationName>(
       };
       requests.push(recordedRequest);
       const result = typeof reply === "function" ? await reply(recordedRequest) : reply;
-      return result instanceof Response ? result.clone() : HttpResponse.json(result);
+      return result instanceof Response ? result.clone() : buildSuccessResponse(name, result);
     },
   );
   apiServer.use(handler);
@@ -74,11 +73,14 @@ async function readBody(request: Request): Promise<unknown> {
   return contentType === "application/json" ? request.json() : undefined;
 }
 
-function findRoute(name: string) {
-  const operationId = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-  const route = routesByOperationId[operationId];
-  if (route === undefined) {
-    throw new Error(`server/openapi.yaml has no operationId "${operationId}".`);
+function buildSuccessResponse(name: OperationName, body: unknown): Response {
+  const mismatch = findSchemaMismatch(name, body);
+  if (mismatch !== null) {
+    // A logged error fails the test, whereas msw would convert an exception to a response.
+    console.error(`The mocked reply to ${name} does not match server/openapi.yaml:\n${mismatch}`);
   }
-  return route;
+  const { status } = findOperation(name);
+  return body === undefined
+    ? new HttpResponse(null, { status })
+    : HttpResponse.json(body, { status });
 }

@@ -1,14 +1,13 @@
-import { readFileSync } from "node:fs";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
 import { parse } from "yaml";
 
-/** Parses the OpenAPI file once, and passes its routes to every test file in API_ROUTES. */
-export default function loadApiRoutes(): void {
-  const { paths } = parse(readFileSync("server/openapi.yaml", "utf8"));
-  const routesByOperationId = {};
-  for (const [path, operations] of Object.entries(paths)) {
-    for (const [method, { operationId }] of Object.entries(operations)) {
-      routesByOperationId[operationId] = { method, path };
-    }
-  }
-  process.env.API_ROUTES = JSON.stringify(routesByOperationId);
+const OPENAPI_JSON_PATH = "node_modules/.cache/openapi.json";
+
+/** Converts the OpenAPI file to JSON once, because parsing YAML in every test file is slow. */
+export default function convertOpenApiFile(): void {
+  const document = parse(readFileSync("server/openapi.yaml", "utf8"));
+  mkdirSync(dirname(OPENAPI_JSON_PATH), { recursive: true });
+  writeFileSync(OPENAPI_JSON_PATH, JSON.stringify(document));
+  process.env.OPENAPI_JSON_PATH = OPENAPI_JSON_PATH;
 }

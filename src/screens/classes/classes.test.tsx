@@ -8,18 +8,19 @@ import { enterText, openScreen, pressControl, renderApp } from "@/testing/render
 const courseClass = buildCourseClass();
 
 beforeEach(async () => {
-  mockOperation("listCourses", [{ ...buildCourse(), unit_count: 3, class_count: 1 }]);
+  const { units, ...course } = buildCourse();
+  mockOperation("listCourses", [{ ...course, unit_count: units.length, class_count: 1 }]);
   mockOperation("getStaffDirectory", { members: [buildStaffMember()], invitations: [] });
   mockOperation("listEnrollableStudents", [
-    { id: "ava", name: "Ava Chen", birth_date: "2016-03-14" },
-    { id: "zoe", name: "Zoë Müller", birth_date: "2015-11-02" },
+    { id: "ava", name: "Ava Chen", birth_date: "2016-03-14", school_level: "elementary" },
+    { id: "zoe", name: "Zoë Müller", birth_date: "2015-11-02", school_level: "elementary" },
   ]);
   await renderApp(buildStaffAccount("admin"));
 });
 
 test("a class whose teacher is deactivated has a badge", async () => {
   mockOperation("listClasses", [
-    buildCourseClass({ teacher: buildStaffMember({ is_active: false }) }),
+    buildCourseClass({ teacher: { ...courseClass.teacher, is_active: false } }),
   ]);
 
   await openScreen("Classes");

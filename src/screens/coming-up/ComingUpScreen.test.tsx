@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { navigationRef } from "@/navigation/stack";
 import { mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
+import { buildMeetingSlot } from "@/testing/builders/meetings";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 const lesson = {
@@ -16,7 +17,7 @@ const lesson = {
   ends_at: "2026-06-03T18:00:00+09:00",
 };
 const meeting = {
-  id: "meeting",
+  ...buildMeetingSlot(),
   student_id: "jun",
   student_name: "Jun Park",
   teacher_name: "Priya Nair",

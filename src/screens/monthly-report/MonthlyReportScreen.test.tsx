@@ -16,7 +16,15 @@ function buildMonthlyMetrics(month: string) {
     solved_count: 0,
     accuracy: null,
     average_score: null,
-    attendance: { attended_count: 0, expected_count: 0, rate: null },
+    attendance: {
+      present_count: 0,
+      late_count: 0,
+      absent_count: 0,
+      excused_count: 0,
+      attended_count: 0,
+      expected_count: 0,
+      rate: null,
+    },
   };
 }
 

@@ -24,7 +24,7 @@ test("only the toggles of the user's role are shown", async () => {
 });
 
 test("a change is saved at once", async () => {
-  const requests = mockOperation("setNotificationPreference");
+  const requests = mockOperation("setNotificationPreference", ({ body }) => body);
 
   await fireEventAsync(await findMeetingsSwitch(), "valueChange", false);
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
-import { buildNewAccount } from "@/testing/builders/accounts";
+import { buildNewAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 beforeEach(async () => {
@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 test("the form submits a time zone found by city", async () => {
-  const requests = mockOperation("createAcademy");
+  const requests = mockOperation("createAcademy", buildStaffAccount("admin").academy);
 
   await pressControl(/^Time zone/);
   await enterText("Search a city or country", "busan");
@@ -29,7 +29,7 @@ test("the form submits a time zone found by city", async () => {
 });
 
 test("the form submits the phone number", async () => {
-  const requests = mockOperation("createAcademy");
+  const requests = mockOperation("createAcademy", buildStaffAccount("admin").academy);
 
   await enterText("Academy’s phone number", "02-555-0134");
   await pressControl("Create academy");

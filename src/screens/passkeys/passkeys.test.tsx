@@ -2,6 +2,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildNewAccount } from "@/testing/builders/accounts";
+import {
+  buildPasskey,
+  buildRegistrationOptions,
+  buildSignInOptions,
+} from "@/testing/builders/passkeys";
 import { enterText, pressControl, renderApp } from "@/testing/renderApp";
 
 const CREDENTIAL = { id: "credential-id" };
@@ -9,8 +14,8 @@ const CREDENTIAL = { id: "credential-id" };
 async function renderSignIn() {
   mockOperation("getAccount", buildNewAccount());
   mockOperation("claimPasskeyOffer", { should_offer: true });
-  mockOperation("createPasskeySignInOptions", { challenge: "sign-in-challenge" });
-  mockOperation("createPasskeyRegistrationOptions", { challenge: "registration-challenge" });
+  mockOperation("createPasskeySignInOptions", buildSignInOptions());
+  mockOperation("createPasskeyRegistrationOptions", buildRegistrationOptions());
   const { passkeyAuthenticator } = await renderApp(null);
   jest.mocked(passkeyAuthenticator.isAvailable).mockResolvedValue(true);
   return jest.mocked(passkeyAuthenticator);
@@ -69,7 +74,7 @@ test("declining the offer continues to Welcome", async () => {
 test("accepting the offer registers a passkey under the device's name", async () => {
   const authenticator = await renderSignIn();
   authenticator.createCredential.mockResolvedValue(CREDENTIAL);
-  const requests = mockOperation("registerPasskey", { id: "passkey-id" });
+  const requests = mockOperation("registerPasskey", buildPasskey());
   await signInWithCode();
 
   await pressControl("Add a passkey");

@@ -23,7 +23,11 @@ test("a rejected deactivation shows the server's reason", async () => {
 });
 
 test("an invitation is sent with the chosen role", async () => {
-  const requests = mockOperation("inviteStaffMember");
+  const requests = mockOperation("inviteStaffMember", ({ body }) => ({
+    ...body,
+    id: "invitation",
+    is_expired: false,
+  }));
   await renderApp(buildStaffAccount("admin"));
   await openScreen("InviteStaff");
 

@@ -39,7 +39,7 @@ export function buildCourseClass(overrides: Partial<CourseClass> = {}): CourseCl
     course_id: "python",
     course_title: "Python Beginner",
     track: "python_intro",
-    teacher: buildStaffMember(),
+    teacher: { id: "priya", display_name: "Priya Nair", is_active: true },
     weekdays: [1, 3],
     start_time: "16:00",
     end_time: "18:00",

@@ -1,4 +1,5 @@
 import type {
+  Attachment,
   InboxItem,
   Notice,
   NoticeEffects,
@@ -22,6 +23,10 @@ export function buildNotice(overrides: Partial<Notice> = {}): Notice {
     published_at: "2026-06-01T14:05:00+09:00",
     ...overrides,
   };
+}
+
+export function buildAttachment(): Attachment {
+  return { id: "worksheet", name: "loops.pdf", size: 1024 };
 }
 
 export function buildInboxItem(notice = buildNotice()): InboxItem {

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildPickedFile } from "@/testing/builders/files";
-import { buildNotice, buildNoticeEffects } from "@/testing/builders/notices";
+import { buildAttachment, buildNotice, buildNoticeEffects } from "@/testing/builders/notices";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 async function openForm() {
@@ -27,7 +27,7 @@ async function postNotice() {
 beforeEach(() => {
   mockOperation("listClasses", []);
   mockOperation("previewNotice", buildNoticeEffects());
-  mockOperation("uploadAttachment");
+  mockOperation("uploadAttachment", buildAttachment());
 });
 
 test("a closure needs a date", async () => {
@@ -112,7 +112,7 @@ test("a retried upload is posted with the notice", async () => {
   mockOperation("uploadAttachment", buildErrorResponse(500));
   await openFormWithFiles([buildPickedFile()]);
   await screen.findByText("420 KB · Not uploaded");
-  mockOperation("uploadAttachment");
+  mockOperation("uploadAttachment", buildAttachment());
 
   await pressControl("Try again");
   await screen.findByText("420 KB");
@@ -134,7 +134,7 @@ test("a removed file is not posted", async () => {
 });
 
 test("a file over 20 MB is rejected before its upload", async () => {
-  const requests = mockOperation("uploadAttachment");
+  const requests = mockOperation("uploadAttachment", buildAttachment());
 
   await openFormWithFiles([buildPickedFile({ size: 20 * 1024 * 1024 + 1 })]);
 

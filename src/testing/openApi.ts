@@ -1,0 +1,54 @@
+import { readFileSync } from "node:fs";
+import { z } from "zod";
+
+const document = JSON.parse(readFileSync(process.env.OPENAPI_JSON_PATH, "utf8"), adaptKeyword);
+
+const operations = Object.entries(document.paths).flatMap(([path, operationsByMethod]) =>
+  Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method, path })),
+);
+
+/** Returns the route and the success response of the generated client's function `name`. */
+export function findOperation(name: string) {
+  const operationId = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  const operation = operations.find((candidate) => candidate.operationId === operationId);
+  if (operation === undefined) {
+    throw new Error(`server/openapi.yaml has no operationId "${operationId}".`);
+  }
+  const status = Object.keys(operation.responses).find((key) => key.startsWith("2"));
+  return {
+    method: operation.method,
+    path: operation.path,
+    status: Number(status),
+    bodySchema: operation.responses[status].content?.["application/json"]?.schema,
+  };
+}
+
+/** Describes how `body` differs from the response schema of `name`. Returns null if it conforms. */
+export function findSchemaMismatch(name: string, body: unknown): string | null {
+  const { error } = createValidator(findOperation(name).bodySchema).safeParse(body);
+  return error === undefined ? null : z.prettifyError(error);
+}
+
+function createValidator(bodySchema: object | undefined): z.ZodType {
+  if (bodySchema === undefined) {
+    return z.undefined();
+  }
+  const definitions = document.components.schemas;
+  return z.fromJSONSchema({ ...bodySchema, definitions }, { defaultTarget: "openapi-3.0" });
+}
+
+function adaptKeyword(keyword: string, value) {
+  // Zod resolves references only below `definitions`.
+  if (keyword === "$ref") {
+    return value.replace("#/components/schemas/", "#/definitions/");
+  }
+  // Tests use readable ids, which the app treats as opaque strings.
+  if (keyword === "format" && value === "uuid") {
+    return undefined;
+  }
+  // The server sends no field that its schema does not declare.
+  if (value?.type === "object" && value.properties !== undefined) {
+    return { additionalProperties: false, ...value };
+  }
+  return value;
+}
