@@ -4,7 +4,7 @@ import { version } from "./package.json";
 
 const APPLICATION_ID = "app.codetrail.mobile";
 // Each upload to a store needs a higher number.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
 const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
@@ -14,6 +14,12 @@ const apiUrl = process.env.API_URL ?? "https://api.codetrail.example";
 if (!apiUrl.startsWith("https://")) {
   throw new Error(`API_URL must start with "https://", received "${apiUrl}".`);
 }
+
+// Apple assigns the address of a listing when the app is created in App Store Connect.
+const storeUrls = {
+  ios: process.env.APP_STORE_URL ?? "https://apps.apple.com",
+  android: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
+};
 
 const config: ExpoConfig = {
   name: "Codetrail",
@@ -79,7 +85,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl },
+  extra: { apiUrl, storeUrls },
 };
 
 export default config;

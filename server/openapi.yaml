@@ -1,7 +1,8 @@
 openapi: 3.0.3
 info:
   title: Codetrail API
-  version: 1.0.0
+  version: 2.0.0
+  description: Requests need the header `App-Version` with 2.0.0 or later.
 paths:
   /absence-reports/{report_id}:
     delete:

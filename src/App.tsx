@@ -12,8 +12,7 @@ import { type Adapters, AdaptersContext } from "@/adapters/AdaptersContext";
 import { ConfirmationHost } from "@/components/ui/ConfirmationHost";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { useStartup } from "@/hooks/startup";
-import { SignedInNavigator } from "@/navigation/SignedInNavigator";
-import { SignedOutNavigator } from "@/navigation/SignedOutNavigator";
+import { RootNavigator } from "@/navigation/RootNavigator";
 import { navigationRef } from "@/navigation/stack";
 import { queryClient } from "@/services/queryClient";
 import { useSessionStore } from "@/state/sessionStore";
@@ -47,7 +46,7 @@ export function App({ apiUrl, adapters, children }: AppProps) {
               >
                 <PaperProvider theme={theme}>
                   <StatusBar style="auto" />
-                  {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
+                  <RootNavigator isSignedIn={isSignedIn} />
                   {children}
                   <SnackbarHost />
                   <ConfirmationHost />

@@ -15,6 +15,7 @@ import { browserPasskeyAuthenticator } from "./browserPasskeyAuthenticator";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
 import { expoGoPasskeyAuthenticator } from "./expoGoPasskeyAuthenticator";
+import { fakeAppStore } from "./fakeAppStore";
 import { fakeCalendar } from "./fakeCalendar";
 import { fakePush } from "./fakePush";
 
@@ -22,6 +23,7 @@ const isBrowser = Platform.OS === "web";
 
 /** The phone's adapters, with a substitute for each that a browser or Expo Go cannot run. */
 export const devAdapters: Adapters = {
+  appStore: fakeAppStore,
   calendar: fakeCalendar,
   cipher,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,

@@ -49,6 +49,7 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "codetrail.core.middleware.disable_http_caching",
     "codetrail.core.middleware.isolate_timezone",
+    "codetrail.core.app_version.MinAppVersionMiddleware",
 ]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 ROOT_URLCONF = "config.urls"
@@ -147,6 +148,8 @@ ANDROID_CERTIFICATE_FINGERPRINTS = [
 
 # API
 
+# The oldest app that works with this API.
+MIN_APP_VERSION = "2.0.0"
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [
         "codetrail.accounts.authentication.SessionTokenAuthentication"
@@ -164,7 +167,8 @@ REST_FRAMEWORK = {
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Codetrail API",
-    "VERSION": "1.0.0",
+    "VERSION": "2.0.0",
+    "DESCRIPTION": f"Requests need the header `App-Version` with {MIN_APP_VERSION} or later.",
     "COMPONENT_SPLIT_PATCH": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": ["codetrail.core.schema.add_error_responses"],

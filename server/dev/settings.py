@@ -5,6 +5,7 @@ import os
 from pathlib import Path
 
 import environ
+from corsheaders.defaults import default_headers
 
 DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": "postgres:///codetrail",
@@ -33,6 +34,7 @@ ROOT_URLCONF = "dev.urls"
 SECURE_SSL_REDIRECT = False
 # The browser preview runs on another port of this machine.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = [*default_headers, "app-version"]
 # Expo serves the preview on 8081, or on 8082 if that is in use.
 preview_ports = [8081, 8082, env.int("E2E_PORT", default=8100) + 1]
 PASSKEY_WEB_ORIGINS = [

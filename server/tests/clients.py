@@ -5,11 +5,15 @@ from rest_framework.test import APIClient
 
 from codetrail.accounts.services.sessions import create_session
 from codetrail.core.row_security import APPLICATION_ROLE
+from dev.app_headers import APP_HEADERS
 from tests.database import clear_row_security_context, use_database_role
 
 
 class RowSecurityClient(APIClient):
     """Handles a request as the web process does: as the application role, with commit hooks."""
+
+    def __init__(self, *, headers=None):
+        super().__init__(headers={**APP_HEADERS, **(headers or {})})
 
     def request(self, **kwargs):
         with use_database_role(APPLICATION_ROLE), TestCase.captureOnCommitCallbacks(execute=True):

@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from "react";
 import type { TextInputProps } from "react-native";
 
+import type { AppStore } from "./appStore";
 import type { DeviceCalendar } from "./calendar";
 import type { Cipher } from "./cipher";
 import type { DateTimePickerProps } from "./DateTimePicker";
@@ -13,6 +14,7 @@ import type { Viewer } from "./viewer";
 
 /** The device features that the entry point passes to `<App>`. */
 export interface Adapters {
+  appStore: AppStore;
   calendar: DeviceCalendar;
   cipher: Cipher;
   DateTimePicker: ComponentType<DateTimePickerProps>;

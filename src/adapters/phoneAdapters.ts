@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 
 import type { Adapters } from "./AdaptersContext";
+import { appStore } from "./appStore";
 import { calendar } from "./calendar";
 import { cipher } from "./cipher";
 import { DateTimePicker } from "./DateTimePicker";
@@ -12,6 +13,7 @@ import { sharing } from "./sharing";
 import { viewer } from "./viewer";
 
 export const phoneAdapters: Adapters = {
+  appStore,
   calendar,
   cipher,
   DateTimePicker,

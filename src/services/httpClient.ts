@@ -3,6 +3,8 @@ import { z } from "zod";
 
 import { ApiError, UNEXPECTED_ERROR_MESSAGE } from "@/utils/apiError";
 
+import { APP_VERSION } from "./appVersion";
+
 const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_MESSAGE = "We can’t reach Codetrail. Check your connection and try again.";
 
@@ -12,7 +14,10 @@ const errorBodySchema = z.object({
   fields: z.record(z.string(), z.string()),
 });
 
-export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
+export const httpClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  headers: { "App-Version": APP_VERSION },
+});
 
 /** Sends every request of the generated client, and rejects with an `ApiError`. */
 export async function sendRequest<Body>(

@@ -1,6 +1,10 @@
 import { isAxiosError, isCancel } from "axios";
 
-import { markServerReachable, markServerUnreachable } from "@/state/connectionStore";
+import {
+  markServerReachable,
+  markServerUnreachable,
+  setAppOutdated,
+} from "@/state/connectionStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isUnreachableError } from "@/utils/apiError";
@@ -45,6 +49,11 @@ async function handleRequestError(error: unknown, adapters: SessionAdapters): Pr
     return;
   }
   markServerReachable();
+
+  if (apiError.code === "app_outdated") {
+    setAppOutdated(true);
+    return;
+  }
 
   // A late 401 for a previous session must not end the current one.
   const sentHeader = error.config?.headers.Authorization;

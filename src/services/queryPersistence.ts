@@ -4,8 +4,8 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
-import Constants from "expo-constants";
 
+import { APP_VERSION } from "./appVersion";
 import { encryptedStorage } from "./encryptedStorage";
 import { queryClient } from "./queryClient";
 
@@ -21,7 +21,7 @@ const persistOptions = {
     serialize: serializeQueries,
   }),
   // Another version of the app can expect other response shapes.
-  buster: Constants.expoConfig?.version,
+  buster: APP_VERSION,
 };
 
 export async function restoreQueries(): Promise<void> {

@@ -5,11 +5,14 @@ interface ConnectionState {
   isOffline: boolean;
   /** True from a request that found the server unreachable until the refetch after the outage. */
   needsRefetch: boolean;
+  /** True after the server has refused this version of the app. */
+  isAppOutdated: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isOffline: false,
   needsRefetch: false,
+  isAppOutdated: false,
 }));
 
 export function markServerReachable(): void {
@@ -18,6 +21,10 @@ export function markServerReachable(): void {
 
 export function markServerUnreachable(): void {
   useConnectionStore.setState({ isOffline: true, needsRefetch: true });
+}
+
+export function setAppOutdated(isAppOutdated: boolean): void {
+  useConnectionStore.setState({ isAppOutdated });
 }
 
 export function useIsOffline(): boolean {

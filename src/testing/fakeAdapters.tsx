@@ -34,6 +34,7 @@ function createFakeSecureStorage(): SecureStorage {
 
 export function createFakeAdapters(): Adapters {
   return {
+    appStore: { openListing: jest.fn(async () => undefined) },
     calendar: { addEvent: jest.fn(async () => "added") },
     cipher: fakeCipher,
     DateTimePicker: FakeDateTimePicker,

@@ -1,7 +1,14 @@
+import { waitFor } from "@testing-library/react-native";
+
+import { encryptedStorage } from "@/services/encryptedStorage";
+
 import { mockOperation } from "./apiServer";
 import { buildStaffAccount } from "./builders/accounts";
 import { buildGrading, buildSheet } from "./builders/grading";
-import { openScreen, renderApp } from "./renderApp";
+import { enterText, openScreen, pressControl, renderApp } from "./renderApp";
+
+/** The summary of "For everyone" after `renderWithDraft`. */
+export const DRAFT_SUMMARY = "4. Loops · 120 min · Comment";
 
 /** Starts the app as a teacher and opens the Grading tab on `sheet`. */
 export async function renderGrading(sheet = buildSheet()) {
@@ -9,5 +16,17 @@ export async function renderGrading(sheet = buildSheet()) {
   mockOperation("listProblemTitles", { titles: ["Countdown"] });
   const adapters = await renderApp(buildStaffAccount("teacher"));
   await openScreen("Tabs", { screen: "Grading" });
+  return adapters;
+}
+
+/** Like `renderGrading`, with a draft that has reached the phone's storage. */
+export async function renderWithDraft() {
+  const adapters = await renderGrading();
+  await pressControl(/^For everyone/);
+  await enterText("Comment", "We wrote loops.");
+  await pressControl("Done");
+  await waitFor(async () => {
+    expect(await encryptedStorage.getItem("grading-drafts")).toContain("We wrote loops.");
+  });
   return adapters;
 }

@@ -23,18 +23,18 @@ def handle_api_exception(exception: Exception, context: dict[str, object]) -> Js
         return None
     if error.rolls_back_transaction and not isinstance(context["view"], PublicAPIView):
         transaction.set_rollback(True)
-    return _build_error_response(error)
+    return build_error_response(error)
 
 
 def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _build_error_response(NotFoundError())
+    return build_error_response(NotFoundError())
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return _build_error_response(ServerError())
+    return build_error_response(ServerError())
 
 
-def _build_error_response(error: ApiError) -> JsonResponse:
+def build_error_response(error: ApiError) -> JsonResponse:
     body = {"code": error.code, "message": error.message, "fields": error.fields}
     headers = {"WWW-Authenticate": "Bearer"} if error.status_code == 401 else {}
     return JsonResponse(body, status=error.status_code, headers=headers)

@@ -51,6 +51,13 @@ class InvalidInputError(ApiError):
     message = "Please check what you entered."
 
 
+class OutdatedAppError(ApiError):
+    # Version 1.0.0 of the app discards its session or drafts after a 401, 403 or 404.
+    status_code = 426
+    code = "app_outdated"
+    message = "This version of Codetrail is too old. Update it in your phone’s app store."
+
+
 class TooManyAttemptsError(ApiError):
     status_code = 429
     code = "too_many_attempts"

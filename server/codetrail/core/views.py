@@ -15,6 +15,8 @@ class PublicAPIView(APIView):
 
 
 class HealthView(PublicAPIView):
+    requires_app_version = False
+
     @extend_schema(operation_id="get_health", responses={200: None})
     def get(self, request: Request) -> Response:
         """Respond without accessing any dependency. The app probes this route for connectivity."""

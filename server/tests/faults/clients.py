@@ -6,6 +6,7 @@ import httpx
 import socketio
 
 from codetrail.accounts.services.sessions import create_session
+from dev.app_headers import APP_HEADERS
 from dev.processes import wait_until
 
 # REQUEST_TIMEOUT_MS in src/services/httpClient.ts.
@@ -13,7 +14,11 @@ APP_TIMEOUT_SECONDS = 15
 
 
 def create_http_client(url, user):
-    headers = {"Authorization": f"Bearer {create_session(user=user)}", "X-Forwarded-Proto": "https"}
+    headers = {
+        **APP_HEADERS,
+        "Authorization": f"Bearer {create_session(user=user)}",
+        "X-Forwarded-Proto": "https",
+    }
     return httpx.Client(base_url=url, headers=headers, timeout=APP_TIMEOUT_SECONDS, trust_env=False)
 
 

@@ -10,6 +10,7 @@ from django.conf import settings
 from codetrail.accounts.services.sessions import create_session
 from codetrail.learning.tests.factories import FeedbackFactory
 from codetrail.students.tests.factories import StudentFactory
+from dev.app_headers import APP_HEADERS
 from dev.processes import get_database_url, run_web_process
 from tests.production.cluster import run_cluster, run_postgres_program
 
@@ -37,7 +38,7 @@ def restore_into_new_cluster(dump_path):
 def test_production_server_reads_restored_data(parent, student, production_environment, tmp_path):
     FeedbackFactory(student=student, comment="Found the bug without help.")
     token = create_session(user=parent)
-    headers = {"Authorization": f"Bearer {token}", "X-Forwarded-Proto": "https"}
+    headers = {**APP_HEADERS, "Authorization": f"Bearer {token}", "X-Forwarded-Proto": "https"}
 
     with restore_into_new_cluster(tmp_path / "dump") as database_url:
         environment = {**production_environment, "DATABASE_URL": database_url}

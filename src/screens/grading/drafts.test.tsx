@@ -11,23 +11,11 @@ import {
   buildGradingStudent,
   buildSheet,
 } from "@/testing/builders/grading";
-import { renderGrading } from "@/testing/grading";
-import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
+import { DRAFT_SUMMARY, renderGrading, renderWithDraft } from "@/testing/grading";
+import { openScreen, pressControl, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
-const DRAFT_SUMMARY = "4. Loops · 120 min · Comment";
 const INITIAL_SUMMARY = "4. Loops · 120 min";
-
-async function renderWithDraft() {
-  const adapters = await renderGrading();
-  await pressControl(/^For everyone/);
-  await enterText("Comment", "We wrote loops.");
-  await pressControl("Done");
-  await waitFor(async () => {
-    expect(await encryptedStorage.getItem("grading-drafts")).toContain("We wrote loops.");
-  });
-  return adapters;
-}
 
 test("the draft persists after a tab change", async () => {
   await renderWithDraft();

@@ -41,6 +41,8 @@ class EmailCodeVerificationView(PublicAPIView):
 
 class SessionView(APIView):
     permission_classes = [IsAuthenticated]
+    # Signing out of an outdated app must also stop its pushes.
+    requires_app_version = False
 
     @extend_schema(operation_id="delete_session", responses={204: None})
     def delete(self, request: AuthenticatedRequest) -> Response:

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 from django.conf import settings
+from django.test import Client
 
 from codetrail.notices.models import Attachment
 from codetrail.notices.tasks import delete_abandoned_uploads
@@ -41,12 +42,10 @@ def count_stored_files():
     return len(list(Path(settings.MEDIA_ROOT).glob("attachments/*")))
 
 
-def test_link_of_a_reader_opens_without_a_session(
-    parent_client, anonymous_client, enrollment, notice, attachment
-):
+def test_link_of_a_reader_opens_without_a_session(parent_client, enrollment, notice, attachment):
     url = request_link(parent_client, attachment).json()["url"]
 
-    assert anonymous_client.get(url).getvalue() == b"%PDF-1.4 with eight puzzles"
+    assert Client().get(url).getvalue() == b"%PDF-1.4 with eight puzzles"
 
 
 def test_parent_of_another_class_gets_no_link(other_parent, notice, attachment):

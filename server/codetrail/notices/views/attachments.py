@@ -57,6 +57,9 @@ class AttachmentLinkView(APIView):
 
 
 class AttachmentFileView(PublicAPIView):
+    # A browser opens this link.
+    requires_app_version = False
+
     @extend_schema(
         operation_id="download_attachment", responses={(200, "*/*"): OpenApiTypes.BINARY}
     )
