@@ -5,8 +5,6 @@ from pathlib import Path
 import django_stubs_ext
 import environ
 
-from codetrail.core.cursors import NativeTimestampCursor
-
 django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -81,7 +79,6 @@ DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["ATOMIC_REQUESTS"] = True
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 10)
-DATABASES["default"]["OPTIONS"]["cursor_factory"] = NativeTimestampCursor
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
 
