@@ -11,9 +11,10 @@ from codetrail.accounts.events import (
 )
 from codetrail.accounts.models import STAFF_ROLES
 from codetrail.accounts.selectors.staff import list_staff_ids
+from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
 from codetrail.realtime.rooms import get_student_room
-from codetrail.students.models import Student
+from codetrail.students.models import GuardianLink, Student
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 from codetrail.students.serializers.students import StudentSerializer
 
@@ -59,3 +60,11 @@ def _get_guardian_rooms(student_ids: list[UUID]) -> dict[UUID, list[str]]:
         ]
         for student_id in student_ids
     }
+
+
+def emit_access_changed(*, link: GuardianLink) -> None:
+    emit_account_changed(user_ids=[link.parent_id])
+    # A guardian who has withdrawn can no longer read the student.
+    with bypass_row_security():
+        student = link.student
+    emit_student_changed(student=student)

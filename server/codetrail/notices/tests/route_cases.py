@@ -51,7 +51,7 @@ def build_upload_input(tenant):
 
 def build_attachment_input(tenant):
     attachment = AttachmentFactory(notice=ClassNoticeFactory(course_class=tenant.course_class))
-    token = create_link_token(attachment=attachment)
+    token = create_link_token(file_id=attachment.id)
     return RouteInput({"attachment_id": attachment.id, "token": token})
 
 

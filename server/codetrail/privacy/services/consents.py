@@ -1,29 +1,13 @@
 from django.db import transaction
 from django.utils import timezone
 
-from codetrail.accounts.events import emit_account_changed
 from codetrail.attendance.models import AbsenceReport
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import release_parent_meetings
 from codetrail.rosters.services.invitations import delete_guardian_invitations
-from codetrail.students.events import emit_student_changed
+from codetrail.students.events import emit_access_changed
 from codetrail.students.models import Consent, GuardianLink
 from codetrail.students.services.paper_consents import end_paper_consent
-
-
-@transaction.atomic
-def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) -> None:
-    """Record the consent of the guardian of `link`, unless it is already active."""
-    Consent.objects.get_or_create(
-        student_id=link.student_id,
-        parent_id=link.parent_id,
-        withdrawn_at=None,
-        defaults={"guardian_name": guardian_name, "text_version": text_version},
-    )
-    if not link.parent.display_name:
-        link.parent.display_name = guardian_name
-        link.parent.save(update_fields=["display_name"])
-    _emit_access_changed(link)
 
 
 @transaction.atomic
@@ -36,7 +20,7 @@ def withdraw_consent(*, link: GuardianLink) -> None:
         with bypass_row_security():
             end_paper_consent(student_id=link.student_id)
         release_parent_meetings(parent=link.parent, student_id=link.student_id)
-        _emit_access_changed(link)
+        emit_access_changed(link=link)
 
 
 @transaction.atomic
@@ -49,13 +33,5 @@ def unlink_guardian(*, link: GuardianLink) -> None:
         consents.filter_active().update(withdrawn_at=timezone.now())
         consents.update(is_unlinked=True)
         AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
-    _emit_access_changed(link)
+    emit_access_changed(link=link)
     link.delete()
-
-
-def _emit_access_changed(link: GuardianLink) -> None:
-    emit_account_changed(user_ids=[link.parent_id])
-    # A guardian who has withdrawn can no longer read the student.
-    with bypass_row_security():
-        student = link.student
-    emit_student_changed(student=student)

@@ -9,8 +9,9 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsParent
 from codetrail.core.validation import validate_body
 from codetrail.privacy.serializers.consents import ConsentInputSerializer
-from codetrail.privacy.services.consents import grant_consent, unlink_guardian, withdraw_consent
+from codetrail.privacy.services.consents import unlink_guardian, withdraw_consent
 from codetrail.students.models import GuardianLink
+from codetrail.students.services.consents import grant_consent
 
 
 class ConsentView(APIView):

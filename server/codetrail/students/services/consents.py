@@ -1,0 +1,19 @@
+from django.db import transaction
+
+from codetrail.students.events import emit_access_changed
+from codetrail.students.models import Consent, GuardianLink
+
+
+@transaction.atomic
+def grant_consent(*, link: GuardianLink, guardian_name: str, text_version: int) -> None:
+    """Record the consent of the guardian of `link`, unless it is already active."""
+    Consent.objects.get_or_create(
+        student_id=link.student_id,
+        parent_id=link.parent_id,
+        withdrawn_at=None,
+        defaults={"guardian_name": guardian_name, "text_version": text_version},
+    )
+    if not link.parent.display_name:
+        link.parent.display_name = guardian_name
+        link.parent.save(update_fields=["display_name"])
+    emit_access_changed(link=link)
