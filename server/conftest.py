@@ -18,6 +18,8 @@ from codetrail.students.tests.factories import StudentFactory, create_consented_
 from tests.clients import RowSecurityClient, create_client
 from tests.database import use_database_role
 
+pytest_plugins = ["tests.delivery_fixtures"]
+
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )

@@ -1,6 +1,7 @@
 """Entry point of the web process: the HTTP API and Socket.IO on one port."""
 
 import os
+from typing import Any
 
 import django
 import socketio
@@ -8,8 +9,24 @@ from a2wsgi import WSGIMiddleware
 from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 
+from codetrail.core.request_time import record_request_time
 from codetrail.core.row_security import APPLICATION_ROLE
 from codetrail.realtime.socket_server import create_socket_server
+
+
+class HttpApplication:
+    """Runs Django in two thread pools, so that an unresponsive SMTP server occupies only one."""
+
+    def __init__(self) -> None:
+        handler = WSGIHandler()
+        self._default_pool = WSGIMiddleware(handler, workers=settings.WEB_THREAD_COUNT)
+        self._email_pool = WSGIMiddleware(handler, workers=settings.EMAIL_THREAD_COUNT)
+
+    async def __call__(self, scope: dict[str, Any], receive: object, send: object) -> None:
+        record_request_time()
+        sends_email = scope.get("path") in settings.EMAIL_SENDING_PATHS
+        pool = self._email_pool if sends_email else self._default_pool
+        await pool(scope, receive, send)
 
 
 def configure_web_database() -> None:
@@ -28,9 +45,8 @@ def create_application() -> socketio.ASGIApp:
     # This module imports models, which requires django.setup().
     from codetrail.students.socket_rooms import get_allowed_rooms
 
-    http_application = WSGIMiddleware(WSGIHandler(), workers=settings.WEB_THREAD_COUNT)
     socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms)
-    return socketio.ASGIApp(socket_server, http_application)
+    return socketio.ASGIApp(socket_server, HttpApplication())
 
 
 application = create_application()

@@ -117,6 +117,9 @@ EMAIL_HOST_PASSWORD = email_config["EMAIL_HOST_PASSWORD"]
 EMAIL_USE_TLS = email_config.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
+# These routes wait for the SMTP server, so they have a thread pool of their own.
+EMAIL_SENDING_PATHS = {"/auth/code/request"}
+EMAIL_THREAD_COUNT = 4
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 # By `EmailKind`. The queue cannot import the apps above it.
 EMAIL_RENDERERS = {

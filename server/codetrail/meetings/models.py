@@ -16,6 +16,7 @@ from codetrail.core.policy_conditions import (
     USER_ID,
     VISIBLE_STUDENT_IDS,
 )
+from codetrail.core.request_time import get_request_time
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
@@ -86,7 +87,7 @@ class MeetingSlot(UUIDModel):
 
     @property
     def parent_can_cancel(self) -> bool:
-        return self.starts_at - timezone.now() >= MIN_CANCELLATION_LEAD_TIME
+        return self.starts_at - get_request_time() >= MIN_CANCELLATION_LEAD_TIME
 
     def get_student(self) -> Student:
         if self.student is None:

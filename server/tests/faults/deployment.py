@@ -10,7 +10,7 @@ from dev.processes import (
     run_worker_process,
     wait_until,
 )
-from tests.smtp_server import run_smtp_server
+from dev.smtp_server import run_smtp_server
 
 # Distinguishes the deployment's connections from the test's own in pg_stat_activity.
 APPLICATION_NAME = "codetrail_fault_test"
@@ -23,8 +23,7 @@ class Deployment:
         self._bytecode_directory = bytecode_directory
         self._exit_stack = exit_stack
         self.relay = exit_stack.enter_context(run_fake_relay())
-        self._smtp_port = get_free_port()
-        self.smtp_server = exit_stack.enter_context(run_smtp_server(self._smtp_port))
+        self.smtp_server = exit_stack.enter_context(run_smtp_server())
         self._redis_port = get_free_port()
         self.start_redis()
         self.web_process = self.start_web_process()
@@ -55,7 +54,7 @@ class Deployment:
     def _build_environment(self):
         return {
             "DJANGO_SETTINGS_MODULE": "config.settings",
-            "EMAIL_URL": f"smtp://127.0.0.1:{self._smtp_port}",
+            "EMAIL_URL": f"smtp://127.0.0.1:{self.smtp_server.port}",
             "PGAPPNAME": APPLICATION_NAME,
             "PUSH_RELAY_URL": self.relay.url,
             # Cached bytecode shortens each start after the first.

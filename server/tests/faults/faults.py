@@ -7,6 +7,7 @@ import signal
 from urllib.parse import urlsplit
 
 from dev.processes import kill_process_group, wait_until
+from dev.smtp_server import ACCEPTING_REPLY
 from tests.database import execute_sql
 from tests.faults.deployment import APPLICATION_NAME
 
@@ -49,11 +50,11 @@ def drop_database_connections(deployment, stream):
 def fail_relay_and_smtp(deployment, stream):
     relay, smtp_server = deployment.relay, deployment.smtp_server
     relay.status_code = 500
-    smtp_server.is_failing = True
+    smtp_server.data_reply = "451 Try again later"
     wait_until(lambda: relay.failure_count > 0 and smtp_server.failure_count > 0)
     stream.wait_for_check_ins()
     relay.status_code = 200
-    smtp_server.is_failing = False
+    smtp_server.data_reply = ACCEPTING_REPLY
 
 
 def terminate_database_connections():

@@ -1,20 +1,18 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 from threading import Event
 
 import pytest
 import socketio
-from django.conf import settings
-from django.db import transaction
 
 from codetrail.accounts.services.sessions import create_session
-from dev.processes import wait_until
-from tests.database import execute_sql
+from tests.faults.blocking import (
+    TIMEOUT_SECONDS,
+    block_authentication,
+    occupy_request_threads,
+    wait_for_blocked_queries,
+)
 from tests.faults.faults import terminate_database_connections
 
 pytestmark = pytest.mark.real_processes
-
-TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -32,26 +30,10 @@ def socket_options(deployment, teacher):
     return {"url": deployment.web_process.url, "auth": auth, "transports": ["websocket"]}
 
 
-@contextmanager
-def block_authentication():
-    with transaction.atomic():
-        execute_sql("LOCK TABLE accounts_sessiontoken")
-        yield
-
-
-def wait_for_blocked_queries(query_count):
-    statement = (
-        "SELECT pid FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    wait_until(lambda: len(execute_sql(statement)) >= query_count)
-
-
 def test_request_succeeds_after_every_thread_loses_its_connection(http_client):
-    with ThreadPoolExecutor(settings.WEB_THREAD_COUNT) as executor, block_authentication():
-        for _ in range(settings.WEB_THREAD_COUNT):
-            executor.submit(http_client.get, "/me", timeout=TIMEOUT_SECONDS)
-        wait_for_blocked_queries(settings.WEB_THREAD_COUNT)
+    # Each thread opens its connection in its first request.
+    with occupy_request_threads(http_client):
+        pass
 
     terminate_database_connections()
 

@@ -22,22 +22,21 @@ UNUSED_CODE_LIMIT = HourlyRateLimit(name="unused-email-code", max_attempt_count=
 
 
 def request_email_code(*, email: str) -> None:
-    """Send a sign-in code to `email`. It replaces the address's previous code."""
+    """Send a sign-in code to `email`. Only a code that was sent replaces the previous one."""
     code = f"{secrets.randbelow(1_000_000):06}"
-    email_code = EmailCode(
-        email=email,
-        code_hash=_hash_code(email=email, code=code),
-        expires_at=timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-    )
-    with bypass_row_security():
-        # The counter's row lock also serializes concurrent inserts for `email`.
-        UNUSED_CODE_LIMIT.record_attempt(email)
-        email_code.save()
+    UNUSED_CODE_LIMIT.record_attempt(email)
     try:
         _send_code_email(email=email, code=code)
     except EmailDeliveryError:
         UNUSED_CODE_LIMIT.remove_attempt(email)
         raise
+    field_values = {
+        "code_hash": _hash_code(email=email, code=code),
+        "expires_at": timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        "failed_attempt_count": 0,
+    }
+    with bypass_row_security():
+        EmailCode.objects.update_or_create(email=email, defaults=field_values)
 
 
 def verify_email_code(*, email: str, code: str) -> str:

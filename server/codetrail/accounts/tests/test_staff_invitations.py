@@ -96,7 +96,8 @@ def test_parent_role_cannot_be_invited(admin_client):
 
 
 @pytest.mark.parametrize(
-    ("error", "expected_status"), [(ConnectionError(), 503), (SMTPDataError(550, "Rejected"), 422)]
+    ("error", "expected_status"),
+    [(ConnectionError(), 503), (SMTPDataError(550, "5.1.1 Unknown"), 422)],
 )
 def test_failed_delivery_saves_no_invitation(admin_client, monkeypatch, error, expected_status):
     monkeypatch.setattr(EmailBackend, "send_messages", Mock(side_effect=error))

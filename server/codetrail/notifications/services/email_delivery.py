@@ -27,7 +27,7 @@ EmailRenderer = Callable[[OutgoingEmail], EmailMessage | None]
 
 STATUS_BY_RESULT = {
     EmailResult.SENT: EmailStatus.SENT,
-    EmailResult.PERMANENT_FAILURE: EmailStatus.FAILED,
+    EmailResult.BAD_ADDRESS: EmailStatus.FAILED,
     EmailResult.TEMPORARY_FAILURE: EmailStatus.PENDING,
 }
 DELIVERY_STATUS_BY_EMAIL_STATUS = {
@@ -65,7 +65,8 @@ def _send_batch(batch: list[OutgoingEmail]) -> dict[OutgoingEmail, EmailStatus]:
         if message := render_email(email):
             messages[email] = message
     if messages:
-        for email, result in zip(messages, send_emails(list(messages.values())), strict=True):
+        results = send_emails(list(messages.values()), timeout_seconds=settings.EMAIL_TIMEOUT)
+        for email, result in zip(messages, results, strict=True):
             statuses[email] = STATUS_BY_RESULT[result]
     return statuses
 

@@ -15,7 +15,7 @@ from dev.processes import get_free_port
 class RefusingEmailBackend(EmailBackend):
     def send_messages(self, messages):
         if messages[0].subject == "Refused":
-            raise SMTPRecipientsRefused({})
+            raise SMTPRecipientsRefused({messages[0].to[0]: (550, b"")})
         return super().send_messages(messages)
 
 

@@ -1,0 +1,35 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+from django.conf import settings
+from django.db import transaction
+
+from dev.processes import wait_until
+from tests.database import execute_sql
+
+TIMEOUT_SECONDS = 60
+
+
+@contextmanager
+def block_authentication():
+    with transaction.atomic():
+        execute_sql("LOCK TABLE accounts_sessiontoken")
+        yield
+
+
+def wait_for_blocked_queries(query_count):
+    statement = (
+        "SELECT pid FROM pg_locks"
+        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    wait_until(lambda: len(execute_sql(statement)) >= query_count)
+
+
+@contextmanager
+def occupy_request_threads(http_client):
+    """Block a request in every thread of the default pool until the block ends."""
+    with ThreadPoolExecutor(settings.WEB_THREAD_COUNT) as executor, block_authentication():
+        for _ in range(settings.WEB_THREAD_COUNT):
+            executor.submit(http_client.get, "/me", timeout=TIMEOUT_SECONDS)
+        wait_for_blocked_queries(settings.WEB_THREAD_COUNT)
+        yield
