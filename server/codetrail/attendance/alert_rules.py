@@ -24,7 +24,9 @@ ALERT_TYPE_BY_STATUS: dict[str | None, NotificationType] = {
 @dataclass(frozen=True)
 class SentAlert:
     type: str
+    toggle_type: str
     idempotency_key: str
+    is_corrected: bool
 
 
 def get_alert_key_prefix(lesson_id: UUID) -> str:
@@ -36,6 +38,11 @@ def get_missing_alert_key(*, lesson_id: UUID, student_id: UUID) -> str:
     return f"{get_alert_key_prefix(lesson_id)}missing:{student_id}"
 
 
+def get_closure_key_prefix(lesson_id: UUID) -> str:
+    """Return the key prefix of the corrections that a closure of the lesson causes."""
+    return f"{get_alert_key_prefix(lesson_id)}closed:"
+
+
 def choose_alert_type(change: AttendanceChange, *, is_cancelled: bool) -> NotificationType | None:
     """Return the type of the alert for a change to a lesson of today."""
     previous, current = change.previous, change.current
@@ -44,6 +51,15 @@ def choose_alert_type(change: AttendanceChange, *, is_cancelled: bool) -> Notifi
     if current.left_at and not previous.left_at:
         return NotificationType.DEPARTURE
     return None
+
+
+def get_implied_types(alert_type: NotificationType | None) -> set[str]:
+    """Return the types of everything that an alert of `alert_type` reports."""
+    if alert_type is None:
+        return set()
+    if alert_type == NotificationType.LATE:
+        return {NotificationType.LATE, NotificationType.ARRIVAL}
+    return {alert_type}
 
 
 def is_alert_outdated(alert: SentAlert, change: AttendanceChange) -> bool:

@@ -45,9 +45,23 @@ def build_correction_text(change: AttendanceChange, *, lesson: Lesson) -> AlertT
     summary = _summarize_record(change.current, lesson)
     if change.current.arrived_at and change.previous.left_at and not change.current.left_at:
         summary += "; no departure is recorded"
+    return _build_correction(change.student.name, lesson, summary)
+
+
+def build_closure_correction_text(
+    *, student_name: str, lesson: Lesson, is_cancelled: bool
+) -> AlertText:
+    if is_cancelled:
+        summary = "the class was cancelled, so this is not an absence"
+    else:
+        summary = "the class took place, so the absence counts"
+    return _build_correction(student_name, lesson, summary)
+
+
+def _build_correction(student_name: str, lesson: Lesson, summary: str) -> AlertText:
     day = format_day(lesson.date)
     body = f"{lesson.course_class.name}, {day}: {summary}. This replaces our earlier alert."
-    return AlertText(f"Correction for {change.student.name}", body)
+    return AlertText(f"Correction for {student_name}", body)
 
 
 def _summarize_record(record: AttendanceRecord, lesson: Lesson) -> str:

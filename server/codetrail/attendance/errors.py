@@ -38,4 +38,4 @@ class StudentNotMissingError(ConflictError):
 
 class NoGuardianError(ConflictError):
     code = "no_guardian"
-    message = "No guardian follows this student in the app. Please phone them."
+    message = "Nobody could be reached: no guardian gets this alert. Please phone them."

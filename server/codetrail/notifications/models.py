@@ -46,6 +46,8 @@ class Notification(UUIDModel):
     recipient = models.ForeignKey(User, models.CASCADE, related_name="notifications")
     student = models.ForeignKey(Student, models.CASCADE, null=True, related_name="notifications")
     type = models.CharField(max_length=32, choices=NotificationType)
+    # The type whose toggle and e-mail fallback apply. Null means `type`.
+    toggle_type = models.CharField(max_length=32, choices=NotificationType, null=True)
     title = EncryptedTextField()
     body = EncryptedTextField()
     # Identifies what a tap opens, such as a notice's id or a report's month.

@@ -3,8 +3,10 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models.functions import Coalesce
 
 from codetrail.accounts.models import STAFF_ROLES, Role, SessionToken, User
+from codetrail.core.row_security import bypass_row_security
 from codetrail.notifications.models import (
     Notification,
     NotificationPreference,
@@ -35,6 +37,17 @@ def list_preferences(*, user: User) -> list[NotificationPreference]:
     ]
 
 
+def get_disabled_types(*, user_ids: Iterable[UUID]) -> defaultdict[UUID, set[str]]:
+    """Return, by user id, the types whose toggle is off."""
+    preferences = NotificationPreference.objects.filter(user__in=user_ids, enabled=False)
+    disabled_types: defaultdict[UUID, set[str]] = defaultdict(set)
+    # Only its owner can read a preference.
+    with bypass_row_security():
+        for user_id, notification_type in preferences.values_list("user", "type"):
+            disabled_types[user_id].add(notification_type)
+    return disabled_types
+
+
 def get_devices(*, user_ids: Iterable[UUID]) -> defaultdict[UUID, list[PushDevice]]:
     """Return, by user id, the devices whose session is valid."""
     sessions = SessionToken.objects.filter_valid().filter(user_id__in=user_ids)
@@ -52,7 +65,9 @@ def get_readable_ids(notifications: Sequence[Notification]) -> set[UUID]:
 def get_sendable_ids(notifications: Sequence[Notification]) -> set[UUID]:
     """Return the ids of the readable `notifications` whose toggle is on."""
     disabled_toggles = NotificationPreference.objects.filter(
-        user=OuterRef("recipient"), type=OuterRef("type"), enabled=False
+        user=OuterRef("recipient"),
+        type=Coalesce(OuterRef("toggle_type"), OuterRef("type")),
+        enabled=False,
     )
     sendable = _filter_readable(notifications).exclude(Exists(disabled_toggles))
     return set(sendable.values_list("id", flat=True))

@@ -1,13 +1,52 @@
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
 from codetrail.attendance.alert_rules import SentAlert, get_alert_key_prefix
 from codetrail.core.row_security import bypass_row_security
 from codetrail.notifications.models import Notification
+from codetrail.notifications.selectors import get_disabled_types
+from codetrail.scheduling.models import Lesson
+from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
-def get_sent_alerts(
+@dataclass(frozen=True)
+class AlertRecipient:
+    """One guardian of one student, with what decides their next alert about a lesson."""
+
+    id: UUID
+    student_id: UUID
+    sent_alerts: list[SentAlert]
+    disabled_types: set[str]
+    has_reported_absence: bool
+
+
+def get_alert_recipients(
+    *, lesson: Lesson, student_ids: Collection[UUID]
+) -> dict[UUID, list[AlertRecipient]]:
+    """Return the consented guardians by student id."""
+    guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
+    disabled_types = get_disabled_types(user_ids=chain.from_iterable(guardian_ids.values()))
+    sent_alerts = _get_sent_alerts(lesson_id=lesson.id, student_ids=student_ids)
+    reporters = set(lesson.absence_reports.values_list("student", "parent"))
+    return {
+        student_id: [
+            AlertRecipient(
+                id=guardian_id,
+                student_id=student_id,
+                sent_alerts=sent_alerts[student_id, guardian_id],
+                disabled_types=disabled_types[guardian_id],
+                has_reported_absence=(student_id, guardian_id) in reporters,
+            )
+            for guardian_id in guardian_ids[student_id]
+        ]
+        for student_id in student_ids
+    }
+
+
+def _get_sent_alerts(
     *, lesson_id: UUID, student_ids: Iterable[UUID]
 ) -> defaultdict[tuple[UUID | None, UUID], list[SentAlert]]:
     """Return the alerts about a lesson by student id and recipient id."""
@@ -16,10 +55,13 @@ def get_sent_alerts(
     )
     # Only its recipient can read a notification.
     with bypass_row_security():
-        rows = list(notifications.values_list("student", "recipient", "type", "idempotency_key"))
+        rows = list(notifications.defer("title", "body"))
+    corrected_keys = {(row.recipient_id, key) for row in rows for key in row.corrected_keys or []}
     alerts: defaultdict[tuple[UUID | None, UUID], list[SentAlert]] = defaultdict(list)
-    for student_id, recipient_id, alert_type, idempotency_key in rows:
-        alerts[student_id, recipient_id].append(SentAlert(alert_type, idempotency_key))
+    for row in rows:
+        is_corrected = (row.recipient_id, row.idempotency_key) in corrected_keys
+        alert = SentAlert(row.type, row.toggle_type or row.type, row.idempotency_key, is_corrected)
+        alerts[row.student_id, row.recipient_id].append(alert)
     return alerts
 
 

@@ -74,7 +74,7 @@ def _apply_result(notification: Notification, result: PushResult) -> None:
 
 
 def _is_email_fallback_due(notification: Notification, result: PushResult) -> bool:
-    if notification.type not in EMAIL_FALLBACK_TYPES:
+    if (notification.toggle_type or notification.type) not in EMAIL_FALLBACK_TYPES:
         return False
     age = timezone.now() - notification.created_at
     return result == PushResult.UNREACHABLE or age >= EMAIL_FALLBACK_DELAY
