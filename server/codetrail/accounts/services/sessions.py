@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from codetrail.accounts.errors import DeactivatedAccountError
 from codetrail.accounts.models import SessionToken, User
-from codetrail.core.deletion import lock_and_delete_rows
+from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security, set_row_security_context
 
 # Limits the writes to `last_used_at` to one per session per interval.
@@ -40,11 +40,11 @@ def authenticate_session(*, token: str) -> SessionToken | None:
 
 
 def delete_session(*, session: SessionToken) -> None:
-    lock_and_delete_rows(SessionToken.objects.filter(id=session.id))
+    delete_rows(SessionToken.objects.filter(id=session.id))
 
 
 def delete_other_sessions(*, session: SessionToken) -> None:
-    lock_and_delete_rows(session.user.session_tokens.exclude(id=session.id))
+    delete_rows(session.user.session_tokens.exclude(id=session.id))
 
 
 def _hash_token(token: str) -> str:

@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 from codetrail.accounts.events import emit_account_changed, emit_sessions_ended
 from codetrail.accounts.models import STAFF_ROLES, Academy, Role, User
 from codetrail.accounts.services.staff import check_other_admin_exists
-from codetrail.core.deletion import lock_and_delete_rows
+from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import cancel_teacher_meetings
 
@@ -36,4 +36,4 @@ def _end_sessions(member: User) -> None:
     emit_sessions_ended(user_ids=[member.id])
     # Deleting the sessions keeps a later reactivation from making them valid again.
     with bypass_row_security():
-        lock_and_delete_rows(member.session_tokens.all())
+        delete_rows(member.session_tokens.all())

@@ -29,9 +29,12 @@ def is_lesson_cancelled(*, lesson: Lesson) -> bool:
 def list_student_records(
     *, lesson_id: UUID, student_ids: Collection[UUID]
 ) -> list[tuple[Student, AttendanceRecord]]:
-    """Return each student with their record. Raise NotFoundError if one is not visible."""
+    """Return each student with their record, or raise NotFoundError if none is visible.
+
+    A student who has been deleted is omitted, so that the others are saved.
+    """
     students = Student.objects.filter(id__in=student_ids).prefetch_related("consents")
-    if len(students) != len(set(student_ids)):
+    if student_ids and not students:
         raise NotFoundError
     rows = Attendance.objects.filter(lesson=lesson_id, student__in=student_ids)
     records = {

@@ -7,6 +7,7 @@ from typing import TypeVar
 
 from django.utils import timezone
 
+from codetrail.core.deletion import delete_rows
 from codetrail.learning.grades import Grades
 from codetrail.learning.models import (
     Assessment,
@@ -37,7 +38,7 @@ def save_entries(grades_by_entry: GradesByEntry) -> None:
     _save_problem_attempts(grades_by_entry)
     _save_feedback(grades_by_entry)
     blank_ids = [entry.id for entry, grades in grades_by_entry.items() if grades.is_blank()]
-    GradeEntry.objects.filter(id__in=blank_ids).delete()
+    delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
 
 
 def _save_study_sessions(grades_by_entry: GradesByEntry) -> None:
@@ -138,7 +139,7 @@ def _save_feedback(grades_by_entry: GradesByEntry) -> None:
     entries_without_feedback = [
         entry for entry, grades in grades_by_entry.items() if grades.feedback is None
     ]
-    Feedback.objects.filter(entry__in=entries_without_feedback).delete()
+    delete_rows(Feedback.objects.filter(entry__in=entries_without_feedback))
     rows = [
         Feedback(
             entry_id=entry.id,

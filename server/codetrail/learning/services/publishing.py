@@ -92,6 +92,9 @@ def _list_changes(
 
     changes = []
     for index, entry_input in enumerate(inputs):
+        # A student who has been deleted must not prevent saving the others.
+        if students and entry_input.student_id not in students:
+            continue
         path = f"entries.{index}"
         if entry_input.student_id not in gradable_ids:
             message = "This student is not enrolled in the course."

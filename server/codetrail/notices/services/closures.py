@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import LessonCutoff
+from codetrail.core.deletion import delete_rows
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.models import Notice, NoticeType
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -40,7 +41,7 @@ def replace_closure(*, notice: Notice, content: NoticeContent) -> Closure | None
 def delete_closure(*, notice: Notice) -> None:
     if notice.closure is not None:
         _exempt_started_lessons_from_cutoff(notice)
-        notice.closure.delete()
+        delete_rows(Closure.objects.filter(id=notice.closure.id))
 
 
 def get_cancelled_lesson_keys(

@@ -18,7 +18,7 @@ from codetrail.accounts.models import (
 )
 from codetrail.accounts.selectors.staff import has_other_admin
 from codetrail.accounts.services.staff import check_other_admin_exists
-from codetrail.core.deletion import lock_and_delete_rows
+from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import (
     cancel_teacher_meetings,
@@ -41,7 +41,7 @@ def delete_student(*, student: Student) -> None:
     Academy.objects.filter(id=student.academy_id).update(
         deleted_student_count=F("deleted_student_count") + 1
     )
-    lock_and_delete_rows(Student.objects.filter(id=student.id))
+    delete_rows(Student.objects.filter(id=student.id))
 
 
 @bypass_row_security()
@@ -54,7 +54,7 @@ def delete_user(*, user: User) -> None:
         cancel_teacher_meetings(teacher=user)
     _delete_email_rows([user.email])
     emit_sessions_ended(user_ids=[user.id])
-    lock_and_delete_rows(user.session_tokens.all())
+    delete_rows(user.session_tokens.all())
     user.delete()
 
 
@@ -75,7 +75,7 @@ def delete_academy(*, admin: User, confirmation: str) -> None:
         raise OtherAdminExistsError
     _delete_email_rows(list(academy.users.values_list("email", flat=True)))
     emit_sessions_ended(user_ids=academy.users.values_list("id", flat=True))
-    lock_and_delete_rows(SessionToken.objects.filter(user__academy=academy))
+    delete_rows(SessionToken.objects.filter(user__academy=academy))
     academy.delete()
 
 

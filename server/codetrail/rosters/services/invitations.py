@@ -5,6 +5,7 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
+from codetrail.core.deletion import delete_rows
 from codetrail.core.errors import ConflictError
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.notifications.models import EmailKind, OutgoingEmail
@@ -73,7 +74,7 @@ def delete_guardian_invitations(*, parent: User, student_id: UUID | None = None)
 
 @transaction.atomic
 def _delete_with_codes(invitations: QuerySet[GuardianInvitation]) -> None:
-    InviteCode.objects.filter(invitation__in=invitations).delete()
+    delete_rows(InviteCode.objects.filter(invitation__in=invitations))
     invitations.delete()
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.deletion import delete_rows
 from codetrail.students.errors import ArchivedStudentError
 from codetrail.students.invite_codes import (
     INVITE_CODE_LIFETIME,
@@ -28,7 +29,7 @@ def create_invite_codes(*, students: Sequence[Student]) -> list[InviteCode]:
 
 
 def revoke_invite_code(*, invite_code: InviteCode) -> None:
-    invite_code.delete()
+    delete_rows(InviteCode.objects.filter(id=invite_code.id))
 
 
 def _generate_field_values(student: Student) -> dict[str, object]:
