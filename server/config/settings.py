@@ -33,6 +33,7 @@ INSTALLED_APPS = [
     "codetrail.attendance",
     "codetrail.learning",
     "codetrail.meetings",
+    "codetrail.timetable",
     "codetrail.notices",
     "codetrail.rosters",
     "codetrail.privacy",

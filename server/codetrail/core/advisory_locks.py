@@ -15,3 +15,9 @@ def try_advisory_lock(name: str) -> Iterator[bool]:
         finally:
             if is_acquired:
                 cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [name])
+
+
+def acquire_transaction_lock(name: str) -> None:
+    """Wait for the lock `name`, and hold it until the current transaction ends."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [name])

@@ -1,0 +1,82 @@
+"""What a write did to the timetable, as its preview and its messages state it."""
+
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from uuid import UUID
+
+from django.db import models
+
+# The start of the idempotency key of each message, by which the inbox selects them.
+MESSAGE_KEY_PREFIX = "timetable:"
+
+
+@dataclass(frozen=True, kw_only=True)
+class PlannedLesson:
+    """A lesson at which a student is expected. Its times are in the academy's time zone."""
+
+    class_name: str
+    teacher_id: UUID | None
+    course_title: str
+    starts_at: datetime
+    ends_at: datetime
+    # The last date for which the class's lessons exist.
+    generated_until: date | None
+
+    def overlaps_range(self, starts_at: datetime, ends_at: datetime) -> bool:
+        return self.starts_at < ends_at and starts_at < self.ends_at
+
+
+# A class id and a date.
+LessonKey = tuple[UUID, date]
+# One student's lessons, in time order.
+Timetable = dict[LessonKey, PlannedLesson]
+
+
+class EffectKind(models.TextChoices):
+    """A preview lists its effects in this order."""
+
+    OVERLAP = "overlap"
+    MEETING_OVERLAP = "meeting_overlap"
+    CANCELLED = "cancelled"
+    ADDED = "added"
+    RETIMED = "retimed"
+    COURSE_CHANGED = "course_changed"
+    MEETING_CANCELLED = "meeting_cancelled"
+
+
+@dataclass(frozen=True)
+class Effect:
+    kind: EffectKind
+    title: str
+    description: str
+
+
+@dataclass(frozen=True)
+class SharedEffect:
+    effect: Effect
+    student_count: int
+    # The names of the first few students.
+    student_names: list[str]
+
+
+@dataclass(frozen=True, kw_only=True)
+class Opening:
+    """The start of one guardian's message. It is sent even if no lesson of theirs changes."""
+
+    student_id: UUID
+    # A `NotificationType`, whose toggle then applies to the whole message.
+    type: str
+    title: str
+    text: str
+    target: str = ""
+    # The idempotency key of the notice that `text` quotes, which the inbox lists by itself.
+    notice_key: str | None = None
+
+
+@dataclass
+class TimetableChange:
+    # Set by the write, by guardian id.
+    openings: dict[UUID, Opening] = field(default_factory=dict)
+    # Set after the write.
+    effects: list[SharedEffect] = field(default_factory=list)
+    notified_guardian_count: int = 0

@@ -1,0 +1,111 @@
+"""Compares one student's timetable before and after a write."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from codetrail.timetable.changes import Effect, EffectKind, LessonKey, PlannedLesson, Timetable
+from codetrail.timetable.date_series import format_date_series, format_first_dates, list_gaps
+
+TITLE_PREFIXES = {
+    EffectKind.CANCELLED: "Cancelled",
+    EffectKind.ADDED: "Added",
+    EffectKind.RETIMED: "New time",
+    EffectKind.COURSE_CHANGED: "New course",
+}
+
+
+class Difference(NamedTuple):
+    """The lessons that have the same difference form one effect."""
+
+    kind: EffectKind
+    class_id: UUID
+    detail: str
+
+
+def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
+    dates_by_difference: defaultdict[Difference, list[date]] = defaultdict(list)
+    for key in before | after:
+        class_id, lesson_date = key
+        for kind, detail in _compare_lesson(before.get(key), after.get(key)):
+            dates_by_difference[Difference(kind, class_id, detail)].append(lesson_date)
+    return [
+        _build_lesson_effect(difference, sorted(dates), before=before, after=after)
+        for difference, dates in dates_by_difference.items()
+    ]
+
+
+def list_overlap_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
+    """Return one effect for each two classes whose lessons overlap only in `after`."""
+    dates_by_title: defaultdict[str, list[date]] = defaultdict(list)
+    for first_key, second_key in sorted(_find_overlaps(after) - _find_overlaps(before)):
+        first_name, second_name = sorted(after[key].class_name for key in (first_key, second_key))
+        _, lesson_date = first_key
+        dates_by_title[f"{first_name} overlaps {second_name}"].append(lesson_date)
+    return [
+        Effect(EffectKind.OVERLAP, title, format_first_dates(dates))
+        for title, dates in dates_by_title.items()
+    ]
+
+
+def _compare_lesson(
+    previous: PlannedLesson | None, current: PlannedLesson | None
+) -> Iterator[tuple[EffectKind, str]]:
+    if previous and current:
+        if (previous.starts_at, previous.ends_at) != (current.starts_at, current.ends_at):
+            yield EffectKind.RETIMED, _describe_new_times(previous, current)
+        if previous.course_title != current.course_title:
+            detail = f"{current.course_title} instead of {previous.course_title}"
+            yield EffectKind.COURSE_CHANGED, detail
+    elif previous:
+        yield EffectKind.CANCELLED, _format_times(previous)
+    elif current:
+        yield EffectKind.ADDED, _format_times(current)
+
+
+def _describe_new_times(previous: PlannedLesson, current: PlannedLesson) -> str:
+    if previous.starts_at.tzinfo != current.starts_at.tzinfo:
+        return f"{_format_times(current)} in the academy’s new time zone"
+    return f"{_format_times(current)} instead of {_format_times(previous)}"
+
+
+def _format_times(lesson: PlannedLesson) -> str:
+    return f"{lesson.starts_at:%H:%M} – {lesson.ends_at:%H:%M}"
+
+
+def _build_lesson_effect(
+    difference: Difference, dates: list[date], *, before: Timetable, after: Timetable
+) -> Effect:
+    kind, class_id, detail = difference
+    last_lesson = (before if kind == EffectKind.CANCELLED else after)[class_id, dates[-1]]
+    # A gap is an exception only if the effect would otherwise state something false about it.
+    if kind == EffectKind.ADDED:
+        exceptions = [gap for gap in list_gaps(dates) if (class_id, gap) not in after]
+    else:
+        exceptions = [gap for gap in list_gaps(dates) if (class_id, gap) in after]
+    series_text = format_date_series(
+        dates, exceptions=exceptions, is_open_ended=_is_open_ended(dates, last_lesson)
+    )
+    title = f"{TITLE_PREFIXES[kind]}: {last_lesson.class_name}"
+    return Effect(kind, title, f"{series_text}, {detail}")
+
+
+def _is_open_ended(dates: list[date], last_lesson: PlannedLesson) -> bool:
+    """Return whether the weekly `dates` end only because no later lesson is generated yet."""
+    repeated_dates = (lesson_date + timedelta(weeks=1) for lesson_date in dates)
+    next_date = min(lesson_date for lesson_date in repeated_dates if lesson_date > dates[-1])
+    return last_lesson.generated_until is not None and next_date > last_lesson.generated_until
+
+
+def _find_overlaps(timetable: Timetable) -> set[tuple[LessonKey, LessonKey]]:
+    overlaps: set[tuple[LessonKey, LessonKey]] = set()
+    running_keys: list[LessonKey] = []
+    for key, lesson in timetable.items():
+        running_keys = [
+            other for other in running_keys if timetable[other].ends_at > lesson.starts_at
+        ]
+        overlaps.update((min(key, other), max(key, other)) for other in running_keys)
+        running_keys.append(key)
+    return overlaps

@@ -1,0 +1,72 @@
+"""The effects that a preview lists besides the changed lessons, and their grouping."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from uuid import UUID
+
+from codetrail.accounts.models import Academy
+from codetrail.core.date_formats import format_day
+from codetrail.meetings.models import MeetingSlot, MeetingStatus
+from codetrail.students.name_search import normalize_name
+from codetrail.timetable.changes import Effect, EffectKind, PlannedLesson, SharedEffect
+from codetrail.timetable.selectors.snapshots import Snapshot
+
+MAX_LISTED_NAME_COUNT = 3
+
+# A student id and an effect on that student.
+StudentEffect = tuple[UUID, Effect]
+
+
+def list_meeting_effects(
+    meetings: list[MeetingSlot], *, academy: Academy, before: Snapshot, after: Snapshot
+) -> list[StudentEffect]:
+    """Return which of the formerly booked `meetings` are cancelled or overlap a new lesson."""
+    previous_lessons = _group_by_teacher(before)
+    current_lessons = _group_by_teacher(after)
+    effects = []
+    for meeting in meetings:
+        student_id = meeting.get_student().id
+        subject = f"Meeting with {meeting.teacher.display_name}"
+        starts_at = meeting.starts_at.astimezone(academy.get_zone())
+        description = f"{format_day(starts_at)}, {starts_at:%H:%M}"
+        if meeting.status == MeetingStatus.CANCELLED:
+            effect = Effect(EffectKind.MEETING_CANCELLED, f"Cancelled: {subject}", description)
+            effects.append((student_id, effect))
+            continue
+        previous_names = _get_overlapping_names(meeting, previous_lessons[meeting.teacher_id])
+        current_names = _get_overlapping_names(meeting, current_lessons[meeting.teacher_id])
+        for class_name in sorted(current_names - previous_names):
+            title = f"{subject} overlaps {class_name}"
+            effects.append((student_id, Effect(EffectKind.MEETING_OVERLAP, title, description)))
+    return effects
+
+
+def group_effects(
+    student_effects: list[StudentEffect], *, student_names: Mapping[UUID, str]
+) -> list[SharedEffect]:
+    """Merge the equal effects of different students, in the order of `EffectKind`."""
+    names_by_effect: defaultdict[Effect, list[str]] = defaultdict(list)
+    for student_id, effect in student_effects:
+        names_by_effect[effect].append(student_names[student_id])
+    return [
+        SharedEffect(effect, len(names), sorted(names, key=normalize_name)[:MAX_LISTED_NAME_COUNT])
+        for kind in EffectKind
+        for effect, names in names_by_effect.items()
+        if effect.kind == kind
+    ]
+
+
+def _group_by_teacher(snapshot: Snapshot) -> defaultdict[UUID | None, set[PlannedLesson]]:
+    lessons: defaultdict[UUID | None, set[PlannedLesson]] = defaultdict(set)
+    for timetable in snapshot.values():
+        for lesson in timetable.values():
+            lessons[lesson.teacher_id].add(lesson)
+    return lessons
+
+
+def _get_overlapping_names(meeting: MeetingSlot, lessons: set[PlannedLesson]) -> set[str]:
+    return {
+        lesson.class_name
+        for lesson in lessons
+        if lesson.overlaps_range(meeting.starts_at, meeting.ends_at)
+    }
