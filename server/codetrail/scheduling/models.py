@@ -26,17 +26,40 @@ class CourseClass(UUIDModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     # Null after the teacher's account is deleted.
     teacher = models.ForeignKey(User, models.SET_NULL, null=True, related_name="classes")
-    # ISO weekdays: Monday is 1 and Sunday is 7.
+    # The latest schedule, which applies after `former_schedules`. Monday is 1 and Sunday is 7.
     weekdays = ArrayField(models.PositiveSmallIntegerField())
     # Local times in the academy's time zone.
     start_time = models.TimeField()
     end_time = models.TimeField()
+    # The inclusive range of the regular lessons. Null is an open end.
+    first_date = models.DateField(null=True)
+    last_date = models.DateField(null=True)
     archived = models.BooleanField(default=False)
     # The last date for which lessons were generated from the schedule.
     lessons_generated_until = models.DateField(null=True)
 
     class Meta:
         constraints = build_row_policies("course_class", rows=IS_OWN_ACADEMY, writers=IS_ADMIN)
+
+
+class FormerSchedule(UUIDModel):
+    """The weekly schedule that a class has until `last_date`, which can be in the future."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="+")
+    course_class = models.ForeignKey(CourseClass, models.CASCADE, related_name="former_schedules")
+    last_date = models.DateField()
+    weekdays = ArrayField(models.PositiveSmallIntegerField())
+    start_time = models.TimeField()
+    end_time = models.TimeField()
+
+    class Meta:
+        ordering = ["last_date"]
+        constraints = [
+            models.UniqueConstraint(
+                name="former_schedule_one_per_date", fields=["course_class", "last_date"]
+            ),
+            *build_row_policies("former_schedule", rows=IS_OWN_ACADEMY, writers=IS_ADMIN),
+        ]
 
 
 class EnrollmentQuerySet(models.QuerySet["Enrollment"]):
@@ -46,33 +69,47 @@ class EnrollmentQuerySet(models.QuerySet["Enrollment"]):
             Q(ended_at=None) | Q(ended_at__gte=first_date), started_at__lte=last_date
         )
 
+    def filter_unfinished(self, today: date) -> Self:
+        """Keep the current and the future enrollments."""
+        return (
+            self.filter(is_suspended=False)
+            .exclude(ended_at__lt=today)
+            .exclude(course_class__last_date__lt=today)
+        )
+
 
 class Enrollment(UUIDModel):
+    """A student's enrollments in one class never include the same regular lesson."""
+
     student = models.ForeignKey(Student, models.CASCADE, related_name="enrollments")
     course_class = models.ForeignKey(CourseClass, models.CASCADE, related_name="enrollments")
-    # Both dates are inclusive.
+    course = models.ForeignKey(Course, models.CASCADE, related_name="enrollments")
+    # Sorted ISO weekdays. Null is every day on which the class meets, also after it is edited.
+    weekdays = ArrayField(models.PositiveSmallIntegerField(), null=True)
+    # Both dates are inclusive. The class's own dates are not copied here.
     started_at = models.DateField()
     ended_at = models.DateField(null=True)
-    active = models.GeneratedField(
-        expression=Q(ended_at__isnull=True), output_field=models.BooleanField(), db_persist=True
-    )
+    # While the student or the class is archived, `planned_end` keeps the former `ended_at`.
+    is_suspended = models.BooleanField(default=False)
+    planned_end = models.DateField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     objects = EnrollmentQuerySet.as_manager()
 
     class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                name="enrollment_one_active_per_class",
-                fields=["student", "course_class"],
-                condition=Q(ended_at__isnull=True),
-            ),
-            *build_row_policies("enrollment", rows=IS_VISIBLE_STUDENT, writers=IS_ADMIN),
-        ]
+        constraints = build_row_policies("enrollment", rows=IS_VISIBLE_STUDENT, writers=IS_ADMIN)
+
+    @property
+    def last_date(self) -> date:
+        return self.ended_at or date.max
 
     def includes_lesson(self, lesson: "Lesson") -> bool:
-        """`lesson` is one of the class's."""
-        return self.started_at <= lesson.date <= (self.ended_at or date.max)
+        """`lesson` is one of the class's. One that a notice added is for the whole class."""
+        if not self.started_at <= lesson.date <= self.last_date:
+            return False
+        if self.weekdays is None or lesson.kind != LessonKind.REGULAR:
+            return True
+        return lesson.date.isoweekday() in self.weekdays
 
 
 class Closure(UUIDModel):
@@ -93,6 +130,11 @@ class LessonKind(models.TextChoices):
     SPECIAL = "special"
 
 
+class UnremovedLessonManager(models.Manager["Lesson"]):
+    def get_queryset(self) -> models.QuerySet["Lesson"]:
+        return super().get_queryset().filter(is_removed=False)
+
+
 class Lesson(UUIDModel):
     """One dated occurrence of a class."""
 
@@ -102,10 +144,60 @@ class Lesson(UUIDModel):
     date = models.DateField()
     starts_at = models.DateTimeField()
     ends_at = models.DateTimeField()
+    # A lesson that leaves the timetable keeps its row, so that its absence reports, excuses and
+    # bookings apply again if it returns.
+    is_removed = models.BooleanField(default=False)
+    # Whether the cutoff job records no further absence for this lesson.
+    is_cutoff_done = models.BooleanField(default=False)
+
+    # The first manager also serves `academy.lessons` and `course_class.lessons`.
+    objects = UnremovedLessonManager()
+    all_objects = models.Manager()
 
     class Meta:
-        indexes = [models.Index(fields=["academy", "date"])]
+        indexes = [
+            models.Index(fields=["academy", "date"]),
+            models.Index(
+                name="lesson_cutoff_pending",
+                fields=["ends_at"],
+                condition=Q(is_cutoff_done=False, is_removed=False),
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(name="lesson_one_per_date", fields=["course_class", "date"]),
             *build_row_policies("lesson", rows=IS_OWN_ACADEMY, writers=IS_STAFF),
+        ]
+
+
+class BookingKind(models.TextChoices):
+    MOVED = "moved"
+    MAKEUP = "makeup", "Make-up"
+    EXTRA = "extra"
+
+
+class Booking(UUIDModel):
+    """Adds one student to one lesson."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="bookings")
+    lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="bookings")
+    kind = models.CharField(max_length=16, choices=BookingKind)
+    # The lesson that was moved or is made up.
+    original_lesson = models.ForeignKey(Lesson, models.CASCADE, null=True, related_name="+")
+    course = models.ForeignKey(Course, models.CASCADE, related_name="+")
+    # True while the student is archived.
+    is_suspended = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="booking_one_per_lesson", fields=["student", "lesson"]),
+            models.UniqueConstraint(
+                name="booking_one_per_original_lesson", fields=["student", "original_lesson"]
+            ),
+            models.CheckConstraint(
+                name="booking_original_lesson_matches_kind",
+                condition=Q(kind="extra", original_lesson__isnull=True)
+                | (~Q(kind="extra") & Q(original_lesson__isnull=False)),
+            ),
+            *build_row_policies("booking", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
         ]

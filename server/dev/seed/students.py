@@ -64,6 +64,7 @@ def _create_student(*, course_class: CourseClass, name: str, age: int) -> Studen
     Enrollment.objects.create(
         student=student,
         course_class=course_class,
+        course=course_class.course,
         started_at=enrolled_at.date(),
         created_at=enrolled_at,
     )

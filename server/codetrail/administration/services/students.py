@@ -6,8 +6,15 @@ from django.db import transaction
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.deletion import delete_rows
 from codetrail.scheduling.models import CourseClass
-from codetrail.scheduling.services.enrollments import end_enrollments, enroll_students
+from codetrail.scheduling.services.enrollments import enroll_students
+from codetrail.scheduling.services.suspensions import (
+    resume_bookings,
+    resume_enrollments,
+    suspend_bookings,
+    suspend_enrollments,
+)
 from codetrail.students.events import emit_student_changed
 from codetrail.students.models import SchoolLevel, Student
 from codetrail.students.services.paper_consents import (
@@ -45,7 +52,7 @@ def create_student(
     if not is_created:
         update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
     if course_class is not None:
-        enroll_students(class_id=course_class.id, student_ids=[student.id])
+        enroll_students(course_class=course_class, student_ids=[student.id])
     if paper_consent is not None:
         record_paper_consents([PaperConsent(student=student, **paper_consent)])
     emit_student_changed(student=student)
@@ -54,15 +61,23 @@ def create_student(
 
 @transaction.atomic
 def archive_student(*, student: Student) -> None:
-    """End the enrollments and revoke the unused invite codes of `student`. History is kept."""
+    """Suspend the timetable and revoke the unused invite codes of `student`. History is kept."""
     student.archived = True
     student.save(update_fields=["archived"])
-    end_enrollments(enrollments=student.enrollments.all(), today=student.academy.get_local_date())
-    student.invite_codes.filter(used_by=None).delete()
+    suspend_enrollments(
+        enrollments=student.enrollments.all(), today=student.academy.get_local_date()
+    )
+    suspend_bookings(student=student)
+    delete_rows(student.invite_codes.filter(used_by=None))
     emit_student_changed(student=student)
 
 
+@transaction.atomic
 def restore_student(*, student: Student) -> None:
     student.archived = False
     student.save(update_fields=["archived"])
+    resume_enrollments(
+        enrollments=student.enrollments.all(), today=student.academy.get_local_date()
+    )
+    resume_bookings(student=student)
     emit_student_changed(student=student)

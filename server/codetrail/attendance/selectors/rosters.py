@@ -4,9 +4,9 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
-from codetrail.attendance.models import Attendance
+from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -48,8 +48,20 @@ def list_roster_entries(
             record=records.pop(key, AttendanceRecord(*key)),
         )
         entries.append(entry)
-    entries += _list_walk_ins(lessons, records.values())
+    entries += _list_walk_ins(lessons, _exclude_advance_excuses(records.values()))
     return sorted(entries, key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
+
+
+def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[AttendanceRecord]:
+    """An excuse from before its lesson applies only while the student is a participant."""
+    advance_excuses = Attendance.objects.filter(
+        student__in={record.student_id for record in records},
+        lesson__in={record.lesson_id for record in records},
+        status=AttendanceStatus.EXCUSED,
+        changed_at__lt=F("lesson__starts_at"),
+    )
+    keys = set(advance_excuses.values_list("student", "lesson"))
+    return [record for record in records if (record.student_id, record.lesson_id) not in keys]
 
 
 def _list_walk_ins(

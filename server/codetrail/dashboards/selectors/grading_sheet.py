@@ -97,7 +97,7 @@ def _list_grading_students(
 
     # Filter by course instead of class, to include a make-up student from another class.
     gradable_enrollments = Enrollment.objects.filter(
-        Q(student__in=attendance) | Q(course_class=course_class, active=True),
+        Q(student__in=attendance) | Q(course_class=course_class, ended_at=None),
         course_class__course=course_class.course_id,
         student__archived=False,
     )

@@ -106,7 +106,8 @@ def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
 
 def _build_low_score(student: Student, record: ScoreRecord) -> LowScore:
     unit = Unit.objects.get(id=record.unit_id)
-    enrollments = student.enrollments.filter(active=True, course_class__course=unit.course_id)
+    today = student.academy.get_local_date()
+    enrollments = student.enrollments.filter_unfinished(today).filter(course=unit.course_id)
     class_id = enrollments.values_list("course_class_id", flat=True).first()
     return LowScore(score=record.score, unit=unit, retest_class_id=class_id)
 

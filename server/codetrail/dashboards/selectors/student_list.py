@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from django.db import models
@@ -86,13 +87,13 @@ def _build_rows(
     academy: Academy, student_ids: list[UUID], risk_flags: AcademyRiskFlags
 ) -> list[StudentRow]:
     students = academy.students.in_bulk(student_ids)
-    class_names = _get_class_names(student_ids)
+    today = academy.get_local_date()
+    class_names = _get_class_names(student_ids, today)
     invite_codes = InviteCode.objects.filter_redeemable().filter(student_id__in=student_ids)
     invited_ids = set(invite_codes.values_list("student_id", flat=True))
     links = GuardianLink.objects.filter(student_id__in=student_ids)
     linked_ids = set(links.values_list("student_id", flat=True))
     consented_guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
-    today = academy.get_local_date()
     return [
         StudentRow(
             id=student_id,
@@ -112,12 +113,12 @@ def _build_rows(
     ]
 
 
-def _get_class_names(student_ids: list[UUID]) -> defaultdict[UUID, list[str]]:
-    enrollments = Enrollment.objects.filter(student_id__in=student_ids, active=True)
+def _get_class_names(student_ids: list[UUID], today: date) -> defaultdict[UUID, list[str]]:
+    enrollments = Enrollment.objects.filter(student_id__in=student_ids).filter_unfinished(today)
     rows = enrollments.order_by("course_class__name").values_list(
         "student_id", "course_class__name"
     )
     class_names: defaultdict[UUID, list[str]] = defaultdict(list)
-    for student_id, class_name in rows:
+    for student_id, class_name in rows.distinct():
         class_names[student_id].append(class_name)
     return class_names

@@ -36,7 +36,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         is_recording_allowed=is_recording_allowed(student=student, today=today),
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
-        enrollments=list(enrollments.order_by("-active", "-started_at", "created_at")),
+        enrollments=list(enrollments.order_by("-ended_at", "-started_at", "created_at")),
         guardians=list(links.select_related("parent").order_by("created_at")),
         invite_codes=list(invite_codes.order_by("created_at")),
         invitations=list_invitations(students=Student.objects.filter(id=student.id)),

@@ -52,8 +52,8 @@ def test_rows_have_the_consent_badge(teacher_client, roster):
     assert [row["is_consent_missing"] for row in list_rows(teacher_client)] == [True, False, False]
 
 
-def test_row_names_only_active_classes(teacher_client, enrollment, student, course):
-    EnrollmentFactory(student=student, course_class__course=course, ended_at="2026-06-01")
+def test_row_names_only_unfinished_classes(teacher_client, enrollment, student, course):
+    EnrollmentFactory(student=student, course_class__course=course, ended_at="2026-05-31")
 
     assert list_rows(teacher_client)[0]["class_names"] == ["Python Beginner A"]
 

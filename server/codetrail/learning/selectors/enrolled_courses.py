@@ -24,7 +24,7 @@ class EnrolledCourse:
 def list_enrolled_courses(*, student_id: UUID) -> list[EnrolledCourse]:
     """Return the student's progress in the course of each active enrollment."""
     classes = (
-        CourseClass.objects.filter(enrollments__student=student_id, enrollments__active=True)
+        CourseClass.objects.filter(enrollments__student=student_id, enrollments__ended_at=None)
         .select_related("course")
         .prefetch_related("course__units")
         .order_by("enrollments__started_at", "name", "id")
@@ -37,7 +37,7 @@ def get_student_courses(*, student: Student) -> QuerySet[Course]:
     """Return the courses in which `student` was ever enrolled or graded."""
     # An enrollment that ends before its first lesson is deleted, but its grades remain.
     return Course.objects.filter(
-        Q(id__in=student.enrollments.values("course_class__course"))
+        Q(id__in=student.enrollments.values("course"))
         | Q(id__in=student.grade_entries.values("course_class__course"))
     )
 

@@ -1,20 +1,38 @@
+import calendar
 from datetime import date
 
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
+from codetrail.scheduling.models import BookingKind
 from codetrail.students.models import Student
 
 
 def build_class_sheet(student: Student) -> Sheet:
-    rows = student.enrollments.order_by("started_at").values_list(
+    enrollments = student.enrollments.order_by("started_at").values_list(
         "course_class__name",
-        "course_class__course__title",
+        "course__title",
         "course_class__teacher__display_name",
         "started_at",
         "ended_at",
+        "weekdays",
     )
-    return Sheet("Classes", ["Class", "Course", "Teacher", "From", "Until"], list(rows))
+    rows = [
+        (class_name, title, teacher_name, started_at, ended_at, _format_weekdays(weekdays))
+        for class_name, title, teacher_name, started_at, ended_at, weekdays in enrollments
+    ]
+    return Sheet("Classes", ["Class", "Course", "Teacher", "From", "Until", "Days"], rows)
+
+
+def build_booking_sheet(student: Student) -> Sheet:
+    bookings = student.bookings.order_by("lesson__starts_at").values_list(
+        "lesson__date", "lesson__course_class__name", "kind", "original_lesson__date"
+    )
+    rows = [
+        (lesson_date, class_name, BookingKind(kind).label, original_date)
+        for lesson_date, class_name, kind, original_date in bookings
+    ]
+    return Sheet("Booked lessons", ["Date", "Class", "Kind", "Instead of"], rows)
 
 
 def build_attendance_sheet(student: Student) -> Sheet:
@@ -32,3 +50,9 @@ def build_attendance_sheet(student: Student) -> Sheet:
         if day.status is not None
     ]
     return Sheet("Attendance", ["Date", "Class", "Status", "Arrived", "Left", "Note"], rows)
+
+
+def _format_weekdays(weekdays: list[int] | None) -> str:
+    if weekdays is None:
+        return "All of the class’s days"
+    return ", ".join(calendar.day_abbr[weekday - 1] for weekday in weekdays)

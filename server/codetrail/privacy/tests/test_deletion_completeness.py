@@ -12,6 +12,7 @@ from codetrail.privacy.tests.deletion_helpers import (
     list_models_containing,
     request_deletion,
 )
+from codetrail.scheduling.tests.factories import BookingFactory
 from codetrail.students.models import Student
 from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
 
@@ -48,6 +49,7 @@ def list_files(directory):
 @pytest.fixture
 def student_request_id(parent_client, parent, student):
     AbsenceReportFactory(parent=parent, student=student, lesson=student.academy.lessons.first())
+    BookingFactory(student=student, lesson=student.academy.lessons.first())
     return request_deletion(parent_client, student).json()["id"]
 
 

@@ -14,7 +14,7 @@ from codetrail.learning.tests.factories import (
     UnitProgressFactory,
 )
 from codetrail.meetings.tests.factories import MeetingFactory
-from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import BookingFactory, ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import (
     ConsentFactory,
     GuardianLinkFactory,
@@ -39,6 +39,7 @@ def create_student_rows(student, lesson):
     unit = UnitFactory(course=lesson.course_class.course, title="Loops")
     AttendanceFactory(student=student, lesson=lesson, status="late", arrived_at="2026-06-01T07:15Z")
     UnitProgressFactory(student=student, unit=unit, status="in_progress")
+    BookingFactory(student=student, lesson=lesson)
     StudySessionFactory(student=student)
     ProblemAttemptFactory(student=student, unit=unit)
     AssessmentFactory(student=student, unit=unit, score=55)
@@ -69,13 +70,13 @@ def test_overview_names_the_child(parent_client, student):
 
 
 def test_every_kind_of_record_is_exported(parent_client, student):
-    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+    assert count_records(download_workbook(parent_client, student)) == [1] * 12
 
 
 def test_rows_of_another_guardian_are_omitted(parent_client, student, lesson):
     create_guardian_rows(create_consented_parent(student), student, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+    assert count_records(download_workbook(parent_client, student)) == [1] * 12
 
 
 def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
@@ -85,7 +86,7 @@ def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
     create_student_rows(sibling, lesson)
     create_guardian_rows(parent, sibling, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 11
+    assert count_records(download_workbook(parent_client, student)) == [1] * 12
 
 
 def test_arrival_is_in_the_academy_time_zone(parent_client, student):

@@ -18,6 +18,7 @@ EXPORTED_MODELS = {
     "learning.UnitProgress",
     "meetings.MeetingSlot",
     "notifications.Notification",
+    "scheduling.Booking",
     "scheduling.Enrollment",
     "students.Consent",
     "students.GuardianLink",

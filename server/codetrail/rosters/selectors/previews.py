@@ -111,11 +111,12 @@ def _plan_rows(
 
 
 def _create_planner(academy: Academy) -> ImportPlanner:
+    today = academy.get_local_date()
     # Of two students with one name and birth date, the planner matches the last in this order.
     students = academy.students.order_by("-archived", "-created_at").in_bulk()
-    # These queries avoid a join. After a large import, PostgreSQL's table statistics are stale, and
-    # it would plan the join as a nested loop.
-    enrollments = Enrollment.objects.filter(student_id__in=students, active=True)
+    # These queries avoid a join with the students. After a large import, PostgreSQL's table
+    # statistics are stale, and it would plan the join as a nested loop.
+    enrollments = Enrollment.objects.filter(student_id__in=students).filter_unfinished(today)
     invitations = GuardianInvitation.objects.filter(student_id__in=students)
     links = GuardianLink.objects.filter(parent__academy=academy)
     return ImportPlanner(

@@ -15,6 +15,7 @@ from codetrail.rosters.selectors.invitation_groups import (
     group_invitations,
 )
 from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
+from codetrail.scheduling.models import Enrollment
 from codetrail.scheduling.services.enrollments import add_enrollments
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
@@ -35,16 +36,24 @@ def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptio
     preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
     _check_importable(preview)
 
+    today = academy.get_local_date()
     new_students = []
     invitations = []
-    enrollment_keys = set()
+    enrollments = []
     for row in preview.rows:
         if row.student is None:
             raise InvalidInputError(f"Row {row.number}: {row.error_message} Nothing was imported.")
         if row.status == RowStatus.NEW:
             new_students.append(row.student)
-        for course_class in row.added_classes:
-            enrollment_keys.add((course_class.id, row.student.id))
+        enrollments += [
+            Enrollment(
+                student_id=row.student.id,
+                course_class=course_class,
+                course_id=course_class.course_id,
+                started_at=today,
+            )
+            for course_class in row.added_classes
+        ]
         invitations += [
             GuardianInvitation(
                 student_id=row.student.id, email=email, email_hash=hash_guardian_email(email)
@@ -54,12 +63,12 @@ def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptio
 
     Student.objects.bulk_create(new_students)
     GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
-    add_enrollments(academy=academy, keys=enrollment_keys)
+    add_enrollments(academy=academy, enrollments=enrollments)
     emit_roster_changed(academy_id=academy.id)
     uninvited_rows = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
     return ImportResult(
         student_count=len(new_students),
-        enrollment_count=len(enrollment_keys),
+        enrollment_count=len(enrollments),
         uninvited_guardian_count=count_guardians(uninvited_rows),
     )
 

@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
-from django.db.models.functions import Lower
+from django.db.models import Count, OuterRef, QuerySet, Subquery
+from django.db.models.functions import Coalesce, Lower
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -22,9 +22,16 @@ class ClassDetail:
 
 def list_classes(*, academy: Academy) -> QuerySet[CourseClass]:
     """Return the classes with `student_count`, archived ones last."""
+    enrollments = Enrollment.objects.filter(course_class=OuterRef("id"))
+    student_counts = (
+        enrollments.filter_unfinished(academy.get_local_date())
+        .values("course_class")
+        .annotate(count=Count("student", distinct=True))
+        .values("count")
+    )
     return (
         academy.classes.select_related("course", "teacher")
-        .annotate(student_count=Count("enrollments", filter=Q(enrollments__active=True)))
+        .annotate(student_count=Coalesce(Subquery(student_counts), 0))
         .order_by("archived", Lower("name"), "id")
     )
 
@@ -36,18 +43,20 @@ def get_class(*, academy: Academy, class_id: UUID) -> CourseClass:
 def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
     course_class = get_class(academy=academy, class_id=class_id)
     upcoming_lessons = course_class.lessons.filter(starts_at__gt=timezone.now())
-    enrollments = course_class.enrollments.filter(active=True).select_related("student")
+    enrollments = course_class.enrollments.filter_unfinished(academy.get_local_date())
     return ClassDetail(
         course_class=course_class,
         next_lesson=upcoming_lessons.exclude(IS_LESSON_CANCELLED).order_by("date").first(),
         enrollments=sorted(
-            enrollments, key=lambda enrollment: normalize_name(enrollment.student.name)
+            enrollments.select_related("student"),
+            key=lambda enrollment: normalize_name(enrollment.student.name),
         ),
     )
 
 
 def list_enrollable_students(*, course_class: CourseClass) -> list[Student]:
-    enrolled_ids = course_class.enrollments.filter(active=True).values("student_id")
+    today = course_class.academy.get_local_date()
+    enrolled_ids = course_class.enrollments.filter_unfinished(today).values("student_id")
     students = Student.objects.filter(academy_id=course_class.academy_id, archived=False)
     return sorted(
         students.exclude(id__in=enrolled_ids), key=lambda student: normalize_name(student.name)

@@ -11,15 +11,15 @@ from codetrail.courses.errors import ArchivedCourseError
 from codetrail.courses.models import Course
 from codetrail.courses.services.courses import lock_course
 from codetrail.scheduling.errors import ArchivedClassError
-from codetrail.scheduling.events import emit_enrollments_changed
+from codetrail.scheduling.events import emit_class_changed
 from codetrail.scheduling.models import CourseClass
 from codetrail.scheduling.selectors.classes import lock_class
-from codetrail.scheduling.services.enrollments import end_enrollments
 from codetrail.scheduling.services.lessons import (
     delete_upcoming_lessons,
     generate_lessons,
     reschedule_lessons,
 )
+from codetrail.scheduling.services.suspensions import resume_enrollments, suspend_enrollments
 
 
 class ClassValues(TypedDict):
@@ -56,7 +56,7 @@ def update_class(*, class_id: UUID, **values: Unpack[ClassValues]) -> CourseClas
     course_class.end_time = values["end_time"]
     course_class.save()
     reschedule_lessons(course_class=course_class)
-    emit_enrollments_changed(enrollments=course_class.enrollments.all())
+    emit_class_changed(course_class=course_class)
     return course_class
 
 
@@ -66,7 +66,7 @@ def archive_class(*, class_id: UUID) -> None:
     course_class.archived = True
     course_class.save()
     delete_upcoming_lessons(course_class=course_class)
-    end_enrollments(
+    suspend_enrollments(
         enrollments=course_class.enrollments.all(), today=course_class.academy.get_local_date()
     )
 
@@ -79,6 +79,9 @@ def restore_class(*, class_id: UUID) -> None:
     course_class.archived = False
     course_class.save()
     reschedule_lessons(course_class=course_class)
+    resume_enrollments(
+        enrollments=course_class.enrollments.all(), today=course_class.academy.get_local_date()
+    )
 
 
 def _check_course_unarchived(*, course_id: UUID) -> None:

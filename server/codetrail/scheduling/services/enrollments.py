@@ -1,93 +1,157 @@
-from datetime import date, timedelta
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Count, Exists, F, OuterRef, QuerySet
-from django.utils import timezone
+from django.db.models import Count, Q
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
+from codetrail.courses.models import Course
 from codetrail.scheduling.errors import ArchivedClassError, ClassSizeLimitError
-from codetrail.scheduling.events import emit_enrollments_changed
-from codetrail.scheduling.models import Enrollment, Lesson
-from codetrail.scheduling.selectors.classes import lock_class
-
-# A class id and a student id.
-EnrollmentKey = tuple[UUID, UUID]
+from codetrail.scheduling.models import CourseClass, Enrollment
+from codetrail.scheduling.selectors.enrollment_dates import get_earliest_end_dates
+from codetrail.students.events import emit_guardian_accounts_changed
 
 
-@transaction.atomic
 def enroll_students(
-    *, class_id: UUID, student_ids: list[UUID], started_at: date | None = None
-) -> QuerySet[Enrollment]:
-    course_class = lock_class(class_id=class_id)
-    keys = {(class_id, student_id) for student_id in student_ids}
-    add_enrollments(academy=course_class.academy, keys=keys, started_at=started_at)
-    return course_class.enrollments.filter(student_id__in=student_ids, active=True)
+    *,
+    course_class: CourseClass,
+    student_ids: Sequence[UUID],
+    started_at: date | None = None,
+    course: Course | None = None,
+    weekdays: list[int] | None = None,
+) -> None:
+    """By default, enroll from today, in the class's course and on all of its days."""
+    enrollments = [
+        Enrollment(
+            student_id=student_id,
+            course_class=course_class,
+            course=course or course_class.course,
+            weekdays=weekdays,
+            started_at=started_at or course_class.academy.get_local_date(),
+        )
+        for student_id in student_ids
+    ]
+    add_enrollments(academy=course_class.academy, enrollments=enrollments)
+
+
+def copy_enrollments(*, source_class: CourseClass, target_class: CourseClass) -> None:
+    """Enroll, from today, the students who stay in `source_class` until its end.
+
+    A student keeps their course, and their days if `target_class` meets on all of them.
+    """
+    last_date = source_class.last_date or date.max
+    source_enrollments = source_class.enrollments.filter(
+        Q(ended_at=None) | Q(ended_at__gte=last_date) | Q(is_suspended=True, planned_end=None),
+        student__archived=False,
+    )
+    copies_by_student_id = defaultdict(list)
+    for enrollment in source_enrollments.order_by("created_at"):
+        copy = Enrollment(
+            student_id=enrollment.student_id,
+            course_class=target_class,
+            course_id=enrollment.course_id,
+            weekdays=enrollment.weekdays,
+            started_at=target_class.academy.get_local_date(),
+        )
+        copies_by_student_id[enrollment.student_id].append(copy)
+    enrollments = []
+    for copies in copies_by_student_id.values():
+        if all(set(copy.weekdays or []) <= set(target_class.weekdays) for copy in copies):
+            enrollments += copies
+        else:
+            copies[0].weekdays = None
+            enrollments.append(copies[0])
+    add_enrollments(academy=target_class.academy, enrollments=enrollments)
 
 
 @transaction.atomic
-def add_enrollments(
-    *, academy: Academy, keys: set[EnrollmentKey], started_at: date | None = None
-) -> None:
-    """Enroll the students from `started_at` (default today). An active enrollment is unchanged."""
-    class_ids = {class_id for class_id, _ in keys}
-    student_ids = {student_id for _, student_id in keys}
+def add_enrollments(*, academy: Academy, enrollments: Sequence[Enrollment]) -> None:
+    """Validate and store the unsaved `enrollments`."""
+    class_ids = {enrollment.course_class_id for enrollment in enrollments}
+    student_ids = {enrollment.student_id for enrollment in enrollments}
     _lock_unarchived_classes(academy=academy, class_ids=class_ids)
     _lock_unarchived_students(academy=academy, student_ids=student_ids)
-    today = academy.get_local_date()
-    started_at = started_at or today
-    class_enrollments = Enrollment.objects.filter(course_class__in=class_ids)
-    active_enrollments = class_enrollments.filter(active=True)
-    missing_keys = keys - set(active_enrollments.values_list("course_class_id", "student_id"))
-    # Of several enrollments with one key, the dictionary keeps the one that ends latest.
-    overlaps = {
-        (enrollment.course_class_id, enrollment.student_id): enrollment
-        for enrollment in class_enrollments.filter(ended_at__gte=started_at).order_by("ended_at")
-    }
-    enrollments = [
-        _build_enrollment(key, overlap=overlaps.get(key), started_at=started_at, today=today)
-        for key in missing_keys
-    ]
-    Enrollment.objects.bulk_create(
-        enrollments, update_conflicts=True, unique_fields=["id"], update_fields=["ended_at"]
+    merge_enrollments(enrollments)
+    class_sizes = (
+        Enrollment.objects.filter(course_class__in=class_ids)
+        .filter_unfinished(academy.get_local_date())
+        .values("course_class")
+        .annotate(size=Count("student", distinct=True))
     )
-    class_sizes = active_enrollments.values("course_class").annotate(size=Count("id"))
     if class_sizes.filter(size__gt=MAX_STUDENTS_PER_CLASS).exists():
         raise ClassSizeLimitError
-    emit_enrollments_changed(enrollments=class_enrollments.filter(student__in=student_ids))
 
 
-@transaction.atomic
-def end_enrollments(*, enrollments: QuerySet[Enrollment], today: date) -> None:
-    """End the active `enrollments`, and delete those whose date range becomes empty.
+def end_enrollment(*, enrollment: Enrollment) -> None:
+    """End `enrollment` now, and delete it if its date range becomes empty."""
+    today = enrollment.course_class.academy.get_local_date()
+    end_date = get_earliest_end_dates(enrollments=[enrollment], today=today)[enrollment]
+    enrollment.ended_at = min(end_date, enrollment.last_date)
+    if enrollment.ended_at < enrollment.started_at:
+        enrollment.delete()
+    else:
+        enrollment.save(update_fields=["ended_at"])
+    emit_guardian_accounts_changed(student_ids=[enrollment.student_id])
 
-    The end date is `today`, or yesterday if today's lesson would still mark the student absent.
-    """
-    emit_enrollments_changed(enrollments=enrollments)
-    active_enrollments = enrollments.filter(active=True)
-    pending_lessons = Lesson.objects.filter(
-        course_class=OuterRef("course_class"), date=today, ends_at__gt=timezone.now()
+
+def merge_enrollments(enrollments: Sequence[Enrollment]) -> None:
+    """Store `enrollments`. One that continues a stored row extends it, so a retry adds nothing."""
+    student_ids = {enrollment.student_id for enrollment in enrollments}
+    class_ids = {enrollment.course_class_id for enrollment in enrollments}
+    stored_enrollments = list(
+        Enrollment.objects.filter(student__in=student_ids, course_class__in=class_ids)
     )
-    recorded_lessons = pending_lessons.filter(attendances__student=OuterRef("student"))
-    enrollment_ids = list(active_enrollments.values_list("id", flat=True))
+    groups = defaultdict(list)
+    for enrollment in [*stored_enrollments, *enrollments]:
+        groups[enrollment.student_id, enrollment.course_class_id].append(enrollment)
+    merged_enrollments = [row for group in groups.values() for row in _merge_group(group)]
+    absorbed_ids = {row.id for row in set(stored_enrollments) - set(merged_enrollments)}
+    Enrollment.objects.filter(id__in=absorbed_ids).delete()
+    Enrollment.objects.bulk_create(
+        merged_enrollments, update_conflicts=True, unique_fields=["id"], update_fields=["ended_at"]
+    )
+    emit_guardian_accounts_changed(student_ids=student_ids)
 
-    expected_today = active_enrollments.filter(Exists(pending_lessons), ~Exists(recorded_lessons))
-    expected_today.update(ended_at=today - timedelta(days=1))
-    active_enrollments.update(ended_at=today)
-    ended_enrollments = Enrollment.objects.filter(id__in=enrollment_ids)
-    _delete_future_excuses(enrollments=ended_enrollments, today=today)
-    ended_enrollments.filter(ended_at__lt=F("started_at")).delete()
+
+def _merge_group(enrollments: list[Enrollment]) -> list[Enrollment]:
+    """Merge the `enrollments` of one student in one class. Refuse two that share a lesson."""
+    merged_enrollments: list[Enrollment] = []
+    for enrollment in sorted(enrollments, key=lambda item: item.started_at):
+        predecessor = None
+        for earlier in merged_enrollments:
+            if _is_continued_by(earlier, enrollment):
+                predecessor = earlier
+            elif _has_shared_days(earlier, enrollment):
+                raise _build_overlap_error(enrollment)
+        if predecessor is None:
+            merged_enrollments.append(enrollment)
+        elif enrollment.last_date > predecessor.last_date:
+            predecessor.ended_at = enrollment.ended_at
+    return merged_enrollments
 
 
-def _delete_future_excuses(*, enrollments: QuerySet[Enrollment], today: date) -> None:
-    """Without its enrollment, an excused lesson would be listed as the student's make-up."""
-    excused_enrollments = enrollments.filter(student__attendances__lesson__date__gt=today)
-    for enrollment in excused_enrollments.distinct():
-        enrollment.student.attendances.filter(
-            lesson__course_class=enrollment.course_class_id, lesson__date__gt=today
-        ).delete()
+def _is_continued_by(earlier: Enrollment, later: Enrollment) -> bool:
+    has_same_values = (earlier.course_id, earlier.weekdays) == (later.course_id, later.weekdays)
+    return has_same_values and (later.started_at - earlier.last_date).days <= 1
+
+
+def _has_shared_days(earlier: Enrollment, later: Enrollment) -> bool:
+    if later.started_at > earlier.last_date:
+        return False
+    if earlier.weekdays is None or later.weekdays is None:
+        return True
+    return not set(earlier.weekdays).isdisjoint(later.weekdays)
+
+
+def _build_overlap_error(enrollment: Enrollment) -> InvalidInputError:
+    return InvalidInputError(
+        f"{enrollment.student.name} is already in {enrollment.course_class.name} on one of these"
+        " days. Choose other days, or change that enrolment."
+    )
 
 
 def _lock_unarchived_classes(*, academy: Academy, class_ids: set[UUID]) -> None:
@@ -104,16 +168,3 @@ def _lock_unarchived_students(*, academy: Academy, student_ids: set[UUID]) -> No
     if set(locked_students.values_list("id", flat=True)) != student_ids:
         message = "A student you chose is archived or no longer available."
         raise InvalidInputError(message, fields={"student_ids": message})
-
-
-def _build_enrollment(
-    key: EnrollmentKey, *, overlap: Enrollment | None, started_at: date, today: date
-) -> Enrollment:
-    """Resume `overlap` if it ends today. Otherwise, return a new enrollment that follows it."""
-    if overlap and overlap.ended_at == today:
-        overlap.ended_at = None
-        return overlap
-    if overlap and overlap.ended_at:
-        started_at = overlap.ended_at + timedelta(days=1)
-    class_id, student_id = key
-    return Enrollment(course_class_id=class_id, student_id=student_id, started_at=started_at)

@@ -5,7 +5,15 @@ import factory
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
 from codetrail.courses.tests.factories import CourseFactory
-from codetrail.scheduling.models import Closure, CourseClass, Enrollment, Lesson
+from codetrail.scheduling.models import (
+    Booking,
+    BookingKind,
+    Closure,
+    CourseClass,
+    Enrollment,
+    FormerSchedule,
+    Lesson,
+)
 from codetrail.students.tests.factories import StudentFactory
 
 
@@ -24,6 +32,18 @@ class CourseClassFactory(factory.django.DjangoModelFactory):
     end_time = time(18)
 
 
+class FormerScheduleFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = FormerSchedule
+
+    course_class = factory.SubFactory(CourseClassFactory)
+    academy = factory.SelfAttribute("course_class.academy")
+    last_date = date(2026, 6, 7)
+    weekdays = [2]
+    start_time = time(10)
+    end_time = time(12)
+
+
 class EnrollmentFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Enrollment
@@ -32,6 +52,7 @@ class EnrollmentFactory(factory.django.DjangoModelFactory):
     student = factory.SubFactory(
         StudentFactory, academy=factory.SelfAttribute("..course_class.academy")
     )
+    course = factory.SelfAttribute("course_class.course")
     started_at = date(2026, 6, 1)
 
 
@@ -48,6 +69,21 @@ class LessonFactory(factory.django.DjangoModelFactory):
     ends_at = factory.LazyAttribute(
         lambda lesson: _build_timestamp(lesson, lesson.course_class.end_time)
     )
+
+
+class BookingFactory(factory.django.DjangoModelFactory):
+    """An extra lesson, or a moved one if `original_lesson` is given."""
+
+    class Meta:
+        model = Booking
+
+    lesson = factory.SubFactory(LessonFactory)
+    student = factory.SubFactory(StudentFactory, academy=factory.SelfAttribute("..lesson.academy"))
+    original_lesson = None
+    kind = factory.LazyAttribute(
+        lambda booking: BookingKind.MOVED if booking.original_lesson else BookingKind.EXTRA
+    )
+    course = factory.SelfAttribute("lesson.course_class.course")
 
 
 class ClosureFactory(factory.django.DjangoModelFactory):

@@ -93,9 +93,9 @@ def test_next_lesson_skips_a_closure(admin_client, post_class, academy):
     assert detail["next_lesson_starts_at"] == "2026-06-03T16:00:00+09:00"
 
 
-def test_detail_lists_active_enrollments_by_name(admin_client, course_class, enrollment):
+def test_detail_lists_unfinished_enrollments_by_name(admin_client, course_class, enrollment):
     EnrollmentFactory(course_class=course_class, student__name="Ava Chen")
-    EnrollmentFactory(course_class=course_class, ended_at=date(2026, 6, 1))
+    EnrollmentFactory(course_class=course_class, ended_at=date(2026, 5, 31))
 
     enrollments = admin_client.get(f"/classes/{course_class.id}").json()["enrollments"]
 

@@ -1,11 +1,11 @@
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
-from codetrail.core.errors import NotFoundError
 from codetrail.core.validation import validate_body
 from codetrail.scheduling.models import Enrollment
 from codetrail.scheduling.selectors.classes import get_class, list_enrollable_students
@@ -14,7 +14,10 @@ from codetrail.scheduling.serializers.enrollments import (
     ClassStudentSerializer,
     EnrollmentInputSerializer,
 )
-from codetrail.scheduling.services.enrollments import end_enrollments, enroll_students
+from codetrail.scheduling.services.enrollments import (
+    end_enrollment,
+    enroll_students,
+)
 
 
 class EnrollableStudentListView(APIView):
@@ -35,15 +38,16 @@ class EnrollmentListView(APIView):
     )
     def post(self, request: AuthenticatedRequest, class_id: UUID) -> Response:
         data = validate_body(request, EnrollmentInputSerializer)
-        enrollments = enroll_students(class_id=class_id, **data).select_related("student")
+        course_class = get_class(academy=request.user.get_academy(), class_id=class_id)
+        enroll_students(course_class=course_class, **data)
+        enrollments = course_class.enrollments.filter(
+            student__in=data["student_ids"], ended_at=None
+        ).select_related("student")
         return Response(ClassEnrollmentSerializer(enrollments, many=True).data, status=201)
 
 
 class EnrollmentEndView(APIView):
     @extend_schema(operation_id="end_enrollment", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, enrollment_id: UUID) -> Response:
-        enrollments = Enrollment.objects.filter(id=enrollment_id)
-        if not enrollments.exists():
-            raise NotFoundError
-        end_enrollments(enrollments=enrollments, today=request.user.get_academy().get_local_date())
+        end_enrollment(enrollment=get_object_or_404(Enrollment, id=enrollment_id))
         return Response(status=204)
