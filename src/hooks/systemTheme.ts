@@ -1,0 +1,7 @@
+import { useColorScheme } from "react-native";
+
+import { darkTheme, lightTheme } from "@/theme";
+
+export function useSystemTheme() {
+  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+}

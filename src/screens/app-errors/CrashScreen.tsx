@@ -1,0 +1,29 @@
+import { StatusBar } from "expo-status-bar";
+import type { FallbackProps } from "react-error-boundary";
+import { PaperProvider } from "react-native-paper";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { useSystemTheme } from "@/hooks/systemTheme";
+
+/** Replaces the whole app, including its theme provider, after an error during rendering. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const theme = useSystemTheme();
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style="auto" />
+      <Screen title="Codetrail" leading={null}>
+        <ScrollBody>
+          <EmptyState
+            icon="restart-alert"
+            title="Something went wrong"
+            message="Restart to load your screens afresh. It won’t sign you out, and nothing you’ve saved is lost."
+            action={<Button label="Restart Codetrail" onPress={() => resetErrorBoundary()} />}
+          />
+        </ScrollBody>
+      </Screen>
+    </PaperProvider>
+  );
+}
