@@ -1007,15 +1007,28 @@ paths:
           $ref: '#/components/responses/Error'
   /health:
     get:
-      operationId: get_health
-      description: Respond without accessing any dependency. The app probes this route
-        for connectivity.
+      operationId: get_liveness
+      description: Respond without accessing any dependency.
       tags:
       - health
       security:
       - {}
       responses:
         '200':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /health/database:
+    get:
+      operationId: get_health
+      description: Succeed if the database responds. The app probes this route during
+        an outage.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '204':
           description: No response body
         default:
           $ref: '#/components/responses/Error'

@@ -7,6 +7,15 @@ import { findSeriousViolations, findSmallTouchTargets } from "./accessibility";
 // Paper's transitions ignore the reduced motion setting in a browser.
 const TRANSITION_DURATION_MS = 300;
 
+export const SERVER_ERROR_RESPONSE = {
+  status: 500,
+  json: {
+    code: "server_error",
+    message: "Something went wrong on our side. Please try again.",
+    fields: {},
+  },
+};
+
 /** Waits for loading to end, saves `e2e/screenshots/<project>/<name>.png` and scans the screen. */
 export async function captureScreen(page: Page, name: string) {
   await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
@@ -46,8 +55,8 @@ export async function captureQueryStates(
   await getControl(page, "Loading", "progressbar").waitFor();
   await saveScreenshot(page, `${name}-loading`);
 
-  await page.route(isScreenRequest, (route) => route.fulfill({ status: 500 }));
-  await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 500 })));
+  await page.route(isScreenRequest, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+  await Promise.all(pendingRoutes.map((route) => route.fulfill(SERVER_ERROR_RESPONSE)));
   await getControl(page, "Try again").waitFor();
   await captureScreen(page, `${name}-error`);
 

@@ -18,6 +18,7 @@ import {
   captureOfflineState,
   captureQueryStates,
   captureScreen,
+  SERVER_ERROR_RESPONSE,
 } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
@@ -126,7 +127,7 @@ test("notice attachments", async ({ openApp }) => {
   await attachFile(page, "guess_the_number.py", Buffer.alloc(2_048));
   await getText(page, "2 KB").waitFor();
 
-  await page.route(`${API_URL}/attachments`, (route) => route.fulfill({ status: 500 }));
+  await page.route(`${API_URL}/attachments`, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await attachFile(page, "loops-practice.pdf", Buffer.alloc(430_000));
   await getControl(page, "Try again").waitFor();
   // A handler that never responds keeps the upload running.

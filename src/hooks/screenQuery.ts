@@ -9,13 +9,13 @@ import {
 } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { isUnreachableError } from "@/utils/apiError";
+import { isClientError } from "@/utils/apiError";
 
 /** The state of the request that fills a screen. */
 export interface ScreenQuery<Data> {
-  /** Undefined while loading, and after any error other than an unreachable server. */
+  /** Undefined while loading, and after the API has refused the request. */
   data: Data | undefined;
-  /** Like `data`, but kept after a server error, which must not unmount a form with its input. */
+  /** Like `data`, but kept after a refusal, which must not unmount a form with its input. */
   lastData: Data | undefined;
   error: Error | null;
   updatedAt: number;
@@ -72,7 +72,6 @@ export function useFeedQuery<Page, Data, Key extends QueryKey>(
 
 function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isDataUsable = query.error === null || isUnreachableError(query.error);
 
   async function refreshQuery() {
     setIsRefreshing(true);
@@ -81,7 +80,7 @@ function useScreenQueryState<Data>(query: QueryResult<Data>): ScreenQuery<Data> 
   }
 
   return {
-    data: isDataUsable ? query.data : undefined,
+    data: isClientError(query.error) ? undefined : query.data,
     lastData: query.data,
     error: query.error,
     updatedAt: query.dataUpdatedAt,

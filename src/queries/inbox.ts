@@ -12,7 +12,7 @@ import * as api from "@/services/generated/api";
 import type { GetInboxType, Notice } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { isUnreachableError } from "@/utils/apiError";
+import { isClientError } from "@/utils/apiError";
 
 export function getInboxQueryOptions(type?: GetInboxType) {
   return createFeedOptions(["inbox", type ?? "all"], (cursor) => api.getInbox({ type, cursor }));
@@ -30,8 +30,7 @@ export function useNoticeQuery(noticeId: string): ScreenQuery<Notice> {
   });
   const inbox = useFeedQuery({ ...getInboxQueryOptions(), enabled: false });
   const listedNotice = inbox.data?.find((item) => item.id === noticeId)?.notice;
-  const isRejected = query.error !== null && !isUnreachableError(query.error);
-  if (query.data === undefined && listedNotice && !isRejected) {
+  if (query.data === undefined && listedNotice && !isClientError(query.error)) {
     return { ...query, data: listedNotice, updatedAt: inbox.updatedAt };
   }
   return query;

@@ -1,12 +1,13 @@
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
 import { z } from "zod";
 
-import { ApiError, UNEXPECTED_ERROR_MESSAGE } from "@/utils/apiError";
+import { ApiError } from "@/utils/apiError";
 
 import { APP_VERSION } from "./appVersion";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_MESSAGE = "We can’t reach Codetrail. Check your connection and try again.";
+const TOO_LARGE_MESSAGE = "This is too large to send.";
 
 const errorBodySchema = z.object({
   code: z.string(),
@@ -33,11 +34,18 @@ export async function sendRequest<Body>(
   }
 }
 
+/**
+ * A `response` without the API's error body comes from a proxy or a captive portal. Its status says
+ * nothing about the session or the record, so it counts as no response.
+ */
 export function createApiError(response: AxiosResponse | undefined): ApiError {
-  if (response === undefined) {
-    return new ApiError(null, { code: "unreachable", message: UNREACHABLE_MESSAGE, fields: {} });
+  const { data: errorBody } = errorBodySchema.safeParse(response?.data);
+  if (response !== undefined && errorBody !== undefined) {
+    return new ApiError(response.status, errorBody);
   }
-  // An error response from a proxy does not have the API's error body.
-  const fallbackBody = { code: "unexpected", message: UNEXPECTED_ERROR_MESSAGE, fields: {} };
-  return new ApiError(response.status, errorBodySchema.catch(fallbackBody).parse(response.data));
+  // The deployment's own proxy limits the size of a request.
+  if (response?.status === 413) {
+    return new ApiError(413, { code: "payload_too_large", message: TOO_LARGE_MESSAGE, fields: {} });
+  }
+  return new ApiError(null, { code: "unreachable", message: UNREACHABLE_MESSAGE, fields: {} });
 }

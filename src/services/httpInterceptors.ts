@@ -1,4 +1,4 @@
-import { isAxiosError, isCancel } from "axios";
+import { AxiosError, type AxiosResponse, isAxiosError, isCancel } from "axios";
 
 import {
   markServerReachable,
@@ -22,6 +22,7 @@ export function configureHttpClient(apiUrl: string, adapters: SessionAdapters): 
     config.headers.Authorization ??= getAuthorizationHeader();
     return config;
   });
+  httpClient.interceptors.response.use(requireApiBody);
   httpClient.interceptors.response.use(
     (response) => {
       markServerReachable();
@@ -32,6 +33,19 @@ export function configureHttpClient(apiUrl: string, adapters: SessionAdapters): 
       throw error;
     },
   );
+}
+
+/** Rejects a 2xx `response` that the API cannot have sent, such as a proxy's HTML page. */
+function requireApiBody(response: AxiosResponse): AxiosResponse {
+  const { status, headers, data, config, request } = response;
+  // Axios leaves a body that is not valid JSON as a string. A download is an array of bytes.
+  const isJsonOrFile =
+    typeof data === "object" && !String(headers["content-type"]).startsWith("text/");
+  if (status !== 204 && !isJsonOrFile) {
+    const message = `The body of a response with status ${status} is neither JSON nor a file.`;
+    throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, request, response);
+  }
+  return response;
 }
 
 function getAuthorizationHeader(): string | undefined {

@@ -2,7 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/App";
-import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import {
+  buildErrorResponse,
+  buildProxyResponse,
+  disconnectApiServer,
+  mockOperation,
+} from "@/testing/apiServer";
 import { closeApp } from "@/testing/appState";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildFeedbackMessage, buildHome } from "@/testing/builders/progress";
@@ -45,7 +50,7 @@ async function backdateStoredCache(updatedAt: number) {
 
 async function unlinkFirstChild() {
   mockOperation("getAccount", buildParentAccount({ children: [JUN] }));
-  mockOperation("getHome", buildErrorResponse(503));
+  mockOperation("getHome", buildProxyResponse(503));
   await emitEvent("user:grace", "account.changed");
   await screen.findByText("Jun Park");
 }
@@ -70,7 +75,7 @@ test("a cold start shows the cached Home before any response", async () => {
   expect(screen.queryByText(/^Offline/)).toBeNull();
 
   // A request that stays pending would time out during a later test.
-  resolveReply(buildErrorResponse(503));
+  resolveReply(buildProxyResponse(503));
   await screen.findByText(/^Offline/);
 });
 

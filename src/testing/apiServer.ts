@@ -61,6 +61,16 @@ export function buildErrorResponse(status: number, body: Partial<ErrorBody> = {}
   return HttpResponse.json({ code: "error", message: "Failed.", fields: {}, ...body }, { status });
 }
 
+/** Returns the HTML page of a proxy or a captive portal. */
+export function buildProxyResponse(status: number): Response {
+  return HttpResponse.html("<h1>Proxy page</h1>", { status });
+}
+
+/** Makes a proxy respond to every request in place of the API. */
+export function mockProxyResponse(status: number): void {
+  apiServer.use(http.all("*", () => buildProxyResponse(status)));
+}
+
 export function disconnectApiServer(): void {
   apiServer.use(http.all("*", () => HttpResponse.error()));
 }

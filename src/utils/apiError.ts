@@ -1,10 +1,8 @@
 import type { ErrorBody } from "@/services/generated/api.schemas";
 
-const GATEWAY_STATUSES = [502, 503, 504];
+const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
-export const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
-
-/** A failed request. `status` is null if no response arrived. `message` is user-facing. */
+/** A failed request. `status` is null if the API did not respond. `message` is user-facing. */
 export class ApiError extends Error {
   readonly status: number | null;
   readonly code: string;
@@ -22,9 +20,19 @@ export function hasErrorStatus(error: unknown, statuses: number[]): boolean {
   return error instanceof ApiError && statuses.some((status) => status === error.status);
 }
 
+export function isNetworkError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === null;
+}
+
+/** Returns whether every other request would fail too, which makes the app offline. */
 export function isUnreachableError(error: unknown): boolean {
-  const hasNoResponse = error instanceof ApiError && error.status === null;
-  return hasNoResponse || hasErrorStatus(error, GATEWAY_STATUSES);
+  const isDatabaseDown = error instanceof ApiError && error.code === "database_unavailable";
+  return isNetworkError(error) || isDatabaseDown;
+}
+
+/** Returns whether the API refused the request, as opposed to failing to process it. */
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
 }
 
 export function getErrorMessage(error: unknown): string {

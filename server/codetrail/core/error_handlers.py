@@ -1,12 +1,15 @@
 """Converts every error to the response body `{code, message, fields}`."""
 
+import sys
+
 from django.core.exceptions import RequestDataTooBig
-from django.db import transaction
+from django.db import OperationalError, connection, transaction
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 
 from codetrail.core.errors import (
     ApiError,
+    DatabaseUnavailableError,
     ForbiddenError,
     InvalidInputError,
     NotFoundError,
@@ -31,6 +34,9 @@ def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResp
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
+    # A deadlock or a statement timeout is also an OperationalError, but leaves a connection open.
+    if isinstance(sys.exception(), OperationalError) and connection.connection is None:
+        return build_error_response(DatabaseUnavailableError())
     return build_error_response(ServerError())
 
 

@@ -68,3 +68,9 @@ class ServerError(ApiError):
     status_code = 500
     code = "server_error"
     message = "Something went wrong on our side. Please try again."
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+    message = "Codetrail is unavailable right now. Please try again in a few minutes."

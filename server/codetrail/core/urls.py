@@ -1,5 +1,8 @@
 from django.urls import path
 
-from codetrail.core.views import HealthView
+from codetrail.core.views import DatabaseHealthView, LivenessView
 
-urlpatterns = [path("health", HealthView.as_view())]
+urlpatterns = [
+    path("health", LivenessView.as_view()),
+    path("health/database", DatabaseHealthView.as_view()),
+]

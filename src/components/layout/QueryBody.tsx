@@ -22,7 +22,7 @@ export function QueryBody<Data>({ children, ...stateProps }: QueryBodyProps<Data
   }
   return (
     <ScrollBody isRefreshing={query.isRefreshing} onRefresh={query.refreshQuery}>
-      <OfflineBanner updatedAt={query.updatedAt} />
+      <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
       {children(query.data)}
     </ScrollBody>
   );

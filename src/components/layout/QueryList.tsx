@@ -35,7 +35,7 @@ export function QueryList<Item extends { id: string }>({
   const { query } = stateProps;
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const isOffline = useIsOffline();
+  const isStale = useIsOffline() || query.error !== null;
   if (query.data === undefined || items === undefined) {
     return <QueryFallback {...stateProps} />;
   }
@@ -58,14 +58,14 @@ export function QueryList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={renderListItem}
       ListHeaderComponent={
-        <View style={(isOffline || Boolean(header)) && styles.section}>
-          <OfflineBanner updatedAt={query.updatedAt} />
+        <View style={(isStale || Boolean(header)) && styles.section}>
+          <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
           {header}
         </View>
       }
       ListEmptyComponent={emptyState}
       ListFooterComponent={
-        query.loadNextPage && !isOffline ? (
+        query.loadNextPage && !isStale ? (
           <ActivityIndicator
             aria-label="Loading more"
             color={colors.accent}

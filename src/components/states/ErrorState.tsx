@@ -1,5 +1,5 @@
 import { Button } from "@/components/ui/Button";
-import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage, isNetworkError } from "@/utils/apiError";
 
 import { EmptyState } from "./EmptyState";
 
@@ -16,7 +16,7 @@ export function ErrorState({ title, error, isRetrying, onRetry }: ErrorStateProp
       icon="cloud-alert-outline"
       title={title}
       message={
-        isUnreachableError(error) ? "Check your connection and try again." : getErrorMessage(error)
+        isNetworkError(error) ? "Check your connection and try again." : getErrorMessage(error)
       }
       action={<Button label="Try again" isLoading={isRetrying} onPress={onRetry} />}
     />

@@ -3,19 +3,26 @@ import { useAcademyUtcOffset, useToday } from "@/hooks/academyTime";
 import { useIsOffline } from "@/state/connectionStore";
 import { convertToAcademyTime, formatRelativeTime } from "@/utils/dates";
 
-/** Renders only while offline. `updatedAt` is in epoch milliseconds. */
-export function OfflineBanner({ updatedAt }: { updatedAt: number }) {
+interface OfflineBannerProps {
+  /** In epoch milliseconds. */
+  updatedAt: number;
+  hasRefetchFailed?: boolean;
+}
+
+/** Gives the age of a screen's data while offline, or after a failure of its own request. */
+export function OfflineBanner({ updatedAt, hasRefetchFailed }: OfflineBannerProps) {
   const isOffline = useIsOffline();
   const today = useToday();
   const timestamp = convertToAcademyTime(updatedAt, useAcademyUtcOffset());
-  if (!isOffline) {
+  if (!isOffline && !hasRefetchFailed) {
     return null;
   }
+  const reason = isOffline ? "Offline" : "Couldn’t refresh";
   return (
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      message={`Offline — updated ${formatRelativeTime(timestamp, today)}`}
+      message={`${reason} — updated ${formatRelativeTime(timestamp, today)}`}
     />
   );
 }

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { endSession, startSession } from "@/services/session";
-import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildProxyResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
   buildGradeEntry,
@@ -35,7 +35,7 @@ test("the draft persists after a restart", async () => {
 });
 
 test("the draft persists after a timeout", async () => {
-  mockOperation("publishGrades", buildErrorResponse(504));
+  mockOperation("publishGrades", buildProxyResponse(504));
   await renderWithDraft();
 
   await pressControl("Publish for 2 students");
@@ -83,7 +83,7 @@ test("another class's sheet links back to the draft", async () => {
 });
 
 test("a draft is dropped once its timed-out publish turns out to be saved", async () => {
-  const requests = mockOperation("publishGrades", buildErrorResponse(504));
+  const requests = mockOperation("publishGrades", buildProxyResponse(504));
   await renderGrading();
   await pressControl("Publish for 2 students");
   await screen.findByText(/Your draft is kept/);
