@@ -28,6 +28,11 @@ celery_app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "purge-deleted-academies": {
+        "task": "codetrail.privacy.tasks.purge_deleted_academies",
+        "schedule": crontab(),
+        "options": {"expires": 60},
+    },
     "send-deletion-reminders": {
         "task": "codetrail.privacy.tasks.send_deletion_reminders",
         "schedule": crontab(minute="10"),

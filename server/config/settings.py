@@ -49,6 +49,7 @@ MIDDLEWARE = [
     "codetrail.core.middleware.disable_http_caching",
     "codetrail.core.middleware.isolate_timezone",
     "codetrail.core.app_version.MinAppVersionMiddleware",
+    "codetrail.core.write_conflicts.WriteConflictMiddleware",
 ]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 ROOT_URLCONF = "config.urls"

@@ -3,6 +3,8 @@ from threading import Barrier
 
 from django.db import connection
 
+from dev.processes import wait_until
+
 
 def run_concurrently(functions):
     """Start `functions` together, each on its own thread and connection, and return the results.
@@ -21,3 +23,27 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def run_interleaved(first_function, second_function):
+    """Return both results. `first_function` pauses before its first write to the database.
+
+    It continues when `second_function` has finished or waits for one of its locks.
+    """
+    futures = []
+
+    def pause_before_first_write(execute, sql, *arguments):
+        if not futures and sql.startswith(("INSERT", "UPDATE", "DELETE")):
+            futures.append(executor.submit(run_concurrently, [second_function]))
+            wait_until(lambda: futures[0].done() or _is_blocking_another_connection())
+        return execute(sql, *arguments)
+
+    with ThreadPoolExecutor(1) as executor, connection.execute_wrapper(pause_before_first_write):
+        return [first_function(), *futures[0].result()]
+
+
+def _is_blocking_another_connection():
+    statement = (
+        "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))"
+    )
+    return connection.connection.execute(statement).rowcount > 0

@@ -1,10 +1,12 @@
 from django.utils import timezone
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 
 from codetrail.accounts.models import SessionToken, User
 from codetrail.accounts.services.sessions import authenticate_session
+from codetrail.accounts.services.write_locks import acquire_write_lock
 
 
 class AuthenticatedRequest(Request):
@@ -15,9 +17,20 @@ class AuthenticatedRequest(Request):
 
 
 class SessionTokenAuthentication(TokenAuthentication):
+    """Also takes the academy's write lock, exclusively if the view sets `is_exclusive = True`."""
+
     keyword = "Bearer"
 
+    def authenticate(self, request: Request) -> tuple[User, SessionToken] | None:
+        # Each request has its own instance of this class.
+        self.request = request
+        return super().authenticate(request)
+
     def authenticate_credentials(self, key: str) -> tuple[User, SessionToken]:
+        # Lock first, because the holder of the exclusive lock may be deleting this account.
+        if self.request.method not in SAFE_METHODS:
+            view = self.request.parser_context["view"]
+            acquire_write_lock(token=key, is_exclusive=getattr(view, "is_exclusive", False))
         session = authenticate_session(token=key)
         if session is None:
             raise AuthenticationFailed

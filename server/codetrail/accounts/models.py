@@ -30,6 +30,8 @@ class Academy(UUIDModel):
     late_grace_min = models.PositiveSmallIntegerField(default=10)
     phone_number = models.CharField(max_length=30, blank=True)
     deleted_student_count = models.PositiveIntegerField(db_default=0, default=0)
+    # True from the deletion until the worker has deleted the last row.
+    is_deleted = models.BooleanField(db_default=False, default=False)
 
     class Meta:
         constraints = [

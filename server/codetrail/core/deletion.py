@@ -1,11 +1,14 @@
 """Deletes rows that other tables reference."""
 
+from collections.abc import Iterator
 from typing import Any
 
 from django.db import transaction
-from django.db.models import ForeignObjectRel, Model, QuerySet
+from django.db.models import SET_NULL, ForeignObjectRel, Model, QuerySet
 
 from codetrail.core.row_security import bypass_row_security
+
+BATCH_SIZE = 1000
 
 
 @transaction.atomic
@@ -21,6 +24,21 @@ def delete_rows(rows: QuerySet[Any]) -> None:
     if ids:
         with bypass_row_security():
             rows.model._base_manager.filter(pk__in=ids).delete()
+
+
+def generate_deletion_batches(rows: QuerySet[Any]) -> Iterator[QuerySet[Any]]:
+    """Yield `rows` and the rows that depend on them, dependents first, BATCH_SIZE at a time.
+
+    The caller must delete each batch before it requests the next.
+    """
+    while ids := list(rows.order_by().values_list("pk", flat=True)[:BATCH_SIZE]):
+        # In reverse order of the apps, fewer foreign keys are set to null before their deletion.
+        for relation in reversed(list_reverse_relations(rows.model)):
+            if relation.on_delete is not SET_NULL:
+                lookup = {f"{relation.field.name}__in": ids}
+                dependent_rows = relation.field.model._base_manager.filter(**lookup)
+                yield from generate_deletion_batches(dependent_rows)
+        yield rows.model._base_manager.filter(pk__in=ids)
 
 
 def list_reverse_relations(model: type[Model]) -> list[ForeignObjectRel]:

@@ -20,7 +20,7 @@ def create_session(*, user: User) -> str:
     token = secrets.token_urlsafe(32)
     user.last_login = timezone.now()
     with bypass_row_security():
-        SessionToken.objects.create(user=user, token_hash=_hash_token(token))
+        SessionToken.objects.create(user=user, token_hash=hash_session_token(token))
         user.save(update_fields=["last_login"])
     return token
 
@@ -29,7 +29,7 @@ def authenticate_session(*, token: str) -> SessionToken | None:
     """Return the valid session of `token`, and set its user as the row security context."""
     sessions = SessionToken.objects.filter_valid().select_related("user__academy")
     with bypass_row_security():
-        session = sessions.filter(token_hash=_hash_token(token)).first()
+        session = sessions.filter(token_hash=hash_session_token(token)).first()
     if session is None:
         return None
     user = session.user
@@ -47,5 +47,5 @@ def delete_other_sessions(*, session: SessionToken) -> None:
     delete_rows(session.user.session_tokens.exclude(id=session.id))
 
 
-def _hash_token(token: str) -> str:
+def hash_session_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()

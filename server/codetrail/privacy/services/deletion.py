@@ -1,7 +1,4 @@
-"""Deletes a student, an account or an academy.
-
-Row security is bypassed, because the cascade must reach rows that the caller cannot read.
-"""
+"""Deletes a student or an account. The view must set `is_exclusive = True`."""
 
 from django.db import transaction
 from django.db.models import F
@@ -12,11 +9,9 @@ from codetrail.accounts.models import (
     Academy,
     EmailCode,
     Role,
-    SessionToken,
     StaffInvitation,
     User,
 )
-from codetrail.accounts.selectors.staff import has_other_admin
 from codetrail.accounts.services.staff import check_other_admin_exists
 from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
@@ -26,7 +21,6 @@ from codetrail.meetings.services.release import (
     release_student_meetings,
 )
 from codetrail.privacy.confirmation import check_confirmation
-from codetrail.privacy.errors import OtherAdminExistsError
 from codetrail.privacy.events import emit_student_deleted
 from codetrail.rosters.services.invitations import delete_guardian_invitations
 from codetrail.students.events import emit_roster_changed
@@ -52,10 +46,9 @@ def delete_user(*, user: User) -> None:
         emit_roster_changed(academy_id=user.get_academy().id)
     if user.role in STAFF_ROLES:
         cancel_teacher_meetings(teacher=user)
-    _delete_email_rows([user.email])
+    delete_address_rows([user.email])
     emit_sessions_ended(user_ids=[user.id])
-    delete_rows(user.session_tokens.all())
-    user.delete()
+    delete_rows(User.objects.filter(id=user.id))
 
 
 @transaction.atomic
@@ -66,20 +59,7 @@ def delete_own_account(*, user: User, confirmation: str) -> None:
     delete_user(user=user)
 
 
-@bypass_row_security()
-def delete_academy(*, admin: User, confirmation: str) -> None:
-    """Delete the academy of its last `admin`, with every account, record and file in it."""
-    academy = Academy.objects.select_for_update().get(id=admin.get_academy().id)
-    check_confirmation(confirmation, expected_text=academy.name)
-    if has_other_admin(academy_id=academy.id, user=admin):
-        raise OtherAdminExistsError
-    _delete_email_rows(list(academy.users.values_list("email", flat=True)))
-    emit_sessions_ended(user_ids=academy.users.values_list("id", flat=True))
-    delete_rows(SessionToken.objects.filter(user__academy=academy))
-    academy.delete()
-
-
-def _delete_email_rows(emails: list[str]) -> None:
+def delete_address_rows(emails: list[str]) -> None:
     """Delete the rows that store one of `emails` without a foreign key to its account."""
     EmailCode.objects.filter(email__in=emails).delete()
     StaffInvitation.objects.filter(email__in=emails).delete()

@@ -9,7 +9,6 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
-from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.notifications.services.email_queue import queue_text_email
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
@@ -48,8 +47,6 @@ def reject_deletion_request(*, academy: Academy, request_id: UUID, reason: str) 
 
 
 def _lock_request(*, academy: Academy, request_id: UUID) -> DeletionRequest:
-    # One decision can close several requests, so row locks alone could deadlock two admins.
-    lock_academy(academy_id=academy.id)
     return get_object_or_404(academy.deletion_requests.select_for_update(), id=request_id)
 
 
@@ -61,7 +58,7 @@ def _check_no_pending_child_request(parent: User) -> None:
 
 def _complete_and_anonymize(requests: QuerySet[DeletionRequest]) -> None:
     """Mark the pending `requests` as done, and keep only the dates and status of all."""
-    for request in requests.filter(status=DeletionStatus.PENDING).select_for_update():
+    for request in requests.filter(status=DeletionStatus.PENDING):
         _close_request(request, status=DeletionStatus.DONE)
     requests.update(parent=None, student=None, rejection_reason="")
 

@@ -16,6 +16,10 @@ def reject_request(client, request_id, reason="Please call us first."):
     return client.post(f"/deletion-requests/{request_id}/reject", {"reason": reason})
 
 
+def delete_academy(client, confirmation="Maple Coding Academy"):
+    return client.post("/academy/deletion", {"confirmation": confirmation})
+
+
 def list_models_containing(*values):
     """Return the names of the models in which a decrypted row contains one of `values`."""
     model_names = set()

@@ -7,12 +7,14 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsParent
 from codetrail.core.validation import validate_body
 from codetrail.privacy.serializers.deletion import DeletionConfirmationSerializer
-from codetrail.privacy.services.deletion import delete_academy, delete_own_account
+from codetrail.privacy.services.academy_deletion import delete_academy
+from codetrail.privacy.services.deletion import delete_own_account
 
 
 class AccountDeletionView(APIView):
     # A parent's account is deleted through a deletion request.
     permission_classes = [IsAuthenticated, ~IsParent]
+    is_exclusive = True
 
     @extend_schema(
         operation_id="delete_account", request=DeletionConfirmationSerializer, responses={204: None}
@@ -24,6 +26,8 @@ class AccountDeletionView(APIView):
 
 
 class AcademyDeletionView(APIView):
+    is_exclusive = True
+
     @extend_schema(
         operation_id="delete_academy", request=DeletionConfirmationSerializer, responses={204: None}
     )

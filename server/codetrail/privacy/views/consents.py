@@ -32,6 +32,8 @@ class ConsentView(APIView):
 
 
 class GuardianLinkView(APIView):
+    is_exclusive = True
+
     @extend_schema(operation_id="unlink_guardian", responses={204: None})
     def delete(self, request: AuthenticatedRequest, guardian_link_id: UUID) -> Response:
         unlink_guardian(link=get_object_or_404(GuardianLink, id=guardian_link_id))

@@ -70,6 +70,8 @@ class DeletionRequestListView(APIView):
 
 
 class DeletionCompletionView(APIView):
+    is_exclusive = True
+
     @extend_schema(
         operation_id="complete_deletion_request",
         request=DeletionConfirmationSerializer,
