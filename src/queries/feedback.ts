@@ -36,7 +36,7 @@ export function useFeedbackReadMarks(
       if (feedbackIds.length > 0) {
         setMarkedIds(feedbackIds);
       }
-      return queryClient.invalidateQueries({ queryKey: accountQueryOptions.queryKey });
+      clearUnreadCount(studentId);
     },
   });
   const hasUnreadFeedback = Boolean(useAccount().unread_feedback_counts[studentId]);
@@ -51,4 +51,15 @@ export function useFeedbackReadMarks(
   }, [hasUnreadFeedback, isShown, feed.updatedAt, markRead]);
 
   return markedIds;
+}
+
+function clearUnreadCount(studentId: string): void {
+  queryClient.setQueryData(
+    accountQueryOptions.queryKey,
+    (account) =>
+      account && {
+        ...account,
+        unread_feedback_counts: { ...account.unread_feedback_counts, [studentId]: 0 },
+      },
+  );
 }

@@ -1,7 +1,9 @@
-import { useEffect } from "react";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
 
 import { useAccount } from "@/hooks/account";
 import { getConsentedChildIds } from "@/services/account";
+import { PREFETCH_OPTIONS, startPrefetchLoop } from "@/services/prefetchLoop";
 import { queryClient } from "@/services/queryClient";
 
 import { getAttendanceQueryOptions } from "./attendance";
@@ -11,32 +13,37 @@ import { getInboxQueryOptions } from "./inbox";
 import { getMeetingsQueryOptions } from "./meetings";
 import { getResultsQueryOptions } from "./progress";
 
-// An event or a write invalidates the queries, which makes them stale at any age.
-const PREFETCH_OPTIONS = { staleTime: 5 * 60_000 };
-
-/** Caches every tab of every child for offline use, after each refetch of the account. */
+/** Keeps every tab of every child cached for offline use, while the app is in the foreground. */
 export function useParentTabPrefetch(): void {
-  const account = useAccount();
+  // A string compares by value, so a refetch of the account does not restart the loop.
+  const childIdList = getConsentedChildIds(useAccount()).join(",");
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   useEffect(() => {
-    const childRequests = getConsentedChildIds(account).flatMap(fetchChildTabs);
-    // A tab reports its own error when it is opened.
-    void Promise.allSettled([...childRequests, ...fetchFamilyScreens()]);
-  }, [account]);
+    if (isInForeground) {
+      const childIds = childIdList.split(",").filter(Boolean);
+      return startPrefetchLoop([
+        ...childIds.flatMap(listChildPrefetches),
+        ...listFamilyPrefetches(),
+      ]);
+    }
+  }, [childIdList, isInForeground]);
 }
 
-function fetchChildTabs(studentId: string): Promise<unknown>[] {
+function listChildPrefetches(studentId: string) {
   return [
-    queryClient.query({ ...getHomeQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    queryClient.query({ ...getAttendanceQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    queryClient.query({ ...getMeetingsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.query({ ...getHomeQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.query({ ...getAttendanceQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.query({ ...getMeetingsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
   ];
 }
 
-function fetchFamilyScreens(): Promise<unknown>[] {
+function listFamilyPrefetches() {
   return [
-    queryClient.query({ ...getComingUpQueryOptions(), ...PREFETCH_OPTIONS }),
-    queryClient.infiniteQuery({ ...getInboxQueryOptions(), ...PREFETCH_OPTIONS }),
+    () => queryClient.query({ ...getComingUpQueryOptions(), ...PREFETCH_OPTIONS }),
+    () => queryClient.infiniteQuery({ ...getInboxQueryOptions(), ...PREFETCH_OPTIONS }),
   ];
 }

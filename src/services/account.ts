@@ -5,8 +5,14 @@ import type { Account } from "./generated/api.schemas";
 import { queryClient } from "./queryClient";
 
 const ACCOUNT_KEY = "account";
+// Every change of the account has an event, so the interval only covers a lost one.
+const REFETCH_INTERVAL_MS = 5 * 60_000;
 
-export const accountQueryOptions = queryOptions({ queryKey: [ACCOUNT_KEY], queryFn: fetchAccount });
+export const accountQueryOptions = queryOptions({
+  queryKey: [ACCOUNT_KEY],
+  queryFn: fetchAccount,
+  refetchInterval: REFETCH_INTERVAL_MS,
+});
 
 export function getConsentedChildIds(account: Account): string[] {
   return account.children

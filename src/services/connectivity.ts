@@ -4,33 +4,15 @@ import { AppState } from "react-native";
 
 import { useConnectionStore } from "@/state/connectionStore";
 
-import { getHealth } from "./generated/api";
 import { invalidateAllQueries } from "./queryClient";
 import { resetExpiredQueries } from "./queryPersistence";
-
-const OFFLINE_PROBE_INTERVAL_MS = 5_000;
-
-let probeController = new AbortController();
-
-/** Requests /health, whose outcome the HTTP interceptors record, and refetches after an outage. */
-export async function probeServer(): Promise<void> {
-  const [probe] = await Promise.allSettled([getHealth({ signal: probeController.signal })]);
-  if (probe.status === "rejected") {
-    return;
-  }
-  // The late timeout of an earlier probe would report the server as unreachable again.
-  abortProbes();
-  if (useConnectionStore.getState().needsRefetch) {
-    useConnectionStore.setState({ needsRefetch: false });
-    await invalidateAllQueries();
-  }
-}
+import { abortProbes, OFFLINE_PROBE_INTERVAL_MS, probeServer } from "./serverProbe";
 
 /** Probes after each network change, and periodically in an outage. Returns a cleanup function. */
 export function monitorConnectivity(): () => void {
   // By default, NetInfo probes a third-party URL.
   configure({ reachabilityShouldRun: () => false });
-  const removeNetworkListener = addEventListener(() => void probeServer());
+  const removeNetworkListener = addEventListener(() => void handleNetworkChange());
   const intervalId = setInterval(() => {
     if (useConnectionStore.getState().needsRefetch) {
       resetExpiredQueries();
@@ -54,7 +36,10 @@ export function monitorAppState(): () => void {
   return () => subscription.remove();
 }
 
-function abortProbes(): void {
-  probeController.abort();
-  probeController = new AbortController();
+// A network change concerns this phone alone, so the refetch waits for no delay from the server.
+async function handleNetworkChange(): Promise<void> {
+  const hasOutageEnded = await probeServer();
+  if (hasOutageEnded) {
+    await invalidateAllQueries();
+  }
 }

@@ -4,7 +4,7 @@ import { createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
 import { renderApp } from "@/testing/renderApp";
-import { disconnectSocket, emitEvent } from "@/testing/socketServer";
+import { acknowledgeJoin, disconnectSocket, emitEvent } from "@/testing/socketServer";
 
 const UPDATED_HOME = buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] });
 
@@ -46,6 +46,17 @@ test("the app reconnects after the server disconnects it", async () => {
   mockOperation("getHome", UPDATED_HOME);
 
   await emitEvent("student:mina", "progress.updated");
+
+  expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
+
+test("the visible screen is refetched once a room is joined", async () => {
+  mockOperation("getHome", buildHome());
+  await renderApp(buildParentAccount());
+  await screen.findByText("40%");
+  mockOperation("getHome", UPDATED_HOME);
+
+  await acknowledgeJoin("student:mina");
 
   expect(await screen.findByText("50%")).toBeOnTheScreen();
 });

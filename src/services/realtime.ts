@@ -1,51 +1,74 @@
 import { io } from "socket.io-client";
 
-import { probeServer } from "./connectivity";
-import { httpClient } from "./httpClient";
-import { invalidateAllQueries } from "./queryClient";
+import { useConnectionStore } from "@/state/connectionStore";
 
-// One write can emit many events; those within this interval cause one refetch.
-const REFETCH_DELAY_MS = 100;
+import { eventPayloadSchema, isQueryConcerned } from "./eventTopics";
+import { httpClient } from "./httpClient";
+import { cancelScheduledRefetch, scheduleRefetch } from "./refetchScheduler";
+import { probeServer } from "./serverProbe";
+
 const REFUSED_RECONNECT_DELAY_MS = 5_000;
 
-/** Joins `rooms` and refetches after every event and reconnection. Returns a cleanup function. */
-export function connectRealtime(token: string, rooms: string[]): () => void {
+interface RealtimeOptions {
+  token: string;
+  rooms: string[];
+  isParent: boolean;
+}
+
+/** Joins `rooms` and refetches after events and reconnections. Returns a cleanup function. */
+export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): () => void {
   const socket = io(httpClient.defaults.baseURL, {
     transports: ["websocket"],
     auth: { token },
     forceNew: true,
   });
-  let refetchTimeout: ReturnType<typeof setTimeout> | undefined;
+  // The value is constant, so that the events of one broadcast share one refetch.
+  const windowFraction = Math.random();
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleRefetch() {
-    refetchTimeout ??= setTimeout(() => {
-      refetchTimeout = undefined;
-      void invalidateAllQueries();
-    }, REFETCH_DELAY_MS);
+  function handleEvent(name: string, data: unknown) {
+    const event = { name, payload: eventPayloadSchema.catch({}).parse(data) };
+    scheduleRefetch(
+      { predicate: ({ queryKey }) => isQueryConcerned(queryKey, event, { isParent }) },
+      windowFraction * (event.payload.refetch_window_ms ?? 0),
+    );
+  }
+
+  // The server assigns the delay, because only it knows how many apps have just reconnected.
+  function reserveRefetch() {
+    socket.emit("reserve_refetch", (delayMs: number) =>
+      scheduleRefetch({ type: "active" }, delayMs),
+    );
   }
 
   // Socket.IO does not reconnect by itself after the server refuses or ends the connection.
   function scheduleReconnect() {
     if (!socket.active) {
-      scheduleRefetch();
+      scheduleRefetch({ type: "active" });
       reconnectTimeout = setTimeout(() => socket.connect(), REFUSED_RECONNECT_DELAY_MS);
     }
   }
 
-  socket.onAny(scheduleRefetch);
+  socket.onAny(handleEvent);
   socket.on("connect", () => {
     // Refetch after the acknowledgement, so that no change falls between the fetch and the join.
-    rooms.forEach((room) => socket.emit("join", room, scheduleRefetch));
+    rooms.forEach((room) => socket.emit("join", room, reserveRefetch));
   });
   socket.on("connect_error", scheduleReconnect);
   socket.on("disconnect", scheduleReconnect);
   socket.on("disconnect", probeServer);
+  // The socket can stay connected during an outage in which requests fail.
+  const unsubscribeFromStore = useConnectionStore.subscribe((state, previousState) => {
+    if (previousState.needsRefetch && !state.needsRefetch && socket.connected) {
+      reserveRefetch();
+    }
+  });
 
   return () => {
+    unsubscribeFromStore();
     socket.off("disconnect");
     socket.disconnect();
-    clearTimeout(refetchTimeout);
+    cancelScheduledRefetch();
     clearTimeout(reconnectTimeout);
   };
 }

@@ -9,8 +9,14 @@ const JOIN_TIMEOUT_MS = 30_000;
 const httpServer = createServer();
 const socketServer = new Server(httpServer, { serveClient: false });
 
-// A join is not acknowledged, so only an emitted event causes a refetch during a test.
-socketServer.on("connection", (socket) => socket.on("join", (room) => socket.join(room)));
+socketServer.on("connection", (socket) => {
+  // A join is not acknowledged, so only an event or an outage causes a refetch during a test.
+  socket.on("join", (room, acknowledgeJoin) => {
+    socket.data.acknowledgeJoin = acknowledgeJoin;
+    socket.join(room);
+  });
+  socket.on("reserve_refetch", (sendDelay) => sendDelay(0));
+});
 
 export async function startSocketServer(): Promise<void> {
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
@@ -25,9 +31,17 @@ export function getServerUrl(): string {
 }
 
 /** Emits `event` as soon as the app has joined `room`. */
-export async function emitEvent(room: string, event: string): Promise<void> {
+export async function emitEvent(room: string, event: string, payload = {}): Promise<void> {
   await waitForJoin(room);
-  socketServer.to(room).emit(event, {});
+  socketServer.to(room).emit(event, payload);
+}
+
+/** Acknowledges the app's join of `room`, and waits until the app asks when to refetch. */
+export async function acknowledgeJoin(room: string): Promise<void> {
+  await waitForJoin(room);
+  const [socket] = await socketServer.in(room).fetchSockets();
+  socket.data.acknowledgeJoin(true);
+  await once(socket, "reserve_refetch");
 }
 
 /** Disconnects the app as soon as it has joined `room`. */

@@ -7,12 +7,13 @@ from django.db.models import Q
 from codetrail.accounts.models import SessionToken
 from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
+from codetrail.realtime.pacing import get_broadcast_fields
 from codetrail.realtime.rooms import get_user_room
 
 
 def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
     is_recipient = Q(user_id__in=list(user_ids))
-    emit_on_commit(event, lambda: [EventMessage(payload, list_user_rooms(is_recipient))])
+    emit_on_commit(event, lambda: [_build_message(payload, list_user_rooms(is_recipient))])
 
 
 def emit_per_user(event: Event, payloads: Sequence[tuple[UUID, Payload]]) -> None:
@@ -40,7 +41,7 @@ def emit_sessions_ended(*, user_ids: Iterable[UUID]) -> None:
     """
     with bypass_row_security():
         rooms = list_user_rooms(Q(user_id__in=list(user_ids)))
-    emit_on_commit(Event.ACCOUNT_CHANGED, lambda: [EventMessage({}, rooms)])
+    emit_on_commit(Event.ACCOUNT_CHANGED, lambda: [_build_message({}, rooms)])
 
 
 def list_sessions(condition: Q) -> list[tuple[UUID, UUID]]:
@@ -53,3 +54,7 @@ def list_user_rooms(condition: Q) -> list[str]:
         get_user_room(user_id=user_id, session_id=session_id)
         for session_id, user_id in list_sessions(condition)
     ]
+
+
+def _build_message(payload: Payload, rooms: list[str]) -> EventMessage:
+    return EventMessage({**payload, **get_broadcast_fields(session_count=len(rooms))}, rooms)

@@ -6,6 +6,7 @@ import socketio
 from django.conf import settings
 from django.db import DatabaseError
 
+from codetrail.realtime.pacing import RefetchQueue
 from codetrail.realtime.rooms import get_redis_channel
 
 # Maps each room name that the session of a token may join to that session's own room.
@@ -20,6 +21,7 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
         # The handshake carries a bearer token and no cookie, so the origin grants no access.
         cors_allowed_origins="*",
     )
+    refetch_queue = RefetchQueue()
 
     async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -47,6 +49,12 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
         await server.enter_room(sid, room)
         return True
 
+    async def handle_reserve_refetch(sid: str) -> int:
+        """Acknowledge with the milliseconds that the app must wait before it refetches."""
+        socket_session = await server.get_session(sid)
+        return refetch_queue.reserve_refetch(token=socket_session["token"])
+
     server.on("connect", handle_connect)
     server.on("join", handle_join)
+    server.on("reserve_refetch", handle_reserve_refetch)
     return server

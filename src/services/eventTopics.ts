@@ -1,0 +1,115 @@
+// Decides which queries a socket event makes stale. A query that is not listed here follows every
+// event, and an event of an unlisted topic concerns every query, so an omission loses no update.
+import type { QueryKey } from "@tanstack/react-query";
+import { z } from "zod";
+
+// An event's topic is the part of its name before the dot.
+const topicSchema = z.enum([
+  "account",
+  "attendance",
+  "feedback",
+  "meeting",
+  "notice",
+  "notification",
+  "progress",
+  "roster",
+  "schedule",
+  "student",
+]);
+
+export const eventPayloadSchema = z.object({
+  student_id: z.string().nullish(),
+  event_date: z.string().nullish(),
+  refetch_window_ms: z.number().optional(),
+});
+
+type Topic = z.infer<typeof topicSchema>;
+type TopicsByQueryName = Record<string, Topic[]>;
+
+interface SocketEvent {
+  name: string;
+  payload: z.infer<typeof eventPayloadSchema>;
+}
+
+// Changes to the academy, its courses and classes, its students, or their consent.
+const ACADEMY: Topic[] = ["account", "roster", "student"];
+const LESSONS: Topic[] = [...ACADEMY, "attendance", "schedule"];
+const PARENT_TAB_BADGES: Topic[] = ["feedback", "notice", "notification", "progress"];
+
+// The second item of these keys is a student's id, and other students' events are ignored.
+const STUDENT_QUERY_TOPICS: TopicsByQueryName = {
+  "absence-reports": LESSONS,
+  attendance: LESSONS,
+  "attendance-history": LESSONS,
+  feedback: ["feedback", "progress"],
+  home: [...LESSONS, "feedback", "progress"],
+  "meeting-alerts": ["account", "meeting"],
+  meetings: ["account", "meeting"],
+  "monthly-report": [...LESSONS, "feedback", "progress"],
+  "open-slots": ["meeting", "schedule"],
+  results: ["account", "progress"],
+  "solved-problems": ["account", "progress"],
+  "student-profile": [...LESSONS, "progress"],
+  "unit-detail": [...ACADEMY, "progress"],
+};
+
+const SHARED_QUERY_TOPICS: TopicsByQueryName = {
+  account: ACADEMY,
+  "admin-overview": [...LESSONS, "meeting"],
+  class: [...ACADEMY, "schedule"],
+  "class-form-options": ["account"],
+  classes: ["account", "roster", "schedule"],
+  "coming-up": [...LESSONS, "meeting"],
+  course: ["account"],
+  courses: ["account"],
+  "deletion-requests": ACADEMY,
+  "enrollable-students": ACADEMY,
+  "grade-history": [...ACADEMY, "feedback", "progress"],
+  grading: [...LESSONS, "progress"],
+  "guardian-invitations": ACADEMY,
+  inbox: [...ACADEMY, "notice", "notification"],
+  "meeting-schedule": [...ACADEMY, "meeting", "schedule"],
+  notice: ["account", "notice"],
+  "notice-readership": ["notice", "roster", "student"],
+  notices: [...ACADEMY, "notice"],
+  "notification-preferences": ["account"],
+  "own-deletion-requests": ["account"],
+  passkeys: ["account"],
+  "problem-titles": ["progress"],
+  staff: ["account", "roster"],
+  students: [...LESSONS, "progress"],
+  today: [...LESSONS, "meeting"],
+  "unscheduled-students": ["attendance", "schedule"],
+};
+
+export function isQueryConcerned(
+  queryKey: QueryKey,
+  event: SocketEvent,
+  { isParent }: { isParent: boolean },
+): boolean {
+  const queryName = String(queryKey[0]);
+  const studentId = event.payload.student_id;
+  if (queryName in STUDENT_QUERY_TOPICS && studentId && studentId !== queryKey[1]) {
+    return false;
+  }
+  const queryTopics = listQueryTopics(queryName, isParent);
+  return listEventTopics(event).some((topic) => queryTopics.includes(topic));
+}
+
+function listQueryTopics(queryName: string, isParent: boolean): Topic[] {
+  if (queryName === "account" && isParent) {
+    return [...ACADEMY, ...PARENT_TAB_BADGES];
+  }
+  return STUDENT_QUERY_TOPICS[queryName] ?? SHARED_QUERY_TOPICS[queryName] ?? topicSchema.options;
+}
+
+function listEventTopics({ name, payload }: SocketEvent): Topic[] {
+  const { data: topic } = topicSchema.safeParse(name.split(".")[0]);
+  // A deleted student must leave every screen.
+  if (topic === undefined || name === "student.deleted") {
+    return topicSchema.options;
+  }
+  // A notice adds or cancels lessons only if it has a date, or had one before an edit.
+  const isNewUndatedNotice = name === "notice.created" && payload.event_date === null;
+  return topic === "notice" && !isNewUndatedNotice ? ["notice", "schedule"] : [topic];
+}
