@@ -1,5 +1,4 @@
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import Q
@@ -14,19 +13,6 @@ from codetrail.realtime.rooms import get_user_room
 def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
     is_recipient = Q(user_id__in=list(user_ids))
     emit_on_commit(event, lambda: [_build_message(payload, list_user_rooms(is_recipient))])
-
-
-def emit_per_user(event: Event, payloads: Sequence[tuple[UUID, Payload]]) -> None:
-    """Emit each payload to the user whose id it is paired with."""
-
-    def list_messages() -> list[EventMessage]:
-        sessions = list_sessions(Q(user_id__in=[user_id for user_id, _ in payloads]))
-        rooms = defaultdict(list)
-        for session_id, user_id in sessions:
-            rooms[user_id].append(get_user_room(user_id=user_id, session_id=session_id))
-        return [EventMessage(payload, rooms[user_id]) for user_id, payload in payloads]
-
-    emit_on_commit(event, list_messages)
 
 
 def emit_account_changed(*, user_ids: Iterable[UUID]) -> None:

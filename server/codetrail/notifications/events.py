@@ -1,22 +1,28 @@
 from collections.abc import Sequence
 
-from django.utils import timezone
-
-from codetrail.accounts.events import emit_per_user
-from codetrail.notifications.models import Notification
-from codetrail.notifications.selectors import get_readable_ids
-from codetrail.notifications.serializers import NotificationSerializer
+from codetrail.accounts.events import emit_to_users
+from codetrail.notifications.models import Notification, NotificationType
 from codetrail.realtime.events import Event
+
+# The Notices tab lists no notification of these types.
+UNLISTED_TYPES = {
+    NotificationType.ARRIVAL,
+    NotificationType.DEPARTURE,
+    NotificationType.FEEDBACK,
+    NotificationType.MEETING,
+    NotificationType.MONTHLY_REPORT,
+    NotificationType.GENERAL,
+    NotificationType.TERM,
+    NotificationType.MATERIAL,
+}
 
 
 def emit_notifications_created(notifications: Sequence[Notification]) -> None:
-    """Emit each notification to its recipient, whatever the recipient's toggles."""
-    readable_ids = get_readable_ids(notifications)
-    serializer = NotificationSerializer()
-    payloads = []
-    for notification in notifications:
-        if notification.id in readable_ids:
-            with timezone.override(notification.recipient.get_academy().get_zone()):
-                payload = serializer.to_representation(notification)
-            payloads.append((notification.recipient_id, payload))
-    emit_per_user(Event.NOTIFICATION_CREATED, payloads)
+    """Make the recipients' open apps refetch Notices and its badge. The event has no payload."""
+    user_ids = {
+        notification.recipient_id
+        for notification in notifications
+        if notification.type not in UNLISTED_TYPES
+    }
+    if user_ids:
+        emit_to_users(Event.NOTIFICATION_CREATED, {}, user_ids=user_ids)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from codetrail.core.row_security import bypass_row_security
 from codetrail.core.task_queue import enqueue_task
+from codetrail.notifications.events import emit_notifications_created
 from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
 from codetrail.notifications.tasks import deliver_pushes
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
@@ -41,4 +42,5 @@ def create_notifications(notifications: Sequence[Notification]) -> None:
         notification.delivery_status = DeliveryStatus.PUSH_PENDING
     with bypass_row_security():
         Notification.objects.bulk_create(notifications, ignore_conflicts=True)
+    emit_notifications_created(notifications)
     enqueue_task(deliver_pushes)

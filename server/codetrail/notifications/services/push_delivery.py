@@ -3,7 +3,6 @@ from datetime import timedelta
 from django.db import transaction
 from django.utils import timezone
 
-from codetrail.notifications.events import emit_notifications_created
 from codetrail.notifications.models import (
     DeliveryStatus,
     EmailKind,
@@ -34,8 +33,6 @@ def deliver_push_batch(*, batch_size: int) -> list[str]:
     batch = lock_due_notifications(batch_size=batch_size)
     if not batch:
         return []
-    first_attempts = [notification for notification in batch if notification.retry_at is None]
-    emit_notifications_created(first_attempts)
     notifications = skip_unsendable_notifications(batch)
     messages = [_build_message(notification) for notification in notifications]
     results = get_push_gateway().send(messages)
