@@ -5540,10 +5540,11 @@ components:
           - general
           - term
           - material
+          - timetable
           - monthly_report
           - deletion_request
           type: string
-          x-spec-enum-id: 725867565c3ff252
+          x-spec-enum-id: 72931b17b88870bd
         title:
           type: string
         body:
@@ -5579,10 +5580,11 @@ components:
           - general
           - term
           - material
+          - timetable
           - monthly_report
           - deletion_request
           type: string
-          x-spec-enum-id: 725867565c3ff252
+          x-spec-enum-id: 72931b17b88870bd
         enabled:
           type: boolean
       required:

@@ -67,6 +67,8 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
       return target === ""
         ? navigationRef.navigate("ComingUp")
         : navigationRef.navigate("Notice", { noticeId: target });
+    case "timetable":
+      return openTab({ screen: "Notices" });
     case "monthly_report":
       if (student_id) {
         navigationRef.navigate("MonthlyReport", { studentId: student_id, month: target });

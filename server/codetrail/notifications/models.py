@@ -5,13 +5,22 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy, SessionToken, User
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
-from codetrail.core.policy_conditions import IS_ADMIN, IS_OWN_ACADEMY, IS_VISIBLE_STUDENT, USER_ID
+from codetrail.core.policy_conditions import (
+    IS_ADMIN,
+    IS_OWN_ACADEMY,
+    IS_VISIBLE_STUDENT,
+    USER_ID,
+    VISIBLE_STUDENT_IDS,
+)
 from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
 MAX_PUSH_TOKEN_LENGTH = 1024
 
-IS_OWN_NOTIFICATION = f"recipient_id = {USER_ID} AND (student_id IS NULL OR {IS_VISIBLE_STUDENT})"
+IS_OWN_NOTIFICATION = (
+    f"recipient_id = {USER_ID} AND (student_id IS NULL OR {IS_VISIBLE_STUDENT})"
+    f" AND (sibling_ids = '[]' OR sibling_ids <@ to_jsonb({VISIBLE_STUDENT_IDS}))"
+)
 
 
 class NotificationType(models.TextChoices):
@@ -27,6 +36,7 @@ class NotificationType(models.TextChoices):
     GENERAL = "general"
     TERM = "term"
     MATERIAL = "material"
+    TIMETABLE = "timetable"
     MONTHLY_REPORT = "monthly_report"
     DELETION_REQUEST = "deletion_request"
 
@@ -45,6 +55,8 @@ class Notification(UUIDModel):
 
     recipient = models.ForeignKey(User, models.CASCADE, related_name="notifications")
     student = models.ForeignKey(Student, models.CASCADE, null=True, related_name="notifications")
+    # The ids of the other students whom the text names. It needs consent for each of them too.
+    sibling_ids = models.JSONField(default=list)
     type = models.CharField(max_length=32, choices=NotificationType)
     # The type whose toggle and e-mail fallback apply. Null means `type`.
     toggle_type = models.CharField(max_length=32, choices=NotificationType, null=True)

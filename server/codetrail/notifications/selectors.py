@@ -2,7 +2,8 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Exists, Func, JSONField, OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 
 from codetrail.accounts.models import STAFF_ROLES, Role, SessionToken, User
@@ -78,8 +79,12 @@ def _filter_readable(notifications: Sequence[Notification]) -> QuerySet[Notifica
     is_staff = Q(recipient__role__in=STAFF_ROLES)
     has_consent_for_student = Exists(links.filter(student=OuterRef("student")))
     has_any_consent = Exists(links)
+    consented_ids = Func(
+        ArraySubquery(links.values("student")), function="to_jsonb", output_field=JSONField()
+    )
     return Notification.objects.filter(
         is_staff | has_consent_for_student | (Q(student=None) & has_any_consent),
+        Q(sibling_ids=[]) | Q(sibling_ids__contained_by=consented_ids),
         id__in=[notification.id for notification in notifications],
         recipient__is_active=True,
     )

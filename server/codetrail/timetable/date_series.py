@@ -22,7 +22,7 @@ def format_date_series(dates: list[date], *, exceptions: list[date], is_open_end
     """Return, for example, "Every Monday from Mon 8 June, except Mon 15 June"."""
     if len(dates) <= max(MAX_LISTED_DATE_COUNT, len(exceptions)):
         return _format_dates(dates)
-    weekday_names = [WEEKDAYS[weekday] for weekday in sorted({day.weekday() for day in dates})]
+    weekday_names = [str(WEEKDAYS[weekday]) for weekday in sorted({day.weekday() for day in dates})]
     text = f"Every {get_text_list(weekday_names, 'and')} from {format_day(dates[0])}"
     if not is_open_ended:
         text += f" to {format_day(dates[-1])}"

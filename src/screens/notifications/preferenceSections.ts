@@ -35,6 +35,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     title: "Notices",
     toggles: [
+      { type: "timetable", icon: "calendar-sync-outline", label: "Timetable changes" },
       { type: "closure", icon: "door-closed-lock", label: "Closures" },
       { type: "makeup", icon: "calendar-refresh-outline", label: "Make-up classes" },
       { type: "special", icon: "calendar-star", label: "Special classes" },

@@ -20,6 +20,7 @@ from codetrail.meetings.services.release import (
     release_parent_meetings,
     release_student_meetings,
 )
+from codetrail.notifications.models import Notification
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.events import emit_student_deleted
 from codetrail.rosters.services.invitations import delete_guardian_invitations
@@ -35,6 +36,8 @@ def delete_student(*, student: Student) -> None:
     Academy.objects.filter(id=student.academy_id).update(
         deleted_student_count=F("deleted_student_count") + 1
     )
+    notifications = Notification.objects.filter(recipient__academy=student.academy_id)
+    delete_rows(notifications.filter(sibling_ids__contains=str(student.id)))
     delete_rows(Student.objects.filter(id=student.id))
 
 

@@ -36,6 +36,6 @@ def take_snapshot(
     for participant in list_participants(lessons=lessons, student_ids=student_ids):
         if participant.is_expected:
             lesson = participant.lesson
-            planned_lesson = build_planned_lesson(lesson, lesson.course_class.course_id)
+            planned_lesson = build_planned_lesson(lesson, participant.course_id)
             snapshot[participant.student_id][lesson.course_class_id, lesson.date] = planned_lesson
     return snapshot

@@ -14,4 +14,5 @@ response:
 - {type: general, enabled: true}
 - {type: term, enabled: true}
 - {type: material, enabled: true}
+- {type: timetable, enabled: true}
 - {type: monthly_report, enabled: true}

@@ -1,0 +1,92 @@
+"""The one mechanism for every write that changes who is expected when."""
+
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from datetime import date
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from codetrail.accounts.events import emit_account_changed
+from codetrail.accounts.models import Academy
+from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot, MeetingStatus
+from codetrail.scheduling.locks import lock_timetable
+from codetrail.students.events import emit_roster_changed
+from codetrail.timetable.changes import TimetableChange
+from codetrail.timetable.comparison import list_lesson_effects, list_overlap_effects
+from codetrail.timetable.selectors.effects import group_effects, list_meeting_effects
+from codetrail.timetable.selectors.snapshots import Snapshot, take_snapshot
+from codetrail.timetable.services.messages import send_timetable_messages
+
+
+@contextmanager
+def track_timetable_change(
+    *,
+    academy: Academy,
+    student_ids: Collection[UUID] | None = None,
+    dates: Collection[date] | None = None,
+) -> Iterator[TimetableChange]:
+    """Compare the unfinished lessons before and after the block, and message the guardians.
+
+    `student_ids` and `dates` limit the comparison to what the block can change. Enter the block
+    before locking any row, and do not nest it.
+    """
+    lessons = academy.lessons.filter(date__gte=academy.get_local_date(), ends_at__gt=timezone.now())
+    if dates is not None:
+        lessons = lessons.filter(date__in=dates)
+    with transaction.atomic():
+        lock_timetable(academy_id=academy.id)
+        before = take_snapshot(academy=academy, lessons=lessons, student_ids=student_ids)
+        meeting_ids = _list_booked_meeting_ids(academy)
+        change = TimetableChange()
+        yield change
+        after = take_snapshot(academy=academy, lessons=lessons, student_ids=student_ids)
+        meetings = _list_meetings(meeting_ids)
+        _complete_change(change, academy=academy, before=before, after=after, meetings=meetings)
+
+
+def _complete_change(
+    change: TimetableChange,
+    *,
+    academy: Academy,
+    before: Snapshot,
+    after: Snapshot,
+    meetings: list[MeetingSlot],
+) -> None:
+    student_effects = list_meeting_effects(meetings, academy=academy, before=before, after=after)
+    lesson_effects = {}
+    for student_id in before | after:
+        effects = list_lesson_effects(before=before[student_id], after=after[student_id])
+        if effects:
+            lesson_effects[student_id] = effects
+            overlaps = list_overlap_effects(before=before[student_id], after=after[student_id])
+            student_effects += [(student_id, effect) for effect in effects + overlaps]
+
+    students = academy.students.filter(id__in={student_id for student_id, _ in student_effects})
+    student_names = dict(students.values_list("id", "name"))
+    guardian_ids = send_timetable_messages(
+        lesson_effects=lesson_effects, student_names=student_names, openings=change.openings
+    )
+    # Cancelling a meeting has notified its parent.
+    meeting_parent_ids = {
+        meeting.parent_id for meeting in meetings if meeting.status == MeetingStatus.CANCELLED
+    }
+    change.effects = group_effects(student_effects, student_names=student_names)
+    change.notified_guardian_count = len(guardian_ids | meeting_parent_ids)
+    if lesson_effects:
+        emit_account_changed(user_ids=guardian_ids)
+        emit_roster_changed(academy_id=academy.id)
+
+
+def _list_booked_meeting_ids(academy: Academy) -> list[UUID]:
+    meetings = academy.meeting_slots.filter(
+        status__in=BOOKED_STATUSES, starts_at__gt=timezone.now()
+    )
+    return list(meetings.values_list("id", flat=True))
+
+
+def _list_meetings(meeting_ids: list[UUID]) -> list[MeetingSlot]:
+    # A parent can reopen a slot during the write.
+    meetings = MeetingSlot.objects.filter(id__in=meeting_ids).exclude(status=MeetingStatus.OPEN)
+    return list(meetings.select_related("teacher", "student").order_by("starts_at", "id"))
