@@ -58,11 +58,6 @@ def get_devices(*, user_ids: Iterable[UUID]) -> defaultdict[UUID, list[PushDevic
     return devices
 
 
-def get_readable_ids(notifications: Sequence[Notification]) -> set[UUID]:
-    """Return the ids of the `notifications` that their recipients may still read."""
-    return set(_filter_readable(notifications).values_list("id", flat=True))
-
-
 def get_sendable_ids(notifications: Sequence[Notification]) -> set[UUID]:
     """Return the ids of the readable `notifications` whose toggle is on."""
     disabled_toggles = NotificationPreference.objects.filter(

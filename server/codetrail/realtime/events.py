@@ -20,6 +20,7 @@ class Event(StrEnum):
     FEEDBACK_CREATED = "feedback.created"
     FEEDBACK_CHANGED = "feedback.changed"
     ATTENDANCE_CHANGED = "attendance.changed"
+    SCHEDULE_CHANGED = "schedule.changed"
     NOTICE_CREATED = "notice.created"
     NOTICE_CHANGED = "notice.changed"
     MEETING_CHANGED = "meeting.changed"

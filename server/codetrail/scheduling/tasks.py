@@ -1,16 +1,30 @@
-from celery import shared_task
-from django.db import transaction
+from datetime import date
+from uuid import UUID
 
-from codetrail.scheduling.models import CourseClass
-from codetrail.scheduling.services.lessons import generate_lessons
+from celery import shared_task
+from django.db.models import Min
+from django.db.models.functions import Coalesce
+
+from codetrail.accounts.models import Academy
+from codetrail.core.jobs import process_each_row
+from codetrail.scheduling.locks import lock_timetable
+from codetrail.scheduling.services.lessons import GENERATION_HORIZON, generate_academy_lessons
 
 
 @shared_task
 def generate_upcoming_lessons() -> None:
-    classes = CourseClass.objects.filter(archived=False)
-    for class_id in classes.values_list("id", flat=True):
-        with transaction.atomic():
-            # Reload under the lock: the class can be edited or archived while the task runs.
-            course_class = classes.select_for_update(no_key=True).filter(id=class_id).first()
-            if course_class is not None:
-                generate_lessons(course_class=course_class)
+    academies = Academy.objects.filter(is_deleted=False, classes__archived=False).annotate(
+        generated_until=Min(Coalesce("classes__lessons_generated_until", date.min))
+    )
+    due_ids = [
+        academy.id
+        for academy in academies
+        if academy.generated_until < academy.get_local_date() + GENERATION_HORIZON
+    ]
+    process_each_row(due_ids, _extend_academy_lessons)
+
+
+def _extend_academy_lessons(academy_id: UUID) -> None:
+    lock_timetable(academy_id=academy_id)
+    # Load the academy under the lock, because its time zone can change while the task runs.
+    generate_academy_lessons(academy=Academy.objects.get(id=academy_id))

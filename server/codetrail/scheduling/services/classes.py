@@ -15,9 +15,10 @@ from codetrail.scheduling.events import emit_class_changed
 from codetrail.scheduling.models import CourseClass
 from codetrail.scheduling.selectors.classes import lock_class
 from codetrail.scheduling.services.lessons import (
-    delete_upcoming_lessons,
     generate_lessons,
+    remove_upcoming_lessons,
     reschedule_lessons,
+    restore_upcoming_lessons,
 )
 from codetrail.scheduling.services.suspensions import resume_enrollments, suspend_enrollments
 
@@ -65,7 +66,7 @@ def archive_class(*, class_id: UUID) -> None:
     course_class = lock_class(class_id=class_id)
     course_class.archived = True
     course_class.save()
-    delete_upcoming_lessons(course_class=course_class)
+    remove_upcoming_lessons(course_class=course_class)
     suspend_enrollments(
         enrollments=course_class.enrollments.all(), today=course_class.academy.get_local_date()
     )
@@ -78,7 +79,7 @@ def restore_class(*, class_id: UUID) -> None:
     _check_name_unused(academy=course_class.academy, class_id=class_id, name=course_class.name)
     course_class.archived = False
     course_class.save()
-    reschedule_lessons(course_class=course_class)
+    restore_upcoming_lessons(course_class=course_class)
     resume_enrollments(
         enrollments=course_class.enrollments.all(), today=course_class.academy.get_local_date()
     )

@@ -75,12 +75,22 @@ def test_moved_lesson_keeps_an_excused_absence(edit_class, student):
     assert Attendance.objects.get().lesson.starts_at.isoformat() == "2026-06-03T08:00:00+00:00"
 
 
-def test_lesson_with_an_absence_report_can_be_removed(edit_class, student, parent):
+def test_weekday_that_is_ticked_again_has_its_absence_report(edit_class, student, parent):
     AbsenceReportFactory(parent=parent, student=student, lesson=get_june_lesson(3))
-
     edit_class(weekdays=[1])
 
-    assert parent.absence_reports.count() == 0
+    edit_class(weekdays=[1, 3])
+
+    assert get_june_lesson(3).absence_reports.count() == 1
+
+
+def test_weekday_that_is_ticked_again_has_its_excuse(edit_class, student):
+    AttendanceFactory(student=student, lesson=get_june_lesson(3), status="excused", arrived_at=None)
+    edit_class(weekdays=[1])
+
+    edit_class(weekdays=[1, 3])
+
+    assert get_june_lesson(3).attendances.get().status == "excused"
 
 
 def test_todays_lesson_is_not_moved_into_the_past(edit_class):

@@ -8,11 +8,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from codetrail.accounts.events import emit_account_changed
+from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.models import Academy
+from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot, MeetingStatus
+from codetrail.realtime.events import Event
 from codetrail.scheduling.locks import lock_timetable
-from codetrail.students.events import emit_roster_changed
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.comparison import list_lesson_effects, list_overlap_effects
 from codetrail.timetable.selectors.effects import group_effects, list_meeting_effects
@@ -75,8 +76,8 @@ def _complete_change(
     change.effects = group_effects(student_effects, student_names=student_names)
     change.notified_guardian_count = len(guardian_ids | meeting_parent_ids)
     if lesson_effects:
-        emit_account_changed(user_ids=guardian_ids)
-        emit_roster_changed(academy_id=academy.id)
+        user_ids = [*guardian_ids, *list_staff_ids(academy_id=academy.id)]
+        emit_to_users(Event.SCHEDULE_CHANGED, {}, user_ids=user_ids)
 
 
 def _list_booked_meeting_ids(academy: Academy) -> list[UUID]:
