@@ -4,6 +4,7 @@ from django.utils import timezone
 from codetrail.attendance.models import AbsenceReport
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.services.release import release_parent_meetings
+from codetrail.privacy.services.guardian_emails import queue_unlinked_email
 from codetrail.rosters.services.invitations import delete_guardian_invitations
 from codetrail.students.events import emit_access_changed
 from codetrail.students.models import Consent, GuardianLink
@@ -26,6 +27,7 @@ def withdraw_consent(*, link: GuardianLink) -> None:
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
     """Delete `link`, its reports and its invitation. Its consent and future meetings end."""
+    queue_unlinked_email(link=link)
     delete_guardian_invitations(parent=link.parent, student_id=link.student_id)
     release_parent_meetings(parent=link.parent, student_id=link.student_id)
     consents = Consent.objects.filter(parent=link.parent, student=link.student)

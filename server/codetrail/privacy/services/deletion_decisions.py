@@ -5,17 +5,19 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from django.template.loader import render_to_string
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
-from codetrail.notifications.services.email_queue import queue_text_email
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.selectors.deletion_requests import get_subject_name
 from codetrail.privacy.services.deletion import delete_student, delete_user
+from codetrail.privacy.services.guardian_emails import (
+    queue_outcome_email,
+    queue_student_deleted_emails,
+)
 
 
 @transaction.atomic
@@ -27,6 +29,7 @@ def complete_deletion_request(*, academy: Academy, request_id: UUID, confirmatio
         raise RequestClosedError
     check_confirmation(confirmation, expected_text=get_subject_name(request=request))
     if request.student is not None:
+        queue_student_deleted_emails(student=request.student)
         _complete_and_anonymize(request.student.deletion_requests.all())
         delete_student(student=request.student)
     elif request.parent is not None:
@@ -68,17 +71,4 @@ def _close_request(request: DeletionRequest, *, status: DeletionStatus) -> None:
     request.closed_at = timezone.now()
     request.save()
     emit_deletion_request_changed(request=request)
-    if request.parent is not None:
-        queue_text_email(
-            academy_id=request.academy_id,
-            recipient=request.parent.email,
-            subject=f"Your deletion request to {request.academy.name}",
-            body=_render_outcome(request),
-        )
-
-
-def _render_outcome(request: DeletionRequest) -> str:
-    is_done = request.status == DeletionStatus.DONE
-    template_name = "deletion_done_email.txt" if is_done else "deletion_rejected_email.txt"
-    with timezone.override(request.academy.get_zone()):
-        return render_to_string(f"privacy/{template_name}", {"request": request}).strip()
+    queue_outcome_email(request=request)

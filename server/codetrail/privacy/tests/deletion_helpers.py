@@ -1,4 +1,5 @@
 from django.apps import apps
+from django.core import mail
 
 
 def request_deletion(client, student=None, confirmation="DELETE"):
@@ -18,6 +19,10 @@ def reject_request(client, request_id, reason="Please call us first."):
 
 def delete_academy(client, confirmation="Maple Coding Academy"):
     return client.post("/academy/deletion", {"confirmation": confirmation})
+
+
+def list_email_bodies(user):
+    return [message.body for message in mail.outbox if message.to[0] == user.email]
 
 
 def list_models_containing(*values):

@@ -5,6 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.core.deletion import list_reverse_relations
 from codetrail.students.models import Student
 
 EXPORTED_MODELS = {
@@ -38,10 +39,9 @@ def find_referencing_models(target_model):
     """Return `target_model` and every model from which foreign keys lead to it."""
     models = [target_model]
     for model in models:
-        for field in model._meta.get_fields(include_hidden=True):
-            is_reverse_relation = field.auto_created and not field.concrete
-            if is_reverse_relation and field.related_model not in models:
-                models.append(field.related_model)
+        for relation in list_reverse_relations(model):
+            if relation.related_model not in models:
+                models.append(relation.related_model)
     return models
 
 
