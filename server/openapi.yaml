@@ -261,6 +261,12 @@ paths:
   /auth/other-sessions:
     delete:
       operationId: delete_other_sessions
+      parameters:
+      - in: query
+        name: deletes_passkeys
+        schema:
+          type: boolean
+          default: false
       tags:
       - auth
       security:
@@ -1464,6 +1470,25 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/DisplayNameInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/email:
+    put:
+      operationId: change_email
+      description: Request `code` for the new address with the purpose `email_change`.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeVerification'
         required: true
       security:
       - tokenAuth: []
@@ -4268,6 +4293,13 @@ components:
           type: string
           format: email
           maxLength: 254
+        purpose:
+          enum:
+          - sign_in
+          - email_change
+          type: string
+          x-spec-enum-id: 26b6f8474bd940e9
+          default: sign_in
       required:
       - email
     EmailCodeVerification:

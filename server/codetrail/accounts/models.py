@@ -138,8 +138,13 @@ class SessionToken(UUIDModel):
         ]
 
 
+class EmailCodePurpose(models.TextChoices):
+    SIGN_IN = "sign_in", "sign-in"
+    EMAIL_CHANGE = "email_change", "address change"
+
+
 class EmailCode(models.Model):
-    """The latest sign-in code of an address."""
+    """The latest code of an address. `code_hash` covers its purpose."""
 
     email = models.EmailField(primary_key=True)
     code_hash = models.CharField(max_length=64)

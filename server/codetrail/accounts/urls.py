@@ -6,7 +6,6 @@ urlpatterns = [
     path("auth/code/request", sign_in.EmailCodeRequestView.as_view()),
     path("auth/code/verify", sign_in.EmailCodeVerificationView.as_view()),
     path("auth/session", sign_in.SessionView.as_view()),
-    path("auth/other-sessions", sign_in.OtherSessionsView.as_view()),
     path("academies", academies.AcademyListView.as_view()),
     path("staff", staff.StaffListView.as_view()),
     path("staff-invitations", staff_invitations.InvitationListView.as_view()),

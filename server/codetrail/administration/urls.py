@@ -1,8 +1,10 @@
 from django.urls import path
 
-from codetrail.administration.views import academy_settings, staff, students
+from codetrail.administration.views import academy_settings, credentials, staff, students
 
 urlpatterns = [
+    path("auth/other-sessions", credentials.OtherSessionsView.as_view()),
+    path("me/email", credentials.EmailView.as_view()),
     path("academy", academy_settings.AcademySettingsView.as_view()),
     path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("students", students.StudentListView.as_view()),

@@ -1,10 +1,12 @@
 from rest_framework import serializers
 
+from codetrail.accounts.models import EmailCodePurpose
 from codetrail.core.serializers import CodeField, LowercaseEmailField
 
 
 class EmailCodeRequestSerializer(serializers.Serializer):
     email = LowercaseEmailField()
+    purpose = serializers.ChoiceField(EmailCodePurpose.choices, default=EmailCodePurpose.SIGN_IN)
 
 
 class EmailCodeVerificationSerializer(serializers.Serializer):

@@ -9,7 +9,7 @@ from codetrail.accounts.errors import (
     EmailDeliveryError,
     InvalidEmailCodeError,
 )
-from codetrail.accounts.models import EmailCode, User
+from codetrail.accounts.models import EmailCode, EmailCodePurpose, User
 from codetrail.accounts.services.emails import send_email_or_raise
 from codetrail.accounts.services.sessions import create_session
 from codetrail.core.hashing import calculate_hmac
@@ -19,19 +19,23 @@ from codetrail.core.row_security import bypass_row_security
 CODE_LIFETIME_MINUTES = 10
 MAX_FAILED_ATTEMPT_COUNT = 5
 UNUSED_CODE_LIMIT = HourlyRateLimit(name="unused-email-code", max_attempt_count=5)
+HMAC_PURPOSES = {
+    EmailCodePurpose.SIGN_IN: "email-code",
+    EmailCodePurpose.EMAIL_CHANGE: "email-change-code",
+}
 
 
-def request_email_code(*, email: str) -> None:
-    """Send a sign-in code to `email`. Only a code that was sent replaces the previous one."""
+def request_email_code(*, email: str, purpose: EmailCodePurpose) -> None:
+    """Send a code to `email`. Only a code that was sent replaces the previous one."""
     code = f"{secrets.randbelow(1_000_000):06}"
     UNUSED_CODE_LIMIT.record_attempt(email)
     try:
-        _send_code_email(email=email, code=code)
+        _send_code_email(email=email, code=code, purpose=purpose)
     except EmailDeliveryError:
         UNUSED_CODE_LIMIT.remove_attempt(email)
         raise
     field_values = {
-        "code_hash": _hash_code(email=email, code=code),
+        "code_hash": _hash_code(email=email, code=code, purpose=purpose),
         "expires_at": timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "failed_attempt_count": 0,
     }
@@ -41,9 +45,8 @@ def request_email_code(*, email: str) -> None:
 
 def verify_email_code(*, email: str, code: str) -> str:
     """Consume `code` and return a session token. The first sign-in creates the account."""
-    if not _consume_code(email=email, code=code):
+    if not consume_email_code(email=email, code=code, purpose=EmailCodePurpose.SIGN_IN):
         raise InvalidEmailCodeError
-    UNUSED_CODE_LIMIT.remove_attempt(email)
     with bypass_row_security():
         user, _ = User.objects.get_or_create(
             email=email, defaults={"password": make_password(None)}
@@ -52,7 +55,8 @@ def verify_email_code(*, email: str, code: str) -> str:
 
 
 @bypass_row_security()
-def _consume_code(*, email: str, code: str) -> bool:
+def consume_email_code(*, email: str, code: str, purpose: EmailCodePurpose) -> bool:
+    """Delete the code of `email` if `code` matches it, or count a failed attempt."""
     # Lock the row so that concurrent requests read the updated failed_attempt_count.
     unexpired_codes = EmailCode.objects.select_for_update().filter(expires_at__gt=timezone.now())
     email_code = unexpired_codes.filter(email=email).first()
@@ -60,24 +64,27 @@ def _consume_code(*, email: str, code: str) -> bool:
         return False
     if email_code.failed_attempt_count >= MAX_FAILED_ATTEMPT_COUNT:
         raise EmailCodeLockedError
-    if not secrets.compare_digest(email_code.code_hash, _hash_code(email=email, code=code)):
+    code_hash = _hash_code(email=email, code=code, purpose=purpose)
+    if not secrets.compare_digest(email_code.code_hash, code_hash):
         email_code.failed_attempt_count += 1
         email_code.save()
         return False
     email_code.delete()
+    UNUSED_CODE_LIMIT.remove_attempt(email)
     return True
 
 
-def _hash_code(*, email: str, code: str) -> str:
-    return calculate_hmac(purpose="email-code", value=f"{email}:{code}")
+def _hash_code(*, email: str, code: str, purpose: EmailCodePurpose) -> str:
+    return calculate_hmac(purpose=HMAC_PURPOSES[purpose], value=f"{email}:{code}")
 
 
-def _send_code_email(*, email: str, code: str) -> None:
+def _send_code_email(*, email: str, code: str, purpose: EmailCodePurpose) -> None:
+    subject = f"Your Codetrail {EmailCodePurpose(purpose).label} code"
     send_email_or_raise(
         recipient=email,
-        subject="Your Codetrail sign-in code",
+        subject=subject,
         body=(
-            f"Your Codetrail sign-in code is {code}.\n\n"
+            f"{subject} is {code}.\n\n"
             f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
             "If you did not ask for it, you can ignore this e-mail."
         ),

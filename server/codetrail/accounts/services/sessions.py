@@ -43,9 +43,5 @@ def delete_session(*, session: SessionToken) -> None:
     delete_rows(SessionToken.objects.filter(id=session.id))
 
 
-def delete_other_sessions(*, session: SessionToken) -> None:
-    delete_rows(session.user.session_tokens.exclude(id=session.id))
-
-
 def hash_session_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()

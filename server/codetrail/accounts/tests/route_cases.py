@@ -33,7 +33,6 @@ ROUTE_CASES = [
     ),
     RouteCase("POST /auth/code/verify", ALL_CALLERS, build_verification_input),
     RouteCase("DELETE /auth/session", SIGNED_IN_CALLERS),
-    RouteCase("DELETE /auth/other-sessions", SIGNED_IN_CALLERS),
     RouteCase("POST /academies", {Caller.NEW_USER}, build_academy_input),
     RouteCase("GET /staff", ALL_ADMINS),
     RouteCase("POST /staff-invitations", ALL_ADMINS, lambda tenant: RouteInput(data=INVITATION)),

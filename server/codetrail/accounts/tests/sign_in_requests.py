@@ -20,3 +20,8 @@ def extract_code(email_body):
 def request_code(client, email=EMAIL):
     post_code_request(client, email)
     return extract_code(mail.outbox[-1].body)
+
+
+def request_change_code(client, email):
+    client.post("/auth/code/request", {"email": email, "purpose": "email_change"})
+    return extract_code(mail.outbox[-1].body)

@@ -11,7 +11,7 @@ from codetrail.accounts.serializers.sign_in import (
     SessionSerializer,
 )
 from codetrail.accounts.services.email_codes import request_email_code, verify_email_code
-from codetrail.accounts.services.sessions import delete_other_sessions, delete_session
+from codetrail.accounts.services.sessions import delete_session
 from codetrail.accounts.throttles import SignInThrottle
 from codetrail.core.validation import validate_body
 from codetrail.core.views import PublicAPIView
@@ -47,13 +47,4 @@ class SessionView(APIView):
     @extend_schema(operation_id="delete_session", responses={204: None})
     def delete(self, request: AuthenticatedRequest) -> Response:
         delete_session(session=request.auth)
-        return Response(status=204)
-
-
-class OtherSessionsView(APIView):
-    permission_classes = [IsAuthenticated]
-
-    @extend_schema(operation_id="delete_other_sessions", responses={204: None})
-    def delete(self, request: AuthenticatedRequest) -> Response:
-        delete_other_sessions(session=request.auth)
         return Response(status=204)

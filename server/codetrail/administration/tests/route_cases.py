@@ -1,10 +1,13 @@
 from uuid import uuid4
 
+from codetrail.accounts.tests.sign_in_requests import EMAIL, request_change_code
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS, STUDENT_FIELDS
+from tests.clients import RowSecurityClient
 from tests.permissions.route_case import (
     ALL_ADMINS,
     ALL_STAFF,
     OWN_STAFF,
+    SIGNED_IN_CALLERS,
     Caller,
     RouteCase,
     RouteInput,
@@ -19,7 +22,15 @@ def build_new_student_input(tenant):
     return RouteInput(data={"id": uuid4(), "class_id": tenant.course_class.id, **STUDENT_FIELDS})
 
 
+def build_email_change_input(tenant):
+    return RouteInput(
+        data={"email": EMAIL, "code": request_change_code(RowSecurityClient(), EMAIL)}
+    )
+
+
 ROUTE_CASES = [
+    RouteCase("DELETE /auth/other-sessions", SIGNED_IN_CALLERS),
+    RouteCase("PUT /me/email", SIGNED_IN_CALLERS, build_email_change_input),
     RouteCase("PUT /academy", ALL_ADMINS, lambda tenant: RouteInput(data=ACADEMY_SETTINGS)),
     RouteCase("PATCH /staff/{user_id}", {Caller.ADMIN}, build_promotion_input),
     RouteCase("GET /students", ALL_STAFF),

@@ -72,6 +72,18 @@ def delete_guardian_invitations(*, parent: User, student_id: UUID | None = None)
     _delete_with_codes(invitations)
 
 
+def close_joined_invitations(*, parent: User) -> None:
+    """Prevent further codes to the address of `parent` for a linked child. Call it before a change.
+
+    An invitation whose code is unused counts as joined only through that address.
+    """
+    invitations = GuardianInvitation.objects.filter(
+        email_hash=hash_guardian_email(parent.email), student__guardian_links__parent=parent
+    )
+    InviteCode.objects.filter(invitation__in=invitations, used_by=None).update(used_by=parent)
+    invitations.filter(invite_code=None).delete()
+
+
 @transaction.atomic
 def _delete_with_codes(invitations: QuerySet[GuardianInvitation]) -> None:
     delete_rows(InviteCode.objects.filter(invitation__in=invitations))

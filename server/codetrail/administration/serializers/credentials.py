@@ -1,0 +1,5 @@
+from rest_framework import serializers
+
+
+class OtherSessionsQuerySerializer(serializers.Serializer):
+    deletes_passkeys = serializers.BooleanField(default=False)
