@@ -403,7 +403,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ClassInput'
+              $ref: '#/components/schemas/ClassEdit'
         required: true
       security:
       - tokenAuth: []
@@ -635,7 +635,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CourseInput'
+              $ref: '#/components/schemas/CourseEdit'
         required: true
       security:
       - tokenAuth: []
@@ -1969,7 +1969,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NoticeInput'
+              $ref: '#/components/schemas/NoticeEdit'
         required: true
       security:
       - tokenAuth: []
@@ -2034,7 +2034,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NoticeDraft'
+              $ref: '#/components/schemas/NoticeDraftEdit'
         required: true
       security:
       - tokenAuth: []
@@ -2293,7 +2293,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/StudentInput'
+              $ref: '#/components/schemas/StudentEdit'
         required: true
       security:
       - tokenAuth: []
@@ -2959,7 +2959,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/UnitInput'
+              $ref: '#/components/schemas/UnitEdit'
         required: true
       security:
       - tokenAuth: []
@@ -3083,12 +3083,16 @@ components:
         phone_number:
           type: string
           readOnly: true
+        version:
+          type: string
+          readOnly: true
       required:
       - id
       - late_grace_min
       - name
       - phone_number
       - timezone
+      - version
     AcademyInput:
       type: object
       properties:
@@ -3130,6 +3134,10 @@ components:
             pattern: ^[+( ]*[0-9][0-9 ()./-]{2,}$
           - type: string
             maxLength: 0
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - late_grace_min
       - name
@@ -3652,11 +3660,14 @@ components:
         reported_reason:
           type: string
           nullable: true
+        version:
+          type: string
       required:
       - changed_at
       - changed_by_name
       - day
       - reported_reason
+      - version
     AttendanceInput:
       type: object
       properties:
@@ -3686,6 +3697,10 @@ components:
           type: string
           default: ''
           maxLength: 500
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
         replaces_record:
           type: boolean
           default: true
@@ -3837,22 +3852,7 @@ components:
       - course_class
       - enrollments
       - next_lesson_starts_at
-    ClassEnrollment:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        student:
-          $ref: '#/components/schemas/ClassStudent'
-        started_at:
-          type: string
-          format: date
-      required:
-      - id
-      - started_at
-      - student
-    ClassInput:
+    ClassEdit:
       type: object
       properties:
         name:
@@ -3875,12 +3875,31 @@ components:
         end_time:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - end_time
       - name
       - start_time
       - teacher_id
       - weekdays
+    ClassEnrollment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student:
+          $ref: '#/components/schemas/ClassStudent'
+        started_at:
+          type: string
+          format: date
+      required:
+      - id
+      - started_at
+      - student
     ClassStudent:
       type: object
       properties:
@@ -3957,13 +3976,19 @@ components:
           items:
             $ref: '#/components/schemas/CourseUnit'
           description: In `seq` order, including archived units.
+        version:
+          type: string
+        unit_order_version:
+          type: string
       required:
       - archived
       - id
       - ordered
       - title
       - track
+      - unit_order_version
       - units
+      - version
     CourseClass:
       type: object
       properties:
@@ -4006,6 +4031,8 @@ components:
           type: boolean
         student_count:
           type: integer
+        version:
+          type: string
       required:
       - archived
       - course_id
@@ -4017,8 +4044,9 @@ components:
       - student_count
       - teacher
       - track
+      - version
       - weekdays
-    CourseInput:
+    CourseEdit:
       type: object
       properties:
         title:
@@ -4036,6 +4064,10 @@ components:
           x-spec-enum-id: ca3df49767dbb718
         ordered:
           type: boolean
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - ordered
       - title
@@ -4147,12 +4179,15 @@ components:
           nullable: true
         archived:
           type: boolean
+        version:
+          type: string
       required:
       - archived
       - id
       - material_url
       - seq
       - title
+      - version
     CurrentStatus:
       type: object
       properties:
@@ -5364,6 +5399,8 @@ components:
         published_at:
           type: string
           format: date-time
+        version:
+          type: string
       required:
       - attachments
       - author_name
@@ -5378,6 +5415,7 @@ components:
       - start_time
       - title
       - type
+      - version
     NoticeDraft:
       type: object
       properties:
@@ -5434,30 +5472,7 @@ components:
       - id
       - title
       - type
-    NoticeEffects:
-      type: object
-      properties:
-        notified_guardian_count:
-          type: integer
-        cancelled_lesson_count:
-          type: integer
-        restored_lesson_count:
-          type: integer
-        lesson_change:
-          enum:
-          - added
-          - moved
-          - removed
-          - null
-          type: string
-          x-spec-enum-id: 31f1bda2b857410c
-          nullable: true
-      required:
-      - cancelled_lesson_count
-      - lesson_change
-      - notified_guardian_count
-      - restored_lesson_count
-    NoticeInput:
+    NoticeDraftEdit:
       type: object
       properties:
         type:
@@ -5504,11 +5519,98 @@ components:
             type: string
             format: uuid
           maxItems: 10
+        id:
+          type: string
+          format: uuid
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+      required:
+      - body
+      - class_id
+      - id
+      - title
+      - type
+    NoticeEdit:
+      type: object
+      properties:
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 10000
+        class_id:
+          type: string
+          format: uuid
+          nullable: true
+        event_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: A closure's last day.
+        start_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: With `end_time`, adds a make-up or special lesson to the class.
+        end_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - body
       - class_id
       - title
       - type
+    NoticeEffects:
+      type: object
+      properties:
+        notified_guardian_count:
+          type: integer
+        cancelled_lesson_count:
+          type: integer
+        restored_lesson_count:
+          type: integer
+        lesson_change:
+          enum:
+          - added
+          - moved
+          - removed
+          - null
+          type: string
+          x-spec-enum-id: 31f1bda2b857410c
+          nullable: true
+      required:
+      - cancelled_lesson_count
+      - lesson_change
+      - notified_guardian_count
+      - restored_lesson_count
     NoticeReadership:
       type: object
       properties:
@@ -6403,12 +6505,15 @@ components:
           x-spec-enum-id: 52d6cf65caa3f01b
         archived:
           type: boolean
+        version:
+          type: string
       required:
       - archived
       - birth_date
       - id
       - name
       - school_level
+      - version
     StudentBatchInput:
       type: object
       properties:
@@ -6441,6 +6546,29 @@ components:
       - consent_missing
       - needs_attention
       - no_guardian
+    StudentEdit:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        birth_date:
+          type: string
+          format: date
+        school_level:
+          enum:
+          - elementary
+          - middle
+          type: string
+          x-spec-enum-id: 52d6cf65caa3f01b
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+      required:
+      - birth_date
+      - name
+      - school_level
     StudentEnrollment:
       type: object
       properties:
@@ -6504,25 +6632,6 @@ components:
       - guardian_link_id
       - name
       - relation
-    StudentInput:
-      type: object
-      properties:
-        name:
-          type: string
-          maxLength: 100
-        birth_date:
-          type: string
-          format: date
-        school_level:
-          enum:
-          - elementary
-          - middle
-          type: string
-          x-spec-enum-id: 52d6cf65caa3f01b
-      required:
-      - birth_date
-      - name
-      - school_level
     StudentMeetings:
       type: object
       properties:
@@ -6854,6 +6963,24 @@ components:
       - scores
       - status
       - student_name
+    UnitEdit:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        material_url:
+          type: string
+          nullable: true
+          format: uri
+          maxLength: 2000
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+      required:
+      - material_url
+      - title
     UnitGrades:
       type: object
       properties:
@@ -6914,20 +7041,6 @@ components:
             $ref: '#/components/schemas/ProblemGradeInput'
       required:
       - unit_id
-    UnitInput:
-      type: object
-      properties:
-        title:
-          type: string
-          maxLength: 100
-        material_url:
-          type: string
-          nullable: true
-          format: uri
-          maxLength: 2000
-      required:
-      - material_url
-      - title
     UnitLabel:
       type: object
       properties:
@@ -6953,6 +7066,10 @@ components:
             type: string
             format: uuid
           maxItems: 200
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - unit_ids
     UnitResult:

@@ -18,7 +18,10 @@ export function useIsAdmin(): boolean {
 }
 
 export function useAcademy(): Academy {
-  const account = useAccount();
+  return getAcademy(useAccount());
+}
+
+export function getAcademy(account: Account): Academy {
   if (account.academy === null) {
     throw new Error(`Account ${account.id} has no academy.`);
   }

@@ -44,7 +44,7 @@ type AcademyRoutes = {
   CourseForm: { course: Course } | undefined;
   UnitForm: { course: Course; unit?: CourseUnit };
   PasteUnits: { course: Course };
-  UnitOrder: { courseId: string };
+  UnitOrder: { course: Course };
   Classes: undefined;
   Class: { classId: string };
   ClassForm: { courseClass: CourseClass } | undefined;

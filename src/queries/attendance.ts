@@ -5,7 +5,9 @@ import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { downloadFile } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
-import type { AttendanceInput } from "@/services/generated/api.schemas";
+import type { AttendanceDay, AttendanceInput } from "@/services/generated/api.schemas";
+import { ApiError } from "@/utils/apiError";
+import { getMonth } from "@/utils/months";
 
 /** `month` is "YYYY-MM". Without it the server returns the academy's current month. */
 export function getAttendanceQueryOptions(studentId: string, month?: string) {
@@ -24,6 +26,16 @@ export function useAttendanceHistoryQuery(studentId: string, month: string) {
     queryKey: ["attendance-history", studentId, month],
     queryFn: () => api.getAttendanceHistory(studentId, { month }),
   });
+}
+
+export async function fetchHistoryEntry(studentId: string, { date, lesson_id }: AttendanceDay) {
+  const { entries } = await api.getAttendanceHistory(studentId, { month: getMonth(date) });
+  const entry = entries.find(({ day }) => day.lesson_id === lesson_id);
+  if (entry === undefined) {
+    const message = "A colleague removed this day. To record it again, go back and add a day.";
+    throw new ApiError(404, { code: "not_found", message, fields: {} });
+  }
+  return entry;
 }
 
 export function saveAttendance(studentId: string, input: AttendanceInput) {

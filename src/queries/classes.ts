@@ -1,7 +1,12 @@
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { ClassInput, EnrollmentInput, NewClass } from "@/services/generated/api.schemas";
+import type {
+  ClassEdit,
+  CourseClass,
+  EnrollmentInput,
+  NewClass,
+} from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 export type ClassFormOptions = Awaited<ReturnType<typeof fetchClassFormOptions>>;
@@ -29,11 +34,15 @@ async function fetchClassFormOptions() {
   };
 }
 
+export async function fetchClass({ id }: CourseClass): Promise<CourseClass> {
+  return (await api.getClassDetail(id)).course_class;
+}
+
 export function createClass(input: NewClass) {
   return performWrite(api.createClass(input));
 }
 
-export function updateClass(classId: string, input: ClassInput) {
+export function updateClass(classId: string, input: ClassEdit) {
   return performWrite(api.updateClass(classId, input));
 }
 

@@ -1,7 +1,15 @@
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { CourseInput, NewUnit, UnitInput } from "@/services/generated/api.schemas";
+import type {
+  Course,
+  CourseEdit,
+  CourseUnit,
+  NewCourse,
+  NewUnit,
+  UnitEdit,
+  UnitOrder,
+} from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 export function useCoursesQuery() {
@@ -12,11 +20,23 @@ export function useCourseQuery(courseId: string) {
   return useScreenQuery({ queryKey: ["course", courseId], queryFn: () => api.getCourse(courseId) });
 }
 
-export function createCourse(id: string, input: CourseInput) {
-  return performWrite(api.createCourse({ id, ...input }));
+export function fetchCourse({ id }: Course): Promise<Course> {
+  return api.getCourse(id);
 }
 
-export function updateCourse(courseId: string, input: CourseInput) {
+export async function fetchUnit(course: Course, unitId: string): Promise<CourseUnit> {
+  const unit = (await fetchCourse(course)).units.find(({ id }) => id === unitId);
+  if (unit === undefined) {
+    throw new Error(`Course ${course.id} has no unit ${unitId}.`);
+  }
+  return unit;
+}
+
+export function createCourse(input: NewCourse) {
+  return performWrite(api.createCourse(input));
+}
+
+export function updateCourse(courseId: string, input: CourseEdit) {
   return performWrite(api.updateCourse(courseId, input));
 }
 
@@ -32,12 +52,12 @@ export function createUnits(courseId: string, units: NewUnit[]) {
   return performWrite(api.createUnits(courseId, { units }));
 }
 
-export function updateUnit(unitId: string, input: UnitInput) {
+export function updateUnit(unitId: string, input: UnitEdit) {
   return performWrite(api.updateUnit(unitId, input));
 }
 
-export function reorderUnits(courseId: string, unitIds: string[]) {
-  return performWrite(api.reorderUnits(courseId, { unit_ids: unitIds }));
+export function reorderUnits(courseId: string, order: UnitOrder) {
+  return performWrite(api.reorderUnits(courseId, order));
 }
 
 export function useArchiveUnit(onArchived: () => void) {

@@ -1,7 +1,12 @@
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { Notice, NoticeDraft, NoticeEffects } from "@/services/generated/api.schemas";
+import type {
+  Notice,
+  NoticeDraft,
+  NoticeDraftEdit,
+  NoticeEffects,
+} from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 export function useNoticesQuery() {
@@ -15,7 +20,11 @@ export function useNoticeReadershipQuery(noticeId: string) {
   });
 }
 
-export function previewNotice(draft: NoticeDraft): Promise<NoticeEffects> {
+export function fetchNotice({ id }: Notice): Promise<Notice> {
+  return api.getNotice(id);
+}
+
+export function previewNotice(draft: NoticeDraftEdit): Promise<NoticeEffects> {
   return api.previewNotice(draft);
 }
 
@@ -23,7 +32,7 @@ export function createNotice(draft: NoticeDraft): Promise<Notice> {
   return performWrite(api.createNotice(draft));
 }
 
-export function updateNotice({ id, ...input }: NoticeDraft): Promise<Notice> {
+export function updateNotice({ id, ...input }: NoticeDraftEdit): Promise<Notice> {
   return performWrite(api.updateNotice(id, input));
 }
 

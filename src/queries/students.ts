@@ -10,7 +10,7 @@ import type {
   PaperConsentBatch,
   PaperConsentInput,
   Student,
-  StudentInput,
+  StudentEdit,
 } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
@@ -53,11 +53,15 @@ export function useStudentProfileQuery(studentId: string) {
   });
 }
 
+export async function fetchStudent({ id }: Student): Promise<Student> {
+  return (await api.getStudentProfile(id)).student;
+}
+
 export function createStudent(student: NewStudent): Promise<Student> {
   return performWrite(api.createStudent(student));
 }
 
-export function updateStudent(studentId: string, input: StudentInput): Promise<Student> {
+export function updateStudent(studentId: string, input: StudentEdit): Promise<Student> {
   return performWrite(api.updateStudent(studentId, input));
 }
 

@@ -4,6 +4,7 @@ from django.db import models
 
 from codetrail.core.policy_conditions import NO_ROWS
 from codetrail.core.row_security import RowPolicy
+from codetrail.core.versions import calculate_version
 
 
 class UUIDModel(models.Model):
@@ -11,6 +12,11 @@ class UUIDModel(models.Model):
 
     class Meta:
         abstract = True
+
+    @property
+    def version(self) -> str:
+        fields = self._meta.concrete_fields
+        return calculate_version(*(field.value_from_object(self) for field in fields))
 
 
 class RateLimitCounter(models.Model):

@@ -8,6 +8,7 @@ from codetrail.core.policy_conditions import (
     IS_OWN_ACADEMY,
 )
 from codetrail.core.row_security import build_row_policies
+from codetrail.core.versions import calculate_version
 
 MAX_UNITS_PER_COURSE = 200
 MAX_URL_LENGTH = 2000
@@ -32,6 +33,10 @@ class Course(UUIDModel):
 
     class Meta:
         constraints = build_row_policies("course", rows=IS_OWN_ACADEMY, writers=IS_ADMIN)
+
+    @property
+    def unit_order_version(self) -> str:
+        return calculate_version(*self.units.filter(archived=False).values_list("id", flat=True))
 
 
 class Unit(UUIDModel):

@@ -13,6 +13,7 @@ from codetrail.core.policy_conditions import (
     VISIBLE_STUDENT_IDS,
 )
 from codetrail.core.row_security import RowPolicy
+from codetrail.core.versions import calculate_version
 from codetrail.scheduling.models import Closure, CourseClass, Lesson
 
 HAS_UNARCHIVED_CHILD = (
@@ -83,6 +84,11 @@ class Notice(UUIDModel):
             ),
         ]
 
+    @property
+    def version(self) -> str:
+        attachment_ids = [attachment.id for attachment in self.attachments.all()]
+        return calculate_version(super().version, attachment_ids)
+
 
 class Attachment(UUIDModel):
     academy = models.ForeignKey(Academy, models.CASCADE, related_name="+")
@@ -95,9 +101,11 @@ class Attachment(UUIDModel):
     size = models.PositiveIntegerField()
     content_type = models.CharField(max_length=32)
     created_at = models.DateTimeField(default=timezone.now)
+    # The index among the notice's attachments. Uploads finish in any order.
+    position = models.PositiveSmallIntegerField(default=0)
 
     class Meta:
-        ordering = ["created_at", "id"]
+        ordering = ["position", "created_at", "id"]
         constraints = [
             RowPolicy(name="attachment_read", command="SELECT", condition=IS_VISIBLE_NOTICE),
             RowPolicy(

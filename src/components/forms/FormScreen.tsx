@@ -2,15 +2,17 @@ import { type FieldValues, useFormState } from "react-hook-form";
 
 import { Screen, type ScreenProps } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import type { EditForm } from "@/hooks/editForm";
 import type { ApiForm } from "@/hooks/forms";
 import { useUnsavedInputPrompt } from "@/hooks/unsavedInput";
 
+import { ConflictSheet } from "./ConflictSheet";
 import { FormBanner, type FormBannerProps } from "./FormBanner";
 import { SubmitButton } from "./SubmitButton";
 
 interface FormScreenProps<Input extends FieldValues, Output> extends Omit<ScreenProps, "footer"> {
   /** Its `onSubmit` navigates away after saving. */
-  form: ApiForm<Input, Output>;
+  form: ApiForm<Input, Output> | EditForm<Input, Output>;
   submitLabel: string;
 }
 
@@ -32,7 +34,7 @@ export function FormLayout<Input extends FieldValues, Output>({
   hasOfflineBanner,
   children,
   ...screenProps
-}: FormScreenProps<Input, Output> & FormBannerProps<Input, Output>) {
+}: FormScreenProps<Input, Output> & Omit<FormBannerProps<Input, Output>, "form">) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useUnsavedInputPrompt(isDirty && !isSubmitting);
   const footer = (
@@ -44,6 +46,9 @@ export function FormLayout<Input extends FieldValues, Output>({
   return (
     <Screen {...screenProps} footer={footer}>
       {children}
+      {"conflicts" in form && form.conflicts.length > 0 && (
+        <ConflictSheet form={form} submitLabel={submitLabel} />
+      )}
     </Screen>
   );
 }

@@ -5,12 +5,15 @@ import { TextField } from "@/components/forms/TextField";
 import { TimezoneField } from "@/components/forms/TimezoneField";
 import { Card } from "@/components/ui/Card";
 import { useAcademy } from "@/hooks/account";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
-import { updateAcademy } from "@/queries/academy";
+import { fetchAcademy, updateAcademy } from "@/queries/academy";
+import type { Academy } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createIntegerSchema } from "@/utils/integerSchemas";
+import type { MergeRules } from "@/utils/merge";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
+import { getTimezoneCity } from "@/utils/timezones";
 
 const MAX_GRACE_MINUTES = 120;
 
@@ -21,14 +24,30 @@ const settingsSchema = z.object({
   timezone: z.string(),
 });
 
+type SettingsValues = z.input<typeof settingsSchema>;
+
+const MERGE_RULES: MergeRules<SettingsValues> = {
+  name: { label: "Academy name", formatValue: (values) => values.name },
+  phone_number: { label: "Phone number", formatValue: (values) => values.phone_number },
+  late_grace_min: {
+    label: "Grace period",
+    formatValue: (values) => `${values.late_grace_min} min`,
+  },
+  timezone: { label: "Time zone", formatValue: (values) => getTimezoneCity(values.timezone) },
+};
+
 export function AcademySettingsScreen() {
   const { closeScreen } = useScreenExit();
   const academy = useAcademy();
-  const form = useApiForm({
+  const form = useEditForm({
     schema: settingsSchema,
-    defaultValues: { ...academy, late_grace_min: String(academy.late_grace_min) },
-    onSubmit: async (settings) => {
-      await updateAcademy(settings);
+    defaultValues: getSettingsValues(academy),
+    record: academy,
+    fetchRecord: fetchAcademy,
+    getRecordValues: getSettingsValues,
+    mergeRules: MERGE_RULES,
+    onSubmit: async (settings, { version }) => {
+      await updateAcademy({ ...settings, base_version: version });
       showSnackbar("Academy settings saved");
       closeScreen();
     },
@@ -74,4 +93,9 @@ export function AcademySettingsScreen() {
       </Card>
     </FormScreen>
   );
+}
+
+function getSettingsValues(academy: Academy): SettingsValues {
+  const { name, phone_number, late_grace_min, timezone } = academy;
+  return { name, phone_number, late_grace_min: String(late_grace_min), timezone };
 }

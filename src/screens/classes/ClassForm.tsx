@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
@@ -8,28 +6,14 @@ import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useClientId } from "@/hooks/clientId";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
-import { type ClassFormOptions, createClass, updateClass } from "@/queries/classes";
+import { type ClassFormOptions, createClass, fetchClass, updateClass } from "@/queries/classes";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
-import { createNameSchema } from "@/utils/schemas";
 
+import { buildClassMergeRules, classSchema, getClassValues } from "./classSchema";
 import { WeekdaysField } from "./WeekdaysField";
-
-const classSchema = z
-  .object({
-    name: createNameSchema("Enter the class’s name."),
-    course_id: z.string().min(1, "Choose a course."),
-    teacher_id: z.string().min(1, "Choose a teacher."),
-    weekdays: z.array(z.number()).min(1, "Choose at least one day."),
-    start_time: z.string().min(1, "Choose a time."),
-    end_time: z.string().min(1, "Choose a time."),
-  })
-  .refine((values) => values.end_time > values.start_time, {
-    path: ["end_time"],
-    error: "Choose a time after the start.",
-  });
 
 interface ClassFormProps extends ClassFormOptions {
   title: string;
@@ -40,7 +24,7 @@ interface ClassFormProps extends ClassFormOptions {
 export function ClassForm({ title, courseClass, courses, teachers }: ClassFormProps) {
   const { closeScreen } = useScreenExit();
   const newClassId = useClientId();
-  const form = useApiForm({
+  const form = useEditForm({
     schema: classSchema,
     defaultValues: {
       name: courseClass?.name ?? "",
@@ -52,9 +36,13 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
       start_time: courseClass?.start_time ?? "",
       end_time: courseClass?.end_time ?? "",
     },
-    onSubmit: async ({ course_id, ...values }) => {
-      if (courseClass) {
-        await updateClass(courseClass.id, values);
+    record: courseClass,
+    fetchRecord: fetchClass,
+    getRecordValues: getClassValues,
+    mergeRules: buildClassMergeRules(teachers),
+    onSubmit: async ({ course_id, ...values }, baseClass) => {
+      if (baseClass) {
+        await updateClass(baseClass.id, { ...values, base_version: baseClass.version });
       } else {
         await createClass({ id: newClassId, course_id, ...values });
       }

@@ -7,12 +7,13 @@ import { TextField } from "@/components/forms/TextField";
 import { TRACKS } from "@/components/learning/tracks";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { createCourse, updateCourse } from "@/queries/courses";
+import { createCourse, fetchCourse, updateCourse } from "@/queries/courses";
 import type { Course } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import type { MergeRules } from "@/utils/merge";
 import { createNameSchema } from "@/utils/schemas";
 
 const TRACK_OPTIONS = Object.entries(TRACKS).map(([value, { label }]) => ({ value, label }));
@@ -23,19 +24,33 @@ const courseSchema = z.object({
   ordered: z.boolean(),
 });
 
+type CourseValues = z.input<typeof courseSchema>;
+
+const MERGE_RULES: MergeRules<CourseValues> = {
+  title: { label: "Course title", formatValue: ({ title }) => title },
+  track: { label: "Track", formatValue: ({ track }) => TRACKS[track].label },
+  ordered: { label: "Number the units", formatValue: ({ ordered }) => (ordered ? "On" : "Off") },
+};
+
 export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
   const { closeScreen, replaceScreen } = useScreenExit();
   const course = route.params?.course;
   const newCourseId = useClientId();
-  const form = useApiForm({
+  const form = useEditForm({
     schema: courseSchema,
-    defaultValues: course ?? { title: "", track: undefined, ordered: true },
-    onSubmit: async (values) => {
-      if (course) {
-        await updateCourse(course.id, values);
+    defaultValues: course
+      ? getCourseValues(course)
+      : { title: "", track: undefined, ordered: true },
+    record: course,
+    fetchRecord: fetchCourse,
+    getRecordValues: getCourseValues,
+    mergeRules: MERGE_RULES,
+    onSubmit: async (values, baseCourse) => {
+      if (baseCourse) {
+        await updateCourse(baseCourse.id, { ...values, base_version: baseCourse.version });
         closeScreen();
       } else {
-        await createCourse(newCourseId, values);
+        await createCourse({ id: newCourseId, ...values });
         replaceScreen("Course", { courseId: newCourseId });
       }
       showSnackbar("Course saved");
@@ -69,4 +84,8 @@ export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
       </Card>
     </FormScreen>
   );
+}
+
+function getCourseValues({ title, track, ordered }: Course): CourseValues {
+  return { title, track, ordered };
 }

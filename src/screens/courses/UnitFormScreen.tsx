@@ -5,11 +5,13 @@ import { TextField } from "@/components/forms/TextField";
 import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { createUnits, updateUnit, useArchiveUnit } from "@/queries/courses";
+import { createUnits, fetchUnit, updateUnit, useArchiveUnit } from "@/queries/courses";
+import type { CourseUnit } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import type { MergeRules } from "@/utils/merge";
 import { createNameSchema } from "@/utils/schemas";
 
 import { materialUrlSchema } from "./materialLinks";
@@ -19,17 +21,28 @@ const unitSchema = z.object({
   material_url: materialUrlSchema,
 });
 
+type UnitValues = z.input<typeof unitSchema>;
+
+const MERGE_RULES: MergeRules<UnitValues> = {
+  title: { label: "Unit title", formatValue: (values) => values.title },
+  material_url: { label: "Material link", formatValue: (values) => values.material_url },
+};
+
 export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
   const { closeScreen } = useScreenExit();
   const { course, unit } = route.params;
   const newUnitId = useClientId();
   const archiveUnit = useArchiveUnit(closeScreen);
-  const form = useApiForm({
+  const form = useEditForm({
     schema: unitSchema,
-    defaultValues: { title: unit?.title ?? "", material_url: unit?.material_url ?? "" },
-    onSubmit: async (values) => {
-      if (unit) {
-        await updateUnit(unit.id, values);
+    defaultValues: getUnitValues(unit),
+    record: unit,
+    fetchRecord: ({ id }) => fetchUnit(course, id),
+    getRecordValues: getUnitValues,
+    mergeRules: MERGE_RULES,
+    onSubmit: async (values, baseUnit) => {
+      if (baseUnit) {
+        await updateUnit(baseUnit.id, { ...values, base_version: baseUnit.version });
       } else {
         await createUnits(course.id, [{ id: newUnitId, ...values }]);
       }
@@ -78,4 +91,8 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
       )}
     </FormScreen>
   );
+}
+
+function getUnitValues(unit: CourseUnit | undefined): UnitValues {
+  return { title: unit?.title ?? "", material_url: unit?.material_url ?? "" };
 }

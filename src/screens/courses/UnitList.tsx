@@ -40,7 +40,7 @@ export function UnitList({ course, isEditable }: UnitListProps) {
       variant="text"
       isCompact
       requiresConnection
-      onPress={() => navigation.navigate("UnitOrder", { courseId: course.id })}
+      onPress={() => navigation.navigate("UnitOrder", { course })}
     />
   );
   return (

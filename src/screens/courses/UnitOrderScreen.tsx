@@ -9,28 +9,40 @@ import { ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { reorderUnits, useCourseQuery } from "@/queries/courses";
-import type { CourseUnit } from "@/services/generated/api.schemas";
+import { fetchCourse, reorderUnits, useCourseQuery } from "@/queries/courses";
+import type { Course, CourseUnit } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { sortByIds } from "@/utils/arrays";
 
 import { UnitOrderRow } from "./UnitOrderRow";
 
+interface SavedOrder {
+  version: string;
+  units: CourseUnit[];
+}
+
 export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
   const { closeScreen } = useScreenExit();
-  const { courseId } = route.params;
-  const query = useCourseQuery(courseId);
+  const { course } = route.params;
+  const query = useCourseQuery(course.id);
   const [movingUnit, setMovingUnit] = useState<CourseUnit | null>(null);
-  const savedUnits = query.lastData?.units.filter((unit) => !unit.archived) ?? [];
-  const form = useApiForm({
+  const savedUnits = getSavedOrder(query.lastData ?? course).units;
+  const initialOrder = getSavedOrder(course);
+  const form = useEditForm({
     schema: z.object({ unitIds: z.array(z.string()) }),
-    defaultValues: { unitIds: [] },
-    onSubmit: async ({ unitIds }) => {
-      const currentIds = sortUnits(savedUnits, unitIds).map((unit) => unit.id);
-      await reorderUnits(courseId, currentIds);
+    defaultValues: getOrderValues(initialOrder),
+    record: initialOrder,
+    fetchRecord: () => fetchCourse(course).then(getSavedOrder),
+    getRecordValues: getOrderValues,
+    mergeRules: {
+      unitIds: { label: "Order", formatValue: ({ unitIds }) => formatOrder(savedUnits, unitIds) },
+    },
+    onSubmit: async ({ unitIds }, baseOrder) => {
+      const currentIds = sortUnits(baseOrder.units, unitIds).map((unit) => unit.id);
+      await reorderUnits(course.id, { unit_ids: currentIds, base_version: baseOrder.version });
       showSnackbar("Order saved");
       closeScreen();
     },
@@ -46,7 +58,7 @@ export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
 
   return (
     <FormLayout
-      overline={query.data?.title}
+      overline={course.title}
       title="Reorder units"
       form={form}
       hasOfflineBanner
@@ -99,6 +111,20 @@ export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
       )}
     </FormLayout>
   );
+}
+
+function getSavedOrder(course: Course): SavedOrder {
+  const units = course.units.filter((unit) => !unit.archived);
+  return { version: course.unit_order_version, units };
+}
+
+function getOrderValues({ units }: SavedOrder): { unitIds: string[] } {
+  return { unitIds: units.map((unit) => unit.id) };
+}
+
+function formatOrder(units: CourseUnit[], unitIds: string[]): string {
+  const titles = sortByIds(units, unitIds).map((unit) => unit.title);
+  return titles.join(", ");
 }
 
 /** Numbers `units` in the order of `unitIds`. */

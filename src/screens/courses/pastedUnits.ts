@@ -1,4 +1,4 @@
-import type { UnitInput } from "@/services/generated/api.schemas";
+import type { NewUnit } from "@/services/generated/api.schemas";
 import { MAX_NAME_LENGTH } from "@/utils/schemas";
 
 export const MAX_UNIT_COUNT = 200;
@@ -24,6 +24,8 @@ const NUMBER_PREFIXES = [
 ];
 const BARE_NUMBER = /^(?:(?:unit|week|lesson|chapter|module) *)?\d+(?:\.\d+)*\.?\s+/i;
 const COLUMN_HEADER = /^(?:#|no\.?|week|units?|(?:unit )?title|topic|material|link|url)$/i;
+
+type UnitInput = Omit<NewUnit, "id">;
 
 interface ParsedLine {
   lineNumber: number;

@@ -1,12 +1,13 @@
 import type {
   Course,
   CourseClass,
+  CourseSummary,
   CourseUnit,
   StaffMember,
 } from "@/services/generated/api.schemas";
 
 export function buildUnit(seq: number, title: string): CourseUnit {
-  return { id: title.toLowerCase(), seq, title, material_url: null, archived: false };
+  return { id: title.toLowerCase(), seq, title, material_url: null, archived: false, version: "1" };
 }
 
 export function buildCourse(overrides: Partial<Course> = {}): Course {
@@ -16,9 +17,16 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
     track: "python_intro",
     ordered: true,
     archived: false,
+    version: "1",
+    unit_order_version: "1",
     units: [buildUnit(1, "Printing"), buildUnit(2, "Variables"), buildUnit(3, "Loops")],
     ...overrides,
   };
+}
+
+export function buildCourseSummary(): CourseSummary {
+  const { id, title, track, ordered, archived, units } = buildCourse();
+  return { id, title, track, ordered, archived, unit_count: units.length, class_count: 1 };
 }
 
 export function buildStaffMember(overrides: Partial<StaffMember> = {}): StaffMember {
@@ -45,6 +53,7 @@ export function buildCourseClass(overrides: Partial<CourseClass> = {}): CourseCl
     end_time: "18:00",
     archived: false,
     student_count: 8,
+    version: "1",
     ...overrides,
   };
 }

@@ -16,6 +16,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
       timezone: "Asia/Seoul",
       late_grace_min: 10,
       phone_number: "02-555-0134",
+      version: "1",
     },
     children: [buildChild()],
     needs_setup: false,

@@ -20,6 +20,7 @@ export function buildNotice(overrides: Partial<Notice> = {}): Notice {
     start_time: null,
     end_time: null,
     attachments: [],
+    version: "1",
     published_at: "2026-06-01T14:05:00+09:00",
     ...overrides,
   };

@@ -38,6 +38,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
       birth_date: "2016-03-14",
       school_level: "elementary",
       archived: false,
+      version: "1",
     },
     age: 10,
     is_consent_missing: false,

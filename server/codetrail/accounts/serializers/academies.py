@@ -28,7 +28,7 @@ class PhoneNumberField(serializers.RegexField):
 class AcademySerializer(serializers.ModelSerializer):
     class Meta:
         model = Academy
-        fields = ["id", "name", "timezone", "late_grace_min", "phone_number"]
+        fields = ["id", "name", "timezone", "late_grace_min", "phone_number", "version"]
         read_only_fields = fields
 
 

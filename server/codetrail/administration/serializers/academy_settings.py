@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.accounts.serializers.academies import PhoneNumberField, validate_timezone_name
 from codetrail.core.serializers import NameField
+from codetrail.core.versions import BaseVersionField
 
 MAX_GRACE_MINUTES = 120
 
@@ -11,3 +12,4 @@ class AcademySettingsSerializer(serializers.Serializer):
     timezone = serializers.CharField(validators=[validate_timezone_name])
     late_grace_min = serializers.IntegerField(min_value=0, max_value=MAX_GRACE_MINUTES)
     phone_number = PhoneNumberField()
+    base_version = BaseVersionField()

@@ -6,15 +6,23 @@ from django.db import transaction
 from codetrail.accounts.events import emit_account_changed
 from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.academies import lock_academy
+from codetrail.core.versions import check_version
 from codetrail.meetings.services.slots import move_slots_to_zone
 from codetrail.scheduling.services.lessons import move_added_lessons_to_zone, reschedule_lessons
 
 
 @transaction.atomic
 def update_academy(
-    *, academy_id: UUID, name: str, timezone: str, late_grace_min: int, phone_number: str
+    *,
+    academy_id: UUID,
+    name: str,
+    timezone: str,
+    late_grace_min: int,
+    phone_number: str,
+    base_version: str | None = None,
 ) -> Academy:
     academy = lock_academy(academy_id=academy_id)
+    check_version(version=academy.version, base_version=base_version)
     previous_zone = academy.get_zone()
     academy.name = name
     academy.timezone = timezone

@@ -23,7 +23,7 @@ from codetrail.dashboards.serializers.student_list import (
 from codetrail.dashboards.serializers.student_profile import StudentProfileSerializer
 from codetrail.students.models import Student
 from codetrail.students.serializers.students import (
-    StudentInputSerializer,
+    StudentEditSerializer,
     StudentSerializer,
 )
 from codetrail.students.services.students import update_student
@@ -62,11 +62,11 @@ class StudentView(APIView):
         return Response(StudentProfileSerializer(profile).data)
 
     @extend_schema(
-        operation_id="update_student", request=StudentInputSerializer, responses=StudentSerializer
+        operation_id="update_student", request=StudentEditSerializer, responses=StudentSerializer
     )
     def put(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        update_student(student=student, **validate_body(request, StudentInputSerializer))
+        update_student(student=student, **validate_body(request, StudentEditSerializer))
         return Response(StudentSerializer(student).data)
 
 

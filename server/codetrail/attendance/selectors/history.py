@@ -3,8 +3,10 @@ from datetime import date, datetime
 
 from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.rates import AttendanceSummary, summarize_month
+from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.months import get_month_end
+from codetrail.core.versions import calculate_version
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 
@@ -15,6 +17,7 @@ class HistoryEntry:
     changed_at: datetime | None
     changed_by_name: str | None
     reported_reason: str | None
+    version: str
 
 
 @dataclass(frozen=True)
@@ -47,8 +50,13 @@ def get_attendance_history(*, student: Student, month: date) -> AttendanceHistor
                 changed_at=change_times.get(day.lesson_id),
                 changed_by_name=author_names.get(day.lesson_id),
                 reported_reason=reasons.get(day.lesson_id),
+                version=calculate_attendance_version(day),
             )
             for day in days
         ],
         classes=list(classes.order_by("archived", "name")),
     )
+
+
+def calculate_attendance_version(record: AttendanceDay | AttendanceRecord) -> str:
+    return calculate_version(record.status, record.arrived_at, record.left_at, record.note or "")

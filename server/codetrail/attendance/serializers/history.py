@@ -9,6 +9,7 @@ from codetrail.attendance.serializers.days import (
 )
 from codetrail.core.limits import MAX_NOTE_LENGTH
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
+from codetrail.core.versions import BaseVersionField
 from codetrail.scheduling.models import CourseClass
 
 
@@ -19,6 +20,7 @@ class AttendanceInputSerializer(serializers.Serializer):
     arrival_time = ClockTimeField(allow_null=True, default=None)
     departure_time = ClockTimeField(allow_null=True, default=None)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
+    base_version = BaseVersionField()
     replaces_record = serializers.BooleanField(
         default=True, help_text="False refuses the request if the day already has a record."
     )
@@ -41,6 +43,7 @@ class AttendanceHistoryEntrySerializer(serializers.Serializer):
     changed_at = serializers.DateTimeField(allow_null=True)
     changed_by_name = serializers.CharField(allow_null=True)
     reported_reason = serializers.CharField(allow_null=True)
+    version = serializers.CharField()
 
 
 class AttendanceClassSerializer(serializers.Serializer):

@@ -11,10 +11,13 @@ from codetrail.accounts.models import User
 from codetrail.attendance.errors import AlreadyArrivedError, AlreadyRecordedError
 from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus, LessonCutoff
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
+from codetrail.attendance.selectors.history import calculate_attendance_version
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
 from codetrail.attendance.services.changes import save_changes
 from codetrail.core.errors import InvalidInputError
+from codetrail.core.versions import check_version
 from codetrail.scheduling.models import CourseClass, Lesson
+from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.consent_rules import check_recording_allowed
 
 FUTURE_TIME_MESSAGE = "This time is still to come."
@@ -32,9 +35,12 @@ def save_attendance(
     note: str,
     replaces_record: bool,
     user: User,
+    base_version: str | None = None,
 ) -> AttendanceRecord:
     lesson = lock_lesson(lesson_id=_get_or_create_lesson(course_class, date).id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
+    check_not_before_birth(student=student, day=date, field_path="date")
+    check_version(version=calculate_attendance_version(previous), base_version=base_version)
     if previous.status and not replaces_record:
         raise AlreadyRecordedError
     current = replace(

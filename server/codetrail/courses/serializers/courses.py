@@ -2,6 +2,7 @@ from django.core.validators import URLValidator
 from rest_framework import serializers
 
 from codetrail.core.serializers import NameField
+from codetrail.core.versions import BaseVersionField
 from codetrail.courses.errors import UnitLimitError
 from codetrail.courses.models import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH, Track
 
@@ -16,6 +17,7 @@ class CourseUnitSerializer(serializers.Serializer):
     title = serializers.CharField()
     material_url = serializers.CharField(allow_null=True)
     archived = serializers.BooleanField()
+    version = serializers.CharField()
 
 
 class BaseCourseSerializer(serializers.Serializer):
@@ -33,12 +35,18 @@ class CourseSummarySerializer(BaseCourseSerializer):
 
 class CourseSerializer(BaseCourseSerializer):
     units = CourseUnitSerializer(many=True, help_text="In `seq` order, including archived units.")
+    version = serializers.CharField()
+    unit_order_version = serializers.CharField()
 
 
 class CourseInputSerializer(serializers.Serializer):
     title = NameField()
     track = serializers.ChoiceField(Track.choices)
     ordered = serializers.BooleanField()
+
+
+class CourseEditSerializer(CourseInputSerializer):
+    base_version = BaseVersionField()
 
 
 class NewCourseSerializer(CourseInputSerializer):
@@ -50,6 +58,10 @@ class UnitInputSerializer(serializers.Serializer):
     material_url = serializers.CharField(
         max_length=MAX_URL_LENGTH, allow_null=True, validators=[validate_material_url]
     )
+
+
+class UnitEditSerializer(UnitInputSerializer):
+    base_version = BaseVersionField()
 
 
 class NewUnitSerializer(UnitInputSerializer):
@@ -67,3 +79,4 @@ class NewUnitListSerializer(serializers.Serializer):
 
 class UnitOrderSerializer(serializers.Serializer):
     unit_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_UNITS_PER_COURSE)
+    base_version = BaseVersionField()

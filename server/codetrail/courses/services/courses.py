@@ -5,6 +5,7 @@ from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.versions import check_version
 from codetrail.courses.errors import CourseInUseError
 from codetrail.courses.events import emit_course_changed
 from codetrail.courses.models import Course
@@ -21,8 +22,11 @@ def create_course(*, academy: Academy, id: UUID, title: str, track: str, ordered
 
 
 @transaction.atomic
-def update_course(*, course_id: UUID, title: str, track: str, ordered: bool) -> Course:
+def update_course(
+    *, course_id: UUID, title: str, track: str, ordered: bool, base_version: str | None = None
+) -> Course:
     course = lock_course(course_id=course_id)
+    check_version(version=course.version, base_version=base_version)
     course.title = title
     course.track = track
     course.ordered = ordered

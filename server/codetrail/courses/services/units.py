@@ -6,6 +6,7 @@ from django.db import IntegrityError, transaction
 from django.shortcuts import get_object_or_404
 
 from codetrail.core.errors import ConflictError
+from codetrail.core.versions import check_version
 from codetrail.courses.errors import StaleUnitOrderError, UnitLimitError
 from codetrail.courses.events import emit_course_changed
 from codetrail.courses.models import MAX_UNITS_PER_COURSE, Course, Unit
@@ -37,8 +38,12 @@ def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
     return course
 
 
-def update_unit(*, unit_id: UUID, title: str, material_url: str | None) -> Unit:
-    unit = get_object_or_404(Unit, id=unit_id)
+@transaction.atomic
+def update_unit(
+    *, unit_id: UUID, title: str, material_url: str | None, base_version: str | None = None
+) -> Unit:
+    unit = _lock_course_of_unit(unit_id=unit_id).units.get(id=unit_id)
+    check_version(version=unit.version, base_version=base_version)
     unit.title = title
     unit.material_url = material_url
     unit.save(update_fields=["title", "material_url"])
@@ -47,9 +52,12 @@ def update_unit(*, unit_id: UUID, title: str, material_url: str | None) -> Unit:
 
 
 @transaction.atomic
-def reorder_units(*, course_id: UUID, unit_ids: list[UUID]) -> Course:
+def reorder_units(
+    *, course_id: UUID, unit_ids: list[UUID], base_version: str | None = None
+) -> Course:
     """Number the units in the order of `unit_ids`, which must list every unarchived unit once."""
     course = lock_course(course_id=course_id)
+    check_version(version=course.unit_order_version, base_version=base_version)
     units_by_id = course.units.filter(archived=False).in_bulk()
     if sorted(unit_ids) != sorted(units_by_id):
         raise StaleUnitOrderError

@@ -11,7 +11,7 @@ from codetrail.core.validation import validate_body
 from codetrail.courses.models import Course
 from codetrail.courses.selectors.courses import list_courses
 from codetrail.courses.serializers.courses import (
-    CourseInputSerializer,
+    CourseEditSerializer,
     CourseSerializer,
     CourseSummarySerializer,
     NewCourseSerializer,
@@ -49,10 +49,10 @@ class CourseView(APIView):
         return Response(CourseSerializer(get_object_or_404(Course, id=course_id)).data)
 
     @extend_schema(
-        operation_id="update_course", request=CourseInputSerializer, responses=CourseSerializer
+        operation_id="update_course", request=CourseEditSerializer, responses=CourseSerializer
     )
     def put(self, request: AuthenticatedRequest, course_id: UUID) -> Response:
-        data = validate_body(request, CourseInputSerializer)
+        data = validate_body(request, CourseEditSerializer)
         return Response(CourseSerializer(update_course(course_id=course_id, **data)).data)
 
 

@@ -10,7 +10,7 @@ from codetrail.courses.serializers.courses import (
     CourseSerializer,
     CourseUnitSerializer,
     NewUnitListSerializer,
-    UnitInputSerializer,
+    UnitEditSerializer,
     UnitOrderSerializer,
 )
 from codetrail.courses.services.units import (
@@ -44,10 +44,10 @@ class UnitOrderView(APIView):
 
 class UnitView(APIView):
     @extend_schema(
-        operation_id="update_unit", request=UnitInputSerializer, responses=CourseUnitSerializer
+        operation_id="update_unit", request=UnitEditSerializer, responses=CourseUnitSerializer
     )
     def put(self, request: AuthenticatedRequest, unit_id: UUID) -> Response:
-        unit = update_unit(unit_id=unit_id, **validate_body(request, UnitInputSerializer))
+        unit = update_unit(unit_id=unit_id, **validate_body(request, UnitEditSerializer))
         return Response(CourseUnitSerializer(unit).data)
 
 

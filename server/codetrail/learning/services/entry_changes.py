@@ -9,6 +9,7 @@ from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.courses.models import Unit
 from codetrail.learning.grades import Grades
 from codetrail.learning.models import GradeEntry
+from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.errors import ConsentRequiredError
 from codetrail.students.models import Student
@@ -60,6 +61,12 @@ def check_consent(changes: Sequence[EntryChange], *, today: date) -> None:
         error = ConsentRequiredError(student_name=change.student.name)
         error.fields = {f"{change.path}.student_id": error.message}
         raise error
+
+
+def check_entry_date(changes: Sequence[EntryChange], *, entry_date: date) -> None:
+    for change in changes:
+        if not change.grades.is_blank():
+            check_not_before_birth(student=change.student, day=entry_date, field_path="date")
 
 
 def check_revisions(changes: Sequence[EntryChange], *, publish_id: UUID) -> None:

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
+from codetrail.core.versions import BaseVersionField
 from codetrail.notices.content import LessonChange, NoticeContent
 from codetrail.notices.limits import MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH, MAX_CLOSURE_DAY_COUNT
 from codetrail.notices.models import NoticeType
@@ -10,6 +11,7 @@ from codetrail.scheduling.models import CourseClass
 
 LESSON_TYPES = (NoticeType.MAKEUP, NoticeType.SPECIAL)
 DATED_TYPES = (NoticeType.CLOSURE, *LESSON_TYPES)
+NON_CONTENT_FIELD_NAMES = ("id", "base_version", "attachment_ids")
 
 
 class NoticeInputSerializer(serializers.Serializer):
@@ -35,9 +37,8 @@ class NoticeInputSerializer(serializers.Serializer):
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        """Return `attachment_ids`, any `id`, and the other fields as `content`."""
-        notice_id = attrs.pop("id", None)
-        attachment_ids = attrs.pop("attachment_ids")
+        """Return the fields in NON_CONTENT_FIELD_NAMES, and the others as `content`."""
+        values = {name: attrs.pop(name, None) for name in NON_CONTENT_FIELD_NAMES}
         # A one-day closure is always stored without `end_date`, so that saving it again is not
         # detected as a change of dates.
         if attrs["end_date"] == attrs["event_date"]:
@@ -46,11 +47,19 @@ class NoticeInputSerializer(serializers.Serializer):
         errors = _find_date_errors(content) | _find_lesson_errors(content)
         if errors:
             raise serializers.ValidationError(errors)
-        return {"id": notice_id, "content": content, "attachment_ids": attachment_ids}
+        return {**values, "content": content}
 
 
 class NoticeDraftSerializer(NoticeInputSerializer):
     id = serializers.UUIDField()
+
+
+class NoticeEditSerializer(NoticeInputSerializer):
+    base_version = BaseVersionField()
+
+
+class NoticeDraftEditSerializer(NoticeDraftSerializer):
+    base_version = BaseVersionField()
 
 
 class NoticeEffectsSerializer(serializers.Serializer):

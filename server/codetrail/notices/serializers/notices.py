@@ -19,6 +19,7 @@ class NoticeSerializer(serializers.Serializer):
     end_time = ClockTimeField(allow_null=True)
     attachments = AttachmentSerializer(many=True)
     published_at = serializers.DateTimeField()
+    version = serializers.CharField()
 
 
 class NoticeReadershipSerializer(serializers.Serializer):

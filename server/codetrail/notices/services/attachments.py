@@ -32,10 +32,11 @@ def create_attachment(*, uploader: User, id: UUID, name: str, file: File[bytes])
 def set_attachments(*, user: User, notice: Notice, attachment_ids: Sequence[UUID]) -> None:
     """Replace the files of `notice`. An id names one of them or an unattached upload of `user`."""
     is_available = Q(notice=notice) | Q(notice=None, uploader=user)
-    attachments = Attachment.objects.filter(is_available, id__in=attachment_ids)
-    if attachments.update(notice=notice) != len(set(attachment_ids)):
-        message = "A file is no longer available. Remove the new files and attach them again."
-        raise InvalidInputError(fields={"attachment_ids": message})
+    for position, attachment_id in enumerate(attachment_ids):
+        attachments = Attachment.objects.filter(is_available, id=attachment_id)
+        if attachments.update(notice=notice, position=position) == 0:
+            message = "A file is no longer available. Remove the new files and attach them again."
+            raise InvalidInputError(fields={"attachment_ids": message})
     notice.attachments.exclude(id__in=attachment_ids).delete()
 
 

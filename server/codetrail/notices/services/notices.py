@@ -7,6 +7,8 @@ from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.deletion import delete_rows
+from codetrail.core.versions import check_version
 from codetrail.notices.access_rules import check_can_edit, check_can_post
 from codetrail.notices.content import NoticeContent
 from codetrail.notices.events import emit_notice_event
@@ -59,9 +61,15 @@ def create_notice(
 
 @transaction.atomic
 def update_notice(
-    *, user: User, notice_id: UUID, content: NoticeContent, attachment_ids: Sequence[UUID]
+    *,
+    user: User,
+    notice_id: UUID,
+    content: NoticeContent,
+    attachment_ids: Sequence[UUID],
+    base_version: str | None = None,
 ) -> Notice:
     notice = _lock_editable_notice(user=user, notice_id=notice_id)
+    check_version(version=notice.version, base_version=base_version)
     check_can_post(user=user, course_class=content.course_class)
     recipient_index = RecipientIndex(academy_id=notice.academy_id)
     is_rescheduled = content.changes_date_or_time(notice)
@@ -101,7 +109,7 @@ def delete_notice(*, user: User, notice_id: UUID) -> None:
     delete_closure(notice=notice)
     delete_unstarted_lesson(notice=notice)
     delete_notifications(notice=notice)
-    notice.delete()
+    delete_rows(Notice.objects.filter(id=notice.id))
 
 
 def _lock_editable_notice(*, user: User, notice_id: UUID) -> Notice:

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from codetrail.accounts.models import Academy, User
+from codetrail.core.versions import check_version
 from codetrail.notices.access_rules import check_can_post
 from codetrail.notices.content import LessonChange, NoticeContent
 from codetrail.notices.models import Notice
@@ -18,11 +19,15 @@ class NoticeEffects:
     lesson_change: LessonChange | None
 
 
-def preview_notice(*, user: User, notice_id: UUID, content: NoticeContent) -> NoticeEffects:
+def preview_notice(
+    *, user: User, notice_id: UUID, content: NoticeContent, base_version: str | None
+) -> NoticeEffects:
     """Return what saving `content` as the new or existing `notice_id` would do. Writes nothing."""
     check_can_post(user=user, course_class=content.course_class)
     academy = user.get_academy()
     notice = academy.notices.filter(id=notice_id).first()
+    if notice is not None:
+        check_version(version=notice.version, base_version=base_version)
     other_closures = list(academy.closures.exclude(notice__id=notice_id))
     keys_before = get_cancelled_lesson_keys(
         closure=notice.closure if notice else None, other_closures=other_closures

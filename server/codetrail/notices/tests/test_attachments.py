@@ -166,3 +166,13 @@ def test_job_deletes_only_uploads_that_are_unattached_after_a_day(
 
     assert [row.name for row in Attachment.objects.all()] == ["loops.pdf", "recent.pdf"]
     assert count_stored_files() == 2
+
+
+def test_files_keep_the_order_of_the_form_not_of_their_uploads(admin_client, time_machine):
+    second_id = upload_file(admin_client, name="2.pdf").json()["id"]
+    time_machine.shift(1)
+    first_id = upload_file(admin_client, name="1.pdf").json()["id"]
+
+    notice = post_notice(admin_client, attachment_ids=[first_id, second_id]).json()
+
+    assert [attachment["name"] for attachment in notice["attachments"]] == ["1.pdf", "2.pdf"]

@@ -14,9 +14,10 @@ from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import get_notice, list_notices
 from codetrail.notices.selectors.readership import get_readership_detail, list_readerships
 from codetrail.notices.serializers.editing import (
+    NoticeDraftEditSerializer,
     NoticeDraftSerializer,
+    NoticeEditSerializer,
     NoticeEffectsSerializer,
-    NoticeInputSerializer,
 )
 from codetrail.notices.serializers.notices import (
     NoticeReadershipDetailSerializer,
@@ -62,14 +63,17 @@ class NoticePreviewView(APIView):
 
     @extend_schema(
         operation_id="preview_notice",
-        request=NoticeDraftSerializer,
+        request=NoticeDraftEditSerializer,
         responses=NoticeEffectsSerializer,
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Validate a new or edited notice and report what saving it would do."""
-        values = validate_body(request, NoticeDraftSerializer)
+        values = validate_body(request, NoticeDraftEditSerializer)
         effects = preview_notice(
-            user=request.user, notice_id=values["id"], content=values["content"]
+            user=request.user,
+            notice_id=values["id"],
+            base_version=values["base_version"],
+            content=values["content"],
         )
         return Response(NoticeEffectsSerializer(effects).data)
 
@@ -83,13 +87,14 @@ class NoticeView(APIView):
         return Response(NoticeSerializer(get_notice(user=request.user, notice_id=notice_id)).data)
 
     @extend_schema(
-        operation_id="update_notice", request=NoticeInputSerializer, responses=NoticeSerializer
+        operation_id="update_notice", request=NoticeEditSerializer, responses=NoticeSerializer
     )
     def put(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
-        values = validate_body(request, NoticeInputSerializer)
+        values = validate_body(request, NoticeEditSerializer)
         notice = update_notice(
             user=request.user,
             notice_id=notice_id,
+            base_version=values["base_version"],
             content=values["content"],
             attachment_ids=values["attachment_ids"],
         )

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES, User
 from codetrail.core.serializers import ClockTimeField, NameField, RelatedIdField
+from codetrail.core.versions import BaseVersionField
 from codetrail.courses.models import Course, Track
 from codetrail.scheduling.serializers.enrollments import ClassEnrollmentSerializer
 
@@ -26,6 +27,7 @@ class CourseClassSerializer(serializers.Serializer):
     end_time = ClockTimeField()
     archived = serializers.BooleanField()
     student_count = serializers.IntegerField()
+    version = serializers.CharField()
 
 
 class ClassDetailSerializer(serializers.Serializer):
@@ -58,6 +60,10 @@ class ClassInputSerializer(serializers.Serializer):
         if attrs["end_time"] <= attrs["start_time"]:
             raise serializers.ValidationError({"end_time": "Choose a time after the start."})
         return attrs
+
+
+class ClassEditSerializer(ClassInputSerializer):
+    base_version = BaseVersionField()
 
 
 class NewClassSerializer(ClassInputSerializer):

@@ -7,6 +7,7 @@ from django.db import transaction
 from codetrail.accounts.models import Academy, User
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
+from codetrail.core.versions import check_version
 from codetrail.courses.errors import ArchivedCourseError
 from codetrail.courses.models import Course
 from codetrail.courses.services.courses import lock_course
@@ -45,10 +46,13 @@ def create_class(*, id: UUID, course: Course, **values: Unpack[ClassValues]) -> 
 
 
 @transaction.atomic
-def update_class(*, class_id: UUID, **values: Unpack[ClassValues]) -> CourseClass:
+def update_class(
+    *, class_id: UUID, base_version: str | None = None, **values: Unpack[ClassValues]
+) -> CourseClass:
     course_class = lock_class(class_id=class_id)
     if course_class.archived:
         raise ArchivedClassError
+    check_version(version=course_class.version, base_version=base_version)
     _check_name_unused(academy=course_class.academy, class_id=class_id, name=values["name"])
     course_class.name = values["name"]
     course_class.teacher = values["teacher"]

@@ -10,7 +10,7 @@ from codetrail.core.validation import validate_body
 from codetrail.scheduling.selectors.classes import get_class, get_class_detail, list_classes
 from codetrail.scheduling.serializers.classes import (
     ClassDetailSerializer,
-    ClassInputSerializer,
+    ClassEditSerializer,
     CourseClassSerializer,
     NewClassSerializer,
 )
@@ -48,10 +48,10 @@ class ClassView(APIView):
         return Response(ClassDetailSerializer(detail).data)
 
     @extend_schema(
-        operation_id="update_class", request=ClassInputSerializer, responses=CourseClassSerializer
+        operation_id="update_class", request=ClassEditSerializer, responses=CourseClassSerializer
     )
     def put(self, request: AuthenticatedRequest, class_id: UUID) -> Response:
-        update_class(class_id=class_id, **validate_body(request, ClassInputSerializer))
+        update_class(class_id=class_id, **validate_body(request, ClassEditSerializer))
         course_class = get_class(academy=request.user.get_academy(), class_id=class_id)
         return Response(CourseClassSerializer(course_class).data)
 

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.core.serializers import NameField, NonFutureDateField
+from codetrail.core.versions import BaseVersionField
 from codetrail.students.models import ConsentStatus, SchoolLevel
 
 
@@ -10,12 +11,17 @@ class StudentSerializer(serializers.Serializer):
     birth_date = serializers.DateField()
     school_level = serializers.ChoiceField(SchoolLevel.choices)
     archived = serializers.BooleanField()
+    version = serializers.CharField()
 
 
 class StudentInputSerializer(serializers.Serializer):
     name = NameField()
     birth_date = NonFutureDateField()
     school_level = serializers.ChoiceField(SchoolLevel.choices)
+
+
+class StudentEditSerializer(StudentInputSerializer):
+    base_version = BaseVersionField()
 
 
 class ChildSerializer(serializers.Serializer):

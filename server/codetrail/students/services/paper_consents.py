@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
+from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.events import emit_roster_changed, emit_student_changed
 from codetrail.students.models import Consent, Student
 
@@ -24,8 +25,14 @@ class PaperConsentItem(TypedDict):
     guardian_name: str
 
 
-def record_paper_consents(paper_consents: Sequence[PaperConsent]) -> None:
+def record_paper_consents(
+    paper_consents: Sequence[PaperConsent], *, date_field_path: str = "signed_on"
+) -> None:
     """Store `paper_consents`. A student who already has an active one keeps it."""
+    for paper in paper_consents:
+        check_not_before_birth(
+            student=paper.student, day=paper.signed_on, field_path=date_field_path
+        )
     consents = [
         Consent(student=paper.student, guardian_name=paper.guardian_name, signed_on=paper.signed_on)
         for paper in paper_consents

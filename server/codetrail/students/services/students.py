@@ -1,13 +1,24 @@
 from datetime import date
 
+from django.db import transaction
+
 from codetrail.accounts.events import emit_account_changed
+from codetrail.core.versions import check_version
 from codetrail.students.events import emit_student_changed
 from codetrail.students.models import SchoolLevel, Student
 
 
+@transaction.atomic
 def update_student(
-    *, student: Student, name: str, birth_date: date, school_level: SchoolLevel
+    *,
+    student: Student,
+    name: str,
+    birth_date: date,
+    school_level: SchoolLevel,
+    base_version: str | None = None,
 ) -> None:
+    student.refresh_from_db(from_queryset=Student.objects.select_for_update(no_key=True))
+    check_version(version=student.version, base_version=base_version)
     student.name = name
     student.birth_date = birth_date
     student.school_level = school_level

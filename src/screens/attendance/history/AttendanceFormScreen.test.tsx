@@ -16,7 +16,13 @@ beforeEach(async () => {
     student_name: "Mina Park",
     summary: buildAttendanceSummary(),
     entries: [
-      { day, changed_at: day.arrived_at, changed_by_name: "Helen Cho", reported_reason: null },
+      {
+        day,
+        changed_at: day.arrived_at,
+        changed_by_name: "Helen Cho",
+        reported_reason: null,
+        version: "1",
+      },
     ],
     classes: [{ id: "python-a", name: "Python Beginner A" }],
   });

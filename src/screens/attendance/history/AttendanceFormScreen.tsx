@@ -11,16 +11,22 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { saveAttendance, useDeleteAttendance } from "@/queries/attendance";
+import { fetchHistoryEntry, saveAttendance, useDeleteAttendance } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
 
-import { attendanceSchema, getDayValues, getNewDayValues } from "./attendanceSchema";
+import {
+  ATTENDANCE_MERGE_RULES,
+  attendanceSchema,
+  getDayValues,
+  getInitialDayValues,
+  getNewDayValues,
+} from "./attendanceSchema";
 import { AttendanceTimeFields } from "./AttendanceTimeFields";
 
 const STATUS_OPTIONS = ATTENDANCE_STATUSES.map((value) => ({
@@ -38,11 +44,19 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
     closeScreen();
   }
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: attendanceSchema,
-    defaultValues: day ? getDayValues(day) : getNewDayValues(classes[0]?.id),
-    async onSubmit(values) {
-      await saveAttendance(studentId, { ...values, replaces_record: Boolean(day?.status) });
+    defaultValues: day ? getInitialDayValues(day) : getNewDayValues(classes[0]?.id),
+    record: entry,
+    fetchRecord: (baseEntry) => fetchHistoryEntry(studentId, baseEntry.day),
+    getRecordValues: (savedEntry) => getDayValues(savedEntry.day),
+    mergeRules: ATTENDANCE_MERGE_RULES,
+    async onSubmit(values, baseEntry) {
+      await saveAttendance(studentId, {
+        ...values,
+        base_version: baseEntry?.version,
+        replaces_record: baseEntry !== undefined,
+      });
       closeForm("Attendance saved");
     },
   });

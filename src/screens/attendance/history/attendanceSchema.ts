@@ -1,15 +1,21 @@
 import { z } from "zod";
 
-import { ATTENDANCE_STATUSES } from "@/components/attendance/statusStyles";
+import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
 import type { AttendanceDay, AttendanceInputStatus } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
+import type { ComparedField, MergeRules } from "@/utils/merge";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
+import { joinDetails } from "@/utils/text";
 
 export const attendanceSchema = z
   .object({
     class_id: z.string().min(1, "Choose a class."),
     date: z.string().min(1, "Choose a date."),
-    status: z.enum(ATTENDANCE_STATUSES),
+    // Null is the status of a day without a record.
+    status: z
+      .enum(ATTENDANCE_STATUSES)
+      .nullable()
+      .pipe(z.enum(ATTENDANCE_STATUSES, "Choose a status.")),
     arrival_time: z.string(),
     departure_time: z.string(),
     note: createTextSchema(MAX_NOTE_LENGTH),
@@ -28,16 +34,35 @@ export const attendanceSchema = z
 export type AttendanceValues = z.input<typeof attendanceSchema>;
 export type AttendanceOutput = z.output<typeof attendanceSchema>;
 
-export function isAttendedStatus(status: AttendanceInputStatus): boolean {
+const STATUS_AND_TIMES: ComparedField<AttendanceValues> = {
+  label: "Status and times",
+  formatValue: formatStatusAndTimes,
+};
+
+export const ATTENDANCE_MERGE_RULES: MergeRules<AttendanceValues> = {
+  class_id: null,
+  date: null,
+  status: STATUS_AND_TIMES,
+  arrival_time: STATUS_AND_TIMES,
+  departure_time: STATUS_AND_TIMES,
+  note: { label: "Note", formatValue: ({ note }) => note },
+};
+
+export function isAttendedStatus(status: AttendanceInputStatus | null): boolean {
   return status === "present" || status === "late";
 }
 
-export function getDayValues(day: AttendanceDay): AttendanceValues {
+/** Like `getDayValues`, but proposes a status for a day without a record. */
+export function getInitialDayValues(day: AttendanceDay): AttendanceValues {
   const defaultStatus = day.phase === "upcoming" ? "excused" : "present";
+  return { ...getDayValues(day), status: day.status ?? defaultStatus };
+}
+
+export function getDayValues(day: AttendanceDay): AttendanceValues {
   return {
     class_id: day.class_id,
     date: day.date,
-    status: day.status ?? defaultStatus,
+    status: day.status,
     arrival_time: day.arrived_at ? formatTime(day.arrived_at) : "",
     departure_time: day.left_at ? formatTime(day.left_at) : "",
     note: day.note ?? "",
@@ -53,4 +78,18 @@ export function getNewDayValues(classId = ""): AttendanceValues {
     departure_time: "",
     note: "",
   };
+}
+
+function formatStatusAndTimes({ status, arrival_time, departure_time }: AttendanceValues): string {
+  if (status === null) {
+    return "No record";
+  }
+  const times = [
+    arrival_time && `arrived ${arrival_time}`,
+    departure_time && `left ${departure_time}`,
+  ];
+  return joinDetails(
+    STATUS_STYLES[status].label,
+    isAttendedStatus(status) && joinDetails(...times),
+  );
 }

@@ -5,21 +5,23 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
+import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
-import { useApiForm } from "@/hooks/forms";
+import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { useUploader } from "@/queries/attachments";
 import { useClassesQuery } from "@/queries/classes";
-import { createNotice, previewNotice, updateNotice } from "@/queries/notices";
+import { createNotice, fetchNotice, previewNotice, updateNotice } from "@/queries/notices";
+import type { NoticeDraftEdit } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { AttachmentsField } from "./AttachmentsField";
+import { buildNoticeMergeRules } from "./noticeMergeRules";
 import {
   buildNoticeDraft,
   getDefaultFields,
-  type NoticeForm,
   noticeSchema,
   type NoticeValues,
 } from "./noticeSchema";
@@ -50,24 +52,37 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   const classesQuery = useClassesQuery();
   const uploader = useUploader();
   const [preview, setPreview] = useState<NoticePreview | null>(null);
-  const form: NoticeForm = useApiForm({
+  const form = useEditForm({
     schema: noticeSchema.refine(() => uploader.pendingUploads.length === 0, {
       path: ["attachments"],
       error: "A file isn’t uploaded yet. Wait for it, or remove it.",
     }),
     defaultValues: getDefaultFields(notice),
-    onSubmit: preview === null ? openPreview : saveNotice,
+    record: notice,
+    fetchRecord: fetchNotice,
+    getRecordValues: getDefaultFields,
+    mergeRules: buildNoticeMergeRules(classesQuery.lastData ?? []),
+    onSubmit(values, baseNotice) {
+      const draft = { ...buildNoticeDraft(noticeId, values), base_version: baseNotice?.version };
+      // After a merge, the open preview no longer shows what would be saved.
+      const isPreviewed = preview !== null && preview.baseVersion === draft.base_version;
+      return isPreviewed ? saveNotice(draft) : openPreview(draft, values);
+    },
   });
 
-  async function openPreview(values: NoticeValues) {
-    const effects = await previewNotice(buildNoticeDraft(noticeId, values));
+  async function openPreview(draft: NoticeDraftEdit, values: NoticeValues) {
+    const effects = await previewNotice(draft);
     const courseClass = classesQuery.data?.find(({ id }) => id === values.class_id);
-    setPreview({ notice: { ...values, class_name: courseClass?.name ?? null }, effects });
+    setPreview({
+      notice: { ...values, class_name: courseClass?.name ?? null },
+      effects,
+      baseVersion: draft.base_version,
+    });
   }
 
-  async function saveNotice(values: NoticeValues) {
+  async function saveNotice(draft: NoticeDraftEdit) {
     // The sheet also closes after a failure, because it covers the form's error messages.
-    await mode.saveDraft(buildNoticeDraft(noticeId, values)).finally(() => setPreview(null));
+    await mode.saveDraft(draft).finally(() => setPreview(null));
     showSnackbar(mode.savedMessage);
     closeScreen();
   }
@@ -100,6 +115,13 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
       </Card>
       {preview && (
         <PreviewSheet preview={preview} onClose={() => setPreview(null)}>
+          {form.hasMergedChanges && (
+            <Banner
+              tone="info"
+              icon="account-edit-outline"
+              message="This includes changes that a colleague saved while you were editing."
+            />
+          )}
           <SubmitButton form={form} label={mode.saveLabel} />
         </PreviewSheet>
       )}

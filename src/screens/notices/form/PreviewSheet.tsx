@@ -19,6 +19,8 @@ const LESSON_CHANGE_TEXTS = {
 export interface NoticePreview {
   notice: NoticeCardContent;
   effects: NoticeEffects;
+  /** The version of the saved notice from which `effects` were computed. */
+  baseVersion: string | undefined;
 }
 
 interface PreviewSheetProps {

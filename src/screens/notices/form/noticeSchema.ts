@@ -20,7 +20,7 @@ const fieldsSchema = z.object({
   attachments: z.array(z.object({ id: z.string(), name: z.string(), size: z.number() })),
 });
 
-type NoticeFields = z.infer<typeof fieldsSchema>;
+export type NoticeFields = z.infer<typeof fieldsSchema>;
 
 export const noticeSchema = fieldsSchema
   .refine((fields) => !requiresDate(fields.type) || fields.event_date !== "", {
@@ -76,7 +76,7 @@ function shouldAddLesson(fields: NoticeFields): boolean {
 }
 
 /** A field that the chosen type hides keeps its input, which must not be sent. */
-function clearHiddenFields(fields: NoticeFields) {
+export function clearHiddenFields(fields: NoticeFields) {
   return {
     type: fields.type,
     class_id: fields.class_id,

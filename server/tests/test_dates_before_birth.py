@@ -1,0 +1,47 @@
+"""No record of a student can be dated before the student's birth."""
+
+from datetime import timedelta
+
+import pytest
+
+MESSAGE = "This date is before Mina Park was born."
+
+
+@pytest.fixture
+def early_date(student):
+    return student.birth_date - timedelta(days=1)
+
+
+@pytest.mark.usefixtures("parent", "enrollment")
+def test_attendance_is_refused(admin_client, student, course_class, early_date):
+    body = {"class_id": course_class.id, "date": early_date, "status": "present"}
+
+    response = admin_client.post(f"/students/{student.id}/attendance/history", body)
+
+    assert response.json()["fields"] == {"date": MESSAGE}
+
+
+def test_paper_consent_is_refused(admin_client, student, early_date):
+    body = {"guardian_name": "Grace Park", "signed_on": early_date}
+
+    response = admin_client.post(f"/students/{student.id}/paper-consent", body)
+
+    assert response.json()["fields"] == {"signed_on": MESSAGE}
+
+
+def test_paper_consent_batch_is_refused(admin_client, student, early_date):
+    consent = {"student_id": student.id, "guardian_name": "Grace Park"}
+
+    response = admin_client.post(
+        "/paper-consents", {"signed_on": early_date, "consents": [consent]}
+    )
+
+    assert response.json()["fields"] == {"signed_on": MESSAGE}
+
+
+def test_date_of_birth_itself_is_accepted(admin_client, student):
+    body = {"guardian_name": "Grace Park", "signed_on": student.birth_date}
+
+    admin_client.post(f"/students/{student.id}/paper-consent", body)
+
+    assert student.consents.count() == 1
