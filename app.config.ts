@@ -8,6 +8,9 @@ const BUILD_NUMBER = 2;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
 const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
+// App Store Connect requires a purpose string for each protected API that a linked library
+// references, even if the app never calls it (ITMS-90683).
+const UNUSED_PERMISSION = "Codetrail doesn’t use this access. You can refuse it.";
 
 // The default is a reserved domain, so the app bundles without configuration but reaches no host.
 const apiUrl = process.env.API_URL ?? "https://api.codetrail.example";
@@ -32,6 +35,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
+    // The app uses only the system's encryption: TLS, the keychain and CryptoKit.
+    config: { usesNonExemptEncryption: false },
+    // expo-calendar omits this key with `writeOnlyAccess`, but still links the API.
+    infoPlist: { NSCalendarsFullAccessUsageDescription: CALENDAR_PERMISSION },
     // The host must equal the server's PASSKEY_DOMAIN.
     associatedDomains: [`webcredentials:${new URL(apiUrl).hostname}`],
   },
@@ -42,6 +49,7 @@ const config: ExpoConfig = {
     // Expo's template and libraries declare these for features that the app does not use.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.CAMERA",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -57,20 +65,22 @@ const config: ExpoConfig = {
   },
   plugins: [
     "@react-native-community/datetimepicker",
+    // Built with Xcode 27, an app without the scene life cycle fails at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-calendar",
       {
         writeOnlyAccess: true,
         writeOnlyCalendarPermission: CALENDAR_PERMISSION,
         calendarPermission: CALENDAR_PERMISSION,
-        remindersPermission: false,
+        remindersPermission: UNUSED_PERMISSION,
       },
     ],
     [
       "expo-image-picker",
       {
         photosPermission: "Codetrail uses the photos that you choose to attach to a notice.",
-        cameraPermission: false,
+        cameraPermission: UNUSED_PERMISSION,
         microphonePermission: false,
       },
     ],
@@ -78,7 +88,11 @@ const config: ExpoConfig = {
       "expo-notifications",
       { icon: "./assets/branding/notification-icon.png", color: NAVY, defaultChannel: "alerts" },
     ],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // react-native-passkeys checks for Face ID through LocalAuthentication.
+    [
+      "expo-secure-store",
+      { faceIDPermission: "Codetrail uses Face ID to sign you in with a passkey." },
+    ],
     [
       "expo-splash-screen",
       { image: "./assets/branding/logo.png", imageWidth: 120, backgroundColor: NAVY },

@@ -35,14 +35,31 @@ test("an API_URL without TLS is refused", () => {
   );
 });
 
-test("iOS explains only the calendar and photo permissions", () => {
+test("iOS has a purpose string for each protected API that a library links", () => {
   const keys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
   expect(keys.sort()).toEqual([
+    "NSCalendarsFullAccessUsageDescription",
     "NSCalendarsUsageDescription",
     "NSCalendarsWriteOnlyAccessUsageDescription",
+    "NSCameraUsageDescription",
+    "NSFaceIDUsageDescription",
     "NSPhotoLibraryUsageDescription",
+    "NSRemindersFullAccessUsageDescription",
+    "NSRemindersUsageDescription",
   ]);
+});
+
+test("iOS uses the scene life cycle", () => {
+  const { UISceneConfigurations } = config.ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+  ]);
+});
+
+test("iOS declares that its encryption is exempt from export documentation", () => {
+  expect(config.ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
 });
 
 test("iOS associates passkeys with the host of API_URL", () => {
