@@ -12,6 +12,17 @@ test("decryption returns the original text", async () => {
   expect(await cipher.decryptText(ciphertext, key)).toBe(TEXT);
 });
 
+test("the zero bytes that Android 7 to 8.1 append are removed", async () => {
+  const key = await cipher.generateKey();
+  const ciphertext = await cipher.encryptText(TEXT, key);
+  const paddedOutput = new Uint8Array([...Buffer.from(TEXT), ...Buffer.alloc(16)]);
+  jest
+    .spyOn(jest.requireMock("expo-crypto"), "aesDecryptAsync")
+    .mockResolvedValueOnce(paddedOutput);
+
+  expect(await cipher.decryptText(ciphertext, key)).toBe(TEXT);
+});
+
 test("the ciphertext is AES-256-GCM", async () => {
   const key = await cipher.generateKey();
   const bytes = Buffer.from(await cipher.encryptText(TEXT, key), "base64");

@@ -23,7 +23,10 @@ export const cipher: Cipher = {
     const aesKey = await AESEncryptionKey.import(key, "base64");
     // On Android, fromCombined accepts only bytes.
     const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), aesKey);
-    return new TextDecoder().decode(plaintext);
+    const sealedData = AESSealedData.fromCombined(bytes);
+    const output = await aesDecryptAsync(sealedData, aesKey);
+    // Android 7 to 8.1 pad `output` with one zero byte for each byte of the tag.
+    const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(output.subarray(0, plaintextSize));
   },
 };

@@ -7,8 +7,7 @@ const ITEM_NAME = "grading-drafts";
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 export async function restoreDrafts(): Promise<void> {
-  // Unreadable drafts must not prevent the session from being restored.
-  const json = await encryptedStorage.getItem(ITEM_NAME).catch(() => null);
+  const json = await encryptedStorage.getItem(ITEM_NAME);
   if (json === null) {
     return;
   }

@@ -8,12 +8,13 @@ let activeEncryption: { cipher: Cipher; key: string } | null = null;
 
 /** AsyncStorage under the session's key. Without a session it reads and writes nothing. */
 export const encryptedStorage = {
+  /** An item that cannot be decrypted reads as null. */
   async getItem(name: string): Promise<string | null> {
     const ciphertext = await AsyncStorage.getItem(ITEM_PREFIX + name);
     if (ciphertext === null || activeEncryption === null) {
       return null;
     }
-    return activeEncryption.cipher.decryptText(ciphertext, activeEncryption.key);
+    return activeEncryption.cipher.decryptText(ciphertext, activeEncryption.key).catch(() => null);
   },
 
   async setItem(name: string, value: string): Promise<void> {

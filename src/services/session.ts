@@ -18,31 +18,29 @@ export type SessionAdapters = Pick<
 const TOKEN_ITEM = "session-token";
 const ENCRYPTION_KEY_ITEM = "storage-encryption-key";
 
-export async function restoreSession({ cipher, secureStorage }: SessionAdapters): Promise<void> {
+export async function restoreSession(adapters: SessionAdapters): Promise<void> {
+  const { cipher, secureStorage } = adapters;
   try {
     const token = await secureStorage.getItem(TOKEN_ITEM);
-    const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM);
-    if (token !== null && encryptionKey !== null) {
-      openEncryptedStorage(cipher, encryptionKey);
-      await Promise.all([restoreQueries(), restoreDrafts()]);
+    if (token !== null) {
+      // The session needs only `token`, so other unreadable items must not prevent its restoration.
+      const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM).catch(() => null);
+      openEncryptedStorage(cipher, encryptionKey ?? (await replaceEncryptionKey(adapters)));
+      await Promise.allSettled([restoreQueries(), restoreDrafts()]);
       useSessionStore.setState({ token });
     }
   } finally {
-    // If secure storage is unreadable, the app continues to the sign-in screen.
+    // If the token is unreadable, the app continues to the sign-in screen.
     useSessionStore.setState({ isRestored: true });
   }
 }
 
 /** Stores `token` with a new encryption key, so no session can read the data of another. */
-export async function startSession(
-  token: string,
-  { cipher, secureStorage }: SessionAdapters,
-): Promise<void> {
-  const encryptionKey = await cipher.generateKey();
+export async function startSession(token: string, adapters: SessionAdapters): Promise<void> {
+  const { cipher, secureStorage } = adapters;
   clearGradingStore();
   queryClient.clear();
-  await clearEncryptedStorage();
-  await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
+  const encryptionKey = await replaceEncryptionKey(adapters);
   await secureStorage.setItem(TOKEN_ITEM, token);
   openEncryptedStorage(cipher, encryptionKey);
   useSessionStore.setState({ token, isNewSession: true });
@@ -75,4 +73,12 @@ export async function endSession(adapters: SessionAdapters): Promise<void> {
     sharing.deleteSharedFiles(),
     filePicker.deleteCopies(),
   ]);
+}
+
+/** Deletes the items that the previous key encrypted, and returns the new key. */
+async function replaceEncryptionKey({ cipher, secureStorage }: SessionAdapters): Promise<string> {
+  await clearEncryptedStorage();
+  const encryptionKey = await cipher.generateKey();
+  await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
+  return encryptionKey;
 }
