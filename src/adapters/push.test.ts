@@ -4,13 +4,14 @@ import { Platform } from "react-native";
 import { push } from "./push";
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: "android", data: "fcm-token" })),
   getLastNotificationResponse: jest.fn(() => null),
+  getNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -34,6 +35,21 @@ test.each([
 
   expect(await push.getPermission()).toBe(expectedPermission);
 });
+
+test.each([
+  { state: "blocked", importance: 2, expectedOnAndroid: "denied" },
+  { state: "silent", importance: 4, expectedOnAndroid: "granted" },
+])(
+  "a $state channel is $expectedOnAndroid on Android",
+  async ({ importance, expectedOnAndroid }) => {
+    notifications.getPermissionsAsync.mockResolvedValue({ status: "granted", canAskAgain: true });
+    notifications.getNotificationChannelAsync.mockResolvedValueOnce({ id: "alerts", importance });
+
+    expect(await push.getPermission()).toBe(
+      Platform.select({ android: expectedOnAndroid, ios: "granted" }),
+    );
+  },
+);
 
 test("the channel is created on Android only", async () => {
   await push.requestPermission();

@@ -38,7 +38,7 @@ export const push: Push = {
     // Android reports "denied" even before the first prompt, so `canAskAgain` decides.
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
     if (status === "granted") {
-      return "granted";
+      return (await isAndroidChannelBlocked()) ? "denied" : "granted";
     }
     return canAskAgain ? "requestable" : "denied";
   },
@@ -85,6 +85,15 @@ export const push: Push = {
     ]);
   },
 };
+
+/** The permission stays granted if the user turns off only the channel. */
+async function isAndroidChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== "android") {
+    return false;
+  }
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === "android") {
