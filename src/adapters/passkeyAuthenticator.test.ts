@@ -1,6 +1,7 @@
 import { create, get } from "react-native-passkeys";
 
 import { passkeyAuthenticator } from "./passkeyAuthenticator";
+import { MissingBiometricsError } from "./passkeyErrors";
 
 jest.mock("react-native-passkeys", () => ({ create: jest.fn(), get: jest.fn() }));
 
@@ -23,6 +24,13 @@ describe.each([
     nativeFunction.mockRejectedValue(new Error(message));
 
     expect(await passkeyAuthenticator[methodName](OPTIONS)).toBeNull();
+  });
+
+  test("rejects with MissingBiometricsError on an iPhone without biometrics", async () => {
+    const message = "Calling the function has failed\n→ Caused by: Biometrics must be enabled";
+    nativeFunction.mockRejectedValue(new Error(message));
+
+    await expect(passkeyAuthenticator[methodName](OPTIONS)).rejects.toThrow(MissingBiometricsError);
   });
 
   test("rejects with any other error", async () => {

@@ -8,8 +8,11 @@ import type {
   PasskeySignInOptions,
 } from "@/services/generated/api.schemas";
 
+import { MissingBiometricsError } from "./passkeyErrors";
+
 // The native modules reject with "User cancelled …" on iOS and "UserCancelled" on Android.
 const CANCELLATION_MESSAGE = /user ?cancelled/i;
+const MISSING_BIOMETRICS_MESSAGE = /Biometrics must be enabled/;
 
 /** The system's passkey dialogs. A credential is null if the user cancels. */
 export interface PasskeyAuthenticator {
@@ -22,13 +25,16 @@ export interface PasskeyAuthenticator {
 export const passkeyAuthenticator: PasskeyAuthenticator = {
   deviceName: Constants.deviceName || "Phone",
   isAvailable: async () => isSupported(),
-  createCredential: (options) => create(options).catch(ignoreCancellation),
-  getCredential: (options) => get(options).catch(ignoreCancellation),
+  createCredential: (options) => create(options).catch(handleNativeError),
+  getCredential: (options) => get(options).catch(handleNativeError),
 };
 
-function ignoreCancellation(error: unknown): null {
+function handleNativeError(error: unknown): null {
   if (CANCELLATION_MESSAGE.test(String(error))) {
     return null;
+  }
+  if (MISSING_BIOMETRICS_MESSAGE.test(String(error))) {
+    throw new MissingBiometricsError();
   }
   throw error;
 }

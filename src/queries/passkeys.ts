@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
+import { MissingBiometricsError } from "@/adapters/passkeyErrors";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
@@ -12,6 +13,8 @@ import { ApiError, getErrorMessage } from "@/utils/apiError";
 
 const CREATION_FAILURE_MESSAGE =
   "This phone couldn’t add a passkey. It may already have one, or need a screen lock.";
+const MISSING_BIOMETRICS_MESSAGE =
+  "Passkeys need Face ID or Touch ID. Turn it on in your iPhone’s Settings, or use e-mail codes.";
 const SIGN_IN_FAILURE_MESSAGE =
   "We couldn’t find a passkey on this phone. Sign in with an e-mail code, then add one in Settings.";
 
@@ -55,5 +58,8 @@ export function usePasskeySignIn() {
 }
 
 function describeFailure(error: Error, authenticatorMessage: string): string {
+  if (error instanceof MissingBiometricsError) {
+    return MISSING_BIOMETRICS_MESSAGE;
+  }
   return error instanceof ApiError ? getErrorMessage(error) : authenticatorMessage;
 }

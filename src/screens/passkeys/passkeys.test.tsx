@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { MissingBiometricsError } from "@/adapters/passkeyErrors";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildNewAccount } from "@/testing/builders/accounts";
 import {
@@ -50,6 +51,25 @@ test("a phone without a passkey suggests an e-mail code", async () => {
   await pressControl("Use a passkey");
 
   expect(await screen.findByText(/Sign in with an e-mail code/)).toBeOnTheScreen();
+});
+
+test("signing in without biometrics names the cause", async () => {
+  const authenticator = await renderSignIn();
+  authenticator.getCredential.mockRejectedValue(new MissingBiometricsError());
+
+  await pressControl("Use a passkey");
+
+  expect(await screen.findByText(/^Passkeys need Face ID or Touch ID/)).toBeOnTheScreen();
+});
+
+test("adding a passkey without biometrics names the cause", async () => {
+  const authenticator = await renderSignIn();
+  authenticator.createCredential.mockRejectedValue(new MissingBiometricsError());
+  await signInWithCode();
+
+  await pressControl("Add a passkey");
+
+  expect(await screen.findByText(/^Passkeys need Face ID or Touch ID/)).toBeOnTheScreen();
 });
 
 test("a rejected passkey shows the server's message", async () => {

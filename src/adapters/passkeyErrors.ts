@@ -1,0 +1,2 @@
+/** The iOS module of react-native-passkeys refuses every request without enrolled biometrics. */
+export class MissingBiometricsError extends Error {}
