@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { addSnackbarOffset } from "@/state/snackbarStore";
+import { addSnackbarOffset, type BottomBar } from "@/state/snackbarStore";
 
-/** Keeps the snackbar above a bottom bar of `barHeight` while the bar's screen is focused. */
-export function useSnackbarOffset(barHeight: number): void {
+/** Keeps the snackbar above `bar` while the bar's screen is focused. */
+export function useSnackbarOffset(bar: BottomBar, barHeight: number): void {
   const offset = useIsFocused() ? barHeight : 0;
   useEffect(() => {
-    addSnackbarOffset(offset);
-    return () => addSnackbarOffset(-offset);
-  }, [offset]);
+    addSnackbarOffset(bar, offset);
+    return () => addSnackbarOffset(bar, -offset);
+  }, [bar, offset]);
 }

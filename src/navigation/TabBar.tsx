@@ -24,7 +24,7 @@ const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = 
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
-  useSnackbarOffset(BAR_HEIGHT);
+  useSnackbarOffset("tabBar", BAR_HEIGHT);
 
   function selectTab(name: string) {
     void selectionAsync();

@@ -5,18 +5,20 @@ interface SnackbarAction {
   onPress: () => void;
 }
 
+export type BottomBar = "tabBar" | "footer";
+
 interface SnackbarState {
   messageCount: number;
   message: string | null;
   action?: SnackbarAction;
-  /** The height of the tab bar and footer that the snackbar must not cover. */
-  bottomOffset: number;
+  /** The heights of the visible bars, which the snackbar must not cover. */
+  offsets: Record<BottomBar, number>;
 }
 
 export const useSnackbarStore = create<SnackbarState>(() => ({
   messageCount: 0,
   message: null,
-  bottomOffset: 0,
+  offsets: { tabBar: 0, footer: 0 },
 }));
 
 export function showSnackbar(message: string, action?: SnackbarAction): void {
@@ -27,6 +29,8 @@ export function hideSnackbar(): void {
   useSnackbarStore.setState({ message: null, action: undefined });
 }
 
-export function addSnackbarOffset(offset: number): void {
-  useSnackbarStore.setState((state) => ({ bottomOffset: state.bottomOffset + offset }));
+export function addSnackbarOffset(bar: BottomBar, offset: number): void {
+  useSnackbarStore.setState(({ offsets }) => ({
+    offsets: { ...offsets, [bar]: offsets[bar] + offset },
+  }));
 }

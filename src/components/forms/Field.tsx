@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, type TextInput, View, type ViewStyle } from
 import { ScrollToViewContext } from "@/components/layout/ScrollBody";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/announcement";
 import { spacing } from "@/theme";
 
 /** The props that every form field takes. */
@@ -40,6 +41,7 @@ export function Field({
 }: FieldProps) {
   const viewRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
+  useAnnouncement(errorMessage);
   useImperativeHandle(focusRef, () => ({
     focus() {
       inputRef?.current?.focus();

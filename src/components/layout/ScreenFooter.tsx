@@ -10,7 +10,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   const colors = useColors();
   const bottomInset = useBottomInset();
   const [height, setHeight] = useState(0);
-  useSnackbarOffset(height);
+  useSnackbarOffset("footer", height);
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/announcement";
 import { radii, sizes, spacing, type Tone, useColors } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
@@ -15,6 +16,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, message, action }: BannerProps) {
   const colors = useColors();
+  useAnnouncement(message);
   const backgroundColor = colors[`${tone}Fill`];
   // The warning fill alone is indistinguishable from the header gradient.
   const borderColor = tone === "warning" ? colors.warningBorder : backgroundColor;

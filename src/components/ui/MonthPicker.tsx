@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { useChangeAnnouncement } from "@/hooks/announcement";
 import { radii, spacing } from "@/theme";
 import { addMonths, formatMonth } from "@/utils/months";
 
@@ -20,6 +21,7 @@ interface MonthPickerProps {
 }
 
 export function MonthPicker({ month, maxMonth, onChange, calendar, style }: MonthPickerProps) {
+  useChangeAnnouncement(formatMonth(month));
   const monthName = (
     <Text variant="heading" aria-live="polite" isCentered>
       {formatMonth(month)}

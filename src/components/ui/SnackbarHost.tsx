@@ -1,6 +1,9 @@
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/announcement";
 import { hideSnackbar, useSnackbarStore } from "@/state/snackbarStore";
 import { radii, sizes, spacing, typography } from "@/theme";
 
@@ -8,7 +11,8 @@ import { Text } from "./Text";
 
 /** Shows the message of `showSnackbar`. */
 export function SnackbarHost() {
-  const { messageCount, message, action, bottomOffset } = useSnackbarStore();
+  const { messageCount, message, action } = useSnackbarStore();
+  const bottomOffset = useBottomOffset();
   if (message === null) {
     return null;
   }
@@ -23,9 +27,22 @@ export function SnackbarHost() {
       style={styles.snackbar}
       onDismiss={hideSnackbar}
     >
-      <Text color="onHero">{message}</Text>
+      <SnackbarMessage message={message} />
     </Snackbar>
   );
+}
+
+function SnackbarMessage({ message }: { message: string }) {
+  useAnnouncement(message);
+  return <Text color="onHero">{message}</Text>;
+}
+
+/** Returns the distance from the safe area. The keyboard covers the tab bar and lifts the footer. */
+function useBottomOffset(): number {
+  const { tabBar, footer } = useSnackbarStore((state) => state.offsets);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const insets = useSafeAreaInsets();
+  return footer + Math.max(tabBar, keyboardHeight - insets.bottom);
 }
 
 const styles = StyleSheet.create({

@@ -5,16 +5,19 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { announceMessage } from "@/hooks/announcement";
 import { useSendThanks } from "@/queries/feedback";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { sizes, spacing } from "@/theme";
+
+const THANKED_MESSAGE = "You said thanks";
 
 export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
   const sendThanks = useSendThanks();
 
   function handlePress() {
     void impactAsync(ImpactFeedbackStyle.Light);
-    sendThanks.mutate(feedback.id);
+    sendThanks.mutate(feedback.id, { onSuccess: () => announceMessage(THANKED_MESSAGE) });
   }
 
   if (feedback.teacher_name === null) {
@@ -24,7 +27,7 @@ export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
     return (
       <Row aria-live="polite" style={styles.footer}>
         <Icon name="heart" color="error" size={18} />
-        <Text color="textSecondary">You said thanks</Text>
+        <Text color="textSecondary">{THANKED_MESSAGE}</Text>
       </Row>
     );
   }
