@@ -1,18 +1,49 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import type { Account } from "@/services/generated/api.schemas";
+import { type Account, NotificationType } from "@/services/generated/api.schemas";
+import { disconnectApiServer } from "@/testing/apiServer";
 import { buildChild, buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { createFakeAdapters } from "@/testing/fakeAdapters";
 import { createFakePush } from "@/testing/fakePush";
-import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+import { openScreen, pressControl, renderApp, restartApp } from "@/testing/renderApp";
+import { waitForStoredText } from "@/testing/storage";
 
 import { navigationRef } from "./stack";
 
 const PARENT = buildParentAccount({
   children: [buildChild(), buildChild({ id: "jun", name: "Jun Park" })],
 });
+const ADMIN = buildStaffAccount("admin");
 const LATE_LINK = { recipient_id: "grace", type: "late", student_id: "jun", target: "2026-05-29" };
 const ATTENDANCE_ROUTE = { name: "Attendance", params: { month: "2026-05" } };
+
+const LINK_CASES = [
+  ...["arrival", "departure", "late", "absent"].map((type) => ({
+    type,
+    target: "2026-05-29",
+    expectedRoute: ATTENDANCE_ROUTE,
+  })),
+  ...["closure", "makeup", "special", "general", "term", "material"].map((type) => ({
+    type,
+    target: "open-day",
+    expectedRoute: { name: "Notice", params: { noticeId: "open-day" } },
+  })),
+  { type: "closure", target: "", expectedRoute: { name: "ComingUp" } },
+  { type: "feedback", target: "", expectedRoute: { name: "Messages" } },
+  { type: "meeting", target: "", expectedRoute: { name: "Messages" } },
+  {
+    type: "monthly_report",
+    target: "2026-05",
+    expectedRoute: { name: "MonthlyReport", params: { studentId: "jun", month: "2026-05" } },
+  },
+  { type: "meeting", target: "", account: ADMIN, expectedRoute: { name: "Meetings" } },
+  {
+    type: "deletion_request",
+    target: "",
+    account: ADMIN,
+    expectedRoute: { name: "DeletionRequests" },
+  },
+];
 
 async function renderWithPush(account: Account, launchLink?: object) {
   const push = createFakePush({ launchLink });
@@ -27,64 +58,39 @@ test("the second child's push opens that child's Attendance from a cold start", 
   expect(screen.getByRole("button", { name: "Jun Park. Switch child" })).toBeOnTheScreen();
 });
 
-test.each(["arrival", "departure", "late", "absent"])("type %s opens its month", async (type) => {
-  const tapPush = await renderWithPush(PARENT);
+test("every notification type has a link case", () => {
+  const coveredTypes = new Set(LINK_CASES.map((linkCase) => linkCase.type));
 
-  await tapPush({ type });
-
-  expect(navigationRef.getCurrentRoute()).toMatchObject(ATTENDANCE_ROUTE);
+  expect(coveredTypes).toEqual(new Set(Object.values(NotificationType)));
 });
 
-test.each(["closure", "makeup", "special", "general", "term", "material"])(
-  "type %s opens its notice",
-  async (type) => {
-    const tapPush = await renderWithPush(PARENT);
+describe.each(LINK_CASES)("type $type opens $expectedRoute.name", (linkCase) => {
+  const { type, target, account = PARENT, expectedRoute } = linkCase;
+  const link = { recipient_id: account.id, type, student_id: "jun", target };
 
-    await tapPush({ type, target: "open-day" });
+  test("from a cold start", async () => {
+    await renderWithPush(account, link);
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
-      name: "Notice",
-      params: { noticeId: "open-day" },
-    });
-  },
-);
+    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute));
+  });
 
-test("a cancelled closure opens Coming up", async () => {
-  const tapPush = await renderWithPush(PARENT);
+  test("in the running app", async () => {
+    const tapPush = await renderWithPush(account);
 
-  await tapPush({ type: "closure", target: "" });
+    await tapPush(link);
 
-  expect(navigationRef.getCurrentRoute().name).toBe("ComingUp");
-});
-
-test.each(["feedback", "meeting"])("type %s opens Messages", async (type) => {
-  const tapPush = await renderWithPush(PARENT);
-
-  await tapPush({ type });
-
-  expect(navigationRef.getCurrentRoute().name).toBe("Messages");
-});
-
-test("type monthly_report opens the child's report", async () => {
-  const tapPush = await renderWithPush(PARENT);
-
-  await tapPush({ type: "monthly_report", target: "2026-05" });
-
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
-    name: "MonthlyReport",
-    params: { studentId: "jun", month: "2026-05" },
+    expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
   });
 });
 
-test.each([
-  ["meeting", "Meetings"],
-  ["deletion_request", "DeletionRequests"],
-])("type %s opens %s for staff", async (type, expectedRouteName) => {
-  const tapPush = await renderWithPush(buildStaffAccount("admin"));
+test("a cold start with a cached account and no network opens the linked screen", async () => {
+  const adapters = await renderApp(PARENT);
+  await waitForStoredText("Jun Park");
+  disconnectApiServer();
 
-  await tapPush({ recipient_id: "daniel", type });
+  await restartApp({ ...adapters, push: createFakePush({ launchLink: LATE_LINK }) });
 
-  expect(navigationRef.getCurrentRoute().name).toBe(expectedRouteName);
+  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(ATTENDANCE_ROUTE));
 });
 
 test("a push for a tab closes the screens above the tabs", async () => {

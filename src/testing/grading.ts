@@ -1,11 +1,8 @@
-import { waitFor } from "@testing-library/react-native";
-
-import { encryptedStorage } from "@/services/encryptedStorage";
-
 import { mockOperation } from "./apiServer";
 import { buildStaffAccount } from "./builders/accounts";
 import { buildGrading, buildSheet } from "./builders/grading";
 import { enterText, openScreen, pressControl, renderApp } from "./renderApp";
+import { waitForStoredDraftText } from "./storage";
 
 /** The summary of "For everyone" after `renderWithDraft`. */
 export const DRAFT_SUMMARY = "4. Loops · 120 min · Comment";
@@ -25,8 +22,6 @@ export async function renderWithDraft() {
   await pressControl(/^For everyone/);
   await enterText("Comment", "We wrote loops.");
   await pressControl("Done");
-  await waitFor(async () => {
-    expect(await encryptedStorage.getItem("grading-drafts")).toContain("We wrote loops.");
-  });
+  await waitForStoredDraftText("We wrote loops.");
   return adapters;
 }

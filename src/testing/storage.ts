@@ -10,3 +10,9 @@ export async function readStoredCache(): Promise<string> {
 export function waitForStoredText(text: string): Promise<void> {
   return waitFor(async () => expect(await readStoredCache()).toContain(text));
 }
+
+export function waitForStoredDraftText(text: string): Promise<void> {
+  return waitFor(async () =>
+    expect(await encryptedStorage.getItem("grading-drafts")).toContain(text),
+  );
+}
