@@ -107,6 +107,14 @@ CELERY_TASK_PUBLISH_RETRY = False
 # Files: every web and worker process needs the same directory, and no proxy may serve it.
 
 MEDIA_ROOT: str = env.str("MEDIA_ROOT")
+ACADEMY_STORAGE_MEGABYTES: int = env.int("ACADEMY_STORAGE_MEGABYTES", default=5 * 1024)
+UNATTACHED_UPLOAD_MEGABYTES: int = env.int("UNATTACHED_UPLOAD_MEGABYTES", default=200)
+
+# Exports and previews: the hourly limits are per user, and the concurrency is for all processes.
+
+EXPORTS_PER_HOUR: int = env.int("EXPORTS_PER_HOUR", default=20)
+PREVIEWS_PER_HOUR: int = env.int("PREVIEWS_PER_HOUR", default=120)
+EXPENSIVE_REQUEST_CONCURRENCY: int = env.int("EXPENSIVE_REQUEST_CONCURRENCY", default=2)
 
 # E-mail
 

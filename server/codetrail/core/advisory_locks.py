@@ -21,3 +21,10 @@ def acquire_transaction_lock(name: str) -> None:
     """Wait for the lock `name`, and hold it until the current transaction ends."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [name])
+
+
+def try_transaction_lock(name: str) -> bool:
+    """Like `acquire_transaction_lock`, but return False instead of waiting."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtext(%s))", [name])
+        return bool(cursor.fetchone()[0])

@@ -5,6 +5,7 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.attendance.selectors.workbook import build_attendance_sheets
 from codetrail.core.months import MonthQuerySerializer, get_requested_month
+from codetrail.core.request_limits import limit_exports
 from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
 
 
@@ -16,5 +17,8 @@ class AttendanceWorkbookView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
         month = get_requested_month(request)
-        sheets = build_attendance_sheets(academy=request.user.get_academy(), month=month)
-        return build_workbook_response(file_name=f"attendance-{month:%Y-%m}.xlsx", sheets=sheets)
+        with limit_exports(user_id=request.user.id):
+            sheets = build_attendance_sheets(academy=request.user.get_academy(), month=month)
+            return build_workbook_response(
+                file_name=f"attendance-{month:%Y-%m}.xlsx", sheets=sheets
+            )

@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.core.serializers import NameField, NonFutureDateField
 from codetrail.learning.grades import EntryInput, FeedbackContent, Grades, ProblemGrade, UnitGrades
@@ -12,7 +13,17 @@ from codetrail.learning.models import UnitStatus
 MAX_FEEDBACK_LENGTH = 2000
 MAX_UNITS_PER_ENTRY = 200
 MAX_PROBLEMS_PER_UNIT = 50
+# The units and problems of all entries together.
+MAX_RESULTS_PER_PUBLISH = 5000
 COMMENT_LENGTH_MESSAGE = f"A comment needs 1–{MAX_FEEDBACK_LENGTH:,} characters."
+
+
+class TooManyResultsError(InvalidInputError):
+    code = "too_many_results"
+    message = (
+        f"You can publish {MAX_RESULTS_PER_PUBLISH:,} units and problems at a time."
+        " Leave some students out, and publish them afterwards."
+    )
 
 
 def _build_integer_field(label: str, *, minimum: int = 0, maximum: int) -> serializers.IntegerField:
@@ -123,7 +134,22 @@ class PublishInputSerializer(serializers.Serializer):
         max_length=MAX_STUDENTS_PER_CLASS,
     )
 
+    def to_internal_value(self, data: object) -> dict[str, Any]:
+        # Count first, because validating the results is what takes long.
+        entries = _get_list(data, "entries")
+        units = [unit for entry in entries for unit in _get_list(entry, "units")]
+        problem_count = sum(len(_get_list(unit, "problems")) for unit in units)
+        if len(units) + problem_count > MAX_RESULTS_PER_PUBLISH:
+            raise TooManyResultsError
+        return dict(super().to_internal_value(data))
+
     def validate_entries(self, inputs: list[EntryInput]) -> list[EntryInput]:
         if len({entry_input.student_id for entry_input in inputs}) < len(inputs):
             raise serializers.ValidationError("Enter each student only once.")
         return inputs
+
+
+def _get_list(data: object, key: str) -> list[object]:
+    """Return the list at `key` of the unvalidated `data`, or an empty one for any other shape."""
+    value = data.get(key) if isinstance(data, dict) else None
+    return value if isinstance(value, list) else []

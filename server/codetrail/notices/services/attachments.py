@@ -6,9 +6,12 @@ from django.db import transaction
 from django.db.models import Q
 
 from codetrail.accounts.models import User
+from codetrail.core.advisory_locks import acquire_transaction_lock
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
 from codetrail.files.content_types import SIGNATURE_SIZE, detect_content_type
+from codetrail.files.quotas import check_academy_quota, check_unattached_quota
+from codetrail.files.storage import store_file
 from codetrail.notices.models import Attachment, Notice
 
 
@@ -19,13 +22,15 @@ def create_attachment(*, uploader: User, id: UUID, name: str, file: File[bytes])
         id=id,
         academy=uploader.get_academy(),
         uploader=uploader,
+        # The storage key is the id, because `name` can identify a child.
+        file=f"attachments/{id}",
         name=name,
         size=file.size,
         content_type=detect_content_type(file.read(SIGNATURE_SIZE)),
     )
     if is_created:
-        # The storage key is the id, because `name` can identify a child.
-        attachment.file.save(str(id), file)
+        _check_quotas(uploader)
+        store_file(key=str(attachment.file), content=file)
     return attachment
 
 
@@ -47,3 +52,11 @@ def delete_stored_file(*, instance: Attachment, **kwargs: object) -> None:
         instance.file.delete(save=False)
 
     transaction.on_commit(delete_file, robust=True)
+
+
+def _check_quotas(uploader: User) -> None:
+    # Lock so that a concurrent upload counts this one.
+    acquire_transaction_lock(f"uploads:{uploader.academy_id}")
+    attachments = Attachment.objects.filter(academy=uploader.get_academy())
+    check_academy_quota(attachments)
+    check_unattached_quota(attachments.filter(uploader=uploader, notice=None))

@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember, IsStaff
 from codetrail.core.pagination import FeedPagination
+from codetrail.core.request_limits import limit_previews
 from codetrail.core.validation import validate_body
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import get_notice, list_notices
@@ -69,12 +70,13 @@ class NoticePreviewView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Validate a new or edited notice and report what saving it would do."""
         values = validate_body(request, NoticeDraftEditSerializer)
-        effects = preview_notice(
-            user=request.user,
-            notice_id=values["id"],
-            base_version=values["base_version"],
-            content=values["content"],
-        )
+        with limit_previews(subject="notice", user_id=request.user.id):
+            effects = preview_notice(
+                user=request.user,
+                notice_id=values["id"],
+                base_version=values["base_version"],
+                content=values["content"],
+            )
         return Response(NoticeEffectsSerializer(effects).data)
 
 

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsParent
+from codetrail.core.request_limits import limit_exports
 from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
 from codetrail.privacy.export.sheets import build_export_sheets
 
@@ -18,5 +19,7 @@ class ChildDataExportView(APIView):
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> HttpResponse:
         # Row security on the joined student excludes a link without consent.
         links = request.user.guardian_links.select_related("student__academy")
-        sheets = build_export_sheets(link=get_object_or_404(links, student_id=student_id))
-        return build_workbook_response(file_name="child-data.xlsx", sheets=sheets)
+        link = get_object_or_404(links, student_id=student_id)
+        with limit_exports(user_id=request.user.id):
+            sheets = build_export_sheets(link=link)
+            return build_workbook_response(file_name="child-data.xlsx", sheets=sheets)

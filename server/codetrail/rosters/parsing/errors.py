@@ -20,6 +20,11 @@ class TooManyCellsError(InvalidInputError):
     message = "This workbook spans more than 10 million cells. Copy the roster to a new workbook."
 
 
+class WorkbookTooComplexError(InvalidInputError):
+    code = "workbook_too_complex"
+    message = "This workbook has too many cells or styles. Copy the roster to a new workbook."
+
+
 class TooManySheetsError(InvalidInputError):
     code = "too_many_sheets"
     message = "This workbook has more than 50 sheets. Save the roster in a file of its own."

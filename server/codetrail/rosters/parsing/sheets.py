@@ -6,10 +6,9 @@ from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
-from zipfile import ZipFile
 
 import charset_normalizer
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 
 from codetrail.core.errors import ApiError
 from codetrail.files.uploads import BYTES_PER_MEGABYTE
@@ -23,6 +22,7 @@ from codetrail.rosters.parsing.errors import (
     UnreadableFileError,
 )
 from codetrail.rosters.parsing.text import clean_text
+from codetrail.rosters.parsing.workbook_archive import WorkbookArchive
 
 MAX_ROSTER_MEGABYTES = 5
 MAX_ROSTER_SIZE = MAX_ROSTER_MEGABYTES * BYTES_PER_MEGABYTE
@@ -94,7 +94,6 @@ def _find_delimiter(lines: list[str]) -> str:
 
 def _read_workbook(content: bytes) -> list[Sheet]:
     try:
-        _check_uncompressed_size(content)
         return _read_visible_sheets(content)
     except ApiError:
         raise
@@ -103,15 +102,11 @@ def _read_workbook(content: bytes) -> list[Sheet]:
         raise UnreadableFileError from error
 
 
-def _check_uncompressed_size(content: bytes) -> None:
-    # zipfile reads no more than a member's declared `file_size`.
-    with ZipFile(io.BytesIO(content)) as archive:
-        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_SIZE:
-            raise RosterTooLargeError
-
-
 def _read_visible_sheets(content: bytes) -> list[Sheet]:
-    with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
+    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    reader.archive = WorkbookArchive(content, max_uncompressed_size=MAX_UNCOMPRESSED_SIZE)
+    reader.read()
+    with closing(reader.wb) as workbook:
         if len(workbook.worksheets) > MAX_SHEET_COUNT:
             raise TooManySheetsError
         records_by_name: dict[str, Iterable[Sequence[object]]] = {}
@@ -142,8 +137,6 @@ def _build_sheets(records_by_name: dict[str, Iterable[Sequence[object]]]) -> lis
             character_count += sum(map(len, cells))
             if character_count > MAX_ROSTER_SIZE:
                 raise RosterTooLargeError
-            if len(cells) > MAX_COLUMN_COUNT:
-                raise TooManyColumnsError
             if len(rows) > MAX_LEADING_ROW_COUNT + MAX_STUDENT_ROW_COUNT:
                 raise TooManyRowsError
         sheets.append(Sheet(name=name, rows=rows))
@@ -154,7 +147,9 @@ def _format_cells(record: Sequence[object]) -> list[str]:
     """Return the text of each value of `record`, without trailing blank cells."""
     if not any(record):
         return []
-    cells = [_format_cell(value) for value in record]
+    if any(_format_cell(value) for value in record[MAX_COLUMN_COUNT:] if value):
+        raise TooManyColumnsError
+    cells = [_format_cell(value) for value in record[:MAX_COLUMN_COUNT]]
     while cells and not cells[-1]:
         cells.pop()
     return cells

@@ -20,6 +20,19 @@ def build_archive(member_name, content):
     return output.getvalue()
 
 
+def edit_workbook(workbook, old_xml, new_xml):
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(workbook)) as source, ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        for name in source.namelist():
+            archive.writestr(name, source.read(name).decode().replace(old_xml, new_xml))
+    return output.getvalue()
+
+
+def build_extended_workbook(tag, xml):
+    """Return a workbook with `xml` at the end of its element `tag`."""
+    return edit_workbook(build_workbook(Students=[["Name"]]), f"</{tag}>", f"{xml}</{tag}>")
+
+
 REFUSED_FILES = {
     "over 5 MB": (b"a" * (5 * MEGABYTE + 1), "payload_too_large"),
     "expanding workbook": (
@@ -34,6 +47,22 @@ REFUSED_FILES = {
     "text with 101 columns": (b"Name,DOB" + b"," * 99 + b"Class", "too_many_columns"),
     "workbook with 101 columns": (build_workbook(Students=[["a"] * 101]), "too_many_columns"),
     "11 million cells": (build_workbook(Students=[[None] * 16_000 + [0]] * 700), "too_many_cells"),
+    "2.4 million empty cells in one row": (
+        build_extended_workbook("row", "<c/>" * 2_400_000),
+        "workbook_too_complex",
+    ),
+    "2.4 million empty cells in 150 rows": (
+        build_extended_workbook("sheetData", f"<row>{'<c/>' * 16_000}</row>" * 150),
+        "workbook_too_complex",
+    ),
+    "a million styles": (
+        build_extended_workbook("cellXfs", "<xf/>" * 1_000_000),
+        "workbook_too_complex",
+    ),
+    "1,000 sheets with one member": (
+        build_extended_workbook("sheets", '<sheet name="Copy" sheetId="1" r:id="rId1"/>' * 1000),
+        "workbook_too_complex",
+    ),
     "51 sheets": (
         build_workbook(**{f"Sheet{index}": [] for index in range(51)}),
         "too_many_sheets",

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.core.request_limits import limit_previews
 from codetrail.core.validation import validate_body
 from codetrail.files.uploads import check_upload_size
 from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Sheet, read_file, read_text
@@ -26,10 +27,11 @@ class RosterPreviewView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Report what an import of the same input would do. Nothing is stored."""
-        sheets, options = _read_roster(request)
         academy = request.user.get_academy()
-        preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
-        return Response(RosterPreviewSerializer(preview).data)
+        with limit_previews(subject="roster", user_id=request.user.id):
+            sheets, options = _read_roster(request)
+            preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
+            return Response(RosterPreviewSerializer(preview).data)
 
 
 class RosterImportView(APIView):
@@ -41,8 +43,11 @@ class RosterImportView(APIView):
         responses=RosterImportResultSerializer,
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        sheets, options = _read_roster(request)
-        result = import_roster(academy=request.user.get_academy(), sheets=sheets, options=options)
+        academy = request.user.get_academy()
+        # An import parses the file as a preview does, so it shares the limits.
+        with limit_previews(subject="roster", user_id=request.user.id):
+            sheets, options = _read_roster(request)
+            result = import_roster(academy=academy, sheets=sheets, options=options)
         return Response(RosterImportResultSerializer(result).data)
 
 

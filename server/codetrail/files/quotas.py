@@ -1,0 +1,35 @@
+from typing import Any
+
+from django.conf import settings
+from django.db.models import QuerySet, Sum
+from django.db.models.functions import Greatest
+
+from codetrail.core.errors import PayloadTooLargeError
+from codetrail.files.uploads import BYTES_PER_MEGABYTE
+
+# A smaller file still occupies a disk block.
+MIN_COUNTED_SIZE = 4096
+
+
+class QuotaExceededError(PayloadTooLargeError):
+    code = "quota_exceeded"
+
+
+def check_academy_quota(files: QuerySet[Any]) -> None:
+    if _sum_sizes(files) > settings.ACADEMY_STORAGE_MEGABYTES * BYTES_PER_MEGABYTE:
+        raise QuotaExceededError(
+            f"This file doesn’t fit in your academy’s {settings.ACADEMY_STORAGE_MEGABYTES:,} MB."
+            " Remove files from older notices first."
+        )
+
+
+def check_unattached_quota(files: QuerySet[Any]) -> None:
+    if _sum_sizes(files) > settings.UNATTACHED_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE:
+        raise QuotaExceededError(
+            f"You can have {settings.UNATTACHED_UPLOAD_MEGABYTES:,} MB of files that aren’t posted"
+            " yet. Post your notice first, or try again tomorrow."
+        )
+
+
+def _sum_sizes(files: QuerySet[Any]) -> int:
+    return int(files.aggregate(total=Sum(Greatest("size", MIN_COUNTED_SIZE), default=0))["total"])
