@@ -1,6 +1,12 @@
 import { useSyncExternalStore } from "react";
 
-import { convertToAcademyTime, formatIsoDate, getUtcOffsetMinutes } from "@/utils/dates";
+import { useIsOffline } from "@/state/connectionStore";
+import {
+  convertToAcademyTime,
+  countDaysBetween,
+  formatIsoDate,
+  getUtcOffsetMinutes,
+} from "@/utils/dates";
 
 import { useAccount } from "./account";
 
@@ -14,6 +20,23 @@ export function useAcademyUtcOffset(): number {
 export function useToday(): string {
   const utcOffset = useAcademyUtcOffset();
   return useSyncExternalStore(subscribeToClock, () => getCurrentDate(utcOffset));
+}
+
+/** Returns the number of midnights since `updatedAt`, which is in epoch milliseconds. */
+export function useElapsedDayCount(updatedAt: number): number {
+  const updateTime = convertToAcademyTime(updatedAt, useAcademyUtcOffset());
+  return Math.max(0, countDaysBetween(formatIsoDate(updateTime), useToday()));
+}
+
+/**
+ * Returns the academy's time at `updatedAt` if data of that time may no longer be true, because
+ * the app is offline or the day has changed. Returns null while the data is live.
+ */
+export function useLastKnownTime(updatedAt: number): string | null {
+  const isOffline = useIsOffline();
+  const elapsedDayCount = useElapsedDayCount(updatedAt);
+  const utcOffset = useAcademyUtcOffset();
+  return isOffline || elapsedDayCount > 0 ? convertToAcademyTime(updatedAt, utcOffset) : null;
 }
 
 function getCurrentDate(utcOffsetMinutes: number): string {

@@ -37,7 +37,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
     onMutate: () => void impactAsync(ImpactFeedbackStyle.Light),
     onSuccess(record, action) {
       updateTodayRow(record);
-      showUndoSnackbar(student.name, action, [record]);
+      showUndoSnackbar(student.name, [record], { action, lessonId: record.lesson_id });
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
     onSettled: () => void invalidateAllQueries(),
@@ -51,9 +51,9 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
 
 export function useClassCheckIn(onSuccess: () => void) {
   const showUndoSnackbar = useUndoSnackbar();
-  return useActionMutation(recordBatch, (records, { action }) => {
+  return useActionMutation(recordBatch, (records, batch) => {
     void impactAsync(ImpactFeedbackStyle.Light);
-    showUndoSnackbar(formatCount(records.length, "student"), action, records);
+    showUndoSnackbar(formatCount(records.length, "student"), records, batch);
     onSuccess();
   });
 }
@@ -84,7 +84,11 @@ function useIsActionPending(mutationKey: MutationKey, action: CheckInAction): bo
 
 function useUndoSnackbar() {
   const { mutate: undoCheckIn } = useUndoCheckIn();
-  return (subject: string, action: CheckInAction, records: AttendanceRecord[]) => {
+  return (
+    subject: string,
+    records: AttendanceRecord[],
+    { action, lessonId }: Omit<CheckInBatch, "studentIds">,
+  ) => {
     const [record] = records;
     const timestamp = action === "arrival" ? record?.arrived_at : record?.left_at;
     if (!record || !timestamp) {
@@ -95,7 +99,7 @@ function useUndoSnackbar() {
     const verb = action === "arrival" ? "arrived" : "left";
     showSnackbar(`${subject} ${verb} at ${formatTime(timestamp)}`, {
       label: "Undo",
-      onPress: () => undoCheckIn({ action, lessonId: record.lesson_id, studentIds }),
+      onPress: () => undoCheckIn({ action, lessonId, studentIds }),
     });
   };
 }

@@ -55,7 +55,13 @@ function mergeRecord(today: Today, record: AttendanceRecord): Today {
     ...lesson,
     students: lesson.students.map((student) =>
       lesson.id === lesson_id && student.id === student_id
-        ? { ...student, ...values, is_missing: false, is_missing_alert_sent: false }
+        ? {
+            ...student,
+            ...values,
+            is_missing: false,
+            is_missing_alert_sent: false,
+            is_missing_alert_undelivered: false,
+          }
         : student,
     ),
   }));

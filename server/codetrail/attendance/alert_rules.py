@@ -46,6 +46,9 @@ def get_closure_key_prefix(lesson_id: UUID) -> str:
 def choose_alert_type(change: AttendanceChange, *, is_cancelled: bool) -> NotificationType | None:
     """Return the type of the alert for a change to a lesson of today."""
     previous, current = change.previous, change.current
+    # The check-in that covers this lesson has had its own alert.
+    if current.status == AttendanceStatus.PRESENT and current.arrived_at is None:
+        return None
     if current.status != previous.status and not is_cancelled:
         return ALERT_TYPE_BY_STATUS.get(current.status)
     if current.left_at and not previous.left_at:

@@ -11,6 +11,11 @@ class NoLessonTodayError(ConflictError):
     message = "This student has no class today. Choose one of today’s classes as a make-up."
 
 
+class LessonChoiceRequiredError(ConflictError):
+    code = "lesson_choice_required"
+    message = "This student’s class isn’t on now. Choose the class that they are joining."
+
+
 class LessonNotTodayError(ConflictError):
     code = "lesson_not_today"
     message = "This class is not today. Change other days in the student’s attendance history."

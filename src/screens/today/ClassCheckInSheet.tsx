@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { type CheckInAction, useClassCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
 import { describeStudentStatus } from "./studentStatusText";
 
@@ -106,7 +106,10 @@ function StudentChecklist({
               key={student.id}
               role="checkbox"
               label={student.name}
-              description={describeStudentStatus(student).text}
+              description={joinDetails(
+                describeStudentStatus(student).text,
+                student.is_staying && "Has another class next",
+              )}
               isSelected={isSelected}
               disabled={!student.is_recording_allowed}
               onPress={() => setChoices({ ...choices, [student.id]: !isSelected })}
@@ -125,10 +128,12 @@ function isCandidate(student: TodayStudent, action: CheckInAction): boolean {
 
 function isSelectedByDefault(student: TodayStudent, action: CheckInAction): boolean {
   const isKnownAbsent =
+    student.status === "absent" ||
     student.status === "excused" ||
     student.reported_reason !== null ||
     student.is_missing_alert_sent;
-  return student.is_recording_allowed && (action === "departure" || !isKnownAbsent);
+  const isException = action === "arrival" ? isKnownAbsent : student.is_staying;
+  return student.is_recording_allowed && !isException;
 }
 
 function suggestAction(lesson: TodayLesson): CheckInAction {

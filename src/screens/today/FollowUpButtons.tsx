@@ -14,6 +14,13 @@ interface FollowUpProps {
 
 export function MissingAlertButton({ lessonId, student }: FollowUpProps) {
   const { mutate: sendAlert, isPending } = useSendMissingAlert(lessonId, student);
+  if (student.is_missing_alert_undelivered) {
+    return (
+      <View accessible role="img" aria-label={`${student.name}’s guardians could not be reached`}>
+        <LabelledTile label="Failed" icon="bell-off-outline" tone="error" />
+      </View>
+    );
+  }
   if (student.is_missing_alert_sent) {
     return (
       <View accessible role="img" aria-label={`${student.name}’s guardians were told`}>

@@ -22,6 +22,11 @@ export function LessonHeading({ lesson, onOpenSheet }: LessonHeadingProps) {
   return (
     <Row wraps style={styles.heading}>
       <View style={[styles.titles, hasLargeText && styles.fullWidth]}>
+        {lesson.is_own && (
+          <Text variant="overline" color="accent">
+            Your class
+          </Text>
+        )}
         <Text role="heading" variant="heading">
           {lesson.class_name}
         </Text>

@@ -23,6 +23,8 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
   const sendAlert = useSendMissingAlert(lesson.id, student);
   const excuseAbsence = useExcuseAbsence(lesson.id, student);
   const action = student.left_at ? "departure" : "arrival";
+  // The arrival of a covered student is undone in the lesson that recorded it.
+  const canUndo = student.left_at !== null || (student.arrived_at !== null && !student.is_covered);
   const canExcuse = !student.arrived_at && student.status !== "excused";
 
   function runSheetAction(callback: () => void) {
@@ -51,11 +53,18 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
           message={`A guardian reported an absence: ${student.reported_reason}`}
         />
       )}
-      {student.is_missing_alert_sent && (
+      {student.is_missing_alert_undelivered && (
+        <Banner
+          tone="error"
+          icon="phone-outline"
+          message="Nobody could be reached. Please phone the guardians."
+        />
+      )}
+      {student.is_missing_alert_sent && !student.is_missing_alert_undelivered && (
         <Banner tone="warning" icon="bell-check" message="The guardians have been told." />
       )}
       <ListCard>
-        {student.arrived_at && (
+        {canUndo && (
           <ListRow
             leading={<IconTile icon="undo" />}
             title={`Undo ${action}`}

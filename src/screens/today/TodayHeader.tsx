@@ -6,22 +6,25 @@ import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { HeroHeader } from "@/components/layout/HeroHeader";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { useToday } from "@/hooks/academyTime";
+import { useElapsedDayCount, useToday } from "@/hooks/academyTime";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { Today } from "@/services/generated/api.schemas";
 import { parseAcademyTime } from "@/utils/dates";
 
 import { MeetingRequestsButton } from "./MeetingRequestsButton";
 
 interface TodayHeaderProps {
-  today: Today | undefined;
+  query: ScreenQuery<Today>;
   searchText: string;
   onSearchTextChange: (text: string) => void;
   /** Shown between the title and the search field. */
   children: ReactNode;
 }
 
-export function TodayHeader({ today, searchText, onSearchTextChange, children }: TodayHeaderProps) {
+export function TodayHeader({ query, searchText, onSearchTextChange, children }: TodayHeaderProps) {
+  const today = query.data;
   const currentDate = useToday();
+  const isEarlierDay = useElapsedDayCount(query.updatedAt) > 0 && today !== undefined;
   return (
     <HeroHeader>
       <Row>
@@ -30,7 +33,7 @@ export function TodayHeader({ today, searchText, onSearchTextChange, children }:
             {parseAcademyTime(today?.date ?? currentDate).format("dddd D MMMM")}
           </Text>
           <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
-            Today
+            {isEarlierDay ? "Last known" : "Today"}
           </Text>
         </View>
         <MeetingRequestsButton requestCount={today?.meeting_request_count} />

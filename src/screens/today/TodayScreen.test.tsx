@@ -186,3 +186,42 @@ test("Everyone checks out those who are here in the second half of the lesson", 
   await screen.findByText("1 student left at 18:02");
   expect(requests[0].body).toEqual({ student_ids: ["mina"] });
 });
+
+test("Everyone leaves an absent student unticked after the lesson", async () => {
+  const students = [buildTodayStudent({ status: "absent" })];
+  await renderToday(buildTodayLesson({ phase: "ended", students }));
+
+  await pressControl(/^Everyone/);
+
+  expect(await screen.findByRole("checkbox", { name: /^Mina Park/ })).not.toBeChecked();
+});
+
+test("Everyone left leaves a student who has another class next unticked", async () => {
+  const students = [buildTodayStudent({ ...ARRIVAL, is_staying: true })];
+  await renderToday(buildTodayLesson({ students }));
+
+  await pressControl(/^Everyone/);
+  await pressControl("Left", "radio");
+
+  expect(await screen.findByRole("checkbox", { name: /^Mina Park/ })).not.toBeChecked();
+});
+
+test("a student whose earlier check-in covers the lesson is shown as here", async () => {
+  const students = [buildTodayStudent({ arrived_at: buildTimestamp("14:00"), is_covered: true })];
+
+  await renderToday(buildTodayLesson({ students }));
+
+  expect(screen.getByText("Here since 14:00")).toBeOnTheScreen();
+});
+
+test("an undelivered missing alert says that nobody was reached", async () => {
+  const student = buildTodayStudent({
+    is_missing: true,
+    is_missing_alert_sent: true,
+    is_missing_alert_undelivered: true,
+  });
+
+  await renderToday(buildTodayLesson({ students: [student] }));
+
+  expect(screen.getByText("Nobody reached")).toBeOnTheScreen();
+});

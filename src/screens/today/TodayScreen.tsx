@@ -55,7 +55,7 @@ export function TodayScreen() {
 
   return (
     <View style={styles.screen} onTouchStart={freezeOrder}>
-      <TodayHeader today={query.data} searchText={typedText} onSearchTextChange={setTypedText}>
+      <TodayHeader query={query} searchText={typedText} onSearchTextChange={setTypedText}>
         {!hasLargeText && countTiles}
       </TodayHeader>
       <TimezoneNote />

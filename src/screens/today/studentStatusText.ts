@@ -8,6 +8,9 @@ export function describeStudentStatus(student: TodayStudent): { text: string; to
   if (student.left_at) {
     return { text: `Left ${formatTime(student.left_at)}` };
   }
+  if (student.is_covered && student.arrived_at) {
+    return { text: `Here since ${formatTime(student.arrived_at)}` };
+  }
   if (student.status) {
     const { label, tone } = STATUS_STYLES[student.status];
     return student.arrived_at
@@ -19,6 +22,9 @@ export function describeStudentStatus(student: TodayStudent): { text: string; to
   }
   if (student.reported_reason !== null) {
     return { text: "Absence reported", tone: "info" };
+  }
+  if (student.is_missing_alert_undelivered) {
+    return { text: "Nobody reached", tone: "error" };
   }
   return student.is_missing ? { text: "Not here yet", tone: "warning" } : { text: "Not arrived" };
 }

@@ -4,9 +4,12 @@ from dataclasses import dataclass
 from itertools import chain
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import BoolOr
+from django.db.models import Q
+
 from codetrail.attendance.alert_rules import SentAlert, get_alert_key_prefix
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.models import Notification
+from codetrail.notifications.models import DeliveryStatus, Notification
 from codetrail.notifications.selectors import get_disabled_types
 from codetrail.scheduling.models import Lesson
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
@@ -65,7 +68,13 @@ def _get_sent_alerts(
     return alerts
 
 
-def filter_sent_keys(idempotency_keys: Iterable[str]) -> set[str]:
+def get_alert_deliveries(idempotency_keys: Iterable[str]) -> dict[str, bool]:
+    """Return, for each key that was used, whether its alert has reached or can reach anyone."""
     notifications = Notification.objects.filter(idempotency_key__in=idempotency_keys)
+    is_deliverable = ~Q(delivery_status__in=[DeliveryStatus.SKIPPED, DeliveryStatus.FAILED])
     with bypass_row_security():
-        return set(notifications.values_list("idempotency_key", flat=True))
+        return dict(
+            notifications.values_list("idempotency_key").annotate(
+                is_deliverable=BoolOr(is_deliverable)
+            )
+        )

@@ -1,10 +1,16 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID
 
+from django.utils import timezone
+
+from codetrail.attendance.coverage import CheckIn, find_covering_check_in
 from codetrail.attendance.days import AttendanceDay, LessonPhase
 from codetrail.attendance.models import AttendanceStatus
-from codetrail.attendance.selectors.days import list_attendance_days
+from codetrail.attendance.selectors.check_ins import get_check_ins
+from codetrail.attendance.selectors.days import build_attendance_day
+from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
+from codetrail.scheduling.models import Lesson
 
 
 @dataclass(frozen=True)
@@ -15,10 +21,26 @@ class CurrentStatus:
 
 
 def get_current_status(*, student_id: UUID, today: date) -> CurrentStatus:
-    days = list_attendance_days(student_id=student_id, start_date=today, end_date=date.max)
+    lessons = Lesson.objects.filter(date__gte=today)
+    check_ins = get_check_ins(student_ids=[student_id], lesson_date=today)[student_id]
+    days = [
+        _build_day(entry, check_ins)
+        for entry in list_roster_entries(lessons=lessons, student_ids=[student_id])
+    ]
     return CurrentStatus(
         today=_find_current_day([day for day in days if day.date == today]),
         next_lesson=next((day for day in days if _is_pending(day)), None),
+    )
+
+
+def _build_day(entry: RosterEntry, check_ins: list[CheckIn]) -> AttendanceDay:
+    """Return the day of `entry`, with the values of the check-in that covers it."""
+    day = build_attendance_day(entry, timezone.now())
+    check_in = find_covering_check_in(check_ins, lesson=entry.lesson, record=entry.record)
+    if check_in is None:
+        return day
+    return replace(
+        day, status=check_in.status, arrived_at=check_in.arrived_at, left_at=check_in.left_at
     )
 
 

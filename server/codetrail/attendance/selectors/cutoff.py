@@ -5,7 +5,9 @@ from uuid import UUID
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy
+from codetrail.attendance.coverage import covers_lesson
 from codetrail.attendance.models import AttendanceStatus, CutoffRun
+from codetrail.attendance.selectors.check_ins import get_check_ins
 from codetrail.core.row_security import bypass_row_security
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Lesson
@@ -37,8 +39,23 @@ def get_cutoff_status(*, academy: Academy) -> CutoffStatus:
     return CutoffStatus(last_run_at, _is_recent(last_run_at), absences.count())
 
 
-def get_expected_student_ids(*, lesson: Lesson) -> set[UUID]:
-    """Return the students who are absent from `lesson` unless they have an attendance row."""
+def get_cutoff_statuses(*, lesson: Lesson) -> dict[UUID, AttendanceStatus]:
+    """Return, by id, the status of each expected student if `lesson` ends without their record."""
+    student_ids = _get_expected_student_ids(lesson)
+    check_ins = get_check_ins(student_ids=student_ids, lesson_date=lesson.date)
+    statuses = {}
+    for student_id in student_ids:
+        is_covered = any(covers_lesson(check_in, lesson) for check_in in check_ins[student_id])
+        statuses[student_id] = AttendanceStatus.PRESENT if is_covered else AttendanceStatus.ABSENT
+    return statuses
+
+
+def get_restored_statuses(*, lesson: Lesson) -> dict[UUID, AttendanceStatus]:
+    """Return the statuses that an undo restores, since the job processes `lesson` only once."""
+    return get_cutoff_statuses(lesson=lesson) if lesson.ends_at <= timezone.now() else {}
+
+
+def _get_expected_student_ids(lesson: Lesson) -> set[UUID]:
     participants = list_participants(lessons=Lesson.objects.filter(id=lesson.id))
     student_ids = [
         participant.student_id for participant in participants if participant.is_expected

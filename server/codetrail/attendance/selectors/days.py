@@ -15,10 +15,10 @@ def list_attendance_days(
     lessons = Lesson.objects.filter(date__range=(start_date, end_date))
     entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
     now = timezone.now()
-    return [_build_day(entry, now) for entry in entries]
+    return [build_attendance_day(entry, now) for entry in entries]
 
 
-def _build_day(entry: RosterEntry, now: datetime) -> AttendanceDay:
+def build_attendance_day(entry: RosterEntry, now: datetime) -> AttendanceDay:
     lesson, record = entry.lesson, entry.record
     return AttendanceDay(
         lesson_id=lesson.id,

@@ -20,9 +20,10 @@ from codetrail.attendance.alert_texts import (
     build_missing_text,
 )
 from codetrail.attendance.errors import NoGuardianError, StudentNotMissingError
+from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, is_arrival_overdue
 from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_recipients
-from codetrail.attendance.selectors.cutoff import get_expected_student_ids
+from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
 from codetrail.attendance.selectors.records import (
     get_student_record,
     is_lesson_cancelled,
@@ -46,7 +47,8 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
     if all(NotificationType.LATE in recipient.disabled_types for recipient in recipients):
         raise NoGuardianError
     is_overdue = record.status is None and is_arrival_overdue(lesson, now=timezone.now())
-    if not is_overdue or student.id not in get_expected_student_ids(lesson=lesson):
+    cutoff_status = get_cutoff_statuses(lesson=lesson).get(student.id)
+    if not is_overdue or cutoff_status != AttendanceStatus.ABSENT:
         raise StudentNotMissingError
     text = build_missing_text(student_name=student.name, lesson=lesson)
     message = GuardianMessage(

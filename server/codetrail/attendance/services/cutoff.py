@@ -5,9 +5,9 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from codetrail.attendance.models import AttendanceStatus, CutoffRun, LessonCutoff
+from codetrail.attendance.models import CutoffRun, LessonCutoff
 from codetrail.attendance.records import AttendanceChange
-from codetrail.attendance.selectors.cutoff import get_expected_student_ids
+from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
 from codetrail.attendance.selectors.records import list_student_records, lock_lesson
 from codetrail.attendance.services.changes import save_changes
 from codetrail.scheduling.models import Lesson
@@ -35,10 +35,12 @@ def _record_absences(lesson_id: UUID) -> None:
     _, is_first_run = LessonCutoff.objects.get_or_create(lesson=lesson)
     if not is_first_run:
         return
-    student_ids = get_expected_student_ids(lesson=lesson)
+    statuses = get_cutoff_statuses(lesson=lesson)
     changes = [
-        AttendanceChange(student, record, replace(record, status=AttendanceStatus.ABSENT))
-        for student, record in list_student_records(lesson_id=lesson.id, student_ids=student_ids)
+        AttendanceChange(student, record, replace(record, status=statuses[student.id]))
+        for student, record in list_student_records(
+            lesson_id=lesson.id, student_ids=statuses.keys()
+        )
         if record.status is None
     ]
     save_changes(changes, lesson=lesson, user=None)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from codetrail.accounts.models import User
 from codetrail.attendance.records import AttendanceRecord
+from codetrail.attendance.selectors.check_ins import group_by_check_in_lesson
 from codetrail.attendance.selectors.default_lessons import (
     get_arrival_lesson_id,
     get_departure_lesson_id,
@@ -29,6 +30,7 @@ def record_departure(
     if lesson_id is None:
         today = user.get_academy().get_local_date()
         lesson_id = get_departure_lesson_id(student_id=student_id, today=today)
+    [lesson_id] = group_by_check_in_lesson(lesson_id=lesson_id, student_ids=[student_id])
     record_departures(lesson_id=lesson_id, student_ids=[student_id], user=user)
     _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
     return record

@@ -1,11 +1,13 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from codetrail.accounts.models import Academy, User
+from codetrail.accounts.models import Role, User
 from codetrail.attendance.days import LessonPhase, get_lesson_phase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import get_grace_end, is_arrival_overdue
+from codetrail.attendance.selectors.default_lessons import is_lesson_choice_required
 from codetrail.dashboards.selectors.today_students import TodayStudent, get_today_students
 from codetrail.meetings.selectors import count_requests
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -31,6 +33,8 @@ class TodayLesson:
     ends_at: datetime
     phase: LessonPhase
     is_cancelled: bool
+    is_own: bool
+    requires_lesson_choice: bool
     is_past_grace: bool
     is_past_midpoint: bool
     counts: TodayCounts
@@ -46,18 +50,20 @@ class TodayDashboard:
 
 
 def get_today_dashboard(*, staff: User) -> TodayDashboard:
-    academy = staff.get_academy()
-    now = academy.get_local_now()
-    lessons = _list_lessons(academy, now)
+    now = staff.get_academy().get_local_now()
+    lessons = _list_lessons(staff, now)
     return TodayDashboard(
         date=now.date(),
         counts=_count_students([student for lesson in lessons for student in lesson.students]),
-        lessons=sorted(lessons, key=lambda lesson: _get_sort_rank(lesson, now)),
+        lessons=sorted(
+            lessons, key=lambda lesson: (not lesson.is_own, _get_sort_rank(lesson, now))
+        ),
         meeting_request_count=count_requests(staff=staff),
     )
 
 
-def _list_lessons(academy: Academy, now: datetime) -> list[TodayLesson]:
+def _list_lessons(staff: User, now: datetime) -> list[TodayLesson]:
+    academy = staff.get_academy()
     lessons = (
         academy.lessons.filter(date=now.date())
         .annotate(is_cancelled=IS_LESSON_CANCELLED)
@@ -73,15 +79,22 @@ def _list_lessons(academy: Academy, now: datetime) -> list[TodayLesson]:
             if is_arrival_overdue(lesson, now=now) and not lesson.is_cancelled
         },
     )
+    open_lessons = [lesson for lesson in lessons if not lesson.is_cancelled]
     return [
-        _build_lesson(lesson, students[lesson.id], is_cancelled=lesson.is_cancelled, now=now)
+        _build_lesson(lesson, students[lesson.id], staff=staff, open_lessons=open_lessons, now=now)
         for lesson in lessons
     ]
 
 
 def _build_lesson(
-    lesson: Lesson, students: list[TodayStudent], *, is_cancelled: bool, now: datetime
+    lesson: Lesson,
+    students: list[TodayStudent],
+    *,
+    staff: User,
+    open_lessons: Sequence[Lesson],
+    now: datetime,
 ) -> TodayLesson:
+    is_cancelled = lesson not in open_lessons
     if is_cancelled:
         # Those who arrived before the closure still have to be checked out.
         students = [student for student in students if student.arrived_at]
@@ -92,6 +105,8 @@ def _build_lesson(
         ends_at=lesson.ends_at,
         phase=get_lesson_phase(starts_at=lesson.starts_at, ends_at=lesson.ends_at, now=now),
         is_cancelled=is_cancelled,
+        is_own=staff.role == Role.TEACHER and lesson.course_class.teacher_id == staff.id,
+        requires_lesson_choice=is_lesson_choice_required(lesson, lessons=open_lessons, now=now),
         is_past_grace=now > get_grace_end(lesson),
         is_past_midpoint=now - lesson.starts_at > lesson.ends_at - now,
         counts=_count_students(students),

@@ -1,17 +1,20 @@
 """The student rows of Today."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.alert_rules import get_missing_alert_key
+from codetrail.attendance.coverage import CheckIn, find_covering_check_in
 from codetrail.attendance.models import AbsenceReport
-from codetrail.attendance.selectors.alerts import filter_sent_keys
-from codetrail.attendance.selectors.rosters import list_roster_entries
+from codetrail.attendance.selectors.alerts import get_alert_deliveries
+from codetrail.attendance.selectors.check_ins import get_check_ins
+from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
 from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
@@ -29,11 +32,14 @@ class TodayStudent:
     status: str | None
     arrived_at: datetime | None
     left_at: datetime | None
+    is_covered: bool
+    is_staying: bool
     is_makeup: bool
     is_consent_missing: bool
     is_recording_allowed: bool
     is_missing: bool
     is_missing_alert_sent: bool
+    is_missing_alert_undelivered: bool
     reported_reason: str | None
 
 
@@ -52,6 +58,8 @@ def get_today_students(
     consent_missing_ids = get_consent_missing_ids(academy=academy)
     blocked_ids = _get_blocked_ids(consent_missing_ids & names.keys(), today)
     reasons = _get_reported_reasons(lessons)
+    covering_check_ins = _get_covering_check_ins(entries, today)
+    staying_keys = _get_staying_keys(entries, covering_check_ins)
     missing_keys = {
         key
         for key, entry in entries.items()
@@ -59,23 +67,28 @@ def get_today_students(
         and entry.lesson.id in overdue_lesson_ids
         and entry.student_id not in blocked_ids
         and key not in reasons
+        and key not in covering_check_ins
     }
-    alerted_keys = _filter_alerted_keys(missing_keys)
+    alert_deliveries = _get_alert_deliveries(missing_keys)
 
     students: defaultdict[UUID, list[TodayStudent]] = defaultdict(list)
     for key in _sort_by_name(list(entries), names):
         record = entries[key].record
+        check_in = covering_check_ins.get(key, record)
         student = TodayStudent(
             id=record.student_id,
             name=names[record.student_id],
             status=record.status,
-            arrived_at=record.arrived_at,
-            left_at=record.left_at,
+            arrived_at=check_in.arrived_at,
+            left_at=check_in.left_at,
+            is_covered=key in covering_check_ins,
+            is_staying=key in staying_keys,
             is_makeup=entries[key].participant is None,
             is_consent_missing=record.student_id in consent_missing_ids,
             is_recording_allowed=record.student_id not in blocked_ids,
             is_missing=key in missing_keys,
-            is_missing_alert_sent=key in alerted_keys,
+            is_missing_alert_sent=key in alert_deliveries,
+            is_missing_alert_undelivered=alert_deliveries.get(key) is False,
             reported_reason=reasons.get(key),
         )
         students[record.lesson_id].append(student)
@@ -98,12 +111,42 @@ def _get_reported_reasons(lessons: QuerySet[Lesson]) -> dict[RowKey, str]:
     return {(report.student_id, report.lesson_id): report.reason for report in reports}
 
 
-def _filter_alerted_keys(keys: set[RowKey]) -> set[RowKey]:
+def _get_covering_check_ins(
+    entries: dict[RowKey, RosterEntry], today: date
+) -> dict[RowKey, CheckIn]:
+    lesson_counts = Counter(student_id for student_id, _ in entries)
+    student_ids = [student_id for student_id, count in lesson_counts.items() if count > 1]
+    check_ins = get_check_ins(student_ids=student_ids, lesson_date=today)
+    covering_check_ins = {}
+    for key, entry in entries.items():
+        check_in = find_covering_check_in(
+            check_ins[entry.student_id], lesson=entry.lesson, record=entry.record
+        )
+        if check_in and not entry.is_cancelled:
+            covering_check_ins[key] = check_in
+    return covering_check_ins
+
+
+def _get_staying_keys(
+    entries: dict[RowKey, RosterEntry], covering_check_ins: dict[RowKey, CheckIn]
+) -> set[RowKey]:
+    """Return the rows whose check-in covers a lesson that ends later."""
+    return {
+        (entries[key].student_id, check_in.lesson.id)
+        for key, check_in in covering_check_ins.items()
+        if entries[key].lesson.ends_at > max(check_in.lesson.ends_at, timezone.now())
+    }
+
+
+def _get_alert_deliveries(keys: set[RowKey]) -> dict[RowKey, bool]:
     keys_by_alert = {
         get_missing_alert_key(lesson_id=lesson_id, student_id=student_id): (student_id, lesson_id)
         for student_id, lesson_id in keys
     }
-    return {keys_by_alert[alert_key] for alert_key in filter_sent_keys(list(keys_by_alert))}
+    return {
+        keys_by_alert[alert_key]: is_deliverable
+        for alert_key, is_deliverable in get_alert_deliveries(keys_by_alert).items()
+    }
 
 
 def _sort_by_name(keys: list[RowKey], names: dict[UUID, str]) -> list[RowKey]:

@@ -18,6 +18,10 @@ class TodayStudentSerializer(serializers.Serializer):
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)
+    is_covered = serializers.BooleanField(
+        help_text="`arrived_at` and `left_at` are those of a check-in to an adjacent lesson."
+    )
+    is_staying = serializers.BooleanField(help_text="This check-in covers a later lesson.")
     is_makeup = serializers.BooleanField()
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
@@ -25,6 +29,7 @@ class TodayStudentSerializer(serializers.Serializer):
         help_text="Has no arrival, excuse or absence report after the grace period."
     )
     is_missing_alert_sent = serializers.BooleanField()
+    is_missing_alert_undelivered = serializers.BooleanField()
     reported_reason = serializers.CharField(allow_null=True)
 
 
@@ -35,6 +40,10 @@ class TodayLessonSerializer(serializers.Serializer):
     ends_at = serializers.DateTimeField()
     phase = serializers.ChoiceField(LessonPhase.choices)
     is_cancelled = serializers.BooleanField()
+    is_own = serializers.BooleanField(help_text="The caller is a teacher and teaches the lesson.")
+    requires_lesson_choice = serializers.BooleanField(
+        help_text="A student who arrives now may be joining another lesson."
+    )
     is_past_grace = serializers.BooleanField()
     is_past_midpoint = serializers.BooleanField()
     counts = TodayCountsSerializer()
