@@ -6850,6 +6850,12 @@ components:
           x-spec-enum-id: 5a64533830149f7f
         is_cancelled:
           type: boolean
+        is_own:
+          type: boolean
+          description: The caller is a teacher and teaches the lesson.
+        requires_lesson_choice:
+          type: boolean
+          description: A student who arrives now may be joining another lesson.
         is_past_grace:
           type: boolean
         is_past_midpoint:
@@ -6866,9 +6872,11 @@ components:
       - ends_at
       - id
       - is_cancelled
+      - is_own
       - is_past_grace
       - is_past_midpoint
       - phase
+      - requires_lesson_choice
       - starts_at
       - students
     TodayStudent:
@@ -6897,6 +6905,13 @@ components:
           type: string
           format: date-time
           nullable: true
+        is_covered:
+          type: boolean
+          description: '`arrived_at` and `left_at` are those of a check-in to an adjacent
+            lesson.'
+        is_staying:
+          type: boolean
+          description: This check-in covers a later lesson.
         is_makeup:
           type: boolean
         is_consent_missing:
@@ -6908,6 +6923,8 @@ components:
           description: Has no arrival, excuse or absence report after the grace period.
         is_missing_alert_sent:
           type: boolean
+        is_missing_alert_undelivered:
+          type: boolean
         reported_reason:
           type: string
           nullable: true
@@ -6915,10 +6932,13 @@ components:
       - arrived_at
       - id
       - is_consent_missing
+      - is_covered
       - is_makeup
       - is_missing
       - is_missing_alert_sent
+      - is_missing_alert_undelivered
       - is_recording_allowed
+      - is_staying
       - left_at
       - name
       - reported_reason

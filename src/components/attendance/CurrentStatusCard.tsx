@@ -4,16 +4,24 @@ import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
-import { useToday } from "@/hooks/academyTime";
+import { useLastKnownTime, useToday } from "@/hooks/academyTime";
 import type { CurrentStatus } from "@/services/generated/api.schemas";
 import { radii } from "@/theme";
 
-import { describeCurrentStatus } from "./currentStatusText";
+import { describeCurrentStatus, describeLastKnownStatus } from "./currentStatusText";
+
+interface CurrentStatusCardProps {
+  status: CurrentStatus;
+  updatedAt: number;
+}
 
 /** Home's top card: where the child is today, or else the next lesson. */
-export function CurrentStatusCard({ status }: { status: CurrentStatus }) {
+export function CurrentStatusCard({ status, updatedAt }: CurrentStatusCardProps) {
   const today = useToday();
-  const { icon, tone, title, description, isLive } = describeCurrentStatus(status, today);
+  const lastKnownTime = useLastKnownTime(updatedAt);
+  const { icon, tone, title, description, isLive } = lastKnownTime
+    ? describeLastKnownStatus(status, lastKnownTime)
+    : describeCurrentStatus(status, today);
   return (
     <Card aria-live="polite" style={styles.card}>
       <ListRow

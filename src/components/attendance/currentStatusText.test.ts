@@ -1,6 +1,6 @@
 import { buildAttendanceDay, buildTimestamp } from "@/testing/builders/attendance";
 
-import { describeCurrentStatus } from "./currentStatusText";
+import { describeCurrentStatus, describeLastKnownStatus } from "./currentStatusText";
 
 const ARRIVAL = { status: "present", arrived_at: buildTimestamp("15:56") };
 
@@ -26,4 +26,24 @@ test.each([
   const status = { today: null, next_lesson: buildAttendanceDay({ phase: "upcoming" }) };
 
   expect(describeCurrentStatus(status, today).title).toBe(expectedTitle);
+});
+
+test.each([
+  ["Arrived at 15:56", { ...ARRIVAL, phase: "running" }],
+  ["Left at 18:02", { ...ARRIVAL, left_at: buildTimestamp("18:02") }],
+  ["Not checked in", { phase: "running" }],
+  ["Absent", { status: "absent" }],
+  ["Closed", { is_cancelled: true }],
+])("the last known status reads %s", (expectedTitle, values) => {
+  const status = { today: buildAttendanceDay(values), next_lesson: null };
+
+  expect(describeLastKnownStatus(status, buildTimestamp("18:30")).title).toBe(expectedTitle);
+});
+
+test("the last known status has its date", () => {
+  const status = { today: buildAttendanceDay(ARRIVAL), next_lesson: null };
+
+  const { description } = describeLastKnownStatus(status, buildTimestamp("16:30"));
+
+  expect(description).toMatch(/^Last known on Mon 1 June.*, 16:30$/);
 });

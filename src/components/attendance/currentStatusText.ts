@@ -1,8 +1,10 @@
 import type { IconName } from "@/components/ui/Icon";
 import type { AttendanceDay, CurrentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
-import { countDaysBetween, formatDay, formatTime } from "@/utils/dates";
+import { countDaysBetween, formatDay, formatDayAndTime, formatTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
+
+import { getDayStyle } from "./statusStyles";
 
 interface CurrentStatusText {
   icon: IconName;
@@ -31,6 +33,29 @@ export function describeCurrentStatus(status: CurrentStatus, today: string): Cur
     title: "No class scheduled",
     description: "The next class will appear here.",
   };
+}
+
+/** Describes a `status` that was true at `knownAt`, without claiming that it still is. */
+export function describeLastKnownStatus(status: CurrentStatus, knownAt: string): CurrentStatusText {
+  return {
+    icon: "history",
+    tone: "neutral",
+    title: getLastKnownTitle(status),
+    description: `Last known on ${formatDayAndTime(knownAt)}`,
+  };
+}
+
+function getLastKnownTitle({ today: day, next_lesson: nextLesson }: CurrentStatus): string {
+  if (day === null) {
+    return nextLesson ? `Class on ${formatDayAndTime(nextLesson.starts_at)}` : "No class scheduled";
+  }
+  if (day.left_at) {
+    return `Left at ${formatTime(day.left_at)}`;
+  }
+  if (day.arrived_at) {
+    return `Arrived at ${formatTime(day.arrived_at)}`;
+  }
+  return getDayStyle(day)?.label ?? "Not checked in";
 }
 
 function describeToday(day: AttendanceDay, nextClassText: string | null): CurrentStatusText {

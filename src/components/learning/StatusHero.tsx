@@ -7,11 +7,17 @@ import { spacing } from "@/theme";
 
 import { StudyTiles } from "./StudyTiles";
 
+interface StatusHeroProps {
+  status: CurrentStatus;
+  study: StudySummary;
+  updatedAt: number;
+}
+
 /** The content of Home's header, as a card. */
-export function StatusHero({ status, study }: { status: CurrentStatus; study: StudySummary }) {
+export function StatusHero({ status, study, updatedAt }: StatusHeroProps) {
   return (
     <HeroSurface style={styles.hero}>
-      <CurrentStatusCard status={status} />
+      <CurrentStatusCard status={status} updatedAt={updatedAt} />
       <StudyTiles study={study} />
     </HeroSurface>
   );

@@ -1,14 +1,22 @@
+import { useElapsedDayCount } from "@/hooks/academyTime";
 import { formatCount } from "@/utils/text";
 
 import { Pill } from "./Pill";
 
 const URGENT_DAY_COUNT = 5;
 
-export function DeadlinePill({ daysLeft }: { daysLeft: number }) {
+interface DeadlinePillProps {
+  /** The server's count at `updatedAt`. */
+  daysLeft: number;
+  updatedAt: number;
+}
+
+export function DeadlinePill({ daysLeft, updatedAt }: DeadlinePillProps) {
+  const currentDaysLeft = daysLeft - useElapsedDayCount(updatedAt);
   return (
     <Pill
-      label={formatDeadline(daysLeft)}
-      tone={daysLeft > URGENT_DAY_COUNT ? "warning" : "error"}
+      label={formatDeadline(currentDaysLeft)}
+      tone={currentDaysLeft > URGENT_DAY_COUNT ? "warning" : "error"}
     />
   );
 }

@@ -56,12 +56,17 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                 requestCount={overview.meeting_request_count}
               />
               {overview.deletion_requests && (
-                <DeletionRequestsRow summary={overview.deletion_requests} />
+                <DeletionRequestsRow
+                  summary={overview.deletion_requests}
+                  updatedAt={query.updatedAt}
+                />
               )}
             </ListCard>
             {isAdmin && (
               <ListCard>
-                {overview.cutoff && <CutoffStatusRow status={overview.cutoff} />}
+                {overview.cutoff && (
+                  <CutoffStatusRow status={overview.cutoff} updatedAt={query.updatedAt} />
+                )}
                 <AttendanceExportRow />
                 <ListRow
                   leading={<IconTile icon="domain" />}

@@ -1,12 +1,27 @@
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useToday } from "@/hooks/academyTime";
+import { useLastKnownTime, useToday } from "@/hooks/academyTime";
 import type { CutoffStatus } from "@/services/generated/api.schemas";
-import { formatRelativeTime } from "@/utils/dates";
+import { formatDayAndTime, formatRelativeTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-export function CutoffStatusRow({ status }: { status: CutoffStatus }) {
+interface CutoffStatusRowProps {
+  status: CutoffStatus;
+  updatedAt: number;
+}
+
+export function CutoffStatusRow({ status, updatedAt }: CutoffStatusRowProps) {
   const lastRunText = formatLastRun(status.last_run_at, useToday());
+  const lastKnownTime = useLastKnownTime(updatedAt);
+  if (lastKnownTime !== null) {
+    return (
+      <ListRow
+        leading={<IconTile icon="history" tone="neutral" />}
+        title={status.is_running ? "Absence check was running" : "Absence check had stopped"}
+        description={`Last known on ${formatDayAndTime(lastKnownTime)}`}
+      />
+    );
+  }
   if (!status.is_running) {
     return (
       <ListRow

@@ -2,23 +2,26 @@ import { getDayStyle } from "@/components/attendance/statusStyles";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
+import { useLastKnownTime } from "@/hooks/academyTime";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatTime, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 interface AttendanceDayRowProps {
   day: AttendanceDay;
+  updatedAt: number;
   /** Whether a guardian has reported an absence for the day. */
   isReported?: boolean;
   onPress?: () => void;
 }
 
-export function AttendanceDayRow({ day, isReported, onPress }: AttendanceDayRowProps) {
+export function AttendanceDayRow({ day, updatedAt, isReported, onPress }: AttendanceDayRowProps) {
+  const lastKnownTime = useLastKnownTime(updatedAt);
   return (
     <ListRow
       leading={<DateBadge date={day.date} overline="weekday" />}
       title={getTitle(day)}
-      description={getDescription(day)}
+      description={getDescription(day, lastKnownTime)}
       badge={renderStatus(day) ?? (isReported && <Pill label="Absence reported" tone="info" />)}
       onPress={onPress}
     />
@@ -54,8 +57,9 @@ function getTitle(day: AttendanceDay): string {
   }
 }
 
-function getDescription(day: AttendanceDay): string {
-  const departureText = day.phase === "ended" ? "Departure not recorded" : "In class now";
+function getDescription(day: AttendanceDay, lastKnownTime: string | null): string {
+  const presenceText = lastKnownTime ? `In class at ${formatTime(lastKnownTime)}` : "In class now";
+  const departureText = day.phase === "ended" ? "Departure not recorded" : presenceText;
   const isNoteInTitle = day.status === "excused" && !day.is_cancelled;
   const isDepartureMissing = day.arrived_at !== null && day.left_at === null;
   return joinDetails(

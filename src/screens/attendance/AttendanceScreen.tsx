@@ -71,7 +71,11 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
                 onMonthChange={onMonthChange}
               />
             )}
-            <MonthDetails studentId={child.id} attendance={attendance} />
+            <MonthDetails
+              studentId={child.id}
+              attendance={attendance}
+              updatedAt={query.updatedAt}
+            />
           </>
         )}
       </QueryBody>
@@ -79,13 +83,13 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
   );
 }
 
-function MonthDetails({
-  studentId,
-  attendance,
-}: {
+interface MonthDetailsProps {
   studentId: string;
   attendance: AttendanceMonth;
-}) {
+  updatedAt: number;
+}
+
+function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
   const navigation = useNavigation();
   const { summary, trend, days } = attendance;
   return (
@@ -111,7 +115,7 @@ function MonthDetails({
       {days.length > 0 && (
         <ListCard>
           {days.map((day) => (
-            <AttendanceDayRow key={day.lesson_id} day={day} />
+            <AttendanceDayRow key={day.lesson_id} day={day} updatedAt={updatedAt} />
           ))}
         </ListCard>
       )}

@@ -14,6 +14,7 @@ import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useHasLargeText } from "@/hooks/windowSize";
 import { useHomeQuery } from "@/queries/home";
 import type { Child, Home } from "@/services/generated/api.schemas";
@@ -35,7 +36,7 @@ function ChildHome({ child }: { child: Child }) {
     <View style={styles.screen}>
       <HeroHeader>
         <HomeTitleBar child={child} />
-        {!hasLargeText && <HeaderStatus home={query.data} hasError={Boolean(query.error)} />}
+        {!hasLargeText && <HeaderStatus query={query} />}
       </HeroHeader>
       <QueryBody
         query={query}
@@ -44,7 +45,13 @@ function ChildHome({ child }: { child: Child }) {
       >
         {(home) => (
           <>
-            {hasLargeText && <StatusHero status={home.current_status} study={home.study} />}
+            {hasLargeText && (
+              <StatusHero
+                status={home.current_status}
+                study={home.study}
+                updatedAt={query.updatedAt}
+              />
+            )}
             <PushDisabledBanner action="openNotices" />
             <CourseCards studentId={child.id} courses={home.courses} />
             <LatestFeedbackCard feedback={home.latest_feedback} />
@@ -59,11 +66,12 @@ function ChildHome({ child }: { child: Child }) {
   );
 }
 
-function HeaderStatus({ home, hasError }: { home: Home | undefined; hasError: boolean }) {
+function HeaderStatus({ query }: { query: ScreenQuery<Home> }) {
+  const { data: home, error, updatedAt } = query;
   return (
     <>
-      {home && <CurrentStatusCard status={home.current_status} />}
-      {!home && !hasError && <StatusSkeleton />}
+      {home && <CurrentStatusCard status={home.current_status} updatedAt={updatedAt} />}
+      {!home && !error && <StatusSkeleton />}
       <StudyTiles study={home?.study} />
     </>
   );

@@ -35,7 +35,7 @@ export function DeletionRequestsScreen() {
         }
         renderItem={(request) =>
           request.status === "pending" ? (
-            <PendingRow request={request} />
+            <PendingRow request={request} updatedAt={query.updatedAt} />
           ) : (
             <ClosedRow request={request} />
           )
@@ -52,7 +52,7 @@ export function DeletionRequestsScreen() {
   );
 }
 
-function PendingRow({ request }: { request: AdminDeletionRequest }) {
+function PendingRow({ request, updatedAt }: { request: AdminDeletionRequest; updatedAt: number }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -62,7 +62,7 @@ function PendingRow({ request }: { request: AdminDeletionRequest }) {
         request.student_id ? "Student" : "Parent account",
         formatDay(request.created_at),
       )}
-      badge={<DeadlinePill daysLeft={request.days_left} />}
+      badge={<DeadlinePill daysLeft={request.days_left} updatedAt={updatedAt} />}
       onPress={() => navigation.navigate("DeletionReview", { requestId: request.id })}
     />
   );

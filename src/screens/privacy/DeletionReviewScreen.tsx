@@ -62,7 +62,7 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
       }
       onConfirm={handleConfirm}
     >
-      <RequestHero request={request} />
+      <RequestHero request={request} updatedAt={query.updatedAt} />
       <AffectedLinks request={request} />
       <Consequences
         {...(request.student_id ? STUDENT_CONSEQUENCES : PARENT_ACCOUNT_CONSEQUENCES)}
@@ -71,14 +71,14 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
   );
 }
 
-function RequestHero({ request }: { request: AdminDeletionRequest }) {
+function RequestHero({ request, updatedAt }: { request: AdminDeletionRequest; updatedAt: number }) {
   return (
     <HeroSurface>
       <Row isSpread wraps>
         <Text variant="overline" color="onHeroAccent">
           {request.student_id ? "Student" : "Parent account"}
         </Text>
-        <DeadlinePill daysLeft={request.days_left} />
+        <DeadlinePill daysLeft={request.days_left} updatedAt={updatedAt} />
       </Row>
       <View>
         <Text role="heading" variant="title" color="onHero">

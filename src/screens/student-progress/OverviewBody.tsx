@@ -16,7 +16,7 @@ export function OverviewBody({ student }: { student: Student }) {
     >
       {(home) => (
         <>
-          <StatusHero status={home.current_status} study={home.study} />
+          <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />
           <CourseCards studentId={student.id} courses={home.courses} />
           <ListCard>
             <MonthlyReportRow studentId={student.id} />

@@ -66,6 +66,7 @@ export function StudentAttendanceScreen({
                   <AttendanceDayRow
                     key={entry.day.lesson_id}
                     day={entry.day}
+                    updatedAt={query.updatedAt}
                     isReported={entry.reported_reason !== null}
                     onPress={() => openForm(entry)}
                   />
