@@ -1,6 +1,7 @@
 import { Portal } from "react-native-paper";
 
 import { AccountContext, useAccount } from "@/hooks/account";
+import { useFileCleanup } from "@/hooks/fileCleanup";
 import { useRealtimeConnection } from "@/hooks/realtime";
 import { useAccountQuery } from "@/queries/account";
 import { usePendingConsentPrompt } from "@/queries/family";
@@ -48,6 +49,7 @@ function SignedInStack() {
   const { role } = useAccount();
   useRealtimeConnection();
   usePushLinks();
+  useFileCleanup();
   usePendingConsentPrompt();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

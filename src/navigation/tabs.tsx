@@ -3,7 +3,6 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import { useGradingDraftCleanup } from "@/queries/gradingDraft";
 import { useParentTabPrefetch } from "@/queries/prefetch";
-import { useSharedFileCleanup } from "@/queries/privacy";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";
 import { GradingScreen } from "@/screens/grading/GradingScreen";
@@ -29,7 +28,6 @@ export function ParentTabs() {
   const account = useAccount();
   const child = useSelectedChild();
   useParentTabPrefetch();
-  useSharedFileCleanup();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,11 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { useAccount } from "@/hooks/account";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
-import { getConsentedChildIds } from "@/services/account";
 import { downloadFile } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
 import type {
@@ -78,13 +75,4 @@ export function useShareChildData(child: Child) {
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
-}
-
-/** Deletes the app's unencrypted copy of a download on mount, and when access to a child changes. */
-export function useSharedFileCleanup(): void {
-  const { sharing } = useAdapters();
-  const childIdList = getConsentedChildIds(useAccount()).join(",");
-  useEffect(() => {
-    void sharing.deleteSharedFiles();
-  }, [sharing, childIdList]);
 }
