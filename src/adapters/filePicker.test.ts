@@ -28,6 +28,20 @@ test("React Native sends a picked document from its URI, with a content type", a
   ]);
 });
 
+test("a long decomposed Korean name stays out of the part's headers", async () => {
+  const name = `${"한".repeat(40).normalize("NFD")}.pdf`;
+  const asset = { uri: createCopy("DocumentPicker", "1.pdf").uri, name };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [asset] });
+  const formData = new NativeFormData();
+
+  const [file] = await filePicker.pickDocuments({ allowsMultiple: false });
+  formData.append("file", file.formValue);
+
+  expect(formData.getParts()).toMatchObject([
+    { headers: { "content-disposition": 'form-data; name="file"; filename="upload"' } },
+  ]);
+});
+
 test("a photo without a name takes the name of its file", async () => {
   const asset = { uri: createCopy("ImagePicker", "2.jpg").uri, fileName: null };
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [asset] });

@@ -24,6 +24,9 @@ export interface FilePicker {
 const PHOTO_QUALITY = 0.8;
 // Android refuses to send a file part without a content type.
 const DEFAULT_MIME_TYPE = "application/octet-stream";
+// React Native percent-encodes a part's file name, which can then exceed the server's limit for a
+// part's headers. A request that needs the real name sends it as a field.
+const PART_FILE_NAME = "upload";
 // The cache directories of expo-document-picker and expo-image-picker.
 const COPY_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker"];
 
@@ -59,5 +62,6 @@ export const filePicker: FilePicker = {
 function createPickedFile(uri: string, name: string, mimeType: string | undefined): PickedFile {
   // React Native's FormData ignores a blob's bytes and streams the file at its own `uri` property.
   const emptyBlob = new Blob([], { type: mimeType ?? DEFAULT_MIME_TYPE });
-  return { name, size: new File(uri).size, formValue: Object.assign(emptyBlob, { uri, name }) };
+  const formValue = Object.assign(emptyBlob, { uri, name: PART_FILE_NAME });
+  return { name, size: new File(uri).size, formValue };
 }
