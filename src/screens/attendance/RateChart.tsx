@@ -62,6 +62,9 @@ function RateLine({ trend, plotWidth }: { trend: MonthlyRate[]; plotWidth: numbe
       allowFontScaling={false}
       maxValue={100}
       noOfSections={2}
+      // By default, the labels get decimals if all rates are within 1 of each other.
+      showFractionalValues={false}
+      overflowBottom={LAST_POINT_SIZE / 2}
       color={colors.text}
       thickness={2.5}
       areaChart
