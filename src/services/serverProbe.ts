@@ -7,7 +7,7 @@ export const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 
 let probeController = new AbortController();
 
-/** Requests /health, whose outcome the HTTP interceptors record. Returns whether an outage ended. */
+/** Sends a probe, whose outcome the HTTP interceptors record. Returns whether an outage ended. */
 export async function probeServer(): Promise<boolean> {
   const [probe] = await Promise.allSettled([getHealth({ signal: probeController.signal })]);
   if (probe.status === "rejected") {

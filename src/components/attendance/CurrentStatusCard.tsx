@@ -5,6 +5,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useLastKnownTime, useToday } from "@/hooks/academyTime";
+import { useChangeAnnouncement } from "@/hooks/announcement";
 import type { CurrentStatus } from "@/services/generated/api.schemas";
 import { radii } from "@/theme";
 
@@ -22,6 +23,7 @@ export function CurrentStatusCard({ status, updatedAt }: CurrentStatusCardProps)
   const { icon, tone, title, description, isLive } = lastKnownTime
     ? describeLastKnownStatus(status, lastKnownTime)
     : describeCurrentStatus(status, today);
+  useChangeAnnouncement(title);
   return (
     <Card aria-live="polite" style={styles.card}>
       <ListRow
