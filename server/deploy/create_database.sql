@@ -1,6 +1,9 @@
--- Run once per cluster as a superuser, before the first migration or a restore.
+-- Run once per cluster, before the first migration or a restore, as a superuser or as a role with
+-- CREATEROLE and CREATEDB.
 
 CREATE ROLE codetrail LOGIN;
+-- Only a superuser or a member of a role can make it the owner of a database.
+GRANT codetrail TO CURRENT_USER;
 
 -- Row security applies to this role. Roles belong to the cluster, so a dump does not contain it.
 CREATE ROLE codetrail_app NOLOGIN;

@@ -7,6 +7,8 @@ from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from django.conf import settings
+
 from dev.processes import get_free_port
 
 # PostgreSQL refuses to run as root. None keeps the current user.
@@ -18,6 +20,11 @@ def run_postgres_program(name, *arguments, user=None):
     command = [Path(binary_directory, name), *arguments]
     # `user` may have no access to the current directory, and the current locale may be missing.
     subprocess.run(command, user=user, cwd="/", env={**os.environ, "LC_ALL": "C"}, check=True)
+
+
+def run_setup_script(database_url):
+    script_path = settings.BASE_DIR / "deploy" / "create_database.sql"
+    run_postgres_program("psql", "--set=ON_ERROR_STOP=1", f"--file={script_path}", database_url)
 
 
 @contextmanager

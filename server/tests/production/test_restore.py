@@ -5,18 +5,15 @@ from contextlib import contextmanager
 import httpx
 import psycopg
 import pytest
-from django.conf import settings
 
 from codetrail.accounts.services.sessions import create_session
 from codetrail.learning.tests.factories import FeedbackFactory
 from codetrail.students.tests.factories import StudentFactory
 from dev.app_headers import APP_HEADERS
 from dev.processes import get_database_url, run_web_process
-from tests.production.cluster import run_cluster, run_postgres_program
+from tests.production.cluster import run_cluster, run_postgres_program, run_setup_script
 
 pytestmark = [pytest.mark.real_processes, pytest.mark.django_db(transaction=True)]
-
-SETUP_SCRIPT = settings.BASE_DIR / "deploy" / "create_database.sql"
 
 
 @contextmanager
@@ -24,11 +21,8 @@ def restore_into_new_cluster(dump_path):
     """Yield the URL of a copy of the test database, whose owner is not a superuser."""
     run_postgres_program("pg_dump", "--format=custom", f"--file={dump_path}", get_database_url())
     with run_cluster() as address:
-        superuser_url = f"postgres://postgres@{address}/postgres"
         owner_url = f"postgres://codetrail@{address}/codetrail"
-        run_postgres_program(
-            "psql", "--set=ON_ERROR_STOP=1", f"--file={SETUP_SCRIPT}", superuser_url
-        )
+        run_setup_script(f"postgres://postgres@{address}/postgres")
         run_postgres_program(
             "pg_restore", "--no-owner", "--single-transaction", f"--dbname={owner_url}", dump_path
         )
