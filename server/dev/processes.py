@@ -15,6 +15,8 @@ from urllib.parse import urlsplit
 from django.conf import settings
 from django.db import connection
 
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app=config", "--quiet"]
+
 # Variables that are added to those of this process.
 Environment = Mapping[str, str] | None
 
@@ -89,9 +91,15 @@ def run_web_process(
 
 @contextmanager
 def run_worker_process(*, environment: Environment = None) -> Iterator[subprocess.Popen[bytes]]:
-    """Start a Celery worker with beat. It is not yet ready when this yields."""
-    command = [sys.executable, "-m", "celery", "--app=config", "--quiet", "worker", "--beat"]
+    """Start a Celery worker. It is not yet ready when this yields."""
+    command = [*CELERY_COMMAND, "worker", "--concurrency=3"]
+    with run_process(command, environment=environment) as process:
+        yield process
+
+
+@contextmanager
+def run_beat_process(*, environment: Environment = None) -> Iterator[subprocess.Popen[bytes]]:
     with TemporaryDirectory() as state_directory:
-        options = ["--concurrency=2", f"--schedule={state_directory}/schedule"]
-        with run_process([*command, *options], environment=environment) as process:
+        command = [*CELERY_COMMAND, "beat", f"--schedule={state_directory}/schedule"]
+        with run_process(command, environment=environment) as process:
             yield process

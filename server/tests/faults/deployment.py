@@ -1,10 +1,11 @@
-import sys
 from tempfile import TemporaryDirectory
 
 from dev.fake_relay import run_fake_relay
 from dev.processes import (
+    CELERY_COMMAND,
     get_free_port,
     is_port_open,
+    run_beat_process,
     run_process,
     run_web_process,
     run_worker_process,
@@ -40,13 +41,17 @@ class Deployment:
         worker = run_worker_process(environment=self._build_environment())
         self.worker_process = self._exit_stack.enter_context(worker)
 
+    def start_beat(self):
+        beat = run_beat_process(environment=self._build_environment())
+        self.beat_process = self._exit_stack.enter_context(beat)
+
     def start_web_process(self, port=None):
         web_process = run_web_process(port=port, environment=self._build_environment())
         return self._exit_stack.enter_context(web_process)
 
     def enqueue_delayed_task(self):
         """Enqueue a task that the worker receives and leaves unacknowledged for an hour."""
-        command = [sys.executable, "-m", "celery", "--app=config", "call", "--countdown=3600"]
+        command = [*CELERY_COMMAND, "call", "--countdown=3600"]
         task_name = "codetrail.notifications.tasks.deliver_pushes"
         with run_process([*command, task_name], environment=self._build_environment()) as process:
             assert process.wait() == 0

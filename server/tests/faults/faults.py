@@ -35,6 +35,12 @@ def kill_worker_during_delivery(deployment, stream):
     deployment.start_worker()
 
 
+def kill_beat(deployment, stream):
+    kill_process_group(deployment.beat_process)
+    stream.wait_for_check_ins()
+    deployment.start_beat()
+
+
 def kill_web_process(deployment, stream):
     kill_process_group(deployment.web_process.process)
     wait_until(lambda: stream.failure_count > 0)

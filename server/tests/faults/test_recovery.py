@@ -40,6 +40,7 @@ def wait_for_event(events, *, excluded_student_ids):
         faults.stop_redis,
         faults.suspend_redis,
         faults.kill_worker_during_delivery,
+        faults.kill_beat,
         faults.kill_web_process,
         faults.drop_database_connections,
         faults.fail_relay_and_smtp,
@@ -49,6 +50,7 @@ def test_service_recovers_without_loss_or_duplicates(
     cause_fault, deployment, http_client, lesson, teacher, parent, student
 ):
     deployment.start_worker()
+    deployment.start_beat()
     wait_for_beat(deployment, parent, student)
 
     with (
