@@ -6,6 +6,7 @@ from typing import Any
 import django
 import socketio
 from a2wsgi import WSGIMiddleware
+from asgiref.sync import sync_to_async
 from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 
@@ -42,11 +43,15 @@ def create_application() -> socketio.ASGIApp:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
     configure_web_database()
     django.setup(set_prefix=False)
-    # This module imports models, which requires django.setup().
+    # These modules import models, which requires django.setup().
+    from codetrail.operations.startup import check_keys_or_exit
     from codetrail.students.socket_rooms import get_allowed_rooms
 
+    async def check_keys() -> None:
+        await sync_to_async(check_keys_or_exit)()
+
     socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms)
-    return socketio.ASGIApp(socket_server, HttpApplication())
+    return socketio.ASGIApp(socket_server, HttpApplication(), on_startup=check_keys)
 
 
 application = create_application()

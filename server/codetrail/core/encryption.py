@@ -5,6 +5,7 @@ import hashlib
 import os
 from functools import cache
 
+from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
@@ -19,6 +20,10 @@ HEADER_SIZE = KEY_ID_SIZE + NONCE_SIZE
 PADDING_BLOCK_SIZE = 16
 
 
+class DecryptionError(Exception):
+    pass
+
+
 def encrypt_text(text: str) -> bytes:
     key_id, cipher = next(iter(get_ciphers().items()))
     nonce = os.urandom(NONCE_SIZE)
@@ -29,9 +34,12 @@ def decrypt_text(stored_value: bytes) -> str:
     key_id = stored_value[:KEY_ID_SIZE]
     cipher = get_ciphers().get(key_id)
     if cipher is None:
-        raise ImproperlyConfigured(f"FIELD_ENCRYPTION_KEYS has no key with id {key_id.hex()}.")
+        raise DecryptionError(f"FIELD_ENCRYPTION_KEYS has no key with id {key_id.hex()}.")
     nonce = stored_value[KEY_ID_SIZE:HEADER_SIZE]
-    return _remove_padding(cipher.decrypt(nonce, stored_value[HEADER_SIZE:], None)).decode()
+    try:
+        return _remove_padding(cipher.decrypt(nonce, stored_value[HEADER_SIZE:], None)).decode()
+    except (InvalidTag, ValueError) as error:
+        raise DecryptionError("stored_value is corrupt.") from error
 
 
 @cache

@@ -20,6 +20,7 @@ from codetrail.core.policy_conditions import (
     USER_ID,
 )
 from codetrail.core.row_security import RowPolicy, build_row_policies
+from codetrail.core.unreadable_values import ResultManager
 from codetrail.courses.models import Unit
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
@@ -68,6 +69,8 @@ class UnitStatusChange(UUIDModel):
     date = models.DateField()
     published_at = models.DateTimeField(default=timezone.now)
 
+    objects = ResultManager()
+
     class Meta:
         constraints = [
             models.UniqueConstraint(name="unit_status_one_per_entry", fields=["entry", "unit"]),
@@ -84,6 +87,8 @@ class UnitProgress(UUIDModel):
     # Date of the entry with which the unit reached `status`.
     reached_on = models.DateField()
     updated_at = models.DateTimeField(default=timezone.now)
+
+    objects = ResultManager()
 
     class Meta:
         constraints = [
@@ -120,6 +125,8 @@ class ProblemAttempt(UUIDModel):
     solved_at = models.DateTimeField()
     published_at = models.DateTimeField(default=timezone.now)
 
+    objects = ResultManager()
+
     class Meta:
         constraints = build_row_policies(
             "problem_attempt", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF
@@ -133,6 +140,8 @@ class Assessment(UUIDModel):
     score = EncryptedIntegerField()
     taken_at = models.DateField()
     published_at = models.DateTimeField(default=timezone.now)
+
+    objects = ResultManager()
 
     class Meta:
         constraints = [

@@ -1,5 +1,6 @@
 from django.db import transaction
 
+from codetrail.core.unreadable_values import is_readable
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.students.invite_codes import hash_invite_code
@@ -9,9 +10,9 @@ from codetrail.students.models import InviteCode
 @transaction.atomic
 def rehash_invitations() -> None:
     """Recalculate the long-lived hashes that depend on SECRET_KEY from their encrypted values."""
-    for invite_code in InviteCode.objects.iterator():
+    for invite_code in filter(is_readable, InviteCode.objects.iterator()):
         invite_code.code_hash = hash_invite_code(invite_code.code)
         invite_code.save(update_fields=["code_hash"])
-    for invitation in GuardianInvitation.objects.iterator():
+    for invitation in filter(is_readable, GuardianInvitation.objects.iterator()):
         invitation.email_hash = hash_guardian_email(invitation.email)
         invitation.save(update_fields=["email_hash"])

@@ -2,15 +2,16 @@ import base64
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from django.apps import apps
 from django.core.exceptions import ImproperlyConfigured
 from django.core.management import call_command
 from django.db import connection, transaction
 
+from codetrail.operations.encrypted_rows import list_encrypted_models
 from codetrail.operations.services.reencryption import reencrypt_rows
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory
 from dev.processes import wait_until
+from tests.corruption import corrupt_row
 from tests.database import execute_sql
 
 NEW_KEY = base64.b64encode(bytes(range(32))).decode()
@@ -21,7 +22,7 @@ def add_new_key(settings):
 
 
 def read_all_rows():
-    return {model: list(model.objects.order_by("pk").values()) for model in apps.get_models()}
+    return {model: list(model.objects.order_by("pk").values()) for model in list_encrypted_models()}
 
 
 def read_stored_name(student):
@@ -79,3 +80,13 @@ def test_concurrent_edit_is_kept(transactional_db, student, settings):
 
     settings.FIELD_ENCRYPTION_KEYS = [NEW_KEY]
     assert Student.objects.get(id=student.id).name == "Mina Kim"
+
+
+def test_corrupt_value_is_left_unchanged(student, settings):
+    corrupt_row(student, "name")
+    expected_ciphertext = read_stored_name(student)
+    add_new_key(settings)
+
+    call_command("reencrypt_fields")
+
+    assert read_stored_name(student) == expected_ciphertext

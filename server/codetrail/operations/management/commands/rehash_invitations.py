@@ -1,5 +1,6 @@
 from django.core.management import BaseCommand
 
+from codetrail.operations.services.encryption_keys import check_encryption_keys
 from codetrail.operations.services.rehashing import rehash_invitations
 
 
@@ -7,5 +8,6 @@ class Command(BaseCommand):
     help = "Keep invite codes and guardian invitations valid after a change of SECRET_KEY."
 
     def handle(self, *args: object, **options: object) -> None:
+        check_encryption_keys()
         rehash_invitations()
         self.stdout.write("Every invite code and guardian invitation uses the current SECRET_KEY.")

@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Role, User
 from codetrail.core.errors import ApiError
+from codetrail.operations.services.encryption_keys import check_encryption_keys
 from codetrail.privacy.confirmation import CONFIRMATION_WORD
 from codetrail.privacy.services.deletion import delete_academy, delete_own_account
 from codetrail.privacy.services.deletion_requests import create_deletion_request
@@ -21,6 +22,7 @@ class Command(BaseCommand):
         subject.add_argument("--academy", metavar="NAME", help="The academy of its last admin.")
 
     def handle(self, *args: object, **options: object) -> None:
+        check_encryption_keys()
         user = find_user(str(options["email"]))
         try:
             with timezone.override(user.academy.get_zone() if user.academy else None):
