@@ -19,6 +19,9 @@ test("sign-in", async ({ openApp }) => {
   await captureScreen(page, "sign-in-unreachable");
 
   await page.context().setOffline(false);
+  await getText(page, /^You’re back online/).waitFor();
+  await captureScreen(page, "sign-in-reconnected");
+
   await pressControl(page, "Try again");
   await getText(page, "Check your e-mail").waitFor();
   await captureScreen(page, "sign-in-code");

@@ -10,12 +10,12 @@ import type { Attachment } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";
 
-/** An upload that is running, or that has failed with `errorMessage`. */
+/** An upload that is running, or that has failed with `error`. */
 export interface PendingUpload {
   id: string;
   file: PickedFile;
   percent: number;
-  errorMessage?: string;
+  error?: unknown;
 }
 
 export type Uploader = ReturnType<typeof useUploader>;
@@ -45,7 +45,7 @@ export function useUploader() {
     const options = createUploadOptions((percent) => updateUpload(id, { percent }));
     api.uploadAttachment(body, { ...options, signal: controller.signal }).then(
       () => removeUpload(id),
-      (error: unknown) => updateUpload(id, { errorMessage: getErrorMessage(error) }),
+      (error: unknown) => updateUpload(id, { error }),
     );
   }
 
@@ -57,7 +57,7 @@ export function useUploader() {
   }
 
   function retryUpload({ id, file }: PendingUpload) {
-    updateUpload(id, { percent: 0, errorMessage: undefined });
+    updateUpload(id, { percent: 0, error: undefined });
     sendFile(id, file);
   }
 

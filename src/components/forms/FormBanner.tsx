@@ -20,10 +20,12 @@ export function FormBanner<Input extends FieldValues, Output>({
   const isOffline = useIsOffline();
   const error = errors.root?.request;
   if (error?.message) {
+    const isUnreachable = error.type === "unreachable";
     return (
       <ErrorBanner
         message={error.message}
-        onRetry={error.type === "unreachable" ? form.submitForm : undefined}
+        isUnreachable={isUnreachable}
+        onRetry={isUnreachable ? form.submitForm : undefined}
       />
     );
   }

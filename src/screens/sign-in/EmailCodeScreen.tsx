@@ -44,7 +44,7 @@ export function EmailCodeScreen({ route }: StackScreenProps<"EmailCode">) {
           <ListRow
             leading={<IconTile icon="email-fast-outline" />}
             title={email}
-            description="We sent you a 6-digit code. It works for 10 minutes."
+            description="Enter the 6-digit code from our latest e-mail. It works for 10 minutes."
           />
         </ListCard>
         <FormBanner form={form} />
@@ -61,7 +61,7 @@ export function EmailCodeScreen({ route }: StackScreenProps<"EmailCode">) {
           variant="text"
           isCompact
           isLoading={resendCode.isPending}
-          onPress={() => resendCode.mutate(email)}
+          onPress={() => resendCode.mutate(email, { onSuccess: () => form.reset() })}
         />
       </ScrollBody>
     </Screen>

@@ -39,6 +39,9 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
       navigation.navigate("EmailCode", { email });
     },
   });
+  const openCodeScreen = form.handleSubmit(({ email }) =>
+    navigation.navigate("EmailCode", { email }),
+  );
 
   return (
     <KeyboardAwareScrollView
@@ -81,10 +84,16 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           onSubmitEditing={form.submitForm}
         />
         <SubmitButton form={form} label="E-mail me a code" requiresConnection={false} />
-        <PasskeySignInButton />
+        {/* A new key clears the passkey error when the user leaves the screen. */}
+        <PasskeySignInButton key={String(isFocused)} />
+        <Button
+          label="I already have a code"
+          variant="text"
+          isCompact
+          onPress={() => void openCodeScreen()}
+        />
         <Text variant="caption" color="textSecondary" isCentered>
-          New here? Start with your e-mail. Next you can enter an invite code or set up your
-          academy.
+          New here? Start with your e-mail. An invite code from your academy comes next.
         </Text>
         <PublicPageLinks />
       </View>

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { probeServer } from "@/services/serverProbe";
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildNewAccount } from "@/testing/builders/accounts";
 import { enterText, pressControl, renderApp } from "@/testing/renderApp";
@@ -62,4 +63,77 @@ test("the retry banner repeats a request that found the server unreachable", asy
   await pressControl("Try again");
 
   expect(await screen.findByRole("heading", { name: "Check your e-mail" })).toBeOnTheScreen();
+});
+
+test("a code can be entered after another request was refused", async () => {
+  mockOperation("requestEmailCode", buildErrorResponse(429, { message: "Too many attempts." }));
+  const requests = mockOperation("verifyEmailCode", { token: "session-token" });
+  mockOperation("getAccount", buildNewAccount());
+  await submitEmail();
+  await screen.findByText("Too many attempts.");
+
+  await pressControl("I already have a code");
+  await enterText("Sign-in code", "123456");
+
+  await screen.findByRole("heading", { name: "Welcome" });
+  expect(requests).toMatchObject([{ body: { email: "grace@example.com", code: "123456" } }]);
+});
+
+test("I already have a code requests no new code", async () => {
+  const requests = mockOperation("requestEmailCode");
+  await renderApp(null);
+  await enterText("E-mail address", "grace@example.com");
+
+  await pressControl("I already have a code");
+
+  await screen.findByLabelText("Sign-in code");
+  expect(requests).toEqual([]);
+});
+
+describe("after a new code failed at the mail server", () => {
+  const message = "We couldn’t send the e-mail. Please try again.";
+
+  beforeEach(async () => {
+    await enterCode("");
+    const response = buildErrorResponse(503, { code: "email_delivery_failed", message });
+    mockOperation("requestEmailCode", response);
+    await pressControl("Send a new code");
+    await screen.findByText(message);
+  });
+
+  test("the app is not offline", () => {
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+
+  test("signing in hides the error", async () => {
+    mockOperation("verifyEmailCode", { token: "session-token" });
+    mockOperation("getAccount", buildNewAccount());
+
+    await enterText("Sign-in code", "123456");
+
+    await screen.findByRole("heading", { name: "Welcome" });
+    expect(screen.queryByText(message)).toBeNull();
+  });
+});
+
+test("a new code clears the error of the previous one", async () => {
+  mockOperation("verifyEmailCode", buildErrorResponse(429, { message: "Too many wrong tries." }));
+  await enterCode("123456");
+  await screen.findByText("Too many wrong tries.");
+
+  await pressControl("Send a new code");
+
+  await screen.findByText("We sent you a new code.");
+  expect(screen.queryByText("Too many wrong tries.")).toBeNull();
+});
+
+test("a reconnection replaces the unreachable error", async () => {
+  disconnectApiServer();
+  await submitEmail();
+  await screen.findByText(/We can’t reach Codetrail/);
+  mockOperation("getHealth");
+
+  await act(probeServer);
+
+  expect(await screen.findByText(/^You’re back online/)).toBeOnTheScreen();
 });

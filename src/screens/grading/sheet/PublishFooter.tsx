@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { type SheetDraft, usePublishDraft } from "@/queries/gradingDraft";
 import { getSheetKey } from "@/state/gradingStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
 import { hasPublishedEntries } from "@/utils/grading/draft";
 import { findInvalidStudent, findRejectedStudent } from "@/utils/grading/publishErrors";
 import { sharedSchema } from "@/utils/grading/schemas";
@@ -49,7 +49,10 @@ export function PublishFooter({ sheetDraft }: { sheetDraft: SheetDraft }) {
   return (
     <>
       {error && !findRejectedStudent(sentRows, error) && (
-        <ErrorBanner message={`${getErrorMessage(error)} Your draft is kept.`} />
+        <ErrorBanner
+          message={`${getErrorMessage(error)} Your draft is kept.`}
+          isUnreachable={isUnreachableError(error)}
+        />
       )}
       <Button
         label={`Publish for ${studentCount}`}

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { PendingUpload } from "@/queries/attachments";
 import type { Attachment } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
+import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
 import { joinDetails } from "@/utils/text";
 
 import { FileIconTile } from "../FileIconTile";
@@ -36,18 +37,22 @@ export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowPr
           />
         }
       />
-      {upload && upload.errorMessage === undefined && (
+      {upload && upload.error === undefined && (
         <ProgressBar aria-label={`Uploading ${attachment.name}`} percent={upload.percent} />
       )}
-      {upload?.errorMessage !== undefined && (
-        <ErrorBanner message={upload.errorMessage} onRetry={() => onRetry(upload)} />
+      {upload?.error !== undefined && (
+        <ErrorBanner
+          message={getErrorMessage(upload.error)}
+          isUnreachable={isUnreachableError(upload.error)}
+          onRetry={() => onRetry(upload)}
+        />
       )}
     </View>
   );
 }
 
 function describeUpload(upload: PendingUpload): string {
-  return upload.errorMessage === undefined ? `Uploading ${upload.percent}%` : "Not uploaded";
+  return upload.error === undefined ? `Uploading ${upload.percent}%` : "Not uploaded";
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,8 @@ from codetrail.accounts.models import Role, User
 from codetrail.core.errors import ApiError
 from codetrail.operations.services.encryption_keys import check_encryption_keys
 from codetrail.privacy.confirmation import CONFIRMATION_WORD
-from codetrail.privacy.services.deletion import delete_academy, delete_own_account
+from codetrail.privacy.services.academy_deletion import delete_academy
+from codetrail.privacy.services.deletion import delete_own_account
 from codetrail.privacy.services.deletion_requests import create_deletion_request
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
