@@ -3,6 +3,8 @@ import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { hasErrorStatus } from "@/utils/apiError";
 
 const REFETCH_INTERVAL_MS = 60_000;
+// Every change of the account has an event, so the interval only covers a lost one.
+const ACCOUNT_REFETCH_INTERVAL_MS = 5 * 60_000;
 const ACCESS_DENIED_STATUSES = [401, 403, 404];
 
 export const queryClient = new QueryClient({
@@ -25,6 +27,8 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: "always", gcTime: 0 },
   },
 });
+
+queryClient.setQueryDefaults(["account"], { refetchInterval: ACCOUNT_REFETCH_INTERVAL_MS });
 
 /** Refetches the queries of the visible screen, and marks all others as stale. */
 export async function invalidateAllQueries(): Promise<void> {

@@ -58,6 +58,15 @@ test.each([
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
+test("a refetch that matches no query does not advance a delayed one", async () => {
+  scheduleRefetch({}, 20_000);
+  scheduleRefetch({ queryKey: ["home"] });
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(queryFn).not.toHaveBeenCalled();
+});
+
 test("a response is shown while events arrive faster than responses", async () => {
   await scheduleRefetchEverySecond(4);
 

@@ -11,9 +11,11 @@ let refetchTimeout: ReturnType<typeof setTimeout> | undefined;
 
 /** Within `delayMs`, refetches the visible queries that match `filters` and marks others stale. */
 export function scheduleRefetch(filters: QueryFilters, delayMs = 0): void {
-  for (const query of queryClient.getQueryCache().findAll(filters)) {
-    pendingQueries.add(query);
+  const queries = queryClient.getQueryCache().findAll(filters);
+  if (queries.length === 0) {
+    return;
   }
+  queries.forEach((query) => pendingQueries.add(query));
   dueTime = Math.min(dueTime, Date.now() + MIN_DELAY_MS + delayMs);
   clearTimeout(refetchTimeout);
   refetchTimeout = setTimeout(refetchPendingQueries, dueTime - Date.now());

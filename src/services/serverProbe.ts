@@ -20,7 +20,7 @@ export async function probeServer(): Promise<boolean> {
   }
   useConnectionStore.setState({ needsRefetch: false });
   // A screen that has cached data waits for the delay that `connectRealtime` gets from the server.
-  scheduleRefetch({ predicate: ({ state }) => state.data === undefined });
+  scheduleRefetch({ type: "active", predicate: ({ state }) => state.data === undefined });
   return true;
 }
 
