@@ -9,6 +9,7 @@ import { subscribeToDraftChanges } from "@/services/draftPersistence";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
+import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
 import { restoreSession } from "@/services/session";
 import { useSessionStore } from "@/state/sessionStore";
 import { fontAssets } from "@/theme";
@@ -28,6 +29,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [apiUrl, adapters]);
   useEffect(() => subscribeToQueryChanges(), []);
   useEffect(() => subscribeToDraftChanges(), []);
+  useEffect(() => subscribeToChildSelection(), []);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorAppState(), []);
   useEffect(() => {

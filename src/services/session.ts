@@ -9,6 +9,7 @@ import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage"
 import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
+import { restoreSelectedChild } from "./selectedChildPersistence";
 
 export type SessionAdapters = Pick<
   Adapters,
@@ -26,7 +27,7 @@ export async function restoreSession(adapters: SessionAdapters): Promise<void> {
       // The session needs only `token`, so other unreadable items must not prevent its restoration.
       const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM).catch(() => null);
       openEncryptedStorage(cipher, encryptionKey ?? (await replaceEncryptionKey(adapters)));
-      await Promise.allSettled([restoreQueries(), restoreDrafts()]);
+      await Promise.allSettled([restoreQueries(), restoreDrafts(), restoreSelectedChild()]);
       useSessionStore.setState({ token });
     }
   } finally {
