@@ -1,7 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import * as api from "@/services/generated/api";
+
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
 import { createFamilyWithLesson } from "../support/attendance";
+import { getAcademyDate } from "../support/clock";
 import { test } from "../support/fixtures";
 import { captureInvalidState, captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
@@ -34,6 +37,17 @@ test("attendance", async ({ openApp }) => {
   await captureScreen(page, "attendance-graph-gap");
 
   await captureQueryStates(page, "attendance", /\/attendance$/, () => openTab(page, "Attendance"));
+});
+
+test("attendance with one month at 0%", async ({ openApp }) => {
+  const { admin, courseClass, student, parent } = await createFamilyWithLesson({
+    startOffsetMinutes: -15,
+  });
+  const absence = { class_id: courseClass.id, date: getAcademyDate(), status: "absent" };
+  await api.saveAttendance(student.id, absence, admin.options);
+  const page = await openApp(parent);
+  await openTab(page, "Attendance");
+  await captureScreen(page, "attendance-zero-rate");
 });
 
 test("attendance history", async ({ openApp }) => {

@@ -96,5 +96,7 @@ async function saveScreenshot(page: Page, name: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.screenshot({
     path: `${ROOT_DIRECTORY}/e2e/screenshots/${test.info().project.name}/${name}.png`,
+    // A phone draws no focus ring.
+    style: ":focus { outline: none; }",
   });
 }

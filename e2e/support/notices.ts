@@ -1,10 +1,11 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import * as api from "@/services/generated/api";
 import type { NoticeDraft } from "@/services/generated/api.schemas";
 
 import type { Session } from "./accounts";
+import { getText, openTab, pressControl } from "./actions";
 import { getAcademyDate } from "./clock";
 import { pickFile } from "./files";
 
@@ -30,4 +31,26 @@ export function attachFile(page: Page, name: string, buffer: Buffer) {
 export function buildWeeklySchedule() {
   const isoWeekday = new Date(getAcademyDate(1)).getUTCDay() || 7;
   return { weekdays: [isoWeekday], start_time: "16:00", end_time: "18:00" };
+}
+
+/** Posts notices titled "Notice 1", "Notice 2" and so on. */
+export async function createNumberedNotices(staff: Session, noticeCount: number) {
+  for (let number = 1; number <= noticeCount; number += 1) {
+    await createNotice(staff, { title: `Notice ${number}` });
+  }
+}
+
+/** Scrolls down until `title` is visible. A virtualized list renders a row only near the viewport. */
+export async function scrollToNotice(page: Page, title: string) {
+  await page.mouse.move(160, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getText(page, title)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+}
+
+export async function openNoticeEditor(page: Page, title: string) {
+  await openTab(page, "Notices");
+  await pressControl(page, new RegExp(title));
+  await pressControl(page, /^Edit/);
 }

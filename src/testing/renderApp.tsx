@@ -1,5 +1,6 @@
 import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { App } from "@/App";
@@ -47,8 +48,20 @@ export async function refetchScreen() {
 
 /** Presses the last enabled match, which is the one in an open dialog or sheet. */
 export async function pressControl(name: string | RegExp, role = "button") {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(controls.at(-1)));
+  const control = await waitFor(() => {
+    const lastControl = screen.getAllByRole(role, { name, disabled: false }).at(-1);
+    expect(isTouchIgnored(lastControl)).toBe(false);
+    return lastControl;
+  });
+  await act(async () => void fireEvent.press(control));
+}
+
+function isTouchIgnored(element): boolean {
+  if (element === null) {
+    return false;
+  }
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.pointerEvents === "none" || isTouchIgnored(element.parent);
 }
 
 export async function enterText(label: string, text: string) {

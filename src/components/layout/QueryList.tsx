@@ -1,13 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/states/OfflineBanner";
 import type { QueryStateProps } from "@/components/states/QueryPlaceholder";
+import { Button } from "@/components/ui/Button";
 import { ListCardSegment } from "@/components/ui/Card";
+import { useShiftGuard } from "@/components/ui/ShiftGuard";
 import { useBottomInset } from "@/hooks/insets";
+import { useNewItemTracking } from "@/hooks/newItems";
 import { useIsOffline } from "@/state/connectionStore";
-import { spacing, useColors } from "@/theme";
+import { radii, shadows, spacing, useColors } from "@/theme";
 
 import { QueryFallback } from "./QueryBody";
 
@@ -20,6 +23,8 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactElement;
+  /** Labels the button that scrolls to an item that has arrived above the visible ones. */
+  newItemLabel?: string;
 }
 
 /** A virtualized `QueryBody` that loads the next page on scroll. */
@@ -30,12 +35,16 @@ export function QueryList<Item extends { id: string }>({
   header,
   footer,
   emptyState,
+  newItemLabel,
   ...stateProps
 }: QueryListProps<Item>) {
   const { query } = stateProps;
   const colors = useColors();
   const bottomInset = useBottomInset();
   const isStale = useIsOffline() || query.error !== null;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { hasHiddenItem, handleScroll, showHiddenItem } = useNewItemTracking(listRef, items);
+  const getGuardStyle = useShiftGuard(items?.map(({ id }) => id) ?? []);
   if (query.data === undefined || items === undefined) {
     return <QueryFallback {...stateProps} />;
   }
@@ -44,53 +53,79 @@ export function QueryList<Item extends { id: string }>({
   function renderListItem({ item, index }: { item: Item; index: number }) {
     if (layout === "rows") {
       return (
-        <ListCardSegment isFirst={index === 0} isLast={index === lastIndex}>
-          {renderItem(item)}
-        </ListCardSegment>
+        <View style={getGuardStyle(index)}>
+          <ListCardSegment isFirst={index === 0} isLast={index === lastIndex}>
+            {renderItem(item)}
+          </ListCardSegment>
+        </View>
       );
     }
-    return <View style={layout === "cards" && styles.section}>{renderItem(item)}</View>;
+    return (
+      <View style={[layout === "cards" && styles.section, getGuardStyle(index)]}>
+        {renderItem(item)}
+      </View>
+    );
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={renderListItem}
-      ListHeaderComponent={
-        <View style={(isStale || Boolean(header)) && styles.section}>
-          <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
-          {header}
-        </View>
-      }
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        query.loadNextPage && !isStale ? (
-          <ActivityIndicator
-            aria-label="Loading more"
-            color={colors.accent}
-            style={styles.spinner}
-          />
-        ) : (
-          <View style={styles.footer}>{footer}</View>
-        )
-      }
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingBottom: bottomInset + spacing.xxl,
-      }}
-      // At the top of the list, show a prepended item instead of keeping the scroll position.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshing={query.isRefreshing}
-      onRefresh={query.refreshQuery}
-      onEndReached={query.loadNextPage}
-    />
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderListItem}
+        ListHeaderComponent={
+          <View style={(isStale || Boolean(header)) && styles.section}>
+            <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
+            {header}
+          </View>
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          query.loadNextPage && !isStale ? (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.accent}
+              style={styles.spinner}
+            />
+          ) : (
+            <View style={styles.footer}>{footer}</View>
+          )
+        }
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: bottomInset + spacing.xxl,
+        }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshing={query.isRefreshing}
+        onRefresh={query.refreshQuery}
+        onEndReached={query.loadNextPage}
+        onScroll={handleScroll}
+      />
+      {hasHiddenItem && newItemLabel !== undefined && (
+        <Button
+          label={newItemLabel}
+          icon="arrow-up"
+          isCompact
+          style={styles.newItemButton}
+          onPress={showHiddenItem}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  newItemButton: {
+    position: "absolute",
+    top: spacing.sm,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    boxShadow: shadows.card,
+  },
   section: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md },
   spinner: { padding: spacing.lg },

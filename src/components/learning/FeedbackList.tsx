@@ -21,6 +21,7 @@ export function FeedbackList({ studentName, query, ...listProps }: FeedbackListP
       query={query}
       items={query.data}
       layout="cards"
+      newItemLabel="New feedback"
       errorTitle={`We couldn’t load ${getFirstName(studentName)}’s feedback`}
       skeleton={
         <>

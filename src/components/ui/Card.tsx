@@ -4,6 +4,8 @@ import { Divider } from "react-native-paper";
 
 import { radii, shadows, spacing, useColors } from "@/theme";
 
+import { ShiftGuard } from "./ShiftGuard";
+
 export function Card({ style, ...props }: ViewProps) {
   const colors = useColors();
   return (
@@ -19,12 +21,14 @@ export function ListCard({ children }: { children: ReactNode }) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card style={styles.list}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider bold />}
-          {row}
-        </Fragment>
-      ))}
+      <ShiftGuard>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider bold />}
+            {row}
+          </Fragment>
+        ))}
+      </ShiftGuard>
     </Card>
   );
 }

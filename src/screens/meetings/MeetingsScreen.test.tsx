@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Meeting } from "@/services/generated/api.schemas";
+import { queryClient } from "@/services/queryClient";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildMeeting } from "@/testing/builders/meetings";
@@ -42,4 +43,24 @@ test("a teacher without a class sees why no times can be offered", async () => {
   await pressControl("Offer times");
 
   expect(await screen.findByText("You don’t teach a class yet")).toBeOnTheScreen();
+});
+
+describe("when the next request moves to the position of a confirmed one", () => {
+  afterEach(() => jest.useRealTimers());
+
+  test("a second tap does not confirm it", async () => {
+    const nextRequest = buildMeeting({ id: "monday", student_name: "Leo Kim" });
+    await renderSchedule([buildMeeting(), nextRequest]);
+    await screen.findByText("Leo Kim");
+    jest.useFakeTimers();
+    act(() => {
+      const feed = { pages: [{ results: [nextRequest], next_cursor: null }], pageParams: [""] };
+      queryClient.setQueriesData({ queryKey: ["meeting-schedule"] }, feed);
+      jest.advanceTimersByTime(0);
+    });
+
+    fireEvent.press(screen.getByRole("button", { name: "Confirm" }));
+
+    expect(queryClient.isMutating()).toBe(0);
+  });
 });

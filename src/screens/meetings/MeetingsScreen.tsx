@@ -63,6 +63,7 @@ export function MeetingsScreen({ navigation, route }: StackScreenProps<"Meetings
         query={query}
         items={query.data}
         layout={filter === "open" ? "rows" : "cards"}
+        newItemLabel={filter === "open" ? "New slot" : "New request"}
         errorTitle="We couldn’t load the meetings"
         renderItem={renderSlot}
         emptyState={<EmptyState icon="calendar-account-outline" {...EMPTY_TEXTS[filter]} />}

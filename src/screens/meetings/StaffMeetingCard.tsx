@@ -5,6 +5,7 @@ import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
 import { useCancelMeeting, useConfirmMeeting } from "@/queries/meetings";
@@ -25,14 +26,16 @@ export function StaffMeetingCard({ meeting }: { meeting: Meeting }) {
         )}
       </Text>
       {isUpcoming && (
-        <Row wraps>
-          {meeting.status === "requested" ? (
-            <ConfirmButton meeting={meeting} />
-          ) : (
-            <AddToCalendarButton meeting={meeting} />
-          )}
-          <CancelButton meeting={meeting} />
-        </Row>
+        <ShiftGuard>
+          <Row key={meeting.status} wraps>
+            {meeting.status === "requested" ? (
+              <ConfirmButton meeting={meeting} />
+            ) : (
+              <AddToCalendarButton meeting={meeting} />
+            )}
+            <CancelButton meeting={meeting} />
+          </Row>
+        </ShiftGuard>
       )}
     </Card>
   );

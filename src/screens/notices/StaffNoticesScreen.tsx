@@ -37,6 +37,7 @@ export function StaffNoticesScreen({ navigation }: TabScreenProps<"Notices">) {
         query={query}
         items={query.data}
         layout="cards"
+        newItemLabel="New notice"
         errorTitle="We couldn’t load the notices"
         skeleton={<FeedSkeleton />}
         emptyState={

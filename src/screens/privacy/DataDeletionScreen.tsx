@@ -8,6 +8,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import { useAcademy, useAccount } from "@/hooks/account";
 import { useOwnDeletionRequestsQuery } from "@/queries/privacy";
@@ -35,9 +36,11 @@ export function DataDeletionScreen() {
               The academy answers within 30 days, and you get the outcome by e-mail.
             </Text>
             {requests.length > 0 && <SectionHeading title="Your requests" />}
-            {requests.map((request) => (
-              <OwnRequestCard key={request.id} request={request} />
-            ))}
+            <ShiftGuard>
+              {requests.map((request) => (
+                <OwnRequestCard key={request.id} request={request} />
+              ))}
+            </ShiftGuard>
           </>
         )}
       </QueryBody>

@@ -21,6 +21,7 @@ export function DeletionRequestsScreen() {
     <Screen overline="Admin" title="Deletion requests">
       <QueryList
         query={query}
+        newItemLabel="New request"
         errorTitle="We couldn’t load the requests"
         items={query.data}
         layout="rows"

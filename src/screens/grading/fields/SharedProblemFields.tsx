@@ -2,6 +2,7 @@ import { type Control, useFieldArray, useWatch } from "react-hook-form";
 
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import type { ParsedSharedValues, SharedValues } from "@/utils/grading/schemas";
 
@@ -22,20 +23,22 @@ export function SharedProblemFields({ control, unitId }: SharedProblemFieldsProp
       <Text variant="caption" color="textSecondary">
         Enter attempts and correct answers on each student’s page.
       </Text>
-      {fields.map((field, index) => (
-        <RemovableField
-          key={field.id}
-          removeLabel={`Remove problem ${index + 1}`}
-          onRemove={() => remove(index)}
-        >
-          <TextField
-            control={control}
-            name={`problems.${index}.title`}
-            label={`Problem ${index + 1}`}
-            placeholder="Title"
-          />
-        </RemovableField>
-      ))}
+      <ShiftGuard>
+        {fields.map((field, index) => (
+          <RemovableField
+            key={field.id}
+            removeLabel={`Remove problem ${index + 1}`}
+            onRemove={() => remove(index)}
+          >
+            <TextField
+              control={control}
+              name={`problems.${index}.title`}
+              label={`Problem ${index + 1}`}
+              placeholder="Title"
+            />
+          </RemovableField>
+        ))}
+      </ShiftGuard>
       <ProblemAdder
         unitId={unitId}
         problems={problems}

@@ -41,6 +41,7 @@ export function GradeHistoryScreen({ route }: StackScreenProps<"GradeHistory">) 
     <Screen title="History" overline={subject ?? "Grading"}>
       <QueryList
         query={query}
+        newItemLabel="New results"
         errorTitle="We couldn’t load the history"
         skeleton={skeleton}
         layout="cards"

@@ -20,6 +20,7 @@ export function MeetingUpdatesScreen({ route }: StackScreenProps<"MeetingUpdates
         query={query}
         items={query.data}
         layout="cards"
+        newItemLabel="New update"
         errorTitle="We couldn’t load your meeting updates"
         renderItem={(alert) => <AlertCard alert={alert} />}
         emptyState={

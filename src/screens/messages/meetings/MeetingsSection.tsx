@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { StudentMeetings } from "@/services/generated/api.schemas";
 
@@ -26,9 +27,11 @@ export function MeetingsSection({ studentId, query, onBook }: MeetingsSectionPro
       {query.data === undefined && query.error !== null && (
         <ErrorBanner message="We couldn’t load your meetings." onRetry={query.refreshQuery} />
       )}
-      {meetings.map((meeting) => (
-        <MeetingCard key={meeting.id} meeting={meeting} />
-      ))}
+      <ShiftGuard>
+        {meetings.map((meeting) => (
+          <MeetingCard key={meeting.id} meeting={meeting} />
+        ))}
+      </ShiftGuard>
       {meetings.length > 0 && <TimezoneNote />}
       <Button
         label="Book Meeting"

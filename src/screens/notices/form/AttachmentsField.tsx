@@ -8,6 +8,7 @@ import { Field } from "@/components/forms/Field";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import type { Uploader } from "@/queries/attachments";
 
 import {
@@ -60,15 +61,17 @@ export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploade
       errorMessage={uploader.pendingUploads.length > 0 ? fieldState.error?.message : undefined}
       focusRef={ref}
     >
-      {attachments.map((attachment) => (
-        <UploadRow
-          key={attachment.id}
-          attachment={attachment}
-          upload={uploader.pendingUploads.find(({ id }) => id === attachment.id)}
-          onRetry={uploader.retryUpload}
-          onRemove={() => removeAttachment(attachment.id)}
-        />
-      ))}
+      <ShiftGuard>
+        {attachments.map((attachment) => (
+          <UploadRow
+            key={attachment.id}
+            attachment={attachment}
+            upload={uploader.pendingUploads.find(({ id }) => id === attachment.id)}
+            onRetry={uploader.retryUpload}
+            onRemove={() => removeAttachment(attachment.id)}
+          />
+        ))}
+      </ShiftGuard>
       {pickerMessage !== "" && <ErrorBanner message={pickerMessage} />}
       <Row wraps>
         <Button
