@@ -39,6 +39,7 @@ export async function restoreSession(adapters: SessionAdapters): Promise<void> {
 /** Stores `token` with a new encryption key, so no session can read the data of another. */
 export async function startSession(token: string, adapters: SessionAdapters): Promise<void> {
   const { cipher, secureStorage } = adapters;
+  hideSnackbar();
   clearGradingStore();
   queryClient.clear();
   const encryptionKey = await replaceEncryptionKey(adapters);
