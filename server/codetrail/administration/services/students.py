@@ -50,11 +50,16 @@ def create_student(
         school_level=school_level,
     )
     if not is_created:
-        update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
+        student = update_student(
+            student_id=student_id, name=name, birth_date=birth_date, school_level=school_level
+        )
     if course_class is not None:
         enroll_students(course_class=course_class, student_ids=[student.id])
     if paper_consent is not None:
-        record_paper_consents([PaperConsent(student=student, **paper_consent)])
+        record_paper_consents(
+            [PaperConsent(student=student, **paper_consent)],
+            date_field_path="paper_consent.signed_on",
+        )
     emit_student_changed(student=student)
     return student
 
