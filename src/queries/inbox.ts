@@ -9,7 +9,7 @@ import {
   useScreenQuery,
 } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { GetInboxType, Notice } from "@/services/generated/api.schemas";
+import type { GetInboxType, InboxItem, Notice } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isClientError } from "@/utils/apiError";
@@ -18,8 +18,14 @@ export function getInboxQueryOptions(type?: GetInboxType) {
   return createFeedOptions(["inbox", type ?? "all"], (cursor) => api.getInbox({ type, cursor }));
 }
 
-export function useInboxQuery(type: GetInboxType | undefined) {
-  return useFeedQuery(getInboxQueryOptions(type));
+/** The server filters the whole feed. While offline, the cached items are filtered instead. */
+export function useInboxQuery(type: GetInboxType | undefined): ScreenQuery<InboxItem[]> {
+  const isFilteredLocally = useIsOffline() && type !== undefined;
+  const query = useFeedQuery(getInboxQueryOptions(isFilteredLocally ? undefined : type));
+  if (!isFilteredLocally) {
+    return query;
+  }
+  return { ...query, data: query.data?.filter((item) => (item.notice?.type ?? "alert") === type) };
 }
 
 /** Until a response arrives, returns the inbox's copy, so a listed notice also opens offline. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -27,7 +28,7 @@ export function FeedbackCard({ feedback, isNew, footer }: FeedbackCardProps) {
         caption={formatDay(feedback.class_date)}
         badge={isNew && <Pill label="New" tone="info" />}
       />
-      <Text>{comment}</Text>
+      <LinkedText>{comment}</LinkedText>
       {Boolean(strengths || improvements) && (
         <Row wraps style={styles.notes}>
           <FeedbackNote icon="thumb-up" tone="success" label="Strengths" text={strengths} />
@@ -59,7 +60,7 @@ function FeedbackNote({ icon, tone, label, text }: FeedbackNoteProps) {
           {label}
         </Text>
       </Row>
-      <Text variant="caption">{text}</Text>
+      <LinkedText variant="caption">{text}</LinkedText>
     </View>
   );
 }
