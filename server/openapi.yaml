@@ -1161,7 +1161,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Child'
+                $ref: '#/components/schemas/LinkedChild'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1688,8 +1688,12 @@ paths:
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Academy'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /me/staff-invitations/{invitation_id}/decline:
@@ -3830,11 +3834,19 @@ components:
           - withdrawn
           type: string
           x-spec-enum-id: 60cf0f6471307178
+        requires_consent:
+          type: boolean
+          description: True if, at this age, staff may record only with some guardian's
+            consent.
+        has_paper_consent:
+          type: boolean
       required:
       - age
       - consent_status
+      - has_paper_consent
       - id
       - name
+      - requires_consent
     ClassDetail:
       type: object
       properties:
@@ -3944,7 +3956,7 @@ components:
           maxLength: 100
         text_version:
           type: integer
-          maximum: 1
+          maximum: 2
           minimum: 1
       required:
       - guardian_name
@@ -4988,6 +5000,39 @@ components:
       required:
       - code
       - relation
+    LinkedChild:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        age:
+          type: integer
+        consent_status:
+          enum:
+          - pending
+          - active
+          - withdrawn
+          type: string
+          x-spec-enum-id: 60cf0f6471307178
+        requires_consent:
+          type: boolean
+          description: True if, at this age, staff may record only with some guardian's
+            consent.
+        has_paper_consent:
+          type: boolean
+        academy:
+          $ref: '#/components/schemas/Academy'
+      required:
+      - academy
+      - age
+      - consent_status
+      - has_paper_consent
+      - id
+      - name
+      - requires_consent
     LowScore:
       type: object
       properties:

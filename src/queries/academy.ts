@@ -1,6 +1,7 @@
 import { getAcademy } from "@/hooks/account";
 import { performWrite } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
+import { updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
 import type { Academy, AcademyInput, AcademySettings } from "@/services/generated/api.schemas";
 
@@ -8,12 +9,23 @@ export async function fetchAcademy(): Promise<Academy> {
   return getAcademy(await api.getAccount());
 }
 
-export function createAcademy(input: AcademyInput): Promise<Academy> {
-  return performWrite(api.createAcademy(input));
+export function createAcademy(input: AcademyInput): Promise<void> {
+  return performWrite(
+    api.createAcademy(input).then((academy) =>
+      updateCachedAccount(() => ({
+        academy,
+        role: "admin",
+        display_name: input.admin_name,
+        needs_setup: true,
+      })),
+    ),
+  );
 }
 
-export function updateAcademy(settings: AcademySettings): Promise<Academy> {
-  return performWrite(api.updateAcademy(settings));
+export function updateAcademy(settings: AcademySettings): Promise<void> {
+  return performWrite(
+    api.updateAcademy(settings).then((academy) => updateCachedAccount(() => ({ academy }))),
+  );
 }
 
 export function useAdminOverviewQuery() {

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { performWrite } from "@/hooks/mutations";
-import { accountQueryOptions } from "@/services/account";
+import { accountQueryOptions, updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
 import type { DisplayNameInput } from "@/services/generated/api.schemas";
 
@@ -10,5 +10,5 @@ export function useAccountQuery() {
 }
 
 export function updateDisplayName(input: DisplayNameInput): Promise<void> {
-  return performWrite(api.updateDisplayName(input));
+  return performWrite(api.updateDisplayName(input).then(() => updateCachedAccount(() => input)));
 }

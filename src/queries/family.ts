@@ -3,30 +3,57 @@ import { useEffect, useEffectEvent } from "react";
 
 import { useAccount } from "@/hooks/account";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
-import { markConsentWithdrawn } from "@/services/account";
+import { updateCachedAccount, updateCachedChild } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { Child, ConsentInput, InviteCodeRedemption } from "@/services/generated/api.schemas";
+import type {
+  Child,
+  ConsentInput,
+  InviteCodeRedemption,
+  LinkedChild,
+} from "@/services/generated/api.schemas";
 import { selectChild, useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
 /** Links the code's child to the account and selects that child. */
-export async function redeemInviteCode(redemption: InviteCodeRedemption): Promise<Child> {
-  const child = await performWrite(api.redeemInviteCode(redemption));
+export function redeemInviteCode(redemption: InviteCodeRedemption): Promise<Child> {
+  return performWrite(api.redeemInviteCode(redemption).then(addLinkedChild));
+}
+
+async function addLinkedChild({ academy, ...child }: LinkedChild): Promise<Child> {
+  await updateCachedAccount(({ children }) => ({
+    role: "parent",
+    academy,
+    children: children.some(({ id }) => id === child.id) ? children : [...children, child],
+  }));
   selectChild(child.id);
   return child;
 }
 
 export function grantConsent(studentId: string, input: ConsentInput): Promise<void> {
-  return performWrite(api.grantConsent(studentId, input));
+  return performWrite(
+    api
+      .grantConsent(studentId, input)
+      .then(() => updateCachedChild(studentId, { consent_status: "active" })),
+  );
 }
 
 export function useWithdrawConsent(studentId: string) {
   return useActionMutation(
     async () => {
       await api.withdrawConsent(studentId);
-      markConsentWithdrawn(studentId);
+      await updateCachedChild(studentId, { consent_status: "withdrawn", has_paper_consent: false });
     },
     () => showSnackbar("You have withdrawn your consent."),
+  );
+}
+
+export function useEndPaperConsent(studentId: string) {
+  return useActionMutation(
+    async () => {
+      await api.removePaperConsent(studentId);
+      await updateCachedChild(studentId, { has_paper_consent: false });
+    },
+    () => showSnackbar("The paper consent has ended."),
   );
 }
 

@@ -3,9 +3,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
+import { updateCachedAccount } from "@/services/account";
 import { downloadFile } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
 import type {
+  AdminDeletionRequest,
   Child,
   DeletionRequest,
   DeletionRequestInput,
@@ -39,8 +41,19 @@ export function useCancelDeletionRequest(requestId: string) {
   );
 }
 
-export function completeDeletionRequest(requestId: string, confirmation: string): Promise<void> {
-  return performWrite(api.completeDeletionRequest(requestId, { confirmation }));
+export function completeDeletionRequest(
+  request: AdminDeletionRequest,
+  confirmation: string,
+): Promise<void> {
+  async function deleteData() {
+    await api.completeDeletionRequest(request.id, { confirmation });
+    if (request.student_id !== null) {
+      await updateCachedAccount((account) => ({
+        deleted_student_count: account.deleted_student_count + 1,
+      }));
+    }
+  }
+  return performWrite(deleteData());
 }
 
 export function rejectDeletionRequest(requestId: string, reason: string): Promise<void> {

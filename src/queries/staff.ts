@@ -1,7 +1,12 @@
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
+import { updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { StaffInvitationInput, StaffMemberInput } from "@/services/generated/api.schemas";
+import type {
+  ReceivedInvitation,
+  StaffInvitationInput,
+  StaffMemberInput,
+} from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 export function useStaffDirectoryQuery() {
@@ -44,7 +49,10 @@ export function useReceivedInvitationsQuery() {
 }
 
 export function useAcceptStaffInvitation() {
-  return useActionMutation(api.acceptStaffInvitation);
+  return useActionMutation(async ({ id, role }: ReceivedInvitation) => {
+    const academy = await api.acceptStaffInvitation(id);
+    await updateCachedAccount(() => ({ academy, role }));
+  });
 }
 
 export function useDeclineStaffInvitation() {

@@ -1,8 +1,9 @@
 import { queryOptions } from "@tanstack/react-query";
 
 import { getAccount } from "./generated/api";
-import type { Account } from "./generated/api.schemas";
+import type { Account, Child } from "./generated/api.schemas";
 import { queryClient } from "./queryClient";
+import { saveQueries } from "./queryPersistence";
 
 const ACCOUNT_KEY = "account";
 // Every change of the account has an event, so the interval only covers a lost one.
@@ -20,26 +21,31 @@ export function getConsentedChildIds(account: Account): string[] {
     .map((child) => child.id);
 }
 
-/** Applies a withdrawal to the cache without a refetch, which could fail and leave the data. */
-export function markConsentWithdrawn(studentId: string): void {
+/** Applies a saved write to the cached and stored account, because the refetch can fail. */
+export async function updateCachedAccount(
+  getChanges: (account: Account) => Partial<Account>,
+): Promise<void> {
+  // The response to a running request can predate the write.
+  await queryClient.cancelQueries({ queryKey: [ACCOUNT_KEY] });
   const cachedAccount = getCachedAccount();
   if (cachedAccount === undefined) {
     return;
   }
-  const account: Account = {
-    ...cachedAccount,
-    children: cachedAccount.children.map((child) =>
-      child.id === studentId ? { ...child, consent_status: "withdrawn" } : child,
-    ),
-  };
-  discardInaccessibleData(account);
+  const account = { ...cachedAccount, ...getChanges(cachedAccount) };
+  await discardInaccessibleData(account);
   queryClient.setQueryData([ACCOUNT_KEY], account);
+  await saveQueries();
+}
+
+export function updateCachedChild(childId: string, changes: Partial<Child>): Promise<void> {
+  return updateCachedAccount(({ children }) => ({
+    children: children.map((child) => (child.id === childId ? { ...child, ...changes } : child)),
+  }));
 }
 
 async function fetchAccount(): Promise<Account> {
   const account = await getAccount();
-  discardInaccessibleData(account);
-  discardDeletedStudents(account);
+  await discardInaccessibleData(account);
   return account;
 }
 
@@ -47,8 +53,14 @@ function getCachedAccount(): Account | undefined {
   return queryClient.getQueryData([ACCOUNT_KEY]);
 }
 
+/** Removes the data from storage too, before any screen shows that access to it has ended. */
+async function discardInaccessibleData(account: Account): Promise<void> {
+  await discardUnconsentedChildren(account);
+  await discardDeletedStudents(account);
+}
+
 /** If `account` has lost access to a child, resets each query that could concern that child. */
-function discardInaccessibleData(account: Account): void {
+async function discardUnconsentedChildren(account: Account): Promise<void> {
   const cachedAccount = getCachedAccount();
   const previousIds = cachedAccount ? getConsentedChildIds(cachedAccount) : [];
   const childIds = getConsentedChildIds(account);
@@ -57,13 +69,15 @@ function discardInaccessibleData(account: Account): void {
       predicate: ({ queryKey }) =>
         queryKey[0] !== ACCOUNT_KEY && !childIds.some((id) => queryKey.includes(id)),
     });
+    await saveQueries();
   }
 }
 
 /** After a deletion, resets the queries of hidden screens. The visible screen is refetched. */
-function discardDeletedStudents(account: Account): void {
+async function discardDeletedStudents(account: Account): Promise<void> {
   const previousCount = getCachedAccount()?.deleted_student_count ?? 0;
   if (account.deleted_student_count !== previousCount) {
     void queryClient.resetQueries({ type: "inactive" });
+    await saveQueries();
   }
 }

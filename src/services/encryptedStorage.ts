@@ -5,6 +5,8 @@ import type { Cipher } from "@/adapters/cipher";
 const ITEM_PREFIX = "encrypted:";
 
 let activeEncryption: { cipher: Cipher; key: string } | null = null;
+let writeCount = 0;
+const storedWriteIndexes = new Map<string, number>();
 
 /** AsyncStorage under the session's key. Without a session it reads and writes nothing. */
 export const encryptedStorage = {
@@ -22,9 +24,11 @@ export const encryptedStorage = {
     if (encryption === null) {
       return;
     }
+    const writeIndex = ++writeCount;
     const ciphertext = await encryption.cipher.encryptText(value, encryption.key);
-    // The session can end while `value` is being encrypted.
-    if (encryption === activeEncryption) {
+    // While `value` is being encrypted, the session can end or a later write can finish.
+    if (encryption === activeEncryption && writeIndex > (storedWriteIndexes.get(name) ?? 0)) {
+      storedWriteIndexes.set(name, writeIndex);
       await AsyncStorage.setItem(ITEM_PREFIX + name, ciphertext);
     }
   },

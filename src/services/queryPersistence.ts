@@ -1,7 +1,9 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   type PersistedClient,
+  type PersistedQueryClientSaveOptions,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
@@ -13,20 +15,23 @@ const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage row over 2 MB, and base64 adds a third to the size.
 const MAX_BYTE_COUNT = 1_400_000;
 
-const persistOptions = {
-  queryClient,
-  persister: createAsyncStoragePersister({
-    storage: encryptedStorage,
-    key: "queries",
-    serialize: serializeQueries,
-  }),
-  // Another version of the app can expect other response shapes.
-  buster: APP_VERSION,
-};
+function createPersistOptions(): PersistedQueryClientSaveOptions {
+  return {
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage: encryptedStorage,
+      key: "queries",
+      serialize: serializeQueries,
+    }),
+    // Another version of the app can expect other response shapes.
+    buster: APP_VERSION,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  };
+}
 
 export async function restoreQueries(): Promise<void> {
   try {
-    await persistQueryClientRestore({ ...persistOptions, maxAge: MAX_AGE_MS });
+    await persistQueryClientRestore({ ...createPersistOptions(), maxAge: MAX_AGE_MS });
   } catch {
     // The persister has deleted the unreadable cache, and the server still has the data.
   }
@@ -35,10 +40,12 @@ export async function restoreQueries(): Promise<void> {
 
 /** Persists the query cache after every change. Returns a function that unsubscribes. */
 export function subscribeToQueryChanges(): () => void {
-  return persistQueryClientSubscribe({
-    ...persistOptions,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-  });
+  return persistQueryClientSubscribe(createPersistOptions());
+}
+
+/** Persists the query cache now. A persister throttles every write but its first. */
+export function saveQueries(): Promise<void> {
+  return persistQueryClientSave(createPersistOptions());
 }
 
 export function resetExpiredQueries(): void {

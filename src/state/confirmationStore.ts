@@ -7,6 +7,8 @@ interface Confirmation {
   cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
+  /** A milder form of the action. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({

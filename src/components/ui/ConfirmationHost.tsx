@@ -22,11 +22,12 @@ export function ConfirmationHost() {
     cancelLabel = "Cancel",
     isDestructive,
     onConfirm,
+    alternative,
   } = confirmation;
 
-  function handleConfirm() {
+  function closeWithAction(action: () => void) {
     closeConfirmation();
-    onConfirm();
+    action();
   }
 
   return (
@@ -42,8 +43,15 @@ export function ConfirmationHost() {
           <Button
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}
-            onPress={handleConfirm}
+            onPress={() => closeWithAction(onConfirm)}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="secondary"
+              onPress={() => closeWithAction(alternative.onPress)}
+            />
+          )}
           <Button label={cancelLabel} variant="secondary" onPress={closeConfirmation} />
         </ScrollView>
       </Dialog>

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
+import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
 import { CheckboxField } from "@/components/forms/CheckboxField";
 import { FormBanner } from "@/components/forms/FormBanner";
 import { SubmitButton } from "@/components/forms/SubmitButton";
@@ -9,7 +10,6 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
@@ -23,8 +23,7 @@ import { createNameSchema } from "@/utils/schemas";
 import { getFirstName } from "@/utils/text";
 
 import { CONSENT_TEXT_VERSION, ConsentTerms } from "./ConsentTerms";
-
-const SELF_CONSENT_AGE = 14;
+import { DeclineButton } from "./DeclineButton";
 
 const consentSchema = z.object({
   guardian_name: createNameSchema("Enter your full name."),
@@ -65,7 +64,7 @@ function ConsentForm({ child }: { child: Child }) {
     <>
       <FormBanner form={form} />
       <Row>
-        <Button label="Decline" variant="secondary" style={styles.decline} onPress={closeScreen} />
+        <DeclineButton child={child} />
         <SubmitButton form={form} label="Agree" style={styles.agree} />
       </Row>
     </>
@@ -79,13 +78,14 @@ function ConsentForm({ child }: { child: Child }) {
             leading={<Avatar name={child.name} />}
             title={`${child.name}, age ${child.age}`}
             description={
-              child.age < SELF_CONSENT_AGE
-                ? `Under ${SELF_CONSENT_AGE}, so a legal guardian must agree.`
+              child.requires_consent
+                ? "Under 14, so a legal guardian must agree."
                 : `Agree to see ${firstName}’s data in the app.`
             }
           />
+          {child.has_paper_consent && <GuardianPaperConsentRow child={child} />}
         </ListCard>
-        <ConsentTerms firstName={firstName} />
+        <ConsentTerms child={child} />
         <TextField
           control={form.control}
           name="guardian_name"
@@ -104,6 +104,5 @@ function ConsentForm({ child }: { child: Child }) {
 }
 
 const styles = StyleSheet.create({
-  decline: { flexGrow: 1 },
   agree: { flexGrow: 4 },
 });

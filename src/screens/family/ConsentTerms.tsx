@@ -1,11 +1,15 @@
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import type { Child } from "@/services/generated/api.schemas";
+import { prependRecordingRule } from "@/utils/consentTexts";
+import { getFirstName } from "@/utils/text";
 
 /** Stored with each consent. When the terms change, increment it here and on the server. */
-export const CONSENT_TEXT_VERSION = 1;
+export const CONSENT_TEXT_VERSION = 2;
 
-export function ConsentTerms({ firstName }: { firstName: string }) {
+export function ConsentTerms({ child }: { child: Child }) {
+  const firstName = getFirstName(child.name);
   return (
     <ListCard>
       <ListRow
@@ -26,7 +30,10 @@ export function ConsentTerms({ firstName }: { firstName: string }) {
       <ListRow
         leading={<IconTile icon="hand-back-right-outline" />}
         title="You can say no"
-        description={`${firstName}’s data then stays hidden. You can change your mind in Settings.`}
+        description={prependRecordingRule(
+          child,
+          `If you decline, ${firstName}’s data stays hidden from you. You can change your mind in Settings.`,
+        )}
       />
     </ListCard>
   );

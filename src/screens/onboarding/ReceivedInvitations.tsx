@@ -68,7 +68,7 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
           requiresConnection
           isLoading={acceptInvitation.isPending}
           style={styles.acceptButton}
-          onPress={() => acceptInvitation.mutate(invitation.id)}
+          onPress={() => acceptInvitation.mutate(invitation)}
         />
       </Row>
     </Card>

@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
+import { RECORDING_RULE } from "@/utils/consentTexts";
 
 /** The guardians of the student to delete, or the children of the account to delete. */
 export function AffectedLinks({ request }: { request: AdminDeletionRequest }) {
@@ -19,6 +20,9 @@ export function AffectedLinks({ request }: { request: AdminDeletionRequest }) {
           icon="account-alert-outline"
           message="The parent who asked is no longer linked to this student."
         />
+      )}
+      {!isForStudent && links.length > 0 && (
+        <Banner tone="warning" icon="shield-alert-outline" message={RECORDING_RULE} />
       )}
       {links.length > 0 && (
         <>

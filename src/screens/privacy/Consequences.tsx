@@ -10,7 +10,7 @@ interface ConsequencesProps {
 
 export const STUDENT_CONSEQUENCES = {
   deletedData:
-    "Name, attendance, results, feedback, meetings, alerts and consents, for every guardian.",
+    "Name, classes, attendance, results, feedback, meetings, alerts and consents. Any other guardian is told, but not who asked.",
   keptData: "Only the dates and status of this request.",
 };
 

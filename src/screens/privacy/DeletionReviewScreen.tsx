@@ -25,8 +25,8 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
   const query = useDeletionRequestsQuery();
   const request = query.lastData?.find(({ id }) => id === requestId);
 
-  async function handleConfirm(confirmation: string) {
-    await completeDeletionRequest(requestId, confirmation);
+  async function completeRequest(pendingRequest: AdminDeletionRequest, confirmation: string) {
+    await completeDeletionRequest(pendingRequest, confirmation);
     showSnackbar("The data has been deleted");
     closeScreen();
   }
@@ -60,7 +60,7 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
           onPress={() => navigation.navigate("DeletionRejection", { requestId })}
         />
       }
-      onConfirm={handleConfirm}
+      onConfirm={(confirmation) => completeRequest(request, confirmation)}
     >
       <RequestHero request={request} updatedAt={query.updatedAt} />
       <AffectedLinks request={request} />

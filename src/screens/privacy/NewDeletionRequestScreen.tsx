@@ -1,7 +1,10 @@
+import { Banner } from "@/components/ui/Banner";
+import { useAccount } from "@/hooks/account";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { createDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
+import { RECORDING_RULE } from "@/utils/consentTexts";
 import { getFirstName } from "@/utils/text";
 
 import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
@@ -10,6 +13,9 @@ import { DeletionForm } from "./DeletionForm";
 export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletionRequest">) {
   const { closeScreen } = useScreenExit();
   const { child } = route.params;
+  const { children } = useAccount();
+  const endsRequiredConsent =
+    child === null && children.some(({ requires_consent }) => requires_consent);
 
   async function handleConfirm(confirmation: string) {
     await createDeletionRequest({ student_id: child?.id ?? null, confirmation });
@@ -24,6 +30,9 @@ export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletio
       submitLabel="Request deletion"
       onConfirm={handleConfirm}
     >
+      {endsRequiredConsent && (
+        <Banner tone="warning" icon="shield-alert-outline" message={RECORDING_RULE} />
+      )}
       <Consequences
         {...(child ? STUDENT_CONSEQUENCES : PARENT_ACCOUNT_CONSEQUENCES)}
         timing="The academy answers within 30 days. You can cancel until then; afterwards it cannot be undone."

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 
+import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
@@ -15,6 +16,7 @@ import { useShareChildData } from "@/queries/privacy";
 import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { useColors } from "@/theme";
+import { prependRecordingRule } from "@/utils/consentTexts";
 import { getFirstName } from "@/utils/text";
 
 export function ChildrenSection() {
@@ -51,6 +53,7 @@ function ChildCard({ child }: { child: Child }) {
         badge={<ConsentPill status={child.consent_status} />}
       />
       {hasConsent && <DownloadDataRow child={child} />}
+      {child.has_paper_consent && <GuardianPaperConsentRow child={child} />}
       {hasConsent ? <WithdrawConsentRow child={child} /> : <ReviewConsentRow child={child} />}
     </ListCard>
   );
@@ -91,7 +94,10 @@ function WithdrawConsentRow({ child }: { child: Child }) {
   function confirmWithdrawal() {
     requestConfirmation({
       title: `Withdraw consent for ${firstName}?`,
-      message: `You will no longer see ${firstName}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
+      message: prependRecordingRule(
+        child,
+        `You will no longer see ${firstName}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
+      ),
       confirmLabel: "Withdraw consent",
       isDestructive: true,
       onConfirm: withdrawal.mutate,

@@ -1,7 +1,15 @@
 import type { Account, Child } from "@/services/generated/api.schemas";
 
 export function buildChild(overrides: Partial<Child> = {}): Child {
-  return { id: "mina", name: "Mina Park", age: 10, consent_status: "active", ...overrides };
+  return {
+    id: "mina",
+    name: "Mina Park",
+    age: 10,
+    consent_status: "active",
+    requires_consent: true,
+    has_paper_consent: false,
+    ...overrides,
+  };
 }
 
 export function buildParentAccount(overrides: Partial<Account> = {}): Account {

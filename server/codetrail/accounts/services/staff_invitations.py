@@ -38,7 +38,7 @@ def revoke_invitation(*, academy: Academy, invitation_id: UUID) -> None:
 
 
 @transaction.atomic
-def accept_invitation(*, user: User, invitation_id: UUID) -> None:
+def accept_invitation(*, user: User, invitation_id: UUID) -> Academy:
     user = lock_user(user=user)
     if user.academy is not None:
         raise AlreadyMemberError
@@ -48,6 +48,7 @@ def accept_invitation(*, user: User, invitation_id: UUID) -> None:
     user.display_name = invitation.display_name
     with bypass_row_security():
         user.save()
+        return invitation.academy
 
 
 def decline_invitation(*, user: User, invitation_id: UUID) -> None:

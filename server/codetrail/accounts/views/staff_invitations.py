@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.selectors.staff import list_received_invitations
+from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.accounts.serializers.staff import (
     ReceivedInvitationSerializer,
     StaffInvitationInputSerializer,
@@ -54,10 +55,12 @@ class ReceivedInvitationListView(APIView):
 class InvitationAcceptView(APIView):
     permission_classes = [IsAuthenticated]
 
-    @extend_schema(operation_id="accept_staff_invitation", request=None, responses={204: None})
+    @extend_schema(
+        operation_id="accept_staff_invitation", request=None, responses=AcademySerializer
+    )
     def post(self, request: AuthenticatedRequest, invitation_id: UUID) -> Response:
-        accept_invitation(user=request.user, invitation_id=invitation_id)
-        return Response(status=204)
+        academy = accept_invitation(user=request.user, invitation_id=invitation_id)
+        return Response(AcademySerializer(academy).data)
 
 
 class InvitationDeclineView(APIView):

@@ -8,7 +8,14 @@ def test_parent_without_consent_sees_only_name_and_age(student):
     client = create_client(GuardianLinkFactory(student=student).parent)
 
     assert client.get("/me").json()["children"] == [
-        {"id": str(student.id), "name": "Mina Park", "age": 10, "consent_status": "pending"}
+        {
+            "id": str(student.id),
+            "name": "Mina Park",
+            "age": 10,
+            "consent_status": "pending",
+            "requires_consent": True,
+            "has_paper_consent": False,
+        }
     ]
 
 

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from codetrail.core.serializers import NameField
 
 # The newest version of the consent text that a released app shows.
-LATEST_CONSENT_TEXT_VERSION = 1
+LATEST_CONSENT_TEXT_VERSION = 2
 
 
 class ConsentInputSerializer(serializers.Serializer):

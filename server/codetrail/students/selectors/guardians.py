@@ -3,11 +3,13 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import Exists, OuterRef
+
 from codetrail.accounts.models import User
 from codetrail.core.errors import NotFoundError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.students.ages import calculate_age
-from codetrail.students.models import ConsentStatus, GuardianLink
+from codetrail.students.ages import calculate_age, requires_guardian_consent
+from codetrail.students.models import Consent, ConsentStatus, GuardianLink
 
 
 @dataclass(frozen=True)
@@ -18,10 +20,19 @@ class Child:
     name: str
     age: int
     consent_status: ConsentStatus
+    requires_consent: bool
+    has_paper_consent: bool
 
 
 def list_children(*, parent: User) -> list[Child]:
-    parent_links = GuardianLink.objects.filter(parent=parent).annotate_consent_status()
+    paper_consents = Consent.objects.filter_active().filter(
+        student=OuterRef("student"), parent=None
+    )
+    parent_links = (
+        GuardianLink.objects.filter(parent=parent)
+        .annotate_consent_status()
+        .annotate(has_paper_consent=Exists(paper_consents))
+    )
     with bypass_row_security():
         links = list(parent_links.select_related("student").order_by("created_at"))
     today = parent.get_academy().get_local_date()
@@ -31,6 +42,10 @@ def list_children(*, parent: User) -> list[Child]:
             name=link.student.name,
             age=calculate_age(birth_date=link.student.birth_date, today=today),
             consent_status=link.consent_status,
+            requires_consent=requires_guardian_consent(
+                birth_date=link.student.birth_date, today=today
+            ),
+            has_paper_consent=link.has_paper_consent,
         )
         for link in links
     ]

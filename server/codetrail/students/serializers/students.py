@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.core.serializers import NameField, NonFutureDateField
 from codetrail.core.versions import BaseVersionField
 from codetrail.students.models import ConsentStatus, SchoolLevel
@@ -29,3 +30,11 @@ class ChildSerializer(serializers.Serializer):
     name = serializers.CharField()
     age = serializers.IntegerField()
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
+    requires_consent = serializers.BooleanField(
+        help_text="True if, at this age, staff may record only with some guardian's consent."
+    )
+    has_paper_consent = serializers.BooleanField()
+
+
+class LinkedChildSerializer(ChildSerializer):
+    academy = AcademySerializer()

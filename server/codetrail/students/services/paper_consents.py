@@ -6,11 +6,13 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_account_changed
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
+from codetrail.core.row_security import bypass_row_security
 from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.events import emit_roster_changed, emit_student_changed
-from codetrail.students.models import Consent, Student
+from codetrail.students.models import Consent, GuardianLink, Student
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,11 +40,14 @@ def record_paper_consents(
         for paper in paper_consents
     ]
     Consent.objects.bulk_create(consents, ignore_conflicts=True)
+    _emit_to_linked_guardians([consent.student_id for consent in consents])
 
 
 def end_paper_consent(*, student_id: UUID) -> None:
     active_consents = Consent.objects.filter_active().filter(student_id=student_id)
-    active_consents.filter(parent=None).update(withdrawn_at=timezone.now())
+    ended_count = active_consents.filter(parent=None).update(withdrawn_at=timezone.now())
+    if ended_count > 0:
+        _emit_to_linked_guardians([student_id])
 
 
 def add_paper_consent(*, student: Student, guardian_name: str, signed_on: date) -> None:
@@ -54,6 +59,12 @@ def add_paper_consent(*, student: Student, guardian_name: str, signed_on: date) 
 def remove_paper_consent(*, student: Student) -> None:
     end_paper_consent(student_id=student.id)
     emit_student_changed(student=student)
+
+
+@bypass_row_security()
+def remove_paper_consent_as_guardian(*, link: GuardianLink) -> None:
+    """The guardian of `link` needs no consent of their own, and may not read the row."""
+    remove_paper_consent(student=link.student)
 
 
 def add_paper_consents(
@@ -73,3 +84,9 @@ def add_paper_consents(
     ]
     record_paper_consents(paper_consents)
     emit_roster_changed(academy_id=academy.id)
+
+
+def _emit_to_linked_guardians(student_ids: list[UUID]) -> None:
+    """A guardian without consent gets no student event, but sees that a paper consent exists."""
+    links = GuardianLink.objects.filter(student__in=student_ids)
+    emit_account_changed(user_ids=links.values_list("parent_id", flat=True))

@@ -1,5 +1,5 @@
 from codetrail.accounts.events import emit_account_changed
-from codetrail.accounts.models import STAFF_ROLES, Role, User
+from codetrail.accounts.models import STAFF_ROLES, Academy, Role, User
 from codetrail.accounts.services.academies import lock_user
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
@@ -17,7 +17,7 @@ from codetrail.students.selectors.guardians import Child, get_child
 WRONG_CODE_LIMIT = HourlyRateLimit(name="wrong-invite-code", max_attempt_count=10)
 
 
-def redeem_invite_code(*, user: User, code: str, relation: str) -> Child:
+def redeem_invite_code(*, user: User, code: str, relation: str) -> tuple[Child, Academy]:
     """Link `user` to the student of `code` as a guardian. A retry returns the same child."""
     user = lock_user(user=user)
     if user.role in STAFF_ROLES:
@@ -32,7 +32,7 @@ def redeem_invite_code(*, user: User, code: str, relation: str) -> Child:
     WRONG_CODE_LIMIT.remove_attempt(str(user.id))
     emit_account_changed(user_ids=[user.id])
     emit_student_changed(student=student)
-    return get_child(parent=user, student_id=student.id)
+    return get_child(parent=user, student_id=student.id), user.get_academy()
 
 
 def _find_redeemed_student(*, user: User, code_hash: str) -> Student | None:

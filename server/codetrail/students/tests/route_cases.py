@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from codetrail.students.tests.factories import InviteCodeFactory
 from tests.permissions.route_case import (
+    GUARDIANS,
     Caller,
     RouteCase,
     RouteInput,
@@ -38,7 +39,7 @@ ROUTE_CASES = [
     RouteCase(
         "POST /students/{student_id}/paper-consent", {Caller.ADMIN}, build_paper_consent_input
     ),
-    RouteCase("DELETE /students/{student_id}/paper-consent", {Caller.ADMIN}),
+    RouteCase("DELETE /students/{student_id}/paper-consent", GUARDIANS | {Caller.ADMIN}),
     RouteCase(
         "POST /invite-codes/redeem",
         {Caller.NEW_USER, Caller.UNLINKED_PARENT},

@@ -30,7 +30,14 @@ def test_code_links_the_child_with_pending_consent(new_user_client, student):
     redeem_code(new_user_client)
 
     assert new_user_client.get("/me").json()["children"] == [
-        {"id": str(student.id), "name": "Mina Park", "age": 10, "consent_status": "pending"}
+        {
+            "id": str(student.id),
+            "name": "Mina Park",
+            "age": 10,
+            "consent_status": "pending",
+            "requires_consent": True,
+            "has_paper_consent": False,
+        }
     ]
 
 

@@ -1,3 +1,4 @@
+from dataclasses import asdict
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -14,7 +15,7 @@ from codetrail.students.serializers.invite_codes import (
     InviteCodeRedemptionSerializer,
     InviteCodeSerializer,
 )
-from codetrail.students.serializers.students import ChildSerializer
+from codetrail.students.serializers.students import LinkedChildSerializer
 from codetrail.students.services.invite_codes import create_invite_code, revoke_invite_code
 from codetrail.students.services.redemption import redeem_invite_code
 
@@ -46,9 +47,9 @@ class InviteCodeRedemptionView(APIView):
     @extend_schema(
         operation_id="redeem_invite_code",
         request=InviteCodeRedemptionSerializer,
-        responses=ChildSerializer,
+        responses=LinkedChildSerializer,
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         data = validate_body(request, InviteCodeRedemptionSerializer)
-        child = redeem_invite_code(user=request.user, **data)
-        return Response(ChildSerializer(child).data)
+        child, academy = redeem_invite_code(user=request.user, **data)
+        return Response(LinkedChildSerializer({**asdict(child), "academy": academy}).data)

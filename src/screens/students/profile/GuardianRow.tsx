@@ -11,6 +11,7 @@ import { useUnlinkGuardian } from "@/queries/guardians";
 import type { StudentGuardian } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";
+import { RECORDING_RULE } from "@/utils/consentTexts";
 
 interface GuardianRowProps {
   guardian: StudentGuardian;
@@ -26,7 +27,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   function confirmUnlinking() {
     requestConfirmation({
       title: `Remove ${displayName}?`,
-      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled.`,
+      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled. ${RECORDING_RULE}`,
       confirmLabel: "Remove guardian",
       isDestructive: true,
       onConfirm: unlinkGuardian.mutate,

@@ -1,0 +1,43 @@
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useEndPaperConsent } from "@/queries/family";
+import type { Child } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { prependRecordingRule } from "@/utils/consentTexts";
+
+export function GuardianPaperConsentRow({ child }: { child: Child }) {
+  const endPaperConsent = useEndPaperConsent(child.id);
+
+  function confirmEnding() {
+    requestConfirmation({
+      title: "End the paper consent?",
+      message: prependRecordingRule(
+        child,
+        "The records are kept, and consent given in the app does not change.",
+      ),
+      confirmLabel: "End paper consent",
+      isDestructive: true,
+      onConfirm: endPaperConsent.mutate,
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="file-sign" />}
+      title="Paper consent on file"
+      description="A signed form lets staff record attendance and grades."
+      badge={
+        <Button
+          label="End"
+          aria-label={`End paper consent for ${child.name}`}
+          variant="secondary"
+          isCompact
+          requiresConnection
+          isLoading={endPaperConsent.isPending}
+          onPress={confirmEnding}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { useScreenExit } from "@/hooks/screenExit";
+import { useEndPaperConsent } from "@/queries/family";
+import type { Child } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { prependRecordingRule } from "@/utils/consentTexts";
+import { getFirstName } from "@/utils/text";
+
+export function DeclineButton({ child }: { child: Child }) {
+  const { closeScreen } = useScreenExit();
+  const endPaperConsent = useEndPaperConsent(child.id);
+  const firstName = getFirstName(child.name);
+  const title = `Decline for ${firstName}?`;
+  const message = prependRecordingRule(child, `${firstName}’s data stays hidden from you.`);
+
+  function confirmDecline() {
+    if (child.has_paper_consent) {
+      requestConfirmation({
+        title,
+        message: `${message} The academy also has a paper consent on file, which applies until it is ended.`,
+        confirmLabel: "Decline and end it",
+        isDestructive: true,
+        onConfirm: () => endPaperConsent.mutate(undefined, { onSuccess: closeScreen }),
+        alternative: { label: "Decline and keep it", onPress: closeScreen },
+      });
+    } else if (child.requires_consent) {
+      requestConfirmation({ title, message, confirmLabel: "Decline", onConfirm: closeScreen });
+    } else {
+      closeScreen();
+    }
+  }
+
+  return (
+    <Button
+      label="Decline"
+      variant="secondary"
+      isLoading={endPaperConsent.isPending}
+      style={styles.button}
+      onPress={confirmDecline}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});
