@@ -128,6 +128,7 @@ class ProblemAttempt(UUIDModel):
     objects = ResultManager()
 
     class Meta:
+        indexes = [models.Index(fields=["unit", "-published_at"])]
         constraints = build_row_policies(
             "problem_attempt", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF
         )
@@ -144,6 +145,7 @@ class Assessment(UUIDModel):
     objects = ResultManager()
 
     class Meta:
+        indexes = [models.Index(fields=["student", "-taken_at", "-published_at"])]
         constraints = [
             models.UniqueConstraint(name="assessment_one_per_entry", fields=["entry", "unit"]),
             *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),

@@ -33,9 +33,10 @@ class LearningMonth:
 
 
 def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[date, LearningMonth]:
-    all_sessions = list_session_records(student_id=student_id)
-    all_attempts = list_attempt_records(student_id=student_id)
-    all_scores = list_score_records(student_id=student_id)
+    dates = (min(months), get_month_end(max(months)))
+    all_sessions = list_session_records(student_id=student_id, date__range=dates)
+    all_attempts = list_attempt_records(student_id=student_id, date__range=dates)
+    all_scores = list_score_records(student_id=student_id, taken_at__range=dates)
 
     learning_months = {}
     for month in months:

@@ -10,25 +10,27 @@ def get_unit_statuses(*, student_id: UUID) -> dict[UUID, str]:
     return dict(UnitProgress.objects.filter(student=student_id).values_list("unit_id", "status"))
 
 
-def list_session_records(*, student_id: UUID) -> list[SessionRecord]:
-    rows = StudySession.objects.filter(student=student_id).values_list("date", "minutes", "xp")
+def list_session_records(*, student_id: UUID, **filters: object) -> list[SessionRecord]:
+    rows = StudySession.objects.filter(student=student_id, **filters).values_list(
+        "date", "minutes", "xp"
+    )
     return [SessionRecord(*row) for row in rows]
 
 
-def list_attempt_records(*, student_id: UUID) -> list[AttemptRecord]:
+def list_attempt_records(*, student_id: UUID, **filters: object) -> list[AttemptRecord]:
     """Return the records newest first."""
     rows = (
-        ProblemAttempt.objects.filter(student=student_id)
+        ProblemAttempt.objects.filter(student=student_id, **filters)
         .order_by("-date", "-published_at", "index")
         .values_list("unit_id", "problem_title", "attempts", "correct", "date", "published_at")
     )
     return [AttemptRecord(*row) for row in rows]
 
 
-def list_score_records(*, student_id: UUID) -> list[ScoreRecord]:
+def list_score_records(*, student_id: UUID, **filters: object) -> list[ScoreRecord]:
     """Return the records newest first."""
     rows = (
-        Assessment.objects.filter(student=student_id)
+        Assessment.objects.filter(student=student_id, **filters)
         .order_by("-taken_at", "-published_at")
         .values_list("unit_id", "score", "taken_at", "published_at")
     )

@@ -54,10 +54,10 @@ def list_course_results(*, student_id: UUID) -> list[CourseResults]:
 def list_solved_course_problems(*, student_id: UUID, course: Course) -> list[SolvedProblem]:
     """Return the problems newest first."""
     units = course.units.in_bulk()
+    records = list_attempt_records(student_id=student_id, unit__in=list(units))
     return [
         SolvedProblem(problem=problem, unit=units[problem.unit_id])
-        for problem in list_solved_problems(list_attempt_records(student_id=student_id))
-        if problem.unit_id in units
+        for problem in list_solved_problems(records)
     ]
 
 

@@ -25,14 +25,8 @@ class UnitDetail:
 
 
 def get_unit_detail(*, student: Student, unit: Unit) -> UnitDetail:
-    attempt_records = [
-        record
-        for record in list_attempt_records(student_id=student.id)
-        if record.unit_id == unit.id
-    ]
-    score_records = [
-        record for record in list_score_records(student_id=student.id) if record.unit_id == unit.id
-    ]
+    attempt_records = list_attempt_records(student_id=student.id, unit=unit)
+    score_records = list_score_records(student_id=student.id, unit=unit)
     return UnitDetail(
         student=student,
         unit=unit,

@@ -9,16 +9,18 @@ from codetrail.students.models import Consent, ConsentStatus, GuardianLink, Stud
 
 
 def get_consent_missing_ids(*, academy: Academy) -> set[UUID]:
-    students = _filter_consent_missing(academy.students.filter(archived=False))
-    return set(students.values_list("id", flat=True))
+    return _find_consent_missing_ids(academy.students.filter(archived=False))
 
 
 def is_consent_missing(*, student: Student) -> bool:
-    return _filter_consent_missing(Student.objects.filter(id=student.id)).exists()
+    return student.id in _find_consent_missing_ids(Student.objects.filter(id=student.id))
 
 
-def _filter_consent_missing(students: QuerySet[Student]) -> QuerySet[Student]:
+def _find_consent_missing_ids(students: QuerySet[Student]) -> set[UUID]:
     active_consents = Consent.objects.filter_active().filter(student=OuterRef("id"))
-    links = GuardianLink.objects.filter(student=OuterRef("id"))
-    withdrawn_links = links.filter_consent_status(ConsentStatus.WITHDRAWN)
-    return students.filter(~Exists(active_consents) | Exists(withdrawn_links))
+    links = GuardianLink.objects.filter(student__in=students)
+    # With both conditions in one query, PostgreSQL reads the consents of all academies.
+    return {
+        *students.filter(~Exists(active_consents)).values_list("id", flat=True),
+        *links.filter_consent_status(ConsentStatus.WITHDRAWN).values_list("student_id", flat=True),
+    }
