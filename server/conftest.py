@@ -7,6 +7,7 @@ import pytest
 from celery import Task
 from django.core.cache import cache
 from django.db import connection
+from django.db.models.signals import pre_delete
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
@@ -17,6 +18,7 @@ from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentF
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import RowSecurityClient, create_client
 from tests.database import use_database_role
+from tests.deletion.cascade_check import check_cascade_role, list_referenced_models
 
 pytest_plugins = ["tests.delivery_fixtures"]
 
@@ -24,6 +26,9 @@ hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )
 hypothesis_settings.load_profile("seeded")
+
+for referenced_model in list_referenced_models():
+    pre_delete.connect(check_cascade_role, sender=referenced_model)
 
 
 @dataclass
