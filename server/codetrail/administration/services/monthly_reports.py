@@ -3,6 +3,7 @@ from uuid import UUID
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import Attendance
+from codetrail.core.date_formats import format_month
 from codetrail.core.months import MONTH_FORMAT, add_months, get_month_end
 from codetrail.learning.models import GradeEntry
 from codetrail.notifications.models import NotificationType
@@ -39,7 +40,7 @@ def _build_message(student: Student, month: date) -> GuardianMessage:
     return GuardianMessage(
         student_id=student.id,
         type=NotificationType.MONTHLY_REPORT,
-        title=f"{student.name}’s {month:%B} report is ready",
+        title=f"{student.name}’s {format_month(month)} report is ready",
         body="See the month’s progress, attendance and highlights from the teacher.",
         target=target,
         idempotency_key=f"monthly_report:{student.id}:{target}",
