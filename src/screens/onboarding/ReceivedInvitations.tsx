@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import {
   useAcceptStaffInvitation,
@@ -27,9 +28,13 @@ export function ReceivedInvitations() {
       />
     );
   }
-  return query.data?.map((invitation) => (
-    <InvitationCard key={invitation.id} invitation={invitation} />
-  ));
+  return (
+    <ShiftGuard>
+      {query.data?.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+    </ShiftGuard>
+  );
 }
 
 function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
