@@ -77,3 +77,16 @@ describe("with the feed open", () => {
     expect(screen.getByRole("button", { name: "Say thanks" })).toBeDisabled();
   });
 });
+
+test.each(["comment", "strengths", "improvements"])(
+  "a link in %s opens in the viewer",
+  async (fieldName) => {
+    mockFeed({ [fieldName]: "Try www.example.com/loops" });
+    const { viewer } = await renderApp(buildParentAccount());
+    await pressControl("Messages", "tab");
+
+    await pressControl("www.example.com/loops", "link");
+
+    expect(viewer.openUrl).toHaveBeenCalledWith("https://www.example.com/loops");
+  },
+);
