@@ -26,25 +26,24 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
     async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            is_authenticated = isinstance(token, str) and await get_allowed_rooms(token)
+            allowed_rooms = await get_allowed_rooms(token) if isinstance(token, str) else {}
         except DatabaseError as error:
             # After any other exception, the client gets no response and does not retry.
             raise socketio.exceptions.ConnectionRefusedError("Database is unavailable.") from error
-        if not is_authenticated:
+        if not allowed_rooms:
             raise socketio.exceptions.ConnectionRefusedError("auth.token is missing or invalid.")
-        await server.save_session(sid, {"token": token})
+        # The client can disconnect during the query.
+        if server.manager.is_connected(sid, "/"):
+            await server.save_session(sid, {"token": token, "allowed_rooms": allowed_rooms})
 
     async def handle_join(sid: str, room_name: object = None) -> bool:
-        """Join `room_name`, and acknowledge with whether the join was allowed."""
+        """Join `room_name`, and acknowledge with whether it was allowed at the connection.
+
+        The app reconnects when its rooms change, so a mass reconnection costs one lookup per app.
+        """
         socket_session = await server.get_session(sid)
-        try:
-            allowed_rooms = await get_allowed_rooms(socket_session["token"])
-        except DatabaseError:
-            # The client reconnects and joins its rooms again.
-            await server.disconnect(sid)
-            return False
-        room = allowed_rooms.get(str(room_name))
-        if room is None or not server.manager.is_connected(sid, "/"):
+        room = socket_session["allowed_rooms"].get(str(room_name))
+        if room is None:
             return False
         await server.enter_room(sid, room)
         return True
