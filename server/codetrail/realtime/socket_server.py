@@ -1,6 +1,7 @@
 """Authenticates Socket.IO connections and authorizes their room joins."""
 
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 
 import socketio
 from django.conf import settings
@@ -32,8 +33,8 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
             raise socketio.exceptions.ConnectionRefusedError("Database is unavailable.") from error
         if not allowed_rooms:
             raise socketio.exceptions.ConnectionRefusedError("auth.token is missing or invalid.")
-        # The client can disconnect during the query.
-        if server.manager.is_connected(sid, "/"):
+        # There is no session to save if the client has disconnected during the lookup.
+        with suppress(KeyError):
             await server.save_session(sid, {"token": token, "allowed_rooms": allowed_rooms})
 
     async def handle_join(sid: str, room_name: object = None) -> bool:
