@@ -10,6 +10,8 @@ import {
 
 import { useAccount } from "./account";
 
+// A visible screen is refetched more often, so older data means that its refetches fail.
+const MAX_LIVE_AGE_MS = 5 * 60_000;
 const CLOCK_INTERVAL_MS = 30_000;
 
 export function useAcademyUtcOffset(): number {
@@ -30,13 +32,19 @@ export function useElapsedDayCount(updatedAt: number): number {
 
 /**
  * Returns the academy's time at `updatedAt` if data of that time may no longer be true, because
- * the app is offline or the day has changed. Returns null while the data is live.
+ * the app is offline, the data is older than MAX_LIVE_AGE_MS or the day has changed. Returns null
+ * while the data is live.
  */
 export function useLastKnownTime(updatedAt: number): string | null {
   const isOffline = useIsOffline();
   const elapsedDayCount = useElapsedDayCount(updatedAt);
   const utcOffset = useAcademyUtcOffset();
-  return isOffline || elapsedDayCount > 0 ? convertToAcademyTime(updatedAt, utcOffset) : null;
+  const isExpired = useSyncExternalStore(
+    subscribeToClock,
+    () => Date.now() - updatedAt > MAX_LIVE_AGE_MS,
+  );
+  const isStale = isOffline || isExpired || elapsedDayCount > 0;
+  return isStale ? convertToAcademyTime(updatedAt, utcOffset) : null;
 }
 
 function getCurrentDate(utcOffsetMinutes: number): string {

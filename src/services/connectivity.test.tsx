@@ -2,12 +2,14 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildAttendanceDay, buildTimestamp } from "@/testing/builders/attendance";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
-import { openScreen, renderApp } from "@/testing/renderApp";
+import { openScreen, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
 import { getHealth } from "./generated/api";
 import { httpClient } from "./httpClient";
+import { queryClient } from "./queryClient";
 
 const OFFLINE_BANNER = /^Offline — updated/;
 
@@ -63,6 +65,18 @@ test("a server error shows the cached data with its age", async () => {
 
   await screen.findByText(/^Couldn’t refresh — updated/);
   expect(screen.getByText("40%")).toBeOnTheScreen();
+});
+
+test("a status whose refetches have failed for over 5 minutes is not shown as live", async () => {
+  await waitForQueries();
+  mockOperation("getHome", buildErrorResponse(500));
+  const today = buildAttendanceDay({ status: "present", arrived_at: buildTimestamp("15:56") });
+  const home = buildHome({ current_status: { today, next_lesson: null } });
+  queryClient.setQueryData(["home", "mina"], home, { updatedAt: Date.now() - 6 * 60_000 });
+
+  await triggerRefetch();
+
+  expect(await screen.findByText(/^Last known/)).toBeOnTheScreen();
 });
 
 test.each([403, 404])("status %d shows an error instead of cached data", async (status) => {
