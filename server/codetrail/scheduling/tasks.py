@@ -16,12 +16,14 @@ def generate_upcoming_lessons() -> None:
     academies = Academy.objects.filter(is_deleted=False, classes__archived=False).annotate(
         generated_until=Min(Coalesce("classes__lessons_generated_until", date.min))
     )
-    due_ids = [
-        academy.id
-        for academy in academies
-        if academy.generated_until < academy.get_local_date() + GENERATION_HORIZON
-    ]
-    process_each_row(due_ids, _extend_academy_lessons)
+    academies_by_id = {academy.id: academy for academy in academies}
+
+    def extend_due_lessons(academy_id: UUID) -> None:
+        academy = academies_by_id[academy_id]
+        if academy.generated_until < academy.get_local_date() + GENERATION_HORIZON:
+            _extend_academy_lessons(academy_id)
+
+    process_each_row(academies_by_id, extend_due_lessons)
 
 
 def _extend_academy_lessons(academy_id: UUID) -> None:

@@ -3,10 +3,12 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.models import User
+from codetrail.core.jobs import process_each_row
 from codetrail.meetings.errors import MeetingCancelledError, SlotStartedError
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.meetings.services.alerts import notify_parent, notify_teacher
@@ -36,11 +38,16 @@ def cancel_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSl
     return slot
 
 
-@transaction.atomic
 def cancel_expired_requests() -> None:
     """Cancel the requests that are still unconfirmed at their start."""
-    for slot in lock_slots().filter(status=MeetingStatus.REQUESTED, starts_at__lte=timezone.now()):
-        cancel_for_academy(slot=slot, reason="It was not confirmed in time.")
+    is_expired = Q(status=MeetingStatus.REQUESTED, starts_at__lte=timezone.now())
+
+    def cancel_request(slot_id: UUID) -> None:
+        if slot := lock_slots().filter(is_expired, id=slot_id).first():
+            cancel_for_academy(slot=slot, reason="It was not confirmed in time.")
+
+    slot_ids = MeetingSlot.objects.filter(is_expired).values_list("id", flat=True)
+    process_each_row(slot_ids, cancel_request)
 
 
 def _lock_meeting(*, slot_id: UUID, student_id: UUID) -> MeetingSlot:

@@ -1,10 +1,12 @@
 """Admins' notifications about deletion requests. They name nobody: they outlive the deletion."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from django.utils import dateformat, timezone
 
 from codetrail.accounts.selectors.staff import list_admin_ids
+from codetrail.core.jobs import process_each_row
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
@@ -22,12 +24,14 @@ def remind_admins_of_requests() -> None:
     requests = DeletionRequest.objects.filter(
         status=DeletionStatus.PENDING, created_at__lte=now - timedelta(days=min(REMINDER_DAYS))
     )
-    for request in requests:
-        age_in_days = (now - request.created_at).days
-        day_number = max(day for day in REMINDER_DAYS if day <= age_in_days)
-        _notify_admins(
-            request=request, title="A deletion request is waiting", day_number=day_number
-        )
+    process_each_row(requests.values_list("id", flat=True), _send_reminder)
+
+
+def _send_reminder(request_id: UUID) -> None:
+    request = DeletionRequest.objects.get(id=request_id)
+    age_in_days = (timezone.now() - request.created_at).days
+    day_number = max(day for day in REMINDER_DAYS if day <= age_in_days)
+    _notify_admins(request=request, title="A deletion request is waiting", day_number=day_number)
 
 
 def _notify_admins(*, request: DeletionRequest, title: str, day_number: int) -> None:
