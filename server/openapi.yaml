@@ -939,6 +939,18 @@ paths:
         schema:
           type: string
           default: ''
+      - in: query
+        name: group
+        schema:
+          enum:
+          - not_delivered
+          - not_invited
+          - waiting
+          - invited
+          - joined
+          type: string
+          x-spec-enum-id: 4030375cb0cc3a46
+          minLength: 1
       tags:
       - guardian-invitations
       security:
@@ -3175,6 +3187,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Child'
+        is_academy_creation_open:
+          type: boolean
         needs_setup:
           type: boolean
           description: True for an admin without any student.
@@ -3201,6 +3215,7 @@ components:
       - display_name
       - email
       - id
+      - is_academy_creation_open
       - needs_setup
       - role
       - server_time
@@ -4795,10 +4810,11 @@ components:
       properties:
         group:
           enum:
+          - not_delivered
           - not_invited
           - invited
           type: string
-          x-spec-enum-id: 63f3d605c09c76c0
+          x-spec-enum-id: a263703f26cbb988
       required:
       - group
     GroupInvitationResult:
@@ -4806,13 +4822,21 @@ components:
       properties:
         guardian_count:
           type: integer
+        over_limit_count:
+          type: integer
+          description: Those whom the daily limit delays.
       required:
       - guardian_count
+      - over_limit_count
     GuardianCounts:
       type: object
       description: The number of distinct addresses in each group.
       properties:
+        not_delivered:
+          type: integer
         not_invited:
+          type: integer
+        waiting:
           type: integer
         invited:
           type: integer
@@ -4821,7 +4845,9 @@ components:
       required:
       - invited
       - joined
+      - not_delivered
       - not_invited
+      - waiting
     GuardianInvitation:
       type: object
       properties:
@@ -4838,6 +4864,7 @@ components:
         status:
           enum:
           - not_invited
+          - waiting
           - sending
           - invited
           - expired
@@ -4845,7 +4872,7 @@ components:
           - joined
           - consented
           type: string
-          x-spec-enum-id: 32f76c35de88f512
+          x-spec-enum-id: 484f23859992058f
       required:
       - email
       - id
@@ -4873,9 +4900,16 @@ components:
             $ref: '#/components/schemas/GuardianInvitation'
         guardian_counts:
           $ref: '#/components/schemas/GuardianCounts'
+        daily_limit:
+          type: integer
+        over_limit_count:
+          type: integer
+          description: Guardians whom `daily_limit` delays.
       required:
+      - daily_limit
       - guardian_counts
       - next_cursor
+      - over_limit_count
       - results
     Home:
       type: object
@@ -6452,30 +6486,38 @@ components:
     StaffInvitation:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
         email:
           type: string
           format: email
-          maxLength: 254
         display_name:
           type: string
-          maxLength: 100
         role:
           enum:
           - teacher
           - admin
           type: string
           x-spec-enum-id: c0fb7517bd23efb9
-        id:
-          type: string
-          format: uuid
         is_expired:
           type: boolean
+        status:
+          enum:
+          - waiting
+          - sending
+          - invited
+          - expired
+          - undeliverable
+          type: string
+          x-spec-enum-id: 0324f9c87794b842
       required:
       - display_name
       - email
       - id
       - is_expired
       - role
+      - status
     StaffInvitationInput:
       type: object
       properties:

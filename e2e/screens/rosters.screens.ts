@@ -93,11 +93,30 @@ test("invitations", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
   await openFromStudentsTab(page, "Invitations");
   await captureScreen(page, "invitations");
+  await pressControl(page, /^Not delivered/, "radio");
+  await captureScreen(page, "invitations-not-delivered");
+  await pressControl(page, /^Waiting/, "radio");
+  await captureScreen(page, "invitations-waiting-empty");
+  await pressControl(page, "All", "radio");
   await pressControl(page, "Remove the invitation to susan.lee@example.com");
   await captureScreen(page, "invitations-remove-dialog");
   await captureQueryStates(page, "invitations", /^\/guardian-invitations$/, () =>
     openFromStudentsTab(page, "Invitations"),
   );
+});
+
+test("invitations over the daily limit", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await page.route("**/guardian-invitations?*", async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.results[1].status = "waiting";
+    json.guardian_counts.waiting = 120;
+    json.over_limit_count = 120;
+    await route.fulfill({ response, json });
+  });
+  await openFromStudentsTab(page, "Invitations");
+  await captureScreen(page, "invitations-over-limit");
 });
 
 test("invitation by e-mail", async ({ openApp }) => {

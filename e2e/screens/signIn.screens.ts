@@ -51,6 +51,18 @@ test("academy creation", async ({ openApp }) => {
   await captureScreen(page, "discard-dialog");
 });
 
+test("closed academy creation", async ({ openApp }) => {
+  const page = await openApp(await createSession());
+  await page.route("**/me", async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), is_academy_creation_open: false };
+    await route.fulfill({ response, json });
+  });
+  await page.reload();
+  await getText(page, "Sign-up is closed").waitFor();
+  await captureScreen(page, "welcome-closed");
+});
+
 test("account loading", async ({ openApp }) => {
   const page = await openApp(getSeededSession("otherParent"));
   await captureQueryStates(page, "account", /^\/me$/, () => getText(page, "Codetrail").waitFor());

@@ -1,6 +1,8 @@
 """Production settings. A variable without a default is required; see .env.example."""
 
+import ssl
 from pathlib import Path
+from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
@@ -64,6 +66,10 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 OPERATOR_NAME: str = env.str("OPERATOR_NAME")
 OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
 
+# Sign-up
+
+ALLOW_ACADEMY_CREATION: bool = env.bool("ALLOW_ACADEMY_CREATION", default=True)
+
 # HTTPS
 
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
@@ -91,6 +97,9 @@ REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 REDIS_CIRCUIT_OPEN_SECONDS = 3
 CELERY_BROKER_URL = REDIS_URL
+# redis-py verifies the certificate by default, but kombu disables that unless it gets an option.
+if urlsplit(REDIS_URL).scheme == "rediss":
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     # A request that enqueues a task must not wait for a reconnection.
@@ -131,10 +140,13 @@ EMAIL_TIMEOUT = 10
 EMAIL_SENDING_PATHS = {"/auth/code/request"}
 EMAIL_THREAD_COUNT = 4
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+# The invitations, to guardians and staff together, that one academy can send in 24 hours.
+DAILY_INVITATION_LIMIT: int = env.int("DAILY_INVITATION_LIMIT", default=500)
 # By `EmailKind`. The queue cannot import the apps above it.
 EMAIL_RENDERERS = {
     "alert": "codetrail.notifications.email_renderers.render_alert_email",
-    "guardian_invitation": "codetrail.rosters.email_renderers.render_guardian_invitation",
+    "guardian_invitation": "codetrail.rosters.services.invitation_emails.render_guardian_email",
+    "staff_invitation": "codetrail.rosters.services.invitation_emails.render_staff_email",
     "text": "codetrail.notifications.email_renderers.render_text_email",
 }
 

@@ -8,28 +8,46 @@ import type {
   GuardianInvitation,
 } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatCount } from "@/utils/text";
+import { isClientError } from "@/utils/apiError";
+import { formatCount, formatNumber } from "@/utils/text";
 
-export function useInvitationsQuery() {
-  return useFeedQuery(
-    infiniteQueryOptions({
-      queryKey: ["guardian-invitations"],
-      queryFn: ({ pageParam }) => api.listGuardianInvitations({ cursor: pageParam }),
-      initialPageParam: "",
-      getNextPageParam: (page) => page.next_cursor,
-      select: ({ pages }) => ({
-        guardianCounts: pages[0]?.guardian_counts,
-        invitations: pages.flatMap((page) => page.results),
-      }),
-    }),
-  );
+export type InvitationFilter = "not_delivered" | "waiting";
+
+const STATUSES_BY_FILTER: Record<InvitationFilter, GuardianInvitation["status"][]> = {
+  not_delivered: ["undeliverable"],
+  waiting: ["waiting", "sending"],
+};
+
+function getInvitationsQueryOptions(group?: InvitationFilter) {
+  return infiniteQueryOptions({
+    queryKey: ["guardian-invitations", group ?? "all"],
+    queryFn: ({ pageParam }) => api.listGuardianInvitations({ group, cursor: pageParam }),
+    initialPageParam: "",
+    getNextPageParam: (page) => page.next_cursor,
+    select: ({ pages }) =>
+      pages[0] && { ...pages[0], results: pages.flatMap((page) => page.results) },
+  });
+}
+
+/** Until a response arrives, applies `filter` to the unfiltered list, so it also works offline. */
+export function useInvitationsQuery(filter: InvitationFilter | undefined) {
+  const query = useFeedQuery(getInvitationsQueryOptions(filter));
+  const { data, updatedAt } = useFeedQuery({ ...getInvitationsQueryOptions(), enabled: false });
+  if (filter === undefined || query.data || data === undefined || isClientError(query.error)) {
+    return query;
+  }
+  const results = data.results.filter(({ status }) => STATUSES_BY_FILTER[filter].includes(status));
+  return { ...query, data: { ...data, results }, updatedAt };
 }
 
 export function useInviteGroup(onSuccess?: () => void) {
   return useActionMutation(
     (group: GroupInvitationInputGroup) => api.inviteGuardianGroup({ group }),
-    (result) => {
-      showSnackbar(`Sending ${formatCount(result.guardian_count, "invitation")}`);
+    ({ guardian_count: guardianCount, over_limit_count: overLimitCount }) => {
+      const message = `Sending ${formatCount(guardianCount - overLimitCount, "invitation")}`;
+      showSnackbar(
+        overLimitCount > 0 ? `${message} now, and ${formatNumber(overLimitCount)} later` : message,
+      );
       onSuccess?.();
     },
   );
@@ -42,7 +60,7 @@ export function inviteGuardian(studentId: string, email: string): Promise<void> 
 export function useSendInvitation({ student_id: studentId, email }: GuardianInvitation) {
   return useActionMutation(
     () => api.inviteGuardian(studentId, { email }),
-    () => showSnackbar(`Sending the invitation to ${email}`),
+    () => showSnackbar(`We’ll send the invitation to ${email}`),
   );
 }
 

@@ -9,7 +9,7 @@ import { createPasskey, createPasskeySession } from "@/services/passkeys";
 import { startSession } from "@/services/session";
 import { closePasskeyOffer } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { ApiError, getErrorMessage } from "@/utils/apiError";
+import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
 
 const CREATION_FAILURE_MESSAGE =
   "This phone couldn’t add a passkey. It may already have one, or need a screen lock.";
@@ -53,6 +53,7 @@ export function usePasskeySignIn() {
   return {
     signIn: () => mutate(),
     isPending,
+    isUnreachable: isUnreachableError(error),
     errorMessage: error && describeFailure(error, SIGN_IN_FAILURE_MESSAGE),
   };
 }

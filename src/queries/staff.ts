@@ -29,7 +29,7 @@ export function inviteStaffMember(input: StaffInvitationInput) {
 
 export function useResendStaffInvitation(onSent: () => void) {
   return useActionMutation(api.inviteStaffMember, () => {
-    showSnackbar("Invitation sent again");
+    showSnackbar("We’ll send the invitation again");
     onSent();
   });
 }

@@ -1,6 +1,7 @@
 from codetrail.core.errors import (
     ApiError,
     ConflictError,
+    ForbiddenError,
     TooManyAttemptsError,
     UnauthenticatedError,
 )
@@ -24,6 +25,11 @@ class EmailDeliveryError(ApiError):
 class DeactivatedAccountError(UnauthenticatedError):
     code = "account_deactivated"
     message = "This account has been deactivated. Please contact your academy."
+
+
+class AcademyCreationClosedError(ForbiddenError):
+    code = "academy_creation_closed"
+    message = "New academies can’t be set up at the moment."
 
 
 class AlreadyMemberError(ConflictError):

@@ -33,6 +33,11 @@ def get_alert_key_prefix(lesson_id: UUID) -> str:
     return f"attendance:{lesson_id}:"
 
 
+def get_status_series_key(*, lesson_id: UUID, student_id: UUID) -> str:
+    """Return the series of the alerts that say whether the student has arrived."""
+    return f"{get_alert_key_prefix(lesson_id)}{student_id}"
+
+
 def get_missing_alert_key(*, lesson_id: UUID, student_id: UUID) -> str:
     """Return the idempotency key of the "Not here yet" alert."""
     return f"{get_alert_key_prefix(lesson_id)}missing:{student_id}"

@@ -1,31 +1,29 @@
 from django.core.mail import EmailMessage
 
-from codetrail.notifications.models import DeliveryStatus, Notification, OutgoingEmail
-from codetrail.notifications.selectors import get_sendable_ids
+from codetrail.core.link_breaking import break_links
+from codetrail.core.unreadable_values import is_readable
+from codetrail.notifications.deliverability import list_deliverable_notifications
+from codetrail.notifications.models import OutgoingEmail
 
 
-def render_text_email(email: OutgoingEmail) -> EmailMessage:
+def render_text_email(email: OutgoingEmail) -> EmailMessage | None:
+    if not is_readable(email):
+        return None
     return EmailMessage(subject=email.subject, body=email.body, to=[email.recipient])
 
 
 def render_alert_email(email: OutgoingEmail) -> EmailMessage | None:
     """Render a notification that could not be pushed, unless it may no longer be sent."""
     alert = email.notification
-    if alert is None or not get_sendable_ids([alert]) or _is_correction_delivered(alert):
+    if alert is None or not list_deliverable_notifications([alert]):
         return None
+    body = (
+        f"{alert.body}\n\n{alert.recipient.get_academy().name}\n\n"
+        "You are getting this e-mail because the alert could not reach your phone. "
+        "Choose your alerts in the Codetrail app, under Settings."
+    )
     return EmailMessage(
-        subject=" ".join(alert.title.split()),
-        body=(
-            f"{alert.body}\n\n{alert.recipient.get_academy().name}\n\n"
-            "You are getting this e-mail because the alert could not reach your phone. "
-            "Choose your alerts in the Codetrail app, under Settings."
-        ),
+        subject=break_links(" ".join(alert.title.split())),
+        body=break_links(body),
         to=[alert.recipient.email],
     )
-
-
-def _is_correction_delivered(alert: Notification) -> bool:
-    return alert.recipient.notifications.filter(
-        corrected_keys__contains=[alert.idempotency_key],
-        delivery_status__in=[DeliveryStatus.PUSHED, DeliveryStatus.EMAILED],
-    ).exists()

@@ -2,7 +2,7 @@ from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from codetrail.accounts.models import Academy, SessionToken, User
+from codetrail.accounts.models import Academy, SessionToken, StaffInvitation, User
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import (
@@ -69,6 +69,8 @@ class Notification(UUIDModel):
     # The `idempotency_key` of each notification that this one corrects. Null unless a correction.
     # An ArrayField would disable the UNNEST form of bulk_create(), which a broadcast needs.
     corrected_keys = models.JSONField(null=True)
+    # Unless it is empty, only a recipient's latest notification with this key is delivered.
+    series_key = models.CharField(max_length=100, blank=True, default="")
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
     # Only a row that `create_notifications` stores is delivered.
@@ -141,7 +143,11 @@ class EmailKind(models.TextChoices):
 
     ALERT = "alert"
     GUARDIAN_INVITATION = "guardian_invitation"
+    STAFF_INVITATION = "staff_invitation"
     TEXT = "text"
+
+
+INVITATION_KINDS = (EmailKind.GUARDIAN_INVITATION, EmailKind.STAFF_INVITATION)
 
 
 class EmailStatus(models.TextChoices):
@@ -160,6 +166,10 @@ class OutgoingEmail(UUIDModel):
     notification = models.OneToOneField(
         Notification, models.CASCADE, null=True, related_name="outgoing_email"
     )
+    # SET_NULL, so that the e-mail of a revoked invitation still counts toward the daily limit.
+    staff_invitation = models.OneToOneField(
+        StaffInvitation, models.SET_NULL, null=True, related_name="outgoing_email"
+    )
     # These three are empty unless `kind` is TEXT and `status` is PENDING.
     recipient = EncryptedTextField(default="")
     subject = EncryptedTextField(default="")
@@ -167,6 +177,7 @@ class OutgoingEmail(UUIDModel):
     status = models.CharField(max_length=16, choices=EmailStatus, default=EmailStatus.PENDING)
     due_at = models.DateTimeField(default=timezone.now)
     first_attempt_at = models.DateTimeField(null=True)
+    last_attempt_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [
@@ -174,13 +185,15 @@ class OutgoingEmail(UUIDModel):
                 name="outgoing_email_pending",
                 fields=["academy", "due_at"],
                 condition=Q(status="pending"),
-            )
+            ),
+            models.Index(name="outgoing_email_attempted", fields=["academy", "last_attempt_at"]),
         ]
         constraints = [
             # Admins read the delivery status of their invitations.
             RowPolicy(
                 name="outgoing_email_admin_read",
                 command="SELECT",
-                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY} AND kind = 'guardian_invitation'",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}"
+                " AND kind IN ('guardian_invitation', 'staff_invitation')",
             )
         ]

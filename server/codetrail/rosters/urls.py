@@ -3,6 +3,7 @@ from django.urls import path
 from codetrail.rosters.views import (
     imports,
     invitations,
+    staff,
 )
 
 urlpatterns = [
@@ -13,5 +14,17 @@ urlpatterns = [
     path(
         "students/<uuid:student_id>/guardian-invitations",
         invitations.StudentInvitationListView.as_view(),
+    ),
+    path("staff", staff.StaffListView.as_view()),
+    path("staff-invitations", staff.InvitationListView.as_view()),
+    path("staff-invitations/<uuid:invitation_id>", staff.InvitationView.as_view()),
+    path("me/staff-invitations", staff.ReceivedInvitationListView.as_view()),
+    path(
+        "me/staff-invitations/<uuid:invitation_id>/accept",
+        staff.InvitationAcceptView.as_view(),
+    ),
+    path(
+        "me/staff-invitations/<uuid:invitation_id>/decline",
+        staff.InvitationDeclineView.as_view(),
     ),
 ]

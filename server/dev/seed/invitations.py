@@ -1,4 +1,5 @@
 from codetrail.accounts.models import Academy
+from codetrail.notifications.models import EmailKind, EmailStatus
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.students.models import GuardianLink, Student
@@ -7,6 +8,7 @@ from codetrail.students.services.invite_codes import create_invite_codes
 # Guardians who have not joined, by student name.
 INVITED_EMAILS = {"Hana Seo": "jiho.seo@example.com", "Mina Park": "paul.park@example.com"}
 UNINVITED_EMAILS = {"Noah Lee": "susan.lee@example.com", "Omar Aziz": "farid.aziz@example.com"}
+REFUSED_EMAILS = {"Noah Lee": "mrak.lee@example.com"}
 
 
 def seed_invitations(*, academy: Academy) -> None:
@@ -20,6 +22,12 @@ def seed_invitations(*, academy: Academy) -> None:
     for name, email in INVITED_EMAILS.items():
         invitation = _build_invitation(students[name], email)
         [invitation.invite_code] = create_invite_codes(students=[students[name]])
+        invitations.append(invitation)
+    for name, email in REFUSED_EMAILS.items():
+        invitation = _build_invitation(students[name], email)
+        invitation.outgoing_email = academy.outgoing_emails.create(
+            kind=EmailKind.GUARDIAN_INVITATION, status=EmailStatus.FAILED
+        )
         invitations.append(invitation)
     GuardianInvitation.objects.bulk_create(invitations)
 

@@ -1,4 +1,3 @@
-import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -8,21 +7,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { useRevokeInvitation, useSendInvitation } from "@/queries/invitations";
-import type {
-  GuardianInvitation,
-  GuardianInvitationStatus,
-} from "@/services/generated/api.schemas";
+import type { GuardianInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 
-const STATUS_PILLS: Record<GuardianInvitationStatus, ComponentProps<typeof Pill>> = {
-  not_invited: { label: "Not invited", tone: "neutral" },
-  sending: { label: "Sending", tone: "info" },
-  invited: { label: "Invited", tone: "info" },
-  expired: { label: "Code expired", tone: "warning" },
-  undeliverable: { label: "Not delivered", tone: "error" },
-  joined: { label: "Joined", tone: "accent" },
-  consented: { label: "Consented", tone: "success" },
-};
+import { INVITATION_STATUS_PILLS, isEmailQueued } from "./invitationStatuses";
 
 interface InvitationRowProps {
   invitation: GuardianInvitation;
@@ -34,7 +22,7 @@ export function hasJoined({ status }: GuardianInvitation): boolean {
 }
 
 export function InvitationRow({ invitation, description }: InvitationRowProps) {
-  const pillProps = STATUS_PILLS[invitation.status];
+  const pillProps = INVITATION_STATUS_PILLS[invitation.status];
   const rowProps = {
     leading: <IconTile icon="email-outline" tone={pillProps.tone} />,
     title: invitation.email,
@@ -50,7 +38,7 @@ export function InvitationRow({ invitation, description }: InvitationRowProps) {
         <Row wraps isSpread style={styles.statusRow}>
           <Pill {...pillProps} />
           <Row key={invitation.id} style={styles.buttons}>
-            <SendButton invitation={invitation} />
+            {!isEmailQueued(invitation) && <SendButton invitation={invitation} />}
             <RemoveButton invitation={invitation} />
           </Row>
         </Row>

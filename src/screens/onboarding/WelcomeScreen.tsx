@@ -5,11 +5,13 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 
 import { ReceivedInvitations } from "./ReceivedInvitations";
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
+  const isAcademyCreationOpen = useAccount().is_academy_creation_open;
   return (
     <Screen overline="Codetrail" title="Welcome" leading={null} trailing={<SettingsButton />}>
       <ScrollBody>
@@ -36,17 +38,21 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
             For academy owners
           </Text>
           <Text role="heading" variant="title">
-            Set up your academy
+            {isAcademyCreationOpen ? "Set up your academy" : "Sign-up is closed"}
           </Text>
           <Text color="textSecondary">
-            Add your courses, classes and students, then invite their parents.
+            {isAcademyCreationOpen
+              ? "Add your courses, classes and students, then invite their parents."
+              : "An academy can’t be set up at the moment. If you work at one that uses Codetrail, ask its admin to invite you."}
           </Text>
-          <Button
-            label="Create academy"
-            icon="domain"
-            variant="secondary"
-            onPress={() => navigation.navigate("CreateAcademy")}
-          />
+          {isAcademyCreationOpen && (
+            <Button
+              label="Create academy"
+              icon="domain"
+              variant="secondary"
+              onPress={() => navigation.navigate("CreateAcademy")}
+            />
+          )}
         </Card>
       </ScrollBody>
     </Screen>

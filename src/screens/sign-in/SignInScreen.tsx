@@ -102,10 +102,12 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
 }
 
 function PasskeySignInButton() {
-  const { signIn, isPending, errorMessage } = usePasskeySignIn();
+  const { signIn, isPending, isUnreachable, errorMessage } = usePasskeySignIn();
   return (
     <>
-      {errorMessage !== null && <ErrorBanner message={errorMessage} onRetry={signIn} />}
+      {errorMessage !== null && (
+        <ErrorBanner message={errorMessage} isUnreachable={isUnreachable} onRetry={signIn} />
+      )}
       <Button
         label="Use a passkey"
         icon="fingerprint"

@@ -27,7 +27,7 @@ export function InviteStaffScreen() {
     defaultValues: { display_name: "", email: "", role: "teacher" },
     onSubmit: async (values) => {
       await inviteStaffMember(values);
-      showSnackbar(`Invitation sent to ${values.email}`);
+      showSnackbar(`We’ll send the invitation to ${values.email}`);
       closeScreen();
     },
   });

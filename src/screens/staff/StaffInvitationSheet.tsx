@@ -1,3 +1,4 @@
+import { isEmailQueued } from "@/components/invitations/invitationStatuses";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
@@ -27,18 +28,16 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
 
   return (
     <Sheet overline={`Invited as ${role}`} title={display_name} onClose={onClose}>
-      <Text color="textSecondary">
-        {invitation.is_expired
-          ? `The invitation to ${email} has expired.`
-          : `They join by signing in with ${email} and tapping Accept.`}
-      </Text>
-      <Button
-        label="Send again"
-        icon="email-fast-outline"
-        requiresConnection
-        isLoading={resendInvitation.isPending}
-        onPress={() => resendInvitation.mutate({ email, display_name, role })}
-      />
+      <Text color="textSecondary">{describeInvitation(invitation)}</Text>
+      {!isEmailQueued(invitation) && (
+        <Button
+          label="Send again"
+          icon="email-fast-outline"
+          requiresConnection
+          isLoading={resendInvitation.isPending}
+          onPress={() => resendInvitation.mutate({ email, display_name, role })}
+        />
+      )}
       <Button
         label="Revoke invitation"
         variant="danger"
@@ -48,4 +47,17 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
       />
     </Sheet>
   );
+}
+
+function describeInvitation({ email, status }: StaffInvitation): string {
+  switch (status) {
+    case "expired":
+      return `The invitation to ${email} has expired.`;
+    case "undeliverable":
+      return `We couldn’t deliver the e-mail to ${email}. Please check the address.`;
+    case "waiting":
+      return `Your academy has reached its daily limit of invitations, so the e-mail goes out later. They can already sign in with ${email} and tap Accept.`;
+    default:
+      return `They join by signing in with ${email} and tapping Accept.`;
+  }
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { INVITATION_STATUS_PILLS } from "@/components/invitations/invitationStatuses";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { Avatar } from "@/components/ui/Avatar";
@@ -89,13 +90,7 @@ function InvitationRow({ invitation }: { invitation: StaffInvitation }) {
         leading={<IconTile icon="email-fast-outline" />}
         title={invitation.display_name}
         description={invitation.email}
-        badge={
-          invitation.is_expired ? (
-            <Pill label="Expired" tone="error" />
-          ) : (
-            <Pill label="Invited" tone="info" />
-          )
-        }
+        badge={<Pill {...INVITATION_STATUS_PILLS[invitation.status]} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <StaffInvitationSheet invitation={invitation} onClose={() => setIsOpen(false)} />}

@@ -26,6 +26,7 @@ test("an invitation is sent with the chosen role", async () => {
   const requests = mockOperation("inviteStaffMember", ({ body }) => ({
     ...body,
     id: "invitation",
+    status: "sending",
     is_expired: false,
   }));
   await renderApp(buildStaffAccount("admin"));
@@ -36,7 +37,7 @@ test("an invitation is sent with the chosen role", async () => {
   await pressControl("Admin", "radio");
   await pressControl("Send invitation");
 
-  await screen.findByText("Invitation sent to priya@example.com");
+  await screen.findByText("We’ll send the invitation to priya@example.com");
   expect(requests[0].body.role).toBe("admin");
 });
 

@@ -27,6 +27,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
       version: "1",
     },
     children: [buildChild()],
+    is_academy_creation_open: true,
     needs_setup: false,
     deleted_student_count: 0,
     server_time: "2026-06-01T15:00:00+09:00",

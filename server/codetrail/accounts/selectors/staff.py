@@ -1,26 +1,6 @@
-from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
-from django.db.models.functions import Lower
-from django.utils import timezone
-
-from codetrail.accounts.models import STAFF_ROLES, Academy, Role, StaffInvitation, User
-from codetrail.core.row_security import bypass_row_security
-
-
-@dataclass(frozen=True)
-class StaffDirectory:
-    members: QuerySet[User]
-    invitations: QuerySet[StaffInvitation]
-
-
-def get_staff_directory(*, academy: Academy) -> StaffDirectory:
-    members = academy.users.filter(role__in=STAFF_ROLES)
-    return StaffDirectory(
-        members=members.order_by("-is_active", Lower("display_name"), "id"),
-        invitations=academy.staff_invitations.order_by(Lower("display_name"), "id"),
-    )
+from codetrail.accounts.models import STAFF_ROLES, Role, User
 
 
 def list_staff_ids(*, academy_id: UUID) -> list[UUID]:
@@ -37,10 +17,3 @@ def list_admin_ids(*, academy_id: UUID) -> list[UUID]:
 
 def has_other_admin(*, academy_id: UUID, user: User) -> bool:
     return any(admin_id != user.id for admin_id in list_admin_ids(academy_id=academy_id))
-
-
-def list_received_invitations(*, user: User) -> list[StaffInvitation]:
-    invitations = StaffInvitation.objects.filter(email=user.email, expires_at__gt=timezone.now())
-    # `user` is not yet a member of the academies whose names this reads.
-    with bypass_row_security():
-        return list(invitations.select_related("academy").order_by("-expires_at"))

@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES
-from codetrail.core.serializers import LowercaseEmailField, NameField
 
 STAFF_ROLE_CHOICES = [role.value for role in STAFF_ROLES]
 
@@ -17,25 +16,3 @@ class StaffMemberSerializer(serializers.Serializer):
 class StaffMemberInputSerializer(serializers.Serializer):
     role = serializers.ChoiceField(STAFF_ROLE_CHOICES, required=False)
     is_active = serializers.BooleanField(required=False)
-
-
-class StaffInvitationInputSerializer(serializers.Serializer):
-    email = LowercaseEmailField()
-    display_name = NameField()
-    role = serializers.ChoiceField(STAFF_ROLE_CHOICES)
-
-
-class StaffInvitationSerializer(StaffInvitationInputSerializer):
-    id = serializers.UUIDField()
-    is_expired = serializers.BooleanField()
-
-
-class StaffDirectorySerializer(serializers.Serializer):
-    members = StaffMemberSerializer(many=True)
-    invitations = StaffInvitationSerializer(many=True)
-
-
-class ReceivedInvitationSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    academy_name = serializers.CharField(source="academy.name")
-    role = serializers.ChoiceField(STAFF_ROLE_CHOICES)

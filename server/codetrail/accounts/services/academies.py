@@ -1,6 +1,7 @@
+from django.conf import settings
 from django.db import transaction
 
-from codetrail.accounts.errors import AlreadyMemberError
+from codetrail.accounts.errors import AcademyCreationClosedError, AlreadyMemberError
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.core.row_security import bypass_row_security
 
@@ -15,6 +16,8 @@ def create_academy(
         return user.get_academy()
     if user.academy is not None:
         raise AlreadyMemberError
+    if not settings.ALLOW_ACADEMY_CREATION:
+        raise AcademyCreationClosedError
     user.role = Role.ADMIN
     user.display_name = admin_name
     with bypass_row_security():

@@ -37,3 +37,16 @@ def test_unknown_timezone_is_refused(new_user_client):
 
 def test_member_cannot_create_another_academy(parent_client):
     assert parent_client.post("/academies", ACADEMY_INPUT).json()["code"] == "already_member"
+
+
+def test_closed_academy_creation_is_refused(new_user_client, settings):
+    settings.ALLOW_ACADEMY_CREATION = False
+    body = {"name": "Oak Academy", "timezone": "UTC", "admin_name": "Helen Cho"}
+
+    assert new_user_client.post("/academies", body).json()["code"] == "academy_creation_closed"
+
+
+def test_account_reports_closed_academy_creation(new_user_client, settings):
+    settings.ALLOW_ACADEMY_CREATION = False
+
+    assert new_user_client.get("/me").json()["is_academy_creation_open"] is False

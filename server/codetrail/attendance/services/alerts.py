@@ -11,6 +11,7 @@ from codetrail.attendance.alert_rules import (
     get_alert_key_prefix,
     get_implied_types,
     get_missing_alert_key,
+    get_status_series_key,
     is_alert_outdated,
 )
 from codetrail.attendance.alert_texts import (
@@ -58,6 +59,7 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
         body=text.body,
         target=lesson.date.isoformat(),
         idempotency_key=get_missing_alert_key(lesson_id=lesson.id, student_id=student.id),
+        series_key=get_status_series_key(lesson_id=lesson.id, student_id=student.id),
     )
     notify_guardians([message])
 
@@ -92,6 +94,9 @@ def build_alert(
     enabled_types = (
         candidate for candidate in sorted_types if candidate not in recipient.disabled_types
     )
+    series_key = get_status_series_key(lesson_id=lesson.id, student_id=recipient.student_id)
+    # A correction is in no series, because the alert that superseded it could have its toggle off.
+    is_in_series = not outdated_alerts and alert_type != NotificationType.DEPARTURE
     return Notification(
         recipient_id=recipient.id,
         student_id=recipient.student_id,
@@ -103,6 +108,7 @@ def build_alert(
         # The key needs no deduplication: a repeated write changes no record and so sends no alert.
         idempotency_key=f"{key_prefix}{uuid4()}",
         corrected_keys=[alert.idempotency_key for alert in outdated_alerts] or None,
+        series_key=series_key if is_in_series else "",
     )
 
 

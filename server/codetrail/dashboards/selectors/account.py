@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from django.conf import settings
 from django.utils import timezone
 
 from codetrail.accounts.models import STAFF_ROLES, Role, User
@@ -16,6 +17,7 @@ class Account:
     children: list[Child]
     server_time: datetime
     needs_setup: bool
+    is_academy_creation_open: bool
     deleted_student_count: int
     unread_notice_count: int
     unread_feedback_counts: dict[UUID, int]
@@ -29,6 +31,7 @@ def get_account(*, user: User) -> Account:
         user=user,
         children=children,
         server_time=timezone.now(),
+        is_academy_creation_open=settings.ALLOW_ACADEMY_CREATION,
         needs_setup=user.role == Role.ADMIN and not user.get_academy().students.exists(),
         deleted_student_count=user.get_academy().deleted_student_count if is_staff else 0,
         unread_notice_count=count_unread_items(parent=user) if children else 0,

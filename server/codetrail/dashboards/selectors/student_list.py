@@ -10,6 +10,7 @@ from django.db import models
 from codetrail.accounts.models import Academy
 from codetrail.core.pagination import Page, paginate_list
 from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
+from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_age
 from codetrail.students.models import GuardianLink, InviteCode
@@ -89,7 +90,11 @@ def _build_rows(
     students = academy.students.in_bulk(student_ids)
     today = academy.get_local_date()
     class_names = _get_class_names(student_ids, today)
-    invite_codes = InviteCode.objects.filter_redeemable().filter(student_id__in=student_ids)
+    invite_codes = (
+        InviteCode.objects.filter_redeemable()
+        .filter(student_id__in=student_ids)
+        .exclude(invitation__outgoing_email__status__in=[EmailStatus.PENDING, EmailStatus.FAILED])
+    )
     invited_ids = set(invite_codes.values_list("student_id", flat=True))
     links = GuardianLink.objects.filter(student_id__in=student_ids)
     linked_ids = set(links.values_list("student_id", flat=True))

@@ -12,6 +12,7 @@ class AccountSerializer(serializers.Serializer):
     role = serializers.ChoiceField(Role.choices, source="user.role", allow_null=True)
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)
+    is_academy_creation_open = serializers.BooleanField()
     needs_setup = serializers.BooleanField(help_text="True for an admin without any student.")
     deleted_student_count = serializers.IntegerField(
         help_text="0 except for staff, whose app discards its cached screens when this changes."

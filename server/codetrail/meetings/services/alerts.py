@@ -31,6 +31,7 @@ def _create_alert(*, slot: MeetingSlot, recipient_id: UUID, title: str, body: st
         # The key is random, because a reopened slot can be requested and confirmed again. The
         # slot's row lock already prevents a duplicate.
         idempotency_key=f"meeting:{uuid4()}",
+        series_key=f"meeting:{slot.id}:{slot.student_id}",
     )
     create_notifications([notification])
 

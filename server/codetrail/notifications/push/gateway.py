@@ -1,6 +1,7 @@
 from abc import ABC, abstractmethod
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from enum import Enum, auto
 from uuid import UUID
 
@@ -20,6 +21,8 @@ class PushMessage:
     type: str
     title: str
     body: str
+    # After this time, APNs and FCM discard the push instead of delivering it to a device.
+    expires_at: datetime | None
     # The data from which the app selects the child and the screen when the push is tapped.
     link: dict[str, str | None]
 
@@ -27,7 +30,7 @@ class PushMessage:
 class PushResult(Enum):
     # At least one of the user's devices accepted the message.
     SENT = auto()
-    # The user has no device, or no relay is configured, so a retry cannot succeed.
+    # The user has no valid device, or no relay is configured, so a retry cannot succeed.
     UNREACHABLE = auto()
     FAILED = auto()
 

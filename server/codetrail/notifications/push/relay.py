@@ -8,6 +8,7 @@ from uuid import UUID
 
 import httpx
 from django.conf import settings
+from django.utils import timezone
 
 from codetrail.notifications.models import PushDevice, PushPlatform
 from codetrail.notifications.push.gateway import PushGateway, PushMessage, PushResult
@@ -20,8 +21,22 @@ MAX_PUSHES_PER_REQUEST = 100
 # At up to 6 JSON bytes per character, a title and a body stay within the 4 KB payload limit.
 MAX_TEXT_LENGTH = 250
 PLATFORM_CODES: dict[str, int] = {PushPlatform.IOS: 1, PushPlatform.ANDROID: 2}
-# The first is the reason that APNs gives; the others are error messages of FCM.
-UNREGISTERED_ERRORS = {"Unregistered", "NotRegistered", "Requested entity was not found."}
+# ANDROID_CHANNEL_ID in src/adapters/push.ts.
+ANDROID_CHANNEL_ID = "alerts"
+# In both sets, the first two are reasons of APNs, and the others are error messages of FCM.
+UNREGISTERED_ERRORS = {
+    "Unregistered",
+    "ExpiredToken",
+    "NotRegistered",
+    "Requested entity was not found.",
+}
+# No retry can succeed, but the device is kept: a misconfigured relay causes the same errors.
+INVALID_TOKEN_ERRORS = {
+    "BadDeviceToken",
+    "DeviceTokenNotForTopic",
+    "SenderId mismatch",
+    "The registration token is not a valid FCM registration token",
+}
 
 
 @dataclass(frozen=True)
@@ -55,6 +70,8 @@ class RelayPushGateway(PushGateway):
                 results[push.message.id] = PushResult.SENT
             elif errors[push.id] in UNREGISTERED_ERRORS:
                 PushDevice.objects.filter(id=push.device.id).delete()
+            elif errors[push.id] in INVALID_TOKEN_ERRORS:
+                continue
             elif results[push.message.id] != PushResult.SENT:
                 results[push.message.id] = PushResult.FAILED
         return results
@@ -94,7 +111,9 @@ def _fail_pushes(pushes: list[DevicePush], *, error: str) -> dict[str, str]:
 
 
 def _build_payload(push: DevicePush) -> dict[str, object]:
-    payload: dict[str, object] = {
+    is_ios = push.device.platform == PushPlatform.IOS
+    build_platform_fields = _build_ios_fields if is_ios else _build_android_fields
+    return {
         "notif_id": push.id,
         "tokens": [push.device.token],
         "platform": PLATFORM_CODES[push.device.platform],
@@ -102,13 +121,39 @@ def _build_payload(push: DevicePush) -> dict[str, object]:
         "message": _truncate_text(push.message.body),
         "priority": "high",
         "sound": "default",
-        # expo-notifications exposes `data.body` as `content.data` on both platforms.
-        "data": {"body": push.message.link},
+        **build_platform_fields(push.message),
     }
-    # On Android, `topic` would broadcast the push to every subscriber of that topic.
-    if push.device.platform == PushPlatform.IOS:
-        payload["topic"] = settings.APPLICATION_ID
-    return payload
+
+
+def _build_ios_fields(message: PushMessage) -> dict[str, object]:
+    fields: dict[str, object] = {
+        "topic": settings.APPLICATION_ID,
+        # A retry replaces the earlier push with the same value.
+        "collapse_id": str(message.id),
+        # expo-notifications exposes `data.body` as `content.data` on both platforms.
+        "data": {"body": message.link},
+    }
+    if message.expires_at is not None:
+        fields["expiration"] = int(message.expires_at.timestamp())
+    return fields
+
+
+def _build_android_fields(message: PushMessage) -> dict[str, object]:
+    # A retry replaces the earlier push with the same tag.
+    tag = str(message.id)
+    config: dict[str, object] = {
+        "priority": "high",
+        "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": tag},
+    }
+    if message.expires_at is not None:
+        remaining_seconds = int((message.expires_at - timezone.now()).total_seconds())
+        config["ttl"] = f"{max(remaining_seconds, 0)}s"
+    return {
+        # Firebase displays a push from `android`, and expo-notifications, while the app is in the
+        # foreground, from `data`.
+        "android": config,
+        "data": {"body": message.link, "channelId": ANDROID_CHANNEL_ID, "tag": tag},
+    }
 
 
 def _truncate_text(text: str) -> str:

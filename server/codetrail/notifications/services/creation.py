@@ -20,6 +20,7 @@ class GuardianMessage:
     body: str
     idempotency_key: str
     target: str = ""
+    series_key: str = ""
 
 
 def notify_guardians(messages: Sequence[GuardianMessage]) -> None:

@@ -1,8 +1,11 @@
+import logging
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
+from codetrail.notifications.deliverability import get_expiry_time
 from codetrail.notifications.models import (
     DeliveryStatus,
     EmailKind,
@@ -16,8 +19,10 @@ from codetrail.notifications.services.push_queue import (
     save_delivery_states,
     schedule_retry,
     set_delivery_status,
-    skip_unsendable_notifications,
+    skip_undeliverable_notifications,
 )
+
+logger = logging.getLogger(__name__)
 
 EMAIL_FALLBACK_TYPES = [
     NotificationType.LATE,
@@ -33,13 +38,27 @@ def deliver_push_batch(*, batch_size: int) -> list[str]:
     batch = lock_due_notifications(batch_size=batch_size)
     if not batch:
         return []
-    notifications = skip_unsendable_notifications(batch)
-    messages = [_build_message(notification) for notification in notifications]
-    results = get_push_gateway().send(messages)
+    notifications = skip_undeliverable_notifications(batch)
+    results = _send_pushes(notifications)
     for notification in notifications:
         _apply_result(notification, results[notification.id])
     _queue_fallback_emails(notifications)
     return save_delivery_states(batch)
+
+
+def _send_pushes(notifications: list[Notification]) -> dict[UUID, PushResult]:
+    """After an exception, send each of `notifications` separately, so that only its cause fails."""
+    try:
+        messages = [_build_message(notification) for notification in notifications]
+        return get_push_gateway().send(messages)
+    except Exception:
+        if len(notifications) == 1:
+            logger.exception("Push failed for notification_id=%s.", notifications[0].id)
+            return {notifications[0].id: PushResult.FAILED}
+    results = {}
+    for notification in notifications:
+        results.update(_send_pushes([notification]))
+    return results
 
 
 def _build_message(notification: Notification) -> PushMessage:
@@ -50,6 +69,7 @@ def _build_message(notification: Notification) -> PushMessage:
         type=notification.type,
         title=notification.title,
         body=notification.body,
+        expires_at=get_expiry_time(notification),
         link={
             "recipient_id": str(notification.recipient_id),
             "type": notification.type,

@@ -8,20 +8,14 @@ from django.db.models import Case, Q, When
 from django.utils import timezone
 
 from codetrail.notifications.backoff import calculate_retry_time
-from codetrail.notifications.models import DeliveryStatus, Notification, NotificationType
-from codetrail.notifications.selectors import get_sendable_ids
+from codetrail.notifications.deliverability import ATTENDANCE_TYPES, list_deliverable_notifications
+from codetrail.notifications.models import DeliveryStatus, Notification
 
-URGENT_TYPES = [
-    NotificationType.ARRIVAL,
-    NotificationType.DEPARTURE,
-    NotificationType.LATE,
-    NotificationType.ABSENT,
-]
 RETRY_TIMEOUT = timedelta(hours=24)
 
 
 def lock_due_notifications(*, batch_size: int) -> list[Notification]:
-    """Return the next batch, urgent types first, locked until the transaction ends.
+    """Return the next batch, attendance alerts first, locked until the transaction ends.
 
     Other workers skip the locked rows, and the locks of a killed worker are released.
     """
@@ -30,7 +24,7 @@ def lock_due_notifications(*, batch_size: int) -> list[Notification]:
     # If one of a recipient's notifications is due, the others join the batch before their
     # `retry_at`. Otherwise a correction could be pushed before the alert that it corrects.
     has_due_recipient = Q(recipient__in=pending.filter(is_due).values("recipient"))
-    priority = Case(When(type__in=URGENT_TYPES, then=0), default=1)
+    priority = Case(When(type__in=ATTENDANCE_TYPES, then=0), default=1)
     batch = (
         # `is_due` implies `has_due_recipient`, but the OR makes PostgreSQL hash the subquery.
         # Without it, the plan is a nested loop, which is quadratic in the rows of a broadcast
@@ -43,13 +37,12 @@ def lock_due_notifications(*, batch_size: int) -> list[Notification]:
     return list(batch[:batch_size])
 
 
-def skip_unsendable_notifications(batch: Sequence[Notification]) -> list[Notification]:
-    """Mark as skipped what consent, link or toggle now forbids, and return the rest of `batch`."""
-    sendable_ids = get_sendable_ids(batch)
-    for notification in batch:
-        if notification.id not in sendable_ids:
-            set_delivery_status(notification, DeliveryStatus.SKIPPED)
-    return [notification for notification in batch if notification.id in sendable_ids]
+def skip_undeliverable_notifications(batch: Sequence[Notification]) -> list[Notification]:
+    """Mark as skipped what is no longer to be delivered, and return the rest of `batch`."""
+    notifications = list_deliverable_notifications(batch)
+    for notification in set(batch) - set(notifications):
+        set_delivery_status(notification, DeliveryStatus.SKIPPED)
+    return notifications
 
 
 def set_delivery_status(notification: Notification, status: DeliveryStatus) -> None:

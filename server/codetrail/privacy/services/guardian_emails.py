@@ -5,6 +5,7 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from codetrail.accounts.models import User
+from codetrail.core.link_breaking import break_links
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.notifications.services.email_queue import queue_text_email
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
@@ -63,5 +64,8 @@ def _queue_email(parent: User, *, subject: str, template_name: str, **context: o
     with timezone.override(academy.get_zone()):
         body = render_to_string(f"privacy/{template_name}", {"academy": academy, **context})
     queue_text_email(
-        academy_id=academy.id, recipient=parent.email, subject=subject, body=body.strip()
+        academy_id=academy.id,
+        recipient=parent.email,
+        subject=subject,
+        body=break_links(body.strip()),
     )

@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import LowercaseEmailField, PageSerializer
+from codetrail.core.serializers import LowercaseEmailField, PageQuerySerializer, PageSerializer
 from codetrail.rosters.selectors.invitation_groups import InvitationGroup
-from codetrail.rosters.selectors.invitations import InvitationStatus
+from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
 
 
 class GuardianInvitationSerializer(serializers.Serializer):
@@ -13,10 +13,16 @@ class GuardianInvitationSerializer(serializers.Serializer):
     status = serializers.ChoiceField(InvitationStatus.choices)
 
 
+class InvitationPageQuerySerializer(PageQuerySerializer):
+    group = serializers.ChoiceField(InvitationGroup.choices, required=False)
+
+
 class GuardianCountsSerializer(serializers.Serializer):
     """The number of distinct addresses in each group."""
 
+    not_delivered = serializers.IntegerField()
     not_invited = serializers.IntegerField()
+    waiting = serializers.IntegerField()
     invited = serializers.IntegerField()
     joined = serializers.IntegerField()
 
@@ -24,6 +30,8 @@ class GuardianCountsSerializer(serializers.Serializer):
 class GuardianInvitationPageSerializer(PageSerializer):
     results = GuardianInvitationSerializer(many=True)
     guardian_counts = GuardianCountsSerializer()
+    daily_limit = serializers.IntegerField()
+    over_limit_count = serializers.IntegerField(help_text="Guardians whom `daily_limit` delays.")
 
 
 class GuardianInvitationInputSerializer(serializers.Serializer):
@@ -32,9 +40,14 @@ class GuardianInvitationInputSerializer(serializers.Serializer):
 
 class GroupInvitationInputSerializer(serializers.Serializer):
     group = serializers.ChoiceField(
-        [InvitationGroup.NOT_INVITED.value, InvitationGroup.INVITED.value]
+        [
+            InvitationGroup.NOT_DELIVERED.value,
+            InvitationGroup.NOT_INVITED.value,
+            InvitationGroup.INVITED.value,
+        ]
     )
 
 
 class GroupInvitationResultSerializer(serializers.Serializer):
     guardian_count = serializers.IntegerField()
+    over_limit_count = serializers.IntegerField(help_text="Those whom the daily limit delays.")

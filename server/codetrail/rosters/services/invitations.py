@@ -1,14 +1,15 @@
+from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
-from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.deletion import delete_rows
 from codetrail.core.errors import ConflictError
 from codetrail.core.rate_limits import HourlyRateLimit
-from codetrail.notifications.models import EmailKind, OutgoingEmail
+from codetrail.notifications.email_scheduling import get_over_limit_email_ids
+from codetrail.notifications.models import EmailKind, EmailStatus, OutgoingEmail
 from codetrail.notifications.services.email_queue import queue_emails
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.models import GuardianInvitation
@@ -17,15 +18,22 @@ from codetrail.rosters.selectors.invitation_groups import (
     count_guardians,
     group_invitations,
 )
-from codetrail.rosters.selectors.invitations import JOINED_STATUSES, list_invitations
+from codetrail.rosters.selectors.invitation_statuses import JOINED_STATUSES
+from codetrail.rosters.selectors.invitations import list_invitations
+from codetrail.students.errors import ArchivedStudentError
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import InviteCode, Student
-from codetrail.students.services.invite_codes import create_invite_codes
 
 # Each limit applies per academy.
 GROUP_LIMIT = HourlyRateLimit(name="group-invitation", max_attempt_count=10)
 SINGLE_INVITATION_LIMIT = HourlyRateLimit(name="single-invitation", max_attempt_count=200)
 ADDRESS_LIMIT = HourlyRateLimit(name="invited-address", max_attempt_count=10)
+
+
+@dataclass(frozen=True)
+class GroupInvitationResult:
+    guardian_count: int
+    over_limit_count: int
 
 
 class GuardianJoinedError(ConflictError):
@@ -34,17 +42,21 @@ class GuardianJoinedError(ConflictError):
 
 
 @transaction.atomic
-def invite_group(*, academy: Academy, group: InvitationGroup) -> int:
-    """Queue the invitations of `group`, and return the number of guardians who get an e-mail."""
+def invite_group(*, academy: Academy, group: InvitationGroup) -> GroupInvitationResult:
     GROUP_LIMIT.record_attempt(str(academy.id))
     rows = group_invitations(academy=academy)[group]
     _queue_invitations(academy_id=academy.id, invitation_ids=[row.id for row in rows])
-    return count_guardians(rows)
+    guardian_count = count_guardians(rows)
+    # The new e-mails are the last in the academy's queue.
+    over_limit_count = min(len(get_over_limit_email_ids(academy_id=academy.id)), guardian_count)
+    return GroupInvitationResult(guardian_count, over_limit_count)
 
 
 @transaction.atomic
 def invite_guardian(*, student: Student, email: str) -> None:
     """Queue the invitation of `email` for `student`, for the first time or again."""
+    if student.archived:
+        raise ArchivedStudentError
     SINGLE_INVITATION_LIMIT.record_attempt(str(student.academy_id))
     ADDRESS_LIMIT.record_attempt(f"{student.academy_id}:{email}")
     invitation, _ = student.invitations.get_or_create(
@@ -86,40 +98,16 @@ def close_joined_invitations(*, parent: User) -> None:
 
 @transaction.atomic
 def _delete_with_codes(invitations: QuerySet[GuardianInvitation]) -> None:
+    _lock_invitations(invitations)
     delete_rows(InviteCode.objects.filter(invitation__in=invitations))
     invitations.delete()
 
 
 def _queue_invitations(*, academy_id: UUID, invitation_ids: list[UUID]) -> None:
-    # Lock the rows, so that a concurrent request finds the codes assigned below.
-    locked_rows = GuardianInvitation.objects.select_for_update().filter(id__in=invitation_ids)
-    invitations = list(locked_rows.order_by("id").prefetch_related("student", "invite_code"))
-    _assign_new_codes(invitations)
-    _assign_new_emails(invitations, academy_id=academy_id)
-    # An upsert of the locked rows is faster than the CASE expression of bulk_update.
-    GuardianInvitation.objects.bulk_create(
-        invitations,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["invite_code", "outgoing_email"],
-    )
-    emit_roster_changed(academy_id=academy_id)
-
-
-def _assign_new_codes(invitations: list[GuardianInvitation]) -> None:
-    """Create a code for each of `invitations` whose code is missing or has expired."""
-    invitations = [
-        invitation
-        for invitation in invitations
-        if invitation.invite_code is None or invitation.invite_code.expires_at <= timezone.now()
-    ]
-    codes = create_invite_codes(students=[invitation.student for invitation in invitations])
-    for invitation, code in zip(invitations, codes, strict=True):
-        invitation.invite_code = code
-
-
-def _assign_new_emails(invitations: list[GuardianInvitation], *, academy_id: UUID) -> None:
-    """Queue one e-mail per address. A pending e-mail that loses all its invitations is skipped."""
+    """Queue one e-mail per address. An invitation with a pending e-mail keeps that one."""
+    rows = GuardianInvitation.objects.filter(id__in=invitation_ids)
+    _lock_invitations(rows)
+    invitations = list(rows.exclude(outgoing_email__status=EmailStatus.PENDING))
     emails = {
         email_hash: OutgoingEmail(academy_id=academy_id, kind=EmailKind.GUARDIAN_INVITATION)
         for email_hash in {invitation.email_hash for invitation in invitations}
@@ -127,3 +115,13 @@ def _assign_new_emails(invitations: list[GuardianInvitation], *, academy_id: UUI
     queue_emails(list(emails.values()))
     for invitation in invitations:
         invitation.outgoing_email = emails[invitation.email_hash]
+    # An upsert of the locked rows is faster than the CASE expression of bulk_update.
+    GuardianInvitation.objects.bulk_create(
+        invitations, update_conflicts=True, unique_fields=["id"], update_fields=["outgoing_email"]
+    )
+    emit_roster_changed(academy_id=academy_id)
+
+
+def _lock_invitations(invitations: QuerySet[GuardianInvitation]) -> None:
+    """Wait for the transactions that are assigning an e-mail or a code to one of `invitations`."""
+    list(invitations.select_for_update(of=["self"]).order_by("id").values_list("id"))

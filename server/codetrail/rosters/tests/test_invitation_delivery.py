@@ -14,7 +14,9 @@ from codetrail.rosters.tests.invitation_requests import (
     list_recipients,
     list_statuses,
 )
+from dev.smtp_server import ACCEPTING_REPLY
 from tests.concurrency import run_concurrently
+from tests.corruption import corrupt_row
 
 
 def fail_smtp(error):
@@ -50,11 +52,63 @@ def test_invitation_is_sent_after_a_broker_outage(admin_client, student):
     assert list_recipients() == ["grace@example.com"]
 
 
-def test_permanently_refused_address_is_undeliverable(admin_client, student):
-    with fail_smtp(SMTPRecipientsRefused({"grace@example.com": (550, b"")})):
-        invite_guardian(admin_client, student)
+@pytest.fixture
+def refused_invitation(admin_client, student, smtp_server):
+    smtp_server.recipient_reply = "550 5.1.1 User unknown"
+    invite_guardian(admin_client, student, "refused@example.com")
+    smtp_server.recipient_reply = ACCEPTING_REPLY
 
+
+def test_refused_address_is_undeliverable(admin_client, refused_invitation):
     assert list_statuses(admin_client) == ["undeliverable"]
+
+
+def test_refused_address_is_not_counted_as_invited(admin_client, refused_invitation):
+    counts = admin_client.get("/guardian-invitations").json()["guardian_counts"]
+
+    assert counts == {"not_delivered": 1, "not_invited": 0, "waiting": 0, "invited": 0, "joined": 0}
+
+
+def test_student_of_a_refused_address_is_not_listed_as_invited(admin_client, refused_invitation):
+    assert admin_client.get("/students").json()["results"][0]["is_invited"] is False
+
+
+def test_filter_lists_only_refused_addresses(admin_client, student, refused_invitation):
+    invite_guardian(admin_client, student)
+
+    rows = admin_client.get("/guardian-invitations?group=not_delivered").json()["results"]
+
+    assert [row["email"] for row in rows] == ["refused@example.com"]
+
+
+def test_refused_addresses_can_be_invited_again(admin_client, refused_invitation):
+    invite_group(admin_client, "not_delivered")
+
+    assert list_statuses(admin_client) == ["invited"]
+
+
+@pytest.mark.parametrize(
+    ("elapsed_days", "expected_status"), [(2, "sending"), (3, "undeliverable")]
+)
+def test_refusal_of_the_sender_is_retried_for_three_days(
+    admin_client, student, smtp_server, time_machine, elapsed_days, expected_status
+):
+    smtp_server.data_reply = "550 5.4.5 Daily sending quota exceeded"
+    invite_guardian(admin_client, student)
+    time_machine.shift(timedelta(days=elapsed_days))
+
+    deliver_emails()
+
+    assert list_statuses(admin_client) == [expected_status]
+
+
+def test_unreadable_address_does_not_block_the_others(admin_client, student):
+    corrupt_row(GuardianInvitationFactory(student=student, email="david@example.com"))
+    GuardianInvitationFactory(student=student)
+
+    invite_group(admin_client)
+
+    assert list_recipients() == ["grace@example.com"]
 
 
 def test_queue_longer_than_a_batch_is_sent_completely(admin_client, student):

@@ -6,7 +6,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
-from codetrail.core.serializers import PageQuerySerializer
 from codetrail.core.validation import validate_body, validate_query
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.selectors.invitation_groups import get_invitation_page
@@ -15,6 +14,7 @@ from codetrail.rosters.serializers.invitations import (
     GroupInvitationResultSerializer,
     GuardianInvitationInputSerializer,
     GuardianInvitationPageSerializer,
+    InvitationPageQuerySerializer,
 )
 from codetrail.rosters.services.invitations import invite_group, invite_guardian, revoke_invitation
 from codetrail.students.models import Student
@@ -23,11 +23,11 @@ from codetrail.students.models import Student
 class InvitationListView(APIView):
     @extend_schema(
         operation_id="list_guardian_invitations",
-        parameters=[PageQuerySerializer],
+        parameters=[InvitationPageQuerySerializer],
         responses=GuardianInvitationPageSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        query = validate_query(request, PageQuerySerializer)
+        query = validate_query(request, InvitationPageQuerySerializer)
         page = get_invitation_page(academy=request.user.get_academy(), **query)
         return Response(GuardianInvitationPageSerializer(page).data)
 
@@ -38,8 +38,8 @@ class InvitationListView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         data = validate_body(request, GroupInvitationInputSerializer)
-        guardian_count = invite_group(academy=request.user.get_academy(), **data)
-        return Response(GroupInvitationResultSerializer({"guardian_count": guardian_count}).data)
+        result = invite_group(academy=request.user.get_academy(), **data)
+        return Response(GroupInvitationResultSerializer(result).data)
 
 
 class StudentInvitationListView(APIView):

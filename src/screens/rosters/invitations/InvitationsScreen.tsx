@@ -1,88 +1,122 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
-import { StatTiles } from "@/components/dashboard/StatTiles";
 import { InvitationRow } from "@/components/invitations/InvitationRow";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
-import { useInvitationsQuery, useInviteGroup } from "@/queries/invitations";
+import { type InvitationFilter, useInvitationsQuery, useInviteGroup } from "@/queries/invitations";
 import type { GuardianCounts } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { formatCount, formatNumber } from "@/utils/text";
+import { formatCount } from "@/utils/text";
+
+import { InvitationsHeader } from "./InvitationsHeader";
+
+const EMPTY_FILTER_TEXTS: Record<InvitationFilter, { title: string; message: string }> = {
+  not_delivered: {
+    title: "No undelivered invitations",
+    message: "An invitation appears here if the mail server refuses it.",
+  },
+  waiting: {
+    title: "Nothing is waiting",
+    message: "An invitation stays here until its e-mail has gone out.",
+  },
+};
+const RESEND_MESSAGES = {
+  invited: "Everyone who hasn’t joined gets their codes again. Expired codes are replaced.",
+  not_delivered:
+    "We’ll try the same addresses again. To correct one, remove it and invite the right one from the student’s page.",
+};
 
 export function InvitationsScreen() {
-  const query = useInvitationsQuery();
-  const counts = query.data?.guardianCounts;
-  const hasOpenInvitations = counts !== undefined && counts.not_invited + counts.invited > 0;
+  const [filter, setFilter] = useState<InvitationFilter>();
+  const query = useInvitationsQuery(filter);
+  const page = query.data;
+  const hasHeader = page && (page.results.length > 0 || filter !== undefined);
   return (
     <Screen
       overline="Guardians"
       title="Invitations"
-      footer={hasOpenInvitations && <GroupButtons counts={counts} />}
+      footer={page && renderFooter(page.guardian_counts, filter)}
     >
       <QueryList
         query={query}
         errorTitle="We couldn’t load the invitations"
-        items={query.data?.invitations}
+        items={page?.results}
         layout="rows"
-        header={counts && query.data?.invitations.length !== 0 && <GuardianTiles counts={counts} />}
+        header={
+          hasHeader && <InvitationsHeader page={page} filter={filter} onFilterChange={setFilter} />
+        }
         renderItem={(invitation) => (
           <InvitationRow invitation={invitation} description={`For ${invitation.student_name}`} />
         )}
-        emptyState={<NoInvitationsState />}
+        emptyState={
+          filter ? (
+            <EmptyState icon="email-check-outline" {...EMPTY_FILTER_TEXTS[filter]} />
+          ) : (
+            <NoInvitationsState />
+          )
+        }
       />
     </Screen>
   );
 }
 
-function GuardianTiles({ counts }: { counts: GuardianCounts }) {
+function renderFooter(counts: GuardianCounts, filter: InvitationFilter | undefined) {
+  if (filter === "not_delivered" && counts.not_delivered > 0) {
+    return <ResendButton group="not_delivered" guardianCount={counts.not_delivered} />;
+  }
+  if (filter !== undefined || counts.not_invited + counts.invited === 0) {
+    return undefined;
+  }
   return (
-    <StatTiles
-      stats={[
-        { label: "Not invited", value: formatNumber(counts.not_invited) },
-        { label: "Invited", value: formatNumber(counts.invited) },
-        { label: "Joined", value: formatNumber(counts.joined) },
-      ]}
+    <>
+      {counts.not_invited > 0 && <InviteButton guardianCount={counts.not_invited} />}
+      {counts.invited > 0 && <ResendButton group="invited" guardianCount={counts.invited} />}
+    </>
+  );
+}
+
+function InviteButton({ guardianCount }: { guardianCount: number }) {
+  const inviteGuardians = useInviteGroup();
+  return (
+    <Button
+      label={`Invite ${formatCount(guardianCount, "guardian")}`}
+      icon="email-fast-outline"
+      requiresConnection
+      isLoading={inviteGuardians.isPending}
+      onPress={() => inviteGuardians.mutate("not_invited")}
     />
   );
 }
 
-function GroupButtons({ counts }: { counts: GuardianCounts }) {
-  const inviteGuardians = useInviteGroup();
+interface ResendButtonProps {
+  group: keyof typeof RESEND_MESSAGES;
+  guardianCount: number;
+}
+
+function ResendButton({ group, guardianCount }: ResendButtonProps) {
   const resendInvitations = useInviteGroup();
-  const resendLabel = `Resend to ${formatCount(counts.invited, "guardian")}`;
+  const label = `Resend to ${formatCount(guardianCount, "guardian")}`;
 
   function confirmResend() {
     requestConfirmation({
-      title: `${resendLabel}?`,
-      message: "Everyone who hasn’t joined gets their codes again. Expired codes are replaced.",
+      title: `${label}?`,
+      message: RESEND_MESSAGES[group],
       confirmLabel: "Resend",
-      onConfirm: () => resendInvitations.mutate("invited"),
+      onConfirm: () => resendInvitations.mutate(group),
     });
   }
 
   return (
-    <>
-      {counts.not_invited > 0 && (
-        <Button
-          label={`Invite ${formatCount(counts.not_invited, "guardian")}`}
-          icon="email-fast-outline"
-          requiresConnection
-          isLoading={inviteGuardians.isPending}
-          onPress={() => inviteGuardians.mutate("not_invited")}
-        />
-      )}
-      {counts.invited > 0 && (
-        <Button
-          label={resendLabel}
-          variant="secondary"
-          requiresConnection
-          isLoading={resendInvitations.isPending}
-          onPress={confirmResend}
-        />
-      )}
-    </>
+    <Button
+      label={label}
+      variant="secondary"
+      requiresConnection
+      isLoading={resendInvitations.isPending}
+      onPress={confirmResend}
+    />
   );
 }
 

@@ -20,7 +20,7 @@ export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">
     defaultValues: { email: "" },
     onSubmit: async ({ email }) => {
       await inviteGuardian(student.id, email);
-      showSnackbar(`Sending the invitation to ${email}`);
+      showSnackbar(`We’ll send the invitation to ${email}`);
       closeScreen();
     },
   });

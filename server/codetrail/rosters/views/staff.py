@@ -6,20 +6,32 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
-from codetrail.accounts.selectors.staff import list_received_invitations
 from codetrail.accounts.serializers.academies import AcademySerializer
-from codetrail.accounts.serializers.staff import (
+from codetrail.core.validation import validate_body
+from codetrail.rosters.selectors.staff import (
+    get_staff_directory,
+    get_staff_invitation_row,
+    list_received_invitations,
+)
+from codetrail.rosters.serializers.staff import (
     ReceivedInvitationSerializer,
+    StaffDirectorySerializer,
     StaffInvitationInputSerializer,
     StaffInvitationSerializer,
 )
-from codetrail.accounts.services.staff_invitations import (
+from codetrail.rosters.services.staff_invitations import (
     accept_invitation,
     decline_invitation,
     invite_staff_member,
     revoke_invitation,
 )
-from codetrail.core.validation import validate_body
+
+
+class StaffListView(APIView):
+    @extend_schema(operation_id="get_staff_directory", responses=StaffDirectorySerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        directory = get_staff_directory(academy=request.user.get_academy())
+        return Response(StaffDirectorySerializer(directory).data)
 
 
 class InvitationListView(APIView):
@@ -30,8 +42,9 @@ class InvitationListView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         data = validate_body(request, StaffInvitationInputSerializer)
-        invitation = invite_staff_member(inviter=request.user, **data)
-        return Response(StaffInvitationSerializer(invitation).data, status=201)
+        invitation = invite_staff_member(academy=request.user.get_academy(), **data)
+        row = get_staff_invitation_row(invitation=invitation)
+        return Response(StaffInvitationSerializer(row).data, status=201)
 
 
 class InvitationView(APIView):

@@ -8,10 +8,12 @@ from django.utils import timezone
 from codetrail.accounts.errors import AlreadyMemberError
 from codetrail.accounts.models import Academy, Role, StaffInvitation, User
 from codetrail.accounts.services.academies import lock_user
-from codetrail.accounts.services.emails import send_email_or_raise
+from codetrail.core.deletion import delete_rows
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.rate_limits import HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
+from codetrail.notifications.models import EmailKind, EmailStatus, OutgoingEmail
+from codetrail.notifications.services.email_queue import queue_emails
 
 INVITATION_LIFETIME = timedelta(days=14)
 INVITATION_LIMIT = HourlyRateLimit(name="staff-invitation", max_attempt_count=50)
@@ -19,22 +21,22 @@ INVITATION_LIMIT = HourlyRateLimit(name="staff-invitation", max_attempt_count=50
 
 @transaction.atomic
 def invite_staff_member(
-    *, inviter: User, email: str, display_name: str, role: str
+    *, academy: Academy, email: str, display_name: str, role: str
 ) -> StaffInvitation:
-    """Create or renew the invitation of `email`, and send it by e-mail."""
-    academy = inviter.get_academy()
+    """Create or renew the invitation of `email`, and queue its e-mail."""
     _check_not_member(academy=academy, email=email)
     INVITATION_LIMIT.record_attempt(str(academy.id))
     expires_at = timezone.now() + INVITATION_LIFETIME
     invitation, _ = academy.staff_invitations.update_or_create(
         email=email, defaults={"display_name": display_name, "role": role, "expires_at": expires_at}
     )
-    _send_invitation_email(invitation=invitation, inviter=inviter)
+    _queue_email(invitation)
     return invitation
 
 
 def revoke_invitation(*, academy: Academy, invitation_id: UUID) -> None:
-    get_object_or_404(academy.staff_invitations, id=invitation_id).delete()
+    invitation = get_object_or_404(academy.staff_invitations, id=invitation_id)
+    delete_rows(StaffInvitation.objects.filter(id=invitation.id))
 
 
 @transaction.atomic
@@ -75,16 +77,16 @@ def _check_not_member(*, academy: Academy, email: str) -> None:
     raise InvalidInputError(fields={"email": message})
 
 
-def _send_invitation_email(*, invitation: StaffInvitation, inviter: User) -> None:
-    role_name = "an admin" if invitation.role == Role.ADMIN else "a teacher"
-    send_email_or_raise(
-        recipient=invitation.email,
-        subject=f"Join {invitation.academy.name} on Codetrail",
-        body=(
-            f"{inviter.display_name} invited you to join {invitation.academy.name} "
-            f"as {role_name}.\n\n"
-            f"Open the Codetrail app, sign in with {invitation.email} and tap Accept. "
-            f"The invitation expires in {INVITATION_LIFETIME.days} days. "
-            "If you did not expect it, you can ignore this e-mail."
-        ),
+@bypass_row_security()
+def _queue_email(invitation: StaffInvitation) -> None:
+    """Replace the e-mail of `invitation`, unless it is still pending."""
+    previous_emails = OutgoingEmail.objects.filter(staff_invitation=invitation)
+    if previous_emails.filter(status=EmailStatus.PENDING).exists():
+        return
+    previous_emails.update(staff_invitation=None)
+    email = OutgoingEmail(
+        academy_id=invitation.academy_id,
+        kind=EmailKind.STAFF_INVITATION,
+        staff_invitation=invitation,
     )
+    queue_emails([email])
