@@ -6,14 +6,8 @@ import { queryClient } from "./queryClient";
 import { saveQueries } from "./queryPersistence";
 
 const ACCOUNT_KEY = "account";
-// Every change of the account has an event, so the interval only covers a lost one.
-const REFETCH_INTERVAL_MS = 5 * 60_000;
 
-export const accountQueryOptions = queryOptions({
-  queryKey: [ACCOUNT_KEY],
-  queryFn: fetchAccount,
-  refetchInterval: REFETCH_INTERVAL_MS,
-});
+export const accountQueryOptions = queryOptions({ queryKey: [ACCOUNT_KEY], queryFn: fetchAccount });
 
 export function getConsentedChildIds(account: Account): string[] {
   return account.children
