@@ -488,6 +488,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - classes
       requestBody:
@@ -503,9 +509,7 @@ paths:
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/ClassEnrollment'
+                $ref: '#/components/schemas/TimetableWrite'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -811,6 +815,41 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /enrollments/{enrollment_id}/change:
+    post:
+      operationId: change_enrollment
+      parameters:
+      - in: path
+        name: enrollment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
+      tags:
+      - enrollments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrollmentChange'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /enrollments/{enrollment_id}/end:
     post:
       operationId: end_enrollment
@@ -821,13 +860,56 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
+      tags:
+      - enrollments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrollmentEnd'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clear_enrollment_end
+      parameters:
+      - in: path
+        name: enrollment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - enrollments
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /feedback/{feedback_id}/thanks:
@@ -3920,11 +4002,26 @@ components:
           format: uuid
         student:
           $ref: '#/components/schemas/ClassStudent'
+        course_title:
+          type: string
+        own_weekdays:
+          type: array
+          items:
+            type: integer
+          nullable: true
+          description: Null is every day on which the class meets.
         started_at:
           type: string
           format: date
+        ended_at:
+          type: string
+          format: date
+          nullable: true
       required:
+      - course_title
+      - ended_at
       - id
+      - own_weekdays
       - started_at
       - student
     ClassStudent:
@@ -4380,29 +4477,75 @@ components:
     EnrolledCourse:
       type: object
       properties:
-        class_id:
+        id:
           type: string
           format: uuid
         title:
           type: string
+        progress:
+          $ref: '#/components/schemas/CourseProgress'
+        starts_on:
+          type: string
+          format: date
+          nullable: true
+          description: Null for a current course.
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklySlot'
+      required:
+      - id
+      - progress
+      - slots
+      - starts_on
+      - title
+    EnrollmentChange:
+      type: object
+      description: Both fields default to those of the class.
+      properties:
+        course_id:
+          type: string
+          format: uuid
         weekdays:
           type: array
           items:
             type: integer
-        start_time:
+            maximum: 7
+            minimum: 1
+          description: Monday is 1.
+          maxItems: 7
+        class_id:
           type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-        progress:
-          $ref: '#/components/schemas/CourseProgress'
+          format: uuid
+        started_at:
+          type: string
+          format: date
+          description: The first day on which the change applies.
       required:
       - class_id
-      - progress
-      - start_time
-      - title
-      - weekdays
-    EnrollmentInput:
+      - started_at
+    EnrollmentEnd:
       type: object
       properties:
+        last_date:
+          type: string
+          format: date
+          description: Without it, the student leaves now.
+    EnrollmentInput:
+      type: object
+      description: Both fields default to those of the class.
+      properties:
+        course_id:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Monday is 1.
+          maxItems: 7
         student_ids:
           type: array
           items:
@@ -4481,6 +4624,24 @@ components:
       - is_thanked
       - strengths
       - teacher_name
+    FinishedCourse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        progress:
+          $ref: '#/components/schemas/CourseProgress'
+        ended_on:
+          type: string
+          format: date
+      required:
+      - ended_on
+      - id
+      - progress
+      - title
     GradeEntry:
       type: object
       description: Also the payload of `progress.updated`.
@@ -4741,7 +4902,7 @@ components:
         units:
           type: array
           items:
-            $ref: '#/components/schemas/UnitLabel'
+            $ref: '#/components/schemas/GradingUnit'
         suggested_unit_id:
           type: string
           format: uuid
@@ -4769,6 +4930,13 @@ components:
           format: uuid
         name:
           type: string
+        course_id:
+          type: string
+          format: uuid
+        is_on_roster:
+          type: boolean
+          description: False for a student of the class who does not come on the sheet's
+            date.
         attendance_status:
           enum:
           - present
@@ -4793,18 +4961,48 @@ components:
             type: string
             x-spec-enum-id: e88fe6c42272dbe3
           description: Status by unit id on the sheet's date, without `entry`.
+        current_unit_id:
+          type: string
+          format: uuid
+          nullable: true
         entry:
           allOf:
           - $ref: '#/components/schemas/GradeEntry'
           nullable: true
       required:
       - attendance_status
+      - course_id
+      - current_unit_id
       - entry
       - id
       - is_included
+      - is_on_roster
       - is_recording_allowed
       - name
       - prior_statuses
+    GradingUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          nullable: true
+          description: Null if the unit is archived or its course is unordered.
+        title:
+          type: string
+        course_id:
+          type: string
+          format: uuid
+        course_title:
+          type: string
+      required:
+      - course_id
+      - course_title
+      - id
+      - number
+      - title
     GroupInvitationInput:
       type: object
       properties:
@@ -4920,6 +5118,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EnrolledCourse'
+        finished_courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinishedCourse'
         study:
           $ref: '#/components/schemas/StudySummary'
         latest_feedback:
@@ -4929,6 +5131,7 @@ components:
       required:
       - courses
       - current_status
+      - finished_courses
       - latest_feedback
       - study
     InboxAlert:
@@ -6667,16 +6870,20 @@ components:
           format: uuid
         class_name:
           type: string
-        weekdays:
+        teacher_name:
+          type: string
+          nullable: true
+        course_id:
+          type: string
+          format: uuid
+        course_title:
+          type: string
+        own_weekdays:
           type: array
           items:
             type: integer
-        start_time:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-        end_time:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: Null is every day on which the class meets.
         started_at:
           type: string
           format: date
@@ -6684,15 +6891,32 @@ components:
           type: string
           format: date
           nullable: true
+        leaves_on:
+          type: string
+          format: date
+          nullable: true
+          description: The last day that staff set. `ended_at` is also limited by
+            the class's.
+        is_finished:
+          type: boolean
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklySlot'
+          description: The times from today on.
       required:
       - class_id
       - class_name
-      - end_time
+      - course_id
+      - course_title
       - ended_at
       - id
-      - start_time
+      - is_finished
+      - leaves_on
+      - own_weekdays
+      - slots
       - started_at
-      - weekdays
+      - teacher_name
     StudentGuardian:
       type: object
       properties:
@@ -6878,6 +7102,56 @@ components:
       - session_count
       - streak
       - xp
+    TimetableChange:
+      type: object
+      properties:
+        effects:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimetableEffect'
+        notified_guardian_count:
+          type: integer
+      required:
+      - effects
+      - notified_guardian_count
+    TimetableEffect:
+      type: object
+      properties:
+        kind:
+          enum:
+          - overlap
+          - meeting_overlap
+          - cancelled
+          - added
+          - retimed
+          - course_changed
+          - meeting_cancelled
+          type: string
+          x-spec-enum-id: 66c607f0298e59c8
+        title:
+          type: string
+        description:
+          type: string
+        student_count:
+          type: integer
+        student_names:
+          type: array
+          items:
+            type: string
+          description: The names of the first three students.
+      required:
+      - description
+      - kind
+      - student_count
+      - student_names
+      - title
+    TimetableWrite:
+      type: object
+      properties:
+        timetable_change:
+          $ref: '#/components/schemas/TimetableChange'
+      required:
+      - timetable_change
     Today:
       type: object
       properties:
@@ -7249,6 +7523,35 @@ components:
       - age
       - id
       - name
+    WeeklySlot:
+      type: object
+      properties:
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: Monday is 1.
+        start_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        starts_on:
+          type: string
+          format: date
+          nullable: true
+          description: Null if it applies already.
+        ends_on:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - end_time
+      - ends_on
+      - start_time
+      - starts_on
+      - weekdays
     ErrorBody:
       type: object
       properties:

@@ -62,10 +62,10 @@ export async function enrollStudent(
   studentId: string,
   startDate?: string,
 ) {
-  const [enrollment] = await api.enrollStudents(
+  await api.enrollStudents(
     classId,
     { student_ids: [studentId], started_at: startDate },
+    {},
     admin.options,
   );
-  return enrollment;
 }

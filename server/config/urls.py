@@ -11,6 +11,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("codetrail.attendance.urls")),
     path("", include("codetrail.learning.urls")),
     path("", include("codetrail.meetings.urls")),
+    path("", include("codetrail.timetable.urls")),
     path("", include("codetrail.notices.urls")),
     path("", include("codetrail.rosters.urls")),
     path("", include("codetrail.privacy.urls")),

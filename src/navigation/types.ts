@@ -13,6 +13,7 @@ import type {
   ListMeetingSlotsFilter,
   Notice,
   Student,
+  StudentEnrollment,
   StudentRow,
 } from "@/services/generated/api.schemas";
 import type { SheetKey } from "@/state/gradingStore";
@@ -126,6 +127,8 @@ type StudentsRoutes = {
   Student: { studentId: string };
   NewStudent: undefined;
   EditStudent: { student: Student };
+  EnrollmentForm: { student: Student; enrollment?: StudentEnrollment };
+  LeaveClass: { student: Student; enrollment: StudentEnrollment };
   PaperConsent: { student: Student };
 };
 

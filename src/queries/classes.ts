@@ -1,12 +1,7 @@
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type {
-  ClassEdit,
-  CourseClass,
-  EnrollmentInput,
-  NewClass,
-} from "@/services/generated/api.schemas";
+import type { ClassEdit, CourseClass, NewClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 export type ClassFormOptions = Awaited<ReturnType<typeof fetchClassFormOptions>>;
@@ -59,12 +54,4 @@ export function useEnrollableStudentsQuery(classId: string) {
     queryKey: ["enrollable-students", classId],
     queryFn: () => api.listEnrollableStudents(classId),
   });
-}
-
-export function enrollStudents(classId: string, input: EnrollmentInput) {
-  return performWrite(api.enrollStudents(classId, input));
-}
-
-export function useEndEnrollment() {
-  return useActionMutation(api.endEnrollment, () => showSnackbar("Enrollment ended"));
 }

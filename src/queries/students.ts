@@ -79,13 +79,6 @@ export function useRestoreStudent(student: Student) {
   );
 }
 
-export function useEnrollStudent(student: Student) {
-  return useActionMutation(
-    (classId: string) => api.enrollStudents(classId, { student_ids: [student.id] }),
-    () => showSnackbar(`${student.name} enrolled`),
-  );
-}
-
 export function addPaperConsents(batch: PaperConsentBatch): Promise<void> {
   return performWrite(api.addPaperConsents(batch));
 }

@@ -64,6 +64,7 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   courses: ["account"],
   "deletion-requests": ACADEMY,
   "enrollable-students": ACADEMY,
+  "enrollment-options": ["account", "roster", "schedule"],
   "grade-history": [...ACADEMY, "feedback", "progress"],
   grading: [...LESSONS, "progress"],
   "guardian-invitations": ACADEMY,

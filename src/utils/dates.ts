@@ -61,6 +61,10 @@ export function formatRelativeTime(timestamp: string, today: string): string {
   return formatIsoDate(timestamp) === today ? formatTime(timestamp) : formatDayAndTime(timestamp);
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return parseAcademyTime(date).add(dayCount, "day").format("YYYY-MM-DD");
+}
+
 /** The result is negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return parseAcademyTime(endDate).diff(parseAcademyTime(startDate), "day");

@@ -1,3 +1,6 @@
+import type { WeeklySlot } from "@/services/generated/api.schemas";
+
+import { formatDay } from "./dates";
 import { joinDetails } from "./text";
 
 export const WEEKDAYS = [
@@ -20,6 +23,15 @@ interface Schedule {
 export function formatSchedule(schedule: Schedule): string {
   const timeRange = `${schedule.start_time} – ${schedule.end_time}`;
   return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
+}
+
+/** Returns, for example, "from Mon 8 June", or "" for a slot that applies now and has no end. */
+export function formatSlotDates({ starts_on, ends_on }: WeeklySlot): string {
+  const parts = [
+    starts_on && `from ${formatDay(starts_on)}`,
+    ends_on && `until ${formatDay(ends_on)}`,
+  ];
+  return parts.filter(Boolean).join(" ");
 }
 
 export function formatWeekdays(isoWeekdays: number[]): string {

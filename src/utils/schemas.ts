@@ -12,6 +12,8 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: "Enter a valid e-mail address." }));
 
+export const weekdaysSchema = z.array(z.number()).min(1, "Choose at least one day.");
+
 export function createTextSchema(maxLength: number) {
   return z
     .string()

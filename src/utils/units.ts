@@ -1,4 +1,6 @@
-import type { UnitLabel } from "@/services/generated/api.schemas";
+import type { CourseProgress, UnitLabel } from "@/services/generated/api.schemas";
+
+import { formatCount } from "./text";
 
 const LISTED_TITLE_COUNT = 2;
 
@@ -12,6 +14,14 @@ export function summarizeUnits(units: UnitLabel[]): string {
   const titles = units.slice(0, LISTED_TITLE_COUNT).map((unit) => unit.title);
   const otherCount = units.length - titles.length;
   return otherCount === 0 ? titles.join(" and ") : `${titles.join(", ")} and ${otherCount} more`;
+}
+
+/** Returns, for example, "4 of 10 units". */
+export function formatUnitProgress({ completed_units, unit_count }: CourseProgress): string {
+  if (unit_count === 0) {
+    return "No units yet";
+  }
+  return `${completed_units.length} of ${formatCount(unit_count, "unit")}`;
 }
 
 export function formatScore(score: number | null): string {

@@ -10,6 +10,4 @@ urlpatterns = [
         "classes/<uuid:class_id>/enrollable-students",
         enrollments.EnrollableStudentListView.as_view(),
     ),
-    path("classes/<uuid:class_id>/enrollments", enrollments.EnrollmentListView.as_view()),
-    path("enrollments/<uuid:enrollment_id>/end", enrollments.EnrollmentEndView.as_view()),
 ]

@@ -14,6 +14,8 @@ interface SelectFieldProps<Input extends FieldValues, Output> extends FormFieldP
   Output
 > {
   options: (Option<string | null> & { description?: string })[];
+  /** Called after the user has set the field. */
+  onPick?: (value: string | null) => void;
 }
 
 /** A single choice among many options, listed in a sheet. */
@@ -21,6 +23,7 @@ export function SelectField<Input extends FieldValues, Output>({
   control,
   name,
   options,
+  onPick,
   ...fieldProps
 }: SelectFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -30,6 +33,7 @@ export function SelectField<Input extends FieldValues, Output>({
   function handleSelect(selectedValue: string | null) {
     onChange(selectedValue);
     setIsOpen(false);
+    onPick?.(selectedValue);
   }
 
   return (

@@ -4,9 +4,11 @@ import { ProgressRing } from "@/components/dashboard/ProgressRing";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { EnrolledCourse } from "@/services/generated/api.schemas";
-import { formatWeekdays } from "@/utils/schedules";
-import { formatCount, joinDetails } from "@/utils/text";
+import type { EnrolledCourse, WeeklySlot } from "@/services/generated/api.schemas";
+import { formatDay } from "@/utils/dates";
+import { formatSlotDates, formatWeekdays } from "@/utils/schedules";
+import { joinDetails } from "@/utils/text";
+import { formatUnitProgress } from "@/utils/units";
 
 import { UnitTimeline } from "./UnitTimeline";
 
@@ -20,6 +22,7 @@ export function CourseCards({ studentId, courses }: CourseCardsProps) {
     return (
       <Card>
         <CourseHeader
+          overline="Current course"
           title="Not in a class"
           description="Units appear here once the academy assigns a class."
           percent={0}
@@ -28,8 +31,9 @@ export function CourseCards({ studentId, courses }: CourseCardsProps) {
     );
   }
   return courses.map((course) => (
-    <Card key={course.class_id} style={styles.card}>
+    <Card key={course.id} style={styles.card}>
       <CourseHeader
+        overline={describeStatus(course)}
         title={course.title}
         description={describeCourse(course)}
         percent={course.progress.percent}
@@ -42,17 +46,18 @@ export function CourseCards({ studentId, courses }: CourseCardsProps) {
 }
 
 interface CourseHeaderProps {
+  overline: string;
   title: string;
   description: string;
   percent: number | null;
 }
 
-function CourseHeader({ title, description, percent }: CourseHeaderProps) {
+function CourseHeader({ overline, title, description, percent }: CourseHeaderProps) {
   return (
     <Row>
       <View style={styles.titles}>
         <Text variant="overline" color="accent">
-          {percent === 100 ? "Course completed" : "Current course"}
+          {overline}
         </Text>
         <Text role="heading" variant="title">
           {title}
@@ -66,12 +71,29 @@ function CourseHeader({ title, description, percent }: CourseHeaderProps) {
   );
 }
 
-function describeCourse({ progress, weekdays, start_time }: EnrolledCourse): string {
-  const unitSummary = `${progress.completed_units.length} of ${formatCount(progress.unit_count, "unit")}`;
-  return joinDetails(
-    progress.unit_count === 0 ? "No units yet" : unitSummary,
-    `${formatWeekdays(weekdays)} ${start_time}`,
+function describeStatus({ starts_on, progress }: EnrolledCourse): string {
+  if (starts_on !== null) {
+    return `Starts ${formatDay(starts_on)}`;
+  }
+  return progress.percent === 100 ? "Course completed" : "Current course";
+}
+
+/** Times without dates follow the units. Each time that starts or ends has a line of its own. */
+function describeCourse(course: EnrolledCourse): string {
+  // The overline already has the date on which the course starts.
+  const slots = course.slots.map((slot) =>
+    slot.starts_on === course.starts_on ? { ...slot, starts_on: null } : slot,
   );
+  const datedSlots = slots.filter((slot) => formatSlotDates(slot) !== "");
+  const undatedSlots = slots.filter((slot) => !datedSlots.includes(slot));
+  return [
+    joinDetails(formatUnitProgress(course.progress), ...undatedSlots.map(formatSlotTime)),
+    ...datedSlots.map((slot) => `${formatSlotTime(slot)} ${formatSlotDates(slot)}`),
+  ].join("\n");
+}
+
+function formatSlotTime(slot: WeeklySlot): string {
+  return `${formatWeekdays(slot.weekdays)} ${slot.start_time}`;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
+import { WeekdaysField } from "@/components/forms/WeekdaysField";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -13,7 +14,6 @@ import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { buildClassMergeRules, classSchema, getClassValues } from "./classSchema";
-import { WeekdaysField } from "./WeekdaysField";
 
 interface ClassFormProps extends ClassFormOptions {
   title: string;

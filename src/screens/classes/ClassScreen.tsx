@@ -16,7 +16,8 @@ import type { StackScreenProps } from "@/navigation/types";
 import { useArchiveClass, useClassDetailQuery, useRestoreClass } from "@/queries/classes";
 import type { ClassEnrollment } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
-import { formatCount } from "@/utils/text";
+import { formatWeekdays } from "@/utils/schedules";
+import { formatCount, joinDetails } from "@/utils/text";
 
 import { ClassSummaryCard } from "./ClassSummaryCard";
 
@@ -65,7 +66,12 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
         {(detail) => (
           <>
             <ClassSummaryCard detail={detail} />
-            {isEditable && <EnrollmentList enrollments={detail.enrollments} />}
+            {isEditable && (
+              <EnrollmentList
+                enrollments={detail.enrollments}
+                courseTitle={detail.course_class.course_title}
+              />
+            )}
             <ArchiveButton
               noun="class"
               warning="Its upcoming lessons are removed and every enrolment ends, even if you restore the class later. Attendance and results are kept."
@@ -81,7 +87,12 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
   );
 }
 
-function EnrollmentList({ enrollments }: { enrollments: ClassEnrollment[] }) {
+interface EnrollmentListProps {
+  enrollments: ClassEnrollment[];
+  courseTitle: string;
+}
+
+function EnrollmentList({ enrollments, courseTitle }: EnrollmentListProps) {
   const navigation = useNavigation();
   const today = useToday();
   if (enrollments.length === 0) {
@@ -95,18 +106,34 @@ function EnrollmentList({ enrollments }: { enrollments: ClassEnrollment[] }) {
   }
   return (
     <>
-      <SectionHeading title={formatCount(enrollments.length, "student")} />
+      <SectionHeading
+        title={formatCount(new Set(enrollments.map(({ student }) => student.id)).size, "student")}
+      />
       <ListCard>
-        {enrollments.map(({ id, student, started_at }) => (
+        {enrollments.map(({ id, student, ...enrollment }) => (
           <ListRow
             key={id}
             leading={<Avatar name={student.name} />}
             title={student.name}
-            description={`${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`}
+            description={describeEnrollment(enrollment, courseTitle, today)}
             onPress={() => navigation.navigate("Student", { studentId: student.id })}
           />
         ))}
       </ListCard>
     </>
+  );
+}
+
+/** Names the student's days and course only where they differ from the class's. */
+function describeEnrollment(
+  { own_weekdays, course_title, started_at, ended_at }: Omit<ClassEnrollment, "id" | "student">,
+  classCourseTitle: string,
+  today: string,
+): string {
+  return joinDetails(
+    own_weekdays && formatWeekdays(own_weekdays),
+    course_title !== classCourseTitle && course_title,
+    `${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`,
+    ended_at && `Until ${formatFullDate(ended_at)}`,
   );
 }

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { z } from "zod";
 
-import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormLayout } from "@/components/forms/FormScreen";
 import { SearchInput } from "@/components/forms/SearchInput";
 import { QueryList } from "@/components/layout/QueryList";
 import { EmptyState } from "@/components/states/EmptyState";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
+import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -15,30 +14,37 @@ import { useToday } from "@/hooks/academyTime";
 import { useApiForm } from "@/hooks/forms";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { enrollStudents, useEnrollableStudentsQuery } from "@/queries/classes";
+import { useEnrollableStudentsQuery } from "@/queries/classes";
+import { enrollStudents } from "@/queries/enrollments";
 import { showSnackbar } from "@/state/snackbarStore";
 import { toggleItem } from "@/utils/arrays";
 import { formatFullDate } from "@/utils/dates";
 import { matchesSearch } from "@/utils/search";
 import { formatCount } from "@/utils/text";
 
-const enrollmentSchema = z.object({
-  student_ids: z.array(z.string()).min(1, "Choose at least one student."),
-  started_at: z.string(),
-});
+import { EnrollmentFields, enrollmentSchema } from "./EnrollmentFields";
 
 export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents">) {
   const { closeScreen, popToScreen } = useScreenExit();
   const { courseClass } = route.params;
   const query = useEnrollableStudentsQuery(courseClass.id);
   const [searchText, setSearchText] = useState("");
+  const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useApiForm({
     schema: enrollmentSchema,
     defaultValues: { student_ids: [], started_at: useToday() },
-    onSubmit: async (values) => {
-      await enrollStudents(courseClass.id, values);
-      showSnackbar(`${formatCount(values.student_ids.length, "student")} enrolled`);
-      closeScreen();
+    onSubmit: (values) => {
+      const studentCount = formatCount(values.student_ids.length, "student");
+      return writeTimetable({
+        overline: courseClass.name,
+        title: `Enrol ${studentCount}?`,
+        confirmLabel: "Enrol",
+        write: (params) => enrollStudents(courseClass.id, values, params),
+        onSaved: () => {
+          showSnackbar(`${studentCount} enrolled`);
+          closeScreen();
+        },
+      });
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: "student_ids" });
@@ -89,9 +95,7 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
         errorTitle="We couldn’t load the students"
         items={query.data?.filter((student) => matchesSearch(student.name, searchText))}
         layout="rows"
-        header={
-          <DateTimeField control={form.control} name="started_at" label="First day" mode="date" />
-        }
+        header={<EnrollmentFields form={form} classId={courseClass.id} />}
         renderItem={(student) => (
           <OptionRow
             role="checkbox"
@@ -104,6 +108,7 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
         )}
         emptyState={searchText === "" ? noStudentsState : noMatchState}
       />
+      {changeSheet}
     </FormLayout>
   );
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { CourseClass, StaffMember } from "@/services/generated/api.schemas";
 import type { MergeRules } from "@/utils/merge";
 import { formatWeekdays } from "@/utils/schedules";
-import { createNameSchema } from "@/utils/schemas";
+import { createNameSchema, weekdaysSchema } from "@/utils/schemas";
 import { joinDetails } from "@/utils/text";
 
 export const classSchema = z
@@ -11,7 +11,7 @@ export const classSchema = z
     name: createNameSchema("Enter the class’s name."),
     course_id: z.string().min(1, "Choose a course."),
     teacher_id: z.string().min(1, "Choose a teacher."),
-    weekdays: z.array(z.number()).min(1, "Choose at least one day."),
+    weekdays: weekdaysSchema,
     start_time: z.string().min(1, "Choose a time."),
     end_time: z.string().min(1, "Choose a time."),
   })

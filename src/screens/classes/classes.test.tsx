@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { mockOperation } from "@/testing/apiServer";
 import { buildCourseClass, buildCourseSummary, buildStaffMember } from "@/testing/builders/academy";
 import { buildStaffAccount } from "@/testing/builders/accounts";
+import { buildTimetableWrite } from "@/testing/builders/enrollments";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 const courseClass = buildCourseClass();
@@ -58,7 +59,7 @@ test("the form submits the toggled weekdays", async () => {
 });
 
 test("a search keeps the students who are already selected", async () => {
-  const requests = mockOperation("enrollStudents", []);
+  const requests = mockOperation("enrollStudents", buildTimetableWrite());
   await openScreen("EnrollStudents", { courseClass });
   await pressControl(/Ava Chen/, "checkbox");
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
-import { buildGrading, buildSheet } from "@/testing/builders/grading";
+import { buildGrading, buildSheet, buildTwoCourseSheet } from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
@@ -29,4 +29,18 @@ test("a course without units explains why it has no scores", async () => {
   await renderGrading({ ...buildSheet(), units: [] });
 
   expect(await screen.findByText(/^Scores and problems need a unit/)).toBeOnTheScreen();
+});
+
+test("a sheet with several courses names each student's course and unit", async () => {
+  await renderGrading(buildTwoCourseSheet());
+
+  expect(await screen.findByText("Web · 3. Layout")).toBeOnTheScreen();
+});
+
+test("students who come on other days are listed on request", async () => {
+  await renderGrading(buildSheet({}, { is_on_roster: false, is_included: false }));
+
+  await pressControl(/1 student on other days/);
+
+  expect(screen.getByRole("button", { name: "Add Leo Kim" })).toBeOnTheScreen();
 });

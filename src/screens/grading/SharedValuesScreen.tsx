@@ -20,9 +20,10 @@ import { sharedSchema } from "@/utils/grading/schemas";
 import { AttitudeField } from "./fields/AttitudeField";
 import { PhraseField } from "./fields/PhraseField";
 import { SharedProblemFields } from "./fields/SharedProblemFields";
-import { listUnitOptions } from "./gradingText";
+import { hasSeveralCourses, listUnitOptions } from "./gradingText";
 import { SheetLoader } from "./SheetLoader";
 
+const OTHER_COURSES_HINT = "Students on other courses stay on their own unit.";
 const STATUS_OPTIONS = [
   { value: null, label: "No change" },
   { value: "in_progress", label: "In progress" },
@@ -65,6 +66,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
               control={control}
               name="unitId"
               label="Unit"
+              hint={hasSeveralCourses(sheet.units) ? OTHER_COURSES_HINT : undefined}
               options={listUnitOptions(sheet.units)}
             />
           )}

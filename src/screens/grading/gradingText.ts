@@ -1,4 +1,4 @@
-import type { GradingSheet, UnitLabel } from "@/services/generated/api.schemas";
+import type { GradingSheet, GradingUnit, UnitLabel } from "@/services/generated/api.schemas";
 import type { SharedValues, UnitValues } from "@/utils/grading/schemas";
 import { parseCount } from "@/utils/grading/xp";
 import { formatCount, joinDetails } from "@/utils/text";
@@ -9,8 +9,25 @@ export function findUnitLabel(units: readonly UnitLabel[], unitId: string | null
   return unit && formatUnitLabel(unit);
 }
 
-export function listUnitOptions(units: UnitLabel[]) {
-  return units.map((unit) => ({ value: unit.id, label: formatUnitLabel(unit) }));
+export function listUnitOptions(units: GradingUnit[]) {
+  return units.map((unit) => ({
+    value: unit.id,
+    label: formatUnitLabel(unit),
+    description: hasSeveralCourses(units) ? unit.course_title : undefined,
+  }));
+}
+
+export function hasSeveralCourses(units: GradingUnit[]): boolean {
+  return units.some((unit) => unit.course_id !== units[0]?.course_id);
+}
+
+/** Returns, for example, "Web Development · 3. Layout", if the sheet has several courses. */
+export function describeOwnUnit(sheet: GradingSheet, unitId: string | undefined) {
+  const unit = sheet.units.find(({ id }) => id === unitId);
+  if (unit === undefined || !hasSeveralCourses(sheet.units)) {
+    return undefined;
+  }
+  return joinDetails(unit.course_title, formatUnitLabel(unit));
 }
 
 /** Returns, for example, "5. Lists · 120 min · 2 problems". */

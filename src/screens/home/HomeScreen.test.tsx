@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
+import { buildWeeklySlot } from "@/testing/builders/enrollments";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
 import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
@@ -27,6 +28,41 @@ test("the Completed group expands to its units", async () => {
   await renderApp(buildParentAccount());
 
   await pressControl(/^Completed/);
+
+  expect(screen.getByRole("button", { name: "3. Conditions" })).toBeOnTheScreen();
+});
+
+test("a course card has all of the course's times", async () => {
+  const slots = [
+    buildWeeklySlot({ weekdays: [1], start_time: "15:00" }),
+    buildWeeklySlot({ weekdays: [4], start_time: "17:00", starts_on: "2026-06-08" }),
+  ];
+  mockOperation("getHome", buildHome({ courses: [{ ...buildEnrolledCourse(), slots }] }));
+
+  await renderApp(buildParentAccount());
+
+  expect(
+    await screen.findByText("4 of 10 units · Mon 15:00\nThu 17:00 from Mon 8 June"),
+  ).toBeOnTheScreen();
+});
+
+test("a future course has its first day and is not called current", async () => {
+  const course = { ...buildEnrolledCourse(), starts_on: "2026-07-01" };
+  mockOperation("getHome", buildHome({ courses: [course] }));
+
+  await renderApp(buildParentAccount());
+
+  await screen.findByText("Starts Wed 1 July");
+  expect(screen.queryByText("Current course")).not.toBeOnTheScreen();
+});
+
+test("a finished course expands to its completed units", async () => {
+  const { progress } = buildEnrolledCourse();
+  const course = { id: "kids-it", title: "Kids IT", ended_on: "2026-02-27", progress };
+  mockOperation("getHome", buildHome({ courses: [], finished_courses: [course] }));
+  await renderApp(buildParentAccount());
+
+  await pressControl(/Kids IT/);
 
   expect(screen.getByRole("button", { name: "3. Conditions" })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
 import { HeroHeader } from "@/components/layout/HeroHeader";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
+import { FinishedCourses } from "@/components/learning/FinishedCourses";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
 import { StudyTiles } from "@/components/learning/StudyTiles";
@@ -59,6 +60,7 @@ function ChildHome({ child }: { child: Child }) {
               <ComingUpRow />
               <MonthlyReportRow studentId={child.id} />
             </ListCard>
+            <FinishedCourses studentId={child.id} courses={home.finished_courses} />
           </>
         )}
       </QueryBody>

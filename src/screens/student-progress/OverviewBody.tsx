@@ -1,5 +1,6 @@
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
+import { FinishedCourses } from "@/components/learning/FinishedCourses";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
 import { ListCard } from "@/components/ui/Card";
@@ -21,6 +22,7 @@ export function OverviewBody({ student }: { student: Student }) {
           <ListCard>
             <MonthlyReportRow studentId={student.id} />
           </ListCard>
+          <FinishedCourses studentId={student.id} courses={home.finished_courses} />
         </>
       )}
     </QueryBody>

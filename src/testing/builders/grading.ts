@@ -7,6 +7,8 @@ import type {
   UnitGrades,
 } from "@/services/generated/api.schemas";
 
+const PYTHON_COURSE = { course_id: "python", course_title: "Python Beginner" };
+
 export function buildUnitGrades(overrides: Partial<UnitGrades> = {}): UnitGrades {
   return {
     unit_id: "loops",
@@ -53,10 +55,13 @@ export function buildGradingStudent(overrides: Partial<GradingStudent> = {}): Gr
   return {
     id: "ava",
     name: "Ava Chen",
+    course_id: "python",
+    is_on_roster: true,
     attendance_status: "present",
     is_recording_allowed: true,
     is_included: true,
     prior_statuses: {},
+    current_unit_id: "loops",
     entry: null,
     ...overrides,
   };
@@ -73,8 +78,8 @@ export function buildSheet(
     date: "2026-06-01",
     lesson_minutes: 120,
     units: [
-      { id: "loops", number: 4, title: "Loops" },
-      { id: "lists", number: 5, title: "Lists" },
+      { id: "loops", number: 4, title: "Loops", ...PYTHON_COURSE },
+      { id: "lists", number: 5, title: "Lists", ...PYTHON_COURSE },
     ],
     suggested_unit_id: "loops",
     students: [
@@ -83,6 +88,13 @@ export function buildSheet(
     ],
     recent_phrases: { comment: [], strengths: ["Helps others"], improvements: [] },
   };
+}
+
+/** Like `buildSheet`, with Leo on another course. */
+export function buildTwoCourseSheet(): GradingSheet {
+  const sheet = buildSheet({}, { course_id: "web", current_unit_id: "layout" });
+  const unit = { id: "layout", number: 3, title: "Layout", course_id: "web", course_title: "Web" };
+  return { ...sheet, units: [...sheet.units, unit] };
 }
 
 export function buildGrading(sheet = buildSheet()): Grading {

@@ -8,6 +8,8 @@ import type {
   UnitResult,
 } from "@/services/generated/api.schemas";
 
+import { buildWeeklySlot } from "./enrollments";
+
 const UNIT_TITLES = ["Printing", "Variables", "Conditions", "Loops", "Lists", "Functions"];
 
 function buildUnitLabel(number: number): UnitLabel {
@@ -16,10 +18,10 @@ function buildUnitLabel(number: number): UnitLabel {
 
 export function buildEnrolledCourse(progress: Partial<CourseProgress> = {}): EnrolledCourse {
   return {
-    class_id: "python-a",
+    id: "python",
     title: "Python Beginner",
-    weekdays: [1, 3],
-    start_time: "16:00",
+    starts_on: null,
+    slots: [buildWeeklySlot()],
     progress: {
       unit_count: 10,
       percent: 40,
@@ -35,6 +37,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
   return {
     current_status: { today: null, next_lesson: null },
     courses: [buildEnrolledCourse()],
+    finished_courses: [],
     study: { session_count: 11, minutes: 1300, xp: 1840, streak: 3 },
     latest_feedback: null,
     ...overrides,

@@ -2,6 +2,7 @@ import {
   buildGradeEntry,
   buildGradeFeedback,
   buildSheet,
+  buildTwoCourseSheet,
   buildUnitGrades,
 } from "@/testing/builders/grading";
 
@@ -25,6 +26,19 @@ test("a new sheet prefills the minutes, but no score or attitude", () => {
     units: [{ unit_id: "loops", score: "" }],
     feedback: { attitude: null },
   });
+});
+
+test("a shared status and problem reach only the students of the shared unit's course", () => {
+  const sheet = buildTwoCourseSheet();
+  const draft = createDraft(sheet);
+  const shared = { ...draft.shared, status: "completed" as const, problems: [{ title: "Stars" }] };
+
+  const rows = listDraftRows(setSharedValues(draft, sheet, shared), sheet);
+
+  expect(rows.map((row) => row.values.units)).toMatchObject([
+    [{ unit_id: "loops", status: "completed", problems: [{ title: "Stars" }] }],
+    [{ unit_id: "layout", status: null, problems: [] }],
+  ]);
 });
 
 test("a reopened sheet has nothing to publish", () => {

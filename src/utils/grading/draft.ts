@@ -2,6 +2,7 @@ import type { GradingSheet, GradingStudent } from "@/services/generated/api.sche
 
 import { type EntryEdit, hasUnpublishedChanges } from "./entryInput";
 import { buildEntryValues, getScore, setScore } from "./entryValues";
+import { getApplicableValues } from "./ownCourse";
 import type { SharedValues } from "./schemas";
 import { applySharedChange, BLANK_SHARED_VALUES } from "./sharedChanges";
 import { buildSharedValues } from "./sharedDefaults";
@@ -34,7 +35,12 @@ export function listDraftRows(draft: Draft, sheet: GradingSheet): DraftRow[] {
   // After a publish, a student without an entry may have been left out on purpose.
   const isPrefilled = !hasPublishedEntries(sheet);
   return sheet.students.map((student) => {
-    const { baseRevision, values, isIncluded } = getStudentDraft(draft, student, isPrefilled);
+    const { baseRevision, values, isIncluded } = getStudentDraft(
+      draft,
+      sheet,
+      student,
+      isPrefilled,
+    );
     return {
       id: student.id,
       student,
@@ -47,10 +53,13 @@ export function listDraftRows(draft: Draft, sheet: GradingSheet): DraftRow[] {
 }
 
 export function setSharedValues(draft: Draft, sheet: GradingSheet, shared: SharedValues): Draft {
-  const change = { previous: draft.shared, next: shared };
   const students = { ...draft.students };
   for (const student of sheet.students) {
-    const studentDraft = getStudentDraft(draft, student, true);
+    const studentDraft = getStudentDraft(draft, sheet, student, true);
+    const change = {
+      previous: getApplicableValues(sheet, student, draft.shared),
+      next: getApplicableValues(sheet, student, shared),
+    };
     const values = applySharedChange(studentDraft.values, student, change);
     const isAffected = JSON.stringify(values) !== JSON.stringify(studentDraft.values);
     if (isAffected || student.entry === null) {
@@ -81,12 +90,13 @@ export function setScores(draft: Draft, rows: DraftRow[], scores: string[]): Dra
 
 export function setStudentsIncluded(
   draft: Draft,
+  sheet: GradingSheet,
   students: GradingStudent[],
   isIncluded: boolean,
 ): Draft {
   let result = draft;
   for (const student of students) {
-    const studentDraft = getStudentDraft(draft, student, true);
+    const studentDraft = getStudentDraft(draft, sheet, student, true);
     result = setStudentDraft(result, student, { ...studentDraft, isIncluded });
   }
   return result;
@@ -99,16 +109,23 @@ export function rebaseStudent(draft: Draft, row: DraftRow): Draft {
 }
 
 /** Resolves a conflict in favour of what is published. */
-export function resetStudent(draft: Draft, student: GradingStudent): Draft {
-  return setStudentDraft(draft, student, buildStudentDraft(student, draft.shared, false));
+export function resetStudent(draft: Draft, sheet: GradingSheet, student: GradingStudent): Draft {
+  const shared = getApplicableValues(sheet, student, draft.shared);
+  return setStudentDraft(draft, student, buildStudentDraft(student, shared, false));
 }
 
 export function hasPublishedEntries(sheet: GradingSheet): boolean {
   return sheet.students.some((student) => student.entry !== null);
 }
 
-function getStudentDraft(draft: Draft, student: GradingStudent, isPrefilled: boolean) {
-  return draft.students[student.id] ?? buildStudentDraft(student, draft.shared, isPrefilled);
+function getStudentDraft(
+  draft: Draft,
+  sheet: GradingSheet,
+  student: GradingStudent,
+  isPrefilled: boolean,
+) {
+  const shared = getApplicableValues(sheet, student, draft.shared);
+  return draft.students[student.id] ?? buildStudentDraft(student, shared, isPrefilled);
 }
 
 /** With `isPrefilled`, a student without an entry starts from the `shared` values. */

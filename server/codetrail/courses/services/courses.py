@@ -40,6 +40,8 @@ def archive_course(*, course_id: UUID) -> None:
     course = lock_course(course_id=course_id)
     if course.classes.filter(archived=False).exists():
         raise CourseInUseError
+    if course.enrollments.filter_unfinished(course.academy.get_local_date()).exists():
+        raise CourseInUseError("Students still take this course. Change their course first.")
     course.archived = True
     course.save()
 

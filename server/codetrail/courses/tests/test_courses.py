@@ -54,3 +54,12 @@ def test_archived_course_can_be_restored(admin_client, academy):
     admin_client.delete(f"/courses/{course.id}/archive")
 
     assert admin_client.get(f"/courses/{course.id}").json()["archived"] is False
+
+
+def test_course_that_a_student_takes_cannot_be_archived(admin_client, academy, enrollment):
+    enrollment.course = CourseFactory(academy=academy)
+    enrollment.save()
+
+    response = admin_client.put(f"/courses/{enrollment.course_id}/archive")
+
+    assert response.json()["code"] == "course_in_use"

@@ -4,7 +4,7 @@ from uuid import UUID
 from codetrail.accounts.models import User
 from codetrail.attendance.selectors.current_status import CurrentStatus, get_current_status
 from codetrail.learning.models import Feedback
-from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, list_enrolled_courses
+from codetrail.learning.selectors.enrolled_courses import CourseOverview, get_course_overview
 from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import StudySummary, calculate_study_summary
@@ -13,7 +13,7 @@ from codetrail.learning.study_summary import StudySummary, calculate_study_summa
 @dataclass(frozen=True)
 class Home:
     current_status: CurrentStatus
-    courses: list[EnrolledCourse]
+    courses: CourseOverview
     study: StudySummary
     latest_feedback: Feedback | None
 
@@ -23,7 +23,7 @@ def get_home(*, user: User, student_id: UUID) -> Home:
     session_records = list_session_records(student_id=student_id)
     return Home(
         current_status=get_current_status(student_id=student_id, today=today),
-        courses=list_enrolled_courses(student_id=student_id),
+        courses=get_course_overview(student_id=student_id, today=today),
         study=calculate_study_summary(session_records, today=today),
         latest_feedback=list_feedback(student_id=student_id).first(),
     )

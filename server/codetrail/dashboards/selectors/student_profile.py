@@ -2,7 +2,7 @@ from dataclasses import dataclass
 
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
-from codetrail.scheduling.models import Enrollment
+from codetrail.scheduling.selectors.student_timetable import TimetableEntry, list_timetable_entries
 from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
@@ -17,7 +17,7 @@ class StudentProfile:
     is_recording_allowed: bool
     attention: StudentRiskFlags
     paper_consent: Consent | None
-    enrollments: list[Enrollment]
+    enrollments: list[TimetableEntry]
     guardians: list[GuardianLink]
     invite_codes: list[InviteCode]
     invitations: list[InvitationRow]
@@ -25,7 +25,6 @@ class StudentProfile:
 
 def get_student_profile(*, student: Student) -> StudentProfile:
     today = student.academy.get_local_date()
-    enrollments = student.enrollments.select_related("course_class")
     links = GuardianLink.objects.filter(student=student).annotate_consent_status()
     # Row security shows no invite code to a teacher.
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
@@ -36,7 +35,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         is_recording_allowed=is_recording_allowed(student=student, today=today),
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
-        enrollments=list(enrollments.order_by("-ended_at", "-started_at", "created_at")),
+        enrollments=list_timetable_entries(student_id=student.id, today=today),
         guardians=list(links.select_related("parent").order_by("created_at")),
         invite_codes=list(invite_codes.order_by("created_at")),
         invitations=list_invitations(students=Student.objects.filter(id=student.id)),

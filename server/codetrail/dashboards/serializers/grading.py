@@ -18,9 +18,18 @@ class GradingClassSerializer(serializers.Serializer):
     teacher_name = serializers.CharField(source="teacher.display_name", allow_null=True)
 
 
+class GradingUnitSerializer(UnitLabelSerializer):
+    course_id = serializers.UUIDField(source="course.id")
+    course_title = serializers.CharField(source="course.title")
+
+
 class GradingStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
+    course_id = serializers.UUIDField()
+    is_on_roster = serializers.BooleanField(
+        help_text="False for a student of the class who does not come on the sheet's date."
+    )
     attendance_status = serializers.ChoiceField(choices=AttendanceStatus.choices, allow_null=True)
     is_recording_allowed = serializers.BooleanField()
     is_included = serializers.BooleanField()
@@ -28,6 +37,7 @@ class GradingStudentSerializer(serializers.Serializer):
         child=serializers.ChoiceField(choices=UnitStatus.choices),
         help_text="Status by unit id on the sheet's date, without `entry`.",
     )
+    current_unit_id = serializers.UUIDField(allow_null=True)
     entry = GradeEntrySerializer(allow_null=True)
 
 
@@ -42,7 +52,7 @@ class GradingSheetSerializer(serializers.Serializer):
     class_name = serializers.CharField(source="course_class.name")
     date = serializers.DateField()
     lesson_minutes = serializers.IntegerField(allow_null=True)
-    units = UnitLabelSerializer(many=True)
+    units = GradingUnitSerializer(many=True)
     suggested_unit_id = serializers.UUIDField(allow_null=True)
     students = GradingStudentSerializer(many=True)
     recent_phrases = RecentPhrasesSerializer()

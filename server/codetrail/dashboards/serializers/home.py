@@ -3,6 +3,7 @@ from rest_framework import serializers
 from codetrail.attendance.serializers.days import CurrentStatusSerializer
 from codetrail.learning.serializers.course_progress import (
     EnrolledCourseSerializer,
+    FinishedCourseSerializer,
     StudySummarySerializer,
 )
 from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
@@ -10,6 +11,7 @@ from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 
 class HomeSerializer(serializers.Serializer):
     current_status = CurrentStatusSerializer()
-    courses = EnrolledCourseSerializer(many=True)
+    courses = EnrolledCourseSerializer(many=True, source="courses.enrolled")
+    finished_courses = FinishedCourseSerializer(many=True, source="courses.finished")
     study = StudySummarySerializer()
     latest_feedback = FeedbackEntrySerializer(allow_null=True)

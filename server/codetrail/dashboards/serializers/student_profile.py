@@ -1,23 +1,36 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import ClockTimeField
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
+from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
 from codetrail.students.models import ConsentStatus
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
 
 
 class StudentEnrollmentSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    class_id = serializers.UUIDField(source="course_class_id")
-    class_name = serializers.CharField(source="course_class.name")
-    weekdays = serializers.ListField(
-        source="course_class.weekdays", child=serializers.IntegerField()
+    id = serializers.UUIDField(source="enrollment.id")
+    class_id = serializers.UUIDField(source="enrollment.course_class_id")
+    class_name = serializers.CharField(source="enrollment.course_class.name")
+    teacher_name = serializers.CharField(
+        source="enrollment.course_class.teacher.display_name", allow_null=True
     )
-    start_time = ClockTimeField(source="course_class.start_time")
-    end_time = ClockTimeField(source="course_class.end_time")
-    started_at = serializers.DateField()
-    ended_at = serializers.DateField(allow_null=True)
+    course_id = serializers.UUIDField(source="enrollment.course_id")
+    course_title = serializers.CharField(source="enrollment.course.title")
+    own_weekdays = serializers.ListField(
+        source="enrollment.weekdays",
+        child=serializers.IntegerField(),
+        allow_null=True,
+        help_text="Null is every day on which the class meets.",
+    )
+    started_at = serializers.DateField(source="first_date")
+    ended_at = serializers.DateField(source="last_date", allow_null=True)
+    leaves_on = serializers.DateField(
+        source="enrollment.ended_at",
+        allow_null=True,
+        help_text="The last day that staff set. `ended_at` is also limited by the class's.",
+    )
+    is_finished = serializers.BooleanField()
+    slots = WeeklySlotSerializer(many=True, help_text="The times from today on.")
 
 
 class StudentGuardianSerializer(serializers.Serializer):

@@ -10,7 +10,7 @@ from codetrail.learning.tests.factories import (
     FeedbackFactory,
     UnitStatusChangeFactory,
 )
-from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
+from codetrail.scheduling.tests.factories import BookingFactory, EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import PaperConsentFactory, StudentFactory
 from tests.clients import count_queries
 
@@ -71,6 +71,33 @@ def test_make_up_student_of_the_course_is_included(teacher_client, lesson, cours
     AttendanceFactory(lesson=lesson, student=student)
 
     assert get_inclusion(teacher_client) == {"Cleo": True}
+
+
+def test_student_who_comes_on_other_days_is_not_included(teacher_client, lesson, ava, ben):
+    ava.enrollments.update(weekdays=[3])
+
+    assert get_inclusion(teacher_client) == {"Ava": False, "Ben": True}
+
+
+def test_student_whose_lesson_was_moved_is_not_included(teacher_client, lesson, course, ava, ben):
+    BookingFactory(student=ava, original_lesson=lesson, lesson__course_class__course=course)
+
+    assert get_inclusion(teacher_client) == {"Ava": False, "Ben": True}
+
+
+def test_booked_student_is_included(teacher_client, lesson):
+    PaperConsentFactory(student=BookingFactory(lesson=lesson, student__name="Cleo").student)
+
+    assert get_inclusion(teacher_client) == {"Cleo": True}
+
+
+def test_each_student_is_on_a_unit_of_their_own_course(teacher_client, lesson, ava, ben, units):
+    web_unit = UnitFactory(course__academy=ava.academy)
+    ava.enrollments.update(course=web_unit.course)
+
+    students = get_sheet(teacher_client)["students"]
+
+    assert [item["current_unit_id"] for item in students] == [str(web_unit.id), str(units[0].id)]
 
 
 def test_student_whose_enrollment_ended_is_not_listed(teacher_client, ava):

@@ -58,12 +58,12 @@ def test_progress_of_a_classmate_is_not_counted(teacher_client, student, course_
     assert course["progress"]["percent"] == 0
 
 
-def test_each_active_enrollment_has_one_course(get_home, academy, student, enrollment):
+def test_courses_are_in_the_order_in_which_they_started(get_home, academy, student, enrollment):
     EnrollmentFactory(
         student=student,
         course_class=enrollment.course_class,
-        started_at=date(2026, 1, 1),
-        ended_at=date(2026, 2, 1),
+        started_at=date(2026, 5, 10),
+        ended_at=date(2026, 5, 20),
     )
     EnrollmentFactory(
         student=student,

@@ -1,55 +1,101 @@
+from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import time
+from datetime import date
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, prefetch_related_objects
 
 from codetrail.courses.models import Course
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
 from codetrail.learning.selectors.records import get_unit_statuses
 from codetrail.learning.unit_labels import build_unit_label
-from codetrail.scheduling.models import CourseClass
+from codetrail.scheduling.models import Booking, Enrollment
+from codetrail.scheduling.selectors.student_timetable import (
+    TimetableEntry,
+    WeeklySlot,
+    list_timetable_entries,
+)
 from codetrail.students.models import Student
 
 
 @dataclass(frozen=True)
 class EnrolledCourse:
-    class_id: UUID
-    title: str
-    weekdays: list[int]
-    start_time: time
+    course: Course
     progress: CourseProgress
+    # None once one of its unfinished enrollments has started.
+    starts_on: date | None
+    slots: list[WeeklySlot]
 
 
-def list_enrolled_courses(*, student_id: UUID) -> list[EnrolledCourse]:
-    """Return the student's progress in the course of each active enrollment."""
-    classes = (
-        CourseClass.objects.filter(enrollments__student=student_id, enrollments__ended_at=None)
-        .select_related("course")
-        .prefetch_related("course__units")
-        .order_by("enrollments__started_at", "name", "id")
-    )
+@dataclass(frozen=True)
+class FinishedCourse:
+    course: Course
+    progress: CourseProgress
+    ended_on: date
+
+
+@dataclass(frozen=True)
+class CourseOverview:
+    # The current courses, then the future ones.
+    enrolled: list[EnrolledCourse]
+    # The courses whose enrollments have all ended, the latest first.
+    finished: list[FinishedCourse]
+
+
+def get_course_overview(*, student_id: UUID, today: date) -> CourseOverview:
+    """Return each of the student's courses once, however many enrollments it has."""
+    entries_by_course = defaultdict(list)
+    for entry in list_timetable_entries(student_id=student_id, today=today):
+        entries_by_course[entry.enrollment.course].append(entry)
+    prefetch_related_objects(list(entries_by_course), "units")
     statuses = get_unit_statuses(student_id=student_id)
-    return [_build_enrolled_course(course_class, statuses) for course_class in classes]
+
+    overview = CourseOverview(enrolled=[], finished=[])
+    for course, entries in entries_by_course.items():
+        progress = _calculate_progress(course, statuses)
+        if unfinished_entries := [entry for entry in entries if not entry.is_finished]:
+            overview.enrolled.append(_build_course(course, progress, unfinished_entries, today))
+        else:
+            ended_on = max(entry.last_date or today for entry in entries)
+            overview.finished.append(FinishedCourse(course, progress, ended_on))
+    overview.enrolled.sort(key=lambda item: item.starts_on or today)
+    overview.finished.sort(key=lambda item: item.ended_on, reverse=True)
+    return overview
 
 
 def get_student_courses(*, student: Student) -> QuerySet[Course]:
-    """Return the courses in which `student` was ever enrolled or graded."""
-    # An enrollment that ends before its first lesson is deleted, but its grades remain.
+    """Return the courses in which `student` was ever enrolled or attempted a problem."""
+    # An enrollment that ends before its first day is deleted, but its results remain.
     return Course.objects.filter(
         Q(id__in=student.enrollments.values("course"))
-        | Q(id__in=student.grade_entries.values("course_class__course"))
+        | Q(id__in=student.problem_attempts.values("unit__course"))
     )
 
 
-def _build_enrolled_course(course_class: CourseClass, statuses: dict[UUID, str]) -> EnrolledCourse:
-    course = course_class.course
+def get_gradable_course_ids(*, student_ids: Collection[UUID]) -> defaultdict[UUID, set[UUID]]:
+    """Return, by student id, the courses of all the student's enrollments and bookings."""
+    enrollments = Enrollment.objects.filter(student__in=student_ids)
+    bookings = Booking.objects.filter(student__in=student_ids)
+    rows = enrollments.values_list("student", "course").union(
+        bookings.values_list("student", "course")
+    )
+    course_ids = defaultdict(set)
+    for student_id, course_id in rows:
+        course_ids[student_id].add(course_id)
+    return course_ids
+
+
+def _calculate_progress(course: Course, statuses: dict[UUID, str]) -> CourseProgress:
     units = [unit for unit in course.units.all() if not unit.archived]
     labels = [build_unit_label(unit=unit, course=course) for unit in units]
-    return EnrolledCourse(
-        class_id=course_class.id,
-        title=course.title,
-        weekdays=course_class.weekdays,
-        start_time=course_class.start_time,
-        progress=calculate_course_progress(units=labels, statuses=statuses),
-    )
+    return calculate_course_progress(units=labels, statuses=statuses)
+
+
+def _build_course(
+    course: Course, progress: CourseProgress, entries: list[TimetableEntry], today: date
+) -> EnrolledCourse:
+    first_date = min(entry.first_date for entry in entries)
+    slots = [slot for entry in entries for slot in entry.slots]
+    slots.sort(key=lambda slot: (slot.starts_on or today, slot.weekdays, slot.start_time))
+    return EnrolledCourse(course, progress, first_date if first_date > today else None, slots)

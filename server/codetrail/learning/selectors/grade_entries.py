@@ -21,10 +21,11 @@ def get_entries() -> QuerySet[GradeEntry]:
     return GradeEntry.objects.select_related(
         "updated_by", "study_session", "feedback"
     ).prefetch_related(
-        Prefetch("status_changes", UnitStatusChange.objects.select_related("unit")),
-        Prefetch("assessments", Assessment.objects.select_related("unit")),
+        Prefetch("status_changes", UnitStatusChange.objects.select_related("unit__course")),
+        Prefetch("assessments", Assessment.objects.select_related("unit__course")),
         Prefetch(
-            "problem_attempts", ProblemAttempt.objects.select_related("unit").order_by("index")
+            "problem_attempts",
+            ProblemAttempt.objects.select_related("unit__course").order_by("index"),
         ),
     )
 
@@ -34,7 +35,7 @@ def get_history_entries(*, filters: Mapping[str, UUID]) -> QuerySet[GradeEntry]:
     return (
         get_entries()
         .filter(**filters)
-        .select_related("student", "course_class__course")
+        .select_related("student", "course_class")
         .annotate(
             is_feedback_read=Exists(receipts),
             is_feedback_thanked=Exists(receipts.exclude(thanked_at=None)),

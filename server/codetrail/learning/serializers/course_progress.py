@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import ClockTimeField
+from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
 
 
 class UnitLabelSerializer(serializers.Serializer):
@@ -19,12 +19,19 @@ class CourseProgressSerializer(serializers.Serializer):
     next_unit = UnitLabelSerializer(allow_null=True)
 
 
-class EnrolledCourseSerializer(serializers.Serializer):
-    class_id = serializers.UUIDField()
-    title = serializers.CharField()
-    weekdays = serializers.ListField(child=serializers.IntegerField())
-    start_time = ClockTimeField()
+class StudentCourseSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="course.id")
+    title = serializers.CharField(source="course.title")
     progress = CourseProgressSerializer()
+
+
+class EnrolledCourseSerializer(StudentCourseSerializer):
+    starts_on = serializers.DateField(allow_null=True, help_text="Null for a current course.")
+    slots = WeeklySlotSerializer(many=True)
+
+
+class FinishedCourseSerializer(StudentCourseSerializer):
+    ended_on = serializers.DateField()
 
 
 class StudySummarySerializer(serializers.Serializer):

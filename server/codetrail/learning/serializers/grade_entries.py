@@ -65,8 +65,8 @@ class GradeHistoryEntrySerializer(GradeEntrySerializer):
 
     @extend_schema_field(UnitLabelSerializer(many=True))
     def get_graded_units(self, entry: GradeEntry) -> object:
-        course = entry.course_class.course
-        labels = [build_unit_label(unit=unit, course=course) for unit in list_graded_units(entry)]
+        units = list_graded_units(entry)
+        labels = [build_unit_label(unit=unit, course=unit.course) for unit in units]
         return UnitLabelSerializer(labels, many=True).data
 
 

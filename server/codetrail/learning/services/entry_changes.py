@@ -1,6 +1,6 @@
 """A requested change of one student's entry, and the checks that it must pass."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -37,14 +37,20 @@ class EntryChange:
         return self.stored_grades.feedback is not None and self.grades.feedback is None
 
 
-def check_units(changes: Sequence[EntryChange], *, course_id: UUID) -> None:
-    """Accept the course's unarchived units, and any unit that the entry already has."""
-    course_units = Unit.objects.filter(course=course_id, archived=False)
-    available_ids = set(course_units.values_list("id", flat=True))
+def check_units(changes: Sequence[EntryChange], *, course_ids: Mapping[UUID, set[UUID]]) -> None:
+    """Accept the unarchived units of the student's `course_ids`, and those already in the entry."""
+    units = Unit.objects.filter(course__in=set().union(*course_ids.values()), archived=False)
+    unit_course_ids = dict(units.values_list("id", "course"))
     fields = {}
     for change in changes:
-        graded_ids = set(change.grades.get_graded_units())
-        unavailable_ids = graded_ids - available_ids - set(change.stored_grades.get_graded_units())
+        added_ids = (
+            change.grades.get_graded_units().keys() - change.stored_grades.get_graded_units()
+        )
+        unavailable_ids = {
+            unit_id
+            for unit_id in added_ids
+            if unit_course_ids.get(unit_id) not in course_ids[change.student.id]
+        }
         for index, unit in enumerate(change.grades.units):
             if unit.unit_id in unavailable_ids:
                 path = f"{change.path}.units.{index}.unit_id"

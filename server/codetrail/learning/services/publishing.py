@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import replace
 from datetime import date
 from uuid import UUID, uuid4
@@ -9,9 +9,10 @@ from django.utils import timezone
 from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.services.courses import lock_course
+from codetrail.courses.models import Course
 from codetrail.learning.grades import EntryInput, Grades, UnitGrades
 from codetrail.learning.models import GradeEntry
+from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.entry_changes import (
     EntryChange,
@@ -37,13 +38,14 @@ def publish_grades(
     inputs: Sequence[EntryInput],
 ) -> list[GradeEntry]:
     """Replace the entries of the students in `inputs`, and return those that exist afterwards."""
-    _lock_course(course_class.course_id)
     student_ids = [entry_input.student_id for entry_input in inputs]
+    course_ids = get_gradable_course_ids(student_ids=student_ids)
+    _lock_courses({course_class.course_id}.union(*course_ids.values()))
     entries = get_entries().filter(
         course_class=course_class, date=entry_date, student__in=student_ids
     )
-    changes = _list_changes(inputs, stored_entries=list(entries), course_class=course_class)
-    check_units(changes, course_id=course_class.course_id)
+    changes = _list_changes(inputs, stored_entries=list(entries), enrolled_ids=set(course_ids))
+    check_units(changes, course_ids=course_ids)
     check_consent(changes, today=teacher.get_academy().get_local_date())
     check_revisions(changes, publish_id=publish_id)
 
@@ -70,25 +72,23 @@ def publish_grades(
     return saved_entries
 
 
-def _lock_course(course_id: UUID) -> None:
+def _lock_courses(course_ids: Collection[UUID]) -> None:
     """Serialize the publishes of a course, whose classes share their students' unit statuses."""
+    courses = Course.objects.filter(id__in=course_ids).order_by("id")
     # Locking a row needs an UPDATE policy, which teachers do not have on courses.
     with bypass_row_security():
-        lock_course(course_id=course_id)
+        list(courses.select_for_update(no_key=True))
 
 
 def _list_changes(
-    inputs: Sequence[EntryInput], *, stored_entries: list[GradeEntry], course_class: CourseClass
+    inputs: Sequence[EntryInput], *, stored_entries: list[GradeEntry], enrolled_ids: set[UUID]
 ) -> list[EntryChange]:
     """Resolve the students of `inputs`, and drop each input that equals its stored entry."""
     entries = {entry.student_id: entry for entry in stored_entries}
     requested_students = Student.objects.filter(id__in=[item.student_id for item in inputs])
     students = requested_students.prefetch_related("consents").in_bulk()
-    gradable_ids = set(entries).union(
-        requested_students.filter(
-            archived=False, enrollments__course_class__course=course_class.course_id
-        ).values_list("id", flat=True)
-    )
+    unarchived_ids = {student.id for student in students.values() if not student.archived}
+    gradable_ids = set(entries) | (enrolled_ids & unarchived_ids)
 
     changes = []
     for index, entry_input in enumerate(inputs):
@@ -97,7 +97,7 @@ def _list_changes(
             continue
         path = f"entries.{index}"
         if entry_input.student_id not in gradable_ids:
-            message = "This student is not enrolled in the course."
+            message = "This student is not enrolled in a course."
             raise InvalidInputError(fields={f"{path}.student_id": message})
         stored_entry = entries.get(entry_input.student_id)
         stored_grades = read_grades(stored_entry) if stored_entry else Grades()

@@ -48,7 +48,7 @@ def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
         course_class=course_class,
         next_lesson=upcoming_lessons.exclude(IS_LESSON_CANCELLED).order_by("date").first(),
         enrollments=sorted(
-            enrollments.select_related("student"),
+            enrollments.select_related("student", "course"),
             key=lambda enrollment: normalize_name(enrollment.student.name),
         ),
     )

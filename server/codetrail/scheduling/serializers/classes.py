@@ -7,6 +7,7 @@ from codetrail.core.serializers import ClockTimeField, NameField, RelatedIdField
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.models import Course, Track
 from codetrail.scheduling.serializers.enrollments import ClassEnrollmentSerializer
+from codetrail.scheduling.serializers.weekdays import WeekdaysField
 
 
 class ClassTeacherSerializer(serializers.Serializer):
@@ -43,18 +44,9 @@ class ClassInputSerializer(serializers.Serializer):
     teacher_id = RelatedIdField(
         queryset=User.objects.filter(role__in=STAFF_ROLES, is_active=True), source="teacher"
     )
-    weekdays = serializers.ListField(
-        child=serializers.IntegerField(min_value=1, max_value=7),
-        allow_empty=False,
-        max_length=7,
-        error_messages={"empty": "Choose at least one day."},
-        help_text="Monday is 1.",
-    )
+    weekdays = WeekdaysField()
     start_time = ClockTimeField()
     end_time = ClockTimeField()
-
-    def validate_weekdays(self, weekdays: list[int]) -> list[int]:
-        return sorted(set(weekdays))
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["end_time"] <= attrs["start_time"]:

@@ -1,9 +1,15 @@
 from rest_framework import serializers
 
-from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.core.serializers import BoundedDateField
-from codetrail.scheduling.errors import ClassSizeLimitError
+from codetrail.core.serializers import ClockTimeField
 from codetrail.students.models import SchoolLevel
+
+
+class WeeklySlotSerializer(serializers.Serializer):
+    weekdays = serializers.ListField(child=serializers.IntegerField(), help_text="Monday is 1.")
+    start_time = ClockTimeField()
+    end_time = ClockTimeField()
+    starts_on = serializers.DateField(allow_null=True, help_text="Null if it applies already.")
+    ends_on = serializers.DateField(allow_null=True)
 
 
 class ClassStudentSerializer(serializers.Serializer):
@@ -16,17 +22,12 @@ class ClassStudentSerializer(serializers.Serializer):
 class ClassEnrollmentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     student = ClassStudentSerializer()
-    started_at = serializers.DateField()
-
-
-class EnrollmentInputSerializer(serializers.Serializer):
-    student_ids = serializers.ListField(
-        child=serializers.UUIDField(),
-        allow_empty=False,
-        max_length=MAX_STUDENTS_PER_CLASS,
-        error_messages={
-            "empty": "Choose at least one student.",
-            "max_length": ClassSizeLimitError.message,
-        },
+    course_title = serializers.CharField(source="course.title")
+    own_weekdays = serializers.ListField(
+        source="weekdays",
+        child=serializers.IntegerField(),
+        allow_null=True,
+        help_text="Null is every day on which the class meets.",
     )
-    started_at = BoundedDateField(required=False, help_text="Defaults to today.")
+    started_at = serializers.DateField()
+    ended_at = serializers.DateField(allow_null=True)

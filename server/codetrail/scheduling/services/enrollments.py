@@ -12,7 +12,6 @@ from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.models import Course
 from codetrail.scheduling.errors import ArchivedClassError, ClassSizeLimitError
 from codetrail.scheduling.models import CourseClass, Enrollment
-from codetrail.scheduling.selectors.enrollment_dates import get_earliest_end_dates
 from codetrail.students.events import emit_guardian_accounts_changed
 
 
@@ -86,16 +85,16 @@ def add_enrollments(*, academy: Academy, enrollments: Sequence[Enrollment]) -> N
         raise ClassSizeLimitError
 
 
-def end_enrollment(*, enrollment: Enrollment) -> None:
-    """End `enrollment` now, and delete it if its date range becomes empty."""
-    today = enrollment.course_class.academy.get_local_date()
-    end_date = get_earliest_end_dates(enrollments=[enrollment], today=today)[enrollment]
-    enrollment.ended_at = min(end_date, enrollment.last_date)
-    if enrollment.ended_at < enrollment.started_at:
+def set_enrollment_end(*, enrollment: Enrollment, ended_at: date | None) -> None:
+    """Delete `enrollment` instead if its date range becomes empty."""
+    enrollment.ended_at = ended_at
+    if enrollment.last_date < enrollment.started_at:
         enrollment.delete()
-    else:
-        enrollment.save(update_fields=["ended_at"])
-    emit_guardian_accounts_changed(student_ids=[enrollment.student_id])
+        emit_guardian_accounts_changed(student_ids=[enrollment.student_id])
+        return
+    enrollment.save(update_fields=["ended_at"])
+    # A later end can reach the student's next enrollment in the class.
+    merge_enrollments([enrollment])
 
 
 def merge_enrollments(enrollments: Sequence[Enrollment]) -> None:

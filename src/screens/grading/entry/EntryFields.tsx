@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import type { UnitLabel } from "@/services/generated/api.schemas";
 import { buildBlankUnit } from "@/utils/grading/entryValues";
+import { listOwnUnits } from "@/utils/grading/ownCourse";
 
 import { AttitudeField } from "../fields/AttitudeField";
 import { PhraseField } from "../fields/PhraseField";
@@ -22,7 +23,7 @@ export function EntryFields(props: EntryFormProps) {
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "units" });
   const usedUnitIds = useWatch({ control, name: "units" }).map((unit) => unit.unit_id);
-  const nextUnit = findNextUnit(sheet.units, usedUnitIds);
+  const nextUnit = findNextUnit(listOwnUnits(sheet, student), usedUnitIds);
   return (
     <>
       {!student.is_recording_allowed && (

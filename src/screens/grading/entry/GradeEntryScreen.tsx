@@ -12,6 +12,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { formatRelativeDay } from "@/utils/dates";
 import { hasUnpublishedChanges, isEditOutdated } from "@/utils/grading/entryInput";
 import { buildEntryValues, moveUnitToFront } from "@/utils/grading/entryValues";
+import { getOwnUnitId } from "@/utils/grading/ownCourse";
 import { entrySchema } from "@/utils/grading/schemas";
 import { joinDetails } from "@/utils/text";
 
@@ -91,6 +92,7 @@ function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
 }
 
 function buildFormValues({ sheet, student, unitId }: GradeEntryFormProps) {
-  const values = buildEntryValues(student, unitId ?? sheet.suggested_unit_id);
+  const suggestedUnitId = getOwnUnitId(sheet, student, sheet.suggested_unit_id);
+  const values = buildEntryValues(student, unitId ?? suggestedUnitId);
   return unitId ? { ...values, units: moveUnitToFront(values.units, unitId) } : values;
 }

@@ -69,7 +69,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
       message: "What you entered for this student is discarded when you publish the others.",
       confirmLabel: "Leave out",
       onConfirm() {
-        saveDraft(sheet, setStudentsIncluded(draft, [student], false));
+        saveDraft(sheet, setStudentsIncluded(draft, sheet, [student], false));
         closeScreen();
       },
     });
@@ -100,7 +100,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
             entry={row.student.entry}
             units={sheet.units}
             onKeepDraft={() => resolveConflict(rebaseStudent(draft, row))}
-            onDiscardDraft={() => resolveConflict(resetStudent(draft, row.student))}
+            onDiscardDraft={() => resolveConflict(resetStudent(draft, sheet, row.student))}
           />
         )}
         <StudentDraftForm

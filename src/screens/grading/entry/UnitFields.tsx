@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { buildBlankProblem, isUnitPublished } from "@/utils/grading/entryValues";
+import { listOwnUnits } from "@/utils/grading/ownCourse";
 import type { UnitValues } from "@/utils/grading/schemas";
 import { getEffectiveStatus, type UnitStatus } from "@/utils/grading/unitStatus";
 
@@ -43,7 +44,7 @@ export function UnitFields({
   }
   const unitId = unit.unit_id;
   const label = findUnitLabel(sheet.units, unitId) ?? "this unit";
-  const selectableUnits = sheet.units.filter(
+  const selectableUnits = listOwnUnits(sheet, student).filter(
     ({ id }) => id === unitId || !usedUnitIds.includes(id),
   );
 

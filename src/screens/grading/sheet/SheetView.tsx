@@ -13,6 +13,7 @@ import { type DraftRow, setStudentValues } from "@/utils/grading/draft";
 import { setAttitude } from "@/utils/grading/entryValues";
 import { joinDetails } from "@/utils/text";
 
+import { describeOwnUnit } from "../gradingText";
 import { DiscardDraftButton } from "./DiscardDraftButton";
 import { ExcludedStudents } from "./ExcludedStudents";
 import { PublishFooter } from "./PublishFooter";
@@ -37,6 +38,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
     return (
       <StudentCard
         row={row}
+        unitDescription={describeOwnUnit(sheet, row.values.units[0]?.unit_id)}
         hasConflict={hasConflict(row)}
         onPress={() =>
           navigation.navigate("GradingStudent", { ...getSheetKey(sheet), studentId: row.id })

@@ -17,12 +17,19 @@ import { summarizeUnitResults } from "../gradingText";
 
 interface StudentCardProps {
   row: DraftRow;
+  unitDescription: string | undefined;
   hasConflict: boolean;
   onPress: () => void;
   onAttitudeChange: (attitude: number | null) => void;
 }
 
-export function StudentCard({ row, hasConflict, onPress, onAttitudeChange }: StudentCardProps) {
+export function StudentCard({
+  row,
+  unitDescription,
+  hasConflict,
+  onPress,
+  onAttitudeChange,
+}: StudentCardProps) {
   const { student, values } = row;
   const [unit] = values.units;
   const status = unit && UNIT_STATUS_APPEARANCES[getEffectiveStatus(unit, student)];
@@ -34,6 +41,7 @@ export function StudentCard({ row, hasConflict, onPress, onAttitudeChange }: Stu
         <Row wraps style={styles.body}>
           <View style={styles.text}>
             <Text variant="bodyBold">{student.name}</Text>
+            {unitDescription !== undefined && <Text variant="caption">{unitDescription}</Text>}
             <Text
               variant={warning ? "captionBold" : "caption"}
               color={warning ? "error" : "textSecondary"}

@@ -6,9 +6,9 @@ import { useIsAdmin } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useStudentProfileQuery } from "@/queries/students";
 
+import { TimetableSection } from "../timetable/TimetableSection";
 import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
 import { AttentionCard } from "./AttentionCard";
-import { ClassesSection } from "./ClassesSection";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
 import { RecordsCard } from "./RecordsCard";
@@ -46,7 +46,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             )}
             <AttentionCard studentId={profile.student.id} attention={profile.attention} />
             <RecordsCard studentId={profile.student.id} />
-            <ClassesSection profile={profile} />
+            <TimetableSection profile={profile} />
             <GuardiansSection profile={profile} />
             {isAdmin && !profile.student.archived && (
               <ArchiveStudentButton student={profile.student} />

@@ -11,10 +11,10 @@ response:
       class_name: Python A, date: '2026-06-06', starts_at: '2026-06-06T13:00:00+09:00', ends_at: '2026-06-06T16:00:00+09:00',
       phase: upcoming, is_cancelled: false, status: null, arrived_at: null, left_at: null, note: null}
   courses:
-  - class_id: 9e13c402-cd01-4b74-b935-d47faea290ff
+  - id: 69d65058-f038-429d-8df1-8e0a4aad48f0
     title: Python
-    weekdays: [1]
-    start_time: '16:00'
+    slots:
+    - {weekdays: [1], start_time: '16:00'}
     progress:
       unit_count: 2
       percent: 50

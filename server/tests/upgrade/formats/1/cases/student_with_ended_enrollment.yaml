@@ -13,9 +13,7 @@ response:
   - id: eac50b79-267e-4ee5-850e-29fd49ec6398
     class_id: 9e13c402-cd01-4b74-b935-d47faea290ff
     class_name: Python A
-    weekdays: [1]
-    start_time: '16:00'
-    end_time: '18:00'
+    course_title: Python
     started_at: '2026-05-04'
     ended_at: '2026-05-17'
   guardians:

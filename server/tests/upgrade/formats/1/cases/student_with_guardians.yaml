@@ -13,17 +13,15 @@ response:
   - id: d6027eff-cdc1-4fc6-a56e-7661d127acf6
     class_id: 9e13c402-cd01-4b74-b935-d47faea290ff
     class_name: Python A
-    weekdays: [1]
-    start_time: '16:00'
-    end_time: '18:00'
+    course_title: Python
     started_at: '2026-05-04'
     ended_at: null
+    slots:
+    - {weekdays: [1], start_time: '16:00', end_time: '18:00'}
   - id: e1f43f77-1f2f-4880-8e94-afe3f18992fd
     class_id: 5f114f5d-5932-4859-a9fd-cbd3dd2ba7a9
     class_name: Web B
-    weekdays: [5]
-    start_time: '16:00'
-    end_time: '18:00'
+    course_title: Web
     started_at: '2026-05-04'
     ended_at: '2026-05-17'
   guardians:

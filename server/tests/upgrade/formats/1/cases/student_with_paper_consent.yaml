@@ -13,11 +13,11 @@ response:
   - id: 91c4f236-4b44-4c0d-abd1-a966dea35229
     class_id: 9e13c402-cd01-4b74-b935-d47faea290ff
     class_name: Python A
-    weekdays: [1]
-    start_time: '16:00'
-    end_time: '18:00'
+    course_title: Python
     started_at: '2026-05-04'
     ended_at: null
+    slots:
+    - {weekdays: [1], start_time: '16:00', end_time: '18:00'}
   guardians:
   - {guardian_link_id: 6745ae4a-70d3-4f13-848b-c420eb77d390, name: '', email: pending_parent@example.com,
     relation: Father, consent_status: pending}

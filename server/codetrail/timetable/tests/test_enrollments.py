@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.courses.tests.factories import CourseFactory
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
@@ -62,6 +63,66 @@ def test_backdated_enrollment_extends_the_previous_one(post_enrollments, may_enr
     post_enrollments(may_enrollment.student, started_at="2026-05-10")
 
     assert list_date_ranges() == [(date(2026, 5, 1), None)]
+
+
+def test_course_and_days_default_to_those_of_the_class(post_enrollments, student, course):
+    post_enrollments(student)
+
+    assert list(Enrollment.objects.values_list("course", "weekdays")) == [(course.id, None)]
+
+
+def test_student_has_an_own_course_and_own_days(post_enrollments, student, academy):
+    post_enrollments(
+        student, course_id=CourseFactory(academy=academy, title="Web").id, weekdays=[3]
+    )
+
+    assert list(Enrollment.objects.values_list("course__title", "weekdays")) == [("Web", [3])]
+
+
+def test_choosing_every_day_follows_the_class(post_enrollments, student):
+    post_enrollments(student, weekdays=[3, 1])
+
+    assert Enrollment.objects.get().weekdays is None
+
+
+def test_day_on_which_the_class_does_not_meet_is_refused(post_enrollments, student):
+    response = post_enrollments(student, weekdays=[1, 2])
+
+    assert response.json()["fields"] == {
+        "weekdays": "Choose days on which Python Beginner A meets."
+    }
+
+
+def test_student_takes_two_courses_on_different_days_of_a_class(post_enrollments, student, academy):
+    post_enrollments(student, weekdays=[1])
+
+    post_enrollments(student, course_id=CourseFactory(academy=academy).id, weekdays=[3])
+
+    assert student.enrollments.count() == 2
+
+
+def test_second_course_on_the_same_day_of_a_class_is_refused(post_enrollments, student, academy):
+    post_enrollments(student)
+
+    response = post_enrollments(student, course_id=CourseFactory(academy=academy).id, weekdays=[3])
+
+    assert response.json()["message"].startswith("Mina Park is already in Python Beginner A")
+
+
+def test_archived_course_is_refused(post_enrollments, student, academy):
+    course = CourseFactory(academy=academy, title="Web", archived=True)
+
+    assert post_enrollments(student, course_id=course.id).json()["message"] == "Web is archived."
+
+
+def test_first_day_after_the_end_of_the_class_is_refused(post_enrollments, student):
+    CourseClass.objects.update(last_date=date(2026, 6, 30))
+
+    assert "started_at" in post_enrollments(student, started_at="2026-07-01").json()["fields"]
+
+
+def test_first_day_before_the_birth_is_refused(post_enrollments, student):
+    assert "started_at" in post_enrollments(student, started_at="2001-01-01").json()["fields"]
 
 
 def test_student_of_another_academy_fails_the_whole_request(post_enrollments, student):
@@ -128,6 +189,35 @@ def test_excuse_after_the_last_day_is_not_listed(admin_client, may_enrollment, s
     assert response.json()["days"] == []
 
 
+def test_student_leaves_after_a_chosen_day(admin_client, may_enrollment):
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end", {"last_date": "2026-06-30"})
+
+    assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 30))]
+
+
+@pytest.mark.parametrize("last_date", ["2026-05-31", "2026-08-25"])
+def test_last_day_is_within_the_next_twelve_weeks(admin_client, may_enrollment, last_date):
+    response = admin_client.post(f"/enrollments/{may_enrollment.id}/end", {"last_date": last_date})
+
+    assert response.json()["fields"] == {"last_date": "Choose a day from today to 12 weeks ahead."}
+
+
+def test_last_day_can_be_cleared(admin_client, may_enrollment):
+    Enrollment.objects.update(ended_at=date(2026, 6, 30))
+
+    admin_client.delete(f"/enrollments/{may_enrollment.id}/end")
+
+    assert list_date_ranges() == [(date(2026, 5, 1), None)]
+
+
+def test_last_day_that_has_passed_cannot_be_cleared(admin_client, may_enrollment):
+    Enrollment.objects.update(ended_at=date(2026, 5, 20))
+
+    response = admin_client.delete(f"/enrollments/{may_enrollment.id}/end")
+
+    assert response.json()["code"] == "enrollment_ended"
+
+
 def test_ending_a_future_enrollment_deletes_it(admin_client, course_class):
     enrollment = EnrollmentFactory(course_class=course_class, started_at=date(2026, 7, 1))
 
@@ -141,5 +231,4 @@ def test_enrollment_reaches_the_guardians_open_app(
 ):
     post_enrollments(student)
 
-    [event] = emitted_events
-    assert parent.id in event.user_ids
+    assert parent.id in emitted_events[0].user_ids

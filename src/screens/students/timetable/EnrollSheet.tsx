@@ -10,33 +10,46 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ScreenQuery } from "@/hooks/screenQuery";
-import { useClassesQuery } from "@/queries/classes";
-import type { CourseClass, StudentProfile } from "@/services/generated/api.schemas";
+import { type EnrollmentOptions, useEnrollmentOptionsQuery } from "@/queries/enrollments";
+import type { CourseClass, Student, StudentEnrollment } from "@/services/generated/api.schemas";
 import { formatSchedule } from "@/utils/schedules";
 
 interface EnrollSheetProps {
-  profile: StudentProfile;
-  onSelect: (classId: string) => void;
+  student: Student;
+  /** The student's unfinished enrollments. */
+  enrollments: StudentEnrollment[];
+  onSelect: (courseClass: CourseClass) => void;
   onClose: () => void;
 }
 
-export function EnrollSheet({ profile, onSelect, onClose }: EnrollSheetProps) {
+export function EnrollSheet({ student, enrollments, onSelect, onClose }: EnrollSheetProps) {
   const navigation = useNavigation();
-  const query = useClassesQuery();
-  const enrolledClassIds = profile.enrollments
-    .filter((enrollment) => enrollment.ended_at === null)
-    .map((enrollment) => enrollment.class_id);
+  const query = useEnrollmentOptionsQuery();
 
   function openClassForm() {
     onClose();
     navigation.navigate("ClassForm");
   }
 
+  function openEnrollmentForm() {
+    onClose();
+    navigation.navigate("EnrollmentForm", { student });
+  }
+
   return (
-    <Sheet overline={profile.student.name} title="Enrol in a class" onClose={onClose}>
+    <Sheet overline={student.name} title="Enrol in a class" onClose={onClose}>
+      {Boolean(query.data?.classes.length) && (
+        <Button
+          label="Choose days, course and first day"
+          icon="tune-variant"
+          variant="secondary"
+          requiresConnection
+          onPress={openEnrollmentForm}
+        />
+      )}
       <ClassOptions
         query={query}
-        enrolledClassIds={enrolledClassIds}
+        enrolledClassIds={enrollments.map((enrollment) => enrollment.class_id)}
         onSelect={onSelect}
         onAddClass={openClassForm}
       />
@@ -45,9 +58,9 @@ export function EnrollSheet({ profile, onSelect, onClose }: EnrollSheetProps) {
 }
 
 interface ClassOptionsProps {
-  query: ScreenQuery<CourseClass[]>;
+  query: ScreenQuery<EnrollmentOptions>;
   enrolledClassIds: string[];
-  onSelect: (classId: string) => void;
+  onSelect: (courseClass: CourseClass) => void;
   onAddClass: () => void;
 }
 
@@ -61,9 +74,7 @@ function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOp
       />
     );
   }
-  const classes = query.data.filter(
-    ({ id, archived }) => !archived && !enrolledClassIds.includes(id),
-  );
+  const classes = query.data.classes.filter(({ id }) => !enrolledClassIds.includes(id));
   if (classes.length === 0) {
     return (
       <EmptyState
@@ -84,7 +95,7 @@ function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOp
           description={formatSchedule(courseClass)}
           trailing={<Icon name="plus" color="accent" size={22} />}
           requiresConnection
-          onPress={() => onSelect(courseClass.id)}
+          onPress={() => onSelect(courseClass)}
         />
       ))}
     </ListCard>

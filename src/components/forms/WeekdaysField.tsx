@@ -1,27 +1,38 @@
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Field, type FormFieldProps } from "@/components/forms/Field";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/theme";
 import { toggleItem } from "@/utils/arrays";
 import { WEEKDAYS } from "@/utils/schedules";
 
+import { Field, type FormFieldProps } from "./Field";
+
+interface WeekdaysFieldProps<Input extends FieldValues, Output> extends FormFieldProps<
+  Input,
+  Output
+> {
+  /** The ISO weekdays to offer. Defaults to all seven. */
+  options?: number[];
+}
+
 /** A field whose value is a list of ISO weekdays. */
 export function WeekdaysField<Input extends FieldValues, Output>({
   control,
   name,
+  options,
   ...fieldProps
-}: FormFieldProps<Input, Output>) {
+}: WeekdaysFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const selectedDays: number[] = value;
+  const weekdays = WEEKDAYS.filter(({ isoWeekday }) => options?.includes(isoWeekday) ?? true);
 
   return (
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
       <Row wraps role="group" aria-label={fieldProps.label}>
-        {WEEKDAYS.map((weekday) => (
+        {weekdays.map((weekday) => (
           <Chip
             key={weekday.isoWeekday}
             role="checkbox"

@@ -1,0 +1,24 @@
+import { QueryBody } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import type { StackScreenProps } from "@/navigation/types";
+import { useEnrollmentOptionsQuery } from "@/queries/enrollments";
+
+import { EnrollmentForm } from "./EnrollmentForm";
+
+export function EnrollmentFormScreen({ route }: StackScreenProps<"EnrollmentForm">) {
+  const { student, enrollment } = route.params;
+  const query = useEnrollmentOptionsQuery();
+  const title = enrollment ? "Change class" : "Enrol in a class";
+  if (query.lastData !== undefined) {
+    return (
+      <EnrollmentForm title={title} student={student} enrollment={enrollment} {...query.lastData} />
+    );
+  }
+  return (
+    <Screen overline={student.name} title={title}>
+      <QueryBody query={query} errorTitle="We couldn’t load the classes and courses">
+        {() => null}
+      </QueryBody>
+    </Screen>
+  );
+}

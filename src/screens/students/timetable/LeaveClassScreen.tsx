@@ -1,0 +1,86 @@
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/academyTime";
+import { useApiForm } from "@/hooks/forms";
+import { useScreenExit } from "@/hooks/screenExit";
+import type { StackScreenProps } from "@/navigation/types";
+import { clearEnrollmentEnd, endEnrollment } from "@/queries/enrollments";
+import { showSnackbar } from "@/state/snackbarStore";
+
+const leavingSchema = z.object({
+  timing: z.enum(["now", "later", "never"]),
+  last_date: z.string(),
+});
+const LEAVING_OPTIONS = [
+  { value: "now", label: "Now" },
+  { value: "later", label: "After a last day" },
+];
+const STAYING_OPTION = { value: "never", label: "Not leaving" };
+
+export function LeaveClassScreen({ route }: StackScreenProps<"LeaveClass">) {
+  const { student, enrollment } = route.params;
+  const { closeScreen } = useScreenExit();
+  const { writeTimetable, changeSheet } = useTimetableWrite();
+  const today = useToday();
+
+  function saveLeaving({ timing, last_date }: z.infer<typeof leavingSchema>) {
+    const isStaying = timing === "never";
+    return writeTimetable({
+      overline: student.name,
+      title: `${isStaying ? "Stay in" : "Leave"} ${enrollment.class_name}?`,
+      confirmLabel: isStaying ? "Stay in class" : "Leave class",
+      isDestructive: !isStaying,
+      write: (params) =>
+        isStaying
+          ? clearEnrollmentEnd(enrollment.id, params)
+          : endEnrollment(enrollment.id, timing === "later" ? { last_date } : {}, params),
+      onSaved: () => {
+        showSnackbar("Timetable changed");
+        closeScreen();
+      },
+    });
+  }
+
+  const form = useApiForm({
+    schema: leavingSchema,
+    defaultValues: {
+      timing: enrollment.leaves_on ? "later" : "now",
+      last_date: enrollment.leaves_on ?? today,
+    },
+    onSubmit: saveLeaving,
+  });
+  const timing = useWatch({ control: form.control, name: "timing" });
+
+  return (
+    <FormScreen overline={student.name} title="Leave class" form={form} submitLabel="Review change">
+      <Card>
+        <ChoiceField
+          control={form.control}
+          name="timing"
+          label={`Leaves ${enrollment.class_name}`}
+          options={enrollment.leaves_on ? [...LEAVING_OPTIONS, STAYING_OPTION] : LEAVING_OPTIONS}
+        />
+        {timing === "later" && (
+          <DateTimeField
+            control={form.control}
+            name="last_date"
+            label="Last day"
+            hint="A lesson on this day still takes place."
+            mode="date"
+          />
+        )}
+      </Card>
+      <Text variant="caption" color="textSecondary">
+        Attendance and results are kept.
+      </Text>
+      {changeSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from "react";
+
+import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useIsAdmin } from "@/hooks/account";
+import { enrollStudents } from "@/queries/enrollments";
+import type { CourseClass, StudentProfile } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+
+import { ChangeTimetableSheet } from "./ChangeTimetableSheet";
+import { EnrollSheet } from "./EnrollSheet";
+import { PastClassesRow } from "./PastClassesRow";
+import { listSlotItems, SlotRow } from "./SlotRow";
+
+export function TimetableSection({ profile }: { profile: StudentProfile }) {
+  const { student } = profile;
+  const isEditable = useIsAdmin() && !student.archived;
+  const [openSheet, setOpenSheet] = useState<"enroll" | "change" | null>(null);
+  const { startAction, isPending, changeSheet } = useTimetableAction();
+  const enrollments = profile.enrollments.filter((enrollment) => !enrollment.is_finished);
+  const pastEnrollments = profile.enrollments.filter((enrollment) => enrollment.is_finished);
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  function enrollInClass(courseClass: CourseClass) {
+    closeSheet();
+    startAction({
+      overline: student.name,
+      title: `Enrol in ${courseClass.name}?`,
+      confirmLabel: "Enrol",
+      write: (params) => enrollStudents(courseClass.id, { student_ids: [student.id] }, params),
+      onSaved: () => showSnackbar(`${student.name} enrolled`),
+    });
+  }
+
+  const isEnrolled = enrollments.length > 0;
+  const actionButton = (
+    <Button
+      label={isEnrolled ? "Change" : "Enrol"}
+      aria-label={isEnrolled ? "Change timetable" : "Enrol in a class"}
+      icon={isEnrolled ? undefined : "plus"}
+      variant="text"
+      isCompact
+      requiresConnection
+      isLoading={isPending}
+      onPress={() => setOpenSheet(isEnrolled ? "change" : "enroll")}
+    />
+  );
+  const sheetProps = { student, enrollments, onClose: closeSheet };
+
+  return (
+    <>
+      <SectionHeading title="Timetable" action={isEditable && actionButton} />
+      <ListCard>
+        {!isEnrolled && (
+          <ListRow
+            leading={<IconTile icon="school-outline" tone="neutral" />}
+            title="Not in a class"
+            description="Check-in and grading start with a class."
+          />
+        )}
+        {listSlotItems(enrollments).map((item) => (
+          <SlotRow key={item.key} item={item} student={student} isEditable={isEditable} />
+        ))}
+        {pastEnrollments.length > 0 && (
+          <PastClassesRow studentName={student.name} enrollments={pastEnrollments} />
+        )}
+      </ListCard>
+      {openSheet === "change" && (
+        <ChangeTimetableSheet {...sheetProps} onAddClass={() => setOpenSheet("enroll")} />
+      )}
+      {openSheet === "enroll" && <EnrollSheet {...sheetProps} onSelect={enrollInClass} />}
+      {changeSheet}
+    </>
+  );
+}
