@@ -1146,6 +1146,7 @@ paths:
         schema:
           enum:
           - alert
+          - timetable
           - closure
           - makeup
           - special
@@ -1153,7 +1154,7 @@ paths:
           - term
           - material
           type: string
-          x-spec-enum-id: 60d5ca9fbec2fb73
+          x-spec-enum-id: 10e947b017e3e580
           minLength: 1
       tags:
       - inbox
@@ -2010,6 +2011,13 @@ paths:
           $ref: '#/components/responses/Error'
     post:
       operationId: create_notice
+      parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - notices
       requestBody:
@@ -2025,7 +2033,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Notice'
+                $ref: '#/components/schemas/SavedNotice'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2061,6 +2069,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - notices
       requestBody:
@@ -2076,7 +2090,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Notice'
+                $ref: '#/components/schemas/SavedNotice'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2089,13 +2103,23 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - notices
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /notices/{notice_id}/readership:
@@ -2118,30 +2142,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NoticeReadershipDetail'
-          description: ''
-        default:
-          $ref: '#/components/responses/Error'
-  /notices/preview:
-    post:
-      operationId: preview_notice
-      description: Validate a new or edited notice and report what saving it would
-        do.
-      tags:
-      - notices
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/NoticeDraftEdit'
-        required: true
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/NoticeEffects'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -5169,7 +5169,8 @@ components:
       - type
     InboxItem:
       type: object
-      description: Exactly one of `notice` and `alert` is not null.
+      description: Exactly one of `notice`, `alert` and `timetable_message` is not
+        null.
       properties:
         id:
           type: string
@@ -5184,11 +5185,16 @@ components:
           allOf:
           - $ref: '#/components/schemas/InboxAlert'
           nullable: true
+        timetable_message:
+          allOf:
+          - $ref: '#/components/schemas/InboxTimetableMessage'
+          nullable: true
       required:
       - alert
       - id
       - is_read
       - notice
+      - timetable_message
     InboxPage:
       type: object
       properties:
@@ -5202,6 +5208,20 @@ components:
       required:
       - next_cursor
       - results
+    InboxTimetableMessage:
+      type: object
+      properties:
+        title:
+          type: string
+        body:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - title
     InviteCode:
       type: object
       properties:
@@ -5674,6 +5694,9 @@ components:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
+        is_cancelled:
+          type: boolean
+          description: Its lesson was taken off the timetable.
         attachments:
           type: array
           items:
@@ -5693,6 +5716,7 @@ components:
       - end_time
       - event_date
       - id
+      - is_cancelled
       - published_at
       - start_time
       - title
@@ -5748,66 +5772,6 @@ components:
         id:
           type: string
           format: uuid
-      required:
-      - body
-      - class_id
-      - id
-      - title
-      - type
-    NoticeDraftEdit:
-      type: object
-      properties:
-        type:
-          enum:
-          - closure
-          - makeup
-          - special
-          - general
-          - term
-          - material
-          type: string
-          x-spec-enum-id: 99561865e2556f4d
-        title:
-          type: string
-          maxLength: 100
-        body:
-          type: string
-          maxLength: 10000
-        class_id:
-          type: string
-          format: uuid
-          nullable: true
-        event_date:
-          type: string
-          format: date
-          nullable: true
-        end_date:
-          type: string
-          format: date
-          nullable: true
-          description: A closure's last day.
-        start_time:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          nullable: true
-          description: With `end_time`, adds a make-up or special lesson to the class.
-        end_time:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          nullable: true
-        attachment_ids:
-          type: array
-          items:
-            type: string
-            format: uuid
-          maxItems: 10
-        id:
-          type: string
-          format: uuid
-        base_version:
-          type: string
-          description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
       required:
       - body
       - class_id
@@ -5870,29 +5834,6 @@ components:
       - class_id
       - title
       - type
-    NoticeEffects:
-      type: object
-      properties:
-        notified_guardian_count:
-          type: integer
-        cancelled_lesson_count:
-          type: integer
-        restored_lesson_count:
-          type: integer
-        lesson_change:
-          enum:
-          - added
-          - moved
-          - removed
-          - null
-          type: string
-          x-spec-enum-id: 31f1bda2b857410c
-          nullable: true
-      required:
-      - cancelled_lesson_count
-      - lesson_change
-      - notified_guardian_count
-      - restored_lesson_count
     NoticeReadership:
       type: object
       properties:
@@ -6621,6 +6562,83 @@ components:
       - number
       - school_level
       - status
+    SavedNotice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - closure
+          - makeup
+          - special
+          - general
+          - term
+          - material
+          type: string
+          x-spec-enum-id: 99561865e2556f4d
+        title:
+          type: string
+        body:
+          type: string
+        class_id:
+          type: string
+          format: uuid
+          nullable: true
+        class_name:
+          type: string
+          nullable: true
+        author_name:
+          type: string
+          nullable: true
+        event_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        start_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        end_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        is_cancelled:
+          type: boolean
+          description: Its lesson was taken off the timetable.
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        published_at:
+          type: string
+          format: date-time
+        version:
+          type: string
+        timetable_change:
+          $ref: '#/components/schemas/TimetableChange'
+      required:
+      - attachments
+      - author_name
+      - body
+      - class_id
+      - class_name
+      - end_date
+      - end_time
+      - event_date
+      - id
+      - is_cancelled
+      - published_at
+      - start_time
+      - timetable_change
+      - title
+      - type
+      - version
     ScoreRecord:
       type: object
       properties:

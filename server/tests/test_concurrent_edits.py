@@ -13,7 +13,7 @@ from codetrail.courses.tests.request_bodies import build_course_body, build_unit
 from codetrail.notices.tests.notice_requests import (
     edit_notice,
     post_notice,
-    preview_notice,
+    preview_notice_edit,
     upload_file,
 )
 from codetrail.scheduling.tests.factories import LessonFactory
@@ -181,7 +181,7 @@ def test_preview_of_outdated_notice_is_refused(admin_client):
     notice = post_notice(admin_client).json()
     edit_notice(admin_client, notice, body="Use the side door.")
 
-    response = preview_notice(admin_client, id=notice["id"], base_version=notice["version"])
+    response = preview_notice_edit(admin_client, notice)
 
     assert response.json()["code"] == "edit_conflict"
 

@@ -15,7 +15,8 @@ import {
   buildAttendanceSummary,
   buildTimestamp,
 } from "@/testing/builders/attendance";
-import { buildNotice, buildNoticeEffects } from "@/testing/builders/notices";
+import { buildNotice } from "@/testing/builders/notices";
+import { buildTimetableWrite } from "@/testing/builders/timetable";
 import { buildStudentProfile } from "@/testing/builders/students";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
@@ -156,14 +157,12 @@ describe("after a colleague has added text and a file to a notice", () => {
     const attachments = [{ id: "map", name: "map.pdf", size: 2048 }];
     mockOperation("listClasses", []);
     mockOperation("getNotice", buildNotice({ body: "See the map.", attachments, version: "2" }));
-    requests = mockVersionedWrite("updateNotice", buildNotice());
+    requests = mockVersionedWrite("updateNotice", { ...buildNotice(), ...buildTimetableWrite() });
     await openScreen("NoticeForm", { notice: buildNotice() });
     await enterText("Title", "New pick-up point");
   });
 
   test("a new title is saved with the text and the file", async () => {
-    mockVersionedWrite("previewNotice", buildNoticeEffects());
-
     await pressControl("Preview");
     await pressControl("Save changes");
 
@@ -176,13 +175,16 @@ describe("after a colleague has added text and a file to a notice", () => {
   });
 
   test("an earlier preview is shown again before anything is saved", async () => {
-    mockOperation("previewNotice", buildNoticeEffects());
+    const savedNotice = { ...buildNotice(), ...buildTimetableWrite() };
+    mockOperation("updateNotice", savedNotice);
     await pressControl("Preview");
+    await screen.findByText("What will change");
+    requests = mockVersionedWrite("updateNotice", savedNotice);
 
     await pressControl("Save changes");
 
     await screen.findByText(/includes changes that a colleague saved/);
-    expect(requests).toHaveLength(1);
+    expect(requests.at(-1).query).toEqual({ preview: "true" });
   });
 });
 

@@ -33,8 +33,6 @@ export type EditForm<Input extends FieldValues, Output> = ApiForm<Input, Output>
   /** Applies one option of each conflict, and submits the form. */
   resolveConflicts: (options: ConflictOption<Input>[]) => void;
   dismissConflicts: () => void;
-  /** True once a merge has put a colleague's values into the form. */
-  hasMergedChanges: boolean;
 };
 
 interface PendingMerge<Input, Saved> extends MergeResult<Input> {
@@ -60,7 +58,6 @@ export function useEditForm<
 }: EditFormOptions<Input, Output, Saved>): EditForm<Input, Output> {
   const baseRecordRef = useRef(record);
   const [pendingMerge, setPendingMerge] = useState<PendingMerge<Input, Saved> | null>(null);
-  const [hasMergedChanges, setHasMergedChanges] = useState(false);
   const form: ApiForm<Input, Output> = useApiForm({ schema, defaultValues, onSubmit: saveValues });
 
   async function saveValues(values: Output): Promise<void> {
@@ -95,7 +92,6 @@ export function useEditForm<
   function rebaseForm(latestRecord: Saved, values: Input) {
     baseRecordRef.current = latestRecord;
     if (!areValuesEqual(values, form.getValues())) {
-      setHasMergedChanges(true);
       form.reset(values, { keepDefaultValues: true, keepFieldsRef: true });
     }
   }
@@ -116,7 +112,6 @@ export function useEditForm<
     conflicts: pendingMerge?.conflicts ?? [],
     resolveConflicts,
     dismissConflicts: () => setPendingMerge(null),
-    hasMergedChanges,
   };
 }
 

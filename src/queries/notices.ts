@@ -1,13 +1,13 @@
-import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
 import type {
   Notice,
   NoticeDraft,
-  NoticeDraftEdit,
-  NoticeEffects,
+  SavedNotice,
+  UpdateNoticeParams,
 } from "@/services/generated/api.schemas";
-import { showSnackbar } from "@/state/snackbarStore";
+
+export { deleteNotice } from "@/services/generated/api";
 
 export function useNoticesQuery() {
   return useFeedQuery(createFeedOptions(["notices"], (cursor) => api.listNotices({ cursor })));
@@ -24,24 +24,15 @@ export function fetchNotice({ id }: Notice): Promise<Notice> {
   return api.getNotice(id);
 }
 
-export function previewNotice(draft: NoticeDraftEdit): Promise<NoticeEffects> {
-  return api.previewNotice(draft);
-}
-
-export function createNotice(draft: NoticeDraft): Promise<Notice> {
-  return performWrite(api.createNotice(draft));
-}
-
-export function updateNotice({ id, ...input }: NoticeDraftEdit): Promise<Notice> {
-  return performWrite(api.updateNotice(id, input));
-}
-
-/** Calls `closeScreen` before the refetch, which would no longer find the notice. */
-export function useDeleteNotice(closeScreen: () => void) {
-  async function deleteNotice(noticeId: string) {
-    await api.deleteNotice(noticeId);
-    closeScreen();
+/** Creates the notice if `baseNotice` is undefined. */
+export function saveNotice(
+  draft: NoticeDraft,
+  baseNotice: Notice | undefined,
+  params: UpdateNoticeParams,
+): Promise<SavedNotice> {
+  if (baseNotice === undefined) {
+    return api.createNotice(draft, params);
   }
-
-  return useActionMutation(deleteNotice, () => showSnackbar("Notice deleted"));
+  const { id, ...input } = draft;
+  return api.updateNotice(id, { ...input, base_version: baseNotice.version }, params);
 }

@@ -11,6 +11,11 @@ class SlotStartedError(ConflictError):
     message = "This time has already passed."
 
 
+class SlotClosedError(ConflictError):
+    code = "slot_closed"
+    message = "The academy is closed on this day."
+
+
 class SlotBookedError(ConflictError):
     code = "slot_booked"
     message = "A parent has requested this slot, so it can’t be removed."

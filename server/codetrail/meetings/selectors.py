@@ -7,6 +7,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, Role, User
+from codetrail.meetings.closed_days import build_closed_day_condition
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.students.models import Student
@@ -41,6 +42,7 @@ def list_meeting_alerts(*, parent: User, student: Student) -> QuerySet[Notificat
 
 def list_open_slots(*, student: Student) -> QuerySet[MeetingSlot]:
     return _list_slots().filter(
+        ~build_closed_day_condition(student.academy),
         status=MeetingStatus.OPEN,
         starts_at__gt=timezone.now(),
         teacher__in=list_teacher_ids(student=student),
@@ -49,7 +51,7 @@ def list_open_slots(*, student: Student) -> QuerySet[MeetingSlot]:
 
 def list_teacher_ids(*, student: Student) -> list[UUID]:
     """Return the ids of the active teachers of the current and future classes of `student`."""
-    enrollments = student.enrollments.exclude(ended_at__lt=student.academy.get_local_date())
+    enrollments = student.enrollments.filter_unfinished(student.academy.get_local_date())
     teachers = User.objects.filter(is_active=True, classes__enrollments__in=enrollments)
     return list(teachers.values_list("id", flat=True))
 
@@ -69,7 +71,7 @@ def list_schedule(*, staff: User, schedule_filter: ScheduleFilter) -> QuerySet[M
         case ScheduleFilter.OPEN:
             return slots.filter(
                 starts_at__gt=now, status=MeetingStatus.OPEN, teacher__is_active=True
-            )
+            ).exclude(build_closed_day_condition(staff.get_academy()))
         case ScheduleFilter.PAST:
             return slots.filter(starts_at__lt=day_start).exclude(status=MeetingStatus.OPEN)
 

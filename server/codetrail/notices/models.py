@@ -45,6 +45,10 @@ class NoticeType(models.TextChoices):
     MATERIAL = "material"
 
 
+LESSON_TYPES = (NoticeType.MAKEUP, NoticeType.SPECIAL)
+DATED_TYPES = (NoticeType.CLOSURE, *LESSON_TYPES)
+
+
 class Notice(UUIDModel):
     """An announcement to the guardians of `course_class`, or of the whole academy if null."""
 
@@ -62,6 +66,8 @@ class Notice(UUIDModel):
     end_time = models.TimeField(null=True)
     closure = models.OneToOneField(Closure, models.SET_NULL, null=True, related_name="notice")
     lesson = models.OneToOneField(Lesson, models.SET_NULL, null=True, related_name="notice")
+    # True after an edit removed the lesson and announced nothing in its place.
+    is_called_off = models.BooleanField(default=False)
     # An edit of the class, dates or times publishes the notice again.
     published_at = models.DateTimeField()
     # The academy's date at `published_at`, which the read policy compares with enrollments.
@@ -83,6 +89,10 @@ class Notice(UUIDModel):
                 f" AND ({IS_ADMIN} OR (author_id = {USER_ID} AND {IS_OWN_CLASS}))",
             ),
         ]
+
+    @property
+    def is_cancelled(self) -> bool:
+        return self.is_called_off or (self.lesson is not None and self.lesson.is_removed)
 
     @property
     def version(self) -> str:

@@ -4,7 +4,6 @@ from codetrail.notices.views import attachments, inbox, notices
 
 urlpatterns = [
     path("notices", notices.NoticeListView.as_view()),
-    path("notices/preview", notices.NoticePreviewView.as_view()),
     path("notices/<uuid:notice_id>", notices.NoticeView.as_view()),
     path("notices/<uuid:notice_id>/readership", notices.NoticeReadershipView.as_view()),
     path("inbox", inbox.InboxView.as_view()),

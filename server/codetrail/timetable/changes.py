@@ -77,6 +77,8 @@ class Opening:
 class TimetableChange:
     # Set by the write, by guardian id.
     openings: dict[UUID, Opening] = field(default_factory=dict)
+    # Set by a write that also sends alerts of its own, so that their recipients are counted.
+    alerted_guardian_ids: set[UUID] = field(default_factory=set)
     # Set after the write.
     effects: list[SharedEffect] = field(default_factory=list)
     notified_guardian_count: int = 0

@@ -1,9 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 
 import type { Category } from "@/components/notices/noticeTypes";
+import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useMarkAlertRead } from "@/queries/inbox";
-import type { InboxAlert, InboxItem } from "@/services/generated/api.schemas";
+import type {
+  InboxAlert,
+  InboxItem,
+  InboxTimetableMessage,
+} from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { getMonth } from "@/utils/months";
 
@@ -12,6 +17,11 @@ import { NoticeCard } from "./NoticeCard";
 
 // A correction has the type of the alert that it corrects, so all alerts share one category.
 const ALERT_CATEGORY: Category = { label: "Alert", icon: "clock-alert-outline", tone: "warning" };
+const TIMETABLE_CATEGORY: Category = {
+  label: "Timetable",
+  icon: "calendar-sync-outline",
+  tone: "info",
+};
 
 export function InboxCard({ item }: { item: InboxItem }) {
   const navigation = useNavigation();
@@ -21,6 +31,9 @@ export function InboxCard({ item }: { item: InboxItem }) {
         <NoticeCard notice={item.notice} isUnread={!item.is_read} />
       </Touchable>
     );
+  }
+  if (item.timetable_message) {
+    return <TimetableCard item={item} message={item.timetable_message} />;
   }
   return item.alert && <AlertCard alert={item.alert} isUnread={!item.is_read} />;
 }
@@ -49,6 +62,35 @@ function AlertCard({ alert, isUnread }: { alert: InboxAlert; isUnread: boolean }
         timestamp={alert.created_at}
         isUnread={isUnread}
       />
+    </Touchable>
+  );
+}
+
+function TimetableCard({ item, message }: { item: InboxItem; message: InboxTimetableMessage }) {
+  const navigation = useNavigation();
+  const markRead = useMarkAlertRead();
+
+  function openComingUp() {
+    if (!item.is_read) {
+      markRead.mutate(item.id);
+    }
+    navigation.navigate("ComingUp");
+  }
+
+  return (
+    <Touchable onPress={openComingUp}>
+      <FeedCard
+        category={TIMETABLE_CATEGORY}
+        title={message.title}
+        // No other screen shows the message, so it is a child in full and not an excerpt.
+        body=""
+        timestamp={message.created_at}
+        isUnread={!item.is_read}
+      >
+        <Text variant="caption" color="textSecondary">
+          {message.body}
+        </Text>
+      </FeedCard>
     </Touchable>
   );
 }

@@ -13,6 +13,7 @@ import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeTex
 export type NoticeCardContent = NoticeEvent &
   Pick<Notice, "type" | "title" | "body" | "class_name" | "attachments"> & {
     published_at?: string;
+    is_cancelled?: boolean;
   };
 
 interface NoticeCardProps {
@@ -35,6 +36,7 @@ export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
     >
       {hasPills && (
         <Row wraps style={styles.pills}>
+          {notice.is_cancelled && <Pill tone="error" label="Cancelled" />}
           {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
           {attachmentsLabel !== null && <Pill icon="paperclip" label={attachmentsLabel} />}
           {notice.class_name !== null && <Pill tone="neutral" label={notice.class_name} />}

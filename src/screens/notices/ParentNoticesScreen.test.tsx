@@ -129,3 +129,17 @@ test("a deleted notice says that it was removed", async () => {
 
   expect(await screen.findByText("This notice was removed")).toBeOnTheScreen();
 });
+
+test("a long timetable message is shown in full", async () => {
+  const body = "Cancelled: Python Beginner A. Wed 3 June, 16:00 – 18:00.".repeat(5);
+  const message = {
+    title: "Timetable change for Mina Park",
+    body,
+    created_at: notice.published_at,
+  };
+  mockInbox({ ...buildInboxItem(), notice: null, timetable_message: message });
+
+  await openNotices();
+
+  expect(await screen.findByText(body)).toBeOnTheScreen();
+});

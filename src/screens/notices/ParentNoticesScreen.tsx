@@ -23,6 +23,7 @@ type TypeFilter = GetInboxType | undefined;
 const FILTER_OPTIONS: Option<TypeFilter>[] = [
   { value: undefined, label: "All" },
   { value: "alert", label: "Alerts" },
+  { value: "timetable", label: "Timetable" },
   ...NOTICE_TYPE_OPTIONS,
 ];
 
@@ -106,6 +107,16 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
         icon="clock-check-outline"
         title="No alerts"
         message="If your child is ever late or absent, the alert appears here."
+        action={showAllButton}
+      />
+    );
+  }
+  if (typeFilter === "timetable") {
+    return (
+      <EmptyState
+        icon="calendar-check-outline"
+        title="No timetable changes"
+        message="If a lesson of your child is added, moved or cancelled, it appears here."
         action={showAllButton}
       />
     );

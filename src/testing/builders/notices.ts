@@ -2,7 +2,6 @@ import type {
   Attachment,
   InboxItem,
   Notice,
-  NoticeEffects,
   NoticeReadership,
 } from "@/services/generated/api.schemas";
 
@@ -19,6 +18,7 @@ export function buildNotice(overrides: Partial<Notice> = {}): Notice {
     end_date: null,
     start_time: null,
     end_time: null,
+    is_cancelled: false,
     attachments: [],
     version: "1",
     published_at: "2026-06-01T14:05:00+09:00",
@@ -31,19 +31,9 @@ export function buildAttachment(): Attachment {
 }
 
 export function buildInboxItem(notice = buildNotice()): InboxItem {
-  return { id: notice.id, is_read: false, notice, alert: null };
+  return { id: notice.id, is_read: false, notice, alert: null, timetable_message: null };
 }
 
 export function buildReadership(notice = buildNotice()): NoticeReadership {
   return { id: notice.id, notice, read_count: 14, recipient_count: 18, read_percent: 77 };
-}
-
-export function buildNoticeEffects(overrides: Partial<NoticeEffects> = {}): NoticeEffects {
-  return {
-    notified_guardian_count: 18,
-    cancelled_lesson_count: 0,
-    restored_lesson_count: 0,
-    lesson_change: null,
-    ...overrides,
-  };
 }

@@ -1,4 +1,5 @@
 from collections import defaultdict
+from uuid import UUID
 
 from django.db.models import QuerySet
 from django.utils import timezone
@@ -20,14 +21,22 @@ from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
 
-def correct_absent_alerts(*, lessons: QuerySet[Lesson]) -> None:
-    """Correct the alerts that closing or reopening `lessons` made untrue. Repeating it is safe."""
+def correct_absent_alerts(*, lessons: QuerySet[Lesson]) -> set[UUID]:
+    """Correct the alerts that closing or reopening `lessons` made untrue. Repeating it is safe.
+
+    Return the ids of the guardians who get a correction.
+    """
     entries_by_lesson: defaultdict[Lesson, list[RosterEntry]] = defaultdict(list)
     for entry in list_roster_entries(lessons=lessons.filter(starts_at__lte=timezone.now())):
         if entry.record.status in (None, AttendanceStatus.ABSENT):
             entries_by_lesson[entry.lesson].append(entry)
-    for lesson, entries in entries_by_lesson.items():
-        create_notifications(_build_corrections(lesson, entries))
+    corrections = [
+        correction
+        for lesson, entries in entries_by_lesson.items()
+        for correction in _build_corrections(lesson, entries)
+    ]
+    create_notifications(corrections)
+    return {correction.recipient_id for correction in corrections}
 
 
 def _build_corrections(lesson: Lesson, entries: list[RosterEntry]) -> list[Notification]:

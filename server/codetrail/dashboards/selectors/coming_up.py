@@ -72,6 +72,7 @@ def _list_dated_notices(
         event_date__lte=dates[-1],
         academy=parent.get_academy(),
         lesson=None,
+        is_called_off=False,
     )
     return list(notices.select_related("course_class").order_by("published_at", "id"))
 

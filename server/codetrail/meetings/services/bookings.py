@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.core.row_security import bypass_row_security
+from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import LateCancellationError, SlotStartedError, SlotTakenError
 from codetrail.meetings.models import (
     BOOKED_STATUSES,
@@ -34,6 +35,7 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
         raise SlotTakenError
     if slot.has_started:
         raise SlotStartedError
+    check_day_open(slot)
     slot.parent = parent
     slot.student = student
     slot.note = note

@@ -1,15 +1,17 @@
-"""Ends the future meetings of a family or teacher who loses access to them."""
+"""Ends the future meetings that can no longer take place."""
 
 from uuid import UUID
 
 from django.db.models import Q
 from django.utils import timezone
 
-from codetrail.accounts.models import User
+from codetrail.accounts.models import Academy, User
 from codetrail.core.row_security import bypass_row_security
+from codetrail.meetings.closed_days import build_closed_day_condition
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.meetings.services.alerts import notify_teacher
 from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots, reopen_slot
+from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.students.models import Student
 
 
@@ -30,6 +32,32 @@ def cancel_teacher_meetings(*, teacher: User) -> None:
     reason = "The teacher is no longer available."
     for slot in _lock_future_meetings(Q(teacher=teacher)):
         cancel_for_academy(slot=slot, reason=reason, cancelled_by=teacher)
+
+
+def cancel_closed_meetings(*, academy: Academy) -> None:
+    reason = "The academy is closed on that day."
+    _cancel_future_meetings(Q(academy=academy) & build_closed_day_condition(academy), reason)
+
+
+def cancel_student_meetings(*, student: Student) -> None:
+    """Cancel the future meetings about `student`, who was archived."""
+    _cancel_future_meetings(Q(student=student), f"{student.name} no longer attends the academy.")
+
+
+def cancel_class_meetings(*, course_class: CourseClass) -> None:
+    """Cancel the archived class's meetings, unless its teacher still teaches the child."""
+    remaining_enrollments = Enrollment.objects.filter(
+        course_class__teacher=course_class.teacher_id, course_class__archived=False
+    ).filter_unfinished(course_class.academy.get_local_date())
+    condition = Q(
+        teacher=course_class.teacher_id, student__in=course_class.enrollments.values("student")
+    ) & ~Q(student__in=remaining_enrollments.values("student"))
+    _cancel_future_meetings(condition, f"{course_class.name} has ended.")
+
+
+def _cancel_future_meetings(condition: Q, reason: str) -> None:
+    for slot in _lock_future_meetings(condition):
+        cancel_for_academy(slot=slot, reason=reason)
 
 
 @bypass_row_security()

@@ -11,6 +11,7 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.accounts.services.academies import lock_user
 from codetrail.core.errors import ForbiddenError, InvalidInputError
+from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import SlotBookedError
 from codetrail.meetings.events import emit_meeting_changed
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
@@ -52,6 +53,7 @@ def offer_slots(
             f"A teacher can have up to {MAX_UPCOMING_SLOT_COUNT} upcoming slots."
         )
     MeetingSlot.objects.bulk_create(new_slots)
+    check_day_open(slots[0])
     emit_meeting_changed(slot=slots[0], parent_id=None)
     return slots
 

@@ -1,20 +1,24 @@
-"""A guardian's Notices tab: notices and attendance alerts in one feed, newest first."""
+"""A guardian's Notices tab: notices, alerts and timetable messages in one feed, newest first."""
 
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from codetrail.accounts.models import User
 from codetrail.core.pagination import Page, build_page, list_rows_after
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
+from codetrail.timetable.changes import MESSAGE_KEY_PREFIX
 
 ALERT_TYPES = (NotificationType.LATE, NotificationType.ABSENT)
-# The value of the type filter that selects all of ALERT_TYPES.
-ALERT_FILTER = "alert"
+# By value of the type filter, the notifications that the inbox lists.
+NOTIFICATION_FILTERS = {
+    "alert": Q(type__in=ALERT_TYPES),
+    "timetable": Q(idempotency_key__startswith=MESSAGE_KEY_PREFIX),
+}
 
 
 @dataclass(frozen=True)
@@ -24,6 +28,7 @@ class InboxItem:
     is_read: bool
     notice: Notice | None = None
     alert: Notification | None = None
+    timetable_message: Notification | None = None
 
     def get_sort_key(self) -> tuple[datetime, UUID]:
         return self.timestamp, self.id
@@ -31,10 +36,10 @@ class InboxItem:
 
 def get_inbox_page(*, parent: User, cursor: str, type_filter: str | None = None) -> Page[InboxItem]:
     items = []
-    if type_filter != ALERT_FILTER:
+    if type_filter not in NOTIFICATION_FILTERS:
         items += _list_notice_items(parent=parent, notice_type=type_filter, cursor=cursor)
-    if type_filter in (None, ALERT_FILTER):
-        items += _list_alert_items(parent=parent, cursor=cursor)
+    if type_filter is None or type_filter in NOTIFICATION_FILTERS:
+        items += _list_notification_items(parent=parent, type_filter=type_filter, cursor=cursor)
     items.sort(key=InboxItem.get_sort_key, reverse=True)
     return build_page(items, get_sort_key=InboxItem.get_sort_key)
 
@@ -49,7 +54,9 @@ def list_unread_notices(*, parent: User) -> QuerySet[Notice]:
 
 
 def list_alerts(*, parent: User) -> QuerySet[Notification]:
-    return Notification.objects.filter(recipient=parent, type__in=ALERT_TYPES)
+    """Return the notifications that the inbox lists."""
+    is_listed = NOTIFICATION_FILTERS["alert"] | NOTIFICATION_FILTERS["timetable"]
+    return Notification.objects.filter(is_listed, recipient=parent)
 
 
 def _list_notice_items(*, parent: User, notice_type: str | None, cursor: str) -> list[InboxItem]:
@@ -66,9 +73,18 @@ def _list_notice_items(*, parent: User, notice_type: str | None, cursor: str) ->
     ]
 
 
-def _list_alert_items(*, parent: User, cursor: str) -> list[InboxItem]:
-    alerts = list_alerts(parent=parent)
-    return [
-        InboxItem(alert.id, alert.created_at, alert.read_at is not None, alert=alert)
-        for alert in list_rows_after(alerts, ordering=("-created_at", "-id"), cursor=cursor)
-    ]
+def _list_notification_items(
+    *, parent: User, type_filter: str | None, cursor: str
+) -> list[InboxItem]:
+    notifications = list_alerts(parent=parent)
+    if type_filter is not None:
+        notifications = notifications.filter(NOTIFICATION_FILTERS[type_filter])
+    rows = list_rows_after(notifications, ordering=("-created_at", "-id"), cursor=cursor)
+    return [_build_notification_item(row) for row in rows]
+
+
+def _build_notification_item(row: Notification) -> InboxItem:
+    is_read = row.read_at is not None
+    if row.idempotency_key.startswith(MESSAGE_KEY_PREFIX):
+        return InboxItem(row.id, row.created_at, is_read, timetable_message=row)
+    return InboxItem(row.id, row.created_at, is_read, alert=row)

@@ -13,7 +13,7 @@ def list_notices(*, user: User) -> QuerySet[Notice]:
     """Return the academy's notices, which row security limits to those that `user` may read."""
     return (
         Notice.objects.filter(academy=user.get_academy())
-        .select_related("author", "course_class")
+        .select_related("lesson", "author", "course_class")
         .prefetch_related("attachments")
     )
 

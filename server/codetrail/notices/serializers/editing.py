@@ -4,13 +4,11 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
 from codetrail.core.versions import BaseVersionField
-from codetrail.notices.content import LessonChange, NoticeContent
+from codetrail.notices.content import NoticeContent
 from codetrail.notices.limits import MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH, MAX_CLOSURE_DAY_COUNT
-from codetrail.notices.models import NoticeType
+from codetrail.notices.models import DATED_TYPES, LESSON_TYPES, NoticeType
 from codetrail.scheduling.models import CourseClass
 
-LESSON_TYPES = (NoticeType.MAKEUP, NoticeType.SPECIAL)
-DATED_TYPES = (NoticeType.CLOSURE, *LESSON_TYPES)
 NON_CONTENT_FIELD_NAMES = ("id", "base_version", "attachment_ids")
 
 
@@ -56,17 +54,6 @@ class NoticeDraftSerializer(NoticeInputSerializer):
 
 class NoticeEditSerializer(NoticeInputSerializer):
     base_version = BaseVersionField()
-
-
-class NoticeDraftEditSerializer(NoticeDraftSerializer):
-    base_version = BaseVersionField()
-
-
-class NoticeEffectsSerializer(serializers.Serializer):
-    notified_guardian_count = serializers.IntegerField()
-    cancelled_lesson_count = serializers.IntegerField()
-    restored_lesson_count = serializers.IntegerField()
-    lesson_change = serializers.ChoiceField(LessonChange.choices, allow_null=True)
 
 
 def _find_date_errors(content: NoticeContent) -> dict[str, str]:

@@ -2,13 +2,13 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import PageQuerySerializer, PageSerializer
 from codetrail.notices.models import NoticeType
-from codetrail.notices.selectors.inbox import ALERT_FILTER, ALERT_TYPES
+from codetrail.notices.selectors.inbox import ALERT_TYPES, NOTIFICATION_FILTERS
 from codetrail.notices.serializers.notices import NoticeSerializer
 
 
 class InboxQuerySerializer(PageQuerySerializer):
     type = serializers.ChoiceField(
-        [ALERT_FILTER, *NoticeType.values], source="type_filter", required=False
+        [*NOTIFICATION_FILTERS, *NoticeType.values], source="type_filter", required=False
     )
 
 
@@ -22,13 +22,20 @@ class InboxAlertSerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
 
 
+class InboxTimetableMessageSerializer(serializers.Serializer):
+    title = serializers.CharField()
+    body = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
 class InboxItemSerializer(serializers.Serializer):
-    """Exactly one of `notice` and `alert` is not null."""
+    """Exactly one of `notice`, `alert` and `timetable_message` is not null."""
 
     id = serializers.UUIDField()
     is_read = serializers.BooleanField()
     notice = NoticeSerializer(allow_null=True)
     alert = InboxAlertSerializer(allow_null=True)
+    timetable_message = InboxTimetableMessageSerializer(allow_null=True)
 
 
 class InboxPageSerializer(PageSerializer):

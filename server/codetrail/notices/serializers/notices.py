@@ -3,6 +3,7 @@ from rest_framework import serializers
 from codetrail.core.serializers import ClockTimeField
 from codetrail.notices.models import NoticeType
 from codetrail.notices.serializers.attachments import AttachmentSerializer
+from codetrail.timetable.serializers.changes import TimetableWriteSerializer
 
 
 class NoticeSerializer(serializers.Serializer):
@@ -17,9 +18,14 @@ class NoticeSerializer(serializers.Serializer):
     end_date = serializers.DateField(allow_null=True)
     start_time = ClockTimeField(allow_null=True)
     end_time = ClockTimeField(allow_null=True)
+    is_cancelled = serializers.BooleanField(help_text="Its lesson was taken off the timetable.")
     attachments = AttachmentSerializer(many=True)
     published_at = serializers.DateTimeField()
     version = serializers.CharField()
+
+
+class SavedNoticeSerializer(NoticeSerializer, TimetableWriteSerializer):
+    pass
 
 
 class NoticeReadershipSerializer(serializers.Serializer):

@@ -22,7 +22,11 @@ def post_notice(client, **values):
 
 
 def preview_notice(client, **values):
-    return client.post("/notices/preview", build_notice_body(**values))
+    return client.post("/notices?preview=true", build_notice_body(**values))
+
+
+def preview_notice_edit(client, notice, **changes):
+    return client.put(f"/notices/{notice['id']}?preview=true", {**notice, **changes})
 
 
 def edit_notice(client, notice, **changes):

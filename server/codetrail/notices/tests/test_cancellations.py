@@ -16,6 +16,14 @@ def closure_notice(admin_client, parent):
     return post_notice(admin_client, **CLOSURE).json()
 
 
+@pytest.fixture
+def unticked_notice(teacher_client, parent, enrollment):
+    notice = post_notice(
+        teacher_client, **MAKEUP, title="Make-up", class_id=enrollment.course_class_id
+    ).json()
+    return edit_notice(teacher_client, notice, start_time=None, end_time=None).json()
+
+
 def list_cancellation_bodies(parent):
     return [row.body for row in parent.notifications.all() if row.title.startswith("Cancelled: ")]
 
@@ -39,7 +47,49 @@ def test_deleted_makeup_lesson_is_announced(teacher_client, parent, enrollment):
 
     delete_notice(teacher_client, notice)
 
-    assert list_cancellation_bodies(parent) == ["Sat 6 June, 10:00. This class won’t take place."]
+    assert list_cancellation_bodies(parent) == [
+        "Sat 6 June, 10:00. This class won’t take place.\n\n"
+        "Cancelled: Python Beginner A. Sat 6 June, 10:00 – 12:00."
+    ]
+
+
+def test_deleted_makeup_notice_without_a_lesson_is_announced(admin_client, parent):
+    notice = post_notice(admin_client, type="makeup", event_date="2026-06-06").json()
+
+    delete_notice(admin_client, notice)
+
+    assert list_cancellation_bodies(parent) == ["Sat 6 June. This class won’t take place."]
+
+
+def test_deleting_one_of_two_closures_announces_nothing(
+    admin_client, parent, enrollment, closure_notice
+):
+    post_notice(admin_client, **CLOSURE)
+
+    delete_notice(admin_client, closure_notice)
+
+    assert list_cancellation_bodies(parent) == []
+
+
+def test_unticked_lesson_is_announced_as_cancelled(parent, unticked_notice):
+    assert {row.title for row in parent.notifications.all()} == {
+        "Make-up · Mina Park’s class",
+        "Cancelled: Make-up · Mina Park’s class",
+    }
+
+
+def test_unticked_lesson_marks_its_notice_as_cancelled(unticked_notice):
+    assert unticked_notice["is_cancelled"]
+
+
+def test_unticked_lesson_leaves_coming_up(parent_client, unticked_notice):
+    assert "2026-06-06" not in parent_client.get("/coming-up").text
+
+
+def test_new_date_announces_an_unticked_notice_again(teacher_client, unticked_notice):
+    response = edit_notice(teacher_client, unticked_notice, event_date="2026-06-07")
+
+    assert not response.json()["is_cancelled"]
 
 
 def test_closure_changed_to_another_type_is_announced(admin_client, parent, closure_notice):

@@ -12,10 +12,12 @@ from codetrail.notices.tests.notice_requests import (
     edit_notice,
     post_notice,
     preview_notice,
+    preview_notice_edit,
 )
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Lesson
 from codetrail.scheduling.services.lessons import generate_lessons
+from codetrail.timetable.tests.responses import list_effect_texts
 
 
 @pytest.fixture(autouse=True)
@@ -100,7 +102,7 @@ def test_range_includes_its_first_and_last_day(admin_client):
 def test_closure_of_one_class_cancels_no_other(admin_client, other_class):
     post_notice(admin_client, **CLOSURE, class_id=other_class.id)
 
-    assert list_cancelled_days() == []
+    assert Lesson.objects.get(IS_LESSON_CANCELLED).course_class == other_class
 
 
 def test_teacher_moves_a_closure_by_editing_its_date(teacher_client, course_class):
@@ -129,26 +131,49 @@ def test_preview_saves_nothing(admin_client):
     assert (Notice.objects.count(), list_cancelled_days()) == (0, [])
 
 
-def test_preview_does_not_count_lessons_that_are_already_cancelled(admin_client):
+def test_preview_sends_nothing(admin_client, parent_client, parent, enrollment, emitted_events):
+    preview_notice(admin_client, **CLOSURE)
+
+    assert (parent.notifications.count(), emitted_events) == (0, [])
+
+
+def test_preview_omits_lessons_that_are_already_cancelled(admin_client, enrollment):
     post_notice(admin_client, **CLOSURE)
 
-    effects = preview_notice(admin_client, **CLOSURE, end_date="2026-06-10").json()
+    response = preview_notice(admin_client, **CLOSURE, end_date="2026-06-08")
 
-    assert effects["cancelled_lesson_count"] == 2
+    assert list_effect_texts(response) == [
+        "Cancelled: Python Beginner A. Mon 8 June, 16:00 – 18:00"
+    ]
 
 
-def test_preview_counts_lessons_that_are_not_generated_yet(admin_client):
+def test_preview_lists_lessons_that_are_not_generated_yet(teacher_client, enrollment):
     dates = {"event_date": "2026-12-21", "end_date": "2026-12-31"}
 
-    effects = preview_notice(admin_client, type="closure", **dates).json()
+    response = preview_notice(
+        teacher_client, type="closure", class_id=enrollment.course_class_id, **dates
+    )
 
-    assert effects["cancelled_lesson_count"] == 4
+    assert list_effect_texts(response) == [
+        "Cancelled: Python Beginner A."
+        " Every Monday and Wednesday from Mon 21 December to Wed 30 December, 16:00 – 18:00"
+    ]
 
 
-def test_preview_of_an_edit_counts_the_difference(admin_client):
+def test_closure_in_a_distant_year_generates_lessons_only_to_the_limit(admin_client):
+    post_notice(admin_client, type="closure", event_date="2126-06-03")
+
+    assert Lesson.objects.latest("date").date == date(2027, 8, 30)
+
+
+def test_preview_of_an_edit_lists_the_difference(admin_client, enrollment):
     notice = post_notice(admin_client, **CLOSURE, end_date="2026-06-08").json()
-    dates = {"event_date": "2026-06-08", "end_date": "2026-06-15"}
 
-    effects = preview_notice(admin_client, id=notice["id"], type="closure", **dates).json()
+    response = preview_notice_edit(
+        admin_client, notice, event_date="2026-06-08", end_date="2026-06-10"
+    )
 
-    assert (effects["cancelled_lesson_count"], effects["restored_lesson_count"]) == (2, 1)
+    assert list_effect_texts(response) == [
+        "Cancelled: Python Beginner A. Wed 10 June, 16:00 – 18:00",
+        "Added: Python Beginner A. Wed 3 June, 16:00 – 18:00",
+    ]

@@ -4,6 +4,7 @@ from codetrail.notices.tests.notice_requests import (
     edit_notice,
     post_notice,
     preview_notice,
+    preview_notice_edit,
 )
 from codetrail.notifications.models import Notification
 from codetrail.scheduling.tests.factories import EnrollmentFactory
@@ -12,6 +13,7 @@ from codetrail.students.tests.factories import (
     StudentFactory,
     create_consented_parent,
 )
+from codetrail.timetable.tests.responses import get_notified_count
 from tests.clients import count_queries
 
 
@@ -87,15 +89,15 @@ def test_deleting_a_notice_deletes_its_notifications(admin_client, parent):
 
 
 def test_preview_counts_the_guardians_to_notify(admin_client, parent, other_parent):
-    assert preview_notice(admin_client).json()["notified_guardian_count"] == 2
+    assert get_notified_count(preview_notice(admin_client)) == 2
 
 
 def test_preview_of_a_text_edit_has_no_recipients(admin_client, parent):
     notice = post_notice(admin_client).json()
 
-    response = preview_notice(admin_client, id=notice["id"], title="Corrected")
+    response = preview_notice_edit(admin_client, notice, title="Corrected")
 
-    assert response.json()["notified_guardian_count"] == 0
+    assert get_notified_count(response) == 0
 
 
 def test_query_count_does_not_grow_with_guardians(admin_client, parent, course_class):

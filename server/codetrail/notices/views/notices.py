@@ -9,24 +9,23 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember, IsStaff
 from codetrail.core.pagination import FeedPagination
-from codetrail.core.request_limits import limit_previews
 from codetrail.core.validation import validate_body
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import get_notice, list_notices
 from codetrail.notices.selectors.readership import get_readership_detail, list_readerships
 from codetrail.notices.serializers.editing import (
-    NoticeDraftEditSerializer,
     NoticeDraftSerializer,
     NoticeEditSerializer,
-    NoticeEffectsSerializer,
 )
 from codetrail.notices.serializers.notices import (
     NoticeReadershipDetailSerializer,
     NoticeReadershipSerializer,
     NoticeSerializer,
+    SavedNoticeSerializer,
 )
 from codetrail.notices.services.notices import create_notice, delete_notice, update_notice
-from codetrail.notices.services.previews import preview_notice
+from codetrail.timetable.serializers.changes import PreviewQuerySerializer, TimetableWriteSerializer
+from codetrail.timetable.views.previews import allow_preview, build_change_response
 
 
 class NoticePagination(FeedPagination):
@@ -46,38 +45,19 @@ class NoticeListView(GenericAPIView[Notice]):
     @extend_schema(
         operation_id="create_notice",
         request=NoticeDraftSerializer,
-        responses={201: NoticeSerializer},
+        parameters=[PreviewQuerySerializer],
+        responses={201: SavedNoticeSerializer},
     )
+    @allow_preview
     def post(self, request: AuthenticatedRequest) -> Response:
         values = validate_body(request, NoticeDraftSerializer)
-        notice = create_notice(
+        notice, change = create_notice(
             user=request.user,
             notice_id=values["id"],
             content=values["content"],
             attachment_ids=values["attachment_ids"],
         )
-        return Response(NoticeSerializer(notice).data, status=201)
-
-
-class NoticePreviewView(APIView):
-    permission_classes = [IsStaff]
-
-    @extend_schema(
-        operation_id="preview_notice",
-        request=NoticeDraftEditSerializer,
-        responses=NoticeEffectsSerializer,
-    )
-    def post(self, request: AuthenticatedRequest) -> Response:
-        """Validate a new or edited notice and report what saving it would do."""
-        values = validate_body(request, NoticeDraftEditSerializer)
-        with limit_previews(subject="notice", user_id=request.user.id):
-            effects = preview_notice(
-                user=request.user,
-                notice_id=values["id"],
-                base_version=values["base_version"],
-                content=values["content"],
-            )
-        return Response(NoticeEffectsSerializer(effects).data)
+        return build_change_response(change, NoticeSerializer(notice).data, status=201)
 
 
 class NoticeView(APIView):
@@ -89,23 +69,31 @@ class NoticeView(APIView):
         return Response(NoticeSerializer(get_notice(user=request.user, notice_id=notice_id)).data)
 
     @extend_schema(
-        operation_id="update_notice", request=NoticeEditSerializer, responses=NoticeSerializer
+        operation_id="update_notice",
+        request=NoticeEditSerializer,
+        parameters=[PreviewQuerySerializer],
+        responses=SavedNoticeSerializer,
     )
+    @allow_preview
     def put(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
         values = validate_body(request, NoticeEditSerializer)
-        notice = update_notice(
+        notice, change = update_notice(
             user=request.user,
             notice_id=notice_id,
             base_version=values["base_version"],
             content=values["content"],
             attachment_ids=values["attachment_ids"],
         )
-        return Response(NoticeSerializer(notice).data)
+        return build_change_response(change, NoticeSerializer(notice).data)
 
-    @extend_schema(operation_id="delete_notice", responses={204: None})
+    @extend_schema(
+        operation_id="delete_notice",
+        parameters=[PreviewQuerySerializer],
+        responses={200: TimetableWriteSerializer},
+    )
+    @allow_preview
     def delete(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:
-        delete_notice(user=request.user, notice_id=notice_id)
-        return Response(status=204)
+        return build_change_response(delete_notice(user=request.user, notice_id=notice_id))
 
 
 class NoticeReadershipView(APIView):

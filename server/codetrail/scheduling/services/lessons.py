@@ -12,6 +12,8 @@ from codetrail.scheduling.models import CourseClass, Lesson, LessonKind
 from codetrail.scheduling.schedules import build_lessons
 
 GENERATION_HORIZON = timedelta(weeks=13)
+# A change further ahead applies to the lessons when they are generated, and states none of them.
+MAX_GENERATION_HORIZON = timedelta(weeks=65)
 
 
 # A teacher's notice can need later lessons, and only admins may update a class.
@@ -87,7 +89,8 @@ def move_added_lessons_to_zone(*, course_class: CourseClass, previous_zone: Zone
 
 
 def _get_generation_end(academy: Academy, until: date) -> date:
-    return max(until, academy.get_local_date() + GENERATION_HORIZON)
+    today = academy.get_local_date()
+    return min(max(until, today + GENERATION_HORIZON), today + MAX_GENERATION_HORIZON)
 
 
 def _insert_missing_lessons(classes: list[CourseClass], end_date: date) -> None:

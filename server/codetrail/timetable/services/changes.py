@@ -74,7 +74,9 @@ def _complete_change(
         meeting.parent_id for meeting in meetings if meeting.status == MeetingStatus.CANCELLED
     }
     change.effects = group_effects(student_effects, student_names=student_names)
-    change.notified_guardian_count = len(guardian_ids | meeting_parent_ids)
+    change.notified_guardian_count = len(
+        guardian_ids | meeting_parent_ids | change.alerted_guardian_ids
+    )
     if lesson_effects:
         user_ids = [*guardian_ids, *list_staff_ids(academy_id=academy.id)]
         emit_to_users(Event.SCHEDULE_CHANGED, {}, user_ids=user_ids)

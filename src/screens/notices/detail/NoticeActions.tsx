@@ -1,25 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { useScreenExit } from "@/hooks/screenExit";
-import { useDeleteNotice } from "@/queries/notices";
+import { deleteNotice } from "@/queries/notices";
 import type { Notice } from "@/services/generated/api.schemas";
-import { requestConfirmation } from "@/state/confirmationStore";
+import { showSnackbar } from "@/state/snackbarStore";
 
 export function NoticeActions({ notice }: { notice: Notice }) {
   const navigation = useNavigation();
   const { closeScreen } = useScreenExit();
-  const deleteNotice = useDeleteNotice(closeScreen);
+  const { startAction, isPending, changeSheet } = useTimetableAction();
 
   function confirmDeletion() {
-    requestConfirmation({
+    startAction({
       title: "Delete this notice?",
-      message: describeDeletion(notice),
-      confirmLabel: "Delete",
+      introduction: <Text color="textSecondary">{describeDeletion(notice)}</Text>,
+      confirmLabel: "Delete notice",
       isDestructive: true,
-      onConfirm: () => deleteNotice.mutate(notice.id),
+      write: async (params) => {
+        const result = await deleteNotice(notice.id, params);
+        // Close before the refetch, which would no longer find the notice.
+        if (!params.preview) {
+          closeScreen();
+        }
+        return result;
+      },
+      onSaved: () => showSnackbar("Notice deleted"),
     });
   }
 
@@ -29,7 +39,7 @@ export function NoticeActions({ notice }: { notice: Notice }) {
         label="Delete"
         variant="danger"
         requiresConnection
-        isLoading={deleteNotice.isPending}
+        isLoading={isPending}
         style={styles.deleteButton}
         onPress={confirmDeletion}
       />
@@ -40,25 +50,15 @@ export function NoticeActions({ notice }: { notice: Notice }) {
         style={styles.editButton}
         onPress={() => navigation.navigate("NoticeForm", { notice })}
       />
+      {changeSheet}
     </Row>
   );
 }
 
 function describeDeletion(notice: Notice): string {
-  const sentences = ["Parents will no longer see it."];
-  if (notice.type === "closure") {
-    sentences.push("The lessons that it cancelled go back on the timetable.");
-    sentences.push("Parents are told, unless the closure is over.");
-  }
-  if (notice.start_time !== null) {
-    sentences.push(
-      "The lesson that it added is removed and parents are told, unless it has started.",
-    );
-  }
-  if (notice.attachments.length > 0) {
-    sentences.push("Its files are deleted too.");
-  }
-  return sentences.join(" ");
+  return notice.attachments.length > 0
+    ? "Parents will no longer see it, and its files are deleted too."
+    : "Parents will no longer see it.";
 }
 
 const styles = StyleSheet.create({

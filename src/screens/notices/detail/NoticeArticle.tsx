@@ -36,6 +36,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
           {notice.title}
         </Text>
         <Row wraps>
+          {notice.is_cancelled && <Pill tone="error" label="Cancelled" />}
           {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
           <Pill tone="neutral" label={notice.class_name ?? ALL_PARENTS_LABEL} />
         </Row>

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildNotice, buildReadership } from "@/testing/builders/notices";
+import { buildEffect, buildTimetableWrite } from "@/testing/builders/timetable";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 async function openClosure({ canEdit }) {
@@ -29,9 +30,11 @@ test("a notice that the user may not change has no actions", async () => {
 });
 
 test("deleting a closure first says that its lessons return", async () => {
+  const effect = buildEffect({ kind: "added", title: "Added: Python Beginner A" });
+  mockOperation("deleteNotice", buildTimetableWrite([effect]));
   await openClosure({ canEdit: true });
 
   await pressControl("Delete");
 
-  expect(await screen.findByText(/go back on the timetable/)).toBeOnTheScreen();
+  expect(await screen.findByText("Added: Python Beginner A")).toBeOnTheScreen();
 });

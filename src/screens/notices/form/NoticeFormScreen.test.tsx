@@ -3,8 +3,11 @@ import { screen } from "@testing-library/react-native";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildPickedFile } from "@/testing/builders/files";
-import { buildAttachment, buildNotice, buildNoticeEffects } from "@/testing/builders/notices";
+import { buildAttachment, buildNotice } from "@/testing/builders/notices";
+import { buildEffect, buildTimetableWrite } from "@/testing/builders/timetable";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+
+const savedNotice = { ...buildNotice(), ...buildTimetableWrite([buildEffect()]) };
 
 async function openForm() {
   const adapters = await renderApp(buildStaffAccount("admin"));
@@ -26,7 +29,7 @@ async function postNotice() {
 
 beforeEach(() => {
   mockOperation("listClasses", []);
-  mockOperation("previewNotice", buildNoticeEffects());
+  mockOperation("createNotice", savedNotice);
   mockOperation("uploadAttachment", buildAttachment());
 });
 
@@ -40,31 +43,31 @@ test("a closure needs a date", async () => {
 });
 
 test("the preview states the change", async () => {
-  mockOperation("previewNotice", buildNoticeEffects({ cancelled_lesson_count: 1 }));
   await openForm();
 
   await pressControl("Preview");
 
-  expect(await screen.findByText("Cancels 1 lesson")).toBeOnTheScreen();
+  expect(await screen.findByText("Cancelled: Python Beginner A")).toBeOnTheScreen();
 });
 
 test("the preview posts nothing", async () => {
-  const requests = mockOperation("createNotice", buildNotice());
-  mockOperation("previewNotice", buildNoticeEffects({ cancelled_lesson_count: 1 }));
+  const requests = mockOperation("createNotice", savedNotice);
   await openForm();
 
   await pressControl("Preview");
 
-  await screen.findByText("Cancels 1 lesson");
-  expect(requests).toEqual([]);
+  await screen.findByText("Cancelled: Python Beginner A");
+  expect(requests.map(({ query }) => query)).toEqual([{ preview: "true" }]);
 });
 
 test("a retry after a failure posts the same notice", async () => {
-  const failedRequests = mockOperation("createNotice", buildErrorResponse(500));
   await openForm();
-  await postNotice();
+  await pressControl("Preview");
+  await screen.findByText("What will change");
+  const failedRequests = mockOperation("createNotice", buildErrorResponse(500));
+  await pressControl("Post notice");
   await screen.findByText("Failed.");
-  const requests = mockOperation("createNotice", buildNotice());
+  const requests = mockOperation("createNotice", savedNotice);
 
   await postNotice();
 
@@ -73,7 +76,7 @@ test("a retry after a failure posts the same notice", async () => {
 });
 
 test("a field that the new type hides is not sent", async () => {
-  const requests = mockOperation("updateNotice", buildNotice());
+  const requests = mockOperation("updateNotice", savedNotice);
   const notice = buildNotice({ type: "closure", event_date: "2026-06-03", end_date: "2026-06-05" });
   await renderApp(buildStaffAccount("admin"));
   await openScreen("NoticeForm", { notice });
@@ -108,7 +111,7 @@ test("a blocked preview keeps the input", async () => {
 });
 
 test("a retried upload is posted with the notice", async () => {
-  const requests = mockOperation("createNotice", buildNotice());
+  const requests = mockOperation("createNotice", savedNotice);
   mockOperation("uploadAttachment", buildErrorResponse(500));
   await openFormWithFiles([buildPickedFile()]);
   await screen.findByText("420 KB · Not uploaded");
@@ -123,7 +126,7 @@ test("a retried upload is posted with the notice", async () => {
 });
 
 test("a removed file is not posted", async () => {
-  const requests = mockOperation("createNotice", buildNotice());
+  const requests = mockOperation("createNotice", savedNotice);
   await openFormWithFiles([buildPickedFile()]);
 
   await pressControl("Remove loops.pdf");

@@ -1,10 +1,8 @@
-import { useState } from "react";
-
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
+import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
@@ -13,19 +11,13 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { useUploader } from "@/queries/attachments";
 import { useClassesQuery } from "@/queries/classes";
-import { createNotice, fetchNotice, previewNotice, updateNotice } from "@/queries/notices";
-import type { NoticeDraftEdit } from "@/services/generated/api.schemas";
+import { fetchNotice, saveNotice } from "@/queries/notices";
 import { showSnackbar } from "@/state/snackbarStore";
 
+import { NoticeCard } from "../NoticeCard";
 import { AttachmentsField } from "./AttachmentsField";
 import { buildNoticeMergeRules } from "./noticeMergeRules";
-import {
-  buildNoticeDraft,
-  getDefaultFields,
-  noticeSchema,
-  type NoticeValues,
-} from "./noticeSchema";
-import { type NoticePreview, PreviewSheet } from "./PreviewSheet";
+import { buildNoticeDraft, getDefaultFields, noticeSchema } from "./noticeSchema";
 import { RecipientsField } from "./RecipientsField";
 import { ScheduleFields } from "./ScheduleFields";
 
@@ -33,16 +25,13 @@ const CREATE_MODE = {
   title: "New notice",
   saveLabel: "Post notice",
   savedMessage: "Notice posted",
-  saveDraft: createNotice,
 };
 const EDIT_MODE = {
   title: "Edit notice",
   saveLabel: "Save changes",
   savedMessage: "Notice saved",
-  saveDraft: updateNotice,
 };
 
-/** The first submission opens the preview, and the one from the preview saves. */
 export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   const { closeScreen } = useScreenExit();
   const notice = route.params?.notice;
@@ -51,7 +40,7 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   const noticeId = notice?.id ?? clientId;
   const classesQuery = useClassesQuery();
   const uploader = useUploader();
-  const [preview, setPreview] = useState<NoticePreview | null>(null);
+  const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
     schema: noticeSchema.refine(() => uploader.pendingUploads.length === 0, {
       path: ["attachments"],
@@ -63,29 +52,31 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
     getRecordValues: getDefaultFields,
     mergeRules: buildNoticeMergeRules(classesQuery.lastData ?? []),
     onSubmit(values, baseNotice) {
-      const draft = { ...buildNoticeDraft(noticeId, values), base_version: baseNotice?.version };
-      // After a merge, the open preview no longer shows what would be saved.
-      const isPreviewed = preview !== null && preview.baseVersion === draft.base_version;
-      return isPreviewed ? saveNotice(draft) : openPreview(draft, values);
+      const courseClass = classesQuery.lastData?.find(({ id }) => id === values.class_id);
+      return writeTimetable({
+        overline: "As parents see it",
+        title: "Preview",
+        introduction: (
+          <>
+            {baseNotice?.version !== notice?.version && (
+              <Banner
+                tone="info"
+                icon="account-edit-outline"
+                message="This includes changes that a colleague saved while you were editing."
+              />
+            )}
+            <NoticeCard notice={{ ...values, class_name: courseClass?.name ?? null }} />
+          </>
+        ),
+        confirmLabel: mode.saveLabel,
+        write: (params) => saveNotice(buildNoticeDraft(noticeId, values), baseNotice, params),
+        onSaved: () => {
+          showSnackbar(mode.savedMessage);
+          closeScreen();
+        },
+      });
     },
   });
-
-  async function openPreview(draft: NoticeDraftEdit, values: NoticeValues) {
-    const effects = await previewNotice(draft);
-    const courseClass = classesQuery.data?.find(({ id }) => id === values.class_id);
-    setPreview({
-      notice: { ...values, class_name: courseClass?.name ?? null },
-      effects,
-      baseVersion: draft.base_version,
-    });
-  }
-
-  async function saveNotice(draft: NoticeDraftEdit) {
-    // The sheet also closes after a failure, because it covers the form's error messages.
-    await mode.saveDraft(draft).finally(() => setPreview(null));
-    showSnackbar(mode.savedMessage);
-    closeScreen();
-  }
 
   return (
     <FormScreen overline="Notices" title={mode.title} form={form} submitLabel="Preview">
@@ -113,18 +104,7 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
       <Card>
         <AttachmentsField form={form} uploader={uploader} />
       </Card>
-      {preview && (
-        <PreviewSheet preview={preview} onClose={() => setPreview(null)}>
-          {form.hasMergedChanges && (
-            <Banner
-              tone="info"
-              icon="account-edit-outline"
-              message="This includes changes that a colleague saved while you were editing."
-            />
-          )}
-          <SubmitButton form={form} label={mode.saveLabel} />
-        </PreviewSheet>
-      )}
+      {changeSheet}
     </FormScreen>
   );
 }
