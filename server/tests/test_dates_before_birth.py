@@ -1,8 +1,11 @@
 """No record of a student can be dated before the student's birth."""
 
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
+
+from codetrail.administration.tests.request_bodies import STUDENT_FIELDS
 
 MESSAGE = "This date is before Mina Park was born."
 
@@ -17,6 +20,16 @@ def test_attendance_is_refused(admin_client, student, course_class, early_date):
     body = {"class_id": course_class.id, "date": early_date, "status": "present"}
 
     response = admin_client.post(f"/students/{student.id}/attendance/history", body)
+
+    assert response.json()["fields"] == {"date": MESSAGE}
+
+
+@pytest.mark.usefixtures("parent", "enrollment")
+def test_grade_entry_is_refused(teacher_client, student, course_class, early_date):
+    entry = {"student_id": student.id, "base_revision": None, "minutes": 60}
+    body = {"id": uuid4(), "date": early_date, "entries": [entry]}
+
+    response = teacher_client.post(f"/classes/{course_class.id}/grades", body)
 
     assert response.json()["fields"] == {"date": MESSAGE}
 
@@ -37,6 +50,16 @@ def test_paper_consent_batch_is_refused(admin_client, student, early_date):
     )
 
     assert response.json()["fields"] == {"signed_on": MESSAGE}
+
+
+def test_paper_consent_of_new_student_is_refused(admin_client):
+    consent = {"guardian_name": "Grace Park", "signed_on": "2018-01-04"}
+
+    response = admin_client.post(
+        "/students", {"id": uuid4(), **STUDENT_FIELDS, "paper_consent": consent}
+    )
+
+    assert list(response.json()["fields"]) == ["paper_consent.signed_on"]
 
 
 def test_date_of_birth_itself_is_accepted(admin_client, student):

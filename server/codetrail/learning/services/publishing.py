@@ -17,6 +17,7 @@ from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.entry_changes import (
     EntryChange,
     check_consent,
+    check_entry_date,
     check_revisions,
     check_units,
 )
@@ -47,6 +48,7 @@ def publish_grades(
     changes = _list_changes(inputs, stored_entries=list(entries), enrolled_ids=set(course_ids))
     check_units(changes, course_ids=course_ids)
     check_consent(changes, today=teacher.get_academy().get_local_date())
+    check_entry_date(changes, entry_date=entry_date)
     check_revisions(changes, publish_id=publish_id)
 
     published_at = timezone.now()
