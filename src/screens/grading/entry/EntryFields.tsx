@@ -3,6 +3,7 @@ import { useFieldArray, useWatch } from "react-hook-form";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import type { UnitLabel } from "@/services/generated/api.schemas";
 import { buildBlankUnit } from "@/utils/grading/entryValues";
 import { listOwnUnits } from "@/utils/grading/ownCourse";
@@ -29,17 +30,19 @@ export function EntryFields(props: EntryFormProps) {
       {!student.is_recording_allowed && (
         <Banner tone="error" icon="shield-alert-outline" message={CONSENT_MESSAGE} />
       )}
-      {fields.map((field, index) => (
-        <UnitFields
-          // The key includes the index, because the names of the unit's fields and of its nested
-          // field array contain it.
-          key={`${field.id}.${index}`}
-          {...props}
-          index={index}
-          usedUnitIds={usedUnitIds}
-          onRemove={() => remove(index)}
-        />
-      ))}
+      <ShiftGuard>
+        {fields.map((field, index) => (
+          <UnitFields
+            // The key includes the index, because the names of the unit's fields and of its nested
+            // field array contain it.
+            key={`${field.id}.${index}`}
+            {...props}
+            index={index}
+            usedUnitIds={usedUnitIds}
+            onRemove={() => remove(index)}
+          />
+        ))}
+      </ShiftGuard>
       <StudyFields form={form} student={student} />
       <Card>
         <PhraseField

@@ -6,6 +6,7 @@ import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
+import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { buildBlankProblem, isUnitPublished } from "@/utils/grading/entryValues";
@@ -103,15 +104,17 @@ export function UnitFields({
         inputMode="numeric"
       />
       <Divider bold />
-      {fields.map((field, problemIndex) => (
-        <ProblemFields
-          key={field.id}
-          form={form}
-          unitIndex={index}
-          index={problemIndex}
-          onRemove={() => remove(problemIndex)}
-        />
-      ))}
+      <ShiftGuard>
+        {fields.map((field, problemIndex) => (
+          <ProblemFields
+            key={field.id}
+            form={form}
+            unitIndex={index}
+            index={problemIndex}
+            onRemove={() => remove(problemIndex)}
+          />
+        ))}
+      </ShiftGuard>
       <ProblemAdder unitId={unitId} problems={unit.problems} onAdd={addProblem} />
     </Card>
   );
