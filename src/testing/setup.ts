@@ -20,6 +20,10 @@ beforeEach(() => {
 // React Native's Jest preset reports a font scale of 2.
 beforeEach(() => setFontScale(1));
 
+// A date's text depends on the current year, so the clock runs in the year of the builders' dates.
+const CLOCK_START = Date.parse("2026-09-15T15:00:00+09:00");
+Date.now = () => CLOCK_START + Math.round(process.uptime() * 1000);
+
 let consoleMessages: string[] = [];
 
 beforeAll(async () => {

@@ -21,6 +21,10 @@ export function convertToAcademyTime(epochMilliseconds: number, utcOffsetMinutes
   return dayjs.utc(epochMilliseconds).add(utcOffsetMinutes, "minute").format("YYYY-MM-DDTHH:mm:ss");
 }
 
+export function isInCurrentYear(value: string): boolean {
+  return parseAcademyTime(value).year() === dayjs(Date.now()).year();
+}
+
 /** Returns, for example, "2026-06-01". */
 export function formatIsoDate(value: string): string {
   return parseAcademyTime(value).format("YYYY-MM-DD");
@@ -36,9 +40,14 @@ export function formatTimeRange(startTimestamp: string, endTimestamp: string): s
   return `${formatTime(startTimestamp)} – ${formatTime(endTimestamp)}`;
 }
 
-/** Returns, for example, "Mon 1 June". */
+/** Returns, for example, "Mon 1 June", or "Mon 1 June 2026" in another year. */
 export function formatDay(value: string): string {
-  return parseAcademyTime(value).format("ddd D MMMM");
+  return parseAcademyTime(value).format(isInCurrentYear(value) ? "ddd D MMMM" : "ddd D MMMM YYYY");
+}
+
+/** Returns, for example, "1 Jun", or "1 Jun 2026" in another year. */
+export function formatShortDate(value: string): string {
+  return parseAcademyTime(value).format(isInCurrentYear(value) ? "D MMM" : "D MMM YYYY");
 }
 
 /** Returns, for example, "Mon 1 June, 16:05". */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatDay, parseAcademyTime } from "@/utils/dates";
+import { formatDay, isInCurrentYear, parseAcademyTime } from "@/utils/dates";
 
 import { Text } from "./Text";
 
@@ -19,6 +19,11 @@ export function DateBadge({ date, overline }: DateBadgeProps) {
         {day.format(overline === "weekday" ? "ddd" : "MMM")}
       </Text>
       <Text variant="heading">{day.date()}</Text>
+      {!isInCurrentYear(date) && (
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {day.year()}
+        </Text>
+      )}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { countDaysBetween, parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, formatShortDate, parseAcademyTime } from "@/utils/dates";
 
 const DAYS_PER_WEEK = 7;
 
@@ -59,9 +59,8 @@ function formatPastDay(date: string, today: string): string {
   if (date === today) {
     return "Today";
   }
-  const day = parseAcademyTime(date);
   const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
-  return day.format(isWithinWeek ? "ddd" : "D MMM");
+  return isWithinWeek ? parseAcademyTime(date).format("ddd") : formatShortDate(date);
 }
 
 const styles = StyleSheet.create({

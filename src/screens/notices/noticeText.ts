@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   formatDay,
   formatIsoDate,
+  formatShortDate,
   formatTime,
   parseAcademyTime,
 } from "@/utils/dates";
@@ -31,15 +32,14 @@ export function formatNoticeEvent(event: NoticeEvent): string | null {
 
 /** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */
 export function formatFeedTimestamp(timestamp: string, today: string): string {
-  const day = parseAcademyTime(timestamp);
   const ageInDays = countDaysBetween(formatIsoDate(timestamp), today);
   if (ageInDays <= 0) {
     return formatTime(timestamp);
   }
   if (ageInDays < DAYS_PER_WEEK) {
-    return day.format("ddd");
+    return parseAcademyTime(timestamp).format("ddd");
   }
-  return day.format(day.year() === parseAcademyTime(today).year() ? "D MMM" : "D MMM YYYY");
+  return formatShortDate(timestamp);
 }
 
 export function formatFileSize(byteCount: number): string {

@@ -3,9 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.utils import dateformat, timezone
+from django.utils import timezone
 
 from codetrail.accounts.selectors.staff import list_admin_ids
+from codetrail.core.date_formats import format_day
 from codetrail.core.jobs import process_each_row
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
@@ -35,7 +36,7 @@ def _send_reminder(request_id: UUID) -> None:
 
 
 def _notify_admins(*, request: DeletionRequest, title: str, day_number: int) -> None:
-    due_date = dateformat.format(request.due_on, "j F")
+    due_date = format_day(request.due_on)
     notifications = [
         Notification(
             recipient_id=admin_id,

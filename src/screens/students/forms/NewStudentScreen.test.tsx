@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function pickBirthDate({ age }) {
-  const birthDate = dayjs().subtract(age, "year").subtract(1, "month");
+  const birthDate = dayjs(Date.now()).subtract(age, "year").subtract(1, "month");
   await pressControl(/^Date of birth/);
   await enterText("Date of birth picker", birthDate.format("YYYY-MM-DD"));
 }
