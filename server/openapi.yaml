@@ -2263,6 +2263,25 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /staff-invitations/{invitation_id}/resend:
+    post:
+      operationId: resend_staff_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff-invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /staff/{user_id}:
     patch:
       operationId: update_staff_member

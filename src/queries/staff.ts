@@ -28,7 +28,7 @@ export function inviteStaffMember(input: StaffInvitationInput) {
 }
 
 export function useResendStaffInvitation(onSent: () => void) {
-  return useActionMutation(api.inviteStaffMember, () => {
+  return useActionMutation(api.resendStaffInvitation, () => {
     showSnackbar("We’ll send the invitation again");
     onSent();
   });

@@ -18,6 +18,7 @@ urlpatterns = [
     path("staff", staff.StaffListView.as_view()),
     path("staff-invitations", staff.InvitationListView.as_view()),
     path("staff-invitations/<uuid:invitation_id>", staff.InvitationView.as_view()),
+    path("staff-invitations/<uuid:invitation_id>/resend", staff.InvitationResendView.as_view()),
     path("me/staff-invitations", staff.ReceivedInvitationListView.as_view()),
     path(
         "me/staff-invitations/<uuid:invitation_id>/accept",

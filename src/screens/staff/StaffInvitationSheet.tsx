@@ -12,7 +12,7 @@ interface StaffInvitationSheetProps {
 }
 
 export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationSheetProps) {
-  const { id, email, display_name, role } = invitation;
+  const { id, display_name, role } = invitation;
   const resendInvitation = useResendStaffInvitation(onClose);
   const revokeInvitation = useRevokeStaffInvitation(onClose);
 
@@ -35,7 +35,7 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
           icon="email-fast-outline"
           requiresConnection
           isLoading={resendInvitation.isPending}
-          onPress={() => resendInvitation.mutate({ email, display_name, role })}
+          onPress={() => resendInvitation.mutate(id)}
         />
       )}
       <Button

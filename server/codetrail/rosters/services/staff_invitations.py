@@ -34,6 +34,19 @@ def invite_staff_member(
     return invitation
 
 
+@transaction.atomic
+def resend_invitation(*, academy: Academy, invitation_id: UUID) -> None:
+    """Renew the invitation with its stored values, which a colleague may have changed."""
+    invitations = academy.staff_invitations.select_for_update(no_key=True)
+    invitation = get_object_or_404(invitations, id=invitation_id)
+    invite_staff_member(
+        academy=academy,
+        email=invitation.email,
+        display_name=invitation.display_name,
+        role=invitation.role,
+    )
+
+
 def revoke_invitation(*, academy: Academy, invitation_id: UUID) -> None:
     invitation = get_object_or_404(academy.staff_invitations, id=invitation_id)
     delete_rows(StaffInvitation.objects.filter(id=invitation.id))

@@ -34,6 +34,11 @@ ROUTE_CASES = [
     RouteCase(
         "DELETE /staff-invitations/{invitation_id}", {Caller.ADMIN}, build_staff_invitation_input
     ),
+    RouteCase(
+        "POST /staff-invitations/{invitation_id}/resend",
+        {Caller.ADMIN},
+        build_staff_invitation_input,
+    ),
     RouteCase("GET /me/staff-invitations", SIGNED_IN_CALLERS),
     RouteCase(
         "POST /me/staff-invitations/{invitation_id}/accept",

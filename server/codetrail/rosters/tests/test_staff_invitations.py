@@ -151,3 +151,18 @@ def test_teacher_reads_no_invitation_row(teacher, invitation_id):
 
 def test_admin_of_another_academy_reads_no_invitation_row(invitation_id):
     assert select_visible_ids(UserFactory(role=Role.ADMIN), StaffInvitation) == set()
+
+
+def test_resending_keeps_the_role_that_a_colleague_chose(admin_client, new_user, invitation_id):
+    post_invitation(admin_client, new_user.email, role="admin")
+
+    response = admin_client.post(f"/staff-invitations/{invitation_id}/resend")
+
+    [invitation] = admin_client.get("/staff").json()["invitations"]
+    assert (response.status_code, invitation["role"]) == (204, "admin")
+
+
+def test_resending_does_not_restore_a_revoked_invitation(admin_client, invitation_id):
+    admin_client.delete(f"/staff-invitations/{invitation_id}")
+
+    assert admin_client.post(f"/staff-invitations/{invitation_id}/resend").status_code == 404

@@ -23,6 +23,7 @@ from codetrail.rosters.services.staff_invitations import (
     accept_invitation,
     decline_invitation,
     invite_staff_member,
+    resend_invitation,
     revoke_invitation,
 )
 
@@ -51,6 +52,13 @@ class InvitationView(APIView):
     @extend_schema(operation_id="revoke_staff_invitation", responses={204: None})
     def delete(self, request: AuthenticatedRequest, invitation_id: UUID) -> Response:
         revoke_invitation(academy=request.user.get_academy(), invitation_id=invitation_id)
+        return Response(status=204)
+
+
+class InvitationResendView(APIView):
+    @extend_schema(operation_id="resend_staff_invitation", request=None, responses={204: None})
+    def post(self, request: AuthenticatedRequest, invitation_id: UUID) -> Response:
+        resend_invitation(academy=request.user.get_academy(), invitation_id=invitation_id)
         return Response(status=204)
 
 
