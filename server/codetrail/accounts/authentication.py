@@ -6,7 +6,7 @@ from rest_framework.request import Request
 
 from codetrail.accounts.models import SessionToken, User
 from codetrail.accounts.services.sessions import authenticate_session
-from codetrail.accounts.services.write_locks import acquire_write_lock
+from codetrail.accounts.services.write_locks import acquire_session_write_lock
 
 
 class AuthenticatedRequest(Request):
@@ -30,7 +30,7 @@ class SessionTokenAuthentication(TokenAuthentication):
         # Lock first, because the holder of the exclusive lock may be deleting this account.
         if self.request.method not in SAFE_METHODS:
             view = self.request.parser_context["view"]
-            acquire_write_lock(token=key, is_exclusive=getattr(view, "is_exclusive", False))
+            acquire_session_write_lock(token=key, is_exclusive=getattr(view, "is_exclusive", False))
         session = authenticate_session(token=key)
         if session is None:
             raise AuthenticationFailed

@@ -13,7 +13,8 @@ from codetrail.core.jobs import process_each_row
 def announce_monthly_reports() -> None:
     # The reports are due on the 1st, which in every time zone is within a day of the 1st in UTC.
     if (timezone.now() + timedelta(days=1)).day <= 3:
-        process_each_row(Academy.objects.values_list("id", flat=True), _announce_academy_reports)
+        academy_ids = Academy.objects.filter(is_deleted=False).values_list("id", flat=True)
+        process_each_row(academy_ids, _announce_academy_reports)
 
 
 def _announce_academy_reports(academy_id: UUID) -> None:

@@ -1,6 +1,6 @@
 """Deletes rows that other tables reference."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from typing import Any
 
 from django.db import transaction
@@ -26,21 +26,31 @@ def delete_rows(rows: QuerySet[Any]) -> None:
             rows.model._base_manager.filter(pk__in=ids).delete()
 
 
-def generate_deletion_batches(rows: QuerySet[Any]) -> Iterator[QuerySet[Any]]:
-    """Yield `rows` and the rows that depend on them, dependents first, BATCH_SIZE at a time.
-
-    The caller must delete each batch before it requests the next.
-    """
-    while ids := list(rows.order_by().values_list("pk", flat=True)[:BATCH_SIZE]):
-        # In reverse order of the apps, fewer foreign keys are set to null before their deletion.
-        for relation in reversed(list_reverse_relations(rows.model)):
-            if relation.on_delete is not SET_NULL:
-                lookup = {f"{relation.field.name}__in": ids}
-                dependent_rows = relation.field.model._base_manager.filter(**lookup)
-                yield from generate_deletion_batches(dependent_rows)
-        yield rows.model._base_manager.filter(pk__in=ids)
+def delete_in_batches(rows: QuerySet[Any]) -> Iterator[int]:
+    """Delete `rows` after the rows that depend on them, and yield the size of each batch."""
+    relations = list_reverse_relations(rows.model)
+    cascades = [relation for relation in relations if relation.on_delete is not SET_NULL]
+    while True:
+        ids: Iterable[object] = rows.order_by().values_list("pk", flat=True)[:BATCH_SIZE]
+        # A subquery is faster, but only a list selects the same rows in several statements.
+        if cascades:
+            ids = list(ids)
+            yield from _delete_dependent_rows(ids, cascades)
+        deleted_count, _ = rows.model._base_manager.filter(pk__in=ids).delete()
+        if deleted_count == 0:
+            return
+        yield deleted_count
 
 
 def list_reverse_relations(model: type[Model]) -> list[ForeignObjectRel]:
     fields = model._meta.get_fields(include_hidden=True)
     return [field for field in fields if isinstance(field, ForeignObjectRel)]
+
+
+def _delete_dependent_rows(ids: list[object], relations: list[ForeignObjectRel]) -> Iterator[int]:
+    if not ids:
+        return
+    # In reverse order of the apps, fewer foreign keys are set to null before their deletion.
+    for relation in reversed(relations):
+        lookup = {f"{relation.field.name}__in": ids}
+        yield from delete_in_batches(relation.field.model._base_manager.filter(**lookup))

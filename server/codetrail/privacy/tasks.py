@@ -5,11 +5,11 @@ from celery import shared_task
 
 from codetrail.accounts.models import Academy
 from codetrail.core.advisory_locks import try_advisory_lock
-from codetrail.core.deletion import delete_rows, generate_deletion_batches
+from codetrail.core.deletion import delete_in_batches
 from codetrail.core.jobs import process_each_row
 from codetrail.privacy.services.deletion_alerts import remind_admins_of_requests
 
-BATCHES_PER_TASK = 5
+BATCHES_PER_TASK = 20
 
 
 @shared_task
@@ -29,7 +29,6 @@ def purge_deleted_academies() -> None:
         purge_deleted_academies.delay()
 
 
-def _delete_next_batches(academy_id: UUID) -> None:
-    batches = generate_deletion_batches(Academy.objects.filter(id=academy_id))
-    for batch in islice(batches, BATCHES_PER_TASK):
-        delete_rows(batch)
+def _delete_next_batches(academy_id: UUID) -> int:
+    batch_sizes = delete_in_batches(Academy.objects.filter(id=academy_id))
+    return sum(islice(batch_sizes, BATCHES_PER_TASK))

@@ -6,7 +6,6 @@ import pytest
 from django.db import transaction
 
 from codetrail.accounts.services import write_locks
-from codetrail.accounts.services.sessions import create_session
 from codetrail.attendance.tests.actions import post_arrival, post_batch
 from codetrail.attendance.tests.factories import create_classmate
 from codetrail.learning.tests.grading.publisher import FEEDBACK, GradePublisher
@@ -116,7 +115,7 @@ def test_deletion_is_refused_after_the_lock_timeout(deletion, monkeypatch, teach
     monkeypatch.setattr(write_locks, "EXCLUSIVE_LOCK_TIMEOUT", "1ms")
 
     with transaction.atomic():
-        write_locks.acquire_write_lock(token=create_session(user=teacher), is_exclusive=False)
+        write_locks.acquire_write_lock(user=teacher, is_exclusive=False)
         [response] = run_concurrently([deletion])
 
     assert response.json()["code"] == "concurrent_write"

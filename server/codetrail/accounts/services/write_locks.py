@@ -2,7 +2,7 @@
 
 from django.db import connection
 
-from codetrail.accounts.models import SessionToken
+from codetrail.accounts.models import User
 from codetrail.accounts.services.sessions import hash_session_token
 from codetrail.core.row_security import bypass_row_security
 
@@ -10,18 +10,17 @@ from codetrail.core.row_security import bypass_row_security
 EXCLUSIVE_LOCK_TIMEOUT = "1500ms"
 
 
-def acquire_write_lock(*, token: str, is_exclusive: bool) -> None:
-    """Lock the academy of the session `token` until the transaction ends.
-
-    An account without an academy has a lock of its own.
-    """
-    sessions = SessionToken.objects.filter(token_hash=hash_session_token(token))
+def acquire_session_write_lock(*, token: str, is_exclusive: bool) -> None:
+    users = User.objects.filter(session_tokens__token_hash=hash_session_token(token))
     with bypass_row_security():
-        owner_ids = sessions.values_list("user__academy_id", "user_id").first()
-    if owner_ids is None:
-        return
-    academy_id, user_id = owner_ids
-    lock_name = f"writes:{academy_id or user_id}"
+        user = users.only("academy").first()
+    if user is not None:
+        acquire_write_lock(user=user, is_exclusive=is_exclusive)
+
+
+def acquire_write_lock(*, user: User, is_exclusive: bool) -> None:
+    """Lock the academy of `user`, or the account if it has none, until the transaction ends."""
+    lock_name = f"writes:{user.academy_id or user.id}"
     with connection.cursor() as cursor:
         if is_exclusive:
             cursor.execute("SELECT set_config('lock_timeout', %s, true)", [EXCLUSIVE_LOCK_TIMEOUT])

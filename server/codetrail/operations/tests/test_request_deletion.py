@@ -49,7 +49,7 @@ def test_last_admin_account_is_refused(admin):
 def test_academy_is_deleted_for_its_last_admin(admin, academy):
     call_command("request_deletion", admin.email, "--academy", academy.name)
 
-    assert not Academy.objects.exists()
+    assert Academy.objects.get().is_deleted
 
 
 def test_wrong_academy_name_is_refused(admin):

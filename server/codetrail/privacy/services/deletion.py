@@ -1,4 +1,4 @@
-"""Deletes a student or an account. The view must set `is_exclusive = True`."""
+"""Deletes a student or an account. The caller holds the academy's write lock exclusively."""
 
 from django.db import transaction
 from django.db.models import F

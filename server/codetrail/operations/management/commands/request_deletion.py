@@ -1,7 +1,9 @@
 from django.core.management import BaseCommand, CommandError, CommandParser
+from django.db import transaction
 from django.utils import timezone
 
 from codetrail.accounts.models import Role, User
+from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.core.errors import ApiError
 from codetrail.operations.services.encryption_keys import check_encryption_keys
 from codetrail.privacy.confirmation import CONFIRMATION_WORD
@@ -22,9 +24,11 @@ class Command(BaseCommand):
         subject.add_argument("--child", metavar="NAME", help="A child who is linked to the user.")
         subject.add_argument("--academy", metavar="NAME", help="The academy of its last admin.")
 
+    @transaction.atomic
     def handle(self, *args: object, **options: object) -> None:
         check_encryption_keys()
         user = find_user(str(options["email"]))
+        acquire_write_lock(user=user, is_exclusive=True)
         try:
             with timezone.override(user.academy.get_zone() if user.academy else None):
                 if options["account"]:

@@ -35,7 +35,7 @@
   <ul>
     <li>
       <strong>A child’s data:</strong> every record about the child, with its guardian links,
-      consents, alerts and meeting notes.
+      consents, alerts and meeting notes. Any other guardian is told, but not who asked.
     </li>
     <li>
       <strong>A parent’s account:</strong> your name, e-mail address, passkeys, consents, meetings

@@ -50,7 +50,8 @@
     The academy enters a student’s name, birth date, school level and classes, and a guardian’s
     e-mail address, so that it can ask for consent. Attendance and results of a student under 14 are
     recorded only after a legal guardian agrees, in the app or on a signed form. You can say no. The
-    child’s data then stays hidden from you.
+    child’s data then stays hidden from you. Every linked guardian sees whether a signed form is on
+    file, and can end it.
   </p>
 </section>
 <section>
