@@ -33,6 +33,7 @@ export async function captureInvalidState(page: Page, name: string) {
 /** Captures the confirmation that the button `buttonName` opens, and cancels it. */
 export async function captureDialog(page: Page, name: string, buttonName: string | RegExp) {
   await pressControl(page, buttonName);
+  await page.getByRole("alertdialog").waitFor();
   await captureScreen(page, `${name}-dialog`);
   await page.getByRole("alertdialog").getByRole("button").last().click();
 }

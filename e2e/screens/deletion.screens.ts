@@ -33,6 +33,9 @@ test("a parent's deletion requests", async ({ openApp }) => {
   );
   const page = await openApp(parent);
   await openDataDeletion(page);
+  await pressControl(page, /^Your account/);
+  await captureScreen(page, "deletion-request-account");
+  await pressControl(page, "Back");
   await pressControl(page, /^Mina Park Every record/);
   await pressControl(page, "Request deletion");
   await captureInvalidState(page, "deletion-request");

@@ -23,7 +23,7 @@ export function fetchEmails(email: string) {
 
 export async function fetchEmailCode(email: string) {
   const messages = await fetchEmails(email);
-  return messages.find(({ subject }) => subject.includes("sign-in code")).body.match(/\d{6}/)[0];
+  return messages.find(({ subject }) => /Codetrail .* code$/.test(subject)).body.match(/\d{6}/)[0];
 }
 
 export async function createSession(email = generateEmail()) {

@@ -3,18 +3,27 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useActionMutation } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
-import type { EmailCodeVerification } from "@/services/generated/api.schemas";
+import type {
+  DeleteOtherSessionsParams,
+  EmailCodeRequestPurpose,
+  EmailCodeVerification,
+  Passkey,
+} from "@/services/generated/api.schemas";
 import { claimPasskeyOffer } from "@/services/passkeys";
 import { signOut, startSession } from "@/services/session";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage } from "@/utils/apiError";
 
-export function requestEmailCode(email: string): Promise<void> {
-  return api.requestEmailCode({ email });
+export function requestEmailCode(email: string, purpose?: EmailCodeRequestPurpose): Promise<void> {
+  return api.requestEmailCode({ email, purpose });
 }
 
-export function useResendEmailCode() {
-  return useActionMutation(requestEmailCode, () => showSnackbar("We sent you a new code."));
+export function useResendEmailCode(purpose: EmailCodeRequestPurpose) {
+  return useActionMutation(
+    (email: string) => requestEmailCode(email, purpose),
+    () => showSnackbar("We sent you a new code."),
+  );
 }
 
 export function useEmailCodeSignIn(): (verification: EmailCodeVerification) => Promise<void> {
@@ -32,9 +41,23 @@ export function useSignOut() {
   return useMutation({ mutationFn: () => signOut(adapters) });
 }
 
+/** Bypasses the cache, because the device to sign out can have added a passkey. */
+export function useFetchPasskeys(onSuccess: (passkeys: Passkey[]) => void) {
+  return useMutation({
+    mutationFn: () => api.listPasskeys(),
+    onSuccess,
+    onError: (error) => showSnackbar(getErrorMessage(error)),
+  });
+}
+
 export function useSignOutOtherDevices() {
   return useActionMutation(
-    () => api.deleteOtherSessions(),
-    () => showSnackbar("Your other phones are signed out"),
+    (options: DeleteOtherSessionsParams) => api.deleteOtherSessions(options),
+    (_, { deletes_passkeys }) =>
+      showSnackbar(
+        deletes_passkeys
+          ? "Your other phones are signed out, and your passkeys are removed"
+          : "Your other phones are signed out",
+      ),
   );
 }

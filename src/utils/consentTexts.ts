@@ -5,5 +5,5 @@ export const RECORDING_RULE =
 
 /** Does not depend on whether another guardian consents, which the reader must not learn. */
 export function prependRecordingRule(child: Child, text: string): string {
-  return child.requires_consent ? `${RECORDING_RULE} ${text}` : text;
+  return child.requires_consent ? `${RECORDING_RULE}\n\n${text}` : text;
 }

@@ -27,7 +27,7 @@ export function GuardianPaperConsentRow({ child }: { child: Child }) {
       leading={<IconTile icon="file-sign" />}
       title="Paper consent on file"
       description="A signed form lets staff record attendance and grades."
-      badge={
+      trailing={
         <Button
           label="End"
           aria-label={`End paper consent for ${child.name}`}
