@@ -25,7 +25,7 @@ export function useInboxQuery(type: GetInboxType | undefined): ScreenQuery<Inbox
   if (!isFilteredLocally) {
     return query;
   }
-  return { ...query, data: query.data?.filter((item) => (item.notice?.type ?? "alert") === type) };
+  return { ...query, data: query.data?.filter((item) => getFilterType(item) === type) };
 }
 
 /** Until a response arrives, returns the inbox's copy, so a listed notice also opens offline. */
@@ -65,4 +65,8 @@ export function useMarkInboxRead() {
     () => api.markInboxRead(),
     () => showSnackbar("All marked as read"),
   );
+}
+
+function getFilterType({ notice, alert }: InboxItem): GetInboxType {
+  return notice?.type ?? (alert ? "alert" : "timetable");
 }

@@ -35,6 +35,36 @@ test("a filter requests its type", async () => {
   expect(requests.at(-1).query).toEqual({ type: "closure" });
 });
 
+test("a filter applies to the saved notices while offline", async () => {
+  const termNotice = buildNotice({ id: "term", type: "term", title: "Autumn term" });
+  mockInbox(buildInboxItem(notice), buildInboxItem(termNotice));
+  await openNotices();
+  await screen.findByText("Autumn term");
+  disconnectApiServer();
+
+  await pressControl("New term", "radio");
+
+  await screen.findByText(/^Offline/);
+  expect(screen.getByText(/Autumn term|Pick-up moves/)).toHaveTextContent("Autumn term");
+});
+
+test("the feed of all children is under no single child's avatar", async () => {
+  await openNotices({ children: [buildChild(), buildChild({ id: "jun", name: "Jun Park" })] });
+
+  await screen.findByText("Pick-up moves");
+  expect(screen.queryByRole("button", { name: /Switch child/ })).toBeNull();
+});
+
+test("a link in a notice opens in the viewer", async () => {
+  mockOperation("getNotice", { ...notice, body: "Sign up at https://example.com/camp." });
+  const { viewer } = await openNotices();
+  await pressControl(/Pick-up moves/);
+
+  await pressControl("https://example.com/camp", "link");
+
+  expect(viewer.openUrl).toHaveBeenCalledWith("https://example.com/camp");
+});
+
 test("a new notice appears after its event", async () => {
   mockInbox();
   await openNotices();

@@ -1,8 +1,8 @@
-import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useState } from "react";
 
-import { ChildScreen } from "@/components/layout/ChildScreen";
+import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
 import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -10,9 +10,11 @@ import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAcademy, useAccount } from "@/hooks/account";
 import { useInboxQuery, useMarkInboxRead } from "@/queries/inbox";
 import type { GetInboxType } from "@/services/generated/api.schemas";
+import { useIsOffline } from "@/state/connectionStore";
 import { formatNumber } from "@/utils/text";
 
 import { FeedSkeleton } from "./FeedSkeleton";
@@ -39,9 +41,11 @@ function Inbox() {
   const [typeFilter, setTypeFilter] = useState<TypeFilter>(undefined);
   const query = useInboxQuery(typeFilter);
   return (
-    <ChildScreen
+    <Screen
       overline={academy.name}
       title="Notices"
+      leading={null}
+      trailing={<SettingsButton />}
       toolbar={
         <>
           <FilterChips
@@ -60,6 +64,7 @@ function Inbox() {
         query={query}
         items={query.data}
         layout="cards"
+        newItemLabel="New notice"
         errorTitle="We couldn’t load the notices"
         skeleton={<FeedSkeleton />}
         header={
@@ -70,7 +75,7 @@ function Inbox() {
         }
         renderItem={(item) => <InboxCard item={item} />}
       />
-    </ChildScreen>
+    </Screen>
   );
 }
 
@@ -91,6 +96,7 @@ function UnreadSummary({ unreadCount }: { unreadCount: number }) {
 }
 
 function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowAll: () => void }) {
+  const isOffline = useIsOffline();
   if (typeFilter === undefined) {
     return (
       <EmptyState
@@ -101,6 +107,16 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
     );
   }
   const showAllButton = <Button label="Show all" variant="secondary" onPress={onShowAll} />;
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title="None saved on this phone"
+        message="Reconnect to check for more of this type."
+        action={showAllButton}
+      />
+    );
+  }
   if (typeFilter === "alert") {
     return (
       <EmptyState

@@ -4,6 +4,7 @@ import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -40,7 +41,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
           {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
           <Pill tone="neutral" label={notice.class_name ?? ALL_PARENTS_LABEL} />
         </Row>
-        {notice.body !== "" && <Text selectable>{notice.body}</Text>}
+        {notice.body !== "" && <LinkedText selectable>{notice.body}</LinkedText>}
       </Card>
       {notice.start_time !== null && <TimezoneNote />}
       {notice.attachments.length > 0 && <AttachmentList attachments={notice.attachments} />}
