@@ -5973,7 +5973,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MeetingSlot'
+          description: The open slots of the time range.
+        booked_count:
+          type: integer
+          description: Its slots that are already booked.
       required:
+      - booked_count
       - slots
     PaginatedFeedbackMessageList:
       type: object

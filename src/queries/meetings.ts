@@ -81,7 +81,8 @@ export function useConfirmMeeting() {
 export function useCancelMeeting() {
   return useActionMutation(
     (meeting: Meeting) => api.cancelMeeting(meeting.id, buildDecision(meeting)),
-    () => showSnackbar("Meeting cancelled"),
+    (_result, { status }) =>
+      showSnackbar(status === "requested" ? "Request declined" : "Meeting cancelled"),
   );
 }
 

@@ -1,4 +1,5 @@
 from codetrail.core.errors import ConflictError
+from codetrail.meetings.models import MAX_UPCOMING_MEETING_COUNT
 
 
 class SlotTakenError(ConflictError):
@@ -19,6 +20,19 @@ class SlotClosedError(ConflictError):
 class SlotBookedError(ConflictError):
     code = "slot_booked"
     message = "A parent has requested this slot, so it can’t be removed."
+
+
+class MeetingOverlapError(ConflictError):
+    code = "meeting_overlap"
+    message = "You already have a meeting at that time. Please choose another."
+
+
+class MeetingLimitError(ConflictError):
+    code = "meeting_limit"
+    message = (
+        f"You already have {MAX_UPCOMING_MEETING_COUNT} meetings coming up for this child."
+        " You can book another once one has taken place or is cancelled."
+    )
 
 
 class MeetingCancelledError(ConflictError):

@@ -21,6 +21,8 @@ from codetrail.core.row_security import RowPolicy
 from codetrail.students.models import Student
 
 MIN_CANCELLATION_LEAD_TIME = timedelta(hours=24)
+# Per guardian and child.
+MAX_UPCOMING_MEETING_COUNT = 2
 
 CHILD_TEACHER_IDS = (
     "(SELECT course_class.teacher_id FROM scheduling_courseclass AS course_class"
@@ -88,6 +90,9 @@ class MeetingSlot(UUIDModel):
     @property
     def parent_can_cancel(self) -> bool:
         return self.starts_at - get_request_time() >= MIN_CANCELLATION_LEAD_TIME
+
+    def overlaps_slot(self, other: "MeetingSlot") -> bool:
+        return self.starts_at < other.ends_at and other.starts_at < self.ends_at
 
     def get_student(self) -> Student:
         if self.student is None:

@@ -36,7 +36,8 @@ class MeetingSerializer(MeetingSlotSerializer):
 
 
 class OfferedSlotsSerializer(serializers.Serializer):
-    slots = MeetingSlotSerializer(many=True)
+    slots = MeetingSlotSerializer(many=True, help_text="The open slots of the time range.")
+    booked_count = serializers.IntegerField(help_text="Its slots that are already booked.")
 
 
 class StudentMeetingsSerializer(serializers.Serializer):

@@ -20,7 +20,7 @@ test("declining names the student whose request was shown", async () => {
   await pressControl("Decline");
   await pressControl("Decline request");
 
-  await screen.findByText("Meeting cancelled");
+  await screen.findByText("Request declined");
   expect(requests).toMatchObject([
     { pathParameters: { slot_id: "friday" }, body: { student_id: "mina" } },
   ]);

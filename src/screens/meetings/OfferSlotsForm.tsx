@@ -13,7 +13,7 @@ import { useApiForm } from "@/hooks/forms";
 import { useScreenExit } from "@/hooks/screenExit";
 import { offerMeetingSlots } from "@/queries/meetings";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
 const DURATION_OPTIONS = [10, 15, 20, 30, 45, 60].map((minutes) => ({
   value: minutes,
@@ -41,8 +41,13 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
       duration_min: 20,
     },
     async onSubmit(offer) {
-      const { slots } = await offerMeetingSlots(offer);
-      showSnackbar(`${formatCount(slots.length, "slot")} offered`);
+      const { slots, booked_count: bookedCount } = await offerMeetingSlots(offer);
+      showSnackbar(
+        joinDetails(
+          `${formatCount(slots.length, "slot")} offered`,
+          bookedCount > 0 && `${bookedCount} already booked`,
+        ),
+      );
       popToScreen("Meetings", { filter: "open" });
     },
   });

@@ -9,15 +9,26 @@ from django.utils import timezone
 from codetrail.accounts.models import User
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.closed_days import check_day_open
-from codetrail.meetings.errors import LateCancellationError, SlotStartedError, SlotTakenError
+from codetrail.meetings.errors import (
+    LateCancellationError,
+    MeetingLimitError,
+    MeetingOverlapError,
+    SlotStartedError,
+    SlotTakenError,
+)
 from codetrail.meetings.models import (
     BOOKED_STATUSES,
+    MAX_UPCOMING_MEETING_COUNT,
     MIN_CANCELLATION_LEAD_TIME,
     MeetingSlot,
     MeetingStatus,
 )
 from codetrail.meetings.selectors import list_teacher_ids
-from codetrail.meetings.services.alerts import notify_teacher
+from codetrail.meetings.services.alerts import (
+    format_cancellation_title,
+    notify_teacher,
+    record_cancellation,
+)
 from codetrail.meetings.services.transitions import lock_slots, reopen_slot, save_status
 from codetrail.students.models import Student
 
@@ -25,8 +36,10 @@ from codetrail.students.models import Student
 @transaction.atomic
 def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str) -> MeetingSlot:
     teacher_ids = list_teacher_ids(student=student)
-    # Row security hides a slot that another parent holds, which would give 404 instead of 409.
     with bypass_row_security():
+        # Lock the parent, so that their concurrent requests read each other's meetings.
+        User.objects.select_for_update(no_key=True).get(id=parent.id)
+        # Row security hides a slot that another parent holds, which would give 404 instead of 409.
         slot = get_object_or_404(lock_slots(), id=slot_id, teacher__in=teacher_ids)
     is_own_slot = slot.parent_id == parent.id and slot.student_id == student.id
     if is_own_slot and slot.status in BOOKED_STATUSES:
@@ -36,6 +49,7 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
     if slot.has_started:
         raise SlotStartedError
     check_day_open(slot)
+    _check_other_meetings(parent=parent, student=student, slot=slot)
     slot.parent = parent
     slot.student = student
     slot.note = note
@@ -48,18 +62,28 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
 
 @transaction.atomic
 def cancel_own_meeting(*, parent: User, slot_id: UUID) -> None:
-    student = get_object_or_404(parent.meetings, id=slot_id).get_student()
+    get_object_or_404(parent.meetings, id=slot_id)
     with bypass_row_security():
         slot = get_object_or_404(lock_slots(), id=slot_id, parent=parent)
     if slot.status == MeetingStatus.CANCELLED:
         return
     if not slot.parent_can_cancel:
         raise LateCancellationError(phone_number=slot.academy.phone_number)
-    # Notify first: the alert must reference the student, whom reopening removes from the slot.
-    title = f"Meeting about {student.name} cancelled"
+    # Notify first: the alerts must reference the student, whom reopening removes from the slot.
+    title = format_cancellation_title(slot)
     notify_teacher(slot=slot, title=title, detail="The parent cancelled it.")
+    record_cancellation(slot=slot, detail="You cancelled it.")
     with bypass_row_security():
         if slot.starts_at - timezone.now() > MIN_CANCELLATION_LEAD_TIME:
             reopen_slot(slot=slot)
         else:
             save_status(slot=slot, status=MeetingStatus.CANCELLED)
+
+
+def _check_other_meetings(*, parent: User, student: Student, slot: MeetingSlot) -> None:
+    meetings = parent.meetings.filter(status__in=BOOKED_STATUSES)
+    upcoming_meetings = meetings.filter(student=student, starts_at__gt=timezone.now())
+    if upcoming_meetings.count() >= MAX_UPCOMING_MEETING_COUNT:
+        raise MeetingLimitError
+    if any(slot.overlaps_slot(meeting) for meeting in meetings):
+        raise MeetingOverlapError

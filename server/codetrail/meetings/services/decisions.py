@@ -33,7 +33,9 @@ def confirm_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingS
 @transaction.atomic
 def cancel_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSlot:
     slot = _lock_meeting(slot_id=slot_id, student_id=student_id)
-    if slot.status != MeetingStatus.CANCELLED:
+    if slot.status == MeetingStatus.REQUESTED:
+        _decline_request(slot=slot, staff=staff)
+    elif slot.status == MeetingStatus.CONFIRMED:
         cancel_for_academy(slot=slot, reason="The academy had to cancel it.", cancelled_by=staff)
     return slot
 
@@ -48,6 +50,14 @@ def cancel_expired_requests() -> None:
 
     slot_ids = MeetingSlot.objects.filter(is_expired).values_list("id", flat=True)
     process_each_row(slot_ids, cancel_request)
+
+
+def _decline_request(*, slot: MeetingSlot, staff: User) -> None:
+    save_status(slot=slot, status=MeetingStatus.CANCELLED)
+    title = f"Meeting request about {slot.get_student().name} declined"
+    notify_parent(slot=slot, title=title, detail="Please choose another time.")
+    if staff != slot.teacher:
+        notify_teacher(slot=slot, title=title, detail="An admin declined it for you.")
 
 
 def _lock_meeting(*, slot_id: UUID, student_id: UUID) -> MeetingSlot:

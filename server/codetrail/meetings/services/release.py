@@ -9,7 +9,7 @@ from codetrail.accounts.models import Academy, User
 from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.closed_days import build_closed_day_condition
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
-from codetrail.meetings.services.alerts import notify_teacher
+from codetrail.meetings.services.alerts import notify_teacher, record_cancellation
 from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots, reopen_slot
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.students.models import Student
@@ -63,6 +63,8 @@ def _cancel_future_meetings(condition: Q, reason: str) -> None:
 @bypass_row_security()
 def _reopen_future_meetings(condition: Q) -> None:
     for slot in _lock_future_meetings(condition):
+        # A guardian who consents again reads this update.
+        record_cancellation(slot=slot, detail="It was cancelled when your consent ended.")
         reopen_slot(slot=slot)
         # This alert names no student, because it outlives the student's deletion.
         notify_teacher(slot=slot, title="A meeting was cancelled", detail="The slot is open again.")

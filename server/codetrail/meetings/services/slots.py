@@ -1,5 +1,6 @@
 """Staff offer and remove open slots."""
 
+from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -20,6 +21,12 @@ from codetrail.meetings.services.transitions import lock_slots
 MAX_UPCOMING_SLOT_COUNT = 300
 
 
+@dataclass(frozen=True)
+class OfferedSlots:
+    slots: list[MeetingSlot]
+    booked_count: int
+
+
 @transaction.atomic
 def offer_slots(
     *,
@@ -29,7 +36,7 @@ def offer_slots(
     start_time: time,
     end_time: time,
     duration_min: int,
-) -> list[MeetingSlot]:
+) -> OfferedSlots:
     """Divide the time range into slots. An identical slot is reused, so a retry creates none."""
     if staff.role != Role.ADMIN and teacher != staff:
         raise ForbiddenError
@@ -47,6 +54,9 @@ def offer_slots(
         )
         slots.append(_resolve_overlap(slot, existing_slots))
 
+    open_slots = [slot for slot in slots if slot.status == MeetingStatus.OPEN]
+    if not open_slots:
+        raise InvalidInputError("Parents have already booked these times.")
     new_slots = [slot for slot in slots if slot not in existing_slots]
     if len(existing_slots) + len(new_slots) > MAX_UPCOMING_SLOT_COUNT:
         raise InvalidInputError(
@@ -54,8 +64,8 @@ def offer_slots(
         )
     MeetingSlot.objects.bulk_create(new_slots)
     check_day_open(slots[0])
-    emit_meeting_changed(slot=slots[0], parent_id=None)
-    return slots
+    emit_meeting_changed(slot=open_slots[0], parent_id=None)
+    return OfferedSlots(slots=open_slots, booked_count=len(slots) - len(open_slots))
 
 
 @transaction.atomic
@@ -99,7 +109,7 @@ def _resolve_overlap(slot: MeetingSlot, existing_slots: list[MeetingSlot]) -> Me
     for existing in existing_slots:
         if (existing.starts_at, existing.ends_at) == (slot.starts_at, slot.ends_at):
             return existing
-        if existing.starts_at < slot.ends_at and slot.starts_at < existing.ends_at:
+        if slot.overlaps_slot(existing):
             local_start = existing.starts_at.astimezone(slot.academy.get_zone())
             raise InvalidInputError(f"These times overlap the slot at {local_start:%H:%M}.")
     return slot

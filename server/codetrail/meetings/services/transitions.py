@@ -5,7 +5,11 @@ from django.db.models import QuerySet
 from codetrail.accounts.models import User
 from codetrail.meetings.events import emit_meeting_changed
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
-from codetrail.meetings.services.alerts import notify_parent, notify_teacher
+from codetrail.meetings.services.alerts import (
+    format_cancellation_title,
+    notify_parent,
+    notify_teacher,
+)
 
 
 def lock_slots() -> QuerySet[MeetingSlot]:
@@ -33,7 +37,7 @@ def reopen_slot(*, slot: MeetingSlot) -> None:
 def cancel_for_academy(*, slot: MeetingSlot, reason: str, cancelled_by: User | None = None) -> None:
     """Cancel `slot`, and notify its parent and teacher with the user-facing `reason`."""
     save_status(slot=slot, status=MeetingStatus.CANCELLED)
-    title = f"Meeting about {slot.get_student().name} cancelled"
+    title = format_cancellation_title(slot)
     notify_parent(slot=slot, title=title, detail=reason)
     if cancelled_by != slot.teacher:
         notify_teacher(slot=slot, title=title, detail=reason)

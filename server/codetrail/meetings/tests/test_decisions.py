@@ -66,7 +66,7 @@ def test_stale_decision_does_not_apply_to_the_next_family(
     ("decision", "expected_title"),
     [
         ("confirm", "Meeting about Mina Park confirmed"),
-        ("cancel", "Meeting about Mina Park cancelled"),
+        ("cancel", "Meeting request about Mina Park declined"),
     ],
 )
 def test_repeated_decision_is_pushed_to_the_parent_once(

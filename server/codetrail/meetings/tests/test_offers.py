@@ -120,3 +120,15 @@ def test_requested_slot_is_not_removed(teacher_client, meeting):
     response = teacher_client.delete(f"/meeting-slots/{meeting.id}")
 
     assert (response.status_code, get_status(meeting)) == (409, "requested")
+
+
+def test_booked_slot_is_not_counted_as_offered(teacher_client, teacher, meeting):
+    offer = post_offer(teacher_client, teacher, start_time="18:30", end_time="19:10").json()
+
+    assert (len(offer["slots"]), offer["booked_count"]) == (1, 1)
+
+
+def test_offer_of_only_booked_times_is_refused(teacher_client, teacher, meeting):
+    response = post_offer(teacher_client, teacher, start_time="18:30", end_time="18:50")
+
+    assert response.json()["message"] == "Parents have already booked these times."

@@ -51,8 +51,8 @@ class SlotListView(ListAPIView[MeetingSlot]):
         responses={201: OfferedSlotsSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        slots = offer_slots(staff=request.user, **validate_body(request, MeetingOfferSerializer))
-        return Response(OfferedSlotsSerializer({"slots": slots}).data, status=201)
+        offer = offer_slots(staff=request.user, **validate_body(request, MeetingOfferSerializer))
+        return Response(OfferedSlotsSerializer(offer).data, status=201)
 
 
 class SlotView(APIView):

@@ -52,6 +52,16 @@ test("selecting another date clears the selected time", async () => {
   expect(await screen.findByText("Choose a time.")).toBeOnTheScreen();
 });
 
+test("a slot that was just taken is not requested again", async () => {
+  await openSheet([FRIDAY_SLOT, MONDAY_SLOT]);
+  await requestTakenSlot([MONDAY_SLOT]);
+  await screen.findByRole("radio", { name: "19:00" });
+
+  await pressControl("Request meeting");
+
+  expect(await screen.findByText("Choose a time.")).toBeOnTheScreen();
+});
+
 test("a conflict keeps the note", async () => {
   await openSheet([FRIDAY_SLOT, MONDAY_SLOT]);
   await enterText(NOTE_LABEL, "Loops");

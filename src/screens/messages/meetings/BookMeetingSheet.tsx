@@ -25,11 +25,6 @@ import { joinDetails } from "@/utils/text";
 
 import { SlotPicker } from "./SlotPicker";
 
-const bookingSchema = z.object({
-  slot_id: z.string().min(1, "Choose a time."),
-  note: createTextSchema(MAX_NOTE_LENGTH),
-});
-
 interface BookMeetingSheetProps {
   studentId: string;
   initialNote: string;
@@ -39,8 +34,9 @@ interface BookMeetingSheetProps {
 export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetingSheetProps) {
   const { SheetTextInput } = useAdapters();
   const query = useOpenSlotsQuery(studentId);
+  const slots = query.data ?? [];
   const form = useApiForm({
-    schema: bookingSchema,
+    schema: createBookingSchema(slots),
     defaultValues: { slot_id: "", note: initialNote },
     async onSubmit({ slot_id, note }) {
       await requestMeeting(slot_id, { student_id: studentId, note });
@@ -49,7 +45,6 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: "slot_id" });
-  const slots = query.data ?? [];
   const selectedSlot = slots.find((slot) => slot.id === field.value);
 
   function selectSlot(slotId: string) {
@@ -102,6 +97,14 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
       )}
     </Sheet>
   );
+}
+
+/** The selected slot leaves `openSlots` if another parent books it while the sheet is open. */
+function createBookingSchema(openSlots: MeetingSlot[]) {
+  return z.object({
+    slot_id: z.string().refine((id) => openSlots.some((slot) => slot.id === id), "Choose a time."),
+    note: createTextSchema(MAX_NOTE_LENGTH),
+  });
 }
 
 function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
