@@ -1,6 +1,7 @@
 """Entry point of the web process: the HTTP API and Socket.IO on one port."""
 
 import os
+from importlib import import_module
 from typing import Any
 
 import django
@@ -46,6 +47,8 @@ def create_application() -> socketio.ASGIApp:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
     configure_web_database()
     django.setup(set_prefix=False)
+    # Load the views now, because reconnecting apps send many requests right after a restart.
+    import_module(settings.ROOT_URLCONF)
     # These modules import models, which requires django.setup().
     from codetrail.operations.startup import check_keys_or_exit
     from codetrail.students.socket_rooms import get_allowed_rooms

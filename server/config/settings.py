@@ -49,6 +49,7 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "codetrail.core.middleware.disable_http_caching",
+    "codetrail.core.load_shedding.shed_delayed_reads",
     "codetrail.core.middleware.isolate_timezone",
     "codetrail.core.app_version.MinAppVersionMiddleware",
     "codetrail.core.write_conflicts.WriteConflictMiddleware",

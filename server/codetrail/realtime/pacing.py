@@ -7,7 +7,7 @@ MAX_REFETCH_WINDOW_MS = 60_000
 MIN_BROADCAST_SESSION_COUNT = 10
 BROADCAST_SPACING_MS = 50
 # Per web process. A reconnected app refetches both its account and its screen.
-RECONNECTION_SPACING_MS = 100
+RECONNECTION_SPACING_MS = 120
 
 
 def get_broadcast_fields(*, session_count: int) -> dict[str, int]:

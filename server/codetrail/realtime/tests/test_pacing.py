@@ -36,17 +36,17 @@ def test_refetch_window_is_at_most_one_minute():
 def test_simultaneous_reconnections_refetch_in_turn():
     queue = RefetchQueue()
 
-    assert [reserve_refetch(queue, token) for token in "abc"] == [100, 200, 300]
+    assert [reserve_refetch(queue, token) for token in "abc"] == [120, 240, 360]
 
 
 def test_repeated_reservations_of_one_session_do_not_delay_others():
     queue = RefetchQueue()
 
-    assert [reserve_refetch(queue, token) for token in "aaab"] == [100, 100, 100, 200]
+    assert [reserve_refetch(queue, token) for token in "aaab"] == [120, 120, 120, 240]
 
 
 def test_past_reservations_cause_no_delay():
     queue = RefetchQueue()
     reserve_refetch(queue, "a")
 
-    assert reserve_refetch(queue, "b", at_seconds=1) == 100
+    assert reserve_refetch(queue, "b", at_seconds=1) == 120

@@ -107,4 +107,4 @@ def test_joined_socket_receives_no_event_after_sign_out(parent_socket, parent, s
 
 
 def test_single_reconnection_gets_a_short_refetch_delay(parent_socket):
-    assert parent_socket.call("reserve_refetch") == 100
+    assert parent_socket.call("reserve_refetch") == 120
