@@ -19,7 +19,7 @@ test("edit conflict", async ({ openApp }) => {
   await enterText(page, "Title", "New pick-up point");
   await enterText(page, "Message", "Please wait at the side door, next to the car park.");
   const colleagueValues = { title: "Pick-up moves on Monday", body: "The front door is closed." };
-  await api.updateNotice(notice.id, { ...notice, ...colleagueValues }, admin.options);
+  await api.updateNotice(notice.id, { ...notice, ...colleagueValues }, {}, admin.options);
   await pressControl(page, "Preview");
   await pressControl(page, /^Keep theirs Pick-up/, "radio");
   await captureScreen(page, "edit-conflict");
@@ -37,7 +37,14 @@ test("new item above a scrolled list", async ({ openApp }) => {
   await openTab(page, "Notices");
   await getText(page, "Notice 12").waitFor();
   await scrollToNotice(page, "Notice 1");
-  await createNotice(admin);
+  await createNotice(admin, {
+    body: "The map is at https://example.com/pick-up.",
+    event_date: getAcademyDate(366),
+  });
   await getControl(page, "New notice").waitFor();
   await captureScreen(page, "notices-new-item");
+
+  await pressControl(page, "New notice");
+  await pressControl(page, /Pick-up moves/);
+  await captureScreen(page, "notice-with-link");
 });

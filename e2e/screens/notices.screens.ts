@@ -48,7 +48,7 @@ test("parent notices without content", async ({ openApp }) => {
   const page = await openApp(parent);
   await openTab(page, "Notices");
   await pressControl(page, /Pick-up moves/);
-  await api.deleteNotice(notice.id, admin.options);
+  await api.deleteNotice(notice.id, {}, admin.options);
   await getText(page, "This notice was removed").waitFor();
   await captureScreen(page, "notice-removed");
 

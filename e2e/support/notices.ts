@@ -19,6 +19,7 @@ export function createNotice(staff: Session, fields: Partial<NoticeDraft> = {}) 
       class_id: null,
       ...fields,
     },
+    {},
     staff.options,
   );
 }
