@@ -16,9 +16,10 @@ from codetrail.students.models import Student
 
 
 def suspend_enrollments(*, enrollments: EnrollmentQuerySet, today: date) -> None:
-    """End the unfinished `enrollments` now. A future one is left with an empty date range."""
-    unfinished_enrollments = list(enrollments.filter_unfinished(today))
-    end_dates = get_earliest_end_dates(enrollments=unfinished_enrollments, today=today)
+    """End the open `enrollments` now. A future one is left with an empty date range."""
+    # This includes those of a class that has ended, since its last date can be moved.
+    open_enrollments = list(enrollments.filter(is_suspended=False).filter_in_range(today, date.max))
+    end_dates = get_earliest_end_dates(enrollments=open_enrollments, today=today)
     for enrollment, end_date in end_dates.items():
         enrollment.is_suspended = True
         enrollment.planned_end = enrollment.ended_at
