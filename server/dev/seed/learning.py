@@ -3,6 +3,7 @@
 from dataclasses import replace
 from datetime import date, datetime, timedelta
 from random import Random
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -12,14 +13,22 @@ from codetrail.courses.models import Unit
 from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import Feedback, FeedbackReceipt, GradeEntry, UnitStatus
 from codetrail.learning.services.entry_storage import save_entries
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 from dev.seed.learning_texts import FEEDBACK_TEXTS, PROBLEM_TITLES
+from dev.seed.student_lessons import group_student_lessons
 
 LESSON_MINUTES = 120
 LESSONS_PER_FEEDBACK = 5
 HOME_STUDY = Grades(minutes=25, xp=25)
+SELF_PACED_UNIT_COUNTS = {
+    "Hugo Berg": 4,
+    "Kai Sato": 2,
+    "Lena Novak": 3,
+    "Mateo Ruiz": 2,
+    "Ravi Shah": 3,
+    "Uma Lind": 4,
+}
 
 FEATURED_STUDENT_NAME = "Mina Park"
 FEATURED_SCORES = [95, 88, 78, 55, 85]
@@ -38,31 +47,39 @@ def seed_learning(*, academy: Academy) -> None:
         status__in=ATTENDED_STATUSES
     )
     missed_days = set(absences.values_list("student_id", "lesson__date"))
-    consented_students = academy.students.filter(consents__isnull=False).distinct()
+    consented_students = set(academy.students.filter(consents__isnull=False))
     grades_by_entry = {}
-    for course_class in academy.classes.select_related("teacher"):
-        units = list(course_class.course.units.filter(title__in=PROBLEM_TITLES))
-        lessons = course_class.lessons.filter(date__lt=today).exclude(IS_LESSON_CANCELLED)
-        lesson_dates = sorted(lessons.values_list("date", flat=True))
-        for student in consented_students.filter(enrollments__course_class=course_class):
-            dates = [day for day in lesson_dates if (student.id, day) not in missed_days]
-            history = _build_history(student=student, units=units, dates=dates)
-            if student.name == FEATURED_STUDENT_NAME:
-                _add_featured_results(history, today=today)
-            for entry_date, grades in history.items():
-                grades_by_entry[_build_entry(student, course_class, entry_date)] = grades
+    past_lessons = academy.lessons.filter(date__lt=today)
+    for (student, course_id), lessons in group_student_lessons(academy, past_lessons).items():
+        if student not in consented_students:
+            continue
+        classes_by_date = {lesson.date: lesson.course_class for lesson in lessons}
+        dates = [day for day in classes_by_date if (student.id, day) not in missed_days]
+        units = _list_reached_units(student, course_id)
+        history = _build_history(student=student, units=units, dates=dates)
+        if student.name == FEATURED_STUDENT_NAME:
+            _add_featured_results(history, today=today)
+        for entry_date, grades in history.items():
+            course_class = classes_by_date.get(entry_date, lessons[-1].course_class)
+            grades_by_entry[_build_entry(student, course_class, entry_date)] = grades
     with timezone.override(academy.get_zone()):
         save_entries(grades_by_entry)
     _seed_receipts(academy=academy)
 
 
+def _list_reached_units(student: Student, course_id: UUID) -> list[Unit]:
+    """A class moves together, and each self-paced student is on a different unit."""
+    units = list(Unit.objects.filter(course=course_id, title__in=PROBLEM_TITLES))
+    return units[: SELF_PACED_UNIT_COUNTS.get(student.name)]
+
+
 def _build_entry(student: Student, course_class: CourseClass, entry_date: date) -> GradeEntry:
-    zone = course_class.academy.get_zone()
+    zone = student.academy.get_zone()
     return GradeEntry(
         student=student,
         course_class=course_class,
         date=entry_date,
-        updated_by=course_class.teacher,
+        updated_by_id=course_class.teacher_id,
         updated_at=datetime.combine(entry_date, course_class.end_time, zone),
     )
 
