@@ -36,7 +36,7 @@ def list_due_emails(*, batch_size: int) -> list[OutgoingEmail]:
         batch_size=batch_size,
     )
     invitations = _list_round_robin(
-        due_emails.filter(kind__in=INVITATION_KINDS),
+        due_emails.filter(kind__in=INVITATION_KINDS, academy__is_deleted=False),
         limits={
             academy_id: usage.remaining_invitation_count for academy_id, usage in usages.items()
         },

@@ -79,6 +79,16 @@ def test_waiting_invitation_is_not_sent_after_its_removal(admin_client, group_re
     assert len(mail.outbox) == 2
 
 
+def test_invitation_is_not_sent_while_its_academy_is_being_deleted(student, academy):
+    queue_invitations(student, address_count=1)
+    academy.is_deleted = True
+    academy.save()
+
+    deliver_emails()
+
+    assert mail.outbox == []
+
+
 def test_limit_of_one_academy_does_not_delay_another(group_result):
     queue_invitations(StudentFactory(), address_count=1, domain="other.example")
 
