@@ -55,7 +55,7 @@ export function EmailCodeForm({ email, purpose, onSubmit }: EmailCodeFormProps) 
           <ListRow
             leading={<IconTile icon="email-fast-outline" />}
             title={email}
-            description="Enter the 6-digit code from our latest e-mail. It works for 10 minutes."
+            description="Enter the latest 6-digit code we sent you. It works for 10 minutes."
           />
         </ListCard>
         <FormBanner form={form} />

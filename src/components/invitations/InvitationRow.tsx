@@ -90,5 +90,5 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
 
 const styles = StyleSheet.create({
   statusRow: { width: "100%", columnGap: 0 },
-  buttons: { marginVertical: -6 },
+  buttons: { marginVertical: -6, marginLeft: "auto" },
 });

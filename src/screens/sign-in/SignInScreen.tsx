@@ -93,7 +93,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           onPress={() => void openCodeScreen()}
         />
         <Text variant="caption" color="textSecondary" isCentered>
-          New here? Start with your e-mail. An invite code from your academy comes next.
+          New here? Start with your e-mail. Signing in creates your account.
         </Text>
         <PublicPageLinks />
       </View>
