@@ -3943,6 +3943,7 @@ components:
           type: string
         age:
           type: integer
+          nullable: true
         consent_status:
           enum:
           - pending
@@ -4060,6 +4061,7 @@ components:
         birth_date:
           type: string
           format: date
+          nullable: true
       required:
       - birth_date
       - id
@@ -5286,6 +5288,7 @@ components:
           type: string
         age:
           type: integer
+          nullable: true
         consent_status:
           enum:
           - pending
@@ -6829,6 +6832,7 @@ components:
         birth_date:
           type: string
           format: date
+          nullable: true
         school_level:
           enum:
           - elementary
@@ -7096,6 +7100,7 @@ components:
           type: string
         age:
           type: integer
+          nullable: true
         class_names:
           type: array
           items:

@@ -20,7 +20,13 @@ def test_unreadable_student_is_listed_with_the_others(teacher_client, student):
 
     rows = teacher_client.get("/students").json()["results"]
 
-    assert {row["name"] for row in rows} == {"(Unreadable)", "Mina Park"}
+    assert {row["name"]: row["age"] for row in rows} == {"(Unreadable)": None, "Mina Park": 10}
+
+
+def test_unreadable_birth_date_is_null(admin_client, student):
+    corrupt_row(student, "birth_date")
+
+    assert admin_client.get(f"/students/{student.id}").json()["student"]["birth_date"] is None
 
 
 def test_unreadable_value_is_logged_with_its_field(student, caplog):

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
+import { formatAge } from "@/utils/ages";
 import { formatCount, joinDetails } from "@/utils/text";
 
 interface ChildSwitcherProps {
@@ -68,7 +69,7 @@ function describeChild(child: Child, unreadCount: number): string {
     return "Consent needed";
   }
   return joinDetails(
-    `Age ${child.age}`,
+    formatAge(child.age),
     unreadCount > 0 && formatCount(unreadCount, "new message"),
   );
 }

@@ -17,8 +17,8 @@ import type { StackScreenProps } from "@/navigation/types";
 import { useEnrollableStudentsQuery } from "@/queries/classes";
 import { enrollStudents } from "@/queries/enrollments";
 import { showSnackbar } from "@/state/snackbarStore";
+import { formatBirthDate } from "@/utils/ages";
 import { toggleItem } from "@/utils/arrays";
-import { formatFullDate } from "@/utils/dates";
 import { matchesSearch } from "@/utils/search";
 import { formatCount } from "@/utils/text";
 
@@ -100,7 +100,7 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
           <OptionRow
             role="checkbox"
             label={student.name}
-            description={`Born ${formatFullDate(student.birth_date)}`}
+            description={formatBirthDate(student.birth_date)}
             isSelected={selectedIds.includes(student.id)}
             trailing={<Avatar name={student.name} size={40} />}
             onPress={() => onChange(toggleItem(selectedIds, student.id))}

@@ -76,7 +76,7 @@ function ConsentForm({ child }: { child: Child }) {
         <ListCard>
           <ListRow
             leading={<Avatar name={child.name} />}
-            title={`${child.name}, age ${child.age}`}
+            title={child.age === null ? child.name : `${child.name}, age ${child.age}`}
             description={
               child.requires_consent
                 ? "Under 14, so a legal guardian must agree."

@@ -8,6 +8,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import type { StudentRow } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
+import { formatAge } from "@/utils/ages";
 import { formatCount, joinDetails } from "@/utils/text";
 
 export function StudentListRow({ student }: { student: StudentRow }) {
@@ -18,7 +19,7 @@ export function StudentListRow({ student }: { student: StudentRow }) {
     <ListRow
       leading={<Avatar name={student.name} size={40} />}
       title={student.name}
-      description={joinDetails(`Age ${student.age}`, formatClasses(student.class_names))}
+      description={joinDetails(formatAge(student.age), formatClasses(student.class_names))}
       badge={
         (attentionBadge || guardianBadge) && (
           <Row wraps style={styles.badges}>

@@ -12,7 +12,7 @@ from codetrail.core.pagination import Page, paginate_list
 from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
 from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
-from codetrail.students.ages import calculate_age
+from codetrail.students.ages import calculate_known_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import matches_search, normalize_name
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
@@ -30,7 +30,7 @@ class StudentFilter(models.TextChoices):
 class StudentRow:
     id: UUID
     name: str
-    age: int
+    age: int | None
     class_names: list[str]
     is_consent_missing: bool
     is_invited: bool
@@ -103,7 +103,7 @@ def _build_rows(
         StudentRow(
             id=student_id,
             name=students[student_id].name,
-            age=calculate_age(birth_date=students[student_id].birth_date, today=today),
+            age=calculate_known_age(birth_date=students[student_id].birth_date, today=today),
             class_names=class_names[student_id],
             is_consent_missing=student_id in risk_flags.consent_missing_ids,
             is_invited=student_id in invited_ids,

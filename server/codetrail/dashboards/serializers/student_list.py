@@ -17,7 +17,7 @@ class StudentPageQuerySerializer(PageQuerySerializer):
 class StudentRowSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    age = serializers.IntegerField()
+    age = serializers.IntegerField(allow_null=True)
     class_names = serializers.ListField(child=serializers.CharField())
     is_consent_missing = serializers.BooleanField()
     is_invited = serializers.BooleanField(help_text="Has an unused code. False for teachers.")

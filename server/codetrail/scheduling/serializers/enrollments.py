@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import ClockTimeField
 from codetrail.students.models import SchoolLevel
+from codetrail.students.serializers.students import StoredBirthDateField
 
 
 class WeeklySlotSerializer(serializers.Serializer):
@@ -16,7 +17,7 @@ class ClassStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     school_level = serializers.ChoiceField(SchoolLevel.choices)
-    birth_date = serializers.DateField()
+    birth_date = StoredBirthDateField(allow_null=True)
 
 
 class ClassEnrollmentSerializer(serializers.Serializer):

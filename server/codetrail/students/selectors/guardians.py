@@ -8,7 +8,7 @@ from django.db.models import Exists, OuterRef
 from codetrail.accounts.models import User
 from codetrail.core.errors import NotFoundError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.students.ages import calculate_age, requires_guardian_consent
+from codetrail.students.ages import calculate_known_age, requires_guardian_consent
 from codetrail.students.models import Consent, ConsentStatus, GuardianLink
 
 
@@ -18,7 +18,7 @@ class Child:
 
     id: UUID
     name: str
-    age: int
+    age: int | None
     consent_status: ConsentStatus
     requires_consent: bool
     has_paper_consent: bool
@@ -40,7 +40,7 @@ def list_children(*, parent: User) -> list[Child]:
         Child(
             id=link.student_id,
             name=link.student.name,
-            age=calculate_age(birth_date=link.student.birth_date, today=today),
+            age=calculate_known_age(birth_date=link.student.birth_date, today=today),
             consent_status=link.consent_status,
             requires_consent=requires_guardian_consent(
                 birth_date=link.student.birth_date, today=today

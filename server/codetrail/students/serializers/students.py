@@ -1,15 +1,26 @@
+from datetime import date
+
 from rest_framework import serializers
 
 from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.core.serializers import NameField, NonFutureDateField
+from codetrail.core.unreadable_values import is_readable
 from codetrail.core.versions import BaseVersionField
 from codetrail.students.models import ConsentStatus, SchoolLevel
+
+
+class StoredBirthDateField(serializers.DateField):
+    """Is null if the stored value is unreadable."""
+
+    def get_attribute(self, instance: object) -> date | None:
+        birth_date = super().get_attribute(instance)
+        return birth_date if is_readable(birth_date) else None
 
 
 class StudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    birth_date = serializers.DateField()
+    birth_date = StoredBirthDateField(allow_null=True)
     school_level = serializers.ChoiceField(SchoolLevel.choices)
     archived = serializers.BooleanField()
     version = serializers.CharField()
@@ -28,7 +39,7 @@ class StudentEditSerializer(StudentInputSerializer):
 class ChildSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    age = serializers.IntegerField()
+    age = serializers.IntegerField(allow_null=True)
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
     requires_consent = serializers.BooleanField(
         help_text="True if, at this age, staff may record only with some guardian's consent."

@@ -59,5 +59,5 @@ export function EditStudentScreen({ route }: StackScreenProps<"EditStudent">) {
 }
 
 function getStudentValues({ name, birth_date, school_level }: Student): StudentValues {
-  return { name, birth_date, school_level };
+  return { name, birth_date: birth_date ?? "", school_level };
 }

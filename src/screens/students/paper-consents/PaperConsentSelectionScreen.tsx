@@ -10,6 +10,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { StackScreenProps } from "@/navigation/types";
 import { useStudentListQuery } from "@/queries/students";
 import type { StudentRow } from "@/services/generated/api.schemas";
+import { formatAge } from "@/utils/ages";
 import { formatCount, joinDetails } from "@/utils/text";
 
 export function PaperConsentSelectionScreen({
@@ -68,7 +69,7 @@ export function PaperConsentSelectionScreen({
           <OptionRow
             role="checkbox"
             label={student.name}
-            description={joinDetails(`Age ${student.age}`, ...student.class_names)}
+            description={joinDetails(formatAge(student.age), ...student.class_names)}
             isSelected={selectedIds.has(student.id)}
             onPress={() => toggleStudent(student)}
           />

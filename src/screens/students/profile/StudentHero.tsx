@@ -5,7 +5,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { formatFullDate } from "@/utils/dates";
+import { formatAge, formatBirthDate } from "@/utils/ages";
 import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 
 export function StudentHero({ profile }: { profile: StudentProfile }) {
@@ -18,10 +18,10 @@ export function StudentHero({ profile }: { profile: StudentProfile }) {
           {SCHOOL_LEVEL_LABELS[student.school_level]}
         </Text>
         <Text variant="title" color="onHero">
-          Age {age}
+          {formatAge(age)}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
-          Born {formatFullDate(student.birth_date)}
+          {formatBirthDate(student.birth_date)}
         </Text>
       </View>
     </HeroSurface>
