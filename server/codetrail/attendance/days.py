@@ -4,6 +4,9 @@ from uuid import UUID
 
 from django.db import models
 
+from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
+from codetrail.scheduling.models import Booking
+
 
 class LessonPhase(models.TextChoices):
     UPCOMING = "upcoming"
@@ -27,6 +30,25 @@ class AttendanceDay:
     arrived_at: datetime | None = None
     left_at: datetime | None = None
     note: str | None = None
+    booking: Booking | None = None
+    # The booking that moved the student from this lesson to another.
+    move: Booking | None = None
+
+    @property
+    def is_counted(self) -> bool:
+        """A closed or moved lesson counts in the rate only if the student attended it."""
+        return self.status in ATTENDED_STATUSES or not (self.is_cancelled or self.move)
+
+    @property
+    def is_movable(self) -> bool:
+        return self.status in (None, AttendanceStatus.EXCUSED) and self.move is None
+
+
+def format_day_status(day: AttendanceDay) -> str:
+    """Return the status of a recorded `day` as a workbook shows it."""
+    if day.status and day.is_counted:
+        return day.status.capitalize()
+    return "Moved" if day.move else "Closed"
 
 
 def get_lesson_phase(*, starts_at: datetime, ends_at: datetime, now: datetime) -> LessonPhase:

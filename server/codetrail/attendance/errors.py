@@ -26,6 +26,11 @@ class LessonCancelledError(ConflictError):
     message = "This class is cancelled by a closure notice."
 
 
+class LessonMovedError(ConflictError):
+    code = "lesson_moved"
+    message = "This lesson has been moved to another time."
+
+
 class AlreadyArrivedError(ConflictError):
     code = "already_arrived"
     message = "This student has already arrived."

@@ -55,6 +55,8 @@ class AbsenceReport(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="absence_reports")
     lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="absence_reports")
     reason = EncryptedTextField()
+    # Staff have answered that the absence stays unexcused.
+    is_declined = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
@@ -75,20 +77,20 @@ class AbsenceReport(UUIDModel):
         ]
 
 
-class LessonCutoff(models.Model):
-    """Marks a lesson for which the cutoff job records no further absence."""
+class MakeupWaiver(UUIDModel):
+    """Staff have decided that a student does not make up a lesson."""
 
-    lesson = models.OneToOneField(Lesson, models.CASCADE, primary_key=True, related_name="cutoff")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="makeup_waivers")
+    lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="+")
 
     class Meta:
         constraints = [
-            # The policies of scheduling_lesson limit the subquery to the user's academy.
+            models.UniqueConstraint(name="makeup_waiver_unique", fields=["student", "lesson"]),
             RowPolicy(
-                name="lesson_cutoff_staff",
+                name="makeup_waiver_staff",
                 command="ALL",
-                condition=f"{IS_STAFF} AND EXISTS"
-                " (SELECT FROM scheduling_lesson WHERE scheduling_lesson.id = lesson_id)",
-            )
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
         ]
 
 

@@ -21,8 +21,12 @@ class AttendanceSummary:
     rate: int | None
 
 
+def summarize_days(days: Iterable[AttendanceDay]) -> AttendanceSummary:
+    return summarize_statuses(day.status for day in days if day.is_counted)
+
+
 def summarize_statuses(statuses: Iterable[str | None]) -> AttendanceSummary:
-    """Summarize the statuses of uncancelled lessons. None, a lesson without a row, is ignored."""
+    """None, the status of a lesson without a row, is ignored."""
     counts = Counter(statuses)
     attended_count = counts[AttendanceStatus.PRESENT] + counts[AttendanceStatus.LATE]
     expected_count = attended_count + counts[AttendanceStatus.ABSENT]
@@ -38,8 +42,7 @@ def summarize_statuses(statuses: Iterable[str | None]) -> AttendanceSummary:
 
 
 def summarize_month(days: Iterable[AttendanceDay], *, month: date) -> AttendanceSummary:
-    month_days = filter_days_in_month(days, month=month)
-    return summarize_statuses(day.status for day in month_days if not day.is_cancelled)
+    return summarize_days(filter_days_in_month(days, month=month))
 
 
 def filter_days_in_month(days: Iterable[AttendanceDay], *, month: date) -> list[AttendanceDay]:

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from codetrail.attendance.models import AttendanceStatus
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
@@ -29,6 +30,10 @@ class AttendanceChange:
 def get_grace_end(lesson: Lesson) -> datetime:
     """Return the last moment at which an arrival is on time."""
     return lesson.starts_at + timedelta(minutes=lesson.academy.late_grace_min)
+
+
+def get_arrival_status(lesson: Lesson, *, arrived_at: datetime) -> AttendanceStatus:
+    return AttendanceStatus.LATE if arrived_at > get_grace_end(lesson) else AttendanceStatus.PRESENT
 
 
 def is_arrival_overdue(lesson: Lesson, *, now: datetime) -> bool:

@@ -5,6 +5,7 @@ from codetrail.attendance.views import (
     check_in_batches,
     check_ins,
     lesson_students,
+    report_answers,
     student_attendance,
     workbook,
 )
@@ -23,6 +24,9 @@ student_patterns = [
     path("attendance", student_attendance.AttendanceMonthView.as_view()),
     path("attendance/history", student_attendance.AttendanceHistoryView.as_view()),
     path("absence-reports", absence_reports.AbsenceReportListView.as_view()),
+    path("absence-reports/decline", report_answers.ReportDeclineView.as_view()),
+    path("excuses", report_answers.ExcuseBatchView.as_view()),
+    path("excuses/undo", report_answers.ExcuseUndoView.as_view()),
 ]
 
 urlpatterns = [

@@ -6,6 +6,7 @@ from codetrail.dashboards.views.coming_up import ComingUpView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
 from codetrail.dashboards.views.monthly_report import MonthlyReportView
+from codetrail.dashboards.views.parent_requests import ParentRequestsView
 from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListView
 
 urlpatterns = [
@@ -16,5 +17,6 @@ urlpatterns = [
     path("today", TodayView.as_view()),
     path("today/unscheduled-students", UnscheduledStudentListView.as_view()),
     path("students/<uuid:student_id>/monthly-report", MonthlyReportView.as_view()),
+    path("parent-requests", ParentRequestsView.as_view()),
     path("coming-up", ComingUpView.as_view()),
 ]

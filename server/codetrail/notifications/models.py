@@ -28,6 +28,7 @@ class NotificationType(models.TextChoices):
     DEPARTURE = "departure"
     LATE = "late"
     ABSENT = "absent"
+    ABSENCE_REPORT = "absence_report"
     FEEDBACK = "feedback"
     MEETING = "meeting"
     CLOSURE = "closure"

@@ -105,7 +105,7 @@ class Enrollment(UUIDModel):
 
     def includes_lesson(self, lesson: "Lesson") -> bool:
         """`lesson` is one of the class's. One that a notice added is for the whole class."""
-        if not self.started_at <= lesson.date <= self.last_date:
+        if lesson.is_unscheduled or not self.started_at <= lesson.date <= self.last_date:
             return False
         if self.weekdays is None or lesson.kind != LessonKind.REGULAR:
             return True
@@ -147,6 +147,8 @@ class Lesson(UUIDModel):
     # A lesson that leaves the timetable keeps its row, so that its absence reports, excuses and
     # bookings apply again if it returns.
     is_removed = models.BooleanField(default=False)
+    # Created for a past day that staff entered for single students. No enrollment includes it.
+    is_unscheduled = models.BooleanField(default=False)
     # Whether the cutoff job records no further absence for this lesson.
     is_cutoff_done = models.BooleanField(default=False)
 

@@ -1,8 +1,17 @@
 from django.urls import path
 
-from codetrail.timetable.views import enrollments
+from codetrail.timetable.views import bookings, enrollments, makeups
 
 urlpatterns = [
+    path("bookings/<uuid:booking_id>", bookings.BookingView.as_view()),
+    path("students/<uuid:student_id>/bookable-lessons", bookings.BookableLessonListView.as_view()),
+    path("students/<uuid:student_id>/bookings", bookings.BookingListView.as_view()),
+    path("students/<uuid:student_id>/lessons", bookings.UpcomingLessonListView.as_view()),
+    path("makeups", makeups.MakeupListView.as_view()),
+    path(
+        "lessons/<uuid:lesson_id>/students/<uuid:student_id>/makeup-waiver",
+        makeups.MakeupWaiverView.as_view(),
+    ),
     path("classes/<uuid:class_id>/enrollments", enrollments.EnrollmentListView.as_view()),
     path("enrollments/<uuid:enrollment_id>/change", enrollments.EnrollmentChangeView.as_view()),
     path("enrollments/<uuid:enrollment_id>/end", enrollments.EnrollmentEndView.as_view()),

@@ -9,7 +9,6 @@ from codetrail.attendance.models import (
     AbsenceReport,
     Attendance,
     AttendanceStatus,
-    LessonCutoff,
 )
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Lesson
@@ -25,9 +24,10 @@ STATUS_WEIGHTS = {
 EXCUSE_NOTES = ["Family trip", "Fever", "School event", "Dentist appointment"]
 # The statuses of a student's latest lessons, starting with today's. None creates no row.
 RECENT_STATUSES: dict[str, list[str | None]] = {
-    "Mina Park": ["present", "late", "absent", "excused"],
+    "Mina Park": ["present", "late", "absent", "excused", "present", "excused"],
     "Jun Park": ["present"],
     "Leo Kim": ["late"],
+    "Sofia Jang": ["present", "excused"],
     "Ethan Yoo": [None],
     "Zoë Müller": [None],
     "Dylan Han": [None, "absent", "absent"],
@@ -45,8 +45,7 @@ def seed_attendance(*, academy: Academy) -> None:
             if is_recording_allowed(student=enrollment.student, today=today):
                 rows += _build_history(enrollment.student, newest_first)
     Attendance.objects.bulk_create(rows)
-    past_lessons = academy.lessons.filter(date__lt=today)
-    LessonCutoff.objects.bulk_create(LessonCutoff(lesson=lesson) for lesson in past_lessons)
+    academy.lessons.filter(date__lt=today).update(is_cutoff_done=True)
     _create_absence_report(academy)
 
 

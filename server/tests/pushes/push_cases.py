@@ -9,7 +9,7 @@ from time_machine import travel
 
 from codetrail.administration.tasks import announce_monthly_reports
 from codetrail.attendance.tasks import run_cutoff
-from codetrail.attendance.tests.actions import post_arrival, post_departure
+from codetrail.attendance.tests.actions import post_absence_report, post_arrival, post_departure
 from codetrail.learning.tests.factories import StudySessionFactory
 from codetrail.learning.tests.grading.publisher import FEEDBACK, GradePublisher
 from codetrail.meetings.tests.factories import MeetingFactory
@@ -52,6 +52,11 @@ def record_absence(tenant):
         run_cutoff()
 
 
+def report_absence(tenant):
+    lesson = create_lesson(tenant, start_time=time(16), end_time=time(18))
+    post_absence_report(create_client(tenant.parent), tenant.student, [lesson])
+
+
 def publish_feedback(tenant):
     publisher = GradePublisher(create_client(tenant.teacher), tenant.course_class, tenant.student)
     publisher.post_entry(feedback=FEEDBACK)
@@ -85,6 +90,7 @@ PUSH_CASES = {
     "departure": PushCase(record_departure),
     "late": PushCase(partial(record_arrival, start_time=time(14))),
     "absent": PushCase(record_absence),
+    "absence_report": PushCase(report_absence, recipient_name="admin"),
     "feedback": PushCase(publish_feedback),
     "meeting": PushCase(confirm_meeting),
     "closure": PushCase(partial(publish_notice, type="closure", event_date="2026-06-03")),

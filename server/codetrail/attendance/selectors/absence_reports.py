@@ -3,7 +3,13 @@ from datetime import date
 from uuid import UUID
 
 from codetrail.accounts.models import User
-from codetrail.attendance.days import AttendanceDay, LessonPhase
+from codetrail.attendance.days import AttendanceDay
+from codetrail.attendance.report_rules import (
+    MAX_REASON_DELAY,
+    ReportState,
+    get_report_state,
+    is_reportable,
+)
 from codetrail.attendance.selectors.days import list_attendance_days
 
 
@@ -11,6 +17,7 @@ from codetrail.attendance.selectors.days import list_attendance_days
 class ReportedAbsence:
     id: UUID
     reason: str
+    state: ReportState
     day: AttendanceDay
 
 
@@ -21,19 +28,17 @@ class AbsenceOverview:
 
 
 def get_absence_overview(*, parent: User, student_id: UUID) -> AbsenceOverview:
-    """Split the student's remaining lessons by whether `parent` has reported them."""
+    """Split the remaining lessons and the recent absences by whether `parent` has reported them."""
     today = parent.get_academy().get_local_date()
-    days = [
-        day
-        for day in list_attendance_days(student_id=student_id, start_date=today, end_date=date.max)
-        if day.phase != LessonPhase.ENDED and not day.is_cancelled and day.arrived_at is None
-    ]
-    own_reports = parent.absence_reports.filter(student=student_id, lesson__date__gte=today)
+    start_date = today - MAX_REASON_DELAY
+    own_reports = parent.absence_reports.filter(student=student_id, lesson__date__gte=start_date)
     reports = {report.lesson_id: report for report in own_reports}
+    days = list_attendance_days(student_id=student_id, start_date=start_date, end_date=date.max)
     overview = AbsenceOverview(reports=[], reportable_days=[])
     for day in days:
-        if report := reports.get(day.lesson_id):
-            overview.reports.append(ReportedAbsence(report.id, report.reason, day))
-        elif day.status is None:
+        report = reports.get(day.lesson_id)
+        if report and (state := get_report_state(report, day)):
+            overview.reports.append(ReportedAbsence(report.id, report.reason, state, day))
+        elif is_reportable(day, today=today):
             overview.reportable_days.append(day)
     return overview

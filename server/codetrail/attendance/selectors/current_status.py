@@ -26,6 +26,7 @@ def get_current_status(*, student_id: UUID, today: date) -> CurrentStatus:
     days = [
         _build_day(entry, check_ins)
         for entry in list_roster_entries(lessons=lessons, student_ids=[student_id])
+        if entry.move is None
     ]
     return CurrentStatus(
         today=_find_current_day([day for day in days if day.date == today]),

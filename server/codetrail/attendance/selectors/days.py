@@ -33,4 +33,6 @@ def build_attendance_day(entry: RosterEntry, now: datetime) -> AttendanceDay:
         arrived_at=record.arrived_at,
         left_at=record.left_at,
         note=record.note if record.status else None,
+        booking=entry.booking,
+        move=entry.move,
     )

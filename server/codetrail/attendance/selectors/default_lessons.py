@@ -23,12 +23,12 @@ EARLY_ARRIVAL_PERIOD = timedelta(minutes=30)
 def get_arrival_lesson_id(*, student_id: UUID, today: date) -> UUID:
     """Return the student's first lesson of `today` that has not ended, or else the last one."""
     days = list_attendance_days(student_id=student_id, start_date=today, end_date=today)
-    uncancelled_days = [day for day in days if not day.is_cancelled]
-    if not uncancelled_days:
+    expected_days = [day for day in days if not day.is_cancelled and day.move is None]
+    if not expected_days:
         raise NoLessonTodayError
-    open_days = (day for day in uncancelled_days if day.phase != LessonPhase.ENDED)
+    open_days = (day for day in expected_days if day.phase != LessonPhase.ENDED)
     lessons = Lesson.objects.filter(~IS_LESSON_CANCELLED, date=today)
-    lesson = get_object_or_404(lessons, id=next(open_days, uncancelled_days[-1]).lesson_id)
+    lesson = get_object_or_404(lessons, id=next(open_days, expected_days[-1]).lesson_id)
     if is_lesson_choice_required(lesson, lessons=lessons, now=timezone.now()):
         raise LessonChoiceRequiredError
     return lesson.id

@@ -7,6 +7,7 @@ from codetrail.accounts.models import User
 from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AbsenceReport, AttendanceStatus
 from codetrail.attendance.rates import AttendanceSummary, filter_days_in_month, summarize_month
+from codetrail.attendance.report_rules import is_explainable_absence
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.months import add_months, get_month_end
 
@@ -26,8 +27,9 @@ class AttendanceMonth:
     summary: AttendanceSummary
     # Oldest first, ending with `month`.
     trend: list[MonthlyRate]
-    # The recorded and the cancelled lessons, newest first.
+    # The recorded and the cancelled or moved lessons, newest first.
     days: list[AttendanceDay]
+    unexplained_lesson_ids: list[UUID]
 
 
 def get_monthly_summaries(
@@ -45,7 +47,9 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
         student_id=student_id, start_date=trend_months[0], end_date=get_month_end(month)
     )
     month_days = filter_days_in_month(reversed(days), month=month)
-    listed_days = [day for day in month_days if day.status or day.is_cancelled]
+    listed_days = [day for day in month_days if day.status or day.is_cancelled or day.move]
+    reasons = _get_reported_reasons(listed_days, student_id=student_id, parent=viewer)
+    today = viewer.get_academy().get_local_date()
     return AttendanceMonth(
         month=month,
         summary=summarize_month(days, month=month),
@@ -53,20 +57,23 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
             MonthlyRate(trend_month, summarize_month(days, month=trend_month).rate)
             for trend_month in trend_months
         ],
-        days=_add_reported_reasons(listed_days, student_id=student_id, parent=viewer),
+        # The reason is not copied into the attendance row, which the other guardians can read.
+        days=[
+            replace(day, note=day.note or reasons.get(day.lesson_id, day.note))
+            for day in listed_days
+        ],
+        unexplained_lesson_ids=[
+            day.lesson_id
+            for day in listed_days
+            if is_explainable_absence(day, today=today) and day.lesson_id not in reasons
+        ],
     )
 
 
-def _add_reported_reasons(
+def _get_reported_reasons(
     days: list[AttendanceDay], *, student_id: UUID, parent: User
-) -> list[AttendanceDay]:
-    """Use the reason that `parent` reported as the note of a missed day that has none.
-
-    The reason is not copied into the attendance row, which the other guardians can read.
-    """
-    lesson_ids = [day.lesson_id for day in days if day.status in MISSED_STATUSES and not day.note]
-    if not lesson_ids:
-        return days
+) -> dict[UUID, str]:
+    """Return, by lesson id, the reasons that `parent` gave for the missed `days`."""
+    lesson_ids = [day.lesson_id for day in days if day.status in MISSED_STATUSES]
     reports = AbsenceReport.objects.filter(parent=parent, student=student_id, lesson__in=lesson_ids)
-    reasons = dict(reports.values_list("lesson", "reason"))
-    return [replace(day, note=reasons.get(day.lesson_id, day.note)) for day in days]
+    return dict(reports.values_list("lesson", "reason"))

@@ -10,7 +10,7 @@ from codetrail.attendance.models import Attendance
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.core.errors import NotFoundError
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
-from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.models import BookingKind, Lesson
 from codetrail.students.models import Student
 
 RECORD_FIELD_NAMES = [field.name for field in fields(AttendanceRecord)]
@@ -22,8 +22,21 @@ def lock_lesson(*, lesson_id: UUID) -> Lesson:
     return get_object_or_404(lessons.select_for_update(of=["self"], no_key=True), id=lesson_id)
 
 
+def lock_lessons(*, lesson_ids: Collection[UUID]) -> list[Lesson]:
+    """Like `lock_lesson`. Every caller locks in time order, which prevents a deadlock."""
+    lessons = Lesson.all_objects.filter(id__in=lesson_ids).select_related("academy", "course_class")
+    locked_lessons = lessons.order_by("starts_at", "id").select_for_update(of=["self"], no_key=True)
+    if len(locked_lessons) != len(set(lesson_ids)):
+        raise NotFoundError
+    return list(locked_lessons)
+
+
 def is_lesson_cancelled(*, lesson: Lesson) -> bool:
     return Lesson.objects.filter(IS_LESSON_CANCELLED, id=lesson.id).exists()
+
+
+def is_lesson_moved(*, student: Student, lesson: Lesson) -> bool:
+    return student.bookings.filter(kind=BookingKind.MOVED, original_lesson=lesson).exists()
 
 
 def list_student_records(

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from django.db.models import F, QuerySet
 
-from codetrail.attendance.models import Attendance, AttendanceStatus
+from codetrail.attendance.models import ATTENDED_STATUSES, Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
-from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.models import Booking, Lesson
 from codetrail.scheduling.selectors.participants import Participant, list_participants
 
 
@@ -25,6 +25,17 @@ class RosterEntry:
     @property
     def student_id(self) -> UUID:
         return self.record.student_id
+
+    @property
+    def booking(self) -> Booking | None:
+        return self.participant.booking if self.participant else None
+
+    @property
+    def move(self) -> Booking | None:
+        """The booking that moved the student away, unless they attended nevertheless."""
+        if self.participant is None or self.record.status in ATTENDED_STATUSES:
+            return None
+        return self.participant.move
 
 
 def list_roster_entries(
@@ -50,6 +61,15 @@ def list_roster_entries(
         entries.append(entry)
     entries += _list_walk_ins(lessons, _exclude_advance_excuses(records.values()))
     return sorted(entries, key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
+
+
+def get_student_entries(
+    *, student_id: UUID, lesson_ids: Collection[UUID]
+) -> dict[UUID, RosterEntry]:
+    """Return one student's entries by lesson id, also those of removed lessons."""
+    lessons = Lesson.all_objects.filter(id__in=lesson_ids)
+    entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
+    return {entry.lesson.id: entry for entry in entries}
 
 
 def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[AttendanceRecord]:

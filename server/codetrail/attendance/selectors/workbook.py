@@ -1,13 +1,17 @@
 from collections import defaultdict
+from dataclasses import dataclass
 from datetime import date
-from uuid import UUID
+
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy
+from codetrail.attendance.days import AttendanceDay, format_day_status
 from codetrail.attendance.models import Attendance
-from codetrail.attendance.rates import summarize_statuses
+from codetrail.attendance.rates import summarize_days
+from codetrail.attendance.selectors.days import build_attendance_day
+from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.core.months import get_month_end
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
 
@@ -15,37 +19,54 @@ SUMMARY_HEADERS = ["Student", "Classes", "Present", "Late", "Absent", "Excused",
 DAY_HEADERS = ["Date", "Class", "Student", "Status", "Arrived", "Left", "Note", "Recorded by"]
 
 
+@dataclass(frozen=True)
+class RecordedDay:
+    student: Student
+    day: AttendanceDay
+    author_name: str | None
+
+
 def build_attendance_sheets(*, academy: Academy, month: date) -> list[Sheet]:
-    lessons = academy.lessons.filter(date__range=(month, get_month_end(month)))
-    cancelled_ids = set(lessons.filter(IS_LESSON_CANCELLED).values_list("id", flat=True))
-    rows = Attendance.objects.filter(lesson__in=lessons).prefetch_related(
-        "student", "lesson__course_class", "changed_by"
-    )
+    rows = _list_recorded_days(academy, month)
     rows_by_name = sorted(rows, key=lambda row: normalize_name(row.student.name))
+    return [_build_summary_sheet(rows_by_name), _build_day_sheet(rows_by_name)]
+
+
+def _list_recorded_days(academy: Academy, month: date) -> list[RecordedDay]:
+    lessons = academy.lessons.filter(date__range=(month, get_month_end(month)))
+    entries = [entry for entry in list_roster_entries(lessons=lessons) if entry.record.status]
+    authors = Attendance.objects.filter(lesson__in=lessons).values_list(
+        "student", "lesson", "changed_by__display_name"
+    )
+    author_names = {(student_id, lesson_id): name for student_id, lesson_id, name in authors}
+    students = academy.students.in_bulk({entry.student_id for entry in entries})
+    now = timezone.now()
     return [
-        _build_summary_sheet(rows_by_name, cancelled_ids),
-        _build_day_sheet(rows_by_name, cancelled_ids),
+        RecordedDay(
+            student=student,
+            day=build_attendance_day(entry, now),
+            author_name=author_names.get((student.id, entry.lesson.id)),
+        )
+        for entry in entries
+        # A concurrent request can delete a student between the queries.
+        if (student := students.get(entry.student_id))
     ]
 
 
-def _build_summary_sheet(rows: list[Attendance], cancelled_ids: set[UUID]) -> Sheet:
-    rows_by_student: defaultdict[Student, list[Attendance]] = defaultdict(list)
+def _build_summary_sheet(rows: list[RecordedDay]) -> Sheet:
+    days_by_student: defaultdict[Student, list[AttendanceDay]] = defaultdict(list)
     for row in rows:
-        if row.lesson_id not in cancelled_ids:
-            rows_by_student[row.student].append(row)
-    summaries = [
-        _build_summary_cells(student, student_rows)
-        for student, student_rows in rows_by_student.items()
-    ]
+        if row.day.is_counted:
+            days_by_student[row.student].append(row.day)
+    summaries = [_build_summary_cells(student, days) for student, days in days_by_student.items()]
     return Sheet("Summary", SUMMARY_HEADERS, summaries)
 
 
-def _build_summary_cells(student: Student, rows: list[Attendance]) -> list[CellValue]:
-    summary = summarize_statuses(row.status for row in rows)
-    class_names = {row.lesson.course_class.name for row in rows}
+def _build_summary_cells(student: Student, days: list[AttendanceDay]) -> list[CellValue]:
+    summary = summarize_days(days)
     return [
         student.name,
-        ", ".join(sorted(class_names)),
+        ", ".join(sorted({day.class_name for day in days})),
         summary.present_count,
         summary.late_count,
         summary.absent_count,
@@ -54,24 +75,19 @@ def _build_summary_cells(student: Student, rows: list[Attendance]) -> list[CellV
     ]
 
 
-def _build_day_sheet(rows: list[Attendance], cancelled_ids: set[UUID]) -> Sheet:
-    rows_by_lesson = sorted(
-        rows, key=lambda row: (row.lesson.starts_at, row.lesson.course_class.name)
-    )
-    days = [
-        _build_day_cells(row, is_cancelled=row.lesson_id in cancelled_ids) for row in rows_by_lesson
-    ]
-    return Sheet("Days", DAY_HEADERS, days)
+def _build_day_sheet(rows: list[RecordedDay]) -> Sheet:
+    rows_by_lesson = sorted(rows, key=lambda row: (row.day.starts_at, row.day.class_name))
+    return Sheet("Days", DAY_HEADERS, [_build_day_cells(row) for row in rows_by_lesson])
 
 
-def _build_day_cells(row: Attendance, *, is_cancelled: bool) -> list[CellValue]:
+def _build_day_cells(row: RecordedDay) -> list[CellValue]:
     return [
-        row.lesson.date,
-        row.lesson.course_class.name,
+        row.day.date,
+        row.day.class_name,
         row.student.name,
-        "Closed" if is_cancelled else row.status.capitalize(),
-        get_local_time(row.arrived_at),
-        get_local_time(row.left_at),
-        row.note or None,
-        row.changed_by.display_name if row.changed_by else None,
+        format_day_status(row.day),
+        get_local_time(row.day.arrived_at),
+        get_local_time(row.day.left_at),
+        row.day.note or None,
+        row.author_name,
     ]

@@ -1,12 +1,13 @@
 from rest_framework import serializers
 
+from codetrail.attendance.report_rules import ReportState
 from codetrail.attendance.serializers.days import AttendanceDaySerializer
 from codetrail.core.limits import MAX_NOTE_LENGTH
 
 MAX_REPORTED_LESSON_COUNT = 100
 
 
-class AbsenceReportInputSerializer(serializers.Serializer):
+class LessonBatchInputSerializer(serializers.Serializer):
     lesson_ids = serializers.ListField(
         child=serializers.UUIDField(),
         min_length=1,
@@ -16,17 +17,35 @@ class AbsenceReportInputSerializer(serializers.Serializer):
             "max_length": "Choose {max_length} classes or fewer.",
         },
     )
+
+
+class AbsenceReportInputSerializer(LessonBatchInputSerializer):
     reason = serializers.CharField(
         max_length=MAX_NOTE_LENGTH, error_messages={"blank": "Enter a reason."}
     )
 
 
-class ReportedAbsenceSerializer(serializers.Serializer):
+class ReportedLessonSerializer(serializers.Serializer):
+    state = serializers.ChoiceField(ReportState.choices)
+    day = AttendanceDaySerializer()
+
+
+class ReportedAbsenceSerializer(ReportedLessonSerializer):
     id = serializers.UUIDField()
     reason = serializers.CharField()
-    day = AttendanceDaySerializer()
 
 
 class AbsenceOverviewSerializer(serializers.Serializer):
     reports = ReportedAbsenceSerializer(many=True)
     reportable_days = AttendanceDaySerializer(many=True)
+
+
+class StaffReportSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    student_id = serializers.UUIDField(source="student.id")
+    student_name = serializers.CharField(source="student.name")
+    parent_name = serializers.CharField(source="parent.display_name")
+    reason = serializers.CharField()
+    created_at = serializers.DateTimeField()
+    is_waiting = serializers.BooleanField()
+    lessons = ReportedLessonSerializer(many=True)

@@ -3,6 +3,14 @@ from rest_framework import serializers
 from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.core.months import MonthField
+from codetrail.scheduling.models import BookingKind
+
+
+class BookingSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    kind = serializers.ChoiceField(BookingKind.choices)
+    starts_at = serializers.DateTimeField(source="lesson.starts_at")
+    original_date = serializers.DateField(source="original_lesson.date", allow_null=True)
 
 
 class AttendanceDaySerializer(serializers.Serializer):
@@ -18,6 +26,9 @@ class AttendanceDaySerializer(serializers.Serializer):
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)
     note = serializers.CharField(allow_null=True, allow_blank=True)
+    booking = BookingSerializer(allow_null=True, help_text="Adds the student to this lesson.")
+    move = BookingSerializer(allow_null=True, help_text="Moves the student to another lesson.")
+    is_movable = serializers.BooleanField()
 
 
 class CurrentStatusSerializer(serializers.Serializer):
@@ -45,3 +56,6 @@ class AttendanceMonthSerializer(serializers.Serializer):
     summary = AttendanceSummarySerializer()
     trend = MonthlyRateSerializer(many=True)
     days = AttendanceDaySerializer(many=True)
+    unexplained_lesson_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="The absences that still accept a reason."
+    )

@@ -16,7 +16,9 @@ from codetrail.scheduling.models import CourseClass
 class AttendanceInputSerializer(serializers.Serializer):
     class_id = RelatedIdField(queryset=CourseClass.objects.all(), source="course_class")
     date = BoundedDateField()
-    status = serializers.ChoiceField(AttendanceStatus.choices)
+    status = serializers.ChoiceField(
+        AttendanceStatus.choices, allow_null=True, help_text="Null derives it from `arrival_time`."
+    )
     arrival_time = ClockTimeField(allow_null=True, default=None)
     departure_time = ClockTimeField(allow_null=True, default=None)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
@@ -29,7 +31,7 @@ class AttendanceInputSerializer(serializers.Serializer):
         arrival_time, departure_time = attrs["arrival_time"], attrs["departure_time"]
         if departure_time and not arrival_time:
             raise serializers.ValidationError({"arrival_time": "Choose the arrival time too."})
-        if arrival_time and attrs["status"] not in ATTENDED_STATUSES:
+        if arrival_time and attrs["status"] not in (None, *ATTENDED_STATUSES):
             message = "An absent or excused day has no times."
             raise serializers.ValidationError({"status": message})
         if departure_time and departure_time < arrival_time:

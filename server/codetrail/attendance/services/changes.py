@@ -23,7 +23,7 @@ UPDATED_FIELD_NAMES = [
 ]
 
 
-def save_changes(
+def save_attendance_changes(
     changes: Sequence[AttendanceChange], *, lesson: Lesson, user: User | None
 ) -> list[AttendanceRecord]:
     """Write the rows with their alerts and events, and return the records that changed.
@@ -78,4 +78,4 @@ def _repeat_cutoff(*, lesson_id: UUID, student_id: UUID) -> None:
     status = get_cutoff_statuses(lesson=lesson).get(student_id)
     if status and record.arrived_at is None:
         change = AttendanceChange(student, record, replace(record, status=status))
-        save_changes([change], lesson=lesson, user=None)
+        save_attendance_changes([change], lesson=lesson, user=None)

@@ -13,7 +13,7 @@ from codetrail.attendance.errors import (
     MissingArrivalError,
 )
 from codetrail.attendance.models import AttendanceStatus
-from codetrail.attendance.records import AttendanceChange, AttendanceRecord, get_grace_end
+from codetrail.attendance.records import AttendanceChange, AttendanceRecord, get_arrival_status
 from codetrail.attendance.selectors.check_ins import group_by_check_in_lesson
 from codetrail.attendance.selectors.cutoff import get_restored_statuses
 from codetrail.attendance.selectors.records import (
@@ -21,7 +21,7 @@ from codetrail.attendance.selectors.records import (
     list_student_records,
     lock_lesson,
 )
-from codetrail.attendance.services.changes import save_changes
+from codetrail.attendance.services.changes import save_attendance_changes
 from codetrail.core.request_time import get_request_time
 from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import check_recording_allowed
@@ -38,8 +38,9 @@ def record_arrivals(
     lesson = _lock_lesson_of_today(lesson_id)
     if is_lesson_cancelled(lesson=lesson):
         raise LessonCancelledError
-    is_late = now > get_grace_end(lesson) and not were_on_time
-    status = AttendanceStatus.LATE if is_late else AttendanceStatus.PRESENT
+    status = (
+        AttendanceStatus.PRESENT if were_on_time else get_arrival_status(lesson, arrived_at=now)
+    )
     changes = []
     for student, record in list_student_records(lesson_id=lesson.id, student_ids=student_ids):
         if student.archived:
@@ -48,7 +49,7 @@ def record_arrivals(
         if record.arrived_at is None:
             arrival = replace(record, status=status, arrived_at=now, replaced_status=record.status)
             changes.append(AttendanceChange(student, record, arrival))
-    return save_changes(changes, lesson=lesson, user=user)
+    return save_attendance_changes(changes, lesson=lesson, user=user)
 
 
 @transaction.atomic
@@ -58,7 +59,7 @@ def record_departures(
     records = []
     for lesson, student_records in _lock_check_ins(lesson_id, student_ids):
         changes = [_build_departure(student, record, lesson) for student, record in student_records]
-        records += save_changes(changes, lesson=lesson, user=user)
+        records += save_attendance_changes(changes, lesson=lesson, user=user)
     return records
 
 
@@ -76,7 +77,7 @@ def undo_arrivals(
         status = record.replaced_status or restored_statuses.get(student.id)
         restored = AttendanceRecord(student.id, lesson.id, status=status, note=record.note)
         changes.append(AttendanceChange(student, record, restored))
-    return save_changes(changes, lesson=lesson, user=user)
+    return save_attendance_changes(changes, lesson=lesson, user=user)
 
 
 @transaction.atomic
@@ -89,7 +90,7 @@ def undo_departures(
             AttendanceChange(student, record, replace(record, left_at=None))
             for student, record in student_records
         ]
-        records += save_changes(changes, lesson=lesson, user=user)
+        records += save_attendance_changes(changes, lesson=lesson, user=user)
     return records
 
 

@@ -8,15 +8,16 @@ from django.db import transaction
 from django.utils import timezone
 
 from codetrail.accounts.models import User
-from codetrail.attendance.errors import AlreadyArrivedError, AlreadyRecordedError
-from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus, LessonCutoff
-from codetrail.attendance.records import AttendanceChange, AttendanceRecord
+from codetrail.attendance.errors import AlreadyRecordedError
+from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
+from codetrail.attendance.records import AttendanceChange, AttendanceRecord, get_arrival_status
 from codetrail.attendance.selectors.history import calculate_attendance_version
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
-from codetrail.attendance.services.changes import save_changes
+from codetrail.attendance.services.excuses import check_not_moved, save_student_changes
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.versions import check_version
 from codetrail.scheduling.models import CourseClass, Lesson
+from codetrail.scheduling.schedules import get_schedule
 from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.consent_rules import check_recording_allowed
 
@@ -29,7 +30,7 @@ def save_attendance(
     student_id: UUID,
     course_class: CourseClass,
     date: date,
-    status: str,
+    status: str | None,
     arrival_time: time | None,
     departure_time: time | None,
     note: str,
@@ -37,16 +38,18 @@ def save_attendance(
     user: User,
     base_version: str | None = None,
 ) -> AttendanceRecord:
+    """Without a `status`, it follows from `arrival_time`."""
     lesson = lock_lesson(lesson_id=_get_or_create_lesson(course_class, date).id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
     check_not_before_birth(student=student, day=date, field_path="date")
     check_version(version=calculate_attendance_version(previous), base_version=base_version)
     if previous.status and not replaces_record:
         raise AlreadyRecordedError
+    arrived_at = _build_timestamp(lesson, arrival_time, recorded_at=previous.arrived_at)
     current = replace(
         previous,
-        status=status,
-        arrived_at=_build_timestamp(lesson, arrival_time, recorded_at=previous.arrived_at),
+        status=status or _derive_status(lesson, arrived_at),
+        arrived_at=arrived_at,
         left_at=_build_timestamp(lesson, departure_time, recorded_at=previous.left_at),
         note=note,
         replaced_status=(
@@ -54,20 +57,10 @@ def save_attendance(
         ),
     )
     _validate_against_clock(current, lesson)
+    if current.status not in ATTENDED_STATUSES:
+        check_not_moved(student=student, lesson=lesson)
     check_recording_allowed(student=student, today=lesson.academy.get_local_date())
-    save_changes([AttendanceChange(student, previous, current)], lesson=lesson, user=user)
-    return current
-
-
-@transaction.atomic
-def excuse_absence(*, lesson_id: UUID, student_id: UUID, user: User) -> AttendanceRecord:
-    lesson = lock_lesson(lesson_id=lesson_id)
-    student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
-    if previous.status in ATTENDED_STATUSES:
-        raise AlreadyArrivedError
-    check_recording_allowed(student=student, today=lesson.academy.get_local_date())
-    current = replace(previous, status=AttendanceStatus.EXCUSED)
-    save_changes([AttendanceChange(student, previous, current)], lesson=lesson, user=user)
+    save_student_changes({lesson: AttendanceChange(student, previous, current)}, user=user)
     return current
 
 
@@ -76,7 +69,10 @@ def delete_attendance(*, lesson_id: UUID, student_id: UUID, user: User) -> None:
     lesson = lock_lesson(lesson_id=lesson_id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
     current = AttendanceRecord(student.id, lesson.id)
-    save_changes([AttendanceChange(student, previous, current)], lesson=lesson, user=user)
+    save_student_changes({lesson: AttendanceChange(student, previous, current)}, user=user)
+    if lesson.is_unscheduled and not lesson.attendances.exists():
+        lesson.is_removed = True
+        lesson.save(update_fields=["is_removed"])
 
 
 def _get_or_create_lesson(course_class: CourseClass, lesson_date: date) -> Lesson:
@@ -86,17 +82,26 @@ def _get_or_create_lesson(course_class: CourseClass, lesson_date: date) -> Lesso
     academy = course_class.academy
     if lesson_date >= academy.get_local_date():
         raise InvalidInputError(fields={"date": "This class doesn’t meet on that day."})
-    lesson, _ = course_class.lessons.get_or_create(
+    schedule = get_schedule(course_class, lesson_date)
+    lesson, _ = Lesson.all_objects.update_or_create(
+        course_class=course_class,
         date=lesson_date,
         defaults={
             "academy": academy,
-            "starts_at": datetime.combine(lesson_date, course_class.start_time, academy.get_zone()),
-            "ends_at": datetime.combine(lesson_date, course_class.end_time, academy.get_zone()),
+            "starts_at": datetime.combine(lesson_date, schedule.start_time, academy.get_zone()),
+            "ends_at": datetime.combine(lesson_date, schedule.end_time, academy.get_zone()),
+            "is_removed": False,
+            "is_unscheduled": True,
+            "is_cutoff_done": True,
         },
     )
-    # Otherwise the cutoff job would mark the rest of the class absent.
-    LessonCutoff.objects.get_or_create(lesson=lesson)
     return lesson
+
+
+def _derive_status(lesson: Lesson, arrived_at: datetime | None) -> AttendanceStatus:
+    if arrived_at is None:
+        raise InvalidInputError(fields={"arrival_time": "Choose the arrival time, or a status."})
+    return get_arrival_status(lesson, arrived_at=arrived_at)
 
 
 def _build_timestamp(

@@ -35,6 +35,11 @@ def post_absence_report(client, student, lessons, reason="Family trip"):
     return client.post(f"/students/{student.id}/absence-reports", body)
 
 
+def post_report_answer(client, path, student, lessons):
+    body = {"lesson_ids": [lesson.id for lesson in lessons]}
+    return client.post(f"/students/{student.id}/{path}", body)
+
+
 def fetch_month(client, student, month="2026-06"):
     return client.get(f"/students/{student.id}/attendance", {"month": month}).json()
 

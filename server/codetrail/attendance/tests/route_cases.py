@@ -50,6 +50,13 @@ def build_withdrawal_input(tenant):
     return RouteInput({"report_id": report.id})
 
 
+def build_answer_input(tenant):
+    lesson = create_running_lesson(tenant)
+    AttendanceFactory(student=tenant.student, lesson=lesson, status="absent")
+    AbsenceReportFactory(parent=tenant.parent, student=tenant.student, lesson=lesson)
+    return RouteInput(data={"lesson_ids": [lesson.id]})
+
+
 ROUTE_CASES = [
     RouteCase("POST /attendance/arrive", OWN_STAFF, build_check_in_input),
     RouteCase("POST /attendance/leave", OWN_STAFF, build_check_in_input),
@@ -66,5 +73,8 @@ ROUTE_CASES = [
     RouteCase(f"POST {STUDENT_PATH}/attendance/history", OWN_STAFF, build_correction_input),
     RouteCase(f"GET {STUDENT_PATH}/absence-reports", LINKED_PARENT),
     RouteCase(f"POST {STUDENT_PATH}/absence-reports", LINKED_PARENT, build_report_input),
+    RouteCase(f"POST {STUDENT_PATH}/absence-reports/decline", OWN_STAFF, build_answer_input),
+    RouteCase(f"POST {STUDENT_PATH}/excuses", OWN_STAFF, build_answer_input),
+    RouteCase(f"POST {STUDENT_PATH}/excuses/undo", OWN_STAFF, build_answer_input),
     RouteCase("DELETE /absence-reports/{report_id}", LINKED_PARENT, build_withdrawal_input),
 ]

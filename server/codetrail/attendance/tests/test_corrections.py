@@ -132,3 +132,59 @@ def test_removed_absence_is_not_recreated(teacher_client, parent, student, lesso
     run_cutoff_job()
 
     assert list_statuses(student) == []
+
+
+@pytest.mark.parametrize(
+    ("arrival_time", "expected_status"),
+    [("15:56", "present"), ("16:10", "present"), ("16:11", "late")],
+)
+def test_status_follows_the_arrival_time_unless_it_is_given(
+    teacher_client, parent, student, lesson, set_clock, arrival_time, expected_status
+):
+    set_clock("16:30")
+
+    post_correction(teacher_client, student, lesson, status=None, arrival_time=arrival_time)
+
+    assert list_statuses(student) == [expected_status]
+
+
+def test_day_without_status_or_arrival_time_is_a_field_error(
+    teacher_client, parent, student, lesson
+):
+    response = post_correction(teacher_client, student, lesson, status=None)
+
+    assert list(response.json()["fields"]) == ["arrival_time"]
+
+
+def add_unscheduled_day(client, student, lesson):
+    return post_correction(client, student, lesson, date="2026-05-29", status="present")
+
+
+def remove_day(client, student, lesson_id):
+    client.delete(f"/lessons/{lesson_id}/students/{student.id}/attendance")
+
+
+def test_added_day_is_not_a_lesson_of_the_classmates(
+    teacher_client, parent, student, classmate, lesson
+):
+    classmate.enrollments.update(started_at="2026-05-01")
+
+    add_unscheduled_day(teacher_client, student, lesson)
+
+    history = teacher_client.get(f"/students/{classmate.id}/attendance/history?month=2026-05")
+    assert history.json()["entries"] == []
+
+
+def test_removing_an_added_day_leaves_no_lesson(teacher_client, parent, student, lesson):
+    record = add_unscheduled_day(teacher_client, student, lesson).json()
+
+    remove_day(teacher_client, student, record["lesson_id"])
+
+    assert list(lesson.course_class.lessons.all()) == [lesson]
+
+
+def test_removed_day_can_be_added_again(teacher_client, parent, student, lesson):
+    record = add_unscheduled_day(teacher_client, student, lesson).json()
+    remove_day(teacher_client, student, record["lesson_id"])
+
+    assert add_unscheduled_day(teacher_client, student, lesson).status_code == 200

@@ -1,6 +1,8 @@
 from datetime import date, time
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy
@@ -167,3 +169,19 @@ def test_status_warns_after_two_minutes_without_a_run(admin_client, set_clock):
     set_clock("15:02:01")
 
     assert admin_client.get("/admin/overview").json()["cutoff"]["is_running"] is False
+
+
+def test_idle_run_reads_only_the_index_of_pending_lessons(june_lessons, set_clock):
+    set_clock("09:00", "2026-07-01")
+    run_cutoff_job()
+    with CaptureQueriesContext(connection) as queries:
+        run_cutoff_job()
+    [statement] = [query["sql"] for query in queries if "scheduling_lesson" in query["sql"]]
+
+    with connection.cursor() as cursor:
+        # PostgreSQL would scan a table of this size whatever its indexes.
+        cursor.execute("SET LOCAL enable_seqscan = off")
+        cursor.execute(f"EXPLAIN {statement}")
+        plan = str(cursor.fetchall())
+
+    assert "lesson_cutoff_pending" in plan

@@ -129,3 +129,11 @@ def test_query_count_is_constant(parent_client, student, june_lessons):
     create_rows(student, june_lessons[1:], ["absent", "present"] * 4)
 
     assert count_queries(lambda: parent_client.get(path)) == expected_count
+
+
+def test_attended_lesson_counts_after_a_closure(parent_client, student, lesson):
+    AttendanceFactory(student=student, lesson=lesson)
+
+    ClosureFactory(academy=student.academy, start_date=lesson.date)
+
+    assert fetch_month(parent_client, student)["summary"]["attended_count"] == 1

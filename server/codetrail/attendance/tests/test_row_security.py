@@ -2,9 +2,8 @@ import pytest
 from django.db import ProgrammingError
 from django.utils import timezone
 
-from codetrail.attendance.models import AbsenceReport, Attendance, LessonCutoff
+from codetrail.attendance.models import AbsenceReport, Attendance, MakeupWaiver
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
-from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.database import execute_sql, select_visible_ids, use_row_security_context
 
@@ -36,10 +35,17 @@ def test_teacher_reads_no_attendance_of_another_academy(teacher):
     assert select_visible_ids(teacher, Attendance) == set()
 
 
-def test_teacher_reads_no_cutoff_of_another_academy(teacher):
-    LessonCutoff.objects.create(lesson=LessonFactory())
+def test_teacher_reads_no_waiver_of_another_academy(teacher):
+    excuse = AttendanceFactory(status="excused")
+    MakeupWaiver.objects.create(student=excuse.student, lesson=excuse.lesson)
 
-    assert select_visible_ids(teacher, LessonCutoff) == set()
+    assert select_visible_ids(teacher, MakeupWaiver) == set()
+
+
+def test_parent_reads_no_waiver(parent, student, lesson):
+    MakeupWaiver.objects.create(student=student, lesson=lesson)
+
+    assert select_visible_ids(parent, MakeupWaiver) == set()
 
 
 def test_parent_reads_no_report_of_another_guardian(parent, student, lesson):

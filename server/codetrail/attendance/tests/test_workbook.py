@@ -79,6 +79,8 @@ def test_note_that_looks_like_a_formula_stays_text(admin_client, student, lesson
 
 def test_query_count_is_constant(admin_client, teacher, student, classmate, june_lessons):
     AttendanceFactory(student=student, lesson=june_lessons[0], changed_by=teacher)
+    # The first export also creates the rate limit's row.
+    admin_client.get(PATH)
     expected_count = count_queries(lambda: admin_client.get(PATH))
     for lesson in june_lessons:
         AttendanceFactory(student=classmate, lesson=lesson, changed_by=teacher)

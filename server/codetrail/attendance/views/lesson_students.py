@@ -10,7 +10,8 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
 from codetrail.attendance.serializers.check_ins import AttendanceRecordSerializer
 from codetrail.attendance.services.alerts import send_missing_alert
-from codetrail.attendance.services.corrections import delete_attendance, excuse_absence
+from codetrail.attendance.services.corrections import delete_attendance
+from codetrail.attendance.services.excuses import excuse_lessons
 
 
 class LessonAttendanceView(APIView):
@@ -29,7 +30,7 @@ class ExcuseView(APIView):
         operation_id="excuse_absence", request=None, responses=AttendanceRecordSerializer
     )
     def post(self, request: AuthenticatedRequest, lesson_id: UUID, student_id: UUID) -> Response:
-        record = excuse_absence(lesson_id=lesson_id, student_id=student_id, user=request.user)
+        [record] = excuse_lessons(student_id=student_id, lesson_ids=[lesson_id], user=request.user)
         return Response(AttendanceRecordSerializer(record).data)
 
 

@@ -9,11 +9,12 @@ from django.db.models import Q
 from django.utils import timezone
 
 from codetrail.accounts.models import User
-from codetrail.attendance.models import Attendance, AttendanceStatus
+from codetrail.attendance.models import AttendanceStatus
+from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.notices.models import Notice
-from codetrail.scheduling.models import Enrollment, Lesson
-from codetrail.scheduling.selectors.participants import list_participants
+from codetrail.scheduling.models import Booking, Enrollment, Lesson
+from codetrail.scheduling.selectors.participants import ParticipantKey
 from codetrail.students.models import Student
 
 DAY_COUNT = 14
@@ -31,6 +32,7 @@ class AgendaLesson:
     lesson: Lesson
     student: Student
     status: AgendaLessonStatus
+    booking: Booking | None
 
 
 @dataclass(frozen=True)
@@ -82,28 +84,33 @@ def _list_lessons(
 ) -> list[AgendaLesson]:
     lessons = parent.get_academy().lessons.filter(date__in=dates, ends_at__gt=timezone.now())
     reports = parent.absence_reports.filter(lesson__in=lessons)
-    excuses = Attendance.objects.filter(
-        student__in=students, lesson__in=lessons, status=AttendanceStatus.EXCUSED
-    )
-    reported_keys = set(reports.values_list("lesson_id", "student_id"))
-    excused_keys = set(excuses.values_list("lesson_id", "student_id"))
-
-    entries = []
-    for participant in list_participants(lessons=lessons, student_ids=list(students)):
-        key = (participant.lesson.id, participant.student_id)
-        if participant.is_cancelled:
-            status = AgendaLessonStatus.CLOSED
-        elif key in excused_keys:
-            status = AgendaLessonStatus.EXCUSED
-        elif key in reported_keys:
-            status = AgendaLessonStatus.ABSENCE_REPORTED
-        else:
-            status = AgendaLessonStatus.SCHEDULED
-        entries.append(AgendaLesson(participant.lesson, students[participant.student_id], status))
+    reported_keys = set(reports.values_list("student_id", "lesson_id"))
+    agenda_lessons = [
+        AgendaLesson(
+            lesson=entry.lesson,
+            student=students[entry.student_id],
+            status=_get_lesson_status(entry, reported_keys),
+            booking=entry.booking,
+        )
+        for entry in list_roster_entries(lessons=lessons, student_ids=list(students))
+        if entry.move is None
+    ]
     return sorted(
-        entries,
-        key=lambda entry: (entry.lesson.starts_at, entry.student.created_at, entry.student.id),
+        agenda_lessons,
+        key=lambda item: (item.lesson.starts_at, item.student.created_at, item.student.id),
     )
+
+
+def _get_lesson_status(
+    entry: RosterEntry, reported_keys: set[ParticipantKey]
+) -> AgendaLessonStatus:
+    if entry.is_cancelled:
+        return AgendaLessonStatus.CLOSED
+    if entry.record.status == AttendanceStatus.EXCUSED:
+        return AgendaLessonStatus.EXCUSED
+    if entry.record.arrived_at is None and (entry.student_id, entry.lesson.id) in reported_keys:
+        return AgendaLessonStatus.ABSENCE_REPORTED
+    return AgendaLessonStatus.SCHEDULED
 
 
 def _list_meetings(*, parent: User) -> list[MeetingSlot]:

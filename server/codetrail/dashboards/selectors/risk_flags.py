@@ -69,13 +69,12 @@ def get_student_risk_flags(*, student: Student) -> StudentRiskFlags:
 def _get_absence_streaks(academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
     """Return, by student id, the number of absences since the last attended lesson, if 2 or more.
 
-    An excused or cancelled lesson neither extends nor ends a streak.
+    An excused lesson, or an absence from a cancelled one, neither extends nor ends a streak.
     """
     lessons = academy.lessons.filter(date__gte=academy.get_local_date() - ABSENCE_LOOKBACK)
     rows = (
-        Attendance.objects.filter(
-            student__in=students, lesson__in=lessons.exclude(IS_LESSON_CANCELLED)
-        )
+        Attendance.objects.filter(student__in=students, lesson__in=lessons)
+        .exclude(status=AttendanceStatus.ABSENT, lesson__in=lessons.filter(IS_LESSON_CANCELLED))
         .exclude(status=AttendanceStatus.EXCUSED)
         .values_list("student_id")
         .annotate(statuses=ArrayAgg("status", order_by="-lesson__starts_at"))

@@ -7,6 +7,7 @@ from codetrail.students.ages import calculate_age
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
 from codetrail.students.selectors.consents import is_consent_missing
+from codetrail.timetable.selectors.makeups import Makeup, list_due_makeups
 
 
 @dataclass(frozen=True)
@@ -18,6 +19,7 @@ class StudentProfile:
     attention: StudentRiskFlags
     paper_consent: Consent | None
     enrollments: list[TimetableEntry]
+    due_makeups: list[Makeup]
     guardians: list[GuardianLink]
     invite_codes: list[InviteCode]
     invitations: list[InvitationRow]
@@ -36,6 +38,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
         enrollments=list_timetable_entries(student_id=student.id, today=today),
+        due_makeups=list_due_makeups(student=student),
         guardians=list(links.select_related("parent").order_by("created_at")),
         invite_codes=list(invite_codes.order_by("created_at")),
         invitations=list_invitations(students=Student.objects.filter(id=student.id)),

@@ -8,6 +8,7 @@ from codetrail.attendance.days import LessonPhase, get_lesson_phase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import get_grace_end, is_arrival_overdue
 from codetrail.attendance.selectors.default_lessons import is_lesson_choice_required
+from codetrail.attendance.selectors.staff_reports import count_waiting_reports
 from codetrail.dashboards.selectors.today_students import TodayStudent, get_today_students
 from codetrail.meetings.selectors import count_requests
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -47,6 +48,7 @@ class TodayDashboard:
     counts: TodayCounts
     lessons: list[TodayLesson]
     meeting_request_count: int
+    absence_report_count: int
 
 
 def get_today_dashboard(*, staff: User) -> TodayDashboard:
@@ -59,6 +61,7 @@ def get_today_dashboard(*, staff: User) -> TodayDashboard:
             lessons, key=lambda lesson: (not lesson.is_own, _get_sort_rank(lesson, now))
         ),
         meeting_request_count=count_requests(staff=staff),
+        absence_report_count=count_waiting_reports(staff=staff),
     )
 
 

@@ -15,7 +15,7 @@ from codetrail.attendance.models import AbsenceReport
 from codetrail.attendance.selectors.alerts import get_alert_deliveries
 from codetrail.attendance.selectors.check_ins import get_check_ins
 from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
-from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.models import Booking, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
@@ -35,6 +35,7 @@ class TodayStudent:
     is_covered: bool
     is_staying: bool
     is_makeup: bool
+    booking: Booking | None
     is_consent_missing: bool
     is_recording_allowed: bool
     is_missing: bool
@@ -52,7 +53,9 @@ def get_today_students(
     """
     lessons = academy.lessons.filter(date=today)
     entries = {
-        (entry.student_id, entry.lesson.id): entry for entry in list_roster_entries(lessons=lessons)
+        (entry.student_id, entry.lesson.id): entry
+        for entry in list_roster_entries(lessons=lessons)
+        if entry.move is None
     }
     names = _get_names({student_id for student_id, _ in entries})
     consent_missing_ids = get_consent_missing_ids(academy=academy)
@@ -84,6 +87,7 @@ def get_today_students(
             is_covered=key in covering_check_ins,
             is_staying=key in staying_keys,
             is_makeup=entries[key].participant is None,
+            booking=entries[key].booking,
             is_consent_missing=record.student_id in consent_missing_ids,
             is_recording_allowed=record.student_id not in blocked_ids,
             is_missing=key in missing_keys,

@@ -21,7 +21,8 @@ def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[U
     """Return the students who have no lesson today and whose name matches `search_text`."""
     today = academy.get_local_date()
     lessons = academy.lessons.filter(~IS_LESSON_CANCELLED, date=today)
-    scheduled_ids = {entry.student_id for entry in list_roster_entries(lessons=lessons)}
+    entries = list_roster_entries(lessons=lessons)
+    scheduled_ids = {entry.student_id for entry in entries if entry.move is None}
     students = academy.students.filter(archived=False).exclude(id__in=scheduled_ids)
     matches = [
         UnscheduledStudent(student_id, name, calculate_age(birth_date=birth_date, today=today))

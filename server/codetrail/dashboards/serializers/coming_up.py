@@ -3,7 +3,7 @@ from rest_framework import serializers
 from codetrail.dashboards.selectors.coming_up import AgendaLessonStatus
 from codetrail.meetings.serializers import MeetingSlotSerializer
 from codetrail.notices.models import NoticeType
-from codetrail.scheduling.models import LessonKind
+from codetrail.scheduling.models import BookingKind, LessonKind
 
 
 class AgendaNoticeSerializer(serializers.Serializer):
@@ -20,6 +20,9 @@ class AgendaLessonSerializer(serializers.Serializer):
     student_name = serializers.CharField(source="student.name")
     class_name = serializers.CharField(source="lesson.course_class.name")
     kind = serializers.ChoiceField(LessonKind.choices, source="lesson.kind")
+    booking_kind = serializers.ChoiceField(
+        BookingKind.choices, source="booking.kind", allow_null=True
+    )
     starts_at = serializers.DateTimeField(source="lesson.starts_at")
     ends_at = serializers.DateTimeField(source="lesson.ends_at")
     status = serializers.ChoiceField(AgendaLessonStatus.choices)

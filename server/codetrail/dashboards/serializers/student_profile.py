@@ -5,6 +5,7 @@ from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
 from codetrail.students.models import ConsentStatus
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
+from codetrail.timetable.serializers.bookings import MakeupSerializer
 
 
 class StudentEnrollmentSerializer(serializers.Serializer):
@@ -68,6 +69,7 @@ class StudentProfileSerializer(serializers.Serializer):
     attention = StudentRiskFlagsSerializer()
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
     enrollments = StudentEnrollmentSerializer(many=True)
+    due_makeups = MakeupSerializer(many=True)
     guardians = StudentGuardianSerializer(many=True)
     invite_codes = InviteCodeSerializer(many=True, help_text="Not e-mailed. Empty for teachers.")
     invitations = GuardianInvitationSerializer(many=True, help_text="Empty for teachers.")

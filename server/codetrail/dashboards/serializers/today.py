@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
+from codetrail.attendance.serializers.days import BookingSerializer
 from codetrail.core.limits import MAX_NAME_LENGTH
 
 
@@ -22,7 +23,8 @@ class TodayStudentSerializer(serializers.Serializer):
         help_text="`arrived_at` and `left_at` are those of a check-in to an adjacent lesson."
     )
     is_staying = serializers.BooleanField(help_text="This check-in covers a later lesson.")
-    is_makeup = serializers.BooleanField()
+    is_makeup = serializers.BooleanField(help_text="Checked in without an enrollment or booking.")
+    booking = BookingSerializer(allow_null=True)
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
     is_missing = serializers.BooleanField(
@@ -55,6 +57,7 @@ class TodaySerializer(serializers.Serializer):
     counts = TodayCountsSerializer()
     lessons = TodayLessonSerializer(many=True)
     meeting_request_count = serializers.IntegerField()
+    absence_report_count = serializers.IntegerField(help_text="Those that await an answer.")
 
 
 class UnscheduledStudentQuerySerializer(serializers.Serializer):

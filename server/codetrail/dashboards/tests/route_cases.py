@@ -27,6 +27,7 @@ ROUTE_CASES = [
         OWN_STAFF,
         lambda tenant: RouteInput(data={"class_id": tenant.course_class.id}),
     ),
+    RouteCase("GET /parent-requests", ALL_STAFF),
     RouteCase("GET /students/{student_id}/home", READERS),
     RouteCase("GET /students/{student_id}/monthly-report", READERS),
     RouteCase("GET /today", ALL_STAFF, build_input_with_lesson),

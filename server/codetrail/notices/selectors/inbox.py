@@ -13,7 +13,7 @@ from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.timetable.changes import MESSAGE_KEY_PREFIX
 
-ALERT_TYPES = (NotificationType.LATE, NotificationType.ABSENT)
+ALERT_TYPES = (NotificationType.LATE, NotificationType.ABSENT, NotificationType.ABSENCE_REPORT)
 # By value of the type filter, the notifications that the inbox lists.
 NOTIFICATION_FILTERS = {
     "alert": Q(type__in=ALERT_TYPES),

@@ -2,7 +2,6 @@
 
 from django.utils import timezone
 
-from codetrail.attendance.models import LessonCutoff
 from codetrail.core.deletion import delete_rows
 from codetrail.meetings.services.release import cancel_closed_meetings
 from codetrail.notices.content import NoticeContent
@@ -35,8 +34,6 @@ def delete_closure(*, notice: Notice) -> None:
 def _exempt_started_lessons_from_cutoff(notice: Notice) -> None:
     """Prevent absences for the lessons that started while `notice` announced them as cancelled."""
     lessons = notice.academy.lessons.filter(
-        IS_LESSON_CANCELLED, starts_at__range=(notice.published_at, timezone.now()), cutoff=None
+        IS_LESSON_CANCELLED, starts_at__range=(notice.published_at, timezone.now())
     )
-    cutoffs = [LessonCutoff(lesson=lesson) for lesson in lessons]
-    LessonCutoff.objects.bulk_create(cutoffs, ignore_conflicts=True)
-    notice.academy.lessons.filter(cutoff__in=cutoffs).update(is_cutoff_done=True)
+    lessons.update(is_cutoff_done=True)

@@ -21,13 +21,14 @@ def list_types(client, *, enabled):
 
 def test_every_toggle_of_a_parent_is_on_by_default(parent_client):
     assert list_types(parent_client, enabled=True) == [
-        *["arrival", "departure", "late", "absent", "feedback", "meeting"],
-        *["closure", "makeup", "special", "general", "term", "material", "monthly_report"],
+        *["arrival", "departure", "late", "absent", "absence_report", "feedback", "meeting"],
+        *["closure", "makeup", "special", "general", "term", "material", "timetable"],
+        "monthly_report",
     ]
 
 
-def test_teacher_has_only_the_meeting_toggle(teacher_client):
-    assert teacher_client.get(PATH).json() == [{"type": "meeting", "enabled": True}]
+def test_teacher_has_only_the_toggles_for_requests_from_parents(teacher_client):
+    assert list_types(teacher_client, enabled=True) == ["absence_report", "meeting"]
 
 
 def test_changed_toggle_is_listed(parent_client):

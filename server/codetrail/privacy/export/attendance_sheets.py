@@ -1,7 +1,7 @@
 import calendar
 from datetime import date
 
-from codetrail.attendance.models import AttendanceStatus
+from codetrail.attendance.days import format_day_status
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.scheduling.models import BookingKind
@@ -41,7 +41,7 @@ def build_attendance_sheet(student: Student) -> Sheet:
         [
             day.date,
             day.class_name,
-            "Closed" if day.is_cancelled else AttendanceStatus(day.status).label,
+            format_day_status(day),
             get_local_time(day.arrived_at),
             get_local_time(day.left_at),
             day.note,

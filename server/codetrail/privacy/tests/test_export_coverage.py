@@ -26,6 +26,7 @@ EXPORTED_MODELS = {
     "students.Student",
 }
 EXCLUSION_REASONS = {
+    "attendance.MakeupWaiver": "Only takes an exported lesson off a list for staff.",
     "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
     "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
     "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",

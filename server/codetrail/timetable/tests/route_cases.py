@@ -1,4 +1,6 @@
-from tests.permissions.route_case import OWN_ADMIN, RouteCase, RouteInput
+from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.scheduling.tests.factories import BookingFactory, LessonFactory
+from tests.permissions.route_case import ALL_STAFF, OWN_ADMIN, OWN_STAFF, RouteCase, RouteInput
 
 
 def build_enrollment_input(tenant):
@@ -10,7 +12,46 @@ def build_enrollment_change_input(tenant):
     return RouteInput(data={**ids, "weekdays": [3], "started_at": "2026-06-08"})
 
 
+def build_move_input(tenant):
+    original_lesson = LessonFactory(course_class=tenant.course_class)
+    lesson = LessonFactory(course_class__course=tenant.course_class.course)
+    return RouteInput(
+        data={"kind": "moved", "lesson_id": lesson.id, "original_lesson_id": original_lesson.id}
+    )
+
+
+def build_booking_input(tenant):
+    lesson = LessonFactory(course_class__course=tenant.course_class.course)
+    return RouteInput({"booking_id": BookingFactory(student=tenant.student, lesson=lesson).id})
+
+
+def build_waiver_input(tenant):
+    excuse = AttendanceFactory(
+        student=tenant.student, lesson__course_class=tenant.course_class, status="excused"
+    )
+    return RouteInput({"lesson_id": excuse.lesson_id})
+
+
 ROUTE_CASES = [
+    RouteCase("GET /students/{student_id}/lessons", OWN_STAFF),
+    RouteCase(
+        "GET /students/{student_id}/bookable-lessons",
+        OWN_STAFF,
+        lambda tenant: RouteInput(data={"start_date": "2026-06-01"}),
+    ),
+    RouteCase("POST /students/{student_id}/bookings", OWN_STAFF, build_move_input),
+    RouteCase("DELETE /bookings/{booking_id}", OWN_STAFF, build_booking_input),
+    RouteCase("GET /makeups", ALL_STAFF),
+    RouteCase(
+        "PUT /lessons/{lesson_id}/students/{student_id}/makeup-waiver",
+        OWN_STAFF,
+        build_waiver_input,
+    ),
+    RouteCase(
+        "DELETE /lessons/{lesson_id}/students/{student_id}/makeup-waiver",
+        OWN_STAFF,
+        build_waiver_input,
+    ),
     RouteCase("POST /classes/{class_id}/enrollments", OWN_ADMIN, build_enrollment_input),
     RouteCase("POST /enrollments/{enrollment_id}/change", OWN_ADMIN, build_enrollment_change_input),
     RouteCase("POST /enrollments/{enrollment_id}/end", OWN_ADMIN),

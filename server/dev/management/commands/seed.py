@@ -5,6 +5,7 @@ from codetrail.accounts.models import User
 from dev.seed.academy import seed_academy
 from dev.seed.attendance import seed_attendance
 from dev.seed.attendance_alerts import seed_attendance_alerts
+from dev.seed.bookings import seed_bookings
 from dev.seed.courses import seed_courses
 from dev.seed.deletion_requests import seed_deletion_requests
 from dev.seed.invitations import seed_invitations
@@ -31,6 +32,7 @@ class Command(BaseCommand):
         seed_notices(academy=academy)
         seed_attendance(academy=academy)
         seed_attendance_alerts(academy=academy)
+        seed_bookings(academy=academy)
         seed_learning(academy=academy)
         seed_meetings(academy=academy)
         seed_invitations(academy=academy)

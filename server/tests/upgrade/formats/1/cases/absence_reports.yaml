@@ -9,6 +9,9 @@ response:
       class_name: Python A, date: '2026-06-06', starts_at: '2026-06-06T13:00:00+09:00', ends_at: '2026-06-06T16:00:00+09:00',
       phase: upcoming, is_cancelled: false, status: null, arrived_at: null, left_at: null, note: null}
   reportable_days:
+  - {lesson_id: 7e94fca1-ae50-43fc-bcba-bee3d44f1211, class_id: 9e13c402-cd01-4b74-b935-d47faea290ff,
+    class_name: Python A, date: '2026-05-25', starts_at: '2026-05-25T16:00:00+09:00', ends_at: '2026-05-25T18:00:00+09:00',
+    phase: ended, is_cancelled: false, status: absent, arrived_at: null, left_at: null, note: ''}
   - {lesson_id: a68ebce2-2976-4207-a633-bee4abaf0ffe, class_id: 9e13c402-cd01-4b74-b935-d47faea290ff,
     class_name: Python A, date: '2026-06-08', starts_at: '2026-06-08T16:00:00+09:00', ends_at: '2026-06-08T18:00:00+09:00',
     phase: upcoming, is_cancelled: false, status: null, arrived_at: null, left_at: null, note: null}

@@ -7,7 +7,7 @@ response:
     Rate (%): '25'}
   - {Student: Léo Shin, Classes: Python A, Present: '1', Late: '0', Absent: '1', Excused: '0', Rate (%): '50'}
   - {Student: Sora Lim, Classes: Python A, Present: '0', Late: '1', Absent: '1', Excused: '0', Rate (%): '50'}
-  - {Student: 박민아, Classes: 'Python A, Web B', Present: '2', Late: '0', Absent: '4', Excused: '0', Rate (%): '33'}
+  - {Student: 박민아, Classes: 'Python A, Web B', Present: '2', Late: '1', Absent: '4', Excused: '0', Rate (%): '42'}
   Days:
   - {Date: '2026-05-04 00:00:00', Class: Python A, Student: Jun Kim, Status: Absent, Arrived: None, Left: None,
     Note: None, Recorded by: None}
@@ -21,7 +21,7 @@ response:
     Left: None, Note: None, Recorded by: Helen Cho}
   - {Date: '2026-05-08 00:00:00', Class: Web B, Student: 박민아, Status: Absent, Arrived: None, Left: None,
     Note: None, Recorded by: None}
-  - {Date: '2026-05-11 00:00:00', Class: Python A, Student: 박민아, Status: Closed, Arrived: '16:12:01',
+  - {Date: '2026-05-11 00:00:00', Class: Python A, Student: 박민아, Status: Late, Arrived: '16:12:01',
     Left: None, Note: None, Recorded by: Helen Cho}
   - {Date: '2026-05-15 00:00:00', Class: Web B, Student: 박민아, Status: Absent, Arrived: None, Left: None,
     Note: None, Recorded by: None}

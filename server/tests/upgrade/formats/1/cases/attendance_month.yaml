@@ -3,15 +3,15 @@ function: get_json
 arguments: {path: '/students/00c3168f-67e7-4a39-a5ec-1e133d212c77/attendance?month=2026-05'}
 response:
   month: 2026-05
-  summary: {present_count: 2, late_count: 0, absent_count: 4, excused_count: 0, attended_count: 2, expected_count: 6,
-    rate: 33}
+  summary: {present_count: 2, late_count: 1, absent_count: 4, excused_count: 0, attended_count: 3, expected_count: 7,
+    rate: 42}
   trend:
   - {month: 2025-12, rate: null}
   - {month: 2026-01, rate: null}
   - {month: 2026-02, rate: null}
   - {month: 2026-03, rate: null}
   - {month: 2026-04, rate: null}
-  - {month: 2026-05, rate: 33}
+  - {month: 2026-05, rate: 42}
   days:
   - {lesson_id: 7e94fca1-ae50-43fc-bcba-bee3d44f1211, class_id: 9e13c402-cd01-4b74-b935-d47faea290ff,
     class_name: Python A, date: '2026-05-25', starts_at: '2026-05-25T16:00:00+09:00', ends_at: '2026-05-25T18:00:00+09:00',

@@ -20,7 +20,7 @@ response:
   - {Date: '2026-05-04 00:00:00', Class: Python A, Status: Present, Arrived: '15:58:01', Left: '18:01:01',
     Note: None}
   - {Date: '2026-05-08 00:00:00', Class: Web B, Status: Absent, Arrived: None, Left: None, Note: None}
-  - {Date: '2026-05-11 00:00:00', Class: Python A, Status: Closed, Arrived: '16:12:01', Left: None, Note: None}
+  - {Date: '2026-05-11 00:00:00', Class: Python A, Status: Late, Arrived: '16:12:01', Left: None, Note: None}
   - {Date: '2026-05-15 00:00:00', Class: Web B, Status: Absent, Arrived: None, Left: None, Note: None}
   - {Date: '2026-05-16 00:00:00', Class: Python A, Status: Present, Arrived: '10:00:01', Left: None, Note: None}
   - {Date: '2026-05-18 00:00:00', Class: Python A, Status: Absent, Arrived: None, Left: None, Note: None}

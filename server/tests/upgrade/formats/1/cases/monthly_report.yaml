@@ -11,8 +11,8 @@ response:
     solved_count: 1
     accuracy: 20
     average_score: 73
-    attendance: {present_count: 2, late_count: 0, absent_count: 4, excused_count: 0, attended_count: 2,
-      expected_count: 6, rate: 33}
+    attendance: {present_count: 2, late_count: 1, absent_count: 4, excused_count: 0, attended_count: 3,
+      expected_count: 7, rate: 42}
   previous:
     month: 2026-04
     completed_unit_count: 0

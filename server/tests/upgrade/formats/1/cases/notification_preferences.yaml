@@ -6,6 +6,7 @@ response:
 - {type: departure, enabled: false}
 - {type: late, enabled: true}
 - {type: absent, enabled: true}
+- {type: absence_report, enabled: true}
 - {type: feedback, enabled: true}
 - {type: meeting, enabled: true}
 - {type: closure, enabled: true}
