@@ -1,8 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
 import { confirmDialog, enterText, getText, openTab, pressControl } from "./support/actions";
-import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
+import { createFamilyWithLesson, getTodayRow, reportAbsence } from "./support/attendance";
 import { test } from "./support/fixtures";
+import { fetchPushes, fetchPushTitles, launchFromPush, registerPushDevice } from "./support/pushes";
 
 async function reportAbsenceForToday(page: Page) {
   await openTab(page, "Attendance");
@@ -35,4 +36,20 @@ test("absence reports: a withdrawn report leaves Today", async ({ openApp }) => 
   await confirmDialog(parentPage, "Withdraw");
 
   await expect(getTodayRow(deskPage, "Mina Park", "Not arrived")).toBeVisible();
+});
+
+test("absence reports: the teacher's push leads to an answer for the parent", async ({
+  openApp,
+}) => {
+  const { teacher, parent, student } = await createFamilyWithLesson();
+  await registerPushDevice(teacher);
+  await reportAbsence(parent, student.id);
+  await expect.poll(() => fetchPushTitles(teacher)).toEqual(["Mina Park will be away"]);
+  const [push] = await fetchPushes(teacher);
+  const page = await openApp(teacher);
+
+  await launchFromPush(page, push);
+  await pressControl(page, "Excuse, Mina Park");
+
+  await expect.poll(() => fetchPushTitles(parent)).toEqual(["Mina Park’s absence is excused"]);
 });

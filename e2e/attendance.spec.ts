@@ -4,14 +4,16 @@ import * as api from "@/services/generated/api";
 
 import { getControl, getText, openTab, pickDateTime, pressControl } from "./support/actions";
 import { openAdminRows } from "./support/admin";
-import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
+import {
+  createFamilyWithLesson,
+  CUTOFF_TIMEOUT_MS,
+  endLessonSoon,
+  getTodayRow,
+} from "./support/attendance";
 import { getAcademyDate, getAcademyTime, getDateMonthsAgo } from "./support/clock";
 import { downloadFile } from "./support/files";
 import { test } from "./support/fixtures";
 import { fetchPushes, fetchPushTitles } from "./support/pushes";
-
-// Up to 90 seconds until the lesson ends and 15 until the job runs, with a margin.
-const CUTOFF_TIMEOUT_MS = 180_000;
 
 /** Returns the previous month as "YYYY-MM". Unlike the current one, all of its days are past. */
 function getPreviousMonth() {
@@ -38,20 +40,10 @@ test("acceptance 3: an arrival after the grace period is late and alerts the par
 
 test("acceptance 4: the cutoff job marks an absence and alerts the parent", async ({ openApp }) => {
   test.slow();
-  const { admin, teacher, parent, courseClass } = await createFamilyWithLesson();
+  const family = await createFamilyWithLesson();
+  const { parent } = family;
 
-  // The end time is set last, so that a slow setup cannot outlast the lesson.
-  await api.updateClass(
-    courseClass.id,
-    {
-      name: courseClass.name,
-      teacher_id: teacher.id,
-      weekdays: courseClass.weekdays,
-      start_time: getAcademyTime(-60),
-      end_time: getAcademyTime(1.5),
-    },
-    admin.options,
-  );
+  await endLessonSoon(family);
 
   await expect
     .poll(() => fetchPushes(parent), { timeout: CUTOFF_TIMEOUT_MS })
@@ -90,7 +82,7 @@ test("acceptance 6: six present, one late and one excused day give 100%", async 
 });
 
 test("a teacher corrects a late arrival", async ({ openApp }) => {
-  const { teacher, parent, student } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
+  const { teacher, student } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
   await api.recordArrival({ student_id: student.id }, teacher.options);
   const page = await openApp(teacher);
   const arrivalTime = getAcademyTime(-20);

@@ -52,7 +52,7 @@ test("a request appears on the teacher's Today with its note", async ({ openApp 
   await enterText(parentPage, "Note for the teacher", "About loops");
   await pressControl(parentPage, /^Request /);
 
-  await pressControl(teacherPage, "1 meeting request");
+  await pressControl(teacherPage, "From parents, 1 waiting");
   await expect(getText(teacherPage, "“About loops”")).toBeVisible();
 });
 
@@ -63,7 +63,7 @@ test("a confirmation reaches the parent live", async ({ openApp }) => {
   await openTab(parentPage, "Messages");
   const teacherPage = await openApp(family.teacher);
 
-  await pressControl(teacherPage, "1 meeting request");
+  await pressControl(teacherPage, "From parents, 1 waiting");
   await pressControl(teacherPage, "Confirm");
 
   await expect(getText(parentPage, "Confirmed")).toBeVisible();

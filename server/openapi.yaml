@@ -326,6 +326,35 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /bookings/{booking_id}:
+    delete:
+      operationId: cancel_booking
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
+      tags:
+      - bookings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /classes:
     get:
       operationId: list_classes
@@ -1438,6 +1467,55 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /lessons/{lesson_id}/students/{student_id}/makeup-waiver:
+    put:
+      operationId: waive_makeup
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_makeup_waiver
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /lessons/{lesson_id}/students/{student_id}/missing-alert:
     post:
       operationId: send_missing_alert
@@ -1461,6 +1539,25 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /makeups:
+    get:
+      operationId: list_makeups
+      description: List the lessons to make up from 60 days ago on, oldest first.
+      tags:
+      - makeups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Makeup'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /me:
@@ -2163,6 +2260,22 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /parent-requests:
+    get:
+      operationId: get_parent_requests
+      tags:
+      - parent-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParentRequests'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /roster/import:
     post:
       operationId: import_roster
@@ -2470,6 +2583,31 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/absence-reports/decline:
+    post:
+      operationId: decline_absence_reports
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/archive:
     put:
       operationId: archive_student
@@ -2592,6 +2730,73 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/bookable-lessons:
+    get:
+      operationId: list_bookable_lessons
+      description: List the lessons of 7 days that the student can join.
+      parameters:
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BookableLesson'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/bookings:
+    post:
+      operationId: book_lesson
+      parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingWrite'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/consent:
     post:
       operationId: grant_consent
@@ -2664,6 +2869,56 @@ paths:
                 items:
                   $ref: '#/components/schemas/SolvedProblem'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/excuses:
+    post:
+      operationId: excuse_lessons
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/excuses/undo:
+    post:
+      operationId: undo_excuses
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /students/{student_id}/export:
@@ -2814,6 +3069,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/InviteCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/lessons:
+    get:
+      operationId: list_upcoming_lessons
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceDay'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3484,6 +3764,15 @@ components:
           - special
           type: string
           x-spec-enum-id: b743fa85307f2010
+        booking_kind:
+          enum:
+          - moved
+          - makeup
+          - extra
+          - null
+          type: string
+          x-spec-enum-id: dbc5be5f2ec99edf
+          nullable: true
         starts_at:
           type: string
           format: date-time
@@ -3499,6 +3788,7 @@ components:
           type: string
           x-spec-enum-id: 268759fab2baaac9
       required:
+      - booking_kind
       - class_name
       - ends_at
       - kind
@@ -3732,15 +4022,30 @@ components:
         note:
           type: string
           nullable: true
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+          description: Adds the student to this lesson.
+        move:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+          description: Moves the student to another lesson.
+        is_movable:
+          type: boolean
       required:
       - arrived_at
+      - booking
       - class_id
       - class_name
       - date
       - ends_at
       - is_cancelled
+      - is_movable
       - left_at
       - lesson_id
+      - move
       - note
       - phase
       - starts_at
@@ -3803,8 +4108,11 @@ components:
           - late
           - absent
           - excused
+          - null
           type: string
           x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+          description: Null derives it from `arrival_time`.
         arrival_time:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
@@ -3845,11 +4153,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AttendanceDay'
+        unexplained_lesson_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The absences that still accept a reason.
       required:
       - days
       - month
       - summary
       - trend
+      - unexplained_lesson_ids
     AttendanceRecord:
       type: object
       description: Also the payload of `attendance.changed`. `status` is null if nothing
@@ -3921,6 +4236,84 @@ components:
       required:
       - attestationObject
       - clientDataJSON
+    BookableLesson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        expected_count:
+          type: integer
+      required:
+      - class_name
+      - ends_at
+      - expected_count
+      - id
+      - starts_at
+    Booking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - moved
+          - makeup
+          - extra
+          type: string
+          x-spec-enum-id: dbc5be5f2ec99edf
+        starts_at:
+          type: string
+          format: date-time
+        original_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - id
+      - kind
+      - original_date
+      - starts_at
+    BookingInput:
+      type: object
+      properties:
+        kind:
+          enum:
+          - moved
+          - makeup
+          - extra
+          type: string
+          x-spec-enum-id: dbc5be5f2ec99edf
+        lesson_id:
+          type: string
+          format: uuid
+        original_lesson_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The lesson that is moved or made up.
+      required:
+      - kind
+      - lesson_id
+    BookingWrite:
+      type: object
+      properties:
+        timetable_change:
+          $ref: '#/components/schemas/TimetableChange'
+        booking:
+          $ref: '#/components/schemas/Booking'
+      required:
+      - booking
+      - timetable_change
     CheckInInput:
       type: object
       properties:
@@ -5165,8 +5558,9 @@ components:
           enum:
           - late
           - absent
+          - absence_report
           type: string
-          x-spec-enum-id: 142e069fef76d5f0
+          x-spec-enum-id: 9684706ad2132e1d
         title:
           type: string
         body:
@@ -5278,6 +5672,18 @@ components:
       required:
       - code
       - relation
+    LessonBatchInput:
+      type: object
+      properties:
+        lesson_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+      required:
+      - lesson_ids
     LinkedChild:
       type: object
       properties:
@@ -5332,6 +5738,62 @@ components:
       - score
       - unit_id
       - unit_title
+    Makeup:
+      type: object
+      properties:
+        id:
+          type: string
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        lesson_id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        date:
+          type: string
+          format: date
+        cause:
+          enum:
+          - excused
+          - closed
+          type: string
+          x-spec-enum-id: e436017e32f250fe
+        state:
+          enum:
+          - due
+          - booked
+          - waived
+          type: string
+          x-spec-enum-id: 2fcfd439d0192215
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
+        booking_status:
+          enum:
+          - present
+          - late
+          - absent
+          - excused
+          - null
+          type: string
+          x-spec-enum-id: 148276fc9a4f3932
+          nullable: true
+      required:
+      - booking
+      - booking_status
+      - cause
+      - class_name
+      - date
+      - id
+      - lesson_id
+      - state
+      - student_id
+      - student_name
     Meeting:
       type: object
       description: A slot with its family, whose fields are null while the slot is
@@ -5911,6 +6373,7 @@ components:
           - departure
           - late
           - absent
+          - absence_report
           - feedback
           - meeting
           - closure
@@ -5923,7 +6386,7 @@ components:
           - monthly_report
           - deletion_request
           type: string
-          x-spec-enum-id: 72931b17b88870bd
+          x-spec-enum-id: 093c908d937157c4
         title:
           type: string
         body:
@@ -5951,6 +6414,7 @@ components:
           - departure
           - late
           - absent
+          - absence_report
           - feedback
           - meeting
           - closure
@@ -5963,7 +6427,7 @@ components:
           - monthly_report
           - deletion_request
           type: string
-          x-spec-enum-id: 72931b17b88870bd
+          x-spec-enum-id: 093c908d937157c4
         enabled:
           type: boolean
       required:
@@ -6087,6 +6551,24 @@ components:
       required:
       - guardian_name
       - student_id
+    ParentRequests:
+      type: object
+      properties:
+        waiting_count:
+          type: integer
+        absence_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffReport'
+          description: About the lessons from 30 days ago on, newest first.
+        meeting_requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+      required:
+      - absence_reports
+      - meeting_requests
+      - waiting_count
     Passkey:
       type: object
       properties:
@@ -6430,17 +6912,42 @@ components:
     ReportedAbsence:
       type: object
       properties:
+        state:
+          enum:
+          - waiting
+          - excused
+          - moved
+          - declined
+          type: string
+          x-spec-enum-id: f3c285231602f523
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
         id:
           type: string
           format: uuid
         reason:
           type: string
-        day:
-          $ref: '#/components/schemas/AttendanceDay'
       required:
       - day
       - id
       - reason
+      - state
+    ReportedLesson:
+      type: object
+      properties:
+        state:
+          enum:
+          - waiting
+          - excused
+          - moved
+          - declined
+          type: string
+          x-spec-enum-id: f3c285231602f523
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - day
+      - state
     RosterColumn:
       type: object
       properties:
@@ -6821,6 +7328,39 @@ components:
           x-spec-enum-id: c0fb7517bd23efb9
         is_active:
           type: boolean
+    StaffReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        parent_name:
+          type: string
+        reason:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        is_waiting:
+          type: boolean
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportedLesson'
+      required:
+      - created_at
+      - id
+      - is_waiting
+      - lessons
+      - parent_name
+      - reason
+      - student_id
+      - student_name
     Student:
       type: object
       properties:
@@ -7051,6 +7591,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StudentEnrollment'
+        due_makeups:
+          type: array
+          items:
+            $ref: '#/components/schemas/Makeup'
         guardians:
           type: array
           items:
@@ -7068,6 +7612,7 @@ components:
       required:
       - age
       - attention
+      - due_makeups
       - enrollments
       - guardians
       - invitations
@@ -7213,7 +7758,11 @@ components:
             $ref: '#/components/schemas/TodayLesson'
         meeting_request_count:
           type: integer
+        absence_report_count:
+          type: integer
+          description: Those that await an answer.
       required:
+      - absence_report_count
       - counts
       - date
       - lessons
@@ -7322,6 +7871,11 @@ components:
           description: This check-in covers a later lesson.
         is_makeup:
           type: boolean
+          description: Checked in without an enrollment or booking.
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/Booking'
+          nullable: true
         is_consent_missing:
           type: boolean
         is_recording_allowed:
@@ -7338,6 +7892,7 @@ components:
           nullable: true
       required:
       - arrived_at
+      - booking
       - id
       - is_consent_missing
       - is_covered

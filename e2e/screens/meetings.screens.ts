@@ -11,6 +11,7 @@ import {
   pickDateTime,
   pressControl,
 } from "../support/actions";
+import { openAdminRows } from "../support/admin";
 import { getAcademyDate } from "../support/clock";
 import { test } from "../support/fixtures";
 import {
@@ -100,10 +101,8 @@ test("meetings within 24 hours", async ({ openApp }) => {
 
 test("staff meetings", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
-  await getControl(page, "2 meeting requests").waitFor();
-  await captureScreen(page, "meeting-requests-on-today");
-
-  await pressControl(page, "2 meeting requests");
+  await openAdminRows(page, /^Meetings/);
+  await pressControl(page, "Requests", "radio");
   await captureDialog(page, "meetings-decline", "Decline");
   await pressControl(page, "Upcoming", "radio");
   await captureDialog(page, "meetings-cancel", "Cancel");

@@ -1,16 +1,43 @@
 import type { Page } from "@playwright/test";
 
+import * as api from "@/services/generated/api";
+
 import type { Session } from "./accounts";
 import { getControl } from "./actions";
 import { getAcademyDate, getAcademyTime } from "./clock";
 import { registerPushDevice } from "./pushes";
 import { createEnrolledFamily, createStudent } from "./students";
 
+// Up to 90 seconds until the lesson ends and 15 until the job runs, with a margin.
+export const CUTOFF_TIMEOUT_MS = 180_000;
+
 /** Like `createEnrolledFamily`, with a push device. The grace period is 10 minutes. */
 export async function createFamilyWithLesson({ startOffsetMinutes = 30 } = {}) {
   const family = await createEnrolledFamily({ start_time: getAcademyTime(startOffsetMinutes) });
   await registerPushDevice(family.parent);
   return family;
+}
+
+/** Call it after the setup, which could otherwise outlast the lesson. */
+export function endLessonSoon({ admin, teacher, courseClass }) {
+  return api.updateClass(
+    courseClass.id,
+    {
+      name: courseClass.name,
+      teacher_id: teacher.id,
+      weekdays: courseClass.weekdays,
+      start_time: getAcademyTime(-60),
+      end_time: getAcademyTime(1.5),
+    },
+    admin.options,
+  );
+}
+
+/** Reports the student's next lesson. */
+export async function reportAbsence(parent: Session, studentId: string) {
+  const { reportable_days: days } = await api.getAbsenceOverview(studentId, parent.options);
+  const report = { lesson_ids: [days[0].lesson_id], reason: "Dentist" };
+  await api.createAbsenceReports(studentId, report, parent.options);
 }
 
 export function createClassmate(admin: Session, classId: string, name: string) {

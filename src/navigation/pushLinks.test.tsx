@@ -18,7 +18,7 @@ const LATE_LINK = { recipient_id: "grace", type: "late", student_id: "jun", targ
 const ATTENDANCE_ROUTE = { name: "Attendance", params: { month: "2026-05" } };
 
 const LINK_CASES = [
-  ...["arrival", "departure", "late", "absent"].map((type) => ({
+  ...["arrival", "departure", "late", "absent", "absence_report"].map((type) => ({
     type,
     target: "2026-05-29",
     expectedRoute: ATTENDANCE_ROUTE,
@@ -35,6 +35,12 @@ const LINK_CASES = [
     type: "monthly_report",
     target: "2026-05",
     expectedRoute: { name: "MonthlyReport", params: { studentId: "jun", month: "2026-05" } },
+  },
+  {
+    type: "absence_report",
+    target: "2026-05-29",
+    account: ADMIN,
+    expectedRoute: { name: "ParentRequests" },
   },
   { type: "meeting", target: "", account: ADMIN, expectedRoute: { name: "Meetings" } },
   {

@@ -51,6 +51,10 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
     case "late":
     case "absent":
       return openTab({ screen: "Attendance", params: { month: getMonth(target) } });
+    case "absence_report":
+      return account.role === "parent"
+        ? openTab({ screen: "Attendance", params: { month: getMonth(target) } })
+        : navigationRef.navigate("ParentRequests");
     case "feedback":
       return openTab({ screen: "Messages" });
     case "meeting":

@@ -58,6 +58,8 @@ type AccountRoutes = {
   CreateAcademy: undefined;
   Settings: undefined;
   DisplayName: undefined;
+  EmailChange: undefined;
+  EmailChangeCode: { email: string };
   InviteCode: undefined;
   Consent: { studentId: string };
   NotificationSettings: undefined;
@@ -65,7 +67,7 @@ type AccountRoutes = {
 };
 
 type AttendanceRoutes = {
-  AbsenceReport: { studentId: string };
+  AbsenceReport: { studentId: string; lessonId?: string };
   AttendanceForm: {
     studentId: string;
     studentName: string;
@@ -73,7 +75,10 @@ type AttendanceRoutes = {
     /** The record to edit, or undefined if the form adds a record. */
     entry?: AttendanceHistoryEntry;
   };
+  Makeups: undefined;
+  ParentRequests: undefined;
   StudentAttendance: { studentId: string };
+  StudentLessons: { studentId: string; studentName: string };
 };
 
 type GradingRoutes = {

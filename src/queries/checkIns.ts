@@ -10,6 +10,7 @@ import { getErrorMessage } from "@/utils/apiError";
 import { formatTime } from "@/utils/dates";
 import { formatCount } from "@/utils/text";
 
+import { useExcuseSnackbar } from "./parentRequests";
 import { updateTodayRow } from "./today";
 
 export type CheckInAction = "arrival" | "departure";
@@ -72,9 +73,10 @@ export function useSendMissingAlert(lessonId: string, student: NamedStudent) {
 }
 
 export function useExcuseAbsence(lessonId: string, student: NamedStudent) {
+  const showExcuseSnackbar = useExcuseSnackbar(student);
   return useActionMutation(
     () => api.excuseAbsence(lessonId, student.id),
-    () => showSnackbar(`${student.name} is excused`),
+    () => showExcuseSnackbar([lessonId]),
   );
 }
 

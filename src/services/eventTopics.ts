@@ -51,11 +51,13 @@ const STUDENT_QUERY_TOPICS: TopicsByQueryName = {
   "solved-problems": ["account", "progress"],
   "student-profile": [...LESSONS, "progress"],
   "unit-detail": [...ACADEMY, "progress"],
+  "upcoming-lessons": LESSONS,
 };
 
 const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   account: ACADEMY,
   "admin-overview": [...LESSONS, "meeting"],
+  "bookable-lessons": LESSONS,
   class: [...ACADEMY, "schedule"],
   "class-form-options": ["account"],
   classes: ["account", "roster", "schedule"],
@@ -69,12 +71,14 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   grading: [...LESSONS, "progress"],
   "guardian-invitations": ACADEMY,
   inbox: [...ACADEMY, "notice", "notification"],
+  makeups: LESSONS,
   "meeting-schedule": [...ACADEMY, "meeting", "schedule"],
   notice: ["account", "notice"],
   "notice-readership": ["notice", "roster", "student"],
   notices: [...ACADEMY, "notice"],
   "notification-preferences": ["account"],
   "own-deletion-requests": ["account"],
+  "parent-requests": [...LESSONS, "meeting"],
   passkeys: ["account"],
   "problem-titles": ["progress"],
   staff: ["account", "roster"],

@@ -12,6 +12,8 @@ interface ChoiceFieldProps<Input extends FieldValues, Output> extends FormFieldP
   Output
 > {
   options: Option<string | number | null>[];
+  /** Called after the user has set the field. */
+  onPick?: () => void;
 }
 
 /** A single choice among a few options, shown as chips. */
@@ -19,6 +21,7 @@ export function ChoiceField<Input extends FieldValues, Output>({
   control,
   name,
   options,
+  onPick,
   ...fieldProps
 }: ChoiceFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -32,7 +35,10 @@ export function ChoiceField<Input extends FieldValues, Output>({
             label={option.label}
             isSelected={option.value === value}
             style={styles.chip}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              onChange(option.value);
+              onPick?.();
+            }}
           />
         ))}
       </Row>

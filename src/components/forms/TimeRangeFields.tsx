@@ -9,6 +9,7 @@ interface TimeField<Input extends FieldValues> {
   name: FieldPath<Input>;
   label: string;
   initialPickerValue?: string;
+  onPick?: () => void;
 }
 
 interface TimeRangeFieldsProps<Input extends FieldValues, Output> {

@@ -8,6 +8,8 @@ import { Text } from "./Text";
 import { type ControlProps, Touchable } from "./Touchable";
 
 interface ListRowProps extends Omit<ControlProps, "style"> {
+  role?: "button" | "radio";
+  "aria-checked"?: boolean;
   title: string;
   titleColor?: ColorName;
   description?: string;

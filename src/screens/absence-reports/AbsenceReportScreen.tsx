@@ -33,13 +33,13 @@ function createReportSchema(days: AttendanceDay[]) {
 
 export function AbsenceReportScreen({ route }: StackScreenProps<"AbsenceReport">) {
   const { closeScreen } = useScreenExit();
-  const { studentId } = route.params;
+  const { studentId, lessonId } = route.params;
   const child = useAccount().children.find(({ id }) => id === studentId);
   const query = useAbsenceOverviewQuery(studentId);
   const days = query.lastData?.reportable_days ?? [];
   const form = useApiForm({
     schema: createReportSchema(days),
-    defaultValues: { lesson_ids: [], reason: "" },
+    defaultValues: { lesson_ids: lessonId ? [lessonId] : [], reason: "" },
     async onSubmit(values) {
       await createAbsenceReports(studentId, values);
       showSnackbar("Absence reported to the academy");
@@ -49,7 +49,7 @@ export function AbsenceReportScreen({ route }: StackScreenProps<"AbsenceReport">
 
   const fields = (
     <Card>
-      <LessonsField control={form.control} name="lesson_ids" label="Classes to miss" days={days} />
+      <LessonsField control={form.control} name="lesson_ids" label="Classes" days={days} />
       <TextField
         control={form.control}
         name="reason"

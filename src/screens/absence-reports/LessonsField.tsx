@@ -2,9 +2,11 @@ import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 
+import { STATUS_STYLES } from "@/components/attendance/statusStyles";
 import { Field, type FormFieldProps } from "@/components/forms/Field";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
+import { Pill } from "@/components/ui/Pill";
 import { useToday } from "@/hooks/academyTime";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { toggleItem } from "@/utils/arrays";
@@ -22,7 +24,8 @@ export function LessonsField<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output> & { days: AttendanceDay[] }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const absenceCount = days.filter((day) => day.status === "absent").length;
+  const [visibleCount, setVisibleCount] = useState(absenceCount + PAGE_SIZE);
   const today = useToday();
   return (
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
@@ -33,6 +36,7 @@ export function LessonsField<Input extends FieldValues, Output>({
             role="checkbox"
             label={formatRelativeDay(day.date, today)}
             description={joinDetails(day.class_name, formatTimeRange(day.starts_at, day.ends_at))}
+            trailing={day.status === "absent" && <Pill {...STATUS_STYLES.absent} />}
             isSelected={value.includes(day.lesson_id)}
             onPress={() => onChange(toggleItem(value, day.lesson_id))}
           />

@@ -1,3 +1,4 @@
+import { describeReportAnswer } from "@/components/attendance/reportStates";
 import { Button } from "@/components/ui/Button";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
@@ -9,14 +10,12 @@ import { formatDay } from "@/utils/dates";
 export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
   const withdrawReport = useWithdrawAbsenceReport(report.id);
   const { day } = report;
-  const isExcused = day.status === "excused";
+  const answer = describeReportAnswer(report);
 
   function confirmWithdrawal() {
     requestConfirmation({
       title: "Withdraw this report?",
-      message: isExcused
-        ? "The academy has already excused this class. It stays excused until your child is checked in."
-        : `The academy will expect your child on ${formatDay(day.date)}.`,
+      message: describeWithdrawal(report),
       confirmLabel: "Withdraw",
       isDestructive: true,
       onConfirm: withdrawReport.mutate,
@@ -26,8 +25,8 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
   return (
     <ListRow
       leading={<DateBadge date={day.date} overline="month" />}
-      title={isExcused ? "Excused" : "Sent to the academy"}
-      titleColor={isExcused ? "info" : "text"}
+      title={answer ?? "Sent to the academy"}
+      titleColor={answer ? "info" : "text"}
       description={`${day.class_name}\n“${report.reason}”`}
       badge={
         <Button
@@ -42,4 +41,17 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
       }
     />
   );
+}
+
+function describeWithdrawal({ state, day }: ReportedAbsence): string {
+  if (state === "moved") {
+    return "The lesson stays moved. Ask the academy if you want the original day back.";
+  }
+  if (day.status === "absent") {
+    return "The class stays recorded as an absence.";
+  }
+  if (state === "excused" && day.phase !== "upcoming") {
+    return "The class has already started, so it stays excused.";
+  }
+  return `Without a report, the academy expects your child on ${formatDay(day.date)}.`;
 }

@@ -51,6 +51,12 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                   onPress={() => navigation.navigate("Staff")}
                 />
               )}
+              <ListRow
+                leading={<IconTile icon="calendar-refresh-outline" />}
+                title="Lessons to make up"
+                description="Book or waive excused lessons"
+                onPress={() => navigation.navigate("Makeups")}
+              />
               <MeetingsRow
                 openSlotCount={overview.open_slot_count}
                 requestCount={overview.meeting_request_count}

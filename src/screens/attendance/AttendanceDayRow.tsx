@@ -1,10 +1,11 @@
-import { getDayStyle } from "@/components/attendance/statusStyles";
+import { getDayStyle, isAttendedStatus } from "@/components/attendance/statusStyles";
+import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useLastKnownTime } from "@/hooks/academyTime";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
-import { formatTime, formatTimeRange } from "@/utils/dates";
+import { formatDayAndTime, formatTime, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 interface AttendanceDayRowProps {
@@ -12,16 +13,24 @@ interface AttendanceDayRowProps {
   updatedAt: number;
   /** Whether a guardian has reported an absence for the day. */
   isReported?: boolean;
+  /** Says what `onPress` does. */
+  hint?: string;
   onPress?: () => void;
 }
 
-export function AttendanceDayRow({ day, updatedAt, isReported, onPress }: AttendanceDayRowProps) {
+export function AttendanceDayRow({
+  day,
+  updatedAt,
+  isReported,
+  hint,
+  onPress,
+}: AttendanceDayRowProps) {
   const lastKnownTime = useLastKnownTime(updatedAt);
   return (
     <ListRow
       leading={<DateBadge date={day.date} overline="weekday" />}
       title={getTitle(day)}
-      description={getDescription(day, lastKnownTime)}
+      description={joinDetails(getDescription(day, lastKnownTime), hint)}
       badge={renderStatus(day) ?? (isReported && <Pill label="Absence reported" tone="info" />)}
       onPress={onPress}
     />
@@ -30,7 +39,7 @@ export function AttendanceDayRow({ day, updatedAt, isReported, onPress }: Attend
 
 function renderStatus(day: AttendanceDay) {
   const style = getDayStyle(day);
-  if (style && day.status === "late" && day.arrived_at && !day.is_cancelled) {
+  if (style && day.status === "late" && day.arrived_at) {
     return <Pill {...style} label={`Late ${formatTime(day.arrived_at)}`} />;
   }
   return style && <Pill {...style} />;
@@ -42,7 +51,10 @@ function getTitle(day: AttendanceDay): string {
       ? formatTimeRange(day.arrived_at, day.left_at)
       : `Arrived ${formatTime(day.arrived_at)}`;
   }
-  if (day.is_cancelled) {
+  if (day.move) {
+    return `To ${formatDayAndTime(day.move.starts_at)}`;
+  }
+  if (day.is_cancelled && !isAttendedStatus(day.status)) {
     return "No class";
   }
   switch (day.status) {
@@ -60,10 +72,11 @@ function getTitle(day: AttendanceDay): string {
 function getDescription(day: AttendanceDay, lastKnownTime: string | null): string {
   const presenceText = lastKnownTime ? `In class at ${formatTime(lastKnownTime)}` : "In class now";
   const departureText = day.phase === "ended" ? "Departure not recorded" : presenceText;
-  const isNoteInTitle = day.status === "excused" && !day.is_cancelled;
+  const isNoteInTitle = day.status === "excused" && !day.is_cancelled && !day.move;
   const isDepartureMissing = day.arrived_at !== null && day.left_at === null;
   return joinDetails(
     isDepartureMissing ? departureText : day.class_name,
+    day.booking && BOOKING_LABELS[day.booking.kind],
     !isNoteInTitle && day.note,
   );
 }

@@ -7,6 +7,7 @@ import {
   buildAttendanceMonth,
   buildTimestamp,
 } from "@/testing/builders/attendance";
+import { buildBooking } from "@/testing/builders/bookings";
 import { pressControl, renderApp } from "@/testing/renderApp";
 
 const LATE_ARRIVAL = { status: "late", arrived_at: buildTimestamp("16:15") };
@@ -31,16 +32,37 @@ test("an ended day without a departure says so", async () => {
   expect(screen.getByText(/^Departure not recorded/)).toBeOnTheScreen();
 });
 
-test("a cancelled day reads Closed", async () => {
-  await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, is_cancelled: true }));
+test("a missed cancelled day reads Closed", async () => {
+  await renderAttendance(buildAttendanceDay({ status: "absent", is_cancelled: true }));
 
   expect(screen.getByText("Closed")).toBeOnTheScreen();
 });
 
-test("a cancelled day keeps its arrival time", async () => {
+test("an attended cancelled day keeps its status", async () => {
   await renderAttendance(buildAttendanceDay({ ...LATE_ARRIVAL, is_cancelled: true }));
 
-  expect(screen.getByText("Arrived 16:15")).toBeOnTheScreen();
+  expect(screen.getByText("Late 16:15")).toBeOnTheScreen();
+});
+
+test("a moved day names its new day", async () => {
+  await renderAttendance(buildAttendanceDay({ move: buildBooking() }));
+
+  expect(screen.getByText(/^To Thu 4 June/)).toBeOnTheScreen();
+});
+
+test("a recent absence opens the report form with its lesson ticked", async () => {
+  const days = [buildAttendanceDay({ status: "absent" })];
+  mockOperation(
+    "getAttendanceMonth",
+    buildAttendanceMonth({ days, unexplained_lesson_ids: ["lesson"] }),
+  );
+  mockOperation("getAbsenceOverview", { reports: [], reportable_days: days });
+  await renderApp(buildParentAccount());
+  await pressControl("Attendance", "tab");
+
+  await pressControl(/Tap to give a reason/);
+
+  expect(await screen.findByRole("checkbox")).toBeChecked();
 });
 
 test("a month without days shows the empty state", async () => {

@@ -92,6 +92,17 @@ interface MonthDetailsProps {
 function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
   const navigation = useNavigation();
   const { summary, trend, days } = attendance;
+
+  function getReasonProps(lessonId: string) {
+    if (!attendance.unexplained_lesson_ids.includes(lessonId)) {
+      return {};
+    }
+    return {
+      hint: "Tap to give a reason",
+      onPress: () => navigation.navigate("AbsenceReport", { studentId, lessonId }),
+    };
+  }
+
   return (
     <>
       {days.length === 0 && (
@@ -115,7 +126,12 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
       {days.length > 0 && (
         <ListCard>
           {days.map((day) => (
-            <AttendanceDayRow key={day.lesson_id} day={day} updatedAt={updatedAt} />
+            <AttendanceDayRow
+              key={day.lesson_id}
+              day={day}
+              updatedAt={updatedAt}
+              {...getReasonProps(day.lesson_id)}
+            />
           ))}
         </ListCard>
       )}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
 import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
@@ -38,13 +39,16 @@ export function NoticeRow({ notice }: { notice: AgendaNotice }) {
 }
 
 export function LessonRow({ lesson }: { lesson: AgendaLesson }) {
+  const bookingPill = lesson.booking_kind && (
+    <Pill label={BOOKING_LABELS[lesson.booking_kind]} tone="info" />
+  );
   return (
     <ListRow
       title={lesson.class_name}
       titleColor={lesson.status === "closed" ? "textSecondary" : "text"}
       description={formatChildAndTimes(lesson)}
       leading={<Avatar name={lesson.student_name} size={40} />}
-      badge={STATUS_PILLS[lesson.status] ?? KIND_PILLS[lesson.kind]}
+      badge={STATUS_PILLS[lesson.status] ?? bookingPill ?? KIND_PILLS[lesson.kind]}
     />
   );
 }

@@ -12,6 +12,7 @@ const lesson = {
   student_name: "Mina Park",
   class_name: "Python Beginner A",
   kind: "regular",
+  booking_kind: null,
   status: "scheduled",
   starts_at: "2026-06-03T16:00:00+09:00",
   ends_at: "2026-06-03T18:00:00+09:00",

@@ -11,7 +11,7 @@ import { useMeetingScheduleQuery } from "@/queries/meetings";
 import type { ListMeetingSlotsFilter, Meeting } from "@/services/generated/api.schemas";
 
 import { OpenSlotRow } from "./OpenSlotRow";
-import { StaffMeetingCard } from "./StaffMeetingCard";
+import { StaffMeetingCard } from "@/components/meetings/StaffMeetingCard";
 
 const FILTER_OPTIONS: Option<ListMeetingSlotsFilter>[] = [
   { value: "upcoming", label: "Upcoming" },

@@ -28,6 +28,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
     title: "Messages",
     toggles: [
       { type: "feedback", icon: "message-text-outline", label: "Teacher feedback" },
+      { type: "absence_report", icon: "calendar-remove-outline", label: "Absence reports" },
       { type: "meeting", icon: "calendar-account-outline", label: "Meetings" },
       { type: "monthly_report", icon: "file-chart-outline", label: "Monthly report" },
     ],

@@ -2,15 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
-import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, UnscheduledStudent } from "@/services/generated/api.schemas";
-import { formatTimeRange } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
+
+import { LessonOptionRow } from "./LessonOptionRow";
 
 interface MakeupProps {
   student: UnscheduledStudent;
@@ -40,27 +36,11 @@ export function MakeupSheet({ lessons, ...props }: MakeupProps & { lessons: Toda
           <Text color="textSecondary">Which of today’s classes are they joining?</Text>
           <ListCard>
             {openLessons.map((lesson) => (
-              <MakeupLessonRow key={lesson.id} lesson={lesson} {...props} />
+              <LessonOptionRow key={lesson.id} lesson={lesson} {...props} />
             ))}
           </ListCard>
         </>
       )}
     </Sheet>
-  );
-}
-
-function MakeupLessonRow({ lesson, student, onClose }: MakeupProps & { lesson: TodayLesson }) {
-  const { recordCheckIn, isArriving } = useCheckIn(lesson.id, student);
-  const times = formatTimeRange(lesson.starts_at, lesson.ends_at);
-  return (
-    <ListRow
-      leading={<IconTile icon="account-plus-outline" />}
-      title={lesson.class_name}
-      description={joinDetails(times, lesson.phase === "ended" && "Ended")}
-      badge={lesson.phase === "running" && <Pill label="Now" tone="success" />}
-      requiresConnection
-      disabled={isArriving}
-      onPress={() => recordCheckIn("arrival", { onSuccess: onClose })}
-    />
   );
 }

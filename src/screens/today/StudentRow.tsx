@@ -1,8 +1,9 @@
 import { memo } from "react";
 
+import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
 import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
-import { useCheckIn } from "@/queries/checkIns";
+import { type CheckInAction, useCheckIn } from "@/queries/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 
 import { CheckInButtons } from "./CheckInButtons";
@@ -14,6 +15,7 @@ import { describeStudentStatus, hasOpenAbsenceReport } from "./studentStatusText
 
 interface StudentRowProps extends CardPosition {
   lessonId: string;
+  requiresLessonChoice: boolean;
   student: TodayStudent;
   onOpenSheet: OpenSheet;
 }
@@ -21,6 +23,7 @@ interface StudentRowProps extends CardPosition {
 // A refetch keeps the identity of each unchanged student, so only changed rows render again.
 export const StudentRow = memo(function StudentRow({
   lessonId,
+  requiresLessonChoice,
   student,
   isFirst,
   isLast,
@@ -30,6 +33,15 @@ export const StudentRow = memo(function StudentRow({
   const { text, tone } = describeStudentStatus(student);
   const isPending = isArriving || isLeaving;
   const statusTone = isPending ? undefined : tone;
+
+  function handlePress(action: CheckInAction) {
+    if (action === "arrival" && requiresLessonChoice && student.is_recording_allowed) {
+      onOpenSheet({ kind: "lessonChoice", lessonId, student });
+    } else {
+      recordCheckIn(action);
+    }
+  }
+
   return (
     <StudentRowLayout
       isFirst={isFirst}
@@ -42,7 +54,7 @@ export const StudentRow = memo(function StudentRow({
           hasArrived={isArriving || student.arrived_at !== null}
           isLate={student.status === "late" || student.is_missing}
           hasLeft={student.left_at !== null || (isLeaving && student.arrived_at !== null)}
-          onPress={recordCheckIn}
+          onPress={handlePress}
         />
       }
       onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}
@@ -69,9 +81,9 @@ function renderLeading(lessonId: string, student: TodayStudent) {
 function StudentRemarks({ student }: { student: TodayStudent }) {
   return (
     <>
-      {student.is_makeup && (
+      {(student.is_makeup || student.booking !== null) && (
         <Text variant="captionBold" color="accent">
-          Make-up
+          {BOOKING_LABELS[student.booking?.kind ?? "makeup"]}
         </Text>
       )}
       {student.is_consent_missing && student.is_recording_allowed && (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { CancelBookingRow, MoveLessonRow } from "@/components/bookings/BookingRows";
 import { Banner } from "@/components/ui/Banner";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -7,17 +8,20 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useExcuseAbsence, useSendMissingAlert, useUndoCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
+import { formatIsoDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
+import type { OpenSheet } from "./sheetState";
 import { describeStudentStatus } from "./studentStatusText";
 
 interface StudentSheetProps {
   lesson: TodayLesson;
   student: TodayStudent;
+  onOpenSheet: OpenSheet;
   onClose: () => void;
 }
 
-export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
+export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentSheetProps) {
   const navigation = useNavigation();
   const undoCheckIn = useUndoCheckIn();
   const sendAlert = useSendMissingAlert(lesson.id, student);
@@ -25,6 +29,7 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
   const action = student.left_at ? "departure" : "arrival";
   // The arrival of a covered student is undone in the lesson that recorded it.
   const canUndo = student.left_at !== null || (student.arrived_at !== null && !student.is_covered);
+  const canMove = student.status === null || student.status === "excused";
   const canExcuse = !student.arrived_at && student.status !== "excused";
 
   function runSheetAction(callback: () => void) {
@@ -34,6 +39,12 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
 
   function undoLastAction() {
     undoCheckIn.mutate({ action, lessonId: lesson.id, studentIds: [student.id] });
+  }
+
+  function startMove() {
+    const date = formatIsoDate(lesson.starts_at);
+    const originals = [{ lesson_id: lesson.id, class_name: lesson.class_name, date }];
+    onOpenSheet({ kind: "booking", request: { kind: "moved", student, originals } });
   }
 
   function openScreen(name: "StudentAttendance" | "Student") {
@@ -90,6 +101,10 @@ export function StudentSheet({ lesson, student, onClose }: StudentSheetProps) {
             requiresConnection
             onPress={() => runSheetAction(excuseAbsence.mutate)}
           />
+        )}
+        {canMove && <MoveLessonRow onPress={startMove} />}
+        {canMove && student.booking && (
+          <CancelBookingRow booking={student.booking} onPress={onClose} />
         )}
         <ListRow
           leading={<IconTile icon="history" />}

@@ -11,7 +11,7 @@ import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { Today } from "@/services/generated/api.schemas";
 import { parseAcademyTime } from "@/utils/dates";
 
-import { MeetingRequestsButton } from "./MeetingRequestsButton";
+import { ParentRequestsButton } from "./ParentRequestsButton";
 
 interface TodayHeaderProps {
   query: ScreenQuery<Today>;
@@ -36,7 +36,7 @@ export function TodayHeader({ query, searchText, onSearchTextChange, children }:
             {isEarlierDay ? "Last known" : "Today"}
           </Text>
         </View>
-        <MeetingRequestsButton requestCount={today?.meeting_request_count} />
+        <ParentRequestsButton today={today} />
         <SettingsButton variant="hero" />
       </Row>
       {children}

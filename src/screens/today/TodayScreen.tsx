@@ -71,7 +71,12 @@ export function TodayScreen() {
         }
       />
       {sheet && (
-        <TodaySheet sheet={sheet} lessons={orderedLessons} onClose={() => setSheet(null)} />
+        <TodaySheet
+          sheet={sheet}
+          lessons={orderedLessons}
+          onOpenSheet={setSheet}
+          onClose={() => setSheet(null)}
+        />
       )}
     </View>
   );

@@ -1,17 +1,23 @@
+import { BookingSheet } from "@/components/bookings/BookingSheet";
 import type { TodayLesson } from "@/services/generated/api.schemas";
 
 import { ClassCheckInSheet } from "./ClassCheckInSheet";
+import { LessonChoiceSheet } from "./LessonChoiceSheet";
 import { MakeupSheet } from "./MakeupSheet";
-import type { SheetState } from "./sheetState";
+import type { OpenSheet, SheetState } from "./sheetState";
 import { StudentSheet } from "./StudentSheet";
 
 interface TodaySheetProps {
   sheet: SheetState;
   lessons: TodayLesson[];
+  onOpenSheet: OpenSheet;
   onClose: () => void;
 }
 
-export function TodaySheet({ sheet, lessons, onClose }: TodaySheetProps) {
+export function TodaySheet({ sheet, lessons, onOpenSheet, onClose }: TodaySheetProps) {
+  if (sheet.kind === "booking") {
+    return <BookingSheet request={sheet.request} onClose={onClose} />;
+  }
   if (sheet.kind === "makeup") {
     return <MakeupSheet student={sheet.student} lessons={lessons} onClose={onClose} />;
   }
@@ -22,6 +28,20 @@ export function TodaySheet({ sheet, lessons, onClose }: TodaySheetProps) {
   if (sheet.kind === "class") {
     return <ClassCheckInSheet lesson={lesson} onClose={onClose} />;
   }
+  if (sheet.kind === "lessonChoice") {
+    return (
+      <LessonChoiceSheet
+        student={sheet.student}
+        ownLesson={lesson}
+        lessons={lessons}
+        onClose={onClose}
+      />
+    );
+  }
   const student = lesson.students.find(({ id }) => id === sheet.studentId);
-  return student && <StudentSheet lesson={lesson} student={student} onClose={onClose} />;
+  return (
+    student && (
+      <StudentSheet lesson={lesson} student={student} onOpenSheet={onOpenSheet} onClose={onClose} />
+    )
+  );
 }

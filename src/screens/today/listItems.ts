@@ -12,7 +12,12 @@ export interface CardPosition {
 
 export type TodayItem = { id: string } & (
   | { kind: "lesson"; lesson: TodayLesson }
-  | ({ kind: "student"; lessonId: string; student: TodayStudent } & CardPosition)
+  | ({
+      kind: "student";
+      lessonId: string;
+      requiresLessonChoice: boolean;
+      student: TodayStudent;
+    } & CardPosition)
   | { kind: "unscheduledHeading" }
   | ({ kind: "unscheduledStudent"; student: UnscheduledStudent } & CardPosition)
 );
@@ -27,6 +32,7 @@ export function buildLessonItems(lesson: TodayLesson, searchText: string): Today
     id: `${lesson.id}:${student.id}`,
     kind: "student",
     lessonId: lesson.id,
+    requiresLessonChoice: lesson.requires_lesson_choice,
     student,
     ...getCardPosition(index, students.length),
   }));

@@ -27,6 +27,9 @@ export function buildAttendanceDay(overrides: Partial<AttendanceDay> = {}): Atte
     arrived_at: null,
     left_at: null,
     note: null,
+    booking: null,
+    move: null,
+    is_movable: true,
     ...overrides,
   };
 }
@@ -52,6 +55,7 @@ export function buildAttendanceMonth(overrides: Partial<AttendanceMonth> = {}): 
       { month: "2026-06", rate: 87 },
     ],
     days: [],
+    unexplained_lesson_ids: [],
     ...overrides,
   };
 }
@@ -77,6 +81,7 @@ export function buildTodayStudent(overrides: Partial<TodayStudent> = {}): TodayS
     is_covered: false,
     is_staying: false,
     is_makeup: false,
+    booking: null,
     is_consent_missing: false,
     is_recording_allowed: true,
     is_missing: false,
@@ -111,5 +116,6 @@ export function buildToday(...lessons: TodayLesson[]): Today {
     counts: { arrived: 0, here: 0, late: 0, missing: 0 },
     lessons,
     meeting_request_count: 0,
+    absence_report_count: 0,
   };
 }

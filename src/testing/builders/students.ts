@@ -45,6 +45,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     is_recording_allowed: true,
     paper_consent: null,
     enrollments: [],
+    due_makeups: [],
     guardians: [
       {
         guardian_link_id: "grace-link",

@@ -73,3 +73,29 @@ test("a record is removed after a confirmation", async () => {
   await screen.findByText("Record removed");
   expect(requests[0].pathParameters).toEqual({ lesson_id: "lesson", student_id: "mina" });
 });
+
+async function saveArrivalTime(time) {
+  await pressControl(/^Arrived: /);
+  await enterText("Arrived picker", time);
+  await pressControl("Save");
+  await screen.findByText("Attendance saved");
+}
+
+test("a changed arrival time lets the server derive the status", async () => {
+  const requests = mockOperation("saveAttendance", buildAttendanceRecord());
+  await pressControl(/Arrived 15:56/);
+
+  await saveArrivalTime("16:20");
+
+  expect(requests[0].body).toMatchObject({ status: null, arrival_time: "16:20" });
+});
+
+test("a changed arrival time keeps a status that staff chose", async () => {
+  const requests = mockOperation("saveAttendance", buildAttendanceRecord());
+  await pressControl(/Arrived 15:56/);
+  await pressControl("Present", "radio");
+
+  await saveArrivalTime("16:20");
+
+  expect(requests[0].body.status).toBe("present");
+});

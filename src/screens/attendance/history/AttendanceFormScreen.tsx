@@ -1,6 +1,6 @@
+import { useState } from "react";
 import { View } from "react-native";
 
-import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -26,18 +26,15 @@ import {
   getDayValues,
   getInitialDayValues,
   getNewDayValues,
+  STATUS_OPTIONS,
 } from "./attendanceSchema";
 import { AttendanceTimeFields } from "./AttendanceTimeFields";
-
-const STATUS_OPTIONS = ATTENDANCE_STATUSES.map((value) => ({
-  value,
-  label: STATUS_STYLES[value].label,
-}));
 
 export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm">) {
   const { closeScreen } = useScreenExit();
   const { studentId, studentName, classes, entry } = route.params;
   const day = entry?.day;
+  const [isStatusChosen, setIsStatusChosen] = useState(false);
 
   function closeForm(message: string) {
     showSnackbar(message);
@@ -54,6 +51,7 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
     async onSubmit(values, baseEntry) {
       await saveAttendance(studentId, {
         ...values,
+        status: values.status === "automatic" ? null : values.status,
         base_version: baseEntry?.version,
         replaces_record: baseEntry !== undefined,
       });
@@ -61,6 +59,12 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
     },
   });
   const deleteAttendance = useDeleteAttendance(studentId, () => closeForm("Record removed"));
+
+  function handleArrivalPick() {
+    if (!isStatusChosen) {
+      form.setValue("status", "automatic", { shouldDirty: true });
+    }
+  }
 
   function confirmRemoval(lessonId: string) {
     requestConfirmation({
@@ -108,8 +112,14 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
             <DateTimeField control={form.control} name="date" label="Date" mode="date" />
           </>
         )}
-        <ChoiceField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />
-        <AttendanceTimeFields form={form} day={day} />
+        <ChoiceField
+          control={form.control}
+          name="status"
+          label="Status"
+          options={STATUS_OPTIONS}
+          onPick={() => setIsStatusChosen(true)}
+        />
+        <AttendanceTimeFields form={form} day={day} onArrivalPick={handleArrivalPick} />
         <TextField
           control={form.control}
           name="note"

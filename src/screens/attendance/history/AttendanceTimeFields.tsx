@@ -6,19 +6,20 @@ import type { ApiForm } from "@/hooks/forms";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
 
-import { type AttendanceOutput, type AttendanceValues, isAttendedStatus } from "./attendanceSchema";
+import { type AttendanceOutput, type AttendanceValues, hasTimeFields } from "./attendanceSchema";
 
 interface AttendanceTimeFieldsProps {
   form: ApiForm<AttendanceValues, AttendanceOutput>;
   day: AttendanceDay | undefined;
+  onArrivalPick: () => void;
 }
 
-export function AttendanceTimeFields({ form, day }: AttendanceTimeFieldsProps) {
+export function AttendanceTimeFields({ form, day, onArrivalPick }: AttendanceTimeFieldsProps) {
   const [status, arrivalTime, departureTime] = useWatch({
     control: form.control,
     name: ["status", "arrival_time", "departure_time"],
   });
-  if (!isAttendedStatus(status)) {
+  if (!hasTimeFields(status)) {
     return null;
   }
   const lastFilledField = departureTime ? "departure_time" : "arrival_time";
@@ -30,6 +31,7 @@ export function AttendanceTimeFields({ form, day }: AttendanceTimeFieldsProps) {
           name: "arrival_time",
           label: "Arrived",
           initialPickerValue: day && formatTime(day.starts_at),
+          onPick: onArrivalPick,
         }}
         end={{
           name: "departure_time",

@@ -1,28 +1,36 @@
 import { z } from "zod";
 
-import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
-import type { AttendanceDay, AttendanceInputStatus } from "@/services/generated/api.schemas";
+import {
+  ATTENDANCE_STATUSES,
+  isAttendedStatus,
+  STATUS_STYLES,
+} from "@/components/attendance/statusStyles";
+import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
 import type { ComparedField, MergeRules } from "@/utils/merge";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 import { joinDetails } from "@/utils/text";
+
+// The server derives an "automatic" status from the arrival time.
+const FORM_STATUSES = [...ATTENDANCE_STATUSES, "automatic"] as const;
+
+type FormStatus = (typeof FORM_STATUSES)[number];
+
+export const STATUS_OPTIONS = FORM_STATUSES.map((value) => ({ value, label: formatStatus(value) }));
 
 export const attendanceSchema = z
   .object({
     class_id: z.string().min(1, "Choose a class."),
     date: z.string().min(1, "Choose a date."),
     // Null is the status of a day without a record.
-    status: z
-      .enum(ATTENDANCE_STATUSES)
-      .nullable()
-      .pipe(z.enum(ATTENDANCE_STATUSES, "Choose a status.")),
+    status: z.enum(FORM_STATUSES).nullable().pipe(z.enum(FORM_STATUSES, "Choose a status.")),
     arrival_time: z.string(),
     departure_time: z.string(),
     note: createTextSchema(MAX_NOTE_LENGTH),
   })
   // The time fields keep their values while an absent or excused status hides them.
   .transform((values) =>
-    isAttendedStatus(values.status)
+    hasTimeFields(values.status)
       ? {
           ...values,
           arrival_time: values.arrival_time || null,
@@ -48,8 +56,8 @@ export const ATTENDANCE_MERGE_RULES: MergeRules<AttendanceValues> = {
   note: { label: "Note", formatValue: ({ note }) => note },
 };
 
-export function isAttendedStatus(status: AttendanceInputStatus | null): boolean {
-  return status === "present" || status === "late";
+export function hasTimeFields(status: FormStatus | null): boolean {
+  return status === "automatic" || isAttendedStatus(status);
 }
 
 /** Like `getDayValues`, but proposes a status for a day without a record. */
@@ -88,8 +96,9 @@ function formatStatusAndTimes({ status, arrival_time, departure_time }: Attendan
     arrival_time && `arrived ${arrival_time}`,
     departure_time && `left ${departure_time}`,
   ];
-  return joinDetails(
-    STATUS_STYLES[status].label,
-    isAttendedStatus(status) && joinDetails(...times),
-  );
+  return joinDetails(formatStatus(status), hasTimeFields(status) && joinDetails(...times));
+}
+
+function formatStatus(status: FormStatus): string {
+  return status === "automatic" ? "By arrival time" : STATUS_STYLES[status].label;
 }

@@ -13,6 +13,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 
 import { ChangeTimetableSheet } from "./ChangeTimetableSheet";
 import { EnrollSheet } from "./EnrollSheet";
+import { DueMakeupsRow, UpcomingLessonsRow } from "./LessonRows";
 import { PastClassesRow } from "./PastClassesRow";
 import { listSlotItems, SlotRow } from "./SlotRow";
 
@@ -68,6 +69,10 @@ export function TimetableSection({ profile }: { profile: StudentProfile }) {
         {listSlotItems(enrollments).map((item) => (
           <SlotRow key={item.key} item={item} student={student} isEditable={isEditable} />
         ))}
+        {profile.due_makeups.length > 0 && (
+          <DueMakeupsRow student={student} makeups={profile.due_makeups} />
+        )}
+        {!student.archived && <UpcomingLessonsRow student={student} />}
         {pastEnrollments.length > 0 && (
           <PastClassesRow studentName={student.name} enrollments={pastEnrollments} />
         )}

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
-import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
-import { MeetingSummary } from "@/components/meetings/MeetingSummary";
+import { AddToCalendarButton } from "./AddToCalendarButton";
+import { MeetingSummary } from "./MeetingSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";

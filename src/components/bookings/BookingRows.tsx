@@ -1,0 +1,43 @@
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useConfirmedCancellation } from "@/queries/bookings";
+import type { Booking } from "@/services/generated/api.schemas";
+import { formatDay } from "@/utils/dates";
+
+import { BOOKING_LABELS } from "./bookingRequests";
+
+export function MoveLessonRow({ onPress }: { onPress: () => void }) {
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar-arrow-right" />}
+      title="Move this lesson"
+      description="To another class or day"
+      requiresConnection
+      onPress={onPress}
+    />
+  );
+}
+
+/** A row of a sheet. `onPress` closes the sheet before the question opens. */
+export function CancelBookingRow({ booking, onPress }: { booking: Booking; onPress: () => void }) {
+  const confirmCancellation = useConfirmedCancellation();
+
+  function handlePress() {
+    onPress();
+    confirmCancellation(booking);
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar-remove-outline" tone="error" />}
+      title={booking.kind === "moved" ? "Undo move" : "Cancel booking"}
+      description={
+        booking.original_date
+          ? `The original lesson is ${formatDay(booking.original_date)}`
+          : BOOKING_LABELS[booking.kind]
+      }
+      requiresConnection
+      onPress={handlePress}
+    />
+  );
+}

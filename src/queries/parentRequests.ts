@@ -1,0 +1,42 @@
+import { useActionMutation } from "@/hooks/mutations";
+import { useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { Student } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+
+type NamedStudent = Pick<Student, "id" | "name">;
+
+export function useParentRequestsQuery() {
+  return useScreenQuery({ queryKey: ["parent-requests"], queryFn: () => api.getParentRequests() });
+}
+
+export function useExcuseLessons(student: NamedStudent) {
+  const showExcuseSnackbar = useExcuseSnackbar(student);
+  return useActionMutation(
+    (lessonIds: string[]) => api.excuseLessons(student.id, { lesson_ids: lessonIds }),
+    (_result, lessonIds) => showExcuseSnackbar(lessonIds),
+  );
+}
+
+export function useExcuseSnackbar(student: NamedStudent) {
+  const { mutate: undoExcuses } = useUndoExcuses(student.id);
+  return (lessonIds: string[]) =>
+    showSnackbar(`${student.name} is excused`, {
+      label: "Undo",
+      onPress: () => undoExcuses(lessonIds),
+    });
+}
+
+export function useUndoExcuses(studentId: string) {
+  return useActionMutation(
+    (lessonIds: string[]) => api.undoExcuses(studentId, { lesson_ids: lessonIds }),
+    () => showSnackbar("Excuse undone"),
+  );
+}
+
+export function useDeclineReports(studentId: string) {
+  return useActionMutation(
+    (lessonIds: string[]) => api.declineAbsenceReports(studentId, { lesson_ids: lessonIds }),
+    () => showSnackbar("The absence stays unexcused"),
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+
+import type { BookingRequest } from "@/components/bookings/bookingRequests";
+import { BookingSheet } from "@/components/bookings/BookingSheet";
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import type { Option } from "@/components/ui/Chip";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { useMakeupsQuery } from "@/queries/bookings";
+import type { Makeup, MakeupState } from "@/services/generated/api.schemas";
+
+import { MakeupCard } from "./MakeupCard";
+
+const FILTER_OPTIONS: Option<MakeupState>[] = [
+  { value: "due", label: "To book" },
+  { value: "booked", label: "Booked" },
+  { value: "waived", label: "Waived" },
+];
+
+const EMPTY_TEXTS: Record<MakeupState, { title: string; message: string }> = {
+  due: {
+    title: "Nothing to make up",
+    message: "A lesson appears here when it is excused, or moved to a day that then closes.",
+  },
+  booked: { title: "No make-ups booked", message: "A lesson moves here when you tap Book." },
+  waived: { title: "Nothing waived", message: "A lesson moves here when you tap Waive." },
+};
+
+export function MakeupsScreen() {
+  const query = useMakeupsQuery();
+  const [filter, setFilter] = useState<MakeupState>("due");
+  const [request, setRequest] = useState<BookingRequest | null>(null);
+
+  function startBooking(makeup: Makeup) {
+    const student = { id: makeup.student_id, name: makeup.student_name };
+    setRequest({ kind: "makeup", student, originals: [makeup] });
+  }
+
+  return (
+    <Screen
+      overline="Last 60 days"
+      title="Lessons to make up"
+      toolbar={
+        <FilterChips
+          aria-label="Show lessons"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+    >
+      <QueryList
+        key={filter}
+        query={query}
+        errorTitle="We couldn’t load the lessons"
+        items={query.data?.filter((makeup) => makeup.state === filter)}
+        layout="cards"
+        // The list recycles its cells; the key resets the pending state of their buttons.
+        renderItem={(makeup) => (
+          <MakeupCard key={makeup.id} makeup={makeup} onBook={() => startBooking(makeup)} />
+        )}
+        emptyState={<EmptyState icon="calendar-refresh-outline" {...EMPTY_TEXTS[filter]} />}
+      />
+      {request && <BookingSheet request={request} onClose={() => setRequest(null)} />}
+    </Screen>
+  );
+}
