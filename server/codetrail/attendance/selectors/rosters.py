@@ -42,9 +42,11 @@ def list_roster_entries(
     *, lessons: QuerySet[Lesson], student_ids: Collection[UUID] | None = None
 ) -> list[RosterEntry]:
     """Return the participants and walk-ins of `lessons` in time order."""
-    rows = Attendance.objects.filter(lesson__in=lessons)
-    if student_ids is not None:
-        rows = rows.filter(student__in=student_ids)
+    if student_ids is None:
+        # Given a subquery instead of the ids, PostgreSQL can scan the whole attendance table.
+        rows = Attendance.objects.filter(lesson__in=list(lessons.values_list("id", flat=True)))
+    else:
+        rows = Attendance.objects.filter(student__in=student_ids, lesson__in=lessons)
     records = {
         (row["student_id"], row["lesson_id"]): AttendanceRecord(**row)
         for row in rows.values(*RECORD_FIELD_NAMES)
