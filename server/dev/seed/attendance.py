@@ -10,10 +10,10 @@ from codetrail.attendance.models import (
     Attendance,
     AttendanceStatus,
 )
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
+from dev.seed.student_lessons import group_student_lessons
 
 STATUS_WEIGHTS = {
     AttendanceStatus.PRESENT: 82,
@@ -38,12 +38,10 @@ REPORTED_STUDENT_NAME = "Zoë Müller"
 def seed_attendance(*, academy: Academy) -> None:
     today = academy.get_local_date()
     rows = []
-    for course_class in academy.classes.prefetch_related("enrollments__student__consents"):
-        lessons = course_class.lessons.filter(~IS_LESSON_CANCELLED, date__lte=today)
-        newest_first = list(lessons.order_by("-date"))
-        for enrollment in course_class.enrollments.all():
-            if is_recording_allowed(student=enrollment.student, today=today):
-                rows += _build_history(enrollment.student, newest_first)
+    lessons_until_today = academy.lessons.filter(date__lte=today)
+    for (student, _), lessons in group_student_lessons(academy, lessons_until_today).items():
+        if is_recording_allowed(student=student, today=today):
+            rows += _build_history(student, list(reversed(lessons)))
     Attendance.objects.bulk_create(rows)
     academy.lessons.filter(date__lt=today).update(is_cutoff_done=True)
     _create_absence_report(academy)

@@ -16,6 +16,8 @@ CLASSES = [
     ("Python Advanced", Track.PYTHON_ADV, "Daniel Oh", [-1, 1], 0),
     ("Web Development", Track.WEB, "Priya Nair", [-1, 1], 1),
     ("Olympiad Prep", Track.OLYMPIAD, "Marcus Webb", [1], -2),
+    ("Self-paced Lab A", Track.PYTHON_INTRO, "Daniel Oh", [-3, -1, 0], 2),
+    ("Self-paced Lab B", Track.PYTHON_INTRO, "Priya Nair", [-2, 2, 3], -1),
 ]
 
 
