@@ -1,6 +1,7 @@
 import * as api from "@/services/generated/api";
 
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
+import { getAcademyDate } from "../support/clock";
 import { test } from "../support/fixtures";
 import {
   createNotice,
