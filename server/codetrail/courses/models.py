@@ -44,6 +44,8 @@ class Unit(UUIDModel):
     course = models.ForeignKey(Course, models.CASCADE, related_name="units")
     # A course's unarchived units are numbered from 1 without gaps.
     seq = models.PositiveSmallIntegerField()
+    # The index among all of the course's units, archived ones included. `seq` breaks a tie.
+    position = models.PositiveIntegerField(default=0)
     title = models.CharField(max_length=MAX_NAME_LENGTH)
     material_url = models.URLField(max_length=MAX_URL_LENGTH, null=True)
     archived = models.BooleanField(default=False)

@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from typing import TypedDict
 from uuid import UUID
 
@@ -29,7 +28,9 @@ def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
     Unit.objects.bulk_update(retried_rows, ["title", "material_url"])
 
     new_rows = [row for row in rows if row.id not in existing_ids]
-    _assign_next_seqs(course=course, units=new_rows)
+    existing_units = _list_all_units(course)
+    _save_order(existing_units)
+    _assign_order(existing_units + new_rows)
     try:
         Unit.objects.bulk_create(new_rows)
     except IntegrityError as error:
@@ -61,31 +62,28 @@ def reorder_units(
     units_by_id = course.units.filter(archived=False).in_bulk()
     if sorted(unit_ids) != sorted(units_by_id):
         raise StaleUnitOrderError
-    _renumber_units(units_by_id[unit_id] for unit_id in unit_ids)
+    reordered_units = (units_by_id[unit_id] for unit_id in unit_ids)
+    _save_order(
+        [unit if unit.archived else next(reordered_units) for unit in _list_all_units(course)]
+    )
     emit_course_changed(course=course)
     return course
 
 
-@transaction.atomic
 def archive_unit(*, unit_id: UUID) -> None:
-    course = _lock_course_of_unit(unit_id=unit_id)
-    course.units.filter(id=unit_id).update(archived=True)
-    _renumber_units(course.units.filter(archived=False))
-    emit_course_changed(course=course)
+    _set_archived(unit_id=unit_id, is_archived=True)
+
+
+def restore_unit(*, unit_id: UUID) -> None:
+    _set_archived(unit_id=unit_id, is_archived=False)
 
 
 @transaction.atomic
-def restore_unit(*, unit_id: UUID) -> None:
-    """Insert the unit at the `seq` that it had when it was archived."""
+def _set_archived(*, unit_id: UUID, is_archived: bool) -> None:
     course = _lock_course_of_unit(unit_id=unit_id)
-    unit = course.units.get(id=unit_id)
-    units = list(course.units.filter(archived=False).exclude(id=unit_id))
-    if len(units) >= MAX_UNITS_PER_COURSE:
-        raise UnitLimitError
-    unit.archived = False
-    unit.save(update_fields=["archived"])
-    units.insert(unit.seq - 1, unit)
-    _renumber_units(units)
+    units = _list_all_units(course)
+    next(unit for unit in units if unit.id == unit_id).archived = is_archived
+    _save_order(units)
     emit_course_changed(course=course)
 
 
@@ -93,18 +91,27 @@ def _lock_course_of_unit(*, unit_id: UUID) -> Course:
     return lock_course(course_id=get_object_or_404(Unit, id=unit_id).course_id)
 
 
-def _assign_next_seqs(*, course: Course, units: list[Unit]) -> None:
-    unit_count = course.units.filter(archived=False).count()
-    if unit_count + len(units) > MAX_UNITS_PER_COURSE:
+def _list_all_units(course: Course) -> list[Unit]:
+    """Without positions, an archived unit precedes the unit that took its `seq`."""
+    return list(course.units.order_by("position", "seq", "-archived", "id"))
+
+
+def _assign_order(units: list[Unit]) -> None:
+    unarchived_units = [unit for unit in units if not unit.archived]
+    if len(unarchived_units) > MAX_UNITS_PER_COURSE:
         raise UnitLimitError
-    for seq, unit in enumerate(units, start=unit_count + 1):
+    for position, unit in enumerate(units):
+        unit.position = position
+    for seq, unit in enumerate(unarchived_units, start=1):
         unit.seq = seq
 
 
-def _renumber_units(units: Iterable[Unit]) -> None:
-    moved_units = []
-    for seq, unit in enumerate(units, start=1):
-        if unit.seq != seq:
-            unit.seq = seq
-            moved_units.append(unit)
-    Unit.objects.bulk_update(moved_units, ["seq"])
+def _save_order(units: list[Unit]) -> None:
+    _assign_order(units)
+    # An upsert is faster than the CASE expression of bulk_update.
+    Unit.objects.bulk_create(
+        units,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["position", "seq", "archived"],
+    )

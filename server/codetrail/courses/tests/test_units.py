@@ -1,3 +1,5 @@
+from itertools import permutations
+
 import pytest
 
 from codetrail.courses.tests.factories import UnitFactory
@@ -98,5 +100,18 @@ def test_restored_unit_returns_to_its_previous_number(admin_client, course, unit
     admin_client.put(f"/units/{units[1].id}/archive")
 
     admin_client.delete(f"/units/{units[1].id}/archive")
+
+    assert list_unit_labels(course) == ["1. A", "2. B", "3. C"]
+
+
+@pytest.mark.parametrize("restored_indexes", list(permutations(range(3))))
+def test_units_keep_their_order_however_they_are_restored(
+    admin_client, course, units, restored_indexes
+):
+    for unit in units:
+        admin_client.put(f"/units/{unit.id}/archive")
+
+    for index in restored_indexes:
+        admin_client.delete(f"/units/{units[index].id}/archive")
 
     assert list_unit_labels(course) == ["1. A", "2. B", "3. C"]
