@@ -44,12 +44,13 @@ test("an archived student can be found and restored", async ({ openApp }) => {
   const page = await openApp(admin);
   await openStudent(page, "Mina Park");
   await pressControl(page, "Archive student");
-  await confirmDialog(page, "Archive");
+  await pressControl(page, "Archive");
   await pressControl(page, "Back");
 
   await pressControl(page, "Archived · 1", "radio");
   await openStudent(page, "Mina Park");
   await pressControl(page, "Restore");
+  await pressControl(page, "Restore student");
 
   await expect(getControl(page, "Change timetable")).toBeVisible();
 });

@@ -48,6 +48,13 @@ paths:
   /academy:
     put:
       operationId: update_academy
+      parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - academy
       requestBody:
@@ -63,7 +70,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Academy'
+                $ref: '#/components/schemas/SavedAcademy'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -375,6 +382,13 @@ paths:
           $ref: '#/components/responses/Error'
     post:
       operationId: create_class
+      parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - classes
       requestBody:
@@ -390,7 +404,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CourseClass'
+                $ref: '#/components/schemas/SavedClass'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -426,6 +440,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - classes
       requestBody:
@@ -441,7 +461,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CourseClass'
+                $ref: '#/components/schemas/SavedClass'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -455,13 +475,23 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - classes
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
     delete:
@@ -473,13 +503,23 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       tags:
       - classes
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /classes/{class_id}/enrollable-students:
@@ -2612,6 +2652,12 @@ paths:
     put:
       operationId: archive_student
       parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       - in: path
         name: student_id
         schema:
@@ -2623,13 +2669,23 @@ paths:
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
     delete:
       operationId: restore_student
       parameters:
+      - in: query
+        name: preview
+        schema:
+          type: boolean
+          default: false
+        description: True returns the same response, and saves and sends nothing.
       - in: path
         name: student_id
         schema:
@@ -2641,8 +2697,12 @@ paths:
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimetableWrite'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /students/{student_id}/attendance:
@@ -4397,10 +4457,23 @@ components:
         end_time:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        first_date:
+          type: string
+          format: date
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          nullable: true
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
             the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+        effective_date:
+          type: string
+          format: date
+          nullable: true
+          description: The first date of these days and times. Null is today.
       required:
       - end_time
       - name
@@ -4565,6 +4638,19 @@ components:
         end_time:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        ending_schedule:
+          allOf:
+          - $ref: '#/components/schemas/EndingSchedule'
+          nullable: true
+          readOnly: true
+        first_date:
+          type: string
+          format: date
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          nullable: true
         archived:
           type: boolean
         student_count:
@@ -4576,7 +4662,10 @@ components:
       - course_id
       - course_title
       - end_time
+      - ending_schedule
+      - first_date
       - id
+      - last_date
       - name
       - start_time
       - student_count
@@ -4888,6 +4977,33 @@ components:
       required:
       - code
       - email
+    EndingSchedule:
+      type: object
+      description: The days and times that apply until `last_date`, before those of
+        the class do.
+      properties:
+        last_date:
+          type: string
+          format: date
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: Monday is 1.
+          maxItems: 7
+        start_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - end_time
+      - last_date
+      - start_time
+      - weekdays
     EnrolledCourse:
       type: object
       properties:
@@ -6036,10 +6152,21 @@ components:
         end_time:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        first_date:
+          type: string
+          format: date
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          nullable: true
         id:
           type: string
           format: uuid
         course_id:
+          type: string
+          format: uuid
+        source_class_id:
           type: string
           format: uuid
       required:
@@ -7096,6 +7223,114 @@ components:
       - number
       - school_level
       - status
+    SavedAcademy:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        timezone:
+          type: string
+          readOnly: true
+        late_grace_min:
+          type: integer
+          readOnly: true
+        phone_number:
+          type: string
+          readOnly: true
+        version:
+          type: string
+          readOnly: true
+        timetable_change:
+          $ref: '#/components/schemas/TimetableChange'
+      required:
+      - id
+      - late_grace_min
+      - name
+      - phone_number
+      - timetable_change
+      - timezone
+      - version
+    SavedClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        course_id:
+          type: string
+          format: uuid
+        course_title:
+          type: string
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+        teacher:
+          allOf:
+          - $ref: '#/components/schemas/ClassTeacher'
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: Monday is 1.
+        start_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end_time:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        ending_schedule:
+          allOf:
+          - $ref: '#/components/schemas/EndingSchedule'
+          nullable: true
+          readOnly: true
+        first_date:
+          type: string
+          format: date
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          nullable: true
+        archived:
+          type: boolean
+        student_count:
+          type: integer
+        version:
+          type: string
+        timetable_change:
+          $ref: '#/components/schemas/TimetableChange'
+      required:
+      - archived
+      - course_id
+      - course_title
+      - end_time
+      - ending_schedule
+      - first_date
+      - id
+      - last_date
+      - name
+      - start_time
+      - student_count
+      - teacher
+      - timetable_change
+      - track
+      - version
+      - weekdays
     SavedNotice:
       type: object
       properties:

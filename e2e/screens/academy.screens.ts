@@ -116,7 +116,9 @@ test("class without students", async ({ openApp }) => {
   const page = await openApp(admin);
   await openAdminRows(page, ...CLASS_ROWS);
   await captureScreen(page, "class-empty");
-  await captureDialog(page, "class-archive", /^Archive class/);
+  await pressControl(page, "Archive class");
+  await captureScreen(page, "class-archive");
+  await pressControl(page, "Close");
 
   await pressControl(page, /^Enrol students/);
   await captureScreen(page, "class-enroll-empty");

@@ -1,7 +1,7 @@
 import * as api from "@/services/generated/api";
 
 import { createAdminSession, createSession } from "../support/accounts";
-import { confirmDialog, enterText, getText, openTab, pressControl } from "../support/actions";
+import { enterText, getText, openTab, pressControl } from "../support/actions";
 import { test } from "../support/fixtures";
 import { createEnrolledFamily, linkParent, openStudent } from "../support/students";
 import { captureDialog, captureInvalidState, captureQueryStates, captureScreen } from "./capture";
@@ -76,7 +76,7 @@ test("student management", async ({ openApp }) => {
   await captureDialog(page, "student-end-consent", "End paper consent");
   await pressControl(page, "Archive student");
   await captureScreen(page, "student-archive-dialog");
-  await confirmDialog(page, "Archive");
+  await pressControl(page, "Archive");
   await getText(page, "Archived").scrollIntoViewIfNeeded();
   await captureScreen(page, "student-archived");
 });

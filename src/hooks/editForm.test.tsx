@@ -196,7 +196,10 @@ test("a class's new name is saved with a colleague's days", async () => {
     next_lesson_starts_at: null,
     enrollments: [],
   });
-  const requests = mockVersionedWrite("updateClass", buildCourseClass());
+  const requests = mockVersionedWrite("updateClass", {
+    ...buildCourseClass(),
+    ...buildTimetableWrite(),
+  });
   await openScreen("ClassForm", { courseClass: buildCourseClass() });
 
   await enterText("Class name", "Python Z");
@@ -221,7 +224,10 @@ test("a student's new name is saved with a colleague's date of birth", async () 
 });
 
 test("the academy's new name is saved with a colleague's grace period", async () => {
-  const requests = mockVersionedWrite("updateAcademy", ACCOUNT.academy);
+  const requests = mockVersionedWrite("updateAcademy", {
+    ...ACCOUNT.academy,
+    ...buildTimetableWrite(),
+  });
   await openScreen("AcademySettings");
   await enterText("Academy name", "Oak Academy");
   const academy = { ...ACCOUNT.academy, late_grace_min: 5, version: "2" };

@@ -48,7 +48,7 @@ type AcademyRoutes = {
   UnitOrder: { course: Course };
   Classes: undefined;
   Class: { classId: string };
-  ClassForm: { courseClass: CourseClass } | undefined;
+  ClassForm: { courseClass?: CourseClass; sourceClass?: CourseClass } | undefined;
   EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
   Staff: undefined;
   InviteStaff: undefined;

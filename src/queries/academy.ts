@@ -3,7 +3,12 @@ import { performWrite } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { Academy, AcademyInput, AcademySettings } from "@/services/generated/api.schemas";
+import type {
+  Academy,
+  AcademyInput,
+  AcademySettings,
+  UpdateAcademyParams,
+} from "@/services/generated/api.schemas";
 
 export async function fetchAcademy(): Promise<Academy> {
   return getAcademy(await api.getAccount());
@@ -22,10 +27,12 @@ export function createAcademy(input: AcademyInput): Promise<void> {
   );
 }
 
-export function updateAcademy(settings: AcademySettings): Promise<void> {
-  return performWrite(
-    api.updateAcademy(settings).then((academy) => updateCachedAccount(() => ({ academy }))),
-  );
+export async function updateAcademy(settings: AcademySettings, params: UpdateAcademyParams) {
+  const { timetable_change, ...academy } = await api.updateAcademy(settings, params);
+  if (!params.preview) {
+    await updateCachedAccount(() => ({ academy }));
+  }
+  return { timetable_change };
 }
 
 export function useAdminOverviewQuery() {

@@ -1,8 +1,8 @@
-import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { ClassEdit, CourseClass, NewClass } from "@/services/generated/api.schemas";
-import { showSnackbar } from "@/state/snackbarStore";
+import type { CourseClass } from "@/services/generated/api.schemas";
+
+export { archiveClass, createClass, restoreClass, updateClass } from "@/services/generated/api";
 
 export type ClassFormOptions = Awaited<ReturnType<typeof fetchClassFormOptions>>;
 
@@ -31,22 +31,6 @@ async function fetchClassFormOptions() {
 
 export async function fetchClass({ id }: CourseClass): Promise<CourseClass> {
   return (await api.getClassDetail(id)).course_class;
-}
-
-export function createClass(input: NewClass) {
-  return performWrite(api.createClass(input));
-}
-
-export function updateClass(classId: string, input: ClassEdit) {
-  return performWrite(api.updateClass(classId, input));
-}
-
-export function useArchiveClass() {
-  return useActionMutation(api.archiveClass, () => showSnackbar("Class archived"));
-}
-
-export function useRestoreClass() {
-  return useActionMutation(api.restoreClass, () => showSnackbar("Class restored"));
 }
 
 export function useEnrollableStudentsQuery(classId: string) {

@@ -65,19 +65,7 @@ export function updateStudent(studentId: string, input: StudentEdit): Promise<St
   return performWrite(api.updateStudent(studentId, input));
 }
 
-export function useArchiveStudent(student: Student) {
-  return useActionMutation(
-    () => api.archiveStudent(student.id),
-    () => showSnackbar(`${student.name} archived`),
-  );
-}
-
-export function useRestoreStudent(student: Student) {
-  return useActionMutation(
-    () => api.restoreStudent(student.id),
-    () => showSnackbar(`${student.name} restored`),
-  );
-}
+export { archiveStudent, restoreStudent } from "@/services/generated/api";
 
 export function addPaperConsents(batch: PaperConsentBatch): Promise<void> {
   return performWrite(api.addPaperConsents(batch));

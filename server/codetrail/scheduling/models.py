@@ -16,6 +16,7 @@ from codetrail.core.policy_conditions import (
     IS_VISIBLE_STUDENT,
 )
 from codetrail.core.row_security import build_row_policies
+from codetrail.core.versions import calculate_version
 from codetrail.courses.models import Course
 from codetrail.students.models import Student
 
@@ -40,6 +41,11 @@ class CourseClass(UUIDModel):
 
     class Meta:
         constraints = build_row_policies("course_class", rows=IS_OWN_ACADEMY, writers=IS_ADMIN)
+
+    @property
+    def version(self) -> str:
+        last_dates = [schedule.last_date for schedule in self.former_schedules.all()]
+        return calculate_version(super().version, last_dates)
 
 
 class FormerSchedule(UUIDModel):

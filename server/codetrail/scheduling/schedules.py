@@ -31,6 +31,12 @@ def get_schedule(course_class: CourseClass, on_date: date) -> Schedule:
     return next(item for item in list_schedules(course_class) if on_date <= item.last_date)
 
 
+def find_ending_schedule(course_class: CourseClass) -> Schedule | None:
+    """Return today's schedule if an edit replaces it on a later date."""
+    schedule = get_schedule(course_class, course_class.academy.get_local_date())
+    return None if schedule.last_date == date.max else schedule
+
+
 def build_lessons(*, course_class: CourseClass, start_date: date, end_date: date) -> list[Lesson]:
     """Return unsaved lessons of `course_class` from `start_date` to `end_date`, inclusive."""
     zone = course_class.academy.get_zone()

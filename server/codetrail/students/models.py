@@ -102,7 +102,7 @@ class GuardianLink(UUIDModel):
 
 class InviteCodeQuerySet(models.QuerySet["InviteCode"]):
     def filter_redeemable(self) -> Self:
-        return self.filter(used_by=None, expires_at__gt=timezone.now())
+        return self.filter(used_by=None, expires_at__gt=timezone.now(), student__archived=False)
 
 
 class InviteCode(UUIDModel):

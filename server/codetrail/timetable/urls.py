@@ -1,8 +1,11 @@
 from django.urls import path
 
-from codetrail.timetable.views import bookings, enrollments, makeups
+from codetrail.timetable.views import bookings, classes, enrollments, makeups
 
 urlpatterns = [
+    path("classes", classes.ClassListView.as_view()),
+    path("classes/<uuid:class_id>", classes.ClassView.as_view()),
+    path("classes/<uuid:class_id>/archive", classes.ClassArchiveView.as_view()),
     path("bookings/<uuid:booking_id>", bookings.BookingView.as_view()),
     path("students/<uuid:student_id>/bookable-lessons", bookings.BookableLessonListView.as_view()),
     path("students/<uuid:student_id>/bookings", bookings.BookingListView.as_view()),

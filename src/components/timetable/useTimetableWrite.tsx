@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { performWrite } from "@/hooks/mutations";
 import type { TimetableChange, TimetableWrite } from "@/services/generated/api.schemas";
@@ -22,6 +22,9 @@ interface TimetableWriteOptions<Result> extends ChangeSheetText {
 export function useTimetableWrite() {
   const [sheetProps, setSheetProps] = useState<Omit<ChangeSheetProps, "isSaving"> | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+
+  // Closing the screen settles a write that still awaits its confirmation.
+  useEffect(() => () => sheetProps?.onAnswer(false), [sheetProps]);
 
   async function confirmAndSave<Result extends TimetableWrite>({
     write,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { TimezoneField } from "@/components/forms/TimezoneField";
+import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Card } from "@/components/ui/Card";
 import { useAcademy } from "@/hooks/account";
 import { useEditForm } from "@/hooks/editForm";
@@ -39,6 +40,7 @@ const MERGE_RULES: MergeRules<SettingsValues> = {
 export function AcademySettingsScreen() {
   const { closeScreen } = useScreenExit();
   const academy = useAcademy();
+  const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
     schema: settingsSchema,
     defaultValues: getSettingsValues(academy),
@@ -46,11 +48,16 @@ export function AcademySettingsScreen() {
     fetchRecord: fetchAcademy,
     getRecordValues: getSettingsValues,
     mergeRules: MERGE_RULES,
-    onSubmit: async (settings, { version }) => {
-      await updateAcademy({ ...settings, base_version: version });
-      showSnackbar("Academy settings saved");
-      closeScreen();
-    },
+    onSubmit: (settings, { version }) =>
+      writeTimetable({
+        title: "Change the time zone?",
+        confirmLabel: "Change time zone",
+        write: (params) => updateAcademy({ ...settings, base_version: version }, params),
+        onSaved: () => {
+          showSnackbar("Academy settings saved");
+          closeScreen();
+        },
+      }),
   });
 
   return (
@@ -91,6 +98,7 @@ export function AcademySettingsScreen() {
           hint="If you change it, upcoming lessons keep their clock times."
         />
       </Card>
+      {changeSheet}
     </FormScreen>
   );
 }

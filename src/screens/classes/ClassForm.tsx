@@ -1,11 +1,10 @@
+import { CheckboxField } from "@/components/forms/CheckboxField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
-import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
-import { WeekdaysField } from "@/components/forms/WeekdaysField";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
+import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
 import { useClientId } from "@/hooks/clientId";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
@@ -13,43 +12,62 @@ import { type ClassFormOptions, createClass, fetchClass, updateClass } from "@/q
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
-import { buildClassMergeRules, classSchema, getClassValues } from "./classSchema";
+import { ClassScheduleFields } from "./ClassScheduleFields";
+import {
+  buildClassMergeRules,
+  classSchema,
+  EMPTY_CLASS_VALUES,
+  getClassValues,
+  getDuplicateValues,
+} from "./classSchema";
 
 interface ClassFormProps extends ClassFormOptions {
   title: string;
   /** Undefined for a new class. */
   courseClass: CourseClass | undefined;
+  /** The class that a new class duplicates. */
+  sourceClass: CourseClass | undefined;
 }
 
-export function ClassForm({ title, courseClass, courses, teachers }: ClassFormProps) {
-  const { closeScreen } = useScreenExit();
+export function ClassForm(props: ClassFormProps) {
+  const { title, courseClass, sourceClass, courses, teachers } = props;
+  const { closeScreen, popToScreen } = useScreenExit();
   const newClassId = useClientId();
+  const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
     schema: classSchema,
-    defaultValues: {
-      name: courseClass?.name ?? "",
-      course_id: courseClass?.course_id ?? getDefaultOptionId(courses),
-      teacher_id: courseClass?.teacher?.is_active
-        ? courseClass.teacher.id
-        : getDefaultOptionId(teachers),
-      weekdays: courseClass?.weekdays ?? [],
-      start_time: courseClass?.start_time ?? "",
-      end_time: courseClass?.end_time ?? "",
-    },
+    defaultValues: getDefaultValues(props),
     record: courseClass,
     fetchRecord: fetchClass,
     getRecordValues: getClassValues,
     mergeRules: buildClassMergeRules(teachers),
-    onSubmit: async ({ course_id, ...values }, baseClass) => {
-      if (baseClass) {
-        await updateClass(baseClass.id, { ...values, base_version: baseClass.version });
-      } else {
-        await createClass({ id: newClassId, course_id, ...values });
-      }
-      showSnackbar("Class saved");
-      closeScreen();
+    onSubmit: ({ course_id, copies_students, effective_date, ...values }, baseClass) => {
+      const source_class_id = copies_students ? sourceClass?.id : undefined;
+      return writeTimetable({
+        overline: values.name,
+        title: "Change the timetable?",
+        confirmLabel: "Confirm and save",
+        write: (params) =>
+          baseClass
+            ? updateClass(
+                baseClass.id,
+                { ...values, effective_date, base_version: baseClass.version },
+                params,
+              )
+            : createClass({ ...values, id: newClassId, course_id, source_class_id }, params),
+        onSaved: handleSaved,
+      });
     },
   });
+
+  function handleSaved() {
+    showSnackbar("Class saved");
+    if (sourceClass) {
+      popToScreen("Class", { classId: newClassId });
+    } else {
+      closeScreen();
+    }
+  }
 
   return (
     <FormScreen
@@ -79,24 +97,29 @@ export function ClassForm({ title, courseClass, courses, teachers }: ClassFormPr
             description: teacher.email,
           }))}
         />
-      </Card>
-      <Card>
-        <WeekdaysField control={form.control} name="weekdays" label="Days" />
-        <TimeRangeFields
-          control={form.control}
-          start={{ name: "start_time", label: "Starts" }}
-          end={{ name: "end_time", label: "Ends" }}
-        />
-        {courseClass && (
-          <Text variant="caption" color="textSecondary">
-            New days and times apply to lessons that have not started. Past attendance stays as it
-            is.
-          </Text>
+        {sourceClass && (
+          <CheckboxField
+            control={form.control}
+            name="copies_students"
+            label={`Enrol the students of ${sourceClass.name}`}
+          />
         )}
       </Card>
+      <ClassScheduleFields control={form.control} isEdit={courseClass !== undefined} />
       <TimezoneNote />
+      {changeSheet}
     </FormScreen>
   );
+}
+
+function getDefaultValues({ courseClass, sourceClass, courses, teachers }: ClassFormProps) {
+  const newValues = sourceClass ? getDuplicateValues(sourceClass) : EMPTY_CLASS_VALUES;
+  const values = courseClass ? getClassValues(courseClass) : newValues;
+  return {
+    ...values,
+    course_id: values.course_id || getDefaultOptionId(courses),
+    teacher_id: values.teacher_id || getDefaultOptionId(teachers),
+  };
 }
 
 /** Returns the id to preselect if there is exactly one option, or else "". */

@@ -8,13 +8,16 @@ import { useClassFormOptionsQuery } from "@/queries/classes";
 import { ClassForm } from "./ClassForm";
 
 export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassForm">) {
-  const courseClass = route.params?.courseClass;
+  const { courseClass, sourceClass } = route.params ?? {};
   const query = useClassFormOptionsQuery();
-  const title = courseClass ? "Edit class" : "New class";
+  const creationTitle = sourceClass ? "Duplicate class" : "New class";
+  const title = courseClass ? "Edit class" : creationTitle;
   const options = query.lastData;
 
   if (options !== undefined && options.courses.length > 0) {
-    return <ClassForm title={title} courseClass={courseClass} {...options} />;
+    return (
+      <ClassForm title={title} courseClass={courseClass} sourceClass={sourceClass} {...options} />
+    );
   }
   return (
     <Screen overline="Classes" title={title}>

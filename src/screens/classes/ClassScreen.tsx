@@ -4,7 +4,6 @@ import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
-import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -13,19 +12,18 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
 import type { StackScreenProps } from "@/navigation/types";
-import { useArchiveClass, useClassDetailQuery, useRestoreClass } from "@/queries/classes";
+import { useClassDetailQuery } from "@/queries/classes";
 import type { ClassEnrollment } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 import { formatCount, joinDetails } from "@/utils/text";
 
+import { ClassActions } from "./ClassActions";
 import { ClassSummaryCard } from "./ClassSummaryCard";
 
 export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
   const { classId } = route.params;
   const query = useClassDetailQuery(classId);
-  const archiveClass = useArchiveClass();
-  const restoreClass = useRestoreClass();
   const courseClass = query.data?.course_class;
   const isEditable = courseClass !== undefined && !courseClass.archived;
   return (
@@ -72,14 +70,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
                 courseTitle={detail.course_class.course_title}
               />
             )}
-            <ArchiveButton
-              noun="class"
-              warning="Its upcoming lessons are removed and every enrolment ends, even if you restore the class later. Attendance and results are kept."
-              isArchived={detail.course_class.archived}
-              isLoading={archiveClass.isPending || restoreClass.isPending}
-              onArchive={() => archiveClass.mutate(classId)}
-              onRestore={() => restoreClass.mutate(classId)}
-            />
+            <ClassActions courseClass={detail.course_class} />
           </>
         )}
       </QueryBody>

@@ -1,15 +1,16 @@
 import { View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { ClassDetail } from "@/services/generated/api.schemas";
-import { formatDayAndTime } from "@/utils/dates";
+import type { ClassDetail, CourseClass } from "@/services/generated/api.schemas";
+import { addDays, formatDayAndTime, formatFullDate } from "@/utils/dates";
 import { formatSchedule } from "@/utils/schedules";
 
 export function ClassSummaryCard({ detail }: { detail: ClassDetail }) {
-  const { teacher, course_title } = detail.course_class;
+  const { teacher, course_title, ending_schedule } = detail.course_class;
+  const termText = formatTerm(detail.course_class);
   return (
     <HeroSurface>
       <View>
@@ -17,19 +18,41 @@ export function ClassSummaryCard({ detail }: { detail: ClassDetail }) {
           {course_title}
         </Text>
         <Text variant="title" color="onHero">
-          {formatSchedule(detail.course_class)}
+          {formatSchedule(ending_schedule ?? detail.course_class)}
         </Text>
       </View>
-      <Row>
-        <Icon name="account-tie-outline" color="action" />
-        <Text color="onHero">{teacher?.is_active ? teacher.display_name : "Needs a teacher"}</Text>
-      </Row>
-      <Row>
-        <Icon name="calendar-clock-outline" color="action" />
-        <Text color="onHero">{describeNextLesson(detail)}</Text>
-      </Row>
+      {ending_schedule && (
+        <DetailRow
+          icon="calendar-sync-outline"
+          text={`From ${formatFullDate(addDays(ending_schedule.last_date, 1))}: ${formatSchedule(detail.course_class)}`}
+        />
+      )}
+      {termText !== null && <DetailRow icon="calendar-range-outline" text={termText} />}
+      <DetailRow
+        icon="account-tie-outline"
+        text={teacher?.is_active ? teacher.display_name : "Needs a teacher"}
+      />
+      <DetailRow icon="calendar-clock-outline" text={describeNextLesson(detail)} />
     </HeroSurface>
   );
+}
+
+function DetailRow({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row>
+      <Icon name={icon} color="action" />
+      <Text color="onHero">{text}</Text>
+    </Row>
+  );
+}
+
+function formatTerm({ first_date, last_date }: CourseClass): string | null {
+  if (first_date === null) {
+    return last_date && `Until ${formatFullDate(last_date)}`;
+  }
+  return last_date === null
+    ? `From ${formatFullDate(first_date)}`
+    : `${formatFullDate(first_date)} – ${formatFullDate(last_date)}`;
 }
 
 function describeNextLesson(detail: ClassDetail): string {

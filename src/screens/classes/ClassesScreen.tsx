@@ -1,23 +1,35 @@
+import { useState } from "react";
+
+import { SearchInput } from "@/components/forms/SearchInput";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { TRACKS } from "@/components/learning/tracks";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
-import { Pill } from "@/components/ui/Pill";
+import { useToday } from "@/hooks/academyTime";
 import type { StackScreenProps } from "@/navigation/types";
 import { useClassesQuery } from "@/queries/classes";
-import type { CourseClass } from "@/services/generated/api.schemas";
-import { formatSchedule } from "@/utils/schedules";
-import { formatCount, joinDetails } from "@/utils/text";
+
+import { listWeekItems } from "./classWeek";
+import { ClassWeekRow } from "./ClassWeekRow";
 
 export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
   const query = useClassesQuery();
+  const today = useToday();
+  const [searchText, setSearchText] = useState("");
+  const hasNoClasses = query.data?.length === 0;
   return (
     <Screen
       overline="Admin"
       title="Classes"
+      toolbar={
+        !hasNoClasses && (
+          <SearchInput
+            label="Search class, course or teacher"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )
+      }
       footer={
         <Button
           label="Add a class"
@@ -30,38 +42,28 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
       <QueryList
         query={query}
         errorTitle="We couldn’t load the classes"
-        items={query.data}
-        layout="rows"
-        renderItem={(courseClass) => (
-          <ListRow
-            leading={<IconTile icon={TRACKS[courseClass.track].icon} />}
-            title={courseClass.name}
-            description={describeClass(courseClass)}
-            badge={renderBadge(courseClass)}
-            onPress={() => navigation.navigate("Class", { classId: courseClass.id })}
-          />
-        )}
+        items={query.data && listWeekItems(query.data, searchText, today)}
+        layout="plain"
+        renderItem={(item) => <ClassWeekRow item={item} today={today} />}
         emptyState={
-          <EmptyState
-            icon="timetable"
-            title="No classes yet"
-            message="Add a class with its days and times, and its lessons appear on Today."
-          />
+          hasNoClasses ? (
+            <EmptyState
+              icon="timetable"
+              title="No classes yet"
+              message="Add a class with its days and times, and its lessons appear on Today."
+            />
+          ) : (
+            <EmptyState
+              icon="magnify"
+              title="No class found"
+              message="Try the name of a class, a course or a teacher."
+              action={
+                <Button label="Show all" variant="secondary" onPress={() => setSearchText("")} />
+              }
+            />
+          )
         }
       />
     </Screen>
   );
-}
-
-function describeClass(courseClass: CourseClass): string {
-  const studentCount = formatCount(courseClass.student_count, "student");
-  const participantSummary = joinDetails(courseClass.teacher?.display_name, studentCount);
-  return `${formatSchedule(courseClass)}\n${participantSummary}`;
-}
-
-function renderBadge(courseClass: CourseClass) {
-  if (courseClass.archived) {
-    return <Pill label="Archived" tone="neutral" />;
-  }
-  return courseClass.teacher?.is_active ? null : <Pill label="Needs a teacher" tone="warning" />;
 }

@@ -1,10 +1,14 @@
+import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 import type { CourseClass, StaffMember } from "@/services/generated/api.schemas";
+import { addDays, formatFullDate } from "@/utils/dates";
 import type { MergeRules } from "@/utils/merge";
 import { formatWeekdays } from "@/utils/schedules";
 import { createNameSchema, weekdaysSchema } from "@/utils/schemas";
 import { joinDetails } from "@/utils/text";
+
+const optionalDateSchema = z.string().transform((date) => date || null);
 
 export const classSchema = z
   .object({
@@ -14,6 +18,14 @@ export const classSchema = z
     weekdays: weekdaysSchema,
     start_time: z.string().min(1, "Choose a time."),
     end_time: z.string().min(1, "Choose a time."),
+    effective_date: optionalDateSchema,
+    first_date: optionalDateSchema,
+    last_date: optionalDateSchema,
+    copies_students: z.boolean(),
+  })
+  .refine(({ first_date, last_date }) => !first_date || !last_date || first_date <= last_date, {
+    path: ["last_date"],
+    error: "The last day can’t be before the first.",
   })
   .refine((values) => values.end_time > values.start_time, {
     path: ["end_time"],
@@ -21,9 +33,23 @@ export const classSchema = z
   });
 
 type ClassValues = z.input<typeof classSchema>;
+export type ClassControl = Control<ClassValues, unknown, z.output<typeof classSchema>>;
+
+export const EMPTY_CLASS_VALUES: ClassValues = {
+  name: "",
+  course_id: "",
+  teacher_id: "",
+  weekdays: [],
+  start_time: "",
+  end_time: "",
+  effective_date: "",
+  first_date: "",
+  last_date: "",
+  copies_students: false,
+};
 
 export function getClassValues(courseClass: CourseClass): ClassValues {
-  const { name, course_id, teacher, weekdays, start_time, end_time } = courseClass;
+  const { name, course_id, teacher, weekdays, start_time, end_time, ending_schedule } = courseClass;
   return {
     name,
     course_id,
@@ -31,6 +57,22 @@ export function getClassValues(courseClass: CourseClass): ClassValues {
     weekdays,
     start_time,
     end_time,
+    effective_date: ending_schedule ? addDays(ending_schedule.last_date, 1) : "",
+    first_date: courseClass.first_date ?? "",
+    last_date: courseClass.last_date ?? "",
+    copies_students: false,
+  };
+}
+
+/** The new term starts on the day after `sourceClass` ends. */
+export function getDuplicateValues(sourceClass: CourseClass): ClassValues {
+  return {
+    ...getClassValues(sourceClass),
+    name: `${sourceClass.name} (new term)`,
+    effective_date: "",
+    first_date: sourceClass.last_date ? addDays(sourceClass.last_date, 1) : "",
+    last_date: "",
+    copies_students: true,
   };
 }
 
@@ -50,5 +92,22 @@ export function buildClassMergeRules(teachers: StaffMember[]): MergeRules<ClassV
     weekdays: { label: "Days", formatValue: (values) => formatWeekdays(values.weekdays) },
     start_time: { label: "Starts", formatValue: (values) => values.start_time },
     end_time: { label: "Ends", formatValue: (values) => values.end_time },
+    effective_date: {
+      label: "Days and times from",
+      formatValue: (values) => formatOptionalDate(values.effective_date, "Today"),
+    },
+    first_date: {
+      label: "First day",
+      formatValue: (values) => formatOptionalDate(values.first_date, "None"),
+    },
+    last_date: {
+      label: "Last day",
+      formatValue: (values) => formatOptionalDate(values.last_date, "None"),
+    },
+    copies_students: null,
   };
+}
+
+function formatOptionalDate(date: string, emptyText: string): string {
+  return date === "" ? emptyText : formatFullDate(date);
 }

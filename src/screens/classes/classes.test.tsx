@@ -4,6 +4,7 @@ import { mockOperation } from "@/testing/apiServer";
 import { buildCourseClass, buildCourseSummary, buildStaffMember } from "@/testing/builders/academy";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildTimetableWrite } from "@/testing/builders/enrollments";
+import { buildEffect, buildTimetableWrite } from "@/testing/builders/timetable";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 const courseClass = buildCourseClass();
@@ -20,7 +21,7 @@ beforeEach(async () => {
 
 test("a class whose teacher is deactivated has a badge", async () => {
   mockOperation("listClasses", [
-    buildCourseClass({ teacher: { ...courseClass.teacher, is_active: false } }),
+    buildCourseClass({ weekdays: [1], teacher: { ...courseClass.teacher, is_active: false } }),
   ]);
 
   await openScreen("Classes");
@@ -47,7 +48,7 @@ test("an end before the start shows an inline error", async () => {
 });
 
 test("the form submits the toggled weekdays", async () => {
-  const requests = mockOperation("updateClass", courseClass);
+  const requests = mockOperation("updateClass", { ...courseClass, ...buildTimetableWrite() });
   await openScreen("ClassForm", { courseClass });
 
   await pressControl("Monday", "checkbox");
@@ -77,4 +78,65 @@ test("an empty selection shows an error", async () => {
   await pressControl("Enrol");
 
   expect(await screen.findByText("Choose at least one student.")).toBeOnTheScreen();
+});
+
+describe("an edit that cancels lessons", () => {
+  let requests;
+
+  beforeEach(async () => {
+    requests = mockOperation("updateClass", {
+      ...courseClass,
+      ...buildTimetableWrite([buildEffect()]),
+    });
+    await openScreen("ClassForm", { courseClass });
+    await pressControl("Wednesday", "checkbox");
+    await pressControl(/^Days and times from/);
+    await enterText("Days and times from picker", "2026-06-08");
+    await pressControl("Save class");
+    await screen.findByText("Cancelled: Python Beginner A");
+  });
+
+  test("is saved with its date after the confirmation", async () => {
+    await pressControl("Confirm and save");
+
+    await screen.findByText("Class saved");
+    expect(requests[1]).toMatchObject({
+      query: { preview: "false" },
+      body: { effective_date: "2026-06-08" },
+    });
+  });
+
+  test("is only previewed if the sheet is closed", async () => {
+    await pressControl("Close");
+
+    await screen.findByRole("button", { name: "Save class", busy: false });
+    expect(requests.map(({ query }) => query.preview)).toEqual(["true"]);
+  });
+});
+
+describe("a duplicate", () => {
+  let requests;
+
+  beforeEach(async () => {
+    requests = mockOperation("createClass", { ...courseClass, ...buildTimetableWrite() });
+    await openScreen("ClassForm", { sourceClass: { ...courseClass, last_date: "2026-07-31" } });
+  });
+
+  test("starts after its source, with its students", async () => {
+    await pressControl("Save class");
+
+    await screen.findByText("Class saved");
+    expect(requests[1].body).toMatchObject({
+      first_date: "2026-08-01",
+      source_class_id: "python-a",
+    });
+  });
+
+  test("can be saved without the students", async () => {
+    await pressControl("Enrol the students of Python Beginner A", "checkbox");
+    await pressControl("Save class");
+
+    await screen.findByText("Class saved");
+    expect(requests[1].body).not.toHaveProperty("source_class_id");
+  });
 });

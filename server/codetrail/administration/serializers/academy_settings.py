@@ -1,8 +1,13 @@
 from rest_framework import serializers
 
-from codetrail.accounts.serializers.academies import PhoneNumberField, validate_timezone_name
+from codetrail.accounts.serializers.academies import (
+    AcademySerializer,
+    PhoneNumberField,
+    validate_timezone_name,
+)
 from codetrail.core.serializers import NameField
 from codetrail.core.versions import BaseVersionField
+from codetrail.timetable.serializers.changes import TimetableWriteSerializer
 
 MAX_GRACE_MINUTES = 120
 
@@ -13,3 +18,8 @@ class AcademySettingsSerializer(serializers.Serializer):
     late_grace_min = serializers.IntegerField(min_value=0, max_value=MAX_GRACE_MINUTES)
     phone_number = PhoneNumberField()
     base_version = BaseVersionField()
+
+
+class SavedAcademySerializer(AcademySerializer, TimetableWriteSerializer):
+    class Meta(AcademySerializer.Meta):
+        fields = [*AcademySerializer.Meta.fields, "timetable_change"]

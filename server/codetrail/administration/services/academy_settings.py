@@ -1,5 +1,4 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db import transaction
 
@@ -8,7 +7,10 @@ from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.versions import check_version
 from codetrail.meetings.services.slots import move_slots_to_zone
+from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.services.lessons import move_added_lessons_to_zone, reschedule_lessons
+from codetrail.timetable.changes import TimetableChange
+from codetrail.timetable.services.changes import track_timetable_change
 
 
 @transaction.atomic
@@ -20,25 +22,29 @@ def update_academy(
     late_grace_min: int,
     phone_number: str,
     base_version: str | None = None,
-) -> Academy:
+) -> tuple[Academy, TimetableChange]:
+    lock_timetable(academy_id=academy_id)
     academy = lock_academy(academy_id=academy_id)
     check_version(version=academy.version, base_version=base_version)
-    previous_zone = academy.get_zone()
     academy.name = name
-    academy.timezone = timezone
     academy.late_grace_min = late_grace_min
     academy.phone_number = phone_number
     academy.save()
-    if timezone != previous_zone.key:
-        _move_timetable_to_zone(academy=academy, previous_zone=previous_zone)
     emit_account_changed(user_ids=academy.users.values_list("id", flat=True))
-    return academy
+    if timezone == academy.timezone:
+        return academy, TimetableChange()
+    with track_timetable_change(academy=academy) as change:
+        _move_to_zone(academy=academy, timezone=timezone)
+    return academy, change
 
 
-def _move_timetable_to_zone(*, academy: Academy, previous_zone: ZoneInfo) -> None:
-    """Give upcoming lessons and meeting slots the local times that they had in `previous_zone`."""
-    classes = academy.classes.filter(archived=False).order_by("id")
-    for course_class in classes.select_for_update(no_key=True):
-        reschedule_lessons(course_class=course_class)
+def _move_to_zone(*, academy: Academy, timezone: str) -> None:
+    """Upcoming lessons and meeting slots keep their local times."""
+    previous_zone = academy.get_zone()
+    academy.timezone = timezone
+    academy.save(update_fields=["timezone"])
+    for course_class in academy.classes.order_by("id").select_for_update(no_key=True):
         move_added_lessons_to_zone(course_class=course_class, previous_zone=previous_zone)
+        if not course_class.archived:
+            reschedule_lessons(course_class=course_class)
     move_slots_to_zone(academy=academy, previous_zone=previous_zone)

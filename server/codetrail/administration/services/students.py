@@ -6,7 +6,7 @@ from django.db import transaction
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
-from codetrail.core.deletion import delete_rows
+from codetrail.meetings.services.release import cancel_student_meetings
 from codetrail.scheduling.models import CourseClass
 from codetrail.scheduling.services.enrollments import enroll_students
 from codetrail.scheduling.services.suspensions import (
@@ -22,6 +22,8 @@ from codetrail.students.services.paper_consents import (
     record_paper_consents,
 )
 from codetrail.students.services.students import update_student
+from codetrail.timetable.changes import TimetableChange
+from codetrail.timetable.services.changes import track_timetable_change
 
 
 class PaperConsentFields(TypedDict):
@@ -50,9 +52,7 @@ def create_student(
         school_level=school_level,
     )
     if not is_created:
-        student = update_student(
-            student_id=student_id, name=name, birth_date=birth_date, school_level=school_level
-        )
+        update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
     if course_class is not None:
         enroll_students(course_class=course_class, student_ids=[student.id])
     if paper_consent is not None:
@@ -65,24 +65,26 @@ def create_student(
 
 
 @transaction.atomic
-def archive_student(*, student: Student) -> None:
-    """Suspend the timetable and revoke the unused invite codes of `student`. History is kept."""
-    student.archived = True
-    student.save(update_fields=["archived"])
-    suspend_enrollments(
-        enrollments=student.enrollments.all(), today=student.academy.get_local_date()
-    )
-    suspend_bookings(student=student)
-    delete_rows(student.invite_codes.filter(used_by=None))
+def archive_student(*, student: Student) -> TimetableChange:
+    """Suspend the timetable of `student`, and cancel the meetings. Nothing is deleted."""
+    academy = student.academy
+    with track_timetable_change(academy=academy, student_ids=[student.id]) as change:
+        student.archived = True
+        student.save(update_fields=["archived"])
+        suspend_enrollments(enrollments=student.enrollments.all(), today=academy.get_local_date())
+        suspend_bookings(student=student)
+        cancel_student_meetings(student=student)
     emit_student_changed(student=student)
+    return change
 
 
 @transaction.atomic
-def restore_student(*, student: Student) -> None:
-    student.archived = False
-    student.save(update_fields=["archived"])
-    resume_enrollments(
-        enrollments=student.enrollments.all(), today=student.academy.get_local_date()
-    )
-    resume_bookings(student=student)
+def restore_student(*, student: Student) -> TimetableChange:
+    academy = student.academy
+    with track_timetable_change(academy=academy, student_ids=[student.id]) as change:
+        student.archived = False
+        student.save(update_fields=["archived"])
+        resume_enrollments(enrollments=student.enrollments.all(), today=academy.get_local_date())
+        resume_bookings(student=student)
     emit_student_changed(student=student)
+    return change

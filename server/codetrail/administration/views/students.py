@@ -27,6 +27,8 @@ from codetrail.students.serializers.students import (
     StudentSerializer,
 )
 from codetrail.students.services.students import update_student
+from codetrail.timetable.serializers.changes import PreviewQuerySerializer, TimetableWriteSerializer
+from codetrail.timetable.views.previews import allow_preview, build_change_response
 
 
 class StudentListView(APIView):
@@ -71,12 +73,24 @@ class StudentView(APIView):
 
 
 class StudentArchiveView(APIView):
-    @extend_schema(operation_id="archive_student", request=None, responses={204: None})
+    @extend_schema(
+        operation_id="archive_student",
+        request=None,
+        parameters=[PreviewQuerySerializer],
+        responses={200: TimetableWriteSerializer},
+    )
+    @allow_preview
     def put(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        archive_student(student=get_object_or_404(Student, id=student_id))
-        return Response(status=204)
+        change = archive_student(student=get_object_or_404(Student, id=student_id))
+        return build_change_response(change)
 
-    @extend_schema(operation_id="restore_student", responses={204: None})
+    @extend_schema(
+        operation_id="restore_student",
+        request=None,
+        parameters=[PreviewQuerySerializer],
+        responses={200: TimetableWriteSerializer},
+    )
+    @allow_preview
     def delete(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        restore_student(student=get_object_or_404(Student, id=student_id))
-        return Response(status=204)
+        change = restore_student(student=get_object_or_404(Student, id=student_id))
+        return build_change_response(change)

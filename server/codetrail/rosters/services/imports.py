@@ -3,7 +3,6 @@ from dataclasses import dataclass
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
-from codetrail.accounts.selectors.academies import lock_academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import RowStatus
@@ -15,10 +14,12 @@ from codetrail.rosters.selectors.invitation_groups import (
     group_invitations,
 )
 from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
+from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.models import Enrollment
 from codetrail.scheduling.services.enrollments import add_enrollments
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
+from codetrail.timetable.services.changes import track_timetable_change
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,7 @@ class ImportResult:
 def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptions) -> ImportResult:
     """Save every row or none. Students, enrollments and addresses that exist are kept."""
     # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
-    lock_academy(academy_id=academy.id)
+    lock_timetable(academy_id=academy.id)
     preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
     _check_importable(preview)
 
@@ -63,7 +64,11 @@ def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptio
 
     Student.objects.bulk_create(new_students)
     GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
-    add_enrollments(academy=academy, enrollments=enrollments)
+    # A new student has no guardian to notify.
+    enrolled_ids = {enrollment.student_id for enrollment in enrollments}
+    existing_ids = enrolled_ids - {student.id for student in new_students}
+    with track_timetable_change(academy=academy, student_ids=existing_ids):
+        add_enrollments(academy=academy, enrollments=enrollments)
     emit_roster_changed(academy_id=academy.id)
     uninvited_rows = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
     return ImportResult(

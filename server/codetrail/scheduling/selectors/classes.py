@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
-from codetrail.scheduling.models import CourseClass, Enrollment, Lesson
+from codetrail.scheduling.models import Booking, CourseClass, Enrollment, Lesson
 from codetrail.students.models import Student
 from codetrail.students.name_search import normalize_name
 
@@ -31,6 +31,7 @@ def list_classes(*, academy: Academy) -> QuerySet[CourseClass]:
     )
     return (
         academy.classes.select_related("course", "teacher")
+        .prefetch_related("former_schedules")
         .annotate(student_count=Coalesce(Subquery(student_counts), 0))
         .order_by("archived", Lower("name"), "id")
     )
@@ -66,3 +67,10 @@ def list_enrollable_students(*, course_class: CourseClass) -> list[Student]:
 def lock_class(*, class_id: UUID) -> CourseClass:
     """Load the class under a row lock, which serializes changes to its lessons and enrollments."""
     return get_object_or_404(CourseClass.objects.select_for_update(no_key=True), id=class_id)
+
+
+def get_class_student_ids(*, course_class: CourseClass) -> set[UUID]:
+    """Return the ids of all students who have or had an enrollment or a booking in the class."""
+    enrolled_ids = course_class.enrollments.values_list("student_id", flat=True)
+    bookings = Booking.objects.filter(lesson__course_class=course_class)
+    return {*enrolled_ids, *bookings.values_list("student_id", flat=True)}

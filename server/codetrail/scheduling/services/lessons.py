@@ -57,7 +57,7 @@ def upsert_lessons(lessons: list[Lesson]) -> None:
         lessons,
         update_conflicts=True,
         unique_fields=["course_class", "date"],
-        update_fields=["kind", "starts_at", "ends_at", "is_removed"],
+        update_fields=["kind", "starts_at", "ends_at", "is_removed", "is_unscheduled"],
     )
 
 

@@ -42,7 +42,7 @@ def _find_redeemed_student(*, user: User, code_hash: str) -> Student | None:
 
 def _link_guardian(*, user: User, code_hash: str, relation: str) -> Student:
     # Lock the row so that a concurrent request finds the code used.
-    redeemable_codes = InviteCode.objects.filter_redeemable().select_for_update()
+    redeemable_codes = InviteCode.objects.filter_redeemable().select_for_update(of=["self"])
     invite_code = redeemable_codes.filter(code_hash=code_hash).first()
     if invite_code is None:
         raise InvalidInviteCodeError

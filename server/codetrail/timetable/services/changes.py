@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -33,7 +33,9 @@ def track_timetable_change(
     `student_ids` and `dates` limit the comparison to what the block can change. Enter the block
     before locking any row, and do not nest it.
     """
-    lessons = academy.lessons.filter(date__gte=academy.get_local_date(), ends_at__gt=timezone.now())
+    # The date bound selects through the index. A new time zone can make yesterday today.
+    yesterday = academy.get_local_date() - timedelta(days=1)
+    lessons = academy.lessons.filter(date__gte=yesterday, ends_at__gt=timezone.now())
     if dates is not None:
         lessons = lessons.filter(date__in=dates)
     with transaction.atomic():

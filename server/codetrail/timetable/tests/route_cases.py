@@ -1,5 +1,6 @@
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.scheduling.tests.factories import BookingFactory, LessonFactory
+from codetrail.scheduling.tests.request_bodies import build_class_body
 from tests.permissions.route_case import ALL_STAFF, OWN_ADMIN, OWN_STAFF, RouteCase, RouteInput
 
 
@@ -32,7 +33,21 @@ def build_waiver_input(tenant):
     return RouteInput({"lesson_id": excuse.lesson_id})
 
 
+def build_class_input(tenant, **values):
+    return RouteInput(data=build_class_body(tenant.course, tenant.teacher, **values))
+
+
+def build_new_class_input(tenant):
+    return build_class_input(tenant, source_class_id=tenant.course_class.id)
+
+
 ROUTE_CASES = [
+    RouteCase("GET /classes", ALL_STAFF),
+    RouteCase("POST /classes", OWN_ADMIN, build_new_class_input),
+    RouteCase("GET /classes/{class_id}", OWN_ADMIN),
+    RouteCase("PUT /classes/{class_id}", OWN_ADMIN, build_class_input),
+    RouteCase("PUT /classes/{class_id}/archive", OWN_ADMIN),
+    RouteCase("DELETE /classes/{class_id}/archive", OWN_ADMIN),
     RouteCase("GET /students/{student_id}/lessons", OWN_STAFF),
     RouteCase(
         "GET /students/{student_id}/bookable-lessons",

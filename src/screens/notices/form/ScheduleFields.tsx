@@ -1,16 +1,11 @@
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { CheckboxField } from "@/components/forms/CheckboxField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { OptionalDateField } from "@/components/forms/OptionalDateField";
 import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
-import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
 
 import { isLessonType, type NoticeForm } from "./noticeSchema";
-
-// Centres the clear button on the picker, which is below the field's label.
-const CLEAR_BUTTON_OFFSET = 28;
 
 /** The date and time fields of the chosen type. */
 export function ScheduleFields({ form }: { form: NoticeForm }) {
@@ -20,7 +15,7 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
       <>
         <DateTimeField control={form.control} name="event_date" label="First day" mode="date" />
         <OptionalDateField
-          form={form}
+          control={form.control}
           name="end_date"
           label="Last day"
           hint="Leave empty to close for one day."
@@ -34,7 +29,7 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
   }
   return (
     <OptionalDateField
-      form={form}
+      control={form.control}
       name="event_date"
       label="Date"
       hint="Optional. Shows the notice in Coming up."
@@ -71,40 +66,3 @@ function LessonFields({ form: { control } }: { form: NoticeForm }) {
     </>
   );
 }
-
-interface OptionalDateFieldProps {
-  form: NoticeForm;
-  name: "event_date" | "end_date";
-  label: string;
-  hint: string;
-  initialPickerValue?: string;
-}
-
-function OptionalDateField({ form, name, ...fieldProps }: OptionalDateFieldProps) {
-  const value = useWatch({ control: form.control, name });
-  return (
-    <Row style={styles.row}>
-      <DateTimeField
-        {...fieldProps}
-        control={form.control}
-        name={name}
-        mode="date"
-        style={styles.field}
-      />
-      {value !== "" && (
-        <IconButton
-          icon="close"
-          aria-label={`Clear ${fieldProps.label.toLowerCase()}`}
-          style={styles.clearButton}
-          onPress={() => form.setValue(name, "", { shouldDirty: true, shouldValidate: true })}
-        />
-      )}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { alignItems: "flex-start" },
-  field: { flex: 1 },
-  clearButton: { marginTop: CLEAR_BUTTON_OFFSET },
-});

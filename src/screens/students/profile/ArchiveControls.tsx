@@ -1,44 +1,81 @@
-import { ArchiveButton } from "@/components/ui/ArchiveButton";
+import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
-import { useArchiveStudent, useRestoreStudent } from "@/queries/students";
+import { archiveStudent, restoreStudent } from "@/queries/students";
 import type { Student } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
 
 export function ArchiveStudentButton({ student }: { student: Student }) {
-  const archiveStudent = useArchiveStudent(student);
+  const { startAction, isPending, changeSheet } = useTimetableAction();
+
+  function confirmArchive() {
+    startAction({
+      title: "Archive this student?",
+      introduction: (
+        <Text color="textSecondary">
+          {student.name}’s classes and unused invite codes are paused until you restore them. Their
+          history is kept.
+        </Text>
+      ),
+      confirmLabel: "Archive",
+      isDestructive: true,
+      write: (params) => archiveStudent(student.id, params),
+      onSaved: () => showSnackbar(`${student.name} archived`),
+    });
+  }
+
   return (
-    <ArchiveButton
-      noun="student"
-      warning={`${student.name} leaves all classes, and unused invite codes stop working. Their history is kept, and you can restore them later.`}
-      isLoading={archiveStudent.isPending}
-      onArchive={archiveStudent.mutate}
-    />
+    <>
+      <Button
+        label="Archive student"
+        icon="archive-outline"
+        variant="secondary"
+        requiresConnection
+        isLoading={isPending}
+        onPress={confirmArchive}
+      />
+      {changeSheet}
+    </>
   );
 }
 
 export function RestoreStudentCard({ student }: { student: Student }) {
   const isAdmin = useIsAdmin();
-  const restoreStudent = useRestoreStudent(student);
+  const { startAction, isPending, changeSheet } = useTimetableAction();
+
+  function confirmRestore() {
+    startAction({
+      title: "Restore this student?",
+      confirmLabel: "Restore student",
+      write: (params) => restoreStudent(student.id, params),
+      onSaved: () => showSnackbar(`${student.name} restored`),
+    });
+  }
+
   const restoreButton = isAdmin && (
     <Button
       label="Restore"
       isCompact
       requiresConnection
-      isLoading={restoreStudent.isPending}
-      onPress={() => restoreStudent.mutate()}
+      isLoading={isPending}
+      onPress={confirmRestore}
     />
   );
   return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon="archive-outline" tone="neutral" />}
-        title="Archived"
-        description="Their history is kept."
-        trailing={restoreButton}
-      />
-    </ListCard>
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="archive-outline" tone="neutral" />}
+          title="Archived"
+          description="Their history is kept."
+          trailing={restoreButton}
+        />
+      </ListCard>
+      {changeSheet}
+    </>
   );
 }

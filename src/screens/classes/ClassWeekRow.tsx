@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { ListCardSegment } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Text } from "@/components/ui/Text";
+import type { CourseClass } from "@/services/generated/api.schemas";
+import { spacing, type Tone } from "@/theme";
+import { addDays, formatFullDate } from "@/utils/dates";
+import { formatCount, joinDetails } from "@/utils/text";
+
+import { getCurrentSchedule, hasClassEnded, type WeekItem } from "./classWeek";
+
+export function ClassWeekRow({ item, today }: { item: WeekItem; today: string }) {
+  const navigation = useNavigation();
+  const { courseClass, sectionTitle, isFirst, isLast } = item;
+  const { start_time, end_time } = getCurrentSchedule(courseClass);
+  const people = joinDetails(
+    courseClass.teacher?.display_name,
+    formatCount(courseClass.student_count, "student"),
+  );
+  const badge = getBadge(courseClass, today);
+  return (
+    <View style={[styles.item, isLast && styles.lastItem]}>
+      {isFirst && <SectionHeading title={sectionTitle} />}
+      <ListCardSegment isFirst={isFirst} isLast={isLast}>
+        <ListRow
+          aria-label={joinDetails(
+            courseClass.name,
+            sectionTitle,
+            `${start_time} – ${end_time}`,
+            people,
+            badge?.label,
+          )}
+          leading={
+            <View style={styles.times}>
+              <Text variant="bodyBold" color="accent">
+                {start_time}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {end_time}
+              </Text>
+            </View>
+          }
+          title={courseClass.name}
+          description={people}
+          badge={badge && <Pill {...badge} />}
+          onPress={() => navigation.navigate("Class", { classId: courseClass.id })}
+        />
+      </ListCardSegment>
+    </View>
+  );
+}
+
+function getBadge(courseClass: CourseClass, today: string): { label: string; tone: Tone } | null {
+  const { archived, teacher, first_date, ending_schedule } = courseClass;
+  if (hasClassEnded(courseClass, today)) {
+    return { label: archived ? "Archived" : "Finished", tone: "neutral" };
+  }
+  if (!teacher?.is_active) {
+    return { label: "Needs a teacher", tone: "warning" };
+  }
+  if (first_date !== null && first_date > today) {
+    return { label: `Starts ${formatFullDate(first_date)}`, tone: "info" };
+  }
+  if (ending_schedule !== null) {
+    return {
+      label: `Changes ${formatFullDate(addDays(ending_schedule.last_date, 1))}`,
+      tone: "info",
+    };
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.md },
+  lastItem: { paddingBottom: spacing.md },
+  times: { minWidth: 48, alignItems: "center" },
+});
