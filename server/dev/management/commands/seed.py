@@ -14,6 +14,7 @@ from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
 from dev.seed.notices import seed_notices
 from dev.seed.students import seed_students
+from dev.seed.timetable_changes import seed_timetable_changes
 
 
 class Command(BaseCommand):
@@ -35,6 +36,7 @@ class Command(BaseCommand):
         seed_bookings(academy=academy)
         seed_learning(academy=academy)
         seed_meetings(academy=academy)
+        seed_timetable_changes(academy=academy)
         seed_invitations(academy=academy)
         seed_deletion_requests(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")
