@@ -98,6 +98,7 @@ class CutoffRun(models.Model):
     """The latest completed run of the cutoff job. The table has at most one row."""
 
     finished_at = models.DateTimeField()
+    failed_lesson_ids = models.JSONField(default=list)
 
     class Meta:
         constraints = [RowPolicy(name="cutoff_run_deny", command="ALL", condition=NO_ROWS)]

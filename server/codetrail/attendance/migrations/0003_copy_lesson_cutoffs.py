@@ -1,9 +1,9 @@
-from django.apps.registry import Apps
 from django.db import migrations
 from django.db.backends.base.schema import BaseDatabaseSchemaEditor
+from django.db.migrations.state import StateApps
 
 
-def copy_lesson_cutoffs(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
+def copy_lesson_cutoffs(apps: StateApps, schema_editor: BaseDatabaseSchemaEditor) -> None:
     lessons = apps.get_model("scheduling", "Lesson").objects
     lesson_ids = apps.get_model("attendance", "LessonCutoff").objects.values("lesson")
     lessons.filter(id__in=lesson_ids).update(is_cutoff_done=True)

@@ -26,17 +26,20 @@ class CutoffStatus:
 
 
 def is_cutoff_running() -> bool:
-    return _is_recent(_get_last_run_time())
+    """Return whether the job has run recently, and then failed for no lesson."""
+    last_run_at, failed_lesson_ids = _get_last_run()
+    return _is_recent(last_run_at) and not failed_lesson_ids
 
 
 def get_cutoff_status(*, academy: Academy) -> CutoffStatus:
-    last_run_at = _get_last_run_time()
+    last_run_at, failed_lesson_ids = _get_last_run()
+    has_failure = academy.lessons.filter(id__in=failed_lesson_ids).exists()
     absences = academy.lessons.filter(
         ~IS_LESSON_CANCELLED,
         date=academy.get_local_date(),
         attendances__status=AttendanceStatus.ABSENT,
     )
-    return CutoffStatus(last_run_at, _is_recent(last_run_at), absences.count())
+    return CutoffStatus(last_run_at, _is_recent(last_run_at) and not has_failure, absences.count())
 
 
 def get_cutoff_statuses(*, lesson: Lesson) -> dict[UUID, AttendanceStatus]:
@@ -73,10 +76,14 @@ def _had_needed_consent(student: Student, lesson: Lesson) -> bool:
     )
 
 
-def _get_last_run_time() -> datetime | None:
+def _get_last_run() -> tuple[datetime | None, list[str]]:
+    """Return the `finished_at` and `failed_lesson_ids` of the latest run."""
     # One job serves all academies, so its row belongs to none.
     with bypass_row_security():
-        return CutoffRun.objects.values_list("finished_at", flat=True).first()
+        return CutoffRun.objects.values_list("finished_at", "failed_lesson_ids").first() or (
+            None,
+            [],
+        )
 
 
 def _is_recent(last_run_at: datetime | None) -> bool:

@@ -20,8 +20,12 @@ def process_ended_lessons() -> None:
     lessons = Lesson.objects.filter(
         is_cutoff_done=False, ends_at__lte=timezone.now(), academy__is_deleted=False
     )
-    process_each_row(lessons.order_by("-ends_at").values_list("id", flat=True), _record_absences)
-    CutoffRun.objects.update_or_create(id=CUTOFF_RUN_ID, defaults={"finished_at": timezone.now()})
+    lesson_ids = lessons.order_by("-ends_at").values_list("id", flat=True)
+    failed_ids = process_each_row(lesson_ids, _record_absences)
+    CutoffRun.objects.update_or_create(
+        id=CUTOFF_RUN_ID,
+        defaults={"finished_at": timezone.now(), "failed_lesson_ids": list(map(str, failed_ids))},
+    )
 
 
 def _record_absences(lesson_id: UUID) -> None:

@@ -1,10 +1,14 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from django.db import OperationalError, connection
 
+from codetrail.accounts.tests.factories import AcademyFactory
+from codetrail.attendance.selectors.cutoff import get_cutoff_status
 from codetrail.attendance.tasks import run_cutoff
 from codetrail.notifications.tests.pushes import run_delivery_tasks, store_alert
+from codetrail.scheduling.tests.factories import LessonFactory
 from dev.processes import get_free_port
 
 
@@ -35,6 +39,24 @@ def test_stalled_cutoff_job_is_reported(anonymous_client, time_machine):
     time_machine.shift(timedelta(minutes=2, seconds=1))
 
     assert list_failed_checks(anonymous_client) == ["cutoff_job"]
+
+
+@pytest.fixture
+def failed_cutoff(enrollment, time_machine):
+    lesson = LessonFactory(course_class=enrollment.course_class)
+    time_machine.move_to(lesson.ends_at.timestamp(), tick=False)
+    with patch("codetrail.attendance.services.cutoff.lock_lesson", side_effect=RuntimeError):
+        run_cutoff()
+
+
+def test_failing_cutoff_job_is_reported(anonymous_client, failed_cutoff):
+    assert list_failed_checks(anonymous_client) == ["cutoff_job"]
+
+
+def test_failing_cutoff_job_is_shown_to_its_academy_only(academy, failed_cutoff):
+    academies = [academy, AcademyFactory()]
+
+    assert [get_cutoff_status(academy=academy).is_running for academy in academies] == [False, True]
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_checks"), [(120, []), (121, ["push_delivery"])])
