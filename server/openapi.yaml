@@ -7812,6 +7812,7 @@ components:
           $ref: '#/components/schemas/Student'
         age:
           type: integer
+          nullable: true
         is_consent_missing:
           type: boolean
         is_recording_allowed:
@@ -8356,6 +8357,7 @@ components:
           type: string
         age:
           type: integer
+          nullable: true
       required:
       - age
       - id

@@ -4,6 +4,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import { type CheckInAction, useCheckIn } from "@/queries/checkIns";
 import type { UnscheduledStudent } from "@/services/generated/api.schemas";
+import { formatAge } from "@/utils/ages";
 
 import { CheckInButtons } from "./CheckInButtons";
 import type { CardPosition } from "./listItems";
@@ -42,7 +43,7 @@ export function UnscheduledStudentRow({
       onPressName={() => navigation.navigate("StudentAttendance", { studentId: student.id })}
     >
       <Text variant="caption" color="textSecondary">
-        Age {student.age}
+        {formatAge(student.age)}
       </Text>
     </StudentRowLayout>
   );

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
 from codetrail.scheduling.selectors.student_timetable import TimetableEntry, list_timetable_entries
-from codetrail.students.ages import calculate_age
+from codetrail.students.ages import calculate_known_age
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
 from codetrail.students.selectors.consents import is_consent_missing
@@ -13,7 +13,7 @@ from codetrail.timetable.selectors.makeups import Makeup, list_due_makeups
 @dataclass(frozen=True)
 class StudentProfile:
     student: Student
-    age: int
+    age: int | None
     is_consent_missing: bool
     is_recording_allowed: bool
     attention: StudentRiskFlags
@@ -32,7 +32,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
     return StudentProfile(
         student=student,
-        age=calculate_age(birth_date=student.birth_date, today=today),
+        age=calculate_known_age(birth_date=student.birth_date, today=today),
         is_consent_missing=is_consent_missing(student=student),
         is_recording_allowed=is_recording_allowed(student=student, today=today),
         attention=get_student_risk_flags(student=student),

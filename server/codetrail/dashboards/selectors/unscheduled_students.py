@@ -4,7 +4,7 @@ from uuid import UUID
 from codetrail.accounts.models import Academy
 from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
-from codetrail.students.ages import calculate_age
+from codetrail.students.ages import calculate_known_age
 from codetrail.students.name_search import matches_search, normalize_name
 
 MAX_RESULT_COUNT = 100
@@ -14,7 +14,7 @@ MAX_RESULT_COUNT = 100
 class UnscheduledStudent:
     id: UUID
     name: str
-    age: int
+    age: int | None
 
 
 def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[UnscheduledStudent]:
@@ -25,7 +25,9 @@ def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[U
     scheduled_ids = {entry.student_id for entry in entries if entry.move is None}
     students = academy.students.filter(archived=False).exclude(id__in=scheduled_ids)
     matches = [
-        UnscheduledStudent(student_id, name, calculate_age(birth_date=birth_date, today=today))
+        UnscheduledStudent(
+            student_id, name, calculate_known_age(birth_date=birth_date, today=today)
+        )
         for student_id, name, birth_date in students.values_list("id", "name", "birth_date")
         if matches_search(name=name, search_text=search_text)
     ]

@@ -63,7 +63,7 @@ class StudentRiskFlagsSerializer(serializers.Serializer):
 
 class StudentProfileSerializer(serializers.Serializer):
     student = StudentSerializer()
-    age = serializers.IntegerField()
+    age = serializers.IntegerField(allow_null=True)
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
     attention = StudentRiskFlagsSerializer()

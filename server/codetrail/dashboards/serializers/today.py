@@ -67,4 +67,4 @@ class UnscheduledStudentQuerySerializer(serializers.Serializer):
 class UnscheduledStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    age = serializers.IntegerField()
+    age = serializers.IntegerField(allow_null=True)

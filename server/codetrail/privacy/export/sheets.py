@@ -1,5 +1,6 @@
 from django.utils import timezone
 
+from codetrail.core.unreadable_values import is_readable
 from codetrail.core.workbooks import CellValue, Sheet
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import calculate_study_summary
@@ -32,7 +33,7 @@ def _build_overview_sheet(link: GuardianLink) -> Sheet:
     study_summary = calculate_study_summary(session_records, today=student.academy.get_local_date())
     rows: list[list[CellValue]] = [
         ["Name", student.name],
-        ["Date of birth", student.birth_date],
+        ["Date of birth", student.birth_date if is_readable(student.birth_date) else None],
         ["School level", SchoolLevel(student.school_level).label],
         ["Academy", student.academy.name],
         ["Your relation", link.relation],
