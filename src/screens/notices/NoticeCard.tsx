@@ -10,7 +10,7 @@ import { formatCount, joinDetails } from "@/utils/text";
 import { FeedCard } from "./FeedCard";
 import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeText";
 
-export type NoticeCardContent = NoticeEvent &
+type NoticeCardContent = NoticeEvent &
   Pick<Notice, "type" | "title" | "body" | "class_name" | "attachments"> & {
     published_at?: string;
     is_cancelled?: boolean;
