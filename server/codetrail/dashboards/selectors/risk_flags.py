@@ -6,7 +6,7 @@ from itertools import takewhile
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import QuerySet, Window
+from django.db.models import OuterRef, QuerySet, Subquery, Window
 from django.db.models.functions import Rank
 
 from codetrail.accounts.models import Academy
@@ -71,10 +71,14 @@ def _get_absence_streaks(academy: Academy, students: QuerySet[Student]) -> dict[
 
     An excused lesson, or an absence from a cancelled one, neither extends nor ends a streak.
     """
-    lessons = academy.lessons.filter(date__gte=academy.get_local_date() - ABSENCE_LOOKBACK)
+    today = academy.get_local_date()
+    lessons = academy.lessons.filter(date__range=(today - ABSENCE_LOOKBACK, today))
+    # With a subquery in place of these lists, PostgreSQL reads all attendance rows.
+    lesson_ids = list(lessons.values_list("id", flat=True))
+    cancelled_ids = list(lessons.filter(IS_LESSON_CANCELLED).values_list("id", flat=True))
     rows = (
-        Attendance.objects.filter(student__in=students, lesson__in=lessons)
-        .exclude(status=AttendanceStatus.ABSENT, lesson__in=lessons.filter(IS_LESSON_CANCELLED))
+        Attendance.objects.filter(student__in=students, lesson__in=lesson_ids)
+        .exclude(status=AttendanceStatus.ABSENT, lesson__in=cancelled_ids)
         .exclude(status=AttendanceStatus.EXCUSED)
         .values_list("student_id")
         .annotate(statuses=ArrayAgg("status", order_by="-lesson__starts_at"))
@@ -87,10 +91,13 @@ def _get_absence_streaks(academy: Academy, students: QuerySet[Student]) -> dict[
 
 def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
     """Return, by student id, the latest score if it is not a passing one."""
+    scores = Assessment.objects.filter(unit__archived=False)
+    own_scores = scores.filter(student=OuterRef("id")).order_by("-taken_at", "-published_at")
+    latest_entry_ids = students.values_list(Subquery(own_scores.values("entry")[:1]), flat=True)
     # One publish can score several units, and all of those have rank 1.
-    recency = Window(Rank(), partition_by="student", order_by=["-taken_at", "-published_at"])
+    recency = Window(Rank(), partition_by="student", order_by="-published_at")
     rows = (
-        Assessment.objects.filter(student__in=students, unit__archived=False)
+        scores.filter(entry__in=list(latest_entry_ids))
         .annotate(rank=recency)
         .filter(rank=1)
         .order_by("unit__seq")
