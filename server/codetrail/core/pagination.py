@@ -12,9 +12,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.core.errors import InvalidInputError
+from codetrail.core.validation import validate_query
 
 FEED_PAGE_SIZE = 30
 LIST_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 500
 
 SerializerField = serializers.Field[Any, Any, Any, Any]
 # By model field type, the serializer field that parses its value in a cursor.
@@ -37,6 +39,22 @@ class Page(Generic[Item]):
     next_cursor: str | None
 
 
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str = ""
+    # Enlarges the page, so that one request can refetch several pages.
+    min_size: int = 0
+
+
+class PageQuerySerializer(serializers.Serializer[Any]):
+    cursor = serializers.CharField(allow_blank=True, default="")
+    min_size = serializers.IntegerField(min_value=0, max_value=MAX_PAGE_SIZE, default=0)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        page_request = PageRequest(cursor=attrs.pop("cursor"), min_size=attrs.pop("min_size"))
+        return {**attrs, "page_request": page_request}
+
+
 class FeedPagination(BasePagination):
     """Paginates a generic view, newest first. Subclass it to change `ordering`."""
 
@@ -51,9 +69,10 @@ class FeedPagination(BasePagination):
         if not isinstance(queryset, QuerySet):
             raise TypeError("queryset must be a QuerySet. Use paginate_list() for a list.")
         ordering = self.get_ordering(request)
-        cursor = request.query_params.get("cursor", "")
+        page_request = validate_query(request, PageQuerySerializer)["page_request"]
         page = build_page(
-            list_rows_after(queryset, ordering=ordering, cursor=cursor),
+            list_rows_after(queryset, ordering=ordering, page_request=page_request),
+            page_request=page_request,
             get_sort_key=lambda row: [getattr(row, name.lstrip("-")) for name in ordering],
         )
         self.next_cursor = page.next_cursor
@@ -70,37 +89,48 @@ class FeedPagination(BasePagination):
         }
 
     def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
-        return [{"name": "cursor", "in": "query", "schema": {"type": "string"}}]
+        size_schema = {"type": "integer", "minimum": 0, "maximum": MAX_PAGE_SIZE}
+        return [
+            {"name": "cursor", "in": "query", "schema": {"type": "string"}},
+            {"name": "min_size", "in": "query", "schema": size_schema},
+        ]
 
 
-def list_rows_after(rows: QuerySet[Row], *, ordering: Ordering, cursor: str) -> list[Row]:
+def list_rows_after(
+    rows: QuerySet[Row], *, ordering: Ordering, page_request: PageRequest
+) -> list[Row]:
     """Return a page of `rows` and one more row, from which `build_page` detects a next page."""
-    if cursor:
-        rows = rows.filter(_build_keyset_condition(rows.model, ordering, cursor))
-    return list(rows.order_by(*ordering)[: FEED_PAGE_SIZE + 1])
+    if page_request.cursor:
+        rows = rows.filter(_build_keyset_condition(rows.model, ordering, page_request.cursor))
+    return list(rows.order_by(*ordering)[: max(FEED_PAGE_SIZE, page_request.min_size) + 1])
 
 
 def build_page(
     items: list[Item],
     *,
     get_sort_key: Callable[[Item], Sequence[object]],
-    page_size: int = FEED_PAGE_SIZE,
+    page_request: PageRequest,
+    default_size: int = FEED_PAGE_SIZE,
 ) -> Page[Item]:
     """Return the first page of the sorted `items`."""
+    page_size = max(default_size, page_request.min_size)
     results = items[:page_size]
     if len(items) <= page_size:
         return Page(results, next_cursor=None)
     return Page(results, next_cursor=",".join(map(str, get_sort_key(results[-1]))))
 
 
-def paginate_list(items: list[Item], *, cursor: str) -> Page[Item]:
+def paginate_list(items: list[Item], *, page_request: PageRequest) -> Page[Item]:
     """Return a page of `items`, which were sorted in Python by an encrypted field.
 
     The sort key is the item's 1-based index, because a cursor appears in URLs and access logs.
     """
-    [offset] = _parse_cursor(cursor or "0", [serializers.IntegerField(min_value=0)])
+    [offset] = _parse_cursor(page_request.cursor or "0", [serializers.IntegerField(min_value=0)])
     return build_page(
-        items[offset:], get_sort_key=lambda item: [items.index(item) + 1], page_size=LIST_PAGE_SIZE
+        items[offset:],
+        get_sort_key=lambda item: [items.index(item) + 1],
+        page_request=page_request,
+        default_size=LIST_PAGE_SIZE,
     )
 
 

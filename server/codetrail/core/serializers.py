@@ -102,9 +102,5 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField):
         )
 
 
-class PageQuerySerializer(serializers.Serializer):
-    cursor = serializers.CharField(allow_blank=True, default="")
-
-
 class PageSerializer(serializers.Serializer):
     next_cursor = serializers.CharField(allow_null=True)

@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db import models
 
 from codetrail.accounts.models import Academy
-from codetrail.core.pagination import Page, paginate_list
+from codetrail.core.pagination import Page, PageRequest, paginate_list
 from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
 from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
@@ -46,12 +46,12 @@ class StudentPage(Page[StudentRow]):
 
 
 def get_student_page(
-    *, academy: Academy, student_filter: StudentFilter, search_text: str, cursor: str
+    *, academy: Academy, student_filter: StudentFilter, search_text: str, page_request: PageRequest
 ) -> StudentPage:
     risk_flags = get_academy_risk_flags(academy=academy)
     ids_by_filter = _get_ids_by_filter(academy, risk_flags)
     matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
-    page = paginate_list(matching_ids, cursor=cursor)
+    page = paginate_list(matching_ids, page_request=page_request)
     return StudentPage(
         results=_build_rows(academy, page.results, risk_flags),
         next_cursor=page.next_cursor,

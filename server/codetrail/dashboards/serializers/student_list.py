@@ -1,7 +1,8 @@
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NAME_LENGTH
-from codetrail.core.serializers import PageQuerySerializer, PageSerializer
+from codetrail.core.pagination import PageQuerySerializer
+from codetrail.core.serializers import PageSerializer
 from codetrail.dashboards.selectors.student_list import StudentFilter
 
 

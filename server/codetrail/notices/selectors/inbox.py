@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from codetrail.accounts.models import User
-from codetrail.core.pagination import Page, build_page, list_rows_after
+from codetrail.core.pagination import Page, PageRequest, build_page, list_rows_after
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
@@ -34,14 +34,20 @@ class InboxItem:
         return self.timestamp, self.id
 
 
-def get_inbox_page(*, parent: User, cursor: str, type_filter: str | None = None) -> Page[InboxItem]:
+def get_inbox_page(
+    *, parent: User, page_request: PageRequest, type_filter: str | None = None
+) -> Page[InboxItem]:
     items = []
     if type_filter not in NOTIFICATION_FILTERS:
-        items += _list_notice_items(parent=parent, notice_type=type_filter, cursor=cursor)
+        items += _list_notice_items(
+            parent=parent, notice_type=type_filter, page_request=page_request
+        )
     if type_filter is None or type_filter in NOTIFICATION_FILTERS:
-        items += _list_notification_items(parent=parent, type_filter=type_filter, cursor=cursor)
+        items += _list_notification_items(
+            parent=parent, type_filter=type_filter, page_request=page_request
+        )
     items.sort(key=InboxItem.get_sort_key, reverse=True)
-    return build_page(items, get_sort_key=InboxItem.get_sort_key)
+    return build_page(items, page_request=page_request, get_sort_key=InboxItem.get_sort_key)
 
 
 def count_unread_items(*, parent: User) -> int:
@@ -59,11 +65,13 @@ def list_alerts(*, parent: User) -> QuerySet[Notification]:
     return Notification.objects.filter(is_listed, recipient=parent)
 
 
-def _list_notice_items(*, parent: User, notice_type: str | None, cursor: str) -> list[InboxItem]:
+def _list_notice_items(
+    *, parent: User, notice_type: str | None, page_request: PageRequest
+) -> list[InboxItem]:
     notices = list_notices(user=parent)
     if notice_type is not None:
         notices = notices.filter(type=notice_type)
-    rows = list_rows_after(notices, ordering=("-published_at", "-id"), cursor=cursor)
+    rows = list_rows_after(notices, ordering=("-published_at", "-id"), page_request=page_request)
     read_ids = set(
         parent.notice_receipts.filter(notice__in=rows).values_list("notice_id", flat=True)
     )
@@ -74,12 +82,14 @@ def _list_notice_items(*, parent: User, notice_type: str | None, cursor: str) ->
 
 
 def _list_notification_items(
-    *, parent: User, type_filter: str | None, cursor: str
+    *, parent: User, type_filter: str | None, page_request: PageRequest
 ) -> list[InboxItem]:
     notifications = list_alerts(parent=parent)
     if type_filter is not None:
         notifications = notifications.filter(NOTIFICATION_FILTERS[type_filter])
-    rows = list_rows_after(notifications, ordering=("-created_at", "-id"), cursor=cursor)
+    rows = list_rows_after(
+        notifications, ordering=("-created_at", "-id"), page_request=page_request
+    )
     return [_build_notification_item(row) for row in rows]
 
 

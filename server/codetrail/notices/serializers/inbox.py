@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import PageQuerySerializer, PageSerializer
+from codetrail.core.pagination import PageQuerySerializer
+from codetrail.core.serializers import PageSerializer
 from codetrail.notices.models import NoticeType
 from codetrail.notices.selectors.inbox import ALERT_TYPES, NOTIFICATION_FILTERS
 from codetrail.notices.serializers.notices import NoticeSerializer

@@ -4,7 +4,7 @@ from django.conf import settings
 from django.db import models
 
 from codetrail.accounts.models import Academy
-from codetrail.core.pagination import Page, paginate_list
+from codetrail.core.pagination import Page, PageRequest, paginate_list
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
 
@@ -37,12 +37,12 @@ class InvitationPage(Page[InvitationRow]):
 
 
 def get_invitation_page(
-    *, academy: Academy, cursor: str, group: InvitationGroup | None = None
+    *, academy: Academy, page_request: PageRequest, group: InvitationGroup | None = None
 ) -> InvitationPage:
     """Return `group`, or all groups in their declared order, which puts problems first."""
     groups = group_invitations(academy=academy)
     rows = [row for group_rows in groups.values() for row in group_rows]
-    page = paginate_list(rows if group is None else groups[group], cursor=cursor)
+    page = paginate_list(rows if group is None else groups[group], page_request=page_request)
     return InvitationPage(
         results=page.results,
         next_cursor=page.next_cursor,

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import LowercaseEmailField, PageQuerySerializer, PageSerializer
+from codetrail.core.pagination import PageQuerySerializer
+from codetrail.core.serializers import LowercaseEmailField, PageSerializer
 from codetrail.rosters.selectors.invitation_groups import InvitationGroup
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
 
