@@ -93,11 +93,11 @@ def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
     """Return, by student id, the latest score if it is not a passing one."""
     scores = Assessment.objects.filter(unit__archived=False)
     own_scores = scores.filter(student=OuterRef("id")).order_by("-taken_at", "-published_at")
-    latest_entry_ids = students.values_list(Subquery(own_scores.values("entry")[:1]), flat=True)
+    latest_times = students.values_list(Subquery(own_scores.values("published_at")[:1]), flat=True)
     # One publish can score several units, and all of those have rank 1.
-    recency = Window(Rank(), partition_by="student", order_by="-published_at")
+    recency = Window(Rank(), partition_by="student", order_by=["-taken_at", "-published_at"])
     rows = (
-        scores.filter(entry__in=list(latest_entry_ids))
+        scores.filter(student__in=students, published_at__in=set(latest_times))
         .annotate(rank=recency)
         .filter(rank=1)
         .order_by("unit__seq")

@@ -88,8 +88,10 @@ def _list_candidate_entries(
     lessons: QuerySet[Lesson], student_ids: list[UUID]
 ) -> list[RosterEntry]:
     """Return the entries of those `lessons` that have an excuse or a booking."""
+    # With a subquery in place of this list, PostgreSQL reads the students' whole attendance.
+    lesson_ids = list(lessons.values_list("id", flat=True))
     excuses = Attendance.objects.filter(
-        student__in=student_ids, lesson__in=lessons, status=AttendanceStatus.EXCUSED
+        student__in=student_ids, lesson__in=lesson_ids, status=AttendanceStatus.EXCUSED
     )
     bookings = Booking.objects.filter(student__in=student_ids, lesson__in=lessons)
     keys = {*excuses.values_list("student", "lesson"), *bookings.values_list("student", "lesson")}
