@@ -1036,6 +1036,12 @@ paths:
         in: query
         schema:
           type: string
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
       - in: query
         name: student_id
         schema:
@@ -1102,6 +1108,13 @@ paths:
           type: string
           x-spec-enum-id: 4030375cb0cc3a46
           minLength: 1
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
       tags:
       - guardian-invitations
       security:
@@ -1210,6 +1223,13 @@ paths:
         schema:
           type: string
           default: ''
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
       - in: query
         name: type
         schema:
@@ -1967,6 +1987,12 @@ paths:
           x-spec-enum-id: 22aa17257084cdf2
           default: upcoming
           minLength: 1
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
       tags:
       - meeting-slots
       security:
@@ -2133,6 +2159,12 @@ paths:
         in: query
         schema:
           type: string
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
       tags:
       - notices
       security:
@@ -2485,6 +2517,13 @@ paths:
           x-spec-enum-id: c7678a37caab82c7
           default: all
           minLength: 1
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
       - in: query
         name: search
         schema:
@@ -3013,6 +3052,12 @@ paths:
         in: query
         schema:
           type: string
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
       - in: path
         name: student_id
         schema:
@@ -3165,6 +3210,12 @@ paths:
         in: query
         schema:
           type: string
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
       - in: path
         name: student_id
         schema:

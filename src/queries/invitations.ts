@@ -2,6 +2,7 @@ import { infiniteQueryOptions } from "@tanstack/react-query";
 
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useFeedQuery } from "@/hooks/screenQuery";
+import { createPageOptions } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
 import type {
   GroupInvitationInputGroup,
@@ -21,9 +22,7 @@ const STATUSES_BY_FILTER: Record<InvitationFilter, GuardianInvitation["status"][
 function getInvitationsQueryOptions(group?: InvitationFilter) {
   return infiniteQueryOptions({
     queryKey: ["guardian-invitations", group ?? "all"],
-    queryFn: ({ pageParam }) => api.listGuardianInvitations({ group, cursor: pageParam }),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.next_cursor,
+    ...createPageOptions((page) => api.listGuardianInvitations({ group, ...page })),
     select: ({ pages }) =>
       pages[0] && { ...pages[0], results: pages.flatMap((page) => page.results) },
   });

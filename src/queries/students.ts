@@ -3,6 +3,7 @@ import { infiniteQueryOptions, keepPreviousData } from "@tanstack/react-query";
 import { useDebouncedValue } from "@/hooks/debounce";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
+import { createPageOptions } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
 import type {
   ListStudentsFilter,
@@ -25,14 +26,12 @@ export function useStudentListQuery(filter: ListStudentsFilter, searchText: stri
   return useFeedQuery(
     infiniteQueryOptions({
       queryKey: ["students", filter, search],
-      queryFn: async ({ pageParam }) => {
-        const page = await api.listStudents({ filter, search, cursor: pageParam });
+      ...createPageOptions(async (parameters) => {
+        const page = await api.listStudents({ filter, search, ...parameters });
         // `listKey` names the filter and search that produced the page. They differ from the
         // current ones while the page is shown as placeholder data.
         return { ...page, listKey: `${filter}:${search}` };
-      },
-      initialPageParam: "",
-      getNextPageParam: (page) => page.next_cursor,
+      }),
       select: ({ pages }) => ({
         listKey: pages[0]?.listKey,
         counts: pages[0]?.counts,
