@@ -1,9 +1,11 @@
 import * as api from "@/services/generated/api";
 
-import { createAdminSession, createSession } from "../support/accounts";
-import { getText, openTab, pressControl } from "../support/actions";
+import { createAdminSession, createSession, generateEmail } from "../support/accounts";
+import { confirmDialog, enterText, getText, openTab, pressControl } from "../support/actions";
+import { getAcademyDate } from "../support/clock";
 import { submitInviteCode } from "../support/family";
 import { test } from "../support/fixtures";
+import { addPasskey, addVirtualAuthenticator, openPasskeys } from "../support/passkeys";
 import { createInviteCode, createStudent } from "../support/students";
 import { captureDialog, captureInvalidState, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
@@ -26,7 +28,15 @@ test("linking a child", async ({ openApp }) => {
   await pressControl(page, "Agree");
   await captureInvalidState(page, "consent");
 
+  await captureDialog(page, "consent-decline", "Decline");
+  const paperConsent = { guardian_name: "Sam Park", signed_on: getAcademyDate(-1) };
+  await api.addPaperConsent(student.id, paperConsent, admin.options);
+  await getText(page, "Paper consent on file").scrollIntoViewIfNeeded();
+  await captureScreen(page, "consent-paper");
+  await captureDialog(page, "consent-decline-paper", "Decline");
+
   await pressControl(page, "Decline");
+  await confirmDialog(page, "Decline and keep it");
   await captureScreen(page, "consent-declined");
   for (const tabName of ["Attendance", "Results", "Messages"]) {
     await openTab(page, tabName);
@@ -51,6 +61,26 @@ test("parent settings", async ({ openApp }) => {
   await captureDialog(page, "settings-withdraw", "Withdraw consent for Mina Park");
   await captureDialog(page, "settings-other-phones", /^Sign out other phones/);
   await captureDialog(page, "settings-sign-out", "Sign out");
+});
+
+test("credentials", async ({ openApp }) => {
+  const page = await openApp(await createSession());
+  await addVirtualAuthenticator(page);
+  await openPasskeys(page);
+  await addPasskey(page);
+  await pressControl(page, "Back");
+  await captureDialog(page, "settings-other-phones-passkeys", /^Sign out other phones/);
+
+  await pressControl(page, /^E-mail address/);
+  await captureScreen(page, "settings-email");
+  await pressControl(page, "E-mail me a code");
+  await captureInvalidState(page, "settings-email");
+
+  await enterText(page, "New e-mail address", generateEmail());
+  await pressControl(page, "E-mail me a code");
+  await enterText(page, "Address change code", "000000");
+  await getText(page, "That code is wrong or has expired.").waitFor();
+  await captureInvalidState(page, "settings-email-code");
 });
 
 test("staff settings", async ({ openApp }) => {

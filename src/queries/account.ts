@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { performWrite } from "@/hooks/mutations";
 import { accountQueryOptions, updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { DisplayNameInput } from "@/services/generated/api.schemas";
+import type { DisplayNameInput, EmailCodeVerification } from "@/services/generated/api.schemas";
 
 export function useAccountQuery() {
   return useQuery(accountQueryOptions);
@@ -11,4 +11,10 @@ export function useAccountQuery() {
 
 export function updateDisplayName(input: DisplayNameInput): Promise<void> {
   return performWrite(api.updateDisplayName(input).then(() => updateCachedAccount(() => input)));
+}
+
+export function changeEmail({ email, code }: EmailCodeVerification): Promise<void> {
+  return performWrite(
+    api.changeEmail({ email, code }).then(() => updateCachedAccount(() => ({ email }))),
+  );
 }

@@ -4,6 +4,8 @@ import { NotificationSettingsScreen } from "@/screens/notifications/Notification
 import { CreateAcademyScreen } from "@/screens/onboarding/CreateAcademyScreen";
 import { PasskeysScreen } from "@/screens/passkeys/PasskeysScreen";
 import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
+import { EmailChangeCodeScreen } from "@/screens/settings/EmailChangeCodeScreen";
+import { EmailChangeScreen } from "@/screens/settings/EmailChangeScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 
 import { Stack } from "../stack";
@@ -13,6 +15,8 @@ export const accountRoutes = (
     <Stack.Screen name="CreateAcademy" component={CreateAcademyScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+    <Stack.Screen name="EmailChange" component={EmailChangeScreen} />
+    <Stack.Screen name="EmailChangeCode" component={EmailChangeCodeScreen} />
     <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
     <Stack.Screen name="Consent" component={ConsentScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -45,6 +45,13 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             />
           )}
           <ListRow
+            leading={<IconTile icon="email-outline" />}
+            title="E-mail address"
+            description="Change the one you sign in with"
+            requiresConnection
+            onPress={() => navigation.navigate("EmailChange")}
+          />
+          <ListRow
             leading={<IconTile icon="fingerprint" />}
             title="Passkeys"
             description="Sign in without a code"

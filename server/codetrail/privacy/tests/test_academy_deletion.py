@@ -5,10 +5,12 @@ from django.core import mail
 from codetrail.accounts.models import Academy, Role
 from codetrail.accounts.tests.factories import UserFactory
 from codetrail.accounts.tests.sign_in_requests import post_code, request_code
+from codetrail.attendance.tasks import run_cutoff
 from codetrail.core import deletion
 from codetrail.notifications.tasks import deliver_emails
 from codetrail.privacy import tasks
 from codetrail.privacy.tests.deletion_helpers import delete_academy
+from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.students.models import Student
 from codetrail.students.services.invite_codes import create_invite_codes
 from codetrail.students.tests.factories import StudentFactory
@@ -79,6 +81,15 @@ class TestBeforeTheWorkerRuns:
         delete_academy(admin_client)
 
         assert new_user_client.get("/me/staff-invitations").json() == []
+
+    def test_cutoff_records_no_absence(self, admin_client, parent, enrollment, time_machine):
+        lesson = LessonFactory(course_class=enrollment.course_class)
+        delete_academy(admin_client)
+        time_machine.move_to(lesson.ends_at)
+
+        run_cutoff()
+
+        assert lesson.attendances.count() == 0
 
     def test_queued_invitation_is_not_sent(self, admin_client, student):
         admin_client.post(
