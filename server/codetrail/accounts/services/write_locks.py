@@ -4,6 +4,7 @@ from django.db import connection
 
 from codetrail.accounts.models import User
 from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.core.advisory_locks import acquire_shared_transaction_lock, acquire_transaction_lock
 from codetrail.core.row_security import bypass_row_security
 
 # The academy's other writes queue behind an exclusive request, also while that request waits.
@@ -21,9 +22,9 @@ def acquire_session_write_lock(*, token: str, is_exclusive: bool) -> None:
 def acquire_write_lock(*, user: User, is_exclusive: bool) -> None:
     """Lock the academy of `user`, or the account if it has none, until the transaction ends."""
     lock_name = f"writes:{user.academy_id or user.id}"
-    with connection.cursor() as cursor:
-        if is_exclusive:
+    if is_exclusive:
+        with connection.cursor() as cursor:
             cursor.execute("SELECT set_config('lock_timeout', %s, true)", [EXCLUSIVE_LOCK_TIMEOUT])
-            cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [lock_name])
-        else:
-            cursor.execute("SELECT pg_advisory_xact_lock_shared(hashtext(%s))", [lock_name])
+        acquire_transaction_lock(lock_name)
+    else:
+        acquire_shared_transaction_lock(lock_name)
