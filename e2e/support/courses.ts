@@ -51,6 +51,7 @@ export async function createClass(
       end_time: getAcademyTime(150),
       ...values,
     },
+    undefined,
     admin.options,
   );
 }
