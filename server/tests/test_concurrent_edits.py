@@ -181,7 +181,7 @@ def test_preview_of_outdated_notice_is_refused(admin_client):
     notice = post_notice(admin_client).json()
     edit_notice(admin_client, notice, body="Use the side door.")
 
-    response = preview_notice_edit(admin_client, notice)
+    response = preview_notice_edit(admin_client, notice, base_version=notice["version"])
 
     assert response.json()["code"] == "edit_conflict"
 

@@ -1,3 +1,4 @@
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -96,6 +97,7 @@ def test_edit_changes_the_student(admin_client, student):
     assert get_profile(admin_client, student.id)["student"] == {
         "id": str(student.id),
         "archived": False,
+        "version": ANY,
         **STUDENT_FIELDS,
     }
 
