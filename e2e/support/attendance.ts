@@ -29,6 +29,7 @@ export function endLessonSoon({ admin, teacher, courseClass }) {
       start_time: getAcademyTime(-60),
       end_time: getAcademyTime(1.5),
     },
+    {},
     admin.options,
   );
 }

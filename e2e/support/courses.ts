@@ -52,6 +52,7 @@ export async function createClass(
       ...values,
     },
     undefined,
+    {},
     admin.options,
   );
 }
