@@ -1,7 +1,11 @@
 """Migrates the data of each released storage format, and repeats that release's requests."""
 
-import pytest
+from datetime import timedelta
 
+import pytest
+from django.utils import timezone
+
+from codetrail.scheduling.models import Lesson
 from tests.clients import RowSecurityClient, create_token_client
 from tests.upgrade.observations import REQUEST_FUNCTIONS, deliver_pending_messages
 from tests.upgrade.storage_format import list_storage_formats, read_yaml
@@ -47,3 +51,9 @@ def test_pending_messages_are_delivered_once_after_upgrade(storage_format, chann
     time_machine.move_to(expected_deliveries["delivered_at"], tick=False)
 
     assert deliver_pending_messages()[channel] == expected_deliveries[channel]
+
+
+def test_cutoff_is_not_repeated_for_earlier_days_after_upgrade():
+    lessons = Lesson.objects.filter(ends_at__lt=timezone.now() - timedelta(days=1))
+
+    assert set(lessons.values_list("is_cutoff_done", flat=True)) == {True}
