@@ -41,7 +41,7 @@ test("one tap excuses every waiting lesson of a report", async () => {
   ];
   await openRequests(buildStaffReport({ lessons }));
 
-  await pressControl("Excuse all 2, Mina Park");
+  await pressControl("Excuse all, Mina Park");
 
   await screen.findByText("Mina Park is excused");
   expect(requests[0].body).toEqual({ lesson_ids: ["wednesday", "friday"] });

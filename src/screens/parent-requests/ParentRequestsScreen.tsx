@@ -51,7 +51,7 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
 
   return (
     <Screen
-      overline={`${query.data?.waiting_count ?? "—"} waiting`}
+      overline={query.data ? `${query.data.waiting_count} waiting` : "Requests"}
       title="From parents"
       trailing={
         <IconButton

@@ -106,7 +106,7 @@ interface ExcuseButtonProps {
 
 function ExcuseButton({ report, days, isPrimary }: ExcuseButtonProps) {
   const excuseLessons = useExcuseLessons(getStudent(report));
-  const label = days.length > 1 ? `Excuse all ${days.length}` : "Excuse";
+  const label = days.length > 1 ? "Excuse all" : "Excuse";
   return (
     <CardButton
       label={label}
