@@ -40,7 +40,7 @@ def enroll_students(
 def copy_enrollments(*, source_class: CourseClass, target_class: CourseClass) -> None:
     """Enroll, from today, the students who stay in `source_class` until its end.
 
-    A student keeps their course, and their days if `target_class` meets on all of them.
+    A student keeps a course of their own, and their days if `target_class` meets on all of them.
     """
     last_date = source_class.last_date or date.max
     source_enrollments = source_class.enrollments.filter(
@@ -49,10 +49,11 @@ def copy_enrollments(*, source_class: CourseClass, target_class: CourseClass) ->
     )
     copies_by_student_id = defaultdict(list)
     for enrollment in source_enrollments.order_by("created_at"):
+        has_own_course = enrollment.course_id != source_class.course_id
         copy = Enrollment(
             student_id=enrollment.student_id,
             course_class=target_class,
-            course_id=enrollment.course_id,
+            course_id=enrollment.course_id if has_own_course else target_class.course_id,
             weekdays=enrollment.weekdays,
             started_at=target_class.academy.get_local_date(),
         )

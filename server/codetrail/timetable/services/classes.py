@@ -4,6 +4,7 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.client_ids import get_or_create_by_id
@@ -67,6 +68,8 @@ def create_class(
     _generate_lessons_after(academy, [values["first_date"], values["last_date"]])
     if source_class is None:
         return TimetableChange()
+    # The students would be absent from a lesson that started before they were enrolled.
+    course_class.lessons.filter(starts_at__lte=timezone.now()).update(is_removed=True)
     with _track_class_change(source_class) as change:
         copy_enrollments(source_class=source_class, target_class=course_class)
     return change

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS
+from codetrail.courses.tests.factories import CourseFactory
 from codetrail.scheduling.services.lessons import generate_lessons
 from codetrail.scheduling.tests.lesson_times import list_start_times
 from codetrail.scheduling.tests.request_bodies import build_class_body
@@ -146,6 +147,20 @@ def test_duplicate_of_a_class_without_an_end_shows_the_overlap(duplicate_class):
         list_effect_texts(response)[0]
         == "Python Beginner A overlaps Python Beginner B. Mon 5 October"
     )
+
+
+def test_duplicate_has_no_lesson_that_already_started(duplicate_class):
+    response = duplicate_class(start_time="14:00", end_time="15:30", last_date="2026-06-03")
+
+    assert list_effect_texts(response) == ["Added: Python Beginner B. Wed 3 June, 14:00 – 15:30"]
+
+
+def test_students_of_a_duplicate_take_its_new_course(duplicate_class, academy, student):
+    next_course = CourseFactory(academy=academy, title="Python Advanced")
+
+    class_id = duplicate_class(course_id=next_course.id).json()["id"]
+
+    assert student.enrollments.get(course_class=class_id).course == next_course
 
 
 def test_new_time_zone_is_announced(admin_client, parent):

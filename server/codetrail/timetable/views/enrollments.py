@@ -20,7 +20,7 @@ from codetrail.timetable.services.enrollments import (
     end_enrollment,
     start_enrollments,
 )
-from codetrail.timetable.views.previews import allow_preview
+from codetrail.timetable.views.previews import allow_preview, build_change_response
 
 
 class EnrollmentListView(APIView):
@@ -35,7 +35,7 @@ class EnrollmentListView(APIView):
         course_class = get_object_or_404(CourseClass, id=class_id)
         data = validate_body(request, EnrollmentInputSerializer)
         change = start_enrollments(course_class=course_class, **data)
-        return Response(TimetableWriteSerializer({"timetable_change": change}).data, status=201)
+        return build_change_response(change, status=201)
 
 
 class EnrollmentChangeView(APIView):
@@ -50,7 +50,7 @@ class EnrollmentChangeView(APIView):
         enrollment = get_object_or_404(Enrollment, id=enrollment_id)
         data = validate_body(request, EnrollmentChangeSerializer)
         change = change_enrollment(enrollment=enrollment, **data)
-        return Response(TimetableWriteSerializer({"timetable_change": change}).data)
+        return build_change_response(change)
 
 
 class EnrollmentEndView(APIView):
@@ -65,7 +65,7 @@ class EnrollmentEndView(APIView):
         enrollment = get_object_or_404(Enrollment, id=enrollment_id)
         data = validate_body(request, EnrollmentEndSerializer)
         change = end_enrollment(enrollment=enrollment, **data)
-        return Response(TimetableWriteSerializer({"timetable_change": change}).data)
+        return build_change_response(change)
 
     @extend_schema(
         operation_id="clear_enrollment_end",
@@ -75,4 +75,4 @@ class EnrollmentEndView(APIView):
     @allow_preview
     def delete(self, request: AuthenticatedRequest, enrollment_id: UUID) -> Response:
         change = clear_enrollment_end(enrollment=get_object_or_404(Enrollment, id=enrollment_id))
-        return Response(TimetableWriteSerializer({"timetable_change": change}).data)
+        return build_change_response(change)
