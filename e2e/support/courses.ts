@@ -51,7 +51,6 @@ export async function createClass(
       end_time: getAcademyTime(150),
       ...values,
     },
-    undefined,
     {},
     admin.options,
   );
