@@ -1,8 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
+import { getAcademyDate } from "./support/clock";
 import { test } from "./support/fixtures";
-import { completeUnitForEveryone, publishGrades, publishSheet } from "./support/grading";
+import { publishGrades, publishSheet } from "./support/grading";
 import {
   createConsentedParent,
   createEnrolledFamily,
@@ -29,15 +30,18 @@ test("acceptance 2: completing unit 4 shows 40% and unit 5 next within 5 seconds
   openApp,
 }) => {
   const { teacher, course, courseClass, student, parent } = await createEnrolledFamily();
-  await publishGrades(teacher, courseClass.id, [
-    { student_id: student.id, units: buildCompletedUnits(course.units, 3) },
-  ]);
+  await publishGrades(
+    teacher,
+    courseClass.id,
+    [{ student_id: student.id, units: buildCompletedUnits(course.units, 3) }],
+    getAcademyDate(-1),
+  );
   const parentPage = await openApp(parent);
   await expect(getCourseProgress(parentPage)).toHaveText("30%");
   const teacherPage = await openApp(teacher);
 
   await openTab(teacherPage, "Grading");
-  await completeUnitForEveryone(teacherPage, "4. Unit 4");
+  await pressControl(teacherPage, "Finish unit: Mina Park", "checkbox");
   await publishSheet(teacherPage);
 
   await expect(getCourseProgress(parentPage)).toHaveText("40%", { timeout: 5000 });

@@ -4999,6 +4999,23 @@ components:
           maxLength: 100
       required:
       - display_name
+    DueHomework:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        due_on:
+          type: string
+          format: date
+          nullable: true
+          description: The date of the student's next lesson, if there is one.
+      required:
+      - due_on
+      - id
+      - text
     EmailCodeRequest:
       type: object
       properties:
@@ -5161,12 +5178,15 @@ components:
           type: string
         improvements:
           type: string
+        is_edited:
+          type: boolean
       required:
       - attitude
       - class_date
       - comment
       - id
       - improvements
+      - is_edited
       - strengths
       - teacher_name
     FeedbackMessage:
@@ -5191,6 +5211,8 @@ components:
           type: string
         improvements:
           type: string
+        is_edited:
+          type: boolean
         is_read:
           type: boolean
         is_thanked:
@@ -5201,6 +5223,7 @@ components:
       - comment
       - id
       - improvements
+      - is_edited
       - is_read
       - is_thanked
       - strengths
@@ -5257,6 +5280,13 @@ components:
         xp:
           type: integer
           nullable: true
+        is_xp_typed:
+          type: boolean
+        unit_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The unit of `minutes`.
         units:
           type: array
           items:
@@ -5266,23 +5296,48 @@ components:
           allOf:
           - $ref: '#/components/schemas/GradeFeedback'
           nullable: true
+        homework:
+          type: string
+          nullable: true
+        done_homework_ids:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        shared_fields:
+          type: array
+          items:
+            enum:
+            - unit
+            - status
+            - minutes
+            - comment
+            - attitude
+            - homework
+            type: string
+            x-spec-enum-id: b9d17cf5536db4bf
       required:
       - class_id
       - date
+      - done_homework_ids
       - feedback
+      - homework
       - id
+      - is_xp_typed
       - minutes
       - publish_id
       - revision
+      - shared_fields
       - student_id
+      - unit_id
       - units
       - updated_at
       - updated_by_name
       - xp
     GradeEntryInput:
       type: object
-      description: Replaces the student's entry. An input without any value deletes
-        it.
+      description: Replaces the student's entry. An input without any value leaves
+        the student out.
       properties:
         student_id:
           type: string
@@ -5291,7 +5346,7 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: The edited entry's revision; null for a new one.
+          description: The student's `revision` on the sheet.
         minutes:
           type: integer
           maximum: 600
@@ -5302,14 +5357,41 @@ components:
           maximum: 99999
           minimum: 0
           nullable: true
+          description: If null, it is calculated.
         units:
           type: array
           items:
             $ref: '#/components/schemas/UnitGradesInput'
+          description: The student spent `minutes` on the first unit, which may have
+            no results.
         feedback:
           allOf:
           - $ref: '#/components/schemas/GradeFeedbackInput'
           nullable: true
+        homework:
+          type: string
+          default: ''
+          maxLength: 500
+        done_homework_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        shared_fields:
+          type: array
+          items:
+            enum:
+            - unit
+            - status
+            - minutes
+            - comment
+            - attitude
+            - homework
+            type: string
+            x-spec-enum-id: b9d17cf5536db4bf
+          description: The values that were taken from the sheet's shared values.
+          maxItems: 6
       required:
       - student_id
     GradeFeedback:
@@ -5397,6 +5479,13 @@ components:
         xp:
           type: integer
           nullable: true
+        is_xp_typed:
+          type: boolean
+        unit_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The unit of `minutes`.
         units:
           type: array
           items:
@@ -5406,6 +5495,26 @@ components:
           allOf:
           - $ref: '#/components/schemas/GradeFeedback'
           nullable: true
+        homework:
+          type: string
+          nullable: true
+        done_homework_ids:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        shared_fields:
+          type: array
+          items:
+            enum:
+            - unit
+            - status
+            - minutes
+            - comment
+            - attitude
+            - homework
+            type: string
+            x-spec-enum-id: b9d17cf5536db4bf
         student_name:
           type: string
         class_name:
@@ -5423,16 +5532,21 @@ components:
       - class_id
       - class_name
       - date
+      - done_homework_ids
       - feedback
       - graded_units
+      - homework
       - id
       - is_feedback_read
       - is_feedback_thanked
+      - is_xp_typed
       - minutes
       - publish_id
       - revision
+      - shared_fields
       - student_id
       - student_name
+      - unit_id
       - units
       - updated_at
       - updated_by_name
@@ -5462,8 +5576,15 @@ components:
         teacher_name:
           type: string
           nullable: true
+        lesson_starts_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The start of today's lesson, or else of the latest earlier
+            one.
       required:
       - id
+      - lesson_starts_at
       - name
       - teacher_name
     GradingSheet:
@@ -5488,6 +5609,12 @@ components:
           type: string
           format: uuid
           nullable: true
+        shared:
+          allOf:
+          - $ref: '#/components/schemas/SharedGrades'
+          nullable: true
+        shared_version:
+          type: string
         students:
           type: array
           items:
@@ -5500,6 +5627,8 @@ components:
       - date
       - lesson_minutes
       - recent_phrases
+      - shared
+      - shared_version
       - students
       - suggested_unit_id
       - units
@@ -5546,10 +5675,24 @@ components:
           type: string
           format: uuid
           nullable: true
+        last_comment:
+          type: string
+          nullable: true
+        previous_homework:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviousHomework'
         entry:
           allOf:
           - $ref: '#/components/schemas/GradeEntry'
           nullable: true
+        is_left_out:
+          type: boolean
+        revision:
+          type: string
+          format: uuid
+          nullable: true
+          description: Changes when the student is graded or left out.
       required:
       - attendance_status
       - course_id
@@ -5557,10 +5700,14 @@ components:
       - entry
       - id
       - is_included
+      - is_left_out
       - is_on_roster
       - is_recording_allowed
+      - last_comment
       - name
+      - previous_homework
       - prior_statuses
+      - revision
     GradingUnit:
       type: object
       properties:
@@ -5705,6 +5852,10 @@ components:
             $ref: '#/components/schemas/FinishedCourse'
         study:
           $ref: '#/components/schemas/StudySummary'
+        homework:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueHomework'
         latest_feedback:
           allOf:
           - $ref: '#/components/schemas/FeedbackEntry'
@@ -5713,6 +5864,7 @@ components:
       - courses
       - current_status
       - finished_courses
+      - homework
       - latest_feedback
       - study
     InboxAlert:
@@ -6945,6 +7097,17 @@ components:
       - displayName
       - id
       - name
+    PreviousHomework:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+      required:
+      - id
+      - text
     ProblemGrade:
       type: object
       properties:
@@ -7019,6 +7182,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GradeEntryInput'
+        shared:
+          $ref: '#/components/schemas/SharedGradesInput'
       required:
       - date
       - entries
@@ -7496,6 +7661,114 @@ components:
       - has_invited_parents
       - has_students
       - has_units
+    SharedGrades:
+      type: object
+      properties:
+        publish_id:
+          type: string
+          format: uuid
+        unit_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+          nullable: true
+        minutes:
+          type: integer
+          nullable: true
+        comment:
+          type: string
+        attitude:
+          type: integer
+          nullable: true
+        homework:
+          type: string
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedProblem'
+      required:
+      - attitude
+      - comment
+      - homework
+      - minutes
+      - problems
+      - publish_id
+      - status
+      - unit_id
+    SharedGradesInput:
+      type: object
+      description: Replaces the sheet's shared values. It changes no entry.
+      properties:
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+        unit_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 0
+          nullable: true
+        comment:
+          type: string
+          default: ''
+          maxLength: 2000
+        attitude:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        homework:
+          type: string
+          default: ''
+          maxLength: 500
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedProblemInput'
+    SharedProblem:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - title
+      - unit_id
+    SharedProblemInput:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 100
+      required:
+      - title
+      - unit_id
     SolvedProblem:
       type: object
       properties:
@@ -8366,8 +8639,14 @@ components:
           format: uri
           nullable: true
           description: The recommended material of a weak unit.
+        practice_unit:
+          allOf:
+          - $ref: '#/components/schemas/UnitLabel'
+          nullable: true
+          description: The unit of `practice_url`.
       required:
       - accuracy
+      - practice_unit
       - practice_url
       - score
       - unit

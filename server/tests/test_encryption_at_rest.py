@@ -4,7 +4,7 @@ import pytest
 from django.core.management import call_command
 from django.db import connection
 
-from codetrail.learning.models import Feedback, ProblemAttempt, UnitStatus
+from codetrail.learning.models import Feedback, Homework, ProblemAttempt, UnitStatus
 from codetrail.students.models import Student
 from tests.database import execute_sql
 
@@ -34,6 +34,7 @@ def test_dump_holds_no_name_birth_date_or_learning_text():
     values = {
         *list_values(Student, "name", "birth_date"),
         *list_values(Feedback, "comment", "strengths", "improvements"),
+        *list_values(Homework, "text"),
         *list_values(ProblemAttempt, "problem_title"),
         *UnitStatus.values,
     }
@@ -50,4 +51,8 @@ def test_learning_tables_have_no_plain_number_or_text():
         " AND udt_name NOT IN ('bytea', 'uuid', 'date', 'timestamptz', 'bool')"
     )
 
-    assert plain_columns == ["learning_problemattempt.index"]
+    assert sorted(plain_columns) == [
+        "learning_gradeentry.shared_fields",
+        "learning_problemattempt.index",
+        "learning_sharedproblem.index",
+    ]

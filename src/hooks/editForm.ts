@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import type { DefaultValues, FieldValues } from "react-hook-form";
 import type { z } from "zod";
 
-import { ApiError } from "@/utils/apiError";
+import { type ApiError, isEditConflictError } from "@/utils/apiError";
 import {
   areValuesEqual,
   type Conflict,
@@ -113,8 +113,4 @@ export function useEditForm<
     resolveConflicts,
     dismissConflicts: () => setPendingMerge(null),
   };
-}
-
-function isEditConflictError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.code === "edit_conflict";
 }

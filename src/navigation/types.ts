@@ -82,7 +82,7 @@ type AttendanceRoutes = {
 };
 
 type GradingRoutes = {
-  GradingSelection: { classes: GradingClass[]; classId: string };
+  GradingSelection: { classes: GradingClass[]; classId?: string };
   GradingSharedValues: SheetKey;
   GradingScores: SheetKey;
   GradingStudent: SheetKey & { studentId: string; fieldErrors?: Record<string, string> };

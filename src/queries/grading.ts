@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 
-import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useActionMutation } from "@/hooks/mutations";
 import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
-import type { GradeEntry, Grading, GradingSheet } from "@/services/generated/api.schemas";
+import type { GradeEntry, Grading } from "@/services/generated/api.schemas";
 import { queryClient } from "@/services/queryClient";
 import {
   clearExpiredSelection,
@@ -15,8 +15,6 @@ import {
 } from "@/state/gradingStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError } from "@/utils/apiError";
-import { buildEntryInput, type EntryEdit } from "@/utils/grading/entryInput";
-import { selectEntryErrors } from "@/utils/grading/publishErrors";
 
 const SELECTION_CHECK_INTERVAL_MS = 5000;
 
@@ -60,26 +58,6 @@ export function useGradeHistoryQuery({ classId, studentId }: GradeHistoryFilter)
       api.listGradeEntries({ class_id: classId, student_id: studentId, cursor }),
     ),
   );
-}
-
-export function publishEntries(sheet: GradingSheet, publishId: string, edits: EntryEdit[]) {
-  const entries = edits.map(buildEntryInput);
-  return performWrite(
-    api.publishGrades(sheet.class_id, { id: publishId, date: sheet.date, entries }),
-  );
-}
-
-/** Publishes one entry. The `fields` of a rejection are keyed by the entry form's field paths. */
-export async function publishEntry(sheet: GradingSheet, publishId: string, edit: EntryEdit) {
-  try {
-    await publishEntries(sheet, publishId, [edit]);
-  } catch (error) {
-    if (!(error instanceof ApiError)) {
-      throw error;
-    }
-    const { status, code, message } = error;
-    throw new ApiError(status, { code, message, fields: selectEntryErrors(error, 0) });
-  }
 }
 
 export function useDeleteGradeEntry() {

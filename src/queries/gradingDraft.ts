@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 
 import { useAccount } from "@/hooks/account";
+import { performWrite } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
@@ -15,47 +16,129 @@ import {
   type StoredDraft,
   useGradingStore,
 } from "@/state/gradingStore";
-import { createDraft, type DraftRow, listDraftRows } from "@/utils/grading/draft";
-import { isEditOutdated } from "@/utils/grading/entryInput";
+import { ApiError, isEditConflictError } from "@/utils/apiError";
+import {
+  buildSheetDraft,
+  type DraftRow,
+  rebaseDraft,
+  type SheetDraft,
+} from "@/utils/grading/draft";
+import { buildEntryInput } from "@/utils/grading/entryValues";
+import { findEntryErrors, sharedSchema } from "@/utils/grading/schemas";
+import { areValuesEqual } from "@/utils/merge";
 
-import { publishEntries } from "./grading";
-
-export type SheetDraft = ReturnType<typeof buildSheetDraft>;
+/** `fieldErrors` has messages by the field paths of the student's form. */
+export type PublishOutcome =
+  | { type: "published"; studentCount: number }
+  | { type: "conflict" }
+  | { type: "invalidShared" }
+  | { type: "invalidStudent"; studentId: string; fieldErrors: Record<string, string> };
 
 /** Follows the draft only while the screen is focused, so typing re-renders no hidden screen. */
-export function useSheetDraft(sheet: GradingSheet): SheetDraft {
+export function useSheetDraft(sheet: GradingSheet, studentId?: string): SheetDraft {
   const subscribe = useIsFocused() ? useGradingStore.subscribe : skipSubscription;
   const storedDraft = useSyncExternalStore(subscribe, () => getStoredDraft(sheet));
-  return buildSheetDraft(sheet, storedDraft);
+  return applyStoredDraft(sheet, storedDraft, studentId);
 }
 
-/** Returns the draft as it was when the screen opened. */
-export function useInitialSheetDraft(sheet: GradingSheet): SheetDraft {
-  const [sheetDraft] = useState(() => buildSheetDraft(sheet, getStoredDraft(sheet)));
-  return sheetDraft;
-}
-
-export function usePublishDraft({ sheet, draft, publishId, pendingRows }: SheetDraft) {
+export function usePublishDraft(sheetDraft: SheetDraft) {
+  const { rows, publishId, hasChanges, studentId } = sheetDraft;
   // After a timeout, the refetched sheet can show that the publish was saved after all.
   const isSaved =
-    pendingRows.length === 0 &&
-    sheet.students.some(({ entry }) => entry !== null && entry.publish_id === publishId);
+    studentId === undefined &&
+    !hasChanges &&
+    rows.some(({ student: { entry } }) => entry && entry.publish_id === publishId);
   useEffect(() => {
     if (isSaved) {
-      discardDraft(sheet);
+      discardDraft(sheetDraft);
     }
-  }, [isSaved, sheet]);
-
-  async function publishDraft(rows: DraftRow[]) {
-    const sentDraft = saveDraft(sheet, draft);
-    await publishEntries(sheet, sentDraft.publishId, rows);
-    // An edit that was made while the request was pending keeps the draft.
-    if (getStoredDraft(sheet) === sentDraft) {
-      discardDraft(sheet);
-    }
-  }
+  }, [isSaved, sheetDraft]);
 
   return useMutation({ mutationFn: publishDraft });
+}
+
+async function publishDraft(sheetDraft: SheetDraft): Promise<PublishOutcome> {
+  const { shared, pendingRows } = sheetDraft;
+  const gradedRows = pendingRows.filter((row) => row.isIncluded);
+  if ([shared, ...gradedRows].some(({ conflicts }) => conflicts.length > 0)) {
+    return { type: "conflict" };
+  }
+  if (!sharedSchema.safeParse(shared.values).success) {
+    return { type: "invalidShared" };
+  }
+  const invalidStudent = findInvalidStudent(gradedRows, (row) => findEntryErrors(row.results));
+  if (invalidStudent) {
+    return invalidStudent;
+  }
+  try {
+    await sendDraft(sheetDraft);
+    return { type: "published", studentCount: gradedRows.length };
+  } catch (error) {
+    return handleRejection(sheetDraft, error);
+  }
+}
+
+async function sendDraft(sheetDraft: SheetDraft): Promise<void> {
+  const { sheet, shared, pendingRows, studentId } = sheetDraft;
+  const sentDraft = saveDraft(sheetDraft, rebaseDraft(sheetDraft));
+  const sharedInput = { ...sharedSchema.parse(shared.values), base_version: sheet.shared_version };
+  const entries = pendingRows.map(({ student, values, results, isIncluded }) =>
+    isIncluded
+      ? buildEntryInput(student, values, results)
+      : { student_id: student.id, base_revision: student.revision },
+  );
+  await performWrite(
+    api.publishGrades(sheet.class_id, {
+      id: sentDraft.publishId,
+      date: sheet.date,
+      entries,
+      shared: studentId === undefined ? sharedInput : undefined,
+    }),
+  );
+  // An edit that was made while the request was pending keeps the draft.
+  if (getStoredDraft(sheet) === sentDraft) {
+    discardDraft(sheetDraft);
+  }
+}
+
+/** Publishes an outdated draft again, merged with the latest sheet. */
+async function handleRejection(
+  { sheet, studentId, pendingRows }: SheetDraft,
+  error: unknown,
+): Promise<PublishOutcome> {
+  if (isEditConflictError(error)) {
+    const { sheet: latestSheet } = await api.getGrading({
+      class_id: sheet.class_id,
+      date: sheet.date,
+    });
+    // Resending on an unchanged sheet would repeat the refusal without end.
+    if (latestSheet === null || areValuesEqual(latestSheet, sheet)) {
+      throw error;
+    }
+    return publishDraft(applyStoredDraft(latestSheet, getStoredDraft(sheet), studentId));
+  }
+  const invalidStudent = findInvalidStudent(pendingRows, (_, index) =>
+    selectEntryErrors(error, index),
+  );
+  return invalidStudent ?? Promise.reject(error);
+}
+
+function findInvalidStudent(
+  rows: DraftRow[],
+  findErrors: (row: DraftRow, index: number) => Record<string, string>,
+): PublishOutcome | undefined {
+  const student = rows
+    .map((row, index) => ({ studentId: row.id, fieldErrors: findErrors(row, index) }))
+    .find(({ fieldErrors }) => Object.keys(fieldErrors).length > 0);
+  return student && { type: "invalidStudent", ...student };
+}
+
+function selectEntryErrors(error: unknown, index: number): Record<string, string> {
+  const prefix = new RegExp(`^entries\\.${index}\\.(feedback\\.)?`);
+  const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(([path]) =>
+    prefix.test(path),
+  );
+  return Object.fromEntries(fields.map(([path, message]) => [path.replace(prefix, ""), message]));
 }
 
 /** Removes deleted students from the drafts on mount, after a deletion and after an outage. */
@@ -77,22 +160,13 @@ async function cleanUpDraft({ classId, date }: SheetKey): Promise<void> {
   }
 }
 
-/** Without `storedDraft`, uses the draft with which editing would start. */
-function buildSheetDraft(sheet: GradingSheet, storedDraft: StoredDraft | undefined) {
-  const draft = storedDraft?.draft ?? createDraft(sheet);
-  const publishId = storedDraft?.publishId;
-  const rows = listDraftRows(draft, sheet);
-  const includedRows = rows.filter((row) => row.isIncluded);
-  return {
-    sheet,
-    draft,
-    publishId,
-    isStored: storedDraft !== undefined,
-    rows,
-    includedRows,
-    pendingRows: includedRows.filter((row) => row.hasChanges),
-    hasConflict: (row: DraftRow) => row.hasChanges && isEditOutdated(row, publishId),
-  };
+function applyStoredDraft(
+  sheet: GradingSheet,
+  storedDraft: StoredDraft | undefined,
+  studentId: string | undefined,
+) {
+  const draft = storedDraft?.draft ?? { students: {} };
+  return buildSheetDraft({ sheet, draft, publishId: storedDraft?.publishId, studentId });
 }
 
 function skipSubscription(): () => void {

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import type { Draft } from "@/utils/grading/draft";
+import { type Draft, filterStudentEdits, type SheetDraft } from "@/utils/grading/draft";
 
 const SELECTION_TIMEOUT_MS = 10 * 60 * 1000;
 const DRAFT_SELECTION_TIMEOUT_MS = 60 * 60 * 1000;
@@ -65,8 +65,7 @@ export function clearExpiredSelection(): void {
   }
 }
 
-/** Also selects `sheet`, so that the start of the next lesson does not replace it mid-edit. */
-export function saveDraft(sheet: GradingSheet, draft: Draft): StoredDraft {
+export function saveDraft({ sheet, studentId }: SheetDraft, draft: Draft): StoredDraft {
   const storedDraft = {
     ...getSheetKey(sheet),
     className: sheet.class_name,
@@ -75,25 +74,40 @@ export function saveDraft(sheet: GradingSheet, draft: Draft): StoredDraft {
     draft,
   };
   setStoredDraft(sheet, storedDraft);
-  selectSheet(storedDraft);
+  if (studentId === undefined) {
+    // The start of the next lesson must not replace the sheet mid-edit.
+    selectSheet(storedDraft);
+  }
   return storedDraft;
 }
 
-export function discardDraft(sheet: GradingSheet): void {
-  useGradingStore.setState((state) => ({ drafts: listOtherDrafts(state, sheet) }));
+/** Discards the input that `sheetDraft` shows, which may be that of one student. */
+export function discardDraft({ sheet, studentId }: SheetDraft): void {
+  if (studentId === undefined) {
+    removeStoredDraft(sheet);
+  } else {
+    filterStoredDraft(sheet, (id) => id !== studentId);
+  }
 }
 
 /** Removes from the draft of `sheet` the input for students whom `sheet` no longer lists. */
 export function removeUnlistedStudents(sheet: GradingSheet): void {
+  filterStoredDraft(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
+}
+
+function removeStoredDraft(sheet: GradingSheet): void {
+  useGradingStore.setState((state) => ({ drafts: listOtherDrafts(state, sheet) }));
+}
+
+function filterStoredDraft(sheet: GradingSheet, isKept: (studentId: string) => boolean): void {
   const storedDraft = getStoredDraft(sheet);
   if (storedDraft === undefined) {
     return;
   }
-  const listedIds = new Set(sheet.students.map((student) => student.id));
-  const entries = Object.entries(storedDraft.draft.students);
-  const listedEntries = entries.filter(([studentId]) => listedIds.has(studentId));
-  if (listedEntries.length < entries.length) {
-    const draft = { ...storedDraft.draft, students: Object.fromEntries(listedEntries) };
+  const draft = filterStudentEdits(storedDraft.draft, isKept);
+  if (draft.shared === undefined && Object.keys(draft.students).length === 0) {
+    removeStoredDraft(sheet);
+  } else {
     setStoredDraft(sheet, { ...storedDraft, draft });
   }
 }

@@ -5,7 +5,7 @@ import { enterText, openScreen, pressControl, renderApp } from "./renderApp";
 import { waitForStoredDraftText } from "./storage";
 
 /** The summary of "For everyone" after `renderWithDraft`. */
-export const DRAFT_SUMMARY = "4. Loops · 120 min · Comment";
+export const DRAFT_SUMMARY = "Own unit · 120 min · Comment";
 
 /** Starts the app as a teacher and opens the Grading tab on `sheet`. */
 export async function renderGrading(sheet = buildSheet()) {

@@ -41,3 +41,7 @@ export function getErrorMessage(error: unknown): string {
   }
   return Object.values(error.fields)[0] ?? error.message;
 }
+
+export function isEditConflictError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code === "edit_conflict";
+}

@@ -4,9 +4,20 @@ import { formatCount } from "./text";
 
 const LISTED_TITLE_COUNT = 2;
 
+export const UNIT_STATUS_LABELS = {
+  not_started: "Not started",
+  in_progress: "In progress",
+  completed: "Completed",
+};
+
 /** Returns "5. Lists", or "Lists" if the unit has no number. */
 export function formatUnitLabel({ number, title }: Pick<UnitLabel, "number" | "title">): string {
   return number === null ? title : `${number}. ${title}`;
+}
+
+export function findUnitLabel(units: readonly UnitLabel[], unitId: string | null | undefined) {
+  const unit = units.find(({ id }) => id === unitId);
+  return unit && formatUnitLabel(unit);
 }
 
 /** Returns, for example, "Printing and Variables" or "Printing, Variables and 2 more". */

@@ -7,13 +7,15 @@ row's values: rows are ordered by date, then by `published_at`.
 
 import uuid
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
-from codetrail.accounts.models import User
+from codetrail.accounts.models import Academy, User
 from codetrail.core.encrypted_fields import EncryptedIntegerField, EncryptedTextField
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import (
+    IS_OWN_ACADEMY,
     IS_PARENT,
     IS_STAFF,
     IS_VISIBLE_STUDENT,
@@ -34,12 +36,96 @@ class UnitStatus(models.TextChoices):
     COMPLETED = "completed"
 
 
+class SharedField(models.TextChoices):
+    """The values that an entry can take from `SharedGrades`."""
+
+    UNIT = "unit"
+    STATUS = "status"
+    MINUTES = "minutes"
+    COMMENT = "comment"
+    ATTITUDE = "attitude"
+    HOMEWORK = "homework"
+
+
+class SharedGrades(UUIDModel):
+    """The values of "For everyone" for one class and date. Guardians read only the entries."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="+")
+    course_class = models.ForeignKey(CourseClass, models.CASCADE, related_name="shared_grades")
+    date = models.DateField()
+    publish_id = models.UUIDField(default=uuid.uuid4)
+    # Null if each student is on their own unit.
+    unit = models.ForeignKey(Unit, models.SET_NULL, null=True, related_name="+")
+    status = EncryptedTextField(choices=UnitStatus, null=True)
+    minutes = EncryptedIntegerField(null=True)
+    comment = EncryptedTextField(blank=True)
+    attitude = EncryptedIntegerField(null=True)
+    homework = EncryptedTextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="shared_grades_one_per_date", fields=["course_class", "date"]
+            ),
+            RowPolicy(
+                name="shared_grades_staff",
+                command="ALL",
+                condition=f"{IS_STAFF} AND {IS_OWN_ACADEMY}",
+            ),
+        ]
+
+
+class SharedProblem(UUIDModel):
+    """A problem that the sheet offers to each student who is on `unit`."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="+")
+    shared_grades = models.ForeignKey(SharedGrades, models.CASCADE, related_name="problems")
+    unit = models.ForeignKey(Unit, models.CASCADE, related_name="+")
+    index = models.PositiveSmallIntegerField()
+    title = EncryptedTextField()
+
+    class Meta:
+        ordering = ["index"]
+        constraints = [
+            RowPolicy(
+                name="shared_problem_staff",
+                command="ALL",
+                condition=f"{IS_STAFF} AND {IS_OWN_ACADEMY}",
+            )
+        ]
+
+
+class GradeExclusion(UUIDModel):
+    """Replaces the entry of a student who was left out. Its id serves as that entry's revision."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="+")
+    course_class = models.ForeignKey(CourseClass, models.CASCADE, related_name="grade_exclusions")
+    date = models.DateField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="grade_exclusion_one_per_date", fields=["course_class", "date", "student"]
+            ),
+            RowPolicy(
+                name="grade_exclusion_staff",
+                command="ALL",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
+
+
 class GradeEntry(UUIDModel):
     """Everything that staff published for one student, class and date."""
 
     student = models.ForeignKey(Student, models.CASCADE, related_name="grade_entries")
     course_class = models.ForeignKey(CourseClass, models.RESTRICT, related_name="grade_entries")
     date = models.DateField()
+    # The unit on which the student spent the entry's minutes.
+    unit = models.ForeignKey(Unit, models.SET_NULL, null=True, related_name="+")
+    # The values that follow `SharedGrades`. All others are the student's own.
+    shared_fields = ArrayField(models.CharField(max_length=16, choices=SharedField), default=list)
+    is_xp_typed = models.BooleanField(default=False)
     # Changes with every write. A write that is based on an older revision is refused.
     revision = models.UUIDField(default=uuid.uuid4)
     # Client-generated id of the last publish, by which its retry is recognized.
@@ -79,7 +165,7 @@ class UnitStatusChange(UUIDModel):
 
 
 class UnitProgress(UUIDModel):
-    """The current status, derived from `UnitStatusChange` rows. No row means not started."""
+    """The current status, derived from the entries. No row means not started."""
 
     student = models.ForeignKey(Student, models.CASCADE, related_name="unit_progress")
     unit = models.ForeignKey(Unit, models.RESTRICT, related_name="progress")
@@ -98,7 +184,7 @@ class UnitProgress(UUIDModel):
 
 
 class StudySession(UUIDModel):
-    """`minutes` or `xp` is null when the teacher left that field blank."""
+    """`minutes` is null if the teacher left it blank, and `xp` if the entry earns none."""
 
     entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="study_session")
     student = models.ForeignKey(Student, models.CASCADE, related_name="study_sessions")
@@ -155,7 +241,7 @@ class Assessment(UUIDModel):
 class Feedback(UUIDModel):
     entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="feedback")
     student = models.ForeignKey(Student, models.CASCADE, related_name="feedback")
-    # Null after the author's account is deleted.
+    # Who last changed the text. Null after that account is deleted.
     teacher = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     class_date = models.DateField()
     comment = EncryptedTextField()
@@ -164,6 +250,7 @@ class Feedback(UUIDModel):
     strengths = EncryptedTextField(blank=True)
     improvements = EncryptedTextField(blank=True)
     created_at = models.DateTimeField(default=timezone.now)
+    is_edited = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
@@ -171,6 +258,20 @@ class Feedback(UUIDModel):
             models.Index(fields=["teacher", "created_at"]),
         ]
         constraints = build_row_policies("feedback", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF)
+
+
+class Homework(UUIDModel):
+    entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="homework")
+    student = models.ForeignKey(Student, models.CASCADE, related_name="homework")
+    date = models.DateField()
+    text = EncryptedTextField()
+    # The later entry that marks the homework as done.
+    done_entry = models.ForeignKey(
+        GradeEntry, models.SET_NULL, null=True, related_name="done_homework"
+    )
+
+    class Meta:
+        constraints = build_row_policies("homework", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF)
 
 
 class FeedbackReceipt(UUIDModel):

@@ -20,7 +20,8 @@ from dev.seed.student_lessons import group_student_lessons
 
 LESSON_MINUTES = 120
 LESSONS_PER_FEEDBACK = 5
-HOME_STUDY = Grades(minutes=25, xp=25)
+HOME_STUDY = Grades(minutes=25)
+HOMEWORK = "Solve one more {unit} problem at home: https://example.com/worksheets"
 SELF_PACED_UNIT_COUNTS = {
     "Hugo Berg": 4,
     "Kai Sato": 2,
@@ -96,20 +97,19 @@ def _build_history(*, student: Student, units: list[Unit], dates: list[date]) ->
         for lesson_index, lesson_date in enumerate(unit_dates):
             problem = _build_problem(unit, lesson_index / len(unit_dates), score, random)
             unit_grades = UnitGrades(unit_id=unit.id, problems=[problem])
-            xp = LESSON_MINUTES + (10 if problem.correct else 0)
             if lesson_index == 0:
                 unit_grades.status = UnitStatus.IN_PROGRESS
             if lesson_date == unit_dates[-1] and unit != units[-1]:
                 unit_grades.status = UnitStatus.COMPLETED
                 unit_grades.score = score
-                xp += 50
             remaining_count = len(dates) - len(history) - 1
             has_feedback = remaining_count % LESSONS_PER_FEEDBACK == 0
             history[lesson_date] = Grades(
                 minutes=LESSON_MINUTES,
-                xp=xp,
+                unit_id=unit.id,
                 units=[unit_grades],
                 feedback=_build_feedback(student, unit, random) if has_feedback else None,
+                homework=HOMEWORK.format(unit=unit.title) if remaining_count == 0 else "",
             )
     return history
 

@@ -16,6 +16,7 @@ def publish_grades(scenario):
         minutes=90,
         xp=120,
         feedback=feedback,
+        homework="Finish the maze.",
         units=[
             {
                 "unit_id": scenario.ids["variables"],
@@ -42,6 +43,14 @@ def publish_grades(scenario):
                 "is_status_class_wide": True,
             }
         ],
+    )
+    scenario.create_record(
+        "publish",
+        "teacher",
+        "POST /classes/{monday_class}/grades",
+        date="2026-05-04",
+        entries=[{"student_id": scenario.ids["jun"]}],
+        shared={"minutes": 90, "problems": [{"unit_id": scenario.ids["loops"], "title": "Sum"}]},
     )
 
     scenario.add_case("grade_entries", "teacher", "/grade-entries")

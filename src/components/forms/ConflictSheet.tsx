@@ -17,20 +17,22 @@ const SIDES = [
   { side: "local", label: "Keep mine" },
 ] as const;
 
-interface ConflictSheetProps<Input extends FieldValues, Output> {
-  form: EditForm<Input, Output>;
+interface ConflictSheetProps<Input extends FieldValues> {
+  form: Pick<EditForm<Input, unknown>, "conflicts" | "resolveConflicts" | "dismissConflicts">;
+  overline?: string;
   submitLabel: string;
 }
 
 /** Shows both values of each field that the user and a colleague have changed, and asks for one. */
-export function ConflictSheet<Input extends FieldValues, Output>({
+export function ConflictSheet<Input extends FieldValues>({
   form,
+  overline = "Not saved yet",
   submitLabel,
-}: ConflictSheetProps<Input, Output>) {
+}: ConflictSheetProps<Input>) {
   const [optionsByLabel, setOptionsByLabel] = useState<Record<string, ConflictOption<Input>>>({});
   const selectedOptions = Object.values(optionsByLabel);
   return (
-    <Sheet overline="Not saved yet" title="Choose what to keep" onClose={form.dismissConflicts}>
+    <Sheet overline={overline} title="Choose what to keep" onClose={form.dismissConflicts}>
       <Text color="textSecondary">
         A colleague changed the same details while you were editing. All other changes, yours and
         theirs, are kept.
@@ -45,7 +47,7 @@ export function ConflictSheet<Input extends FieldValues, Output>({
                   role="radio"
                   label={label}
                   description={conflict[side].text || "Left empty"}
-                  isSelected={optionsByLabel[conflict.label] === conflict[side]}
+                  isSelected={optionsByLabel[conflict.label]?.text === conflict[side].text}
                   onPress={() =>
                     setOptionsByLabel({ ...optionsByLabel, [conflict.label]: conflict[side] })
                   }

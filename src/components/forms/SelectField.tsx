@@ -16,6 +16,8 @@ interface SelectFieldProps<Input extends FieldValues, Output> extends FormFieldP
   options: (Option<string | null> & { description?: string })[];
   /** Called after the user has set the field. */
   onPick?: (value: string | null) => void;
+  /** Replaces the field's own change handler, for a choice that also changes other values. */
+  onChange?: (value: string | null) => void;
 }
 
 /** A single choice among many options, listed in a sheet. */
@@ -24,15 +26,16 @@ export function SelectField<Input extends FieldValues, Output>({
   name,
   options,
   onPick,
+  onChange,
   ...fieldProps
 }: SelectFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange } = field;
+  const { ref, value } = field;
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(selectedValue: string | null) {
-    onChange(selectedValue);
     setIsOpen(false);
+    (onChange ?? field.onChange)(selectedValue);
     onPick?.(selectedValue);
   }
 

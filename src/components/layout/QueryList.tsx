@@ -13,6 +13,7 @@ import { useIsOffline } from "@/state/connectionStore";
 import { radii, shadows, spacing, useColors } from "@/theme";
 
 import { QueryFallback } from "./QueryBody";
+import { renderInputListScrollView } from "./ScrollBody";
 
 interface QueryListProps<Item> extends QueryStateProps<unknown> {
   /** Derived from `query.data`. */
@@ -25,6 +26,8 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   emptyState: ReactElement;
   /** Labels the button that scrolls to an item that has arrived above the visible ones. */
   newItemLabel?: string;
+  /** Keeps the focused text input of a row above the keyboard. */
+  hasInputs?: boolean;
 }
 
 /** A virtualized `QueryBody` that loads the next page on scroll. */
@@ -36,6 +39,7 @@ export function QueryList<Item extends { id: string }>({
   footer,
   emptyState,
   newItemLabel,
+  hasInputs,
   ...stateProps
 }: QueryListProps<Item>) {
   const { query } = stateProps;
@@ -96,8 +100,9 @@ export function QueryList<Item extends { id: string }>({
           paddingHorizontal: spacing.lg,
           paddingBottom: bottomInset + spacing.xxl,
         }}
+        renderScrollComponent={hasInputs ? renderInputListScrollView : undefined}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={hasInputs ? "none" : "on-drag"}
         refreshing={query.isRefreshing}
         onRefresh={query.refreshQuery}
         onEndReached={query.loadNextPage}

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useRef } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { RefreshControl, type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -58,6 +58,11 @@ export function ScrollBody({ isRefreshing = false, onRefresh, children }: Scroll
       </View>
     </KeyboardAwareScrollView>
   );
+}
+
+/** The scroll view of a virtualized list whose rows have text inputs. */
+export function renderInputListScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
 
 const styles = StyleSheet.create({

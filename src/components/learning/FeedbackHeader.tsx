@@ -7,6 +7,7 @@ import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
+import { joinDetails } from "@/utils/text";
 
 interface FeedbackHeaderProps {
   feedback: FeedbackEntry;
@@ -26,7 +27,7 @@ export function FeedbackHeader({ feedback, caption, badge }: FeedbackHeaderProps
             {badge}
           </Row>
           <Text variant="caption" color="textSecondary">
-            {caption}
+            {joinDetails(caption, feedback.is_edited && "Edited")}
           </Text>
         </View>
         {feedback.attitude !== null && (

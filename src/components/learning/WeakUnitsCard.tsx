@@ -61,7 +61,7 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
         </Row>
       ) : (
         <Button
-          label="Open practice material"
+          label={getPracticeLabel(result)}
           icon="book-open-variant"
           isCompact
           onPress={() => openLink(practiceUrl)}
@@ -69,6 +69,13 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
       )}
     </View>
   );
+}
+
+function getPracticeLabel({ unit, practice_unit: practiceUnit }: UnitResult): string {
+  if (practiceUnit === null || practiceUnit.id === unit.id) {
+    return "Open practice material";
+  }
+  return `Open material for ${formatUnitLabel(practiceUnit)}`;
 }
 
 const styles = StyleSheet.create({

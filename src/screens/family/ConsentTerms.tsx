@@ -15,7 +15,7 @@ export function ConsentTerms({ child }: { child: Child }) {
       <ListRow
         leading={<IconTile icon="database-outline" />}
         title="What we record"
-        description="Name, birth date, school level, attendance, progress, scores and teacher feedback."
+        description="Name, birth date, school level, attendance, progress, scores, homework and teacher feedback."
       />
       <ListRow
         leading={<IconTile icon="eye-outline" />}

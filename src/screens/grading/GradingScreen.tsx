@@ -32,18 +32,32 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
   return (
     <Screen overline={academy.name} title="Grading" leading={null} trailing={<SettingsButton />}>
       <QueryBody query={query} errorTitle="We couldn’t load your class" skeleton={skeleton}>
-        {() => (
-          <EmptyState
-            icon="clipboard-edit-outline"
-            title="No classes yet"
-            message="Once the academy has a class, you can record its results and feedback here."
-            action={
-              isAdmin && (
-                <Button label="Set up a class" onPress={() => navigation.navigate("Admin")} />
-              )
-            }
-          />
-        )}
+        {({ classes }) =>
+          classes.length > 0 ? (
+            <EmptyState
+              icon="calendar-blank-outline"
+              title="No lessons yet"
+              message="Your first lesson appears here on its day."
+              action={
+                <Button
+                  label="Choose a class and date"
+                  onPress={() => navigation.navigate("GradingSelection", { classes })}
+                />
+              }
+            />
+          ) : (
+            <EmptyState
+              icon="clipboard-edit-outline"
+              title="No classes yet"
+              message="Once the academy has a class, you can record its results and feedback here."
+              action={
+                isAdmin && (
+                  <Button label="Set up a class" onPress={() => navigation.navigate("Admin")} />
+                )
+              }
+            />
+          )
+        }
       </QueryBody>
     </Screen>
   );

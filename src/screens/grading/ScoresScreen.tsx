@@ -1,5 +1,6 @@
-import { useEffect, useRef } from "react";
-import { useFormState } from "react-hook-form";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useRef, useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
 import { z } from "zod";
 
@@ -10,19 +11,17 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useInitialSheetDraft } from "@/queries/gradingDraft";
+import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
 import { spacing } from "@/theme";
-import { setScores } from "@/utils/grading/draft";
-import { getScore } from "@/utils/grading/entryValues";
+import { setMainUnitValues } from "@/utils/grading/draft";
 import { scoreSchema } from "@/utils/grading/schemas";
+import { findUnitLabel } from "@/utils/units";
 
 import { NumberInput } from "./fields/NumberInput";
-import { findUnitLabel } from "./gradingText";
 import { SheetLoader } from "./SheetLoader";
 
 const scoresSchema = z.object({ scores: z.array(scoreSchema) });
@@ -35,18 +34,26 @@ export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
 
 function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
+  const sheetDraft = useSheetDraft(sheet);
   // The rows are read once, so that a late check-in does not shift them while scores are typed.
-  const { draft, includedRows: rows } = useInitialSheetDraft(sheet);
-  const { control, handleSubmit, trigger } = useAutosavedForm({
-    schema: scoresSchema,
-    defaultValues: { scores: rows.map((row) => getScore(row.values)) },
-    onChange: ({ scores }) => saveDraft(sheet, setScores(draft, rows, scores)),
+  const [rows] = useState(sheetDraft.includedRows.filter((row) => row.values.units.length > 0));
+  const { control, handleSubmit, trigger } = useForm({
+    resolver: zodResolver(scoresSchema),
+    mode: "onChange",
+    defaultValues: { scores: rows.map((row) => row.values.units[0]?.score ?? "") },
   });
   const { errors } = useFormState({ control });
   const inputsRef = useRef<(TextInput | null)[]>([]);
   useEffect(() => void trigger(), [trigger]);
   const submitForm = handleSubmit(closeScreen);
   const lastIndex = rows.length - 1;
+
+  function saveScore(studentId: string, score: string) {
+    const row = sheetDraft.rows.find(({ id }) => id === studentId);
+    if (row) {
+      saveDraft(sheetDraft, setMainUnitValues(sheetDraft, row, { score }));
+    }
+  }
 
   function submitScore(index: number) {
     if (index === lastIndex) {
@@ -84,6 +91,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
                     autoFocus={index === 0}
                     style={styles.input}
                     onInputRef={(input) => (inputsRef.current[index] = input)}
+                    onChangeText={(score) => saveScore(student.id, score)}
                     onSubmitEditing={() => submitScore(index)}
                   />
                 }

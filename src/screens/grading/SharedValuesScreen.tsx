@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { SelectField } from "@/components/forms/SelectField";
@@ -11,19 +10,27 @@ import { Card } from "@/components/ui/Card";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useInitialSheetDraft } from "@/queries/gradingDraft";
+import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
-import { setSharedValues } from "@/utils/grading/draft";
+import { changeSharedUnit, getUnitIdAfterChange, setSharedValues } from "@/utils/grading/draft";
 import { sharedSchema } from "@/utils/grading/schemas";
+import { isUnitPublished } from "@/utils/grading/unitValues";
+import { findUnitLabel } from "@/utils/units";
 
 import { AttitudeField } from "./fields/AttitudeField";
-import { PhraseField } from "./fields/PhraseField";
+import { GradeTextField } from "./fields/GradeTextField";
 import { SharedProblemFields } from "./fields/SharedProblemFields";
-import { hasSeveralCourses, listUnitOptions } from "./gradingText";
+import { hasSeveralCourses, listClassUnitOptions } from "./gradingText";
 import { SheetLoader } from "./SheetLoader";
+import { askToMoveResults } from "./unitChangeDialog";
 
 const OTHER_COURSES_HINT = "Students on other courses stay on their own unit.";
+const OWN_UNIT_OPTION = {
+  value: null,
+  label: "Own unit",
+  description: "Each student’s unit in progress, or else their next",
+};
 const STATUS_OPTIONS = [
   { value: null, label: "No change" },
   { value: "in_progress", label: "In progress" },
@@ -40,18 +47,33 @@ export function SharedValuesScreen({ route }: StackScreenProps<"GradingSharedVal
 
 function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
-  // Every edit is applied to the initial draft. In the latest draft, a partly typed shared value
-  // can equal a student's individual value, which the next keystroke would then overwrite.
-  const initialSheetDraft = useInitialSheetDraft(sheet);
+  const sheetDraft = useSheetDraft(sheet);
+  const { values } = sheetDraft.shared;
   const { control, handleSubmit, trigger } = useAutosavedForm({
     schema: sharedSchema,
-    defaultValues: initialSheetDraft.draft.shared,
-    onChange: (values) =>
-      saveDraft(sheet, setSharedValues(initialSheetDraft.draft, initialSheetDraft.sheet, values)),
+    values,
+    version: `${sheet.shared_version}:${values.unit_id}`,
+    onChange: (newValues) => saveDraft(sheetDraft, setSharedValues(sheetDraft, newValues)),
   });
-  const unitId = useWatch({ control, name: "unitId" });
   useEffect(() => void trigger(undefined, { shouldFocus: true }), [trigger]);
   const submitForm = handleSubmit(closeScreen);
+
+  function selectUnit(unitId: string | null) {
+    const changeUnit = (movesResults: boolean) =>
+      saveDraft(sheetDraft, changeSharedUnit(sheetDraft, unitId, movesResults));
+    const leavesPublishedUnit = sheetDraft.includedRows.some((row) => {
+      const mainUnitId = row.values.units[0]?.unit_id;
+      return (
+        isUnitPublished(row.student, mainUnitId) &&
+        getUnitIdAfterChange(sheet, row, unitId) !== mainUnitId
+      );
+    });
+    if (leavesPublishedUnit) {
+      askToMoveResults(findUnitLabel(sheet.units, unitId), changeUnit);
+    } else {
+      changeUnit(true);
+    }
+  }
 
   return (
     <Screen
@@ -64,13 +86,14 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
           {sheet.units.length > 0 && (
             <SelectField
               control={control}
-              name="unitId"
+              name="unit_id"
               label="Unit"
               hint={hasSeveralCourses(sheet.units) ? OTHER_COURSES_HINT : undefined}
-              options={listUnitOptions(sheet.units)}
+              options={[OWN_UNIT_OPTION, ...listClassUnitOptions(sheetDraft)]}
+              onChange={selectUnit}
             />
           )}
-          {unitId !== null && (
+          {sheet.units.length > 0 && (
             <ChoiceField
               control={control}
               name="status"
@@ -88,7 +111,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
           />
         </Card>
         <Card>
-          <PhraseField
+          <GradeTextField
             control={control}
             name="comment"
             label="Comment"
@@ -96,8 +119,15 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
             phrases={sheet.recent_phrases.comment}
           />
           <AttitudeField control={control} name="attitude" label="Attitude" />
+          <GradeTextField
+            control={control}
+            name="homework"
+            label="Homework"
+            placeholder="What is due before the next class?"
+            isCompact
+          />
         </Card>
-        {unitId !== null && <SharedProblemFields control={control} unitId={unitId} />}
+        <SharedProblemFields control={control} sheetDraft={sheetDraft} />
       </ScrollBody>
     </Screen>
   );

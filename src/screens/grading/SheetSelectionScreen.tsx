@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { Fragment, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -12,28 +13,48 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
+import type { GradingClass } from "@/services/generated/api.schemas";
 import { selectSheet } from "@/state/gradingStore";
+import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 function createSelectionSchema(today: string) {
   return z.object({
     classId: z.string(),
-    date: z.string().refine((date) => date <= today, "Choose today or an earlier date."),
+    date: z
+      .string()
+      .min(1, "Choose a date.")
+      .refine((date) => date <= today, "Choose today or an earlier date."),
   });
 }
 
 export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelection">) {
   const { closeScreen } = useScreenExit();
   const today = useToday();
-  const { control, handleSubmit } = useForm({
+  const { classes, classId } = route.params;
+  const initialClass = classes.find(({ id }) => id === classId) ?? classes[0];
+  const [isDatePicked, setIsDatePicked] = useState(false);
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),
     mode: "onChange",
-    defaultValues: { classId: route.params.classId, date: today },
+    defaultValues: { classId: initialClass?.id ?? classId, date: getLessonDate(initialClass) },
   });
   const { field: classField } = useController({ control, name: "classId" });
   const openSheet = handleSubmit((sheetKey) => {
     selectSheet(sheetKey);
     closeScreen();
   });
+  const sections = [
+    { title: "Today’s lessons", items: classes.filter((item) => getLessonDate(item) === today) },
+    { title: "No lesson today", items: classes.filter((item) => getLessonDate(item) !== today) },
+  ].filter(({ items }) => items.length > 0);
+
+  function selectClass(courseClass: GradingClass) {
+    classField.onChange(courseClass.id);
+    if (!isDatePicked) {
+      setValue("date", getLessonDate(courseClass), { shouldValidate: true });
+    }
+  }
 
   return (
     <Screen
@@ -49,22 +70,43 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
             mode="date"
             label="Date"
             hint="A day without a lesson works too, for home study or a retest."
+            onPick={() => setIsDatePicked(true)}
           />
         </Card>
-        <SectionHeading title="Class" />
-        <ListCard>
-          {route.params.classes.map((courseClass) => (
-            <OptionRow
-              key={courseClass.id}
-              role="radio"
-              label={courseClass.name}
-              description={courseClass.teacher_name ?? "No teacher"}
-              isSelected={courseClass.id === classField.value}
-              onPress={() => classField.onChange(courseClass.id)}
-            />
-          ))}
-        </ListCard>
+        {sections.map(({ title, items }) => (
+          <Fragment key={title}>
+            <SectionHeading title={title} />
+            <ListCard>
+              {items.map((courseClass) => (
+                <OptionRow
+                  key={courseClass.id}
+                  role="radio"
+                  label={courseClass.name}
+                  description={joinDetails(
+                    describeLesson(courseClass, today),
+                    courseClass.teacher_name ?? "No teacher",
+                  )}
+                  isSelected={courseClass.id === classField.value}
+                  onPress={() => selectClass(courseClass)}
+                />
+              ))}
+            </ListCard>
+          </Fragment>
+        ))}
       </ScrollBody>
     </Screen>
   );
+}
+
+function getLessonDate(courseClass: GradingClass | undefined): string {
+  return courseClass?.lesson_starts_at ? formatIsoDate(courseClass.lesson_starts_at) : "";
+}
+
+function describeLesson({ lesson_starts_at: startsAt }: GradingClass, today: string): string {
+  if (startsAt === null) {
+    return "No lesson yet";
+  }
+  return formatIsoDate(startsAt) === today
+    ? formatTime(startsAt)
+    : `Last on ${formatDay(startsAt)}`;
 }

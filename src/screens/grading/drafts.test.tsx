@@ -12,10 +12,11 @@ import {
   buildSheet,
 } from "@/testing/builders/grading";
 import { DRAFT_SUMMARY, renderGrading, renderWithDraft } from "@/testing/grading";
-import { openScreen, pressControl, restartApp } from "@/testing/renderApp";
+import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
+import { waitForStoredDraftText } from "@/testing/storage";
 
-const INITIAL_SUMMARY = "4. Loops · 120 min";
+const INITIAL_SUMMARY = "Own unit · 120 min";
 
 test("the draft persists after a tab change", async () => {
   await renderWithDraft();
@@ -96,7 +97,10 @@ test("a draft is dropped once its timed-out publish turns out to be saved", asyn
 });
 
 test("a student who was deleted while the app was closed is removed from the draft", async () => {
-  const adapters = await renderWithDraft();
+  const adapters = await renderGrading();
+  await enterText("Comment for Ava Chen", "Focused.");
+  await enterText("Comment for Leo Kim", "Curious.");
+  await waitForStoredDraftText("Curious.");
   mockOperation("getAccount", { ...buildStaffAccount("teacher"), deleted_student_count: 1 });
   mockOperation("getGrading", buildGrading({ ...buildSheet(), students: [buildGradingStudent()] }));
 

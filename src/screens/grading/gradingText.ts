@@ -1,43 +1,99 @@
-import type { GradingSheet, GradingUnit, UnitLabel } from "@/services/generated/api.schemas";
-import type { SharedValues, UnitValues } from "@/utils/grading/schemas";
-import { parseCount } from "@/utils/grading/xp";
+import type { GradingSheet, GradingStudent, GradingUnit } from "@/services/generated/api.schemas";
+import type { DraftRow, SheetDraft } from "@/utils/grading/draft";
+import type { SharedValues, UnitStatus, UnitValues } from "@/utils/grading/schemas";
+import {
+  buildBlankUnit,
+  getEffectiveStatus,
+  hasResults,
+  parseCount,
+  UNIT_STATUSES,
+} from "@/utils/grading/unitValues";
+import { readResults } from "@/utils/grading/entryValues";
 import { formatCount, joinDetails } from "@/utils/text";
-import { formatUnitLabel } from "@/utils/units";
+import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 
-export function findUnitLabel(units: readonly UnitLabel[], unitId: string | null | undefined) {
-  const unit = units.find(({ id }) => id === unitId);
-  return unit && formatUnitLabel(unit);
+export function listOwnUnits(sheet: GradingSheet, student: GradingStudent): GradingUnit[] {
+  return sheet.units.filter((unit) => unit.course_id === student.course_id);
 }
 
-export function listUnitOptions(units: GradingUnit[]) {
-  return units.map((unit) => ({
-    value: unit.id,
-    label: formatUnitLabel(unit),
-    description: hasSeveralCourses(units) ? unit.course_title : undefined,
-  }));
+/** Returns the status that the family sees now, without the draft. */
+export function getPublishedStatus(student: GradingStudent, unitId: string): UnitStatus {
+  const { units, minutes } = readResults(student.entry, unitId);
+  const unit = units.find(({ unit_id }) => unit_id === unitId) ?? buildBlankUnit(unitId);
+  return getEffectiveStatus(unit, student, student.entry?.unit_id === unitId && minutes !== "");
+}
+
+/** Each option counts the included students by status, as in "2 in progress · 5 completed". */
+export function listClassUnitOptions({ sheet, includedRows }: SheetDraft) {
+  return sheet.units.map((unit) => {
+    const statuses = includedRows.map(({ student }) => getPublishedStatus(student, unit.id));
+    const counts = UNIT_STATUSES.map((status) => {
+      const count = statuses.filter((item) => item === status).length;
+      return count > 0 && `${count} ${UNIT_STATUS_LABELS[status].toLowerCase()}`;
+    });
+    const description = joinDetails(hasSeveralCourses(sheet.units) && unit.course_title, ...counts);
+    return { value: unit.id, label: formatUnitLabel(unit), description };
+  });
 }
 
 export function hasSeveralCourses(units: GradingUnit[]): boolean {
   return units.some((unit) => unit.course_id !== units[0]?.course_id);
 }
 
-/** Returns, for example, "Web Development · 3. Layout", if the sheet has several courses. */
-export function describeOwnUnit(sheet: GradingSheet, unitId: string | undefined) {
-  const unit = sheet.units.find(({ id }) => id === unitId);
-  if (unit === undefined || !hasSeveralCourses(sheet.units)) {
-    return undefined;
+export function getMainUnitStatus({ student, results }: DraftRow): UnitStatus | undefined {
+  const [unit] = results.units;
+  return unit && getEffectiveStatus(unit, student, results.minutes !== "");
+}
+
+/** Returns, for example, "Web · 3. Layout", or "5. Lists → 6. Functions" once it is finished. */
+export function describeMainUnit(sheet: GradingSheet, row: DraftRow): string {
+  const { student, results } = row;
+  const unit = sheet.units.find(({ id }) => id === results.units[0]?.unit_id);
+  if (unit === undefined) {
+    return "No unit";
   }
-  return joinDetails(unit.course_title, formatUnitLabel(unit));
+  const openUnits = listOwnUnits(sheet, student).filter(
+    ({ id }) => id !== unit.id && getPublishedStatus(student, id) !== "completed",
+  );
+  const nextUnit =
+    openUnits.filter(({ id }) => getPublishedStatus(student, id) === "in_progress").at(-1) ??
+    openUnits[0];
+  const units = nextUnit && getMainUnitStatus(row) === "completed" ? [unit, nextUnit] : [unit];
+  return joinDetails(
+    hasSeveralCourses(sheet.units) && unit.course_title,
+    units.map(formatUnitLabel).join(" → "),
+  );
+}
+
+/** Returns what the family gets besides the values that the row has controls for. */
+export function summarizeRow(sheet: GradingSheet, row: DraftRow): string {
+  const { units, minutes, xp, strengths, improvements, homework } = row.results;
+  const [mainUnit, ...otherUnits] = units;
+  const otherTexts = otherUnits.filter(hasResults).map((unit) => {
+    const status = UNIT_STATUS_LABELS[getEffectiveStatus(unit, row.student, false)];
+    return `${findUnitLabel(sheet.units, unit.unit_id)} (${joinDetails(status, summarizeUnitResults(unit))})`;
+  });
+  return joinDetails(
+    minutes && `${minutes} min`,
+    mainUnit?.score && `Score ${mainUnit.score}`,
+    xp && `${xp} XP`,
+    ...otherTexts,
+    strengths && `Strengths: ${strengths}`,
+    improvements && `To improve: ${improvements}`,
+    homework && `Homework: ${homework}`,
+  );
 }
 
 /** Returns, for example, "5. Lists · 120 min · 2 problems". */
 export function summarizeSharedValues(shared: SharedValues, sheet: GradingSheet): string {
   const problemCount = shared.problems.filter(({ title }) => title.trim() !== "").length;
   return joinDetails(
-    findUnitLabel(sheet.units, shared.unitId),
+    sheet.units.length > 0 && (findUnitLabel(sheet.units, shared.unit_id) ?? "Own unit"),
+    shared.status && UNIT_STATUS_LABELS[shared.status],
     shared.minutes !== "" && `${shared.minutes} min`,
     problemCount > 0 && formatCount(problemCount, "problem"),
     shared.comment !== "" && "Comment",
+    shared.homework !== "" && "Homework",
   );
 }
 

@@ -1,7 +1,18 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
-import { buildGradeEntry, buildGrading, buildSheet } from "@/testing/builders/grading";
+import {
+  buildErrorResponse,
+  createDeferredReply,
+  disconnectApiServer,
+  mockOperation,
+} from "@/testing/apiServer";
+import {
+  buildGradeFeedback,
+  buildGrading,
+  buildPublishedSheet,
+  buildSheet,
+  buildUnitGrades,
+} from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
 import { enterText, pressControl } from "@/testing/renderApp";
 
@@ -15,17 +26,17 @@ test("an absent student is not published", async () => {
   expect(requests[0].body.entries).toMatchObject([{ student_id: "ava", minutes: 120 }]);
 });
 
-test("a student who is left out is not published", async () => {
+test("a student who is left out is sent without values", async () => {
   const requests = mockOperation("publishGrades", []);
   await renderGrading();
   await pressControl(/Ava Chen/);
-  await pressControl("Leave out of this publish");
+  await pressControl("Leave out of this day");
   await pressControl("Leave out");
 
   await pressControl("Publish for 1 student");
 
   await screen.findByText("Published for 1 student");
-  expect(requests[0].body.entries).toMatchObject([{ student_id: "leo" }]);
+  expect(requests[0].body.entries[0]).toEqual({ student_id: "ava", base_revision: null });
 });
 
 test("a retry has the id of the first request", async () => {
@@ -55,6 +66,7 @@ test("Publish is disabled while offline", async () => {
 
 test("an attitude without a comment leads to that student's comment", async () => {
   await renderGrading();
+  await pressControl("Attitude of Leo Kim: none", "combobox");
   await pressControl("Attitude of Leo Kim: 4 of 5", "radio");
 
   await pressControl("Publish for 2 students");
@@ -86,37 +98,81 @@ test("a server error leads to its student and field", async () => {
   expect(await screen.findByText("This unit is no longer in the course.")).toBeOnTheScreen();
 });
 
-describe("after a rejection over a colleague's edit of Ava", () => {
-  let requests;
+test("typing during the teacher's own publish causes no conflict", async () => {
+  const { getReply, resolveReply } = createDeferredReply();
+  const firstRequests = mockOperation("publishGrades", getReply);
+  await renderGrading();
+  await enterText("Comment for Ava Chen", "Good");
+  await pressControl("Publish for 2 students");
+  await waitFor(() => expect(firstRequests).toHaveLength(1));
+  await pressControl(/Ava Chen/);
+  await enterText("Comment", "Good start.");
+  mockOperation(
+    "getGrading",
+    buildGrading(
+      buildPublishedSheet({ ...buildOwnComment("Good"), publish_id: firstRequests[0].body.id }),
+    ),
+  );
+  resolveReply([]);
+  await screen.findByText("Published for 2 students");
+  const requests = mockOperation("publishGrades", []);
 
-  beforeEach(async () => {
+  await pressControl("Back");
+  await pressControl("Publish for 1 student");
+
+  await screen.findByText("Published for 1 student");
+  expect(requests[0].body.entries).toMatchObject([
+    { base_revision: "revision-1", feedback: { comment: "Good start." } },
+  ]);
+});
+
+function buildOwnComment(comment: string) {
+  return {
+    feedback: buildGradeFeedback({ comment }),
+    shared_fields: ["unit", "status", "minutes", "attitude", "homework"],
+  };
+}
+
+describe("a colleague has published Ava's entry during the draft", () => {
+  async function publishOverEntry(entry) {
     await renderGrading();
-    mockOperation("publishGrades", () => {
-      const entry = buildGradeEntry({ minutes: 45 });
-      mockOperation("getGrading", buildGrading(buildSheet({ entry })));
-      return buildErrorResponse(409, { fields: { "entries.0.base_revision": "Changed." } });
+    await enterText("Comment for Ava Chen", "Mine.");
+    const requests = mockOperation("publishGrades", ({ body }) => {
+      mockOperation("getGrading", buildGrading(buildPublishedSheet(entry)));
+      return body.entries[0]?.base_revision !== null
+        ? []
+        : buildErrorResponse(409, { code: "edit_conflict" });
     });
     await pressControl("Publish for 2 students");
-    await screen.findByText(/^Helen Cho published the version below/);
-    requests = mockOperation("publishGrades", []);
-  });
+    return requests;
+  }
 
-  test("Keep mine publishes the draft over the newer revision", async () => {
-    await pressControl("Keep mine");
-    await pressControl("Publish for 2 students");
-
-    await screen.findByText("Published for 2 students");
-    expect(requests[0].body.entries[0]).toMatchObject({
-      base_revision: "revision-1",
-      minutes: 120,
-    });
-  });
-
-  test("Keep theirs publishes only the other student", async () => {
-    await pressControl("Keep theirs");
-    await pressControl("Publish for 1 student");
+  test("their score and the draft's comment are both published", async () => {
+    const requests = await publishOverEntry({ units: [buildUnitGrades({ score: 80 })] });
 
     await screen.findByText("Published for 1 student");
-    expect(requests[0].body.entries).toMatchObject([{ student_id: "leo", minutes: 120 }]);
+    expect(requests[1].body.entries).toMatchObject([
+      { units: [{ score: 80 }], feedback: { comment: "Mine." } },
+    ]);
+  });
+
+  test("Keep mine replaces their comment", async () => {
+    const requests = await publishOverEntry(buildOwnComment("Theirs."));
+
+    await pressControl(/^Keep mine/, "radio");
+    await pressControl("Publish");
+
+    await screen.findByText("Published for 1 student");
+    expect(requests[1].body.entries).toMatchObject([{ feedback: { comment: "Mine." } }]);
+  });
+
+  test("Keep theirs puts their comment into the row", async () => {
+    await publishOverEntry(buildOwnComment("Theirs."));
+
+    await pressControl(/^Keep theirs/, "radio");
+    await pressControl("Publish");
+
+    await screen.findByText("All published");
+    expect(screen.getByLabelText("Comment for Ava Chen")).toHaveDisplayValue("Theirs.");
   });
 });

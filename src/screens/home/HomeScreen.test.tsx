@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildWeeklySlot } from "@/testing/builders/enrollments";
-import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
+import { buildEnrolledCourse, buildFeedbackMessage, buildHome } from "@/testing/builders/progress";
 import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
@@ -21,6 +21,25 @@ test("units are grouped as Completed, In progress and Next", async () => {
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("In progress: 5. Lists")).toBeOnTheScreen();
   expect(screen.getByLabelText("Next: 6. Functions")).toBeOnTheScreen();
+});
+
+test("a link in the homework opens in the viewer", async () => {
+  const homework = [{ id: "maze", text: "See https://example.com/maze", due_on: null }];
+  mockOperation("getHome", buildHome({ homework }));
+  const { viewer } = await renderApp(buildParentAccount());
+
+  await pressControl("https://example.com/maze", "link");
+
+  expect(viewer.openUrl).toHaveBeenCalledWith("https://example.com/maze");
+});
+
+test("rewritten feedback is marked as edited", async () => {
+  const feedback = buildFeedbackMessage({ is_edited: true });
+  mockOperation("getHome", buildHome({ latest_feedback: feedback }));
+
+  await renderApp(buildParentAccount());
+
+  expect(await screen.findByText(/^Latest feedback .* Edited$/)).toBeOnTheScreen();
 });
 
 test("the Completed group expands to its units", async () => {

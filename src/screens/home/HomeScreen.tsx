@@ -23,6 +23,7 @@ import { radii, spacing, useColors } from "@/theme";
 import { getFirstName } from "@/utils/text";
 
 import { HomeTitleBar } from "./HomeTitleBar";
+import { HomeworkCard } from "./HomeworkCard";
 import { LatestFeedbackCard } from "./LatestFeedbackCard";
 
 export function HomeScreen() {
@@ -55,6 +56,9 @@ function ChildHome({ child }: { child: Child }) {
             )}
             <PushDisabledBanner action="openNotices" />
             <CourseCards studentId={child.id} courses={home.courses} />
+            {home.homework.map((homework) => (
+              <HomeworkCard key={homework.id} homework={homework} />
+            ))}
             <LatestFeedbackCard feedback={home.latest_feedback} />
             <ListCard>
               <ComingUpRow />

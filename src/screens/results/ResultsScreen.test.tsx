@@ -30,6 +30,16 @@ test("a weak unit opens its practice material", async () => {
   expect(viewer.openUrl).toHaveBeenCalledWith("https://example.com/loops");
 });
 
+test("the button names the previous unit if it opens that unit's material", async () => {
+  await renderUnitResult({
+    weak_reason: "low_score",
+    practice_url: "https://example.com/conditions",
+    practice_unit: { id: "conditions", number: 3, title: "Conditions" },
+  });
+
+  expect(await screen.findByText("Open material for 3. Conditions")).toBeOnTheScreen();
+});
+
 test("a weak unit without material refers to the teacher", async () => {
   await renderUnitResult({ weak_reason: "low_score", practice_url: null });
 

@@ -4,6 +4,7 @@ import type {
   Grading,
   GradingSheet,
   GradingStudent,
+  SharedGrades,
   UnitGrades,
 } from "@/services/generated/api.schemas";
 
@@ -45,8 +46,13 @@ export function buildGradeEntry(overrides: Partial<GradeEntry> = {}): GradeEntry
     updated_at: "2026-06-01T18:00:00+09:00",
     minutes: null,
     xp: null,
+    is_xp_typed: false,
+    unit_id: null,
     units: [],
     feedback: null,
+    homework: null,
+    done_homework_ids: [],
+    shared_fields: [],
     ...overrides,
   };
 }
@@ -62,7 +68,11 @@ export function buildGradingStudent(overrides: Partial<GradingStudent> = {}): Gr
     is_included: true,
     prior_statuses: {},
     current_unit_id: "loops",
+    last_comment: null,
+    previous_homework: [],
     entry: null,
+    is_left_out: false,
+    revision: overrides.entry?.revision ?? null,
     ...overrides,
   };
 }
@@ -82,6 +92,8 @@ export function buildSheet(
       { id: "lists", number: 5, title: "Lists", ...PYTHON_COURSE },
     ],
     suggested_unit_id: "loops",
+    shared: null,
+    shared_version: "unshared",
     students: [
       buildGradingStudent(ava),
       buildGradingStudent({ id: "leo", name: "Leo Kim", ...leo }),
@@ -97,11 +109,49 @@ export function buildTwoCourseSheet(): GradingSheet {
   return { ...sheet, units: [...sheet.units, unit] };
 }
 
+/** A sheet on which a colleague published 120 minutes and a comment for everyone. */
+export function buildPublishedSheet(
+  avaEntry: Partial<GradeEntry> = {},
+  shared: Partial<SharedGrades> = {},
+): GradingSheet {
+  const entry = buildGradeEntry({
+    minutes: 120,
+    unit_id: "loops",
+    feedback: buildGradeFeedback(),
+    shared_fields: ["unit", "status", "minutes", "comment", "attitude", "homework"],
+  });
+  return {
+    ...buildSheet({ entry: { ...entry, ...avaEntry } }, { entry: { ...entry, student_id: "leo" } }),
+    shared: {
+      publish_id: entry.publish_id,
+      unit_id: null,
+      status: null,
+      minutes: 120,
+      comment: "Good work.",
+      attitude: null,
+      homework: "",
+      problems: [],
+      ...shared,
+    },
+    shared_version: JSON.stringify(shared),
+  };
+}
+
 export function buildGrading(sheet = buildSheet()): Grading {
   return {
     classes: [
-      { id: "python-a", name: "Python Beginner A", teacher_name: "Daniel Oh" },
-      { id: "kids-it", name: "Kids IT", teacher_name: "Priya Nair" },
+      {
+        id: "python-a",
+        name: "Python Beginner A",
+        teacher_name: "Daniel Oh",
+        lesson_starts_at: "2026-06-01T16:00:00+09:00",
+      },
+      {
+        id: "kids-it",
+        name: "Kids IT",
+        teacher_name: "Priya Nair",
+        lesson_starts_at: "2026-05-28T15:00:00+09:00",
+      },
     ],
     sheet,
   };

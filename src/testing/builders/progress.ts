@@ -39,6 +39,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     courses: [buildEnrolledCourse()],
     finished_courses: [],
     study: { session_count: 11, minutes: 1300, xp: 1840, streak: 3 },
+    homework: [],
     latest_feedback: null,
     ...overrides,
   };
@@ -53,6 +54,7 @@ export function buildFeedbackMessage(overrides: Partial<FeedbackMessage> = {}): 
     attitude: 4,
     strengths: "Careful debugging",
     improvements: "Loop ranges",
+    is_edited: false,
     is_read: true,
     is_thanked: false,
     ...overrides,
@@ -66,6 +68,7 @@ export function buildUnitResult(overrides: Partial<UnitResult> = {}): UnitResult
     accuracy: 75,
     weak_reason: null,
     practice_url: null,
+    practice_unit: null,
     ...overrides,
   };
 }

@@ -1,75 +1,114 @@
-import type { GradingStudent, UnitGrades } from "@/services/generated/api.schemas";
+import type {
+  GradeEntry,
+  GradeEntryInput,
+  GradingStudent,
+  SharedGrades,
+} from "@/services/generated/api.schemas";
 
-import type { EntryValues, ProblemValues, UnitValues } from "./schemas";
-import { calculateXp } from "./xp";
+import {
+  type EntryResults,
+  entrySchema,
+  type EntryValues,
+  SHARED_TEXT_FIELDS,
+  type SharedValues,
+} from "./schemas";
+import {
+  addSharedProblems,
+  applySharedStatus,
+  buildUnitValues,
+  changeMainUnit,
+  hasCounts,
+  hasResults,
+} from "./unitValues";
 
-export function buildBlankProblem(title: string): ProblemValues {
-  return { title, attempts: "", correct: "" };
-}
-
-export function buildBlankUnit(unitId: string): UnitValues {
-  return { unit_id: unitId, status: null, is_status_class_wide: false, score: "", problems: [] };
-}
-
-export function isUnitPublished(student: GradingStudent, unitId: string): boolean {
-  return student.entry?.units.some((unit) => unit.unit_id === unitId) ?? false;
-}
-
-/** Returns the form values of what is published for `student`, which may be nothing. */
-export function buildEntryValues(
-  student: GradingStudent,
-  defaultUnitId: string | null,
-): EntryValues {
-  const { entry } = student;
-  const units = entry?.units.map(buildUnitValues) ?? [];
-  if (units.length === 0 && defaultUnitId !== null) {
-    units.push(buildBlankUnit(defaultUnitId));
-  }
-  const values = {
-    units,
-    minutes: String(entry?.minutes ?? ""),
-    xp: "",
-    isXpEdited: false,
-    feedback: {
-      comment: entry?.feedback?.comment ?? "",
-      attitude: entry?.feedback?.attitude ?? null,
-      strengths: entry?.feedback?.strengths ?? "",
-      improvements: entry?.feedback?.improvements ?? "",
-    },
+export function readSharedValues(shared: Partial<SharedGrades>): SharedValues {
+  return {
+    unit_id: shared.unit_id ?? null,
+    status: shared.status ?? null,
+    minutes: String(shared.minutes ?? ""),
+    comment: shared.comment ?? "",
+    attitude: String(shared.attitude ?? ""),
+    homework: shared.homework ?? "",
+    problems: shared.problems ?? [],
   };
-  if (entry !== null && entry.xp !== calculateXp(values, student)) {
-    return { ...values, xp: String(entry.xp ?? ""), isXpEdited: true };
+}
+
+export function readResults(entry: GradeEntry | null, defaultUnitId: string | null): EntryResults {
+  const units = entry?.units.map(buildUnitValues) ?? [];
+  const unitId = entry?.unit_id ?? units[0]?.unit_id ?? defaultUnitId;
+  return {
+    units: unitId === null ? [] : changeMainUnit(units, unitId, units[0]),
+    isUnitShared: entry?.shared_fields.includes("unit") ?? true,
+    minutes: String(entry?.minutes ?? ""),
+    xp: entry?.is_xp_typed ? String(entry.xp ?? 0) : "",
+    comment: entry?.feedback?.comment ?? "",
+    attitude: String(entry?.feedback?.attitude ?? ""),
+    strengths: entry?.feedback?.strengths ?? "",
+    improvements: entry?.feedback?.improvements ?? "",
+    homework: entry?.homework ?? "",
+    done_homework_ids: [...(entry?.done_homework_ids ?? [])],
+  };
+}
+
+export function readOwnValues(entry: GradeEntry | null, defaultUnitId: string | null): EntryValues {
+  const values: EntryValues = readResults(entry, defaultUnitId);
+  for (const field of SHARED_TEXT_FIELDS) {
+    if (entry === null || entry.shared_fields.includes(field)) {
+      values[field] = null;
+    }
+  }
+  if (values.units[0] && entry?.shared_fields.includes("status")) {
+    values.units[0] = { ...values.units[0], status: null, is_status_class_wide: false };
   }
   return values;
 }
 
-/** Makes `unitId` the first unit, which the sheet and the score mode show. */
-export function moveUnitToFront(units: UnitValues[], unitId: string): UnitValues[] {
-  const unit = units.find(({ unit_id }) => unit_id === unitId) ?? buildBlankUnit(unitId);
-  return [unit, ...units.filter((otherUnit) => otherUnit !== unit)];
-}
-
-export function getScore(values: EntryValues): string {
-  return values.units[0]?.score ?? "";
-}
-
-export function setScore(values: EntryValues, score: string): EntryValues {
-  const units = values.units.map((unit, index) => (index === 0 ? { ...unit, score } : unit));
-  return { ...values, units };
-}
-
-export function setAttitude(values: EntryValues, attitude: number | null): EntryValues {
-  return { ...values, feedback: { ...values.feedback, attitude } };
-}
-
-export function buildUnitValues(unit: UnitGrades): UnitValues {
+export function applySharedValues(values: EntryValues, shared: SharedValues): EntryResults {
   return {
-    ...unit,
-    score: String(unit.score ?? ""),
-    problems: unit.problems.map(({ title, attempts, correct }) => ({
-      title,
-      attempts: String(attempts),
-      correct: String(correct),
-    })),
+    ...values,
+    units: values.units
+      .map((unit) => addSharedProblems(unit, shared))
+      .map((unit, index) => (index === 0 ? applySharedStatus(unit, shared) : unit)),
+    minutes: values.minutes ?? shared.minutes,
+    comment: values.comment ?? shared.comment,
+    attitude: values.attitude ?? shared.attitude,
+    homework: values.homework ?? shared.homework,
+  };
+}
+
+/** Returns a text that is equal for two results if the family gets the same from both. */
+export function serializeResults(results: EntryResults): string {
+  const { units, minutes, xp, comment, attitude, strengths, improvements, homework } = results;
+  const texts = [minutes, xp, comment, attitude, strengths, improvements, homework];
+  const unitRecords = units
+    .filter(hasResults)
+    .map((unit) => [unit.unit_id, unit.status, unit.score, unit.problems.filter(hasCounts)]);
+  return JSON.stringify([
+    texts.map((text) => text.trim()),
+    minutes && units[0]?.unit_id,
+    unitRecords.sort(),
+    [...results.done_homework_ids].sort(),
+  ]);
+}
+
+/** `results` must be valid. Blank units and problems are sent, so that error paths match the form. */
+export function buildEntryInput(
+  student: GradingStudent,
+  values: EntryValues,
+  results: EntryResults,
+): GradeEntryInput {
+  const { isUnitShared, comment, attitude, strengths, improvements, homework, ...fields } =
+    entrySchema.parse(results);
+  return {
+    ...fields,
+    student_id: student.id,
+    base_revision: student.revision,
+    feedback: comment ? { comment, attitude, strengths, improvements } : null,
+    homework: homework ?? "",
+    shared_fields: [
+      ...(isUnitShared ? (["unit"] as const) : []),
+      ...(values.units[0]?.status ? [] : (["status"] as const)),
+      ...SHARED_TEXT_FIELDS.filter((field) => values[field] === null),
+    ],
   };
 }

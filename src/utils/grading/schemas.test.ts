@@ -1,17 +1,20 @@
-import { buildGradingStudent } from "@/testing/builders/grading";
-
-import { buildBlankUnit, buildEntryValues, setAttitude, setScore } from "./entryValues";
+import { readResults } from "./entryValues";
 import { findDraftErrors, findEntryErrors } from "./schemas";
+import { buildBlankUnit } from "./unitValues";
 
-const blankValues = buildEntryValues(buildGradingStudent(), "loops");
-const COMMENT_ERRORS = { "feedback.comment": "A comment needs 1–2,000 characters." };
+const blankValues = readResults(null, "loops");
+const COMMENT_ERRORS = { comment: "A comment needs 1–2,000 characters." };
+
+function buildScoredValues(score: string) {
+  return { ...blankValues, units: [{ ...buildBlankUnit("loops"), score }] };
+}
 
 test.each(["", "0", "100"])("the score %j is accepted", (score) => {
-  expect(findEntryErrors(setScore(blankValues, score))).toEqual({});
+  expect(findEntryErrors(buildScoredValues(score))).toEqual({});
 });
 
 test.each(["-1", "101", "7.5", "A"])("the score %j is rejected", (score) => {
-  expect(findEntryErrors(setScore(blankValues, score))).toEqual({
+  expect(findEntryErrors(buildScoredValues(score))).toEqual({
     "units.0.score": "Score must be 0–100.",
   });
 });
@@ -34,9 +37,15 @@ test.each([
 });
 
 test("an attitude cannot be published without a comment", () => {
-  expect(findEntryErrors(setAttitude(blankValues, 4))).toEqual(COMMENT_ERRORS);
+  expect(findEntryErrors({ ...blankValues, attitude: "4" })).toEqual(COMMENT_ERRORS);
 });
 
 test("a draft may have an attitude without a comment", () => {
-  expect(findDraftErrors(setAttitude(blankValues, 4))).toEqual({});
+  expect(findDraftErrors({ ...blankValues, attitude: "4" })).toEqual({});
+});
+
+test("homework of 501 characters is rejected", () => {
+  expect(findEntryErrors({ ...blankValues, homework: "a".repeat(501) })).toEqual({
+    homework: "Use 500 characters or fewer.",
+  });
 });

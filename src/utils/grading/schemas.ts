@@ -15,7 +15,8 @@ const minutesSchema = createOptionalIntegerSchema(0, 600, "Minutes must be 0–6
 const statusSchema = z.enum(UnitGradesStatus).nullable();
 const titleSchema = createTextSchema(MAX_NAME_LENGTH);
 const commentSchema = z.string().trim().max(MAX_FEEDBACK_LENGTH, COMMENT_LENGTH_MESSAGE);
-const attitudeSchema = z.number().nullable();
+const attitudeSchema = createOptionalIntegerSchema(1, 5);
+const homeworkSchema = createTextSchema(500);
 
 const problemSchema = z
   .object({
@@ -51,48 +52,49 @@ const unitSchema = z.object({
   problems: z.array(problemSchema),
 });
 
-const feedbackSchema = z
-  .object({
-    comment: commentSchema,
-    attitude: attitudeSchema,
-    strengths: createTextSchema(MAX_FEEDBACK_LENGTH),
-    improvements: createTextSchema(MAX_FEEDBACK_LENGTH),
-  })
-  .transform((feedback) => (Object.values(feedback).some(Boolean) ? feedback : null))
-  .refine((feedback) => feedback?.comment !== "", {
-    path: ["comment"],
-    error: COMMENT_LENGTH_MESSAGE,
-  });
-
-/** One student's results for a class and date. The field paths are those of the API. */
+/** One student's own values. A null text follows "For everyone", and blank XP is calculated. */
 export const entrySchema = z.object({
+  /** The first is the main unit, which the sheet's row shows. */
   units: z.array(unitSchema),
-  minutes: minutesSchema,
+  isUnitShared: z.boolean(),
+  minutes: minutesSchema.nullable(),
   xp: createOptionalIntegerSchema(0, 99_999, "XP must be 0–99,999."),
-  /** While false, `xp` is unused and the XP is calculated from the other values. */
-  isXpEdited: z.boolean(),
-  feedback: feedbackSchema,
+  comment: commentSchema.nullable(),
+  attitude: attitudeSchema.nullable(),
+  strengths: createTextSchema(MAX_FEEDBACK_LENGTH),
+  improvements: createTextSchema(MAX_FEEDBACK_LENGTH),
+  homework: homeworkSchema.nullable(),
+  done_homework_ids: z.array(z.string()),
 });
 
-/** The values of "For everyone". `unitId` is null if the course has no unit. */
+/** The values of "For everyone". `unit_id` is null if each student is on their own unit. */
 export const sharedSchema = z.object({
-  unitId: z.string().nullable(),
+  unit_id: z.string().nullable(),
   status: statusSchema,
   minutes: minutesSchema,
-  problems: z.array(z.object({ title: titleSchema })),
   comment: commentSchema,
   attitude: attitudeSchema,
+  homework: homeworkSchema,
+  problems: z
+    .array(z.object({ unit_id: z.string(), title: titleSchema }))
+    .overwrite((problems) => problems.filter(({ title }) => title !== "")),
 });
 
+export const SHARED_TEXT_FIELDS = ["minutes", "comment", "attitude", "homework"] as const;
+
+export type SharedTextField = (typeof SHARED_TEXT_FIELDS)[number];
 export type EntryValues = z.input<typeof entrySchema>;
+/** A student's own values with the shared ones filled in: what the family gets. */
+export type EntryResults = EntryValues & Record<SharedTextField, string>;
 export type ParsedEntry = z.output<typeof entrySchema>;
 export type UnitValues = z.input<typeof unitSchema>;
+export type UnitStatus = NonNullable<UnitValues["status"]>;
 export type ProblemValues = z.input<typeof problemSchema>;
 export type SharedValues = z.input<typeof sharedSchema>;
 export type ParsedSharedValues = z.output<typeof sharedSchema>;
 
 /** Returns the first message of each invalid field, by dotted path. */
-export function findEntryErrors(values: EntryValues): Record<string, string> {
+export function findDraftErrors(values: EntryValues): Record<string, string> {
   const errors: Record<string, string> = {};
   for (const issue of entrySchema.safeParse(values).error?.issues ?? []) {
     errors[issue.path.join(".")] ??= issue.message;
@@ -100,11 +102,9 @@ export function findEntryErrors(values: EntryValues): Record<string, string> {
   return errors;
 }
 
-/** Like `findEntryErrors`, but accepts a missing comment, which is often written last. */
-export function findDraftErrors(values: EntryValues): Record<string, string> {
-  const errors = findEntryErrors(values);
-  if (values.feedback.comment === "") {
-    delete errors["feedback.comment"];
-  }
-  return errors;
+/** Also reports a missing comment, which a draft accepts because it is often written last. */
+export function findEntryErrors(results: EntryResults): Record<string, string> {
+  const { comment, attitude, strengths, improvements } = results;
+  const lacksComment = comment.trim() === "" && (attitude + strengths + improvements).trim() !== "";
+  return { ...findDraftErrors(results), ...(lacksComment && { comment: COMMENT_LENGTH_MESSAGE }) };
 }

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -15,48 +16,81 @@ from codetrail.scheduling.models import CourseClass, Lesson
 
 
 @dataclass(frozen=True)
+class GradingClass:
+    course_class: CourseClass
+    # Today's lesson, or else the latest earlier one.
+    lesson: Lesson | None
+
+
+@dataclass(frozen=True)
 class Grading:
-    # Unarchived classes, the teacher's own first.
-    classes: list[CourseClass]
-    # None if the academy has no class.
+    # Unarchived classes. Those that meet today are first, and in each group the teacher's own.
+    classes: list[GradingClass]
+    # None if the academy has no class, or there is neither a lesson nor a requested date.
     sheet: GradingSheet | None
 
 
 def get_grading(
     *, teacher: User, class_id: UUID | None = None, sheet_date: date | None = None
 ) -> Grading:
-    """Without `class_id` and `sheet_date`, select the teacher's current or last lesson."""
-    classes = sorted(
-        CourseClass.objects.filter(archived=False).select_related("course", "teacher"),
-        key=lambda item: (item.teacher_id != teacher.id, item.name.casefold()),
-    )
+    """Without `sheet_date`, select a date on which the class meets."""
     today = teacher.get_academy().get_local_date()
-    default_date = today
+    classes = _list_classes(teacher=teacher, today=today)
     if class_id is not None:
-        course_class = get_object_or_404(CourseClass.objects.select_related("course"), id=class_id)
-    elif not classes:
-        return Grading(classes=[], sheet=None)
+        course_class = get_object_or_404(CourseClass, id=class_id)
+        lesson = _get_past_lessons(today).filter(course_class=course_class).last()
+    elif classes:
+        all_classes = [item.course_class for item in classes]
+        own_classes = [item for item in all_classes if item.teacher_id == teacher.id]
+        lesson = _find_current_lesson(classes=own_classes or all_classes, today=today)
+        course_class = lesson.course_class if lesson else (own_classes or all_classes)[0]
     else:
-        own_classes = [item for item in classes if item.teacher_id == teacher.id]
-        lesson = _find_latest_lesson(classes=own_classes or classes, today=today)
-        course_class = lesson.course_class if lesson else classes[0]
-        default_date = lesson.date if lesson else today
-    sheet = get_grading_sheet(
-        teacher=teacher, course_class=course_class, sheet_date=sheet_date or default_date
-    )
+        return Grading(classes=[], sheet=None)
+
+    if sheet_date is None:
+        if lesson is None:
+            return Grading(classes=classes, sheet=None)
+        sheet_date = lesson.date
+    sheet = get_grading_sheet(teacher=teacher, course_class=course_class, sheet_date=sheet_date)
     return Grading(classes=classes, sheet=sheet)
 
 
-def _find_latest_lesson(*, classes: list[CourseClass], today: date) -> Lesson | None:
+def _get_past_lessons(today: date) -> QuerySet[Lesson]:
+    """Return the lessons that take place up to the end of `today`, in time order."""
+    lessons = Lesson.objects.filter(date__lte=today).exclude(IS_LESSON_CANCELLED)
+    return lessons.order_by("date", "starts_at")
+
+
+def _list_classes(*, teacher: User, today: date) -> list[GradingClass]:
+    class_lessons = _get_past_lessons(today).filter(course_class=OuterRef("id"))
+    classes = (
+        teacher.get_academy()
+        .classes.filter(archived=False)
+        .select_related("teacher")
+        .annotate(lesson_id=Subquery(class_lessons.order_by("-date").values("id")[:1]))
+    )
+    lessons = Lesson.objects.in_bulk([item.lesson_id for item in classes])
+
+    def get_sort_key(item: GradingClass) -> tuple[bool, bool, float, str]:
+        start = item.lesson.starts_at if item.lesson and item.lesson.date == today else None
+        return (
+            start is None,
+            item.course_class.teacher_id != teacher.id,
+            start.timestamp() if start else 0,
+            item.course_class.name.casefold(),
+        )
+
+    items = [GradingClass(item, lessons.get(item.lesson_id)) for item in classes]
+    return sorted(items, key=get_sort_key)
+
+
+def _find_current_lesson(*, classes: list[CourseClass], today: date) -> Lesson | None:
     """Return the lesson that started last. An early arrival starts the day's first lesson."""
     lessons = (
-        Lesson.objects.filter(course_class__in=classes, date__lte=today)
-        .exclude(IS_LESSON_CANCELLED)
-        .select_related("course_class__course")
-        .order_by("date", "starts_at")
+        _get_past_lessons(today).filter(course_class__in=classes).select_related("course_class")
     )
     started_lesson = lessons.filter(starts_at__lte=timezone.now()).last()
     if started_lesson and started_lesson.date == today:
         return started_lesson
     attended_lessons = lessons.filter(date=today, attendances__status__in=ATTENDED_STATUSES)
-    return attended_lessons.first() or started_lesson
+    return attended_lessons.first() or started_lesson or lessons.first()

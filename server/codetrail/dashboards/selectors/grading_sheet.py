@@ -8,9 +8,20 @@ from django.db.models import Q
 from codetrail.accounts.models import User
 from codetrail.courses.models import Course, Unit
 from codetrail.dashboards.selectors.grading_roster import GradingRoster, get_grading_roster
-from codetrail.learning.models import GradeEntry, UnitStatus, UnitStatusChange
+from codetrail.learning.grades import SharedValues
+from codetrail.learning.models import GradeEntry, Homework, UnitStatus
 from codetrail.learning.selectors.grade_entries import get_entries, list_graded_units
-from codetrail.learning.selectors.grading_suggestions import RecentPhrases, get_recent_phrases
+from codetrail.learning.selectors.grading_suggestions import (
+    RecentPhrases,
+    get_last_comments,
+    get_recent_phrases,
+)
+from codetrail.learning.selectors.homework import get_previous_homework
+from codetrail.learning.selectors.shared_grades import (
+    calculate_shared_version,
+    get_exclusion_ids,
+    get_shared_values,
+)
 from codetrail.learning.selectors.status_changes import get_effective_changes
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -39,7 +50,11 @@ class GradingStudent:
     # Status by unit id on the sheet's date, without `entry`.
     prior_statuses: dict[UUID, str]
     current_unit_id: UUID | None
+    last_comment: str | None
+    previous_homework: list[Homework]
     entry: GradeEntry | None
+    is_left_out: bool
+    revision: UUID | None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -49,6 +64,8 @@ class GradingSheet:
     lesson_minutes: int | None
     units: list[GradingUnit]
     suggested_unit_id: UUID | None
+    shared: SharedValues | None
+    shared_version: str
     students: list[GradingStudent]
     recent_phrases: RecentPhrases
 
@@ -68,12 +85,15 @@ def get_grading_sheet(
         units=units,
         today=teacher.get_academy().get_local_date(),
     )
+    shared = get_shared_values(course_class=course_class, sheet_date=sheet_date)
     return GradingSheet(
         course_class=course_class,
         date=sheet_date,
         lesson_minutes=_calculate_minutes(lesson) if lesson else None,
         units=[_build_grading_unit(unit) for unit in units],
         suggested_unit_id=_suggest_unit_id(units, students),
+        shared=shared,
+        shared_version=calculate_shared_version(shared),
         students=students,
         recent_phrases=get_recent_phrases(teacher=teacher),
     )
@@ -86,6 +106,7 @@ def _calculate_minutes(lesson: Lesson) -> int:
 def _list_units(course_ids: set[UUID], entries: list[GradeEntry]) -> list[Unit]:
     """Return the units of the courses and of `entries`. An archived one needs a result."""
     graded_units = [unit for entry in entries for unit in list_graded_units(entry)]
+    graded_units += [entry.unit for entry in entries if entry.unit]
     all_course_ids = course_ids | {unit.course_id for unit in graded_units}
     units = Unit.objects.filter(
         Q(archived=False) | Q(id__in={unit.id for unit in graded_units}), course__in=all_course_ids
@@ -112,11 +133,19 @@ def _list_grading_students(
     students = Student.objects.filter(
         Q(id__in=roster.course_ids, archived=False) | Q(id__in=entries)
     ).prefetch_related("consents")
-    included_ids = roster.get_attending_ids() | entries.keys()
+    student_ids = [student.id for student in students]
+    entry_ids = [entry.id for entry in entries.values()]
+    exclusion_ids = get_exclusion_ids(course_class=course_class, sheet_date=sheet_date)
+    included_ids = (roster.get_attending_ids() - exclusion_ids.keys()) | entries.keys()
     prior_changes = get_effective_changes(
-        UnitStatusChange.objects.filter(
-            student__in=[student.id for student in students], unit__in=units, date__lte=sheet_date
-        ).exclude(entry__in=list(entries.values()))
+        student_ids=student_ids,
+        unit_ids=[unit.id for unit in units],
+        last_date=sheet_date,
+        excluded_entry_ids=entry_ids,
+    )
+    last_comments = get_last_comments(student_ids=student_ids, sheet_date=sheet_date)
+    previous_homework = get_previous_homework(
+        student_ids=student_ids, sheet_date=sheet_date, sheet_entry_ids=entry_ids
     )
 
     def build_grading_student(student: Student) -> GradingStudent:
@@ -134,7 +163,11 @@ def _list_grading_students(
             is_included=is_allowed and student.id in included_ids,
             prior_statuses=statuses,
             current_unit_id=_find_current_unit_id(units, course_id, statuses),
+            last_comment=last_comments.get(student.id),
+            previous_homework=previous_homework[student.id],
             entry=entry,
+            is_left_out=student.id in exclusion_ids,
+            revision=entry.revision if entry else exclusion_ids.get(student.id),
         )
 
     sorted_students = sorted(
@@ -145,6 +178,8 @@ def _list_grading_students(
 
 def _get_graded_course_id(entry: GradeEntry | None, course_class: CourseClass) -> UUID:
     """Return the course of a student who has an entry, but no longer an enrollment."""
+    if entry and entry.unit:
+        return entry.unit.course_id
     graded_units = list_graded_units(entry) if entry else []
     return graded_units[0].course_id if graded_units else course_class.course_id
 

@@ -6,6 +6,7 @@ from codetrail.attendance.selectors.current_status import CurrentStatus, get_cur
 from codetrail.learning.models import Feedback
 from codetrail.learning.selectors.enrolled_courses import CourseOverview, get_course_overview
 from codetrail.learning.selectors.feedback_feed import list_feedback
+from codetrail.learning.selectors.homework import DueHomework, list_due_homework
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import StudySummary, calculate_study_summary
 
@@ -15,6 +16,7 @@ class Home:
     current_status: CurrentStatus
     courses: CourseOverview
     study: StudySummary
+    homework: list[DueHomework]
     latest_feedback: Feedback | None
 
 
@@ -25,5 +27,6 @@ def get_home(*, user: User, student_id: UUID) -> Home:
         current_status=get_current_status(student_id=student_id, today=today),
         courses=get_course_overview(student_id=student_id, today=today),
         study=calculate_study_summary(session_records, today=today),
+        homework=list_due_homework(student_id=student_id, today=today),
         latest_feedback=list_feedback(student_id=student_id).first(),
     )

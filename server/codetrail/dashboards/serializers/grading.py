@@ -4,7 +4,11 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.core.serializers import NonFutureDateField
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
-from codetrail.learning.serializers.grade_entries import GradeEntrySerializer
+from codetrail.learning.serializers.grade_entries import (
+    GradeEntrySerializer,
+    SharedGradesSerializer,
+)
+from codetrail.learning.serializers.homework import PreviousHomeworkSerializer
 
 
 class GradingQuerySerializer(serializers.Serializer):
@@ -13,9 +17,16 @@ class GradingQuerySerializer(serializers.Serializer):
 
 
 class GradingClassSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    name = serializers.CharField()
-    teacher_name = serializers.CharField(source="teacher.display_name", allow_null=True)
+    id = serializers.UUIDField(source="course_class.id")
+    name = serializers.CharField(source="course_class.name")
+    teacher_name = serializers.CharField(
+        source="course_class.teacher.display_name", allow_null=True
+    )
+    lesson_starts_at = serializers.DateTimeField(
+        source="lesson.starts_at",
+        allow_null=True,
+        help_text="The start of today's lesson, or else of the latest earlier one.",
+    )
 
 
 class GradingUnitSerializer(UnitLabelSerializer):
@@ -38,7 +49,13 @@ class GradingStudentSerializer(serializers.Serializer):
         help_text="Status by unit id on the sheet's date, without `entry`.",
     )
     current_unit_id = serializers.UUIDField(allow_null=True)
+    last_comment = serializers.CharField(allow_null=True)
+    previous_homework = PreviousHomeworkSerializer(many=True)
     entry = GradeEntrySerializer(allow_null=True)
+    is_left_out = serializers.BooleanField()
+    revision = serializers.UUIDField(
+        allow_null=True, help_text="Changes when the student is graded or left out."
+    )
 
 
 class RecentPhrasesSerializer(serializers.Serializer):
@@ -54,6 +71,8 @@ class GradingSheetSerializer(serializers.Serializer):
     lesson_minutes = serializers.IntegerField(allow_null=True)
     units = GradingUnitSerializer(many=True)
     suggested_unit_id = serializers.UUIDField(allow_null=True)
+    shared = SharedGradesSerializer(allow_null=True)
+    shared_version = serializers.CharField()
     students = GradingStudentSerializer(many=True)
     recent_phrases = RecentPhrasesSerializer()
 

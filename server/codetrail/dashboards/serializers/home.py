@@ -7,6 +7,7 @@ from codetrail.learning.serializers.course_progress import (
     StudySummarySerializer,
 )
 from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
+from codetrail.learning.serializers.homework import DueHomeworkSerializer
 
 
 class HomeSerializer(serializers.Serializer):
@@ -14,4 +15,5 @@ class HomeSerializer(serializers.Serializer):
     courses = EnrolledCourseSerializer(many=True, source="courses.enrolled")
     finished_courses = FinishedCourseSerializer(many=True, source="courses.finished")
     study = StudySummarySerializer()
+    homework = DueHomeworkSerializer(many=True)
     latest_feedback = FeedbackEntrySerializer(allow_null=True)

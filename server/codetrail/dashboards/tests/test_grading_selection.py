@@ -58,13 +58,39 @@ def test_admin_without_classes_gets_the_academys_last_lesson(admin_client, cours
     assert get_selection(admin_client) == ("Python Beginner A", "2026-05-27")
 
 
-def test_chosen_class_defaults_to_today(teacher_client, course):
+def test_chosen_class_opens_on_its_last_lesson(teacher_client, course):
     other_class = CourseClassFactory(course=course, name="Python Beginner B")
     LessonFactory(course_class=other_class, date=LAST_WEDNESDAY)
 
     selection = get_selection(teacher_client, class_id=other_class.id)
 
-    assert selection == ("Python Beginner B", "2026-06-01")
+    assert selection == ("Python Beginner B", "2026-05-27")
+
+
+def test_first_lesson_is_selected_before_it_starts(teacher_client, course_class):
+    LessonFactory(course_class=course_class)
+
+    assert get_selection(teacher_client) == ("Python Beginner A", "2026-06-01")
+
+
+def test_class_that_has_not_met_has_no_sheet(teacher_client, course_class):
+    assert teacher_client.get("/grading").json()["sheet"] is None
+
+
+def test_date_without_a_lesson_opens_on_request(teacher_client, course_class):
+    assert get_selection(teacher_client, date="2026-05-31") == ("Python Beginner A", "2026-05-31")
+
+
+def test_classes_that_meet_today_are_listed_first(teacher_client, course_class, course):
+    LessonFactory(course_class=course_class, date=LAST_WEDNESDAY)
+    LessonFactory(course_class=CourseClassFactory(course=course, name="Web"))
+
+    classes = teacher_client.get("/grading").json()["classes"]
+
+    assert [(item["name"], item["lesson_starts_at"]) for item in classes] == [
+        ("Web", "2026-06-01T16:00:00+09:00"),
+        ("Python Beginner A", "2026-05-27T16:00:00+09:00"),
+    ]
 
 
 def test_future_date_is_refused(teacher_client, course_class):

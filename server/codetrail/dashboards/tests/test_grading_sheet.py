@@ -162,19 +162,37 @@ def test_comment_is_offered_by_sentence(teacher_client, teacher, ava):
 
 
 @pytest.mark.parametrize(
-    ("name", "comment"), [("Zoë Müller", "Zoe did well."), ("홍길동", "길동이 잘했어요.")]
+    ("name", "comment"),
+    [
+        ("Zoë Müller", "Helped Zoe."),
+        ("Han Do-yun", "Tested Doyun’s game."),
+        ("홍길동", "길동이를 도왔어요."),
+        ("남궁민수", "민수와 함께 했어요."),
+    ],
 )
-def test_phrase_that_names_its_student_is_not_offered(
-    teacher_client, teacher, course_class, name, comment
-):
-    student = StudentFactory(academy=teacher.academy, name=name)
-    FeedbackFactory(student=student, teacher=teacher, comment=comment)
+def test_phrase_that_names_a_classmate_is_not_offered(teacher_client, teacher, ava, name, comment):
+    StudentFactory(academy=teacher.academy, name=name)
+    FeedbackFactory(student=ava, teacher=teacher, comment=comment)
 
     assert get_sheet(teacher_client)["recent_phrases"]["comment"] == []
 
 
+def test_phrase_with_a_name_inside_a_word_is_offered(teacher_client, teacher, ava):
+    FeedbackFactory(student=ava, teacher=teacher, comment="Started Java. Ava liked it.")
+
+    assert get_sheet(teacher_client)["recent_phrases"]["comment"] == ["Started Java"]
+
+
+def test_last_comment_is_the_latest_before_the_sheets_date(teacher_client, ava):
+    FeedbackFactory(student=ava, class_date=date(2026, 5, 1), comment="Oldest.")
+    FeedbackFactory(student=ava, class_date=date(2026, 5, 27), comment="Mixes up indexes.")
+    FeedbackFactory(student=ava, comment="Today.")
+
+    assert get_sheet(teacher_client)["students"][0]["last_comment"] == "Mixes up indexes."
+
+
 def test_query_count_does_not_grow_with_students(teacher_client, course_class, ava, units):
-    get_grading = partial(teacher_client.get, "/grading")
+    get_grading = partial(teacher_client.get, "/grading", {"date": "2026-06-01"})
     AssessmentFactory(student=ava, unit=units[0], entry__course_class=course_class)
     expected_count = count_queries(get_grading)
 

@@ -9,7 +9,7 @@ from codetrail.learning.tests.factories import (
     FeedbackFactory,
     ProblemAttemptFactory,
     StudySessionFactory,
-    UnitProgressFactory,
+    UnitStatusChangeFactory,
 )
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.clients import count_queries
@@ -42,11 +42,18 @@ def test_previous_month_of_january_is_december(get_report, student):
 
 
 def test_only_units_completed_in_the_month_are_listed(get_report, student, course, unit):
-    UnitProgressFactory(student=student, unit=unit, reached_on=MAY_31)
-    UnitProgressFactory(student=student, unit=UnitFactory(course=course), reached_on=JUNE_1)
-    UnitProgressFactory(
-        student=student, unit=UnitFactory(course=course), reached_on=MAY_1, status="in_progress"
+    UnitStatusChangeFactory(student=student, unit=unit, date=MAY_31)
+    UnitStatusChangeFactory(student=student, unit=UnitFactory(course=course), date=JUNE_1)
+    UnitStatusChangeFactory(
+        student=student, unit=UnitFactory(course=course), date=MAY_1, status="in_progress"
     )
+
+    assert [unit["title"] for unit in get_report().json()["completed_units"]] == ["Loops"]
+
+
+def test_unit_reopened_later_stays_in_the_report(get_report, student, unit):
+    UnitStatusChangeFactory(student=student, unit=unit, date=MAY_31)
+    UnitStatusChangeFactory(student=student, unit=unit, date=JUNE_1, status="in_progress")
 
     assert [unit["title"] for unit in get_report().json()["completed_units"]] == ["Loops"]
 

@@ -19,8 +19,9 @@ from codetrail.learning.models import (
 def get_entries() -> QuerySet[GradeEntry]:
     """Return the visible entries with all their result rows loaded."""
     return GradeEntry.objects.select_related(
-        "updated_by", "study_session", "feedback"
+        "updated_by", "unit__course", "study_session", "feedback", "homework"
     ).prefetch_related(
+        "done_homework",
         Prefetch("status_changes", UnitStatusChange.objects.select_related("unit__course")),
         Prefetch("assessments", Assessment.objects.select_related("unit__course")),
         Prefetch(
@@ -56,11 +57,17 @@ def list_graded_units(entry: GradeEntry) -> list[Unit]:
 
 def read_grades(entry: GradeEntry) -> Grades:
     session = getattr(entry, "study_session", None)
+    xp = session.xp if session else None
     return Grades(
         minutes=session.minutes if session else None,
-        xp=session.xp if session else None,
+        # In storage format 1, a teacher could also type a blank.
+        xp=(xp or 0) if entry.is_xp_typed else None,
         units=read_unit_grades(entry),
         feedback=_read_feedback(entry),
+        homework=entry.homework.text if hasattr(entry, "homework") else "",
+        done_homework_ids=frozenset(homework.id for homework in entry.done_homework.all()),
+        unit_id=entry.unit_id,
+        shared_fields=frozenset(entry.shared_fields),
     )
 
 

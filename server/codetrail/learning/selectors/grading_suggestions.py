@@ -2,13 +2,18 @@
 
 import re
 from collections import Counter
+from collections.abc import Collection
 from dataclasses import dataclass
+from datetime import date
+from itertools import islice
+from uuid import UUID
 
 from codetrail.accounts.models import User
 from codetrail.courses.models import Unit
 from codetrail.learning.models import Feedback
+from codetrail.learning.name_mentions import contains_name, split_name
 from codetrail.learning.problems import normalize_problem_title
-from codetrail.students.name_search import normalize_name
+from codetrail.learning.selectors.feedback_feed import FEEDBACK_ORDERING
 
 RECENT_ROW_COUNT = 200
 MAX_TITLE_COUNT = 12
@@ -33,30 +38,33 @@ def list_problem_titles(*, unit: Unit) -> list[str]:
     return list(titles.values())[:MAX_TITLE_COUNT]
 
 
+def get_last_comments(*, student_ids: Collection[UUID], sheet_date: date) -> dict[UUID, str]:
+    """Return, by student id, the latest comment before `sheet_date`."""
+    rows = Feedback.objects.filter(student__in=student_ids, class_date__lt=sheet_date)
+    latest_rows = rows.order_by("student_id", *FEEDBACK_ORDERING).distinct("student_id")
+    return dict(latest_rows.values_list("student_id", "comment"))
+
+
 def get_recent_phrases(*, teacher: User) -> RecentPhrases:
-    recent_feedback = Feedback.objects.filter(teacher=teacher).order_by("-created_at")
-    rows = recent_feedback.values_list("student__name", "comment", "strengths", "improvements")
-    rows = rows[:RECENT_ROW_COUNT]
+    rows = Feedback.objects.filter(teacher=teacher).order_by("-created_at")[:RECENT_ROW_COUNT]
+    names = teacher.get_academy().students.values_list("name", flat=True)
+    name_parts = {part for name in names for part in split_name(name)}
     return RecentPhrases(
-        comment=_select_phrases([(name, comment) for name, comment, _, _ in rows]),
-        strengths=_select_phrases([(name, strengths) for name, _, strengths, _ in rows]),
-        improvements=_select_phrases([(name, improvements) for name, _, _, improvements in rows]),
+        comment=_select_phrases([row.comment for row in rows], name_parts),
+        strengths=_select_phrases([row.strengths for row in rows], name_parts),
+        improvements=_select_phrases([row.improvements for row in rows], name_parts),
     )
 
 
-def _select_phrases(names_and_texts: list[tuple[str, str]]) -> list[str]:
-    """Return the most frequent short sentences. One that names its student is not reusable."""
+def _select_phrases(texts: list[str], name_parts: set[str]) -> list[str]:
+    """Return the most frequent short sentences. One that names any student is not reusable."""
     counts = Counter(
         sentence.removesuffix(".")
-        for student_name, text in names_and_texts
+        for text in texts
         for sentence in SENTENCE_SEPARATOR.split(text)
-        if 1 < len(sentence) <= MAX_PHRASE_LENGTH and not _contains_name(sentence, student_name)
+        if 1 < len(sentence) <= MAX_PHRASE_LENGTH
     )
-    return [phrase for phrase, _ in counts.most_common(MAX_PHRASE_COUNT)]
-
-
-def _contains_name(text: str, student_name: str) -> bool:
-    first_name, separator, _ = student_name.partition(" ")
-    # A name without a space, as in Korean, starts with a one-character family name.
-    given_name = first_name if separator else student_name[1:]
-    return normalize_name(given_name) in normalize_name(text)
+    phrases = (
+        phrase for phrase, _ in counts.most_common() if not contains_name(phrase, name_parts)
+    )
+    return list(islice(phrases, MAX_PHRASE_COUNT))

@@ -5,7 +5,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from codetrail.core.months import get_month_end
-from codetrail.learning.models import UnitProgress, UnitStatus
+from codetrail.learning.models import UnitStatus, UnitStatusChange
 from codetrail.learning.problems import AttemptRecord, calculate_accuracy, list_solved_problems
 from codetrail.learning.scores import ScoreRecord, calculate_average_score, get_latest_scores
 from codetrail.learning.selectors.records import (
@@ -13,7 +13,9 @@ from codetrail.learning.selectors.records import (
     list_score_records,
     list_session_records,
 )
+from codetrail.learning.selectors.status_changes import get_stored_changes
 from codetrail.learning.study_summary import SessionRecord, StudySummary, calculate_study_summary
+from codetrail.learning.unit_statuses import StatusChange, find_effective_changes
 
 _Record = TypeVar("_Record", AttemptRecord, ScoreRecord, SessionRecord)
 
@@ -37,6 +39,8 @@ def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[dat
     all_sessions = list_session_records(student_id=student_id, date__range=dates)
     all_attempts = list_attempt_records(student_id=student_id, date__range=dates)
     all_scores = list_score_records(student_id=student_id, taken_at__range=dates)
+    status_rows = UnitStatusChange.objects.filter(student=student_id)
+    status_changes = get_stored_changes(status_rows)[student_id]
 
     learning_months = {}
     for month in months:
@@ -44,7 +48,7 @@ def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[dat
         attempts = _filter_by_month(all_attempts, month)
         scores = _filter_by_month(all_scores, month)
         learning_months[month] = LearningMonth(
-            completed_unit_ids=_get_completed_unit_ids(student_id, month),
+            completed_unit_ids=_get_completed_unit_ids(status_changes, month),
             study=calculate_study_summary(sessions, today=get_month_end(month)),
             solved_count=len(list_solved_problems(attempts)),
             accuracy=calculate_accuracy(attempts),
@@ -58,8 +62,12 @@ def _filter_by_month(records: list[_Record], month: date) -> list[_Record]:
     return [record for record in records if record.date.replace(day=1) == month]
 
 
-def _get_completed_unit_ids(student_id: UUID, month: date) -> set[UUID]:
-    rows = UnitProgress.objects.filter(
-        student_id=student_id, reached_on__range=(month, get_month_end(month))
-    )
-    return {row.unit_id for row in rows if row.status == UnitStatus.COMPLETED}
+def _get_completed_unit_ids(changes: list[StatusChange], month: date) -> set[UUID]:
+    """Use the statuses at the end of `month`, so that a later change leaves its report alone."""
+    month_end = get_month_end(month)
+    effective_changes = find_effective_changes(item for item in changes if item.date <= month_end)
+    return {
+        change.unit_id
+        for change in effective_changes.values()
+        if change.status == UnitStatus.COMPLETED and change.date >= month
+    }

@@ -11,6 +11,7 @@ class FeedbackEntrySerializer(serializers.Serializer):
     attitude = serializers.IntegerField(allow_null=True)
     strengths = serializers.CharField()
     improvements = serializers.CharField()
+    is_edited = serializers.BooleanField()
 
 
 class FeedbackMessageSerializer(FeedbackEntrySerializer):

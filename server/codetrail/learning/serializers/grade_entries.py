@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from codetrail.learning.models import GradeEntry, UnitStatus
+from codetrail.learning.models import GradeEntry, SharedField, UnitStatus
 from codetrail.learning.selectors.grade_entries import list_graded_units, read_unit_grades
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.unit_labels import build_unit_label
@@ -46,8 +46,16 @@ class GradeEntrySerializer(serializers.Serializer):
     updated_at = serializers.DateTimeField()
     minutes = serializers.IntegerField(source="study_session.minutes", allow_null=True)
     xp = serializers.IntegerField(source="study_session.xp", allow_null=True)
+    is_xp_typed = serializers.BooleanField()
+    unit_id = serializers.UUIDField(allow_null=True, help_text="The unit of `minutes`.")
     units = serializers.SerializerMethodField()
     feedback = GradeFeedbackSerializer(allow_null=True)
+    homework = serializers.CharField(source="homework.text", allow_null=True)
+    done_homework_ids = serializers.SerializerMethodField()
+    shared_fields = serializers.ListField(child=serializers.ChoiceField(SharedField.choices))
+
+    def get_done_homework_ids(self, entry: GradeEntry) -> list[str]:
+        return sorted(str(homework.id) for homework in entry.done_homework.all())
 
     @extend_schema_field(UnitGradesSerializer(many=True))
     def get_units(self, entry: GradeEntry) -> object:
@@ -68,6 +76,22 @@ class GradeHistoryEntrySerializer(GradeEntrySerializer):
         units = list_graded_units(entry)
         labels = [build_unit_label(unit=unit, course=unit.course) for unit in units]
         return UnitLabelSerializer(labels, many=True).data
+
+
+class SharedProblemSerializer(serializers.Serializer):
+    unit_id = serializers.UUIDField()
+    title = serializers.CharField()
+
+
+class SharedGradesSerializer(serializers.Serializer):
+    publish_id = serializers.UUIDField()
+    unit_id = serializers.UUIDField(allow_null=True)
+    status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True)
+    minutes = serializers.IntegerField(allow_null=True)
+    comment = serializers.CharField()
+    attitude = serializers.IntegerField(allow_null=True)
+    homework = serializers.CharField()
+    problems = SharedProblemSerializer(many=True)
 
 
 class GradeHistoryQuerySerializer(serializers.Serializer):

@@ -6,11 +6,24 @@ from rest_framework import serializers
 
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.core.serializers import NameField, NonFutureDateField
-from codetrail.learning.grades import EntryInput, FeedbackContent, Grades, ProblemGrade, UnitGrades
-from codetrail.learning.models import UnitStatus
+from codetrail.core.serializers import NameField, NonFutureDateField, RelatedIdField
+from codetrail.core.versions import BaseVersionField
+from codetrail.courses.models import Unit
+from codetrail.learning.grades import (
+    EntryInput,
+    FeedbackContent,
+    Grades,
+    ProblemGrade,
+    SharedInput,
+    SharedValues,
+    UnitGrades,
+    UnitProblem,
+)
+from codetrail.learning.models import SharedField, UnitStatus
 
 MAX_FEEDBACK_LENGTH = 2000
+MAX_HOMEWORK_LENGTH = 500
+MAX_DONE_HOMEWORK_PER_ENTRY = 100
 MAX_UNITS_PER_ENTRY = 200
 MAX_PROBLEMS_PER_UNIT = 50
 # The units and problems of all entries together.
@@ -26,13 +39,16 @@ class TooManyResultsError(InvalidInputError):
     )
 
 
-def _build_integer_field(label: str, *, minimum: int = 0, maximum: int) -> serializers.IntegerField:
+def _build_integer_field(
+    label: str, *, minimum: int = 0, maximum: int, help_text: str | None = None
+) -> serializers.IntegerField:
     message = f"{label} must be {minimum}–{maximum:,}."
     return serializers.IntegerField(
         min_value=minimum,
         max_value=maximum,
         allow_null=True,
         default=None,
+        help_text=help_text,
         error_messages={
             "invalid": "Enter a whole number.",
             "min_value": message,
@@ -98,18 +114,31 @@ class GradeFeedbackInputSerializer(serializers.Serializer):
 
 
 class GradeEntryInputSerializer(serializers.Serializer):
-    """Replaces the student's entry. An input without any value deletes it."""
+    """Replaces the student's entry. An input without any value leaves the student out."""
 
     student_id = serializers.UUIDField()
     base_revision = serializers.UUIDField(
-        allow_null=True, default=None, help_text="The edited entry's revision; null for a new one."
+        allow_null=True, default=None, help_text="The student's `revision` on the sheet."
     )
     minutes = _build_integer_field("Minutes", maximum=600)
-    xp = _build_integer_field("XP", maximum=99_999)
+    xp = _build_integer_field("XP", maximum=99_999, help_text="If null, it is calculated.")
     units = serializers.ListSerializer[Any](
-        child=UnitGradesInputSerializer(), max_length=MAX_UNITS_PER_ENTRY, default=list
+        child=UnitGradesInputSerializer(),
+        max_length=MAX_UNITS_PER_ENTRY,
+        default=list,
+        help_text="The student spent `minutes` on the first unit, which may have no results.",
     )
     feedback = GradeFeedbackInputSerializer(allow_null=True, default=None)
+    homework = serializers.CharField(max_length=MAX_HOMEWORK_LENGTH, allow_blank=True, default="")
+    done_homework_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_DONE_HOMEWORK_PER_ENTRY, default=list
+    )
+    shared_fields = serializers.ListField(
+        child=serializers.ChoiceField(choices=SharedField.choices),
+        max_length=len(SharedField),
+        default=list,
+        help_text="The values that were taken from the sheet's shared values.",
+    )
 
     def validate_units(self, units: list[UnitGrades]) -> list[UnitGrades]:
         if len({unit.unit_id for unit in units}) < len(units):
@@ -120,7 +149,44 @@ class GradeEntryInputSerializer(serializers.Serializer):
         return EntryInput(
             student_id=attrs.pop("student_id"),
             base_revision=attrs.pop("base_revision"),
-            grades=Grades(**attrs),
+            grades=Grades(
+                unit_id=attrs["units"][0].unit_id if attrs["units"] else None,
+                done_homework_ids=frozenset(attrs.pop("done_homework_ids")),
+                shared_fields=frozenset(attrs.pop("shared_fields")),
+                **attrs,
+            ),
+        )
+
+
+class SharedProblemInputSerializer(serializers.Serializer):
+    unit_id = RelatedIdField(queryset=Unit.objects.all(), source="unit")
+    title = NameField()
+
+    def validate(self, attrs: dict[str, Any]) -> UnitProblem:
+        return UnitProblem(unit_id=attrs["unit"].id, title=attrs["title"])
+
+
+class SharedGradesInputSerializer(serializers.Serializer):
+    """Replaces the sheet's shared values. It changes no entry."""
+
+    base_version = BaseVersionField()
+    unit_id = RelatedIdField(
+        queryset=Unit.objects.all(), source="unit", required=False, allow_null=True
+    )
+    status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True, default=None)
+    minutes = _build_integer_field("Minutes", maximum=600)
+    comment = serializers.CharField(max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default="")
+    attitude = _build_integer_field("Attitude", minimum=1, maximum=5)
+    homework = serializers.CharField(max_length=MAX_HOMEWORK_LENGTH, allow_blank=True, default="")
+    problems = serializers.ListSerializer[Any](
+        child=SharedProblemInputSerializer(), max_length=MAX_PROBLEMS_PER_UNIT, default=list
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> SharedInput:
+        unit = attrs.pop("unit", None)
+        return SharedInput(
+            base_version=attrs.pop("base_version", None),
+            values=SharedValues(unit_id=unit.id if unit else None, **attrs),
         )
 
 
@@ -130,9 +196,9 @@ class PublishInputSerializer(serializers.Serializer):
     entries = serializers.ListSerializer[Any](
         source="inputs",
         child=GradeEntryInputSerializer(),
-        min_length=1,
         max_length=MAX_STUDENTS_PER_CLASS,
     )
+    shared = SharedGradesInputSerializer(required=False)
 
     def to_internal_value(self, data: object) -> dict[str, Any]:
         # Count first, because validating the results is what takes long.

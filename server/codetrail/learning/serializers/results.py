@@ -13,6 +13,7 @@ class UnitResultSerializer(serializers.Serializer):
     practice_url = serializers.URLField(
         allow_null=True, help_text="The recommended material of a weak unit."
     )
+    practice_unit = UnitLabelSerializer(allow_null=True, help_text="The unit of `practice_url`.")
 
 
 class ProblemTotalSerializer(serializers.Serializer):

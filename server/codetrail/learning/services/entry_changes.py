@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from codetrail.core.errors import ConflictError, InvalidInputError
+from codetrail.core.errors import InvalidInputError
+from codetrail.core.versions import EditConflictError
 from codetrail.courses.models import Unit
 from codetrail.learning.grades import Grades
 from codetrail.learning.models import GradeEntry
@@ -13,11 +14,6 @@ from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.errors import ConsentRequiredError
 from codetrail.students.models import Student
-
-
-class EditConflictError(ConflictError):
-    code = "edit_conflict"
-    message = "These results were changed after you opened them. Nothing was saved."
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -29,6 +25,12 @@ class EntryChange:
     grades: Grades
     stored_entry: GradeEntry | None
     stored_grades: Grades
+    exclusion_id: UUID | None
+
+    def is_already_stored(self) -> bool:
+        if self.grades.is_blank():
+            return self.exclusion_id is not None
+        return self.grades.has_same_values(self.stored_grades)
 
     def adds_feedback(self) -> bool:
         return self.stored_grades.feedback is None and self.grades.feedback is not None
@@ -43,9 +45,7 @@ def check_units(changes: Sequence[EntryChange], *, course_ids: Mapping[UUID, set
     unit_course_ids = dict(units.values_list("id", "course"))
     fields = {}
     for change in changes:
-        added_ids = (
-            change.grades.get_graded_units().keys() - change.stored_grades.get_graded_units()
-        )
+        added_ids = change.grades.get_unit_ids() - change.stored_grades.get_unit_ids()
         unavailable_ids = {
             unit_id
             for unit_id in added_ids
@@ -90,6 +90,6 @@ def check_revisions(changes: Sequence[EntryChange], *, publish_id: UUID) -> None
 def _is_outdated(change: EntryChange, *, publish_id: UUID) -> bool:
     entry = change.stored_entry
     if entry is None:
-        return change.base_revision is not None
+        return change.base_revision != change.exclusion_id
     # After a timeout, the client does not know the revision that its own publish created.
     return entry.revision != change.base_revision and entry.publish_id != publish_id

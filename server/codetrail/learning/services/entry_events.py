@@ -7,7 +7,14 @@ from codetrail.learning.services.entry_changes import EntryChange
 from codetrail.realtime.events import Event, Payload
 from codetrail.students.events import emit_for_students
 
-BLANK_RESULTS: Payload = {"minutes": None, "xp": None, "units": [], "feedback": None}
+BLANK_RESULTS: Payload = {
+    "minutes": None,
+    "xp": None,
+    "units": [],
+    "feedback": None,
+    "homework": None,
+    "done_homework_ids": [],
+}
 
 
 def emit_entry_events(

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import replace
 from datetime import date
@@ -10,10 +11,11 @@ from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.row_security import bypass_row_security
 from codetrail.courses.models import Course
-from codetrail.learning.grades import EntryInput, Grades, UnitGrades
-from codetrail.learning.models import GradeEntry
+from codetrail.learning.grades import EntryInput, Grades, SharedInput
+from codetrail.learning.models import GradeEntry, GradeExclusion, Homework
 from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
+from codetrail.learning.selectors.shared_grades import get_exclusion_ids
 from codetrail.learning.services.entry_changes import (
     EntryChange,
     check_consent,
@@ -24,8 +26,9 @@ from codetrail.learning.services.entry_changes import (
 from codetrail.learning.services.entry_events import emit_entry_events
 from codetrail.learning.services.entry_storage import save_entries
 from codetrail.learning.services.feedback_notifications import update_feedback_notifications
-from codetrail.learning.unit_statuses import is_lower_status
+from codetrail.learning.services.shared_grades import save_shared_grades
 from codetrail.scheduling.models import CourseClass
+from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
 
 
@@ -37,6 +40,7 @@ def publish_grades(
     entry_date: date,
     publish_id: UUID,
     inputs: Sequence[EntryInput],
+    shared: SharedInput | None = None,
 ) -> list[GradeEntry]:
     """Replace the entries of the students in `inputs`, and return those that exist afterwards."""
     student_ids = [entry_input.student_id for entry_input in inputs]
@@ -45,15 +49,29 @@ def publish_grades(
     entries = get_entries().filter(
         course_class=course_class, date=entry_date, student__in=student_ids
     )
-    changes = _list_changes(inputs, stored_entries=list(entries), enrolled_ids=set(course_ids))
+    changes = _list_changes(
+        _remove_unknown_homework(inputs, entry_date),
+        stored_entries=list(entries),
+        exclusion_ids=get_exclusion_ids(course_class=course_class, sheet_date=entry_date),
+        enrolled_ids=set(course_ids),
+    )
     check_units(changes, course_ids=course_ids)
     check_consent(changes, today=teacher.get_academy().get_local_date())
     check_entry_date(changes, entry_date=entry_date)
     check_revisions(changes, publish_id=publish_id)
 
+    is_shared_changed = shared is not None and save_shared_grades(
+        course_class=course_class, sheet_date=entry_date, publish_id=publish_id, shared=shared
+    )
+    _save_exclusions(changes, course_class=course_class, entry_date=entry_date)
+    entry_changes = [item for item in changes if item.stored_entry or not item.grades.is_blank()]
+    if (is_shared_changed or changes) and not entry_changes:
+        # No entry event makes the colleagues' sheets refetch.
+        emit_roster_changed(academy_id=course_class.academy_id)
+
     published_at = timezone.now()
     grades_by_entry = {}
-    for change in changes:
+    for change in entry_changes:
         entry = GradeEntry(
             id=change.stored_entry.id if change.stored_entry else uuid4(),
             student=change.student,
@@ -68,9 +86,11 @@ def publish_grades(
 
     saved_entries = list(entries.all())
     update_feedback_notifications(
-        changes, teacher=teacher, course_class=course_class, entry_date=entry_date
+        entry_changes, teacher=teacher, course_class=course_class, entry_date=entry_date
     )
-    emit_entry_events(changes, saved_entries=saved_entries, academy_id=course_class.academy_id)
+    emit_entry_events(
+        entry_changes, saved_entries=saved_entries, academy_id=course_class.academy_id
+    )
     return saved_entries
 
 
@@ -82,8 +102,26 @@ def _lock_courses(course_ids: Collection[UUID]) -> None:
         list(courses.select_for_update(no_key=True))
 
 
+def _remove_unknown_homework(inputs: Sequence[EntryInput], entry_date: date) -> list[EntryInput]:
+    """Keep only the done homework that is the student's, is earlier, and has not been deleted."""
+    requested_ids = [id_ for item in inputs for id_ in item.grades.done_homework_ids]
+    homework = Homework.objects.filter(id__in=requested_ids, date__lt=entry_date)
+    known_ids = defaultdict(set)
+    for student_id, homework_id in homework.values_list("student", "id"):
+        known_ids[student_id].add(homework_id)
+    known_inputs = []
+    for item in inputs:
+        done_ids = item.grades.done_homework_ids & known_ids[item.student_id]
+        known_inputs.append(replace(item, grades=replace(item.grades, done_homework_ids=done_ids)))
+    return known_inputs
+
+
 def _list_changes(
-    inputs: Sequence[EntryInput], *, stored_entries: list[GradeEntry], enrolled_ids: set[UUID]
+    inputs: Sequence[EntryInput],
+    *,
+    stored_entries: list[GradeEntry],
+    exclusion_ids: dict[UUID, UUID],
+    enrolled_ids: set[UUID],
 ) -> list[EntryChange]:
     """Resolve the students of `inputs`, and drop each input that equals its stored entry."""
     entries = {entry.student_id: entry for entry in stored_entries}
@@ -102,30 +140,28 @@ def _list_changes(
             message = "This student is not enrolled in a course."
             raise InvalidInputError(fields={f"{path}.student_id": message})
         stored_entry = entries.get(entry_input.student_id)
-        stored_grades = read_grades(stored_entry) if stored_entry else Grades()
-        units = [_keep_own_status(unit, stored_grades) for unit in entry_input.grades.units]
         changes.append(
             EntryChange(
                 path=path,
                 student=students[entry_input.student_id],
                 base_revision=entry_input.base_revision,
-                grades=replace(entry_input.grades, units=units),
+                grades=entry_input.grades,
                 stored_entry=stored_entry,
-                stored_grades=stored_grades,
+                stored_grades=read_grades(stored_entry) if stored_entry else Grades(),
+                exclusion_id=exclusion_ids.get(entry_input.student_id),
             )
         )
-    return [change for change in changes if not change.grades.has_same_values(change.stored_grades)]
+    return [change for change in changes if not change.is_already_stored()]
 
 
-def _keep_own_status(unit: UnitGrades, stored_grades: Grades) -> UnitGrades:
-    """Prevent a class-wide status from lowering the student's own status in the same entry."""
-    stored_unit = stored_grades.get_graded_units().get(unit.unit_id)
-    if stored_unit is None or stored_unit.status is None or stored_unit.is_status_class_wide:
-        return unit
-    if (
-        unit.is_status_class_wide
-        and unit.status
-        and is_lower_status(unit.status, stored_unit.status)
-    ):
-        return replace(unit, status=stored_unit.status, is_status_class_wide=False)
-    return unit
+def _save_exclusions(
+    changes: Sequence[EntryChange], *, course_class: CourseClass, entry_date: date
+) -> None:
+    """Leave out the students with blank grades, so that no shared value recreates their entries."""
+    students = [change.student for change in changes]
+    course_class.grade_exclusions.filter(date=entry_date, student__in=students).delete()
+    GradeExclusion.objects.bulk_create(
+        GradeExclusion(student=change.student, course_class=course_class, date=entry_date)
+        for change in changes
+        if change.grades.is_blank()
+    )

@@ -12,6 +12,7 @@ from codetrail.learning.models import (
     Feedback,
     FeedbackReceipt,
     GradeEntry,
+    Homework,
     ProblemAttempt,
     StudySession,
     UnitProgress,
@@ -102,6 +103,15 @@ class FeedbackFactory(factory.django.DjangoModelFactory):
     attitude = 5
     strengths = "Careful debugging"
     improvements = "Loop ranges"
+
+
+class HomeworkFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Homework
+
+    entry = _declare_entry("date")
+    date = DEFAULT_DATE
+    text = "Finish the maze."
 
 
 class FeedbackReceiptFactory(factory.django.DjangoModelFactory):

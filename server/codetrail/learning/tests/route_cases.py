@@ -1,9 +1,11 @@
+from datetime import date
 from uuid import uuid4
 
-from codetrail.learning.tests.factories import FeedbackFactory, GradeEntryFactory
+from codetrail.learning.tests.factories import FeedbackFactory, GradeEntryFactory, HomeworkFactory
 from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, Caller, RouteCase, RouteInput
 
 READERS = OWN_STAFF | {Caller.LINKED_PARENT}
+UNVALIDATED_PUBLISH_IDS = {"id", "entries.0.done_homework_ids.0"}
 
 
 def create_entry(tenant):
@@ -11,8 +13,16 @@ def create_entry(tenant):
 
 
 def build_publish_input(tenant):
-    entry = {"student_id": tenant.student.id, "units": [{"unit_id": tenant.unit.id, "score": 80}]}
-    return RouteInput(data={"id": uuid4(), "date": "2026-06-01", "entries": [entry]})
+    unit_id = tenant.unit.id
+    entry = {
+        "student_id": tenant.student.id,
+        "units": [{"unit_id": unit_id, "score": 80}],
+        "done_homework_ids": [HomeworkFactory(student=tenant.student, date=date(2026, 5, 27)).id],
+    }
+    shared = {"unit_id": unit_id, "problems": [{"unit_id": unit_id, "title": "Countdown"}]}
+    return RouteInput(
+        data={"id": uuid4(), "date": "2026-06-01", "entries": [entry], "shared": shared}
+    )
 
 
 def build_edit_input(tenant):
@@ -45,10 +55,13 @@ ROUTE_CASES = [
         OWN_STAFF,
         build_publish_input,
         omitted_id_fields={"entries.0.base_revision"},
-        unvalidated_id_fields={"id"},
+        unvalidated_id_fields=UNVALIDATED_PUBLISH_IDS,
     ),
     RouteCase(
-        "POST /classes/{class_id}/grades", OWN_STAFF, build_edit_input, unvalidated_id_fields={"id"}
+        "POST /classes/{class_id}/grades",
+        OWN_STAFF,
+        build_edit_input,
+        unvalidated_id_fields=UNVALIDATED_PUBLISH_IDS,
     ),
     RouteCase(
         "GET /grade-entries",

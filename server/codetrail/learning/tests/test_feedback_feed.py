@@ -44,6 +44,7 @@ def test_feed_has_every_field_of_an_entry(parent_client, student, feedback):
             "attitude": 5,
             "strengths": "Careful debugging",
             "improvements": "Loop ranges",
+            "is_edited": False,
             "is_read": False,
             "is_thanked": False,
         }

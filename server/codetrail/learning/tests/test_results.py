@@ -45,6 +45,7 @@ def test_only_units_with_results_are_listed(get_unit_results, student, course, u
             "accuracy": 66,
             "weak_reason": None,
             "practice_url": None,
+            "practice_unit": None,
         }
     ]
 
@@ -83,6 +84,13 @@ def test_weak_unit_recommends_its_own_or_the_previous_material(
     AssessmentFactory(student=student, unit=units[-1], score=55)
 
     assert get_unit_results()[0]["practice_url"] == expected_url
+
+
+def test_recommendation_names_the_previous_unit(get_unit_results, student, course):
+    UnitFactory(course=course, title="Conditions", material_url=FIRST_URL)
+    AssessmentFactory(student=student, unit=UnitFactory(course=course, material_url=None), score=55)
+
+    assert get_unit_results()[0]["practice_unit"]["title"] == "Conditions"
 
 
 def test_material_of_an_archived_unit_is_not_recommended(get_unit_results, student, course):

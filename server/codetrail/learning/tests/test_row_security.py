@@ -9,6 +9,7 @@ from codetrail.learning.tests.factories import (
     FeedbackFactory,
     FeedbackReceiptFactory,
     GradeEntryFactory,
+    HomeworkFactory,
     ProblemAttemptFactory,
     StudySessionFactory,
     UnitProgressFactory,
@@ -29,7 +30,15 @@ UNIT_FACTORIES = [
 ]
 
 
-@pytest.fixture(params=[GradeEntryFactory, StudySessionFactory, FeedbackFactory, *UNIT_FACTORIES])
+@pytest.fixture(
+    params=[
+        GradeEntryFactory,
+        StudySessionFactory,
+        FeedbackFactory,
+        HomeworkFactory,
+        *UNIT_FACTORIES,
+    ]
+)
 def row(request, student, unit):
     if request.param in UNIT_FACTORIES:
         return request.param(student=student, unit=unit)

@@ -42,3 +42,11 @@ def build_feedback_sheet(student: Student) -> Sheet:
         "class_date", "teacher__display_name", "attitude", "comment", "strengths", "improvements"
     )
     return Sheet("Feedback", headers, list(rows))
+
+
+def build_homework_sheet(student: Student) -> Sheet:
+    rows = [
+        (homework.date, homework.text, "Yes" if homework.done_entry_id else None)
+        for homework in student.homework.order_by("date")
+    ]
+    return Sheet("Homework", ["Date", "Homework", "Marked as done"], rows)

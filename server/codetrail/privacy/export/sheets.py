@@ -20,6 +20,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
         learning_sheets.build_problem_sheet(link.student),
         learning_sheets.build_score_sheet(link.student),
         learning_sheets.build_feedback_sheet(link.student),
+        learning_sheets.build_homework_sheet(link.student),
         guardian_sheets.build_meeting_sheet(link),
         guardian_sheets.build_absence_report_sheet(link),
         guardian_sheets.build_alert_sheet(link),

@@ -15,6 +15,7 @@ from codetrail.accounts.models import (
 from codetrail.accounts.services.staff import check_other_admin_exists
 from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
+from codetrail.learning.services.shared_grades import delete_sole_shared_grades
 from codetrail.meetings.services.release import (
     cancel_teacher_meetings,
     release_parent_meetings,
@@ -38,6 +39,7 @@ def delete_student(*, student: Student) -> None:
     )
     notifications = Notification.objects.filter(recipient__academy=student.academy_id)
     delete_rows(notifications.filter(sibling_ids__contains=str(student.id)))
+    delete_sole_shared_grades(student=student)
     delete_rows(Student.objects.filter(id=student.id))
 
 

@@ -9,6 +9,7 @@ from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
+    HomeworkFactory,
     ProblemAttemptFactory,
     StudySessionFactory,
     UnitProgressFactory,
@@ -44,6 +45,7 @@ def create_student_rows(student, lesson):
     ProblemAttemptFactory(student=student, unit=unit)
     AssessmentFactory(student=student, unit=unit, score=55)
     FeedbackFactory(student=student, comment="=1+1")
+    HomeworkFactory(student=student)
 
 
 def create_guardian_rows(parent, student, lesson):
@@ -70,13 +72,13 @@ def test_overview_names_the_child(parent_client, student):
 
 
 def test_every_kind_of_record_is_exported(parent_client, student):
-    assert count_records(download_workbook(parent_client, student)) == [1] * 12
+    assert count_records(download_workbook(parent_client, student)) == [1] * 13
 
 
 def test_rows_of_another_guardian_are_omitted(parent_client, student, lesson):
     create_guardian_rows(create_consented_parent(student), student, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 12
+    assert count_records(download_workbook(parent_client, student)) == [1] * 13
 
 
 def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
@@ -86,7 +88,7 @@ def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
     create_student_rows(sibling, lesson)
     create_guardian_rows(parent, sibling, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 12
+    assert count_records(download_workbook(parent_client, student)) == [1] * 13
 
 
 def test_arrival_is_in_the_academy_time_zone(parent_client, student):

@@ -14,6 +14,7 @@ EXPORTED_MODELS = {
     "learning.Assessment",
     "learning.Feedback",
     "learning.GradeEntry",
+    "learning.Homework",
     "learning.ProblemAttempt",
     "learning.StudySession",
     "learning.UnitProgress",
@@ -28,6 +29,7 @@ EXPORTED_MODELS = {
 EXCLUSION_REASONS = {
     "attendance.MakeupWaiver": "Only takes an exported lesson off a list for staff.",
     "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
+    "learning.GradeExclusion": "Records only that a grading sheet has no entry for the child.",
     "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
     "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",
     "privacy.DeletionRequest": "A guardian's own request, which Settings shows in full.",

@@ -5,11 +5,11 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import type { UnitLabel } from "@/services/generated/api.schemas";
-import { buildBlankUnit } from "@/utils/grading/entryValues";
-import { listOwnUnits } from "@/utils/grading/ownCourse";
+import { buildBlankUnit } from "@/utils/grading/unitValues";
 
 import { AttitudeField } from "../fields/AttitudeField";
-import { PhraseField } from "../fields/PhraseField";
+import { GradeTextField } from "../fields/GradeTextField";
+import { listOwnUnits } from "../gradingText";
 import type { EntryFormProps } from "./entryForm";
 import { StudyFields } from "./StudyFields";
 import { UnitFields } from "./UnitFields";
@@ -20,9 +20,9 @@ const CONSENT_MESSAGE =
 
 /** All the fields of one student's entry. */
 export function EntryFields(props: EntryFormProps) {
-  const { form, sheet, student } = props;
+  const { form, sheet, student, shared } = props;
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: "units" });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: "units" });
   const usedUnitIds = useWatch({ control, name: "units" }).map((unit) => unit.unit_id);
   const nextUnit = findNextUnit(listOwnUnits(sheet, student), usedUnitIds);
   return (
@@ -40,33 +40,49 @@ export function EntryFields(props: EntryFormProps) {
             index={index}
             usedUnitIds={usedUnitIds}
             onRemove={() => remove(index)}
+            onReplaceUnits={replace}
           />
         ))}
       </ShiftGuard>
-      <StudyFields form={form} student={student} />
+      <StudyFields {...props} />
       <Card>
-        <PhraseField
+        <GradeTextField
           control={control}
-          name="feedback.comment"
+          name="comment"
           label="Comment"
           placeholder="What should the family know?"
           phrases={sheet.recent_phrases.comment}
+          sharedValue={shared.comment}
+          hint={student.last_comment === null ? undefined : `Last time: “${student.last_comment}”`}
         />
-        <AttitudeField control={control} name="feedback.attitude" label="Attitude" />
-        <PhraseField
+        <AttitudeField
           control={control}
-          name="feedback.strengths"
+          name="attitude"
+          label="Attitude"
+          sharedValue={shared.attitude}
+        />
+        <GradeTextField
+          control={control}
+          name="strengths"
           label="Strengths"
           placeholder="What went well?"
           phrases={sheet.recent_phrases.strengths}
           isCompact
         />
-        <PhraseField
+        <GradeTextField
           control={control}
-          name="feedback.improvements"
+          name="improvements"
           label="To improve"
           placeholder="What needs practice?"
           phrases={sheet.recent_phrases.improvements}
+          isCompact
+        />
+        <GradeTextField
+          control={control}
+          name="homework"
+          label="Homework"
+          placeholder="What is due before the next class?"
+          sharedValue={shared.homework}
           isCompact
         />
       </Card>

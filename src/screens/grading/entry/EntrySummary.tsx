@@ -7,10 +7,11 @@ import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
 import type { GradeEntry, UnitGrades, UnitLabel } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { buildUnitValues } from "@/utils/grading/entryValues";
+import { buildUnitValues } from "@/utils/grading/unitValues";
 import { formatNumber, joinDetails } from "@/utils/text";
+import { findUnitLabel } from "@/utils/units";
 
-import { findUnitLabel, summarizeUnitResults } from "../gradingText";
+import { summarizeUnitResults } from "../gradingText";
 
 interface EntrySummaryProps {
   entry: GradeEntry;
@@ -49,6 +50,8 @@ export function EntrySummary({ entry, units }: EntrySummaryProps) {
           <FeedbackLine label="To improve" text={feedback.improvements} />
         </>
       )}
+      <FeedbackLine label="Homework" text={entry.homework ?? ""} />
+      {entry.done_homework_ids.length > 0 && <FeedbackLine label="Last homework" text="Done" />}
     </View>
   );
 }

@@ -1,98 +1,77 @@
 import { useState } from "react";
 
-import { FormScreen } from "@/components/forms/FormScreen";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
 import { useToday } from "@/hooks/academyTime";
-import { useClientId } from "@/hooks/clientId";
-import { useApiForm } from "@/hooks/forms";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { publishEntry } from "@/queries/grading";
-import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
-import { showSnackbar } from "@/state/snackbarStore";
+import { useSheetDraft } from "@/queries/gradingDraft";
+import type { GradingSheet } from "@/services/generated/api.schemas";
 import { formatRelativeDay } from "@/utils/dates";
-import { hasUnpublishedChanges, isEditOutdated } from "@/utils/grading/entryInput";
-import { buildEntryValues, moveUnitToFront } from "@/utils/grading/entryValues";
-import { getOwnUnitId } from "@/utils/grading/ownCourse";
-import { entrySchema } from "@/utils/grading/schemas";
+import type { DraftRow } from "@/utils/grading/draft";
+import { changeMainUnit } from "@/utils/grading/unitValues";
 import { joinDetails } from "@/utils/text";
 
+import { DiscardDraftButton } from "../DiscardDraftButton";
+import { PublishFooter } from "../PublishFooter";
 import { SheetLoader } from "../SheetLoader";
-import { ConflictCard } from "./ConflictCard";
-import { EntryFields } from "./EntryFields";
 import { MissingStudentScreen } from "./MissingStudentScreen";
+import { StudentDraftForm } from "./StudentDraftForm";
 
-/** Edits and publishes one student's entry, apart from the sheet's draft. */
+/** Edits one student's part of the sheet's draft, and publishes only that part. */
 export function GradeEntryScreen({ route: { params } }: StackScreenProps<"GradeEntry">) {
-  function renderForm(sheet: GradingSheet) {
-    const student = sheet.students.find(({ id }) => id === params.studentId);
-    if (student === undefined) {
-      return <MissingStudentScreen className={sheet.class_name} />;
-    }
-    return <GradeEntryForm sheet={sheet} student={student} unitId={params.unitId} />;
-  }
-
-  return <SheetLoader sheetKey={params}>{renderForm}</SheetLoader>;
+  return (
+    <SheetLoader sheetKey={params}>
+      {(sheet) => (
+        <GradeEntryForm sheet={sheet} studentId={params.studentId} unitId={params.unitId} />
+      )}
+    </SheetLoader>
+  );
 }
 
 interface GradeEntryFormProps {
   sheet: GradingSheet;
-  student: GradingStudent;
+  studentId: string;
   /** The unit to show first, as for a retest. */
   unitId: string | undefined;
 }
 
-function GradeEntryForm({ sheet, student, unitId }: GradeEntryFormProps) {
+function GradeEntryForm({ sheet, studentId, unitId }: GradeEntryFormProps) {
   const { closeScreen } = useScreenExit();
   const today = useToday();
-  const publishId = useClientId();
-  const revision = student.entry?.revision ?? null;
-  const [baseRevision, setBaseRevision] = useState(revision);
-  const publishedValues = buildFormValues({ sheet, student, unitId });
-  const form = useApiForm({
-    schema: entrySchema,
-    defaultValues: publishedValues,
-    onSubmit: async (): Promise<void> => {
-      const values = form.getValues();
-      if (hasUnpublishedChanges(values, student)) {
-        await publishEntry(sheet, publishId, { student, baseRevision, values });
-        showSnackbar(`Published for ${student.name}`);
-      }
-      closeScreen();
-    },
-  });
-
-  function discardEdit() {
-    form.reset(publishedValues);
-    setBaseRevision(revision);
+  const sheetDraft = useSheetDraft(sheet, studentId);
+  const edit = sheetDraft.draft.students[studentId];
+  const [initialEdit] = useState(edit);
+  const [fieldErrors, setFieldErrors] = useState<Record<string, string>>();
+  const [row] = sheetDraft.rows;
+  if (row === undefined) {
+    return <MissingStudentScreen className={sheet.class_name} />;
   }
-
-  function rebaseEdit() {
-    form.clearErrors("root");
-    setBaseRevision(revision);
-  }
-
   return (
-    <FormScreen
-      title={student.name}
+    <Screen
+      title={row.student.name}
       overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
-      form={form}
-      submitLabel="Publish"
-    >
-      {isEditOutdated({ student, baseRevision }, publishId) && (
-        <ConflictCard
-          entry={student.entry}
-          units={sheet.units}
-          onKeepDraft={rebaseEdit}
-          onDiscardDraft={discardEdit}
+      footer={
+        <PublishFooter
+          sheetDraft={sheetDraft}
+          onInvalidStudent={(_, errors) => setFieldErrors(errors)}
+          onPublish={closeScreen}
         />
-      )}
-      <EntryFields form={form} sheet={sheet} student={student} />
-    </FormScreen>
+      }
+    >
+      <ScrollBody>
+        <StudentDraftForm
+          sheetDraft={sheetDraft}
+          row={unitId !== undefined && edit === initialEdit ? showUnitFirst(row, unitId) : row}
+          fieldErrors={fieldErrors}
+        />
+        {edit && <DiscardDraftButton sheetDraft={sheetDraft} onDiscard={closeScreen} />}
+      </ScrollBody>
+    </Screen>
   );
 }
 
-function buildFormValues({ sheet, student, unitId }: GradeEntryFormProps) {
-  const suggestedUnitId = getOwnUnitId(sheet, student, sheet.suggested_unit_id);
-  const values = buildEntryValues(student, unitId ?? suggestedUnitId);
-  return unitId ? { ...values, units: moveUnitToFront(values.units, unitId) } : values;
+function showUnitFirst(row: DraftRow, unitId: string): DraftRow {
+  const units = changeMainUnit(row.values.units, unitId, row.results.units[0]);
+  return { ...row, values: { ...row.values, units, isUnitShared: false } };
 }

@@ -1,13 +1,16 @@
 import { useRef } from "react";
-import { useFormState } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Row } from "@/components/ui/Row";
+import { sizes } from "@/theme";
+import { parseCount, toggleSolved } from "@/utils/grading/unitValues";
 
 import { NumberInput } from "../fields/NumberInput";
 import { RemovableField } from "../fields/RemovableField";
+import { TickButton } from "../fields/TickButton";
 import type { EntryForm } from "./entryForm";
 
 interface ProblemFieldsProps {
@@ -25,6 +28,15 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
   const formState = useFormState({ control });
   const errors = formState.errors.units?.[unitIndex]?.problems?.[index];
   const countError = errors?.attempts ?? errors?.correct;
+  // Undefined between the problem's removal and the unmount.
+  const correct: string | undefined = useWatch({ control, name: `${path}.correct` });
+
+  function toggleProblem() {
+    const problem = toggleSolved(form.getValues(path));
+    form.setValue(`${path}.attempts`, problem.attempts);
+    form.setValue(`${path}.correct`, problem.correct);
+    revalidateCounts();
+  }
 
   // The two counts are validated against each other, so a change revalidates them. A count that is
   // still blank is not reported while the user types.
@@ -48,7 +60,14 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
         />
       </RemovableField>
       <Field errorMessage={countError?.message}>
-        <Row>
+        <Row wraps style={styles.counts}>
+          <TickButton
+            label="Solved"
+            isTicked={parseCount(correct ?? "") > 0}
+            hasBox
+            style={styles.tick}
+            onPress={toggleProblem}
+          />
           <Field label="Attempts" style={styles.count}>
             <NumberInput
               control={control}
@@ -76,5 +95,7 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1 },
+  counts: { alignItems: "flex-end" },
+  tick: { minHeight: sizes.input },
+  count: { flex: 1, minWidth: 64 },
 });

@@ -3,43 +3,46 @@ import { useEffect, useState } from "react";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { showFieldErrors } from "@/hooks/forms";
-import type { GradingSheet } from "@/services/generated/api.schemas";
-import type { DraftRow } from "@/utils/grading/draft";
-import type { EntryEdit } from "@/utils/grading/entryInput";
+import { saveDraft } from "@/state/gradingStore";
+import { type DraftRow, setOwnValues, type SheetDraft } from "@/utils/grading/draft";
 import { entrySchema, findDraftErrors } from "@/utils/grading/schemas";
+import { addSharedProblems } from "@/utils/grading/unitValues";
 
 import { EntryFields } from "./EntryFields";
 
 interface StudentDraftFormProps {
-  sheet: GradingSheet;
+  sheetDraft: SheetDraft;
   row: DraftRow;
-  /** The error messages of the failed publish that opened this form, by field path. */
+  /** The error messages of a failed publish, by field path. */
   fieldErrors: Record<string, string> | undefined;
-  onChange: (edit: EntryEdit) => void;
 }
 
-export function StudentDraftForm({ sheet, row, fieldErrors, onChange }: StudentDraftFormProps) {
+export function StudentDraftForm({ sheetDraft, row, fieldErrors }: StudentDraftFormProps) {
   const { student } = row;
-  // A refetch does not replace the form's values, so the base revision is also read only once.
-  const [baseRevision] = useState(row.baseRevision);
-  const [initialErrors] = useState(fieldErrors ?? findDraftErrors(row.values));
+  const shared = sheetDraft.shared.values;
+  const values = {
+    ...row.values,
+    units: row.values.units.map((unit) => addSharedProblems(unit, shared)),
+  };
+  const [initialErrors] = useState(() => findDraftErrors(values));
+  const errors = fieldErrors ?? initialErrors;
   const form = useAutosavedForm({
     schema: entrySchema,
-    defaultValues: row.values,
-    onChange: (values) => onChange({ student, baseRevision, values }),
+    values,
+    version: `${student.revision}:${row.edit.baseVersion}`,
+    onChange: (newValues) => saveDraft(sheetDraft, setOwnValues(sheetDraft, row, newValues)),
   });
   const { getValues, setError } = form;
   useEffect(() => {
-    showFieldErrors({ getValues, setError }, initialErrors);
-  }, [getValues, setError, initialErrors]);
+    showFieldErrors({ getValues, setError }, errors);
+  }, [getValues, setError, errors]);
 
-  const studentError = initialErrors.student_id;
   return (
     <>
-      {studentError !== undefined && student.is_recording_allowed && (
-        <ErrorBanner message={studentError} />
+      {errors.student_id !== undefined && student.is_recording_allowed && (
+        <ErrorBanner message={errors.student_id} />
       )}
-      <EntryFields form={form} sheet={sheet} student={student} />
+      <EntryFields form={form} sheet={sheetDraft.sheet} student={student} shared={shared} />
     </>
   );
 }

@@ -10,19 +10,11 @@ import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { saveDraft } from "@/state/gradingStore";
-import {
-  type Draft,
-  type DraftRow,
-  rebaseStudent,
-  resetStudent,
-  setStudentsIncluded,
-  setStudentValues,
-} from "@/utils/grading/draft";
+import { type DraftRow, setRowsIncluded } from "@/utils/grading/draft";
 import { joinDetails } from "@/utils/text";
+import { findUnitLabel } from "@/utils/units";
 
-import { findUnitLabel } from "../gradingText";
 import { SheetLoader } from "../SheetLoader";
-import { ConflictCard } from "./ConflictCard";
 import { MissingStudentScreen } from "./MissingStudentScreen";
 import { StudentDraftForm } from "./StudentDraftForm";
 
@@ -40,8 +32,8 @@ export function StudentDraftScreen(props: ScreenProps) {
 function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
   const { studentId, fieldErrors } = route.params;
-  const { draft, rows, pendingRows, hasConflict } = useSheetDraft(sheet);
-  const pagedRows = rows.filter(({ id, isIncluded }) => isIncluded || id === studentId);
+  const sheetDraft = useSheetDraft(sheet);
+  const pagedRows = sheetDraft.rows.filter(({ id, isIncluded }) => isIncluded || id === studentId);
   const index = pagedRows.findIndex(({ id }) => id === studentId);
   const row = pagedRows[index];
   if (row === undefined) {
@@ -58,18 +50,17 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
     }
   }
 
-  function resolveConflict(resolvedDraft: Draft) {
-    saveDraft(sheet, resolvedDraft);
-    openRowOrGoBack(pendingRows.filter(hasConflict).find(({ id }) => id !== studentId));
-  }
-
-  function confirmExclusion({ student }: DraftRow) {
+  function confirmExclusion(excludedRow: DraftRow) {
+    const { name, entry } = excludedRow.student;
     requestConfirmation({
-      title: `Leave out ${student.name}?`,
-      message: "What you entered for this student is discarded when you publish the others.",
+      title: `Leave out ${name}?`,
+      message: entry
+        ? "When you publish, this day’s results and feedback are deleted, for the family too."
+        : "The family gets nothing for this day, unless you add the student again.",
       confirmLabel: "Leave out",
+      isDestructive: entry !== null,
       onConfirm() {
-        saveDraft(sheet, setStudentsIncluded(draft, sheet, [student], false));
+        saveDraft(sheetDraft, setRowsIncluded(sheetDraft.draft, [excludedRow], false));
         closeScreen();
       },
     });
@@ -95,22 +86,9 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
       footer={footer}
     >
       <ScrollBody key={studentId}>
-        {hasConflict(row) && (
-          <ConflictCard
-            entry={row.student.entry}
-            units={sheet.units}
-            onKeepDraft={() => resolveConflict(rebaseStudent(draft, row))}
-            onDiscardDraft={() => resolveConflict(resetStudent(draft, sheet, row.student))}
-          />
-        )}
-        <StudentDraftForm
-          sheet={sheet}
-          row={row}
-          fieldErrors={fieldErrors}
-          onChange={(edit) => saveDraft(sheet, setStudentValues(draft, edit))}
-        />
+        <StudentDraftForm sheetDraft={sheetDraft} row={row} fieldErrors={fieldErrors} />
         <Button
-          label="Leave out of this publish"
+          label="Leave out of this day"
           variant="text"
           isCompact
           onPress={() => confirmExclusion(row)}

@@ -1,51 +1,31 @@
-import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Field } from "@/components/forms/Field";
-import { Input } from "@/components/forms/Input";
-import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { spacing } from "@/theme";
-import type { EntryValues } from "@/utils/grading/schemas";
-import { calculateXp } from "@/utils/grading/xp";
 
+import { GradeTextField } from "../fields/GradeTextField";
 import type { EntryFormProps } from "./entryForm";
 
-export function StudyFields({ form, student }: Omit<EntryFormProps, "sheet">) {
-  const { control } = form;
-  const { field, fieldState } = useController({ control, name: "xp" });
-  const { ref, onChange } = field;
-  const xp = useWatch({
-    control,
-    compute: (values: EntryValues) =>
-      values.isXpEdited ? values.xp : String(calculateXp(values, student) ?? ""),
-  });
-
-  function editXp(text: string) {
-    onChange(text);
-    form.setValue("isXpEdited", true);
-  }
-
+export function StudyFields({ form: { control }, shared }: EntryFormProps) {
   return (
     <Card style={styles.card}>
-      <TextField
+      <GradeTextField
         control={control}
         name="minutes"
         label="Minutes"
         placeholder="0–600"
-        inputMode="numeric"
+        sharedValue={shared.minutes}
+        isNumeric
         style={styles.field}
       />
-      <Field label="XP" errorMessage={fieldState.error?.message} style={styles.field}>
-        <Input
-          ref={ref}
-          aria-label="XP"
-          inputMode="numeric"
-          value={xp}
-          isInvalid={fieldState.invalid}
-          onChangeText={editXp}
-        />
-      </Field>
+      <GradeTextField
+        control={control}
+        name="xp"
+        label="XP"
+        placeholder="Automatic"
+        isNumeric
+        style={styles.field}
+      />
     </Card>
   );
 }

@@ -4,20 +4,24 @@ import { Divider } from "react-native-paper";
 import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
-import { Text } from "@/components/ui/Text";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { buildBlankProblem, isUnitPublished } from "@/utils/grading/entryValues";
-import { listOwnUnits } from "@/utils/grading/ownCourse";
-import type { UnitValues } from "@/utils/grading/schemas";
-import { getEffectiveStatus, type UnitStatus } from "@/utils/grading/unitStatus";
+import type { UnitStatus, UnitValues } from "@/utils/grading/schemas";
+import {
+  addSharedProblems,
+  applySharedStatus,
+  buildBlankProblem,
+  changeMainUnit,
+  getEffectiveStatus,
+  isUnitPublished,
+} from "@/utils/grading/unitValues";
+import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 
 import { ProblemAdder } from "../fields/ProblemAdder";
 import { RemovableField } from "../fields/RemovableField";
 import { StatusPicker } from "../fields/StatusPicker";
-import { findUnitLabel, listUnitOptions } from "../gradingText";
+import { getPublishedStatus } from "../gradingText";
+import { askToMoveResults } from "../unitChangeDialog";
 import type { EntryFormProps } from "./entryForm";
 import { ProblemFields } from "./ProblemFields";
 
@@ -25,19 +29,23 @@ interface UnitFieldsProps extends EntryFormProps {
   index: number;
   usedUnitIds: string[];
   onRemove: () => void;
+  onReplaceUnits: (units: UnitValues[]) => void;
 }
 
 export function UnitFields({
   form,
   sheet,
   student,
+  shared,
   index,
   usedUnitIds,
   onRemove,
+  onReplaceUnits,
 }: UnitFieldsProps) {
   const { control } = form;
   const path = `units.${index}` as const;
   const { fields, append, remove } = useFieldArray({ control, name: `${path}.problems` });
+  const minutes = useWatch({ control, name: "minutes" }) ?? shared.minutes;
   // Undefined between the unit's removal and the unmount.
   const unit: UnitValues | undefined = useWatch({ control, name: path });
   if (unit === undefined) {
@@ -45,9 +53,48 @@ export function UnitFields({
   }
   const unitId = unit.unit_id;
   const label = findUnitLabel(sheet.units, unitId) ?? "this unit";
-  const selectableUnits = listOwnUnits(sheet, student).filter(
-    ({ id }) => id === unitId || !usedUnitIds.includes(id),
-  );
+  const results = index === 0 ? applySharedStatus(unit, shared) : unit;
+  const isStudied = index === 0 && minutes !== "";
+  const isPublished = isUnitPublished(student, unitId);
+  const options = sheet.units
+    .filter(
+      ({ id, course_id }) =>
+        id === unitId || (course_id === student.course_id && !usedUnitIds.includes(id)),
+    )
+    .map((item) => ({
+      value: item.id,
+      label: formatUnitLabel(item),
+      description: UNIT_STATUS_LABELS[getPublishedStatus(student, item.id)],
+    }));
+
+  function selectUnit(newUnitId: string | null) {
+    if (newUnitId === null || newUnitId === unitId) {
+      return;
+    }
+    if (isPublished) {
+      askToMoveResults(findUnitLabel(sheet.units, newUnitId), (movesResults) =>
+        changeUnit(newUnitId, movesResults),
+      );
+    } else {
+      changeUnit(newUnitId, true);
+    }
+  }
+
+  function changeUnit(newUnitId: string, movesResults: boolean) {
+    const units = form.getValues("units");
+    const changedUnits = changeMainUnit(
+      units.slice(index),
+      newUnitId,
+      movesResults ? undefined : results,
+    );
+    if (index === 0) {
+      form.setValue("isUnitShared", newUnitId === shared.unit_id);
+    }
+    onReplaceUnits([
+      ...units.slice(0, index),
+      ...changedUnits.map((item) => addSharedProblems(item, shared)),
+    ]);
+  }
 
   function setOwnStatus(status: UnitStatus) {
     form.setValue(`${path}.is_status_class_wide`, false);
@@ -55,9 +102,7 @@ export function UnitFields({
   }
 
   function addProblem(title: string) {
-    const focusedField = title === "" ? "title" : "attempts";
-    const focusName = `${path}.problems.${fields.length}.${focusedField}`;
-    append(buildBlankProblem(title), { focusName });
+    append(buildBlankProblem(title), { shouldFocus: title === "" });
   }
 
   function confirmRemoval() {
@@ -72,30 +117,22 @@ export function UnitFields({
 
   return (
     <Card>
-      {isUnitPublished(student, unitId) ? (
-        <Row isSpread>
-          <Text variant="heading">{label}</Text>
-          <IconButton
-            icon="trash-can-outline"
-            variant="trailing"
-            aria-label={`Remove ${label}`}
-            onPress={confirmRemoval}
-          />
-        </Row>
-      ) : (
-        <RemovableField
-          removeLabel={`Remove ${label}`}
-          onRemove={usedUnitIds.length > 1 ? confirmRemoval : undefined}
-        >
-          <SelectField
-            control={control}
-            name={`${path}.unit_id`}
-            label="Unit"
-            options={listUnitOptions(selectableUnits)}
-          />
-        </RemovableField>
-      )}
-      <StatusPicker value={getEffectiveStatus(unit, student)} onChange={setOwnStatus} />
+      <RemovableField
+        removeLabel={`Remove ${label}`}
+        onRemove={isPublished || usedUnitIds.length > 1 ? confirmRemoval : undefined}
+      >
+        <SelectField
+          control={control}
+          name={`${path}.unit_id`}
+          label="Unit"
+          options={options}
+          onChange={selectUnit}
+        />
+      </RemovableField>
+      <StatusPicker
+        value={getEffectiveStatus(results, student, isStudied)}
+        onChange={setOwnStatus}
+      />
       <TextField
         control={control}
         name={`${path}.score`}

@@ -1,7 +1,7 @@
 import type { UseFormReturn } from "react-hook-form";
 
 import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
-import type { EntryValues, ParsedEntry } from "@/utils/grading/schemas";
+import type { EntryValues, ParsedEntry, SharedValues } from "@/utils/grading/schemas";
 
 export type EntryForm = UseFormReturn<EntryValues, unknown, ParsedEntry>;
 
@@ -9,4 +9,5 @@ export interface EntryFormProps {
   form: EntryForm;
   sheet: GradingSheet;
   student: GradingStudent;
+  shared: SharedValues;
 }

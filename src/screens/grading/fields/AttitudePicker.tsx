@@ -4,12 +4,12 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import { radii, spacing } from "@/theme";
 
-const ATTITUDES = [1, 2, 3, 4, 5];
+const ATTITUDES = ["1", "2", "3", "4", "5"];
 
 interface AttitudePickerProps {
   label: string;
-  value: number | null;
-  onChange: (attitude: number | null) => void;
+  value: string;
+  onChange: (attitude: string) => void;
 }
 
 /** Pressing the selected attitude clears it. */
@@ -19,11 +19,11 @@ export function AttitudePicker({ label, value, onChange }: AttitudePickerProps) 
       {ATTITUDES.map((attitude) => (
         <Chip
           key={attitude}
-          label={String(attitude)}
+          label={attitude}
           aria-label={`${label}: ${attitude} of 5`}
           isSelected={attitude === value}
           style={styles.chip}
-          onPress={() => onChange(attitude === value ? null : attitude)}
+          onPress={() => onChange(attitude === value ? "" : attitude)}
         />
       ))}
     </Row>

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useProblemTitles } from "@/queries/grading";
-import { includesProblem } from "@/utils/grading/problemTitles";
 import { MAX_PROBLEM_COUNT } from "@/utils/grading/schemas";
+import { includesProblem } from "@/utils/grading/unitValues";
 
 import { SuggestionChips } from "./SuggestionChips";
 

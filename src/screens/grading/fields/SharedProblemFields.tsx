@@ -1,27 +1,38 @@
 import { type Control, useFieldArray, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
+import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
+import { spacing } from "@/theme";
+import type { SheetDraft } from "@/utils/grading/draft";
 import type { ParsedSharedValues, SharedValues } from "@/utils/grading/schemas";
 
+import { listClassUnitOptions } from "../gradingText";
 import { ProblemAdder } from "./ProblemAdder";
 import { RemovableField } from "./RemovableField";
 
 interface SharedProblemFieldsProps {
   control: Control<SharedValues, unknown, ParsedSharedValues>;
-  unitId: string;
+  sheetDraft: SheetDraft;
 }
 
-export function SharedProblemFields({ control, unitId }: SharedProblemFieldsProps) {
+export function SharedProblemFields({ control, sheetDraft }: SharedProblemFieldsProps) {
   const { fields, append, remove } = useFieldArray({ control, name: "problems" });
   const problems = useWatch({ control, name: "problems" });
+  const sharedUnitId = sheetDraft.shared.values.unit_id;
+  const unitId = sharedUnitId ?? problems.at(-1)?.unit_id ?? sheetDraft.sheet.suggested_unit_id;
+  if (unitId === null) {
+    return null;
+  }
+  const unitOptions = listClassUnitOptions(sheetDraft);
   return (
     <Card>
       <Text variant="heading">Problems</Text>
       <Text variant="caption" color="textSecondary">
-        Enter attempts and correct answers on each student’s page.
+        Each student on a problem’s unit gets a tick for it on the sheet.
       </Text>
       <ShiftGuard>
         {fields.map((field, index) => (
@@ -36,14 +47,27 @@ export function SharedProblemFields({ control, unitId }: SharedProblemFieldsProp
               label={`Problem ${index + 1}`}
               placeholder="Title"
             />
+            {problems[index]?.unit_id !== sharedUnitId && (
+              <SelectField
+                control={control}
+                name={`problems.${index}.unit_id`}
+                label={`Unit of problem ${index + 1}`}
+                options={unitOptions}
+                style={styles.unitField}
+              />
+            )}
           </RemovableField>
         ))}
       </ShiftGuard>
       <ProblemAdder
         unitId={unitId}
         problems={problems}
-        onAdd={(title) => append({ title }, { shouldFocus: title === "" })}
+        onAdd={(title) => append({ unit_id: unitId, title }, { shouldFocus: title === "" })}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  unitField: { marginTop: spacing.sm },
+});

@@ -8,10 +8,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import type { SheetDraft } from "@/queries/gradingDraft";
-import type { GradingStudent } from "@/services/generated/api.schemas";
 import { saveDraft } from "@/state/gradingStore";
-import { setStudentsIncluded } from "@/utils/grading/draft";
+import { type DraftRow, setRowsIncluded, type SheetDraft } from "@/utils/grading/draft";
 import { formatCount } from "@/utils/text";
 
 const ATTENDANCE_DESCRIPTIONS = {
@@ -23,49 +21,45 @@ const ATTENDANCE_DESCRIPTIONS = {
 };
 
 export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
-  const { sheet, draft, rows } = sheetDraft;
   const [areOthersListed, setAreOthersListed] = useState(false);
-  const excludedStudents = rows.filter((row) => !row.isIncluded).map((row) => row.student);
-  const rosterStudents = excludedStudents.filter((student) => student.is_on_roster);
-  const otherStudents = excludedStudents.filter((student) => !student.is_on_roster);
-  const students = areOthersListed ? [...rosterStudents, ...otherStudents] : rosterStudents;
-  const consentedStudents = rosterStudents.filter((student) => student.is_recording_allowed);
-  if (excludedStudents.length === 0) {
+  const excludedRows = sheetDraft.rows.filter((row) => !row.isIncluded);
+  const rosterRows = excludedRows.filter(({ student }) => student.is_on_roster);
+  const otherRows = excludedRows.filter(({ student }) => !student.is_on_roster);
+  const listedRows = areOthersListed ? [...rosterRows, ...otherRows] : rosterRows;
+  const consentedRows = rosterRows.filter(({ student }) => student.is_recording_allowed);
+  if (excludedRows.length === 0) {
     return null;
   }
 
-  function includeStudents(addedStudents: GradingStudent[]) {
-    saveDraft(sheet, setStudentsIncluded(draft, sheet, addedStudents, true));
+  function includeRows(rows: DraftRow[]) {
+    saveDraft(sheetDraft, setRowsIncluded(sheetDraft.draft, rows, true));
   }
 
   const addAllButton = (
-    <Button
-      label="Add all"
-      variant="text"
-      isCompact
-      onPress={() => includeStudents(consentedStudents)}
-    />
+    <Button label="Add all" variant="text" isCompact onPress={() => includeRows(consentedRows)} />
   );
   return (
     <>
-      <SectionHeading title="Not included" action={consentedStudents.length > 1 && addAllButton} />
+      <SectionHeading title="Not included" action={consentedRows.length > 1 && addAllButton} />
       <ListCard>
-        {students.map((student) => (
+        {listedRows.map((row) => (
           <ListRow
-            key={student.id}
-            aria-label={`Add ${student.name}`}
-            leading={<Avatar name={student.name} />}
-            title={student.name}
-            description={describeAttendance(student)}
-            badge={!student.is_recording_allowed && <Pill label="Consent missing" tone="error" />}
+            key={row.id}
+            aria-label={`Add ${row.student.name}`}
+            leading={<Avatar name={row.student.name} />}
+            title={row.student.name}
+            description={describeExclusion(row)}
+            badge={
+              !row.student.is_recording_allowed && <Pill label="Consent missing" tone="error" />
+            }
             trailing={<Icon name="plus-circle-outline" color="accent" size={24} />}
-            onPress={() => includeStudents([student])}
+            onPress={() => includeRows([row])}
           />
         ))}
-        {otherStudents.length > 0 && !areOthersListed && (
+        {otherRows.length > 0 && !areOthersListed && (
           <ListRow
             leading={<IconTile icon="calendar-blank-outline" tone="neutral" />}
-            title={`${formatCount(otherStudents.length, "student")} on other days`}
+            title={`${formatCount(otherRows.length, "student")} on other days`}
             trailing={<Icon name="chevron-down" color="textSecondary" size={22} />}
             onPress={() => setAreOthersListed(true)}
           />
@@ -75,7 +69,13 @@ export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
   );
 }
 
-function describeAttendance(student: GradingStudent): string {
+function describeExclusion({ student, hasChanges }: DraftRow): string {
+  if (hasChanges) {
+    return student.entry ? "Results are deleted when you publish" : "Left out";
+  }
+  if (student.is_left_out) {
+    return "Left out";
+  }
   if (!student.is_on_roster) {
     return "Not expected on this day";
   }

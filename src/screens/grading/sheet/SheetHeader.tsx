@@ -9,21 +9,27 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
-import type { SheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { getSheetKey, listOtherDrafts, selectSheet, useGradingStore } from "@/state/gradingStore";
+import {
+  getSheetKey,
+  listOtherDrafts,
+  saveDraft,
+  selectSheet,
+  useGradingStore,
+} from "@/state/gradingStore";
 import { formatRelativeDay } from "@/utils/dates";
+import { setRowsIncluded, type SheetDraft } from "@/utils/grading/draft";
 import { formatCount } from "@/utils/text";
 
 import { summarizeSharedValues } from "../gradingText";
 
 export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   const navigation = useNavigation();
-  const { sheet, draft, includedRows } = sheetDraft;
+  const { sheet, shared, includedRows } = sheetDraft;
   if (includedRows.length === 0) {
     return <OtherDraftBanners sheet={sheet} />;
   }
-  const summary = summarizeSharedValues(draft.shared, sheet);
+  const summary = summarizeSharedValues(shared.values, sheet);
   const scoresButton = (
     <Button
       label="Enter scores"
@@ -56,11 +62,33 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
           <Icon name="pencil-outline" color="onHeroAccent" size={22} />
         </HeroSurface>
       </Touchable>
+      <NotCheckedInBanner sheetDraft={sheetDraft} />
       <SectionHeading
         title={formatCount(includedRows.length, "student")}
         action={sheet.units.length > 0 && scoresButton}
       />
     </>
+  );
+}
+
+/** The lesson's first check-in takes everyone else off the sheet, also during a draft. */
+function NotCheckedInBanner({ sheetDraft }: { sheetDraft: SheetDraft }) {
+  const rows = sheetDraft.rows.filter(({ student, isIncluded, hasChanges }) => {
+    const isLeftOut = student.is_left_out || hasChanges;
+    const isExpected = student.is_on_roster && student.attendance_status === null;
+    return !isIncluded && !isLeftOut && isExpected && student.is_recording_allowed;
+  });
+  if (rows.length === 0) {
+    return null;
+  }
+  const includeRows = () => saveDraft(sheetDraft, setRowsIncluded(sheetDraft.draft, rows, true));
+  return (
+    <Banner
+      tone="info"
+      icon="account-clock-outline"
+      message={`${formatCount(rows.length, "student is", "students are")} not checked in, so not included.`}
+      action={{ label: "Include", onPress: includeRows }}
+    />
   );
 }
 

@@ -7,19 +7,16 @@ import { useToday } from "@/hooks/academyTime";
 import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useSheetDraft } from "@/queries/gradingDraft";
 import type { Grading, GradingClass, GradingSheet } from "@/services/generated/api.schemas";
-import { getSheetKey, saveDraft } from "@/state/gradingStore";
+import { getSheetKey } from "@/state/gradingStore";
 import { formatRelativeDay } from "@/utils/dates";
-import { type DraftRow, setStudentValues } from "@/utils/grading/draft";
-import { setAttitude } from "@/utils/grading/entryValues";
 import { joinDetails } from "@/utils/text";
 
-import { describeOwnUnit } from "../gradingText";
-import { DiscardDraftButton } from "./DiscardDraftButton";
+import { DiscardDraftButton } from "../DiscardDraftButton";
+import { PublishFooter } from "../PublishFooter";
 import { ExcludedStudents } from "./ExcludedStudents";
-import { PublishFooter } from "./PublishFooter";
 import { SheetEmptyState } from "./SheetEmptyState";
 import { SheetHeader } from "./SheetHeader";
-import { StudentCard } from "./StudentCard";
+import { StudentRow } from "./StudentRow";
 
 interface SheetViewProps {
   query: ScreenQuery<Grading>;
@@ -31,26 +28,11 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
   const navigation = useNavigation();
   const today = useToday();
   const sheetDraft = useSheetDraft(sheet);
-  const { draft, rows, includedRows, isStored, hasConflict } = sheetDraft;
+  const { rows, includedRows, publishId, hasChanges } = sheetDraft;
   const classId = sheet.class_id;
 
-  function renderCard(row: DraftRow) {
-    return (
-      <StudentCard
-        row={row}
-        unitDescription={describeOwnUnit(sheet, row.values.units[0]?.unit_id)}
-        hasConflict={hasConflict(row)}
-        onPress={() =>
-          navigation.navigate("GradingStudent", { ...getSheetKey(sheet), studentId: row.id })
-        }
-        onAttitudeChange={(attitude) =>
-          saveDraft(
-            sheet,
-            setStudentValues(draft, { ...row, values: setAttitude(row.values, attitude) }),
-          )
-        }
-      />
-    );
+  function openStudent(studentId: string, fieldErrors?: Record<string, string>) {
+    navigation.navigate("GradingStudent", { ...getSheetKey(sheet), studentId, fieldErrors });
   }
 
   return (
@@ -71,20 +53,33 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
           onPress={() => navigation.navigate("GradeHistory", { classId })}
         />
       }
-      footer={includedRows.length > 0 && <PublishFooter sheetDraft={sheetDraft} />}
+      footer={
+        (includedRows.length > 0 || hasChanges) && (
+          <PublishFooter sheetDraft={sheetDraft} onInvalidStudent={openStudent} />
+        )
+      }
     >
       <QueryList
         query={query}
         errorTitle="We couldn’t load your class"
-        layout="cards"
+        layout="rows"
+        hasInputs
         items={includedRows}
-        renderItem={renderCard}
+        renderItem={(row) => (
+          // Without the key, the list would reuse a focused input for another student.
+          <StudentRow
+            key={row.id}
+            sheetDraft={sheetDraft}
+            row={row}
+            onOpen={() => openStudent(row.id)}
+          />
+        )}
         header={<SheetHeader sheetDraft={sheetDraft} />}
         emptyState={<SheetEmptyState sheet={sheet} hasStudents={rows.length > 0} />}
         footer={
           <>
             <ExcludedStudents sheetDraft={sheetDraft} />
-            {isStored && <DiscardDraftButton sheet={sheet} />}
+            {publishId !== undefined && <DiscardDraftButton sheetDraft={sheetDraft} />}
           </>
         }
       />

@@ -20,6 +20,7 @@ from tests.database import execute_sql
         ("feedback", "attitude", "4"),
         ("feedback", "strengths", "Focus"),
         ("feedback", "improvements", "Ranges"),
+        ("homework", "text", "Finish the maze."),
     ],
 )
 def test_published_value_is_stored_encrypted(publisher, unit, table, column, expected_text):

@@ -17,7 +17,7 @@
   <ul>
     <li>
       <strong>Students:</strong> name, birth date, school level, classes, attendance with arrival
-      and departure times, progress, study time, XP, problem results, scores and teacher feedback.
+      and departure times, progress, study time, XP, problem results, scores, homework and teacher feedback.
     </li>
     <li>
       <strong>Guardians:</strong> name, e-mail address, relation to the child, consent, meetings and

@@ -4,28 +4,35 @@ import { Field, type FormFieldProps } from "@/components/forms/Field";
 import { Input } from "@/components/forms/Input";
 import { sizes } from "@/theme";
 
+import { SharedValueButton } from "./SharedValueButton";
 import { SuggestionChips } from "./SuggestionChips";
 
-interface PhraseFieldProps<Values extends FieldValues, Output> extends FormFieldProps<
+interface GradeTextFieldProps<Values extends FieldValues, Output> extends FormFieldProps<
   Values,
   Output
 > {
-  phrases: string[];
   placeholder: string;
+  /** The teacher's recent phrases, offered as chips. */
+  phrases?: string[];
+  /** Shown while the field's value is null. */
+  sharedValue?: string;
   isCompact?: boolean;
+  isNumeric?: boolean;
 }
 
-/** A multiline text field with chips that append the teacher's recent phrases. */
-export function PhraseField<Values extends FieldValues, Output>({
+export function GradeTextField<Values extends FieldValues, Output>({
   control,
   name,
-  phrases,
   placeholder,
+  phrases = [],
+  sharedValue = "",
   isCompact,
+  isNumeric,
   ...fieldProps
-}: PhraseFieldProps<Values, Output>) {
+}: GradeTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
+  const text: string = value ?? sharedValue;
   return (
     <>
       <Field {...fieldProps} errorMessage={fieldState.error?.message}>
@@ -33,16 +40,23 @@ export function PhraseField<Values extends FieldValues, Output>({
           ref={ref}
           aria-label={fieldProps.label}
           placeholder={placeholder}
-          multiline
+          inputMode={isNumeric ? "numeric" : "text"}
+          multiline={!isNumeric}
           style={isCompact && { minHeight: sizes.input }}
-          value={value}
+          value={text}
           isInvalid={fieldState.invalid}
           onChangeText={onChange}
         />
+        <SharedValueButton
+          label={fieldProps.label}
+          ownValue={value}
+          sharedValue={sharedValue}
+          onChange={onChange}
+        />
       </Field>
       <SuggestionChips
-        suggestions={phrases.filter((phrase) => !value.includes(phrase))}
-        onSelect={(phrase) => onChange(appendPhrase(value.trimEnd(), phrase))}
+        suggestions={phrases.filter((phrase) => !text.includes(phrase))}
+        onSelect={(phrase) => onChange(appendPhrase(text.trimEnd(), phrase))}
       />
     </>
   );

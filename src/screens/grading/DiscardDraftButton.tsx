@@ -2,18 +2,26 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import type { GradingSheet } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { discardDraft } from "@/state/gradingStore";
+import type { SheetDraft } from "@/utils/grading/draft";
 
-export function DiscardDraftButton({ sheet }: { sheet: GradingSheet }) {
+interface DiscardDraftButtonProps {
+  sheetDraft: SheetDraft;
+  onDiscard?: () => void;
+}
+
+export function DiscardDraftButton({ sheetDraft, onDiscard }: DiscardDraftButtonProps) {
   function confirmDiscard() {
     requestConfirmation({
       title: "Discard this draft?",
       message: "Everything that you entered since the last publish will be lost.",
       confirmLabel: "Discard",
       isDestructive: true,
-      onConfirm: () => discardDraft(sheet),
+      onConfirm() {
+        discardDraft(sheetDraft);
+        onDiscard?.();
+      },
     });
   }
 

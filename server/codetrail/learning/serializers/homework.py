@@ -1,0 +1,14 @@
+from rest_framework import serializers
+
+
+class PreviousHomeworkSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    text = serializers.CharField()
+
+
+class DueHomeworkSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="homework.id")
+    text = serializers.CharField(source="homework.text")
+    due_on = serializers.DateField(
+        allow_null=True, help_text="The date of the student's next lesson, if there is one."
+    )

@@ -1,0 +1,47 @@
+import { ConflictSheet } from "@/components/forms/ConflictSheet";
+import { type Draft, resolveEdit, setOwnValues, type SheetDraft } from "@/utils/grading/draft";
+
+interface DraftConflictSheetProps {
+  sheetDraft: SheetDraft;
+  onResolve: (draft: Draft) => void;
+  onClose: () => void;
+}
+
+/** Asks about the conflicts of the shared values, or else of the first student who has any. */
+export function DraftConflictSheet({ sheetDraft, onResolve, onClose }: DraftConflictSheetProps) {
+  const { draft, shared, includedRows } = sheetDraft;
+  if (shared.conflicts.length > 0) {
+    return (
+      <ConflictSheet
+        key={sheetDraft.sheet.shared_version}
+        overline="For everyone"
+        submitLabel="Publish"
+        form={{
+          conflicts: shared.conflicts,
+          resolveConflicts: (options) =>
+            onResolve({ ...draft, shared: resolveEdit(shared, options) }),
+          dismissConflicts: onClose,
+        }}
+      />
+    );
+  }
+  const row = includedRows.find(({ conflicts }) => conflicts.length > 0);
+  if (row === undefined) {
+    return null;
+  }
+  return (
+    <ConflictSheet
+      key={row.student.revision}
+      overline={row.student.name}
+      submitLabel="Publish"
+      form={{
+        conflicts: row.conflicts,
+        resolveConflicts(options) {
+          const edit = { ...row.edit, ...resolveEdit(row, options) };
+          onResolve(setOwnValues(sheetDraft, { ...row, edit }, edit.values));
+        },
+        dismissConflicts: onClose,
+      }}
+    />
+  );
+}

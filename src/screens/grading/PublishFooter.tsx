@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+
+import { ErrorBanner } from "@/components/states/ErrorBanner";
+import { Button } from "@/components/ui/Button";
+import { type PublishOutcome, usePublishDraft } from "@/queries/gradingDraft";
+import { getSheetKey, saveDraft } from "@/state/gradingStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { buildSheetDraft, type Draft, type SheetDraft } from "@/utils/grading/draft";
+import { formatCount } from "@/utils/text";
+
+import { DraftConflictSheet } from "./DraftConflictSheet";
+
+interface PublishFooterProps {
+  sheetDraft: SheetDraft;
+  onInvalidStudent: (studentId: string, fieldErrors: Record<string, string>) => void;
+  onPublish?: () => void;
+}
+
+export function PublishFooter({ sheetDraft, onInvalidStudent, onPublish }: PublishFooterProps) {
+  const navigation = useNavigation();
+  const {
+    mutate,
+    reset,
+    isPending,
+    error,
+    data,
+    variables: sentDraft,
+  } = usePublishDraft(sheetDraft);
+
+  function handleOutcome(outcome: PublishOutcome) {
+    if (outcome.type === "invalidShared") {
+      navigation.navigate("GradingSharedValues", getSheetKey(sheetDraft.sheet));
+    } else if (outcome.type === "invalidStudent") {
+      onInvalidStudent(outcome.studentId, outcome.fieldErrors);
+    } else if (outcome.type === "published") {
+      void impactAsync(ImpactFeedbackStyle.Light);
+      showSnackbar(`Published ${describeRecipients(outcome.studentCount)}`);
+      onPublish?.();
+    }
+  }
+
+  function publishResolvedDraft(draft: Draft) {
+    saveDraft(sheetDraft, draft);
+    mutate(buildSheetDraft({ ...sheetDraft, draft }), { onSuccess: handleOutcome });
+  }
+
+  if (!sheetDraft.hasChanges && !isPending) {
+    const isPublished = sheetDraft.rows.some(({ student }) => student.entry !== null);
+    return <Button label={isPublished ? "All published" : "Nothing to publish yet"} disabled />;
+  }
+  const { pendingRows } = isPending ? sentDraft : sheetDraft;
+  const recipients = describeRecipients(pendingRows.filter((row) => row.isIncluded).length);
+  return (
+    <>
+      {error && (
+        <ErrorBanner
+          message={`${getErrorMessage(error)} Your draft is kept.`}
+          isUnreachable={isUnreachableError(error)}
+        />
+      )}
+      <Button
+        label={sheetDraft.studentId === undefined ? `Publish ${recipients}` : "Publish"}
+        requiresConnection
+        isLoading={isPending}
+        onPress={() => mutate(sheetDraft, { onSuccess: handleOutcome })}
+      />
+      {data?.type === "conflict" && (
+        <DraftConflictSheet
+          sheetDraft={sheetDraft}
+          onResolve={publishResolvedDraft}
+          onClose={reset}
+        />
+      )}
+    </>
+  );
+}
+
+function describeRecipients(studentCount: number): string {
+  return studentCount === 0 ? "changes" : `for ${formatCount(studentCount, "student")}`;
+}

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Input } from "@/components/forms/Input";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { saveDraft } from "@/state/gradingStore";
+import { radii, sizes, spacing, typography, useColors } from "@/theme";
+import { setOwnValues } from "@/utils/grading/draft";
+
+import { AttitudePicker } from "../fields/AttitudePicker";
+import type { RowProps } from "./rowProps";
+
+/** The student's comment and attitude. An empty comment shows, and sends, the shared one. */
+export function RowFeedback({ sheetDraft, row }: RowProps) {
+  const colors = useColors();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { student, values, results } = row;
+  const attitudeLabel = `Attitude of ${student.name}`;
+
+  function setComment(text: string) {
+    saveDraft(sheetDraft, setOwnValues(sheetDraft, row, { comment: text === "" ? null : text }));
+  }
+
+  function setAttitude(attitude: string) {
+    saveDraft(sheetDraft, setOwnValues(sheetDraft, row, { attitude }));
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <Row style={styles.fields}>
+        <View style={styles.comment}>
+          <Input
+            aria-label={`Comment for ${student.name}`}
+            placeholder={results.comment || "Add a comment"}
+            multiline
+            style={styles.input}
+            value={values.comment ?? ""}
+            onChangeText={setComment}
+          />
+        </View>
+        <Touchable
+          role="combobox"
+          aria-label={`${attitudeLabel}: ${results.attitude || "none"}`}
+          aria-expanded={isPickerOpen}
+          style={[styles.attitude, { borderColor: colors.controlBorder }]}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+        >
+          <Icon name={results.attitude ? "star" : "star-outline"} color="progress" size={18} />
+          <Text variant="captionBold">{results.attitude || "–"}</Text>
+        </Touchable>
+      </Row>
+      {isPickerOpen && (
+        <AttitudePicker label={attitudeLabel} value={results.attitude} onChange={setAttitude} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: "stretch" },
+  comment: { flex: 1 },
+  input: { minHeight: sizes.touchTarget, fontSize: typography.caption.fontSize },
+  attitude: {
+    minWidth: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,106 @@
+import { StyleSheet } from "react-native";
+
+import { LinkedText } from "@/components/ui/LinkedText";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { saveDraft } from "@/state/gradingStore";
+import { toggleItem } from "@/utils/arrays";
+import { setMainUnitValues, setOwnValues } from "@/utils/grading/draft";
+import type { ProblemValues, UnitStatus } from "@/utils/grading/schemas";
+import { parseCount, toggleSolved } from "@/utils/grading/unitValues";
+import { joinDetails } from "@/utils/text";
+
+import { TickButton } from "../fields/TickButton";
+import { getMainUnitStatus } from "../gradingText";
+import type { RowProps } from "./rowProps";
+
+export function FinishUnitTick({ sheetDraft, row }: RowProps) {
+  const [unit] = row.results.units;
+  if (unit === undefined) {
+    return null;
+  }
+  const isFinished = getMainUnitStatus(row) === "completed";
+  if (isFinished && row.student.prior_statuses[unit.unit_id] === "completed") {
+    return <Pill label="Finished earlier" tone="success" />;
+  }
+  const unfinishedStatus = sheetDraft.shared.values.status === "completed" ? "in_progress" : null;
+  const label = isFinished ? "Finished" : "Finish unit";
+
+  function setStatus(status: UnitStatus | null) {
+    saveDraft(
+      sheetDraft,
+      setMainUnitValues(sheetDraft, row, { status, is_status_class_wide: false }),
+    );
+  }
+
+  return (
+    <TickButton
+      label={label}
+      aria-label={`${label}: ${row.student.name}`}
+      isTicked={isFinished}
+      onPress={() => setStatus(isFinished ? unfinishedStatus : "completed")}
+    />
+  );
+}
+
+export function ProblemTicks({ sheetDraft, row }: RowProps) {
+  const problems = row.results.units[0]?.problems ?? [];
+  const titledProblems = problems.filter(({ title }) => title.trim() !== "");
+  if (titledProblems.length === 0) {
+    return null;
+  }
+
+  function toggleProblem(problem: ProblemValues) {
+    const newProblems = problems.map((item) => (item === problem ? toggleSolved(item) : item));
+    saveDraft(sheetDraft, setMainUnitValues(sheetDraft, row, { problems: newProblems }));
+  }
+
+  return (
+    <Row wraps>
+      {titledProblems.map((problem, index) => (
+        <TickButton
+          key={index}
+          label={describeProblem(problem)}
+          aria-label={`${describeProblem(problem)}: solved by ${row.student.name}`}
+          isTicked={parseCount(problem.correct) > 0}
+          hasBox
+          onPress={() => toggleProblem(problem)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function HomeworkTicks({ sheetDraft, row }: RowProps) {
+  const doneIds = row.values.done_homework_ids;
+
+  function toggleHomework(id: string) {
+    saveDraft(
+      sheetDraft,
+      setOwnValues(sheetDraft, row, { done_homework_ids: toggleItem(doneIds, id) }),
+    );
+  }
+
+  return row.student.previous_homework.map(({ id, text }) => (
+    <Row key={id}>
+      <LinkedText variant="caption" style={styles.homework}>{`Homework due: ${text}`}</LinkedText>
+      <TickButton
+        label="Done"
+        aria-label={`Done: homework of ${row.student.name}`}
+        isTicked={doneIds.includes(id)}
+        hasBox
+        onPress={() => toggleHomework(id)}
+      />
+    </Row>
+  ));
+}
+
+/** Adds the counts where the tick alone does not state them. */
+function describeProblem({ title, attempts, correct }: ProblemValues): string {
+  const hasOwnCounts = parseCount(attempts) > 1 || parseCount(attempts) > parseCount(correct);
+  return joinDetails(title, hasOwnCounts && `${parseCount(correct)} of ${attempts}`);
+}
+
+const styles = StyleSheet.create({
+  homework: { flex: 1 },
+});

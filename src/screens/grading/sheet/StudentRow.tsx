@@ -1,0 +1,86 @@
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { spacing, type Tone } from "@/theme";
+import type { DraftRow } from "@/utils/grading/draft";
+import { findDraftErrors } from "@/utils/grading/schemas";
+
+import { describeMainUnit, summarizeRow } from "../gradingText";
+import { RowFeedback } from "./RowFeedback";
+import type { RowProps } from "./rowProps";
+import { FinishUnitTick, HomeworkTicks, ProblemTicks } from "./RowTicks";
+
+export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => void }) {
+  const {
+    sheetDraft: { sheet },
+    row,
+  } = rowProps;
+  const { student } = row;
+  const state = getRowState(row);
+  const summary = summarizeRow(sheet, row);
+  return (
+    <View style={styles.row}>
+      <Row wraps>
+        <Touchable style={styles.header} onPress={onOpen}>
+          <Avatar name={student.name} />
+          <View style={styles.titles}>
+            <Text variant="bodyBold">{student.name}</Text>
+            <Text variant="caption" color="textSecondary">
+              {describeMainUnit(sheet, row)}
+            </Text>
+          </View>
+        </Touchable>
+        <FinishUnitTick {...rowProps} />
+      </Row>
+      {student.last_comment !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          Last time: “{student.last_comment}”
+        </Text>
+      )}
+      <HomeworkTicks {...rowProps} />
+      <ProblemTicks {...rowProps} />
+      <RowFeedback {...rowProps} />
+      <Text variant="caption" color="textSecondary">
+        <Text variant="captionBold" color={state.tone}>
+          {state.label}
+        </Text>
+        {summary && ` · ${summary}`}
+      </Text>
+    </View>
+  );
+}
+
+function getRowState({ student, results, conflicts, hasChanges }: DraftRow): {
+  label: string;
+  tone: Tone;
+} {
+  const warning = [
+    conflicts.length > 0 && "Also changed by a colleague",
+    ...Object.values(findDraftErrors(results)),
+    !student.is_recording_allowed && "Consent missing",
+  ].find(Boolean);
+  if (warning) {
+    return { label: warning, tone: "error" };
+  }
+  if (student.entry === null) {
+    return { label: "Not published", tone: "neutral" };
+  }
+  return hasChanges
+    ? { label: "Changes not published", tone: "warning" }
+    : { label: "Published", tone: "success" };
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingVertical: 10 },
+  header: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import type { DraftRow, SheetDraft } from "@/utils/grading/draft";
+
+export interface RowProps {
+  sheetDraft: SheetDraft;
+  row: DraftRow;
+}
