@@ -56,9 +56,9 @@ export function inviteGuardian(studentId: string, email: string): Promise<void> 
   return performWrite(api.inviteGuardian(studentId, { email }));
 }
 
-export function useSendInvitation({ student_id: studentId, email }: GuardianInvitation) {
+export function useSendInvitation({ id, email }: GuardianInvitation) {
   return useActionMutation(
-    () => api.inviteGuardian(studentId, { email }),
+    () => api.sendGuardianInvitation(id),
     () => showSnackbar(`We’ll send the invitation to ${email}`),
   );
 }

@@ -12,6 +12,9 @@ urlpatterns = [
     path("guardian-invitations", invitations.InvitationListView.as_view()),
     path("guardian-invitations/<uuid:invitation_id>", invitations.InvitationView.as_view()),
     path(
+        "guardian-invitations/<uuid:invitation_id>/send", invitations.InvitationSendView.as_view()
+    ),
+    path(
         "students/<uuid:student_id>/guardian-invitations",
         invitations.StudentInvitationListView.as_view(),
     ),

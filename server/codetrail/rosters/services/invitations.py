@@ -55,13 +55,19 @@ def invite_group(*, academy: Academy, group: InvitationGroup) -> GroupInvitation
 @transaction.atomic
 def invite_guardian(*, student: Student, email: str) -> None:
     """Queue the invitation of `email` for `student`, for the first time or again."""
-    if student.archived:
-        raise ArchivedStudentError
-    SINGLE_INVITATION_LIMIT.record_attempt(str(student.academy_id))
-    ADDRESS_LIMIT.record_attempt(f"{student.academy_id}:{email}")
     invitation, _ = student.invitations.get_or_create(
         email_hash=hash_guardian_email(email), defaults={"email": email}
     )
+    send_invitation(invitation=invitation)
+
+
+@transaction.atomic
+def send_invitation(*, invitation: GuardianInvitation) -> None:
+    student = invitation.student
+    if student.archived:
+        raise ArchivedStudentError
+    SINGLE_INVITATION_LIMIT.record_attempt(str(student.academy_id))
+    ADDRESS_LIMIT.record_attempt(f"{student.academy_id}:{invitation.email}")
     rows = list_invitations(students=Student.objects.filter(id=student.id))
     if any(row.id == invitation.id and row.status in JOINED_STATUSES for row in rows):
         raise GuardianJoinedError

@@ -62,6 +62,9 @@ ROUTE_CASES = [
         "DELETE /guardian-invitations/{invitation_id}", {Caller.ADMIN}, build_invitation_input
     ),
     RouteCase(
+        "POST /guardian-invitations/{invitation_id}/send", {Caller.ADMIN}, build_invitation_input
+    ),
+    RouteCase(
         "POST /students/{student_id}/guardian-invitations",
         {Caller.ADMIN},
         lambda tenant: RouteInput(data={"email": "grace@example.com"}),

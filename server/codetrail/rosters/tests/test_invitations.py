@@ -47,6 +47,20 @@ def test_repeated_action_sends_nothing_twice(admin_client, invitation):
     assert list_recipients() == ["grace@example.com"]
 
 
+def test_listed_invitation_is_sent_to_its_address(admin_client, invitation):
+    admin_client.post(f"/guardian-invitations/{invitation.id}/send")
+
+    assert list_recipients() == ["grace@example.com"]
+
+
+def test_removed_invitation_cannot_be_sent(admin_client, invitation):
+    admin_client.delete(f"/guardian-invitations/{invitation.id}")
+
+    response = admin_client.post(f"/guardian-invitations/{invitation.id}/send")
+
+    assert (response.status_code, list_recipients()) == (404, [])
+
+
 def test_guardian_of_an_archived_student_is_not_invited(admin_client, academy):
     GuardianInvitationFactory(student=StudentFactory(academy=academy, archived=True))
 

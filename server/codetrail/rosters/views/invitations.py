@@ -16,7 +16,12 @@ from codetrail.rosters.serializers.invitations import (
     GuardianInvitationPageSerializer,
     InvitationPageQuerySerializer,
 )
-from codetrail.rosters.services.invitations import invite_group, invite_guardian, revoke_invitation
+from codetrail.rosters.services.invitations import (
+    invite_group,
+    invite_guardian,
+    revoke_invitation,
+    send_invitation,
+)
 from codetrail.students.models import Student
 
 
@@ -59,4 +64,11 @@ class InvitationView(APIView):
     @extend_schema(operation_id="revoke_guardian_invitation", responses={204: None})
     def delete(self, request: AuthenticatedRequest, invitation_id: UUID) -> Response:
         revoke_invitation(invitation=get_object_or_404(GuardianInvitation, id=invitation_id))
+        return Response(status=204)
+
+
+class InvitationSendView(APIView):
+    @extend_schema(operation_id="send_guardian_invitation", request=None, responses={204: None})
+    def post(self, request: AuthenticatedRequest, invitation_id: UUID) -> Response:
+        send_invitation(invitation=get_object_or_404(GuardianInvitation, id=invitation_id))
         return Response(status=204)

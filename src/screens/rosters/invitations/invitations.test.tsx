@@ -29,16 +29,14 @@ async function openInvitations(invitation, overrides = {}) {
   await screen.findByText(invitation.email);
 }
 
-test("Resend invites the row's address for the row's student", async () => {
-  const requests = mockOperation("inviteGuardian");
-  await openInvitations(buildGuardianInvitation({ status: "expired" }));
+test("Resend sends the row's invitation", async () => {
+  const requests = mockOperation("sendGuardianInvitation");
+  await openInvitations(buildGuardianInvitation({ id: "paul", status: "expired" }));
 
   await pressControl("Resend to paul@example.com");
 
   await screen.findByText("We’ll send the invitation to paul@example.com");
-  expect(requests).toMatchObject([
-    { pathParameters: { student_id: "mina" }, body: { email: "paul@example.com" } },
-  ]);
+  expect(requests).toMatchObject([{ pathParameters: { invitation_id: "paul" } }]);
 });
 
 test("a guardian who has joined has no Resend", async () => {
