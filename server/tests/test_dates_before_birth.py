@@ -68,3 +68,39 @@ def test_date_of_birth_itself_is_accepted(admin_client, student):
     admin_client.post(f"/students/{student.id}/paper-consent", body)
 
     assert student.consents.count() == 1
+
+
+def put_birth_date(client, student, birth_date):
+    body = {**STUDENT_FIELDS, "birth_date": birth_date, "base_version": student.version}
+    return client.put(f"/students/{student.id}", body)
+
+
+@pytest.mark.usefixtures("parent", "enrollment")
+class TestBirthDateEdit:
+    EXPECTED_FIELDS = {"birth_date": "Mina Park already has records from before this date."}
+
+    def test_date_after_attendance_is_refused(self, admin_client, student, course_class):
+        body = {"class_id": course_class.id, "date": "2020-03-02", "status": "present"}
+        admin_client.post(f"/students/{student.id}/attendance/history", body)
+
+        response = put_birth_date(admin_client, student, "2020-03-03")
+
+        assert response.json()["fields"] == self.EXPECTED_FIELDS
+
+    def test_date_after_paper_consent_is_refused(self, admin_client, student):
+        body = {"guardian_name": "Grace Park", "signed_on": "2020-03-02"}
+        admin_client.post(f"/students/{student.id}/paper-consent", body)
+
+        response = put_birth_date(admin_client, student, "2020-03-03")
+
+        assert response.json()["fields"] == self.EXPECTED_FIELDS
+
+    def test_date_after_enrollment_is_refused(self, admin_client, student):
+        student.enrollments.update(started_at="2020-03-02")
+
+        response = put_birth_date(admin_client, student, "2020-03-03")
+
+        assert response.json()["fields"] == self.EXPECTED_FIELDS
+
+    def test_date_of_earliest_record_is_accepted(self, admin_client, student, enrollment):
+        assert put_birth_date(admin_client, student, enrollment.started_at).status_code == 200

@@ -10,3 +10,16 @@ def check_not_before_birth(*, student: Student, day: date, field_path: str) -> N
     if is_readable(student.birth_date) and day < student.birth_date:
         message = f"This date is before {student.name} was born."
         raise InvalidInputError(message, fields={field_path: message})
+
+
+def check_no_earlier_records(*, student: Student, birth_date: date) -> None:
+    """Refuse a `birth_date` that is later than one of the records of `student`."""
+    earlier_records = [
+        student.attendances.filter(lesson__date__lt=birth_date),
+        student.consents.filter(signed_on__lt=birth_date),
+        student.enrollments.filter(started_at__lt=birth_date),
+        student.grade_entries.filter(date__lt=birth_date),
+    ]
+    if any(records.exists() for records in earlier_records):
+        message = f"{student.name} already has records from before this date."
+        raise InvalidInputError(message, fields={"birth_date": message})

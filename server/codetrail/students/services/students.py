@@ -4,6 +4,7 @@ from django.db import transaction
 
 from codetrail.accounts.events import emit_account_changed
 from codetrail.core.versions import check_version
+from codetrail.students.birth_dates import check_no_earlier_records
 from codetrail.students.events import emit_student_changed
 from codetrail.students.models import SchoolLevel, Student
 
@@ -19,6 +20,8 @@ def update_student(
 ) -> None:
     student.refresh_from_db(from_queryset=Student.objects.select_for_update(no_key=True))
     check_version(version=student.version, base_version=base_version)
+    if birth_date != student.birth_date:
+        check_no_earlier_records(student=student, birth_date=birth_date)
     student.name = name
     student.birth_date = birth_date
     student.school_level = school_level
