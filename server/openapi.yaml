@@ -1168,6 +1168,25 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /guardian-invitations/{invitation_id}/send:
+    post:
+      operationId: send_guardian_invitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guardian-invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /guardian-links/{guardian_link_id}:
     delete:
       operationId: unlink_guardian
@@ -6158,11 +6177,15 @@ components:
           nullable: true
         note:
           type: string
+        is_declined:
+          type: boolean
+          description: Cancelled by staff before a confirmation.
       required:
       - duration_min
       - ends_at
       - has_started
       - id
+      - is_declined
       - note
       - parent_can_cancel
       - parent_name

@@ -49,6 +49,8 @@ class MeetingSlot(UUIDModel):
     starts_at = models.DateTimeField()
     duration_min = models.PositiveSmallIntegerField()
     status = models.CharField(max_length=16, choices=MeetingStatus, default=MeetingStatus.OPEN)
+    # True if the status is cancelled because staff refused the request.
+    is_declined = models.BooleanField(default=False)
     parent = models.ForeignKey(User, models.CASCADE, null=True, related_name="meetings")
     student = models.ForeignKey(Student, models.CASCADE, null=True, related_name="meetings")
     note = EncryptedTextField(default="")

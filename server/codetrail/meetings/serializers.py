@@ -33,6 +33,7 @@ class MeetingSerializer(MeetingSlotSerializer):
     student_name = serializers.CharField(source="student.name", allow_null=True)
     parent_name = serializers.CharField(source="parent.display_name", allow_null=True)
     note = serializers.CharField()
+    is_declined = serializers.BooleanField(help_text="Cancelled by staff before a confirmation.")
 
 
 class OfferedSlotsSerializer(serializers.Serializer):

@@ -9,11 +9,12 @@ import type { Tone } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-const STATUS_PILLS: Record<MeetingStatus, { label: string; tone: Tone }> = {
+const STATUS_PILLS: Record<MeetingStatus | "declined", { label: string; tone: Tone }> = {
   open: { label: "Open", tone: "neutral" },
   requested: { label: "Requested", tone: "info" },
   confirmed: { label: "Confirmed", tone: "success" },
   cancelled: { label: "Cancelled", tone: "error" },
+  declined: { label: "Declined", tone: "error" },
 };
 
 /** The top of a meeting's card: date, title, time and status, then the parent's note. */
@@ -30,7 +31,7 @@ export function MeetingSummary({ title, meeting }: { title: string; meeting: Mee
               {joinDetails(startText, `${meeting.duration_min} min`)}
             </Text>
           </View>
-          <Pill {...STATUS_PILLS[meeting.status]} />
+          <Pill {...STATUS_PILLS[meeting.is_declined ? "declined" : meeting.status]} />
         </Row>
       </Row>
       {meeting.note !== "" && <Text color="textSecondary">“{meeting.note}”</Text>}

@@ -14,7 +14,10 @@ async function renderSchedule(meetings: Meeting[]) {
 }
 
 test("declining names the student whose request was shown", async () => {
-  const requests = mockOperation("cancelMeeting", buildMeeting({ status: "cancelled" }));
+  const requests = mockOperation(
+    "cancelMeeting",
+    buildMeeting({ status: "cancelled", is_declined: true }),
+  );
   await renderSchedule([buildMeeting()]);
 
   await pressControl("Decline");

@@ -19,6 +19,7 @@ export function buildMeeting(overrides: Partial<Meeting> = {}): Meeting {
   return {
     ...buildMeetingSlot({ status: "requested" }),
     student_id: "mina",
+    is_declined: false,
     student_name: "Mina Park",
     parent_name: "Grace Park",
     note: "",

@@ -53,6 +53,7 @@ def cancel_expired_requests() -> None:
 
 
 def _decline_request(*, slot: MeetingSlot, staff: User) -> None:
+    slot.is_declined = True
     save_status(slot=slot, status=MeetingStatus.CANCELLED)
     title = f"Meeting request about {slot.get_student().name} declined"
     notify_parent(slot=slot, title=title, detail="Please choose another time.")

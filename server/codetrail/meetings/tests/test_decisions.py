@@ -141,3 +141,13 @@ def test_expiry_is_pushed_to_the_parent_once(parent, meeting, time_machine):
     assert [push["body"] for push in list_pushes(parent)] == [
         "Fri 5 June, 18:30 with Daniel Oh. It was not confirmed in time."
     ]
+
+
+def test_cancelled_request_is_declined(teacher_client, meeting):
+    assert post_decision(teacher_client, meeting, "cancel").json()["is_declined"] is True
+
+
+def test_cancelled_confirmed_meeting_is_not_declined(teacher_client, meeting):
+    post_decision(teacher_client, meeting, "confirm")
+
+    assert post_decision(teacher_client, meeting, "cancel").json()["is_declined"] is False

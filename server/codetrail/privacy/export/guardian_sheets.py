@@ -8,11 +8,11 @@ from codetrail.students.models import GuardianLink
 def build_meeting_sheet(link: GuardianLink) -> Sheet:
     meetings = link.parent.meetings.filter(student=link.student).order_by("starts_at")
     records = meetings.values_list(
-        "starts_at", "duration_min", "teacher__display_name", "status", "note"
+        "starts_at", "duration_min", "teacher__display_name", "status", "is_declined", "note"
     )
     rows = [
-        (starts_at, duration_min, teacher_name, MeetingStatus(status).label, note)
-        for starts_at, duration_min, teacher_name, status, note in records
+        (*details, "Declined" if is_declined else MeetingStatus(status).label, note)
+        for *details, status, is_declined, note in records
     ]
     return Sheet("Your meetings", ["Start", "Minutes", "Teacher", "Status", "Your note"], rows)
 

@@ -37,6 +37,12 @@ test("within 24 hours the phone number replaces Cancel", async () => {
   expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
 });
 
+test("a declined request is labelled Declined", async () => {
+  await renderMeeting({ status: "cancelled", is_declined: true });
+
+  expect(screen.getByText("Declined")).toBeOnTheScreen();
+});
+
 test("a cancelled meeting has no actions", async () => {
   await renderMeeting({ status: "cancelled" });
 
