@@ -2,9 +2,10 @@ import { type MutationKey, useIsMutating, useMutation } from "@tanstack/react-qu
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { useActionMutation } from "@/hooks/mutations";
+import { isQueryConcerned } from "@/services/eventTopics";
 import * as api from "@/services/generated/api";
 import type { AttendanceRecord, TodayStudent } from "@/services/generated/api.schemas";
-import { invalidateAllQueries } from "@/services/queryClient";
+import { scheduleRefetch } from "@/services/refetchScheduler";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";
 import { formatTime } from "@/utils/dates";
@@ -41,7 +42,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
       showUndoSnackbar(student.name, [record], { action, lessonId: record.lesson_id });
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
-    onSettled: () => void invalidateAllQueries(),
+    onSettled: scheduleAttendanceRefetch,
   });
   return {
     recordCheckIn: mutate,
@@ -78,6 +79,14 @@ export function useExcuseAbsence(lessonId: string, student: NamedStudent) {
     () => api.excuseAbsence(lessonId, student.id),
     () => showExcuseSnackbar([lessonId]),
   );
+}
+
+/** Shares one refetch with the check-in's own event, which this phone also receives. */
+function scheduleAttendanceRefetch(): void {
+  const event = { name: "attendance.changed", payload: {} };
+  scheduleRefetch({
+    predicate: ({ queryKey }) => isQueryConcerned(queryKey, event, { isParent: false }),
+  });
 }
 
 function useIsActionPending(mutationKey: MutationKey, action: CheckInAction): boolean {

@@ -43,6 +43,8 @@ export function useUnscheduledStudents(searchText: string) {
 
 /** Shows `record` on Today without waiting for a refetch. */
 export function updateTodayRow(record: AttendanceRecord): void {
+  // A response in flight can predate `record`.
+  void queryClient.cancelQueries({ queryKey: todayQueryOptions.queryKey });
   queryClient.setQueryData(
     todayQueryOptions.queryKey,
     (today) => today && mergeRecord(today, record),

@@ -61,7 +61,8 @@ def list_roster_entries(
             record=records.pop(key, AttendanceRecord(*key)),
         )
         entries.append(entry)
-    entries += _list_walk_ins(lessons, _exclude_advance_excuses(records.values()))
+    if records:
+        entries += _list_walk_ins(lessons, _exclude_advance_excuses(records.values()))
     return sorted(entries, key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
 
 
