@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 
 import type { Category } from "@/components/notices/noticeTypes";
 import { Text } from "@/components/ui/Text";
@@ -10,6 +11,7 @@ import type {
   InboxTimetableMessage,
 } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
+import { spacing } from "@/theme";
 import { getMonth } from "@/utils/months";
 
 import { FeedCard } from "./FeedCard";
@@ -87,10 +89,16 @@ function TimetableCard({ item, message }: { item: InboxItem; message: InboxTimet
         timestamp={message.created_at}
         isUnread={!item.is_read}
       >
-        <Text variant="caption" color="textSecondary">
-          {message.body}
-        </Text>
+        {message.body.split(/\n+/).map((line, index) => (
+          <Text key={index} variant="caption" color="textSecondary" style={styles.line}>
+            {line}
+          </Text>
+        ))}
       </FeedCard>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { marginTop: spacing.xs },
+});
