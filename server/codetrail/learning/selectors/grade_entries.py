@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Prefetch, QuerySet
 
+from codetrail.accounts.models import Academy
 from codetrail.courses.models import Unit
 from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import (
@@ -31,11 +32,13 @@ def get_entries() -> QuerySet[GradeEntry]:
     )
 
 
-def get_history_entries(*, filters: Mapping[str, UUID]) -> QuerySet[GradeEntry]:
+def get_history_entries(*, academy: Academy, filters: Mapping[str, UUID]) -> QuerySet[GradeEntry]:
+    # The row policy uses no index, and the planner can estimate a list of ids but not a join.
+    class_ids = list(academy.classes.values_list("id", flat=True))
     receipts = FeedbackReceipt.objects.filter(feedback=OuterRef("feedback"))
     return (
         get_entries()
-        .filter(**filters)
+        .filter(course_class__in=class_ids, **filters)
         .select_related("student", "course_class")
         .annotate(
             is_feedback_read=Exists(receipts),

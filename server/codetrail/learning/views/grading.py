@@ -51,13 +51,15 @@ class GradeHistoryPagination(FeedPagination):
     get=extend_schema(operation_id="list_grade_entries", parameters=[GradeHistoryQuerySerializer])
 )
 class GradeHistoryView(ListAPIView[GradeEntry]):
+    request: AuthenticatedRequest
     permission_classes = [IsStaff]
     serializer_class = GradeHistoryEntrySerializer
     pagination_class = GradeHistoryPagination
 
     def get_queryset(self) -> QuerySet[GradeEntry]:
         return get_history_entries(
-            filters=validate_query(self.request, GradeHistoryQuerySerializer)
+            academy=self.request.user.get_academy(),
+            filters=validate_query(self.request, GradeHistoryQuerySerializer),
         )
 
 
