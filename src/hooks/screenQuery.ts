@@ -9,6 +9,7 @@ import {
 } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { createPageOptions, type FeedPage, type PageParameters } from "@/services/feedPages";
 import { isClientError } from "@/utils/apiError";
 
 /** The state of the request that fills a screen. */
@@ -33,11 +34,6 @@ interface QueryResult<Data> {
   refetch: () => Promise<unknown>;
 }
 
-interface FeedPage<Item> {
-  results: Item[];
-  next_cursor: string | null;
-}
-
 /** Runs a query while its screen is focused. A key for one student's data includes the id. */
 export function useScreenQuery<Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
@@ -47,13 +43,11 @@ export function useScreenQuery<Data, Key extends QueryKey>(
 
 export function createFeedOptions<Item>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<FeedPage<Item>>,
+  fetchPage: (parameters: PageParameters) => Promise<FeedPage<Item>>,
 ) {
   return infiniteQueryOptions({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.next_cursor,
+    ...createPageOptions(fetchPage),
     select: (feed) => feed.pages.flatMap((page) => page.results),
   });
 }

@@ -11,9 +11,7 @@ import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { queryClient } from "@/services/queryClient";
 
 export function getFeedbackQueryOptions(studentId: string) {
-  return createFeedOptions(["feedback", studentId], (cursor) =>
-    api.listFeedback(studentId, { cursor }),
-  );
+  return createFeedOptions(["feedback", studentId], (page) => api.listFeedback(studentId, page));
 }
 
 export function useFeedbackQuery(studentId: string) {

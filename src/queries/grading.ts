@@ -54,8 +54,8 @@ export function useProblemTitles(unitId: string): string[] {
 
 export function useGradeHistoryQuery({ classId, studentId }: GradeHistoryFilter) {
   return useFeedQuery(
-    createFeedOptions(["grade-history", classId, studentId], (cursor) =>
-      api.listGradeEntries({ class_id: classId, student_id: studentId, cursor }),
+    createFeedOptions(["grade-history", classId, studentId], (page) =>
+      api.listGradeEntries({ class_id: classId, student_id: studentId, ...page }),
     ),
   );
 }

@@ -15,7 +15,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { isClientError } from "@/utils/apiError";
 
 export function getInboxQueryOptions(type?: GetInboxType) {
-  return createFeedOptions(["inbox", type ?? "all"], (cursor) => api.getInbox({ type, cursor }));
+  return createFeedOptions(["inbox", type ?? "all"], (page) => api.getInbox({ type, ...page }));
 }
 
 /** The server filters the whole feed. While offline, the cached items are filtered instead. */

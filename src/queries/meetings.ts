@@ -34,8 +34,8 @@ export function useMeetingsQuery(studentId: string) {
 
 export function useMeetingAlertsQuery(studentId: string) {
   return useFeedQuery(
-    createFeedOptions(["meeting-alerts", studentId], (cursor) =>
-      api.listMeetingAlerts(studentId, { cursor }),
+    createFeedOptions(["meeting-alerts", studentId], (page) =>
+      api.listMeetingAlerts(studentId, page),
     ),
   );
 }
@@ -49,8 +49,8 @@ export function useOpenSlotsQuery(studentId: string) {
 
 export function useMeetingScheduleQuery(filter: ListMeetingSlotsFilter) {
   return useFeedQuery(
-    createFeedOptions(["meeting-schedule", filter], (cursor) =>
-      api.listMeetingSlots({ filter, cursor }),
+    createFeedOptions(["meeting-schedule", filter], (page) =>
+      api.listMeetingSlots({ filter, ...page }),
     ),
   );
 }

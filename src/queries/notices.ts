@@ -10,7 +10,7 @@ import type {
 export { deleteNotice } from "@/services/generated/api";
 
 export function useNoticesQuery() {
-  return useFeedQuery(createFeedOptions(["notices"], (cursor) => api.listNotices({ cursor })));
+  return useFeedQuery(createFeedOptions(["notices"], (page) => api.listNotices(page)));
 }
 
 export function useNoticeReadershipQuery(noticeId: string) {
