@@ -1,14 +1,18 @@
 from collections.abc import Sequence
+from contextlib import AbstractContextManager
 from datetime import date, timedelta
 from uuid import UUID
 
+from django.db import transaction
 from django.shortcuts import get_object_or_404
 
+from codetrail.accounts.models import Academy
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.core.date_formats import format_day
 from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.courses.models import Course
 from codetrail.courses.services.courses import lock_course
+from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.scheduling.selectors.enrollment_dates import get_earliest_end_dates
 from codetrail.scheduling.services.enrollments import (
@@ -16,12 +20,14 @@ from codetrail.scheduling.services.enrollments import (
     enroll_students,
     set_enrollment_end,
 )
+from codetrail.scheduling.services.lessons import generate_academy_lessons
 from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.services.changes import track_timetable_change
+from codetrail.timetable.services.classes import COMPARED_DURATION
 
-# A full week of generated lessons follows this, so that the comparison sees every change.
-MAX_LEAD_WEEKS = 12
+# Within the dates for which lessons can be generated, so that the comparison sees every change.
+MAX_LEAD_TIME = timedelta(days=365)
 
 
 class EnrollmentEndedError(ConflictError):
@@ -29,6 +35,7 @@ class EnrollmentEndedError(ConflictError):
     message = "This enrolment has ended. Enrol the student again instead."
 
 
+@transaction.atomic
 def start_enrollments(
     *,
     course_class: CourseClass,
@@ -41,7 +48,7 @@ def start_enrollments(
     started_at = started_at or academy.get_local_date()
     for student in academy.students.filter(id__in=student_ids):
         check_not_before_birth(student=student, day=started_at, field_path="started_at")
-    with track_timetable_change(academy=academy, student_ids=student_ids) as change:
+    with _track_change(academy, student_ids, started_at) as change:
         _check_class_not_ended(course_class, started_at)
         enroll_students(
             course_class=course_class,
@@ -53,6 +60,7 @@ def start_enrollments(
     return change
 
 
+@transaction.atomic
 def change_enrollment(
     *,
     enrollment: Enrollment,
@@ -65,7 +73,7 @@ def change_enrollment(
     academy = course_class.academy
     today = academy.get_local_date()
     _check_lead_time(started_at, today, field_name="started_at")
-    with track_timetable_change(academy=academy, student_ids=[enrollment.student_id]) as change:
+    with _track_change(academy, [enrollment.student_id], started_at) as change:
         _check_class_not_ended(course_class, started_at)
         enrollment = _reload_enrollment(enrollment)
         successor = Enrollment(
@@ -83,11 +91,12 @@ def change_enrollment(
     return change
 
 
+@transaction.atomic
 def end_enrollment(*, enrollment: Enrollment, last_date: date | None = None) -> TimetableChange:
     """Without `last_date`, end `enrollment` now."""
     academy = enrollment.course_class.academy
     today = academy.get_local_date()
-    with track_timetable_change(academy=academy, student_ids=[enrollment.student_id]) as change:
+    with _track_change(academy, [enrollment.student_id], last_date or today) as change:
         enrollment = _reload_enrollment(enrollment)
         if last_date is None:
             end_dates = get_earliest_end_dates(enrollments=[enrollment], today=today)
@@ -106,6 +115,14 @@ def clear_enrollment_end(*, enrollment: Enrollment) -> TimetableChange:
         _check_unfinished(enrollment, academy.get_local_date())
         set_enrollment_end(enrollment=enrollment, ended_at=None)
     return change
+
+
+def _track_change(
+    academy: Academy, student_ids: Sequence[UUID], change_date: date
+) -> AbstractContextManager[TimetableChange]:
+    lock_timetable(academy_id=academy.id)
+    generate_academy_lessons(academy=academy, until=change_date + COMPARED_DURATION)
+    return track_timetable_change(academy=academy, student_ids=student_ids)
 
 
 def _reload_enrollment(enrollment: Enrollment) -> Enrollment:
@@ -178,9 +195,8 @@ def _check_class_not_ended(course_class: CourseClass, started_at: date) -> None:
 
 
 def _check_lead_time(change_date: date, today: date, *, field_name: str) -> None:
-    if not today <= change_date <= today + timedelta(weeks=MAX_LEAD_WEEKS):
-        message = f"Choose a day from today to {MAX_LEAD_WEEKS} weeks ahead."
-        raise _build_field_error(field_name, message)
+    if not today <= change_date <= today + MAX_LEAD_TIME:
+        raise _build_field_error(field_name, "Choose a day from today to a year ahead.")
 
 
 def _build_field_error(field_name: str, message: str) -> InvalidInputError:

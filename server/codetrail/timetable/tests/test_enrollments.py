@@ -156,7 +156,9 @@ def test_enrollable_students_exclude_enrolled_and_archived_ones(admin_client, ac
     assert [student["name"] for student in response.json()] == ["Ava Chen"]
 
 
-def test_end_date_is_today(admin_client, may_enrollment):
+def test_end_date_is_today_without_a_lesson(admin_client, may_enrollment):
+    CourseClass.objects.update(weekdays=[3])
+
     admin_client.post(f"/enrollments/{may_enrollment.id}/end")
 
     assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 1))]
@@ -195,11 +197,19 @@ def test_student_leaves_after_a_chosen_day(admin_client, may_enrollment):
     assert list_date_ranges() == [(date(2026, 5, 1), date(2026, 6, 30))]
 
 
-@pytest.mark.parametrize("last_date", ["2026-05-31", "2026-08-25"])
-def test_last_day_is_within_the_next_twelve_weeks(admin_client, may_enrollment, last_date):
+@pytest.mark.parametrize("last_date", ["2026-05-31", "2027-06-02"])
+def test_last_day_is_within_the_next_year(admin_client, may_enrollment, last_date):
     response = admin_client.post(f"/enrollments/{may_enrollment.id}/end", {"last_date": last_date})
 
-    assert response.json()["fields"] == {"last_date": "Choose a day from today to 12 weeks ahead."}
+    assert response.json()["fields"] == {"last_date": "Choose a day from today to a year ahead."}
+
+
+def test_guardian_is_notified_of_a_last_day_beyond_the_generated_lessons(
+    admin_client, may_enrollment, parent
+):
+    admin_client.post(f"/enrollments/{may_enrollment.id}/end", {"last_date": "2026-12-18"})
+
+    assert "Mon 21 December" in parent.notifications.get().body
 
 
 def test_last_day_can_be_cleared(admin_client, may_enrollment):
