@@ -76,7 +76,9 @@ test("enrolling one student", async ({ openApp }) => {
   await pressControl(page, "Enrol student");
   await pressControl(page, "Enrol");
   await getText(page, "Mina Park enrolled").waitFor();
-  await captureScreen(await openApp(parent), "home-future-course");
+  const parentPage = await openApp(parent);
+  await getText(parentPage, /^Starts /).waitFor();
+  await captureScreen(parentPage, "home-future-course");
 });
 
 test("enrolling several students", async ({ openApp }) => {

@@ -1,5 +1,7 @@
+import { useToday } from "@/hooks/academyTime";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
+import { hasClassEnded } from "@/utils/schedules";
 
 export type EnrollmentOptions = Awaited<ReturnType<typeof fetchEnrollmentOptions>>;
 
@@ -7,13 +9,17 @@ export type EnrollmentOptions = Awaited<ReturnType<typeof fetchEnrollmentOptions
 export const { changeEnrollment, clearEnrollmentEnd, endEnrollment, enrollStudents } = api;
 
 export function useEnrollmentOptionsQuery() {
-  return useScreenQuery({ queryKey: ["enrollment-options"], queryFn: fetchEnrollmentOptions });
+  const today = useToday();
+  return useScreenQuery({
+    queryKey: ["enrollment-options"],
+    queryFn: () => fetchEnrollmentOptions(today),
+  });
 }
 
-async function fetchEnrollmentOptions() {
+async function fetchEnrollmentOptions(today: string) {
   const [classes, courses] = await Promise.all([api.listClasses(), api.listCourses()]);
   return {
-    classes: classes.filter((courseClass) => !courseClass.archived),
+    classes: classes.filter((courseClass) => !hasClassEnded(courseClass, today)),
     courses: courses.filter((course) => !course.archived),
   };
 }

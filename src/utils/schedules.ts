@@ -1,4 +1,4 @@
-import type { WeeklySlot } from "@/services/generated/api.schemas";
+import type { CourseClass, WeeklySlot } from "@/services/generated/api.schemas";
 
 import { formatDay } from "./dates";
 import { joinDetails } from "./text";
@@ -32,6 +32,10 @@ export function formatSlotDates({ starts_on, ends_on }: WeeklySlot): string {
     ends_on && `until ${formatDay(ends_on)}`,
   ];
   return parts.filter(Boolean).join(" ");
+}
+
+export function hasClassEnded({ archived, last_date }: CourseClass, today: string): boolean {
+  return archived || (last_date !== null && last_date < today);
 }
 
 export function formatWeekdays(isoWeekdays: number[]): string {

@@ -121,10 +121,13 @@ function describeEnrollment(
   classCourseTitle: string,
   today: string,
 ): string {
-  return joinDetails(
+  const ownValues = joinDetails(
     own_weekdays && formatWeekdays(own_weekdays),
     course_title !== classCourseTitle && course_title,
+  );
+  const dates = joinDetails(
     `${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`,
     ended_at && `Until ${formatFullDate(ended_at)}`,
   );
+  return ownValues === "" ? dates : `${ownValues}\n${dates}`;
 }

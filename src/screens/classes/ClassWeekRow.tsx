@@ -10,8 +10,9 @@ import type { CourseClass } from "@/services/generated/api.schemas";
 import { spacing, type Tone } from "@/theme";
 import { addDays, formatFullDate } from "@/utils/dates";
 import { formatCount, joinDetails } from "@/utils/text";
+import { hasClassEnded } from "@/utils/schedules";
 
-import { getCurrentSchedule, hasClassEnded, type WeekItem } from "./classWeek";
+import { getCurrentSchedule, type WeekItem } from "./classWeek";
 
 export function ClassWeekRow({ item, today }: { item: WeekItem; today: string }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import type { CourseClass } from "@/services/generated/api.schemas";
-import { WEEKDAYS } from "@/utils/schedules";
+import { hasClassEnded, WEEKDAYS } from "@/utils/schedules";
 import { matchesSearch } from "@/utils/search";
 import { joinDetails } from "@/utils/text";
 
@@ -39,10 +39,6 @@ export function listWeekItems(
 
 export function getCurrentSchedule(courseClass: CourseClass) {
   return courseClass.ending_schedule ?? courseClass;
-}
-
-export function hasClassEnded({ archived, last_date }: CourseClass, today: string): boolean {
-  return archived || (last_date !== null && last_date < today);
 }
 
 function buildSection(sectionTitle: string, classes: CourseClass[]): WeekItem[] {

@@ -3,7 +3,6 @@ import { screen } from "@testing-library/react-native";
 import { mockOperation } from "@/testing/apiServer";
 import { buildCourseClass, buildCourseSummary, buildStaffMember } from "@/testing/builders/academy";
 import { buildStaffAccount } from "@/testing/builders/accounts";
-import { buildTimetableWrite } from "@/testing/builders/enrollments";
 import { buildEffect, buildTimetableWrite } from "@/testing/builders/timetable";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 

@@ -1,9 +1,4 @@
-import type {
-  StudentEnrollment,
-  TimetableChange,
-  TimetableWrite,
-  WeeklySlot,
-} from "@/services/generated/api.schemas";
+import type { StudentEnrollment, WeeklySlot } from "@/services/generated/api.schemas";
 
 export function buildWeeklySlot(overrides: Partial<WeeklySlot> = {}): WeeklySlot {
   return {
@@ -34,8 +29,4 @@ export function buildStudentEnrollment(
     slots: [buildWeeklySlot()],
     ...overrides,
   };
-}
-
-export function buildTimetableWrite(overrides: Partial<TimetableChange> = {}): TimetableWrite {
-  return { timetable_change: { effects: [], notified_guardian_count: 0, ...overrides } };
 }

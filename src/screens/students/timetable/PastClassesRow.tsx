@@ -45,9 +45,10 @@ export function PastClassesRow({ studentName, enrollments }: PastClassesRowProps
 }
 
 function describeEnrollment(enrollment: StudentEnrollment): string {
-  const { own_weekdays: weekdays, started_at, ended_at } = enrollment;
-  return [
-    joinDetails(enrollment.course_title, weekdays && formatWeekdays(weekdays)),
+  const { course_title, own_weekdays, started_at, ended_at } = enrollment;
+  return joinDetails(
+    course_title !== enrollment.class_name && course_title,
+    own_weekdays && formatWeekdays(own_weekdays),
     `${formatFullDate(started_at)} – ${formatFullDate(ended_at ?? started_at)}`,
-  ].join("\n");
+  );
 }
