@@ -28,14 +28,17 @@ test("roster import: 150 students are imported and their guardians invited in 5 
   const emails = Array.from({ length: 75 }, generateEmail);
   const lines = Array.from(
     { length: 150 },
-    (_, index) => `Student ${index};14.03.2016;Class ${index % 2};${emails[index % 75]}`,
+    (_, index) =>
+      `${index + 1};Student ${index};14.03.2016;Class ${index % 2};child${index}@example.com;Vale, Ines <${emails[index % 75]}>;NULL`,
   );
+  const header = "No;Name (child);Date of birth;Class;Email (student);Email (parent);Dad email";
+  const otherLines = ["151;Ken Moss;;Class 0", "152", ";Total: 151 students"];
   const page = await openApp(admin);
   const getTapCount = await createTapCounter(page);
 
   await openTab(page, "Students");
   await pressControl(page, "Import students");
-  await chooseRosterFile(page, ["Student name;Date of birth;Class;Parent email", ...lines]);
+  await chooseRosterFile(page, [header, ";Monday groups", ...lines, ...otherLines]);
   await pressControl(page, "Import 150 students");
   await pressControl(page, "Invite 75 guardians");
 

@@ -2376,7 +2376,7 @@ paths:
         content:
           multipart/form-data:
             schema:
-              $ref: '#/components/schemas/RosterInput'
+              $ref: '#/components/schemas/RosterImportInput'
       security:
       - tokenAuth: []
       responses:
@@ -7329,27 +7329,105 @@ components:
           - birth_date
           - school_level
           - class
+          - course
+          - weekdays
           - guardian_email
           - ignored
           type: string
-          x-spec-enum-id: e767b627e3ddff53
+          x-spec-enum-id: f4b109ecf928afe3
+        has_unattributed_emails:
+          type: boolean
+          description: The column has e-mail addresses, and its title does not say
+            whose.
       required:
       - field
+      - has_unattributed_emails
       - sample
       - title
+    RosterEnrollment:
+      type: object
+      properties:
+        class_name:
+          type: string
+        own_course_title:
+          type: string
+          nullable: true
+          readOnly: true
+        own_weekdays:
+          type: array
+          items:
+            type: integer
+          nullable: true
+      required:
+      - class_name
+      - own_course_title
+      - own_weekdays
+    RosterImportInput:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        text:
+          type: string
+          description: Pasted cells, instead of `file`.
+        sheet_name:
+          type: string
+        column_fields:
+          type: array
+          items:
+            enum:
+            - name
+            - first_name
+            - last_name
+            - birth_date
+            - school_level
+            - class
+            - course
+            - weekdays
+            - guardian_email
+            - ignored
+            type: string
+            x-spec-enum-id: f4b109ecf928afe3
+          maxItems: 100
+        date_order:
+          enum:
+          - day_first
+          - month_first
+          - year_first
+          type: string
+          x-spec-enum-id: 377d40fe4525294c
+        id:
+          type: string
+          format: uuid
+          description: A retry with the same id returns the totals of both requests.
+        row_numbers:
+          type: string
+          description: The rows to import, separated by commas. Defaults to those
+            with status `new`.
+          pattern: ^[0-9]{1,8}(,[0-9]{1,8})*$
     RosterImportResult:
       type: object
       properties:
         student_count:
           type: integer
+        changed_student_count:
+          type: integer
         enrollment_count:
           type: integer
         uninvited_guardian_count:
           type: integer
+        unsent_invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuardianInvitation'
+          description: The group `not_invited`, which includes earlier imports.
       required:
+      - changed_student_count
       - enrollment_count
       - student_count
       - uninvited_guardian_count
+      - unsent_invitations
     RosterInput:
       type: object
       properties:
@@ -7371,10 +7449,12 @@ components:
             - birth_date
             - school_level
             - class
+            - course
+            - weekdays
             - guardian_email
             - ignored
             type: string
-            x-spec-enum-id: e767b627e3ddff53
+            x-spec-enum-id: f4b109ecf928afe3
           maxItems: 100
         date_order:
           enum:
@@ -7398,6 +7478,9 @@ components:
             $ref: '#/components/schemas/RosterColumn'
         has_required_columns:
           type: boolean
+        is_encoding_uncertain:
+          type: boolean
+          description: The file is not Unicode.
         ambiguous_date:
           allOf:
           - $ref: '#/components/schemas/AmbiguousDate'
@@ -7411,6 +7494,7 @@ components:
       - ambiguous_date
       - columns
       - has_required_columns
+      - is_encoding_uncertain
       - rows
       - sheet_name
       - sheet_names
@@ -7422,12 +7506,14 @@ components:
         status:
           enum:
           - new
+          - doubtful
+          - changed
           - existing
           - archived
-          - repeated
           - invalid
+          - skipped
           type: string
-          x-spec-enum-id: 46f3cc13c955c5af
+          x-spec-enum-id: 1eb09299707cda59
         name:
           type: string
         birth_date:
@@ -7447,7 +7533,19 @@ components:
           items:
             type: string
           readOnly: true
+        added_enrollments:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterEnrollment'
         added_emails:
+          type: array
+          items:
+            type: string
+        first_row_number:
+          type: integer
+          nullable: true
+          description: An earlier row with the same student.
+        warnings:
           type: array
           items:
             type: string
@@ -7456,12 +7554,15 @@ components:
       required:
       - added_class_names
       - added_emails
+      - added_enrollments
       - birth_date
       - error_message
+      - first_row_number
       - name
       - number
       - school_level
       - status
+      - warnings
     SavedAcademy:
       type: object
       properties:

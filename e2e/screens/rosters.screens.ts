@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { createAdminSession } from "../support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
 import { createClass, createCourse } from "../support/courses";
+import { pickFile } from "../support/files";
 import { test } from "../support/fixtures";
 import { chooseRosterFile } from "../support/rosters";
 import { createEnrolledFamily, createStudent } from "../support/students";
@@ -39,7 +40,10 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
   await chooseRosterFile(page, ROSTER_LINES);
   await getText(page, "Check the roster").waitFor();
   await captureScreen(page, "roster-preview");
-  await pressControl(page, "Import 3 students");
+  await pressControl(page, /^Columns/);
+  await pressControl(page, /^Mina Park/, "checkbox");
+  await captureScreen(page, "roster-preview-rows");
+  await pressControl(page, "Import 3, change 1");
   await getText(page, "3 students imported").waitFor();
   await captureScreen(page, "roster-imported");
 
@@ -77,9 +81,20 @@ test("roster problems", async ({ openApp }) => {
   await getText(page, /look like a roster/).waitFor();
   await captureScreen(page, "roster-refused");
 
-  await chooseRosterFile(page, [...ROSTER_LINES, "Leo Kim,31/02/2016", "Ian Roe,1/1/2016,Robots"]);
-  await getText(page, "To fix").waitFor();
+  await chooseRosterFile(page, [
+    ...ROSTER_LINES,
+    "Leo Kim,31/02/2016",
+    "Ian Roe,1/1/1985,Robots",
+    "Total: 6 students",
+  ]);
+  await pressControl(page, /^Columns/);
   await captureInvalidState(page, "roster-preview");
+
+  await pressControl(page, "Back");
+  const legacyText = "Name,DOB,Email\nZoë Müller,2016-03-14,zoe@example.com";
+  await pickFile(page, "Choose a file", "roster.csv", Buffer.from(legacyText, "latin1"));
+  await getText(page, /^Whose addresses/).waitFor();
+  await captureScreen(page, "roster-preview-addresses");
 
   await pressControl(page, "Back");
   await chooseRosterFile(page, ["Kid,Birthday,Locker", "Zoë Müller,03/04/2015,12"]);

@@ -4,6 +4,7 @@ import { performWrite } from "@/hooks/mutations";
 import { createUploadOptions } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
 import type {
+  RosterImportInput,
   RosterImportResult,
   RosterInput,
   RosterPreview,
@@ -24,7 +25,7 @@ export function usePreviewRoster(onSuccess: (draft: RosterDraft) => void) {
 
 export function useImportRoster(onSuccess: (result: RosterImportResult) => void) {
   return useMutation({
-    mutationFn: (input: RosterInput) =>
+    mutationFn: (input: RosterImportInput) =>
       performWrite(api.importRoster(input, createUploadOptions())),
     onSuccess,
   });

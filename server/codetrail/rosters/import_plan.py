@@ -1,31 +1,41 @@
-"""Compares a roster's entries with an academy's records, and collects what an import adds."""
+"""Compares a roster's entries with an academy's records, and collects what each row would add."""
 
-import re
-from collections import Counter, defaultdict
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
 from django.db import models
 
-from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
-from codetrail.rosters.parsing.entries import Entry, InvalidRowError
-from codetrail.rosters.parsing.text import build_match_key, truncate_text
-from codetrail.scheduling.models import CourseClass
+from codetrail.accounts.models import Academy
+from codetrail.rosters.enrollment_plan import EnrollmentPlanner
+from codetrail.rosters.guardian_emails import calculate_email_digest
+from codetrail.rosters.parsing.entries import Entry
+from codetrail.rosters.parsing.names import reorder_name
+from codetrail.rosters.parsing.text import build_match_key
+from codetrail.scheduling.models import Enrollment
+from codetrail.students.duplicates import DuplicateFinder
 from codetrail.students.models import Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.plausibility import list_doubts
 
-CLASS_SEPARATORS = re.compile(r" ?[,;/] ?")
+MAX_WARNING_COUNT = 10
 
 
 class RowStatus(models.TextChoices):
     NEW = "new"
+    # A new student who is a likely duplicate or has an unusual birth date.
+    DOUBTFUL = "doubtful"
+    # A stored student who lacks one of the row's classes or addresses.
+    CHANGED = "changed"
     EXISTING = "existing"
     ARCHIVED = "archived"
-    # An earlier row has the same student, for example with another class.
-    REPEATED = "repeated"
     INVALID = "invalid"
+    # A heading, a total or another row that is not a student.
+    SKIPPED = "skipped"
+
+
+NEW_STUDENT_STATUSES = {RowStatus.NEW, RowStatus.DOUBTFUL}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,103 +43,107 @@ class PlannedRow:
     number: int
     status: RowStatus
     name: str
-    # Unsaved until the import if the student is new; None if the row is invalid.
+    # Unsaved until the import if the student is new; None if the row is invalid or skipped.
     student: Student | None = None
-    added_classes: list[CourseClass] = field(default_factory=list)
+    # The number of an earlier row with the same student.
+    first_row_number: int | None = None
+    added_enrollments: list[Enrollment] = field(default_factory=list)
     added_emails: list[str] = field(default_factory=list)
+    warnings: list[str] = field(default_factory=list)
     error_message: str = ""
 
 
 class ImportPlanner:
-    """Each planned row counts as imported for the rows after it."""
+    """A row's additions do not depend on which other rows are imported."""
 
     def __init__(
         self,
         *,
-        academy_id: UUID,
+        academy: Academy,
+        entries: Iterable[Entry],
         students: Iterable[Student],
-        classes: Iterable[CourseClass],
-        student_and_class_ids: Iterable[tuple[UUID, UUID]],
         student_ids_and_emails: Iterable[tuple[UUID, str]],
+        removed_email_digests: Collection[str],
+        enrollment_planner: EnrollmentPlanner,
     ) -> None:
-        self._academy_id = academy_id
-        self._students = {_build_student_key(student): student for student in students}
-        self._planned_student_ids: set[UUID] = set()
-        self._classes: defaultdict[str, list[CourseClass]] = defaultdict(list)
-        for course_class in classes:
-            self._classes[build_match_key(course_class.name)].append(course_class)
-        self._enrollments = set(student_and_class_ids)
-        self._class_sizes = Counter(class_id for _, class_id in self._enrollments)
-        self._emails = set(student_ids_and_emails)
+        self._academy_id = academy.id
+        self._today = academy.get_local_date()
+        self._stored_students = {_build_student_key(student): student for student in students}
+        self._new_students: dict[tuple[str, date], Student] = {}
+        self._first_row_numbers: dict[UUID, int] = {}
+        # A student whom the roster lists exactly is the twin of a similar entry, not its duplicate.
+        listed_keys = set(map(_build_student_key, entries))
+        self._duplicate_finder = DuplicateFinder(
+            student for key, student in self._stored_students.items() if key not in listed_keys
+        )
+        self._student_ids_by_email: defaultdict[str, set[UUID]] = defaultdict(set)
+        for student_id, email in student_ids_and_emails:
+            self._student_ids_by_email[email].add(student_id)
+        self._removed_email_digests = removed_email_digests
+        self._enrollment_planner = enrollment_planner
 
-    def plan_row(self, *, number: int, entry: Entry, class_cells: list[str]) -> PlannedRow:
-        student, status = self._match_student(entry)
-        if status == RowStatus.ARCHIVED:
-            return PlannedRow(number=number, status=status, name=student.name, student=student)
-        row = PlannedRow(
-            number=number,
+    def plan_row(self, entry: Entry) -> PlannedRow:
+        stored_student = self._stored_students.get(_build_student_key(entry))
+        student = stored_student or self._get_new_student(entry)
+        if student.archived:
+            return PlannedRow(
+                number=entry.number, status=RowStatus.ARCHIVED, name=student.name, student=student
+            )
+        doubts = [] if stored_student else self._list_doubts(entry)
+        warnings = [*doubts, *entry.warnings]
+        emails = self._list_added_emails(student, entry, warnings)
+        enrollments = self._enrollment_planner.plan_enrollments(
+            student_id=student.id, cell_groups=entry.enrollments, warnings=warnings
+        )
+        if stored_student:
+            status = RowStatus.CHANGED if emails or enrollments else RowStatus.EXISTING
+        else:
+            status = RowStatus.DOUBTFUL if doubts else RowStatus.NEW
+        first_row_number = self._first_row_numbers.get(student.id)
+        self._first_row_numbers.setdefault(student.id, entry.number)
+        return PlannedRow(
+            number=entry.number,
             status=status,
             name=student.name,
             student=student,
-            added_classes=self._list_added_classes(student, class_cells),
-            added_emails=[
-                email for email in entry.guardian_emails if (student.id, email) not in self._emails
-            ],
+            first_row_number=first_row_number,
+            added_enrollments=enrollments,
+            added_emails=emails,
+            warnings=list(dict.fromkeys(warnings))[:MAX_WARNING_COUNT],
         )
-        self._record_row(row, student)
-        return row
 
-    def _match_student(self, entry: Entry) -> tuple[Student, RowStatus]:
-        student = self._students.get(_build_student_key(entry))
-        if student is None:
-            new_student = Student(
-                academy_id=self._academy_id,
-                name=entry.name,
-                birth_date=entry.birth_date,
-                school_level=entry.school_level,
-            )
-            return new_student, RowStatus.NEW
-        if student.archived:
-            return student, RowStatus.ARCHIVED
-        if student.id in self._planned_student_ids:
-            return student, RowStatus.REPEATED
-        return student, RowStatus.EXISTING
+    def _get_new_student(self, entry: Entry) -> Student:
+        student = Student(
+            academy_id=self._academy_id,
+            name=entry.name,
+            birth_date=entry.birth_date,
+            school_level=entry.school_level,
+        )
+        return self._new_students.setdefault(_build_student_key(entry), student)
 
-    def _list_added_classes(self, student: Student, class_cells: list[str]) -> list[CourseClass]:
-        names = [name for cell in class_cells for name in self._split_class_names(cell)]
-        added_classes = []
-        for course_class in dict.fromkeys(map(self._get_class, names)):
-            if (student.id, course_class.id) in self._enrollments:
+    def _list_doubts(self, entry: Entry) -> list[str]:
+        relative_ids = {
+            student_id
+            for email in entry.guardian_emails
+            for student_id in self._student_ids_by_email[email]
+        }
+        duplicate = self._duplicate_finder.find_student(
+            name=entry.name, birth_date=entry.birth_date, relative_ids=relative_ids
+        )
+        return list_doubts(duplicate=duplicate, birth_date=entry.birth_date, today=self._today)
+
+    def _list_added_emails(self, student: Student, entry: Entry, warnings: list[str]) -> list[str]:
+        emails = []
+        for email in entry.guardian_emails:
+            if student.id in self._student_ids_by_email[email]:
                 continue
-            if self._class_sizes[course_class.id] >= MAX_STUDENTS_PER_CLASS:
-                raise InvalidRowError(
-                    f"{course_class.name} is full. A class holds {MAX_STUDENTS_PER_CLASS} students."
-                )
-            added_classes.append(course_class)
-        return added_classes
-
-    def _split_class_names(self, cell: str) -> list[str]:
-        # A class name can itself contain a separator.
-        if build_match_key(cell) in self._classes:
-            return [cell]
-        return [name for name in CLASS_SEPARATORS.split(cell) if name]
-
-    def _get_class(self, name: str) -> CourseClass:
-        classes = self._classes.get(build_match_key(name))
-        if classes is None:
-            raise InvalidRowError(f"There is no class named “{truncate_text(name)}”.")
-        if len(classes) > 1:
-            raise InvalidRowError(f"Several classes are named “{name}”. Rename them under Admin.")
-        return classes[0]
-
-    def _record_row(self, row: PlannedRow, student: Student) -> None:
-        self._students[_build_student_key(student)] = student
-        self._planned_student_ids.add(student.id)
-        self._emails.update((student.id, email) for email in row.added_emails)
-        for course_class in row.added_classes:
-            self._enrollments.add((student.id, course_class.id))
-            self._class_sizes[course_class.id] += 1
+            if calculate_email_digest(email) in self._removed_email_digests:
+                warnings.append(f"{email} was removed. You can invite it on the student’s page.")
+            else:
+                emails.append(email)
+        return emails
 
 
 def _build_student_key(student: Student | Entry) -> tuple[str, date]:
-    return build_match_key(normalize_name(student.name)), student.birth_date
+    """Keep the diacritics, which can be the only difference between the names of twins."""
+    return build_match_key(reorder_name(student.name)), student.birth_date

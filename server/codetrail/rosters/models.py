@@ -1,9 +1,11 @@
 from django.db import models
 
+from codetrail.accounts.models import Academy
 from codetrail.core.encrypted_fields import EncryptedTextField
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import (
     IS_ADMIN,
+    IS_OWN_ACADEMY,
     IS_VISIBLE_STUDENT,
 )
 from codetrail.core.row_security import RowPolicy
@@ -36,4 +38,38 @@ class GuardianInvitation(UUIDModel):
                 command="ALL",
                 condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
             ),
+        ]
+
+
+class RemovedGuardian(UUIDModel):
+    """Keeps imports from adding an address that was removed from `student`."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="removed_guardians")
+    email_digest = EncryptedTextField()
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="removed_guardian_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
+            )
+        ]
+
+
+class RosterImport(UUIDModel):
+    """The totals of an import, which a retry with the same id returns."""
+
+    academy = models.ForeignKey(Academy, models.CASCADE, related_name="roster_imports")
+    student_count = models.PositiveIntegerField(default=0)
+    changed_student_count = models.PositiveIntegerField(default=0)
+    enrollment_count = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="roster_import_admin",
+                command="ALL",
+                condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
+            )
         ]

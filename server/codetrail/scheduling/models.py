@@ -109,6 +109,11 @@ class Enrollment(UUIDModel):
     def last_date(self) -> date:
         return self.ended_at or date.max
 
+    def shares_weekday(self, other: "Enrollment") -> bool:
+        if self.weekdays is None or other.weekdays is None:
+            return True
+        return not set(self.weekdays).isdisjoint(other.weekdays)
+
     def includes_lesson(self, lesson: "Lesson") -> bool:
         """`lesson` is one of the class's. One that a notice added is for the whole class."""
         if lesson.is_unscheduled or not self.started_at <= lesson.date <= self.last_date:

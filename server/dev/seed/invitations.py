@@ -2,6 +2,7 @@ from codetrail.accounts.models import Academy
 from codetrail.notifications.models import EmailKind, EmailStatus
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.models import GuardianInvitation
+from codetrail.rosters.services.removed_guardians import record_removals
 from codetrail.students.models import GuardianLink, Student
 from codetrail.students.services.invite_codes import create_invite_codes
 
@@ -9,6 +10,7 @@ from codetrail.students.services.invite_codes import create_invite_codes
 INVITED_EMAILS = {"Hana Seo": "jiho.seo@example.com", "Mina Park": "paul.park@example.com"}
 UNINVITED_EMAILS = {"Noah Lee": "susan.lee@example.com", "Omar Aziz": "farid.aziz@example.com"}
 REFUSED_EMAILS = {"Noah Lee": "mrak.lee@example.com"}
+REMOVED_EMAILS = {"Mina Park": "pual.park@example.com"}
 
 
 def seed_invitations(*, academy: Academy) -> None:
@@ -30,6 +32,7 @@ def seed_invitations(*, academy: Academy) -> None:
         )
         invitations.append(invitation)
     GuardianInvitation.objects.bulk_create(invitations)
+    record_removals((students[name].id, email) for name, email in REMOVED_EMAILS.items())
 
 
 def _build_invitation(student: Student, email: str) -> GuardianInvitation:

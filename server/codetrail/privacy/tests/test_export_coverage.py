@@ -34,6 +34,7 @@ EXCLUSION_REASONS = {
     "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",
     "privacy.DeletionRequest": "A guardian's own request, which Settings shows in full.",
     "rosters.GuardianInvitation": "Holds the e-mail addresses of other guardians.",
+    "rosters.RemovedGuardian": "Holds only the hash of another guardian's address.",
     "students.InviteCode": "A credential that links a further guardian.",
 }
 

@@ -15,44 +15,70 @@ class RosterField(models.TextChoices):
     BIRTH_DATE = "birth_date"
     SCHOOL_LEVEL = "school_level"
     CLASS = "class"
+    COURSE = "course"
+    WEEKDAYS = "weekdays"
     GUARDIAN_EMAIL = "guardian_email"
     IGNORED = "ignored"
 
 
-REPEATABLE_FIELDS = {RosterField.CLASS, RosterField.GUARDIAN_EMAIL, RosterField.IGNORED}
+REPEATABLE_FIELDS = {
+    RosterField.CLASS,
+    RosterField.COURSE,
+    RosterField.WEEKDAYS,
+    RosterField.GUARDIAN_EMAIL,
+    RosterField.IGNORED,
+}
 
-STUDENT = "((student|child|pupil)s?|학생|원생)"
-GUARDIAN = "((guardian|parent|mother|father|family|contact)s?|보호자|학부모|부모)"
+STUDENT = "((student|child|pupil|learner)s?|학생|원생|수강생|자녀|아동)"
+GUARDIAN = (
+    "((guardian|parent|mother|father|mom|mum|dad|carer|caregiver|family)s?"
+    "|보호자|학부모님?|부모님?|어머니|아버지|엄마|아빠)"
+)
+PERSON = re.compile(f"{STUDENT}|{GUARDIAN}|teacher|tutor|instructor|담임|강사|교사")
+NAME = "((full)?names?|이름|성명)"
 EMAIL = "(e?mails?(address(es)?)?|이?메일(주소)?)"
 
-# A field takes the columns of its first matching pattern. So "E-mail", which may be the student's
-# own address, is ignored beside "Parent e-mail".
+# A field takes the unassigned columns of its first matching pattern. So "Course" names the class
+# in a roster without a class column.
 TITLE_PATTERNS = {
-    RosterField.NAME: [
-        f"{STUDENT}((full)?name|이름|성명|명)|nameof{STUDENT}",
-        "(full)?names?|이름|성명",
-        STUDENT,
-    ],
+    RosterField.NAME: [f"{STUDENT}({NAME}|명)|{NAME}(of)?{STUDENT}", NAME, STUDENT],
     RosterField.FIRST_NAME: [f"{STUDENT}?(first|given|fore)(name)?"],
-    RosterField.LAST_NAME: [f"{STUDENT}?(last(name)?|familyname|surname)"],
+    RosterField.LAST_NAME: [f"{STUDENT}?(last(name)?|familyname|surname|성)"],
     RosterField.BIRTH_DATE: [f"{STUDENT}?(birth(date|day)?|dateofbirth|dob|born|생년월일|생일)"],
-    RosterField.SCHOOL_LEVEL: ["school(level|type)|학교급", "level"],
-    RosterField.CLASS: ["class(es|name)?|반|반명|반이름|수강반|수업", "group|courses?"],
-    RosterField.GUARDIAN_EMAIL: [f"{GUARDIAN}+{EMAIL}|{EMAIL}(of)?{GUARDIAN}", EMAIL],
+    RosterField.SCHOOL_LEVEL: ["school(level|type)|학교급", "(school)?grade(level)?|학년", "level"],
+    RosterField.CLASS: [
+        "class(es|name)?|(반|학급)(명|이름)?|수강반|수업|클래스",
+        "groups?",
+        "courses?",
+    ],
+    RosterField.COURSE: ["course(s|name|title)?|(수강)?(과정|과목)명?|코스", "subjects?"],
+    RosterField.WEEKDAYS: ["(class|lesson|week)?days?|(수업|수강|등원)?요일"],
+    RosterField.GUARDIAN_EMAIL: [
+        f"{GUARDIAN}((or)?{GUARDIAN})?(contact)?{EMAIL}|{EMAIL}(of)?{GUARDIAN}+"
+    ],
 }
-# A remark in parentheses, or any character that is not a letter.
-IGNORED_TITLE_PARTS = re.compile(r"\(.*\)|[\W\d_]")
+REMARK = re.compile(r"[(\[].*[)\]]")
+NON_LETTERS = re.compile(r"[\W\d_]")
 
 
 def recognize_fields(titles: Sequence[str]) -> list[RosterField]:
     """Return the field of each column title."""
-    keys = [IGNORED_TITLE_PARTS.sub("", build_match_key(truncate_text(title))) for title in titles]
+    unassigned_keys = dict(enumerate(map(_build_title_key, titles)))
     fields = [RosterField.IGNORED] * len(titles)
     for field, patterns in TITLE_PATTERNS.items():
-        indexes = _find_matching_indexes(keys, patterns)
+        indexes = _find_matching_indexes(unassigned_keys, patterns)
         for index in indexes if field in REPEATABLE_FIELDS else indexes[:1]:
             fields[index] = field
+            del unassigned_keys[index]
     return fields
+
+
+def is_email_owner_known(title: str) -> bool:
+    """Return whether `title` says that its addresses are guardians', or that they are not."""
+    key = _build_title_key(title)
+    if re.search(GUARDIAN, key):
+        return recognize_fields([title]) == [RosterField.GUARDIAN_EMAIL]
+    return PERSON.search(key) is not None
 
 
 def has_required_fields(fields: Sequence[RosterField]) -> bool:
@@ -60,8 +86,16 @@ def has_required_fields(fields: Sequence[RosterField]) -> bool:
     return has_name and RosterField.BIRTH_DATE in fields
 
 
-def _find_matching_indexes(keys: list[str], patterns: list[str]) -> list[int]:
+def _build_title_key(title: str) -> str:
+    """Drop a remark, except for the persons in it: "Name (child)" becomes "childname"."""
+    key = build_match_key(truncate_text(title))
+    persons = [match[0] for match in PERSON.finditer("".join(REMARK.findall(key)))]
+    main_key = NON_LETTERS.sub("", REMARK.sub("", key))
+    return main_key if PERSON.match(main_key) else "".join([*persons, main_key])
+
+
+def _find_matching_indexes(keys_by_index: dict[int, str], patterns: list[str]) -> list[int]:
     for pattern in patterns:
-        if indexes := [index for index, key in enumerate(keys) if re.fullmatch(pattern, key)]:
+        if indexes := [index for index, key in keys_by_index.items() if re.fullmatch(pattern, key)]:
             return indexes
     return []

@@ -7,7 +7,7 @@ from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
 
-import charset_normalizer
+import chardet
 from openpyxl.reader.excel import ExcelReader
 
 from codetrail.core.errors import ApiError
@@ -37,8 +37,6 @@ MAX_COLUMN_COUNT = 100
 MAX_CELL_COUNT = 10_000_000
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-# With more candidates, a short Windows-1252 file is detected as another code page.
-ENCODINGS = ["utf_8", "utf_16", "cp949", "cp1252"]
 DELIMITERS = ["\t", ";", ","]
 DELIMITER_SAMPLE_LINE_COUNT = 100
 
@@ -60,17 +58,30 @@ class Sheet:
     rows: list[Row]
 
 
-def read_file(content: bytes) -> list[Sheet]:
+@dataclass(frozen=True)
+class Roster:
+    sheets: list[Sheet]
+    # True for text that is not Unicode, whose code page can only be estimated.
+    is_encoding_uncertain: bool = False
+
+
+def read_file(content: bytes) -> Roster:
     if content.startswith(ZIP_SIGNATURE):
-        return _read_workbook(content)
-    decoded_content = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded_content is None:
+        return Roster(_read_workbook(content))
+    # The default `max_bytes` reports ASCII if the first other character comes after 200 KB.
+    encoding = chardet.detect(content, max_bytes=MAX_ROSTER_SIZE)["encoding"]
+    if encoding is None:
         raise UnreadableFileError
-    return read_text(str(decoded_content))
+    try:
+        text = content.decode(encoding)
+    except UnicodeDecodeError as error:
+        raise UnreadableFileError from error
+    is_unicode = text.isascii() or encoding.lower().startswith("utf")
+    return Roster(read_text(text).sheets, is_encoding_uncertain=not is_unicode)
 
 
-def read_text(text: str) -> list[Sheet]:
-    return _build_sheets({"": _split_records(text)})
+def read_text(text: str) -> Roster:
+    return Roster(_build_sheets({"": _split_records(text)}))
 
 
 def _split_records(text: str) -> Iterator[list[str]]:

@@ -7,6 +7,11 @@ INVISIBLE_CHARACTERS = re.compile(r"[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff
 APOSTROPHES = re.compile(r"[\u2018\u2019\u02bc]")
 DASHES = re.compile(r"[\u2010-\u2015]")
 MAX_EXCERPT_LENGTH = 60
+# What people and database exports write in a cell instead of leaving it blank.
+PLACEHOLDER = re.compile(
+    r"[-.?_]*|#?n/a|n\.a\.|\\n|[(<]?(null|none)[)>]?|\(blank\)|unknown|tb[acd]|noe?-?mail"
+    r"|없음|모름"
+)
 
 
 def clean_text(text: str) -> str:
@@ -21,5 +26,13 @@ def build_match_key(text: str) -> str:
     return DASHES.sub("-", APOSTROPHES.sub("'", folded_text))
 
 
-def truncate_text(text: str) -> str:
-    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
+def is_placeholder(text: str) -> bool:
+    return PLACEHOLDER.fullmatch(build_match_key(text)) is not None
+
+
+def truncate_text(text: str, *, max_length: int = MAX_EXCERPT_LENGTH) -> str:
+    return text if len(text) <= max_length else f"{text[:max_length]}…"
+
+
+def quote_text(text: str) -> str:
+    return f"“{truncate_text(text)}”"

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
+from codetrail.rosters.enrollment_plan import EnrollmentPlanner
 from codetrail.rosters.import_plan import ImportPlanner, PlannedRow, RowStatus
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.parsing.dates import (
@@ -10,16 +11,18 @@ from codetrail.rosters.parsing.dates import (
     find_ambiguous_date,
     list_possible_orders,
 )
-from codetrail.rosters.parsing.entries import (
-    InvalidRowError,
-    RowValues,
-    extract_values,
-    parse_entry,
+from codetrail.rosters.parsing.entries import Entry, InvalidRowError, parse_entry
+from codetrail.rosters.parsing.headers import (
+    RosterField,
+    has_required_fields,
+    is_email_owner_known,
+    recognize_fields,
 )
-from codetrail.rosters.parsing.headers import RosterField, has_required_fields, recognize_fields
-from codetrail.rosters.parsing.sheets import Sheet
+from codetrail.rosters.parsing.row_values import RowValues, extract_values
+from codetrail.rosters.parsing.sheets import Roster
 from codetrail.rosters.parsing.tables import Table, find_tables
 from codetrail.rosters.parsing.text import truncate_text
+from codetrail.rosters.selectors.removed_guardians import get_removed_email_digests
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.models import GuardianLink
 
@@ -38,6 +41,7 @@ class Column:
     title: str
     sample: str
     field: RosterField
+    has_unattributed_emails: bool
 
 
 @dataclass(frozen=True)
@@ -46,15 +50,16 @@ class RosterPreview:
     sheet_names: list[str]
     columns: list[Column]
     has_required_columns: bool
+    is_encoding_uncertain: bool
     ambiguous_date: AmbiguousDate | None
     # Empty while a required column is unassigned or the date order is still to be chosen.
     rows: list[PlannedRow]
 
 
 def get_roster_preview(
-    *, academy: Academy, sheets: list[Sheet], options: RosterOptions
+    *, academy: Academy, roster: Roster, options: RosterOptions
 ) -> RosterPreview:
-    tables = {table.sheet_name: table for table in find_tables(sheets)}
+    tables = {table.sheet_name: table for table in find_tables(roster.sheets)}
     table = tables.get(options.sheet_name or next(iter(tables)))
     if table is None:
         raise InvalidInputError("This file has no such sheet.")
@@ -62,8 +67,8 @@ def get_roster_preview(
     if len(fields) != len(table.titles):
         raise InvalidInputError("The roster’s columns have changed. Choose the file again.")
 
-    values = {row.number: extract_values(row, fields=fields) for row in table.rows}
-    date_texts = [row_values.birth_date for row_values in values.values()]
+    values = [extract_values(row, fields=fields) for row in table.rows]
+    date_texts = [row_values.birth_date for row_values in values]
     possible_orders = list_possible_orders(date_texts)
     ambiguous_date = find_ambiguous_date(date_texts, orders=possible_orders)
     rows = []
@@ -77,40 +82,56 @@ def get_roster_preview(
         sheet_names=list(tables),
         columns=[_build_column(table, index, field) for index, field in enumerate(fields)],
         has_required_columns=has_required_fields(fields),
+        is_encoding_uncertain=roster.is_encoding_uncertain,
         ambiguous_date=ambiguous_date,
         rows=rows,
     )
 
 
 def _build_column(table: Table, index: int, field: RosterField) -> Column:
-    sample = next((row.get_cell(index) for row in table.rows if row.get_cell(index)), "")
+    title = table.titles[index]
+    rows = [row for row in table.rows if row.get_cell(index)]
+    # The only cell of a row is usually a heading.
+    sample_row = next((row for row in rows if sum(map(bool, row.cells)) > 1), None)
+    has_emails = any("@" in row.get_cell(index) for row in rows)
     return Column(
-        title=truncate_text(table.titles[index]), sample=truncate_text(sample), field=field
+        title=truncate_text(title),
+        sample=truncate_text(sample_row.get_cell(index)) if sample_row else "",
+        field=field,
+        has_unattributed_emails=has_emails and not is_email_owner_known(title),
     )
 
 
 def _plan_rows(
-    academy: Academy, values_by_row_number: dict[int, RowValues], *, date_orders: list[DateOrder]
+    academy: Academy, row_values: list[RowValues], *, date_orders: list[DateOrder]
 ) -> list[PlannedRow]:
-    planner = _create_planner(academy)
     today = academy.get_local_date()
+    entries = []
     rows = []
-    for number, values in values_by_row_number.items():
-        try:
-            entry = parse_entry(values, date_orders=date_orders, today=today)
-            row = planner.plan_row(number=number, entry=entry, class_cells=values.classes)
-        except InvalidRowError as error:
-            row = PlannedRow(
-                number=number,
-                status=RowStatus.INVALID,
-                name=truncate_text(values.name),
-                error_message=error.message,
+    for values in row_values:
+        if not values.is_student:
+            rows.append(
+                PlannedRow(number=values.number, status=RowStatus.SKIPPED, name=values.excerpt)
             )
-        rows.append(row)
-    return rows
+            continue
+        try:
+            entries.append(parse_entry(values, date_orders=date_orders, today=today))
+        except InvalidRowError as error:
+            rows.append(_build_invalid_row(values, error))
+    rows += map(_create_planner(academy, entries).plan_row, entries)
+    return sorted(rows, key=lambda row: row.number)
 
 
-def _create_planner(academy: Academy) -> ImportPlanner:
+def _build_invalid_row(values: RowValues, error: InvalidRowError) -> PlannedRow:
+    return PlannedRow(
+        number=values.number,
+        status=RowStatus.INVALID,
+        name=truncate_text(values.name),
+        error_message=error.message,
+    )
+
+
+def _create_planner(academy: Academy, entries: list[Entry]) -> ImportPlanner:
     today = academy.get_local_date()
     # Of two students with one name and birth date, the planner matches the last in this order.
     students = academy.students.order_by("-archived", "-created_at").in_bulk()
@@ -120,10 +141,16 @@ def _create_planner(academy: Academy) -> ImportPlanner:
     invitations = GuardianInvitation.objects.filter(student_id__in=students)
     links = GuardianLink.objects.filter(parent__academy=academy)
     return ImportPlanner(
-        academy_id=academy.id,
+        academy=academy,
+        entries=entries,
         students=students.values(),
-        classes=academy.classes.filter(archived=False),
-        student_and_class_ids=enrollments.values_list("student_id", "course_class_id"),
+        removed_email_digests=get_removed_email_digests(academy=academy),
+        enrollment_planner=EnrollmentPlanner(
+            classes=academy.classes.filter(archived=False).select_related("course"),
+            courses=academy.courses.filter(archived=False),
+            enrollments=enrollments,
+            today=today,
+        ),
         student_ids_and_emails=[
             *invitations.values_list("student_id", "email"),
             *links.values_list("student_id", "parent__email"),

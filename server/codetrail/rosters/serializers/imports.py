@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from rest_framework import serializers
 
@@ -7,6 +8,8 @@ from codetrail.rosters.import_plan import PlannedRow, RowStatus
 from codetrail.rosters.parsing.dates import DateOrder
 from codetrail.rosters.parsing.headers import REPEATABLE_FIELDS, RosterField
 from codetrail.rosters.parsing.sheets import MAX_COLUMN_COUNT
+from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
+from codetrail.scheduling.models import Enrollment
 from codetrail.students.models import SchoolLevel
 
 
@@ -27,7 +30,7 @@ class RosterInputSerializer(serializers.Serializer):
         unique_values = [value for value in values if value not in REPEATABLE_FIELDS]
         if len(unique_values) != len(set(unique_values)):
             raise serializers.ValidationError(
-                "Only classes and e-mail addresses can come from several columns."
+                "Only classes, courses, days and e-mail addresses can come from several columns."
             )
         return [RosterField(value) for value in values]
 
@@ -37,10 +40,28 @@ class RosterInputSerializer(serializers.Serializer):
         return data
 
 
+class RosterImportInputSerializer(RosterInputSerializer):
+    id = serializers.UUIDField(
+        default=uuid4, help_text="A retry with the same id returns the totals of both requests."
+    )
+    # A multipart list has one part per item, and Django accepts 1,000 parts.
+    row_numbers = serializers.RegexField(
+        r"^[0-9]{1,8}(,[0-9]{1,8})*$",
+        required=False,
+        help_text="The rows to import, separated by commas. Defaults to those with status `new`.",
+    )
+
+    def validate_row_numbers(self, text: str) -> set[int]:
+        return {int(number) for number in text.split(",")}
+
+
 class RosterColumnSerializer(serializers.Serializer):
     title = serializers.CharField()
     sample = serializers.CharField()
     field = serializers.ChoiceField(RosterField.choices)
+    has_unattributed_emails = serializers.BooleanField(
+        help_text="The column has e-mail addresses, and its title does not say whose."
+    )
 
 
 class DateCandidateSerializer(serializers.Serializer):
@@ -53,6 +74,18 @@ class AmbiguousDateSerializer(serializers.Serializer):
     candidates = DateCandidateSerializer(many=True)
 
 
+class RosterEnrollmentSerializer(serializers.Serializer):
+    class_name = serializers.CharField(source="course_class.name")
+    own_course_title = serializers.SerializerMethodField()
+    own_weekdays = serializers.ListField(
+        source="weekdays", child=serializers.IntegerField(), allow_null=True
+    )
+
+    def get_own_course_title(self, enrollment: Enrollment) -> str | None:
+        is_own_course = enrollment.course_id != enrollment.course_class.course_id
+        return enrollment.course.title if is_own_course else None
+
+
 class RosterRowSerializer(serializers.Serializer):
     number = serializers.IntegerField()
     status = serializers.ChoiceField(RowStatus.choices)
@@ -62,11 +95,16 @@ class RosterRowSerializer(serializers.Serializer):
         SchoolLevel.choices, source="student.school_level", allow_null=True
     )
     added_class_names = serializers.SerializerMethodField()
+    added_enrollments = RosterEnrollmentSerializer(many=True)
     added_emails = serializers.ListField(child=serializers.CharField())
+    first_row_number = serializers.IntegerField(
+        allow_null=True, help_text="An earlier row with the same student."
+    )
+    warnings = serializers.ListField(child=serializers.CharField())
     error_message = serializers.CharField()
 
     def get_added_class_names(self, row: PlannedRow) -> list[str]:
-        return [course_class.name for course_class in row.added_classes]
+        return [enrollment.course_class.name for enrollment in row.added_enrollments]
 
 
 class RosterPreviewSerializer(serializers.Serializer):
@@ -74,6 +112,7 @@ class RosterPreviewSerializer(serializers.Serializer):
     sheet_names = serializers.ListField(child=serializers.CharField())
     columns = RosterColumnSerializer(many=True)
     has_required_columns = serializers.BooleanField()
+    is_encoding_uncertain = serializers.BooleanField(help_text="The file is not Unicode.")
     ambiguous_date = AmbiguousDateSerializer(allow_null=True)
     rows = RosterRowSerializer(
         many=True, help_text="Empty until the required columns and the date order are known."
@@ -81,6 +120,10 @@ class RosterPreviewSerializer(serializers.Serializer):
 
 
 class RosterImportResultSerializer(serializers.Serializer):
-    student_count = serializers.IntegerField()
-    enrollment_count = serializers.IntegerField()
+    student_count = serializers.IntegerField(source="totals.student_count")
+    changed_student_count = serializers.IntegerField(source="totals.changed_student_count")
+    enrollment_count = serializers.IntegerField(source="totals.enrollment_count")
     uninvited_guardian_count = serializers.IntegerField()
+    unsent_invitations = GuardianInvitationSerializer(
+        many=True, help_text="The group `not_invited`, which includes earlier imports."
+    )

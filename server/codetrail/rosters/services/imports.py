@@ -1,21 +1,24 @@
+from collections.abc import Collection
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
+from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
 from codetrail.rosters.guardian_emails import hash_guardian_email
-from codetrail.rosters.import_plan import RowStatus
-from codetrail.rosters.models import GuardianInvitation
-from codetrail.rosters.parsing.sheets import Sheet
+from codetrail.rosters.import_plan import NEW_STUDENT_STATUSES, PlannedRow, RowStatus
+from codetrail.rosters.models import GuardianInvitation, RosterImport
+from codetrail.rosters.parsing.sheets import Roster
 from codetrail.rosters.selectors.invitation_groups import (
     InvitationGroup,
     count_guardians,
     group_invitations,
 )
+from codetrail.rosters.selectors.invitations import InvitationRow
 from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, get_roster_preview
 from codetrail.scheduling.locks import lock_timetable
-from codetrail.scheduling.models import Enrollment
 from codetrail.scheduling.services.enrollments import add_enrollments
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
@@ -24,58 +27,49 @@ from codetrail.timetable.services.changes import track_timetable_change
 
 @dataclass(frozen=True)
 class ImportResult:
-    student_count: int
-    enrollment_count: int
+    totals: RosterImport
     uninvited_guardian_count: int
+    unsent_invitations: list[InvitationRow]
 
 
 @transaction.atomic
-def import_roster(*, academy: Academy, sheets: list[Sheet], options: RosterOptions) -> ImportResult:
-    """Save every row or none. Students, enrollments and addresses that exist are kept."""
+def import_roster(
+    *,
+    academy: Academy,
+    roster: Roster,
+    options: RosterOptions,
+    import_id: UUID,
+    row_numbers: Collection[int] | None,
+) -> ImportResult:
+    """Save the rows with `row_numbers`, or those with the status NEW if it is None.
+
+    The totals include earlier requests with `import_id`, whose responses may have been lost.
+    """
     # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
     lock_timetable(academy_id=academy.id)
-    preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
+    preview = get_roster_preview(academy=academy, roster=roster, options=options)
     _check_importable(preview)
+    if row_numbers is None:
+        rows = [row for row in preview.rows if row.status == RowStatus.NEW]
+    else:
+        rows = [row for row in preview.rows if row.number in row_numbers]
 
-    today = academy.get_local_date()
-    new_students = []
-    invitations = []
-    enrollments = []
-    for row in preview.rows:
-        if row.student is None:
-            raise InvalidInputError(f"Row {row.number}: {row.error_message} Nothing was imported.")
-        if row.status == RowStatus.NEW:
-            new_students.append(row.student)
-        enrollments += [
-            Enrollment(
-                student_id=row.student.id,
-                course_class=course_class,
-                course_id=course_class.course_id,
-                started_at=today,
-            )
-            for course_class in row.added_classes
-        ]
-        invitations += [
-            GuardianInvitation(
-                student_id=row.student.id, email=email, email_hash=hash_guardian_email(email)
-            )
-            for email in row.added_emails
-        ]
-
-    Student.objects.bulk_create(new_students)
-    GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
+    totals, _ = get_or_create_by_id(academy.roster_imports.all(), id=import_id, academy=academy)
+    new_students = Student.objects.bulk_create(_list_students(rows, NEW_STUDENT_STATUSES))
+    changed_ids = [student.id for student in _list_students(rows, [RowStatus.CHANGED])]
+    _create_invitations(rows)
+    enrollments = [enrollment for row in rows for enrollment in row.added_enrollments]
     # A new student has no guardian to notify.
-    enrolled_ids = {enrollment.student_id for enrollment in enrollments}
-    existing_ids = enrolled_ids - {student.id for student in new_students}
-    with track_timetable_change(academy=academy, student_ids=existing_ids):
+    with track_timetable_change(academy=academy, student_ids=changed_ids):
         add_enrollments(academy=academy, enrollments=enrollments)
     emit_roster_changed(academy_id=academy.id)
-    uninvited_rows = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
-    return ImportResult(
-        student_count=len(new_students),
-        enrollment_count=len(enrollments),
-        uninvited_guardian_count=count_guardians(uninvited_rows),
-    )
+
+    totals.student_count += len(new_students)
+    totals.changed_student_count += len(changed_ids)
+    totals.enrollment_count += len({(row.student_id, row.course_class_id) for row in enrollments})
+    totals.save()
+    unsent_invitations = group_invitations(academy=academy)[InvitationGroup.NOT_INVITED]
+    return ImportResult(totals, count_guardians(unsent_invitations), unsent_invitations)
 
 
 def _check_importable(preview: RosterPreview) -> None:
@@ -83,3 +77,18 @@ def _check_importable(preview: RosterPreview) -> None:
         raise InvalidInputError("Choose the columns that hold the name and the birth date.")
     if preview.ambiguous_date and not preview.rows:
         raise InvalidInputError(f"Choose which date “{preview.ambiguous_date.text}” is.")
+
+
+def _list_students(rows: list[PlannedRow], statuses: Collection[RowStatus]) -> list[Student]:
+    students = [row.student for row in rows if row.student and row.status in statuses]
+    return list(dict.fromkeys(students))
+
+
+def _create_invitations(rows: list[PlannedRow]) -> None:
+    invitations = [
+        GuardianInvitation(student=row.student, email=email, email_hash=hash_guardian_email(email))
+        for row in rows
+        if row.student
+        for email in row.added_emails
+    ]
+    GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)

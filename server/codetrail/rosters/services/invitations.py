@@ -20,6 +20,7 @@ from codetrail.rosters.selectors.invitation_groups import (
 )
 from codetrail.rosters.selectors.invitation_statuses import JOINED_STATUSES
 from codetrail.rosters.selectors.invitations import list_invitations
+from codetrail.rosters.services.removed_guardians import delete_removals, record_removals
 from codetrail.students.errors import ArchivedStudentError
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import InviteCode, Student
@@ -55,6 +56,7 @@ def invite_group(*, academy: Academy, group: InvitationGroup) -> GroupInvitation
 @transaction.atomic
 def invite_guardian(*, student: Student, email: str) -> None:
     """Queue the invitation of `email` for `student`, for the first time or again."""
+    delete_removals(student=student, email=email)
     invitation, _ = student.invitations.get_or_create(
         email_hash=hash_guardian_email(email), defaults={"email": email}
     )
@@ -74,7 +76,9 @@ def send_invitation(*, invitation: GuardianInvitation) -> None:
     _queue_invitations(academy_id=student.academy_id, invitation_ids=[invitation.id])
 
 
+@transaction.atomic
 def revoke_invitation(*, invitation: GuardianInvitation) -> None:
+    record_removals([(invitation.student_id, invitation.email)])
     _delete_with_codes(GuardianInvitation.objects.filter(id=invitation.id))
     emit_roster_changed(academy_id=invitation.student.academy_id)
 
@@ -85,8 +89,16 @@ def delete_guardian_invitations(*, parent: User, student_id: UUID | None = None)
         Q(email_hash=hash_guardian_email(parent.email)) | Q(invite_code__used_by=parent),
         student__academy=parent.get_academy(),
     )
+    links = parent.guardian_links.all()
     if student_id is not None:
         invitations = invitations.filter(student_id=student_id)
+        links = links.filter(student_id=student_id)
+    record_removals(
+        [
+            *invitations.values_list("student", "email"),
+            *links.values_list("student", "parent__email"),
+        ]
+    )
     _delete_with_codes(invitations)
 
 
@@ -100,6 +112,7 @@ def close_joined_invitations(*, parent: User) -> None:
     )
     InviteCode.objects.filter(invitation__in=invitations, used_by=None).update(used_by=parent)
     invitations.filter(invite_code=None).delete()
+    record_removals(parent.guardian_links.values_list("student", "parent__email"))
 
 
 @transaction.atomic

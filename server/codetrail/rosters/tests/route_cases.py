@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from codetrail.rosters.services.staff_invitations import invite_staff_member
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
 from tests.permissions.route_case import (
@@ -12,7 +14,9 @@ STAFF_INVITATION = {"email": "priya@example.com", "display_name": "Priya Nair", 
 
 
 def build_roster_input(tenant):
-    return RouteInput(data={"text": "Name,Birth date\nAva Chen,2016-03-14"}, format="multipart")
+    return RouteInput(
+        data={"id": uuid4(), "text": "Name,Birth date\nAva Chen,2016-03-14"}, format="multipart"
+    )
 
 
 def build_invitation_input(tenant):

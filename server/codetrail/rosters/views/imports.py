@@ -1,3 +1,5 @@
+from typing import Any
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
@@ -7,9 +9,10 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.core.request_limits import limit_previews
 from codetrail.core.validation import validate_body
 from codetrail.files.uploads import check_upload_size
-from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Sheet, read_file, read_text
+from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Roster, read_file, read_text
 from codetrail.rosters.selectors.previews import RosterOptions, get_roster_preview
 from codetrail.rosters.serializers.imports import (
+    RosterImportInputSerializer,
     RosterImportResultSerializer,
     RosterInputSerializer,
     RosterPreviewSerializer,
@@ -29,8 +32,10 @@ class RosterPreviewView(APIView):
         """Report what an import of the same input would do. Nothing is stored."""
         academy = request.user.get_academy()
         with limit_previews(subject="roster", user_id=request.user.id):
-            sheets, options = _read_roster(request)
-            preview = get_roster_preview(academy=academy, sheets=sheets, options=options)
+            roster, data = _read_roster(request, RosterInputSerializer)
+            preview = get_roster_preview(
+                academy=academy, roster=roster, options=RosterOptions(**data)
+            )
             return Response(RosterPreviewSerializer(preview).data)
 
 
@@ -39,20 +44,29 @@ class RosterImportView(APIView):
 
     @extend_schema(
         operation_id="import_roster",
-        request=RosterInputSerializer,
+        request=RosterImportInputSerializer,
         responses=RosterImportResultSerializer,
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         academy = request.user.get_academy()
         # An import parses the file as a preview does, so it shares the limits.
         with limit_previews(subject="roster", user_id=request.user.id):
-            sheets, options = _read_roster(request)
-            result = import_roster(academy=academy, sheets=sheets, options=options)
+            roster, data = _read_roster(request, RosterImportInputSerializer)
+            result = import_roster(
+                academy=academy,
+                roster=roster,
+                import_id=data.pop("id"),
+                row_numbers=data.pop("row_numbers", None),
+                options=RosterOptions(**data),
+            )
         return Response(RosterImportResultSerializer(result).data)
 
 
-def _read_roster(request: AuthenticatedRequest) -> tuple[list[Sheet], RosterOptions]:
+def _read_roster(
+    request: AuthenticatedRequest, serializer_class: type[RosterInputSerializer]
+) -> tuple[Roster, dict[str, Any]]:
+    """Return the roster and the other fields of the body."""
     check_upload_size(request, max_megabytes=MAX_ROSTER_MEGABYTES)
-    data = validate_body(request, RosterInputSerializer)
-    sheets = read_file(data.pop("file").read()) if "file" in data else read_text(data.pop("text"))
-    return sheets, RosterOptions(**data)
+    data = validate_body(request, serializer_class)
+    roster = read_file(data.pop("file").read()) if "file" in data else read_text(data.pop("text"))
+    return roster, data

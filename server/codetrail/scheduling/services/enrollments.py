@@ -140,11 +140,7 @@ def _is_continued_by(earlier: Enrollment, later: Enrollment) -> bool:
 
 
 def _has_shared_days(earlier: Enrollment, later: Enrollment) -> bool:
-    if later.started_at > earlier.last_date:
-        return False
-    if earlier.weekdays is None or later.weekdays is None:
-        return True
-    return not set(earlier.weekdays).isdisjoint(later.weekdays)
+    return later.started_at <= earlier.last_date and earlier.shares_weekday(later)
 
 
 def _build_overlap_error(enrollment: Enrollment) -> InvalidInputError:

@@ -9,7 +9,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import type { RosterColumnField, RosterPreview } from "@/services/generated/api.schemas";
 
-import { assignField, FIELD_OPTIONS, getFieldLabel } from "./columnFields";
+import { assignField, FIELD_OPTIONS, getColumnTitle, getFieldLabel } from "./columnFields";
 
 interface ColumnsCardProps {
   preview: RosterPreview;
@@ -19,13 +19,9 @@ interface ColumnsCardProps {
 
 export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
   const { columns } = preview;
-  const [isExpanded, setIsExpanded] = useState(!preview.has_required_columns);
+  const [isExpanded, setIsExpanded] = useState(true);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const usedFields = columns.map((column) => column.field).filter((field) => field !== "ignored");
-
-  function getTitle(index: number): string {
-    return columns[index]?.title || `Column ${index + 1}`;
-  }
 
   function handleSelect(index: number, field: RosterColumnField) {
     setOpenIndex(null);
@@ -38,7 +34,11 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
         <ListRow
           leading={<IconTile icon="table-column" />}
           title={`Columns: ${usedFields.length} of ${columns.length} used`}
-          description={usedFields.map(getFieldLabel).join(", ")}
+          description={
+            isExpanded
+              ? "Tap a column to change its use."
+              : usedFields.map(getFieldLabel).join(", ")
+          }
           trailing={
             <Icon
               name={isExpanded ? "chevron-up" : "chevron-down"}
@@ -52,7 +52,7 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
           columns.map(({ sample, field }, index) => (
             <ListRow
               key={index}
-              title={getTitle(index)}
+              title={getColumnTitle(columns, index)}
               description={sample || "Empty"}
               badge={
                 <Pill
@@ -69,7 +69,7 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
       </ListCard>
       {openIndex !== null && (
         <Sheet
-          overline={getTitle(openIndex)}
+          overline={getColumnTitle(columns, openIndex)}
           title="This column holds"
           onClose={() => setOpenIndex(null)}
         >

@@ -1,46 +1,113 @@
-import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
+import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { Pill } from "@/components/ui/Pill";
-import type { RosterRow, RosterRowStatus } from "@/services/generated/api.schemas";
+import { OptionRow } from "@/components/ui/OptionRow";
+import { Text } from "@/components/ui/Text";
+import type { RosterEnrollment, RosterRow } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
+import { formatWeekdays } from "@/utils/schedules";
 import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 import { joinDetails } from "@/utils/text";
 
-const STATUS_PILLS: Record<Exclude<RosterRowStatus, "invalid">, ComponentProps<typeof Pill>> = {
-  new: { label: "New", tone: "success" },
-  existing: { label: "Already here", tone: "neutral" },
-  archived: { label: "Archived", tone: "neutral" },
-  repeated: { label: "Listed twice", tone: "neutral" },
-};
+interface PreviewRowProps {
+  row: RosterRow;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: (isSelected: boolean) => void;
+}
 
-export function PreviewRow({ row }: { row: RosterRow }) {
-  if (row.status === "invalid") {
-    return (
-      <ListRow
-        leading={<IconTile icon="alert-circle-outline" tone="error" />}
-        title={joinDetails(`Row ${row.number}`, row.name)}
-        description={row.error_message}
-      />
-    );
-  }
+export function PreviewRow(props: PreviewRowProps) {
   return (
-    <ListRow
-      leading={<Avatar name={row.name} size={40} />}
-      title={row.name}
-      description={formatDescription(row)}
-      badge={<Pill {...STATUS_PILLS[row.status]} />}
-    />
+    <>
+      <RowSummary {...props} />
+      {props.row.warnings.map((warning) => (
+        <View key={warning} style={styles.warning}>
+          <Icon name="alert-outline" color="warning" size={18} />
+          <Text variant="caption" color="warning" style={styles.warningText}>
+            {warning}
+          </Text>
+        </View>
+      ))}
+    </>
   );
 }
 
-function formatDescription(row: RosterRow): string {
-  const birthDate = row.birth_date && formatFullDate(row.birth_date);
-  const additions = [...row.added_class_names, ...row.added_emails];
-  if (row.status === "new" && row.school_level) {
-    return [joinDetails(birthDate, SCHOOL_LEVEL_LABELS[row.school_level]), ...additions].join("\n");
+function RowSummary({ row, isSelected, disabled, onSelect }: PreviewRowProps) {
+  switch (row.status) {
+    case "invalid":
+      return (
+        <ListRow
+          leading={<IconTile icon="alert-circle-outline" tone="error" />}
+          title={joinDetails(`Row ${row.number}`, row.name)}
+          description={row.error_message}
+        />
+      );
+    case "skipped":
+      return (
+        <ListRow
+          leading={<IconTile icon="table-row-remove" tone="neutral" />}
+          title={`Row ${row.number}`}
+          description={row.name}
+        />
+      );
+    case "archived":
+      return (
+        <ListRow
+          leading={<IconTile icon="archive-outline" tone="neutral" />}
+          title={row.name}
+          description="Restore this student first."
+        />
+      );
+    case "existing":
+      return (
+        <ListRow
+          leading={<IconTile icon="account-check-outline" tone="neutral" />}
+          title={row.name}
+          description={formatDescription(row)}
+        />
+      );
+    default:
+      return (
+        <OptionRow
+          role="checkbox"
+          label={row.name}
+          description={formatDescription(row)}
+          isSelected={isSelected}
+          disabled={disabled}
+          onPress={() => onSelect(!isSelected)}
+        />
+      );
   }
-  return [birthDate, ...additions.map((addition) => `Adds ${addition}`)].join("\n");
 }
+
+function formatDescription(row: RosterRow): string {
+  const details = joinDetails(
+    row.birth_date && formatFullDate(row.birth_date),
+    row.school_level && SCHOOL_LEVEL_LABELS[row.school_level],
+    row.first_row_number !== null && `Also in row ${row.first_row_number}`,
+  );
+  const additions = [...row.added_enrollments.map(formatEnrollment), ...row.added_emails];
+  const prefix = row.status === "changed" ? "Adds " : "";
+  return [details, ...additions.map((addition) => prefix + addition)].join("\n");
+}
+
+function formatEnrollment({
+  class_name,
+  own_course_title,
+  own_weekdays,
+}: RosterEnrollment): string {
+  return joinDetails(class_name, own_weekdays && formatWeekdays(own_weekdays), own_course_title);
+}
+
+const styles = StyleSheet.create({
+  warning: {
+    flexDirection: "row",
+    gap: spacing.lg,
+    paddingLeft: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  warningText: { flex: 1 },
+});

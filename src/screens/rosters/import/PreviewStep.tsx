@@ -1,35 +1,54 @@
+import { useState } from "react";
+
 import { StatTiles } from "@/components/dashboard/StatTiles";
 import { Screen } from "@/components/layout/Screen";
-import { ErrorBanner } from "@/components/states/ErrorBanner";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/queries/rosterImport";
-import type { RosterImportResult, RosterInput } from "@/services/generated/api.schemas";
+import type { RosterImportResult, RosterInput, RosterRow } from "@/services/generated/api.schemas";
 import { formatCount, formatNumber } from "@/utils/text";
 
 import { PreviewList } from "./PreviewList";
 import { RequestBanner } from "./RequestBanner";
 import { RosterChoices } from "./RosterChoices";
+import { type RowChoices, type SelectionSummary, summarizeSelection } from "./rowSelection";
 
 interface PreviewStepProps {
+  importId: string;
   draft: RosterDraft;
   /** Called with null to return to the first step. */
   onDraftChange: (draft: RosterDraft | null) => void;
   onImport: (result: RosterImportResult) => void;
 }
 
-export function PreviewStep({ draft, onDraftChange, onImport }: PreviewStepProps) {
+export function PreviewStep({ importId, draft, onDraftChange, onImport }: PreviewStepProps) {
   const previewRoster = usePreviewRoster(onDraftChange);
   const importRoster = useImportRoster(onImport);
   const isPending = previewRoster.isPending || importRoster.isPending;
-  const { rows } = draft.preview;
-  const invalidRows = rows.filter((row) => row.status === "invalid");
-  const newRows = rows.filter((row) => row.status === "new");
-  const knownRows = rows.filter((row) => row.status !== "invalid" && row.status !== "new");
+  const { rows, sheet_name: sheetName } = draft.preview;
+  // Row numbers repeat in each sheet of a workbook.
+  const [choicesBySheet, setChoicesBySheet] = useState(new Map<string, RowChoices>());
+  const choices = choicesBySheet.get(sheetName) ?? {};
+  const summary = summarizeSelection(rows, choices);
+  const reviewCount = rows.filter(needsReview).length;
 
   function handleInputChange(input: RosterInput) {
     importRoster.reset();
     previewRoster.mutate(input);
+  }
+
+  function selectRows(changedRows: RosterRow[], isSelected: boolean) {
+    const changes = Object.fromEntries(changedRows.map((row) => [row.number, isSelected]));
+    setChoicesBySheet(new Map(choicesBySheet).set(sheetName, { ...choices, ...changes }));
+  }
+
+  function importSelectedRows() {
+    importRoster.mutate({
+      ...draft.input,
+      id: importId,
+      row_numbers: summary.rowNumbers.join(","),
+    });
   }
 
   const backButton = (
@@ -45,36 +64,58 @@ export function PreviewStep({ draft, onDraftChange, onImport }: PreviewStepProps
       {rows.length > 0 && (
         <StatTiles
           stats={[
-            { label: "New", value: formatNumber(newRows.length) },
-            { label: "Already here", value: formatNumber(knownRows.length) },
-            { label: "To fix", value: formatNumber(invalidRows.length) },
+            { label: "New", value: formatNumber(summary.newCount) },
+            { label: "Changed", value: formatNumber(summary.changedCount) },
+            { label: "Left out", value: formatNumber(summary.excludedCount) },
           ]}
         />
       )}
-      <RosterChoices draft={draft} disabled={isPending} onChange={handleInputChange} />
-      {invalidRows.length > 0 && (
-        <ErrorBanner
-          message={`Fix ${formatCount(invalidRows.length, "row")} in your roster and load it again, or change the columns above.`}
+      {reviewCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={`Check ${formatCount(reviewCount, "row")} below. Only ticked rows are imported.`}
         />
       )}
+      <RosterChoices draft={draft} disabled={isPending} onChange={handleInputChange} />
     </>
   );
   const footer = (
     <>
       <RequestBanner error={importRoster.error ?? previewRoster.error} />
       <Button
-        label={newRows.length > 0 ? `Import ${formatCount(newRows.length, "student")}` : "Import"}
+        label={formatImportLabel(summary)}
         requiresConnection
-        disabled={rows.length === 0 || invalidRows.length > 0}
+        disabled={summary.rowNumbers.length === 0}
         isLoading={isPending}
-        onPress={() => importRoster.mutate(draft.input)}
+        onPress={importSelectedRows}
       />
     </>
   );
 
   return (
     <Screen overline="Step 2 of 3" title="Check the roster" leading={backButton} footer={footer}>
-      <PreviewList rows={[...invalidRows, ...newRows, ...knownRows]} header={header} />
+      <PreviewList
+        rows={rows}
+        header={header}
+        choices={choices}
+        disabled={isPending}
+        onSelect={selectRows}
+      />
     </Screen>
   );
+}
+
+function needsReview({ status, warnings }: RosterRow): boolean {
+  return warnings.length > 0 || (status !== "new" && status !== "existing");
+}
+
+function formatImportLabel({ newCount, changedCount }: SelectionSummary): string {
+  if (newCount > 0 && changedCount > 0) {
+    return `Import ${formatNumber(newCount)}, change ${formatNumber(changedCount)}`;
+  }
+  if (changedCount > 0) {
+    return `Change ${formatCount(changedCount, "student")}`;
+  }
+  return newCount > 0 ? `Import ${formatCount(newCount, "student")}` : "Import";
 }

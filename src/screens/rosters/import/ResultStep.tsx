@@ -1,14 +1,15 @@
 import { Screen } from "@/components/layout/Screen";
-import { ScrollBody } from "@/components/layout/ScrollBody";
-import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useScreenExit } from "@/hooks/screenExit";
 import { useInviteGroup } from "@/queries/invitations";
 import type { RosterImportResult } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
+
+import { RecipientList } from "./RecipientList";
 
 export function ResultStep({ result }: { result: RosterImportResult }) {
   const { closeScreen } = useScreenExit();
@@ -36,35 +37,44 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
     <Button label="Done" onPress={closeScreen} />
   );
 
+  const header = (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="account-multiple-check-outline" tone="success" />}
+          title={`${formatCount(result.student_count, "student")} imported`}
+          description={joinDetails(
+            result.changed_student_count > 0 &&
+              `${formatCount(result.changed_student_count, "student")} changed`,
+            `${formatCount(result.enrollment_count, "class enrolment")} added`,
+          )}
+        />
+        {hasUninvitedGuardians ? (
+          <ListRow
+            leading={<IconTile icon="email-outline" tone="info" />}
+            title={`${guardians} to invite`}
+            description="Each gets one e-mail with the invite codes for their children."
+          />
+        ) : (
+          <ListRow
+            leading={<IconTile icon="email-outline" tone="neutral" />}
+            title="No new addresses to invite"
+            description="You can invite a guardian from each student’s page."
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="shield-check-outline" />}
+          title="Consent comes next"
+          description="Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper."
+        />
+      </ListCard>
+      {hasUninvitedGuardians && <SectionHeading title="Who gets an e-mail" />}
+    </>
+  );
+
   return (
     <Screen overline="Step 3 of 3" title="Invite guardians" footer={footer}>
-      <ScrollBody>
-        <EmptyState
-          icon="account-multiple-check-outline"
-          title={`${formatCount(result.student_count, "student")} imported`}
-          message={`${formatCount(result.enrollment_count, "class enrolment")} added.`}
-        />
-        <ListCard>
-          {hasUninvitedGuardians ? (
-            <ListRow
-              leading={<IconTile icon="email-outline" tone="info" />}
-              title={`${guardians} to invite`}
-              description="Each gets one e-mail with the invite codes for their children."
-            />
-          ) : (
-            <ListRow
-              leading={<IconTile icon="email-outline" tone="neutral" />}
-              title="No new addresses to invite"
-              description="You can invite a guardian from each student’s page."
-            />
-          )}
-          <ListRow
-            leading={<IconTile icon="shield-check-outline" />}
-            title="Consent comes next"
-            description="Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper."
-          />
-        </ListCard>
-      </ScrollBody>
+      <RecipientList invitations={result.unsent_invitations} header={header} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { Banner } from "@/components/ui/Banner";
 import { FilterChips } from "@/components/ui/FilterChips";
 import type { RosterDraft } from "@/queries/rosterImport";
-import type { RosterInput } from "@/services/generated/api.schemas";
+import type { RosterColumnField, RosterInput } from "@/services/generated/api.schemas";
 
 import { ColumnsCard } from "./ColumnsCard";
 import { DateOrderCard } from "./DateOrderCard";
+import { EmailColumnCards } from "./EmailColumnCards";
 
 interface RosterChoicesProps {
   draft: RosterDraft;
@@ -15,6 +16,11 @@ interface RosterChoicesProps {
 /** The choices that decide how a roster is read: its sheet, columns and date order. */
 export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps) {
   const { input, preview } = draft;
+
+  function changeFields(fields: RosterColumnField[]) {
+    onChange({ ...input, column_fields: fields });
+  }
+
   return (
     <>
       {preview.sheet_names.length > 1 && (
@@ -32,6 +38,13 @@ export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps)
           />
         </>
       )}
+      {preview.is_encoding_uncertain && (
+        <Banner
+          tone="warning"
+          icon="alphabetical-variant"
+          message="Check the names: this file isn’t Unicode. If any look wrong, use Save As in your spreadsheet, choose “CSV UTF-8” and load it again."
+        />
+      )}
       {!preview.has_required_columns && (
         <Banner
           tone="warning"
@@ -39,12 +52,6 @@ export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps)
           message="Tap the columns that hold the name and the birth date."
         />
       )}
-      <ColumnsCard
-        key={preview.sheet_name}
-        preview={preview}
-        disabled={disabled}
-        onChange={(fields) => onChange({ ...input, column_fields: fields })}
-      />
       {preview.ambiguous_date && (
         <DateOrderCard
           ambiguousDate={preview.ambiguous_date}
@@ -53,6 +60,13 @@ export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps)
           onChange={(order) => onChange({ ...input, date_order: order })}
         />
       )}
+      <EmailColumnCards columns={preview.columns} disabled={disabled} onChange={changeFields} />
+      <ColumnsCard
+        key={preview.sheet_name}
+        preview={preview}
+        disabled={disabled}
+        onChange={changeFields}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useClientId } from "@/hooks/clientId";
 import { useUnsavedInputPrompt } from "@/hooks/unsavedInput";
 import type { RosterDraft } from "@/queries/rosterImport";
 import type { RosterImportResult } from "@/services/generated/api.schemas";
@@ -10,6 +11,7 @@ import { SourceStep } from "./SourceStep";
 
 /** The steps share one route, because a picked file cannot be a route parameter. */
 export function RosterImportScreen() {
+  const importId = useClientId();
   const [pastedText, setPastedText] = useState("");
   const [draft, setDraft] = useState<RosterDraft | null>(null);
   const [result, setResult] = useState<RosterImportResult | null>(null);
@@ -19,7 +21,14 @@ export function RosterImportScreen() {
     return <ResultStep result={result} />;
   }
   if (draft !== null) {
-    return <PreviewStep draft={draft} onDraftChange={setDraft} onImport={setResult} />;
+    return (
+      <PreviewStep
+        importId={importId}
+        draft={draft}
+        onDraftChange={setDraft}
+        onImport={setResult}
+      />
+    );
   }
   return (
     <SourceStep pastedText={pastedText} onPastedTextChange={setPastedText} onPreview={setDraft} />

@@ -88,7 +88,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
           <ListRow
             leading={<IconTile icon="table-plus" />}
             title="Optional columns"
-            description="School level, class and guardian e-mail"
+            description="School level, class, own course and days, guardian e-mail"
           />
         </ListCard>
         <Card>

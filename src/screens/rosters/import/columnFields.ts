@@ -8,11 +8,23 @@ export const FIELD_OPTIONS: Option<RosterColumnField>[] = [
   { value: "birth_date", label: "Birth date" },
   { value: "school_level", label: "School level" },
   { value: "class", label: "Class" },
+  { value: "course", label: "Own course" },
+  { value: "weekdays", label: "Own days" },
   { value: "guardian_email", label: "Guardian e-mail" },
   { value: "ignored", label: "Not imported" },
 ];
 
-const REPEATABLE_FIELDS: RosterColumnField[] = ["class", "guardian_email", "ignored"];
+const REPEATABLE_FIELDS: RosterColumnField[] = [
+  "class",
+  "course",
+  "weekdays",
+  "guardian_email",
+  "ignored",
+];
+
+export function getColumnTitle(columns: RosterColumn[], index: number): string {
+  return columns[index]?.title || `Column ${index + 1}`;
+}
 
 export function getFieldLabel(field: RosterColumnField): string {
   return FIELD_OPTIONS.find((option) => option.value === field)?.label ?? "";

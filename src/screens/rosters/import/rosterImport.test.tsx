@@ -2,7 +2,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
-import { buildRosterPreview, buildRosterRow } from "@/testing/builders/rosters";
+import {
+  buildGuardianInvitation,
+  buildRosterPreview,
+  buildRosterRow,
+} from "@/testing/builders/rosters";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 async function previewPastedCells(reply = buildRosterPreview()) {
@@ -27,26 +31,110 @@ test("a rejected roster keeps the pasted text", async () => {
   expect(screen.getByLabelText("Or paste cells")).toHaveDisplayValue("Name\tKid\tDOB");
 });
 
-test("an invalid row disables the import", async () => {
-  const invalidRow = buildRosterRow({ number: 3, status: "invalid", error_message: "No date." });
-  await previewPastedCells(buildRosterPreview({ rows: [buildRosterRow(), invalidRow] }));
+/** Previews the new student Ava Chen in row 2, and Leo Kim with `fields` in row 3. */
+function previewSecondRow(fields) {
+  const row = buildRosterRow({ number: 3, name: "Leo Kim", ...fields });
+  return previewPastedCells(buildRosterPreview({ rows: [buildRosterRow(), row] }));
+}
+
+test("an invalid row does not block the import", async () => {
+  await previewSecondRow({ status: "invalid", error_message: "No date." });
 
   await screen.findByText("No date.");
 
-  expect(screen.getByRole("button", { name: "Import 1 student" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Import 1 student" })).toBeEnabled();
 });
 
-test("an existing student's row shows what the import adds", async () => {
-  const row = buildRosterRow({ status: "existing", added_class_names: ["Kids IT"] });
-  await previewPastedCells(buildRosterPreview({ rows: [row] }));
+test("a skipped row is listed", async () => {
+  await previewSecondRow({ status: "skipped", name: "Total: 1" });
 
-  expect(await screen.findByText(/Adds Kids IT/)).toBeOnTheScreen();
+  expect(await screen.findByText("Total: 1")).toBeOnTheScreen();
+});
+
+test("a row's warning is shown", async () => {
+  await previewSecondRow({ warnings: ["There is no class named “Chess”."] });
+
+  expect(await screen.findByText("There is no class named “Chess”.")).toBeOnTheScreen();
+});
+
+test("a deselected row is not sent", async () => {
+  const requests = mockOperation("importRoster", buildErrorResponse(500));
+  await previewSecondRow({});
+
+  await pressControl(/^Ava Chen/, "checkbox");
+  await pressControl("Import 1 student");
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].body.get("row_numbers")).toBe("3");
+});
+
+test("a section is deselected at once", async () => {
+  await previewSecondRow({});
+
+  await pressControl("Untick all: New students");
+
+  expect(screen.getByRole("button", { name: "Import" })).toBeDisabled();
+});
+
+test.each(["changed", "doubtful"])("a %s row is initially deselected", async (status) => {
+  await previewSecondRow({ status });
+
+  expect(await screen.findByRole("checkbox", { name: /^Leo Kim/ })).not.toBeChecked();
+});
+
+test("a selected change is counted apart from new students", async () => {
+  await previewSecondRow({ status: "changed" });
+
+  await pressControl(/^Leo Kim/, "checkbox");
+
+  expect(screen.getByRole("button", { name: "Import 1, change 1" })).toBeEnabled();
+});
+
+test("two rows of one student count once", async () => {
+  await previewSecondRow({ first_row_number: 2 });
+
+  expect(await screen.findByRole("button", { name: "Import 1 student" })).toBeEnabled();
+});
+
+test("a change shows the added class with its own days and course", async () => {
+  const enrollment = { class_name: "Kids IT", own_course_title: "Scratch", own_weekdays: [3] };
+  await previewSecondRow({ status: "changed", added_enrollments: [enrollment] });
+
+  expect(await screen.findByText(/Adds Kids IT · Wed · Scratch/)).toBeOnTheScreen();
+});
+
+test("a file that is not Unicode shows how to save it", async () => {
+  await previewPastedCells(buildRosterPreview({ is_encoding_uncertain: true }));
+
+  expect(await screen.findByText(/^Check the names.*CSV UTF-8/)).toBeOnTheScreen();
+});
+
+test("confirming a column of addresses assigns it to guardians", async () => {
+  const column = { title: "Email", sample: "", field: "ignored", has_unattributed_emails: true };
+  const requests = await previewPastedCells(buildRosterPreview({ columns: [column] }));
+
+  await pressControl("Import them as guardians’", "checkbox");
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].body.getAll("column_fields")).toEqual(["guardian_email"]);
+});
+
+test("a retried import has the same id", async () => {
+  const requests = mockOperation("importRoster", buildErrorResponse(500, { message: "Failed." }));
+  await previewPastedCells();
+  await pressControl("Import 1 student");
+  await screen.findByText("Failed.");
+
+  await pressControl("Import 1 student");
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  const [firstId, secondId] = requests.map((request) => request.body.get("id"));
+  expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
 });
 
 test("assigning the name to another column frees the previous column", async () => {
   const requests = await previewPastedCells();
 
-  await pressControl(/^Columns/);
   await pressControl(/^Kid/);
   await pressControl("Name", "radio");
 
@@ -73,15 +161,21 @@ test("the import sends the chosen date order", async () => {
   expect(requests[0].body.get("date_order")).toBe("month_first");
 });
 
-test("an import offers to invite the guardians", async () => {
+test("the last step names each recipient with their children", async () => {
   mockOperation("importRoster", {
     student_count: 1,
+    changed_student_count: 0,
     enrollment_count: 0,
-    uninvited_guardian_count: 2,
+    uninvited_guardian_count: 1,
+    unsent_invitations: [
+      buildGuardianInvitation(),
+      buildGuardianInvitation({ student_name: "Jun Park" }),
+    ],
   });
   await previewPastedCells();
 
   await pressControl("Import 1 student");
 
-  expect(await screen.findByRole("button", { name: "Invite 2 guardians" })).toBeEnabled();
+  await screen.findByText("paul@example.com");
+  expect(screen.getByText("Guardian of Mina Park, Jun Park")).toBeOnTheScreen();
 });

@@ -1,0 +1,49 @@
+"""Extracts e-mail addresses from cells that also hold names, labels and remarks."""
+
+import re
+import unicodedata
+
+from django.core.exceptions import ValidationError
+from django.core.validators import validate_email
+
+from codetrail.rosters.parsing.text import is_placeholder, quote_text
+
+MAX_EMAIL_COUNT = 4
+SEPARATORS = re.compile(r"[,;/|]| (?:and|or|&) ")
+# `Vale, Ines <ines@example.com>`, as mail programs copy it.
+NAMED_EMAIL = re.compile(r"(?:^|(?<=[,;/|> ]))[^<>@]*<([^<>]*)>")
+MAILTO_LINK = re.compile(r"mailto:([^\s?>]*)(?:\?[^\s>]*)?")
+# `(grandma)`, `[work]` or `Mom:`.
+REMARK = re.compile(r"\([^()@]*\)|\[[^\[\]@]*\]|(?<![^\s,;/|])[^\s@,;/|:]+(?: \d)? ?:")
+BRACKETS = str.maketrans("([)]", "<<>>")
+
+
+def parse_emails(cells: list[str], *, warnings: list[str]) -> list[str]:
+    """Return the distinct addresses, and append to `warnings` what is not one."""
+    emails = []
+    for item in (item for cell in cells for item in _split_items(cell)):
+        words = [word.removesuffix(".").strip("'\"") for word in item.split()]
+        # The valid part of `ines vale@example.com` would be a stranger's address.
+        if all(map(_is_email, words)):
+            emails += words
+        else:
+            warnings.append(f"{quote_text(item)} isn’t an e-mail address.")
+    distinct_emails = list(dict.fromkeys(emails))
+    if len(distinct_emails) > MAX_EMAIL_COUNT:
+        warnings.append(f"Only the first {MAX_EMAIL_COUNT} e-mail addresses are imported.")
+    return distinct_emails[:MAX_EMAIL_COUNT]
+
+
+def _split_items(cell: str) -> list[str]:
+    text = MAILTO_LINK.sub(r"\1", unicodedata.normalize("NFKC", cell).lower())
+    text = REMARK.sub(" ", text).translate(BRACKETS)
+    items = SEPARATORS.split(NAMED_EMAIL.sub(r",\1,", text))
+    return [item.strip() for item in items if not is_placeholder(item)]
+
+
+def _is_email(text: str) -> bool:
+    try:
+        validate_email(text)
+    except ValidationError:
+        return False
+    return True
