@@ -56,7 +56,7 @@ describe("a return from the background", () => {
 
   test("keeps the input of an open form", async () => {
     await renderGrading();
-    await pressControl(/Ava Chen/);
+    await pressControl(/^Ava Chen/);
     await enterText("Score", "92");
     await setAppState("background");
 
@@ -70,7 +70,7 @@ describe("a return from the background", () => {
 describe("after the process is killed", () => {
   test("the input of an open grading form is restored without a network", async () => {
     const adapters = await renderGrading();
-    await pressControl(/Ava Chen/);
+    await pressControl(/^Ava Chen/);
     await enterText("Strengths", "Careful debugg");
     await Promise.all([waitForStoredDraftText("Careful debugg"), waitForStoredText("Ava Chen")]);
     disconnectApiServer();
@@ -78,7 +78,7 @@ describe("after the process is killed", () => {
     await restartApp(adapters);
 
     await pressControl(/Grading/, "tab");
-    await pressControl(/Ava Chen/);
+    await pressControl(/^Ava Chen/);
     expect(await screen.findByLabelText("Strengths")).toHaveDisplayValue("Careful debugg");
   });
 

@@ -51,7 +51,7 @@ test("the draft of format 1 opens in the student's form", async () => {
   await startApp();
   await openScreen("Tabs", { screen: "Grading" });
 
-  await pressControl(/Ava Chen/);
+  await pressControl(/^Ava Chen/);
 
   expect(await screen.findByLabelText("Strengths")).toHaveDisplayValue("Careful debugging");
 });

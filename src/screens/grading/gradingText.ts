@@ -58,11 +58,10 @@ export function describeMainUnit(sheet: GradingSheet, row: DraftRow): string {
   const nextUnit =
     openUnits.filter(({ id }) => getPublishedStatus(student, id) === "in_progress").at(-1) ??
     openUnits[0];
-  const units = nextUnit && getMainUnitStatus(row) === "completed" ? [unit, nextUnit] : [unit];
-  return joinDetails(
-    hasSeveralCourses(sheet.units) && unit.course_title,
-    units.map(formatUnitLabel).join(" → "),
-  );
+  if (nextUnit && getMainUnitStatus(row) === "completed") {
+    return `${formatUnitLabel(unit)} → ${formatUnitLabel(nextUnit)}`;
+  }
+  return joinDetails(hasSeveralCourses(sheet.units) && unit.course_title, formatUnitLabel(unit));
 }
 
 /** Returns what the family gets besides the values that the row has controls for. */

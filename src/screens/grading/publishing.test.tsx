@@ -29,7 +29,7 @@ test("an absent student is not published", async () => {
 test("a student who is left out is sent without values", async () => {
   const requests = mockOperation("publishGrades", []);
   await renderGrading();
-  await pressControl(/Ava Chen/);
+  await pressControl(/^Ava Chen/);
   await pressControl("Leave out of this day");
   await pressControl("Leave out");
 
@@ -66,7 +66,7 @@ test("Publish is disabled while offline", async () => {
 
 test("an attitude without a comment leads to that student's comment", async () => {
   await renderGrading();
-  await pressControl("Attitude of Leo Kim: none", "combobox");
+  await pressControl("Attitude of Leo Kim: none");
   await pressControl("Attitude of Leo Kim: 4 of 5", "radio");
 
   await pressControl("Publish for 2 students");
@@ -105,7 +105,7 @@ test("typing during the teacher's own publish causes no conflict", async () => {
   await enterText("Comment for Ava Chen", "Good");
   await pressControl("Publish for 2 students");
   await waitFor(() => expect(firstRequests).toHaveLength(1));
-  await pressControl(/Ava Chen/);
+  await pressControl(/^Ava Chen/);
   await enterText("Comment", "Good start.");
   mockOperation(
     "getGrading",

@@ -34,7 +34,11 @@ test("a link in the homework opens in the viewer", async () => {
 });
 
 test("rewritten feedback is marked as edited", async () => {
-  const feedback = buildFeedbackMessage({ is_edited: true });
+  const feedback = buildFeedbackMessage({
+    is_edited: true,
+    is_read: undefined,
+    is_thanked: undefined,
+  });
   mockOperation("getHome", buildHome({ latest_feedback: feedback }));
 
   await renderApp(buildParentAccount());

@@ -65,11 +65,13 @@ def get_course_overview(*, student_id: UUID, today: date) -> CourseOverview:
 
 
 def get_student_courses(*, student: Student) -> QuerySet[Course]:
-    """Return the courses in which `student` was ever enrolled or attempted a problem."""
+    """Return the courses in which `student` was ever enrolled or has a result."""
     # An enrollment that ends before its first day is deleted, but its results remain.
     return Course.objects.filter(
         Q(id__in=student.enrollments.values("course"))
         | Q(id__in=student.problem_attempts.values("unit__course"))
+        | Q(id__in=student.assessments.values("unit__course"))
+        | Q(id__in=student.unit_progress.values("unit__course"))
     )
 
 

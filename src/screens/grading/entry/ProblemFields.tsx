@@ -5,7 +5,7 @@ import { StyleSheet, type TextInput } from "react-native";
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Row } from "@/components/ui/Row";
-import { sizes } from "@/theme";
+import { sizes, spacing } from "@/theme";
 import { parseCount, toggleSolved } from "@/utils/grading/unitValues";
 
 import { NumberInput } from "../fields/NumberInput";
@@ -59,7 +59,7 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
           onSubmitEditing={() => attemptsRef.current?.focus()}
         />
       </RemovableField>
-      <Field errorMessage={countError?.message}>
+      <Field errorMessage={countError?.message} style={styles.countsField}>
         <Row wraps style={styles.counts}>
           <TickButton
             label="Solved"
@@ -95,6 +95,7 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
 }
 
 const styles = StyleSheet.create({
+  countsField: { marginTop: spacing.sm },
   counts: { alignItems: "flex-end" },
   tick: { minHeight: sizes.input },
   count: { flex: 1, minWidth: 64 },

@@ -9,7 +9,7 @@ const COUNT_MESSAGE = "Correct cannot exceed attempts.";
 
 beforeEach(async () => {
   await renderGrading();
-  await pressControl(/Ava Chen/);
+  await pressControl(/^Ava Chen/);
 });
 
 test.each([

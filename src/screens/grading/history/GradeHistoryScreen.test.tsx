@@ -27,7 +27,7 @@ const historyEntry = {
   ...entry,
   student_name: "Ava Chen",
   class_name: sheet.class_name,
-  graded_units: sheet.units,
+  graded_units: [{ id: "loops", number: 4, title: "Loops" }],
   is_feedback_read: true,
   is_feedback_thanked: true,
 };

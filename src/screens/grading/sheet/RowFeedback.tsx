@@ -43,7 +43,6 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
           />
         </View>
         <Touchable
-          role="combobox"
           aria-label={`${attitudeLabel}: ${results.attitude || "none"}`}
           aria-expanded={isPickerOpen}
           style={[styles.attitude, { borderColor: colors.controlBorder }]}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
@@ -8,6 +9,7 @@ import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useSheetDraft } from "@/queries/gradingDraft";
 import type { Grading, GradingClass, GradingSheet } from "@/services/generated/api.schemas";
 import { getSheetKey } from "@/state/gradingStore";
+import { spacing } from "@/theme";
 import { formatRelativeDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
@@ -77,12 +79,16 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
         header={<SheetHeader sheetDraft={sheetDraft} />}
         emptyState={<SheetEmptyState sheet={sheet} hasStudents={rows.length > 0} />}
         footer={
-          <>
+          <View style={styles.footer}>
             <ExcludedStudents sheetDraft={sheetDraft} />
             {publishId !== undefined && <DiscardDraftButton sheetDraft={sheetDraft} />}
-          </>
+          </View>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

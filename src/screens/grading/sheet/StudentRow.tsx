@@ -20,16 +20,21 @@ export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => v
   } = rowProps;
   const { student } = row;
   const state = getRowState(row);
+  const unitText = describeMainUnit(sheet, row);
   const summary = summarizeRow(sheet, row);
   return (
     <View style={styles.row}>
       <Row wraps>
-        <Touchable style={styles.header} onPress={onOpen}>
+        <Touchable
+          aria-label={`${student.name}: ${unitText}`}
+          style={styles.header}
+          onPress={onOpen}
+        >
           <Avatar name={student.name} />
           <View style={styles.titles}>
             <Text variant="bodyBold">{student.name}</Text>
             <Text variant="caption" color="textSecondary">
-              {describeMainUnit(sheet, row)}
+              {unitText}
             </Text>
           </View>
         </Touchable>
