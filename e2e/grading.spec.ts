@@ -217,6 +217,7 @@ test("home study is published for a day without a lesson", async ({ openApp }) =
   await pickDateTime(page, "Date", getAcademyDate(-1));
   await pressControl(page, "Open");
 
+  await pressControl(page, "2 students on other days");
   await pressControl(page, "Add Ben");
   await pressControl(page, /^Ben/);
   await enterText(page, "Minutes", "30");
