@@ -102,7 +102,9 @@ test("the correction of a late arrival is pushed to the parent", async () => {
     startOffsetMinutes: -15,
   });
   await api.recordArrival({ student_id: student.id }, teacher.options);
+  const { entries } = await api.getAttendanceHistory(student.id, {}, teacher.options);
   const day = {
+    base_version: entries.find((entry) => entry.day.status === "late").version,
     class_id: courseClass.id,
     date: getAcademyDate(),
     status: "present",

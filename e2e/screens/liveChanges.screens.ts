@@ -20,7 +20,12 @@ test("edit conflict", async ({ openApp }) => {
   await enterText(page, "Title", "New pick-up point");
   await enterText(page, "Message", "Please wait at the side door, next to the car park.");
   const colleagueValues = { title: "Pick-up moves on Monday", body: "The front door is closed." };
-  await api.updateNotice(notice.id, { ...notice, ...colleagueValues }, {}, admin.options);
+  await api.updateNotice(
+    notice.id,
+    { ...notice, ...colleagueValues, base_version: notice.version },
+    {},
+    admin.options,
+  );
   await pressControl(page, "Preview");
   await pressControl(page, /^Keep theirs Pick-up/, "radio");
   await captureScreen(page, "edit-conflict");

@@ -19,10 +19,12 @@ export async function createFamilyWithLesson({ startOffsetMinutes = 30 } = {}) {
 }
 
 /** Call it after the setup, which could otherwise outlast the lesson. */
-export function endLessonSoon({ admin, teacher, courseClass }) {
+export async function endLessonSoon({ admin, teacher, courseClass }) {
+  const detail = await api.getClassDetail(courseClass.id, admin.options);
   return api.updateClass(
     courseClass.id,
     {
+      base_version: detail.course_class.version,
       name: courseClass.name,
       teacher_id: teacher.id,
       weekdays: courseClass.weekdays,

@@ -3,14 +3,21 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS, STUDENT_FIELDS
-from codetrail.attendance.tests.actions import post_arrival, post_correction, post_departure
+from codetrail.attendance.tests.actions import (
+    delete_record,
+    post_arrival,
+    post_correction,
+    post_departure,
+)
 from codetrail.courses.tests.factories import UnitFactory
 from codetrail.courses.tests.request_bodies import build_course_body, build_unit_body
 from codetrail.notices.tests.notice_requests import (
+    build_notice_body,
     edit_notice,
     post_notice,
     preview_notice_edit,
@@ -135,6 +142,15 @@ def test_edit_of_outdated_version_is_refused(admin_client, record):
     assert (response.status_code, response.json()["code"]) == (409, "edit_conflict")
 
 
+def test_edit_without_base_version_changes_nothing(admin_client, record):
+    record.send_edit(admin_client, body_index=0, base_version=record.fetch_version(admin_client))
+    expected_version = record.fetch_version(admin_client)
+
+    getattr(admin_client, record.method)(record.write_path, record.bodies[1])
+
+    assert record.fetch_version(admin_client) == expected_version
+
+
 @pytest.mark.usefixtures("transactional_db")
 def test_only_one_of_two_simultaneous_edits_is_saved(admin, admin_client, record):
     other_client = create_client(admin)
@@ -165,6 +181,47 @@ def test_older_attendance_form_does_not_erase_departure(
     post_correction(admin_client, student, lesson, base_version=entry["version"], **form_values)
 
     assert student.attendances.get().left_at is not None
+
+
+@pytest.mark.usefixtures("parent", "enrollment")
+def test_older_attendance_form_does_not_remove_newer_record(admin_client, student, course_class):
+    lesson = LessonFactory(course_class=course_class)
+    post_correction(admin_client, student, lesson, status="excused")
+    [entry] = admin_client.get(f"/students/{student.id}/attendance/history").json()["entries"]
+    post_correction(admin_client, student, lesson, status="excused", note="School trip")
+
+    response = delete_record(admin_client, student, lesson.id, base_version=entry["version"])
+
+    assert (response.json()["code"], student.attendances.count()) == ("edit_conflict", 1)
+
+
+@pytest.mark.parametrize(
+    ("path", "field_name"),
+    [("/classes", "name"), ("/courses", "title"), ("/notices", "title"), ("/students", "name")],
+)
+def test_retried_creation_is_refused_after_an_edit(admin_client, course, teacher, path, field_name):
+    body = {
+        "/classes": build_class_body(course, teacher),
+        "/courses": build_course_body(),
+        "/notices": build_notice_body(),
+        "/students": {"id": uuid4(), **STUDENT_FIELDS},
+    }[path]
+    version = admin_client.post(path, body).json()["version"]
+    admin_client.put(f"{path}/{body['id']}", {**body, field_name: "New", "base_version": version})
+
+    assert admin_client.post(path, body).json()["code"] == "already_created"
+
+
+def test_retried_unit_creation_keeps_an_edit(admin_client, course):
+    body = build_unit_body()
+    [unit] = admin_client.post(f"/courses/{course.id}/units", {"units": [body]}).json()["units"]
+    admin_client.put(
+        f"/units/{unit['id']}", {**body, "title": "New", "base_version": unit["version"]}
+    )
+
+    admin_client.post(f"/courses/{course.id}/units", {"units": [body]})
+
+    assert course.units.get().title == "New"
 
 
 def test_older_notice_form_does_not_delete_new_attachment(admin_client):

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from codetrail.administration.tests.request_bodies import STUDENT_FIELDS
+from tests.versions import add_base_version
 
 MESSAGE = "This date is before Mina Park was born."
 
@@ -71,7 +72,7 @@ def test_date_of_birth_itself_is_accepted(admin_client, student):
 
 
 def put_birth_date(client, student, birth_date):
-    body = {**STUDENT_FIELDS, "birth_date": birth_date, "base_version": student.version}
+    body = add_base_version({**STUDENT_FIELDS, "birth_date": birth_date}, student)
     return client.put(f"/students/{student.id}", body)
 
 

@@ -5,8 +5,12 @@ import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { downloadFile } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
-import type { AttendanceDay, AttendanceInput } from "@/services/generated/api.schemas";
-import { ApiError } from "@/utils/apiError";
+import type {
+  AttendanceDay,
+  AttendanceHistoryEntry,
+  AttendanceInput,
+} from "@/services/generated/api.schemas";
+import { ApiError, isEditConflictError } from "@/utils/apiError";
 import { getMonth } from "@/utils/months";
 
 /** `month` is "YYYY-MM". Without it the server returns the academy's current month. */
@@ -42,11 +46,27 @@ export function saveAttendance(studentId: string, input: AttendanceInput) {
   return performWrite(api.saveAttendance(studentId, input));
 }
 
-export function useDeleteAttendance(studentId: string, onSuccess: () => void) {
+/** `onFinished` receives the saved entry if it has changed and was therefore not deleted. */
+export function useDeleteAttendance(
+  studentId: string,
+  onFinished: (changedEntry: AttendanceHistoryEntry | null) => void,
+) {
   return useActionMutation(
-    (lessonId: string) => api.deleteAttendance(lessonId, studentId),
-    onSuccess,
+    (entry: AttendanceHistoryEntry) => deleteUnchangedEntry(studentId, entry),
+    onFinished,
   );
+}
+
+async function deleteUnchangedEntry(studentId: string, { day, version }: AttendanceHistoryEntry) {
+  try {
+    await api.deleteAttendance(day.lesson_id, studentId, { base_version: version });
+    return null;
+  } catch (error) {
+    if (isEditConflictError(error)) {
+      return fetchHistoryEntry(studentId, day);
+    }
+    throw error;
+  }
 }
 
 export function useShareAttendanceWorkbook(onSuccess: () => void) {

@@ -11,6 +11,14 @@ from codetrail.core.errors import ConflictError
 _Model = TypeVar("_Model", bound=Model)
 
 
+class AlreadyCreatedError(ConflictError):
+    code = "already_created"
+    message = (
+        "Your first try was saved, and its details now differ from this form."
+        " Go back and open it to make changes."
+    )
+
+
 def get_or_create_by_id(
     queryset: QuerySet[_Model], *, id: UUID, **values: object
 ) -> tuple[_Model, bool]:
@@ -22,3 +30,9 @@ def get_or_create_by_id(
         return queryset.get_or_create(id=id, defaults=values)
     except IntegrityError as error:
         raise ConflictError from error
+
+
+def check_retried_values(row: Model, **values: object) -> None:
+    """Refuse a retry whose `values` differ from `row`, which a colleague may have edited since."""
+    if any(getattr(row, field_name) != value for field_name, value in values.items()):
+        raise AlreadyCreatedError

@@ -22,9 +22,8 @@ class EditConflictError(ConflictError):
 class BaseVersionField(serializers.CharField):
     def __init__(self) -> None:
         super().__init__(
-            required=False,
             help_text="The `version` on which the edit is based. If it is outdated, the response"
-            " is 409 `edit_conflict`. Without it, the edit is unconditional.",
+            " is 409 `edit_conflict`.",
         )
 
 
@@ -34,7 +33,7 @@ def calculate_version(*values: object) -> str:
     return digest[:VERSION_LENGTH]
 
 
-def check_version(*, version: str, base_version: str | None) -> None:
+def check_version(*, version: str, base_version: str) -> None:
     """Refuse an outdated edit. The caller holds the lock of the record that has `version`."""
-    if base_version is not None and base_version != version:
+    if base_version != version:
         raise EditConflictError

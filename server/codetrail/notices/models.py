@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.utils import timezone
 
@@ -95,9 +97,12 @@ class Notice(UUIDModel):
         return self.is_called_off or (self.lesson is not None and self.lesson.is_removed)
 
     @property
+    def attachment_ids(self) -> list[UUID]:
+        return [attachment.id for attachment in self.attachments.all()]
+
+    @property
     def version(self) -> str:
-        attachment_ids = [attachment.id for attachment in self.attachments.all()]
-        return calculate_version(super().version, attachment_ids)
+        return calculate_version(super().version, self.attachment_ids)
 
 
 class Attachment(UUIDModel):

@@ -11,6 +11,7 @@ def seed_timetable_changes(*, academy: Academy) -> None:
     update_class(
         academy=academy,
         class_id=course_class.id,
+        base_version=course_class.version,
         name=course_class.name,
         teacher=academy.users.get(email=TEACHER_EMAIL),
         weekdays=course_class.weekdays,

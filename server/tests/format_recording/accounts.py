@@ -16,6 +16,7 @@ def create_academies(scenario):
     scenario.send_request(
         "admin",
         "PUT /academy",
+        base_version=scenario.send_request("admin", "GET /me")["academy"]["version"],
         name="Maple Coding",
         timezone="Asia/Seoul",
         late_grace_min=5,

@@ -40,6 +40,8 @@ def record_past_lessons(scenario):
     scenario.move_clock("2026-05-16T10:00")
     record_arrival(scenario, "mina")
     _end_day(scenario, "2026-05-16")
+    history = scenario.send_request("teacher", "GET /students/{jun}/attendance/history")
+    versions = {entry["day"]["date"]: entry["version"] for entry in history["entries"]}
     scenario.send_request(
         "teacher",
         "POST /students/{jun}/attendance/history",
@@ -47,7 +49,7 @@ def record_past_lessons(scenario):
         date="2026-05-16",
         status="excused",
         note="School trip",
-        replaces_record=True,
+        base_version=versions["2026-05-16"],
     )
 
     scenario.add_case("attendance_month", "mother", "/students/{mina}/attendance?month=2026-05")

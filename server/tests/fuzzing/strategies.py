@@ -24,7 +24,7 @@ def build_case_strategy(route, valid_input):
 @st.composite
 def _mix_case(draw, strategy, valid_data):
     case = draw(strategy)
-    if case.method == "GET":
+    if case.method in ("GET", "DELETE"):
         case.query = _mix_values(draw, case.query, valid_data)
     else:
         case.body = _mix_values(draw, case.body, valid_data)

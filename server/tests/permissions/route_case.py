@@ -43,7 +43,7 @@ ALL_ADMINS = {Caller.ADMIN, Caller.FOREIGN_ADMIN}
 class RouteInput:
     # In addition to those of `Tenant.get_path_parameters`.
     path_parameters: dict = field(default_factory=dict)
-    # The query of a GET request, or the body of any other.
+    # The query of a GET or DELETE request, or the body of any other.
     data: dict | None = None
     format: str = "json"
 

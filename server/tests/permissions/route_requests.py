@@ -52,6 +52,7 @@ def build_route_input(case, tenant):
 def send_route_input(client, route, route_input):
     method, path_template = route.split()
     path = path_template.format(**route_input.path_parameters)
-    if method == "GET":
-        return client.get(path, route_input.data)
-    return getattr(client, method.lower())(path, route_input.data, format=route_input.format)
+    send_request = getattr(client, method.lower())
+    if method in ("GET", "DELETE"):
+        return send_request(path, query_params=route_input.data)
+    return send_request(path, route_input.data, format=route_input.format)

@@ -21,7 +21,7 @@ def update_academy(
     timezone: str,
     late_grace_min: int,
     phone_number: str,
-    base_version: str | None = None,
+    base_version: str,
 ) -> tuple[Academy, TimetableChange]:
     lock_timetable(academy_id=academy_id)
     academy = lock_academy(academy_id=academy_id)

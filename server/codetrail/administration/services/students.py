@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from codetrail.accounts.models import Academy
-from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.client_ids import AlreadyCreatedError, check_retried_values, get_or_create_by_id
 from codetrail.meetings.services.release import cancel_student_meetings
 from codetrail.scheduling.models import CourseClass
 from codetrail.scheduling.services.enrollments import enroll_students
@@ -21,7 +21,6 @@ from codetrail.students.services.paper_consents import (
     PaperConsent,
     record_paper_consents,
 )
-from codetrail.students.services.students import update_student
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.services.changes import track_timetable_change
 
@@ -42,7 +41,7 @@ def create_student(
     course_class: CourseClass | None = None,
     paper_consent: PaperConsentFields | None = None,
 ) -> Student:
-    """Create the student. A retry with the same `student_id` applies its values to that student."""
+    """Create the student. A retry with the same `student_id` changes nothing."""
     student, is_created = get_or_create_by_id(
         academy.students.all(),
         id=student_id,
@@ -52,7 +51,9 @@ def create_student(
         school_level=school_level,
     )
     if not is_created:
-        update_student(student=student, name=name, birth_date=birth_date, school_level=school_level)
+        check_retried_values(student, name=name, birth_date=birth_date, school_level=school_level)
+        _check_retried_relations(student, course_class, paper_consent)
+        return student
     if course_class is not None:
         enroll_students(course_class=course_class, student_ids=[student.id])
     if paper_consent is not None:
@@ -88,3 +89,13 @@ def restore_student(*, student: Student) -> TimetableChange:
         resume_bookings(student=student)
     emit_student_changed(student=student)
     return change
+
+
+def _check_retried_relations(
+    student: Student, course_class: CourseClass | None, paper_consent: PaperConsentFields | None
+) -> None:
+    class_ids = list(student.enrollments.values_list("course_class", flat=True))
+    paper_consents = student.consents.filter_active().filter(parent=None)
+    saved_consent = paper_consents.values("guardian_name", "signed_on").first()
+    if class_ids != ([course_class.id] if course_class else []) or saved_consent != paper_consent:
+        raise AlreadyCreatedError

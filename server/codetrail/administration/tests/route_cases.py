@@ -4,7 +4,6 @@ from codetrail.accounts.tests.sign_in_requests import EMAIL, request_change_code
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS, STUDENT_FIELDS
 from tests.clients import RowSecurityClient
 from tests.permissions.route_case import (
-    ALL_ADMINS,
     ALL_STAFF,
     OWN_STAFF,
     SIGNED_IN_CALLERS,
@@ -12,6 +11,7 @@ from tests.permissions.route_case import (
     RouteCase,
     RouteInput,
 )
+from tests.versions import add_base_version
 
 
 def build_promotion_input(tenant):
@@ -31,13 +31,19 @@ def build_email_change_input(tenant):
 ROUTE_CASES = [
     RouteCase("DELETE /auth/other-sessions", SIGNED_IN_CALLERS),
     RouteCase("PUT /me/email", SIGNED_IN_CALLERS, build_email_change_input),
-    RouteCase("PUT /academy", ALL_ADMINS, lambda tenant: RouteInput(data=ACADEMY_SETTINGS)),
+    RouteCase(
+        "PUT /academy",
+        {Caller.ADMIN},
+        lambda tenant: RouteInput(data=add_base_version(ACADEMY_SETTINGS, tenant.academy)),
+    ),
     RouteCase("PATCH /staff/{user_id}", {Caller.ADMIN}, build_promotion_input),
     RouteCase("GET /students", ALL_STAFF),
     RouteCase("POST /students", {Caller.ADMIN}, build_new_student_input),
     RouteCase("GET /students/{student_id}", OWN_STAFF),
     RouteCase(
-        "PUT /students/{student_id}", {Caller.ADMIN}, lambda tenant: RouteInput(data=STUDENT_FIELDS)
+        "PUT /students/{student_id}",
+        {Caller.ADMIN},
+        lambda tenant: RouteInput(data=add_base_version(STUDENT_FIELDS, tenant.student)),
     ),
     RouteCase("PUT /students/{student_id}/archive", {Caller.ADMIN}),
     RouteCase("DELETE /students/{student_id}/archive", {Caller.ADMIN}),

@@ -7,7 +7,8 @@ from codetrail.scheduling.tests.lesson_times import list_start_times
 
 
 def put_settings(client, **values):
-    return client.put("/academy", {**ACADEMY_SETTINGS, **values})
+    version = client.get("/me").json()["academy"]["version"]
+    return client.put("/academy", {**ACADEMY_SETTINGS, "base_version": version, **values})
 
 
 @pytest.mark.parametrize("phone_number", ["+82 2 555 0134", "(02) 555-0134", ""])

@@ -12,6 +12,7 @@ from codetrail.students.tests.factories import (
     StudentFactory,
 )
 from tests.clients import create_client
+from tests.versions import add_base_version
 
 STUDENT_ID = uuid4()
 PAPER_CONSENT = {"guardian_name": "Grace Park", "signed_on": "2026-05-30"}
@@ -38,13 +39,30 @@ def test_new_student_has_the_paper_consent(admin_client):
     assert get_profile(admin_client)["paper_consent"] == PAPER_CONSENT
 
 
-def test_retry_with_a_corrected_name_updates_the_same_student(admin_client, course_class):
+def test_retry_creates_no_second_student(admin_client, course_class):
     fields = {"class_id": course_class.id, "paper_consent": PAPER_CONSENT}
-    post_student(admin_client, name="Jnu Park", **fields)
+    post_student(admin_client, **fields)
 
-    post_student(admin_client, name="Jun Park", **fields)
+    response = post_student(admin_client, **fields)
 
-    assert [student.name for student in Student.objects.all()] == ["Jun Park"]
+    assert (response.status_code, Student.objects.count()) == (201, 1)
+
+
+def test_retry_does_not_restore_a_removed_paper_consent(admin_client):
+    student_id = post_student(admin_client, paper_consent=PAPER_CONSENT).json()["id"]
+    admin_client.delete(f"/students/{student_id}/paper-consent")
+
+    response = post_student(admin_client, paper_consent=PAPER_CONSENT)
+
+    assert response.json()["code"] == "already_created"
+
+
+def test_retry_with_another_class_is_refused(admin_client, course_class):
+    post_student(admin_client)
+
+    response = post_student(admin_client, class_id=course_class.id)
+
+    assert response.json()["code"] == "already_created"
 
 
 def test_id_of_another_academy_is_a_conflict(admin_client):
@@ -92,7 +110,7 @@ def test_signature_date_uses_the_academy_time_zone(admin_client, time_machine):
 
 
 def test_edit_changes_the_student(admin_client, student):
-    admin_client.put(f"/students/{student.id}", STUDENT_FIELDS)
+    admin_client.put(f"/students/{student.id}", add_base_version(STUDENT_FIELDS, student))
 
     assert get_profile(admin_client, student.id)["student"] == {
         "id": str(student.id),
@@ -106,7 +124,7 @@ def test_edit_sends_no_data_to_a_guardian_without_consent(admin_client, student,
     parent = GuardianLinkFactory(student=student).parent
     create_client(parent)
 
-    admin_client.put(f"/students/{student.id}", STUDENT_FIELDS)
+    admin_client.put(f"/students/{student.id}", add_base_version(STUDENT_FIELDS, student))
 
     [event] = [event for event in emitted_events if parent.id in event.user_ids]
     assert (event.name, event.payload) == ("account.changed", {})

@@ -22,9 +22,10 @@ class AttendanceInputSerializer(serializers.Serializer):
     arrival_time = ClockTimeField(allow_null=True, default=None)
     departure_time = ClockTimeField(allow_null=True, default=None)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")
-    base_version = BaseVersionField()
-    replaces_record = serializers.BooleanField(
-        default=True, help_text="False refuses the request if the day already has a record."
+    base_version = serializers.CharField(
+        required=False,
+        help_text="The `version` of the edited day. Without it, a day that already has a record"
+        " gets 409 `already_recorded`.",
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -38,6 +39,10 @@ class AttendanceInputSerializer(serializers.Serializer):
             message = "The departure can’t be before the arrival."
             raise serializers.ValidationError({"departure_time": message})
         return attrs
+
+
+class AttendanceRemovalQuerySerializer(serializers.Serializer):
+    base_version = BaseVersionField()
 
 
 class AttendanceHistoryEntrySerializer(serializers.Serializer):

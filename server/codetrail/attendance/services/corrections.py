@@ -34,16 +34,16 @@ def save_attendance(
     arrival_time: time | None,
     departure_time: time | None,
     note: str,
-    replaces_record: bool,
     user: User,
     base_version: str | None = None,
 ) -> AttendanceRecord:
-    """Without a `status`, it follows from `arrival_time`."""
+    """A missing `status` follows from `arrival_time`. Replacing a record needs `base_version`."""
     lesson = lock_lesson(lesson_id=_get_or_create_lesson(course_class, date).id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
     check_not_before_birth(student=student, day=date, field_path="date")
-    check_version(version=calculate_attendance_version(previous), base_version=base_version)
-    if previous.status and not replaces_record:
+    if base_version is not None:
+        check_version(version=calculate_attendance_version(previous), base_version=base_version)
+    elif previous.status:
         raise AlreadyRecordedError
     arrived_at = _build_timestamp(lesson, arrival_time, recorded_at=previous.arrived_at)
     current = replace(
@@ -65,9 +65,11 @@ def save_attendance(
 
 
 @transaction.atomic
-def delete_attendance(*, lesson_id: UUID, student_id: UUID, user: User) -> None:
+def delete_attendance(*, lesson_id: UUID, student_id: UUID, base_version: str, user: User) -> None:
     lesson = lock_lesson(lesson_id=lesson_id)
     student, previous = get_student_record(lesson_id=lesson.id, student_id=student_id)
+    if previous.status:
+        check_version(version=calculate_attendance_version(previous), base_version=base_version)
     current = AttendanceRecord(student.id, lesson.id)
     save_student_changes({lesson: AttendanceChange(student, previous, current)}, user=user)
     if lesson.is_unscheduled and not lesson.attendances.exists():

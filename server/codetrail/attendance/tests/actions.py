@@ -1,5 +1,6 @@
 """Requests and job runs that the attendance tests share."""
 
+from codetrail.attendance.selectors.history import calculate_attendance_version
 from codetrail.attendance.tasks import run_cutoff
 from codetrail.notifications.tests.pushes import run_delivery_tasks
 
@@ -27,7 +28,22 @@ def post_missing_alert(client, student, lesson):
 
 def post_correction(client, student, lesson, **fields):
     body = {"class_id": lesson.course_class_id, "date": lesson.date, **fields}
-    return client.post(f"/students/{student.id}/attendance/history", body)
+    rows = student.attendances.filter(
+        lesson__course_class=lesson.course_class_id, lesson__date=body["date"]
+    )
+    path = f"/students/{student.id}/attendance/history"
+    return client.post(path, build_version_fields(rows) | body)
+
+
+def delete_record(client, student, lesson_id, **fields):
+    query = build_version_fields(student.attendances.filter(lesson=lesson_id)) | fields
+    path = f"/lessons/{lesson_id}/students/{student.id}/attendance"
+    return client.delete(path, query_params=query)
+
+
+def build_version_fields(attendances):
+    attendance = attendances.first()
+    return {"base_version": calculate_attendance_version(attendance)} if attendance else {}
 
 
 def post_absence_report(client, student, lessons, reason="Family trip"):

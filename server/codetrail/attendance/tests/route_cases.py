@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from codetrail.attendance.tests.actions import build_version_fields
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.permissions.route_case import ALL_ADMINS, OWN_STAFF, Caller, RouteCase, RouteInput
@@ -35,6 +36,11 @@ def build_lesson_input(tenant):
     return RouteInput({"lesson_id": create_running_lesson(tenant).id})
 
 
+def build_removal_input(tenant):
+    lesson = create_attended_lesson(tenant)
+    return RouteInput({"lesson_id": lesson.id}, build_version_fields(lesson.attendances))
+
+
 def build_correction_input(tenant):
     data = {"class_id": tenant.course_class.id, "date": "2026-05-27", "status": "present"}
     return RouteInput(data=data)
@@ -65,7 +71,7 @@ ROUTE_CASES = [
     RouteCase(f"POST {LESSON_PATH}/arrivals/undo", OWN_STAFF, build_batch_input),
     RouteCase(f"POST {LESSON_PATH}/departures", OWN_STAFF, build_batch_input),
     RouteCase(f"POST {LESSON_PATH}/departures/undo", OWN_STAFF, build_batch_input),
-    RouteCase(f"DELETE {LESSON_STUDENT_PATH}/attendance", OWN_STAFF, build_lesson_input),
+    RouteCase(f"DELETE {LESSON_STUDENT_PATH}/attendance", OWN_STAFF, build_removal_input),
     RouteCase(f"POST {LESSON_STUDENT_PATH}/excuse", OWN_STAFF, build_lesson_input),
     RouteCase(f"POST {LESSON_STUDENT_PATH}/missing-alert", OWN_STAFF, build_lesson_input),
     RouteCase(f"GET {STUDENT_PATH}/attendance", OWN_STAFF | LINKED_PARENT),

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from codetrail.attendance.tests.actions import (
+    delete_record,
     list_statuses,
     post_correction,
     post_excuse,
@@ -108,10 +109,9 @@ def test_class_of_another_academy_is_refused(teacher_client, parent, student):
 
 def test_adding_a_day_does_not_overwrite_its_record(teacher_client, parent, student, lesson):
     AttendanceFactory(student=student, lesson=lesson)
+    body = {"class_id": lesson.course_class_id, "date": lesson.date, "status": "excused"}
 
-    response = post_correction(
-        teacher_client, student, lesson, status="excused", replaces_record=False
-    )
+    response = teacher_client.post(f"/students/{student.id}/attendance/history", body)
 
     assert (response.json()["code"], list_statuses(student)) == ("already_recorded", ["present"])
 
@@ -128,7 +128,7 @@ def test_removed_absence_is_not_recreated(teacher_client, parent, student, lesso
     set_clock("18:00")
     run_cutoff_job()
 
-    teacher_client.delete(f"/lessons/{lesson.id}/students/{student.id}/attendance")
+    delete_record(teacher_client, student, lesson.id)
     run_cutoff_job()
 
     assert list_statuses(student) == []
@@ -160,10 +160,6 @@ def add_unscheduled_day(client, student, lesson):
     return post_correction(client, student, lesson, date="2026-05-29", status="present")
 
 
-def remove_day(client, student, lesson_id):
-    client.delete(f"/lessons/{lesson_id}/students/{student.id}/attendance")
-
-
 def test_added_day_is_not_a_lesson_of_the_classmates(
     teacher_client, parent, student, classmate, lesson
 ):
@@ -178,13 +174,13 @@ def test_added_day_is_not_a_lesson_of_the_classmates(
 def test_removing_an_added_day_leaves_no_lesson(teacher_client, parent, student, lesson):
     record = add_unscheduled_day(teacher_client, student, lesson).json()
 
-    remove_day(teacher_client, student, record["lesson_id"])
+    delete_record(teacher_client, student, record["lesson_id"])
 
     assert list(lesson.course_class.lessons.all()) == [lesson]
 
 
 def test_removed_day_can_be_added_again(teacher_client, parent, student, lesson):
     record = add_unscheduled_day(teacher_client, student, lesson).json()
-    remove_day(teacher_client, student, record["lesson_id"])
+    delete_record(teacher_client, student, record["lesson_id"])
 
     assert add_unscheduled_day(teacher_client, student, lesson).status_code == 200

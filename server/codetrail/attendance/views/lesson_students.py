@@ -9,17 +9,24 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
 from codetrail.attendance.serializers.check_ins import AttendanceRecordSerializer
+from codetrail.attendance.serializers.history import AttendanceRemovalQuerySerializer
 from codetrail.attendance.services.alerts import send_missing_alert
 from codetrail.attendance.services.corrections import delete_attendance
 from codetrail.attendance.services.excuses import excuse_lessons
+from codetrail.core.validation import validate_query
 
 
 class LessonAttendanceView(APIView):
     permission_classes = [IsStaff]
 
-    @extend_schema(operation_id="delete_attendance", responses={204: None})
+    @extend_schema(
+        operation_id="delete_attendance",
+        parameters=[AttendanceRemovalQuerySerializer],
+        responses={204: None},
+    )
     def delete(self, request: AuthenticatedRequest, lesson_id: UUID, student_id: UUID) -> Response:
-        delete_attendance(lesson_id=lesson_id, student_id=student_id, user=request.user)
+        query = validate_query(request, AttendanceRemovalQuerySerializer)
+        delete_attendance(lesson_id=lesson_id, student_id=student_id, user=request.user, **query)
         return Response(status=204)
 
 

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import Academy
-from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
 from codetrail.core.versions import check_version
 from codetrail.courses.errors import CourseInUseError
 from codetrail.courses.events import emit_course_changed
@@ -13,17 +13,16 @@ from codetrail.courses.models import Course
 
 @transaction.atomic
 def create_course(*, academy: Academy, id: UUID, title: str, track: str, ordered: bool) -> Course:
-    course, is_created = get_or_create_by_id(
+    course, _ = get_or_create_by_id(
         academy.courses.all(), id=id, academy=academy, title=title, track=track, ordered=ordered
     )
-    if is_created:
-        return course
-    return update_course(course_id=id, title=title, track=track, ordered=ordered)
+    check_retried_values(course, title=title, track=track, ordered=ordered)
+    return course
 
 
 @transaction.atomic
 def update_course(
-    *, course_id: UUID, title: str, track: str, ordered: bool, base_version: str | None = None
+    *, course_id: UUID, title: str, track: str, ordered: bool, base_version: str
 ) -> Course:
     course = lock_course(course_id=course_id)
     check_version(version=course.version, base_version=base_version)

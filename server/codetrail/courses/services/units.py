@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 from django.shortcuts import get_object_or_404
 
+from codetrail.core.client_ids import check_retried_values
 from codetrail.core.errors import ConflictError
 from codetrail.core.versions import check_version
 from codetrail.courses.errors import StaleUnitOrderError, UnitLimitError
@@ -20,14 +21,15 @@ class NewUnit(TypedDict):
 
 @transaction.atomic
 def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
-    """Append `units` to the course. A retry updates the units that it already has."""
+    """Append `units` to the course. A retry skips the units that it already has."""
     course = lock_course(course_id=course_id)
-    existing_ids = set(course.units.values_list("id", flat=True))
-    rows = [Unit(academy_id=course.academy_id, course=course, **unit) for unit in units]
-    retried_rows = [row for row in rows if row.id in existing_ids]
-    Unit.objects.bulk_update(retried_rows, ["title", "material_url"])
-
-    new_rows = [row for row in rows if row.id not in existing_ids]
+    saved_units = course.units.in_bulk()
+    new_rows = []
+    for unit in units:
+        if unit["id"] in saved_units:
+            check_retried_values(saved_units[unit["id"]], **unit)
+        else:
+            new_rows.append(Unit(academy_id=course.academy_id, course=course, **unit))
     existing_units = _list_all_units(course)
     _save_order(existing_units)
     _assign_order(existing_units + new_rows)
@@ -40,9 +42,7 @@ def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
 
 
 @transaction.atomic
-def update_unit(
-    *, unit_id: UUID, title: str, material_url: str | None, base_version: str | None = None
-) -> Unit:
+def update_unit(*, unit_id: UUID, title: str, material_url: str | None, base_version: str) -> Unit:
     unit = _lock_course_of_unit(unit_id=unit_id).units.get(id=unit_id)
     check_version(version=unit.version, base_version=base_version)
     unit.title = title
@@ -53,9 +53,7 @@ def update_unit(
 
 
 @transaction.atomic
-def reorder_units(
-    *, course_id: UUID, unit_ids: list[UUID], base_version: str | None = None
-) -> Course:
+def reorder_units(*, course_id: UUID, unit_ids: list[UUID], base_version: str) -> Course:
     """Number the units in the order of `unit_ids`, which must list every unarchived unit once."""
     course = lock_course(course_id=course_id)
     check_version(version=course.unit_order_version, base_version=base_version)

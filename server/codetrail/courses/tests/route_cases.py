@@ -8,14 +8,19 @@ from tests.permissions.route_case import (
     RouteCase,
     RouteInput,
 )
+from tests.versions import add_base_version
 
 
 def build_new_course_input(tenant):
     return RouteInput(data=build_course_body())
 
 
+def build_course_edit_input(tenant):
+    return RouteInput(data=add_base_version(build_course_body(), tenant.course))
+
+
 def build_unit_input(tenant):
-    return RouteInput(data=build_unit_body())
+    return RouteInput(data=add_base_version(build_unit_body(), tenant.unit))
 
 
 def build_unit_list_input(tenant):
@@ -23,14 +28,16 @@ def build_unit_list_input(tenant):
 
 
 def build_unit_order_input(tenant):
-    return RouteInput(data={"unit_ids": [tenant.unit.id]})
+    return RouteInput(
+        data={"unit_ids": [tenant.unit.id], "base_version": tenant.course.unit_order_version}
+    )
 
 
 ROUTE_CASES = [
     RouteCase("GET /courses", ALL_STAFF),
     RouteCase("POST /courses", ALL_ADMINS, build_new_course_input),
     RouteCase("GET /courses/{course_id}", OWN_STAFF),
-    RouteCase("PUT /courses/{course_id}", OWN_ADMIN, build_new_course_input),
+    RouteCase("PUT /courses/{course_id}", OWN_ADMIN, build_course_edit_input),
     RouteCase(
         "PUT /courses/{course_id}/archive",
         OWN_ADMIN,

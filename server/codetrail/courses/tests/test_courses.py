@@ -10,13 +10,13 @@ def test_created_course_is_listed(admin_client):
     assert [course["title"] for course in admin_client.get("/courses").json()] == ["Web Basics"]
 
 
-def test_retry_with_an_edited_title_updates_the_same_course(admin_client):
+def test_retry_creates_no_second_course(admin_client):
     body = build_course_body()
     admin_client.post("/courses", body)
 
-    admin_client.post("/courses", {**body, "title": "Web Design"})
+    response = admin_client.post("/courses", body)
 
-    assert Course.objects.get().title == "Web Design"
+    assert (response.status_code, Course.objects.count()) == (201, 1)
 
 
 def test_id_of_another_academys_course_is_a_conflict(admin_client):

@@ -6,6 +6,7 @@ from codetrail.courses.tests.factories import UnitFactory
 from codetrail.courses.tests.request_bodies import build_unit_body
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
+from tests.versions import add_base_version
 
 
 @pytest.fixture
@@ -18,7 +19,12 @@ def post_units(client, course, *unit_bodies):
 
 
 def put_order(client, course, units):
-    return client.put(f"/courses/{course.id}/unit-order", {"unit_ids": [unit.id for unit in units]})
+    body = {"unit_ids": [unit.id for unit in units], "base_version": course.unit_order_version}
+    return client.put(f"/courses/{course.id}/unit-order", body)
+
+
+def put_unit(client, unit, **values):
+    return client.put(f"/units/{unit.id}", add_base_version(build_unit_body(**values), unit))
 
 
 def list_unit_labels(course):
@@ -66,13 +72,13 @@ def test_unit_limit_includes_existing_units(admin_client, course, units):
     "url", ["javascript:alert(1)", "ftp://example.com/a", "https://[", "loops"]
 )
 def test_material_link_must_be_http_or_https(admin_client, units, url):
-    response = admin_client.put(f"/units/{units[0].id}", build_unit_body(material_url=url))
+    response = put_unit(admin_client, units[0], material_url=url)
 
     assert list(response.json()["fields"]) == ["material_url"]
 
 
 def test_edit_saves_the_material_link(admin_client, course, units):
-    admin_client.put(f"/units/{units[0].id}", build_unit_body(material_url="https://example.com/a"))
+    put_unit(admin_client, units[0], material_url="https://example.com/a")
 
     assert course.units.get(seq=1).material_url == "https://example.com/a"
 

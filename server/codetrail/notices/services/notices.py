@@ -7,7 +7,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.models import User
-from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
 from codetrail.core.deletion import delete_rows
 from codetrail.core.versions import check_version
 from codetrail.notices.access_rules import check_can_edit, check_can_post
@@ -49,10 +49,8 @@ def create_notice(
         **vars(content),
     )
     if not is_created:
-        # After a lost response, the author can change the form before retrying.
-        return update_notice(
-            user=user, notice_id=notice_id, content=content, attachment_ids=attachment_ids
-        )
+        check_retried_values(notice, attachment_ids=list(attachment_ids), **vars(content))
+        return notice, TimetableChange()
     recipients = RecipientIndex(academy_id=academy.id).get_notice_recipients(notice)
     with track_notice_change(academy=academy, contents=[content]) as change:
         _save_content(notice=notice, previous=notice, content=content)
@@ -69,7 +67,7 @@ def update_notice(
     notice_id: UUID,
     content: NoticeContent,
     attachment_ids: Sequence[UUID],
-    base_version: str | None = None,
+    base_version: str,
 ) -> tuple[Notice, TimetableChange]:
     notice = _lock_editable_notice(user=user, notice_id=notice_id)
     check_version(version=notice.version, base_version=base_version)

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from codetrail.notices.models import Notice
+
 # Wednesday, on which the default class has a lesson.
 CLOSURE = {"type": "closure", "event_date": "2026-06-03"}
 # Saturday, on which it has none.
@@ -26,12 +28,12 @@ def preview_notice(client, **values):
 
 
 def preview_notice_edit(client, notice, **changes):
-    return client.put(f"/notices/{notice['id']}?preview=true", {**notice, **changes})
+    return client.put(f"/notices/{notice['id']}?preview=true", _build_edit_body(notice, changes))
 
 
 def edit_notice(client, notice, **changes):
     """`notice` is the body of an earlier response."""
-    return client.put(f"/notices/{notice['id']}", {**notice, **changes})
+    return client.put(f"/notices/{notice['id']}", _build_edit_body(notice, changes))
 
 
 def delete_notice(client, notice):
@@ -40,3 +42,7 @@ def delete_notice(client, notice):
 
 def upload_file(client, **values):
     return client.post("/attachments", build_upload_body(**values), format="multipart")
+
+
+def _build_edit_body(notice, changes):
+    return {**notice, "base_version": Notice.objects.get(id=notice["id"]).version, **changes}

@@ -13,6 +13,7 @@ from tests.permissions.route_case import (
     RouteCase,
     RouteInput,
 )
+from tests.versions import add_base_version
 
 READERS = OWN_STAFF | {Caller.LINKED_PARENT}
 
@@ -31,13 +32,13 @@ def build_notice_input(tenant):
     return RouteInput({"notice_id": ClassNoticeFactory(course_class=tenant.course_class).id})
 
 
-def build_edit_input(tenant):
-    return RouteInput(build_notice_input(tenant).path_parameters, build_draft_input(tenant).data)
+def build_edit_input(tenant, build_draft=build_draft_input):
+    notice = ClassNoticeFactory(course_class=tenant.course_class)
+    return RouteInput({"notice_id": notice.id}, add_base_version(build_draft(tenant).data, notice))
 
 
 def build_edit_with_upload_input(tenant):
-    body = build_draft_with_upload_input(tenant).data
-    return RouteInput(build_notice_input(tenant).path_parameters, body)
+    return build_edit_input(tenant, build_draft_with_upload_input)
 
 
 def build_alert_input(tenant):

@@ -53,13 +53,13 @@ def test_teacher_cannot_delete_the_notice_of_an_admin(admin_client, teacher_clie
     assert delete_notice(teacher_client, notice).status_code == 403
 
 
-def test_retry_keeps_one_notice_with_the_latest_text(admin_client):
+def test_retry_creates_no_second_notice(admin_client):
     notice_id = uuid4()
-    post_notice(admin_client, id=notice_id, title="Frist")
+    post_notice(admin_client, id=notice_id)
 
-    post_notice(admin_client, id=notice_id, title="First")
+    response = post_notice(admin_client, id=notice_id)
 
-    assert [notice.title for notice in Notice.objects.all()] == ["First"]
+    assert (response.status_code, Notice.objects.count()) == (201, 1)
 
 
 def test_id_of_a_notice_in_another_academy_is_a_conflict(admin_client):

@@ -11,6 +11,7 @@ from codetrail.scheduling.tasks import generate_upcoming_lessons
 from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.scheduling.tests.lesson_times import list_start_times
 from codetrail.scheduling.tests.request_bodies import build_class_body
+from tests.versions import add_base_version
 
 
 @pytest.fixture(autouse=True)
@@ -22,7 +23,8 @@ def _generate_lessons(course_class):
 def edit_class(admin_client, course_class):
     def send_request(**values):
         body = build_class_body(course_class.course, course_class.teacher, **values)
-        assert admin_client.put(f"/classes/{course_class.id}", body).status_code == 200
+        path = f"/classes/{course_class.id}"
+        assert admin_client.put(path, add_base_version(body, course_class)).status_code == 200
 
     return send_request
 
@@ -126,9 +128,10 @@ def test_restored_class_has_no_lesson_while_archived(admin_client, course_class,
     assert Lesson.objects.earliest("date").date == date(2026, 6, 10)
 
 
-def test_new_time_zone_moves_only_upcoming_lessons(admin_client, time_machine):
+def test_new_time_zone_moves_only_upcoming_lessons(admin_client, academy, time_machine):
     time_machine.move_to("2026-06-02T15:00:00+09:00")
+    body = {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"}
 
-    admin_client.put("/academy", {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"})
+    admin_client.put("/academy", add_base_version(body, academy))
 
     assert list_start_times() == ["Mon 09:00", "Wed 16:00"]

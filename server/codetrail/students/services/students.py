@@ -16,7 +16,7 @@ def update_student(
     name: str,
     birth_date: date,
     school_level: SchoolLevel,
-    base_version: str | None = None,
+    base_version: str,
 ) -> None:
     student.refresh_from_db(from_queryset=Student.objects.select_for_update(no_key=True))
     check_version(version=student.version, base_version=base_version)

@@ -7,7 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
-from codetrail.core.client_ids import get_or_create_by_id
+from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.versions import check_version
 from codetrail.courses.errors import ArchivedCourseError
@@ -63,7 +63,8 @@ def create_class(
         course.classes.all(), id=id, academy=academy, course=course, **values
     )
     if not is_created:
-        return update_class(academy=academy, class_id=id, **values)
+        check_retried_values(course_class, **values)
+        return TimetableChange()
     generate_lessons(course_class=course_class)
     _generate_lessons_after(academy, [values["first_date"], values["last_date"]])
     if source_class is None:
@@ -80,7 +81,7 @@ def update_class(
     *,
     academy: Academy,
     class_id: UUID,
-    base_version: str | None = None,
+    base_version: str,
     effective_date: date | None = None,
     **values: Unpack[ClassValues],
 ) -> TimetableChange:

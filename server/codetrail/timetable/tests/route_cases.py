@@ -2,6 +2,7 @@ from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.scheduling.tests.factories import BookingFactory, LessonFactory
 from codetrail.scheduling.tests.request_bodies import build_class_body
 from tests.permissions.route_case import ALL_STAFF, OWN_ADMIN, OWN_STAFF, RouteCase, RouteInput
+from tests.versions import add_base_version
 
 
 def build_enrollment_input(tenant):
@@ -41,11 +42,15 @@ def build_new_class_input(tenant):
     return build_class_input(tenant, source_class_id=tenant.course_class.id)
 
 
+def build_class_edit_input(tenant):
+    return RouteInput(data=add_base_version(build_class_input(tenant).data, tenant.course_class))
+
+
 ROUTE_CASES = [
     RouteCase("GET /classes", ALL_STAFF),
     RouteCase("POST /classes", OWN_ADMIN, build_new_class_input),
     RouteCase("GET /classes/{class_id}", OWN_ADMIN),
-    RouteCase("PUT /classes/{class_id}", OWN_ADMIN, build_class_input),
+    RouteCase("PUT /classes/{class_id}", OWN_ADMIN, build_class_edit_input),
     RouteCase("PUT /classes/{class_id}/archive", OWN_ADMIN),
     RouteCase("DELETE /classes/{class_id}/archive", OWN_ADMIN),
     RouteCase("GET /students/{student_id}/lessons", OWN_STAFF),

@@ -8,6 +8,7 @@ from codetrail.scheduling.services.lessons import generate_lessons
 from codetrail.scheduling.tests.lesson_times import list_start_times
 from codetrail.scheduling.tests.request_bodies import build_class_body
 from codetrail.timetable.tests.responses import get_notified_count, list_effect_texts
+from tests.versions import add_base_version
 
 TWO_WEEKS = (date(2026, 6, 1), date(2026, 6, 14))
 
@@ -21,7 +22,9 @@ def _generate_lessons(course_class, enrollment):
 def edit_class(admin_client, course, teacher, course_class):
     def send_request(query="", **values):
         body = build_class_body(course, teacher, name=course_class.name) | values
-        return admin_client.put(f"/classes/{course_class.id}{query}", body)
+        return admin_client.put(
+            f"/classes/{course_class.id}{query}", add_base_version(body, course_class)
+        )
 
     return send_request
 
@@ -163,8 +166,10 @@ def test_students_of_a_duplicate_take_its_new_course(duplicate_class, academy, s
     assert student.enrollments.get(course_class=class_id).course == next_course
 
 
-def test_new_time_zone_is_announced(admin_client, parent):
-    admin_client.put("/academy", {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"})
+def test_new_time_zone_is_announced(admin_client, academy, parent):
+    body = {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"}
+
+    admin_client.put("/academy", add_base_version(body, academy))
 
     assert parent.notifications.get().body == (
         "New time: Python Beginner A. Every Monday and Wednesday from Mon 1 June,"

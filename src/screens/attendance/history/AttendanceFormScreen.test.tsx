@@ -10,8 +10,12 @@ import {
 } from "@/testing/builders/attendance";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
-beforeEach(async () => {
-  const day = buildAttendanceDay({ status: "present", arrived_at: buildTimestamp("15:56") });
+function mockHistory(version, dayOverrides = {}) {
+  const day = buildAttendanceDay({
+    status: "present",
+    arrived_at: buildTimestamp("15:56"),
+    ...dayOverrides,
+  });
   mockOperation("getAttendanceHistory", {
     student_name: "Mina Park",
     summary: buildAttendanceSummary(),
@@ -21,11 +25,15 @@ beforeEach(async () => {
         changed_at: day.arrived_at,
         changed_by_name: "Helen Cho",
         reported_reason: null,
-        version: "1",
+        version,
       },
     ],
     classes: [{ id: "python-a", name: "Python Beginner A" }],
   });
+}
+
+beforeEach(async () => {
+  mockHistory("1");
   await renderApp(buildStaffAccount("teacher"));
   await openScreen("StudentAttendance", { studentId: "mina" });
 });
@@ -50,7 +58,7 @@ test("an added day must not replace a record", async () => {
   await pressControl("Save");
 
   await screen.findByText("Attendance saved");
-  expect(requests[0].body).toMatchObject({ date: "2026-05-27", replaces_record: false });
+  expect(requests[0].body).not.toHaveProperty("base_version");
 });
 
 test("a time that the server rejects shows its message", async () => {
@@ -72,6 +80,30 @@ test("a record is removed after a confirmation", async () => {
 
   await screen.findByText("Record removed");
   expect(requests[0].pathParameters).toEqual({ lesson_id: "lesson", student_id: "mina" });
+});
+
+describe("when a colleague has changed the record that is being removed", () => {
+  beforeEach(async () => {
+    mockOperation("deleteAttendance", () => buildErrorResponse(409, { code: "edit_conflict" }));
+    await pressControl(/Arrived 15:56/);
+    mockHistory("2", { left_at: buildTimestamp("18:02") });
+    await pressControl("Remove record");
+    await pressControl("Remove");
+    await screen.findByText("A colleague changed this record");
+  });
+
+  test("the saved record is shown", () => {
+    expect(screen.getByText(/arrived 15:56 · left 18:02/)).toBeOnTheScreen();
+  });
+
+  test("a second confirmation removes the version that was shown", async () => {
+    const requests = mockOperation("deleteAttendance");
+
+    await pressControl("Remove");
+
+    await screen.findByText("Record removed");
+    expect(requests[0].query).toEqual({ base_version: "2" });
+  });
 });
 
 async function saveArrivalTime(time) {

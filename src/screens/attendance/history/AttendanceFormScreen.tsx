@@ -8,15 +8,13 @@ import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { fetchHistoryEntry, saveAttendance, useDeleteAttendance } from "@/queries/attendance";
+import { fetchHistoryEntry, saveAttendance } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
-import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
 
@@ -29,6 +27,7 @@ import {
   STATUS_OPTIONS,
 } from "./attendanceSchema";
 import { AttendanceTimeFields } from "./AttendanceTimeFields";
+import { RemoveRecordButton } from "./RemoveRecordButton";
 
 export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm">) {
   const { closeScreen } = useScreenExit();
@@ -53,30 +52,15 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
         ...values,
         status: values.status === "automatic" ? null : values.status,
         base_version: baseEntry?.version,
-        replaces_record: baseEntry !== undefined,
       });
       closeForm("Attendance saved");
     },
   });
-  const deleteAttendance = useDeleteAttendance(studentId, () => closeForm("Record removed"));
 
   function handleArrivalPick() {
     if (!isStatusChosen) {
       form.setValue("status", "automatic", { shouldDirty: true });
     }
-  }
-
-  function confirmRemoval(lessonId: string) {
-    requestConfirmation({
-      title: "Remove this record?",
-      message: "The day no longer counts in the rate. Guardians who got an alert get a correction.",
-      confirmLabel: "Remove",
-      isDestructive: true,
-      onConfirm() {
-        form.reset();
-        deleteAttendance.mutate(lessonId);
-      },
-    });
   }
 
   return (
@@ -130,13 +114,12 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
       </Card>
       {entry && <LastChange entry={entry} />}
       <TimezoneNote />
-      {day?.status && (
-        <Button
-          label="Remove record"
-          variant="danger"
-          requiresConnection
-          isLoading={deleteAttendance.isPending}
-          onPress={() => confirmRemoval(day.lesson_id)}
+      {entry?.day.status && (
+        <RemoveRecordButton
+          studentId={studentId}
+          entry={entry}
+          onConfirm={() => form.reset()}
+          onRemoved={() => closeForm("Record removed")}
         />
       )}
     </FormScreen>

@@ -88,7 +88,11 @@ export function getNewDayValues(classId = ""): AttendanceValues {
   };
 }
 
-function formatStatusAndTimes({ status, arrival_time, departure_time }: AttendanceValues): string {
+export function formatStatusAndTimes({
+  status,
+  arrival_time,
+  departure_time,
+}: AttendanceValues): string {
   if (status === null) {
     return "No record";
   }
