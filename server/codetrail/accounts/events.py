@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db.models import Q
 
-from codetrail.accounts.models import SessionToken
+from codetrail.accounts.models import STAFF_ROLES, SessionToken
 from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
 from codetrail.realtime.pacing import get_broadcast_fields
@@ -13,6 +13,17 @@ from codetrail.realtime.rooms import get_user_room
 def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
     is_recipient = Q(user_id__in=list(user_ids))
     emit_on_commit(event, lambda: [_build_message(payload, list_user_rooms(is_recipient))])
+
+
+def emit_to_staff(event: Event, payload: Payload, *, academy_id: UUID) -> None:
+    emit_on_commit(
+        event, lambda: [_build_message(payload, list_staff_rooms(academy_id=academy_id))]
+    )
+
+
+def emit_academy_changed(*, academy_id: UUID) -> None:
+    """Make the staff's open apps refetch after a change to the courses, classes or staff."""
+    emit_to_staff(Event.ACCOUNT_CHANGED, {}, academy_id=academy_id)
 
 
 def emit_account_changed(*, user_ids: Iterable[UUID]) -> None:
@@ -40,6 +51,10 @@ def list_user_rooms(condition: Q) -> list[str]:
         get_user_room(user_id=user_id, session_id=session_id)
         for session_id, user_id in list_sessions(condition)
     ]
+
+
+def list_staff_rooms(*, academy_id: UUID) -> list[str]:
+    return list_user_rooms(Q(user__academy=academy_id, user__role__in=STAFF_ROLES))
 
 
 def _build_message(payload: Payload, rooms: list[str]) -> EventMessage:

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from codetrail.accounts.events import emit_to_users
+from codetrail.accounts.events import emit_to_staff, emit_to_users
 from codetrail.accounts.models import User
 from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.attendance.records import AttendanceRecord
@@ -20,3 +20,8 @@ def emit_absence_report_changed(record: AttendanceRecord, *, parent: User) -> No
     user_ids = [parent.id, *list_staff_ids(academy_id=parent.get_academy().id)]
     payload = AttendanceRecordSerializer(record).data
     emit_to_users(Event.ATTENDANCE_CHANGED, payload, user_ids=user_ids)
+
+
+def emit_missing_alert_sent(record: AttendanceRecord, *, academy_id: UUID) -> None:
+    payload = AttendanceRecordSerializer(record).data
+    emit_to_staff(Event.ATTENDANCE_CHANGED, payload, academy_id=academy_id)

@@ -1,6 +1,6 @@
-from codetrail.accounts.events import emit_account_changed, emit_to_users
+from codetrail.accounts.events import emit_account_changed, emit_to_staff
 from codetrail.accounts.models import Academy
-from codetrail.accounts.selectors.staff import list_admin_ids, list_staff_ids
+from codetrail.accounts.selectors.staff import list_admin_ids
 from codetrail.privacy.models import DeletionRequest
 from codetrail.realtime.events import Event
 
@@ -15,4 +15,4 @@ def emit_deletion_request_changed(*, request: DeletionRequest) -> None:
 
 def emit_student_deleted(*, academy: Academy) -> None:
     """Make the staff's open apps discard their cached screens. The event has no payload."""
-    emit_to_users(Event.STUDENT_DELETED, {}, user_ids=list_staff_ids(academy_id=academy.id))
+    emit_to_staff(Event.STUDENT_DELETED, {}, academy_id=academy.id)

@@ -5,12 +5,10 @@ from django.db.models import Q
 
 from codetrail.accounts.events import (
     emit_account_changed,
-    emit_to_users,
+    emit_to_staff,
     list_sessions,
-    list_user_rooms,
+    list_staff_rooms,
 )
-from codetrail.accounts.models import STAFF_ROLES
-from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
 from codetrail.realtime.rooms import get_student_room
@@ -23,7 +21,7 @@ def emit_for_students(event: Event, payloads: Mapping[UUID, Payload], *, academy
     """Emit each payload, keyed by student id, to that student's consented guardians and staff."""
 
     def list_messages() -> list[EventMessage]:
-        staff_rooms = list_user_rooms(Q(user__academy=academy_id, user__role__in=STAFF_ROLES))
+        staff_rooms = list_staff_rooms(academy_id=academy_id)
         guardian_rooms = _get_guardian_rooms(list(payloads))
         return [
             EventMessage(payload, guardian_rooms[student_id] + staff_rooms)
@@ -46,7 +44,7 @@ def emit_guardian_accounts_changed(*, student_ids: Iterable[UUID]) -> None:
 
 def emit_roster_changed(*, academy_id: UUID) -> None:
     """Make the staff's open apps refetch after a change to many students. It has no payload."""
-    emit_to_users(Event.ROSTER_CHANGED, {}, user_ids=list_staff_ids(academy_id=academy_id))
+    emit_to_staff(Event.ROSTER_CHANGED, {}, academy_id=academy_id)
 
 
 def _get_guardian_rooms(student_ids: list[UUID]) -> dict[UUID, list[str]]:

@@ -3,7 +3,10 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 
-from codetrail.accounts.events import emit_account_changed, emit_sessions_ended
+from codetrail.accounts.events import (
+    emit_academy_changed,
+    emit_sessions_ended,
+)
 from codetrail.accounts.models import STAFF_ROLES, Academy, Role, User
 from codetrail.accounts.services.staff import check_other_admin_exists
 from codetrail.core.deletion import delete_rows
@@ -22,13 +25,13 @@ def update_staff_member(
     if role is not None:
         member.role = role
         member.save(update_fields=["role"])
-        emit_account_changed(user_ids=[member.id])
     if is_active is False:
         cancel_teacher_meetings(teacher=member)
         _end_sessions(member)
     if is_active is not None:
         member.is_active = is_active
         member.save(update_fields=["is_active"])
+    emit_academy_changed(academy_id=academy.id)
     return member
 
 

@@ -21,6 +21,7 @@ from codetrail.attendance.alert_texts import (
     build_missing_text,
 )
 from codetrail.attendance.errors import NoGuardianError, StudentNotMissingError
+from codetrail.attendance.events import emit_missing_alert_sent
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, is_arrival_overdue
 from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_recipients
@@ -62,6 +63,7 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
         series_key=get_status_series_key(lesson_id=lesson.id, student_id=student.id),
     )
     notify_guardians([message])
+    emit_missing_alert_sent(record, academy_id=lesson.academy_id)
 
 
 def send_change_alerts(changes: Sequence[AttendanceChange], *, lesson: Lesson) -> None:

@@ -17,6 +17,7 @@ def create_course(*, academy: Academy, id: UUID, title: str, track: str, ordered
         academy.courses.all(), id=id, academy=academy, title=title, track=track, ordered=ordered
     )
     check_retried_values(course, title=title, track=track, ordered=ordered)
+    emit_course_changed(course=course)
     return course
 
 
@@ -43,6 +44,7 @@ def archive_course(*, course_id: UUID) -> None:
         raise CourseInUseError("Students still take this course. Change their course first.")
     course.archived = True
     course.save()
+    emit_course_changed(course=course)
 
 
 @transaction.atomic
@@ -50,6 +52,7 @@ def restore_course(*, course_id: UUID) -> None:
     course = lock_course(course_id=course_id)
     course.archived = False
     course.save()
+    emit_course_changed(course=course)
 
 
 def lock_course(*, course_id: UUID) -> Course:

@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from codetrail.accounts.errors import AlreadyMemberError
+from codetrail.accounts.events import emit_academy_changed
 from codetrail.accounts.models import Academy, Role, StaffInvitation, User
 from codetrail.accounts.services.academies import lock_user
 from codetrail.core.deletion import delete_rows
@@ -31,6 +32,7 @@ def invite_staff_member(
         email=email, defaults={"display_name": display_name, "role": role, "expires_at": expires_at}
     )
     _queue_email(invitation)
+    emit_academy_changed(academy_id=academy.id)
     return invitation
 
 
@@ -50,6 +52,7 @@ def resend_invitation(*, academy: Academy, invitation_id: UUID) -> None:
 def revoke_invitation(*, academy: Academy, invitation_id: UUID) -> None:
     invitation = get_object_or_404(academy.staff_invitations, id=invitation_id)
     delete_rows(StaffInvitation.objects.filter(id=invitation.id))
+    emit_academy_changed(academy_id=academy.id)
 
 
 @transaction.atomic
@@ -75,6 +78,7 @@ def _consume_invitation(*, user: User, invitation_id: UUID) -> StaffInvitation:
     invitations = StaffInvitation.objects.filter(email=user.email, expires_at__gt=timezone.now())
     invitation = get_object_or_404(invitations.select_for_update(), id=invitation_id)
     invitation.delete()
+    emit_academy_changed(academy_id=invitation.academy_id)
     return invitation
 
 

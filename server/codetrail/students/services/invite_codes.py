@@ -6,6 +6,7 @@ from django.utils import timezone
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.deletion import delete_rows
 from codetrail.students.errors import ArchivedStudentError
+from codetrail.students.events import emit_roster_changed
 from codetrail.students.invite_codes import (
     INVITE_CODE_LIFETIME,
     generate_invite_code,
@@ -18,6 +19,7 @@ def create_invite_code(*, invite_code_id: UUID, student: Student) -> InviteCode:
     invite_code, _ = get_or_create_by_id(
         student.invite_codes.all(), id=invite_code_id, **_generate_field_values(student)
     )
+    emit_roster_changed(academy_id=student.academy_id)
     return invite_code
 
 
@@ -30,6 +32,7 @@ def create_invite_codes(*, students: Sequence[Student]) -> list[InviteCode]:
 
 def revoke_invite_code(*, invite_code: InviteCode) -> None:
     delete_rows(InviteCode.objects.filter(id=invite_code.id))
+    emit_roster_changed(academy_id=invite_code.student.academy_id)
 
 
 def _generate_field_values(student: Student) -> dict[str, object]:

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from codetrail.accounts.events import emit_academy_changed
 from codetrail.accounts.models import Academy, User
 from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
 from codetrail.core.errors import InvalidInputError
@@ -67,6 +68,7 @@ def create_class(
         return TimetableChange()
     generate_lessons(course_class=course_class)
     _generate_lessons_after(academy, [values["first_date"], values["last_date"]])
+    emit_academy_changed(academy_id=academy.id)
     if source_class is None:
         return TimetableChange()
     # The students would be absent from a lesson that started before they were enrolled.
@@ -123,6 +125,7 @@ def archive_class(*, academy: Academy, class_id: UUID) -> TimetableChange:
             enrollments=course_class.enrollments.all(), today=academy.get_local_date()
         )
         cancel_class_meetings(course_class=course_class)
+    emit_academy_changed(academy_id=academy.id)
     return change
 
 
@@ -138,6 +141,7 @@ def restore_class(*, academy: Academy, class_id: UUID) -> TimetableChange:
         resume_enrollments(
             enrollments=course_class.enrollments.all(), today=academy.get_local_date()
         )
+    emit_academy_changed(academy_id=academy.id)
     return change
 
 
