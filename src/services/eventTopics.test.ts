@@ -51,3 +51,11 @@ test.each([
 
   expect(listConcernedQueries(queryNames, { name }).length).toBeLessThanOrEqual(2);
 });
+
+test("a read notice concerns only the read counts", () => {
+  const queryNames = listConcernedQueries(["notice-readership", "notices", "today"], {
+    name: "readership.changed",
+  });
+
+  expect(queryNames).toEqual(["notice-readership", "notices"]);
+});

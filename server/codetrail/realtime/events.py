@@ -23,6 +23,7 @@ class Event(StrEnum):
     SCHEDULE_CHANGED = "schedule.changed"
     NOTICE_CREATED = "notice.created"
     NOTICE_CHANGED = "notice.changed"
+    READERSHIP_CHANGED = "readership.changed"
     MEETING_CHANGED = "meeting.changed"
     NOTIFICATION_CREATED = "notification.created"
     STUDENT_CHANGED = "student.changed"

@@ -125,3 +125,14 @@ def test_query_count_does_not_grow_with_items(parent_client, enrollment, notice,
         AttachmentFactory(notice=class_notice)
 
     assert count_queries(lambda: parent_client.get("/inbox")) == expected_count
+
+
+@pytest.mark.parametrize("path", ["/inbox/notices/{notice.id}/read", "/inbox/read"])
+def test_only_first_read_is_emitted_to_staff(parent_client, admin, notice, emitted_events, path):
+    create_client(admin)
+
+    parent_client.post(path.format(notice=notice))
+    parent_client.post(path.format(notice=notice))
+
+    [event] = emitted_events
+    assert (event.name, event.user_ids) == ("readership.changed", {admin.id})
