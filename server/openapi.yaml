@@ -1496,6 +1496,14 @@ paths:
     delete:
       operationId: delete_attendance
       parameters:
+      - in: query
+        name: base_version
+        schema:
+          type: string
+          minLength: 1
+        description: The `version` on which the edit is based. If it is outdated,
+          the response is 409 `edit_conflict`.
+        required: true
       - in: path
         name: lesson_id
         schema:
@@ -3664,8 +3672,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - late_grace_min
       - name
       - phone_number
@@ -4257,12 +4266,8 @@ components:
           maxLength: 500
         base_version:
           type: string
-          description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
-        replaces_record:
-          type: boolean
-          default: true
-          description: False refuses the request if the day already has a record.
+          description: The `version` of the edited day. Without it, a day that already
+            has a record gets 409 `already_recorded`.
       required:
       - class_id
       - date
@@ -4538,13 +4543,14 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
         effective_date:
           type: string
           format: date
           nullable: true
           description: The first date of these days and times. Null is today.
       required:
+      - base_version
       - end_time
       - name
       - start_time
@@ -4764,8 +4770,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - ordered
       - title
       - track
@@ -6665,8 +6672,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - body
       - class_id
       - title
@@ -7834,7 +7842,7 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
         unit_id:
           type: string
           format: uuid
@@ -7870,6 +7878,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SharedProblemInput'
+      required:
+      - base_version
     SharedProblem:
       type: object
       properties:
@@ -8123,8 +8133,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - birth_date
       - name
       - school_level
@@ -8644,8 +8655,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - material_url
       - title
     UnitGrades:
@@ -8736,8 +8748,9 @@ components:
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
-            the response is 409 `edit_conflict`. Without it, the edit is unconditional.
+            the response is 409 `edit_conflict`.
       required:
+      - base_version
       - unit_ids
     UnitResult:
       type: object

@@ -81,8 +81,8 @@ export function useConfirmMeeting() {
 export function useCancelMeeting() {
   return useActionMutation(
     (meeting: Meeting) => api.cancelMeeting(meeting.id, buildDecision(meeting)),
-    (_result, { status }) =>
-      showSnackbar(status === "requested" ? "Request declined" : "Meeting cancelled"),
+    (savedMeeting) =>
+      showSnackbar(savedMeeting.is_declined ? "Request declined" : "Meeting cancelled"),
   );
 }
 

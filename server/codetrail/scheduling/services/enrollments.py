@@ -11,8 +11,8 @@ from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.models import Course
 from codetrail.scheduling.errors import ArchivedClassError, ClassSizeLimitError
+from codetrail.scheduling.events import emit_enrollments_changed
 from codetrail.scheduling.models import CourseClass, Enrollment
-from codetrail.students.events import emit_guardian_accounts_changed
 
 
 def enroll_students(
@@ -91,7 +91,7 @@ def set_enrollment_end(*, enrollment: Enrollment, ended_at: date | None) -> None
     enrollment.ended_at = ended_at
     if enrollment.last_date < enrollment.started_at:
         enrollment.delete()
-        emit_guardian_accounts_changed(student_ids=[enrollment.student_id])
+        emit_enrollments_changed([enrollment])
         return
     enrollment.save(update_fields=["ended_at"])
     # A later end can reach the student's next enrollment in the class.
@@ -114,7 +114,7 @@ def merge_enrollments(enrollments: Sequence[Enrollment]) -> None:
     Enrollment.objects.bulk_create(
         merged_enrollments, update_conflicts=True, unique_fields=["id"], update_fields=["ended_at"]
     )
-    emit_guardian_accounts_changed(student_ids=student_ids)
+    emit_enrollments_changed(enrollments)
 
 
 def _merge_group(enrollments: list[Enrollment]) -> list[Enrollment]:
