@@ -53,6 +53,8 @@ class AcademyDriver:
         """Return the response, or None if the server refuses the write."""
         response = getattr(client or self.admin_client, method)(path, body)
         if response.status_code in REFUSAL_STATUSES:
+            # A rule that omits a required field would never change anything.
+            assert b"This field is required" not in response.content
             return None
         assert response.status_code < 300, response.content
         return response

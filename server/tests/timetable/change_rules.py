@@ -137,6 +137,7 @@ class ChangeRules(MachineBase):
         dates = {"effective_date": schedule.effective_date, "last_date": last_date}
         body = self.build_class_body(class_name, schedule) | dates
         path = f"/classes/{self.driver.class_ids[class_name]}"
+        body["base_version"] = self.driver.fetch_json(path)["course_class"]["version"]
         if self.driver.send_timetable_write("put", path, body):
             self.reference.schedules[class_name].append(schedule)
             self.reference.last_dates[class_name] = last_date
