@@ -53,6 +53,7 @@ MIDDLEWARE = [
     "codetrail.core.middleware.isolate_timezone",
     "codetrail.core.app_version.MinAppVersionMiddleware",
     "codetrail.core.write_conflicts.WriteConflictMiddleware",
+    "codetrail.core.request_retry.RequestRetryMiddleware",
 ]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 ROOT_URLCONF = "config.urls"

@@ -1,3 +1,4 @@
+import re
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
@@ -25,20 +26,20 @@ def run_concurrently(functions):
         return list(executor.map(run_function, functions))
 
 
-def run_interleaved(first_function, second_function):
-    """Return both results. `first_function` pauses before its first write to the database.
+def run_interleaved(first_function, second_function, *, sql_pattern="^(INSERT|UPDATE|DELETE)"):
+    """Return both results. `first_function` pauses before its first match of `sql_pattern`.
 
     It continues when `second_function` has finished or waits for one of its locks.
     """
     futures = []
 
-    def pause_before_first_write(execute, sql, *arguments):
-        if not futures and sql.startswith(("INSERT", "UPDATE", "DELETE")):
+    def pause_before_first_match(execute, sql, *arguments):
+        if not futures and re.search(sql_pattern, sql):
             futures.append(executor.submit(run_concurrently, [second_function]))
             wait_until(lambda: futures[0].done() or _is_blocking_another_connection())
         return execute(sql, *arguments)
 
-    with ThreadPoolExecutor(1) as executor, connection.execute_wrapper(pause_before_first_write):
+    with ThreadPoolExecutor(1) as executor, connection.execute_wrapper(pause_before_first_match):
         return [first_function(), *futures[0].result()]
 
 

@@ -17,8 +17,6 @@ CONCURRENCY_ERRORS = (
     errors.LockNotAvailable,
     # The referenced row was deleted after the request read it.
     errors.ForeignKeyViolation,
-    # The same, for a row that a policy reads, such as a consent.
-    errors.InsufficientPrivilege,
 )
 
 

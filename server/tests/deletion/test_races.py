@@ -6,9 +6,11 @@ import pytest
 from django.db import transaction
 
 from codetrail.accounts.services import write_locks
-from codetrail.attendance.tests.actions import post_arrival, post_batch
+from codetrail.attendance.tests.actions import post_absence_report, post_arrival, post_batch
 from codetrail.attendance.tests.factories import create_classmate
 from codetrail.learning.tests.grading.publisher import FEEDBACK, GradePublisher
+from codetrail.meetings.tests.factories import MeetingSlotFactory
+from codetrail.meetings.tests.meeting_requests import get_status, post_request
 from codetrail.notices.tests.factories import NoticeFactory
 from codetrail.notices.tests.notice_requests import post_notice
 from codetrail.privacy.tests.deletion_helpers import complete_request, delete_academy
@@ -130,7 +132,7 @@ def test_reading_feedback_during_its_deletion_is_a_conflict(publisher, parent_cl
     assert response.json()["code"] == "concurrent_write"
 
 
-def test_reading_a_notice_during_its_deletion_is_a_conflict(admin_client, parent_client, academy):
+def test_reading_a_notice_during_its_deletion_is_not_found(admin_client, parent_client, academy):
     notice = NoticeFactory(academy=academy)
     read_notice = partial(parent_client.post, f"/inbox/notices/{notice.id}/read")
 
@@ -138,4 +140,39 @@ def test_reading_a_notice_during_its_deletion_is_a_conflict(admin_client, parent
         read_notice, partial(admin_client.delete, f"/notices/{notice.id}")
     )
 
-    assert response.json()["code"] == "concurrent_write"
+    assert response.status_code == 404
+
+
+def test_absence_report_during_a_withdrawal_is_not_found(parent_client, student, enrollment):
+    lesson = LessonFactory(course_class=enrollment.course_class)
+
+    response, _ = run_interleaved(
+        partial(post_absence_report, parent_client, student, [lesson]),
+        partial(parent_client.delete, f"/students/{student.id}/consent"),
+    )
+
+    assert response.status_code == 404
+
+
+def test_meeting_request_during_a_withdrawal_is_cancelled(
+    parent_client, teacher, student, enrollment
+):
+    slot = MeetingSlotFactory(teacher=teacher)
+
+    response, _ = run_interleaved(
+        partial(post_request, parent_client, slot, student),
+        partial(parent_client.delete, f"/students/{student.id}/consent"),
+    )
+
+    assert (response.status_code, get_status(slot)) == (200, "open")
+
+
+@pytest.mark.parametrize("deletion", ["student"], indirect=True)
+def test_read_during_a_deletion_omits_the_student(deletion, teacher_client, academy):
+    notice = NoticeFactory(academy=academy)
+    read_readership = partial(teacher_client.get, f"/notices/{notice.id}/readership")
+
+    # The names are selected after the recipients, which still include the student.
+    response, _ = run_interleaved(read_readership, deletion, sql_pattern='student"."name"')
+
+    assert response.json()["unread_guardians"] == []

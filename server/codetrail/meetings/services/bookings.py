@@ -29,16 +29,22 @@ from codetrail.meetings.services.alerts import (
     notify_teacher,
     record_cancellation,
 )
-from codetrail.meetings.services.transitions import lock_slots, reopen_slot, save_status
+from codetrail.meetings.services.transitions import (
+    lock_parent,
+    lock_slots,
+    reopen_slot,
+    save_status,
+)
 from codetrail.students.models import Student
 
 
 @transaction.atomic
 def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str) -> MeetingSlot:
+    with bypass_row_security():
+        lock_parent(parent=parent)
+    # Empty if the consent ended while this request waited for the lock.
     teacher_ids = list_teacher_ids(student=student)
     with bypass_row_security():
-        # Lock the parent, so that their concurrent requests read each other's meetings.
-        User.objects.select_for_update(no_key=True).get(id=parent.id)
         # Row security hides a slot that another parent holds, which would give 404 instead of 409.
         slot = get_object_or_404(lock_slots(), id=slot_id, teacher__in=teacher_ids)
     is_own_slot = slot.parent_id == parent.id and slot.student_id == student.id

@@ -10,7 +10,12 @@ from codetrail.core.row_security import bypass_row_security
 from codetrail.meetings.closed_days import build_closed_day_condition
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.meetings.services.alerts import notify_teacher, record_cancellation
-from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots, reopen_slot
+from codetrail.meetings.services.transitions import (
+    cancel_for_academy,
+    lock_parent,
+    lock_slots,
+    reopen_slot,
+)
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.students.models import Student
 
@@ -20,8 +25,10 @@ def release_student_meetings(*, student: Student) -> None:
     _reopen_future_meetings(Q(student=student))
 
 
+@bypass_row_security()
 def release_parent_meetings(*, parent: User, student_id: UUID | None = None) -> None:
     """Reopen the future slots that `parent` booked for `student_id`, or for any child if None."""
+    lock_parent(parent=parent)
     condition = Q(parent=parent) if student_id is None else Q(parent=parent, student=student_id)
     _reopen_future_meetings(condition)
 

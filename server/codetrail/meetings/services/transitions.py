@@ -12,6 +12,11 @@ from codetrail.meetings.services.alerts import (
 )
 
 
+def lock_parent(*, parent: User) -> None:
+    """Order the requests of `parent` against each other and against the end of their consent."""
+    User.objects.select_for_update(no_key=True).get(id=parent.id)
+
+
 def lock_slots() -> QuerySet[MeetingSlot]:
     """Lock the selected rows, so that concurrent requests read the updated status."""
     slots = MeetingSlot.objects.select_related("academy", "teacher").order_by("id")
