@@ -29,6 +29,7 @@ const LINK_CASES = [
     expectedRoute: { name: "Notice", params: { noticeId: "open-day" } },
   })),
   { type: "closure", target: "", expectedRoute: { name: "ComingUp" } },
+  { type: "timetable", target: "", expectedRoute: { name: "Notices" } },
   { type: "feedback", target: "", expectedRoute: { name: "Messages" } },
   { type: "meeting", target: "", expectedRoute: { name: "Messages" } },
   {

@@ -57,6 +57,14 @@ test("an admin is warned if the requester is no longer linked", async () => {
   expect(await screen.findByText(/no longer linked/)).toBeOnTheScreen();
 });
 
+test("an admin is warned that deleting an account can end the recording of its children", async () => {
+  await openAsAdmin(buildAdminDeletionRequest({ student_id: null, subject_name: "Grace Park" }));
+
+  await pressControl(/^Grace Park/);
+
+  expect(await screen.findByText(/^Staff can record no attendance .* under 14/)).toBeOnTheScreen();
+});
+
 test("a wrong name is shown as a field error", async () => {
   mockOperation(
     "completeDeletionRequest",

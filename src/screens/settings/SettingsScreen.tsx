@@ -1,5 +1,3 @@
-import Constants from "expo-constants";
-
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
@@ -13,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useAccountQuery } from "@/queries/account";
+import { APP_VERSION } from "@/services/appVersion";
 
 import { ChildrenSection } from "./ChildrenSection";
 import { OtherDevicesRow } from "./OtherDevicesRow";
@@ -62,7 +61,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
         <PrivacySection />
         <SignOutButton />
         <Text variant="caption" color="textSecondary" isCentered>
-          Codetrail {Constants.expoConfig?.version}
+          Codetrail {APP_VERSION}
         </Text>
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import { useIsAdmin } from "@/hooks/account";
 import { useRemovePaperConsent } from "@/queries/students";
 import type { StudentPaperConsent } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
+import { RECORDING_RULE } from "@/utils/consentTexts";
 import { formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
@@ -20,8 +21,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
   function confirmRemoval() {
     requestConfirmation({
       title: "End the paper consent?",
-      message:
-        "Without another consent, attendance and grades can’t be recorded for a student under 14.",
+      message: RECORDING_RULE,
       confirmLabel: "End consent",
       isDestructive: true,
       onConfirm: removeConsent.mutate,

@@ -37,6 +37,18 @@ test("a guardian is unlinked after confirmation", async () => {
   expect(requests[0].pathParameters).toEqual({ guardian_link_id: "grace-link" });
 });
 
+test.each(["Remove Grace Park", "End paper consent"])(
+  "%s first says that staff can record nothing without consent",
+  async (buttonName) => {
+    const paperConsent = { guardian_name: "Grace Park", signed_on: "2026-05-29" };
+    await renderStudent("admin", { paper_consent: paperConsent });
+
+    await pressControl(buttonName);
+
+    expect(await screen.findByText(/Staff can record no attendance .* under 14/)).toBeOnTheScreen();
+  },
+);
+
 test("missing consent states that recording is blocked", async () => {
   await renderStudent("teacher", { is_consent_missing: true, is_recording_allowed: false });
 
