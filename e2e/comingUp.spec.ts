@@ -30,10 +30,10 @@ test("Coming up lists the lessons, closures and make-ups of all children", async
     "Make-up",
     "Make-up",
   ]);
-  await expect(getText(page, /^Jun · /)).toHaveText([
-    "Jun · 16:00 – 18:00",
-    "Jun · 10:00 – 12:00",
-    "Jun · 16:00 – 18:00",
+  await expect(getText(page, /^Jun Park · /)).toHaveText([
+    "Jun Park · 16:00 – 18:00",
+    "Jun Park · 10:00 – 12:00",
+    "Jun Park · 16:00 – 18:00",
   ]);
 });
 
@@ -43,7 +43,7 @@ test("Coming up lists a meeting, which opens Messages", async ({ openApp }) => {
   const page = await openApp(family.parent);
 
   await pressControl(page, /^Coming up/);
-  await pressControl(page, /^Meeting with Daniel Oh Mina · 18:00 – 18:20 Requested/);
+  await pressControl(page, /^Meeting with Daniel Oh Mina Park · 18:00 – 18:20 Requested/);
 
   await expect(getText(page, "Book Meeting")).toBeVisible();
 });

@@ -38,7 +38,7 @@ test("acceptance 10: withdrawal hides the data and shows staff the badge", async
   await confirmDialog(page, "Withdraw consent");
   await pressControl(page, "Back");
 
-  await expect(getText(page, "Mina’s data is hidden")).toBeVisible();
+  await expect(getText(page, "Mina Park’s data is hidden")).toBeVisible();
   await expect(page.getByText("Python Beginner")).toHaveCount(0);
   await expect(studentRow).toContainText("Consent missing");
 });

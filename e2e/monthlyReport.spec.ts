@@ -32,7 +32,7 @@ test("monthly report: last month is shown beside the month before", async ({ ope
   await pressControl(page, /^Monthly report/);
   await pressControl(page, "Previous month");
 
-  await expect(getText(page, "Mina completed 1 unit")).toBeVisible();
+  await expect(getText(page, "Mina Park completed 1 unit")).toBeVisible();
   await expect(getText(page, "Mina solved the maze alone.")).toBeVisible();
   for (const expectedRow of [
     "Study time: 1h 30m. Month before: 1h",

@@ -2997,6 +2997,25 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/deletion:
+    post:
+      operationId: delete_student
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/excuses:
     post:
       operationId: excuse_lessons
@@ -6451,6 +6470,10 @@ components:
           - middle
           type: string
           x-spec-enum-id: 52d6cf65caa3f01b
+        checks_plausibility:
+          type: boolean
+          default: false
+          description: Refuse a likely duplicate or an unusual age with the code `doubtful_student`.
         id:
           type: string
           format: uuid
@@ -8130,6 +8153,10 @@ components:
           - middle
           type: string
           x-spec-enum-id: 52d6cf65caa3f01b
+        checks_plausibility:
+          type: boolean
+          default: false
+          description: Refuse a likely duplicate or an unusual age with the code `doubtful_student`.
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
@@ -8276,6 +8303,9 @@ components:
           type: boolean
         is_recording_allowed:
           type: boolean
+        has_records:
+          type: boolean
+          description: False if an admin can delete the student.
         attention:
           $ref: '#/components/schemas/StudentRiskFlags'
         paper_consent:
@@ -8310,6 +8340,7 @@ components:
       - due_makeups
       - enrollments
       - guardians
+      - has_records
       - invitations
       - invite_codes
       - is_consent_missing

@@ -1,4 +1,4 @@
-import { infiniteQueryOptions, keepPreviousData } from "@tanstack/react-query";
+import { infiniteQueryOptions, keepPreviousData, useMutation } from "@tanstack/react-query";
 
 import { useDebouncedValue } from "@/hooks/debounce";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
@@ -12,9 +12,11 @@ import type {
   PaperConsentInput,
   Student,
   StudentEdit,
+  StudentRow,
 } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
+import { getErrorMessage } from "@/utils/apiError";
 import { matchesSearch } from "@/utils/search";
 
 /** The server searches the whole roster. While offline, the cached rows are searched instead. */
@@ -45,6 +47,27 @@ export function useStudentListQuery(filter: ListStudentsFilter, searchText: stri
   );
 }
 
+/** Requests every page of the list that `useStudentListQuery` loads on scroll. */
+export function useFetchAllStudents(
+  filter: ListStudentsFilter,
+  onSuccess: (students: StudentRow[]) => void,
+) {
+  return useMutation({
+    async mutationFn(search: string) {
+      const students: StudentRow[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await api.listStudents({ filter, search, cursor });
+        students.push(...page.results);
+        cursor = page.next_cursor ?? undefined;
+      } while (cursor !== undefined);
+      return students;
+    },
+    onSuccess,
+    onError: (error) => showSnackbar(getErrorMessage(error)),
+  });
+}
+
 export function useStudentProfileQuery(studentId: string) {
   return useScreenQuery({
     queryKey: ["student-profile", studentId],
@@ -65,6 +88,14 @@ export function updateStudent(studentId: string, input: StudentEdit): Promise<St
 }
 
 export { archiveStudent, restoreStudent } from "@/services/generated/api";
+
+/** `onDeleted` runs before the refetch, which would fail for the student's own screen. */
+export function useDeleteStudent({ id, name }: Student, onDeleted: () => void) {
+  return useActionMutation(
+    () => api.deleteStudent(id).then(onDeleted),
+    () => showSnackbar(`${name} deleted`),
+  );
+}
 
 export function addPaperConsents(batch: PaperConsentBatch): Promise<void> {
   return performWrite(api.addPaperConsents(batch));

@@ -100,6 +100,6 @@ describe("a withdrawal", () => {
 
     await restartApp(adapters);
 
-    expect(await screen.findByText("Mina’s data is hidden")).toBeOnTheScreen();
+    expect(await screen.findByText("Mina Park’s data is hidden")).toBeOnTheScreen();
   });
 });

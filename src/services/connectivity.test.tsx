@@ -84,7 +84,7 @@ test.each([403, 404])("status %d shows an error instead of cached data", async (
 
   await triggerRefetch();
 
-  await screen.findByText("We couldn’t load Mina’s progress");
+  await screen.findByText("We couldn’t load Mina Park’s progress");
   expect(screen.queryByText("40%")).not.toBeOnTheScreen();
 });
 

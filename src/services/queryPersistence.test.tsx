@@ -145,7 +145,7 @@ test("withdrawal clears the child's part even if the connection drops right afte
   await openScreen("Settings");
 
   await pressControl("Withdraw consent for Mina Park");
-  await screen.findByText("Withdraw consent for Mina?");
+  await screen.findByText("Withdraw consent for Mina Park?");
   await pressControl("Withdraw consent");
 
   await waitFor(async () => expect(await readStoredCache()).not.toContain("Python Beginner"));

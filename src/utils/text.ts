@@ -1,3 +1,7 @@
+const HANGUL_NAME = /^[가-힣 ]+$/;
+// Such as the birth year with which the server distinguishes namesakes.
+const TRAILING_REMARK = / \(.*\)$/;
+
 export function formatNumber(value: number): string {
   return value.toLocaleString("en-US");
 }
@@ -17,13 +21,15 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(" · ");
 }
 
-export function getFirstName(name: string): string {
-  return name.split(" ")[0] ?? name;
-}
-
-export function getInitials(name: string): string {
-  const words = name.split(" ").slice(0, 2);
-  return words
+/** Siblings share the first syllable of a Hangul name, so it is shortened to its last two. */
+export function getInitials(label: string): string {
+  const name = label.replace(TRAILING_REMARK, "");
+  if (HANGUL_NAME.test(name)) {
+    return name.replaceAll(" ", "").slice(-2);
+  }
+  return name
+    .split(" ")
+    .filter((_, index, words) => index === 0 || index === words.length - 1)
     .map(([firstLetter]) => firstLetter)
     .join("")
     .toUpperCase();

@@ -9,5 +9,6 @@ urlpatterns = [
     path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("students", students.StudentListView.as_view()),
     path("students/<uuid:student_id>", students.StudentView.as_view()),
+    path("students/<uuid:student_id>/deletion", students.StudentDeletionView.as_view()),
     path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),
 ]

@@ -7,6 +7,7 @@ from codetrail.meetings.models import MeetingStatus
 from codetrail.meetings.selectors import ScheduleFilter
 from codetrail.notifications.serializers import NotificationSerializer
 from codetrail.students.models import Student
+from codetrail.students.serializers.labels import StudentLabelField
 
 MIN_DURATION_MIN = 5
 MAX_DURATION_MIN = 120
@@ -30,7 +31,7 @@ class MeetingSerializer(MeetingSlotSerializer):
     """A slot with its family, whose fields are null while the slot is open."""
 
     student_id = serializers.UUIDField(allow_null=True)
-    student_name = serializers.CharField(source="student.name", allow_null=True)
+    student_name = StudentLabelField(id_source="student_id", source="student.name", allow_null=True)
     parent_name = serializers.CharField(source="parent.display_name", allow_null=True)
     note = serializers.CharField()
     is_declined = serializers.BooleanField(help_text="Cancelled by staff before a confirmation.")

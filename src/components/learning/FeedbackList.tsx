@@ -5,7 +5,6 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
-import { getFirstName } from "@/utils/text";
 
 interface FeedbackListProps {
   studentName: string;
@@ -22,7 +21,7 @@ export function FeedbackList({ studentName, query, ...listProps }: FeedbackListP
       items={query.data}
       layout="cards"
       newItemLabel="New feedback"
-      errorTitle={`We couldn’t load ${getFirstName(studentName)}’s feedback`}
+      errorTitle={`We couldn’t load ${studentName}’s feedback`}
       skeleton={
         <>
           <CardSkeleton height={72} />

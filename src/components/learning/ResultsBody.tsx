@@ -6,7 +6,7 @@ import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useResultsQuery } from "@/queries/progress";
 import type { CourseResults } from "@/services/generated/api.schemas";
-import { formatCount, getFirstName, joinDetails } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
 import { CourseResultsView, type StudentLabel } from "./CourseResultsView";
 
@@ -15,7 +15,7 @@ export function ResultsBody({ student }: { student: StudentLabel }) {
   return (
     <QueryBody
       query={query}
-      errorTitle={`We couldn’t load ${getFirstName(student.name)}’s results`}
+      errorTitle={`We couldn’t load ${student.name}’s results`}
       skeleton={<ResultsSkeleton />}
     >
       {(courses) => <ResultsByCourse student={student} courses={courses} />}

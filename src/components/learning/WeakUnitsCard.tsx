@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { useOpenLink } from "@/hooks/links";
 import type { UnitResult } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { formatPercent, getFirstName } from "@/utils/text";
+import { formatPercent } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 interface WeakUnitsCardProps {
@@ -49,8 +49,7 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
         <Pill label={reason} tone="warning" />
       </Row>
       <Text variant="caption" color="onHeroSecondary">
-        A little extra practice will help. This clears when {getFirstName(studentName)} next scores
-        60 or more.
+        A little extra practice will help. This clears when {studentName} next scores 60 or more.
       </Text>
       {practiceUrl === null ? (
         <Row>

@@ -6,7 +6,6 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
-import { getFirstName } from "@/utils/text";
 
 import { EmptyState } from "./EmptyState";
 
@@ -35,7 +34,7 @@ function NoConsentState({ child }: { child: Child }) {
   return (
     <EmptyState
       icon="shield-lock-outline"
-      title={`${getFirstName(child.name)}’s data is hidden`}
+      title={`${child.name}’s data is hidden`}
       message="We show progress, attendance and feedback only with your consent."
       action={
         <Button

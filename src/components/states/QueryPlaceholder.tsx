@@ -7,7 +7,7 @@ import { ListSkeleton, Skeleton } from "./Skeleton";
 
 export interface QueryStateProps<Data> {
   query: ScreenQuery<Data>;
-  /** For example, "We couldn’t load Mina’s results". */
+  /** For example, "We couldn’t load Mina Park’s results". */
   errorTitle: string;
   /** `SkeletonBlock`s in the shape of the content. Defaults to a card of rows. */
   skeleton?: ReactNode;

@@ -14,7 +14,6 @@ import type { TabScreenProps } from "@/navigation/types";
 import { useAttendanceQuery } from "@/queries/attendance";
 import type { AttendanceMonth, Child } from "@/services/generated/api.schemas";
 import { getMonth } from "@/utils/months";
-import { getFirstName } from "@/utils/text";
 
 import { AttendanceCalendar } from "./AttendanceCalendar";
 import { AttendanceDayRow } from "./AttendanceDayRow";
@@ -59,7 +58,7 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
         // A new key scrolls back to the top, where the calendar opens.
         key={String(isCalendarOpen)}
         query={query}
-        errorTitle={`We couldn’t load ${getFirstName(child.name)}’s attendance`}
+        errorTitle={`We couldn’t load ${child.name}’s attendance`}
         skeleton={<AttendanceSkeleton rateCardHeight={250} />}
       >
         {(attendance) => (

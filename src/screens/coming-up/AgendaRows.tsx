@@ -9,7 +9,7 @@ import { Pill } from "@/components/ui/Pill";
 import type { AgendaLesson, AgendaMeeting, AgendaNotice } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { formatDay, formatTimeRange } from "@/utils/dates";
-import { getFirstName, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 const STATUS_PILLS = {
   scheduled: null,
@@ -80,5 +80,5 @@ export function MeetingRow({ meeting }: { meeting: AgendaMeeting }) {
 
 function formatChildAndTimes(entry: AgendaLesson | AgendaMeeting): string {
   const times = formatTimeRange(entry.starts_at, entry.ends_at);
-  return joinDetails(getFirstName(entry.student_name), times);
+  return joinDetails(entry.student_name, times);
 }

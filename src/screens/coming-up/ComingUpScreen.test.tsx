@@ -38,11 +38,11 @@ async function openComingUp(dayFields = {}) {
 test("lessons and meetings are in order of their start", async () => {
   await openComingUp({ meetings: [meeting] });
 
-  const descriptions = await screen.findAllByText(/^(Mina|Jun) · /);
+  const descriptions = await screen.findAllByText(/^(Mina|Jun) Park · /);
 
   expect(descriptions.map((text) => text.props.children)).toEqual([
-    "Jun · 15:00 – 15:20",
-    "Mina · 16:00 – 18:00",
+    "Jun Park · 15:00 – 15:20",
+    "Mina Park · 16:00 – 18:00",
   ]);
 });
 

@@ -12,17 +12,18 @@ const TRAILING_SEPARATOR = /[-–—:,|]$/;
 // U+F0B7 is the bullet that Word copies.
 const BULLET = /^(?:[•◦▪●○·\uf0b7]|(?:[-–—*+]|#+)(?=\s|$))\s*(?:\[[ x]\]\s*)?/;
 const NUMBER_PREFIXES = [
-  // "Unit 1:", "Week 2 -"
-  /^(?:unit|week|lesson|chapter|module) *\d+ *[-–—:.)\t]\s*/i,
-  // "1강", "제2장."
-  /^제?\d+(?:강|장|단원|주차|차시)\s*[-–—:.)\s]\s*/,
-  // "1.", "(2)", but not "1.5"
-  /^\(?\d+[.)](?!\d)\s*/,
+  // "Unit 1:", "Week 2 -", "Weeks 5-6:"
+  /^(?:unit|week|lesson|chapter|module)s? *\d+(?: *[-–—~&,./] *\d+)* *(?:[:)\t]|[-–—.](?!\d))\s*/i,
+  // "1강", "제2장.", "5~6주차"
+  /^제?\d+(?:[-–~,]\d+)?(?:강|장|단원|주차|차시)\s*[-–—:.)\s]\s*/,
+  // "1.", "(2)", "5-6.", but not "1.5"
+  /^\(?\d+(?:[-–~]\d+)?[.)](?!\d)\s*/,
   // "1 - ", "2: ", or a number column, but not "2-SAT"
-  /^\d+(?: *[-–—:] |\t)\s*/,
+  /^\d+(?:[-–~]\d+)?(?: *[-–—:] |\t)\s*/,
   /^[①-⑳]\s*/,
 ];
-const BARE_NUMBER = /^(?:(?:unit|week|lesson|chapter|module) *)?\d+(?:\.\d+)*\.?\s+/i;
+const BARE_NUMBER =
+  /^(?:(?:unit|week|lesson|chapter|module)s? *(?:\d+[-–~])?)?\d+(?:\.\d+)*\.?\s+/i;
 const COLUMN_HEADER = /^(?:#|no\.?|week|units?|(?:unit )?title|topic|material|link|url)$/i;
 
 type UnitInput = Omit<NewUnit, "id">;

@@ -20,7 +20,6 @@ import type { StackScreenProps } from "@/navigation/types";
 import { grantConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { createNameSchema } from "@/utils/schemas";
-import { getFirstName } from "@/utils/text";
 
 import { CONSENT_TEXT_VERSION, ConsentTerms } from "./ConsentTerms";
 import { DeclineButton } from "./DeclineButton";
@@ -51,7 +50,6 @@ export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
 function ConsentForm({ child }: { child: Child }) {
   const { closeScreen } = useScreenExit();
   const account = useAccount();
-  const firstName = getFirstName(child.name);
   const form = useApiForm({
     schema: consentSchema,
     defaultValues: { guardian_name: account.display_name, isAgreed: false },
@@ -80,7 +78,7 @@ function ConsentForm({ child }: { child: Child }) {
             description={
               child.requires_consent
                 ? "Under 14, so a legal guardian must agree."
-                : `Agree to see ${firstName}’s data in the app.`
+                : `Agree to see ${child.name}’s data in the app.`
             }
           />
           {child.has_paper_consent && <GuardianPaperConsentRow child={child} />}
@@ -96,7 +94,7 @@ function ConsentForm({ child }: { child: Child }) {
         <CheckboxField
           control={form.control}
           name="isAgreed"
-          label={`I am ${firstName}’s legal guardian and I agree.`}
+          label={`I am ${child.name}’s legal guardian and I agree.`}
         />
       </ScrollBody>
     </Screen>

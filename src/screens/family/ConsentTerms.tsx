@@ -3,13 +3,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Child } from "@/services/generated/api.schemas";
 import { prependRecordingRule } from "@/utils/consentTexts";
-import { getFirstName } from "@/utils/text";
 
 /** Stored with each consent. When the terms change, increment it here and on the server. */
 export const CONSENT_TEXT_VERSION = 2;
 
 export function ConsentTerms({ child }: { child: Child }) {
-  const firstName = getFirstName(child.name);
   return (
     <ListCard>
       <ListRow
@@ -20,7 +18,7 @@ export function ConsentTerms({ child }: { child: Child }) {
       <ListRow
         leading={<IconTile icon="eye-outline" />}
         title="Why, and who sees it"
-        description={`To teach ${firstName} and keep you informed. Only academy staff and ${firstName}’s guardians.`}
+        description={`To teach ${child.name} and keep you informed. Only academy staff and ${child.name}’s guardians.`}
       />
       <ListRow
         leading={<IconTile icon="timer-sand" />}
@@ -32,7 +30,7 @@ export function ConsentTerms({ child }: { child: Child }) {
         title="You can say no"
         description={prependRecordingRule(
           child,
-          `If you decline, ${firstName}’s data stays hidden from you. You can change your mind in Settings.`,
+          `If you decline, ${child.name}’s data stays hidden from you. You can change your mind in Settings.`,
         )}
       />
     </ListCard>

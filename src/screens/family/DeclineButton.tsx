@@ -6,14 +6,12 @@ import { useEndPaperConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { prependRecordingRule } from "@/utils/consentTexts";
-import { getFirstName } from "@/utils/text";
 
 export function DeclineButton({ child }: { child: Child }) {
   const { closeScreen } = useScreenExit();
   const endPaperConsent = useEndPaperConsent(child.id);
-  const firstName = getFirstName(child.name);
-  const title = `Decline for ${firstName}?`;
-  const message = prependRecordingRule(child, `${firstName}’s data stays hidden from you.`);
+  const title = `Decline for ${child.name}?`;
+  const message = prependRecordingRule(child, `${child.name}’s data stays hidden from you.`);
 
   function confirmDecline() {
     if (child.has_paper_consent) {

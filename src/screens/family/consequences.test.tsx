@@ -16,7 +16,7 @@ describe("for a child under 14", () => {
 
     await pressControl("Decline");
 
-    expect(await screen.findByLabelText("Decline for Mina?")).toHaveTextContent(
+    expect(await screen.findByLabelText("Decline for Mina Park?")).toHaveTextContent(
       /\?Staff can record no/,
     );
   });
@@ -44,7 +44,7 @@ test("declining for a child of 14 needs no confirmation", async () => {
 
   await pressControl("Decline");
 
-  expect(await screen.findByText("Mina’s data is hidden")).toBeOnTheScreen();
+  expect(await screen.findByText("Mina Park’s data is hidden")).toBeOnTheScreen();
 });
 
 describe("with a paper consent on file", () => {
@@ -58,7 +58,7 @@ describe("with a paper consent on file", () => {
     await pressControl("Decline");
     await pressControl(label);
 
-    await screen.findByText("Mina’s data is hidden");
+    await screen.findByText("Mina Park’s data is hidden");
     expect(requests).toHaveLength(expectedCount);
   });
 

@@ -97,8 +97,8 @@ test("declining keeps the child's data hidden", async () => {
   await renderApp(PENDING_ACCOUNT);
 
   await pressControl("Decline");
-  await screen.findByText("Decline for Jun?");
+  await screen.findByText("Decline for Jun Park?");
   await pressControl("Decline");
 
-  expect(await screen.findByText("Jun’s data is hidden")).toBeOnTheScreen();
+  expect(await screen.findByText("Jun Park’s data is hidden")).toBeOnTheScreen();
 });

@@ -115,7 +115,7 @@ test("a progress event updates the percentage", async () => {
 test("Try again loads Home after an error", async () => {
   mockOperation("getHome", buildErrorResponse(500));
   await renderApp(buildParentAccount());
-  await screen.findByText("We couldn’t load Mina’s progress");
+  await screen.findByText("We couldn’t load Mina Park’s progress");
   mockOperation("getHome", buildHomeWithPercent(40));
 
   await pressControl("Try again");

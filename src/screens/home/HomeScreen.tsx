@@ -20,7 +20,6 @@ import { useHasLargeText } from "@/hooks/windowSize";
 import { useHomeQuery } from "@/queries/home";
 import type { Child, Home } from "@/services/generated/api.schemas";
 import { radii, spacing, useColors } from "@/theme";
-import { getFirstName } from "@/utils/text";
 
 import { HomeTitleBar } from "./HomeTitleBar";
 import { HomeworkCard } from "./HomeworkCard";
@@ -42,7 +41,7 @@ function ChildHome({ child }: { child: Child }) {
       </HeroHeader>
       <QueryBody
         query={query}
-        errorTitle={`We couldn’t load ${getFirstName(child.name)}’s progress`}
+        errorTitle={`We couldn’t load ${child.name}’s progress`}
         skeleton={<HomeSkeleton />}
       >
         {(home) => (

@@ -34,7 +34,7 @@ describe("with unread feedback", () => {
     mockOperation("listFeedback", buildErrorResponse(500));
 
     await pressControl("Messages, 1 unread", "tab");
-    await screen.findByText("We couldn’t load Mina’s feedback");
+    await screen.findByText("We couldn’t load Mina Park’s feedback");
 
     expect(readRequests).toEqual([]);
   });

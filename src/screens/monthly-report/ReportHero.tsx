@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import type { MonthlyReport } from "@/services/generated/api.schemas";
 import { parseAcademyTime } from "@/utils/dates";
 import { formatDuration } from "@/utils/durations";
-import { formatCount, getFirstName } from "@/utils/text";
+import { formatCount } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 export function ReportHero({ report, isOngoing }: { report: MonthlyReport; isOngoing: boolean }) {
@@ -40,12 +40,11 @@ export function ReportHero({ report, isOngoing }: { report: MonthlyReport; isOng
 }
 
 function getHeadline({ student_name: studentName, current }: MonthlyReport): string {
-  const firstName = getFirstName(studentName);
   if (current.completed_unit_count > 0) {
-    return `${firstName} completed ${formatCount(current.completed_unit_count, "unit")}`;
+    return `${studentName} completed ${formatCount(current.completed_unit_count, "unit")}`;
   }
   if (current.minutes > 0) {
-    return `${firstName} studied for ${formatDuration(current.minutes)}`;
+    return `${studentName} studied for ${formatDuration(current.minutes)}`;
   }
-  return `${firstName}’s month`;
+  return `${studentName}’s month`;
 }

@@ -5,7 +5,6 @@ import type { StackScreenProps } from "@/navigation/types";
 import { createDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
 import { RECORDING_RULE } from "@/utils/consentTexts";
-import { getFirstName } from "@/utils/text";
 
 import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";
@@ -26,7 +25,7 @@ export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletio
   return (
     <DeletionForm
       overline="Request deletion"
-      title={child ? `${getFirstName(child.name)}’s data` : "Your account"}
+      title={child ? `${child.name}’s data` : "Your account"}
       submitLabel="Request deletion"
       onConfirm={handleConfirm}
     >

@@ -17,7 +17,6 @@ import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { useColors } from "@/theme";
 import { prependRecordingRule } from "@/utils/consentTexts";
-import { getFirstName } from "@/utils/text";
 
 export function ChildrenSection() {
   const navigation = useNavigation();
@@ -66,7 +65,7 @@ function DownloadDataRow({ child }: { child: Child }) {
     <ListRow
       leading={<IconTile icon="tray-arrow-down" />}
       title="Download my child’s data"
-      description={`All of ${getFirstName(child.name)}’s records, as an Excel file`}
+      description={`All of ${child.name}’s records, as an Excel file`}
       trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
       requiresConnection
       disabled={download.isPending}
@@ -89,14 +88,13 @@ function ReviewConsentRow({ child }: { child: Child }) {
 
 function WithdrawConsentRow({ child }: { child: Child }) {
   const withdrawal = useWithdrawConsent(child.id);
-  const firstName = getFirstName(child.name);
 
   function confirmWithdrawal() {
     requestConfirmation({
-      title: `Withdraw consent for ${firstName}?`,
+      title: `Withdraw consent for ${child.name}?`,
       message: prependRecordingRule(
         child,
-        `You will no longer see ${firstName}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
+        `You will no longer see ${child.name}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
       ),
       confirmLabel: "Withdraw consent",
       isDestructive: true,

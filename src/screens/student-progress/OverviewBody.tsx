@@ -6,15 +6,11 @@ import { StatusHero } from "@/components/learning/StatusHero";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/queries/home";
 import type { Student } from "@/services/generated/api.schemas";
-import { getFirstName } from "@/utils/text";
 
 export function OverviewBody({ student }: { student: Student }) {
   const query = useHomeQuery(student.id);
   return (
-    <QueryBody
-      query={query}
-      errorTitle={`We couldn’t load ${getFirstName(student.name)}’s progress`}
-    >
+    <QueryBody query={query} errorTitle={`We couldn’t load ${student.name}’s progress`}>
       {(home) => (
         <>
           <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />

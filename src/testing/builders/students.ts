@@ -43,6 +43,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     age: 10,
     is_consent_missing: false,
     is_recording_allowed: true,
+    has_records: true,
     paper_consent: null,
     enrollments: [],
     due_makeups: [],

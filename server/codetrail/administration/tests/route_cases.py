@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from codetrail.accounts.tests.sign_in_requests import EMAIL, request_change_code
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS, STUDENT_FIELDS
+from codetrail.students.tests.factories import StudentFactory
 from tests.clients import RowSecurityClient
 from tests.permissions.route_case import (
     ALL_STAFF,
@@ -20,6 +21,10 @@ def build_promotion_input(tenant):
 
 def build_new_student_input(tenant):
     return RouteInput(data={"id": uuid4(), "class_id": tenant.course_class.id, **STUDENT_FIELDS})
+
+
+def build_unused_student_input(tenant):
+    return RouteInput({"student_id": StudentFactory(academy=tenant.academy).id})
 
 
 def build_email_change_input(tenant):
@@ -45,6 +50,7 @@ ROUTE_CASES = [
         {Caller.ADMIN},
         lambda tenant: RouteInput(data=add_base_version(STUDENT_FIELDS, tenant.student)),
     ),
+    RouteCase("POST /students/{student_id}/deletion", {Caller.ADMIN}, build_unused_student_input),
     RouteCase("PUT /students/{student_id}/archive", {Caller.ADMIN}),
     RouteCase("DELETE /students/{student_id}/archive", {Caller.ADMIN}),
 ]

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -6,8 +7,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
+from codetrail.accounts.models import Academy
 from codetrail.accounts.permissions import IsAdminOrStaffReadOnly
 from codetrail.administration.serializers.students import NewStudentSerializer
+from codetrail.administration.services.student_deletion import delete_unused_student
 from codetrail.administration.services.students import (
     archive_student,
     create_student,
@@ -22,6 +25,7 @@ from codetrail.dashboards.serializers.student_list import (
 )
 from codetrail.dashboards.serializers.student_profile import StudentProfileSerializer
 from codetrail.students.models import Student
+from codetrail.students.selectors.plausibility import check_plausibility
 from codetrail.students.serializers.students import (
     StudentEditSerializer,
     StudentSerializer,
@@ -51,6 +55,9 @@ class StudentListView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         data = validate_body(request, NewStudentSerializer)
+        _run_requested_check(
+            data, academy=request.user.get_academy(), student_id=data["student_id"]
+        )
         student = create_student(academy=request.user.get_academy(), **data)
         return Response(StudentSerializer(student).data, status=201)
 
@@ -68,7 +75,9 @@ class StudentView(APIView):
     )
     def put(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        update_student(student=student, **validate_body(request, StudentEditSerializer))
+        data = validate_body(request, StudentEditSerializer)
+        _run_requested_check(data, academy=request.user.get_academy(), student_id=student.id)
+        update_student(student=student, **data)
         return Response(StudentSerializer(student).data)
 
 
@@ -94,3 +103,20 @@ class StudentArchiveView(APIView):
     def delete(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
         change = restore_student(student=get_object_or_404(Student, id=student_id))
         return build_change_response(change)
+
+
+class StudentDeletionView(APIView):
+    is_exclusive = True
+
+    @extend_schema(operation_id="delete_student", request=None, responses={204: None})
+    def post(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
+        delete_unused_student(student=get_object_or_404(Student, id=student_id))
+        return Response(status=204)
+
+
+def _run_requested_check(data: dict[str, Any], *, academy: Academy, student_id: UUID) -> None:
+    """Remove `checks_plausibility` from `data`, and run the check if it is true."""
+    if data.pop("checks_plausibility"):
+        check_plausibility(
+            academy=academy, student_id=student_id, name=data["name"], birth_date=data["birth_date"]
+        )

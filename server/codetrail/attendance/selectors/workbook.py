@@ -13,7 +13,8 @@ from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.core.months import get_month_end
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.students.models import Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
+from codetrail.students.selectors.namesakes import get_namesake_labels
 
 SUMMARY_HEADERS = ["Student", "Classes", "Present", "Late", "Absent", "Excused", "Rate (%)"]
 DAY_HEADERS = ["Date", "Class", "Student", "Status", "Arrived", "Left", "Note", "Recorded by"]
@@ -22,13 +23,14 @@ DAY_HEADERS = ["Date", "Class", "Student", "Status", "Arrived", "Left", "Note", 
 @dataclass(frozen=True)
 class RecordedDay:
     student: Student
+    student_label: str
     day: AttendanceDay
     author_name: str | None
 
 
 def build_attendance_sheets(*, academy: Academy, month: date) -> list[Sheet]:
     rows = _list_recorded_days(academy, month)
-    rows_by_name = sorted(rows, key=lambda row: normalize_name(row.student.name))
+    rows_by_name = sorted(rows, key=lambda row: build_sort_key(row.student_label))
     return [_build_summary_sheet(rows_by_name), _build_day_sheet(rows_by_name)]
 
 
@@ -40,10 +42,12 @@ def _list_recorded_days(academy: Academy, month: date) -> list[RecordedDay]:
     )
     author_names = {(student_id, lesson_id): name for student_id, lesson_id, name in authors}
     students = academy.students.in_bulk({entry.student_id for entry in entries})
+    labels = get_namesake_labels()
     now = timezone.now()
     return [
         RecordedDay(
             student=student,
+            student_label=labels.get(student.id, student.name),
             day=build_attendance_day(entry, now),
             author_name=author_names.get((student.id, entry.lesson.id)),
         )
@@ -54,18 +58,20 @@ def _list_recorded_days(academy: Academy, month: date) -> list[RecordedDay]:
 
 
 def _build_summary_sheet(rows: list[RecordedDay]) -> Sheet:
-    days_by_student: defaultdict[Student, list[AttendanceDay]] = defaultdict(list)
+    rows_by_student: defaultdict[Student, list[RecordedDay]] = defaultdict(list)
     for row in rows:
         if row.day.is_counted:
-            days_by_student[row.student].append(row.day)
-    summaries = [_build_summary_cells(student, days) for student, days in days_by_student.items()]
-    return Sheet("Summary", SUMMARY_HEADERS, summaries)
+            rows_by_student[row.student].append(row)
+    return Sheet(
+        "Summary", SUMMARY_HEADERS, list(map(_build_summary_cells, rows_by_student.values()))
+    )
 
 
-def _build_summary_cells(student: Student, days: list[AttendanceDay]) -> list[CellValue]:
+def _build_summary_cells(student_rows: list[RecordedDay]) -> list[CellValue]:
+    days = [row.day for row in student_rows]
     summary = summarize_days(days)
     return [
-        student.name,
+        student_rows[0].student_label,
         ", ".join(sorted({day.class_name for day in days})),
         summary.present_count,
         summary.late_count,
@@ -84,7 +90,7 @@ def _build_day_cells(row: RecordedDay) -> list[CellValue]:
     return [
         row.day.date,
         row.day.class_name,
-        row.student.name,
+        row.student_label,
         format_day_status(row.day),
         get_local_time(row.day.arrived_at),
         get_local_time(row.day.left_at),

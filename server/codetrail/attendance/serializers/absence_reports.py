@@ -3,6 +3,7 @@ from rest_framework import serializers
 from codetrail.attendance.report_rules import ReportState
 from codetrail.attendance.serializers.days import AttendanceDaySerializer
 from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.students.serializers.labels import StudentLabelField
 
 MAX_REPORTED_LESSON_COUNT = 100
 
@@ -43,7 +44,7 @@ class AbsenceOverviewSerializer(serializers.Serializer):
 class StaffReportSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField(source="student.id")
-    student_name = serializers.CharField(source="student.name")
+    student_name = StudentLabelField(id_source="student.id", source="student.name")
     parent_name = serializers.CharField(source="parent.display_name")
     reason = serializers.CharField()
     created_at = serializers.DateTimeField()

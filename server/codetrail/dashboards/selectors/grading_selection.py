@@ -13,6 +13,7 @@ from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.dashboards.selectors.grading_sheet import GradingSheet, get_grading_sheet
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import CourseClass, Lesson
+from codetrail.students.name_search import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -77,7 +78,7 @@ def _list_classes(*, teacher: User, today: date) -> list[GradingClass]:
             start is None,
             item.course_class.teacher_id != teacher.id,
             start.timestamp() if start else 0,
-            item.course_class.name.casefold(),
+            build_sort_key(item.course_class.name),
         )
 
     items = [GradingClass(item, lessons.get(item.lesson_id)) for item in classes]

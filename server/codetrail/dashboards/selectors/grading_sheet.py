@@ -28,7 +28,7 @@ from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import CourseClass, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -171,7 +171,7 @@ def _list_grading_students(
         )
 
     sorted_students = sorted(
-        students, key=lambda student: (normalize_name(student.name), student.id)
+        students, key=lambda student: (build_sort_key(student.name), student.id)
     )
     return [build_grading_student(student) for student in sorted_students]
 

@@ -14,7 +14,7 @@ from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_known_age
 from codetrail.students.models import GuardianLink, InviteCode
-from codetrail.students.name_search import matches_search, normalize_name
+from codetrail.students.name_search import build_sort_key, matches_search
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
@@ -77,7 +77,7 @@ def _get_ids_by_filter(
 def _search_students(academy: Academy, student_ids: set[UUID], search_text: str) -> list[UUID]:
     """Return those of `student_ids` whose name matches `search_text`, ordered by name."""
     matches = [
-        (normalize_name(name), student_id)
+        (build_sort_key(name), student_id)
         for student_id, name in academy.students.values_list("id", "name")
         if student_id in student_ids and matches_search(name=name, search_text=search_text)
     ]

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
+from codetrail.privacy.selectors.student_records import has_records
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
 from codetrail.scheduling.selectors.student_timetable import TimetableEntry, list_timetable_entries
 from codetrail.students.ages import calculate_known_age
@@ -16,6 +17,7 @@ class StudentProfile:
     age: int | None
     is_consent_missing: bool
     is_recording_allowed: bool
+    has_records: bool
     attention: StudentRiskFlags
     paper_consent: Consent | None
     enrollments: list[TimetableEntry]
@@ -35,6 +37,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         age=calculate_known_age(birth_date=student.birth_date, today=today),
         is_consent_missing=is_consent_missing(student=student),
         is_recording_allowed=is_recording_allowed(student=student, today=today),
+        has_records=has_records(student=student),
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
         enrollments=list_timetable_entries(student_id=student.id, today=today),

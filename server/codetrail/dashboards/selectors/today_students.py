@@ -18,7 +18,7 @@ from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entr
 from codetrail.scheduling.models import Booking, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.consents import get_consent_missing_ids
 
 # A student id and a lesson id.
@@ -155,7 +155,7 @@ def _get_alert_deliveries(keys: set[RowKey]) -> dict[RowKey, bool]:
 
 def _sort_by_name(keys: list[RowKey], names: dict[UUID, str]) -> list[RowKey]:
     named_keys = sorted(
-        (normalize_name(names[student_id]), student_id, lesson_id)
+        (build_sort_key(names[student_id]), student_id, lesson_id)
         for student_id, lesson_id in keys
         # A concurrent request can delete a student between the queries.
         if student_id in names

@@ -5,7 +5,7 @@ from codetrail.accounts.models import Academy
 from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.students.ages import calculate_known_age
-from codetrail.students.name_search import matches_search, normalize_name
+from codetrail.students.name_search import build_sort_key, matches_search
 
 MAX_RESULT_COUNT = 100
 
@@ -31,5 +31,5 @@ def search_unscheduled_students(*, academy: Academy, search_text: str) -> list[U
         for student_id, name, birth_date in students.values_list("id", "name", "birth_date")
         if matches_search(name=name, search_text=search_text)
     ]
-    matches.sort(key=lambda student: (normalize_name(student.name), student.id))
+    matches.sort(key=lambda student: (build_sort_key(student.name), student.id))
     return matches[:MAX_RESULT_COUNT]

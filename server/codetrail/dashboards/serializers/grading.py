@@ -9,6 +9,7 @@ from codetrail.learning.serializers.grade_entries import (
     SharedGradesSerializer,
 )
 from codetrail.learning.serializers.homework import PreviousHomeworkSerializer
+from codetrail.students.serializers.labels import StudentLabelField
 
 
 class GradingQuerySerializer(serializers.Serializer):
@@ -36,7 +37,7 @@ class GradingUnitSerializer(UnitLabelSerializer):
 
 class GradingStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = serializers.CharField()
+    name = StudentLabelField(id_source="id")
     course_id = serializers.UUIDField()
     is_on_roster = serializers.BooleanField(
         help_text="False for a student of the class who does not come on the sheet's date."

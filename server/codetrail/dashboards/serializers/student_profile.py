@@ -66,6 +66,7 @@ class StudentProfileSerializer(serializers.Serializer):
     age = serializers.IntegerField(allow_null=True)
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()
+    has_records = serializers.BooleanField(help_text="False if an admin can delete the student.")
     attention = StudentRiskFlagsSerializer()
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
     enrollments = StudentEnrollmentSerializer(many=True)

@@ -4,6 +4,7 @@ from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.serializers.days import BookingSerializer
 from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.students.serializers.labels import StudentLabelField
 
 
 class TodayCountsSerializer(serializers.Serializer):
@@ -15,7 +16,7 @@ class TodayCountsSerializer(serializers.Serializer):
 
 class TodayStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = serializers.CharField()
+    name = StudentLabelField(id_source="id")
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)
@@ -66,5 +67,5 @@ class UnscheduledStudentQuerySerializer(serializers.Serializer):
 
 class UnscheduledStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = serializers.CharField()
+    name = StudentLabelField(id_source="id")
     age = serializers.IntegerField(allow_null=True)

@@ -5,6 +5,7 @@ from codetrail.learning.models import GradeEntry, SharedField, UnitStatus
 from codetrail.learning.selectors.grade_entries import list_graded_units, read_unit_grades
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.unit_labels import build_unit_label
+from codetrail.students.serializers.labels import StudentLabelField
 
 
 class ProblemGradeSerializer(serializers.Serializer):
@@ -65,7 +66,7 @@ class GradeEntrySerializer(serializers.Serializer):
 class GradeHistoryEntrySerializer(GradeEntrySerializer):
     """An entry with the names and receipts that staff see in its history."""
 
-    student_name = serializers.CharField(source="student.name")
+    student_name = StudentLabelField(id_source="student_id", source="student.name")
     class_name = serializers.CharField(source="course_class.name")
     graded_units = serializers.SerializerMethodField()
     is_feedback_read = serializers.BooleanField()

@@ -12,6 +12,7 @@ from codetrail.notices.access_rules import can_edit_notice
 from codetrail.notices.models import Notice, NoticeReceipt
 from codetrail.notices.selectors.recipients import RecipientIndex, Recipients
 from codetrail.students.models import Student
+from codetrail.students.name_search import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -75,5 +76,7 @@ def _list_unread_guardians(readership: Readership) -> list[UnreadGuardian]:
     guardians = []
     for user_id, display_name, email in users.values_list("id", "display_name", "email"):
         child_names = [student_names[student_id] for student_id in readership.recipients[user_id]]
-        guardians.append(UnreadGuardian(user_id, display_name or email, sorted(child_names)))
-    return sorted(guardians, key=lambda guardian: (guardian.name.casefold(), guardian.id))
+        guardians.append(
+            UnreadGuardian(user_id, display_name or email, sorted(child_names, key=build_sort_key))
+        )
+    return sorted(guardians, key=lambda guardian: (build_sort_key(guardian.name), guardian.id))

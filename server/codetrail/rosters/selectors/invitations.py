@@ -7,7 +7,7 @@ from codetrail.notifications.email_scheduling import get_over_limit_email_ids
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus, get_delivery_status
 from codetrail.students.models import GuardianLink, Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 
 
@@ -64,4 +64,4 @@ def list_invitations(*, students: QuerySet[Student]) -> list[InvitationRow]:
         else:
             status = InvitationStatus.JOINED
         rows.append(InvitationRow(invitation_id, student_id, names[student_id], email, status))
-    return sorted(rows, key=lambda row: (normalize_name(row.student_name), row.email, row.id))
+    return sorted(rows, key=lambda row: (build_sort_key(row.student_name), row.email, row.id))

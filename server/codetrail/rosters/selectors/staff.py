@@ -2,13 +2,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db.models import F, QuerySet
-from django.db.models.functions import Lower
 from django.utils import timezone
 
 from codetrail.accounts.models import STAFF_ROLES, Academy, StaffInvitation, User
 from codetrail.core.row_security import bypass_row_security
 from codetrail.notifications.email_scheduling import get_over_limit_email_ids
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus, get_delivery_status
+from codetrail.students.name_search import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -19,16 +19,19 @@ class StaffInvitationRow:
 
 @dataclass(frozen=True)
 class StaffDirectory:
-    members: QuerySet[User]
+    members: list[User]
     invitations: list[StaffInvitationRow]
 
 
 def get_staff_directory(*, academy: Academy) -> StaffDirectory:
     members = academy.users.filter(role__in=STAFF_ROLES)
-    invitations = academy.staff_invitations.order_by(Lower("display_name"), "id")
+    rows = _list_rows(academy.staff_invitations.order_by("id"), academy_id=academy.id)
     return StaffDirectory(
-        members=members.order_by("-is_active", Lower("display_name"), "id"),
-        invitations=_list_rows(invitations, academy_id=academy.id),
+        members=sorted(
+            members,
+            key=lambda user: (not user.is_active, build_sort_key(user.display_name), user.id),
+        ),
+        invitations=sorted(rows, key=lambda row: build_sort_key(row.invitation.display_name)),
     )
 
 

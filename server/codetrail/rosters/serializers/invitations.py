@@ -4,12 +4,13 @@ from codetrail.core.pagination import PageQuerySerializer
 from codetrail.core.serializers import LowercaseEmailField, PageSerializer
 from codetrail.rosters.selectors.invitation_groups import InvitationGroup
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
+from codetrail.students.serializers.labels import StudentLabelField
 
 
 class GuardianInvitationSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField()
-    student_name = serializers.CharField()
+    student_name = StudentLabelField(id_source="student_id")
     email = serializers.CharField()
     status = serializers.ChoiceField(InvitationStatus.choices)
 

@@ -14,6 +14,7 @@ from codetrail.notifications.models import OutgoingEmail
 from codetrail.rosters.models import GuardianInvitation
 from codetrail.rosters.services.staff_invitations import INVITATION_LIFETIME
 from codetrail.students.models import Student
+from codetrail.students.name_search import build_sort_key
 from codetrail.students.services.invite_codes import create_invite_codes
 
 
@@ -24,7 +25,7 @@ def render_guardian_email(email: OutgoingEmail) -> EmailMessage | None:
         return None
     for invitation in invitations:
         _assign_valid_code(invitation)
-    invitations.sort(key=lambda invitation: invitation.student.name)
+    invitations.sort(key=lambda invitation: build_sort_key(invitation.student.name))
     academy = invitations[0].student.academy
     with timezone.override(academy.get_zone()):
         body = render_to_string(

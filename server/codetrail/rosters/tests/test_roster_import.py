@@ -270,14 +270,20 @@ def test_rows_beyond_the_class_size_limit_are_not_enrolled(admin_client, enrollm
     assert (result["student_count"], result["enrollment_count"]) == (100, 99)
 
 
-def test_query_count_does_not_grow_with_rows(admin_client, student):
+@pytest.fixture
+def rate_limit_counter(admin_client):
+    """The first request of an hour runs additional queries to create it."""
+    post_preview(admin_client, ROSTER)
+
+
+def test_query_count_does_not_grow_with_rows(admin_client, student, rate_limit_counter):
     small_count = count_queries(lambda: post_import(admin_client, build_numbered_roster(range(2))))
     large_count = count_queries(lambda: post_import(admin_client, build_numbered_roster(range(50))))
 
     assert large_count == small_count
 
 
-def test_query_count_does_not_grow_with_classes(admin_client, course, student):
+def test_query_count_does_not_grow_with_classes(admin_client, course, student, rate_limit_counter):
     for name in ["A", "B", "C"]:
         CourseClassFactory(course=course, name=name)
     one_class = "Name,Birth date,Class\nAva Chen,2016-03-14,A"

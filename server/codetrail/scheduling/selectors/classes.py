@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db.models import Count, OuterRef, QuerySet, Subquery
-from django.db.models.functions import Coalesce, Lower
+from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -10,7 +10,7 @@ from codetrail.accounts.models import Academy
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Booking, CourseClass, Enrollment, Lesson
 from codetrail.students.models import Student
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 
 
 @dataclass(frozen=True)
@@ -20,8 +20,13 @@ class ClassDetail:
     enrollments: list[Enrollment]
 
 
-def list_classes(*, academy: Academy) -> QuerySet[CourseClass]:
+def list_classes(*, academy: Academy) -> list[CourseClass]:
     """Return the classes with `student_count`, archived ones last."""
+    classes = _get_annotated_classes(academy)
+    return sorted(classes, key=lambda item: (item.archived, build_sort_key(item.name), item.id))
+
+
+def _get_annotated_classes(academy: Academy) -> QuerySet[CourseClass]:
     enrollments = Enrollment.objects.filter(course_class=OuterRef("id"))
     student_counts = (
         enrollments.filter_unfinished(academy.get_local_date())
@@ -33,12 +38,11 @@ def list_classes(*, academy: Academy) -> QuerySet[CourseClass]:
         academy.classes.select_related("course", "teacher")
         .prefetch_related("former_schedules")
         .annotate(student_count=Coalesce(Subquery(student_counts), 0))
-        .order_by("archived", Lower("name"), "id")
     )
 
 
 def get_class(*, academy: Academy, class_id: UUID) -> CourseClass:
-    return get_object_or_404(list_classes(academy=academy), id=class_id)
+    return get_object_or_404(_get_annotated_classes(academy), id=class_id)
 
 
 def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
@@ -50,7 +54,7 @@ def get_class_detail(*, academy: Academy, class_id: UUID) -> ClassDetail:
         next_lesson=upcoming_lessons.exclude(IS_LESSON_CANCELLED).order_by("date").first(),
         enrollments=sorted(
             enrollments.select_related("student", "course"),
-            key=lambda enrollment: normalize_name(enrollment.student.name),
+            key=lambda enrollment: build_sort_key(enrollment.student.name),
         ),
     )
 
@@ -60,7 +64,7 @@ def list_enrollable_students(*, course_class: CourseClass) -> list[Student]:
     enrolled_ids = course_class.enrollments.filter_unfinished(today).values("student_id")
     students = Student.objects.filter(academy_id=course_class.academy_id, archived=False)
     return sorted(
-        students.exclude(id__in=enrolled_ids), key=lambda student: normalize_name(student.name)
+        students.exclude(id__in=enrolled_ids), key=lambda student: build_sort_key(student.name)
     )
 
 

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.core.serializers import ClockTimeField
 from codetrail.students.models import SchoolLevel
+from codetrail.students.serializers.labels import StudentLabelField
 from codetrail.students.serializers.students import StoredBirthDateField
 
 
@@ -15,7 +16,7 @@ class WeeklySlotSerializer(serializers.Serializer):
 
 class ClassStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = serializers.CharField()
+    name = StudentLabelField(id_source="id")
     school_level = serializers.ChoiceField(SchoolLevel.choices)
     birth_date = StoredBirthDateField(allow_null=True)
 

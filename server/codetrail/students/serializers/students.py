@@ -30,6 +30,10 @@ class StudentInputSerializer(serializers.Serializer):
     name = NameField()
     birth_date = NonFutureDateField()
     school_level = serializers.ChoiceField(SchoolLevel.choices)
+    checks_plausibility = serializers.BooleanField(
+        default=False,
+        help_text="Refuse a likely duplicate or an unusual age with the code `doubtful_student`.",
+    )
 
 
 class StudentEditSerializer(StudentInputSerializer):

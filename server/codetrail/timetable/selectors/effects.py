@@ -7,7 +7,7 @@ from uuid import UUID
 from codetrail.accounts.models import Academy
 from codetrail.core.date_formats import format_day
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 from codetrail.timetable.changes import Effect, EffectKind, PlannedLesson, SharedEffect
 from codetrail.timetable.selectors.snapshots import Snapshot
 
@@ -49,7 +49,7 @@ def group_effects(
     for student_id, effect in student_effects:
         names_by_effect[effect].append(student_names[student_id])
     return [
-        SharedEffect(effect, len(names), sorted(names, key=normalize_name)[:MAX_LISTED_NAME_COUNT])
+        SharedEffect(effect, len(names), sorted(names, key=build_sort_key)[:MAX_LISTED_NAME_COUNT])
         for kind in EffectKind
         for effect, names in names_by_effect.items()
         if effect.kind == kind

@@ -6,6 +6,7 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.serializers.days import BookingSerializer
 from codetrail.core.serializers import BoundedDateField
 from codetrail.scheduling.models import BookingKind
+from codetrail.students.serializers.labels import StudentLabelField
 from codetrail.timetable.selectors.makeups import MakeupCause, MakeupState
 from codetrail.timetable.serializers.changes import TimetableWriteSerializer
 
@@ -43,7 +44,7 @@ class BookableLessonSerializer(serializers.Serializer):
 class MakeupSerializer(serializers.Serializer):
     id = serializers.CharField()
     student_id = serializers.UUIDField(source="student.id")
-    student_name = serializers.CharField(source="student.name")
+    student_name = StudentLabelField(id_source="student.id", source="student.name")
     lesson_id = serializers.UUIDField(source="lesson.id")
     class_name = serializers.CharField(source="lesson.course_class.name")
     date = serializers.DateField(source="lesson.date")

@@ -10,7 +10,7 @@ from django.utils.text import get_text_list
 
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 from codetrail.timetable.changes import MESSAGE_KEY_PREFIX, Effect, Opening
 
@@ -30,7 +30,7 @@ def send_timetable_messages(
     """Return the ids of the guardians who get a message. `lesson_effects` is by student id."""
     guardian_ids = get_consented_guardian_ids(student_ids=list(lesson_effects))
     children: defaultdict[UUID, list[ChildChange]] = defaultdict(list)
-    for student_id in sorted(lesson_effects, key=lambda key: normalize_name(student_names[key])):
+    for student_id in sorted(lesson_effects, key=lambda key: build_sort_key(student_names[key])):
         child = ChildChange(student_id, student_names[student_id], lesson_effects[student_id])
         for guardian_id in guardian_ids[student_id]:
             children[guardian_id].append(child)

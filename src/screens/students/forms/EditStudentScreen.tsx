@@ -13,6 +13,7 @@ import { formatFullDate } from "@/utils/dates";
 import type { MergeRules } from "@/utils/merge";
 import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
 
+import { usePlausibilityCheck } from "./plausibilityCheck";
 import { studentSchema } from "./schemas";
 import { StudentFields } from "./StudentFields";
 
@@ -33,6 +34,7 @@ const MERGE_RULES: MergeRules<StudentValues> = {
 export function EditStudentScreen({ route }: StackScreenProps<"EditStudent">) {
   const { closeScreen } = useScreenExit();
   const { student } = route.params;
+  const saveStudent = usePlausibilityCheck("Save anyway");
   const form = useEditForm({
     schema: studentSchema,
     defaultValues: getStudentValues(student),
@@ -41,7 +43,16 @@ export function EditStudentScreen({ route }: StackScreenProps<"EditStudent">) {
     getRecordValues: getStudentValues,
     mergeRules: MERGE_RULES,
     async onSubmit(values, { version }) {
-      await updateStudent(student.id, { ...values, base_version: version });
+      await saveStudent({
+        values,
+        write: (checksPlausibility) =>
+          updateStudent(student.id, {
+            ...values,
+            base_version: version,
+            checks_plausibility: checksPlausibility,
+          }),
+        onConfirm: form.submitForm,
+      });
       closeScreen();
       showSnackbar("Changes saved");
     },

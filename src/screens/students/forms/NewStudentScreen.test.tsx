@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
-import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentProfile } from "@/testing/builders/students";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
@@ -80,4 +80,19 @@ test("a failed save keeps the input", async () => {
 
   await screen.findByText(/can’t reach Codetrail/);
   expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Mina Park");
+});
+
+test("a doubtful student is added after confirmation", async () => {
+  const attempts = mockOperation("createStudent", ({ body }) =>
+    body.checks_plausibility
+      ? buildErrorResponse(422, { code: "doubtful_student" })
+      : buildStudentProfile().student,
+  );
+  await pickBirthDate({ age: 41 });
+  await pressControl("Add student");
+
+  await pressControl("Add anyway");
+
+  await screen.findByText("Mina Park added");
+  expect(attempts.map(({ body }) => body.checks_plausibility)).toEqual([true, false]);
 });

@@ -17,6 +17,7 @@ import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatSchedule } from "@/utils/schedules";
 
+import { usePlausibilityCheck } from "./plausibilityCheck";
 import { newStudentSchema } from "./schemas";
 import { StudentFields } from "./StudentFields";
 
@@ -25,11 +26,22 @@ export function NewStudentScreen() {
   const id = useClientId();
   const today = useToday();
   const classesQuery = useClassesQuery();
+  const saveStudent = usePlausibilityCheck("Add anyway");
   const form = useApiForm({
     schema: newStudentSchema,
     defaultValues: buildDefaultValues(today),
     async onSubmit({ hasPaperConsent, class_id, ...fields }) {
-      const student = await createStudent({ id, class_id: class_id ?? undefined, ...fields });
+      const student = await saveStudent({
+        values: fields,
+        write: (checksPlausibility) =>
+          createStudent({
+            id,
+            class_id: class_id ?? undefined,
+            checks_plausibility: checksPlausibility,
+            ...fields,
+          }),
+        onConfirm: form.submitForm,
+      });
       replaceScreen("Student", { studentId: student.id });
       showSnackbar(`${student.name} added`);
     },

@@ -8,10 +8,14 @@ import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { StackScreenProps } from "@/navigation/types";
-import { useStudentListQuery } from "@/queries/students";
+import { useFetchAllStudents, useStudentListQuery } from "@/queries/students";
 import type { StudentRow } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
 import { formatAge } from "@/utils/ages";
 import { formatCount, joinDetails } from "@/utils/text";
+
+// The server's limit for one batch of paper consents.
+const MAX_BATCH_SIZE = 500;
 
 export function PaperConsentSelectionScreen({
   navigation,
@@ -21,11 +25,25 @@ export function PaperConsentSelectionScreen({
   const query = useStudentListQuery("consent_missing", searchText);
   const students = query.data?.students ?? [];
   const selectedIds = new Set(selectedStudents.map(({ id }) => id));
-  const unselectedStudents = students.filter(({ id }) => !selectedIds.has(id));
+  const fetchAllStudents = useFetchAllStudents("consent_missing", selectStudents);
+
+  function selectStudents(addedStudents: StudentRow[]) {
+    const selection = [
+      ...selectedStudents,
+      ...addedStudents.filter(({ id }) => !selectedIds.has(id)),
+    ];
+    setSelectedStudents(selection.slice(0, MAX_BATCH_SIZE));
+    if (selection.length > MAX_BATCH_SIZE) {
+      showSnackbar(`You can record ${MAX_BATCH_SIZE} at a time. Come back for the rest.`);
+    }
+  }
 
   function toggleStudent(student: StudentRow) {
-    const otherStudents = selectedStudents.filter(({ id }) => id !== student.id);
-    setSelectedStudents(selectedIds.has(student.id) ? otherStudents : [...otherStudents, student]);
+    if (selectedIds.has(student.id)) {
+      setSelectedStudents(selectedStudents.filter(({ id }) => id !== student.id));
+    } else {
+      selectStudents([student]);
+    }
   }
 
   const selectAllButton = (
@@ -33,8 +51,9 @@ export function PaperConsentSelectionScreen({
       label="Select all"
       variant="text"
       isCompact
-      disabled={unselectedStudents.length === 0}
-      onPress={() => setSelectedStudents([...selectedStudents, ...unselectedStudents])}
+      requiresConnection
+      isLoading={fetchAllStudents.isPending}
+      onPress={() => fetchAllStudents.mutate(searchText.trim())}
     />
   );
   const nextButton = (

@@ -11,7 +11,6 @@ import type { InviteCode } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
-import { getFirstName } from "@/utils/text";
 
 interface InviteCodeSheetProps {
   inviteCode: InviteCode;
@@ -31,7 +30,7 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
   const code = formatInviteCode(inviteCode.code);
   const validity = `It works once and expires on ${formatDay(inviteCode.expires_at)}.`;
   const invitationText =
-    `${academy.name} invites you to follow ${getFirstName(studentName)} in the Codetrail app. ` +
+    `${academy.name} invites you to follow ${studentName} in the Codetrail app. ` +
     `Sign in with your e-mail address and enter the invite code ${code}. ${validity}`;
 
   function confirmRevocation() {

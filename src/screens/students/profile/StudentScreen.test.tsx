@@ -91,3 +91,20 @@ test("a teacher sees no admin control", async () => {
   const name = /^(Edit student|Enrol|Invite|Remove|Record paper|Archive)/;
   expect(screen.queryByRole("button", { name })).not.toBeOnTheScreen();
 });
+
+test("a student without records is deleted after confirmation", async () => {
+  const requests = mockOperation("deleteStudent");
+  await renderStudent("admin", { has_records: false });
+
+  await pressControl("Delete student");
+  await pressControl("Delete");
+
+  await screen.findByText("Mina Park deleted");
+  expect(requests[0].pathParameters).toEqual({ student_id: "mina" });
+});
+
+test("a student with records cannot be deleted", async () => {
+  await renderStudent("admin");
+
+  expect(screen.queryByText("Delete student")).toBeNull();
+});

@@ -9,6 +9,7 @@ import { useStudentProfileQuery } from "@/queries/students";
 import { TimetableSection } from "../timetable/TimetableSection";
 import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
 import { AttentionCard } from "./AttentionCard";
+import { DeleteStudentButton } from "./DeleteStudentButton";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
 import { RecordsCard } from "./RecordsCard";
@@ -51,6 +52,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             {isAdmin && !profile.student.archived && (
               <ArchiveStudentButton student={profile.student} />
             )}
+            {isAdmin && !profile.has_records && <DeleteStudentButton student={profile.student} />}
           </>
         )}
       </QueryBody>

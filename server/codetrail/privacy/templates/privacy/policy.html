@@ -22,6 +22,8 @@
     <li>
       <strong>Guardians:</strong> name, e-mail address, relation to the child, consent, meetings and
       their notes, absence reports, deletion requests, and which notices and feedback were opened.
+      When an address is removed, an encrypted fingerprint of it stays with the student, so that
+      importing a roster does not invite it again.
     </li>
     <li><strong>Staff:</strong> name, e-mail address, role, and what they record or post.</li>
     <li>

@@ -1,0 +1,32 @@
+import { Button } from "@/components/ui/Button";
+import { useScreenExit } from "@/hooks/screenExit";
+import { useDeleteStudent } from "@/queries/students";
+import type { Student } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+export function DeleteStudentButton({ student }: { student: Student }) {
+  const { closeScreen } = useScreenExit();
+  const deleteStudent = useDeleteStudent(student, closeScreen);
+
+  function confirmDeletion() {
+    requestConfirmation({
+      title: `Delete ${student.name}?`,
+      message:
+        "They have no attendance, grades or guardian. Their classes, invitations and any paper consent are deleted too. This can’t be undone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+      onConfirm: () => deleteStudent.mutate(),
+    });
+  }
+
+  return (
+    <Button
+      label="Delete student"
+      icon="delete-outline"
+      variant="danger"
+      requiresConnection
+      isLoading={deleteStudent.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
