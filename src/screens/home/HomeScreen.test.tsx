@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildWeeklySlot } from "@/testing/builders/enrollments";
-import { buildEnrolledCourse, buildFeedbackMessage, buildHome } from "@/testing/builders/progress";
+import { buildEnrolledCourse, buildFeedbackEntry, buildHome } from "@/testing/builders/progress";
 import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
@@ -34,11 +34,7 @@ test("a link in the homework opens in the viewer", async () => {
 });
 
 test("rewritten feedback is marked as edited", async () => {
-  const feedback = buildFeedbackMessage({
-    is_edited: true,
-    is_read: undefined,
-    is_thanked: undefined,
-  });
+  const feedback = buildFeedbackEntry({ is_edited: true });
   mockOperation("getHome", buildHome({ latest_feedback: feedback }));
 
   await renderApp(buildParentAccount());

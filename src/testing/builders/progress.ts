@@ -2,6 +2,7 @@ import type {
   CourseProgress,
   CourseResults,
   EnrolledCourse,
+  FeedbackEntry,
   FeedbackMessage,
   Home,
   UnitLabel,
@@ -45,7 +46,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
   };
 }
 
-export function buildFeedbackMessage(overrides: Partial<FeedbackMessage> = {}): FeedbackMessage {
+export function buildFeedbackEntry(overrides: Partial<FeedbackEntry> = {}): FeedbackEntry {
   return {
     id: "feedback-1",
     teacher_name: "Daniel Oh",
@@ -55,10 +56,12 @@ export function buildFeedbackMessage(overrides: Partial<FeedbackMessage> = {}): 
     strengths: "Careful debugging",
     improvements: "Loop ranges",
     is_edited: false,
-    is_read: true,
-    is_thanked: false,
     ...overrides,
   };
+}
+
+export function buildFeedbackMessage(overrides: Partial<FeedbackMessage> = {}): FeedbackMessage {
+  return { ...buildFeedbackEntry(), is_read: true, is_thanked: false, ...overrides };
 }
 
 export function buildUnitResult(overrides: Partial<UnitResult> = {}): UnitResult {
