@@ -21,6 +21,8 @@ class PlannedLesson:
     ends_at: datetime
     # The last date for which the class's lessons exist.
     generated_until: date | None
+    # False if only a booking adds the student to the lesson.
+    is_enrolled: bool
 
     def overlaps_range(self, starts_at: datetime, ends_at: datetime) -> bool:
         return self.starts_at < ends_at and starts_at < self.ends_at
@@ -41,6 +43,7 @@ class EffectKind(models.TextChoices):
     ADDED = "added"
     RETIMED = "retimed"
     COURSE_CHANGED = "course_changed"
+    STILL_BOOKED = "still_booked"
     MEETING_CANCELLED = "meeting_cancelled"
 
 

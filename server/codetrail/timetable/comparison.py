@@ -14,6 +14,7 @@ TITLE_PREFIXES = {
     EffectKind.ADDED: "Added",
     EffectKind.RETIMED: "New time",
     EffectKind.COURSE_CHANGED: "New course",
+    EffectKind.STILL_BOOKED: "Still booked",
 }
 
 
@@ -31,6 +32,10 @@ def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
         class_id, lesson_date = key
         for kind, detail in _compare_lesson(before.get(key), after.get(key)):
             dates_by_difference[Difference(kind, class_id, detail)].append(lesson_date)
+    for key in _list_remaining_bookings(before, after):
+        class_id, lesson_date = key
+        difference = Difference(EffectKind.STILL_BOOKED, class_id, _format_times(after[key]))
+        dates_by_difference[difference].append(lesson_date)
     return [
         _build_lesson_effect(difference, sorted(dates), before=before, after=after)
         for difference, dates in dates_by_difference.items()
@@ -63,6 +68,21 @@ def _compare_lesson(
         yield EffectKind.CANCELLED, _format_times(previous)
     elif current:
         yield EffectKind.ADDED, _format_times(current)
+
+
+def _list_remaining_bookings(before: Timetable, after: Timetable) -> list[LessonKey]:
+    """Return the booked lessons that an enrolled lesson follows in `before` but not in `after`."""
+    previous_last_date, last_date = _get_last_enrolled_date(before), _get_last_enrolled_date(after)
+    return [
+        (class_id, lesson_date)
+        for class_id, lesson_date in after
+        if last_date < lesson_date <= previous_last_date and (class_id, lesson_date) in before
+    ]
+
+
+def _get_last_enrolled_date(timetable: Timetable) -> date:
+    dates = (lesson_date for (_, lesson_date), lesson in timetable.items() if lesson.is_enrolled)
+    return max(dates, default=date.min)
 
 
 def _describe_new_times(previous: PlannedLesson, current: PlannedLesson) -> str:

@@ -17,6 +17,7 @@ const EFFECT_ICONS: Record<TimetableEffectKind, { icon: IconName; tone: Tone }> 
   added: { icon: "calendar-plus-outline", tone: "success" },
   retimed: { icon: "calendar-clock-outline", tone: "info" },
   course_changed: { icon: "book-sync-outline", tone: "info" },
+  still_booked: { icon: "calendar-check-outline", tone: "warning" },
   meeting_cancelled: { icon: "account-cancel-outline", tone: "error" },
 };
 

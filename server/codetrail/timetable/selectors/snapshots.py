@@ -22,7 +22,9 @@ def take_snapshot(
     course_titles = dict(academy.courses.values_list("id", "title"))
 
     @cache
-    def build_planned_lesson(lesson: Lesson, course_id: UUID) -> PlannedLesson:
+    def build_planned_lesson(
+        lesson: Lesson, course_id: UUID, *, is_enrolled: bool
+    ) -> PlannedLesson:
         return PlannedLesson(
             class_name=lesson.course_class.name,
             teacher_id=lesson.course_class.teacher_id,
@@ -30,12 +32,15 @@ def take_snapshot(
             starts_at=lesson.starts_at.astimezone(zone),
             ends_at=lesson.ends_at.astimezone(zone),
             generated_until=lesson.course_class.lessons_generated_until,
+            is_enrolled=is_enrolled,
         )
 
     snapshot: Snapshot = defaultdict(dict)
     for participant in list_participants(lessons=lessons, student_ids=student_ids):
         if participant.is_expected:
             lesson = participant.lesson
-            planned_lesson = build_planned_lesson(lesson, participant.course_id)
+            planned_lesson = build_planned_lesson(
+                lesson, participant.course_id, is_enrolled=participant.enrollment is not None
+            )
             snapshot[participant.student_id][lesson.course_class_id, lesson.date] = planned_lesson
     return snapshot
