@@ -50,7 +50,14 @@ def save_student_changes(changes: Mapping[Lesson, AttendanceChange], *, user: Us
     """Save one student's changes to locked lessons, and answer the reports that they decide."""
     for lesson, change in changes.items():
         save_attendance_changes([change], lesson=lesson, user=user)
-    send_excuse_answers(list(changes.values()))
+    # The move remains the answer to the report of a moved lesson.
+    send_excuse_answers(
+        [
+            change
+            for lesson, change in changes.items()
+            if not is_lesson_moved(student=change.student, lesson=lesson)
+        ]
+    )
 
 
 def check_not_moved(*, student: Student, lesson: Lesson) -> None:

@@ -9,6 +9,7 @@ from codetrail.attendance.tests.actions import (
     post_absence_report,
     post_correction,
     post_excuse,
+    post_report_answer,
 )
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.scheduling.tests.factories import LessonFactory
@@ -219,3 +220,18 @@ def test_one_of_two_concurrent_moves_succeeds(
     responses = run_concurrently(requests)
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_undone_excuse_of_a_moved_lesson_sends_no_answer(
+    teacher_client, parent_client, parent, student, own_lesson, post_move
+):
+    post_absence_report(parent_client, student, [own_lesson])
+    post_excuse(teacher_client, student, own_lesson)
+    post_move()
+
+    post_report_answer(teacher_client, "excuses/undo", student, [own_lesson])
+
+    assert {notification.title for notification in parent.notifications.all()} == {
+        "Mina Park’s absence is excused",
+        "Mina Park’s lesson is moved to Thu 4 June",
+    }
