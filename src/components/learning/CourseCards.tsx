@@ -4,12 +4,13 @@ import { ProgressRing } from "@/components/dashboard/ProgressRing";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { EnrolledCourse, WeeklySlot } from "@/services/generated/api.schemas";
+import type { EnrolledCourse } from "@/services/generated/api.schemas";
 import { formatDay } from "@/utils/dates";
-import { formatSlotDates, formatWeekdays } from "@/utils/schedules";
+import { formatSlotDates } from "@/utils/schedules";
 import { joinDetails } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
+import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
 import { UnitTimeline } from "./UnitTimeline";
 
 interface CourseCardsProps {
@@ -81,7 +82,7 @@ function describeStatus({ starts_on, progress }: EnrolledCourse): string {
 /** Times without dates follow the units. Each time that starts or ends has a line of its own. */
 function describeCourse(course: EnrolledCourse): string {
   // The overline already has the date on which the course starts.
-  const slots = course.slots.map((slot) =>
+  const slots = mergeConsecutiveSlots(course.slots).map((slot) =>
     slot.starts_on === course.starts_on ? { ...slot, starts_on: null } : slot,
   );
   const datedSlots = slots.filter((slot) => formatSlotDates(slot) !== "");
@@ -90,10 +91,6 @@ function describeCourse(course: EnrolledCourse): string {
     joinDetails(formatUnitProgress(course.progress), ...undatedSlots.map(formatSlotTime)),
     ...datedSlots.map((slot) => `${formatSlotTime(slot)} ${formatSlotDates(slot)}`),
   ].join("\n");
-}
-
-function formatSlotTime(slot: WeeklySlot): string {
-  return `${formatWeekdays(slot.weekdays)} ${slot.start_time}`;
 }
 
 const styles = StyleSheet.create({
