@@ -13,7 +13,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useToday } from "@/hooks/academyTime";
 import type { StackScreenProps } from "@/navigation/types";
 import { useClassDetailQuery } from "@/queries/classes";
-import type { ClassEnrollment } from "@/services/generated/api.schemas";
+import type { ClassEnrollment, CourseClass } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 import { formatCount, joinDetails } from "@/utils/text";
@@ -65,10 +65,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
           <>
             <ClassSummaryCard detail={detail} />
             {isEditable && (
-              <EnrollmentList
-                enrollments={detail.enrollments}
-                courseTitle={detail.course_class.course_title}
-              />
+              <EnrollmentList enrollments={detail.enrollments} courseClass={detail.course_class} />
             )}
             <ClassActions courseClass={detail.course_class} />
           </>
@@ -80,10 +77,10 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
 
 interface EnrollmentListProps {
   enrollments: ClassEnrollment[];
-  courseTitle: string;
+  courseClass: CourseClass;
 }
 
-function EnrollmentList({ enrollments, courseTitle }: EnrollmentListProps) {
+function EnrollmentList({ enrollments, courseClass }: EnrollmentListProps) {
   const navigation = useNavigation();
   const today = useToday();
   if (enrollments.length === 0) {
@@ -106,7 +103,7 @@ function EnrollmentList({ enrollments, courseTitle }: EnrollmentListProps) {
             key={id}
             leading={<Avatar name={student.name} />}
             title={student.name}
-            description={describeEnrollment(enrollment, courseTitle, today)}
+            description={describeEnrollment(enrollment, courseClass, today)}
             onPress={() => navigation.navigate("Student", { studentId: student.id })}
           />
         ))}
@@ -118,15 +115,17 @@ function EnrollmentList({ enrollments, courseTitle }: EnrollmentListProps) {
 /** Names the student's days and course only where they differ from the class's. */
 function describeEnrollment(
   { own_weekdays, course_title, started_at, ended_at }: Omit<ClassEnrollment, "id" | "student">,
-  classCourseTitle: string,
+  courseClass: CourseClass,
   today: string,
 ): string {
   const ownValues = joinDetails(
     own_weekdays && formatWeekdays(own_weekdays),
-    course_title !== classCourseTitle && course_title,
+    course_title !== courseClass.course_title && course_title,
   );
+  const classFirstDate = courseClass.first_date ?? started_at;
+  const firstDate = classFirstDate > started_at ? classFirstDate : started_at;
   const dates = joinDetails(
-    `${started_at > today ? "Starts" : "Since"} ${formatFullDate(started_at)}`,
+    `${firstDate > today ? "Starts" : "Since"} ${formatFullDate(firstDate)}`,
     ended_at && `Until ${formatFullDate(ended_at)}`,
   );
   return ownValues === "" ? dates : `${ownValues}\n${dates}`;

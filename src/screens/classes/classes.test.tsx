@@ -28,6 +28,26 @@ test("a class whose teacher is deactivated has a badge", async () => {
   expect(await screen.findByText("Needs a teacher")).toBeOnTheScreen();
 });
 
+test("a student of a future class starts on the class's first day", async () => {
+  const enrollment = {
+    id: "enrollment-1",
+    student: { id: "ava", name: "Ava Chen", birth_date: "2016-03-14", school_level: "elementary" },
+    course_title: courseClass.course_title,
+    own_weekdays: null,
+    started_at: "2026-05-01",
+    ended_at: null,
+  };
+  mockOperation("getClassDetail", {
+    course_class: buildCourseClass({ first_date: "2026-09-01" }),
+    next_lesson_starts_at: null,
+    enrollments: [enrollment],
+  });
+
+  await openScreen("Class", { classId: courseClass.id });
+
+  expect(await screen.findByText("Starts 1 September 2026")).toBeOnTheScreen();
+});
+
 test("the class form asks for a course if there is none", async () => {
   mockOperation("listCourses", []);
 
