@@ -38,13 +38,12 @@ def enroll_students(
 
 
 def copy_enrollments(*, source_class: CourseClass, target_class: CourseClass) -> None:
-    """Enroll, from today, the students who stay in `source_class` until its end.
+    """Enroll, from today, the students who have no last date of their own in `source_class`.
 
     A student keeps a course of their own, and their days if `target_class` meets on all of them.
     """
-    last_date = source_class.last_date or date.max
     source_enrollments = source_class.enrollments.filter(
-        Q(ended_at=None) | Q(ended_at__gte=last_date) | Q(is_suspended=True, planned_end=None),
+        Q(ended_at=None) | Q(is_suspended=True, planned_end=None),
         student__archived=False,
     )
     copies_by_student_id = defaultdict(list)

@@ -158,6 +158,17 @@ def test_duplicate_has_no_lesson_that_already_started(duplicate_class):
     assert list_effect_texts(response) == ["Added: Python Beginner B. Wed 3 June, 14:00 – 15:30"]
 
 
+def test_duplicate_omits_a_student_who_leaves_at_the_end_of_the_term(
+    admin_client, edit_class, duplicate_class, enrollment
+):
+    edit_class(last_date="2026-07-31")
+    admin_client.post(f"/enrollments/{enrollment.id}/end", {"last_date": "2026-07-31"})
+
+    response = duplicate_class(first_date="2026-08-01")
+
+    assert response.json()["student_count"] == 0
+
+
 def test_students_of_a_duplicate_take_its_new_course(duplicate_class, academy, student):
     next_course = CourseFactory(academy=academy, title="Python Advanced")
 
