@@ -8,8 +8,8 @@ import { getAcademyDate, getAcademyTime } from "./clock";
 import { registerPushDevice } from "./pushes";
 import { createEnrolledFamily, createStudent } from "./students";
 
-// Up to 90 seconds until the lesson ends and 15 until the job runs, with a margin.
-export const CUTOFF_TIMEOUT_MS = 180_000;
+// Up to 150 seconds until the lesson ends and 15 until the job runs, with a margin.
+export const CUTOFF_TIMEOUT_MS = 240_000;
 
 /** Like `createEnrolledFamily`, with a push device. The grace period is 10 minutes. */
 export async function createFamilyWithLesson({ startOffsetMinutes = 30 } = {}) {
@@ -18,7 +18,10 @@ export async function createFamilyWithLesson({ startOffsetMinutes = 30 } = {}) {
   return family;
 }
 
-/** Call it after the setup, which could otherwise outlast the lesson. */
+/**
+ * Gives today's lesson a duration of one minute and a start in 30 to 90 seconds. Call it after the
+ * setup, which could otherwise outlast the lesson.
+ */
 export async function endLessonSoon({ admin, teacher, courseClass }) {
   const detail = await api.getClassDetail(courseClass.id, admin.options);
   return api.updateClass(
@@ -28,8 +31,8 @@ export async function endLessonSoon({ admin, teacher, courseClass }) {
       name: courseClass.name,
       teacher_id: teacher.id,
       weekdays: courseClass.weekdays,
-      start_time: getAcademyTime(-60),
-      end_time: getAcademyTime(1.5),
+      start_time: getAcademyTime(1.5),
+      end_time: getAcademyTime(2.5),
     },
     {},
     admin.options,

@@ -30,7 +30,7 @@ def generate_lessons(*, course_class: CourseClass, until: date = date.min) -> No
 
 
 def reschedule_lessons(*, course_class: CourseClass) -> None:
-    """Apply the schedule to the generated dates. No lesson is created in or moved into the past."""
+    """Apply the schedule to the generated dates. No lesson gets a `starts_at` in the past."""
     now = timezone.now()
     today = course_class.academy.get_local_date()
     scheduled_lessons = build_lessons(
@@ -39,12 +39,11 @@ def reschedule_lessons(*, course_class: CourseClass) -> None:
         end_date=course_class.lessons_generated_until or today,
     )
     editable_dates = _lock_editable_dates(course_class.lessons.filter(kind=LessonKind.REGULAR))
-    occupied_dates = _get_occupied_dates(course_class, today)
+    fixed_dates = _get_occupied_dates(course_class, today) - editable_dates
     saved_lessons = [
         lesson
         for lesson in scheduled_lessons
-        if (lesson.date in editable_dates and lesson.ends_at > now)
-        or (lesson.date not in occupied_dates and lesson.starts_at > now)
+        if lesson.starts_at > now and lesson.date not in fixed_dates
     ]
     upsert_lessons(saved_lessons)
     removed_dates = editable_dates - {lesson.date for lesson in saved_lessons}
@@ -84,7 +83,7 @@ def move_added_lessons_to_zone(*, course_class: CourseClass, previous_zone: Zone
     for lesson in added_lessons.filter(date__in=_lock_editable_dates(added_lessons)):
         lesson.starts_at = lesson.starts_at.astimezone(previous_zone).replace(tzinfo=zone)
         lesson.ends_at = lesson.ends_at.astimezone(previous_zone).replace(tzinfo=zone)
-        if lesson.ends_at > timezone.now():
+        if lesson.starts_at > timezone.now():
             lesson.save()
 
 

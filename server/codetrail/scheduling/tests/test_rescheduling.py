@@ -95,10 +95,19 @@ def test_weekday_that_is_ticked_again_has_its_excuse(edit_class, student):
     assert get_june_lesson(3).attendances.get().status == "excused"
 
 
-def test_todays_lesson_is_not_moved_into_the_past(edit_class):
-    edit_class(start_time="10:00", end_time="12:00")
+@pytest.mark.parametrize("end_time", ["12:00", "15:05"])
+def test_todays_lesson_is_not_moved_to_a_past_start(edit_class, end_time):
+    edit_class(start_time="10:00", end_time=end_time)
 
     assert list_start_times() == ["Wed 10:00"]
+
+
+def test_todays_lesson_returns_with_its_former_start(edit_class):
+    edit_class(start_time="14:00")
+
+    edit_class(start_time="16:00")
+
+    assert list_start_times() == ["Mon 16:00", "Wed 16:00"]
 
 
 def test_added_weekday_creates_no_lesson_that_has_started(edit_class, time_machine):
