@@ -15,8 +15,9 @@ from codetrail.core.errors import ForbiddenError, InvalidInputError
 from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import SlotBookedError
 from codetrail.meetings.events import emit_meeting_changed
-from codetrail.meetings.models import MeetingSlot, MeetingStatus
-from codetrail.meetings.services.transitions import lock_slots
+from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot, MeetingStatus
+from codetrail.meetings.services.alerts import notify_parent, notify_teacher
+from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots
 
 MAX_UPCOMING_SLOT_COUNT = 300
 
@@ -79,10 +80,28 @@ def remove_slot(*, slot_id: UUID) -> None:
 
 def move_slots_to_zone(*, academy: Academy, previous_zone: ZoneInfo) -> None:
     """Give the future slots of `academy` the local times that they had in `previous_zone`."""
-    slots = list(lock_slots().filter(academy=academy, starts_at__gt=timezone.now()))
-    for slot in slots:
-        slot.starts_at = slot.starts_at.astimezone(previous_zone).replace(tzinfo=academy.get_zone())
-    MeetingSlot.objects.bulk_update(slots, ["starts_at"])
+    moved_slots = []
+    for slot in lock_slots().filter(academy=academy, starts_at__gt=timezone.now()):
+        starts_at = slot.starts_at.astimezone(previous_zone).replace(tzinfo=academy.get_zone())
+        if starts_at != slot.starts_at:
+            slot.starts_at = starts_at
+            moved_slots.append(slot)
+    MeetingSlot.objects.bulk_update(moved_slots, ["starts_at"])
+    for slot in moved_slots:
+        if slot.status in BOOKED_STATUSES:
+            _announce_or_cancel_meeting(slot)
+
+
+def _announce_or_cancel_meeting(slot: MeetingSlot) -> None:
+    if slot.starts_at <= timezone.now():
+        reason = "That time has passed in the academy’s new time zone."
+        cancel_for_academy(slot=slot, reason=reason)
+        return
+    title = f"New time zone for the meeting about {slot.get_student().name}"
+    detail = "This time is in the academy’s new time zone."
+    notify_parent(slot=slot, title=title, detail=detail)
+    notify_teacher(slot=slot, title=title, detail=detail)
+    emit_meeting_changed(slot=slot, parent_id=slot.parent_id)
 
 
 def _divide_range(range_start: datetime, range_end: datetime, duration_min: int) -> list[datetime]:

@@ -6,9 +6,10 @@ from uuid import UUID
 
 from codetrail.accounts.models import Academy
 from codetrail.core.date_formats import format_day
-from codetrail.meetings.models import MeetingSlot, MeetingStatus
+from codetrail.meetings.models import MeetingSlot
 from codetrail.students.name_search import build_sort_key
 from codetrail.timetable.changes import Effect, EffectKind, PlannedLesson, SharedEffect
+from codetrail.timetable.selectors.meetings import ComparedMeeting
 from codetrail.timetable.selectors.snapshots import Snapshot
 
 MAX_LISTED_NAME_COUNT = 3
@@ -18,23 +19,28 @@ StudentEffect = tuple[UUID, Effect]
 
 
 def list_meeting_effects(
-    meetings: list[MeetingSlot], *, academy: Academy, before: Snapshot, after: Snapshot
+    meetings: list[ComparedMeeting], *, academy: Academy, before: Snapshot, after: Snapshot
 ) -> list[StudentEffect]:
-    """Return which of the formerly booked `meetings` are cancelled or overlap a new lesson."""
+    """Return which of `meetings` are cancelled, are retimed or overlap a new lesson."""
     previous_lessons = _group_by_teacher(before)
     current_lessons = _group_by_teacher(after)
     effects = []
     for meeting in meetings:
-        student_id = meeting.get_student().id
-        subject = f"Meeting with {meeting.teacher.display_name}"
-        starts_at = meeting.starts_at.astimezone(academy.get_zone())
+        slot = meeting.slot
+        student_id = slot.get_student().id
+        subject = f"Meeting with {slot.teacher.display_name}"
+        starts_at = slot.starts_at.astimezone(academy.get_zone())
         description = f"{format_day(starts_at)}, {starts_at:%H:%M}"
-        if meeting.status == MeetingStatus.CANCELLED:
+        if meeting.is_cancelled:
             effect = Effect(EffectKind.MEETING_CANCELLED, f"Cancelled: {subject}", description)
             effects.append((student_id, effect))
             continue
-        previous_names = _get_overlapping_names(meeting, previous_lessons[meeting.teacher_id])
-        current_names = _get_overlapping_names(meeting, current_lessons[meeting.teacher_id])
+        if meeting.is_retimed:
+            new_time = f"{description} in the academy’s new time zone"
+            effect = Effect(EffectKind.RETIMED, f"New time: {subject}", new_time)
+            effects.append((student_id, effect))
+        previous_names = _get_overlapping_names(slot, previous_lessons[slot.teacher_id])
+        current_names = _get_overlapping_names(slot, current_lessons[slot.teacher_id])
         for class_name in sorted(current_names - previous_names):
             title = f"{subject} overlaps {class_name}"
             effects.append((student_id, Effect(EffectKind.MEETING_OVERLAP, title, description)))

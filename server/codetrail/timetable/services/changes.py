@@ -11,12 +11,16 @@ from django.utils import timezone
 from codetrail.accounts.events import emit_to_users
 from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.staff import list_staff_ids
-from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot, MeetingStatus
 from codetrail.realtime.events import Event
 from codetrail.scheduling.locks import lock_timetable
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.comparison import list_lesson_effects, list_overlap_effects
 from codetrail.timetable.selectors.effects import group_effects, list_meeting_effects
+from codetrail.timetable.selectors.meetings import (
+    ComparedMeeting,
+    get_meeting_starts,
+    list_compared_meetings,
+)
 from codetrail.timetable.selectors.snapshots import Snapshot, take_snapshot
 from codetrail.timetable.services.messages import send_timetable_messages
 
@@ -41,11 +45,11 @@ def track_timetable_change(
     with transaction.atomic():
         lock_timetable(academy_id=academy.id)
         before = take_snapshot(academy=academy, lessons=lessons, student_ids=student_ids)
-        meeting_ids = _list_booked_meeting_ids(academy)
+        meeting_starts = get_meeting_starts(academy=academy)
         change = TimetableChange()
         yield change
         after = take_snapshot(academy=academy, lessons=lessons, student_ids=student_ids)
-        meetings = _list_meetings(meeting_ids)
+        meetings = list_compared_meetings(previous_starts=meeting_starts)
         _complete_change(change, academy=academy, before=before, after=after, meetings=meetings)
 
 
@@ -55,7 +59,7 @@ def _complete_change(
     academy: Academy,
     before: Snapshot,
     after: Snapshot,
-    meetings: list[MeetingSlot],
+    meetings: list[ComparedMeeting],
 ) -> None:
     student_effects = list_meeting_effects(meetings, academy=academy, before=before, after=after)
     lesson_effects = {}
@@ -71,9 +75,9 @@ def _complete_change(
     guardian_ids = send_timetable_messages(
         lesson_effects=lesson_effects, student_names=student_names, openings=change.openings
     )
-    # Cancelling a meeting has notified its parent.
+    # Cancelling or retiming a meeting has notified its parent.
     meeting_parent_ids = {
-        meeting.parent_id for meeting in meetings if meeting.status == MeetingStatus.CANCELLED
+        meeting.slot.parent_id for meeting in meetings if meeting.is_cancelled or meeting.is_retimed
     }
     change.effects = group_effects(student_effects, student_names=student_names)
     change.notified_guardian_count = len(
@@ -82,16 +86,3 @@ def _complete_change(
     if lesson_effects:
         user_ids = [*guardian_ids, *list_staff_ids(academy_id=academy.id)]
         emit_to_users(Event.SCHEDULE_CHANGED, {}, user_ids=user_ids)
-
-
-def _list_booked_meeting_ids(academy: Academy) -> list[UUID]:
-    meetings = academy.meeting_slots.filter(
-        status__in=BOOKED_STATUSES, starts_at__gt=timezone.now()
-    )
-    return list(meetings.values_list("id", flat=True))
-
-
-def _list_meetings(meeting_ids: list[UUID]) -> list[MeetingSlot]:
-    # A parent can reopen a slot during the write.
-    meetings = MeetingSlot.objects.filter(id__in=meeting_ids).exclude(status=MeetingStatus.OPEN)
-    return list(meetings.select_related("teacher", "student").order_by("starts_at", "id"))
