@@ -8443,9 +8443,10 @@ components:
           - added
           - retimed
           - course_changed
+          - still_booked
           - meeting_cancelled
           type: string
-          x-spec-enum-id: 66c607f0298e59c8
+          x-spec-enum-id: 8effa2028c01a1a1
         title:
           type: string
         description:
