@@ -89,5 +89,5 @@ class SharedValues:
 
 @dataclass(frozen=True, kw_only=True)
 class SharedInput:
-    base_version: str | None
+    base_version: str
     values: SharedValues

@@ -44,13 +44,20 @@ def publish_grades(scenario):
             }
         ],
     )
+    grading = scenario.send_request(
+        "teacher", "GET /grading?class_id={monday_class}&date=2026-05-04"
+    )
     scenario.create_record(
         "publish",
         "teacher",
         "POST /classes/{monday_class}/grades",
         date="2026-05-04",
         entries=[{"student_id": scenario.ids["jun"]}],
-        shared={"minutes": 90, "problems": [{"unit_id": scenario.ids["loops"], "title": "Sum"}]},
+        shared={
+            "base_version": grading["sheet"]["shared_version"],
+            "minutes": 90,
+            "problems": [{"unit_id": scenario.ids["loops"], "title": "Sum"}],
+        },
     )
 
     scenario.add_case("grade_entries", "teacher", "/grade-entries")

@@ -139,7 +139,7 @@ class ChangeRules(MachineBase):
         path = f"/classes/{self.driver.class_ids[class_name]}"
         body["base_version"] = self.driver.fetch_json(path)["course_class"]["version"]
         if self.driver.send_timetable_write("put", path, body):
-            self.reference.schedules[class_name].append(schedule)
+            self.reference.add_schedule(class_name, schedule, today=self.get_date())
             self.reference.last_dates[class_name] = last_date
 
     def select_enrollment(self, student_name, index):

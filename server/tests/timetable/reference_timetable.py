@@ -53,6 +53,11 @@ class ReferenceTimetable:
     added_lessons: dict = field(default_factory=dict)
     bookings: dict = field(default_factory=dict)
 
+    def add_schedule(self, class_name, schedule, *, today):
+        """An edit replaces an earlier one that has not taken effect."""
+        kept = [item for item in self.schedules[class_name] if item.effective_date <= today]
+        self.schedules[class_name] = [*kept, schedule]
+
     def add_enrolled_dates(self, key, first_date, last_date):
         self.enrolled_dates[key] |= list_dates(first_date, last_date)
 

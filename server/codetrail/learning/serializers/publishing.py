@@ -185,7 +185,7 @@ class SharedGradesInputSerializer(serializers.Serializer):
     def validate(self, attrs: dict[str, Any]) -> SharedInput:
         unit = attrs.pop("unit", None)
         return SharedInput(
-            base_version=attrs.pop("base_version", None),
+            base_version=attrs.pop("base_version"),
             values=SharedValues(unit_id=unit.id if unit else None, **attrs),
         )
 

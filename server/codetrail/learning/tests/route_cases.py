@@ -1,6 +1,7 @@
 from datetime import date
 from uuid import uuid4
 
+from codetrail.learning.selectors.shared_grades import calculate_shared_version
 from codetrail.learning.tests.factories import FeedbackFactory, GradeEntryFactory, HomeworkFactory
 from tests.permissions.route_case import ALL_STAFF, OWN_STAFF, Caller, RouteCase, RouteInput
 
@@ -19,7 +20,11 @@ def build_publish_input(tenant):
         "units": [{"unit_id": unit_id, "score": 80}],
         "done_homework_ids": [HomeworkFactory(student=tenant.student, date=date(2026, 5, 27)).id],
     }
-    shared = {"unit_id": unit_id, "problems": [{"unit_id": unit_id, "title": "Countdown"}]}
+    shared = {
+        "base_version": calculate_shared_version(None),
+        "unit_id": unit_id,
+        "problems": [{"unit_id": unit_id, "title": "Countdown"}],
+    }
     return RouteInput(
         data={"id": uuid4(), "date": "2026-06-01", "entries": [entry], "shared": shared}
     )

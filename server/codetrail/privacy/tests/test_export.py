@@ -95,7 +95,8 @@ def test_arrival_is_in_the_academy_time_zone(parent_client, student):
     assert download_workbook(parent_client, student)["Attendance"]["D2"].value == time(16, 15)
 
 
-def test_cancelled_lesson_reads_closed(parent_client, student, lesson):
+def test_missed_lesson_of_a_closed_day_reads_closed(parent_client, student, lesson):
+    student.attendances.update(status="absent", arrived_at=None)
     ClosureFactory(academy=student.academy, start_date=lesson.date)
 
     assert download_workbook(parent_client, student)["Attendance"]["C2"].value == "Closed"
@@ -116,6 +117,8 @@ def test_comment_is_not_a_formula(parent_client, student):
 
 
 def test_query_count_does_not_grow_with_history(parent_client, student, course_class):
+    # The first export also creates the counter of its rate limit.
+    request_export(parent_client, student)
     expected_count = count_queries(lambda: request_export(parent_client, student))
     create_student_rows(student, LessonFactory(course_class=course_class, date=date(2026, 6, 3)))
 

@@ -28,8 +28,11 @@ class GradePublisher:
     course_class: CourseClass
     student: Student
 
-    def post_entries(self, entries, *, date=TODAY, publish_id=None, **fields):
+    def post_entries(self, entries, *, date=TODAY, publish_id=None, shared=None, **fields):
+        """The `base_version` of `shared` defaults to the stored version."""
         body = {"id": publish_id or uuid4(), "date": date, "entries": entries, **fields}
+        if shared is not None:
+            body["shared"] = {"base_version": self.get_sheet(date)["shared_version"], **shared}
         return self.client.post(f"/classes/{self.course_class.id}/grades", body)
 
     def post_entry(self, *, date=TODAY, publish_id=None, **values):
