@@ -19,6 +19,10 @@ const API_IMPORTS = {
   regex: "^@/services/generated/api$",
   message: "An API call belongs in its domain's module in src/queries.",
 };
+const DRAFT_QUERY_IMPORTS = {
+  group: ["@/drafts/queries", "./queries"],
+  message: "src/drafts/queries.ts belongs to the queries layer.",
+};
 
 function restrictLayers(...layers) {
   return {
@@ -76,15 +80,23 @@ module.exports = defineConfig([
     [{ ...NAVIGATOR_IMPORTS, group: ["./**"] }, restrictLayers("screens", "components", "queries")],
   ),
   restrictImports(
-    ["src/queries/**/*.{ts,tsx}"],
-    [NAVIGATOR_IMPORTS, restrictLayers("screens", "components")],
-  ),
-  restrictImports(
     ["src/hooks/**/*.{ts,tsx}"],
-    [NAVIGATOR_IMPORTS, API_IMPORTS, restrictLayers("screens", "components", "queries")],
+    [
+      NAVIGATOR_IMPORTS,
+      API_IMPORTS,
+      DRAFT_QUERY_IMPORTS,
+      restrictLayers("screens", "components", "queries"),
+    ],
   ),
   restrictImports(
-    ["src/{adapters,services,state,theme,utils}/**/*.{ts,tsx}"],
-    [restrictLayers("navigation", "screens", "components", "queries", "hooks")],
+    ["src/{adapters,drafts,services,state,theme,utils}/**/*.{ts,tsx}"],
+    [
+      DRAFT_QUERY_IMPORTS,
+      restrictLayers("navigation", "screens", "components", "queries", "hooks"),
+    ],
+  ),
+  restrictImports(
+    ["src/queries/**/*.{ts,tsx}", "src/drafts/queries.ts"],
+    [NAVIGATOR_IMPORTS, restrictLayers("screens", "components")],
   ),
 ]);

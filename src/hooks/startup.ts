@@ -4,8 +4,8 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
+import { subscribeToDraftChanges } from "@/drafts/persistence";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
-import { subscribeToDraftChanges } from "@/services/draftPersistence";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";

@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useGradingDraftCleanup } from "@/drafts/queries";
 import { useAccount, useSelectedChild } from "@/hooks/account";
-import { useGradingDraftCleanup } from "@/queries/gradingDraft";
 import { useParentTabPrefetch } from "@/queries/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";

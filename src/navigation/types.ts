@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { SheetKey } from "@/drafts/store";
 import type {
   AttendanceClass,
   AttendanceHistoryEntry,
@@ -16,7 +17,6 @@ import type {
   StudentEnrollment,
   StudentRow,
 } from "@/services/generated/api.schemas";
-import type { SheetKey } from "@/state/gradingStore";
 
 export type TabRoutes = {
   Home: undefined;

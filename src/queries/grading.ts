@@ -1,18 +1,18 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 
-import { useActionMutation } from "@/hooks/mutations";
-import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
-import * as api from "@/services/generated/api";
-import type { GradeEntry, Grading } from "@/services/generated/api.schemas";
-import { queryClient } from "@/services/queryClient";
 import {
   clearExpiredSelection,
   getSheetKey,
   removeClass,
   type SheetKey,
   useGradingStore,
-} from "@/state/gradingStore";
+} from "@/drafts/store";
+import { useActionMutation } from "@/hooks/mutations";
+import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { GradeEntry, Grading } from "@/services/generated/api.schemas";
+import { queryClient } from "@/services/queryClient";
 import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError } from "@/utils/apiError";
 

@@ -1,10 +1,10 @@
 import type { Adapters } from "@/adapters/AdaptersContext";
+import { clearGradingStore } from "@/drafts/store";
 import { closeConfirmation } from "@/state/confirmationStore";
-import { clearGradingStore } from "@/state/gradingStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { hideSnackbar } from "@/state/snackbarStore";
 
-import { restoreDrafts } from "./draftPersistence";
+import { restoreDrafts } from "@/drafts/persistence";
 import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
 import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { queryClient } from "./queryClient";

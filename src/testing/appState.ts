@@ -1,11 +1,11 @@
 import { cleanupAsync } from "@testing-library/react-native";
 import { setMaxListeners } from "node:events";
 
+import { useGradingStore } from "@/drafts/store";
 import { httpClient } from "@/services/httpClient";
 import { queryClient } from "@/services/queryClient";
 import { useConfirmationStore } from "@/state/confirmationStore";
 import { useConnectionStore } from "@/state/connectionStore";
-import { useGradingStore } from "@/state/gradingStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { useSnackbarStore } from "@/state/snackbarStore";
 

@@ -2,9 +2,9 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import type { SheetDraft } from "@/drafts/draft";
+import { discardDraft } from "@/drafts/store";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { discardDraft } from "@/state/gradingStore";
-import type { SheetDraft } from "@/utils/grading/draft";
 
 interface DiscardDraftButtonProps {
   sheetDraft: SheetDraft;

@@ -1,5 +1,5 @@
 import { ConflictSheet } from "@/components/forms/ConflictSheet";
-import { type Draft, resolveEdit, setOwnValues, type SheetDraft } from "@/utils/grading/draft";
+import { type Draft, resolveEdit, setOwnValues, type SheetDraft } from "@/drafts/draft";
 
 interface DraftConflictSheetProps {
   sheetDraft: SheetDraft;

@@ -3,11 +3,11 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
-import { type PublishOutcome, usePublishDraft } from "@/queries/gradingDraft";
-import { getSheetKey, saveDraft } from "@/state/gradingStore";
+import { buildSheetDraft, type Draft, type SheetDraft } from "@/drafts/draft";
+import { type PublishOutcome, usePublishDraft } from "@/drafts/queries";
+import { getSheetKey, saveDraft } from "@/drafts/store";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
-import { buildSheetDraft, type Draft, type SheetDraft } from "@/utils/grading/draft";
 import { formatCount } from "@/utils/text";
 
 import { DraftConflictSheet } from "./DraftConflictSheet";

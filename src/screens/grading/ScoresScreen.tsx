@@ -11,14 +11,14 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { setMainUnitValues } from "@/drafts/draft";
+import { useSheetDraft } from "@/drafts/queries";
+import { scoreSchema } from "@/drafts/schemas";
+import { saveDraft } from "@/drafts/store";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { saveDraft } from "@/state/gradingStore";
 import { spacing } from "@/theme";
-import { setMainUnitValues } from "@/utils/grading/draft";
-import { scoreSchema } from "@/utils/grading/schemas";
 import { findUnitLabel } from "@/utils/units";
 
 import { NumberInput } from "./fields/NumberInput";

@@ -7,15 +7,15 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { changeSharedUnit, setSharedValues } from "@/drafts/draft";
+import { useSheetDraft } from "@/drafts/queries";
+import { sharedSchema } from "@/drafts/schemas";
+import { saveDraft } from "@/drafts/store";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { saveDraft } from "@/state/gradingStore";
-import { changeSharedUnit, getUnitIdAfterChange, setSharedValues } from "@/utils/grading/draft";
-import { sharedSchema } from "@/utils/grading/schemas";
-import { isUnitPublished } from "@/utils/grading/unitValues";
+import { areValuesEqual } from "@/utils/merge";
 import { findUnitLabel } from "@/utils/units";
 
 import { AttitudeField } from "./fields/AttitudeField";
@@ -59,19 +59,14 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   const submitForm = handleSubmit(closeScreen);
 
   function selectUnit(unitId: string | null) {
-    const changeUnit = (movesResults: boolean) =>
-      saveDraft(sheetDraft, changeSharedUnit(sheetDraft, unitId, movesResults));
-    const leavesPublishedUnit = sheetDraft.includedRows.some((row) => {
-      const mainUnitId = row.values.units[0]?.unit_id;
-      return (
-        isUnitPublished(row.student, mainUnitId) &&
-        getUnitIdAfterChange(sheet, row, unitId) !== mainUnitId
-      );
-    });
-    if (leavesPublishedUnit) {
-      askToMoveResults(findUnitLabel(sheet.units, unitId), changeUnit);
+    const movedDraft = changeSharedUnit(sheetDraft, unitId, true);
+    const keptDraft = changeSharedUnit(sheetDraft, unitId, false);
+    if (areValuesEqual(movedDraft.students, keptDraft.students)) {
+      saveDraft(sheetDraft, movedDraft);
     } else {
-      changeUnit(true);
+      askToMoveResults(findUnitLabel(sheet.units, unitId), (movesResults) =>
+        saveDraft(sheetDraft, movesResults ? movedDraft : keptDraft),
+      );
     }
   }
 

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import type { SheetKey } from "@/drafts/store";
 import { useGradingQuery } from "@/queries/grading";
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import type { SheetKey } from "@/state/gradingStore";
 
 interface SheetLoaderProps {
   sheetKey: SheetKey;

@@ -10,11 +10,11 @@ import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { selectSheet } from "@/drafts/store";
 import { useToday } from "@/hooks/academyTime";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import type { GradingClass } from "@/services/generated/api.schemas";
-import { selectSheet } from "@/state/gradingStore";
 import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
@@ -37,7 +37,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),
     mode: "onChange",
-    defaultValues: { classId: initialClass?.id ?? classId, date: getLessonDate(initialClass) },
+    defaultValues: { classId: initialClass?.id ?? "", date: getLessonDate(initialClass) },
   });
   const { field: classField } = useController({ control, name: "classId" });
   const openSheet = handleSubmit((sheetKey) => {

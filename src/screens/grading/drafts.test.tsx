@@ -108,6 +108,6 @@ test("a student who was deleted while the app was closed is removed from the dra
 
   await waitFor(async () => {
     const { drafts } = JSON.parse(await encryptedStorage.getItem("grading-drafts"));
-    expect(Object.keys(drafts[0].draft.students)).toEqual(["ava"]);
+    expect(Object.keys(drafts[0].students)).toEqual(["ava"]);
   });
 });

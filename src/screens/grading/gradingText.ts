@@ -1,14 +1,14 @@
-import type { GradingSheet, GradingStudent, GradingUnit } from "@/services/generated/api.schemas";
-import type { DraftRow, SheetDraft } from "@/utils/grading/draft";
-import type { SharedValues, UnitStatus, UnitValues } from "@/utils/grading/schemas";
+import type { DraftRow, SheetDraft } from "@/drafts/draft";
+import { readResults } from "@/drafts/entryValues";
+import type { SharedValues, UnitStatus, UnitValues } from "@/drafts/schemas";
 import {
   buildBlankUnit,
   getEffectiveStatus,
   hasResults,
   parseCount,
   UNIT_STATUSES,
-} from "@/utils/grading/unitValues";
-import { readResults } from "@/utils/grading/entryValues";
+} from "@/drafts/unitValues";
+import type { GradingSheet, GradingStudent, GradingUnit } from "@/services/generated/api.schemas";
 import { formatCount, joinDetails } from "@/utils/text";
 import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 

@@ -4,8 +4,8 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
+import { buildBlankUnit } from "@/drafts/unitValues";
 import type { UnitLabel } from "@/services/generated/api.schemas";
-import { buildBlankUnit } from "@/utils/grading/unitValues";
 
 import { AttitudeField } from "../fields/AttitudeField";
 import { GradeTextField } from "../fields/GradeTextField";

@@ -5,9 +5,9 @@ import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
+import { buildUnitValues } from "@/drafts/unitValues";
 import type { GradeEntry, UnitGrades, UnitLabel } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { buildUnitValues } from "@/utils/grading/unitValues";
 import { formatNumber, joinDetails } from "@/utils/text";
 import { findUnitLabel } from "@/utils/units";
 

@@ -2,14 +2,14 @@ import { useState } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import type { DraftRow } from "@/drafts/draft";
+import { useSheetDraft } from "@/drafts/queries";
+import { changeMainUnit } from "@/drafts/unitValues";
 import { useToday } from "@/hooks/academyTime";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { formatRelativeDay } from "@/utils/dates";
-import type { DraftRow } from "@/utils/grading/draft";
-import { changeMainUnit } from "@/utils/grading/unitValues";
 import { joinDetails } from "@/utils/text";
 
 import { DiscardDraftButton } from "../DiscardDraftButton";

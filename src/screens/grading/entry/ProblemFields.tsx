@@ -5,8 +5,8 @@ import { StyleSheet, type TextInput } from "react-native";
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Row } from "@/components/ui/Row";
+import { parseCount, toggleSolved } from "@/drafts/unitValues";
 import { sizes, spacing } from "@/theme";
-import { parseCount, toggleSolved } from "@/utils/grading/unitValues";
 
 import { NumberInput } from "../fields/NumberInput";
 import { RemovableField } from "../fields/RemovableField";

@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 
 import { ErrorBanner } from "@/components/states/ErrorBanner";
+import { type DraftRow, setOwnValues, type SheetDraft } from "@/drafts/draft";
+import { entrySchema, findDraftErrors } from "@/drafts/schemas";
+import { saveDraft } from "@/drafts/store";
+import { addSharedProblems } from "@/drafts/unitValues";
 import { useAutosavedForm } from "@/hooks/autosavedForm";
 import { showFieldErrors } from "@/hooks/forms";
-import { saveDraft } from "@/state/gradingStore";
-import { type DraftRow, setOwnValues, type SheetDraft } from "@/utils/grading/draft";
-import { entrySchema, findDraftErrors } from "@/utils/grading/schemas";
-import { addSharedProblems } from "@/utils/grading/unitValues";
 
 import { EntryFields } from "./EntryFields";
 

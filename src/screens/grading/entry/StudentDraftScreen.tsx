@@ -4,13 +4,13 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
+import { type DraftRow, setRowsIncluded } from "@/drafts/draft";
+import { useSheetDraft } from "@/drafts/queries";
+import { saveDraft } from "@/drafts/store";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useSheetDraft } from "@/queries/gradingDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { saveDraft } from "@/state/gradingStore";
-import { type DraftRow, setRowsIncluded } from "@/utils/grading/draft";
 import { joinDetails } from "@/utils/text";
 import { findUnitLabel } from "@/utils/units";
 

@@ -5,8 +5,7 @@ import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
-import { requestConfirmation } from "@/state/confirmationStore";
-import type { UnitStatus, UnitValues } from "@/utils/grading/schemas";
+import type { UnitStatus, UnitValues } from "@/drafts/schemas";
 import {
   addSharedProblems,
   applySharedStatus,
@@ -14,7 +13,8 @@ import {
   changeMainUnit,
   getEffectiveStatus,
   isUnitPublished,
-} from "@/utils/grading/unitValues";
+} from "@/drafts/unitValues";
+import { requestConfirmation } from "@/state/confirmationStore";
 import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 
 import { ProblemAdder } from "../fields/ProblemAdder";

@@ -1,7 +1,7 @@
 import type { UseFormReturn } from "react-hook-form";
 
+import type { EntryValues, ParsedEntry, SharedValues } from "@/drafts/schemas";
 import type { GradingSheet, GradingStudent } from "@/services/generated/api.schemas";
-import type { EntryValues, ParsedEntry, SharedValues } from "@/utils/grading/schemas";
 
 export type EntryForm = UseFormReturn<EntryValues, unknown, ParsedEntry>;
 

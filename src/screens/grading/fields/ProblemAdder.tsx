@@ -2,9 +2,9 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import { MAX_PROBLEM_COUNT } from "@/drafts/schemas";
+import { includesProblem } from "@/drafts/unitValues";
 import { useProblemTitles } from "@/queries/grading";
-import { MAX_PROBLEM_COUNT } from "@/utils/grading/schemas";
-import { includesProblem } from "@/utils/grading/unitValues";
 
 import { SuggestionChips } from "./SuggestionChips";
 

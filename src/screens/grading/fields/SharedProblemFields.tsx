@@ -6,9 +6,9 @@ import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
+import type { SheetDraft } from "@/drafts/draft";
+import type { ParsedSharedValues, SharedValues } from "@/drafts/schemas";
 import { spacing } from "@/theme";
-import type { SheetDraft } from "@/utils/grading/draft";
-import type { ParsedSharedValues, SharedValues } from "@/utils/grading/schemas";
 
 import { listClassUnitOptions } from "../gradingText";
 import { ProblemAdder } from "./ProblemAdder";

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { UNIT_STATUS_APPEARANCES } from "@/components/learning/unitStatusAppearances";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
-import type { UnitStatus } from "@/utils/grading/schemas";
-import { UNIT_STATUSES } from "@/utils/grading/unitValues";
+import type { UnitStatus } from "@/drafts/schemas";
+import { UNIT_STATUSES } from "@/drafts/unitValues";
 
 interface StatusPickerProps {
   value: UnitStatus;

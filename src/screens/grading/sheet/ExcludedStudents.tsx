@@ -8,8 +8,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { saveDraft } from "@/state/gradingStore";
-import { type DraftRow, setRowsIncluded, type SheetDraft } from "@/utils/grading/draft";
+import { type DraftRow, setRowsIncluded, type SheetDraft } from "@/drafts/draft";
+import { saveDraft } from "@/drafts/store";
 import { formatCount } from "@/utils/text";
 
 const ATTENDANCE_DESCRIPTIONS = {

@@ -6,9 +6,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { saveDraft } from "@/state/gradingStore";
+import { setOwnValues } from "@/drafts/draft";
+import { saveDraft } from "@/drafts/store";
 import { radii, sizes, spacing, typography, useColors } from "@/theme";
-import { setOwnValues } from "@/utils/grading/draft";
 
 import { AttitudePicker } from "../fields/AttitudePicker";
 import type { RowProps } from "./rowProps";

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import { LinkedText } from "@/components/ui/LinkedText";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
-import { saveDraft } from "@/state/gradingStore";
+import { setMainUnitValues, setOwnValues } from "@/drafts/draft";
+import type { ProblemValues, UnitStatus } from "@/drafts/schemas";
+import { saveDraft } from "@/drafts/store";
+import { parseCount, toggleSolved } from "@/drafts/unitValues";
 import { toggleItem } from "@/utils/arrays";
-import { setMainUnitValues, setOwnValues } from "@/utils/grading/draft";
-import type { ProblemValues, UnitStatus } from "@/utils/grading/schemas";
-import { parseCount, toggleSolved } from "@/utils/grading/unitValues";
 import { joinDetails } from "@/utils/text";
 
 import { TickButton } from "../fields/TickButton";

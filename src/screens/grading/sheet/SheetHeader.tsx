@@ -8,17 +8,17 @@ import { Icon } from "@/components/ui/Icon";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useToday } from "@/hooks/academyTime";
-import type { GradingSheet } from "@/services/generated/api.schemas";
+import { setRowsIncluded, type SheetDraft } from "@/drafts/draft";
 import {
   getSheetKey,
   listOtherDrafts,
   saveDraft,
   selectSheet,
   useGradingStore,
-} from "@/state/gradingStore";
+} from "@/drafts/store";
+import { useToday } from "@/hooks/academyTime";
+import type { GradingSheet } from "@/services/generated/api.schemas";
 import { formatRelativeDay } from "@/utils/dates";
-import { setRowsIncluded, type SheetDraft } from "@/utils/grading/draft";
 import { formatCount } from "@/utils/text";
 
 import { summarizeSharedValues } from "../gradingText";

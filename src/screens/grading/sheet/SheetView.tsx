@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { IconButton } from "@/components/ui/IconButton";
+import { useSheetDraft } from "@/drafts/queries";
+import { getSheetKey } from "@/drafts/store";
 import { useToday } from "@/hooks/academyTime";
 import type { ScreenQuery } from "@/hooks/screenQuery";
-import { useSheetDraft } from "@/queries/gradingDraft";
 import type { Grading, GradingClass, GradingSheet } from "@/services/generated/api.schemas";
-import { getSheetKey } from "@/state/gradingStore";
 import { spacing } from "@/theme";
 import { formatRelativeDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
@@ -30,7 +30,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
   const navigation = useNavigation();
   const today = useToday();
   const sheetDraft = useSheetDraft(sheet);
-  const { rows, includedRows, publishId, hasChanges } = sheetDraft;
+  const { rows, includedRows, draft, hasChanges } = sheetDraft;
   const classId = sheet.class_id;
 
   function openStudent(studentId: string, fieldErrors?: Record<string, string>) {
@@ -81,7 +81,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
         footer={
           <View style={styles.footer}>
             <ExcludedStudents sheetDraft={sheetDraft} />
-            {publishId !== undefined && <DiscardDraftButton sheetDraft={sheetDraft} />}
+            {draft.publishId !== undefined && <DiscardDraftButton sheetDraft={sheetDraft} />}
           </View>
         }
       />

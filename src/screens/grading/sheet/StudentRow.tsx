@@ -4,9 +4,9 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import type { DraftRow } from "@/drafts/draft";
+import { findDraftErrors } from "@/drafts/schemas";
 import { spacing, type Tone } from "@/theme";
-import type { DraftRow } from "@/utils/grading/draft";
-import { findDraftErrors } from "@/utils/grading/schemas";
 
 import { describeMainUnit, summarizeRow } from "../gradingText";
 import { RowFeedback } from "./RowFeedback";

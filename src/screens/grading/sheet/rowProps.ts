@@ -1,4 +1,4 @@
-import type { DraftRow, SheetDraft } from "@/utils/grading/draft";
+import type { DraftRow, SheetDraft } from "@/drafts/draft";
 
 export interface RowProps {
   sheetDraft: SheetDraft;

@@ -2,7 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { type Draft, filterStudentEdits, type SheetDraft } from "@/utils/grading/draft";
+
+import type { Draft, SheetDraft } from "./draft";
 
 const SELECTION_TIMEOUT_MS = 10 * 60 * 1000;
 const DRAFT_SELECTION_TIMEOUT_MS = 60 * 60 * 1000;
@@ -10,13 +11,7 @@ const DRAFT_SELECTION_TIMEOUT_MS = 60 * 60 * 1000;
 /** Identifies a grading sheet. */
 export type SheetKey = { classId: string; date: string };
 
-export interface StoredDraft extends SheetKey {
-  className: string;
-  /** The idempotency key of the publish request. It stays the same across retries. */
-  publishId: string;
-  savedAt: number;
-  draft: Draft;
-}
+export type StoredDraft = Draft & SheetKey & { className: string; savedAt: number };
 
 export interface GradingState {
   drafts: StoredDraft[];
@@ -39,10 +34,9 @@ export function getStoredDraft(sheet: GradingSheet): StoredDraft | undefined {
   return drafts.find((storedDraft) => isSameSheet(storedDraft, getSheetKey(sheet)));
 }
 
-function setStoredDraft(sheet: GradingSheet, storedDraft: StoredDraft): void {
-  useGradingStore.setState((state) => ({
-    drafts: [...listOtherDrafts(state, sheet), storedDraft],
-  }));
+function setStoredDraft(sheet: GradingSheet, draft: StoredDraft | undefined): void {
+  const otherDrafts = listOtherDrafts(useGradingStore.getState(), sheet);
+  useGradingStore.setState({ drafts: draft ? [...otherDrafts, draft] : otherDrafts });
 }
 
 export function listOtherDrafts(state: GradingState, sheet: GradingSheet): StoredDraft[] {
@@ -65,14 +59,10 @@ export function clearExpiredSelection(): void {
   }
 }
 
-export function saveDraft({ sheet, studentId }: SheetDraft, draft: Draft): StoredDraft {
-  const storedDraft = {
-    ...getSheetKey(sheet),
-    className: sheet.class_name,
-    publishId: getStoredDraft(sheet)?.publishId ?? randomUUID(),
-    savedAt: Date.now(),
-    draft,
-  };
+export function saveDraft({ sheet, studentId }: SheetDraft, draft: Draft) {
+  const publishId = getStoredDraft(sheet)?.publishId ?? randomUUID();
+  const metadata = { ...getSheetKey(sheet), className: sheet.class_name, savedAt: Date.now() };
+  const storedDraft = { ...draft, ...metadata, publishId };
   setStoredDraft(sheet, storedDraft);
   if (studentId === undefined) {
     // The start of the next lesson must not replace the sheet mid-edit.
@@ -84,31 +74,18 @@ export function saveDraft({ sheet, studentId }: SheetDraft, draft: Draft): Store
 /** Discards the input that `sheetDraft` shows, which may be that of one student. */
 export function discardDraft({ sheet, studentId }: SheetDraft): void {
   if (studentId === undefined) {
-    removeStoredDraft(sheet);
+    setStoredDraft(sheet, undefined);
   } else {
-    filterStoredDraft(sheet, (id) => id !== studentId);
+    filterStudents(sheet, (id) => id !== studentId);
   }
 }
 
-/** Removes from the draft of `sheet` the input for students whom `sheet` no longer lists. */
-export function removeUnlistedStudents(sheet: GradingSheet): void {
-  filterStoredDraft(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
-}
-
-function removeStoredDraft(sheet: GradingSheet): void {
-  useGradingStore.setState((state) => ({ drafts: listOtherDrafts(state, sheet) }));
-}
-
-function filterStoredDraft(sheet: GradingSheet, isKept: (studentId: string) => boolean): void {
-  const storedDraft = getStoredDraft(sheet);
-  if (storedDraft === undefined) {
-    return;
-  }
-  const draft = filterStudentEdits(storedDraft.draft, isKept);
-  if (draft.shared === undefined && Object.keys(draft.students).length === 0) {
-    removeStoredDraft(sheet);
-  } else {
-    setStoredDraft(sheet, { ...storedDraft, draft });
+export function filterStudents(sheet: GradingSheet, isKept: (studentId: string) => boolean): void {
+  const draft = getStoredDraft(sheet);
+  if (draft !== undefined) {
+    const edits = Object.entries(draft.students).filter(([studentId]) => isKept(studentId));
+    const isEmpty = draft.shared === undefined && edits.length === 0;
+    setStoredDraft(sheet, isEmpty ? undefined : { ...draft, students: Object.fromEntries(edits) });
   }
 }
 

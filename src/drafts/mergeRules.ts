@@ -1,8 +1,8 @@
 import type { UnitLabel } from "@/services/generated/api.schemas";
 
-import { type MergeInputs, type MergeRules, mergeValues } from "../merge";
-import { joinDetails } from "../text";
-import { findUnitLabel, UNIT_STATUS_LABELS } from "../units";
+import { type MergeInputs, type MergeRules, mergeValues } from "@/utils/merge";
+import { joinDetails } from "@/utils/text";
+import { findUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 import type { EntryValues, SharedValues, UnitValues } from "./schemas";
 import { hasCounts } from "./unitValues";
 

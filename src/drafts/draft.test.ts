@@ -19,7 +19,7 @@ import {
 const LEFT_OUT = { entry: null, is_included: false, is_left_out: true, revision: "exclusion" };
 
 function openSheet(sheet, draft = { students: {} }) {
-  return buildSheetDraft({ sheet, draft, publishId: "own-publish" });
+  return buildSheetDraft({ sheet, draft: { ...draft, publishId: "own-publish" } });
 }
 
 function editShared(sheetDraft, changes) {

@@ -5,27 +5,15 @@ import { useEffect, useSyncExternalStore } from "react";
 import { useAccount } from "@/hooks/account";
 import { performWrite } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
-import type { GradingSheet } from "@/services/generated/api.schemas";
+import type { GradingSheet, PublishInput } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
-import {
-  discardDraft,
-  getStoredDraft,
-  removeUnlistedStudents,
-  saveDraft,
-  type SheetKey,
-  type StoredDraft,
-  useGradingStore,
-} from "@/state/gradingStore";
 import { ApiError, isEditConflictError } from "@/utils/apiError";
-import {
-  buildSheetDraft,
-  type DraftRow,
-  rebaseDraft,
-  type SheetDraft,
-} from "@/utils/grading/draft";
-import { buildEntryInput } from "@/utils/grading/entryValues";
-import { findEntryErrors, sharedSchema } from "@/utils/grading/schemas";
 import { areValuesEqual } from "@/utils/merge";
+
+import { buildSheetDraft, type DraftRow, EMPTY_DRAFT, rebaseDraft, type SheetDraft } from "./draft";
+import { buildEntryInput } from "./entryValues";
+import { findEntryErrors, sharedSchema } from "./schemas";
+import { discardDraft, filterStudents, getStoredDraft, saveDraft, useGradingStore } from "./store";
 
 /** `fieldErrors` has messages by the field paths of the student's form. */
 export type PublishOutcome =
@@ -37,17 +25,14 @@ export type PublishOutcome =
 /** Follows the draft only while the screen is focused, so typing re-renders no hidden screen. */
 export function useSheetDraft(sheet: GradingSheet, studentId?: string): SheetDraft {
   const subscribe = useIsFocused() ? useGradingStore.subscribe : skipSubscription;
-  const storedDraft = useSyncExternalStore(subscribe, () => getStoredDraft(sheet));
-  return applyStoredDraft(sheet, storedDraft, studentId);
+  const draft = useSyncExternalStore(subscribe, () => getStoredDraft(sheet) ?? EMPTY_DRAFT);
+  return buildSheetDraft({ sheet, draft, studentId });
 }
 
 export function usePublishDraft(sheetDraft: SheetDraft) {
-  const { rows, publishId, hasChanges, studentId } = sheetDraft;
+  const { rows, hasChanges, studentId } = sheetDraft;
   // After a timeout, the refetched sheet can show that the publish was saved after all.
-  const isSaved =
-    studentId === undefined &&
-    !hasChanges &&
-    rows.some(({ student: { entry } }) => entry && entry.publish_id === publishId);
+  const isSaved = studentId === undefined && !hasChanges && rows.some((row) => row.isOwnPublish);
   useEffect(() => {
     if (isSaved) {
       discardDraft(sheetDraft);
@@ -74,53 +59,40 @@ async function publishDraft(sheetDraft: SheetDraft): Promise<PublishOutcome> {
     await sendDraft(sheetDraft);
     return { type: "published", studentCount: gradedRows.length };
   } catch (error) {
-    return handleRejection(sheetDraft, error);
+    const outcome = isEditConflictError(error)
+      ? await publishOnLatestSheet(sheetDraft)
+      : findInvalidStudent(pendingRows, (_, index) => selectEntryErrors(error, index));
+    return outcome ?? Promise.reject(error);
   }
 }
 
 async function sendDraft(sheetDraft: SheetDraft): Promise<void> {
   const { sheet, shared, pendingRows, studentId } = sheetDraft;
   const sentDraft = saveDraft(sheetDraft, rebaseDraft(sheetDraft));
-  const sharedInput = { ...sharedSchema.parse(shared.values), base_version: sheet.shared_version };
-  const entries = pendingRows.map(({ student, values, results, isIncluded }) =>
-    isIncluded
-      ? buildEntryInput(student, values, results)
-      : { student_id: student.id, base_revision: student.revision },
-  );
-  await performWrite(
-    api.publishGrades(sheet.class_id, {
-      id: sentDraft.publishId,
-      date: sheet.date,
-      entries,
-      shared: studentId === undefined ? sharedInput : undefined,
-    }),
-  );
+  const entries = pendingRows.map(({ student, values, results, isIncluded }) => ({
+    student_id: student.id,
+    base_revision: student.revision,
+    ...(isIncluded && buildEntryInput(values, results)),
+  }));
+  const input: PublishInput = { id: sentDraft.publishId, date: sheet.date, entries };
+  if (studentId === undefined) {
+    input.shared = { ...sharedSchema.parse(shared.values), base_version: sheet.shared_version };
+  }
+  await performWrite(api.publishGrades(sheet.class_id, input));
   // An edit that was made while the request was pending keeps the draft.
   if (getStoredDraft(sheet) === sentDraft) {
     discardDraft(sheetDraft);
   }
 }
 
-/** Publishes an outdated draft again, merged with the latest sheet. */
-async function handleRejection(
-  { sheet, studentId, pendingRows }: SheetDraft,
-  error: unknown,
-): Promise<PublishOutcome> {
-  if (isEditConflictError(error)) {
-    const { sheet: latestSheet } = await api.getGrading({
-      class_id: sheet.class_id,
-      date: sheet.date,
-    });
-    // Resending on an unchanged sheet would repeat the refusal without end.
-    if (latestSheet === null || areValuesEqual(latestSheet, sheet)) {
-      throw error;
-    }
-    return publishDraft(applyStoredDraft(latestSheet, getStoredDraft(sheet), studentId));
+async function publishOnLatestSheet({ sheet: sentSheet, studentId }: SheetDraft) {
+  const { sheet } = await api.getGrading({ class_id: sentSheet.class_id, date: sentSheet.date });
+  // Resending on an unchanged sheet would repeat the refusal without end.
+  if (sheet === null || areValuesEqual(sheet, sentSheet)) {
+    return undefined;
   }
-  const invalidStudent = findInvalidStudent(pendingRows, (_, index) =>
-    selectEntryErrors(error, index),
-  );
-  return invalidStudent ?? Promise.reject(error);
+  const draft = getStoredDraft(sheet) ?? EMPTY_DRAFT;
+  return publishDraft(buildSheetDraft({ sheet, draft, studentId }));
 }
 
 function findInvalidStudent(
@@ -148,25 +120,17 @@ export function useGradingDraftCleanup(): void {
 
   useEffect(() => {
     if (deletedStudentCount > 0 && !isOffline) {
-      void Promise.allSettled(useGradingStore.getState().drafts.map(cleanUpDraft));
+      const { drafts } = useGradingStore.getState();
+      void Promise.allSettled(drafts.map(({ classId, date }) => cleanUpDraft(classId, date)));
     }
   }, [deletedStudentCount, isOffline]);
 }
 
-async function cleanUpDraft({ classId, date }: SheetKey): Promise<void> {
-  const { sheet } = await api.getGrading({ class_id: classId, date });
+async function cleanUpDraft(class_id: string, date: string): Promise<void> {
+  const { sheet } = await api.getGrading({ class_id, date });
   if (sheet !== null) {
-    removeUnlistedStudents(sheet);
+    filterStudents(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
   }
-}
-
-function applyStoredDraft(
-  sheet: GradingSheet,
-  storedDraft: StoredDraft | undefined,
-  studentId: string | undefined,
-) {
-  const draft = storedDraft?.draft ?? { students: {} };
-  return buildSheetDraft({ sheet, draft, publishId: storedDraft?.publishId, studentId });
 }
 
 function skipSubscription(): () => void {

@@ -62,8 +62,8 @@ export function addSharedProblems(unit: UnitValues, shared: SharedValues): UnitV
 }
 
 export function removeSharedProblems(unit: UnitValues, shared: SharedValues): UnitValues {
-  const isOwn = (problem: ProblemValues) =>
-    hasCounts(problem) || !includesProblem(shared.problems, problem.title);
+  const titles = shared.problems.filter(({ unit_id }) => unit_id === unit.unit_id);
+  const isOwn = (item: ProblemValues) => hasCounts(item) || !includesProblem(titles, item.title);
   return { ...unit, problems: unit.problems.filter(isOwn) };
 }
 

@@ -1,17 +1,6 @@
-import type {
-  GradeEntry,
-  GradeEntryInput,
-  GradingStudent,
-  SharedGrades,
-} from "@/services/generated/api.schemas";
+import type { GradeEntry, SharedGrades } from "@/services/generated/api.schemas";
 
-import {
-  type EntryResults,
-  entrySchema,
-  type EntryValues,
-  SHARED_TEXT_FIELDS,
-  type SharedValues,
-} from "./schemas";
+import { type EntryResults, entrySchema, type EntryValues, type SharedValues } from "./schemas";
 import {
   addSharedProblems,
   applySharedStatus,
@@ -20,6 +9,8 @@ import {
   hasCounts,
   hasResults,
 } from "./unitValues";
+
+const SHARED_TEXT_FIELDS = ["minutes", "comment", "attitude", "homework"] as const;
 
 export function readSharedValues(shared: Partial<SharedGrades>): SharedValues {
   return {
@@ -92,17 +83,11 @@ export function serializeResults(results: EntryResults): string {
 }
 
 /** `results` must be valid. Blank units and problems are sent, so that error paths match the form. */
-export function buildEntryInput(
-  student: GradingStudent,
-  values: EntryValues,
-  results: EntryResults,
-): GradeEntryInput {
+export function buildEntryInput(values: EntryValues, results: EntryResults) {
   const { isUnitShared, comment, attitude, strengths, improvements, homework, ...fields } =
     entrySchema.parse(results);
   return {
     ...fields,
-    student_id: student.id,
-    base_revision: student.revision,
     feedback: comment ? { comment, attitude, strengths, improvements } : null,
     homework: homework ?? "",
     shared_fields: [

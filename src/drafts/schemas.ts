@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { UnitGradesStatus } from "@/services/generated/api.schemas";
 
-import { createOptionalIntegerSchema } from "../integerSchemas";
-import { createTextSchema, MAX_NAME_LENGTH } from "../schemas";
+import { createOptionalIntegerSchema } from "@/utils/integerSchemas";
+import { createTextSchema, MAX_NAME_LENGTH } from "@/utils/schemas";
 
 const MAX_FEEDBACK_LENGTH = 2000;
 const COMMENT_LENGTH_MESSAGE = "A comment needs 1–2,000 characters.";
@@ -80,12 +80,9 @@ export const sharedSchema = z.object({
     .overwrite((problems) => problems.filter(({ title }) => title !== "")),
 });
 
-export const SHARED_TEXT_FIELDS = ["minutes", "comment", "attitude", "homework"] as const;
-
-export type SharedTextField = (typeof SHARED_TEXT_FIELDS)[number];
 export type EntryValues = z.input<typeof entrySchema>;
 /** A student's own values with the shared ones filled in: what the family gets. */
-export type EntryResults = EntryValues & Record<SharedTextField, string>;
+export type EntryResults = { [Field in keyof EntryValues]: NonNullable<EntryValues[Field]> };
 export type ParsedEntry = z.output<typeof entrySchema>;
 export type UnitValues = z.input<typeof unitSchema>;
 export type UnitStatus = NonNullable<UnitValues["status"]>;

@@ -1,6 +1,11 @@
 import type { GradingSheet, GradingStudent, SharedGrades } from "@/services/generated/api.schemas";
 
-import { areValuesEqual, type ConflictOption, type MergeInputs, type MergeResult } from "../merge";
+import {
+  areValuesEqual,
+  type ConflictOption,
+  type MergeInputs,
+  type MergeResult,
+} from "@/utils/merge";
 import {
   applySharedValues,
   readOwnValues,
@@ -21,10 +26,14 @@ interface Edit<Values> {
 
 /** The unpublished input for one class and date. What has no edit is as the server has it. */
 export interface Draft {
+  /** The idempotency key of the publish request, set when the draft is first saved. */
+  publishId?: string;
   shared?: Edit<SharedValues>;
   /** Keyed by student id. Without `isIncluded`, attendance determines the inclusion. */
   students: Record<string, Edit<EntryValues> & { isIncluded?: boolean }>;
 }
+
+export const EMPTY_DRAFT: Draft = { students: {} };
 
 /** A sheet with its draft applied. */
 export type SheetDraft = ReturnType<typeof buildSheetDraft>;
@@ -33,56 +42,45 @@ export type DraftRow = ReturnType<typeof buildRow>;
 interface DraftContext {
   sheet: GradingSheet;
   draft: Draft;
-  publishId: string | undefined;
   /** Limits the sheet to one student, whom no unpublished shared value then reaches. */
   studentId?: string;
 }
 
-export function buildSheetDraft(context: DraftContext) {
-  const { sheet, studentId } = context;
+export function buildSheetDraft({ sheet, draft, studentId }: DraftContext) {
   const students = sheet.students.filter(({ id }) => studentId === undefined || id === studentId);
   const shared =
     studentId === undefined
-      ? buildShared(
-          context,
-          sheet.shared ?? { minutes: sheet.lesson_minutes },
-          context.draft.shared,
-        )
-      : buildShared(context, (students[0]?.entry && sheet.shared) ?? {}, undefined);
-  const rows = students.map((student) => buildRow(context, student, shared.values));
+      ? buildShared(sheet, draft, sheet.shared ?? { minutes: sheet.lesson_minutes })
+      : buildShared(sheet, EMPTY_DRAFT, (students[0]?.entry && sheet.shared) ?? {});
+  const rows = students.map((student) => buildRow(sheet, draft, student, shared.values));
   const includedRows = rows.filter((row) => row.isIncluded);
   const pendingRows = rows.filter((row) => row.hasChanges);
   const hasChanges = shared.hasChanges || pendingRows.length > 0;
-  return { ...context, shared, rows, includedRows, pendingRows, hasChanges };
+  return { sheet, draft, studentId, shared, rows, includedRows, pendingRows, hasChanges };
 }
 
-function buildShared(
-  { sheet, publishId }: DraftContext,
-  savedGrades: Partial<SharedGrades>,
-  edit: Draft["shared"],
-) {
-  const saved = createEdit(sheet.shared_version, readSharedValues(savedGrades));
-  const isSavedByColleague = sheet.shared !== null && sheet.shared.publish_id !== publishId;
-  const merged = mergeEdit(edit, saved, isSavedByColleague, (inputs) =>
+function buildShared(sheet: GradingSheet, draft: Draft, savedGrades: Partial<SharedGrades>) {
+  const saved = { baseVersion: sheet.shared_version, base: readSharedValues(savedGrades) };
+  const isSavedByColleague = sheet.shared !== null && sheet.shared.publish_id !== draft.publishId;
+  const merged = mergeEdit(draft.shared, saved, isSavedByColleague, (inputs) =>
     mergeSharedValues(inputs, sheet.units),
   );
   const parseValues = (values: SharedValues) => sharedSchema.safeParse(values).data;
-  return {
-    ...merged,
-    hasChanges: !areValuesEqual(parseValues(merged.values), parseValues(saved.values)),
-  };
+  const hasChanges = !areValuesEqual(parseValues(merged.values), parseValues(saved.base));
+  return { ...merged, hasChanges };
 }
 
 function buildRow(
-  { sheet, draft, publishId }: DraftContext,
+  sheet: GradingSheet,
+  draft: Draft,
   student: GradingStudent,
   shared: SharedValues,
 ) {
   const { id, entry, revision } = student;
   const edit = draft.students[id];
   const unitId = getDefaultUnitId(sheet, student, shared.unit_id);
-  const saved = createEdit(revision, readOwnValues(entry, unitId));
-  const isOwnPublish = entry !== null && entry.publish_id === publishId;
+  const saved = { baseVersion: revision, base: readOwnValues(entry, unitId) };
+  const isOwnPublish = entry !== null && entry.publish_id === draft.publishId;
   const merged = mergeEdit(edit, saved, entry !== null && !isOwnPublish, (inputs) =>
     mergeEntryValues(inputs, sheet.units),
   );
@@ -93,49 +91,34 @@ function buildRow(
   const hasChanges = isIncluded
     ? serializeResults(results) !== serializeResults(readResults(entry, unitId))
     : choice === false && !student.is_left_out;
-  return {
-    ...merged,
-    edit: { ...merged.edit, isIncluded: choice },
-    id,
-    student,
-    results,
-    isIncluded,
-    hasChanges,
-  };
-}
-
-function createEdit<Values>(baseVersion: string | null, values: Values): Edit<Values> {
-  return { baseVersion, base: values, values };
+  const rowEdit = { ...merged.edit, isIncluded: choice };
+  return { ...merged, edit: rowEdit, id, student, results, isIncluded, isOwnPublish, hasChanges };
 }
 
 /** Rebases `edit` on `saved`. While it has a conflict with a colleague, it keeps its old base. */
 function mergeEdit<Values>(
   edit: Edit<Values> | undefined,
-  saved: Edit<Values>,
+  saved: Omit<Edit<Values>, "values">,
   isSavedByColleague: boolean,
   merge: (inputs: MergeInputs<Values>) => MergeResult<Values>,
 ) {
-  const { baseVersion, base, values: local } = edit ?? saved;
+  const { baseVersion, base, values: local } = edit ?? { ...saved, values: saved.base };
   const { values, conflicts } =
     isSavedByColleague && baseVersion !== saved.baseVersion
-      ? merge({ base, local, remote: saved.values })
+      ? merge({ base, local, remote: saved.base })
       : { values: local, conflicts: [] };
   const mergedEdit = conflicts.length > 0 ? { baseVersion, base, values } : { ...saved, values };
   return { values, conflicts, saved, edit: mergedEdit };
 }
 
-/** The shared unit reaches only the students who take its course. */
-function getDefaultUnitId(
-  sheet: GradingSheet,
-  student: GradingStudent,
-  sharedUnitId: string | null,
-) {
-  const unit = sheet.units.find(({ id }) => id === sharedUnitId);
-  return unit?.course_id === student.course_id ? sharedUnitId : student.current_unit_id;
+/** The shared unit, `unitId`, reaches only the students who take its course. */
+function getDefaultUnitId(sheet: GradingSheet, student: GradingStudent, unitId: string | null) {
+  const unit = sheet.units.find(({ id }) => id === unitId);
+  return unit?.course_id === student.course_id ? unitId : student.current_unit_id;
 }
 
-function setStudentEdits(draft: Draft, edits: [string, Draft["students"][string]][]): Draft {
-  return { ...draft, students: { ...draft.students, ...Object.fromEntries(edits) } };
+function setRowEdit(draft: Draft, row: DraftRow, changes?: Partial<DraftRow["edit"]>): Draft {
+  return { ...draft, students: { ...draft.students, [row.id]: { ...row.edit, ...changes } } };
 }
 
 export function setOwnValues(
@@ -145,7 +128,7 @@ export function setOwnValues(
 ): Draft {
   const values = { ...row.values, ...changes };
   values.units = values.units.map((unit) => removeSharedProblems(unit, shared.values));
-  return setStudentEdits(draft, [[row.id, { ...row.edit, values, isIncluded: true }]]);
+  return setRowEdit(draft, row, { values, isIncluded: true });
 }
 
 export function setMainUnitValues(
@@ -160,27 +143,15 @@ export function setMainUnitValues(
 }
 
 export function setRowsIncluded(draft: Draft, rows: DraftRow[], isIncluded: boolean): Draft {
-  const getEdit = (row: DraftRow) => (row.conflicts.length > 0 ? row.saved : row.edit);
-  return setStudentEdits(
-    draft,
-    rows.map((row) => [row.id, { ...getEdit(row), isIncluded }]),
-  );
+  for (const row of rows) {
+    const edit = row.conflicts.length > 0 ? { ...row.saved, values: row.saved.base } : row.edit;
+    draft = setRowEdit(draft, row, { ...edit, isIncluded });
+  }
+  return draft;
 }
 
 export function setSharedValues({ draft, shared }: SheetDraft, values: SharedValues): Draft {
   return { ...draft, shared: { ...shared.edit, values } };
-}
-
-/** Returns the main unit that `row` has once the shared unit is `sharedUnitId`. */
-export function getUnitIdAfterChange(
-  sheet: GradingSheet,
-  row: DraftRow,
-  sharedUnitId: string | null,
-) {
-  const unitId = row.values.isUnitShared
-    ? getDefaultUnitId(sheet, row.student, sharedUnitId)
-    : null;
-  return unitId ?? row.values.units[0]?.unit_id;
 }
 
 /** Unpublished results move to the new unit, and published ones do if `movesPublished`. */
@@ -198,23 +169,23 @@ export function changeSharedUnit(
   );
   let draft = setSharedValues(sheetDraft, { ...shared.values, unit_id: unitId, problems });
   for (const row of rows) {
-    const newUnitId = getUnitIdAfterChange(sheet, row, unitId);
     const [unit] = row.results.units;
     const isStored = row.student.entry !== null || row.id in draft.students;
-    if (!isStored || newUnitId === undefined || unit?.unit_id === unitId) {
-      continue;
+    const defaultUnitId = row.values.isUnitShared && getDefaultUnitId(sheet, row.student, unitId);
+    const newUnitId = defaultUnitId || unit?.unit_id;
+    if (isStored && newUnitId !== undefined && unit?.unit_id !== unitId) {
+      const isMoved = movesPublished && newUnitId !== unit?.unit_id;
+      const isKept = isUnitPublished(row.student, unit?.unit_id) && !isMoved;
+      const units = changeMainUnit(row.values.units, newUnitId, isKept ? unit : undefined);
+      draft = setRowEdit(draft, row, { values: { ...row.values, units } });
     }
-    const isMoved = movesPublished && newUnitId !== unit?.unit_id;
-    const keptUnit = isUnitPublished(row.student, unit?.unit_id) && !isMoved ? unit : undefined;
-    const values = { ...row.values, units: changeMainUnit(row.values.units, newUnitId, keptUnit) };
-    draft = setStudentEdits(draft, [[row.id, { ...row.edit, values }]]);
   }
   return draft;
 }
 
 /** Returns the edit of a row or of the shared values, with one option of each of its conflicts. */
 export function resolveEdit<Values extends object>(
-  { saved, values }: { saved: Edit<Values>; values: Values },
+  { saved, values }: ReturnType<typeof mergeEdit<Values>>,
   options: ConflictOption<Values>[],
 ): Edit<Values> {
   return { ...saved, values: Object.assign({}, values, ...options.map((option) => option.values)) };
@@ -223,13 +194,6 @@ export function resolveEdit<Values extends object>(
 /** Stores the merged values, since after the teacher's own publish they are not merged again. */
 export function rebaseDraft({ draft, shared, pendingRows }: SheetDraft): Draft {
   const editedRows = pendingRows.filter(({ id }) => id in draft.students);
-  return setStudentEdits(
-    shared.hasChanges ? { ...draft, shared: shared.edit } : draft,
-    editedRows.map(({ id, edit }) => [id, edit]),
-  );
-}
-
-export function filterStudentEdits(draft: Draft, isKept: (studentId: string) => boolean): Draft {
-  const edits = Object.entries(draft.students).filter(([studentId]) => isKept(studentId));
-  return { ...draft, students: Object.fromEntries(edits) };
+  const rebasedDraft = editedRows.reduce((result, row) => setRowEdit(result, row), draft);
+  return shared.hasChanges ? { ...rebasedDraft, shared: shared.edit } : rebasedDraft;
 }
