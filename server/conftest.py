@@ -14,6 +14,7 @@ from hypothesis import settings as hypothesis_settings
 from codetrail.accounts.models import Role, SessionToken
 from codetrail.accounts.tests.factories import AcademyFactory, UserFactory
 from codetrail.courses.tests.factories import CourseFactory, UnitFactory
+from codetrail.realtime.publisher import get_publisher
 from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentFactory
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import RowSecurityClient, create_client
@@ -48,6 +49,8 @@ def _freeze_clock(request, time_machine):
 def _use_test_redis_keys(settings):
     """Derive the prefix from the test database, as the processes that a test starts do."""
     settings.REDIS_KEY_PREFIX = f"{connection.settings_dict['NAME']}:"
+    # The publisher keeps its channel, and the upgrade tests use another database.
+    get_publisher.cache_clear()
 
 
 @pytest.fixture(autouse=True)

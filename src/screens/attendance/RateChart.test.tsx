@@ -5,6 +5,10 @@ import { lightTheme } from "@/theme";
 
 import { RateChart } from "./RateChart";
 
+// The chart library never clears its timeouts, which would otherwise fire in a later test file.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 test("the axis has whole percentages if the only rate is 0%", async () => {
   const trend = [
     { month: "2026-05", rate: null },
