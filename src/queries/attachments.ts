@@ -62,8 +62,13 @@ export function useUploader() {
   }
 
   function cancelUpload(id: string) {
-    abortControllers.get(id)?.abort();
-    removeUpload(id);
+    const controller = abortControllers.get(id);
+    if (controller) {
+      controller.abort();
+      removeUpload(id);
+      // Frees the quota. If this request fails, the server deletes the file after 24 hours.
+      api.deleteUnattachedUpload(id).catch(() => undefined);
+    }
   }
 
   return { pendingUploads, startUpload, retryUpload, cancelUpload };

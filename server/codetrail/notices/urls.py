@@ -11,6 +11,7 @@ urlpatterns = [
     path("inbox/notices/<uuid:notice_id>/read", inbox.NoticeReadView.as_view()),
     path("inbox/alerts/<uuid:alert_id>/read", inbox.AlertReadView.as_view()),
     path("attachments", attachments.AttachmentUploadView.as_view()),
+    path("attachments/<uuid:attachment_id>", attachments.AttachmentView.as_view()),
     path("attachments/<uuid:attachment_id>/link", attachments.AttachmentLinkView.as_view()),
     path("files/<str:token>", attachments.AttachmentFileView.as_view(), name="attachment-file"),
 ]

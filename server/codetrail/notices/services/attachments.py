@@ -4,6 +4,7 @@ from uuid import UUID
 from django.core.files import File
 from django.db import transaction
 from django.db.models import Q
+from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import User
 from codetrail.core.advisory_locks import acquire_transaction_lock
@@ -32,6 +33,13 @@ def create_attachment(*, uploader: User, id: UUID, name: str, file: File[bytes])
         _check_quotas(uploader)
         store_file(key=str(attachment.file), content=file)
     return attachment
+
+
+@transaction.atomic
+def delete_unattached_upload(*, uploader: User, attachment_id: UUID) -> None:
+    # Lock the row so that a file that a concurrent request attaches is kept.
+    uploads = Attachment.objects.select_for_update().filter(uploader=uploader, notice=None)
+    get_object_or_404(uploads, id=attachment_id).delete()
 
 
 def set_attachments(*, user: User, notice: Notice, attachment_ids: Sequence[UUID]) -> None:

@@ -50,6 +50,11 @@ def build_upload_input(tenant):
     return RouteInput(data=build_upload_body(), format="multipart")
 
 
+def build_unattached_upload_input(tenant):
+    upload = AttachmentFactory(notice=None, academy=tenant.academy, uploader=tenant.teacher)
+    return RouteInput({"attachment_id": upload.id})
+
+
 def build_attachment_input(tenant):
     attachment = AttachmentFactory(notice=ClassNoticeFactory(course_class=tenant.course_class))
     token = create_link_token(file_id=attachment.id)
@@ -83,6 +88,9 @@ ROUTE_CASES = [
     RouteCase("POST /inbox/notices/{notice_id}/read", {Caller.LINKED_PARENT}, build_notice_input),
     RouteCase("POST /inbox/alerts/{alert_id}/read", {Caller.LINKED_PARENT}, build_alert_input),
     RouteCase("POST /attachments", ALL_STAFF, build_upload_input),
+    RouteCase(
+        "DELETE /attachments/{attachment_id}", {Caller.TEACHER}, build_unattached_upload_input
+    ),
     RouteCase("GET /attachments/{attachment_id}/link", READERS, build_attachment_input),
     # The token is the credential.
     RouteCase("GET /files/{token}", ALL_CALLERS, build_attachment_input),

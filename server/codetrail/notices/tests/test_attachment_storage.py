@@ -57,6 +57,16 @@ class TestUnattachedQuota:
         settings.UNATTACHED_UPLOAD_MEGABYTES = 1
         return upload_file(admin_client, content=ONE_MEGABYTE).json()["id"]
 
+    def test_deleted_upload_does_not_count(self, admin_client, attachment_id):
+        admin_client.delete(f"/attachments/{attachment_id}")
+
+        assert upload_file(admin_client).status_code == 201
+
+    def test_posted_file_is_not_deleted_as_an_upload(self, admin_client, attachment_id):
+        post_notice(admin_client, attachment_ids=[attachment_id])
+
+        assert admin_client.delete(f"/attachments/{attachment_id}").status_code == 404
+
     def test_further_upload_is_refused(self, admin_client):
         assert upload_file(admin_client).json()["code"] == "quota_exceeded"
 

@@ -26,7 +26,7 @@ from codetrail.notices.serializers.attachments import (
     AttachmentSerializer,
     AttachmentUploadSerializer,
 )
-from codetrail.notices.services.attachments import create_attachment
+from codetrail.notices.services.attachments import create_attachment, delete_unattached_upload
 
 
 class AttachmentUploadView(APIView):
@@ -44,6 +44,16 @@ class AttachmentUploadView(APIView):
         values = validate_body(request, AttachmentUploadSerializer)
         attachment = create_attachment(uploader=request.user, **values)
         return Response(AttachmentSerializer(attachment).data, status=201)
+
+
+class AttachmentView(APIView):
+    permission_classes = [IsStaff]
+
+    @extend_schema(operation_id="delete_unattached_upload", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, attachment_id: UUID) -> Response:
+        """Delete an upload of the caller that belongs to no notice."""
+        delete_unattached_upload(uploader=request.user, attachment_id=attachment_id)
+        return Response(status=204)
 
 
 class AttachmentLinkView(APIView):

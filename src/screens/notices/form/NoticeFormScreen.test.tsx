@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
@@ -134,6 +134,15 @@ test("a removed file is not posted", async () => {
 
   await screen.findByText("Notice posted");
   expect(requests[0].body.attachment_ids).toEqual([]);
+});
+
+test("a removed file is deleted from the server", async () => {
+  const requests = mockOperation("deleteUnattachedUpload");
+  await openFormWithFiles([buildPickedFile()]);
+
+  await pressControl("Remove loops.pdf");
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 test("a file over 20 MB is rejected before its upload", async () => {
