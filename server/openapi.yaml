@@ -132,6 +132,26 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /attachments/{attachment_id}:
+    delete:
+      operationId: delete_unattached_upload
+      description: Delete an upload of the caller that belongs to no notice.
+      parameters:
+      - in: path
+        name: attachment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /attachments/{attachment_id}/link:
     get:
       operationId: get_attachment_link
