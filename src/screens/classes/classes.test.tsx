@@ -38,14 +38,14 @@ test("a student of a future class starts on the class's first day", async () => 
     ended_at: null,
   };
   mockOperation("getClassDetail", {
-    course_class: buildCourseClass({ first_date: "2026-09-01" }),
+    course_class: buildCourseClass({ first_date: "2026-10-01" }),
     next_lesson_starts_at: null,
     enrollments: [enrollment],
   });
 
   await openScreen("Class", { classId: courseClass.id });
 
-  expect(await screen.findByText("Starts 1 September 2026")).toBeOnTheScreen();
+  expect(await screen.findByText("Starts 1 October 2026")).toBeOnTheScreen();
 });
 
 test("the class form asks for a course if there is none", async () => {
