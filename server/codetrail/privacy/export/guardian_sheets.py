@@ -7,12 +7,15 @@ from codetrail.students.models import GuardianLink
 
 def build_meeting_sheet(link: GuardianLink) -> Sheet:
     meetings = link.parent.meetings.filter(student=link.student).order_by("starts_at")
-    records = meetings.values_list(
-        "starts_at", "duration_min", "teacher__display_name", "status", "is_declined", "note"
-    )
     rows = [
-        (*details, "Declined" if is_declined else MeetingStatus(status).label, note)
-        for *details, status, is_declined, note in records
+        (
+            meeting.starts_at,
+            meeting.duration_min,
+            meeting.teacher.display_name,
+            "Declined" if meeting.is_declined else MeetingStatus(meeting.status).label,
+            meeting.note,
+        )
+        for meeting in meetings.select_related("teacher")
     ]
     return Sheet("Your meetings", ["Start", "Minutes", "Teacher", "Status", "Your note"], rows)
 
