@@ -95,6 +95,11 @@ module.exports = defineConfig([
       restrictLayers("navigation", "screens", "components", "queries", "hooks"),
     ],
   ),
+  // This adapter is a component, which shows the iOS picker in the app's sheet.
+  restrictImports(
+    ["src/adapters/DateTimePicker.tsx"],
+    [restrictLayers("navigation", "screens", "queries")],
+  ),
   restrictImports(
     ["src/queries/**/*.{ts,tsx}", "src/drafts/queries.ts"],
     [NAVIGATOR_IMPORTS, restrictLayers("screens", "components")],

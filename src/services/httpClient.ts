@@ -2,8 +2,7 @@ import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } fro
 import { z } from "zod";
 
 import { ApiError } from "@/utils/apiError";
-
-import { APP_VERSION } from "./appVersion";
+import { APP_VERSION } from "@/utils/appVersion";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_MESSAGE = "We can’t reach Codetrail. Check your connection and try again.";

@@ -7,7 +7,8 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
-import { APP_VERSION } from "./appVersion";
+import { APP_VERSION } from "@/utils/appVersion";
+
 import { encryptedStorage } from "./encryptedStorage";
 import { queryClient } from "./queryClient";
 

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useAccountQuery } from "@/queries/account";
-import { APP_VERSION } from "@/services/appVersion";
+import { APP_VERSION } from "@/utils/appVersion";
 
 import { ChildrenSection } from "./ChildrenSection";
 import { OtherDevicesRow } from "./OtherDevicesRow";

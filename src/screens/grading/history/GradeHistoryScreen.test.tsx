@@ -4,7 +4,6 @@ import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import {
   buildGradeEntry,
   buildGradeFeedback,
-  buildGrading,
   buildSheet,
   buildUnitGrades,
 } from "@/testing/builders/grading";
