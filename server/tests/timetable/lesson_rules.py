@@ -4,12 +4,22 @@ from datetime import datetime
 
 from django.utils import timezone
 from hypothesis import strategies as st
-from hypothesis.stateful import rule
+from hypothesis.stateful import initialize, rule
 
 from codetrail.scheduling.models import Lesson
 from tests.timetable.absence_log import CheckIn
-from tests.timetable.machine_base import MachineBase, indexes, select_item, student_names
+from tests.timetable.machine_base import (
+    MachineBase,
+    indexes,
+    minute_counts,
+    select_item,
+    student_names,
+)
 from tests.timetable.reference_timetable import Booking, LessonKey
+
+visit_lists = st.lists(
+    st.tuples(student_names, indexes, minute_counts, st.booleans()), min_size=1, max_size=3
+)
 
 
 class LessonRules(MachineBase):
@@ -69,7 +79,9 @@ class LessonRules(MachineBase):
         """The lesson is any of today's, so the student can be early, late or unexpected."""
         lessons = self.driver.fetch_json("/today")["lessons"]
         lesson = select_item(sorted(lessons, key=lambda item: item["class_name"]), index)
-        if lesson is None or not self.post_check_in(student_name, lesson["id"], "arrivals"):
+        if lesson is None:
+            return
+        if not self.post_check_in(student_name, lesson["id"], "arrivals", were_on_time=False):
             return
         check_in = CheckIn(student_name, lesson["id"], datetime.fromisoformat(lesson["ends_at"]))
         self.absence_log.check_ins.setdefault((student_name, lesson["id"]), check_in)
@@ -80,6 +92,20 @@ class LessonRules(MachineBase):
         check_in = select_item([item for item in check_ins if item.left_at is None], index)
         if check_in and self.post_check_in(check_in.student_name, check_in.lesson_id, "departures"):
             check_in.left_at = timezone.now()
+
+    @rule(visits=visit_lists)
+    def record_visits(self, visits):
+        """Hypothesis disables random rules in each run, so these three rarely meet by chance."""
+        for student_name, lesson_index, minute_count, has_departure in visits:
+            self.record_arrival(student_name, lesson_index)
+            self.advance_minutes(minute_count)
+            if has_departure:
+                self.record_departure(index=0)
+
+    @initialize(student_name=student_names, index=indexes)
+    def record_first_arrival(self, student_name, index):
+        self.record_arrival(student_name, index)
+        assert self.absence_log.check_ins
 
     def select_own_lesson(self, student_name, index):
         lessons = self.driver.list_announced_lessons()
@@ -105,8 +131,8 @@ class LessonRules(MachineBase):
         path = f"/students/{self.driver.students[student_name].id}/excuses"
         return self.driver.send_write("post", path, {"lesson_ids": [lesson_id]})
 
-    def post_check_in(self, student_name, lesson_id, route_name):
-        body = {"student_ids": [self.driver.students[student_name].id]}
+    def post_check_in(self, student_name, lesson_id, route_name, **fields):
+        body = {"student_ids": [self.driver.students[student_name].id], **fields}
         return self.driver.send_write("post", f"/lessons/{lesson_id}/{route_name}", body)
 
 

@@ -27,6 +27,7 @@ class_names = st.sampled_from(list(WEEKDAYS_BY_CLASS))
 time_ranges = st.sampled_from(TIME_RANGES)
 weekday_sets = st.frozensets(st.integers(1, 7), min_size=1)
 day_offsets = st.sampled_from([0, 1, 2, 3, 7])
+minute_counts = st.sampled_from([15, 30, 45, 90, 180])
 indexes = st.integers(0, 5)
 
 
@@ -73,7 +74,7 @@ class MachineBase(RuleBasedStateMachine):
         )
         self.reference.schedules[class_name].append(schedule)
 
-    @rule(minute_count=st.sampled_from([15, 30, 45, 90, 180]))
+    @rule(minute_count=minute_counts)
     def advance_minutes(self, minute_count):
         self.advance_clock(timezone.now() + timedelta(minutes=minute_count))
 
