@@ -47,7 +47,7 @@ test("acceptance 4: the cutoff job marks an absence and alerts the parent", asyn
 
   await expect
     .poll(() => fetchPushes(parent), { timeout: CUTOFF_TIMEOUT_MS })
-    .toMatchObject([{ type: "absent", title: "Mina Park was absent" }]);
+    .toMatchObject([{ type: "absent", title: "Mina Park was absent" }, { type: "timetable" }]);
   const page = await openApp(parent);
   await openTab(page, "Attendance");
   await expect(getText(page, "Absent")).toBeVisible();
