@@ -20,21 +20,24 @@ from codetrail.learning.models import (
     StudySession,
     UnitStatusChange,
 )
-from codetrail.learning.selectors.grade_entries import get_entries, read_grades
+from codetrail.learning.selectors.grade_entries import read_grades
 from codetrail.learning.services.calculated_xp import update_calculated_xp
 from codetrail.learning.services.unit_progress import rebuild_unit_progress
 
+Entries = Sequence[GradeEntry]
 GradesByEntry = Mapping[GradeEntry, Grades]
 _Row = TypeVar("_Row", UnitStatusChange, Assessment, ProblemAttempt)
 
 
-def save_entries(grades_by_entry: GradesByEntry) -> None:
-    """Replace the results of each new or stored entry. An entry with blank grades is deleted."""
+def save_entries(grades_by_entry: GradesByEntry, *, stored_entries: Entries = ()) -> None:
+    """Replace the results of each new or stored entry. An entry with blank grades is deleted.
+
+    `stored_entries` has the entries that already exist, as `get_entries` loads them.
+    """
     entries = list(grades_by_entry)
-    stored_grades = map(read_grades, get_entries().filter(id__in=[entry.id for entry in entries]))
     unit_ids = {
         unit_id
-        for grades in [*stored_grades, *grades_by_entry.values()]
+        for grades in [*map(read_grades, stored_entries), *grades_by_entry.values()]
         for unit_id in grades.get_unit_ids()
     }
     for entry, grades in grades_by_entry.items():
@@ -55,21 +58,21 @@ def save_entries(grades_by_entry: GradesByEntry) -> None:
             "is_xp_typed",
         ],
     )
-    _save_study_sessions(grades_by_entry)
-    _save_statuses(grades_by_entry)
-    _save_assessments(grades_by_entry)
-    _save_problem_attempts(grades_by_entry)
-    _save_feedback(grades_by_entry)
-    _save_homework(grades_by_entry)
-    _save_done_homework(grades_by_entry)
-    blank_ids = [entry.id for entry, grades in grades_by_entry.items() if grades.is_blank()]
-    delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
+    _save_study_sessions(grades_by_entry, stored_entries)
+    _save_statuses(grades_by_entry, stored_entries)
+    _save_assessments(grades_by_entry, stored_entries)
+    _save_problem_attempts(grades_by_entry, stored_entries)
+    _save_feedback(grades_by_entry, stored_entries)
+    _save_homework(grades_by_entry, stored_entries)
+    _save_done_homework(grades_by_entry, stored_entries)
+    if blank_ids := [entry.id for entry, grades in grades_by_entry.items() if grades.is_blank()]:
+        delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
     rebuild_unit_progress(student_ids={entry.student_id for entry in entries}, unit_ids=unit_ids)
     update_calculated_xp(saved_entries=entries, changed_unit_ids=unit_ids)
 
 
-def _save_study_sessions(grades_by_entry: GradesByEntry) -> None:
-    StudySession.objects.filter(entry__in=list(grades_by_entry)).delete()
+def _save_study_sessions(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
+    StudySession.objects.filter(entry__in=stored_entries).delete()
     StudySession.objects.bulk_create(
         StudySession(
             entry=entry,
@@ -83,7 +86,7 @@ def _save_study_sessions(grades_by_entry: GradesByEntry) -> None:
     )
 
 
-def _save_statuses(grades_by_entry: GradesByEntry) -> None:
+def _save_statuses(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
     rows = [
         UnitStatusChange(
             entry=entry,
@@ -97,10 +100,11 @@ def _save_statuses(grades_by_entry: GradesByEntry) -> None:
         for unit in grades.units
         if unit.status is not None
     ]
-    _replace_rows(UnitStatusChange, list(grades_by_entry), rows, ["status", "is_class_wide"])
+    stored_rows = [row for entry in stored_entries for row in entry.status_changes.all()]
+    _replace_rows(UnitStatusChange, stored_rows, rows, ["status", "is_class_wide"])
 
 
-def _save_assessments(grades_by_entry: GradesByEntry) -> None:
+def _save_assessments(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
     rows = [
         Assessment(
             entry=entry,
@@ -113,10 +117,11 @@ def _save_assessments(grades_by_entry: GradesByEntry) -> None:
         for unit in grades.units
         if unit.score is not None
     ]
-    _replace_rows(Assessment, list(grades_by_entry), rows, ["score"])
+    stored_rows = [row for entry in stored_entries for row in entry.assessments.all()]
+    _replace_rows(Assessment, stored_rows, rows, ["score"])
 
 
-def _save_problem_attempts(grades_by_entry: GradesByEntry) -> None:
+def _save_problem_attempts(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
     zone = timezone.get_current_timezone()
     rows = [
         ProblemAttempt(
@@ -135,31 +140,30 @@ def _save_problem_attempts(grades_by_entry: GradesByEntry) -> None:
         for index, problem in enumerate(unit.problems)
     ]
     value_fields = ["problem_title", "attempts", "correct"]
-    _replace_rows(ProblemAttempt, list(grades_by_entry), rows, value_fields)
+    stored_rows = [row for entry in stored_entries for row in entry.problem_attempts.all()]
+    _replace_rows(ProblemAttempt, stored_rows, rows, value_fields)
 
 
 def _replace_rows(
-    model: type[_Row], entries: list[GradeEntry], rows: list[_Row], value_fields: Sequence[str]
+    model: type[_Row], stored_rows: list[_Row], rows: list[_Row], value_fields: Sequence[str]
 ) -> None:
-    """Store `rows` instead of the rows of `entries`.
+    """Store `rows` instead of `stored_rows`.
 
     A row with unchanged `value_fields` keeps its `published_at`, on which weak units depend.
     """
     get_key = attrgetter("entry_id", "unit_id", *value_fields)
-    stored_rows = model.objects.filter(entry__in=entries)
     publish_times = {get_key(row): row.published_at for row in stored_rows}
     for row in rows:
         row.published_at = publish_times.get(get_key(row), row.entry.updated_at)
-    stored_rows.delete()
+    model.objects.filter(entry__in={row.entry_id for row in stored_rows}).delete()
     model.objects.bulk_create(rows)
 
 
-def _save_feedback(grades_by_entry: GradesByEntry) -> None:
+def _save_feedback(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
     """Update stored feedback in place, so that it keeps its position in the feed."""
-    entries_without_feedback = [
-        entry for entry, grades in grades_by_entry.items() if grades.feedback is None
-    ]
-    delete_rows(Feedback.objects.filter(entry__in=entries_without_feedback))
+    stored_rows = [entry.feedback for entry in stored_entries if hasattr(entry, "feedback")]
+    if removed_ids := [row.id for row in stored_rows if not grades_by_entry[row.entry].feedback]:
+        delete_rows(Feedback.objects.filter(id__in=removed_ids))
     rows = [
         Feedback(
             entry_id=entry.id,
@@ -175,7 +179,7 @@ def _save_feedback(grades_by_entry: GradesByEntry) -> None:
         for entry, grades in grades_by_entry.items()
         if grades.feedback is not None
     ]
-    _mark_rewritten_feedback(rows)
+    _mark_rewritten_feedback(stored_rows, rows)
     Feedback.objects.bulk_create(
         rows,
         update_conflicts=True,
@@ -184,27 +188,29 @@ def _save_feedback(grades_by_entry: GradesByEntry) -> None:
     )
 
 
-def _mark_rewritten_feedback(new_rows: list[Feedback]) -> None:
+def _mark_rewritten_feedback(stored_rows: list[Feedback], new_rows: list[Feedback]) -> None:
     """Make the feedback whose text `new_rows` change unread, edited and its new writer's."""
     get_texts = attrgetter("comment", "strengths", "improvements")
     new_rows_by_entry_id = {row.entry_id: row for row in new_rows}
     rewritten_rows = []
-    for row in Feedback.objects.filter(entry__in=new_rows_by_entry_id):
-        new_row = new_rows_by_entry_id[row.entry_id]
-        if get_texts(new_row) != get_texts(row):
+    for row in stored_rows:
+        new_row = new_rows_by_entry_id.get(row.entry_id)
+        if new_row and get_texts(new_row) != get_texts(row):
             row.teacher_id = new_row.teacher_id
             row.is_edited = True
             rewritten_rows.append(row)
+    if not rewritten_rows:
+        return
     Feedback.objects.bulk_update(rewritten_rows, ["teacher", "is_edited"])
     # Only its parent may delete a receipt.
     with bypass_row_security():
         FeedbackReceipt.objects.filter(feedback__in=rewritten_rows).delete()
 
 
-def _save_homework(grades_by_entry: GradesByEntry) -> None:
+def _save_homework(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
     """Update stored homework in place, so that it stays marked as done."""
     entries_without_homework = [
-        entry for entry, grades in grades_by_entry.items() if not grades.homework
+        entry for entry in stored_entries if not grades_by_entry[entry].homework
     ]
     Homework.objects.filter(entry__in=entries_without_homework).delete()
     rows = [
@@ -219,8 +225,8 @@ def _save_homework(grades_by_entry: GradesByEntry) -> None:
     )
 
 
-def _save_done_homework(grades_by_entry: GradesByEntry) -> None:
-    Homework.objects.filter(done_entry__in=list(grades_by_entry)).update(done_entry=None)
+def _save_done_homework(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
+    Homework.objects.filter(done_entry__in=stored_entries).update(done_entry=None)
     rows = [
         Homework(id=homework_id, done_entry_id=entry.id)
         for entry, grades in grades_by_entry.items()

@@ -82,7 +82,8 @@ def publish_grades(
             updated_at=published_at,
         )
         grades_by_entry[entry] = change.grades
-    save_entries(grades_by_entry)
+    stored_entries = [change.stored_entry for change in changes if change.stored_entry]
+    save_entries(grades_by_entry, stored_entries=stored_entries)
 
     saved_entries = list(entries.all())
     update_feedback_notifications(
@@ -158,8 +159,8 @@ def _save_exclusions(
     changes: Sequence[EntryChange], *, course_class: CourseClass, entry_date: date
 ) -> None:
     """Leave out the students with blank grades, so that no shared value recreates their entries."""
-    students = [change.student for change in changes]
-    course_class.grade_exclusions.filter(date=entry_date, student__in=students).delete()
+    stored_ids = [change.exclusion_id for change in changes if change.exclusion_id]
+    GradeExclusion.objects.filter(id__in=stored_ids).delete()
     GradeExclusion.objects.bulk_create(
         GradeExclusion(student=change.student, course_class=course_class, date=entry_date)
         for change in changes
