@@ -17,6 +17,7 @@ from codetrail.rosters.parsing.text import build_match_key
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.duplicates import DuplicateFinder
 from codetrail.students.models import Student
+from codetrail.students.name_search import PUNCTUATION
 from codetrail.students.plausibility import list_doubts
 
 MAX_WARNING_COUNT = 10
@@ -146,4 +147,4 @@ class ImportPlanner:
 
 def _build_student_key(student: Student | Entry) -> tuple[str, date]:
     """Keep the diacritics, which can be the only difference between the names of twins."""
-    return build_match_key(reorder_name(student.name)), student.birth_date
+    return PUNCTUATION.sub("", build_match_key(reorder_name(student.name))), student.birth_date

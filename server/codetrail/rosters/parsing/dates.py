@@ -17,7 +17,11 @@ MONTH_NUMBERS = {
 SPREADSHEET_EPOCH = date(1899, 12, 30)
 MAX_DATE_LENGTH = 40
 TIME_SUFFIX = re.compile(r"[ t]\d{1,2}:\d\d.*")
-ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)\b")
+# The weekday, the ordinal suffix and the preposition in "Monday 14th of March".
+FILLER = re.compile(
+    rf"(?<=\d)(st|nd|rd|th)\b|\b(of|{'|'.join([*calendar.day_name, *calendar.day_abbr])})\b",
+    re.IGNORECASE,
+)
 # YYYYMMDD, or three two-digit numbers.
 COMPACT_DATE = re.compile(r"([0-9]{4}|[0-9]{2})([0-9]{2})([0-9]{2})")
 SERIAL_NUMBER = re.compile(r"[0-9]{5}")
@@ -96,7 +100,7 @@ def _split_date(text: str) -> list[str]:
         date_text = (SPREADSHEET_EPOCH + timedelta(days=int(date_text))).isoformat()
     if compact_date := COMPACT_DATE.fullmatch(date_text):
         return list(compact_date.groups())
-    return DATE_PART.findall(ORDINAL_SUFFIX.sub("", date_text))
+    return DATE_PART.findall(FILLER.sub("", date_text))
 
 
 def _build_date(*, year: str, month: str, day: str) -> date | None:

@@ -6,6 +6,7 @@ import unicodedata
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 
+from codetrail.rosters.parsing.headers import STUDENT
 from codetrail.rosters.parsing.text import is_placeholder, quote_text
 
 MAX_EMAIL_COUNT = 4
@@ -15,13 +16,19 @@ NAMED_EMAIL = re.compile(r"(?:^|(?<=[,;/|> ]))[^<>@]*<([^<>]*)>")
 MAILTO_LINK = re.compile(r"mailto:([^\s?>]*)(?:\?[^\s>]*)?")
 # `(grandma)`, `[work]` or `Mom:`.
 REMARK = re.compile(r"\([^()@]*\)|\[[^\[\]@]*\]|(?<![^\s,;/|])[^\s@,;/|:]+(?: \d)? ?:")
+ADDRESS = r"[^\s,;/|:@]+@[^\s,;/|(\[]+"
+STUDENT_LABEL = rf"\b{STUDENT}(\Ws)?( e-?mail)?"
+# `Student: tessa@example.com` or `tessa@example.com (student)`.
+STUDENT_EMAIL = re.compile(
+    rf"{STUDENT_LABEL} ?[:<(] ?{ADDRESS}|{ADDRESS} ?[(\[]{STUDENT_LABEL}[)\]]"
+)
 BRACKETS = str.maketrans("([)]", "<<>>")
 
 
 def parse_emails(cells: list[str], *, warnings: list[str]) -> list[str]:
     """Return the distinct addresses, and append to `warnings` what is not one."""
     emails = []
-    for item in (item for cell in cells for item in _split_items(cell)):
+    for item in (item for cell in cells for item in _split_items(cell, warnings)):
         words = [word.removesuffix(".").strip("'\"") for word in item.split()]
         # The valid part of `ines vale@example.com` would be a stranger's address.
         if all(map(_is_email, words)):
@@ -34,9 +41,11 @@ def parse_emails(cells: list[str], *, warnings: list[str]) -> list[str]:
     return distinct_emails[:MAX_EMAIL_COUNT]
 
 
-def _split_items(cell: str) -> list[str]:
+def _split_items(cell: str, warnings: list[str]) -> list[str]:
     text = MAILTO_LINK.sub(r"\1", unicodedata.normalize("NFKC", cell).lower())
-    text = REMARK.sub(" ", text).translate(BRACKETS)
+    for match in STUDENT_EMAIL.finditer(text):
+        warnings.append(f"{quote_text(match[0])} isn’t a guardian’s address.")
+    text = REMARK.sub(" ", STUDENT_EMAIL.sub(",", text)).translate(BRACKETS)
     items = SEPARATORS.split(NAMED_EMAIL.sub(r",\1,", text))
     return [item.strip() for item in items if not is_placeholder(item)]
 

@@ -34,17 +34,24 @@ GUARDIAN = (
     "((guardian|parent|mother|father|mom|mum|dad|carer|caregiver|family)s?"
     "|보호자|학부모님?|부모님?|어머니|아버지|엄마|아빠)"
 )
-PERSON = re.compile(f"{STUDENT}|{GUARDIAN}|teacher|tutor|instructor|담임|강사|교사")
+PERSON = re.compile(f"{STUDENT}|{GUARDIAN}|teacher|tutor|instructor|emergency|담임|강사|교사|비상")
+PERSON_GROUP = re.compile(f"({PERSON.pattern})+(contact|details|info(rmation)?|정보|연락처)?")
 NAME = "((full)?names?|이름|성명)"
+FIRST_NAME = "((first|given|fore)(name)?)"
+LAST_NAME = "(last(name)?|familyname|surname|성)"
+ANY_NAME = f"({NAME}|{FIRST_NAME}|{LAST_NAME})"
+BIRTH_DATE = "(birth(date|day)?|dateofbirth|dob|born|생년월일|생일)"
 EMAIL = "(e?mails?(address(es)?)?|이?메일(주소)?)"
+STUDENT_NAME = f"{STUDENT}({NAME}|명)|{NAME}(of)?{STUDENT}"
+STUDENT_FIRST_NAME = f"{STUDENT}{FIRST_NAME}|{FIRST_NAME}(of)?{STUDENT}"
 
 # A field takes the unassigned columns of its first matching pattern. So "Course" names the class
 # in a roster without a class column.
 TITLE_PATTERNS = {
-    RosterField.NAME: [f"{STUDENT}({NAME}|명)|{NAME}(of)?{STUDENT}", NAME, STUDENT],
-    RosterField.FIRST_NAME: [f"{STUDENT}?(first|given|fore)(name)?"],
-    RosterField.LAST_NAME: [f"{STUDENT}?(last(name)?|familyname|surname|성)"],
-    RosterField.BIRTH_DATE: [f"{STUDENT}?(birth(date|day)?|dateofbirth|dob|born|생년월일|생일)"],
+    RosterField.NAME: [STUDENT_NAME, STUDENT, NAME],
+    RosterField.FIRST_NAME: [STUDENT_FIRST_NAME, FIRST_NAME],
+    RosterField.LAST_NAME: [f"{STUDENT}{LAST_NAME}|{LAST_NAME}(of)?{STUDENT}", LAST_NAME],
+    RosterField.BIRTH_DATE: [f"{STUDENT}{BIRTH_DATE}|{BIRTH_DATE}(of)?{STUDENT}", BIRTH_DATE],
     RosterField.SCHOOL_LEVEL: ["school(level|type)|학교급", "(school)?grade(level)?|학년", "level"],
     RosterField.CLASS: [
         "class(es|name)?|(반|학급)(명|이름)?|수강반|수업|클래스",
@@ -63,7 +70,7 @@ NON_LETTERS = re.compile(r"[\W\d_]")
 
 def recognize_fields(titles: Sequence[str]) -> list[RosterField]:
     """Return the field of each column title."""
-    unassigned_keys = dict(enumerate(map(_build_title_key, titles)))
+    unassigned_keys = _exclude_other_names(dict(enumerate(map(_build_title_key, titles))))
     fields = [RosterField.IGNORED] * len(titles)
     for field, patterns in TITLE_PATTERNS.items():
         indexes = _find_matching_indexes(unassigned_keys, patterns)
@@ -71,6 +78,20 @@ def recognize_fields(titles: Sequence[str]) -> list[RosterField]:
             fields[index] = field
             del unassigned_keys[index]
     return fields
+
+
+def qualify_titles(titles: Sequence[str], *, group_titles: Sequence[str]) -> list[str]:
+    """Convert "Name" to "Name (Parent)" if the merged cell above it names that person."""
+    # A single cell above the header is the sheet's title.
+    if sum(map(bool, group_titles)) < 2:
+        return list(titles)
+    qualified_titles = []
+    for index, title in enumerate(titles):
+        group_title = next(filter(None, reversed(group_titles[: index + 1])), "")
+        is_person = PERSON_GROUP.fullmatch(_build_title_key(group_title))
+        is_personal = re.fullmatch(f"{ANY_NAME}|{EMAIL}", _build_title_key(title))
+        qualified_titles.append(f"{title} ({group_title})" if is_person and is_personal else title)
+    return qualified_titles
 
 
 def is_email_owner_known(title: str) -> bool:
@@ -89,9 +110,21 @@ def has_required_fields(fields: Sequence[RosterField]) -> bool:
 def _build_title_key(title: str) -> str:
     """Drop a remark, except for the persons in it: "Name (child)" becomes "childname"."""
     key = build_match_key(truncate_text(title))
+    # "Student #" is a column of numbers, unlike "Student #1".
+    key = re.sub("#$", "number", key)
     persons = [match[0] for match in PERSON.finditer("".join(REMARK.findall(key)))]
     main_key = NON_LETTERS.sub("", REMARK.sub("", key))
     return main_key if PERSON.match(main_key) else "".join([*persons, main_key])
+
+
+def _exclude_other_names(keys_by_index: dict[int, str]) -> dict[int, str]:
+    """Beside "Child name", an unqualified "First name" is that of whoever filled in the form."""
+    student_patterns = [STUDENT_NAME, STUDENT_FIRST_NAME, STUDENT]
+    has_student_name = _find_matching_indexes(keys_by_index, student_patterns)
+    has_other_name = _find_matching_indexes(keys_by_index, [NAME, FIRST_NAME])
+    if not (has_student_name and has_other_name):
+        return keys_by_index
+    return {index: key for index, key in keys_by_index.items() if not re.fullmatch(ANY_NAME, key)}
 
 
 def _find_matching_indexes(keys_by_index: dict[int, str], patterns: list[str]) -> list[int]:

@@ -1,10 +1,10 @@
 """Locates the header and the student rows of a sheet."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from codetrail.rosters.parsing.dates import parse_date
 from codetrail.rosters.parsing.errors import EmptyRosterError, NotARosterError, TooManyRowsError
-from codetrail.rosters.parsing.headers import has_required_fields, recognize_fields
+from codetrail.rosters.parsing.headers import has_required_fields, qualify_titles, recognize_fields
 from codetrail.rosters.parsing.sheets import (
     MAX_LEADING_ROW_COUNT,
     MAX_STUDENT_ROW_COUNT,
@@ -43,7 +43,9 @@ def _has_known_titles(cells: list[str]) -> bool:
 def _find_table_by_titles(sheet: Sheet) -> Table | None:
     for index, row in enumerate(sheet.rows[:MAX_LEADING_ROW_COUNT]):
         if _has_known_titles(row.cells):
-            return _build_table(sheet, titles=row.cells, first_row_index=index + 1)
+            table = _build_table(sheet, titles=row.cells, first_row_index=index + 1)
+            group_titles = sheet.rows[index - 1].cells if index > 0 else []
+            return replace(table, titles=qualify_titles(table.titles, group_titles=group_titles))
     return None
 
 

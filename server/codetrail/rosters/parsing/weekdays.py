@@ -17,10 +17,12 @@ DAY_PATTERNS = [
 DAY = re.compile("|".join(f"({pattern})" for pattern in DAY_PATTERNS))
 # A plural, a conjunction, a weekly frequency or a clock time.
 FILLER = re.compile(
-    r"(?<=day)s\b|\b(?:and|every|only)\b|요일|매주|주 ?\d ?회|\d\d?(?::\d\d|시| ?[ap]m)+",
+    r"(?<=day)s\b|\b(?:and|every|only)\b|요일|매주|주 ?\d ?회"
+    r"|(?:\d\d? ?[-–~] ?)?\d\d?(?::\d\d|시| ?[ap]m)+",
     re.IGNORECASE,
 )
-DAY_RANGE = re.compile(r"([1-7])\.?(?:-|~|to)([1-7])\.?")
+# Three days joined by dashes, as in "Mon-Wed-Fri", are a list.
+DAY_RANGE = re.compile(r"(?<!-)([1-7])\.?(?:-|~|to)([1-7])(?!\.?-[1-7])")
 
 
 def parse_weekdays(text: str) -> set[int]:
@@ -29,6 +31,11 @@ def parse_weekdays(text: str) -> set[int]:
     digits = DAY.sub(lambda match: str(match.lastindex), key)
     if re.search(r"\d", key) or re.search(r"[^\W\d]", digits):
         return set()
-    if day_range := DAY_RANGE.fullmatch(digits):
-        return set(range(int(day_range[1]), int(day_range[2]) + 1))
-    return {int(digit) for digit in re.findall(r"\d", digits)}
+    return {int(digit) for digit in re.findall(r"\d", DAY_RANGE.sub(_expand_range, digits))}
+
+
+def _expand_range(day_range: re.Match[str]) -> str:
+    """Return the digit of each day. A range such as "Sun-Thu" continues in the next ISO week."""
+    two_weeks = "1234567" * 2
+    start = two_weeks.index(day_range[1])
+    return two_weeks[start : two_weeks.index(day_range[2], start) + 1]

@@ -50,6 +50,23 @@ def test_part_of_a_mistyped_address_is_not_extracted():
     )
 
 
+@pytest.mark.parametrize(
+    "item",
+    [
+        "tessa@example.com (student)",
+        "tessa@example.com(학생)",
+        "student: tessa@example.com",
+        "child's email: tessa@example.com",
+        "student <tessa@example.com>",
+    ],
+)
+def test_address_labelled_as_the_students_is_excluded(item):
+    assert parse_email_cell(f"{item}, Mom: ines@example.com") == (
+        ["ines@example.com"],
+        [f"“{item}” isn’t a guardian’s address."],
+    )
+
+
 def test_fifth_address_is_reported():
     _, warnings = parse_email_cell(" ".join(f"{letter}@example.com" for letter in "abcde"))
 
@@ -102,7 +119,11 @@ def test_grade_determines_the_school_level(text, age, expected_level):
         ("MWF", {1, 3, 5}),
         ("Mon-Wed-Fri", {1, 3, 5}),
         ("Mon – Wed", {1, 2, 3}),
+        ("Mon-Wed, Sat", {1, 2, 3, 6}),
+        ("Mon-Wed 15:00-16:30", {1, 2, 3}),
+        ("Sun-Tue", {7, 1, 2}),
         ("Mon 15:00", {1}),
+        ("Mon 3-5pm", {1}),
         ("월수금", {1, 3, 5}),
         ("월요일, 일요일", {1, 7}),
         ("주2회(화,목)", {2, 4}),

@@ -32,6 +32,8 @@ def list_candidate_dates(client, roster):
         "4 March 2016",
         "4-Mar-16",
         "March 4th, 2016",
+        "Friday, March 4, 2016",
+        "4th of March 2016",
         "42433",
     ],
 )

@@ -82,6 +82,46 @@ def test_qualified_titles_separate_the_child_from_the_guardians(admin_client, he
     )
 
 
+@pytest.mark.parametrize(
+    ("titles", "cells"),
+    [
+        ("First name,Last name,Child name,DOB", "Wei,Lin,Ava Chen"),
+        ("Name,Child,DOB", "Wei Lin,Ava Chen"),
+        ("First,Last,Student first name,Student last name,DOB", "Wei,Lin,Ava,Chen"),
+        ("Child's first name,Last name,DOB", "Ava,Chen"),
+        ("Name (emergency contact),Name,DOB", "Wei Lin,Ava Chen"),
+        ("Student #,Student,DOB", "1001,Ava Chen"),
+        ("Name - child,DOB,Date of birth - child", "Ava Chen,1985-01-20"),
+    ],
+)
+def test_columns_of_the_student_take_precedence(admin_client, titles, cells):
+    [row] = post_preview(admin_client, f"{titles}\n{cells},2016-05-02").json()["rows"]
+
+    assert (row["name"], row["birth_date"]) == ("Ava Chen", "2016-05-02")
+
+
+@pytest.mark.parametrize("group_titles", ["Parent/Guardian,,Student details", "보호자,,학생"])
+def test_merged_cells_above_the_header_qualify_its_titles(admin_client, group_titles):
+    line = "Wei Chen,wei@example.com,Ava Chen,2016-05-02,ava@example.com"
+    roster = f"{group_titles}\nName,Email,Name,DOB,Email\n{line}"
+
+    [row] = post_preview(admin_client, roster).json()["rows"]
+
+    assert (row["name"], row["added_emails"]) == ("Ava Chen", ["wei@example.com"])
+
+
+def test_sheet_title_does_not_qualify_column_titles(admin_client):
+    roster = "Parents\nName,DOB,Email\nAva Chen,2016-05-02,ava@example.com"
+
+    assert list_row_values(admin_client, roster, "added_emails") == [[]]
+
+
+def test_names_that_differ_in_punctuation_are_one_student(admin_client):
+    post_import(admin_client, "Name,DOB\nSeo-jun Park,2016-05-02\nSeojun Park,2016-05-02")
+
+    assert Student.objects.get().name == "Seo-jun Park"
+
+
 @pytest.mark.parametrize("title", ["Email", "Contact e-mail", "Email (student or parent)", ""])
 def test_addresses_of_an_unnamed_owner_need_confirmation(admin_client, title):
     roster = f"Name,DOB,{title}\nAva Chen,2016-05-02,ava@example.com"
