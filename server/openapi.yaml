@@ -5806,6 +5806,12 @@ components:
           - invited
           type: string
           x-spec-enum-id: a263703f26cbb988
+        invitation_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Limits the action to these invitations of `group`.
       required:
       - group
     GroupInvitationResult:
@@ -7456,6 +7462,11 @@ components:
           type: string
           description: The rows to import, separated by commas. Defaults to those
             with status `new`.
+          pattern: ^[0-9]{1,8}(,[0-9]{1,8})*$
+        new_row_numbers:
+          type: string
+          description: Those of `row_numbers` that were previewed as `new`. If one
+            has become `doubtful` or `changed`, the response is 409 `outdated_preview`.
           pattern: ^[0-9]{1,8}(,[0-9]{1,8})*$
     RosterImportResult:
       type: object

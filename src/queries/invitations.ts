@@ -4,10 +4,7 @@ import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useFeedQuery } from "@/hooks/screenQuery";
 import { createPageOptions } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
-import type {
-  GroupInvitationInputGroup,
-  GuardianInvitation,
-} from "@/services/generated/api.schemas";
+import type { GroupInvitationInput, GuardianInvitation } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isClientError } from "@/utils/apiError";
 import { formatCount, formatNumber } from "@/utils/text";
@@ -41,7 +38,7 @@ export function useInvitationsQuery(filter: InvitationFilter | undefined) {
 
 export function useInviteGroup(onSuccess?: () => void) {
   return useActionMutation(
-    (group: GroupInvitationInputGroup) => api.inviteGuardianGroup({ group }),
+    (input: GroupInvitationInput) => api.inviteGuardianGroup(input),
     ({ guardian_count: guardianCount, over_limit_count: overLimitCount }) => {
       const message = `Sending ${formatCount(guardianCount - overLimitCount, "invitation")}`;
       showSnackbar(

@@ -9,6 +9,7 @@ import type {
   RosterInput,
   RosterPreview,
 } from "@/services/generated/api.schemas";
+import { hasErrorStatus } from "@/utils/apiError";
 
 /** The server stores nothing for a preview, so the import sends `input` again. */
 export interface RosterDraft {
@@ -23,10 +24,18 @@ export function usePreviewRoster(onSuccess: (draft: RosterDraft) => void) {
   });
 }
 
-export function useImportRoster(onSuccess: (result: RosterImportResult) => void) {
+export function useImportRoster(
+  onSuccess: (result: RosterImportResult) => void,
+  onConflict: () => void,
+) {
   return useMutation({
     mutationFn: (input: RosterImportInput) =>
       performWrite(api.importRoster(input, createUploadOptions())),
     onSuccess,
+    onError: (error) => {
+      if (hasErrorStatus(error, [409])) {
+        onConflict();
+      }
+    },
   });
 }

@@ -2,6 +2,7 @@ from typing import Any
 from uuid import uuid4
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from codetrail.files.uploads import UploadField
 from codetrail.rosters.import_plan import PlannedRow, RowStatus
@@ -40,19 +41,27 @@ class RosterInputSerializer(serializers.Serializer):
         return data
 
 
+class RowNumbersField(serializers.RegexField):
+    """Comma-separated, because a multipart list has one part per item and Django accepts 1,000."""
+
+    def __init__(self, *, help_text: str) -> None:
+        super().__init__(r"^[0-9]{1,8}(,[0-9]{1,8})*$", required=False, help_text=help_text)
+
+    def run_validation(self, data: object = empty) -> set[int]:
+        return {int(number) for number in super().run_validation(data).split(",")}
+
+
 class RosterImportInputSerializer(RosterInputSerializer):
     id = serializers.UUIDField(
         default=uuid4, help_text="A retry with the same id returns the totals of both requests."
     )
-    # A multipart list has one part per item, and Django accepts 1,000 parts.
-    row_numbers = serializers.RegexField(
-        r"^[0-9]{1,8}(,[0-9]{1,8})*$",
-        required=False,
+    row_numbers = RowNumbersField(
         help_text="The rows to import, separated by commas. Defaults to those with status `new`.",
     )
-
-    def validate_row_numbers(self, text: str) -> set[int]:
-        return {int(number) for number in text.split(",")}
+    new_row_numbers = RowNumbersField(
+        help_text="Those of `row_numbers` that were previewed as `new`. If one has become"
+        " `doubtful` or `changed`, the response is 409 `outdated_preview`.",
+    )
 
 
 class RosterColumnSerializer(serializers.Serializer):

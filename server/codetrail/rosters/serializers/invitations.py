@@ -48,6 +48,11 @@ class GroupInvitationInputSerializer(serializers.Serializer):
             InvitationGroup.INVITED.value,
         ]
     )
+    invitation_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        required=False,
+        help_text="Limits the action to these invitations of `group`.",
+    )
 
 
 class GroupInvitationResultSerializer(serializers.Serializer):

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
-from codetrail.core.errors import InvalidInputError
+from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import NEW_STUDENT_STATUSES, PlannedRow, RowStatus
 from codetrail.rosters.models import GuardianInvitation, RosterImport
@@ -32,6 +32,11 @@ class ImportResult:
     unsent_invitations: list[InvitationRow]
 
 
+class OutdatedPreviewError(ConflictError):
+    code = "outdated_preview"
+    message = "Some of these students were just added or changed. Check the rows and try again."
+
+
 @transaction.atomic
 def import_roster(
     *,
@@ -40,6 +45,7 @@ def import_roster(
     options: RosterOptions,
     import_id: UUID,
     row_numbers: Collection[int] | None,
+    new_row_numbers: Collection[int],
 ) -> ImportResult:
     """Save the rows with `row_numbers`, or those with the status NEW if it is None.
 
@@ -48,7 +54,7 @@ def import_roster(
     # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
     lock_timetable(academy_id=academy.id)
     preview = get_roster_preview(academy=academy, roster=roster, options=options)
-    _check_importable(preview)
+    _check_importable(preview, new_row_numbers=new_row_numbers)
     if row_numbers is None:
         rows = [row for row in preview.rows if row.status == RowStatus.NEW]
     else:
@@ -72,11 +78,14 @@ def import_roster(
     return ImportResult(totals, count_guardians(unsent_invitations), unsent_invitations)
 
 
-def _check_importable(preview: RosterPreview) -> None:
+def _check_importable(preview: RosterPreview, *, new_row_numbers: Collection[int]) -> None:
     if not preview.has_required_columns:
         raise InvalidInputError("Choose the columns that hold the name and the birth date.")
     if preview.ambiguous_date and not preview.rows:
         raise InvalidInputError(f"Choose which date “{preview.ambiguous_date.text}” is.")
+    statuses = {row.status for row in preview.rows if row.number in new_row_numbers}
+    if statuses & {RowStatus.DOUBTFUL, RowStatus.CHANGED}:
+        raise OutdatedPreviewError
 
 
 def _list_students(rows: list[PlannedRow], statuses: Collection[RowStatus]) -> list[Student]:

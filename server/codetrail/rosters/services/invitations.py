@@ -43,9 +43,14 @@ class GuardianJoinedError(ConflictError):
 
 
 @transaction.atomic
-def invite_group(*, academy: Academy, group: InvitationGroup) -> GroupInvitationResult:
+def invite_group(
+    *, academy: Academy, group: InvitationGroup, invitation_ids: list[UUID] | None = None
+) -> GroupInvitationResult:
     GROUP_LIMIT.record_attempt(str(academy.id))
     rows = group_invitations(academy=academy)[group]
+    if invitation_ids is not None:
+        selected_ids = set(invitation_ids)
+        rows = [row for row in rows if row.id in selected_ids]
     _queue_invitations(academy_id=academy.id, invitation_ids=[row.id for row in rows])
     guardian_count = count_guardians(rows)
     # The new e-mails are the last in the academy's queue.

@@ -40,6 +40,15 @@ def test_two_guardians_of_a_student_get_different_codes(admin_client, student, i
     assert student.invite_codes.count() == 2
 
 
+def test_address_added_after_the_list_was_shown_is_not_invited(admin_client, student, invitation):
+    GuardianInvitationFactory(student=student, email="david@example.com")
+    body = {"group": "not_invited", "invitation_ids": [invitation.id]}
+
+    admin_client.post("/guardian-invitations", body)
+
+    assert list_recipients() == ["grace@example.com"]
+
+
 def test_repeated_action_sends_nothing_twice(admin_client, invitation):
     invite_group(admin_client)
     invite_group(admin_client)

@@ -292,3 +292,20 @@ def test_query_count_does_not_grow_with_classes(admin_client, course, student, r
     expected_count = count_queries(lambda: post_import(admin_client, one_class))
 
     assert count_queries(lambda: post_import(admin_client, three_classes)) == expected_count
+
+
+@pytest.mark.parametrize("stored_name", ["Ava Chen", "Ava Cheng"])
+def test_row_that_is_no_longer_new_needs_another_preview(admin_client, academy, stored_name):
+    StudentFactory(academy=academy, name=stored_name, birth_date=date(2016, 3, 14))
+
+    response = post_import(admin_client, ROSTER, row_numbers="2", new_row_numbers="2")
+
+    assert response.json()["code"] == "outdated_preview"
+
+
+@pytest.mark.parametrize("new_row_numbers", ["2", ""])
+def test_retry_does_not_need_another_preview(admin_client, new_row_numbers):
+    options = {"id": uuid4(), "row_numbers": "2", "new_row_numbers": new_row_numbers}
+    post_import(admin_client, ROSTER, **options)
+
+    assert post_import(admin_client, ROSTER, **options).json()["student_count"] == 1

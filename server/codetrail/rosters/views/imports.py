@@ -57,6 +57,7 @@ class RosterImportView(APIView):
                 roster=roster,
                 import_id=data.pop("id"),
                 row_numbers=data.pop("row_numbers", None),
+                new_row_numbers=data.pop("new_row_numbers", ()),
                 options=RosterOptions(**data),
             )
         return Response(RosterImportResultSerializer(result).data)

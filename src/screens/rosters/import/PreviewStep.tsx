@@ -24,7 +24,7 @@ interface PreviewStepProps {
 
 export function PreviewStep({ importId, draft, onDraftChange, onImport }: PreviewStepProps) {
   const previewRoster = usePreviewRoster(onDraftChange);
-  const importRoster = useImportRoster(onImport);
+  const importRoster = useImportRoster(onImport, () => previewRoster.mutate(draft.input));
   const isPending = previewRoster.isPending || importRoster.isPending;
   const { rows, sheet_name: sheetName } = draft.preview;
   // Row numbers repeat in each sheet of a workbook.
@@ -48,6 +48,7 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
       ...draft.input,
       id: importId,
       row_numbers: summary.rowNumbers.join(","),
+      new_row_numbers: summary.newRowNumbers.join(","),
     });
   }
 

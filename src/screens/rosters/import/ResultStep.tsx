@@ -17,6 +17,11 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
   const hasUninvitedGuardians = result.uninvited_guardian_count > 0;
   const guardians = formatCount(result.uninvited_guardian_count, "guardian");
 
+  function inviteListedGuardians() {
+    const invitationIds = result.unsent_invitations.map(({ id }) => id);
+    inviteGuardians.mutate({ group: "not_invited", invitation_ids: invitationIds });
+  }
+
   const footer = hasUninvitedGuardians ? (
     <>
       <Button
@@ -24,7 +29,7 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
         icon="email-fast-outline"
         requiresConnection
         isLoading={inviteGuardians.isPending}
-        onPress={() => inviteGuardians.mutate("not_invited")}
+        onPress={inviteListedGuardians}
       />
       <Button
         label="Not now"

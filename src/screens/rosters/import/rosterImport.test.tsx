@@ -68,6 +68,22 @@ test("a deselected row is not sent", async () => {
   expect(requests[0].body.get("row_numbers")).toBe("3");
 });
 
+test("an outdated preview is replaced", async () => {
+  mockOperation("importRoster", buildErrorResponse(409, { code: "outdated_preview" }));
+  await previewPastedCells();
+  await screen.findByText("Check the roster");
+  mockOperation(
+    "previewRoster",
+    buildRosterPreview({ rows: [buildRosterRow({ status: "changed" })] }),
+  );
+
+  await pressControl("Import 1 student");
+
+  expect(
+    await screen.findByRole("checkbox", { name: /^Ava Chen/, checked: false }),
+  ).toBeOnTheScreen();
+});
+
 test("a section is deselected at once", async () => {
   await previewSecondRow({});
 

@@ -5,6 +5,7 @@ export type RowChoices = Record<number, boolean>;
 
 export interface SelectionSummary {
   rowNumbers: number[];
+  newRowNumbers: number[];
   newCount: number;
   changedCount: number;
   excludedCount: number;
@@ -23,6 +24,7 @@ export function summarizeSelection(rows: RosterRow[], choices: RowChoices): Sele
   const existingRows = rows.filter((row) => row.status === "existing");
   return {
     rowNumbers: selectedRows.map((row) => row.number),
+    newRowNumbers: selectedRows.filter((row) => row.status === "new").map((row) => row.number),
     newCount: countStudents(selectedRows.filter((row) => row.status !== "changed")),
     changedCount: countStudents(selectedRows.filter((row) => row.status === "changed")),
     excludedCount: rows.length - selectedRows.length - existingRows.length,

@@ -86,7 +86,7 @@ function InviteButton({ guardianCount }: { guardianCount: number }) {
       icon="email-fast-outline"
       requiresConnection
       isLoading={inviteGuardians.isPending}
-      onPress={() => inviteGuardians.mutate("not_invited")}
+      onPress={() => inviteGuardians.mutate({ group: "not_invited" })}
     />
   );
 }
@@ -105,7 +105,7 @@ function ResendButton({ group, guardianCount }: ResendButtonProps) {
       title: `${label}?`,
       message: RESEND_MESSAGES[group],
       confirmLabel: "Resend",
-      onConfirm: () => resendInvitations.mutate(group),
+      onConfirm: () => resendInvitations.mutate({ group }),
     });
   }
 
