@@ -1,7 +1,9 @@
+import { expect } from "@playwright/test";
+
 import { getText, openTab, pickDateTime, pressControl } from "./support/actions";
 import { openAdminRows } from "./support/admin";
 import { getAcademyDate } from "./support/clock";
-import { expect, test } from "./support/fixtures";
+import { test } from "./support/fixtures";
 import { createEnrolledFamily } from "./support/students";
 
 const CLASS_ROWS = [/^Classes/, /^Python Beginner A/];
