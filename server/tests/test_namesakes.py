@@ -5,6 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.notices.tests.factories import NoticeFactory
 from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 
@@ -27,6 +28,25 @@ def test_staff_list_distinguishes_namesakes(admin_client, lesson, namesake, path
 
     assert "Mina Park (2014)" in response.text
     assert "Mina Park (2016)" in response.text
+
+
+def test_attendance_history_distinguishes_a_namesake(admin_client, namesake):
+    response = admin_client.get(f"/students/{namesake.id}/attendance/history")
+
+    assert response.json()["student_name"] == "Mina Park (2014)"
+
+
+def test_timetable_preview_distinguishes_namesakes(admin_client, lesson, namesake):
+    response = admin_client.put(f"/classes/{lesson.course_class_id}/archive?preview=true")
+
+    [effect] = response.json()["timetable_change"]["effects"]
+    assert effect["student_names"] == ["Mina Park (2014)", "Mina Park (2016)"]
+
+
+def test_readership_distinguishes_a_namesake(admin_client, academy, parent, namesake):
+    response = admin_client.get(f"/notices/{NoticeFactory(academy=academy).id}/readership")
+
+    assert response.json()["unread_guardians"][0]["child_names"] == ["Mina Park (2016)"]
 
 
 def test_attendance_export_distinguishes_namesakes(admin_client, lesson, student, namesake):

@@ -9,6 +9,7 @@ from codetrail.core.months import get_month_end
 from codetrail.core.versions import calculate_version
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
+from codetrail.students.selectors.namesakes import get_namesake_labels
 
 
 @dataclass(frozen=True)
@@ -42,7 +43,7 @@ def get_attendance_history(*, student: Student, month: date) -> AttendanceHistor
     reasons = dict(reports.values_list("lesson", "reason"))
     classes = CourseClass.objects.filter(enrollments__student=student).distinct()
     return AttendanceHistory(
-        student_name=student.name,
+        student_name=get_namesake_labels().get(student.id, student.name),
         summary=summarize_month(days, month=month),
         entries=[
             HistoryEntry(

@@ -13,6 +13,7 @@ from codetrail.notices.models import Notice, NoticeReceipt
 from codetrail.notices.selectors.recipients import RecipientIndex, Recipients
 from codetrail.students.models import Student
 from codetrail.students.name_search import build_sort_key
+from codetrail.students.selectors.namesakes import get_namesake_labels
 
 
 @dataclass(frozen=True)
@@ -71,7 +72,7 @@ def get_readership_detail(*, user: User, notice: Notice) -> ReadershipDetail:
 
 def _list_unread_guardians(readership: Readership) -> list[UnreadGuardian]:
     students = Student.objects.filter(academy=readership.notice.academy_id)
-    student_names = dict(students.values_list("id", "name"))
+    student_names = dict(students.values_list("id", "name")) | get_namesake_labels()
     users = User.objects.filter(id__in=readership.unread_guardian_ids)
     guardians = []
     for user_id, display_name, email in users.values_list("id", "display_name", "email"):

@@ -4,6 +4,7 @@ from rest_framework import serializers
 from codetrail.core.limits import MAX_NOTE_LENGTH
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.privacy.selectors.deletion_requests import get_subject_name
+from codetrail.students.serializers.labels import StudentLabelField
 
 
 class DeletionConfirmationSerializer(serializers.Serializer):
@@ -34,7 +35,7 @@ class AffectedGuardianLinkSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     guardian_name = serializers.CharField(source="parent.display_name")
     guardian_email = serializers.CharField(source="parent.email")
-    student_name = serializers.CharField(source="student.name")
+    student_name = StudentLabelField(id_source="student_id", source="student.name")
     relation = serializers.CharField()
 
 

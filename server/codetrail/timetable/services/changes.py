@@ -13,6 +13,7 @@ from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.realtime.events import Event
 from codetrail.scheduling.locks import lock_timetable
+from codetrail.students.selectors.namesakes import get_namesake_labels
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.comparison import list_lesson_effects, list_overlap_effects
 from codetrail.timetable.selectors.effects import group_effects, list_meeting_effects
@@ -79,7 +80,8 @@ def _complete_change(
     meeting_parent_ids = {
         meeting.slot.parent_id for meeting in meetings if meeting.is_cancelled or meeting.is_retimed
     }
-    change.effects = group_effects(student_effects, student_names=student_names)
+    staff_labels = student_names | get_namesake_labels()
+    change.effects = group_effects(student_effects, student_names=staff_labels)
     change.notified_guardian_count = len(
         guardian_ids | meeting_parent_ids | change.alerted_guardian_ids
     )
