@@ -17,6 +17,7 @@ import type { RowProps } from "./rowProps";
 export function RowFeedback({ sheetDraft, row }: RowProps) {
   const colors = useColors();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [commentHeight, setCommentHeight] = useState(0);
   const { student, values, results } = row;
   const attitudeLabel = `Attitude of ${student.name}`;
 
@@ -33,11 +34,19 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
     <>
       <Row style={styles.fields}>
         <View style={styles.comment}>
+          {/* An input does not grow with its placeholder, so a hidden copy gives the height. */}
+          <View
+            aria-hidden
+            style={styles.hiddenCopy}
+            onLayout={(event) => setCommentHeight(event.nativeEvent.layout.height)}
+          >
+            <Text variant="caption">{results.comment}</Text>
+          </View>
           <Input
             aria-label={`Comment for ${student.name}`}
             placeholder={results.comment || "Add a comment"}
             multiline
-            style={styles.input}
+            style={[styles.input, { minHeight: Math.max(sizes.touchTarget, commentHeight) }]}
             value={values.comment ?? ""}
             onChangeText={setComment}
           />
@@ -62,7 +71,14 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
 const styles = StyleSheet.create({
   fields: { alignItems: "stretch" },
   comment: { flex: 1 },
-  input: { minHeight: sizes.touchTarget, fontSize: typography.caption.fontSize },
+  hiddenCopy: {
+    position: "absolute",
+    width: "100%",
+    opacity: 0,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  input: { fontSize: typography.caption.fontSize },
   attitude: {
     minWidth: 56,
     flexDirection: "row",

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: 10 },
   header: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 170,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
