@@ -20,7 +20,7 @@ from codetrail.learning.models import (
     StudySession,
     UnitStatusChange,
 )
-from codetrail.learning.selectors.grade_entries import read_grades
+from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.calculated_xp import update_calculated_xp
 from codetrail.learning.services.unit_progress import rebuild_unit_progress
 
@@ -67,6 +67,7 @@ def save_entries(grades_by_entry: GradesByEntry, *, stored_entries: Entries = ()
     _save_done_homework(grades_by_entry, stored_entries)
     if blank_ids := [entry.id for entry, grades in grades_by_entry.items() if grades.is_blank()]:
         delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
+    _delete_blank_done_entries(grades_by_entry, stored_entries)
     rebuild_unit_progress(student_ids={entry.student_id for entry in entries}, unit_ids=unit_ids)
     update_calculated_xp(saved_entries=entries, changed_unit_ids=unit_ids)
 
@@ -233,3 +234,15 @@ def _save_done_homework(grades_by_entry: GradesByEntry, stored_entries: Entries)
         for homework_id in grades.done_homework_ids
     ]
     Homework.objects.bulk_update(rows, ["done_entry"])
+
+
+def _delete_blank_done_entries(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:
+    """Delete the `done_entry` of each deleted homework if that entry has no other result."""
+    done_entry_ids = [
+        entry.homework.done_entry_id
+        for entry in stored_entries
+        if hasattr(entry, "homework") and not grades_by_entry[entry].homework
+    ]
+    done_entries = get_entries().filter(id__in=done_entry_ids)
+    if blank_ids := [entry.id for entry in done_entries if read_grades(entry).is_blank()]:
+        delete_rows(GradeEntry.objects.filter(id__in=blank_ids))

@@ -92,6 +92,25 @@ def test_done_tick_can_be_removed(publisher, homework):
     assert Homework.objects.get().done_entry is None
 
 
+@pytest.mark.parametrize("remaining_values", [{}, {"minutes": 90}])
+def test_entry_with_only_a_done_tick_is_deleted_with_the_homework(
+    publisher, homework, remaining_values
+):
+    publisher.post_entry(done_homework_ids=[homework.id])
+
+    publisher.post_entry(date=LAST_WEEK, **remaining_values)
+
+    assert publisher.get_row()["entry"] is None
+
+
+def test_entry_with_other_results_remains_after_its_done_homework_is_deleted(publisher, homework):
+    publisher.post_entry(minutes=90, done_homework_ids=[homework.id])
+
+    publisher.post_entry(date=LAST_WEEK)
+
+    assert publisher.get_row()["entry"]["minutes"] == 90
+
+
 def test_classmates_homework_is_not_marked_as_done(publisher, create_classmate):
     homework = HomeworkFactory(student=create_classmate(), date=date(2026, 5, 25))
 
