@@ -30,6 +30,11 @@ def build_staff_invitation_input(tenant):
     return RouteInput({"invitation_id": invitation.id})
 
 
+def build_group_input(tenant):
+    invitation = GuardianInvitationFactory(student=tenant.student)
+    return RouteInput(data={"group": "not_invited", "invitation_ids": [invitation.id]})
+
+
 ROUTE_CASES = [
     RouteCase("GET /staff", ALL_ADMINS),
     RouteCase(
@@ -60,7 +65,8 @@ ROUTE_CASES = [
     RouteCase(
         "POST /guardian-invitations",
         ALL_ADMINS,
-        lambda tenant: RouteInput(data={"group": "not_invited"}),
+        build_group_input,
+        unvalidated_id_fields={"invitation_ids.0"},
     ),
     RouteCase(
         "DELETE /guardian-invitations/{invitation_id}", {Caller.ADMIN}, build_invitation_input

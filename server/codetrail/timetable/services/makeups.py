@@ -1,9 +1,11 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 
 from codetrail.core.errors import ConflictError
 from codetrail.scheduling.locks import lock_timetable
+from codetrail.scheduling.models import Lesson
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
 from codetrail.timetable.selectors.makeups import list_due_makeups
@@ -20,7 +22,8 @@ def waive_makeup(*, student: Student, lesson_id: UUID) -> None:
 
 @transaction.atomic
 def delete_makeup_waiver(*, student: Student, lesson_id: UUID) -> None:
-    student.makeup_waivers.filter(lesson=lesson_id).delete()
+    lesson = get_object_or_404(Lesson.all_objects, id=lesson_id)
+    student.makeup_waivers.filter(lesson=lesson).delete()
     emit_roster_changed(academy_id=student.academy_id)
 
 
