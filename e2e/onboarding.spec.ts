@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import dayjs from "dayjs";
 
 import { generateEmail } from "./support/accounts";
 import {
@@ -10,6 +11,7 @@ import {
   pressControl,
   signInWithEmailCode,
 } from "./support/actions";
+import { getAcademyDate } from "./support/clock";
 import { submitConsent, submitInviteCode } from "./support/family";
 import { test } from "./support/fixtures";
 import { completeUnitForEveryone, publishSheet } from "./support/grading";
@@ -49,9 +51,9 @@ async function addClass(page: Page) {
   await enterText(page, "Class name", "Python Beginner A");
   await pressControl(page, /^Teacher:/);
   await pressControl(page, /^Daniel Oh/, "radio");
-  await pressControl(page, "Monday", "checkbox");
-  await pickDateTime(page, "Starts", "16:00");
-  await pickDateTime(page, "Ends", "18:00");
+  await pressControl(page, dayjs(getAcademyDate()).format("dddd"), "checkbox");
+  await pickDateTime(page, "Starts", "20:00");
+  await pickDateTime(page, "Ends", "22:00");
   await pressControl(page, "Save class");
 }
 
