@@ -14,7 +14,7 @@ from codetrail.core.policy_conditions import (
     USER_ID,
 )
 from codetrail.core.row_security import RowPolicy
-from codetrail.students.models import Student
+from codetrail.students.models import GuardianLink, Student
 
 
 class DeletionStatus(models.TextChoices):
@@ -73,6 +73,10 @@ class DeletionRequest(UUIDModel):
                 condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
             ),
         ]
+
+    def list_affected_links(self) -> list[GuardianLink]:
+        subject = self.student or self.parent
+        return list(subject.guardian_links.all()) if subject else []
 
     def count_days_left(self, *, today: date) -> int:
         """Return 0 on the due date, and a negative number after it."""

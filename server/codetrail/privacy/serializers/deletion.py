@@ -1,4 +1,3 @@
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
@@ -44,16 +43,15 @@ class AdminDeletionRequestSerializer(DeletionRequestSerializer):
     requester_name = serializers.CharField(source="parent.display_name", allow_null=True)
     requester_email = serializers.CharField(source="parent.email", allow_null=True)
     days_left = serializers.SerializerMethodField(help_text="Negative if overdue.")
-    guardian_links = serializers.SerializerMethodField(help_text="Links that Done removes.")
+    guardian_links = AffectedGuardianLinkSerializer(
+        source="list_affected_links",
+        many=True,
+        read_only=True,
+        help_text="Links that Done removes.",
+    )
 
     def get_subject_name(self, request: DeletionRequest) -> str:
         return get_subject_name(request=request)
 
     def get_days_left(self, request: DeletionRequest) -> int:
         return request.count_days_left(today=request.academy.get_local_date())
-
-    @extend_schema_field(AffectedGuardianLinkSerializer(many=True))
-    def get_guardian_links(self, request: DeletionRequest) -> object:
-        subject = request.student or request.parent
-        links = subject.guardian_links.all() if subject else []
-        return AffectedGuardianLinkSerializer(links, many=True).data

@@ -108,6 +108,8 @@ def test_detail_lists_unfinished_enrollments_by_name(admin_client, course_class,
 )
 def test_query_count_is_independent_of_row_count(admin_client, course_class, path_template):
     path = path_template.format(id=course_class.id)
+    EnrollmentFactory(course_class=course_class)
+    EnrollmentFactory(course_class__course__academy=course_class.academy)
     expected_count = count_queries(lambda: admin_client.get(path))
     EnrollmentFactory.create_batch(2, course_class=course_class)
     EnrollmentFactory.create_batch(2, course_class__course__academy=course_class.academy)
