@@ -8,6 +8,7 @@ from codetrail.learning.tests.factories import FeedbackFactory
 from codetrail.rosters.tests.factories import GuardianInvitationFactory
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import GuardianLinkFactory, StudentFactory
+from tests.versions import add_base_version
 
 CHECKED_FIELDS = {**STUDENT_FIELDS, "checks_plausibility": True}
 DUPLICATE_FIELDS = {**CHECKED_FIELDS, "name": "Mina Park", "birth_date": "2016-03-14"}
@@ -39,15 +40,16 @@ def test_unusual_birth_date_needs_confirmation(admin_client, birth_date):
 
 
 def test_edit_to_an_unusual_birth_date_needs_confirmation(admin_client, student):
-    body = {**CHECKED_FIELDS, "birth_date": "1985-03-14"}
+    body = add_base_version({**CHECKED_FIELDS, "birth_date": "1985-03-14"}, student)
 
     assert admin_client.put(f"/students/{student.id}", body).json()["code"] == "doubtful_student"
 
 
 def test_edit_of_another_field_needs_no_confirmation(admin_client, student):
     StudentFactory(academy=student.academy, name="Mina Park")
+    body = add_base_version(DUPLICATE_FIELDS, student)
 
-    assert admin_client.put(f"/students/{student.id}", DUPLICATE_FIELDS).status_code == 200
+    assert admin_client.put(f"/students/{student.id}", body).status_code == 200
 
 
 def test_student_with_only_a_class_and_an_invitation_is_deleted(admin_client, student, enrollment):
