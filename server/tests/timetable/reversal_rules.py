@@ -45,6 +45,10 @@ class ReversalRules(ChangeRules, LessonRules):
 
     @rule(student_name=student_names, original_index=indexes, index=indexes)
     def move_and_undo(self, student_name, original_index, index):
+        # A move to a lesson at which the student has arrived is final.
+        attendances = self.driver.students[student_name].attendances
+        if attendances.filter(lesson__date=self.get_date(), arrived_at__isnull=False).exists():
+            return
         booking_count = len(self.reference.bookings)
         with self.check_state_unchanged():
             self.move_lesson(student_name, original_index, index)
