@@ -4,7 +4,7 @@ import { version } from "./package.json";
 
 const APPLICATION_ID = "app.codetrail.mobile";
 // Each upload to a store needs a higher number.
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
 const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
