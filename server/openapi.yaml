@@ -3420,6 +3420,35 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/photo-consent:
+    put:
+      operationId: answer_photo_consent
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoConsentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Child'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/results:
     get:
       operationId: list_results
@@ -4120,7 +4149,8 @@ components:
         url:
           type: string
           format: uri
-          description: Needs no session and expires after 5 minutes.
+          description: Needs no header. Expires after 5 minutes, or with the caller's
+            access.
       required:
       - url
     AttachmentUpload:
@@ -4518,6 +4548,15 @@ components:
           - withdrawn
           type: string
           x-spec-enum-id: 60cf0f6471307178
+        photo_consent_status:
+          enum:
+          - unasked
+          - undecided
+          - agreed
+          - refused
+          - withdrawn
+          type: string
+          x-spec-enum-id: a226b2247203d472
         requires_consent:
           type: boolean
           description: True if, at this age, staff may record only with some guardian's
@@ -4530,6 +4569,7 @@ components:
       - has_paper_consent
       - id
       - name
+      - photo_consent_status
       - requires_consent
     ClassDetail:
       type: object
@@ -4670,8 +4710,10 @@ components:
           maxLength: 100
         text_version:
           type: integer
-          maximum: 2
+          maximum: 3
           minimum: 1
+        photo_consent:
+          $ref: '#/components/schemas/PhotoConsentInput'
       required:
       - guardian_name
       - text_version
@@ -6092,6 +6134,15 @@ components:
           - withdrawn
           type: string
           x-spec-enum-id: 60cf0f6471307178
+        photo_consent_status:
+          enum:
+          - unasked
+          - undecided
+          - agreed
+          - refused
+          - withdrawn
+          type: string
+          x-spec-enum-id: a226b2247203d472
         requires_consent:
           type: boolean
           description: True if, at this age, staff may record only with some guardian's
@@ -6107,6 +6158,7 @@ components:
       - has_paper_consent
       - id
       - name
+      - photo_consent_status
       - requires_consent
     LowScore:
       type: object
@@ -7177,6 +7229,24 @@ components:
       - displayName
       - id
       - name
+    PhotoConsentInput:
+      type: object
+      properties:
+        answer:
+          enum:
+          - agree
+          - refuse
+          - skip
+          type: string
+          x-spec-enum-id: 71e7d7890d459ce3
+          description: '`skip` records only that the guardian was asked.'
+        text_version:
+          type: integer
+          maximum: 1
+          minimum: 1
+      required:
+      - answer
+      - text_version
     PreviousHomework:
       type: object
       properties:

@@ -3,7 +3,6 @@
 import re
 
 DOWNLOAD_CONTENT_TYPE = "application/octet-stream"
-SIGNATURE_SIZE = 12
 # SVG is absent because it can contain scripts.
 INLINE_SIGNATURES = {
     "application/pdf": rb"%PDF-",
@@ -14,8 +13,8 @@ INLINE_SIGNATURES = {
 }
 
 
-def detect_content_type(first_bytes: bytes) -> str:
+def detect_content_type(content: bytes) -> str:
     for content_type, signature in INLINE_SIGNATURES.items():
-        if re.match(signature, first_bytes, re.DOTALL):
+        if re.match(signature, content, re.DOTALL):
             return content_type
     return DOWNLOAD_CONTENT_TYPE

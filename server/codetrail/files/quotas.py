@@ -1,10 +1,13 @@
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.db.models import QuerySet, Sum
 from django.db.models.functions import Greatest
 
+from codetrail.core.advisory_locks import acquire_transaction_lock
 from codetrail.core.errors import PayloadTooLargeError
+from codetrail.files.models import list_file_models
 from codetrail.files.uploads import BYTES_PER_MEGABYTE
 
 # A smaller file still occupies a disk block.
@@ -15,11 +18,17 @@ class QuotaExceededError(PayloadTooLargeError):
     code = "quota_exceeded"
 
 
-def check_academy_quota(files: QuerySet[Any]) -> None:
-    if _sum_sizes(files) > settings.ACADEMY_STORAGE_MEGABYTES * BYTES_PER_MEGABYTE:
+def check_academy_quota(*, academy_id: UUID) -> None:
+    """Also lock the academy's uploads until the commit, so that a concurrent one counts this."""
+    acquire_transaction_lock(f"uploads:{academy_id}")
+    total_size = sum(
+        _sum_sizes(model._default_manager.filter(academy_id=academy_id))
+        for model in list_file_models()
+    )
+    if total_size > settings.ACADEMY_STORAGE_MEGABYTES * BYTES_PER_MEGABYTE:
         raise QuotaExceededError(
             f"This file doesn’t fit in your academy’s {settings.ACADEMY_STORAGE_MEGABYTES:,} MB."
-            " Remove files from older notices first."
+            " Remove files from older notices or projects first."
         )
 
 

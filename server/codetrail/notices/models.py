@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db import models
-from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.encrypted_fields import EncryptedTextField
@@ -16,6 +15,7 @@ from codetrail.core.policy_conditions import (
 )
 from codetrail.core.row_security import RowPolicy
 from codetrail.core.versions import calculate_version
+from codetrail.files.models import StoredFile
 from codetrail.scheduling.models import Closure, CourseClass, Lesson
 
 HAS_UNARCHIVED_CHILD = (
@@ -105,17 +105,12 @@ class Notice(UUIDModel):
         return calculate_version(super().version, self.attachment_ids)
 
 
-class Attachment(UUIDModel):
-    academy = models.ForeignKey(Academy, models.CASCADE, related_name="+")
+class Attachment(StoredFile):
     # Null from the upload until the notice is saved.
     notice = models.ForeignKey(Notice, models.CASCADE, null=True, related_name="attachments")
-    uploader = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     file = models.FileField(upload_to="attachments")
     name = EncryptedTextField()
-    # In bytes.
-    size = models.PositiveIntegerField()
     content_type = models.CharField(max_length=32)
-    created_at = models.DateTimeField(default=timezone.now)
     # The index among the notice's attachments. Uploads finish in any order.
     position = models.PositiveSmallIntegerField(default=0)
 
@@ -127,6 +122,13 @@ class Attachment(UUIDModel):
                 name="attachment_staff", command="ALL", condition=f"{IS_STAFF} AND {IS_OWN_ACADEMY}"
             ),
         ]
+
+    @property
+    def storage_key(self) -> str:
+        return str(self.file)
+
+    def list_storage_keys(self) -> list[str]:
+        return [self.storage_key]
 
 
 class NoticeReceipt(UUIDModel):

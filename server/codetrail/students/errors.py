@@ -11,6 +11,31 @@ class ConsentRequiredError(ConflictError):
         )
 
 
+class InactiveConsentError(ConflictError):
+    code = "consent_inactive"
+    message = "Give your consent for this child first. Then you can choose about photos."
+
+
+class PhotoConsentMissingError(ConflictError):
+    code = "photo_consent_required"
+
+    def __init__(self, *, student_name: str) -> None:
+        super().__init__(
+            f"No guardian of {student_name} has agreed to photos in the app yet. "
+            "You can still add a link or code."
+        )
+
+
+class PhotoConsentRefusedError(ConflictError):
+    code = "photo_consent_required"
+
+    def __init__(self, *, student_name: str) -> None:
+        super().__init__(
+            f"A guardian of {student_name} has said no to photos or withdrawn consent. "
+            "You can still add a link or code."
+        )
+
+
 class ArchivedStudentError(ConflictError):
     code = "student_archived"
     message = "This student is archived. Restore them first."

@@ -1,7 +1,8 @@
 from typing import Self
 
 from django.db import models
-from django.db.models import Case, Exists, OuterRef, Q, Value, When
+from django.db.models import Case, Exists, OuterRef, Q, Subquery, Value, When
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
@@ -17,6 +18,18 @@ from codetrail.core.policy_conditions import (
     VISIBLE_STUDENT_IDS,
 )
 from codetrail.core.row_security import RowPolicy
+
+IS_LINKED_PARENT = (
+    f"{IS_PARENT} AND parent_id = {USER_ID} AND student_id IN"
+    f" (SELECT link.student_id FROM students_guardianlink AS link WHERE link.parent_id = {USER_ID})"
+)
+# A policy condition on `student_id`: the academy's staff, or a guardian with both consents.
+CAN_SEE_STUDENT_PHOTOS = (
+    f"{IS_VISIBLE_STUDENT} AND ({IS_STAFF} OR student_id IN"
+    " (SELECT photo_consent.student_id FROM students_photoconsent AS photo_consent"
+    f" WHERE photo_consent.parent_id = {USER_ID} AND photo_consent.status = 'agreed'"
+    " AND photo_consent.ended_at IS NULL))"
+)
 
 
 class SchoolLevel(models.TextChoices):
@@ -53,6 +66,29 @@ class ConsentStatus(models.TextChoices):
     WITHDRAWN = "withdrawn"
 
 
+class PhotoConsentStatus(models.TextChoices):
+    # The guardian has no current PhotoConsent row.
+    UNASKED = "unasked"
+    UNDECIDED = "undecided"
+    AGREED = "agreed"
+    REFUSED = "refused"
+    WITHDRAWN = "withdrawn"
+
+
+class PhotoConsentAnswer(models.TextChoices):
+    AGREE = "agree"
+    REFUSE = "refuse"
+    SKIP = "skip"
+
+
+class PhotoPermission(models.TextChoices):
+    """Whether staff may add photos for a student, by the answers of all guardians."""
+
+    ALLOWED = "allowed"
+    NOT_AGREED = "not_agreed"
+    REFUSED = "refused"
+
+
 class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
     """The ORM's form of the rule that `get_visible_student_ids()` applies in row policies."""
 
@@ -66,6 +102,15 @@ class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
             default=Value(ConsentStatus.PENDING),
         )
         return self.annotate(consent_status=status)
+
+    def annotate_photo_consent_status(self) -> Self:
+        photo_consents = PhotoConsent.objects.filter_current().filter(
+            student=OuterRef("student"), parent=OuterRef("parent")
+        )
+        status = Subquery(photo_consents.values("status"))
+        return self.annotate(
+            photo_consent_status=Coalesce(status, Value(PhotoConsentStatus.UNASKED))
+        )
 
     def filter_consent_status(self, status: ConsentStatus) -> Self:
         return self.annotate_consent_status().filter(Q(consent_status=status))
@@ -81,6 +126,8 @@ class GuardianLink(UUIDModel):
     created_at = models.DateTimeField(default=timezone.now)
     # Set by annotate_consent_status().
     consent_status: ConsentStatus
+    # Set by annotate_photo_consent_status().
+    photo_consent_status: PhotoConsentStatus
 
     objects = GuardianLinkQuerySet.as_manager()
 
@@ -157,13 +204,7 @@ class Consent(UUIDModel):
                 condition=Q(withdrawn_at__isnull=True),
                 nulls_distinct=False,
             ),
-            RowPolicy(
-                name="consent_linked_parent",
-                command="ALL",
-                condition=f"{IS_PARENT} AND parent_id = {USER_ID} AND student_id IN"
-                f" (SELECT link.student_id FROM students_guardianlink AS link"
-                f" WHERE link.parent_id = {USER_ID})",
-            ),
+            RowPolicy(name="consent_linked_parent", command="ALL", condition=IS_LINKED_PARENT),
             RowPolicy(
                 name="consent_staff_read",
                 command="SELECT",
@@ -173,5 +214,42 @@ class Consent(UUIDModel):
                 name="consent_admin_write_paper",
                 command="ALL",
                 condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT} AND parent_id IS NULL",
+            ),
+        ]
+
+
+class PhotoConsentQuerySet(models.QuerySet["PhotoConsent"]):
+    def filter_current(self) -> Self:
+        return self.filter(ended_at=None)
+
+
+class PhotoConsent(UUIDModel):
+    """One guardian's answer about photos of one student. A new answer is a new row."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="photo_consents")
+    parent = models.ForeignKey(User, models.CASCADE, related_name="photo_consents")
+    status = models.CharField(max_length=16, choices=PhotoConsentStatus)
+    # Version of the photo consent text that the app showed.
+    text_version = models.PositiveSmallIntegerField()
+    answered_at = models.DateTimeField(default=timezone.now)
+    # Set by the next answer, or when `parent` is unlinked. The row is then only a record.
+    ended_at = models.DateTimeField(null=True)
+
+    objects = PhotoConsentQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="photo_consent_one_current_per_guardian",
+                fields=["student", "parent"],
+                condition=Q(ended_at__isnull=True),
+            ),
+            RowPolicy(
+                name="photo_consent_linked_parent", command="ALL", condition=IS_LINKED_PARENT
+            ),
+            RowPolicy(
+                name="photo_consent_staff_read",
+                command="SELECT",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
             ),
         ]

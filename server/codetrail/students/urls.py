@@ -1,6 +1,6 @@
 from django.urls import path
 
-from codetrail.students.views import invite_codes, paper_consents
+from codetrail.students.views import invite_codes, paper_consents, photo_consents
 
 urlpatterns = [
     path("students/<uuid:student_id>/invite-codes", invite_codes.InviteCodeListView.as_view()),
@@ -8,4 +8,5 @@ urlpatterns = [
     path("invite-codes/redeem", invite_codes.InviteCodeRedemptionView.as_view()),
     path("students/<uuid:student_id>/paper-consent", paper_consents.PaperConsentView.as_view()),
     path("paper-consents", paper_consents.PaperConsentListView.as_view()),
+    path("students/<uuid:student_id>/photo-consent", photo_consents.PhotoConsentView.as_view()),
 ]

@@ -6,6 +6,7 @@ export function buildChild(overrides: Partial<Child> = {}): Child {
     name: "Mina Park",
     age: 10,
     consent_status: "active",
+    photo_consent_status: "agreed",
     requires_consent: true,
     has_paper_consent: false,
     ...overrides,

@@ -1,11 +1,11 @@
 from uuid import UUID
 
+from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import User
-from codetrail.core.row_security import bypass_row_security
-from codetrail.files.links import get_linked_file_id
+from codetrail.files.links import authenticate_link
 from codetrail.notices.models import Attachment, Notice
 
 
@@ -22,7 +22,7 @@ def get_notice(*, user: User, notice_id: UUID) -> Notice:
     return get_object_or_404(list_notices(user=user), id=notice_id)
 
 
+@transaction.atomic
 def get_linked_attachment(*, token: str) -> Attachment:
-    attachment_id = get_linked_file_id(token=token)
-    with bypass_row_security():
-        return get_object_or_404(Attachment, id=attachment_id)
+    """Return the attachment of `token`, if the user who requested the link may still read it."""
+    return get_object_or_404(Attachment, id=authenticate_link(token=token))

@@ -17,4 +17,6 @@ class AttachmentUploadSerializer(serializers.Serializer):
 
 
 class AttachmentLinkSerializer(serializers.Serializer):
-    url = serializers.URLField(help_text="Needs no session and expires after 5 minutes.")
+    url = serializers.URLField(
+        help_text="Needs no header. Expires after 5 minutes, or with the caller's access."
+    )

@@ -1,6 +1,7 @@
 import factory
 from django.utils import timezone
 
+from codetrail.files.tests.factories import StoredFileFactory
 from codetrail.notices.models import Attachment, Notice, NoticeType
 
 
@@ -20,12 +21,12 @@ class ClassNoticeFactory(NoticeFactory):
     author = factory.SelfAttribute("course_class.teacher")
 
 
-class AttachmentFactory(factory.django.DjangoModelFactory):
+class AttachmentFactory(StoredFileFactory):
     class Meta:
         model = Attachment
 
     academy = factory.SelfAttribute("notice.academy")
-    file = factory.django.FileField(data=b"%PDF-")
+    file = factory.Sequence(lambda index: f"attachments/{index}")
+    content = b"%PDF-"
     name = "loops.pdf"
-    size = 5
     content_type = "application/pdf"

@@ -57,7 +57,8 @@ def build_unattached_upload_input(tenant):
 
 def build_attachment_input(tenant):
     attachment = AttachmentFactory(notice=ClassNoticeFactory(course_class=tenant.course_class))
-    token = create_link_token(file_id=attachment.id)
+    session = tenant.teacher.session_tokens.create(token_hash=attachment.id.hex)
+    token = create_link_token(file_id=attachment.id, session_id=session.id)
     return RouteInput({"attachment_id": attachment.id, "token": token})
 
 

@@ -2,7 +2,7 @@ import errno
 from uuid import uuid4
 
 import pytest
-from django.core.files.uploadedfile import InMemoryUploadedFile
+from django.core.files.base import ContentFile
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
@@ -86,7 +86,7 @@ class TestFailedWrite:
             yield b"%PDF"
             raise OSError(errno.ENOSPC, "No space left on device")
 
-        monkeypatch.setattr(InMemoryUploadedFile, "chunks", generate_chunks)
+        monkeypatch.setattr(ContentFile, "chunks", generate_chunks)
         return upload_file(admin_client)
 
     def test_error_names_the_cause(self, response):

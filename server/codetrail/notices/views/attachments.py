@@ -16,7 +16,7 @@ from codetrail.core.validation import validate_body
 from codetrail.core.views import PublicAPIView
 from codetrail.files.links import create_link_token
 from codetrail.files.responses import build_file_response
-from codetrail.files.storage import check_file_exists
+from codetrail.files.storage import check_file_exists, read_file
 from codetrail.files.uploads import check_upload_size
 from codetrail.notices.limits import MAX_ATTACHMENT_MEGABYTES
 from codetrail.notices.models import Attachment
@@ -62,8 +62,8 @@ class AttachmentLinkView(APIView):
     @extend_schema(operation_id="get_attachment_link", responses=AttachmentLinkSerializer)
     def get(self, request: AuthenticatedRequest, attachment_id: UUID) -> Response:
         attachment = get_object_or_404(Attachment, id=attachment_id)
-        check_file_exists(key=str(attachment.file))
-        token = create_link_token(file_id=attachment.id)
+        check_file_exists(attachment.storage_key)
+        token = create_link_token(file_id=attachment.id, session_id=request.auth.id)
         url = request.build_absolute_uri(reverse("attachment-file", kwargs={"token": token}))
         return Response(AttachmentLinkSerializer({"url": url}).data)
 
@@ -78,5 +78,7 @@ class AttachmentFileView(PublicAPIView):
     def get(self, request: Request, token: str) -> FileResponse:
         attachment = get_linked_attachment(token=token)
         return build_file_response(
-            key=str(attachment.file), name=attachment.name, content_type=attachment.content_type
+            content=read_file(attachment, attachment.storage_key),
+            name=attachment.name,
+            content_type=attachment.content_type,
         )

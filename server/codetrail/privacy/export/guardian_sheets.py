@@ -2,7 +2,7 @@
 
 from codetrail.core.workbooks import Sheet
 from codetrail.meetings.models import MeetingStatus
-from codetrail.students.models import GuardianLink
+from codetrail.students.models import GuardianLink, PhotoConsentStatus
 
 
 def build_meeting_sheet(link: GuardianLink) -> Sheet:
@@ -36,3 +36,12 @@ def build_consent_sheet(link: GuardianLink) -> Sheet:
     consents = link.parent.consents.filter(student=link.student).order_by("agreed_at")
     rows = consents.values_list("guardian_name", "text_version", "agreed_at", "withdrawn_at")
     return Sheet("Your consent", ["Guardian", "Text version", "Agreed", "Withdrawn"], list(rows))
+
+
+def build_photo_consent_sheet(link: GuardianLink) -> Sheet:
+    answers = link.parent.photo_consents.filter(student=link.student).order_by("answered_at")
+    rows = [
+        (answer.answered_at, PhotoConsentStatus(answer.status).label, answer.text_version)
+        for answer in answers
+    ]
+    return Sheet("Your photo consent", ["Answered", "Answer", "Text version"], rows)

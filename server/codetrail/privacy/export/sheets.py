@@ -25,6 +25,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
         guardian_sheets.build_absence_report_sheet(link),
         guardian_sheets.build_alert_sheet(link),
         guardian_sheets.build_consent_sheet(link),
+        guardian_sheets.build_photo_consent_sheet(link),
     ]
 
 

@@ -9,15 +9,17 @@ from codetrail.rosters.services.invitations import delete_guardian_invitations
 from codetrail.students.events import emit_access_changed
 from codetrail.students.models import Consent, GuardianLink
 from codetrail.students.services.paper_consents import end_paper_consent
+from codetrail.students.services.photo_consents import end_photo_consent, withdraw_photo_consent
 
 
 @transaction.atomic
 def withdraw_consent(*, link: GuardianLink) -> None:
-    """End the guardian's consent and future meetings, and the student's paper consent."""
+    """End the guardian's two consents and future meetings, and the student's paper consent."""
     consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
     ended_count = consents.filter_active().update(withdrawn_at=timezone.now())
     # A repeated request must not end a paper consent that was recorded after the withdrawal.
     if ended_count > 0:
+        withdraw_photo_consent(link=link)
         with bypass_row_security():
             end_paper_consent(student_id=link.student_id)
         release_parent_meetings(parent=link.parent, student_id=link.student_id)
@@ -26,7 +28,7 @@ def withdraw_consent(*, link: GuardianLink) -> None:
 
 @transaction.atomic
 def unlink_guardian(*, link: GuardianLink) -> None:
-    """Delete `link`, its reports and its invitation. Its consent and future meetings end."""
+    """Delete `link`, its reports and its invitation. Its consents and future meetings end."""
     queue_unlinked_email(link=link)
     delete_guardian_invitations(parent=link.parent, student_id=link.student_id)
     release_parent_meetings(parent=link.parent, student_id=link.student_id)
@@ -34,6 +36,7 @@ def unlink_guardian(*, link: GuardianLink) -> None:
     with bypass_row_security():
         consents.filter_active().update(withdrawn_at=timezone.now())
         consents.update(is_unlinked=True)
+        end_photo_consent(link=link)
         AbsenceReport.objects.filter(parent=link.parent, student=link.student).delete()
     emit_access_changed(link=link)
     link.delete()

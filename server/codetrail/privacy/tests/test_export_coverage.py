@@ -24,6 +24,7 @@ EXPORTED_MODELS = {
     "scheduling.Enrollment",
     "students.Consent",
     "students.GuardianLink",
+    "students.PhotoConsent",
     "students.Student",
 }
 EXCLUSION_REASONS = {

@@ -9,7 +9,7 @@ from codetrail.accounts.models import User
 from codetrail.core.errors import NotFoundError
 from codetrail.core.row_security import bypass_row_security
 from codetrail.students.ages import calculate_known_age, requires_guardian_consent
-from codetrail.students.models import Consent, ConsentStatus, GuardianLink
+from codetrail.students.models import Consent, ConsentStatus, GuardianLink, PhotoConsentStatus
 
 
 @dataclass(frozen=True)
@@ -20,6 +20,7 @@ class Child:
     name: str
     age: int | None
     consent_status: ConsentStatus
+    photo_consent_status: PhotoConsentStatus
     requires_consent: bool
     has_paper_consent: bool
 
@@ -31,6 +32,7 @@ def list_children(*, parent: User) -> list[Child]:
     parent_links = (
         GuardianLink.objects.filter(parent=parent)
         .annotate_consent_status()
+        .annotate_photo_consent_status()
         .annotate(has_paper_consent=Exists(paper_consents))
     )
     with bypass_row_security():
@@ -42,6 +44,7 @@ def list_children(*, parent: User) -> list[Child]:
             name=link.student.name,
             age=calculate_known_age(birth_date=link.student.birth_date, today=today),
             consent_status=link.consent_status,
+            photo_consent_status=link.photo_consent_status,
             requires_consent=requires_guardian_consent(
                 birth_date=link.student.birth_date, today=today
             ),

@@ -6,7 +6,7 @@ from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.core.serializers import NameField, NonFutureDateField
 from codetrail.core.unreadable_values import is_readable
 from codetrail.core.versions import BaseVersionField
-from codetrail.students.models import ConsentStatus, SchoolLevel
+from codetrail.students.models import ConsentStatus, PhotoConsentStatus, SchoolLevel
 
 
 class StoredBirthDateField(serializers.DateField):
@@ -45,6 +45,7 @@ class ChildSerializer(serializers.Serializer):
     name = serializers.CharField()
     age = serializers.IntegerField(allow_null=True)
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
+    photo_consent_status = serializers.ChoiceField(PhotoConsentStatus.choices)
     requires_consent = serializers.BooleanField(
         help_text="True if, at this age, staff may record only with some guardian's consent."
     )

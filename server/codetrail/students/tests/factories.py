@@ -9,7 +9,15 @@ from codetrail.students.invite_codes import (
     generate_invite_code,
     hash_invite_code,
 )
-from codetrail.students.models import Consent, GuardianLink, InviteCode, SchoolLevel, Student
+from codetrail.students.models import (
+    Consent,
+    GuardianLink,
+    InviteCode,
+    PhotoConsent,
+    PhotoConsentStatus,
+    SchoolLevel,
+    Student,
+)
 
 
 class StudentFactory(factory.django.DjangoModelFactory):
@@ -53,6 +61,14 @@ class PaperConsentFactory(ConsentFactory):
     parent = None
     text_version = None
     signed_on = date(2026, 5, 1)
+
+
+class PhotoConsentFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = PhotoConsent
+
+    status = PhotoConsentStatus.AGREED
+    text_version = 1
 
 
 def create_consented_parent(*students):

@@ -41,6 +41,11 @@ ROUTE_CASES = [
     ),
     RouteCase("DELETE /students/{student_id}/paper-consent", GUARDIANS | {Caller.ADMIN}),
     RouteCase(
+        "PUT /students/{student_id}/photo-consent",
+        {Caller.LINKED_PARENT},
+        lambda tenant: RouteInput(data={"answer": "agree", "text_version": 1}),
+    ),
+    RouteCase(
         "POST /invite-codes/redeem",
         {Caller.NEW_USER, Caller.UNLINKED_PARENT},
         build_redemption_input,

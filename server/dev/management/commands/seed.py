@@ -13,6 +13,7 @@ from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
 from dev.seed.notices import seed_notices
+from dev.seed.photo_consents import seed_photo_consents
 from dev.seed.students import seed_students
 from dev.seed.timetable_changes import seed_timetable_changes
 
@@ -30,6 +31,7 @@ class Command(BaseCommand):
         academy = seed_academy(timezone_name=str(options["timezone"]))
         seed_courses(academy=academy)
         seed_students(academy=academy)
+        seed_photo_consents(academy=academy)
         seed_notices(academy=academy)
         seed_attendance(academy=academy)
         seed_attendance_alerts(academy=academy)

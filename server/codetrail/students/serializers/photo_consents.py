@@ -1,0 +1,15 @@
+from rest_framework import serializers
+
+from codetrail.students.models import PhotoConsentAnswer
+
+# The newest version of the photo consent text that a released app shows.
+LATEST_PHOTO_CONSENT_TEXT_VERSION = 1
+
+
+class PhotoConsentInputSerializer(serializers.Serializer):
+    answer = serializers.ChoiceField(
+        PhotoConsentAnswer.choices, help_text="`skip` records only that the guardian was asked."
+    )
+    text_version = serializers.IntegerField(
+        min_value=1, max_value=LATEST_PHOTO_CONSENT_TEXT_VERSION
+    )
