@@ -4227,6 +4227,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        is_kiosk_arrival:
+          type: boolean
+        is_kiosk_departure:
+          type: boolean
         note:
           type: string
           nullable: true
@@ -4250,6 +4254,8 @@ components:
       - date
       - ends_at
       - is_cancelled
+      - is_kiosk_arrival
+      - is_kiosk_departure
       - is_movable
       - left_at
       - lesson_id

@@ -17,6 +17,8 @@ class CheckIn:
     status: str | None
     arrived_at: datetime
     left_at: datetime | None
+    is_kiosk_arrival: bool = False
+    is_kiosk_departure: bool = False
 
 
 def is_within_range(check_in: CheckIn, lesson: Lesson) -> bool:

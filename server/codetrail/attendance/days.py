@@ -29,6 +29,8 @@ class AttendanceDay:
     status: str | None = None
     arrived_at: datetime | None = None
     left_at: datetime | None = None
+    is_kiosk_arrival: bool = False
+    is_kiosk_departure: bool = False
     note: str | None = None
     booking: Booking | None = None
     # The booking that moved the student from this lesson to another.
@@ -49,6 +51,13 @@ def format_day_status(day: AttendanceDay) -> str:
     if day.status and day.is_counted:
         return day.status.capitalize()
     return "Moved" if day.move else "Closed"
+
+
+def format_kiosk_use(day: AttendanceDay) -> str | None:
+    """Return which times of `day` were recorded at a kiosk, as a workbook shows it."""
+    if day.is_kiosk_arrival:
+        return "Arrival and departure" if day.is_kiosk_departure else "Arrival"
+    return "Departure" if day.is_kiosk_departure else None
 
 
 def get_lesson_phase(*, starts_at: datetime, ends_at: datetime, now: datetime) -> LessonPhase:

@@ -33,11 +33,14 @@ class Attendance(UUIDModel):
     # Also null for an attended day that staff entered later without times.
     arrived_at = models.DateTimeField(null=True)
     left_at = models.DateTimeField(null=True)
+    # Whether the student recorded `arrived_at`, or `left_at`, at a kiosk.
+    is_kiosk_arrival = models.BooleanField(db_default=False, default=False)
+    is_kiosk_departure = models.BooleanField(db_default=False, default=False)
     # Written by staff and shown to guardians.
     note = EncryptedTextField(blank=True, default="")
     # The status that the arrival replaced, which undoing the arrival restores.
     replaced_status = models.CharField(max_length=16, choices=AttendanceStatus, null=True)
-    # Null for a row of the cutoff job.
+    # Null after a change by the cutoff job or a kiosk.
     changed_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     changed_at = models.DateTimeField(default=timezone.now)
 

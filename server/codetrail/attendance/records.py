@@ -18,6 +18,8 @@ class AttendanceRecord:
     left_at: datetime | None = None
     note: str = ""
     replaced_status: str | None = None
+    is_kiosk_arrival: bool = False
+    is_kiosk_departure: bool = False
 
 
 @dataclass(frozen=True)

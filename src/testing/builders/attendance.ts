@@ -26,6 +26,8 @@ export function buildAttendanceDay(overrides: Partial<AttendanceDay> = {}): Atte
     status: null,
     arrived_at: null,
     left_at: null,
+    is_kiosk_arrival: false,
+    is_kiosk_departure: false,
     note: null,
     booking: null,
     move: null,

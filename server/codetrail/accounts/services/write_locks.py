@@ -1,5 +1,7 @@
 """Orders the writes of an academy against the deletions of its students and accounts."""
 
+from uuid import UUID
+
 from django.db import connection
 
 from codetrail.accounts.models import User
@@ -21,10 +23,14 @@ def acquire_session_write_lock(*, token: str, is_exclusive: bool) -> None:
 
 def acquire_write_lock(*, user: User, is_exclusive: bool) -> None:
     """Lock the academy of `user`, or the account if it has none, until the transaction ends."""
-    lock_name = f"writes:{user.academy_id or user.id}"
+    lock_name = get_write_lock_name(user.academy_id or user.id)
     if is_exclusive:
         with connection.cursor() as cursor:
             cursor.execute("SELECT set_config('lock_timeout', %s, true)", [EXCLUSIVE_LOCK_TIMEOUT])
         acquire_transaction_lock(lock_name)
     else:
         acquire_shared_transaction_lock(lock_name)
+
+
+def get_write_lock_name(scope_id: UUID) -> str:
+    return f"writes:{scope_id}"

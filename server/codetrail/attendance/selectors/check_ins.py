@@ -20,11 +20,21 @@ def get_check_ins(
     for row in rows.select_related("lesson").defer("note").order_by("-arrived_at"):
         if row.arrived_at is None:
             continue
-        check_in = CheckIn(row.lesson, row.status, row.arrived_at, row.left_at)
+        check_in = CheckIn(
+            lesson=row.lesson,
+            status=row.status,
+            arrived_at=row.arrived_at,
+            left_at=row.left_at,
+            is_kiosk_arrival=row.is_kiosk_arrival,
+            is_kiosk_departure=row.is_kiosk_departure,
+        )
         later_check_ins = check_ins[row.student_id]
         # The departure of a later check-in also ends an earlier one that is still open.
         if row.left_at is None and later_check_ins:
-            check_in = replace(check_in, left_at=later_check_ins[0].left_at)
+            later = later_check_ins[0]
+            check_in = replace(
+                check_in, left_at=later.left_at, is_kiosk_departure=later.is_kiosk_departure
+            )
         later_check_ins.insert(0, check_in)
     return check_ins
 

@@ -41,7 +41,12 @@ def _build_day(entry: RosterEntry, check_ins: list[CheckIn]) -> AttendanceDay:
     if check_in is None:
         return day
     return replace(
-        day, status=check_in.status, arrived_at=check_in.arrived_at, left_at=check_in.left_at
+        day,
+        status=check_in.status,
+        arrived_at=check_in.arrived_at,
+        left_at=check_in.left_at,
+        is_kiosk_arrival=check_in.is_kiosk_arrival,
+        is_kiosk_departure=check_in.is_kiosk_departure,
     )
 
 

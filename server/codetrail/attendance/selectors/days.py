@@ -32,6 +32,8 @@ def build_attendance_day(entry: RosterEntry, now: datetime) -> AttendanceDay:
         status=record.status,
         arrived_at=record.arrived_at,
         left_at=record.left_at,
+        is_kiosk_arrival=record.is_kiosk_arrival,
+        is_kiosk_departure=record.is_kiosk_departure,
         note=record.note if record.status else None,
         booking=entry.booking,
         move=entry.move,

@@ -5,7 +5,7 @@ from datetime import date
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy
-from codetrail.attendance.days import AttendanceDay, format_day_status
+from codetrail.attendance.days import AttendanceDay, format_day_status, format_kiosk_use
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.rates import summarize_days
 from codetrail.attendance.selectors.days import build_attendance_day
@@ -17,7 +17,17 @@ from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.namesakes import get_namesake_labels
 
 SUMMARY_HEADERS = ["Student", "Classes", "Present", "Late", "Absent", "Excused", "Rate (%)"]
-DAY_HEADERS = ["Date", "Class", "Student", "Status", "Arrived", "Left", "Note", "Recorded by"]
+DAY_HEADERS = [
+    "Date",
+    "Class",
+    "Student",
+    "Status",
+    "Arrived",
+    "Left",
+    "Note",
+    "Recorded by",
+    "Kiosk",
+]
 
 
 @dataclass(frozen=True)
@@ -96,4 +106,5 @@ def _build_day_cells(row: RecordedDay) -> list[CellValue]:
         get_local_time(row.day.left_at),
         row.day.note or None,
         row.author_name,
+        format_kiosk_use(row.day),
     ]

@@ -25,6 +25,8 @@ class AttendanceDaySerializer(serializers.Serializer):
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)
+    is_kiosk_arrival = serializers.BooleanField()
+    is_kiosk_departure = serializers.BooleanField()
     note = serializers.CharField(allow_null=True, allow_blank=True)
     booking = BookingSerializer(allow_null=True, help_text="Adds the student to this lesson.")
     move = BookingSerializer(allow_null=True, help_text="Moves the student to another lesson.")

@@ -16,6 +16,8 @@ UPDATED_FIELD_NAMES = [
     "status",
     "arrived_at",
     "left_at",
+    "is_kiosk_arrival",
+    "is_kiosk_departure",
     "note",
     "replaced_status",
     "changed_by",

@@ -46,11 +46,14 @@ def save_attendance(
     elif previous.status:
         raise AlreadyRecordedError
     arrived_at = _build_timestamp(lesson, arrival_time, recorded_at=previous.arrived_at)
+    left_at = _build_timestamp(lesson, departure_time, recorded_at=previous.left_at)
     current = replace(
         previous,
         status=status or _derive_status(lesson, arrived_at),
         arrived_at=arrived_at,
-        left_at=_build_timestamp(lesson, departure_time, recorded_at=previous.left_at),
+        left_at=left_at,
+        is_kiosk_arrival=previous.is_kiosk_arrival and arrived_at == previous.arrived_at,
+        is_kiosk_departure=previous.is_kiosk_departure and left_at == previous.left_at,
         note=note,
         replaced_status=(
             previous.replaced_status if previous.status in ATTENDED_STATUSES else previous.status

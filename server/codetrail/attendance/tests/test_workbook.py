@@ -44,6 +44,7 @@ def test_days_have_local_times(admin_client, teacher, student, lesson):
         time(18),
         None,
         "Daniel Oh",
+        None,
     )
 
 
