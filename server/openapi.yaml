@@ -3017,6 +3017,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/courses/{course_id}/progress:
+    get:
+      operationId: get_course_progress
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseProgressDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/deletion:
     post:
       operationId: delete_student
@@ -4524,6 +4553,18 @@ components:
       required:
       - booking
       - timetable_change
+    Certificate:
+      type: object
+      properties:
+        unit_count:
+          type: integer
+          description: The course may have gained units since.
+        completed_on:
+          type: string
+          format: date
+      required:
+      - completed_on
+      - unit_count
     CheckInInput:
       type: object
       properties:
@@ -4889,6 +4930,47 @@ components:
       - next_unit
       - percent
       - unit_count
+    CourseProgressDetail:
+      type: object
+      properties:
+        student_name:
+          type: string
+        course_title:
+          type: string
+        is_enrolled:
+          type: boolean
+          description: False once all enrollments have ended.
+        progress:
+          $ref: '#/components/schemas/CourseProgress'
+        current_unit_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null if every unit is completed.
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseStep'
+          description: The unarchived units in order.
+        solved_count:
+          type: integer
+        average_score:
+          type: integer
+          nullable: true
+        certificate:
+          allOf:
+          - $ref: '#/components/schemas/Certificate'
+          nullable: true
+      required:
+      - average_score
+      - certificate
+      - course_title
+      - current_unit_id
+      - is_enrolled
+      - progress
+      - solved_count
+      - steps
+      - student_name
     CourseResults:
       type: object
       properties:
@@ -4921,6 +5003,31 @@ components:
       - solved_count
       - title
       - unit_results
+    CourseStep:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/UnitLabel'
+        status:
+          enum:
+          - not_started
+          - in_progress
+          - completed
+          type: string
+          x-spec-enum-id: e88fe6c42272dbe3
+        reached_on:
+          type: string
+          format: date
+          nullable: true
+          description: The date of `status`.
+        score:
+          type: integer
+          nullable: true
+      required:
+      - reached_on
+      - score
+      - status
+      - unit
     CourseSummary:
       type: object
       properties:
@@ -5354,7 +5461,12 @@ components:
         ended_on:
           type: string
           format: date
+        certificate:
+          allOf:
+          - $ref: '#/components/schemas/Certificate'
+          nullable: true
       required:
+      - certificate
       - ended_on
       - id
       - progress
@@ -6020,10 +6132,32 @@ components:
       - target
       - title
       - type
+    InboxCompletionMessage:
+      type: object
+      description: Announces the completion of a course, or its withdrawal.
+      properties:
+        title:
+          type: string
+        body:
+          type: string
+        student_id:
+          type: string
+          format: uuid
+        course_id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - course_id
+      - created_at
+      - student_id
+      - title
     InboxItem:
       type: object
-      description: Exactly one of `notice`, `alert` and `timetable_message` is not
-        null.
+      description: Exactly one of the nullable fields is not null.
       properties:
         id:
           type: string
@@ -6042,8 +6176,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/InboxTimetableMessage'
           nullable: true
+        completion_message:
+          allOf:
+          - $ref: '#/components/schemas/InboxCompletionMessage'
+          nullable: true
       required:
       - alert
+      - completion_message
       - id
       - is_read
       - notice
@@ -6442,10 +6581,17 @@ components:
       properties:
         student_name:
           type: string
+        is_month_over:
+          type: boolean
+          description: Until it is true, `current` is not comparable with `previous`.
         current:
           $ref: '#/components/schemas/MonthlyMetrics'
         previous:
           $ref: '#/components/schemas/MonthlyMetrics'
+        xp_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/XpTotal'
         completed_units:
           type: array
           items:
@@ -6462,9 +6608,11 @@ components:
       - completed_units
       - current
       - highlights
+      - is_month_over
       - previous
       - student_name
       - unit_scores
+      - xp_totals
     NewClass:
       type: object
       properties:
@@ -6852,9 +7000,10 @@ components:
           - material
           - timetable
           - monthly_report
+          - course_completion
           - deletion_request
           type: string
-          x-spec-enum-id: 093c908d937157c4
+          x-spec-enum-id: 77850e99c2b5bdaf
         title:
           type: string
         body:
@@ -6893,9 +7042,10 @@ components:
           - material
           - timetable
           - monthly_report
+          - course_completion
           - deletion_request
           type: string
-          x-spec-enum-id: 093c908d937157c4
+          x-spec-enum-id: 77850e99c2b5bdaf
         enabled:
           type: boolean
       required:
@@ -8522,10 +8672,13 @@ components:
         streak:
           type: integer
           description: In days.
+        week_streak:
+          type: integer
       required:
       - minutes
       - session_count
       - streak
+      - week_streak
       - xp
     TimetableChange:
       type: object
@@ -8997,6 +9150,18 @@ components:
       - start_time
       - starts_on
       - weekdays
+    XpTotal:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        xp:
+          type: integer
+          description: Earned from the first of the month to `date`.
+      required:
+      - date
+      - xp
     ErrorBody:
       type: object
       properties:

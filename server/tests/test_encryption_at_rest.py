@@ -52,6 +52,7 @@ def test_learning_tables_have_no_plain_number_or_text():
     )
 
     assert sorted(plain_columns) == [
+        "learning_coursecompletion.unit_ids",
         "learning_gradeentry.shared_fields",
         "learning_problemattempt.index",
         "learning_sharedproblem.index",

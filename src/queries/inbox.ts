@@ -67,6 +67,6 @@ export function useMarkInboxRead() {
   );
 }
 
-function getFilterType({ notice, alert }: InboxItem): GetInboxType {
-  return notice?.type ?? (alert ? "alert" : "timetable");
+function getFilterType({ notice, timetable_message }: InboxItem): GetInboxType {
+  return notice?.type ?? (timetable_message ? "timetable" : "alert");
 }

@@ -10,7 +10,7 @@ import { renderApp } from "@/testing/renderApp";
 beforeEach(() => setFontScale(2));
 
 test("Home shows each study total in a full-width tile", async () => {
-  const study = { session_count: 1, minutes: 90, xp: 120, streak: 1 };
+  const study = { session_count: 1, minutes: 90, xp: 120, streak: 1, week_streak: 1 };
   mockOperation("getHome", buildHome({ study }));
 
   await renderApp(buildParentAccount());

@@ -3,6 +3,7 @@ from django.urls import path
 from codetrail.dashboards.views.account import AccountView
 from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.coming_up import ComingUpView
+from codetrail.dashboards.views.course_progress import CourseProgressView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
 from codetrail.dashboards.views.monthly_report import MonthlyReportView
@@ -13,6 +14,9 @@ urlpatterns = [
     path("admin/overview", AdminOverviewView.as_view()),
     path("me", AccountView.as_view()),
     path("students/<uuid:student_id>/home", HomeView.as_view()),
+    path(
+        "students/<uuid:student_id>/courses/<uuid:course_id>/progress", CourseProgressView.as_view()
+    ),
     path("grading", GradingView.as_view()),
     path("today", TodayView.as_view()),
     path("today/unscheduled-students", UnscheduledStudentListView.as_view()),

@@ -47,6 +47,13 @@ class Grades:
     def get_graded_units(self) -> dict[UUID, UnitGrades]:
         return {unit.unit_id: unit for unit in self.units if not unit.is_blank()}
 
+    def get_statuses(self) -> set[tuple[UUID, str, bool]]:
+        return {
+            (unit.unit_id, unit.status, unit.is_status_class_wide)
+            for unit in self.units
+            if unit.status is not None
+        }
+
     def get_unit_ids(self) -> set[UUID]:
         main_unit_ids = [] if self.unit_id is None or self.is_blank() else [self.unit_id]
         return {*self.get_graded_units(), *main_unit_ids}

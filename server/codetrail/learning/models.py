@@ -23,7 +23,7 @@ from codetrail.core.policy_conditions import (
 )
 from codetrail.core.row_security import RowPolicy, build_row_policies
 from codetrail.core.unreadable_values import ResultManager
-from codetrail.courses.models import Unit
+from codetrail.courses.models import Course, Unit
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 
@@ -180,6 +180,22 @@ class UnitProgress(UUIDModel):
         constraints = [
             models.UniqueConstraint(name="unit_progress_unique", fields=["student", "unit"]),
             *build_row_policies("unit_progress", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class CourseCompletion(UUIDModel):
+    """The units with which a student completed a course, which later edits of it do not change."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="+")
+    course = models.ForeignKey(Course, models.CASCADE, related_name="+")
+    unit_ids = ArrayField(models.UUIDField())
+    # False while one of `unit_ids` is reopened. The row stays, so completing that unit restores it.
+    is_valid = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="course_completion_unique", fields=["student", "course"]),
+            *build_row_policies("course_completion", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
         ]
 
 

@@ -39,6 +39,7 @@ class NotificationType(models.TextChoices):
     MATERIAL = "material"
     TIMETABLE = "timetable"
     MONTHLY_REPORT = "monthly_report"
+    COURSE_COMPLETION = "course_completion"
     DELETION_REQUEST = "deletion_request"
 
 

@@ -31,6 +31,8 @@ SELF_PACED_UNIT_COUNTS = {
     "Uma Lind": 4,
 }
 
+# This student has completed every unit, and so has a certificate.
+CERTIFIED_STUDENT_NAME = "Jun Park"
 FEATURED_STUDENT_NAME = "Mina Park"
 FEATURED_SCORES = [95, 88, 78, 55, 85]
 FEATURED_STREAK_LENGTH = 3
@@ -86,11 +88,12 @@ def _build_entry(student: Student, course_class: CourseClass, entry_date: date) 
 
 
 def _build_history(*, student: Student, units: list[Unit], dates: list[date]) -> dict[date, Grades]:
-    """Divide `dates` evenly among `units`, of which only the last is still in progress."""
+    """Divide `dates` evenly among `units`, of which only the last can still be in progress."""
     random = Random(student.name)
     history: dict[date, Grades] = {}
     for index, score in enumerate(_choose_scores(student, len(units), random)):
         unit = units[index]
+        is_completed = unit != units[-1] or student.name == CERTIFIED_STUDENT_NAME
         unit_dates = dates[
             len(dates) * index // len(units) : len(dates) * (index + 1) // len(units)
         ]
@@ -99,7 +102,7 @@ def _build_history(*, student: Student, units: list[Unit], dates: list[date]) ->
             unit_grades = UnitGrades(unit_id=unit.id, problems=[problem])
             if lesson_index == 0:
                 unit_grades.status = UnitStatus.IN_PROGRESS
-            if lesson_date == unit_dates[-1] and unit != units[-1]:
+            if lesson_date == unit_dates[-1] and is_completed:
                 unit_grades.status = UnitStatus.COMPLETED
                 unit_grades.score = score
             remaining_count = len(dates) - len(history) - 1

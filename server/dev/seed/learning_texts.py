@@ -8,6 +8,8 @@ PROBLEM_TITLES = {
     "Repeating actions": "Dance moves, Climb the stairs, Draw a square, Water the garden",
     "Making choices": "Umbrella or not, Traffic light, Sort the animals, Secret door",
     "Binary numbers": "Dot cards, Secret message, Pixel picture, Count to 31",
+    "Finding bugs": "Broken recipe, Lost robot, Spot the mistake, Fix the dance",
+    "Staying safe online": "Strong passwords, Private or public, Real or fake, Kind comments",
     "Printing": "Hello world, Name card, Text rocket, Three-line poem, Cafe menu, Birthday banner",
     "Variables": "Age in days, Swap two values, Pocket money, Silly story, Pizza slices, Tip jar",
     "Conditions": "Odd or even, Leap year, Ticket price, Secret password, Rock paper scissors",

@@ -59,6 +59,7 @@ def publish_grades(scenario):
             "problems": [{"unit_id": scenario.ids["loops"], "title": "Sum"}],
         },
     )
+    _complete_course(scenario)
 
     scenario.add_case("grade_entries", "teacher", "/grade-entries")
     scenario.add_case(
@@ -69,7 +70,24 @@ def publish_grades(scenario):
     scenario.add_case("unit_results", "mother", "/students/{mina}/units/{variables}")
     scenario.add_case("solved_problems", "mother", "/students/{mina}/courses/{python}/problems")
     scenario.add_case("monthly_report", "mother", "/students/{mina}/monthly-report?month=2026-05")
+    scenario.add_case("course_progress", "mother", "/students/{mina}/courses/{python}/progress")
+    scenario.add_case("certificate", "teacher", "/students/{jun}/courses/{python}/progress")
     scenario.add_case("home", "mother", "/students/{mina}/home")
+
+
+def _complete_course(scenario):
+    unit_ids = [scenario.ids[key] for key in ["variables", "turtle", "loops"]]
+    entry = {
+        "student_id": scenario.ids["jun"],
+        "units": [{"unit_id": unit_id, "status": "completed"} for unit_id in unit_ids],
+    }
+    scenario.create_record(
+        "publish",
+        "teacher",
+        "POST /classes/{monday_class}/grades",
+        date="2026-05-11",
+        entries=[entry],
+    )
 
 
 def _publish_entry(scenario, user, date, **values):

@@ -62,6 +62,11 @@ def publish_feedback(tenant):
     publisher.post_entry(feedback=FEEDBACK)
 
 
+def complete_course(tenant):
+    publisher = GradePublisher(create_client(tenant.teacher), tenant.course_class, tenant.student)
+    publisher.post_unit(tenant.unit, status="completed")
+
+
 def confirm_meeting(tenant):
     meeting = MeetingFactory(teacher=tenant.teacher, parent=tenant.parent, student=tenant.student)
     post_decision(create_client(tenant.teacher), meeting, "confirm")
@@ -101,5 +106,6 @@ PUSH_CASES = {
     "material": PushCase(partial(publish_notice, type="material")),
     "timetable": PushCase(change_timetable),
     "monthly_report": PushCase(announce_report),
+    "course_completion": PushCase(complete_course),
     "deletion_request": PushCase(request_child_deletion, recipient_name="admin"),
 }

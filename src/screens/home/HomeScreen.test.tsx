@@ -77,7 +77,13 @@ test("a future course has its first day and is not called current", async () => 
 
 test("a finished course expands to its completed units", async () => {
   const { progress } = buildEnrolledCourse();
-  const course = { id: "kids-it", title: "Kids IT", ended_on: "2026-02-27", progress };
+  const course = {
+    id: "kids-it",
+    title: "Kids IT",
+    ended_on: "2026-02-27",
+    progress,
+    certificate: null,
+  };
   mockOperation("getHome", buildHome({ courses: [], finished_courses: [course] }));
   await renderApp(buildParentAccount());
 
@@ -89,7 +95,7 @@ test("a finished course expands to its completed units", async () => {
 test("a child without study sessions has the empty message", async () => {
   mockOperation(
     "getHome",
-    buildHome({ study: { session_count: 0, minutes: 0, xp: 0, streak: 0 } }),
+    buildHome({ study: { session_count: 0, minutes: 0, xp: 0, streak: 0, week_streak: 0 } }),
   );
 
   await renderApp(buildParentAccount());

@@ -105,7 +105,7 @@ test("an alert opens the attendance of its child and month", async () => {
     target: "2026-05-27",
     created_at: "2026-05-27T16:15:00+09:00",
   };
-  mockInbox({ id: "late", is_read: true, notice: null, timetable_message: null, alert });
+  mockInbox({ ...buildInboxItem(), id: "late", is_read: true, notice: null, alert });
   await openNotices({ children: [buildChild(), buildChild({ id: "jun", name: "Jun Park" })] });
 
   await pressControl(/arrived late/);

@@ -31,6 +31,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
       { type: "absence_report", icon: "calendar-remove-outline", label: "Absence reports" },
       { type: "meeting", icon: "calendar-account-outline", label: "Meetings" },
       { type: "monthly_report", icon: "file-chart-outline", label: "Monthly report" },
+      { type: "course_completion", icon: "certificate-outline", label: "Course completed" },
     ],
   },
   {

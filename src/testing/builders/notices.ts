@@ -31,7 +31,14 @@ export function buildAttachment(): Attachment {
 }
 
 export function buildInboxItem(notice = buildNotice()): InboxItem {
-  return { id: notice.id, is_read: false, notice, alert: null, timetable_message: null };
+  return {
+    id: notice.id,
+    is_read: false,
+    notice,
+    alert: null,
+    timetable_message: null,
+    completion_message: null,
+  };
 }
 
 export function buildReadership(notice = buildNotice()): NoticeReadership {

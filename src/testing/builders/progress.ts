@@ -39,7 +39,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     current_status: { today: null, next_lesson: null },
     courses: [buildEnrolledCourse()],
     finished_courses: [],
-    study: { session_count: 11, minutes: 1300, xp: 1840, streak: 3 },
+    study: { session_count: 11, minutes: 1300, xp: 1840, streak: 3, week_streak: 6 },
     homework: [],
     latest_feedback: null,
     ...overrides,

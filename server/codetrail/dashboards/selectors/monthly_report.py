@@ -14,6 +14,8 @@ from codetrail.learning.unit_labels import UnitLabel, build_unit_label
 from codetrail.students.models import Student
 
 HIGHLIGHT_COUNT = 3
+# A comment with a lower attitude, or without one, may be a complaint.
+MIN_HIGHLIGHT_ATTITUDE = 4
 
 
 @dataclass(frozen=True)
@@ -32,6 +34,7 @@ class UnitScore:
 @dataclass(frozen=True)
 class MonthlyReport:
     student: Student
+    is_month_over: bool
     current: MonthlyMetrics
     previous: MonthlyMetrics
     completed_units: list[UnitLabel]
@@ -39,7 +42,7 @@ class MonthlyReport:
     highlights: list[Feedback]
 
 
-def get_monthly_report(*, student: Student, month: date) -> MonthlyReport:
+def get_monthly_report(*, student: Student, month: date, today: date) -> MonthlyReport:
     previous_month = add_months(month, -1)
     learning = get_learning_months(student_id=student.id, months=[month, previous_month])
     attendance = get_monthly_summaries(student_id=student.id, months=[month, previous_month])
@@ -48,6 +51,7 @@ def get_monthly_report(*, student: Student, month: date) -> MonthlyReport:
     units = _list_unit_labels(completed_unit_ids.union(latest_scores))
     return MonthlyReport(
         student=student,
+        is_month_over=get_month_end(month) < today,
         current=MonthlyMetrics(month, learning[month], attendance[month]),
         previous=MonthlyMetrics(
             previous_month, learning[previous_month], attendance[previous_month]
@@ -73,5 +77,6 @@ def _list_highlights(student: Student, month: date) -> list[Feedback]:
     month_feedback = list_feedback(student_id=student.id).filter(
         class_date__range=(month, get_month_end(month))
     )
-    ranked = sorted(month_feedback, key=lambda feedback: feedback.attitude or 0, reverse=True)
+    praise = [item for item in month_feedback if (item.attitude or 0) >= MIN_HIGHLIGHT_ATTITUDE]
+    ranked = sorted(praise, key=lambda feedback: feedback.attitude or 0, reverse=True)
     return ranked[:HIGHLIGHT_COUNT]

@@ -23,10 +23,19 @@ class UnitScoreSerializer(serializers.Serializer):
     record = ScoreRecordSerializer()
 
 
+class XpTotalSerializer(serializers.Serializer):
+    date = serializers.DateField()
+    xp = serializers.IntegerField(help_text="Earned from the first of the month to `date`.")
+
+
 class MonthlyReportSerializer(serializers.Serializer):
     student_name = serializers.CharField(source="student.name")
+    is_month_over = serializers.BooleanField(
+        help_text="Until it is true, `current` is not comparable with `previous`."
+    )
     current = MonthlyMetricsSerializer()
     previous = MonthlyMetricsSerializer()
+    xp_totals = XpTotalSerializer(many=True, source="current.learning.xp_totals")
     completed_units = UnitLabelSerializer(many=True)
     unit_scores = UnitScoreSerializer(many=True)
     highlights = FeedbackEntrySerializer(many=True)

@@ -87,6 +87,7 @@ def test_study_figures_sum_all_sessions(get_home, student):
         "minutes": 120,
         "xp": 140,
         "streak": 2,
+        "week_streak": 2,
     }
 
 

@@ -92,6 +92,15 @@ def test_finished_course_keeps_its_progress(get_home, student, unit):
     assert (course["ended_on"], course["progress"]["percent"]) == ("2026-05-29", 100)
 
 
+def test_finished_course_has_its_certificate(get_home, student, unit):
+    Enrollment.objects.update(started_at=date(2026, 3, 2), ended_at=date(2026, 5, 29))
+    UnitProgressFactory(student=student, unit=unit, reached_on=date(2026, 5, 27))
+
+    [course] = get_home()["finished_courses"]
+
+    assert course["certificate"] == {"unit_count": 1, "completed_on": "2026-05-27"}
+
+
 def test_course_is_finished_after_the_last_date_of_its_class(get_home):
     Enrollment.objects.update(started_at=date(2026, 3, 2))
     CourseClass.objects.update(last_date=date(2026, 5, 31))

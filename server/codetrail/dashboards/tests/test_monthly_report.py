@@ -93,6 +93,32 @@ def test_highlights_are_the_three_entries_with_the_best_attitude(get_report, stu
     assert class_dates == ["2026-05-04", "2026-05-18", "2026-05-11"]
 
 
+@pytest.mark.parametrize("attitude", [None, 1, 3])
+def test_comment_without_a_good_attitude_is_no_highlight(get_report, student, attitude):
+    FeedbackFactory(student=student, class_date=MAY_1, attitude=attitude)
+
+    assert get_report().json()["highlights"] == []
+
+
+@pytest.mark.parametrize(
+    ("now", "is_over"), [("2026-05-31T23:59:00+09:00", False), ("2026-06-01T00:00:00+09:00", True)]
+)
+def test_month_is_over_after_its_last_day(get_report, time_machine, now, is_over):
+    time_machine.move_to(now, tick=False)
+
+    assert get_report().json()["is_month_over"] is is_over
+
+
+def test_xp_accumulates_over_the_dates_of_the_month(get_report, student):
+    for session_date, xp in [(MAY_31, 5), (APRIL_30, 900), (MAY_1, 20), (MAY_1, 30)]:
+        StudySessionFactory(student=student, date=session_date, xp=xp)
+
+    assert get_report().json()["xp_totals"] == [
+        {"date": "2026-05-01", "xp": 50},
+        {"date": "2026-05-31", "xp": 55},
+    ]
+
+
 def test_month_defaults_to_the_current_one(parent_client, student):
     response = parent_client.get(f"/students/{student.id}/monthly-report")
 

@@ -23,5 +23,9 @@ class MonthlyReportView(APIView):
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        report = get_monthly_report(student=student, month=get_requested_month(request))
+        report = get_monthly_report(
+            student=student,
+            month=get_requested_month(request),
+            today=request.user.get_academy().get_local_date(),
+        )
         return Response(MonthlyReportSerializer(report).data)

@@ -8,6 +8,7 @@ from django.db.models import Q, QuerySet, prefetch_related_objects
 
 from codetrail.courses.models import Course
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
+from codetrail.learning.selectors.certificates import Certificate, get_certificates
 from codetrail.learning.selectors.records import get_unit_statuses
 from codetrail.learning.unit_labels import build_unit_label
 from codetrail.scheduling.models import Booking, Enrollment
@@ -33,6 +34,7 @@ class FinishedCourse:
     course: Course
     progress: CourseProgress
     ended_on: date
+    certificate: Certificate | None
 
 
 @dataclass(frozen=True)
@@ -50,6 +52,12 @@ def get_course_overview(*, student_id: UUID, today: date) -> CourseOverview:
         entries_by_course[entry.enrollment.course].append(entry)
     prefetch_related_objects(list(entries_by_course), "units")
     statuses = get_unit_statuses(student_id=student_id)
+    finished_courses = [
+        course
+        for course, entries in entries_by_course.items()
+        if all(entry.is_finished for entry in entries)
+    ]
+    certificates = get_certificates(student_id=student_id, courses=finished_courses)
 
     overview = CourseOverview(enrolled=[], finished=[])
     for course, entries in entries_by_course.items():
@@ -58,7 +66,8 @@ def get_course_overview(*, student_id: UUID, today: date) -> CourseOverview:
             overview.enrolled.append(_build_course(course, progress, unfinished_entries, today))
         else:
             ended_on = max(entry.last_date or today for entry in entries)
-            overview.finished.append(FinishedCourse(course, progress, ended_on))
+            certificate = certificates.get(course)
+            overview.finished.append(FinishedCourse(course, progress, ended_on, certificate))
     overview.enrolled.sort(key=lambda item: item.starts_on or today)
     overview.finished.sort(key=lambda item: item.ended_on, reverse=True)
     return overview

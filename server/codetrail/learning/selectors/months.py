@@ -1,6 +1,8 @@
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import accumulate
 from typing import TypeVar
 from uuid import UUID
 
@@ -21,9 +23,16 @@ _Record = TypeVar("_Record", AttemptRecord, ScoreRecord, SessionRecord)
 
 
 @dataclass(frozen=True)
+class XpTotal:
+    date: date
+    xp: int
+
+
+@dataclass(frozen=True)
 class LearningMonth:
     completed_unit_ids: set[UUID]
     study: StudySummary
+    xp_totals: list[XpTotal]
     solved_count: int
     accuracy: int | None
     latest_scores: dict[UUID, ScoreRecord]
@@ -50,6 +59,7 @@ def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[dat
         learning_months[month] = LearningMonth(
             completed_unit_ids=_get_completed_unit_ids(status_changes, month),
             study=calculate_study_summary(sessions, today=get_month_end(month)),
+            xp_totals=_accumulate_xp(sessions),
             solved_count=len(list_solved_problems(attempts)),
             accuracy=calculate_accuracy(attempts),
             latest_scores=get_latest_scores(scores),
@@ -60,6 +70,17 @@ def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[dat
 
 def _filter_by_month(records: list[_Record], month: date) -> list[_Record]:
     return [record for record in records if record.date.replace(day=1) == month]
+
+
+def _accumulate_xp(sessions: list[SessionRecord]) -> list[XpTotal]:
+    """Return the running total of each date on which XP was earned, oldest first."""
+    xp_by_date: Counter[date] = Counter()
+    for session in sessions:
+        if session.xp:
+            xp_by_date[session.date] += session.xp
+    dates = sorted(xp_by_date)
+    totals = accumulate(xp_by_date[day] for day in dates)
+    return [XpTotal(day, total) for day, total in zip(dates, totals, strict=True)]
 
 
 def _get_completed_unit_ids(changes: list[StatusChange], month: date) -> set[UUID]:

@@ -46,7 +46,7 @@ def list_course_results(*, student_id: UUID) -> list[CourseResults]:
     unit_ids = {*attempts_by_unit, *(record.unit_id for record in score_records)}
     course_results = [
         _calculate_course_results(course, units, attempts_by_unit, score_records)
-        for course, units in _get_units_by_course(unit_ids).items()
+        for course, units in get_units_by_course(unit_ids).items()
     ]
     return sorted(course_results, key=lambda results: results.last_graded_on, reverse=True)
 
@@ -61,7 +61,7 @@ def list_solved_course_problems(*, student_id: UUID, course: Course) -> list[Sol
     ]
 
 
-def _get_units_by_course(unit_ids: set[UUID]) -> dict[Course, dict[UUID, Unit]]:
+def get_units_by_course(unit_ids: set[UUID]) -> dict[Course, dict[UUID, Unit]]:
     """Return, in order, all units of each course that has one of `unit_ids`."""
     units = Unit.objects.filter(course__units__in=unit_ids).distinct().select_related("course")
     units_by_course: dict[Course, dict[UUID, Unit]] = defaultdict(dict)

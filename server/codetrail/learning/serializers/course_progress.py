@@ -19,6 +19,11 @@ class CourseProgressSerializer(serializers.Serializer):
     next_unit = UnitLabelSerializer(allow_null=True)
 
 
+class CertificateSerializer(serializers.Serializer):
+    unit_count = serializers.IntegerField(help_text="The course may have gained units since.")
+    completed_on = serializers.DateField()
+
+
 class StudentCourseSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="course.id")
     title = serializers.CharField(source="course.title")
@@ -32,6 +37,7 @@ class EnrolledCourseSerializer(StudentCourseSerializer):
 
 class FinishedCourseSerializer(StudentCourseSerializer):
     ended_on = serializers.DateField()
+    certificate = CertificateSerializer(allow_null=True)
 
 
 class StudySummarySerializer(serializers.Serializer):
@@ -39,3 +45,4 @@ class StudySummarySerializer(serializers.Serializer):
     minutes = serializers.IntegerField()
     xp = serializers.IntegerField()
     streak = serializers.IntegerField(help_text="In days.")
+    week_streak = serializers.IntegerField()

@@ -32,6 +32,10 @@ class EntryChange:
             return self.exclusion_id is not None
         return self.grades.has_same_values(self.stored_grades)
 
+    def get_changed_status_unit_ids(self) -> set[UUID]:
+        changed_statuses = self.grades.get_statuses() ^ self.stored_grades.get_statuses()
+        return {unit_id for unit_id, *_ in changed_statuses}
+
     def adds_feedback(self) -> bool:
         return self.stored_grades.feedback is None and self.grades.feedback is not None
 

@@ -16,6 +16,7 @@ from codetrail.learning.models import GradeEntry, GradeExclusion, Homework
 from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.selectors.shared_grades import get_exclusion_ids
+from codetrail.learning.services.course_completions import update_course_completions
 from codetrail.learning.services.entry_changes import (
     EntryChange,
     check_consent,
@@ -84,6 +85,7 @@ def publish_grades(
         grades_by_entry[entry] = change.grades
     stored_entries = [change.stored_entry for change in changes if change.stored_entry]
     save_entries(grades_by_entry, stored_entries=stored_entries)
+    update_course_completions(entry_changes)
 
     saved_entries = list(entries.all())
     update_feedback_notifications(

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from codetrail.learning.study_summary import SessionRecord, calculate_streak
+from codetrail.learning.study_summary import SessionRecord, calculate_streak, calculate_week_streak
 
 TODAY = date(2026, 6, 1)
 
@@ -53,3 +53,24 @@ def test_order_and_repeated_dates_do_not_change_the_streak(day_offsets):
 @given(st.lists(st.integers(1, 10)))
 def test_first_session_today_adds_one_day(day_offsets):
     assert get_streak([0, *day_offsets]) == get_streak(day_offsets) + 1
+
+
+@pytest.mark.parametrize(
+    ("day_offsets", "expected_streak"),
+    [
+        pytest.param([], 0, id="no session"),
+        pytest.param([0, 1], 2, id="Monday starts a week"),
+        pytest.param([1, 7], 1, id="Sunday ends a week"),
+        pytest.param([1, 14, 15], 3, id="ends last week"),
+        pytest.param([8, 15], 0, id="ended two weeks ago"),
+        pytest.param([0, 8], 1, id="gap last week"),
+    ],
+)
+def test_week_streak_counts_consecutive_weeks(day_offsets, expected_streak):
+    records = [build_session(days_ago) for days_ago in day_offsets]
+
+    assert calculate_week_streak(records, today=TODAY) == expected_streak
+
+
+def test_week_without_minutes_is_not_counted():
+    assert calculate_week_streak([build_session(0, minutes=0)], today=TODAY) == 0

@@ -1,4 +1,4 @@
-"""A guardian's Notices tab: notices, alerts and timetable messages in one feed, newest first."""
+"""A guardian's Notices tab: notices, alerts and other messages in one feed, newest first."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -16,7 +16,7 @@ from codetrail.timetable.changes import MESSAGE_KEY_PREFIX
 ALERT_TYPES = (NotificationType.LATE, NotificationType.ABSENT, NotificationType.ABSENCE_REPORT)
 # By value of the type filter, the notifications that the inbox lists.
 NOTIFICATION_FILTERS = {
-    "alert": Q(type__in=ALERT_TYPES),
+    "alert": Q(type__in=[*ALERT_TYPES, NotificationType.COURSE_COMPLETION]),
     "timetable": Q(idempotency_key__startswith=MESSAGE_KEY_PREFIX),
 }
 
@@ -29,6 +29,7 @@ class InboxItem:
     notice: Notice | None = None
     alert: Notification | None = None
     timetable_message: Notification | None = None
+    completion_message: Notification | None = None
 
     def get_sort_key(self) -> tuple[datetime, UUID]:
         return self.timestamp, self.id
@@ -97,4 +98,6 @@ def _build_notification_item(row: Notification) -> InboxItem:
     is_read = row.read_at is not None
     if row.idempotency_key.startswith(MESSAGE_KEY_PREFIX):
         return InboxItem(row.id, row.created_at, is_read, timetable_message=row)
+    if row.type == NotificationType.COURSE_COMPLETION:
+        return InboxItem(row.id, row.created_at, is_read, completion_message=row)
     return InboxItem(row.id, row.created_at, is_read, alert=row)

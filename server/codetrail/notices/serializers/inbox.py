@@ -29,14 +29,25 @@ class InboxTimetableMessageSerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
 
 
+class InboxCompletionMessageSerializer(serializers.Serializer):
+    """Announces the completion of a course, or its withdrawal."""
+
+    title = serializers.CharField()
+    body = serializers.CharField()
+    student_id = serializers.UUIDField()
+    course_id = serializers.UUIDField(source="target")
+    created_at = serializers.DateTimeField()
+
+
 class InboxItemSerializer(serializers.Serializer):
-    """Exactly one of `notice`, `alert` and `timetable_message` is not null."""
+    """Exactly one of the nullable fields is not null."""
 
     id = serializers.UUIDField()
     is_read = serializers.BooleanField()
     notice = NoticeSerializer(allow_null=True)
     alert = InboxAlertSerializer(allow_null=True)
     timetable_message = InboxTimetableMessageSerializer(allow_null=True)
+    completion_message = InboxCompletionMessageSerializer(allow_null=True)
 
 
 class InboxPageSerializer(PageSerializer):

@@ -1,5 +1,7 @@
 from codetrail.core.workbooks import Sheet
 from codetrail.learning.models import UnitStatus
+from codetrail.learning.selectors.certificates import get_certificates
+from codetrail.learning.selectors.enrolled_courses import get_student_courses
 from codetrail.students.models import Student
 
 
@@ -12,6 +14,15 @@ def build_unit_sheet(student: Student) -> Sheet:
         for course_title, unit_title, status, reached_on in records
     ]
     return Sheet("Units", ["Course", "Unit", "Status", "Since"], rows)
+
+
+def build_certificate_sheet(student: Student) -> Sheet:
+    courses = list(get_student_courses(student=student).order_by("title"))
+    rows = [
+        (course.title, certificate.unit_count, certificate.completed_on)
+        for course, certificate in get_certificates(student_id=student.id, courses=courses).items()
+    ]
+    return Sheet("Certificates", ["Course", "Units", "Completed"], rows)
 
 
 def build_study_time_sheet(student: Student) -> Sheet:

@@ -39,7 +39,7 @@ def _create_history(parent, student, enrollment, lesson):
 def create_student_rows(student, lesson):
     unit = UnitFactory(course=lesson.course_class.course, title="Loops")
     AttendanceFactory(student=student, lesson=lesson, status="late", arrived_at="2026-06-01T07:15Z")
-    UnitProgressFactory(student=student, unit=unit, status="in_progress")
+    UnitProgressFactory(student=student, unit=unit)
     BookingFactory(student=student, lesson=lesson)
     StudySessionFactory(student=student)
     ProblemAttemptFactory(student=student, unit=unit)
@@ -72,13 +72,13 @@ def test_overview_names_the_child(parent_client, student):
 
 
 def test_every_kind_of_record_is_exported(parent_client, student):
-    assert count_records(download_workbook(parent_client, student)) == [1] * 13
+    assert count_records(download_workbook(parent_client, student)) == [1] * 14
 
 
 def test_rows_of_another_guardian_are_omitted(parent_client, student, lesson):
     create_guardian_rows(create_consented_parent(student), student, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 13
+    assert count_records(download_workbook(parent_client, student)) == [1] * 14
 
 
 def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
@@ -88,7 +88,7 @@ def test_rows_of_a_sibling_are_omitted(parent_client, parent, student, lesson):
     create_student_rows(sibling, lesson)
     create_guardian_rows(parent, sibling, lesson)
 
-    assert count_records(download_workbook(parent_client, student)) == [1] * 13
+    assert count_records(download_workbook(parent_client, student)) == [1] * 14
 
 
 def test_arrival_is_in_the_academy_time_zone(parent_client, student):
@@ -103,7 +103,7 @@ def test_missed_lesson_of_a_closed_day_reads_closed(parent_client, student, less
 
 
 def test_unit_status_is_a_label(parent_client, student):
-    assert download_workbook(parent_client, student)["Units"]["C2"].value == "In progress"
+    assert download_workbook(parent_client, student)["Units"]["C2"].value == "Completed"
 
 
 def test_score_is_a_number(parent_client, student):

@@ -12,6 +12,7 @@ EXPORTED_MODELS = {
     "attendance.AbsenceReport",
     "attendance.Attendance",
     "learning.Assessment",
+    "learning.CourseCompletion",
     "learning.Feedback",
     "learning.GradeEntry",
     "learning.Homework",

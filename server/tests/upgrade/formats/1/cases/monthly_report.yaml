@@ -33,5 +33,3 @@ response:
   highlights:
   - {id: 2f438927-d144-47db-998e-b4b4fd1c4e4f, teacher_name: Daniel Oh, class_date: '2026-05-04', comment: Found
       the bug alone., attitude: 5, strengths: Debugging, improvements: Naming}
-  - {id: c1f5dfde-f191-4237-8bb4-12254f8fdcab, teacher_name: null, class_date: '2026-05-16', comment: Started
-      loops., attitude: null, strengths: '', improvements: ''}

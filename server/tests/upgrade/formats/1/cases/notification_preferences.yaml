@@ -17,3 +17,4 @@ response:
 - {type: material, enabled: true}
 - {type: timetable, enabled: true}
 - {type: monthly_report, enabled: true}
+- {type: course_completion, enabled: true}

@@ -1,0 +1,77 @@
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from codetrail.courses.models import Course
+from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
+from codetrail.learning.models import UnitProgress, UnitStatus
+from codetrail.learning.problems import list_solved_problems
+from codetrail.learning.scores import calculate_average_score, get_latest_scores
+from codetrail.learning.selectors.certificates import Certificate, get_certificates
+from codetrail.learning.selectors.records import list_attempt_records, list_score_records
+from codetrail.learning.unit_labels import UnitLabel, build_unit_label
+from codetrail.students.models import Student
+
+
+@dataclass(frozen=True)
+class CourseStep:
+    unit: UnitLabel
+    status: str
+    reached_on: date | None
+    score: int | None
+
+
+@dataclass(frozen=True)
+class CourseProgressDetail:
+    student: Student
+    course: Course
+    is_enrolled: bool
+    progress: CourseProgress
+    current_unit_id: UUID | None
+    steps: list[CourseStep]
+    solved_count: int
+    average_score: int | None
+    certificate: Certificate | None
+
+
+def get_course_progress_detail(
+    *, student: Student, course: Course, today: date
+) -> CourseProgressDetail:
+    units = [
+        build_unit_label(unit=unit, course=course)
+        for unit in course.units.all()
+        if not unit.archived
+    ]
+    progress_rows = UnitProgress.objects.filter(student=student, unit__course=course)
+    statuses = {row.unit_id: row.status for row in progress_rows}
+    reached_dates = {row.unit_id: row.reached_on for row in progress_rows}
+    progress = calculate_course_progress(units=units, statuses=statuses)
+    attempt_records = list_attempt_records(student_id=student.id, unit__course=course)
+    score_records = list_score_records(student_id=student.id, unit__course=course)
+    scores = {unit_id: item.score for unit_id, item in get_latest_scores(score_records).items()}
+    return CourseProgressDetail(
+        student=student,
+        course=course,
+        is_enrolled=student.enrollments.filter_unfinished(today).filter(course=course).exists(),
+        progress=progress,
+        current_unit_id=_find_current_unit_id(progress, reached_dates),
+        steps=[
+            CourseStep(
+                unit=unit,
+                status=statuses.get(unit.id, UnitStatus.NOT_STARTED),
+                reached_on=reached_dates.get(unit.id),
+                score=scores.get(unit.id),
+            )
+            for unit in units
+        ],
+        solved_count=len(list_solved_problems(attempt_records)),
+        average_score=calculate_average_score(score_records),
+        certificate=get_certificates(student_id=student.id, courses=[course]).get(course),
+    )
+
+
+def _find_current_unit_id(progress: CourseProgress, reached_dates: dict[UUID, date]) -> UUID | None:
+    """Return the unit in progress that was started last, or else the next unit."""
+    if progress.in_progress_units:
+        return max(progress.in_progress_units, key=lambda unit: reached_dates[unit.id]).id
+    return progress.next_unit.id if progress.next_unit else None

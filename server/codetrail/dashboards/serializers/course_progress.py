@@ -1,0 +1,29 @@
+from rest_framework import serializers
+
+from codetrail.learning.models import UnitStatus
+from codetrail.learning.serializers.course_progress import (
+    CertificateSerializer,
+    CourseProgressSerializer,
+    UnitLabelSerializer,
+)
+
+
+class CourseStepSerializer(serializers.Serializer):
+    unit = UnitLabelSerializer()
+    status = serializers.ChoiceField(UnitStatus.choices)
+    reached_on = serializers.DateField(allow_null=True, help_text="The date of `status`.")
+    score = serializers.IntegerField(allow_null=True)
+
+
+class CourseProgressDetailSerializer(serializers.Serializer):
+    student_name = serializers.CharField(source="student.name")
+    course_title = serializers.CharField(source="course.title")
+    is_enrolled = serializers.BooleanField(help_text="False once all enrollments have ended.")
+    progress = CourseProgressSerializer()
+    current_unit_id = serializers.UUIDField(
+        allow_null=True, help_text="Null if every unit is completed."
+    )
+    steps = CourseStepSerializer(many=True, help_text="The unarchived units in order.")
+    solved_count = serializers.IntegerField()
+    average_score = serializers.IntegerField(allow_null=True)
+    certificate = CertificateSerializer(allow_null=True)
