@@ -2395,6 +2395,142 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /photos/{photo_id}:
+    get:
+      operationId: download_photo
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_unattached_photo
+      description: Delete an upload of the caller that belongs to no project.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{photo_id}/thumbnail:
+    get:
+      operationId: download_thumbnail
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /projects/{project_id}:
+    get:
+      operationId: get_project
+      parameters:
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: update_project
+      parameters:
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectEdit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_project
+      parameters:
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /roster/import:
     post:
       operationId: import_roster
@@ -3475,6 +3611,121 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Child'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/photos:
+    post:
+      operationId: upload_photo
+      description: Store a photo. It is deleted after 24 hours unless a project is
+        saved with its id.
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUpload'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Picture'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/projects:
+    get:
+      operationId: list_projects
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: min_size
+        in: query
+        schema:
+          type: integer
+          minimum: 0
+          maximum: 500
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProjectSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_project
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProject'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/projects/form-options:
+    get:
+      operationId: get_project_form_options
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectFormOptions'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -4749,6 +5000,24 @@ components:
       - display_name
       - id
       - is_active
+    CodeToken:
+      type: object
+      properties:
+        kind:
+          enum:
+          - plain
+          - keyword
+          - name
+          - string
+          - number
+          - comment
+          type: string
+          x-spec-enum-id: 062bc76b12ae2cda
+        text:
+          type: string
+      required:
+      - kind
+      - text
     ConsentInput:
       type: object
       properties:
@@ -6091,12 +6360,20 @@ components:
           allOf:
           - $ref: '#/components/schemas/FeedbackEntry'
           nullable: true
+        latest_project:
+          allOf:
+          - $ref: '#/components/schemas/ProjectSummary'
+          nullable: true
+        project_count:
+          type: integer
       required:
       - courses
       - current_status
       - finished_courses
       - homework
       - latest_feedback
+      - latest_project
+      - project_count
       - study
     InboxAlert:
       type: object
@@ -6687,6 +6964,53 @@ components:
       - ordered
       - title
       - track
+    NewProject:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        unit_id:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 500
+        link:
+          type: string
+          maxLength: 2000
+        code:
+          type: string
+          maxLength: 20000
+        code_language:
+          enum:
+          - python
+          - cpp
+          - html
+          - css
+          - javascript
+          - text
+          type: string
+          x-spec-enum-id: 5c480ed62b559375
+          description: Ignored if `code` is blank.
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 4
+        id:
+          type: string
+          format: uuid
+      required:
+      - code
+      - code_language
+      - id
+      - link
+      - note
+      - photo_ids
+      - title
+      - unit_id
     NewStudent:
       type: object
       properties:
@@ -7130,6 +7454,19 @@ components:
       required:
       - results
       - next_cursor
+    PaginatedProjectSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next_cursor
     PaperConsentBatch:
       type: object
       properties:
@@ -7403,6 +7740,42 @@ components:
       required:
       - answer
       - text_version
+    PhotoUpload:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+    Picture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        width:
+          type: integer
+        height:
+          type: integer
+        path:
+          type: string
+          readOnly: true
+          description: The JPEG's route, which needs a session.
+        thumbnail_path:
+          type: string
+          readOnly: true
+          description: The same for about 40 KB.
+      required:
+      - height
+      - id
+      - path
+      - thumbnail_path
+      - width
     PreviousHomework:
       type: object
       properties:
@@ -7474,6 +7847,227 @@ components:
       - correct
       - is_solved
       - title
+    Project:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitLabel'
+        date:
+          type: string
+          format: date
+        kind:
+          enum:
+          - link
+          - code
+          - photo
+          type: string
+          x-spec-enum-id: b40dd5ef0135f93b
+          description: The first of link, code and photo that the project has.
+        student_name:
+          type: string
+        teacher_name:
+          type: string
+          nullable: true
+          description: Null after the teacher's account is deleted.
+        note:
+          type: string
+        link:
+          type: string
+        code:
+          type: string
+        code_language:
+          enum:
+          - python
+          - cpp
+          - html
+          - css
+          - javascript
+          - text
+          - null
+          type: string
+          x-spec-enum-id: 5c480ed62b559375
+          nullable: true
+        code_tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/CodeToken'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Picture'
+          description: Empty unless the reader may see photos.
+        version:
+          type: string
+      required:
+      - code
+      - code_language
+      - code_tokens
+      - date
+      - id
+      - kind
+      - link
+      - note
+      - photos
+      - student_id
+      - student_name
+      - teacher_name
+      - title
+      - unit
+      - version
+    ProjectEdit:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        unit_id:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 500
+        link:
+          type: string
+          maxLength: 2000
+        code:
+          type: string
+          maxLength: 20000
+        code_language:
+          enum:
+          - python
+          - cpp
+          - html
+          - css
+          - javascript
+          - text
+          type: string
+          x-spec-enum-id: 5c480ed62b559375
+          description: Ignored if `code` is blank.
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 4
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`.
+      required:
+      - base_version
+      - code
+      - code_language
+      - link
+      - note
+      - photo_ids
+      - title
+      - unit_id
+    ProjectFormOptions:
+      type: object
+      properties:
+        student_name:
+          type: string
+        is_archived:
+          type: boolean
+        is_recording_allowed:
+          type: boolean
+        photo_permission:
+          enum:
+          - allowed
+          - not_agreed
+          - refused
+          type: string
+          x-spec-enum-id: 70837f4b1210f01e
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectUnit'
+        current_unit_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - current_unit_id
+      - is_archived
+      - is_recording_allowed
+      - photo_permission
+      - student_name
+      - units
+    ProjectSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        student_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitLabel'
+        date:
+          type: string
+          format: date
+        kind:
+          enum:
+          - link
+          - code
+          - photo
+          type: string
+          x-spec-enum-id: b40dd5ef0135f93b
+          description: The first of link, code and photo that the project has.
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Picture'
+          nullable: true
+          description: Null if the reader can see no photo.
+      required:
+      - cover
+      - date
+      - id
+      - kind
+      - student_id
+      - title
+      - unit
+    ProjectUnit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          nullable: true
+          description: Null if the unit is archived or its course is unordered.
+        title:
+          type: string
+        course_title:
+          type: string
+        track:
+          enum:
+          - kids_it
+          - python_intro
+          - python_adv
+          - cpp_algo
+          - olympiad
+          - web
+          type: string
+          x-spec-enum-id: ca3df49767dbb718
+      required:
+      - course_title
+      - id
+      - number
+      - title
+      - track
     PublishInput:
       type: object
       properties:

@@ -23,6 +23,8 @@ from codetrail.notices.tests.notice_requests import (
     preview_notice_edit,
     upload_file,
 )
+from codetrail.projects.tests.factories import ProjectFactory
+from codetrail.projects.tests.project_requests import build_project_body
 from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.scheduling.tests.request_bodies import build_class_body
 from tests.clients import create_client
@@ -87,6 +89,13 @@ def notice_record(admin_client):
 
 
 @pytest.fixture
+def project_record(student, parent, unit):
+    path = f"/projects/{ProjectFactory(student=student, unit=unit).id}"
+    bodies = build_bodies(build_project_body(unit), "title")
+    return EditableRecord(path, lambda body: body["version"], path, bodies)
+
+
+@pytest.fixture
 def student_record(student):
     path = f"/students/{student.id}"
     bodies = build_bodies(STUDENT_FIELDS, "name")
@@ -118,7 +127,17 @@ def unit_order_record(course):
 
 
 @pytest.fixture(
-    params=["academy", "attendance", "class", "course", "notice", "student", "unit", "unit_order"]
+    params=[
+        "academy",
+        "attendance",
+        "class",
+        "course",
+        "notice",
+        "project",
+        "student",
+        "unit",
+        "unit_order",
+    ]
 )
 def record(request, academy):
     return request.getfixturevalue(f"{request.param}_record")

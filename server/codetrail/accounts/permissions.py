@@ -39,3 +39,10 @@ class IsParent(BasePermission):
 class IsAcademyMember(BasePermission):
     def has_permission(self, request: Request, view: "APIView") -> bool:
         return _has_role(request, *Role)
+
+
+class IsStaffOrParentReadOnly(BasePermission):
+    def has_permission(self, request: Request, view: "APIView") -> bool:
+        if request.method in SAFE_METHODS:
+            return _has_role(request, *Role)
+        return _has_role(request, *STAFF_ROLES)

@@ -5,6 +5,7 @@ import unicodedata
 from datetime import date
 from typing import Any
 
+from django.core.validators import URLValidator
 from django.db.models import QuerySet
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
@@ -15,6 +16,10 @@ from codetrail.core.limits import MAX_NAME_LENGTH
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 CLOCK_TIME_FORMAT = "%H:%M"
+
+validate_web_url = URLValidator(
+    schemes=["http", "https"], message="Enter a link that starts with http:// or https://."
+)
 
 
 class NameField(serializers.CharField):

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -8,6 +10,7 @@ from codetrail.core.errors import PayloadTooLargeError
 BYTES_PER_MEGABYTE = 1024 * 1024
 # Allows for the boundaries, headers and text fields of a multipart body.
 MULTIPART_OVERHEAD_SIZE = 64 * 1024
+UNATTACHED_UPLOAD_LIFETIME = timedelta(hours=24)
 
 
 @extend_schema_field(OpenApiTypes.BINARY)

@@ -1,11 +1,8 @@
-from datetime import timedelta
-
 from celery import shared_task
 from django.utils import timezone
 
+from codetrail.files.uploads import UNATTACHED_UPLOAD_LIFETIME
 from codetrail.notices.models import Attachment
-
-UNATTACHED_UPLOAD_LIFETIME = timedelta(hours=24)
 
 
 @shared_task

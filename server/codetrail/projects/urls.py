@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from codetrail.projects.views import photos, projects
+
+urlpatterns = [
+    path("students/<uuid:student_id>/projects", projects.ProjectListView.as_view()),
+    path(
+        "students/<uuid:student_id>/projects/form-options",
+        projects.ProjectFormOptionsView.as_view(),
+    ),
+    path("projects/<uuid:project_id>", projects.ProjectView.as_view()),
+    path("students/<uuid:student_id>/photos", photos.PhotoUploadView.as_view()),
+    path("photos/<uuid:photo_id>", photos.PhotoView.as_view()),
+    path("photos/<uuid:photo_id>/thumbnail", photos.ThumbnailView.as_view()),
+]

@@ -19,6 +19,7 @@ class Event(StrEnum):
     PROGRESS_UPDATED = "progress.updated"
     FEEDBACK_CREATED = "feedback.created"
     FEEDBACK_CHANGED = "feedback.changed"
+    PROJECT_CHANGED = "project.changed"
     ATTENDANCE_CHANGED = "attendance.changed"
     SCHEDULE_CHANGED = "schedule.changed"
     NOTICE_CREATED = "notice.created"

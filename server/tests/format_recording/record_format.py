@@ -22,6 +22,7 @@ from tests.format_recording import (
     learning,
     meetings,
     notices,
+    projects,
 )
 from tests.format_recording.pending_messages import create_pending_messages
 from tests.format_recording.scenario import Scenario
@@ -55,6 +56,7 @@ def run_scenario(scenario):
     families.invite_guardians(scenario)
     families.request_deletions(scenario)
     notices.post_notices(scenario)
+    projects.add_projects(scenario)
     meetings.book_meetings(scenario)
 
     scenario.move_clock("2026-06-01T16:20")

@@ -42,6 +42,8 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     study: { session_count: 11, minutes: 1300, xp: 1840, streak: 3, week_streak: 6 },
     homework: [],
     latest_feedback: null,
+    latest_project: null,
+    project_count: 0,
     ...overrides,
   };
 }

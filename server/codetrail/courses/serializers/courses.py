@@ -1,14 +1,9 @@
-from django.core.validators import URLValidator
 from rest_framework import serializers
 
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import NameField, validate_web_url
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.errors import UnitLimitError
 from codetrail.courses.models import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH, Track
-
-validate_material_url = URLValidator(
-    schemes=["http", "https"], message="Enter a link that starts with http:// or https://."
-)
 
 
 class CourseUnitSerializer(serializers.Serializer):
@@ -56,7 +51,7 @@ class NewCourseSerializer(CourseInputSerializer):
 class UnitInputSerializer(serializers.Serializer):
     title = NameField()
     material_url = serializers.CharField(
-        max_length=MAX_URL_LENGTH, allow_null=True, validators=[validate_material_url]
+        max_length=MAX_URL_LENGTH, allow_null=True, validators=[validate_web_url]
     )
 
 

@@ -6,10 +6,10 @@ from uuid import UUID
 from django.db.models import Q
 
 from codetrail.accounts.models import User
-from codetrail.courses.models import Course, Unit
+from codetrail.courses.models import Unit
 from codetrail.dashboards.selectors.grading_roster import GradingRoster, get_grading_roster
 from codetrail.learning.grades import SharedValues
-from codetrail.learning.models import GradeEntry, Homework, UnitStatus
+from codetrail.learning.models import GradeEntry, Homework
 from codetrail.learning.selectors.grade_entries import get_entries, list_graded_units
 from codetrail.learning.selectors.grading_suggestions import (
     RecentPhrases,
@@ -23,17 +23,13 @@ from codetrail.learning.selectors.shared_grades import (
     get_shared_values,
 )
 from codetrail.learning.selectors.status_changes import get_effective_changes
-from codetrail.learning.unit_labels import UnitLabel, build_unit_label
+from codetrail.learning.unit_labels import CourseUnitLabel, build_course_unit_label
+from codetrail.learning.unit_statuses import find_current_unit_id
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import CourseClass, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import build_sort_key
-
-
-@dataclass(frozen=True)
-class GradingUnit(UnitLabel):
-    course: Course
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -62,7 +58,7 @@ class GradingSheet:
     course_class: CourseClass
     date: date
     lesson_minutes: int | None
-    units: list[GradingUnit]
+    units: list[CourseUnitLabel]
     suggested_unit_id: UUID | None
     shared: SharedValues | None
     shared_version: str
@@ -90,7 +86,7 @@ def get_grading_sheet(
         course_class=course_class,
         date=sheet_date,
         lesson_minutes=_calculate_minutes(lesson) if lesson else None,
-        units=[_build_grading_unit(unit) for unit in units],
+        units=[build_course_unit_label(unit) for unit in units],
         suggested_unit_id=_suggest_unit_id(units, students),
         shared=shared,
         shared_version=calculate_shared_version(shared),
@@ -114,11 +110,6 @@ def _list_units(course_ids: set[UUID], entries: list[GradeEntry]) -> list[Unit]:
     return list(
         units.select_related("course").order_by("course__title", "course_id", "archived", "seq")
     )
-
-
-def _build_grading_unit(unit: Unit) -> GradingUnit:
-    label = build_unit_label(unit=unit, course=unit.course)
-    return GradingUnit(label.id, label.number, label.title, unit.course)
 
 
 def _list_grading_students(
@@ -162,7 +153,7 @@ def _list_grading_students(
             is_recording_allowed=is_allowed,
             is_included=is_allowed and student.id in included_ids,
             prior_statuses=statuses,
-            current_unit_id=_find_current_unit_id(units, course_id, statuses),
+            current_unit_id=find_current_unit_id(units, course_id, statuses),
             last_comment=last_comments.get(student.id),
             previous_homework=previous_homework[student.id],
             entry=entry,
@@ -182,20 +173,6 @@ def _get_graded_course_id(entry: GradeEntry | None, course_class: CourseClass) -
         return entry.unit.course_id
     graded_units = list_graded_units(entry) if entry else []
     return graded_units[0].course_id if graded_units else course_class.course_id
-
-
-def _find_current_unit_id(
-    units: list[Unit], course_id: UUID, statuses: dict[UUID, str]
-) -> UUID | None:
-    """Return the course's last unit in progress, or else its first that is not started."""
-    unit_ids = [unit.id for unit in units if unit.course_id == course_id and not unit.archived]
-    for unit_id in reversed(unit_ids):
-        if statuses.get(unit_id) == UnitStatus.IN_PROGRESS:
-            return unit_id
-    for unit_id in unit_ids:
-        if statuses.get(unit_id) != UnitStatus.COMPLETED:
-            return unit_id
-    return unit_ids[-1] if unit_ids else None
 
 
 def _suggest_unit_id(units: list[Unit], students: list[GradingStudent]) -> UUID | None:

@@ -9,6 +9,7 @@ from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.learning.selectors.homework import DueHomework, list_due_homework
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import StudySummary, calculate_study_summary
+from codetrail.projects.selectors import ProjectOverview, get_project_overview
 
 
 @dataclass(frozen=True)
@@ -18,6 +19,7 @@ class Home:
     study: StudySummary
     homework: list[DueHomework]
     latest_feedback: Feedback | None
+    projects: ProjectOverview
 
 
 def get_home(*, user: User, student_id: UUID) -> Home:
@@ -29,4 +31,5 @@ def get_home(*, user: User, student_id: UUID) -> Home:
         study=calculate_study_summary(session_records, today=today),
         homework=list_due_homework(student_id=student_id, today=today),
         latest_feedback=list_feedback(student_id=student_id).first(),
+        projects=get_project_overview(student_id=student_id),
     )

@@ -8,6 +8,7 @@ from codetrail.learning.serializers.course_progress import (
 )
 from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 from codetrail.learning.serializers.homework import DueHomeworkSerializer
+from codetrail.projects.serializers import ProjectSummarySerializer
 
 
 class HomeSerializer(serializers.Serializer):
@@ -17,3 +18,5 @@ class HomeSerializer(serializers.Serializer):
     study = StudySummarySerializer()
     homework = DueHomeworkSerializer(many=True)
     latest_feedback = FeedbackEntrySerializer(allow_null=True)
+    latest_project = ProjectSummarySerializer(source="projects.latest_project", allow_null=True)
+    project_count = serializers.IntegerField(source="projects.project_count")

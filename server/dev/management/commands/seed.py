@@ -14,6 +14,7 @@ from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
 from dev.seed.notices import seed_notices
 from dev.seed.photo_consents import seed_photo_consents
+from dev.seed.projects import seed_projects
 from dev.seed.students import seed_students
 from dev.seed.timetable_changes import seed_timetable_changes
 
@@ -37,6 +38,7 @@ class Command(BaseCommand):
         seed_attendance_alerts(academy=academy)
         seed_bookings(academy=academy)
         seed_learning(academy=academy)
+        seed_projects(academy=academy)
         seed_meetings(academy=academy)
         seed_timetable_changes(academy=academy)
         seed_invitations(academy=academy)
