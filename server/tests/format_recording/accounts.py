@@ -1,3 +1,7 @@
+from unittest.mock import patch
+
+from celery import Task
+
 from codetrail.passkeys.tests.fake_authenticator import FakeAuthenticator
 from codetrail.passkeys.tests.passkey_requests import build_assertion, build_registration
 from tests.upgrade.observations import post_json
@@ -57,6 +61,18 @@ def create_credentials(scenario):
     scenario.add_case("passkey_sign_in", None, "/auth/passkey/verify", post_json, body=assertion)
     code = scenario.request_code("mother")
     scenario.add_case("email_code_sign_in", None, "/auth/code/verify", post_json, body=code)
+
+
+def delete_academy(scenario):
+    """Leave a deleted academy whose rows the worker has not erased yet."""
+    user, name = "deleted_admin", "Cedar Coding"
+    scenario.sign_in(user)
+    scenario.send_request(
+        user, "POST /academies", name=name, timezone="Asia/Seoul", admin_name="Dana Ryu"
+    )
+    with patch.object(Task, "apply_async"):
+        scenario.send_request(user, "POST /academy/deletion", confirmation=name)
+    scenario.add_case("session_of_deleted_academy", user, "/me/passkeys/offer", post_json, body={})
 
 
 def _invite_teacher(scenario, user, name):

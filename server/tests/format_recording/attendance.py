@@ -11,13 +11,13 @@ def record_past_lessons(scenario):
     record_arrival(scenario, "sora")
     scenario.move_clock("2026-05-04T18:01")
     scenario.send_request("teacher", "POST /attendance/leave", student_id=scenario.ids["mina"])
-    _end_day(scenario, "2026-05-04")
+    end_day(scenario, "2026-05-04")
 
     # Jun is not enrolled in this class.
     scenario.move_clock("2026-05-08T16:00")
     [lesson] = scenario.send_request("admin", "GET /today")["lessons"]
     record_arrival(scenario, "jun", lesson_id=lesson["id"])
-    _end_day(scenario, "2026-05-08")
+    end_day(scenario, "2026-05-08")
 
     scenario.move_clock("2026-05-11T16:12")
     record_arrival(scenario, "mina")
@@ -34,23 +34,17 @@ def record_past_lessons(scenario):
         end_time="12:00",
     )
     report_next_absence(scenario, "Dentist")
-    _end_day(scenario, "2026-05-11")
-    _end_day(scenario, "2026-05-15")
+    end_day(scenario, "2026-05-11")
+    end_day(scenario, "2026-05-15")
 
     scenario.move_clock("2026-05-16T10:00")
     record_arrival(scenario, "mina")
-    _end_day(scenario, "2026-05-16")
-    history = scenario.send_request("teacher", "GET /students/{jun}/attendance/history")
-    versions = {entry["day"]["date"]: entry["version"] for entry in history["entries"]}
-    scenario.send_request(
-        "teacher",
-        "POST /students/{jun}/attendance/history",
-        class_id=scenario.ids["monday_class"],
-        date="2026-05-16",
-        status="excused",
-        note="School trip",
-        base_version=versions["2026-05-16"],
+    end_day(scenario, "2026-05-16")
+    save_attendance(
+        scenario, "jun", "monday_class", "2026-05-16", status="excused", note="School trip"
     )
+    # The class has no lesson on this day.
+    save_attendance(scenario, "jun", "monday_class", "2026-05-13", status="present")
 
     scenario.add_case("attendance_month", "mother", "/students/{mina}/attendance?month=2026-05")
     scenario.add_case(
@@ -69,6 +63,16 @@ def record_arrival(scenario, student, **options):
     )
 
 
+def save_attendance(scenario, student, course_class, date, **values):
+    path = f"/students/{scenario.ids[student]}/attendance/history"
+    for entry in scenario.send_request("teacher", f"GET {path}")["entries"]:
+        if entry["day"]["date"] == date:
+            values["base_version"] = entry["version"]
+    scenario.send_request(
+        "teacher", f"POST {path}", class_id=scenario.ids[course_class], date=date, **values
+    )
+
+
 def report_next_absence(scenario, reason):
     overview = scenario.send_request("mother", "GET /students/{mina}/absence-reports")
     lesson_id = overview["reportable_days"][0]["lesson_id"]
@@ -77,6 +81,6 @@ def report_next_absence(scenario, reason):
     )
 
 
-def _end_day(scenario, date):
+def end_day(scenario, date):
     scenario.move_clock(f"{date}T20:00")
     run_scheduled_tasks()

@@ -47,6 +47,9 @@ def create_classes(scenario):
 def archive_records(scenario):
     [enrollment] = scenario.send_request("admin", "GET /students/{sora}")["enrollments"]
     scenario.send_request("admin", f"POST /enrollments/{enrollment['id']}/end")
+    [enrollment] = scenario.send_request("admin", "GET /students/{leo}")["enrollments"]
+    route = f"POST /enrollments/{enrollment['id']}/end"
+    scenario.send_request("admin", route, last_date="2026-06-30")
     scenario.send_request("admin", "PUT /students/{leo}/archive")
     scenario.send_request("admin", "PUT /units/{turtle}/archive")
     scenario.send_request("admin", "PUT /classes/{friday_class}/archive")

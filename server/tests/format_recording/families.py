@@ -1,4 +1,4 @@
-from tests.upgrade.observations import get_workbook, post_json
+from tests.upgrade.observations import get_workbook, post_form, post_json
 
 
 def create_students(scenario):
@@ -8,6 +8,8 @@ def create_students(scenario):
         ("jun", "Jun Kim", "2015-11-02", "elementary", {"paper_consent": paper_consent}),
         ("sora", "Sora Lim", "2011-01-30", "middle", {}),
         ("leo", "Léo Shin", "2011-07-21", "middle", {}),
+        ("yuna", "Yuna Seo", "2017-02-08", "elementary", {}),
+        ("hana", "Hana Seo", "2017-02-08", "elementary", {}),
         ("deleted_student", "Ben Yoon", "2017-05-05", "elementary", {}),
     ]:
         scenario.create_record(
@@ -34,10 +36,9 @@ def create_guardians(scenario):
         ("withdrawn_parent", "sora", "Mother", "Wendy Lim"),
         ("leaving_parent", "deleted_student", "Father", "Luke Yoon"),
     ]:
-        _link_guardian(scenario, user, student, relation)
-        route = f"POST /students/{scenario.ids[student]}/consent"
-        scenario.send_request(user, route, guardian_name=name, text_version=1)
-    _link_guardian(scenario, "pending_parent", "jun", "Father")
+        link_guardian(scenario, user, student, relation)
+        give_consent(scenario, user, student, name)
+    link_guardian(scenario, "pending_parent", "jun", "Father")
     scenario.send_request("mother", "PUT /me/push-device", token="ios-token", platform="ios")
     scenario.send_request("teacher", "PUT /me/push-device", token="fcm-token", platform="android")
     scenario.send_request(
@@ -55,8 +56,7 @@ def end_consents(scenario):
 
 def invite_guardians(scenario):
     send_invitation(scenario, "sent_invitation@example.com")
-    roster = "Name,Birth date,Level,E-mail\nAda Moon,2016-08-09,elementary,ada@example.com"
-    scenario.send_request("admin", "POST /roster/import", "multipart", text=roster)
+    _import_roster(scenario)
     scenario.add_case("guardian_invitations", "admin", "/guardian-invitations")
     body = {"code": _create_invite_code(scenario, "jun"), "relation": "Aunt"}
     scenario.add_case("invite_code", "mother", "/invite-codes/redeem", post_json, body=body)
@@ -84,13 +84,30 @@ def request_deletions(scenario):
     scenario.add_case("admin_overview", "admin", "/admin/overview")
 
 
-def _create_invite_code(scenario, student):
-    route = f"POST /students/{scenario.ids[student]}/invite-codes"
-    return scenario.create_record("invite_code", "admin", route)["code"]
-
-
-def _link_guardian(scenario, user, student, relation):
+def link_guardian(scenario, user, student, relation):
     scenario.sign_in(user)
     code = _create_invite_code(scenario, student)
     scenario.send_request(user, "POST /invite-codes/redeem", code=code, relation=relation)
     scenario.add_case(f"account_of_{user}", user, "/me")
+
+
+def give_consent(scenario, user, student, guardian_name):
+    route = f"POST /students/{scenario.ids[student]}/consent"
+    scenario.send_request(user, route, guardian_name=guardian_name, text_version=1)
+
+
+def _import_roster(scenario):
+    headings = "Name,Birth date,Level,Guardian e-mail"
+    roster = f"{headings}\nAda Moon,2016-08-09,elementary,ada@example.com"
+    scenario.create_record(
+        "roster_import", "admin", "POST /roster/import", request_format="multipart", text=roster
+    )
+    body = {"id": scenario.ids["roster_import"], "text": roster}
+    scenario.add_case("roster_import_retry", "admin", "/roster/import", post_form, body=body)
+    body = {"text": f"{headings}\n박민아,2016-03-14,elementary,unlinked_parent@example.com"}
+    scenario.add_case("removed_guardian", "admin", "/roster/preview", post_form, body=body)
+
+
+def _create_invite_code(scenario, student):
+    route = f"POST /students/{scenario.ids[student]}/invite-codes"
+    return scenario.create_record("invite_code", "admin", route)["code"]

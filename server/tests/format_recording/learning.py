@@ -75,6 +75,55 @@ def publish_grades(scenario):
     scenario.add_case("home", "mother", "/students/{mina}/home")
 
 
+def publish_shared_grades(scenario):
+    """Publish entries that follow "For everyone", with calculated XP and finished homework."""
+    _publish_lab_entry(scenario, "yuna", "2026-05-20", "variables", homework="Draw a star.")
+    _publish_lab_entry(scenario, "hana", "2026-05-21", "sprites", homework="Animate the cat.")
+    sheet = scenario.send_request("teacher", "GET /grading?class_id={lab}&date=2026-05-26")["sheet"]
+    [hana] = [student for student in sheet["students"] if student["id"] == scenario.ids["hana"]]
+    _publish_lab_entry(
+        scenario,
+        "hana",
+        "2026-05-26",
+        "sprites",
+        homework="Add a sound.",
+        done_homework_ids=[hana["previous_homework"][0]["id"]],
+    )
+    scenario.add_case("shared_grades", "teacher", "/grading?class_id={lab}&date=2026-05-26")
+    scenario.add_case("feedback_with_homework", "twins_parent", "/students/{hana}/feedback")
+
+
+def _publish_lab_entry(scenario, student, date, unit, *, homework, **values):
+    grading = scenario.send_request(
+        "teacher", "GET /grading", class_id=scenario.ids["lab"], date=date
+    )
+    feedback = {"comment": "Worked with focus.", "attitude": 4}
+    entry = {
+        "student_id": scenario.ids[student],
+        "minutes": 90,
+        "feedback": feedback,
+        "homework": homework,
+        "units": [{"unit_id": scenario.ids[unit]}],
+        "shared_fields": ["minutes", "comment", "attitude", "homework"],
+        **values,
+    }
+    shared = {
+        "base_version": grading["sheet"]["shared_version"],
+        "unit_id": scenario.ids[unit],
+        "minutes": 90,
+        "homework": homework,
+        **feedback,
+    }
+    scenario.create_record(
+        "publish",
+        "teacher",
+        "POST /classes/{lab}/grades",
+        date=date,
+        entries=[entry],
+        shared=shared,
+    )
+
+
 def _complete_course(scenario):
     unit_ids = [scenario.ids[key] for key in ["variables", "turtle", "loops"]]
     entry = {

@@ -17,7 +17,8 @@ def post_notices(scenario):
             name=name,
             file=ContentFile(content, name=name),
         )
-    attachment_ids = [scenario.ids["worksheet"], scenario.ids["source_file"]]
+    # The order differs from that of the uploads.
+    attachment_ids = [scenario.ids["source_file"], scenario.ids["worksheet"]]
     post_notice(scenario, "material", type="material", title="Loops", attachment_ids=attachment_ids)
     post_notice(scenario, "general", type="general", title="Parking", class_id=None)
     post_notice(
@@ -41,6 +42,7 @@ def post_notices(scenario):
         start_time="13:00",
         end_time="16:00",
     )
+    _call_off_lesson(scenario)
     scenario.send_request("mother", "POST /inbox/notices/{material}/read")
     alerts = scenario.send_request("mother", "GET /inbox?type=alert")["results"]
     scenario.send_request("mother", f"POST /inbox/alerts/{alerts[-1]['id']}/read")
@@ -57,3 +59,18 @@ def post_notices(scenario):
 def post_notice(scenario, key, **values):
     defaults = {"body": "Ask us if you have questions.", "class_id": scenario.ids["monday_class"]}
     scenario.create_record(key, "admin", "POST /notices", **(defaults | values))
+
+
+def _call_off_lesson(scenario):
+    values = {"type": "special", "title": "Robot day", "event_date": "2026-06-07"}
+    post_notice(scenario, "called_off", start_time="10:00", end_time="12:00", **values)
+    notice = scenario.send_request("admin", "GET /notices/{called_off}")
+    scenario.send_request(
+        "admin",
+        "PUT /notices/{called_off}",
+        base_version=notice["version"],
+        body="The robots have not arrived.",
+        class_id=scenario.ids["monday_class"],
+        **values,
+    )
+    scenario.add_case("notice_called_off", "mother", "/notices/{called_off}")

@@ -12,6 +12,7 @@ from django.db import connection
 from django.db.migrations.loader import MigrationLoader
 from django.utils import timezone
 
+from codetrail.operations.services.encryption_keys import check_encryption_keys
 from dev.processes import get_database_url
 from tests.database import execute_sql
 from tests.format_recording import (
@@ -23,8 +24,9 @@ from tests.format_recording import (
     meetings,
     notices,
     projects,
+    timetables,
 )
-from tests.format_recording.pending_messages import create_pending_messages
+from tests.format_recording.pending_messages import create_pending_messages, fail_cutoff
 from tests.format_recording.scenario import Scenario
 from tests.production.cluster import run_postgres_program
 from tests.upgrade.observations import (
@@ -34,9 +36,12 @@ from tests.upgrade.observations import (
 )
 from tests.upgrade.storage_format import FORMATS_DIRECTORY, StorageFormat, list_storage_formats
 
+VERSION_KEYS = {"version", "shared_version", "unit_order_version"}
+
 
 def run_scenario(scenario):
     scenario.move_clock("2026-05-04T09:00")
+    check_encryption_keys()
     accounts.create_academies(scenario)
     accounts.create_staff(scenario)
     families.create_students(scenario)
@@ -47,22 +52,28 @@ def run_scenario(scenario):
     learning.publish_grades(scenario)
 
     scenario.move_clock("2026-05-17T09:00")
+    timetables.create_lab(scenario)
+    timetables.book_lessons(scenario)
     classes.archive_records(scenario)
     families.end_consents(scenario)
+    timetables.record_lab_lessons(scenario)
+    learning.publish_shared_grades(scenario)
 
     scenario.move_clock("2026-06-01T10:00")
     run_scheduled_tasks()
     accounts.change_staff(scenario)
     families.invite_guardians(scenario)
     families.request_deletions(scenario)
+    timetables.change_timetables(scenario)
     notices.post_notices(scenario)
     projects.add_projects(scenario)
     meetings.book_meetings(scenario)
+    fail_cutoff(scenario)
 
     scenario.move_clock("2026-06-01T16:20")
     accounts.create_credentials(scenario)
     create_pending_messages(scenario)
-    attendance.report_next_absence(scenario, "Family trip")
+    accounts.delete_academy(scenario)
 
 
 def list_empty_tables():
@@ -94,6 +105,17 @@ def dump_rows(path):
     path.write_text("\n".join(statements))
 
 
+def remove_versions(value):
+    """A version hashes every column of its row, so a migration that adds a column changes it."""
+    if isinstance(value, dict):
+        return {
+            key: remove_versions(item) for key, item in value.items() if key not in VERSION_KEYS
+        }
+    if isinstance(value, list):
+        return [remove_versions(item) for item in value]
+    return value
+
+
 def record_cases(scenario, directory):
     # The test rolls back each case. Here a write persists, so writes follow the reads.
     for name, case in sorted(
@@ -101,7 +123,7 @@ def record_cases(scenario, directory):
     ):
         client = scenario.create_client(case["user"])
         response = REQUEST_FUNCTIONS[case["function"]](client, **case["arguments"])
-        write_yaml(directory / f"{name}.yaml", {**case, "response": response})
+        write_yaml(directory / f"{name}.yaml", {**case, "response": remove_versions(response)})
 
 
 @pytest.mark.django_db(transaction=True)

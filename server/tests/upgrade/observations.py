@@ -37,8 +37,13 @@ def post_json(client, path, body):
     return {"status_code": client.post(path, body).status_code}
 
 
+def post_form(client, path, body):
+    return client.post(path, body, format="multipart").json()
+
+
 REQUEST_FUNCTIONS = {
-    function.__name__: function for function in (get_json, get_linked_file, get_workbook, post_json)
+    function.__name__: function
+    for function in (get_json, get_linked_file, get_workbook, post_json, post_form)
 }
 
 
