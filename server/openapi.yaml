@@ -3966,12 +3966,22 @@ components:
         phone_number:
           type: string
           readOnly: true
+        message_hours_start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          readOnly: true
+        message_hours_end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          readOnly: true
         version:
           type: string
           readOnly: true
       required:
       - id
       - late_grace_min
+      - message_hours_end
+      - message_hours_start
       - name
       - phone_number
       - timezone
@@ -4017,6 +4027,12 @@ components:
             pattern: ^[+( ]*[0-9][0-9 ()./-]{2,}$
           - type: string
             maxLength: 0
+        message_hours_start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        message_hours_end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         base_version:
           type: string
           description: The `version` on which the edit is based. If it is outdated,
@@ -8464,6 +8480,14 @@ components:
         phone_number:
           type: string
           readOnly: true
+        message_hours_start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          readOnly: true
+        message_hours_end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          readOnly: true
         version:
           type: string
           readOnly: true
@@ -8472,6 +8496,8 @@ components:
       required:
       - id
       - late_grace_min
+      - message_hours_end
+      - message_hours_start
       - name
       - phone_number
       - timetable_change

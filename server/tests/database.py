@@ -4,7 +4,8 @@ from contextlib import contextmanager
 
 from django.db import connection, transaction
 
-from codetrail.core.row_security import APPLICATION_ROLE, set_row_security_context
+from codetrail.accounts.services.sessions import set_row_security_user
+from codetrail.core.row_security import APPLICATION_ROLE
 
 
 def execute_sql(statement, parameters=None):
@@ -34,7 +35,7 @@ def use_row_security_context(user):
     """Apply row security as for `user`, or as for a connection without context if None."""
     with use_database_role(APPLICATION_ROLE), transaction.atomic():
         if user is not None:
-            set_row_security_context(user_id=user.id, academy_id=user.academy_id, role=user.role)
+            set_row_security_user(user)
         yield
         clear_row_security_context()
 

@@ -1,5 +1,5 @@
 import secrets
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import Self
 from zoneinfo import ZoneInfo
 
@@ -29,7 +29,11 @@ class Academy(UUIDModel):
     timezone = models.CharField(max_length=64)
     late_grace_min = models.PositiveSmallIntegerField(default=10)
     phone_number = models.CharField(max_length=30, blank=True)
+    # The local times between which staff get pushes about messages. The range can pass midnight.
+    message_hours_start = models.TimeField(db_default=time(9), default=time(9))
+    message_hours_end = models.TimeField(db_default=time(21), default=time(21))
     deleted_student_count = models.PositiveIntegerField(db_default=0, default=0)
+    deleted_guardian_count = models.PositiveIntegerField(db_default=0, default=0)
     # True from the deletion until the worker has deleted the last row.
     is_deleted = models.BooleanField(db_default=False, default=False)
 

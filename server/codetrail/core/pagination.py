@@ -21,9 +21,11 @@ MAX_PAGE_SIZE = 500
 SerializerField = serializers.Field[Any, Any, Any, Any]
 # By model field type, the serializer field that parses its value in a cursor.
 SORT_KEY_FIELDS: dict[str, type[SerializerField]] = {
+    "BooleanField": serializers.BooleanField,
     "DateField": serializers.DateField,
     "DateTimeField": serializers.DateTimeField,
     "ForeignKey": serializers.UUIDField,
+    "PositiveIntegerField": serializers.IntegerField,
     "UUIDField": serializers.UUIDField,
 }
 
@@ -70,11 +72,7 @@ class FeedPagination(BasePagination):
             raise TypeError("queryset must be a QuerySet. Use paginate_list() for a list.")
         ordering = self.get_ordering(request)
         page_request = validate_query(request, PageQuerySerializer)["page_request"]
-        page = build_page(
-            list_rows_after(queryset, ordering=ordering, page_request=page_request),
-            page_request=page_request,
-            get_sort_key=lambda row: [getattr(row, name.lstrip("-")) for name in ordering],
-        )
+        page = get_row_page(queryset, ordering=ordering, page_request=page_request)
         self.next_cursor = page.next_cursor
         return page.results
 
@@ -94,6 +92,16 @@ class FeedPagination(BasePagination):
             {"name": "cursor", "in": "query", "schema": {"type": "string"}},
             {"name": "min_size", "in": "query", "schema": size_schema},
         ]
+
+
+def get_row_page(
+    rows: QuerySet[Row], *, ordering: Ordering, page_request: PageRequest
+) -> Page[Row]:
+    return build_page(
+        list_rows_after(rows, ordering=ordering, page_request=page_request),
+        page_request=page_request,
+        get_sort_key=lambda row: [getattr(row, name.lstrip("-")) for name in ordering],
+    )
 
 
 def list_rows_after(

@@ -6,6 +6,8 @@ Each function call is a scalar subquery, which PostgreSQL evaluates once per sta
 USER_ID = "(SELECT get_current_user_id())"
 ACADEMY_ID = "(SELECT get_current_academy_id())"
 USER_ROLE = "(SELECT get_current_user_role())"
+# The current date in the time zone of the user's academy.
+LOCAL_DATE = "(SELECT nullif(current_setting('codetrail.local_date', true), '')::date)"
 # For staff, the academy's students; for a parent, the linked children with that parent's consent.
 VISIBLE_STUDENT_IDS = "(SELECT get_visible_student_ids())::uuid[]"
 

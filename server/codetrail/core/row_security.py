@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import date
 from typing import Literal
 from uuid import UUID
 
@@ -72,14 +73,17 @@ def build_row_policies(name: str, *, rows: str, writers: str) -> list[BaseConstr
     ]
 
 
-def set_row_security_context(*, user_id: UUID, academy_id: UUID | None, role: str | None) -> None:
+def set_row_security_context(
+    *, user_id: UUID, academy_id: UUID | None, role: str | None, local_date: date | None = None
+) -> None:
     """Identify the user to the policies until the current transaction ends."""
     with connection.cursor() as cursor:
         cursor.execute(
             "SELECT set_config('codetrail.user_id', %s, true),"
             " set_config('codetrail.academy_id', %s, true),"
-            " set_config('codetrail.role', %s, true)",
-            [str(user_id), str(academy_id or ""), role or ""],
+            " set_config('codetrail.role', %s, true),"
+            " set_config('codetrail.local_date', %s, true)",
+            [str(user_id), str(academy_id or ""), role or "", str(local_date or "")],
         )
 
 

@@ -2,9 +2,11 @@ import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { TimezoneField } from "@/components/forms/TimezoneField";
 import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
@@ -12,7 +14,7 @@ import { fetchAcademy, updateAcademy } from "@/queries/academy";
 import type { Academy } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createIntegerSchema } from "@/utils/integerSchemas";
-import type { MergeRules } from "@/utils/merge";
+import type { ComparedField, MergeRules } from "@/utils/merge";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
 import { getTimezoneCity } from "@/utils/timezones";
 
@@ -23,9 +25,16 @@ const settingsSchema = z.object({
   phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
   late_grace_min: createIntegerSchema(0, MAX_GRACE_MINUTES),
   timezone: z.string(),
+  message_hours_start: z.string(),
+  message_hours_end: z.string(),
 });
 
 type SettingsValues = z.input<typeof settingsSchema>;
+
+const MESSAGE_HOURS_FIELD: ComparedField<SettingsValues> = {
+  label: "Message hours",
+  formatValue: (values) => `${values.message_hours_start} – ${values.message_hours_end}`,
+};
 
 const MERGE_RULES: MergeRules<SettingsValues> = {
   name: { label: "Academy name", formatValue: (values) => values.name },
@@ -35,6 +44,8 @@ const MERGE_RULES: MergeRules<SettingsValues> = {
     formatValue: (values) => `${values.late_grace_min} min`,
   },
   timezone: { label: "Time zone", formatValue: (values) => getTimezoneCity(values.timezone) },
+  message_hours_start: MESSAGE_HOURS_FIELD,
+  message_hours_end: MESSAGE_HOURS_FIELD,
 };
 
 export function AcademySettingsScreen() {
@@ -98,12 +109,29 @@ export function AcademySettingsScreen() {
           hint="If you change it, upcoming lessons keep their clock times."
         />
       </Card>
+      <Card>
+        <TimeRangeFields
+          control={form.control}
+          start={{ name: "message_hours_start", label: "Messages from" }}
+          end={{ name: "message_hours_end", label: "Messages until" }}
+        />
+        <Text variant="caption" color="textSecondary">
+          Parents can write at any time. Outside these message hours, pushes to staff wait and
+          arrive as one. Equal times mean all day.
+        </Text>
+      </Card>
       {changeSheet}
     </FormScreen>
   );
 }
 
 function getSettingsValues(academy: Academy): SettingsValues {
-  const { name, phone_number, late_grace_min, timezone } = academy;
-  return { name, phone_number, late_grace_min: String(late_grace_min), timezone };
+  return {
+    name: academy.name,
+    phone_number: academy.phone_number,
+    late_grace_min: String(academy.late_grace_min),
+    timezone: academy.timezone,
+    message_hours_start: academy.message_hours_start,
+    message_hours_end: academy.message_hours_end,
+  };
 }

@@ -25,6 +25,8 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
       timezone: "Asia/Seoul",
       late_grace_min: 10,
       phone_number: "02-555-0134",
+      message_hours_start: "09:00",
+      message_hours_end: "21:00",
       version: "1",
     },
     children: [buildChild()],

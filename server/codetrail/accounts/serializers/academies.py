@@ -3,7 +3,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from codetrail.accounts.models import Academy
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import ClockTimeField, NameField
 
 # "localtime" is an alias of the server's own zone.
 TIMEZONE_NAMES = available_timezones() - {"localtime"}
@@ -26,9 +26,21 @@ class PhoneNumberField(serializers.RegexField):
 
 
 class AcademySerializer(serializers.ModelSerializer):
+    message_hours_start = ClockTimeField(read_only=True)
+    message_hours_end = ClockTimeField(read_only=True)
+
     class Meta:
         model = Academy
-        fields = ["id", "name", "timezone", "late_grace_min", "phone_number", "version"]
+        fields = [
+            "id",
+            "name",
+            "timezone",
+            "late_grace_min",
+            "phone_number",
+            "message_hours_start",
+            "message_hours_end",
+            "version",
+        ]
         read_only_fields = fields
 
 

@@ -32,11 +32,19 @@ def authenticate_session(*, token: str) -> SessionToken | None:
         session = sessions.filter(token_hash=hash_session_token(token)).first()
     if session is None:
         return None
-    user = session.user
-    set_row_security_context(user_id=user.id, academy_id=user.academy_id, role=user.role)
+    set_row_security_user(session.user)
     if timezone.now() - session.last_used_at > LAST_USED_UPDATE_INTERVAL:
         SessionToken.objects.filter(id=session.id).update(last_used_at=timezone.now())
     return session
+
+
+def set_row_security_user(user: User) -> None:
+    set_row_security_context(
+        user_id=user.id,
+        academy_id=user.academy_id,
+        role=user.role,
+        local_date=user.academy.get_local_date() if user.academy else None,
+    )
 
 
 def delete_session(*, session: SessionToken) -> None:

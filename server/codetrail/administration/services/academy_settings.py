@@ -1,3 +1,4 @@
+from datetime import time
 from uuid import UUID
 
 from django.db import transaction
@@ -22,6 +23,8 @@ def update_academy(
     late_grace_min: int,
     phone_number: str,
     base_version: str,
+    message_hours_start: time | None = None,
+    message_hours_end: time | None = None,
 ) -> tuple[Academy, TimetableChange]:
     lock_timetable(academy_id=academy_id)
     academy = lock_academy(academy_id=academy_id)
@@ -29,6 +32,8 @@ def update_academy(
     academy.name = name
     academy.late_grace_min = late_grace_min
     academy.phone_number = phone_number
+    academy.message_hours_start = message_hours_start or academy.message_hours_start
+    academy.message_hours_end = message_hours_end or academy.message_hours_end
     academy.save()
     emit_account_changed(user_ids=academy.users.values_list("id", flat=True))
     if timezone == academy.timezone:
