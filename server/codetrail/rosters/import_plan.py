@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db import models
 
 from codetrail.accounts.models import Academy
+from codetrail.rosters.contact_plan import ContactPlanner
 from codetrail.rosters.enrollment_plan import EnrollmentPlanner
 from codetrail.rosters.guardian_emails import calculate_email_digest
 from codetrail.rosters.parsing.entries import Entry
@@ -16,7 +17,7 @@ from codetrail.rosters.parsing.names import reorder_name
 from codetrail.rosters.parsing.text import build_match_key
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.duplicates import DuplicateFinder
-from codetrail.students.models import Student
+from codetrail.students.models import Contact, Student
 from codetrail.students.name_search import PUNCTUATION
 from codetrail.students.plausibility import list_doubts
 
@@ -27,7 +28,7 @@ class RowStatus(models.TextChoices):
     NEW = "new"
     # A new student who is a likely duplicate or has an unusual birth date.
     DOUBTFUL = "doubtful"
-    # A stored student who lacks one of the row's classes or addresses.
+    # A stored student who lacks one of the row's classes, addresses or contacts.
     CHANGED = "changed"
     EXISTING = "existing"
     ARCHIVED = "archived"
@@ -50,6 +51,7 @@ class PlannedRow:
     first_row_number: int | None = None
     added_enrollments: list[Enrollment] = field(default_factory=list)
     added_emails: list[str] = field(default_factory=list)
+    added_contacts: list[Contact] = field(default_factory=list)
     warnings: list[str] = field(default_factory=list)
     error_message: str = ""
 
@@ -61,11 +63,12 @@ class ImportPlanner:
         self,
         *,
         academy: Academy,
-        entries: Iterable[Entry],
+        entries: Collection[Entry],
         students: Iterable[Student],
         student_ids_and_emails: Iterable[tuple[UUID, str]],
         removed_email_digests: Collection[str],
         enrollment_planner: EnrollmentPlanner,
+        contact_planner: ContactPlanner,
     ) -> None:
         self._academy_id = academy.id
         self._today = academy.get_local_date()
@@ -77,11 +80,17 @@ class ImportPlanner:
         self._duplicate_finder = DuplicateFinder(
             student for key, student in self._stored_students.items() if key not in listed_keys
         )
+        # Of a name in several orders, the stored one is the original, or else the first.
+        stored_entries = [item for item in entries if _build_student_key(item) in self._stored_students]
+        self._original_entries: dict[tuple[str, date], Entry] = {}
+        for entry in [*stored_entries, *entries]:
+            self._original_entries.setdefault(_build_rotation_key(entry), entry)
         self._student_ids_by_email: defaultdict[str, set[UUID]] = defaultdict(set)
         for student_id, email in student_ids_and_emails:
             self._student_ids_by_email[email].add(student_id)
         self._removed_email_digests = removed_email_digests
         self._enrollment_planner = enrollment_planner
+        self._contact_planner = contact_planner
 
     def plan_row(self, entry: Entry) -> PlannedRow:
         stored_student = self._stored_students.get(_build_student_key(entry))
@@ -96,8 +105,11 @@ class ImportPlanner:
         enrollments = self._enrollment_planner.plan_enrollments(
             student_id=student.id, cell_groups=entry.enrollments, warnings=warnings
         )
+        contacts = self._contact_planner.plan_contacts(
+            student_id=student.id, contacts=entry.contacts, warnings=warnings
+        )
         if stored_student:
-            status = RowStatus.CHANGED if emails or enrollments else RowStatus.EXISTING
+            status = RowStatus.CHANGED if emails or enrollments or contacts else RowStatus.EXISTING
         else:
             status = RowStatus.DOUBTFUL if doubts else RowStatus.NEW
         first_row_number = self._first_row_numbers.get(student.id)
@@ -110,6 +122,7 @@ class ImportPlanner:
             first_row_number=first_row_number,
             added_enrollments=enrollments,
             added_emails=emails,
+            added_contacts=contacts,
             warnings=list(dict.fromkeys(warnings))[:MAX_WARNING_COUNT],
         )
 
@@ -131,7 +144,11 @@ class ImportPlanner:
         duplicate = self._duplicate_finder.find_student(
             name=entry.name, birth_date=entry.birth_date, relative_ids=relative_ids
         )
-        return list_doubts(duplicate=duplicate, birth_date=entry.birth_date, today=self._today)
+        doubts = list_doubts(duplicate=duplicate, birth_date=entry.birth_date, today=self._today)
+        original = self._original_entries[_build_rotation_key(entry)]
+        if _build_student_key(original) != _build_student_key(entry):
+            doubts.append(f"Row {original.number} has {original.name}, born on the same day.")
+        return doubts
 
     def _list_added_emails(self, student: Student, entry: Entry, warnings: list[str]) -> list[str]:
         emails = []
@@ -148,3 +165,9 @@ class ImportPlanner:
 def _build_student_key(student: Student | Entry) -> tuple[str, date]:
     """Keep the diacritics, which can be the only difference between the names of twins."""
     return PUNCTUATION.sub("", build_match_key(reorder_name(student.name))), student.birth_date
+
+
+def _build_rotation_key(entry: Entry) -> tuple[str, date]:
+    """Return a key that is the same with the family name first and with it last."""
+    name_key, birth_date = _build_student_key(entry)
+    return min(name_key[index:] + name_key[:index] for index in range(len(name_key))), birth_date

@@ -7,6 +7,7 @@ from codetrail.rosters.views import (
 )
 
 urlpatterns = [
+    path("roster/template", imports.RosterTemplateView.as_view()),
     path("roster/preview", imports.RosterPreviewView.as_view()),
     path("roster/import", imports.RosterImportView.as_view()),
     path("guardian-invitations", invitations.InvitationListView.as_view()),

@@ -1,4 +1,5 @@
 from codetrail.core.errors import ConflictError, InvalidInputError
+from codetrail.students.models import MAX_CONTACT_COUNT
 
 
 class ConsentRequiredError(ConflictError):
@@ -69,3 +70,16 @@ class OtherAcademyInviteCodeError(ConflictError):
 class AlreadyLinkedError(ConflictError):
     code = "already_linked"
     message = "You already follow this child. Another guardian can still use the code."
+
+
+class TooManyContactsError(ConflictError):
+    code = "too_many_contacts"
+    message = f"A student can have up to {MAX_CONTACT_COUNT} contacts. Remove one first."
+
+
+class DuplicateContactError(InvalidInputError):
+    code = "duplicate_contact"
+    message = "Another contact has this number."
+
+    def __init__(self) -> None:
+        super().__init__(fields={"phone_number": self.message})

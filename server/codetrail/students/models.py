@@ -19,6 +19,8 @@ from codetrail.core.policy_conditions import (
 )
 from codetrail.core.row_security import RowPolicy
 
+MAX_CONTACT_COUNT = 4
+
 IS_LINKED_PARENT = (
     f"{IS_PARENT} AND parent_id = {USER_ID} AND student_id IN"
     f" (SELECT link.student_id FROM students_guardianlink AS link WHERE link.parent_id = {USER_ID})"
@@ -251,5 +253,71 @@ class PhotoConsent(UUIDModel):
                 name="photo_consent_staff_read",
                 command="SELECT",
                 condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            ),
+        ]
+
+
+def _build_staff_policy(name: str) -> RowPolicy:
+    return RowPolicy(name=name, command="ALL", condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}")
+
+
+class Contact(UUIDModel):
+    """A person whom staff can call about `student`. `name` and `relation` can be blank."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="contacts")
+    name = EncryptedTextField()
+    relation = EncryptedTextField()
+    # In the storage format of phone_numbers.py.
+    phone_number = EncryptedTextField()
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [_build_staff_policy("contact_staff")]
+
+
+class RemovedContact(UUIDModel):
+    """Keeps imports from adding a number that staff removed from `student` or replaced."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="removed_contacts")
+    phone_digest = EncryptedTextField()
+
+    class Meta:
+        constraints = [_build_staff_policy("removed_contact_staff")]
+
+
+class CareNote(UUIDModel):
+    """Has its own table, because guardians can read the student's row."""
+
+    student = models.OneToOneField(Student, models.CASCADE, related_name="care_note")
+    text = EncryptedTextField()
+
+    class Meta:
+        constraints = [_build_staff_policy("care_note_staff")]
+
+
+class GuardianPhone(UUIDModel):
+    """A guardian's own number, for all their children.
+
+    It is not a `Contact`, so no response to a guardian depends on a student's contacts.
+    """
+
+    parent = models.OneToOneField(User, models.CASCADE, related_name="phone")
+    # In the storage format of phone_numbers.py.
+    phone_number = EncryptedTextField()
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="guardian_phone_own",
+                command="ALL",
+                condition=f"{IS_PARENT} AND parent_id = {USER_ID}",
+            ),
+            # The policies of the consent table limit the subquery to the staff's academy.
+            RowPolicy(
+                name="guardian_phone_staff_read",
+                command="SELECT",
+                condition=f"{IS_STAFF} AND EXISTS (SELECT FROM students_consent AS consent"
+                " WHERE consent.parent_id = students_guardianphone.parent_id"
+                " AND consent.withdrawn_at IS NULL)",
             ),
         ]

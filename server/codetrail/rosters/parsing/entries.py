@@ -6,6 +6,7 @@ from datetime import date
 
 from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.core.serializers import MIN_YEAR
+from codetrail.rosters.parsing.contacts import ContactValues, parse_contacts
 from codetrail.rosters.parsing.dates import DateOrder, list_date_candidates, parse_date
 from codetrail.rosters.parsing.emails import parse_emails
 from codetrail.rosters.parsing.row_values import EnrollmentCells, RowValues
@@ -30,11 +31,12 @@ class Entry:
     school_level: SchoolLevel
     enrollments: list[EnrollmentCells]
     guardian_emails: list[str]
+    contacts: list[ContactValues]
     # One for each optional value that is left out.
     warnings: list[str]
 
 
-def parse_entry(values: RowValues, *, date_orders: Sequence[DateOrder], today: date) -> Entry:
+def parse_entry(values: RowValues, *, date_orders: Sequence[DateOrder], today: date, phone_region: str | None) -> Entry:
     """Raises InvalidRowError for the name or the birth date. No other cell invalidates a row."""
     _validate_name(values.name)
     birth_date = _parse_birth_date(values.birth_date, date_orders=date_orders, today=today)
@@ -47,6 +49,7 @@ def parse_entry(values: RowValues, *, date_orders: Sequence[DateOrder], today: d
         school_level=parse_school_level(values.school_level, age=age, warnings=warnings),
         enrollments=values.enrollments,
         guardian_emails=parse_emails(values.guardian_emails, warnings=warnings),
+        contacts=parse_contacts(values.contacts, region=phone_region, warnings=warnings),
         warnings=warnings,
     )
 

@@ -18,6 +18,9 @@ class RosterField(models.TextChoices):
     COURSE = "course"
     WEEKDAYS = "weekdays"
     GUARDIAN_EMAIL = "guardian_email"
+    CONTACT_PHONE = "contact_phone"
+    CONTACT_NAME = "contact_name"
+    CONTACT_RELATION = "contact_relation"
     IGNORED = "ignored"
 
 
@@ -26,6 +29,9 @@ REPEATABLE_FIELDS = {
     RosterField.COURSE,
     RosterField.WEEKDAYS,
     RosterField.GUARDIAN_EMAIL,
+    RosterField.CONTACT_PHONE,
+    RosterField.CONTACT_NAME,
+    RosterField.CONTACT_RELATION,
     RosterField.IGNORED,
 }
 
@@ -42,8 +48,14 @@ LAST_NAME = "(last(name)?|familyname|surname|성)"
 ANY_NAME = f"({NAME}|{FIRST_NAME}|{LAST_NAME})"
 BIRTH_DATE = "(birth(date|day)?|dateofbirth|dob|born|생년월일|생일)"
 EMAIL = "(e?mails?(address(es)?)?|이?메일(주소)?)"
+PHONE = (
+    "((tel(ephone)?|phones?|mobile|cell|contacts?|hp|numbers?){1,3}(no)?"
+    "|(휴대)?(전화|연락처|연락망|핸드폰|폰){1,2}(번호)?)"
+)
+RELATION = f"(relation(ship)?(to(the)?{STUDENT})?|({STUDENT}[과와]의?)?관계)"
 STUDENT_NAME = f"{STUDENT}({NAME}|명)|{NAME}(of)?{STUDENT}"
 STUDENT_FIRST_NAME = f"{STUDENT}{FIRST_NAME}|{FIRST_NAME}(of)?{STUDENT}"
+PERSONAL_TITLE = re.compile(f"{ANY_NAME}|{EMAIL}|{PHONE}|{RELATION}")
 
 # A field takes the unassigned columns of its first matching pattern. So "Course" names the class
 # in a roster without a class column.
@@ -69,8 +81,8 @@ NON_LETTERS = re.compile(r"[\W\d_]")
 
 
 def recognize_fields(titles: Sequence[str]) -> list[RosterField]:
-    """Return the field of each column title."""
-    unassigned_keys = _exclude_other_names(dict(enumerate(map(_build_title_key, titles))))
+    """Return the field of each column title, except those of contact_columns.py."""
+    unassigned_keys = _exclude_other_names(dict(enumerate(map(build_title_key, titles))))
     fields = [RosterField.IGNORED] * len(titles)
     for field, patterns in TITLE_PATTERNS.items():
         indexes = _find_matching_indexes(unassigned_keys, patterns)
@@ -88,15 +100,15 @@ def qualify_titles(titles: Sequence[str], *, group_titles: Sequence[str]) -> lis
     qualified_titles = []
     for index, title in enumerate(titles):
         group_title = next(filter(None, reversed(group_titles[: index + 1])), "")
-        is_person = PERSON_GROUP.fullmatch(_build_title_key(group_title))
-        is_personal = re.fullmatch(f"{ANY_NAME}|{EMAIL}", _build_title_key(title))
+        is_person = PERSON_GROUP.fullmatch(build_title_key(group_title))
+        is_personal = PERSONAL_TITLE.fullmatch(build_title_key(title))
         qualified_titles.append(f"{title} ({group_title})" if is_person and is_personal else title)
     return qualified_titles
 
 
 def is_email_owner_known(title: str) -> bool:
     """Return whether `title` says that its addresses are guardians', or that they are not."""
-    key = _build_title_key(title)
+    key = build_title_key(title)
     if re.search(GUARDIAN, key):
         return recognize_fields([title]) == [RosterField.GUARDIAN_EMAIL]
     return PERSON.search(key) is not None
@@ -107,7 +119,7 @@ def has_required_fields(fields: Sequence[RosterField]) -> bool:
     return has_name and RosterField.BIRTH_DATE in fields
 
 
-def _build_title_key(title: str) -> str:
+def build_title_key(title: str) -> str:
     """Drop a remark, except for the persons in it: "Name (child)" becomes "childname"."""
     key = build_match_key(truncate_text(title))
     # "Student #" is a column of numbers, unlike "Student #1".

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from codetrail.rosters.parsing.contact_columns import ContactColumns
 from codetrail.rosters.parsing.dates import parse_date
 from codetrail.rosters.parsing.headers import RosterField
 from codetrail.rosters.parsing.names import build_full_name
@@ -29,6 +30,15 @@ class EnrollmentCells:
 
 
 @dataclass(frozen=True)
+class ContactCells:
+    phone: str
+    name: str
+    relation: str
+    # The person whom the column's title names.
+    title_relation: str
+
+
+@dataclass(frozen=True)
 class RowValues:
     number: int
     # The filled cells in one line, which identifies a row that is not a student.
@@ -39,14 +49,16 @@ class RowValues:
     school_level: str
     enrollments: list[EnrollmentCells]
     guardian_emails: list[str]
+    contacts: list[ContactCells]
 
 
-def extract_values(row: Row, *, fields: Sequence[RosterField]) -> RowValues:
+def extract_values(
+    row: Row, *, fields: Sequence[RosterField], contact_columns: Sequence[ContactColumns]
+) -> RowValues:
     cells: defaultdict[RosterField, list[str]] = defaultdict(list)
     for index, field in enumerate(fields):
         if field != RosterField.IGNORED:
-            cell = truncate_text(row.get_cell(index), max_length=MAX_CELL_LENGTH)
-            cells[field].append("" if is_placeholder(cell) else cell)
+            cells[field].append(_read_cell(row, index))
     birth_date = "".join(cells[RosterField.BIRTH_DATE])
     has_values = any(any(field_cells) for field_cells in cells.values())
     is_caption = _is_heading_or_total(row, column_count=len(fields)) and not parse_date(birth_date)
@@ -63,6 +75,27 @@ def extract_values(row: Row, *, fields: Sequence[RosterField]) -> RowValues:
         school_level="".join(cells[RosterField.SCHOOL_LEVEL]),
         enrollments=_group_enrollment_cells(cells),
         guardian_emails=cells[RosterField.GUARDIAN_EMAIL],
+        contacts=[_read_contact_cells(row, columns) for columns in contact_columns],
+    )
+
+
+def _read_cell(row: Row, index: int | None) -> str:
+    if index is None:
+        return ""
+    cell = truncate_text(row.get_cell(index), max_length=MAX_CELL_LENGTH)
+    return "" if is_placeholder(cell) else cell
+
+
+def _read_contact_cells(row: Row, columns: ContactColumns) -> ContactCells:
+    return ContactCells(
+        phone=_read_cell(row, columns.phone_index),
+        name=build_full_name(
+            name=_read_cell(row, columns.name_index),
+            first_name="",
+            last_name=_read_cell(row, columns.last_name_index),
+        ),
+        relation=_read_cell(row, columns.relation_index),
+        title_relation=columns.title_relation,
     )
 
 

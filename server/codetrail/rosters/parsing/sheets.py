@@ -12,6 +12,7 @@ from openpyxl.reader.excel import ExcelReader
 
 from codetrail.core.errors import ApiError
 from codetrail.files.uploads import BYTES_PER_MEGABYTE
+from codetrail.rosters.parsing.dates import parse_date
 from codetrail.rosters.parsing.errors import (
     MalformedRowError,
     RosterTooLargeError,
@@ -21,7 +22,7 @@ from codetrail.rosters.parsing.errors import (
     TooManySheetsError,
     UnreadableFileError,
 )
-from codetrail.rosters.parsing.text import clean_text
+from codetrail.rosters.parsing.text import clean_text, truncate_text
 from codetrail.rosters.parsing.workbook_archive import WorkbookArchive
 
 MAX_ROSTER_MEGABYTES = 5
@@ -98,9 +99,21 @@ def _split_records(text: str) -> Iterator[list[str]]:
 
 
 def _find_delimiter(lines: list[str]) -> str:
-    """Return the delimiter that occurs in the most lines. csv.Sniffer fails on title rows."""
-    sample = lines[:DELIMITER_SAMPLE_LINE_COUNT]
-    return max(DELIMITERS, key=lambda delimiter: sum(delimiter in line for line in sample))
+    """Return the delimiter that isolates a date in the most lines, or else occurs in the most.
+
+    Commas also occur inside the cells of a semicolon file, and csv.Sniffer fails on title rows.
+    """
+
+    def count_lines(delimiter: str) -> tuple[int, int]:
+        sample = [line for line in lines[:DELIMITER_SAMPLE_LINE_COUNT] if delimiter in line]
+        return sum(_has_date_cell(line, delimiter) for line in sample), len(sample)
+
+    return max(DELIMITERS, key=count_lines)
+
+
+def _has_date_cell(line: str, delimiter: str) -> bool:
+    cells = line.split(delimiter, maxsplit=MAX_COLUMN_COUNT)
+    return any(parse_date(truncate_text(cell.strip(' "\n'))) for cell in cells)
 
 
 def _read_workbook(content: bytes) -> list[Sheet]:

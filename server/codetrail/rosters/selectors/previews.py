@@ -2,9 +2,11 @@ from dataclasses import dataclass
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
+from codetrail.rosters.contact_plan import ContactPlanner
 from codetrail.rosters.enrollment_plan import EnrollmentPlanner
 from codetrail.rosters.import_plan import ImportPlanner, PlannedRow, RowStatus
 from codetrail.rosters.models import GuardianInvitation
+from codetrail.rosters.parsing.contact_columns import assign_contact_fields, group_contact_columns
 from codetrail.rosters.parsing.dates import (
     AmbiguousDate,
     DateOrder,
@@ -24,7 +26,8 @@ from codetrail.rosters.parsing.tables import Table, find_tables
 from codetrail.rosters.parsing.text import truncate_text
 from codetrail.rosters.selectors.removed_guardians import get_removed_email_digests
 from codetrail.scheduling.models import Enrollment
-from codetrail.students.models import GuardianLink
+from codetrail.students.models import Contact, GuardianLink, RemovedContact
+from codetrail.students.phone_regions import get_phone_region
 
 
 @dataclass(frozen=True)
@@ -63,11 +66,12 @@ def get_roster_preview(
     table = tables.get(options.sheet_name or next(iter(tables)))
     if table is None:
         raise InvalidInputError("This file has no such sheet.")
-    fields = options.column_fields or recognize_fields(table.titles)
+    fields = options.column_fields or assign_contact_fields(table, recognize_fields(table.titles))
     if len(fields) != len(table.titles):
         raise InvalidInputError("The roster’s columns have changed. Choose the file again.")
 
-    values = [extract_values(row, fields=fields) for row in table.rows]
+    contact_columns = group_contact_columns(table.titles, fields)
+    values = [extract_values(row, fields=fields, contact_columns=contact_columns) for row in table.rows]
     date_texts = [row_values.birth_date for row_values in values]
     possible_orders = list_possible_orders(date_texts)
     ambiguous_date = find_ambiguous_date(date_texts, orders=possible_orders)
@@ -106,6 +110,7 @@ def _plan_rows(
     academy: Academy, row_values: list[RowValues], *, date_orders: list[DateOrder]
 ) -> list[PlannedRow]:
     today = academy.get_local_date()
+    region = get_phone_region(academy.timezone)
     entries = []
     rows = []
     for values in row_values:
@@ -115,7 +120,7 @@ def _plan_rows(
             )
             continue
         try:
-            entries.append(parse_entry(values, date_orders=date_orders, today=today))
+            entries.append(parse_entry(values, date_orders=date_orders, today=today, phone_region=region))
         except InvalidRowError as error:
             rows.append(_build_invalid_row(values, error))
     rows += map(_create_planner(academy, entries).plan_row, entries)
@@ -140,6 +145,8 @@ def _create_planner(academy: Academy, entries: list[Entry]) -> ImportPlanner:
     enrollments = Enrollment.objects.filter(student_id__in=students).filter_unfinished(today)
     invitations = GuardianInvitation.objects.filter(student_id__in=students)
     links = GuardianLink.objects.filter(parent__academy=academy)
+    contacts = Contact.objects.filter(student_id__in=students)
+    removed_contacts = RemovedContact.objects.filter(student_id__in=students)
     return ImportPlanner(
         academy=academy,
         entries=entries,
@@ -150,6 +157,11 @@ def _create_planner(academy: Academy, entries: list[Entry]) -> ImportPlanner:
             courses=academy.courses.filter(archived=False),
             enrollments=enrollments,
             today=today,
+        ),
+        contact_planner=ContactPlanner(
+            student_ids_and_numbers=contacts.values_list("student_id", "phone_number"),
+            removed_ids_and_digests=removed_contacts.values_list("student_id", "phone_digest"),
+            region=get_phone_region(academy.timezone),
         ),
         student_ids_and_emails=[
             *invitations.values_list("student_id", "email"),

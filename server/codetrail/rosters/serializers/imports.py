@@ -12,6 +12,7 @@ from codetrail.rosters.parsing.sheets import MAX_COLUMN_COUNT
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.models import SchoolLevel
+from codetrail.students.serializers.contacts import ContactValuesSerializer
 
 
 class RosterInputSerializer(serializers.Serializer):
@@ -31,7 +32,7 @@ class RosterInputSerializer(serializers.Serializer):
         unique_values = [value for value in values if value not in REPEATABLE_FIELDS]
         if len(unique_values) != len(set(unique_values)):
             raise serializers.ValidationError(
-                "Only classes, courses, days and e-mail addresses can come from several columns."
+                "A name, birth date or school level can come from only one column."
             )
         return [RosterField(value) for value in values]
 
@@ -106,6 +107,7 @@ class RosterRowSerializer(serializers.Serializer):
     added_class_names = serializers.SerializerMethodField()
     added_enrollments = RosterEnrollmentSerializer(many=True)
     added_emails = serializers.ListField(child=serializers.CharField())
+    added_contacts = ContactValuesSerializer(many=True)
     first_row_number = serializers.IntegerField(
         allow_null=True, help_text="An earlier row with the same student."
     )

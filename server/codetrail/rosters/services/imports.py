@@ -21,7 +21,8 @@ from codetrail.rosters.selectors.previews import RosterOptions, RosterPreview, g
 from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.services.enrollments import add_enrollments
 from codetrail.students.events import emit_roster_changed
-from codetrail.students.models import Student
+from codetrail.students.models import Contact, Student
+from codetrail.students.services.contacts import lock_contacts
 from codetrail.timetable.services.changes import track_timetable_change
 
 
@@ -53,6 +54,7 @@ def import_roster(
     """
     # Names are encrypted, so no constraint stops concurrent imports from adding a student twice.
     lock_timetable(academy_id=academy.id)
+    lock_contacts(academy_id=academy.id)
     preview = get_roster_preview(academy=academy, roster=roster, options=options)
     _check_importable(preview, new_row_numbers=new_row_numbers)
     if row_numbers is None:
@@ -64,6 +66,7 @@ def import_roster(
     new_students = Student.objects.bulk_create(_list_students(rows, NEW_STUDENT_STATUSES))
     changed_ids = [student.id for student in _list_students(rows, [RowStatus.CHANGED])]
     _create_invitations(rows)
+    _create_contacts(rows)
     enrollments = [enrollment for row in rows for enrollment in row.added_enrollments]
     # A new student has no guardian to notify.
     with track_timetable_change(academy=academy, student_ids=changed_ids):
@@ -101,3 +104,11 @@ def _create_invitations(rows: list[PlannedRow]) -> None:
         for email in row.added_emails
     ]
     GuardianInvitation.objects.bulk_create(invitations, ignore_conflicts=True)
+
+
+def _create_contacts(rows: list[PlannedRow]) -> None:
+    # Several rows of one student can repeat a number.
+    contacts: dict[tuple[UUID, str], Contact] = {}
+    for contact in (contact for row in rows for contact in row.added_contacts):
+        contacts.setdefault((contact.student_id, contact.phone_number), contact)
+    Contact.objects.bulk_create(contacts.values())

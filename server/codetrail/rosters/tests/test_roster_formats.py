@@ -131,3 +131,12 @@ def test_chosen_sheet_is_read(admin_client):
     roster = build_workbook(Monday=WORKBOOK_ROWS, Friday=[HEADER, ["Ava Chen", "2016-03-14"]])
 
     assert list_row_values(admin_client, roster, "name", sheet_name="Friday") == ["Ava Chen"]
+
+
+@pytest.mark.parametrize("delimiter", [";", "\t"])
+def test_commas_on_more_lines_are_not_the_delimiter(admin_client, delimiter):
+    roster = "Maple Academy, Seoul\nName (last, first);DOB\nChen, Ava;14.03.2016"
+
+    names = list_row_values(admin_client, roster.replace(";", delimiter), "name")
+
+    assert names == ["Ava Chen"]

@@ -162,3 +162,30 @@ def test_korean_template_has_numbered_classes_and_grades(admin_client):
 @pytest.mark.parametrize("header", ["First name,Last name,DOB", "이름,성,생년월일"])
 def test_hangul_family_name_comes_first(admin_client, header):
     assert list_row_values(admin_client, f"{header}\n서준,박,2016-05-02", "name") == ["박서준"]
+
+
+@pytest.mark.parametrize(
+    ("name", "swapped_name"),
+    [("Ava Chen", "CHEN Ava"), ("Seo-jun Park", "Park Seo Jun"), ("박서준", "서준 박")],
+)
+def test_swapped_name_in_a_later_row_is_a_likely_duplicate(admin_client, name, swapped_name):
+    roster = f"Name,DOB\n{name},2016-05-02\n{swapped_name},2016-05-02"
+
+    rows = post_preview(admin_client, roster).json()["rows"]
+
+    assert [(row["status"], row["warnings"]) for row in rows] == [
+        ("new", []),
+        ("doubtful", [f"Row 2 has {name}, born on the same day."]),
+    ]
+
+
+def test_swapped_name_above_the_stored_one_is_a_likely_duplicate(admin_client, student):
+    roster = "Name,DOB\nPark Mina,2016-03-14\nMina Park,2016-03-14"
+
+    assert list_row_values(admin_client, roster, "status") == ["doubtful", "existing"]
+
+
+def test_twins_whose_names_are_anagrams_are_both_new(admin_client):
+    roster = "Name,DOB\n김민서,2016-05-02\n김서민,2016-05-02"
+
+    assert list_row_values(admin_client, roster, "status") == ["new", "new"]

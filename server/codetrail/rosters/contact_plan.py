@@ -1,0 +1,47 @@
+"""Selects the contacts that a roster's row adds. It never changes a stored contact."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import asdict
+from uuid import UUID
+
+from codetrail.rosters.parsing.contacts import ContactValues
+from codetrail.students.models import MAX_CONTACT_COUNT, Contact
+from codetrail.students.phone_numbers import calculate_phone_digest, format_phone_number
+
+
+class ContactPlanner:
+    def __init__(
+        self,
+        *,
+        student_ids_and_numbers: Iterable[tuple[UUID, str]],
+        removed_ids_and_digests: Iterable[tuple[UUID, str]],
+        region: str | None,
+    ) -> None:
+        self._stored_keys = set(student_ids_and_numbers)
+        self._removed_keys = set(removed_ids_and_digests)
+        self._region = region
+        # The stored numbers and those of earlier rows, which share the limit.
+        self._counted_numbers: defaultdict[UUID, set[str]] = defaultdict(set)
+        for student_id, phone_number in self._stored_keys:
+            self._counted_numbers[student_id].add(phone_number)
+
+    def plan_contacts(
+        self, *, student_id: UUID, contacts: Iterable[ContactValues], warnings: list[str]
+    ) -> list[Contact]:
+        """Return the unsaved contacts to add, and append to `warnings` those that are left out."""
+        counted_numbers = self._counted_numbers[student_id]
+        added_contacts = []
+        for values in contacts:
+            if (student_id, values.phone_number) in self._stored_keys:
+                continue
+            if (student_id, calculate_phone_digest(values.phone_number)) in self._removed_keys:
+                number = format_phone_number(values.phone_number, region=self._region)
+                warnings.append(f"{number} was removed. You can add it on the student’s page.")
+            elif len(counted_numbers | {values.phone_number}) > MAX_CONTACT_COUNT:
+                number = format_phone_number(values.phone_number, region=self._region)
+                warnings.append(f"{number} is left out: the limit is {MAX_CONTACT_COUNT} contacts.")
+            else:
+                counted_numbers.add(values.phone_number)
+                added_contacts.append(Contact(student_id=student_id, **asdict(values)))
+        return added_contacts

@@ -1,0 +1,44 @@
+from django.utils import timezone
+from rest_framework import serializers
+
+from codetrail.core.unreadable_values import is_readable
+from codetrail.students.phone_numbers import (
+    format_example_number,
+    format_phone_number,
+    parse_phone_number,
+)
+from codetrail.students.phone_regions import get_phone_region
+
+MAX_INPUT_LENGTH = 50
+
+
+class StoredPhoneNumberField(serializers.CharField):
+    """Converts between a number as the academy's country writes it and the storage format."""
+
+    def to_internal_value(self, data: str) -> str:
+        text = super().to_internal_value(data)
+        region = _get_current_region()
+        phone_number = len(text) <= MAX_INPUT_LENGTH and parse_phone_number(text, region=region)
+        if not phone_number:
+            raise serializers.ValidationError(_build_error_message(region))
+        return phone_number
+
+    def to_representation(self, value: str) -> str:
+        if not is_readable(value):
+            return value
+        return format_phone_number(value, region=_get_current_region())
+
+
+class GuardianPhoneSerializer(serializers.Serializer):
+    phone_number = StoredPhoneNumberField()
+
+
+def _get_current_region() -> str | None:
+    # Authentication activates the academy's time zone.
+    return get_phone_region(timezone.get_current_timezone_name())
+
+
+def _build_error_message(region: str | None) -> str:
+    if example := format_example_number(region):
+        return f"Enter a number like {example}, or start with + and the country code."
+    return "Enter the whole number, starting with + and the country code."

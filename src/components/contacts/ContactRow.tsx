@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import { openDialer } from "@/services/dialer";
+import type { ContactEntry } from "@/services/generated/api.schemas";
+import { useIsOffline } from "@/state/connectionStore";
+import { joinDetails } from "@/utils/text";
+
+interface ContactRowProps {
+  entry: ContactEntry;
+  /** Makes Call the gold main action. */
+  isUrgent?: boolean;
+  onPress?: () => void;
+}
+
+export function ContactRow({ entry, isUrgent, onPress }: ContactRowProps) {
+  const isOffline = useIsOffline();
+  const { name, relation, phone_number: phoneNumber, call_url: callUrl } = entry;
+  // An imported contact can lack the name, or both the name and the relation.
+  const title = name || relation || "Contact";
+  const details = joinDetails(name && relation, entry.has_app && "has the app");
+  return (
+    <Row>
+      <View style={styles.person}>
+        <ListRow
+          leading={name ? <Avatar name={name} size={40} /> : <IconTile icon="account-outline" />}
+          title={title}
+          description={details ? `${details}\n${phoneNumber}` : phoneNumber}
+          trailing={null}
+          // `requiresConnection` would dim a number that staff still need to read.
+          onPress={isOffline ? undefined : onPress}
+        />
+      </View>
+      {callUrl !== null && (
+        <CallButton
+          aria-label={`Call ${title}`}
+          isUrgent={isUrgent}
+          onPress={() => openDialer(callUrl, phoneNumber)}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface CallButtonProps {
+  "aria-label": string;
+  isUrgent?: boolean;
+  onPress: () => void;
+}
+
+function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
+  if (isUrgent) {
+    return <Button label="Call" icon="phone-outline" isCompact {...controlProps} />;
+  }
+  return <IconButton icon="phone-outline" {...controlProps} />;
+}
+
+/** Two guardians can share a number, and a guardian's own number has no id. */
+export function getContactKey({ contact, name, phone_number }: ContactEntry): string {
+  return contact?.id ?? `${name} ${phone_number}`;
+}
+
+const styles = StyleSheet.create({
+  person: { flex: 1 },
+});

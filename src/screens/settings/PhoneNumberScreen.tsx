@@ -1,0 +1,81 @@
+import { z } from "zod";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { PhoneField } from "@/components/forms/PhoneField";
+import { Button } from "@/components/ui/Button";
+import { Card, ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useAccount } from "@/hooks/account";
+import { useApiForm } from "@/hooks/forms";
+import { useScreenExit } from "@/hooks/screenExit";
+import { saveGuardianPhone, useDeleteGuardianPhone } from "@/queries/contacts";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { phoneNumberSchema } from "@/utils/schemas";
+
+const guardianPhoneSchema = z.object({ phone_number: phoneNumberSchema });
+
+export function PhoneNumberScreen() {
+  const { closeScreen } = useScreenExit();
+  const savedNumber = useAccount().phone_number;
+  const form = useApiForm({
+    schema: guardianPhoneSchema,
+    defaultValues: { phone_number: savedNumber ?? "" },
+    async onSubmit(values) {
+      await saveGuardianPhone(values);
+      closeScreen();
+      showSnackbar("Phone number saved");
+    },
+  });
+  const deletePhone = useDeleteGuardianPhone(() => {
+    closeScreen();
+    showSnackbar("Phone number removed");
+  });
+
+  function confirmRemoval() {
+    requestConfirmation({
+      title: "Remove your number?",
+      message:
+        "It is deleted from your account. If you also gave it to the academy in another way, ask them to remove that copy.",
+      confirmLabel: "Remove",
+      isDestructive: true,
+      onConfirm() {
+        form.reset();
+        deletePhone.mutate();
+      },
+    });
+  }
+
+  return (
+    <FormScreen overline="Settings" title="Phone number" form={form} submitLabel="Save">
+      <Card>
+        <PhoneField
+          control={form.control}
+          name="phone_number"
+          label="Your phone number"
+          hint="So that staff can call you if your child doesn’t arrive."
+          autoFocus
+          onSubmitEditing={form.submitForm}
+        />
+      </Card>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="eye-outline" />}
+          title="Who sees it"
+          description="The academy’s staff, for each child you have given consent for. Other guardians never do."
+        />
+      </ListCard>
+      {savedNumber !== null && (
+        <Button
+          label="Remove number"
+          icon="delete-outline"
+          variant="danger"
+          requiresConnection
+          isLoading={deletePhone.isPending}
+          onPress={confirmRemoval}
+        />
+      )}
+    </FormScreen>
+  );
+}

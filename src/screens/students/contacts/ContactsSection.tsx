@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ContactRow, getContactKey } from "@/components/contacts/ContactRow";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import type { ContactEntry, StudentProfile } from "@/services/generated/api.schemas";
+import { showSnackbar } from "@/state/snackbarStore";
+
+export function ContactsSection({ profile }: { profile: StudentProfile }) {
+  const navigation = useNavigation();
+  const { student, contacts } = profile;
+
+  function addContact() {
+    if (profile.can_add_contact) {
+      navigation.navigate("ContactForm", { student });
+    } else {
+      showSnackbar("A student can have up to 4 contacts. Remove one first.");
+    }
+  }
+
+  function editContact({ contact, name }: ContactEntry) {
+    if (contact) {
+      navigation.navigate("ContactForm", { student, contact });
+    } else {
+      showSnackbar(`${name} gave this number, and can change it in their Settings.`);
+    }
+  }
+
+  const addButton = (
+    <Button
+      label="Add"
+      aria-label="Add a contact"
+      variant="text"
+      isCompact
+      requiresConnection
+      onPress={addContact}
+    />
+  );
+  return (
+    <>
+      <SectionHeading title="Contacts" action={addButton} />
+      <ListCard>
+        {contacts.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="phone-off-outline" tone="neutral" />}
+            title="Nobody to call yet"
+            description="Add a number. Contacts need no account."
+          />
+        )}
+        {contacts.map((entry) => (
+          <ContactRow key={getContactKey(entry)} entry={entry} onPress={() => editContact(entry)} />
+        ))}
+        {profile.care_note.text === "" && <AddCareNoteRow profile={profile} />}
+      </ListCard>
+    </>
+  );
+}
+
+function AddCareNoteRow({ profile }: { profile: StudentProfile }) {
+  const navigation = useNavigation();
+  const { student, care_note: careNote } = profile;
+  if (!profile.is_recording_allowed) {
+    return (
+      <ListRow
+        leading={<IconTile icon="note-off-outline" tone="neutral" />}
+        title="No care note"
+        description="You can add one once a guardian consents."
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<IconTile icon="note-plus-outline" />}
+      title="Add a care note"
+      description="Allergies and pick-up, for staff only"
+      requiresConnection
+      onPress={() => navigation.navigate("CareNoteForm", { student, careNote })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Button } from "@/components/ui/Button";
+import { useDeleteContact } from "@/queries/contacts";
+import type { Contact } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+import { showSnackbar } from "@/state/snackbarStore";
+import { joinDetails } from "@/utils/text";
+
+interface RemoveContactButtonProps {
+  studentId: string;
+  contact: Contact;
+  onConfirm: () => void;
+  onRemoved: () => void;
+}
+
+export function RemoveContactButton({
+  studentId,
+  contact,
+  onConfirm,
+  onRemoved,
+}: RemoveContactButtonProps) {
+  const deleteContact = useDeleteContact(studentId, (changedContact) => {
+    if (changedContact === null) {
+      onRemoved();
+      showSnackbar("Contact removed");
+    } else {
+      confirmRemoval(changedContact, "A colleague changed this contact. Remove it anyway?");
+    }
+  });
+
+  function confirmRemoval(shownContact: Contact, title: string) {
+    requestConfirmation({
+      title,
+      message: joinDetails(shownContact.name, shownContact.relation, shownContact.phone_number),
+      confirmLabel: "Remove",
+      isDestructive: true,
+      onConfirm() {
+        onConfirm();
+        deleteContact.mutate(shownContact);
+      },
+    });
+  }
+
+  return (
+    <Button
+      label="Remove contact"
+      icon="delete-outline"
+      variant="danger"
+      requiresConnection
+      isLoading={deleteContact.isPending}
+      onPress={() => confirmRemoval(contact, "Remove this contact?")}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { ProgressRing } from "@/components/dashboard/ProgressRing";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useToday } from "@/hooks/academyTime";
+import type { CourseProgress, StudentProfile } from "@/services/generated/api.schemas";
+import { countDaysBetween } from "@/utils/dates";
+import { formatUnitLabel } from "@/utils/units";
+
+/** Each course's current unit and progress, with the recent attendance and the last feedback. */
+export function SummaryCard({ profile }: { profile: StudentProfile }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { student, courses } = profile;
+  const activityText = [
+    describeAttendance(profile.recent_attendance_rate),
+    describeFeedback(profile.last_feedback_date, today),
+  ].join("\n");
+  return (
+    <Touchable onPress={() => navigation.navigate("StudentProgress", { studentId: student.id })}>
+      <Card>
+        {courses.length === 0 && (
+          <CourseRow overline="Progress" title="No current course" caption={activityText} />
+        )}
+        {courses.map((course) => (
+          <CourseRow
+            key={course.id}
+            overline={course.title}
+            title={describeCurrentUnit(course.progress)}
+            caption={course === courses.at(-1) ? activityText : undefined}
+            percent={course.progress.percent}
+          />
+        ))}
+      </Card>
+    </Touchable>
+  );
+}
+
+interface CourseRowProps {
+  overline: string;
+  title: string;
+  caption?: string;
+  percent?: number | null;
+}
+
+function CourseRow({ overline, title, caption, percent = null }: CourseRowProps) {
+  return (
+    <Row>
+      <View style={styles.texts}>
+        <Text variant="overline" color="accent">
+          {overline}
+        </Text>
+        <Text variant="heading">{title}</Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+      </View>
+      <ProgressRing aria-label="Course progress" percent={percent} />
+    </Row>
+  );
+}
+
+function describeCurrentUnit(progress: CourseProgress): string {
+  if (progress.in_progress_units.length > 0) {
+    return progress.in_progress_units.map(formatUnitLabel).join(", ");
+  }
+  if (progress.next_unit) {
+    return `Next: ${formatUnitLabel(progress.next_unit)}`;
+  }
+  return progress.unit_count === 0 ? "No units yet" : "Course completed";
+}
+
+function describeAttendance(rate: number | null): string {
+  return rate === null ? "No attendance in 30 days" : `${rate}% attendance in 30 days`;
+}
+
+function describeFeedback(feedbackDate: string | null, today: string): string {
+  if (feedbackDate === null) {
+    return "No feedback yet";
+  }
+  const dayCount = countDaysBetween(feedbackDate, today);
+  if (dayCount > 1) {
+    return `Feedback ${dayCount} days ago`;
+  }
+  return dayCount === 1 ? "Feedback yesterday" : "Feedback today";
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});

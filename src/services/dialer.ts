@@ -1,0 +1,10 @@
+import { Linking } from "react-native";
+
+import { showSnackbar } from "@/state/snackbarStore";
+
+/** Opens the `tel:` URL. A device without a dialer shows `phoneNumber` instead. */
+export function openDialer(url: string, phoneNumber: string): void {
+  Linking.openURL(url).catch(() =>
+    showSnackbar(`This device can’t make calls. The number is ${phoneNumber}.`),
+  );
+}
