@@ -651,6 +651,61 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /contacts/{contact_id}:
+    put:
+      operationId: update_contact
+      parameters:
+      - in: path
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactEdit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_contact
+      parameters:
+      - in: query
+        name: base_version
+        schema:
+          type: string
+          minLength: 1
+        description: The `version` on which the edit is based. If it is outdated,
+          the response is 409 `edit_conflict`.
+        required: true
+      - in: path
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /courses:
     get:
       operationId: list_courses
@@ -1925,6 +1980,39 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /me/phone-number:
+    put:
+      operationId: save_guardian_phone
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuardianPhone'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuardianPhone'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_guardian_phone
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me/push-device:
     put:
       operationId: register_push_device
@@ -2574,6 +2662,23 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /roster/template:
+    get:
+      operationId: get_roster_template
+      tags:
+      - roster
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /staff:
     get:
       operationId: get_staff_directory
@@ -3079,6 +3184,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/care-note:
+    put:
+      operationId: save_care_note
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CareNoteEdit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CareNote'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/consent:
     post:
       operationId: grant_consent
@@ -3120,6 +3254,35 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/contacts:
+    post:
+      operationId: create_contact
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewContact'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /students/{student_id}/courses/{course_id}/problems:
@@ -4054,6 +4217,10 @@ components:
           format: email
         display_name:
           type: string
+        phone_number:
+          type: string
+          nullable: true
+          description: Only a parent can have one.
         role:
           enum:
           - parent
@@ -4101,6 +4268,7 @@ components:
       - id
       - is_academy_creation_open
       - needs_setup
+      - phone_number
       - role
       - server_time
       - unread_feedback_counts
@@ -4820,6 +4988,31 @@ components:
       required:
       - booking
       - timetable_change
+    CareNote:
+      type: object
+      properties:
+        text:
+          type: string
+          description: Blank if the student has no note.
+        version:
+          type: string
+      required:
+      - text
+      - version
+    CareNoteEdit:
+      type: object
+      properties:
+        text:
+          type: string
+          description: Blank deletes the note.
+          maxLength: 500
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`.
+      required:
+      - base_version
+      - text
     Certificate:
       type: object
       properties:
@@ -5049,6 +5242,89 @@ components:
       required:
       - guardian_name
       - text_version
+    Contact:
+      type: object
+      properties:
+        name:
+          type: string
+        relation:
+          type: string
+        phone_number:
+          type: string
+        id:
+          type: string
+          format: uuid
+        version:
+          type: string
+      required:
+      - id
+      - name
+      - phone_number
+      - relation
+      - version
+    ContactEdit:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        relation:
+          type: string
+          maxLength: 100
+        phone_number:
+          type: string
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`.
+      required:
+      - base_version
+      - name
+      - phone_number
+      - relation
+    ContactEntry:
+      type: object
+      properties:
+        name:
+          type: string
+        relation:
+          type: string
+        phone_number:
+          type: string
+        call_url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null if the number is unreadable.
+        has_app:
+          type: boolean
+          description: The number or the name is that of a guardian whose consent
+            is active.
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+          description: What staff entered. Null if only a guardian gave the number.
+      required:
+      - call_url
+      - contact
+      - has_app
+      - name
+      - phone_number
+      - relation
+    ContactValues:
+      type: object
+      properties:
+        name:
+          type: string
+        relation:
+          type: string
+        phone_number:
+          type: string
+      required:
+      - name
+      - phone_number
+      - relation
     Course:
       type: object
       properties:
@@ -6353,6 +6629,13 @@ components:
       - next_cursor
       - over_limit_count
       - results
+    GuardianPhone:
+      type: object
+      properties:
+        phone_number:
+          type: string
+      required:
+      - phone_number
     Home:
       type: object
       properties:
@@ -6954,6 +7237,25 @@ components:
       - start_time
       - teacher_id
       - weekdays
+    NewContact:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        relation:
+          type: string
+          maxLength: 100
+        phone_number:
+          type: string
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - name
+      - phone_number
+      - relation
     NewCourse:
       type: object
       properties:
@@ -8225,9 +8527,12 @@ components:
           - course
           - weekdays
           - guardian_email
+          - contact_phone
+          - contact_name
+          - contact_relation
           - ignored
           type: string
-          x-spec-enum-id: f4b109ecf928afe3
+          x-spec-enum-id: 883585d115dbeef6
         has_unattributed_emails:
           type: boolean
           description: The column has e-mail addresses, and its title does not say
@@ -8279,9 +8584,12 @@ components:
             - course
             - weekdays
             - guardian_email
+            - contact_phone
+            - contact_name
+            - contact_relation
             - ignored
             type: string
-            x-spec-enum-id: f4b109ecf928afe3
+            x-spec-enum-id: 883585d115dbeef6
           maxItems: 100
         date_order:
           enum:
@@ -8350,9 +8658,12 @@ components:
             - course
             - weekdays
             - guardian_email
+            - contact_phone
+            - contact_name
+            - contact_relation
             - ignored
             type: string
-            x-spec-enum-id: f4b109ecf928afe3
+            x-spec-enum-id: 883585d115dbeef6
           maxItems: 100
         date_order:
           enum:
@@ -8439,6 +8750,10 @@ components:
           type: array
           items:
             type: string
+        added_contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactValues'
         first_row_number:
           type: integer
           nullable: true
@@ -8451,6 +8766,7 @@ components:
           type: string
       required:
       - added_class_names
+      - added_contacts
       - added_emails
       - added_enrollments
       - birth_date
@@ -9015,6 +9331,20 @@ components:
       - consent_missing
       - needs_attention
       - no_guardian
+    StudentCourse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        progress:
+          $ref: '#/components/schemas/CourseProgress'
+      required:
+      - id
+      - progress
+      - title
     StudentEdit:
       type: object
       properties:
@@ -9189,6 +9519,27 @@ components:
           allOf:
           - $ref: '#/components/schemas/StudentPaperConsent'
           nullable: true
+        care_note:
+          $ref: '#/components/schemas/CareNote'
+        courses:
+          type: array
+          items:
+            $ref: '#/components/schemas/StudentCourse'
+          description: The current and future courses.
+        recent_attendance_rate:
+          type: integer
+          nullable: true
+          description: The percentage of the last 30 days.
+        last_feedback_date:
+          type: string
+          format: date
+          nullable: true
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactEntry'
+        can_add_contact:
+          type: boolean
         enrollments:
           type: array
           items:
@@ -9214,6 +9565,10 @@ components:
       required:
       - age
       - attention
+      - can_add_contact
+      - care_note
+      - contacts
+      - courses
       - due_makeups
       - enrollments
       - guardians
@@ -9222,7 +9577,9 @@ components:
       - invite_codes
       - is_consent_missing
       - is_recording_allowed
+      - last_feedback_date
       - paper_consent
+      - recent_attendance_rate
       - student
     StudentRiskFlags:
       type: object
@@ -9497,9 +9854,19 @@ components:
         reported_reason:
           type: string
           nullable: true
+        care_note:
+          type: string
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactEntry'
+          nullable: true
+          description: Null unless the student is missing or absent.
       required:
       - arrived_at
       - booking
+      - care_note
+      - contacts
       - id
       - is_consent_missing
       - is_covered

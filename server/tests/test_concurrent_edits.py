@@ -27,6 +27,8 @@ from codetrail.projects.tests.factories import ProjectFactory
 from codetrail.projects.tests.project_requests import build_project_body
 from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.scheduling.tests.request_bodies import build_class_body
+from codetrail.students.tests.contact_requests import CONTACT_FIELDS
+from codetrail.students.tests.factories import ContactFactory
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 
@@ -72,6 +74,26 @@ def class_record(course, teacher, course_class):
     path = f"/classes/{course_class.id}"
     bodies = build_bodies(build_class_body(course, teacher), "name")
     return EditableRecord(path, lambda body: body["course_class"]["version"], path, bodies)
+
+
+@pytest.fixture
+def care_note_record(student, parent):
+    return EditableRecord(
+        f"/students/{student.id}",
+        lambda body: body["care_note"]["version"],
+        f"/students/{student.id}/care-note",
+        build_bodies({}, "text"),
+    )
+
+
+@pytest.fixture
+def contact_record(student):
+    return EditableRecord(
+        f"/students/{student.id}",
+        lambda body: body["contacts"][0]["contact"]["version"],
+        f"/contacts/{ContactFactory(student=student).id}",
+        build_bodies(CONTACT_FIELDS, "name"),
+    )
 
 
 @pytest.fixture
@@ -130,7 +152,9 @@ def unit_order_record(course):
     params=[
         "academy",
         "attendance",
+        "care_note",
         "class",
+        "contact",
         "course",
         "notice",
         "project",

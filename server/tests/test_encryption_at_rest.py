@@ -5,7 +5,7 @@ from django.core.management import call_command
 from django.db import connection
 
 from codetrail.learning.models import Feedback, Homework, ProblemAttempt, UnitStatus
-from codetrail.students.models import Student
+from codetrail.students.models import CareNote, Contact, GuardianPhone, Student
 from tests.database import execute_sql
 
 pytestmark = pytest.mark.django_db
@@ -34,6 +34,9 @@ def test_dump_holds_no_name_birth_date_or_learning_text():
     values = {
         *list_values(Student, "name", "birth_date"),
         *list_values(Feedback, "comment", "strengths", "improvements"),
+        *list_values(Contact, "phone_number"),
+        *list_values(GuardianPhone, "phone_number"),
+        *list_values(CareNote, "text"),
         *list_values(Homework, "text"),
         *list_values(ProblemAttempt, "problem_title"),
         *UnitStatus.values,

@@ -6,7 +6,9 @@ import type { SheetKey } from "@/drafts/store";
 import type {
   AttendanceClass,
   AttendanceHistoryEntry,
+  CareNote,
   Child,
+  Contact,
   Course,
   CourseClass,
   CourseUnit,
@@ -58,6 +60,7 @@ type AccountRoutes = {
   CreateAcademy: undefined;
   Settings: undefined;
   DisplayName: undefined;
+  PhoneNumber: undefined;
   EmailChange: undefined;
   EmailChangeCode: { email: string };
   InviteCode: undefined;
@@ -132,6 +135,8 @@ type StudentsRoutes = {
   Student: { studentId: string };
   NewStudent: undefined;
   EditStudent: { student: Student };
+  ContactForm: { student: Pick<Student, "id" | "name">; contact?: Contact };
+  CareNoteForm: { student: Student; careNote: CareNote };
   EnrollmentForm: { student: Student; enrollment?: StudentEnrollment };
   LeaveClass: { student: Student; enrollment: StudentEnrollment };
   PaperConsent: { student: Student };

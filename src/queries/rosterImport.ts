@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { performWrite } from "@/hooks/mutations";
-import { createUploadOptions } from "@/services/fileTransfer";
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { createUploadOptions, downloadFile } from "@/services/fileTransfer";
 import * as api from "@/services/generated/api";
 import type {
   RosterImportInput,
@@ -37,5 +38,12 @@ export function useImportRoster(
         onConflict();
       }
     },
+  });
+}
+
+export function useShareRosterTemplate() {
+  const { sharing } = useAdapters();
+  return useActionMutation(async () => {
+    await sharing.shareFile("Codetrail roster.xlsx", await downloadFile(api.getRosterTemplate));
   });
 }

@@ -50,7 +50,7 @@ const STUDENT_QUERY_TOPICS: TopicsByQueryName = {
   "open-slots": ["meeting", "schedule"],
   results: ["account", "progress"],
   "solved-problems": ["account", "progress"],
-  "student-profile": [...LESSONS, "progress"],
+  "student-profile": [...LESSONS, "feedback", "progress"],
   "unit-detail": [...ACADEMY, "progress"],
   "upcoming-lessons": LESSONS,
 };

@@ -26,6 +26,9 @@ export function createNameSchema(requiredMessage: string) {
   return createTextSchema(MAX_NAME_LENGTH).min(1, requiredMessage);
 }
 
+/** The server checks the number against the numbering plan of the academy's country. */
+export const phoneNumberSchema = z.string().trim().min(1, "Enter a phone number.");
+
 /** A typed or pasted code of `length` characters, not counting spaces and hyphens. */
 export function createCodeSchema(length: number, lengthMessage: string) {
   return z

@@ -81,7 +81,9 @@ class ImportPlanner:
             student for key, student in self._stored_students.items() if key not in listed_keys
         )
         # Of a name in several orders, the stored one is the original, or else the first.
-        stored_entries = [item for item in entries if _build_student_key(item) in self._stored_students]
+        stored_entries = [
+            item for item in entries if _build_student_key(item) in self._stored_students
+        ]
         self._original_entries: dict[tuple[str, date], Entry] = {}
         for entry in [*stored_entries, *entries]:
             self._original_entries.setdefault(_build_rotation_key(entry), entry)

@@ -11,6 +11,8 @@ from dataclasses import dataclass
 import phonenumbers
 from phonenumbers import PhoneNumber, PhoneNumberFormat, PhoneNumberMatcher, PhoneNumberType
 
+from codetrail.core.unreadable_values import is_readable
+
 EXTENSION_PREFIX = ";ext="
 # What a spreadsheet leaves of 01012345678 when it treats the cell as a number.
 NUMERIC_CELL = re.compile(r"([1-9]\d+)(\.0+)?")
@@ -47,6 +49,8 @@ def parse_phone_number(text: str, *, region: str | None) -> str | None:
 
 def format_phone_number(phone_number: str, *, region: str | None) -> str:
     """Format a stored number as people in `region` write it."""
+    if not is_readable(phone_number):
+        return phone_number
     number = phonenumbers.parse(phone_number)
     is_national = region in phonenumbers.region_codes_for_country_code(number.country_code or 0)
     number_format = PhoneNumberFormat.NATIONAL if is_national else PhoneNumberFormat.INTERNATIONAL

@@ -1,6 +1,12 @@
 from django.urls import path
 
-from codetrail.students.views import contacts, guardian_phones, invite_codes, paper_consents, photo_consents
+from codetrail.students.views import (
+    contacts,
+    guardian_phones,
+    invite_codes,
+    paper_consents,
+    photo_consents,
+)
 
 urlpatterns = [
     path("students/<uuid:student_id>/invite-codes", invite_codes.InviteCodeListView.as_view()),

@@ -19,6 +19,7 @@ from tests.format_recording import (
     accounts,
     attendance,
     classes,
+    contacts,
     families,
     learning,
     meetings,
@@ -46,6 +47,7 @@ def run_scenario(scenario):
     accounts.create_staff(scenario)
     families.create_students(scenario)
     families.create_guardians(scenario)
+    contacts.create_contacts(scenario)
     classes.create_courses(scenario)
     classes.create_classes(scenario)
     attendance.record_past_lessons(scenario)

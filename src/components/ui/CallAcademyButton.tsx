@@ -1,7 +1,5 @@
-import { Linking } from "react-native";
-
 import { useAcademy } from "@/hooks/account";
-import { showSnackbar } from "@/state/snackbarStore";
+import { openDialer } from "@/services/dialer";
 
 import { Button } from "./Button";
 
@@ -12,19 +10,13 @@ export function CallAcademyButton() {
     return null;
   }
 
-  function openDialer() {
-    Linking.openURL(buildTelUrl(phoneNumber)).catch(() =>
-      showSnackbar(`This device can’t make calls. The number is ${phoneNumber}.`),
-    );
-  }
-
   return (
     <Button
       label="Call the academy"
       icon="phone-outline"
       variant="secondary"
       isCompact
-      onPress={openDialer}
+      onPress={() => openDialer(buildTelUrl(phoneNumber), phoneNumber)}
     />
   );
 }

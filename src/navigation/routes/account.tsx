@@ -6,6 +6,7 @@ import { PasskeysScreen } from "@/screens/passkeys/PasskeysScreen";
 import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
 import { EmailChangeCodeScreen } from "@/screens/settings/EmailChangeCodeScreen";
 import { EmailChangeScreen } from "@/screens/settings/EmailChangeScreen";
+import { PhoneNumberScreen } from "@/screens/settings/PhoneNumberScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 
 import { Stack } from "../stack";
@@ -15,6 +16,7 @@ export const accountRoutes = (
     <Stack.Screen name="CreateAcademy" component={CreateAcademyScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+    <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />
     <Stack.Screen name="EmailChange" component={EmailChangeScreen} />
     <Stack.Screen name="EmailChangeCode" component={EmailChangeCodeScreen} />
     <Stack.Screen name="InviteCode" component={InviteCodeScreen} />

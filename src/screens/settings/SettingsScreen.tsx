@@ -32,6 +32,15 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             trailing={<Icon name="pencil-outline" color="textSecondary" />}
             onPress={() => navigation.navigate("DisplayName")}
           />
+          {account.role === "parent" && (
+            <ListRow
+              leading={<IconTile icon="phone-outline" />}
+              title={account.phone_number === null ? "Add your phone number" : "Phone number"}
+              description={account.phone_number ?? "So that staff can call you"}
+              requiresConnection
+              onPress={() => navigation.navigate("PhoneNumber")}
+            />
+          )}
         </ListCard>
         {account.role === "parent" && <ChildrenSection />}
         <ListCard>

@@ -1,10 +1,14 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 
 import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
 import { Avatar } from "@/components/ui/Avatar";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { type CheckInAction, useCheckIn } from "@/queries/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
 
 import { CheckInButtons } from "./CheckInButtons";
 import { ExcuseButton, MissingAlertButton } from "./FollowUpButtons";
@@ -59,9 +63,15 @@ export const StudentRow = memo(function StudentRow({
       }
       onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}
     >
-      <Text variant={statusTone ? "captionBold" : "caption"} color={statusTone ?? "textSecondary"}>
-        {isPending ? "Saving…" : text}
-      </Text>
+      <Row wraps style={styles.line}>
+        <Text
+          variant={statusTone ? "captionBold" : "caption"}
+          color={statusTone ?? "textSecondary"}
+        >
+          {isPending ? "Saving…" : text}
+        </Text>
+        {!isPending && Boolean(student.contacts?.length) && <CallHint />}
+      </Row>
       <StudentRemarks student={student} />
     </StudentRowLayout>
   );
@@ -78,6 +88,18 @@ function renderLeading(lessonId: string, student: TodayStudent) {
   return <Avatar name={student.name} />;
 }
 
+/** Shows that the sheet which the name opens has numbers to call. */
+function CallHint() {
+  return (
+    <Row style={styles.callHint}>
+      <Icon name="phone" size={13} color="accent" />
+      <Text variant="captionBold" color="accent">
+        Call
+      </Text>
+    </Row>
+  );
+}
+
 function StudentRemarks({ student }: { student: TodayStudent }) {
   return (
     <>
@@ -91,6 +113,14 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
           Consent missing
         </Text>
       )}
+      {student.care_note !== "" && (
+        <Row style={styles.line}>
+          <Icon name="alert-circle-outline" size={14} color="warning" />
+          <Text variant="caption" color="warning" numberOfLines={1} style={styles.careNote}>
+            {student.care_note}
+          </Text>
+        </Row>
+      )}
       {student.reported_reason !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           “{student.reported_reason}”
@@ -99,3 +129,9 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { columnGap: spacing.xs, rowGap: 0 },
+  callHint: { gap: 1 },
+  careNote: { flex: 1 },
+});

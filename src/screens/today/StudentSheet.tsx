@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { CancelBookingRow, MoveLessonRow } from "@/components/bookings/BookingRows";
+import { CareNoteBanner } from "@/components/contacts/CareNoteBanner";
 import { Banner } from "@/components/ui/Banner";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -11,6 +12,7 @@ import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas
 import { formatIsoDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
+import { CallCard } from "./CallCard";
 import type { OpenSheet } from "./sheetState";
 import { describeStudentStatus } from "./studentStatusText";
 
@@ -51,12 +53,17 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
     runSheetAction(() => navigation.navigate(name, { studentId: student.id }));
   }
 
+  function addContact() {
+    navigation.navigate("ContactForm", { student: { id: student.id, name: student.name } });
+  }
+
   return (
     <Sheet
       overline={joinDetails(lesson.class_name, describeStudentStatus(student).text)}
       title={student.name}
       onClose={onClose}
     >
+      {student.care_note !== "" && <CareNoteBanner text={student.care_note} />}
       {student.reported_reason !== null && (
         <Banner
           tone="info"
@@ -73,6 +80,9 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
       )}
       {student.is_missing_alert_sent && !student.is_missing_alert_undelivered && (
         <Banner tone="warning" icon="bell-check" message="The guardians have been told." />
+      )}
+      {student.contacts !== null && (
+        <CallCard contacts={student.contacts} onAddContact={() => runSheetAction(addContact)} />
       )}
       <ListCard>
         {canUndo && (
@@ -115,7 +125,7 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         <ListRow
           leading={<IconTile icon="account-outline" />}
           title="Student page"
-          description="Classes, guardians and consent"
+          description="Progress, timetable and contacts"
           onPress={() => openScreen("Student")}
         />
       </ListCard>

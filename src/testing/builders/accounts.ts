@@ -18,6 +18,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
     id: "grace",
     email: "grace@example.com",
     display_name: "Grace Park",
+    phone_number: null,
     role: "parent",
     academy: {
       id: "maple",

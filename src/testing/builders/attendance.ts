@@ -89,6 +89,8 @@ export function buildTodayStudent(overrides: Partial<TodayStudent> = {}): TodayS
     is_missing: false,
     is_missing_alert_sent: false,
     is_missing_alert_undelivered: false,
+    care_note: "",
+    contacts: null,
     reported_reason: null,
     ...overrides,
   };

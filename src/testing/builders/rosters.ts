@@ -14,6 +14,7 @@ export function buildRosterRow(overrides: Partial<RosterRow> = {}): RosterRow {
     added_class_names: [],
     added_enrollments: [],
     added_emails: [],
+    added_contacts: [],
     first_row_number: null,
     warnings: [],
     error_message: "",

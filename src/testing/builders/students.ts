@@ -1,4 +1,9 @@
-import type { StudentPage, StudentProfile, StudentRow } from "@/services/generated/api.schemas";
+import type {
+  ContactEntry,
+  StudentPage,
+  StudentProfile,
+  StudentRow,
+} from "@/services/generated/api.schemas";
 
 export function buildStudentRow(overrides: Partial<StudentRow> = {}): StudentRow {
   return {
@@ -47,6 +52,12 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     paper_consent: null,
     enrollments: [],
     due_makeups: [],
+    care_note: { text: "", version: "1" },
+    courses: [],
+    recent_attendance_rate: null,
+    last_feedback_date: null,
+    contacts: [],
+    can_add_contact: true,
     guardians: [
       {
         guardian_link_id: "grace-link",
@@ -59,6 +70,17 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     invite_codes: [],
     invitations: [],
     attention: { absence_streak: null, low_score: null },
+    ...overrides,
+  };
+}
+
+export function buildContactEntry(overrides: Partial<ContactEntry> = {}): ContactEntry {
+  const values = { name: "Sunja Lee", relation: "Grandmother", phone_number: "010-1234-5678" };
+  return {
+    ...values,
+    call_url: "tel:+821012345678",
+    has_app: false,
+    contact: { id: "sunja", ...values, version: "1" },
     ...overrides,
   };
 }

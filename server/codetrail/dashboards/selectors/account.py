@@ -8,12 +8,14 @@ from django.utils import timezone
 from codetrail.accounts.models import STAFF_ROLES, Role, User
 from codetrail.learning.selectors.feedback_feed import count_unread_feedback
 from codetrail.notices.selectors.inbox import count_unread_items
+from codetrail.students.selectors.contacts import find_guardian_phone_number
 from codetrail.students.selectors.guardians import Child, list_children
 
 
 @dataclass(frozen=True)
 class Account:
     user: User
+    phone_number: str | None
     children: list[Child]
     server_time: datetime
     needs_setup: bool
@@ -29,6 +31,7 @@ def get_account(*, user: User) -> Account:
     is_staff = user.role in STAFF_ROLES
     return Account(
         user=user,
+        phone_number=find_guardian_phone_number(parent=user) if user.role == Role.PARENT else None,
         children=children,
         server_time=timezone.now(),
         is_academy_creation_open=settings.ALLOW_ACADEMY_CREATION,

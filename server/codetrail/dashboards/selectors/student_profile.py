@@ -1,14 +1,23 @@
 from dataclasses import dataclass
+from datetime import date, timedelta
 
+from codetrail.attendance.rates import summarize_days
+from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
+from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, get_course_overview
+from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.privacy.selectors.student_records import has_records
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
 from codetrail.scheduling.selectors.student_timetable import TimetableEntry, list_timetable_entries
 from codetrail.students.ages import calculate_known_age
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
+from codetrail.students.selectors.care_notes import VersionedCareNote, get_care_note
 from codetrail.students.selectors.consents import is_consent_missing
+from codetrail.students.selectors.contacts import ContactEntry, can_add_contact, get_contact_entries
 from codetrail.timetable.selectors.makeups import Makeup, list_due_makeups
+
+RECENT_DAY_COUNT = 30
 
 
 @dataclass(frozen=True)
@@ -20,6 +29,12 @@ class StudentProfile:
     has_records: bool
     attention: StudentRiskFlags
     paper_consent: Consent | None
+    care_note: VersionedCareNote
+    courses: list[EnrolledCourse]
+    recent_attendance_rate: int | None
+    last_feedback_date: date | None
+    contacts: list[ContactEntry]
+    can_add_contact: bool
     enrollments: list[TimetableEntry]
     due_makeups: list[Makeup]
     guardians: list[GuardianLink]
@@ -32,6 +47,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
     links = GuardianLink.objects.filter(student=student).annotate_consent_status()
     # Row security shows no invite code to a teacher.
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
+    feedback_dates = list_feedback(student_id=student.id).values_list("class_date", flat=True)
     return StudentProfile(
         student=student,
         age=calculate_known_age(birth_date=student.birth_date, today=today),
@@ -40,9 +56,21 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         has_records=has_records(student=student),
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
+        care_note=get_care_note(student_id=student.id),
+        courses=get_course_overview(student_id=student.id, today=today).enrolled,
+        recent_attendance_rate=_calculate_recent_attendance_rate(student, today),
+        last_feedback_date=feedback_dates.first(),
+        contacts=get_contact_entries(student_ids=[student.id])[student.id],
+        can_add_contact=can_add_contact(student_id=student.id),
         enrollments=list_timetable_entries(student_id=student.id, today=today),
         due_makeups=list_due_makeups(student=student),
         guardians=list(links.select_related("parent").order_by("created_at")),
         invite_codes=list(invite_codes.order_by("created_at")),
         invitations=list_invitations(students=Student.objects.filter(id=student.id)),
     )
+
+
+def _calculate_recent_attendance_rate(student: Student, today: date) -> int | None:
+    start_date = today - timedelta(days=RECENT_DAY_COUNT - 1)
+    days = list_attendance_days(student_id=student.id, start_date=start_date, end_date=today)
+    return summarize_days(days).rate

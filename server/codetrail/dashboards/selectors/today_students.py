@@ -11,7 +11,7 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy
 from codetrail.attendance.alert_rules import get_missing_alert_key
 from codetrail.attendance.coverage import CheckIn, find_covering_check_in
-from codetrail.attendance.models import AbsenceReport
+from codetrail.attendance.models import AbsenceReport, AttendanceStatus
 from codetrail.attendance.selectors.alerts import get_alert_deliveries
 from codetrail.attendance.selectors.check_ins import get_check_ins
 from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
@@ -19,7 +19,9 @@ from codetrail.scheduling.models import Booking, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import build_sort_key
+from codetrail.students.selectors.care_notes import get_care_note_texts
 from codetrail.students.selectors.consents import get_consent_missing_ids
+from codetrail.students.selectors.contacts import ContactEntry, get_contact_entries
 
 # A student id and a lesson id.
 RowKey = tuple[UUID, UUID]
@@ -42,6 +44,9 @@ class TodayStudent:
     is_missing_alert_sent: bool
     is_missing_alert_undelivered: bool
     reported_reason: str | None
+    care_note: str
+    # None unless the student is missing or absent.
+    contacts: list[ContactEntry] | None
 
 
 def get_today_students(
@@ -73,6 +78,8 @@ def get_today_students(
         and key not in covering_check_ins
     }
     alert_deliveries = _get_alert_deliveries(missing_keys)
+    care_notes = get_care_note_texts(student_ids=names.keys())
+    contacts = _get_contacts(entries, missing_keys)
 
     students: defaultdict[UUID, list[TodayStudent]] = defaultdict(list)
     for key in _sort_by_name(list(entries), names):
@@ -94,6 +101,8 @@ def get_today_students(
             is_missing_alert_sent=key in alert_deliveries,
             is_missing_alert_undelivered=alert_deliveries.get(key) is False,
             reported_reason=reasons.get(key),
+            care_note=care_notes.get(record.student_id, ""),
+            contacts=contacts.get(key),
         )
         students[record.lesson_id].append(student)
     return students
@@ -151,6 +160,16 @@ def _get_alert_deliveries(keys: set[RowKey]) -> dict[RowKey, bool]:
         keys_by_alert[alert_key]: is_deliverable
         for alert_key, is_deliverable in get_alert_deliveries(keys_by_alert).items()
     }
+
+
+def _get_contacts(
+    entries: dict[RowKey, RosterEntry], missing_keys: set[RowKey]
+) -> dict[RowKey, list[ContactEntry]]:
+    keys = missing_keys | {
+        key for key, entry in entries.items() if entry.record.status == AttendanceStatus.ABSENT
+    }
+    contacts = get_contact_entries(student_ids={student_id for student_id, _ in keys})
+    return {(student_id, lesson_id): contacts[student_id] for student_id, lesson_id in keys}
 
 
 def _sort_by_name(keys: list[RowKey], names: dict[UUID, str]) -> list[RowKey]:

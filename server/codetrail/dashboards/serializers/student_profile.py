@@ -1,8 +1,10 @@
 from rest_framework import serializers
 
+from codetrail.learning.serializers.course_progress import StudentCourseSerializer
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
 from codetrail.students.models import ConsentStatus
+from codetrail.students.serializers.contacts import CareNoteSerializer, ContactEntrySerializer
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
 from codetrail.timetable.serializers.bookings import MakeupSerializer
@@ -69,6 +71,14 @@ class StudentProfileSerializer(serializers.Serializer):
     has_records = serializers.BooleanField(help_text="False if an admin can delete the student.")
     attention = StudentRiskFlagsSerializer()
     paper_consent = StudentPaperConsentSerializer(allow_null=True)
+    care_note = CareNoteSerializer()
+    courses = StudentCourseSerializer(many=True, help_text="The current and future courses.")
+    recent_attendance_rate = serializers.IntegerField(
+        allow_null=True, help_text="The percentage of the last 30 days."
+    )
+    last_feedback_date = serializers.DateField(allow_null=True)
+    contacts = ContactEntrySerializer(many=True)
+    can_add_contact = serializers.BooleanField()
     enrollments = StudentEnrollmentSerializer(many=True)
     due_makeups = MakeupSerializer(many=True)
     guardians = StudentGuardianSerializer(many=True)

@@ -4,6 +4,7 @@ from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.serializers.days import BookingSerializer
 from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.students.serializers.contacts import ContactEntrySerializer
 from codetrail.students.serializers.labels import StudentLabelField
 
 
@@ -34,6 +35,10 @@ class TodayStudentSerializer(serializers.Serializer):
     is_missing_alert_sent = serializers.BooleanField()
     is_missing_alert_undelivered = serializers.BooleanField()
     reported_reason = serializers.CharField(allow_null=True)
+    care_note = serializers.CharField()
+    contacts = ContactEntrySerializer(
+        many=True, allow_null=True, help_text="Null unless the student is missing or absent."
+    )
 
 
 class TodayLessonSerializer(serializers.Serializer):

@@ -40,4 +40,4 @@ def test_absent_student_has_contacts(teacher_client, student, lesson):
 def test_present_student_has_no_contacts(teacher_client, student, lesson):
     AttendanceFactory(student=student, lesson=lesson, status="present")
 
-    assert fetch_call_urls(teacher_client) == []
+    assert fetch_row(teacher_client)["contacts"] is None

@@ -6,6 +6,9 @@ from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import calculate_study_summary
 from codetrail.privacy.export import attendance_sheets, guardian_sheets, learning_sheets
 from codetrail.students.models import GuardianLink, SchoolLevel
+from codetrail.students.phone_numbers import format_phone_number
+from codetrail.students.phone_regions import get_phone_region
+from codetrail.students.selectors.contacts import find_guardian_phone_number
 
 
 def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
@@ -40,6 +43,7 @@ def _build_overview_sheet(link: GuardianLink) -> Sheet:
         ["School level", SchoolLevel(student.school_level).label],
         ["Academy", student.academy.name],
         ["Your relation", link.relation],
+        *_list_phone_rows(link),
         ["Total study minutes", study_summary.minutes],
         ["Total XP", study_summary.xp],
         ["Study streak in days", study_summary.streak],
@@ -47,3 +51,11 @@ def _build_overview_sheet(link: GuardianLink) -> Sheet:
         ["Time zone of all times", student.academy.timezone],
     ]
     return Sheet("Overview", ["Item", "Value"], rows)
+
+
+def _list_phone_rows(link: GuardianLink) -> list[list[CellValue]]:
+    phone_number = find_guardian_phone_number(parent=link.parent)
+    if phone_number is None:
+        return []
+    region = get_phone_region(link.student.academy.timezone)
+    return [["Your phone number", format_phone_number(phone_number, region=region)]]

@@ -4,10 +4,27 @@ from codetrail.core.deletion import list_reverse_relations
 from codetrail.core.row_security import bypass_row_security
 from codetrail.rosters.models import GuardianInvitation, RemovedGuardian
 from codetrail.scheduling.models import Booking, Enrollment
-from codetrail.students.models import Consent, InviteCode, Student
+from codetrail.students.models import (
+    CareNote,
+    Consent,
+    Contact,
+    InviteCode,
+    RemovedContact,
+    Student,
+)
 
 # What staff enter to set a student up. A row of any other table is a record.
-SETUP_MODELS = {Booking, Consent, Enrollment, GuardianInvitation, InviteCode, RemovedGuardian}
+SETUP_MODELS = {
+    Booking,
+    CareNote,
+    Consent,
+    Contact,
+    Enrollment,
+    GuardianInvitation,
+    InviteCode,
+    RemovedContact,
+    RemovedGuardian,
+}
 
 
 @bypass_row_security()

@@ -37,7 +37,10 @@ EXCLUSION_REASONS = {
     "privacy.DeletionRequest": "A guardian's own request, which Settings shows in full.",
     "rosters.GuardianInvitation": "Holds the e-mail addresses of other guardians.",
     "rosters.RemovedGuardian": "Holds only the hash of another guardian's address.",
+    "students.CareNote": "For staff only: it can restrict who picks the child up.",
+    "students.Contact": "For staff only: it holds the numbers of other people.",
     "students.InviteCode": "A credential that links a further guardian.",
+    "students.RemovedContact": "Holds only the hash of a contact's former number.",
 }
 
 

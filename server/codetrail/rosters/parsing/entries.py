@@ -36,7 +36,9 @@ class Entry:
     warnings: list[str]
 
 
-def parse_entry(values: RowValues, *, date_orders: Sequence[DateOrder], today: date, phone_region: str | None) -> Entry:
+def parse_entry(
+    values: RowValues, *, date_orders: Sequence[DateOrder], today: date, phone_region: str | None
+) -> Entry:
     """Raises InvalidRowError for the name or the birth date. No other cell invalidates a row."""
     _validate_name(values.name)
     birth_date = _parse_birth_date(values.birth_date, date_orders=date_orders, today=today)

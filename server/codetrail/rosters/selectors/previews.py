@@ -71,7 +71,9 @@ def get_roster_preview(
         raise InvalidInputError("The roster’s columns have changed. Choose the file again.")
 
     contact_columns = group_contact_columns(table.titles, fields)
-    values = [extract_values(row, fields=fields, contact_columns=contact_columns) for row in table.rows]
+    values = [
+        extract_values(row, fields=fields, contact_columns=contact_columns) for row in table.rows
+    ]
     date_texts = [row_values.birth_date for row_values in values]
     possible_orders = list_possible_orders(date_texts)
     ambiguous_date = find_ambiguous_date(date_texts, orders=possible_orders)
@@ -120,7 +122,9 @@ def _plan_rows(
             )
             continue
         try:
-            entries.append(parse_entry(values, date_orders=date_orders, today=today, phone_region=region))
+            entries.append(
+                parse_entry(values, date_orders=date_orders, today=today, phone_region=region)
+            )
         except InvalidRowError as error:
             rows.append(_build_invalid_row(values, error))
     rows += map(_create_planner(academy, entries).plan_row, entries)

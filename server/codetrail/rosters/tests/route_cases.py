@@ -36,6 +36,7 @@ def build_group_input(tenant):
 
 
 ROUTE_CASES = [
+    RouteCase("GET /roster/template", ALL_ADMINS),
     RouteCase("GET /staff", ALL_ADMINS),
     RouteCase(
         "POST /staff-invitations", ALL_ADMINS, lambda tenant: RouteInput(data=STAFF_INVITATION)

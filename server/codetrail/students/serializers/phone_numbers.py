@@ -1,7 +1,6 @@
 from django.utils import timezone
 from rest_framework import serializers
 
-from codetrail.core.unreadable_values import is_readable
 from codetrail.students.phone_numbers import (
     format_example_number,
     format_phone_number,
@@ -24,8 +23,6 @@ class StoredPhoneNumberField(serializers.CharField):
         return phone_number
 
     def to_representation(self, value: str) -> str:
-        if not is_readable(value):
-            return value
         return format_phone_number(value, region=_get_current_region())
 
 

@@ -10,7 +10,9 @@ from codetrail.students.invite_codes import (
     hash_invite_code,
 )
 from codetrail.students.models import (
+    CareNote,
     Consent,
+    Contact,
     GuardianLink,
     InviteCode,
     PhotoConsent,
@@ -69,6 +71,22 @@ class PhotoConsentFactory(factory.django.DjangoModelFactory):
 
     status = PhotoConsentStatus.AGREED
     text_version = 1
+
+
+class ContactFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Contact
+
+    name = "Sunja Lee"
+    relation = "Grandmother"
+    phone_number = factory.Sequence(lambda index: f"+82109000{index % 10_000:04}")
+
+
+class CareNoteFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = CareNote
+
+    text = "Her grandmother picks her up."
 
 
 def create_consented_parent(*students):

@@ -1,8 +1,12 @@
 from uuid import uuid4
 
-from codetrail.students.tests.factories import InviteCodeFactory
+from codetrail.students.selectors.care_notes import get_care_note
+from codetrail.students.tests.contact_requests import CONTACT_FIELDS
+from codetrail.students.tests.factories import ContactFactory, InviteCodeFactory
 from tests.permissions.route_case import (
+    ALL_PARENTS,
     GUARDIANS,
+    OWN_STAFF,
     Caller,
     RouteCase,
     RouteInput,
@@ -28,7 +32,37 @@ def build_redemption_input(tenant):
     return RouteInput(data={"code": invite_code.code, "relation": "Father"})
 
 
+def build_contact_edit_input(tenant):
+    contact = ContactFactory(student=tenant.student)
+    body = {**CONTACT_FIELDS, "base_version": contact.version}
+    return RouteInput({"contact_id": contact.id}, body)
+
+
+def build_contact_deletion_input(tenant):
+    contact = ContactFactory(student=tenant.student)
+    return RouteInput({"contact_id": contact.id}, {"base_version": contact.version})
+
+
+def build_care_note_input(tenant):
+    version = get_care_note(student_id=tenant.student.id).version
+    return RouteInput(data={"text": "Peanut allergy.", "base_version": version})
+
+
 ROUTE_CASES = [
+    RouteCase(
+        "POST /students/{student_id}/contacts",
+        OWN_STAFF,
+        lambda tenant: RouteInput(data={"id": uuid4(), **CONTACT_FIELDS}),
+    ),
+    RouteCase("PUT /contacts/{contact_id}", OWN_STAFF, build_contact_edit_input),
+    RouteCase("DELETE /contacts/{contact_id}", OWN_STAFF, build_contact_deletion_input),
+    RouteCase("PUT /students/{student_id}/care-note", OWN_STAFF, build_care_note_input),
+    RouteCase(
+        "PUT /me/phone-number",
+        ALL_PARENTS,
+        lambda tenant: RouteInput(data={"phone_number": "010-1234-5678"}),
+    ),
+    RouteCase("DELETE /me/phone-number", ALL_PARENTS),
     RouteCase(
         "POST /students/{student_id}/invite-codes",
         {Caller.ADMIN},

@@ -6,6 +6,7 @@ from dev.seed.academy import seed_academy
 from dev.seed.attendance import seed_attendance
 from dev.seed.attendance_alerts import seed_attendance_alerts
 from dev.seed.bookings import seed_bookings
+from dev.seed.contacts import seed_contacts
 from dev.seed.courses import seed_courses
 from dev.seed.deletion_requests import seed_deletion_requests
 from dev.seed.invitations import seed_invitations
@@ -33,6 +34,7 @@ class Command(BaseCommand):
         seed_courses(academy=academy)
         seed_students(academy=academy)
         seed_photo_consents(academy=academy)
+        seed_contacts(academy=academy)
         seed_notices(academy=academy)
         seed_attendance(academy=academy)
         seed_attendance_alerts(academy=academy)

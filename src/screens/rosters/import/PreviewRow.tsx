@@ -5,7 +5,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Text } from "@/components/ui/Text";
-import type { RosterEnrollment, RosterRow } from "@/services/generated/api.schemas";
+import type { ContactValues, RosterEnrollment, RosterRow } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
@@ -89,7 +89,11 @@ function formatDescription(row: RosterRow): string {
     row.school_level && SCHOOL_LEVEL_LABELS[row.school_level],
     row.first_row_number !== null && `Also in row ${row.first_row_number}`,
   );
-  const additions = [...row.added_enrollments.map(formatEnrollment), ...row.added_emails];
+  const additions = [
+    ...row.added_enrollments.map(formatEnrollment),
+    ...row.added_emails,
+    ...row.added_contacts.map(formatContact),
+  ];
   const prefix = row.status === "changed" ? "Adds " : "";
   return [details, ...additions.map((addition) => prefix + addition)].join("\n");
 }
@@ -100,6 +104,10 @@ function formatEnrollment({
   own_weekdays,
 }: RosterEnrollment): string {
   return joinDetails(class_name, own_weekdays && formatWeekdays(own_weekdays), own_course_title);
+}
+
+function formatContact({ name, relation, phone_number }: ContactValues): string {
+  return joinDetails(name, relation, phone_number);
 }
 
 const styles = StyleSheet.create({

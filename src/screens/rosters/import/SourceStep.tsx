@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -11,8 +11,9 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
-import { type RosterDraft, usePreviewRoster } from "@/queries/rosterImport";
+import { type RosterDraft, usePreviewRoster, useShareRosterTemplate } from "@/queries/rosterImport";
 import { showSnackbar } from "@/state/snackbarStore";
+import { useColors } from "@/theme";
 
 import { RequestBanner } from "./RequestBanner";
 
@@ -88,8 +89,9 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
           <ListRow
             leading={<IconTile icon="table-plus" />}
             title="Optional columns"
-            description="School level, class, own course and days, guardian e-mail"
+            description="School level, class, own course and days, guardian e-mail, and contacts’ phone, name and relation"
           />
+          <TemplateRow />
         </ListCard>
         <Card>
           <Field label="Or paste cells">
@@ -107,6 +109,22 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
         </Card>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function TemplateRow() {
+  const colors = useColors();
+  const download = useShareRosterTemplate();
+  return (
+    <ListRow
+      leading={<IconTile icon="tray-arrow-down" />}
+      title="Get a template"
+      description="An empty Excel file with these columns"
+      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
+      requiresConnection
+      disabled={download.isPending}
+      onPress={() => download.mutate()}
+    />
   );
 }
 

@@ -11,6 +11,9 @@ export const FIELD_OPTIONS: Option<RosterColumnField>[] = [
   { value: "course", label: "Own course" },
   { value: "weekdays", label: "Own days" },
   { value: "guardian_email", label: "Guardian e-mail" },
+  { value: "contact_phone", label: "Contact’s phone" },
+  { value: "contact_name", label: "Contact’s name" },
+  { value: "contact_relation", label: "Contact’s relation" },
   { value: "ignored", label: "Not imported" },
 ];
 
@@ -19,6 +22,9 @@ const REPEATABLE_FIELDS: RosterColumnField[] = [
   "course",
   "weekdays",
   "guardian_email",
+  "contact_phone",
+  "contact_name",
+  "contact_relation",
   "ignored",
 ];
 

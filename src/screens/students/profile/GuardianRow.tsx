@@ -27,7 +27,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   function confirmUnlinking() {
     requestConfirmation({
       title: `Remove ${displayName}?`,
-      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled. ${RECORDING_RULE}`,
+      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled. A contact that staff entered for them stays. ${RECORDING_RULE}`,
       confirmLabel: "Remove guardian",
       isDestructive: true,
       onConfirm: unlinkGuardian.mutate,

@@ -1,11 +1,20 @@
+import { CareNoteBanner } from "@/components/contacts/CareNoteBanner";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { IconButton } from "@/components/ui/IconButton";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useStudentProfileQuery } from "@/queries/students";
+import type { StudentProfile } from "@/services/generated/api.schemas";
+import { useIsOffline } from "@/state/connectionStore";
+import { formatAge, formatBirthDate } from "@/utils/ages";
+import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
+import { joinDetails } from "@/utils/text";
 
+import { ContactsSection } from "../contacts/ContactsSection";
 import { TimetableSection } from "../timetable/TimetableSection";
 import { ArchiveStudentButton, RestoreStudentCard } from "./ArchiveControls";
 import { AttentionCard } from "./AttentionCard";
@@ -13,10 +22,11 @@ import { DeleteStudentButton } from "./DeleteStudentButton";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
 import { RecordsCard } from "./RecordsCard";
-import { StudentHero } from "./StudentHero";
+import { SummaryCard } from "./SummaryCard";
 
 export function StudentScreen({ navigation, route }: StackScreenProps<"Student">) {
   const isAdmin = useIsAdmin();
+  const isOffline = useIsOffline();
   const query = useStudentProfileQuery(route.params.studentId);
   const student = query.data?.student;
   const editButton = isAdmin && student && (
@@ -35,20 +45,39 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
     </>
   );
 
+  function editCareNote(profile: StudentProfile) {
+    navigation.navigate("CareNoteForm", { student: profile.student, careNote: profile.care_note });
+  }
+
   return (
-    <Screen overline="Student" title={student?.name ?? "Profile"} trailing={editButton}>
+    <Screen
+      overline={query.data ? describeStudent(query.data) : "Student"}
+      title={student?.name ?? "Profile"}
+      trailing={editButton}
+    >
       <QueryBody query={query} errorTitle="We couldn’t load this student" skeleton={skeleton}>
         {(profile) => (
           <>
-            <StudentHero profile={profile} />
+            {profile.care_note.text !== "" && (
+              <CareNoteBanner
+                text={profile.care_note.text}
+                onEdit={isOffline ? undefined : () => editCareNote(profile)}
+              />
+            )}
             {profile.student.archived && <RestoreStudentCard student={profile.student} />}
             {!profile.student.archived && profile.is_consent_missing && (
               <MissingConsentCard profile={profile} />
             )}
+            <SummaryCard profile={profile} />
             <AttentionCard studentId={profile.student.id} attention={profile.attention} />
-            <RecordsCard studentId={profile.student.id} />
             <TimetableSection profile={profile} />
+            <ContactsSection profile={profile} />
+            <SectionHeading title="Records" />
+            <RecordsCard studentId={profile.student.id} />
             <GuardiansSection profile={profile} />
+            <Text variant="caption" color="textSecondary" isCentered>
+              {formatBirthDate(profile.student.birth_date)}
+            </Text>
             {isAdmin && !profile.student.archived && (
               <ArchiveStudentButton student={profile.student} />
             )}
@@ -58,4 +87,8 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
       </QueryBody>
     </Screen>
   );
+}
+
+function describeStudent({ student, age }: StudentProfile): string {
+  return joinDetails(formatAge(age), SCHOOL_LEVEL_LABELS[student.school_level]);
 }
