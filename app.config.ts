@@ -46,14 +46,14 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,
     allowBackup: false,
+    // Before Android 10, expo-image-picker opens the camera only with both permissions.
+    permissions: ["android.permission.CAMERA", "android.permission.WRITE_EXTERNAL_STORAGE"],
     // Expo's template and libraries declare these for features that the app does not use.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
-      "android.permission.CAMERA",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
     // Android issues a push token only to an app that is built with this file.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -79,8 +79,8 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Codetrail uses the photos that you choose to attach to a notice.",
-        cameraPermission: UNUSED_PERMISSION,
+        photosPermission: "Codetrail uses the photos that you choose for a project or a notice.",
+        cameraPermission: "Codetrail uses the camera when you photograph a student’s project.",
         microphonePermission: false,
       },
     ],

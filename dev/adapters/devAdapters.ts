@@ -5,15 +5,19 @@ import type { Adapters } from "@/adapters/AdaptersContext";
 import { cipher } from "@/adapters/cipher";
 import { DateTimePicker } from "@/adapters/DateTimePicker";
 import { filePicker } from "@/adapters/filePicker";
+import { photoPicker } from "@/adapters/photoPicker";
 import { secureStorage } from "@/adapters/secureStorage";
 import { sharing } from "@/adapters/sharing";
+import { thumbnailDirectory } from "@/adapters/thumbnailDirectory";
 import { viewer } from "@/adapters/viewer";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserFilePicker } from "./browserFilePicker";
 import { browserPasskeyAuthenticator } from "./browserPasskeyAuthenticator";
+import { browserPhotoPicker } from "./browserPhotoPicker";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
+import { browserThumbnailDirectory } from "./browserThumbnailDirectory";
 import { expoGoPasskeyAuthenticator } from "./expoGoPasskeyAuthenticator";
 import { fakeAppStore } from "./fakeAppStore";
 import { fakeCalendar } from "./fakeCalendar";
@@ -29,9 +33,11 @@ export const devAdapters: Adapters = {
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   filePicker: isBrowser ? browserFilePicker : filePicker,
   passkeyAuthenticator: isBrowser ? browserPasskeyAuthenticator : expoGoPasskeyAuthenticator,
+  photoPicker: isBrowser ? browserPhotoPicker : photoPicker,
   push: fakePush,
   secureStorage: isBrowser ? browserStorage : secureStorage,
   sharing: isBrowser ? browserSharing : sharing,
   SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
+  thumbnailDirectory: isBrowser ? browserThumbnailDirectory : thumbnailDirectory,
   viewer,
 };

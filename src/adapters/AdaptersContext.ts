@@ -7,9 +7,11 @@ import type { Cipher } from "./cipher";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { FilePicker } from "./filePicker";
 import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
+import type { PhotoPicker } from "./photoPicker";
 import type { Push } from "./push";
 import type { SecureStorage } from "./secureStorage";
 import type { Sharing } from "./sharing";
+import type { ThumbnailDirectory } from "./thumbnailDirectory";
 import type { Viewer } from "./viewer";
 
 /** The device features that the entry point passes to `<App>`. */
@@ -20,11 +22,13 @@ export interface Adapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   passkeyAuthenticator: PasskeyAuthenticator;
+  photoPicker: PhotoPicker;
   push: Push;
   secureStorage: SecureStorage;
   sharing: Sharing;
   /** A text input that moves its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  thumbnailDirectory: ThumbnailDirectory;
   viewer: Viewer;
 }
 

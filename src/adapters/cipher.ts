@@ -1,5 +1,7 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
 
+import { decodeBase64 } from "@/utils/base64";
+
 /** AES-256-GCM. Keys and ciphertexts are base64 strings. */
 export interface Cipher {
   generateKey: () => Promise<string>;
@@ -22,8 +24,7 @@ export const cipher: Cipher = {
   async decryptText(ciphertext, key) {
     const aesKey = await AESEncryptionKey.import(key, "base64");
     // On Android, fromCombined accepts only bytes.
-    const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-    const sealedData = AESSealedData.fromCombined(bytes);
+    const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
     const output = await aesDecryptAsync(sealedData, aesKey);
     // Android 7 to 8.1 pad `output` with one zero byte for each byte of the tag.
     const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;

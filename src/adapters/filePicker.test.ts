@@ -55,10 +55,13 @@ test("a cancelled picker returns no file", async () => {
   expect(await filePicker.pickDocuments({ allowsMultiple: true })).toEqual([]);
 });
 
-test.each(["DocumentPicker", "ImagePicker"])("deleteCopies clears %s", async (directoryName) => {
-  const file = createCopy(directoryName, "roster.csv");
+test.each(["DocumentPicker", "ImagePicker", "ImageManipulator"])(
+  "deleteCopies clears %s",
+  async (directoryName) => {
+    const file = createCopy(directoryName, "roster.csv");
 
-  await filePicker.deleteCopies();
+    await filePicker.deleteCopies();
 
-  expect(file.exists).toBe(false);
-});
+    expect(file.exists).toBe(false);
+  },
+);

@@ -27,8 +27,8 @@ const DEFAULT_MIME_TYPE = "application/octet-stream";
 // React Native percent-encodes a part's file name, which can then exceed the server's limit for a
 // part's headers. A request that needs the real name sends it as a field.
 const PART_FILE_NAME = "upload";
-// The cache directories of expo-document-picker and expo-image-picker.
-const COPY_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker"];
+// The cache directories of expo-document-picker, expo-image-picker and expo-image-manipulator.
+const COPY_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
 
 export const filePicker: FilePicker = {
   async pickDocuments({ allowsMultiple }) {
@@ -59,9 +59,12 @@ export const filePicker: FilePicker = {
   },
 };
 
-function createPickedFile(uri: string, name: string, mimeType: string | undefined): PickedFile {
+export function createFormValue(uri: string, mimeType: string): Blob {
   // React Native's FormData ignores a blob's bytes and streams the file at its own `uri` property.
-  const emptyBlob = new Blob([], { type: mimeType ?? DEFAULT_MIME_TYPE });
-  const formValue = Object.assign(emptyBlob, { uri, name: PART_FILE_NAME });
+  return Object.assign(new Blob([], { type: mimeType }), { uri, name: PART_FILE_NAME });
+}
+
+function createPickedFile(uri: string, name: string, mimeType: string | undefined): PickedFile {
+  const formValue = createFormValue(uri, mimeType ?? DEFAULT_MIME_TYPE);
   return { name, size: new File(uri).size, formValue };
 }

@@ -74,22 +74,22 @@ test("iOS has the push entitlement", () => {
 
 test("the Android manifest requests only permissions that the app uses", () => {
   expect(listAndroidPermissions({ isRemoved: false })).toEqual([
+    "CAMERA",
     "INTERNET",
     "READ_CALENDAR",
     "VIBRATE",
     "WRITE_CALENDAR",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
 });
 
 test("the Android manifest removes the unused permissions of libraries", () => {
   expect(listAndroidPermissions({ isRemoved: true })).toEqual([
     "ACCESS_WIFI_STATE",
-    "CAMERA",
     "READ_EXTERNAL_STORAGE",
     "RECEIVE_BOOT_COMPLETED",
     "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",
-    "WRITE_EXTERNAL_STORAGE",
   ]);
 });
 

@@ -7,9 +7,11 @@ import { cipher } from "./cipher";
 import { DateTimePicker } from "./DateTimePicker";
 import { filePicker } from "./filePicker";
 import { passkeyAuthenticator } from "./passkeyAuthenticator";
+import { photoPicker } from "./photoPicker";
 import { push } from "./push";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
+import { thumbnailDirectory } from "./thumbnailDirectory";
 import { viewer } from "./viewer";
 
 export const phoneAdapters: Adapters = {
@@ -19,9 +21,11 @@ export const phoneAdapters: Adapters = {
   DateTimePicker,
   filePicker,
   passkeyAuthenticator,
+  photoPicker,
   push,
   secureStorage,
   sharing,
   SheetTextInput: BottomSheetTextInput,
+  thumbnailDirectory,
   viewer,
 };

@@ -1,22 +1,23 @@
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { getConsentedChildIds } from "@/services/account";
+import { getConsentedChildIds, getPhotoConsentedChildIds } from "@/services/account";
 
 import { useAccount } from "./account";
 
 /**
  * Deletes the app's unencrypted copies of picked and shared files on mount. Shared files are also
- * deleted when access to a child changes or a student is deleted.
+ * deleted when access to a child or a child's photos changes, or a student is deleted.
  */
 export function useFileCleanup(): void {
   const { filePicker, sharing } = useAdapters();
   const account = useAccount();
   const childIdList = getConsentedChildIds(account).join(",");
+  const photoChildIdList = getPhotoConsentedChildIds(account).join(",");
   useEffect(() => {
     void filePicker.deleteCopies();
   }, [filePicker]);
   useEffect(() => {
     void sharing.deleteSharedFiles();
-  }, [sharing, childIdList, account.deleted_student_count]);
+  }, [sharing, childIdList, photoChildIdList, account.deleted_student_count]);
 }

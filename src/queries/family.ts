@@ -10,9 +10,17 @@ import type {
   ConsentInput,
   InviteCodeRedemption,
   LinkedChild,
+  PhotoConsentInputAnswer,
 } from "@/services/generated/api.schemas";
 import { selectChild, useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
+import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
+
+const PHOTO_ANSWER_MESSAGES: Record<PhotoConsentInputAnswer, string> = {
+  agree: "You have allowed project photos.",
+  refuse: "No photos will be added.",
+  skip: "You can allow photos later in Settings.",
+};
 
 /** Links the code's child to the account and selects that child. */
 export function redeemInviteCode(redemption: InviteCodeRedemption): Promise<Child> {
@@ -34,6 +42,23 @@ export function grantConsent(studentId: string, input: ConsentInput): Promise<vo
     api
       .grantConsent(studentId, input)
       .then(() => updateCachedChild(studentId, { consent_status: "active" })),
+  );
+}
+
+export function useAnswerPhotoConsent(
+  studentId: string,
+  answer: PhotoConsentInputAnswer,
+  onSuccess?: () => void,
+) {
+  return useActionMutation(
+    async () => {
+      const input = { answer, text_version: PHOTO_CONSENT_TEXT_VERSION };
+      await updateCachedChild(studentId, await api.answerPhotoConsent(studentId, input));
+    },
+    () => {
+      onSuccess?.();
+      showSnackbar(PHOTO_ANSWER_MESSAGES[answer]);
+    },
   );
 }
 

@@ -2,6 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 
 import { getAccount } from "./generated/api";
 import type { Account, Child } from "./generated/api.schemas";
+import { discardAllPictures } from "./pictures";
 import { queryClient } from "./queryClient";
 import { saveQueries } from "./queryPersistence";
 
@@ -12,6 +13,13 @@ export const accountQueryOptions = queryOptions({ queryKey: [ACCOUNT_KEY], query
 export function getConsentedChildIds(account: Account): string[] {
   return account.children
     .filter((child) => child.consent_status === "active")
+    .map((child) => child.id);
+}
+
+/** Returns the ids of the children whose photos the parent may see. */
+export function getPhotoConsentedChildIds(account: Account): string[] {
+  return account.children
+    .filter((child) => child.consent_status === "active" && child.photo_consent_status === "agreed")
     .map((child) => child.id);
 }
 
@@ -50,6 +58,7 @@ function getCachedAccount(): Account | undefined {
 /** Removes the data from storage too, before any screen shows that access to it has ended. */
 async function discardInaccessibleData(account: Account): Promise<void> {
   await discardUnconsentedChildren(account);
+  await discardUnconsentedPictures(account);
   await discardDeletedStudents(account);
 }
 
@@ -64,6 +73,20 @@ async function discardUnconsentedChildren(account: Account): Promise<void> {
         queryKey[0] !== ACCOUNT_KEY && !childIds.some((id) => queryKey.includes(id)),
     });
     await saveQueries();
+  }
+}
+
+/** If `account` has lost access to a child's photos, discards them and that child's queries. */
+async function discardUnconsentedPictures(account: Account): Promise<void> {
+  const cachedAccount = getCachedAccount();
+  const previousIds = cachedAccount ? getPhotoConsentedChildIds(cachedAccount) : [];
+  const lostIds = previousIds.filter((id) => !getPhotoConsentedChildIds(account).includes(id));
+  if (lostIds.length > 0) {
+    void queryClient.resetQueries({
+      predicate: ({ queryKey }) => lostIds.some((id) => queryKey.includes(id)),
+    });
+    // A stored picture does not record its child.
+    await discardAllPictures();
   }
 }
 

@@ -7,13 +7,15 @@ import { hideSnackbar } from "@/state/snackbarStore";
 import { restoreDrafts } from "@/drafts/persistence";
 import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
 import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
+import { clearPictureMemory } from "./pictures";
 import { queryClient } from "./queryClient";
 import { restoreQueries } from "./queryPersistence";
 import { restoreSelectedChild } from "./selectedChildPersistence";
+import { clearThumbnailStorage, openThumbnailStorage } from "./thumbnailStorage";
 
 export type SessionAdapters = Pick<
   Adapters,
-  "cipher" | "filePicker" | "push" | "secureStorage" | "sharing"
+  "cipher" | "filePicker" | "push" | "secureStorage" | "sharing" | "thumbnailDirectory"
 >;
 
 const TOKEN_ITEM = "session-token";
@@ -25,9 +27,15 @@ export async function restoreSession(adapters: SessionAdapters): Promise<void> {
     const token = await secureStorage.getItem(TOKEN_ITEM);
     if (token !== null) {
       // The session needs only `token`, so other unreadable items must not prevent its restoration.
-      const encryptionKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM).catch(() => null);
-      openEncryptedStorage(cipher, encryptionKey ?? (await replaceEncryptionKey(adapters)));
-      await Promise.allSettled([restoreQueries(), restoreDrafts(), restoreSelectedChild()]);
+      const storedKey = await secureStorage.getItem(ENCRYPTION_KEY_ITEM).catch(() => null);
+      const encryptionKey = storedKey ?? (await replaceEncryptionKey(adapters));
+      openEncryptedStorage(cipher, encryptionKey);
+      await Promise.allSettled([
+        restoreQueries(),
+        restoreDrafts(),
+        restoreSelectedChild(),
+        openThumbnailStorage(adapters, encryptionKey),
+      ]);
       useSessionStore.setState({ token });
     }
   } finally {
@@ -45,6 +53,7 @@ export async function startSession(token: string, adapters: SessionAdapters): Pr
   const encryptionKey = await replaceEncryptionKey(adapters);
   await secureStorage.setItem(TOKEN_ITEM, token);
   openEncryptedStorage(cipher, encryptionKey);
+  await openThumbnailStorage(adapters, encryptionKey);
   useSessionStore.setState({ token, isNewSession: true });
 }
 
@@ -70,6 +79,8 @@ export async function endSession(adapters: SessionAdapters): Promise<void> {
   queryClient.clear();
   await Promise.all([
     clearEncryptedStorage(),
+    clearThumbnailStorage(adapters),
+    clearPictureMemory(),
     secureStorage.removeItem(TOKEN_ITEM),
     secureStorage.removeItem(ENCRYPTION_KEY_ITEM),
     sharing.deleteSharedFiles(),
@@ -78,8 +89,9 @@ export async function endSession(adapters: SessionAdapters): Promise<void> {
 }
 
 /** Deletes the items that the previous key encrypted, and returns the new key. */
-async function replaceEncryptionKey({ cipher, secureStorage }: SessionAdapters): Promise<string> {
-  await clearEncryptedStorage();
+async function replaceEncryptionKey(adapters: SessionAdapters): Promise<string> {
+  const { cipher, secureStorage } = adapters;
+  await Promise.all([clearEncryptedStorage(), clearThumbnailStorage(adapters)]);
   const encryptionKey = await cipher.generateKey();
   await secureStorage.setItem(ENCRYPTION_KEY_ITEM, encryptionKey);
   return encryptionKey;

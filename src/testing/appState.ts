@@ -3,6 +3,7 @@ import { setMaxListeners } from "node:events";
 
 import { useGradingStore } from "@/drafts/store";
 import { httpClient } from "@/services/httpClient";
+import { pictureClient } from "@/services/pictures";
 import { queryClient } from "@/services/queryClient";
 import { useConfirmationStore } from "@/state/confirmationStore";
 import { useConnectionStore } from "@/state/connectionStore";
@@ -24,6 +25,7 @@ export async function closeApp(): Promise<void> {
   abortRequests();
   await cleanupAsync();
   queryClient.clear();
+  pictureClient.clear();
   STORES.forEach((store) => store.setState(store.getInitialState(), true));
 }
 

@@ -5,6 +5,7 @@ import type { Adapters } from "@/adapters/AdaptersContext";
 import type { Cipher } from "@/adapters/cipher";
 import type { DateTimePickerProps } from "@/adapters/DateTimePicker";
 import type { SecureStorage } from "@/adapters/secureStorage";
+import type { ThumbnailDirectory } from "@/adapters/thumbnailDirectory";
 
 import { createFakePush } from "./fakePush";
 
@@ -32,6 +33,16 @@ function createFakeSecureStorage(): SecureStorage {
   };
 }
 
+function createFakeThumbnailDirectory(): ThumbnailDirectory {
+  const files = new Map<string, { name: string; text: string; modifiedAt: number }>();
+  return {
+    listFiles: async () => [...files.values()],
+    readFile: async (name) => files.get(name).text,
+    writeFile: async (name, text) => void files.set(name, { name, text, modifiedAt: Date.now() }),
+    deleteFile: async (name) => void files.delete(name),
+  };
+}
+
 export function createFakeAdapters(): Adapters {
   return {
     appStore: { openListing: jest.fn(async () => undefined) },
@@ -49,10 +60,16 @@ export function createFakeAdapters(): Adapters {
       createCredential: jest.fn(async () => null),
       getCredential: jest.fn(async () => null),
     },
+    photoPicker: {
+      takePhoto: jest.fn(async () => []),
+      pickPhotos: jest.fn(async () => []),
+      deletePhotos: jest.fn(),
+    },
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
     SheetTextInput: TextInput,
+    thumbnailDirectory: createFakeThumbnailDirectory(),
     viewer: { openUrl: jest.fn(async () => undefined) },
   };
 }

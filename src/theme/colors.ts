@@ -19,6 +19,8 @@ const sharedColors = {
   progressLow: "#C2620A",
   badge: "#DC2626",
   backdrop: "#030A1499",
+  viewer: "#030A14",
+  viewerBar: "#030A14CC",
 };
 
 export const lightColors = {

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidBackButton } from "@/hooks/androidBackButton";
 import { hideSnackbar } from "@/state/snackbarStore";
 import { radii, spacing, useColors } from "@/theme";
 
@@ -84,22 +85,6 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
       </View>
     </Portal>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  // BackHandler calls the newest listener first. Subscribe only on mount, so that a dialog opened
-  // above the sheet receives the event before the sheet does.
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== "android") {
-      return;
-    }
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 const styles = StyleSheet.create({
