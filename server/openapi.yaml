@@ -5507,12 +5507,17 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: Null if every unit is completed.
+          description: The last unit if all are completed. Null without units.
         steps:
           type: array
           items:
             $ref: '#/components/schemas/CourseStep'
           description: The unarchived units in order.
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
+          description: Newest first.
         solved_count:
           type: integer
         average_score:
@@ -5529,6 +5534,7 @@ components:
       - current_unit_id
       - is_enrolled
       - progress
+      - projects
       - solved_count
       - steps
       - student_name
@@ -7172,6 +7178,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/UnitLabel'
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
         unit_scores:
           type: array
           items:
@@ -7186,6 +7196,7 @@ components:
       - highlights
       - is_month_over
       - previous
+      - projects
       - student_name
       - unit_scores
       - xp_totals

@@ -10,6 +10,9 @@ from codetrail.learning.scores import calculate_average_score, get_latest_scores
 from codetrail.learning.selectors.certificates import Certificate, get_certificates
 from codetrail.learning.selectors.records import list_attempt_records, list_score_records
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
+from codetrail.learning.unit_statuses import find_current_unit_id
+from codetrail.projects.models import Project
+from codetrail.projects.selectors import list_project_summaries
 from codetrail.students.models import Student
 
 
@@ -29,6 +32,7 @@ class CourseProgressDetail:
     progress: CourseProgress
     current_unit_id: UUID | None
     steps: list[CourseStep]
+    projects: list[Project]
     solved_count: int
     average_score: int | None
     certificate: Certificate | None
@@ -37,15 +41,11 @@ class CourseProgressDetail:
 def get_course_progress_detail(
     *, student: Student, course: Course, today: date
 ) -> CourseProgressDetail:
-    units = [
-        build_unit_label(unit=unit, course=course)
-        for unit in course.units.all()
-        if not unit.archived
-    ]
+    units = [unit for unit in course.units.all() if not unit.archived]
+    labels = [build_unit_label(unit=unit, course=course) for unit in units]
     progress_rows = UnitProgress.objects.filter(student=student, unit__course=course)
     statuses = {row.unit_id: row.status for row in progress_rows}
     reached_dates = {row.unit_id: row.reached_on for row in progress_rows}
-    progress = calculate_course_progress(units=units, statuses=statuses)
     attempt_records = list_attempt_records(student_id=student.id, unit__course=course)
     score_records = list_score_records(student_id=student.id, unit__course=course)
     scores = {unit_id: item.score for unit_id, item in get_latest_scores(score_records).items()}
@@ -53,8 +53,8 @@ def get_course_progress_detail(
         student=student,
         course=course,
         is_enrolled=student.enrollments.filter_unfinished(today).filter(course=course).exists(),
-        progress=progress,
-        current_unit_id=_find_current_unit_id(progress, reached_dates),
+        progress=calculate_course_progress(units=labels, statuses=statuses),
+        current_unit_id=find_current_unit_id(units, course.id, statuses),
         steps=[
             CourseStep(
                 unit=unit,
@@ -62,16 +62,10 @@ def get_course_progress_detail(
                 reached_on=reached_dates.get(unit.id),
                 score=scores.get(unit.id),
             )
-            for unit in units
+            for unit in labels
         ],
+        projects=list(list_project_summaries(student_id=student.id).filter(unit__course=course)),
         solved_count=len(list_solved_problems(attempt_records)),
         average_score=calculate_average_score(score_records),
         certificate=get_certificates(student_id=student.id, courses=[course]).get(course),
     )
-
-
-def _find_current_unit_id(progress: CourseProgress, reached_dates: dict[UUID, date]) -> UUID | None:
-    """Return the unit in progress that was started last, or else the next unit."""
-    if progress.in_progress_units:
-        return max(progress.in_progress_units, key=lambda unit: reached_dates[unit.id]).id
-    return progress.next_unit.id if progress.next_unit else None

@@ -11,6 +11,8 @@ from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.learning.selectors.months import LearningMonth, get_learning_months
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
+from codetrail.projects.models import Project
+from codetrail.projects.selectors import list_project_summaries
 from codetrail.students.models import Student
 
 HIGHLIGHT_COUNT = 3
@@ -38,6 +40,7 @@ class MonthlyReport:
     current: MonthlyMetrics
     previous: MonthlyMetrics
     completed_units: list[UnitLabel]
+    projects: list[Project]
     unit_scores: list[UnitScore]
     highlights: list[Feedback]
 
@@ -49,6 +52,7 @@ def get_monthly_report(*, student: Student, month: date, today: date) -> Monthly
     completed_unit_ids = learning[month].completed_unit_ids
     latest_scores = learning[month].latest_scores
     units = _list_unit_labels(completed_unit_ids.union(latest_scores))
+    projects = list_project_summaries(student_id=student.id)
     return MonthlyReport(
         student=student,
         is_month_over=get_month_end(month) < today,
@@ -57,6 +61,7 @@ def get_monthly_report(*, student: Student, month: date, today: date) -> Monthly
             previous_month, learning[previous_month], attendance[previous_month]
         ),
         completed_units=[unit for unit in units if unit.id in completed_unit_ids],
+        projects=list(projects.filter(date__range=(month, get_month_end(month)))),
         unit_scores=[
             UnitScore(unit, latest_scores[unit.id]) for unit in units if unit.id in latest_scores
         ],

@@ -6,6 +6,7 @@ from codetrail.learning.serializers.course_progress import (
     CourseProgressSerializer,
     UnitLabelSerializer,
 )
+from codetrail.projects.serializers import ProjectSummarySerializer
 
 
 class CourseStepSerializer(serializers.Serializer):
@@ -21,9 +22,10 @@ class CourseProgressDetailSerializer(serializers.Serializer):
     is_enrolled = serializers.BooleanField(help_text="False once all enrollments have ended.")
     progress = CourseProgressSerializer()
     current_unit_id = serializers.UUIDField(
-        allow_null=True, help_text="Null if every unit is completed."
+        allow_null=True, help_text="The last unit if all are completed. Null without units."
     )
     steps = CourseStepSerializer(many=True, help_text="The unarchived units in order.")
+    projects = ProjectSummarySerializer(many=True, help_text="Newest first.")
     solved_count = serializers.IntegerField()
     average_score = serializers.IntegerField(allow_null=True)
     certificate = CertificateSerializer(allow_null=True)

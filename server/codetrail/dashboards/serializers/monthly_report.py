@@ -5,6 +5,7 @@ from codetrail.core.months import MonthField
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 from codetrail.learning.serializers.results import ScoreRecordSerializer
+from codetrail.projects.serializers import ProjectSummarySerializer
 
 
 class MonthlyMetricsSerializer(serializers.Serializer):
@@ -37,5 +38,6 @@ class MonthlyReportSerializer(serializers.Serializer):
     previous = MonthlyMetricsSerializer()
     xp_totals = XpTotalSerializer(many=True, source="current.learning.xp_totals")
     completed_units = UnitLabelSerializer(many=True)
+    projects = ProjectSummarySerializer(many=True)
     unit_scores = UnitScoreSerializer(many=True)
     highlights = FeedbackEntrySerializer(many=True)

@@ -11,6 +11,7 @@ from codetrail.learning.tests.factories import (
     StudySessionFactory,
     UnitStatusChangeFactory,
 )
+from codetrail.projects.tests.factories import ProjectFactory
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.clients import count_queries
 
@@ -49,6 +50,13 @@ def test_only_units_completed_in_the_month_are_listed(get_report, student, cours
     )
 
     assert [unit["title"] for unit in get_report().json()["completed_units"]] == ["Loops"]
+
+
+def test_only_projects_of_the_month_are_listed(get_report, student):
+    for project_date in [APRIL_30, MAY_31, JUNE_1]:
+        ProjectFactory(student=student, date=project_date)
+
+    assert [project["date"] for project in get_report().json()["projects"]] == ["2026-05-31"]
 
 
 def test_unit_reopened_later_stays_in_the_report(get_report, student, unit):

@@ -37,7 +37,7 @@ def _create_history(parent, student, enrollment, lesson):
 
 
 def create_student_rows(student, lesson):
-    unit = UnitFactory(course=lesson.course_class.course, title="Loops")
+    unit = UnitFactory(course__academy=student.academy, title="Loops")
     AttendanceFactory(student=student, lesson=lesson, status="late", arrived_at="2026-06-01T07:15Z")
     UnitProgressFactory(student=student, unit=unit)
     BookingFactory(student=student, lesson=lesson)
