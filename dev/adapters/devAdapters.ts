@@ -9,6 +9,7 @@ import { photoPicker } from "@/adapters/photoPicker";
 import { secureStorage } from "@/adapters/secureStorage";
 import { sharing } from "@/adapters/sharing";
 import { thumbnailDirectory } from "@/adapters/thumbnailDirectory";
+import { viewCapture } from "@/adapters/viewCapture";
 import { viewer } from "@/adapters/viewer";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
@@ -18,6 +19,7 @@ import { browserPhotoPicker } from "./browserPhotoPicker";
 import { browserSharing } from "./browserSharing";
 import { browserStorage } from "./browserStorage";
 import { browserThumbnailDirectory } from "./browserThumbnailDirectory";
+import { browserViewCapture } from "./browserViewCapture";
 import { expoGoPasskeyAuthenticator } from "./expoGoPasskeyAuthenticator";
 import { fakeAppStore } from "./fakeAppStore";
 import { fakeCalendar } from "./fakeCalendar";
@@ -39,5 +41,6 @@ export const devAdapters: Adapters = {
   sharing: isBrowser ? browserSharing : sharing,
   SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
   thumbnailDirectory: isBrowser ? browserThumbnailDirectory : thumbnailDirectory,
+  viewCapture: isBrowser ? browserViewCapture : viewCapture,
   viewer,
 };

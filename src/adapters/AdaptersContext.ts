@@ -12,6 +12,7 @@ import type { Push } from "./push";
 import type { SecureStorage } from "./secureStorage";
 import type { Sharing } from "./sharing";
 import type { ThumbnailDirectory } from "./thumbnailDirectory";
+import type { ViewCapture } from "./viewCapture";
 import type { Viewer } from "./viewer";
 
 /** The device features that the entry point passes to `<App>`. */
@@ -29,6 +30,7 @@ export interface Adapters {
   /** A text input that moves its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   thumbnailDirectory: ThumbnailDirectory;
+  viewCapture: ViewCapture;
   viewer: Viewer;
 }
 

@@ -12,6 +12,7 @@ import { push } from "./push";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 import { thumbnailDirectory } from "./thumbnailDirectory";
+import { viewCapture } from "./viewCapture";
 import { viewer } from "./viewer";
 
 export const phoneAdapters: Adapters = {
@@ -27,5 +28,6 @@ export const phoneAdapters: Adapters = {
   sharing,
   SheetTextInput: BottomSheetTextInput,
   thumbnailDirectory,
+  viewCapture,
   viewer,
 };

@@ -70,6 +70,7 @@ export function createFakeAdapters(): Adapters {
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
     SheetTextInput: TextInput,
     thumbnailDirectory: createFakeThumbnailDirectory(),
+    viewCapture: { capturePng: jest.fn(async () => new Uint8Array([137, 80])) },
     viewer: { openUrl: jest.fn(async () => undefined) },
   };
 }
