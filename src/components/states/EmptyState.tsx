@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { StateArtwork } from "@/components/artwork/StateArtwork";
 import { Card } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { radii, spacing, useColors } from "@/theme";
+import { spacing } from "@/theme";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -15,14 +16,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
-  const colors = useColors();
   return (
     <Card style={styles.card}>
-      <View style={[styles.ring, { borderColor: colors.border }]}>
-        <View style={[styles.disc, { backgroundColor: colors.accentFill }]}>
-          <Icon name={icon} color="accent" size={40} />
-        </View>
-      </View>
+      <StateArtwork icon={icon} />
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
@@ -36,20 +32,5 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxxl },
-  ring: {
-    alignSelf: "center",
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderWidth: 2,
-    borderStyle: "dashed",
-    borderRadius: radii.pill,
-  },
-  disc: {
-    width: 84,
-    height: 84,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-  },
   action: { gap: spacing.sm, marginTop: spacing.md },
 });

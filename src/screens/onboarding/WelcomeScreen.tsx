@@ -1,3 +1,6 @@
+import { StyleSheet } from "react-native";
+
+import { HeroArtwork } from "@/components/artwork/HeroArtwork";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { Screen } from "@/components/layout/Screen";
@@ -7,6 +10,7 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
+import { spacing } from "@/theme";
 
 import { ReceivedInvitations } from "./ReceivedInvitations";
 
@@ -17,6 +21,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
       <ScrollBody>
         <ReceivedInvitations />
         <HeroSurface>
+          <HeroArtwork style={styles.artwork} />
           <Text variant="overline" color="onHeroAccent">
             For parents
           </Text>
@@ -58,3 +63,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { marginHorizontal: -spacing.lg },
+});

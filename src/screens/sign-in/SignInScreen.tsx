@@ -1,16 +1,19 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 
+import { HeroArtwork } from "@/components/artwork/HeroArtwork";
+import { Logo } from "@/components/artwork/Logo";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { FormBanner } from "@/components/forms/FormBanner";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useApiForm } from "@/hooks/forms";
 import type { StackScreenProps } from "@/navigation/types";
@@ -19,7 +22,6 @@ import { requestEmailCode } from "@/queries/session";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
-import logo from "../../../assets/branding/logo.png";
 import { PublicPageLinks } from "./PublicPageLinks";
 
 // Keeps the submit button visible above the keyboard.
@@ -52,13 +54,18 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
     >
       {isFocused && <StatusBar style="light" />}
       <HeroSurface style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
-        <Image source={logo} aria-hidden style={styles.logo} />
-        <Text role="heading" variant="display" color="onHero">
-          Codetrail
-        </Text>
-        <Text color="onHeroSecondary" isCentered>
-          Follow every step your child takes at coding academy.
-        </Text>
+        <View style={styles.brand}>
+          <Row style={styles.wordmark}>
+            <Logo size={52} />
+            <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.2}>
+              Codetrail
+            </Text>
+          </Row>
+          <Text color="onHeroSecondary" isCentered>
+            Follow every step your child takes at coding academy.
+          </Text>
+        </View>
+        <HeroArtwork />
       </HeroSurface>
       <View
         style={[
@@ -121,15 +128,15 @@ function PasskeySignInButton() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: {
+  hero: { flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingBottom: 0, borderRadius: 0 },
+  brand: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 56,
-    paddingBottom: radii.sheet + spacing.xxxl,
-    borderRadius: 0,
+    gap: spacing.md,
+    paddingHorizontal: 44,
   },
-  logo: { width: 92, height: 92 },
+  wordmark: { gap: spacing.md },
   panel: {
     gap: spacing.md,
     marginTop: -radii.sheet,
