@@ -117,6 +117,8 @@ type PrivacyRoutes = {
 };
 
 type ProgressRoutes = {
+  Certificate: { studentId: string; courseId: string };
+  CourseProgress: { studentId: string; courseId: string };
   MonthlyReport: { studentId: string; month: string };
   SolvedProblems: { studentId: string; courseId: string };
   StudentProgress: { studentId: string };

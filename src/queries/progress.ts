@@ -28,6 +28,13 @@ export function useUnitDetailQuery(studentId: string, unitId: string) {
   });
 }
 
+export function useCourseProgressQuery(studentId: string, courseId: string) {
+  return useScreenQuery({
+    queryKey: ["course-progress", studentId, courseId],
+    queryFn: () => api.getCourseProgress(studentId, courseId),
+  });
+}
+
 export function useMonthlyReportQuery(studentId: string, month: string) {
   return useScreenQuery({
     queryKey: ["monthly-report", studentId, month],

@@ -1,4 +1,4 @@
-import { parseAcademyTime } from "./dates";
+import { addDays, parseAcademyTime } from "./dates";
 
 /** Returns the month of an API date or timestamp as "YYYY-MM". */
 export function getMonth(value: string): string {
@@ -12,4 +12,13 @@ export function addMonths(month: string, monthCount: number): string {
 /** Returns, for example, "June 2026". */
 export function formatMonth(month: string): string {
   return parseAcademyTime(month).format("MMMM YYYY");
+}
+
+export function getMonthRange(month: string): { firstDate: string; lastDate: string } {
+  return { firstDate: `${month}-01`, lastDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** Returns, for example, "Jun". */
+export function formatShortMonth(month: string): string {
+  return parseAcademyTime(month).format("MMM");
 }

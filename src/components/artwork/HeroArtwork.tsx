@@ -28,7 +28,11 @@ export function HeroArtwork({ style }: { style?: StyleProp<ViewStyle> }) {
           <Path d="M0 96Q60 56 130 84T260 70 390 62V170H0Z" {...hillProps} />
           <Path d="M0 150Q90 112 190 128T390 84V170H0Z" {...hillProps} />
           <PathLine d="M-6 132C26 132 30 100 62 100S110 118 142 114 190 78 226 76" />
-          <PathLine d="M226 76C262 74 270 94 296 88S318 56 338 52" isDotted dotColor="onHeroSecondary" />
+          <PathLine
+            d="M226 76C262 74 270 94 296 88S318 56 338 52"
+            isDotted
+            dotColor="onHeroSecondary"
+          />
           <GoldNode x={62} y={100} glyph="check" />
           <GoldNode x={142} y={114} glyph="prompt" />
           <Circle cx={226} cy={76} r={31} fill={colors.action} fillOpacity={0.2} />

@@ -15,7 +15,9 @@ interface PathLineProps {
 export function PathLine({ d, isDotted, dotColor = "controlBorder" }: PathLineProps) {
   const colors = useColors();
   if (!isDotted) {
-    return <Path d={d} fill="none" stroke={colors.progress} strokeWidth={7} strokeLinecap="round" />;
+    return (
+      <Path d={d} fill="none" stroke={colors.progress} strokeWidth={7} strokeLinecap="round" />
+    );
   }
   return (
     <Path

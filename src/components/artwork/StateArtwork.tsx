@@ -21,7 +21,13 @@ export function StateArtwork({ icon }: { icon: IconName }) {
         <PathLine d="M160 60C180 62 182 88 208 78" isDotted />
         <GoldNode x={16} y={84} scale={0.85} glyph="code" />
         <Circle {...CENTER} r={49} fill={colors.action} fillOpacity={0.16} />
-        <Circle {...CENTER} r={39} fill={colors.accentFill} stroke={colors.action} strokeWidth={3} />
+        <Circle
+          {...CENTER}
+          r={39}
+          fill={colors.accentFill}
+          stroke={colors.action}
+          strokeWidth={3}
+        />
         <Flag x={208} y={78} poleColor="text" />
         <Sparkle x={42} y={26} fill={colors.action} />
         <Sparkle x={184} y={16} scale={0.7} fill={colors.controlBorder} />

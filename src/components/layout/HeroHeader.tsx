@@ -28,6 +28,7 @@ export function HeroHeader({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   header: {
+    zIndex: 1,
     maxHeight: "55%",
     borderRadius: radii.sheet,
     borderTopLeftRadius: 0,

@@ -28,6 +28,8 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   newItemLabel?: string;
   /** Keeps the focused text input of a row above the keyboard. */
   hasInputs?: boolean;
+  /** The item that is at the top when the list opens. */
+  initialIndex?: number;
 }
 
 /** A virtualized `QueryBody` that loads the next page on scroll. */
@@ -40,6 +42,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   newItemLabel,
   hasInputs,
+  initialIndex = 0,
   ...stateProps
 }: QueryListProps<Item>) {
   const { query } = stateProps;
@@ -53,6 +56,13 @@ export function QueryList<Item extends { id: string }>({
     return <QueryFallback {...stateProps} />;
   }
   const lastIndex = items.length - 1;
+  // If the list opens scrolled, a banner in its header would be out of view.
+  const opensScrolled = initialIndex > 0;
+  const banner = isStale && (
+    <View style={styles.section}>
+      <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
+    </View>
+  );
 
   function renderListItem({ item, index }: { item: Item; index: number }) {
     if (layout === "rows") {
@@ -73,16 +83,18 @@ export function QueryList<Item extends { id: string }>({
 
   return (
     <View style={styles.container}>
+      {opensScrolled && <View style={styles.fixedBanner}>{banner}</View>}
       <FlashList
         ref={listRef}
         data={items}
+        initialScrollIndex={opensScrolled ? initialIndex : undefined}
         keyExtractor={(item) => item.id}
         renderItem={renderListItem}
         ListHeaderComponent={
-          <View style={(isStale || Boolean(header)) && styles.section}>
-            <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
-            {header}
-          </View>
+          <>
+            {!opensScrolled && banner}
+            {Boolean(header) && <View style={styles.section}>{header}</View>}
+          </>
         }
         ListEmptyComponent={emptyState}
         ListFooterComponent={
@@ -123,6 +135,7 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  fixedBanner: { paddingHorizontal: spacing.lg },
   newItemButton: {
     position: "absolute",
     top: spacing.sm,

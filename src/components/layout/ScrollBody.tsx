@@ -5,6 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 
+import { useCollapsingHeader } from "@/hooks/collapsingHeader";
 import { useBottomInset } from "@/hooks/insets";
 import { spacing, useColors } from "@/theme";
 
@@ -23,6 +24,7 @@ interface ScrollBodyProps {
 export function ScrollBody({ isRefreshing = false, onRefresh, children }: ScrollBodyProps) {
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const { handleScroll, topPadding } = useCollapsingHeader();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -44,15 +46,20 @@ export function ScrollBody({ isRefreshing = false, onRefresh, children }: Scroll
           <RefreshControl
             refreshing={isRefreshing}
             tintColor={colors.accent}
+            progressViewOffset={topPadding}
             onRefresh={onRefresh}
           />
         )
       }
+      onScroll={handleScroll}
     >
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}
+        style={[
+          styles.content,
+          { paddingTop: topPadding, paddingBottom: bottomInset + spacing.xxl },
+        ]}
       >
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>

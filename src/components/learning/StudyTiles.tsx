@@ -4,7 +4,9 @@ import type { StudySummary } from "@/services/generated/api.schemas";
 import { formatDuration } from "@/utils/durations";
 import { formatCount, formatNumber } from "@/utils/text";
 
-/** Study time, XP and streak on a hero. While `study` is undefined, the tiles keep their space. */
+import { WeekStreak } from "./WeekStreak";
+
+/** Study time, XP and streaks on a hero. While `study` is undefined, the tiles keep their space. */
 export function StudyTiles({ study }: { study: StudySummary | undefined }) {
   return (
     <>
@@ -27,6 +29,7 @@ export function StudyTiles({ study }: { study: StudySummary | undefined }) {
           },
         ]}
       />
+      {study && study.week_streak > 0 && <WeekStreak weekCount={study.week_streak} />}
       {study?.session_count === 0 && (
         <Text variant="caption" color="onHeroSecondary" isCentered>
           No sessions yet

@@ -1,6 +1,8 @@
 import type {
   CourseProgress,
+  CourseProgressDetail,
   CourseResults,
+  CourseStep,
   EnrolledCourse,
   FeedbackEntry,
   FeedbackMessage,
@@ -14,7 +16,7 @@ import { buildWeeklySlot } from "./enrollments";
 const UNIT_TITLES = ["Printing", "Variables", "Conditions", "Loops", "Lists", "Functions"];
 
 function buildUnitLabel(number: number): UnitLabel {
-  return { id: `unit-${number}`, number, title: UNIT_TITLES[number - 1] };
+  return { id: `unit-${number}`, number, title: UNIT_TITLES[number - 1] ?? `Unit ${number}` };
 }
 
 export function buildEnrolledCourse(progress: Partial<CourseProgress> = {}): EnrolledCourse {
@@ -31,6 +33,34 @@ export function buildEnrolledCourse(progress: Partial<CourseProgress> = {}): Enr
       next_unit: buildUnitLabel(6),
       ...progress,
     },
+  };
+}
+
+export function buildCourseStep(number: number, overrides: Partial<CourseStep> = {}): CourseStep {
+  const unit = buildUnitLabel(number);
+  return { unit, status: "not_started", reached_on: null, score: null, ...overrides };
+}
+
+/** Unit 4 is completed, unit 5 is in progress, and unit 6 is next. */
+export function buildCourseProgressDetail(
+  overrides: Partial<CourseProgressDetail> = {},
+): CourseProgressDetail {
+  return {
+    student_name: "Mina Park",
+    course_title: "Python Beginner",
+    is_enrolled: true,
+    progress: buildEnrolledCourse().progress,
+    current_unit_id: "unit-5",
+    steps: [
+      buildCourseStep(4, { status: "completed", reached_on: "2026-05-20", score: 88 }),
+      buildCourseStep(5, { status: "in_progress", reached_on: "2026-05-25" }),
+      buildCourseStep(6),
+    ],
+    projects: [],
+    solved_count: 34,
+    average_score: 88,
+    certificate: null,
+    ...overrides,
   };
 }
 
