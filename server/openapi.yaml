@@ -2286,6 +2286,25 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /messages/{message_id}:
+    delete:
+      operationId: remove_message
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /notices:
     get:
       operationId: list_notices
@@ -2470,6 +2489,19 @@ paths:
   /parent-requests:
     get:
       operationId: get_parent_requests
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
       tags:
       - parent-requests
       security:
@@ -3285,6 +3317,168 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/conversations/{parent_id}:
+    get:
+      operationId: get_conversation
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
+      - in: path
+        name: parent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/conversations/{parent_id}/dismissal:
+    put:
+      operationId: dismiss_conversation
+      parameters:
+      - in: path
+        name: parent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversationPosition'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: undo_conversation_dismissal
+      parameters:
+      - in: path
+        name: parent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/conversations/{parent_id}/messages:
+    post:
+      operationId: send_message
+      parameters:
+      - in: path
+        name: parent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessage'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/conversations/{parent_id}/read:
+    post:
+      operationId: mark_conversation_read
+      parameters:
+      - in: path
+        name: parent_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversationPosition'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/courses/{course_id}/problems:
     get:
       operationId: list_solved_problems
@@ -3674,6 +3868,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StudentMeetings'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/messages-tab:
+    get:
+      operationId: get_messages_tab
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagesTab'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -5325,6 +5554,112 @@ components:
       - name
       - phone_number
       - relation
+    ConversationPage:
+      type: object
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        parent_id:
+          type: string
+          format: uuid
+        parent_name:
+          type: string
+        last_number:
+          type: integer
+          description: The 1-based index of the latest message.
+        is_unanswered:
+          type: boolean
+        unread_count:
+          type: integer
+          description: The staff share one count.
+        has_teacher:
+          type: boolean
+          description: False if only admins read for the academy.
+        is_parent_reader:
+          type: boolean
+          description: False without the guardian's link and consent. Nobody can send
+            then.
+        next_opening_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the message hours next start. Null during them.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Newest first.
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - has_teacher
+      - is_parent_reader
+      - is_unanswered
+      - last_number
+      - next_cursor
+      - next_opening_at
+      - parent_id
+      - parent_name
+      - results
+      - student_id
+      - student_name
+      - unread_count
+    ConversationPosition:
+      type: object
+      properties:
+        last_number:
+          type: integer
+          minimum: 1
+          description: The `last_number` that the caller saw. Later messages are exempt.
+      required:
+      - last_number
+    ConversationSummary:
+      type: object
+      properties:
+        student_id:
+          type: string
+          format: uuid
+        student_name:
+          type: string
+        parent_id:
+          type: string
+          format: uuid
+        parent_name:
+          type: string
+        last_number:
+          type: integer
+          description: The 1-based index of the latest message.
+        is_unanswered:
+          type: boolean
+        unread_count:
+          type: integer
+          description: The staff share one count.
+        id:
+          type: string
+          format: uuid
+        is_dismissed:
+          type: boolean
+          description: Staff marked it as needing no answer.
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          nullable: true
+          description: Null if every message was removed.
+      required:
+      - id
+      - is_dismissed
+      - is_unanswered
+      - last_message
+      - last_number
+      - parent_id
+      - parent_name
+      - student_id
+      - student_name
+      - unread_count
     Course:
       type: object
       properties:
@@ -7115,6 +7450,101 @@ components:
       - status
       - teacher_id
       - teacher_name
+    Message:
+      type: object
+      properties:
+        sender_id:
+          type: string
+          format: uuid
+          nullable: true
+        sender_name:
+          type: string
+          nullable: true
+          description: Null after a staff member's account is deleted.
+        text:
+          type: string
+          description: Empty after the message is removed.
+        created_at:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        is_from_parent:
+          type: boolean
+        is_read:
+          type: boolean
+          description: Whether the other side has read it.
+        is_removed:
+          type: boolean
+        quoted_feedback:
+          allOf:
+          - $ref: '#/components/schemas/QuotedFeedback'
+          nullable: true
+        quoted_project:
+          allOf:
+          - $ref: '#/components/schemas/QuotedProject'
+          nullable: true
+      required:
+      - created_at
+      - id
+      - is_from_parent
+      - is_read
+      - is_removed
+      - quoted_feedback
+      - quoted_project
+      - sender_id
+      - sender_name
+      - text
+    MessagePreview:
+      type: object
+      properties:
+        sender_id:
+          type: string
+          format: uuid
+          nullable: true
+        sender_name:
+          type: string
+          nullable: true
+          description: Null after a staff member's account is deleted.
+        text:
+          type: string
+          description: Empty after the message is removed.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - sender_id
+      - sender_name
+      - text
+    MessagesTab:
+      type: object
+      properties:
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          nullable: true
+        unread_message_count:
+          type: integer
+        meetings:
+          $ref: '#/components/schemas/StudentMeetings'
+        unread_feedback_count:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedbackMessage'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - last_message
+      - meetings
+      - next_cursor
+      - results
+      - unread_feedback_count
+      - unread_message_count
     MonthlyMetrics:
       type: object
       properties:
@@ -7293,6 +7723,24 @@ components:
       - ordered
       - title
       - track
+    NewMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+        quoted_feedback_id:
+          type: string
+          format: uuid
+        quoted_project_id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - text
     NewProject:
       type: object
       properties:
@@ -7654,9 +8102,10 @@ components:
           - timetable
           - monthly_report
           - course_completion
+          - message
           - deletion_request
           type: string
-          x-spec-enum-id: 77850e99c2b5bdaf
+          x-spec-enum-id: beb754560e3c589c
         title:
           type: string
         body:
@@ -7696,9 +8145,10 @@ components:
           - timetable
           - monthly_report
           - course_completion
+          - message
           - deletion_request
           type: string
-          x-spec-enum-id: 77850e99c2b5bdaf
+          x-spec-enum-id: beb754560e3c589c
         enabled:
           type: boolean
       required:
@@ -7849,9 +8299,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Meeting'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversationSummary'
+          description: 'A page of conversations: the unanswered ones first, and then
+            the newest.'
+        next_cursor:
+          type: string
+          nullable: true
       required:
       - absence_reports
       - meeting_requests
+      - next_cursor
+      - results
       - waiting_count
     Passkey:
       type: object
@@ -8433,6 +8894,28 @@ components:
       required:
       - platform
       - token
+    QuotedFeedback:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        comment:
+          type: string
+      required:
+      - comment
+      - id
+    QuotedProject:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
     ReadFeedback:
       type: object
       properties:

@@ -28,6 +28,11 @@ celery_app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "notify-staff-of-pending-messages": {
+        "task": "codetrail.conversations.tasks.notify_staff_of_pending_messages",
+        "schedule": crontab(),
+        "options": {"expires": 60},
+    },
     "purge-deleted-academies": {
         "task": "codetrail.privacy.tasks.purge_deleted_academies",
         "schedule": crontab(),

@@ -159,6 +159,10 @@ EMAIL_RENDERERS = {
 
 PUSH_GATEWAY = "codetrail.notifications.push.relay.RelayPushGateway"
 PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="")
+# By `NotificationType`, a predicate that must still hold at each delivery attempt.
+NOTIFICATION_CHECKS = {
+    "message": "codetrail.conversations.selectors.deliverability.is_message_notification_current",
+}
 # The bundle identifier and package name in app.config.ts.
 APPLICATION_ID = "app.codetrail.mobile"
 

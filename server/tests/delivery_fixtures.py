@@ -1,9 +1,16 @@
-"""Fixtures that replace a fake with the production backend and a local server."""
+"""Fixtures that pause deliveries, or send them with the production backend to a local server."""
 
 import pytest
 
+from codetrail.notifications.tasks import deliver_pushes
 from dev.fake_relay import run_fake_relay
 from dev.smtp_server import run_smtp_server
+
+
+@pytest.fixture
+def stopped_worker(monkeypatch):
+    """Discards each enqueued push task. Calling `deliver_pushes()` directly still delivers."""
+    monkeypatch.setattr(deliver_pushes, "apply_async", lambda *args, **kwargs: None)
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from codetrail.dashboards.views.coming_up import ComingUpView
 from codetrail.dashboards.views.course_progress import CourseProgressView
 from codetrail.dashboards.views.grading import GradingView
 from codetrail.dashboards.views.home import HomeView
+from codetrail.dashboards.views.messages_tab import MessagesTabView
 from codetrail.dashboards.views.monthly_report import MonthlyReportView
 from codetrail.dashboards.views.parent_requests import ParentRequestsView
 from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListView
@@ -17,6 +18,7 @@ urlpatterns = [
     path(
         "students/<uuid:student_id>/courses/<uuid:course_id>/progress", CourseProgressView.as_view()
     ),
+    path("students/<uuid:student_id>/messages-tab", MessagesTabView.as_view()),
     path("grading", GradingView.as_view()),
     path("today", TodayView.as_view()),
     path("today/unscheduled-students", UnscheduledStudentListView.as_view()),

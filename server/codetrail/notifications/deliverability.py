@@ -4,8 +4,10 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.conf import settings
 from django.db.models import Q
 from django.utils import timezone
+from django.utils.module_loading import import_string
 
 from codetrail.core.unreadable_values import is_readable
 from codetrail.notifications.models import Notification, NotificationType
@@ -29,6 +31,7 @@ def list_deliverable_notifications(notifications: Sequence[Notification]) -> lis
         if notification.id in deliverable_ids
         and is_readable(notification)
         and not _is_expired(notification)
+        and _passes_type_check(notification)
     ]
 
 
@@ -41,6 +44,11 @@ def get_expiry_time(notification: Notification) -> datetime | None:
 def _is_expired(notification: Notification) -> bool:
     expires_at = get_expiry_time(notification)
     return expires_at is not None and expires_at < timezone.now()
+
+
+def _passes_type_check(notification: Notification) -> bool:
+    check_path = settings.NOTIFICATION_CHECKS.get(notification.type)
+    return check_path is None or import_string(check_path)(notification)
 
 
 def _get_superseded_ids(notifications: Sequence[Notification]) -> set[UUID]:

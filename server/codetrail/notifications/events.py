@@ -10,6 +10,7 @@ UNLISTED_TYPES = {
     NotificationType.DEPARTURE,
     NotificationType.FEEDBACK,
     NotificationType.MEETING,
+    NotificationType.MESSAGE,
     NotificationType.MONTHLY_REPORT,
     NotificationType.GENERAL,
     NotificationType.TERM,

@@ -40,6 +40,7 @@ class NotificationType(models.TextChoices):
     TIMETABLE = "timetable"
     MONTHLY_REPORT = "monthly_report"
     COURSE_COMPLETION = "course_completion"
+    MESSAGE = "message"
     DELETION_REQUEST = "deletion_request"
 
 

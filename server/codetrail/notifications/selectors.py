@@ -22,7 +22,11 @@ PARENT_TOGGLE_TYPES = [
     for notification_type in NotificationType
     if notification_type != NotificationType.DELETION_REQUEST
 ]
-STAFF_TOGGLE_TYPES = [NotificationType.ABSENCE_REPORT, NotificationType.MEETING]
+STAFF_TOGGLE_TYPES = [
+    NotificationType.ABSENCE_REPORT,
+    NotificationType.MEETING,
+    NotificationType.MESSAGE,
+]
 
 
 def get_toggle_types(*, user: User) -> Sequence[NotificationType]:

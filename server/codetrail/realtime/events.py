@@ -26,6 +26,8 @@ class Event(StrEnum):
     NOTICE_CHANGED = "notice.changed"
     READERSHIP_CHANGED = "readership.changed"
     MEETING_CHANGED = "meeting.changed"
+    CONVERSATION_CHANGED = "conversation.changed"
+    RECEIPT_CHANGED = "receipt.changed"
     NOTIFICATION_CREATED = "notification.created"
     STUDENT_CHANGED = "student.changed"
     STUDENT_DELETED = "student.deleted"

@@ -10,6 +10,7 @@ from time_machine import travel
 from codetrail.administration.tasks import announce_monthly_reports
 from codetrail.attendance.tasks import run_cutoff
 from codetrail.attendance.tests.actions import post_absence_report, post_arrival, post_departure
+from codetrail.conversations.tests.actions import ConversationClient
 from codetrail.learning.tests.factories import StudySessionFactory
 from codetrail.learning.tests.grading.publisher import FEEDBACK, GradePublisher
 from codetrail.meetings.tests.factories import MeetingFactory
@@ -72,6 +73,10 @@ def confirm_meeting(tenant):
     post_decision(create_client(tenant.teacher), meeting, "confirm")
 
 
+def send_teacher_message(tenant):
+    ConversationClient(create_client(tenant.teacher), tenant.student, tenant.parent).send_message()
+
+
 def publish_notice(tenant, **values):
     post_notice(create_client(tenant.admin), class_id=tenant.course_class.id, **values)
 
@@ -107,5 +112,6 @@ PUSH_CASES = {
     "timetable": PushCase(change_timetable),
     "monthly_report": PushCase(announce_report),
     "course_completion": PushCase(complete_course),
+    "message": PushCase(send_teacher_message),
     "deletion_request": PushCase(request_child_deletion, recipient_name="admin"),
 }

@@ -27,6 +27,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     title: "Messages",
     toggles: [
+      { type: "message", icon: "forum-outline", label: "Conversations" },
       { type: "feedback", icon: "message-text-outline", label: "Teacher feedback" },
       { type: "absence_report", icon: "calendar-remove-outline", label: "Absence reports" },
       { type: "meeting", icon: "calendar-account-outline", label: "Meetings" },

@@ -26,6 +26,8 @@ async function openRequests(report) {
     waiting_count: 2,
     absence_reports: [report],
     meeting_requests: [buildMeeting({ status: "requested" })],
+    results: [],
+    next_cursor: null,
   });
   await renderApp(buildStaffAccount("teacher"));
   await pressControl("From parents, 2 waiting");

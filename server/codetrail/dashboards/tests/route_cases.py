@@ -30,6 +30,7 @@ ROUTE_CASES = [
     RouteCase("GET /parent-requests", ALL_STAFF),
     RouteCase("GET /students/{student_id}/courses/{course_id}/progress", READERS),
     RouteCase("GET /students/{student_id}/home", READERS),
+    RouteCase("GET /students/{student_id}/messages-tab", {Caller.LINKED_PARENT}),
     RouteCase("GET /students/{student_id}/monthly-report", READERS),
     RouteCase("GET /today", ALL_STAFF, build_input_with_lesson),
     RouteCase(

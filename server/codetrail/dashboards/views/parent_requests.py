@@ -4,6 +4,8 @@ from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsStaff
+from codetrail.core.pagination import PageQuerySerializer
+from codetrail.core.validation import validate_query
 from codetrail.dashboards.selectors.parent_requests import get_parent_requests
 from codetrail.dashboards.serializers.parent_requests import ParentRequestsSerializer
 
@@ -11,6 +13,12 @@ from codetrail.dashboards.serializers.parent_requests import ParentRequestsSeria
 class ParentRequestsView(APIView):
     permission_classes = [IsStaff]
 
-    @extend_schema(operation_id="get_parent_requests", responses=ParentRequestsSerializer)
+    @extend_schema(
+        operation_id="get_parent_requests",
+        parameters=[PageQuerySerializer],
+        responses=ParentRequestsSerializer,
+    )
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(ParentRequestsSerializer(get_parent_requests(staff=request.user)).data)
+        query = validate_query(request, PageQuerySerializer)
+        requests = get_parent_requests(staff=request.user, **query)
+        return Response(ParentRequestsSerializer(requests).data)

@@ -23,12 +23,12 @@ def test_every_toggle_of_a_parent_is_on_by_default(parent_client):
     assert list_types(parent_client, enabled=True) == [
         *["arrival", "departure", "late", "absent", "absence_report", "feedback", "meeting"],
         *["closure", "makeup", "special", "general", "term", "material", "timetable"],
-        *["monthly_report", "course_completion"],
+        *["monthly_report", "course_completion", "message"],
     ]
 
 
 def test_teacher_has_only_the_toggles_for_requests_from_parents(teacher_client):
-    assert list_types(teacher_client, enabled=True) == ["absence_report", "meeting"]
+    assert list_types(teacher_client, enabled=True) == ["absence_report", "meeting", "message"]
 
 
 def test_changed_toggle_is_listed(parent_client):

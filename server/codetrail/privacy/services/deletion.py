@@ -13,6 +13,7 @@ from codetrail.accounts.models import (
     User,
 )
 from codetrail.accounts.services.staff import check_other_admin_exists
+from codetrail.conversations.services.notifications import delete_message_notifications
 from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
 from codetrail.learning.services.shared_grades import delete_sole_shared_grades
@@ -48,6 +49,10 @@ def delete_user(*, user: User) -> None:
     if user.role == Role.PARENT:
         release_parent_meetings(parent=user)
         delete_guardian_invitations(parent=user)
+        delete_message_notifications(parent=user)
+        Academy.objects.filter(id=user.get_academy().id).update(
+            deleted_guardian_count=F("deleted_guardian_count") + 1
+        )
         emit_roster_changed(academy_id=user.get_academy().id)
     if user.role in STAFF_ROLES:
         cancel_teacher_meetings(teacher=user)

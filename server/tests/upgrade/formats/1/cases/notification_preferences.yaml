@@ -18,3 +18,4 @@ response:
 - {type: timetable, enabled: true}
 - {type: monthly_report, enabled: true}
 - {type: course_completion, enabled: true}
+- {type: message, enabled: true}

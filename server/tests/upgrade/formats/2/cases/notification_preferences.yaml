@@ -17,3 +17,5 @@ response:
 - {type: material, enabled: true}
 - {type: timetable, enabled: true}
 - {type: monthly_report, enabled: true}
+- {type: course_completion, enabled: true}
+- {type: message, enabled: true}
