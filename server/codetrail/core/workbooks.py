@@ -37,17 +37,21 @@ class Sheet:
     rows: Sequence[Sequence[CellValue]]
 
 
-def build_workbook_response(*, file_name: str, sheets: Sequence[Sheet]) -> HttpResponse:
-    """Return `sheets` as a download. Timestamps are written in the active time zone."""
+def build_workbook(sheets: Sequence[Sheet]) -> bytes:
+    """Timestamps are written in the active time zone."""
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
     for sheet in sheets:
         _write_sheet(workbook.create_sheet(sheet.title), sheet)
     content = BytesIO()
     workbook.save(content)
+    return content.getvalue()
+
+
+def build_workbook_response(*, file_name: str, sheets: Sequence[Sheet]) -> HttpResponse:
     disposition = content_disposition_header(as_attachment=True, filename=file_name)
     return HttpResponse(
-        content.getvalue(),
+        build_workbook(sheets),
         content_type=WORKBOOK_CONTENT_TYPE,
         headers={"Content-Disposition": disposition},
     )

@@ -36,7 +36,7 @@ def check_unattached_quota(files: QuerySet[Any]) -> None:
     if _sum_sizes(files) > settings.UNATTACHED_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE:
         raise QuotaExceededError(
             f"You can have {settings.UNATTACHED_UPLOAD_MEGABYTES:,} MB of files that aren’t posted"
-            " yet. Post your notice first, or try again tomorrow."
+            " yet. Post your notice or save your project first, or try again tomorrow."
         )
 
 

@@ -2,6 +2,9 @@ from rest_framework import serializers
 
 from codetrail.files.models import StoredPhoto
 
+# The number of thumbnails that the app stores.
+MAX_PHOTO_ID_COUNT = 300
+
 
 class PictureSerializer(serializers.Serializer):
     id = serializers.UUIDField()
@@ -15,3 +18,13 @@ class PictureSerializer(serializers.Serializer):
 
     def get_thumbnail_path(self, photo: StoredPhoto) -> str:
         return f"/photos/{photo.id}/thumbnail"
+
+
+class PhotoIdListSerializer(serializers.Serializer):
+    photo_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_PHOTO_ID_COUNT)
+
+
+class SignedLinkSerializer(serializers.Serializer):
+    url = serializers.URLField(
+        help_text="Needs no header. Expires after 5 minutes, or with the caller's access."
+    )

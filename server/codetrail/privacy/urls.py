@@ -5,6 +5,9 @@ from codetrail.privacy.views import account_deletion, consents, deletion_request
 urlpatterns = [
     path("students/<uuid:student_id>/consent", consents.ConsentView.as_view()),
     path("students/<uuid:student_id>/export", export.ChildDataExportView.as_view()),
+    path("students/<uuid:student_id>/export/link", export.ArchiveLinkView.as_view()),
+    # Logs redact the paths under /files/.
+    path("files/exports/<str:export_token>", export.ArchiveView.as_view(), name="child-archive"),
     path("guardian-links/<uuid:guardian_link_id>", consents.GuardianLinkView.as_view()),
     path("me/deletion-requests", deletion_requests.OwnDeletionRequestListView.as_view()),
     path(

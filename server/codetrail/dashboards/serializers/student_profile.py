@@ -3,7 +3,7 @@ from rest_framework import serializers
 from codetrail.learning.serializers.course_progress import StudentCourseSerializer
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
-from codetrail.students.models import ConsentStatus
+from codetrail.students.models import ConsentStatus, PhotoConsentStatus
 from codetrail.students.serializers.contacts import CareNoteSerializer, ContactEntrySerializer
 from codetrail.students.serializers.invite_codes import InviteCodeSerializer
 from codetrail.students.serializers.students import StudentSerializer
@@ -42,6 +42,7 @@ class StudentGuardianSerializer(serializers.Serializer):
     email = serializers.EmailField(source="parent.email")
     relation = serializers.CharField()
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
+    photo_consent_status = serializers.ChoiceField(PhotoConsentStatus.choices)
 
 
 class StudentPaperConsentSerializer(serializers.Serializer):

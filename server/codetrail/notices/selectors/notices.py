@@ -5,7 +5,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import User
-from codetrail.files.links import authenticate_link
+from codetrail.files.links import LinkKind, authenticate_link
 from codetrail.notices.models import Attachment, Notice
 
 
@@ -25,4 +25,5 @@ def get_notice(*, user: User, notice_id: UUID) -> Notice:
 @transaction.atomic
 def get_linked_attachment(*, token: str) -> Attachment:
     """Return the attachment of `token`, if the user who requested the link may still read it."""
-    return get_object_or_404(Attachment, id=authenticate_link(token=token))
+    signed_link = authenticate_link(kind=LinkKind.ATTACHMENT, token=token)
+    return get_object_or_404(Attachment, id=signed_link.resource_id)

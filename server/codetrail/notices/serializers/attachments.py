@@ -14,9 +14,3 @@ class AttachmentUploadSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = NameField()
     file = UploadField()
-
-
-class AttachmentLinkSerializer(serializers.Serializer):
-    url = serializers.URLField(
-        help_text="Needs no header. Expires after 5 minutes, or with the caller's access."
-    )

@@ -1,4 +1,4 @@
-from codetrail.files.links import create_link_token
+from codetrail.files.links import LinkKind, create_link_token
 from codetrail.notices.tests.factories import AttachmentFactory, ClassNoticeFactory
 from codetrail.notices.tests.notice_requests import build_notice_body, build_upload_body
 from codetrail.notifications.tests.factories import NotificationFactory
@@ -58,7 +58,7 @@ def build_unattached_upload_input(tenant):
 def build_attachment_input(tenant):
     attachment = AttachmentFactory(notice=ClassNoticeFactory(course_class=tenant.course_class))
     session = tenant.teacher.session_tokens.create(token_hash=attachment.id.hex)
-    token = create_link_token(file_id=attachment.id, session_id=session.id)
+    token = create_link_token(kind=LinkKind.ATTACHMENT, resource_id=attachment.id, session=session)
     return RouteInput({"attachment_id": attachment.id, "token": token})
 
 

@@ -14,15 +14,15 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember, IsStaff
 from codetrail.core.validation import validate_body
 from codetrail.core.views import PublicAPIView
-from codetrail.files.links import create_link_token
+from codetrail.files.links import LinkKind, create_link_token
 from codetrail.files.responses import build_file_response
+from codetrail.files.serializers import SignedLinkSerializer
 from codetrail.files.storage import check_file_exists, read_file
 from codetrail.files.uploads import check_upload_size
 from codetrail.notices.limits import MAX_ATTACHMENT_MEGABYTES
 from codetrail.notices.models import Attachment
 from codetrail.notices.selectors.notices import get_linked_attachment
 from codetrail.notices.serializers.attachments import (
-    AttachmentLinkSerializer,
     AttachmentSerializer,
     AttachmentUploadSerializer,
 )
@@ -59,13 +59,15 @@ class AttachmentView(APIView):
 class AttachmentLinkView(APIView):
     permission_classes = [IsAcademyMember]
 
-    @extend_schema(operation_id="get_attachment_link", responses=AttachmentLinkSerializer)
+    @extend_schema(operation_id="get_attachment_link", responses=SignedLinkSerializer)
     def get(self, request: AuthenticatedRequest, attachment_id: UUID) -> Response:
         attachment = get_object_or_404(Attachment, id=attachment_id)
         check_file_exists(attachment.storage_key)
-        token = create_link_token(file_id=attachment.id, session_id=request.auth.id)
+        token = create_link_token(
+            kind=LinkKind.ATTACHMENT, resource_id=attachment.id, session=request.auth
+        )
         url = request.build_absolute_uri(reverse("attachment-file", kwargs={"token": token}))
-        return Response(AttachmentLinkSerializer({"url": url}).data)
+        return Response(SignedLinkSerializer({"url": url}).data)
 
 
 class AttachmentFileView(PublicAPIView):

@@ -5,6 +5,7 @@ from codetrail.core.workbooks import CellValue, Sheet
 from codetrail.learning.selectors.records import list_session_records
 from codetrail.learning.study_summary import calculate_study_summary
 from codetrail.privacy.export import attendance_sheets, guardian_sheets, learning_sheets
+from codetrail.privacy.export.projects import build_project_sheet
 from codetrail.students.models import GuardianLink, SchoolLevel
 from codetrail.students.phone_numbers import format_phone_number
 from codetrail.students.phone_regions import get_phone_region
@@ -25,6 +26,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
         learning_sheets.build_score_sheet(link.student),
         learning_sheets.build_feedback_sheet(link.student),
         learning_sheets.build_homework_sheet(link.student),
+        build_project_sheet(link.student),
         guardian_sheets.build_meeting_sheet(link),
         guardian_sheets.build_absence_report_sheet(link),
         guardian_sheets.build_alert_sheet(link),

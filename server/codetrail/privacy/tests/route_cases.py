@@ -1,8 +1,12 @@
+from uuid import uuid4
+
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
+from codetrail.files.links import LinkKind, create_link_token
 from codetrail.privacy.tests.factories import DeletionRequestFactory
 from tests.permissions.route_case import (
     ALL_ADMINS,
+    ALL_CALLERS,
     ALL_PARENTS,
     GUARDIANS,
     OWN_STAFF,
@@ -48,6 +52,12 @@ def build_academy_deletion_input(tenant):
     return RouteInput(data={"confirmation": tenant.academy.name})
 
 
+def build_archive_input(tenant):
+    session = tenant.parent.session_tokens.create(token_hash=uuid4().hex)
+    token = create_link_token(kind=LinkKind.EXPORT, resource_id=tenant.student.id, session=session)
+    return RouteInput({"export_token": token})
+
+
 ROUTE_CASES = [
     RouteCase("POST /students/{student_id}/consent", GUARDIANS, build_consent_input),
     RouteCase("DELETE /students/{student_id}/consent", GUARDIANS),
@@ -65,4 +75,7 @@ ROUTE_CASES = [
     RouteCase("POST /me/deletion", OWN_STAFF | {Caller.NEW_USER}, build_account_deletion_input),
     RouteCase("POST /academy/deletion", ALL_ADMINS, build_academy_deletion_input),
     RouteCase("GET /students/{student_id}/export", {Caller.LINKED_PARENT}),
+    RouteCase("GET /students/{student_id}/export/link", {Caller.LINKED_PARENT}),
+    # The token is the credential.
+    RouteCase("GET /files/exports/{export_token}", ALL_CALLERS, build_archive_input),
 ]

@@ -6,6 +6,7 @@ from django.test.utils import CaptureQueriesContext
 
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.core.deletion import list_reverse_relations
+from codetrail.projects.tests.factories import ProjectFactory
 from codetrail.students.models import Student
 
 EXPORTED_MODELS = {
@@ -21,6 +22,8 @@ EXPORTED_MODELS = {
     "learning.UnitProgress",
     "meetings.MeetingSlot",
     "notifications.Notification",
+    "projects.Project",
+    "projects.ProjectPhoto",
     "scheduling.Booking",
     "scheduling.Enrollment",
     "students.Consent",
@@ -62,6 +65,7 @@ def test_every_table_with_child_data_is_exported_or_excluded():
 
 def test_export_reads_every_exported_table(parent_client, student, enrollment):
     AttendanceFactory(student=student, lesson__course_class=enrollment.course_class)
+    ProjectFactory(student=student)
 
     with CaptureQueriesContext(connection) as queries:
         parent_client.get(f"/students/{student.id}/export")

@@ -7,6 +7,7 @@ from django.db.models import Q
 from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.models import User
+from codetrail.files.quotas import check_unattached_quota
 from codetrail.files.services.photos import create_photo
 from codetrail.projects.errors import UnavailablePhotoError
 from codetrail.projects.models import Project, ProjectPhoto
@@ -17,6 +18,8 @@ from codetrail.students.selectors.photo_consents import check_photos_allowed
 @transaction.atomic
 def upload_photo(*, uploader: User, student: Student, id: UUID, file: File[bytes]) -> ProjectPhoto:
     check_photos_allowed(student=student)
+    unattached_photos = ProjectPhoto.objects.filter(uploader=uploader, project=None)
+    check_unattached_quota(unattached_photos.exclude(id=id))
     uploads = student.project_photos.filter(uploader=uploader)
     return create_photo(uploads, id=id, uploader=uploader, file=file, student=student)
 

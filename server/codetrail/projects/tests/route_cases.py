@@ -5,7 +5,14 @@ from codetrail.projects.tests.factories import (
 )
 from codetrail.projects.tests.project_requests import build_photo_body, build_project_body
 from codetrail.students.tests.factories import PhotoConsentFactory
-from tests.permissions.route_case import OWN_STAFF, Caller, RouteCase, RouteInput
+from tests.permissions.route_case import (
+    ALL_PARENTS,
+    ALL_STAFF,
+    OWN_STAFF,
+    Caller,
+    RouteCase,
+    RouteInput,
+)
 from tests.versions import add_base_version
 
 READERS = OWN_STAFF | {Caller.LINKED_PARENT}
@@ -52,6 +59,10 @@ def build_photo_input(tenant):
     return RouteInput({"photo_id": ProjectPhotoFactory(project=create_project(tenant)).id})
 
 
+def build_photo_ids_input(tenant):
+    return RouteInput(data={"photo_ids": [ProjectPhotoFactory(project=create_project(tenant)).id]})
+
+
 def build_unattached_photo_input(tenant):
     return RouteInput({"photo_id": create_upload(tenant).id})
 
@@ -75,6 +86,12 @@ ROUTE_CASES = [
     RouteCase("PUT /projects/{project_id}", {Caller.TEACHER}, build_edit_with_photo_input),
     RouteCase("DELETE /projects/{project_id}", OWN_STAFF, build_project_input),
     RouteCase("POST /students/{student_id}/photos", OWN_STAFF, build_upload_input),
+    RouteCase(
+        "POST /photos/readable",
+        ALL_STAFF | ALL_PARENTS,
+        build_photo_ids_input,
+        unvalidated_id_fields={"photo_ids.0"},
+    ),
     RouteCase("GET /photos/{photo_id}", READERS, build_photo_input),
     RouteCase("GET /photos/{photo_id}/thumbnail", READERS, build_photo_input),
     RouteCase("DELETE /photos/{photo_id}", {Caller.TEACHER}, build_unattached_photo_input),
