@@ -171,7 +171,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AttachmentLink'
+                $ref: '#/components/schemas/SignedLink'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1092,6 +1092,31 @@ paths:
         '200':
           content:
             '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /files/exports/{export_token}:
+    get:
+      operationId: download_child_archive
+      description: Return the workbook with the photos and the code of the child's
+        projects.
+      parameters:
+      - in: path
+        name: export_token
+        schema:
+          type: string
+        required: true
+      tags:
+      - files
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/zip:
               schema:
                 type: string
                 format: binary
@@ -2582,6 +2607,30 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /photos/readable:
+    post:
+      operationId: filter_readable_photos
+      description: Return those of `photo_ids` that the caller may read. The app deletes
+        the others.
+      tags:
+      - photos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoIdList'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoIdList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /projects/{project_id}:
     get:
       operationId: get_project
@@ -3629,6 +3678,31 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /students/{student_id}/export/link:
+    get:
+      operationId: get_child_archive_link
+      description: The archive can exceed the app's memory, so a browser downloads
+        it.
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignedLink'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -4836,16 +4910,6 @@ components:
       - id
       - name
       - size
-    AttachmentLink:
-      type: object
-      properties:
-        url:
-          type: string
-          format: uri
-          description: Needs no header. Expires after 5 minutes, or with the caller's
-            access.
-      required:
-      - url
     AttachmentUpload:
       type: object
       properties:
@@ -8530,6 +8594,17 @@ components:
       required:
       - answer
       - text_version
+    PhotoIdList:
+      type: object
+      properties:
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 300
+      required:
+      - photo_ids
     PhotoUpload:
       type: object
       properties:
@@ -9613,6 +9688,16 @@ components:
       required:
       - title
       - unit_id
+    SignedLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+          description: Needs no header. Expires after 5 minutes, or with the caller's
+            access.
+      required:
+      - url
     SolvedProblem:
       type: object
       properties:
@@ -9945,11 +10030,21 @@ components:
           - withdrawn
           type: string
           x-spec-enum-id: 60cf0f6471307178
+        photo_consent_status:
+          enum:
+          - unasked
+          - undecided
+          - agreed
+          - refused
+          - withdrawn
+          type: string
+          x-spec-enum-id: a226b2247203d472
       required:
       - consent_status
       - email
       - guardian_link_id
       - name
+      - photo_consent_status
       - relation
     StudentMeetings:
       type: object

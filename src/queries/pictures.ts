@@ -1,16 +1,23 @@
 import { useIsFetching, useMutation, useQuery } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
+import type { Sharing } from "@/adapters/sharing";
+import * as api from "@/services/generated/api";
 import type { Picture } from "@/services/generated/api.schemas";
 import {
   createPictureOptions,
+  discardPictures,
   loadPictureBytes,
   pictureClient,
   type PictureVariant,
 } from "@/services/pictures";
+import { listStoredPictureIds } from "@/services/thumbnailStorage";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";
+
+// Every deletion has an event, so the interval only covers a lost one.
+const CLEANUP_INTERVAL_MS = 15 * 60_000;
 
 /** Loads `picture` while the caller is mounted. Without the full size, `uri` is the thumbnail. */
 export function usePictureSource(picture: Picture, variant: PictureVariant) {
@@ -37,6 +44,35 @@ export function useSharePicture() {
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
+}
+
+/**
+ * Discards the stored pictures that the server no longer serves to this user. As a query, it runs
+ * at the start, and after a project's event, a write and a reconnection.
+ */
+export function useStoredPictureCleanup(): void {
+  const { sharing } = useAdapters();
+  useQuery({
+    queryKey: ["stored-pictures"],
+    queryFn: () => discardUnreadablePictures(sharing),
+    refetchInterval: CLEANUP_INTERVAL_MS,
+    refetchOnWindowFocus: false,
+    notifyOnChangeProps: [],
+  });
+}
+
+/** Returns the number of discarded pictures. */
+async function discardUnreadablePictures(sharing: Sharing): Promise<number> {
+  const storedIds = listStoredPictureIds();
+  if (storedIds.length === 0) {
+    return 0;
+  }
+  const { photo_ids: readableIds } = await api.filterReadablePhotos({ photo_ids: storedIds });
+  const unreadableIds = storedIds.filter((id) => !readableIds.includes(id));
+  if (unreadableIds.length > 0) {
+    await Promise.all([discardPictures(unreadableIds), sharing.deleteSharedFiles()]);
+  }
+  return unreadableIds.length;
 }
 
 function usePictureQuery(picture: Picture, variant: PictureVariant) {

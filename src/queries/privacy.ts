@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
+import { useOpenLink } from "@/hooks/links";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { updateCachedAccount } from "@/services/account";
@@ -86,6 +87,16 @@ export function useShareChildData(child: Child) {
       const content = await downloadFile((options) => api.exportChildData(child.id, options));
       await sharing.shareFile(`Codetrail - ${child.name}.xlsx`, content);
     },
+    onError: (error) => showSnackbar(getErrorMessage(error)),
+  });
+}
+
+/** Opens the child's archive in the in-app browser, because it can exceed the app's memory. */
+export function useDownloadChildArchive(childId: string) {
+  const openLink = useOpenLink();
+  return useMutation({
+    mutationFn: () => api.getChildArchiveLink(childId),
+    onSuccess: ({ url }) => openLink(url),
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
 }

@@ -1,7 +1,7 @@
 // Keeps the most recently shown thumbnails for offline reading, under the session's key.
 import type { Adapters } from "@/adapters/AdaptersContext";
 
-// A stored thumbnail takes up to 80 KB. The server's limit for `listMissingPhotos` is the same.
+// A stored thumbnail takes up to 80 KB. `filterReadablePhotos` accepts no more ids than this.
 const MAX_THUMBNAIL_COUNT = 300;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 

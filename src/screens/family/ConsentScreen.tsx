@@ -2,7 +2,9 @@ import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
+import { PhotoConsentTerms } from "@/components/consent/PhotoConsentTerms";
 import { CheckboxField } from "@/components/forms/CheckboxField";
+import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormBanner } from "@/components/forms/FormBanner";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
@@ -13,12 +15,14 @@ import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAccount } from "@/hooks/account";
 import { useApiForm } from "@/hooks/forms";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { grantConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
+import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
 import { createNameSchema } from "@/utils/schemas";
 
 import { CONSENT_TEXT_VERSION, ConsentTerms } from "./ConsentTerms";
@@ -27,7 +31,15 @@ import { DeclineButton } from "./DeclineButton";
 const consentSchema = z.object({
   guardian_name: createNameSchema("Enter your full name."),
   isAgreed: z.boolean().refine((isAgreed) => isAgreed, "Tick the box to agree."),
+  photoAnswer: z.enum(["agree", "refuse"]).nullable(),
 });
+
+// Without an answer, Home asks once.
+const PHOTO_OPTIONS = [
+  { value: "agree", label: "Allow photos" },
+  { value: "refuse", label: "No photos" },
+  { value: null, label: "Ask me later" },
+];
 
 export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
   const child = useAccount().children.find(({ id }) => id === route.params.studentId);
@@ -52,9 +64,15 @@ function ConsentForm({ child }: { child: Child }) {
   const account = useAccount();
   const form = useApiForm({
     schema: consentSchema,
-    defaultValues: { guardian_name: account.display_name, isAgreed: false },
-    async onSubmit({ guardian_name }) {
-      await grantConsent(child.id, { guardian_name, text_version: CONSENT_TEXT_VERSION });
+    defaultValues: { guardian_name: account.display_name, isAgreed: false, photoAnswer: null },
+    async onSubmit({ guardian_name, photoAnswer }) {
+      await grantConsent(child.id, {
+        guardian_name,
+        text_version: CONSENT_TEXT_VERSION,
+        photo_consent: photoAnswer
+          ? { answer: photoAnswer, text_version: PHOTO_CONSENT_TEXT_VERSION }
+          : undefined,
+      });
       closeScreen();
     },
   });
@@ -95,6 +113,14 @@ function ConsentForm({ child }: { child: Child }) {
           control={form.control}
           name="isAgreed"
           label={`I am ${child.name}’s legal guardian and I agree.`}
+        />
+        <SectionHeading title="Project photos (optional)" />
+        <PhotoConsentTerms childName={child.name} />
+        <ChoiceField
+          control={form.control}
+          name="photoAnswer"
+          label="May teachers add photos?"
+          options={PHOTO_OPTIONS}
         />
       </ScrollBody>
     </Screen>

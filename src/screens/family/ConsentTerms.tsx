@@ -5,7 +5,7 @@ import type { Child } from "@/services/generated/api.schemas";
 import { prependRecordingRule } from "@/utils/consentTexts";
 
 /** Stored with each consent. When the terms change, increment it here and on the server. */
-export const CONSENT_TEXT_VERSION = 2;
+export const CONSENT_TEXT_VERSION = 3;
 
 export function ConsentTerms({ child }: { child: Child }) {
   return (
@@ -13,7 +13,7 @@ export function ConsentTerms({ child }: { child: Child }) {
       <ListRow
         leading={<IconTile icon="database-outline" />}
         title="What we record"
-        description="Name, birth date, school level, attendance, progress, scores, homework and teacher feedback."
+        description="Name, birth date, school level, check-in number, attendance, progress, scores, homework, projects, teacher feedback and your messages with the academy. For staff only: people to call, and a care note on allergies and pick-up."
       />
       <ListRow
         leading={<IconTile icon="eye-outline" />}

@@ -90,7 +90,7 @@ test("agreeing sends the guardian's name and the text version", async () => {
   await pressControl("Agree");
 
   await screen.findByRole("tab", { name: "Home" });
-  expect(requests[0].body).toEqual({ guardian_name: "Grace Park", text_version: 2 });
+  expect(requests[0].body).toEqual({ guardian_name: "Grace Park", text_version: 3 });
 });
 
 test("declining keeps the child's data hidden", async () => {

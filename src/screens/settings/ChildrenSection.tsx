@@ -12,11 +12,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAccount } from "@/hooks/account";
 import { useWithdrawConsent } from "@/queries/family";
-import { useShareChildData } from "@/queries/privacy";
+import { useDownloadChildArchive, useShareChildData } from "@/queries/privacy";
 import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { useColors } from "@/theme";
 import { prependRecordingRule } from "@/utils/consentTexts";
+
+import { PhotoConsentRow } from "./PhotoConsentRow";
 
 export function ChildrenSection() {
   const navigation = useNavigation();
@@ -51,7 +53,9 @@ function ChildCard({ child }: { child: Child }) {
         title={child.name}
         badge={<ConsentPill status={child.consent_status} />}
       />
+      {hasConsent && <PhotoConsentRow child={child} />}
       {hasConsent && <DownloadDataRow child={child} />}
+      {hasConsent && <DownloadArchiveRow child={child} />}
       {child.has_paper_consent && <GuardianPaperConsentRow child={child} />}
       {hasConsent ? <WithdrawConsentRow child={child} /> : <ReviewConsentRow child={child} />}
     </ListCard>
@@ -66,6 +70,22 @@ function DownloadDataRow({ child }: { child: Child }) {
       leading={<IconTile icon="tray-arrow-down" />}
       title="Download my child’s data"
       description={`All of ${child.name}’s records, as an Excel file`}
+      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
+      requiresConnection
+      disabled={download.isPending}
+      onPress={() => download.mutate()}
+    />
+  );
+}
+
+function DownloadArchiveRow({ child }: { child: Child }) {
+  const colors = useColors();
+  const download = useDownloadChildArchive(child.id);
+  return (
+    <ListRow
+      leading={<IconTile icon="folder-zip-outline" />}
+      title="Download with project files"
+      description="The same with photos and code, as a ZIP file"
       trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
       requiresConnection
       disabled={download.isPending}
@@ -94,7 +114,7 @@ function WithdrawConsentRow({ child }: { child: Child }) {
       title: `Withdraw consent for ${child.name}?`,
       message: prependRecordingRule(
         child,
-        `You will no longer see ${child.name}’s data or get alerts. Upcoming meetings are cancelled and any paper consent ends. The records are kept, and you can agree again later.`,
+        `You will no longer see ${child.name}’s data or get alerts. Upcoming meetings are cancelled, and any photo consent or paper consent ends. The records are kept, and you can agree again later.`,
       ),
       confirmLabel: "Withdraw consent",
       isDestructive: true,

@@ -65,6 +65,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
         email: "grace@example.com",
         relation: "Mother",
         consent_status: "active",
+        photo_consent_status: "agreed",
       },
     ],
     invite_codes: [],

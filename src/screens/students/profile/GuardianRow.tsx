@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { PhotoConsentPill } from "@/components/consent/PhotoConsentPill";
 import { Avatar } from "@/components/ui/Avatar";
 import { ConsentPill } from "@/components/ui/ConsentPill";
 import { IconButton } from "@/components/ui/IconButton";
@@ -53,6 +54,9 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
         <Row wraps style={styles.pills}>
           <Pill label={guardian.relation} tone="neutral" />
           <ConsentPill status={guardian.consent_status} />
+          {guardian.consent_status === "active" && (
+            <PhotoConsentPill status={guardian.photo_consent_status} />
+          )}
         </Row>
       }
       trailing={removeButton}
