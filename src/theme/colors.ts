@@ -21,6 +21,11 @@ const sharedColors = {
   backdrop: "#030A1499",
   viewer: "#030A14",
   viewerBar: "#030A14CC",
+  codeKeyword: "#C4B5FD",
+  codeName: "#7DB7FF",
+  codeString: "#70D6A3",
+  codeNumber: "#FDBA8C",
+  codeComment: "#93A1B5",
 };
 
 export const lightColors = {
@@ -83,3 +88,11 @@ export const darkColors: Colors = {
 };
 
 export const avatarColors = ["#70D6A3", "#7DB7FF", "#F0C75E", "#F7A6C1", "#C4B5FD", "#FDBA8C"];
+
+export const coverGradients = [
+  { start: "#7C5CFF", end: "#3B2A9E" },
+  { start: "#FF8A5C", end: "#D6336C" },
+  { start: "#2CC9A8", end: "#0E6E8C" },
+  { start: "#4C9AFF", end: "#3538CD" },
+  { start: "#F06BB3", end: "#7A35C9" },
+];

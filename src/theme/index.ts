@@ -1,4 +1,4 @@
-export { avatarColors, type ColorName, type Tone } from "./colors";
+export { avatarColors, type ColorName, coverGradients, type Tone } from "./colors";
 export { shadows } from "./shadows";
 export { radii, sizes, spacing } from "./spacing";
 export { darkTheme, lightTheme, useColors } from "./themes";

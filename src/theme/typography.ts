@@ -1,7 +1,7 @@
 import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
 import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
 import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 export const fontAssets = {
   PlusJakartaSans_500Medium,
@@ -16,6 +16,7 @@ export const fontFamilies = {
 };
 
 const { medium, bold, extraBold } = fontFamilies;
+const monospace = Platform.select({ ios: "Menlo", default: "monospace" });
 
 export const typography = {
   display: { fontFamily: extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
@@ -27,6 +28,7 @@ export const typography = {
   captionBold: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: bold, fontSize: 11, lineHeight: 16 },
+  code: { fontFamily: monospace, fontSize: 13, lineHeight: 20 },
   overline: {
     fontFamily: extraBold,
     fontSize: 11,

@@ -9,3 +9,9 @@ export function sortByIds<Item extends { id: string }>(items: Item[], ids: strin
   const otherItems = items.filter((item) => !ids.includes(item.id));
   return [...listedItems, ...otherItems];
 }
+
+/** Returns one of `items`, and the same one for the same `text`. */
+export function pickByText<Item>(items: Item[], text: string): Item | undefined {
+  const checksum = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return items[checksum % items.length];
+}

@@ -1,7 +1,22 @@
 import { find } from "linkifyjs";
+import { z } from "zod";
+
+import { createTextSchema } from "./schemas";
 
 // A bare name is not a link, because file names such as main.py end in a top-level domain.
 const LINK_PREFIX = /^(https?:\/\/|www\.)/i;
+const MAX_URL_LENGTH = 2000;
+const SCHEME = /^[a-z]+:/i;
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, hostname: /\./ });
+
+/** A typed web link, or an empty string. A link without a scheme gets "https://". */
+export const optionalLinkSchema = createTextSchema(MAX_URL_LENGTH)
+  .overwrite((text) => (text === "" || SCHEME.test(text) ? text : `https://${text}`))
+  .refine(
+    (url) => url === "" || httpUrlSchema.safeParse(url).success,
+    "Enter a web link, such as example.com/loops.",
+  );
 
 interface TextPart {
   text: string;

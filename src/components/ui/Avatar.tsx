@@ -1,15 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
 import { avatarColors, radii } from "@/theme";
+import { pickByText } from "@/utils/arrays";
 import { getInitials } from "@/utils/text";
 
 import { Text } from "./Text";
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+  const backgroundColor = pickByText(avatarColors, name);
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
+      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
     >
       <Text
         variant="heading"
@@ -21,11 +23,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
       </Text>
     </View>
   );
-}
-
-function getAvatarColor(name: string): string | undefined {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[checksum % avatarColors.length];
 }
 
 const styles = StyleSheet.create({

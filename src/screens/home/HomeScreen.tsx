@@ -9,6 +9,7 @@ import { FinishedCourses } from "@/components/learning/FinishedCourses";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
 import { StudyTiles } from "@/components/learning/StudyTiles";
+import { LatestProjectCard } from "@/components/projects/LatestProjectCard";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
@@ -55,6 +56,7 @@ function ChildHome({ child }: { child: Child }) {
             )}
             <PushDisabledBanner action="openNotices" />
             <CourseCards studentId={child.id} courses={home.courses} />
+            <LatestProjectCard home={home} studentName={child.name} />
             {home.homework.map((homework) => (
               <HomeworkCard key={homework.id} homework={homework} />
             ))}

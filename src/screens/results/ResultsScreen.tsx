@@ -1,13 +1,20 @@
+import { useState } from "react";
+
 import { ChildScreen } from "@/components/layout/ChildScreen";
 import { ResultsBody } from "@/components/learning/ResultsBody";
+import { ProjectGallery } from "@/components/projects/ProjectGallery";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 
+import { type ResultsSection, SectionSwitch } from "./SectionSwitch";
+
 export function ResultsScreen() {
+  const [section, setSection] = useState<ResultsSection>("scores");
+  const SectionBody = section === "scores" ? ResultsBody : ProjectGallery;
   return (
     <ConsentGuard title="Results">
       {(child) => (
-        <ChildScreen title="Results">
-          <ResultsBody student={child} />
+        <ChildScreen title="Results" toolbar={<SectionSwitch value={section} onChange={setSection} />}>
+          <SectionBody student={child} />
         </ChildScreen>
       )}
     </ConsentGuard>

@@ -3,6 +3,7 @@ import { CourseCards } from "@/components/learning/CourseCards";
 import { FinishedCourses } from "@/components/learning/FinishedCourses";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
+import { LatestProjectCard } from "@/components/projects/LatestProjectCard";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/queries/home";
 import type { Student } from "@/services/generated/api.schemas";
@@ -15,6 +16,7 @@ export function OverviewBody({ student }: { student: Student }) {
         <>
           <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />
           <CourseCards studentId={student.id} courses={home.courses} />
+          <LatestProjectCard home={home} studentName={student.name} />
           <ListCard>
             <MonthlyReportRow studentId={student.id} />
           </ListCard>

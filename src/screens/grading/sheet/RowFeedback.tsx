@@ -11,6 +11,7 @@ import { saveDraft } from "@/drafts/store";
 import { radii, sizes, spacing, typography, useColors } from "@/theme";
 
 import { AttitudePicker } from "../fields/AttitudePicker";
+import { AddProjectButton } from "./AddProjectButton";
 import type { RowProps } from "./rowProps";
 
 /** The student's comment and attitude. An empty comment shows, and sends, the shared one. */
@@ -60,6 +61,7 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
           <Icon name={results.attitude ? "star" : "star-outline"} color="progress" size={18} />
           <Text variant="captionBold">{results.attitude || "–"}</Text>
         </Touchable>
+        <AddProjectButton row={row} />
       </Row>
       {isPickerOpen && (
         <AttitudePicker label={attitudeLabel} value={results.attitude} onChange={setAttitude} />

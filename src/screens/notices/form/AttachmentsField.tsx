@@ -9,7 +9,7 @@ import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
-import type { Uploader } from "@/queries/attachments";
+import type { Uploader } from "@/hooks/uploader";
 
 import {
   applyAttachmentLimits,
@@ -19,7 +19,12 @@ import {
 import type { NoticeForm } from "./noticeSchema";
 import { UploadRow } from "./UploadRow";
 
-export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploader: Uploader }) {
+interface AttachmentsFieldProps {
+  form: NoticeForm;
+  uploader: Uploader<PickedFile>;
+}
+
+export function AttachmentsField({ form, uploader }: AttachmentsFieldProps) {
   const { filePicker } = useAdapters();
   const { field, fieldState } = useController({ control: form.control, name: "attachments" });
   const { ref, value: attachments, onChange } = field;
@@ -39,7 +44,8 @@ export function AttachmentsField({ form, uploader }: { form: NoticeForm; uploade
       currentAttachments.length,
     );
     setPickerMessage(errorMessages.join(" "));
-    const newAttachments = acceptedFiles.map(uploader.startUpload);
+    const newAttachments = acceptedFiles.map((file) => ({
+ id: uploader.startUpload(file), name: file.name, size: file.size }));
     form.setValue("attachments", [...currentAttachments, ...newAttachments], { shouldDirty: true });
   }
 

@@ -9,7 +9,7 @@ import { useClientId } from "@/hooks/clientId";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
-import { useUploader } from "@/queries/attachments";
+import { useAttachmentUploader } from "@/queries/attachments";
 import { useClassesQuery } from "@/queries/classes";
 import { fetchNotice, saveNotice } from "@/queries/notices";
 import { showSnackbar } from "@/state/snackbarStore";
@@ -39,7 +39,7 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   const clientId = useClientId();
   const noticeId = notice?.id ?? clientId;
   const classesQuery = useClassesQuery();
-  const uploader = useUploader();
+  const uploader = useAttachmentUploader();
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
     schema: noticeSchema.refine(() => uploader.pendingUploads.length === 0, {

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
+import type { PickedFile } from "@/adapters/filePicker";
 import { ProgressBar } from "@/components/dashboard/ProgressBar";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import type { PendingUpload } from "@/queries/attachments";
+import type { PendingUpload } from "@/hooks/uploader";
 import type { Attachment } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
@@ -16,8 +17,8 @@ import { formatFileSize } from "../noticeText";
 interface UploadRowProps {
   attachment: Attachment;
   /** Undefined once the server has the file. */
-  upload: PendingUpload | undefined;
-  onRetry: (upload: PendingUpload) => void;
+  upload: PendingUpload<PickedFile> | undefined;
+  onRetry: (upload: PendingUpload<PickedFile>) => void;
   onRemove: () => void;
 }
 
@@ -51,7 +52,7 @@ export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowPr
   );
 }
 
-function describeUpload(upload: PendingUpload): string {
+function describeUpload(upload: PendingUpload<PickedFile>): string {
   return upload.error === undefined ? `Uploading ${upload.percent}%` : "Not uploaded";
 }
 

@@ -4,7 +4,7 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 
-export function RecordsCard({ studentId }: { studentId: string }) {
+export function RecordsCard({ studentId, studentName }: { studentId: string; studentName: string }) {
   const navigation = useNavigation();
   return (
     <ListCard>
@@ -19,6 +19,12 @@ export function RecordsCard({ studentId }: { studentId: string }) {
         title="Progress"
         description="What parents see"
         onPress={() => navigation.navigate("StudentProgress", { studentId })}
+      />
+      <ListRow
+        leading={<IconTile icon="rocket-launch-outline" />}
+        title="Projects"
+        description="Add or edit photos, links and code"
+        onPress={() => navigation.navigate("Projects", { studentId, studentName })}
       />
       <ListRow
         leading={<IconTile icon="history" />}

@@ -1,0 +1,28 @@
+import { Screen } from "@/components/layout/Screen";
+import { ProjectGallery } from "@/components/projects/ProjectGallery";
+import { Button } from "@/components/ui/Button";
+import { useAccount } from "@/hooks/account";
+import type { StackScreenProps } from "@/navigation/types";
+
+export function ProjectsScreen({ navigation, route }: StackScreenProps<"Projects">) {
+  const { studentId, studentName } = route.params;
+  const isStaff = useAccount().role !== "parent";
+  return (
+    <Screen
+      overline={studentName}
+      title="Projects"
+      footer={
+        isStaff && (
+          <Button
+            label="Add a project"
+            icon="plus"
+            requiresConnection
+            onPress={() => navigation.navigate("ProjectForm", { studentId })}
+          />
+        )
+      }
+    >
+      <ProjectGallery student={{ id: studentId, name: studentName }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { TextField } from "@/components/forms/TextField";
+import { typography } from "@/theme";
+
+import { CODE_LANGUAGES } from "../codeLanguages";
+import { MAX_CODE_LINE_COUNT, type ProjectApiForm } from "./projectSchema";
+
+const LANGUAGE_OPTIONS = Object.entries(CODE_LANGUAGES).map(([value, { label }]) => ({
+  value,
+  label,
+}));
+
+export function LinkAndCodeFields({ form: { control } }: { form: ProjectApiForm }) {
+  const hasCode = useWatch({ control, name: "code" }) !== "";
+  const inputProps = { control, autoCapitalize: "none", autoCorrect: false } as const;
+  return (
+    <>
+      <TextField
+        {...inputProps}
+        name="link"
+        label="Link (optional)"
+        placeholder="scratch.mit.edu/projects/…"
+        inputMode="url"
+      />
+      <TextField
+        {...inputProps}
+        name="code"
+        label="Code (optional)"
+        hint={`Paste up to ${MAX_CODE_LINE_COUNT} lines.`}
+        multiline
+        inputStyle={[typography.code, hasCode && styles.filledCode]}
+      />
+      {hasCode && (
+        <ChoiceField
+          control={control}
+          name="code_language"
+          label="Language"
+          options={LANGUAGE_OPTIONS}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filledCode: { height: 200 },
+});

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+
+import type { PickedPhoto } from "@/adapters/photoPicker";
+import { ProgressBar } from "@/components/dashboard/ProgressBar";
+import { PickedPhotoView } from "@/components/pictures/PickedPhotoView";
+import { PictureView } from "@/components/pictures/PictureView";
+import { IconButton } from "@/components/ui/IconButton";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import type { PendingUpload } from "@/hooks/uploader";
+import { radii, spacing } from "@/theme";
+
+import type { FormPhoto } from "./projectSchema";
+
+interface PhotoTileProps {
+  photo: FormPhoto;
+  /** Starts at 1. The first photo is the project's cover. */
+  photoNumber: number;
+  /** Undefined once the server has the photo. */
+  upload: PendingUpload<PickedPhoto> | undefined;
+  onMakeCover: () => void;
+  onRemove: () => void;
+}
+
+export function PhotoTile({ photo, photoNumber, upload, onMakeCover, onRemove }: PhotoTileProps) {
+  const imageProps = { label: `Photo ${photoNumber}`, style: StyleSheet.absoluteFill };
+  return (
+    <View style={styles.tile}>
+      {"uri" in photo ? (
+        <PickedPhotoView photo={photo} {...imageProps} />
+      ) : (
+        <PictureView picture={photo} {...imageProps} />
+      )}
+      <Row>
+        {photoNumber > 1 && (
+          <IconButton
+            icon="star-outline"
+            aria-label={`Make photo ${photoNumber} the cover`}
+            onPress={onMakeCover}
+          />
+        )}
+        <IconButton
+          icon="close"
+          aria-label={`Remove photo ${photoNumber}`}
+          style={styles.removeButton}
+          onPress={onRemove}
+        />
+      </Row>
+      {upload?.error !== undefined && (
+        <Pill tone="error" icon="alert-circle" label="Not uploaded" />
+      )}
+      {upload && upload.error === undefined && (
+        <ProgressBar aria-label={`Uploading photo ${photoNumber}`} percent={upload.percent} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    minHeight: 148,
+    justifyContent: "space-between",
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    overflow: "hidden",
+  },
+  removeButton: { marginLeft: "auto" },
+});
