@@ -90,7 +90,11 @@ test("a gallery of 200 projects requests only the thumbnails near the viewport",
     ...project,
     id: `copy-${index}`,
     title: `Project ${index}`,
-    cover: { ...cover, id: `copy-${index}`, thumbnail_path: `${cover.thumbnail_path}?copy=${index}` },
+    cover: {
+      ...cover,
+      id: `copy-${index}`,
+      thumbnail_path: `${cover.thumbnail_path}?copy=${index}`,
+    },
   }));
   const page = await openApp(family.parent);
   await page.route(/\/projects(\?|$)/, (route) =>

@@ -104,5 +104,12 @@ export function useUploader<File>({
     }
   }
 
-  return { pendingUploads, startUpload, retryUpload, retryFailedUploads, cancelUpload, waitForUploads };
+  return {
+    pendingUploads,
+    startUpload,
+    retryUpload,
+    retryFailedUploads,
+    cancelUpload,
+    waitForUploads,
+  };
 }

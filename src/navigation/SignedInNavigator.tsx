@@ -21,6 +21,7 @@ import { meetingsRoutes } from "./routes/meetings";
 import { noticesRoutes } from "./routes/notices";
 import { privacyRoutes } from "./routes/privacy";
 import { progressRoutes } from "./routes/progress";
+import { projectsRoutes } from "./routes/projects";
 import { rostersRoutes } from "./routes/rosters";
 import { studentsRoutes } from "./routes/students";
 import { Stack } from "./stack";
@@ -68,6 +69,7 @@ function SignedInStack() {
         {noticesRoutes}
         {privacyRoutes}
         {progressRoutes}
+        {projectsRoutes}
         {rostersRoutes}
         {studentsRoutes}
       </Stack.Group>

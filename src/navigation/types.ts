@@ -15,6 +15,7 @@ import type {
   GradingClass,
   ListMeetingSlotsFilter,
   Notice,
+  Project,
   Student,
   StudentEnrollment,
   StudentRow,
@@ -125,6 +126,13 @@ type ProgressRoutes = {
   UnitDetail: { studentId: string; unitId: string };
 };
 
+type ProjectsRoutes = {
+  Project: { studentId: string; projectId: string };
+  /** `project` is the one to edit. `unitId` defaults to the student's current unit. */
+  ProjectForm: { studentId: string; project?: Project; unitId?: string; opensCamera?: boolean };
+  Projects: { studentId: string; studentName: string };
+};
+
 type RostersRoutes = {
   RosterImport: undefined;
   Invitations: undefined;
@@ -153,6 +161,7 @@ export type StackRoutes = EntryRoutes &
   NoticesRoutes &
   PrivacyRoutes &
   ProgressRoutes &
+  ProjectsRoutes &
   RostersRoutes &
   StudentsRoutes;
 

@@ -9,10 +9,7 @@ import { Text } from "./Text";
 export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
   const backgroundColor = pickByText(avatarColors, name);
   return (
-    <View
-      aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text
         variant="heading"
         color="onAction"

@@ -28,6 +28,8 @@ test.each([
   ["2026-05-26", "New project"],
   ["2026-05-25", "Latest project"],
 ])("Home labels a project of %s as %s", async (date, expectedLabel) => {
+  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2026-06-01T15:00:00+09:00"));
+
   await renderHome({ date });
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();

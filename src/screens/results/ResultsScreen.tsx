@@ -13,7 +13,10 @@ export function ResultsScreen() {
   return (
     <ConsentGuard title="Results">
       {(child) => (
-        <ChildScreen title="Results" toolbar={<SectionSwitch value={section} onChange={setSection} />}>
+        <ChildScreen
+          title="Results"
+          toolbar={<SectionSwitch value={section} onChange={setSection} />}
+        >
           <SectionBody student={child} />
         </ChildScreen>
       )}

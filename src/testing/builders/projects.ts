@@ -1,8 +1,4 @@
-import type {
-  Project,
-  ProjectFormOptions,
-  ProjectSummary,
-} from "@/services/generated/api.schemas";
+import type { Project, ProjectFormOptions, ProjectSummary } from "@/services/generated/api.schemas";
 
 const LOOPS = { id: "loops", number: 4, title: "Loops" };
 const LISTS = { id: "lists", number: 5, title: "Lists" };

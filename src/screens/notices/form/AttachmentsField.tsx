@@ -45,7 +45,10 @@ export function AttachmentsField({ form, uploader }: AttachmentsFieldProps) {
     );
     setPickerMessage(errorMessages.join(" "));
     const newAttachments = acceptedFiles.map((file) => ({
- id: uploader.startUpload(file), name: file.name, size: file.size }));
+      id: uploader.startUpload(file),
+      name: file.name,
+      size: file.size,
+    }));
     form.setValue("attachments", [...currentAttachments, ...newAttachments], { shouldDirty: true });
   }
 

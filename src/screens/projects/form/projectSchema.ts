@@ -11,11 +11,7 @@ import {
   type UnitLabel,
 } from "@/services/generated/api.schemas";
 import { optionalLinkSchema } from "@/utils/links";
-import {
-  createTextSchema,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-} from "@/utils/schemas";
+import { createTextSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/utils/schemas";
 import { formatNumber } from "@/utils/text";
 
 import { TRACK_LANGUAGES } from "../codeLanguages";
@@ -29,7 +25,9 @@ export type FormPhoto = Picture | (PickedPhoto & { id: string });
 
 export const projectSchema = z
   .object({
-    photos: z.array(z.custom<FormPhoto>()).max(MAX_PHOTO_COUNT, `Keep ${MAX_PHOTO_COUNT} photos or fewer.`),
+    photos: z
+      .array(z.custom<FormPhoto>())
+      .max(MAX_PHOTO_COUNT, `Keep ${MAX_PHOTO_COUNT} photos or fewer.`),
     title: createTextSchema(MAX_NAME_LENGTH),
     unit_id: z.string().min(1, "Choose a unit."),
     note: createTextSchema(MAX_NOTE_LENGTH),
@@ -43,9 +41,7 @@ export const projectSchema = z
       ),
     code_language: z.enum(NewProjectCodeLanguage),
   })
-  .refine(hasContent, {    path: ["photos"],
-    error: "Add a photo, a link or some code.",
-  });
+  .refine(hasContent, { path: ["photos"], error: "Add a photo, a link or some code." });
 
 export type ProjectFields = z.infer<typeof projectSchema>;
 export type ProjectApiForm = ApiForm<ProjectFields, ProjectFields>;

@@ -4,7 +4,13 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 
-export function RecordsCard({ studentId, studentName }: { studentId: string; studentName: string }) {
+export function RecordsCard({
+  studentId,
+  studentName,
+}: {
+  studentId: string;
+  studentName: string;
+}) {
   const navigation = useNavigation();
   return (
     <ListCard>

@@ -73,7 +73,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             <TimetableSection profile={profile} />
             <ContactsSection profile={profile} />
             <SectionHeading title="Records" />
-            <RecordsCard studentId={profile.student.id} />
+            <RecordsCard studentId={profile.student.id} studentName={profile.student.name} />
             <GuardiansSection profile={profile} />
             <Text variant="caption" color="textSecondary" isCentered>
               {formatBirthDate(profile.student.birth_date)}
