@@ -8167,9 +8167,10 @@ components:
           - monthly_report
           - course_completion
           - message
+          - project
           - deletion_request
           type: string
-          x-spec-enum-id: beb754560e3c589c
+          x-spec-enum-id: b1607919c911e124
         title:
           type: string
         body:
@@ -8210,9 +8211,10 @@ components:
           - monthly_report
           - course_completion
           - message
+          - project
           - deletion_request
           type: string
-          x-spec-enum-id: beb754560e3c589c
+          x-spec-enum-id: b1607919c911e124
         enabled:
           type: boolean
       required:

@@ -13,6 +13,10 @@ celery_app.conf.beat_schedule = {
         "task": "codetrail.notices.tasks.delete_abandoned_uploads",
         "schedule": crontab(minute="35"),
     },
+    "delete-abandoned-photos": {
+        "task": "codetrail.projects.tasks.delete_abandoned_photos",
+        "schedule": crontab(minute="40"),
+    },
     "run-cutoff": {
         "task": "codetrail.attendance.tasks.run_cutoff",
         "schedule": 15,

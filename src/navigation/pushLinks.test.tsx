@@ -33,6 +33,11 @@ const LINK_CASES = [
   { type: "feedback", target: "", expectedRoute: { name: "Messages" } },
   { type: "meeting", target: "", expectedRoute: { name: "Messages" } },
   {
+    type: "project",
+    target: "maze",
+    expectedRoute: { name: "Project", params: { studentId: "jun", projectId: "maze" } },
+  },
+  {
     type: "monthly_report",
     target: "2026-05",
     expectedRoute: { name: "MonthlyReport", params: { studentId: "jun", month: "2026-05" } },

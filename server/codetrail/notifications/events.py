@@ -12,6 +12,7 @@ UNLISTED_TYPES = {
     NotificationType.MEETING,
     NotificationType.MESSAGE,
     NotificationType.MONTHLY_REPORT,
+    NotificationType.PROJECT,
     NotificationType.GENERAL,
     NotificationType.TERM,
     NotificationType.MATERIAL,

@@ -41,6 +41,7 @@ class NotificationType(models.TextChoices):
     MONTHLY_REPORT = "monthly_report"
     COURSE_COMPLETION = "course_completion"
     MESSAGE = "message"
+    PROJECT = "project"
     DELETION_REQUEST = "deletion_request"
 
 

@@ -34,6 +34,12 @@ def move(x, y):
     else:
         player.goto(x, y)"""
 
+SANDWICH_CODE = """\
+1. Take two slices of bread
+2. OPEN the jam first
+3. Spread jam on one slice
+4. Put the other slice on top"""
+
 WEB_PAGE_CODE = """\
 <header class="space">
   <h1>My Planet Guide</h1>
@@ -99,11 +105,18 @@ SAMPLES_BY_STUDENT_NAME = {
     ],
     "Jun Park": [
         ProjectSample(
+            "Sandwich Robot",
+            "Step-by-step instructions",
+            note="Try being the robot at home, and do exactly what Jun wrote.",
+            code=SANDWICH_CODE,
+            code_language=CodeLanguage.TEXT,
+        ),
+        ProjectSample(
             "Dancing Dinosaur",
             "Repeating actions",
             note="Press the green flag and turn the sound up.",
             link="https://example.com/projects/dancing-dinosaur",
-        )
+        ),
     ],
     "Ava Chen": [
         ProjectSample(

@@ -17,6 +17,7 @@ from codetrail.meetings.tests.factories import MeetingFactory
 from codetrail.meetings.tests.meeting_requests import post_decision
 from codetrail.notices.tests.notice_requests import MAKEUP, post_notice
 from codetrail.privacy.tests.deletion_helpers import request_deletion
+from codetrail.projects.tests.project_requests import post_project
 from codetrail.scheduling.tests.factories import LessonFactory
 from codetrail.timetable.services.changes import track_timetable_change
 from tests.clients import create_client
@@ -68,6 +69,10 @@ def complete_course(tenant):
     publisher.post_unit(tenant.unit, status="completed")
 
 
+def publish_project(tenant):
+    post_project(create_client(tenant.teacher), tenant.student, tenant.unit)
+
+
 def confirm_meeting(tenant):
     meeting = MeetingFactory(teacher=tenant.teacher, parent=tenant.parent, student=tenant.student)
     post_decision(create_client(tenant.teacher), meeting, "confirm")
@@ -113,5 +118,6 @@ PUSH_CASES = {
     "monthly_report": PushCase(announce_report),
     "course_completion": PushCase(complete_course),
     "message": PushCase(send_teacher_message),
+    "project": PushCase(publish_project),
     "deletion_request": PushCase(request_child_deletion, recipient_name="admin"),
 }

@@ -29,6 +29,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
     toggles: [
       { type: "message", icon: "forum-outline", label: "Conversations" },
       { type: "feedback", icon: "message-text-outline", label: "Teacher feedback" },
+      { type: "project", icon: "rocket-launch-outline", label: "New projects" },
       { type: "absence_report", icon: "calendar-remove-outline", label: "Absence reports" },
       { type: "meeting", icon: "calendar-account-outline", label: "Meetings" },
       { type: "monthly_report", icon: "file-chart-outline", label: "Monthly report" },

@@ -23,7 +23,7 @@ def test_every_toggle_of_a_parent_is_on_by_default(parent_client):
     assert list_types(parent_client, enabled=True) == [
         *["arrival", "departure", "late", "absent", "absence_report", "feedback", "meeting"],
         *["closure", "makeup", "special", "general", "term", "material", "timetable"],
-        *["monthly_report", "course_completion", "message"],
+        *["monthly_report", "course_completion", "message", "project"],
     ]
 
 

@@ -15,6 +15,11 @@ from codetrail.projects.errors import EmptyProjectError
 from codetrail.projects.events import emit_project_changed
 from codetrail.projects.models import Project
 from codetrail.projects.services.photos import set_photos
+from codetrail.projects.services.pushes import (
+    create_project_notifications,
+    delete_project_notifications,
+    update_project_notifications,
+)
 from codetrail.students.consent_rules import check_recording_allowed
 from codetrail.students.errors import ArchivedStudentError
 from codetrail.students.models import Student
@@ -51,6 +56,7 @@ def create_project(
     _check_unit(student, fields["unit"])
     _check_not_empty(fields, photo_ids)
     set_photos(user=user, project=project, photo_ids=photo_ids)
+    create_project_notifications(project=project)
     emit_project_changed(project=project)
 
 
@@ -74,12 +80,14 @@ def update_project(
         setattr(project, field_name, value)
     project.save()
     set_photos(user=user, project=project, photo_ids=photo_ids)
+    update_project_notifications(project=project)
     emit_project_changed(project=project)
 
 
 @transaction.atomic
 def delete_project(*, project_id: UUID) -> None:
     project = _lock_project(project_id)
+    delete_project_notifications(project=project)
     delete_rows(Project.objects.filter(id=project.id))
     emit_project_changed(project=project)
 

@@ -19,3 +19,4 @@ response:
 - {type: monthly_report, enabled: true}
 - {type: course_completion, enabled: true}
 - {type: message, enabled: true}
+- {type: project, enabled: true}
