@@ -1,0 +1,11 @@
+from rest_framework import serializers
+
+
+class StudentNumberReplacementSerializer(serializers.Serializer):
+    replaced_number = serializers.CharField(
+        allow_null=True, help_text="The number that the user sees. Null if it is unreadable."
+    )
+
+
+class StudentNumberSerializer(serializers.Serializer):
+    number = serializers.CharField()

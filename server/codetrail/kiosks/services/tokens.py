@@ -1,0 +1,23 @@
+from django.utils import timezone
+
+from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.write_locks import get_write_lock_name
+from codetrail.core.advisory_locks import acquire_shared_transaction_lock
+from codetrail.core.row_security import bypass_row_security
+from codetrail.kiosks.models import Kiosk
+
+
+@bypass_row_security()
+def authenticate_kiosk(*, token: str) -> Kiosk | None:
+    """Return the kiosk of `token` and record the contact. Its row stays locked until the commit.
+
+    The lock serializes one kiosk's requests, so parallel guesses cannot exceed the rate limit.
+    """
+    kiosks = Kiosk.objects.filter(token_hash=hash_session_token(token), academy__is_deleted=False)
+    academy_id = kiosks.values_list("academy", flat=True).first()
+    if academy_id is None:
+        return None
+    # The holder of the exclusive lock may be deleting the academy, so the row is read afterwards.
+    acquire_shared_transaction_lock(get_write_lock_name(academy_id))
+    kiosks.update(last_contact_at=timezone.now())
+    return kiosks.select_related("academy").first()
