@@ -11,7 +11,7 @@ from codetrail.kiosks.models import StudentNumber
 from codetrail.kiosks.services.student_numbers import assign_student_numbers
 from codetrail.kiosks.tests.actions import NUMBER, fetch_state
 from codetrail.kiosks.tests.factories import StudentNumberFactory
-from codetrail.rosters.tests.roster_requests import import_roster
+from codetrail.rosters.tests.roster_requests import post_import
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory
 from tests.corruption import corrupt_row
@@ -51,7 +51,9 @@ def test_retried_creation_keeps_the_number(admin_client):
 
 
 def test_imported_students_get_numbers(admin_client):
-    import_roster(admin_client, "Name,Birth date\nAva Chen,2016-01-02\nLeo Kim,2016-03-04")
+    roster = "Name,Birth date\nAva Chen,2016-01-02\nLeo Kim,2016-03-04"
+
+    post_import(admin_client, roster, import_id=uuid4())
 
     assert StudentNumber.objects.count() == 2
 

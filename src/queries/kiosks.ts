@@ -1,0 +1,45 @@
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { useScreenQuery } from "@/hooks/screenQuery";
+import * as api from "@/services/generated/api";
+import type { Kiosk, KioskEdit, KioskInput } from "@/services/generated/api.schemas";
+import { startKioskSession } from "@/services/kioskSession";
+import { showSnackbar } from "@/state/snackbarStore";
+
+export function useKiosksQuery() {
+  return useScreenQuery({ queryKey: ["kiosks"], queryFn: () => api.listKiosks() });
+}
+
+export function fetchKiosk({ id }: Kiosk) {
+  return api.getKiosk(id);
+}
+
+export function useKioskSetup(): (input: KioskInput) => Promise<void> {
+  const adapters = useAdapters();
+  return async (input) => {
+    const { token } = await api.createKiosk(input);
+    await startKioskSession(token, adapters);
+  };
+}
+
+export function renameKiosk(kioskId: string, edit: KioskEdit) {
+  return performWrite(api.renameKiosk(kioskId, edit));
+}
+
+export function useResumeKiosk(onResumed: () => void) {
+  return useActionMutation(api.resumeKiosk, () => {
+    showSnackbar("The keypad works again within a few seconds");
+    onResumed();
+  });
+}
+
+export function useRevokeKiosk() {
+  return useActionMutation(api.revokeKiosk, () => showSnackbar("Kiosk revoked"));
+}
+
+export function useReplaceStudentNumber(studentId: string) {
+  return useActionMutation(
+    (number: string | null) => api.replaceStudentNumber(studentId, { replaced_number: number }),
+    ({ number }) => showSnackbar(`The new number is ${number}`),
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/announcement";
+import { radii, spacing, type Tone, useColors } from "@/theme";
+
+import { getScaledTextStyle, useKeypadLayout } from "./keypadLayout";
+
+export const PANEL_PICTURE_SIZE = 96;
+const MAX_WIDTH = 560;
+
+interface PanelProps {
+  picture: ReactNode;
+  title: string;
+  message: string;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet on a phone and a centred card on a tablet. Unlike `Sheet`, it ignores taps beside
+ * it, so that one key press too many does not close it.
+ */
+export function Panel({ picture, title, message, children }: PanelProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isCard = useWindowDimensions().width > MAX_WIDTH;
+  const { isLandscape, scale } = useKeypadLayout();
+  const textScale = Math.max(1, scale);
+  const hasRoomForPicture = !isLandscape || scale > 1;
+  useAnnouncement(title);
+  useAnnouncement(message);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[
+        StyleSheet.absoluteFill,
+        isCard ? styles.cardBackdrop : styles.sheetBackdrop,
+        { backgroundColor: colors.backdrop, paddingTop: insets.top },
+      ]}
+    >
+      <ScrollView
+        bounces={false}
+        style={[
+          styles.panel,
+          !isCard && styles.sheet,
+          { backgroundColor: colors.background, borderColor: colors.border },
+        ]}
+        contentContainerStyle={[
+          styles.content,
+          !isCard && { paddingBottom: insets.bottom + spacing.xl },
+        ]}
+      >
+        <View aria-live="polite" style={styles.summary}>
+          {hasRoomForPicture && picture}
+          <Text
+            role="heading"
+            variant="display"
+            isCentered
+            maxFontSizeMultiplier={1.4}
+            style={getScaledTextStyle("display", textScale)}
+          >
+            {title}
+          </Text>
+          <Text color="textSecondary" isCentered style={getScaledTextStyle("body", textScale)}>
+            {message}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function PanelIcon({ icon, tone }: { icon: IconName; tone: Tone }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.icon, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <Icon name={icon} color={tone} size={PANEL_PICTURE_SIZE / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheetBackdrop: { justifyContent: "flex-end" },
+  cardBackdrop: { alignItems: "center", justifyContent: "center" },
+  panel: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+  },
+  sheet: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxxl },
+  summary: { alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
+  icon: {
+    width: PANEL_PICTURE_SIZE,
+    height: PANEL_PICTURE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,75 @@
+import { StyleSheet } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import type { VisitAction } from "@/queries/keypad";
+import type { Visit } from "@/services/generated/api.schemas";
+import { radii } from "@/theme";
+import { formatTime } from "@/utils/dates";
+
+import { Panel, PANEL_PICTURE_SIZE, PanelIcon } from "./Panel";
+
+interface VisitPanelProps {
+  visit: Visit;
+  isPending: boolean;
+  onConfirm: (action: VisitAction) => void;
+  onClose: () => void;
+}
+
+export function VisitPanel({ visit, isPending, onConfirm, onClose }: VisitPanelProps) {
+  if (visit.state === "just_arrived" || visit.state === "left") {
+    return (
+      <Panel {...describeVisit(visit)} picture={<PanelIcon icon="check-bold" tone="success" />}>
+        <Button label="Done" variant="secondary" onPress={onClose} />
+      </Panel>
+    );
+  }
+  const isArriving = visit.state === "expected";
+  return (
+    <Panel
+      {...describeVisit(visit)}
+      picture={<Avatar name={visit.name} size={PANEL_PICTURE_SIZE} />}
+    >
+      <Button
+        label={isArriving ? "I’m here" : "I’m leaving"}
+        icon={isArriving ? "hand-wave" : "exit-run"}
+        requiresConnection
+        isLoading={isPending}
+        style={styles.confirmButton}
+        onPress={() => onConfirm(isArriving ? "arrival" : "departure")}
+      />
+      <Button
+        label={isArriving ? "That’s not me" : "Go back"}
+        variant="secondary"
+        disabled={isPending}
+        onPress={onClose}
+      />
+    </Panel>
+  );
+}
+
+function describeVisit({ name, state, timestamp, has_lesson_started }: Visit) {
+  const time = formatTime(timestamp);
+  switch (state) {
+    case "expected":
+      return {
+        title: `Hi, ${name}!`,
+        message: has_lesson_started
+          ? `Your class started at ${time}.`
+          : `Your class starts at ${time}.`,
+      };
+    case "just_arrived":
+      return { title: `Welcome, ${name}!`, message: `You checked in at ${time}.` };
+    case "checked_in":
+      return { title: `Leaving, ${name}?`, message: `You’ve been here since ${time}.` };
+    case "left":
+      return {
+        title: `Bye, ${name}!`,
+        message: `You checked out at ${time}. If you come back, tell the desk.`,
+      };
+  }
+}
+
+const styles = StyleSheet.create({
+  confirmButton: { minHeight: 72, borderRadius: radii.card },
+});

@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useReplaceStudentNumber } from "@/queries/kiosks";
+import type { StudentProfile } from "@/services/generated/api.schemas";
+import { requestConfirmation } from "@/state/confirmationStore";
+
+import { CodeHero } from "./CodeHero";
+
+export function StudentNumberRow({ profile }: { profile: StudentProfile }) {
+  const { student, student_number: number } = profile;
+  const [isOpen, setIsOpen] = useState(false);
+  const replaceNumber = useReplaceStudentNumber(student.id);
+
+  function confirmReplacement() {
+    requestConfirmation({
+      title: `Replace ${student.name}’s number?`,
+      message: `The old number stops working at once. Tell ${student.name} the new one; guardians see it in the app.`,
+      confirmLabel: "Replace",
+      isDestructive: true,
+      onConfirm: () => replaceNumber.mutate(number),
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="dialpad" />}
+        title={number ? `Student number ${number}` : "No student number"}
+        description="For checking in at a kiosk"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet overline={student.name} title="Student number" onClose={() => setIsOpen(false)}>
+          <CodeHero code={number ?? "—"} caption="Replace it if another child has been using it." />
+          <Button
+            label="Replace number"
+            icon="autorenew"
+            variant="secondary"
+            requiresConnection
+            isLoading={replaceNumber.isPending}
+            onPress={confirmReplacement}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
