@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { useGradingStore } from "@/drafts/store";
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
-import { buildAccount } from "@/testing/builders/accounts";
+import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildTimestamp, buildToday } from "@/testing/builders/attendance";
 import { buildKeypad, buildKiosk } from "@/testing/builders/kiosks";
 import {
@@ -23,7 +23,7 @@ async function renderKiosks(...kiosks) {
   mockOperation("listKiosks", kiosks);
   mockOperation("createKiosk", { token: "kiosk-secret" });
   mockOperation("getKeypad", buildKeypad());
-  const adapters = await renderApp(buildAccount({ role: "admin" }));
+  const adapters = await renderApp(buildStaffAccount("admin"));
   await openScreen("Kiosks");
   return adapters;
 }

@@ -45,7 +45,7 @@ export function KeypadScreen() {
           <KeypadHeader
             academyName={keypad?.academy_name}
             title={outage?.title ?? (entry.isPending ? "One moment…" : "Type your number")}
-            isDisabled={isPanelOpen || entry.isPending}
+            isDisabled={isPanelOpen}
             onLogoPress={() => setIsAboutOpen(true)}
           />
           {outage ? (
