@@ -19,7 +19,7 @@ import { TEST_LOGINS } from "./logins";
 export function TestLogins() {
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
-  const isSignedIn = useSessionStore((state) => state.token !== null);
+  const isSignedIn = useSessionStore((state) => state.token !== null || state.kioskToken !== null);
   const signInWithCode = useEmailCodeSignIn();
   const signIn = useActionMutation(async (email: string) => {
     await requestEmailCode(email);

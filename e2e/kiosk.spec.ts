@@ -12,7 +12,7 @@ import { fetchPushes } from "./support/pushes";
 
 async function openKiosk(openApp, adminEmail: string) {
   const page = await openApp(await createSession(adminEmail));
-  await openAdminRows(page, /^Kiosks/, "Use this device as a kiosk");
+  await openAdminRows(page, /^Kiosks/, /^Use this device/);
   await startKiosk(page);
   return page;
 }

@@ -7,6 +7,7 @@ import type { Adapters } from "@/adapters/AdaptersContext";
 import { subscribeToDraftChanges } from "@/drafts/persistence";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
 import { configureHttpClient } from "@/services/httpInterceptors";
+import { restoreKioskSession } from "@/services/kioskSession";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
@@ -24,7 +25,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
 
   useEffect(() => {
     configureHttpClient(apiUrl, adapters);
-    void restoreSession(adapters);
+    void restoreKioskSession(adapters).finally(() => restoreSession(adapters));
     return monitorPendingSignOuts(adapters.secureStorage);
   }, [apiUrl, adapters]);
   useEffect(() => subscribeToQueryChanges(), []);

@@ -7,6 +7,9 @@ interface SessionState {
   isNewSession: boolean;
   isPasskeyOfferOpen: boolean;
   selectedChildId: string | null;
+  /** Set in place of `token` on a device that is a kiosk. */
+  kioskToken: string | null;
+  isKioskRevoked: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -15,6 +18,8 @@ export const useSessionStore = create<SessionState>(() => ({
   isNewSession: false,
   isPasskeyOfferOpen: false,
   selectedChildId: null,
+  kioskToken: null,
+  isKioskRevoked: false,
 }));
 
 export function selectChild(childId: string): void {

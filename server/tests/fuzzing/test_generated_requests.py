@@ -7,7 +7,7 @@ from tests.permissions.route_case import TENANT_CALLERS, Caller, load_route_case
 
 pytestmark = pytest.mark.parametrize("route_case", load_route_cases(), ids=lambda case: case.route)
 
-CALLERS = [Caller.ANONYMOUS, *TENANT_CALLERS]
+CALLERS = [Caller.ANONYMOUS, Caller.KIOSK, *TENANT_CALLERS]
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "15"))
 
 

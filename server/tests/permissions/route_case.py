@@ -22,13 +22,15 @@ class Caller(Enum):
     TEACHER = auto()
     ADMIN = auto()
     FOREIGN_ADMIN = auto()
+    # A device of the academy with a kiosk token.
+    KIOSK = auto()
 
 
 # The users of a `Tenant`, one per role.
 TENANT_CALLERS = [Caller.NEW_USER, Caller.LINKED_PARENT, Caller.TEACHER, Caller.ADMIN]
 
 ALL_CALLERS = set(Caller)
-SIGNED_IN_CALLERS = ALL_CALLERS - {Caller.ANONYMOUS}
+SIGNED_IN_CALLERS = ALL_CALLERS - {Caller.ANONYMOUS, Caller.KIOSK}
 GUARDIANS = {Caller.UNCONSENTED_PARENT, Caller.WITHDRAWN_PARENT, Caller.LINKED_PARENT}
 ALL_PARENTS = GUARDIANS | {Caller.UNLINKED_PARENT}
 OWN_ADMIN = {Caller.ADMIN}

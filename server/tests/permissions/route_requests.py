@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
+from codetrail.kiosks.tests.factories import KioskFactory, create_kiosk_client
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     StudentFactory,
@@ -37,6 +38,8 @@ def create_caller_client(caller, tenant):
             return create_client(tenant.admin)
         case Caller.FOREIGN_ADMIN:
             return create_client(UserFactory(role=Role.ADMIN))
+        case Caller.KIOSK:
+            return create_kiosk_client(KioskFactory(academy=tenant.academy))
 
 
 def build_route_input(case, tenant):

@@ -14,6 +14,7 @@ CALLERS_WITHOUT_STUDENT = {
     Caller.NEW_USER,
     Caller.UNLINKED_PARENT,
     Caller.FOREIGN_ADMIN,
+    Caller.KIOSK,
 }
 
 
@@ -36,6 +37,17 @@ def test_matrix_covers_every_route():
     expected_routes = {f"{method} {path}" for path, _, method, _ in endpoints}
 
     assert {case.route for case in load_route_cases()} == expected_routes
+
+
+def test_kiosk_token_opens_only_the_device_routes():
+    cases = [case for case in load_route_cases() if Caller.ANONYMOUS not in case.allowed_callers]
+
+    assert {case.route for case in cases if Caller.KIOSK in case.allowed_callers} == {
+        "GET /kiosk/keypad",
+        "POST /kiosk/lookup",
+        "POST /kiosk/arrive",
+        "POST /kiosk/leave",
+    }
 
 
 @pytest.mark.parametrize(

@@ -1,3 +1,4 @@
+import { describeKioskSource } from "@/components/attendance/kioskSourceText";
 import { getDayStyle, isAttendedStatus } from "@/components/attendance/statusStyles";
 import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
 import { DateBadge } from "@/components/ui/DateBadge";
@@ -77,6 +78,7 @@ function getDescription(day: AttendanceDay, lastKnownTime: string | null): strin
   return joinDetails(
     isDepartureMissing ? departureText : day.class_name,
     day.booking && BOOKING_LABELS[day.booking.kind],
+    describeKioskSource(day),
     !isNoteInTitle && day.note,
   );
 }

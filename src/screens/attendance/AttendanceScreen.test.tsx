@@ -26,6 +26,26 @@ test("a late day shows its times and status", async () => {
   expect(screen.getByText("Late 16:15")).toBeOnTheScreen();
 });
 
+test.each([
+  [true, false, /Checked in at the kiosk/],
+  [false, true, /Checked out at the kiosk/],
+  [true, true, /In and out at the kiosk/],
+])("a kiosk arrival (%s) and departure (%s) read %s", async (isArrival, isDeparture, text) => {
+  const sources = { is_kiosk_arrival: isArrival, is_kiosk_departure: isDeparture };
+
+  await renderAttendance(
+    buildAttendanceDay({ ...LATE_ARRIVAL, left_at: buildTimestamp("18:02"), ...sources }),
+  );
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("the child's student number is shown", async () => {
+  await renderAttendance();
+
+  expect(screen.getByText("Student number 5724")).toBeOnTheScreen();
+});
+
 test("an ended day without a departure says so", async () => {
   await renderAttendance(buildAttendanceDay(LATE_ARRIVAL));
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { ChildNumberRow } from "@/components/attendance/ChildNumberRow";
 import { ChildScreen } from "@/components/layout/ChildScreen";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
@@ -134,6 +135,9 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
           ))}
         </ListCard>
       )}
+      <ListCard>
+        <ChildNumberRow studentId={studentId} />
+      </ListCard>
       <TimezoneNote />
     </>
   );

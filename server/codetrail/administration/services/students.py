@@ -6,6 +6,7 @@ from django.db import transaction
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import AlreadyCreatedError, check_retried_values, get_or_create_by_id
+from codetrail.kiosks.services.student_numbers import assign_student_numbers
 from codetrail.meetings.services.release import cancel_student_meetings
 from codetrail.scheduling.models import CourseClass
 from codetrail.scheduling.services.enrollments import enroll_students
@@ -54,6 +55,7 @@ def create_student(
         check_retried_values(student, name=name, birth_date=birth_date, school_level=school_level)
         _check_retried_relations(student, course_class, paper_consent)
         return student
+    assign_student_numbers(academy_id=academy.id, students=[student])
     if course_class is not None:
         enroll_students(course_class=course_class, student_ids=[student.id])
     if paper_consent is not None:

@@ -1,9 +1,10 @@
 import calendar
 from datetime import date
 
-from codetrail.attendance.days import format_day_status
+from codetrail.attendance.days import format_day_status, format_kiosk_use
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.core.workbooks import CellValue, Sheet, get_local_time
+from codetrail.kiosks.selectors.student_numbers import find_student_number
 from codetrail.scheduling.models import BookingKind
 from codetrail.students.models import Student
 
@@ -45,11 +46,17 @@ def build_attendance_sheet(student: Student) -> Sheet:
             get_local_time(day.arrived_at),
             get_local_time(day.left_at),
             day.note,
+            format_kiosk_use(day),
         ]
         for day in days
         if day.status is not None
     ]
-    return Sheet("Attendance", ["Date", "Class", "Status", "Arrived", "Left", "Note"], rows)
+    headers = ["Date", "Class", "Status", "Arrived", "Left", "Note", "Kiosk"]
+    return Sheet("Attendance", headers, rows)
+
+
+def build_student_number_sheet(student: Student) -> Sheet:
+    return Sheet("Student number", ["Number"], [[find_student_number(student=student)]])
 
 
 def _format_weekdays(weekdays: list[int] | None) -> str:

@@ -7,6 +7,7 @@ from django.db import transaction
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
 from codetrail.core.errors import ConflictError, InvalidInputError
+from codetrail.kiosks.services.student_numbers import assign_student_numbers
 from codetrail.rosters.guardian_emails import hash_guardian_email
 from codetrail.rosters.import_plan import NEW_STUDENT_STATUSES, PlannedRow, RowStatus
 from codetrail.rosters.models import GuardianInvitation, RosterImport
@@ -64,6 +65,7 @@ def import_roster(
 
     totals, _ = get_or_create_by_id(academy.roster_imports.all(), id=import_id, academy=academy)
     new_students = Student.objects.bulk_create(_list_students(rows, NEW_STUDENT_STATUSES))
+    assign_student_numbers(academy_id=academy.id, students=new_students)
     changed_ids = [student.id for student in _list_students(rows, [RowStatus.CHANGED])]
     _create_invitations(rows)
     _create_contacts(rows)

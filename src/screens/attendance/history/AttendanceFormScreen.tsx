@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { describeKioskSource } from "@/components/attendance/kioskSourceText";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -17,6 +18,7 @@ import { fetchHistoryEntry, saveAttendance } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 import {
   ATTENDANCE_MERGE_RULES,
@@ -82,7 +84,7 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
           <View>
             <Text variant="heading">{day.class_name}</Text>
             <Text variant="caption" color="textSecondary">
-              {formatTimeRange(day.starts_at, day.ends_at)}
+              {joinDetails(formatTimeRange(day.starts_at, day.ends_at), describeKioskSource(day))}
             </Text>
           </View>
         ) : (

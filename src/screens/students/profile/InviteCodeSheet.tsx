@@ -1,16 +1,13 @@
-import { StyleSheet } from "react-native";
-
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
 import { useRevokeInviteCode } from "@/queries/guardians";
 import type { InviteCode } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
+
+import { CodeHero } from "./CodeHero";
 
 interface InviteCodeSheetProps {
   inviteCode: InviteCode;
@@ -45,14 +42,7 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
 
   return (
     <Sheet overline={studentName} title="Invite code" onClose={onClose}>
-      <HeroSurface style={styles.hero}>
-        <Text variant="display" color="onHeroAccent" isCentered selectable style={styles.code}>
-          {code}
-        </Text>
-        <Text variant="caption" color="onHeroSecondary" isCentered>
-          {validity}
-        </Text>
-      </HeroSurface>
+      <CodeHero code={code} caption={validity} />
       <Button
         label="Share code"
         icon="share-variant-outline"
@@ -68,8 +58,3 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { gap: spacing.sm, paddingVertical: spacing.xxl },
-  code: { letterSpacing: 2 },
-});

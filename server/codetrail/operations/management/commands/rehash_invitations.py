@@ -5,9 +5,9 @@ from codetrail.operations.services.rehashing import rehash_invitations
 
 
 class Command(BaseCommand):
-    help = "Keep invite codes and guardian invitations valid after a change of SECRET_KEY."
+    help = "Keep invite codes, invitations and student numbers valid after a change of SECRET_KEY."
 
     def handle(self, *args: object, **options: object) -> None:
         check_encryption_keys()
         rehash_invitations()
-        self.stdout.write("Every invite code and guardian invitation uses the current SECRET_KEY.")
+        self.stdout.write("Invite codes, invitations and student numbers use the current SECRET_KEY.")
