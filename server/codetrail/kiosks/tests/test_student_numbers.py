@@ -79,7 +79,9 @@ def test_two_academies_can_use_the_same_number(kiosk_client, lesson):
 
 
 def test_number_does_not_prevent_deleting_an_unused_student(admin_client):
-    assert admin_client.delete(f"/students/{post_student(admin_client)}").status_code == 204
+    response = admin_client.post(f"/students/{post_student(admin_client)}/deletion")
+
+    assert response.status_code == 204
 
 
 def test_teacher_reads_the_number(teacher_client, student, student_number):

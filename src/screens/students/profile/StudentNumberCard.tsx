@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
@@ -10,7 +11,7 @@ import { requestConfirmation } from "@/state/confirmationStore";
 
 import { CodeHero } from "./CodeHero";
 
-export function StudentNumberRow({ profile }: { profile: StudentProfile }) {
+export function StudentNumberCard({ profile }: { profile: StudentProfile }) {
   const { student, student_number: number } = profile;
   const [isOpen, setIsOpen] = useState(false);
   const replaceNumber = useReplaceStudentNumber(student.id);
@@ -27,12 +28,13 @@ export function StudentNumberRow({ profile }: { profile: StudentProfile }) {
 
   return (
     <>
+<ListCard>
       <ListRow
         leading={<IconTile icon="dialpad" />}
         title={number ? `Student number ${number}` : "No student number"}
         description="For checking in at a kiosk"
         onPress={() => setIsOpen(true)}
-      />
+      /></ListCard>
       {isOpen && (
         <Sheet overline={student.name} title="Student number" onClose={() => setIsOpen(false)}>
           <CodeHero code={number ?? "—"} caption="Replace it if another child has been using it." />
