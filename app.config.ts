@@ -35,6 +35,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
+    // Otherwise a kiosk would fill only a phone-sized part of an iPad.
+    supportsTablet: true,
     // The app uses only the system's encryption: TLS, the keychain and CryptoKit.
     config: { usesNonExemptEncryption: false },
     // expo-calendar omits this key with `writeOnlyAccess`, but still links the API.

@@ -68,6 +68,12 @@ test("iOS associates passkeys with the host of API_URL", () => {
   ]);
 });
 
+test("an iPad can show the kiosk in landscape", () => {
+  expect(config.ios.infoPlist["UISupportedInterfaceOrientations~ipad"]).toContain(
+    "UIInterfaceOrientationLandscapeLeft",
+  );
+});
+
 test("iOS has the push entitlement", () => {
   expect(config.ios.entitlements).toHaveProperty("aps-environment");
 });

@@ -13,6 +13,7 @@ import type {
   CourseClass,
   CourseUnit,
   GradingClass,
+  Kiosk,
   ListMeetingSlotsFilter,
   Notice,
   Project,
@@ -38,6 +39,8 @@ type EntryRoutes = {
   SignIn: undefined;
   EmailCode: { email: string };
   Welcome: undefined;
+  Keypad: undefined;
+  RevokedKiosk: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 
@@ -55,6 +58,9 @@ type AcademyRoutes = {
   EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
   Staff: undefined;
   InviteStaff: undefined;
+  Kiosks: undefined;
+  KioskSetup: undefined;
+  RenameKiosk: { kiosk: Kiosk };
 };
 
 type AccountRoutes = {

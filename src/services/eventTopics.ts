@@ -73,6 +73,7 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   grading: [...LESSONS, "progress"],
   "guardian-invitations": ACADEMY,
   inbox: [...ACADEMY, "notice", "notification"],
+  kiosks: ["account"],
   makeups: LESSONS,
   "meeting-schedule": [...ACADEMY, "meeting", "schedule"],
   notice: ["account", "notice"],

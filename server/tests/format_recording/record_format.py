@@ -21,6 +21,7 @@ from tests.format_recording import (
     classes,
     contacts,
     families,
+    kiosks,
     learning,
     meetings,
     notices,
@@ -73,6 +74,7 @@ def run_scenario(scenario):
     fail_cutoff(scenario)
 
     scenario.move_clock("2026-06-01T16:20")
+    kiosks.use_kiosk(scenario)
     accounts.create_credentials(scenario)
     create_pending_messages(scenario)
     accounts.delete_academy(scenario)

@@ -9,6 +9,9 @@ import { CoursesScreen } from "@/screens/courses/CoursesScreen";
 import { PasteUnitsScreen } from "@/screens/courses/PasteUnitsScreen";
 import { UnitFormScreen } from "@/screens/courses/UnitFormScreen";
 import { UnitOrderScreen } from "@/screens/courses/UnitOrderScreen";
+import { KioskSetupScreen } from "@/screens/kiosk-admin/KioskSetupScreen";
+import { KiosksScreen } from "@/screens/kiosk-admin/KiosksScreen";
+import { RenameKioskScreen } from "@/screens/kiosk-admin/RenameKioskScreen";
 import { InviteStaffScreen } from "@/screens/staff/InviteStaffScreen";
 import { StaffScreen } from "@/screens/staff/StaffScreen";
 
@@ -29,5 +32,8 @@ export const academyRoutes = (
     <Stack.Screen name="EnrollStudents" component={EnrollStudentsScreen} />
     <Stack.Screen name="Staff" component={StaffScreen} />
     <Stack.Screen name="InviteStaff" component={InviteStaffScreen} />
+    <Stack.Screen name="Kiosks" component={KiosksScreen} />
+    <Stack.Screen name="KioskSetup" component={KioskSetupScreen} />
+    <Stack.Screen name="RenameKiosk" component={RenameKioskScreen} />
   </>
 );

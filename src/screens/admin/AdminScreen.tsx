@@ -13,6 +13,7 @@ import { getTimezoneCity } from "@/utils/timezones";
 import { AttendanceExportRow } from "./AttendanceExportRow";
 import { CutoffStatusRow } from "./CutoffStatusRow";
 import { DeletionRequestsRow } from "./DeletionRequestsRow";
+import { KiosksRow } from "./KiosksRow";
 import { MeetingsRow } from "./MeetingsRow";
 import { SetupChecklist } from "./SetupChecklist";
 
@@ -73,7 +74,8 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                 {overview.cutoff && (
                   <CutoffStatusRow status={overview.cutoff} updatedAt={query.updatedAt} />
                 )}
-                <AttendanceExportRow />
+                <KiosksRow />
+<AttendanceExportRow />
                 <ListRow
                   leading={<IconTile icon="domain" />}
                   title="Academy settings"

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 
+import { ChildNumberRow } from "@/components/attendance/ChildNumberRow";
 import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
@@ -53,6 +54,7 @@ function ChildCard({ child }: { child: Child }) {
         title={child.name}
         badge={<ConsentPill status={child.consent_status} />}
       />
+      {hasConsent && <ChildNumberRow studentId={child.id} />}
       {hasConsent && <PhotoConsentRow child={child} />}
       {hasConsent && <DownloadDataRow child={child} />}
       {hasConsent && <DownloadArchiveRow child={child} />}

@@ -36,6 +36,14 @@ test("two taps show at once while both requests are pending", async () => {
   await waitFor(() => expect(screen.queryAllByText("Saving…")).toHaveLength(0));
 });
 
+test("a row says that its time is from the kiosk", async () => {
+  const student = buildTodayStudent({ ...ARRIVAL, is_kiosk_arrival: true });
+
+  await renderToday(buildTodayLesson({ students: [student] }));
+
+  expect(screen.getByText("Present 15:56 · Kiosk")).toBeOnTheScreen();
+});
+
 test("one Arrive among 300 students renders only that row again", async () => {
   const students = Array.from({ length: 300 }, (_, index) =>
     buildTodayStudent({ id: `id-${index}`, name: `Student ${index}` }),

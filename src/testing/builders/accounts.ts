@@ -31,6 +31,7 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
       version: "1",
     },
     children: [buildChild()],
+    student_numbers: { mina: "5724" },
     is_academy_creation_open: true,
     needs_setup: false,
     deleted_student_count: 0,

@@ -80,6 +80,8 @@ export function buildTodayStudent(overrides: Partial<TodayStudent> = {}): TodayS
     status: null,
     arrived_at: null,
     left_at: null,
+    is_kiosk_arrival: false,
+    is_kiosk_departure: false,
     is_covered: false,
     is_staying: false,
     is_makeup: false,

@@ -48,6 +48,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     age: 10,
     is_consent_missing: false,
     is_recording_allowed: true,
+    student_number: "5724",
     has_records: true,
     paper_consent: null,
     enrollments: [],

@@ -6,6 +6,7 @@ from django.conf import settings
 from django.utils import timezone
 
 from codetrail.accounts.models import STAFF_ROLES, Role, User
+from codetrail.kiosks.selectors.student_numbers import get_student_numbers
 from codetrail.learning.selectors.feedback_feed import count_unread_feedback
 from codetrail.notices.selectors.inbox import count_unread_items
 from codetrail.students.selectors.contacts import find_guardian_phone_number
@@ -17,6 +18,7 @@ class Account:
     user: User
     phone_number: str | None
     children: list[Child]
+    student_numbers: dict[UUID, str]
     server_time: datetime
     needs_setup: bool
     is_academy_creation_open: bool
@@ -33,6 +35,7 @@ def get_account(*, user: User) -> Account:
         user=user,
         phone_number=find_guardian_phone_number(parent=user) if user.role == Role.PARENT else None,
         children=children,
+        student_numbers=get_student_numbers(student_ids=child_ids),
         server_time=timezone.now(),
         is_academy_creation_open=settings.ALLOW_ACADEMY_CREATION,
         needs_setup=user.role == Role.ADMIN and not user.get_academy().students.exists(),

@@ -4,6 +4,7 @@ from datetime import date, timedelta
 from codetrail.attendance.rates import summarize_days
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
+from codetrail.kiosks.selectors.student_numbers import find_student_number
 from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, get_course_overview
 from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.privacy.selectors.student_records import has_records
@@ -23,6 +24,7 @@ RECENT_DAY_COUNT = 30
 @dataclass(frozen=True)
 class StudentProfile:
     student: Student
+    student_number: str | None
     age: int | None
     is_consent_missing: bool
     is_recording_allowed: bool
@@ -51,6 +53,7 @@ def get_student_profile(*, student: Student) -> StudentProfile:
     feedback_dates = list_feedback(student_id=student.id).values_list("class_date", flat=True)
     return StudentProfile(
         student=student,
+        student_number=find_student_number(student=student),
         age=calculate_known_age(birth_date=student.birth_date, today=today),
         is_consent_missing=is_consent_missing(student=student),
         is_recording_allowed=is_recording_allowed(student=student, today=today),

@@ -34,6 +34,8 @@ class TodayStudent:
     status: str | None
     arrived_at: datetime | None
     left_at: datetime | None
+    is_kiosk_arrival: bool
+    is_kiosk_departure: bool
     is_covered: bool
     is_staying: bool
     is_makeup: bool
@@ -91,6 +93,8 @@ def get_today_students(
             status=record.status,
             arrived_at=check_in.arrived_at,
             left_at=check_in.left_at,
+            is_kiosk_arrival=check_in.is_kiosk_arrival,
+            is_kiosk_departure=check_in.is_kiosk_departure,
             is_covered=key in covering_check_ins,
             is_staying=key in staying_keys,
             is_makeup=entries[key].participant is None,

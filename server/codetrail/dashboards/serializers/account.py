@@ -14,6 +14,9 @@ class AccountSerializer(serializers.Serializer):
     role = serializers.ChoiceField(Role.choices, source="user.role", allow_null=True)
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)
+    student_numbers = serializers.DictField(
+        child=serializers.CharField(), help_text="By child id. Omitted without consent."
+    )
     is_academy_creation_open = serializers.BooleanField()
     needs_setup = serializers.BooleanField(help_text="True for an admin without any student.")
     deleted_student_count = serializers.IntegerField(

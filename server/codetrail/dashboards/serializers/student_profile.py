@@ -66,6 +66,7 @@ class StudentRiskFlagsSerializer(serializers.Serializer):
 
 class StudentProfileSerializer(serializers.Serializer):
     student = StudentSerializer()
+    student_number = serializers.CharField(allow_null=True, help_text="Null if it is unreadable.")
     age = serializers.IntegerField(allow_null=True)
     is_consent_missing = serializers.BooleanField()
     is_recording_allowed = serializers.BooleanField()

@@ -21,6 +21,8 @@ class TodayStudentSerializer(serializers.Serializer):
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)
+    is_kiosk_arrival = serializers.BooleanField()
+    is_kiosk_departure = serializers.BooleanField()
     is_covered = serializers.BooleanField(
         help_text="`arrived_at` and `left_at` are those of a check-in to an adjacent lesson."
     )

@@ -19,6 +19,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
         attendance_sheets.build_class_sheet(link.student),
         attendance_sheets.build_booking_sheet(link.student),
         attendance_sheets.build_attendance_sheet(link.student),
+        attendance_sheets.build_student_number_sheet(link.student),
         learning_sheets.build_unit_sheet(link.student),
         learning_sheets.build_certificate_sheet(link.student),
         learning_sheets.build_study_time_sheet(link.student),

@@ -2,6 +2,7 @@ from django.db.models import Exists, OuterRef, Q
 
 from codetrail.core.deletion import list_reverse_relations
 from codetrail.core.row_security import bypass_row_security
+from codetrail.kiosks.models import StudentNumber
 from codetrail.rosters.models import GuardianInvitation, RemovedGuardian
 from codetrail.scheduling.models import Booking, Enrollment
 from codetrail.students.models import (
@@ -24,6 +25,7 @@ SETUP_MODELS = {
     InviteCode,
     RemovedContact,
     RemovedGuardian,
+    StudentNumber,
 }
 
 

@@ -12,6 +12,7 @@ from codetrail.students.models import Student
 EXPORTED_MODELS = {
     "attendance.AbsenceReport",
     "attendance.Attendance",
+    "kiosks.StudentNumber",
     "learning.Assessment",
     "learning.CourseCompletion",
     "learning.Feedback",

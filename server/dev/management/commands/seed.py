@@ -10,6 +10,7 @@ from dev.seed.contacts import seed_contacts
 from dev.seed.courses import seed_courses
 from dev.seed.deletion_requests import seed_deletion_requests
 from dev.seed.invitations import seed_invitations
+from dev.seed.kiosks import seed_kiosks
 from dev.seed.learning import seed_learning
 from dev.seed.logins import SEEDED_LOGINS
 from dev.seed.meetings import seed_meetings
@@ -45,4 +46,5 @@ class Command(BaseCommand):
         seed_timetable_changes(academy=academy)
         seed_invitations(academy=academy)
         seed_deletion_requests(academy=academy)
+        seed_kiosks(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")

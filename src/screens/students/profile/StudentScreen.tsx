@@ -22,6 +22,7 @@ import { DeleteStudentButton } from "./DeleteStudentButton";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
 import { RecordsCard } from "./RecordsCard";
+import { StudentNumberCard } from "./StudentNumberCard";
 import { SummaryCard } from "./SummaryCard";
 
 export function StudentScreen({ navigation, route }: StackScreenProps<"Student">) {
@@ -74,6 +75,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             <ContactsSection profile={profile} />
             <SectionHeading title="Records" />
             <RecordsCard studentId={profile.student.id} studentName={profile.student.name} />
+            <StudentNumberCard profile={profile} />
             <GuardiansSection profile={profile} />
             <Text variant="caption" color="textSecondary" isCentered>
               {formatBirthDate(profile.student.birth_date)}
