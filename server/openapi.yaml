@@ -1468,6 +1468,220 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /kiosk/arrive:
+    post:
+      operationId: record_kiosk_arrival
+      description: Check the student in. In a state other than `expected`, nothing
+        changes.
+      tags:
+      - kiosk
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TypedNumber'
+        required: true
+      security:
+      - kioskTokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosk/keypad:
+    get:
+      operationId: get_keypad
+      tags:
+      - kiosk
+      security:
+      - kioskTokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Keypad'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosk/leave:
+    post:
+      operationId: record_kiosk_departure
+      description: Check the student out. In a state other than `checked_in`, nothing
+        changes.
+      tags:
+      - kiosk
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TypedNumber'
+        required: true
+      security:
+      - kioskTokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosk/lookup:
+    post:
+      operationId: look_up_number
+      tags:
+      - kiosk
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TypedNumber'
+        required: true
+      security:
+      - kioskTokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosks:
+    get:
+      operationId: list_kiosks
+      tags:
+      - kiosks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Kiosk'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_kiosk
+      description: Turn the calling device into a kiosk. This ends the caller's session.
+      tags:
+      - kiosks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KioskInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KioskToken'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosks/{kiosk_id}:
+    get:
+      operationId: get_kiosk
+      parameters:
+      - in: path
+        name: kiosk_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - kiosks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Kiosk'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: rename_kiosk
+      parameters:
+      - in: path
+        name: kiosk_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - kiosks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KioskEdit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Kiosk'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: revoke_kiosk
+      parameters:
+      - in: path
+        name: kiosk_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - kiosks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /kiosks/{kiosk_id}/pause:
+    delete:
+      operationId: resume_kiosk
+      parameters:
+      - in: path
+        name: kiosk_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - kiosks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /lessons/{lesson_id}/arrivals:
     post:
       operationId: record_arrivals
@@ -4008,6 +4222,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /students/{student_id}/number:
+    post:
+      operationId: replace_student_number
+      parameters:
+      - in: path
+        name: student_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - students
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentNumberReplacement'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentNumber'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /students/{student_id}/paper-consent:
     post:
       operationId: add_paper_consent
@@ -4541,6 +4784,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Child'
+        student_numbers:
+          type: object
+          additionalProperties:
+            type: string
+          description: By child id. Omitted without consent.
         is_academy_creation_open:
           type: boolean
         needs_setup:
@@ -4574,6 +4822,7 @@ components:
       - phone_number
       - role
       - server_time
+      - student_numbers
       - unread_feedback_counts
       - unread_notice_count
     AdminDeletionRequest:
@@ -7230,6 +7479,82 @@ components:
       required:
       - code
       - relation
+    Keypad:
+      type: object
+      properties:
+        academy_name:
+          type: string
+        kiosk_name:
+          type: string
+        paused_until:
+          type: string
+          format: date-time
+          nullable: true
+        min_digit_count:
+          type: integer
+        max_digit_count:
+          type: integer
+      required:
+      - academy_name
+      - kiosk_name
+      - max_digit_count
+      - min_digit_count
+      - paused_until
+    Kiosk:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        last_contact_at:
+          type: string
+          format: date-time
+        is_online:
+          type: boolean
+        paused_until:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set after too many wrong numbers.
+        version:
+          type: string
+      required:
+      - id
+      - is_online
+      - last_contact_at
+      - name
+      - paused_until
+      - version
+    KioskEdit:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        base_version:
+          type: string
+          description: The `version` on which the edit is based. If it is outdated,
+            the response is 409 `edit_conflict`.
+      required:
+      - base_version
+      - name
+    KioskInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+      required:
+      - name
+    KioskToken:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
     LessonBatchInput:
       type: object
       properties:
@@ -10062,6 +10387,22 @@ components:
       required:
       - latest_alert
       - meetings
+    StudentNumber:
+      type: object
+      properties:
+        number:
+          type: string
+      required:
+      - number
+    StudentNumberReplacement:
+      type: object
+      properties:
+        replaced_number:
+          type: string
+          nullable: true
+          description: The number that the user sees. Null if it is unreadable.
+      required:
+      - replaced_number
     StudentPage:
       type: object
       properties:
@@ -10094,6 +10435,10 @@ components:
       properties:
         student:
           $ref: '#/components/schemas/Student'
+        student_number:
+          type: string
+          nullable: true
+          description: Null if it is unreadable.
         age:
           type: integer
           nullable: true
@@ -10172,6 +10517,7 @@ components:
       - paper_consent
       - recent_attendance_rate
       - student
+      - student_number
     StudentRiskFlags:
       type: object
       properties:
@@ -10417,6 +10763,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        is_kiosk_arrival:
+          type: boolean
+        is_kiosk_departure:
+          type: boolean
         is_covered:
           type: boolean
           description: '`arrived_at` and `left_at` are those of a check-in to an adjacent
@@ -10461,6 +10811,8 @@ components:
       - id
       - is_consent_missing
       - is_covered
+      - is_kiosk_arrival
+      - is_kiosk_departure
       - is_makeup
       - is_missing
       - is_missing_alert_sent
@@ -10471,6 +10823,14 @@ components:
       - name
       - reported_reason
       - status
+    TypedNumber:
+      type: object
+      properties:
+        number:
+          type: string
+          pattern: ^[0-9]{1,12}$
+      required:
+      - number
     UnitDetail:
       type: object
       properties:
@@ -10699,6 +11059,31 @@ components:
       - age
       - id
       - name
+    Visit:
+      type: object
+      properties:
+        name:
+          type: string
+        state:
+          enum:
+          - expected
+          - just_arrived
+          - checked_in
+          - left
+          type: string
+          x-spec-enum-id: 1e180e76a31a958c
+        timestamp:
+          type: string
+          format: date-time
+          description: The lesson's start if `expected`, the departure if `left`,
+            or else the arrival.
+        has_lesson_started:
+          type: boolean
+      required:
+      - has_lesson_started
+      - name
+      - state
+      - timestamp
     WeeklySlot:
       type: object
       properties:
@@ -10757,6 +11142,9 @@ components:
       - message
       - fields
   securitySchemes:
+    kioskTokenAuth:
+      type: http
+      scheme: bearer
     tokenAuth:
       type: http
       scheme: bearer

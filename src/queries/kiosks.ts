@@ -6,8 +6,15 @@ import type { Kiosk, KioskEdit, KioskInput } from "@/services/generated/api.sche
 import { startKioskSession } from "@/services/kioskSession";
 import { showSnackbar } from "@/state/snackbarStore";
 
+// A kiosk's contact, or the lack of one, emits no event.
+const REFETCH_INTERVAL_MS = 60_000;
+
 export function useKiosksQuery() {
-  return useScreenQuery({ queryKey: ["kiosks"], queryFn: () => api.listKiosks() });
+  return useScreenQuery({
+    queryKey: ["kiosks"],
+    queryFn: () => api.listKiosks(),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
 }
 
 export function fetchKiosk({ id }: Kiosk) {

@@ -75,7 +75,7 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                   <CutoffStatusRow status={overview.cutoff} updatedAt={query.updatedAt} />
                 )}
                 <KiosksRow />
-<AttendanceExportRow />
+                <AttendanceExportRow />
                 <ListRow
                   leading={<IconTile icon="domain" />}
                   title="Academy settings"

@@ -115,7 +115,9 @@ test("a pending check-in cannot be dismissed", async () => {
 
   await pressControl("I’m here");
 
-  expect(await screen.findByRole("button", { name: "That’s not me", disabled: true })).toBeVisible();
+  expect(
+    await screen.findByRole("button", { name: "That’s not me", disabled: true }),
+  ).toBeVisible();
 });
 
 test("a refusal shows the server's message", async () => {

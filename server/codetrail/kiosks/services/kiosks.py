@@ -1,11 +1,10 @@
 """What an admin does with a kiosk."""
 
 import secrets
+from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
-
-from uuid import UUID
 
 from codetrail.accounts.events import emit_academy_changed
 from codetrail.accounts.models import SessionToken

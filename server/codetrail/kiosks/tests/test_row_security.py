@@ -1,6 +1,7 @@
 import pytest
 from django.apps import apps
 from django.core.management import call_command
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.accounts.services.sessions import authenticate_session
@@ -9,7 +10,6 @@ from codetrail.kiosks.models import Kiosk, StudentNumber
 from codetrail.kiosks.tests.factories import KioskFactory, StudentNumberFactory
 from codetrail.students.tests.factories import StudentFactory
 from tests.database import select_visible_ids, use_row_security_context
-from django.utils import timezone
 
 
 @pytest.mark.django_db

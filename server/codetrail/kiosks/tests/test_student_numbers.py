@@ -99,7 +99,9 @@ def test_guardian_without_consent_reads_no_number(parent_client, parent, student
 
 
 def test_export_has_the_number(parent_client, student, student_number):
-    workbook = load_workbook(BytesIO(parent_client.get(f"/students/{student.id}/export").getvalue()))
+    workbook = load_workbook(
+        BytesIO(parent_client.get(f"/students/{student.id}/export").getvalue())
+    )
 
     assert workbook["Student number"]["A2"].value == "5724"
 

@@ -1,9 +1,9 @@
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
-from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.core.validation import validate_body

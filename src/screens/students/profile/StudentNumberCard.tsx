@@ -28,13 +28,14 @@ export function StudentNumberCard({ profile }: { profile: StudentProfile }) {
 
   return (
     <>
-<ListCard>
-      <ListRow
-        leading={<IconTile icon="dialpad" />}
-        title={number ? `Student number ${number}` : "No student number"}
-        description="For checking in at a kiosk"
-        onPress={() => setIsOpen(true)}
-      /></ListCard>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="dialpad" />}
+          title={number ? `Student number ${number}` : "No student number"}
+          description="For checking in at a kiosk"
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
       {isOpen && (
         <Sheet overline={student.name} title="Student number" onClose={() => setIsOpen(false)}>
           <CodeHero code={number ?? "—"} caption="Replace it if another child has been using it." />

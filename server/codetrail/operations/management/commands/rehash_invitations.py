@@ -10,4 +10,6 @@ class Command(BaseCommand):
     def handle(self, *args: object, **options: object) -> None:
         check_encryption_keys()
         rehash_invitations()
-        self.stdout.write("Invite codes, invitations and student numbers use the current SECRET_KEY.")
+        self.stdout.write(
+            "Invite codes, invitations and student numbers use the current SECRET_KEY."
+        )
