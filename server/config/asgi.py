@@ -23,12 +23,21 @@ class HttpApplication:
         handler = WSGIHandler()
         self._default_pool = WSGIMiddleware(handler, workers=settings.WEB_THREAD_COUNT)
         self._email_pool = WSGIMiddleware(handler, workers=settings.EMAIL_THREAD_COUNT)
+        self._default_request_count = 0
 
     async def __call__(self, scope: dict[str, Any], receive: object, send: object) -> None:
         record_request_time()
-        sends_email = scope.get("path") in settings.EMAIL_SENDING_PATHS
-        pool = self._email_pool if sends_email else self._default_pool
-        await pool(scope, receive, send)
+        if scope.get("path") in settings.EMAIL_SENDING_PATHS:
+            await self._email_pool(scope, receive, send)
+            return
+        self._default_request_count += 1
+        try:
+            await self._default_pool(scope, receive, send)
+        finally:
+            self._default_request_count -= 1
+
+    def is_busy(self) -> bool:
+        return self._default_request_count >= settings.WEB_THREAD_COUNT / 2
 
 
 def configure_web_database() -> None:
@@ -56,8 +65,9 @@ def create_application() -> socketio.ASGIApp:
     async def check_keys() -> None:
         await sync_to_async(check_keys_or_exit)()
 
-    socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms)
-    return socketio.ASGIApp(socket_server, HttpApplication(), on_startup=check_keys)
+    http_application = HttpApplication()
+    socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms, is_process_busy=http_application.is_busy)
+    return socketio.ASGIApp(socket_server, http_application, on_startup=check_keys)
 
 
 application = create_application()

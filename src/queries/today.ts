@@ -7,14 +7,7 @@ import type { AttendanceRecord, Today } from "@/services/generated/api.schemas";
 import { queryClient } from "@/services/queryClient";
 import { matchesSearch } from "@/utils/search";
 
-// No event marks the start of a lesson or the end of its grace period.
-const REFETCH_INTERVAL_MS = 20_000;
-
-const todayQueryOptions = queryOptions({
-  queryKey: ["today"],
-  queryFn: () => api.getToday(),
-  refetchInterval: REFETCH_INTERVAL_MS,
-});
+const todayQueryOptions = queryOptions({ queryKey: ["today"], queryFn: () => api.getToday() });
 
 export function useTodayQuery() {
   return useScreenQuery(todayQueryOptions);

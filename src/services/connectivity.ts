@@ -6,23 +6,21 @@ import { useConnectionStore } from "@/state/connectionStore";
 
 import { invalidateAllQueries } from "./queryClient";
 import { resetExpiredQueries } from "./queryPersistence";
-import { abortProbes, OFFLINE_PROBE_INTERVAL_MS, probeServer } from "./serverProbe";
+import { abortProbes, probeServer, repeatDuringOutages } from "./serverProbe";
 
 /** Probes after each network change, and periodically in an outage. Returns a cleanup function. */
 export function monitorConnectivity(): () => void {
   // By default, NetInfo probes a third-party URL.
   configure({ reachabilityShouldRun: () => false });
-  const removeNetworkListener = addEventListener(() => void handleNetworkChange());
-  const intervalId = setInterval(() => {
-    if (useConnectionStore.getState().needsRefetch) {
-      resetExpiredQueries();
-      void probeServer();
-    }
-  }, OFFLINE_PROBE_INTERVAL_MS);
+  const removeNetworkListener = addNetworkChangeListener(() => void handleNetworkChange());
+  const stopOutageProbes = repeatDuringOutages(() => {
+    resetExpiredQueries();
+    void probeServer();
+  });
 
   return () => {
     removeNetworkListener();
-    clearInterval(intervalId);
+    stopOutageProbes();
     abortProbes();
   };
 }
@@ -36,7 +34,19 @@ export function monitorAppState(): () => void {
   return () => subscription.remove();
 }
 
-// A network change concerns this phone alone, so the refetch waits for no delay from the server.
+// NetInfo also reports the initial state, several times, and each change of the signal strength.
+function addNetworkChangeListener(listener: () => void): () => void {
+  let previousNetwork: string | undefined;
+  return addEventListener(({ type, isConnected }) => {
+    const network = isConnected ? type : "none";
+    if (previousNetwork !== undefined && network !== previousNetwork) {
+      listener();
+    }
+    previousNetwork = network;
+  });
+}
+
+// A network change concerns this phone alone, so the refetch needs no reservation.
 async function handleNetworkChange(): Promise<void> {
   const hasOutageEnded = await probeServer();
   if (hasOutageEnded) {

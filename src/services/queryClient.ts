@@ -2,9 +2,14 @@ import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { hasErrorStatus } from "@/utils/apiError";
 
-const REFETCH_INTERVAL_MS = 60_000;
-// Every change of the account has an event, so the interval only covers a lost one.
-const ACCOUNT_REFETCH_INTERVAL_MS = 5 * 60_000;
+import type { Home } from "./generated/api.schemas";
+import {
+  ACCOUNT_REFETCH_INTERVAL_MS,
+  getHomeRefetchInterval,
+  getRefetchInterval,
+  TODAY_REFETCH_INTERVAL_MS,
+} from "./refetchIntervals";
+
 const ACCESS_DENIED_STATUSES = [401, 403, 404];
 
 export const queryClient = new QueryClient({
@@ -22,13 +27,15 @@ export const queryClient = new QueryClient({
       networkMode: "always",
       retry: false,
       gcTime: Infinity,
-      refetchInterval: REFETCH_INTERVAL_MS,
+      refetchInterval: getRefetchInterval,
     },
     mutations: { networkMode: "always", gcTime: 0 },
   },
 });
 
 queryClient.setQueryDefaults(["account"], { refetchInterval: ACCOUNT_REFETCH_INTERVAL_MS });
+queryClient.setQueryDefaults<Home>(["home"], { refetchInterval: getHomeRefetchInterval });
+queryClient.setQueryDefaults(["today"], { refetchInterval: TODAY_REFETCH_INTERVAL_MS });
 
 /** Refetches the queries of the visible screen, and marks all others as stale. */
 export async function invalidateAllQueries(): Promise<void> {

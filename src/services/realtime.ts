@@ -1,6 +1,6 @@
 import { io } from "socket.io-client";
 
-import { useConnectionStore } from "@/state/connectionStore";
+import { setSocketConnected, useConnectionStore } from "@/state/connectionStore";
 
 import { eventPayloadSchema, isQueryConcerned } from "./eventTopics";
 import { httpClient } from "./httpClient";
@@ -34,11 +34,9 @@ export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): ()
     );
   }
 
-  // The server assigns the delay, because only it knows how many apps have just reconnected.
+  // The server delays its acknowledgement while many apps reconnect or it is busy.
   function reserveRefetch() {
-    socket.emit("reserve_refetch", (delayMs: number) =>
-      scheduleRefetch({ type: "active" }, delayMs),
-    );
+    socket.emit("reserve_refetch", () => scheduleRefetch({ type: "active" }));
   }
 
   // Socket.IO does not reconnect by itself after the server refuses or ends the connection.
@@ -51,12 +49,19 @@ export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): ()
 
   socket.onAny(handleEvent);
   socket.on("connect", () => {
+    setSocketConnected(true);
+    if (useConnectionStore.getState().needsRefetch) {
+      void probeServer();
+    }
     // Refetch after the acknowledgement, so that no change falls between the fetch and the join.
     rooms.forEach((room) => socket.emit("join", room, reserveRefetch));
   });
   socket.on("connect_error", scheduleReconnect);
-  socket.on("disconnect", scheduleReconnect);
-  socket.on("disconnect", probeServer);
+  socket.on("disconnect", () => {
+    setSocketConnected(false);
+    scheduleReconnect();
+    void probeServer();
+  });
   // The socket can stay connected during an outage in which requests fail.
   const unsubscribeFromStore = useConnectionStore.subscribe((state, previousState) => {
     if (previousState.needsRefetch && !state.needsRefetch && socket.connected) {
@@ -68,6 +73,7 @@ export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): ()
     unsubscribeFromStore();
     socket.off("disconnect");
     socket.disconnect();
+    setSocketConnected(false);
     cancelScheduledRefetch();
     clearTimeout(reconnectTimeout);
   };

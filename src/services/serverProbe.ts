@@ -3,7 +3,8 @@ import { useConnectionStore } from "@/state/connectionStore";
 import { getHealth } from "./generated/api";
 import { scheduleRefetch } from "./refetchScheduler";
 
-export const OFFLINE_PROBE_INTERVAL_MS = 5_000;
+const FIRST_PROBE_DELAY_MS = 4_000;
+const MAX_PROBE_DELAY_MS = 30_000;
 
 let probeController = new AbortController();
 
@@ -19,9 +20,39 @@ export async function probeServer(): Promise<boolean> {
     return false;
   }
   useConnectionStore.setState({ needsRefetch: false });
-  // A screen that has cached data waits for the delay that `connectRealtime` gets from the server.
+  // A screen that has cached data waits until the server acknowledges `reserve_refetch`.
   scheduleRefetch({ type: "active", predicate: ({ state }) => state.data === undefined });
   return true;
+}
+
+/** Calls `sendProbe` with exponential backoff while an outage lasts. Returns a cleanup function. */
+export function repeatDuringOutages(sendProbe: () => void): () => void {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleProbe(delayMs: number) {
+    // A server outage starts at the same moment for every app.
+    const jitterMs = (Math.random() * delayMs) / 2;
+    timeout = setTimeout(() => {
+      scheduleProbe(Math.min(2 * delayMs, MAX_PROBE_DELAY_MS));
+      sendProbe();
+    }, delayMs - jitterMs);
+  }
+
+  const unsubscribeFromStore = useConnectionStore.subscribe((state, previousState) => {
+    if (!state.needsRefetch) {
+      clearTimeout(timeout);
+    } else if (!previousState.needsRefetch) {
+      scheduleProbe(FIRST_PROBE_DELAY_MS);
+    }
+  });
+  if (useConnectionStore.getState().needsRefetch) {
+    scheduleProbe(FIRST_PROBE_DELAY_MS);
+  }
+
+  return () => {
+    unsubscribeFromStore();
+    clearTimeout(timeout);
+  };
 }
 
 export function abortProbes(): void {

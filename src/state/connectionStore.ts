@@ -5,6 +5,7 @@ interface ConnectionState {
   isOffline: boolean;
   /** True from a request that found the server unreachable until the refetch after the outage. */
   needsRefetch: boolean;
+  isSocketConnected: boolean;
   /** True after the server has refused this version of the app. */
   isAppOutdated: boolean;
 }
@@ -12,6 +13,7 @@ interface ConnectionState {
 export const useConnectionStore = create<ConnectionState>(() => ({
   isOffline: false,
   needsRefetch: false,
+  isSocketConnected: false,
   isAppOutdated: false,
 }));
 
@@ -21,6 +23,10 @@ export function markServerReachable(): void {
 
 export function markServerUnreachable(): void {
   useConnectionStore.setState({ isOffline: true, needsRefetch: true });
+}
+
+export function setSocketConnected(isSocketConnected: boolean): void {
+  useConnectionStore.setState({ isSocketConnected });
 }
 
 export function setAppOutdated(isAppOutdated: boolean): void {

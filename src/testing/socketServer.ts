@@ -15,7 +15,7 @@ socketServer.on("connection", (socket) => {
     socket.data.acknowledgeJoin = acknowledgeJoin;
     socket.join(room);
   });
-  socket.on("reserve_refetch", (sendDelay) => sendDelay(0));
+  socket.on("reserve_refetch", (acknowledgeReservation) => acknowledgeReservation());
 });
 
 export async function startSocketServer(): Promise<void> {

@@ -1,13 +1,13 @@
 """Spreads the refetches of many apps over time, so that they do not delay other requests."""
 
-import time
+import asyncio
+from collections.abc import Callable
 
-# The app refetches its visible screen at this interval even without an event.
 MAX_REFETCH_WINDOW_MS = 60_000
 MIN_BROADCAST_SESSION_COUNT = 10
 BROADCAST_SPACING_MS = 50
 # Per web process. A reconnected app refetches both its account and its screen.
-RECONNECTION_SPACING_MS = 120
+RECONNECTION_SPACING_SECONDS = 0.08
 
 
 def get_broadcast_fields(*, session_count: int) -> dict[str, int]:
@@ -18,14 +18,22 @@ def get_broadcast_fields(*, session_count: int) -> dict[str, int]:
 
 
 class RefetchQueue:
-    """Assigns evenly spaced refetch times to the apps that reconnect to one web process."""
+    """Releases the apps that reconnect to one web process in order, and none while it is busy."""
 
-    def __init__(self) -> None:
-        self._due_times_ms: dict[str, int] = {}
+    def __init__(self, *, is_process_busy: Callable[[], bool]) -> None:
+        self._is_process_busy = is_process_busy
+        self._lock = asyncio.Lock()
+        self._reservations: dict[str, asyncio.Task[None]] = {}
 
-    def reserve_refetch(self, *, token: str) -> int:
-        """Return the delay in milliseconds. A session holds one reservation at a time."""
-        now_ms = round(time.monotonic() * 1000)
-        self._due_times_ms = {key: due for key, due in self._due_times_ms.items() if due > now_ms}
-        next_due_ms = max(self._due_times_ms.values(), default=now_ms) + RECONNECTION_SPACING_MS
-        return self._due_times_ms.setdefault(token, next_due_ms) - now_ms
+    async def wait_for_release(self, *, token: str) -> None:
+        """Concurrent calls for the session of `token` share one reservation."""
+        if token not in self._reservations:
+            self._reservations[token] = asyncio.create_task(self._hold_reservation(token))
+        await self._reservations[token]
+
+    async def _hold_reservation(self, token: str) -> None:
+        async with self._lock:
+            await asyncio.sleep(RECONNECTION_SPACING_SECONDS)
+            while self._is_process_busy():
+                await asyncio.sleep(RECONNECTION_SPACING_SECONDS)
+        del self._reservations[token]

@@ -14,7 +14,7 @@ from codetrail.realtime.rooms import get_redis_channel
 RoomResolver = Callable[[str], Awaitable[dict[str, str]]]
 
 
-def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncServer:
+def create_socket_server(*, get_allowed_rooms: RoomResolver, is_process_busy: Callable[[], bool]) -> socketio.AsyncServer:
     server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=get_redis_channel()),
@@ -22,7 +22,7 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
         # The handshake carries a bearer token and no cookie, so the origin grants no access.
         cors_allowed_origins="*",
     )
-    refetch_queue = RefetchQueue()
+    refetch_queue = RefetchQueue(is_process_busy=is_process_busy)
 
     async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -49,10 +49,10 @@ def create_socket_server(*, get_allowed_rooms: RoomResolver) -> socketio.AsyncSe
         await server.enter_room(sid, room)
         return True
 
-    async def handle_reserve_refetch(sid: str) -> int:
-        """Acknowledge with the milliseconds that the app must wait before it refetches."""
+    async def handle_reserve_refetch(sid: str) -> None:
+        """Acknowledge when the app may refetch."""
         socket_session = await server.get_session(sid)
-        return refetch_queue.reserve_refetch(token=socket_session["token"])
+        await refetch_queue.wait_for_release(token=socket_session["token"])
 
     server.on("connect", handle_connect)
     server.on("join", handle_join)

@@ -1,0 +1,50 @@
+import { useConnectionStore } from "@/state/connectionStore";
+import { buildAttendanceDay, buildTimestamp } from "@/testing/builders/attendance";
+import { buildHome } from "@/testing/builders/progress";
+
+import { getHomeRefetchInterval, getRefetchInterval } from "./refetchIntervals";
+
+const LESSON_TIMES = { starts_at: buildTimestamp("16:00"), ends_at: buildTimestamp("18:00") };
+const UPCOMING_LESSON = buildAttendanceDay({ ...LESSON_TIMES, phase: "upcoming" });
+const RUNNING_LESSON = buildAttendanceDay({ ...LESSON_TIMES, phase: "running" });
+const ENDED_LESSON = buildAttendanceDay({ ...LESSON_TIMES, phase: "ended" });
+
+beforeEach(() => useConnectionStore.setState({ isSocketConnected: true }));
+
+function getHomeInterval(updateTime: string, lessons: object) {
+  const data = buildHome({ current_status: { today: null, next_lesson: null, ...lessons } });
+  const dataUpdatedAt = Date.parse(buildTimestamp(updateTime));
+  return getHomeRefetchInterval({ state: { status: "success", data, dataUpdatedAt } });
+}
+
+test("with a connected socket, a screen is refetched every 4 minutes", () => {
+  expect(getRefetchInterval({ state: { status: "success" } })).toBe(240_000);
+});
+
+test("without a socket, a screen is refetched every minute", () => {
+  useConnectionStore.setState({ isSocketConnected: false });
+
+  expect(getRefetchInterval({ state: { status: "success" } })).toBe(60_000);
+});
+
+test("a failed refetch is repeated after a minute", () => {
+  expect(getRefetchInterval({ state: { status: "error" } })).toBe(60_000);
+});
+
+test.each([
+  ["the next lesson starts", "15:58", { next_lesson: UPCOMING_LESSON }],
+  ["the lesson of an early arrival starts", "15:58", { today: UPCOMING_LESSON }],
+  ["the running lesson ends", "17:58", { today: RUNNING_LESSON }],
+])("Home is refetched within a minute after %s", (_phaseChange, updateTime, lessons) => {
+  const intervalMinutes = getHomeInterval(updateTime, lessons) / 60_000;
+
+  expect(Math.floor(intervalMinutes)).toBe(2);
+});
+
+test("Home has the usual interval after the lesson has ended", () => {
+  expect(getHomeInterval("18:01", { today: ENDED_LESSON })).toBe(240_000);
+});
+
+test("Home is refetched once a minute if the phone's clock is ahead of the server's", () => {
+  expect(getHomeInterval("16:10", { next_lesson: UPCOMING_LESSON })).toBe(60_000);
+});
