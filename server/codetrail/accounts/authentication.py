@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from codetrail.accounts.models import SessionToken, User
 from codetrail.accounts.services.sessions import authenticate_session
 from codetrail.accounts.services.write_locks import acquire_session_write_lock
+from codetrail.core.row_security import bypass_row_security
 
 
 class AuthenticatedRequest(Request):
@@ -27,11 +28,12 @@ class SessionTokenAuthentication(TokenAuthentication):
         return super().authenticate(request)
 
     def authenticate_credentials(self, key: str) -> tuple[User, SessionToken]:
-        # Lock first, because the holder of the exclusive lock may be deleting this account.
-        if self.request.method not in SAFE_METHODS:
-            view = self.request.parser_context["view"]
-            acquire_session_write_lock(token=key, is_exclusive=getattr(view, "is_exclusive", False))
-        session = authenticate_session(token=key)
+        with bypass_row_security(savepoint=False):
+            # Lock first, because the holder of the exclusive lock may be deleting this account.
+            if self.request.method not in SAFE_METHODS:
+                is_exclusive = getattr(self.request.parser_context["view"], "is_exclusive", False)
+                acquire_session_write_lock(token=key, is_exclusive=is_exclusive)
+            session = authenticate_session(token=key)
         if session is None:
             raise AuthenticationFailed
         if session.user.academy is not None:

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date
+from contextvars import ContextVar
 from typing import Literal
 from uuid import UUID
 
@@ -14,6 +15,8 @@ from django.db.models import BaseConstraint, Model
 APPLICATION_ROLE = "codetrail_app"
 
 PolicyCommand = Literal["ALL", "SELECT", "INSERT", "UPDATE", "DELETE"]
+
+_is_bypass_active = ContextVar("is_bypass_active", default=False)
 
 
 class RowPolicy(BaseConstraint):
@@ -88,14 +91,29 @@ def set_row_security_context(
 
 
 @contextmanager
-def bypass_row_security() -> Iterator[None]:
+def bypass_row_security(*, savepoint: bool = True) -> Iterator[None]:
     """Run the block atomically as the tables' owner, to whom no policy applies.
 
-    Querysets are lazy: evaluate them inside the block.
+    Querysets are lazy: evaluate them inside the block. `savepoint=False` saves two statements, but
+    an exception in the block then rolls back the enclosing atomic block too.
     """
-    with transaction.atomic(), connection.cursor() as cursor:
+    with transaction.atomic(savepoint=savepoint):
+        if _is_bypass_active.get():
+            yield
+        else:
+            with _use_owner_role():
+                yield
+
+
+@contextmanager
+def _use_owner_role() -> Iterator[None]:
+    with connection.cursor() as cursor:
         cursor.execute("SELECT current_setting('role'), set_config('role', 'none', true)")
         previous_role = cursor.fetchone()[0]
-        yield
-        # After an exception, the rollback of the atomic block restores the role.
+        _is_bypass_active.set(True)
+        try:
+            yield
+        finally:
+            _is_bypass_active.set(False)
+        # After an exception, the rollback restores the role, and Django runs no query before it.
         cursor.execute("SELECT set_config('role', %s, true)", [previous_role])

@@ -95,9 +95,7 @@ class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
     """The ORM's form of the rule that `get_visible_student_ids()` applies in row policies."""
 
     def annotate_consent_status(self) -> Self:
-        consents = Consent.objects.filter(
-            student=OuterRef("student"), parent=OuterRef("parent"), is_unlinked=False
-        )
+        consents = self._get_link_consents()
         status = Case(
             When(Exists(consents.filter_active()), then=Value(ConsentStatus.ACTIVE)),
             When(Exists(consents), then=Value(ConsentStatus.WITHDRAWN)),
@@ -118,7 +116,12 @@ class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
         return self.annotate_consent_status().filter(Q(consent_status=status))
 
     def filter_consented(self) -> Self:
-        return self.filter_consent_status(ConsentStatus.ACTIVE)
+        return self.filter(Exists(self._get_link_consents().filter_active()))
+
+    def _get_link_consents(self) -> "ConsentQuerySet":
+        return Consent.objects.filter(
+            student=OuterRef("student"), parent=OuterRef("parent"), is_unlinked=False
+        )
 
 
 class GuardianLink(UUIDModel):

@@ -28,10 +28,11 @@ def create_session(*, user: User) -> str:
 def authenticate_session(*, token: str) -> SessionToken | None:
     """Return the valid session of `token`, and set its user as the row security context."""
     sessions = SessionToken.objects.filter_valid().select_related("user__academy")
-    with bypass_row_security():
-        session = sessions.filter(token_hash=hash_session_token(token)).first()
-    if session is None:
-        return None
+    with bypass_row_security(savepoint=False):
+        try:
+            session = sessions.get(token_hash=hash_session_token(token))
+        except SessionToken.DoesNotExist:
+            return None
     set_row_security_user(session.user)
     if timezone.now() - session.last_used_at > LAST_USED_UPDATE_INTERVAL:
         SessionToken.objects.filter(id=session.id).update(last_used_at=timezone.now())

@@ -15,7 +15,7 @@ EXCLUSIVE_LOCK_TIMEOUT = "1500ms"
 
 def acquire_session_write_lock(*, token: str, is_exclusive: bool) -> None:
     users = User.objects.filter(session_tokens__token_hash=hash_session_token(token))
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         user = users.only("academy").first()
     if user is not None:
         acquire_write_lock(user=user, is_exclusive=is_exclusive)

@@ -23,7 +23,6 @@ class AlertRecipient:
     student_id: UUID
     sent_alerts: list[SentAlert]
     disabled_types: set[str]
-    has_reported_absence: bool
 
 
 def get_alert_recipients(
@@ -33,7 +32,6 @@ def get_alert_recipients(
     guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
     disabled_types = get_disabled_types(user_ids=chain.from_iterable(guardian_ids.values()))
     sent_alerts = _get_sent_alerts(lesson_id=lesson.id, student_ids=student_ids)
-    reporters = set(lesson.absence_reports.values_list("student", "parent"))
     return {
         student_id: [
             AlertRecipient(
@@ -41,7 +39,6 @@ def get_alert_recipients(
                 student_id=student_id,
                 sent_alerts=sent_alerts[student_id, guardian_id],
                 disabled_types=disabled_types[guardian_id],
-                has_reported_absence=(student_id, guardian_id) in reporters,
             )
             for guardian_id in guardian_ids[student_id]
         ]
@@ -57,7 +54,7 @@ def _get_sent_alerts(
         student__in=student_ids, idempotency_key__startswith=get_alert_key_prefix(lesson_id)
     )
     # Only its recipient can read a notification.
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         rows = list(notifications.defer("title", "body"))
     corrected_keys = {(row.recipient_id, key) for row in rows for key in row.corrected_keys or []}
     alerts: defaultdict[tuple[UUID | None, UUID], list[SentAlert]] = defaultdict(list)
@@ -72,7 +69,7 @@ def get_alert_deliveries(idempotency_keys: Iterable[str]) -> dict[str, bool]:
     """Return, for each key that was used, whether its alert has reached or can reach anyone."""
     notifications = Notification.objects.filter(idempotency_key__in=idempotency_keys)
     is_deliverable = ~Q(delivery_status__in=[DeliveryStatus.SKIPPED, DeliveryStatus.FAILED])
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         return dict(
             notifications.values_list("idempotency_key").annotate(
                 is_deliverable=BoolOr(is_deliverable)

@@ -1,7 +1,8 @@
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from codetrail.attendance.coverage import CheckIn, find_covering_check_in
@@ -12,6 +13,9 @@ from codetrail.attendance.selectors.days import build_attendance_day
 from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
 from codetrail.scheduling.models import Lesson
 
+# Later lessons are read only if none is pending within this period.
+NEXT_LESSON_LOOKAHEAD = timedelta(weeks=1)
+
 
 @dataclass(frozen=True)
 class CurrentStatus:
@@ -21,17 +25,25 @@ class CurrentStatus:
 
 
 def get_current_status(*, student_id: UUID, today: date) -> CurrentStatus:
-    lessons = Lesson.objects.filter(date__gte=today)
-    check_ins = get_check_ins(student_ids=[student_id], lesson_date=today)[student_id]
-    days = [
-        _build_day(entry, check_ins)
-        for entry in list_roster_entries(lessons=lessons, student_ids=[student_id])
-        if entry.move is None
-    ]
+    last_date = today + NEXT_LESSON_LOOKAHEAD
+    lessons = Lesson.objects.filter(date__range=(today, last_date))
+    days = _list_days(lessons, student_id=student_id, today=today)
+    if not any(_is_pending(day) for day in days):
+        later_lessons = Lesson.objects.filter(date__gt=last_date)
+        days += _list_days(later_lessons, student_id=student_id, today=today)
     return CurrentStatus(
         today=_find_current_day([day for day in days if day.date == today]),
         next_lesson=next((day for day in days if _is_pending(day)), None),
     )
+
+
+def _list_days(lessons: QuerySet[Lesson], *, student_id: UUID, today: date) -> list[AttendanceDay]:
+    entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
+    check_ins = []
+    # A check-in covers only the other lessons of its day.
+    if sum(entry.lesson.date == today for entry in entries) > 1:
+        check_ins = get_check_ins(student_ids=[student_id], lesson_date=today)[student_id]
+    return [_build_day(entry, check_ins) for entry in entries if entry.move is None]
 
 
 def _build_day(entry: RosterEntry, check_ins: list[CheckIn]) -> AttendanceDay:

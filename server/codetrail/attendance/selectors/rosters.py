@@ -9,9 +9,8 @@ from django.db.models import F, QuerySet
 from codetrail.attendance.models import ATTENDED_STATUSES, Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.models import Booking, Lesson
-from codetrail.scheduling.selectors.participants import Participant, list_participants
+from codetrail.scheduling.selectors.participants import Participant, get_lessons_by_id, list_participants
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -90,11 +89,7 @@ def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[Atte
 def _list_walk_ins(
     lessons: QuerySet[Lesson], records: Collection[AttendanceRecord]
 ) -> list[RosterEntry]:
-    lessons_by_id = (
-        lessons.annotate(is_cancelled=IS_LESSON_CANCELLED)
-        .select_related("course_class")
-        .in_bulk({record.lesson_id for record in records})
-    )
+    lessons_by_id = get_lessons_by_id(lessons.filter(id__in={record.lesson_id for record in records}))
     return [
         RosterEntry(
             lesson=lesson, is_cancelled=lesson.is_cancelled, participant=None, record=record

@@ -26,11 +26,8 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, is_arrival_overdue
 from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_recipients
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
-from codetrail.attendance.selectors.records import (
-    get_student_record,
-    is_lesson_cancelled,
-    lock_lesson,
-)
+from codetrail.attendance.selectors.records import get_student_record, lock_lesson
+from codetrail.core.row_security import bypass_row_security
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import (
     GuardianMessage,
@@ -66,13 +63,21 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
     emit_missing_alert_sent(record, academy_id=lesson.academy_id)
 
 
-def send_change_alerts(changes: Sequence[AttendanceChange], *, lesson: Lesson) -> None:
+# Several steps need a bypass, and one around them all switches the role only once.
+@bypass_row_security(savepoint=False)
+def send_change_alerts(changes: Sequence[AttendanceChange], *, lesson: Lesson, is_cancelled: bool) -> None:
     """Send each guardian at most one message per change: a correction, or else a new alert."""
     student_ids = [change.student.id for change in changes]
     recipients = get_alert_recipients(lesson=lesson, student_ids=student_ids)
-    is_cancelled = is_lesson_cancelled(lesson=lesson)
+    reporters = _get_absence_reporters(changes, lesson)
     notifications = [
-        _build_change_alert(change, recipient, lesson=lesson, is_cancelled=is_cancelled)
+        _build_change_alert(
+            change,
+            recipient,
+            lesson=lesson,
+            is_cancelled=is_cancelled,
+            is_reporter=(change.student.id, recipient.id) in reporters,
+        )
         for change in changes
         for recipient in recipients[change.student.id]
     ]
@@ -114,8 +119,15 @@ def build_alert(
     )
 
 
+def _get_absence_reporters(changes: Sequence[AttendanceChange], lesson: Lesson) -> set[tuple[UUID, UUID]]:
+    """Return the student id and guardian id of each report. No arrival's alert mentions one."""
+    if all(change.current.arrived_at for change in changes):
+        return set()
+    return set(lesson.absence_reports.values_list("student", "parent"))
+
+
 def _build_change_alert(
-    change: AttendanceChange, recipient: AlertRecipient, *, lesson: Lesson, is_cancelled: bool
+    change: AttendanceChange, recipient: AlertRecipient, *, lesson: Lesson, is_cancelled: bool, is_reporter: bool
 ) -> Notification | None:
     is_today = lesson.date == lesson.academy.get_local_date()
     alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None
@@ -125,7 +137,6 @@ def _build_change_alert(
         alert.toggle_type in recipient.disabled_types for alert in outdated_alerts
     )
     if alert_type and were_all_suppressed:
-        is_reporter = recipient.has_reported_absence
         text = build_alert_text(alert_type, change, lesson=lesson, is_reporter=is_reporter)
     elif outdated_alerts:
         text = build_correction_text(change, lesson=lesson)

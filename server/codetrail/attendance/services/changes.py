@@ -8,7 +8,7 @@ from codetrail.attendance.events import emit_attendance_changed
 from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
-from codetrail.attendance.selectors.records import get_student_record, lock_lesson
+from codetrail.attendance.selectors.records import get_student_record, is_lesson_cancelled, lock_lesson
 from codetrail.attendance.services.alerts import send_change_alerts
 from codetrail.scheduling.models import Lesson
 
@@ -26,25 +26,28 @@ UPDATED_FIELD_NAMES = [
 
 
 def save_attendance_changes(
-    changes: Sequence[AttendanceChange], *, lesson: Lesson, user: User | None
+    changes: Sequence[AttendanceChange], *, lesson: Lesson, user: User | None, is_cancelled: bool | None = None
 ) -> list[AttendanceRecord]:
     """Write the rows with their alerts and events, and return the records that changed.
 
-    Every attendance write calls this function while it holds the lock of `lesson`.
+    Every attendance write calls this function while it holds the lock of `lesson`. A caller that
+    has already read whether the lesson is cancelled passes `is_cancelled`.
     """
     effective_changes = [change for change in changes if change.current != change.previous]
     records = [change.current for change in effective_changes]
     if not records:
         return []
-    cleared_student_ids = [record.student_id for record in records if record.status is None]
-    lesson.attendances.filter(student__in=cleared_student_ids).delete()
+    if cleared_student_ids := [record.student_id for record in records if record.status is None]:
+        lesson.attendances.filter(student__in=cleared_student_ids).delete()
     Attendance.objects.bulk_create(
         [Attendance(changed_by=user, **asdict(record)) for record in records if record.status],
         update_conflicts=True,
         unique_fields=["student", "lesson"],
         update_fields=UPDATED_FIELD_NAMES,
     )
-    send_change_alerts(effective_changes, lesson=lesson)
+    if is_cancelled is None:
+        is_cancelled = is_lesson_cancelled(lesson=lesson)
+    send_change_alerts(effective_changes, lesson=lesson, is_cancelled=is_cancelled)
     emit_attendance_changed(records, academy_id=lesson.academy_id)
     _update_covered_lessons(effective_changes, lesson)
     return records

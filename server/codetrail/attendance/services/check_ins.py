@@ -58,7 +58,7 @@ def record_arrivals(
                 replaced_status=record.status,
             )
             changes.append(AttendanceChange(student, record, arrival))
-    return save_attendance_changes(changes, lesson=lesson, user=user)
+    return save_attendance_changes(changes, lesson=lesson, user=user, is_cancelled=False)
 
 
 @transaction.atomic

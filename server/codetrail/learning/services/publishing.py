@@ -101,7 +101,7 @@ def _lock_courses(course_ids: Collection[UUID]) -> None:
     """Serialize the publishes of a course, whose classes share their students' unit statuses."""
     courses = Course.objects.filter(id__in=course_ids).order_by("id")
     # Locking a row needs an UPDATE policy, which teachers do not have on courses.
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         list(courses.select_for_update(no_key=True))
 
 

@@ -41,7 +41,7 @@ def create_notifications(notifications: Sequence[Notification]) -> None:
         return
     for notification in notifications:
         notification.delivery_status = DeliveryStatus.PUSH_PENDING
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         Notification.objects.bulk_create(notifications, ignore_conflicts=True)
     emit_notifications_created(notifications)
     enqueue_task(deliver_pushes)

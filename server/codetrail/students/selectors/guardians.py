@@ -35,7 +35,7 @@ def list_children(*, parent: User) -> list[Child]:
         .annotate_photo_consent_status()
         .annotate(has_paper_consent=Exists(paper_consents))
     )
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         links = list(parent_links.select_related("student").order_by("created_at"))
     today = parent.get_academy().get_local_date()
     return [
