@@ -1,6 +1,8 @@
 """Entry point of the web process: the HTTP API and Socket.IO on one port."""
 
+import gc
 import os
+import sys
 from importlib import import_module
 from typing import Any
 
@@ -14,6 +16,9 @@ from django.core.handlers.wsgi import WSGIHandler
 from codetrail.core.request_time import record_request_time
 from codetrail.core.row_security import APPLICATION_ROLE
 from codetrail.realtime.socket_server import create_socket_server
+
+# From this number of running and queued requests on, reconnected apps wait to refetch.
+BUSY_REQUEST_COUNT = 3
 
 
 class HttpApplication:
@@ -37,7 +42,7 @@ class HttpApplication:
             self._default_request_count -= 1
 
     def is_busy(self) -> bool:
-        return self._default_request_count >= settings.WEB_THREAD_COUNT / 2
+        return self._default_request_count >= BUSY_REQUEST_COUNT
 
 
 def configure_web_database() -> None:
@@ -50,6 +55,14 @@ def configure_web_database() -> None:
     database["OPTIONS"]["options"] = (
         f"-c role={APPLICATION_ROLE} -c jit=off -c random_page_cost=1.1"
     )
+
+
+def configure_interpreter() -> None:
+    # After each SQL statement, a request waits this long for a thread that computes, such as an
+    # export. The default of 5 ms would delay a check-in by up to a second.
+    sys.setswitchinterval(0.001)
+    # A full garbage collection stops every thread, and need not traverse the loaded modules.
+    gc.freeze()
 
 
 def create_application() -> socketio.ASGIApp:
@@ -65,6 +78,7 @@ def create_application() -> socketio.ASGIApp:
     async def check_keys() -> None:
         await sync_to_async(check_keys_or_exit)()
 
+    configure_interpreter()
     http_application = HttpApplication()
     socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms, is_process_busy=http_application.is_busy)
     return socketio.ASGIApp(socket_server, http_application, on_startup=check_keys)

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from codetrail.attendance.days import AttendanceDay, get_lesson_phase
@@ -11,8 +12,12 @@ from codetrail.scheduling.models import Lesson
 def list_attendance_days(
     *, student_id: UUID, start_date: date, end_date: date
 ) -> list[AttendanceDay]:
-    """Return, in time order, the lessons on whose roster the student is."""
     lessons = Lesson.objects.filter(date__range=(start_date, end_date))
+    return list_lesson_days(student_id=student_id, lessons=lessons)
+
+
+def list_lesson_days(*, student_id: UUID, lessons: QuerySet[Lesson]) -> list[AttendanceDay]:
+    """Return, in time order, those of `lessons` on whose roster the student is."""
     entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
     now = timezone.now()
     return [build_attendance_day(entry, now) for entry in entries]

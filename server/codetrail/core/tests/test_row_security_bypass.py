@@ -1,5 +1,8 @@
 from contextlib import suppress
 
+import pytest
+from django.db import transaction
+
 from codetrail.core.row_security import bypass_row_security
 from codetrail.students.models import Student
 from tests.database import use_row_security_context
@@ -24,6 +27,24 @@ def test_bypass_ends_after_an_exception(student):
             raise ValueError
 
         assert Student.objects.count() == 0
+
+
+def test_bypass_without_a_savepoint_allows_no_query_after_an_exception(student):
+    with use_row_security_context(None), transaction.atomic():
+        with suppress(ValueError), bypass_row_security(savepoint=False):
+            raise ValueError
+
+        with pytest.raises(transaction.TransactionManagementError):
+            Student.objects.count()
+
+
+def test_bypass_applies_again_after_an_exception(student):
+    with use_row_security_context(None):
+        with suppress(ValueError), bypass_row_security():
+            raise ValueError
+
+        with bypass_row_security():
+            assert Student.objects.count() == 1
 
 
 def test_nested_bypass_does_not_end_the_outer_one(student):

@@ -80,8 +80,9 @@ def _complete_change(
     meeting_parent_ids = {
         meeting.slot.parent_id for meeting in meetings if meeting.is_cancelled or meeting.is_retimed
     }
-    staff_labels = student_names | get_namesake_labels()
-    change.effects = group_effects(student_effects, student_names=staff_labels)
+    if student_effects:
+        staff_labels = student_names | get_namesake_labels()
+        change.effects = group_effects(student_effects, student_names=staff_labels)
     change.notified_guardian_count = len(
         guardian_ids | meeting_parent_ids | change.alerted_guardian_ids
     )
