@@ -80,7 +80,9 @@ def create_application() -> socketio.ASGIApp:
 
     configure_interpreter()
     http_application = HttpApplication()
-    socket_server = create_socket_server(get_allowed_rooms=get_allowed_rooms, is_process_busy=http_application.is_busy)
+    socket_server = create_socket_server(
+        get_allowed_rooms=get_allowed_rooms, is_process_busy=http_application.is_busy
+    )
     return socketio.ASGIApp(socket_server, http_application, on_startup=check_keys)
 
 

@@ -103,3 +103,9 @@ def run_beat_process(*, environment: Environment = None) -> Iterator[subprocess.
         command = [*CELERY_COMMAND, "beat", f"--schedule={state_directory}/schedule"]
         with run_process(command, environment=environment) as process:
             yield process
+
+
+def send_task(task_name: str, *, environment: Environment = None) -> None:
+    """Enqueue a task for the worker that `run_worker_process` starts."""
+    with run_process([*CELERY_COMMAND, "call", task_name], environment=environment) as process:
+        process.wait()

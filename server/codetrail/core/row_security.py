@@ -2,8 +2,8 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import date
 from contextvars import ContextVar
+from datetime import date
 from typing import Literal
 from uuid import UUID
 

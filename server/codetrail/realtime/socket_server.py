@@ -14,7 +14,9 @@ from codetrail.realtime.rooms import get_redis_channel
 RoomResolver = Callable[[str], Awaitable[dict[str, str]]]
 
 
-def create_socket_server(*, get_allowed_rooms: RoomResolver, is_process_busy: Callable[[], bool]) -> socketio.AsyncServer:
+def create_socket_server(
+    *, get_allowed_rooms: RoomResolver, is_process_busy: Callable[[], bool]
+) -> socketio.AsyncServer:
     server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=get_redis_channel()),

@@ -10,7 +10,12 @@ from django.db.models import Q
 from codetrail.accounts.models import User
 from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AbsenceReport, Attendance, AttendanceStatus
-from codetrail.attendance.rates import AttendanceSummary, filter_days_in_month, summarize_month, summarize_statuses
+from codetrail.attendance.rates import (
+    AttendanceSummary,
+    filter_days_in_month,
+    summarize_month,
+    summarize_statuses,
+)
 from codetrail.attendance.report_rules import is_explainable_absence
 from codetrail.attendance.selectors.days import list_attendance_days, list_lesson_days
 from codetrail.core.months import add_months, get_month_end

@@ -10,7 +10,11 @@ from codetrail.attendance.models import ATTENDED_STATUSES, Attendance, Attendanc
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
 from codetrail.scheduling.models import Booking, Lesson
-from codetrail.scheduling.selectors.participants import Participant, get_lessons_by_id, list_participants
+from codetrail.scheduling.selectors.participants import (
+    Participant,
+    get_lessons_by_id,
+    list_participants,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -89,7 +93,9 @@ def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[Atte
 def _list_walk_ins(
     lessons: QuerySet[Lesson], records: Collection[AttendanceRecord]
 ) -> list[RosterEntry]:
-    lessons_by_id = get_lessons_by_id(lessons.filter(id__in={record.lesson_id for record in records}))
+    lessons_by_id = get_lessons_by_id(
+        lessons.filter(id__in={record.lesson_id for record in records})
+    )
     return [
         RosterEntry(
             lesson=lesson, is_cancelled=lesson.is_cancelled, participant=None, record=record

@@ -65,7 +65,9 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
 
 # Several steps need a bypass, and one around them all switches the role only once.
 @bypass_row_security(savepoint=False)
-def send_change_alerts(changes: Sequence[AttendanceChange], *, lesson: Lesson, is_cancelled: bool) -> None:
+def send_change_alerts(
+    changes: Sequence[AttendanceChange], *, lesson: Lesson, is_cancelled: bool
+) -> None:
     """Send each guardian at most one message per change: a correction, or else a new alert."""
     student_ids = [change.student.id for change in changes]
     recipients = get_alert_recipients(lesson=lesson, student_ids=student_ids)
@@ -119,7 +121,9 @@ def build_alert(
     )
 
 
-def _get_absence_reporters(changes: Sequence[AttendanceChange], lesson: Lesson) -> set[tuple[UUID, UUID]]:
+def _get_absence_reporters(
+    changes: Sequence[AttendanceChange], lesson: Lesson
+) -> set[tuple[UUID, UUID]]:
     """Return the student id and guardian id of each report. No arrival's alert mentions one."""
     if all(change.current.arrived_at for change in changes):
         return set()
@@ -127,7 +131,12 @@ def _get_absence_reporters(changes: Sequence[AttendanceChange], lesson: Lesson) 
 
 
 def _build_change_alert(
-    change: AttendanceChange, recipient: AlertRecipient, *, lesson: Lesson, is_cancelled: bool, is_reporter: bool
+    change: AttendanceChange,
+    recipient: AlertRecipient,
+    *,
+    lesson: Lesson,
+    is_cancelled: bool,
+    is_reporter: bool,
 ) -> Notification | None:
     is_today = lesson.date == lesson.academy.get_local_date()
     alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None

@@ -8,7 +8,11 @@ from codetrail.attendance.events import emit_attendance_changed
 from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
-from codetrail.attendance.selectors.records import get_student_record, is_lesson_cancelled, lock_lesson
+from codetrail.attendance.selectors.records import (
+    get_student_record,
+    is_lesson_cancelled,
+    lock_lesson,
+)
 from codetrail.attendance.services.alerts import send_change_alerts
 from codetrail.scheduling.models import Lesson
 
@@ -26,7 +30,11 @@ UPDATED_FIELD_NAMES = [
 
 
 def save_attendance_changes(
-    changes: Sequence[AttendanceChange], *, lesson: Lesson, user: User | None, is_cancelled: bool | None = None
+    changes: Sequence[AttendanceChange],
+    *,
+    lesson: Lesson,
+    user: User | None,
+    is_cancelled: bool | None = None,
 ) -> list[AttendanceRecord]:
     """Write the rows with their alerts and events, and return the records that changed.
 

@@ -78,7 +78,9 @@ def list_participants(
 
 
 def get_lessons_by_id(lessons: QuerySet[Lesson]) -> dict[UUID, AnnotatedLesson]:
-    return lessons.annotate(is_cancelled=IS_LESSON_CANCELLED).select_related("course_class").in_bulk()
+    return (
+        lessons.annotate(is_cancelled=IS_LESSON_CANCELLED).select_related("course_class").in_bulk()
+    )
 
 
 def _filter_candidate_lessons(
