@@ -42,10 +42,17 @@ for (const [name, pathPattern, openScreen] of PARENT_SCREENS) {
   });
 }
 
-test("completed units", async ({ openApp }) => {
+test("the figures of a monthly report", async ({ openApp }) => {
   const page = await openApp(getSeededSession("parent"));
-  await pressControl(page, /^Completed/);
-  await captureScreen(page, "home-completed-units");
+  await openPreviousMonthlyReport(page);
+  await getControl(page, /^Attendance: /, "group").scrollIntoViewIfNeeded();
+  await captureScreen(page, "monthly-report-figures");
+});
+
+test("Home scrolled down", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("parent"));
+  await getText(page, "Homework").scrollIntoViewIfNeeded();
+  await captureScreen(page, "home-scrolled");
 });
 
 test("a child without records", async ({ openApp }) => {

@@ -1,24 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressRing } from "@/components/dashboard/ProgressRing";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { EnrolledCourse } from "@/services/generated/api.schemas";
+import type { EnrolledCourse, Student } from "@/services/generated/api.schemas";
+import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
 import { formatSlotDates } from "@/utils/schedules";
-import { joinDetails } from "@/utils/text";
+import { getFirstName, joinDetails } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
 import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
 import { UnitTimeline } from "./UnitTimeline";
 
+type NamedStudent = Pick<Student, "id" | "name">;
+
 interface CourseCardsProps {
-  studentId: string;
+  student: NamedStudent;
   courses: EnrolledCourse[];
 }
 
-export function CourseCards({ studentId, courses }: CourseCardsProps) {
+export function CourseCards({ student, courses }: CourseCardsProps) {
   if (courses.length === 0) {
     return (
       <Card>
@@ -31,19 +36,49 @@ export function CourseCards({ studentId, courses }: CourseCardsProps) {
       </Card>
     );
   }
-  return courses.map((course) => (
-    <Card key={course.id} style={styles.card}>
+  return courses.map((course) => <CourseCard key={course.id} student={student} course={course} />);
+}
+
+function CourseCard({ student, course }: { student: NamedStudent; course: EnrolledCourse }) {
+  const navigation = useNavigation();
+  const { progress } = course;
+  const routeParams = { studentId: student.id, courseId: course.id };
+  const openCourseProgress = () => navigation.navigate("CourseProgress", routeParams);
+  return (
+    <Card style={styles.card}>
       <CourseHeader
         overline={describeStatus(course)}
         title={course.title}
         description={describeCourse(course)}
-        percent={course.progress.percent}
+        percent={progress.percent}
       />
-      {course.progress.unit_count > 0 && (
-        <UnitTimeline studentId={studentId} progress={course.progress} />
+      {progress.unit_count > 0 && (
+        <>
+          {progress.percent === 100 ? (
+            <Button
+              label="See the certificate"
+              icon="trophy"
+              style={styles.certificateButton}
+              onPress={() => navigation.navigate("Certificate", routeParams)}
+            />
+          ) : (
+            <UnitTimeline
+              studentId={student.id}
+              progress={progress}
+              onPressCompleted={openCourseProgress}
+            />
+          )}
+          <Button
+            label={`See ${getFirstName(student.name)}’s trail`}
+            icon="map-marker-path"
+            variant="secondary"
+            isCompact
+            onPress={openCourseProgress}
+          />
+        </>
       )}
     </Card>
-  ));
+  );
 }
 
 interface CourseHeaderProps {
@@ -94,6 +129,7 @@ function describeCourse(course: EnrolledCourse): string {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: 10 },
+  card: { gap: spacing.sm },
+  certificateButton: { marginTop: spacing.xs },
   titles: { flex: 1 },
 });

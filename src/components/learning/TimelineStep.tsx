@@ -14,16 +14,13 @@ interface TimelineStepProps {
   marker?: Marker;
   label?: string;
   title: string;
-  /** Defined if pressing the step shows or hides further steps. */
-  isExpanded?: boolean;
   onPress?: () => void;
 }
 
 /** A row of the vertical line from the completed units to the next one. */
-export function TimelineStep({ marker, label, title, isExpanded, onPress }: TimelineStepProps) {
+export function TimelineStep({ marker, label, title, onPress }: TimelineStepProps) {
   const colors = useColors();
   const lineStyle = { backgroundColor: colors.border };
-  const toggleIcon = isExpanded ? "chevron-up" : "chevron-down";
   const content = (
     <>
       <View style={styles.markerColumn}>
@@ -47,16 +44,11 @@ export function TimelineStep({ marker, label, title, isExpanded, onPress }: Time
   return (
     <Touchable
       aria-label={label ? `${label}: ${title}` : title}
-      aria-expanded={isExpanded}
       style={styles.step}
       onPress={onPress}
     >
       {content}
-      <Icon
-        name={isExpanded === undefined ? "chevron-right" : toggleIcon}
-        size={22}
-        color="textSecondary"
-      />
+      <Icon name="chevron-right" size={22} color="textSecondary" />
     </Touchable>
   );
 }

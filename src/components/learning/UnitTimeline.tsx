@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { View } from "react-native";
 
 import type { CourseProgress, UnitLabel } from "@/services/generated/api.schemas";
@@ -11,12 +10,12 @@ import { TimelineStep } from "./TimelineStep";
 interface UnitTimelineProps {
   studentId: string;
   progress: CourseProgress;
+  onPressCompleted: () => void;
 }
 
 /** A course's units, grouped as Completed, In progress and Next. */
-export function UnitTimeline({ studentId, progress }: UnitTimelineProps) {
+export function UnitTimeline({ studentId, progress, onPressCompleted }: UnitTimelineProps) {
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { completed_units: completedUnits, next_unit: nextUnit } = progress;
   const [firstStartedUnit, ...otherStartedUnits] = progress.in_progress_units;
 
@@ -34,14 +33,11 @@ export function UnitTimeline({ studentId, progress }: UnitTimelineProps) {
           marker="completed"
           label={`Completed · ${formatCount(completedUnits.length, "unit")}`}
           title={summarizeUnits(completedUnits)}
-          isExpanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={onPressCompleted}
         />
       ) : (
         <TimelineStep marker="completed" label="Completed" title="None yet" />
       )}
-      {isExpanded &&
-        completedUnits.map((unit) => <TimelineStep key={unit.id} {...getUnitProps(unit)} />)}
 
       {firstStartedUnit ? (
         <TimelineStep marker="inProgress" label="In progress" {...getUnitProps(firstStartedUnit)} />
@@ -55,7 +51,7 @@ export function UnitTimeline({ studentId, progress }: UnitTimelineProps) {
       {nextUnit ? (
         <TimelineStep marker="next" label="Next" {...getUnitProps(nextUnit)} />
       ) : (
-        <TimelineStep marker="next" label="Next" title="No units left to start" />
+        <TimelineStep marker="next" label="Next" title="The certificate" />
       )}
     </View>
   );

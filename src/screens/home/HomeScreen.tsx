@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { CurrentStatusCard } from "@/components/attendance/CurrentStatusCard";
-import { HeroHeader } from "@/components/layout/HeroHeader";
+import { CollapsingHeroLayout } from "@/components/layout/CollapsingHeroLayout";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
 import { FinishedCourses } from "@/components/learning/FinishedCourses";
@@ -32,14 +32,13 @@ export function HomeScreen() {
 
 function ChildHome({ child }: { child: Child }) {
   const query = useHomeQuery(child.id);
-  // With large text, the status scrolls with the body instead of filling the fixed header.
+  // With large text, the status is in the body, because a header with it would fill the screen.
   const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.screen}>
-      <HeroHeader>
-        <HomeTitleBar child={child} />
-        {!hasLargeText && <HeaderStatus query={query} />}
-      </HeroHeader>
+    <CollapsingHeroLayout
+      titleBar={<HomeTitleBar child={child} />}
+      details={!hasLargeText && <HeaderStatus query={query} />}
+    >
       <QueryBody
         query={query}
         errorTitle={`We couldn’t load ${child.name}’s progress`}
@@ -55,7 +54,7 @@ function ChildHome({ child }: { child: Child }) {
               />
             )}
             <PushDisabledBanner action="openNotices" />
-            <CourseCards studentId={child.id} courses={home.courses} />
+            <CourseCards student={child} courses={home.courses} />
             <LatestProjectCard home={home} studentName={child.name} />
             {home.homework.map((homework) => (
               <HomeworkCard key={homework.id} homework={homework} />
@@ -69,7 +68,7 @@ function ChildHome({ child }: { child: Child }) {
           </>
         )}
       </QueryBody>
-    </View>
+    </CollapsingHeroLayout>
   );
 }
 
@@ -111,6 +110,5 @@ function ComingUpRow() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, gap: spacing.md },
   statusSkeleton: { height: 62, borderRadius: radii.tile },
 });

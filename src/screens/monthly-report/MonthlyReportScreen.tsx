@@ -24,8 +24,8 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
   );
   const skeleton = (
     <>
-      <CardSkeleton height={130} />
-      <ListSkeleton rowCount={6} />
+      <CardSkeleton height={340} />
+      <ListSkeleton rowCount={4} />
     </>
   );
   return (
@@ -40,7 +40,7 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
         errorTitle="We couldn’t load this report"
         skeleton={skeleton}
       >
-        {(report) => <ReportContent report={report} isOngoing={month === currentMonth} />}
+        {(report) => <ReportContent report={report} />}
       </QueryBody>
     </Screen>
   );

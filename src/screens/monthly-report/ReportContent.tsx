@@ -1,21 +1,23 @@
+import { useRef } from "react";
+import { View } from "react-native";
+
 import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { ScoreBar } from "@/components/learning/ScoreBar";
+import { ShareImageButton } from "@/components/sharing/ShareImageButton";
 import { EmptyState } from "@/components/states/EmptyState";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { MonthlyReport } from "@/services/generated/api.schemas";
+import { useColors } from "@/theme";
+import { formatMonth } from "@/utils/months";
 import { formatUnitLabel } from "@/utils/units";
 
-import { MonthComparison } from "./MonthComparison";
-import { ReportHero } from "./ReportHero";
+import { MetricsTable } from "./MetricsTable";
+import { ReportCard } from "./ReportCard";
 
-export function ReportContent({
-  report,
-  isOngoing,
-}: {
-  report: MonthlyReport;
-  isOngoing: boolean;
-}) {
+export function ReportContent({ report }: { report: MonthlyReport }) {
+  const colors = useColors();
+  const imageRef = useRef<View>(null);
   if (!hasRecords(report)) {
     return (
       <EmptyState
@@ -27,8 +29,19 @@ export function ReportContent({
   }
   return (
     <>
-      <ReportHero report={report} isOngoing={isOngoing} />
-      <MonthComparison current={report.current} previous={report.previous} />
+      {/* The background fills the image's corners, which would otherwise be transparent. */}
+      <View ref={imageRef} collapsable={false} style={{ backgroundColor: colors.background }}>
+        <ReportCard report={report} />
+      </View>
+      <ShareImageButton
+        viewRef={imageRef}
+        title={`${report.student_name} - ${formatMonth(report.current.month)}`}
+      />
+      <SectionHeading title={report.is_month_over ? "The month in figures" : "Figures so far"} />
+      <MetricsTable
+        current={report.current}
+        previous={report.is_month_over ? report.previous : null}
+      />
       {report.unit_scores.length > 0 && (
         <>
           <SectionHeading title="Scores" />
@@ -46,20 +59,23 @@ export function ReportContent({
       )}
       {report.highlights.length > 0 && <SectionHeading title="Teacher’s highlights" />}
       {report.highlights.map((feedback) => (
-        <FeedbackCard key={feedback.id} feedback={feedback} />
+        // What to improve is no highlight. Messages has it.
+        <FeedbackCard key={feedback.id} feedback={{ ...feedback, improvements: "" }} />
       ))}
     </>
   );
 }
 
-function hasRecords({ current, highlights, unit_scores: unitScores }: MonthlyReport): boolean {
+function hasRecords(report: MonthlyReport): boolean {
+  const { current } = report;
   const counts = [
     current.completed_unit_count,
     current.minutes,
     current.xp,
     current.attendance.expected_count,
-    unitScores.length,
-    highlights.length,
+    report.projects.length,
+    report.unit_scores.length,
+    report.highlights.length,
   ];
   return counts.some((count) => count > 0) || current.accuracy !== null;
 }

@@ -7,6 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useMarkAlertRead } from "@/queries/inbox";
 import type {
   InboxAlert,
+  InboxCompletionMessage,
   InboxItem,
   InboxTimetableMessage,
 } from "@/services/generated/api.schemas";
@@ -24,6 +25,11 @@ const TIMETABLE_CATEGORY: Category = {
   icon: "calendar-sync-outline",
   tone: "info",
 };
+const COMPLETION_CATEGORY: Category = {
+  label: "Certificate",
+  icon: "trophy-outline",
+  tone: "accent",
+};
 
 export function InboxCard({ item }: { item: InboxItem }) {
   const navigation = useNavigation();
@@ -36,6 +42,9 @@ export function InboxCard({ item }: { item: InboxItem }) {
   }
   if (item.timetable_message) {
     return <TimetableCard item={item} message={item.timetable_message} />;
+  }
+  if (item.completion_message) {
+    return <CompletionCard item={item} message={item.completion_message} />;
   }
   return item.alert && <AlertCard alert={item.alert} isUnread={!item.is_read} />;
 }
@@ -95,6 +104,33 @@ function TimetableCard({ item, message }: { item: InboxItem; message: InboxTimet
           </Text>
         ))}
       </FeedCard>
+    </Touchable>
+  );
+}
+
+function CompletionCard({ item, message }: { item: InboxItem; message: InboxCompletionMessage }) {
+  const navigation = useNavigation();
+  const markRead = useMarkAlertRead();
+
+  function openCertificate() {
+    if (!item.is_read) {
+      markRead.mutate(item.id);
+    }
+    navigation.navigate("Certificate", {
+      studentId: message.student_id,
+      courseId: message.course_id,
+    });
+  }
+
+  return (
+    <Touchable onPress={openCertificate}>
+      <FeedCard
+        category={COMPLETION_CATEGORY}
+        title={message.title}
+        body={message.body}
+        timestamp={message.created_at}
+        isUnread={!item.is_read}
+      />
     </Touchable>
   );
 }

@@ -15,7 +15,7 @@ export function OverviewBody({ student }: { student: Student }) {
       {(home) => (
         <>
           <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />
-          <CourseCards studentId={student.id} courses={home.courses} />
+          <CourseCards student={student} courses={home.courses} />
           <LatestProjectCard home={home} studentName={student.name} />
           <ListCard>
             <MonthlyReportRow studentId={student.id} />

@@ -1,14 +1,14 @@
-import { useHasLargeText } from "@/hooks/windowSize";
 import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { MonthlyMetrics } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { parseAcademyTime } from "@/utils/dates";
 import { formatDuration } from "@/utils/durations";
+import { formatShortMonth } from "@/utils/months";
 import { formatNumber, formatPercent } from "@/utils/text";
 import { formatScore } from "@/utils/units";
 
@@ -52,38 +52,47 @@ const METRICS: Metric[] = [
   },
 ];
 
-interface MonthComparisonProps {
+interface MetricsTableProps {
   current: MonthlyMetrics;
-  previous: MonthlyMetrics;
+  /** Null if the months are not comparable. */
+  previous: MonthlyMetrics | null;
 }
 
-export function MonthComparison({ current, previous }: MonthComparisonProps) {
+export function MetricsTable({ current, previous }: MetricsTableProps) {
   const styles = useHasLargeText() ? twoLineStyles : oneLineStyles;
   return (
     <ListCard>
-      <Row style={styles.row} aria-hidden>
-        <Text variant="overline" color="textSecondary" style={styles.previous}>
-          {parseAcademyTime(previous.month).format("MMM")}
-        </Text>
-        <Text variant="overline" color="accent" style={styles.current}>
-          {parseAcademyTime(current.month).format("MMM")}
-        </Text>
-      </Row>
+      {previous && (
+        <Row style={styles.row} aria-hidden>
+          <Text variant="overline" color="textSecondary" style={styles.previous}>
+            {formatShortMonth(previous.month)}
+          </Text>
+          <Text variant="overline" color="accent" style={styles.current}>
+            {formatShortMonth(current.month)}
+          </Text>
+        </Row>
+      )}
       {METRICS.map(({ label, icon, formatValue }) => (
         <Row
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${formatValue(current)}. Month before: ${formatValue(previous)}`}
+          aria-label={
+            previous
+              ? `${label}: ${formatValue(current)}. Month before: ${formatValue(previous)}`
+              : `${label} so far: ${formatValue(current)}`
+          }
           style={styles.row}
         >
           <Icon name={icon} color="accent" />
           <Text variant="captionBold" style={styles.label}>
             {label}
           </Text>
-          <Text variant="caption" color="textSecondary" style={styles.previous}>
-            {formatValue(previous)}
-          </Text>
+          {previous && (
+            <Text variant="caption" color="textSecondary" style={styles.previous}>
+              {formatValue(previous)}
+            </Text>
+          )}
           <Text variant="heading" style={styles.current}>
             {formatValue(current)}
           </Text>

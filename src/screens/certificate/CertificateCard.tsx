@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+import { Divider, ThemeProvider } from "react-native-paper";
+
+import { Logo } from "@/components/artwork/Logo";
+import { ProjectStrip } from "@/components/sharing/ProjectStrip";
+import { StatRow } from "@/components/sharing/StatRow";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useAcademy } from "@/hooks/account";
+import type { Certificate, CourseProgressDetail } from "@/services/generated/api.schemas";
+import { lightTheme, radii, spacing, useColors } from "@/theme";
+import { formatFullDate } from "@/utils/dates";
+import { formatNumber, joinDetails } from "@/utils/text";
+
+interface CertificateCardProps {
+  detail: CourseProgressDetail;
+  certificate: Certificate;
+}
+
+/** Has the light colours in both themes, so that every guardian shares the same image. */
+export function CertificateCard({ detail, certificate }: CertificateCardProps) {
+  const colors = useColors();
+  const academy = useAcademy();
+  const stats = listStats(detail);
+  return (
+    <ThemeProvider theme={lightTheme}>
+      <Card style={[styles.card, { borderColor: colors.progress }]}>
+        <View style={styles.titles}>
+          <Logo size={60} />
+          <Text variant="overline" color="accent" isCentered style={styles.overline}>
+            Course completed
+          </Text>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
+            {detail.student_name}
+          </Text>
+          <Text color="textSecondary" isCentered>
+            {certificate.unit_count === 1
+              ? "finished the course"
+              : `finished all ${certificate.unit_count} units of`}
+          </Text>
+          <Text variant="title" isCentered>
+            {detail.course_title}
+          </Text>
+        </View>
+        <ProjectStrip projects={detail.projects} maxCount={2} />
+        {stats.length > 0 && <StatRow stats={stats} />}
+        <Divider bold />
+        <Text variant="caption" color="textSecondary" isCentered>
+          {joinDetails(academy.name, formatFullDate(certificate.completed_on))}
+        </Text>
+      </Card>
+    </ThemeProvider>
+  );
+}
+
+/** Omits what the academy did not record. */
+function listStats(detail: CourseProgressDetail) {
+  return [
+    { label: "Solved", count: detail.solved_count },
+    { label: "Average score", count: detail.average_score ?? 0 },
+    { label: detail.projects.length === 1 ? "Project" : "Projects", count: detail.projects.length },
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ label, count }) => ({ label, value: formatNumber(count) }));
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xl, paddingTop: spacing.xxl, borderWidth: 3, borderRadius: radii.sheet },
+  titles: { alignItems: "center", gap: 6 },
+  overline: { marginTop: spacing.md, marginBottom: spacing.xs },
+});

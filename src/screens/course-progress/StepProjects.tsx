@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ProjectCover } from "@/components/projects/ProjectCover";
+import { ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { Sheet } from "@/components/ui/Sheet";
+import { Touchable } from "@/components/ui/Touchable";
+import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
+import type { ProjectSummary } from "@/services/generated/api.schemas";
+import { radii, spacing } from "@/theme";
+import { formatDay } from "@/utils/dates";
+import { formatUnitLabel } from "@/utils/units";
+
+/** The cover of a unit's newest project. It opens that project, or a list if there are several. */
+export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const [newestProject, ...olderProjects] = projects;
+  if (newestProject === undefined) {
+    return null;
+  }
+
+  function openProject({ id, student_id }: ProjectSummary) {
+    setIsSheetOpen(false);
+    navigation.navigate("Project", { studentId: student_id, projectId: id });
+  }
+
+  const coverStyle = isNarrow || hasLargeText ? styles.smallCover : styles.cover;
+  const cover = <ProjectCover project={newestProject} style={coverStyle} />;
+  if (olderProjects.length === 0) {
+    return (
+      <Touchable
+        aria-label={`Project: ${newestProject.title}`}
+        onPress={() => openProject(newestProject)}
+      >
+        {cover}
+      </Touchable>
+    );
+  }
+  const unitLabel = formatUnitLabel(newestProject.unit);
+  return (
+    <>
+      <Touchable
+        aria-label={`${projects.length} projects in ${unitLabel}`}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        {cover}
+        <View style={styles.badge}>
+          <Pill label={`+${olderProjects.length}`} />
+        </View>
+      </Touchable>
+      {isSheetOpen && (
+        <Sheet overline={unitLabel} title="Projects" onClose={() => setIsSheetOpen(false)}>
+          <ListCard>
+            {projects.map((project) => (
+              <ListRow
+                key={project.id}
+                leading={<ProjectCover project={project} style={styles.smallCover} />}
+                title={project.title}
+                description={formatDay(project.date)}
+                onPress={() => openProject(project)}
+              />
+            ))}
+          </ListCard>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 92, height: 64, borderRadius: radii.control },
+  smallCover: { width: 60, height: 48, borderRadius: radii.icon },
+  badge: { position: "absolute", right: -spacing.xs, bottom: -spacing.xs },
+});
