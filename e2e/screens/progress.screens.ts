@@ -42,16 +42,22 @@ for (const [name, pathPattern, openScreen] of PARENT_SCREENS) {
   });
 }
 
-test("the figures of a monthly report", async ({ openApp }) => {
+test("the reports of other months", async ({ openApp }) => {
   const page = await openApp(getSeededSession("parent"));
-  await openPreviousMonthlyReport(page);
+  await pressControl(page, /^Monthly report/);
+  await captureScreen(page, "monthly-report-unfinished");
+
+  await pressControl(page, "Previous month");
+  await pressControl(page, "Previous month");
+  await captureScreen(page, "monthly-report-earlier");
+
   await getControl(page, /^Attendance: /, "group").scrollIntoViewIfNeeded();
   await captureScreen(page, "monthly-report-figures");
 });
 
 test("Home scrolled down", async ({ openApp }) => {
   const page = await openApp(getSeededSession("parent"));
-  await getText(page, "Homework").scrollIntoViewIfNeeded();
+  await getControl(page, /^Monthly report/).scrollIntoViewIfNeeded();
   await captureScreen(page, "home-scrolled");
 });
 

@@ -1,5 +1,6 @@
+import { useId } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from "react-native-svg";
 
 import { avatarColors, useColors } from "@/theme";
 
@@ -20,13 +21,19 @@ const SPARKLES = [
 /** A path of steps that climbs to a flag, for a navy surface. It fills its parent's width. */
 export function HeroArtwork({ style }: { style?: StyleProp<ViewStyle> }) {
   const colors = useColors();
-  const hillProps = { fill: colors.onHero, fillOpacity: 0.05 };
+  const gradientId = useId();
   return (
     <View aria-hidden style={style}>
       <View style={styles.canvas}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          <Path d="M0 96Q60 56 130 84T260 70 390 62V170H0Z" {...hillProps} />
-          <Path d="M0 150Q90 112 190 128T390 84V170H0Z" {...hillProps} />
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={colors.onHero} stopOpacity={0.1} />
+              <Stop offset={1} stopColor={colors.onHero} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Path d="M0 96Q60 56 130 84T260 70 390 62V170H0Z" fill={`url(#${gradientId})`} />
+          <Path d="M0 150Q90 112 190 128T390 84V170H0Z" fill={`url(#${gradientId})`} />
           <PathLine d="M-6 132C26 132 30 100 62 100S110 118 142 114 190 78 226 76" />
           <PathLine
             d="M226 76C262 74 270 94 296 88S318 56 338 52"

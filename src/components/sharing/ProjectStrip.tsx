@@ -22,7 +22,7 @@ export function ProjectStrip({ projects, maxCount }: ProjectStripProps) {
     ...projects.filter((project) => project.cover !== null),
     ...projects.filter((project) => project.cover === null),
   ].slice(0, maxCount);
-  const height = shownProjects.length === 1 ? 132 : 96;
+  const height = shownProjects.length === 1 ? 156 : 96;
   return (
     <Row>
       {shownProjects.map((project) => (

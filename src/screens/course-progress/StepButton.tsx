@@ -58,6 +58,6 @@ export function StepButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  button: { flex: 1, flexDirection: "row", alignItems: "center", gap: 14 },
   text: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -11,8 +11,8 @@ import { MARKER_SIZE } from "./StepMarker";
 
 const MIN_HEIGHT = 82;
 // The x of a marker's centre, which alternates from step to step.
-const REGULAR_CENTERS = { even: 44, odd: 84 };
-const COMPACT_CENTERS = { even: 28, odd: 52 };
+const REGULAR_CENTERS = { even: 36, odd: 74 };
+const COMPACT_CENTERS = { even: 26, odd: 48 };
 
 interface StepLayoutProps {
   index: number;

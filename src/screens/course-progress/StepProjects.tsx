@@ -74,7 +74,7 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { width: 92, height: 64, borderRadius: radii.control },
+  cover: { width: 86, height: 62, borderRadius: radii.control },
   smallCover: { width: 60, height: 48, borderRadius: radii.icon },
   badge: { position: "absolute", right: -spacing.xs, bottom: -spacing.xs },
 });

@@ -128,7 +128,7 @@ function PasskeySignInButton() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingBottom: 0, borderRadius: 0 },
+  hero: { flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingBottom: spacing.xl, borderRadius: 0 },
   brand: {
     flexGrow: 1,
     alignItems: "center",
