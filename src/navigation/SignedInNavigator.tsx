@@ -6,6 +6,7 @@ import { useRealtimeConnection } from "@/hooks/realtime";
 import { useAccountQuery } from "@/queries/account";
 import { usePendingConsentPrompt } from "@/queries/family";
 import { usePushRegistration } from "@/queries/notifications";
+import { useFailedPictureReload, useStoredPictureCleanup } from "@/queries/pictures";
 import { PushPrompt } from "@/screens/notifications/PushPrompt";
 import { WelcomeScreen } from "@/screens/onboarding/WelcomeScreen";
 import { PasskeyOfferScreen } from "@/screens/passkeys/PasskeyOfferScreen";
@@ -51,6 +52,8 @@ function SignedInStack() {
   useRealtimeConnection();
   usePushLinks();
   useFileCleanup();
+  useStoredPictureCleanup();
+  useFailedPictureReload();
   usePendingConsentPrompt();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,7 +1,9 @@
 import { useIsFetching, useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import type { Sharing } from "@/adapters/sharing";
+import { useAccount } from "@/hooks/account";
 import * as api from "@/services/generated/api";
 import type { Picture } from "@/services/generated/api.schemas";
 import {
@@ -10,6 +12,7 @@ import {
   loadPictureBytes,
   pictureClient,
   type PictureVariant,
+  reloadFailedPictures,
 } from "@/services/pictures";
 import { listStoredPictureIds } from "@/services/thumbnailStorage";
 import { useIsOffline } from "@/state/connectionStore";
@@ -59,6 +62,12 @@ export function useStoredPictureCleanup(): void {
     refetchOnWindowFocus: false,
     notifyOnChangeProps: [],
   });
+}
+
+/** Retries whenever the account is refetched, as after a renewed consent or in the foreground. */
+export function useFailedPictureReload(): void {
+  const account = useAccount();
+  useEffect(() => reloadFailedPictures(), [account]);
 }
 
 /** Returns the number of discarded pictures. */

@@ -1,4 +1,4 @@
-// Pictures are loaded as data URIs, so that no image loader sees the session token or writes a file.
+// Pictures are loaded as data URIs, so no image loader sees the session token or writes a file.
 import { QueryClient, queryOptions } from "@tanstack/react-query";
 import { Image } from "expo-image";
 
@@ -62,6 +62,10 @@ export function discardAllPictures(): Promise<void> {
   const queries = pictureClient.getQueryCache().getAll();
   const loadedIds = queries.map(({ queryKey }) => String(queryKey[0]));
   return discardPictures([...new Set([...loadedIds, ...listStoredPictureIds()])]);
+}
+
+export function reloadFailedPictures(): void {
+  void pictureClient.invalidateQueries({ predicate: ({ state }) => state.status === "error" });
 }
 
 export async function clearPictureMemory(): Promise<void> {

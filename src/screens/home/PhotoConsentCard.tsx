@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { useAnswerPhotoConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
+import { getFirstName } from "@/utils/text";
 
 /** Asks once about photos. The server records a skip too, so no other phone asks again. */
 export function PhotoConsentCard({ child }: { child: Child }) {
@@ -22,7 +23,7 @@ export function PhotoConsentCard({ child }: { child: Child }) {
     <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon="camera-outline" />}
-        title={`See what ${child.name} builds`}
+        title={`See what ${getFirstName(child.name)} builds`}
         description="Teachers can add photos of projects if you allow it."
       />
       <Row wraps>
