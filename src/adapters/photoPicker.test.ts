@@ -19,7 +19,11 @@ const resizedFile = new File(Paths.cache, "ImageManipulator", "resized.jpg");
 
 function mockManipulator(size = { width: 4000, height: 3000 }) {
   const image = { ...size, saveAsync: async () => resizedFile, release: jest.fn() };
-  const context = { resize: jest.fn(), renderAsync: jest.fn(async () => image), release: jest.fn() };
+  const context = {
+    resize: jest.fn(),
+    renderAsync: jest.fn(async () => image),
+    release: jest.fn(),
+  };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
   return context;
 }

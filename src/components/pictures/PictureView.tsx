@@ -44,7 +44,7 @@ export function PictureView({
       ) : (
         <Image
           source={{ uri }}
-          alt=""
+          aria-hidden
           // The disk cache is not encrypted.
           cachePolicy="memory"
           contentFit={contentFit}
