@@ -4798,6 +4798,16 @@ components:
           type: integer
           description: 0 except for staff, whose app discards its cached screens when
             this changes.
+        deleted_guardian_count:
+          type: integer
+          description: Like `deleted_student_count`.
+        taught_student_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Empty except for a teacher, who reads the conversations about
+            these students.
         server_time:
           type: string
           format: date-time
@@ -4805,6 +4815,11 @@ components:
         unread_notice_count:
           type: integer
           description: Includes late and absent alerts.
+        unread_message_counts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: By child id. A count of 0 is omitted.
         unread_feedback_counts:
           type: object
           additionalProperties:
@@ -4813,6 +4828,7 @@ components:
       required:
       - academy
       - children
+      - deleted_guardian_count
       - deleted_student_count
       - display_name
       - email
@@ -4823,7 +4839,9 @@ components:
       - role
       - server_time
       - student_numbers
+      - taught_student_ids
       - unread_feedback_counts
+      - unread_message_counts
       - unread_notice_count
     AdminDeletionRequest:
       type: object
@@ -10343,6 +10361,9 @@ components:
         guardian_link_id:
           type: string
           format: uuid
+        parent_id:
+          type: string
+          format: uuid
         name:
           type: string
         email:
@@ -10371,6 +10392,7 @@ components:
       - email
       - guardian_link_id
       - name
+      - parent_id
       - photo_consent_status
       - relation
     StudentMeetings:
@@ -10662,12 +10684,15 @@ components:
         absence_report_count:
           type: integer
           description: Those that await an answer.
+        unanswered_conversation_count:
+          type: integer
       required:
       - absence_report_count
       - counts
       - date
       - lessons
       - meeting_request_count
+      - unanswered_conversation_count
     TodayCounts:
       type: object
       properties:

@@ -29,7 +29,7 @@ const PARENT_SCREENS: [string, RegExp, (page: Page) => Promise<void>][] = [
   ["results", /\/results$/, (page) => openTab(page, "Results")],
   ["unit-detail", /\/units\//, openWeakUnit],
   ["solved-problems", /\/problems$/, openSolvedProblems],
-  ["messages", /\/feedback$/, (page) => openTab(page, "Messages")],
+  ["messages", /\/messages-tab$/, (page) => openTab(page, "Messages")],
   ["monthly-report", /\/monthly-report$/, openPreviousMonthlyReport],
 ];
 

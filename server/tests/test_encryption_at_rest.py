@@ -4,6 +4,7 @@ import pytest
 from django.core.management import call_command
 from django.db import connection
 
+from codetrail.conversations.models import Message
 from codetrail.learning.models import Feedback, Homework, ProblemAttempt, UnitStatus
 from codetrail.students.models import CareNote, Contact, GuardianPhone, Student
 from tests.database import execute_sql
@@ -38,6 +39,7 @@ def test_dump_holds_no_name_birth_date_or_learning_text():
         *list_values(GuardianPhone, "phone_number"),
         *list_values(CareNote, "text"),
         *list_values(Homework, "text"),
+        *list_values(Message, "text"),
         *list_values(ProblemAttempt, "problem_title"),
         *UnitStatus.values,
     }

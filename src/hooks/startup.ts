@@ -8,6 +8,7 @@ import { subscribeToDraftChanges } from "@/drafts/persistence";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { restoreKioskSession } from "@/services/kioskSession";
+import { subscribeToMessageDrafts } from "@/services/messageDraftPersistence";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
@@ -30,6 +31,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [apiUrl, adapters]);
   useEffect(() => subscribeToQueryChanges(), []);
   useEffect(() => subscribeToDraftChanges(), []);
+  useEffect(() => subscribeToMessageDrafts(), []);
   useEffect(() => subscribeToChildSelection(), []);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorAppState(), []);

@@ -5,6 +5,7 @@ import { useFileCleanup } from "@/hooks/fileCleanup";
 import { useRealtimeConnection } from "@/hooks/realtime";
 import { useAccountQuery } from "@/queries/account";
 import { usePendingConsentPrompt } from "@/queries/family";
+import { useMessageDraftCleanup } from "@/queries/messageSending";
 import { usePushRegistration } from "@/queries/notifications";
 import { useFailedPictureReload, useStoredPictureCleanup } from "@/queries/pictures";
 import { PushPrompt } from "@/screens/notifications/PushPrompt";
@@ -17,6 +18,7 @@ import { usePushLinks } from "./pushLinks";
 import { academyRoutes } from "./routes/academy";
 import { accountRoutes } from "./routes/account";
 import { attendanceRoutes } from "./routes/attendance";
+import { conversationsRoutes } from "./routes/conversations";
 import { gradingRoutes } from "./routes/grading";
 import { meetingsRoutes } from "./routes/meetings";
 import { noticesRoutes } from "./routes/notices";
@@ -52,6 +54,7 @@ function SignedInStack() {
   useRealtimeConnection();
   usePushLinks();
   useFileCleanup();
+  useMessageDraftCleanup();
   useStoredPictureCleanup();
   useFailedPictureReload();
   usePendingConsentPrompt();
@@ -67,6 +70,7 @@ function SignedInStack() {
         {academyRoutes}
         {accountRoutes}
         {attendanceRoutes}
+        {conversationsRoutes}
         {gradingRoutes}
         {meetingsRoutes}
         {noticesRoutes}

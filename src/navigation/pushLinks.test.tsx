@@ -31,6 +31,11 @@ const LINK_CASES = [
   { type: "closure", target: "", expectedRoute: { name: "ComingUp" } },
   { type: "timetable", target: "", expectedRoute: { name: "Notices" } },
   { type: "feedback", target: "", expectedRoute: { name: "Messages" } },
+  {
+    type: "message",
+    target: "grace",
+    expectedRoute: { name: "Conversation", params: { studentId: "jun", parentId: "grace" } },
+  },
   { type: "meeting", target: "", expectedRoute: { name: "Messages" } },
   {
     type: "project",

@@ -57,6 +57,11 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
         : navigationRef.navigate("ParentRequests");
     case "feedback":
       return openTab({ screen: "Messages" });
+    case "message":
+      // A push about several conversations has no student.
+      return student_id
+        ? navigationRef.navigate("Conversation", { studentId: student_id, parentId: target })
+        : navigationRef.navigate("ParentRequests");
     case "meeting":
       return account.role === "parent"
         ? openTab({ screen: "Messages" })

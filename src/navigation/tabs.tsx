@@ -13,6 +13,7 @@ import { StaffNoticesScreen } from "@/screens/notices/StaffNoticesScreen";
 import { ResultsScreen } from "@/screens/results/ResultsScreen";
 import { StudentsScreen } from "@/screens/students/StudentsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
+import { countUnreadMessages } from "@/utils/unreadCounts";
 
 import { TabBar } from "./TabBar";
 import type { TabRoutes } from "./types";
@@ -36,7 +37,7 @@ export function ParentTabs() {
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}
-        options={{ tabBarBadge: child && account.unread_feedback_counts[child.id] }}
+        options={{ tabBarBadge: child && countUnreadMessages(account, child.id) }}
       />
       <Tab.Screen
         name="Notices"

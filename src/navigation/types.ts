@@ -21,6 +21,7 @@ import type {
   StudentEnrollment,
   StudentRow,
 } from "@/services/generated/api.schemas";
+import type { ConversationKey } from "@/state/messageDraftStore";
 
 export type TabRoutes = {
   Home: undefined;
@@ -89,6 +90,10 @@ type AttendanceRoutes = {
   ParentRequests: undefined;
   StudentAttendance: { studentId: string };
   StudentLessons: { studentId: string; studentName: string };
+};
+
+type ConversationsRoutes = {
+  Conversation: ConversationKey;
 };
 
 type GradingRoutes = {
@@ -162,6 +167,7 @@ export type StackRoutes = EntryRoutes &
   AcademyRoutes &
   AccountRoutes &
   AttendanceRoutes &
+  ConversationsRoutes &
   GradingRoutes &
   MeetingsRoutes &
   NoticesRoutes &

@@ -5,17 +5,13 @@ import { useEffect, useState } from "react";
 import { useAccount } from "@/hooks/account";
 import { useActionMutation } from "@/hooks/mutations";
 import { createFeedOptions, type ScreenQuery, useFeedQuery } from "@/hooks/screenQuery";
-import { accountQueryOptions } from "@/services/account";
+import { setUnreadCount } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { FeedbackMessage } from "@/services/generated/api.schemas";
-import { queryClient } from "@/services/queryClient";
-
-export function getFeedbackQueryOptions(studentId: string) {
-  return createFeedOptions(["feedback", studentId], (page) => api.listFeedback(studentId, page));
-}
 
 export function useFeedbackQuery(studentId: string) {
-  return useFeedQuery(getFeedbackQueryOptions(studentId));
+  return useFeedQuery(
+    createFeedOptions(["feedback", studentId], (page) => api.listFeedback(studentId, page)),
+  );
 }
 
 export function useSendThanks() {
@@ -23,10 +19,7 @@ export function useSendThanks() {
 }
 
 /** Marks feedback as read while `feed` is on screen. Returns the ids that it marked last. */
-export function useFeedbackReadMarks(
-  studentId: string,
-  feed: ScreenQuery<FeedbackMessage[]>,
-): string[] {
+export function useFeedbackReadMarks(studentId: string, feed: ScreenQuery<unknown>): string[] {
   const [markedIds, setMarkedIds] = useState<string[]>([]);
   const { mutate: markRead } = useMutation({
     mutationFn: () => api.markFeedbackRead(studentId),
@@ -34,7 +27,7 @@ export function useFeedbackReadMarks(
       if (feedbackIds.length > 0) {
         setMarkedIds(feedbackIds);
       }
-      clearUnreadCount(studentId);
+      setUnreadCount("unread_feedback_counts", studentId, 0);
     },
   });
   const hasUnreadFeedback = Boolean(useAccount().unread_feedback_counts[studentId]);
@@ -49,15 +42,4 @@ export function useFeedbackReadMarks(
   }, [hasUnreadFeedback, isShown, feed.updatedAt, markRead]);
 
   return markedIds;
-}
-
-function clearUnreadCount(studentId: string): void {
-  queryClient.setQueryData(
-    accountQueryOptions.queryKey,
-    (account) =>
-      account && {
-        ...account,
-        unread_feedback_counts: { ...account.unread_feedback_counts, [studentId]: 0 },
-      },
-  );
 }

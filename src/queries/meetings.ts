@@ -1,4 +1,4 @@
-import { queryOptions, useMutation } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import type { CalendarResult } from "@/adapters/calendar";
@@ -20,17 +20,6 @@ const CALENDAR_MESSAGES: Record<CalendarResult, string> = {
   denied: "Calendar access is off. Allow it in your phone’s settings to add this meeting.",
   unavailable: "We couldn’t add this meeting. Check that your phone has a calendar set up.",
 };
-
-export function getMeetingsQueryOptions(studentId: string) {
-  return queryOptions({
-    queryKey: ["meetings", studentId],
-    queryFn: () => api.getStudentMeetings(studentId),
-  });
-}
-
-export function useMeetingsQuery(studentId: string) {
-  return useScreenQuery(getMeetingsQueryOptions(studentId));
-}
 
 export function useMeetingAlertsQuery(studentId: string) {
   return useFeedQuery(

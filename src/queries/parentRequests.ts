@@ -1,5 +1,8 @@
+import { infiniteQueryOptions } from "@tanstack/react-query";
+
 import { useActionMutation } from "@/hooks/mutations";
-import { useScreenQuery } from "@/hooks/screenQuery";
+import { useFeedQuery } from "@/hooks/screenQuery";
+import { createPageOptions, joinPages } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
 import type { Student } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
@@ -7,7 +10,13 @@ import { showSnackbar } from "@/state/snackbarStore";
 type NamedStudent = Pick<Student, "id" | "name">;
 
 export function useParentRequestsQuery() {
-  return useScreenQuery({ queryKey: ["parent-requests"], queryFn: () => api.getParentRequests() });
+  return useFeedQuery(
+    infiniteQueryOptions({
+      queryKey: ["parent-requests"],
+      ...createPageOptions((parameters) => api.getParentRequests(parameters)),
+      select: joinPages,
+    }),
+  );
 }
 
 export function useExcuseLessons(student: NamedStudent) {

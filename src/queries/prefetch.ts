@@ -7,14 +7,15 @@ import { PREFETCH_OPTIONS, startPrefetchLoop } from "@/services/prefetchLoop";
 import { queryClient } from "@/services/queryClient";
 
 import { getAttendanceQueryOptions } from "./attendance";
-import { getFeedbackQueryOptions } from "./feedback";
+import { getConversationQueryOptions } from "./conversations";
 import { getComingUpQueryOptions, getHomeQueryOptions } from "./home";
 import { getInboxQueryOptions } from "./inbox";
-import { getMeetingsQueryOptions } from "./meetings";
+import { getMessagesTabQueryOptions } from "./messagesTab";
 import { getResultsQueryOptions } from "./progress";
 
 /** Keeps every tab of every child cached for offline use, while the app is in the foreground. */
 export function useParentTabPrefetch(): void {
+  const parentId = useAccount().id;
   // A string compares by value, so a refetch of the account does not restart the loop.
   const childIdList = getConsentedChildIds(useAccount()).join(",");
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
@@ -24,20 +25,22 @@ export function useParentTabPrefetch(): void {
     if (isInForeground) {
       const childIds = childIdList.split(",").filter(Boolean);
       return startPrefetchLoop([
-        ...childIds.flatMap(listChildPrefetches),
+        ...childIds.flatMap((studentId) => listChildPrefetches(studentId, parentId)),
         ...listFamilyPrefetches(),
       ]);
     }
-  }, [childIdList, isInForeground]);
+  }, [childIdList, parentId, isInForeground]);
 }
 
-function listChildPrefetches(studentId: string) {
+function listChildPrefetches(studentId: string, parentId: string) {
+  const conversationOptions = getConversationQueryOptions({ studentId, parentId });
   return [
     () => queryClient.query({ ...getHomeQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     () => queryClient.query({ ...getAttendanceQueryOptions(studentId), ...PREFETCH_OPTIONS }),
     () => queryClient.query({ ...getResultsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    () => queryClient.query({ ...getMeetingsQueryOptions(studentId), ...PREFETCH_OPTIONS }),
-    () => queryClient.infiniteQuery({ ...getFeedbackQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () =>
+      queryClient.infiniteQuery({ ...getMessagesTabQueryOptions(studentId), ...PREFETCH_OPTIONS }),
+    () => queryClient.infiniteQuery({ ...conversationOptions, ...PREFETCH_OPTIONS }),
   ];
 }
 

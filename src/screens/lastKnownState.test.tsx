@@ -69,6 +69,7 @@ describe("Admin", () => {
       staff_count: 1,
       open_slot_count: 0,
       meeting_request_count: 0,
+      unanswered_conversation_count: 0,
       setup: null,
       deletion_requests: { pending_count: 1, days_left: 10 },
       cutoff: { last_run_at: buildTimestamp("15:00"), is_running: true, absent_today_count: 0 },

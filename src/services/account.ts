@@ -1,5 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 
+import { canReadConversations } from "@/utils/conversationAccess";
+
 import { getAccount } from "./generated/api";
 import type { Account, Child } from "./generated/api.schemas";
 import { discardAllPictures } from "./pictures";
@@ -21,6 +23,11 @@ export function getPhotoConsentedChildIds(account: Account): string[] {
   return account.children
     .filter((child) => child.consent_status === "active" && child.photo_consent_status === "agreed")
     .map((child) => child.id);
+}
+
+/** Returns 0 except for staff. */
+export function countDeletedPeople(account: Account): number {
+  return account.deleted_student_count + account.deleted_guardian_count;
 }
 
 /** Applies a saved write to the cached and stored account, because the refetch can fail. */
@@ -45,6 +52,19 @@ export function updateCachedChild(childId: string, changes: Partial<Child>): Pro
   }));
 }
 
+/** Copies a count from another response into the cached account, which saves its refetch. */
+export function setUnreadCount(
+  countsName: "unread_feedback_counts" | "unread_message_counts",
+  childId: string,
+  count: number,
+): void {
+  const account = getCachedAccount();
+  if (account?.role === "parent" && (account[countsName][childId] ?? 0) !== count) {
+    const counts = { ...account[countsName], [childId]: count };
+    queryClient.setQueryData([ACCOUNT_KEY], { ...account, [countsName]: counts });
+  }
+}
+
 async function fetchAccount(): Promise<Account> {
   const account = await getAccount();
   await discardInaccessibleData(account);
@@ -59,7 +79,8 @@ function getCachedAccount(): Account | undefined {
 async function discardInaccessibleData(account: Account): Promise<void> {
   await discardUnconsentedChildren(account);
   await discardUnconsentedPictures(account);
-  await discardDeletedStudents(account);
+  await discardUnreadableConversations(account);
+  await discardDeletedPeople(account);
 }
 
 /** If `account` has lost access to a child, resets each query that could concern that child. */
@@ -90,10 +111,24 @@ async function discardUnconsentedPictures(account: Account): Promise<void> {
   }
 }
 
+/** If staff have lost a student or the admin role, resets those conversations and their list. */
+async function discardUnreadableConversations(account: Account): Promise<void> {
+  const { role, taught_student_ids: previousIds } = getCachedAccount() ?? account;
+  if (role !== account.role || previousIds.some((id) => !canReadConversations(account, id))) {
+    void queryClient.resetQueries({ queryKey: ["parent-requests"] });
+    void queryClient.resetQueries({
+      queryKey: ["conversation"],
+      predicate: ({ queryKey }) => !canReadConversations(account, String(queryKey[1])),
+    });
+    await saveQueries();
+  }
+}
+
 /** After a deletion, resets the queries of hidden screens. The visible screen is refetched. */
-async function discardDeletedStudents(account: Account): Promise<void> {
-  const previousCount = getCachedAccount()?.deleted_student_count ?? 0;
-  if (account.deleted_student_count !== previousCount) {
+async function discardDeletedPeople(account: Account): Promise<void> {
+  const cachedAccount = getCachedAccount();
+  const previousCount = cachedAccount ? countDeletedPeople(cachedAccount) : 0;
+  if (countDeletedPeople(account) !== previousCount) {
     void queryClient.resetQueries({ type: "inactive" });
     await saveQueries();
   }

@@ -41,13 +41,14 @@ test("a notice does not concern the account of staff, who have no badge", () => 
 test.each([
   "account.changed",
   "attendance.changed",
+  "conversation.changed",
   "feedback.created",
   "meeting.changed",
   "notice.changed",
   "progress.updated",
   "student.changed",
-])("%s concerns at most two of the four queries of Book Meeting", (name) => {
-  const queryNames = ["account", "feedback", "meetings", "open-slots"];
+])("%s concerns at most two of the three queries of Book Meeting", (name) => {
+  const queryNames = ["account", "messages-tab", "open-slots"];
 
   expect(listConcernedQueries(queryNames, { name }).length).toBeLessThanOrEqual(2);
 });

@@ -7,6 +7,7 @@ import { z } from "zod";
 const topicSchema = z.enum([
   "account",
   "attendance",
+  "conversation",
   "feedback",
   "meeting",
   "notice",
@@ -14,6 +15,7 @@ const topicSchema = z.enum([
   "progress",
   "project",
   "readership",
+  "receipt",
   "roster",
   "schedule",
   "student",
@@ -36,17 +38,24 @@ interface SocketEvent {
 // Changes to the academy, its courses and classes, its students, or their consent.
 const ACADEMY: Topic[] = ["account", "roster", "student"];
 const LESSONS: Topic[] = [...ACADEMY, "attendance", "schedule"];
-const PARENT_TAB_BADGES: Topic[] = ["feedback", "notice", "notification", "progress"];
+const PARENT_TAB_BADGES: Topic[] = [
+  "conversation",
+  "feedback",
+  "notice",
+  "notification",
+  "progress",
+];
 
 // The second item of these keys is a student's id, and other students' events are ignored.
 const STUDENT_QUERY_TOPICS: TopicsByQueryName = {
   "absence-reports": LESSONS,
   attendance: LESSONS,
   "attendance-history": LESSONS,
+  conversation: [...ACADEMY, "conversation", "feedback", "progress", "project", "receipt"],
   feedback: ["feedback", "progress"],
   home: [...LESSONS, "feedback", "progress"],
   "meeting-alerts": ["account", "meeting"],
-  meetings: ["account", "meeting"],
+  "messages-tab": ["account", "conversation", "feedback", "meeting", "progress"],
   "monthly-report": [...LESSONS, "feedback", "progress"],
   "open-slots": ["meeting", "schedule"],
   results: ["account", "progress"],
@@ -81,28 +90,45 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   notices: [...ACADEMY, "notice", "readership"],
   "notification-preferences": ["account"],
   "own-deletion-requests": ["account"],
-  "parent-requests": [...LESSONS, "meeting"],
+  "parent-requests": [...LESSONS, "conversation", "meeting", "receipt"],
   passkeys: ["account"],
   "problem-titles": ["progress"],
   staff: ["account", "roster"],
   "stored-pictures": ["project"],
   students: [...LESSONS, "progress"],
-  today: [...LESSONS, "meeting"],
+  today: [...LESSONS, "conversation", "meeting"],
   "unscheduled-students": ["attendance", "schedule"],
+};
+
+// These queries copy their student's unread counts into the account. While one is visible, its
+// refetch after an event of these topics replaces that of the account.
+const BADGE_QUERY_TOPICS: TopicsByQueryName = {
+  conversation: ["conversation"],
+  "messages-tab": ["conversation", "feedback", "progress"],
 };
 
 export function isQueryConcerned(
   queryKey: QueryKey,
   event: SocketEvent,
-  { isParent }: { isParent: boolean },
+  { isParent, visibleKeys = [] }: { isParent: boolean; visibleKeys?: QueryKey[] },
 ): boolean {
   const queryName = String(queryKey[0]);
   const studentId = event.payload.student_id;
   if (queryName in STUDENT_QUERY_TOPICS && studentId && studentId !== queryKey[1]) {
     return false;
   }
+  if (queryName === "account" && visibleKeys.some((key) => isBadgeUpdatedBy(key, event))) {
+    return false;
+  }
   const queryTopics = listQueryTopics(queryName, isParent);
   return listEventTopics(event).some((topic) => queryTopics.includes(topic));
+}
+
+function isBadgeUpdatedBy([queryName, queryStudentId]: QueryKey, event: SocketEvent): boolean {
+  const topics = BADGE_QUERY_TOPICS[String(queryName)] ?? [];
+  // A feedback event has no student id, but the progress event of the same write has one.
+  const isSameStudent = (event.payload.student_id ?? queryStudentId) === queryStudentId;
+  return isSameStudent && listEventTopics(event).every((topic) => topics.includes(topic));
 }
 
 function listQueryTopics(queryName: string, isParent: boolean): Topic[] {

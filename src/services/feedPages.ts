@@ -34,6 +34,14 @@ export function createPageOptions<Page extends FeedPage<unknown>>(
   };
 }
 
+/** Returns the first page with the results of all pages, for a route that has further fields. */
+export function joinPages<Page extends FeedPage<unknown>>({ pages }: { pages: Page[] }): Page {
+  return pages.reduce((joinedPage, page) => ({
+    ...joinedPage,
+    results: [...joinedPage.results, ...page.results],
+  }));
+}
+
 /** `data` is a feed or, because `structuralSharing` also receives that, the result of `select`. */
 function mergePages(data: unknown): unknown {
   const pages = listPages(data);

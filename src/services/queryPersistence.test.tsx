@@ -10,6 +10,7 @@ import {
 } from "@/testing/apiServer";
 import { closeApp } from "@/testing/appState";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
+import { buildMessagesTab } from "@/testing/builders/conversations";
 import { buildEnrolledCourse, buildFeedbackMessage, buildHome } from "@/testing/builders/progress";
 import { openScreen, pressControl, renderApp, restartApp } from "@/testing/renderApp";
 import { emitEvent, getServerUrl } from "@/testing/socketServer";
@@ -28,10 +29,11 @@ let adapters;
 
 beforeEach(async () => {
   mockOperation("getHome", ({ pathParameters }) => HOMES[pathParameters.student_id]);
-  mockOperation("listFeedback", ({ pathParameters }) => ({
-    results: [buildFeedbackMessage({ comment: `Well done, ${pathParameters.student_id}` })],
-    next_cursor: null,
-  }));
+  mockOperation("getMessagesTab", ({ pathParameters }) =>
+    buildMessagesTab({
+      results: [buildFeedbackMessage({ comment: `Well done, ${pathParameters.student_id}` })],
+    }),
+  );
   adapters = await renderApp(buildParentAccount({ children: [buildChild(), JUN] }));
   await Promise.all(["Python Beginner", "Kids IT", "Well done, jun"].map(waitForStoredText));
 });

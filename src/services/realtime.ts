@@ -4,6 +4,7 @@ import { setSocketConnected, useConnectionStore } from "@/state/connectionStore"
 
 import { eventPayloadSchema, isQueryConcerned } from "./eventTopics";
 import { httpClient } from "./httpClient";
+import { queryClient } from "./queryClient";
 import { cancelScheduledRefetch, scheduleRefetch } from "./refetchScheduler";
 import { probeServer } from "./serverProbe";
 
@@ -28,8 +29,10 @@ export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): ()
 
   function handleEvent(name: string, data: unknown) {
     const event = { name, payload: eventPayloadSchema.catch({}).parse(data) };
+    const visibleQueries = queryClient.getQueryCache().findAll({ type: "active" });
+    const visibleKeys = visibleQueries.map((query) => query.queryKey);
     scheduleRefetch(
-      { predicate: ({ queryKey }) => isQueryConcerned(queryKey, event, { isParent }) },
+      { predicate: ({ queryKey }) => isQueryConcerned(queryKey, event, { isParent, visibleKeys }) },
       windowFraction * (event.payload.refetch_window_ms ?? 0),
     );
   }

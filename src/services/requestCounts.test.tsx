@@ -44,8 +44,8 @@ describe("on Home, after the prefetch", () => {
       "/students/leo/home",
       "/students/leo/attendance",
       "/students/leo/results",
-      "/students/leo/meetings",
-      "/students/leo/feedback",
+      "/students/leo/messages-tab",
+      "/students/leo/conversations/grace",
     ]);
   });
 

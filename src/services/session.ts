@@ -1,11 +1,13 @@
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { clearGradingStore } from "@/drafts/store";
 import { closeConfirmation } from "@/state/confirmationStore";
+import { clearMessageDrafts } from "@/state/messageDraftStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { hideSnackbar } from "@/state/snackbarStore";
 
 import { restoreDrafts } from "@/drafts/persistence";
 import { clearEncryptedStorage, openEncryptedStorage } from "./encryptedStorage";
+import { restoreMessageDrafts } from "./messageDraftPersistence";
 import { addPendingSignOut, sendPendingSignOuts } from "./pendingSignOuts";
 import { clearPictureMemory } from "./pictures";
 import { queryClient } from "./queryClient";
@@ -33,6 +35,7 @@ export async function restoreSession(adapters: SessionAdapters): Promise<void> {
       await Promise.allSettled([
         restoreQueries(),
         restoreDrafts(),
+        restoreMessageDrafts(),
         restoreSelectedChild(),
         openThumbnailStorage(adapters, encryptionKey),
       ]);
@@ -49,6 +52,7 @@ export async function startSession(token: string, adapters: SessionAdapters): Pr
   const { cipher, secureStorage } = adapters;
   hideSnackbar();
   clearGradingStore();
+  clearMessageDrafts();
   queryClient.clear();
   const encryptionKey = await replaceEncryptionKey(adapters);
   await secureStorage.setItem(TOKEN_ITEM, token);
@@ -76,6 +80,7 @@ export async function endSession(adapters: SessionAdapters): Promise<void> {
   // Not awaited, because deleting an FCM token needs the network.
   void push.unregisterDevice();
   clearGradingStore();
+  clearMessageDrafts();
   queryClient.clear();
   await Promise.all([
     clearEncryptedStorage(),

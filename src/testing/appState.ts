@@ -7,6 +7,7 @@ import { pictureClient } from "@/services/pictures";
 import { queryClient } from "@/services/queryClient";
 import { useConfirmationStore } from "@/state/confirmationStore";
 import { useConnectionStore } from "@/state/connectionStore";
+import { useMessageDraftStore } from "@/state/messageDraftStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { useSnackbarStore } from "@/state/snackbarStore";
 
@@ -14,6 +15,7 @@ const STORES = [
   useConfirmationStore,
   useConnectionStore,
   useGradingStore,
+  useMessageDraftStore,
   useSessionStore,
   useSnackbarStore,
 ];

@@ -1,6 +1,7 @@
 import {
   convertToAcademyTime,
   formatDay,
+  formatRecentDay,
   formatShortDate,
   formatTime,
   getUtcOffsetMinutes,
@@ -39,4 +40,13 @@ test.each([
   ["2026-01-01", "1 Jan"],
 ])("in 2026, the short form of %s is %s", (date, expectedText) => {
   expect(formatShortDate(date)).toBe(expectedText);
+});
+
+test.each([
+  ["2026-06-08", "Today"],
+  ["2026-06-07", "Yesterday"],
+  ["2026-06-02", "Tuesday"],
+  ["2026-06-01", "Mon 1 June"],
+])("on Monday 8 June, the recent day %s is %s", (date, expectedText) => {
+  expect(formatRecentDay(date, "2026-06-08")).toBe(expectedText);
 });

@@ -4,6 +4,7 @@ import utc from "dayjs/plugin/utc";
 extend(utc);
 
 const LOCAL_TIMESTAMP_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
+const DAYS_PER_WEEK = 7;
 
 /**
  * Parses an API date or timestamp as the academy's local time, whatever the phone's time zone.
@@ -63,6 +64,15 @@ export function formatFullDate(value: string): string {
 /** Returns "Today" or, for example, "Mon 1 June". */
 export function formatRelativeDay(date: string, today: string): string {
   return date === today ? "Today" : formatDay(date);
+}
+
+/** Like `formatRelativeDay`, but "Yesterday" or, for example, "Monday" for the last six days. */
+export function formatRecentDay(date: string, today: string): string {
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount < 1 || dayCount >= DAYS_PER_WEEK) {
+    return formatRelativeDay(date, today);
+  }
+  return dayCount === 1 ? "Yesterday" : parseAcademyTime(date).format("dddd");
 }
 
 /** Returns "16:05" for a timestamp of `today`, or else, for example, "Mon 1 June, 16:05". */

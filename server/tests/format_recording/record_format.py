@@ -20,6 +20,7 @@ from tests.format_recording import (
     attendance,
     classes,
     contacts,
+    conversations,
     families,
     kiosks,
     learning,
@@ -71,6 +72,7 @@ def run_scenario(scenario):
     notices.post_notices(scenario)
     projects.add_projects(scenario)
     meetings.book_meetings(scenario)
+    conversations.exchange_messages(scenario)
     fail_cutoff(scenario)
 
     scenario.move_clock("2026-06-01T16:20")

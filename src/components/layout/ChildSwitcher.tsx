@@ -11,6 +11,7 @@ import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { formatAge } from "@/utils/ages";
 import { formatCount, joinDetails } from "@/utils/text";
+import { countUnreadMessages } from "@/utils/unreadCounts";
 
 interface ChildSwitcherProps {
   /** The selected child's avatar or name. */
@@ -51,7 +52,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
                 key={child.id}
                 role="radio"
                 label={child.name}
-                description={describeChild(child, account.unread_feedback_counts[child.id] ?? 0)}
+                description={describeChild(child, countUnreadMessages(account, child.id))}
                 isSelected={child.id === selectedChild?.id}
                 trailing={<Avatar name={child.name} />}
                 onPress={() => handleSelect(child.id)}

@@ -8,17 +8,16 @@ import type { FeedbackMessage } from "@/services/generated/api.schemas";
 
 interface FeedbackListProps {
   studentName: string;
-  query: ScreenQuery<FeedbackMessage[]>;
+  query: ScreenQuery<unknown>;
+  items: FeedbackMessage[] | undefined;
   header?: ReactNode;
   renderItem: (feedback: FeedbackMessage) => ReactElement;
 }
 
-export function FeedbackList({ studentName, query, ...listProps }: FeedbackListProps) {
+export function FeedbackList({ studentName, ...listProps }: FeedbackListProps) {
   return (
     <QueryList
       {...listProps}
-      query={query}
-      items={query.data}
       layout="cards"
       newItemLabel="New feedback"
       errorTitle={`We couldn’t load ${studentName}’s feedback`}

@@ -2,21 +2,27 @@ import { useAcademy } from "@/hooks/account";
 import { openDialer } from "@/services/dialer";
 
 import { Button } from "./Button";
+import { IconButton } from "./IconButton";
+
+const LABEL = "Call the academy";
 
 /** Opens the dialer. Renders nothing if the academy has no phone number. */
-export function CallAcademyButton() {
+export function CallAcademyButton({ isIconOnly }: { isIconOnly?: boolean }) {
   const phoneNumber = useAcademy().phone_number;
   if (phoneNumber === "") {
     return null;
   }
-
+  const callAcademy = () => openDialer(buildTelUrl(phoneNumber), phoneNumber);
+  if (isIconOnly) {
+    return <IconButton icon="phone-outline" aria-label={LABEL} onPress={callAcademy} />;
+  }
   return (
     <Button
-      label="Call the academy"
+      label={LABEL}
       icon="phone-outline"
       variant="secondary"
       isCompact
-      onPress={() => openDialer(buildTelUrl(phoneNumber), phoneNumber)}
+      onPress={callAcademy}
     />
   );
 }

@@ -13,6 +13,8 @@ interface ListRowProps extends Omit<ControlProps, "style"> {
   title: string;
   titleColor?: ColorName;
   description?: string;
+  /** Truncates a `description` that previews a longer text. */
+  descriptionLineCount?: number;
   leading?: ReactNode;
   /** A pill. It wraps below the text when the row is too narrow for both. */
   badge?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   titleColor,
   description,
+  descriptionLineCount,
   leading,
   badge,
   trailing,
@@ -39,7 +42,7 @@ export function ListRow({
             {title}
           </Text>
           {Boolean(description) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={descriptionLineCount}>
               {description}
             </Text>
           )}

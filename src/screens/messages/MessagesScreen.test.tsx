@@ -3,12 +3,18 @@ import { screen } from "@testing-library/react-native";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildMessage, buildMessagesTab } from "@/testing/builders/conversations";
 import { buildFeedbackMessage } from "@/testing/builders/progress";
 import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
 function mockFeed(overrides: Partial<FeedbackMessage> = {}) {
-  mockOperation("listFeedback", { results: [buildFeedbackMessage(overrides)], next_cursor: null });
+  const results = [buildFeedbackMessage(overrides)];
+  const unreadCount = results.filter((feedback) => !feedback.is_read).length;
+  mockOperation(
+    "getMessagesTab",
+    buildMessagesTab({ results, unread_feedback_count: unreadCount }),
+  );
 }
 
 describe("with unread feedback", () => {
@@ -17,6 +23,7 @@ describe("with unread feedback", () => {
   beforeEach(async () => {
     readRequests = mockOperation("markFeedbackRead", () => {
       mockOperation("getAccount", buildParentAccount());
+      mockFeed();
       return { feedback_ids: ["feedback-1"] };
     });
     await renderApp(buildParentAccount({ unread_feedback_counts: { mina: 1 } }));
@@ -31,13 +38,34 @@ describe("with unread feedback", () => {
   });
 
   test("a feed that fails to load marks nothing as read", async () => {
-    mockOperation("listFeedback", buildErrorResponse(500));
+    mockOperation("getMessagesTab", buildErrorResponse(500));
 
     await pressControl("Messages, 1 unread", "tab");
     await screen.findByText("We couldn’t load Mina Park’s feedback");
 
     expect(readRequests).toEqual([]);
   });
+});
+
+test("the tab's badge adds unread feedback and messages", async () => {
+  const counts = { unread_feedback_counts: { mina: 1 }, unread_message_counts: { mina: 2 } };
+
+  await renderApp(buildParentAccount(counts));
+
+  expect(await screen.findByLabelText("Messages, 3 unread")).toBeOnTheScreen();
+});
+
+test("the conversation's row previews an unread message", async () => {
+  const { sender_id, sender_name, created_at } = buildMessage();
+  const lastMessage = { sender_id, sender_name, created_at, text: "Draw\nshapes." };
+  const tab = buildMessagesTab({ last_message: lastMessage, unread_message_count: 1 });
+  mockOperation("getMessagesTab", tab);
+  await renderApp(buildParentAccount());
+
+  await pressControl(/^Messages/, "tab");
+
+  await screen.findByText("Daniel Oh: Draw shapes.");
+  expect(screen.getByText("1 new")).toBeOnTheScreen();
 });
 
 describe("with the feed open", () => {

@@ -5,22 +5,23 @@ import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { FeedbackList } from "@/components/learning/FeedbackList";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useFeedbackQuery, useFeedbackReadMarks } from "@/queries/feedback";
-import { useMeetingsQuery } from "@/queries/meetings";
+import { useFeedbackReadMarks } from "@/queries/feedback";
+import { useMessagesTabQuery } from "@/queries/messagesTab";
 import type { Child } from "@/services/generated/api.schemas";
 
+import { ConversationRow } from "./ConversationRow";
+import { FeedbackButtons } from "./FeedbackButtons";
 import { BookMeetingSheet } from "./meetings/BookMeetingSheet";
 import { MeetingsSection } from "./meetings/MeetingsSection";
-import { ThanksButton } from "./ThanksButton";
 
 export function MessagesScreen() {
   return <ConsentGuard title="Messages">{(child) => <ChildMessages child={child} />}</ConsentGuard>;
 }
 
 function ChildMessages({ child }: { child: Child }) {
-  const query = useFeedbackQuery(child.id);
+  const query = useMessagesTabQuery(child.id);
+  const tab = query.data;
   const newFeedbackIds = useFeedbackReadMarks(child.id, query);
-  const meetingsQuery = useMeetingsQuery(child.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draftNote, setDraftNote] = useState("");
 
@@ -29,32 +30,31 @@ function ChildMessages({ child }: { child: Child }) {
     setIsSheetOpen(false);
   }
 
-  function refreshMessages() {
-    query.refreshQuery();
-    meetingsQuery.refreshQuery();
-  }
-
   return (
     <ChildScreen title="Messages">
       <FeedbackList
         studentName={child.name}
-        query={{ ...query, refreshQuery: refreshMessages }}
+        query={query}
+        items={tab?.results}
         header={
-          <>
-            <MeetingsSection
-              studentId={child.id}
-              query={meetingsQuery}
-              onBook={() => setIsSheetOpen(true)}
-            />
-            <SectionHeading title="Teacher feedback" />
-          </>
+          tab && (
+            <>
+              <ConversationRow studentId={child.id} tab={tab} />
+              <MeetingsSection
+                studentId={child.id}
+                studentMeetings={tab.meetings}
+                onBook={() => setIsSheetOpen(true)}
+              />
+              <SectionHeading title="Teacher feedback" />
+            </>
+          )
         }
         renderItem={(feedback) => (
           <FeedbackCard
             feedback={feedback}
             isNew={!feedback.is_read || newFeedbackIds.includes(feedback.id)}
             // The list recycles its cells; the key resets the button's pending state.
-            footer={<ThanksButton key={feedback.id} feedback={feedback} />}
+            footer={<FeedbackButtons key={feedback.id} studentId={child.id} feedback={feedback} />}
           />
         )}
       />

@@ -47,10 +47,8 @@ export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
 
 const styles = StyleSheet.create({
   footer: {
-    alignSelf: "flex-start",
     minHeight: sizes.touchTarget,
     gap: 6,
-    marginVertical: -spacing.sm,
     paddingHorizontal: spacing.xs,
   },
 });

@@ -12,26 +12,38 @@ import { FilterChips } from "@/components/ui/FilterChips";
 import { IconButton } from "@/components/ui/IconButton";
 import type { StackScreenProps } from "@/navigation/types";
 import { useParentRequestsQuery } from "@/queries/parentRequests";
-import type { Meeting, ParentRequests, StaffReport } from "@/services/generated/api.schemas";
+import type {
+  ConversationSummary,
+  Meeting,
+  ParentRequests,
+  StaffReport,
+} from "@/services/generated/api.schemas";
 
 import { AbsenceReportCard } from "./AbsenceReportCard";
+import { ConversationCard } from "./ConversationCard";
 
-type Filter = "waiting" | "absences" | "meetings";
+type Filter = "waiting" | "absences" | "messages" | "meetings";
+type RequestItem = StaffReport | ConversationSummary | Meeting;
 
 const FILTER_OPTIONS: Option<Filter>[] = [
   { value: "waiting", label: "Waiting" },
   { value: "absences", label: "Absences" },
+  { value: "messages", label: "Messages" },
   { value: "meetings", label: "Meetings" },
 ];
 
 const EMPTY_TEXTS: Record<Filter, { title: string; message: string }> = {
   waiting: {
     title: "Nothing is waiting",
-    message: "Absence reports and meeting requests appear here until you answer them.",
+    message: "Absence reports, messages and meeting requests appear here until you answer them.",
   },
   absences: {
     title: "No absence reports",
     message: "Reports for coming lessons and the last 30 days appear here.",
+  },
+  messages: {
+    title: "No messages",
+    message: "Conversations with parents appear here. Start one from a student’s page.",
   },
   meetings: { title: "No meeting requests", message: "New requests from parents appear here." },
 };
@@ -40,11 +52,17 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
   const query = useParentRequestsQuery();
   const [filter, setFilter] = useState<Filter>("waiting");
   const [request, setRequest] = useState<BookingRequest | null>(null);
+  // Only conversations have further pages, and the unanswered ones come first.
+  const isLastUnanswered = query.data?.results.at(-1)?.is_unanswered;
+  const needsNextPage = filter === "messages" || (filter === "waiting" && isLastUnanswered);
 
   // The list recycles its cells; the key resets the pending state of their buttons.
-  function renderItem(item: StaffReport | Meeting) {
+  function renderItem(item: RequestItem) {
     if ("reason" in item) {
       return <AbsenceReportCard key={item.id} report={item} onMove={setRequest} />;
+    }
+    if ("is_unanswered" in item) {
+      return <ConversationCard key={item.id} conversation={item} />;
     }
     return <StaffMeetingCard key={item.id} meeting={item} />;
   }
@@ -71,7 +89,7 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
     >
       <QueryList
         key={filter}
-        query={query}
+        query={needsNextPage ? query : { ...query, loadNextPage: undefined }}
         errorTitle="We couldn’t load the requests"
         items={query.data && listItems(query.data, filter)}
         layout="cards"
@@ -85,13 +103,19 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
   );
 }
 
-function listItems(requests: ParentRequests, filter: Filter): (StaffReport | Meeting)[] {
-  const { absence_reports: reports, meeting_requests: meetings } = requests;
+function listItems(requests: ParentRequests, filter: Filter): RequestItem[] {
+  const { absence_reports: reports, results: conversations, meeting_requests: meetings } = requests;
   switch (filter) {
     case "waiting":
-      return [...reports.filter((report) => report.is_waiting), ...meetings];
+      return [
+        ...reports.filter((report) => report.is_waiting),
+        ...conversations.filter((conversation) => conversation.is_unanswered),
+        ...meetings,
+      ];
     case "absences":
       return reports;
+    case "messages":
+      return conversations;
     case "meetings":
       return meetings;
   }

@@ -11,6 +11,7 @@ export function FeedbackBody({ student }: { student: Student }) {
     <FeedbackList
       studentName={student.name}
       query={query}
+      items={query.data}
       renderItem={(feedback) => (
         <FeedbackCard
           feedback={feedback}

@@ -10,7 +10,9 @@ import type { Today } from "@/services/generated/api.schemas";
 export function ParentRequestsButton({ today }: { today: Today | undefined }) {
   const navigation = useNavigation();
   const openRequests = () => navigation.navigate("ParentRequests");
-  const waitingCount = today ? today.absence_report_count + today.meeting_request_count : 0;
+  const waitingCount = today
+    ? today.absence_report_count + today.meeting_request_count + today.unanswered_conversation_count
+    : 0;
   if (waitingCount === 0) {
     return (
       <IconButton

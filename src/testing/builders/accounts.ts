@@ -35,9 +35,12 @@ export function buildParentAccount(overrides: Partial<Account> = {}): Account {
     is_academy_creation_open: true,
     needs_setup: false,
     deleted_student_count: 0,
+    deleted_guardian_count: 0,
+    taught_student_ids: [],
     server_time: "2026-06-01T15:00:00+09:00",
     unread_notice_count: 0,
     unread_feedback_counts: {},
+    unread_message_counts: {},
     ...overrides,
   };
 }

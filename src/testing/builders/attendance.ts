@@ -122,6 +122,7 @@ export function buildToday(...lessons: TodayLesson[]): Today {
     counts: { arrived: 0, here: 0, late: 0, missing: 0 },
     lessons,
     meeting_request_count: 0,
+    unanswered_conversation_count: 0,
     absence_report_count: 0,
   };
 }

@@ -62,6 +62,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     guardians: [
       {
         guardian_link_id: "grace-link",
+        parent_id: "grace",
         name: "Grace Park",
         email: "grace@example.com",
         relation: "Mother",

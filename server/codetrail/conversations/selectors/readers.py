@@ -24,6 +24,10 @@ def list_readable_students(*, reader: User) -> QuerySet[Student]:
     return academy.students.all()
 
 
+def list_taught_student_ids(*, teacher: User) -> list[UUID]:
+    return list(list_readable_students(reader=teacher).order_by("id").values_list("id", flat=True))
+
+
 def get_reader_ids(*, conversation: Conversation) -> set[UUID]:
     student_id = conversation.student_id
     staff_ids = get_staff_reader_ids(academy=conversation.academy, student_ids=[student_id])

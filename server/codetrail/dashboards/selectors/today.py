@@ -9,6 +9,7 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import get_grace_end, is_arrival_overdue
 from codetrail.attendance.selectors.default_lessons import is_lesson_choice_required
 from codetrail.attendance.selectors.staff_reports import count_waiting_reports
+from codetrail.conversations.selectors.summaries import count_unanswered_conversations
 from codetrail.dashboards.selectors.today_students import TodayStudent, get_today_students
 from codetrail.meetings.selectors import count_requests
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -49,6 +50,7 @@ class TodayDashboard:
     lessons: list[TodayLesson]
     meeting_request_count: int
     absence_report_count: int
+    unanswered_conversation_count: int
 
 
 def get_today_dashboard(*, staff: User) -> TodayDashboard:
@@ -62,6 +64,7 @@ def get_today_dashboard(*, staff: User) -> TodayDashboard:
         ),
         meeting_request_count=count_requests(staff=staff),
         absence_report_count=count_waiting_reports(staff=staff),
+        unanswered_conversation_count=count_unanswered_conversations(staff=staff),
     )
 
 

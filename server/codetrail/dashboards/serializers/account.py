@@ -22,8 +22,16 @@ class AccountSerializer(serializers.Serializer):
     deleted_student_count = serializers.IntegerField(
         help_text="0 except for staff, whose app discards its cached screens when this changes."
     )
+    deleted_guardian_count = serializers.IntegerField(help_text="Like `deleted_student_count`.")
+    taught_student_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        help_text="Empty except for a teacher, who reads the conversations about these students.",
+    )
     server_time = serializers.DateTimeField(help_text="Has the academy's current UTC offset.")
     unread_notice_count = serializers.IntegerField(help_text="Includes late and absent alerts.")
+    unread_message_counts = serializers.DictField(
+        child=serializers.IntegerField(), help_text="By child id. A count of 0 is omitted."
+    )
     unread_feedback_counts = serializers.DictField(
         child=serializers.IntegerField(), help_text="By child id. A count of 0 is omitted."
     )

@@ -38,6 +38,7 @@ class StudentEnrollmentSerializer(serializers.Serializer):
 
 class StudentGuardianSerializer(serializers.Serializer):
     guardian_link_id = serializers.UUIDField(source="id")
+    parent_id = serializers.UUIDField()
     name = serializers.CharField(source="parent.display_name")
     email = serializers.EmailField(source="parent.email")
     relation = serializers.CharField()

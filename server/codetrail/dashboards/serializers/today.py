@@ -66,6 +66,7 @@ class TodaySerializer(serializers.Serializer):
     lessons = TodayLessonSerializer(many=True)
     meeting_request_count = serializers.IntegerField()
     absence_report_count = serializers.IntegerField(help_text="Those that await an answer.")
+    unanswered_conversation_count = serializers.IntegerField()
 
 
 class UnscheduledStudentQuerySerializer(serializers.Serializer):

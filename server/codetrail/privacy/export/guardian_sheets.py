@@ -1,8 +1,24 @@
 """Sheets of the rows that belong to one guardian, which other guardians may not see."""
 
+from codetrail.conversations.models import Message
 from codetrail.core.workbooks import Sheet
 from codetrail.meetings.models import MeetingStatus
 from codetrail.students.models import GuardianLink, PhotoConsentStatus
+
+
+def build_message_sheet(link: GuardianLink) -> Sheet:
+    messages = Message.objects.filter(
+        conversation__parent=link.parent, conversation__student=link.student, is_removed=False
+    )
+    rows = messages.order_by("number").values_list(
+        "created_at",
+        "sender__display_name",
+        "text",
+        "quoted_feedback__comment",
+        "quoted_project__title",
+    )
+    header = ["Sent", "From", "Message", "Quoted feedback", "Quoted project"]
+    return Sheet("Your messages", header, list(rows))
 
 
 def build_meeting_sheet(link: GuardianLink) -> Sheet:

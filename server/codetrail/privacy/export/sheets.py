@@ -28,6 +28,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
         learning_sheets.build_feedback_sheet(link.student),
         learning_sheets.build_homework_sheet(link.student),
         build_project_sheet(link.student),
+        guardian_sheets.build_message_sheet(link),
         guardian_sheets.build_meeting_sheet(link),
         guardian_sheets.build_absence_report_sheet(link),
         guardian_sheets.build_alert_sheet(link),

@@ -5,6 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
+from codetrail.conversations.tests.actions import send_parent_message
 from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
@@ -52,6 +53,7 @@ def create_student_rows(student, lesson):
 
 
 def create_guardian_rows(parent, student, lesson):
+    send_parent_message(parent, student)
     MeetingFactory(teacher=lesson.course_class.teacher, parent=parent, student=student)
     AbsenceReportFactory(parent=parent, student=student, lesson=lesson)
     PhotoConsentFactory(student=student, parent=parent)

@@ -12,6 +12,8 @@ from codetrail.students.models import Student
 EXPORTED_MODELS = {
     "attendance.AbsenceReport",
     "attendance.Attendance",
+    "conversations.Conversation",
+    "conversations.Message",
     "kiosks.StudentNumber",
     "learning.Assessment",
     "learning.CourseCompletion",

@@ -7,6 +7,7 @@ from dev.seed.attendance import seed_attendance
 from dev.seed.attendance_alerts import seed_attendance_alerts
 from dev.seed.bookings import seed_bookings
 from dev.seed.contacts import seed_contacts
+from dev.seed.conversations import seed_conversations
 from dev.seed.courses import seed_courses
 from dev.seed.deletion_requests import seed_deletion_requests
 from dev.seed.invitations import seed_invitations
@@ -43,6 +44,7 @@ class Command(BaseCommand):
         seed_learning(academy=academy)
         seed_projects(academy=academy)
         seed_meetings(academy=academy)
+        seed_conversations(academy=academy)
         seed_timetable_changes(academy=academy)
         seed_invitations(academy=academy)
         seed_deletion_requests(academy=academy)

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { MeetingSlot } from "@/services/generated/api.schemas";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildMessagesTab } from "@/testing/builders/conversations";
 import { buildMeeting, buildMeetingSlot } from "@/testing/builders/meetings";
 import { enterText, openScreen, pressControl, refetchScreen, renderApp } from "@/testing/renderApp";
 
@@ -11,8 +12,7 @@ const FRIDAY_SLOT = buildMeetingSlot();
 const MONDAY_SLOT = buildMeetingSlot({ id: "monday", starts_at: "2026-06-08T19:00:00+09:00" });
 
 async function openSheet(slots: MeetingSlot[]) {
-  mockOperation("listFeedback", { results: [], next_cursor: null });
-  mockOperation("getStudentMeetings", { meetings: [], latest_alert: null });
+  mockOperation("getMessagesTab", buildMessagesTab());
   mockOperation("listOpenSlots", slots);
   await renderApp(buildParentAccount());
   await openScreen("Tabs", { screen: "Messages" });
@@ -120,7 +120,7 @@ test("the next month shows the times of its first open date", async () => {
 test("a failed refetch of the feedback keeps the sheet and its note", async () => {
   await openSheet([FRIDAY_SLOT]);
   await enterText(NOTE_LABEL, "Loops");
-  mockOperation("listFeedback", buildErrorResponse(500));
+  mockOperation("getMessagesTab", buildErrorResponse(500));
 
   await refetchScreen();
 

@@ -3,16 +3,17 @@ import { screen } from "@testing-library/react-native";
 import type { Meeting } from "@/services/generated/api.schemas";
 import { mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildMessagesTab } from "@/testing/builders/conversations";
 import { buildMeeting } from "@/testing/builders/meetings";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 
 function mockMeeting(overrides: Partial<Meeting>) {
-  mockOperation("getStudentMeetings", { meetings: [buildMeeting(overrides)], latest_alert: null });
+  const meetings = { meetings: [buildMeeting(overrides)], latest_alert: null };
+  mockOperation("getMessagesTab", buildMessagesTab({ meetings }));
 }
 
 async function renderMeeting(overrides: Partial<Meeting> = {}) {
-  mockOperation("listFeedback", { results: [], next_cursor: null });
   mockMeeting(overrides);
   const adapters = await renderApp(buildParentAccount());
   await openScreen("Tabs", { screen: "Messages" });

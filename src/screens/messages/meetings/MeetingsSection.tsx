@@ -1,32 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
-import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { StudentMeetings } from "@/services/generated/api.schemas";
 
 import { MeetingCard } from "./MeetingCard";
 
 interface MeetingsSectionProps {
   studentId: string;
-  query: ScreenQuery<StudentMeetings>;
+  studentMeetings: StudentMeetings;
   onBook: () => void;
 }
 
-export function MeetingsSection({ studentId, query, onBook }: MeetingsSectionProps) {
+export function MeetingsSection({ studentId, studentMeetings, onBook }: MeetingsSectionProps) {
   const navigation = useNavigation();
-  const meetings = query.data?.meetings ?? [];
-  const latestAlert = query.data?.latest_alert;
+  const { meetings, latest_alert: latestAlert } = studentMeetings;
   return (
     <>
-      {query.data === undefined && query.error !== null && (
-        <ErrorBanner message="We couldn’t load your meetings." onRetry={query.refreshQuery} />
-      )}
       <ShiftGuard>
         {meetings.map((meeting) => (
           <MeetingCard key={meeting.id} meeting={meeting} />

@@ -1,16 +1,38 @@
+import { StyleSheet } from "react-native";
+
+import { ReplyButton } from "@/components/conversations/ReplyButton";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
 import { useOpenLink } from "@/hooks/links";
 import type { Project } from "@/services/generated/api.schemas";
 
 export function ParentProjectActions({ project }: { project: Project }) {
   const openLink = useOpenLink();
-  if (project.link === "") {
-    return null;
-  }
+  const hasLink = project.link !== "";
   return (
     <ScreenFooter>
-      <Button label="Open the project" icon="open-in-new" onPress={() => openLink(project.link)} />
+      <Row wraps>
+        <ReplyButton
+          studentId={project.student_id}
+          quote={{ kind: "project", id: project.id, text: project.title }}
+          variant={hasLink ? "secondary" : "primary"}
+          style={styles.replyButton}
+        />
+        {hasLink && (
+          <Button
+            label="Open the project"
+            icon="open-in-new"
+            style={styles.openButton}
+            onPress={() => openLink(project.link)}
+          />
+        )}
+      </Row>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  replyButton: { flexGrow: 1 },
+  openButton: { flexGrow: 4, flexShrink: 1 },
+});

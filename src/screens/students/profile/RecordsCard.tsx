@@ -3,17 +3,20 @@ import { useNavigation } from "@react-navigation/native";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { useAccount } from "@/hooks/account";
+import type { StudentProfile } from "@/services/generated/api.schemas";
+import { canReadConversations } from "@/utils/conversationAccess";
 
-export function RecordsCard({
-  studentId,
-  studentName,
-}: {
-  studentId: string;
-  studentName: string;
-}) {
+import { MessagesRow } from "./MessagesRow";
+
+export function RecordsCard({ profile }: { profile: StudentProfile }) {
   const navigation = useNavigation();
+  const { id: studentId, name: studentName } = profile.student;
+  const guardians = profile.guardians.filter((guardian) => guardian.consent_status !== "pending");
+  const hasConversations = canReadConversations(useAccount(), studentId) && guardians.length > 0;
   return (
     <ListCard>
+      {hasConversations && <MessagesRow studentId={studentId} guardians={guardians} />}
       <ListRow
         leading={<IconTile icon="calendar-check-outline" />}
         title="Attendance history"

@@ -74,7 +74,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             <TimetableSection profile={profile} />
             <ContactsSection profile={profile} />
             <SectionHeading title="Records" />
-            <RecordsCard studentId={profile.student.id} studentName={profile.student.name} />
+            <RecordsCard profile={profile} />
             <StudentNumberCard profile={profile} />
             <GuardiansSection profile={profile} />
             <Text variant="caption" color="textSecondary" isCentered>

@@ -1,0 +1,87 @@
+import { useIsFocused } from "@react-navigation/native";
+import { focusManager, infiniteQueryOptions, useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useActionMutation } from "@/hooks/mutations";
+import { type ScreenQuery, useFeedQuery } from "@/hooks/screenQuery";
+import { setUnreadCount } from "@/services/account";
+import { createPageOptions, joinPages } from "@/services/feedPages";
+import * as api from "@/services/generated/api";
+import type { ConversationPage } from "@/services/generated/api.schemas";
+import { queryClient } from "@/services/queryClient";
+import type { ConversationKey } from "@/state/messageDraftStore";
+import { showSnackbar } from "@/state/snackbarStore";
+
+// No event marks the start or the end of the message hours.
+const REFETCH_INTERVAL_MS = 60_000;
+
+export function getConversationQueryOptions({ studentId, parentId }: ConversationKey) {
+  return infiniteQueryOptions({
+    queryKey: ["conversation", studentId, parentId],
+    ...createPageOptions(async (parameters) => {
+      const page = await api.getConversation(studentId, parentId, parameters);
+      setUnreadCount("unread_message_counts", studentId, page.unread_count);
+      return page;
+    }),
+    select: joinPages,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useConversationQuery(key: ConversationKey) {
+  return useFeedQuery(getConversationQueryOptions(key));
+}
+
+/** Marks the messages of `query` as read while they are on screen. */
+export function useConversationReadMarks(
+  { studentId, parentId }: ConversationKey,
+  query: ScreenQuery<ConversationPage>,
+): void {
+  const { mutate: markRead } = useMutation({
+    mutationFn: (lastNumber: number) =>
+      api.markConversationRead(studentId, parentId, { last_number: lastNumber }),
+    // The reader gets no event for their own read mark.
+    onSuccess: () => {
+      setUnreadCount("unread_message_counts", studentId, 0);
+      void queryClient.invalidateQueries({ queryKey: ["messages-tab", studentId] });
+      void queryClient.invalidateQueries({ queryKey: ["parent-requests"] });
+    },
+  });
+  const isShown = useIsFocused() && query.error === null;
+  const unreadNumber = query.data?.unread_count ? query.data.last_number : null;
+
+  // Each refetch changes `updatedAt`, which retries a mark that failed or was skipped.
+  useEffect(() => {
+    if (unreadNumber !== null && isShown && focusManager.isFocused()) {
+      markRead(unreadNumber);
+    }
+  }, [unreadNumber, isShown, query.updatedAt, markRead]);
+}
+
+export function useRemoveMessage() {
+  return useActionMutation(
+    (messageId: string) => api.removeMessage(messageId),
+    () => showSnackbar("Your message is removed"),
+  );
+}
+
+/** The input is the conversation's `last_number`, so a message that arrives meanwhile still waits. */
+export function useDismissConversation(key: ConversationKey) {
+  const { mutate: undoDismissal } = useUndoDismissal(key);
+  return useActionMutation(
+    (lastNumber: number) =>
+      api.dismissConversation(key.studentId, key.parentId, { last_number: lastNumber }),
+    () =>
+      showSnackbar("Marked as needing no answer", {
+        label: "Undo",
+        onPress: () => undoDismissal(),
+      }),
+  );
+}
+
+export function useUndoDismissal({ studentId, parentId }: ConversationKey) {
+  return useActionMutation(
+    () => api.undoConversationDismissal(studentId, parentId),
+    () => showSnackbar("Mark removed"),
+  );
+}

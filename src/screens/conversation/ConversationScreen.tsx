@@ -1,0 +1,109 @@
+import { StyleSheet, View } from "react-native";
+
+import { QueryFallback } from "@/components/layout/QueryBody";
+import { Screen } from "@/components/layout/Screen";
+import { OfflineBanner } from "@/components/states/OfflineBanner";
+import { SkeletonBlock } from "@/components/states/Skeleton";
+import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/hooks/account";
+import type { StackScreenProps } from "@/navigation/types";
+import { useConversationQuery, useConversationReadMarks } from "@/queries/conversations";
+import type { ConversationPage } from "@/services/generated/api.schemas";
+import { getFirstName } from "@/utils/text";
+
+import { ConversationFooter } from "./ConversationFooter";
+import { MessageList } from "./MessageList";
+
+export function ConversationScreen({ navigation, route }: StackScreenProps<"Conversation">) {
+  const conversationKey = route.params;
+  const isParent = useAccount().role === "parent";
+  const query = useConversationQuery(conversationKey);
+  const conversation = query.data;
+  useConversationReadMarks(conversationKey, query);
+
+  const studentButton = (
+    <IconButton
+      icon="account-outline"
+      aria-label="Open the student’s page"
+      onPress={() => navigation.navigate("Student", { studentId: conversationKey.studentId })}
+    />
+  );
+  const toolbar = conversation && (
+    <>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} isCentered>
+        {isParent ? describeReadersToParent(conversation) : describeReadersToStaff(conversation)}
+      </Text>
+      <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
+    </>
+  );
+
+  return (
+    <Screen
+      overline={conversation ? describeSubject(conversation, isParent) : "Messages"}
+      title={isParent ? "Ask the academy" : conversation?.parent_name || "Conversation"}
+      trailing={isParent ? <CallAcademyButton isIconOnly /> : studentButton}
+      toolbar={toolbar}
+      footer={
+        conversation && (
+          <ConversationFooter conversationKey={conversationKey} conversation={conversation} />
+        )
+      }
+    >
+      {conversation ? (
+        <MessageList
+          conversationKey={conversationKey}
+          conversation={conversation}
+          loadNextPage={query.error === null ? query.loadNextPage : undefined}
+        />
+      ) : (
+        <QueryFallback
+          query={query}
+          errorTitle="We couldn’t load this conversation"
+          skeleton={<ConversationSkeleton />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ConversationSkeleton() {
+  return (
+    <>
+      <View style={styles.outgoing}>
+        <SkeletonBlock height={88} width="80%" />
+      </View>
+      <SkeletonBlock height={66} width="80%" />
+      <View style={styles.outgoing}>
+        <SkeletonBlock height={44} width="60%" />
+      </View>
+    </>
+  );
+}
+
+function describeSubject(conversation: ConversationPage, isParent: boolean): string {
+  const studentName = isParent
+    ? getFirstName(conversation.student_name)
+    : conversation.student_name;
+  return `About ${studentName}`;
+}
+
+function describeReadersToParent(conversation: ConversationPage): string {
+  const studentName = getFirstName(conversation.student_name);
+  return conversation.has_teacher
+    ? `${studentName}’s teachers and the front desk read this.`
+    : `The front desk reads this. So will ${studentName}’s future teachers.`;
+}
+
+function describeReadersToStaff(conversation: ConversationPage): string {
+  const studentName = getFirstName(conversation.student_name);
+  const parentName = conversation.parent_name;
+  return conversation.is_parent_reader
+    ? `${parentName}, the admins and ${studentName}’s teachers read this.`
+    : `The admins and ${studentName}’s teachers read this.`;
+}
+
+const styles = StyleSheet.create({
+  outgoing: { alignItems: "flex-end" },
+});

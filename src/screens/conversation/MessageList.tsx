@@ -1,0 +1,90 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { formatMessagePreview } from "@/components/conversations/messageText";
+import { EmptyState } from "@/components/states/EmptyState";
+import { Pill } from "@/components/ui/Pill";
+import { useToday } from "@/hooks/academyTime";
+import { useAccount } from "@/hooks/account";
+import { useAnnouncement } from "@/hooks/announcement";
+import { useUnsentMessages } from "@/queries/messageSending";
+import type { ConversationPage } from "@/services/generated/api.schemas";
+import type { ConversationKey } from "@/state/messageDraftStore";
+import { spacing, useColors } from "@/theme";
+import { formatRecentDay } from "@/utils/dates";
+import { getFirstName } from "@/utils/text";
+
+import { ChatList } from "./ChatList";
+import { buildListItems, type ListItem } from "./listItems";
+import { SavedMessageRow } from "./SavedMessageRow";
+import { UnsentMessageRow } from "./UnsentMessageRow";
+
+interface MessageListProps {
+  conversationKey: ConversationKey;
+  conversation: ConversationPage;
+  loadNextPage: (() => void) | undefined;
+}
+
+export function MessageList({ conversationKey, conversation, loadNextPage }: MessageListProps) {
+  const colors = useColors();
+  const today = useToday();
+  const unsentMessages = useUnsentMessages(conversationKey, conversation.results);
+  const items = buildListItems(conversation.results, unsentMessages, today);
+  const lastUnsentMessage = unsentMessages.at(-1);
+  useNewMessageAnnouncement(conversation);
+
+  function renderItem({ message, date, isFirstOfDay }: ListItem) {
+    return (
+      <View>
+        {isFirstOfDay && (
+          <View style={styles.day}>
+            <Pill label={formatRecentDay(date, today)} />
+          </View>
+        )}
+        {"isSending" in message ? (
+          <UnsentMessageRow conversationKey={conversationKey} message={message} />
+        ) : (
+          <SavedMessageRow message={message} />
+        )}
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      {loadNextPage && (
+        <ActivityIndicator aria-label="Loading more" color={colors.accent} style={styles.spinner} />
+      )}
+      {items.length === 0 && <NoMessagesState conversation={conversation} />}
+    </>
+  );
+  return (
+    <ChatList
+      items={items}
+      renderItem={renderItem}
+      header={header}
+      sendingMessageId={lastUnsentMessage?.isSending ? lastUnsentMessage.id : undefined}
+      loadNextPage={loadNextPage}
+    />
+  );
+}
+
+function NoMessagesState({ conversation }: { conversation: ConversationPage }) {
+  const studentName = getFirstName(conversation.student_name);
+  const parentName = conversation.parent_name;
+  const message =
+    useAccount().role === "parent"
+      ? `Ask anything about ${studentName}’s lessons.`
+      : `Write to ${parentName} about ${studentName}.`;
+  return <EmptyState icon="forum-outline" title="No messages yet" message={message} />;
+}
+
+function useNewMessageAnnouncement({ results: [message], unread_count }: ConversationPage): void {
+  const readerId = useAccount().id;
+  const isNew = message !== undefined && unread_count > 0 && !message.is_removed;
+  useAnnouncement(isNew ? formatMessagePreview(message, readerId) : undefined);
+}
+
+const styles = StyleSheet.create({
+  day: { alignItems: "center", paddingBottom: spacing.md },
+  spinner: { padding: spacing.lg },
+});
