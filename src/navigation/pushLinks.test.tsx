@@ -43,6 +43,11 @@ const LINK_CASES = [
     expectedRoute: { name: "Project", params: { studentId: "jun", projectId: "maze" } },
   },
   {
+    type: "course_completion",
+    target: "python",
+    expectedRoute: { name: "Certificate", params: { studentId: "jun", courseId: "python" } },
+  },
+  {
     type: "monthly_report",
     target: "2026-05",
     expectedRoute: { name: "MonthlyReport", params: { studentId: "jun", month: "2026-05" } },

@@ -83,6 +83,11 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
         navigationRef.navigate("MonthlyReport", { studentId: student_id, month: target });
       }
       return;
+    case "course_completion":
+      if (student_id) {
+        navigationRef.navigate("Certificate", { studentId: student_id, courseId: target });
+      }
+      return;
     case "deletion_request":
       return navigationRef.navigate("DeletionRequests");
   }
