@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 
 import type { Account } from "@/services/generated/api.schemas";
 
-import { mockOperation } from "./apiServer";
+import { buildErrorResponse, mockOperation } from "./apiServer";
 import { buildParentAccount } from "./builders/accounts";
 import { buildPicture, buildPictureResponse } from "./builders/pictures";
 import { buildProject } from "./builders/projects";
@@ -14,12 +14,13 @@ export function mockProjectPictures(...pictureIds: string[]) {
   const photos = pictureIds.map((id) => buildPicture({ id }));
   mockOperation("getProject", buildProject({ photos }));
   mockOperation("filterReadablePhotos", { photo_ids: pictureIds });
-  mockOperation("downloadPhoto", ({ pathParameters }) =>
-    buildPictureResponse(`full ${pathParameters.photo_id}`),
-  );
-  mockOperation("downloadThumbnail", ({ pathParameters }) =>
-    buildPictureResponse(`thumbnail ${pathParameters.photo_id}`),
-  );
+  mockOperation("downloadPhoto", createPictureReply("full", pictureIds));
+  mockOperation("downloadThumbnail", createPictureReply("thumbnail", pictureIds));
+}
+
+function createPictureReply(variant: string, pictureIds: string[]) {
+  return ({ pathParameters: { photo_id: id } }) =>
+    pictureIds.includes(id) ? buildPictureResponse(`${variant} ${id}`) : buildErrorResponse(404);
 }
 
 export async function renderProject(account: Account = buildParentAccount()) {

@@ -25,6 +25,7 @@ import { radii, spacing, useColors } from "@/theme";
 import { HomeTitleBar } from "./HomeTitleBar";
 import { HomeworkCard } from "./HomeworkCard";
 import { LatestFeedbackCard } from "./LatestFeedbackCard";
+import { PhotoConsentCard } from "./PhotoConsentCard";
 
 export function HomeScreen() {
   return <ConsentGuard title="Home">{(child) => <ChildHome child={child} />}</ConsentGuard>;
@@ -54,6 +55,7 @@ function ChildHome({ child }: { child: Child }) {
               />
             )}
             <PushDisabledBanner action="openNotices" />
+            <PhotoConsentCard child={child} />
             <CourseCards student={child} courses={home.courses} />
             <LatestProjectCard home={home} studentName={child.name} />
             {home.homework.map((homework) => (

@@ -34,16 +34,18 @@
   <h2>What is deleted, and what is kept</h2>
   <ul>
     <li>
-      <strong>A child’s data:</strong> every record about the child, with its guardian links,
-      consents, alerts and meeting notes. Any other guardian is told, but not who asked.
+      <strong>A child’s data:</strong> every record about the child, with its projects, photos,
+      messages, people to call, guardian links, consents, alerts and meeting notes. Any other
+      guardian is told, but not who asked.
     </li>
     <li>
-      <strong>A parent’s account:</strong> your name, e-mail address, passkeys, consents, meetings
-      and alerts. Your child’s records stay unless you ask for their deletion too.
+      <strong>A parent’s account:</strong> your name, e-mail address, phone number, passkeys,
+      consents, messages, meetings and alerts. Your child’s records stay unless you ask for their
+      deletion too.
     </li>
     <li>
-      <strong>A staff account:</strong> your account, passkeys and meeting slots. Grades, feedback
-      and notices that you wrote stay, without an author.
+      <strong>A staff account:</strong> your account, passkeys and meeting slots. Grades,
+      feedback, projects, messages and notices that you wrote stay, without an author.
     </li>
     <li><strong>An academy:</strong> every account, record and file in it.</li>
   </ul>

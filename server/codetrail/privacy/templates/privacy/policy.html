@@ -16,14 +16,21 @@
   <h2>What we record</h2>
   <ul>
     <li>
-      <strong>Students:</strong> name, birth date, school level, classes, attendance with arrival
-      and departure times, progress, study time, XP, problem results, scores, homework and teacher feedback.
+      <strong>Students:</strong> name, birth date, school level, classes, a check-in number for the
+      kiosk at the door, attendance with arrival and departure times, progress, study time, XP,
+      problem results, scores, homework, teacher feedback, and projects with their links and code.
+      Photos of projects need a separate consent.
     </li>
     <li>
-      <strong>Guardians:</strong> name, e-mail address, relation to the child, consent, meetings and
-      their notes, absence reports, deletion requests, and which notices and feedback were opened.
-      When an address is removed, an encrypted fingerprint of it stays with the student, so that
-      importing a roster does not invite it again.
+      <strong>For staff only:</strong> up to four people to call about a student, each with a name,
+      relation and phone number, and a care note on allergies and pick-up.
+    </li>
+    <li>
+      <strong>Guardians:</strong> name, e-mail address, relation to the child, a phone number if
+      you give one, consent, messages with the academy, meetings and their notes, absence reports,
+      deletion requests, and which notices, feedback and messages were opened. When an address or a
+      person to call is removed, an encrypted fingerprint stays with the student, so that importing
+      a roster does not add it again.
     </li>
     <li><strong>Staff:</strong> name, e-mail address, role, and what they record or post.</li>
     <li>
@@ -32,7 +39,7 @@
       to prevent abuse.
     </li>
   </ul>
-  <p>The app has no advertising or analytics, and never reads your location or contacts.</p>
+  <p>The app has no advertising or analytics, and never reads your location or address book.</p>
 </section>
 <section>
   <h2>Why, and who sees it</h2>
@@ -42,26 +49,43 @@
     family’s data. Nothing is sold.
   </p>
   <p>
+    Your messages are read only by you, your child’s current teachers and the academy’s admins. The
+    kiosk shows a child’s name when their number is typed around the time of their lesson.
+  </p>
+  <p>
     Push notifications travel through Apple or Google, and e-mails through a mail provider. They can
-    name the child, but never contain a score or a teacher’s comment.
+    name the child, but never contain a score, a teacher’s comment, a message or a photo.
   </p>
 </section>
 <section>
   <h2>Children under 14</h2>
   <p>
-    The academy enters a student’s name, birth date, school level and classes, and a guardian’s
-    e-mail address, so that it can ask for consent. Attendance and results of a student under 14 are
-    recorded only after a legal guardian agrees, in the app or on a signed form. You can say no. The
-    child’s data then stays hidden from you. Every linked guardian sees whether a signed form is on
-    file, and can end it.
+    The academy enters a student’s name, birth date, school level and classes, people to call, and a
+    guardian’s e-mail address, so that it can ask for consent. Attendance, results, projects and a
+    care note of a student under 14 are recorded only after a legal guardian agrees, in the app or
+    on a signed form. You can say no. The child’s data then stays hidden from you. Every linked
+    guardian sees whether a signed form is on file, and can end it.
+  </p>
+</section>
+<section>
+  <h2>Photos</h2>
+  <p>
+    Photos are optional. Teachers can photograph a child’s projects, and the child may be in the
+    picture, only while a guardian allows it in the app and no guardian has said no or withdrawn
+    consent. A signed form does not cover photos. The academy’s staff see them, and so does each
+    guardian who allows photos. Where a photo was taken is never stored.
+  </p>
+  <p>
+    If you stop photos, no more are added, and they leave your phone. The academy keeps the earlier
+    ones until you ask it to delete them.
   </p>
 </section>
 <section>
   <h2>How it is protected</h2>
   <p>
-    Everything is encrypted in transit. Students’ names, birth dates, results and feedback are also
-    encrypted in the database. The copy that your phone keeps for offline use is encrypted, and is
-    removed when you sign out.
+    Everything is encrypted in transit. Students’ names, birth dates, results, feedback, projects,
+    photos, files, messages, phone numbers and care notes are also stored encrypted. The copy that
+    your phone keeps for offline use is encrypted, and is removed when you sign out.
   </p>
 </section>
 <section>
@@ -74,7 +98,8 @@
 <section>
   <h2>Your choices</h2>
   <p>
-    Under Settings in the app you can download your child’s data, withdraw your consent, and
+    Under Settings in the app you can download your child’s data, allow or stop photos, withdraw
+    your consent, and
     <a href="account-deletion">delete your account or your child’s data</a>. To correct a record,
     tell the academy. You can also complain to your data protection authority.
   </p>
