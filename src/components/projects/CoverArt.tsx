@@ -6,7 +6,7 @@ import type { ProjectSummary } from "@/services/generated/api.schemas";
 import { coverGradients, useColors } from "@/theme";
 import { pickByText } from "@/utils/arrays";
 
-const DRAWINGS = { link: PlayerDrawing, code: EditorDrawing, photo: BlocksDrawing };
+const DRAWINGS = { link: PlayerDrawing, code: EditorDrawing, photo: RocketDrawing };
 const SPARKLE_PATH = "M0-6Q1-1 6 0Q1 1 0 6Q-1 1-6 0Q-1-1 0-6Z";
 
 /** A drawing that depends on `kind`, on a gradient that depends on `title`. It fills its parent. */
@@ -80,23 +80,17 @@ function EditorDrawing() {
   );
 }
 
-function BlocksDrawing() {
+function RocketDrawing() {
   const colors = useColors();
-  const blocks = [
-    { y: 62, width: 56, color: colors.codeString },
-    { y: 43, width: 72, color: colors.onHero },
-    { y: 24, width: 48, color: colors.action },
-  ];
   return (
-    <G transform="rotate(-6 80 50)">
-      {blocks.map(({ y, width, color }) => (
-        <G key={y} transform={`translate(46 ${y})`}>
-          <Rect width={width} height={17} rx={5} fill={color} />
-          <Rect x={9} y={13} width={13} height={9} rx={3} fill={color} />
-          <Rect x={9} y={6.5} width={width - 26} height={4} rx={2} fill={colors.heroBottom} />
-          <Circle cx={width - 9} cy={8.5} r={3} fill={colors.heroBottom} />
-        </G>
-      ))}
+    <G transform="translate(82 48) rotate(45)">
+      <Path d="M-8 21Q-9 35 0 47Q9 35 8 21Z" fill={colors.action} />
+      <Path d="M-4 21Q-4 30 0 36Q4 30 4 21Z" fill={colors.onHero} />
+      <Path d="M-12 0Q-25 10-22 27L-9 19H9L22 27Q25 10 12 0Z" fill={colors.heroBottom} />
+      <Path d="M0-42Q23-20 11 22H-11Q-23-20 0-42Z" fill={colors.onHero} />
+      <Circle cy={-12} r={8} fill={colors.heroBottom} />
+      <Circle cy={-12} r={5.2} fill={colors.codeName} />
+      <Rect x={-1.8} y={6} width={3.6} height={20} rx={1.8} fill={colors.heroBottom} />
     </G>
   );
 }

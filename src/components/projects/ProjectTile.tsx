@@ -8,16 +8,15 @@ import type { ProjectSummary } from "@/services/generated/api.schemas";
 import { radii, spacing } from "@/theme";
 import { formatShortDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
-import { formatUnitLabel } from "@/utils/units";
 
 import { ProjectCover } from "./ProjectCover";
 
 export function ProjectTile({ project }: { project: ProjectSummary }) {
   const navigation = useNavigation();
-  const caption = joinDetails(formatUnitLabel(project.unit), formatShortDate(project.date));
+  const dateText = formatShortDate(project.date);
   return (
     <Touchable
-      aria-label={joinDetails(project.title, caption)}
+      aria-label={joinDetails(project.title, dateText)}
       style={styles.tile}
       onPress={() =>
         navigation.navigate("Project", { studentId: project.student_id, projectId: project.id })
@@ -29,8 +28,8 @@ export function ProjectTile({ project }: { project: ProjectSummary }) {
           <Text variant="bodyBold" numberOfLines={2}>
             {project.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {caption}
+          <Text variant="caption" color="textSecondary">
+            {dateText}
           </Text>
         </View>
       </Card>

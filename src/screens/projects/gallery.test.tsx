@@ -56,7 +56,7 @@ test("the card on Home opens all projects", async () => {
 test("a tile of the gallery opens its project", async () => {
   await renderGallery([buildProjectSummary()]);
 
-  await pressControl("Maze Runner · 5. Lists · 1 Jun");
+  await pressControl(/^Maze Runner · 1 Jun/);
 
   expect(await screen.findByText("Ask about the walls.")).toBeOnTheScreen();
 });
