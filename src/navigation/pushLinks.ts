@@ -88,6 +88,11 @@ function openLinkedScreen({ type, student_id, target }: PushLink, account: Accou
         navigationRef.navigate("Certificate", { studentId: student_id, courseId: target });
       }
       return;
+    case "project":
+      if (student_id) {
+        navigationRef.navigate("Project", { studentId: student_id, projectId: target });
+      }
+      return;
     case "deletion_request":
       return navigationRef.navigate("DeletionRequests");
   }
