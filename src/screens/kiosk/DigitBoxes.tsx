@@ -7,7 +7,15 @@ import { DIGIT_BOX_HEIGHT, getScaledTextStyle, useKeypadLayout } from "./keypadL
 
 const MAX_BOX_WIDTH = 62;
 
-export function DigitBoxes({ digits, boxCount }: { digits: string; boxCount: number }) {
+interface DigitBoxesProps {
+  digits: string;
+  boxCount: number;
+  /** Keeps the queue from reading a number together with its name. */
+  isMasked: boolean;
+}
+
+export function DigitBoxes({ digits, boxCount, isMasked }: DigitBoxesProps) {
+  const characters = isMasked ? "•".repeat(digits.length) : digits;
   const colors = useColors();
   const { scale } = useKeypadLayout();
   const sizeStyle = {
@@ -38,7 +46,7 @@ export function DigitBoxes({ digits, boxCount }: { digits: string; boxCount: num
             allowFontScaling={false}
             style={getScaledTextStyle("display", scale)}
           >
-            {digits[index]}
+            {characters[index]}
           </Text>
         </View>
       ))}

@@ -76,6 +76,13 @@ test("OK sends a number that is shorter than the academy's longest", async () =>
   expect(await screen.findByText("Hi, Mina Park!")).toBeVisible();
 });
 
+test("the number is masked while the name shows", async () => {
+  await renderVisit(buildVisit("expected"));
+
+  await screen.findByText("Hi, Mina Park!");
+  expect(screen.getAllByText("•", { includeHiddenElements: true })).toHaveLength(4);
+});
+
 test("one tap checks the student in", async () => {
   mockOperation("recordKioskArrival", buildVisit("just_arrived", "15:56"));
   await renderVisit(buildVisit("expected"));

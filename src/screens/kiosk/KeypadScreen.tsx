@@ -51,7 +51,7 @@ export function KeypadScreen() {
           {outage ? (
             <OutageNotice outage={outage} />
           ) : (
-            <DigitBoxes digits={entry.digits} boxCount={maxDigitCount} />
+            <DigitBoxes digits={entry.digits} boxCount={maxDigitCount} isMasked={entry.visit !== undefined} />
           )}
         </View>
         <KeyGrid
@@ -66,6 +66,7 @@ export function KeypadScreen() {
       </SafeAreaView>
       {entry.visit && (
         <VisitPanel
+          key={entry.visit.state}
           visit={entry.visit}
           isPending={entry.isPending}
           onConfirm={entry.sendNumber}

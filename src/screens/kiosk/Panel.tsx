@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,6 +11,7 @@ import { getScaledTextStyle, useKeypadLayout } from "./keypadLayout";
 
 export const PANEL_PICTURE_SIZE = 96;
 const MAX_WIDTH = 560;
+const DOUBLE_TAP_DURATION_MS = 400;
 
 interface PanelProps {
   picture: ReactNode;
@@ -21,8 +22,8 @@ interface PanelProps {
 }
 
 /**
- * A bottom sheet on a phone and a centred card on a tablet. Unlike `Sheet`, it ignores taps beside
- * it, so that one key press too many does not close it.
+ * A bottom sheet on a phone and a centred card on a tablet. It opens under the finger that typed,
+ * so unlike `Sheet` it ignores taps beside it, and the second tap of a double tap.
  */
 export function Panel({ picture, title, message, children }: PanelProps) {
   const colors = useColors();
@@ -33,6 +34,12 @@ export function Panel({ picture, title, message, children }: PanelProps) {
   const hasRoomForPicture = !isLandscape || scale > 1;
   useAnnouncement(title);
   useAnnouncement(message);
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <View
       role="dialog"
@@ -71,7 +78,7 @@ export function Panel({ picture, title, message, children }: PanelProps) {
             {message}
           </Text>
         </View>
-        {children}
+        <View style={[styles.buttons, !acceptsTaps && styles.inert]}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -99,6 +106,8 @@ const styles = StyleSheet.create({
   sheet: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxxl },
   summary: { alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
+  buttons: { gap: spacing.md },
+  inert: { pointerEvents: "none" },
   icon: {
     width: PANEL_PICTURE_SIZE,
     height: PANEL_PICTURE_SIZE,

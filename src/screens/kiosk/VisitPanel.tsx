@@ -1,10 +1,7 @@
-import { StyleSheet } from "react-native";
-
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import type { VisitAction } from "@/queries/keypad";
 import type { Visit } from "@/services/generated/api.schemas";
-import { radii } from "@/theme";
 import { formatTime } from "@/utils/dates";
 
 import { Panel, PANEL_PICTURE_SIZE, PanelIcon } from "./Panel";
@@ -35,7 +32,7 @@ export function VisitPanel({ visit, isPending, onConfirm, onClose }: VisitPanelP
         icon={isArriving ? "hand-wave" : "exit-run"}
         requiresConnection
         isLoading={isPending}
-        style={styles.confirmButton}
+        isLarge
         onPress={() => onConfirm(isArriving ? "arrival" : "departure")}
       />
       <Button
@@ -69,7 +66,3 @@ function describeVisit({ name, state, timestamp, has_lesson_started }: Visit) {
       };
   }
 }
-
-const styles = StyleSheet.create({
-  confirmButton: { minHeight: 72, borderRadius: radii.card },
-});
