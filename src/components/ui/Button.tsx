@@ -13,7 +13,14 @@ interface ButtonProps extends ControlProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isCompact?: boolean;
+  /** For a child at the kiosk. */
+  isLarge?: boolean;
   isLoading?: boolean;
+}
+
+interface ContentSize {
+  iconSize: number;
+  textVariant: "bodyBold" | "heading" | "title";
 }
 
 const VARIANT_COLORS: Record<
@@ -31,6 +38,7 @@ export function Button({
   variant = "primary",
   icon,
   isCompact,
+  isLarge,
   isLoading,
   disabled,
   style,
@@ -38,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const { text, fill, border } = VARIANT_COLORS[variant];
+  const { iconSize, textVariant } = getContentSize({ isCompact, isLarge });
   return (
     <Touchable
       {...controlProps}
@@ -46,18 +55,31 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isLarge && styles.large,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[text]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={text} size={isCompact ? 18 : 20} />}
-      <Text variant={isCompact ? "bodyBold" : "heading"} color={text} isCentered>
+      {icon && !isLoading && <Icon name={icon} color={text} size={iconSize} />}
+      <Text variant={textVariant} color={text} isCentered>
         {label}
       </Text>
     </Touchable>
   );
+}
+
+function getContentSize({
+  isCompact,
+  isLarge,
+}: Pick<ButtonProps, "isCompact" | "isLarge">): ContentSize {
+  if (isCompact) {
+    return { iconSize: 18, textVariant: "bodyBold" };
+  }
+  return isLarge
+    ? { iconSize: 26, textVariant: "title" }
+    : { iconSize: 20, textVariant: "heading" };
 }
 
 const styles = StyleSheet.create({
@@ -71,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  large: { minHeight: 72, borderRadius: radii.card },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
 });

@@ -13,12 +13,12 @@ export function ConsentTerms({ child }: { child: Child }) {
       <ListRow
         leading={<IconTile icon="database-outline" />}
         title="What we record"
-        description="Name, birth date, school level, check-in number, attendance, progress, scores, homework, projects, teacher feedback and your messages with the academy. For staff only: people to call, and a care note on allergies and pick-up."
+        description="Name, birth date, school level, student number, attendance, progress, scores, homework, projects, teacher feedback and your messages with the academy. For staff only: people to call, and a care note on allergies and pick-up."
       />
       <ListRow
         leading={<IconTile icon="eye-outline" />}
         title="Why, and who sees it"
-        description={`To teach ${child.name} and keep you informed. Only academy staff and ${child.name}’s guardians.`}
+        description={`To teach ${child.name} and keep you informed. Only academy staff and ${child.name}’s guardians. Around lesson time, the academy’s kiosk shows the name to whoever types the student number.`}
       />
       <ListRow
         leading={<IconTile icon="timer-sand" />}

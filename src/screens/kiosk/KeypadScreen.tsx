@@ -51,7 +51,11 @@ export function KeypadScreen() {
           {outage ? (
             <OutageNotice outage={outage} />
           ) : (
-            <DigitBoxes digits={entry.digits} boxCount={maxDigitCount} isMasked={entry.visit !== undefined} />
+            <DigitBoxes
+              digits={entry.digits}
+              boxCount={maxDigitCount}
+              isMasked={entry.visit !== undefined}
+            />
           )}
         </View>
         <KeyGrid

@@ -53,6 +53,11 @@
     kiosk shows a child’s name when their number is typed around the time of their lesson.
   </p>
   <p>
+    Each student has a random student number. If the academy has a kiosk at its door, typing that
+    number around the child’s lesson shows the child’s name and the time of the lesson, arrival or
+    departure. The kiosk stores nothing about a child.
+  </p>
+  <p>
     Push notifications travel through Apple or Google, and e-mails through a mail provider. They can
     name the child, but never contain a score, a teacher’s comment, a message or a photo.
   </p>
