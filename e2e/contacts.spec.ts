@@ -1,7 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
+import { createAdminSession } from "./support/accounts";
 import { enterText, getText, openTab, pressControl } from "./support/actions";
 import { createFamilyWithLesson, getTodayRow } from "./support/attendance";
+import { downloadFile } from "./support/files";
 import { test } from "./support/fixtures";
 import { createEnrolledFamily, openStudent } from "./support/students";
 
@@ -30,7 +32,8 @@ test("a new contact of a missing child is called from Today in two taps", async 
   await openTab(page, "Today");
   const openedUrls = await recordNavigations(page);
 
-  await getTodayRow(page, "Mina Park", "Not here yet .*Peanut allergy").click();
+  await getTodayRow(page, "Mina Park", "Not here yet").click();
+  await page.getByRole("dialog").getByText("Peanut allergy.").waitFor();
   await pressControl(page, "Call Sunja Lee");
 
   await expect.poll(() => openedUrls).toEqual(["tel:+12025550134"]);
@@ -49,4 +52,14 @@ test("a guardian's own number joins the staff's contact list live", async ({ ope
   await pressControl(parentPage, "Save");
 
   await expect(getText(staffPage, /^Mother · has the app\s.*555-0134$/)).toBeVisible();
+});
+
+test("the roster template with its contact columns is a workbook", async ({ openApp }) => {
+  const page = await openApp(await createAdminSession());
+  await openTab(page, "Students");
+  await pressControl(page, /^Import/);
+
+  const { content } = await downloadFile(page, /^Get a template/);
+
+  expect(content).toContain("xl/workbook.xml");
 });

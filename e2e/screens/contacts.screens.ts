@@ -1,6 +1,6 @@
 import * as api from "@/services/generated/api";
 
-import { getText, pressControl } from "../support/actions";
+import { enterText, getText, openTab, pressControl } from "../support/actions";
 import { createClassmate, createFamilyWithLesson, getTodayRow } from "../support/attendance";
 import { createContactAndCareNote } from "../support/contacts";
 import { test } from "../support/fixtures";
@@ -10,6 +10,8 @@ import { getSeededSession } from "./seededSessions";
 
 test("contacts and care note", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
+  await openTab(page, "Students");
+  await enterText(page, "Search by name", "Mina");
   await openStudent(page, "Mina Park");
   await captureScreen(page, "student-care-note");
 

@@ -172,4 +172,5 @@ def _build_student_key(student: Student | Entry) -> tuple[str, date]:
 def _build_rotation_key(entry: Entry) -> tuple[str, date]:
     """Return a key that is the same with the family name first and with it last."""
     name_key, birth_date = _build_student_key(entry)
-    return min(name_key[index:] + name_key[:index] for index in range(len(name_key))), birth_date
+    rotations = (name_key[index:] + name_key[:index] for index in range(len(name_key)))
+    return min(rotations, default=""), birth_date

@@ -63,7 +63,7 @@ export function PhoneNumberScreen() {
         <ListRow
           leading={<IconTile icon="eye-outline" />}
           title="Who sees it"
-          description="The academy’s staff, for each child you have given consent for. Other guardians never do."
+          description="Only the academy’s staff, and only for a child you have given consent for."
         />
       </ListCard>
       {savedNumber !== null && (

@@ -10,6 +10,7 @@ import { type CheckInAction, useCheckIn } from "@/queries/checkIns";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 
+import { CareNoteExcerpt } from "./CareNoteExcerpt";
 import { CheckInButtons } from "./CheckInButtons";
 import { ExcuseButton, MissingAlertButton } from "./FollowUpButtons";
 import type { CardPosition } from "./listItems";
@@ -61,9 +62,10 @@ export const StudentRow = memo(function StudentRow({
           onPress={handlePress}
         />
       }
+      footer={student.care_note !== "" && <CareNoteExcerpt text={student.care_note} />}
       onPressName={() => onOpenSheet({ kind: "student", lessonId, studentId: student.id })}
     >
-      <Row wraps style={styles.line}>
+      <Row wraps style={styles.status}>
         <Text
           variant={statusTone ? "captionBold" : "caption"}
           color={statusTone ?? "textSecondary"}
@@ -113,14 +115,6 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
           Consent missing
         </Text>
       )}
-      {student.care_note !== "" && (
-        <Row style={styles.line}>
-          <Icon name="alert-circle-outline" size={14} color="warning" />
-          <Text variant="caption" color="warning" numberOfLines={1} style={styles.careNote}>
-            {student.care_note}
-          </Text>
-        </Row>
-      )}
       {student.reported_reason !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           “{student.reported_reason}”
@@ -131,7 +125,6 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.xs, rowGap: 0 },
+  status: { columnGap: spacing.xs, rowGap: 0 },
   callHint: { gap: 1 },
-  careNote: { flex: 1 },
 });

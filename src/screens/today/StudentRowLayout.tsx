@@ -18,6 +18,8 @@ interface StudentRowLayoutProps extends CardPosition {
   children: ReactNode;
   /** Wraps below the name when the row is too narrow for both. */
   buttons: ReactNode;
+  /** Spans the whole row, below the buttons. */
+  footer?: ReactNode;
   onPressName: () => void;
 }
 
@@ -26,6 +28,7 @@ export function StudentRowLayout({
   name,
   children,
   buttons,
+  footer,
   onPressName,
   ...position
 }: StudentRowLayoutProps) {
@@ -41,6 +44,7 @@ export function StudentRowLayout({
           </Touchable>
           {buttons}
         </View>
+        {footer}
       </ListCardSegment>
     </View>
   );

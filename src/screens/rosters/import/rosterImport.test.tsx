@@ -57,6 +57,13 @@ test("a row's warning is shown", async () => {
   expect(await screen.findByText("There is no class named “Chess”.")).toBeOnTheScreen();
 });
 
+test("a row's contact is shown", async () => {
+  const contact = { name: "", relation: "Mother", phone_number: "010-1234-5678" };
+  await previewSecondRow({ added_contacts: [contact] });
+
+  expect(await screen.findByText(/Mother · 010-1234-5678/)).toBeOnTheScreen();
+});
+
 test("a deselected row is not sent", async () => {
   const requests = mockOperation("importRoster", buildErrorResponse(500));
   await previewSecondRow({});

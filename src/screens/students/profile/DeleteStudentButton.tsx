@@ -12,7 +12,7 @@ export function DeleteStudentButton({ student }: { student: Student }) {
     requestConfirmation({
       title: `Delete ${student.name}?`,
       message:
-        "They have no attendance, grades or guardian. Their classes, invitations and any paper consent are deleted too. This can’t be undone.",
+        "They have no attendance, grades or guardian. Their classes, contacts, invitations and any care note or paper consent are deleted too. This can’t be undone.",
       confirmLabel: "Delete",
       isDestructive: true,
       onConfirm: () => deleteStudent.mutate(),

@@ -11,7 +11,7 @@ async function renderStudent(role, overrides = {}) {
   mockOperation("getStudentProfile", buildStudentProfile(overrides));
   const adapters = await renderApp(buildStaffAccount(role));
   await openScreen("Student", { studentId: "mina" });
-  await screen.findByText("Age 10 · Elementary");
+  await screen.findByText("Age 10 · Elementary school");
   return adapters;
 }
 
