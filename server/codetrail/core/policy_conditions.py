@@ -18,8 +18,13 @@ IS_STAFF = "(SELECT get_current_user_role() IN ('teacher', 'admin'))"
 IS_PARENT = "(SELECT get_current_user_role() = 'parent')"
 
 IS_OWN_ACADEMY = f"academy_id = {ACADEMY_ID}"
-# One hash lookup per row, where `= ANY` would search an array of all the academy's students. It
-# cannot select rows through an index, so a query needs a filter of its own to be fast.
-IS_VISIBLE_STUDENT = "student_id IN (SELECT unnest(get_visible_student_ids()))"
+# For staff, the student's own policy decides, and PostgreSQL either looks up each row's student or
+# hashes the academy's students, whichever is cheaper. The condition cannot select rows through an
+# index, so a query needs a filter of its own to be fast.
+IS_VISIBLE_STUDENT = (
+    f"CASE WHEN {IS_STAFF}"
+    " THEN EXISTS (SELECT FROM students_student AS student WHERE student.id = student_id)"
+    f" ELSE student_id = ANY ({VISIBLE_STUDENT_IDS}) END"
+)
 # The table is accessible only inside bypass_row_security().
 NO_ROWS = "false"
