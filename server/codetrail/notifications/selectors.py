@@ -47,7 +47,7 @@ def get_disabled_types(*, user_ids: Iterable[UUID]) -> defaultdict[UUID, set[str
     preferences = NotificationPreference.objects.filter(user__in=user_ids, enabled=False)
     disabled_types: defaultdict[UUID, set[str]] = defaultdict(set)
     # Only its owner can read a preference.
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         for user_id, notification_type in preferences.values_list("user", "type"):
             disabled_types[user_id].add(notification_type)
     return disabled_types

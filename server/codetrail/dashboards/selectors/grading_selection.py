@@ -1,7 +1,8 @@
 """Selects the class and date on which Grading opens."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime, time
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import OuterRef, QuerySet, Subquery
@@ -16,11 +17,13 @@ from codetrail.scheduling.models import CourseClass, Lesson
 from codetrail.students.name_search import build_sort_key
 
 
-@dataclass(frozen=True)
-class GradingClass:
-    course_class: CourseClass
-    # Today's lesson, or else the latest earlier one.
-    lesson: Lesson | None
+class GradingClass(NamedTuple):
+    id: UUID
+    name: str
+    teacher_id: UUID | None
+    teacher_name: str | None
+    # Of today's lesson, or else of the latest earlier one.
+    lesson_starts_at: datetime | None
 
 
 @dataclass(frozen=True)
@@ -41,10 +44,10 @@ def get_grading(
         course_class = get_object_or_404(CourseClass, id=class_id)
         lesson = _get_past_lessons(today).filter(course_class=course_class).last()
     elif classes:
-        all_classes = [item.course_class for item in classes]
-        own_classes = [item for item in all_classes if item.teacher_id == teacher.id]
-        lesson = _find_current_lesson(classes=own_classes or all_classes, today=today)
-        course_class = lesson.course_class if lesson else (own_classes or all_classes)[0]
+        own_classes = [item for item in classes if item.teacher_id == teacher.id]
+        class_ids = [item.id for item in own_classes or classes]
+        lesson = _find_current_lesson(class_ids=class_ids, today=today)
+        course_class = lesson.course_class if lesson else CourseClass.objects.get(id=class_ids[0])
     else:
         return Grading(classes=[], sheet=None)
 
@@ -64,31 +67,30 @@ def _get_past_lessons(today: date) -> QuerySet[Lesson]:
 
 def _list_classes(*, teacher: User, today: date) -> list[GradingClass]:
     class_lessons = _get_past_lessons(today).filter(course_class=OuterRef("id"))
-    classes = (
-        teacher.get_academy()
-        .classes.filter(archived=False)
-        .select_related("teacher")
-        .annotate(lesson_id=Subquery(class_lessons.order_by("-date").values("id")[:1]))
+    latest_start = Subquery(class_lessons.order_by("-date").values("starts_at")[:1])
+    academy = teacher.get_academy()
+    rows = academy.classes.filter(archived=False).values_list(
+        "id", "name", "teacher", "teacher__display_name", latest_start
     )
-    lessons = Lesson.objects.in_bulk([item.lesson_id for item in classes])
+    midnight = datetime.combine(today, time.min, academy.get_zone())
 
-    def get_sort_key(item: GradingClass) -> tuple[bool, bool, float, str]:
-        start = item.lesson.starts_at if item.lesson and item.lesson.date == today else None
+    def get_sort_key(item: GradingClass) -> tuple[bool, bool, datetime, str]:
+        start = item.lesson_starts_at
+        today_start = start if start and start >= midnight else None
         return (
-            start is None,
-            item.course_class.teacher_id != teacher.id,
-            start.timestamp() if start else 0,
-            build_sort_key(item.course_class.name),
+            today_start is None,
+            item.teacher_id != teacher.id,
+            today_start or midnight,
+            build_sort_key(item.name),
         )
 
-    items = [GradingClass(item, lessons.get(item.lesson_id)) for item in classes]
-    return sorted(items, key=get_sort_key)
+    return sorted((GradingClass(*row) for row in rows), key=get_sort_key)
 
 
-def _find_current_lesson(*, classes: list[CourseClass], today: date) -> Lesson | None:
+def _find_current_lesson(*, class_ids: list[UUID], today: date) -> Lesson | None:
     """Return the lesson that started last. An early arrival starts the day's first lesson."""
     lessons = (
-        _get_past_lessons(today).filter(course_class__in=classes).select_related("course_class")
+        _get_past_lessons(today).filter(course_class__in=class_ids).select_related("course_class")
     )
     started_lesson = lessons.filter(starts_at__lte=timezone.now()).last()
     if started_lesson and started_lesson.date == today:

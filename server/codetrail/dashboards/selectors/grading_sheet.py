@@ -30,6 +30,7 @@ from codetrail.scheduling.models import CourseClass, Lesson
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Student
 from codetrail.students.name_search import build_sort_key
+from codetrail.students.selectors.namesakes import find_namesake_labels, get_student_names
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,12 +74,14 @@ def get_grading_sheet(
     roster = get_grading_roster(course_class=course_class, sheet_date=sheet_date, lesson=lesson)
     entries = list(get_entries().filter(course_class=course_class, date=sheet_date))
     units = _list_units(set(roster.course_ids.values()) or {course_class.course_id}, entries)
+    student_names = get_student_names()
     students = _list_grading_students(
         course_class=course_class,
         sheet_date=sheet_date,
         roster=roster,
         entries={entry.student_id: entry for entry in entries},
         units=units,
+        student_names=student_names,
         today=teacher.get_academy().get_local_date(),
     )
     shared = get_shared_values(course_class=course_class, sheet_date=sheet_date)
@@ -91,7 +94,7 @@ def get_grading_sheet(
         shared=shared,
         shared_version=calculate_shared_version(shared),
         students=students,
-        recent_phrases=get_recent_phrases(teacher=teacher),
+        recent_phrases=get_recent_phrases(teacher=teacher, student_names=student_names.values()),
     )
 
 
@@ -119,12 +122,14 @@ def _list_grading_students(
     roster: GradingRoster,
     entries: dict[UUID, GradeEntry],
     units: list[Unit],
+    student_names: dict[UUID, str],
     today: date,
 ) -> list[GradingStudent]:
     students = Student.objects.filter(
         Q(id__in=roster.course_ids, archived=False) | Q(id__in=entries)
     ).prefetch_related("consents")
     student_ids = [student.id for student in students]
+    labels = find_namesake_labels(student_names, labelled_names=[item.name for item in students])
     entry_ids = [entry.id for entry in entries.values()]
     exclusion_ids = get_exclusion_ids(course_class=course_class, sheet_date=sheet_date)
     included_ids = (roster.get_attending_ids() - exclusion_ids.keys()) | entries.keys()
@@ -146,7 +151,7 @@ def _list_grading_students(
         statuses = {change.unit_id: change.status for change in prior_changes.get(student.id, [])}
         return GradingStudent(
             id=student.id,
-            name=student.name,
+            name=labels.get(student.id, student.name),
             course_id=course_id,
             is_on_roster=student.id in roster.attendance_statuses,
             attendance_status=roster.attendance_statuses.get(student.id),

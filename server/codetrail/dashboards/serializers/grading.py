@@ -9,7 +9,6 @@ from codetrail.learning.serializers.grade_entries import (
     SharedGradesSerializer,
 )
 from codetrail.learning.serializers.homework import PreviousHomeworkSerializer
-from codetrail.students.serializers.labels import StudentLabelField
 
 
 class GradingQuerySerializer(serializers.Serializer):
@@ -18,13 +17,10 @@ class GradingQuerySerializer(serializers.Serializer):
 
 
 class GradingClassSerializer(serializers.Serializer):
-    id = serializers.UUIDField(source="course_class.id")
-    name = serializers.CharField(source="course_class.name")
-    teacher_name = serializers.CharField(
-        source="course_class.teacher.display_name", allow_null=True
-    )
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    teacher_name = serializers.CharField(allow_null=True)
     lesson_starts_at = serializers.DateTimeField(
-        source="lesson.starts_at",
         allow_null=True,
         help_text="The start of today's lesson, or else of the latest earlier one.",
     )
@@ -37,7 +33,7 @@ class GradingUnitSerializer(UnitLabelSerializer):
 
 class GradingStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = StudentLabelField(id_source="id")
+    name = serializers.CharField()
     course_id = serializers.UUIDField()
     is_on_roster = serializers.BooleanField(
         help_text="False for a student of the class who does not come on the sheet's date."

@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date
 from itertools import islice
@@ -11,7 +11,7 @@ from uuid import UUID
 from codetrail.accounts.models import User
 from codetrail.courses.models import Unit
 from codetrail.learning.models import Feedback
-from codetrail.learning.name_mentions import contains_name, split_name
+from codetrail.learning.name_mentions import NameFinder
 from codetrail.learning.problems import normalize_problem_title
 from codetrail.learning.selectors.feedback_feed import FEEDBACK_ORDERING
 
@@ -45,18 +45,18 @@ def get_last_comments(*, student_ids: Collection[UUID], sheet_date: date) -> dic
     return dict(latest_rows.values_list("student_id", "comment"))
 
 
-def get_recent_phrases(*, teacher: User) -> RecentPhrases:
-    rows = Feedback.objects.filter(teacher=teacher).order_by("-created_at")[:RECENT_ROW_COUNT]
-    names = teacher.get_academy().students.values_list("name", flat=True)
-    name_parts = {part for name in names for part in split_name(name)}
+def get_recent_phrases(*, teacher: User, student_names: Iterable[str]) -> RecentPhrases:
+    feedback = Feedback.objects.filter(teacher=teacher).order_by("-created_at")
+    rows = feedback.values_list("comment", "strengths", "improvements", named=True)[:RECENT_ROW_COUNT]
+    name_finder = NameFinder(student_names)
     return RecentPhrases(
-        comment=_select_phrases([row.comment for row in rows], name_parts),
-        strengths=_select_phrases([row.strengths for row in rows], name_parts),
-        improvements=_select_phrases([row.improvements for row in rows], name_parts),
+        comment=_select_phrases([row.comment for row in rows], name_finder),
+        strengths=_select_phrases([row.strengths for row in rows], name_finder),
+        improvements=_select_phrases([row.improvements for row in rows], name_finder),
     )
 
 
-def _select_phrases(texts: list[str], name_parts: set[str]) -> list[str]:
+def _select_phrases(texts: list[str], name_finder: NameFinder) -> list[str]:
     """Return the most frequent short sentences. One that names any student is not reusable."""
     counts = Counter(
         sentence.removesuffix(".")
@@ -65,6 +65,6 @@ def _select_phrases(texts: list[str], name_parts: set[str]) -> list[str]:
         if 1 < len(sentence) <= MAX_PHRASE_LENGTH
     )
     phrases = (
-        phrase for phrase, _ in counts.most_common() if not contains_name(phrase, name_parts)
+        phrase for phrase, _ in counts.most_common() if not name_finder.contains_name(phrase)
     )
     return list(islice(phrases, MAX_PHRASE_COUNT))

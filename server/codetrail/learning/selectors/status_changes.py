@@ -61,16 +61,16 @@ def _get_work_changes(
         (Assessment.objects.exclude(entry__in=excluded_entry_ids), "taken_at"),
         (ProblemAttempt.objects.exclude(entry__in=excluded_entry_ids), "date"),
     ]
+    first_ranges, *other_ranges = [
+        rows.filter(scope, **{f"{date_field}__lte": last_date})
+        .values_list("student_id", "unit_id")
+        .annotate(first_date=Min(date_field), last_date=Max(date_field))
+        for rows, date_field in sources
+    ]
     changes: ChangesByStudent = defaultdict(list)
-    for rows, date_field in sources:
-        date_ranges = (
-            rows.filter(scope, **{f"{date_field}__lte": last_date})
-            .values_list("student_id", "unit_id")
-            .annotate(Min(date_field), Max(date_field))
+    for student_id, unit_id, *work_dates in first_ranges.union(*other_ranges):
+        changes[student_id].extend(
+            StatusChange(unit_id, UnitStatus.IN_PROGRESS, is_class_wide=True, date=work_date)
+            for work_date in work_dates
         )
-        for student_id, unit_id, *work_dates in date_ranges:
-            changes[student_id].extend(
-                StatusChange(unit_id, UnitStatus.IN_PROGRESS, is_class_wide=True, date=work_date)
-                for work_date in work_dates
-            )
     return changes

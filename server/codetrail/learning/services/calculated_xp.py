@@ -17,6 +17,8 @@ def update_calculated_xp(
     entry_ids = {entry.id for entry in saved_entries}
     entry_ids.update(change.entry_id for change in changes if change.status == UnitStatus.COMPLETED)
     entries = list(get_entries().filter(id__in=entry_ids, is_xp_typed=False))
+    if not entries:
+        return
     completion_counts = _count_first_completions(entries)
     sessions = [
         StudySession(

@@ -243,6 +243,8 @@ def _delete_blank_done_entries(grades_by_entry: GradesByEntry, stored_entries: E
         for entry in stored_entries
         if hasattr(entry, "homework") and not grades_by_entry[entry].homework
     ]
+    if not done_entry_ids:
+        return
     done_entries = get_entries().filter(id__in=[id_ for id_ in done_entry_ids if id_])
     if blank_ids := [entry.id for entry in done_entries if read_grades(entry).is_blank()]:
         delete_rows(GradeEntry.objects.filter(id__in=blank_ids))

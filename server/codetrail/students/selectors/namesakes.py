@@ -1,4 +1,5 @@
 from collections import Counter, defaultdict
+from collections.abc import Iterable, Mapping
 from datetime import date
 from uuid import UUID
 
@@ -9,19 +10,33 @@ from codetrail.core.unreadable_values import is_readable
 from codetrail.students.models import Student
 
 
+def get_student_names() -> dict[UUID, str]:
+    """Return, by id, the names of the students whom the request's user may read."""
+    academy_id = Func(function="get_current_academy_id", output_field=UUIDField())
+    return dict(Student.objects.filter(academy_id=academy_id).values_list("id", "name"))
+
+
 def get_namesake_labels() -> dict[UUID, str]:
     """Return a distinct label, such as "Mina Park (2016)", for each student who shares a name.
 
     Only students whom the request's user may read count, so a label reveals no other family.
     """
-    academy_id = Func(function="get_current_academy_id", output_field=UUIDField())
-    students = Student.objects.filter(academy_id=academy_id).order_by("created_at", "id")
-    names = {}
+    names = get_student_names()
+    return find_namesake_labels(names, labelled_names=names.values())
+
+
+def find_namesake_labels(names: Mapping[UUID, str], *, labelled_names: Iterable[str]) -> dict[UUID, str]:
+    """Like `get_namesake_labels`, for `labelled_names`. `names` is from `get_student_names`."""
+    keys = {student_id: name.casefold() for student_id, name in names.items()}
+    key_counts = Counter(keys.values())
+    shared_keys = {key for key in map(str.casefold, labelled_names) if key_counts[key] > 1}
+    students = Student.objects.filter(
+        id__in=[student_id for student_id, key in keys.items() if key in shared_keys]
+    ).order_by("created_at", "id")
     groups: defaultdict[str, dict[UUID, date]] = defaultdict(dict)
-    for student_id, name, birth_date in students.values_list("id", "name", "birth_date"):
-        if is_readable(name) and is_readable(birth_date):
-            names[student_id] = name
-            groups[name.casefold()][student_id] = birth_date
+    for student_id, birth_date in students.values_list("id", "birth_date"):
+        if is_readable(names[student_id]) and is_readable(birth_date):
+            groups[keys[student_id]][student_id] = birth_date
     return {
         student_id: f"{names[student_id]} ({suffix})"
         for birth_dates in groups.values()
