@@ -62,7 +62,7 @@ def kill_process_group(process: subprocess.Popen[bytes]) -> None:
 
 @contextmanager
 def run_process(
-    command: Sequence[str], *, environment: Environment = None
+    command: Sequence[str], *, environment: Environment = None, stdout: int | None = None
 ) -> Iterator[subprocess.Popen[bytes]]:
     variables = {
         **os.environ,
@@ -70,7 +70,7 @@ def run_process(
         "DATABASE_URL": get_database_url(),
         **(environment or {}),
     }
-    process = subprocess.Popen(command, cwd=settings.BASE_DIR, env=variables, process_group=0)
+    process = subprocess.Popen(command, cwd=settings.BASE_DIR, env=variables, stdout=stdout, process_group=0)
     try:
         yield process
     finally:
@@ -107,5 +107,6 @@ def run_beat_process(*, environment: Environment = None) -> Iterator[subprocess.
 
 def send_task(task_name: str, *, environment: Environment = None) -> None:
     """Enqueue a task for the worker that `run_worker_process` starts."""
-    with run_process([*CELERY_COMMAND, "call", task_name], environment=environment) as process:
+    command = [*CELERY_COMMAND, "call", task_name]
+    with run_process(command, environment=environment, stdout=subprocess.DEVNULL) as process:
         process.wait()

@@ -12,13 +12,12 @@ from codetrail.realtime.rooms import get_user_room
 
 def emit_to_users(event: Event, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
     is_recipient = Q(user_id__in=list(user_ids))
-    emit_on_commit(event, lambda: [_build_message(payload, list_user_rooms(is_recipient))])
+    emit_on_commit(lambda: [_build_message(event, payload, list_user_rooms(is_recipient))])
 
 
 def emit_to_staff(event: Event, payload: Payload, *, academy_id: UUID) -> None:
-    emit_on_commit(
-        event, lambda: [_build_message(payload, list_staff_rooms(academy_id=academy_id))]
-    )
+    is_staff = Q(user__academy=academy_id, user__role__in=STAFF_ROLES)
+    emit_on_commit(lambda: [_build_message(event, payload, list_user_rooms(is_staff))])
 
 
 def emit_academy_changed(*, academy_id: UUID) -> None:
@@ -38,24 +37,17 @@ def emit_sessions_ended(*, user_ids: Iterable[UUID]) -> None:
     """
     with bypass_row_security():
         rooms = list_user_rooms(Q(user_id__in=list(user_ids)))
-    emit_on_commit(Event.ACCOUNT_CHANGED, lambda: [_build_message({}, rooms)])
-
-
-def list_sessions(condition: Q) -> list[tuple[UUID, UUID]]:
-    """Return the id and the user id of each valid session that matches `condition`."""
-    return list(SessionToken.objects.filter_valid().filter(condition).values_list("id", "user_id"))
+    emit_on_commit(lambda: [_build_message(Event.ACCOUNT_CHANGED, {}, rooms)])
 
 
 def list_user_rooms(condition: Q) -> list[str]:
+    """Return the room of each valid session that matches `condition`."""
+    sessions = SessionToken.objects.filter_valid().filter(condition)
     return [
         get_user_room(user_id=user_id, session_id=session_id)
-        for session_id, user_id in list_sessions(condition)
+        for session_id, user_id in sessions.values_list("id", "user_id")
     ]
 
 
-def list_staff_rooms(*, academy_id: UUID) -> list[str]:
-    return list_user_rooms(Q(user__academy=academy_id, user__role__in=STAFF_ROLES))
-
-
-def _build_message(payload: Payload, rooms: list[str]) -> EventMessage:
-    return EventMessage({**payload, **get_broadcast_fields(session_count=len(rooms))}, rooms)
+def _build_message(event: Event, payload: Payload, rooms: list[str]) -> EventMessage:
+    return EventMessage(event, {**payload, **get_broadcast_fields(session_count=len(rooms))}, rooms)

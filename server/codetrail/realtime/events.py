@@ -37,11 +37,12 @@ class Event(StrEnum):
 
 @dataclass(frozen=True)
 class EventMessage:
+    event: Event
     payload: Payload
     rooms: list[str]
 
 
-def emit_on_commit(event: Event, list_messages: Callable[[], list[EventMessage]]) -> None:
+def emit_on_commit(list_messages: Callable[[], list[EventMessage]]) -> None:
     """Call `list_messages` after the current transaction commits, and publish its result.
 
     Recipients are therefore resolved at that moment. A failure is logged and does not fail the
@@ -52,7 +53,7 @@ def emit_on_commit(event: Event, list_messages: Callable[[], list[EventMessage]]
         with bypass_row_security():
             messages = list_messages()
         for message in messages:
-            publish_event(event, message.payload, message.rooms)
+            publish_event(message.event, message.payload, message.rooms)
 
     transaction.on_commit(publish_messages, robust=True)
 

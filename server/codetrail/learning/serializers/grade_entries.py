@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -60,7 +62,12 @@ class GradeEntrySerializer(serializers.Serializer):
 
     @extend_schema_field(UnitGradesSerializer(many=True))
     def get_units(self, entry: GradeEntry) -> object:
-        return UnitGradesSerializer(read_unit_grades(entry), many=True).data
+        return [self._unit_serializer.to_representation(unit) for unit in read_unit_grades(entry)]
+
+    # Creating a serializer costs more than running it, so a list's entries share one.
+    @cached_property
+    def _unit_serializer(self) -> UnitGradesSerializer:
+        return UnitGradesSerializer()
 
 
 class GradeHistoryEntrySerializer(GradeEntrySerializer):

@@ -5,7 +5,7 @@ from codetrail.learning.models import GradeEntry
 from codetrail.learning.serializers.grade_entries import GradeEntrySerializer
 from codetrail.learning.services.entry_changes import EntryChange
 from codetrail.realtime.events import Event, Payload
-from codetrail.students.events import emit_for_students
+from codetrail.students.events import emit_events_for_students
 
 BLANK_RESULTS: Payload = {
     "minutes": None,
@@ -35,10 +35,9 @@ def emit_entry_events(
         elif change.grades.feedback not in (None, change.stored_grades.feedback):
             edited_feedback[student_id] = records[student_id]["feedback"]
 
-    for event, payloads in [
-        (Event.PROGRESS_UPDATED, changed_entries),
-        (Event.FEEDBACK_CREATED, created_feedback),
-        (Event.FEEDBACK_CHANGED, edited_feedback),
-    ]:
-        if payloads:
-            emit_for_students(event, payloads, academy_id=academy_id)
+    payloads_by_event = {
+        Event.PROGRESS_UPDATED: changed_entries,
+        Event.FEEDBACK_CREATED: created_feedback,
+        Event.FEEDBACK_CHANGED: edited_feedback,
+    }
+    emit_events_for_students(payloads_by_event, academy_id=academy_id)
