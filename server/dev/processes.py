@@ -70,7 +70,9 @@ def run_process(
         "DATABASE_URL": get_database_url(),
         **(environment or {}),
     }
-    process = subprocess.Popen(command, cwd=settings.BASE_DIR, env=variables, stdout=stdout, process_group=0)
+    process = subprocess.Popen(
+        command, cwd=settings.BASE_DIR, env=variables, stdout=stdout, process_group=0
+    )
     try:
         yield process
     finally:

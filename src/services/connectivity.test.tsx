@@ -1,3 +1,4 @@
+import { addEventListener } from "@react-native-community/netinfo";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
@@ -34,6 +35,27 @@ function endOutage() {
   mockOperation("getAccount", buildParentAccount());
   mockOperation("getHome", buildHome({ courses: [buildEnrolledCourse({ percent: 50 })] }));
 }
+
+function reportNetworks(...types: string[]) {
+  const [listener] = jest.mocked(addEventListener).mock.lastCall;
+  types.forEach((type) => listener({ type, isConnected: type !== "none" }));
+}
+
+test("the loss of the network shows the offline banner", async () => {
+  disconnectApiServer();
+
+  reportNetworks("wifi", "none");
+
+  expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+test("only a change of the network sends a probe", async () => {
+  const probes = mockOperation("getHealth");
+
+  reportNetworks("wifi", "wifi", "cellular");
+
+  await waitFor(() => expect(probes).toHaveLength(1));
+});
 
 test("requests have a timeout of 15 seconds", async () => {
   const timeouts = [];

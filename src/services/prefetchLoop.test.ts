@@ -38,6 +38,17 @@ test("a prefetch that an outage prevented runs 10 seconds later", async () => {
   expect(prefetch).toHaveBeenCalledTimes(1);
 });
 
+test("the delay of a prevented prefetch doubles while the outage lasts", async () => {
+  markServerUnreachable();
+  startPrefetchLoop([prefetch]);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  markServerReachable();
+  await jest.advanceTimersByTimeAsync(19_000);
+
+  expect(prefetch).not.toHaveBeenCalled();
+});
+
 test("a loop that is stopped during a prefetch starts no other", async () => {
   const stopLoop = startPrefetchLoop([async () => stopLoop(), prefetch]);
 

@@ -6,11 +6,12 @@ import { waitForRequests } from "./refetchScheduler";
 export const PREFETCH_INTERVAL_MS = 5 * 60_000;
 // An event or a write invalidates a query, which makes it stale at any age.
 export const PREFETCH_OPTIONS = { staleTime: 15 * 60_000 };
-const OFFLINE_RETRY_DELAY_MS = 10_000;
+const FIRST_RETRY_DELAY_MS = 10_000;
 
 /** Runs `prefetches` one at a time, now and then periodically. Returns a function that stops. */
 export function startPrefetchLoop(prefetches: (() => Promise<unknown>)[]): () => void {
   let isStopped = false;
+  let retryCount = 0;
   let timeout = setTimeout(runPrefetches);
 
   async function runPrefetches() {
@@ -24,12 +25,19 @@ export function startPrefetchLoop(prefetches: (() => Promise<unknown>)[]): () =>
       await Promise.allSettled([prefetch()]);
     }
     if (!isStopped) {
-      const { isOffline } = useConnectionStore.getState();
-      timeout = setTimeout(
-        runPrefetches,
-        isOffline ? OFFLINE_RETRY_DELAY_MS : PREFETCH_INTERVAL_MS,
-      );
+      timeout = setTimeout(runPrefetches, calculateNextDelay());
     }
+  }
+
+  // Without the backoff, all apps would prefetch within seconds of the end of a long outage.
+  function calculateNextDelay(): number {
+    if (!useConnectionStore.getState().isOffline) {
+      retryCount = 0;
+      return PREFETCH_INTERVAL_MS;
+    }
+    const delayMs = FIRST_RETRY_DELAY_MS * 2 ** retryCount;
+    retryCount += 1;
+    return Math.min(delayMs, PREFETCH_INTERVAL_MS);
   }
 
   return () => {

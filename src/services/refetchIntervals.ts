@@ -10,21 +10,21 @@ export const ACCOUNT_REFETCH_INTERVAL_MS = 5 * 60_000;
 // No event marks the start of a lesson or the end of its grace period.
 export const TODAY_REFETCH_INTERVAL_MS = 20_000;
 const POLLING_INTERVAL_MS = 60_000;
-// Below the age at which `useLastKnownTime` no longer treats data as live.
-const CONNECTED_INTERVAL_MS = 4 * 60_000;
-// Keeps the apps of a lesson's families from refetching at the same moment.
-const PHASE_CHANGE_JITTER_MS = Math.random() * POLLING_INTERVAL_MS;
+// With the jitter, below the age at which `useLastKnownTime` no longer treats data as live.
+export const CONNECTED_INTERVAL_MS = 3 * 60_000;
+// An outage or the start of a lesson would otherwise make many apps refetch at the same moment.
+const JITTER_MS = Math.random() * 60_000;
 
 /** While the socket delivers events, a refetch only covers a lost one. */
 export function getRefetchInterval({ state }: { state: QueryState }): number {
   const isLive = useConnectionStore.getState().isSocketConnected && state.status === "success";
-  return isLive ? CONNECTED_INTERVAL_MS : POLLING_INTERVAL_MS;
+  return (isLive ? CONNECTED_INTERVAL_MS : POLLING_INTERVAL_MS) + JITTER_MS;
 }
 
 /** Home is also refetched after a lesson starts or ends, which no event marks. */
 export function getHomeRefetchInterval({ state }: { state: QueryState<Home> }): number {
   const phaseChangeTime = state.data ? getNextPhaseChangeTime(state.data) : Infinity;
-  const delayMs = phaseChangeTime + PHASE_CHANGE_JITTER_MS - state.dataUpdatedAt;
+  const delayMs = phaseChangeTime + JITTER_MS - state.dataUpdatedAt;
   return Math.min(getRefetchInterval({ state }), Math.max(delayMs, POLLING_INTERVAL_MS));
 }
 

@@ -19,7 +19,9 @@ def emit_receipt_changed(*, conversation: Conversation, reader: User) -> None:
     )
 
 
-def _build_event_message(event: Event, conversation: Conversation, session_filter: Q) -> EventMessage:
+def _build_event_message(
+    event: Event, conversation: Conversation, session_filter: Q
+) -> EventMessage:
     is_reader = Q(user_id__in=get_reader_ids(conversation=conversation))
     payload = {"student_id": str(conversation.student_id)}
     return EventMessage(event, payload, list_user_rooms(is_reader & session_filter))

@@ -7,7 +7,7 @@ from codetrail.accounts.events import emit_account_changed, emit_to_staff
 from codetrail.accounts.models import STAFF_ROLES, SessionToken, User
 from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
-from codetrail.realtime.rooms import get_student_room
+from codetrail.realtime.rooms import get_student_room, get_user_room
 from codetrail.students.models import GuardianLink, Student
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
 from codetrail.students.serializers.students import StudentSerializer
@@ -18,7 +18,9 @@ def emit_for_students(event: Event, payloads: Mapping[UUID, Payload], *, academy
     emit_events_for_students({event: payloads}, academy_id=academy_id)
 
 
-def emit_events_for_students(payloads_by_event: Mapping[Event, Mapping[UUID, Payload]], *, academy_id: UUID) -> None:
+def emit_events_for_students(
+    payloads_by_event: Mapping[Event, Mapping[UUID, Payload]], *, academy_id: UUID
+) -> None:
     """Like `emit_for_students`, with one lookup of the recipients for all events."""
 
     def list_messages() -> list[EventMessage]:

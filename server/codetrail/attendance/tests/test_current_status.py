@@ -69,3 +69,9 @@ def test_excused_second_lesson_does_not_hide_the_arrival(student, lesson, evenin
     AttendanceFactory(student=student, lesson=evening_lesson, status="excused")
 
     assert get_status(student).today.lesson_id == lesson.id
+
+
+def test_next_lesson_is_found_after_a_long_closure(student, academy, june_lessons):
+    ClosureFactory(academy=academy, start_date=date(2026, 6, 1), end_date=date(2026, 6, 21))
+
+    assert get_status(student).next_lesson.date == date(2026, 6, 22)

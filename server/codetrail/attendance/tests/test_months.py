@@ -111,6 +111,15 @@ def test_trend_has_six_months_with_gaps(parent_client, student, course_class):
     ]
 
 
+def test_trend_omits_an_absence_from_a_closed_lesson(parent_client, student, academy, june_lessons):
+    create_rows(student, june_lessons[:2], ["absent", "present"])
+    ClosureFactory(academy=academy, start_date=june_lessons[0].date)
+
+    trend = fetch_month(parent_client, student, "2026-07")["trend"]
+
+    assert trend[-2] == {"month": "2026-06", "rate": 100}
+
+
 def test_month_defaults_to_that_of_the_academy(parent_client, student, set_clock):
     set_clock("00:30", "2026-07-01")
 

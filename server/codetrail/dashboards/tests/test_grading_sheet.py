@@ -197,7 +197,7 @@ def test_query_count_does_not_grow_with_students(teacher_client, course_class, a
     expected_count = count_queries(get_grading)
 
     for unit in units:
-        student = create_student(course_class, "Cleo")
+        student = create_student(course_class, f"Cleo {unit.seq}")
         AssessmentFactory(student=student, unit=unit, entry__course_class=course_class)
 
     assert count_queries(get_grading) == expected_count

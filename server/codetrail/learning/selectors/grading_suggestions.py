@@ -47,7 +47,9 @@ def get_last_comments(*, student_ids: Collection[UUID], sheet_date: date) -> dic
 
 def get_recent_phrases(*, teacher: User, student_names: Iterable[str]) -> RecentPhrases:
     feedback = Feedback.objects.filter(teacher=teacher).order_by("-created_at")
-    rows = feedback.values_list("comment", "strengths", "improvements", named=True)[:RECENT_ROW_COUNT]
+    rows = feedback.values_list("comment", "strengths", "improvements", named=True)[
+        :RECENT_ROW_COUNT
+    ]
     name_finder = NameFinder(student_names)
     return RecentPhrases(
         comment=_select_phrases([row.comment for row in rows], name_finder),

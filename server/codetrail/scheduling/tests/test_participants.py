@@ -4,7 +4,12 @@ import pytest
 
 from codetrail.scheduling.models import Enrollment, Lesson
 from codetrail.scheduling.selectors.participants import list_participants
-from codetrail.scheduling.tests.factories import BookingFactory, ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.factories import (
+    BookingFactory,
+    ClosureFactory,
+    EnrollmentFactory,
+    LessonFactory,
+)
 
 
 @pytest.fixture
@@ -29,6 +34,13 @@ def list_expected_lessons(request, student):
 
 
 def test_enrolled_student_is_expected(list_expected_lessons, monday_lesson):
+    assert list_expected_lessons() == [monday_lesson]
+
+
+def test_student_who_rejoined_a_class_is_expected(list_expected_lessons, student, monday_lesson):
+    dates = {"started_at": date(2025, 1, 6), "ended_at": date(2025, 1, 31)}
+    EnrollmentFactory(student=student, course_class=monday_lesson.course_class, **dates)
+
     assert list_expected_lessons() == [monday_lesson]
 
 

@@ -25,7 +25,9 @@ def get_namesake_labels() -> dict[UUID, str]:
     return find_namesake_labels(names, labelled_names=names.values())
 
 
-def find_namesake_labels(names: Mapping[UUID, str], *, labelled_names: Iterable[str]) -> dict[UUID, str]:
+def find_namesake_labels(
+    names: Mapping[UUID, str], *, labelled_names: Iterable[str]
+) -> dict[UUID, str]:
     """Like `get_namesake_labels`, for `labelled_names`. `names` is from `get_student_names`."""
     keys = {student_id: name.casefold() for student_id, name in names.items()}
     key_counts = Counter(keys.values())
