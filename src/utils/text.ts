@@ -1,3 +1,4 @@
+const NO_BREAK_SPACE = "\u00A0";
 const HANGUL_NAME = /^[가-힣 ]+$/;
 // Such as the birth year with which the server distinguishes namesakes.
 const TRAILING_REMARK = / \(.*\)$/;
@@ -19,6 +20,10 @@ export function formatPercent(percent: number | null): string {
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", NO_BREAK_SPACE);
 }
 
 /** Returns "Mina" for "Mina Park". A Hangul name starts with its family name, and stays whole. */

@@ -36,7 +36,7 @@ CERTIFIED_STUDENT_NAME = "Jun Park"
 FEATURED_STUDENT_NAME = "Mina Park"
 FEATURED_SCORES = [95, 88, 78, 55, 85]
 FEATURED_STREAK_LENGTH = 3
-FEATURED_WEEK_STREAK_LENGTH = 6
+MIN_FEATURED_WEEK_STREAK = 6
 FEATURED_FEEDBACK = FeedbackContent(
     comment="Mina found the bug in her guessing game by herself, then explained it to the class.",
     attitude=5,
@@ -152,7 +152,7 @@ def _add_featured_results(history: dict[date, Grades], *, today: date) -> None:
     history[last_date] = replace(history[last_date], feedback=FEATURED_FEEDBACK)
     for day_count in range(1, FEATURED_STREAK_LENGTH + 1):
         history.setdefault(today - timedelta(days=day_count), HOME_STUDY)
-    for week_count in range(1, FEATURED_WEEK_STREAK_LENGTH):
+    for week_count in range(1, MIN_FEATURED_WEEK_STREAK):
         history.setdefault(today - timedelta(weeks=week_count, days=1), HOME_STUDY)
 
 

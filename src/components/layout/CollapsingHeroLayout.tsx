@@ -34,10 +34,9 @@ export function CollapsingHeroLayout({ titleBar, details, children }: Collapsing
     opacity: 1 - hiddenHeight.get() / Math.max(detailsHeight, 1),
   }));
   // The margin cancels each change of the header's height, so the scroll view's frame is constant.
-  const bodyStyle = useAnimatedStyle(() => ({
-    marginTop: hiddenHeight.get() - detailsHeight - CORNER_HEIGHT,
-  }));
-  const topPadding = CORNER_HEIGHT + detailsHeight + spacing.md;
+  const bodyStyle = useAnimatedStyle(() => ({ marginTop: hiddenHeight.get() }));
+  const coveredHeight = detailsHeight + CORNER_HEIGHT;
+  const topPadding = coveredHeight + spacing.md;
 
   return (
     <View style={styles.fill}>
@@ -56,11 +55,13 @@ export function CollapsingHeroLayout({ titleBar, details, children }: Collapsing
           </View>
         </View>
       </HeroHeader>
-      <Animated.View style={[styles.fill, bodyStyle]}>
-        <CollapsingHeaderContext value={{ scrollOffset, topPadding }}>
-          {children}
-        </CollapsingHeaderContext>
-      </Animated.View>
+      <View style={[styles.fill, { marginTop: -coveredHeight }]}>
+        <Animated.View style={[styles.fill, bodyStyle]}>
+          <CollapsingHeaderContext value={{ scrollOffset, topPadding }}>
+            {children}
+          </CollapsingHeaderContext>
+        </Animated.View>
+      </View>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { useAcademy } from "@/hooks/account";
 import type { Certificate, CourseProgressDetail } from "@/services/generated/api.schemas";
 import { lightTheme, radii, spacing, useColors } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
-import { formatNumber, joinDetails } from "@/utils/text";
+import { formatNumber, joinDetails, preventLineBreaks } from "@/utils/text";
 
 interface CertificateCardProps {
   detail: CourseProgressDetail;
@@ -46,7 +46,7 @@ export function CertificateCard({ detail, certificate }: CertificateCardProps) {
         {stats.length > 0 && <StatRow stats={stats} />}
         <Divider bold />
         <Text variant="caption" color="textSecondary" isCentered>
-          {joinDetails(academy.name, formatFullDate(certificate.completed_on))}
+          {joinDetails(academy.name, preventLineBreaks(formatFullDate(certificate.completed_on)))}
         </Text>
       </Card>
     </ThemeProvider>
@@ -65,7 +65,13 @@ function listStats(detail: CourseProgressDetail) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xl, paddingTop: spacing.xxl, borderWidth: 3, borderRadius: radii.sheet },
+  card: {
+    padding: spacing.xl,
+    paddingTop: spacing.xxl,
+    borderWidth: 3,
+    borderRadius: radii.sheet,
+    boxShadow: "none",
+  },
   titles: { alignItems: "center", gap: 6 },
   overline: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { CourseProgressDetail, CourseStep } from "@/services/generated/api.schemas";
 import { formatShortDate } from "@/utils/dates";
-import { getFirstName, joinDetails } from "@/utils/text";
+import { getFirstName, joinDetails, preventLineBreaks } from "@/utils/text";
 import { formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 
 import { getLineStyle } from "./lineStyles";
@@ -66,6 +66,6 @@ function describeDate({ status, reached_on }: CourseStep): string | null {
   if (reached_on === null || status === "not_started") {
     return null;
   }
-  const date = formatShortDate(reached_on);
+  const date = preventLineBreaks(formatShortDate(reached_on));
   return status === "completed" ? date : `Since ${date}`;
 }

@@ -8,7 +8,6 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { MonthlyReport } from "@/services/generated/api.schemas";
-import { useColors } from "@/theme";
 import { formatMonth } from "@/utils/months";
 import { formatUnitLabel } from "@/utils/units";
 
@@ -16,7 +15,6 @@ import { MetricsTable } from "./MetricsTable";
 import { ReportCard } from "./ReportCard";
 
 export function ReportContent({ report }: { report: MonthlyReport }) {
-  const colors = useColors();
   const imageRef = useRef<View>(null);
   if (!hasRecords(report)) {
     return (
@@ -29,8 +27,7 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
   }
   return (
     <>
-      {/* The background fills the image's corners, which would otherwise be transparent. */}
-      <View ref={imageRef} collapsable={false} style={{ backgroundColor: colors.background }}>
+      <View ref={imageRef} collapsable={false}>
         <ReportCard report={report} />
       </View>
       <ShareImageButton
