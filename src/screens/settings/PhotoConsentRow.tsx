@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { PhotoConsentPill } from "@/components/consent/PhotoConsentPill";
 import { PhotoConsentSheet } from "@/components/consent/PhotoConsentSheet";
+import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Child } from "@/services/generated/api.schemas";
@@ -14,6 +15,7 @@ export function PhotoConsentRow({ child }: { child: Child }) {
         leading={<IconTile icon="camera-outline" />}
         title="Project photos"
         badge={<PhotoConsentPill status={child.photo_consent_status} />}
+        trailing={<Icon name="chevron-right" size={22} color="textSecondary" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <PhotoConsentSheet child={child} onClose={() => setIsSheetOpen(false)} />}

@@ -13,6 +13,7 @@ def test_parent_without_consent_sees_only_name_and_age(student):
             "name": "Mina Park",
             "age": 10,
             "consent_status": "pending",
+            "photo_consent_status": "unasked",
             "requires_consent": True,
             "has_paper_consent": False,
         }

@@ -16,7 +16,7 @@
   <h2>What we record</h2>
   <ul>
     <li>
-      <strong>Students:</strong> name, birth date, school level, classes, a check-in number for the
+      <strong>Students:</strong> name, birth date, school level, classes, a student number for the
       kiosk at the door, attendance with arrival and departure times, progress, study time, XP,
       problem results, scores, homework, teacher feedback, and projects with their links and code.
       Photos of projects need a separate consent.
