@@ -18,7 +18,11 @@ def build_case_strategy(route, valid_input):
     modes = list(GenerationMode) if has_data else [GenerationMode.POSITIVE]
     path_parameters = _convert_to_json(valid_input.path_parameters)
     strategies = [operation.as_strategy(mode, path_parameters=path_parameters) for mode in modes]
-    return _mix_case(st.one_of(strategies), _convert_to_json(valid_input.data or {}))
+    valid_data = {
+        name: value.read() if isinstance(value, File) else _convert_to_json(value)
+        for name, value in (valid_input.data or {}).items()
+    }
+    return _mix_case(st.one_of(strategies), valid_data)
 
 
 @st.composite
@@ -50,7 +54,4 @@ def _mix_values(draw, generated_value, valid_value):
 
 
 def _convert_to_json(value):
-    def convert_to_text(item):
-        return b"".join(item.chunks()).decode() if isinstance(item, File) else str(item)
-
-    return json.loads(json.dumps(value, default=convert_to_text))
+    return json.loads(json.dumps(value, default=str))
