@@ -107,5 +107,5 @@ test("a gallery of 200 projects requests only the thumbnails near the viewport",
   await pressControl(page, "Projects", "radio");
   await getControl(page, "Photo of Project 5", "img").locator("img").waitFor();
 
-  expect(requestedUrls.filter((url) => url.includes("?copy=")).length).toBeLessThanOrEqual(16);
+  expect(requestedUrls.filter((url) => url.includes("?copy=")).length).toBeLessThanOrEqual(12);
 });

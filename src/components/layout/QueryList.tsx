@@ -28,6 +28,8 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   newItemLabel?: string;
   /** Keeps the focused text input of a row above the keyboard. */
   hasInputs?: boolean;
+  /** How many points beyond the viewport items are rendered. */
+  drawDistance?: number;
   /** The item that is at the top when the list opens. */
   initialIndex?: number;
 }
@@ -42,6 +44,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   newItemLabel,
   hasInputs,
+  drawDistance,
   initialIndex = 0,
   ...stateProps
 }: QueryListProps<Item>) {
@@ -88,6 +91,7 @@ export function QueryList<Item extends { id: string }>({
         ref={listRef}
         data={items}
         initialScrollIndex={opensScrolled ? initialIndex : undefined}
+        drawDistance={drawDistance}
         keyExtractor={(item) => item.id}
         renderItem={renderListItem}
         ListHeaderComponent={

@@ -11,6 +11,8 @@ import { spacing } from "@/theme";
 import { HiddenPhotosBanner } from "./HiddenPhotosBanner";
 import { ProjectTile } from "./ProjectTile";
 
+// About half a row, because each rendered tile requests its thumbnail.
+const DRAW_DISTANCE = 100;
 const SKELETON_ROW_COUNT = 3;
 
 /** A virtualized grid, so only the thumbnails near the viewport are requested. */
@@ -24,6 +26,7 @@ export function ProjectGallery({ student }: { student: Pick<Child, "id" | "name"
       errorTitle={`We couldn’t load ${student.name}’s projects`}
       skeleton={<GallerySkeleton />}
       layout="cards"
+      drawDistance={DRAW_DISTANCE}
       items={query.data && splitIntoRows(query.data, columnCount)}
       renderItem={({ projects }) => (
         <View style={styles.row}>
