@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
+import { openDialer } from "@/components/ui/dialer";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
-import { openDialer } from "@/services/dialer";
 import type { ContactEntry } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { joinDetails } from "@/utils/text";
@@ -55,7 +55,7 @@ interface CallButtonProps {
 
 function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
   if (isUrgent) {
-    return <Button label="Call" icon="phone-outline" isCompact {...controlProps} />;
+    return <Button label="Call" isCompact {...controlProps} />;
   }
   return <IconButton icon="phone-outline" {...controlProps} />;
 }

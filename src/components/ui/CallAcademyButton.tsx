@@ -1,7 +1,7 @@
 import { useAcademy } from "@/hooks/account";
-import { openDialer } from "@/services/dialer";
 
 import { Button } from "./Button";
+import { openDialer } from "./dialer";
 import { IconButton } from "./IconButton";
 
 const LABEL = "Call the academy";

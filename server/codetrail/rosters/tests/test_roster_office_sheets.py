@@ -189,3 +189,7 @@ def test_twins_whose_names_are_anagrams_are_both_new(admin_client):
     roster = "Name,DOB\n김민서,2016-05-02\n김서민,2016-05-02"
 
     assert list_row_values(admin_client, roster, "status") == ["new", "new"]
+
+
+def test_name_of_only_an_apostrophe_letter_is_previewed(admin_client):
+    assert post_preview(admin_client, "Name,DOB\n\u02bb,2016-05-02").status_code == 200

@@ -18,6 +18,19 @@ async function previewPastedCells(reply = buildRosterPreview()) {
   return requests;
 }
 
+test("the template opens in the share sheet", async () => {
+  const content = new Uint8Array([80, 75]);
+  mockOperation("getRosterTemplate", new Response(content));
+  const { sharing } = await renderApp(buildStaffAccount("admin"));
+  await openScreen("RosterImport");
+
+  await pressControl(/Get a template/);
+
+  await waitFor(() =>
+    expect(sharing.shareFile).toHaveBeenCalledWith("Codetrail roster.xlsx", content),
+  );
+});
+
 test("a rejected roster shows the cause", async () => {
   await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
 

@@ -28,9 +28,10 @@ export function RemoveContactButton({
   });
 
   function confirmRemoval(shownContact: Contact, title: string) {
+    const { name, relation, phone_number: phoneNumber } = shownContact;
     requestConfirmation({
       title,
-      message: joinDetails(shownContact.name, shownContact.relation, shownContact.phone_number),
+      message: `${joinDetails(name, relation)}\n${phoneNumber}`,
       confirmLabel: "Remove",
       isDestructive: true,
       onConfirm() {

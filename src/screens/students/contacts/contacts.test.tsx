@@ -81,7 +81,7 @@ test("removing a contact that a colleague has edited asks again", async () => {
   await pressControl("Remove contact");
   await pressControl("Remove");
 
-  expect(await screen.findByText("Sunja Lee · Grandmother · 010-2345-6789")).toBeOnTheScreen();
+  expect(await screen.findByText("Sunja Lee · Grandmother 010-2345-6789")).toBeOnTheScreen();
 });
 
 test("removing the care note saves a blank text", async () => {
