@@ -23,11 +23,11 @@ import { Confetti } from "./Confetti";
 
 const HEADER_HEIGHT = 76;
 
-export function CertificateScreen({ navigation, route }: StackScreenProps<"Certificate">) {
+export function CertificateScreen({ route }: StackScreenProps<"Certificate">) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { closeScreen } = useScreenExit();
+  const { closeScreen, popToScreen } = useScreenExit();
   const imageRef = useRef<View>(null);
   const query = useCourseProgressQuery(route.params.studentId, route.params.courseId);
   const detail = query.data;
@@ -58,7 +58,7 @@ export function CertificateScreen({ navigation, route }: StackScreenProps<"Certi
               action={
                 <Button
                   label={`See ${getFirstName(detail.student_name)}’s trail`}
-                  onPress={() => navigation.popTo("CourseProgress", route.params)}
+                  onPress={() => popToScreen("CourseProgress", route.params)}
                 />
               }
             />

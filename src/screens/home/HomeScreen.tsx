@@ -20,7 +20,7 @@ import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useHasLargeText } from "@/hooks/windowSize";
 import { useHomeQuery } from "@/queries/home";
 import type { Child, Home } from "@/services/generated/api.schemas";
-import { radii, spacing, useColors } from "@/theme";
+import { radii, useColors } from "@/theme";
 
 import { HomeTitleBar } from "./HomeTitleBar";
 import { HomeworkCard } from "./HomeworkCard";
