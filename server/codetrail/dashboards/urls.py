@@ -1,5 +1,10 @@
 from django.urls import path
 
+from codetrail.dashboards.views.academy_month import (
+    AcademyMonthView,
+    MonthStudentListView,
+    UngradedLessonListView,
+)
 from codetrail.dashboards.views.account import AccountView
 from codetrail.dashboards.views.admin_overview import AdminOverviewView
 from codetrail.dashboards.views.coming_up import ComingUpView
@@ -13,6 +18,9 @@ from codetrail.dashboards.views.today import TodayView, UnscheduledStudentListVi
 
 urlpatterns = [
     path("admin/overview", AdminOverviewView.as_view()),
+    path("admin/month", AcademyMonthView.as_view()),
+    path("admin/month/students", MonthStudentListView.as_view()),
+    path("admin/month/ungraded-lessons", UngradedLessonListView.as_view()),
     path("me", AccountView.as_view()),
     path("students/<uuid:student_id>/home", HomeView.as_view()),
     path(

@@ -123,6 +123,22 @@ class Enrollment(UUIDModel):
         return lesson.date.isoweekday() in self.weekdays
 
 
+class ArchivePeriod(UUIDModel):
+    """A time during which `student` was archived. `restored_on` is null until it ends."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="archive_periods")
+    archived_on = models.DateField()
+    restored_on = models.DateField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="archive_period_one_open", fields=["student"], condition=Q(restored_on=None)
+            ),
+            *build_row_policies("archive_period", rows=IS_VISIBLE_STUDENT, writers=IS_ADMIN),
+        ]
+
+
 class Closure(UUIDModel):
     """Cancels the lessons of `course_class`, or of every class if null, in an inclusive range."""
 

@@ -9,6 +9,7 @@ from codetrail.core.client_ids import AlreadyCreatedError, check_retried_values,
 from codetrail.kiosks.services.student_numbers import assign_student_numbers
 from codetrail.meetings.services.release import cancel_student_meetings
 from codetrail.scheduling.models import CourseClass
+from codetrail.scheduling.services.archive_periods import end_archive_period, start_archive_period
 from codetrail.scheduling.services.enrollments import enroll_students
 from codetrail.scheduling.services.suspensions import (
     resume_bookings,
@@ -74,7 +75,9 @@ def archive_student(*, student: Student) -> TimetableChange:
     with track_timetable_change(academy=academy, student_ids=[student.id]) as change:
         student.archived = True
         student.save(update_fields=["archived"])
-        suspend_enrollments(enrollments=student.enrollments.all(), today=academy.get_local_date())
+        today = academy.get_local_date()
+        start_archive_period(student=student, today=today)
+        suspend_enrollments(enrollments=student.enrollments.all(), today=today)
         suspend_bookings(student=student)
         cancel_student_meetings(student=student)
     emit_student_changed(student=student)
@@ -87,7 +90,9 @@ def restore_student(*, student: Student) -> TimetableChange:
     with track_timetable_change(academy=academy, student_ids=[student.id]) as change:
         student.archived = False
         student.save(update_fields=["archived"])
-        resume_enrollments(enrollments=student.enrollments.all(), today=academy.get_local_date())
+        today = academy.get_local_date()
+        end_archive_period(student=student, today=today)
+        resume_enrollments(enrollments=student.enrollments.all(), today=today)
         resume_bookings(student=student)
     emit_student_changed(student=student)
     return change

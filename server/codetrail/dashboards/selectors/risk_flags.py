@@ -1,26 +1,23 @@
 """The reasons for which a student is listed under "Needs attention"."""
 
 from dataclasses import dataclass
-from datetime import timedelta
-from itertools import takewhile
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import OuterRef, QuerySet, Subquery, Window
 from django.db.models.functions import Rank
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy
-from codetrail.attendance.models import Attendance, AttendanceStatus
+from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.courses.models import Unit
+from codetrail.dashboards.selectors.learning_risks import LearningRisks, get_learning_risks
+from codetrail.dashboards.selectors.recent_attendance import get_recent_attendance
+from codetrail.dashboards.selectors.stalled_units import StalledUnit
 from codetrail.learning.models import Assessment
 from codetrail.learning.scores import ScoreRecord
-from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
+from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 from codetrail.students.selectors.consents import get_consent_missing_ids
-
-MIN_ABSENCE_STREAK = 2
-# Bounds the rows that the Students tab reads, whatever the length of the history.
-ABSENCE_LOOKBACK = timedelta(days=60)
 
 
 @dataclass(frozen=True)
@@ -31,9 +28,18 @@ class LowScore:
 
 
 @dataclass(frozen=True)
+class FeedbackGap:
+    lesson_count: int
+    latest_lesson: Lesson
+
+
+@dataclass(frozen=True)
 class StudentRiskFlags:
     absence_streak: int | None
     low_score: LowScore | None
+    low_attitude_streak: int | None
+    stalled_unit: StalledUnit | None
+    feedback_gap: FeedbackGap | None
 
 
 @dataclass(frozen=True)
@@ -41,52 +47,47 @@ class AcademyRiskFlags:
     consent_missing_ids: set[UUID]
     absence_streaks: dict[UUID, int]
     low_score_ids: set[UUID]
+    learning: LearningRisks
 
     @property
     def student_ids(self) -> set[UUID]:
-        return {*self.consent_missing_ids, *self.absence_streaks, *self.low_score_ids}
+        return {
+            *self.consent_missing_ids,
+            *self.absence_streaks,
+            *self.low_score_ids,
+            *self.learning.student_ids,
+        }
 
 
 def get_academy_risk_flags(*, academy: Academy) -> AcademyRiskFlags:
     students = academy.students.filter(archived=False)
+    today = academy.get_local_date()
+    attendance = get_recent_attendance(
+        students=students, lessons=academy.lessons.all(), today=today
+    )
     return AcademyRiskFlags(
         consent_missing_ids=get_consent_missing_ids(academy=academy),
-        absence_streaks=_get_absence_streaks(academy, students),
+        absence_streaks=attendance.absence_streaks,
         low_score_ids=set(_get_low_scores(students)),
+        learning=get_learning_risks(students=students, attendance=attendance, today=today),
     )
 
 
 def get_student_risk_flags(*, student: Student) -> StudentRiskFlags:
     students = Student.objects.filter(id=student.id, archived=False)
-    absence_streaks = _get_absence_streaks(student.academy, students)
+    today = student.academy.get_local_date()
+    lessons = Lesson.objects.filter(attendances__student=student)
+    attendance = get_recent_attendance(students=students, lessons=lessons, today=today)
     score_record = _get_low_scores(students).get(student.id)
+    learning = get_learning_risks(students=students, attendance=attendance, today=today)
+    gap_length = learning.lessons_without_feedback.get(student.id)
     return StudentRiskFlags(
-        absence_streak=absence_streaks.get(student.id),
+        absence_streak=attendance.absence_streaks.get(student.id),
         low_score=_build_low_score(student, score_record) if score_record else None,
+        low_attitude_streak=learning.low_attitude_streaks.get(student.id),
+        stalled_unit=learning.stalled_units.get(student.id),
+        feedback_gap=_build_feedback_gap(student, gap_length) if gap_length else None,
     )
-
-
-def _get_absence_streaks(academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
-    """Return, by student id, the number of absences since the last attended lesson, if 2 or more.
-
-    An excused lesson, or an absence from a cancelled one, neither extends nor ends a streak.
-    """
-    today = academy.get_local_date()
-    lessons = academy.lessons.filter(date__range=(today - ABSENCE_LOOKBACK, today))
-    # With a subquery in place of these lists, PostgreSQL reads all attendance rows.
-    lesson_ids = list(lessons.values_list("id", flat=True))
-    cancelled_ids = list(lessons.filter(IS_LESSON_CANCELLED).values_list("id", flat=True))
-    rows = (
-        Attendance.objects.filter(student__in=students, lesson__in=lesson_ids)
-        .exclude(status=AttendanceStatus.ABSENT, lesson__in=cancelled_ids)
-        .exclude(status=AttendanceStatus.EXCUSED)
-        .values_list("student_id")
-        .annotate(statuses=ArrayAgg("status", order_by="-lesson__starts_at"))
-    )
-    streaks = {student_id: _count_leading_absences(statuses) for student_id, statuses in rows}
-    return {
-        student_id: count for student_id, count in streaks.items() if count >= MIN_ABSENCE_STREAK
-    }
 
 
 def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
@@ -118,5 +119,8 @@ def _build_low_score(student: Student, record: ScoreRecord) -> LowScore:
     return LowScore(score=record.score, unit=unit, retest_class_id=class_id)
 
 
-def _count_leading_absences(statuses: list[str]) -> int:
-    return len(list(takewhile(lambda status: status == AttendanceStatus.ABSENT, statuses)))
+def _build_feedback_gap(student: Student, lesson_count: int) -> FeedbackGap:
+    attendances = student.attendances.filter(
+        status__in=ATTENDED_STATUSES, lesson__ends_at__lte=timezone.now()
+    )
+    return FeedbackGap(lesson_count, attendances.latest("lesson__starts_at").lesson)

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import date
 from uuid import UUID
 
 from django.db import models
@@ -38,6 +37,9 @@ class StudentRow:
     has_consented_guardian: bool
     absence_streak: int | None
     has_low_score: bool
+    has_low_attitude: bool
+    has_stalled_unit: bool
+    has_feedback_gap: bool
 
 
 @dataclass(frozen=True)
@@ -89,7 +91,8 @@ def _build_rows(
 ) -> list[StudentRow]:
     students = academy.students.in_bulk(student_ids)
     today = academy.get_local_date()
-    class_names = _get_class_names(student_ids, today)
+    enrollments = Enrollment.objects.filter(student_id__in=student_ids)
+    class_names = get_class_names(enrollments.filter_unfinished(today))
     invite_codes = (
         InviteCode.objects.filter_redeemable()
         .filter(student_id__in=student_ids)
@@ -111,6 +114,9 @@ def _build_rows(
             has_consented_guardian=bool(consented_guardian_ids[student_id]),
             absence_streak=risk_flags.absence_streaks.get(student_id),
             has_low_score=student_id in risk_flags.low_score_ids,
+            has_low_attitude=student_id in risk_flags.learning.low_attitude_streaks,
+            has_stalled_unit=student_id in risk_flags.learning.stalled_units,
+            has_feedback_gap=student_id in risk_flags.learning.lessons_without_feedback,
         )
         for student_id in student_ids
         # A concurrent request can delete a student between the queries.
@@ -118,8 +124,8 @@ def _build_rows(
     ]
 
 
-def _get_class_names(student_ids: list[UUID], today: date) -> defaultdict[UUID, list[str]]:
-    enrollments = Enrollment.objects.filter(student_id__in=student_ids).filter_unfinished(today)
+def get_class_names(enrollments: models.QuerySet[Enrollment]) -> defaultdict[UUID, list[str]]:
+    """Return the sorted class names of `enrollments` by student id."""
     rows = enrollments.order_by("course_class__name").values_list(
         "student_id", "course_class__name"
     )

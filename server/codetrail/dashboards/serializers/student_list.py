@@ -27,6 +27,9 @@ class StudentRowSerializer(serializers.Serializer):
     has_consented_guardian = serializers.BooleanField(help_text="Not counting paper consent.")
     absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
     has_low_score = serializers.BooleanField()
+    has_low_attitude = serializers.BooleanField()
+    has_stalled_unit = serializers.BooleanField()
+    has_feedback_gap = serializers.BooleanField()
 
 
 class StudentCountsSerializer(serializers.Serializer):

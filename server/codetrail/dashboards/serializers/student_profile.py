@@ -60,9 +60,26 @@ class LowScoreSerializer(serializers.Serializer):
     )
 
 
+class StalledUnitSerializer(serializers.Serializer):
+    unit_id = serializers.UUIDField()
+    unit_title = serializers.CharField()
+    lesson_count = serializers.IntegerField()
+
+
+class FeedbackGapSerializer(serializers.Serializer):
+    """The attended lessons since the last feedback. `class_id` and `date` are the latest one's."""
+
+    lesson_count = serializers.IntegerField()
+    class_id = serializers.UUIDField(source="latest_lesson.course_class_id")
+    date = serializers.DateField(source="latest_lesson.date")
+
+
 class StudentRiskFlagsSerializer(serializers.Serializer):
     absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
     low_score = LowScoreSerializer(allow_null=True)
+    low_attitude_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 3.")
+    stalled_unit = StalledUnitSerializer(allow_null=True)
+    feedback_gap = FeedbackGapSerializer(allow_null=True)
 
 
 class StudentProfileSerializer(serializers.Serializer):

@@ -1,7 +1,9 @@
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.permissions.route_case import (
+    ALL_ADMINS,
     ALL_PARENTS,
     ALL_STAFF,
+    OWN_ADMIN,
     OWN_STAFF,
     SIGNED_IN_CALLERS,
     Caller,
@@ -19,6 +21,14 @@ def build_input_with_lesson(tenant):
 
 ROUTE_CASES = [
     RouteCase("GET /me", SIGNED_IN_CALLERS),
+    RouteCase("GET /admin/month", ALL_ADMINS),
+    RouteCase("GET /admin/month/students", ALL_ADMINS),
+    RouteCase("GET /admin/month/ungraded-lessons", ALL_ADMINS, omitted_id_fields={"teacher_id"}),
+    RouteCase(
+        "GET /admin/month/ungraded-lessons",
+        OWN_ADMIN,
+        lambda tenant: RouteInput(data={"teacher_id": tenant.course_class.teacher_id}),
+    ),
     RouteCase("GET /admin/overview", ALL_STAFF),
     RouteCase("GET /coming-up", ALL_PARENTS, build_input_with_lesson),
     RouteCase("GET /grading", ALL_STAFF, omitted_id_fields={"class_id"}),

@@ -25,6 +25,11 @@ def build_class_sheet(student: Student) -> Sheet:
     return Sheet("Classes", ["Class", "Course", "Teacher", "From", "Until", "Days"], rows)
 
 
+def build_archive_sheet(student: Student) -> Sheet:
+    rows = student.archive_periods.order_by("archived_on").values_list("archived_on", "restored_on")
+    return Sheet("Time away", ["Left the academy", "Returned"], list(rows))
+
+
 def build_booking_sheet(student: Student) -> Sheet:
     bookings = student.bookings.order_by("lesson__starts_at").values_list(
         "lesson__date", "lesson__course_class__name", "kind", "original_lesson__date"

@@ -17,6 +17,7 @@ def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
     return [
         _build_overview_sheet(link),
         attendance_sheets.build_class_sheet(link.student),
+        attendance_sheets.build_archive_sheet(link.student),
         attendance_sheets.build_booking_sheet(link.student),
         attendance_sheets.build_attendance_sheet(link.student),
         attendance_sheets.build_student_number_sheet(link.student),

@@ -4,7 +4,7 @@ from codetrail.core.deletion import list_reverse_relations
 from codetrail.core.row_security import bypass_row_security
 from codetrail.kiosks.models import StudentNumber
 from codetrail.rosters.models import GuardianInvitation, RemovedGuardian
-from codetrail.scheduling.models import Booking, Enrollment
+from codetrail.scheduling.models import ArchivePeriod, Booking, Enrollment
 from codetrail.students.models import (
     CareNote,
     Consent,
@@ -15,7 +15,7 @@ from codetrail.students.models import (
 )
 
 # What staff enter to set a student up. A row of any other table is a record.
-SETUP_MODELS = {
+SETUP_MODELS = {ArchivePeriod, 
     Booking,
     CareNote,
     Consent,

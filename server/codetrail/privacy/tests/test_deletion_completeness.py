@@ -50,6 +50,7 @@ def list_files(directory):
 @pytest.fixture
 def student_request_id(parent_client, parent, student):
     AbsenceReportFactory(parent=parent, student=student, lesson=student.academy.lessons.first())
+    student.archive_periods.create(archived_on="2026-03-02", restored_on="2026-03-09")
     BookingFactory(student=student, lesson=student.academy.lessons.first())
     return request_deletion(parent_client, student).json()["id"]
 

@@ -27,6 +27,7 @@ EXPORTED_MODELS = {
     "notifications.Notification",
     "projects.Project",
     "projects.ProjectPhoto",
+    "scheduling.ArchivePeriod",
     "scheduling.Booking",
     "scheduling.Enrollment",
     "students.Consent",
