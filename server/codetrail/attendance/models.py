@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models import Q
 from django.utils import timezone
 
 from codetrail.accounts.models import User
@@ -29,6 +30,8 @@ ATTENDED_STATUSES = (AttendanceStatus.PRESENT, AttendanceStatus.LATE)
 class Attendance(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="attendances")
     lesson = models.ForeignKey(Lesson, models.CASCADE, related_name="attendances")
+    # Repeats `lesson.date`, which never changes, so that an index finds a student's latest rows.
+    date = models.DateField()
     status = models.CharField(max_length=16, choices=AttendanceStatus)
     # Also null for an attended day that staff entered later without times.
     arrived_at = models.DateTimeField(null=True)
@@ -45,6 +48,14 @@ class Attendance(UUIDModel):
     changed_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="attendance_by_date", fields=["student", "date"], include=["status", "lesson"]
+            ),
+            models.Index(
+                name="absence_by_date", fields=["student", "date"], condition=Q(status="absent")
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(name="attendance_one_per_lesson", fields=["student", "lesson"]),
             *build_row_policies("attendance", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),

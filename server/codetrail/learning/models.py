@@ -177,6 +177,7 @@ class UnitProgress(UUIDModel):
     objects = ResultManager()
 
     class Meta:
+        indexes = [models.Index(fields=["student", "-reached_on"])]
         constraints = [
             models.UniqueConstraint(name="unit_progress_unique", fields=["student", "unit"]),
             *build_row_policies("unit_progress", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),

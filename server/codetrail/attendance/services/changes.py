@@ -48,7 +48,11 @@ def save_attendance_changes(
     if cleared_student_ids := [record.student_id for record in records if record.status is None]:
         lesson.attendances.filter(student__in=cleared_student_ids).delete()
     Attendance.objects.bulk_create(
-        [Attendance(changed_by=user, **asdict(record)) for record in records if record.status],
+        [
+            Attendance(date=lesson.date, changed_by=user, **asdict(record))
+            for record in records
+            if record.status
+        ],
         update_conflicts=True,
         unique_fields=["student", "lesson"],
         update_fields=UPDATED_FIELD_NAMES,

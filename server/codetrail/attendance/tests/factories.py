@@ -16,6 +16,7 @@ class AttendanceFactory(factory.django.DjangoModelFactory):
 
     lesson = factory.SubFactory(LessonFactory)
     student = factory.SubFactory(StudentFactory, academy=factory.SelfAttribute("..lesson.academy"))
+    date = factory.SelfAttribute("lesson.date")
     status = AttendanceStatus.PRESENT
 
     @factory.lazy_attribute

@@ -65,7 +65,7 @@ GROUP_PREDICATES: dict[str, Callable[[MonthStudent], bool]] = {
 def list_month_students(*, academy: Academy, month: date) -> list[MonthStudent]:
     """A student who leaves and returns within `month` has neither left nor joined in it."""
     month_end = get_month_end(month)
-    status_counts = count_statuses(lessons=academy.lessons.filter(date__range=(month, month_end)))
+    status_counts = count_statuses(academy=academy, month=month)
     connected_ids = _get_connected_ids(academy, month)
 
     def find_latest_date(dates: list[date]) -> date | None:

@@ -10,8 +10,8 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.courses.models import Unit
+from codetrail.dashboards.selectors.absence_streaks import get_absence_streaks
 from codetrail.dashboards.selectors.learning_risks import LearningRisks, get_learning_risks
-from codetrail.dashboards.selectors.recent_attendance import get_recent_attendance
 from codetrail.dashboards.selectors.stalled_units import StalledUnit
 from codetrail.learning.models import Assessment
 from codetrail.learning.scores import ScoreRecord
@@ -62,27 +62,22 @@ class AcademyRiskFlags:
 def get_academy_risk_flags(*, academy: Academy) -> AcademyRiskFlags:
     students = academy.students.filter(archived=False)
     today = academy.get_local_date()
-    attendance = get_recent_attendance(
-        students=students, lessons=academy.lessons.all(), today=today
-    )
     return AcademyRiskFlags(
         consent_missing_ids=get_consent_missing_ids(academy=academy),
-        absence_streaks=attendance.absence_streaks,
+        absence_streaks=get_absence_streaks(students=students, today=today),
         low_score_ids=set(_get_low_scores(students)),
-        learning=get_learning_risks(students=students, attendance=attendance, today=today),
+        learning=get_learning_risks(academy=academy, students=students),
     )
 
 
 def get_student_risk_flags(*, student: Student) -> StudentRiskFlags:
     students = Student.objects.filter(id=student.id, archived=False)
     today = student.academy.get_local_date()
-    lessons = Lesson.objects.filter(attendances__student=student)
-    attendance = get_recent_attendance(students=students, lessons=lessons, today=today)
     score_record = _get_low_scores(students).get(student.id)
-    learning = get_learning_risks(students=students, attendance=attendance, today=today)
-    gap_length = learning.lessons_without_feedback.get(student.id)
+    learning = get_learning_risks(academy=student.academy, students=students)
+    gap_length = learning.feedback_gaps.get(student.id)
     return StudentRiskFlags(
-        absence_streak=attendance.absence_streaks.get(student.id),
+        absence_streak=get_absence_streaks(students=students, today=today).get(student.id),
         low_score=_build_low_score(student, score_record) if score_record else None,
         low_attitude_streak=learning.low_attitude_streaks.get(student.id),
         stalled_unit=learning.stalled_units.get(student.id),

@@ -1,19 +1,19 @@
 """Units on which a student has spent many lessons without starting or completing another."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Count, Max, QuerySet
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.utils import timezone
 
+from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES
 from codetrail.attendance.selectors.rosters import list_roster_entries
-from codetrail.dashboards.selectors.recent_attendance import RecentAttendance
+from codetrail.dashboards.selectors.lesson_counts import build_attended_count
 from codetrail.learning.models import UnitProgress, UnitStatus
-from codetrail.scheduling.models import Enrollment, Lesson
-from codetrail.students.models import Student
+from codetrail.scheduling.models import Enrollment
 
 MIN_LESSONS_ON_UNIT = 6
 
@@ -29,23 +29,21 @@ class StalledUnit:
 
 
 def find_stalled_units(
-    *, students: QuerySet[Student], course_keys: Collection[CourseKey], attendance: RecentAttendance
+    *, academy: Academy, enrollments: QuerySet[Enrollment]
 ) -> dict[UUID, StalledUnit]:
-    """Return, by student id, the stalled unit of `course_keys` that was started first."""
-    progress = UnitProgress.objects.filter(student__in=students, unit__archived=False)
-    latest_rows = progress.values_list("student", "unit__course").annotate(day=Max("reached_on"))
+    """Return, by student id, the earliest stalled unit among the courses of `enrollments`."""
     progress_dates = {}
     lesson_counts: Counter[CourseKey] = Counter()
-    for student_id, course_id, progress_date in latest_rows:
-        count = sum(day >= progress_date for day in attendance.attended_dates.get(student_id, []))
-        if count >= MIN_LESSONS_ON_UNIT and (student_id, course_id) in course_keys:
-            progress_dates[student_id, course_id] = progress_date
-            lesson_counts[student_id, course_id] = count
-    lesson_counts -= _count_lessons_of_other_courses(progress_dates, attendance.ended_lessons)
+    for student_id, course_id, progress_date, count in _list_idle_courses(academy, enrollments):
+        progress_dates[student_id, course_id] = progress_date
+        lesson_counts[student_id, course_id] = count
+    if not progress_dates:
+        return {}
+    lesson_counts -= _count_lessons_of_other_courses(academy, progress_dates)
 
     rows = (
-        progress.filter(student__in={student_id for student_id, _ in progress_dates})
-        .filter(reached_on__in=set(progress_dates.values()))
+        UnitProgress.objects.filter(student__in={student_id for student_id, _ in progress_dates})
+        .filter(reached_on__in=set(progress_dates.values()), unit__archived=False)
         .order_by("-reached_on", "-unit__seq")
         .values_list("student", "unit__course", "reached_on", "status", "unit", "unit__title")
     )
@@ -58,10 +56,34 @@ def find_stalled_units(
     }
 
 
+def _list_idle_courses(
+    academy: Academy, enrollments: QuerySet[Enrollment]
+) -> list[tuple[UUID, UUID, date, int]]:
+    """Return each student id, course id, date of the latest progress, and lessons from then on.
+
+    The lessons are those of any course.
+    """
+    progress = UnitProgress.objects.filter(
+        student=OuterRef("student"), unit__course=OuterRef("course"), unit__archived=False
+    )
+    is_since_progress = Q(student=OuterRef("student"), date__gte=OuterRef("progress_date"))
+    return list(
+        enrollments.annotate(
+            progress_date=Subquery(progress.order_by("-reached_on").values("reached_on")[:1]),
+            lesson_count=build_attended_count(is_since_progress, academy=academy),
+        )
+        .filter(lesson_count__gte=MIN_LESSONS_ON_UNIT)
+        .values_list("student", "course", "progress_date", "lesson_count")
+    )
+
+
 def _count_lessons_of_other_courses(
-    start_dates: dict[CourseKey, date], lessons: QuerySet[Lesson]
+    academy: Academy, start_dates: dict[CourseKey, date]
 ) -> Counter[CourseKey]:
-    """Count, from each of `start_dates` on, the `lessons` that were attended in another course."""
+    """Count, from each of `start_dates` on, the ended lessons attended in another course."""
+    lessons = academy.lessons.filter(
+        date__gte=min(start_dates.values()), ends_at__lte=timezone.now()
+    )
     # Rosters are slow to build, so skip the students who have only ever had one course.
     student_ids = (
         Enrollment.objects.filter(student__in={student_id for student_id, _ in start_dates})

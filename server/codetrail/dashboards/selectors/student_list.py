@@ -116,7 +116,7 @@ def _build_rows(
             has_low_score=student_id in risk_flags.low_score_ids,
             has_low_attitude=student_id in risk_flags.learning.low_attitude_streaks,
             has_stalled_unit=student_id in risk_flags.learning.stalled_units,
-            has_feedback_gap=student_id in risk_flags.learning.lessons_without_feedback,
+            has_feedback_gap=student_id in risk_flags.learning.feedback_gaps,
         )
         for student_id in student_ids
         # A concurrent request can delete a student between the queries.

@@ -9,7 +9,8 @@ from django.db.models import Count, Exists, OuterRef, Q
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
-from codetrail.attendance.models import ATTENDED_STATUSES, Attendance
+from codetrail.attendance.models import Attendance
+from codetrail.attendance.selectors.counted_rows import IS_ATTENDED
 from codetrail.core.months import get_month_end
 from codetrail.core.pagination import Page, PageRequest, paginate_list
 from codetrail.learning.models import GradeEntry, GradeExclusion
@@ -71,24 +72,27 @@ def get_ungraded_lesson_page(
 
 def _list_ungraded_lessons(academy: Academy, month: date) -> list[UngradedLesson]:
     """Return the oldest lesson first. A student who was left out of the sheet needs no entry."""
-    ended_lessons = academy.lessons.filter(
-        ~IS_LESSON_CANCELLED, date__range=(month, get_month_end(month)), ends_at__lte=timezone.now()
-    )
+    # Each table gets the range, so that PostgreSQL reads one month of it.
+    dates = (month, get_month_end(month))
     is_same_sheet_row = Q(
         student=OuterRef("student"),
         course_class=OuterRef("lesson__course_class"),
-        date=OuterRef("lesson__date"),
-        # Lets PostgreSQL read one month of entries instead of all.
-        date__range=(month, get_month_end(month)),
+        date=OuterRef("date"),
+        date__range=dates,
     )
     ungraded_rows = Attendance.objects.filter(
+        IS_ATTENDED,
         ~Exists(GradeEntry.objects.filter(is_same_sheet_row)),
         ~Exists(GradeExclusion.objects.filter(is_same_sheet_row)),
-        lesson__in=list(ended_lessons.values_list("id", flat=True)),
-        status__in=ATTENDED_STATUSES,
+        date__range=dates,
+        lesson__academy=academy,
+        lesson__date__range=dates,
+        lesson__ends_at__lte=timezone.now(),
     ).exclude(student__in=_get_ungradable_student_ids(academy))
     counts = dict(ungraded_rows.values_list("lesson").annotate(count=Count("*")))
-    lessons = Lesson.objects.filter(id__in=counts).prefetch_related("course_class__teacher")
+    lessons = Lesson.objects.filter(~IS_LESSON_CANCELLED, id__in=counts).prefetch_related(
+        "course_class__teacher"
+    )
     return [
         UngradedLesson(lesson, counts[lesson.id])
         for lesson in lessons.order_by("starts_at", "course_class__name", "id")

@@ -1,0 +1,57 @@
+"""The reasons for "Needs attention" that follow from a student's feedback."""
+
+from collections import defaultdict
+from datetime import date, timedelta
+from itertools import takewhile
+from uuid import UUID
+
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+
+from codetrail.accounts.models import Academy
+from codetrail.dashboards.selectors.lesson_counts import build_attended_count
+from codetrail.learning.models import Feedback
+from codetrail.learning.selectors.feedback_feed import FEEDBACK_ORDERING
+from codetrail.students.models import Student
+
+MIN_LESSONS_WITHOUT_FEEDBACK = 4
+MIN_LOW_ATTITUDE_STREAK = 3
+MAX_LOW_ATTITUDE = 2
+# An attitude is optional, so without this limit a streak could stay listed for good.
+ATTITUDE_LOOKBACK = timedelta(days=90)
+
+
+def get_feedback_gaps(*, academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
+    """Return, by student id, the number of attended lessons since the last feedback, if 4 or more."""
+    feedback = Feedback.objects.filter(student=OuterRef(OuterRef("id")))
+    latest_date = Subquery(feedback.order_by("-class_date").values("class_date")[:1])
+    is_after_feedback = Q(student=OuterRef("id"), date__gt=Coalesce(latest_date, date.min))
+    gaps = students.annotate(count=build_attended_count(is_after_feedback, academy=academy))
+    return dict(gaps.filter(count__gte=MIN_LESSONS_WITHOUT_FEEDBACK).values_list("id", "count"))
+
+
+def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dict[UUID, int]:
+    """Return, by student id, the number of low attitudes since the last better one, if 3 or more.
+
+    Feedback without an attitude neither extends nor ends a streak.
+    """
+    feedback = Feedback.objects.filter(
+        attitude__isnull=False, class_date__gte=today - ATTITUDE_LOOKBACK
+    ).order_by(*FEEDBACK_ORDERING)
+    latest_attitude = Subquery(feedback.filter(student=OuterRef("id")).values("attitude")[:1])
+    # Decrypt earlier attitudes only for the students whose latest one is low.
+    student_ids = [
+        student_id
+        for student_id, attitude in students.values_list("id", latest_attitude)
+        if _is_low(attitude)
+    ]
+    attitudes = defaultdict(list)
+    rows = feedback.filter(student__in=student_ids).values_list("student", "attitude")
+    for student_id, attitude in rows:
+        attitudes[student_id].append(attitude)
+    streaks = {key: len(list(takewhile(_is_low, values))) for key, values in attitudes.items()}
+    return {key: count for key, count in streaks.items() if count >= MIN_LOW_ATTITUDE_STREAK}
+
+
+def _is_low(attitude: int | None) -> bool:
+    return attitude is not None and attitude <= MAX_LOW_ATTITUDE

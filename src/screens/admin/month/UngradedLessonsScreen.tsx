@@ -1,0 +1,68 @@
+import { useState } from "react";
+
+import { QueryList } from "@/components/layout/QueryList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import type { Option } from "@/components/ui/Chip";
+import { DateBadge } from "@/components/ui/DateBadge";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { ListRow } from "@/components/ui/ListRow";
+import type { StackScreenProps } from "@/navigation/types";
+import { useUngradedLessonsQuery } from "@/queries/academyMonth";
+import type { GradingBacklog } from "@/services/generated/api.schemas";
+import { formatMonth } from "@/utils/months";
+import { formatCount, formatNumber, joinDetails } from "@/utils/text";
+
+export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"UngradedLessons">) {
+  const { month } = route.params;
+  const [teacherId, setTeacherId] = useState(route.params.teacherId);
+  const query = useUngradedLessonsQuery(month, teacherId);
+  return (
+    <Screen
+      overline={formatMonth(month)}
+      title="Ungraded lessons"
+      toolbar={
+        <FilterChips
+          aria-label="Teacher"
+          options={buildTeacherOptions(query.data?.backlog)}
+          value={teacherId}
+          onChange={setTeacherId}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        errorTitle="We couldn’t load the lessons"
+        items={query.data?.lessons}
+        layout="rows"
+        renderItem={({ class_id: classId, date, ...lesson }) => (
+          <ListRow
+            leading={<DateBadge date={date} overline="weekday" />}
+            title={lesson.class_name}
+            description={joinDetails(
+              lesson.teacher_name ?? "No teacher",
+              formatCount(lesson.ungraded_student_count, "student to grade", "students to grade"),
+            )}
+            onPress={() => navigation.navigate("GradingLesson", { classId, date })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="check-decagram-outline"
+            title={teacherId === undefined ? "Every lesson is graded" : "These lessons are all graded"}
+            message="A lesson appears here once it has ended, until everyone who came is graded or left out."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function buildTeacherOptions(backlog?: GradingBacklog): Option<string | null | undefined>[] {
+  const teacherOptions = (backlog?.teachers ?? []).map((teacher) => ({
+    value: teacher.teacher_id,
+    label: joinDetails(teacher.teacher_name ?? "No teacher", formatNumber(teacher.lesson_count)),
+  }));
+  const label = joinDetails("All", backlog && formatNumber(backlog.lesson_count));
+  return [{ value: undefined, label }, ...teacherOptions];
+}
