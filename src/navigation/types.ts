@@ -15,6 +15,7 @@ import type {
   GradingClass,
   Kiosk,
   ListMeetingSlotsFilter,
+  ListMonthStudentsGroup,
   Notice,
   Project,
   Student,
@@ -59,6 +60,9 @@ type AcademyRoutes = {
   EnrollStudents: { courseClass: Pick<CourseClass, "id" | "name"> };
   Staff: undefined;
   InviteStaff: undefined;
+  MonthStudents: { month: string; group: ListMonthStudentsGroup };
+  /** `teacherId` is undefined for all teachers, and null for the classes without one. */
+  UngradedLessons: { month: string; teacherId?: string | null };
   Kiosks: undefined;
   KioskSetup: undefined;
   RenameKiosk: { kiosk: Kiosk };
@@ -88,7 +92,7 @@ type AttendanceRoutes = {
   };
   Makeups: undefined;
   ParentRequests: undefined;
-  StudentAttendance: { studentId: string };
+  StudentAttendance: { studentId: string; month?: string };
   StudentLessons: { studentId: string; studentName: string };
 };
 
@@ -98,6 +102,7 @@ type ConversationsRoutes = {
 
 type GradingRoutes = {
   GradingSelection: { classes: GradingClass[]; classId?: string };
+  GradingLesson: SheetKey;
   GradingSharedValues: SheetKey;
   GradingScores: SheetKey;
   GradingStudent: SheetKey & { studentId: string; fieldErrors?: Record<string, string> };
@@ -133,7 +138,7 @@ type ProgressRoutes = {
   CourseProgress: { studentId: string; courseId: string };
   MonthlyReport: { studentId: string; month: string };
   SolvedProblems: { studentId: string; courseId: string };
-  StudentProgress: { studentId: string };
+  StudentProgress: { studentId: string; section?: "feedback" };
   UnitDetail: { studentId: string; unitId: string };
 };
 

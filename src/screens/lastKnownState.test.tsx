@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { queryClient } from "@/services/queryClient";
 import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildAdminOverview } from "@/testing/builders/academyMonth";
 import { buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import {
   buildAttendanceDay,
@@ -63,17 +64,11 @@ test("the roster of an earlier day is not titled Today", async () => {
 
 describe("Admin", () => {
   beforeEach(async () => {
-    mockOperation("getAdminOverview", {
-      course_count: 1,
-      class_count: 1,
-      staff_count: 1,
-      open_slot_count: 0,
-      meeting_request_count: 0,
-      unanswered_conversation_count: 0,
+    mockOperation("getAdminOverview", buildAdminOverview({
       setup: null,
       deletion_requests: { pending_count: 1, days_left: 10 },
       cutoff: { last_run_at: buildTimestamp("15:00"), is_running: true, absent_today_count: 0 },
-    });
+    }));
     await renderApp(buildStaffAccount("admin"));
     await pressControl(/^Admin/, "tab");
     await screen.findByText("10 days left");

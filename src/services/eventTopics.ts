@@ -70,6 +70,7 @@ const STUDENT_QUERY_TOPICS: TopicsByQueryName = {
 };
 
 const SHARED_QUERY_TOPICS: TopicsByQueryName = {
+  "academy-month": [...LESSONS, "progress"],
   account: ACADEMY,
   "admin-overview": [...LESSONS, "meeting"],
   "bookable-lessons": LESSONS,
@@ -89,6 +90,7 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   kiosks: ["account"],
   makeups: LESSONS,
   "meeting-schedule": [...ACADEMY, "meeting", "schedule"],
+  "month-students": LESSONS,
   notice: ["account", "notice"],
   "notice-readership": ["notice", "readership", "roster", "student"],
   notices: [...ACADEMY, "notice", "readership"],
@@ -101,6 +103,7 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   "stored-pictures": ["project"],
   students: [...LESSONS, "progress"],
   today: [...LESSONS, "conversation", "meeting"],
+  "ungraded-lessons": [...LESSONS, "progress"],
   "unscheduled-students": ["attendance", "schedule"],
 };
 

@@ -12,6 +12,13 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatClassNames(classNames: string[]): string {
+  if (classNames.length > 1) {
+    return formatCount(classNames.length, "class", "classes");
+  }
+  return classNames[0] ?? "No class";
+}
+
 /** `percent` is null when its denominator is zero. */
 export function formatPercent(percent: number | null): string {
   return percent === null ? "—" : `${percent}%`;

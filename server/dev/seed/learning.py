@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import date, datetime, timedelta
+from itertools import pairwise
 from random import Random
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from django.utils import timezone
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES, Attendance
 from codetrail.courses.models import Unit
+from codetrail.dashboards.selectors.stalled_units import MIN_LESSONS_ON_UNIT
 from codetrail.learning.grades import FeedbackContent, Grades, ProblemGrade, UnitGrades
 from codetrail.learning.models import Feedback, FeedbackReceipt, GradeEntry, UnitStatus
 from codetrail.learning.services.entry_storage import save_entries
@@ -20,6 +22,7 @@ from dev.seed.student_lessons import group_student_lessons
 
 LESSON_MINUTES = 120
 LESSONS_PER_FEEDBACK = 5
+LESSONS_ON_LAST_UNIT = 3
 HOME_STUDY = Grades(minutes=25)
 HOMEWORK = "Solve one more {unit} problem at home: https://example.com/worksheets"
 SELF_PACED_UNIT_COUNTS = {
@@ -33,6 +36,12 @@ SELF_PACED_UNIT_COUNTS = {
 
 # This student has completed every unit, and so has a certificate.
 CERTIFIED_STUDENT_NAME = "Jun Park"
+# Each of these students has one reason for "Needs attention".
+STALLED_STUDENT_NAME = "Kai Sato"
+LOW_ATTITUDE_STUDENT_NAME = "Owen Lim"
+FEEDBACK_GAP_STUDENT_NAME = "Ella Nam"
+# The latest lessons of this class are ungraded.
+UNGRADED_CLASS_NAME = "Olympiad Prep"
 FEATURED_STUDENT_NAME = "Mina Park"
 FEATURED_SCORES = [95, 88, 78, 55, 85]
 FEATURED_STREAK_LENGTH = 3
@@ -53,7 +62,9 @@ def seed_learning(*, academy: Academy) -> None:
     missed_days = set(absences.values_list("student_id", "lesson__date"))
     consented_students = set(academy.students.filter(consents__isnull=False))
     grades_by_entry = {}
-    past_lessons = academy.lessons.filter(date__lt=today)
+    past_lessons = academy.lessons.filter(date__lt=today).exclude(
+        course_class__name=UNGRADED_CLASS_NAME, date__gte=today - timedelta(weeks=1)
+    )
     for (student, course_id), lessons in group_student_lessons(academy, past_lessons).items():
         if student not in consented_students:
             continue
@@ -89,15 +100,14 @@ def _build_entry(student: Student, course_class: CourseClass, entry_date: date) 
 
 
 def _build_history(*, student: Student, units: list[Unit], dates: list[date]) -> dict[date, Grades]:
-    """Divide `dates` evenly among `units`, of which only the last can still be in progress."""
+    """Divide `dates` among `units`, of which only the last can still be in progress."""
     random = Random(student.name)
     history: dict[date, Grades] = {}
+    dates_by_unit = _divide_dates(student, dates, len(units))
     for index, score in enumerate(_choose_scores(student, len(units), random)):
         unit = units[index]
         is_completed = unit != units[-1] or student.name == CERTIFIED_STUDENT_NAME
-        unit_dates = dates[
-            len(dates) * index // len(units) : len(dates) * (index + 1) // len(units)
-        ]
+        unit_dates = dates_by_unit[index]
         for lesson_index, lesson_date in enumerate(unit_dates):
             problem = _build_problem(unit, lesson_index / len(unit_dates), score, random)
             unit_grades = UnitGrades(unit_id=unit.id, problems=[problem])
@@ -107,7 +117,8 @@ def _build_history(*, student: Student, units: list[Unit], dates: list[date]) ->
                 unit_grades.status = UnitStatus.COMPLETED
                 unit_grades.score = score
             remaining_count = len(dates) - len(history) - 1
-            has_feedback = remaining_count % LESSONS_PER_FEEDBACK == 0
+            is_gap = remaining_count == 0 and student.name == FEEDBACK_GAP_STUDENT_NAME
+            has_feedback = remaining_count % LESSONS_PER_FEEDBACK == 0 and not is_gap
             history[lesson_date] = Grades(
                 minutes=LESSON_MINUTES,
                 unit_id=unit.id,
@@ -116,6 +127,14 @@ def _build_history(*, student: Student, units: list[Unit], dates: list[date]) ->
                 homework=HOMEWORK.format(unit=unit.title) if remaining_count == 0 else "",
             )
     return history
+
+
+def _divide_dates(student: Student, dates: list[date], unit_count: int) -> list[list[date]]:
+    """Give the latest `dates` to the last unit, and divide the others evenly."""
+    is_stalled = student.name == STALLED_STUDENT_NAME
+    earlier_count = len(dates) - (MIN_LESSONS_ON_UNIT if is_stalled else LESSONS_ON_LAST_UNIT)
+    start_indexes = [earlier_count * index // max(unit_count - 1, 1) for index in range(unit_count)]
+    return [dates[start:end] for start, end in pairwise([*start_indexes, len(dates)])]
 
 
 def _choose_scores(student: Student, unit_count: int, random: Random) -> list[int]:
@@ -139,9 +158,10 @@ def _build_problem(unit: Unit, unit_fraction: float, score: int, random: Random)
 
 def _build_feedback(student: Student, unit: Unit, random: Random) -> FeedbackContent:
     comment, strengths, improvements = random.choice(FEEDBACK_TEXTS)
+    attitudes = [1, 2] if student.name == LOW_ATTITUDE_STUDENT_NAME else [3, 4, 4, 5, 5]
     return FeedbackContent(
         comment=comment.format(name=student.name.split()[0], unit=unit.title),
-        attitude=random.choice([3, 4, 4, 5, 5]),
+        attitude=random.choice(attitudes),
         strengths=strengths,
         improvements=improvements,
     )

@@ -3,12 +3,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
 import { radii, shadows, spacing, useColors } from "@/theme";
 
 interface Stat {
   label: string;
   value: string;
+  onPress?: () => void;
 }
 
 export function StatTiles({ stats }: { stats: Stat[] }) {
@@ -50,7 +52,7 @@ export function HeroStatTiles({ stats }: { stats: (Stat & { icon: IconName })[] 
               {stat.value}
             </Text>
           </View>
-          <Text variant="caption" color="onHeroSecondary">
+          <Text variant="caption" color="onHeroSecondary" isCentered={isNarrow}>
             {stat.label}
           </Text>
         </Tile>
@@ -68,13 +70,17 @@ interface TileProps {
 /** Tiles share a row in equal widths. With large text, each takes a row of its own. */
 function Tile({ stat, style, children }: TileProps) {
   const hasLargeText = useHasLargeText();
+  const label = `${stat.label}: ${stat.value}`;
+  const tileStyle = [styles.tile, style, hasLargeText && styles.fullWidth];
+  if (stat.onPress) {
+    return (
+      <Touchable aria-label={label} style={tileStyle} onPress={stat.onPress}>
+        {children}
+      </Touchable>
+    );
+  }
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${stat.label}: ${stat.value}`}
-      style={[styles.tile, style, hasLargeText && styles.fullWidth]}
-    >
+    <View accessible role="group" aria-label={label} style={tileStyle}>
       {children}
     </View>
   );

@@ -1,4 +1,6 @@
 import { AcademySettingsScreen } from "@/screens/admin/AcademySettingsScreen";
+import { MonthStudentsScreen } from "@/screens/admin/month/MonthStudentsScreen";
+import { UngradedLessonsScreen } from "@/screens/admin/month/UngradedLessonsScreen";
 import { ClassesScreen } from "@/screens/classes/ClassesScreen";
 import { ClassFormScreen } from "@/screens/classes/ClassFormScreen";
 import { ClassScreen } from "@/screens/classes/ClassScreen";
@@ -35,5 +37,7 @@ export const academyRoutes = (
     <Stack.Screen name="Kiosks" component={KiosksScreen} />
     <Stack.Screen name="KioskSetup" component={KioskSetupScreen} />
     <Stack.Screen name="RenameKiosk" component={RenameKioskScreen} />
+    <Stack.Screen name="MonthStudents" component={MonthStudentsScreen} />
+    <Stack.Screen name="UngradedLessons" component={UngradedLessonsScreen} />
   </>
 );

@@ -1,5 +1,6 @@
 import { GradeEntryScreen } from "@/screens/grading/entry/GradeEntryScreen";
 import { StudentDraftScreen } from "@/screens/grading/entry/StudentDraftScreen";
+import { GradingLessonScreen } from "@/screens/grading/GradingLessonScreen";
 import { GradeHistoryScreen } from "@/screens/grading/history/GradeHistoryScreen";
 import { ScoresScreen } from "@/screens/grading/ScoresScreen";
 import { SharedValuesScreen } from "@/screens/grading/SharedValuesScreen";
@@ -15,5 +16,6 @@ export const gradingRoutes = (
     <Stack.Screen name="GradingStudent" component={StudentDraftScreen} />
     <Stack.Screen name="GradeEntry" component={GradeEntryScreen} />
     <Stack.Screen name="GradeHistory" component={GradeHistoryScreen} />
+    <Stack.Screen name="GradingLesson" component={GradingLessonScreen} />
   </>
 );

@@ -1,12 +1,17 @@
+import { useState } from "react";
+
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { useToday } from "@/hooks/academyTime";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/types";
 import { useAdminOverviewQuery } from "@/queries/academy";
+import { useAcademyMonthQuery } from "@/queries/academyMonth";
+import { getMonth } from "@/utils/months";
 import { formatCount } from "@/utils/text";
 import { getTimezoneCity } from "@/utils/timezones";
 
@@ -15,20 +20,35 @@ import { CutoffStatusRow } from "./CutoffStatusRow";
 import { DeletionRequestsRow } from "./DeletionRequestsRow";
 import { KiosksRow } from "./KiosksRow";
 import { MeetingsRow } from "./MeetingsRow";
+import { MonthSection } from "./month/MonthSection";
 import { SetupChecklist } from "./SetupChecklist";
 
 export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
   const academy = useAcademy();
   const isAdmin = useIsAdmin();
   const query = useAdminOverviewQuery();
+  const today = useToday();
+  const [selectedMonth, setSelectedMonth] = useState<string>();
+  const month = selectedMonth ?? getMonth(today);
+  const hasMonth = query.data?.setup?.has_students ?? false;
+  const monthQuery = useAcademyMonthQuery(month, { isEnabled: hasMonth });
+
+  function refreshQuery() {
+    query.refreshQuery();
+    if (hasMonth) {
+      monthQuery.refreshQuery();
+    }
+  }
+
   return (
     <Screen overline={academy.name} title="Admin" leading={null} trailing={<SettingsButton />}>
-      <QueryBody query={query} errorTitle="We couldn’t load your academy">
+      <QueryBody query={{ ...query, refreshQuery }} errorTitle="We couldn’t load your academy">
         {(overview) => (
           <>
             {overview.setup && (
               <SetupChecklist progress={overview.setup} hasCourses={overview.course_count > 0} />
             )}
+            {hasMonth && <MonthSection month={month} query={monthQuery} onChangeMonth={setSelectedMonth} />}
             <ListCard>
               <ListRow
                 leading={<IconTile icon="book-multiple-outline" />}

@@ -4,6 +4,7 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/types";
 import { useSelectedGradingQuery } from "@/queries/grading";
@@ -25,8 +26,15 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
   const isAdmin = useIsAdmin();
   if (query.data?.sheet) {
     const { sheet, classes } = query.data;
+    const selectionButton = (
+      <IconButton
+        icon="swap-horizontal"
+        aria-label="Change class or date"
+        onPress={() => navigation.navigate("GradingSelection", { classes, classId: sheet.class_id })}
+      />
+    );
     return (
-      <SheetView key={sheet.class_id + sheet.date} query={query} sheet={sheet} classes={classes} />
+      <SheetView key={sheet.class_id + sheet.date} query={query} sheet={sheet} leading={selectionButton} />
     );
   }
   return (

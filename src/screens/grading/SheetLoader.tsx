@@ -3,19 +3,20 @@ import type { ReactNode } from "react";
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import type { SheetKey } from "@/drafts/store";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useGradingQuery } from "@/queries/grading";
-import type { GradingSheet } from "@/services/generated/api.schemas";
+import type { Grading, GradingSheet } from "@/services/generated/api.schemas";
 
 interface SheetLoaderProps {
   sheetKey: SheetKey;
-  children: (sheet: GradingSheet) => ReactNode;
+  children: (sheet: GradingSheet, query: ScreenQuery<Grading>) => ReactNode;
 }
 
 /** Renders a loading or error screen until the sheet is available. */
 export function SheetLoader({ sheetKey, children }: SheetLoaderProps) {
   const query = useGradingQuery(sheetKey);
   if (query.lastData?.sheet) {
-    return children(query.lastData.sheet);
+    return children(query.lastData.sheet, query);
   }
   return (
     <Screen title="Grading">

@@ -23,7 +23,7 @@ const SECTION_OPTIONS: Option<Section>[] = [
 
 /** Shows staff the content of a parent's Home, Results and Messages. */
 export function StudentProgressScreen({ route }: StackScreenProps<"StudentProgress">) {
-  const [section, setSection] = useState<Section>("overview");
+  const [section, setSection] = useState<Section>(route.params.section ?? "overview");
   const profileQuery = useStudentProfileQuery(route.params.studentId);
   const student = profileQuery.data?.student;
   const SectionBody = SECTION_BODIES[section];

@@ -16,7 +16,7 @@ const EMPTY_STATES: Record<ListStudentsFilter, ComponentProps<typeof EmptyState>
     icon: "check-decagram-outline",
     title: "Nobody needs attention",
     message:
-      "Students appear here for missing consent, two absences in a row or a latest score under 60.",
+      "Students appear here for missing consent or feedback, repeated absences, a low score or attitude, or many lessons on one unit.",
   },
   consent_missing: {
     icon: "shield-check-outline",

@@ -9,21 +9,22 @@ import { Row } from "@/components/ui/Row";
 import type { StudentRow } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatAge } from "@/utils/ages";
-import { formatCount, joinDetails } from "@/utils/text";
+import { formatClassNames, formatCount, joinDetails } from "@/utils/text";
 
 export function StudentListRow({ student }: { student: StudentRow }) {
   const navigation = useNavigation();
-  const attentionBadge = renderAttentionBadge(student);
+  const riskLabels = listRiskLabels(student);
   const guardianBadge = !student.has_consented_guardian && renderGuardianStatus(student);
   return (
     <ListRow
       leading={<Avatar name={student.name} size={40} />}
       title={student.name}
-      description={joinDetails(formatAge(student.age), formatClasses(student.class_names))}
+      description={joinDetails(formatAge(student.age), formatClassNames(student.class_names))}
       badge={
-        (attentionBadge || guardianBadge) && (
+        (student.is_consent_missing || riskLabels.length > 0 || guardianBadge) && (
           <Row wraps style={styles.badges}>
-            {attentionBadge}
+            {student.is_consent_missing && <Pill label="Consent missing" tone="error" />}
+{riskLabels.map((label) => <Pill key={label} label={label} tone="warning" />)}
             {guardianBadge}
           </Row>
         )
@@ -34,24 +35,15 @@ export function StudentListRow({ student }: { student: StudentRow }) {
   );
 }
 
-function formatClasses(classNames: string[]): string {
-  if (classNames.length > 1) {
-    return formatCount(classNames.length, "class", "classes");
-  }
-  return classNames[0] ?? "No class";
-}
-
-function renderAttentionBadge(student: StudentRow) {
-  if (student.is_consent_missing) {
-    return <Pill label="Consent missing" tone="error" />;
-  }
-  if (student.absence_streak) {
-    return <Pill label={formatCount(student.absence_streak, "absence")} tone="warning" />;
-  }
-  if (student.has_low_score) {
-    return <Pill label="Low score" tone="warning" />;
-  }
-  return null;
+function listRiskLabels(student: StudentRow): string[] {
+  const labels = [
+    student.absence_streak !== null && formatCount(student.absence_streak, "absence"),
+    student.has_low_score && "Low score",
+    student.has_low_attitude && "Low attitude",
+    student.has_stalled_unit && "Same unit",
+    student.has_feedback_gap && "No feedback",
+  ];
+  return labels.filter((label) => label !== false);
 }
 
 function renderGuardianStatus(student: StudentRow) {

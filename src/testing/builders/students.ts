@@ -17,6 +17,9 @@ export function buildStudentRow(overrides: Partial<StudentRow> = {}): StudentRow
     has_consented_guardian: false,
     absence_streak: null,
     has_low_score: false,
+    has_low_attitude: false,
+    has_stalled_unit: false,
+    has_feedback_gap: false,
     ...overrides,
   };
 }
@@ -72,7 +75,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     ],
     invite_codes: [],
     invitations: [],
-    attention: { absence_streak: null, low_score: null },
+    attention: { absence_streak: null, low_score: null, low_attitude_streak: null, stalled_unit: null, feedback_gap: null },
     ...overrides,
   };
 }

@@ -38,13 +38,10 @@ def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dic
     feedback = Feedback.objects.filter(
         attitude__isnull=False, class_date__gte=today - ATTITUDE_LOOKBACK
     ).order_by(*FEEDBACK_ORDERING)
-    latest_attitude = Subquery(feedback.filter(student=OuterRef("id")).values("attitude")[:1])
+    latest_ids = students.values_list(Subquery(feedback.filter(student=OuterRef("id")).values("id")[:1]))
+    latest_rows = Feedback.objects.filter(id__in=latest_ids).values_list("student", "attitude")
     # Decrypt earlier attitudes only for the students whose latest one is low.
-    student_ids = [
-        student_id
-        for student_id, attitude in students.values_list("id", latest_attitude)
-        if _is_low(attitude)
-    ]
+    student_ids = [student_id for student_id, attitude in latest_rows if _is_low(attitude)]
     attitudes = defaultdict(list)
     rows = feedback.filter(student__in=student_ids).values_list("student", "attitude")
     for student_id, attitude in rows:

@@ -44,6 +44,7 @@ def create_student_rows(student, lesson):
     AttendanceFactory(student=student, lesson=lesson, status="late", arrived_at="2026-06-01T07:15Z")
     UnitProgressFactory(student=student, unit=unit)
     BookingFactory(student=student, lesson=lesson)
+    student.archive_periods.create(archived_on="2026-03-02", restored_on="2026-04-06")
     StudySessionFactory(student=student)
     ProblemAttemptFactory(student=student, unit=unit)
     AssessmentFactory(student=student, unit=unit, score=55)

@@ -20,6 +20,7 @@ from dev.seed.photo_consents import seed_photo_consents
 from dev.seed.projects import seed_projects
 from dev.seed.students import seed_students
 from dev.seed.timetable_changes import seed_timetable_changes
+from dev.seed.turnover import seed_turnover
 
 
 class Command(BaseCommand):
@@ -49,4 +50,5 @@ class Command(BaseCommand):
         seed_invitations(academy=academy)
         seed_deletion_requests(academy=academy)
         seed_kiosks(academy=academy)
+        seed_turnover(academy=academy)
         self.stdout.write(f"Seeded {academy.name}.")

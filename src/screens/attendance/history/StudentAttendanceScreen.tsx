@@ -23,7 +23,8 @@ export function StudentAttendanceScreen({
   route,
 }: StackScreenProps<"StudentAttendance">) {
   const { studentId } = route.params;
-  const [month, setMonth] = useState(getMonth(useToday()));
+  const today = useToday();
+  const [month, setMonth] = useState(route.params.month ?? getMonth(today));
   const query = useAttendanceHistoryQuery(studentId, month);
   const studentName = query.data?.student_name ?? "Student";
   const classes = query.data?.classes ?? [];

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -8,7 +9,7 @@ import { useSheetDraft } from "@/drafts/queries";
 import { getSheetKey } from "@/drafts/store";
 import { useToday } from "@/hooks/academyTime";
 import type { ScreenQuery } from "@/hooks/screenQuery";
-import type { Grading, GradingClass, GradingSheet } from "@/services/generated/api.schemas";
+import type { Grading, GradingSheet } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatRelativeDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
@@ -23,10 +24,11 @@ import { StudentRow } from "./StudentRow";
 interface SheetViewProps {
   query: ScreenQuery<Grading>;
   sheet: GradingSheet;
-  classes: GradingClass[];
+  /** The header's first button. */
+  leading: ReactNode;
 }
 
-export function SheetView({ query, sheet, classes }: SheetViewProps) {
+export function SheetView({ query, sheet, leading }: SheetViewProps) {
   const navigation = useNavigation();
   const today = useToday();
   const sheetDraft = useSheetDraft(sheet);
@@ -41,13 +43,7 @@ export function SheetView({ query, sheet, classes }: SheetViewProps) {
     <Screen
       title="Grading"
       overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
-      leading={
-        <IconButton
-          icon="swap-horizontal"
-          aria-label="Change class or date"
-          onPress={() => navigation.navigate("GradingSelection", { classes, classId })}
-        />
-      }
+      leading={leading}
       trailing={
         <IconButton
           icon="history"

@@ -16,8 +16,8 @@ export function AttentionCard({
   attention: StudentRiskFlags;
 }) {
   const navigation = useNavigation();
-  const { absence_streak: absenceStreak, low_score: lowScore } = attention;
-  if (absenceStreak === null && lowScore === null) {
+  const { absence_streak: absenceStreak, low_score: lowScore, low_attitude_streak: lowAttitudeStreak, stalled_unit: stalledUnit, feedback_gap: feedbackGap } = attention;
+  if (Object.values(attention).every((flag) => flag === null)) {
     return null;
   }
   return (
@@ -31,6 +31,32 @@ export function AttentionCard({
         />
       )}
       {lowScore !== null && <LowScoreRow studentId={studentId} lowScore={lowScore} />}
+      {lowAttitudeStreak !== null && (
+        <ListRow
+          leading={<IconTile icon="emoticon-sad-outline" tone="warning" />}
+          title={`${lowAttitudeStreak} low attitudes in a row`}
+          description="Read the feedback, then call the family"
+          onPress={() => navigation.navigate("StudentProgress", { studentId, section: "feedback" })}
+        />
+      )}
+      {stalledUnit !== null && (
+        <ListRow
+          leading={<IconTile icon="timer-sand" tone="warning" />}
+          title={`${stalledUnit.lesson_count} lessons on ${stalledUnit.unit_title}`}
+          description="See where the unit is difficult"
+          onPress={() => navigation.navigate("UnitDetail", { studentId, unitId: stalledUnit.unit_id })}
+        />
+      )}
+      {feedbackGap !== null && (
+        <ListRow
+          leading={<IconTile icon="comment-alert-outline" tone="warning" />}
+          title={`No feedback in ${feedbackGap.lesson_count} lessons`}
+          description="Write a comment on the latest one"
+          onPress={() =>
+            navigation.navigate("GradeEntry", { studentId, classId: feedbackGap.class_id, date: feedbackGap.date })
+          }
+        />
+      )}
     </ListCard>
   );
 }
