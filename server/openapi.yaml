@@ -92,6 +92,122 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /admin/month:
+    get:
+      operationId: get_academy_month
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcademyMonth'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/month/students:
+    get:
+      operationId: list_month_students
+      description: List the students behind one figure of the academy's month.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: group
+        schema:
+          enum:
+          - students
+          - joined
+          - left
+          - attendance
+          - families
+          type: string
+          x-spec-enum-id: 8ca1d5be827d93fd
+          default: students
+          minLength: 1
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthStudentPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/month/ungraded-lessons:
+    get:
+      operationId: list_ungraded_lessons
+      description: List the ungraded lessons of a month, oldest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: has_no_teacher
+        schema:
+          type: boolean
+          default: false
+        description: In place of `teacher_id`, for the classes without a teacher.
+      - in: query
+        name: min_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 0
+          default: 0
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: query
+        name: teacher_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UngradedLessonPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /admin/overview:
     get:
       operationId: get_admin_overview
@@ -4717,6 +4833,20 @@ components:
       - admin_name
       - name
       - timezone
+    AcademyMonth:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        totals:
+          $ref: '#/components/schemas/MonthTotals'
+        backlog:
+          $ref: '#/components/schemas/GradingBacklog'
+      required:
+      - backlog
+      - month
+      - totals
     AcademySettings:
       type: object
       properties:
@@ -5399,6 +5529,20 @@ components:
       - summary
       - trend
       - unexplained_lesson_ids
+    AttendanceRate:
+      type: object
+      properties:
+        attended_count:
+          type: integer
+        expected_count:
+          type: integer
+        rate:
+          type: integer
+          nullable: true
+      required:
+      - attended_count
+      - expected_count
+      - rate
     AttendanceRecord:
       type: object
       description: Also the payload of `attendance.changed`. `status` is null if nothing
@@ -6642,6 +6786,23 @@ components:
       - is_edited
       - strengths
       - teacher_name
+    FeedbackGap:
+      type: object
+      description: The attended lessons since the last feedback. `class_id` and `date`
+        are the latest one's.
+      properties:
+        lesson_count:
+          type: integer
+        class_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+      required:
+      - class_id
+      - date
+      - lesson_count
     FeedbackMessage:
       type: object
       properties:
@@ -7023,6 +7184,19 @@ components:
       required:
       - classes
       - sheet
+    GradingBacklog:
+      type: object
+      description: The number of ungraded lessons in a month.
+      properties:
+        lesson_count:
+          type: integer
+        teachers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeacherBacklog'
+      required:
+      - lesson_count
+      - teachers
     GradingClass:
       type: object
       properties:
@@ -7952,6 +8126,80 @@ components:
       - results
       - unread_feedback_count
       - unread_message_count
+    MonthStudent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        class_names:
+          type: array
+          items:
+            type: string
+        joined_on:
+          type: string
+          format: date
+          nullable: true
+        left_on:
+          type: string
+          format: date
+          nullable: true
+        is_connected:
+          type: boolean
+        attendance:
+          $ref: '#/components/schemas/AttendanceRate'
+      required:
+      - attendance
+      - class_names
+      - id
+      - is_connected
+      - joined_on
+      - left_on
+      - name
+    MonthStudentPage:
+      type: object
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthStudent'
+        totals:
+          $ref: '#/components/schemas/MonthTotals'
+      required:
+      - next_cursor
+      - results
+      - totals
+    MonthTotals:
+      type: object
+      properties:
+        student_count:
+          type: integer
+          description: At the end of the month, or today.
+        joined_count:
+          type: integer
+        left_count:
+          type: integer
+        attendance:
+          $ref: '#/components/schemas/AttendanceRate'
+        connected_count:
+          type: integer
+          description: Those of `student_count` for whom a guardian has consented
+            in the app.
+        connected_percent:
+          type: integer
+          nullable: true
+      required:
+      - attendance
+      - connected_count
+      - connected_percent
+      - joined_count
+      - left_count
+      - student_count
     MonthlyMetrics:
       type: object
       properties:
@@ -10194,6 +10442,20 @@ components:
       - reason
       - student_id
       - student_name
+    StalledUnit:
+      type: object
+      properties:
+        unit_id:
+          type: string
+          format: uuid
+        unit_title:
+          type: string
+        lesson_count:
+          type: integer
+      required:
+      - lesson_count
+      - unit_id
+      - unit_title
     Student:
       type: object
       properties:
@@ -10551,9 +10813,24 @@ components:
           allOf:
           - $ref: '#/components/schemas/LowScore'
           nullable: true
+        low_attitude_streak:
+          type: integer
+          nullable: true
+          description: Null if below 3.
+        stalled_unit:
+          allOf:
+          - $ref: '#/components/schemas/StalledUnit'
+          nullable: true
+        feedback_gap:
+          allOf:
+          - $ref: '#/components/schemas/FeedbackGap'
+          nullable: true
       required:
       - absence_streak
+      - feedback_gap
+      - low_attitude_streak
       - low_score
+      - stalled_unit
     StudentRow:
       type: object
       properties:
@@ -10585,13 +10862,22 @@ components:
           description: Null if below 2.
         has_low_score:
           type: boolean
+        has_low_attitude:
+          type: boolean
+        has_stalled_unit:
+          type: boolean
+        has_feedback_gap:
+          type: boolean
       required:
       - absence_streak
       - age
       - class_names
       - has_consented_guardian
+      - has_feedback_gap
       - has_guardian
+      - has_low_attitude
       - has_low_score
+      - has_stalled_unit
       - id
       - is_consent_missing
       - is_invited
@@ -10616,6 +10902,22 @@ components:
       - streak
       - week_streak
       - xp
+    TeacherBacklog:
+      type: object
+      properties:
+        teacher_id:
+          type: string
+          format: uuid
+          nullable: true
+        teacher_name:
+          type: string
+          nullable: true
+        lesson_count:
+          type: integer
+      required:
+      - lesson_count
+      - teacher_id
+      - teacher_name
     TimetableChange:
       type: object
       properties:
@@ -10856,6 +11158,50 @@ components:
           pattern: ^[0-9]{1,12}$
       required:
       - number
+    UngradedLesson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        class_id:
+          type: string
+          format: uuid
+        class_name:
+          type: string
+        teacher_name:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+        ungraded_student_count:
+          type: integer
+      required:
+      - class_id
+      - class_name
+      - date
+      - id
+      - teacher_name
+      - ungraded_student_count
+    UngradedLessonPage:
+      type: object
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UngradedLesson'
+        backlog:
+          allOf:
+          - $ref: '#/components/schemas/GradingBacklog'
+          description: Of all teachers, whatever the filter.
+      required:
+      - backlog
+      - next_cursor
+      - results
     UnitDetail:
       type: object
       properties:
