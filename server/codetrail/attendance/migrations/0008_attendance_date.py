@@ -2,7 +2,7 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-    dependencies = [("attendance", "0006_kiosk_sources")]
+    dependencies = [("attendance", "0007_student_lookup_policies")]
 
     operations = [
         migrations.AddField(model_name="attendance", name="date", field=models.DateField(null=True)),

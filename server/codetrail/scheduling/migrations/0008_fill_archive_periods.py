@@ -23,6 +23,6 @@ def fill_archive_periods(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) ->
 
 
 class Migration(migrations.Migration):
-    dependencies = [("scheduling", "0006_archive_periods")]
+    dependencies = [("scheduling", "0007_archive_periods")]
 
     operations = [migrations.RunPython(fill_archive_periods, migrations.RunPython.noop)]
