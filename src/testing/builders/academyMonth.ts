@@ -7,7 +7,6 @@ export function buildAdminOverview(overrides: Partial<AdminOverview> = {}): Admi
     staff_count: 1,
     open_slot_count: 0,
     meeting_request_count: 0,
-    unanswered_conversation_count: 0,
     setup: { has_units: true, has_classes: true, has_students: true, has_invited_parents: true },
     deletion_requests: { pending_count: 0, days_left: null },
     cutoff: { last_run_at: "2026-09-15T15:00:00+09:00", is_running: true, absent_today_count: 0 },

@@ -7,6 +7,7 @@ from openpyxl import load_workbook
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
 from codetrail.conversations.tests.actions import send_parent_message
 from codetrail.courses.tests.factories import UnitFactory
+from codetrail.kiosks.tests.factories import StudentNumberFactory
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
@@ -45,6 +46,7 @@ def create_student_rows(student, lesson):
     UnitProgressFactory(student=student, unit=unit)
     BookingFactory(student=student, lesson=lesson)
     student.archive_periods.create(archived_on="2026-03-02", restored_on="2026-04-06")
+    StudentNumberFactory(student=student)
     StudySessionFactory(student=student)
     ProblemAttemptFactory(student=student, unit=unit)
     AssessmentFactory(student=student, unit=unit, score=55)
