@@ -64,11 +64,14 @@ test("the roster of an earlier day is not titled Today", async () => {
 
 describe("Admin", () => {
   beforeEach(async () => {
-    mockOperation("getAdminOverview", buildAdminOverview({
-      setup: null,
-      deletion_requests: { pending_count: 1, days_left: 10 },
-      cutoff: { last_run_at: buildTimestamp("15:00"), is_running: true, absent_today_count: 0 },
-    }));
+    mockOperation(
+      "getAdminOverview",
+      buildAdminOverview({
+        setup: null,
+        deletion_requests: { pending_count: 1, days_left: 10 },
+        cutoff: { last_run_at: buildTimestamp("15:00"), is_running: true, absent_today_count: 0 },
+      }),
+    );
     await renderApp(buildStaffAccount("admin"));
     await pressControl(/^Admin/, "tab");
     await screen.findByText("10 days left");

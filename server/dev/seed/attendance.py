@@ -62,7 +62,9 @@ def _build_history(student: Student, lessons: list[Lesson]) -> list[Attendance]:
 
 
 def _build_row(student: Student, lesson: Lesson, status: str, random: Random) -> Attendance:
-    row = Attendance(student=student, lesson=lesson, date=lesson.date, status=status, changed_at=lesson.ends_at)
+    row = Attendance(
+        student=student, lesson=lesson, date=lesson.date, status=status, changed_at=lesson.ends_at
+    )
     if status != AttendanceStatus.ABSENT:
         row.changed_by_id = lesson.course_class.teacher_id
     if status == AttendanceStatus.EXCUSED:

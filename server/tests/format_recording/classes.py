@@ -56,5 +56,7 @@ def archive_records(scenario):
     scenario.send_request("admin", "PUT /courses/{web}/archive")
     scenario.add_case("class_archived", "admin", "/classes/{friday_class}")
     scenario.add_case("student_archived", "admin", "/students/{leo}")
-    scenario.add_case("students_who_left", "admin", "/admin/month/students?month=2026-05&group=left")
+    scenario.add_case(
+        "students_who_left", "admin", "/admin/month/students?month=2026-05&group=left"
+    )
     scenario.add_case("student_with_ended_enrollment", "admin", "/students/{sora}")

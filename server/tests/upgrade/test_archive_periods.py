@@ -12,4 +12,6 @@ def test_archived_student_left_when_the_last_enrollment_ended(manifest):
 
     page = client.get("/admin/month/students", {"month": "2026-05", "group": "left"}).json()
 
-    assert [(row["name"], row["left_on"]) for row in page["results"]] == [("Léo Shin", "2026-05-17")]
+    assert [(row["name"], row["left_on"]) for row in page["results"]] == [
+        ("Léo Shin", "2026-05-17")
+    ]

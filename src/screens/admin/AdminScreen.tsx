@@ -48,7 +48,9 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
             {overview.setup && (
               <SetupChecklist progress={overview.setup} hasCourses={overview.course_count > 0} />
             )}
-            {hasMonth && <MonthSection month={month} query={monthQuery} onChangeMonth={setSelectedMonth} />}
+            {hasMonth && (
+              <MonthSection month={month} query={monthQuery} onChangeMonth={setSelectedMonth} />
+            )}
             <ListCard>
               <ListRow
                 leading={<IconTile icon="book-multiple-outline" />}

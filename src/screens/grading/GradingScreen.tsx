@@ -30,11 +30,18 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
       <IconButton
         icon="swap-horizontal"
         aria-label="Change class or date"
-        onPress={() => navigation.navigate("GradingSelection", { classes, classId: sheet.class_id })}
+        onPress={() =>
+          navigation.navigate("GradingSelection", { classes, classId: sheet.class_id })
+        }
       />
     );
     return (
-      <SheetView key={sheet.class_id + sheet.date} query={query} sheet={sheet} leading={selectionButton} />
+      <SheetView
+        key={sheet.class_id + sheet.date}
+        query={query}
+        sheet={sheet}
+        leading={selectionButton}
+      />
     );
   }
   return (

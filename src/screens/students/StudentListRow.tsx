@@ -24,7 +24,9 @@ export function StudentListRow({ student }: { student: StudentRow }) {
         (student.is_consent_missing || riskLabels.length > 0 || guardianBadge) && (
           <Row wraps style={styles.badges}>
             {student.is_consent_missing && <Pill label="Consent missing" tone="error" />}
-{riskLabels.map((label) => <Pill key={label} label={label} tone="warning" />)}
+            {riskLabels.map((label) => (
+              <Pill key={label} label={label} tone="warning" />
+            ))}
             {guardianBadge}
           </Row>
         )

@@ -1,4 +1,9 @@
-import type { AcademyMonth, AdminOverview, MonthStudent, UngradedLesson } from "@/services/generated/api.schemas";
+import type {
+  AcademyMonth,
+  AdminOverview,
+  MonthStudent,
+  UngradedLesson,
+} from "@/services/generated/api.schemas";
 
 export function buildAdminOverview(overrides: Partial<AdminOverview> = {}): AdminOverview {
   return {

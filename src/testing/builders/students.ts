@@ -75,7 +75,13 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     ],
     invite_codes: [],
     invitations: [],
-    attention: { absence_streak: null, low_score: null, low_attitude_streak: null, stalled_unit: null, feedback_gap: null },
+    attention: {
+      absence_streak: null,
+      low_score: null,
+      low_attitude_streak: null,
+      stalled_unit: null,
+      feedback_gap: null,
+    },
     ...overrides,
   };
 }

@@ -5,7 +5,9 @@ class Migration(migrations.Migration):
     dependencies = [("attendance", "0007_student_lookup_policies")]
 
     operations = [
-        migrations.AddField(model_name="attendance", name="date", field=models.DateField(null=True)),
+        migrations.AddField(
+            model_name="attendance", name="date", field=models.DateField(null=True)
+        ),
         migrations.RunSQL(
             "UPDATE attendance_attendance SET date = lesson.date"
             " FROM scheduling_lesson AS lesson WHERE lesson.id = lesson_id",
@@ -21,7 +23,9 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="attendance",
             index=models.Index(
-                condition=models.Q(("status", "absent")), fields=["student", "date"], name="absence_by_date"
+                condition=models.Q(("status", "absent")),
+                fields=["student", "date"],
+                name="absence_by_date",
             ),
         ),
     ]

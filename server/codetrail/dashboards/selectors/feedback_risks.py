@@ -22,7 +22,7 @@ ATTITUDE_LOOKBACK = timedelta(days=90)
 
 
 def get_feedback_gaps(*, academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
-    """Return, by student id, the number of attended lessons since the last feedback, if 4 or more."""
+    """Return, by student id, the attended lessons since the last feedback, if 4 or more."""
     feedback = Feedback.objects.filter(student=OuterRef(OuterRef("id")))
     latest_date = Subquery(feedback.order_by("-class_date").values("class_date")[:1])
     is_after_feedback = Q(student=OuterRef("id"), date__gt=Coalesce(latest_date, date.min))
@@ -38,7 +38,9 @@ def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dic
     feedback = Feedback.objects.filter(
         attitude__isnull=False, class_date__gte=today - ATTITUDE_LOOKBACK
     ).order_by(*FEEDBACK_ORDERING)
-    latest_ids = students.values_list(Subquery(feedback.filter(student=OuterRef("id")).values("id")[:1]))
+    latest_ids = students.values_list(
+        Subquery(feedback.filter(student=OuterRef("id")).values("id")[:1])
+    )
     latest_rows = Feedback.objects.filter(id__in=latest_ids).values_list("student", "attitude")
     # Decrypt earlier attitudes only for the students whose latest one is low.
     student_ids = [student_id for student_id, attitude in latest_rows if _is_low(attitude)]

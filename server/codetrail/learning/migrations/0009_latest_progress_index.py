@@ -4,16 +4,17 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('courses', '0003_unit_position'),
-        ('learning', '0008_student_lookup_policies'),
-        ('students', '0005_student_lookup_policies'),
+        ("courses", "0003_unit_position"),
+        ("learning", "0008_student_lookup_policies"),
+        ("students", "0005_student_lookup_policies"),
     ]
 
     operations = [
         migrations.AddIndex(
-            model_name='unitprogress',
-            index=models.Index(fields=['student', '-reached_on'], name='learning_un_student_c54aea_idx'),
+            model_name="unitprogress",
+            index=models.Index(
+                fields=["student", "-reached_on"], name="learning_un_student_c54aea_idx"
+            ),
         ),
     ]

@@ -15,7 +15,8 @@ from codetrail.students.models import (
 )
 
 # What staff enter to set a student up. A row of any other table is a record.
-SETUP_MODELS = {ArchivePeriod, 
+SETUP_MODELS = {
+    ArchivePeriod,
     Booking,
     CareNote,
     Consent,

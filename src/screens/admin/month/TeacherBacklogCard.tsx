@@ -11,7 +11,13 @@ import { formatCount } from "@/utils/text";
 
 const MAX_ROW_COUNT = 3;
 
-export function TeacherBacklogCard({ month, teachers }: { month: string; teachers: TeacherBacklog[] }) {
+export function TeacherBacklogCard({
+  month,
+  teachers,
+}: {
+  month: string;
+  teachers: TeacherBacklog[];
+}) {
   const navigation = useNavigation();
   if (teachers.length === 0) {
     return null;
@@ -26,17 +32,28 @@ export function TeacherBacklogCard({ month, teachers }: { month: string; teacher
   );
   return (
     <>
-      <SectionHeading title="Still to grade" action={teachers.length > MAX_ROW_COUNT && allTeachersButton} />
+      <SectionHeading
+        title="Still to grade"
+        action={teachers.length > MAX_ROW_COUNT && allTeachersButton}
+      />
       <ListCard>
-        {teachers.slice(0, MAX_ROW_COUNT).map(({ teacher_id: teacherId, teacher_name: name, lesson_count }) => (
-          <ListRow
-            key={String(teacherId)}
-            leading={name === null ? <IconTile icon="account-off-outline" /> : <Avatar name={name} size={40} />}
-            title={name ?? "No teacher"}
-            description={formatCount(lesson_count, "ungraded lesson")}
-            onPress={() => navigation.navigate("UngradedLessons", { month, teacherId })}
-          />
-        ))}
+        {teachers
+          .slice(0, MAX_ROW_COUNT)
+          .map(({ teacher_id: teacherId, teacher_name: name, lesson_count }) => (
+            <ListRow
+              key={String(teacherId)}
+              leading={
+                name === null ? (
+                  <IconTile icon="account-off-outline" />
+                ) : (
+                  <Avatar name={name} size={40} />
+                )
+              }
+              title={name ?? "No teacher"}
+              description={formatCount(lesson_count, "ungraded lesson")}
+              onPress={() => navigation.navigate("UngradedLessons", { month, teacherId })}
+            />
+          ))}
       </ListCard>
     </>
   );

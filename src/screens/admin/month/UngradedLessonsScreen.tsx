@@ -49,7 +49,9 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
         emptyState={
           <EmptyState
             icon="check-decagram-outline"
-            title={teacherId === undefined ? "Every lesson is graded" : "These lessons are all graded"}
+            title={
+              teacherId === undefined ? "Every lesson is graded" : "These lessons are all graded"
+            }
             message="A lesson appears here once it has ended, until everyone who came is graded or left out."
           />
         }

@@ -1,7 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
-import { buildAcademyMonth, buildAdminOverview, buildMonthStudent, buildUngradedLesson } from "@/testing/builders/academyMonth";
+import {
+  buildAcademyMonth,
+  buildAdminOverview,
+  buildMonthStudent,
+  buildUngradedLesson,
+} from "@/testing/builders/academyMonth";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildGrading } from "@/testing/builders/grading";
 import { pressControl, refetchScreen, renderApp } from "@/testing/renderApp";

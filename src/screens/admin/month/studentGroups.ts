@@ -15,13 +15,15 @@ export const STUDENT_GROUPS: Record<ListMonthStudentsGroup, StudentGroup> = {
     title: "Students",
     icon: "account-group-outline",
     formatSummary: (totals) => formatCount(totals.student_count, "student"),
-    explanation: "A student counts from joining until being archived. A past month shows its last day.",
+    explanation:
+      "A student counts from joining until being archived. A past month shows its last day.",
     emptyTitle: "No students in this month",
   },
   joined: {
     title: "Joined",
     icon: "account-plus-outline",
-    formatSummary: (totals) => formatCount(totals.joined_count, "student joined", "students joined"),
+    formatSummary: (totals) =>
+      formatCount(totals.joined_count, "student joined", "students joined"),
     explanation: "A student joins when you add them, or restore them from the archive.",
     emptyTitle: "Nobody joined in this month",
   },

@@ -14,7 +14,9 @@ async function openFlaggedStudent(flags) {
 }
 
 test("a feedback gap opens the entry of the latest attended lesson", async () => {
-  await openFlaggedStudent({ feedback_gap: { lesson_count: 5, class_id: "python-a", date: "2026-06-01" } });
+  await openFlaggedStudent({
+    feedback_gap: { lesson_count: 5, class_id: "python-a", date: "2026-06-01" },
+  });
 
   await pressControl(/^No feedback in 5 lessons/);
 
@@ -27,12 +29,17 @@ test("a feedback gap opens the entry of the latest attended lesson", async () =>
 });
 
 test("a stalled unit opens its results", async () => {
-  await openFlaggedStudent({ stalled_unit: { lesson_count: 6, unit_id: "loops", unit_title: "Loops" } });
+  await openFlaggedStudent({
+    stalled_unit: { lesson_count: 6, unit_id: "loops", unit_title: "Loops" },
+  });
 
   await pressControl(/^6 lessons on Loops/);
 
   await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "UnitDetail", params: { unitId: "loops" } }),
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: "UnitDetail",
+      params: { unitId: "loops" },
+    }),
   );
 });
 

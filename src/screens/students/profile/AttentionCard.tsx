@@ -16,7 +16,13 @@ export function AttentionCard({
   attention: StudentRiskFlags;
 }) {
   const navigation = useNavigation();
-  const { absence_streak: absenceStreak, low_score: lowScore, low_attitude_streak: lowAttitudeStreak, stalled_unit: stalledUnit, feedback_gap: feedbackGap } = attention;
+  const {
+    absence_streak: absenceStreak,
+    low_score: lowScore,
+    low_attitude_streak: lowAttitudeStreak,
+    stalled_unit: stalledUnit,
+    feedback_gap: feedbackGap,
+  } = attention;
   if (Object.values(attention).every((flag) => flag === null)) {
     return null;
   }
@@ -44,7 +50,9 @@ export function AttentionCard({
           leading={<IconTile icon="timer-sand" tone="warning" />}
           title={`${stalledUnit.lesson_count} lessons on ${stalledUnit.unit_title}`}
           description="See where the unit is difficult"
-          onPress={() => navigation.navigate("UnitDetail", { studentId, unitId: stalledUnit.unit_id })}
+          onPress={() =>
+            navigation.navigate("UnitDetail", { studentId, unitId: stalledUnit.unit_id })
+          }
         />
       )}
       {feedbackGap !== null && (
@@ -53,7 +61,11 @@ export function AttentionCard({
           title={`No feedback in ${feedbackGap.lesson_count} lessons`}
           description="Write a comment on the latest one"
           onPress={() =>
-            navigation.navigate("GradeEntry", { studentId, classId: feedbackGap.class_id, date: feedbackGap.date })
+            navigation.navigate("GradeEntry", {
+              studentId,
+              classId: feedbackGap.class_id,
+              date: feedbackGap.date,
+            })
           }
         />
       )}
