@@ -19,6 +19,7 @@ import { getSeededSession } from "./seededSessions";
 test("parent conversation", async ({ openApp }) => {
   const page = await openApp(getSeededSession("parent"));
   await openTab(page, "Messages");
+  await captureScreen(page, "conversation-row");
   await page.getByRole("button", { name: "Reply" }).first().click();
   await enterText(page, "Message", "Could you send us one more exercise like this?");
   await captureScreen(page, "conversation-reply");

@@ -5,24 +5,20 @@ import { useEffect } from "react";
 import { useActionMutation } from "@/hooks/mutations";
 import { type ScreenQuery, useFeedQuery } from "@/hooks/screenQuery";
 import { setUnreadCount } from "@/services/account";
-import { createPageOptions, joinPages } from "@/services/feedPages";
+import { createPageOptions, joinPages, type PageParameters } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import { queryClient } from "@/services/queryClient";
-import type { ConversationKey } from "@/state/messageDraftStore";
+import { type ConversationKey, getDraftQuote, setDraftQuote } from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
 // No event marks the start or the end of the message hours.
 const REFETCH_INTERVAL_MS = 60_000;
 
-export function getConversationQueryOptions({ studentId, parentId }: ConversationKey) {
+export function getConversationQueryOptions(key: ConversationKey) {
   return infiniteQueryOptions({
-    queryKey: ["conversation", studentId, parentId],
-    ...createPageOptions(async (parameters) => {
-      const page = await api.getConversation(studentId, parentId, parameters);
-      setUnreadCount("unread_message_counts", studentId, page.unread_count);
-      return page;
-    }),
+    queryKey: ["conversation", key.studentId, key.parentId],
+    ...createPageOptions((parameters) => fetchConversationPage(key, parameters)),
     select: joinPages,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
@@ -84,4 +80,17 @@ export function useUndoDismissal({ studentId, parentId }: ConversationKey) {
     () => api.undoConversationDismissal(studentId, parentId),
     () => showSnackbar("Mark removed"),
   );
+}
+
+/** Also updates the unread badge, and the draft's quote if its source was edited or deleted. */
+async function fetchConversationPage(key: ConversationKey, parameters: PageParameters): Promise<ConversationPage> {
+  const quote = getDraftQuote(key);
+  const page = await api.getConversation(key.studentId, key.parentId, { ...parameters, draft_quote_id: quote?.id });
+  setUnreadCount("unread_message_counts", key.studentId, page.unread_count);
+  const text = page.draft_quote_text;
+  // The user can choose another quote during the request.
+  if (quote !== null && quote === getDraftQuote(key) && quote.text !== text) {
+    setDraftQuote(key, text === null ? null : { ...quote, text });
+  }
+  return page;
 }

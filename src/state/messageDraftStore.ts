@@ -39,6 +39,10 @@ export function setDraftText(key: ConversationKey, text: string): void {
   updateDraft(key, () => ({ text }));
 }
 
+export function getDraftQuote(key: ConversationKey): Quote | null {
+  return findDraft(useMessageDraftStore.getState().drafts, key).quote;
+}
+
 export function setDraftQuote(key: ConversationKey, quote: Quote | null): void {
   updateDraft(key, () => ({ quote }));
 }

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.conversations.models import MAX_MESSAGE_LENGTH
+from codetrail.core.pagination import PageQuerySerializer
 from codetrail.students.serializers.labels import StudentLabelField
 
 
@@ -48,6 +49,12 @@ class ConversationSerializer(serializers.Serializer):
     unread_count = serializers.IntegerField(help_text="The staff share one count.")
 
 
+class ConversationQuerySerializer(PageQuerySerializer):
+    draft_quote_id = serializers.UUIDField(
+        required=False, help_text="The feedback or project that the caller's draft quotes."
+    )
+
+
 class ConversationPageSerializer(ConversationSerializer):
     has_teacher = serializers.BooleanField(help_text="False if only admins read for the academy.")
     is_parent_reader = serializers.BooleanField(
@@ -55,6 +62,9 @@ class ConversationPageSerializer(ConversationSerializer):
     )
     next_opening_at = serializers.DateTimeField(
         allow_null=True, help_text="When the message hours next start. Null during them."
+    )
+    draft_quote_text = serializers.CharField(
+        allow_null=True, help_text="The current text of `draft_quote_id`. Null if it was deleted."
     )
     results = MessageSerializer(source="messages.results", many=True, help_text="Newest first.")
     next_cursor = serializers.CharField(source="messages.next_cursor", allow_null=True)

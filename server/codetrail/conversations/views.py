@@ -12,6 +12,7 @@ from codetrail.conversations.selectors.conversations import get_conversation, ge
 from codetrail.conversations.serializers import (
     ConversationPageSerializer,
     ConversationPositionSerializer,
+    ConversationQuerySerializer,
     MessageSerializer,
     NewMessageSerializer,
 )
@@ -21,7 +22,6 @@ from codetrail.conversations.services.conversations import (
     undo_dismissal,
 )
 from codetrail.conversations.services.messages import remove_message, send_message
-from codetrail.core.pagination import PageQuerySerializer
 from codetrail.core.validation import validate_body, validate_query
 
 
@@ -30,12 +30,12 @@ class ConversationView(APIView):
 
     @extend_schema(
         operation_id="get_conversation",
-        parameters=[PageQuerySerializer],
+        parameters=[ConversationQuerySerializer],
         responses=ConversationPageSerializer,
     )
     def get(self, request: AuthenticatedRequest, **path_ids: UUID) -> Response:
         conversation = get_conversation(reader=request.user, **path_ids)
-        query = validate_query(request, PageQuerySerializer)
+        query = validate_query(request, ConversationQuerySerializer)
         page = get_conversation_page(reader=request.user, conversation=conversation, **query)
         return Response(ConversationPageSerializer(page).data)
 

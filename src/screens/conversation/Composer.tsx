@@ -64,7 +64,7 @@ export function Composer({ conversationKey }: { conversationKey: ConversationKey
             autoFocus={quote !== null}
             isInvalid={isTooLong}
             value={text}
-            style={styles.input}
+            style={[styles.input, text === "" && styles.emptyInput]}
             onChangeText={(value) => setDraftText(conversationKey, value)}
           />
         </View>
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
   inputRow: { alignItems: "flex-end" },
   field: { flex: 1 },
   input: { minHeight: sizes.input, maxHeight: 128, paddingVertical: 15 },
+  emptyInput: { height: sizes.input },
   sendButton: {
     width: sizes.input,
     height: sizes.input,

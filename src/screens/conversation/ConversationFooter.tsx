@@ -9,7 +9,6 @@ import { useAccount } from "@/hooks/account";
 import { useDismissConversation } from "@/queries/conversations";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
-import { spacing } from "@/theme";
 import { formatTime } from "@/utils/dates";
 
 import { Composer } from "./Composer";
@@ -36,8 +35,7 @@ export function ConversationFooter({ conversationKey, conversation }: Conversati
       {!isParent && conversation.is_unanswered && (
         <Button
           label="No answer needed"
-          icon="check"
-          variant="text"
+          variant="secondary"
           isCompact
           requiresConnection
           isLoading={dismissConversation.isPending}
@@ -59,5 +57,5 @@ export function ConversationFooter({ conversationKey, conversation }: Conversati
 }
 
 const styles = StyleSheet.create({
-  dismissButton: { alignSelf: "flex-start", marginVertical: -spacing.sm, paddingHorizontal: 0 },
+  dismissButton: { alignSelf: "flex-start" },
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { SkeletonBlock } from "@/components/states/Skeleton";
+import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -11,13 +13,21 @@ import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useConversationQuery, useConversationReadMarks } from "@/queries/conversations";
 import type { ConversationPage } from "@/services/generated/api.schemas";
+import type { ConversationKey } from "@/state/messageDraftStore";
 import { getFirstName } from "@/utils/text";
 
 import { ConversationFooter } from "./ConversationFooter";
 import { MessageList } from "./MessageList";
 
-export function ConversationScreen({ navigation, route }: StackScreenProps<"Conversation">) {
-  const conversationKey = route.params;
+export function ConversationScreen({ route }: StackScreenProps<"Conversation">) {
+  const { studentId, parentId } = route.params;
+  // A tapped push changes the params of this screen. Without the key, a queued write would then
+  // target the new conversation.
+  return <ConversationView key={`${studentId}:${parentId}`} conversationKey={route.params} />;
+}
+
+function ConversationView({ conversationKey }: { conversationKey: ConversationKey }) {
+  const navigation = useNavigation();
   const isParent = useAccount().role === "parent";
   const query = useConversationQuery(conversationKey);
   const conversation = query.data;
@@ -35,6 +45,7 @@ export function ConversationScreen({ navigation, route }: StackScreenProps<"Conv
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} isCentered>
         {isParent ? describeReadersToParent(conversation) : describeReadersToStaff(conversation)}
       </Text>
+      <TimezoneNote />
       <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed={query.error !== null} />
     </>
   );

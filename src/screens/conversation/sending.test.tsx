@@ -23,7 +23,10 @@ import {
   refetchScreen,
   renderApp,
   restartApp,
+  waitForQueries,
 } from "@/testing/renderApp";
+
+const SIBLING_KEY = { studentId: "leo", parentId: "grace" };
 
 function mockAcceptance() {
   return mockOperation("sendMessage", ({ body }) => {
@@ -78,6 +81,23 @@ describe("in an open conversation", () => {
 
     await refetchScreen();
     expect(requests.map(({ body }) => body.text)).toEqual(["First"]);
+  });
+
+  test("a queued message keeps its conversation when another one opens", async () => {
+    const { getReply, resolveReply } = createDeferredReply();
+    const requests = mockOperation("sendMessage", getReply);
+    // A cached conversation opens without a skeleton, which would unmount the composer.
+    await openScreen("Conversation", SIBLING_KEY);
+    await waitForQueries();
+    await openConversation();
+    await sendText("First");
+    await sendText("Second");
+
+    await openScreen("Conversation", SIBLING_KEY);
+    resolveReply(buildErrorResponse(500));
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(requests[1].pathParameters.student_id).toBe("mina");
   });
 
   test("Send again repeats the id of the failed attempt", async () => {
@@ -170,7 +190,7 @@ describe("after Reply on feedback", () => {
 
   beforeEach(async () => {
     requests = mockAcceptance();
-    mockConversation();
+    mockConversation({ draft_quote_text: "Mina found the bug by herself." });
     mockOperation("getMessagesTab", buildMessagesTab({ results: [buildFeedbackMessage()] }));
     await renderApp(buildParentAccount());
     await pressControl("Messages", "tab");
@@ -188,6 +208,15 @@ describe("after Reply on feedback", () => {
     });
   });
 
+  test("the draft's quote disappears with its feedback", async () => {
+    await screen.findByRole("button", { name: "Remove the quote" });
+    mockConversation({ draft_quote_text: null });
+
+    await refetchScreen();
+
+    expect(screen.queryByRole("button", { name: "Remove the quote" })).toBeNull();
+  });
+
   test("the quote can be removed", async () => {
     await pressControl("Remove the quote");
 
@@ -200,7 +229,7 @@ describe("after Reply on feedback", () => {
 
 test("Reply on a project quotes it by its id", async () => {
   const requests = mockAcceptance();
-  mockConversation();
+  mockConversation({ draft_quote_text: "Maze Runner" });
   mockOperation("getProject", buildProject());
   await renderApp(buildParentAccount());
   await openScreen("Project", { studentId: "mina", projectId: "maze" });

@@ -52,6 +52,7 @@ export function buildConversationPage(overrides: Partial<ConversationPage> = {})
     has_teacher: true,
     is_parent_reader: true,
     next_opening_at: null,
+    draft_quote_text: null,
     results: [],
     next_cursor: null,
     ...overrides,

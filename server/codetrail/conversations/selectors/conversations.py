@@ -13,6 +13,7 @@ from codetrail.conversations.selectors.readers import (
     list_readable_students,
 )
 from codetrail.core.pagination import Page, PageRequest, get_row_page
+from codetrail.students.models import Student
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,7 @@ class ConversationPage:
     has_teacher: bool
     is_parent_reader: bool
     next_opening_at: datetime | None
+    draft_quote_text: str | None
 
 
 def get_conversation(*, reader: User, student_id: UUID, parent_id: UUID) -> Conversation:
@@ -37,7 +39,7 @@ def get_conversation(*, reader: User, student_id: UUID, parent_id: UUID) -> Conv
 
 
 def get_conversation_page(
-    *, reader: User, conversation: Conversation, page_request: PageRequest
+    *, reader: User, conversation: Conversation, page_request: PageRequest, draft_quote_id: UUID | None = None
 ) -> ConversationPage:
     messages = conversation.messages.select_related(
         "sender", "quoted_feedback", "quoted_project"
@@ -49,6 +51,7 @@ def get_conversation_page(
         has_teacher=has_teacher(conversation=conversation),
         is_parent_reader=is_parent_reader(conversation=conversation),
         next_opening_at=get_next_opening_time(conversation.academy),
+        draft_quote_text=_find_quote_text(conversation.student, draft_quote_id),
     )
 
 
@@ -56,3 +59,11 @@ def get_unread_count(conversation: Conversation, *, reader: User) -> int:
     if reader.role == Role.PARENT:
         return conversation.parent_unread_count
     return conversation.staff_unread_count
+
+
+def _find_quote_text(student: Student, quote_id: UUID | None) -> str | None:
+    if quote_id is None:
+        return None
+    comments = student.feedback.filter(id=quote_id).values_list("comment", flat=True)
+    titles = student.projects.filter(id=quote_id).values_list("title", flat=True)
+    return comments.first() or titles.first()

@@ -15,6 +15,11 @@ def build_conversation_input(tenant):
     return RouteInput({"parent_id": tenant.parent.id, "message_id": message_id})
 
 
+def build_page_input(tenant):
+    query = {"draft_quote_id": FeedbackFactory(student=tenant.student, comment=tenant.student.name).id}
+    return replace(build_conversation_input(tenant), data=query)
+
+
 def build_position_input(tenant):
     return replace(build_conversation_input(tenant), data={"last_number": 1})
 
@@ -30,7 +35,7 @@ def build_message_input(tenant):
 
 
 ROUTE_CASES = [
-    RouteCase(f"GET {PATH}", READERS, build_conversation_input),
+    RouteCase(f"GET {PATH}", READERS, build_page_input, unvalidated_id_fields={"draft_quote_id"}),
     RouteCase(
         f"POST {PATH}/messages",
         READERS,

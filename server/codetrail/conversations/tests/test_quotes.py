@@ -64,3 +64,23 @@ def test_quote_disappears_with_its_project(parent_chat, teacher_client, student,
     teacher_client.delete(f"/projects/{project.id}")
 
     assert parent_chat.get_latest_message()["quoted_project"] is None
+
+
+def test_quote_of_a_draft_has_the_current_text_of_feedback(parent_chat, publisher, feedback):
+    publisher.post_entry(feedback={"comment": "Loops were hard."})
+
+    page = parent_chat.get_page(draft_quote_id=feedback.id)
+
+    assert page["draft_quote_text"] == "Loops were hard."
+
+
+def test_quote_of_a_draft_has_the_title_of_a_project(parent_chat, student, unit):
+    project = ProjectFactory(student=student, unit=unit, title="Maze Runner")
+
+    assert parent_chat.get_page(draft_quote_id=project.id)["draft_quote_text"] == "Maze Runner"
+
+
+def test_quote_of_a_draft_disappears_with_its_feedback(parent_chat, publisher, feedback):
+    publisher.post_entry(minutes=60)
+
+    assert parent_chat.get_page(draft_quote_id=feedback.id)["draft_quote_text"] is None
