@@ -3706,6 +3706,12 @@ paths:
           type: string
           default: ''
       - in: query
+        name: draft_quote_id
+        schema:
+          type: string
+          format: uuid
+        description: The feedback or project that the caller's draft quotes.
+      - in: query
         name: min_size
         schema:
           type: integer
@@ -6062,6 +6068,10 @@ components:
           format: date-time
           nullable: true
           description: When the message hours next start. Null during them.
+        draft_quote_text:
+          type: string
+          nullable: true
+          description: The current text of `draft_quote_id`. Null if it was deleted.
         results:
           type: array
           items:
@@ -6071,6 +6081,7 @@ components:
           type: string
           nullable: true
       required:
+      - draft_quote_text
       - has_teacher
       - is_parent_reader
       - is_unanswered

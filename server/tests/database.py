@@ -35,7 +35,9 @@ def use_row_security_context(user):
     """Apply row security as for `user`, or as for a connection without context if None."""
     with use_database_role(APPLICATION_ROLE), transaction.atomic():
         if user is not None:
-            set_row_security_user(user)
+            # This can load the user's academy, which no policy allows yet.
+            with use_database_role("none"):
+                set_row_security_user(user)
         yield
         clear_row_security_context()
 

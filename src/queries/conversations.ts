@@ -83,9 +83,15 @@ export function useUndoDismissal({ studentId, parentId }: ConversationKey) {
 }
 
 /** Also updates the unread badge, and the draft's quote if its source was edited or deleted. */
-async function fetchConversationPage(key: ConversationKey, parameters: PageParameters): Promise<ConversationPage> {
+async function fetchConversationPage(
+  key: ConversationKey,
+  parameters: PageParameters,
+): Promise<ConversationPage> {
   const quote = getDraftQuote(key);
-  const page = await api.getConversation(key.studentId, key.parentId, { ...parameters, draft_quote_id: quote?.id });
+  const page = await api.getConversation(key.studentId, key.parentId, {
+    ...parameters,
+    draft_quote_id: quote?.id,
+  });
   setUnreadCount("unread_message_counts", key.studentId, page.unread_count);
   const text = page.draft_quote_text;
   // The user can choose another quote during the request.

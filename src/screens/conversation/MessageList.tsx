@@ -80,7 +80,11 @@ function NoMessagesState({ conversation }: { conversation: ConversationPage }) {
 
 function useNewMessageAnnouncement({ results: [message], unread_count }: ConversationPage): void {
   const readerId = useAccount().id;
-  const isNew = message !== undefined && unread_count > 0 && !message.is_removed && message.sender_id !== readerId;
+  const isNew =
+    message !== undefined &&
+    unread_count > 0 &&
+    !message.is_removed &&
+    message.sender_id !== readerId;
   useAnnouncement(isNew ? formatMessagePreview(message, readerId) : undefined);
 }
 

@@ -10,12 +10,12 @@ interface ConsequencesProps {
 
 export const STUDENT_CONSEQUENCES = {
   deletedData:
-    "Name, classes, attendance, results, feedback, meetings, alerts and consents. Any other guardian is told, but not who asked.",
+    "Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.",
   keptData: "Only the dates and status of this request.",
 };
 
 export const PARENT_ACCOUNT_CONSEQUENCES = {
-  deletedData: "The account with its consents, meetings, alerts and links to children.",
+  deletedData: "The account with its consents, messages, meetings, alerts and links to children.",
   keptData: "The children’s records. Each needs a request of its own.",
 };
 

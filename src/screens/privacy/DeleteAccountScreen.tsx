@@ -28,7 +28,7 @@ function AccountDeletionForm() {
       {account.academy ? (
         <Consequences
           deletedData={`The account ${account.email}, with its passkeys and meetings. Parents who booked one are told.`}
-          keptData="The grades, feedback and notices you wrote, without an author."
+          keptData="The grades, feedback, messages and notices you wrote, without an author."
         />
       ) : (
         <Consequences

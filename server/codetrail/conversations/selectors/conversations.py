@@ -39,7 +39,11 @@ def get_conversation(*, reader: User, student_id: UUID, parent_id: UUID) -> Conv
 
 
 def get_conversation_page(
-    *, reader: User, conversation: Conversation, page_request: PageRequest, draft_quote_id: UUID | None = None
+    *,
+    reader: User,
+    conversation: Conversation,
+    page_request: PageRequest,
+    draft_quote_id: UUID | None = None,
 ) -> ConversationPage:
     messages = conversation.messages.select_related(
         "sender", "quoted_feedback", "quoted_project"

@@ -16,7 +16,9 @@ def build_conversation_input(tenant):
 
 
 def build_page_input(tenant):
-    query = {"draft_quote_id": FeedbackFactory(student=tenant.student, comment=tenant.student.name).id}
+    query = {
+        "draft_quote_id": FeedbackFactory(student=tenant.student, comment=tenant.student.name).id
+    }
     return replace(build_conversation_input(tenant), data=query)
 
 
