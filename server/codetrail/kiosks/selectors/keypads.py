@@ -14,7 +14,7 @@ class Keypad:
     max_digit_count: int
 
 
-@bypass_row_security()
+@bypass_row_security(savepoint=False)
 def get_keypad(*, kiosk: Kiosk) -> Keypad:
     numbers = StudentNumber.objects.filter(student__academy=kiosk.academy, student__archived=False)
     digit_counts = numbers.aggregate(

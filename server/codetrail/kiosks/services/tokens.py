@@ -7,7 +7,7 @@ from codetrail.core.row_security import bypass_row_security
 from codetrail.kiosks.models import Kiosk
 
 
-@bypass_row_security()
+@bypass_row_security(savepoint=False)
 def authenticate_kiosk(*, token: str) -> Kiosk | None:
     """Return the kiosk of `token` and record the contact. Its row stays locked until the commit.
 

@@ -20,7 +20,7 @@ from codetrail.kiosks.visits import Visit, VisitState
 def look_up_number(*, kiosk: Kiosk, number: str) -> Visit:
     if kiosk.paused_until:
         raise KioskPausedError
-    with bypass_row_security():
+    with bypass_row_security(savepoint=False):
         visit = find_visit(academy=kiosk.academy, number=number)
     if visit is None:
         record_wrong_number(kiosk=kiosk, number=number)

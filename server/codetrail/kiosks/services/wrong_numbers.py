@@ -12,7 +12,7 @@ from codetrail.kiosks.numbers import has_valid_check_digit, hash_number
 WINDOW_DURATION = timedelta(hours=1)
 
 
-@bypass_row_security()
+@bypass_row_security(savepoint=False)
 def record_wrong_number(*, kiosk: Kiosk, number: str) -> None:
     """Count a refused `number`. A typo cannot name anyone and is not counted, nor is a repeat."""
     if not has_valid_check_digit(number):
