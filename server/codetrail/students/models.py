@@ -112,8 +112,11 @@ class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
             photo_consent_status=Coalesce(status, Value(PhotoConsentStatus.UNASKED))
         )
 
-    def filter_consent_status(self, status: ConsentStatus) -> Self:
-        return self.annotate_consent_status().filter(Q(consent_status=status))
+    def filter_withdrawn(self) -> Self:
+        consents = self._get_link_consents()
+        return self.filter(
+            Exists(consents.exclude(withdrawn_at=None)), ~Exists(consents.filter_active())
+        )
 
     def filter_consented(self) -> Self:
         return self.filter(Exists(self._get_link_consents().filter_active()))

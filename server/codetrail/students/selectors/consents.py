@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, QuerySet
 
 from codetrail.accounts.models import Academy
-from codetrail.students.models import Consent, ConsentStatus, GuardianLink, Student
+from codetrail.students.models import Consent, GuardianLink, Student
 
 
 def get_consent_missing_ids(*, academy: Academy) -> set[UUID]:
@@ -22,5 +22,5 @@ def _find_consent_missing_ids(students: QuerySet[Student]) -> set[UUID]:
     # With both conditions in one query, PostgreSQL reads the consents of all academies.
     return {
         *students.filter(~Exists(active_consents)).values_list("id", flat=True),
-        *links.filter_consent_status(ConsentStatus.WITHDRAWN).values_list("student_id", flat=True),
+        *links.filter_withdrawn().values_list("student_id", flat=True),
     }
