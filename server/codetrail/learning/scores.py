@@ -14,7 +14,11 @@ class ScoreRecord(NamedTuple):
 
     @property
     def is_passing(self) -> bool:
-        return self.score >= PASSING_SCORE
+        return is_passing_score(self.score)
+
+
+def is_passing_score(score: int) -> bool:
+    return score >= PASSING_SCORE
 
 
 def get_latest_scores(records: Iterable[ScoreRecord]) -> dict[UUID, ScoreRecord]:

@@ -63,6 +63,8 @@ def build_sort_key(name: str) -> str:
 
 def matches_search(*, name: str, search_text: str) -> bool:
     """Return whether `name`, without its spaces, contains each word of `search_text`."""
+    if not search_text:
+        return True
     keystrokes = _convert_to_keystrokes(LONE_CONSONANT.sub(rf"\g<0>{VOWEL_FILLER}", name))
     return all(_compile_word(word).search(keystrokes) for word in search_text.split())
 

@@ -15,7 +15,7 @@ def get_check_ins(
     *, student_ids: Iterable[UUID], lesson_date: date
 ) -> defaultdict[UUID, list[CheckIn]]:
     """Return the check-ins of one date by student id, in order of arrival."""
-    rows = Attendance.objects.filter(student__in=student_ids, lesson__date=lesson_date)
+    rows = Attendance.objects.filter(student__in=student_ids, date=lesson_date)
     check_ins: defaultdict[UUID, list[CheckIn]] = defaultdict(list)
     for row in rows.select_related("lesson").defer("note").order_by("-arrived_at"):
         if row.arrived_at is None:

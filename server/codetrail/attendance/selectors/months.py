@@ -60,8 +60,8 @@ def get_monthly_summaries(
 def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> AttendanceMonth:
     trend_months = [add_months(month, -offset) for offset in reversed(range(TREND_MONTH_COUNT))]
     rows = Attendance.objects.filter(
-        student=student_id, lesson__date__range=(trend_months[0], get_month_end(month))
-    ).values_list("lesson", "lesson__date", "status")
+        student=student_id, date__range=(trend_months[0], get_month_end(month))
+    ).values_list("lesson", "date", "status")
     recorded_lessons = [RecordedLesson(*row) for row in rows]
     # In an earlier month, only an absence needs its day, which decides whether the rate counts it.
     absence_ids = [item.id for item in recorded_lessons if item.status == AttendanceStatus.ABSENT]

@@ -70,7 +70,7 @@ def _update_covered_lessons(changes: Sequence[AttendanceChange], lesson: Lesson)
     changes_by_student_id = {change.student.id: change for change in changes}
     cutoff_rows = Attendance.objects.filter(
         student__in=changes_by_student_id,
-        lesson__date=lesson.date,
+        date=lesson.date,
         status__in=[AttendanceStatus.PRESENT, AttendanceStatus.ABSENT],
         arrived_at=None,
         changed_by=None,

@@ -5,7 +5,8 @@ from datetime import date, timedelta
 from itertools import takewhile
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Func, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from codetrail.accounts.models import Academy
@@ -24,10 +25,17 @@ ATTITUDE_LOOKBACK = timedelta(days=90)
 def get_feedback_gaps(*, academy: Academy, students: QuerySet[Student]) -> dict[UUID, int]:
     """Return, by student id, the attended lessons since the last feedback, if 4 or more."""
     feedback = Feedback.objects.filter(student=OuterRef(OuterRef("id")))
-    latest_date = Subquery(feedback.order_by("-class_date").values("class_date")[:1])
-    is_after_feedback = Q(student=OuterRef("id"), date__gt=Coalesce(latest_date, date.min))
-    gaps = students.annotate(count=build_attended_count(is_after_feedback, academy=academy))
-    return dict(gaps.filter(count__gte=MIN_LESSONS_WITHOUT_FEEDBACK).values_list("id", "count"))
+    # Unlike Max, Func adds no GROUP BY, so the subquery always has a row. Row security would keep
+    # PostgreSQL from using an index for a Coalesce around the subquery.
+    max_date = Coalesce(Func("class_date", function="MAX"), date.min)
+    latest_date = Subquery(feedback.values_list(max_date))
+    is_after_feedback = Q(student=OuterRef("id"), date__gt=latest_date)
+    gaps = students.values_list("id", build_attended_count(is_after_feedback, academy=academy))
+    return {
+        student_id: count
+        for student_id, count in gaps
+        if (count or 0) >= MIN_LESSONS_WITHOUT_FEEDBACK
+    }
 
 
 def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dict[UUID, int]:
@@ -38,12 +46,11 @@ def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dic
     feedback = Feedback.objects.filter(
         attitude__isnull=False, class_date__gte=today - ATTITUDE_LOOKBACK
     ).order_by(*FEEDBACK_ORDERING)
-    latest_ids = students.values_list(
-        Subquery(feedback.filter(student=OuterRef("id")).values("id")[:1])
-    )
-    latest_rows = Feedback.objects.filter(id__in=latest_ids).values_list("student", "attitude")
+    own_attitudes = feedback.filter(student=OuterRef("id")).values("attitude")
+    # Django would convert the ciphertext of a scalar Subquery to an integer before decrypting it.
+    latest_rows = students.values_list("id", ArraySubquery(own_attitudes[:1]))
     # Decrypt earlier attitudes only for the students whose latest one is low.
-    student_ids = [student_id for student_id, attitude in latest_rows if _is_low(attitude)]
+    student_ids = [student_id for student_id, values in latest_rows if any(map(_is_low, values))]
     attitudes = defaultdict(list)
     rows = feedback.filter(student__in=student_ids).values_list("student", "attitude")
     for student_id, attitude in rows:

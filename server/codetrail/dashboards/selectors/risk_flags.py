@@ -1,6 +1,7 @@
 """The reasons for which a student is listed under "Needs attention"."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import OuterRef, QuerySet, Subquery, Window
@@ -14,10 +15,15 @@ from codetrail.dashboards.selectors.absence_streaks import get_absence_streaks
 from codetrail.dashboards.selectors.learning_risks import LearningRisks, get_learning_risks
 from codetrail.dashboards.selectors.stalled_units import StalledUnit
 from codetrail.learning.models import Assessment
-from codetrail.learning.scores import ScoreRecord
+from codetrail.learning.scores import is_passing_score
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 from codetrail.students.selectors.consents import get_consent_missing_ids
+
+
+class UnitScore(NamedTuple):
+    unit_id: UUID
+    score: int
 
 
 @dataclass(frozen=True)
@@ -85,7 +91,7 @@ def get_student_risk_flags(*, student: Student) -> StudentRiskFlags:
     )
 
 
-def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
+def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, UnitScore]:
     """Return, by student id, the latest score if it is not a passing one."""
     scores = Assessment.objects.filter(unit__archived=False)
     own_scores = scores.filter(student=OuterRef("id")).order_by("-taken_at", "-published_at")
@@ -93,20 +99,20 @@ def _get_low_scores(students: QuerySet[Student]) -> dict[UUID, ScoreRecord]:
     # One publish can score several units, and all of those have rank 1.
     recency = Window(Rank(), partition_by="student", order_by=["-taken_at", "-published_at"])
     rows = (
-        scores.filter(student__in=students, published_at__in=set(latest_times))
+        scores.filter(student__in=students, published_at__in=set(latest_times.distinct()))
         .annotate(rank=recency)
         .filter(rank=1)
         .order_by("unit__seq")
-        .values_list("student_id", "unit_id", "score", "taken_at", "published_at")
+        .values_list("student_id", "unit_id", "score")
     )
-    latest_scores = [
-        (student_id, ScoreRecord(unit_id, score, taken_at, published_at))
-        for student_id, unit_id, score, taken_at, published_at in rows
-    ]
-    return {student_id: record for student_id, record in latest_scores if not record.is_passing}
+    return {
+        student_id: UnitScore(unit_id, score)
+        for student_id, unit_id, score in rows
+        if not is_passing_score(score)
+    }
 
 
-def _build_low_score(student: Student, record: ScoreRecord) -> LowScore:
+def _build_low_score(student: Student, record: UnitScore) -> LowScore:
     unit = Unit.objects.get(id=record.unit_id)
     today = student.academy.get_local_date()
     enrollments = student.enrollments.filter_unfinished(today).filter(course=unit.course_id)

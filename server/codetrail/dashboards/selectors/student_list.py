@@ -15,6 +15,7 @@ from codetrail.students.ages import calculate_known_age
 from codetrail.students.models import GuardianLink, InviteCode
 from codetrail.students.name_search import build_sort_key, matches_search
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
+from codetrail.students.selectors.namesakes import find_namesake_labels, get_student_names
 
 
 class StudentFilter(models.TextChoices):
@@ -51,45 +52,49 @@ def get_student_page(
     *, academy: Academy, student_filter: StudentFilter, search_text: str, page_request: PageRequest
 ) -> StudentPage:
     risk_flags = get_academy_risk_flags(academy=academy)
-    ids_by_filter = _get_ids_by_filter(academy, risk_flags)
-    matching_ids = _search_students(academy, ids_by_filter[student_filter], search_text)
+    names = get_student_names()
+    ids_by_filter = _get_ids_by_filter(academy, set(names), risk_flags)
+    matching_ids = _search_students(names, ids_by_filter[student_filter], search_text)
     page = paginate_list(matching_ids, page_request=page_request)
     return StudentPage(
-        results=_build_rows(academy, page.results, risk_flags),
+        results=_build_rows(academy, page.results, names, risk_flags),
         next_cursor=page.next_cursor,
         counts={key: len(student_ids) for key, student_ids in ids_by_filter.items()},
     )
 
 
 def _get_ids_by_filter(
-    academy: Academy, risk_flags: AcademyRiskFlags
+    academy: Academy, all_ids: set[UUID], risk_flags: AcademyRiskFlags
 ) -> dict[StudentFilter, set[UUID]]:
     student_ids = academy.students.values_list("id", flat=True)
-    active_ids = student_ids.filter(archived=False)
+    archived_ids = set(student_ids.filter(archived=True))
     has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
     return {
-        StudentFilter.ALL: set(active_ids),
+        StudentFilter.ALL: all_ids - archived_ids,
         StudentFilter.NEEDS_ATTENTION: risk_flags.student_ids,
         StudentFilter.CONSENT_MISSING: risk_flags.consent_missing_ids,
-        StudentFilter.NO_GUARDIAN: set(active_ids.exclude(has_guardian)),
-        StudentFilter.ARCHIVED: set(student_ids.filter(archived=True)),
+        StudentFilter.NO_GUARDIAN: set(student_ids.filter(~has_guardian, archived=False)),
+        StudentFilter.ARCHIVED: archived_ids,
     }
 
 
-def _search_students(academy: Academy, student_ids: set[UUID], search_text: str) -> list[UUID]:
+def _search_students(
+    names: dict[UUID, str], student_ids: set[UUID], search_text: str
+) -> list[UUID]:
     """Return those of `student_ids` whose name matches `search_text`, ordered by name."""
     matches = [
         (build_sort_key(name), student_id)
-        for student_id, name in academy.students.values_list("id", "name")
+        for student_id, name in names.items()
         if student_id in student_ids and matches_search(name=name, search_text=search_text)
     ]
     return [student_id for _, student_id in sorted(matches)]
 
 
 def _build_rows(
-    academy: Academy, student_ids: list[UUID], risk_flags: AcademyRiskFlags
+    academy: Academy, student_ids: list[UUID], names: dict[UUID, str], risk_flags: AcademyRiskFlags
 ) -> list[StudentRow]:
     students = academy.students.in_bulk(student_ids)
+    labels = find_namesake_labels(names, labelled_names=[item.name for item in students.values()])
     today = academy.get_local_date()
     enrollments = Enrollment.objects.filter(student_id__in=student_ids)
     class_names = get_class_names(enrollments.filter_unfinished(today))
@@ -105,7 +110,7 @@ def _build_rows(
     return [
         StudentRow(
             id=student_id,
-            name=students[student_id].name,
+            name=labels.get(student_id, students[student_id].name),
             age=calculate_known_age(birth_date=students[student_id].birth_date, today=today),
             class_names=class_names[student_id],
             is_consent_missing=student_id in risk_flags.consent_missing_ids,

@@ -4,7 +4,6 @@ from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.core.pagination import PageQuerySerializer
 from codetrail.core.serializers import PageSerializer
 from codetrail.dashboards.selectors.student_list import StudentFilter
-from codetrail.students.serializers.labels import StudentLabelField
 
 
 class StudentPageQuerySerializer(PageQuerySerializer):
@@ -18,7 +17,7 @@ class StudentPageQuerySerializer(PageQuerySerializer):
 
 class StudentRowSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = StudentLabelField(id_source="id")
+    name = serializers.CharField()
     age = serializers.IntegerField(allow_null=True)
     class_names = serializers.ListField(child=serializers.CharField())
     is_consent_missing = serializers.BooleanField()
