@@ -6,6 +6,7 @@ from django.db import connection
 
 from codetrail.conversations.models import Message
 from codetrail.learning.models import Feedback, Homework, ProblemAttempt, UnitStatus
+from codetrail.projects.models import Project
 from codetrail.students.models import CareNote, Contact, GuardianPhone, Student
 from tests.database import execute_sql
 
@@ -41,6 +42,7 @@ def test_dump_holds_no_name_birth_date_or_learning_text():
         *list_values(Homework, "text"),
         *list_values(Message, "text"),
         *list_values(ProblemAttempt, "problem_title"),
+        *list_values(Project, "title", "note", "link", "code"),
         *UnitStatus.values,
     }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { PickedPhoto } from "@/adapters/photoPicker";
 import { ProgressBar } from "@/components/dashboard/ProgressBar";
@@ -18,14 +18,22 @@ interface PhotoTileProps {
   photoNumber: number;
   /** Undefined once the server has the photo. */
   upload: PendingUpload<PickedPhoto> | undefined;
+  style: StyleProp<ViewStyle>;
   onMakeCover: () => void;
   onRemove: () => void;
 }
 
-export function PhotoTile({ photo, photoNumber, upload, onMakeCover, onRemove }: PhotoTileProps) {
+export function PhotoTile({
+  photo,
+  photoNumber,
+  upload,
+  style,
+  onMakeCover,
+  onRemove,
+}: PhotoTileProps) {
   const imageProps = { label: `Photo ${photoNumber}`, style: StyleSheet.absoluteFill };
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, style]}>
       {"uri" in photo ? (
         <PickedPhotoView photo={photo} {...imageProps} />
       ) : (

@@ -7,6 +7,7 @@ import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import { CardButton } from "@/components/ui/CardButton";
 import { Row } from "@/components/ui/Row";
+import { useShiftGuard } from "@/components/ui/ShiftGuard";
 import { usePhotoPicker } from "@/hooks/photoPicker";
 import type { Uploader } from "@/hooks/uploader";
 import type { ProjectFormOptions } from "@/services/generated/api.schemas";
@@ -32,6 +33,7 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
   const [link, code] = useWatch({ control: form.control, name: ["link", "code"] });
   // This field also reports an empty project, and typing in another field does not revalidate it.
   const isErrorOutdated = photos.length === 0 && hasContent({ photos, link, code });
+  const getGuardStyle = useShiftGuard(photos.map(({ id }) => id));
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
 
   async function addPhotos(pickerResult: Promise<PickedPhoto[]>) {
@@ -75,6 +77,7 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
             photo={photo}
             photoNumber={index + 1}
             upload={uploader.pendingUploads.find(({ id }) => id === photo.id)}
+            style={getGuardStyle(index)}
             onMakeCover={() => onChange([photo, ...listOtherPhotos(photo)])}
             onRemove={() => removePhoto(photo)}
           />
