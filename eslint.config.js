@@ -1,4 +1,5 @@
 const expoConfig = require("eslint-config-expo/flat");
+const lingui = require("eslint-plugin-lingui");
 const { defineConfig, globalIgnores } = require("eslint/config");
 
 const DEV_IMPORTS = { group: ["**/dev/**"], message: "Production code must not import dev/." };
@@ -24,6 +25,20 @@ const DRAFT_QUERY_IMPORTS = {
   message: "src/drafts/queries.ts belongs to the queries layer.",
 };
 
+// Every other string counts as user-facing text, which must be in a Lingui macro.
+const TECHNICAL_STRINGS = {
+  ignore: [
+    // An identifier in lower case, UPPER_CASE, PascalCase or Header-Case.
+    "^(?![A-Z])\\S+$",
+    "^[A-Z0-9_:-]+$",
+    "^([A-Z][a-z]+-?){2,}$",
+    // A Day.js format that is the same in every language.
+    "^(YYYY-MM|HH:mm$)",
+    "^Bearer",
+  ],
+  ignoreFunctions: ["Error", "AxiosError", "*.navigate", "popToScreen", "replaceScreen"],
+};
+
 function restrictLayers(...layers) {
   return {
     group: layers.map((layer) => `@/${layer}/**`),
@@ -45,7 +60,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["server", "**/dist", "**/.expo", "src/services/generated", "e2e/test-results"]),
+  globalIgnores(["server", "**/dist", "**/.expo", "src/*/generated", "e2e/test-results"]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
@@ -67,6 +82,17 @@ module.exports = defineConfig([
       ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: ["**/*.test.*", "src/navigation/routes/**", "src/testing/**", "src/theme/**"],
+    plugins: { lingui },
+    rules: {
+      "lingui/no-expression-in-message": "error",
+      "lingui/no-single-variables-to-translate": "error",
+      "lingui/no-unlocalized-strings": ["error", TECHNICAL_STRINGS],
+      "lingui/t-call-in-function": "error",
     },
   },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),

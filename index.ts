@@ -1,3 +1,5 @@
+import "@/i18n/polyfills";
+
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createElement } from "react";

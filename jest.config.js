@@ -21,8 +21,8 @@ function createProject(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testing/moduleMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
     transform: {
-      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
-      "\\.mjs$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+      "\\.[jt]sx?$": ["babel-jest", { caller }],
+      "\\.mjs$": ["babel-jest", { caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     // require.resolve selects the Node builds, which the React Native export conditions exclude.

@@ -1,4 +1,7 @@
+import "@/i18n/polyfills";
+
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 
 import { App } from "@/App";
 
@@ -12,6 +15,11 @@ function DevApp() {
       <TestLogins />
     </App>
   );
+}
+
+if (Platform.OS === "web") {
+  // On a phone, `Text` breaks Korean lines between words.
+  document.body.style.wordBreak = "keep-all";
 }
 
 registerRootComponent(DevApp);

@@ -2206,6 +2206,24 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /me/language:
+    put:
+      operationId: update_language
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LanguageInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me/notification-preferences:
     get:
       operationId: list_notification_preferences
@@ -4791,6 +4809,12 @@ components:
         timezone:
           type: string
           readOnly: true
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
         late_grace_min:
           type: integer
           readOnly: true
@@ -4810,6 +4834,7 @@ components:
           readOnly: true
       required:
       - id
+      - language
       - late_grace_min
       - message_hours_end
       - message_hours_start
@@ -4872,6 +4897,12 @@ components:
             pattern: ^[+( ]*[0-9][0-9 ()./-]{2,}$
           - type: string
             maxLength: 0
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
         message_hours_start:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
@@ -4903,6 +4934,12 @@ components:
           type: string
           nullable: true
           description: Only a parent can have one.
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
         role:
           enum:
           - parent
@@ -4970,6 +5007,7 @@ components:
       - email
       - id
       - is_academy_creation_open
+      - language
       - needs_setup
       - phone_number
       - role
@@ -7758,6 +7796,17 @@ components:
           type: string
       required:
       - token
+    LanguageInput:
+      type: object
+      properties:
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
+      required:
+      - language
     LessonBatchInput:
       type: object
       properties:
@@ -9963,6 +10012,12 @@ components:
         timezone:
           type: string
           readOnly: true
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
         late_grace_min:
           type: integer
           readOnly: true
@@ -9984,6 +10039,7 @@ components:
           $ref: '#/components/schemas/TimetableChange'
       required:
       - id
+      - language
       - late_grace_min
       - message_hours_end
       - message_hours_start

@@ -9,6 +9,7 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { type Adapters, AdaptersContext } from "@/adapters/AdaptersContext";
+import { LanguageBoundary } from "@/components/layout/LanguageBoundary";
 import { ConfirmationHost } from "@/components/ui/ConfirmationHost";
 import { SnackbarHost } from "@/components/ui/SnackbarHost";
 import { useStartup } from "@/hooks/startup";
@@ -52,7 +53,9 @@ export function App({ apiUrl, adapters, children }: AppProps) {
                     <RootNavigator isSignedIn={isSignedIn} />
                     {children}
                     <SnackbarHost />
-                    <ConfirmationHost />
+                    <LanguageBoundary>
+                      <ConfirmationHost />
+                    </LanguageBoundary>
                   </PaperProvider>
                 </NavigationContainer>
               </ErrorBoundary>

@@ -52,6 +52,7 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "codetrail.core.middleware.disable_http_caching",
+    "codetrail.core.middleware.activate_request_language",
     "codetrail.core.load_shedding.shed_delayed_reads",
     "codetrail.core.middleware.isolate_timezone",
     "codetrail.core.app_version.MinAppVersionMiddleware",
@@ -63,7 +64,9 @@ ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
 TIME_ZONE = "UTC"
-USE_I18N = False
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("ko", "한국어")]
+LOCALE_PATHS = [BASE_DIR / "locale"]
 DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 
 # Operator: the privacy policy and the account deletion page name it as the contact.

@@ -1,18 +1,22 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
+import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { subscribeToDraftChanges } from "@/drafts/persistence";
+import { isLanguage } from "@/i18n/languages";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { restoreKioskSession } from "@/services/kioskSession";
 import { subscribeToMessageDrafts } from "@/services/messageDraftPersistence";
+import { restoreChosenLanguage, subscribeToLanguageChoice } from "@/services/languagePersistence";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
 import { restoreSession } from "@/services/session";
+import { useLanguageStore } from "@/state/languageStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { fontAssets } from "@/theme";
 
@@ -26,9 +30,13 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
 
   useEffect(() => {
     configureHttpClient(apiUrl, adapters);
-    void restoreKioskSession(adapters).finally(() => restoreSession(adapters));
+    void Promise.allSettled([restoreChosenLanguage(), restoreKioskSession(adapters)]).then(() =>
+      restoreSession(adapters),
+    );
     return monitorPendingSignOuts(adapters.secureStorage);
   }, [apiUrl, adapters]);
+  usePhoneLanguage();
+  useEffect(() => subscribeToLanguageChoice(), []);
   useEffect(() => subscribeToQueryChanges(), []);
   useEffect(() => subscribeToDraftChanges(), []);
   useEffect(() => subscribeToMessageDrafts(), []);
@@ -42,4 +50,10 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [isReady]);
 
   return isReady;
+}
+
+function usePhoneLanguage(): void {
+  const languageCodes = useLocales().map((locale) => locale.languageCode);
+  const phoneLanguage = languageCodes.find(isLanguage) ?? null;
+  useEffect(() => useLanguageStore.setState({ phoneLanguage }), [phoneLanguage]);
 }

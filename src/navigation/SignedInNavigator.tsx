@@ -3,7 +3,7 @@ import { Portal } from "react-native-paper";
 import { AccountContext, useAccount } from "@/hooks/account";
 import { useFileCleanup } from "@/hooks/fileCleanup";
 import { useRealtimeConnection } from "@/hooks/realtime";
-import { useAccountQuery } from "@/queries/account";
+import { useAccountQuery, useLanguageSync } from "@/queries/account";
 import { usePendingConsentPrompt } from "@/queries/family";
 import { useMessageDraftCleanup } from "@/queries/messageSending";
 import { usePushRegistration } from "@/queries/notifications";
@@ -27,6 +27,7 @@ import { progressRoutes } from "./routes/progress";
 import { projectsRoutes } from "./routes/projects";
 import { rostersRoutes } from "./routes/rosters";
 import { studentsRoutes } from "./routes/students";
+import { renderScreenLayout } from "./screenLayout";
 import { Stack } from "./stack";
 import { ParentTabs, StaffTabs } from "./tabs";
 
@@ -52,6 +53,7 @@ export function SignedInNavigator() {
 function SignedInStack() {
   const { role } = useAccount();
   useRealtimeConnection();
+  useLanguageSync();
   usePushLinks();
   useFileCleanup();
   useMessageDraftCleanup();
@@ -59,7 +61,7 @@ function SignedInStack() {
   useFailedPictureReload();
   usePendingConsentPrompt();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       {/* A change of role closes the screens that were opened in the previous one. */}
       <Stack.Group navigationKey={role ?? "none"}>
         {role === null ? (

@@ -1,9 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { performWrite } from "@/hooks/mutations";
 import { accountQueryOptions, updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
-import type { DisplayNameInput, EmailCodeVerification } from "@/services/generated/api.schemas";
+import type {
+  DisplayNameInput,
+  EmailCodeVerification,
+  LanguageInput,
+} from "@/services/generated/api.schemas";
+import { useLanguage } from "@/state/languageStore";
 
 export function useAccountQuery() {
   return useQuery(accountQueryOptions);
@@ -17,4 +23,21 @@ export function changeEmail({ email, code }: EmailCodeVerification): Promise<voi
   return performWrite(
     api.changeEmail({ email, code }).then(() => updateCachedAccount(() => ({ email }))),
   );
+}
+
+/** Makes the app's language that of the account's pushes and e-mails. */
+export function useLanguageSync(): void {
+  const language = useLanguage();
+  const { data: account, dataUpdatedAt } = useAccountQuery();
+  const isSynced = account === undefined || account.language === language;
+  useEffect(() => {
+    if (!isSynced) {
+      // After a failure, the next fetch of the account changes `dataUpdatedAt` and so retries.
+      updateLanguage({ language }).catch(() => undefined);
+    }
+  }, [isSynced, language, dataUpdatedAt]);
+}
+
+function updateLanguage(input: LanguageInput): Promise<void> {
+  return api.updateLanguage(input).then(() => updateCachedAccount(() => input));
 }

@@ -5,6 +5,7 @@ import {
   markServerUnreachable,
   setAppOutdated,
 } from "@/state/connectionStore";
+import { getLanguage } from "@/state/languageStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isUnreachableError } from "@/utils/apiError";
@@ -20,6 +21,7 @@ export function configureHttpClient(apiUrl: string, adapters: SessionAdapters): 
 
   httpClient.interceptors.request.use((config) => {
     config.headers.Authorization ??= getAuthorizationHeader();
+    config.headers["Accept-Language"] = getLanguage();
     return config;
   });
   httpClient.interceptors.response.use(requireApiBody);

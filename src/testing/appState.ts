@@ -8,6 +8,7 @@ import { queryClient } from "@/services/queryClient";
 import { useConfirmationStore } from "@/state/confirmationStore";
 import { useConnectionStore } from "@/state/connectionStore";
 import { useMessageDraftStore } from "@/state/messageDraftStore";
+import { useLanguageStore } from "@/state/languageStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { useSnackbarStore } from "@/state/snackbarStore";
 
@@ -16,6 +17,7 @@ const STORES = [
   useConnectionStore,
   useGradingStore,
   useMessageDraftStore,
+  useLanguageStore,
   useSessionStore,
   useSnackbarStore,
 ];

@@ -2,4 +2,4 @@ export { avatarColors, type ColorName, coverGradients, type Tone } from "./color
 export { shadows } from "./shadows";
 export { radii, sizes, spacing } from "./spacing";
 export { darkTheme, lightTheme, useColors } from "./themes";
-export { fontAssets, typography } from "./typography";
+export { fontAssets, getTextStyle, type TextVariant, typography } from "./typography";

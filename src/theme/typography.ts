@@ -3,6 +3,8 @@ import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/70
 import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
 import { Platform, type TextStyle } from "react-native";
 
+import { containsHangul } from "@/i18n/hangul";
+
 export const fontAssets = {
   PlusJakartaSans_500Medium,
   PlusJakartaSans_700Bold,
@@ -37,3 +39,25 @@ export const typography = {
     textTransform: "uppercase",
   },
 } satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+const SYSTEM_FONT_WEIGHTS: Record<string, TextStyle["fontWeight"]> = {
+  [medium]: "500",
+  [bold]: "700",
+  [extraBold]: "800",
+};
+
+/**
+ * The bundled font has no Hangul, and the glyphs that replace it are not bold. So `text` with
+ * Hangul gets the system's font, which has every weight.
+ */
+export function getTextStyle(variant: TextVariant, text: string): TextStyle {
+  const style = typography[variant];
+  if (!containsHangul(text)) {
+    // A weight inherited from an enclosing text would select a file that is not bundled.
+    return { ...style, fontWeight: "normal" };
+  }
+  const fontWeight = SYSTEM_FONT_WEIGHTS[style.fontFamily];
+  return { ...style, fontFamily: "System", fontWeight, letterSpacing: 0 };
+}

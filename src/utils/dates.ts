@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import dayjs, { type Dayjs, extend } from "dayjs";
 import utc from "dayjs/plugin/utc";
 
@@ -5,6 +6,7 @@ extend(utc);
 
 const LOCAL_TIMESTAMP_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
 const DAYS_PER_WEEK = 7;
+const ARBITRARY_DATE = "2001-01-01";
 
 /**
  * Parses an API date or timestamp as the academy's local time, whatever the phone's time zone.
@@ -33,37 +35,70 @@ export function formatIsoDate(value: string): string {
 
 /** Returns, for example, "16:05". */
 export function formatTime(timestamp: string): string {
-  return parseAcademyTime(timestamp).format("HH:mm");
+  return parseAcademyTime(timestamp).format(t({ message: "HH:mm", context: "Day.js format" }));
 }
 
 /** Returns, for example, "16:00 – 18:00". */
 export function formatTimeRange(startTimestamp: string, endTimestamp: string): string {
-  return `${formatTime(startTimestamp)} – ${formatTime(endTimestamp)}`;
+  const start = formatTime(startTimestamp);
+  const shortFormat = t({ message: "HH:mm", context: "Day.js format without AM or PM" });
+  const end =
+    isBeforeNoon(startTimestamp) === isBeforeNoon(endTimestamp)
+      ? parseAcademyTime(endTimestamp).format(shortFormat)
+      : formatTime(endTimestamp);
+  return formatRange(start, end);
+}
+
+/** Formats an API time of day, which is "HH:mm", as `formatTime` does. */
+export function formatClockTime(time: string): string {
+  return formatTime(`${ARBITRARY_DATE}T${time}`);
+}
+
+export function formatClockTimeRange(startTime: string, endTime: string): string {
+  return formatTimeRange(`${ARBITRARY_DATE}T${startTime}`, `${ARBITRARY_DATE}T${endTime}`);
+}
+
+/** Joins two formatted dates or times. */
+export function formatRange(start: string, end: string): string {
+  return t`${start} – ${end}`;
+}
+
+/** Returns, for example, "Monday". */
+export function formatWeekday(value: string): string {
+  return parseAcademyTime(value).format("dddd");
 }
 
 /** Returns, for example, "Mon 1 June", or "Mon 1 June 2026" in another year. */
 export function formatDay(value: string): string {
-  return parseAcademyTime(value).format(isInCurrentYear(value) ? "ddd D MMMM" : "ddd D MMMM YYYY");
+  const format = isInCurrentYear(value)
+    ? t({ message: "ddd D MMMM", context: "Day.js format" })
+    : t({ message: "ddd D MMMM YYYY", context: "Day.js format" });
+  return parseAcademyTime(value).format(format);
 }
 
 /** Returns, for example, "1 Jun", or "1 Jun 2026" in another year. */
 export function formatShortDate(value: string): string {
-  return parseAcademyTime(value).format(isInCurrentYear(value) ? "D MMM" : "D MMM YYYY");
+  const format = isInCurrentYear(value)
+    ? t({ message: "D MMM", context: "Day.js format" })
+    : t({ message: "D MMM YYYY", context: "Day.js format" });
+  return parseAcademyTime(value).format(format);
 }
 
 /** Returns, for example, "Mon 1 June, 16:05". */
 export function formatDayAndTime(timestamp: string): string {
-  return `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
+  const day = formatDay(timestamp);
+  const time = formatTime(timestamp);
+  return t`${day}, ${time}`;
 }
 
 /** Returns, for example, "1 June 2026". */
 export function formatFullDate(value: string): string {
-  return parseAcademyTime(value).format("D MMMM YYYY");
+  return parseAcademyTime(value).format(t({ message: "D MMMM YYYY", context: "Day.js format" }));
 }
 
 /** Returns "Today" or, for example, "Mon 1 June". */
 export function formatRelativeDay(date: string, today: string): string {
-  return date === today ? "Today" : formatDay(date);
+  return date === today ? t`Today` : formatDay(date);
 }
 
 /** Like `formatRelativeDay`, but "Yesterday" or, for example, "Monday" for the last six days. */
@@ -87,4 +122,8 @@ export function addDays(date: string, dayCount: number): string {
 /** The result is negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return parseAcademyTime(endDate).diff(parseAcademyTime(startDate), "day");
+}
+
+function isBeforeNoon(timestamp: string): boolean {
+  return parseAcademyTime(timestamp).hour() < 12;
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { addDays, parseAcademyTime } from "./dates";
 
 /** Returns the month of an API date or timestamp as "YYYY-MM". */
@@ -11,7 +13,7 @@ export function addMonths(month: string, monthCount: number): string {
 
 /** Returns, for example, "June 2026". */
 export function formatMonth(month: string): string {
-  return parseAcademyTime(month).format("MMMM YYYY");
+  return parseAcademyTime(month).format(t({ message: "MMMM YYYY", context: "Day.js format" }));
 }
 
 export function getMonthRange(month: string): { firstDate: string; lastDate: string } {

@@ -1,10 +1,13 @@
+import { i18n } from "@lingui/core";
+import { t } from "@lingui/core/macro";
+
 const NO_BREAK_SPACE = "\u00A0";
 const HANGUL_NAME = /^[가-힣 ]+$/;
 // Such as the birth year with which the server distinguishes namesakes.
 const TRAILING_REMARK = / \(.*\)$/;
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString("en-US");
+  return i18n.number(value);
 }
 
 /** Returns, for example, "1 unit" or "2 units". */
@@ -22,6 +25,13 @@ export function formatClassNames(classNames: string[]): string {
 /** `percent` is null when its denominator is zero. */
 export function formatPercent(percent: number | null): string {
   return percent === null ? "—" : `${percent}%`;
+}
+
+/** Returns, for example, "Mina, Leo and Ava". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: string[]): string {
+  const firstItems = items.slice(0, -1).join(", ");
+  const lastItem = items.at(-1) ?? "";
+  return items.length < 2 ? lastItem : t`${firstItems} and ${lastItem}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

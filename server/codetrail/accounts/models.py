@@ -8,6 +8,7 @@ from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from codetrail.core.languages import MAX_LANGUAGE_CODE_LENGTH
 from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import (
@@ -27,6 +28,8 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 class Academy(UUIDModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     timezone = models.CharField(max_length=64)
+    # The language of invitations and kiosks.
+    language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, db_default="en", default="en")
     late_grace_min = models.PositiveSmallIntegerField(default=10)
     phone_number = models.CharField(max_length=30, blank=True)
     # The local times between which staff get pushes about messages. The range can pass midnight.
@@ -79,6 +82,8 @@ class User(UUIDModel, AbstractBaseUser):
     academy = models.ForeignKey(Academy, models.CASCADE, null=True, related_name="users")
     role = models.CharField(max_length=16, choices=Role, null=True)
     display_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    # The language of the user's pushes and e-mails, which the app keeps equal to its own.
+    language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, db_default="en", default="en")
     is_active = models.BooleanField(default=True)
 
     USERNAME_FIELD = "email"

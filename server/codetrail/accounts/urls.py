@@ -8,4 +8,5 @@ urlpatterns = [
     path("auth/session", sign_in.SessionView.as_view()),
     path("academies", academies.AcademyListView.as_view()),
     path("me/display-name", profile.DisplayNameView.as_view()),
+    path("me/language", profile.LanguageView.as_view()),
 ]

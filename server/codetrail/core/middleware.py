@@ -1,7 +1,8 @@
 from collections.abc import Callable
 
+from django.conf import settings
 from django.http import HttpRequest, HttpResponseBase
-from django.utils import timezone
+from django.utils import timezone, translation
 
 RequestHandler = Callable[[HttpRequest], HttpResponseBase]
 
@@ -22,6 +23,22 @@ def isolate_timezone(get_response: RequestHandler) -> RequestHandler:
 
     def handle_request(request: HttpRequest) -> HttpResponseBase:
         with timezone.override(None):
+            return get_response(request)
+
+    return handle_request
+
+
+def activate_request_language(get_response: RequestHandler) -> RequestHandler:
+    """Use `Accept-Language`, or the `lang` parameter with which the app opens a public page.
+
+    Unlike Django's `LocaleMiddleware`, this deactivates the language after the request.
+    """
+
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
+        language = request.GET.get("lang", "")
+        if language not in dict(settings.LANGUAGES):
+            language = translation.get_language_from_request(request)
+        with translation.override(language):
             return get_response(request)
 
     return handle_request

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/announcement";
 import { hideSnackbar, useSnackbarStore } from "@/state/snackbarStore";
-import { radii, sizes, spacing, typography } from "@/theme";
+import { getTextStyle, radii, sizes, spacing } from "@/theme";
 
 import { Text } from "./Text";
 
@@ -22,7 +22,13 @@ export function SnackbarHost() {
       key={messageCount}
       visible
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      action={action && { ...action, labelStyle: typography.bodyBold, contentStyle: styles.action }}
+      action={
+        action && {
+          ...action,
+          labelStyle: getTextStyle("bodyBold", action.label),
+          contentStyle: styles.action,
+        }
+      }
       wrapperStyle={{ bottom: bottomOffset }}
       style={styles.snackbar}
       onDismiss={hideSnackbar}

@@ -14,6 +14,7 @@ import { useAccountQuery } from "@/queries/account";
 import { APP_VERSION } from "@/utils/appVersion";
 
 import { ChildrenSection } from "./ChildrenSection";
+import { LanguageRow } from "./LanguageRow";
 import { OtherDevicesRow } from "./OtherDevicesRow";
 import { PrivacySection } from "./PrivacySection";
 
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
               onPress={() => navigation.navigate("NotificationSettings")}
             />
           )}
+          <LanguageRow />
           <ListRow
             leading={<IconTile icon="email-outline" />}
             title="E-mail address"

@@ -3,6 +3,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from codetrail.accounts.models import Academy
+from codetrail.core.languages import LanguageField
 from codetrail.core.serializers import ClockTimeField, NameField
 
 # "localtime" is an alias of the server's own zone.
@@ -26,6 +27,7 @@ class PhoneNumberField(serializers.RegexField):
 
 
 class AcademySerializer(serializers.ModelSerializer):
+    language = LanguageField()
     message_hours_start = ClockTimeField(read_only=True)
     message_hours_end = ClockTimeField(read_only=True)
 
@@ -35,6 +37,7 @@ class AcademySerializer(serializers.ModelSerializer):
             "id",
             "name",
             "timezone",
+            "language",
             "late_grace_min",
             "phone_number",
             "message_hours_start",

@@ -22,7 +22,7 @@ def create_academy(
     user.display_name = admin_name
     with bypass_row_security():
         user.academy = Academy.objects.create(
-            name=name, timezone=timezone, phone_number=phone_number
+            name=name, timezone=timezone, language=user.language, phone_number=phone_number
         )
         user.save()
     return user.academy

@@ -8,3 +8,9 @@ def update_display_name(*, user: User, display_name: str) -> None:
     emit_account_changed(user_ids=[user.id])
     if user.academy_id is not None:
         emit_academy_changed(academy_id=user.academy_id)
+
+
+def update_language(*, user: User, language: str) -> None:
+    # With an event, two phones of `user` with different languages would overwrite it in a loop.
+    user.language = language
+    user.save(update_fields=["language"])

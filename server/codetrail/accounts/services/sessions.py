@@ -2,7 +2,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from django.utils import timezone
+from django.utils import timezone, translation
 
 from codetrail.accounts.errors import DeactivatedAccountError
 from codetrail.accounts.models import SessionToken, User
@@ -19,9 +19,10 @@ def create_session(*, user: User) -> str:
         raise DeactivatedAccountError
     token = secrets.token_urlsafe(32)
     user.last_login = timezone.now()
+    user.language = translation.get_language()
     with bypass_row_security():
         SessionToken.objects.create(user=user, token_hash=hash_session_token(token))
-        user.save(update_fields=["last_login"])
+        user.save(update_fields=["last_login", "language"])
     return token
 
 

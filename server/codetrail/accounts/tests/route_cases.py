@@ -29,4 +29,7 @@ ROUTE_CASES = [
         SIGNED_IN_CALLERS,
         lambda tenant: RouteInput(data={"display_name": "Grace Park"}),
     ),
+    RouteCase(
+        "PUT /me/language", SIGNED_IN_CALLERS, lambda tenant: RouteInput(data={"language": "ko"})
+    ),
 ]

@@ -23,6 +23,7 @@ def update_academy(
     late_grace_min: int,
     phone_number: str,
     base_version: str,
+    language: str | None = None,
     message_hours_start: time | None = None,
     message_hours_end: time | None = None,
 ) -> tuple[Academy, TimetableChange]:
@@ -32,6 +33,7 @@ def update_academy(
     academy.name = name
     academy.late_grace_min = late_grace_min
     academy.phone_number = phone_number
+    academy.language = language or academy.language
     academy.message_hours_start = message_hours_start or academy.message_hours_start
     academy.message_hours_end = message_hours_end or academy.message_hours_end
     academy.save()

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.serializers.academies import AcademySerializer
+from codetrail.core.languages import LanguageField
 from codetrail.students.serializers.phone_numbers import StoredPhoneNumberField
 from codetrail.students.serializers.students import ChildSerializer
 
@@ -11,6 +12,7 @@ class AccountSerializer(serializers.Serializer):
     email = serializers.EmailField(source="user.email")
     display_name = serializers.CharField(source="user.display_name")
     phone_number = StoredPhoneNumberField(allow_null=True, help_text="Only a parent can have one.")
+    language = LanguageField(source="user.language")
     role = serializers.ChoiceField(Role.choices, source="user.role", allow_null=True)
     academy = AcademySerializer(source="user.academy", allow_null=True)
     children = ChildSerializer(many=True)

@@ -1,0 +1,34 @@
+import { useLanguageStore } from "@/state/languageStore";
+import { formatClockTimeRange, formatDay, formatTime } from "@/utils/dates";
+import { formatDuration } from "@/utils/durations";
+import { formatMonth } from "@/utils/months";
+import { formatList } from "@/utils/text";
+
+beforeEach(() => useLanguageStore.setState({ chosenLanguage: "ko" }));
+
+test("a Korean day has its weekday after the date", () => {
+  expect(formatDay("2026-06-01")).toBe("6월 1일(월)");
+});
+
+test("a Korean month starts with its year", () => {
+  expect(formatMonth("2026-06")).toBe("2026년 6월");
+});
+
+test("a Korean time uses the 12-hour clock", () => {
+  expect(formatTime("2026-06-01T16:05:00+09:00")).toBe("오후 4:05");
+});
+
+test.each([
+  ["16:00", "17:30", "오후 4:00~5:30"],
+  ["11:00", "12:30", "오전 11:00~오후 12:30"],
+])("the Korean range from %s to %s is %s", (startTime, endTime, expected) => {
+  expect(formatClockTimeRange(startTime, endTime)).toBe(expected);
+});
+
+test("a Korean duration has Korean units", () => {
+  expect(formatDuration(100)).toBe("1시간 40분");
+});
+
+test("a Korean list has no conjunction, whose form would depend on an item", () => {
+  expect(formatList(["민아", "Leo", "서준"])).toBe("민아, Leo, 서준");
+});
