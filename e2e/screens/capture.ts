@@ -3,6 +3,7 @@ import { expect, type Page, type Route, test } from "@playwright/test";
 import { getControl, getText, pressControl } from "../support/actions";
 import { API_URL, ROOT_DIRECTORY } from "../support/environment";
 import { findSeriousViolations, findSmallTouchTargets } from "./accessibility";
+import { findClippedKoreanWords } from "./clipping";
 
 // Paper's transitions ignore the reduced motion setting in a browser.
 const TRANSITION_DURATION_MS = 300;
@@ -22,6 +23,7 @@ export async function captureScreen(page: Page, name: string) {
   await saveScreenshot(page, name);
   expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
   expect.soft(await findSmallTouchTargets(page), `Touch targets of ${name}`).toEqual([]);
+  expect.soft(await findClippedKoreanWords(page), `Clipped words of ${name}`).toEqual([]);
 }
 
 /** Captures a form whose first error message must be scrolled into view. */

@@ -2,9 +2,12 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../playwright.config";
 
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
 export default defineConfig({
   ...baseConfig,
   testMatch: "*.screens.ts",
+  testIgnore: "korean/*",
   tsconfig: "../tsconfig.json",
   globalSetup: "./seededSessions.ts",
   // One test takes up to a dozen captures.
@@ -12,6 +15,12 @@ export default defineConfig({
   projects: [
     { name: "light" },
     { name: "dark", use: { colorScheme: "dark" } },
-    { name: "narrow", use: { viewport: { width: 320, height: 640 } } },
+    { name: "narrow", use: { viewport: NARROW_VIEWPORT } },
+    {
+      name: "korean",
+      testDir: "korean",
+      testIgnore: [],
+      use: { locale: "ko-KR", viewport: NARROW_VIEWPORT },
+    },
   ],
 });
