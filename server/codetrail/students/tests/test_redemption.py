@@ -35,6 +35,7 @@ def test_code_links_the_child_with_pending_consent(new_user_client, student):
             "name": "Mina Park",
             "age": 10,
             "consent_status": "pending",
+            "photo_consent_status": "unasked",
             "requires_consent": True,
             "has_paper_consent": False,
         }
