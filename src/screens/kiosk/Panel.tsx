@@ -30,7 +30,6 @@ export function Panel({ picture, title, message, children }: PanelProps) {
   const insets = useSafeAreaInsets();
   const isCard = useWindowDimensions().width > MAX_WIDTH;
   const { isLandscape, scale } = useKeypadLayout();
-  const textScale = Math.max(1, scale);
   const hasRoomForPicture = !isLandscape || scale > 1;
   useAnnouncement(title);
   useAnnouncement(message);
@@ -70,11 +69,15 @@ export function Panel({ picture, title, message, children }: PanelProps) {
             variant="display"
             isCentered
             maxFontSizeMultiplier={1.4}
-            style={getScaledTextStyle("display", textScale)}
+            style={[styles.title, getScaledTextStyle("display", scale)]}
           >
             {title}
           </Text>
-          <Text color="textSecondary" isCentered style={getScaledTextStyle("body", textScale)}>
+          <Text
+            color="textSecondary"
+            isCentered
+            style={getScaledTextStyle("body", Math.max(1, scale))}
+          >
             {message}
           </Text>
         </View>
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
   sheet: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxxl },
   summary: { alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
+  title: { maxWidth: "100%" },
   buttons: { gap: spacing.md },
   inert: { pointerEvents: "none" },
   icon: {
