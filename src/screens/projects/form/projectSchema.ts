@@ -2,13 +2,13 @@ import { z } from "zod";
 
 import type { PickedPhoto } from "@/adapters/photoPicker";
 import type { ApiForm } from "@/hooks/forms";
-import {
-  type NewProject,
+import type {
+  NewProject,
   NewProjectCodeLanguage,
-  type Picture,
-  type Project,
-  type ProjectUnit,
-  type UnitLabel,
+  Picture,
+  Project,
+  ProjectUnit,
+  UnitLabel,
 } from "@/services/generated/api.schemas";
 import { optionalLinkSchema } from "@/utils/links";
 import { createTextSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/utils/schemas";
@@ -39,7 +39,7 @@ export const projectSchema = z
         (code) => code.trim().split("\n").length <= MAX_CODE_LINE_COUNT,
         `Use ${MAX_CODE_LINE_COUNT} lines or fewer.`,
       ),
-    code_language: z.enum(NewProjectCodeLanguage),
+    code_language: z.custom<NewProjectCodeLanguage>(),
   })
   .refine(hasContent, { path: ["photos"], error: "Add a photo, a link or some code." });
 
