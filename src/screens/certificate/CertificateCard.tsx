@@ -12,6 +12,8 @@ import { lightTheme, radii, spacing, useColors } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { formatNumber, joinDetails, preventLineBreaks } from "@/utils/text";
 
+const MAX_SHORT_NAME_LENGTH = 16;
+
 interface CertificateCardProps {
   detail: CourseProgressDetail;
   certificate: Certificate;
@@ -21,16 +23,24 @@ interface CertificateCardProps {
 export function CertificateCard({ detail, certificate }: CertificateCardProps) {
   const colors = useColors();
   const academy = useAcademy();
+  const isLongName = detail.student_name.length > MAX_SHORT_NAME_LENGTH;
   const stats = listStats(detail);
   return (
     <ThemeProvider theme={lightTheme}>
       <Card style={[styles.card, { borderColor: colors.progress }]}>
         <View style={styles.titles}>
-          <Logo size={60} />
+          <View style={styles.logo}>
+            <Logo size={60} />
+          </View>
           <Text variant="overline" color="accent" isCentered style={styles.overline}>
             Course completed
           </Text>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} isCentered>
+          <Text
+            role="heading"
+            variant={isLongName ? "title" : "display"}
+            maxFontSizeMultiplier={1.4}
+            isCentered
+          >
             {detail.student_name}
           </Text>
           <Text color="textSecondary" isCentered>
@@ -72,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     boxShadow: "none",
   },
-  titles: { alignItems: "center", gap: 6 },
+  titles: { gap: 6 },
+  logo: { alignSelf: "center" },
   overline: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

@@ -41,10 +41,25 @@ export function InboxCard({ item }: { item: InboxItem }) {
     );
   }
   if (item.timetable_message) {
-    return <TimetableCard item={item} message={item.timetable_message} />;
+    return (
+      <MessageCard
+        item={item}
+        message={item.timetable_message}
+        category={TIMETABLE_CATEGORY}
+        onOpen={() => navigation.navigate("ComingUp")}
+      />
+    );
   }
   if (item.completion_message) {
-    return <CompletionCard item={item} message={item.completion_message} />;
+    const { student_id: studentId, course_id: courseId } = item.completion_message;
+    return (
+      <MessageCard
+        item={item}
+        message={item.completion_message}
+        category={COMPLETION_CATEGORY}
+        onOpen={() => navigation.navigate("Certificate", { studentId, courseId })}
+      />
+    );
   }
   return item.alert && <AlertCard alert={item.alert} isUnread={!item.is_read} />;
 }
@@ -77,21 +92,27 @@ function AlertCard({ alert, isUnread }: { alert: InboxAlert; isUnread: boolean }
   );
 }
 
-function TimetableCard({ item, message }: { item: InboxItem; message: InboxTimetableMessage }) {
-  const navigation = useNavigation();
+interface MessageCardProps {
+  item: InboxItem;
+  message: InboxTimetableMessage | InboxCompletionMessage;
+  category: Category;
+  onOpen: () => void;
+}
+
+function MessageCard({ item, message, category, onOpen }: MessageCardProps) {
   const markRead = useMarkAlertRead();
 
-  function openComingUp() {
+  function openMessage() {
     if (!item.is_read) {
       markRead.mutate(item.id);
     }
-    navigation.navigate("ComingUp");
+    onOpen();
   }
 
   return (
-    <Touchable onPress={openComingUp}>
+    <Touchable onPress={openMessage}>
       <FeedCard
-        category={TIMETABLE_CATEGORY}
+        category={category}
         title={message.title}
         // No other screen shows the message, so it is a child in full and not an excerpt.
         body=""
@@ -104,33 +125,6 @@ function TimetableCard({ item, message }: { item: InboxItem; message: InboxTimet
           </Text>
         ))}
       </FeedCard>
-    </Touchable>
-  );
-}
-
-function CompletionCard({ item, message }: { item: InboxItem; message: InboxCompletionMessage }) {
-  const navigation = useNavigation();
-  const markRead = useMarkAlertRead();
-
-  function openCertificate() {
-    if (!item.is_read) {
-      markRead.mutate(item.id);
-    }
-    navigation.navigate("Certificate", {
-      studentId: message.student_id,
-      courseId: message.course_id,
-    });
-  }
-
-  return (
-    <Touchable onPress={openCertificate}>
-      <FeedCard
-        category={COMPLETION_CATEGORY}
-        title={message.title}
-        body={message.body}
-        timestamp={message.created_at}
-        isUnread={!item.is_read}
-      />
     </Touchable>
   );
 }
