@@ -27,10 +27,12 @@ def test_guardian_is_listed_with_relation_and_consent(admin_client, student):
     assert get_profile(admin_client, student).json()["guardians"] == [
         {
             "guardian_link_id": str(link.id),
+            "parent_id": str(link.parent_id),
             "name": "Grace Park",
             "email": "grace@example.com",
             "relation": "Mother",
             "consent_status": "pending",
+            "photo_consent_status": "unasked",
         }
     ]
 
