@@ -35,7 +35,11 @@ const TECHNICAL_STRINGS = {
     // A Day.js format that is the same in every language.
     "^(YYYY-MM|HH:mm$)",
     "^Bearer",
+    // The keys of a Korean keyboard.
+    "^[ㄱ-ㅣ ]+$",
   ],
+  // The name of a nested route.
+  ignoreNames: ["screen"],
   ignoreFunctions: ["Error", "AxiosError", "*.navigate", "popToScreen", "replaceScreen"],
 };
 
@@ -86,7 +90,12 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**/*.{ts,tsx}"],
-    ignores: ["**/*.test.*", "src/navigation/routes/**", "src/testing/**", "src/theme/**"],
+    ignores: [
+      "**/*.test.*",
+      "src/navigation/{routes/**,*Navigator.tsx,tabs.tsx}",
+      "src/testing/**",
+      "src/theme/**",
+    ],
     plugins: { lingui },
     rules: {
       "lingui/no-expression-in-message": "error",

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import NativeDateTimePicker from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
 import { useState } from "react";
@@ -5,6 +6,7 @@ import { Platform, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { uses24HourClock } from "@/utils/dates";
 
 /** Values are "YYYY-MM-DD" in date mode and "HH:mm" in time mode. */
 export interface DateTimePickerProps {
@@ -37,7 +39,9 @@ export function DateTimePicker({
       <NativeDateTimePicker
         mode={mode}
         value={selectedDate}
-        is24Hour
+        is24Hour={uses24HourClock()}
+        positiveButton={{ label: t`OK` }}
+        negativeButton={{ label: t`Cancel` }}
         onValueChange={(_event, date) => confirmDate(date)}
         onDismiss={onCancel}
       />
@@ -49,10 +53,12 @@ export function DateTimePicker({
         mode={mode}
         value={selectedDate}
         display="spinner"
+        // The locale also decides between 12 and 24 hours.
+        locale={t({ message: "en-GB", context: "locale of the iOS date picker" })}
         style={styles.spinner}
         onValueChange={(_event, date) => setSelectedDate(date)}
       />
-      <Button label="Done" onPress={() => confirmDate(selectedDate)} />
+      <Button label={t`Done`} onPress={() => confirmDate(selectedDate)} />
     </Sheet>
   );
 }

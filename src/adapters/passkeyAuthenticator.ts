@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Constants from "expo-constants";
 import { create, get, isSupported } from "react-native-passkeys";
 
@@ -23,7 +24,7 @@ export interface PasskeyAuthenticator {
 }
 
 export const passkeyAuthenticator: PasskeyAuthenticator = {
-  deviceName: Constants.deviceName || "Phone",
+  deviceName: Constants.deviceName || t({ message: "Phone", context: "name of a device" }),
   isAvailable: async () => isSupported(),
   createCredential: (options) => create(options).catch(handleNativeError),
   getCredential: (options) => get(options).catch(handleNativeError),

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
@@ -98,7 +99,7 @@ async function isAndroidChannelBlocked(): Promise<boolean> {
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === "android") {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: "Alerts and notices",
+      name: t`Alerts and notices`,
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

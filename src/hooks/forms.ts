@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "@lingui/core/macro";
 import { useEffect, useRef } from "react";
 import {
   type DefaultValues,
@@ -43,7 +44,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
 
   function showError(error: unknown) {
     if (!isMountedRef.current) {
-      showSnackbar(`We couldn’t save that. ${getErrorMessage(error)}`);
+      showSnackbar(t`We couldn’t save that. ${{ reason: getErrorMessage(error) }}`);
       return;
     }
     const hasFieldError = error instanceof ApiError && showFieldErrors(form, error.fields);

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { httpClient } from "@/services/httpClient";
 import { getLanguage } from "@/state/languageStore";
@@ -7,7 +9,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 export function useOpenLink(): (url: string) => void {
   const { viewer } = useAdapters();
   return (url) => {
-    viewer.openUrl(url).catch(() => showSnackbar("We couldn’t open that link on this phone."));
+    viewer.openUrl(url).catch(() => showSnackbar(t`We couldn’t open that link on this phone.`));
   };
 }
 

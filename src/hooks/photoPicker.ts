@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useRef } from "react";
 import { Linking } from "react-native";
 
@@ -25,8 +26,8 @@ export function usePhotoPicker() {
 
   function handleResult(result: PickedPhoto[] | "denied"): PickedPhoto[] {
     if (result === "denied") {
-      showSnackbar("Allow Codetrail to use the camera in your phone’s settings.", {
-        label: "Settings",
+      showSnackbar(t`Allow Codetrail to use the camera in your phone’s settings.`, {
+        label: t`Settings`,
         onPress: () => void Linking.openSettings(),
       });
       return [];
@@ -47,6 +48,6 @@ export function usePhotoPicker() {
 }
 
 function handleFailure(): PickedPhoto[] {
-  showSnackbar("We couldn’t get that photo. Please try again.");
+  showSnackbar(t`We couldn’t get that photo. Please try again.`);
   return [];
 }

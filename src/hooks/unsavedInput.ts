@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 
 import { requestConfirmation } from "@/state/confirmationStore";
@@ -7,10 +8,10 @@ export function useUnsavedInputPrompt(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     requestConfirmation({
-      title: "Discard your changes?",
-      message: "What you entered here has not been saved.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
+      title: t`Discard your changes?`,
+      message: t`What you entered here has not been saved.`,
+      confirmLabel: t`Discard`,
+      cancelLabel: t`Keep editing`,
       isDestructive: true,
       onConfirm: () => navigation.dispatch(data.action),
     });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { selectionAsync } from "expo-haptics";
 import { StyleSheet, View } from "react-native";
@@ -43,6 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         <TabButton
           key={route.key}
           name={route.name}
+          label={descriptors[route.key]?.options.title ?? route.name}
           isSelected={index === state.index}
           unreadCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
           onPress={() => selectTab(route.name)}
@@ -54,12 +56,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 interface TabButtonProps {
   name: string;
+  label: string;
   isSelected: boolean;
   unreadCount: number;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps) {
+function TabButton({ name, label, isSelected, unreadCount, onPress }: TabButtonProps) {
   const colors = useColors();
   const icon = TAB_ICONS[name]?.[isSelected ? "selected" : "unselected"];
   const color = isSelected ? "action" : "onHeroSecondary";
@@ -67,7 +70,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
+      aria-label={unreadCount > 0 ? t`${label}, ${unreadCount} unread` : label}
       style={styles.tab}
       onPress={onPress}
     >
@@ -87,7 +90,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps) {
         )}
       </View>
       <Text variant="tab" color={color} allowFontScaling={false}>
-        {name}
+        {label}
       </Text>
     </Touchable>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useGradingDraftCleanup } from "@/drafts/queries";
@@ -31,18 +32,25 @@ export function ParentTabs() {
   useParentTabPrefetch();
   return (
     <Tab.Navigator {...navigatorProps}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Attendance" component={AttendanceScreen} />
-      <Tab.Screen name="Results" component={ResultsScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} options={{ title: t`Home` }} />
+      <Tab.Screen
+        name="Attendance"
+        component={AttendanceScreen}
+        options={{ title: t`Attendance` }}
+      />
+      <Tab.Screen name="Results" component={ResultsScreen} options={{ title: t`Results` }} />
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}
-        options={{ tabBarBadge: child && countUnreadMessages(account, child.id) }}
+        options={{
+          title: t`Messages`,
+          tabBarBadge: child && countUnreadMessages(account, child.id),
+        }}
       />
       <Tab.Screen
         name="Notices"
         component={ParentNoticesScreen}
-        options={{ tabBarBadge: account.unread_notice_count }}
+        options={{ title: t`Notices`, tabBarBadge: account.unread_notice_count }}
       />
     </Tab.Navigator>
   );
@@ -53,11 +61,19 @@ export function StaffTabs() {
   useGradingDraftCleanup();
   return (
     <Tab.Navigator {...navigatorProps} initialRouteName={initialTab}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Students" component={StudentsScreen} />
-      <Tab.Screen name="Grading" component={GradingScreen} />
-      <Tab.Screen name="Notices" component={StaffNoticesScreen} />
-      <Tab.Screen name="Admin" component={AdminScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} options={{ title: t`Today` }} />
+      <Tab.Screen name="Students" component={StudentsScreen} options={{ title: t`Students` }} />
+      <Tab.Screen
+        name="Grading"
+        component={GradingScreen}
+        options={{ title: t({ message: "Grading", context: "tab" }) }}
+      />
+      <Tab.Screen name="Notices" component={StaffNoticesScreen} options={{ title: t`Notices` }} />
+      <Tab.Screen
+        name="Admin"
+        component={AdminScreen}
+        options={{ title: t({ message: "Admin", context: "tab" }) }}
+      />
     </Tab.Navigator>
   );
 }

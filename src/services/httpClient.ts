@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
 import { z } from "zod";
 
@@ -5,8 +6,6 @@ import { ApiError } from "@/utils/apiError";
 import { APP_VERSION } from "@/utils/appVersion";
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const UNREACHABLE_MESSAGE = "We can’t reach Codetrail. Check your connection and try again.";
-const TOO_LARGE_MESSAGE = "This is too large to send.";
 
 const errorBodySchema = z.object({
   code: z.string(),
@@ -44,7 +43,15 @@ export function createApiError(response: AxiosResponse | undefined): ApiError {
   }
   // The deployment's own proxy limits the size of a request.
   if (response?.status === 413) {
-    return new ApiError(413, { code: "payload_too_large", message: TOO_LARGE_MESSAGE, fields: {} });
+    return new ApiError(413, {
+      code: "payload_too_large",
+      message: t`This is too large to send.`,
+      fields: {},
+    });
   }
-  return new ApiError(null, { code: "unreachable", message: UNREACHABLE_MESSAGE, fields: {} });
+  return new ApiError(null, {
+    code: "unreachable",
+    message: t`We can’t reach Codetrail. Check your connection and try again.`,
+    fields: {},
+  });
 }

@@ -44,8 +44,13 @@ function requireApiBody(response: AxiosResponse): AxiosResponse {
   const isJsonOrFile =
     typeof data === "object" && !String(headers["content-type"]).startsWith("text/");
   if (status !== 204 && !isJsonOrFile) {
-    const message = `The body of a response with status ${status} is neither JSON nor a file.`;
-    throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, request, response);
+    throw new AxiosError(
+      `The body of a response with status ${status} is neither JSON nor a file.`,
+      AxiosError.ERR_BAD_RESPONSE,
+      config,
+      request,
+      response,
+    );
   }
   return response;
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { type MessageDraft, useMessageDraftStore } from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
@@ -21,7 +23,7 @@ export function subscribeToMessageDrafts(): () => void {
   return useMessageDraftStore.subscribe(({ drafts }) => {
     encryptedStorage
       .setItem(ITEM_NAME, JSON.stringify(drafts))
-      .catch(() => showSnackbar("Your draft couldn’t be saved on this phone."));
+      .catch(() => showSnackbar(t`Your draft couldn’t be saved on this phone.`));
   });
 }
 

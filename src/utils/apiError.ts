@@ -1,6 +1,6 @@
-import type { ErrorBody } from "@/services/generated/api.schemas";
+import { t } from "@lingui/core/macro";
 
-const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
+import type { ErrorBody } from "@/services/generated/api.schemas";
 
 /** A failed request. `status` is null if the API did not respond. `message` is user-facing. */
 export class ApiError extends Error {
@@ -37,7 +37,7 @@ export function isClientError(error: unknown): boolean {
 
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
-    return UNEXPECTED_ERROR_MESSAGE;
+    return t`Something went wrong. Please try again.`;
   }
   return Object.values(error.fields)[0] ?? error.message;
 }

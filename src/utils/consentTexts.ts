@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { Child } from "@/services/generated/api.schemas";
 
 export const RECORDING_RULE =
@@ -6,13 +8,23 @@ export const RECORDING_RULE =
 /** Stored with each answer. When the terms change, increment it here and on the server. */
 export const PHOTO_CONSENT_TEXT_VERSION = 1;
 
-/** Tells staff why they cannot add photos, by a student's `photo_permission`. */
 export const PHOTO_BLOCK_REASONS = {
   not_agreed: "No guardian has allowed photos in the app yet. A paper consent doesn’t cover them.",
   refused: "A guardian has said no to photos or withdrawn consent.",
 };
 
+export function getRecordingRule(): string {
+  return t`Staff can record no attendance or grades for a child under 14 without some guardian’s consent.`;
+}
+
+/** Tells staff why they cannot add photos, by a student's `photo_permission`. */
+export function getPhotoBlockReason(permission: "not_agreed" | "refused"): string {
+  return permission === "refused"
+    ? t`A guardian has said no to photos or withdrawn consent.`
+    : t`No guardian has allowed photos in the app yet. A paper consent doesn’t cover them.`;
+}
+
 /** Does not depend on whether another guardian consents, which the reader must not learn. */
 export function prependRecordingRule(child: Child, text: string): string {
-  return child.requires_consent ? `${RECORDING_RULE}\n\n${text}` : text;
+  return child.requires_consent ? `${getRecordingRule()}\n\n${text}` : text;
 }

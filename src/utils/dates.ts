@@ -35,7 +35,11 @@ export function formatIsoDate(value: string): string {
 
 /** Returns, for example, "16:05". */
 export function formatTime(timestamp: string): string {
-  return parseAcademyTime(timestamp).format(t({ message: "HH:mm", context: "Day.js format" }));
+  return parseAcademyTime(timestamp).format(getTimeFormat());
+}
+
+export function uses24HourClock(): boolean {
+  return getTimeFormat().includes("H");
 }
 
 /** Returns, for example, "16:00 – 18:00". */
@@ -107,7 +111,7 @@ export function formatRecentDay(date: string, today: string): string {
   if (dayCount < 1 || dayCount >= DAYS_PER_WEEK) {
     return formatRelativeDay(date, today);
   }
-  return dayCount === 1 ? "Yesterday" : parseAcademyTime(date).format("dddd");
+  return dayCount === 1 ? t`Yesterday` : formatWeekday(date);
 }
 
 /** Returns "16:05" for a timestamp of `today`, or else, for example, "Mon 1 June, 16:05". */
@@ -122,6 +126,10 @@ export function addDays(date: string, dayCount: number): string {
 /** The result is negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return parseAcademyTime(endDate).diff(parseAcademyTime(startDate), "day");
+}
+
+function getTimeFormat(): string {
+  return t({ message: "HH:mm", context: "Day.js format" });
 }
 
 function isBeforeNoon(timestamp: string): boolean {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { formatNumber } from "./text";
@@ -10,15 +11,17 @@ export function createOptionalIntegerSchema(min: number, max: number, message?: 
     .string()
     .normalize("NFKC")
     .trim()
-    .refine((text) => text === "" || isInRange(text), message ?? getRangeMessage(min, max))
+    .refine((text) => text === "" || isInRange(text), {
+      error: () => message ?? getRangeMessage(min, max),
+    })
     .transform((text) => (text === "" ? null : Number(text)));
 }
 
 export function createIntegerSchema(min: number, max: number, message?: string) {
-  const requiredSchema = z.number(message ?? getRangeMessage(min, max));
+  const requiredSchema = z.number({ error: () => message ?? getRangeMessage(min, max) });
   return createOptionalIntegerSchema(min, max, message).pipe(requiredSchema);
 }
 
 function getRangeMessage(min: number, max: number): string {
-  return `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+  return t`Enter a whole number from ${{ min: formatNumber(min) }} to ${{ max: formatNumber(max) }}.`;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { find } from "linkifyjs";
 import { z } from "zod";
 
@@ -13,10 +14,9 @@ const httpUrlSchema = z.url({ protocol: /^https?$/, hostname: /\./ });
 /** A typed web link, or an empty string. A link without a scheme gets "https://". */
 export const optionalLinkSchema = createTextSchema(MAX_URL_LENGTH)
   .overwrite((text) => (text === "" || SCHEME.test(text) ? text : `https://${text}`))
-  .refine(
-    (url) => url === "" || httpUrlSchema.safeParse(url).success,
-    "Enter a web link, such as example.com/loops.",
-  );
+  .refine((url) => url === "" || httpUrlSchema.safeParse(url).success, {
+    error: () => t`Enter a web link, such as example.com/loops.`,
+  });
 
 interface TextPart {
   text: string;

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { formatNumber } from "./text";
@@ -10,15 +11,21 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: "Enter a valid e-mail address." }));
+  .pipe(
+    z.email({ pattern: z.regexes.unicodeEmail, error: () => t`Enter a valid e-mail address.` }),
+  );
 
-export const weekdaysSchema = z.array(z.number()).min(1, "Choose at least one day.");
+export const weekdaysSchema = z
+  .array(z.number())
+  .min(1, { error: () => t`Choose at least one day.` });
 
 export function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
+    .max(maxLength, {
+      error: () => t`Use ${{ maxLength: formatNumber(maxLength) }} characters or fewer.`,
+    });
 }
 
 /** A required name or title. */
@@ -27,7 +34,10 @@ export function createNameSchema(requiredMessage: string) {
 }
 
 /** The server checks the number against the numbering plan of the academy's country. */
-export const phoneNumberSchema = z.string().trim().min(1, "Enter a phone number.");
+export const phoneNumberSchema = z
+  .string()
+  .trim()
+  .min(1, { error: () => t`Enter a phone number.` });
 
 /** A typed or pasted code of `length` characters, not counting spaces and hyphens. */
 export function createCodeSchema(length: number, lengthMessage: string) {

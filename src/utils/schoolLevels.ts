@@ -1,6 +1,18 @@
+import { t } from "@lingui/core/macro";
+
 import type { StudentSchoolLevel } from "@/services/generated/api.schemas";
+
+const SCHOOL_LEVELS: StudentSchoolLevel[] = ["elementary", "middle"];
 
 export const SCHOOL_LEVEL_LABELS: Record<StudentSchoolLevel, string> = {
   elementary: "Elementary school",
   middle: "Middle school",
 };
+
+export function getSchoolLevelLabel(level: StudentSchoolLevel): string {
+  return level === "elementary" ? t`Elementary school` : t`Middle school`;
+}
+
+export function getSchoolLevelOptions(): { value: StudentSchoolLevel; label: string }[] {
+  return SCHOOL_LEVELS.map((level) => ({ value: level, label: getSchoolLevelLabel(level) }));
+}

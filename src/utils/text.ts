@@ -1,5 +1,5 @@
 import { i18n } from "@lingui/core";
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 
 const NO_BREAK_SPACE = "\u00A0";
 const HANGUL_NAME = /^[가-힣 ]+$/;
@@ -17,9 +17,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export function formatClassNames(classNames: string[]): string {
   if (classNames.length > 1) {
-    return formatCount(classNames.length, "class", "classes");
+    return plural({ classCount: classNames.length }, { one: "# class", other: "# classes" });
   }
-  return classNames[0] ?? "No class";
+  return classNames[0] ?? t`No class`;
 }
 
 /** `percent` is null when its denominator is zero. */

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
@@ -13,8 +14,8 @@ import type { ConflictOption } from "@/utils/merge";
 import { Field } from "./Field";
 
 const SIDES = [
-  { side: "remote", label: "Keep theirs" },
-  { side: "local", label: "Keep mine" },
+  { side: "remote", label: msg`Keep theirs` },
+  { side: "local", label: msg`Keep mine` },
 ] as const;
 
 interface ConflictSheetProps<Input extends FieldValues> {
@@ -26,16 +27,19 @@ interface ConflictSheetProps<Input extends FieldValues> {
 /** Shows both values of each field that the user and a colleague have changed, and asks for one. */
 export function ConflictSheet<Input extends FieldValues>({
   form,
-  overline = "Not saved yet",
+  overline,
   submitLabel,
 }: ConflictSheetProps<Input>) {
   const [optionsByLabel, setOptionsByLabel] = useState<Record<string, ConflictOption<Input>>>({});
   const selectedOptions = Object.values(optionsByLabel);
   return (
-    <Sheet overline={overline} title="Choose what to keep" onClose={form.dismissConflicts}>
+    <Sheet
+      overline={overline ?? t`Not saved yet`}
+      title={t`Choose what to keep`}
+      onClose={form.dismissConflicts}
+    >
       <Text color="textSecondary">
-        A colleague changed the same details while you were editing. All other changes, yours and
-        theirs, are kept.
+        {t`A colleague changed the same details while you were editing. All other changes, yours and theirs, are kept.`}
       </Text>
       {form.conflicts.map((conflict) => (
         <Field key={conflict.label} label={conflict.label}>
@@ -45,8 +49,8 @@ export function ConflictSheet<Input extends FieldValues>({
                 <OptionRow
                   key={side}
                   role="radio"
-                  label={label}
-                  description={conflict[side].text || "Left empty"}
+                  label={t(label)}
+                  description={conflict[side].text || t`Left empty`}
                   isSelected={optionsByLabel[conflict.label]?.text === conflict[side].text}
                   onPress={() =>
                     setOptionsByLabel({ ...optionsByLabel, [conflict.label]: conflict[side] })

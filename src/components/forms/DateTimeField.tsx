@@ -3,7 +3,7 @@ import { type FieldValues, useController } from "react-hook-form";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useToday } from "@/hooks/academyTime";
-import { formatFullDate } from "@/utils/dates";
+import { formatClockTime, formatFullDate } from "@/utils/dates";
 
 import { Field, type FormFieldProps } from "./Field";
 import { PickerButton } from "./PickerButton";
@@ -35,7 +35,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const { ref, value, onChange } = field;
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
-  const valueText = value && mode === "date" ? formatFullDate(value) : value;
+  const formatValue = mode === "date" ? formatFullDate : formatClockTime;
   const defaultValue = mode === "date" ? today : DEFAULT_TIME;
 
   function handleConfirm(selectedValue: string) {
@@ -48,7 +48,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
       <PickerButton
         label={fieldProps.label}
-        valueText={valueText || undefined}
+        valueText={value ? formatValue(value) : undefined}
         icon={mode === "date" ? "calendar-blank-outline" : "clock-outline"}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

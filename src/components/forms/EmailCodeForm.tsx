@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -16,11 +17,13 @@ import { useResendEmailCode } from "@/queries/session";
 import type { EmailCodeRequestPurpose } from "@/services/generated/api.schemas";
 import { createCodeSchema } from "@/utils/schemas";
 
-const emailCodeSchema = z.object({ code: createCodeSchema(6, "Enter the 6-digit code.") });
-
 const LABELS = {
-  sign_in: { overline: "Sign in", field: "Sign-in code", submit: "Sign in" },
-  email_change: { overline: "New address", field: "Address change code", submit: "Change address" },
+  sign_in: { overline: msg`Sign in`, field: msg`Sign-in code`, submit: msg`Sign in` },
+  email_change: {
+    overline: msg`New address`,
+    field: msg`Address change code`,
+    submit: msg`Change address`,
+  },
 };
 
 interface EmailCodeFormProps {
@@ -32,6 +35,7 @@ interface EmailCodeFormProps {
 /** A screen that asks for the code that was sent to `email`, and submits it once it is complete. */
 export function EmailCodeForm({ email, purpose, onSubmit }: EmailCodeFormProps) {
   const labels = LABELS[purpose];
+  const emailCodeSchema = z.object({ code: createCodeSchema(6, t`Enter the 6-digit code.`) });
   const resendCode = useResendEmailCode(purpose);
   const form = useApiForm({
     schema: emailCodeSchema,
@@ -49,26 +53,26 @@ export function EmailCodeForm({ email, purpose, onSubmit }: EmailCodeFormProps) 
   }, [completeCode]);
 
   return (
-    <Screen overline={labels.overline} title="Check your e-mail">
+    <Screen overline={t(labels.overline)} title={t`Check your e-mail`}>
       <ScrollBody>
         <ListCard>
           <ListRow
             leading={<IconTile icon="email-fast-outline" />}
             title={email}
-            description="Enter the latest 6-digit code we sent you. It works for 10 minutes."
+            description={t`Enter the latest 6-digit code we sent you. It works for 10 minutes.`}
           />
         </ListCard>
         <FormBanner form={form} />
         <CodeField
           control={form.control}
           name="code"
-          label={labels.field}
+          label={t(labels.field)}
           inputMode="numeric"
           autoComplete="one-time-code"
         />
-        <SubmitButton form={form} label={labels.submit} requiresConnection={false} />
+        <SubmitButton form={form} label={t(labels.submit)} requiresConnection={false} />
         <Button
-          label="Send a new code"
+          label={t`Send a new code`}
           variant="text"
           isCompact
           isLoading={resendCode.isPending}

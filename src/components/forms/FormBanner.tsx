@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type FieldValues, useFormState } from "react-hook-form";
 
 import { ErrorBanner } from "@/components/states/ErrorBanner";
@@ -31,7 +32,11 @@ export function FormBanner<Input extends FieldValues, Output>({
   }
   if (isOffline && !hasOfflineBanner) {
     return (
-      <Banner tone="warning" icon="cloud-off-outline" message="Offline — reconnect to continue" />
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={t`Offline — reconnect to continue`}
+      />
     );
   }
   return null;

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -28,7 +29,7 @@ export function OptionalDateField<Input extends FieldValues, Output>(
       {value !== "" && (
         <IconButton
           icon="close"
-          aria-label={`Clear ${props.label.toLowerCase()}`}
+          aria-label={t`Clear “${{ label: props.label }}”`}
           style={styles.clearButton}
           onPress={() => onChange("")}
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -17,7 +18,7 @@ interface PickerButtonProps {
 /** A button with the appearance of an input, which opens a picker. */
 export function PickerButton({ label, valueText, icon, isInvalid, onPress }: PickerButtonProps) {
   const colors = useColors();
-  const text = valueText ?? "Choose";
+  const text = valueText ?? t`Choose`;
   const borderColor = isInvalid ? colors.error : colors.controlBorder;
   return (
     <Touchable

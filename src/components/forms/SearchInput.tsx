@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -28,7 +29,7 @@ export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
       {value !== "" && (
         <IconButton
           icon="close"
-          aria-label="Clear"
+          aria-label={t`Clear`}
           variant="plain"
           style={styles.clearButton}
           onPress={() => onChangeText("")}

@@ -1,10 +1,16 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { Text } from "@/components/ui/Text";
-import { getTimezoneCity, searchTimezones } from "@/utils/timezones";
+import {
+  describeTimezone,
+  formatTimezone,
+  getTimezoneCity,
+  searchTimezones,
+} from "@/utils/timezones";
 
 import { Field, type FormFieldProps } from "./Field";
 import { PickerButton } from "./PickerButton";
@@ -31,7 +37,7 @@ export function TimezoneField<Input extends FieldValues, Output>({
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>
       <PickerButton
         label={fieldProps.label}
-        valueText={`${getTimezoneCity(value)} time`}
+        valueText={formatTimezone(value)}
         icon={isSearching ? "chevron-up" : "chevron-down"}
         isInvalid={fieldState.invalid}
         onPress={() => setIsSearching(!isSearching)}
@@ -53,7 +59,7 @@ function TimezoneSearch({ selectedTimezone, onSelect }: TimezoneSearchProps) {
   return (
     <>
       <SearchInput
-        label="Search a city or country"
+        label={t`Search a city or country`}
         value={searchText}
         onChangeText={setSearchText}
       />
@@ -64,7 +70,7 @@ function TimezoneSearch({ selectedTimezone, onSelect }: TimezoneSearchProps) {
               key={zone.name}
               role="radio"
               label={getTimezoneCity(zone.name)}
-              description={`${zone.countryName} · ${zone.alternativeName}`}
+              description={describeTimezone(zone)}
               isSelected={zone.name === selectedTimezone}
               onPress={() => onSelect(zone.name)}
             />
@@ -72,7 +78,7 @@ function TimezoneSearch({ selectedTimezone, onSelect }: TimezoneSearchProps) {
         </ListCard>
       )}
       {hasSearchText && zones.length === 0 && (
-        <Text color="textSecondary">No match. Try the nearest large city.</Text>
+        <Text color="textSecondary">{t`No match. Try the nearest large city.`}</Text>
       )}
     </>
   );

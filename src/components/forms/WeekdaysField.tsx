@@ -5,7 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import { spacing } from "@/theme";
 import { toggleItem } from "@/utils/arrays";
-import { WEEKDAYS } from "@/utils/schedules";
+import { listWeekdays } from "@/utils/schedules";
 
 import { Field, type FormFieldProps } from "./Field";
 
@@ -27,7 +27,7 @@ export function WeekdaysField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const selectedDays: number[] = value;
-  const weekdays = WEEKDAYS.filter(({ isoWeekday }) => options?.includes(isoWeekday) ?? true);
+  const weekdays = listWeekdays().filter(({ isoWeekday }) => options?.includes(isoWeekday) ?? true);
 
   return (
     <Field {...fieldProps} errorMessage={fieldState.error?.message} focusRef={ref}>

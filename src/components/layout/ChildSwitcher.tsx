@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
@@ -10,7 +11,7 @@ import { useAccount, useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
 import { formatAge } from "@/utils/ages";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 import { countUnreadMessages } from "@/utils/unreadCounts";
 
 interface ChildSwitcherProps {
@@ -25,7 +26,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
   const account = useAccount();
   const selectedChild = useSelectedChild();
   const [isOpen, setIsOpen] = useState(false);
-  if (account.children.length < 2) {
+  if (selectedChild === undefined || account.children.length < 2) {
     return <View style={style}>{children}</View>;
   }
 
@@ -37,7 +38,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
   return (
     <>
       <Touchable
-        aria-label={`${selectedChild?.name}. Switch child`}
+        aria-label={t`${{ name: selectedChild.name }}. Switch child`}
         style={style}
         onPress={() => setIsOpen(true)}
       >
@@ -45,7 +46,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
         {indicator}
       </Touchable>
       {isOpen && (
-        <Sheet title="Switch child" onClose={() => setIsOpen(false)}>
+        <Sheet title={t`Switch child`} onClose={() => setIsOpen(false)}>
           <ListCard>
             {account.children.map((child) => (
               <OptionRow
@@ -67,10 +68,10 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
 
 function describeChild(child: Child, unreadCount: number): string {
   if (child.consent_status !== "active") {
-    return "Consent needed";
+    return t`Consent needed`;
   }
   return joinDetails(
     formatAge(child.age),
-    unreadCount > 0 && formatCount(unreadCount, "new message"),
+    unreadCount > 0 && plural(unreadCount, { one: "# new message", other: "# new messages" }),
   );
 }

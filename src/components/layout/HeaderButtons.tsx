@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -5,7 +6,7 @@ import { useScreenExit } from "@/hooks/screenExit";
 
 export function BackButton() {
   const { closeScreen } = useScreenExit();
-  return <IconButton icon="chevron-left" aria-label="Back" onPress={closeScreen} />;
+  return <IconButton icon="chevron-left" aria-label={t`Back`} onPress={closeScreen} />;
 }
 
 export function SettingsButton({ variant }: { variant?: "surface" | "hero" }) {
@@ -13,7 +14,7 @@ export function SettingsButton({ variant }: { variant?: "surface" | "hero" }) {
   return (
     <IconButton
       icon="cog-outline"
-      aria-label="Settings"
+      aria-label={t`Settings`}
       variant={variant}
       onPress={() => navigation.navigate("Settings")}
     />

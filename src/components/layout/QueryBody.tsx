@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
@@ -40,7 +41,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryStateProps<u
           icon="text-box-remove-outline"
           title={errorTitle}
           message={getErrorMessage(query.error)}
-          action={<Button label="Go back" onPress={closeScreen} />}
+          action={<Button label={t`Go back`} onPress={closeScreen} />}
         />
       </ScrollBody>
     );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -104,7 +105,7 @@ export function QueryList<Item extends { id: string }>({
         ListFooterComponent={
           query.loadNextPage && !isStale ? (
             <ActivityIndicator
-              aria-label="Loading more"
+              aria-label={t`Loading more`}
               color={colors.accent}
               style={styles.spinner}
             />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment, type ReactNode } from "react";
 
@@ -34,11 +35,11 @@ function NoConsentState({ child }: { child: Child }) {
   return (
     <EmptyState
       icon="shield-lock-outline"
-      title={`${child.name}’s data is hidden`}
-      message="We show progress, attendance and feedback only with your consent."
+      title={t`${{ name: child.name }}’s data is hidden`}
+      message={t`We show progress, attendance and feedback only with your consent.`}
       action={
         <Button
-          label="Review consent"
+          label={t`Review consent`}
           onPress={() => navigation.navigate("Consent", { studentId: child.id })}
         />
       }
@@ -51,10 +52,10 @@ function NoChildState() {
   return (
     <EmptyState
       icon="account-child-outline"
-      title="No child linked"
-      message="Enter the invite code from your academy to follow your child."
+      title={t`No child linked`}
+      message={t`Enter the invite code from your academy to follow your child.`}
       action={
-        <Button label="Enter invite code" onPress={() => navigation.navigate("InviteCode")} />
+        <Button label={t`Enter invite code`} onPress={() => navigation.navigate("InviteCode")} />
       }
     />
   );

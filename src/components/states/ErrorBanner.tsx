@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Banner } from "@/components/ui/Banner";
 import { useIsOffline } from "@/state/connectionStore";
 
@@ -10,13 +12,13 @@ interface ErrorBannerProps {
 
 export function ErrorBanner({ message, isUnreachable, onRetry }: ErrorBannerProps) {
   const isOffline = useIsOffline();
-  const action = onRetry && { label: "Try again", onPress: onRetry };
+  const action = onRetry && { label: t`Try again`, onPress: onRetry };
   if (isUnreachable && !isOffline) {
     return (
       <Banner
         tone="info"
         icon="cloud-check-outline"
-        message="You’re back online. You can finish this now."
+        message={t`You’re back online. You can finish this now.`}
         action={action}
       />
     );

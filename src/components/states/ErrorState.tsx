@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { getErrorMessage, isNetworkError } from "@/utils/apiError";
 
@@ -16,9 +18,9 @@ export function ErrorState({ title, error, isRetrying, onRetry }: ErrorStateProp
       icon="cloud-alert-outline"
       title={title}
       message={
-        isNetworkError(error) ? "Check your connection and try again." : getErrorMessage(error)
+        isNetworkError(error) ? t`Check your connection and try again.` : getErrorMessage(error)
       }
-      action={<Button label="Try again" isLoading={isRetrying} onPress={onRetry} />}
+      action={<Button label={t`Try again`} isLoading={isRetrying} onPress={onRetry} />}
     />
   );
 }

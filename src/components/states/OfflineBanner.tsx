@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Banner } from "@/components/ui/Banner";
 import { useAcademyUtcOffset, useToday } from "@/hooks/academyTime";
 import { useIsOffline } from "@/state/connectionStore";
@@ -17,12 +19,12 @@ export function OfflineBanner({ updatedAt, hasRefetchFailed }: OfflineBannerProp
   if (!isOffline && !hasRefetchFailed) {
     return null;
   }
-  const reason = isOffline ? "Offline" : "Couldn’t refresh";
+  const time = formatRelativeTime(timestamp, today);
   return (
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      message={`${reason} — updated ${formatRelativeTime(timestamp, today)}`}
+      message={isOffline ? t`Offline — updated ${time}` : t`Couldn’t refresh — updated ${time}`}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Banner } from "@/components/ui/Banner";
@@ -15,20 +16,13 @@ export function PushDisabledBanner({ action }: { action: "openNotices" | "enable
   }
   const actions = {
     openNotices: {
-      label: "Open Notices",
+      label: t`Open Notices`,
       onPress: () => navigation.navigate("Tabs", { screen: "Notices" }),
     },
-    enablePush: { label: "Turn on", onPress: () => enablePush.mutate() },
+    enablePush: { label: t`Turn on`, onPress: () => enablePush.mutate() },
   };
-  const fallbackText = isParent
-    ? "Alerts still appear in the Notices tab."
-    : "Meeting requests still appear on Today.";
-  return (
-    <Banner
-      tone="info"
-      icon="bell-off-outline"
-      message={`Notifications are off. ${fallbackText}`}
-      action={actions[action]}
-    />
-  );
+  const message = isParent
+    ? t`Notifications are off. Alerts still appear in the Notices tab.`
+    : t`Notifications are off. Meeting requests still appear on Today.`;
+  return <Banner tone="info" icon="bell-off-outline" message={message} action={actions[action]} />;
 }

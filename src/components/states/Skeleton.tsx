@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactNode, useEffect } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
 import Animated, {
@@ -24,7 +25,7 @@ export function Skeleton({ children }: { children: ReactNode }) {
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t`Loading`}
       style={[styles.skeleton, opacityStyle]}
     >
       {children}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import dayjs from "dayjs";
 
 import { Text } from "@/components/ui/Text";
@@ -14,7 +15,7 @@ export function TimezoneNote() {
   }
   return (
     <Text variant="caption" color="textSecondary" isCentered>
-      Times are in {getTimezoneCity(academy.timezone)} time
+      {t`Times are in ${{ city: getTimezoneCity(academy.timezone) }} time`}
     </Text>
   );
 }

@@ -1,10 +1,24 @@
+import { msg, t } from "@lingui/core/macro";
+
 import { requestConfirmation } from "@/state/confirmationStore";
 
 import { Button } from "./Button";
 
+const LABELS = {
+  course: {
+    archive: msg`Archive course`,
+    restore: msg`Restore course`,
+    confirmation: msg`Archive this course?`,
+  },
+  unit: {
+    archive: msg`Archive unit`,
+    restore: msg`Restore unit`,
+    confirmation: msg`Archive this unit?`,
+  },
+};
+
 interface ArchiveButtonProps {
-  /** What is archived, such as "course". */
-  noun: string;
+  noun: keyof typeof LABELS;
   /** The message of the confirmation dialog. */
   warning: string;
   isArchived?: boolean;
@@ -22,11 +36,13 @@ export function ArchiveButton({
   onArchive,
   onRestore,
 }: ArchiveButtonProps) {
+  const labels = LABELS[noun];
+
   function confirmArchive() {
     requestConfirmation({
-      title: `Archive this ${noun}?`,
+      title: t(labels.confirmation),
       message: warning,
-      confirmLabel: "Archive",
+      confirmLabel: t`Archive`,
       isDestructive: true,
       onConfirm: onArchive,
     });
@@ -34,7 +50,7 @@ export function ArchiveButton({
 
   return (
     <Button
-      label={isArchived ? `Restore ${noun}` : `Archive ${noun}`}
+      label={t(isArchived ? labels.restore : labels.archive)}
       icon={isArchived ? "archive-arrow-up-outline" : "archive-outline"}
       variant="secondary"
       requiresConnection

@@ -1,10 +1,10 @@
+import { t } from "@lingui/core/macro";
+
 import { useAcademy } from "@/hooks/account";
 
 import { Button } from "./Button";
 import { openDialer } from "./dialer";
 import { IconButton } from "./IconButton";
-
-const LABEL = "Call the academy";
 
 /** Opens the dialer. Renders nothing if the academy has no phone number. */
 export function CallAcademyButton({ isIconOnly }: { isIconOnly?: boolean }) {
@@ -12,13 +12,14 @@ export function CallAcademyButton({ isIconOnly }: { isIconOnly?: boolean }) {
   if (phoneNumber === "") {
     return null;
   }
+  const label = t`Call the academy`;
   const callAcademy = () => openDialer(buildTelUrl(phoneNumber), phoneNumber);
   if (isIconOnly) {
-    return <IconButton icon="phone-outline" aria-label={LABEL} onPress={callAcademy} />;
+    return <IconButton icon="phone-outline" aria-label={label} onPress={callAcademy} />;
   }
   return (
     <Button
-      label={LABEL}
+      label={label}
       icon="phone-outline"
       variant="secondary"
       isCompact

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
@@ -15,15 +16,8 @@ export function ConfirmationHost() {
   if (confirmation === null) {
     return null;
   }
-  const {
-    title,
-    message,
-    confirmLabel,
-    cancelLabel = "Cancel",
-    isDestructive,
-    onConfirm,
-    alternative,
-  } = confirmation;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, alternative } =
+    confirmation;
 
   function closeWithAction(action: () => void) {
     closeConfirmation();
@@ -52,7 +46,11 @@ export function ConfirmationHost() {
               onPress={() => closeWithAction(alternative.onPress)}
             />
           )}
-          <Button label={cancelLabel} variant="secondary" onPress={closeConfirmation} />
+          <Button
+            label={cancelLabel ?? t`Cancel`}
+            variant="secondary"
+            onPress={closeConfirmation}
+          />
         </ScrollView>
       </Dialog>
     </Portal>

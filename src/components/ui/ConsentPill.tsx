@@ -1,14 +1,18 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+
 import type { ChildConsentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 
 import { Pill } from "./Pill";
 
-const PILLS: Record<ChildConsentStatus, { label: string; tone: Tone }> = {
-  pending: { label: "Consent needed", tone: "warning" },
-  active: { label: "Consent given", tone: "success" },
-  withdrawn: { label: "Consent withdrawn", tone: "error" },
+const PILLS: Record<ChildConsentStatus, { label: MessageDescriptor; tone: Tone }> = {
+  pending: { label: msg`Consent needed`, tone: "warning" },
+  active: { label: msg`Consent given`, tone: "success" },
+  withdrawn: { label: msg`Consent withdrawn`, tone: "error" },
 };
 
 export function ConsentPill({ status }: { status: ChildConsentStatus }) {
-  return <Pill {...PILLS[status]} />;
+  const { label, tone } = PILLS[status];
+  return <Pill label={t(label)} tone={tone} />;
 }

@@ -1,5 +1,6 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { useElapsedDayCount } from "@/hooks/academyTime";
-import { formatCount } from "@/utils/text";
 
 import { Pill } from "./Pill";
 
@@ -23,7 +24,9 @@ export function DeadlinePill({ daysLeft, updatedAt }: DeadlinePillProps) {
 
 function formatDeadline(daysLeft: number): string {
   if (daysLeft < 0) {
-    return "Overdue";
+    return t`Overdue`;
   }
-  return daysLeft === 0 ? "Due today" : `${formatCount(daysLeft, "day")} left`;
+  return daysLeft === 0
+    ? t`Due today`
+    : plural(daysLeft, { one: "# day left", other: "# days left" });
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useChangeAnnouncement } from "@/hooks/announcement";
@@ -31,13 +32,13 @@ export function MonthPicker({ month, maxMonth, onChange, calendar, style }: Mont
     <Card style={[styles.picker, style]}>
       <IconButton
         icon="chevron-left"
-        aria-label="Previous month"
+        aria-label={t`Previous month`}
         variant="plain"
         onPress={() => onChange(addMonths(month, -1))}
       />
       {calendar ? (
         <Touchable
-          aria-label={`${formatMonth(month)}, calendar`}
+          aria-label={t`${{ month: formatMonth(month) }}, calendar`}
           aria-expanded={calendar.isOpen}
           style={styles.month}
           onPress={calendar.onToggle}
@@ -50,7 +51,7 @@ export function MonthPicker({ month, maxMonth, onChange, calendar, style }: Mont
       )}
       <IconButton
         icon="chevron-right"
-        aria-label="Next month"
+        aria-label={t`Next month`}
         variant="plain"
         disabled={maxMonth !== undefined && month >= maxMonth}
         onPress={() => onChange(addMonths(month, 1))}

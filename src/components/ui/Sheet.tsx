@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
@@ -77,7 +78,7 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
                   {title}
                 </Text>
               </View>
-              <IconButton icon="close" aria-label="Close" onPress={onClose} />
+              <IconButton icon="close" aria-label={t`Close`} onPress={onClose} />
             </Row>
             {children}
           </BottomSheetScrollView>

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useSignOut } from "@/queries/session";
 import { requestConfirmation } from "@/state/confirmationStore";
 
@@ -8,9 +10,9 @@ export function SignOutButton() {
 
   function confirmSignOut() {
     requestConfirmation({
-      title: "Sign out?",
-      message: "Alerts stop on this phone, and everything saved on it is removed.",
-      confirmLabel: "Sign out",
+      title: t`Sign out?`,
+      message: t`Alerts stop on this phone, and everything saved on it is removed.`,
+      confirmLabel: t`Sign out`,
       isDestructive: true,
       onConfirm: signOut.mutate,
     });
@@ -18,7 +20,7 @@ export function SignOutButton() {
 
   return (
     <Button
-      label="Sign out"
+      label={t`Sign out`}
       icon="logout"
       variant="secondary"
       isLoading={signOut.isPending}

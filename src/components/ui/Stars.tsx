@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "./Icon";
@@ -7,7 +8,7 @@ const RATINGS = [1, 2, 3, 4, 5];
 /** A read-only rating from 1 to 5. `label` names what is rated, for screen readers. */
 export function Stars({ label, rating }: { label: string; rating: number }) {
   return (
-    <View accessible role="img" aria-label={`${label}: ${rating} of 5`} style={styles.stars}>
+    <View accessible role="img" aria-label={t`${label}: ${rating} of 5`} style={styles.stars}>
       {RATINGS.map((value) => (
         <Icon
           key={value}

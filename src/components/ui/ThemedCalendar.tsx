@@ -4,7 +4,7 @@ import { Calendar, type DateData } from "react-native-calendars";
 
 import { spacing } from "@/theme";
 import { getMonth } from "@/utils/months";
-import { WEEKDAYS } from "@/utils/schedules";
+import { listWeekdays } from "@/utils/schedules";
 
 import { Text } from "./Text";
 
@@ -53,7 +53,7 @@ function CalendarDay({ date }: { date?: DateData }) {
 function WeekdayNames() {
   return (
     <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS.map(({ shortName }) => (
+      {listWeekdays().map(({ shortName }) => (
         <Text
           key={shortName}
           variant="small"

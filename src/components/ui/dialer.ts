@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Linking } from "react-native";
 
 import { showSnackbar } from "@/state/snackbarStore";
@@ -5,6 +6,6 @@ import { showSnackbar } from "@/state/snackbarStore";
 /** Opens the `tel:` URL. A device without a dialer shows `phoneNumber` instead. */
 export function openDialer(url: string, phoneNumber: string): void {
   Linking.openURL(url).catch(() =>
-    showSnackbar(`This device can’t make calls. The number is ${phoneNumber}.`),
+    showSnackbar(t`This device can’t make calls. The number is ${phoneNumber}.`),
   );
 }
