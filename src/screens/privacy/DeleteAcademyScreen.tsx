@@ -17,7 +17,7 @@ export function DeleteAcademyScreen() {
     >
       <Consequences
         deletedData="Every student, record, course, notice and file, and the accounts of all parents and staff, including yours."
-        keptData="Nothing. Nobody is notified, so tell parents and staff first."
+        keptData="Nothing. Parents and staff get one e-mail that says so."
         timing="Everyone is signed out at once, and the records are erased in the minutes after. This cannot be undone."
       />
     </DeletionForm>

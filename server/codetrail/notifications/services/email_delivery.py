@@ -90,7 +90,11 @@ def _finish_email(email: OutgoingEmail, status: EmailStatus) -> None:
         delivery_status=DELIVERY_STATUS_BY_EMAIL_STATUS[status]
     )
     email.status = status
-    _update_row(email, status=status, recipient="", subject="", body="")
+    if email.academy_id is None:
+        # No deletion of an academy would ever remove the row.
+        OutgoingEmail.objects.filter(id=email.id).delete()
+    else:
+        _update_row(email, status=status, recipient="", subject="", body="")
 
 
 def _update_row(email: OutgoingEmail, **field_values: object) -> None:

@@ -13,6 +13,7 @@ from codetrail.notifications.models import EmailStatus
 from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import OtherAdminExistsError
 from codetrail.privacy.services.deletion import delete_address_rows
+from codetrail.privacy.services.guardian_emails import queue_academy_deleted_emails
 from codetrail.privacy.tasks import purge_deleted_academies
 from codetrail.students.models import InviteCode
 
@@ -25,6 +26,7 @@ def delete_academy(*, admin: User, confirmation: str) -> None:
     if has_other_admin(academy_id=academy.id, user=admin):
         raise OtherAdminExistsError
     _revoke_invitations(academy)
+    queue_academy_deleted_emails(academy=academy)
     _disable_accounts(academy)
     Academy.objects.filter(id=academy.id).update(is_deleted=True)
     enqueue_task(purge_deleted_academies)

@@ -4,10 +4,11 @@ from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.utils import timezone
 
-from codetrail.accounts.models import User
+from codetrail.accounts.models import Academy, User
 from codetrail.core.link_breaking import break_links
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
-from codetrail.notifications.services.email_queue import queue_text_email
+from codetrail.notifications.models import EmailKind, OutgoingEmail
+from codetrail.notifications.services.email_queue import queue_emails, queue_text_email
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.students.models import GuardianLink, Student
 
@@ -52,6 +53,19 @@ def queue_unlinked_email(*, link: GuardianLink) -> None:
         )
 
 
+def queue_academy_deleted_emails(*, academy: Academy) -> None:
+    """Notify guardians and staff. The e-mails belong to no academy, so its erasure keeps them."""
+    subject = "Your academy was deleted from Codetrail"
+    body = _render_body(academy, "academy_deleted_email.txt")
+    addresses = academy.users.filter(is_active=True).values_list("email", flat=True)
+    queue_emails(
+        [
+            OutgoingEmail(kind=EmailKind.TEXT, recipient=address, subject=subject, body=body)
+            for address in addresses
+        ]
+    )
+
+
 def _get_upcoming_meetings(link: GuardianLink) -> QuerySet[MeetingSlot]:
     meetings = link.parent.meetings.filter(
         student=link.student_id, status__in=BOOKED_STATUSES, starts_at__gt=timezone.now()
@@ -61,11 +75,11 @@ def _get_upcoming_meetings(link: GuardianLink) -> QuerySet[MeetingSlot]:
 
 def _queue_email(parent: User, *, subject: str, template_name: str, **context: object) -> None:
     academy = parent.get_academy()
+    body = _render_body(academy, template_name, **context)
+    queue_text_email(academy_id=academy.id, recipient=parent.email, subject=subject, body=body)
+
+
+def _render_body(academy: Academy, template_name: str, **context: object) -> str:
     with timezone.override(academy.get_zone()):
         body = render_to_string(f"privacy/{template_name}", {"academy": academy, **context})
-    queue_text_email(
-        academy_id=academy.id,
-        recipient=parent.email,
-        subject=subject,
-        body=break_links(body.strip()),
-    )
+    return break_links(body.strip())

@@ -16,6 +16,8 @@ from codetrail.students.services.invite_codes import create_invite_codes
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import create_token_client
 
+DELETION_SUBJECT = "Your academy was deleted from Codetrail"
+
 
 @pytest.fixture
 def _stop_worker(monkeypatch):
@@ -48,6 +50,22 @@ def test_academy_deletion_is_emitted_to_the_ended_sessions(
     delete_academy(admin_client)
 
     assert [event.user_ids for event in emitted_events] == [{admin.id, parent.id}]
+
+
+@pytest.mark.usefixtures("_stop_worker")
+def test_active_members_are_emailed_even_after_the_erasure(
+    admin_client, academy, admin, teacher, parent
+):
+    UserFactory(academy=academy, role=Role.TEACHER, is_active=False)
+    delete_academy(admin_client)
+    while Academy.objects.exists():
+        tasks.purge_deleted_academies()
+
+    deliver_emails()
+
+    assert {message.to[0]: message.subject for message in mail.outbox} == dict.fromkeys(
+        [admin.email, teacher.email, parent.email], DELETION_SUBJECT
+    )
 
 
 @pytest.mark.usefixtures("_stop_worker")
@@ -99,7 +117,7 @@ class TestBeforeTheWorkerRuns:
 
         deliver_emails()
 
-        assert mail.outbox == []
+        assert [message.subject for message in mail.outbox] == [DELETION_SUBJECT]
 
 
 @pytest.mark.usefixtures("_stop_worker")
