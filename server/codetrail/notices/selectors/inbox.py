@@ -8,7 +8,7 @@ from django.db.models import Q, QuerySet
 
 from codetrail.accounts.models import User
 from codetrail.core.pagination import Page, PageRequest, build_page, list_rows_after
-from codetrail.notices.models import Notice
+from codetrail.notices.models import Notice, NoticeType
 from codetrail.notices.selectors.notices import list_notices
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.timetable.changes import MESSAGE_KEY_PREFIX
@@ -19,6 +19,8 @@ NOTIFICATION_FILTERS = {
     "alert": Q(type__in=[*ALERT_TYPES, NotificationType.COURSE_COMPLETION]),
     "timetable": Q(idempotency_key__startswith=MESSAGE_KEY_PREFIX),
 }
+# A timetable message that announces a notice. The unfiltered inbox lists only the notice.
+IS_NOTICE_ANNOUNCEMENT = Q(type__in=NoticeType.values) & ~Q(target="")
 
 
 @dataclass(frozen=True)
@@ -86,7 +88,9 @@ def _list_notification_items(
     *, parent: User, type_filter: str | None, page_request: PageRequest
 ) -> list[InboxItem]:
     notifications = list_alerts(parent=parent)
-    if type_filter is not None:
+    if type_filter is None:
+        notifications = notifications.exclude(IS_NOTICE_ANNOUNCEMENT)
+    else:
         notifications = notifications.filter(NOTIFICATION_FILTERS[type_filter])
     rows = list_rows_after(
         notifications, ordering=("-created_at", "-id"), page_request=page_request

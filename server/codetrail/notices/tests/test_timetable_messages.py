@@ -38,6 +38,29 @@ def test_closure_and_its_lessons_are_one_unread_item(admin_client, parent_client
     assert parent_client.get("/me").json()["unread_notice_count"] == 1
 
 
+def test_closure_and_its_lessons_are_one_inbox_item(admin_client, parent_client):
+    notice = post_notice(admin_client, **CLOSURE).json()
+
+    assert [item["id"] for item in parent_client.get("/inbox").json()["results"]] == [notice["id"]]
+
+
+def test_timetable_filter_lists_the_lessons_of_a_closure(admin_client, parent_client):
+    post_notice(admin_client, **CLOSURE)
+
+    [item] = parent_client.get("/inbox", {"type": "timetable"}).json()["results"]
+
+    assert item["timetable_message"]["body"].endswith(CANCELLATION)
+
+
+def test_deleted_closure_leaves_only_its_cancellation_in_the_inbox(admin_client, parent_client):
+    notice = post_notice(admin_client, **CLOSURE).json()
+
+    admin_client.delete(f"/notices/{notice['id']}")
+
+    [item] = parent_client.get("/inbox").json()["results"]
+    assert item["timetable_message"]["title"].startswith("Cancelled: ")
+
+
 def test_general_notice_edited_into_a_closure_is_announced(admin_client, parent):
     notice = post_without_notifications(admin_client, event_date="2026-06-03")
 

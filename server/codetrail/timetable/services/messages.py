@@ -77,7 +77,7 @@ def _build_notification(
         idempotency_key=idempotency_key,
     )
     if opening.notice_key is not None and children:
-        # The inbox lists the message beside its notice, which has the unread mark.
+        # Only the inbox's Timetable filter lists the message. Its notice has the unread mark.
         notification.read_at = timezone.now()
     elif opening.notice_key is not None:
         notification.idempotency_key = opening.notice_key

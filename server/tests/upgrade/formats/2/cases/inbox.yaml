@@ -77,22 +77,6 @@ response:
       published_at: '2026-06-01T10:00:28+09:00'
     alert: null
     timetable_message: null
-  - id: 0f11a572-69b7-4a3f-b782-c223730210af
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Robot day · 박민아’s class, body: 'Sun 7 June, 10:00. Ask us if you have questions.
-
-
-        Added: Python A. Sun 7 June, 10:00 – 12:00.', created_at: '2026-06-01T10:00:26+09:00'}
-  - id: f46ed8c6-ddcf-482b-9983-83e258b3a0cc
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Game jam · 박민아’s class, body: 'Sat 6 June, 13:00. Ask us if you have questions.
-
-
-        Added: Python A. Sat 6 June, 13:00 – 16:00.', created_at: '2026-06-01T10:00:25+09:00'}
   - id: 7376eb99-b911-4836-abf9-da0ad411a1b5
     is_read: false
     notice:
@@ -131,15 +115,6 @@ response:
       published_at: '2026-06-01T10:00:24+09:00'
     alert: null
     timetable_message: null
-  - id: 8949150d-f4e3-4e58-a4ed-00e425a446fd
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Holiday · 박민아’s academy, body: 'Sun 14 June – Mon 22 June. Ask us if you
-        have questions.
-
-
-        Cancelled: Python A. Mon 15 June and Mon 22 June, 16:00 – 18:00.', created_at: '2026-06-01T10:00:24+09:00'}
   - id: c41cba14-6a82-465d-aa38-670b116a5bb1
     is_read: false
     notice:
@@ -212,15 +187,6 @@ response:
         was recorded for Web B, 16:00 – 18:00.', student_id: f23dd465-918a-47ee-9793-3637f5607e32, target: '2026-05-15',
       created_at: '2026-05-15T20:00:00+09:00'}
     timetable_message: null
-  - id: 6488e0c6-1d9c-46e8-9e5f-03d702050ab4
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Saturday class · 박민아’s class, body: 'Sat 16 May, 10:00. Ask us if you have
-        questions.
-
-
-        Added: Python A. Sat 16 May, 10:00 – 12:00.', created_at: '2026-05-11T16:12:03+09:00'}
   - id: 646d9492-0dd9-4110-80ac-b22e52cd1b7c
     is_read: false
     notice:
@@ -259,14 +225,6 @@ response:
       published_at: '2026-05-11T16:12:02+09:00'
     alert: null
     timetable_message: null
-  - id: 6b1b8282-b04d-446e-b65b-9839d7694b65
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Power cut · 박민아’s class, body: 'Mon 11 May. Ask us if you have questions.
-
-
-        Cancelled: Python A. Mon 11 May, 16:00 – 18:00.', created_at: '2026-05-11T16:12:02+09:00'}
   - id: 6fd9f2d8-faee-4026-8323-e87d57c6cb74
     is_read: false
     notice: null

@@ -23,38 +23,6 @@ response:
       published_at: '2026-06-01T10:00:42+09:00'
     alert: null
     timetable_message: null
-  - id: 3d8f3d02-2dc0-4313-aded-1ff6ea39953e
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Morning lab · Yuna Seo’s class, body: 'Mon 1 June, 11:00. Ask us if you
-        have questions.
-
-
-        Hana Seo
-
-        Added: Lab. Mon 1 June, 11:00 – 12:00.
-
-
-        Yuna Seo
-
-        Added: Lab. Mon 1 June, 11:00 – 12:00.', created_at: '2026-06-01T10:00:42+09:00'}
-  - id: eafde370-dfc8-4d51-bef0-45b3f5eb7920
-    is_read: true
-    notice: null
-    alert: null
-    timetable_message: {title: Holiday · Yuna Seo’s academy, body: 'Sun 14 June – Mon 22 June. Ask us
-        if you have questions.
-
-
-        Hana Seo
-
-        Cancelled: Lab. Tue 16 June and Thu 18 June, 17:00 – 18:30.
-
-
-        Yuna Seo
-
-        Cancelled: Lab. Tue 16 June, 17:00 – 18:30.', created_at: '2026-06-01T10:00:24+09:00'}
   - id: dc41cfda-e860-4874-aeba-b247235f0472
     is_read: false
     notice:
