@@ -5,13 +5,16 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import AttendanceStatus
+from codetrail.attendance.selectors.rosters import list_roster_entries
 from codetrail.core.date_formats import format_day
 from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.courses.models import Course
 from codetrail.courses.services.courses import lock_course
+from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
 from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.scheduling.selectors.enrollment_dates import get_earliest_end_dates
@@ -169,6 +172,20 @@ def _check_changeable(enrollment: Enrollment, successor: Enrollment, today: date
     if successor.started_at == today and _drops_recorded_lesson(enrollment, successor):
         message = f"Today’s lesson is already recorded for {enrollment.student.name}."
         raise _build_field_error("started_at", f"{message} Choose a later day.")
+    if successor.started_at == today and _adds_running_lesson(successor):
+        message = f"Today’s lesson of {successor.course_class.name} has already started."
+        raise _build_field_error("started_at", f"{message} Choose a later day.")
+
+
+def _adds_running_lesson(successor: Enrollment) -> bool:
+    """Return whether the student would become absent from a lesson that started without them."""
+    now = timezone.now()
+    lessons = successor.course_class.lessons.filter(
+        ~IS_LESSON_CANCELLED, starts_at__lte=now, ends_at__gt=now
+    )
+    if not any(successor.includes_lesson(lesson) for lesson in lessons):
+        return False
+    return not list_roster_entries(lessons=lessons, student_ids=[successor.student_id])
 
 
 def _drops_recorded_lesson(enrollment: Enrollment, successor: Enrollment) -> bool:

@@ -55,6 +55,25 @@ def test_course_changes_from_the_first_day(post_change, academy, course_class):
     ]
 
 
+class TestWhileTheLabRuns:
+    @pytest.fixture(autouse=True)
+    def _start_lab(self, lab, time_machine):
+        time_machine.move_to("2026-06-01T19:30:00+09:00", tick=False)
+
+    def test_change_into_it_from_today_is_refused(self, post_change):
+        assert post_change(started_at="2026-06-01").json()["fields"] == {
+            "started_at": "Today’s lesson of Lab has already started. Choose a later day."
+        }
+
+    def test_change_to_its_other_days_starts_today(self, post_change):
+        assert post_change(started_at="2026-06-01", weekdays=[4]).status_code == 200
+
+    def test_student_who_has_arrived_there_changes_today(self, post_change, student, lab):
+        AttendanceFactory(student=student, lesson=lab.lessons.get(date="2026-06-01"))
+
+        assert post_change(started_at="2026-06-01").status_code == 200
+
+
 def test_guardian_gets_one_message(post_change, parent):
     post_change()
 
