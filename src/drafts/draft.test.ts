@@ -163,8 +163,16 @@ describe("units", () => {
 });
 
 describe("a colleague's later publish", () => {
-  test("a deleted entry stays out, although it has a draft", () => {
-    const { draft } = editAva(openSheet(buildPublishedSheet()), { comment: "Mine." });
+  test("a deleted entry conflicts with the teacher's input, also after more typing", () => {
+    const { draft } = editAva(openSheet(buildPublishedSheet()), { comment: "Mine" });
+
+    const { includedRows } = editAva(openSheet(buildSheet(LEFT_OUT), draft), { comment: "Mine." });
+
+    expect(includedRows[0].conflicts).toMatchObject([{ label: "Entry", local: { text: "Mine." } }]);
+  });
+
+  test("a deleted entry stays out if only the shared unit was changed", () => {
+    const { draft } = selectSharedUnit(openSheet(buildPublishedSheet()), "lists");
 
     expect(openSheet(buildSheet(LEFT_OUT), draft).rows[0]).toMatchObject({
       isIncluded: false,

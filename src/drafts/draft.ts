@@ -13,7 +13,7 @@ import {
   readSharedValues,
   serializeResults,
 } from "./entryValues";
-import { mergeEntryValues, mergeSharedValues } from "./mergeRules";
+import { DELETED_ENTRY_TEXT, mergeDeletedEntry, mergeEntryValues, mergeSharedValues } from "./mergeRules";
 import { type EntryValues, sharedSchema, type SharedValues, type UnitValues } from "./schemas";
 import { changeMainUnit, isUnitPublished, removeSharedProblems } from "./unitValues";
 
@@ -81,11 +81,15 @@ function buildRow(
   const unitId = getDefaultUnitId(sheet, student, shared.unit_id);
   const saved = { baseVersion: revision, base: readOwnValues(entry, unitId) };
   const isOwnPublish = entry !== null && entry.publish_id === draft.publishId;
-  const merged = mergeEdit(edit, saved, entry !== null && !isOwnPublish, (inputs) =>
-    mergeEntryValues(inputs, sheet.units),
-  );
-  // A colleague's later entry or deletion overrides the teacher's choice.
-  const choice = isOwnPublish || edit?.baseVersion === revision ? edit?.isIncluded : undefined;
+  const merged = student.is_left_out
+    ? mergeEdit(edit, saved, edit?.isIncluded === true, mergeDeletedEntry)
+    : mergeEdit(edit, saved, entry !== null && !isOwnPublish, (inputs) =>
+        mergeEntryValues(inputs, sheet.units),
+      );
+  // A colleague's later entry or deletion overrides the teacher's choice, unless input would be lost.
+  const hasDeletionConflict = student.is_left_out && merged.conflicts.length > 0;
+  const isChoiceKept = isOwnPublish || edit?.baseVersion === revision || hasDeletionConflict;
+  const choice = isChoiceKept ? edit?.isIncluded : undefined;
   const isIncluded = choice ?? student.is_included;
   const results = applySharedValues(merged.values, shared);
   const hasChanges = isIncluded
@@ -189,6 +193,14 @@ export function resolveEdit<Values extends object>(
   options: ConflictOption<Values>[],
 ): Edit<Values> {
   return { ...saved, values: Object.assign({}, values, ...options.map((option) => option.values)) };
+}
+
+export function resolveRow(sheetDraft: SheetDraft, row: DraftRow, options: ConflictOption<EntryValues>[]): Draft {
+  if (row.student.is_left_out && options.some(({ text }) => text === DELETED_ENTRY_TEXT)) {
+    return setRowsIncluded(sheetDraft.draft, [row], false);
+  }
+  const edit = { ...row.edit, ...resolveEdit(row, options) };
+  return setOwnValues(sheetDraft, { ...row, edit }, edit.values);
 }
 
 /** Stores the merged values, since after the teacher's own publish they are not merged again. */

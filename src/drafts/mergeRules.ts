@@ -1,10 +1,12 @@
 import type { UnitLabel } from "@/services/generated/api.schemas";
 
-import { type MergeInputs, type MergeRules, mergeValues } from "@/utils/merge";
+import { areValuesEqual, type MergeInputs, type MergeResult, type MergeRules, mergeValues } from "@/utils/merge";
 import { joinDetails } from "@/utils/text";
 import { findUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 import type { EntryValues, SharedValues, UnitValues } from "./schemas";
 import { hasCounts } from "./unitValues";
+
+export const DELETED_ENTRY_TEXT = "Deleted. The student stays left out.";
 
 const SHARED_TEXT_RULES = {
   minutes: createTextRule("minutes", "Minutes"),
@@ -57,6 +59,16 @@ export function mergeEntryValues(inputs: MergeInputs<EntryValues>, labels: UnitL
     },
   };
   return mergeValues({ base: inputs.base, local, remote }, rules);
+}
+
+/** Any unpublished input conflicts with a colleague's deletion of the entry. */
+export function mergeDeletedEntry({ base, local }: MergeInputs<EntryValues>): MergeResult<EntryValues> {
+  const conflict = {
+    label: "Entry",
+    local: { text: local.comment || "The entry with your changes", values: local },
+    remote: { text: DELETED_ENTRY_TEXT, values: {} },
+  };
+  return { values: local, conflicts: areValuesEqual(base, local) ? [] : [conflict] };
 }
 
 function mergeUnits(inputs: MergeInputs<EntryValues>): EntryValues {

@@ -1,5 +1,5 @@
 import { ConflictSheet } from "@/components/forms/ConflictSheet";
-import { type Draft, resolveEdit, setOwnValues, type SheetDraft } from "@/drafts/draft";
+import { type Draft, resolveEdit, resolveRow, type SheetDraft } from "@/drafts/draft";
 
 interface DraftConflictSheetProps {
   sheetDraft: SheetDraft;
@@ -36,10 +36,7 @@ export function DraftConflictSheet({ sheetDraft, onResolve, onClose }: DraftConf
       submitLabel="Publish"
       form={{
         conflicts: row.conflicts,
-        resolveConflicts(options) {
-          const edit = { ...row.edit, ...resolveEdit(row, options) };
-          onResolve(setOwnValues(sheetDraft, { ...row, edit }, edit.values));
-        },
+        resolveConflicts: (options) => onResolve(resolveRow(sheetDraft, row, options)),
         dismissConflicts: onClose,
       }}
     />

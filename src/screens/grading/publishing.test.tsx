@@ -14,7 +14,7 @@ import {
   buildUnitGrades,
 } from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
-import { enterText, pressControl } from "@/testing/renderApp";
+import { enterText, pressControl, refetchScreen } from "@/testing/renderApp";
 
 test("an absent student is not published", async () => {
   const requests = mockOperation("publishGrades", []);
@@ -174,5 +174,37 @@ describe("a colleague has published Ava's entry during the draft", () => {
 
     await screen.findByText("All published");
     expect(screen.getByLabelText("Comment for Ava Chen")).toHaveDisplayValue("Theirs.");
+  });
+});
+
+describe("a colleague deletes an entry that has an unpublished comment", () => {
+  async function publishWithChoice(choice: RegExp) {
+    const sheet = buildPublishedSheet();
+    await renderGrading(sheet);
+    await pressControl(/^Ava Chen/);
+    await enterText("Comment", "Mine.");
+    await pressControl("Back");
+    const [ava, leo] = sheet.students;
+    const leftOut = { entry: null, is_included: false, is_left_out: true, revision: "exclusion" };
+    mockOperation("getGrading", buildGrading({ ...sheet, students: [{ ...ava, ...leftOut }, leo] }));
+    const requests = mockOperation("publishGrades", []);
+    await refetchScreen();
+
+    await pressControl("Publish for 1 student");
+    await pressControl(choice, "radio");
+    await pressControl("Publish");
+
+    await screen.findByText(/^Published (for|changes)/);
+    return requests[0].body.entries;
+  }
+
+  test("Keep mine publishes the comment", async () => {
+    expect(await publishWithChoice(/^Keep mine/)).toMatchObject([
+      { base_revision: "exclusion", feedback: { comment: "Mine." } },
+    ]);
+  });
+
+  test("Keep theirs leaves the student out", async () => {
+    expect(await publishWithChoice(/^Keep theirs/)).toEqual([]);
   });
 });
