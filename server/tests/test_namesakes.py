@@ -4,8 +4,13 @@ from datetime import date
 import pytest
 from openpyxl import load_workbook
 
+from codetrail.attendance.tests.actions import post_absence_report
 from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.conversations.tests.actions import send_parent_message
+from codetrail.meetings.tests.factories import MeetingFactory, MeetingSlotFactory
+from codetrail.meetings.tests.meeting_requests import post_request
 from codetrail.notices.tests.factories import NoticeFactory
+from codetrail.privacy.tests.deletion_helpers import request_deletion
 from codetrail.scheduling.tests.factories import EnrollmentFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 
@@ -82,3 +87,44 @@ def test_student_of_another_academy_is_no_namesake(admin_client, student):
     StudentFactory(name="Mina Park")
 
     assert admin_client.get("/students").json()["results"][0]["name"] == "Mina Park"
+
+
+def test_absence_report_push_distinguishes_a_namesake(
+    parent_client, teacher, student, lesson, namesake
+):
+    post_absence_report(parent_client, student, [lesson])
+
+    assert teacher.notifications.get().title == "Mina Park (2016) will be away"
+
+
+def test_message_push_distinguishes_a_namesake(parent, teacher, student, namesake):
+    send_parent_message(parent, student)
+
+    assert teacher.notifications.get().title == "New message about Mina Park (2016)"
+
+
+def test_meeting_request_push_distinguishes_a_namesake(parent_client, teacher, student, namesake):
+    post_request(parent_client, MeetingSlotFactory(teacher=teacher), student)
+
+    assert teacher.notifications.get().title == "Meeting request about Mina Park (2016)"
+
+
+def test_meeting_push_reveals_no_namesake_to_the_guardian(
+    admin_client, teacher, parent, student, namesake
+):
+    MeetingFactory(teacher=teacher, parent=parent, student=student)
+
+    admin_client.put(f"/students/{student.id}/archive")
+
+    assert [user.notifications.get(type="meeting").title for user in [teacher, parent]] == [
+        "Meeting about Mina Park (2016) cancelled",
+        "Meeting about Mina Park cancelled",
+    ]
+
+
+def test_deletion_request_distinguishes_a_namesake(admin_client, parent_client, student, namesake):
+    request_deletion(parent_client, student)
+
+    [request] = admin_client.get("/deletion-requests").json()
+
+    assert (request["subject_label"], request["subject_name"]) == ("Mina Park (2016)", "Mina Park")

@@ -74,6 +74,15 @@ class DeletionRequest(UUIDModel):
             ),
         ]
 
+    @property
+    def subject_name(self) -> str:
+        """The name of the student or account to delete, or "" after its deletion."""
+        if self.student is not None:
+            return str(self.student.name)
+        if self.parent is not None:
+            return self.parent.display_name or self.parent.email
+        return ""
+
     def list_affected_links(self) -> list[GuardianLink]:
         subject = self.student or self.parent
         return list(subject.guardian_links.all()) if subject else []

@@ -57,8 +57,8 @@ function PendingRow({ request, updatedAt }: { request: AdminDeletionRequest; upd
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<Avatar name={request.subject_name} size={40} />}
-      title={request.subject_name}
+      leading={<Avatar name={request.subject_label} size={40} />}
+      title={request.subject_label}
       description={joinDetails(
         request.student_id ? "Student" : "Parent account",
         formatDay(request.created_at),
@@ -75,7 +75,7 @@ function ClosedRow({ request }: { request: AdminDeletionRequest }) {
   return (
     <ListRow
       leading={<IconTile icon={isDone ? "check" : "close"} tone={tone} />}
-      title={request.subject_name || `Sent ${formatFullDate(request.created_at)}`}
+      title={request.subject_label || `Sent ${formatFullDate(request.created_at)}`}
       description={joinDetails(
         request.closed_at && `Closed ${formatFullDate(request.closed_at)}`,
         request.rejection_reason,

@@ -82,7 +82,7 @@ function RequestHero({ request, updatedAt }: { request: AdminDeletionRequest; up
       </Row>
       <View>
         <Text role="heading" variant="title" color="onHero">
-          {request.subject_name}
+          {request.subject_label}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
           Asked by {request.requester_name || request.requester_email} on{" "}

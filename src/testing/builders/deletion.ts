@@ -19,6 +19,7 @@ export function buildAdminDeletionRequest(
   return {
     ...buildDeletionRequest(),
     subject_name: "Mina Park",
+    subject_label: overrides.subject_name ?? "Mina Park",
     requester_name: "Grace Park",
     requester_email: "grace@example.com",
     days_left: 30,

@@ -11,11 +11,14 @@ from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
+from codetrail.students.selectors.namesakes import get_staff_labels
 
 
 def notify_parent(*, message: Message, sender: User) -> None:
     conversation = message.conversation
-    notification = _build_notification(conversation.parent_id, conversation, sender=sender)
+    notification = _build_notification(
+        conversation.parent_id, conversation, sender=sender, student_label=conversation.student.name
+    )
     create_notifications([notification])
 
 
@@ -31,9 +34,10 @@ def notify_staff(*, academy: Academy) -> None:
     for conversation in conversations:
         for reader_id in reader_ids[conversation.student_id]:
             conversations_by_reader_id[reader_id].append(conversation)
+    labels = get_staff_labels([conversation.student for conversation in conversations])
     create_notifications(
         [
-            _build_staff_notification(reader_id, reader_conversations)
+            _build_staff_notification(reader_id, reader_conversations, labels)
             for reader_id, reader_conversations in conversations_by_reader_id.items()
         ]
     )
@@ -63,10 +67,14 @@ def _claim_pending_conversations(academy: Academy) -> list[Conversation]:
 
 
 def _build_staff_notification(
-    recipient_id: UUID, conversations: list[Conversation]
+    recipient_id: UUID, conversations: list[Conversation], labels: dict[UUID, str]
 ) -> Notification:
     if len(conversations) == 1:
-        return _build_notification(recipient_id, conversations[0], sender=conversations[0].parent)
+        [conversation] = conversations
+        label = labels[conversation.student_id]
+        return _build_notification(
+            recipient_id, conversation, sender=conversation.parent, student_label=label
+        )
     return Notification(
         recipient_id=recipient_id,
         type=NotificationType.MESSAGE,
@@ -77,13 +85,13 @@ def _build_staff_notification(
 
 
 def _build_notification(
-    recipient_id: UUID, conversation: Conversation, *, sender: User
+    recipient_id: UUID, conversation: Conversation, *, sender: User, student_label: str
 ) -> Notification:
     return Notification(
         recipient_id=recipient_id,
         student_id=conversation.student_id,
         type=NotificationType.MESSAGE,
-        title=f"New message about {conversation.student.name}",
+        title=f"New message about {student_label}",
         body=f"{sender.display_name} wrote to you.",
         target=str(conversation.parent_id),
         idempotency_key=_generate_idempotency_key(),

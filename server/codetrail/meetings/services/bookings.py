@@ -25,7 +25,7 @@ from codetrail.meetings.models import (
 )
 from codetrail.meetings.selectors import list_teacher_ids
 from codetrail.meetings.services.alerts import (
-    format_cancellation_title,
+    CANCELLATION_TITLE,
     notify_teacher,
     record_cancellation,
 )
@@ -61,7 +61,7 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
     slot.note = note
     with bypass_row_security():
         save_status(slot=slot, status=MeetingStatus.REQUESTED)
-    title = f"Meeting request about {student.name}"
+    title = "Meeting request about {student}"
     notify_teacher(slot=slot, title=title, detail="Please confirm or decline it.")
     return slot
 
@@ -76,8 +76,7 @@ def cancel_own_meeting(*, parent: User, slot_id: UUID) -> None:
     if not slot.parent_can_cancel:
         raise LateCancellationError(phone_number=slot.academy.phone_number)
     # Notify first: the alerts must reference the student, whom reopening removes from the slot.
-    title = format_cancellation_title(slot)
-    notify_teacher(slot=slot, title=title, detail="The parent cancelled it.")
+    notify_teacher(slot=slot, title=CANCELLATION_TITLE, detail="The parent cancelled it.")
     record_cancellation(slot=slot, detail="You cancelled it.")
     with bypass_row_security():
         if slot.starts_at - timezone.now() > MIN_CANCELLATION_LEAD_TIME:

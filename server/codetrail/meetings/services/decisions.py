@@ -23,7 +23,7 @@ def confirm_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingS
     if slot.status == MeetingStatus.CANCELLED:
         raise MeetingCancelledError
     save_status(slot=slot, status=MeetingStatus.CONFIRMED)
-    title = f"Meeting about {slot.get_student().name} confirmed"
+    title = "Meeting about {student} confirmed"
     notify_parent(slot=slot, title=title, detail="See you then.")
     if staff != slot.teacher:
         notify_teacher(slot=slot, title=title, detail="An admin confirmed it for you.")
@@ -36,7 +36,7 @@ def cancel_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSl
     if slot.status == MeetingStatus.REQUESTED:
         _decline_request(slot=slot, staff=staff)
     elif slot.status == MeetingStatus.CONFIRMED:
-        cancel_for_academy(slot=slot, reason="The academy had to cancel it.", cancelled_by=staff)
+        cancel_for_academy(slots=[slot], reason="The academy had to cancel it.", cancelled_by=staff)
     return slot
 
 
@@ -46,7 +46,7 @@ def cancel_expired_requests() -> None:
 
     def cancel_request(slot_id: UUID) -> None:
         if slot := lock_slots().filter(is_expired, id=slot_id).first():
-            cancel_for_academy(slot=slot, reason="It was not confirmed in time.")
+            cancel_for_academy(slots=[slot], reason="It was not confirmed in time.")
 
     slot_ids = MeetingSlot.objects.filter(is_expired).values_list("id", flat=True)
     process_each_row(slot_ids, cancel_request)
@@ -55,7 +55,7 @@ def cancel_expired_requests() -> None:
 def _decline_request(*, slot: MeetingSlot, staff: User) -> None:
     slot.is_declined = True
     save_status(slot=slot, status=MeetingStatus.CANCELLED)
-    title = f"Meeting request about {slot.get_student().name} declined"
+    title = "Meeting request about {student} declined"
     notify_parent(slot=slot, title=title, detail="Please choose another time.")
     if staff != slot.teacher:
         notify_teacher(slot=slot, title=title, detail="An admin declined it for you.")

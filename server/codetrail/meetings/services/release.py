@@ -37,8 +37,8 @@ def release_parent_meetings(*, parent: User, student_id: UUID | None = None) -> 
 def cancel_teacher_meetings(*, teacher: User) -> None:
     """Cancel the future meetings of `teacher`, whose account is being deactivated or deleted."""
     reason = "The teacher is no longer available."
-    for slot in _lock_future_meetings(Q(teacher=teacher)):
-        cancel_for_academy(slot=slot, reason=reason, cancelled_by=teacher)
+    slots = _lock_future_meetings(Q(teacher=teacher))
+    cancel_for_academy(slots=slots, reason=reason, cancelled_by=teacher)
 
 
 def cancel_closed_meetings(*, academy: Academy) -> None:
@@ -63,8 +63,7 @@ def cancel_class_meetings(*, course_class: CourseClass) -> None:
 
 
 def _cancel_future_meetings(condition: Q, reason: str) -> None:
-    for slot in _lock_future_meetings(condition):
-        cancel_for_academy(slot=slot, reason=reason)
+    cancel_for_academy(slots=_lock_future_meetings(condition), reason=reason)
 
 
 @bypass_row_security()

@@ -95,9 +95,9 @@ def move_slots_to_zone(*, academy: Academy, previous_zone: ZoneInfo) -> None:
 def _announce_or_cancel_meeting(slot: MeetingSlot) -> None:
     if slot.starts_at <= timezone.now():
         reason = "That time has passed in the academy’s new time zone."
-        cancel_for_academy(slot=slot, reason=reason)
+        cancel_for_academy(slots=[slot], reason=reason)
         return
-    title = f"New time zone for the meeting about {slot.get_student().name}"
+    title = "New time zone for the meeting about {student}"
     detail = "This time is in the academy’s new time zone."
     notify_parent(slot=slot, title=title, detail=detail)
     notify_teacher(slot=slot, title=title, detail=detail)

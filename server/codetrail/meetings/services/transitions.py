@@ -1,14 +1,16 @@
 """Status changes that several services share. The caller holds the slot's row lock."""
 
+from collections.abc import Sequence
+
 from django.db.models import QuerySet
 
 from codetrail.accounts.models import User
 from codetrail.meetings.events import emit_meeting_changed
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.meetings.services.alerts import (
-    format_cancellation_title,
+    CANCELLATION_TITLE,
     notify_parent,
-    notify_teacher,
+    notify_teachers,
 )
 
 
@@ -39,10 +41,12 @@ def reopen_slot(*, slot: MeetingSlot) -> None:
     emit_meeting_changed(slot=slot, parent_id=previous_parent_id)
 
 
-def cancel_for_academy(*, slot: MeetingSlot, reason: str, cancelled_by: User | None = None) -> None:
-    """Cancel `slot`, and notify its parent and teacher with the user-facing `reason`."""
-    save_status(slot=slot, status=MeetingStatus.CANCELLED)
-    title = format_cancellation_title(slot)
-    notify_parent(slot=slot, title=title, detail=reason)
-    if cancelled_by != slot.teacher:
-        notify_teacher(slot=slot, title=title, detail=reason)
+def cancel_for_academy(
+    *, slots: Sequence[MeetingSlot], reason: str, cancelled_by: User | None = None
+) -> None:
+    """Cancel `slots`, and notify their parents and teachers with the user-facing `reason`."""
+    for slot in slots:
+        save_status(slot=slot, status=MeetingStatus.CANCELLED)
+        notify_parent(slot=slot, title=CANCELLATION_TITLE, detail=reason)
+    colleague_slots = [slot for slot in slots if slot.teacher != cancelled_by]
+    notify_teachers(slots=colleague_slots, title=CANCELLATION_TITLE, detail=reason)

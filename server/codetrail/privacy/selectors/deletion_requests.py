@@ -17,15 +17,6 @@ def list_parent_requests(*, parent: User) -> list[DeletionRequest]:
     return _list_pending_first(parent.deletion_requests.all())
 
 
-def get_subject_name(*, request: DeletionRequest) -> str:
-    """Return the name of the student or account to delete, or "" after its deletion."""
-    if request.student is not None:
-        return str(request.student.name)
-    if request.parent is not None:
-        return request.parent.display_name or request.parent.email
-    return ""
-
-
 def _list_pending_first(requests: QuerySet[DeletionRequest]) -> list[DeletionRequest]:
     pending_requests = requests.filter(status=DeletionStatus.PENDING).order_by("created_at", "id")
     closed_requests = requests.exclude(status=DeletionStatus.PENDING).order_by("-closed_at", "id")

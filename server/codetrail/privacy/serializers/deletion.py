@@ -2,7 +2,6 @@ from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
-from codetrail.privacy.selectors.deletion_requests import get_subject_name
 from codetrail.students.serializers.labels import StudentLabelField
 
 
@@ -39,7 +38,10 @@ class AffectedGuardianLinkSerializer(serializers.Serializer):
 
 
 class AdminDeletionRequestSerializer(DeletionRequestSerializer):
-    subject_name = serializers.SerializerMethodField(help_text="Blank after the deletion.")
+    subject_name = serializers.CharField(
+        help_text="What the admin types. Blank after the deletion."
+    )
+    subject_label = StudentLabelField(id_source="student_id", source="subject_name")
     requester_name = serializers.CharField(source="parent.display_name", allow_null=True)
     requester_email = serializers.CharField(source="parent.email", allow_null=True)
     days_left = serializers.SerializerMethodField(help_text="Negative if overdue.")
@@ -49,9 +51,6 @@ class AdminDeletionRequestSerializer(DeletionRequestSerializer):
         read_only=True,
         help_text="Links that Done removes.",
     )
-
-    def get_subject_name(self, request: DeletionRequest) -> str:
-        return get_subject_name(request=request)
 
     def get_days_left(self, request: DeletionRequest) -> int:
         return request.count_days_left(today=request.academy.get_local_date())

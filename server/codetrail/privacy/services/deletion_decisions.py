@@ -12,7 +12,6 @@ from codetrail.privacy.confirmation import check_confirmation
 from codetrail.privacy.errors import PendingChildRequestError, RequestClosedError
 from codetrail.privacy.events import emit_deletion_request_changed
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
-from codetrail.privacy.selectors.deletion_requests import get_subject_name
 from codetrail.privacy.services.deletion import delete_student, delete_user
 from codetrail.privacy.services.guardian_emails import (
     queue_outcome_email,
@@ -27,7 +26,7 @@ def complete_deletion_request(*, academy: Academy, request_id: UUID, confirmatio
         return
     if request.status == DeletionStatus.REJECTED:
         raise RequestClosedError
-    check_confirmation(confirmation, expected_text=get_subject_name(request=request))
+    check_confirmation(confirmation, expected_text=request.subject_name)
     if request.student is not None:
         queue_student_deleted_emails(student=request.student)
         _complete_and_anonymize(request.student.deletion_requests.all())

@@ -1,11 +1,12 @@
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from datetime import date
 from uuid import UUID
 
 from django.db.models import Func, UUIDField
 
 from codetrail.core.date_formats import format_full_date
+from codetrail.core.row_security import bypass_row_security
 from codetrail.core.unreadable_values import is_readable
 from codetrail.students.models import Student
 
@@ -23,6 +24,15 @@ def get_namesake_labels() -> dict[UUID, str]:
     """
     names = get_student_names()
     return find_namesake_labels(names, labelled_names=names.values())
+
+
+@bypass_row_security(savepoint=False)
+def get_staff_labels(students: Collection[Student]) -> dict[UUID, str]:
+    """Return, by id, how staff see the `students` of one academy, whoever causes the message."""
+    own_names = {student.id: student.name for student in students}
+    peers = Student.objects.filter(academy__in={student.academy_id for student in students})
+    names = dict(peers.values_list("id", "name"))
+    return own_names | find_namesake_labels(names, labelled_names=own_names.values())
 
 
 def find_namesake_labels(
