@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.core.date_formats import format_day
 from codetrail.notifications.models import NotificationType
@@ -46,6 +47,18 @@ def build_correction_text(change: AttendanceChange, *, lesson: Lesson) -> AlertT
     if change.current.arrived_at and change.previous.left_at and not change.current.left_at:
         summary += "; no departure is recorded"
     return _build_correction(change.student.name, lesson, summary)
+
+
+def get_answer_title(change: AttendanceChange) -> str | None:
+    """Return the answer that `change` gives to an absence report, if it gives one."""
+    previous_status, status = change.previous.status, change.current.status
+    if status == previous_status or status in ATTENDED_STATUSES:
+        return None
+    if status == AttendanceStatus.EXCUSED:
+        return f"{change.student.name}’s absence is excused"
+    if previous_status == AttendanceStatus.EXCUSED:
+        return f"{change.student.name}’s absence is no longer excused"
+    return None
 
 
 def build_closure_correction_text(

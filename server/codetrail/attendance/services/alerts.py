@@ -19,6 +19,7 @@ from codetrail.attendance.alert_texts import (
     build_alert_text,
     build_correction_text,
     build_missing_text,
+    get_answer_title,
 )
 from codetrail.attendance.errors import NoGuardianError, StudentNotMissingError
 from codetrail.attendance.events import emit_missing_alert_sent
@@ -151,7 +152,7 @@ def _build_change_alert(
         text = build_correction_text(change, lesson=lesson)
     else:
         return None
-    return build_alert(
+    alert = build_alert(
         text,
         recipient=recipient,
         lesson=lesson,
@@ -159,3 +160,8 @@ def _build_change_alert(
         outdated_alerts=outdated_alerts,
         alert_type=alert_type,
     )
+    if is_reporter and (answer_title := get_answer_title(change)):
+        # The alert is also the answer to the report, so either toggle delivers it.
+        alert.title = answer_title
+        alert.toggle_type = alert.toggle_type or NotificationType.ABSENCE_REPORT
+    return alert

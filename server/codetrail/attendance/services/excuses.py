@@ -52,11 +52,11 @@ def save_student_changes(changes: Mapping[Lesson, AttendanceChange], *, user: Us
         save_attendance_changes([change], lesson=lesson, user=user)
     # The move remains the answer to the report of a moved lesson.
     send_excuse_answers(
-        [
-            change
+        {
+            lesson: change
             for lesson, change in changes.items()
             if not is_lesson_moved(student=change.student, lesson=lesson)
-        ]
+        }
     )
 
 

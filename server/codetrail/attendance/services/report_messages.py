@@ -1,49 +1,70 @@
 """The messages about an absence report: to the staff, and the answers to its author."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID, uuid4
 
 from django.utils import timezone
 
 from codetrail.accounts.selectors.staff import list_admin_ids
-from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
+from codetrail.attendance.alert_rules import is_alert_outdated
+from codetrail.attendance.alert_texts import get_answer_title
 from codetrail.attendance.records import AttendanceChange
+from codetrail.attendance.selectors.alerts import get_alert_recipients
 from codetrail.core.date_formats import format_day
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 from codetrail.students.selectors.guardians import get_consented_guardian_ids
+from codetrail.students.selectors.namesakes import get_staff_labels
 
 MAX_LISTED_LESSON_COUNT = 3
 
 
 def send_report_to_staff(*, student: Student, lessons: Sequence[Lesson]) -> None:
     """The message omits the reason, which a locked phone would show."""
+    label = get_staff_labels([student])[student.id]
     if lessons[-1].ends_at <= timezone.now():
-        title = f"A parent explained {student.name}’s absence"
+        title = f"A parent explained {label}’s absence"
     else:
-        title = f"{student.name} will be away"
+        title = f"{label} will be away"
     _notify_staff(student, lessons, title)
 
 
 def send_withdrawal_to_staff(*, student: Student, lesson: Lesson) -> None:
-    _notify_staff(student, [lesson], f"An absence report for {student.name} was withdrawn")
+    label = get_staff_labels([student])[student.id]
+    _notify_staff(student, [lesson], f"An absence report for {label} was withdrawn")
 
 
-def send_excuse_answers(changes: Sequence[AttendanceChange]) -> None:
-    """Answer the reports of the lessons whose excuse one student's `changes` add or remove."""
-    lesson_ids_by_title = defaultdict(list)
-    for change in changes:
-        if title := _get_answer_title(change):
-            lesson_ids_by_title[title].append(change.current.lesson_id)
-    for title, lesson_ids in lesson_ids_by_title.items():
-        _notify_reporters(changes[0].student, lesson_ids, title)
+def send_excuse_answers(changes: Mapping[Lesson, AttendanceChange]) -> None:
+    """Answer the reports of the lessons whose excuse one student's saved `changes` add or remove.
+
+    A guardian to whom a change has sent an alert already has the answer, as that alert's title.
+    """
+    lessons_by_answer = defaultdict(list)
+    for lesson, change in changes.items():
+        if title := get_answer_title(change):
+            reporter_ids = set(get_reported_lessons(student=change.student, lesson_ids=[lesson.id]))
+            for parent_id in reporter_ids - _get_alerted_guardian_ids(lesson, change):
+                lessons_by_answer[parent_id, change.student, title].append(lesson)
+    create_notifications(
+        [
+            _build_message(parent_id, student, lessons, title)
+            for (parent_id, student, title), lessons in lessons_by_answer.items()
+        ]
+    )
 
 
 def send_decline_answers(*, student: Student, lesson_ids: Collection[UUID]) -> None:
-    _notify_reporters(student, lesson_ids, f"{student.name}’s absence was not excused")
+    title = f"{student.name}’s absence was not excused"
+    reported_lessons = get_reported_lessons(student=student, lesson_ids=lesson_ids)
+    create_notifications(
+        [
+            _build_message(parent_id, student, lessons, title)
+            for parent_id, lessons in reported_lessons.items()
+        ]
+    )
 
 
 def get_reported_lessons(
@@ -58,15 +79,13 @@ def get_reported_lessons(
     return lessons
 
 
-def _get_answer_title(change: AttendanceChange) -> str | None:
-    previous_status, status = change.previous.status, change.current.status
-    if status == previous_status or status in ATTENDED_STATUSES:
-        return None
-    if status == AttendanceStatus.EXCUSED:
-        return f"{change.student.name}’s absence is excused"
-    if previous_status == AttendanceStatus.EXCUSED:
-        return f"{change.student.name}’s absence is no longer excused"
-    return None
+def _get_alerted_guardian_ids(lesson: Lesson, change: AttendanceChange) -> set[UUID]:
+    student_id = change.student.id
+    return {
+        recipient.id
+        for recipient in get_alert_recipients(lesson=lesson, student_ids=[student_id])[student_id]
+        if any(is_alert_outdated(alert, change) for alert in recipient.sent_alerts)
+    }
 
 
 def _notify_staff(student: Student, lessons: Sequence[Lesson], title: str) -> None:
@@ -74,16 +93,6 @@ def _notify_staff(student: Student, lessons: Sequence[Lesson], title: str) -> No
     recipient_ids = {*list_admin_ids(academy_id=student.academy_id), *teacher_ids}
     create_notifications(
         [_build_message(recipient_id, student, lessons, title) for recipient_id in recipient_ids]
-    )
-
-
-def _notify_reporters(student: Student, lesson_ids: Collection[UUID], title: str) -> None:
-    reported_lessons = get_reported_lessons(student=student, lesson_ids=lesson_ids)
-    create_notifications(
-        [
-            _build_message(parent_id, student, lessons, title)
-            for parent_id, lessons in reported_lessons.items()
-        ]
     )
 
 

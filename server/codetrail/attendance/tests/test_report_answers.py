@@ -214,6 +214,31 @@ def test_declined_reason_is_answered_once(
     ]
 
 
+@pytest.mark.parametrize("disabled_type", ["departure", "absent", "absence_report"])
+def test_excusing_an_explained_absence_is_one_push(
+    teacher_client, parent_client, parent, student, missed_lesson, disabled_type
+):
+    post_absence_report(parent_client, student, [missed_lesson])
+    parent.notification_preferences.create(type=disabled_type, enabled=False)
+
+    post_report_answer(teacher_client, "excuses", student, [missed_lesson])
+
+    assert list_push_titles(parent) == ["Mina Park’s absence is excused", "Mina Park was absent"]
+
+
+def test_undoing_the_excuse_of_an_ended_lesson_is_one_push(
+    teacher_client, parent, student, lesson, excused_report, set_clock
+):
+    set_clock("18:00")
+
+    post_report_answer(teacher_client, "excuses/undo", student, [lesson])
+
+    assert list_push_titles(parent) == [
+        "Mina Park’s absence is no longer excused",
+        "Mina Park’s absence is excused",
+    ]
+
+
 def test_report_of_a_future_lesson_cannot_be_declined(teacher_client, student, reported_lessons):
     response = post_report_answer(
         teacher_client, "absence-reports/decline", student, reported_lessons
