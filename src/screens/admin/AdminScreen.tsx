@@ -8,6 +8,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
+import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { TabScreenProps } from "@/navigation/types";
 import { useAdminOverviewQuery } from "@/queries/academy";
 import { useAcademyMonthQuery } from "@/queries/academyMonth";
@@ -32,17 +33,9 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
   const month = selectedMonth ?? getMonth(today);
   const hasMonth = query.data?.setup?.has_students ?? false;
   const monthQuery = useAcademyMonthQuery(month, { isEnabled: hasMonth });
-
-  function refreshQuery() {
-    query.refreshQuery();
-    if (hasMonth) {
-      monthQuery.refreshQuery();
-    }
-  }
-
   return (
     <Screen overline={academy.name} title="Admin" leading={null} trailing={<SettingsButton />}>
-      <QueryBody query={{ ...query, refreshQuery }} errorTitle="We couldn’t load your academy">
+      <QueryBody query={hasMonth ? combineQueries(query, monthQuery) : query} errorTitle="We couldn’t load your academy">
         {(overview) => (
           <>
             {overview.setup && (
@@ -111,4 +104,18 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
       </QueryBody>
     </Screen>
   );
+}
+
+/** Returns `query` with a pull to refresh and a banner that also cover `sectionQuery`. */
+function combineQueries<Data>(query: ScreenQuery<Data>, sectionQuery: ScreenQuery<unknown>): ScreenQuery<Data> {
+  function refreshQuery() {
+    query.refreshQuery();
+    sectionQuery.refreshQuery();
+  }
+
+  if (sectionQuery.data === undefined) {
+    return { ...query, refreshQuery };
+  }
+  const updatedAt = Math.min(query.updatedAt, sectionQuery.updatedAt);
+  return { ...query, refreshQuery, updatedAt, error: query.error ?? sectionQuery.error };
 }

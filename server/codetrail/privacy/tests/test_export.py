@@ -36,6 +36,7 @@ def lesson(course_class):
 
 @pytest.fixture(autouse=True)
 def _create_history(parent, student, enrollment, lesson):
+    StudentNumberFactory(student=student)
     create_student_rows(student, lesson)
     create_guardian_rows(parent, student, lesson)
 
@@ -46,7 +47,6 @@ def create_student_rows(student, lesson):
     UnitProgressFactory(student=student, unit=unit)
     BookingFactory(student=student, lesson=lesson)
     student.archive_periods.create(archived_on="2026-03-02", restored_on="2026-04-06")
-    StudentNumberFactory(student=student)
     StudySessionFactory(student=student)
     ProblemAttemptFactory(student=student, unit=unit)
     AssessmentFactory(student=student, unit=unit, score=55)

@@ -1,11 +1,9 @@
-import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { QueryPlaceholder } from "@/components/states/QueryPlaceholder";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import { MonthPicker } from "@/components/ui/MonthPicker";
 import { useToday } from "@/hooks/academyTime";
 import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { AcademyMonth } from "@/services/generated/api.schemas";
-import { useIsOffline } from "@/state/connectionStore";
 import { getMonth } from "@/utils/months";
 
 import { MonthTiles } from "./MonthTiles";
@@ -18,14 +16,11 @@ interface MonthSectionProps {
 }
 
 export function MonthSection({ month, query, onChangeMonth }: MonthSectionProps) {
-  // While offline, the screen's own banner covers this section too.
-  const hasRefetchFailed = !useIsOffline() && query.error !== null;
   return (
     <>
       <MonthPicker month={month} maxMonth={getMonth(useToday())} onChange={onChangeMonth} />
       {query.data ? (
         <>
-          {hasRefetchFailed && <OfflineBanner updatedAt={query.updatedAt} hasRefetchFailed />}
           <MonthTiles academyMonth={query.data} />
           <TeacherBacklogCard month={month} teachers={query.data.backlog.teachers} />
         </>
