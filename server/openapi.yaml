@@ -5048,8 +5048,9 @@ components:
           nullable: true
         subject_name:
           type: string
-          readOnly: true
-          description: Blank after the deletion.
+          description: What the admin types. Blank after the deletion.
+        subject_label:
+          type: string
         requester_name:
           type: string
           nullable: true
@@ -5078,6 +5079,7 @@ components:
       - requester_name
       - status
       - student_id
+      - subject_label
       - subject_name
     AdminOverview:
       type: object

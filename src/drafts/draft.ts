@@ -13,7 +13,12 @@ import {
   readSharedValues,
   serializeResults,
 } from "./entryValues";
-import { DELETED_ENTRY_TEXT, mergeDeletedEntry, mergeEntryValues, mergeSharedValues } from "./mergeRules";
+import {
+  DELETED_ENTRY_TEXT,
+  mergeDeletedEntry,
+  mergeEntryValues,
+  mergeSharedValues,
+} from "./mergeRules";
 import { type EntryValues, sharedSchema, type SharedValues, type UnitValues } from "./schemas";
 import { changeMainUnit, isUnitPublished, removeSharedProblems } from "./unitValues";
 
@@ -195,7 +200,11 @@ export function resolveEdit<Values extends object>(
   return { ...saved, values: Object.assign({}, values, ...options.map((option) => option.values)) };
 }
 
-export function resolveRow(sheetDraft: SheetDraft, row: DraftRow, options: ConflictOption<EntryValues>[]): Draft {
+export function resolveRow(
+  sheetDraft: SheetDraft,
+  row: DraftRow,
+  options: ConflictOption<EntryValues>[],
+): Draft {
   if (row.student.is_left_out && options.some(({ text }) => text === DELETED_ENTRY_TEXT)) {
     return setRowsIncluded(sheetDraft.draft, [row], false);
   }

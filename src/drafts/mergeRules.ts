@@ -1,6 +1,12 @@
 import type { UnitLabel } from "@/services/generated/api.schemas";
 
-import { areValuesEqual, type MergeInputs, type MergeResult, type MergeRules, mergeValues } from "@/utils/merge";
+import {
+  areValuesEqual,
+  type MergeInputs,
+  type MergeResult,
+  type MergeRules,
+  mergeValues,
+} from "@/utils/merge";
 import { joinDetails } from "@/utils/text";
 import { findUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
 import type { EntryValues, SharedValues, UnitValues } from "./schemas";
@@ -62,7 +68,10 @@ export function mergeEntryValues(inputs: MergeInputs<EntryValues>, labels: UnitL
 }
 
 /** Any unpublished input conflicts with a colleague's deletion of the entry. */
-export function mergeDeletedEntry({ base, local }: MergeInputs<EntryValues>): MergeResult<EntryValues> {
+export function mergeDeletedEntry({
+  base,
+  local,
+}: MergeInputs<EntryValues>): MergeResult<EntryValues> {
   const conflict = {
     label: "Entry",
     local: { text: local.comment || "The entry with your changes", values: local },

@@ -35,7 +35,10 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
   const monthQuery = useAcademyMonthQuery(month, { isEnabled: hasMonth });
   return (
     <Screen overline={academy.name} title="Admin" leading={null} trailing={<SettingsButton />}>
-      <QueryBody query={hasMonth ? combineQueries(query, monthQuery) : query} errorTitle="We couldn’t load your academy">
+      <QueryBody
+        query={hasMonth ? combineQueries(query, monthQuery) : query}
+        errorTitle="We couldn’t load your academy"
+      >
         {(overview) => (
           <>
             {overview.setup && (
@@ -107,7 +110,10 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
 }
 
 /** Returns `query` with a pull to refresh and a banner that also cover `sectionQuery`. */
-function combineQueries<Data>(query: ScreenQuery<Data>, sectionQuery: ScreenQuery<unknown>): ScreenQuery<Data> {
+function combineQueries<Data>(
+  query: ScreenQuery<Data>,
+  sectionQuery: ScreenQuery<unknown>,
+): ScreenQuery<Data> {
   function refreshQuery() {
     query.refreshQuery();
     sectionQuery.refreshQuery();

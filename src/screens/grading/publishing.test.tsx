@@ -186,7 +186,10 @@ describe("a colleague deletes an entry that has an unpublished comment", () => {
     await pressControl("Back");
     const [ava, leo] = sheet.students;
     const leftOut = { entry: null, is_included: false, is_left_out: true, revision: "exclusion" };
-    mockOperation("getGrading", buildGrading({ ...sheet, students: [{ ...ava, ...leftOut }, leo] }));
+    mockOperation(
+      "getGrading",
+      buildGrading({ ...sheet, students: [{ ...ava, ...leftOut }, leo] }),
+    );
     const requests = mockOperation("publishGrades", []);
     await refetchScreen();
 
