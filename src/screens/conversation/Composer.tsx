@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Input } from "@/components/forms/Input";
 import { Icon } from "@/components/ui/Icon";
@@ -27,6 +27,7 @@ const MIN_COUNTED_LENGTH = 1800;
 
 export function Composer({ conversationKey }: { conversationKey: ConversationKey }) {
   const colors = useColors();
+  const singleLineHeight = sizes.input * useWindowDimensions().fontScale;
   const text = useDraftValue(conversationKey, "text");
   const quote = useDraftValue(conversationKey, "quote");
   const sendMessage = useSendMessage(conversationKey);
@@ -64,7 +65,7 @@ export function Composer({ conversationKey }: { conversationKey: ConversationKey
             autoFocus={quote !== null}
             isInvalid={isTooLong}
             value={text}
-            style={[styles.input, text === "" && styles.emptyInput]}
+            style={[styles.input, text === "" && { maxHeight: singleLineHeight }]}
             onChangeText={(value) => setDraftText(conversationKey, value)}
           />
         </View>
@@ -104,7 +105,6 @@ const styles = StyleSheet.create({
   inputRow: { alignItems: "flex-end" },
   field: { flex: 1 },
   input: { minHeight: sizes.input, maxHeight: 128, paddingVertical: 15 },
-  emptyInput: { height: sizes.input },
   sendButton: {
     width: sizes.input,
     height: sizes.input,
