@@ -1,8 +1,11 @@
 """Entry point of the web process: the HTTP API and Socket.IO on one port."""
 
+import asyncio
 import gc
 import os
 import sys
+from collections.abc import Awaitable, Callable
+from contextlib import AsyncExitStack
 from importlib import import_module
 from typing import Any
 
@@ -17,8 +20,7 @@ from codetrail.core.request_time import record_request_time
 from codetrail.core.row_security import APPLICATION_ROLE
 from codetrail.realtime.socket_server import create_socket_server
 
-# From this number of running and queued requests on, reconnected apps wait to refetch.
-BUSY_REQUEST_COUNT = 3
+Send = Callable[[object], Awaitable[None]]
 
 
 class HttpApplication:
@@ -28,21 +30,31 @@ class HttpApplication:
         handler = WSGIHandler()
         self._default_pool = WSGIMiddleware(handler, workers=settings.WEB_THREAD_COUNT)
         self._email_pool = WSGIMiddleware(handler, workers=settings.EMAIL_THREAD_COUNT)
-        self._default_request_count = 0
+        # A write never queues behind reads, and shares the GIL with only a few of them.
+        self._read_semaphore = asyncio.Semaphore(settings.READ_THREAD_COUNT)
 
-    async def __call__(self, scope: dict[str, Any], receive: object, send: object) -> None:
+    async def __call__(self, scope: dict[str, Any], receive: object, send: Send) -> None:
         record_request_time()
         if scope.get("path") in settings.EMAIL_SENDING_PATHS:
             await self._email_pool(scope, receive, send)
-            return
-        self._default_request_count += 1
-        try:
+        elif scope.get("method") == "GET":
+            await self._handle_read(scope, receive, send)
+        else:
             await self._default_pool(scope, receive, send)
-        finally:
-            self._default_request_count -= 1
 
     def is_busy(self) -> bool:
-        return self._default_request_count >= BUSY_REQUEST_COUNT
+        return self._read_semaphore.locked()
+
+    async def _handle_read(self, scope: dict[str, Any], receive: object, send: Send) -> None:
+        async with AsyncExitStack() as stack:
+            await stack.enter_async_context(self._read_semaphore)
+
+            # A download holds the semaphore only until its response starts.
+            async def release_and_send(message: object) -> None:
+                await stack.aclose()
+                await send(message)
+
+            await self._default_pool(scope, receive, release_and_send)
 
 
 def configure_web_database() -> None:

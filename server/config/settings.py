@@ -97,6 +97,8 @@ DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 10)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 WEB_THREAD_COUNT: int = env.int("WEB_THREAD_COUNT", default=8)
+# How many of those threads can serve reads at once.
+READ_THREAD_COUNT: int = env.int("READ_THREAD_COUNT", default=3)
 
 # Redis: every key and channel has the database's name as a prefix, so deployments can share one.
 

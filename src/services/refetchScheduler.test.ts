@@ -72,3 +72,19 @@ test("a response is shown while events arrive faster than responses", async () =
 
   expect(queryClient.getQueryData(["today"])).toBe("new");
 });
+
+test("a stream of events refetches a slow query 3 seconds after each response", async () => {
+  await scheduleRefetchEverySecond(10);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+test("an event during the cooldown causes a request after it", async () => {
+  scheduleRefetch({});
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  scheduleRefetch({});
+  await jest.advanceTimersByTimeAsync(2_250);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});

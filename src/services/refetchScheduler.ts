@@ -4,8 +4,12 @@ import { queryClient } from "./queryClient";
 
 // One write can emit many events; those within this interval cause one refetch.
 const MIN_DELAY_MS = 250;
+// During a stream of events, a slow query keeps the server busy for a quarter of the time.
+const COOLDOWN_FACTOR = 3;
+const MAX_COOLDOWN_MS = 3_000;
 
 const pendingQueries = new Set<Query>();
+const cooldowns = new WeakMap<Query, Promise<void>>();
 let dueTime = Infinity;
 let refetchTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -38,8 +42,17 @@ async function refetchPendingQueries(): Promise<void> {
   // A response in flight can predate the event. Restarting its request instead of waiting would
   // show nothing while events arrive faster than responses.
   await waitForRequests(queries);
+  await Promise.all(queries.map((query) => cooldowns.get(query)));
+  const cooldown = refetchWithCooldown(queries);
+  queries.forEach((query) => cooldowns.set(query, cooldown));
+}
+
+async function refetchWithCooldown(queries: Query[]): Promise<void> {
+  const startTime = Date.now();
   await queryClient.invalidateQueries(
     { predicate: (query) => queries.includes(query) },
     { cancelRefetch: false },
   );
+  const cooldownMs = Math.min(COOLDOWN_FACTOR * (Date.now() - startTime), MAX_COOLDOWN_MS);
+  await new Promise((resolve) => setTimeout(resolve, cooldownMs));
 }

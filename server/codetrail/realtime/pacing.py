@@ -3,7 +3,7 @@
 import asyncio
 from collections.abc import Callable
 
-MAX_REFETCH_WINDOW_MS = 60_000
+MAX_REFETCH_WINDOW_MS = 120_000
 MIN_BROADCAST_SESSION_COUNT = 10
 BROADCAST_SPACING_MS = 50
 # Per web process. A reconnected app refetches both its account and its screen.

@@ -11,10 +11,14 @@ TIMEOUT_SECONDS = 60
 
 
 @contextmanager
-def block_authentication():
+def lock_table(table_name):
     with transaction.atomic():
-        execute_sql("LOCK TABLE accounts_sessiontoken")
+        execute_sql(f"LOCK TABLE {table_name}")
         yield
+
+
+def block_authentication():
+    return lock_table("accounts_sessiontoken")
 
 
 def wait_for_blocked_queries(query_count):
@@ -30,6 +34,6 @@ def occupy_request_threads(http_client):
     """Block a request in every thread of the default pool until the block ends."""
     with ThreadPoolExecutor(settings.WEB_THREAD_COUNT) as executor, block_authentication():
         for _ in range(settings.WEB_THREAD_COUNT):
-            executor.submit(http_client.get, "/me", timeout=TIMEOUT_SECONDS)
+            executor.submit(http_client.delete, "/me/push-device", timeout=TIMEOUT_SECONDS)
         wait_for_blocked_queries(settings.WEB_THREAD_COUNT)
         yield
