@@ -6,9 +6,9 @@ from codetrail.students.models import Student
 
 
 def build_unit_sheet(student: Student) -> Sheet:
-    records = student.unit_progress.order_by("unit__course__title", "unit__seq").values_list(
-        "unit__course__title", "unit__title", "status", "reached_on"
-    )
+    # An archived unit can have the same `seq` as another unit.
+    progress = student.unit_progress.order_by("unit__course__title", "unit__seq", "reached_on")
+    records = progress.values_list("unit__course__title", "unit__title", "status", "reached_on")
     rows = [
         (course_title, unit_title, UnitStatus(status).label.capitalize(), reached_on)
         for course_title, unit_title, status, reached_on in records
