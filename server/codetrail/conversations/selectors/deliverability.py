@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from codetrail.accounts.models import Role
 from codetrail.conversations.models import Conversation
 from codetrail.conversations.selectors.readers import list_readable_students
@@ -12,7 +14,7 @@ def is_message_notification_current(notification: Notification) -> bool:
     # A notification about several conversations has no target.
     if notification.target:
         conversations = conversations.filter(
-            student=notification.student_id, parent=notification.target
+            student=notification.student_id, parent=UUID(notification.target)
         )
     if recipient.role == Role.PARENT:
         return conversations.filter(parent_unread_count__gt=0).exists()

@@ -31,6 +31,8 @@ def send_message(
     A quoted record that is not the student's, such as one that was just deleted, is left out.
     """
     student = conversation.student
+    feedback = quoted_feedback_id and student.feedback.filter(id=quoted_feedback_id).first()
+    project = quoted_project_id and student.projects.filter(id=quoted_project_id).first()
     conversation = lock_conversation(_get_or_create_row(conversation))
     message, is_created = get_or_create_by_id(
         conversation.messages.filter(sender=sender),
@@ -41,8 +43,8 @@ def send_message(
         is_from_parent=sender.id == conversation.parent_id,
         is_notification_pending=sender.id == conversation.parent_id,
         text=text,
-        quoted_feedback=student.feedback.filter(id=quoted_feedback_id).first(),
-        quoted_project=student.projects.filter(id=quoted_project_id).first(),
+        quoted_feedback=feedback,
+        quoted_project=project,
     )
     if is_created:
         _publish_message(message, sender=sender)
