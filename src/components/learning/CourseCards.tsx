@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -28,9 +29,9 @@ export function CourseCards({ student, courses }: CourseCardsProps) {
     return (
       <Card>
         <CourseHeader
-          overline="Current course"
-          title="Not in a class"
-          description="Units appear here once the academy assigns a class."
+          overline={t`Current course`}
+          title={t`Not in a class`}
+          description={t`Units appear here once the academy assigns a class.`}
           percent={0}
         />
       </Card>
@@ -56,7 +57,7 @@ function CourseCard({ student, course }: { student: NamedStudent; course: Enroll
         <>
           {progress.percent === 100 ? (
             <Button
-              label="See the certificate"
+              label={t`See the certificate`}
               icon="trophy"
               style={styles.certificateButton}
               onPress={() => navigation.navigate("Certificate", routeParams)}
@@ -69,7 +70,7 @@ function CourseCard({ student, course }: { student: NamedStudent; course: Enroll
             />
           )}
           <Button
-            label={`See ${getFirstName(student.name)}’s trail`}
+            label={t`See ${{ name: getFirstName(student.name) }}’s trail`}
             icon="map-marker-path"
             variant="secondary"
             isCompact
@@ -102,16 +103,16 @@ function CourseHeader({ overline, title, description, percent }: CourseHeaderPro
           {description}
         </Text>
       </View>
-      <ProgressRing aria-label="Course progress" percent={percent} />
+      <ProgressRing aria-label={t`Course progress`} percent={percent} />
     </Row>
   );
 }
 
 function describeStatus({ starts_on, progress }: EnrolledCourse): string {
   if (starts_on !== null) {
-    return `Starts ${formatDay(starts_on)}`;
+    return t`Starts ${{ day: formatDay(starts_on) }}`;
   }
-  return progress.percent === 100 ? "Course completed" : "Current course";
+  return progress.percent === 100 ? t`Course completed` : t`Current course`;
 }
 
 /** Times without dates follow the units. Each time that starts or ends has a line of its own. */

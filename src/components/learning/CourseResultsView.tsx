@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { StatTiles } from "@/components/dashboard/StatTiles";
@@ -27,26 +28,26 @@ export function CourseResultsView({ student, course }: CourseResultsViewProps) {
     <>
       <StatTiles
         stats={[
-          { label: "Solved", value: formatNumber(course.solved_count) },
-          { label: "Accuracy", value: formatPercent(course.accuracy) },
-          { label: "Average score", value: formatScore(course.average_score) },
+          { label: t`Solved`, value: formatNumber(course.solved_count) },
+          { label: t`Accuracy`, value: formatPercent(course.accuracy) },
+          { label: t`Average score`, value: formatScore(course.average_score) },
         ]}
       />
       {weakResults.length > 0 ? (
-        <WeakUnitsCard title="Weak Units" studentName={student.name} results={weakResults} />
+        <WeakUnitsCard title={t`Weak Units`} studentName={student.name} results={weakResults} />
       ) : (
         <ListCard>
           <ListRow
             leading={<IconTile icon="check-decagram" tone="success" />}
-            title="On track"
-            description="No unit needs extra practice right now."
+            title={t`On track`}
+            description={t`No unit needs extra practice right now.`}
           />
         </ListCard>
       )}
 
       <UnitScores studentId={student.id} results={course.unit_results} />
 
-      <SectionHeading title="Problems solved" />
+      <SectionHeading title={t`Problems solved`} />
       <RecentProblems student={student} course={course} />
     </>
   );
@@ -59,8 +60,8 @@ function RecentProblems({ student, course }: CourseResultsViewProps) {
       {course.solved_count === 0 && (
         <ListRow
           leading={<IconTile icon="code-braces" tone="neutral" />}
-          title="None yet"
-          description="A problem appears here after its first correct answer."
+          title={t`None yet`}
+          description={t`A problem appears here after its first correct answer.`}
         />
       )}
       {course.recent_problems.map((item) => (
@@ -68,7 +69,10 @@ function RecentProblems({ student, course }: CourseResultsViewProps) {
       ))}
       {course.solved_count > course.recent_problems.length && (
         <Button
-          label={`See all ${formatNumber(course.solved_count)} problems`}
+          label={plural(
+            { problemCount: course.solved_count },
+            { one: "See # problem", other: "See all # problems" },
+          )}
           variant="text"
           isCompact
           onPress={() =>

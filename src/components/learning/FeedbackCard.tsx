@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -26,13 +27,20 @@ export function FeedbackCard({ feedback, isNew, footer }: FeedbackCardProps) {
       <FeedbackHeader
         feedback={feedback}
         caption={formatDay(feedback.class_date)}
-        badge={isNew && <Pill label="New" tone="info" />}
+        badge={
+          isNew && <Pill label={t({ message: "New", context: "unread feedback" })} tone="info" />
+        }
       />
       <LinkedText>{comment}</LinkedText>
       {Boolean(strengths || improvements) && (
         <Row wraps style={styles.notes}>
-          <FeedbackNote icon="thumb-up" tone="success" label="Strengths" text={strengths} />
-          <FeedbackNote icon="trending-up" tone="warning" label="To improve" text={improvements} />
+          <FeedbackNote icon="thumb-up" tone="success" label={t`Strengths`} text={strengths} />
+          <FeedbackNote
+            icon="trending-up"
+            tone="warning"
+            label={t`To improve`}
+            text={improvements}
+          />
         </Row>
       )}
       {footer}

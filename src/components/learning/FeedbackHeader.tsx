@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,7 +17,7 @@ interface FeedbackHeaderProps {
 }
 
 export function FeedbackHeader({ feedback, caption, badge }: FeedbackHeaderProps) {
-  const teacherName = feedback.teacher_name ?? "Former teacher";
+  const teacherName = feedback.teacher_name ?? t`Former teacher`;
   return (
     <Row style={styles.header}>
       <Avatar name={teacherName} />
@@ -27,14 +28,14 @@ export function FeedbackHeader({ feedback, caption, badge }: FeedbackHeaderProps
             {badge}
           </Row>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(caption, feedback.is_edited && "Edited")}
+            {joinDetails(caption, feedback.is_edited && t`Edited`)}
           </Text>
         </View>
         {feedback.attitude !== null && (
           <View style={styles.attitude}>
-            <Stars label="Attitude" rating={feedback.attitude} />
+            <Stars label={t`Attitude`} rating={feedback.attitude} />
             <Text variant="caption" color="textSecondary" aria-hidden>
-              Attitude
+              {t`Attitude`}
             </Text>
           </View>
         )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -19,8 +20,8 @@ export function FeedbackList({ studentName, ...listProps }: FeedbackListProps) {
     <QueryList
       {...listProps}
       layout="cards"
-      newItemLabel="New feedback"
-      errorTitle={`We couldn’t load ${studentName}’s feedback`}
+      newItemLabel={t`New feedback`}
+      errorTitle={t`We couldn’t load ${studentName}’s feedback`}
       skeleton={
         <>
           <CardSkeleton height={72} />
@@ -31,8 +32,8 @@ export function FeedbackList({ studentName, ...listProps }: FeedbackListProps) {
       emptyState={
         <EmptyState
           icon="message-text-outline"
-          title="No feedback yet"
-          message="The teacher’s comments appear here after class."
+          title={t`No feedback yet`}
+          message={t`The teacher’s comments appear here after class.`}
         />
       }
     />

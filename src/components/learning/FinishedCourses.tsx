@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -21,7 +22,7 @@ export function FinishedCourses({ studentId, courses }: FinishedCoursesProps) {
   }
   return (
     <>
-      <SectionHeading title="Finished courses" />
+      <SectionHeading title={t`Finished courses`} />
       <ListCard>
         {courses.map((course) => (
           <ListRow
@@ -47,7 +48,10 @@ export function FinishedCourses({ studentId, courses }: FinishedCoursesProps) {
 
 function describeCourse({ certificate, progress, ended_on }: FinishedCourse): string {
   if (certificate) {
-    return `Completed ${formatFullDate(certificate.completed_on)}`;
+    return t({
+      message: `Completed ${{ date: formatFullDate(certificate.completed_on) }}`,
+      context: "a course",
+    });
   }
-  return joinDetails(formatUnitProgress(progress), `ended ${formatFullDate(ended_on)}`);
+  return joinDetails(formatUnitProgress(progress), t`ended ${{ date: formatFullDate(ended_on) }}`);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -11,8 +12,8 @@ export function MonthlyReportRow({ studentId }: { studentId: string }) {
   return (
     <ListRow
       leading={<IconTile icon="file-chart-outline" />}
-      title="Monthly report"
-      description="Progress, attendance and highlights"
+      title={t`Monthly report`}
+      description={t`Progress, attendance and highlights`}
       onPress={() => navigation.navigate("MonthlyReport", { studentId, month })}
     />
   );

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
@@ -16,8 +18,8 @@ export function ProblemRow({ problem, unitTitle }: { problem: ProblemTotal; unit
       title={title}
       description={joinDetails(
         unitTitle,
-        `${correct} of ${attempts} correct`,
-        !isSolved && "Not solved yet",
+        t`${correct} of ${attempts} correct`,
+        !isSolved && t`Not solved yet`,
       )}
       trailing={<Text variant="heading">{formatPercent(accuracy)}</Text>}
     />

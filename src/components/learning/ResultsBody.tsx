@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -6,7 +7,7 @@ import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useResultsQuery } from "@/queries/progress";
 import type { CourseResults } from "@/services/generated/api.schemas";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { CourseResultsView, type StudentLabel } from "./CourseResultsView";
 
@@ -15,7 +16,7 @@ export function ResultsBody({ student }: { student: StudentLabel }) {
   return (
     <QueryBody
       query={query}
-      errorTitle={`We couldn’t load ${student.name}’s results`}
+      errorTitle={t`We couldn’t load ${{ name: student.name }}’s results`}
       skeleton={<ResultsSkeleton />}
     >
       {(courses) => <ResultsByCourse student={student} courses={courses} />}
@@ -36,8 +37,8 @@ function ResultsByCourse({
     return (
       <EmptyState
         icon="chart-box-outline"
-        title="No results yet"
-        message="Scores and solved problems appear here as soon as the teacher records them."
+        title={t`No results yet`}
+        message={t`Scores and solved problems appear here as soon as the teacher records them.`}
       />
     );
   }
@@ -45,7 +46,7 @@ function ResultsByCourse({
     <>
       {courses.length > 1 && (
         <FilterChips
-          aria-label="Course"
+          aria-label={t`Course`}
           options={courses.map(createCourseOption)}
           value={course.id}
           onChange={setSelectedCourseId}
@@ -58,7 +59,8 @@ function ResultsByCourse({
 
 function createCourseOption({ id, title, unit_results: results }: CourseResults) {
   const weakUnitCount = results.filter((result) => result.weak_reason !== null).length;
-  const weakUnitSummary = weakUnitCount > 0 && formatCount(weakUnitCount, "weak unit");
+  const weakUnitSummary =
+    weakUnitCount > 0 && plural(weakUnitCount, { one: "# weak unit", other: "# weak units" });
   return { value: id, label: joinDetails(title, weakUnitSummary) };
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -27,7 +28,7 @@ export function ScoreBar({ title, caption, score, isLow, trailing }: ScoreBarPro
           </Text>
         </Row>
         <ProgressBar
-          aria-label="Score"
+          aria-label={t`Score`}
           percent={score ?? 0}
           color={isLow ? "progressLow" : "progress"}
         />

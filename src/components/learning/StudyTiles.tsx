@@ -1,8 +1,10 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { HeroStatTiles } from "@/components/dashboard/StatTiles";
 import { Text } from "@/components/ui/Text";
 import type { StudySummary } from "@/services/generated/api.schemas";
 import { formatDuration } from "@/utils/durations";
-import { formatCount, formatNumber } from "@/utils/text";
+import { formatNumber } from "@/utils/text";
 
 import { WeekStreak } from "./WeekStreak";
 
@@ -14,25 +16,27 @@ export function StudyTiles({ study }: { study: StudySummary | undefined }) {
         stats={[
           {
             icon: "clock-outline",
-            label: "Study time",
+            label: t`Study time`,
             value: study ? formatDuration(study.minutes) : "—",
           },
           {
             icon: "lightning-bolt",
-            label: "XP earned",
+            label: t`XP earned`,
             value: study ? formatNumber(study.xp) : "—",
           },
           {
             icon: "fire",
-            label: "Study streak",
-            value: study ? formatCount(study.streak, "day") : "—",
+            label: t`Study streak`,
+            value: study
+              ? plural({ dayCount: study.streak }, { one: "# day", other: "# days" })
+              : "—",
           },
         ]}
       />
       {study && study.week_streak > 0 && <WeekStreak weekCount={study.week_streak} />}
       {study?.session_count === 0 && (
         <Text variant="caption" color="onHeroSecondary" isCentered>
-          No sessions yet
+          {t`No sessions yet`}
         </Text>
       )}
     </>

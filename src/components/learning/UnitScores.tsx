@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -14,17 +15,19 @@ export function UnitScores({ studentId, results }: { studentId: string; results:
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeading title="Unit scores" />
+      <SectionHeading title={t`Unit scores`} />
       <ListCard>
         {results.map(({ unit, score, accuracy, weak_reason: weakReason }) => (
           <Touchable
             key={unit.id}
-            aria-label={`${formatUnitLabel(unit)}: score ${formatScore(score)}, accuracy ${formatPercent(accuracy)}`}
+            aria-label={t`${{ unitLabel: formatUnitLabel(unit) }}: score ${{ score: formatScore(score) }}, accuracy ${{ accuracy: formatPercent(accuracy) }}`}
             onPress={() => navigation.navigate("UnitDetail", { studentId, unitId: unit.id })}
           >
             <ScoreBar
               title={formatUnitLabel(unit)}
-              caption={accuracy === null ? "—" : `${accuracy}% correct`}
+              caption={
+                accuracy === null ? "—" : t`${{ accuracy: formatPercent(accuracy) }} correct`
+              }
               score={score}
               isLow={weakReason !== null}
               trailing={<Icon name="chevron-right" size={22} color="textSecondary" />}

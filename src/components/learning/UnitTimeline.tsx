@@ -1,9 +1,9 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import type { CourseProgress, UnitLabel } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
-import { formatUnitLabel, summarizeUnits } from "@/utils/units";
+import { formatUnitLabel, getUnitStatusLabel, summarizeUnits } from "@/utils/units";
 
 import { TimelineStep } from "./TimelineStep";
 
@@ -18,6 +18,8 @@ export function UnitTimeline({ studentId, progress, onPressCompleted }: UnitTime
   const navigation = useNavigation();
   const { completed_units: completedUnits, next_unit: nextUnit } = progress;
   const [firstStartedUnit, ...otherStartedUnits] = progress.in_progress_units;
+  const inProgressLabel = getUnitStatusLabel("in_progress");
+  const nextLabel = t({ message: "Next", context: "the next unit" });
 
   function getUnitProps(unit: UnitLabel) {
     return {
@@ -31,27 +33,38 @@ export function UnitTimeline({ studentId, progress, onPressCompleted }: UnitTime
       {completedUnits.length > 0 ? (
         <TimelineStep
           marker="completed"
-          label={`Completed · ${formatCount(completedUnits.length, "unit")}`}
+          label={plural(
+            { unitCount: completedUnits.length },
+            { one: "Completed · # unit", other: "Completed · # units" },
+          )}
           title={summarizeUnits(completedUnits)}
           onPress={onPressCompleted}
         />
       ) : (
-        <TimelineStep marker="completed" label="Completed" title="None yet" />
+        <TimelineStep
+          marker="completed"
+          label={getUnitStatusLabel("completed")}
+          title={t`None yet`}
+        />
       )}
 
       {firstStartedUnit ? (
-        <TimelineStep marker="inProgress" label="In progress" {...getUnitProps(firstStartedUnit)} />
+        <TimelineStep
+          marker="inProgress"
+          label={inProgressLabel}
+          {...getUnitProps(firstStartedUnit)}
+        />
       ) : (
-        <TimelineStep marker="inProgress" label="In progress" title="None right now" />
+        <TimelineStep marker="inProgress" label={inProgressLabel} title={t`None right now`} />
       )}
       {otherStartedUnits.map((unit) => (
         <TimelineStep key={unit.id} {...getUnitProps(unit)} />
       ))}
 
       {nextUnit ? (
-        <TimelineStep marker="next" label="Next" {...getUnitProps(nextUnit)} />
+        <TimelineStep marker="next" label={nextLabel} {...getUnitProps(nextUnit)} />
       ) : (
-        <TimelineStep marker="next" label="Next" title="The certificate" />
+        <TimelineStep marker="next" label={nextLabel} title={t`The certificate`} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -10,7 +11,7 @@ import { useOpenLink } from "@/hooks/links";
 import type { UnitResult } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatPercent } from "@/utils/text";
-import { formatUnitLabel } from "@/utils/units";
+import { formatScore, formatUnitLabel } from "@/utils/units";
 
 interface WeakUnitsCardProps {
   title: string;
@@ -38,8 +39,8 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
   const practiceUrl = result.practice_url;
   const reason =
     result.weak_reason === "low_score"
-      ? `Score ${result.score}`
-      : `${formatPercent(result.accuracy)} correct`;
+      ? t`Score ${{ score: formatScore(result.score) }}`
+      : t`${{ accuracy: formatPercent(result.accuracy) }} correct`;
   return (
     <View style={styles.recommendation}>
       <Row wraps isSpread>
@@ -49,13 +50,13 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
         <Pill label={reason} tone="warning" />
       </Row>
       <Text variant="caption" color="onHeroSecondary">
-        A little extra practice will help. This clears when {studentName} next scores 60 or more.
+        {t`A little extra practice will help. This clears when ${studentName} next scores 60 or more.`}
       </Text>
       {practiceUrl === null ? (
         <Row>
           <Icon name="account-question-outline" color="onHeroAccent" />
           <Text variant="captionBold" color="onHeroAccent">
-            Ask the teacher for practice material
+            {t`Ask the teacher for practice material`}
           </Text>
         </Row>
       ) : (
@@ -72,9 +73,9 @@ function Recommendation({ studentName, result }: { studentName: string; result: 
 
 function getPracticeLabel({ unit, practice_unit: practiceUnit }: UnitResult): string {
   if (practiceUnit === null || practiceUnit.id === unit.id) {
-    return "Open practice material";
+    return t`Open practice material`;
   }
-  return `Open material for ${formatUnitLabel(practiceUnit)}`;
+  return t`Open material for ${{ unitLabel: formatUnitLabel(practiceUnit) }}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { plural } from "@lingui/core/macro";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -24,7 +25,7 @@ export function WeekStreak({ weekCount }: { weekCount: number }) {
         })}
       </View>
       <Text variant="captionBold" color="onHero">
-        {weekCount === 1 ? "1 week in a row" : `${weekCount} weeks in a row`}
+        {plural(weekCount, { one: "# week in a row", other: "# weeks in a row" })}
       </Text>
     </Row>
   );

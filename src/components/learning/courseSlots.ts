@@ -1,9 +1,9 @@
 import type { WeeklySlot } from "@/services/generated/api.schemas";
-import { addDays } from "@/utils/dates";
+import { addDays, formatClockTime } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 
 export function formatSlotTime(slot: WeeklySlot): string {
-  return `${formatWeekdays(slot.weekdays)} ${slot.start_time}`;
+  return `${formatWeekdays(slot.weekdays)} ${formatClockTime(slot.start_time)}`;
 }
 
 /** A new term or `end_time` splits a slot, but a course card shows only its days and start. */

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -31,7 +32,7 @@ export function PictureView({
     <View
       accessible
       role="img"
-      aria-label={hasFailed ? `${label}. This picture couldn’t be loaded.` : label}
+      aria-label={hasFailed ? t`${label}. This picture couldn’t be loaded.` : label}
       aria-busy={uri === undefined && !hasFailed}
       style={[styles.frame, { backgroundColor: colors.skeleton }, style]}
     >

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
@@ -84,7 +85,7 @@ function VisibleViewer(props: VisibleViewerProps) {
               <View key={picture.id} aria-hidden={pageIndex !== index} style={styles.page}>
                 <ViewerPage
                   picture={picture}
-                  label={`${title}, picture ${pageIndex + 1} of ${pictures.length}`}
+                  label={t`${title}, picture ${{ pageNumber: pageIndex + 1 }} of ${{ pictureCount: pictures.length }}`}
                   zoom={pageIndex === index ? pictureZoom.zoom : undefined}
                 />
               </View>

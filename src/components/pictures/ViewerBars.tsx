@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -20,7 +21,7 @@ export function ViewerHeader({ picture, title, onClose }: ViewerHeaderProps) {
   const sharePicture = useSharePicture();
   return (
     <Row style={[styles.bar, { paddingTop, backgroundColor: colors.viewerBar }]}>
-      <IconButton icon="close" aria-label="Close" variant="hero" onPress={onClose} />
+      <IconButton icon="close" aria-label={t`Close`} variant="hero" onPress={onClose} />
       <Text
         role="heading"
         variant="heading"
@@ -33,7 +34,7 @@ export function ViewerHeader({ picture, title, onClose }: ViewerHeaderProps) {
       </Text>
       <IconButton
         icon="share-variant-outline"
-        aria-label="Share this picture"
+        aria-label={t`Share this picture`}
         variant="hero"
         requiresConnection
         disabled={sharePicture.isPending}
@@ -62,17 +63,17 @@ export function ViewerFooter(props: ViewerFooterProps) {
         <>
           <IconButton
             icon="chevron-left"
-            aria-label="Previous picture"
+            aria-label={t`Previous picture`}
             variant="hero"
             disabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
           <Text variant="bodyBold" color="onHero" isCentered style={styles.counter}>
-            {`${index + 1} of ${pictureCount}`}
+            {t`${{ pageNumber: index + 1 }} of ${pictureCount}`}
           </Text>
           <IconButton
             icon="chevron-right"
-            aria-label="Next picture"
+            aria-label={t`Next picture`}
             variant="hero"
             disabled={index === pictureCount - 1}
             onPress={() => onIndexChange(index + 1)}
@@ -81,7 +82,7 @@ export function ViewerFooter(props: ViewerFooterProps) {
       )}
       <IconButton
         icon={isZoomed ? "magnify-minus-outline" : "magnify-plus-outline"}
-        aria-label={isZoomed ? "Zoom out" : "Zoom in"}
+        aria-label={isZoomed ? t`Zoom out` : t`Zoom in`}
         variant="hero"
         style={styles.zoomButton}
         onPress={onToggleZoom}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
@@ -31,15 +32,15 @@ export function ViewerPage({ picture, label, zoom }: ViewerPageProps) {
       <View style={styles.placeholder}>
         <Icon name="image-off-outline" color="onHeroSecondary" size={40} />
         <Text color="onHero" isCentered>
-          We couldn’t load this picture.
+          {t`We couldn’t load this picture.`}
         </Text>
-        <Button label="Try again" isCompact onPress={reloadPicture} />
+        <Button label={t`Try again`} isCompact onPress={reloadPicture} />
       </View>
     );
   }
   if (uri === undefined) {
     return (
-      <ActivityIndicator aria-label="Loading" color={colors.onHero} style={styles.placeholder} />
+      <ActivityIndicator aria-label={t`Loading`} color={colors.onHero} style={styles.placeholder} />
     );
   }
   return (

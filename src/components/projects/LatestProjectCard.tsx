@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,7 @@ import { useToday } from "@/hooks/academyTime";
 import type { Home } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { countDaysBetween, formatRelativeDay } from "@/utils/dates";
-import { formatNumber, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 import { ProjectCover } from "./ProjectCover";
@@ -29,10 +30,10 @@ export function LatestProjectCard({ home, studentName }: { home: Home; studentNa
   const openProject = () => navigation.navigate("Project", { studentId, projectId });
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={`Open the project ${project.title}`} onPress={openProject}>
+      <Touchable aria-label={t`Open the project ${{ title: project.title }}`} onPress={openProject}>
         <ProjectCover project={project} style={styles.cover} />
         <View style={styles.pill}>
-          <Pill icon="creation" label={isNew ? "New project" : "Latest project"} />
+          <Pill icon="creation" label={isNew ? t`New project` : t`Latest project`} />
         </View>
       </Touchable>
       <Row wraps style={styles.footer}>
@@ -48,7 +49,7 @@ export function LatestProjectCard({ home, studentName }: { home: Home; studentNa
             onPress={() => navigation.navigate("Projects", { studentId, studentName })}
           >
             <Text variant="captionBold" color="accent">
-              All {formatNumber(projectCount)} projects
+              {plural(projectCount, { one: "# project", other: "All # projects" })}
             </Text>
           </Touchable>
         )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { PictureView } from "@/components/pictures/PictureView";
@@ -18,7 +19,7 @@ export function ProjectCover({ project, style }: ProjectCoverProps) {
       {project.cover ? (
         <PictureView
           picture={project.cover}
-          label={`Photo of ${project.title}`}
+          label={t`Photo of ${{ title: project.title }}`}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -23,7 +24,7 @@ export function ProjectGallery({ student }: { student: Pick<Child, "id" | "name"
   return (
     <QueryList
       query={query}
-      errorTitle={`We couldn’t load ${student.name}’s projects`}
+      errorTitle={t`We couldn’t load ${{ name: student.name }}’s projects`}
       skeleton={<GallerySkeleton />}
       layout="cards"
       drawDistance={DRAW_DISTANCE}
@@ -40,8 +41,8 @@ export function ProjectGallery({ student }: { student: Pick<Child, "id" | "name"
       emptyState={
         <EmptyState
           icon="rocket-launch-outline"
-          title="No projects yet"
-          message={`The games, pictures and programs that ${student.name} builds appear here.`}
+          title={t`No projects yet`}
+          message={t`The games, pictures and programs that ${{ name: student.name }} builds appear here.`}
         />
       }
     />

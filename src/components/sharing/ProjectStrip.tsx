@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -28,7 +29,7 @@ export function ProjectStrip({ projects, maxCount }: ProjectStripProps) {
       {shownProjects.map((project) => (
         <Touchable
           key={project.id}
-          aria-label={`Project: ${project.title}`}
+          aria-label={t`Project: ${{ title: project.title }}`}
           style={styles.project}
           onPress={() =>
             navigation.navigate("Project", { studentId: project.student_id, projectId: project.id })

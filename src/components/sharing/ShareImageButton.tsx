@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 import type { RefObject } from "react";
 import type { View } from "react-native";
@@ -21,11 +22,11 @@ export function ShareImageButton({ viewRef, title }: ShareImageButtonProps) {
   const shareImage = useMutation({
     mutationFn: async () =>
       sharing.shareFile(`${title}.png`, await viewCapture.capturePng(viewRef)),
-    onError: () => showSnackbar("We couldn’t share the image. Please try again."),
+    onError: () => showSnackbar(t`We couldn’t share the image. Please try again.`),
   });
   return (
     <Button
-      label="Share"
+      label={t`Share`}
       icon="share-variant-outline"
       isLoading={arePicturesLoading || shareImage.isPending}
       onPress={() => shareImage.mutate()}

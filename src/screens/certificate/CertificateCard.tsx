@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 import { Divider, ThemeProvider } from "react-native-paper";
 
@@ -12,7 +13,7 @@ import { lightTheme, radii, spacing, useColors } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { formatNumber, joinDetails, preventLineBreaks } from "@/utils/text";
 
-const MAX_SHORT_NAME_LENGTH = 16;
+import { CertificateText } from "./CertificateText";
 
 interface CertificateCardProps {
   detail: CourseProgressDetail;
@@ -23,7 +24,6 @@ interface CertificateCardProps {
 export function CertificateCard({ detail, certificate }: CertificateCardProps) {
   const colors = useColors();
   const academy = useAcademy();
-  const isLongName = detail.student_name.length > MAX_SHORT_NAME_LENGTH;
   const stats = listStats(detail);
   return (
     <ThemeProvider theme={lightTheme}>
@@ -33,24 +33,13 @@ export function CertificateCard({ detail, certificate }: CertificateCardProps) {
             <Logo size={60} />
           </View>
           <Text variant="overline" color="accent" isCentered style={styles.overline}>
-            Course completed
+            {t`Course completed`}
           </Text>
-          <Text
-            role="heading"
-            variant={isLongName ? "title" : "display"}
-            maxFontSizeMultiplier={1.4}
-            isCentered
-          >
-            {detail.student_name}
-          </Text>
-          <Text color="textSecondary" isCentered>
-            {certificate.unit_count === 1
-              ? "finished the course"
-              : `finished all ${certificate.unit_count} units of`}
-          </Text>
-          <Text variant="title" isCentered>
-            {detail.course_title}
-          </Text>
+          <CertificateText
+            studentName={detail.student_name}
+            courseTitle={detail.course_title}
+            unitCount={certificate.unit_count}
+          />
         </View>
         <ProjectStrip projects={detail.projects} maxCount={2} />
         {stats.length > 0 && <StatRow stats={stats} />}
@@ -65,10 +54,11 @@ export function CertificateCard({ detail, certificate }: CertificateCardProps) {
 
 /** Omits what the academy did not record. */
 function listStats(detail: CourseProgressDetail) {
+  const projectCount = detail.projects.length;
   return [
-    { label: "Solved", count: detail.solved_count },
-    { label: "Average score", count: detail.average_score ?? 0 },
-    { label: detail.projects.length === 1 ? "Project" : "Projects", count: detail.projects.length },
+    { label: t`Solved`, count: detail.solved_count },
+    { label: t`Average score`, count: detail.average_score ?? 0 },
+    { label: plural(projectCount, { one: "Project", other: "Projects" }), count: projectCount },
   ]
     .filter(({ count }) => count > 0)
     .map(({ label, count }) => ({ label, value: formatNumber(count) }));

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useRef } from "react";
@@ -36,7 +37,7 @@ export function CertificateScreen({ route }: StackScreenProps<"Certificate">) {
       {isFocused && <StatusBar style="light" />}
       <IconButton
         icon="close"
-        aria-label="Close"
+        aria-label={t`Close`}
         variant="hero"
         style={[styles.closeButton, { top: insets.top + spacing.sm }]}
         onPress={closeScreen}
@@ -46,18 +47,18 @@ export function CertificateScreen({ route }: StackScreenProps<"Certificate">) {
           {detail === undefined && (
             <QueryPlaceholder
               query={query}
-              errorTitle="We couldn’t load this certificate"
+              errorTitle={t`We couldn’t load this certificate`}
               skeleton={<CardSkeleton height={420} />}
             />
           )}
           {detail?.certificate === null && (
             <EmptyState
               icon="trophy-outline"
-              title="No certificate yet"
-              message={`It appears here when every unit of ${detail.course_title} is completed.`}
+              title={t`No certificate yet`}
+              message={t`It appears here when every unit of ${{ courseTitle: detail.course_title }} is completed.`}
               action={
                 <Button
-                  label={`See ${getFirstName(detail.student_name)}’s trail`}
+                  label={t`See ${{ name: getFirstName(detail.student_name) }}’s trail`}
                   onPress={() => popToScreen("CourseProgress", route.params)}
                 />
               }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import type { CourseProgressDetail } from "@/services/generated/api.schemas";
@@ -23,18 +24,18 @@ export function CertificateStep({ studentId, courseId, detail }: CertificateStep
       {certificate ? (
         <StepButton
           marker={{ state: "current", symbol: "trophy" }}
-          statusLabel="Earned"
-          title="Certificate"
-          highlight="See and share"
+          statusLabel={t`Earned`}
+          title={t`Certificate`}
+          highlight={t`See and share`}
           details={formatFullDate(certificate.completed_on)}
           onPress={openCertificate}
         />
       ) : (
         <StepButton
           marker={{ state: "pending", symbol: "trophy-outline" }}
-          statusLabel="Not earned yet"
-          title="Certificate"
-          details="When every unit is completed"
+          statusLabel={t`Not earned yet`}
+          title={t`Certificate`}
+          details={t`When every unit is completed`}
           onPress={openCertificate}
         />
       )}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -20,13 +22,13 @@ export function CourseProgressScreen({ route }: StackScreenProps<"CourseProgress
   const hasSteps = detail !== undefined && detail.steps.length > 0;
   return (
     <Screen
-      title={detail?.course_title ?? "Trail"}
-      overline={detail && `${getFirstName(detail.student_name)}’s trail`}
+      title={detail?.course_title ?? t`Trail`}
+      overline={detail && t`${{ name: getFirstName(detail.student_name) }}’s trail`}
       toolbar={hasSteps && <ProgressSummary detail={detail} />}
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load this trail"
+        errorTitle={t`We couldn’t load this trail`}
         skeleton={<StepsSkeleton />}
         layout="plain"
         items={detail?.steps.map((step, index) => ({ id: step.unit.id, detail, step, index }))}
@@ -43,8 +45,8 @@ export function CourseProgressScreen({ route }: StackScreenProps<"CourseProgress
         emptyState={
           <EmptyState
             icon="map-marker-path"
-            title="No units yet"
-            message="The trail appears once the academy adds units to this course."
+            title={t`No units yet`}
+            message={t`The trail appears once the academy adds units to this course.`}
           />
         }
       />

@@ -1,9 +1,10 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { ProgressBar } from "@/components/dashboard/ProgressBar";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { CourseProgressDetail } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
 export function ProgressSummary({ detail }: { detail: CourseProgressDetail }) {
@@ -16,12 +17,12 @@ export function ProgressSummary({ detail }: { detail: CourseProgressDetail }) {
         </Text>
         {projects.length > 0 && (
           <Text variant="caption" color="onHeroSecondary" maxFontSizeMultiplier={1.4}>
-            {formatCount(projects.length, "project")}
+            {plural({ projectCount: projects.length }, { one: "# project", other: "# projects" })}
           </Text>
         )}
       </Row>
       <ProgressBar
-        aria-label="Course progress"
+        aria-label={t`Course progress`}
         percent={progress.percent ?? 0}
         color="action"
         trackColor="heroBorder"

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -35,7 +36,7 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
   if (olderProjects.length === 0) {
     return (
       <Touchable
-        aria-label={`Project: ${newestProject.title}`}
+        aria-label={t`Project: ${{ title: newestProject.title }}`}
         onPress={() => openProject(newestProject)}
       >
         {cover}
@@ -46,7 +47,10 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
   return (
     <>
       <Touchable
-        aria-label={`${projects.length} projects in ${unitLabel}`}
+        aria-label={plural(
+          { projectCount: projects.length },
+          { one: `# project in ${unitLabel}`, other: `# projects in ${unitLabel}` },
+        )}
         onPress={() => setIsSheetOpen(true)}
       >
         {cover}
@@ -55,7 +59,7 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
         </View>
       </Touchable>
       {isSheetOpen && (
-        <Sheet overline={unitLabel} title="Projects" onClose={() => setIsSheetOpen(false)}>
+        <Sheet overline={unitLabel} title={t`Projects`} onClose={() => setIsSheetOpen(false)}>
           <ListCard>
             {projects.map((project) => (
               <ListRow

@@ -1,9 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import type { CourseProgressDetail, CourseStep } from "@/services/generated/api.schemas";
 import { formatShortDate } from "@/utils/dates";
 import { getFirstName, joinDetails, preventLineBreaks } from "@/utils/text";
-import { formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
+import { formatUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 import { getLineStyle } from "./lineStyles";
 import { StepButton } from "./StepButton";
@@ -20,7 +21,8 @@ interface UnitStepProps {
 
 export function UnitStep({ studentId, detail, step, index }: UnitStepProps) {
   const navigation = useNavigation();
-  const { unit } = step;
+  const { unit, score } = step;
+  const name = getFirstName(detail.student_name);
   const isCurrent =
     detail.is_enrolled && unit.id === detail.current_unit_id && step.status !== "completed";
   const isNext = detail.is_enrolled && unit.id === detail.progress.next_unit?.id;
@@ -32,12 +34,14 @@ export function UnitStep({ studentId, detail, step, index }: UnitStepProps) {
     >
       <StepButton
         marker={getMarker(step, isCurrent)}
-        statusLabel={UNIT_STATUS_LABELS[step.status]}
+        statusLabel={getUnitStatusLabel(step.status)}
         title={formatUnitLabel(unit)}
-        highlight={isCurrent ? `${getFirstName(detail.student_name)} is here` : undefined}
+        highlight={
+          isCurrent ? t({ message: `${name} is here`, context: "the current unit" }) : undefined
+        }
         details={joinDetails(
-          isNext && "Next",
-          step.score !== null && `Score ${step.score}`,
+          isNext && t({ message: "Next", context: "the next unit" }),
+          score !== null && t`Score ${score}`,
           describeDate(step),
         )}
         onPress={() => navigation.navigate("UnitDetail", { studentId, unitId: unit.id })}
@@ -67,5 +71,5 @@ function describeDate({ status, reached_on }: CourseStep): string | null {
     return null;
   }
   const date = preventLineBreaks(formatShortDate(reached_on));
-  return status === "completed" ? date : `Since ${date}`;
+  return status === "completed" ? date : t`Since ${date}`;
 }

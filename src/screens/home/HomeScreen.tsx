@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -28,7 +29,7 @@ import { LatestFeedbackCard } from "./LatestFeedbackCard";
 import { PhotoConsentCard } from "./PhotoConsentCard";
 
 export function HomeScreen() {
-  return <ConsentGuard title="Home">{(child) => <ChildHome child={child} />}</ConsentGuard>;
+  return <ConsentGuard title={t`Home`}>{(child) => <ChildHome child={child} />}</ConsentGuard>;
 }
 
 function ChildHome({ child }: { child: Child }) {
@@ -42,7 +43,7 @@ function ChildHome({ child }: { child: Child }) {
     >
       <QueryBody
         query={query}
-        errorTitle={`We couldn’t load ${child.name}’s progress`}
+        errorTitle={t`We couldn’t load ${{ name: child.name }}’s progress`}
         skeleton={<HomeSkeleton />}
       >
         {(home) => (
@@ -103,8 +104,8 @@ function ComingUpRow() {
   const navigation = useNavigation();
   return (
     <ListRow
-      title="Coming up"
-      description="Lessons, closures and meetings"
+      title={t`Coming up`}
+      description={t`Lessons, closures and meetings`}
       leading={<IconTile icon="calendar-clock-outline" />}
       onPress={() => navigation.navigate("ComingUp")}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -6,7 +7,7 @@ import { LinkedText } from "@/components/ui/LinkedText";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import type { DueHomework } from "@/services/generated/api.schemas";
-import { countDaysBetween, formatDay, parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, formatDay, formatWeekday } from "@/utils/dates";
 
 const DAYS_PER_WEEK = 7;
 
@@ -16,7 +17,7 @@ export function HomeworkCard({ homework }: { homework: DueHomework }) {
     <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon="home-edit-outline" tone="info" />}
-        title="Homework"
+        title={t`Homework`}
         description={describeDueDate(homework.due_on, today)}
       />
       <LinkedText>{homework.text}</LinkedText>
@@ -26,13 +27,15 @@ export function HomeworkCard({ homework }: { homework: DueHomework }) {
 
 function describeDueDate(dueOn: string | null, today: string): string {
   if (dueOn === null) {
-    return "Before the next class";
+    return t`Before the next class`;
   }
   const dayCount = countDaysBetween(today, dueOn);
   if (dayCount < 0 || dayCount >= DAYS_PER_WEEK) {
-    return `Before the class on ${formatDay(dueOn)}`;
+    return t`Before the class on ${{ day: formatDay(dueOn) }}`;
   }
-  return `Before ${dayCount === 0 ? "today" : parseAcademyTime(dueOn).format("dddd")}’s class`;
+  return dayCount === 0
+    ? t`Before today’s class`
+    : t`Before ${{ weekday: formatWeekday(dueOn) }}’s class`;
 }
 
 const styles = StyleSheet.create({

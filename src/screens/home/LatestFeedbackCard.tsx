@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -13,6 +14,7 @@ import { useToday } from "@/hooks/academyTime";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { countDaysBetween, formatShortDate, parseAcademyTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 const DAYS_PER_WEEK = 7;
 
@@ -24,8 +26,8 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
       <ListCard>
         <ListRow
           leading={<IconTile icon="message-text-outline" />}
-          title="No feedback yet"
-          description="The teacher’s comments appear here after class."
+          title={t`No feedback yet`}
+          description={t`The teacher’s comments appear here after class.`}
         />
       </ListCard>
     );
@@ -36,7 +38,7 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
       <Card style={styles.card}>
         <FeedbackHeader
           feedback={feedback}
-          caption={`Latest feedback · ${formatPastDay(feedback.class_date, today)}`}
+          caption={joinDetails(t`Latest feedback`, formatPastDay(feedback.class_date, today))}
         />
         <Text numberOfLines={4}>{comment}</Text>
         {Boolean(strengths || improvements) && (
@@ -57,10 +59,11 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
 /** Returns "Today", a weekday within the last week, or else a date such as "3 Jun". */
 function formatPastDay(date: string, today: string): string {
   if (date === today) {
-    return "Today";
+    return t`Today`;
   }
   const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
-  return isWithinWeek ? parseAcademyTime(date).format("ddd") : formatShortDate(date);
+  const weekdayFormat = t({ message: "ddd", context: "Day.js format" });
+  return isWithinWeek ? parseAcademyTime(date).format(weekdayFormat) : formatShortDate(date);
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -23,12 +24,12 @@ export function PhotoConsentCard({ child }: { child: Child }) {
     <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon="camera-outline" />}
-        title={`See what ${getFirstName(child.name)} builds`}
-        description="Teachers can add photos of projects if you allow it."
+        title={t`See what ${{ name: getFirstName(child.name) }} builds`}
+        description={t`Teachers can add photos of projects if you allow it.`}
       />
       <Row wraps>
         <Button
-          label="Decide later"
+          label={t`Decide later`}
           variant="secondary"
           isCompact
           requiresConnection
@@ -37,7 +38,7 @@ export function PhotoConsentCard({ child }: { child: Child }) {
           onPress={() => skip.mutate()}
         />
         <Button
-          label="Review photo consent"
+          label={t`Review photo consent`}
           isCompact
           style={styles.button}
           onPress={() => setIsSheetOpen(true)}

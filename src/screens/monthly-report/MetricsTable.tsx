@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -18,39 +19,45 @@ interface Metric {
   formatValue: (metrics: MonthlyMetrics) => string;
 }
 
-const METRICS: Metric[] = [
-  {
-    label: "Units completed",
-    icon: "check-circle-outline",
-    formatValue: (metrics) => formatNumber(metrics.completed_unit_count),
-  },
-  {
-    label: "Study time",
-    icon: "clock-outline",
-    formatValue: (metrics) => formatDuration(metrics.minutes),
-  },
-  {
-    label: "XP earned",
-    icon: "lightning-bolt-outline",
-    formatValue: (metrics) => formatNumber(metrics.xp),
-  },
-  {
-    label: "Problems solved",
-    icon: "code-braces",
-    formatValue: (metrics) => formatNumber(metrics.solved_count),
-  },
-  { label: "Accuracy", icon: "target", formatValue: (metrics) => formatPercent(metrics.accuracy) },
-  {
-    label: "Average score",
-    icon: "chart-box-outline",
-    formatValue: (metrics) => formatScore(metrics.average_score),
-  },
-  {
-    label: "Attendance",
-    icon: "calendar-check-outline",
-    formatValue: (metrics) => formatPercent(metrics.attendance.rate),
-  },
-];
+function listMetrics(): Metric[] {
+  return [
+    {
+      label: t`Units completed`,
+      icon: "check-circle-outline",
+      formatValue: (metrics) => formatNumber(metrics.completed_unit_count),
+    },
+    {
+      label: t`Study time`,
+      icon: "clock-outline",
+      formatValue: (metrics) => formatDuration(metrics.minutes),
+    },
+    {
+      label: t`XP earned`,
+      icon: "lightning-bolt-outline",
+      formatValue: (metrics) => formatNumber(metrics.xp),
+    },
+    {
+      label: t`Problems solved`,
+      icon: "code-braces",
+      formatValue: (metrics) => formatNumber(metrics.solved_count),
+    },
+    {
+      label: t`Accuracy`,
+      icon: "target",
+      formatValue: (metrics) => formatPercent(metrics.accuracy),
+    },
+    {
+      label: t`Average score`,
+      icon: "chart-box-outline",
+      formatValue: (metrics) => formatScore(metrics.average_score),
+    },
+    {
+      label: t`Attendance`,
+      icon: "calendar-check-outline",
+      formatValue: (metrics) => formatPercent(metrics.attendance.rate),
+    },
+  ];
+}
 
 interface MetricsTableProps {
   current: MonthlyMetrics;
@@ -72,16 +79,16 @@ export function MetricsTable({ current, previous }: MetricsTableProps) {
           </Text>
         </Row>
       )}
-      {METRICS.map(({ label, icon, formatValue }) => (
+      {listMetrics().map(({ label, icon, formatValue }) => (
         <Row
           key={label}
           accessible
           role="group"
-          aria-label={
-            previous
-              ? `${label}: ${formatValue(current)}. Month before: ${formatValue(previous)}`
-              : `${label} so far: ${formatValue(current)}`
-          }
+          aria-label={describeMetric(
+            label,
+            formatValue(current),
+            previous && formatValue(previous),
+          )}
           style={styles.row}
         >
           <Icon name={icon} color="accent" />
@@ -100,6 +107,12 @@ export function MetricsTable({ current, previous }: MetricsTableProps) {
       ))}
     </ListCard>
   );
+}
+
+function describeMetric(label: string, value: string, previousValue: string | null): string {
+  return previousValue === null
+    ? t`${label} so far: ${value}`
+    : t`${label}: ${value}. Month before: ${previousValue}`;
 }
 
 const oneLineStyles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
@@ -30,14 +32,14 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
   );
   return (
     <Screen
-      title="Monthly report"
+      title={t`Monthly report`}
       overline={query.data?.student_name ?? academy.name}
       toolbar={monthPicker}
     >
       <QueryBody
         key={month}
         query={query}
-        errorTitle="We couldn’t load this report"
+        errorTitle={t`We couldn’t load this report`}
         skeleton={skeleton}
       >
         {(report) => <ReportContent report={report} />}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 import { Divider, ThemeProvider } from "react-native-paper";
 
@@ -13,7 +14,7 @@ import type { MonthlyMetrics, MonthlyReport, UnitLabel } from "@/services/genera
 import { darkTheme, spacing } from "@/theme";
 import { formatDuration } from "@/utils/durations";
 import { formatMonth } from "@/utils/months";
-import { formatCount, formatNumber } from "@/utils/text";
+import { formatNumber } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 import { XpChart } from "./XpChart";
@@ -30,7 +31,7 @@ export function ReportCard({ report }: { report: MonthlyReport }) {
       <HeroSurface style={styles.card}>
         <View style={styles.titles}>
           <Text variant="overline" color="onHeroAccent">
-            {report.is_month_over ? `${month} in review` : `${month} so far`}
+            {report.is_month_over ? t`${month} in review` : t`${month} so far`}
           </Text>
           <Text role="heading" variant="title" color="onHero">
             {getHeadline(report)}
@@ -59,32 +60,38 @@ function UnitPills({ units }: { units: UnitLabel[] }) {
       {units.slice(0, MAX_UNIT_COUNT).map((unit) => (
         <Pill key={unit.id} icon="check-bold" label={formatUnitLabel(unit)} />
       ))}
-      {otherCount > 0 && <Pill label={`${otherCount} more`} />}
+      {otherCount > 0 && <Pill label={t({ message: `${otherCount} more`, context: "units" })} />}
     </Row>
   );
 }
 
 function getHeadline({ student_name: studentName, current, projects }: MonthlyReport): string {
   if (current.completed_unit_count > 0) {
-    return `${studentName} completed ${formatCount(current.completed_unit_count, "unit")}`;
+    return plural(
+      { unitCount: current.completed_unit_count },
+      { one: `${studentName} completed # unit`, other: `${studentName} completed # units` },
+    );
   }
   if (projects.length > 0) {
-    return `${studentName} built ${formatCount(projects.length, "project")}`;
+    return plural(
+      { projectCount: projects.length },
+      { one: `${studentName} built # project`, other: `${studentName} built # projects` },
+    );
   }
   if (current.minutes > 0) {
-    return `${studentName} studied for ${formatDuration(current.minutes)}`;
+    return t`${studentName} studied for ${{ duration: formatDuration(current.minutes) }}`;
   }
-  return `${studentName}’s month`;
+  return t`${studentName}’s month`;
 }
 
 /** Omits what the academy did not record. */
 function listStats({ minutes, solved_count, attendance }: MonthlyMetrics) {
   const classCount = attendance.attended_count;
   return [
-    minutes > 0 && { label: "Study time", value: formatDuration(minutes) },
-    solved_count > 0 && { label: "Solved", value: formatNumber(solved_count) },
+    minutes > 0 && { label: t`Study time`, value: formatDuration(minutes) },
+    solved_count > 0 && { label: t`Solved`, value: formatNumber(solved_count) },
     classCount > 0 && {
-      label: classCount === 1 ? "Class" : "Classes",
+      label: plural(classCount, { one: "Class", other: "Classes" }),
       value: formatNumber(classCount),
     },
   ].filter((stat) => stat !== false);

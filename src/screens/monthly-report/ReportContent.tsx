@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef } from "react";
 import { View } from "react-native";
 
@@ -20,8 +21,8 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
     return (
       <EmptyState
         icon="file-chart-outline"
-        title="Nothing recorded this month"
-        message="A report fills in with each class. Choose another month above."
+        title={t`Nothing recorded this month`}
+        message={t`A report fills in with each class. Choose another month above.`}
       />
     );
   }
@@ -34,14 +35,14 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
         viewRef={imageRef}
         title={`${report.student_name} - ${formatMonth(report.current.month)}`}
       />
-      <SectionHeading title={report.is_month_over ? "The month in figures" : "Figures so far"} />
+      <SectionHeading title={report.is_month_over ? t`The month in figures` : t`Figures so far`} />
       <MetricsTable
         current={report.current}
         previous={report.is_month_over ? report.previous : null}
       />
       {report.unit_scores.length > 0 && (
         <>
-          <SectionHeading title="Scores" />
+          <SectionHeading title={t`Scores`} />
           <ListCard>
             {report.unit_scores.map(({ unit, record }) => (
               <ScoreBar
@@ -54,7 +55,7 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
           </ListCard>
         </>
       )}
-      {report.highlights.length > 0 && <SectionHeading title="Teacher’s highlights" />}
+      {report.highlights.length > 0 && <SectionHeading title={t`Teacher’s highlights`} />}
       {report.highlights.map((feedback) => (
         // What to improve is no highlight. Messages has it.
         <FeedbackCard key={feedback.id} feedback={{ ...feedback, improvements: "" }} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from "react-native-svg";
@@ -41,7 +42,7 @@ export function XpChart({ month, totals }: { month: string; totals: XpTotal[] })
   return (
     <View accessible role="img" aria-label={describeTotals(totals)}>
       <Text variant="captionBold" color="onHeroAccent">
-        {`${formatNumber(lastTotal.xp)} XP earned`}
+        {t`${{ xp: formatNumber(lastTotal.xp) }} XP earned`}
       </Text>
       <View style={styles.plot}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -97,7 +98,7 @@ function buildCurve(points: Point[]): string {
 
 function describeTotals(totals: XpTotal[]): string {
   const values = totals.map(({ date, xp }) => `${formatShortDate(date)}: ${formatNumber(xp)}`);
-  return `Total XP through the month. ${values.join(", ")}`;
+  return t`Total XP through the month. ${{ values: values.join(", ") }}`;
 }
 
 const styles = StyleSheet.create({

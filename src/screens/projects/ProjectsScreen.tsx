@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Screen } from "@/components/layout/Screen";
 import { ProjectGallery } from "@/components/projects/ProjectGallery";
 import { Button } from "@/components/ui/Button";
@@ -10,11 +12,11 @@ export function ProjectsScreen({ navigation, route }: StackScreenProps<"Projects
   return (
     <Screen
       overline={studentName}
-      title="Projects"
+      title={t`Projects`}
       footer={
         isStaff && (
           <Button
-            label="Add a project"
+            label={t`Add a project`}
             icon="plus"
             requiresConnection
             onPress={() => navigation.navigate("ProjectForm", { studentId })}

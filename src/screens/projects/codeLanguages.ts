@@ -1,14 +1,19 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
+
 import type { NewProjectCodeLanguage, ProjectUnitTrack } from "@/services/generated/api.schemas";
 
-export const CODE_LANGUAGES: Record<NewProjectCodeLanguage, { label: string; extension: string }> =
-  {
-    python: { label: "Python", extension: "py" },
-    cpp: { label: "C++", extension: "cpp" },
-    html: { label: "HTML", extension: "html" },
-    css: { label: "CSS", extension: "css" },
-    javascript: { label: "JavaScript", extension: "js" },
-    text: { label: "Plain text", extension: "txt" },
-  };
+export const CODE_LANGUAGES: Record<
+  NewProjectCodeLanguage,
+  { label: MessageDescriptor; extension: string }
+> = {
+  python: { label: msg`Python`, extension: "py" },
+  cpp: { label: msg`C++`, extension: "cpp" },
+  html: { label: msg`HTML`, extension: "html" },
+  css: { label: msg`CSS`, extension: "css" },
+  javascript: { label: msg`JavaScript`, extension: "js" },
+  text: { label: msg`Plain text`, extension: "txt" },
+};
 
 export const TRACK_LANGUAGES: Record<ProjectUnitTrack, NewProjectCodeLanguage> = {
   kids_it: "text",

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { ChildScreen } from "@/components/layout/ChildScreen";
@@ -11,10 +12,10 @@ export function ResultsScreen() {
   const [section, setSection] = useState<ResultsSection>("scores");
   const SectionBody = section === "scores" ? ResultsBody : ProjectGallery;
   return (
-    <ConsentGuard title="Results">
+    <ConsentGuard title={t`Results`}>
       {(child) => (
         <ChildScreen
-          title="Results"
+          title={t`Results`}
           toolbar={<SectionSwitch value={section} onChange={setSection} />}
         >
           <SectionBody student={child} />

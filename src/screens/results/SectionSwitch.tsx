@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -6,20 +7,19 @@ import { radii } from "@/theme";
 
 export type ResultsSection = "scores" | "projects";
 
-const SECTION_OPTIONS: Option<ResultsSection>[] = [
-  { value: "scores", label: "Scores" },
-  { value: "projects", label: "Projects" },
-];
-
 interface SectionSwitchProps {
   value: ResultsSection;
   onChange: (section: ResultsSection) => void;
 }
 
 export function SectionSwitch({ value, onChange }: SectionSwitchProps) {
+  const options: Option<ResultsSection>[] = [
+    { value: "scores", label: t`Scores` },
+    { value: "projects", label: t`Projects` },
+  ];
   return (
-    <Card role="radiogroup" aria-label="Section" style={styles.track}>
-      {SECTION_OPTIONS.map((option) => (
+    <Card role="radiogroup" aria-label={t`Section`} style={styles.track}>
+      {options.map((option) => (
         <Chip
           key={option.value}
           label={option.label}

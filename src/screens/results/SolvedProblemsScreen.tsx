@@ -1,21 +1,25 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { getProblemKey, ProblemRow } from "@/components/learning/ProblemRow";
 import { EmptyState } from "@/components/states/EmptyState";
 import type { StackScreenProps } from "@/navigation/types";
 import { useSolvedProblemsQuery } from "@/queries/progress";
-import { formatCount } from "@/utils/text";
 
 export function SolvedProblemsScreen({ route }: StackScreenProps<"SolvedProblems">) {
   const query = useSolvedProblemsQuery(route.params.studentId, route.params.courseId);
   return (
     <Screen
-      title="Problems solved"
-      overline={query.data && formatCount(query.data.length, "problem")}
+      title={t`Problems solved`}
+      overline={
+        query.data &&
+        plural({ problemCount: query.data.length }, { one: "# problem", other: "# problems" })
+      }
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the problems"
+        errorTitle={t`We couldn’t load the problems`}
         layout="rows"
         items={query.data?.map((solvedProblem) => ({
           ...solvedProblem,
@@ -25,8 +29,8 @@ export function SolvedProblemsScreen({ route }: StackScreenProps<"SolvedProblems
         emptyState={
           <EmptyState
             icon="code-braces"
-            title="No problems solved yet"
-            message="A problem appears here after its first correct answer."
+            title={t`No problems solved yet`}
+            message={t`A problem appears here after its first correct answer.`}
           />
         }
       />

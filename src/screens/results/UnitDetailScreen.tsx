@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { StatTiles } from "@/components/dashboard/StatTiles";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
@@ -20,12 +22,12 @@ export function UnitDetailScreen({ route }: StackScreenProps<"UnitDetail">) {
   const query = useUnitDetailQuery(route.params.studentId, route.params.unitId);
   return (
     <Screen
-      title={query.data ? formatUnitLabel(query.data.result.unit) : "Unit"}
+      title={query.data ? formatUnitLabel(query.data.result.unit) : t`Unit`}
       overline={query.data?.student_name}
     >
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load this unit"
+        errorTitle={t`We couldn’t load this unit`}
         skeleton={<ResultsSkeleton />}
       >
         {(detail) => <UnitContent detail={detail} />}
@@ -40,19 +42,19 @@ function UnitContent({ detail }: { detail: UnitDetail }) {
     <>
       <StatTiles
         stats={[
-          { label: "Score", value: formatScore(result.score) },
-          { label: "Accuracy", value: formatPercent(result.accuracy) },
-          { label: "Attempts", value: formatNumber(detail.attempt_count) },
+          { label: t`Score`, value: formatScore(result.score) },
+          { label: t`Accuracy`, value: formatPercent(result.accuracy) },
+          { label: t`Attempts`, value: formatNumber(detail.attempt_count) },
         ]}
       />
       {result.weak_reason && (
-        <WeakUnitsCard title="Weak unit" studentName={detail.student_name} results={[result]} />
+        <WeakUnitsCard title={t`Weak unit`} studentName={detail.student_name} results={[result]} />
       )}
       <UnitStatusCard detail={detail} />
       {scores.length > 0 && <ScoreHistory scores={scores} />}
       {problems.length > 0 && (
         <>
-          <SectionHeading title="Problems" />
+          <SectionHeading title={t`Problems`} />
           <ListCard>
             {problems.map((problem) => (
               <ProblemRow key={problem.title} problem={problem} />
@@ -63,8 +65,8 @@ function UnitContent({ detail }: { detail: UnitDetail }) {
       {scores.length === 0 && problems.length === 0 && (
         <EmptyState
           icon="code-braces"
-          title="No results in this unit yet"
-          message="Problems and scores appear here as soon as the teacher records them."
+          title={t`No results in this unit yet`}
+          message={t`Problems and scores appear here as soon as the teacher records them.`}
         />
       )}
     </>

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { CourseCards } from "@/components/learning/CourseCards";
 import { FinishedCourses } from "@/components/learning/FinishedCourses";
@@ -11,7 +13,7 @@ import type { Student } from "@/services/generated/api.schemas";
 export function OverviewBody({ student }: { student: Student }) {
   const query = useHomeQuery(student.id);
   return (
-    <QueryBody query={query} errorTitle={`We couldn’t load ${student.name}’s progress`}>
+    <QueryBody query={query} errorTitle={t`We couldn’t load ${{ name: student.name }}’s progress`}>
       {(home) => (
         <>
           <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
@@ -15,26 +16,25 @@ const SECTION_BODIES = { overview: OverviewBody, results: ResultsBody, feedback:
 
 type Section = keyof typeof SECTION_BODIES;
 
-const SECTION_OPTIONS: Option<Section>[] = [
-  { value: "overview", label: "Overview" },
-  { value: "results", label: "Results" },
-  { value: "feedback", label: "Feedback" },
-];
-
 /** Shows staff the content of a parent's Home, Results and Messages. */
 export function StudentProgressScreen({ route }: StackScreenProps<"StudentProgress">) {
   const [section, setSection] = useState<Section>(route.params.section ?? "overview");
   const profileQuery = useStudentProfileQuery(route.params.studentId);
   const student = profileQuery.data?.student;
   const SectionBody = SECTION_BODIES[section];
+  const sectionOptions: Option<Section>[] = [
+    { value: "overview", label: t`Overview` },
+    { value: "results", label: t`Results` },
+    { value: "feedback", label: t`Feedback` },
+  ];
   return (
     <Screen
-      overline="What parents see"
-      title={student?.name ?? "Progress"}
+      overline={t`What parents see`}
+      title={student?.name ?? t`Progress`}
       toolbar={
         <FilterChips
-          aria-label="Section"
-          options={SECTION_OPTIONS}
+          aria-label={t`Section`}
+          options={sectionOptions}
           value={section}
           onChange={setSection}
         />
@@ -43,7 +43,7 @@ export function StudentProgressScreen({ route }: StackScreenProps<"StudentProgre
       {student ? (
         <SectionBody student={student} />
       ) : (
-        <QueryFallback query={profileQuery} errorTitle="We couldn’t load this student" />
+        <QueryFallback query={profileQuery} errorTitle={t`We couldn’t load this student`} />
       )}
     </Screen>
   );

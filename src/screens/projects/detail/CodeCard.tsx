@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Text as NativeText, ScrollView, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -21,13 +22,13 @@ export function CodeCard({ project }: { project: Project }) {
   if (project.code_language === null) {
     return null;
   }
-  const title = `${getFirstName(project.student_name)}’s code`;
+  const title = t`${{ name: getFirstName(project.student_name) }}’s code`;
   return (
     <View
       style={[styles.card, { backgroundColor: colors.heroBottom, borderColor: colors.heroFill }]}
     >
       <Text role="heading" variant="overline" color="onHeroAccent" style={styles.title}>
-        {joinDetails(title, CODE_LANGUAGES[project.code_language].label)}
+        {joinDetails(title, t(CODE_LANGUAGES[project.code_language].label))}
       </Text>
       <ScrollView
         horizontal

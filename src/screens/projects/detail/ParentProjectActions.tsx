@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { ReplyButton } from "@/components/conversations/ReplyButton";
@@ -21,7 +22,7 @@ export function ParentProjectActions({ project }: { project: Project }) {
         />
         {hasLink && (
           <Button
-            label="Open the project"
+            label={t`Open the project`}
             icon="open-in-new"
             style={styles.openButton}
             onPress={() => openLink(project.link)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { type NativeScrollEvent, ScrollView, StyleSheet, View } from "react-native";
 
@@ -37,13 +38,13 @@ export function PhotoPager({ photos, title }: { photos: Picture[]; title: string
         {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
-            aria-label={`Enlarge photo ${index + 1} of ${photos.length}`}
+            aria-label={t`Enlarge photo ${{ photoNumber: index + 1 }} of ${{ photoCount: photos.length }}`}
             style={{ width: pageWidth, height: "100%" }}
             onPress={() => setViewerIndex(index)}
           >
             <PictureView
               picture={photo}
-              label={`Photo of ${title}`}
+              label={t`Photo of ${title}`}
               variant="full"
               style={StyleSheet.absoluteFill}
             />
@@ -52,7 +53,7 @@ export function PhotoPager({ photos, title }: { photos: Picture[]; title: string
       </ScrollView>
       {photos.length > 1 && (
         <View style={styles.counter}>
-          <Pill label={`${pageNumber} of ${photos.length}`} />
+          <Pill label={t`${pageNumber} of ${{ pictureCount: photos.length }}`} />
         </View>
       )}
       {viewerIndex !== null && (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -26,13 +27,13 @@ export function ProjectScreen({ route }: StackScreenProps<"Project">) {
     useAccount().role === "parent" ? ParentProjectActions : StaffProjectActions;
   return (
     <Screen
-      overline={project && `${getFirstName(project.student_name)}’s project`}
-      title={project?.title ?? "Project"}
+      overline={project && t`${{ name: getFirstName(project.student_name) }}’s project`}
+      title={project?.title ?? t`Project`}
       trailing={project && <ShareProjectButton project={project} />}
     >
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load this project"
+        errorTitle={t`We couldn’t load this project`}
         skeleton={<ProjectSkeleton />}
       >
         {(data) => <ProjectContent key={data.id} project={data} />}

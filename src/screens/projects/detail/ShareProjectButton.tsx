@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -33,11 +34,11 @@ export function ShareProjectButton({ project }: { project: Project }) {
     <>
       <IconButton
         icon="share-variant-outline"
-        aria-label="Share"
+        aria-label={t`Share`}
         onPress={options.length === 1 ? firstOption.onShare : () => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet overline={project.title} title="Share" onClose={() => setIsSheetOpen(false)}>
+        <Sheet overline={project.title} title={t`Share`} onClose={() => setIsSheetOpen(false)}>
           <ListCard>
             {options.map(({ label, preview, onShare }) => (
               <ListRow
@@ -63,13 +64,13 @@ function useShareOptions(project: Project): ShareOption[] {
   const { sharing } = useAdapters();
   const sharePicture = useSharePicture();
   const options: ShareOption[] = photos.map((picture, index) => ({
-    label: `Photo ${index + 1}`,
-    preview: <PictureView picture={picture} label={`Photo of ${title}`} style={styles.photo} />,
+    label: t`Photo ${{ photoNumber: index + 1 }}`,
+    preview: <PictureView picture={picture} label={t`Photo of ${title}`} style={styles.photo} />,
     onShare: () => sharePicture.mutate({ picture, title }),
   }));
   if (link !== "") {
     options.push({
-      label: "The link",
+      label: t`The link`,
       preview: <IconTile icon="link-variant" />,
       onShare: () => void sharing.shareText(`${title}\n${link}`).catch(showShareError),
     });
@@ -77,7 +78,7 @@ function useShareOptions(project: Project): ShareOption[] {
   if (language !== null) {
     const fileName = `${title}.${CODE_LANGUAGES[language].extension}`;
     options.push({
-      label: "The code",
+      label: t`The code`,
       preview: <IconTile icon="code-braces" />,
       onShare: () =>
         void sharing.shareFile(fileName, new TextEncoder().encode(code)).catch(showShareError),
@@ -87,7 +88,7 @@ function useShareOptions(project: Project): ShareOption[] {
 }
 
 function showShareError() {
-  showSnackbar("We couldn’t share that. Please try again.");
+  showSnackbar(t`We couldn’t share that. Please try again.`);
 }
 
 const styles = StyleSheet.create({

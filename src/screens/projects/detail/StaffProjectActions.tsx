@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -18,9 +19,9 @@ export function StaffProjectActions({ project }: { project: Project }) {
 
   function confirmDeletion() {
     requestConfirmation({
-      title: `Delete “${project.title}”?`,
-      message: `${project.student_name}’s family will no longer see it. This can’t be undone.`,
-      confirmLabel: "Delete project",
+      title: t`Delete “${{ projectTitle: project.title }}”?`,
+      message: t`${{ name: project.student_name }}’s family will no longer see it. This can’t be undone.`,
+      confirmLabel: t`Delete project`,
       isDestructive: true,
       onConfirm: () => deleteProject.mutate(),
     });
@@ -30,7 +31,7 @@ export function StaffProjectActions({ project }: { project: Project }) {
     <ScreenFooter>
       {project.link !== "" && (
         <Button
-          label="Open the project"
+          label={t`Open the project`}
           icon="open-in-new"
           variant="secondary"
           isCompact
@@ -39,7 +40,7 @@ export function StaffProjectActions({ project }: { project: Project }) {
       )}
       <Row wraps>
         <Button
-          label="Delete"
+          label={t`Delete`}
           variant="danger"
           requiresConnection
           isLoading={deleteProject.isPending}
@@ -47,7 +48,7 @@ export function StaffProjectActions({ project }: { project: Project }) {
           onPress={confirmDeletion}
         />
         <Button
-          label="Edit"
+          label={t`Edit`}
           icon="pencil-outline"
           requiresConnection
           style={styles.editButton}

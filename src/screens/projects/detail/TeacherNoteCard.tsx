@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -10,7 +11,7 @@ import { formatDay } from "@/utils/dates";
 import { formatUnitLabel } from "@/utils/units";
 
 export function TeacherNoteCard({ project }: { project: Project }) {
-  const teacherName = project.teacher_name ?? "Former teacher";
+  const teacherName = project.teacher_name ?? t`Former teacher`;
   return (
     <Card style={styles.card}>
       <ListRow

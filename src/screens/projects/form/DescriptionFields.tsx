@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 
 import { SelectField } from "@/components/forms/SelectField";
@@ -17,14 +18,14 @@ export function DescriptionFields({ form, units }: { form: ProjectApiForm; units
       <TextField
         control={control}
         name="title"
-        label="Title"
+        label={t`Title`}
         placeholder={getUnitTitle(units, unitId)}
-        hint="Leave it empty to use the unit’s name."
+        hint={t`Leave it empty to use the unit’s name.`}
       />
       <SelectField
         control={control}
         name="unit_id"
-        label="Unit"
+        label={t`Unit`}
         options={units.map((unit) => ({
           value: unit.id,
           label: formatUnitLabel(unit),
@@ -34,8 +35,8 @@ export function DescriptionFields({ form, units }: { form: ProjectApiForm; units
       <TextField
         control={control}
         name="note"
-        label="Note (optional)"
-        placeholder="What could the family ask about?"
+        label={t`Note (optional)`}
+        placeholder={t`What could the family ask about?`}
         multiline
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -8,28 +9,27 @@ import { typography } from "@/theme";
 import { CODE_LANGUAGES } from "../codeLanguages";
 import { MAX_CODE_LINE_COUNT, type ProjectApiForm } from "./projectSchema";
 
-const LANGUAGE_OPTIONS = Object.entries(CODE_LANGUAGES).map(([value, { label }]) => ({
-  value,
-  label,
-}));
-
 export function LinkAndCodeFields({ form: { control } }: { form: ProjectApiForm }) {
   const hasCode = useWatch({ control, name: "code" }) !== "";
   const inputProps = { control, autoCapitalize: "none", autoCorrect: false } as const;
+  const languageOptions = Object.entries(CODE_LANGUAGES).map(([value, { label }]) => ({
+    value,
+    label: t(label),
+  }));
   return (
     <>
       <TextField
         {...inputProps}
         name="link"
-        label="Link (optional)"
+        label={t`Link (optional)`}
         placeholder="scratch.mit.edu/projects/…"
         inputMode="url"
       />
       <TextField
         {...inputProps}
         name="code"
-        label="Code (optional)"
-        hint={`Paste up to ${MAX_CODE_LINE_COUNT} lines.`}
+        label={t`Code (optional)`}
+        hint={t`Paste up to ${{ lineCount: MAX_CODE_LINE_COUNT }} lines.`}
         multiline
         inputStyle={[typography.code, hasCode && styles.filledCode]}
       />
@@ -37,8 +37,8 @@ export function LinkAndCodeFields({ form: { control } }: { form: ProjectApiForm 
         <ChoiceField
           control={control}
           name="code_language"
-          label="Language"
-          options={LANGUAGE_OPTIONS}
+          label={t`Language`}
+          options={languageOptions}
         />
       )}
     </>

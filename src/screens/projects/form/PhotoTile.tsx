@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { PickedPhoto } from "@/adapters/photoPicker";
@@ -31,7 +32,7 @@ export function PhotoTile({
   onMakeCover,
   onRemove,
 }: PhotoTileProps) {
-  const imageProps = { label: `Photo ${photoNumber}`, style: StyleSheet.absoluteFill };
+  const imageProps = { label: t`Photo ${photoNumber}`, style: StyleSheet.absoluteFill };
   return (
     <View style={[styles.tile, style]}>
       {"uri" in photo ? (
@@ -43,22 +44,22 @@ export function PhotoTile({
         {photoNumber > 1 && (
           <IconButton
             icon="star-outline"
-            aria-label={`Make photo ${photoNumber} the cover`}
+            aria-label={t`Make photo ${photoNumber} the cover`}
             onPress={onMakeCover}
           />
         )}
         <IconButton
           icon="close"
-          aria-label={`Remove photo ${photoNumber}`}
+          aria-label={t`Remove photo ${photoNumber}`}
           style={styles.removeButton}
           onPress={onRemove}
         />
       </Row>
       {upload?.error !== undefined && (
-        <Pill tone="error" icon="alert-circle" label="Not uploaded" />
+        <Pill tone="error" icon="alert-circle" label={t`Not uploaded`} />
       )}
       {upload && upload.error === undefined && (
-        <ProgressBar aria-label={`Uploading photo ${photoNumber}`} percent={upload.percent} />
+        <ProgressBar aria-label={t`Uploading photo ${photoNumber}`} percent={upload.percent} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent } from "react";
 import { useController, useWatch } from "react-hook-form";
 
@@ -12,7 +13,7 @@ import { usePhotoPicker } from "@/hooks/photoPicker";
 import type { Uploader } from "@/hooks/uploader";
 import type { ProjectFormOptions } from "@/services/generated/api.schemas";
 import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
-import { PHOTO_BLOCK_REASONS } from "@/utils/consentTexts";
+import { getPhotoBlockReason } from "@/utils/consentTexts";
 
 import { PhotoTile } from "./PhotoTile";
 import { type FormPhoto, hasContent, MAX_PHOTO_COUNT, type ProjectApiForm } from "./projectSchema";
@@ -61,10 +62,10 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
 
   return (
     <Field
-      label="Photos"
+      label={t`Photos`}
       hint={
         permission === "allowed"
-          ? `Up to ${MAX_PHOTO_COUNT}. Keep other children out of the picture.`
+          ? t`Up to ${{ photoCount: MAX_PHOTO_COUNT }}. Keep other children out of the picture.`
           : undefined
       }
       errorMessage={isErrorOutdated ? undefined : fieldState.error?.message}
@@ -84,7 +85,7 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
         ))}
       </Row>
       {permission !== "allowed" && (
-        <Banner tone="info" icon="camera-off-outline" message={PHOTO_BLOCK_REASONS[permission]} />
+        <Banner tone="info" icon="camera-off-outline" message={getPhotoBlockReason(permission)} />
       )}
       {permission === "allowed" && uploadError !== undefined && (
         <ErrorBanner
@@ -96,12 +97,12 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
       {permission === "allowed" && freeSlotCount > 0 && (
         <Row wraps>
           <CardButton
-            label="Take a photo"
+            label={t`Take a photo`}
             icon="camera-outline"
             onPress={() => void addPhotos(picker.takePhoto())}
           />
           <CardButton
-            label="Choose photos"
+            label={t`Choose photos`}
             icon="image-outline"
             onPress={() => void addPhotos(picker.pickPhotos(freeSlotCount))}
           />

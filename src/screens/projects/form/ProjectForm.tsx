@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -61,7 +62,7 @@ export function ProjectForm({
   async function saveFields(fields: ProjectFields, baseProject: Project | undefined) {
     const draft = buildProjectDraft(project?.id ?? clientId, fields, units);
     await saveProject(studentId, draft, baseProject);
-    showSnackbar(project ? "Project saved" : "Project published");
+    showSnackbar(project ? t`Project saved` : t`Project published`);
     closeScreen();
   }
 
@@ -70,7 +71,7 @@ export function ProjectForm({
       overline={options.student_name}
       title={title}
       form={form}
-      submitLabel={project ? "Save changes" : "Publish project"}
+      submitLabel={project ? t`Save changes` : t`Publish project`}
     >
       <Card>
         <PhotosField

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -12,7 +13,7 @@ import { ProjectForm } from "./ProjectForm";
 export function ProjectFormScreen({ route: { params } }: StackScreenProps<"ProjectForm">) {
   const query = useProjectFormOptionsQuery(params.studentId);
   const options = query.lastData;
-  const title = params.project ? "Edit project" : "New project";
+  const title = params.project ? t`Edit project` : t`New project`;
   const blockReason = options && findBlockReason(options, params.project === undefined);
   // A reason that arises later must not unmount the form with its input.
   const [isFormOpen, setIsFormOpen] = useState(false);
@@ -25,10 +26,10 @@ export function ProjectFormScreen({ route: { params } }: StackScreenProps<"Proje
   }
   return (
     <Screen overline={options?.student_name} title={title}>
-      <QueryBody query={query} errorTitle="We couldn’t load this student’s units">
+      <QueryBody query={query} errorTitle={t`We couldn’t load this student’s units`}>
         {() =>
           blockReason && (
-            <EmptyState icon="lock-outline" title="Not available yet" message={blockReason} />
+            <EmptyState icon="lock-outline" title={t`Not available yet`} message={blockReason} />
           )
         }
       </QueryBody>
@@ -39,13 +40,13 @@ export function ProjectFormScreen({ route: { params } }: StackScreenProps<"Proje
 function findBlockReason(options: ProjectFormOptions, isNewProject: boolean): string | null {
   const studentName = options.student_name;
   if (!options.is_recording_allowed) {
-    return `A guardian must consent before you can record ${studentName}’s work.`;
+    return t`A guardian must consent before you can record ${studentName}’s work.`;
   }
   if (isNewProject && options.is_archived) {
-    return `${studentName} is archived. An admin must restore them first.`;
+    return t`${studentName} is archived. An admin must restore them first.`;
   }
   if (isNewProject && options.units.length === 0) {
-    return `A project belongs to a unit, and ${studentName} has no course with units.`;
+    return t`A project belongs to a unit, and ${studentName} has no course with units.`;
   }
   return null;
 }

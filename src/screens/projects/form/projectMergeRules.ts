@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { UnitLabel } from "@/services/generated/api.schemas";
 import { mergeLists, type MergeRules } from "@/utils/merge";
 import { findUnitLabel } from "@/utils/units";
@@ -10,17 +12,17 @@ export function buildProjectMergeRules(units: UnitLabel[]): MergeRules<ProjectFi
     photos: ({ base, local, remote }) => ({
       photos: mergeLists({ base: base.photos, local: local.photos, remote: remote.photos }),
     }),
-    title: { label: "Title", formatValue: ({ title }) => title },
+    title: { label: t`Title`, formatValue: ({ title }) => title },
     unit_id: {
-      label: "Unit",
-      formatValue: (fields) => findUnitLabel(units, fields.unit_id) ?? "Another unit",
+      label: t`Unit`,
+      formatValue: (fields) => findUnitLabel(units, fields.unit_id) ?? t`Another unit`,
     },
-    note: { label: "Note", formatValue: ({ note }) => note },
-    link: { label: "Link", formatValue: ({ link }) => link },
-    code: { label: "Code", formatValue: ({ code }) => code },
+    note: { label: t`Note`, formatValue: ({ note }) => note },
+    link: { label: t`Link`, formatValue: ({ link }) => link },
+    code: { label: t`Code`, formatValue: ({ code }) => code },
     code_language: {
-      label: "Language",
-      formatValue: (fields) => CODE_LANGUAGES[fields.code_language].label,
+      label: t`Language`,
+      formatValue: (fields) => t(CODE_LANGUAGES[fields.code_language].label),
     },
   };
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import type { PickedPhoto } from "@/adapters/photoPicker";
@@ -25,23 +26,24 @@ export type FormPhoto = Picture | (PickedPhoto & { id: string });
 
 export const projectSchema = z
   .object({
-    photos: z
-      .array(z.custom<FormPhoto>())
-      .max(MAX_PHOTO_COUNT, `Keep ${MAX_PHOTO_COUNT} photos or fewer.`),
+    photos: z.array(z.custom<FormPhoto>()).max(MAX_PHOTO_COUNT, {
+      error: () => t`Keep ${{ photoCount: MAX_PHOTO_COUNT }} photos or fewer.`,
+    }),
     title: createTextSchema(MAX_NAME_LENGTH),
-    unit_id: z.string().min(1, "Choose a unit."),
+    unit_id: z.string().min(1, { error: () => t`Choose a unit.` }),
     note: createTextSchema(MAX_NOTE_LENGTH),
     link: optionalLinkSchema,
     code: z
       .string()
-      .max(MAX_CODE_LENGTH, `Use ${formatNumber(MAX_CODE_LENGTH)} characters or fewer.`)
-      .refine(
-        (code) => code.trim().split("\n").length <= MAX_CODE_LINE_COUNT,
-        `Use ${MAX_CODE_LINE_COUNT} lines or fewer.`,
-      ),
+      .max(MAX_CODE_LENGTH, {
+        error: () => t`Use ${{ maxLength: formatNumber(MAX_CODE_LENGTH) }} characters or fewer.`,
+      })
+      .refine((code) => code.trim().split("\n").length <= MAX_CODE_LINE_COUNT, {
+        error: () => t`Use ${{ lineCount: MAX_CODE_LINE_COUNT }} lines or fewer.`,
+      }),
     code_language: z.custom<NewProjectCodeLanguage>(),
   })
-  .refine(hasContent, { path: ["photos"], error: "Add a photo, a link or some code." });
+  .refine(hasContent, { path: ["photos"], error: () => t`Add a photo, a link or some code.` });
 
 export type ProjectFields = z.infer<typeof projectSchema>;
 export type ProjectApiForm = ApiForm<ProjectFields, ProjectFields>;
