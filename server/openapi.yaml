@@ -7727,6 +7727,12 @@ components:
       properties:
         academy_name:
           type: string
+        language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
         kiosk_name:
           type: string
         paused_until:
@@ -7740,6 +7746,7 @@ components:
       required:
       - academy_name
       - kiosk_name
+      - language
       - max_digit_count
       - min_digit_count
       - paused_until

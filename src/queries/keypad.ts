@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import * as api from "@/services/generated/api";
-import { endKioskSession, sendKioskRequest } from "@/services/kioskSession";
+import { endKioskSession, sendKioskRequest, setKioskLanguage } from "@/services/kioskSession";
 import { invalidateAllQueries } from "@/services/queryClient";
 import { hasErrorStatus } from "@/utils/apiError";
 
@@ -19,9 +19,14 @@ const VISIT_REQUESTS = {
 export type VisitAction = keyof typeof VISIT_REQUESTS;
 
 export function useKeypadQuery() {
+  const adapters = useAdapters();
   return useQuery({
     queryKey: ["keypad"],
-    queryFn: () => sendKioskRequest(api.getKeypad),
+    async queryFn() {
+      const keypad = await sendKioskRequest(api.getKeypad);
+      await setKioskLanguage(keypad.language, adapters);
+      return keypad;
+    },
     refetchInterval: ({ state }) =>
       state.error || state.data?.paused_until ? DISABLED_REFETCH_INTERVAL_MS : REFETCH_INTERVAL_MS,
   });

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Banner } from "@/components/ui/Banner";
 
 export function CareNoteBanner({ text, onEdit }: { text: string; onEdit?: () => void }) {
@@ -6,7 +8,7 @@ export function CareNoteBanner({ text, onEdit }: { text: string; onEdit?: () => 
       tone="warning"
       icon="alert-circle-outline"
       message={text}
-      action={onEdit && { label: "Edit", onPress: onEdit }}
+      action={onEdit && { label: t`Edit`, onPress: onEdit }}
     />
   );
 }

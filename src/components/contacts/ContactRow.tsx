@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -22,8 +23,8 @@ export function ContactRow({ entry, isUrgent, onPress }: ContactRowProps) {
   const isOffline = useIsOffline();
   const { name, relation, phone_number: phoneNumber, call_url: callUrl } = entry;
   // An imported contact can lack the name, or both the name and the relation.
-  const title = name || relation || "Contact";
-  const details = joinDetails(name && relation, entry.has_app && "has the app");
+  const title = name || relation || t`Contact`;
+  const details = joinDetails(name && relation, entry.has_app && t`has the app`);
   return (
     <Row>
       <View style={styles.person}>
@@ -38,7 +39,7 @@ export function ContactRow({ entry, isUrgent, onPress }: ContactRowProps) {
       </View>
       {callUrl !== null && (
         <CallButton
-          aria-label={`Call ${title}`}
+          aria-label={t`Call ${{ contactName: title }}`}
           isUrgent={isUrgent}
           onPress={() => openDialer(callUrl, phoneNumber)}
         />
@@ -55,7 +56,7 @@ interface CallButtonProps {
 
 function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
   if (isUrgent) {
-    return <Button label="Call" isCompact {...controlProps} />;
+    return <Button label={t`Call`} isCompact {...controlProps} />;
   }
   return <IconButton icon="phone-outline" {...controlProps} />;
 }

@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
+import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
@@ -10,9 +12,12 @@ import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
+import languageNames from "@/i18n/languageNames.json";
+import { type Language, LANGUAGE_OPTIONS } from "@/i18n/languages";
 import { fetchAcademy, updateAcademy } from "@/queries/academy";
 import type { Academy } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import { formatClockTimeRange } from "@/utils/dates";
 import { createIntegerSchema } from "@/utils/integerSchemas";
 import type { ComparedField, MergeRules } from "@/utils/merge";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
@@ -20,64 +25,78 @@ import { getTimezoneCity } from "@/utils/timezones";
 
 const MAX_GRACE_MINUTES = 120;
 
-const settingsSchema = z.object({
-  name: createNameSchema("Enter the academy’s name."),
-  phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
-  late_grace_min: createIntegerSchema(0, MAX_GRACE_MINUTES),
-  timezone: z.string(),
-  message_hours_start: z.string(),
-  message_hours_end: z.string(),
-});
+function createSettingsSchema() {
+  return z.object({
+    name: createNameSchema(t`Enter the academy’s name.`),
+    phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
+    language: z.custom<Language>(),
+    late_grace_min: createIntegerSchema(0, MAX_GRACE_MINUTES),
+    timezone: z.string(),
+    message_hours_start: z.string(),
+    message_hours_end: z.string(),
+  });
+}
 
-type SettingsValues = z.input<typeof settingsSchema>;
+type SettingsValues = z.input<ReturnType<typeof createSettingsSchema>>;
 
-const MESSAGE_HOURS_FIELD: ComparedField<SettingsValues> = {
-  label: "Message hours",
-  formatValue: (values) => `${values.message_hours_start} – ${values.message_hours_end}`,
-};
-
-const MERGE_RULES: MergeRules<SettingsValues> = {
-  name: { label: "Academy name", formatValue: (values) => values.name },
-  phone_number: { label: "Phone number", formatValue: (values) => values.phone_number },
-  late_grace_min: {
-    label: "Grace period",
-    formatValue: (values) => `${values.late_grace_min} min`,
-  },
-  timezone: { label: "Time zone", formatValue: (values) => getTimezoneCity(values.timezone) },
-  message_hours_start: MESSAGE_HOURS_FIELD,
-  message_hours_end: MESSAGE_HOURS_FIELD,
-};
+function createMergeRules(): MergeRules<SettingsValues> {
+  const messageHoursField: ComparedField<SettingsValues> = {
+    label: t`Message hours`,
+    formatValue: (values) =>
+      formatClockTimeRange(values.message_hours_start, values.message_hours_end),
+  };
+  return {
+    name: { label: t`Academy name`, formatValue: (values) => values.name },
+    phone_number: { label: t`Phone number`, formatValue: (values) => values.phone_number },
+    language: {
+      label: t`Academy’s language`,
+      formatValue: (values) => languageNames[values.language],
+    },
+    late_grace_min: {
+      label: t`Grace period`,
+      formatValue: (values) => t`${{ minutes: values.late_grace_min }} min`,
+    },
+    timezone: { label: t`Time zone`, formatValue: (values) => getTimezoneCity(values.timezone) },
+    message_hours_start: messageHoursField,
+    message_hours_end: messageHoursField,
+  };
+}
 
 export function AcademySettingsScreen() {
   const { closeScreen } = useScreenExit();
   const academy = useAcademy();
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
-    schema: settingsSchema,
+    schema: createSettingsSchema(),
     defaultValues: getSettingsValues(academy),
     record: academy,
     fetchRecord: fetchAcademy,
     getRecordValues: getSettingsValues,
-    mergeRules: MERGE_RULES,
+    mergeRules: createMergeRules(),
     onSubmit: (settings, { version }) =>
       writeTimetable({
-        title: "Change the time zone?",
-        confirmLabel: "Change time zone",
+        title: t`Change the time zone?`,
+        confirmLabel: t`Change time zone`,
         write: (params) => updateAcademy({ ...settings, base_version: version }, params),
         onSaved: () => {
-          showSnackbar("Academy settings saved");
+          showSnackbar(t`Academy settings saved`);
           closeScreen();
         },
       }),
   });
 
   return (
-    <FormScreen overline="Admin" title="Academy settings" form={form} submitLabel="Save settings">
+    <FormScreen
+      overline={t`Admin`}
+      title={t`Academy settings`}
+      form={form}
+      submitLabel={t`Save settings`}
+    >
       <Card>
         <TextField
           control={form.control}
           name="name"
-          label="Academy name"
+          label={t`Academy name`}
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"
@@ -86,38 +105,44 @@ export function AcademySettingsScreen() {
         <TextField
           control={form.control}
           name="phone_number"
-          label="Phone number"
-          hint="Optional. Parents can call it from the app."
+          label={t`Phone number`}
+          hint={t`Optional. Parents can call it from the app.`}
           icon="phone-outline"
           inputMode="tel"
           autoComplete="tel"
+        />
+        <ChoiceField
+          control={form.control}
+          name="language"
+          label={t`Academy’s language`}
+          hint={t`For invitations and kiosks. Everyone chooses their own language for the app.`}
+          options={LANGUAGE_OPTIONS}
         />
       </Card>
       <Card>
         <TextField
           control={form.control}
           name="late_grace_min"
-          label="Grace period in minutes"
-          hint="A student who arrives more than this long after the start is marked late."
+          label={t`Grace period in minutes`}
+          hint={t`A student who arrives more than this long after the start is marked late.`}
           icon="timer-outline"
           inputMode="numeric"
         />
         <TimezoneField
           control={form.control}
           name="timezone"
-          label="Time zone"
-          hint="If you change it, upcoming lessons keep their clock times."
+          label={t`Time zone`}
+          hint={t`If you change it, upcoming lessons keep their clock times.`}
         />
       </Card>
       <Card>
         <TimeRangeFields
           control={form.control}
-          start={{ name: "message_hours_start", label: "Messages from" }}
-          end={{ name: "message_hours_end", label: "Messages until" }}
+          start={{ name: "message_hours_start", label: t`Messages from` }}
+          end={{ name: "message_hours_end", label: t`Messages until` }}
         />
         <Text variant="caption" color="textSecondary">
-          Parents can write at any time. Outside these message hours, pushes to staff wait and
-          arrive as one. Equal times mean all day.
+          {t`Parents can write at any time. Outside these message hours, pushes to staff wait and arrive as one. Equal times mean all day.`}
         </Text>
       </Card>
       {changeSheet}
@@ -129,6 +154,7 @@ function getSettingsValues(academy: Academy): SettingsValues {
   return {
     name: academy.name,
     phone_number: academy.phone_number,
+    language: academy.language,
     late_grace_min: String(academy.late_grace_min),
     timezone: academy.timezone,
     message_hours_start: academy.message_hours_start,

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { SettingsButton } from "@/components/layout/HeaderButtons";
@@ -13,8 +14,8 @@ import type { TabScreenProps } from "@/navigation/types";
 import { useAdminOverviewQuery } from "@/queries/academy";
 import { useAcademyMonthQuery } from "@/queries/academyMonth";
 import { getMonth } from "@/utils/months";
-import { formatCount } from "@/utils/text";
-import { getTimezoneCity } from "@/utils/timezones";
+import { joinDetails } from "@/utils/text";
+import { formatTimezone } from "@/utils/timezones";
 
 import { AttendanceExportRow } from "./AttendanceExportRow";
 import { CutoffStatusRow } from "./CutoffStatusRow";
@@ -34,10 +35,10 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
   const hasMonth = query.data?.setup?.has_students ?? false;
   const monthQuery = useAcademyMonthQuery(month, { isEnabled: hasMonth });
   return (
-    <Screen overline={academy.name} title="Admin" leading={null} trailing={<SettingsButton />}>
+    <Screen overline={academy.name} title={t`Admin`} leading={null} trailing={<SettingsButton />}>
       <QueryBody
         query={hasMonth ? combineQueries(query, monthQuery) : query}
-        errorTitle="We couldn’t load your academy"
+        errorTitle={t`We couldn’t load your academy`}
       >
         {(overview) => (
           <>
@@ -50,30 +51,39 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
             <ListCard>
               <ListRow
                 leading={<IconTile icon="book-multiple-outline" />}
-                title="Courses and units"
-                description={formatCount(overview.course_count, "course")}
+                title={t`Courses and units`}
+                description={plural(
+                  { courseCount: overview.course_count },
+                  { one: "# course", other: "# courses" },
+                )}
                 onPress={() => navigation.navigate("Courses")}
               />
               {isAdmin && (
                 <ListRow
                   leading={<IconTile icon="timetable" />}
-                  title="Classes"
-                  description={formatCount(overview.class_count, "class", "classes")}
+                  title={t`Classes`}
+                  description={plural(
+                    { classCount: overview.class_count },
+                    { one: "# class", other: "# classes" },
+                  )}
                   onPress={() => navigation.navigate("Classes")}
                 />
               )}
               {isAdmin && (
                 <ListRow
                   leading={<IconTile icon="account-tie-outline" />}
-                  title="Teachers and admins"
-                  description={formatCount(overview.staff_count, "person", "people")}
+                  title={t`Teachers and admins`}
+                  description={plural(
+                    { staffCount: overview.staff_count },
+                    { one: "# person", other: "# people" },
+                  )}
                   onPress={() => navigation.navigate("Staff")}
                 />
               )}
               <ListRow
                 leading={<IconTile icon="calendar-refresh-outline" />}
-                title="Lessons to make up"
-                description="Book or waive excused lessons"
+                title={t`Lessons to make up`}
+                description={t`Book or waive excused lessons`}
                 onPress={() => navigation.navigate("Makeups")}
               />
               <MeetingsRow
@@ -96,8 +106,11 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                 <AttendanceExportRow />
                 <ListRow
                   leading={<IconTile icon="domain" />}
-                  title="Academy settings"
-                  description={`${getTimezoneCity(academy.timezone)} time · ${academy.late_grace_min} min grace`}
+                  title={t`Academy settings`}
+                  description={joinDetails(
+                    formatTimezone(academy.timezone),
+                    t`${{ minutes: academy.late_grace_min }} min grace`,
+                  )}
                   onPress={() => navigation.navigate("AcademySettings")}
                 />
               </ListCard>

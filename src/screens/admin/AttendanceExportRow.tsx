@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -16,8 +17,8 @@ export function AttendanceExportRow() {
     <>
       <ListRow
         leading={<IconTile icon="file-table-outline" />}
-        title="Export attendance"
-        description="One month as an Excel workbook"
+        title={t`Export attendance`}
+        description={t`One month as an Excel workbook`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <AttendanceExportSheet onClose={() => setIsOpen(false)} />}
@@ -30,14 +31,13 @@ function AttendanceExportSheet({ onClose }: { onClose: () => void }) {
   const [month, setMonth] = useState(currentMonth);
   const shareWorkbook = useShareAttendanceWorkbook(onClose);
   return (
-    <Sheet title="Export attendance" onClose={onClose}>
+    <Sheet title={t`Export attendance`} onClose={onClose}>
       <Text color="textSecondary">
-        The workbook has each student’s totals and rate, and every day with its times. It names
-        children, so share it with care.
+        {t`The workbook has each student’s totals and rate, and every day with its times. It names children, so share it with care.`}
       </Text>
       <MonthPicker month={month} maxMonth={currentMonth} onChange={setMonth} />
       <Button
-        label="Export workbook"
+        label={t`Export workbook`}
         icon="export-variant"
         requiresConnection
         isLoading={shareWorkbook.isPending}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useLastKnownTime, useToday } from "@/hooks/academyTime";
@@ -17,8 +19,8 @@ export function CutoffStatusRow({ status, updatedAt }: CutoffStatusRowProps) {
     return (
       <ListRow
         leading={<IconTile icon="history" tone="neutral" />}
-        title={status.is_running ? "Absence check was running" : "Absence check had stopped"}
-        description={`Last known on ${formatDayAndTime(lastKnownTime)}`}
+        title={status.is_running ? t`Absence check was running` : t`Absence check had stopped`}
+        description={t`Last known on ${{ time: formatDayAndTime(lastKnownTime) }}`}
       />
     );
   }
@@ -26,24 +28,27 @@ export function CutoffStatusRow({ status, updatedAt }: CutoffStatusRowProps) {
     return (
       <ListRow
         leading={<IconTile icon="alert" tone="error" />}
-        title="Absence check has stopped"
+        title={t`Absence check has stopped`}
         titleColor="error"
-        description={`${lastRunText}. Absences and their alerts are delayed. Tell whoever runs your server.`}
+        description={t`${lastRunText}. Absences and their alerts are delayed. Tell whoever runs your server.`}
       />
     );
   }
   return (
     <ListRow
       leading={<IconTile icon="check-decagram" tone="success" />}
-      title="Absence check is running"
-      description={joinDetails(lastRunText, `${status.absent_today_count} marked absent today`)}
+      title={t`Absence check is running`}
+      description={joinDetails(
+        lastRunText,
+        t`${{ absentCount: status.absent_today_count }} marked absent today`,
+      )}
     />
   );
 }
 
 function formatLastRun(lastRunAt: string | null, today: string): string {
   if (lastRunAt === null) {
-    return "It has never run";
+    return t`It has never run`;
   }
-  return `Last run ${formatRelativeTime(lastRunAt, today)}`;
+  return t`Last run ${{ time: formatRelativeTime(lastRunAt, today) }}`;
 }

@@ -1,10 +1,10 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { DeletionSummary } from "@/services/generated/api.schemas";
-import { formatNumber } from "@/utils/text";
 
 interface DeletionRequestsRowProps {
   summary: DeletionSummary;
@@ -18,8 +18,8 @@ export function DeletionRequestsRow({ summary, updatedAt }: DeletionRequestsRowP
   return (
     <ListRow
       leading={<IconTile icon="delete-clock-outline" />}
-      title="Deletion requests"
-      description={`${pendingCount > 0 ? formatNumber(pendingCount) : "None"} pending`}
+      title={t`Deletion requests`}
+      description={plural(pendingCount, { 0: "None pending", other: "# pending" })}
       badge={daysLeft !== null && <DeadlinePill daysLeft={daysLeft} updatedAt={updatedAt} />}
       onPress={() => navigation.navigate("DeletionRequests")}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -8,8 +9,8 @@ export function KiosksRow() {
   return (
     <ListRow
       leading={<IconTile icon="dialpad" />}
-      title="Kiosks"
-      description="Children check themselves in"
+      title={t`Kiosks`}
+      description={t`Children check themselves in`}
       onPress={() => navigation.navigate("Kiosks")}
     />
   );

@@ -1,9 +1,9 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
-import { formatCount } from "@/utils/text";
 
 interface MeetingsRowProps {
   openSlotCount: number;
@@ -15,9 +15,16 @@ export function MeetingsRow({ openSlotCount, requestCount }: MeetingsRowProps) {
   return (
     <ListRow
       leading={<IconTile icon="calendar-account-outline" />}
-      title="Meetings"
-      description={formatCount(openSlotCount, "open slot")}
-      badge={requestCount > 0 && <Pill tone="info" label={formatCount(requestCount, "request")} />}
+      title={t`Meetings`}
+      description={plural(openSlotCount, { one: "# open slot", other: "# open slots" })}
+      badge={
+        requestCount > 0 && (
+          <Pill
+            tone="info"
+            label={plural(requestCount, { one: "# request", other: "# requests" })}
+          />
+        )
+      }
       onPress={() => navigation.navigate("Meetings")}
     />
   );

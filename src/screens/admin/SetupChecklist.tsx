@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
@@ -19,26 +20,26 @@ export function SetupChecklist({ progress, hasCourses }: SetupChecklistProps) {
   const navigation = useNavigation();
   const steps = [
     {
-      title: "Add a course and its units",
-      buttonLabel: hasCourses ? "Next: add units" : "Next: add a course",
+      title: t`Add a course and its units`,
+      buttonLabel: hasCourses ? t`Next: add units` : t`Next: add a course`,
       isDone: progress.has_units,
       onPress: () => navigation.navigate(hasCourses ? "Courses" : "CourseForm"),
     },
     {
-      title: "Schedule a class",
-      buttonLabel: "Next: add a class",
+      title: t`Schedule a class`,
+      buttonLabel: t`Next: add a class`,
       isDone: progress.has_classes,
       onPress: () => navigation.navigate("ClassForm"),
     },
     {
-      title: "Add or import students",
-      buttonLabel: "Next: add students",
+      title: t`Add or import students`,
+      buttonLabel: t`Next: add students`,
       isDone: progress.has_students,
       onPress: () => navigation.navigate("Tabs", { screen: "Students" }),
     },
     {
-      title: "Invite their parents",
-      buttonLabel: "Next: invite parents",
+      title: t`Invite their parents`,
+      buttonLabel: t`Next: invite parents`,
       isDone: progress.has_invited_parents,
       onPress: () => navigation.navigate("Invitations"),
     },
@@ -53,14 +54,14 @@ export function SetupChecklist({ progress, hasCourses }: SetupChecklistProps) {
     <HeroSurface>
       <View>
         <Text variant="overline" color="onHeroAccent">
-          Set up your academy
+          {t`Set up your academy`}
         </Text>
         <Text role="heading" variant="title" color="onHero">
-          {doneCount} of {steps.length} steps done
+          {t`${doneCount} of ${{ stepCount: steps.length }} steps done`}
         </Text>
       </View>
       <ProgressBar
-        aria-label="Setup progress"
+        aria-label={t`Setup progress`}
         percent={(100 * doneCount) / steps.length}
         color="action"
         trackColor="heroBorder"
@@ -75,7 +76,7 @@ export function SetupChecklist({ progress, hasCourses }: SetupChecklistProps) {
 
 function SetupStep({ title, isDone }: { title: string; isDone: boolean }) {
   return (
-    <Row accessible role="group" aria-label={`${title}: ${isDone ? "done" : "to do"}`}>
+    <Row accessible role="group" aria-label={isDone ? t`${title}: done` : t`${title}: to do`}>
       <Icon
         name={isDone ? "check-circle" : "circle-outline"}
         color={isDone ? "action" : "onHeroSecondary"}

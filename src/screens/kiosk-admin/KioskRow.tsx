@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -18,7 +19,7 @@ export function KioskRow({ kiosk, updatedAt }: { kiosk: Kiosk; updatedAt: number
       <ListRow
         leading={<IconTile icon="tablet" />}
         title={kiosk.name}
-        description={`Last contact: ${contactTime}`}
+        description={t`Last contact: ${contactTime}`}
         badge={isLive && <StatusPill kiosk={kiosk} />}
         onPress={() => setIsOpen(true)}
       />
@@ -29,10 +30,10 @@ export function KioskRow({ kiosk, updatedAt }: { kiosk: Kiosk; updatedAt: number
 
 function StatusPill({ kiosk }: { kiosk: Kiosk }) {
   if (!kiosk.is_online) {
-    return <Pill label="Not connected" tone="neutral" />;
+    return <Pill label={t`Not connected`} tone="neutral" />;
   }
   if (kiosk.paused_until) {
-    return <Pill label="Paused" tone="warning" />;
+    return <Pill label={t`Paused`} tone="warning" />;
   }
-  return <Pill label="Online" tone="success" />;
+  return <Pill label={t`Online`} tone="success" />;
 }

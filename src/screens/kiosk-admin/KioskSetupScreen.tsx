@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFormState } from "react-hook-form";
 
 import { FormBanner } from "@/components/forms/FormBanner";
@@ -13,13 +14,13 @@ import { useApiForm } from "@/hooks/forms";
 import { useKioskSetup } from "@/queries/kiosks";
 import { requestConfirmation } from "@/state/confirmationStore";
 
-import { kioskSchema } from "./kioskSchema";
+import { createKioskSchema } from "./kioskSchema";
 
 export function KioskSetupScreen() {
   const hasDrafts = useGradingStore((state) => state.drafts.length > 0);
   const setUpKiosk = useKioskSetup();
   const form = useApiForm({
-    schema: kioskSchema,
+    schema: createKioskSchema(),
     defaultValues: { name: "" },
     onSubmit: setUpKiosk,
   });
@@ -27,11 +28,11 @@ export function KioskSetupScreen() {
 
   const confirmSetup = form.handleSubmit(() =>
     requestConfirmation({
-      title: "Sign out and start the kiosk?",
+      title: t`Sign out and start the kiosk?`,
       message: hasDrafts
-        ? "This device has grading that you haven’t published. It is deleted, with everything else that Codetrail saved here."
-        : "Your alerts stop on this device, and everything that Codetrail saved on it is removed.",
-      confirmLabel: "Start kiosk",
+        ? t`This device has grading that you haven’t published. It is deleted, with everything else that Codetrail saved here.`
+        : t`Your alerts stop on this device, and everything that Codetrail saved on it is removed.`,
+      confirmLabel: t`Start kiosk`,
       isDestructive: hasDrafts,
       onConfirm: form.submitForm,
     }),
@@ -41,7 +42,7 @@ export function KioskSetupScreen() {
     <>
       <FormBanner form={form} />
       <Button
-        label="Start kiosk"
+        label={t`Start kiosk`}
         requiresConnection
         isLoading={isSubmitting}
         onPress={() => void confirmSetup()}
@@ -50,32 +51,32 @@ export function KioskSetupScreen() {
   );
 
   return (
-    <Screen overline="Kiosks" title="New kiosk" footer={footer}>
+    <Screen overline={t`Kiosks`} title={t`New kiosk`} footer={footer}>
       <ScrollBody>
         <Card>
           <TextField
             control={form.control}
             name="name"
-            label="Name"
-            hint="Where the device will stand, so you can tell your kiosks apart."
-            placeholder="Front door"
+            label={t`Name`}
+            hint={t`Where the device will stand, so you can tell your kiosks apart.`}
+            placeholder={t`Front door`}
           />
         </Card>
         <ListCard>
           <ListRow
             leading={<IconTile icon="dialpad" />}
-            title="Children check themselves in"
-            description="They type their student number and tap once. Guardians get the usual alerts."
+            title={t`Children check themselves in`}
+            description={t`They type their student number and tap once. Guardians get the usual alerts.`}
           />
           <ListRow
             leading={<IconTile icon="logout" />}
-            title="You are signed out here"
-            description="The device shows only the keypad, until an admin revokes it from another device."
+            title={t`You are signed out here`}
+            description={t`The device shows only the keypad, until an admin revokes it from another device.`}
           />
           <ListRow
             leading={<IconTile icon="lock-outline" />}
-            title="Keep children in the app"
-            description="Plug the device in, and turn on Guided Access (iPhone, iPad) or app pinning (Android)."
+            title={t`Keep children in the app`}
+            description={t`Plug the device in, and turn on Guided Access (iPhone, iPad) or app pinning (Android).`}
           />
         </ListCard>
       </ScrollBody>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Banner } from "@/components/ui/Banner";
@@ -20,26 +21,25 @@ export function KioskSheet({ kiosk, onClose }: { kiosk: Kiosk; onClose: () => vo
 
   function confirmRevocation() {
     requestConfirmation({
-      title: `Revoke ${kiosk.name}?`,
-      message:
-        "It stops checking children in at once, and the device can be used as usual again. Its check-ins are kept.",
-      confirmLabel: "Revoke",
+      title: t`Revoke ${{ kioskName: kiosk.name }}?`,
+      message: t`It stops checking children in at once, and the device can be used as usual again. Its check-ins are kept.`,
+      confirmLabel: t`Revoke`,
       isDestructive: true,
       onConfirm: () => revokeKiosk.mutate(kiosk.id),
     });
   }
 
   return (
-    <Sheet overline="Kiosk" title={kiosk.name} onClose={onClose}>
+    <Sheet overline={t`Kiosk`} title={kiosk.name} onClose={onClose}>
       {kiosk.paused_until && (
         <>
           <Banner
             tone="warning"
             icon="timer-sand"
-            message={`Too many wrong numbers were typed, so the keypad is paused until ${formatTime(kiosk.paused_until)}.`}
+            message={t`Too many wrong numbers were typed, so the keypad is paused until ${{ time: formatTime(kiosk.paused_until) }}.`}
           />
           <Button
-            label="Resume now"
+            label={t`Resume now`}
             icon="play-outline"
             requiresConnection
             isLoading={resumeKiosk.isPending}
@@ -48,14 +48,14 @@ export function KioskSheet({ kiosk, onClose }: { kiosk: Kiosk; onClose: () => vo
         </>
       )}
       <Button
-        label="Rename"
+        label={t`Rename`}
         icon="pencil-outline"
         variant="secondary"
         requiresConnection
         onPress={openRenameForm}
       />
       <Button
-        label="Revoke kiosk"
+        label={t`Revoke kiosk`}
         icon="power-plug-off-outline"
         variant="danger"
         requiresConnection

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -12,23 +14,23 @@ export function KiosksScreen({ navigation }: StackScreenProps<"Kiosks">) {
   const query = useKiosksQuery();
   return (
     <Screen
-      overline="Self check-in"
-      title="Kiosks"
+      overline={t`Self check-in`}
+      title={t`Kiosks`}
       footer={
         <Button
-          label="Use this device as a kiosk"
+          label={t`Use this device as a kiosk`}
           requiresConnection
           onPress={() => navigation.navigate("KioskSetup")}
         />
       }
     >
-      <QueryBody query={query} errorTitle="We couldn’t load your kiosks">
+      <QueryBody query={query} errorTitle={t`We couldn’t load your kiosks`}>
         {(kiosks) =>
           kiosks.length === 0 ? (
             <EmptyState
               icon="dialpad"
-              title="No kiosk yet"
-              message="Sign in on a spare phone or tablet and make it the keypad where children check themselves in."
+              title={t`No kiosk yet`}
+              message={t`Sign in on a spare phone or tablet and make it the keypad where children check themselves in.`}
             />
           ) : (
             <ListCard>

@@ -1,5 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { createNameSchema } from "@/utils/schemas";
 
-export const kioskSchema = z.object({ name: createNameSchema("Enter a name for the kiosk.") });
+export function createKioskSchema() {
+  return z.object({ name: createNameSchema(t`Enter a name for the kiosk.`) });
+}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -21,10 +22,10 @@ export function AboutPanel({ kioskName, onClose }: AboutPanelProps) {
   return (
     <Panel
       picture={<PanelIcon icon="dialpad" tone="accent" />}
-      title={kioskName ?? "Kiosk"}
-      message="To use this device for something else, an admin revokes it under Admin › Kiosks on another device."
+      title={kioskName ?? t`Kiosk`}
+      message={t`To use this device for something else, an admin revokes it under Admin › Kiosks on another device.`}
     >
-      <Button label="Back to the keypad" onPress={onClose} />
+      <Button label={t`Back to the keypad`} onPress={onClose} />
     </Panel>
   );
 }

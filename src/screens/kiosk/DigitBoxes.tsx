@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -35,7 +36,7 @@ export function DigitBoxes({ digits, boxCount, isMasked }: DigitBoxesProps) {
     <View
       accessible
       role="img"
-      aria-label={`${digits.length} of ${boxCount} digits typed`}
+      aria-label={t`${{ digitCount: digits.length }} of ${boxCount} digits typed`}
       style={[styles.row, { gap: spacing.md * scale }]}
     >
       {Array.from({ length: boxCount }, (_, index) => (

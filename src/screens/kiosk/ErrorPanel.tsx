@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { getErrorMessage, hasErrorStatus, isUnreachableError } from "@/utils/apiError";
 
-import { DESK_MESSAGE } from "./OutageNotice";
+import { getDeskMessage } from "./OutageNotice";
 import { Panel, PanelIcon } from "./Panel";
 
 // The server writes the message of a refusal and of a pause for a child.
@@ -10,18 +12,18 @@ const REFUSAL_STATUSES = [404, 429];
 export function ErrorPanel({ error, onClose }: { error: Error; onClose: () => void }) {
   return (
     <Panel {...describeError(error)} picture={<PanelIcon icon="face-agent" tone="warning" />}>
-      <Button label="OK" onPress={onClose} />
+      <Button label={t`OK`} onPress={onClose} />
     </Panel>
   );
 }
 
 function describeError(error: Error) {
   if (hasErrorStatus(error, REFUSAL_STATUSES)) {
-    return { title: "Need a hand?", message: getErrorMessage(error) };
+    return { title: t`Need a hand?`, message: getErrorMessage(error) };
   }
   // A request without a response may or may not have been saved, so the text claims neither.
   return {
-    title: isUnreachableError(error) ? "No connection" : "Something went wrong",
-    message: DESK_MESSAGE,
+    title: isUnreachableError(error) ? t`No connection` : t`Something went wrong`,
+    message: getDeskMessage(),
   };
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -51,14 +52,14 @@ export function KeyGrid({
         {hasSubmitKey && (
           <Key
             {...keyProps}
-            label="OK"
+            label={t`OK`}
             isPrimary
             isDisabled={isDisabled || !canSubmit}
             onPress={onSubmit}
           />
         )}
         {renderDigitKey("0")}
-        <Key {...keyProps} label="Delete digit" icon="backspace-outline" onPress={onDelete} />
+        <Key {...keyProps} label={t`Delete digit`} icon="backspace-outline" onPress={onDelete} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -20,7 +21,7 @@ export function KeypadHeader({ academyName, title, isDisabled, onLogoPress }: Ke
   const { scale } = useKeypadLayout();
   return (
     <View style={[styles.header, { gap: spacing.md * scale, marginBottom: spacing.xxl * scale }]}>
-      <Touchable aria-label="About this kiosk" disabled={isDisabled} onPress={onLogoPress}>
+      <Touchable aria-label={t`About this kiosk`} disabled={isDisabled} onPress={onLogoPress}>
         <Image
           source={logo}
           aria-hidden

@@ -175,3 +175,44 @@ test("a revoked kiosk that went to sign-in is a normal app after a restart", asy
 
   expect(await screen.findByText("E-mail me a code")).toBeVisible();
 });
+
+describe("language", () => {
+  const KOREAN_KEYPAD = buildKeypad({ language: "ko" });
+
+  test("the academy's language replaces the device's", async () => {
+    await renderKiosk(KOREAN_KEYPAD);
+
+    expect(await screen.findByLabelText("지우기")).toBeVisible();
+  });
+
+  test("the keypad follows a change", async () => {
+    await renderKiosk(KOREAN_KEYPAD);
+    await screen.findByLabelText("지우기");
+    mockOperation("getKeypad", buildKeypad({ language: "en" }));
+
+    await refetchScreen();
+
+    expect(await screen.findByLabelText("Delete digit")).toBeVisible();
+  });
+
+  test("it persists after a restart without a connection", async () => {
+    const adapters = await renderKiosk(KOREAN_KEYPAD);
+    await screen.findByLabelText("지우기");
+    disconnectApiServer();
+
+    await restartApp(adapters);
+
+    expect(await screen.findByLabelText("지우기")).toBeVisible();
+  });
+
+  test("a former kiosk returns to the device's language", async () => {
+    await renderKiosk(KOREAN_KEYPAD);
+    await screen.findByLabelText("지우기");
+    mockOperation("getKeypad", REVOCATION);
+    await refetchScreen();
+
+    await pressControl("로그인 화면으로");
+
+    expect(await screen.findByText("E-mail me a code")).toBeVisible();
+  });
+});

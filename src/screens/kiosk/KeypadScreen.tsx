@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
@@ -44,7 +45,7 @@ export function KeypadScreen() {
         <View style={{ width: COLUMN_WIDTH * scale }}>
           <KeypadHeader
             academyName={keypad?.academy_name}
-            title={outage?.title ?? (entry.isPending ? "One moment…" : "Type your number")}
+            title={outage?.title ?? (entry.isPending ? t`One moment…` : t`Type your number`)}
             isDisabled={isPanelOpen}
             onLogoPress={() => setIsAboutOpen(true)}
           />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -8,8 +9,6 @@ import { radii, spacing, useColors } from "@/theme";
 import { formatTime } from "@/utils/dates";
 
 import { DIGIT_BOX_HEIGHT, getScaledTextStyle, useKeypadLayout } from "./keypadLayout";
-
-export const DESK_MESSAGE = "Please check in or out at the desk.";
 
 interface Outage {
   icon: IconName;
@@ -22,21 +21,28 @@ interface KeypadState {
   isError: boolean;
 }
 
+export function getDeskMessage(): string {
+  return t`Please check in or out at the desk.`;
+}
+
 /** Returns why the keypad accepts no number, or null if it does or is still loading. */
 export function describeOutage({ keypad, isOffline, isError }: KeypadState): Outage | null {
   if (isOffline) {
-    return { icon: "cloud-off-outline", title: "The keypad is offline" };
+    return { icon: "cloud-off-outline", title: t`The keypad is offline` };
   }
   if (keypad?.paused_until) {
-    return { icon: "timer-sand", title: `Paused until ${formatTime(keypad.paused_until)}` };
+    return {
+      icon: "timer-sand",
+      title: t`Paused until ${{ time: formatTime(keypad.paused_until) }}`,
+    };
   }
-  return isError && !keypad ? { icon: "alert-circle-outline", title: "Out of order" } : null;
+  return isError && !keypad ? { icon: "alert-circle-outline", title: t`Out of order` } : null;
 }
 
 export function OutageNotice({ outage }: { outage: Outage }) {
   const colors = useColors();
   const { scale } = useKeypadLayout();
-  useAnnouncement(DESK_MESSAGE);
+  useAnnouncement(getDeskMessage());
   const sizeStyle = { minHeight: DIGIT_BOX_HEIGHT * scale, borderRadius: radii.card * scale };
   return (
     <View
@@ -51,7 +57,7 @@ export function OutageNotice({ outage }: { outage: Outage }) {
         maxFontSizeMultiplier={1.4}
         style={getScaledTextStyle("bodyBold", Math.max(1, scale))}
       >
-        {DESK_MESSAGE}
+        {getDeskMessage()}
       </Text>
     </View>
   );

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import type { VisitAction } from "@/queries/keypad";
@@ -17,7 +19,7 @@ export function VisitPanel({ visit, isPending, onConfirm, onClose }: VisitPanelP
   if (visit.state === "just_arrived" || visit.state === "left") {
     return (
       <Panel {...describeVisit(visit)} picture={<PanelIcon icon="check-bold" tone="success" />}>
-        <Button label="Done" variant="secondary" onPress={onClose} />
+        <Button label={t`Done`} variant="secondary" onPress={onClose} />
       </Panel>
     );
   }
@@ -28,7 +30,7 @@ export function VisitPanel({ visit, isPending, onConfirm, onClose }: VisitPanelP
       picture={<Avatar name={visit.name} size={PANEL_PICTURE_SIZE} />}
     >
       <Button
-        label={isArriving ? "I’m here" : "I’m leaving"}
+        label={isArriving ? t`I’m here` : t`I’m leaving`}
         icon={isArriving ? "hand-wave" : "exit-run"}
         requiresConnection
         isLoading={isPending}
@@ -36,7 +38,7 @@ export function VisitPanel({ visit, isPending, onConfirm, onClose }: VisitPanelP
         onPress={() => onConfirm(isArriving ? "arrival" : "departure")}
       />
       <Button
-        label={isArriving ? "That’s not me" : "Go back"}
+        label={isArriving ? t`That’s not me` : t`Go back`}
         variant="secondary"
         disabled={isPending}
         onPress={onClose}
@@ -50,19 +52,19 @@ function describeVisit({ name, state, timestamp, has_lesson_started }: Visit) {
   switch (state) {
     case "expected":
       return {
-        title: `Hi, ${name}!`,
+        title: t`Hi, ${name}!`,
         message: has_lesson_started
-          ? `Your class started at ${time}.`
-          : `Your class starts at ${time}.`,
+          ? t`Your class started at ${time}.`
+          : t`Your class starts at ${time}.`,
       };
     case "just_arrived":
-      return { title: `Welcome, ${name}!`, message: `You checked in at ${time}.` };
+      return { title: t`Welcome, ${name}!`, message: t`You checked in at ${time}.` };
     case "checked_in":
-      return { title: `Leaving, ${name}?`, message: `You’ve been here since ${time}.` };
+      return { title: t`Leaving, ${name}?`, message: t`You’ve been here since ${time}.` };
     case "left":
       return {
-        title: `Bye, ${name}!`,
-        message: `You checked out at ${time}. If you come back, tell the desk.`,
+        title: t`Bye, ${name}!`,
+        message: t`You checked out at ${time}. If you come back, tell the desk.`,
       };
   }
 }

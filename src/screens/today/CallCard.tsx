@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ContactRow, getContactKey } from "@/components/contacts/ContactRow";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -16,8 +18,8 @@ export function CallCard({ contacts, onAddContact }: CallCardProps) {
       {contacts.length === 0 && (
         <ListRow
           leading={<IconTile icon="phone-plus-outline" />}
-          title="Add a contact"
-          description="There is no number to call yet"
+          title={t`Add a contact`}
+          description={t`There is no number to call yet`}
           requiresConnection
           onPress={onAddContact}
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -32,8 +33,8 @@ export function CheckInButtons({
         {hasArrived && !isLate && <IconTile icon="check-bold" tone="success" />}
         {!hasArrived && (
           <Button
-            label="Arrive"
-            aria-label={`Arrive, ${studentName}`}
+            label={t`Arrive`}
+            aria-label={t`Arrive, ${studentName}`}
             isCompact
             requiresConnection
             style={styles.button}
@@ -46,8 +47,8 @@ export function CheckInButtons({
           <IconTile icon="exit-run" tone="neutral" />
         ) : (
           <Button
-            label="Leave"
-            aria-label={`Leave, ${studentName}`}
+            label={t({ message: "Leave", context: "check a student out" })}
+            aria-label={t`Leave, ${studentName}`}
             variant="secondary"
             isCompact
             requiresConnection

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -12,14 +13,9 @@ import { Text } from "@/components/ui/Text";
 import { type CheckInAction, useClassCheckIn } from "@/queries/checkIns";
 import type { TodayLesson, TodayStudent } from "@/services/generated/api.schemas";
 import { formatTime } from "@/utils/dates";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { describeStudentStatus } from "./studentStatusText";
-
-const ACTION_OPTIONS: Option<CheckInAction>[] = [
-  { value: "arrival", label: "Arrived" },
-  { value: "departure", label: "Left" },
-];
 
 interface ClassCheckInSheetProps {
   lesson: TodayLesson;
@@ -28,15 +24,19 @@ interface ClassCheckInSheetProps {
 
 export function ClassCheckInSheet({ lesson, onClose }: ClassCheckInSheetProps) {
   const [action, setAction] = useState(() => suggestAction(lesson));
+  const actionOptions: Option<CheckInAction>[] = [
+    { value: "arrival", label: t`Arrived` },
+    { value: "departure", label: t`Left` },
+  ];
   return (
     <Sheet
       overline={lesson.class_name}
-      title={action === "arrival" ? "Everyone arrived" : "Everyone left"}
+      title={action === "arrival" ? t`Everyone arrived` : t`Everyone left`}
       onClose={onClose}
     >
       <FilterChips
-        aria-label="Action"
-        options={ACTION_OPTIONS}
+        aria-label={t`Action`}
+        options={actionOptions}
         value={action}
         onChange={setAction}
       />
@@ -74,29 +74,36 @@ function StudentChecklist({
   if (students.length === 0) {
     return (
       <Text color="textSecondary">
-        {action === "arrival" ? "Everyone is already checked in." : "Nobody is here to check out."}
+        {action === "arrival"
+          ? t`Everyone is already checked in.`
+          : t`Nobody is here to check out.`}
       </Text>
     );
   }
-  const studentCount = formatCount(studentIds.length, "student");
-  const verb = action === "arrival" ? "Check in" : "Check out";
+  const studentCount = studentIds.length;
+  const submitLabel =
+    action === "arrival"
+      ? plural(studentCount, { one: "Check in # student", other: "Check in # students" })
+      : plural(studentCount, { one: "Check out # student", other: "Check out # students" });
   return (
     <>
       <Text color="textSecondary">
-        First untick anyone below who {action === "arrival" ? "isn’t here" : "is staying"}.
+        {action === "arrival"
+          ? t`First untick anyone below who isn’t here.`
+          : t`First untick anyone below who is staying.`}
       </Text>
       {action === "arrival" && lesson.is_past_grace ? (
         <>
           <Text variant="bodyBold">
-            Class started at {formatTime(lesson.starts_at)}. Were they on time?
+            {t`Class started at ${{ time: formatTime(lesson.starts_at) }}. Were they on time?`}
           </Text>
           <Row wraps>
-            {renderSubmitButton(`${studentIds.length} on time`, true)}
-            {renderSubmitButton(`${studentIds.length} late`, false)}
+            {renderSubmitButton(t`${studentCount} on time`, true)}
+            {renderSubmitButton(t`${studentCount} late`, false)}
           </Row>
         </>
       ) : (
-        <Row>{renderSubmitButton(`${verb} ${studentCount}`, true)}</Row>
+        <Row>{renderSubmitButton(submitLabel, true)}</Row>
       )}
       <ListCard>
         {students.map((student) => {
@@ -108,7 +115,7 @@ function StudentChecklist({
               label={student.name}
               description={joinDetails(
                 describeStudentStatus(student).text,
-                student.is_staying && "Has another class next",
+                student.is_staying && t`Has another class next`,
               )}
               isSelected={isSelected}
               disabled={!student.is_recording_allowed}

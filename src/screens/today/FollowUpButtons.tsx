@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -16,26 +17,30 @@ export function MissingAlertButton({ lessonId, student }: FollowUpProps) {
   const { mutate: sendAlert, isPending } = useSendMissingAlert(lessonId, student);
   if (student.is_missing_alert_undelivered) {
     return (
-      <View accessible role="img" aria-label={`${student.name}’s guardians could not be reached`}>
-        <LabelledTile label="Failed" icon="bell-off-outline" tone="error" />
+      <View
+        accessible
+        role="img"
+        aria-label={t`${{ name: student.name }}’s guardians could not be reached`}
+      >
+        <LabelledTile label={t`Failed`} icon="bell-off-outline" tone="error" />
       </View>
     );
   }
   if (student.is_missing_alert_sent) {
     return (
-      <View accessible role="img" aria-label={`${student.name}’s guardians were told`}>
-        <LabelledTile label="Told" icon="bell-check" tone="neutral" />
+      <View accessible role="img" aria-label={t`${{ name: student.name }}’s guardians were told`}>
+        <LabelledTile label={t`Told`} icon="bell-check" tone="neutral" />
       </View>
     );
   }
   return (
     <Touchable
-      aria-label={`Tell ${student.name}’s guardians`}
+      aria-label={t`Tell ${{ name: student.name }}’s guardians`}
       requiresConnection
       disabled={isPending}
       onPress={() => sendAlert()}
     >
-      <LabelledTile label="Tell" icon="bell-ring-outline" tone="warning" isLoading={isPending} />
+      <LabelledTile label={t`Tell`} icon="bell-ring-outline" tone="warning" isLoading={isPending} />
     </Touchable>
   );
 }
@@ -44,13 +49,13 @@ export function ExcuseButton({ lessonId, student }: FollowUpProps) {
   const { mutate: excuseAbsence, isPending } = useExcuseAbsence(lessonId, student);
   return (
     <Touchable
-      aria-label={`Excuse ${student.name}`}
+      aria-label={t`Excuse ${{ name: student.name }}`}
       requiresConnection
       disabled={isPending}
       onPress={() => excuseAbsence()}
     >
       <LabelledTile
-        label="Excuse"
+        label={t({ message: "Excuse", context: "on a tile of 44 points" })}
         icon="calendar-check-outline"
         tone="info"
         isLoading={isPending}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { ListCard } from "@/components/ui/Card";
@@ -25,6 +26,7 @@ export function LessonChoiceSheet({
 }: LessonChoiceSheetProps) {
   const [isStaying, setIsStaying] = useState(false);
   const isEarly = ownLesson.phase === "upcoming";
+  const timeRange = formatTimeRange(ownLesson.starts_at, ownLesson.ends_at);
   const openLessons = lessons.filter((lesson) => !lesson.is_cancelled && lesson.phase !== "ended");
   const otherLessons = openLessons.filter(
     (lesson) => !isEarly || lesson.starts_at < ownLesson.starts_at,
@@ -36,15 +38,14 @@ export function LessonChoiceSheet({
   }
 
   return (
-    <Sheet overline={student.name} title="Which class?" onClose={onClose}>
+    <Sheet overline={student.name} title={t`Which class?`} onClose={onClose}>
       <Text color="textSecondary">
-        Their own class is {formatTimeRange(ownLesson.starts_at, ownLesson.ends_at)}. Choose the one
-        to check them in to.
+        {t`Their own class is ${timeRange}. Choose the one to check them in to.`}
       </Text>
       {isEarly && (
         <OptionRow
           role="checkbox"
-          label={`They also stay for the ${formatTime(ownLesson.starts_at)} class`}
+          label={t`They also stay for the ${{ time: formatTime(ownLesson.starts_at) }} class`}
           isSelected={isStaying}
           onPress={() => setIsStaying(!isStaying)}
         />

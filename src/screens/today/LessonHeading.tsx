@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -24,7 +25,7 @@ export function LessonHeading({ lesson, onOpenSheet }: LessonHeadingProps) {
       <View style={[styles.titles, hasLargeText && styles.fullWidth]}>
         {lesson.is_own && (
           <Text variant="overline" color="accent">
-            Your class
+            {t`Your class`}
           </Text>
         )}
         <Text role="heading" variant="heading">
@@ -34,11 +35,11 @@ export function LessonHeading({ lesson, onOpenSheet }: LessonHeadingProps) {
           {joinDetails(formatTimeRange(lesson.starts_at, lesson.ends_at), describeCounts(lesson))}
         </Text>
       </View>
-      {lesson.is_cancelled && <Pill label="Closed" tone="neutral" icon="lock-outline" />}
+      {lesson.is_cancelled && <Pill label={t`Closed`} tone="neutral" icon="lock-outline" />}
       {lesson.students.some((student) => student.left_at === null) && (
         <Button
-          label="Everyone"
-          aria-label={`Everyone in ${lesson.class_name}`}
+          label={t`Everyone`}
+          aria-label={t`Everyone in ${{ className: lesson.class_name }}`}
           icon="check-all"
           variant="secondary"
           isCompact
@@ -52,13 +53,14 @@ export function LessonHeading({ lesson, onOpenSheet }: LessonHeadingProps) {
 }
 
 function describeCounts({ students, counts, phase, is_cancelled }: TodayLesson): string | null {
-  if (students.length === 0) {
-    return is_cancelled ? null : "No students enrolled";
+  const studentCount = students.length;
+  if (studentCount === 0) {
+    return is_cancelled ? null : t`No students enrolled`;
   }
   if (phase === "ended" && counts.here === 0) {
-    return `${counts.arrived} of ${students.length} attended`;
+    return t`${{ arrivedCount: counts.arrived }} of ${studentCount} attended`;
   }
-  return `${counts.here} of ${students.length} here`;
+  return t`${{ hereCount: counts.here }} of ${studentCount} here`;
 }
 
 const styles = StyleSheet.create({

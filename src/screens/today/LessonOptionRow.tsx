@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
@@ -44,10 +46,10 @@ export function LessonOptionRow({
       title={lesson.class_name}
       description={joinDetails(
         formatTimeRange(lesson.starts_at, lesson.ends_at),
-        lesson.phase === "ended" && "Ended",
-        replacedLesson && `Instead of ${formatTime(replacedLesson.starts_at)}`,
+        lesson.phase === "ended" && t`Ended`,
+        replacedLesson && t`Instead of ${{ time: formatTime(replacedLesson.starts_at) }}`,
       )}
-      badge={lesson.phase === "running" && <Pill label="Now" tone="success" />}
+      badge={lesson.phase === "running" && <Pill label={t`Now`} tone="success" />}
       requiresConnection
       disabled={isArriving || moveLesson.isPending}
       onPress={handlePress}

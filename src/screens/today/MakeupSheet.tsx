@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/ui/Button";
@@ -23,17 +24,17 @@ export function MakeupSheet({ lessons, ...props }: MakeupProps & { lessons: Toda
   }
 
   return (
-    <Sheet overline={props.student.name} title="Make-up check-in" onClose={props.onClose}>
+    <Sheet overline={props.student.name} title={t`Make-up check-in`} onClose={props.onClose}>
       {openLessons.length === 0 ? (
         <>
           <Text color="textSecondary">
-            No class meets today. Post a make-up notice to add a class for today.
+            {t`No class meets today. Post a make-up notice to add a class for today.`}
           </Text>
-          <Button label="Post a notice" requiresConnection onPress={openNoticeForm} />
+          <Button label={t`Post a notice`} requiresConnection onPress={openNoticeForm} />
         </>
       ) : (
         <>
-          <Text color="textSecondary">Which of today’s classes are they joining?</Text>
+          <Text color="textSecondary">{t`Which of today’s classes are they joining?`}</Text>
           <ListCard>
             {openLessons.map((lesson) => (
               <LessonOptionRow key={lesson.id} lesson={lesson} {...props} />

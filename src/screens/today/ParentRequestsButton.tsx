@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -17,7 +18,7 @@ export function ParentRequestsButton({ today }: { today: Today | undefined }) {
     return (
       <IconButton
         icon="inbox-outline"
-        aria-label="From parents"
+        aria-label={t`From parents`}
         variant="hero"
         onPress={openRequests}
       />
@@ -25,11 +26,11 @@ export function ParentRequestsButton({ today }: { today: Today | undefined }) {
   }
   return (
     <Touchable
-      aria-label={`From parents, ${waitingCount} waiting`}
+      aria-label={t`From parents, ${waitingCount} waiting`}
       style={styles.button}
       onPress={openRequests}
     >
-      <Pill tone="info" icon="inbox-outline" label={`${waitingCount} waiting`} />
+      <Pill tone="info" icon="inbox-outline" label={t`${waitingCount} waiting`} />
     </Touchable>
   );
 }

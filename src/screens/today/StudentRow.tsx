@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -70,7 +71,7 @@ export const StudentRow = memo(function StudentRow({
           variant={statusTone ? "captionBold" : "caption"}
           color={statusTone ?? "textSecondary"}
         >
-          {isPending ? "Saving…" : text}
+          {isPending ? t`Saving…` : text}
         </Text>
         {!isPending && Boolean(student.contacts?.length) && <CallHint />}
       </Row>
@@ -96,7 +97,7 @@ function CallHint() {
     <Row style={styles.callHint}>
       <Icon name="phone" size={13} color="accent" />
       <Text variant="captionBold" color="accent">
-        Call
+        {t`Call`}
       </Text>
     </Row>
   );
@@ -112,7 +113,7 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
       )}
       {student.is_consent_missing && student.is_recording_allowed && (
         <Text variant="captionBold" color="error">
-          Consent missing
+          {t`Consent missing`}
         </Text>
       )}
       {student.reported_reason !== null && (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { CancelBookingRow, MoveLessonRow } from "@/components/bookings/BookingRows";
@@ -49,8 +50,12 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
     onOpenSheet({ kind: "booking", request: { kind: "moved", student, originals } });
   }
 
-  function openScreen(name: "StudentAttendance" | "Student") {
-    runSheetAction(() => navigation.navigate(name, { studentId: student.id }));
+  function openHistory() {
+    navigation.navigate("StudentAttendance", { studentId: student.id });
+  }
+
+  function openStudentPage() {
+    navigation.navigate("Student", { studentId: student.id });
   }
 
   function addContact() {
@@ -68,18 +73,18 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         <Banner
           tone="info"
           icon="message-text-outline"
-          message={`A guardian reported an absence: ${student.reported_reason}`}
+          message={t`A guardian reported an absence: ${{ reason: student.reported_reason }}`}
         />
       )}
       {student.is_missing_alert_undelivered && (
         <Banner
           tone="error"
           icon="phone-outline"
-          message="Nobody could be reached. Please phone the guardians."
+          message={t`Nobody could be reached. Please phone the guardians.`}
         />
       )}
       {student.is_missing_alert_sent && !student.is_missing_alert_undelivered && (
-        <Banner tone="warning" icon="bell-check" message="The guardians have been told." />
+        <Banner tone="warning" icon="bell-check" message={t`The guardians have been told.`} />
       )}
       {student.contacts !== null && (
         <CallCard contacts={student.contacts} onAddContact={() => runSheetAction(addContact)} />
@@ -88,8 +93,8 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         {canUndo && (
           <ListRow
             leading={<IconTile icon="undo" />}
-            title={`Undo ${action}`}
-            description="Guardians get a correction"
+            title={action === "arrival" ? t`Undo arrival` : t`Undo departure`}
+            description={t`Guardians get a correction`}
             requiresConnection
             onPress={() => runSheetAction(undoLastAction)}
           />
@@ -97,8 +102,8 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         {student.is_missing && !student.is_missing_alert_sent && (
           <ListRow
             leading={<IconTile icon="bell-ring-outline" tone="warning" />}
-            title="Tell guardians"
-            description="Sends a “not here yet” alert"
+            title={t`Tell guardians`}
+            description={t`Sends a “not here yet” alert`}
             requiresConnection
             onPress={() => runSheetAction(sendAlert.mutate)}
           />
@@ -106,8 +111,8 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         {canExcuse && student.is_recording_allowed && (
           <ListRow
             leading={<IconTile icon="calendar-check-outline" tone="info" />}
-            title="Excuse today"
-            description="Doesn’t lower the attendance rate"
+            title={t`Excuse today`}
+            description={t`Doesn’t lower the attendance rate`}
             requiresConnection
             onPress={() => runSheetAction(excuseAbsence.mutate)}
           />
@@ -118,15 +123,15 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
         )}
         <ListRow
           leading={<IconTile icon="history" />}
-          title="Attendance history"
-          description="Correct today or any other day"
-          onPress={() => openScreen("StudentAttendance")}
+          title={t`Attendance history`}
+          description={t`Correct today or any other day`}
+          onPress={() => runSheetAction(openHistory)}
         />
         <ListRow
           leading={<IconTile icon="account-outline" />}
-          title="Student page"
-          description="Progress, timetable and contacts"
-          onPress={() => openScreen("Student")}
+          title={t`Student page`}
+          description={t`Progress, timetable and contacts`}
+          onPress={() => runSheetAction(openStudentPage)}
         />
       </ListCard>
     </Sheet>

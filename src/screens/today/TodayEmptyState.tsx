@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/states/EmptyState";
@@ -12,10 +13,12 @@ export function NoLessonsState() {
   return (
     <EmptyState
       icon="calendar-blank-outline"
-      title="No classes today"
-      message="A class appears here with its students on each day that it meets."
+      title={t`No classes today`}
+      message={t`A class appears here with its students on each day that it meets.`}
       action={
-        isAdmin && <Button label="Manage classes" onPress={() => navigation.navigate("Classes")} />
+        isAdmin && (
+          <Button label={t`Manage classes`} onPress={() => navigation.navigate("Classes")} />
+        )
       }
     />
   );
@@ -32,8 +35,8 @@ export function NoMatchState({ isLoading, error }: { isLoading: boolean; error: 
   return (
     <EmptyState
       icon="account-search-outline"
-      title={error ? "Not in today’s classes" : "No student found"}
-      message={error ? getErrorMessage(error) : "Check the spelling, or try part of the name."}
+      title={error ? t`Not in today’s classes` : t`No student found`}
+      message={error ? getErrorMessage(error) : t`Check the spelling, or try part of the name.`}
     />
   );
 }

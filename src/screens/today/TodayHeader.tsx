@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -25,22 +26,27 @@ export function TodayHeader({ query, searchText, onSearchTextChange, children }:
   const today = query.data;
   const currentDate = useToday();
   const isEarlierDay = useElapsedDayCount(query.updatedAt) > 0 && today !== undefined;
+  const dateFormat = t({ message: "dddd D MMMM", context: "Day.js format" });
   return (
     <HeroHeader>
       <Row>
         <View style={styles.titles}>
           <Text variant="overline" color="onHeroAccent" maxFontSizeMultiplier={1.2}>
-            {parseAcademyTime(today?.date ?? currentDate).format("dddd D MMMM")}
+            {parseAcademyTime(today?.date ?? currentDate).format(dateFormat)}
           </Text>
           <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
-            {isEarlierDay ? "Last known" : "Today"}
+            {isEarlierDay ? t`Last known` : t`Today`}
           </Text>
         </View>
         <ParentRequestsButton today={today} />
         <SettingsButton variant="hero" />
       </Row>
       {children}
-      <SearchInput label="Search a student" value={searchText} onChangeText={onSearchTextChange} />
+      <SearchInput
+        label={t`Search a student`}
+        value={searchText}
+        onChangeText={onSearchTextChange}
+      />
     </HeroHeader>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -45,7 +46,7 @@ export function TodayScreen() {
       case "unscheduledHeading":
         return (
           <View style={styles.heading}>
-            <SectionHeading title="No class today" />
+            <SectionHeading title={t`No class today`} />
           </View>
         );
       case "unscheduledStudent":
@@ -61,7 +62,7 @@ export function TodayScreen() {
       <TimezoneNote />
       <QueryList
         query={query}
-        errorTitle="We couldn’t load today’s classes"
+        errorTitle={t`We couldn’t load today’s classes`}
         items={items}
         layout="plain"
         header={hasLargeText && searchText === "" && <HeroSurface>{countTiles}</HeroSurface>}
@@ -86,9 +87,9 @@ function CountTiles({ counts }: { counts: Today["counts"] | undefined }) {
   return (
     <HeroStatTiles
       stats={[
-        { label: "Here", value: `${counts?.here ?? "—"}`, icon: "check-circle" },
-        { label: "Late", value: `${counts?.late ?? "—"}`, icon: "clock-outline" },
-        { label: "Not here yet", value: `${counts?.missing ?? "—"}`, icon: "account-clock" },
+        { label: t`Here`, value: `${counts?.here ?? "—"}`, icon: "check-circle" },
+        { label: t`Late`, value: `${counts?.late ?? "—"}`, icon: "clock-outline" },
+        { label: t`Not here yet`, value: `${counts?.missing ?? "—"}`, icon: "account-clock" },
       ]}
     />
   );

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { STATUS_STYLES } from "@/components/attendance/statusStyles";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
@@ -7,31 +9,36 @@ import { joinDetails } from "@/utils/text";
 /** `tone` is present if the status needs the desk's attention. */
 export function describeStudentStatus(student: TodayStudent): { text: string; tone?: Tone } {
   if (student.left_at) {
-    return describeTime(`Left ${formatTime(student.left_at)}`, student.is_kiosk_departure);
+    const time = formatTime(student.left_at);
+    return describeTime(t`Left ${time}`, student.is_kiosk_departure);
   }
   if (student.is_covered && student.arrived_at) {
-    return describeTime(`Here since ${formatTime(student.arrived_at)}`, student.is_kiosk_arrival);
+    const time = formatTime(student.arrived_at);
+    return describeTime(t`Here since ${time}`, student.is_kiosk_arrival);
+  }
+  if (student.arrived_at) {
+    const time = formatTime(student.arrived_at);
+    const timeText = student.status === "late" ? t`Late ${time}` : t`Present ${time}`;
+    return describeTime(timeText, student.is_kiosk_arrival);
   }
   if (student.status) {
     const { label, tone } = STATUS_STYLES[student.status];
-    return student.arrived_at
-      ? describeTime(`${label} ${formatTime(student.arrived_at)}`, student.is_kiosk_arrival)
-      : { text: label, tone };
+    return { text: label, tone };
   }
   if (!student.is_recording_allowed) {
-    return { text: "Consent missing", tone: "error" };
+    return { text: t`Consent missing`, tone: "error" };
   }
   if (student.reported_reason !== null) {
-    return { text: "Absence reported", tone: "info" };
+    return { text: t`Absence reported`, tone: "info" };
   }
   if (student.is_missing_alert_undelivered) {
-    return { text: "Nobody reached", tone: "error" };
+    return { text: t`Nobody reached`, tone: "error" };
   }
-  return student.is_missing ? { text: "Not here yet", tone: "warning" } : { text: "Not arrived" };
+  return student.is_missing ? { text: t`Not here yet`, tone: "warning" } : { text: t`Not arrived` };
 }
 
 function describeTime(timeText: string, isFromKiosk: boolean): { text: string } {
-  return { text: joinDetails(timeText, isFromKiosk && "Kiosk") };
+  return { text: joinDetails(timeText, isFromKiosk && t`Kiosk`) };
 }
 
 export function hasOpenAbsenceReport(student: TodayStudent): boolean {

@@ -17,6 +17,7 @@ export function buildKiosk(overrides: Partial<Kiosk> = {}): Kiosk {
 export function buildKeypad(overrides: Partial<Keypad> = {}): Keypad {
   return {
     academy_name: "Maple Coding Academy",
+    language: "en",
     kiosk_name: "Front door",
     paused_until: null,
     min_digit_count: 4,

@@ -2,11 +2,13 @@
 
 from rest_framework import serializers
 
+from codetrail.core.languages import LanguageField
 from codetrail.kiosks.visits import VisitState
 
 
 class KeypadSerializer(serializers.Serializer):
     academy_name = serializers.CharField(source="kiosk.academy.name")
+    language = LanguageField(source="kiosk.academy.language")
     kiosk_name = serializers.CharField(source="kiosk.name")
     paused_until = serializers.DateTimeField(source="kiosk.paused_until", allow_null=True)
     min_digit_count = serializers.IntegerField()

@@ -22,6 +22,7 @@ def test_new_token_opens_the_keypad(admin_client, academy):
 
     assert client.get("/kiosk/keypad").json() == {
         "academy_name": academy.name,
+        "language": "en",
         "kiosk_name": "Side door",
         "paused_until": None,
         "min_digit_count": 4,

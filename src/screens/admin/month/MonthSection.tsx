@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryPlaceholder } from "@/components/states/QueryPlaceholder";
 import { CardSkeleton } from "@/components/states/Skeleton";
 import { MonthPicker } from "@/components/ui/MonthPicker";
@@ -27,7 +29,7 @@ export function MonthSection({ month, query, onChangeMonth }: MonthSectionProps)
       ) : (
         <QueryPlaceholder
           query={query}
-          errorTitle="We couldn’t load this month"
+          errorTitle={t`We couldn’t load this month`}
           skeleton={<CardSkeleton height={186} />}
         />
       )}

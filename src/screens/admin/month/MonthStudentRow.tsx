@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -17,12 +18,16 @@ export function MonthStudentRow({ student, month, group }: MonthStudentRowProps)
   const navigation = useNavigation();
   const avatar = <Avatar name={student.name} size={40} />;
   if (group === "attendance") {
-    const { attended_count, expected_count, rate } = student.attendance;
+    const {
+      attended_count: attendedCount,
+      expected_count: expectedCount,
+      rate,
+    } = student.attendance;
     return (
       <ListRow
         leading={avatar}
         title={student.name}
-        description={`${attended_count} of ${expected_count} attended`}
+        description={t`${attendedCount} of ${expectedCount} attended`}
         badge={<Pill label={formatPercent(rate)} tone={rate === 100 ? "success" : "warning"} />}
         onPress={() => navigation.navigate("StudentAttendance", { studentId: student.id, month })}
       />
@@ -42,16 +47,16 @@ export function MonthStudentRow({ student, month, group }: MonthStudentRowProps)
 function renderBadge(student: MonthStudent, group: ListMonthStudentsGroup) {
   if (group === "families") {
     return student.is_connected ? (
-      <Pill label="Connected" tone="success" />
+      <Pill label={t`Connected`} tone="success" />
     ) : (
-      <Pill label="Not connected" tone="warning" />
+      <Pill label={t`Not connected`} tone="warning" />
     );
   }
   if (group === "left" && student.left_on !== null) {
-    return <Pill label={`Left ${formatShortDate(student.left_on)}`} tone="neutral" />;
+    return <Pill label={t`Left ${{ date: formatShortDate(student.left_on) }}`} tone="neutral" />;
   }
   if (student.joined_on !== null) {
-    return <Pill label={`Joined ${formatShortDate(student.joined_on)}`} tone="info" />;
+    return <Pill label={t`Joined ${{ date: formatShortDate(student.joined_on) }}`} tone="info" />;
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -11,11 +12,11 @@ import { useMonthStudentsQuery } from "@/queries/academyMonth";
 import { formatMonth } from "@/utils/months";
 
 import { MonthStudentRow } from "./MonthStudentRow";
-import { STUDENT_GROUPS } from "./studentGroups";
+import { describeStudentGroup } from "./studentGroups";
 
 export function MonthStudentsScreen({ navigation, route }: StackScreenProps<"MonthStudents">) {
   const { month, group } = route.params;
-  const { title, icon, formatSummary, explanation, emptyTitle } = STUDENT_GROUPS[group];
+  const { title, icon, formatSummary, explanation, emptyTitle } = describeStudentGroup(group);
   const query = useMonthStudentsQuery(month, group);
   const { totals, students } = query.data ?? {};
 
@@ -30,7 +31,7 @@ export function MonthStudentsScreen({ navigation, route }: StackScreenProps<"Mon
         </Text>
       </View>
       {group === "families" && totals.connected_count < totals.student_count && (
-        <Button label="Invite parents" onPress={() => navigation.navigate("Invitations")} />
+        <Button label={t`Invite parents`} onPress={() => navigation.navigate("Invitations")} />
       )}
     </HeroSurface>
   );
@@ -38,7 +39,7 @@ export function MonthStudentsScreen({ navigation, route }: StackScreenProps<"Mon
     <Screen overline={formatMonth(month)} title={title}>
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the students"
+        errorTitle={t`We couldn’t load the students`}
         items={students}
         layout="rows"
         header={header}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +8,7 @@ import type { AcademyMonth, ListMonthStudentsGroup } from "@/services/generated/
 import { spacing } from "@/theme";
 import { formatNumber, formatPercent } from "@/utils/text";
 
-import { STUDENT_GROUPS } from "./studentGroups";
+import { describeStudentGroup } from "./studentGroups";
 
 /** The month's figures. Each opens its list. */
 export function MonthTiles({ academyMonth }: { academyMonth: AcademyMonth }) {
@@ -15,7 +16,7 @@ export function MonthTiles({ academyMonth }: { academyMonth: AcademyMonth }) {
   const { month, totals, backlog } = academyMonth;
 
   function buildStat(group: ListMonthStudentsGroup, value: string) {
-    const { title, icon } = STUDENT_GROUPS[group];
+    const { title, icon } = describeStudentGroup(group);
     const onPress = () => navigation.navigate("MonthStudents", { month, group });
     return { label: title, icon, value, onPress };
   }
@@ -34,7 +35,7 @@ export function MonthTiles({ academyMonth }: { academyMonth: AcademyMonth }) {
           buildStat("attendance", formatPercent(totals.attendance.rate)),
           buildStat("families", formatPercent(totals.connected_percent)),
           {
-            label: "Ungraded lessons",
+            label: t`Ungraded lessons`,
             icon: "clipboard-edit-outline",
             value: formatNumber(backlog.lesson_count),
             onPress: () => navigation.navigate("UngradedLessons", { month }),

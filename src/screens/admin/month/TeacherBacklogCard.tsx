@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -7,7 +8,6 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { TeacherBacklog } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
 
 const MAX_ROW_COUNT = 3;
 
@@ -24,7 +24,7 @@ export function TeacherBacklogCard({
   }
   const allTeachersButton = (
     <Button
-      label="All teachers"
+      label={t`All teachers`}
       variant="text"
       isCompact
       onPress={() => navigation.navigate("UngradedLessons", { month })}
@@ -33,7 +33,7 @@ export function TeacherBacklogCard({
   return (
     <>
       <SectionHeading
-        title="Still to grade"
+        title={t`Still to grade`}
         action={teachers.length > MAX_ROW_COUNT && allTeachersButton}
       />
       <ListCard>
@@ -49,8 +49,11 @@ export function TeacherBacklogCard({
                   <Avatar name={name} size={40} />
                 )
               }
-              title={name ?? "No teacher"}
-              description={formatCount(lesson_count, "ungraded lesson")}
+              title={name ?? t`No teacher`}
+              description={plural(
+                { lessonCount: lesson_count },
+                { one: "# ungraded lesson", other: "# ungraded lessons" },
+              )}
               onPress={() => navigation.navigate("UngradedLessons", { month, teacherId })}
             />
           ))}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -11,7 +12,7 @@ import type { StackScreenProps } from "@/navigation/types";
 import { useUngradedLessonsQuery } from "@/queries/academyMonth";
 import type { GradingBacklog } from "@/services/generated/api.schemas";
 import { formatMonth } from "@/utils/months";
-import { formatCount, formatNumber, joinDetails } from "@/utils/text";
+import { formatNumber, joinDetails } from "@/utils/text";
 
 export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"UngradedLessons">) {
   const { month } = route.params;
@@ -20,10 +21,10 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
   return (
     <Screen
       overline={formatMonth(month)}
-      title="Ungraded lessons"
+      title={t`Ungraded lessons`}
       toolbar={
         <FilterChips
-          aria-label="Teacher"
+          aria-label={t`Teacher`}
           options={buildTeacherOptions(query.data?.backlog)}
           value={teacherId}
           onChange={setTeacherId}
@@ -32,7 +33,7 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the lessons"
+        errorTitle={t`We couldn’t load the lessons`}
         items={query.data?.lessons}
         layout="rows"
         renderItem={({ class_id: classId, date, ...lesson }) => (
@@ -40,8 +41,11 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
             leading={<DateBadge date={date} overline="weekday" />}
             title={lesson.class_name}
             description={joinDetails(
-              lesson.teacher_name ?? "No teacher",
-              formatCount(lesson.ungraded_student_count, "student to grade", "students to grade"),
+              lesson.teacher_name ?? t`No teacher`,
+              plural(
+                { studentCount: lesson.ungraded_student_count },
+                { one: "# student to grade", other: "# students to grade" },
+              ),
             )}
             onPress={() => navigation.navigate("GradingLesson", { classId, date })}
           />
@@ -50,9 +54,9 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
           <EmptyState
             icon="check-decagram-outline"
             title={
-              teacherId === undefined ? "Every lesson is graded" : "These lessons are all graded"
+              teacherId === undefined ? t`Every lesson is graded` : t`These lessons are all graded`
             }
-            message="A lesson appears here once it has ended, until everyone who came is graded or left out."
+            message={t`A lesson appears here once it has ended, until everyone who came is graded or left out.`}
           />
         }
       />
@@ -63,8 +67,8 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
 function buildTeacherOptions(backlog?: GradingBacklog): Option<string | null | undefined>[] {
   const teacherOptions = (backlog?.teachers ?? []).map((teacher) => ({
     value: teacher.teacher_id,
-    label: joinDetails(teacher.teacher_name ?? "No teacher", formatNumber(teacher.lesson_count)),
+    label: joinDetails(teacher.teacher_name ?? t`No teacher`, formatNumber(teacher.lesson_count)),
   }));
-  const label = joinDetails("All", backlog && formatNumber(backlog.lesson_count));
+  const label = joinDetails(t`All`, backlog && formatNumber(backlog.lesson_count));
   return [{ value: undefined, label }, ...teacherOptions];
 }
