@@ -16,6 +16,27 @@ KEYWORDS = DEFAULT_KEYWORDS | {
 }
 # The current time in the header would change the catalogs on every run.
 HEADER_DATE = datetime(2027, 1, 1, tzinfo=UTC)
+# The validation messages of Django and DRF that input from the app can cause. Their own Korean
+# has terms such as "null" and wrong particles, so this project's catalogs override it.
+FRAMEWORK_MESSAGES = [
+    '"{input}" is not a valid choice.',
+    "A valid integer is required.",
+    "Date has wrong format. Use one of these formats instead: {format}.",
+    "Ensure this field has at least {min_length} characters.",
+    "Ensure this field has at least {min_length} elements.",
+    "Ensure this field has no more than {max_length} characters.",
+    "Ensure this field has no more than {max_length} elements.",
+    "Ensure this value is greater than or equal to {min_value}.",
+    "Ensure this value is less than or equal to {max_value}.",
+    "Enter a valid URL.",
+    "Null characters are not allowed.",
+    "Surrogate characters are not allowed: U+{code_point:X}.",
+    "This field is required.",
+    "This field may not be blank.",
+    "This field may not be null.",
+    "This list may not be empty.",
+    "Time has wrong format. Use one of these formats instead: {format}.",
+]
 
 
 def list_translated_languages() -> list[str]:
@@ -60,6 +81,8 @@ def update_catalog(language: str) -> None:
 
 def _extract_messages() -> Catalog:
     template = Catalog(creation_date=HEADER_DATE)
+    for framework_message in FRAMEWORK_MESSAGES:
+        template.add(framework_message, locations=[("dev/catalogs.py", 0)])
     for path in list_source_paths():
         source = path.read_text(encoding="utf-8")
         python_source = source if path.suffix == ".py" else _convert_template(source)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import IntegrityError
 from django.db.models import Model, QuerySet
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.core.errors import ConflictError
 
@@ -13,9 +14,9 @@ _Model = TypeVar("_Model", bound=Model)
 
 class AlreadyCreatedError(ConflictError):
     code = "already_created"
-    message = (
-        "Your first try was saved, and its details now differ from this form."
-        " Go back and open it to make changes."
+    message = _(
+        "Your first try was saved, and its details now differ from this form. Go back and"
+        " open it to make changes."
     )
 
 

@@ -7,6 +7,7 @@ from django.core.exceptions import FieldError
 from django.db import models
 from django.db.backends.base.base import BaseDatabaseWrapper
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.core.encryption import HEADER_SIZE, DecryptionError, decrypt_text, encrypt_text
 from codetrail.core.unreadable_values import (
@@ -60,7 +61,7 @@ class EncryptedField(models.Field[_SetType, _GetType]):
 
 class EncryptedTextField(EncryptedField[_SetType, _GetType], models.TextField[_SetType, _GetType]):
     def build_placeholder(self) -> UnreadableValue:
-        return UnreadableResult() if self.choices else UnreadableText("(Unreadable)")
+        return UnreadableResult() if self.choices else UnreadableText(_("(Unreadable)"))
 
 
 class EncryptedIntegerField(

@@ -4,6 +4,7 @@ from calendar import monthrange
 from datetime import date
 
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -20,13 +21,13 @@ def add_months(month: date, month_count: int) -> date:
 
 
 def get_month_end(month: date) -> date:
-    _, day_count = monthrange(month.year, month.month)
+    _first_weekday, day_count = monthrange(month.year, month.month)
     return month.replace(day=day_count)
 
 
 @extend_schema_field({"type": "string", "pattern": r"^\d{4}-\d{2}$"})
 class MonthField(BoundedDateField):
-    default_error_messages = {"invalid": "Enter a month such as 2026-06."}
+    default_error_messages = {"invalid": _("Enter a month such as 2026-06.")}
 
     def __init__(self, *, required: bool = True) -> None:
         super().__init__(format=MONTH_FORMAT, input_formats=[MONTH_FORMAT], required=required)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
 from django.db.models import Model, Q, QuerySet
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
@@ -159,4 +160,4 @@ def _parse_cursor(cursor: str, fields: Sequence[SerializerField]) -> list[Any]:
         values = zip(fields, cursor.split(","), strict=True)
         return [field.run_validation(value) for field, value in values]
     except (ValueError, serializers.ValidationError) as error:
-        raise InvalidInputError(fields={"cursor": "Refresh the list and try again."}) from error
+        raise InvalidInputError(fields={"cursor": _("Refresh the list and try again.")}) from error

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.core.advisory_locks import try_transaction_lock
 from codetrail.core.errors import ApiError, TooManyAttemptsError
@@ -14,12 +15,12 @@ from codetrail.core.rate_limits import HourlyRateLimit
 
 class RequestInProgressError(TooManyAttemptsError):
     code = "request_in_progress"
-    message = "We’re still working on your last request. Please try again in a moment."
+    message = _("We’re still working on your last request. Please try again in a moment.")
 
 
 class ServerBusyError(TooManyAttemptsError):
     code = "server_busy"
-    message = "Codetrail is busy right now. Please try again in a moment."
+    message = _("Codetrail is busy right now. Please try again in a moment.")
 
 
 def limit_exports(*, user_id: UUID) -> AbstractContextManager[None]:

@@ -8,6 +8,7 @@ from typing import Any
 from django.core.validators import URLValidator
 from django.db.models import QuerySet
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -18,7 +19,7 @@ MAX_YEAR = 2200
 CLOCK_TIME_FORMAT = "%H:%M"
 
 validate_web_url = URLValidator(
-    schemes=["http", "https"], message="Enter a link that starts with http:// or https://."
+    schemes=["http", "https"], message=_("Enter a link that starts with http:// or https://.")
 )
 
 
@@ -34,7 +35,7 @@ class NameField(serializers.CharField):
 
 
 class LowercaseEmailField(serializers.EmailField):
-    default_error_messages = {"invalid": "Enter a valid e-mail address."}
+    default_error_messages = {"invalid": _("Enter a valid e-mail address.")}
 
     def __init__(self, *, required: bool = True, allow_blank: bool = False) -> None:
         super().__init__(max_length=254, required=required, allow_blank=allow_blank)
@@ -60,7 +61,10 @@ class BoundedDateField(serializers.DateField):
     def to_internal_value(self, data: date | str) -> date:
         value = super().to_internal_value(data)
         if not MIN_YEAR <= value.year <= MAX_YEAR:
-            raise serializers.ValidationError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
+            raise serializers.ValidationError(
+                _("Choose a year from %(min_year)s to %(max_year)s.")
+                % {"min_year": MIN_YEAR, "max_year": MAX_YEAR}
+            )
         return value
 
 
@@ -77,7 +81,7 @@ class NonFutureDateField(BoundedDateField):
         value = super().to_internal_value(data)
         # Authentication activates the academy's time zone.
         if value > timezone.localdate():
-            raise serializers.ValidationError("Choose today or an earlier date.")
+            raise serializers.ValidationError(_("Choose today or an earlier date."))
         return value
 
 
@@ -88,7 +92,7 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField):
     academy's row.
     """
 
-    default_error_messages = {"does_not_exist": "This is no longer available."}
+    default_error_messages = {"does_not_exist": _("This is no longer available.")}
 
     def __init__(
         self,

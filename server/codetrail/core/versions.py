@@ -6,6 +6,7 @@ has changed since, the edit is refused, and the app merges it with the saved val
 
 import json
 
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.core.errors import ConflictError
@@ -16,7 +17,9 @@ VERSION_LENGTH = 16
 
 class EditConflictError(ConflictError):
     code = "edit_conflict"
-    message = "A colleague changed this while you were editing, so your changes aren’t saved yet."
+    message = _(
+        "A colleague changed this while you were editing, so your changes aren’t saved yet."
+    )
 
 
 class BaseVersionField(serializers.CharField):

@@ -4,6 +4,7 @@ import logging
 
 from django.http import HttpRequest, JsonResponse
 from django.utils.deprecation import MiddlewareMixin
+from django.utils.translation import gettext_lazy as _
 from psycopg import errors
 from rest_framework.permissions import SAFE_METHODS
 
@@ -22,7 +23,7 @@ CONCURRENCY_ERRORS = (
 
 class ConcurrentWriteError(ConflictError):
     code = "concurrent_write"
-    message = "Someone else was saving at the same moment. Please try again."
+    message = _("Someone else was saving at the same moment. Please try again.")
 
 
 class WriteConflictMiddleware(MiddlewareMixin):

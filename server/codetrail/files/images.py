@@ -7,6 +7,7 @@ from io import BytesIO
 from math import ceil
 from threading import Lock
 
+from django.utils.translation import gettext_lazy as _
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from codetrail.core.errors import ApiError, InvalidInputError, PayloadTooLargeError
@@ -35,7 +36,7 @@ Image.MAX_IMAGE_PIXELS = None
 
 
 class UnreadableImageError(InvalidInputError):
-    message = "We can’t read this photo. Choose a JPEG or PNG picture that isn’t damaged."
+    message = _("We can’t read this photo. Choose a JPEG or PNG picture that isn’t damaged.")
 
     def __init__(self) -> None:
         super().__init__(fields={"file": self.message})
@@ -73,11 +74,13 @@ def reencode_photo(content: bytes) -> EncodedPhoto:
 def _check_decoding_cost(source: Image.Image, content: bytes) -> None:
     if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
         raise PayloadTooLargeError(
-            f"This photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
+            _("This photo is too large. The limit is %(limit)s megapixels.")
+            % {"limit": MAX_MEGAPIXELS}
         )
     if max(source.size) > MAX_SOURCE_EDGE_LENGTH:
         raise PayloadTooLargeError(
-            f"This photo is too long. The limit is {MAX_SOURCE_EDGE_LENGTH:,} pixels a side."
+            _("This photo is too long. The limit is %(limit)s pixels a side.")
+            % {"limit": f"{MAX_SOURCE_EDGE_LENGTH:,}"}
         )
     if source.info.get("progressive") and content.count(SCAN_MARKER) > MAX_SCAN_COUNT:
         raise UnreadableImageError

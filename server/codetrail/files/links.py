@@ -6,6 +6,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from django.core.signing import BadSignature, TimestampSigner
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import SessionToken, User
 from codetrail.core.errors import NotFoundError
@@ -22,7 +23,7 @@ class LinkKind(StrEnum):
 
 
 class ExpiredLinkError(NotFoundError):
-    message = "This link has expired. Open the file again in Codetrail."
+    message = _("This link has expired. Open the file again in Codetrail.")
 
 
 @dataclass(frozen=True)

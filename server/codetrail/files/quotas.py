@@ -4,6 +4,7 @@ from uuid import UUID
 from django.conf import settings
 from django.db.models import QuerySet, Sum
 from django.db.models.functions import Greatest
+from django.utils.translation import gettext as _
 
 from codetrail.core.advisory_locks import acquire_transaction_lock
 from codetrail.core.errors import PayloadTooLargeError
@@ -27,16 +28,22 @@ def check_academy_quota(*, academy_id: UUID) -> None:
     )
     if total_size > settings.ACADEMY_STORAGE_MEGABYTES * BYTES_PER_MEGABYTE:
         raise QuotaExceededError(
-            f"This file doesn’t fit in your academy’s {settings.ACADEMY_STORAGE_MEGABYTES:,} MB."
-            " Remove files from older notices or projects first."
+            _(
+                "This file doesn’t fit in your academy’s %(limit)s MB. Remove files from older"
+                " notices or projects first."
+            )
+            % {"limit": f"{settings.ACADEMY_STORAGE_MEGABYTES:,}"}
         )
 
 
 def check_unattached_quota(files: QuerySet[Any]) -> None:
     if _sum_sizes(files) > settings.UNATTACHED_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE:
         raise QuotaExceededError(
-            f"You can have {settings.UNATTACHED_UPLOAD_MEGABYTES:,} MB of files that aren’t posted"
-            " yet. Post your notice or save your project first, or try again tomorrow."
+            _(
+                "You can have %(limit)s MB of files that aren’t posted yet. Post your notice or"
+                " save your project first, or try again tomorrow."
+            )
+            % {"limit": f"{settings.UNATTACHED_UPLOAD_MEGABYTES:,}"}
         )
 
 

@@ -3,6 +3,7 @@ import logging
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.core.encryption import DecryptionError
 from codetrail.core.errors import NotFoundError, ServerError
@@ -15,11 +16,11 @@ logger = logging.getLogger(__name__)
 class FileNotStoredError(ServerError):
     status_code = 507
     code = "file_not_stored"
-    message = "We couldn’t store this file. Please try again later."
+    message = _("We couldn’t store this file. Please try again later.")
 
 
 class FileMissingError(NotFoundError):
-    message = "This file is no longer available. Ask the academy to attach it again."
+    message = _("This file is no longer available. Ask the academy to attach it again.")
 
 
 def write_files(row: StoredFile, contents: dict[str, bytes]) -> None:

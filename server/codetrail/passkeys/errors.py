@@ -1,17 +1,19 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from django.utils.translation import gettext_lazy as _
+
 from codetrail.core.errors import ApiError, InvalidInputError, UnauthenticatedError
 
 
 class PasskeySignInError(UnauthenticatedError):
     code = "invalid_passkey"
-    message = "That passkey didn’t work. Try again, or sign in with an e-mail code."
+    message = _("That passkey didn’t work. Try again, or sign in with an e-mail code.")
 
 
 class PasskeyRegistrationError(InvalidInputError):
     code = "invalid_passkey_registration"
-    message = "We couldn’t add that passkey. Please try again."
+    message = _("We couldn’t add that passkey. Please try again.")
     # Commit the request's transaction, so that the deleted challenge cannot be used again.
     rolls_back_transaction = False
 

@@ -5,6 +5,8 @@ from collections.abc import Iterable
 from dataclasses import asdict
 from uuid import UUID
 
+from django.utils.translation import gettext as _
+
 from codetrail.rosters.parsing.contacts import ContactValues
 from codetrail.students.models import MAX_CONTACT_COUNT, Contact
 from codetrail.students.phone_numbers import calculate_phone_digest, format_phone_number
@@ -37,10 +39,16 @@ class ContactPlanner:
                 continue
             if (student_id, calculate_phone_digest(values.phone_number)) in self._removed_keys:
                 number = format_phone_number(values.phone_number, region=self._region)
-                warnings.append(f"{number} was removed. You can add it on the student’s page.")
+                warnings.append(
+                    _("%(phone_number)s was removed. You can add it on the student’s page.")
+                    % {"phone_number": number}
+                )
             elif len(counted_numbers | {values.phone_number}) > MAX_CONTACT_COUNT:
                 number = format_phone_number(values.phone_number, region=self._region)
-                warnings.append(f"{number} is left out: the limit is {MAX_CONTACT_COUNT} contacts.")
+                warnings.append(
+                    _("%(phone_number)s is left out: the limit is %(limit)s contacts.")
+                    % {"phone_number": number, "limit": MAX_CONTACT_COUNT}
+                )
             else:
                 counted_numbers.add(values.phone_number)
                 added_contacts.append(Contact(student_id=student_id, **asdict(values)))

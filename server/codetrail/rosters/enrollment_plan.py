@@ -1,11 +1,13 @@
 """Converts the class, course and weekday cells of a roster to unsaved enrollments."""
 
-import calendar
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date
 from typing import TypeVar
 from uuid import UUID
+
+from django.utils.dates import WEEKDAYS
+from django.utils.translation import gettext as _
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.models import Course
@@ -45,7 +47,7 @@ class EnrollmentPlanner:
         """Return the enrollments that the student lacks. Unusable cells add to `warnings`."""
         has_class = any(cells.classes for cells in cell_groups)
         if not has_class and any(cells.courses or cells.weekdays for cells in cell_groups):
-            warnings.append("A course or days need a class.")
+            warnings.append(_("A course or days need a class."))
         enrollments = {}
         for cells in cell_groups:
             for enrollment in self._parse_enrollments(student_id, cells, warnings):
@@ -57,7 +59,13 @@ class EnrollmentPlanner:
     def _parse_enrollments(
         self, student_id: UUID, cells: EnrollmentCells, warnings: list[str]
     ) -> list[Enrollment]:
-        classes = _find_records(cells.classes, self._classes, noun="class", warnings=warnings)
+        classes = _find_records(
+            cells.classes,
+            self._classes,
+            unknown_message=_("There is no class named %(name)s."),
+            ambiguous_message=_("More than one class is named %(name)s."),
+            warnings=warnings,
+        )
         if not any(classes):
             return []
         courses = self._find_courses(cells.courses, class_count=len(classes), warnings=warnings)
@@ -78,13 +86,21 @@ class EnrollmentPlanner:
         self, cell: str, *, class_count: int, warnings: list[str]
     ) -> list[Course | None]:
         """Return one item per class. None is the class's own course."""
-        courses = _find_records(cell, self._courses, noun="course", warnings=warnings)
+        courses = _find_records(
+            cell,
+            self._courses,
+            unknown_message=_("There is no course named %(name)s."),
+            ambiguous_message=_("More than one course is named %(name)s."),
+            warnings=warnings,
+        )
         if len(courses) == class_count:
             return courses
         if len(courses) == 1:
             return courses * class_count
         if courses:
-            warnings.append(f"{quote_text(cell)} isn’t one course for each class.")
+            warnings.append(
+                _("%(text)s isn’t one course for each class.") % {"text": quote_text(cell)}
+            )
         return [None] * class_count
 
     def _is_addable(self, enrollment: Enrollment, warnings: list[str]) -> bool:
@@ -93,15 +109,22 @@ class EnrollmentPlanner:
         others = class_enrollments.get(enrollment.student_id, [])
         if not others and len(class_enrollments) >= MAX_STUDENTS_PER_CLASS:
             warnings.append(
-                f"{class_name} is full. A class holds {MAX_STUDENTS_PER_CLASS} students."
+                _("%(class_name)s is full. A class holds %(limit)s students.")
+                % {"class_name": class_name, "limit": MAX_STUDENTS_PER_CLASS}
             )
             return False
         if any(other.id in self._stored_ids for other in others):
             if _has_other_values(enrollment, stored_enrollments=others):
-                warnings.append(f"Keeps their present course and days in {class_name}.")
+                warnings.append(
+                    _("Keeps their present course and days in %(class_name)s.")
+                    % {"class_name": class_name}
+                )
             return False
         if any(_is_conflicting(enrollment, other) for other in others):
-            warnings.append(f"{class_name} is listed before with another course or other days.")
+            warnings.append(
+                _("%(class_name)s is listed before with another course or other days.")
+                % {"class_name": class_name}
+            )
             return False
         return True
 
@@ -119,7 +142,12 @@ def _index_by_name(named_records: Iterable[tuple[str, _Record]]) -> dict[str, li
 
 
 def _find_records(
-    cell: str, index: dict[str, list[_Record]], *, noun: str, warnings: list[str]
+    cell: str,
+    index: dict[str, list[_Record]],
+    *,
+    unknown_message: str,
+    ambiguous_message: str,
+    warnings: list[str],
 ) -> list[_Record | None]:
     """Return the record of each name in `cell`, or None for an unknown or ambiguous name."""
     records: list[_Record | None] = []
@@ -127,19 +155,23 @@ def _find_records(
         matches = index.get(build_match_key(name), [])
         records.append(matches[0] if len(matches) == 1 else None)
         if not matches:
-            warnings.append(f"There is no {noun} named {quote_text(name)}.")
+            warnings.append(unknown_message % {"name": quote_text(name)})
         if len(matches) > 1:
-            warnings.append(f"More than one {noun} is named {quote_text(name)}.")
+            warnings.append(ambiguous_message % {"name": quote_text(name)})
     return records
 
 
 def _parse_class_weekdays(cell: str, classes: list[CourseClass], warnings: list[str]) -> set[int]:
     weekdays = parse_weekdays(cell)
     if cell and not weekdays:
-        warnings.append(f"{quote_text(cell)} isn’t a list of days. Write it like Mon, Wed.")
+        warnings.append(
+            _("%(text)s isn’t a list of days. Write it like Mon, Wed.") % {"text": quote_text(cell)}
+        )
     class_weekdays = {weekday for course_class in classes for weekday in course_class.weekdays}
     for weekday in sorted(weekdays - class_weekdays):
-        warnings.append(f"No class in this row meets on {calendar.day_name[weekday - 1]}.")
+        warnings.append(
+            _("No class in this row meets on %(weekday)s.") % {"weekday": WEEKDAYS[weekday - 1]}
+        )
     return weekdays
 
 

@@ -7,6 +7,7 @@ from datetime import date
 from uuid import UUID
 
 from django.db import models
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.rosters.contact_plan import ContactPlanner
@@ -149,7 +150,10 @@ class ImportPlanner:
         doubts = list_doubts(duplicate=duplicate, birth_date=entry.birth_date, today=self._today)
         original = self._original_entries[_build_rotation_key(entry)]
         if _build_student_key(original) != _build_student_key(entry):
-            doubts.append(f"Row {original.number} has {original.name}, born on the same day.")
+            doubts.append(
+                _("Row %(row_number)s has %(name)s, born on the same day.")
+                % {"row_number": original.number, "name": original.name}
+            )
         return doubts
 
     def _list_added_emails(self, student: Student, entry: Entry, warnings: list[str]) -> list[str]:
@@ -158,7 +162,10 @@ class ImportPlanner:
             if student.id in self._student_ids_by_email[email]:
                 continue
             if calculate_email_digest(email) in self._removed_email_digests:
-                warnings.append(f"{email} was removed. You can invite it on the student’s page.")
+                warnings.append(
+                    _("%(email)s was removed. You can invite it on the student’s page.")
+                    % {"email": email}
+                )
             else:
                 emails.append(email)
         return emails

@@ -1,5 +1,7 @@
 from datetime import date
 
+from django.utils.translation import gettext as _
+
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.unreadable_values import is_readable
 from codetrail.students.models import Student
@@ -8,7 +10,7 @@ from codetrail.students.models import Student
 def check_not_before_birth(*, student: Student, day: date, field_path: str) -> None:
     """Refuse a record of `student` that is dated `day`, with the message under `field_path`."""
     if is_readable(student.birth_date) and day < student.birth_date:
-        message = f"This date is before {student.name} was born."
+        message = _("This date is before %(name)s was born.") % {"name": student.name}
         raise InvalidInputError(message, fields={field_path: message})
 
 
@@ -21,5 +23,5 @@ def check_no_earlier_records(*, student: Student, birth_date: date) -> None:
         student.grade_entries.filter(date__lt=birth_date),
     ]
     if any(records.exists() for records in earlier_records):
-        message = f"{student.name} already has records from before this date."
+        message = _("%(name)s already has records from before this date.") % {"name": student.name}
         raise InvalidInputError(message, fields={"birth_date": message})

@@ -1,5 +1,6 @@
 from zoneinfo import available_timezones
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.accounts.models import Academy
@@ -12,7 +13,7 @@ TIMEZONE_NAMES = available_timezones() - {"localtime"}
 
 def validate_timezone_name(name: str) -> None:
     if name not in TIMEZONE_NAMES:
-        raise serializers.ValidationError("Choose a time zone from the list.")
+        raise serializers.ValidationError(_("Choose a time zone from the list."))
 
 
 class PhoneNumberField(serializers.RegexField):
@@ -22,7 +23,7 @@ class PhoneNumberField(serializers.RegexField):
             max_length=30,
             allow_blank=True,
             required=required,
-            error_messages={"invalid": "Enter a phone number, such as 02-555-0134."},
+            error_messages={"invalid": _("Enter a phone number, such as 02-555-0134.")},
         )
 
 

@@ -1,6 +1,7 @@
 from django.conf import settings
 from django.core.mail import EmailMessage
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.errors import EmailDeliveryError
 from codetrail.core.emails import EmailResult, send_emails
@@ -20,6 +21,6 @@ def send_email_or_raise(*, recipient: str, subject: str, body: str) -> None:
     message = EmailMessage(subject, body, to=[recipient])
     [result] = send_emails([message], timeout_seconds=timeout_seconds)
     if result == EmailResult.BAD_ADDRESS:
-        raise InvalidInputError(fields={"email": "We can’t deliver e-mail to this address."})
+        raise InvalidInputError(fields={"email": _("We can’t deliver e-mail to this address.")})
     if result == EmailResult.TEMPORARY_FAILURE:
         raise EmailDeliveryError

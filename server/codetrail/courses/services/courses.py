@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
@@ -13,7 +14,7 @@ from codetrail.courses.models import Course
 
 @transaction.atomic
 def create_course(*, academy: Academy, id: UUID, title: str, track: str, ordered: bool) -> Course:
-    course, _ = get_or_create_by_id(
+    course, _is_created = get_or_create_by_id(
         academy.courses.all(), id=id, academy=academy, title=title, track=track, ordered=ordered
     )
     check_retried_values(course, title=title, track=track, ordered=ordered)
@@ -41,7 +42,7 @@ def archive_course(*, course_id: UUID) -> None:
     if course.classes.filter(archived=False).exists():
         raise CourseInUseError
     if course.enrollments.filter_unfinished(course.academy.get_local_date()).exists():
-        raise CourseInUseError("Students still take this course. Change their course first.")
+        raise CourseInUseError(_("Students still take this course. Change their course first."))
     course.archived = True
     course.save()
     emit_course_changed(course=course)

@@ -3,6 +3,7 @@ from typing import Any
 import webauthn
 from django.conf import settings
 from django.db import IntegrityError, transaction
+from django.utils.translation import gettext as _
 from webauthn.helpers import (
     options_to_json_dict,
     parse_client_data_json,
@@ -38,7 +39,7 @@ ALGORITHMS = [
 
 def claim_passkey_offer(*, user: User) -> bool:
     """Return True on the first call for `user`, unless the account already has a passkey."""
-    _, is_created = PasskeyOffer.objects.get_or_create(user=user)
+    _offer, is_created = PasskeyOffer.objects.get_or_create(user=user)
     return is_created and not user.passkeys.exists()
 
 
@@ -97,4 +98,6 @@ def register_passkey(*, user: User, name: str, credential: dict[str, Any]) -> Pa
 
 def _check_passkey_limit(*, user: User) -> None:
     if user.passkeys.count() >= MAX_PASSKEY_COUNT:
-        raise InvalidInputError(f"You can have {MAX_PASSKEY_COUNT} passkeys. Remove one first.")
+        raise InvalidInputError(
+            _("You can have %(limit)s passkeys. Remove one first.") % {"limit": MAX_PASSKEY_COUNT}
+        )

@@ -1,5 +1,9 @@
-import calendar
 from datetime import date
+
+from django.utils.dates import WEEKDAYS_ABBR
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext, pgettext_lazy
+from django_stubs_ext import StrPromise
 
 from codetrail.attendance.days import format_day_status, format_kiosk_use
 from codetrail.attendance.selectors.days import list_attendance_days
@@ -7,6 +11,12 @@ from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.kiosks.selectors.student_numbers import find_student_number
 from codetrail.scheduling.models import BookingKind
 from codetrail.students.models import Student
+
+BOOKING_KIND_LABELS: dict[str, StrPromise] = {
+    BookingKind.MOVED: pgettext_lazy("kind of booking", "Moved"),
+    BookingKind.MAKEUP: pgettext_lazy("kind of booking", "Make-up"),
+    BookingKind.EXTRA: pgettext_lazy("kind of booking", "Extra"),
+}
 
 
 def build_class_sheet(student: Student) -> Sheet:
@@ -22,12 +32,20 @@ def build_class_sheet(student: Student) -> Sheet:
         (class_name, title, teacher_name, started_at, ended_at, _format_weekdays(weekdays))
         for class_name, title, teacher_name, started_at, ended_at, weekdays in enrollments
     ]
-    return Sheet("Classes", ["Class", "Course", "Teacher", "From", "Until", "Days"], rows)
+    headers = [
+        _("Class"),
+        _("Course"),
+        _("Teacher"),
+        pgettext("start date", "From"),
+        _("Until"),
+        pgettext("days of the week", "Days"),
+    ]
+    return Sheet(_("Classes"), headers, rows)
 
 
 def build_archive_sheet(student: Student) -> Sheet:
     rows = student.archive_periods.order_by("archived_on").values_list("archived_on", "restored_on")
-    return Sheet("Time away", ["Left the academy", "Returned"], list(rows))
+    return Sheet(_("Time away"), [_("Left the academy"), _("Returned")], list(rows))
 
 
 def build_booking_sheet(student: Student) -> Sheet:
@@ -35,10 +53,10 @@ def build_booking_sheet(student: Student) -> Sheet:
         "lesson__date", "lesson__course_class__name", "kind", "original_lesson__date"
     )
     rows = [
-        (lesson_date, class_name, BookingKind(kind).label, original_date)
+        (lesson_date, class_name, str(BOOKING_KIND_LABELS[kind]), original_date)
         for lesson_date, class_name, kind, original_date in bookings
     ]
-    return Sheet("Booked lessons", ["Date", "Class", "Kind", "Instead of"], rows)
+    return Sheet(_("Booked lessons"), [_("Date"), _("Class"), _("Kind"), _("Instead of")], rows)
 
 
 def build_attendance_sheet(student: Student) -> Sheet:
@@ -56,15 +74,23 @@ def build_attendance_sheet(student: Student) -> Sheet:
         for day in days
         if day.status is not None
     ]
-    headers = ["Date", "Class", "Status", "Arrived", "Left", "Note", "Kiosk"]
-    return Sheet("Attendance", headers, rows)
+    headers = [
+        _("Date"),
+        _("Class"),
+        _("Status"),
+        pgettext("time of arrival", "Arrived"),
+        pgettext("time of departure", "Left"),
+        _("Note"),
+        _("Kiosk"),
+    ]
+    return Sheet(_("Attendance"), headers, rows)
 
 
 def build_student_number_sheet(student: Student) -> Sheet:
-    return Sheet("Student number", ["Number"], [[find_student_number(student=student)]])
+    return Sheet(_("Student number"), [_("Number")], [[find_student_number(student=student)]])
 
 
 def _format_weekdays(weekdays: list[int] | None) -> str:
     if weekdays is None:
-        return "All of the class’s days"
-    return ", ".join(calendar.day_abbr[weekday - 1] for weekday in weekdays)
+        return _("All of the class’s days")
+    return ", ".join(str(WEEKDAYS_ABBR[weekday - 1]) for weekday in weekdays)

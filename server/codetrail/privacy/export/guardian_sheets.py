@@ -1,9 +1,26 @@
 """Sheets of the rows that belong to one guardian, which other guardians may not see."""
 
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext, pgettext_lazy
+from django_stubs_ext import StrPromise
+
 from codetrail.conversations.models import Message
 from codetrail.core.workbooks import Sheet
-from codetrail.meetings.models import MeetingStatus
+from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.students.models import GuardianLink, PhotoConsentStatus
+
+MEETING_STATUS_LABELS: dict[str, StrPromise] = {
+    MeetingStatus.OPEN: pgettext_lazy("status of a meeting", "Open"),
+    MeetingStatus.REQUESTED: pgettext_lazy("status of a meeting", "Requested"),
+    MeetingStatus.CONFIRMED: pgettext_lazy("status of a meeting", "Confirmed"),
+    MeetingStatus.CANCELLED: pgettext_lazy("status of a meeting", "Cancelled"),
+}
+PHOTO_CONSENT_LABELS: dict[str, StrPromise] = {
+    PhotoConsentStatus.UNDECIDED: pgettext_lazy("answer about photos", "Undecided"),
+    PhotoConsentStatus.AGREED: pgettext_lazy("answer about photos", "Agreed"),
+    PhotoConsentStatus.REFUSED: pgettext_lazy("answer about photos", "Refused"),
+    PhotoConsentStatus.WITHDRAWN: pgettext_lazy("answer about photos", "Withdrawn"),
+}
 
 
 def build_message_sheet(link: GuardianLink) -> Sheet:
@@ -17,8 +34,14 @@ def build_message_sheet(link: GuardianLink) -> Sheet:
         "quoted_feedback__comment",
         "quoted_project__title",
     )
-    header = ["Sent", "From", "Message", "Quoted feedback", "Quoted project"]
-    return Sheet("Your messages", header, list(rows))
+    headers = [
+        _("Sent"),
+        pgettext("sender", "From"),
+        _("Message"),
+        _("Quoted feedback"),
+        _("Quoted project"),
+    ]
+    return Sheet(_("Your messages"), headers, list(rows))
 
 
 def build_meeting_sheet(link: GuardianLink) -> Sheet:
@@ -28,36 +51,49 @@ def build_meeting_sheet(link: GuardianLink) -> Sheet:
             meeting.starts_at,
             meeting.duration_min,
             meeting.teacher.display_name,
-            "Declined" if meeting.is_declined else MeetingStatus(meeting.status).label,
+            _format_meeting_status(meeting),
             meeting.note,
         )
         for meeting in meetings.select_related("teacher")
     ]
-    return Sheet("Your meetings", ["Start", "Minutes", "Teacher", "Status", "Your note"], rows)
+    headers = [_("Start"), _("Minutes"), _("Teacher"), _("Status"), _("Your note")]
+    return Sheet(_("Your meetings"), headers, rows)
 
 
 def build_absence_report_sheet(link: GuardianLink) -> Sheet:
     reports = link.parent.absence_reports.filter(student=link.student).order_by("lesson__starts_at")
     rows = reports.values_list("lesson__date", "lesson__course_class__name", "reason")
-    return Sheet("Your absence reports", ["Date", "Class", "Reason"], list(rows))
+    return Sheet(_("Your absence reports"), [_("Date"), _("Class"), _("Reason")], list(rows))
 
 
 def build_alert_sheet(link: GuardianLink) -> Sheet:
     notifications = link.parent.notifications.filter(student=link.student).order_by("created_at")
     rows = notifications.values_list("created_at", "title", "body")
-    return Sheet("Your alerts", ["Sent", "Title", "Message"], list(rows))
+    return Sheet(_("Your alerts"), [_("Sent"), _("Title"), _("Message")], list(rows))
 
 
 def build_consent_sheet(link: GuardianLink) -> Sheet:
     consents = link.parent.consents.filter(student=link.student).order_by("agreed_at")
     rows = consents.values_list("guardian_name", "text_version", "agreed_at", "withdrawn_at")
-    return Sheet("Your consent", ["Guardian", "Text version", "Agreed", "Withdrawn"], list(rows))
+    headers = [
+        _("Guardian"),
+        _("Text version"),
+        pgettext("time of consent", "Agreed"),
+        pgettext("time of withdrawal", "Withdrawn"),
+    ]
+    return Sheet(_("Your consent"), headers, list(rows))
 
 
 def build_photo_consent_sheet(link: GuardianLink) -> Sheet:
     answers = link.parent.photo_consents.filter(student=link.student).order_by("answered_at")
     rows = [
-        (answer.answered_at, PhotoConsentStatus(answer.status).label, answer.text_version)
+        (answer.answered_at, str(PHOTO_CONSENT_LABELS[answer.status]), answer.text_version)
         for answer in answers
     ]
-    return Sheet("Your photo consent", ["Answered", "Answer", "Text version"], rows)
+    return Sheet(_("Your photo consent"), [_("Answered"), _("Answer"), _("Text version")], rows)
+
+
+def _format_meeting_status(meeting: MeetingSlot) -> str:
+    if meeting.is_declined:
+        return pgettext("status of a meeting", "Declined")
+    return str(MEETING_STATUS_LABELS[meeting.status])

@@ -1,4 +1,7 @@
 from django.utils import timezone
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext_lazy
+from django_stubs_ext import StrPromise
 
 from codetrail.core.unreadable_values import is_readable
 from codetrail.core.workbooks import CellValue, Sheet
@@ -10,6 +13,11 @@ from codetrail.students.models import GuardianLink, SchoolLevel
 from codetrail.students.phone_numbers import format_phone_number
 from codetrail.students.phone_regions import get_phone_region
 from codetrail.students.selectors.contacts import find_guardian_phone_number
+
+SCHOOL_LEVEL_LABELS: dict[str, StrPromise] = {
+    SchoolLevel.ELEMENTARY: pgettext_lazy("school level", "Elementary"),
+    SchoolLevel.MIDDLE: pgettext_lazy("school level", "Middle"),
+}
 
 
 def build_export_sheets(*, link: GuardianLink) -> list[Sheet]:
@@ -43,19 +51,19 @@ def _build_overview_sheet(link: GuardianLink) -> Sheet:
     session_records = list_session_records(student_id=student.id)
     study_summary = calculate_study_summary(session_records, today=student.academy.get_local_date())
     rows: list[list[CellValue]] = [
-        ["Name", student.name],
-        ["Date of birth", student.birth_date if is_readable(student.birth_date) else None],
-        ["School level", SchoolLevel(student.school_level).label],
-        ["Academy", student.academy.name],
-        ["Your relation", link.relation],
+        [_("Name"), student.name],
+        [_("Date of birth"), student.birth_date if is_readable(student.birth_date) else None],
+        [_("School level"), str(SCHOOL_LEVEL_LABELS[student.school_level])],
+        [_("Academy"), student.academy.name],
+        [_("Your relation"), link.relation],
         *_list_phone_rows(link),
-        ["Total study minutes", study_summary.minutes],
-        ["Total XP", study_summary.xp],
-        ["Study streak in days", study_summary.streak],
-        ["Downloaded", timezone.now()],
-        ["Time zone of all times", student.academy.timezone],
+        [_("Total study minutes"), study_summary.minutes],
+        [_("Total XP"), study_summary.xp],
+        [_("Study streak in days"), study_summary.streak],
+        [_("Downloaded"), timezone.now()],
+        [_("Time zone of all times"), student.academy.timezone],
     ]
-    return Sheet("Overview", ["Item", "Value"], rows)
+    return Sheet(_("Overview"), [_("Item"), _("Value")], rows)
 
 
 def _list_phone_rows(link: GuardianLink) -> list[list[CellValue]]:
@@ -63,4 +71,4 @@ def _list_phone_rows(link: GuardianLink) -> list[list[CellValue]]:
     if phone_number is None:
         return []
     region = get_phone_region(link.student.academy.timezone)
-    return [["Your phone number", format_phone_number(phone_number, region=region)]]
+    return [[_("Your phone number"), format_phone_number(phone_number, region=region)]]

@@ -1,3 +1,4 @@
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
@@ -15,7 +16,7 @@ class DeletionRequestInputSerializer(DeletionConfirmationSerializer):
 
 class DeletionRejectionSerializer(serializers.Serializer):
     reason = serializers.CharField(
-        max_length=MAX_NOTE_LENGTH, error_messages={"blank": "Give the parent a reason."}
+        max_length=MAX_NOTE_LENGTH, error_messages={"blank": _("Give the parent a reason.")}
     )
 
 

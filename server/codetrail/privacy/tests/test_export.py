@@ -1,13 +1,17 @@
+import re
 from datetime import date, time
 from io import BytesIO
 
 import pytest
+from django.conf import settings
+from django.utils import translation
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
 from codetrail.conversations.tests.actions import send_parent_message
 from codetrail.courses.tests.factories import UnitFactory
 from codetrail.kiosks.tests.factories import StudentNumberFactory
+from codetrail.learning.models import UnitStatus
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
@@ -16,9 +20,16 @@ from codetrail.learning.tests.factories import (
     StudySessionFactory,
     UnitProgressFactory,
 )
+from codetrail.meetings.models import MeetingStatus
 from codetrail.meetings.tests.factories import MeetingFactory
+from codetrail.privacy.export.attendance_sheets import BOOKING_KIND_LABELS
+from codetrail.privacy.export.guardian_sheets import MEETING_STATUS_LABELS, PHOTO_CONSENT_LABELS
+from codetrail.privacy.export.learning_sheets import UNIT_STATUS_LABELS
+from codetrail.privacy.export.sheets import SCHOOL_LEVEL_LABELS, build_export_sheets
 from codetrail.projects.tests.factories import ProjectFactory
+from codetrail.scheduling.models import BookingKind
 from codetrail.scheduling.tests.factories import BookingFactory, ClosureFactory, LessonFactory
+from codetrail.students.models import PhotoConsentStatus, SchoolLevel
 from codetrail.students.tests.factories import (
     ConsentFactory,
     GuardianLinkFactory,
@@ -27,6 +38,8 @@ from codetrail.students.tests.factories import (
     create_consented_parent,
 )
 from tests.clients import count_queries
+
+VALID_SHEET_TITLE = re.compile(r"[^\\/?*\[\]:]{1,31}")
 
 
 @pytest.fixture
@@ -63,12 +76,12 @@ def create_guardian_rows(parent, student, lesson):
     parent.notifications.create(student=student, type="late", idempotency_key=student.id)
 
 
-def request_export(client, student):
-    return client.get(f"/students/{student.id}/export")
+def request_export(client, student, *, language="en"):
+    return client.get(f"/students/{student.id}/export", headers={"Accept-Language": language})
 
 
-def download_workbook(client, student):
-    return load_workbook(BytesIO(request_export(client, student).content))
+def download_workbook(client, student, *, language="en"):
+    return load_workbook(BytesIO(request_export(client, student, language=language).content))
 
 
 def count_records(workbook):
@@ -113,6 +126,36 @@ def test_missed_lesson_of_a_closed_day_reads_closed(parent_client, student, less
 
 def test_unit_status_is_a_label(parent_client, student):
     assert download_workbook(parent_client, student)["Units"]["C2"].value == "Completed"
+
+
+def test_korean_sheet_translates_all_but_typed_text(parent_client, student):
+    headers, record = download_workbook(parent_client, student, language="ko")["단원"].values
+
+    assert headers == ("과정", "단원", "상태", "변경일")
+    assert record[1:3] == ("Loops", "완료")
+
+
+@pytest.mark.parametrize("language", dict(settings.LANGUAGES))
+def test_sheet_titles_are_valid_in_excel(parent, language):
+    with translation.override(language):
+        titles = [sheet.title for sheet in build_export_sheets(link=parent.guardian_links.get())]
+
+    assert [title for title in titles if not VALID_SHEET_TITLE.fullmatch(title)] == []
+    assert len(set(titles)) == len(titles)
+
+
+@pytest.mark.parametrize(
+    ("labels", "stored_values"),
+    [
+        (BOOKING_KIND_LABELS, set(BookingKind)),
+        (MEETING_STATUS_LABELS, set(MeetingStatus)),
+        (PHOTO_CONSENT_LABELS, set(PhotoConsentStatus) - {PhotoConsentStatus.UNASKED}),
+        (SCHOOL_LEVEL_LABELS, set(SchoolLevel)),
+        (UNIT_STATUS_LABELS, set(UnitStatus)),
+    ],
+)
+def test_every_stored_value_has_a_label(labels, stored_values):
+    assert labels.keys() == stored_values
 
 
 def test_score_is_a_number(parent_client, student):

@@ -40,6 +40,19 @@ def test_archive_has_the_code_as_a_file(parent_client, student, photo):
     assert archive.read("projects/1 Maze Runner/code.py").decode() == "print('안녕')"
 
 
+def test_archive_has_the_language_of_the_app_in_any_browser(parent_client, student, photo):
+    path = f"/students/{student.id}/export/link"
+    url = parent_client.get(path, headers={"Accept-Language": "ko"}).json()["url"]
+
+    response = RowSecurityClient().get(url, headers={"Accept-Language": "en"})
+
+    assert ZipFile(BytesIO(response.getvalue())).namelist() == [
+        "자녀-데이터.xlsx",
+        "작품/1 Maze Runner/code.py",
+        "작품/1 Maze Runner/사진-1.jpg",
+    ]
+
+
 def test_every_code_language_has_a_file_name():
     assert set(CODE_FILE_NAMES) == set(CodeLanguage)
 

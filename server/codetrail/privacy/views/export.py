@@ -6,6 +6,8 @@ from django.http import HttpResponse, StreamingHttpResponse
 from django.shortcuts import get_object_or_404
 from django.urls import reverse
 from django.utils import timezone
+from django.utils.translation import get_language
+from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -24,8 +26,6 @@ from codetrail.privacy.export.projects import generate_project_files, list_proje
 from codetrail.privacy.export.sheets import build_export_sheets
 from codetrail.students.models import GuardianLink
 
-WORKBOOK_NAME = "child-data.xlsx"
-
 
 class ChildDataExportView(APIView):
     permission_classes = [IsParent]
@@ -35,7 +35,7 @@ class ChildDataExportView(APIView):
         link = _get_consented_link(request.user, student_id)
         with limit_exports(user_id=request.user.id):
             sheets = build_export_sheets(link=link)
-            return build_workbook_response(file_name=WORKBOOK_NAME, sheets=sheets)
+            return build_workbook_response(file_name=_("child-data.xlsx"), sheets=sheets)
 
 
 class ArchiveLinkView(APIView):
@@ -48,7 +48,9 @@ class ArchiveLinkView(APIView):
         token = create_link_token(
             kind=LinkKind.EXPORT, resource_id=link.student_id, session=request.auth
         )
-        url = request.build_absolute_uri(reverse("child-archive", kwargs={"export_token": token}))
+        path = reverse("child-archive", kwargs={"export_token": token})
+        # The browser's language can differ from the app's.
+        url = request.build_absolute_uri(f"{path}?lang={get_language()}")
         return Response(SignedLinkSerializer({"url": url}).data)
 
 
@@ -66,8 +68,8 @@ class ArchiveView(PublicAPIView):
         with limit_exports(user_id=link.parent_id):
             workbook = build_workbook(build_export_sheets(link=link))
         project_files = generate_project_files(list_projects(link.student))
-        members = chain([(WORKBOOK_NAME, workbook)], project_files)
-        return build_archive_response(file_name="child-data.zip", members=members)
+        members = chain([(_("child-data.xlsx"), workbook)], project_files)
+        return build_archive_response(file_name=_("child-data.zip"), members=members)
 
 
 def _get_consented_link(parent: User, student_id: UUID) -> GuardianLink:

@@ -29,8 +29,10 @@ CONTACT_PERSON = re.compile("|".join(PERSON_PATTERNS.values()))
 QUALIFIER = "(home|work|day(time)?|main|primary|second(ary)?|other|alt(ernate)?|자택|집|직장)"
 OWNER = f"(of)?(({CONTACT_PERSON.pattern})s?(or)?|contact|{QUALIFIER}){{1,3}}"
 PHONE_TITLE = re.compile(f"({OWNER})?{PHONE}({OWNER})?|{OWNER}번호")
-RELATION_TITLE = re.compile(f"({OWNER})?{RELATION}")
-PERSON_TITLE = re.compile(f"{OWNER}({ANY_NAME}|명|person|details|info)?|{ANY_NAME}{OWNER}")
+RELATION_TITLE = re.compile(f"({OWNER})?(연락처)?{RELATION}")
+PERSON_TITLE = re.compile(
+    f"{OWNER}({ANY_NAME}|명|person|details|info)?|{ANY_NAME}{OWNER}|({OWNER})?연락처{ANY_NAME}"
+)
 LAST_NAME_TITLE = re.compile(f"({OWNER})?{LAST_NAME}({OWNER})?")
 ORDINAL = re.compile(r"(?<!\d)\d(?!\d)")
 

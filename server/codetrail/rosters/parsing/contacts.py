@@ -4,6 +4,8 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from django.utils.translation import gettext as _
+
 from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.rosters.parsing.contact_titles import CONTACT_PERSON, QUALIFIER
 from codetrail.rosters.parsing.headers import PHONE
@@ -33,7 +35,9 @@ def parse_contacts(
     """Return a contact for each distinct number, and append to `warnings` what is not one."""
     filled_groups = [cells for cells in cell_groups if cells.phone]
     if len(filled_groups) > MAX_PHONE_CELL_COUNT:
-        warnings.append(f"Only the first {MAX_PHONE_CELL_COUNT} phone columns are read.")
+        warnings.append(
+            _("Only the first %(limit)s phone columns are read.") % {"limit": MAX_PHONE_CELL_COUNT}
+        )
     contacts: dict[str, ContactValues] = {}
     for cells in filled_groups[:MAX_PHONE_CELL_COUNT]:
         for contact in _parse_cells(cells, region, warnings):
@@ -86,7 +90,11 @@ def _parse_label(label: str) -> tuple[str, str]:
 
 def _describe_invalid_number(text: str, region: str | None) -> str:
     if SCIENTIFIC_NOTATION.fullmatch(text):
-        return f"{quote_text(text)} has lost digits. Format the column as text and enter it again."
+        return _("%(text)s has lost digits. Format the column as text and enter it again.") % {
+            "text": quote_text(text)
+        }
     if region is None:
-        return f"{quote_text(text)} isn’t a phone number with + and a country code."
-    return f"{quote_text(text)} isn’t a phone number."
+        return _("%(text)s isn’t a phone number with + and a country code.") % {
+            "text": quote_text(text)
+        }
+    return _("%(text)s isn’t a phone number.") % {"text": quote_text(text)}

@@ -5,6 +5,7 @@ import unicodedata
 
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
+from django.utils.translation import gettext as _
 
 from codetrail.rosters.parsing.headers import STUDENT
 from codetrail.rosters.parsing.text import is_placeholder, quote_text
@@ -34,17 +35,20 @@ def parse_emails(cells: list[str], *, warnings: list[str]) -> list[str]:
         if all(map(_is_email, words)):
             emails += words
         else:
-            warnings.append(f"{quote_text(item)} isn’t an e-mail address.")
+            warnings.append(_("%(text)s isn’t an e-mail address.") % {"text": quote_text(item)})
     distinct_emails = list(dict.fromkeys(emails))
     if len(distinct_emails) > MAX_EMAIL_COUNT:
-        warnings.append(f"Only the first {MAX_EMAIL_COUNT} e-mail addresses are imported.")
+        warnings.append(
+            _("Only the first %(limit)s e-mail addresses are imported.")
+            % {"limit": MAX_EMAIL_COUNT}
+        )
     return distinct_emails[:MAX_EMAIL_COUNT]
 
 
 def _split_items(cell: str, warnings: list[str]) -> list[str]:
     text = MAILTO_LINK.sub(r"\1", unicodedata.normalize("NFKC", cell).lower())
     for match in STUDENT_EMAIL.finditer(text):
-        warnings.append(f"{quote_text(match[0])} isn’t a guardian’s address.")
+        warnings.append(_("%(text)s isn’t a guardian’s address.") % {"text": quote_text(match[0])})
     text = REMARK.sub(" ", STUDENT_EMAIL.sub(",", text)).translate(BRACKETS)
     items = SEPARATORS.split(NAMED_EMAIL.sub(r",\1,", text))
     return [item.strip() for item in items if not is_placeholder(item)]

@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from django.utils.translation import gettext as _
+
 from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.core.serializers import MIN_YEAR
 from codetrail.rosters.parsing.contacts import ContactValues, parse_contacts
@@ -58,25 +60,31 @@ def parse_entry(
 
 def _validate_name(name: str) -> None:
     if not name:
-        raise InvalidRowError("The name is missing.")
+        raise InvalidRowError(_("The name is missing."))
     if len(name) > MAX_NAME_LENGTH:
-        raise InvalidRowError(f"The name is longer than {MAX_NAME_LENGTH} characters.")
+        raise InvalidRowError(
+            _("The name is longer than %(limit)s characters.") % {"limit": MAX_NAME_LENGTH}
+        )
     # Spreadsheet errors, such as #REF!, start with a number sign.
     if name.startswith("#") or not any(character.isalpha() for character in name):
-        raise InvalidRowError(f"“{name}” isn’t a name.")
+        raise InvalidRowError(_("“%(name)s” isn’t a name.") % {"name": name})
 
 
 def _parse_birth_date(text: str, *, date_orders: Sequence[DateOrder], today: date) -> date:
     if not text:
-        raise InvalidRowError("The birth date is missing.")
+        raise InvalidRowError(_("The birth date is missing."))
     candidates = list_date_candidates(text, orders=date_orders)
     if not candidates and parse_date(text):
-        raise InvalidRowError(f"“{text}” isn’t in the same order as the other dates.")
+        raise InvalidRowError(
+            _("“%(text)s” isn’t in the same order as the other dates.") % {"text": text}
+        )
     if not candidates:
-        raise InvalidRowError(f"{quote_text(text)} isn’t a date. Write it like 14 March 2016.")
+        raise InvalidRowError(
+            _("%(text)s isn’t a date. Write it like 14 March 2016.") % {"text": quote_text(text)}
+        )
     birth_date = candidates[0].date
     if birth_date > today:
-        raise InvalidRowError(f"The birth date “{text}” is in the future.")
+        raise InvalidRowError(_("The birth date “%(text)s” is in the future.") % {"text": text})
     if birth_date.year <= MIN_YEAR:
-        raise InvalidRowError(f"The birth date “{text}” is too long ago.")
+        raise InvalidRowError(_("The birth date “%(text)s” is too long ago.") % {"text": text})
     return birth_date

@@ -1,40 +1,46 @@
+from django.utils.translation import gettext_lazy as _
+
 from codetrail.core.errors import InvalidInputError, PayloadTooLargeError
 
 
 class RosterTooLargeError(PayloadTooLargeError):
-    message = "This roster is larger than 5 MB. Remove pictures and other sheets, or split it."
+    message = _("This roster is larger than 5 MB. Remove pictures and other sheets, or split it.")
 
 
 class TooManyRowsError(InvalidInputError):
     code = "too_many_rows"
-    message = "This roster has more than 5,000 rows. Split it and import each part."
+    message = _("This roster has more than 5,000 rows. Split it and import each part.")
 
 
 class TooManyColumnsError(InvalidInputError):
     code = "too_many_columns"
-    message = "This roster has more than 100 columns. Remove the columns and sheets you don’t need."
+    message = _(
+        "This roster has more than 100 columns. Remove the columns and sheets you don’t need."
+    )
 
 
 class TooManyCellsError(InvalidInputError):
     code = "too_many_cells"
-    message = "This workbook spans more than 10 million cells. Copy the roster to a new workbook."
+    message = _(
+        "This workbook spans more than 10 million cells. Copy the roster to a new workbook."
+    )
 
 
 class WorkbookTooComplexError(InvalidInputError):
     code = "workbook_too_complex"
-    message = "This workbook has too many cells or styles. Copy the roster to a new workbook."
+    message = _("This workbook has too many cells or styles. Copy the roster to a new workbook.")
 
 
 class TooManySheetsError(InvalidInputError):
     code = "too_many_sheets"
-    message = "This workbook has more than 50 sheets. Save the roster in a file of its own."
+    message = _("This workbook has more than 50 sheets. Save the roster in a file of its own.")
 
 
 class UnreadableFileError(InvalidInputError):
     code = "unreadable_file"
-    message = (
-        "We can’t read this file. Save the roster as CSV or as an Excel workbook (.xlsx) "
-        "without a password."
+    message = _(
+        "We can’t read this file. Save the roster as CSV or as an Excel workbook (.xlsx)"
+        " without a password."
     )
 
 
@@ -43,15 +49,18 @@ class MalformedRowError(InvalidInputError):
 
     def __init__(self, *, row_number: int) -> None:
         super().__init__(
-            f"We can’t split row {row_number} into cells. Look for a stray quotation mark."
+            _("We can’t split row %(row_number)s into cells. Look for a stray quotation mark.")
+            % {"row_number": row_number}
         )
 
 
 class EmptyRosterError(InvalidInputError):
     code = "empty_roster"
-    message = "There are no students in this roster."
+    message = _("There are no students in this roster.")
 
 
 class NotARosterError(InvalidInputError):
     code = "not_a_roster"
-    message = "This doesn’t look like a roster. It needs a column of names and one of birth dates."
+    message = _(
+        "This doesn’t look like a roster. It needs a column of names and one of birth dates."
+    )

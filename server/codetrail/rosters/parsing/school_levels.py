@@ -1,5 +1,7 @@
 import re
 
+from django.utils.translation import gettext as _
+
 from codetrail.rosters.parsing.text import build_match_key, quote_text
 from codetrail.students.models import SchoolLevel
 
@@ -20,5 +22,7 @@ def parse_school_level(text: str, *, age: int, warnings: list[str]) -> SchoolLev
         if re.fullmatch(pattern, key):
             return school_level
     if key not in AMBIGUOUS_GRADES:
-        warnings.append(f"{quote_text(text)} isn’t a school level, so the age decides.")
+        warnings.append(
+            _("%(text)s isn’t a school level, so the age decides.") % {"text": quote_text(text)}
+        )
     return SchoolLevel.ELEMENTARY if age < MIDDLE_SCHOOL_AGE else SchoolLevel.MIDDLE

@@ -183,5 +183,5 @@ def _format_cell(value: object) -> str:
     if value is None:
         return ""
     if isinstance(value, datetime):
-        return f"{value.day} {value:%B %Y}"
+        return value.date().isoformat()
     return clean_text(str(value))

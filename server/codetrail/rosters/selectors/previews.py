@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 
+from django.utils.translation import gettext as _
+
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
 from codetrail.rosters.contact_plan import ContactPlanner
@@ -65,10 +67,10 @@ def get_roster_preview(
     tables = {table.sheet_name: table for table in find_tables(roster.sheets)}
     table = tables.get(options.sheet_name or next(iter(tables)))
     if table is None:
-        raise InvalidInputError("This file has no such sheet.")
+        raise InvalidInputError(_("This file has no such sheet."))
     fields = options.column_fields or assign_contact_fields(table, recognize_fields(table.titles))
     if len(fields) != len(table.titles):
-        raise InvalidInputError("The roster’s columns have changed. Choose the file again.")
+        raise InvalidInputError(_("The roster’s columns have changed. Choose the file again."))
 
     contact_columns = group_contact_columns(table.titles, fields)
     values = [

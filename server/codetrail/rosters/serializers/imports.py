@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import uuid4
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 from rest_framework.fields import empty
 
@@ -32,13 +33,13 @@ class RosterInputSerializer(serializers.Serializer):
         unique_values = [value for value in values if value not in REPEATABLE_FIELDS]
         if len(unique_values) != len(set(unique_values)):
             raise serializers.ValidationError(
-                "A name, birth date or school level can come from only one column."
+                _("A name, birth date or school level can come from only one column.")
             )
         return [RosterField(value) for value in values]
 
     def validate(self, data: dict[str, Any]) -> dict[str, Any]:
         if ("file" in data) == ("text" in data):
-            raise serializers.ValidationError("Either choose a file or paste cells.")
+            raise serializers.ValidationError(_("Either choose a file or paste cells."))
         return data
 
 

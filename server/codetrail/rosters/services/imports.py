@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import transaction
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import get_or_create_by_id
@@ -36,7 +37,7 @@ class ImportResult:
 
 class OutdatedPreviewError(ConflictError):
     code = "outdated_preview"
-    message = "Some of these students were just added or changed. Check the rows and try again."
+    message = _("Some of these students were just added or changed. Check the rows and try again.")
 
 
 @transaction.atomic
@@ -63,7 +64,9 @@ def import_roster(
     else:
         rows = [row for row in preview.rows if row.number in row_numbers]
 
-    totals, _ = get_or_create_by_id(academy.roster_imports.all(), id=import_id, academy=academy)
+    totals, _is_created = get_or_create_by_id(
+        academy.roster_imports.all(), id=import_id, academy=academy
+    )
     new_students = Student.objects.bulk_create(_list_students(rows, NEW_STUDENT_STATUSES))
     assign_student_numbers(academy_id=academy.id, students=new_students)
     changed_ids = [student.id for student in _list_students(rows, [RowStatus.CHANGED])]
@@ -85,9 +88,11 @@ def import_roster(
 
 def _check_importable(preview: RosterPreview, *, new_row_numbers: Collection[int]) -> None:
     if not preview.has_required_columns:
-        raise InvalidInputError("Choose the columns that hold the name and the birth date.")
+        raise InvalidInputError(_("Choose the columns that hold the name and the birth date."))
     if preview.ambiguous_date and not preview.rows:
-        raise InvalidInputError(f"Choose which date “{preview.ambiguous_date.text}” is.")
+        raise InvalidInputError(
+            _("Choose which date “%(text)s” is.") % {"text": preview.ambiguous_date.text}
+        )
     statuses = {row.status for row in preview.rows if row.number in new_row_numbers}
     if statuses & {RowStatus.DOUBTFUL, RowStatus.CHANGED}:
         raise OutdatedPreviewError

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.deletion import delete_rows
@@ -39,7 +40,7 @@ class GroupInvitationResult:
 
 class GuardianJoinedError(ConflictError):
     code = "guardian_joined"
-    message = "This guardian has already joined."
+    message = _("This guardian has already joined.")
 
 
 @transaction.atomic
@@ -62,7 +63,7 @@ def invite_group(
 def invite_guardian(*, student: Student, email: str) -> None:
     """Queue the invitation of `email` for `student`, for the first time or again."""
     delete_removals(student=student, email=email)
-    invitation, _ = student.invitations.get_or_create(
+    invitation, _is_created = student.invitations.get_or_create(
         email_hash=hash_guardian_email(email), defaults={"email": email}
     )
     send_invitation(invitation=invitation)

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.errors import AlreadyMemberError
 from codetrail.accounts.events import emit_academy_changed
@@ -28,7 +29,7 @@ def invite_staff_member(
     _check_not_member(academy=academy, email=email)
     INVITATION_LIMIT.record_attempt(str(academy.id))
     expires_at = timezone.now() + INVITATION_LIFETIME
-    invitation, _ = academy.staff_invitations.update_or_create(
+    invitation, _is_created = academy.staff_invitations.update_or_create(
         email=email, defaults={"display_name": display_name, "role": role, "expires_at": expires_at}
     )
     _queue_email(invitation)
@@ -88,9 +89,9 @@ def _check_not_member(*, academy: Academy, email: str) -> None:
     if member is None:
         return
     if member.role == Role.PARENT:
-        message = "This address belongs to a parent’s account. Use a different address."
+        message = _("This address belongs to a parent’s account. Use a different address.")
     else:
-        message = "This address is already on your staff list."
+        message = _("This address is already on your staff list.")
     raise InvalidInputError(fields={"email": message})
 
 

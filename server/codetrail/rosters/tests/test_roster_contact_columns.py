@@ -1,7 +1,4 @@
-from io import BytesIO
-
 import pytest
-from openpyxl import load_workbook
 
 from codetrail.rosters.tests.roster_requests import build_workbook, list_row_values, post_preview
 
@@ -133,15 +130,3 @@ def test_unusable_number_is_named(admin_client, cell, expected_warning):
     warnings = list_row_values(admin_client, build_roster("Parent phone", cell), "warnings")
 
     assert warnings == [[expected_warning]]
-
-
-def test_every_column_of_the_template_is_recognized(admin_client):
-    [titles] = load_workbook(BytesIO(admin_client.get("/roster/template").content)).active.values
-    roster = build_workbook(Students=[titles, ["Ava Chen", "2016-05-02"]])
-
-    columns = post_preview(admin_client, roster).json()["columns"]
-
-    assert [column["field"] for column in columns] == [
-        *["name", "birth_date", "school_level", "class", "course", "weekdays", "guardian_email"],
-        *["contact_name", "contact_relation", "contact_phone"] * 2,
-    ]

@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.http import HttpResponse
+from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
@@ -9,7 +10,7 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.core.request_limits import limit_previews
 from codetrail.core.validation import validate_body
-from codetrail.core.workbooks import WORKBOOK_RESPONSES, Sheet, build_workbook_response
+from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
 from codetrail.files.uploads import check_upload_size
 from codetrail.rosters.parsing.sheets import MAX_ROSTER_MEGABYTES, Roster, read_file, read_text
 from codetrail.rosters.selectors.previews import RosterOptions, get_roster_preview
@@ -20,29 +21,14 @@ from codetrail.rosters.serializers.imports import (
     RosterPreviewSerializer,
 )
 from codetrail.rosters.services.imports import import_roster
-
-TEMPLATE_TITLES = [
-    "Student name",
-    "Birth date",
-    "School level",
-    "Class",
-    "Course",
-    "Days",
-    "Guardian e-mail",
-    "Contact 1 name",
-    "Contact 1 relation",
-    "Contact 1 phone",
-    "Contact 2 name",
-    "Contact 2 relation",
-    "Contact 2 phone",
-]
+from codetrail.rosters.template_sheet import build_template_sheet
 
 
 class RosterTemplateView(APIView):
     @extend_schema(operation_id="get_roster_template", responses=WORKBOOK_RESPONSES)
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
-        sheet = Sheet("Students", TEMPLATE_TITLES, rows=[])
-        return build_workbook_response(file_name="roster-template.xlsx", sheets=[sheet])
+        sheets = [build_template_sheet()]
+        return build_workbook_response(file_name=_("roster-template.xlsx"), sheets=sheets)
 
 
 class RosterPreviewView(APIView):

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
@@ -42,7 +43,7 @@ class ContactInputSerializer(serializers.Serializer):
 
     def validate(self, data: dict[str, Any]) -> dict[str, Any]:
         if not data["name"] and not data["relation"]:
-            raise serializers.ValidationError({"name": "Enter a name or a relation."})
+            raise serializers.ValidationError({"name": _("Enter a name or a relation.")})
         return data
 
 

@@ -1,3 +1,4 @@
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.core.serializers import NameField, NonFutureDateField
@@ -17,8 +18,8 @@ class PaperConsentBatchSerializer(serializers.Serializer):
         min_length=1,
         max_length=MAX_BATCH_SIZE,
         error_messages={
-            "min_length": "Choose at least one student.",
-            "max_length": f"Choose up to {MAX_BATCH_SIZE} students at a time.",
+            "min_length": _("Choose at least one student."),
+            "max_length": _("Choose up to {max_length} students at a time."),
         },
     )
 

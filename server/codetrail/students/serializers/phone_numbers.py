@@ -1,4 +1,5 @@
 from django.utils import timezone
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.students.phone_numbers import (
@@ -37,5 +38,7 @@ def _get_current_region() -> str | None:
 
 def _build_error_message(region: str | None) -> str:
     if example := format_example_number(region):
-        return f"Enter a number like {example}, or start with + and the country code."
-    return "Enter the whole number, starting with + and the country code."
+        return _("Enter a number like %(example)s, or start with + and the country code.") % {
+            "example": example
+        }
+    return _("Enter the whole number, starting with + and the country code.")

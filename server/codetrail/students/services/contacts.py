@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.utils.translation import gettext as _
 
 from codetrail.core.advisory_locks import acquire_transaction_lock
 from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
@@ -77,7 +78,7 @@ def _get_contact_for_update(*, academy_id: UUID, contact_id: UUID) -> Contact:
     lock_contacts(academy_id=academy_id)
     contact = Contact.objects.filter(id=contact_id).first()
     if contact is None:
-        raise NotFoundError("This contact has been removed.")
+        raise NotFoundError(_("This contact has been removed."))
     return contact
 
 

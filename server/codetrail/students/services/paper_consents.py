@@ -5,6 +5,7 @@ from typing import TypedDict
 from uuid import UUID
 
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.events import emit_account_changed
 from codetrail.accounts.models import Academy
@@ -73,7 +74,7 @@ def add_paper_consents(
     student_ids = {item["student_id"] for item in consents}
     students = academy.students.in_bulk(student_ids)
     if len(students) < len(student_ids):
-        raise InvalidInputError("A student you chose is no longer available.")
+        raise InvalidInputError(_("A student you chose is no longer available."))
     paper_consents = [
         PaperConsent(
             student=students[item["student_id"]],

@@ -1,57 +1,73 @@
 {% extends "privacy/base.html" %}
+{% load i18n %}
 
-{% block title %}Delete your account{% endblock %}
-{% block heading %}Delete your account{% endblock %}
+{% block title %}{% translate "Delete your account" %}{% endblock %}
+{% block heading %}{% translate "Delete your account" %}{% endblock %}
 
 {% block content %}
 <section>
-  <h2>Parents</h2>
+  <h2>{% translate "Parents" %}</h2>
   <ol>
-    <li>Open the Codetrail app and go to <strong>Settings</strong>.</li>
-    <li>Tap <strong>Request data deletion</strong>.</li>
-    <li>Choose a child or your own account, and type DELETE to confirm.</li>
+    <li>{% translate "Open the Codetrail app and go to <strong>Settings</strong>." %}</li>
+    <li>{% translate "Tap <strong>Request data deletion</strong>." %}</li>
+    <li>{% translate "Choose a child or your own account, and type DELETE to confirm." %}</li>
   </ol>
   <p>
-    The academy answers within 30 days, and you get the outcome by e-mail. You can cancel until
-    then.
+    {% blocktranslate trimmed %}
+      The academy answers within 30 days, and you get the outcome by e-mail. You can cancel until
+      then.
+    {% endblocktranslate %}
   </p>
 </section>
 <section>
-  <h2>Staff, and accounts without an academy</h2>
+  <h2>{% translate "Staff, and accounts without an academy" %}</h2>
   <p>
-    Go to <strong>Settings</strong>, tap <strong>Delete account</strong> and type DELETE. This takes
-    effect at once. An academy’s last admin first appoints another admin, or deletes the academy.
+    {% blocktranslate trimmed %}
+      Go to <strong>Settings</strong>, tap <strong>Delete account</strong> and type DELETE. This
+      takes effect at once. An academy’s last admin first appoints another admin, or deletes the
+      academy.
+    {% endblocktranslate %}
   </p>
 </section>
 <section>
-  <h2>Without the app</h2>
+  <h2>{% translate "Without the app" %}</h2>
   <p>
-    Write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a> from the address you
-    sign in with, and say what you want deleted.
+    {% blocktranslate trimmed %}
+      Write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a> from the address you
+      sign in with, and say what you want deleted.
+    {% endblocktranslate %}
   </p>
 </section>
 <section>
-  <h2>What is deleted, and what is kept</h2>
+  <h2>{% translate "What is deleted, and what is kept" %}</h2>
   <ul>
     <li>
-      <strong>A child’s data:</strong> every record about the child, with its projects, photos,
-      messages, people to call, guardian links, consents, alerts and meeting notes. Any other
-      guardian is told, but not who asked.
+      {% blocktranslate trimmed %}
+        <strong>A child’s data:</strong> every record about the child, with its projects, photos,
+        messages, people to call, guardian links, consents, alerts and meeting notes. Any other
+        guardian is told, but not who asked.
+      {% endblocktranslate %}
     </li>
     <li>
-      <strong>A parent’s account:</strong> your name, e-mail address, phone number, passkeys,
-      consents, messages, meetings and alerts. Your child’s records stay unless you ask for their
-      deletion too.
+      {% blocktranslate trimmed %}
+        <strong>A parent’s account:</strong> your name, e-mail address, phone number, passkeys,
+        consents, messages, meetings and alerts. Your child’s records stay unless you ask for their
+        deletion too.
+      {% endblocktranslate %}
     </li>
     <li>
-      <strong>A staff account:</strong> your account, passkeys and meeting slots. Grades,
-      feedback, projects, messages and notices that you wrote stay, without an author.
+      {% blocktranslate trimmed %}
+        <strong>A staff account:</strong> your account, passkeys and meeting slots. Grades,
+        feedback, projects, messages and notices that you wrote stay, without an author.
+      {% endblocktranslate %}
     </li>
-    <li><strong>An academy:</strong> every account, record and file in it.</li>
+    <li>{% translate "<strong>An academy:</strong> every account, record and file in it." %}</li>
   </ul>
   <p>
-    Of a completed request, only its dates and status are kept. See the
-    <a href="privacy">privacy policy</a>.
+    {% blocktranslate trimmed %}
+      Of a completed request, only its dates and status are kept. See the
+      <a href="privacy?lang={{ language }}">privacy policy</a>.
+    {% endblocktranslate %}
   </p>
 </section>
 {% endblock %}

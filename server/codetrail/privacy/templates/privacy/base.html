@@ -1,5 +1,5 @@
-<!doctype html>
-<html lang="en">
+{% load i18n %}<!doctype html>
+<html lang="{{ language }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -29,9 +29,10 @@
         font-family: system-ui, sans-serif;
         line-height: 1.55;
         overflow-wrap: anywhere;
+        word-break: keep-all;
       }
       header {
-        padding: 32px 24px;
+        padding: 32px 24px 12px;
         border-radius: 0 0 32px 32px;
         background: linear-gradient(#0f2a4a, #061b33);
         color: #fffdf7;
@@ -44,6 +45,11 @@
         font-weight: 800;
         letter-spacing: 0.1em;
         text-transform: uppercase;
+      }
+      header a {
+        display: inline-block;
+        padding: 10px 12px;
+        color: #edc873;
       }
       h1 {
         margin: 0;
@@ -81,11 +87,18 @@
     <header>
       <p>Codetrail</p>
       <h1>{% block heading %}{% endblock %}</h1>
+      <nav>
+        {% for code, name in languages %}
+          {% if code != language %}
+            <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}">{{ name }}</a>
+          {% endif %}
+        {% endfor %}
+      </nav>
     </header>
     <main>
       {% block content %}{% endblock %}
       <section>
-        <h2>Contact</h2>
+        <h2>{% translate "Contact" context "heading of a public page" %}</h2>
         <p>{{ operator_name }}<br /><a href="mailto:{{ operator_email }}">{{ operator_email }}</a></p>
       </section>
     </main>
