@@ -1,16 +1,15 @@
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import languageNames from "./src/i18n/languageNames.json";
+import permissionPrompts from "./src/i18n/permissionPrompts.json";
 
 const APPLICATION_ID = "app.codetrail.mobile";
 // Each upload to a store needs a higher number.
 const BUILD_NUMBER = 3;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
-const CALENDAR_PERMISSION = "Codetrail adds the meetings that you choose to your calendar.";
-// App Store Connect requires a purpose string for each protected API that a linked library
-// references, even if the app never calls it (ITMS-90683).
-const UNUSED_PERMISSION = "Codetrail doesn’t use this access. You can refuse it.";
+const DEFAULT_PROMPTS = permissionPrompts.en;
 
 // The default is a reserved domain, so the app bundles without configuration but reaches no host.
 const apiUrl = process.env.API_URL ?? "https://api.codetrail.example";
@@ -24,6 +23,21 @@ const storeUrls = {
   android: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
 };
 
+// App Store Connect requires a purpose string for each protected API that a linked library
+// references, even if the app never calls it (ITMS-90683).
+function buildPurposeStrings(prompts: typeof DEFAULT_PROMPTS): Record<string, string> {
+  return {
+    NSCalendarsFullAccessUsageDescription: prompts.calendar,
+    NSCalendarsUsageDescription: prompts.calendar,
+    NSCalendarsWriteOnlyAccessUsageDescription: prompts.calendar,
+    NSCameraUsageDescription: prompts.camera,
+    NSFaceIDUsageDescription: prompts.faceId,
+    NSPhotoLibraryUsageDescription: prompts.photos,
+    NSRemindersFullAccessUsageDescription: prompts.unused,
+    NSRemindersUsageDescription: prompts.unused,
+  };
+}
+
 const config: ExpoConfig = {
   name: "Codetrail",
   slug: "codetrail",
@@ -32,6 +46,10 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/branding/icon.png",
+  // Android words its permission prompts itself.
+  locales: Object.fromEntries(
+    Object.entries(permissionPrompts).map(([language, prompts]) => [language, { ios: buildPurposeStrings(prompts) }]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
@@ -40,7 +58,7 @@ const config: ExpoConfig = {
     // The app uses only the system's encryption: TLS, the keychain and CryptoKit.
     config: { usesNonExemptEncryption: false },
     // expo-calendar omits this key with `writeOnlyAccess`, but still links the API.
-    infoPlist: { NSCalendarsFullAccessUsageDescription: CALENDAR_PERMISSION },
+    infoPlist: { NSCalendarsFullAccessUsageDescription: DEFAULT_PROMPTS.calendar },
     // The host must equal the server's PASSKEY_DOMAIN.
     associatedDomains: [`webcredentials:${new URL(apiUrl).hostname}`],
   },
@@ -73,28 +91,26 @@ const config: ExpoConfig = {
       "expo-calendar",
       {
         writeOnlyAccess: true,
-        writeOnlyCalendarPermission: CALENDAR_PERMISSION,
-        calendarPermission: CALENDAR_PERMISSION,
-        remindersPermission: UNUSED_PERMISSION,
+        writeOnlyCalendarPermission: DEFAULT_PROMPTS.calendar,
+        calendarPermission: DEFAULT_PROMPTS.calendar,
+        remindersPermission: DEFAULT_PROMPTS.unused,
       },
     ],
     [
       "expo-image-picker",
       {
-        photosPermission: "Codetrail uses the photos that you choose for a project or a notice.",
-        cameraPermission: "Codetrail uses the camera when you photograph a student’s project.",
+        photosPermission: DEFAULT_PROMPTS.photos,
+        cameraPermission: DEFAULT_PROMPTS.camera,
         microphonePermission: false,
       },
     ],
+    ["expo-localization", { supportedLocales: Object.keys(languageNames) }],
     [
       "expo-notifications",
       { icon: "./assets/branding/notification-icon.png", color: NAVY, defaultChannel: "alerts" },
     ],
     // react-native-passkeys checks for Face ID through LocalAuthentication.
-    [
-      "expo-secure-store",
-      { faceIDPermission: "Codetrail uses Face ID to sign you in with a passkey." },
-    ],
+    ["expo-secure-store", { faceIDPermission: DEFAULT_PROMPTS.faceId }],
     [
       "expo-splash-screen",
       { image: "./assets/branding/logo.png", imageWidth: 120, backgroundColor: NAVY },

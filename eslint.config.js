@@ -35,11 +35,14 @@ const TECHNICAL_STRINGS = {
     // A Day.js format that is the same in every language.
     "^(YYYY-MM|HH:mm$)",
     "^Bearer",
+    "^Codetrail$",
     // The keys of a Korean keyboard.
     "^[ㄱ-ㅣ ]+$",
+    // SVG path data and transforms.
+    "^(M[-\\d ]|translate\\()",
   ],
-  // The name of a nested route.
-  ignoreNames: ["screen"],
+  // SVG attributes, and the name of a nested route.
+  ignoreNames: ["d", "preserveAspectRatio", "transform", "screen"],
   ignoreFunctions: ["Error", "AxiosError", "*.navigate", "popToScreen", "replaceScreen"],
 };
 

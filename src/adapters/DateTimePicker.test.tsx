@@ -4,6 +4,7 @@ import { act, renderAsync } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
+import { useLanguageStore } from "@/state/languageStore";
 import { pressControl } from "@/testing/renderApp";
 import { lightTheme } from "@/theme";
 
@@ -54,6 +55,17 @@ test.each([
   await confirmDate(new Date(2017, 0, 2, 9, 5));
 
   expect(onConfirm.mock.calls).toEqual([[expectedValue]]);
+});
+
+test.each([
+  ["en", { android: { is24Hour: true }, ios: { locale: "en-GB" } }],
+  ["ko", { android: { is24Hour: false }, ios: { locale: "ko-KR" } }],
+])("the picker has the clock of language %s", async (chosenLanguage, expectedProps) => {
+  useLanguageStore.setState({ chosenLanguage });
+
+  await renderPicker("time", "16:00");
+
+  expect(getNativeProps()).toMatchObject(expectedProps[Platform.OS]);
 });
 
 test("dismissing the picker cancels", async () => {

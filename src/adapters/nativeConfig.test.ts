@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
 
+import languageNames from "@/i18n/languageNames.json";
+
 /** Evaluates app.config.ts with its plugins, as `expo prebuild` does. */
 function introspectConfig(environment: Record<string, string>) {
   const command = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
@@ -24,6 +26,10 @@ function listAndroidPermissions({ isRemoved }: { isRemoved: boolean }): string[]
     .sort();
 }
 
+function listPurposeKeys(strings: object): string[] {
+  return Object.keys(strings).filter((key) => key.endsWith("UsageDescription")).sort();
+}
+
 function getAndroidMetadata(name: string) {
   const elements = manifest.application[0]["meta-data"];
   return elements.find((element) => element.$["android:name"] === name).$;
@@ -36,9 +42,7 @@ test("an API_URL without TLS is refused", () => {
 });
 
 test("iOS has a purpose string for each protected API that a library links", () => {
-  const keys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
-
-  expect(keys.sort()).toEqual([
+  expect(listPurposeKeys(config.ios.infoPlist)).toEqual([
     "NSCalendarsFullAccessUsageDescription",
     "NSCalendarsUsageDescription",
     "NSCalendarsWriteOnlyAccessUsageDescription",
@@ -48,6 +52,18 @@ test("iOS has a purpose string for each protected API that a library links", () 
     "NSRemindersFullAccessUsageDescription",
     "NSRemindersUsageDescription",
   ]);
+});
+
+test.each(Object.keys(languageNames))("language %s has every iOS purpose string", (language) => {
+  expect(listPurposeKeys(config.locales[language].ios)).toEqual(listPurposeKeys(config.ios.infoPlist));
+});
+
+test("iOS offers each language in the app's system settings", () => {
+  expect(config.ios.infoPlist.CFBundleLocalizations).toEqual(Object.keys(languageNames));
+});
+
+test("Android offers a language choice in the app's system settings", () => {
+  expect(manifest.application[0].$["android:localeConfig"]).toBe("@xml/locales_config");
 });
 
 test("iOS uses the scene life cycle", () => {

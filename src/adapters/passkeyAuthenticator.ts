@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import Constants from "expo-constants";
 import { create, get, isSupported } from "react-native-passkeys";
 
@@ -17,14 +16,14 @@ const MISSING_BIOMETRICS_MESSAGE = /Biometrics must be enabled/;
 
 /** The system's passkey dialogs. A credential is null if the user cancels. */
 export interface PasskeyAuthenticator {
-  deviceName: string;
+  deviceName: string | undefined;
   isAvailable: () => Promise<boolean>;
   createCredential: (options: PasskeyRegistrationOptions) => Promise<PasskeyAttestation | null>;
   getCredential: (options: PasskeySignInOptions) => Promise<PasskeyAssertion | null>;
 }
 
 export const passkeyAuthenticator: PasskeyAuthenticator = {
-  deviceName: Constants.deviceName || t({ message: "Phone", context: "name of a device" }),
+  deviceName: Constants.deviceName,
   isAvailable: async () => isSupported(),
   createCredential: (options) => create(options).catch(handleNativeError),
   getCredential: (options) => get(options).catch(handleNativeError),

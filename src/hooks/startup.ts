@@ -13,10 +13,12 @@ import { restoreKioskSession } from "@/services/kioskSession";
 import { subscribeToMessageDrafts } from "@/services/messageDraftPersistence";
 import { restoreChosenLanguage, subscribeToLanguageChoice } from "@/services/languagePersistence";
 import { monitorPendingSignOuts } from "@/services/pendingSignOuts";
+import { invalidateAllQueries } from "@/services/queryClient";
 import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
 import { restoreSession } from "@/services/session";
-import { useLanguageStore } from "@/state/languageStore";
+import { closeConfirmation } from "@/state/confirmationStore";
+import { subscribeToLanguage, useLanguageStore } from "@/state/languageStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { fontAssets } from "@/theme";
 
@@ -37,6 +39,7 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [apiUrl, adapters]);
   usePhoneLanguage();
   useEffect(() => subscribeToLanguageChoice(), []);
+  useEffect(() => subscribeToLanguage(handleLanguageChange), []);
   useEffect(() => subscribeToQueryChanges(), []);
   useEffect(() => subscribeToDraftChanges(), []);
   useEffect(() => subscribeToMessageDrafts(), []);
@@ -50,6 +53,12 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [isReady]);
 
   return isReady;
+}
+
+/** An open dialog and the cached responses contain text in the previous language. */
+function handleLanguageChange(): void {
+  closeConfirmation();
+  void invalidateAllQueries();
 }
 
 function usePhoneLanguage(): void {

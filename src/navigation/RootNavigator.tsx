@@ -1,3 +1,4 @@
+import { LanguageBoundary } from "@/components/layout/LanguageBoundary";
 import { UpdateRequiredScreen } from "@/screens/app-errors/UpdateRequiredScreen";
 import { useConnectionStore } from "@/state/connectionStore";
 import { useSessionStore } from "@/state/sessionStore";
@@ -10,7 +11,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const isAppOutdated = useConnectionStore((state) => state.isAppOutdated);
   const isKiosk = useSessionStore((state) => state.kioskToken !== null);
   if (isAppOutdated) {
-    return <UpdateRequiredScreen />;
+    return <LanguageBoundary><UpdateRequiredScreen /></LanguageBoundary>;
   }
   if (isKiosk) {
     return <KioskNavigator />;

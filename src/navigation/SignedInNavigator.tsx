@@ -1,5 +1,6 @@
 import { Portal } from "react-native-paper";
 
+import { LanguageBoundary } from "@/components/layout/LanguageBoundary";
 import { AccountContext, useAccount } from "@/hooks/account";
 import { useFileCleanup } from "@/hooks/fileCleanup";
 import { useRealtimeConnection } from "@/hooks/realtime";
@@ -35,10 +36,10 @@ export function SignedInNavigator() {
   const { data: account, error, refetch } = useAccountQuery();
   const isPasskeyOfferOpen = useSessionStore((state) => state.isPasskeyOfferOpen);
   if (isPasskeyOfferOpen) {
-    return <PasskeyOfferScreen />;
+    return <LanguageBoundary><PasskeyOfferScreen /></LanguageBoundary>;
   }
   if (account === undefined) {
-    return <AccountLoadingScreen error={error} onRetry={() => void refetch()} />;
+    return <LanguageBoundary><AccountLoadingScreen error={error} onRetry={() => void refetch()} /></LanguageBoundary>;
   }
   return (
     <AccountContext value={account}>

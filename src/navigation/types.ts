@@ -38,7 +38,7 @@ export type TabRoutes = {
 };
 
 type EntryRoutes = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   EmailCode: { email: string };
   Welcome: undefined;
   Keypad: undefined;

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
@@ -18,6 +20,6 @@ export function createAbsenceReports(studentId: string, input: AbsenceReportInpu
 export function useWithdrawAbsenceReport(reportId: string) {
   return useActionMutation(
     () => api.withdrawAbsenceReport(reportId),
-    () => showSnackbar("Report withdrawn"),
+    () => showSnackbar(t`Report withdrawn`),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { queryOptions } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -36,7 +37,7 @@ export async function fetchHistoryEntry(studentId: string, { date, lesson_id }: 
   const { entries } = await api.getAttendanceHistory(studentId, { month: getMonth(date) });
   const entry = entries.find(({ day }) => day.lesson_id === lesson_id);
   if (entry === undefined) {
-    const message = "A colleague removed this day. To record it again, go back and add a day.";
+    const message = t`A colleague removed this day. To record it again, go back and add a day.`;
     throw new ApiError(404, { code: "not_found", message, fields: {} });
   }
   return entry;
@@ -73,6 +74,6 @@ export function useShareAttendanceWorkbook(onSuccess: () => void) {
   const { sharing } = useAdapters();
   return useActionMutation(async (month: string) => {
     const content = await downloadFile((options) => api.exportAttendance({ month }, options));
-    await sharing.shareFile(`attendance-${month}.xlsx`, content);
+    await sharing.shareFile(t`attendance-${month}.xlsx`, content);
   }, onSuccess);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useActionMutation } from "@/hooks/mutations";
@@ -40,9 +41,9 @@ export function useBookLesson(studentId: string, onSuccess: () => void) {
   return useActionMutation(
     (input: BookingInput) => api.bookLesson(studentId, input),
     ({ booking }) => {
-      const verb = booking.kind === "moved" ? "Moved to" : "Booked for";
-      showSnackbar(`${verb} ${formatDayAndTime(booking.starts_at)}`, {
-        label: "Undo",
+      const start = formatDayAndTime(booking.starts_at);
+      showSnackbar(booking.kind === "moved" ? t`Moved to ${start}` : t`Booked for ${start}`, {
+        label: t`Undo`,
         onPress: () => cancelBooking(booking),
       });
       onSuccess();
@@ -56,7 +57,7 @@ export function useConfirmedCancellation() {
   return (booking: Booking) =>
     requestConfirmation({
       ...describeCancellation(booking),
-      cancelLabel: "Keep it",
+      cancelLabel: t`Keep it`,
       isDestructive: true,
       onConfirm: () => cancelBooking(booking),
     });
@@ -66,36 +67,36 @@ export function useWaiveMakeup(makeup: Makeup) {
   const { mutate: undoWaiver } = useUndoMakeupWaiver(makeup);
   return useActionMutation(
     () => api.waiveMakeup(makeup.lesson_id, makeup.student_id),
-    () => showSnackbar("Make-up waived", { label: "Undo", onPress: () => undoWaiver() }),
+    () => showSnackbar(t`Make-up waived`, { label: t`Undo`, onPress: () => undoWaiver() }),
   );
 }
 
 export function useUndoMakeupWaiver(makeup: Makeup) {
   return useActionMutation(
     () => api.deleteMakeupWaiver(makeup.lesson_id, makeup.student_id),
-    () => showSnackbar("The lesson is back on the list"),
+    () => showSnackbar(t`The lesson is back on the list`),
   );
 }
 
 function useCancelBooking() {
   return useActionMutation(
     (booking: Booking) => api.cancelBooking(booking.id),
-    (_result, { kind }) => showSnackbar(kind === "moved" ? "Move undone" : "Booking cancelled"),
+    (_result, { kind }) => showSnackbar(kind === "moved" ? t`Move undone` : t`Booking cancelled`),
   );
 }
 
 function describeCancellation({ kind, starts_at, original_date }: Booking) {
-  const startText = formatDayAndTime(starts_at);
+  const start = formatDayAndTime(starts_at);
   if (kind === "moved" && original_date !== null) {
     return {
-      title: "Undo this move?",
-      message: `The lesson goes back from ${startText} to ${formatDay(original_date)}. Guardians in the app are told.`,
-      confirmLabel: "Undo move",
+      title: t`Undo this move?`,
+      message: t`The lesson goes back from ${start} to ${{ originalDay: formatDay(original_date) }}. Guardians in the app are told.`,
+      confirmLabel: t`Undo move`,
     };
   }
   return {
-    title: "Cancel this booking?",
-    message: `The student is no longer expected on ${startText}. Guardians in the app are told.`,
-    confirmLabel: "Cancel booking",
+    title: t`Cancel this booking?`,
+    message: t`The student is no longer expected on ${start}. Guardians in the app are told.`,
+    confirmLabel: t`Cancel booking`,
   };
 }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { type MutationKey, useIsMutating, useMutation } from "@tanstack/react-query";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
@@ -9,7 +10,6 @@ import { scheduleRefetch } from "@/services/refetchScheduler";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage } from "@/utils/apiError";
 import { formatTime } from "@/utils/dates";
-import { formatCount } from "@/utils/text";
 
 import { useExcuseSnackbar } from "./parentRequests";
 import { updateTodayRow } from "./today";
@@ -39,7 +39,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
     onMutate: () => void impactAsync(ImpactFeedbackStyle.Light),
     onSuccess(record, action) {
       updateTodayRow(record);
-      showUndoSnackbar(student.name, [record], { action, lessonId: record.lesson_id });
+      showUndoSnackbar([record], { action, lessonId: record.lesson_id }, (time) => describeCheckIn(action, student.name, time));
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
     onSettled: scheduleAttendanceRefetch,
@@ -55,21 +55,21 @@ export function useClassCheckIn(onSuccess: () => void) {
   const showUndoSnackbar = useUndoSnackbar();
   return useActionMutation(recordBatch, (records, batch) => {
     void impactAsync(ImpactFeedbackStyle.Light);
-    showUndoSnackbar(formatCount(records.length, "student"), records, batch);
+    showUndoSnackbar(records, batch, (time) => describeBatch(batch.action, records.length, time));
     onSuccess();
   });
 }
 
 export function useUndoCheckIn() {
   return useActionMutation(undoBatch, (_records, { action }) =>
-    showSnackbar(action === "arrival" ? "Arrival undone" : "Departure undone"),
+    showSnackbar(action === "arrival" ? t`Arrival undone` : t`Departure undone`),
   );
 }
 
 export function useSendMissingAlert(lessonId: string, student: NamedStudent) {
   return useActionMutation(
     () => api.sendMissingAlert(lessonId, student.id),
-    () => showSnackbar(`${student.name}’s guardians were told`),
+    () => showSnackbar(t`${{ name: student.name }}’s guardians were told`),
   );
 }
 
@@ -96,23 +96,33 @@ function useIsActionPending(mutationKey: MutationKey, action: CheckInAction): bo
 function useUndoSnackbar() {
   const { mutate: undoCheckIn } = useUndoCheckIn();
   return (
-    subject: string,
     records: AttendanceRecord[],
     { action, lessonId }: Omit<CheckInBatch, "studentIds">,
+    formatMessage: (time: string) => string,
   ) => {
     const [record] = records;
     const timestamp = action === "arrival" ? record?.arrived_at : record?.left_at;
     if (!record || !timestamp) {
-      showSnackbar("Another desk has already recorded this");
+      showSnackbar(t`Another desk has already recorded this`);
       return;
     }
     const studentIds = records.map(({ student_id }) => student_id);
-    const verb = action === "arrival" ? "arrived" : "left";
-    showSnackbar(`${subject} ${verb} at ${formatTime(timestamp)}`, {
-      label: "Undo",
+    showSnackbar(formatMessage(formatTime(timestamp)), {
+      label: t`Undo`,
       onPress: () => undoCheckIn({ action, lessonId, studentIds }),
     });
   };
+}
+
+function describeCheckIn(action: CheckInAction, name: string, time: string): string {
+  return action === "arrival" ? t`${name} arrived at ${time}` : t`${name} left at ${time}`;
+}
+
+function describeBatch(action: CheckInAction, studentCount: number, time: string): string {
+  if (action === "arrival") {
+    return plural(studentCount, { one: `# student arrived at ${time}`, other: `# students arrived at ${time}` });
+  }
+  return plural(studentCount, { one: `# student left at ${time}`, other: `# students left at ${time}` });
 }
 
 function recordBatch(batch: CheckInBatch & { wereOnTime: boolean }) {

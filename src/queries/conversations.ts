@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager, infiniteQueryOptions, useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -57,7 +58,7 @@ export function useConversationReadMarks(
 export function useRemoveMessage() {
   return useActionMutation(
     (messageId: string) => api.removeMessage(messageId),
-    () => showSnackbar("Your message is removed"),
+    () => showSnackbar(t`Your message is removed`),
   );
 }
 
@@ -68,8 +69,8 @@ export function useDismissConversation(key: ConversationKey) {
     (lastNumber: number) =>
       api.dismissConversation(key.studentId, key.parentId, { last_number: lastNumber }),
     () =>
-      showSnackbar("Marked as needing no answer", {
-        label: "Undo",
+      showSnackbar(t`Marked as needing no answer`, {
+        label: t`Undo`,
         onPress: () => undoDismissal(),
       }),
   );
@@ -78,7 +79,7 @@ export function useDismissConversation(key: ConversationKey) {
 export function useUndoDismissal({ studentId, parentId }: ConversationKey) {
   return useActionMutation(
     () => api.undoConversationDismissal(studentId, parentId),
-    () => showSnackbar("Mark removed"),
+    () => showSnackbar(t`Mark removed`),
   );
 }
 

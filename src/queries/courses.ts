@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import * as api from "@/services/generated/api";
@@ -41,11 +43,11 @@ export function updateCourse(courseId: string, input: CourseEdit) {
 }
 
 export function useArchiveCourse() {
-  return useActionMutation(api.archiveCourse, () => showSnackbar("Course archived"));
+  return useActionMutation(api.archiveCourse, () => showSnackbar(t`Course archived`));
 }
 
 export function useRestoreCourse() {
-  return useActionMutation(api.restoreCourse, () => showSnackbar("Course restored"));
+  return useActionMutation(api.restoreCourse, () => showSnackbar(t`Course restored`));
 }
 
 export function createUnits(courseId: string, units: NewUnit[]) {
@@ -63,11 +65,11 @@ export function reorderUnits(courseId: string, order: UnitOrder) {
 export function useArchiveUnit(onArchived: () => void) {
   const restoreUnit = useRestoreUnit();
   return useActionMutation(api.archiveUnit, (_, unitId) => {
-    showSnackbar("Unit archived", { label: "Undo", onPress: () => restoreUnit.mutate(unitId) });
+    showSnackbar(t`Unit archived`, { label: t`Undo`, onPress: () => restoreUnit.mutate(unitId) });
     onArchived();
   });
 }
 
 export function useRestoreUnit() {
-  return useActionMutation(api.restoreUnit, () => showSnackbar("Unit restored"));
+  return useActionMutation(api.restoreUnit, () => showSnackbar(t`Unit restored`));
 }

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
@@ -16,10 +18,10 @@ import { selectChild, useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
 
-const PHOTO_ANSWER_MESSAGES: Record<PhotoConsentInputAnswer, string> = {
-  agree: "You have allowed project photos.",
-  refuse: "No photos will be added.",
-  skip: "You can allow photos later in Settings.",
+const PHOTO_ANSWER_MESSAGES: Record<PhotoConsentInputAnswer, MessageDescriptor> = {
+  agree: msg`You have allowed project photos.`,
+  refuse: msg`No photos will be added.`,
+  skip: msg`You can allow photos later in Settings.`,
 };
 
 /** Links the code's child to the account and selects that child. */
@@ -57,7 +59,7 @@ export function useAnswerPhotoConsent(
     },
     () => {
       onSuccess?.();
-      showSnackbar(PHOTO_ANSWER_MESSAGES[answer]);
+      showSnackbar(t(PHOTO_ANSWER_MESSAGES[answer]));
     },
   );
 }
@@ -68,7 +70,7 @@ export function useWithdrawConsent(studentId: string) {
       await api.withdrawConsent(studentId);
       await updateCachedChild(studentId, { consent_status: "withdrawn", has_paper_consent: false });
     },
-    () => showSnackbar("You have withdrawn your consent."),
+    () => showSnackbar(t`You have withdrawn your consent.`),
   );
 }
 
@@ -78,7 +80,7 @@ export function useEndPaperConsent(studentId: string) {
       await api.removePaperConsent(studentId);
       await updateCachedChild(studentId, { has_paper_consent: false });
     },
-    () => showSnackbar("The paper consent has ended."),
+    () => showSnackbar(t`The paper consent has ended.`),
   );
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 
@@ -61,7 +62,7 @@ export function useGradeHistoryQuery({ classId, studentId }: GradeHistoryFilter)
 }
 
 export function useDeleteGradeEntry() {
-  return useActionMutation(deleteGradeEntry, () => showSnackbar("Entry deleted"));
+  return useActionMutation(deleteGradeEntry, () => showSnackbar(t`Entry deleted`));
 }
 
 function deleteGradeEntry({ class_id, date, student_id, revision }: GradeEntry) {

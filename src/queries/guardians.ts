@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
@@ -21,13 +22,13 @@ export function useCreateInviteCode(studentId: string, onCreated: (code: InviteC
 export function useRevokeInviteCode() {
   return useActionMutation(
     (inviteCodeId: string) => api.revokeInviteCode(inviteCodeId),
-    () => showSnackbar("Code revoked"),
+    () => showSnackbar(t`Code revoked`),
   );
 }
 
 export function useUnlinkGuardian(guardianLinkId: string) {
   return useActionMutation(
     () => api.unlinkGuardian(guardianLinkId),
-    () => showSnackbar("Guardian removed"),
+    () => showSnackbar(t`Guardian removed`),
   );
 }

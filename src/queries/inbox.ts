@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
@@ -63,7 +64,7 @@ export function useMarkAlertRead() {
 export function useMarkInboxRead() {
   return useActionMutation(
     () => api.markInboxRead(),
-    () => showSnackbar("All marked as read"),
+    () => showSnackbar(t`All marked as read`),
   );
 }
 

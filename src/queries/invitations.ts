@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { infiniteQueryOptions } from "@tanstack/react-query";
 
 import { performWrite, useActionMutation } from "@/hooks/mutations";
@@ -7,7 +8,7 @@ import * as api from "@/services/generated/api";
 import type { GroupInvitationInput, GuardianInvitation } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isClientError } from "@/utils/apiError";
-import { formatCount, formatNumber } from "@/utils/text";
+import { formatNumber } from "@/utils/text";
 
 export type InvitationFilter = "not_delivered" | "waiting";
 
@@ -40,13 +41,21 @@ export function useInviteGroup(onSuccess?: () => void) {
   return useActionMutation(
     (input: GroupInvitationInput) => api.inviteGuardianGroup(input),
     ({ guardian_count: guardianCount, over_limit_count: overLimitCount }) => {
-      const message = `Sending ${formatCount(guardianCount - overLimitCount, "invitation")}`;
-      showSnackbar(
-        overLimitCount > 0 ? `${message} now, and ${formatNumber(overLimitCount)} later` : message,
-      );
+      showSnackbar(describeSending(guardianCount - overLimitCount, overLimitCount));
       onSuccess?.();
     },
   );
+}
+
+function describeSending(invitationCount: number, overLimitCount: number): string {
+  if (overLimitCount === 0) {
+    return plural(invitationCount, { one: "Sending # invitation", other: "Sending # invitations" });
+  }
+  const delayedCount = formatNumber(overLimitCount);
+  return plural(invitationCount, {
+    one: `Sending # invitation now, and ${delayedCount} later`,
+    other: `Sending # invitations now, and ${delayedCount} later`,
+  });
 }
 
 export function inviteGuardian(studentId: string, email: string): Promise<void> {
@@ -56,13 +65,13 @@ export function inviteGuardian(studentId: string, email: string): Promise<void> 
 export function useSendInvitation({ id, email }: GuardianInvitation) {
   return useActionMutation(
     () => api.sendGuardianInvitation(id),
-    () => showSnackbar(`We’ll send the invitation to ${email}`),
+    () => showSnackbar(t`We’ll send the invitation to ${email}`),
   );
 }
 
 export function useRevokeInvitation(invitationId: string) {
   return useActionMutation(
     () => api.revokeGuardianInvitation(invitationId),
-    () => showSnackbar("Invitation removed"),
+    () => showSnackbar(t`Invitation removed`),
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
@@ -35,18 +37,18 @@ export function renameKiosk(kioskId: string, edit: KioskEdit) {
 
 export function useResumeKiosk(onResumed: () => void) {
   return useActionMutation(api.resumeKiosk, () => {
-    showSnackbar("The keypad works again within a few seconds");
+    showSnackbar(t`The keypad works again within a few seconds`);
     onResumed();
   });
 }
 
 export function useRevokeKiosk() {
-  return useActionMutation(api.revokeKiosk, () => showSnackbar("Kiosk revoked"));
+  return useActionMutation(api.revokeKiosk, () => showSnackbar(t`Kiosk revoked`));
 }
 
 export function useReplaceStudentNumber(studentId: string) {
   return useActionMutation(
     (number: string | null) => api.replaceStudentNumber(studentId, { replaced_number: number }),
-    ({ number }) => showSnackbar(`The new number is ${number}`),
+    ({ number }) => showSnackbar(t`The new number is ${number}`),
   );
 }

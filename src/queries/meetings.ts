@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -15,10 +17,10 @@ import type {
 } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 
-const CALENDAR_MESSAGES: Record<CalendarResult, string> = {
-  added: "Added to your calendar",
-  denied: "Calendar access is off. Allow it in your phone’s settings to add this meeting.",
-  unavailable: "We couldn’t add this meeting. Check that your phone has a calendar set up.",
+const CALENDAR_MESSAGES: Record<CalendarResult, MessageDescriptor> = {
+  added: msg`Added to your calendar`,
+  denied: msg`Calendar access is off. Allow it in your phone’s settings to add this meeting.`,
+  unavailable: msg`We couldn’t add this meeting. Check that your phone has a calendar set up.`,
 };
 
 export function useMeetingAlertsQuery(studentId: string) {
@@ -53,17 +55,17 @@ export function offerMeetingSlots(offer: MeetingOffer) {
 }
 
 export function useCancelOwnMeeting() {
-  return useActionMutation(api.cancelOwnMeeting, () => showSnackbar("Meeting cancelled"));
+  return useActionMutation(api.cancelOwnMeeting, () => showSnackbar(t`Meeting cancelled`));
 }
 
 export function useRemoveMeetingSlot() {
-  return useActionMutation(api.removeMeetingSlot, () => showSnackbar("Slot removed"));
+  return useActionMutation(api.removeMeetingSlot, () => showSnackbar(t`Slot removed`));
 }
 
 export function useConfirmMeeting() {
   return useActionMutation(
     (meeting: Meeting) => api.confirmMeeting(meeting.id, buildDecision(meeting)),
-    () => showSnackbar("Meeting confirmed"),
+    () => showSnackbar(t`Meeting confirmed`),
   );
 }
 
@@ -71,7 +73,7 @@ export function useCancelMeeting() {
   return useActionMutation(
     (meeting: Meeting) => api.cancelMeeting(meeting.id, buildDecision(meeting)),
     (savedMeeting) =>
-      showSnackbar(savedMeeting.is_declined ? "Request declined" : "Meeting cancelled"),
+      showSnackbar(savedMeeting.is_declined ? t`Request declined` : t`Meeting cancelled`),
   );
 }
 
@@ -82,13 +84,13 @@ export function useAddMeetingToCalendar() {
     // The event names no child, because calendars are often shared or synchronized.
     mutationFn: (meeting: Meeting) =>
       calendar.addEvent({
-        title: `Parent–teacher meeting with ${meeting.teacher_name}`,
+        title: t`Parent–teacher meeting with ${{ teacher: meeting.teacher_name }}`,
         location: academy.name,
         startDate: new Date(meeting.starts_at),
         endDate: new Date(meeting.ends_at),
       }),
-    onSuccess: (result) => showSnackbar(CALENDAR_MESSAGES[result]),
-    onError: () => showSnackbar(CALENDAR_MESSAGES.unavailable),
+    onSuccess: (result) => showSnackbar(t(CALENDAR_MESSAGES[result])),
+    onError: () => showSnackbar(t(CALENDAR_MESSAGES.unavailable)),
   });
 }
 

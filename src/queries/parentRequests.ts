@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { infiniteQueryOptions } from "@tanstack/react-query";
 
 import { useActionMutation } from "@/hooks/mutations";
@@ -30,8 +31,8 @@ export function useExcuseLessons(student: NamedStudent) {
 export function useExcuseSnackbar(student: NamedStudent) {
   const { mutate: undoExcuses } = useUndoExcuses(student.id);
   return (lessonIds: string[]) =>
-    showSnackbar(`${student.name} is excused`, {
-      label: "Undo",
+    showSnackbar(t`${{ name: student.name }} is excused`, {
+      label: t`Undo`,
       onPress: () => undoExcuses(lessonIds),
     });
 }
@@ -39,13 +40,13 @@ export function useExcuseSnackbar(student: NamedStudent) {
 export function useUndoExcuses(studentId: string) {
   return useActionMutation(
     (lessonIds: string[]) => api.undoExcuses(studentId, { lesson_ids: lessonIds }),
-    () => showSnackbar("Excuse undone"),
+    () => showSnackbar(t`Excuse undone`),
   );
 }
 
 export function useDeclineReports(studentId: string) {
   return useActionMutation(
     (lessonIds: string[]) => api.declineAbsenceReports(studentId, { lesson_ids: lessonIds }),
-    () => showSnackbar("The absence stays unexcused"),
+    () => showSnackbar(t`The absence stays unexcused`),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -11,12 +12,6 @@ import { closePasskeyOffer } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
 
-const CREATION_FAILURE_MESSAGE =
-  "This phone couldn’t add a passkey. It may already have one, or need a screen lock.";
-const MISSING_BIOMETRICS_MESSAGE =
-  "Passkeys need Face ID or Touch ID. Turn it on in your iPhone’s Settings, or use e-mail codes.";
-const SIGN_IN_FAILURE_MESSAGE =
-  "We couldn’t find a passkey on this phone. Sign in with an e-mail code, then add one in Settings.";
 
 export function usePasskeysQuery() {
   return useScreenQuery({ queryKey: ["passkeys"], queryFn: () => api.listPasskeys() });
@@ -29,15 +24,15 @@ export function useAddPasskey() {
     onSuccess(passkey) {
       if (passkey !== null) {
         closePasskeyOffer();
-        showSnackbar("Passkey added");
+        showSnackbar(t`Passkey added`);
       }
     },
-    onError: (error) => showSnackbar(describeFailure(error, CREATION_FAILURE_MESSAGE)),
+    onError: (error) => showSnackbar(describeFailure(error, t`This phone couldn’t add a passkey. It may already have one, or need a screen lock.`)),
   });
 }
 
 export function useDeletePasskey() {
-  return useActionMutation(api.deletePasskey, () => showSnackbar("Passkey removed"));
+  return useActionMutation(api.deletePasskey, () => showSnackbar(t`Passkey removed`));
 }
 
 export function usePasskeySignIn() {
@@ -54,13 +49,13 @@ export function usePasskeySignIn() {
     signIn: () => mutate(),
     isPending,
     isUnreachable: isUnreachableError(error),
-    errorMessage: error && describeFailure(error, SIGN_IN_FAILURE_MESSAGE),
+    errorMessage: error && describeFailure(error, t`We couldn’t find a passkey on this phone. Sign in with an e-mail code, then add one in Settings.`),
   };
 }
 
 function describeFailure(error: Error, authenticatorMessage: string): string {
   if (error instanceof MissingBiometricsError) {
-    return MISSING_BIOMETRICS_MESSAGE;
+    return t`Passkeys need Face ID or Touch ID. Turn it on in your iPhone’s Settings, or use e-mail codes.`;
   }
   return error instanceof ApiError ? getErrorMessage(error) : authenticatorMessage;
 }

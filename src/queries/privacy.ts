@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -38,7 +39,7 @@ export function createDeletionRequest(input: DeletionRequestInput): Promise<Dele
 export function useCancelDeletionRequest(requestId: string) {
   return useActionMutation(
     () => api.cancelDeletionRequest(requestId),
-    () => showSnackbar("Request cancelled"),
+    () => showSnackbar(t`Request cancelled`),
   );
 }
 
@@ -66,7 +67,7 @@ export function useDeleteAccount(): (confirmation: string) => Promise<void> {
   return async (confirmation) => {
     await api.deleteAccount({ confirmation });
     await endSession(adapters);
-    showSnackbar("Your account has been deleted.");
+    showSnackbar(t`Your account has been deleted.`);
   };
 }
 
@@ -75,7 +76,7 @@ export function useDeleteAcademy(): (confirmation: string) => Promise<void> {
   return async (confirmation) => {
     await api.deleteAcademy({ confirmation });
     await endSession(adapters);
-    showSnackbar("The academy has been deleted.");
+    showSnackbar(t`The academy has been deleted.`);
   };
 }
 
@@ -85,7 +86,7 @@ export function useShareChildData(child: Child) {
   return useMutation({
     async mutationFn() {
       const content = await downloadFile((options) => api.exportChildData(child.id, options));
-      await sharing.shareFile(`Codetrail - ${child.name}.xlsx`, content);
+      await sharing.shareFile(t`Codetrail - ${{ name: child.name }}.xlsx`, content);
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { PickedPhoto } from "@/adapters/photoPicker";
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { createFeedOptions, useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
@@ -47,7 +49,7 @@ export function saveProject(
 export function useDeleteProject(projectId: string, onDeleted: () => void) {
   return useActionMutation(
     () => api.deleteProject(projectId).then(onDeleted),
-    () => showSnackbar("Project deleted"),
+    () => showSnackbar(t`Project deleted`),
   );
 }
 

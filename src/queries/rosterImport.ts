@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -44,6 +45,6 @@ export function useImportRoster(
 export function useShareRosterTemplate() {
   const { sharing } = useAdapters();
   return useActionMutation(async () => {
-    await sharing.shareFile("Codetrail roster.xlsx", await downloadFile(api.getRosterTemplate));
+    await sharing.shareFile(t`Codetrail roster.xlsx`, await downloadFile(api.getRosterTemplate));
   });
 }

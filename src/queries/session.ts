@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -22,7 +23,7 @@ export function requestEmailCode(email: string, purpose?: EmailCodeRequestPurpos
 export function useResendEmailCode(purpose: EmailCodeRequestPurpose) {
   return useActionMutation(
     (email: string) => requestEmailCode(email, purpose),
-    () => showSnackbar("We sent you a new code."),
+    () => showSnackbar(t`We sent you a new code.`),
   );
 }
 
@@ -56,8 +57,8 @@ export function useSignOutOtherDevices() {
     (_, { deletes_passkeys }) =>
       showSnackbar(
         deletes_passkeys
-          ? "Your other phones are signed out, and your passkeys are removed"
-          : "Your other phones are signed out",
+          ? t`Your other phones are signed out, and your passkeys are removed`
+          : t`Your other phones are signed out`,
       ),
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { performWrite, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { updateCachedAccount } from "@/services/account";
@@ -17,7 +19,7 @@ export function useUpdateStaffMember(userId: string, onUpdated: () => void) {
   return useActionMutation(
     (input: StaffMemberInput) => api.updateStaffMember(userId, input),
     (member) => {
-      showSnackbar(`${member.display_name}’s access was changed`);
+      showSnackbar(t`${{ name: member.display_name }}’s access was changed`);
       onUpdated();
     },
   );
@@ -29,14 +31,14 @@ export function inviteStaffMember(input: StaffInvitationInput) {
 
 export function useResendStaffInvitation(onSent: () => void) {
   return useActionMutation(api.resendStaffInvitation, () => {
-    showSnackbar("We’ll send the invitation again");
+    showSnackbar(t`We’ll send the invitation again`);
     onSent();
   });
 }
 
 export function useRevokeStaffInvitation(onRevoked: () => void) {
   return useActionMutation(api.revokeStaffInvitation, () => {
-    showSnackbar("Invitation revoked");
+    showSnackbar(t`Invitation revoked`);
     onRevoked();
   });
 }
@@ -56,5 +58,5 @@ export function useAcceptStaffInvitation() {
 }
 
 export function useDeclineStaffInvitation() {
-  return useActionMutation(api.declineStaffInvitation, () => showSnackbar("Invitation declined"));
+  return useActionMutation(api.declineStaffInvitation, () => showSnackbar(t`Invitation declined`));
 }

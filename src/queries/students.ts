@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { infiniteQueryOptions, keepPreviousData, useMutation } from "@tanstack/react-query";
 
 import { useDebouncedValue } from "@/hooks/debounce";
@@ -93,7 +94,7 @@ export { archiveStudent, restoreStudent } from "@/services/generated/api";
 export function useDeleteStudent({ id, name }: Student, onDeleted: () => void) {
   return useActionMutation(
     () => api.deleteStudent(id).then(onDeleted),
-    () => showSnackbar(`${name} deleted`),
+    () => showSnackbar(t`${name} deleted`),
   );
 }
 
@@ -108,6 +109,6 @@ export function addPaperConsent(studentId: string, input: PaperConsentInput): Pr
 export function useRemovePaperConsent(studentId: string) {
   return useActionMutation(
     () => api.removePaperConsent(studentId),
-    () => showSnackbar("Paper consent ended"),
+    () => showSnackbar(t`Paper consent ended`),
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { PasskeyAuthenticator } from "@/adapters/passkeyAuthenticator";
 
 import * as api from "./generated/api";
@@ -24,7 +26,8 @@ export async function claimPasskeyOffer(
 export async function createPasskey(authenticator: PasskeyAuthenticator): Promise<Passkey | null> {
   const options = await api.createPasskeyRegistrationOptions();
   const credential = await authenticator.createCredential(options);
-  return credential && api.registerPasskey({ name: authenticator.deviceName, credential });
+  const name = authenticator.deviceName || t({ message: "Phone", context: "name of a device" });
+  return credential && api.registerPasskey({ name, credential });
 }
 
 /** Returns null if the user cancels. */

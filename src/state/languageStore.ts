@@ -29,6 +29,15 @@ export function useLanguage(): Language {
   return useLanguageStore(selectLanguage);
 }
 
+/** Returns a function that unsubscribes. */
+export function subscribeToLanguage(listener: () => void): () => void {
+  return useLanguageStore.subscribe((sources, previousSources) => {
+    if (selectLanguage(sources) !== selectLanguage(previousSources)) {
+      listener();
+    }
+  });
+}
+
 function selectLanguage(sources: LanguageSources): Language {
   const { kioskLanguage, chosenLanguage, phoneLanguage } = sources;
   return kioskLanguage ?? chosenLanguage ?? phoneLanguage ?? DEFAULT_LANGUAGE;

@@ -7,6 +7,7 @@ import { queryClient } from "@/services/queryClient";
 import { apiServer, mockOperation } from "./apiServer";
 import { closeApp } from "./appState";
 import { setFontScale } from "./fontScale";
+import { storeChosenLanguage } from "./language";
 import { startSocketServer, stopSocketServer } from "./socketServer";
 
 // With a cold transform cache, a wait can include the compilation of lazily required modules.
@@ -47,6 +48,7 @@ afterEach(async () => {
   queryClient.clear();
   await closeApp();
   await clearEncryptedStorage();
+  await storeChosenLanguage(null);
   apiServer.resetHandlers();
   expect(consoleMessages).toEqual([]);
 });

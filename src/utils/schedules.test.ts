@@ -1,3 +1,5 @@
+import { useLanguageStore } from "@/state/languageStore";
+
 import { formatSchedule } from "./schedules";
 
 test.each([
@@ -5,4 +7,10 @@ test.each([
   [[1, 2, 3, 4, 5, 6, 7], "Every day · 16:00 – 18:00"],
 ])("weekdays %j are formatted as %s", (weekdays, expectedText) => {
   expect(formatSchedule({ weekdays, start_time: "16:00", end_time: "18:00" })).toBe(expectedText);
+});
+
+test("a schedule follows the language", () => {
+  useLanguageStore.setState({ chosenLanguage: "ko" });
+
+  expect(formatSchedule({ weekdays: [1, 7], start_time: "16:00", end_time: "18:00" })).toBe("월, 일 · 오후 4:00~6:00");
 });

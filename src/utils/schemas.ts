@@ -43,6 +43,7 @@ export const phoneNumberSchema = z
 export function createCodeSchema(length: number, lengthMessage: string) {
   return z
     .string()
+    .normalize("NFKC")
     .overwrite((code) => code.replace(/[\s-]/g, ""))
     .length(length, lengthMessage);
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -11,12 +13,12 @@ export function GuardianPaperConsentRow({ child }: { child: Child }) {
 
   function confirmEnding() {
     requestConfirmation({
-      title: "End the paper consent?",
+      title: t`End the paper consent?`,
       message: prependRecordingRule(
         child,
-        "The records are kept, and consent given in the app does not change.",
+        t`The records are kept, and consent given in the app does not change.`,
       ),
-      confirmLabel: "End paper consent",
+      confirmLabel: t`End paper consent`,
       isDestructive: true,
       onConfirm: endPaperConsent.mutate,
     });
@@ -25,12 +27,12 @@ export function GuardianPaperConsentRow({ child }: { child: Child }) {
   return (
     <ListRow
       leading={<IconTile icon="file-sign" />}
-      title="Paper consent on file"
-      description="A signed form lets staff record attendance and grades."
+      title={t`Paper consent on file`}
+      description={t`A signed form lets staff record attendance and grades.`}
       trailing={
         <Button
-          label="End"
-          aria-label={`End paper consent for ${child.name}`}
+          label={t({ message: "End", context: "end a consent" })}
+          aria-label={t`End paper consent for ${{ name: child.name }}`}
           variant="secondary"
           isCompact
           requiresConnection

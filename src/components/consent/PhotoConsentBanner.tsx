@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
@@ -16,8 +17,8 @@ export function PhotoConsentBanner({ child }: { child: Child }) {
       <Banner
         tone="info"
         icon="camera-off-outline"
-        message="Photos are hidden unless you allow them."
-        action={{ label: "Review", onPress: () => setIsSheetOpen(true) }}
+        message={t`Photos are hidden unless you allow them.`}
+        action={{ label: t({ message: "Review", context: "read the consent terms" }), onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && <PhotoConsentSheet child={child} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -23,21 +24,21 @@ export function PhotoConsentSheet({ child, onClose }: PhotoConsentSheetProps) {
 
   function confirmWithdrawal() {
     requestConfirmation({
-      title: `Stop photos of ${child.name}?`,
+      title: t`Stop photos of ${{ name: child.name }}?`,
       message:
-        "No more photos are added. The academy keeps the earlier ones, but they leave this phone and you no longer see them. You can allow photos again later.",
-      confirmLabel: "Stop photos",
+        t`No more photos are added. The academy keeps the earlier ones, but they leave this phone and you no longer see them. You can allow photos again later.`,
+      confirmLabel: t`Stop photos`,
       isDestructive: true,
       onConfirm: () => refusal.mutate(),
     });
   }
 
   return (
-    <Sheet overline={child.name} title="Project photos" onClose={onClose}>
+    <Sheet overline={child.name} title={t`Project photos`} onClose={onClose}>
       <PhotoConsentTerms childName={child.name} />
       {hadAgreed ? (
         <Button
-          label="Stop photos"
+          label={t`Stop photos`}
           variant="danger"
           requiresConnection
           isLoading={refusal.isPending}
@@ -46,7 +47,7 @@ export function PhotoConsentSheet({ child, onClose }: PhotoConsentSheetProps) {
       ) : (
         <Row wraps>
           <Button
-            label="No photos"
+            label={t`No photos`}
             variant="secondary"
             requiresConnection
             disabled={agreement.isPending}
@@ -55,7 +56,7 @@ export function PhotoConsentSheet({ child, onClose }: PhotoConsentSheetProps) {
             onPress={() => refusal.mutate()}
           />
           <Button
-            label="Allow photos"
+            label={t`Allow photos`}
             requiresConnection
             disabled={refusal.isPending}
             isLoading={agreement.isPending}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -10,18 +12,18 @@ export function PhotoConsentTerms({ childName }: { childName: string }) {
     <ListCard>
       <ListRow
         leading={<IconTile icon="camera-outline" />}
-        title="What teachers photograph"
-        description={`Projects that ${firstName} builds in class. ${firstName} may be in the picture.`}
+        title={t`What teachers photograph`}
+        description={t`Projects that ${firstName} builds in class. ${firstName} may be in the picture.`}
       />
       <ListRow
         leading={<IconTile icon="lock-outline" />}
-        title="Who sees the photos"
-        description={`Only academy staff, and ${firstName}’s guardians who allow photos. They are kept until you ask us to delete them.`}
+        title={t`Who sees the photos`}
+        description={t`Only academy staff, and ${firstName}’s guardians who allow photos. They are kept until you ask us to delete them.`}
       />
       <ListRow
         leading={<IconTile icon="camera-off-outline" />}
-        title="Photos are optional"
-        description="If any guardian says no, no more are added. You still see links and code, and you can change your mind in Settings."
+        title={t`Photos are optional`}
+        description={t`If any guardian says no, no more are added. You still see links and code, and you can change your mind in Settings.`}
       />
     </ListCard>
   );

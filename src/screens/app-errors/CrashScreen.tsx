@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { StatusBar } from "expo-status-bar";
 import type { FallbackProps } from "react-error-boundary";
 import { PaperProvider } from "react-native-paper";
 
+import { LanguageBoundary } from "@/components/layout/LanguageBoundary";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -14,16 +16,22 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <PaperProvider theme={theme}>
       <StatusBar style="auto" />
-      <Screen title="Codetrail" leading={null}>
+      <LanguageBoundary><CrashMessage onRestart={() => resetErrorBoundary()} /></LanguageBoundary>
+    </PaperProvider>
+  );
+}
+
+function CrashMessage({ onRestart }: { onRestart: () => void }) {
+  return (
+<Screen title="Codetrail" leading={null}>
         <ScrollBody>
           <EmptyState
             icon="restart-alert"
-            title="Something went wrong"
-            message="Restart to load your screens afresh. It won’t sign you out, and nothing you’ve saved is lost."
-            action={<Button label="Restart Codetrail" onPress={() => resetErrorBoundary()} />}
+            title={t`Something went wrong`}
+            message={t`Restart to load your screens afresh. It won’t sign you out, and nothing you’ve saved is lost.`}
+            action={<Button label={t`Restart Codetrail`} onPress={onRestart} />}
           />
         </ScrollBody>
       </Screen>
-    </PaperProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { Platform } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -8,7 +9,16 @@ import { Button } from "@/components/ui/Button";
 import { setAppOutdated } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
-const STORE_NAME = Platform.OS === "android" ? "Google Play" : "the App Store";
+const STORE_MESSAGES = Platform.select({
+  android: {
+    instruction: msg`Get the latest one from Google Play to carry on. Updating won’t sign you out, and nothing you’ve saved is lost.`,
+    failure: msg`We couldn’t open Google Play. Open it and look for Codetrail.`,
+  },
+  default: {
+    instruction: msg`Get the latest one from the App Store to carry on. Updating won’t sign you out, and nothing you’ve saved is lost.`,
+    failure: msg`We couldn’t open the App Store. Open it and look for Codetrail.`,
+  },
+});
 
 export function UpdateRequiredScreen() {
   const { appStore } = useAdapters();
@@ -16,20 +26,20 @@ export function UpdateRequiredScreen() {
   function openStoreListing() {
     appStore
       .openListing()
-      .catch(() => showSnackbar(`We couldn’t open ${STORE_NAME}. Open it and look for Codetrail.`));
+      .catch(() => showSnackbar(t(STORE_MESSAGES.failure)));
   }
 
   return (
-    <Screen title="Update Codetrail" overline="New version" leading={null}>
+    <Screen title={t`Update Codetrail`} overline={t`New version`} leading={null}>
       <ScrollBody>
         <EmptyState
           icon="cellphone-arrow-down"
-          title="This version is too old"
-          message={`Get the latest one from ${STORE_NAME} to carry on. Updating won’t sign you out, and nothing you’ve saved is lost.`}
+          title={t`This version is too old`}
+          message={t(STORE_MESSAGES.instruction)}
           action={
             <>
-              <Button label="Update now" onPress={openStoreListing} />
-              <Button label="Try again" variant="text" onPress={() => setAppOutdated(false)} />
+              <Button label={t`Update now`} onPress={openStoreListing} />
+              <Button label={t`Try again`} variant="text" onPress={() => setAppOutdated(false)} />
             </>
           }
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
@@ -28,18 +29,22 @@ import { createNameSchema } from "@/utils/schemas";
 import { CONSENT_TEXT_VERSION, ConsentTerms } from "./ConsentTerms";
 import { DeclineButton } from "./DeclineButton";
 
-const consentSchema = z.object({
-  guardian_name: createNameSchema("Enter your full name."),
-  isAgreed: z.boolean().refine((isAgreed) => isAgreed, "Tick the box to agree."),
+function createConsentSchema() {
+  return z.object({
+  guardian_name: createNameSchema(t`Enter your full name.`),
+  isAgreed: z.boolean().refine((isAgreed) => isAgreed, t`Tick the box to agree.`),
   photoAnswer: z.enum(["agree", "refuse"]).nullable(),
 });
+}
 
 // Without an answer, Home asks once.
-const PHOTO_OPTIONS = [
-  { value: "agree", label: "Allow photos" },
-  { value: "refuse", label: "No photos" },
-  { value: null, label: "Ask me later" },
+function getPhotoOptions() {
+  return [
+  { value: "agree", label: t`Allow photos` },
+  { value: "refuse", label: t`No photos` },
+  { value: null, label: t`Ask me later` },
 ];
+}
 
 export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
   const child = useAccount().children.find(({ id }) => id === route.params.studentId);
@@ -47,12 +52,12 @@ export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
     return <ConsentForm key={child.id} child={child} />;
   }
   return (
-    <Screen title="Your consent">
+    <Screen title={t`Your consent`}>
       <ScrollBody>
         <EmptyState
           icon="link-variant-off"
-          title="This child is not linked"
-          message="Ask your academy for a new invite code."
+          title={t`This child is not linked`}
+          message={t`Ask your academy for a new invite code.`}
         />
       </ScrollBody>
     </Screen>
@@ -60,10 +65,11 @@ export function ConsentScreen({ route }: StackScreenProps<"Consent">) {
 }
 
 function ConsentForm({ child }: { child: Child }) {
+  const { name, age } = child;
   const { closeScreen } = useScreenExit();
   const account = useAccount();
   const form = useApiForm({
-    schema: consentSchema,
+    schema: createConsentSchema(),
     defaultValues: { guardian_name: account.display_name, isAgreed: false, photoAnswer: null },
     async onSubmit({ guardian_name, photoAnswer }) {
       await grantConsent(child.id, {
@@ -81,22 +87,22 @@ function ConsentForm({ child }: { child: Child }) {
       <FormBanner form={form} />
       <Row>
         <DeclineButton child={child} />
-        <SubmitButton form={form} label="Agree" style={styles.agree} />
+        <SubmitButton form={form} label={t`Agree`} style={styles.agree} />
       </Row>
     </>
   );
 
   return (
-    <Screen overline={account.academy?.name} title="Your consent" footer={footer}>
+    <Screen overline={account.academy?.name} title={t`Your consent`} footer={footer}>
       <ScrollBody>
         <ListCard>
           <ListRow
-            leading={<Avatar name={child.name} />}
-            title={child.age === null ? child.name : `${child.name}, age ${child.age}`}
+            leading={<Avatar name={name} />}
+            title={age === null ? name : t`${name}, age ${age}`}
             description={
               child.requires_consent
-                ? "Under 14, so a legal guardian must agree."
-                : `Agree to see ${child.name}’s data in the app.`
+                ? t`Under 14, so a legal guardian must agree.`
+                : t`Agree to see ${name}’s data in the app.`
             }
           />
           {child.has_paper_consent && <GuardianPaperConsentRow child={child} />}
@@ -105,22 +111,22 @@ function ConsentForm({ child }: { child: Child }) {
         <TextField
           control={form.control}
           name="guardian_name"
-          label="Guardian’s full name"
+          label={t`Guardian’s full name`}
           autoCapitalize="words"
           autoComplete="name"
         />
         <CheckboxField
           control={form.control}
           name="isAgreed"
-          label={`I am ${child.name}’s legal guardian and I agree.`}
+          label={t`I am ${name}’s legal guardian and I agree.`}
         />
-        <SectionHeading title="Project photos (optional)" />
-        <PhotoConsentTerms childName={child.name} />
+        <SectionHeading title={t`Project photos (optional)`} />
+        <PhotoConsentTerms childName={name} />
         <ChoiceField
           control={form.control}
           name="photoAnswer"
-          label="May teachers add photos?"
-          options={PHOTO_OPTIONS}
+          label={t`May teachers add photos?`}
+          options={getPhotoOptions()}
         />
       </ScrollBody>
     </Screen>

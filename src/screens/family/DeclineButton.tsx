@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -10,21 +11,23 @@ import { prependRecordingRule } from "@/utils/consentTexts";
 export function DeclineButton({ child }: { child: Child }) {
   const { closeScreen } = useScreenExit();
   const endPaperConsent = useEndPaperConsent(child.id);
-  const title = `Decline for ${child.name}?`;
-  const message = prependRecordingRule(child, `${child.name}’s data stays hidden from you.`);
+  const label = t({ message: "Decline", context: "refuse consent" });
+  const title = t`Decline for ${{ name: child.name }}?`;
+  const message = prependRecordingRule(child, t`${{ name: child.name }}’s data stays hidden from you.`);
 
   function confirmDecline() {
     if (child.has_paper_consent) {
+      const paperConsentNote = t`The academy also has a paper consent on file, which applies until it is ended.`;
       requestConfirmation({
         title,
-        message: `${message} The academy also has a paper consent on file, which applies until it is ended.`,
-        confirmLabel: "Decline and end it",
+        message: `${message} ${paperConsentNote}`,
+        confirmLabel: t`Decline and end it`,
         isDestructive: true,
         onConfirm: () => endPaperConsent.mutate(undefined, { onSuccess: closeScreen }),
-        alternative: { label: "Decline and keep it", onPress: closeScreen },
+        alternative: { label: t`Decline and keep it`, onPress: closeScreen },
       });
     } else if (child.requires_consent) {
-      requestConfirmation({ title, message, confirmLabel: "Decline", onConfirm: closeScreen });
+      requestConfirmation({ title, message, confirmLabel: label, onConfirm: closeScreen });
     } else {
       closeScreen();
     }
@@ -32,7 +35,7 @@ export function DeclineButton({ child }: { child: Child }) {
 
   return (
     <Button
-      label="Decline"
+      label={label}
       variant="secondary"
       isLoading={endPaperConsent.isPending}
       style={styles.button}

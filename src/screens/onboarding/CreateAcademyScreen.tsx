@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -9,28 +10,30 @@ import { createAcademy } from "@/queries/academy";
 import { createNameSchema, createTextSchema, MAX_PHONE_NUMBER_LENGTH } from "@/utils/schemas";
 import { getDeviceTimezone } from "@/utils/timezones";
 
-const academySchema = z.object({
-  name: createNameSchema("Enter the academy’s name."),
-  admin_name: createNameSchema("Enter your name."),
+function createAcademySchema() {
+  return z.object({
+  name: createNameSchema(t`Enter the academy’s name.`),
+  admin_name: createNameSchema(t`Enter your name.`),
   phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
   timezone: z.string(),
 });
+}
 
 export function CreateAcademyScreen() {
   const form = useApiForm({
-    schema: academySchema,
+    schema: createAcademySchema(),
     defaultValues: { name: "", admin_name: "", phone_number: "", timezone: getDeviceTimezone() },
     onSubmit: createAcademy,
   });
 
   return (
-    <FormScreen overline="Set up" title="Your academy" form={form} submitLabel="Create academy">
+    <FormScreen overline={t({ message: "Set up", context: "create an academy" })} title={t({ message: "Your academy", context: "create an academy" })} form={form} submitLabel={t`Create academy`}>
       <Card>
         <TextField
           control={form.control}
           name="name"
-          label="Academy name"
-          hint="Parents see this name in the app."
+          label={t`Academy name`}
+          hint={t`Parents see this name in the app.`}
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"
@@ -39,24 +42,24 @@ export function CreateAcademyScreen() {
         <TextField
           control={form.control}
           name="admin_name"
-          label="Your name"
-          hint="You will be the academy’s first admin."
+          label={t`Your name`}
+          hint={t`You will be the academy’s first admin.`}
           autoCapitalize="words"
           autoComplete="name"
         />
         <TextField
           control={form.control}
           name="phone_number"
-          label="Academy’s phone number"
-          hint="Optional. Parents can call it from the app."
+          label={t`Academy’s phone number`}
+          hint={t`Optional. Parents can call it from the app.`}
           icon="phone-outline"
           inputMode="tel"
         />
         <TimezoneField
           control={form.control}
           name="timezone"
-          label="Time zone"
-          hint="Class times and alerts follow this clock."
+          label={t`Time zone`}
+          hint={t`Class times and alerts follow this clock.`}
         />
       </Card>
     </FormScreen>

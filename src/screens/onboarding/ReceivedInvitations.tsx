@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
@@ -13,7 +14,7 @@ import {
 } from "@/queries/staff";
 import type { ReceivedInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { STAFF_ROLES } from "@/utils/staffRoles";
+import { getStaffRoleDescription } from "@/utils/staffRoles";
 
 /** The staff invitations of an account that has no academy. */
 export function ReceivedInvitations() {
@@ -23,8 +24,8 @@ export function ReceivedInvitations() {
       <Banner
         tone="warning"
         icon="email-alert-outline"
-        message="We couldn’t check for staff invitations."
-        action={{ label: "Check again", onPress: query.refreshQuery }}
+        message={t`We couldn’t check for staff invitations.`}
+        action={{ label: t`Check again`, onPress: query.refreshQuery }}
       />
     );
   }
@@ -40,12 +41,13 @@ export function ReceivedInvitations() {
 function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
   const acceptInvitation = useAcceptStaffInvitation();
   const declineInvitation = useDeclineStaffInvitation();
+  const academyName = invitation.academy_name;
 
   function confirmDecline() {
     requestConfirmation({
-      title: "Decline this invitation?",
-      message: `To join ${invitation.academy_name} later, you will need a new one.`,
-      confirmLabel: "Decline",
+      title: t`Decline this invitation?`,
+      message: t`To join ${academyName} later, you will need a new one.`,
+      confirmLabel: t`Decline`,
       isDestructive: true,
       onConfirm: () => declineInvitation.mutate(invitation.id),
     });
@@ -54,22 +56,22 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
   return (
     <Card>
       <Text variant="overline" color="accent">
-        Invited as {invitation.role}
+        {invitation.role === "admin" ? t`Invited as admin` : t`Invited as teacher`}
       </Text>
       <Text role="heading" variant="title">
-        Join {invitation.academy_name}
+        {t`Join ${academyName}`}
       </Text>
-      <Text color="textSecondary">{STAFF_ROLES[invitation.role].description}</Text>
+      <Text color="textSecondary">{getStaffRoleDescription(invitation.role)}</Text>
       <Row wraps>
         <Button
-          label="Decline"
+          label={t`Decline`}
           variant="secondary"
           requiresConnection
           isLoading={declineInvitation.isPending}
           onPress={confirmDecline}
         />
         <Button
-          label="Accept"
+          label={t`Accept`}
           requiresConnection
           isLoading={acceptInvitation.isPending}
           style={styles.acceptButton}

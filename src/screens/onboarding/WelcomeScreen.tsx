@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { HeroArtwork } from "@/components/artwork/HeroArtwork";
@@ -17,42 +18,41 @@ import { ReceivedInvitations } from "./ReceivedInvitations";
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
   const isAcademyCreationOpen = useAccount().is_academy_creation_open;
   return (
-    <Screen overline="Codetrail" title="Welcome" leading={null} trailing={<SettingsButton />}>
+    <Screen overline="Codetrail" title={t`Welcome`} leading={null} trailing={<SettingsButton />}>
       <ScrollBody>
         <ReceivedInvitations />
         <HeroSurface>
           <HeroArtwork style={styles.artwork} />
           <Text variant="overline" color="onHeroAccent">
-            For parents
+            {t`For parents`}
           </Text>
           <Text role="heading" variant="title" color="onHero">
-            Follow your child
+            {t`Follow your child`}
           </Text>
           <Text color="onHeroSecondary">
-            Your academy gives each guardian an 8-character invite code. Ask the front desk if you
-            don’t have one.
+            {t`Your academy gives each guardian an 8-character invite code. Ask the front desk if you don’t have one.`}
           </Text>
           <Button
-            label="Enter invite code"
+            label={t`Enter invite code`}
             icon="ticket-confirmation-outline"
             onPress={() => navigation.navigate("InviteCode")}
           />
         </HeroSurface>
         <Card>
           <Text variant="overline" color="accent">
-            For academy owners
+            {t`For academy owners`}
           </Text>
           <Text role="heading" variant="title">
-            {isAcademyCreationOpen ? "Set up your academy" : "Sign-up is closed"}
+            {isAcademyCreationOpen ? t`Set up your academy` : t`Sign-up is closed`}
           </Text>
           <Text color="textSecondary">
             {isAcademyCreationOpen
-              ? "Add your courses, classes and students, then invite their parents."
-              : "An academy can’t be set up at the moment. If you work at one that uses Codetrail, ask its admin to invite you."}
+              ? t`Add your courses, classes and students, then invite their parents.`
+              : t`An academy can’t be set up at the moment. If you work at one that uses Codetrail, ask its admin to invite you.`}
           </Text>
           {isAcademyCreationOpen && (
             <Button
-              label="Create academy"
+              label={t`Create academy`}
               icon="domain"
               variant="secondary"
               onPress={() => navigation.navigate("CreateAcademy")}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { useAddPasskey } from "@/queries/passkeys";
 
@@ -5,7 +7,7 @@ export function AddPasskeyButton() {
   const addPasskey = useAddPasskey();
   return (
     <Button
-      label="Add a passkey"
+      label={t`Add a passkey`}
       icon="fingerprint"
       requiresConnection
       isLoading={addPasskey.isPending}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -15,10 +17,10 @@ import { AddPasskeyButton } from "./AddPasskeyButton";
 export function PasskeysScreen() {
   const query = usePasskeysQuery();
   return (
-    <Screen overline="Settings" title="Passkeys" footer={<AddPasskeyButton />}>
+    <Screen overline={t`Settings`} title={t`Passkeys`} footer={<AddPasskeyButton />}>
       <QueryList
         query={query}
-        errorTitle="We couldn’t load your passkeys"
+        errorTitle={t`We couldn’t load your passkeys`}
         skeleton={<ListSkeleton rowCount={2} />}
         items={query.data}
         layout="rows"
@@ -26,8 +28,8 @@ export function PasskeysScreen() {
         emptyState={
           <EmptyState
             icon="fingerprint"
-            title="No passkeys yet"
-            message="Add one to sign in with your face, fingerprint or screen lock instead of an e-mail code."
+            title={t`No passkeys yet`}
+            message={t`Add one to sign in with your face, fingerprint or screen lock instead of an e-mail code.`}
           />
         }
       />
@@ -37,15 +39,16 @@ export function PasskeysScreen() {
 
 function PasskeyRow({ passkey }: { passkey: Passkey }) {
   const deletePasskey = useDeletePasskey();
+  const creation = t`Added ${{ date: formatFullDate(passkey.created_at) }}`;
   const lastUse = passkey.last_used_at
-    ? `Last used ${formatFullDate(passkey.last_used_at)}`
-    : "Not used yet";
+    ? t`Last used ${{ date: formatFullDate(passkey.last_used_at) }}`
+    : t`Not used yet`;
 
   function confirmRemoval() {
     requestConfirmation({
-      title: "Remove this passkey?",
-      message: "It stops working for Codetrail. You can still sign in with an e-mail code.",
-      confirmLabel: "Remove",
+      title: t`Remove this passkey?`,
+      message: t`It stops working for Codetrail. You can still sign in with an e-mail code.`,
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm: () => deletePasskey.mutate(passkey.id),
     });
@@ -55,11 +58,11 @@ function PasskeyRow({ passkey }: { passkey: Passkey }) {
     <ListRow
       leading={<IconTile icon="key-variant" />}
       title={passkey.name}
-      description={`Added ${formatFullDate(passkey.created_at)}\n${lastUse}`}
+      description={`${creation}\n${lastUse}`}
       trailing={
         <IconButton
           icon="trash-can-outline"
-          aria-label={`Remove ${passkey.name}`}
+          aria-label={t`Remove ${{ passkeyName: passkey.name }}`}
           variant="trailing"
           requiresConnection
           disabled={deletePasskey.isPending}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
 import { ListCard } from "@/components/ui/Card";
@@ -5,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import type { AdminDeletionRequest } from "@/services/generated/api.schemas";
-import { RECORDING_RULE } from "@/utils/consentTexts";
+import { getRecordingRule } from "@/utils/consentTexts";
 
 /** The guardians of the student to delete, or the children of the account to delete. */
 export function AffectedLinks({ request }: { request: AdminDeletionRequest }) {
@@ -18,15 +20,15 @@ export function AffectedLinks({ request }: { request: AdminDeletionRequest }) {
         <Banner
           tone="warning"
           icon="account-alert-outline"
-          message="The parent who asked is no longer linked to this student."
+          message={t`The parent who asked is no longer linked to this student.`}
         />
       )}
       {!isForStudent && links.length > 0 && (
-        <Banner tone="warning" icon="shield-alert-outline" message={RECORDING_RULE} />
+        <Banner tone="warning" icon="shield-alert-outline" message={getRecordingRule()} />
       )}
       {links.length > 0 && (
         <>
-          <SectionHeading title={isForStudent ? "Linked guardians" : "Linked children"} />
+          <SectionHeading title={isForStudent ? t`Linked guardians` : t`Linked children`} />
           <ListCard>
             {links.map((link) => {
               const name = isForStudent

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -8,35 +10,39 @@ interface ConsequencesProps {
   timing?: string;
 }
 
-export const STUDENT_CONSEQUENCES = {
+export function getStudentConsequences(): ConsequencesProps {
+ return {
   deletedData:
-    "Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.",
-  keptData: "Only the dates and status of this request.",
+    t`Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.`,
+  keptData: t`Only the dates and status of this request.`,
 };
+}
 
-export const PARENT_ACCOUNT_CONSEQUENCES = {
-  deletedData: "The account with its consents, messages, meetings, alerts and links to children.",
-  keptData: "The children’s records. Each needs a request of its own.",
+export function getParentAccountConsequences(): ConsequencesProps {
+ return {
+  deletedData: t`The account with its consents, messages, meetings, alerts and links to children.`,
+  keptData: t`The children’s records. Each needs a request of its own.`,
 };
+}
 
 export function Consequences({
   deletedData,
   keptData,
-  timing = "At once. This cannot be undone.",
+  timing,
 }: ConsequencesProps) {
   return (
     <ListCard>
       <ListRow
         leading={<IconTile icon="delete-outline" tone="error" />}
-        title="What is deleted"
+        title={t`What is deleted`}
         description={deletedData}
       />
       <ListRow
         leading={<IconTile icon="archive-outline" />}
-        title="What stays"
+        title={t`What stays`}
         description={keptData}
       />
-      <ListRow leading={<IconTile icon="timer-sand" />} title="When" description={timing} />
+      <ListRow leading={<IconTile icon="timer-sand" />} title={t({ message: "When", context: "time of a deletion" })} description={timing ?? t`At once. This cannot be undone.`} />
     </ListCard>
   );
 }

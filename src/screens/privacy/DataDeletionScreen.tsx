@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -21,11 +22,11 @@ export function DataDeletionScreen() {
   const academy = useAcademy();
   const query = useOwnDeletionRequestsQuery();
   return (
-    <Screen overline={academy.name} title="Data deletion">
-      <QueryBody query={query} errorTitle="We couldn’t load your requests">
+    <Screen overline={academy.name} title={t`Data deletion`}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load your requests`}>
         {(requests) => (
           <>
-            <SectionHeading title="What should be deleted?" />
+            <SectionHeading title={t`What should be deleted?`} />
             <ListCard>
               {children.map((child) => (
                 <SubjectRow key={child.id} child={child} requests={requests} />
@@ -33,9 +34,9 @@ export function DataDeletionScreen() {
               <SubjectRow child={null} requests={requests} />
             </ListCard>
             <Text variant="caption" color="textSecondary" isCentered>
-              The academy answers within 30 days, and you get the outcome by e-mail.
+              {t`The academy answers within 30 days, and you get the outcome by e-mail.`}
             </Text>
-            {requests.length > 0 && <SectionHeading title="Your requests" />}
+            {requests.length > 0 && <SectionHeading title={t`Your requests`} />}
             <ShiftGuard>
               {requests.map((request) => (
                 <OwnRequestCard key={request.id} request={request} />
@@ -57,14 +58,14 @@ function SubjectRow({ child, requests }: { child: Child | null; requests: Deleti
     ? {
         leading: <Avatar name={child.name} size={40} />,
         title: child.name,
-        description: "Every record",
+        description: t`Every record`,
       }
-    : { leading: <IconTile icon="account-outline" />, title: "Your account", description: email };
+    : { leading: <IconTile icon="account-outline" />, title: t`Your account`, description: email };
 
   if (
     requests.some((request) => request.status === "pending" && request.student_id === studentId)
   ) {
-    return <ListRow {...rowProps} badge={<Pill label="Requested" tone="warning" />} />;
+    return <ListRow {...rowProps} badge={<Pill label={t({ message: "Requested", context: "deletion" })} tone="warning" />} />;
   }
   return (
     <ListRow

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useAcademy } from "@/hooks/account";
 import { useDeleteAcademy } from "@/queries/privacy";
 
@@ -10,15 +12,15 @@ export function DeleteAcademyScreen() {
   return (
     <DeletionForm
       overline={academy.name}
-      title="Delete academy"
+      title={t`Delete academy`}
       expectedText={academy.name}
-      submitLabel="Delete everything"
+      submitLabel={t`Delete everything`}
       onConfirm={deleteAcademy}
     >
       <Consequences
-        deletedData="Every student, record, course, notice and file, and the accounts of all parents and staff, including yours."
-        keptData="Nothing. Parents and staff get one e-mail that says so."
-        timing="Everyone is signed out at once, and the records are erased in the minutes after. This cannot be undone."
+        deletedData={t`Every student, record, course, notice and file, and the accounts of all parents and staff, including yours.`}
+        keptData={t`Nothing. Parents and staff get one e-mail that says so.`}
+        timing={t`Everyone is signed out at once, and the records are erased in the minutes after. This cannot be undone.`}
       />
     </DeletionForm>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -20,20 +21,20 @@ function AccountDeletionForm() {
   const deleteAccount = useDeleteAccount();
   return (
     <DeletionForm
-      overline="Settings"
-      title="Delete account"
-      submitLabel="Delete my account"
+      overline={t`Settings`}
+      title={t`Delete account`}
+      submitLabel={t`Delete my account`}
       onConfirm={deleteAccount}
     >
       {account.academy ? (
         <Consequences
-          deletedData={`The account ${account.email}, with its passkeys and meetings. Parents who booked one are told.`}
-          keptData="The grades, feedback, messages and notices you wrote, without an author."
+          deletedData={t`The account ${{ email: account.email }}, with its passkeys and meetings. Parents who booked one are told.`}
+          keptData={t`The grades, feedback, messages and notices you wrote, without an author.`}
         />
       ) : (
         <Consequences
-          deletedData={`The account ${account.email}, with its passkeys.`}
-          keptData="Nothing."
+          deletedData={t`The account ${{ email: account.email }}, with its passkeys.`}
+          keptData={t`Nothing.`}
         />
       )}
     </DeletionForm>
@@ -50,8 +51,8 @@ function AdminAccountDeletion() {
     return <AccountDeletionForm />;
   }
   return (
-    <Screen overline="Settings" title="Delete account">
-      <QueryBody query={query} errorTitle="We couldn’t load your academy’s admins">
+    <Screen overline={t`Settings`} title={t`Delete account`}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load your academy’s admins`}>
         {() => <LastAdminState />}
       </QueryBody>
     </Screen>
@@ -63,13 +64,13 @@ function LastAdminState() {
   return (
     <EmptyState
       icon="shield-account-outline"
-      title="You are the only admin"
-      message="Appoint another admin before you delete your account, or delete the whole academy with it."
+      title={t`You are the only admin`}
+      message={t`Appoint another admin before you delete your account, or delete the whole academy with it.`}
       action={
         <>
-          <Button label="Appoint an admin" onPress={() => navigation.navigate("Staff")} />
+          <Button label={t`Appoint an admin`} onPress={() => navigation.navigate("Staff")} />
           <Button
-            label="Delete the academy"
+            label={t`Delete the academy`}
             variant="danger"
             requiresConnection
             onPress={() => navigation.navigate("DeleteAcademy")}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { z } from "zod";
 
@@ -9,12 +10,10 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Card } from "@/components/ui/Card";
 import { useApiForm } from "@/hooks/forms";
 
-const CONFIRMATION_WORD = "DELETE";
-
 interface DeletionFormProps {
   overline: string;
   title: string;
-  /** What the user must type. The server compares it. */
+  /** A name to type instead of the confirmation word. The server compares the typed text. */
   expectedText?: string;
   submitLabel: string;
   secondaryButton?: ReactNode;
@@ -25,16 +24,17 @@ interface DeletionFormProps {
 
 /** A screen that explains a deletion and asks for a typed confirmation. */
 export function DeletionForm({
-  expectedText = CONFIRMATION_WORD,
+  expectedText,
   submitLabel,
   secondaryButton,
   onConfirm,
   children,
   ...screenProps
 }: DeletionFormProps) {
-  const label = `Type “${expectedText}” to confirm`;
+  const confirmationWord = t({ message: "DELETE", context: "typed confirmation" });
+  const label = t`Type “${{ text: expectedText ?? confirmationWord }}” to confirm`;
   const form = useApiForm({
-    schema: z.object({ confirmation: z.string().trim().min(1, "This is needed to continue.") }),
+    schema: z.object({ confirmation: z.string().trim().min(1, t`This is needed to continue.`) }),
     defaultValues: { confirmation: "" },
     onSubmit: ({ confirmation }) => onConfirm(confirmation),
   });
@@ -54,7 +54,7 @@ export function DeletionForm({
             control={form.control}
             name="confirmation"
             label={label}
-            autoCapitalize={expectedText === CONFIRMATION_WORD ? "characters" : "words"}
+            autoCapitalize={expectedText === undefined ? "characters" : "words"}
             autoComplete="off"
             autoCorrect={false}
           />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -10,35 +11,37 @@ import { rejectDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 
-const rejectionSchema = z.object({
-  reason: createTextSchema(MAX_NOTE_LENGTH).min(1, "Give the parent a reason."),
+function createRejectionSchema() {
+  return z.object({
+  reason: createTextSchema(MAX_NOTE_LENGTH).min(1, t`Give the parent a reason.`),
 });
+}
 
 export function DeletionRejectionScreen({ route }: StackScreenProps<"DeletionRejection">) {
   const { popToScreen } = useScreenExit();
   const form = useApiForm({
-    schema: rejectionSchema,
+    schema: createRejectionSchema(),
     defaultValues: { reason: "" },
     onSubmit: async ({ reason }) => {
       await rejectDeletionRequest(route.params.requestId, reason);
-      showSnackbar("Request rejected");
+      showSnackbar(t`Request rejected`);
       popToScreen("DeletionRequests");
     },
   });
 
   return (
     <FormScreen
-      overline="Deletion request"
-      title="Reject request"
+      overline={t`Deletion request`}
+      title={t`Reject request`}
       form={form}
-      submitLabel="Reject and tell the parent"
+      submitLabel={t`Reject and tell the parent`}
     >
       <Card>
         <TextField
           control={form.control}
           name="reason"
-          label="Reason"
-          hint="The parent gets this by e-mail and sees it in the app. Nothing is deleted."
+          label={t`Reason`}
+          hint={t`The parent gets this by e-mail and sees it in the app. Nothing is deleted.`}
           multiline
           autoFocus
         />

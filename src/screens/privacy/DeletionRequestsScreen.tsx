@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -18,11 +19,11 @@ export function DeletionRequestsScreen() {
   const query = useDeletionRequestsQuery();
   const hasPendingRequest = query.data?.some((request) => request.status === "pending");
   return (
-    <Screen overline="Admin" title="Deletion requests">
+    <Screen overline={t({ message: "Admin", context: "tab" })} title={t`Deletion requests`}>
       <QueryList
         query={query}
-        newItemLabel="New request"
-        errorTitle="We couldn’t load the requests"
+        newItemLabel={t`New request`}
+        errorTitle={t`We couldn’t load the requests`}
         items={query.data}
         layout="rows"
         header={
@@ -30,7 +31,7 @@ export function DeletionRequestsScreen() {
             <Banner
               tone="info"
               icon="timer-sand"
-              message="Close each request within 30 days. The parent gets the outcome by e-mail."
+              message={t`Close each request within 30 days. The parent gets the outcome by e-mail.`}
             />
           )
         }
@@ -44,8 +45,8 @@ export function DeletionRequestsScreen() {
         emptyState={
           <EmptyState
             icon="delete-clock-outline"
-            title="No deletion requests"
-            message="When a parent asks for data to be deleted, you are told at once and have 30 days to answer."
+            title={t`No deletion requests`}
+            message={t`When a parent asks for data to be deleted, you are told at once and have 30 days to answer.`}
           />
         }
       />
@@ -60,7 +61,7 @@ function PendingRow({ request, updatedAt }: { request: AdminDeletionRequest; upd
       leading={<Avatar name={request.subject_label} size={40} />}
       title={request.subject_label}
       description={joinDetails(
-        request.student_id ? "Student" : "Parent account",
+        request.student_id ? t`Student` : t`Parent account`,
         formatDay(request.created_at),
       )}
       badge={<DeadlinePill daysLeft={request.days_left} updatedAt={updatedAt} />}
@@ -75,12 +76,12 @@ function ClosedRow({ request }: { request: AdminDeletionRequest }) {
   return (
     <ListRow
       leading={<IconTile icon={isDone ? "check" : "close"} tone={tone} />}
-      title={request.subject_label || `Sent ${formatFullDate(request.created_at)}`}
+      title={request.subject_label || t`Sent ${{ requestDate: formatFullDate(request.created_at) }}`}
       description={joinDetails(
-        request.closed_at && `Closed ${formatFullDate(request.closed_at)}`,
+        request.closed_at && t`Closed ${{ decisionDate: formatFullDate(request.closed_at) }}`,
         request.rejection_reason,
       )}
-      badge={<Pill label={isDone ? "Done" : "Rejected"} tone={tone} />}
+      badge={<Pill label={isDone ? t`Done` : t`Rejected`} tone={tone} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -16,7 +17,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { formatFullDate } from "@/utils/dates";
 
 import { AffectedLinks } from "./AffectedLinks";
-import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
+import { Consequences, getParentAccountConsequences, getStudentConsequences } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";
 
 export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"DeletionReview">) {
@@ -27,19 +28,19 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
 
   async function completeRequest(pendingRequest: AdminDeletionRequest, confirmation: string) {
     await completeDeletionRequest(pendingRequest, confirmation);
-    showSnackbar("The data has been deleted");
+    showSnackbar(t`The data has been deleted`);
     closeScreen();
   }
 
   if (request?.status !== "pending") {
     return (
-      <Screen overline="Admin" title="Deletion request">
-        <QueryBody query={query} errorTitle="We couldn’t load this request">
+      <Screen overline={t({ message: "Admin", context: "tab" })} title={t`Deletion request`}>
+        <QueryBody query={query} errorTitle={t`We couldn’t load this request`}>
           {() => (
             <EmptyState
               icon="check-circle-outline"
-              title="Nothing left to do"
-              message="This request has been closed, or the parent has cancelled it."
+              title={t`Nothing left to do`}
+              message={t`This request has been closed, or the parent has cancelled it.`}
             />
           )}
         </QueryBody>
@@ -48,13 +49,13 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
   }
   return (
     <DeletionForm
-      overline="Admin"
-      title="Deletion request"
+      overline={t({ message: "Admin", context: "tab" })}
+      title={t`Deletion request`}
       expectedText={request.subject_name}
-      submitLabel="Delete and mark done"
+      submitLabel={t`Delete and mark done`}
       secondaryButton={
         <Button
-          label="Reject request"
+          label={t`Reject request`}
           variant="secondary"
           requiresConnection
           onPress={() => navigation.navigate("DeletionRejection", { requestId })}
@@ -65,18 +66,20 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
       <RequestHero request={request} updatedAt={query.updatedAt} />
       <AffectedLinks request={request} />
       <Consequences
-        {...(request.student_id ? STUDENT_CONSEQUENCES : PARENT_ACCOUNT_CONSEQUENCES)}
+        {...(request.student_id ? getStudentConsequences() : getParentAccountConsequences())}
       />
     </DeletionForm>
   );
 }
 
 function RequestHero({ request, updatedAt }: { request: AdminDeletionRequest; updatedAt: number }) {
+  const guardian = request.requester_name || (request.requester_email ?? "");
+  const date = formatFullDate(request.created_at);
   return (
     <HeroSurface>
       <Row isSpread wraps>
         <Text variant="overline" color="onHeroAccent">
-          {request.student_id ? "Student" : "Parent account"}
+          {request.student_id ? t`Student` : t`Parent account`}
         </Text>
         <DeadlinePill daysLeft={request.days_left} updatedAt={updatedAt} />
       </Row>
@@ -85,8 +88,7 @@ function RequestHero({ request, updatedAt }: { request: AdminDeletionRequest; up
           {request.subject_label}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
-          Asked by {request.requester_name || request.requester_email} on{" "}
-          {formatFullDate(request.created_at)}
+          {t`Asked by ${guardian} on ${date}`}
         </Text>
       </View>
     </HeroSurface>

@@ -1,12 +1,14 @@
+import { t } from "@lingui/core/macro";
+
 import { Banner } from "@/components/ui/Banner";
 import { useAccount } from "@/hooks/account";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { createDeletionRequest } from "@/queries/privacy";
 import { showSnackbar } from "@/state/snackbarStore";
-import { RECORDING_RULE } from "@/utils/consentTexts";
+import { getRecordingRule } from "@/utils/consentTexts";
 
-import { Consequences, PARENT_ACCOUNT_CONSEQUENCES, STUDENT_CONSEQUENCES } from "./Consequences";
+import { Consequences, getParentAccountConsequences, getStudentConsequences } from "./Consequences";
 import { DeletionForm } from "./DeletionForm";
 
 export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletionRequest">) {
@@ -18,23 +20,23 @@ export function NewDeletionRequestScreen({ route }: StackScreenProps<"NewDeletio
 
   async function handleConfirm(confirmation: string) {
     await createDeletionRequest({ student_id: child?.id ?? null, confirmation });
-    showSnackbar("Request sent to the academy");
+    showSnackbar(t`Request sent to the academy`);
     closeScreen();
   }
 
   return (
     <DeletionForm
-      overline="Request deletion"
-      title={child ? `${child.name}’s data` : "Your account"}
-      submitLabel="Request deletion"
+      overline={t`Request deletion`}
+      title={child ? t`${{ name: child.name }}’s data` : t`Your account`}
+      submitLabel={t`Request deletion`}
       onConfirm={handleConfirm}
     >
       {endsRequiredConsent && (
-        <Banner tone="warning" icon="shield-alert-outline" message={RECORDING_RULE} />
+        <Banner tone="warning" icon="shield-alert-outline" message={getRecordingRule()} />
       )}
       <Consequences
-        {...(child ? STUDENT_CONSEQUENCES : PARENT_ACCOUNT_CONSEQUENCES)}
-        timing="The academy answers within 30 days. You can cancel until then; afterwards it cannot be undone."
+        {...(child ? getStudentConsequences() : getParentAccountConsequences())}
+        timing={t`The academy answers within 30 days. You can cancel until then; afterwards it cannot be undone.`}
       />
     </DeletionForm>
   );

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
@@ -12,27 +14,29 @@ import { formatFullDate } from "@/utils/dates";
 export function OwnRequestCard({ request }: { request: DeletionRequest }) {
   const { children } = useAccount();
   const cancelRequest = useCancelDeletionRequest(request.id);
-  const childName = children.find(({ id }) => id === request.student_id)?.name ?? "A child";
+  const child = children.find(({ id }) => id === request.student_id);
+  const childTitle = child ? t`${{ name: child.name }}’s data` : t`A child’s data`;
+  const requestDate = formatFullDate(request.created_at);
+  const dueDate = formatFullDate(request.due_on);
   const isPending = request.status === "pending";
   return (
     <Card>
       <Row isSpread wraps>
         <Text variant="heading">
-          {request.student_id === null ? "Your account" : `${childName}’s data`}
+          {request.student_id === null ? t`Your account` : childTitle}
         </Text>
         {isPending ? (
-          <Pill label="Pending" tone="warning" />
+          <Pill label={t`Pending`} tone="warning" />
         ) : (
-          <Pill label="Rejected" tone="error" />
+          <Pill label={t`Rejected`} tone="error" />
         )}
       </Row>
       <Text color="textSecondary">
-        Sent on {formatFullDate(request.created_at)}.
-        {isPending && ` The academy answers by ${formatFullDate(request.due_on)}.`}
+        {isPending ? t`Sent on ${requestDate}. The academy answers by ${dueDate}.` : t`Sent on ${requestDate}.`}
       </Text>
       {isPending ? (
         <Button
-          label="Cancel request"
+          label={t`Cancel request`}
           variant="secondary"
           isCompact
           requiresConnection
@@ -40,7 +44,7 @@ export function OwnRequestCard({ request }: { request: DeletionRequest }) {
           onPress={() => cancelRequest.mutate()}
         />
       ) : (
-        <Text>Reason: {request.rejection_reason}</Text>
+        <Text>{t`Reason: ${{ reason: request.rejection_reason }}`}</Text>
       )}
     </Card>
   );

@@ -19,8 +19,8 @@ test("deleting the account removes the session from the phone", async () => {
 });
 
 test.each([
-  ["Privacy policy", "/privacy"],
-  ["Account deletion", "/account-deletion"],
+  ["Privacy policy", "/privacy?lang=en"],
+  ["Account deletion", "/account-deletion?lang=en"],
 ])("the sign-in screen links %s to the server's %s", async (linkName, expectedPath) => {
   const { viewer } = await renderApp(null);
 

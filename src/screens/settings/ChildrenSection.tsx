@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 
@@ -26,7 +27,7 @@ export function ChildrenSection() {
   const account = useAccount();
   const addButton = (
     <Button
-      label="Add a child"
+      label={t`Add a child`}
       icon="plus"
       variant="text"
       isCompact
@@ -36,7 +37,7 @@ export function ChildrenSection() {
   );
   return (
     <>
-      <SectionHeading title="Children" action={addButton} />
+      <SectionHeading title={t`Children`} action={addButton} />
       {account.children.map((child) => (
         <ChildCard key={child.id} child={child} />
       ))}
@@ -70,8 +71,8 @@ function DownloadDataRow({ child }: { child: Child }) {
   return (
     <ListRow
       leading={<IconTile icon="tray-arrow-down" />}
-      title="Download my child’s data"
-      description={`All of ${child.name}’s records, as an Excel file`}
+      title={t`Download my child’s data`}
+      description={t`All of ${{ name: child.name }}’s records, as an Excel file`}
       trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
       requiresConnection
       disabled={download.isPending}
@@ -86,8 +87,8 @@ function DownloadArchiveRow({ child }: { child: Child }) {
   return (
     <ListRow
       leading={<IconTile icon="folder-zip-outline" />}
-      title="Download with project files"
-      description="The same with photos and code, as a ZIP file"
+      title={t`Download with project files`}
+      description={t`The same with photos and code, as a ZIP file`}
       trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
       requiresConnection
       disabled={download.isPending}
@@ -101,8 +102,8 @@ function ReviewConsentRow({ child }: { child: Child }) {
   return (
     <ListRow
       leading={<IconTile icon="shield-check-outline" />}
-      title="Review consent"
-      aria-label={`Review consent for ${child.name}`}
+      title={t`Review consent`}
+      aria-label={t`Review consent for ${{ name: child.name }}`}
       onPress={() => navigation.navigate("Consent", { studentId: child.id })}
     />
   );
@@ -113,12 +114,12 @@ function WithdrawConsentRow({ child }: { child: Child }) {
 
   function confirmWithdrawal() {
     requestConfirmation({
-      title: `Withdraw consent for ${child.name}?`,
+      title: t`Withdraw consent for ${{ name: child.name }}?`,
       message: prependRecordingRule(
         child,
-        `You will no longer see ${child.name}’s data or get alerts. Upcoming meetings are cancelled, and any photo consent or paper consent ends. The records are kept, and you can agree again later.`,
+        t`You will no longer see ${{ name: child.name }}’s data or get alerts. Upcoming meetings are cancelled, and any photo consent or paper consent ends. The records are kept, and you can agree again later.`,
       ),
-      confirmLabel: "Withdraw consent",
+      confirmLabel: t`Withdraw consent`,
       isDestructive: true,
       onConfirm: withdrawal.mutate,
     });
@@ -127,8 +128,8 @@ function WithdrawConsentRow({ child }: { child: Child }) {
   return (
     <ListRow
       leading={<IconTile icon="shield-off-outline" tone="error" />}
-      title="Withdraw consent"
-      aria-label={`Withdraw consent for ${child.name}`}
+      title={t`Withdraw consent`}
+      aria-label={t`Withdraw consent for ${{ name: child.name }}`}
       trailing={null}
       requiresConnection
       disabled={withdrawal.isPending}

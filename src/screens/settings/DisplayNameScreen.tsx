@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -10,32 +11,34 @@ import { updateDisplayName } from "@/queries/account";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema } from "@/utils/schemas";
 
-const displayNameSchema = z.object({ display_name: createNameSchema("Enter your name.") });
+function createDisplayNameSchema() {
+  return z.object({ display_name: createNameSchema(t`Enter your name.`) });
+}
 
 export function DisplayNameScreen() {
   const { closeScreen } = useScreenExit();
   const account = useAccount();
   const form = useApiForm({
-    schema: displayNameSchema,
+    schema: createDisplayNameSchema(),
     defaultValues: { display_name: account.display_name },
     async onSubmit(values) {
       await updateDisplayName(values);
       closeScreen();
-      showSnackbar("Name saved");
+      showSnackbar(t`Name saved`);
     },
   });
 
   return (
-    <FormScreen overline="Settings" title="Your name" form={form} submitLabel="Save">
+    <FormScreen overline={t`Settings`} title={t`Your name`} form={form} submitLabel={t`Save`}>
       <Card>
         <TextField
           control={form.control}
           name="display_name"
-          label="Name"
+          label={t`Name`}
           hint={
             account.role === "parent"
-              ? "Only the academy’s staff see this name."
-              : "Parents and staff at your academy see this name."
+              ? t`Only the academy’s staff see this name.`
+              : t`Parents and staff at your academy see this name.`
           }
           autoFocus
           autoCapitalize="words"

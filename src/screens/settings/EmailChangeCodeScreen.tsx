@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { EmailCodeForm } from "@/components/forms/EmailCodeForm";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
@@ -11,7 +13,7 @@ export function EmailChangeCodeScreen({ route }: StackScreenProps<"EmailChangeCo
   async function submitCode(code: string) {
     await changeEmail({ email, code });
     closeScreen();
-    showSnackbar("E-mail address changed");
+    showSnackbar(t`E-mail address changed`);
   }
 
   return <EmailCodeForm email={email} purpose="email_change" onSubmit={submitCode} />;

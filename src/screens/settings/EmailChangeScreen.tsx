@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -18,7 +19,7 @@ export function EmailChangeScreen() {
     schema: z.object({
       email: emailSchema.refine(
         (email) => email !== account.email,
-        "This is already your address.",
+        t`This is already your address.`,
       ),
     }),
     defaultValues: { email: "" },
@@ -30,17 +31,17 @@ export function EmailChangeScreen() {
 
   return (
     <FormScreen
-      overline="Settings"
-      title="E-mail address"
+      overline={t`Settings`}
+      title={t`E-mail address`}
       form={form}
-      submitLabel="E-mail me a code"
+      submitLabel={t`E-mail me a code`}
     >
       <Card>
         <TextField
           control={form.control}
           name="email"
-          label="New e-mail address"
-          hint="We send a code there to check that it is yours."
+          label={t`New e-mail address`}
+          hint={t`We send a code there to check that it is yours.`}
           icon="email-outline"
           placeholder="you@example.com"
           inputMode="email"
@@ -55,8 +56,8 @@ export function EmailChangeScreen() {
       <ListCard>
         <ListRow
           leading={<IconTile icon="email-sync-outline" />}
-          title="Your current address"
-          description={`${account.email} gets a notice of the change, and no longer signs you in. Your phones stay signed in.`}
+          title={t`Your current address`}
+          description={t`${{ email: account.email }} gets a notice of the change, and no longer signs you in. Your phones stay signed in.`}
         />
       </ListCard>
     </FormScreen>

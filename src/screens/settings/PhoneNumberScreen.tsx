@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -25,20 +26,20 @@ export function PhoneNumberScreen() {
     async onSubmit(values) {
       await saveGuardianPhone(values);
       closeScreen();
-      showSnackbar("Phone number saved");
+      showSnackbar(t`Phone number saved`);
     },
   });
   const deletePhone = useDeleteGuardianPhone(() => {
     closeScreen();
-    showSnackbar("Phone number removed");
+    showSnackbar(t`Phone number removed`);
   });
 
   function confirmRemoval() {
     requestConfirmation({
-      title: "Remove your number?",
+      title: t`Remove your number?`,
       message:
-        "It is deleted from your account. If you also gave it to the academy in another way, ask them to remove that copy.",
-      confirmLabel: "Remove",
+        t`It is deleted from your account. If you also gave it to the academy in another way, ask them to remove that copy.`,
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm() {
         form.reset();
@@ -48,13 +49,13 @@ export function PhoneNumberScreen() {
   }
 
   return (
-    <FormScreen overline="Settings" title="Phone number" form={form} submitLabel="Save">
+    <FormScreen overline={t`Settings`} title={t`Phone number`} form={form} submitLabel={t`Save`}>
       <Card>
         <PhoneField
           control={form.control}
           name="phone_number"
-          label="Your phone number"
-          hint="So that staff can call you if your child doesn’t arrive."
+          label={t`Your phone number`}
+          hint={t`So that staff can call you if your child doesn’t arrive.`}
           autoFocus
           onSubmitEditing={form.submitForm}
         />
@@ -62,13 +63,13 @@ export function PhoneNumberScreen() {
       <ListCard>
         <ListRow
           leading={<IconTile icon="eye-outline" />}
-          title="Who sees it"
-          description="Only the academy’s staff, and only for a child you have given consent for."
+          title={t`Who sees it`}
+          description={t`Only the academy’s staff, and only for a child you have given consent for.`}
         />
       </ListCard>
       {savedNumber !== null && (
         <Button
-          label="Remove number"
+          label={t`Remove number`}
           icon="delete-outline"
           variant="danger"
           requiresConnection

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { PhotoConsentPill } from "@/components/consent/PhotoConsentPill";
@@ -13,7 +14,7 @@ export function PhotoConsentRow({ child }: { child: Child }) {
     <>
       <ListRow
         leading={<IconTile icon="camera-outline" />}
-        title="Project photos"
+        title={t`Project photos`}
         badge={<PhotoConsentPill status={child.photo_consent_status} />}
         trailing={<Icon name="chevron-right" size={22} color="textSecondary" />}
         onPress={() => setIsSheetOpen(true)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -17,31 +18,31 @@ export function PrivacySection() {
   const deleteTile = <IconTile icon="delete-outline" tone="error" />;
   return (
     <>
-      <SectionHeading title="Privacy" />
+      <SectionHeading title={t`Privacy`} />
       <ListCard>
         <ListRow
           leading={<IconTile icon="shield-lock-outline" />}
-          title="Privacy policy"
+          title={t`Privacy policy`}
           trailing={externalIcon}
           onPress={() => openPublicPage("/privacy")}
         />
         <ListRow
           leading={<IconTile icon="help-circle-outline" />}
-          title="How deletion works"
+          title={t`How deletion works`}
           trailing={externalIcon}
           onPress={() => openPublicPage("/account-deletion")}
         />
         {role === "parent" ? (
           <ListRow
             leading={deleteTile}
-            title="Request data deletion"
-            description="A child’s data, or your account"
+            title={t`Request data deletion`}
+            description={t`A child’s data, or your account`}
             onPress={() => navigation.navigate("DataDeletion")}
           />
         ) : (
           <ListRow
             leading={deleteTile}
-            title="Delete account"
+            title={t`Delete account`}
             requiresConnection
             onPress={() => navigation.navigate("DeleteAccount")}
           />

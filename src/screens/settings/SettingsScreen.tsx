@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { OfflineBanner } from "@/components/states/OfflineBanner";
@@ -22,13 +24,13 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
   const account = useAccount();
   const { dataUpdatedAt } = useAccountQuery();
   return (
-    <Screen overline={account.academy?.name} title="Settings">
+    <Screen overline={account.academy?.name} title={t`Settings`}>
       <ScrollBody>
         <OfflineBanner updatedAt={dataUpdatedAt} />
         <ListCard>
           <ListRow
             leading={<Avatar name={account.display_name || account.email} size={40} />}
-            title={account.display_name || "Add your name"}
+            title={account.display_name || t`Add your name`}
             description={account.email}
             trailing={<Icon name="pencil-outline" color="textSecondary" />}
             onPress={() => navigation.navigate("DisplayName")}
@@ -36,8 +38,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           {account.role === "parent" && (
             <ListRow
               leading={<IconTile icon="phone-outline" />}
-              title={account.phone_number === null ? "Add your phone number" : "Phone number"}
-              description={account.phone_number ?? "So that staff can call you"}
+              title={account.phone_number === null ? t`Add your phone number` : t`Phone number`}
+              description={account.phone_number ?? t`So that staff can call you`}
               requiresConnection
               onPress={() => navigation.navigate("PhoneNumber")}
             />
@@ -48,23 +50,23 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           {account.role !== null && (
             <ListRow
               leading={<IconTile icon="bell-outline" />}
-              title="Notifications"
-              description="Choose what reaches your phone"
+              title={t`Notifications`}
+              description={t`Choose what reaches your phone`}
               onPress={() => navigation.navigate("NotificationSettings")}
             />
           )}
           <LanguageRow />
           <ListRow
             leading={<IconTile icon="email-outline" />}
-            title="E-mail address"
-            description="Change the one you sign in with"
+            title={t`E-mail address`}
+            description={t`Change the one you sign in with`}
             requiresConnection
             onPress={() => navigation.navigate("EmailChange")}
           />
           <ListRow
             leading={<IconTile icon="fingerprint" />}
-            title="Passkeys"
-            description="Sign in without a code"
+            title={t`Passkeys`}
+            description={t`Sign in without a code`}
             onPress={() => navigation.navigate("Passkeys")}
           />
           <OtherDevicesRow />

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ErrorState } from "@/components/states/ErrorState";
@@ -16,7 +18,7 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
         {error ? (
           <>
             <ErrorState
-              title="We couldn’t load your account"
+              title={t`We couldn’t load your account`}
               error={error}
               isRetrying={false}
               onRetry={onRetry}

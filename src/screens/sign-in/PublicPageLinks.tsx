@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Row";
@@ -7,8 +8,8 @@ import { useOpenPublicPage } from "@/hooks/links";
 import { spacing } from "@/theme";
 
 const LINKS = [
-  { path: "/privacy", label: "Privacy policy" },
-  { path: "/account-deletion", label: "Account deletion" },
+  { path: "/privacy", label: msg`Privacy policy` },
+  { path: "/account-deletion", label: msg`Account deletion` },
 ] as const;
 
 /** The links at the bottom of the sign-in screen. */
@@ -19,7 +20,7 @@ export function PublicPageLinks() {
       {LINKS.map(({ path, label }) => (
         <Touchable key={path} role="link" style={styles.link} onPress={() => openPublicPage(path)}>
           <Text variant="captionBold" color="accent">
-            {label}
+            {t(label)}
           </Text>
         </Touchable>
       ))}

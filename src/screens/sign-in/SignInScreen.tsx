@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +24,7 @@ import { requestEmailCode } from "@/queries/session";
 import { radii, spacing, useColors } from "@/theme";
 import { emailSchema } from "@/utils/schemas";
 
+import { LanguageButton } from "./LanguageButton";
 import { PublicPageLinks } from "./PublicPageLinks";
 
 // Keeps the submit button visible above the keyboard.
@@ -29,13 +32,13 @@ const KEYBOARD_OFFSET = 110;
 
 const signInSchema = z.object({ email: emailSchema });
 
-export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
+export function SignInScreen({ navigation, route }: StackScreenProps<"SignIn">) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const form = useApiForm({
     schema: signInSchema,
-    defaultValues: { email: "" },
+    defaultValues: { email: route.params?.email ?? "" },
     onSubmit: async ({ email }) => {
       await requestEmailCode(email);
       navigation.navigate("EmailCode", { email });
@@ -43,6 +46,13 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
   });
   const openCodeScreen = form.handleSubmit(({ email }) =>
     navigation.navigate("EmailCode", { email }),
+  );
+
+  // A change of language remounts the screen, and only its route keeps the typed address.
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => navigation.setParams({ email: values.email }) }),
+    [subscribe, navigation],
   );
 
   return (
@@ -53,7 +63,8 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
       contentContainerStyle={styles.content}
     >
       {isFocused && <StatusBar style="light" />}
-      <HeroSurface style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
+      <HeroSurface style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
+        <LanguageButton />
         <View style={styles.brand}>
           <Row style={styles.wordmark}>
             <Logo size={52} />
@@ -62,7 +73,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
             </Text>
           </Row>
           <Text color="onHeroSecondary" isCentered>
-            Follow every step your child takes at coding academy.
+            {t`Follow every step your child takes at coding academy.`}
           </Text>
         </View>
         <HeroArtwork />
@@ -74,13 +85,13 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
         ]}
       >
         <Text role="heading" variant="title">
-          Sign in
+          {t`Sign in`}
         </Text>
         <FormBanner form={form} />
         <TextField
           control={form.control}
           name="email"
-          label="E-mail address"
+          label={t`E-mail address`}
           icon="email-outline"
           placeholder="you@example.com"
           inputMode="email"
@@ -90,17 +101,17 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
           returnKeyType="send"
           onSubmitEditing={form.submitForm}
         />
-        <SubmitButton form={form} label="E-mail me a code" requiresConnection={false} />
+        <SubmitButton form={form} label={t`E-mail me a code`} requiresConnection={false} />
         {/* A new key clears the passkey error when the user leaves the screen. */}
         <PasskeySignInButton key={String(isFocused)} />
         <Button
-          label="I already have a code"
+          label={t`I already have a code`}
           variant="text"
           isCompact
           onPress={() => void openCodeScreen()}
         />
         <Text variant="caption" color="textSecondary" isCentered>
-          New here? Start with your e-mail. Signing in creates your account.
+          {t`New here? Start with your e-mail. Signing in creates your account.`}
         </Text>
         <PublicPageLinks />
       </View>
@@ -116,7 +127,7 @@ function PasskeySignInButton() {
         <ErrorBanner message={errorMessage} isUnreachable={isUnreachable} onRetry={signIn} />
       )}
       <Button
-        label="Use a passkey"
+        label={t`Use a passkey`}
         icon="fingerprint"
         variant="secondary"
         isLoading={isPending}
