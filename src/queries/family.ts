@@ -14,6 +14,7 @@ import type {
   LinkedChild,
   PhotoConsentInputAnswer,
 } from "@/services/generated/api.schemas";
+import { getLanguage } from "@/state/languageStore";
 import { selectChild, useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
@@ -54,7 +55,7 @@ export function useAnswerPhotoConsent(
 ) {
   return useActionMutation(
     async () => {
-      const input = { answer, text_version: PHOTO_CONSENT_TEXT_VERSION };
+      const input = { answer, text_version: PHOTO_CONSENT_TEXT_VERSION, text_language: getLanguage() };
       await updateCachedChild(studentId, await api.answerPhotoConsent(studentId, input));
     },
     () => {

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.encrypted_fields import EncryptedDateField, EncryptedTextField
+from codetrail.core.languages import MAX_LANGUAGE_CODE_LENGTH
 from codetrail.core.models import UUIDModel
 from codetrail.core.policy_conditions import (
     IS_ADMIN,
@@ -18,6 +19,7 @@ from codetrail.core.policy_conditions import (
     VISIBLE_STUDENT_IDS,
 )
 from codetrail.core.row_security import RowPolicy
+from codetrail.students.relations import format_relation
 
 MAX_CONTACT_COUNT = 4
 
@@ -103,6 +105,10 @@ class GuardianLinkQuerySet(models.QuerySet["GuardianLink"]):
         )
         return self.annotate(consent_status=status)
 
+    def annotate_consent_language(self) -> Self:
+        consents = self._get_link_consents().filter_active()
+        return self.annotate(consent_language=Subquery(consents.values("text_language")))
+
     def annotate_photo_consent_status(self) -> Self:
         photo_consents = PhotoConsent.objects.filter_current().filter(
             student=OuterRef("student"), parent=OuterRef("parent")
@@ -134,6 +140,8 @@ class GuardianLink(UUIDModel):
     created_at = models.DateTimeField(default=timezone.now)
     # Set by annotate_consent_status().
     consent_status: ConsentStatus
+    # Set by annotate_consent_language().
+    consent_language: str | None
     # Set by annotate_photo_consent_status().
     photo_consent_status: PhotoConsentStatus
 
@@ -153,6 +161,10 @@ class GuardianLink(UUIDModel):
                 condition=f"{IS_ADMIN} AND {IS_VISIBLE_STUDENT}",
             ),
         ]
+
+    @property
+    def relation_label(self) -> str:
+        return format_relation(self.relation)
 
 
 class InviteCodeQuerySet(models.QuerySet["InviteCode"]):
@@ -193,8 +205,9 @@ class Consent(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="consents")
     parent = models.ForeignKey(User, models.CASCADE, null=True, related_name="consents")
     guardian_name = EncryptedTextField()
-    # Version of the text that the app showed; null for a paper consent.
+    # Version and language of the text that the app showed. A paper consent has neither.
     text_version = models.PositiveSmallIntegerField(null=True)
+    text_language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, blank=True, db_default="", default="")
     # Date of the signature on a paper consent. `agreed_at` is when the row was recorded.
     signed_on = models.DateField(null=True)
     agreed_at = models.DateTimeField(default=timezone.now)
@@ -237,8 +250,9 @@ class PhotoConsent(UUIDModel):
     student = models.ForeignKey(Student, models.CASCADE, related_name="photo_consents")
     parent = models.ForeignKey(User, models.CASCADE, related_name="photo_consents")
     status = models.CharField(max_length=16, choices=PhotoConsentStatus)
-    # Version of the photo consent text that the app showed.
+    # Version and language of the photo consent text that the app showed.
     text_version = models.PositiveSmallIntegerField()
+    text_language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, db_default="en", default="en")
     answered_at = models.DateTimeField(default=timezone.now)
     # Set by the next answer, or when `parent` is unlinked. The row is then only a record.
     ended_at = models.DateTimeField(null=True)

@@ -119,6 +119,7 @@ def link_guardian(*, parent: User, student: Student) -> None:
         student=student,
         guardian_name=parent.display_name,
         text_version=1,
+        text_language="en",
         agreed_at=student.created_at,
     )
 

@@ -23,6 +23,7 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { grantConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
+import { getLanguage } from "@/state/languageStore";
 import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
 import { createNameSchema } from "@/utils/schemas";
 
@@ -72,11 +73,13 @@ function ConsentForm({ child }: { child: Child }) {
     schema: createConsentSchema(),
     defaultValues: { guardian_name: account.display_name, isAgreed: false, photoAnswer: null },
     async onSubmit({ guardian_name, photoAnswer }) {
+      const text_language = getLanguage();
       await grantConsent(child.id, {
         guardian_name,
         text_version: CONSENT_TEXT_VERSION,
+        text_language,
         photo_consent: photoAnswer
-          ? { answer: photoAnswer, text_version: PHOTO_CONSENT_TEXT_VERSION }
+          ? { answer: photoAnswer, text_version: PHOTO_CONSENT_TEXT_VERSION, text_language }
           : undefined,
       });
       closeScreen();

@@ -4,6 +4,7 @@ import { startSession } from "@/services/session";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildNewAccount, buildParentAccount } from "@/testing/builders/accounts";
 import { buildHome } from "@/testing/builders/progress";
+import { buildHangulPattern, storeChosenLanguage } from "@/testing/language";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 const PENDING_JUN = buildChild({ id: "jun", name: "Jun Park", age: 8, consent_status: "pending" });
@@ -90,7 +91,20 @@ test("agreeing sends the guardian's name and the text version", async () => {
   await pressControl("Agree");
 
   await screen.findByRole("tab", { name: "Home" });
-  expect(requests[0].body).toEqual({ guardian_name: "Grace Park", text_version: 3 });
+  expect(requests[0].body).toEqual({ guardian_name: "Grace Park", text_version: 3, text_language: "en" });
+});
+
+test("agreeing to the Korean texts sends that language with both consents", async () => {
+  const requests = mockOperation("grantConsent");
+  await storeChosenLanguage("ko");
+  await renderApp(PENDING_ACCOUNT);
+
+  await pressControl(buildHangulPattern("법정대리인"), "checkbox");
+  await pressControl(buildHangulPattern("사진 허용"), "radio");
+  await pressControl(buildHangulPattern("동의"));
+
+  await screen.findByRole("tab", { name: "홈" });
+  expect(requests[0].body).toMatchObject({ text_language: "ko", photo_consent: { text_language: "ko" } });
 });
 
 test("declining keeps the child's data hidden", async () => {

@@ -34,7 +34,7 @@ test("Consent sends the optional answer with the version of its text", async () 
   await pressControl("Agree");
 
   await waitFor(() =>
-    expect(requests[0].body.photo_consent).toEqual({ answer: "refuse", text_version: 1 }),
+    expect(requests[0].body.photo_consent).toEqual({ answer: "refuse", text_version: 1, text_language: "en" }),
   );
 });
 
@@ -46,7 +46,7 @@ test("a guardian allows photos from Home", async () => {
   await pressControl("Allow photos");
 
   await screen.findByText("You have allowed project photos.");
-  expect(requests[0].body).toEqual({ answer: "agree", text_version: 1 });
+  expect(requests[0].body).toEqual({ answer: "agree", text_version: 1, text_language: "en" });
 });
 
 test("Home stops asking after Decide later", async () => {

@@ -70,6 +70,7 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
         email: "grace@example.com",
         relation: "Mother",
         consent_status: "active",
+        consent_language: "en",
         photo_consent_status: "agreed",
       },
     ],

@@ -1,3 +1,4 @@
+from django.conf import settings
 from rest_framework import serializers
 
 from codetrail.learning.serializers.course_progress import StudentCourseSerializer
@@ -41,8 +42,9 @@ class StudentGuardianSerializer(serializers.Serializer):
     parent_id = serializers.UUIDField()
     name = serializers.CharField(source="parent.display_name")
     email = serializers.EmailField(source="parent.email")
-    relation = serializers.CharField()
+    relation = serializers.CharField(source="relation_label")
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
+    consent_language = serializers.ChoiceField(settings.LANGUAGES, allow_null=True, help_text="Null unless the consent is active.")
     photo_consent_status = serializers.ChoiceField(PhotoConsentStatus.choices)
 
 

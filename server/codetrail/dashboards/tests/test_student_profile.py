@@ -32,6 +32,7 @@ def test_guardian_is_listed_with_relation_and_consent(admin_client, student):
             "email": "grace@example.com",
             "relation": "Mother",
             "consent_status": "pending",
+            "consent_language": None,
             "photo_consent_status": "unasked",
         }
     ]

@@ -6,6 +6,7 @@ from uuid import UUID
 from codetrail.accounts.models import User
 from codetrail.students.models import MAX_CONTACT_COUNT, Contact, GuardianLink, GuardianPhone
 from codetrail.students.name_search import normalize_name
+from codetrail.students.relations import format_relation
 
 
 @dataclass(frozen=True)
@@ -60,7 +61,7 @@ def _get_consented_guardians(student_ids: Collection[UUID]) -> defaultdict[UUID,
     )
     guardians = defaultdict(list)
     for student_id, name, relation, phone_number in rows:
-        guardians[student_id].append(_Guardian(name, relation, phone_number))
+        guardians[student_id].append(_Guardian(name, format_relation(relation), phone_number))
     return guardians
 
 

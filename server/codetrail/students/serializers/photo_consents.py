@@ -1,3 +1,4 @@
+from django.conf import settings
 from rest_framework import serializers
 
 from codetrail.students.models import PhotoConsentAnswer
@@ -13,3 +14,4 @@ class PhotoConsentInputSerializer(serializers.Serializer):
     text_version = serializers.IntegerField(
         min_value=1, max_value=LATEST_PHOTO_CONSENT_TEXT_VERSION
     )
+    text_language = serializers.ChoiceField(settings.LANGUAGES, default="en")

@@ -10,6 +10,7 @@ from codetrail.students.services.photo_consents import answer_photo_consent
 class PhotoConsentInput(TypedDict):
     answer: str
     text_version: int
+    text_language: str
 
 
 @transaction.atomic
@@ -18,6 +19,7 @@ def grant_consent(
     link: GuardianLink,
     guardian_name: str,
     text_version: int,
+    text_language: str,
     photo_consent: PhotoConsentInput | None = None,
 ) -> None:
     """Record the consent of the guardian of `link`, unless it is already active."""
@@ -25,7 +27,7 @@ def grant_consent(
         student_id=link.student_id,
         parent_id=link.parent_id,
         withdrawn_at=None,
-        defaults={"guardian_name": guardian_name, "text_version": text_version},
+        defaults={"guardian_name": guardian_name, "text_version": text_version, "text_language": text_language},
     )
     if photo_consent is not None:
         answer_photo_consent(link=link, **photo_consent)

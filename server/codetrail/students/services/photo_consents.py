@@ -14,7 +14,7 @@ from codetrail.students.models import (
 
 
 @transaction.atomic
-def answer_photo_consent(*, link: GuardianLink, answer: str, text_version: int) -> None:
+def answer_photo_consent(*, link: GuardianLink, answer: str, text_version: int, text_language: str) -> None:
     """Record the `answer` of the guardian of `link`, whose general consent must be active."""
     consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
     # Lock the row so that this guardian's concurrent answers and withdrawal run one at a time.
@@ -24,7 +24,7 @@ def answer_photo_consent(*, link: GuardianLink, answer: str, text_version: int) 
     current_status = current.status if current else PhotoConsentStatus.UNASKED
     status = _calculate_status(current_status, answer)
     if status != current_status:
-        _replace_status(link, status=status, text_version=text_version)
+        _replace_status(link, status=status, text_version=text_version, text_language=text_language)
         emit_access_changed(link=link)
 
 
@@ -32,7 +32,7 @@ def withdraw_photo_consent(*, link: GuardianLink) -> None:
     agreement = _select_current(link).filter(status=PhotoConsentStatus.AGREED).first()
     if agreement is not None:
         _replace_status(
-            link, status=PhotoConsentStatus.WITHDRAWN, text_version=agreement.text_version
+            link, status=PhotoConsentStatus.WITHDRAWN, text_version=agreement.text_version, text_language=agreement.text_language
         )
 
 
@@ -55,13 +55,14 @@ def _calculate_status(current_status: str, answer: str) -> str:
     return current_status
 
 
-def _replace_status(link: GuardianLink, *, status: str, text_version: int) -> None:
+def _replace_status(link: GuardianLink, *, status: str, text_version: int, text_language: str) -> None:
     end_photo_consent(link=link)
     PhotoConsent.objects.create(
         student_id=link.student_id,
         parent_id=link.parent_id,
         status=status,
         text_version=text_version,
+        text_language=text_language,
     )
 
 

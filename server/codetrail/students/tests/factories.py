@@ -57,11 +57,13 @@ class ConsentFactory(factory.django.DjangoModelFactory):
 
     guardian_name = "Grace Park"
     text_version = 1
+    text_language = "en"
 
 
 class PaperConsentFactory(ConsentFactory):
     parent = None
     text_version = None
+    text_language = ""
     signed_on = date(2026, 5, 1)
 
 

@@ -6,7 +6,7 @@ from codetrail.accounts.models import Role, User
 from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.core.errors import ApiError
 from codetrail.operations.services.encryption_keys import check_encryption_keys
-from codetrail.privacy.confirmation import CONFIRMATION_WORD
+from codetrail.privacy.confirmation import get_confirmation_word
 from codetrail.privacy.services.academy_deletion import delete_academy
 from codetrail.privacy.services.deletion import delete_own_account
 from codetrail.privacy.services.deletion_requests import create_deletion_request
@@ -44,12 +44,12 @@ class Command(BaseCommand):
         if user.role == Role.PARENT:
             self.create_request(user, child=None)
         else:
-            delete_own_account(user=user, confirmation=CONFIRMATION_WORD)
+            delete_own_account(user=user, confirmation=get_confirmation_word())
             self.stdout.write("Deleted the account.")
 
     def create_request(self, parent: User, *, child: Student | None) -> None:
         request = create_deletion_request(
-            parent=parent, student_id=child.id if child else None, confirmation=CONFIRMATION_WORD
+            parent=parent, student_id=child.id if child else None, confirmation=get_confirmation_word()
         )
         self.stdout.write(f"The academy's admins must close the request by {request.due_on}.")
 
