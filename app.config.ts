@@ -48,7 +48,10 @@ const config: ExpoConfig = {
   icon: "./assets/branding/icon.png",
   // Android words its permission prompts itself.
   locales: Object.fromEntries(
-    Object.entries(permissionPrompts).map(([language, prompts]) => [language, { ios: buildPurposeStrings(prompts) }]),
+    Object.entries(permissionPrompts).map(([language, prompts]) => [
+      language,
+      { ios: buildPurposeStrings(prompts) },
+    ]),
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -5987,6 +5987,13 @@ components:
           type: integer
           maximum: 3
           minimum: 1
+        text_language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
+          default: en
         photo_consent:
           $ref: '#/components/schemas/PhotoConsentInput'
       required:
@@ -9253,6 +9260,13 @@ components:
           type: integer
           maximum: 1
           minimum: 1
+        text_language:
+          enum:
+          - en
+          - ko
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
+          default: en
       required:
       - answer
       - text_version
@@ -10716,6 +10730,15 @@ components:
           - withdrawn
           type: string
           x-spec-enum-id: 60cf0f6471307178
+        consent_language:
+          enum:
+          - en
+          - ko
+          - null
+          type: string
+          x-spec-enum-id: 1737f457b78d59bb
+          nullable: true
+          description: Null unless the consent is active.
         photo_consent_status:
           enum:
           - unasked
@@ -10726,6 +10749,7 @@ components:
           type: string
           x-spec-enum-id: a226b2247203d472
       required:
+      - consent_language
       - consent_status
       - email
       - guardian_link_id

@@ -45,6 +45,17 @@ def test_server_translations_use_only_the_placeholders_of_their_source(language)
     assert list(read_catalog(language).check()) == []
 
 
+@pytest.mark.parametrize("language", list_translated_languages())
+def test_server_expects_the_confirmation_word_that_the_app_shows(language):
+    server_word, app_word = [
+        message.string
+        for message in list_messages(language)
+        if message.context == "typed confirmation"
+    ]
+
+    assert server_word == app_word
+
+
 def test_no_korean_particle_depends_on_a_placeholder():
     invalid_translations = [
         translation

@@ -27,7 +27,9 @@ function listAndroidPermissions({ isRemoved }: { isRemoved: boolean }): string[]
 }
 
 function listPurposeKeys(strings: object): string[] {
-  return Object.keys(strings).filter((key) => key.endsWith("UsageDescription")).sort();
+  return Object.keys(strings)
+    .filter((key) => key.endsWith("UsageDescription"))
+    .sort();
 }
 
 function getAndroidMetadata(name: string) {
@@ -55,7 +57,9 @@ test("iOS has a purpose string for each protected API that a library links", () 
 });
 
 test.each(Object.keys(languageNames))("language %s has every iOS purpose string", (language) => {
-  expect(listPurposeKeys(config.locales[language].ios)).toEqual(listPurposeKeys(config.ios.infoPlist));
+  expect(listPurposeKeys(config.locales[language].ios)).toEqual(
+    listPurposeKeys(config.ios.infoPlist),
+  );
 });
 
 test("iOS offers each language in the app's system settings", () => {

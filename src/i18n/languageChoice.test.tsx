@@ -5,7 +5,14 @@ import { create } from "zustand";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildNewAccount, buildParentAccount } from "@/testing/builders/accounts";
 import { buildHangulPattern, storeChosenLanguage } from "@/testing/language";
-import { enterText, openScreen, pressControl, refetchScreen, renderApp, restartApp } from "@/testing/renderApp";
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  refetchScreen,
+  renderApp,
+  restartApp,
+} from "@/testing/renderApp";
 
 jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
 

@@ -11,7 +11,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const isAppOutdated = useConnectionStore((state) => state.isAppOutdated);
   const isKiosk = useSessionStore((state) => state.kioskToken !== null);
   if (isAppOutdated) {
-    return <LanguageBoundary><UpdateRequiredScreen /></LanguageBoundary>;
+    return (
+      <LanguageBoundary>
+        <UpdateRequiredScreen />
+      </LanguageBoundary>
+    );
   }
   if (isKiosk) {
     return <KioskNavigator />;

@@ -36,10 +36,18 @@ export function SignedInNavigator() {
   const { data: account, error, refetch } = useAccountQuery();
   const isPasskeyOfferOpen = useSessionStore((state) => state.isPasskeyOfferOpen);
   if (isPasskeyOfferOpen) {
-    return <LanguageBoundary><PasskeyOfferScreen /></LanguageBoundary>;
+    return (
+      <LanguageBoundary>
+        <PasskeyOfferScreen />
+      </LanguageBoundary>
+    );
   }
   if (account === undefined) {
-    return <LanguageBoundary><AccountLoadingScreen error={error} onRetry={() => void refetch()} /></LanguageBoundary>;
+    return (
+      <LanguageBoundary>
+        <AccountLoadingScreen error={error} onRetry={() => void refetch()} />
+      </LanguageBoundary>
+    );
   }
   return (
     <AccountContext value={account}>

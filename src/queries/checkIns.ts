@@ -39,7 +39,9 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
     onMutate: () => void impactAsync(ImpactFeedbackStyle.Light),
     onSuccess(record, action) {
       updateTodayRow(record);
-      showUndoSnackbar([record], { action, lessonId: record.lesson_id }, (time) => describeCheckIn(action, student.name, time));
+      showUndoSnackbar([record], { action, lessonId: record.lesson_id }, (time) =>
+        describeCheckIn(action, student.name, time),
+      );
     },
     onError: (error) => showSnackbar(getErrorMessage(error)),
     onSettled: scheduleAttendanceRefetch,
@@ -120,9 +122,15 @@ function describeCheckIn(action: CheckInAction, name: string, time: string): str
 
 function describeBatch(action: CheckInAction, studentCount: number, time: string): string {
   if (action === "arrival") {
-    return plural(studentCount, { one: `# student arrived at ${time}`, other: `# students arrived at ${time}` });
+    return plural(studentCount, {
+      one: `# student arrived at ${time}`,
+      other: `# students arrived at ${time}`,
+    });
   }
-  return plural(studentCount, { one: `# student left at ${time}`, other: `# students left at ${time}` });
+  return plural(studentCount, {
+    one: `# student left at ${time}`,
+    other: `# students left at ${time}`,
+  });
 }
 
 function recordBatch(batch: CheckInBatch & { wereOnTime: boolean }) {

@@ -55,7 +55,11 @@ export function useAnswerPhotoConsent(
 ) {
   return useActionMutation(
     async () => {
-      const input = { answer, text_version: PHOTO_CONSENT_TEXT_VERSION, text_language: getLanguage() };
+      const input = {
+        answer,
+        text_version: PHOTO_CONSENT_TEXT_VERSION,
+        text_language: getLanguage(),
+      };
       await updateCachedChild(studentId, await api.answerPhotoConsent(studentId, input));
     },
     () => {

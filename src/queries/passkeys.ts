@@ -12,7 +12,6 @@ import { closePasskeyOffer } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
 
-
 export function usePasskeysQuery() {
   return useScreenQuery({ queryKey: ["passkeys"], queryFn: () => api.listPasskeys() });
 }
@@ -27,7 +26,13 @@ export function useAddPasskey() {
         showSnackbar(t`Passkey added`);
       }
     },
-    onError: (error) => showSnackbar(describeFailure(error, t`This phone couldn’t add a passkey. It may already have one, or need a screen lock.`)),
+    onError: (error) =>
+      showSnackbar(
+        describeFailure(
+          error,
+          t`This phone couldn’t add a passkey. It may already have one, or need a screen lock.`,
+        ),
+      ),
   });
 }
 
@@ -49,7 +54,12 @@ export function usePasskeySignIn() {
     signIn: () => mutate(),
     isPending,
     isUnreachable: isUnreachableError(error),
-    errorMessage: error && describeFailure(error, t`We couldn’t find a passkey on this phone. Sign in with an e-mail code, then add one in Settings.`),
+    errorMessage:
+      error &&
+      describeFailure(
+        error,
+        t`We couldn’t find a passkey on this phone. Sign in with an e-mail code, then add one in Settings.`,
+      ),
   };
 }
 

@@ -4,9 +4,12 @@ import { formatTimezone, searchTimezones } from "./timezones";
 
 beforeEach(() => useLanguageStore.setState({ chosenLanguage: "ko" }));
 
-test.each(["서울", "한국", "대한민국", "seoul"])("a Korean search for %s finds Seoul", (searchText) => {
-  expect(searchTimezones(searchText).map(({ name }) => name)).toEqual(["Asia/Seoul"]);
-});
+test.each(["서울", "한국", "대한민국", "seoul"])(
+  "a Korean search for %s finds Seoul",
+  (searchText) => {
+    expect(searchTimezones(searchText).map(({ name }) => name)).toEqual(["Asia/Seoul"]);
+  },
+);
 
 test.each([
   ["Asia/Seoul", "서울 시간"],

@@ -2,7 +2,12 @@ import type { Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { createAdminSession, createSession, fetchEmails, generateEmail } from "../../support/accounts";
+import {
+  createAdminSession,
+  createSession,
+  fetchEmails,
+  generateEmail,
+} from "../../support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "../../support/actions";
 import { getAcademyDate } from "../../support/clock";
 import { API_URL } from "../../support/environment";
@@ -98,7 +103,7 @@ test("deletion", async ({ openApp }) => {
   const { admin, parent } = await createFamily();
   const page = await openApp(parent);
   await pressControl(page, "설정");
-  await pressControl(page, /^정보 삭제 요청/);
+  await pressControl(page, /^데이터 삭제 요청/);
   await pressControl(page, /^박민아/);
   await enterText(page, "확인을 위해 “삭제” 입력", "삭제");
   await captureScreen(page, "deletion-request");

@@ -207,7 +207,9 @@ class Consent(UUIDModel):
     guardian_name = EncryptedTextField()
     # Version and language of the text that the app showed. A paper consent has neither.
     text_version = models.PositiveSmallIntegerField(null=True)
-    text_language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, blank=True, db_default="", default="")
+    text_language = models.CharField(
+        max_length=MAX_LANGUAGE_CODE_LENGTH, blank=True, db_default="", default=""
+    )
     # Date of the signature on a paper consent. `agreed_at` is when the row was recorded.
     signed_on = models.DateField(null=True)
     agreed_at = models.DateTimeField(default=timezone.now)
@@ -252,7 +254,9 @@ class PhotoConsent(UUIDModel):
     status = models.CharField(max_length=16, choices=PhotoConsentStatus)
     # Version and language of the photo consent text that the app showed.
     text_version = models.PositiveSmallIntegerField()
-    text_language = models.CharField(max_length=MAX_LANGUAGE_CODE_LENGTH, db_default="en", default="en")
+    text_language = models.CharField(
+        max_length=MAX_LANGUAGE_CODE_LENGTH, db_default="en", default="en"
+    )
     answered_at = models.DateTimeField(default=timezone.now)
     # Set by the next answer, or when `parent` is unlinked. The row is then only a record.
     ended_at = models.DateTimeField(null=True)

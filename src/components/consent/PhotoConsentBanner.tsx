@@ -18,7 +18,10 @@ export function PhotoConsentBanner({ child }: { child: Child }) {
         tone="info"
         icon="camera-off-outline"
         message={t`Photos are hidden unless you allow them.`}
-        action={{ label: t({ message: "Review", context: "read the consent terms" }), onPress: () => setIsSheetOpen(true) }}
+        action={{
+          label: t({ message: "Review", context: "read the consent terms" }),
+          onPress: () => setIsSheetOpen(true),
+        }}
       />
       {isSheetOpen && <PhotoConsentSheet child={child} onClose={() => setIsSheetOpen(false)} />}
     </>

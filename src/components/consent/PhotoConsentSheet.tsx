@@ -25,8 +25,7 @@ export function PhotoConsentSheet({ child, onClose }: PhotoConsentSheetProps) {
   function confirmWithdrawal() {
     requestConfirmation({
       title: t`Stop photos of ${{ name: child.name }}?`,
-      message:
-        t`No more photos are added. The academy keeps the earlier ones, but they leave this phone and you no longer see them. You can allow photos again later.`,
+      message: t`No more photos are added. The academy keeps the earlier ones, but they leave this phone and you no longer see them. You can allow photos again later.`,
       confirmLabel: t`Stop photos`,
       isDestructive: true,
       onConfirm: () => refusal.mutate(),

@@ -16,22 +16,24 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <PaperProvider theme={theme}>
       <StatusBar style="auto" />
-      <LanguageBoundary><CrashMessage onRestart={() => resetErrorBoundary()} /></LanguageBoundary>
+      <LanguageBoundary>
+        <CrashMessage onRestart={() => resetErrorBoundary()} />
+      </LanguageBoundary>
     </PaperProvider>
   );
 }
 
 function CrashMessage({ onRestart }: { onRestart: () => void }) {
   return (
-<Screen title="Codetrail" leading={null}>
-        <ScrollBody>
-          <EmptyState
-            icon="restart-alert"
-            title={t`Something went wrong`}
-            message={t`Restart to load your screens afresh. It won’t sign you out, and nothing you’ve saved is lost.`}
-            action={<Button label={t`Restart Codetrail`} onPress={onRestart} />}
-          />
-        </ScrollBody>
-      </Screen>
+    <Screen title="Codetrail" leading={null}>
+      <ScrollBody>
+        <EmptyState
+          icon="restart-alert"
+          title={t`Something went wrong`}
+          message={t`Restart to load your screens afresh. It won’t sign you out, and nothing you’ve saved is lost.`}
+          action={<Button label={t`Restart Codetrail`} onPress={onRestart} />}
+        />
+      </ScrollBody>
+    </Screen>
   );
 }

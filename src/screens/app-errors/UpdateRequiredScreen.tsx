@@ -24,9 +24,7 @@ export function UpdateRequiredScreen() {
   const { appStore } = useAdapters();
 
   function openStoreListing() {
-    appStore
-      .openListing()
-      .catch(() => showSnackbar(t(STORE_MESSAGES.failure)));
+    appStore.openListing().catch(() => showSnackbar(t(STORE_MESSAGES.failure)));
   }
 
   return (

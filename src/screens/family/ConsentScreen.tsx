@@ -32,19 +32,19 @@ import { DeclineButton } from "./DeclineButton";
 
 function createConsentSchema() {
   return z.object({
-  guardian_name: createNameSchema(t`Enter your full name.`),
-  isAgreed: z.boolean().refine((isAgreed) => isAgreed, t`Tick the box to agree.`),
-  photoAnswer: z.enum(["agree", "refuse"]).nullable(),
-});
+    guardian_name: createNameSchema(t`Enter your full name.`),
+    isAgreed: z.boolean().refine((isAgreed) => isAgreed, t`Tick the box to agree.`),
+    photoAnswer: z.enum(["agree", "refuse"]).nullable(),
+  });
 }
 
 // Without an answer, Home asks once.
 function getPhotoOptions() {
   return [
-  { value: "agree", label: t`Allow photos` },
-  { value: "refuse", label: t`No photos` },
-  { value: null, label: t`Ask me later` },
-];
+    { value: "agree", label: t`Allow photos` },
+    { value: "refuse", label: t`No photos` },
+    { value: null, label: t`Ask me later` },
+  ];
 }
 
 export function ConsentScreen({ route }: StackScreenProps<"Consent">) {

@@ -13,7 +13,10 @@ export function DeclineButton({ child }: { child: Child }) {
   const endPaperConsent = useEndPaperConsent(child.id);
   const label = t({ message: "Decline", context: "refuse consent" });
   const title = t`Decline for ${{ name: child.name }}?`;
-  const message = prependRecordingRule(child, t`${{ name: child.name }}’s data stays hidden from you.`);
+  const message = prependRecordingRule(
+    child,
+    t`${{ name: child.name }}’s data stays hidden from you.`,
+  );
 
   function confirmDecline() {
     if (child.has_paper_consent) {

@@ -18,13 +18,17 @@ import { createCodeSchema } from "@/utils/schemas";
 const LATIN_KEYBOARD = Platform.OS === "android" ? "visible-password" : "ascii-capable";
 
 // The server stores the key, and translates it for each reader.
-const RELATION_LABELS = { Mother: msg`Mother`, Father: msg`Father`, "Other guardian": msg`Other guardian` };
+const RELATION_LABELS = {
+  Mother: msg`Mother`,
+  Father: msg`Father`,
+  "Other guardian": msg`Other guardian`,
+};
 
 function createRedemptionSchema() {
   return z.object({
-  code: createCodeSchema(8, t`Enter the 8 characters of your code.`),
-  relation: z.string().min(1, t`Choose your relation to the child.`),
-});
+    code: createCodeSchema(8, t`Enter the 8 characters of your code.`),
+    relation: z.string().min(1, t`Choose your relation to the child.`),
+  });
 }
 
 export function InviteCodeScreen() {
@@ -43,7 +47,12 @@ export function InviteCodeScreen() {
   });
 
   return (
-    <FormScreen overline={t`Invite code`} title={t`Add a child`} form={form} submitLabel={t`Continue`}>
+    <FormScreen
+      overline={t`Invite code`}
+      title={t`Add a child`}
+      form={form}
+      submitLabel={t`Continue`}
+    >
       <Card>
         <CodeField
           control={form.control}
@@ -58,7 +67,10 @@ export function InviteCodeScreen() {
           control={form.control}
           name="relation"
           label={t`You are the child’s`}
-          options={Object.entries(RELATION_LABELS).map(([value, label]) => ({ value, label: t(label) }))}
+          options={Object.entries(RELATION_LABELS).map(([value, label]) => ({
+            value,
+            label: t(label),
+          }))}
         />
       </Card>
       <ListCard>

@@ -91,7 +91,11 @@ test("agreeing sends the guardian's name and the text version", async () => {
   await pressControl("Agree");
 
   await screen.findByRole("tab", { name: "Home" });
-  expect(requests[0].body).toEqual({ guardian_name: "Grace Park", text_version: 3, text_language: "en" });
+  expect(requests[0].body).toEqual({
+    guardian_name: "Grace Park",
+    text_version: 3,
+    text_language: "en",
+  });
 });
 
 test("agreeing to the Korean texts sends that language with both consents", async () => {
@@ -104,7 +108,10 @@ test("agreeing to the Korean texts sends that language with both consents", asyn
   await pressControl(buildHangulPattern("동의"));
 
   await screen.findByRole("tab", { name: "홈" });
-  expect(requests[0].body).toMatchObject({ text_language: "ko", photo_consent: { text_language: "ko" } });
+  expect(requests[0].body).toMatchObject({
+    text_language: "ko",
+    photo_consent: { text_language: "ko" },
+  });
 });
 
 test("declining keeps the child's data hidden", async () => {

@@ -34,7 +34,11 @@ test("Consent sends the optional answer with the version of its text", async () 
   await pressControl("Agree");
 
   await waitFor(() =>
-    expect(requests[0].body.photo_consent).toEqual({ answer: "refuse", text_version: 1, text_language: "en" }),
+    expect(requests[0].body.photo_consent).toEqual({
+      answer: "refuse",
+      text_version: 1,
+      text_language: "en",
+    }),
   );
 });
 

@@ -12,11 +12,11 @@ import { getDeviceTimezone } from "@/utils/timezones";
 
 function createAcademySchema() {
   return z.object({
-  name: createNameSchema(t`Enter the academy’s name.`),
-  admin_name: createNameSchema(t`Enter your name.`),
-  phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
-  timezone: z.string(),
-});
+    name: createNameSchema(t`Enter the academy’s name.`),
+    admin_name: createNameSchema(t`Enter your name.`),
+    phone_number: createTextSchema(MAX_PHONE_NUMBER_LENGTH),
+    timezone: z.string(),
+  });
 }
 
 export function CreateAcademyScreen() {
@@ -27,7 +27,12 @@ export function CreateAcademyScreen() {
   });
 
   return (
-    <FormScreen overline={t({ message: "Set up", context: "create an academy" })} title={t({ message: "Your academy", context: "create an academy" })} form={form} submitLabel={t`Create academy`}>
+    <FormScreen
+      overline={t({ message: "Set up", context: "create an academy" })}
+      title={t({ message: "Your academy", context: "create an academy" })}
+      form={form}
+      submitLabel={t`Create academy`}
+    >
       <Card>
         <TextField
           control={form.control}

@@ -11,25 +11,20 @@ interface ConsequencesProps {
 }
 
 export function getStudentConsequences(): ConsequencesProps {
- return {
-  deletedData:
-    t`Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.`,
-  keptData: t`Only the dates and status of this request.`,
-};
+  return {
+    deletedData: t`Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.`,
+    keptData: t`Only the dates and status of this request.`,
+  };
 }
 
 export function getParentAccountConsequences(): ConsequencesProps {
- return {
-  deletedData: t`The account with its consents, messages, meetings, alerts and links to children.`,
-  keptData: t`The children’s records. Each needs a request of its own.`,
-};
+  return {
+    deletedData: t`The account with its consents, messages, meetings, alerts and links to children.`,
+    keptData: t`The children’s records. Each needs a request of its own.`,
+  };
 }
 
-export function Consequences({
-  deletedData,
-  keptData,
-  timing,
-}: ConsequencesProps) {
+export function Consequences({ deletedData, keptData, timing }: ConsequencesProps) {
   return (
     <ListCard>
       <ListRow
@@ -42,7 +37,11 @@ export function Consequences({
         title={t`What stays`}
         description={keptData}
       />
-      <ListRow leading={<IconTile icon="timer-sand" />} title={t({ message: "When", context: "time of a deletion" })} description={timing ?? t`At once. This cannot be undone.`} />
+      <ListRow
+        leading={<IconTile icon="timer-sand" />}
+        title={t({ message: "When", context: "time of a deletion" })}
+        description={timing ?? t`At once. This cannot be undone.`}
+      />
     </ListCard>
   );
 }

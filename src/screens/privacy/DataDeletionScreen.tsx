@@ -65,7 +65,12 @@ function SubjectRow({ child, requests }: { child: Child | null; requests: Deleti
   if (
     requests.some((request) => request.status === "pending" && request.student_id === studentId)
   ) {
-    return <ListRow {...rowProps} badge={<Pill label={t({ message: "Requested", context: "deletion" })} tone="warning" />} />;
+    return (
+      <ListRow
+        {...rowProps}
+        badge={<Pill label={t({ message: "Requested", context: "deletion" })} tone="warning" />}
+      />
+    );
   }
   return (
     <ListRow

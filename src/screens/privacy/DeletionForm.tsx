@@ -34,7 +34,12 @@ export function DeletionForm({
   const confirmationWord = t({ message: "DELETE", context: "typed confirmation" });
   const label = t`Type “${{ text: expectedText ?? confirmationWord }}” to confirm`;
   const form = useApiForm({
-    schema: z.object({ confirmation: z.string().trim().min(1, t`This is needed to continue.`) }),
+    schema: z.object({
+      confirmation: z
+        .string()
+        .trim()
+        .min(1, t`This is needed to continue.`),
+    }),
     defaultValues: { confirmation: "" },
     onSubmit: ({ confirmation }) => onConfirm(confirmation),
   });

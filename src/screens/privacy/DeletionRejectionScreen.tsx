@@ -13,8 +13,8 @@ import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 
 function createRejectionSchema() {
   return z.object({
-  reason: createTextSchema(MAX_NOTE_LENGTH).min(1, t`Give the parent a reason.`),
-});
+    reason: createTextSchema(MAX_NOTE_LENGTH).min(1, t`Give the parent a reason.`),
+  });
 }
 
 export function DeletionRejectionScreen({ route }: StackScreenProps<"DeletionRejection">) {

@@ -76,7 +76,9 @@ function ClosedRow({ request }: { request: AdminDeletionRequest }) {
   return (
     <ListRow
       leading={<IconTile icon={isDone ? "check" : "close"} tone={tone} />}
-      title={request.subject_label || t`Sent ${{ requestDate: formatFullDate(request.created_at) }}`}
+      title={
+        request.subject_label || t`Sent ${{ requestDate: formatFullDate(request.created_at) }}`
+      }
       description={joinDetails(
         request.closed_at && t`Closed ${{ decisionDate: formatFullDate(request.closed_at) }}`,
         request.rejection_reason,

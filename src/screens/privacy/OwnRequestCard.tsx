@@ -22,9 +22,7 @@ export function OwnRequestCard({ request }: { request: DeletionRequest }) {
   return (
     <Card>
       <Row isSpread wraps>
-        <Text variant="heading">
-          {request.student_id === null ? t`Your account` : childTitle}
-        </Text>
+        <Text variant="heading">{request.student_id === null ? t`Your account` : childTitle}</Text>
         {isPending ? (
           <Pill label={t`Pending`} tone="warning" />
         ) : (
@@ -32,7 +30,9 @@ export function OwnRequestCard({ request }: { request: DeletionRequest }) {
         )}
       </Row>
       <Text color="textSecondary">
-        {isPending ? t`Sent on ${requestDate}. The academy answers by ${dueDate}.` : t`Sent on ${requestDate}.`}
+        {isPending
+          ? t`Sent on ${requestDate}. The academy answers by ${dueDate}.`
+          : t`Sent on ${requestDate}.`}
       </Text>
       {isPending ? (
         <Button

@@ -37,8 +37,7 @@ export function PhoneNumberScreen() {
   function confirmRemoval() {
     requestConfirmation({
       title: t`Remove your number?`,
-      message:
-        t`It is deleted from your account. If you also gave it to the academy in another way, ask them to remove that copy.`,
+      message: t`It is deleted from your account. If you also gave it to the academy in another way, ask them to remove that copy.`,
       confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm() {

@@ -15,7 +15,11 @@ export function LanguageButton() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Touchable aria-label={t`Language: ${languageName}`} style={styles.button} onPress={() => setIsSheetOpen(true)}>
+      <Touchable
+        aria-label={t`Language: ${languageName}`}
+        style={styles.button}
+        onPress={() => setIsSheetOpen(true)}
+      >
         <Icon name="web" color="onHero" size={18} />
         <Text variant="captionBold" color="onHero">
           {languageName}
@@ -28,5 +32,11 @@ export function LanguageButton() {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: "flex-start", flexDirection: "row", alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xl },
+  button: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
 });

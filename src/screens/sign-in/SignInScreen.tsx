@@ -51,7 +51,11 @@ export function SignInScreen({ navigation, route }: StackScreenProps<"SignIn">) 
   // A change of language remounts the screen, and only its route keeps the typed address.
   const { subscribe } = form;
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => navigation.setParams({ email: values.email }) }),
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => navigation.setParams({ email: values.email }),
+      }),
     [subscribe, navigation],
   );
 

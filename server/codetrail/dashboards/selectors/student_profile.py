@@ -47,7 +47,9 @@ class StudentProfile:
 def get_student_profile(*, student: Student) -> StudentProfile:
     today = student.academy.get_local_date()
     links = GuardianLink.objects.filter(student=student)
-    links = links.annotate_consent_status().annotate_consent_language().annotate_photo_consent_status()
+    links = (
+        links.annotate_consent_status().annotate_consent_language().annotate_photo_consent_status()
+    )
     # Row security shows no invite code to a teacher.
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
     feedback_dates = list_feedback(student_id=student.id).values_list("class_date", flat=True)

@@ -44,7 +44,9 @@ class StudentGuardianSerializer(serializers.Serializer):
     email = serializers.EmailField(source="parent.email")
     relation = serializers.CharField(source="relation_label")
     consent_status = serializers.ChoiceField(ConsentStatus.choices)
-    consent_language = serializers.ChoiceField(settings.LANGUAGES, allow_null=True, help_text="Null unless the consent is active.")
+    consent_language = serializers.ChoiceField(
+        settings.LANGUAGES, allow_null=True, help_text="Null unless the consent is active."
+    )
     photo_consent_status = serializers.ChoiceField(PhotoConsentStatus.choices)
 
 

@@ -1,5 +1,6 @@
 """Sheets of the rows that belong to one guardian, which other guardians may not see."""
 
+from django.conf import settings
 from django.utils.translation import gettext as _
 from django.utils.translation import pgettext, pgettext_lazy
 from django_stubs_ext import StrPromise
@@ -9,6 +10,7 @@ from codetrail.core.workbooks import Sheet
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.students.models import GuardianLink, PhotoConsentStatus
 
+LANGUAGE_NAMES = dict(settings.LANGUAGES)
 MEETING_STATUS_LABELS: dict[str, StrPromise] = {
     MeetingStatus.OPEN: pgettext_lazy("status of a meeting", "Open"),
     MeetingStatus.REQUESTED: pgettext_lazy("status of a meeting", "Requested"),
@@ -74,23 +76,39 @@ def build_alert_sheet(link: GuardianLink) -> Sheet:
 
 def build_consent_sheet(link: GuardianLink) -> Sheet:
     consents = link.parent.consents.filter(student=link.student).order_by("agreed_at")
-    rows = consents.values_list("guardian_name", "text_version", "agreed_at", "withdrawn_at")
+    rows = [
+        (
+            consent.guardian_name,
+            consent.text_version,
+            consent.agreed_at,
+            consent.withdrawn_at,
+            LANGUAGE_NAMES.get(consent.text_language),
+        )
+        for consent in consents
+    ]
     headers = [
         _("Guardian"),
         _("Text version"),
         pgettext("time of consent", "Agreed"),
         pgettext("time of withdrawal", "Withdrawn"),
+        _("Text language"),
     ]
-    return Sheet(_("Your consent"), headers, list(rows))
+    return Sheet(_("Your consent"), headers, rows)
 
 
 def build_photo_consent_sheet(link: GuardianLink) -> Sheet:
     answers = link.parent.photo_consents.filter(student=link.student).order_by("answered_at")
     rows = [
-        (answer.answered_at, str(PHOTO_CONSENT_LABELS[answer.status]), answer.text_version)
+        (
+            answer.answered_at,
+            str(PHOTO_CONSENT_LABELS[answer.status]),
+            answer.text_version,
+            LANGUAGE_NAMES.get(answer.text_language),
+        )
         for answer in answers
     ]
-    return Sheet(_("Your photo consent"), [_("Answered"), _("Answer"), _("Text version")], rows)
+    headers = [_("Answered"), _("Answer"), _("Text version"), _("Text language")]
+    return Sheet(_("Your photo consent"), headers, rows)
 
 
 def _format_meeting_status(meeting: MeetingSlot) -> str:

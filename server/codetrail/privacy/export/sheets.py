@@ -55,7 +55,7 @@ def _build_overview_sheet(link: GuardianLink) -> Sheet:
         [_("Date of birth"), student.birth_date if is_readable(student.birth_date) else None],
         [_("School level"), str(SCHOOL_LEVEL_LABELS[student.school_level])],
         [_("Academy"), student.academy.name],
-        [_("Your relation"), link.relation],
+        [_("Your relation"), link.relation_label],
         *_list_phone_rows(link),
         [_("Total study minutes"), study_summary.minutes],
         [_("Total XP"), study_summary.xp],

@@ -35,7 +35,7 @@ class AffectedGuardianLinkSerializer(serializers.Serializer):
     guardian_name = serializers.CharField(source="parent.display_name")
     guardian_email = serializers.CharField(source="parent.email")
     student_name = StudentLabelField(id_source="student_id", source="student.name")
-    relation = serializers.CharField()
+    relation = serializers.CharField(source="relation_label")
 
 
 class AdminDeletionRequestSerializer(DeletionRequestSerializer):

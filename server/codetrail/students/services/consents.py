@@ -27,7 +27,11 @@ def grant_consent(
         student_id=link.student_id,
         parent_id=link.parent_id,
         withdrawn_at=None,
-        defaults={"guardian_name": guardian_name, "text_version": text_version, "text_language": text_language},
+        defaults={
+            "guardian_name": guardian_name,
+            "text_version": text_version,
+            "text_language": text_language,
+        },
     )
     if photo_consent is not None:
         answer_photo_consent(link=link, **photo_consent)

@@ -14,7 +14,9 @@ from codetrail.students.models import (
 
 
 @transaction.atomic
-def answer_photo_consent(*, link: GuardianLink, answer: str, text_version: int, text_language: str) -> None:
+def answer_photo_consent(
+    *, link: GuardianLink, answer: str, text_version: int, text_language: str
+) -> None:
     """Record the `answer` of the guardian of `link`, whose general consent must be active."""
     consents = Consent.objects.filter(student_id=link.student_id, parent_id=link.parent_id)
     # Lock the row so that this guardian's concurrent answers and withdrawal run one at a time.
@@ -32,7 +34,10 @@ def withdraw_photo_consent(*, link: GuardianLink) -> None:
     agreement = _select_current(link).filter(status=PhotoConsentStatus.AGREED).first()
     if agreement is not None:
         _replace_status(
-            link, status=PhotoConsentStatus.WITHDRAWN, text_version=agreement.text_version, text_language=agreement.text_language
+            link,
+            status=PhotoConsentStatus.WITHDRAWN,
+            text_version=agreement.text_version,
+            text_language=agreement.text_language,
         )
 
 
@@ -55,7 +60,9 @@ def _calculate_status(current_status: str, answer: str) -> str:
     return current_status
 
 
-def _replace_status(link: GuardianLink, *, status: str, text_version: int, text_language: str) -> None:
+def _replace_status(
+    link: GuardianLink, *, status: str, text_version: int, text_language: str
+) -> None:
     end_photo_consent(link=link)
     PhotoConsent.objects.create(
         student_id=link.student_id,

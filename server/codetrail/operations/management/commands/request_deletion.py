@@ -49,7 +49,9 @@ class Command(BaseCommand):
 
     def create_request(self, parent: User, *, child: Student | None) -> None:
         request = create_deletion_request(
-            parent=parent, student_id=child.id if child else None, confirmation=get_confirmation_word()
+            parent=parent,
+            student_id=child.id if child else None,
+            confirmation=get_confirmation_word(),
         )
         self.stdout.write(f"The academy's admins must close the request by {request.due_on}.")
 
