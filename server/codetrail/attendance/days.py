@@ -3,9 +3,18 @@ from datetime import date, datetime
 from uuid import UUID
 
 from django.db import models
+from django.utils.translation import pgettext, pgettext_lazy
+from django_stubs_ext import StrPromise
 
 from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
 from codetrail.scheduling.models import Booking
+
+STATUS_LABELS: dict[str, StrPromise] = {
+    AttendanceStatus.PRESENT: pgettext_lazy("attendance status", "Present"),
+    AttendanceStatus.LATE: pgettext_lazy("attendance status", "Late"),
+    AttendanceStatus.ABSENT: pgettext_lazy("attendance status", "Absent"),
+    AttendanceStatus.EXCUSED: pgettext_lazy("attendance status", "Excused"),
+}
 
 
 class LessonPhase(models.TextChoices):
@@ -49,15 +58,19 @@ class AttendanceDay:
 def format_day_status(day: AttendanceDay) -> str:
     """Return the status of a recorded `day` as a workbook shows it."""
     if day.status and day.is_counted:
-        return day.status.capitalize()
-    return "Moved" if day.move else "Closed"
+        return str(STATUS_LABELS[day.status])
+    if day.move:
+        return pgettext("attendance status", "Moved")
+    return pgettext("attendance status", "Closed")
 
 
 def format_kiosk_use(day: AttendanceDay) -> str | None:
     """Return which times of `day` were recorded at a kiosk, as a workbook shows it."""
+    if day.is_kiosk_arrival and day.is_kiosk_departure:
+        return pgettext("recorded at a kiosk", "Arrival and departure")
     if day.is_kiosk_arrival:
-        return "Arrival and departure" if day.is_kiosk_departure else "Arrival"
-    return "Departure" if day.is_kiosk_departure else None
+        return pgettext("recorded at a kiosk", "Arrival")
+    return pgettext("recorded at a kiosk", "Departure") if day.is_kiosk_departure else None
 
 
 def get_lesson_phase(*, starts_at: datetime, ends_at: datetime, now: datetime) -> LessonPhase:

@@ -1,4 +1,6 @@
 from django.core.mail import EmailMessage
+from django.utils import translation
+from django.utils.translation import gettext as _
 
 from codetrail.core.link_breaking import break_links
 from codetrail.core.unreadable_values import is_readable
@@ -17,11 +19,12 @@ def render_alert_email(email: OutgoingEmail) -> EmailMessage | None:
     alert = email.notification
     if alert is None or not list_deliverable_notifications([alert]):
         return None
-    body = (
-        f"{alert.body}\n\n{alert.recipient.get_academy().name}\n\n"
-        "You are getting this e-mail because the alert could not reach your phone. "
-        "Choose your alerts in the Codetrail app, under Settings."
-    )
+    with translation.override(alert.recipient.language):
+        explanation = _(
+            "You are getting this e-mail because the alert could not reach your phone. "
+            "Choose your alerts in the Codetrail app, under Settings."
+        )
+    body = "\n\n".join([alert.body, alert.recipient.get_academy().name, explanation])
     return EmailMessage(
         subject=break_links(" ".join(alert.title.split())),
         body=break_links(body),

@@ -1,11 +1,13 @@
+from django.utils.translation import gettext_lazy as _
+
 from codetrail.core.errors import InvalidInputError
 
 
 class EmptyProjectError(InvalidInputError):
     code = "empty_project"
-    message = "Add a photo, a link or some code."
+    message = _("Add a photo, a link or some code.")
 
 
 class UnavailablePhotoError(InvalidInputError):
     code = "photo_unavailable"
-    message = "A photo is no longer available. Remove the new photos and add them again."
+    message = _("A photo is no longer available. Remove the new photos and add them again.")

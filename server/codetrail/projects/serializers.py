@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.utils.text import normalize_newlines
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
@@ -89,7 +90,8 @@ class ProjectInputSerializer(serializers.Serializer):
         # The first line keeps its indentation.
         code = normalize_newlines(code).lstrip("\n").rstrip()
         if len(code.split("\n")) > MAX_CODE_LINE_COUNT:
-            raise serializers.ValidationError(f"Use {MAX_CODE_LINE_COUNT} lines or fewer.")
+            message = _("Use %(count)s lines or fewer.") % {"count": MAX_CODE_LINE_COUNT}
+            raise serializers.ValidationError(message)
         return code
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

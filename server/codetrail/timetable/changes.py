@@ -4,7 +4,8 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db import models
+from codetrail.notifications.drafts import TextBuilder
+from codetrail.timetable.effects import Effect
 
 # The start of the idempotency key of each message, by which the inbox selects them.
 MESSAGE_KEY_PREFIX = "timetable:"
@@ -34,26 +35,6 @@ LessonKey = tuple[UUID, date]
 Timetable = dict[LessonKey, PlannedLesson]
 
 
-class EffectKind(models.TextChoices):
-    """A preview lists its effects in this order."""
-
-    OVERLAP = "overlap"
-    MEETING_OVERLAP = "meeting_overlap"
-    CANCELLED = "cancelled"
-    ADDED = "added"
-    RETIMED = "retimed"
-    COURSE_CHANGED = "course_changed"
-    STILL_BOOKED = "still_booked"
-    MEETING_CANCELLED = "meeting_cancelled"
-
-
-@dataclass(frozen=True)
-class Effect:
-    kind: EffectKind
-    title: str
-    description: str
-
-
 @dataclass(frozen=True)
 class SharedEffect:
     effect: Effect
@@ -69,10 +50,9 @@ class Opening:
     student_id: UUID
     # A `NotificationType`, whose toggle then applies to the whole message.
     type: str
-    title: str
-    text: str
+    build_text: TextBuilder
     target: str = ""
-    # The idempotency key of the notice that `text` quotes, which the inbox lists by itself.
+    # The idempotency key of the notice that the text quotes, which the inbox lists by itself.
     notice_key: str | None = None
 
 

@@ -6,16 +6,18 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from codetrail.timetable.changes import Effect, EffectKind, LessonKey, PlannedLesson, Timetable
-from codetrail.timetable.date_series import format_date_series, format_first_dates, list_gaps
-
-TITLE_PREFIXES = {
-    EffectKind.CANCELLED: "Cancelled",
-    EffectKind.ADDED: "Added",
-    EffectKind.RETIMED: "New time",
-    EffectKind.COURSE_CHANGED: "New course",
-    EffectKind.STILL_BOOKED: "Still booked",
-}
+from codetrail.timetable.changes import LessonKey, PlannedLesson, Timetable
+from codetrail.timetable.date_series import build_counted_series, build_weekly_series, list_gaps
+from codetrail.timetable.effects import (
+    EffectKind,
+    LessonDetail,
+    LessonEffect,
+    LessonTimes,
+    NewCourse,
+    NewTimes,
+    NewZone,
+    OverlapEffect,
+)
 
 
 class Difference(NamedTuple):
@@ -23,10 +25,10 @@ class Difference(NamedTuple):
 
     kind: EffectKind
     class_id: UUID
-    detail: str
+    detail: LessonDetail
 
 
-def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
+def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[LessonEffect]:
     dates_by_difference: defaultdict[Difference, list[date]] = defaultdict(list)
     for key in before | after:
         class_id, lesson_date = key
@@ -34,7 +36,7 @@ def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
             dates_by_difference[Difference(kind, class_id, detail)].append(lesson_date)
     for key in _list_remaining_bookings(before, after):
         class_id, lesson_date = key
-        difference = Difference(EffectKind.STILL_BOOKED, class_id, _format_times(after[key]))
+        difference = Difference(EffectKind.STILL_BOOKED, class_id, _get_times(after[key]))
         dates_by_difference[difference].append(lesson_date)
     return [
         _build_lesson_effect(difference, sorted(dates), before=before, after=after)
@@ -42,32 +44,31 @@ def list_lesson_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
     ]
 
 
-def list_overlap_effects(*, before: Timetable, after: Timetable) -> list[Effect]:
+def list_overlap_effects(*, before: Timetable, after: Timetable) -> list[OverlapEffect]:
     """Return one effect for each two classes whose lessons overlap only in `after`."""
-    dates_by_title: defaultdict[str, list[date]] = defaultdict(list)
+    dates_by_names: defaultdict[tuple[str, str], list[date]] = defaultdict(list)
     for first_key, second_key in sorted(_find_overlaps(after) - _find_overlaps(before)):
         first_name, second_name = sorted(after[key].class_name for key in (first_key, second_key))
         _, lesson_date = first_key
-        dates_by_title[f"{first_name} overlaps {second_name}"].append(lesson_date)
+        dates_by_names[first_name, second_name].append(lesson_date)
     return [
-        Effect(EffectKind.OVERLAP, title, format_first_dates(dates))
-        for title, dates in dates_by_title.items()
+        OverlapEffect(first_name, second_name, build_counted_series(dates))
+        for (first_name, second_name), dates in dates_by_names.items()
     ]
 
 
 def _compare_lesson(
     previous: PlannedLesson | None, current: PlannedLesson | None
-) -> Iterator[tuple[EffectKind, str]]:
+) -> Iterator[tuple[EffectKind, LessonDetail]]:
     if previous and current:
         if (previous.starts_at, previous.ends_at) != (current.starts_at, current.ends_at):
             yield EffectKind.RETIMED, _describe_new_times(previous, current)
         if previous.course_title != current.course_title:
-            detail = f"{current.course_title} instead of {previous.course_title}"
-            yield EffectKind.COURSE_CHANGED, detail
+            yield EffectKind.COURSE_CHANGED, NewCourse(current.course_title, previous.course_title)
     elif previous:
-        yield EffectKind.CANCELLED, _format_times(previous)
+        yield EffectKind.CANCELLED, _get_times(previous)
     elif current:
-        yield EffectKind.ADDED, _format_times(current)
+        yield EffectKind.ADDED, _get_times(current)
 
 
 def _list_remaining_bookings(before: Timetable, after: Timetable) -> list[LessonKey]:
@@ -85,19 +86,19 @@ def _get_last_enrolled_date(timetable: Timetable) -> date:
     return max(dates, default=date.min)
 
 
-def _describe_new_times(previous: PlannedLesson, current: PlannedLesson) -> str:
+def _describe_new_times(previous: PlannedLesson, current: PlannedLesson) -> LessonDetail:
     if previous.starts_at.tzinfo != current.starts_at.tzinfo:
-        return f"{_format_times(current)} in the academy’s new time zone"
-    return f"{_format_times(current)} instead of {_format_times(previous)}"
+        return NewZone(_get_times(current))
+    return NewTimes(_get_times(current), _get_times(previous))
 
 
-def _format_times(lesson: PlannedLesson) -> str:
-    return f"{lesson.starts_at:%H:%M} – {lesson.ends_at:%H:%M}"
+def _get_times(lesson: PlannedLesson) -> LessonTimes:
+    return LessonTimes(lesson.starts_at.time(), lesson.ends_at.time())
 
 
 def _build_lesson_effect(
     difference: Difference, dates: list[date], *, before: Timetable, after: Timetable
-) -> Effect:
+) -> LessonEffect:
     kind, class_id, detail = difference
     last_lesson = (before if kind == EffectKind.CANCELLED else after)[class_id, dates[-1]]
     # A gap is an exception only if the effect would otherwise state something false about it.
@@ -105,11 +106,10 @@ def _build_lesson_effect(
         exceptions = [gap for gap in list_gaps(dates) if (class_id, gap) not in after]
     else:
         exceptions = [gap for gap in list_gaps(dates) if (class_id, gap) in after]
-    series_text = format_date_series(
+    series = build_weekly_series(
         dates, exceptions=exceptions, is_open_ended=_is_open_ended(dates, last_lesson)
     )
-    title = f"{TITLE_PREFIXES[kind]}: {last_lesson.class_name}"
-    return Effect(kind, title, f"{series_text}, {detail}")
+    return LessonEffect(kind, last_lesson.class_name, series, detail)
 
 
 def _is_open_ended(dates: list[date], last_lesson: PlannedLesson) -> bool:

@@ -1,13 +1,69 @@
-"""Describes sorted lists of lesson dates in a few words."""
+"""Describes sorted lists of lesson dates in a few words. Equal values have equal descriptions."""
 
+from dataclasses import dataclass
 from datetime import date, timedelta
 
 from django.utils.dates import WEEKDAYS
-from django.utils.text import get_text_list
+from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
 from codetrail.core.date_formats import format_day
+from codetrail.core.translation import format_list
 
 MAX_LISTED_DATE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class ListedDates:
+    dates: tuple[date, ...]
+
+    def format_text(self) -> str:
+        return format_list([format_day(day) for day in self.dates])
+
+
+@dataclass(frozen=True)
+class CountedDates:
+    first_date: date
+    later_count: int
+
+    def format_text(self) -> str:
+        """Return, for example, "Mon 8 June and 12 later days"."""
+        text = ngettext(
+            "%(day)s and %(count)s later day", "%(day)s and %(count)s later days", self.later_count
+        )
+        return text % {"day": format_day(self.first_date), "count": self.later_count}
+
+
+@dataclass(frozen=True, kw_only=True)
+class WeeklyDates:
+    # Monday is 0.
+    weekdays: tuple[int, ...]
+    first_date: date
+    last_date: date | None
+    exceptions: tuple[date, ...]
+
+    def format_text(self) -> str:
+        """Return, for example, "Every Monday from Mon 8 June, except Mon 15 June"."""
+        if not self.exceptions:
+            return self._format_recurrence()
+        # Translators: `recurrence` is "Every Monday from Mon 8 June", with or without a last day.
+        return _("%(recurrence)s, except %(days)s") % {
+            "recurrence": self._format_recurrence(),
+            "days": ListedDates(self.exceptions).format_text(),
+        }
+
+    def _format_recurrence(self) -> str:
+        values = {
+            "weekdays": format_list([str(WEEKDAYS[weekday]) for weekday in self.weekdays]),
+            "first_day": format_day(self.first_date),
+        }
+        if self.last_date is None:
+            return _("Every %(weekdays)s from %(first_day)s") % values
+        values["last_day"] = format_day(self.last_date)
+        return _("Every %(weekdays)s from %(first_day)s to %(last_day)s") % values
+
+
+DateSeries = ListedDates | CountedDates | WeeklyDates
 
 
 def list_gaps(dates: list[date]) -> list[date]:
@@ -18,25 +74,20 @@ def list_gaps(dates: list[date]) -> list[date]:
     return [day for day in spanned_dates if day.weekday() in weekdays and day not in dates]
 
 
-def format_date_series(dates: list[date], *, exceptions: list[date], is_open_ended: bool) -> str:
-    """Return, for example, "Every Monday from Mon 8 June, except Mon 15 June"."""
+def build_weekly_series(
+    dates: list[date], *, exceptions: list[date], is_open_ended: bool
+) -> DateSeries:
     if len(dates) <= max(MAX_LISTED_DATE_COUNT, len(exceptions)):
-        return _format_dates(dates)
-    weekday_names = [str(WEEKDAYS[weekday]) for weekday in sorted({day.weekday() for day in dates})]
-    text = f"Every {get_text_list(weekday_names, 'and')} from {format_day(dates[0])}"
-    if not is_open_ended:
-        text += f" to {format_day(dates[-1])}"
-    if exceptions:
-        text += f", except {_format_dates(exceptions)}"
-    return text
+        return ListedDates(tuple(dates))
+    return WeeklyDates(
+        weekdays=tuple(sorted({day.weekday() for day in dates})),
+        first_date=dates[0],
+        last_date=None if is_open_ended else dates[-1],
+        exceptions=tuple(exceptions),
+    )
 
 
-def format_first_dates(dates: list[date]) -> str:
-    """Return, for example, "Mon 8 June and 12 later days"."""
+def build_counted_series(dates: list[date]) -> DateSeries:
     if len(dates) <= MAX_LISTED_DATE_COUNT:
-        return _format_dates(dates)
-    return f"{format_day(dates[0])} and {len(dates) - 1} later days"
-
-
-def _format_dates(dates: list[date]) -> str:
-    return get_text_list([format_day(day) for day in dates], "and")
+        return ListedDates(tuple(dates))
+    return CountedDates(first_date=dates[0], later_count=len(dates) - 1)

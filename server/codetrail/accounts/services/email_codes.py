@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from django.contrib.auth.hashers import make_password
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.errors import (
     EmailCodeLockedError,
@@ -79,13 +80,14 @@ def _hash_code(*, email: str, code: str, purpose: EmailCodePurpose) -> str:
 
 
 def _send_code_email(*, email: str, code: str, purpose: EmailCodePurpose) -> None:
-    subject = f"Your Codetrail {EmailCodePurpose(purpose).label} code"
-    send_email_or_raise(
-        recipient=email,
-        subject=subject,
-        body=(
-            f"{subject} is {code}.\n\n"
-            f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
-            "If you did not ask for it, you can ignore this e-mail."
-        ),
-    )
+    if purpose == EmailCodePurpose.SIGN_IN:
+        subject = _("Your Codetrail sign-in code")
+        introduction = _("Your Codetrail sign-in code is %(code)s.") % {"code": code}
+    else:
+        subject = _("Your Codetrail address change code")
+        introduction = _("Your Codetrail address change code is %(code)s.") % {"code": code}
+    advice = _(
+        "It works once and expires in %(count)s minutes. "
+        "If you did not ask for it, you can ignore this e-mail."
+    ) % {"count": CODE_LIFETIME_MINUTES}
+    send_email_or_raise(recipient=email, subject=subject, body=f"{introduction}\n\n{advice}")

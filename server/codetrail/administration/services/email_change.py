@@ -1,4 +1,8 @@
+from functools import partial
+
 from django.conf import settings
+from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 
 from codetrail.accounts.errors import InvalidEmailCodeError
 from codetrail.accounts.events import emit_account_changed
@@ -6,7 +10,8 @@ from codetrail.accounts.models import EmailCodePurpose, Role, User
 from codetrail.accounts.services.email_codes import consume_email_code
 from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.services.email_queue import queue_text_email
+from codetrail.notifications.drafts import MessageText
+from codetrail.notifications.services.email_queue import queue_text_emails
 from codetrail.privacy.services.deletion import delete_user
 from codetrail.rosters.services.invitations import close_joined_invitations
 from codetrail.students.events import emit_roster_changed
@@ -20,7 +25,9 @@ class InvalidChangeCodeError(InvalidInputError):
 
 class EmailInUseError(ConflictError):
     code = "email_in_use"
-    message = "Another account at an academy uses this address. Please choose a different one."
+    message = gettext_lazy(
+        "Another account at an academy uses this address. Please choose a different one."
+    )
 
 
 def change_email(*, user: User, email: str, code: str) -> None:
@@ -51,14 +58,17 @@ def _delete_unused_account(email: str) -> None:
 
 
 def _queue_change_notice(user: User, *, new_email: str) -> None:
-    queue_text_email(
-        academy_id=user.academy_id,
-        recipient=user.email,
-        subject="Your Codetrail e-mail address was changed",
-        body=(
-            f"Your Codetrail account now uses {new_email}. This address no longer signs in to it "
-            "or gets its e-mails.\n\n"
-            "If you did not do this, tell your academy at once, so that it can remove the "
-            f"account’s access, or write to {settings.OPERATOR_EMAIL}."
-        ),
-    )
+    build_text = partial(_build_change_text, new_email)
+    queue_text_emails(academy_id=user.academy_id, recipients=[user], build_text=build_text)
+
+
+def _build_change_text(new_email: str) -> MessageText:
+    change = _(
+        "Your Codetrail account now uses %(email)s. This address no longer signs in to it "
+        "or gets its e-mails."
+    ) % {"email": new_email}
+    advice = _(
+        "If you did not do this, tell your academy at once, so that it can remove the "
+        "account’s access, or write to %(email)s."
+    ) % {"email": settings.OPERATOR_EMAIL}
+    return MessageText(_("Your Codetrail e-mail address was changed"), f"{change}\n\n{advice}")

@@ -1,11 +1,15 @@
 from datetime import date, time
+from functools import partial
 from uuid import UUID
+
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import Attendance
 from codetrail.core.date_formats import format_month
 from codetrail.core.months import MONTH_FORMAT, add_months, get_month_end
 from codetrail.learning.models import GradeEntry
+from codetrail.notifications.drafts import MessageText
 from codetrail.notifications.models import NotificationType
 from codetrail.notifications.services.creation import GuardianMessage, notify_guardians
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -40,8 +44,15 @@ def _build_message(student: Student, month: date) -> GuardianMessage:
     return GuardianMessage(
         student_id=student.id,
         type=NotificationType.MONTHLY_REPORT,
-        title=f"{student.name}’s {format_month(month)} report is ready",
-        body="See the month’s progress, attendance and highlights from the teacher.",
+        build_text=partial(_build_text, student, month),
         target=target,
         idempotency_key=f"monthly_report:{student.id}:{target}",
+    )
+
+
+def _build_text(student: Student, month: date) -> MessageText:
+    values = {"student": student.name, "month": format_month(month)}
+    return MessageText(
+        _("%(student)s’s %(month)s report is ready") % values,
+        _("See the month’s progress, attendance and highlights from the teacher."),
     )

@@ -3,6 +3,8 @@ from dataclasses import dataclass
 from datetime import date
 
 from django.utils import timezone
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.days import AttendanceDay, format_day_status, format_kiosk_use
@@ -15,19 +17,6 @@ from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.students.models import Student
 from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.namesakes import get_namesake_labels
-
-SUMMARY_HEADERS = ["Student", "Classes", "Present", "Late", "Absent", "Excused", "Rate (%)"]
-DAY_HEADERS = [
-    "Date",
-    "Class",
-    "Student",
-    "Status",
-    "Arrived",
-    "Left",
-    "Note",
-    "Recorded by",
-    "Kiosk",
-]
 
 
 @dataclass(frozen=True)
@@ -72,9 +61,16 @@ def _build_summary_sheet(rows: list[RecordedDay]) -> Sheet:
     for row in rows:
         if row.day.is_counted:
             rows_by_student[row.student].append(row)
-    return Sheet(
-        "Summary", SUMMARY_HEADERS, list(map(_build_summary_cells, rows_by_student.values()))
-    )
+    headers = [
+        _("Student"),
+        pgettext("a student's groups", "Classes"),
+        pgettext("attendance status", "Present"),
+        pgettext("attendance status", "Late"),
+        pgettext("attendance status", "Absent"),
+        pgettext("attendance status", "Excused"),
+        _("Rate (%)"),
+    ]
+    return Sheet(_("Summary"), headers, list(map(_build_summary_cells, rows_by_student.values())))
 
 
 def _build_summary_cells(student_rows: list[RecordedDay]) -> list[CellValue]:
@@ -93,7 +89,19 @@ def _build_summary_cells(student_rows: list[RecordedDay]) -> list[CellValue]:
 
 def _build_day_sheet(rows: list[RecordedDay]) -> Sheet:
     rows_by_lesson = sorted(rows, key=lambda row: (row.day.starts_at, row.day.class_name))
-    return Sheet("Days", DAY_HEADERS, [_build_day_cells(row) for row in rows_by_lesson])
+    headers = [
+        _("Date"),
+        _("Class"),
+        _("Student"),
+        _("Status"),
+        pgettext("time of day", "Arrived"),
+        pgettext("time of day", "Left"),
+        _("Note"),
+        _("Recorded by"),
+        _("Kiosk"),
+    ]
+    title = pgettext("sheet of attendance by day", "Days")
+    return Sheet(title, headers, [_build_day_cells(row) for row in rows_by_lesson])
 
 
 def _build_day_cells(row: RecordedDay) -> list[CellValue]:

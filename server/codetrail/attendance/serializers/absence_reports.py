@@ -1,3 +1,4 @@
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.attendance.report_rules import ReportState
@@ -14,15 +15,15 @@ class LessonBatchInputSerializer(serializers.Serializer):
         min_length=1,
         max_length=MAX_REPORTED_LESSON_COUNT,
         error_messages={
-            "min_length": "Choose at least one class.",
-            "max_length": "Choose {max_length} classes or fewer.",
+            "min_length": _("Choose at least one class."),
+            "max_length": _("Choose {max_length} classes or fewer."),
         },
     )
 
 
 class AbsenceReportInputSerializer(LessonBatchInputSerializer):
     reason = serializers.CharField(
-        max_length=MAX_NOTE_LENGTH, error_messages={"blank": "Enter a reason."}
+        max_length=MAX_NOTE_LENGTH, error_messages={"blank": _("Enter a reason.")}
     )
 
 

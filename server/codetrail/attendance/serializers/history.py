@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.attendance.models import ATTENDED_STATUSES, AttendanceStatus
@@ -31,12 +32,12 @@ class AttendanceInputSerializer(serializers.Serializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         arrival_time, departure_time = attrs["arrival_time"], attrs["departure_time"]
         if departure_time and not arrival_time:
-            raise serializers.ValidationError({"arrival_time": "Choose the arrival time too."})
+            raise serializers.ValidationError({"arrival_time": _("Choose the arrival time too.")})
         if arrival_time and attrs["status"] not in (None, *ATTENDED_STATUSES):
-            message = "An absent or excused day has no times."
+            message = _("An absent or excused day has no times.")
             raise serializers.ValidationError({"status": message})
         if departure_time and departure_time < arrival_time:
-            message = "The departure can’t be before the arrival."
+            message = _("The departure can’t be before the arrival.")
             raise serializers.ValidationError({"departure_time": message})
         return attrs
 

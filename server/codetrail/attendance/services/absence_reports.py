@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import User
 from codetrail.attendance.events import emit_absence_report_changed
@@ -30,7 +31,7 @@ def create_absence_reports(
     overview = get_absence_overview(parent=parent, student_id=student.id)
     allowed_days = overview.reportable_days + [report.day for report in overview.reports]
     if not set(lesson_ids) <= {day.lesson_id for day in allowed_days}:
-        raise ConflictError("One of these classes has ended or changed. Please choose again.")
+        raise ConflictError(_("One of these classes has ended or changed. Please choose again."))
     unchanged_ids = {report.day.lesson_id for report in overview.reports if report.reason == reason}
     changed_lessons = Lesson.objects.filter(id__in=set(lesson_ids) - unchanged_ids)
     # A fixed order prevents a deadlock between two concurrent requests.
@@ -47,7 +48,7 @@ def create_absence_reports(
         update_fields=["reason", "is_declined", "created_at"],
     )
     send_report_to_staff(student=student, lessons=lessons)
-    _, record = get_student_record(lesson_id=lessons[0].id, student_id=student.id)
+    _student, record = get_student_record(lesson_id=lessons[0].id, student_id=student.id)
     emit_absence_report_changed(record, parent=parent)
 
 
@@ -72,7 +73,7 @@ def decline_absence_reports(*, student: Student, lesson_ids: list[UUID]) -> None
     lessons = lock_lessons(lesson_ids=lesson_ids)
     absences = student.attendances.filter(lesson__in=lessons, status=AttendanceStatus.ABSENT)
     if absences.count() != len(lessons):
-        raise ConflictError("One of these classes is not recorded as an absence.")
+        raise ConflictError(_("One of these classes is not recorded as an absence."))
     reports = student.absence_reports.filter(lesson__in=lessons, is_declined=False)
     open_reports = list(reports.select_related("parent"))
     # Only its author may write a report.
@@ -80,7 +81,7 @@ def decline_absence_reports(*, student: Student, lesson_ids: list[UUID]) -> None
         reports.update(is_declined=True)
     send_decline_answers(student=student, lesson_ids=[report.lesson_id for report in open_reports])
     for report in open_reports:
-        _, record = get_student_record(lesson_id=report.lesson_id, student_id=student.id)
+        _student, record = get_student_record(lesson_id=report.lesson_id, student_id=student.id)
         emit_absence_report_changed(record, parent=report.parent)
 
 

@@ -1,4 +1,6 @@
 from collections.abc import Sequence
+from dataclasses import replace
+from functools import partial
 from uuid import UUID, uuid4
 
 from django.db import transaction
@@ -15,11 +17,12 @@ from codetrail.attendance.alert_rules import (
     is_alert_outdated,
 )
 from codetrail.attendance.alert_texts import (
-    AlertText,
+    ANSWER_TITLES,
+    ReportAnswer,
     build_alert_text,
     build_correction_text,
     build_missing_text,
-    get_answer_title,
+    get_report_answer,
 )
 from codetrail.attendance.errors import NoGuardianError, StudentNotMissingError
 from codetrail.attendance.events import emit_missing_alert_sent
@@ -29,7 +32,8 @@ from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_reci
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.models import Notification, NotificationType
+from codetrail.notifications.drafts import MessageText, NotificationDraft, TextBuilder
+from codetrail.notifications.models import NotificationType
 from codetrail.notifications.services.creation import (
     GuardianMessage,
     create_notifications,
@@ -50,12 +54,10 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
     cutoff_status = get_cutoff_statuses(lesson=lesson).get(student.id)
     if not is_overdue or cutoff_status != AttendanceStatus.ABSENT:
         raise StudentNotMissingError
-    text = build_missing_text(student_name=student.name, lesson=lesson)
     message = GuardianMessage(
         student_id=student.id,
         type=NotificationType.LATE,
-        title=text.title,
-        body=text.body,
+        build_text=partial(build_missing_text, student_name=student.name, lesson=lesson),
         target=lesson.date.isoformat(),
         idempotency_key=get_missing_alert_key(lesson_id=lesson.id, student_id=student.id),
         series_key=get_status_series_key(lesson_id=lesson.id, student_id=student.id),
@@ -73,7 +75,7 @@ def send_change_alerts(
     student_ids = [change.student.id for change in changes]
     recipients = get_alert_recipients(lesson=lesson, student_ids=student_ids)
     reporters = _get_absence_reporters(changes, lesson)
-    notifications = [
+    drafts = [
         _build_change_alert(
             change,
             recipient,
@@ -84,18 +86,18 @@ def send_change_alerts(
         for change in changes
         for recipient in recipients[change.student.id]
     ]
-    create_notifications([notification for notification in notifications if notification])
+    create_notifications([draft for draft in drafts if draft])
 
 
 def build_alert(
-    text: AlertText,
+    build_text: TextBuilder,
     *,
     recipient: AlertRecipient,
     lesson: Lesson,
     key_prefix: str,
     outdated_alerts: Sequence[SentAlert],
     alert_type: NotificationType | None = None,
-) -> Notification:
+) -> NotificationDraft:
     """Return an alert that is delivered if the toggle of anything that it concerns is on."""
     concerned_types = get_implied_types(alert_type)
     for alert in outdated_alerts:
@@ -107,13 +109,12 @@ def build_alert(
     series_key = get_status_series_key(lesson_id=lesson.id, student_id=recipient.student_id)
     # A correction is in no series, because the alert that superseded it could have its toggle off.
     is_in_series = not outdated_alerts and alert_type != NotificationType.DEPARTURE
-    return Notification(
+    return NotificationDraft(
         recipient_id=recipient.id,
         student_id=recipient.student_id,
         type=sorted_types[0],
         toggle_type=next(enabled_types, None),
-        title=text.title,
-        body=text.body,
+        build_text=build_text,
         target=lesson.date.isoformat(),
         # The key needs no deduplication: a repeated write changes no record and so sends no alert.
         idempotency_key=f"{key_prefix}{uuid4()}",
@@ -138,7 +139,7 @@ def _build_change_alert(
     lesson: Lesson,
     is_cancelled: bool,
     is_reporter: bool,
-) -> Notification | None:
+) -> NotificationDraft | None:
     is_today = lesson.date == lesson.academy.get_local_date()
     alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None
     outdated_alerts = [alert for alert in recipient.sent_alerts if is_alert_outdated(alert, change)]
@@ -147,21 +148,33 @@ def _build_change_alert(
         alert.toggle_type in recipient.disabled_types for alert in outdated_alerts
     )
     if alert_type and were_all_suppressed:
-        text = build_alert_text(alert_type, change, lesson=lesson, is_reporter=is_reporter)
+        build_text = partial(
+            build_alert_text, alert_type, change, lesson=lesson, is_reporter=is_reporter
+        )
     elif outdated_alerts:
-        text = build_correction_text(change, lesson=lesson)
+        build_text = partial(build_correction_text, change, lesson=lesson)
     else:
         return None
     alert = build_alert(
-        text,
+        build_text,
         recipient=recipient,
         lesson=lesson,
         key_prefix=get_alert_key_prefix(lesson.id),
         outdated_alerts=outdated_alerts,
         alert_type=alert_type,
     )
-    if is_reporter and (answer_title := get_answer_title(change)):
-        # The alert is also the answer to the report, so either toggle delivers it.
-        alert.title = answer_title
-        alert.toggle_type = alert.toggle_type or NotificationType.ABSENCE_REPORT
+    if is_reporter and (answer := get_report_answer(change)):
+        return _add_report_answer(alert, answer, student_name=change.student.name)
     return alert
+
+
+def _add_report_answer(
+    alert: NotificationDraft, answer: ReportAnswer, *, student_name: str
+) -> NotificationDraft:
+    """Make `answer` the title of `alert`, which either toggle then delivers."""
+
+    def build_text() -> MessageText:
+        return replace(alert.build_text(), title=ANSWER_TITLES[answer] % {"student": student_name})
+
+    toggle_type = alert.toggle_type or NotificationType.ABSENCE_REPORT
+    return replace(alert, build_text=build_text, toggle_type=toggle_type)

@@ -1,4 +1,5 @@
 from collections import defaultdict
+from functools import partial
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -15,7 +16,7 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_recipients
 from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
 from codetrail.attendance.services.alerts import build_alert
-from codetrail.notifications.models import Notification
+from codetrail.notifications.drafts import NotificationDraft
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
@@ -39,12 +40,13 @@ def correct_absent_alerts(*, lessons: QuerySet[Lesson]) -> set[UUID]:
     return {correction.recipient_id for correction in corrections}
 
 
-def _build_corrections(lesson: Lesson, entries: list[RosterEntry]) -> list[Notification]:
+def _build_corrections(lesson: Lesson, entries: list[RosterEntry]) -> list[NotificationDraft]:
     students = Student.objects.in_bulk([entry.student_id for entry in entries])
     recipients = get_alert_recipients(lesson=lesson, student_ids=students.keys())
     corrections = []
     for entry in entries:
-        text = build_closure_correction_text(
+        build_text = partial(
+            build_closure_correction_text,
             student_name=students[entry.student_id].name,
             lesson=lesson,
             is_cancelled=entry.is_cancelled,
@@ -53,7 +55,7 @@ def _build_corrections(lesson: Lesson, entries: list[RosterEntry]) -> list[Notif
         for recipient in recipients[entry.student_id]:
             if outdated_alerts := _list_outdated_alerts(recipient, entry):
                 correction = build_alert(
-                    text,
+                    build_text,
                     recipient=recipient,
                     lesson=lesson,
                     key_prefix=get_key_prefix(lesson.id),

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import User
 from codetrail.attendance.errors import AlreadyRecordedError
@@ -21,7 +22,7 @@ from codetrail.scheduling.schedules import get_schedule
 from codetrail.students.birth_dates import check_not_before_birth
 from codetrail.students.consent_rules import check_recording_allowed
 
-FUTURE_TIME_MESSAGE = "This time is still to come."
+FUTURE_TIME_MESSAGE = _("This time is still to come.")
 
 
 @transaction.atomic
@@ -86,9 +87,9 @@ def _get_or_create_lesson(course_class: CourseClass, lesson_date: date) -> Lesso
         return lesson
     academy = course_class.academy
     if lesson_date >= academy.get_local_date():
-        raise InvalidInputError(fields={"date": "This class doesn’t meet on that day."})
+        raise InvalidInputError(fields={"date": _("This class doesn’t meet on that day.")})
     schedule = get_schedule(course_class, lesson_date)
-    lesson, _ = Lesson.all_objects.update_or_create(
+    lesson, _is_created = Lesson.all_objects.update_or_create(
         course_class=course_class,
         date=lesson_date,
         defaults={
@@ -105,7 +106,7 @@ def _get_or_create_lesson(course_class: CourseClass, lesson_date: date) -> Lesso
 
 def _derive_status(lesson: Lesson, arrived_at: datetime | None) -> AttendanceStatus:
     if arrived_at is None:
-        raise InvalidInputError(fields={"arrival_time": "Choose the arrival time, or a status."})
+        raise InvalidInputError(fields={"arrival_time": _("Choose the arrival time, or a status.")})
     return get_arrival_status(lesson, arrived_at=arrived_at)
 
 
@@ -127,11 +128,11 @@ def _validate_against_clock(record: AttendanceRecord, lesson: Lesson) -> None:
     is_attended = record.status in ATTENDED_STATUSES
     is_early_absence = record.status == AttendanceStatus.ABSENT and now < lesson.starts_at
     if is_early_absence or (is_attended and lesson.date > today):
-        message = "A class that hasn’t started can only be excused."
+        message = _("A class that hasn’t started can only be excused.")
         raise InvalidInputError(fields={"status": message})
     # Leave and the guardians' Home depend on today's arrival time.
     if is_attended and lesson.date == today and record.arrived_at is None:
-        raise InvalidInputError(fields={"arrival_time": "Choose today’s arrival time."})
+        raise InvalidInputError(fields={"arrival_time": _("Choose today’s arrival time.")})
     if record.arrived_at and record.arrived_at > now:
         raise InvalidInputError(fields={"arrival_time": FUTURE_TIME_MESSAGE})
     if record.left_at and record.left_at > now:

@@ -1,4 +1,5 @@
 from django.http import HttpResponse
+from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework.views import APIView
 
@@ -17,8 +18,7 @@ class AttendanceWorkbookView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
         month = get_requested_month(request)
+        file_name = _("attendance-%(month)s.xlsx") % {"month": f"{month:%Y-%m}"}
         with limit_exports(user_id=request.user.id):
             sheets = build_attendance_sheets(academy=request.user.get_academy(), month=month)
-            return build_workbook_response(
-                file_name=f"attendance-{month:%Y-%m}.xlsx", sheets=sheets
-            )
+            return build_workbook_response(file_name=file_name, sheets=sheets)

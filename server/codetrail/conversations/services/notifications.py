@@ -1,7 +1,11 @@
 """The notifications about messages. None contains a message's text."""
 
 from collections import defaultdict
+from collections.abc import Callable
+from functools import partial
 from uuid import UUID, uuid4
+
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy, User
 from codetrail.conversations.message_hours import get_next_opening_time
@@ -9,6 +13,8 @@ from codetrail.conversations.models import Conversation, Message
 from codetrail.conversations.selectors.readers import get_staff_reader_ids
 from codetrail.core.deletion import delete_rows
 from codetrail.core.row_security import bypass_row_security
+from codetrail.core.translation import cache_per_language
+from codetrail.notifications.drafts import MessageText, NotificationDraft, TextBuilder
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.students.selectors.namesakes import get_staff_labels
@@ -16,10 +22,8 @@ from codetrail.students.selectors.namesakes import get_staff_labels
 
 def notify_parent(*, message: Message, sender: User) -> None:
     conversation = message.conversation
-    notification = _build_notification(
-        conversation.parent_id, conversation, sender=sender, student_label=conversation.student.name
-    )
-    create_notifications([notification])
+    build_text = partial(_build_text, sender=sender, student_label=conversation.student.name)
+    create_notifications([_build_draft(conversation.parent_id, conversation, build_text)])
 
 
 @bypass_row_security()
@@ -34,10 +38,11 @@ def notify_staff(*, academy: Academy) -> None:
     for conversation in conversations:
         for reader_id in reader_ids[conversation.student_id]:
             conversations_by_reader_id[reader_id].append(conversation)
-    labels = get_staff_labels([conversation.student for conversation in conversations])
+    students = [conversation.student for conversation in conversations]
+    get_labels = cache_per_language(partial(get_staff_labels, students))
     create_notifications(
         [
-            _build_staff_notification(reader_id, reader_conversations, labels)
+            _build_staff_draft(reader_id, reader_conversations, get_labels)
             for reader_id, reader_conversations in conversations_by_reader_id.items()
         ]
     )
@@ -66,37 +71,48 @@ def _claim_pending_conversations(academy: Academy) -> list[Conversation]:
     return list(conversations.select_related("student", "parent"))
 
 
-def _build_staff_notification(
-    recipient_id: UUID, conversations: list[Conversation], labels: dict[UUID, str]
-) -> Notification:
-    if len(conversations) == 1:
-        [conversation] = conversations
-        label = labels[conversation.student_id]
-        return _build_notification(
-            recipient_id, conversation, sender=conversation.parent, student_label=label
+def _build_staff_draft(
+    recipient_id: UUID, conversations: list[Conversation], get_labels: Callable[[], dict[UUID, str]]
+) -> NotificationDraft:
+    if len(conversations) > 1:
+        return NotificationDraft(
+            recipient_id=recipient_id,
+            type=NotificationType.MESSAGE,
+            build_text=_build_summary_text,
+            idempotency_key=_generate_idempotency_key(),
         )
-    return Notification(
-        recipient_id=recipient_id,
-        type=NotificationType.MESSAGE,
-        title="New messages from parents",
-        body="Open From parents to read them.",
-        idempotency_key=_generate_idempotency_key(),
-    )
+    [conversation] = conversations
+
+    def build_text() -> MessageText:
+        label = get_labels()[conversation.student_id]
+        return _build_text(sender=conversation.parent, student_label=label)
+
+    return _build_draft(recipient_id, conversation, build_text)
 
 
-def _build_notification(
-    recipient_id: UUID, conversation: Conversation, *, sender: User, student_label: str
-) -> Notification:
-    return Notification(
+def _build_draft(
+    recipient_id: UUID, conversation: Conversation, build_text: TextBuilder
+) -> NotificationDraft:
+    return NotificationDraft(
         recipient_id=recipient_id,
         student_id=conversation.student_id,
         type=NotificationType.MESSAGE,
-        title=f"New message about {student_label}",
-        body=f"{sender.display_name} wrote to you.",
+        build_text=build_text,
         target=str(conversation.parent_id),
         idempotency_key=_generate_idempotency_key(),
         series_key=f"conversation:{conversation.id}",
     )
+
+
+def _build_text(*, sender: User, student_label: str) -> MessageText:
+    return MessageText(
+        _("New message about %(student)s") % {"student": student_label},
+        _("%(sender)s wrote to you.") % {"sender": sender.display_name},
+    )
+
+
+def _build_summary_text() -> MessageText:
+    return MessageText(_("New messages from parents"), _("Open From parents to read them."))
 
 
 def _generate_idempotency_key() -> str:

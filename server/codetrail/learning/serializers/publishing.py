@@ -2,11 +2,14 @@
 
 from typing import Any
 
+from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrPromise
 from rest_framework import serializers
 
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.core.serializers import NameField, NonFutureDateField, RelatedIdField
+from codetrail.core.translation import interpolate_lazy
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.models import Unit
 from codetrail.learning.grades import (
@@ -28,21 +31,26 @@ MAX_UNITS_PER_ENTRY = 200
 MAX_PROBLEMS_PER_UNIT = 50
 # The units and problems of all entries together.
 MAX_RESULTS_PER_PUBLISH = 5000
-COMMENT_LENGTH_MESSAGE = f"A comment needs 1–{MAX_FEEDBACK_LENGTH:,} characters."
+COMMENT_LENGTH_MESSAGE = interpolate_lazy(
+    _("A comment needs 1–%(count)s characters."), count=f"{MAX_FEEDBACK_LENGTH:,}"
+)
 
 
 class TooManyResultsError(InvalidInputError):
     code = "too_many_results"
-    message = (
-        f"You can publish {MAX_RESULTS_PER_PUBLISH:,} units and problems at a time."
-        " Leave some students out, and publish them afterwards."
+    message = interpolate_lazy(
+        _(
+            "You can publish %(count)s units and problems at a time."
+            " Leave some students out, and publish them afterwards."
+        ),
+        count=f"{MAX_RESULTS_PER_PUBLISH:,}",
     )
 
 
 def _build_integer_field(
-    label: str, *, minimum: int = 0, maximum: int, help_text: str | None = None
+    range_message: StrPromise, *, minimum: int = 0, maximum: int, help_text: str | None = None
 ) -> serializers.IntegerField:
-    message = f"{label} must be {minimum}–{maximum:,}."
+    message = interpolate_lazy(range_message, min=minimum, max=f"{maximum:,}")
     return serializers.IntegerField(
         min_value=minimum,
         max_value=maximum,
@@ -50,7 +58,7 @@ def _build_integer_field(
         default=None,
         help_text=help_text,
         error_messages={
-            "invalid": "Enter a whole number.",
+            "invalid": _("Enter a whole number."),
             "min_value": message,
             "max_value": message,
         },
@@ -59,20 +67,20 @@ def _build_integer_field(
 
 class ProblemGradeInputSerializer(serializers.Serializer):
     title = NameField(allow_blank=True)
-    attempts = _build_integer_field("Attempts", maximum=999)
-    correct = _build_integer_field("Correct", maximum=999)
+    attempts = _build_integer_field(_("Attempts must be %(min)s–%(max)s."), maximum=999)
+    correct = _build_integer_field(_("Correct must be %(min)s–%(max)s."), maximum=999)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["attempts"] is None and attrs["correct"] is None:
             return attrs
         if attrs["attempts"] is None:
-            raise serializers.ValidationError({"attempts": "Enter the number of attempts."})
+            raise serializers.ValidationError({"attempts": _("Enter the number of attempts.")})
         if attrs["correct"] is None:
-            raise serializers.ValidationError({"correct": "Enter how many were correct."})
+            raise serializers.ValidationError({"correct": _("Enter how many were correct.")})
         if attrs["correct"] > attrs["attempts"]:
-            raise serializers.ValidationError({"correct": "Correct cannot exceed attempts."})
+            raise serializers.ValidationError({"correct": _("Correct cannot exceed attempts.")})
         if not attrs["title"]:
-            raise serializers.ValidationError({"title": "Enter the problem’s title."})
+            raise serializers.ValidationError({"title": _("Enter the problem’s title.")})
         return attrs
 
 
@@ -82,7 +90,7 @@ class UnitGradesInputSerializer(serializers.Serializer):
     is_status_class_wide = serializers.BooleanField(
         default=False, help_text="A class-wide status never lowers the student's status."
     )
-    score = _build_integer_field("Score", maximum=100)
+    score = _build_integer_field(_("Score must be %(min)s–%(max)s."), maximum=100)
     problems = serializers.ListSerializer[Any](
         child=ProblemGradeInputSerializer(), max_length=MAX_PROBLEMS_PER_UNIT, default=list
     )
@@ -103,7 +111,7 @@ class GradeFeedbackInputSerializer(serializers.Serializer):
         max_length=MAX_FEEDBACK_LENGTH,
         error_messages=dict.fromkeys(["required", "blank", "max_length"], COMMENT_LENGTH_MESSAGE),
     )
-    attitude = _build_integer_field("Attitude", minimum=1, maximum=5)
+    attitude = _build_integer_field(_("Attitude must be %(min)s–%(max)s."), minimum=1, maximum=5)
     strengths = serializers.CharField(max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default="")
     improvements = serializers.CharField(
         max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default=""
@@ -120,8 +128,10 @@ class GradeEntryInputSerializer(serializers.Serializer):
     base_revision = serializers.UUIDField(
         allow_null=True, default=None, help_text="The student's `revision` on the sheet."
     )
-    minutes = _build_integer_field("Minutes", maximum=600)
-    xp = _build_integer_field("XP", maximum=99_999, help_text="If null, it is calculated.")
+    minutes = _build_integer_field(_("Minutes must be %(min)s–%(max)s."), maximum=600)
+    xp = _build_integer_field(
+        _("XP must be %(min)s–%(max)s."), maximum=99_999, help_text="If null, it is calculated."
+    )
     units = serializers.ListSerializer[Any](
         child=UnitGradesInputSerializer(),
         max_length=MAX_UNITS_PER_ENTRY,
@@ -142,7 +152,7 @@ class GradeEntryInputSerializer(serializers.Serializer):
 
     def validate_units(self, units: list[UnitGrades]) -> list[UnitGrades]:
         if len({unit.unit_id for unit in units}) < len(units):
-            raise serializers.ValidationError("Enter each unit only once.")
+            raise serializers.ValidationError(_("Enter each unit only once."))
         return units
 
     def validate(self, attrs: dict[str, Any]) -> EntryInput:
@@ -174,9 +184,9 @@ class SharedGradesInputSerializer(serializers.Serializer):
         queryset=Unit.objects.all(), source="unit", required=False, allow_null=True
     )
     status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True, default=None)
-    minutes = _build_integer_field("Minutes", maximum=600)
+    minutes = _build_integer_field(_("Minutes must be %(min)s–%(max)s."), maximum=600)
     comment = serializers.CharField(max_length=MAX_FEEDBACK_LENGTH, allow_blank=True, default="")
-    attitude = _build_integer_field("Attitude", minimum=1, maximum=5)
+    attitude = _build_integer_field(_("Attitude must be %(min)s–%(max)s."), minimum=1, maximum=5)
     homework = serializers.CharField(max_length=MAX_HOMEWORK_LENGTH, allow_blank=True, default="")
     problems = serializers.ListSerializer[Any](
         child=SharedProblemInputSerializer(), max_length=MAX_PROBLEMS_PER_UNIT, default=list
@@ -211,7 +221,7 @@ class PublishInputSerializer(serializers.Serializer):
 
     def validate_entries(self, inputs: list[EntryInput]) -> list[EntryInput]:
         if len({entry_input.student_id for entry_input in inputs}) < len(inputs):
-            raise serializers.ValidationError("Enter each student only once.")
+            raise serializers.ValidationError(_("Enter each student only once."))
         return inputs
 
 

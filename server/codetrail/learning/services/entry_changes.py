@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from django.utils.translation import gettext as _
+
 from codetrail.core.errors import InvalidInputError
 from codetrail.core.versions import EditConflictError
 from codetrail.courses.models import Unit
@@ -34,7 +36,7 @@ class EntryChange:
 
     def get_changed_status_unit_ids(self) -> set[UUID]:
         changed_statuses = self.grades.get_statuses() ^ self.stored_grades.get_statuses()
-        return {unit_id for unit_id, *_ in changed_statuses}
+        return {unit_id for unit_id, *_status in changed_statuses}
 
     def adds_feedback(self) -> bool:
         return self.stored_grades.feedback is None and self.grades.feedback is not None
@@ -58,7 +60,7 @@ def check_units(changes: Sequence[EntryChange], *, course_ids: Mapping[UUID, set
         for index, unit in enumerate(change.grades.units):
             if unit.unit_id in unavailable_ids:
                 path = f"{change.path}.units.{index}.unit_id"
-                fields[path] = "This unit is no longer in the course. Choose another."
+                fields[path] = _("This unit is no longer in the course. Choose another.")
     if fields:
         raise InvalidInputError(fields=fields)
 
@@ -80,10 +82,9 @@ def check_entry_date(changes: Sequence[EntryChange], *, entry_date: date) -> Non
 
 
 def check_revisions(changes: Sequence[EntryChange], *, publish_id: UUID) -> None:
+    message = _("%(student)s’s results were changed after you opened them.")
     fields = {
-        f"{change.path}.base_revision": (
-            f"{change.student.name}’s results were changed after you opened them."
-        )
+        f"{change.path}.base_revision": message % {"student": change.student.name}
         for change in changes
         if _is_outdated(change, publish_id=publish_id)
     }

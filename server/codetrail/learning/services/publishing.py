@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
@@ -140,7 +141,7 @@ def _list_changes(
             continue
         path = f"entries.{index}"
         if entry_input.student_id not in gradable_ids:
-            message = "This student is not enrolled in a course."
+            message = _("This student is not enrolled in a course.")
             raise InvalidInputError(fields={f"{path}.student_id": message})
         stored_entry = entries.get(entry_input.student_id)
         changes.append(

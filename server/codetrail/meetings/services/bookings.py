@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import User
 from codetrail.core.row_security import bypass_row_security
@@ -61,8 +62,8 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
     slot.note = note
     with bypass_row_security():
         save_status(slot=slot, status=MeetingStatus.REQUESTED)
-    title = "Meeting request about {student}"
-    notify_teacher(slot=slot, title=title, detail="Please confirm or decline it.")
+    title = _("Meeting request about %(student)s")
+    notify_teacher(slot=slot, title=title, detail=_("Please confirm or decline it."))
     return slot
 
 
@@ -76,8 +77,8 @@ def cancel_own_meeting(*, parent: User, slot_id: UUID) -> None:
     if not slot.parent_can_cancel:
         raise LateCancellationError(phone_number=slot.academy.phone_number)
     # Notify first: the alerts must reference the student, whom reopening removes from the slot.
-    notify_teacher(slot=slot, title=CANCELLATION_TITLE, detail="The parent cancelled it.")
-    record_cancellation(slot=slot, detail="You cancelled it.")
+    notify_teacher(slot=slot, title=CANCELLATION_TITLE, detail=_("The parent cancelled it."))
+    record_cancellation(slot=slot, detail=_("You cancelled it."))
     with bypass_row_security():
         if slot.starts_at - timezone.now() > MIN_CANCELLATION_LEAD_TIME:
             reopen_slot(slot=slot)

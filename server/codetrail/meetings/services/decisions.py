@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import User
 from codetrail.core.jobs import process_each_row
@@ -23,10 +24,10 @@ def confirm_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingS
     if slot.status == MeetingStatus.CANCELLED:
         raise MeetingCancelledError
     save_status(slot=slot, status=MeetingStatus.CONFIRMED)
-    title = "Meeting about {student} confirmed"
-    notify_parent(slot=slot, title=title, detail="See you then.")
+    title = _("Meeting about %(student)s confirmed")
+    notify_parent(slot=slot, title=title, detail=_("See you then."))
     if staff != slot.teacher:
-        notify_teacher(slot=slot, title=title, detail="An admin confirmed it for you.")
+        notify_teacher(slot=slot, title=title, detail=_("An admin confirmed it for you."))
     return slot
 
 
@@ -36,7 +37,9 @@ def cancel_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingSl
     if slot.status == MeetingStatus.REQUESTED:
         _decline_request(slot=slot, staff=staff)
     elif slot.status == MeetingStatus.CONFIRMED:
-        cancel_for_academy(slots=[slot], reason="The academy had to cancel it.", cancelled_by=staff)
+        cancel_for_academy(
+            slots=[slot], reason=_("The academy had to cancel it."), cancelled_by=staff
+        )
     return slot
 
 
@@ -46,7 +49,7 @@ def cancel_expired_requests() -> None:
 
     def cancel_request(slot_id: UUID) -> None:
         if slot := lock_slots().filter(is_expired, id=slot_id).first():
-            cancel_for_academy(slots=[slot], reason="It was not confirmed in time.")
+            cancel_for_academy(slots=[slot], reason=_("It was not confirmed in time."))
 
     slot_ids = MeetingSlot.objects.filter(is_expired).values_list("id", flat=True)
     process_each_row(slot_ids, cancel_request)
@@ -55,10 +58,10 @@ def cancel_expired_requests() -> None:
 def _decline_request(*, slot: MeetingSlot, staff: User) -> None:
     slot.is_declined = True
     save_status(slot=slot, status=MeetingStatus.CANCELLED)
-    title = "Meeting request about {student} declined"
-    notify_parent(slot=slot, title=title, detail="Please choose another time.")
+    title = _("Meeting request about %(student)s declined")
+    notify_parent(slot=slot, title=title, detail=_("Please choose another time."))
     if staff != slot.teacher:
-        notify_teacher(slot=slot, title=title, detail="An admin declined it for you.")
+        notify_teacher(slot=slot, title=title, detail=_("An admin declined it for you."))
 
 
 def _lock_meeting(*, slot_id: UUID, student_id: UUID) -> MeetingSlot:

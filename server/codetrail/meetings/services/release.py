@@ -4,9 +4,12 @@ from uuid import UUID
 
 from django.db.models import Q
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrPromise
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.row_security import bypass_row_security
+from codetrail.core.translation import interpolate_lazy
 from codetrail.meetings.closed_days import build_closed_day_condition
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.meetings.services.alerts import notify_teacher, record_cancellation
@@ -36,19 +39,20 @@ def release_parent_meetings(*, parent: User, student_id: UUID | None = None) -> 
 @bypass_row_security()
 def cancel_teacher_meetings(*, teacher: User) -> None:
     """Cancel the future meetings of `teacher`, whose account is being deactivated or deleted."""
-    reason = "The teacher is no longer available."
+    reason = _("The teacher is no longer available.")
     slots = _lock_future_meetings(Q(teacher=teacher))
     cancel_for_academy(slots=slots, reason=reason, cancelled_by=teacher)
 
 
 def cancel_closed_meetings(*, academy: Academy) -> None:
-    reason = "The academy is closed on that day."
+    reason = _("The academy is closed on that day.")
     _cancel_future_meetings(Q(academy=academy) & build_closed_day_condition(academy), reason)
 
 
 def cancel_student_meetings(*, student: Student) -> None:
     """Cancel the future meetings about `student`, who was archived."""
-    _cancel_future_meetings(Q(student=student), f"{student.name} no longer attends the academy.")
+    reason = interpolate_lazy(_("%(student)s no longer attends the academy."), student=student.name)
+    _cancel_future_meetings(Q(student=student), reason)
 
 
 def cancel_class_meetings(*, course_class: CourseClass) -> None:
@@ -59,10 +63,11 @@ def cancel_class_meetings(*, course_class: CourseClass) -> None:
     condition = Q(
         teacher=course_class.teacher_id, student__in=course_class.enrollments.values("student")
     ) & ~Q(student__in=remaining_enrollments.values("student"))
-    _cancel_future_meetings(condition, f"{course_class.name} has ended.")
+    reason = interpolate_lazy(_("%(class_name)s has ended."), class_name=course_class.name)
+    _cancel_future_meetings(condition, reason)
 
 
-def _cancel_future_meetings(condition: Q, reason: str) -> None:
+def _cancel_future_meetings(condition: Q, reason: StrPromise) -> None:
     cancel_for_academy(slots=_lock_future_meetings(condition), reason=reason)
 
 
@@ -70,10 +75,12 @@ def _cancel_future_meetings(condition: Q, reason: str) -> None:
 def _reopen_future_meetings(condition: Q) -> None:
     for slot in _lock_future_meetings(condition):
         # A guardian who consents again reads this update.
-        record_cancellation(slot=slot, detail="It was cancelled when your consent ended.")
+        record_cancellation(slot=slot, detail=_("It was cancelled when your consent ended."))
         reopen_slot(slot=slot)
         # This alert names no student, because it outlives the student's deletion.
-        notify_teacher(slot=slot, title="A meeting was cancelled", detail="The slot is open again.")
+        notify_teacher(
+            slot=slot, title=_("A meeting was cancelled"), detail=_("The slot is open again.")
+        )
 
 
 def _lock_future_meetings(condition: Q) -> list[MeetingSlot]:

@@ -8,9 +8,14 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django.utils.translation import ngettext
 
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.accounts.services.academies import lock_user
+from codetrail.core.date_formats import (
+    format_time,
+)
 from codetrail.core.errors import ForbiddenError, InvalidInputError
 from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import SlotBookedError
@@ -57,11 +62,12 @@ def offer_slots(
 
     open_slots = [slot for slot in slots if slot.status == MeetingStatus.OPEN]
     if not open_slots:
-        raise InvalidInputError("Parents have already booked these times.")
+        raise InvalidInputError(_("Parents have already booked these times."))
     new_slots = [slot for slot in slots if slot not in existing_slots]
     if len(existing_slots) + len(new_slots) > MAX_UPCOMING_SLOT_COUNT:
         raise InvalidInputError(
-            f"A teacher can have up to {MAX_UPCOMING_SLOT_COUNT} upcoming slots."
+            _("A teacher can have up to %(count)s upcoming slots.")
+            % {"count": MAX_UPCOMING_SLOT_COUNT}
         )
     MeetingSlot.objects.bulk_create(new_slots)
     check_day_open(slots[0])
@@ -94,11 +100,11 @@ def move_slots_to_zone(*, academy: Academy, previous_zone: ZoneInfo) -> None:
 
 def _announce_or_cancel_meeting(slot: MeetingSlot) -> None:
     if slot.starts_at <= timezone.now():
-        reason = "That time has passed in the academy’s new time zone."
+        reason = _("That time has passed in the academy’s new time zone.")
         cancel_for_academy(slots=[slot], reason=reason)
         return
-    title = "New time zone for the meeting about {student}"
-    detail = "This time is in the academy’s new time zone."
+    title = _("New time zone for the meeting about %(student)s")
+    detail = _("This time is in the academy’s new time zone.")
     notify_parent(slot=slot, title=title, detail=detail)
     notify_teacher(slot=slot, title=title, detail=detail)
     emit_meeting_changed(slot=slot, parent_id=slot.parent_id)
@@ -109,9 +115,13 @@ def _divide_range(range_start: datetime, range_end: datetime, duration_min: int)
     duration = timedelta(minutes=duration_min)
     slot_count = (range_end - range_start) // duration
     if range_start <= timezone.now():
-        raise InvalidInputError(fields={"start_time": "Choose a date and time in the future."})
+        raise InvalidInputError(fields={"start_time": _("Choose a date and time in the future.")})
     if slot_count < 1:
-        message = f"End at least {duration_min} minutes after the start."
+        message = ngettext(
+            "End at least %(count)s minute after the start.",
+            "End at least %(count)s minutes after the start.",
+            duration_min,
+        ) % {"count": duration_min}
         raise InvalidInputError(fields={"end_time": message})
     return [range_start + index * duration for index in range(slot_count)]
 
@@ -130,5 +140,7 @@ def _resolve_overlap(slot: MeetingSlot, existing_slots: list[MeetingSlot]) -> Me
             return existing
         if slot.overlaps_slot(existing):
             local_start = existing.starts_at.astimezone(slot.academy.get_zone())
-            raise InvalidInputError(f"These times overlap the slot at {local_start:%H:%M}.")
+            raise InvalidInputError(
+                _("These times overlap the slot at %(time)s.") % {"time": format_time(local_start)}
+            )
     return slot

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from django.db.models import QuerySet
+from django_stubs_ext import StrPromise
 
 from codetrail.accounts.models import User
 from codetrail.meetings.events import emit_meeting_changed
@@ -42,7 +43,7 @@ def reopen_slot(*, slot: MeetingSlot) -> None:
 
 
 def cancel_for_academy(
-    *, slots: Sequence[MeetingSlot], reason: str, cancelled_by: User | None = None
+    *, slots: Sequence[MeetingSlot], reason: StrPromise, cancelled_by: User | None = None
 ) -> None:
     """Cancel `slots`, and notify their parents and teachers with the user-facing `reason`."""
     for slot in slots:

@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 from rest_framework import serializers
 
 from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
@@ -31,7 +33,9 @@ class NoticeInputSerializer(serializers.Serializer):
         child=serializers.UUIDField(),
         max_length=MAX_ATTACHMENT_COUNT,
         default=list,
-        error_messages={"max_length": "A notice can have up to {max_length} attachments."},
+        error_messages={
+            "max_length": gettext_lazy("A notice can have up to {max_length} attachments.")
+        },
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -58,15 +62,16 @@ class NoticeEditSerializer(NoticeInputSerializer):
 
 def _find_date_errors(content: NoticeContent) -> dict[str, str]:
     if content.type in DATED_TYPES and content.event_date is None:
-        return {"event_date": "Choose a date."}
+        return {"event_date": _("Choose a date.")}
     if content.end_date is None:
         return {}
     if content.type != NoticeType.CLOSURE or content.event_date is None:
-        return {"end_date": "Only a closure can have a last day."}
+        return {"end_date": _("Only a closure can have a last day.")}
     if content.end_date < content.event_date:
-        return {"end_date": "The last day can’t be before the first."}
+        return {"end_date": _("The last day can’t be before the first.")}
     if (content.end_date - content.event_date).days >= MAX_CLOSURE_DAY_COUNT:
-        return {"end_date": f"A closure can last up to {MAX_CLOSURE_DAY_COUNT} days."}
+        message = _("A closure can last up to %(count)s days.") % {"count": MAX_CLOSURE_DAY_COUNT}
+        return {"end_date": message}
     return {}
 
 
@@ -74,11 +79,11 @@ def _find_lesson_errors(content: NoticeContent) -> dict[str, str]:
     if content.start_time is None and content.end_time is None:
         return {}
     if content.type not in LESSON_TYPES:
-        return {"start_time": "Only a make-up or special class can have times."}
+        return {"start_time": _("Only a make-up or special class can have times.")}
     if content.course_class is None:
-        return {"class_id": "Choose the class that gets the lesson."}
+        return {"class_id": _("Choose the class that gets the lesson.")}
     if content.start_time is None:
-        return {"start_time": "Choose a start time."}
+        return {"start_time": _("Choose a start time.")}
     if content.end_time is None or content.end_time <= content.start_time:
-        return {"end_time": "Choose a time after the start."}
+        return {"end_time": _("Choose a time after the start.")}
     return {}

@@ -5,6 +5,7 @@ from django.core.files import File
 from django.db import transaction
 from django.db.models import Q
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import User
 from codetrail.core.client_ids import get_or_create_by_id
@@ -49,6 +50,8 @@ def set_attachments(*, user: User, notice: Notice, attachment_ids: Sequence[UUID
     for position, attachment_id in enumerate(attachment_ids):
         attachments = Attachment.objects.filter(is_available, id=attachment_id)
         if attachments.update(notice=notice, position=position) == 0:
-            message = "A file is no longer available. Remove the new files and attach them again."
+            message = _(
+                "A file is no longer available. Remove the new files and attach them again."
+            )
             raise InvalidInputError(fields={"attachment_ids": message})
     notice.attachments.exclude(id__in=attachment_ids).delete()

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from django.db.models import Q
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES
@@ -67,20 +68,22 @@ def _build_lesson(*, academy: Academy, content: NoticeContent) -> Lesson | None:
 
 def _check_not_started(lesson: Lesson) -> None:
     if has_lesson_started(lesson):
-        message = "This lesson has started, so its class, date and times can’t change."
+        message = _("This lesson has started, so its class, date and times can’t change.")
         raise InvalidInputError(fields={"event_date": message})
 
 
 def _check_lesson_possible(lesson: Lesson, *, notice: Notice) -> None:
-    class_name = lesson.course_class.name
+    names = {"class_name": lesson.course_class.name}
     if lesson.course_class.archived:
-        raise InvalidInputError(fields={"class_id": f"{class_name} is archived."})
+        raise InvalidInputError(fields={"class_id": _("%(class_name)s is archived.") % names})
     if lesson.starts_at <= timezone.now():
-        raise InvalidInputError(fields={"event_date": "This date and time have already passed."})
+        raise InvalidInputError(fields={"event_date": _("This date and time have already passed.")})
     if _is_closed(lesson, notice=notice):
-        raise InvalidInputError(fields={"event_date": f"{class_name} is closed on this day."})
+        raise InvalidInputError(
+            fields={"event_date": _("%(class_name)s is closed on this day.") % names}
+        )
     if _has_other_lesson(lesson, notice=notice):
-        message = f"{class_name} already has a lesson on this day."
+        message = _("%(class_name)s already has a lesson on this day.") % names
         raise InvalidInputError(fields={"event_date": message})
 
 

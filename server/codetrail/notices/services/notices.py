@@ -142,9 +142,7 @@ def _announce_edit(
     }
     delete_notifications(notice=notice, kept_guardian_ids=recipients.keys() - outdated_recipients)
     announcements = build_announcements(
-        notice=notice,
-        recipients=outdated_recipients,
-        title_prefix="Changed: " if is_event_changed else "",
+        notice=notice, recipients=outdated_recipients, is_event_changed=is_event_changed
     )
     has_event = notice.type in DATED_TYPES and not notice.is_called_off
     former_recipients = {

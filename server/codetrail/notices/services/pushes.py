@@ -1,31 +1,33 @@
 """What a notice tells each guardian, in one message however many children it concerns."""
 
 from collections.abc import Iterable
+from functools import partial
 from uuid import UUID
 
-from django.utils.text import Truncator
-
-from codetrail.core.date_formats import format_day
 from codetrail.core.row_security import bypass_row_security
+from codetrail.core.translation import cache_per_language
 from codetrail.notices.content import get_notice_content
 from codetrail.notices.models import DATED_TYPES, Notice, NoticeType
+from codetrail.notices.push_texts import (
+    add_student_name,
+    build_announcement_text,
+    build_cancellation_text,
+)
 from codetrail.notices.selectors.recipients import Recipients
 from codetrail.notices.services.lessons import has_lesson_started
+from codetrail.notifications.drafts import MessageText, TextBuilder
 from codetrail.notifications.models import Notification
 from codetrail.scheduling.selectors.participants import list_participants
 from codetrail.timetable.changes import Opening
 
-MAX_EXCERPT_LENGTH = 140
-
 
 def build_announcements(
-    *, notice: Notice, recipients: Recipients, title_prefix: str = ""
+    *, notice: Notice, recipients: Recipients, is_event_changed: bool = False
 ) -> dict[UUID, Opening]:
     return _build_openings(
         notice=notice,
         recipients=recipients,
-        title=f"{title_prefix}{notice.title}",
-        text=_build_body(notice),
+        build_text=partial(build_announcement_text, notice, is_event_changed=is_event_changed),
         target=str(notice.id),
         notice_key=_get_idempotency_key(notice),
     )
@@ -37,15 +39,9 @@ def build_cancellations(*, notice: Notice, recipients: Recipients) -> dict[UUID,
         return {}
     if notice.type == NoticeType.CLOSURE:
         recipients = _exclude_still_closed(notice, recipients)
-        detail = "Classes take place as usual."
-    else:
-        detail = "This class won’t take place."
     # `recipients` may be unable to read `notice`, so the message has no target.
     return _build_openings(
-        notice=notice,
-        recipients=recipients,
-        title=f"Cancelled: {notice.title}",
-        text=f"{_format_date_and_time(notice)}. {detail}",
+        notice=notice, recipients=recipients, build_text=partial(build_cancellation_text, notice)
     )
 
 
@@ -82,19 +78,21 @@ def _build_openings(
     *,
     notice: Notice,
     recipients: Recipients,
-    title: str,
-    text: str,
+    build_text: TextBuilder,
     target: str = "",
     notice_key: str | None = None,
 ) -> dict[UUID, Opening]:
     student_names = dict(notice.academy.students.values_list("id", "name"))
-    scope = "academy" if notice.course_class_id is None else "class"
+    get_text = cache_per_language(build_text)
+
+    def build_guardian_text(student_id: UUID) -> MessageText:
+        return add_student_name(get_text(), notice=notice, student_name=student_names[student_id])
+
     return {
         guardian_id: Opening(
             student_id=student_ids[0],
             type=notice.type,
-            title=f"{title} · {student_names[student_ids[0]]}’s {scope}",
-            text=text,
+            build_text=partial(build_guardian_text, student_ids[0]),
             target=target,
             notice_key=notice_key,
         )
@@ -104,21 +102,3 @@ def _build_openings(
 
 def _get_idempotency_key(notice: Notice) -> str:
     return f"notice:{notice.id}"
-
-
-def _build_body(notice: Notice) -> str:
-    excerpt = Truncator(notice.body).chars(MAX_EXCERPT_LENGTH)
-    parts = [part for part in (_format_date_and_time(notice), excerpt) if part]
-    return ". ".join(parts) or "Open Codetrail to read the notice."
-
-
-def _format_date_and_time(notice: Notice) -> str:
-    """Return, for example, "Sat 6 June, 10:00" or "Wed 3 June – Fri 5 June"."""
-    if notice.event_date is None:
-        return ""
-    first_day = format_day(notice.event_date)
-    if notice.end_date is not None:
-        return f"{first_day} – {format_day(notice.end_date)}"
-    if notice.start_time is not None:
-        return f"{first_day}, {notice.start_time:%H:%M}"
-    return first_day

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from django.test import TestCase
 
+from codetrail.notifications.drafts import MessageText, NotificationDraft
 from codetrail.notifications.services.creation import GuardianMessage, notify_guardians
 from codetrail.notifications.tasks import deliver_emails, deliver_pushes
 from dev.outbox import PUSH_OUTBOX
@@ -34,13 +35,27 @@ def run_delivery_tasks():
         deliver_emails.delay()
 
 
-def store_alert(student, **overrides):
+def store_alert(
+    student,
+    *,
+    title="Mina Park arrived late",
+    body="Arrived 16:15 for the 16:00 class.",
+    **overrides,
+):
     """Store a late alert for the guardians of `student` without delivering it."""
     fields = {
         "type": "late",
-        "title": "Mina Park arrived late",
-        "body": "Arrived 16:15 for the 16:00 class.",
+        "build_text": lambda: MessageText(title, body),
         "target": "2026-06-01",
         "idempotency_key": uuid4().hex,
     }
     notify_guardians([GuardianMessage(student_id=student.id, **(fields | overrides))])
+
+
+def build_notice(recipient, **overrides):
+    fields = {
+        "type": "general",
+        "build_text": lambda: MessageText("Open day", ""),
+        "idempotency_key": "notice",
+    }
+    return NotificationDraft(recipient_id=recipient.id, **(fields | overrides))

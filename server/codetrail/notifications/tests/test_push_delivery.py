@@ -5,10 +5,10 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from codetrail.notifications.models import Notification
 from codetrail.notifications.services.creation import create_notifications
 from codetrail.notifications.services.push_delivery import deliver_push_batch
 from codetrail.notifications.tests.pushes import (
+    build_notice,
     list_push_titles,
     list_pushes,
     register_device,
@@ -17,11 +17,6 @@ from codetrail.notifications.tests.pushes import (
 )
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.concurrency import run_concurrently
-
-
-def build_notice(recipient, **overrides):
-    fields = {"type": "general", "title": "Open day", "body": "", "idempotency_key": "notice"}
-    return Notification(recipient=recipient, **(fields | overrides))
 
 
 def count_delivery_queries():
@@ -128,12 +123,9 @@ def test_query_count_does_not_grow_with_recipients(parent, student):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_workers_push_each_notification_once(parent):
+def test_concurrent_workers_push_each_notification_once(stopped_worker, parent):
     register_device(parent)
-    Notification.objects.bulk_create(
-        build_notice(parent, idempotency_key=index, delivery_status="push_pending")
-        for index in range(20)
-    )
+    create_notifications([build_notice(parent, idempotency_key=index) for index in range(20)])
 
     results = run_concurrently([lambda: deliver_push_batch(batch_size=20)] * 4)
 

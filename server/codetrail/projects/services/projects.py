@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import User
 from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
@@ -98,7 +99,7 @@ def _lock_project(project_id: UUID) -> Project:
 
 def _check_unit(student: Student, unit: Unit) -> None:
     if unit.course_id not in get_gradable_course_ids(student_ids=[student.id])[student.id]:
-        raise InvalidInputError(fields={"unit_id": "Choose a unit of this student’s course."})
+        raise InvalidInputError(fields={"unit_id": _("Choose a unit of this student’s course.")})
 
 
 def _check_not_empty(fields: ProjectFields, photo_ids: list[UUID]) -> None:

@@ -5,7 +5,8 @@ Anyone can create an academy and invite any address, so no name reaches a subjec
 
 from django.core.mail import EmailMessage
 from django.template.loader import render_to_string
-from django.utils import timezone
+from django.utils import timezone, translation
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Role, StaffInvitation
 from codetrail.core.link_breaking import break_links
@@ -27,15 +28,12 @@ def render_guardian_email(email: OutgoingEmail) -> EmailMessage | None:
         _assign_valid_code(invitation)
     invitations.sort(key=lambda invitation: build_sort_key(invitation.student.name))
     academy = invitations[0].student.academy
-    with timezone.override(academy.get_zone()):
+    with timezone.override(academy.get_zone()), translation.override(academy.language):
+        subject = _("Your Codetrail invite code")
         body = render_to_string(
             "rosters/invitation_email.txt", {"academy": academy, "invitations": invitations}
         )
-    return EmailMessage(
-        subject="Your Codetrail invite code",
-        body=break_links(body.strip()),
-        to=[invitations[0].email],
-    )
+    return EmailMessage(subject=subject, body=break_links(body.strip()), to=[invitations[0].email])
 
 
 def render_staff_email(email: OutgoingEmail) -> EmailMessage | None:
@@ -44,16 +42,24 @@ def render_staff_email(email: OutgoingEmail) -> EmailMessage | None:
     invitation = invitations.select_related("academy").first()
     if invitation is None:
         return None
-    role_name = "an admin" if invitation.role == Role.ADMIN else "a teacher"
-    body = (
-        f"{invitation.academy.name} invites you to join it on Codetrail as {role_name}.\n\n"
+    with translation.override(invitation.academy.language):
+        subject = _("Join an academy on Codetrail")
+        body = _build_staff_body(invitation)
+    return EmailMessage(subject=subject, body=break_links(body), to=[invitation.email])
+
+
+def _build_staff_body(invitation: StaffInvitation) -> str:
+    names = {"academy": invitation.academy.name}
+    if invitation.role == Role.ADMIN:
+        introduction = _("%(academy)s invites you to join it on Codetrail as an admin.") % names
+    else:
+        introduction = _("%(academy)s invites you to join it on Codetrail as a teacher.") % names
+    instructions = _(
         "Open the Codetrail app, sign in with this e-mail address and tap Accept. "
-        f"The invitation expires in {INVITATION_LIFETIME.days} days. "
+        "The invitation expires in %(count)s days. "
         "If you did not expect it, you can ignore this e-mail."
-    )
-    return EmailMessage(
-        subject="Join an academy on Codetrail", body=break_links(body), to=[invitation.email]
-    )
+    ) % {"count": INVITATION_LIFETIME.days}
+    return f"{introduction}\n\n{instructions}"
 
 
 def _lock_invitations(email: OutgoingEmail) -> list[GuardianInvitation]:

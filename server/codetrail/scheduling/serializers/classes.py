@@ -2,6 +2,7 @@ from datetime import date
 from typing import Any
 
 from django.utils import timezone
+from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -74,9 +75,9 @@ class ClassInputSerializer(serializers.Serializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["end_time"] <= attrs["start_time"]:
-            raise serializers.ValidationError({"end_time": "Choose a time after the start."})
+            raise serializers.ValidationError({"end_time": _("Choose a time after the start.")})
         if (attrs["last_date"] or date.max) < (attrs["first_date"] or date.min):
-            message = "The last day can’t be before the first."
+            message = _("The last day can’t be before the first.")
             raise serializers.ValidationError({"last_date": message})
         return attrs
 
@@ -91,7 +92,7 @@ class ClassEditSerializer(ClassInputSerializer):
 
     def validate_effective_date(self, effective_date: date | None) -> date | None:
         if effective_date is not None and effective_date < timezone.localdate():
-            raise serializers.ValidationError("Choose today or a later date.")
+            raise serializers.ValidationError(_("Choose today or a later date."))
         return effective_date
 
 

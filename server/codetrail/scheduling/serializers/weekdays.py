@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 
@@ -7,7 +8,7 @@ class WeekdaysField(serializers.ListField):
     """At least one ISO weekday. The value is sorted and has no duplicate."""
 
     child = serializers.IntegerField(min_value=1, max_value=7)
-    default_error_messages = {"empty": "Choose at least one day."}
+    default_error_messages = {"empty": _("Choose at least one day.")}
 
     def __init__(self, *, required: bool = True) -> None:
         super().__init__(

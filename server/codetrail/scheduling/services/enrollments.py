@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Count, Q
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.core.errors import InvalidInputError
@@ -143,10 +144,12 @@ def _has_shared_days(earlier: Enrollment, later: Enrollment) -> bool:
 
 
 def _build_overlap_error(enrollment: Enrollment) -> InvalidInputError:
-    return InvalidInputError(
-        f"{enrollment.student.name} is already in {enrollment.course_class.name} on one of these"
-        " days. Choose other days, or change that enrolment."
+    message = _(
+        "%(student)s is already in %(class_name)s on one of these days."
+        " Choose other days, or change that enrolment."
     )
+    names = {"student": enrollment.student.name, "class_name": enrollment.course_class.name}
+    return InvalidInputError(message % names)
 
 
 def _lock_unarchived_classes(*, academy: Academy, class_ids: set[UUID]) -> None:
@@ -161,5 +164,5 @@ def _lock_unarchived_students(*, academy: Academy, student_ids: set[UUID]) -> No
     students = academy.students.filter(archived=False, id__in=student_ids)
     locked_students = students.select_for_update(no_key=True).order_by("id")
     if set(locked_students.values_list("id", flat=True)) != student_ids:
-        message = "A student you chose is archived or no longer available."
+        message = _("A student you chose is archived or no longer available.")
         raise InvalidInputError(message, fields={"student_ids": message})

@@ -5,10 +5,10 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from codetrail.accounts.models import Academy
-from codetrail.core.date_formats import format_day
 from codetrail.meetings.models import MeetingSlot
 from codetrail.students.name_search import build_sort_key
-from codetrail.timetable.changes import Effect, EffectKind, PlannedLesson, SharedEffect
+from codetrail.timetable.changes import PlannedLesson, SharedEffect
+from codetrail.timetable.effects import Effect, EffectKind, MeetingEffect
 from codetrail.timetable.selectors.meetings import ComparedMeeting
 from codetrail.timetable.selectors.snapshots import Snapshot
 
@@ -24,26 +24,24 @@ def list_meeting_effects(
     """Return which of `meetings` are cancelled, are retimed or overlap a new lesson."""
     previous_lessons = _group_by_teacher(before)
     current_lessons = _group_by_teacher(after)
-    effects = []
+    effects: list[StudentEffect] = []
     for meeting in meetings:
         slot = meeting.slot
         student_id = slot.get_student().id
-        subject = f"Meeting with {slot.teacher.display_name}"
+        teacher_name = slot.teacher.display_name
         starts_at = slot.starts_at.astimezone(academy.get_zone())
-        description = f"{format_day(starts_at)}, {starts_at:%H:%M}"
         if meeting.is_cancelled:
-            effect = Effect(EffectKind.MEETING_CANCELLED, f"Cancelled: {subject}", description)
+            effect = MeetingEffect(EffectKind.MEETING_CANCELLED, teacher_name, starts_at)
             effects.append((student_id, effect))
             continue
         if meeting.is_retimed:
-            new_time = f"{description} in the academy’s new time zone"
-            effect = Effect(EffectKind.RETIMED, f"New time: {subject}", new_time)
+            effect = MeetingEffect(EffectKind.RETIMED, teacher_name, starts_at)
             effects.append((student_id, effect))
         previous_names = _get_overlapping_names(slot, previous_lessons[slot.teacher_id])
         current_names = _get_overlapping_names(slot, current_lessons[slot.teacher_id])
         for class_name in sorted(current_names - previous_names):
-            title = f"{subject} overlaps {class_name}"
-            effects.append((student_id, Effect(EffectKind.MEETING_OVERLAP, title, description)))
+            effect = MeetingEffect(EffectKind.MEETING_OVERLAP, teacher_name, starts_at, class_name)
+            effects.append((student_id, effect))
     return effects
 
 

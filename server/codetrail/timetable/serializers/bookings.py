@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
@@ -20,7 +21,7 @@ class BookingInputSerializer(serializers.Serializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["kind"] == BookingKind.EXTRA) != (attrs["original_lesson_id"] is None):
-            message = "A moved or make-up lesson replaces one lesson, and an extra lesson none."
+            message = _("A moved or make-up lesson replaces one lesson, and an extra lesson none.")
             raise serializers.ValidationError({"original_lesson_id": message})
         return attrs
 

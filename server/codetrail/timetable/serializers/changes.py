@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.timetable.changes import EffectKind
+from codetrail.timetable.effects import EffectKind
 
 
 class PreviewQuerySerializer(serializers.Serializer):

@@ -1,3 +1,4 @@
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
@@ -21,7 +22,7 @@ class EnrollmentInputSerializer(CourseAndDaysSerializer):
         allow_empty=False,
         max_length=MAX_STUDENTS_PER_CLASS,
         error_messages={
-            "empty": "Choose at least one student.",
+            "empty": _("Choose at least one student."),
             "max_length": ClassSizeLimitError.message,
         },
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.selectors.days import build_attendance_day
@@ -12,6 +13,7 @@ from codetrail.attendance.selectors.rosters import RosterEntry, get_student_entr
 from codetrail.attendance.services.report_messages import get_reported_lessons
 from codetrail.core.date_formats import format_day
 from codetrail.core.errors import ConflictError
+from codetrail.notifications.drafts import MessageText
 from codetrail.notifications.models import NotificationType
 from codetrail.notifications.selectors import get_disabled_types
 from codetrail.scheduling.models import Booking, BookingKind
@@ -47,11 +49,13 @@ def cancel_booking(*, academy: Academy, booking_id: UUID) -> TimetableChange:
     with track_timetable_change(academy=academy, student_ids=[booking.student_id]) as change:
         entry, original_entry = _lock_entries(booking)
         if booking.student.bookings.filter(original_lesson=booking.lesson_id).exists():
-            raise ConflictError("This lesson has itself been moved or made up. Undo that first.")
+            raise ConflictError(_("This lesson has itself been moved or made up. Undo that first."))
         if entry and not _is_movable(entry):
-            raise ConflictError("This lesson already has an arrival or an absence.")
+            raise ConflictError(_("This lesson already has an arrival or an absence."))
         if booking.kind == BookingKind.MOVED and original_entry and _has_expired(original_entry):
-            raise ConflictError("The original lesson is over. Move this one again, or excuse it.")
+            raise ConflictError(
+                _("The original lesson is over. Move this one again, or excuse it.")
+            )
         booking.delete()
     return change
 
@@ -62,11 +66,11 @@ def _save_booking(booking: Booking) -> None:
     entry, original_entry = _lock_entries(booking)
     lesson = booking.lesson
     if lesson.is_removed or lesson.ends_at <= timezone.now() or is_lesson_cancelled(lesson=lesson):
-        raise ConflictError("That lesson has ended or is cancelled. Please choose another.")
+        raise ConflictError(_("That lesson has ended or is cancelled. Please choose another."))
     if entry and entry.participant:
-        raise ConflictError("That lesson is already on this student’s timetable.")
+        raise ConflictError(_("That lesson is already on this student’s timetable."))
     if booking.kind == BookingKind.MOVED and not (original_entry and _is_movable(original_entry)):
-        raise ConflictError("This lesson has an arrival or an absence, or is already moved.")
+        raise ConflictError(_("This lesson has an arrival or an absence, or is already moved."))
     if booking.original_lesson_id:
         _release_original_lesson(booking, booking.original_lesson_id)
     booking.course_id = _choose_course_id(booking, original_entry)
@@ -120,11 +124,22 @@ def _build_report_answers(booking: Booking) -> dict[UUID, Opening]:
         return {}
     reporter_ids = list(get_reported_lessons(student=student, lesson_ids=[original_lesson.id]))
     disabled_types = get_disabled_types(user_ids=reporter_ids)
+
+    def build_text() -> MessageText:
+        values = {
+            "student": student.name,
+            "day": format_day(booking.lesson.date),
+            "original_day": format_day(original_lesson.date),
+        }
+        return MessageText(
+            _("%(student)s’s lesson is moved to %(day)s") % values,
+            _("Thank you for your report. %(original_day)s is not an absence.") % values,
+        )
+
     answer = Opening(
         student_id=student.id,
         type=NotificationType.ABSENCE_REPORT,
-        title=f"{student.name}’s lesson is moved to {format_day(booking.lesson.date)}",
-        text=f"Thank you for your report. {format_day(original_lesson.date)} is not an absence.",
+        build_text=build_text,
         target=original_lesson.date.isoformat(),
     )
     # A reporter who turned answers off gets the same timetable change as the other guardians.

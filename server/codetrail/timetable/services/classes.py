@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from codetrail.accounts.events import emit_academy_changed
 from codetrail.accounts.models import Academy, User
@@ -170,5 +171,5 @@ def _check_name_unused(*, academy: Academy, class_id: UUID, name: str) -> None:
     """Pickers and roster files identify a class by its name."""
     other_classes = academy.classes.filter(archived=False).exclude(id=class_id)
     if other_classes.filter(name__iexact=name).exists():
-        message = "Another class already has this name."
+        message = _("Another class already has this name.")
         raise InvalidInputError(message, fields={"name": message})

@@ -6,6 +6,8 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import AttendanceStatus
@@ -35,7 +37,7 @@ MAX_LEAD_TIME = timedelta(days=365)
 
 class EnrollmentEndedError(ConflictError):
     code = "enrollment_ended"
-    message = "This enrolment has ended. Enrol the student again instead."
+    message = gettext_lazy("This enrolment has ended. Enrol the student again instead.")
 
 
 @transaction.atomic
@@ -138,7 +140,9 @@ def _reload_enrollment(enrollment: Enrollment) -> Enrollment:
 
 def _lock_unarchived_course(course: Course) -> Course:
     if lock_course(course_id=course.id).archived:
-        raise _build_field_error("course_id", f"{course.title} is archived.")
+        raise _build_field_error(
+            "course_id", _("%(course)s is archived.") % {"course": course.title}
+        )
     return course
 
 
@@ -147,7 +151,8 @@ def _get_own_weekdays(course_class: CourseClass, weekdays: list[int] | None) -> 
     if weekdays is None or set(weekdays) == set(course_class.weekdays):
         return None
     if not set(weekdays) <= set(course_class.weekdays):
-        raise _build_field_error("weekdays", f"Choose days on which {course_class.name} meets.")
+        message = _("Choose days on which %(class_name)s meets.")
+        raise _build_field_error("weekdays", message % {"class_name": course_class.name})
     return weekdays
 
 
@@ -167,14 +172,16 @@ def _is_repeated_change(enrollment: Enrollment, successor: Enrollment) -> bool:
 def _check_changeable(enrollment: Enrollment, successor: Enrollment, today: date) -> None:
     _check_unfinished(enrollment, today)
     if successor.started_at > enrollment.last_date:
-        message = f"This enrolment ends on {format_day(enrollment.last_date)}."
-        raise _build_field_error("started_at", f"{message} Choose that day or an earlier one.")
+        message = _("This enrolment ends on %(day)s. Choose that day or an earlier one.")
+        raise _build_field_error("started_at", message % {"day": format_day(enrollment.last_date)})
     if successor.started_at == today and _drops_recorded_lesson(enrollment, successor):
-        message = f"Today’s lesson is already recorded for {enrollment.student.name}."
-        raise _build_field_error("started_at", f"{message} Choose a later day.")
+        message = _("Today’s lesson is already recorded for %(student)s. Choose a later day.")
+        raise _build_field_error("started_at", message % {"student": enrollment.student.name})
     if successor.started_at == today and _adds_running_lesson(successor):
-        message = f"Today’s lesson of {successor.course_class.name} has already started."
-        raise _build_field_error("started_at", f"{message} Choose a later day.")
+        message = _("Today’s lesson of %(class_name)s has already started. Choose a later day.")
+        raise _build_field_error(
+            "started_at", message % {"class_name": successor.course_class.name}
+        )
 
 
 def _adds_running_lesson(successor: Enrollment) -> bool:
@@ -207,13 +214,16 @@ def _check_unfinished(enrollment: Enrollment, today: date) -> None:
 
 def _check_class_not_ended(course_class: CourseClass, started_at: date) -> None:
     if course_class.last_date and course_class.last_date < started_at:
-        message = f"The last day of {course_class.name} is {format_day(course_class.last_date)}."
+        message = _("The last day of %(class_name)s is %(day)s.") % {
+            "class_name": course_class.name,
+            "day": format_day(course_class.last_date),
+        }
         raise _build_field_error("started_at", message)
 
 
 def _check_lead_time(change_date: date, today: date, *, field_name: str) -> None:
     if not today <= change_date <= today + MAX_LEAD_TIME:
-        raise _build_field_error(field_name, "Choose a day from today to a year ahead.")
+        raise _build_field_error(field_name, _("Choose a day from today to a year ahead."))
 
 
 def _build_field_error(field_name: str, message: str) -> InvalidInputError:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext as _
 
 from codetrail.core.errors import ConflictError
 from codetrail.scheduling.locks import lock_timetable
@@ -29,4 +30,4 @@ def delete_makeup_waiver(*, student: Student, lesson_id: UUID) -> None:
 
 def check_makeup_due(*, student: Student, lesson_id: UUID) -> None:
     if all(makeup.lesson.id != lesson_id for makeup in list_due_makeups(student=student)):
-        raise ConflictError("This lesson is already made up or waived, or needs no make-up.")
+        raise ConflictError(_("This lesson is already made up or waived, or needs no make-up."))

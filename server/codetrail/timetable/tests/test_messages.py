@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 from django.utils import timezone
 
+from codetrail.notifications.drafts import MessageText
 from codetrail.notifications.models import Notification
 from codetrail.notifications.tests.pushes import (
     list_push_titles,
@@ -134,7 +135,9 @@ def test_opening_leads_the_message(academy, student, parent, parent_client):
     with track_timetable_change(academy=academy) as change:
         ClosureFactory(academy=academy)
         change.openings[parent.id] = Opening(
-            student_id=student.id, type="closure", title="Closed", text="Power is off."
+            student_id=student.id,
+            type="closure",
+            build_text=lambda: MessageText("Closed", "Power is off."),
         )
 
     assert list_inbox_messages(parent_client) == [("Closed", f"Power is off.\n\n{CANCELLATION}")]
