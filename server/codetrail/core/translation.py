@@ -18,7 +18,7 @@ def interpolate_lazy(message: StrPromise, **values: object) -> StrPromise:
 
 def cache_per_language(function: Callable[[], Result]) -> Callable[[], Result]:
     """Return a function that calls `function` once for each language that is active."""
-    results: dict[str, Result] = {}
+    results: dict[str | None, Result] = {}
 
     def get_result() -> Result:
         language = get_language()

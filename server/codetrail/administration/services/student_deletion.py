@@ -1,3 +1,5 @@
+from django.utils.translation import gettext_lazy as _
+
 from codetrail.core.errors import ConflictError
 from codetrail.privacy.selectors.student_records import has_records
 from codetrail.privacy.services.deletion import delete_student
@@ -6,7 +8,7 @@ from codetrail.students.models import Student
 
 class StudentHasRecordsError(ConflictError):
     code = "student_has_records"
-    message = "This student has records or a guardian. Archive them instead."
+    message = _("This student has records or a guardian. Archive them instead.")
 
 
 def delete_unused_student(*, student: Student) -> None:

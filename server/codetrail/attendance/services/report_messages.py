@@ -124,7 +124,7 @@ def _build_draft(
 ) -> NotificationDraft:
     return NotificationDraft(
         recipient_id=recipient_id,
-        student=student,
+        student_id=student.id,
         type=NotificationType.ABSENCE_REPORT,
         build_text=build_text,
         target=lessons[0].date.isoformat(),

@@ -69,7 +69,7 @@ def _complete_change(
         if effects:
             lesson_effects[student_id] = effects
             overlaps = list_overlap_effects(before=before[student_id], after=after[student_id])
-            student_effects += [(student_id, effect) for effect in (*effects, *overlaps)]
+            student_effects += [(student_id, effect) for effect in effects + overlaps]
 
     students = academy.students.filter(id__in={student_id for student_id, _ in student_effects})
     student_names = dict(students.values_list("id", "name"))
