@@ -23,7 +23,8 @@ export function fetchEmails(email: string) {
 
 export async function fetchEmailCode(email: string) {
   const messages = await fetchEmails(email);
-  return messages.find(({ subject }) => /Codetrail .* code$/.test(subject)).body.match(/\d{6}/)[0];
+  const [code] = messages.flatMap(({ body }) => body.match(/\b\d{6}\b/) ?? []);
+  return code;
 }
 
 export async function createSession(email = generateEmail()) {

@@ -20,11 +20,11 @@ export function registerPushDevice(session: Session) {
 }
 
 /** Returns the pushes sent to the user of `session`, newest first. Poll it: a worker sends them. */
-export function fetchPushes(session: Session) {
+export function fetchPushes(session: Pick<Session, "email">) {
   return sendRequest<Push[]>({ url: `${API_URL}/dev/pushes`, params: { to: session.email } });
 }
 
-export async function fetchPushTitles(session: Session) {
+export async function fetchPushTitles(session: Pick<Session, "email">) {
   const pushes = await fetchPushes(session);
   return pushes.map((push) => push.title);
 }

@@ -4,7 +4,19 @@ from datetime import date, datetime, time
 
 from django.utils import dateformat, timezone
 from django.utils.translation import gettext as _
-from django.utils.translation import pgettext
+from django.utils.translation import gettext_lazy, pgettext
+
+# Django's Korean catalog does not shorten the weekdays of the format "D". Listing them here adds
+# them to this project's catalogs, which take precedence.
+SHORT_WEEKDAYS = [
+    gettext_lazy("Mon"),
+    gettext_lazy("Tue"),
+    gettext_lazy("Wed"),
+    gettext_lazy("Thu"),
+    gettext_lazy("Fri"),
+    gettext_lazy("Sat"),
+    gettext_lazy("Sun"),
+]
 
 
 def format_day(day: date) -> str:
