@@ -51,7 +51,7 @@ async function backdateStoredCache(updatedAt: number) {
 }
 
 async function unlinkFirstChild() {
-  mockOperation("getAccount", buildParentAccount({ children: [JUN] }));
+  mockOperation("getAccount", buildParentAccount({ children: [JUN], student_numbers: {} }));
   mockOperation("getHome", buildProxyResponse(503));
   await emitEvent("user:grace", "account.changed");
   await screen.findByText("Jun Park");
