@@ -9,7 +9,7 @@ from django.utils.translation import gettext as _
 
 from codetrail.rosters.parsing.contacts import ContactValues
 from codetrail.students.models import MAX_CONTACT_COUNT, Contact
-from codetrail.students.phone_numbers import calculate_phone_digest, format_phone_number
+from codetrail.students.phone_numbers import calculate_phone_digest, format_phone_number, list_storage_formats
 
 
 class ContactPlanner:
@@ -35,9 +35,11 @@ class ContactPlanner:
         counted_numbers = self._counted_numbers[student_id]
         added_contacts = []
         for values in contacts:
-            if (student_id, values.phone_number) in self._stored_keys:
+            numbers = list_storage_formats(values.phone_number)
+            digests = map(calculate_phone_digest, numbers)
+            if any((student_id, number) in self._stored_keys for number in numbers):
                 continue
-            if (student_id, calculate_phone_digest(values.phone_number)) in self._removed_keys:
+            if any((student_id, digest) in self._removed_keys for digest in digests):
                 number = format_phone_number(values.phone_number, region=self._region)
                 warnings.append(
                     _("%(phone_number)s was removed. You can add it on the student’s page.")

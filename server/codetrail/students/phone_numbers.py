@@ -1,6 +1,7 @@
 """Reads and formats phone numbers. `region` is the country of a number without a country code.
 
-A number is stored in E.164, followed by any extension: "+8225550134;ext=12".
+A number is stored in E.164, followed by any extension: "+8225550134;ext=12". If neither the
+text nor `region` gives its country, it is a local number, stored as it is dialled: "025550134".
 """
 
 import hashlib
@@ -18,6 +19,13 @@ EXTENSION_PREFIX = ";ext="
 NUMERIC_CELL = re.compile(r"([1-9]\d+)(\.0+)?")
 # Bounds the work for a text with many digits that are no phone number.
 MAX_INVALID_CANDIDATE_COUNT = 10
+# It takes a whole run of digits and separators, so that no part of a run is read as a number.
+DIGIT_RUN = re.compile(
+    r"(?P<number>[+ (]{0,3}\d(?:(?:[ ().\u2010-\u2015-]{1,3}|/|E\+?)?\d)*)"
+    r"(?:[ ,]*ext\.? *(?P<extension>\d+))?",
+    re.IGNORECASE | re.ASCII,
+)
+LOCAL_NUMBER = re.compile(r"\d{7,13}")
 
 
 @dataclass(frozen=True)
@@ -29,6 +37,8 @@ class PhoneMatch:
 
 def find_phone_numbers(text: str, *, region: str | None) -> list[PhoneMatch]:
     """Return the valid numbers in `text`, which can also hold names and remarks."""
+    if region is None:
+        return _match_numbers(text, None) or _match_local_numbers(text)
     numeric_cell = NUMERIC_CELL.fullmatch(text)
     if numeric_cell is None:
         return _match_numbers(text, region)
@@ -51,10 +61,20 @@ def format_phone_number(phone_number: str, *, region: str | None) -> str:
     """Format a stored number as people in `region` write it."""
     if not is_readable(phone_number):
         return phone_number
+    if _is_local(phone_number):
+        return phone_number.replace(EXTENSION_PREFIX, " ext. ")
     number = phonenumbers.parse(phone_number)
     is_national = region in phonenumbers.region_codes_for_country_code(number.country_code or 0)
     number_format = PhoneNumberFormat.NATIONAL if is_national else PhoneNumberFormat.INTERNATIONAL
     return phonenumbers.format_number(number, number_format)
+
+
+def list_storage_formats(phone_number: str) -> set[str]:
+    """Return `phone_number`, and the local number that it was before the academy had a country."""
+    if _is_local(phone_number):
+        return {phone_number}
+    text = phonenumbers.format_number(phonenumbers.parse(phone_number), PhoneNumberFormat.NATIONAL)
+    return {phone_number, *(match.phone_number for match in _match_local_numbers(text))}
 
 
 def format_example_number(region: str | None) -> str | None:
@@ -79,6 +99,24 @@ def _match_numbers(text: str, region: str | None) -> list[PhoneMatch]:
     return [PhoneMatch(_serialize_number(item.number), item.start, item.end) for item in matcher]
 
 
+def _match_local_numbers(text: str) -> list[PhoneMatch]:
+    matches = []
+    for run in DIGIT_RUN.finditer(text):
+        # The "+" of a country code and the "E" of an exponent remain, and exclude the run.
+        digits = re.sub(r"[^\w+]", "", run["number"])
+        if LOCAL_NUMBER.fullmatch(digits):
+            matches.append(PhoneMatch(_append_extension(digits, run["extension"]), *run.span()))
+    return matches
+
+
+def _is_local(phone_number: str) -> bool:
+    return not phone_number.startswith("+")
+
+
 def _serialize_number(number: PhoneNumber) -> str:
     e164_number = phonenumbers.format_number(number, PhoneNumberFormat.E164)
-    return EXTENSION_PREFIX.join(filter(None, [e164_number, number.extension]))
+    return _append_extension(e164_number, number.extension)
+
+
+def _append_extension(phone_number: str, extension: str | None) -> str:
+    return f"{phone_number}{EXTENSION_PREFIX}{extension}" if extension else phone_number

@@ -12,7 +12,7 @@ from codetrail.privacy.tests.deletion_helpers import (
     reject_request,
 )
 from codetrail.privacy.tests.factories import DeletionRequestFactory
-from codetrail.students.models import Student
+from codetrail.students.models import GuardianPhone, Student
 from codetrail.students.tests.factories import GuardianLinkFactory, create_consented_parent
 from tests.clients import create_client
 
@@ -138,6 +138,14 @@ def test_account_request_ends_the_sessions(admin_client, parent, parent_client):
     complete_request(admin_client, DeletionRequestFactory(parent=parent).id, parent.display_name)
 
     assert parent_client.get("/me").status_code == 401
+
+
+def test_account_request_deletes_the_guardians_number(admin_client, parent):
+    GuardianPhone.objects.create(parent=parent, phone_number="+821012345678")
+
+    complete_request(admin_client, DeletionRequestFactory(parent=parent).id, parent.display_name)
+
+    assert not GuardianPhone.objects.exists()
 
 
 def test_account_request_keeps_the_child(admin_client, parent):

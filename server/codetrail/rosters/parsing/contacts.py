@@ -11,7 +11,7 @@ from codetrail.rosters.parsing.contact_titles import CONTACT_PERSON, QUALIFIER
 from codetrail.rosters.parsing.headers import PHONE
 from codetrail.rosters.parsing.row_values import ContactCells
 from codetrail.rosters.parsing.text import quote_text
-from codetrail.students.phone_numbers import PhoneMatch, find_phone_numbers
+from codetrail.students.phone_numbers import NUMERIC_CELL, PhoneMatch, find_phone_numbers
 
 # Bounds the work per row: a number takes far longer to parse than any other cell.
 MAX_PHONE_CELL_COUNT = 8
@@ -49,7 +49,7 @@ def _parse_cells(
     cells: ContactCells, region: str | None, warnings: list[str]
 ) -> list[ContactValues]:
     matches = find_phone_numbers(cells.phone, region=region)
-    if not matches:
+    if not matches or _is_ambiguous(cells.phone, region):
         warnings.append(_describe_invalid_number(cells.phone, region))
         return []
     contacts: list[ContactValues] = []
@@ -88,13 +88,18 @@ def _parse_label(label: str) -> tuple[str, str]:
     return " ".join(name_words), " ".join(relation_words).capitalize()
 
 
+def _is_ambiguous(text: str, region: str | None) -> bool:
+    """Only a country's numbering plan shows whether a spreadsheet dropped a leading zero."""
+    return region is None and NUMERIC_CELL.fullmatch(text) is not None
+
+
 def _describe_invalid_number(text: str, region: str | None) -> str:
     if SCIENTIFIC_NOTATION.fullmatch(text):
         return _("%(text)s has lost digits. Format the column as text and enter it again.") % {
             "text": quote_text(text)
         }
-    if region is None:
-        return _("%(text)s isn’t a phone number with + and a country code.") % {
+    if _is_ambiguous(text, region):
+        return _("%(text)s may have lost a leading zero. Write it with hyphens.") % {
             "text": quote_text(text)
         }
     return _("%(text)s isn’t a phone number.") % {"text": quote_text(text)}

@@ -13,8 +13,20 @@ def list_numbers():
     return list(Contact.objects.values_list("phone_number", flat=True))
 
 
+def set_timezone(academy, timezone_name):
+    academy.timezone = timezone_name
+    academy.save()
+
+
 @pytest.fixture
 def imported_contact(admin_client):
+    post_import(admin_client, ROSTER)
+    return Contact.objects.get()
+
+
+@pytest.fixture
+def local_contact(admin_client, academy):
+    set_timezone(academy, "UTC")
     post_import(admin_client, ROSTER)
     return Contact.objects.get()
 
@@ -87,3 +99,22 @@ def test_rows_of_a_student_share_the_limit(admin_client):
     post_import(admin_client, HEADER + "\n".join(lines))
 
     assert len(list_numbers()) == 4
+
+
+def test_academy_without_a_country_imports_a_number_as_dialled(local_contact):
+    assert local_contact.phone_number == "01012345678"
+
+
+def test_local_number_is_not_added_again_with_a_country(admin_client, academy, local_contact):
+    set_timezone(academy, "Asia/Seoul")
+
+    assert list_row_values(admin_client, ROSTER, "status") == ["existing"]
+
+
+def test_numeric_cell_is_ambiguous_without_a_country(admin_client, academy):
+    set_timezone(academy, "UTC")
+    roster = ROSTER.replace("010-1234-5678", "1012345678")
+
+    [[warning]] = list_row_values(admin_client, roster, "warnings")
+
+    assert "may have lost a leading zero" in warning

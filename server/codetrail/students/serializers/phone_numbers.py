@@ -41,4 +41,4 @@ def _build_error_message(region: str | None) -> str:
         return _("Enter a number like %(example)s, or start with + and the country code.") % {
             "example": example
         }
-    return _("Enter the whole number, starting with + and the country code.")
+    return _("Enter one whole number, as you would dial it.")

@@ -12,7 +12,7 @@ from codetrail.core.versions import check_version
 from codetrail.students.errors import DuplicateContactError, TooManyContactsError
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Contact, RemovedContact, Student
-from codetrail.students.phone_numbers import calculate_phone_digest
+from codetrail.students.phone_numbers import calculate_phone_digest, list_storage_formats
 from codetrail.students.selectors.contacts import can_add_contact
 
 
@@ -84,7 +84,8 @@ def _get_contact_for_update(*, academy_id: UUID, contact_id: UUID) -> Contact:
 
 def _check_unique_number(contact: Contact) -> None:
     other_contacts = Contact.objects.filter(student_id=contact.student_id).exclude(id=contact.id)
-    if contact.phone_number in other_contacts.values_list("phone_number", flat=True):
+    other_numbers = set(other_contacts.values_list("phone_number", flat=True))
+    if list_storage_formats(contact.phone_number) & other_numbers:
         raise DuplicateContactError
 
 

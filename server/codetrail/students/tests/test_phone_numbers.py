@@ -47,8 +47,29 @@ def test_text_that_is_not_one_whole_number_is_refused(text):
     assert parse_phone_number(text, region="KR") is None
 
 
-def test_national_number_needs_a_region():
-    assert parse_phone_number("010-1234-5678", region=None) is None
+@pytest.mark.parametrize(
+    ("text", "expected_number"),
+    [
+        ("010-1234-5678", "01012345678"),
+        ("(010) 1234–5678", "01012345678"),
+        ("2025550134", "2025550134"),
+        ("030/1234567", "0301234567"),
+        ("02-555-0134 ext. 12", "025550134;ext=12"),
+    ],
+)
+def test_number_without_a_region_is_stored_as_dialled(text, expected_number):
+    assert parse_phone_number(text, region=None) == expected_number
+
+
+@pytest.mark.parametrize(
+    "text", ["123456", "+82 10-1234-56", "1.012346E+09", "010-1234-5678 010-2345-6789"]
+)
+def test_text_without_a_region_must_be_one_whole_number(text):
+    assert parse_phone_number(text, region=None) is None
+
+
+def test_local_number_is_shown_as_dialled():
+    assert format_phone_number("025550134;ext=12", region="US") == "025550134 ext. 12"
 
 
 @pytest.mark.parametrize(
