@@ -9,7 +9,11 @@ from django.utils.translation import gettext as _
 
 from codetrail.rosters.parsing.contacts import ContactValues
 from codetrail.students.models import MAX_CONTACT_COUNT, Contact
-from codetrail.students.phone_numbers import calculate_phone_digest, format_phone_number, list_storage_formats
+from codetrail.students.phone_numbers import (
+    calculate_phone_digest,
+    format_phone_number,
+    list_storage_formats,
+)
 
 
 class ContactPlanner:
