@@ -5,6 +5,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
+from django.utils.translation import pgettext_lazy
 
 from codetrail.accounts.models import Academy, User
 from codetrail.core.limits import MAX_NAME_LENGTH
@@ -199,9 +200,9 @@ class Lesson(UUIDModel):
 
 
 class BookingKind(models.TextChoices):
-    MOVED = "moved"
-    MAKEUP = "makeup", "Make-up"
-    EXTRA = "extra"
+    MOVED = "moved", pgettext_lazy("kind of booking", "Moved")
+    MAKEUP = "makeup", pgettext_lazy("kind of booking", "Make-up")
+    EXTRA = "extra", pgettext_lazy("kind of booking", "Extra")
 
 
 class Booking(UUIDModel):

@@ -2,8 +2,7 @@ from datetime import date
 
 from django.utils.dates import WEEKDAYS_ABBR
 from django.utils.translation import gettext as _
-from django.utils.translation import pgettext, pgettext_lazy
-from django_stubs_ext import StrPromise
+from django.utils.translation import pgettext
 
 from codetrail.attendance.days import format_day_status, format_kiosk_use
 from codetrail.attendance.selectors.days import list_attendance_days
@@ -11,12 +10,6 @@ from codetrail.core.workbooks import CellValue, Sheet, get_local_time
 from codetrail.kiosks.selectors.student_numbers import find_student_number
 from codetrail.scheduling.models import BookingKind
 from codetrail.students.models import Student
-
-BOOKING_KIND_LABELS: dict[str, StrPromise] = {
-    BookingKind.MOVED: pgettext_lazy("kind of booking", "Moved"),
-    BookingKind.MAKEUP: pgettext_lazy("kind of booking", "Make-up"),
-    BookingKind.EXTRA: pgettext_lazy("kind of booking", "Extra"),
-}
 
 
 def build_class_sheet(student: Student) -> Sheet:
@@ -53,7 +46,7 @@ def build_booking_sheet(student: Student) -> Sheet:
         "lesson__date", "lesson__course_class__name", "kind", "original_lesson__date"
     )
     rows = [
-        (lesson_date, class_name, str(BOOKING_KIND_LABELS[kind]), original_date)
+        (lesson_date, class_name, str(BookingKind(kind).label), original_date)
         for lesson_date, class_name, kind, original_date in bookings
     ]
     return Sheet(_("Booked lessons"), [_("Date"), _("Class"), _("Kind"), _("Instead of")], rows)

@@ -22,12 +22,10 @@ from codetrail.learning.tests.factories import (
 )
 from codetrail.meetings.models import MeetingStatus
 from codetrail.meetings.tests.factories import MeetingFactory
-from codetrail.privacy.export.attendance_sheets import BOOKING_KIND_LABELS
 from codetrail.privacy.export.guardian_sheets import MEETING_STATUS_LABELS, PHOTO_CONSENT_LABELS
 from codetrail.privacy.export.learning_sheets import UNIT_STATUS_LABELS
 from codetrail.privacy.export.sheets import SCHOOL_LEVEL_LABELS, build_export_sheets
 from codetrail.projects.tests.factories import ProjectFactory
-from codetrail.scheduling.models import BookingKind
 from codetrail.scheduling.tests.factories import BookingFactory, ClosureFactory, LessonFactory
 from codetrail.students.models import PhotoConsentStatus, SchoolLevel
 from codetrail.students.tests.factories import (
@@ -147,7 +145,6 @@ def test_sheet_titles_are_valid_in_excel(parent, language):
 @pytest.mark.parametrize(
     ("labels", "stored_values"),
     [
-        (BOOKING_KIND_LABELS, set(BookingKind)),
         (MEETING_STATUS_LABELS, set(MeetingStatus)),
         (PHOTO_CONSENT_LABELS, set(PhotoConsentStatus) - {PhotoConsentStatus.UNASKED}),
         (SCHOOL_LEVEL_LABELS, set(SchoolLevel)),
