@@ -3,9 +3,10 @@ from operator import mod
 from typing import TypeVar
 
 from django.utils.functional import lazy
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from django_stubs_ext import StrPromise
+
+from codetrail.core.languages import get_active_language
 
 Result = TypeVar("Result")
 
@@ -18,10 +19,10 @@ def interpolate_lazy(message: StrPromise, **values: object) -> StrPromise:
 
 def cache_per_language(function: Callable[[], Result]) -> Callable[[], Result]:
     """Return a function that calls `function` once for each language that is active."""
-    results: dict[str | None, Result] = {}
+    results: dict[str, Result] = {}
 
     def get_result() -> Result:
-        language = get_language()
+        language = get_active_language()
         if language not in results:
             results[language] = function()
         return results[language]

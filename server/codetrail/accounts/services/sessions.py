@@ -2,11 +2,12 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from django.utils import timezone, translation
+from django.utils import timezone
 
 from codetrail.accounts.errors import DeactivatedAccountError
 from codetrail.accounts.models import SessionToken, User
 from codetrail.core.deletion import delete_rows
+from codetrail.core.languages import get_active_language
 from codetrail.core.row_security import bypass_row_security, set_row_security_context
 
 # Limits the writes to `last_used_at` to one per session per interval.
@@ -19,7 +20,7 @@ def create_session(*, user: User) -> str:
         raise DeactivatedAccountError
     token = secrets.token_urlsafe(32)
     user.last_login = timezone.now()
-    user.language = translation.get_language()
+    user.language = get_active_language()
     with bypass_row_security():
         SessionToken.objects.create(user=user, token_hash=hash_session_token(token))
         user.save(update_fields=["last_login", "language"])

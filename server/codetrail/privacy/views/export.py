@@ -6,7 +6,6 @@ from django.http import HttpResponse, StreamingHttpResponse
 from django.shortcuts import get_object_or_404
 from django.urls import reverse
 from django.utils import timezone
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -16,6 +15,7 @@ from rest_framework.views import APIView
 from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.models import User
 from codetrail.accounts.permissions import IsParent
+from codetrail.core.languages import get_active_language
 from codetrail.core.request_limits import limit_exports
 from codetrail.core.views import PublicAPIView
 from codetrail.core.workbooks import WORKBOOK_RESPONSES, build_workbook, build_workbook_response
@@ -50,7 +50,7 @@ class ArchiveLinkView(APIView):
         )
         path = reverse("child-archive", kwargs={"export_token": token})
         # The browser's language can differ from the app's.
-        url = request.build_absolute_uri(f"{path}?lang={get_language()}")
+        url = request.build_absolute_uri(f"{path}?lang={get_active_language()}")
         return Response(SignedLinkSerializer({"url": url}).data)
 
 
