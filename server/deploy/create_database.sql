@@ -11,3 +11,13 @@ GRANT codetrail_app TO codetrail;
 
 CREATE DATABASE codetrail OWNER codetrail ENCODING 'UTF8' TEMPLATE template0;
 REVOKE ALL ON DATABASE codetrail FROM PUBLIC;
+
+-- By default, PostgreSQL's log quotes failed statements and the values of their rows.
+SELECT has_parameter_privilege('log_min_error_statement', 'SET')
+   AND has_parameter_privilege('log_error_verbosity', 'SET') AS can_configure_log \gset
+\if :can_configure_log
+    ALTER DATABASE codetrail SET log_min_error_statement = panic;
+    ALTER DATABASE codetrail SET log_error_verbosity = terse;
+\else
+    \warn 'Set log_min_error_statement = panic and log_error_verbosity = terse at your provider.'
+\endif

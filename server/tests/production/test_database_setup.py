@@ -20,3 +20,15 @@ def test_database_that_was_created_without_a_superuser_can_be_migrated(productio
             [sys.executable, "manage.py", "migrate"], environment=environment
         ) as process:
             assert process.wait() == 0
+
+
+@pytest.mark.real_processes
+def test_database_log_quotes_no_statement_or_row():
+    query = (
+        "SELECT current_setting('log_min_error_statement'), current_setting('log_error_verbosity')"
+    )
+    with run_cluster() as address:
+        run_setup_script(f"postgres://postgres@{address}/postgres")
+
+        with psycopg.connect(f"postgres://codetrail@{address}/codetrail") as connection:
+            assert connection.execute(query).fetchone() == ("panic", "terse")
