@@ -6683,7 +6683,7 @@ components:
           - sign_in
           - email_change
           type: string
-          x-spec-enum-id: 26b6f8474bd940e9
+          x-spec-enum-id: 4196070ff442e140
           default: sign_in
       required:
       - email

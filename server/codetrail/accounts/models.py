@@ -148,8 +148,8 @@ class SessionToken(UUIDModel):
 
 
 class EmailCodePurpose(models.TextChoices):
-    SIGN_IN = "sign_in", "sign-in"
-    EMAIL_CHANGE = "email_change", "address change"
+    SIGN_IN = "sign_in"
+    EMAIL_CHANGE = "email_change"
 
 
 class EmailCode(models.Model):
@@ -162,6 +162,18 @@ class EmailCode(models.Model):
 
     class Meta:
         constraints = [RowPolicy(name="email_code_deny", command="ALL", condition=NO_ROWS)]
+
+
+class EmailChange(UUIDModel):
+    """A change of address that the owner of `previous_email` can undo until `expires_at`."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="email_changes")
+    previous_email = models.EmailField()
+    token_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [RowPolicy(name="email_change_deny", command="ALL", condition=NO_ROWS)]
 
 
 class StaffInvitation(UUIDModel):

@@ -1,10 +1,17 @@
 from django.urls import path
 
-from codetrail.administration.views import academy_settings, credentials, staff, students
+from codetrail.administration.views import (
+    academy_settings,
+    credentials,
+    email_restore,
+    staff,
+    students,
+)
 
 urlpatterns = [
     path("auth/other-sessions", credentials.OtherSessionsView.as_view()),
     path("me/email", credentials.EmailView.as_view()),
+    path("email-restore", email_restore.handle_email_restore, name="email-restore"),
     path("academy", academy_settings.AcademySettingsView.as_view()),
     path("staff/<uuid:user_id>", staff.StaffMemberView.as_view()),
     path("students", students.StudentListView.as_view()),

@@ -2,6 +2,7 @@ from unittest.mock import patch
 
 from celery import Task
 
+from codetrail.accounts.tests.sign_in_requests import request_change_code
 from codetrail.passkeys.tests.fake_authenticator import FakeAuthenticator
 from codetrail.passkeys.tests.passkey_requests import build_assertion, build_registration
 from tests.upgrade.observations import post_json
@@ -61,6 +62,7 @@ def create_credentials(scenario):
     scenario.add_case("passkey_sign_in", None, "/auth/passkey/verify", post_json, body=assertion)
     code = scenario.request_code("mother")
     scenario.add_case("email_code_sign_in", None, "/auth/code/verify", post_json, body=code)
+    _change_email(scenario)
 
 
 def delete_academy(scenario):
@@ -73,6 +75,14 @@ def delete_academy(scenario):
     with patch.object(Task, "apply_async"):
         scenario.send_request(user, "POST /academy/deletion", confirmation=name)
     scenario.add_case("session_of_deleted_academy", user, "/me/passkeys/offer", post_json, body={})
+
+
+def _change_email(scenario):
+    user, email = "moved_user", "moved@example.com"
+    scenario.sign_in(user)
+    code = request_change_code(scenario.create_client(user), email)
+    scenario.send_request(user, "PUT /me/email", email=email, code=code)
+    scenario.add_case("account_with_changed_email", user, "/me")
 
 
 def _invite_teacher(scenario, user, name):

@@ -17,6 +17,7 @@ def test_only_public_routes_are_outside_the_matrix():
         ".well-known/apple-app-site-association",
         ".well-known/assetlinks.json",
         "account-deletion",
+        "email-restore",
         "health/ready",
         "privacy",
     }

@@ -1,3 +1,4 @@
+from django.urls import reverse
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.response import Response
@@ -33,5 +34,7 @@ class EmailView(APIView):
     )
     def put(self, request: AuthenticatedRequest) -> Response:
         """Request `code` for the new address with the purpose `email_change`."""
-        change_email(user=request.user, **validate_body(request, EmailCodeVerificationSerializer))
+        values = validate_body(request, EmailCodeVerificationSerializer)
+        restore_url = request.build_absolute_uri(reverse("email-restore"))
+        change_email(user=request.user, restore_url=restore_url, **values)
         return Response(status=204)

@@ -81,6 +81,16 @@
         color: var(--accent);
         font-weight: 700;
       }
+      button {
+        min-height: 48px;
+        padding: 0 24px;
+        border: 0;
+        border-radius: 24px;
+        background: #edc873;
+        color: #061b33;
+        font: inherit;
+        font-weight: 700;
+      }
     </style>
   </head>
   <body>
@@ -90,7 +100,7 @@
       <nav>
         {% for code, name in languages %}
           {% if code != language %}
-            <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}">{{ name }}</a>
+            <a href="{% querystring lang=code %}" lang="{{ code }}">{{ name }}</a>
           {% endif %}
         {% endfor %}
       </nav>
