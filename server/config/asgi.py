@@ -62,11 +62,7 @@ def configure_web_database() -> None:
     database = settings.DATABASES["default"]
     # psycopg's pool backs off after each dropped connection, and times out if all were dropped.
     database["CONN_MAX_AGE"] = None
-    # Row policies inflate cost estimates, so JIT would spend 60 ms on queries that take 1 ms.
-    # With the default `random_page_cost`, the planner scans all academies' rows to read one's.
-    database["OPTIONS"]["options"] = (
-        f"-c role={APPLICATION_ROLE} -c jit=off -c random_page_cost=1.1"
-    )
+    database["OPTIONS"]["options"] = f"-c role={APPLICATION_ROLE} {settings.WEB_PLANNER_OPTIONS}"
 
 
 def configure_interpreter() -> None:

@@ -1,6 +1,7 @@
 from dev.settings import *
 
 ROOT_URLCONF = "config.urls"
+DATABASES["default"]["OPTIONS"]["options"] = WEB_PLANNER_OPTIONS
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
