@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -10,7 +11,7 @@ import { useRevokeInvitation, useSendInvitation } from "@/queries/invitations";
 import type { GuardianInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 
-import { INVITATION_STATUS_PILLS, isEmailQueued } from "./invitationStatuses";
+import { getInvitationPill, isEmailQueued } from "./invitationStatuses";
 
 interface InvitationRowProps {
   invitation: GuardianInvitation;
@@ -22,7 +23,7 @@ export function hasJoined({ status }: GuardianInvitation): boolean {
 }
 
 export function InvitationRow({ invitation, description }: InvitationRowProps) {
-  const pillProps = INVITATION_STATUS_PILLS[invitation.status];
+  const pillProps = getInvitationPill(invitation.status);
   const rowProps = {
     leading: <IconTile icon="email-outline" tone={pillProps.tone} />,
     title: invitation.email,
@@ -49,11 +50,12 @@ export function InvitationRow({ invitation, description }: InvitationRowProps) {
 
 function SendButton({ invitation }: { invitation: GuardianInvitation }) {
   const sendInvitation = useSendInvitation(invitation);
-  const label = invitation.status === "not_invited" ? "Send" : "Resend";
+  const { email, status } = invitation;
+  const isUnsent = status === "not_invited";
   return (
     <Button
-      label={label}
-      aria-label={`${label} to ${invitation.email}`}
+      label={isUnsent ? t`Send` : t`Resend`}
+      aria-label={isUnsent ? t`Send to ${email}` : t`Resend to ${email}`}
       variant="text"
       isCompact
       requiresConnection
@@ -65,12 +67,13 @@ function SendButton({ invitation }: { invitation: GuardianInvitation }) {
 
 function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
   const revokeInvitation = useRevokeInvitation(invitation.id);
+  const { email, student_name: studentName } = invitation;
 
   function confirmRevocation() {
     requestConfirmation({
-      title: "Remove this invitation?",
-      message: `${invitation.email} is removed from ${invitation.student_name}, and any code sent to it stops working.`,
-      confirmLabel: "Remove",
+      title: t`Remove this invitation?`,
+      message: t`${email} is removed from ${studentName}, and any code sent to it stops working.`,
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm: revokeInvitation.mutate,
     });
@@ -79,7 +82,7 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
   return (
     <IconButton
       icon="close"
-      aria-label={`Remove the invitation to ${invitation.email}`}
+      aria-label={t`Remove the invitation to ${email}`}
       variant="trailing"
       requiresConnection
       disabled={revokeInvitation.isPending}

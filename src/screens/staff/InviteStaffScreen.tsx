@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -10,24 +11,24 @@ import { useScreenExit } from "@/hooks/screenExit";
 import { inviteStaffMember } from "@/queries/staff";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema, emailSchema } from "@/utils/schemas";
-import { STAFF_ROLES } from "@/utils/staffRoles";
+import { getStaffRoleDescription, getStaffRoleOptions } from "@/utils/staffRoles";
 
-const ROLE_OPTIONS = Object.entries(STAFF_ROLES).map(([value, { label }]) => ({ value, label }));
-
-const invitationSchema = z.object({
-  display_name: createNameSchema("Enter their name."),
-  email: emailSchema,
-  role: z.enum(["teacher", "admin"]),
-});
+function createInvitationSchema() {
+  return z.object({
+    display_name: createNameSchema(t`Enter their name.`),
+    email: emailSchema,
+    role: z.enum(["teacher", "admin"]),
+  });
+}
 
 export function InviteStaffScreen() {
   const { closeScreen } = useScreenExit();
   const form = useApiForm({
-    schema: invitationSchema,
+    schema: createInvitationSchema(),
     defaultValues: { display_name: "", email: "", role: "teacher" },
     onSubmit: async (values) => {
       await inviteStaffMember(values);
-      showSnackbar(`We’ll send the invitation to ${values.email}`);
+      showSnackbar(t`We’ll send the invitation to ${{ email: values.email }}`);
       closeScreen();
     },
   });
@@ -35,17 +36,17 @@ export function InviteStaffScreen() {
 
   return (
     <FormScreen
-      overline="Teachers and admins"
-      title="New invitation"
+      overline={t`Teachers and admins`}
+      title={t`New invitation`}
       form={form}
-      submitLabel="Send invitation"
+      submitLabel={t`Send invitation`}
     >
       <Card>
         <TextField
           control={form.control}
           name="display_name"
-          label="Name"
-          hint="Parents see this name on feedback and meetings."
+          label={t`Name`}
+          hint={t`Parents see this name on feedback and meetings.`}
           autoCapitalize="words"
           autoComplete="off"
           returnKeyType="next"
@@ -55,8 +56,8 @@ export function InviteStaffScreen() {
         <TextField
           control={form.control}
           name="email"
-          label="E-mail address"
-          hint="They sign in with this address and have 14 days to accept."
+          label={t`E-mail address`}
+          hint={t`They sign in with this address and have 14 days to accept.`}
           icon="email-outline"
           placeholder="name@example.com"
           inputMode="email"
@@ -69,9 +70,9 @@ export function InviteStaffScreen() {
         <ChoiceField
           control={form.control}
           name="role"
-          label="Role"
-          hint={STAFF_ROLES[role].description}
-          options={ROLE_OPTIONS}
+          label={t`Role`}
+          hint={getStaffRoleDescription(role)}
+          options={getStaffRoleOptions()}
         />
       </Card>
     </FormScreen>

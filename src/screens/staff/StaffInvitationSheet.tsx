@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { isEmailQueued } from "@/components/invitations/invitationStatuses";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -12,26 +14,30 @@ interface StaffInvitationSheetProps {
 }
 
 export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationSheetProps) {
-  const { id, display_name, role } = invitation;
+  const { id, display_name: name } = invitation;
   const resendInvitation = useResendStaffInvitation(onClose);
   const revokeInvitation = useRevokeStaffInvitation(onClose);
 
   function confirmRevocation() {
     requestConfirmation({
-      title: "Revoke this invitation?",
-      message: `${display_name} will no longer be able to join your academy.`,
-      confirmLabel: "Revoke",
+      title: t`Revoke this invitation?`,
+      message: t`${name} will no longer be able to join your academy.`,
+      confirmLabel: t({ message: "Revoke", context: "cancel an invitation" }),
       isDestructive: true,
       onConfirm: () => revokeInvitation.mutate(id),
     });
   }
 
   return (
-    <Sheet overline={`Invited as ${role}`} title={display_name} onClose={onClose}>
+    <Sheet
+      overline={describeRole(invitation)}
+      title={name}
+      onClose={onClose}
+    >
       <Text color="textSecondary">{describeInvitation(invitation)}</Text>
       {!isEmailQueued(invitation) && (
         <Button
-          label="Send again"
+          label={t`Send again`}
           icon="email-fast-outline"
           requiresConnection
           isLoading={resendInvitation.isPending}
@@ -39,7 +45,7 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
         />
       )}
       <Button
-        label="Revoke invitation"
+        label={t`Revoke invitation`}
         variant="danger"
         requiresConnection
         isLoading={revokeInvitation.isPending}
@@ -49,15 +55,19 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
   );
 }
 
+function describeRole({ role }: StaffInvitation): string {
+  return role === "admin" ? t({ message: "Invited as admin", context: "sent invitation" }) : t({ message: "Invited as teacher", context: "sent invitation" });
+}
+
 function describeInvitation({ email, status }: StaffInvitation): string {
   switch (status) {
     case "expired":
-      return `The invitation to ${email} has expired.`;
+      return t`The invitation to ${email} has expired.`;
     case "undeliverable":
-      return `We couldn’t deliver the e-mail to ${email}. Please check the address.`;
+      return t`We couldn’t deliver the e-mail to ${email}. Please check the address.`;
     case "waiting":
-      return `Your academy has reached its daily limit of invitations, so the e-mail goes out later. They can already sign in with ${email} and tap Accept.`;
+      return t`Your academy has reached its daily limit of invitations, so the e-mail goes out later. They can already sign in with ${email} and tap Accept.`;
     default:
-      return `They join by signing in with ${email} and tapping Accept.`;
+      return t`They join by signing in with ${email} and tapping Accept.`;
   }
 }

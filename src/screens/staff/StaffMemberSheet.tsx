@@ -1,10 +1,12 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useUpdateStaffMember } from "@/queries/staff";
 import type { StaffMember } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { STAFF_ROLES } from "@/utils/staffRoles";
+import { getStaffRoleDescription, getStaffRoleLabel } from "@/utils/staffRoles";
 
 interface StaffMemberSheetProps {
   member: StaffMember;
@@ -14,35 +16,38 @@ interface StaffMemberSheetProps {
 export function StaffMemberSheet({ member, onClose }: StaffMemberSheetProps) {
   const updateRole = useUpdateStaffMember(member.id, onClose);
   const updateAccess = useUpdateStaffMember(member.id, onClose);
+  const name = member.display_name;
   const otherRole = member.role === "admin" ? "teacher" : "admin";
 
   function confirmRoleChange() {
     requestConfirmation({
-      title: `Change ${member.display_name}’s role to ${otherRole}?`,
-      message: STAFF_ROLES[otherRole].description,
-      confirmLabel: "Change role",
+      title:
+        otherRole === "admin"
+          ? t`Change ${name}’s role to admin?`
+          : t`Change ${name}’s role to teacher?`,
+      message: getStaffRoleDescription(otherRole),
+      confirmLabel: t`Change role`,
       onConfirm: () => updateRole.mutate({ role: otherRole }),
     });
   }
 
   function confirmDeactivation() {
     requestConfirmation({
-      title: `Deactivate ${member.display_name}?`,
-      message:
-        "They are signed out at once, and their upcoming meetings are cancelled. Everything they wrote is kept.",
-      confirmLabel: "Deactivate",
+      title: t`Deactivate ${name}?`,
+      message: t`They are signed out at once, and their upcoming meetings are cancelled. Everything they wrote is kept.`,
+      confirmLabel: t`Deactivate`,
       isDestructive: true,
       onConfirm: () => updateAccess.mutate({ is_active: false }),
     });
   }
 
   return (
-    <Sheet overline={STAFF_ROLES[member.role].label} title={member.display_name} onClose={onClose}>
+    <Sheet overline={getStaffRoleLabel(member.role)} title={name} onClose={onClose}>
       {member.is_active ? (
         <>
-          <Text color="textSecondary">{STAFF_ROLES[member.role].description}</Text>
+          <Text color="textSecondary">{getStaffRoleDescription(member.role)}</Text>
           <Button
-            label={`Make ${otherRole}`}
+            label={otherRole === "admin" ? t`Make admin` : t`Make teacher`}
             icon="account-switch-outline"
             variant="secondary"
             requiresConnection
@@ -50,7 +55,7 @@ export function StaffMemberSheet({ member, onClose }: StaffMemberSheetProps) {
             onPress={confirmRoleChange}
           />
           <Button
-            label="Deactivate account"
+            label={t`Deactivate account`}
             icon="account-off-outline"
             variant="danger"
             requiresConnection
@@ -60,9 +65,9 @@ export function StaffMemberSheet({ member, onClose }: StaffMemberSheetProps) {
         </>
       ) : (
         <>
-          <Text color="textSecondary">This account is deactivated and can’t sign in.</Text>
+          <Text color="textSecondary">{t`This account is deactivated and can’t sign in.`}</Text>
           <Button
-            label="Reactivate account"
+            label={t`Reactivate account`}
             icon="account-check-outline"
             requiresConnection
             isLoading={updateAccess.isPending}

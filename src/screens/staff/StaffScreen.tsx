@@ -1,6 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
-import { INVITATION_STATUS_PILLS } from "@/components/invitations/invitationStatuses";
+import { getInvitationPill } from "@/components/invitations/invitationStatuses";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { Avatar } from "@/components/ui/Avatar";
@@ -14,7 +15,7 @@ import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useStaffDirectoryQuery } from "@/queries/staff";
 import type { StaffInvitation, StaffMember } from "@/services/generated/api.schemas";
-import { STAFF_ROLES } from "@/utils/staffRoles";
+import { getStaffRoleLabel } from "@/utils/staffRoles";
 
 import { StaffInvitationSheet } from "./StaffInvitationSheet";
 import { StaffMemberSheet } from "./StaffMemberSheet";
@@ -23,18 +24,18 @@ export function StaffScreen({ navigation }: StackScreenProps<"Staff">) {
   const query = useStaffDirectoryQuery();
   return (
     <Screen
-      overline="Teachers and admins"
-      title="Staff"
+      overline={t`Teachers and admins`}
+      title={t`Staff`}
       footer={
         <Button
-          label="Invite by e-mail"
+          label={t`Invite by e-mail`}
           icon="email-plus-outline"
           requiresConnection
           onPress={() => navigation.navigate("InviteStaff")}
         />
       }
     >
-      <QueryBody query={query} errorTitle="We couldn’t load your staff">
+      <QueryBody query={query} errorTitle={t`We couldn’t load your staff`}>
         {({ members, invitations }) => (
           <>
             <ListCard>
@@ -44,7 +45,7 @@ export function StaffScreen({ navigation }: StackScreenProps<"Staff">) {
             </ListCard>
             {invitations.length > 0 && (
               <>
-                <SectionHeading title="Invitations" />
+                <SectionHeading title={t`Invitations`} />
                 <ListCard>
                   {invitations.map((invitation) => (
                     <InvitationRow key={invitation.id} invitation={invitation} />
@@ -62,19 +63,20 @@ export function StaffScreen({ navigation }: StackScreenProps<"Staff">) {
 function MemberRow({ member }: { member: StaffMember }) {
   const [isOpen, setIsOpen] = useState(false);
   const isOwnAccount = useAccount().id === member.id;
+  const name = member.display_name;
   const rolePill = (
     <Pill
-      label={STAFF_ROLES[member.role].label}
+      label={getStaffRoleLabel(member.role)}
       tone={member.role === "admin" ? "info" : "accent"}
     />
   );
   return (
     <>
       <ListRow
-        leading={<Avatar name={member.display_name} />}
-        title={isOwnAccount ? `${member.display_name} (you)` : member.display_name}
+        leading={<Avatar name={name} />}
+        title={isOwnAccount ? t`${name} (you)` : name}
         description={member.email}
-        badge={member.is_active ? rolePill : <Pill label="Deactivated" tone="neutral" />}
+        badge={member.is_active ? rolePill : <Pill label={t`Deactivated`} tone="neutral" />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <StaffMemberSheet member={member} onClose={() => setIsOpen(false)} />}
@@ -90,7 +92,7 @@ function InvitationRow({ invitation }: { invitation: StaffInvitation }) {
         leading={<IconTile icon="email-fast-outline" />}
         title={invitation.display_name}
         description={invitation.email}
-        badge={<Pill {...INVITATION_STATUS_PILLS[invitation.status]} />}
+        badge={<Pill {...getInvitationPill(invitation.status)} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <StaffInvitationSheet invitation={invitation} onClose={() => setIsOpen(false)} />}
