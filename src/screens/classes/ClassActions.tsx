@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
@@ -14,40 +15,38 @@ export function ClassActions({ courseClass }: { courseClass: CourseClass }) {
   function confirmArchive() {
     startAction({
       overline: courseClass.name,
-      title: "Archive this class?",
+      title: t`Archive this class?`,
       introduction: (
-        <Text color="textSecondary">
-          Its lessons stop until you restore it. Its students, attendance and results are kept.
-        </Text>
+        <Text color="textSecondary">{t`Its lessons stop until you restore it. Its students, attendance and results are kept.`}</Text>
       ),
-      confirmLabel: "Archive",
+      confirmLabel: t`Archive`,
       isDestructive: true,
       write: (params) => archiveClass(courseClass.id, params),
-      onSaved: () => showSnackbar("Class archived"),
+      onSaved: () => showSnackbar(t`Class archived`),
     });
   }
 
   function confirmRestore() {
     startAction({
       overline: courseClass.name,
-      title: "Restore this class?",
-      confirmLabel: "Restore",
+      title: t`Restore this class?`,
+      confirmLabel: t`Restore`,
       write: (params) => restoreClass(courseClass.id, params),
-      onSaved: () => showSnackbar("Class restored"),
+      onSaved: () => showSnackbar(t`Class restored`),
     });
   }
 
   return (
     <>
       <Button
-        label="Duplicate class"
+        label={t`Duplicate class`}
         icon="content-copy"
         variant="secondary"
         requiresConnection
         onPress={() => navigation.navigate("ClassForm", { sourceClass: courseClass })}
       />
       <Button
-        label={courseClass.archived ? "Restore class" : "Archive class"}
+        label={courseClass.archived ? t`Restore class` : t`Archive class`}
         icon={courseClass.archived ? "archive-arrow-up-outline" : "archive-outline"}
         variant="secondary"
         requiresConnection

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { CheckboxField } from "@/components/forms/CheckboxField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SelectField } from "@/components/forms/SelectField";
@@ -15,7 +17,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { ClassScheduleFields } from "./ClassScheduleFields";
 import {
   buildClassMergeRules,
-  classSchema,
+  createClassSchema,
   EMPTY_CLASS_VALUES,
   getClassValues,
   getDuplicateValues,
@@ -35,7 +37,7 @@ export function ClassForm(props: ClassFormProps) {
   const newClassId = useClientId();
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
-    schema: classSchema,
+    schema: createClassSchema(),
     defaultValues: getDefaultValues(props),
     record: courseClass,
     fetchRecord: fetchClass,
@@ -45,8 +47,8 @@ export function ClassForm(props: ClassFormProps) {
       const source_class_id = copies_students ? sourceClass?.id : undefined;
       return writeTimetable({
         overline: values.name,
-        title: "Change the timetable?",
-        confirmLabel: "Confirm and save",
+        title: t`Change the timetable?`,
+        confirmLabel: t`Confirm and save`,
         write: (params) =>
           baseClass
             ? updateClass(
@@ -61,7 +63,7 @@ export function ClassForm(props: ClassFormProps) {
   });
 
   function handleSaved() {
-    showSnackbar("Class saved");
+    showSnackbar(t`Class saved`);
     if (sourceClass) {
       popToScreen("Class", { classId: newClassId });
     } else {
@@ -71,26 +73,31 @@ export function ClassForm(props: ClassFormProps) {
 
   return (
     <FormScreen
-      overline={courseClass?.course_title ?? "Classes"}
+      overline={courseClass?.course_title ?? t`Classes`}
       title={title}
       form={form}
-      submitLabel="Save class"
+      submitLabel={t`Save class`}
     >
       <Card>
-        <TextField control={form.control} name="name" label="Class name" autoCapitalize="words" />
+        <TextField
+          control={form.control}
+          name="name"
+          label={t`Class name`}
+          autoCapitalize="words"
+        />
         {!courseClass && (
           <SelectField
             control={form.control}
             name="course_id"
-            label="Course"
+            label={t`Course`}
             options={courses.map((course) => ({ value: course.id, label: course.title }))}
           />
         )}
         <SelectField
           control={form.control}
           name="teacher_id"
-          label="Teacher"
-          hint="Invited teachers appear here once they accept."
+          label={t`Teacher`}
+          hint={t`Invited teachers appear here once they accept.`}
           options={teachers.map((teacher) => ({
             value: teacher.id,
             label: teacher.display_name,
@@ -101,7 +108,7 @@ export function ClassForm(props: ClassFormProps) {
           <CheckboxField
             control={form.control}
             name="copies_students"
-            label={`Enrol the students of ${sourceClass.name}`}
+            label={t`Enrol the students of ${{ className: sourceClass.name }}`}
           />
         )}
       </Card>

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -10,8 +12,8 @@ import { ClassForm } from "./ClassForm";
 export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassForm">) {
   const { courseClass, sourceClass } = route.params ?? {};
   const query = useClassFormOptionsQuery();
-  const creationTitle = sourceClass ? "Duplicate class" : "New class";
-  const title = courseClass ? "Edit class" : creationTitle;
+  const creationTitle = sourceClass ? t`Duplicate class` : t`New class`;
+  const title = courseClass ? t`Edit class` : creationTitle;
   const options = query.lastData;
 
   if (options !== undefined && options.courses.length > 0) {
@@ -20,16 +22,16 @@ export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassFo
     );
   }
   return (
-    <Screen overline="Classes" title={title}>
-      <QueryBody query={query} errorTitle="We couldn’t load the courses and teachers">
+    <Screen overline={t`Classes`} title={title}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load the courses and teachers`}>
         {() => (
           <EmptyState
             icon="book-multiple-outline"
-            title="Add a course first"
-            message="Every class follows one course."
+            title={t`Add a course first`}
+            message={t`Every class follows one course.`}
             action={
               <Button
-                label="Add a course"
+                label={t`Add a course`}
                 requiresConnection
                 onPress={() => navigation.navigate("CourseForm")}
               />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFormState, useWatch } from "react-hook-form";
 
 import { OptionalDateField } from "@/components/forms/OptionalDateField";
@@ -25,18 +26,18 @@ export function ClassScheduleFields({
   return (
     <>
       <Card>
-        <WeekdaysField control={control} name="weekdays" label="Days" />
+        <WeekdaysField control={control} name="weekdays" label={t`Days`} />
         <TimeRangeFields
           control={control}
-          start={{ name: "start_time", label: "Starts" }}
-          end={{ name: "end_time", label: "Ends" }}
+          start={{ name: "start_time", label: t`Starts` }}
+          end={{ name: "end_time", label: t`Ends` }}
         />
         {isEdit && hasScheduleChange && (
           <OptionalDateField
             control={control}
             name="effective_date"
-            label="Days and times from"
-            hint="Leave empty to change every lesson that has not started."
+            label={t`Days and times from`}
+            hint={t`Leave empty to change every lesson that has not started.`}
           />
         )}
       </Card>
@@ -44,14 +45,14 @@ export function ClassScheduleFields({
         <OptionalDateField
           control={control}
           name="first_date"
-          label="First day"
-          hint="Leave empty for a class that is running or starts now."
+          label={t`First day`}
+          hint={t`Leave empty for a class that is running or starts now.`}
         />
         <OptionalDateField
           control={control}
           name="last_date"
-          label="Last day"
-          hint="Leave empty for a class that keeps going."
+          label={t`Last day`}
+          hint={t`Leave empty for a class that keeps going.`}
           initialPickerValue={firstDate}
         />
       </Card>

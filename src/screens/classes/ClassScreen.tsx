@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -16,7 +17,7 @@ import { useClassDetailQuery } from "@/queries/classes";
 import type { ClassEnrollment, CourseClass } from "@/services/generated/api.schemas";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { ClassActions } from "./ClassActions";
 import { ClassSummaryCard } from "./ClassSummaryCard";
@@ -28,13 +29,13 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
   const isEditable = courseClass !== undefined && !courseClass.archived;
   return (
     <Screen
-      overline="Class"
-      title={courseClass?.name ?? "Details"}
+      overline={t`Class`}
+      title={courseClass?.name ?? t`Details`}
       trailing={
         isEditable && (
           <IconButton
             icon="pencil-outline"
-            aria-label="Edit class"
+            aria-label={t`Edit class`}
             requiresConnection
             onPress={() => navigation.navigate("ClassForm", { courseClass })}
           />
@@ -43,7 +44,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
       footer={
         isEditable && (
           <Button
-            label="Enrol students"
+            label={t`Enrol students`}
             icon="account-plus-outline"
             requiresConnection
             onPress={() => navigation.navigate("EnrollStudents", { courseClass })}
@@ -53,7 +54,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
     >
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load this class"
+        errorTitle={t`We couldn’t load this class`}
         skeleton={
           <>
             <CardSkeleton height={150} />
@@ -87,16 +88,15 @@ function EnrollmentList({ enrollments, courseClass }: EnrollmentListProps) {
     return (
       <EmptyState
         icon="account-group-outline"
-        title="No students yet"
-        message="Enrol students to check them in and grade their work."
+        title={t`No students yet`}
+        message={t`Enrol students to check them in and grade their work.`}
       />
     );
   }
+  const studentCount = new Set(enrollments.map(({ student }) => student.id)).size;
   return (
     <>
-      <SectionHeading
-        title={formatCount(new Set(enrollments.map(({ student }) => student.id)).size, "student")}
-      />
+      <SectionHeading title={plural(studentCount, { one: "# student", other: "# students" })} />
       <ListCard>
         {enrollments.map(({ id, student, ...enrollment }) => (
           <ListRow
@@ -124,9 +124,10 @@ function describeEnrollment(
   );
   const classFirstDate = courseClass.first_date ?? started_at;
   const firstDate = classFirstDate > started_at ? classFirstDate : started_at;
+  const firstDay = formatFullDate(firstDate);
   const dates = joinDetails(
-    `${firstDate > today ? "Starts" : "Since"} ${formatFullDate(firstDate)}`,
-    ended_at && `Until ${formatFullDate(ended_at)}`,
+    firstDate > today ? t`Starts ${firstDay}` : t`Since ${firstDay}`,
+    ended_at && t`Until ${{ lastDay: formatFullDate(ended_at) }}`,
   );
   return ownValues === "" ? dates : `${ownValues}\n${dates}`;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -5,11 +6,12 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { ClassDetail, CourseClass } from "@/services/generated/api.schemas";
-import { addDays, formatDayAndTime, formatFullDate } from "@/utils/dates";
+import { addDays, formatDayAndTime, formatFullDate, formatRange } from "@/utils/dates";
 import { formatSchedule } from "@/utils/schedules";
 
 export function ClassSummaryCard({ detail }: { detail: ClassDetail }) {
   const { teacher, course_title, ending_schedule } = detail.course_class;
+  const schedule = formatSchedule(detail.course_class);
   const termText = formatTerm(detail.course_class);
   return (
     <HeroSurface>
@@ -24,13 +26,13 @@ export function ClassSummaryCard({ detail }: { detail: ClassDetail }) {
       {ending_schedule && (
         <DetailRow
           icon="calendar-sync-outline"
-          text={`From ${formatFullDate(addDays(ending_schedule.last_date, 1))}: ${formatSchedule(detail.course_class)}`}
+          text={t`From ${{ firstDay: formatFullDate(addDays(ending_schedule.last_date, 1)) }}: ${schedule}`}
         />
       )}
       {termText !== null && <DetailRow icon="calendar-range-outline" text={termText} />}
       <DetailRow
         icon="account-tie-outline"
-        text={teacher?.is_active ? teacher.display_name : "Needs a teacher"}
+        text={teacher?.is_active ? teacher.display_name : t`Needs a teacher`}
       />
       <DetailRow icon="calendar-clock-outline" text={describeNextLesson(detail)} />
     </HeroSurface>
@@ -47,18 +49,20 @@ function DetailRow({ icon, text }: { icon: IconName; text: string }) {
 }
 
 function formatTerm({ first_date, last_date }: CourseClass): string | null {
-  if (first_date === null) {
-    return last_date && `Until ${formatFullDate(last_date)}`;
+  const firstDay = first_date && formatFullDate(first_date);
+  const lastDay = last_date && formatFullDate(last_date);
+  if (firstDay === null) {
+    return lastDay && t`Until ${lastDay}`;
   }
-  return last_date === null
-    ? `From ${formatFullDate(first_date)}`
-    : `${formatFullDate(first_date)} – ${formatFullDate(last_date)}`;
+  return lastDay === null ? t`From ${firstDay}` : formatRange(firstDay, lastDay);
 }
 
 function describeNextLesson(detail: ClassDetail): string {
   if (detail.course_class.archived) {
-    return "Archived: no further lessons";
+    return t`Archived: no further lessons`;
   }
   const startsAt = detail.next_lesson_starts_at;
-  return startsAt === null ? "No upcoming lesson" : `Next: ${formatDayAndTime(startsAt)}`;
+  return startsAt === null
+    ? t`No upcoming lesson`
+    : t`Next: ${{ lessonTime: formatDayAndTime(startsAt) }}`;
 }

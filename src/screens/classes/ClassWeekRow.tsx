@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -8,9 +9,9 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { spacing, type Tone } from "@/theme";
-import { addDays, formatFullDate } from "@/utils/dates";
-import { formatCount, joinDetails } from "@/utils/text";
+import { addDays, formatClockTime, formatClockTimeRange, formatFullDate } from "@/utils/dates";
 import { hasClassEnded } from "@/utils/schedules";
+import { joinDetails } from "@/utils/text";
 
 import { getCurrentSchedule, type WeekItem } from "./classWeek";
 
@@ -20,7 +21,7 @@ export function ClassWeekRow({ item, today }: { item: WeekItem; today: string })
   const { start_time, end_time } = getCurrentSchedule(courseClass);
   const people = joinDetails(
     courseClass.teacher?.display_name,
-    formatCount(courseClass.student_count, "student"),
+    plural({ studentCount: courseClass.student_count }, { one: "# student", other: "# students" }),
   );
   const badge = getBadge(courseClass, today);
   return (
@@ -31,17 +32,17 @@ export function ClassWeekRow({ item, today }: { item: WeekItem; today: string })
           aria-label={joinDetails(
             courseClass.name,
             sectionTitle,
-            `${start_time} – ${end_time}`,
+            formatClockTimeRange(start_time, end_time),
             people,
             badge?.label,
           )}
           leading={
             <View style={styles.times}>
               <Text variant="bodyBold" color="accent">
-                {start_time}
+                {formatClockTime(start_time)}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {end_time}
+                {formatClockTime(end_time)}
               </Text>
             </View>
           }
@@ -58,19 +59,20 @@ export function ClassWeekRow({ item, today }: { item: WeekItem; today: string })
 function getBadge(courseClass: CourseClass, today: string): { label: string; tone: Tone } | null {
   const { archived, teacher, first_date, ending_schedule } = courseClass;
   if (hasClassEnded(courseClass, today)) {
-    return { label: archived ? "Archived" : "Finished", tone: "neutral" };
+    return {
+      label: archived ? t`Archived` : t({ message: "Finished", context: "status of a class" }),
+      tone: "neutral",
+    };
   }
   if (!teacher?.is_active) {
-    return { label: "Needs a teacher", tone: "warning" };
+    return { label: t`Needs a teacher`, tone: "warning" };
   }
   if (first_date !== null && first_date > today) {
-    return { label: `Starts ${formatFullDate(first_date)}`, tone: "info" };
+    return { label: t`Starts ${{ firstDay: formatFullDate(first_date) }}`, tone: "info" };
   }
   if (ending_schedule !== null) {
-    return {
-      label: `Changes ${formatFullDate(addDays(ending_schedule.last_date, 1))}`,
-      tone: "info",
-    };
+    const firstDay = formatFullDate(addDays(ending_schedule.last_date, 1));
+    return { label: t`Changes ${firstDay}`, tone: "info" };
   }
   return null;
 }

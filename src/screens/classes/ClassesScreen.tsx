@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { SearchInput } from "@/components/forms/SearchInput";
@@ -19,12 +20,12 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
   const hasNoClasses = query.data?.length === 0;
   return (
     <Screen
-      overline="Admin"
-      title="Classes"
+      overline={t({ message: "Admin", context: "tab" })}
+      title={t`Classes`}
       toolbar={
         !hasNoClasses && (
           <SearchInput
-            label="Search class, course or teacher"
+            label={t`Search class, course or teacher`}
             value={searchText}
             onChangeText={setSearchText}
           />
@@ -32,7 +33,7 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
       }
       footer={
         <Button
-          label="Add a class"
+          label={t`Add a class`}
           icon="plus"
           requiresConnection
           onPress={() => navigation.navigate("ClassForm")}
@@ -41,7 +42,7 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the classes"
+        errorTitle={t`We couldn’t load the classes`}
         items={query.data && listWeekItems(query.data, searchText, today)}
         layout="plain"
         renderItem={(item) => <ClassWeekRow item={item} today={today} />}
@@ -49,16 +50,16 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
           hasNoClasses ? (
             <EmptyState
               icon="timetable"
-              title="No classes yet"
-              message="Add a class with its days and times, and its lessons appear on Today."
+              title={t`No classes yet`}
+              message={t`Add a class with its days and times, and its lessons appear on Today.`}
             />
           ) : (
             <EmptyState
               icon="magnify"
-              title="No class found"
-              message="Try the name of a class, a course or a teacher."
+              title={t`No class found`}
+              message={t`Try the name of a class, a course or a teacher.`}
               action={
-                <Button label="Show all" variant="secondary" onPress={() => setSearchText("")} />
+                <Button label={t`Show all`} variant="secondary" onPress={() => setSearchText("")} />
               }
             />
           )

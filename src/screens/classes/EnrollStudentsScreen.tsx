@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
@@ -20,7 +21,6 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { formatBirthDate } from "@/utils/ages";
 import { toggleItem } from "@/utils/arrays";
 import { matchesSearch } from "@/utils/search";
-import { formatCount } from "@/utils/text";
 
 import { EnrollmentFields, enrollmentSchema } from "./EnrollmentFields";
 
@@ -34,14 +34,16 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
     schema: enrollmentSchema,
     defaultValues: { student_ids: [], started_at: useToday() },
     onSubmit: (values) => {
-      const studentCount = formatCount(values.student_ids.length, "student");
+      const studentCount = values.student_ids.length;
       return writeTimetable({
         overline: courseClass.name,
-        title: `Enrol ${studentCount}?`,
-        confirmLabel: "Enrol",
+        title: plural(studentCount, { one: "Enrol # student?", other: "Enrol # students?" }),
+        confirmLabel: t`Enrol`,
         write: (params) => enrollStudents(courseClass.id, values, params),
         onSaved: () => {
-          showSnackbar(`${studentCount} enrolled`);
+          showSnackbar(
+            plural(studentCount, { one: "# student enrolled", other: "# students enrolled" }),
+          );
           closeScreen();
         },
       });
@@ -50,30 +52,28 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
   const { field, fieldState } = useController({ control: form.control, name: "student_ids" });
   const { value: selectedIds, onChange } = field;
   const errorMessage = fieldState.error?.message;
-  const submitLabel =
-    selectedIds.length > 0 ? `Enrol ${formatCount(selectedIds.length, "student")}` : "Enrol";
 
   const toolbar = (
     <>
-      <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
+      <SearchInput label={t`Search by name`} value={searchText} onChangeText={setSearchText} />
       {errorMessage && <ErrorBanner message={errorMessage} />}
     </>
   );
   const noMatchState = (
     <EmptyState
       icon="magnify"
-      title="No match"
-      message="Check the spelling. Students who are already in this class are not listed."
+      title={t`No match`}
+      message={t`Check the spelling. Students who are already in this class are not listed.`}
     />
   );
   const noStudentsState = (
     <EmptyState
       icon="account-group-outline"
-      title="Nobody left to enrol"
-      message="Add new students under Students first."
+      title={t`Nobody left to enrol`}
+      message={t`Add new students under Students first.`}
       action={
         <Button
-          label="Go to Students"
+          label={t`Go to Students`}
           variant="secondary"
           onPress={() => popToScreen("Tabs", { screen: "Students" })}
         />
@@ -84,15 +84,15 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
   return (
     <FormLayout
       overline={courseClass.name}
-      title="Enrol students"
+      title={t`Enrol students`}
       toolbar={toolbar}
       form={form}
       hasOfflineBanner
-      submitLabel={submitLabel}
+      submitLabel={formatSubmitLabel(selectedIds.length)}
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the students"
+        errorTitle={t`We couldn’t load the students`}
         items={query.data?.filter((student) => matchesSearch(student.name, searchText))}
         layout="rows"
         header={<EnrollmentFields form={form} classId={courseClass.id} />}
@@ -111,4 +111,10 @@ export function EnrollStudentsScreen({ route }: StackScreenProps<"EnrollStudents
       {changeSheet}
     </FormLayout>
   );
+}
+
+function formatSubmitLabel(studentCount: number): string {
+  return studentCount === 0
+    ? t`Enrol`
+    : plural(studentCount, { one: "Enrol # student", other: "Enrol # students" });
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -10,7 +11,7 @@ import { useEnrollmentOptionsQuery } from "@/queries/enrollments";
 import { weekdaysSchema } from "@/utils/schemas";
 
 export const enrollmentSchema = z.object({
-  student_ids: z.array(z.string()).min(1, "Choose at least one student."),
+  student_ids: z.array(z.string()).min(1, { error: () => t`Choose at least one student.` }),
   started_at: z.string(),
   // Without these, the server uses the class's course and days.
   course_id: z.string().optional(),
@@ -28,7 +29,12 @@ interface EnrollmentFieldsProps {
 export function EnrollmentFields(props: EnrollmentFieldsProps) {
   return (
     <>
-      <DateTimeField control={props.form.control} name="started_at" label="First day" mode="date" />
+      <DateTimeField
+        control={props.form.control}
+        name="started_at"
+        label={t`First day`}
+        mode="date"
+      />
       <CourseAndDaysFields {...props} />
     </>
   );
@@ -49,7 +55,7 @@ function CourseAndDaysFields({ form, classId }: EnrollmentFieldsProps) {
     };
     return (
       <Button
-        label="Choose days and course"
+        label={t`Choose days and course`}
         icon="tune-variant"
         variant="secondary"
         isCompact
@@ -62,13 +68,13 @@ function CourseAndDaysFields({ form, classId }: EnrollmentFieldsProps) {
       <WeekdaysField
         control={control}
         name="weekdays"
-        label="Days"
+        label={t`Days`}
         options={courseClass.weekdays}
       />
       <SelectField
         control={control}
         name="course_id"
-        label="Course"
+        label={t`Course`}
         options={options.courses.map((course) => ({ value: course.id, label: course.title }))}
       />
     </>

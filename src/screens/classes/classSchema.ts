@@ -1,8 +1,9 @@
+import { t } from "@lingui/core/macro";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 import type { CourseClass, StaffMember } from "@/services/generated/api.schemas";
-import { addDays, formatFullDate } from "@/utils/dates";
+import { addDays, formatClockTime, formatFullDate } from "@/utils/dates";
 import type { MergeRules } from "@/utils/merge";
 import { formatWeekdays } from "@/utils/schedules";
 import { createNameSchema, weekdaysSchema } from "@/utils/schemas";
@@ -10,30 +11,33 @@ import { joinDetails } from "@/utils/text";
 
 const optionalDateSchema = z.string().transform((date) => date || null);
 
-export const classSchema = z
-  .object({
-    name: createNameSchema("Enter the class’s name."),
-    course_id: z.string().min(1, "Choose a course."),
-    teacher_id: z.string().min(1, "Choose a teacher."),
-    weekdays: weekdaysSchema,
-    start_time: z.string().min(1, "Choose a time."),
-    end_time: z.string().min(1, "Choose a time."),
-    effective_date: optionalDateSchema,
-    first_date: optionalDateSchema,
-    last_date: optionalDateSchema,
-    copies_students: z.boolean(),
-  })
-  .refine(({ first_date, last_date }) => !first_date || !last_date || first_date <= last_date, {
-    path: ["last_date"],
-    error: "The last day can’t be before the first.",
-  })
-  .refine((values) => values.end_time > values.start_time, {
-    path: ["end_time"],
-    error: "Choose a time after the start.",
-  });
+export function createClassSchema() {
+  return z
+    .object({
+      name: createNameSchema(t`Enter the class’s name.`),
+      course_id: z.string().min(1, t`Choose a course.`),
+      teacher_id: z.string().min(1, t`Choose a teacher.`),
+      weekdays: weekdaysSchema,
+      start_time: z.string().min(1, t`Choose a time.`),
+      end_time: z.string().min(1, t`Choose a time.`),
+      effective_date: optionalDateSchema,
+      first_date: optionalDateSchema,
+      last_date: optionalDateSchema,
+      copies_students: z.boolean(),
+    })
+    .refine(({ first_date, last_date }) => !first_date || !last_date || first_date <= last_date, {
+      path: ["last_date"],
+      error: t`The last day can’t be before the first.`,
+    })
+    .refine((values) => values.end_time > values.start_time, {
+      path: ["end_time"],
+      error: t`Choose a time after the start.`,
+    });
+}
 
-type ClassValues = z.input<typeof classSchema>;
-export type ClassControl = Control<ClassValues, unknown, z.output<typeof classSchema>>;
+type ClassSchema = ReturnType<typeof createClassSchema>;
+type ClassValues = z.input<ClassSchema>;
+export type ClassControl = Control<ClassValues, unknown, z.output<ClassSchema>>;
 
 export const EMPTY_CLASS_VALUES: ClassValues = {
   name: "",
@@ -68,7 +72,7 @@ export function getClassValues(courseClass: CourseClass): ClassValues {
 export function getDuplicateValues(sourceClass: CourseClass): ClassValues {
   return {
     ...getClassValues(sourceClass),
-    name: `${sourceClass.name} (new term)`,
+    name: t`${{ className: sourceClass.name }} (new term)`,
     effective_date: "",
     first_date: sourceClass.last_date ? addDays(sourceClass.last_date, 1) : "",
     last_date: "",
@@ -79,30 +83,30 @@ export function getDuplicateValues(sourceClass: CourseClass): ClassValues {
 export function buildClassMergeRules(teachers: StaffMember[]): MergeRules<ClassValues> {
   function formatTeacher(values: ClassValues): string {
     if (values.teacher_id === "") {
-      return "No teacher";
+      return t`No teacher`;
     }
     const teacher = teachers.find(({ id }) => id === values.teacher_id);
-    return teacher ? joinDetails(teacher.display_name, teacher.email) : "A new teacher";
+    return teacher ? joinDetails(teacher.display_name, teacher.email) : t`A new teacher`;
   }
 
   return {
-    name: { label: "Class name", formatValue: (values) => values.name },
+    name: { label: t`Class name`, formatValue: (values) => values.name },
     course_id: null,
-    teacher_id: { label: "Teacher", formatValue: formatTeacher },
-    weekdays: { label: "Days", formatValue: (values) => formatWeekdays(values.weekdays) },
-    start_time: { label: "Starts", formatValue: (values) => values.start_time },
-    end_time: { label: "Ends", formatValue: (values) => values.end_time },
+    teacher_id: { label: t`Teacher`, formatValue: formatTeacher },
+    weekdays: { label: t`Days`, formatValue: (values) => formatWeekdays(values.weekdays) },
+    start_time: { label: t`Starts`, formatValue: (values) => formatClockTime(values.start_time) },
+    end_time: { label: t`Ends`, formatValue: (values) => formatClockTime(values.end_time) },
     effective_date: {
-      label: "Days and times from",
-      formatValue: (values) => formatOptionalDate(values.effective_date, "Today"),
+      label: t`Days and times from`,
+      formatValue: (values) => formatOptionalDate(values.effective_date, t`Today`),
     },
     first_date: {
-      label: "First day",
-      formatValue: (values) => formatOptionalDate(values.first_date, "None"),
+      label: t`First day`,
+      formatValue: (values) => formatOptionalDate(values.first_date, t`None`),
     },
     last_date: {
-      label: "Last day",
-      formatValue: (values) => formatOptionalDate(values.last_date, "None"),
+      label: t`Last day`,
+      formatValue: (values) => formatOptionalDate(values.last_date, t`None`),
     },
     copies_students: null,
   };

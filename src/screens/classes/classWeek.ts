@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
+
 import type { CourseClass } from "@/services/generated/api.schemas";
-import { hasClassEnded, WEEKDAYS } from "@/utils/schedules";
+import { hasClassEnded, listWeekdays } from "@/utils/schedules";
 import { matchesSearch } from "@/utils/search";
 import { joinDetails } from "@/utils/text";
 
@@ -26,7 +28,7 @@ export function listWeekItems(
     .sort((first, second) =>
       getCurrentSchedule(first).start_time.localeCompare(getCurrentSchedule(second).start_time),
     );
-  const dayItems = WEEKDAYS.flatMap(({ name, isoWeekday }) =>
+  const dayItems = listWeekdays().flatMap(({ name, isoWeekday }) =>
     buildSection(
       name,
       runningClasses.filter((courseClass) =>
@@ -34,7 +36,7 @@ export function listWeekItems(
       ),
     ),
   );
-  return [...dayItems, ...buildSection("Finished and archived", endedClasses)];
+  return [...dayItems, ...buildSection(t`Finished and archived`, endedClasses)];
 }
 
 export function getCurrentSchedule(courseClass: CourseClass) {
