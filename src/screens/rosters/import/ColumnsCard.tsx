@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { ListCard } from "@/components/ui/Card";
@@ -33,10 +34,10 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
       <ListCard>
         <ListRow
           leading={<IconTile icon="table-column" />}
-          title={`Columns: ${usedFields.length} of ${columns.length} used`}
+          title={t`Columns: ${{ usedCount: usedFields.length }} of ${{ columnCount: columns.length }} used`}
           description={
             isExpanded
-              ? "Tap a column to change its use."
+              ? t`Tap a column to change its use.`
               : usedFields.map(getFieldLabel).join(", ")
           }
           trailing={
@@ -53,7 +54,7 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
             <ListRow
               key={index}
               title={getColumnTitle(columns, index)}
-              description={sample || "Empty"}
+              description={sample || t`Empty`}
               badge={
                 <Pill
                   label={getFieldLabel(field)}
@@ -70,7 +71,7 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
       {openIndex !== null && (
         <Sheet
           overline={getColumnTitle(columns, openIndex)}
-          title="This column holds"
+          title={t`This column holds`}
           onClose={() => setOpenIndex(null)}
         >
           <ListCard>
@@ -78,7 +79,7 @@ export function ColumnsCard({ preview, disabled, onChange }: ColumnsCardProps) {
               <OptionRow
                 key={value}
                 role="radio"
-                label={label}
+                label={t(label)}
                 isSelected={value === columns[openIndex]?.field}
                 onPress={() => handleSelect(openIndex, value)}
               />

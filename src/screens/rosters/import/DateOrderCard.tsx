@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -17,8 +19,8 @@ export function DateOrderCard({ ambiguousDate, value, disabled, onChange }: Date
     <ListCard>
       <ListRow
         leading={<IconTile icon="calendar-question" tone={value ? "accent" : "warning"} />}
-        title={`Which date is ${ambiguousDate.text}?`}
-        description="We read the other birth dates the same way."
+        title={t`Which date is ${{ dateText: ambiguousDate.text }}?`}
+        description={t`We read the other birth dates the same way.`}
       />
       {ambiguousDate.candidates.map(({ order, date }) => (
         <OptionRow

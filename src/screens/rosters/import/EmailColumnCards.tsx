@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -25,12 +27,12 @@ export function EmailColumnCards({ columns, disabled, onChange }: EmailColumnCar
           leading={
             <IconTile icon="email-alert-outline" tone={isConfirmed ? "accent" : "warning"} />
           }
-          title={`Whose addresses are in “${getColumnTitle(columns, index)}”?`}
-          description="An invitation lets its reader give consent, so it must not go to a student."
+          title={t`Whose addresses are in “${{ columnTitle: getColumnTitle(columns, index) }}”?`}
+          description={t`An invitation lets its reader give consent, so it must not go to a student.`}
         />
         <OptionRow
           role="checkbox"
-          label="Import them as guardians’"
+          label={t`Import them as guardians’`}
           isSelected={isConfirmed}
           requiresConnection
           disabled={disabled}

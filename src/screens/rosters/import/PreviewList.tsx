@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,14 +14,14 @@ import { formatNumber, joinDetails } from "@/utils/text";
 import { PreviewRow } from "./PreviewRow";
 import { isSelectable, isSelected, type RowChoices } from "./rowSelection";
 
-const SECTIONS: { status: RosterRowStatus; title: string }[] = [
-  { status: "invalid", title: "Can’t be imported" },
-  { status: "doubtful", title: "Tick if correct" },
-  { status: "changed", title: "Changes" },
-  { status: "skipped", title: "Not students" },
-  { status: "archived", title: "Archived" },
-  { status: "new", title: "New students" },
-  { status: "existing", title: "Already here" },
+const SECTIONS: { status: RosterRowStatus; title: MessageDescriptor }[] = [
+  { status: "invalid", title: msg`Can’t be imported` },
+  { status: "doubtful", title: msg`Tick if correct` },
+  { status: "changed", title: msg`Changes` },
+  { status: "skipped", title: msg`Not students` },
+  { status: "archived", title: msg`Archived` },
+  { status: "new", title: msg`New students` },
+  { status: "existing", title: msg`Already here` },
 ];
 
 interface Section {
@@ -83,7 +85,7 @@ function PreviewHeading({
 }: ChoiceProps & { section: Section }) {
   const { title, rows } = section;
   const isAllSelected = rows.every((row) => isSelected(row, choices));
-  const label = isAllSelected ? "Untick all" : "Tick all";
+  const label = isAllSelected ? t`Untick all` : t`Tick all`;
   const button = rows.length > 1 && rows.every(isSelectable) && (
     <Button
       label={label}
@@ -107,7 +109,7 @@ function buildItems(rows: RosterRow[]): PreviewItem[] {
     ...rows.filter((row) => row.warnings.length === 0),
   ];
   return SECTIONS.flatMap(({ status, title }) => {
-    const section = { title, rows: orderedRows.filter((row) => row.status === status) };
+    const section = { title: t(title), rows: orderedRows.filter((row) => row.status === status) };
     const rowItems = section.rows.map((row) => ({ section, row }));
     return rowItems.length > 0 ? [{ section }, ...rowItems] : [];
   });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -9,7 +10,7 @@ import type { ContactValues, RosterEnrollment, RosterRow } from "@/services/gene
 import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
-import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
+import { getSchoolLevelLabel } from "@/utils/schoolLevels";
 import { joinDetails } from "@/utils/text";
 
 interface PreviewRowProps {
@@ -41,7 +42,7 @@ function RowSummary({ row, isSelected, disabled, onSelect }: PreviewRowProps) {
       return (
         <ListRow
           leading={<IconTile icon="alert-circle-outline" tone="error" />}
-          title={joinDetails(`Row ${row.number}`, row.name)}
+          title={joinDetails(t`Row ${{ rowNumber: row.number }}`, row.name)}
           description={row.error_message}
         />
       );
@@ -49,7 +50,7 @@ function RowSummary({ row, isSelected, disabled, onSelect }: PreviewRowProps) {
       return (
         <ListRow
           leading={<IconTile icon="table-row-remove" tone="neutral" />}
-          title={`Row ${row.number}`}
+          title={t`Row ${{ rowNumber: row.number }}`}
           description={row.name}
         />
       );
@@ -58,7 +59,7 @@ function RowSummary({ row, isSelected, disabled, onSelect }: PreviewRowProps) {
         <ListRow
           leading={<IconTile icon="archive-outline" tone="neutral" />}
           title={row.name}
-          description="Restore this student first."
+          description={t`Restore this student first.`}
         />
       );
     case "existing":
@@ -86,16 +87,17 @@ function RowSummary({ row, isSelected, disabled, onSelect }: PreviewRowProps) {
 function formatDescription(row: RosterRow): string {
   const details = joinDetails(
     row.birth_date && formatFullDate(row.birth_date),
-    row.school_level && SCHOOL_LEVEL_LABELS[row.school_level],
-    row.first_row_number !== null && `Also in row ${row.first_row_number}`,
+    row.school_level && getSchoolLevelLabel(row.school_level),
+    row.first_row_number !== null && t`Also in row ${{ rowNumber: row.first_row_number }}`,
   );
   const additions = [
     ...row.added_enrollments.map(formatEnrollment),
     ...row.added_emails,
     ...row.added_contacts.map(formatContact),
   ];
-  const prefix = row.status === "changed" ? "Adds " : "";
-  return [details, ...additions.map((addition) => prefix + addition)].join("\n");
+  const lines =
+    row.status === "changed" ? additions.map((addition) => t`Adds ${addition}`) : additions;
+  return [details, ...lines].join("\n");
 }
 
 function formatEnrollment({

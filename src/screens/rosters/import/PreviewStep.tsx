@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { StatTiles } from "@/components/dashboard/StatTiles";
@@ -7,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/queries/rosterImport";
 import type { RosterImportResult, RosterInput, RosterRow } from "@/services/generated/api.schemas";
-import { formatCount, formatNumber } from "@/utils/text";
+import { formatNumber } from "@/utils/text";
 
 import { PreviewList } from "./PreviewList";
 import { RequestBanner } from "./RequestBanner";
@@ -55,7 +56,7 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
   const backButton = (
     <IconButton
       icon="chevron-left"
-      aria-label="Back"
+      aria-label={t`Back`}
       disabled={isPending}
       onPress={() => onDraftChange(null)}
     />
@@ -65,9 +66,18 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
       {rows.length > 0 && (
         <StatTiles
           stats={[
-            { label: "New", value: formatNumber(summary.newCount) },
-            { label: "Changed", value: formatNumber(summary.changedCount) },
-            { label: "Left out", value: formatNumber(summary.excludedCount) },
+            {
+              label: t({ message: "New", context: "students of a roster" }),
+              value: formatNumber(summary.newCount),
+            },
+            {
+              label: t({ message: "Changed", context: "students of a roster" }),
+              value: formatNumber(summary.changedCount),
+            },
+            {
+              label: t({ message: "Left out", context: "students of a roster" }),
+              value: formatNumber(summary.excludedCount),
+            },
           ]}
         />
       )}
@@ -75,7 +85,13 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
         <Banner
           tone="warning"
           icon="alert-outline"
-          message={`Check ${formatCount(reviewCount, "row")} below. Only ticked rows are imported.`}
+          message={plural(
+            { rowCount: reviewCount },
+            {
+              one: "Check # row below. Only ticked rows are imported.",
+              other: "Check # rows below. Only ticked rows are imported.",
+            },
+          )}
         />
       )}
       <RosterChoices draft={draft} disabled={isPending} onChange={handleInputChange} />
@@ -95,7 +111,12 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
   );
 
   return (
-    <Screen overline="Step 2 of 3" title="Check the roster" leading={backButton} footer={footer}>
+    <Screen
+      overline={t`Step 2 of 3`}
+      title={t`Check the roster`}
+      leading={backButton}
+      footer={footer}
+    >
       <PreviewList
         rows={rows}
         header={header}
@@ -113,10 +134,12 @@ function needsReview({ status, warnings }: RosterRow): boolean {
 
 function formatImportLabel({ newCount, changedCount }: SelectionSummary): string {
   if (newCount > 0 && changedCount > 0) {
-    return `Import ${formatNumber(newCount)}, change ${formatNumber(changedCount)}`;
+    return t`Import ${{ newCount: formatNumber(newCount) }}, change ${{ changedCount: formatNumber(changedCount) }}`;
   }
   if (changedCount > 0) {
-    return `Change ${formatCount(changedCount, "student")}`;
+    return plural(changedCount, { one: "Change # student", other: "Change # students" });
   }
-  return newCount > 0 ? `Import ${formatCount(newCount, "student")}` : "Import";
+  return newCount > 0
+    ? plural(newCount, { one: "Import # student", other: "Import # students" })
+    : t`Import`;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -20,7 +21,10 @@ export function RecipientList({ invitations, header }: RecipientListProps) {
       keyExtractor={([email]) => email}
       renderItem={({ item: [email, studentNames], index }) => (
         <ListCardSegment isFirst={index === 0} isLast={index === recipients.length - 1}>
-          <ListRow title={email} description={`Guardian of ${studentNames.join(", ")}`} />
+          <ListRow
+            title={email}
+            description={t`Guardian of ${{ studentNames: studentNames.join(", ") }}`}
+          />
         </ListCardSegment>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useIsOffline } from "@/state/connectionStore";
@@ -8,7 +10,7 @@ export function RequestBanner({ error }: { error: Error | null }) {
   const isOffline = useIsOffline();
   if (isOffline) {
     return (
-      <Banner tone="warning" icon="cloud-off-outline" message="Offline — reconnect to import" />
+      <Banner tone="warning" icon="cloud-off-outline" message={t`Offline — reconnect to import`} />
     );
   }
   if (error) {

@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -7,15 +9,15 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useScreenExit } from "@/hooks/screenExit";
 import { useInviteGroup } from "@/queries/invitations";
 import type { RosterImportResult } from "@/services/generated/api.schemas";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { RecipientList } from "./RecipientList";
 
 export function ResultStep({ result }: { result: RosterImportResult }) {
   const { closeScreen } = useScreenExit();
   const inviteGuardians = useInviteGroup(closeScreen);
-  const hasUninvitedGuardians = result.uninvited_guardian_count > 0;
-  const guardians = formatCount(result.uninvited_guardian_count, "guardian");
+  const guardianCount = result.uninvited_guardian_count;
+  const hasUninvitedGuardians = guardianCount > 0;
 
   function inviteListedGuardians() {
     const invitationIds = result.unsent_invitations.map(({ id }) => id);
@@ -25,21 +27,21 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
   const footer = hasUninvitedGuardians ? (
     <>
       <Button
-        label={`Invite ${guardians}`}
+        label={plural(guardianCount, { one: "Invite # guardian", other: "Invite # guardians" })}
         icon="email-fast-outline"
         requiresConnection
         isLoading={inviteGuardians.isPending}
         onPress={inviteListedGuardians}
       />
       <Button
-        label="Not now"
+        label={t`Not now`}
         variant="secondary"
         disabled={inviteGuardians.isPending}
         onPress={closeScreen}
       />
     </>
   ) : (
-    <Button label="Done" onPress={closeScreen} />
+    <Button label={t`Done`} onPress={closeScreen} />
   );
 
   const header = (
@@ -47,39 +49,50 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
       <ListCard>
         <ListRow
           leading={<IconTile icon="account-multiple-check-outline" tone="success" />}
-          title={`${formatCount(result.student_count, "student")} imported`}
-          description={joinDetails(
-            result.changed_student_count > 0 &&
-              `${formatCount(result.changed_student_count, "student")} changed`,
-            `${formatCount(result.enrollment_count, "class enrolment")} added`,
+          title={plural(
+            { studentCount: result.student_count },
+            { one: "# student imported", other: "# students imported" },
           )}
+          description={describeChanges(result)}
         />
         {hasUninvitedGuardians ? (
           <ListRow
             leading={<IconTile icon="email-outline" tone="info" />}
-            title={`${guardians} to invite`}
-            description="Each gets one e-mail with the invite codes for their children."
+            title={plural(guardianCount, {
+              one: "# guardian to invite",
+              other: "# guardians to invite",
+            })}
+            description={t`Each gets one e-mail with the invite codes for their children.`}
           />
         ) : (
           <ListRow
             leading={<IconTile icon="email-outline" tone="neutral" />}
-            title="No new addresses to invite"
-            description="You can invite a guardian from each student’s page."
+            title={t`No new addresses to invite`}
+            description={t`You can invite a guardian from each student’s page.`}
           />
         )}
         <ListRow
           leading={<IconTile icon="shield-check-outline" />}
-          title="Consent comes next"
-          description="Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper."
+          title={t`Consent comes next`}
+          description={t`Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper.`}
         />
       </ListCard>
-      {hasUninvitedGuardians && <SectionHeading title="Who gets an e-mail" />}
+      {hasUninvitedGuardians && <SectionHeading title={t`Who gets an e-mail`} />}
     </>
   );
 
   return (
-    <Screen overline="Step 3 of 3" title="Invite guardians" footer={footer}>
+    <Screen overline={t`Step 3 of 3`} title={t`Invite guardians`} footer={footer}>
       <RecipientList invitations={result.unsent_invitations} header={header} />
     </Screen>
+  );
+}
+
+function describeChanges(result: RosterImportResult): string {
+  const { changed_student_count: studentCount, enrollment_count: enrollmentCount } = result;
+  return joinDetails(
+    studentCount > 0 &&
+      plural(studentCount, { one: "# student changed", other: "# students changed" }),
+    plural(enrollmentCount, { one: "# class enrolment added", other: "# class enrolments added" }),
   );
 }

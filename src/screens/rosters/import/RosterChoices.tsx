@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { Banner } from "@/components/ui/Banner";
 import { FilterChips } from "@/components/ui/FilterChips";
 import type { RosterDraft } from "@/queries/rosterImport";
@@ -16,6 +18,7 @@ interface RosterChoicesProps {
 /** The choices that decide how a roster is read: its sheet, columns and date order. */
 export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps) {
   const { input, preview } = draft;
+  const sheetCount = preview.sheet_names.length;
 
   function changeFields(fields: RosterColumnField[]) {
     onChange({ ...input, column_fields: fields });
@@ -23,15 +26,18 @@ export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps)
 
   return (
     <>
-      {preview.sheet_names.length > 1 && (
+      {sheetCount > 1 && (
         <>
           <Banner
             tone="info"
             icon="table-multiple"
-            message={`This workbook has ${preview.sheet_names.length} sheets. Import one at a time.`}
+            message={plural(sheetCount, {
+              one: "This workbook has # sheet. Import one at a time.",
+              other: "This workbook has # sheets. Import one at a time.",
+            })}
           />
           <FilterChips
-            aria-label="Sheet"
+            aria-label={t`Sheet`}
             options={preview.sheet_names.map((name) => ({ value: name, label: name }))}
             value={preview.sheet_name}
             onChange={(sheetName) => onChange({ file: input.file, sheet_name: sheetName })}
@@ -42,14 +48,14 @@ export function RosterChoices({ draft, disabled, onChange }: RosterChoicesProps)
         <Banner
           tone="warning"
           icon="alphabetical-variant"
-          message="Check the names: this file isn’t Unicode. If any look wrong, use Save As in your spreadsheet, choose “CSV UTF-8” and load it again."
+          message={t`Check the names: this file isn’t Unicode. If any look wrong, use Save As in your spreadsheet, choose “CSV UTF-8” and load it again.`}
         />
       )}
       {!preview.has_required_columns && (
         <Banner
           tone="warning"
           icon="table-question"
-          message="Tap the columns that hold the name and the birth date."
+          message={t`Tap the columns that hold the name and the birth date.`}
         />
       )}
       {preview.ambiguous_date && (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -36,7 +37,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
         previewRoster.mutate({ file: file.formValue });
       }
     } catch {
-      showSnackbar("We couldn’t open that file. Please try again.");
+      showSnackbar(t`We couldn’t open that file. Please try again.`);
     }
   }
 
@@ -45,7 +46,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
       <RequestBanner error={previewRoster.error} />
       {hasPastedText && (
         <Button
-          label="Preview pasted cells"
+          label={t`Preview pasted cells`}
           requiresConnection
           disabled={previewRoster.isPending}
           isLoading={previewRoster.isPending && !isFileRequest}
@@ -53,7 +54,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
         />
       )}
       <Button
-        label="Choose a file"
+        label={t`Choose a file`}
         icon="file-upload-outline"
         variant={hasPastedText ? "secondary" : "primary"}
         requiresConnection
@@ -65,39 +66,33 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
   );
 
   return (
-    <Screen overline="Step 1 of 3" title="Import students" footer={footer}>
+    <Screen overline={t`Step 1 of 3`} title={t`Import students`} footer={footer}>
       <ScrollBody>
         <HeroSurface>
           <View>
-            <Text variant="overline" color="onHeroAccent">
-              Excel or CSV
-            </Text>
-            <Text role="heading" variant="title" color="onHero">
-              Use the list you have
-            </Text>
+            <Text variant="overline" color="onHeroAccent">{t`Excel or CSV`}</Text>
+            <Text role="heading" variant="title" color="onHero">{t`Use the list you have`}</Text>
           </View>
-          <Text color="onHeroSecondary">
-            One row per student, up to 5,000. You check everything before it is saved.
-          </Text>
+          <Text color="onHeroSecondary">{t`One row per student, up to 5,000. You check everything before it is saved.`}</Text>
         </HeroSurface>
         <ListCard>
           <ListRow
             leading={<IconTile icon="table-check" />}
-            title="Needed columns"
-            description="Name and birth date"
+            title={t`Needed columns`}
+            description={t`Name and birth date`}
           />
           <ListRow
             leading={<IconTile icon="table-plus" />}
-            title="Optional columns"
-            description="School level, class, own course and days, guardian e-mail, and contacts’ phone, name and relation"
+            title={t`Optional columns`}
+            description={t`School level, class, own course and days, guardian e-mail, and contacts’ phone, name and relation`}
           />
           <TemplateRow />
         </ListCard>
         <Card>
-          <Field label="Or paste cells">
+          <Field label={t`Or paste cells`}>
             <Input
-              aria-label="Or paste cells"
-              placeholder="Copy rows from a spreadsheet, with their header"
+              aria-label={t`Or paste cells`}
+              placeholder={t`Copy rows from a spreadsheet, with their header`}
               multiline
               autoCapitalize="none"
               autoCorrect={false}
@@ -114,16 +109,16 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
 
 function TemplateRow() {
   const colors = useColors();
-  const download = useShareRosterTemplate();
+  const shareTemplate = useShareRosterTemplate();
   return (
     <ListRow
       leading={<IconTile icon="tray-arrow-down" />}
-      title="Get a template"
-      description="An empty Excel file with these columns"
-      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
+      title={t`Get a template`}
+      description={t`An empty Excel file with these columns`}
+      trailing={shareTemplate.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
       requiresConnection
-      disabled={download.isPending}
-      onPress={() => download.mutate()}
+      disabled={shareTemplate.isPending}
+      onPress={() => shareTemplate.mutate()}
     />
   );
 }

@@ -1,20 +1,22 @@
-import type { Option } from "@/components/ui/Chip";
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+
 import type { RosterColumn, RosterColumnField } from "@/services/generated/api.schemas";
 
-export const FIELD_OPTIONS: Option<RosterColumnField>[] = [
-  { value: "name", label: "Name" },
-  { value: "first_name", label: "First name" },
-  { value: "last_name", label: "Last name" },
-  { value: "birth_date", label: "Birth date" },
-  { value: "school_level", label: "School level" },
-  { value: "class", label: "Class" },
-  { value: "course", label: "Own course" },
-  { value: "weekdays", label: "Own days" },
-  { value: "guardian_email", label: "Guardian e-mail" },
-  { value: "contact_phone", label: "Contact’s phone" },
-  { value: "contact_name", label: "Contact’s name" },
-  { value: "contact_relation", label: "Contact’s relation" },
-  { value: "ignored", label: "Not imported" },
+export const FIELD_OPTIONS: { value: RosterColumnField; label: MessageDescriptor }[] = [
+  { value: "name", label: msg`Name` },
+  { value: "first_name", label: msg`First name` },
+  { value: "last_name", label: msg`Last name` },
+  { value: "birth_date", label: msg`Birth date` },
+  { value: "school_level", label: msg`School level` },
+  { value: "class", label: msg`Class` },
+  { value: "course", label: msg`Own course` },
+  { value: "weekdays", label: msg`Own days` },
+  { value: "guardian_email", label: msg`Guardian e-mail` },
+  { value: "contact_phone", label: msg`Contact’s phone` },
+  { value: "contact_name", label: msg`Contact’s name` },
+  { value: "contact_relation", label: msg`Contact’s relation` },
+  { value: "ignored", label: msg`Not imported` },
 ];
 
 const REPEATABLE_FIELDS: RosterColumnField[] = [
@@ -29,11 +31,12 @@ const REPEATABLE_FIELDS: RosterColumnField[] = [
 ];
 
 export function getColumnTitle(columns: RosterColumn[], index: number): string {
-  return columns[index]?.title || `Column ${index + 1}`;
+  return columns[index]?.title || t`Column ${{ columnNumber: index + 1 }}`;
 }
 
 export function getFieldLabel(field: RosterColumnField): string {
-  return FIELD_OPTIONS.find((option) => option.value === field)?.label ?? "";
+  const option = FIELD_OPTIONS.find(({ value }) => value === field);
+  return option ? t(option.label) : "";
 }
 
 /**

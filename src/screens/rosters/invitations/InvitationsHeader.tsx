@@ -1,9 +1,15 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { StatTiles } from "@/components/dashboard/StatTiles";
+import { getInvitationStatusLabel } from "@/components/invitations/invitationStatuses";
 import { Banner } from "@/components/ui/Banner";
 import { FilterChips } from "@/components/ui/FilterChips";
 import type { InvitationFilter } from "@/queries/invitations";
-import type { GuardianInvitationPage } from "@/services/generated/api.schemas";
-import { formatCount, formatNumber } from "@/utils/text";
+import type {
+  GuardianInvitationPage,
+  GuardianInvitationStatus,
+} from "@/services/generated/api.schemas";
+import { formatNumber, joinDetails } from "@/utils/text";
 
 interface InvitationsHeaderProps {
   page: GuardianInvitationPage;
@@ -13,25 +19,28 @@ interface InvitationsHeaderProps {
 
 export function InvitationsHeader({ page, filter, onFilterChange }: InvitationsHeaderProps) {
   const counts = page.guardian_counts;
-  const dailyLimit = formatCount(page.daily_limit, "invitation");
+  const remainingCount = formatNumber(page.over_limit_count);
   return (
     <>
       <StatTiles
         stats={[
-          { label: "Not invited", value: formatNumber(counts.not_invited) },
-          { label: "Invited", value: formatNumber(counts.invited) },
-          { label: "Joined", value: formatNumber(counts.joined) },
+          {
+            label: getInvitationStatusLabel("not_invited"),
+            value: formatNumber(counts.not_invited),
+          },
+          { label: getInvitationStatusLabel("invited"), value: formatNumber(counts.invited) },
+          { label: getInvitationStatusLabel("joined"), value: formatNumber(counts.joined) },
         ]}
       />
       <FilterChips
-        aria-label="Filter invitations"
+        aria-label={t`Filter invitations`}
         options={[
-          { value: undefined, label: "All" },
+          { value: undefined, label: t`All` },
           {
             value: "not_delivered",
-            label: `Not delivered · ${formatNumber(counts.not_delivered)}`,
+            label: formatFilterLabel("undeliverable", counts.not_delivered),
           },
-          { value: "waiting", label: `Waiting · ${formatNumber(counts.waiting)}` },
+          { value: "waiting", label: formatFilterLabel("waiting", counts.waiting) },
         ]}
         value={filter}
         onChange={onFilterChange}
@@ -40,9 +49,19 @@ export function InvitationsHeader({ page, filter, onFilterChange }: InvitationsH
         <Banner
           tone="info"
           icon="clock-outline"
-          message={`Your academy can send ${dailyLimit} a day. We’ll send the remaining ${formatNumber(page.over_limit_count)} as soon as we can.`}
+          message={plural(
+            { dailyLimit: page.daily_limit },
+            {
+              one: `Your academy can send # invitation a day. We’ll send the remaining ${remainingCount} as soon as we can.`,
+              other: `Your academy can send # invitations a day. We’ll send the remaining ${remainingCount} as soon as we can.`,
+            },
+          )}
         />
       )}
     </>
   );
+}
+
+function formatFilterLabel(status: GuardianInvitationStatus, guardianCount: number): string {
+  return joinDetails(getInvitationStatusLabel(status), formatNumber(guardianCount));
 }

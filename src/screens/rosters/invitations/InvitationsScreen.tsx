@@ -1,3 +1,4 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -7,26 +8,24 @@ import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { type InvitationFilter, useInvitationsQuery, useInviteGroup } from "@/queries/invitations";
-import type { GuardianCounts } from "@/services/generated/api.schemas";
+import type { GuardianCounts, GuardianInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { formatCount } from "@/utils/text";
 
 import { InvitationsHeader } from "./InvitationsHeader";
 
-const EMPTY_FILTER_TEXTS: Record<InvitationFilter, { title: string; message: string }> = {
+const EMPTY_FILTER_TEXTS = {
   not_delivered: {
-    title: "No undelivered invitations",
-    message: "An invitation appears here if the mail server refuses it.",
+    title: msg`No undelivered invitations`,
+    message: msg`An invitation appears here if the mail server refuses it.`,
   },
   waiting: {
-    title: "Nothing is waiting",
-    message: "An invitation stays here until its e-mail has gone out.",
+    title: msg`Nothing is waiting`,
+    message: msg`An invitation stays here until its e-mail has gone out.`,
   },
 };
 const RESEND_MESSAGES = {
-  invited: "Everyone who hasn’t joined gets their codes again. Expired codes are replaced.",
-  not_delivered:
-    "We’ll try the same addresses again. To correct one, remove it and invite the right one from the student’s page.",
+  invited: msg`Everyone who hasn’t joined gets their codes again. Expired codes are replaced.`,
+  not_delivered: msg`We’ll try the same addresses again. To correct one, remove it and invite the right one from the student’s page.`,
 };
 
 export function InvitationsScreen() {
@@ -36,24 +35,28 @@ export function InvitationsScreen() {
   const hasHeader = page && (page.results.length > 0 || filter !== undefined);
   return (
     <Screen
-      overline="Guardians"
-      title="Invitations"
+      overline={t`Guardians`}
+      title={t`Invitations`}
       footer={page && renderFooter(page.guardian_counts, filter)}
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the invitations"
+        errorTitle={t`We couldn’t load the invitations`}
         items={page?.results}
         layout="rows"
         header={
           hasHeader && <InvitationsHeader page={page} filter={filter} onFilterChange={setFilter} />
         }
         renderItem={(invitation) => (
-          <InvitationRow invitation={invitation} description={`For ${invitation.student_name}`} />
+          <InvitationRow invitation={invitation} description={describeInvitee(invitation)} />
         )}
         emptyState={
           filter ? (
-            <EmptyState icon="email-check-outline" {...EMPTY_FILTER_TEXTS[filter]} />
+            <EmptyState
+              icon="email-check-outline"
+              title={t(EMPTY_FILTER_TEXTS[filter].title)}
+              message={t(EMPTY_FILTER_TEXTS[filter].message)}
+            />
           ) : (
             <NoInvitationsState />
           )
@@ -61,6 +64,10 @@ export function InvitationsScreen() {
       />
     </Screen>
   );
+}
+
+function describeInvitee({ student_name: studentName }: GuardianInvitation): string {
+  return t({ message: `For ${studentName}`, context: "invitation of a guardian" });
 }
 
 function renderFooter(counts: GuardianCounts, filter: InvitationFilter | undefined) {
@@ -82,7 +89,7 @@ function InviteButton({ guardianCount }: { guardianCount: number }) {
   const inviteGuardians = useInviteGroup();
   return (
     <Button
-      label={`Invite ${formatCount(guardianCount, "guardian")}`}
+      label={plural(guardianCount, { one: "Invite # guardian", other: "Invite # guardians" })}
       icon="email-fast-outline"
       requiresConnection
       isLoading={inviteGuardians.isPending}
@@ -98,20 +105,22 @@ interface ResendButtonProps {
 
 function ResendButton({ group, guardianCount }: ResendButtonProps) {
   const resendInvitations = useInviteGroup();
-  const label = `Resend to ${formatCount(guardianCount, "guardian")}`;
 
   function confirmResend() {
     requestConfirmation({
-      title: `${label}?`,
-      message: RESEND_MESSAGES[group],
-      confirmLabel: "Resend",
+      title: plural(guardianCount, {
+        one: "Resend to # guardian?",
+        other: "Resend to # guardians?",
+      }),
+      message: t(RESEND_MESSAGES[group]),
+      confirmLabel: t`Resend`,
       onConfirm: () => resendInvitations.mutate({ group }),
     });
   }
 
   return (
     <Button
-      label={label}
+      label={plural(guardianCount, { one: "Resend to # guardian", other: "Resend to # guardians" })}
       variant="secondary"
       requiresConnection
       isLoading={resendInvitations.isPending}
@@ -125,17 +134,17 @@ function NoInvitationsState() {
   return (
     <EmptyState
       icon="email-outline"
-      title="No e-mail invitations yet"
-      message="Import a roster with guardians’ e-mail addresses, or invite a guardian from a student’s page."
+      title={t`No e-mail invitations yet`}
+      message={t`Import a roster with guardians’ e-mail addresses, or invite a guardian from a student’s page.`}
       action={
         <>
           <Button
-            label="Import a roster"
+            label={t`Import a roster`}
             requiresConnection
             onPress={() => navigation.navigate("RosterImport")}
           />
           <Button
-            label="Choose a student"
+            label={t`Choose a student`}
             variant="secondary"
             onPress={() => navigation.navigate("Tabs", { screen: "Students" }, { pop: true })}
           />

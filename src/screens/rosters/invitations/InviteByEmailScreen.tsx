@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -20,7 +21,7 @@ export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">
     defaultValues: { email: "" },
     onSubmit: async ({ email }) => {
       await inviteGuardian(student.id, email);
-      showSnackbar(`We’ll send the invitation to ${email}`);
+      showSnackbar(t`We’ll send the invitation to ${email}`);
       closeScreen();
     },
   });
@@ -28,16 +29,16 @@ export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">
   return (
     <FormScreen
       overline={student.name}
-      title="Invite by e-mail"
+      title={t`Invite by e-mail`}
       form={form}
-      submitLabel="Send invitation"
+      submitLabel={t`Send invitation`}
     >
       <Card>
         <TextField
           control={form.control}
           name="email"
-          label="Guardian’s e-mail address"
-          hint={`Check it carefully: whoever gets the code can follow ${student.name}.`}
+          label={t`Guardian’s e-mail address`}
+          hint={t`Check it carefully: whoever gets the code can follow ${{ name: student.name }}.`}
           icon="email-outline"
           placeholder="name@example.com"
           inputMode="email"
