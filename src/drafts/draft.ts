@@ -1,11 +1,11 @@
 import type { GradingSheet, GradingStudent, SharedGrades } from "@/services/generated/api.schemas";
-
 import {
   areValuesEqual,
   type ConflictOption,
   type MergeInputs,
   type MergeResult,
 } from "@/utils/merge";
+
 import {
   applySharedValues,
   readOwnValues,
@@ -14,7 +14,7 @@ import {
   serializeResults,
 } from "./entryValues";
 import {
-  DELETED_ENTRY_TEXT,
+  isDeletionOption,
   mergeDeletedEntry,
   mergeEntryValues,
   mergeSharedValues,
@@ -205,7 +205,7 @@ export function resolveRow(
   row: DraftRow,
   options: ConflictOption<EntryValues>[],
 ): Draft {
-  if (row.student.is_left_out && options.some(({ text }) => text === DELETED_ENTRY_TEXT)) {
+  if (row.student.is_left_out && options.some(isDeletionOption)) {
     return setRowsIncluded(sheetDraft.draft, [row], false);
   }
   const edit = { ...row.edit, ...resolveEdit(row, options) };

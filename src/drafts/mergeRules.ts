@@ -1,44 +1,32 @@
-import type { UnitLabel } from "@/services/generated/api.schemas";
+import { t } from "@lingui/core/macro";
 
+import type { UnitLabel } from "@/services/generated/api.schemas";
 import {
   areValuesEqual,
+  type ConflictOption,
   type MergeInputs,
   type MergeResult,
   type MergeRules,
   mergeValues,
 } from "@/utils/merge";
 import { joinDetails } from "@/utils/text";
-import { findUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
+import { findUnitLabel, getUnitStatusLabel } from "@/utils/units";
+
 import type { EntryValues, SharedValues, UnitValues } from "./schemas";
 import { hasCounts } from "./unitValues";
 
-export const DELETED_ENTRY_TEXT = "Deleted. The student stays left out.";
-
-const SHARED_TEXT_RULES = {
-  minutes: createTextRule("minutes", "Minutes"),
-  comment: createTextRule("comment", "Comment"),
-  attitude: createTextRule("attitude", "Attitude"),
-  homework: createTextRule("homework", "Homework"),
-};
-const STATUS_RULE = { label: "Unit status", formatValue: formatStatus };
-const UNIT_RULES: MergeRules<UnitValues> = {
-  unit_id: null,
-  status: STATUS_RULE,
-  is_status_class_wide: STATUS_RULE,
-  score: createTextRule("score", "Score"),
-  problems: { label: "Problems", formatValue: formatProblems },
-};
+const DELETED_ENTRY_VALUES: Partial<EntryValues> = {};
 
 export function mergeSharedValues(inputs: MergeInputs<SharedValues>, labels: UnitLabel[]) {
   return mergeValues(inputs, {
     unit_id: {
-      label: "Unit",
-      formatValue: ({ unit_id }) => findUnitLabel(labels, unit_id) ?? "Own unit",
+      label: t`Unit`,
+      formatValue: ({ unit_id }) => findUnitLabel(labels, unit_id) ?? t`Own unit`,
     },
-    status: STATUS_RULE,
-    ...SHARED_TEXT_RULES,
+    status: createStatusRule(),
+    ...createSharedTextRules(),
     problems: {
-      label: "Problems",
+      label: t`Problems`,
       formatValue: ({ problems }) =>
         problems.map((item) => `${item.title} (${findUnitLabel(labels, item.unit_id)})`).join(", "),
     },
@@ -51,17 +39,18 @@ export function mergeEntryValues(inputs: MergeInputs<EntryValues>, labels: UnitL
   const remote = mergeUnits({ base: inputs.base, local: inputs.remote, remote: inputs.local });
   const rules: MergeRules<EntryValues> = {
     units: {
-      label: "Unit results",
+      label: t`Unit results`,
       formatValue: ({ units }) => units.map((unit) => formatUnit(unit, labels)).join("\n"),
     },
-    isUnitShared: { label: "Unit", formatValue: ({ isUnitShared }) => String(isUnitShared) },
-    ...SHARED_TEXT_RULES,
-    xp: createTextRule("xp", "XP"),
-    strengths: createTextRule("strengths", "Strengths"),
-    improvements: createTextRule("improvements", "To improve"),
+    isUnitShared: { label: t`Unit`, formatValue: ({ isUnitShared }) => String(isUnitShared) },
+    ...createSharedTextRules(),
+    xp: createTextRule("xp", t`XP`),
+    strengths: createTextRule("strengths", t`Strengths`),
+    improvements: createTextRule("improvements", t`To improve`),
     done_homework_ids: {
-      label: "Last homework",
-      formatValue: ({ done_homework_ids }) => `${done_homework_ids.length} done`,
+      label: t`Last homework`,
+      formatValue: ({ done_homework_ids }) =>
+        t`${{ homeworkCount: done_homework_ids.length }} done`,
     },
   };
   return mergeValues({ base: inputs.base, local, remote }, rules);
@@ -73,40 +62,65 @@ export function mergeDeletedEntry({
   local,
 }: MergeInputs<EntryValues>): MergeResult<EntryValues> {
   const conflict = {
-    label: "Entry",
-    local: { text: local.comment || "The entry with your changes", values: local },
-    remote: { text: DELETED_ENTRY_TEXT, values: {} },
+    label: t`Entry`,
+    local: { text: local.comment || t`The entry with your changes`, values: local },
+    remote: { text: t`Deleted. The student stays left out.`, values: DELETED_ENTRY_VALUES },
   };
   return { values: local, conflicts: areValuesEqual(base, local) ? [] : [conflict] };
 }
 
+export function isDeletionOption({ values }: ConflictOption<EntryValues>): boolean {
+  return values === DELETED_ENTRY_VALUES;
+}
+
 function mergeUnits(inputs: MergeInputs<EntryValues>): EntryValues {
+  const statusRule = createStatusRule();
+  const rules: MergeRules<UnitValues> = {
+    unit_id: null,
+    status: statusRule,
+    is_status_class_wide: statusRule,
+    score: createTextRule("score", t`Score`),
+    problems: { label: t`Problems`, formatValue: formatProblems },
+  };
   const units = inputs.local.units.map((local) => {
     const base = inputs.base.units.find((unit) => unit.unit_id === local.unit_id);
     const remote = inputs.remote.units.find((unit) => unit.unit_id === local.unit_id);
-    return base && remote ? mergeValues({ base, local, remote }, UNIT_RULES).values : local;
+    return base && remote ? mergeValues({ base, local, remote }, rules).values : local;
   });
   return { ...inputs.local, units };
 }
 
+function createSharedTextRules() {
+  return {
+    minutes: createTextRule("minutes", t({ message: "Minutes", context: "study time" })),
+    comment: createTextRule("comment", t`Comment`),
+    attitude: createTextRule("attitude", t`Attitude`),
+    homework: createTextRule("homework", t`Homework`),
+  };
+}
+
+function createStatusRule() {
+  return { label: t`Unit status`, formatValue: formatStatus };
+}
+
 function createTextRule<Name extends string>(name: Name, label: string) {
-  const formatValue = (values: Record<Name, string | null>) => values[name] ?? "As for everyone";
+  const formatValue = (values: Record<Name, string | null>) => values[name] ?? t`As for everyone`;
   return { label, formatValue };
 }
 
 function formatStatus({ status }: Pick<UnitValues, "status">): string {
-  return status === null ? "" : UNIT_STATUS_LABELS[status];
+  return status === null ? "" : getUnitStatusLabel(status);
 }
 
 function formatProblems({ problems }: UnitValues): string {
   return problems
     .filter(hasCounts)
-    .map(({ title, attempts, correct }) => `${title}: ${correct} of ${attempts}`)
+    .map(({ title, attempts, correct }) => t`${title}: ${correct} of ${attempts}`)
     .join(", ");
 }
 
 function formatUnit(unit: UnitValues, labels: UnitLabel[]): string {
   const label = findUnitLabel(labels, unit.unit_id);
-  const score = unit.score && `Score ${unit.score}`;
+  const score = unit.score && t`Score ${{ score: unit.score }}`;
   return joinDetails(label, formatStatus(unit), score, formatProblems(unit));
 }

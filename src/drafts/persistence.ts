@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { showSnackbar } from "@/state/snackbarStore";
 
@@ -28,6 +30,6 @@ async function writeState(state: GradingState): Promise<void> {
   try {
     await encryptedStorage.setItem(ITEM_NAME, JSON.stringify({ ...state, format: 2 }));
   } catch {
-    showSnackbar("Your draft couldn’t be saved on this phone. Publish it before closing the app.");
+    showSnackbar(t`Your draft couldn’t be saved on this phone. Publish it before closing the app.`);
   }
 }

@@ -1,28 +1,30 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { UnitGradesStatus } from "@/services/generated/api.schemas";
-
 import { createOptionalIntegerSchema } from "@/utils/integerSchemas";
 import { createTextSchema, MAX_NAME_LENGTH } from "@/utils/schemas";
 
 const MAX_FEEDBACK_LENGTH = 2000;
-const COMMENT_LENGTH_MESSAGE = "A comment needs 1–2,000 characters.";
 
 export const MAX_PROBLEM_COUNT = 50;
 
-export const scoreSchema = createOptionalIntegerSchema(0, 100, "Score must be 0–100.");
-const minutesSchema = createOptionalIntegerSchema(0, 600, "Minutes must be 0–600.");
+export const scoreSchema = createOptionalIntegerSchema(0, 100, () => t`Score must be 0–100.`);
+const minutesSchema = createOptionalIntegerSchema(0, 600, () => t`Minutes must be 0–600.`);
 const statusSchema = z.enum(UnitGradesStatus).nullable();
 const titleSchema = createTextSchema(MAX_NAME_LENGTH);
-const commentSchema = z.string().trim().max(MAX_FEEDBACK_LENGTH, COMMENT_LENGTH_MESSAGE);
+const commentSchema = z
+  .string()
+  .trim()
+  .max(MAX_FEEDBACK_LENGTH, { error: getCommentLengthMessage });
 const attitudeSchema = createOptionalIntegerSchema(1, 5);
 const homeworkSchema = createTextSchema(500);
 
 const problemSchema = z
   .object({
     title: titleSchema,
-    attempts: createOptionalIntegerSchema(0, 999, "Attempts must be 0–999."),
-    correct: createOptionalIntegerSchema(0, 999, "Correct must be 0–999."),
+    attempts: createOptionalIntegerSchema(0, 999, () => t`Attempts must be 0–999.`),
+    correct: createOptionalIntegerSchema(0, 999, () => t`Correct must be 0–999.`),
   })
   .superRefine(({ title, attempts, correct }, context) => {
     function addIssue(field: string, message: string) {
@@ -33,14 +35,14 @@ const problemSchema = z
       return;
     }
     if (title === "") {
-      addIssue("title", "Enter the problem’s title.");
+      addIssue("title", t`Enter the problem’s title.`);
     }
     if (attempts === null) {
-      addIssue("attempts", "Enter the number of attempts.");
+      addIssue("attempts", t`Enter the number of attempts.`);
     } else if (correct === null) {
-      addIssue("correct", "Enter how many were correct.");
+      addIssue("correct", t`Enter how many were correct.`);
     } else if (correct > attempts) {
-      addIssue("correct", "Correct cannot exceed attempts.");
+      addIssue("correct", t`Correct cannot exceed attempts.`);
     }
   });
 
@@ -58,7 +60,7 @@ export const entrySchema = z.object({
   units: z.array(unitSchema),
   isUnitShared: z.boolean(),
   minutes: minutesSchema.nullable(),
-  xp: createOptionalIntegerSchema(0, 99_999, "XP must be 0–99,999."),
+  xp: createOptionalIntegerSchema(0, 99_999, () => t`XP must be 0–99,999.`),
   comment: commentSchema.nullable(),
   attitude: attitudeSchema.nullable(),
   strengths: createTextSchema(MAX_FEEDBACK_LENGTH),
@@ -103,5 +105,12 @@ export function findDraftErrors(values: EntryValues): Record<string, string> {
 export function findEntryErrors(results: EntryResults): Record<string, string> {
   const { comment, attitude, strengths, improvements } = results;
   const lacksComment = comment.trim() === "" && (attitude + strengths + improvements).trim() !== "";
-  return { ...findDraftErrors(results), ...(lacksComment && { comment: COMMENT_LENGTH_MESSAGE }) };
+  return {
+    ...findDraftErrors(results),
+    ...(lacksComment && { comment: getCommentLengthMessage() }),
+  };
+}
+
+function getCommentLengthMessage(): string {
+  return t`A comment needs 1–2,000 characters.`;
 }

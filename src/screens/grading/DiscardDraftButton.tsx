@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -14,9 +15,9 @@ interface DiscardDraftButtonProps {
 export function DiscardDraftButton({ sheetDraft, onDiscard }: DiscardDraftButtonProps) {
   function confirmDiscard() {
     requestConfirmation({
-      title: "Discard this draft?",
-      message: "Everything that you entered since the last publish will be lost.",
-      confirmLabel: "Discard",
+      title: t`Discard this draft?`,
+      message: t`Everything that you entered since the last publish will be lost.`,
+      confirmLabel: t({ message: "Discard", context: "delete a draft" }),
       isDestructive: true,
       onConfirm() {
         discardDraft(sheetDraft);
@@ -27,10 +28,12 @@ export function DiscardDraftButton({ sheetDraft, onDiscard }: DiscardDraftButton
 
   return (
     <View>
-      <Text variant="caption" color="textSecondary" isCentered>
-        Your draft is saved on this phone.
-      </Text>
-      <Button label="Discard draft" variant="text" isCompact onPress={confirmDiscard} />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        isCentered
+      >{t`Your draft is saved on this phone.`}</Text>
+      <Button label={t`Discard draft`} variant="text" isCompact onPress={confirmDiscard} />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ConflictSheet } from "@/components/forms/ConflictSheet";
 import { type Draft, resolveEdit, resolveRow, type SheetDraft } from "@/drafts/draft";
 
@@ -14,8 +16,8 @@ export function DraftConflictSheet({ sheetDraft, onResolve, onClose }: DraftConf
     return (
       <ConflictSheet
         key={sheetDraft.sheet.shared_version}
-        overline="For everyone"
-        submitLabel="Publish"
+        overline={t`For everyone`}
+        submitLabel={t`Publish`}
         form={{
           conflicts: shared.conflicts,
           resolveConflicts: (options) =>
@@ -33,7 +35,7 @@ export function DraftConflictSheet({ sheetDraft, onResolve, onClose }: DraftConf
     <ConflictSheet
       key={row.student.revision}
       overline={row.student.name}
-      submitLabel="Publish"
+      submitLabel={t`Publish`}
       form={{
         conflicts: row.conflicts,
         resolveConflicts: (options) => onResolve(resolveRow(sheetDraft, row, options)),

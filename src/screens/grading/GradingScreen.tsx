@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
@@ -29,7 +31,7 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
     const selectionButton = (
       <IconButton
         icon="swap-horizontal"
-        aria-label="Change class or date"
+        aria-label={t`Change class or date`}
         onPress={() =>
           navigation.navigate("GradingSelection", { classes, classId: sheet.class_id })
         }
@@ -45,17 +47,17 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
     );
   }
   return (
-    <Screen overline={academy.name} title="Grading" leading={null} trailing={<SettingsButton />}>
-      <QueryBody query={query} errorTitle="We couldn’t load your class" skeleton={skeleton}>
+    <Screen overline={academy.name} title={t`Grading`} leading={null} trailing={<SettingsButton />}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load your class`} skeleton={skeleton}>
         {({ classes }) =>
           classes.length > 0 ? (
             <EmptyState
               icon="calendar-blank-outline"
-              title="No lessons yet"
-              message="Your first lesson appears here on its day."
+              title={t`No lessons yet`}
+              message={t`Your first lesson appears here on its day.`}
               action={
                 <Button
-                  label="Choose a class and date"
+                  label={t`Choose a class and date`}
                   onPress={() => navigation.navigate("GradingSelection", { classes })}
                 />
               }
@@ -63,11 +65,11 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
           ) : (
             <EmptyState
               icon="clipboard-edit-outline"
-              title="No classes yet"
-              message="Once the academy has a class, you can record its results and feedback here."
+              title={t`No classes yet`}
+              message={t`Once the academy has a class, you can record its results and feedback here.`}
               action={
                 isAdmin && (
-                  <Button label="Set up a class" onPress={() => navigation.navigate("Admin")} />
+                  <Button label={t`Set up a class`} onPress={() => navigation.navigate("Admin")} />
                 )
               }
             />

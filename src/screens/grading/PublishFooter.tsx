@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
@@ -8,7 +9,6 @@ import { type PublishOutcome, usePublishDraft } from "@/drafts/queries";
 import { getSheetKey, saveDraft } from "@/drafts/store";
 import { showSnackbar } from "@/state/snackbarStore";
 import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
-import { formatCount } from "@/utils/text";
 
 import { DraftConflictSheet } from "./DraftConflictSheet";
 
@@ -36,7 +36,7 @@ export function PublishFooter({ sheetDraft, onInvalidStudent, onPublish }: Publi
       onInvalidStudent(outcome.studentId, outcome.fieldErrors);
     } else if (outcome.type === "published") {
       void impactAsync(ImpactFeedbackStyle.Light);
-      showSnackbar(`Published ${describeRecipients(outcome.studentCount)}`);
+      showSnackbar(formatPublishedMessage(outcome.studentCount));
       onPublish?.();
     }
   }
@@ -48,20 +48,20 @@ export function PublishFooter({ sheetDraft, onInvalidStudent, onPublish }: Publi
 
   if (!sheetDraft.hasChanges && !isPending) {
     const isPublished = sheetDraft.rows.some(({ student }) => student.entry !== null);
-    return <Button label={isPublished ? "All published" : "Nothing to publish yet"} disabled />;
+    return <Button label={isPublished ? t`All published` : t`Nothing to publish yet`} disabled />;
   }
   const { pendingRows } = isPending ? sentDraft : sheetDraft;
-  const recipients = describeRecipients(pendingRows.filter((row) => row.isIncluded).length);
+  const studentCount = pendingRows.filter((row) => row.isIncluded).length;
   return (
     <>
       {error && (
         <ErrorBanner
-          message={`${getErrorMessage(error)} Your draft is kept.`}
+          message={t`${{ reason: getErrorMessage(error) }} Your draft is kept.`}
           isUnreachable={isUnreachableError(error)}
         />
       )}
       <Button
-        label={sheetDraft.studentId === undefined ? `Publish ${recipients}` : "Publish"}
+        label={sheetDraft.studentId === undefined ? formatPublishLabel(studentCount) : t`Publish`}
         requiresConnection
         isLoading={isPending}
         onPress={() => mutate(sheetDraft, { onSuccess: handleOutcome })}
@@ -77,6 +77,14 @@ export function PublishFooter({ sheetDraft, onInvalidStudent, onPublish }: Publi
   );
 }
 
-function describeRecipients(studentCount: number): string {
-  return studentCount === 0 ? "changes" : `for ${formatCount(studentCount, "student")}`;
+function formatPublishLabel(studentCount: number): string {
+  return studentCount === 0
+    ? t`Publish changes`
+    : plural(studentCount, { one: "Publish for # student", other: "Publish for # students" });
+}
+
+function formatPublishedMessage(studentCount: number): string {
+  return studentCount === 0
+    ? t`Published changes`
+    : plural(studentCount, { one: "Published for # student", other: "Published for # students" });
 }

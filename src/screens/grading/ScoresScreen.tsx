@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "@lingui/core/macro";
 import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
@@ -65,9 +66,9 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
 
   return (
     <Screen
-      title="Scores"
+      title={t`Scores`}
       overline={sheet.class_name}
-      footer={<Button label="Done" onPress={() => void submitForm()} />}
+      footer={<Button label={t`Done`} onPress={() => void submitForm()} />}
     >
       <ScrollBody>
         <ListCard>
@@ -85,8 +86,8 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
                   <NumberInput
                     control={control}
                     name={`scores.${index}`}
-                    aria-label={`Score of ${student.name}`}
-                    placeholder="0–100"
+                    aria-label={t`Score of ${{ name: student.name }}`}
+                    placeholder={t`0–100`}
                     returnKeyType={index === lastIndex ? "done" : "next"}
                     autoFocus={index === 0}
                     style={styles.input}

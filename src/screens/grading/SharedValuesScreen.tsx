@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
@@ -16,26 +17,14 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { areValuesEqual } from "@/utils/merge";
-import { findUnitLabel } from "@/utils/units";
+import { findUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 import { AttitudeField } from "./fields/AttitudeField";
 import { GradeTextField } from "./fields/GradeTextField";
 import { SharedProblemFields } from "./fields/SharedProblemFields";
 import { hasSeveralCourses, listClassUnitOptions } from "./gradingText";
 import { SheetLoader } from "./SheetLoader";
-import { askToMoveResults } from "./unitChangeDialog";
-
-const OTHER_COURSES_HINT = "Students on other courses stay on their own unit.";
-const OWN_UNIT_OPTION = {
-  value: null,
-  label: "Own unit",
-  description: "Each student’s unit in progress, or else their next",
-};
-const STATUS_OPTIONS = [
-  { value: null, label: "No change" },
-  { value: "in_progress", label: "In progress" },
-  { value: "completed", label: "Completed" },
-];
+import { confirmUnitChange } from "./unitChangeDialog";
 
 export function SharedValuesScreen({ route }: StackScreenProps<"GradingSharedValues">) {
   return (
@@ -57,6 +46,16 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   });
   useEffect(() => void trigger(undefined, { shouldFocus: true }), [trigger]);
   const submitForm = handleSubmit(closeScreen);
+  const ownUnitOption = {
+    value: null,
+    label: t`Own unit`,
+    description: t`Each student’s unit in progress, or else their next`,
+  };
+  const statusOptions = [
+    { value: null, label: t({ message: "No change", context: "keep the status of a unit" }) },
+    { value: "in_progress", label: getUnitStatusLabel("in_progress") },
+    { value: "completed", label: getUnitStatusLabel("completed") },
+  ];
 
   function selectUnit(unitId: string | null) {
     const movedDraft = changeSharedUnit(sheetDraft, unitId, true);
@@ -64,7 +63,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
     if (areValuesEqual(movedDraft.students, keptDraft.students)) {
       saveDraft(sheetDraft, movedDraft);
     } else {
-      askToMoveResults(findUnitLabel(sheet.units, unitId), (movesResults) =>
+      confirmUnitChange(findUnitLabel(sheet.units, unitId), (movesResults) =>
         saveDraft(sheetDraft, movesResults ? movedDraft : keptDraft),
       );
     }
@@ -72,9 +71,9 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
 
   return (
     <Screen
-      title="For everyone"
+      title={t`For everyone`}
       overline={sheet.class_name}
-      footer={<Button label="Done" onPress={() => void submitForm()} />}
+      footer={<Button label={t`Done`} onPress={() => void submitForm()} />}
     >
       <ScrollBody>
         <Card>
@@ -82,9 +81,13 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
             <SelectField
               control={control}
               name="unit_id"
-              label="Unit"
-              hint={hasSeveralCourses(sheet.units) ? OTHER_COURSES_HINT : undefined}
-              options={[OWN_UNIT_OPTION, ...listClassUnitOptions(sheetDraft)]}
+              label={t`Unit`}
+              hint={
+                hasSeveralCourses(sheet.units)
+                  ? t`Students on other courses stay on their own unit.`
+                  : undefined
+              }
+              options={[ownUnitOption, ...listClassUnitOptions(sheetDraft)]}
               onChange={selectUnit}
             />
           )}
@@ -92,16 +95,16 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
             <ChoiceField
               control={control}
               name="status"
-              label="Unit status"
-              hint="A student who is further along keeps their own."
-              options={STATUS_OPTIONS}
+              label={t`Unit status`}
+              hint={t`A student who is further along keeps their own.`}
+              options={statusOptions}
             />
           )}
           <TextField
             control={control}
             name="minutes"
-            label="Minutes"
-            placeholder="0–600"
+            label={t({ message: "Minutes", context: "study time" })}
+            placeholder={t`0–600`}
             inputMode="numeric"
           />
         </Card>
@@ -109,16 +112,16 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
           <GradeTextField
             control={control}
             name="comment"
-            label="Comment"
-            placeholder="What did the class do today?"
+            label={t`Comment`}
+            placeholder={t`What did the class do today?`}
             phrases={sheet.recent_phrases.comment}
           />
-          <AttitudeField control={control} name="attitude" label="Attitude" />
+          <AttitudeField control={control} name="attitude" label={t`Attitude`} />
           <GradeTextField
             control={control}
             name="homework"
-            label="Homework"
-            placeholder="What is due before the next class?"
+            label={t`Homework`}
+            placeholder={t`What is due before the next class?`}
             isCompact
           />
         </Card>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
@@ -19,8 +20,8 @@ export function SheetLoader({ sheetKey, children }: SheetLoaderProps) {
     return children(query.lastData.sheet, query);
   }
   return (
-    <Screen title="Grading">
-      <QueryFallback query={query} errorTitle="We couldn’t load this class" />
+    <Screen title={t`Grading`}>
+      <QueryFallback query={query} errorTitle={t`We couldn’t load this class`} />
     </Screen>
   );
 }

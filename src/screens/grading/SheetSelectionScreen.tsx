@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "@lingui/core/macro";
 import { Fragment, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
@@ -23,8 +24,8 @@ function createSelectionSchema(today: string) {
     classId: z.string(),
     date: z
       .string()
-      .min(1, "Choose a date.")
-      .refine((date) => date <= today, "Choose today or an earlier date."),
+      .min(1, t`Choose a date.`)
+      .refine((date) => date <= today, t`Choose today or an earlier date.`),
   });
 }
 
@@ -45,8 +46,8 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
     closeScreen();
   });
   const sections = [
-    { title: "Today’s lessons", items: classes.filter((item) => getLessonDate(item) === today) },
-    { title: "No lesson today", items: classes.filter((item) => getLessonDate(item) !== today) },
+    { title: t`Today’s lessons`, items: classes.filter((item) => getLessonDate(item) === today) },
+    { title: t`No lesson today`, items: classes.filter((item) => getLessonDate(item) !== today) },
   ].filter(({ items }) => items.length > 0);
 
   function selectClass(courseClass: GradingClass) {
@@ -58,9 +59,9 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
 
   return (
     <Screen
-      title="Class and date"
-      overline="Grading"
-      footer={<Button label="Open" onPress={() => void openSheet()} />}
+      title={t`Class and date`}
+      overline={t`Grading`}
+      footer={<Button label={t`Open`} onPress={() => void openSheet()} />}
     >
       <ScrollBody>
         <Card>
@@ -68,8 +69,8 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
             control={control}
             name="date"
             mode="date"
-            label="Date"
-            hint="A day without a lesson works too, for home study or a retest."
+            label={t`Date`}
+            hint={t`A day without a lesson works too, for home study or a retest.`}
             onPick={() => setIsDatePicked(true)}
           />
         </Card>
@@ -84,7 +85,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
                   label={courseClass.name}
                   description={joinDetails(
                     describeLesson(courseClass, today),
-                    courseClass.teacher_name ?? "No teacher",
+                    courseClass.teacher_name ?? t`No teacher`,
                   )}
                   isSelected={courseClass.id === classField.value}
                   onPress={() => selectClass(courseClass)}
@@ -104,9 +105,9 @@ function getLessonDate(courseClass: GradingClass | undefined): string {
 
 function describeLesson({ lesson_starts_at: startsAt }: GradingClass, today: string): string {
   if (startsAt === null) {
-    return "No lesson yet";
+    return t`No lesson yet`;
   }
   return formatIsoDate(startsAt) === today
     ? formatTime(startsAt)
-    : `Last on ${formatDay(startsAt)}`;
+    : t`Last on ${{ lessonDay: formatDay(startsAt) }}`;
 }

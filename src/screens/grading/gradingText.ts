@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import type { DraftRow, SheetDraft } from "@/drafts/draft";
 import { readResults } from "@/drafts/entryValues";
 import type { SharedValues, UnitStatus, UnitValues } from "@/drafts/schemas";
@@ -9,8 +11,8 @@ import {
   UNIT_STATUSES,
 } from "@/drafts/unitValues";
 import type { GradingSheet, GradingStudent, GradingUnit } from "@/services/generated/api.schemas";
-import { formatCount, joinDetails } from "@/utils/text";
-import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
+import { joinDetails } from "@/utils/text";
+import { findUnitLabel, formatUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 export function listOwnUnits(sheet: GradingSheet, student: GradingStudent): GradingUnit[] {
   return sheet.units.filter((unit) => unit.course_id === student.course_id);
@@ -28,12 +30,23 @@ export function listClassUnitOptions({ sheet, includedRows }: SheetDraft) {
   return sheet.units.map((unit) => {
     const statuses = includedRows.map(({ student }) => getPublishedStatus(student, unit.id));
     const counts = UNIT_STATUSES.map((status) => {
-      const count = statuses.filter((item) => item === status).length;
-      return count > 0 && `${count} ${UNIT_STATUS_LABELS[status].toLowerCase()}`;
+      const studentCount = statuses.filter((item) => item === status).length;
+      return studentCount > 0 && formatStatusCount(status, studentCount);
     });
     const description = joinDetails(hasSeveralCourses(sheet.units) && unit.course_title, ...counts);
     return { value: unit.id, label: formatUnitLabel(unit), description };
   });
+}
+
+function formatStatusCount(status: UnitStatus, studentCount: number): string {
+  switch (status) {
+    case "not_started":
+      return t`${studentCount} not started`;
+    case "in_progress":
+      return t`${studentCount} in progress`;
+    case "completed":
+      return t`${studentCount} completed`;
+  }
 }
 
 export function hasSeveralCourses(units: GradingUnit[]): boolean {
@@ -50,14 +63,14 @@ export function describeMainUnit(sheet: GradingSheet, row: DraftRow): string {
   const { student, results } = row;
   const unit = sheet.units.find(({ id }) => id === results.units[0]?.unit_id);
   if (unit === undefined) {
-    return "No unit";
+    return t`No unit`;
   }
-  const openUnits = listOwnUnits(sheet, student).filter(
+  const unfinishedUnits = listOwnUnits(sheet, student).filter(
     ({ id }) => id !== unit.id && getPublishedStatus(student, id) !== "completed",
   );
   const nextUnit =
-    openUnits.filter(({ id }) => getPublishedStatus(student, id) === "in_progress").at(-1) ??
-    openUnits[0];
+    unfinishedUnits.filter(({ id }) => getPublishedStatus(student, id) === "in_progress").at(-1) ??
+    unfinishedUnits[0];
   if (nextUnit && getMainUnitStatus(row) === "completed") {
     return `${formatUnitLabel(unit)} → ${formatUnitLabel(nextUnit)}`;
   }
@@ -69,17 +82,17 @@ export function summarizeRow(sheet: GradingSheet, row: DraftRow): string {
   const { units, minutes, xp, strengths, improvements, homework } = row.results;
   const [mainUnit, ...otherUnits] = units;
   const otherTexts = otherUnits.filter(hasResults).map((unit) => {
-    const status = UNIT_STATUS_LABELS[getEffectiveStatus(unit, row.student, false)];
+    const status = getUnitStatusLabel(getEffectiveStatus(unit, row.student, false));
     return `${findUnitLabel(sheet.units, unit.unit_id)} (${joinDetails(status, summarizeUnitResults(unit))})`;
   });
   return joinDetails(
-    minutes && `${minutes} min`,
-    mainUnit?.score && `Score ${mainUnit.score}`,
-    xp && `${xp} XP`,
+    minutes && t`${minutes} min`,
+    mainUnit?.score && t`Score ${{ score: mainUnit.score }}`,
+    xp && t`${xp} XP`,
     ...otherTexts,
-    strengths && `Strengths: ${strengths}`,
-    improvements && `To improve: ${improvements}`,
-    homework && `Homework: ${homework}`,
+    strengths && t`Strengths: ${strengths}`,
+    improvements && t`To improve: ${improvements}`,
+    homework && t`Homework: ${homework}`,
   );
 }
 
@@ -87,12 +100,12 @@ export function summarizeRow(sheet: GradingSheet, row: DraftRow): string {
 export function summarizeSharedValues(shared: SharedValues, sheet: GradingSheet): string {
   const problemCount = shared.problems.filter(({ title }) => title.trim() !== "").length;
   return joinDetails(
-    sheet.units.length > 0 && (findUnitLabel(sheet.units, shared.unit_id) ?? "Own unit"),
-    shared.status && UNIT_STATUS_LABELS[shared.status],
-    shared.minutes !== "" && `${shared.minutes} min`,
-    problemCount > 0 && formatCount(problemCount, "problem"),
-    shared.comment !== "" && "Comment",
-    shared.homework !== "" && "Homework",
+    sheet.units.length > 0 && (findUnitLabel(sheet.units, shared.unit_id) ?? t`Own unit`),
+    shared.status && getUnitStatusLabel(shared.status),
+    shared.minutes !== "" && t`${{ minutes: shared.minutes }} min`,
+    problemCount > 0 && plural(problemCount, { one: "# problem", other: "# problems" }),
+    shared.comment !== "" && t`Comment`,
+    shared.homework !== "" && t`Homework`,
   );
 }
 
@@ -101,7 +114,7 @@ export function summarizeUnitResults({ score, problems }: UnitValues): string {
   const attemptCount = problems.reduce((sum, { attempts }) => sum + parseCount(attempts), 0);
   const correctCount = problems.reduce((sum, { correct }) => sum + parseCount(correct), 0);
   return joinDetails(
-    score.trim() !== "" && `Score ${score}`,
-    attemptCount > 0 && `${correctCount} of ${attemptCount} correct`,
+    score.trim() !== "" && t`Score ${score}`,
+    attemptCount > 0 && t`${correctCount} of ${attemptCount} correct`,
   );
 }

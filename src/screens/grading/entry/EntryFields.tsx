@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFieldArray, useWatch } from "react-hook-form";
 
 import { Banner } from "@/components/ui/Banner";
@@ -14,10 +15,6 @@ import type { EntryFormProps } from "./entryForm";
 import { StudyFields } from "./StudyFields";
 import { UnitFields } from "./UnitFields";
 
-const CONSENT_MESSAGE =
-  "Consent is missing, so these results can’t be published. Ask a guardian to agree in the app, " +
-  "or have an admin record a signed paper consent under Students.";
-
 /** All the fields of one student's entry. */
 export function EntryFields(props: EntryFormProps) {
   const { form, sheet, student, shared } = props;
@@ -28,7 +25,11 @@ export function EntryFields(props: EntryFormProps) {
   return (
     <>
       {!student.is_recording_allowed && (
-        <Banner tone="error" icon="shield-alert-outline" message={CONSENT_MESSAGE} />
+        <Banner
+          tone="error"
+          icon="shield-alert-outline"
+          message={t`Consent is missing, so these results can’t be published. Ask a guardian to agree in the app, or have an admin record a signed paper consent under Students.`}
+        />
       )}
       <ShiftGuard>
         {fields.map((field, index) => (
@@ -49,46 +50,50 @@ export function EntryFields(props: EntryFormProps) {
         <GradeTextField
           control={control}
           name="comment"
-          label="Comment"
-          placeholder="What should the family know?"
+          label={t`Comment`}
+          placeholder={t`What should the family know?`}
           phrases={sheet.recent_phrases.comment}
           sharedValue={shared.comment}
-          hint={student.last_comment === null ? undefined : `Last time: “${student.last_comment}”`}
+          hint={
+            student.last_comment === null
+              ? undefined
+              : t`Last time: “${{ comment: student.last_comment }}”`
+          }
         />
         <AttitudeField
           control={control}
           name="attitude"
-          label="Attitude"
+          label={t`Attitude`}
           sharedValue={shared.attitude}
         />
         <GradeTextField
           control={control}
           name="strengths"
-          label="Strengths"
-          placeholder="What went well?"
+          label={t`Strengths`}
+          placeholder={t`What went well?`}
           phrases={sheet.recent_phrases.strengths}
           isCompact
         />
         <GradeTextField
           control={control}
           name="improvements"
-          label="To improve"
-          placeholder="What needs practice?"
+          label={t`To improve`}
+          placeholder={t`What needs practice?`}
           phrases={sheet.recent_phrases.improvements}
           isCompact
         />
         <GradeTextField
           control={control}
           name="homework"
-          label="Homework"
-          placeholder="What is due before the next class?"
+          label={t`Homework`}
+          placeholder={t`What is due before the next class?`}
           sharedValue={shared.homework}
           isCompact
         />
       </Card>
       {nextUnit && (
         <Button
-          label={fields.length === 0 ? "Add a unit" : "Add another unit"}
+          label={fields.length === 0 ? t`Add a unit` : t`Add another unit`}
           icon="plus"
           variant="secondary"
           isCompact

@@ -1,6 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
-import { UNIT_STATUS_APPEARANCES } from "@/components/learning/unitStatusAppearances";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Stars } from "@/components/ui/Stars";
@@ -9,7 +9,7 @@ import { buildUnitValues } from "@/drafts/unitValues";
 import type { GradeEntry, UnitGrades, UnitLabel } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatNumber, joinDetails } from "@/utils/text";
-import { findUnitLabel } from "@/utils/units";
+import { findUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 import { summarizeUnitResults } from "../gradingText";
 
@@ -35,23 +35,25 @@ export function EntrySummary({ entry, units }: EntrySummaryProps) {
       {(minutes !== null || xp !== null || attitude !== null) && (
         <Row wraps>
           {minutes !== null && (
-            <Pill tone="neutral" icon="clock-outline" label={`${minutes} min`} />
+            <Pill tone="neutral" icon="clock-outline" label={t`${minutes} min`} />
           )}
           {xp !== null && (
-            <Pill tone="neutral" icon="lightning-bolt" label={`${formatNumber(xp)} XP`} />
+            <Pill tone="neutral" icon="lightning-bolt" label={t`${{ xp: formatNumber(xp) }} XP`} />
           )}
-          {attitude !== null && <Stars label="Attitude" rating={attitude} />}
+          {attitude !== null && <Stars label={t`Attitude`} rating={attitude} />}
         </Row>
       )}
       {feedback && (
         <>
           <Text>{feedback.comment}</Text>
-          <FeedbackLine label="Strengths" text={feedback.strengths} />
-          <FeedbackLine label="To improve" text={feedback.improvements} />
+          <FeedbackLine label={t`Strengths`} text={feedback.strengths} />
+          <FeedbackLine label={t`To improve`} text={feedback.improvements} />
         </>
       )}
-      <FeedbackLine label="Homework" text={entry.homework ?? ""} />
-      {entry.done_homework_ids.length > 0 && <FeedbackLine label="Last homework" text="Done" />}
+      <FeedbackLine label={t`Homework`} text={entry.homework ?? ""} />
+      {entry.done_homework_ids.length > 0 && (
+        <FeedbackLine label={t`Last homework`} text={t`Done`} />
+      )}
     </View>
   );
 }
@@ -69,7 +71,7 @@ function FeedbackLine({ label, text }: { label: string; text: string }) {
 
 function describeUnit(unit: UnitGrades): string {
   return joinDetails(
-    unit.status && UNIT_STATUS_APPEARANCES[unit.status].label,
+    unit.status && getUnitStatusLabel(unit.status),
     summarizeUnitResults(buildUnitValues(unit)),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
@@ -23,6 +24,7 @@ interface ProblemFieldsProps {
 export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemFieldsProps) {
   const { control } = form;
   const path = `units.${unitIndex}.problems.${index}` as const;
+  const problemNumber = index + 1;
   const attemptsRef = useRef<TextInput>(null);
   const correctRef = useRef<TextInput>(null);
   const formState = useFormState({ control });
@@ -48,12 +50,12 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
 
   return (
     <>
-      <RemovableField removeLabel={`Remove problem ${index + 1}`} onRemove={onRemove}>
+      <RemovableField removeLabel={t`Remove problem ${problemNumber}`} onRemove={onRemove}>
         <TextField
           control={control}
           name={`${path}.title`}
-          label={`Problem ${index + 1}`}
-          placeholder="Title"
+          label={t`Problem ${problemNumber}`}
+          placeholder={t`Title`}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => attemptsRef.current?.focus()}
@@ -62,28 +64,31 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
       <Field errorMessage={countError?.message} style={styles.countsField}>
         <Row wraps style={styles.counts}>
           <TickButton
-            label="Solved"
+            label={t({ message: "Solved", context: "status of a problem" })}
             isTicked={parseCount(correct ?? "") > 0}
             hasBox
             style={styles.tick}
             onPress={toggleProblem}
           />
-          <Field label="Attempts" style={styles.count}>
+          <Field label={t`Attempts`} style={styles.count}>
             <NumberInput
               control={control}
               name={`${path}.attempts`}
-              aria-label="Attempts"
+              aria-label={t`Attempts`}
               returnKeyType="next"
               onInputRef={(input) => (attemptsRef.current = input)}
               onChangeText={revalidateCounts}
               onSubmitEditing={() => correctRef.current?.focus()}
             />
           </Field>
-          <Field label="Correct" style={styles.count}>
+          <Field
+            label={t({ message: "Correct", context: "number of correct attempts" })}
+            style={styles.count}
+          >
             <NumberInput
               control={control}
               name={`${path}.correct`}
-              aria-label="Correct"
+              aria-label={t({ message: "Correct", context: "number of correct attempts" })}
               onInputRef={(input) => (correctRef.current = input)}
               onChangeText={revalidateCounts}
             />

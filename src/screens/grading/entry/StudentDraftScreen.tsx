@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
@@ -53,11 +54,11 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
   function confirmExclusion(excludedRow: DraftRow) {
     const { name, entry } = excludedRow.student;
     requestConfirmation({
-      title: `Leave out ${name}?`,
+      title: t`Leave out ${name}?`,
       message: entry
-        ? "When you publish, this day’s results and feedback are deleted, for the family too."
-        : "The family gets nothing for this day, unless you add the student again.",
-      confirmLabel: "Leave out",
+        ? t`When you publish, this day’s results and feedback are deleted, for the family too.`
+        : t`The family gets nothing for this day, unless you add the student again.`,
+      confirmLabel: t`Leave out`,
       isDestructive: entry !== null,
       onConfirm() {
         saveDraft(sheetDraft, setRowsIncluded(sheetDraft.draft, [excludedRow], false));
@@ -69,26 +70,31 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
   const footer = (
     <Row>
       {previousRow && (
-        <Button label="Previous" variant="secondary" onPress={() => openRowOrGoBack(previousRow)} />
+        <Button
+          label={t`Previous`}
+          variant="secondary"
+          onPress={() => openRowOrGoBack(previousRow)}
+        />
       )}
       <Button
-        label={nextRow ? `Next: ${nextRow.student.name}` : "Done"}
+        label={nextRow ? t`Next: ${{ studentName: nextRow.student.name }}` : t`Done`}
         style={styles.nextButton}
         onPress={() => openRowOrGoBack(nextRow)}
       />
     </Row>
   );
+  const positionLabel = t`${{ position: index + 1 }} of ${{ studentCount: pagedRows.length }}`;
   const unitLabel = findUnitLabel(sheet.units, row.values.units[0]?.unit_id);
   return (
     <Screen
       title={row.student.name}
-      overline={joinDetails(unitLabel, `${index + 1} of ${pagedRows.length}`)}
+      overline={joinDetails(unitLabel, positionLabel)}
       footer={footer}
     >
       <ScrollBody key={studentId}>
         <StudentDraftForm sheetDraft={sheetDraft} row={row} fieldErrors={fieldErrors} />
         <Button
-          label="Leave out of this day"
+          label={t`Leave out of this day`}
           variant="text"
           isCompact
           onPress={() => confirmExclusion(row)}

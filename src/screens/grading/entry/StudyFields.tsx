@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -12,8 +13,8 @@ export function StudyFields({ form: { control }, shared }: EntryFormProps) {
       <GradeTextField
         control={control}
         name="minutes"
-        label="Minutes"
-        placeholder="0–600"
+        label={t({ message: "Minutes", context: "study time" })}
+        placeholder={t`0–600`}
         sharedValue={shared.minutes}
         isNumeric
         style={styles.field}
@@ -21,8 +22,8 @@ export function StudyFields({ form: { control }, shared }: EntryFormProps) {
       <GradeTextField
         control={control}
         name="xp"
-        label="XP"
-        placeholder="Automatic"
+        label={t`XP`}
+        placeholder={t`Automatic`}
         isNumeric
         style={styles.field}
       />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { Divider } from "react-native-paper";
 
@@ -15,13 +16,13 @@ import {
   isUnitPublished,
 } from "@/drafts/unitValues";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { findUnitLabel, formatUnitLabel, UNIT_STATUS_LABELS } from "@/utils/units";
+import { findUnitLabel, formatUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 import { ProblemAdder } from "../fields/ProblemAdder";
 import { RemovableField } from "../fields/RemovableField";
 import { StatusPicker } from "../fields/StatusPicker";
 import { getPublishedStatus } from "../gradingText";
-import { askToMoveResults } from "../unitChangeDialog";
+import { confirmUnitChange } from "../unitChangeDialog";
 import type { EntryFormProps } from "./entryForm";
 import { ProblemFields } from "./ProblemFields";
 
@@ -52,7 +53,7 @@ export function UnitFields({
     return null;
   }
   const unitId = unit.unit_id;
-  const label = findUnitLabel(sheet.units, unitId) ?? "this unit";
+  const unitLabel = findUnitLabel(sheet.units, unitId);
   const results = index === 0 ? applySharedStatus(unit, shared) : unit;
   const isStudied = index === 0 && minutes !== "";
   const isPublished = isUnitPublished(student, unitId);
@@ -64,7 +65,7 @@ export function UnitFields({
     .map((item) => ({
       value: item.id,
       label: formatUnitLabel(item),
-      description: UNIT_STATUS_LABELS[getPublishedStatus(student, item.id)],
+      description: getUnitStatusLabel(getPublishedStatus(student, item.id)),
     }));
 
   function selectUnit(newUnitId: string | null) {
@@ -72,7 +73,7 @@ export function UnitFields({
       return;
     }
     if (isPublished) {
-      askToMoveResults(findUnitLabel(sheet.units, newUnitId), (movesResults) =>
+      confirmUnitChange(findUnitLabel(sheet.units, newUnitId), (movesResults) =>
         changeUnit(newUnitId, movesResults),
       );
     } else {
@@ -107,9 +108,9 @@ export function UnitFields({
 
   function confirmRemoval() {
     requestConfirmation({
-      title: `Remove ${label}?`,
-      message: "Its status, score and problems for this day are removed when you publish.",
-      confirmLabel: "Remove",
+      title: unitLabel ? t`Remove ${unitLabel}?` : t`Remove this unit?`,
+      message: t`Its status, score and problems for this day are removed when you publish.`,
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm: onRemove,
     });
@@ -118,13 +119,13 @@ export function UnitFields({
   return (
     <Card>
       <RemovableField
-        removeLabel={`Remove ${label}`}
+        removeLabel={unitLabel ? t`Remove ${unitLabel}` : t`Remove this unit`}
         onRemove={isPublished || usedUnitIds.length > 1 ? confirmRemoval : undefined}
       >
         <SelectField
           control={control}
           name={`${path}.unit_id`}
-          label="Unit"
+          label={t`Unit`}
           options={options}
           onChange={selectUnit}
         />
@@ -136,8 +137,8 @@ export function UnitFields({
       <TextField
         control={control}
         name={`${path}.score`}
-        label="Score"
-        placeholder="0–100"
+        label={t`Score`}
+        placeholder={t`0–100`}
         inputMode="numeric"
       />
       <Divider bold />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { Field, type FormFieldProps } from "@/components/forms/Field";
@@ -13,7 +14,7 @@ export function AttitudeField<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output> & { sharedValue?: string }) {
   const { field } = useController({ control, name });
   return (
-    <Field hint="An attitude needs a comment." {...fieldProps}>
+    <Field hint={t`An attitude needs a comment.`} {...fieldProps}>
       <AttitudePicker
         label={fieldProps.label}
         value={field.value ?? sharedValue}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
@@ -20,7 +21,7 @@ export function AttitudePicker({ label, value, onChange }: AttitudePickerProps) 
         <Chip
           key={attitude}
           label={attitude}
-          aria-label={`${label}: ${attitude} of 5`}
+          aria-label={t`${label}: ${{ rating: attitude }} of 5`}
           isSelected={attitude === value}
           style={styles.chip}
           onPress={() => onChange(attitude === value ? "" : attitude)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -20,7 +21,7 @@ export function ProblemAdder({ unitId, problems, onAdd }: ProblemAdderProps) {
   if (problems.length >= MAX_PROBLEM_COUNT) {
     return (
       <Text variant="caption" color="textSecondary">
-        A unit takes up to {MAX_PROBLEM_COUNT} problems a day.
+        {t`A unit takes up to ${{ maxCount: MAX_PROBLEM_COUNT }} problems a day.`}
       </Text>
     );
   }
@@ -31,7 +32,7 @@ export function ProblemAdder({ unitId, problems, onAdd }: ProblemAdderProps) {
         onSelect={onAdd}
       />
       <Button
-        label="Add a problem"
+        label={t`Add a problem`}
         icon="plus"
         variant="text"
         isCompact

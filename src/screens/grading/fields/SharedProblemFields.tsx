@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type Control, useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -30,28 +31,29 @@ export function SharedProblemFields({ control, sheetDraft }: SharedProblemFields
   const unitOptions = listClassUnitOptions(sheetDraft);
   return (
     <Card>
-      <Text variant="heading">Problems</Text>
-      <Text variant="caption" color="textSecondary">
-        Each student on a problem’s unit gets a tick for it on the sheet.
-      </Text>
+      <Text variant="heading">{t`Problems`}</Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`Each student on a problem’s unit gets a tick for it on the sheet.`}</Text>
       <ShiftGuard>
         {fields.map((field, index) => (
           <RemovableField
             key={field.id}
-            removeLabel={`Remove problem ${index + 1}`}
+            removeLabel={t`Remove problem ${{ problemNumber: index + 1 }}`}
             onRemove={() => remove(index)}
           >
             <TextField
               control={control}
               name={`problems.${index}.title`}
-              label={`Problem ${index + 1}`}
-              placeholder="Title"
+              label={t`Problem ${{ problemNumber: index + 1 }}`}
+              placeholder={t`Title`}
             />
             {problems[index]?.unit_id !== sharedUnitId && (
               <SelectField
                 control={control}
                 name={`problems.${index}.unit_id`}
-                label={`Unit of problem ${index + 1}`}
+                label={t`Unit of problem ${{ problemNumber: index + 1 }}`}
                 options={unitOptions}
                 style={styles.unitField}
               />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -21,8 +22,8 @@ export function SharedValueButton({
   }
   return (
     <Button
-      label="Same as everyone"
-      aria-label={`Same as everyone: ${label}`}
+      label={t`Same as everyone`}
+      aria-label={t`Same as everyone: ${label}`}
       icon="undo"
       variant="text"
       isCompact

@@ -1,10 +1,11 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
-import { UNIT_STATUS_APPEARANCES } from "@/components/learning/unitStatusAppearances";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import type { UnitStatus } from "@/drafts/schemas";
 import { UNIT_STATUSES } from "@/drafts/unitValues";
+import { getUnitStatusLabel } from "@/utils/units";
 
 interface StatusPickerProps {
   value: UnitStatus;
@@ -13,11 +14,11 @@ interface StatusPickerProps {
 
 export function StatusPicker({ value, onChange }: StatusPickerProps) {
   return (
-    <Row wraps role="radiogroup" aria-label="Unit status">
+    <Row wraps role="radiogroup" aria-label={t`Unit status`}>
       {UNIT_STATUSES.map((status) => (
         <Chip
           key={status}
-          label={UNIT_STATUS_APPEARANCES[status].label}
+          label={getUnitStatusLabel(status)}
           isSelected={status === value}
           style={styles.chip}
           onPress={() => onChange(status)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Pill } from "@/components/ui/Pill";
@@ -25,7 +26,7 @@ export function SuggestionChips({ suggestions, onSelect }: SuggestionChipsProps)
       {suggestions.map((suggestion) => (
         <Touchable
           key={suggestion}
-          aria-label={`Add ${suggestion}`}
+          aria-label={t`Add ${suggestion}`}
           style={styles.chip}
           onPress={() => onSelect(suggestion)}
         >

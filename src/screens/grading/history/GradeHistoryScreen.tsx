@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -38,11 +39,14 @@ export function GradeHistoryScreen({ route }: StackScreenProps<"GradeHistory">) 
   const subject = isStudentHistory ? firstEntry?.student_name : firstEntry?.class_name;
 
   return (
-    <Screen title="History" overline={subject ?? "Grading"}>
+    <Screen
+      title={t({ message: "History", context: "published grades" })}
+      overline={subject ?? t`Grading`}
+    >
       <QueryList
         query={query}
-        newItemLabel="New results"
-        errorTitle="We couldn’t load the history"
+        newItemLabel={t`New results`}
+        errorTitle={t`We couldn’t load the history`}
         skeleton={skeleton}
         layout="cards"
         items={items}
@@ -55,11 +59,11 @@ export function GradeHistoryScreen({ route }: StackScreenProps<"GradeHistory">) 
         emptyState={
           <EmptyState
             icon="history"
-            title="Nothing published yet"
-            message="Published results and feedback appear here, where you can edit or delete them."
+            title={t`Nothing published yet`}
+            message={t`Published results and feedback appear here, where you can edit or delete them.`}
             action={
               <Button
-                label="Open Grading"
+                label={t`Open Grading`}
                 onPress={() => popToScreen("Tabs", { screen: "Grading" })}
               />
             }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -24,7 +25,8 @@ interface HistoryEntryCardProps {
 export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
   const navigation = useNavigation();
   const deleteEntry = useDeleteGradeEntry();
-  const entryName = `${entry.student_name}’s entry of ${formatDay(entry.date)}`;
+  const name = entry.student_name;
+  const day = formatDay(entry.date);
 
   function openEditor() {
     const { class_id, date, student_id } = entry;
@@ -33,9 +35,9 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
 
   function confirmDeletion() {
     requestConfirmation({
-      title: "Delete this entry?",
-      message: `${entryName} is removed with its results and feedback, for the family too.`,
-      confirmLabel: "Delete",
+      title: t`Delete this entry?`,
+      message: t`${name}’s entry of ${day} is removed with its results and feedback, for the family too.`,
+      confirmLabel: t`Delete`,
       isDestructive: true,
       onConfirm: () => deleteEntry.mutate(entry),
     });
@@ -44,11 +46,11 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={entry.student_name} />}
-        title={entry.student_name}
+        leading={<Avatar name={name} />}
+        title={name}
         description={joinDetails(
           showsClass && entry.class_name,
-          entry.updated_by_name && `By ${entry.updated_by_name}`,
+          entry.updated_by_name && t`By ${{ authorName: entry.updated_by_name }}`,
         )}
         badge={
           entry.feedback && (
@@ -59,8 +61,8 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
       <EntrySummary entry={entry} units={entry.graded_units} />
       <Row style={styles.actions}>
         <Button
-          label="Edit"
-          aria-label={`Edit ${entryName}`}
+          label={t`Edit`}
+          aria-label={t`Edit ${name}’s entry of ${day}`}
           icon="pencil-outline"
           variant="secondary"
           isCompact
@@ -69,8 +71,8 @@ export function HistoryEntryCard({ entry, showsClass }: HistoryEntryCardProps) {
           onPress={openEditor}
         />
         <Button
-          label="Delete"
-          aria-label={`Delete ${entryName}`}
+          label={t`Delete`}
+          aria-label={t`Delete ${name}’s entry of ${day}`}
           variant="secondary"
           isCompact
           requiresConnection

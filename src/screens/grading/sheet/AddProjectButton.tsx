@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -11,7 +12,7 @@ export function AddProjectButton({ row: { student, results } }: Pick<RowProps, "
   return (
     <IconButton
       icon="camera-plus-outline"
-      aria-label={`Add a project for ${student.name}`}
+      aria-label={t`Add a project for ${{ name: student.name }}`}
       requiresConnection
       style={{ borderRadius: radii.control, borderColor: colors.controlBorder }}
       onPress={() =>

@@ -1,3 +1,4 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -10,14 +11,13 @@ import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { type DraftRow, setRowsIncluded, type SheetDraft } from "@/drafts/draft";
 import { saveDraft } from "@/drafts/store";
-import { formatCount } from "@/utils/text";
 
 const ATTENDANCE_DESCRIPTIONS = {
-  present: "Attended",
-  late: "Attended",
-  absent: "Absent",
-  excused: "Excused",
-  unknown: "Not checked in",
+  present: msg`Attended`,
+  late: msg`Attended`,
+  absent: msg`Absent`,
+  excused: msg`Excused`,
+  unknown: msg`Not checked in`,
 };
 
 export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
@@ -36,21 +36,26 @@ export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
   }
 
   const addAllButton = (
-    <Button label="Add all" variant="text" isCompact onPress={() => includeRows(consentedRows)} />
+    <Button
+      label={t`Add all`}
+      variant="text"
+      isCompact
+      onPress={() => includeRows(consentedRows)}
+    />
   );
   return (
     <>
-      <SectionHeading title="Not included" action={consentedRows.length > 1 && addAllButton} />
+      <SectionHeading title={t`Not included`} action={consentedRows.length > 1 && addAllButton} />
       <ListCard>
         {listedRows.map((row) => (
           <ListRow
             key={row.id}
-            aria-label={`Add ${row.student.name}`}
+            aria-label={t`Add ${{ studentName: row.student.name }}`}
             leading={<Avatar name={row.student.name} />}
             title={row.student.name}
             description={describeExclusion(row)}
             badge={
-              !row.student.is_recording_allowed && <Pill label="Consent missing" tone="error" />
+              !row.student.is_recording_allowed && <Pill label={t`Consent missing`} tone="error" />
             }
             trailing={<Icon name="plus-circle-outline" color="accent" size={24} />}
             onPress={() => includeRows([row])}
@@ -59,7 +64,10 @@ export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
         {otherRows.length > 0 && !areOthersListed && (
           <ListRow
             leading={<IconTile icon="calendar-blank-outline" tone="neutral" />}
-            title={`${formatCount(otherRows.length, "student")} on other days`}
+            title={plural(
+              { studentCount: otherRows.length },
+              { one: "# student on other days", other: "# students on other days" },
+            )}
             trailing={<Icon name="chevron-down" color="textSecondary" size={22} />}
             onPress={() => setAreOthersListed(true)}
           />
@@ -71,13 +79,13 @@ export function ExcludedStudents({ sheetDraft }: { sheetDraft: SheetDraft }) {
 
 function describeExclusion({ student, hasChanges }: DraftRow): string {
   if (hasChanges) {
-    return student.entry ? "Results are deleted when you publish" : "Left out";
+    return student.entry ? t`Results are deleted when you publish` : t`Left out`;
   }
   if (student.is_left_out) {
-    return "Left out";
+    return t`Left out`;
   }
   if (!student.is_on_roster) {
-    return "Not expected on this day";
+    return t`Not expected on this day`;
   }
-  return ATTENDANCE_DESCRIPTIONS[student.attendance_status ?? "unknown"];
+  return t(ATTENDANCE_DESCRIPTIONS[student.attendance_status ?? "unknown"]);
 }

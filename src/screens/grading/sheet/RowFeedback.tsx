@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -20,14 +21,15 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [commentHeight, setCommentHeight] = useState(0);
   const { student, values, results } = row;
-  const attitudeLabel = `Attitude of ${student.name}`;
+  const { name } = student;
+  const { attitude } = results;
 
   function setComment(text: string) {
     saveDraft(sheetDraft, setOwnValues(sheetDraft, row, { comment: text === "" ? null : text }));
   }
 
-  function setAttitude(attitude: string) {
-    saveDraft(sheetDraft, setOwnValues(sheetDraft, row, { attitude }));
+  function setAttitude(newAttitude: string) {
+    saveDraft(sheetDraft, setOwnValues(sheetDraft, row, { attitude: newAttitude }));
     setIsPickerOpen(false);
   }
 
@@ -44,8 +46,8 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
             <Text variant="caption">{results.comment}</Text>
           </View>
           <Input
-            aria-label={`Comment for ${student.name}`}
-            placeholder={results.comment || "Add a comment"}
+            aria-label={t`Comment for ${name}`}
+            placeholder={results.comment || t`Add a comment`}
             multiline
             style={[styles.input, { minHeight: Math.max(sizes.touchTarget, commentHeight) }]}
             value={values.comment ?? ""}
@@ -53,18 +55,18 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
           />
         </View>
         <Touchable
-          aria-label={`${attitudeLabel}: ${results.attitude || "none"}`}
+          aria-label={attitude ? t`Attitude of ${name}: ${attitude}` : t`Attitude of ${name}: none`}
           aria-expanded={isPickerOpen}
           style={[styles.attitude, { borderColor: colors.controlBorder }]}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
         >
-          <Icon name={results.attitude ? "star" : "star-outline"} color="progress" size={18} />
-          <Text variant="captionBold">{results.attitude || "–"}</Text>
+          <Icon name={attitude ? "star" : "star-outline"} color="progress" size={18} />
+          <Text variant="captionBold">{attitude || "–"}</Text>
         </Touchable>
         <AddProjectButton row={row} />
       </Row>
       {isPickerOpen && (
-        <AttitudePicker label={attitudeLabel} value={results.attitude} onChange={setAttitude} />
+        <AttitudePicker label={t`Attitude of ${name}`} value={attitude} onChange={setAttitude} />
       )}
     </>
   );

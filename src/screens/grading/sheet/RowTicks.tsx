@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { LinkedText } from "@/components/ui/LinkedText";
@@ -21,10 +22,12 @@ export function FinishUnitTick({ sheetDraft, row }: RowProps) {
   }
   const isFinished = getMainUnitStatus(row) === "completed";
   if (isFinished && row.student.prior_statuses[unit.unit_id] === "completed") {
-    return <Pill label="Finished earlier" tone="success" />;
+    return <Pill label={t`Finished earlier`} tone="success" />;
   }
   const unfinishedStatus = sheetDraft.shared.values.status === "completed" ? "in_progress" : null;
-  const label = isFinished ? "Finished" : "Finish unit";
+  const label = isFinished
+    ? t({ message: "Finished", context: "status of a unit" })
+    : t`Finish unit`;
 
   function setStatus(status: UnitStatus | null) {
     saveDraft(
@@ -61,7 +64,7 @@ export function ProblemTicks({ sheetDraft, row }: RowProps) {
         <TickButton
           key={index}
           label={describeProblem(problem)}
-          aria-label={`${describeProblem(problem)}: solved by ${row.student.name}`}
+          aria-label={t`${{ problem: describeProblem(problem) }}: solved by ${{ name: row.student.name }}`}
           isTicked={parseCount(problem.correct) > 0}
           hasBox
           onPress={() => toggleProblem(problem)}
@@ -83,10 +86,13 @@ export function HomeworkTicks({ sheetDraft, row }: RowProps) {
 
   return row.student.previous_homework.map(({ id, text }) => (
     <Row key={id}>
-      <LinkedText variant="caption" style={styles.homework}>{`Homework due: ${text}`}</LinkedText>
+      <LinkedText
+        variant="caption"
+        style={styles.homework}
+      >{t`Homework due: ${{ homework: text }}`}</LinkedText>
       <TickButton
-        label="Done"
-        aria-label={`Done: homework of ${row.student.name}`}
+        label={t`Done`}
+        aria-label={t`Done: homework of ${{ name: row.student.name }}`}
         isTicked={doneIds.includes(id)}
         hasBox
         onPress={() => toggleHomework(id)}
@@ -97,8 +103,10 @@ export function HomeworkTicks({ sheetDraft, row }: RowProps) {
 
 /** Adds the counts where the tick alone does not state them. */
 function describeProblem({ title, attempts, correct }: ProblemValues): string {
-  const hasOwnCounts = parseCount(attempts) > 1 || parseCount(attempts) > parseCount(correct);
-  return joinDetails(title, hasOwnCounts && `${parseCount(correct)} of ${attempts}`);
+  const attemptCount = parseCount(attempts);
+  const correctCount = parseCount(correct);
+  const hasOwnCounts = attemptCount > 1 || attemptCount > correctCount;
+  return joinDetails(title, hasOwnCounts && t`${correctCount} of ${attemptCount}`);
 }
 
 const styles = StyleSheet.create({

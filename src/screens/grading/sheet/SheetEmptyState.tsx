@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/states/EmptyState";
@@ -18,20 +19,20 @@ export function SheetEmptyState({ sheet, hasStudents }: SheetEmptyStateProps) {
     return (
       <EmptyState
         icon="account-plus-outline"
-        title="Nobody to grade yet"
-        message="Add a student from the list below to record results for this day."
+        title={t`Nobody to grade yet`}
+        message={t`Add a student from the list below to record results for this day.`}
       />
     );
   }
   return (
     <EmptyState
       icon="account-group-outline"
-      title="No students in this class"
-      message="Students appear here once an admin has enrolled them."
+      title={t`No students in this class`}
+      message={t`Students appear here once an admin has enrolled them.`}
       action={
         isAdmin && (
           <Button
-            label="Enrol students"
+            label={t`Enrol students`}
             onPress={() => navigation.navigate("EnrollStudents", { courseClass })}
           />
         )

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +20,6 @@ import {
 import { useToday } from "@/hooks/academyTime";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 import { formatRelativeDay } from "@/utils/dates";
-import { formatCount } from "@/utils/text";
 
 import { summarizeSharedValues } from "../gradingText";
 
@@ -32,7 +32,7 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   const summary = summarizeSharedValues(shared.values, sheet);
   const scoresButton = (
     <Button
-      label="Enter scores"
+      label={t`Enter scores`}
       icon="dialpad"
       variant="text"
       isCompact
@@ -46,17 +46,15 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
         <Banner
           tone="info"
           icon="information-outline"
-          message="Scores and problems need a unit. An admin can add units to this course under Admin."
+          message={t`Scores and problems need a unit. An admin can add units to this course under Admin.`}
         />
       )}
       <Touchable onPress={() => navigation.navigate("GradingSharedValues", getSheetKey(sheet))}>
         <HeroSurface style={styles.hero}>
           <View style={styles.text}>
-            <Text variant="overline" color="onHeroAccent">
-              For everyone
-            </Text>
+            <Text variant="overline" color="onHeroAccent">{t`For everyone`}</Text>
             <Text variant="bodyBold" color="onHero">
-              {summary || "Set minutes and a comment once"}
+              {summary || t`Set minutes and a comment once`}
             </Text>
           </View>
           <Icon name="pencil-outline" color="onHeroAccent" size={22} />
@@ -64,7 +62,10 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
       </Touchable>
       <NotCheckedInBanner sheetDraft={sheetDraft} />
       <SectionHeading
-        title={formatCount(includedRows.length, "student")}
+        title={plural(
+          { studentCount: includedRows.length },
+          { one: "# student", other: "# students" },
+        )}
         action={sheet.units.length > 0 && scoresButton}
       />
     </>
@@ -86,8 +87,14 @@ function NotCheckedInBanner({ sheetDraft }: { sheetDraft: SheetDraft }) {
     <Banner
       tone="info"
       icon="account-clock-outline"
-      message={`${formatCount(rows.length, "student is", "students are")} not checked in, so not included.`}
-      action={{ label: "Include", onPress: includeRows }}
+      message={plural(
+        { studentCount: rows.length },
+        {
+          one: "# student is not checked in, so not included.",
+          other: "# students are not checked in, so not included.",
+        },
+      )}
+      action={{ label: t`Include`, onPress: includeRows }}
     />
   );
 }
@@ -100,8 +107,8 @@ function OtherDraftBanners({ sheet }: { sheet: GradingSheet }) {
       key={draft.publishId}
       tone="info"
       icon="file-document-edit-outline"
-      message={`Unpublished draft: ${draft.className} · ${formatRelativeDay(draft.date, today)}`}
-      action={{ label: "Open", onPress: () => selectSheet(draft) }}
+      message={t`Unpublished draft: ${{ className: draft.className }} · ${{ day: formatRelativeDay(draft.date, today) }}`}
+      action={{ label: t`Open`, onPress: () => selectSheet(draft) }}
     />
   ));
 }

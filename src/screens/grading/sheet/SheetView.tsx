@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -41,13 +42,13 @@ export function SheetView({ query, sheet, leading }: SheetViewProps) {
 
   return (
     <Screen
-      title="Grading"
+      title={t`Grading`}
       overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
       leading={leading}
       trailing={
         <IconButton
           icon="history"
-          aria-label="History"
+          aria-label={t({ message: "History", context: "published grades" })}
           onPress={() => navigation.navigate("GradeHistory", { classId })}
         />
       }
@@ -59,7 +60,7 @@ export function SheetView({ query, sheet, leading }: SheetViewProps) {
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load your class"
+        errorTitle={t`We couldn’t load your class`}
         layout="rows"
         hasInputs
         items={includedRows}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -42,7 +43,7 @@ export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => v
       </Row>
       {student.last_comment !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          Last time: “{student.last_comment}”
+          {t`Last time: “${{ comment: student.last_comment }}”`}
         </Text>
       )}
       <HomeworkTicks {...rowProps} />
@@ -63,19 +64,19 @@ function getRowState({ student, results, conflicts, hasChanges }: DraftRow): {
   tone: Tone;
 } {
   const warning = [
-    conflicts.length > 0 && "Also changed by a colleague",
+    conflicts.length > 0 && t`Also changed by a colleague`,
     ...Object.values(findDraftErrors(results)),
-    !student.is_recording_allowed && "Consent missing",
+    !student.is_recording_allowed && t`Consent missing`,
   ].find(Boolean);
   if (warning) {
     return { label: warning, tone: "error" };
   }
   if (student.entry === null) {
-    return { label: "Not published", tone: "neutral" };
+    return { label: t`Not published`, tone: "neutral" };
   }
   return hasChanges
-    ? { label: "Changes not published", tone: "warning" }
-    : { label: "Published", tone: "success" };
+    ? { label: t`Changes not published`, tone: "warning" }
+    : { label: t`Published`, tone: "success" };
 }
 
 const styles = StyleSheet.create({
