@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -13,7 +15,7 @@ export function ArchivedUnitList({ course }: { course: Course }) {
   }
   return (
     <>
-      <SectionHeading title="Archived units" />
+      <SectionHeading title={t`Archived units`} />
       <ListCard>
         {units.map((unit) => (
           <ListRow
@@ -22,8 +24,8 @@ export function ArchivedUnitList({ course }: { course: Course }) {
             titleColor="textSecondary"
             trailing={
               <Button
-                label="Restore"
-                aria-label={`Restore ${unit.title}`}
+                label={t`Restore`}
+                aria-label={t`Restore ${{ unitTitle: unit.title }}`}
                 variant="secondary"
                 isCompact
                 requiresConnection

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { CheckboxField } from "@/components/forms/CheckboxField";
@@ -6,6 +7,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { TRACKS } from "@/components/learning/tracks";
 import { Card } from "@/components/ui/Card";
+import type { Option } from "@/components/ui/Chip";
 import { useClientId } from "@/hooks/clientId";
 import { useEditForm } from "@/hooks/editForm";
 import { useScreenExit } from "@/hooks/screenExit";
@@ -16,35 +18,40 @@ import { showSnackbar } from "@/state/snackbarStore";
 import type { MergeRules } from "@/utils/merge";
 import { createNameSchema } from "@/utils/schemas";
 
-const TRACK_OPTIONS = Object.entries(TRACKS).map(([value, { label }]) => ({ value, label }));
+function createCourseSchema() {
+  return z.object({
+    title: createNameSchema(t`Enter the course’s title.`),
+    track: z.custom<Course["track"]>(Boolean, t`Choose a track.`),
+    ordered: z.boolean(),
+  });
+}
 
-const courseSchema = z.object({
-  title: createNameSchema("Enter the course’s title."),
-  track: z.custom<Course["track"]>(Boolean, "Choose a track."),
-  ordered: z.boolean(),
-});
+type CourseValues = z.input<ReturnType<typeof createCourseSchema>>;
 
-type CourseValues = z.input<typeof courseSchema>;
-
-const MERGE_RULES: MergeRules<CourseValues> = {
-  title: { label: "Course title", formatValue: ({ title }) => title },
-  track: { label: "Track", formatValue: ({ track }) => TRACKS[track].label },
-  ordered: { label: "Number the units", formatValue: ({ ordered }) => (ordered ? "On" : "Off") },
-};
+function createMergeRules(): MergeRules<CourseValues> {
+  return {
+    title: { label: t`Course title`, formatValue: ({ title }) => title },
+    track: { label: t`Track`, formatValue: ({ track }) => t(TRACKS[track].label) },
+    ordered: {
+      label: t`Number the units`,
+      formatValue: ({ ordered }) => (ordered ? t`On` : t`Off`),
+    },
+  };
+}
 
 export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
   const { closeScreen, replaceScreen } = useScreenExit();
   const course = route.params?.course;
   const newCourseId = useClientId();
   const form = useEditForm({
-    schema: courseSchema,
+    schema: createCourseSchema(),
     defaultValues: course
       ? getCourseValues(course)
       : { title: "", track: undefined, ordered: true },
     record: course,
     fetchRecord: fetchCourse,
     getRecordValues: getCourseValues,
-    mergeRules: MERGE_RULES,
+    mergeRules: createMergeRules(),
     onSubmit: async (values, baseCourse) => {
       if (baseCourse) {
         await updateCourse(baseCourse.id, { ...values, base_version: baseCourse.version });
@@ -53,33 +60,38 @@ export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
         await createCourse({ id: newCourseId, ...values });
         replaceScreen("Course", { courseId: newCourseId });
       }
-      showSnackbar("Course saved");
+      showSnackbar(t`Course saved`);
     },
   });
 
   return (
     <FormScreen
-      overline="Courses"
-      title={course ? "Edit course" : "New course"}
+      overline={t`Courses`}
+      title={course ? t`Edit course` : t`New course`}
       form={form}
-      submitLabel="Save course"
+      submitLabel={t`Save course`}
     >
       <Card>
         <TextField
           control={form.control}
           name="title"
-          label="Course title"
-          hint="Parents see this title on Home."
+          label={t`Course title`}
+          hint={t`Parents see this title on Home.`}
           autoCapitalize="words"
         />
-        <ChoiceField control={form.control} name="track" label="Track" options={TRACK_OPTIONS} />
+        <ChoiceField
+          control={form.control}
+          name="track"
+          label={t`Track`}
+          options={listTrackOptions()}
+        />
       </Card>
       <Card>
         <CheckboxField
           control={form.control}
           name="ordered"
-          label="Number the units"
-          hint="Turn this off if students take the units in any order."
+          label={t`Number the units`}
+          hint={t`Turn this off if students take the units in any order.`}
         />
       </Card>
     </FormScreen>
@@ -88,4 +100,8 @@ export function CourseFormScreen({ route }: StackScreenProps<"CourseForm">) {
 
 function getCourseValues({ title, track, ordered }: Course): CourseValues {
   return { title, track, ordered };
+}
+
+function listTrackOptions(): Option<string>[] {
+  return Object.entries(TRACKS).map(([value, { label }]) => ({ value, label: t(label) }));
 }

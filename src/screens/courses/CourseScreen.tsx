@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +16,7 @@ import { useIsAdmin } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useArchiveCourse, useCourseQuery, useRestoreCourse } from "@/queries/courses";
 import type { Course } from "@/services/generated/api.schemas";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { ArchivedUnitList } from "./ArchivedUnitList";
 import { UnitList } from "./UnitList";
@@ -27,13 +28,13 @@ export function CourseScreen({ navigation, route }: StackScreenProps<"Course">) 
   const isEditable = isAdmin && course !== undefined && !course.archived;
   return (
     <Screen
-      overline="Course"
-      title={course?.title ?? "Units"}
+      overline={t`Course`}
+      title={course?.title ?? t`Units`}
       trailing={
         isEditable && (
           <IconButton
             icon="pencil-outline"
-            aria-label="Edit course"
+            aria-label={t`Edit course`}
             requiresConnection
             onPress={() => navigation.navigate("CourseForm", { course })}
           />
@@ -41,7 +42,7 @@ export function CourseScreen({ navigation, route }: StackScreenProps<"Course">) 
       }
       footer={isEditable && <AddUnitButtons course={course} />}
     >
-      <QueryBody query={query} errorTitle="We couldn’t load this course">
+      <QueryBody query={query} errorTitle={t`We couldn’t load this course`}>
         {(loadedCourse) => (
           <>
             <CourseSummaryCard course={loadedCourse} />
@@ -57,16 +58,20 @@ export function CourseScreen({ navigation, route }: StackScreenProps<"Course">) 
 
 function CourseSummaryCard({ course }: { course: Course }) {
   const track = TRACKS[course.track];
-  const units = course.units.filter((unit) => !unit.archived);
+  const trackName = t(track.label);
+  const unitCount = course.units.filter((unit) => !unit.archived).length;
   return (
     <HeroSurface>
       <Row>
         <View style={styles.summary}>
           <Text variant="overline" color="onHeroAccent">
-            {track.label} track
+            {t`${trackName} track`}
           </Text>
           <Text variant="title" color="onHero">
-            {joinDetails(formatCount(units.length, "unit"), course.archived && "Archived")}
+            {joinDetails(
+              plural(unitCount, { one: "# unit", other: "# units" }),
+              course.archived && t`Archived`,
+            )}
           </Text>
         </View>
         <Icon name={track.icon} color="action" size={36} />
@@ -80,14 +85,14 @@ function AddUnitButtons({ course }: { course: Course }) {
   return (
     <Row wraps>
       <Button
-        label="Paste a list"
+        label={t`Paste a list`}
         variant="secondary"
         requiresConnection
         style={styles.button}
         onPress={() => navigation.navigate("PasteUnits", { course })}
       />
       <Button
-        label="Add a unit"
+        label={t`Add a unit`}
         requiresConnection
         style={styles.button}
         onPress={() => navigation.navigate("UnitForm", { course })}
@@ -102,7 +107,7 @@ function CourseArchiveButton({ course }: { course: Course }) {
   return (
     <ArchiveButton
       noun="course"
-      warning="No new class can take it. Students keep their results, and you can restore it later."
+      warning={t`No new class can take it. Students keep their results, and you can restore it later.`}
       isArchived={course.archived}
       isLoading={archiveCourse.isPending || restoreCourse.isPending}
       onArchive={() => archiveCourse.mutate(course.id)}

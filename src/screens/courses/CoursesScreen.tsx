@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { TRACKS } from "@/components/learning/tracks";
@@ -9,19 +11,19 @@ import { Pill } from "@/components/ui/Pill";
 import { useIsAdmin } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
 import { useCoursesQuery } from "@/queries/courses";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 export function CoursesScreen({ navigation }: StackScreenProps<"Courses">) {
   const isAdmin = useIsAdmin();
   const query = useCoursesQuery();
   return (
     <Screen
-      overline="Admin"
-      title="Courses"
+      overline={t({ message: "Admin", context: "tab" })}
+      title={t`Courses`}
       footer={
         isAdmin && (
           <Button
-            label="Add a course"
+            label={t`Add a course`}
             icon="plus"
             requiresConnection
             onPress={() => navigation.navigate("CourseForm")}
@@ -31,7 +33,7 @@ export function CoursesScreen({ navigation }: StackScreenProps<"Courses">) {
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the courses"
+        errorTitle={t`We couldn’t load the courses`}
         items={query.data}
         layout="rows"
         renderItem={(course) => (
@@ -39,21 +41,21 @@ export function CoursesScreen({ navigation }: StackScreenProps<"Courses">) {
             leading={<IconTile icon={TRACKS[course.track].icon} />}
             title={course.title}
             description={joinDetails(
-              formatCount(course.unit_count, "unit"),
-              formatCount(course.class_count, "class", "classes"),
+              plural({ unitCount: course.unit_count }, { one: "# unit", other: "# units" }),
+              plural({ classCount: course.class_count }, { one: "# class", other: "# classes" }),
             )}
-            badge={course.archived && <Pill label="Archived" tone="neutral" />}
+            badge={course.archived && <Pill label={t`Archived`} tone="neutral" />}
             onPress={() => navigation.navigate("Course", { courseId: course.id })}
           />
         )}
         emptyState={
           <EmptyState
             icon="book-multiple-outline"
-            title="No courses yet"
+            title={t`No courses yet`}
             message={
               isAdmin
-                ? "Add a course, then the units that its students work through."
-                : "Courses appear here once an admin adds them."
+                ? t`Add a course, then the units that its students work through.`
+                : t`Courses appear here once an admin adds them.`
             }
           />
         }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
@@ -13,7 +14,6 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { createUnits } from "@/queries/courses";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatCount } from "@/utils/text";
 
 import { describeMaterial } from "./materialLinks";
 import { MAX_UNIT_COUNT, parsePastedUnits } from "./pastedUnits";
@@ -39,23 +39,31 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
       const { units } = parsePastedUnits(text);
       const newUnits = units.map((unit, index) => ({ id: getUnitId(index), ...unit }));
       await createUnits(course.id, newUnits);
-      showSnackbar(`${formatCount(units.length, "unit")} added`);
+      showSnackbar(
+        plural({ unitCount: units.length }, { one: "# unit added", other: "# units added" }),
+      );
       closeScreen();
     },
   });
   const { units } = parsePastedUnits(useWatch({ control: form.control, name: "text" }));
   const firstSeq = course.units.filter((unit) => !unit.archived).length + 1;
-  const submitLabel = units.length > 0 ? `Add ${formatCount(units.length, "unit")}` : "Add units";
 
   return (
-    <FormScreen overline={course.title} title="Paste a list" form={form} submitLabel={submitLabel}>
+    <FormScreen
+      overline={course.title}
+      title={t`Paste a list`}
+      form={form}
+      submitLabel={formatSubmitLabel(units.length)}
+    >
       <Card>
         <TextField
           control={form.control}
           name="text"
-          label="Unit titles"
-          hint="One per line. Numbers and bullets are removed, and a link becomes the unit’s material."
-          placeholder={"1. Printing\n2. Variables\n3. Loops https://example.com"}
+          label={t`Unit titles`}
+          hint={t`One per line. Numbers and bullets are removed, and a link becomes the unit’s material.`}
+          placeholder={[t`1. Printing`, t`2. Variables`, t`3. Loops https://example.com`].join(
+            "\n",
+          )}
           multiline
           autoFocus
           inputStyle={styles.input}
@@ -63,7 +71,7 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
       </Card>
       {units.length > 0 && (
         <>
-          <SectionHeading title="Preview" />
+          <SectionHeading title={t`Preview`} />
           <ListCard>
             {units.slice(0, MAX_UNIT_COUNT).map((unit, index) => (
               <ListRow
@@ -78,6 +86,12 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
       )}
     </FormScreen>
   );
+}
+
+function formatSubmitLabel(unitCount: number): string {
+  return unitCount === 0
+    ? t`Add units`
+    : plural(unitCount, { one: "Add # unit", other: "Add # units" });
 }
 
 const styles = StyleSheet.create({

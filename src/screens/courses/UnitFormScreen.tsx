@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -16,17 +17,21 @@ import { createNameSchema } from "@/utils/schemas";
 
 import { materialUrlSchema } from "./materialLinks";
 
-const unitSchema = z.object({
-  title: createNameSchema("Enter the unit’s title."),
-  material_url: materialUrlSchema,
-});
+function createUnitSchema() {
+  return z.object({
+    title: createNameSchema(t`Enter the unit’s title.`),
+    material_url: materialUrlSchema,
+  });
+}
 
-type UnitValues = z.input<typeof unitSchema>;
+type UnitValues = z.input<ReturnType<typeof createUnitSchema>>;
 
-const MERGE_RULES: MergeRules<UnitValues> = {
-  title: { label: "Unit title", formatValue: (values) => values.title },
-  material_url: { label: "Material link", formatValue: (values) => values.material_url },
-};
+function createMergeRules(): MergeRules<UnitValues> {
+  return {
+    title: { label: t`Unit title`, formatValue: (values) => values.title },
+    material_url: { label: t`Material link`, formatValue: (values) => values.material_url },
+  };
+}
 
 export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
   const { closeScreen } = useScreenExit();
@@ -34,19 +39,19 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
   const newUnitId = useClientId();
   const archiveUnit = useArchiveUnit(closeScreen);
   const form = useEditForm({
-    schema: unitSchema,
+    schema: createUnitSchema(),
     defaultValues: getUnitValues(unit),
     record: unit,
     fetchRecord: ({ id }) => fetchUnit(course, id),
     getRecordValues: getUnitValues,
-    mergeRules: MERGE_RULES,
+    mergeRules: createMergeRules(),
     onSubmit: async (values, baseUnit) => {
       if (baseUnit) {
         await updateUnit(baseUnit.id, { ...values, base_version: baseUnit.version });
       } else {
         await createUnits(course.id, [{ id: newUnitId, ...values }]);
       }
-      showSnackbar("Unit saved");
+      showSnackbar(t`Unit saved`);
       closeScreen();
     },
   });
@@ -54,15 +59,15 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
   return (
     <FormScreen
       overline={course.title}
-      title={unit ? "Edit unit" : "New unit"}
+      title={unit ? t`Edit unit` : t`New unit`}
       form={form}
-      submitLabel="Save unit"
+      submitLabel={t`Save unit`}
     >
       <Card>
         <TextField
           control={form.control}
           name="title"
-          label="Unit title"
+          label={t`Unit title`}
           autoFocus={!unit}
           returnKeyType="next"
           submitBehavior="submit"
@@ -71,8 +76,8 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
         <TextField
           control={form.control}
           name="material_url"
-          label="Material link"
-          hint="Optional. Parents get this link when their child needs practice on the unit."
+          label={t`Material link`}
+          hint={t`Optional. Parents get this link when their child needs practice on the unit.`}
           icon="link-variant"
           placeholder="https://"
           inputMode="url"
@@ -84,7 +89,7 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
       {unit && (
         <ArchiveButton
           noun="unit"
-          warning="It stops counting towards students’ progress. Its results are kept, and you can restore it later."
+          warning={t`It stops counting towards students’ progress. Its results are kept, and you can restore it later.`}
           isLoading={archiveUnit.isPending}
           onArchive={() => archiveUnit.mutate(unit.id)}
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/states/EmptyState";
@@ -24,18 +25,18 @@ export function UnitList({ course, isEditable }: UnitListProps) {
     return (
       <EmptyState
         icon="format-list-numbered"
-        title="No units yet"
+        title={t`No units yet`}
         message={
           isEditable
-            ? "Paste your syllabus as a list, or add units one at a time."
-            : "Units appear here once an admin adds them."
+            ? t`Paste your syllabus as a list, or add units one at a time.`
+            : t`Units appear here once an admin adds them.`
         }
       />
     );
   }
   const reorderButton = (
     <Button
-      label="Reorder"
+      label={t`Reorder`}
       icon="swap-vertical"
       variant="text"
       isCompact
@@ -45,7 +46,7 @@ export function UnitList({ course, isEditable }: UnitListProps) {
   );
   return (
     <>
-      <SectionHeading title="Units" action={isEditable && units.length > 1 && reorderButton} />
+      <SectionHeading title={t`Units`} action={isEditable && units.length > 1 && reorderButton} />
       <ListCard>
         {units.map((unit) => (
           <UnitRow key={unit.id} course={course} unit={unit} isEditable={isEditable} />
@@ -76,7 +77,7 @@ function UnitRow({ course, unit, isEditable }: UnitListProps & { unit: CourseUni
         materialUrl !== null && (
           <IconButton
             icon="open-in-new"
-            aria-label={`Open material for ${unit.title}`}
+            aria-label={t`Open material for ${{ unitTitle: unit.title }}`}
             variant="trailing"
             onPress={() => openLink(materialUrl)}
           />

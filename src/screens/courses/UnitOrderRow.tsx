@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -17,27 +18,24 @@ interface UnitOrderRowProps {
 }
 
 export function UnitOrderRow({ unit, isLast, onPress, onMove }: UnitOrderRowProps) {
+  const { title, seq } = unit;
   return (
     <Row style={styles.row}>
-      <Touchable
-        aria-label={`${unit.title}, position ${unit.seq}`}
-        style={styles.unit}
-        onPress={onPress}
-      >
-        <UnitNumber seq={unit.seq} />
-        <Text variant="bodyBold">{unit.title}</Text>
+      <Touchable aria-label={t`${title}, position ${seq}`} style={styles.unit} onPress={onPress}>
+        <UnitNumber seq={seq} />
+        <Text variant="bodyBold">{title}</Text>
       </Touchable>
       <IconButton
         icon="arrow-up"
-        aria-label={`Move ${unit.title} up`}
-        disabled={unit.seq === 1}
-        onPress={() => onMove(unit.seq - 1)}
+        aria-label={t`Move ${title} up`}
+        disabled={seq === 1}
+        onPress={() => onMove(seq - 1)}
       />
       <IconButton
         icon="arrow-down"
-        aria-label={`Move ${unit.title} down`}
+        aria-label={t`Move ${title} down`}
         disabled={isLast}
-        onPress={() => onMove(unit.seq + 1)}
+        onPress={() => onMove(seq + 1)}
       />
     </Row>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -38,12 +39,12 @@ export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
     fetchRecord: () => fetchCourse(course).then(getSavedOrder),
     getRecordValues: getOrderValues,
     mergeRules: {
-      unitIds: { label: "Order", formatValue: ({ unitIds }) => formatOrder(savedUnits, unitIds) },
+      unitIds: { label: t`Order`, formatValue: ({ unitIds }) => formatOrder(savedUnits, unitIds) },
     },
     onSubmit: async ({ unitIds }, baseOrder) => {
       const currentIds = sortUnits(baseOrder.units, unitIds).map((unit) => unit.id);
       await reorderUnits(course.id, { unit_ids: currentIds, base_version: baseOrder.version });
-      showSnackbar("Order saved");
+      showSnackbar(t`Order saved`);
       closeScreen();
     },
   });
@@ -59,20 +60,21 @@ export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
   return (
     <FormLayout
       overline={course.title}
-      title="Reorder units"
+      title={t`Reorder units`}
       form={form}
       hasOfflineBanner
-      submitLabel="Save order"
+      submitLabel={t`Save order`}
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the units"
+        errorTitle={t`We couldn’t load the units`}
         items={units}
         layout="rows"
         header={
-          <Text color="textSecondary" isCentered>
-            Use the arrows, or tap a unit to move it further.
-          </Text>
+          <Text
+            color="textSecondary"
+            isCentered
+          >{t`Use the arrows, or tap a unit to move it further.`}</Text>
         }
         renderItem={(unit) => (
           <UnitOrderRow
@@ -85,15 +87,15 @@ export function UnitOrderScreen({ route }: StackScreenProps<"UnitOrder">) {
         emptyState={
           <EmptyState
             icon="format-list-numbered"
-            title="No units to reorder"
-            message="Go back to the course to add units."
+            title={t`No units to reorder`}
+            message={t`Go back to the course to add units.`}
           />
         }
       />
       {movingUnit && (
         <Sheet
           overline={movingUnit.title}
-          title="Move to position"
+          title={t`Move to position`}
           onClose={() => setMovingUnit(null)}
         >
           <ListCard>

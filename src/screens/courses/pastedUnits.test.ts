@@ -20,6 +20,7 @@ test.each([
   ["Word bullets", "\uf0b7\tPrinting\n•\tLoops"],
   ["Markdown", "- [ ] Printing\n## Loops"],
   ["spreadsheet rows with a header", "No.\tTitle\tLink\n1\tPrinting\t\n2\tLoops\t"],
+  ["rows with a Korean header", "번호\t단원명\t링크\n1\tPrinting\t\n2\tLoops\t"],
 ])("%s give the same titles", (_format, text) => {
   expect(parseTitles(text)).toEqual(["Printing", "Loops"]);
 });

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { NewUnit } from "@/services/generated/api.schemas";
 import { MAX_NAME_LENGTH } from "@/utils/schemas";
 
@@ -24,7 +26,8 @@ const NUMBER_PREFIXES = [
 ];
 const BARE_NUMBER =
   /^(?:(?:unit|week|lesson|chapter|module)s? *(?:\d+[-–~])?)?\d+(?:\.\d+)*\.?\s+/i;
-const COLUMN_HEADER = /^(?:#|no\.?|week|units?|(?:unit )?title|topic|material|link|url)$/i;
+const COLUMN_HEADER =
+  /^(?:#|no\.?|week|units?|(?:unit )?title|topic|material|link|url|번호|주차|차시|단원명?|제목|주제|자료|링크)$/i;
 
 type UnitInput = Omit<NewUnit, "id">;
 
@@ -81,20 +84,20 @@ function isHeaderRow(line: ParsedLine): boolean {
 
 function findErrorMessage(lines: ParsedLine[]): string | undefined {
   if (lines.length === 0) {
-    return "Enter at least one unit title.";
+    return t`Enter at least one unit title.`;
   }
   if (lines.length > MAX_UNIT_COUNT) {
-    return `A course can have at most ${MAX_UNIT_COUNT} units.`;
+    return t`A course can have at most ${{ maxCount: MAX_UNIT_COUNT }} units.`;
   }
   for (const { lineNumber, text } of lines) {
     if (text === "") {
-      return `Line ${lineNumber} has a link but no title. Put both on one line.`;
+      return t`Line ${lineNumber} has a link but no title. Put both on one line.`;
     }
     if (text.includes("\t")) {
-      return `Line ${lineNumber} has several columns of text. Copy only the titles and links.`;
+      return t`Line ${lineNumber} has several columns of text. Copy only the titles and links.`;
     }
     if (text.length > MAX_NAME_LENGTH) {
-      return `The title on line ${lineNumber} is longer than ${MAX_NAME_LENGTH} characters.`;
+      return t`The title on line ${lineNumber} is longer than ${{ maxLength: MAX_NAME_LENGTH }} characters.`;
     }
   }
   return undefined;

@@ -29,11 +29,7 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
   }
 
   return (
-    <Sheet
-      overline={describeRole(invitation)}
-      title={name}
-      onClose={onClose}
-    >
+    <Sheet overline={describeRole(invitation)} title={name} onClose={onClose}>
       <Text color="textSecondary">{describeInvitation(invitation)}</Text>
       {!isEmailQueued(invitation) && (
         <Button
@@ -56,7 +52,9 @@ export function StaffInvitationSheet({ invitation, onClose }: StaffInvitationShe
 }
 
 function describeRole({ role }: StaffInvitation): string {
-  return role === "admin" ? t({ message: "Invited as admin", context: "sent invitation" }) : t({ message: "Invited as teacher", context: "sent invitation" });
+  return role === "admin"
+    ? t({ message: "Invited as admin", context: "sent invitation" })
+    : t({ message: "Invited as teacher", context: "sent invitation" });
 }
 
 function describeInvitation({ email, status }: StaffInvitation): string {
