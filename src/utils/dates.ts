@@ -72,6 +72,13 @@ export function formatWeekday(value: string): string {
   return parseAcademyTime(value).format("dddd");
 }
 
+/** Returns, for example, "Monday 16:05". */
+export function formatWeekdayAndTime(timestamp: string): string {
+  const weekday = formatWeekday(timestamp);
+  const time = formatTime(timestamp);
+  return t`${weekday} ${time}`;
+}
+
 /** Returns, for example, "Mon 1 June", or "Mon 1 June 2026" in another year. */
 export function formatDay(value: string): string {
   const format = isInCurrentYear(value)

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 
@@ -23,5 +24,5 @@ export function ReplyButton({ studentId, quote, ...buttonProps }: ReplyButtonPro
     navigation.navigate("Conversation", conversationKey);
   }
 
-  return <Button label="Reply" icon="reply-outline" onPress={startReply} {...buttonProps} />;
+  return <Button label={t`Reply`} icon="reply-outline" onPress={startReply} {...buttonProps} />;
 }

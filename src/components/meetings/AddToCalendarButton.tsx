@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -8,7 +9,7 @@ export function AddToCalendarButton({ meeting }: { meeting: Meeting }) {
   const addToCalendar = useAddMeetingToCalendar();
   return (
     <Button
-      label="Add to calendar"
+      label={t`Add to calendar`}
       icon="calendar-plus"
       variant="secondary"
       isCompact

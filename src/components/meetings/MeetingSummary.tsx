@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { DateBadge } from "@/components/ui/DateBadge";
@@ -6,20 +8,21 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { Meeting, MeetingStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
-import { parseAcademyTime } from "@/utils/dates";
+import { formatWeekdayAndTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-const STATUS_PILLS: Record<MeetingStatus | "declined", { label: string; tone: Tone }> = {
-  open: { label: "Open", tone: "neutral" },
-  requested: { label: "Requested", tone: "info" },
-  confirmed: { label: "Confirmed", tone: "success" },
-  cancelled: { label: "Cancelled", tone: "error" },
-  declined: { label: "Declined", tone: "error" },
+const STATUS_PILLS: Record<MeetingStatus | "declined", { label: MessageDescriptor; tone: Tone }> = {
+  open: { label: msg({ message: "Open", context: "a slot that can be booked" }), tone: "neutral" },
+  requested: { label: msg`Requested`, tone: "info" },
+  confirmed: { label: msg`Confirmed`, tone: "success" },
+  cancelled: { label: msg`Cancelled`, tone: "error" },
+  declined: { label: msg`Declined`, tone: "error" },
 };
 
 /** The top of a meeting's card: date, title, time and status, then the parent's note. */
 export function MeetingSummary({ title, meeting }: { title: string; meeting: Meeting }) {
-  const startText = parseAcademyTime(meeting.starts_at).format("dddd HH:mm");
+  const duration = t`${{ minutes: meeting.duration_min }} min`;
+  const pill = STATUS_PILLS[meeting.is_declined ? "declined" : meeting.status];
   return (
     <>
       <Row>
@@ -28,10 +31,10 @@ export function MeetingSummary({ title, meeting }: { title: string; meeting: Mee
           <View style={styles.text}>
             <Text variant="bodyBold">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {joinDetails(startText, `${meeting.duration_min} min`)}
+              {joinDetails(formatWeekdayAndTime(meeting.starts_at), duration)}
             </Text>
           </View>
-          <Pill {...STATUS_PILLS[meeting.is_declined ? "declined" : meeting.status]} />
+          <Pill label={t(pill.label)} tone={pill.tone} />
         </Row>
       </Row>
       {meeting.note !== "" && <Text color="textSecondary">“{meeting.note}”</Text>}

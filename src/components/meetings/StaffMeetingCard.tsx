@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { AddToCalendarButton } from "./AddToCalendarButton";
@@ -15,14 +16,15 @@ import { joinDetails } from "@/utils/text";
 
 export function StaffMeetingCard({ meeting }: { meeting: Meeting }) {
   const isAdmin = useIsAdmin();
+  const { parent_name: parentName, teacher_name: teacherName } = meeting;
   const isUpcoming = meeting.status !== "cancelled" && !meeting.has_started;
   return (
     <Card>
       <MeetingSummary title={meeting.student_name ?? ""} meeting={meeting} />
       <Text variant="caption" color="textSecondary">
         {joinDetails(
-          `Requested by ${meeting.parent_name || "a parent"}`,
-          isAdmin && `with ${meeting.teacher_name}`,
+          parentName ? t`Requested by ${parentName}` : t`Requested by a parent`,
+          isAdmin && t`with ${teacherName}`,
         )}
       </Text>
       {isUpcoming && (
@@ -45,7 +47,7 @@ function ConfirmButton({ meeting }: { meeting: Meeting }) {
   const confirmMeeting = useConfirmMeeting();
   return (
     <Button
-      label="Confirm"
+      label={t`Confirm`}
       icon="check"
       isCompact
       requiresConnection
@@ -61,11 +63,12 @@ function CancelButton({ meeting }: { meeting: Meeting }) {
   const isRequest = meeting.status === "requested";
 
   function confirmCancellation() {
+    const studentName = meeting.student_name ?? "";
     requestConfirmation({
-      title: isRequest ? "Decline this request?" : "Cancel this meeting?",
-      message: `We’ll tell ${meeting.student_name}’s parent. The time stays closed unless you offer it again.`,
-      confirmLabel: isRequest ? "Decline request" : "Cancel meeting",
-      cancelLabel: "Keep it",
+      title: isRequest ? t`Decline this request?` : t`Cancel this meeting?`,
+      message: t`We’ll tell ${studentName}’s parent. The time stays closed unless you offer it again.`,
+      confirmLabel: isRequest ? t`Decline request` : t`Cancel meeting`,
+      cancelLabel: t`Keep it`,
       isDestructive: true,
       onConfirm: () => cancelMeeting.mutate(meeting),
     });
@@ -73,7 +76,7 @@ function CancelButton({ meeting }: { meeting: Meeting }) {
 
   return (
     <Button
-      label={isRequest ? "Decline" : "Cancel"}
+      label={isRequest ? t`Decline` : t`Cancel`}
       variant="secondary"
       isCompact
       requiresConnection

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
@@ -31,7 +32,7 @@ export function NoticeRow({ notice }: { notice: AgendaNotice }) {
   return (
     <ListRow
       title={notice.title}
-      description={joinDetails(label, notice.class_name, lastDay)}
+      description={joinDetails(t(label), notice.class_name, lastDay)}
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={() => navigation.navigate("Notice", { noticeId: notice.id })}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { FlatList, type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
@@ -75,7 +76,7 @@ export function ChatList({
       {!isAtEnd && (
         <IconButton
           icon="chevron-down"
-          aria-label="Go to the newest message"
+          aria-label={t`Go to the newest message`}
           style={styles.endButton}
           onPress={() => scrollToNewestItem(listRef.current)}
         />

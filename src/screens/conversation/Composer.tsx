@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -49,7 +50,7 @@ export function Composer({ conversationKey }: { conversationKey: ConversationKey
           <QuoteText quote={quote} color="textSecondary" />
           <IconButton
             icon="close"
-            aria-label="Remove the quote"
+            aria-label={t`Remove the quote`}
             variant="plain"
             onPress={() => setDraftQuote(conversationKey, null)}
           />
@@ -59,8 +60,8 @@ export function Composer({ conversationKey }: { conversationKey: ConversationKey
         <View style={styles.field}>
           <Input
             nativeID={COMPOSER_INPUT_ID}
-            aria-label="Message"
-            placeholder="Write a message"
+            aria-label={t`Message`}
+            placeholder={t`Write a message`}
             multiline
             autoFocus={quote !== null}
             isInvalid={isTooLong}
@@ -70,7 +71,7 @@ export function Composer({ conversationKey }: { conversationKey: ConversationKey
           />
         </View>
         <Touchable
-          aria-label="Send"
+          aria-label={t`Send`}
           requiresConnection
           disabled={characterCount === 0 || isTooLong}
           style={[styles.sendButton, { backgroundColor: colors.action }]}
@@ -90,13 +91,13 @@ function LengthNote({ characterCount }: { characterCount: number }) {
   if (characterCount > MAX_MESSAGE_LENGTH) {
     return (
       <Text role="alert" variant="captionBold" color="error">
-        Use {limit} characters or fewer. This has {count}.
+        {t`Use ${limit} characters or fewer. This has ${count}.`}
       </Text>
     );
   }
   return (
     <Text variant="caption" color="textSecondary">
-      {count} of {limit} characters
+      {t`${count} of ${limit} characters`}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
@@ -28,13 +29,13 @@ export function ConversationFooter({ conversationKey, conversation }: Conversati
         <Row>
           <Icon name="weather-night" size={18} color="textSecondary" />
           <Text variant="caption" color="textSecondary">
-            The academy will be notified at {openingTime}.
+            {t`The academy will be notified at ${openingTime}.`}
           </Text>
         </Row>
       )}
       {!isParent && conversation.is_unanswered && (
         <Button
-          label="No answer needed"
+          label={t`No answer needed`}
           variant="secondary"
           isCompact
           requiresConnection
@@ -49,7 +50,7 @@ export function ConversationFooter({ conversationKey, conversation }: Conversati
         <Banner
           tone="neutral"
           icon="shield-lock-outline"
-          message="This guardian can’t read messages now, because their consent has ended."
+          message={t`This guardian can’t read messages now, because their consent has ended.`}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -36,7 +37,7 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
   const studentButton = (
     <IconButton
       icon="account-outline"
-      aria-label="Open the student’s page"
+      aria-label={t`Open the student’s page`}
       onPress={() => navigation.navigate("Student", { studentId: conversationKey.studentId })}
     />
   );
@@ -52,8 +53,8 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
 
   return (
     <Screen
-      overline={conversation ? describeSubject(conversation, isParent) : "Messages"}
-      title={isParent ? "Ask the academy" : conversation?.parent_name || "Conversation"}
+      overline={conversation ? describeSubject(conversation, isParent) : t`Messages`}
+      title={isParent ? t`Ask the academy` : conversation?.parent_name || t`Conversation`}
       trailing={isParent ? <CallAcademyButton isIconOnly /> : studentButton}
       toolbar={toolbar}
       footer={
@@ -71,7 +72,7 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
       ) : (
         <QueryFallback
           query={query}
-          errorTitle="We couldn’t load this conversation"
+          errorTitle={t`We couldn’t load this conversation`}
           skeleton={<ConversationSkeleton />}
         />
       )}
@@ -97,22 +98,22 @@ function describeSubject(conversation: ConversationPage, isParent: boolean): str
   const studentName = isParent
     ? getFirstName(conversation.student_name)
     : conversation.student_name;
-  return `About ${studentName}`;
+  return t`About ${studentName}`;
 }
 
 function describeReadersToParent(conversation: ConversationPage): string {
   const studentName = getFirstName(conversation.student_name);
   return conversation.has_teacher
-    ? `${studentName}’s teachers and the front desk read this.`
-    : `The front desk reads this. So will ${studentName}’s future teachers.`;
+    ? t`${studentName}’s teachers and the front desk read this.`
+    : t`The front desk reads this. So will ${studentName}’s future teachers.`;
 }
 
 function describeReadersToStaff(conversation: ConversationPage): string {
   const studentName = getFirstName(conversation.student_name);
   const parentName = conversation.parent_name;
   return conversation.is_parent_reader
-    ? `${parentName}, the admins and ${studentName}’s teachers read this.`
-    : `The admins and ${studentName}’s teachers read this.`;
+    ? t`${parentName}, the admins and ${studentName}’s teachers read this.`
+    : t`The admins and ${studentName}’s teachers read this.`;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -55,7 +56,7 @@ export function RemovedMessageBubble() {
   const colors = useColors();
   return (
     <View style={[styles.bubble, styles.removed, { borderColor: colors.controlBorder }]}>
-      <Text color="textSecondary">Message removed</Text>
+      <Text color="textSecondary">{t`Message removed`}</Text>
     </View>
   );
 }

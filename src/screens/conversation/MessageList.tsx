@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { formatMessagePreview } from "@/components/conversations/messageText";
@@ -52,7 +53,11 @@ export function MessageList({ conversationKey, conversation, loadNextPage }: Mes
   const header = (
     <>
       {loadNextPage && (
-        <ActivityIndicator aria-label="Loading more" color={colors.accent} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label={t`Loading more`}
+          color={colors.accent}
+          style={styles.spinner}
+        />
       )}
       {items.length === 0 && <NoMessagesState conversation={conversation} />}
     </>
@@ -73,9 +78,9 @@ function NoMessagesState({ conversation }: { conversation: ConversationPage }) {
   const parentName = conversation.parent_name;
   const message =
     useAccount().role === "parent"
-      ? `Ask anything about ${studentName}’s lessons.`
-      : `Write to ${parentName} about ${studentName}.`;
-  return <EmptyState icon="forum-outline" title="No messages yet" message={message} />;
+      ? t`Ask anything about ${studentName}’s lessons.`
+      : t`Write to ${parentName} about ${studentName}.`;
+  return <EmptyState icon="forum-outline" title={t`No messages yet`} message={message} />;
 }
 
 function useNewMessageAnnouncement({ results: [message], unread_count }: ConversationPage): void {

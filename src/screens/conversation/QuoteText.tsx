@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -9,7 +10,7 @@ export function QuoteText({ quote, color }: { quote: Quote; color: ColorName }) 
   return (
     <View style={[styles.quote, { borderColor: colors.action }]}>
       <Text variant="caption" color={color} numberOfLines={2}>
-        {quote.kind === "project" ? `Project: ${quote.text}` : quote.text}
+        {quote.kind === "project" ? t`Project: ${{ title: quote.text }}` : quote.text}
       </Text>
     </View>
   );

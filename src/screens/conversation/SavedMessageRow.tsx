@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
@@ -22,7 +23,7 @@ export function SavedMessageRow({ message }: { message: Message }) {
   const caption = joinDetails(
     !isOwn && getSenderName(message),
     formatTime(message.created_at),
-    isOutgoing && !message.is_removed && (message.is_read ? "Read" : "Sent"),
+    isOutgoing && !message.is_removed && (message.is_read ? t`Read` : t`Sent`),
   );
   if (isOwn && !message.is_removed) {
     return <RemovableMessageRow message={message} caption={caption} />;
@@ -52,9 +53,9 @@ function RemovableMessageRow({ message, caption }: { message: Message; caption: 
 
   function confirmRemoval() {
     requestConfirmation({
-      title: "Remove this message?",
-      message: "Everyone sees “Message removed” in its place. You can’t undo this.",
-      confirmLabel: "Remove message",
+      title: t`Remove this message?`,
+      message: t`Everyone sees “Message removed” in its place. You can’t undo this.`,
+      confirmLabel: t`Remove message`,
       isDestructive: true,
       onConfirm: () => removeMessage.mutate(message.id),
     });
@@ -81,14 +82,14 @@ function RemovableMessageRow({ message, caption }: { message: Message; caption: 
         color="textSecondary"
         style={styles.caption}
         accessible
-        accessibilityActions={[{ name: "remove", label: "Remove message" }]}
+        accessibilityActions={[{ name: "remove", label: t`Remove message` }]}
         onAccessibilityAction={confirmRemoval}
       >
         {caption}
       </Text>
       {isSelected && (
         <Button
-          label="Remove"
+          label={t`Remove`}
           icon="trash-can-outline"
           variant="danger"
           isCompact

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -16,8 +17,6 @@ import { spacing } from "@/theme";
 
 import { MessageBubble, MessageRow } from "./MessageBubble";
 
-const FAILURE_LABEL = "Not sent";
-
 interface UnsentMessageProps {
   conversationKey: ConversationKey;
   message: UnsentMessage;
@@ -29,7 +28,7 @@ export function UnsentMessageRow({ conversationKey, message }: UnsentMessageProp
       <MessageBubble isOutgoing text={message.text} quote={message.quote} isSelectable />
       {message.isSending ? (
         <Text variant="caption" color="textSecondary" style={styles.caption}>
-          Sending…
+          {t`Sending…`}
         </Text>
       ) : (
         <FailureControls conversationKey={conversationKey} message={message} />
@@ -40,13 +39,13 @@ export function UnsentMessageRow({ conversationKey, message }: UnsentMessageProp
 
 function FailureControls({ conversationKey, message }: UnsentMessageProps) {
   const sendMessage = useSendMessage(conversationKey);
-  useAnnouncement(message.refusal ?? FAILURE_LABEL);
+  useAnnouncement(message.refusal ?? t`Not sent`);
 
   function confirmDiscard() {
     requestConfirmation({
-      title: "Discard this message?",
-      message: "Its text is deleted from this phone.",
-      confirmLabel: "Discard message",
+      title: t`Discard this message?`,
+      message: t`Its text is deleted from this phone.`,
+      confirmLabel: t`Discard message`,
       isDestructive: true,
       onConfirm: () => removeUnsentMessage(conversationKey, message.id),
     });
@@ -57,7 +56,7 @@ function FailureControls({ conversationKey, message }: UnsentMessageProps) {
       <Row role="alert" aria-live="polite" style={styles.caption}>
         <Icon name="alert-circle-outline" size={16} color="error" />
         <Text variant="captionBold" color="error">
-          {FAILURE_LABEL}
+          {t`Not sent`}
         </Text>
       </Row>
       {message.refusal !== null && (
@@ -66,9 +65,14 @@ function FailureControls({ conversationKey, message }: UnsentMessageProps) {
         </Text>
       )}
       <Row wraps style={styles.buttons}>
-        <Button label="Discard" variant="text" isCompact onPress={confirmDiscard} />
         <Button
-          label="Send again"
+          label={t({ message: "Discard", context: "delete an unsent message" })}
+          variant="text"
+          isCompact
+          onPress={confirmDiscard}
+        />
+        <Button
+          label={t`Send again`}
           icon="refresh"
           variant="secondary"
           isCompact

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -13,36 +16,46 @@ import type { ListMeetingSlotsFilter, Meeting } from "@/services/generated/api.s
 import { OpenSlotRow } from "./OpenSlotRow";
 import { StaffMeetingCard } from "@/components/meetings/StaffMeetingCard";
 
-const FILTER_OPTIONS: Option<ListMeetingSlotsFilter>[] = [
-  { value: "upcoming", label: "Upcoming" },
-  { value: "requested", label: "Requests" },
-  { value: "open", label: "Open" },
-  { value: "past", label: "Past" },
-];
-
-const EMPTY_TEXTS: Record<ListMeetingSlotsFilter, { title: string; message: string }> = {
+const EMPTY_TEXTS: Record<
+  ListMeetingSlotsFilter,
+  { title: MessageDescriptor; message: MessageDescriptor }
+> = {
   upcoming: {
-    title: "No meetings coming up",
-    message: "Meetings appear here when a parent books an open slot.",
+    title: msg`No meetings coming up`,
+    message: msg`Meetings appear here when a parent books an open slot.`,
   },
-  requested: { title: "No requests waiting", message: "New requests from parents appear here." },
-  open: { title: "No open slots", message: "Offer some times so that parents can book a meeting." },
-  past: { title: "No past meetings", message: "Meetings move here the day after they take place." },
+  requested: {
+    title: msg`No requests waiting`,
+    message: msg`New requests from parents appear here.`,
+  },
+  open: {
+    title: msg`No open slots`,
+    message: msg`Offer some times so that parents can book a meeting.`,
+  },
+  past: {
+    title: msg`No past meetings`,
+    message: msg`Meetings move here the day after they take place.`,
+  },
 };
 
 export function MeetingsScreen({ navigation, route }: StackScreenProps<"Meetings">) {
   const account = useAccount();
   const filter = route.params?.filter ?? "upcoming";
   const query = useMeetingScheduleQuery(filter);
+  const emptyText = EMPTY_TEXTS[filter];
   return (
     <Screen
-      overline={account.role === "admin" ? "All teachers" : account.display_name}
-      title="Meetings"
+      overline={
+        account.role === "admin"
+          ? t({ message: "All teachers", context: "whose meetings are listed" })
+          : account.display_name
+      }
+      title={t`Meetings`}
       toolbar={
         <>
           <FilterChips
-            aria-label="Show meetings"
-            options={FILTER_OPTIONS}
+            aria-label={t`Show meetings`}
+            options={getFilterOptions()}
             value={filter}
             onChange={(value) => navigation.setParams({ filter: value })}
           />
@@ -51,7 +64,7 @@ export function MeetingsScreen({ navigation, route }: StackScreenProps<"Meetings
       }
       footer={
         <Button
-          label="Offer times"
+          label={t`Offer times`}
           icon="calendar-plus"
           requiresConnection
           onPress={() => navigation.navigate("OfferSlots")}
@@ -63,10 +76,16 @@ export function MeetingsScreen({ navigation, route }: StackScreenProps<"Meetings
         query={query}
         items={query.data}
         layout={filter === "open" ? "rows" : "cards"}
-        newItemLabel={filter === "open" ? "New slot" : "New request"}
-        errorTitle="We couldn’t load the meetings"
+        newItemLabel={filter === "open" ? t`New slot` : t`New request`}
+        errorTitle={t`We couldn’t load the meetings`}
         renderItem={renderSlot}
-        emptyState={<EmptyState icon="calendar-account-outline" {...EMPTY_TEXTS[filter]} />}
+        emptyState={
+          <EmptyState
+            icon="calendar-account-outline"
+            title={t(emptyText.title)}
+            message={t(emptyText.message)}
+          />
+        }
       />
     </Screen>
   );
@@ -78,4 +97,13 @@ function renderSlot(slot: Meeting) {
     return <OpenSlotRow key={slot.id} slot={slot} />;
   }
   return <StaffMeetingCard key={slot.id} meeting={slot} />;
+}
+
+function getFilterOptions(): Option<ListMeetingSlotsFilter>[] {
+  return [
+    { value: "upcoming", label: t`Upcoming` },
+    { value: "requested", label: t`Requests` },
+    { value: "open", label: t({ message: "Open", context: "a slot that can be booked" }) },
+    { value: "past", label: t`Past` },
+  ];
 }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
@@ -13,18 +14,15 @@ import { useApiForm } from "@/hooks/forms";
 import { useScreenExit } from "@/hooks/screenExit";
 import { offerMeetingSlots } from "@/queries/meetings";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
-const DURATION_OPTIONS = [10, 15, 20, 30, 45, 60].map((minutes) => ({
-  value: minutes,
-  label: `${minutes} min`,
-}));
+const DURATIONS_MIN = [10, 15, 20, 30, 45, 60];
 
 const offerSchema = z.object({
-  teacher_id: z.string().min(1, "Choose a teacher."),
-  date: z.string().min(1, "Choose a date."),
-  start_time: z.string().min(1, "Choose a start time."),
-  end_time: z.string().min(1, "Choose an end time."),
+  teacher_id: z.string().min(1, { error: () => t`Choose a teacher.` }),
+  date: z.string().min(1, { error: () => t`Choose a date.` }),
+  start_time: z.string().min(1, { error: () => t`Choose a start time.` }),
+  end_time: z.string().min(1, { error: () => t`Choose an end time.` }),
   duration_min: z.number(),
 });
 
@@ -44,8 +42,8 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
       const { slots, booked_count: bookedCount } = await offerMeetingSlots(offer);
       showSnackbar(
         joinDetails(
-          `${formatCount(slots.length, "slot")} offered`,
-          bookedCount > 0 && `${bookedCount} already booked`,
+          plural({ slotCount: slots.length }, { one: "# slot offered", other: "# slots offered" }),
+          bookedCount > 0 && t`${bookedCount} already booked`,
         ),
       );
       popToScreen("Meetings", { filter: "open" });
@@ -54,28 +52,41 @@ export function OfferSlotsForm({ teacherOptions }: { teacherOptions: Option<stri
   const { control } = form;
 
   return (
-    <FormScreen overline="Meetings" title="Offer times" form={form} submitLabel="Offer slots">
+    <FormScreen
+      overline={t`Meetings`}
+      title={t`Offer times`}
+      form={form}
+      submitLabel={t`Offer slots`}
+    >
       <Card>
         {isAdmin && (
           <SelectField
             control={control}
             name="teacher_id"
-            label="Teacher"
+            label={t`Teacher`}
             options={teacherOptions}
           />
         )}
-        <DateTimeField control={control} name="date" label="Date" mode="date" />
+        <DateTimeField control={control} name="date" label={t`Date`} mode="date" />
         <TimeRangeFields
           control={control}
-          start={{ name: "start_time", label: "From", initialPickerValue: "18:00" }}
-          end={{ name: "end_time", label: "Until", initialPickerValue: "19:00" }}
+          start={{
+            name: "start_time",
+            label: t({ message: "From", context: "a time of day" }),
+            initialPickerValue: "18:00",
+          }}
+          end={{
+            name: "end_time",
+            label: t({ message: "Until", context: "a time of day" }),
+            initialPickerValue: "19:00",
+          }}
         />
         <ChoiceField
           control={control}
           name="duration_min"
-          label="Length of each meeting"
-          hint="The time is divided into slots of this length. Each can be booked by one parent."
-          options={DURATION_OPTIONS}
+          label={t`Length of each meeting`}
+          hint={t`The time is divided into slots of this length. Each can be booked by one parent.`}
+          options={DURATIONS_MIN.map((minutes) => ({ value: minutes, label: t`${minutes} min` }))}
         />
       </Card>
       <TimezoneNote />

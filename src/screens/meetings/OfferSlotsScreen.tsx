@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -21,16 +23,16 @@ export function OfferSlotsScreen({ navigation }: StackScreenProps<"OfferSlots">)
     return <OfferSlotsForm teacherOptions={teacherOptions} />;
   }
   return (
-    <Screen overline="Meetings" title="Offer times">
-      <QueryBody query={query} errorTitle="We couldn’t load the classes">
+    <Screen overline={t`Meetings`} title={t`Offer times`}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load the classes`}>
         {() => (
           <EmptyState
             icon="timetable"
-            title={isAdmin ? "No class has a teacher yet" : "You don’t teach a class yet"}
-            message="Parents book meetings with the teachers of their child’s classes."
+            title={isAdmin ? t`No class has a teacher yet` : t`You don’t teach a class yet`}
+            message={t`Parents book meetings with the teachers of their child’s classes.`}
             action={
               isAdmin && (
-                <Button label="Open classes" onPress={() => navigation.navigate("Classes")} />
+                <Button label={t`Open classes`} onPress={() => navigation.navigate("Classes")} />
               )
             }
           />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { formatMessagePreview } from "@/components/conversations/messageText";
@@ -17,20 +18,20 @@ export function ConversationRow({ studentId, tab }: { studentId: string; tab: Me
 
   function renderPill() {
     if (unsentMessages.some((message) => !message.isSending)) {
-      return <Pill label="Not sent" tone="error" />;
+      return <Pill label={t`Not sent`} tone="error" />;
     }
-    return unreadCount > 0 ? <Pill label={`${unreadCount} new`} tone="info" /> : undefined;
+    return unreadCount > 0 ? <Pill label={t`${unreadCount} new`} tone="info" /> : undefined;
   }
 
   return (
     <ListCard>
       <ListRow
         leading={<IconTile icon="forum-outline" />}
-        title="Ask the academy"
+        title={t`Ask the academy`}
         description={
           lastMessage
             ? formatMessagePreview(lastMessage, conversationKey.parentId)
-            : "Write to the teachers and the front desk"
+            : t`Write to the teachers and the front desk`
         }
         descriptionLineCount={2}
         trailing={renderPill()}

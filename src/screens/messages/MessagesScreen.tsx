@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { ChildScreen } from "@/components/layout/ChildScreen";
@@ -15,7 +16,9 @@ import { BookMeetingSheet } from "./meetings/BookMeetingSheet";
 import { MeetingsSection } from "./meetings/MeetingsSection";
 
 export function MessagesScreen() {
-  return <ConsentGuard title="Messages">{(child) => <ChildMessages child={child} />}</ConsentGuard>;
+  return (
+    <ConsentGuard title={t`Messages`}>{(child) => <ChildMessages child={child} />}</ConsentGuard>
+  );
 }
 
 function ChildMessages({ child }: { child: Child }) {
@@ -31,7 +34,7 @@ function ChildMessages({ child }: { child: Child }) {
   }
 
   return (
-    <ChildScreen title="Messages">
+    <ChildScreen title={t`Messages`}>
       <FeedbackList
         studentName={child.name}
         query={query}
@@ -45,7 +48,7 @@ function ChildMessages({ child }: { child: Child }) {
                 studentMeetings={tab.meetings}
                 onBook={() => setIsSheetOpen(true)}
               />
-              <SectionHeading title="Teacher feedback" />
+              <SectionHeading title={t`Teacher feedback`} />
             </>
           )
         }

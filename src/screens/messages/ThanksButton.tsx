@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { StyleSheet } from "react-native";
 
@@ -10,14 +11,12 @@ import { useSendThanks } from "@/queries/feedback";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
 import { sizes, spacing } from "@/theme";
 
-const THANKED_MESSAGE = "You said thanks";
-
 export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
   const sendThanks = useSendThanks();
 
   function handlePress() {
     void impactAsync(ImpactFeedbackStyle.Light);
-    sendThanks.mutate(feedback.id, { onSuccess: () => announceMessage(THANKED_MESSAGE) });
+    sendThanks.mutate(feedback.id, { onSuccess: () => announceMessage(t`You said thanks`) });
   }
 
   if (feedback.teacher_name === null) {
@@ -27,13 +26,13 @@ export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
     return (
       <Row aria-live="polite" style={styles.footer}>
         <Icon name="heart" color="error" size={18} />
-        <Text color="textSecondary">{THANKED_MESSAGE}</Text>
+        <Text color="textSecondary">{t`You said thanks`}</Text>
       </Row>
     );
   }
   return (
     <Button
-      label="Say thanks"
+      label={t`Say thanks`}
       icon="heart-outline"
       variant="text"
       isCompact

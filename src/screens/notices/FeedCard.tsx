@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -35,15 +36,15 @@ export function FeedCard({ category, title, body, timestamp, isUnread, children 
       <View style={styles.content}>
         <Row>
           <Text variant="overline" color="accent" style={styles.category}>
-            {category.label}
+            {t(category.label)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {timestamp === undefined ? "Now" : formatFeedTimestamp(timestamp, today)}
+            {timestamp === undefined ? t`Now` : formatFeedTimestamp(timestamp, today)}
           </Text>
           {isUnread && (
             <View
               role="img"
-              aria-label="Unread"
+              aria-label={t`Unread`}
               style={[styles.unreadMark, { backgroundColor: colors.badge }]}
             />
           )}

@@ -1,3 +1,4 @@
+import { msg } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -19,14 +20,18 @@ import { FeedCard } from "./FeedCard";
 import { NoticeCard } from "./NoticeCard";
 
 // A correction has the type of the alert that it corrects, so all alerts share one category.
-const ALERT_CATEGORY: Category = { label: "Alert", icon: "clock-alert-outline", tone: "warning" };
+const ALERT_CATEGORY: Category = {
+  label: msg`Alert`,
+  icon: "clock-alert-outline",
+  tone: "warning",
+};
 const TIMETABLE_CATEGORY: Category = {
-  label: "Timetable",
+  label: msg`Timetable`,
   icon: "calendar-sync-outline",
   tone: "info",
 };
 const COMPLETION_CATEGORY: Category = {
-  label: "Certificate",
+  label: msg`Certificate`,
   icon: "trophy-outline",
   tone: "accent",
 };

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -5,7 +6,7 @@ import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import type { Attachment, Notice } from "@/services/generated/api.schemas";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { FeedCard } from "./FeedCard";
 import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeText";
@@ -36,7 +37,7 @@ export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
     >
       {hasPills && (
         <Row wraps style={styles.pills}>
-          {notice.is_cancelled && <Pill tone="error" label="Cancelled" />}
+          {notice.is_cancelled && <Pill tone="error" label={t`Cancelled`} />}
           {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
           {attachmentsLabel !== null && <Pill icon="paperclip" label={attachmentsLabel} />}
           {notice.class_name !== null && <Pill tone="neutral" label={notice.class_name} />}
@@ -49,7 +50,7 @@ export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
 
 function formatAttachments(attachments: Attachment[]): string | null {
   if (attachments.length > 1) {
-    return formatCount(attachments.length, "file");
+    return plural({ fileCount: attachments.length }, { one: "# file", other: "# files" });
   }
   const [attachment] = attachments;
   return attachment ? joinDetails(attachment.name, formatFileSize(attachment.size)) : null;

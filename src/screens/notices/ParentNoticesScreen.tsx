@@ -1,9 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
+import { getNoticeTypeOptions } from "@/components/notices/noticeTypes";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { EmptyState } from "@/components/states/EmptyState";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
@@ -22,17 +23,10 @@ import { InboxCard } from "./InboxCard";
 
 type TypeFilter = GetInboxType | undefined;
 
-const FILTER_OPTIONS: Option<TypeFilter>[] = [
-  { value: undefined, label: "All" },
-  { value: "alert", label: "Alerts" },
-  { value: "timetable", label: "Timetable" },
-  ...NOTICE_TYPE_OPTIONS,
-];
-
 export function ParentNoticesScreen() {
   // The feed covers all children, so it needs consent for any one, not for the selected one.
   const hasConsent = useAccount().children.some((child) => child.consent_status === "active");
-  return hasConsent ? <Inbox /> : <ConsentGuard title="Notices">{() => <Inbox />}</ConsentGuard>;
+  return hasConsent ? <Inbox /> : <ConsentGuard title={t`Notices`}>{() => <Inbox />}</ConsentGuard>;
 }
 
 function Inbox() {
@@ -43,14 +37,14 @@ function Inbox() {
   return (
     <Screen
       overline={academy.name}
-      title="Notices"
+      title={t`Notices`}
       leading={null}
       trailing={<SettingsButton />}
       toolbar={
         <>
           <FilterChips
-            aria-label="Type"
-            options={FILTER_OPTIONS}
+            aria-label={t`Type`}
+            options={getFilterOptions()}
             value={typeFilter}
             onChange={setTypeFilter}
           />
@@ -64,8 +58,8 @@ function Inbox() {
         query={query}
         items={query.data}
         layout="cards"
-        newItemLabel="New notice"
-        errorTitle="We couldn’t load the notices"
+        newItemLabel={t`New notice`}
+        errorTitle={t`We couldn’t load the notices`}
         skeleton={<FeedSkeleton />}
         header={
           typeFilter === undefined && unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />
@@ -83,7 +77,7 @@ function UnreadSummary({ unreadCount }: { unreadCount: number }) {
   const markAllRead = useMarkInboxRead();
   const markAllButton = (
     <Button
-      label="Mark all read"
+      label={t`Mark all read`}
       icon="check-all"
       variant="text"
       isCompact
@@ -92,7 +86,8 @@ function UnreadSummary({ unreadCount }: { unreadCount: number }) {
       onPress={() => markAllRead.mutate()}
     />
   );
-  return <SectionHeading title={`${formatNumber(unreadCount)} unread`} action={markAllButton} />;
+  const title = t`${{ unreadCount: formatNumber(unreadCount) }} unread`;
+  return <SectionHeading title={title} action={markAllButton} />;
 }
 
 function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowAll: () => void }) {
@@ -101,18 +96,18 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
     return (
       <EmptyState
         icon="bullhorn-outline"
-        title="No notices yet"
-        message="Closures, materials and other news from the academy appear here."
+        title={t`No notices yet`}
+        message={t`Closures, materials and other news from the academy appear here.`}
       />
     );
   }
-  const showAllButton = <Button label="Show all" variant="secondary" onPress={onShowAll} />;
+  const showAllButton = <Button label={t`Show all`} variant="secondary" onPress={onShowAll} />;
   if (isOffline) {
     return (
       <EmptyState
         icon="cloud-off-outline"
-        title="None saved on this phone"
-        message="Reconnect to check for more of this type."
+        title={t`None saved on this phone`}
+        message={t`Reconnect to check for more of this type.`}
         action={showAllButton}
       />
     );
@@ -121,8 +116,8 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
     return (
       <EmptyState
         icon="clock-check-outline"
-        title="No alerts"
-        message="If your child is ever late or absent, the alert appears here."
+        title={t`No alerts`}
+        message={t`If your child is ever late or absent, the alert appears here.`}
         action={showAllButton}
       />
     );
@@ -131,8 +126,8 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
     return (
       <EmptyState
         icon="calendar-check-outline"
-        title="No timetable changes"
-        message="If a lesson of your child is added, moved or cancelled, it appears here."
+        title={t`No timetable changes`}
+        message={t`If a lesson of your child is added, moved or cancelled, it appears here.`}
         action={showAllButton}
       />
     );
@@ -140,9 +135,18 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
   return (
     <EmptyState
       icon="filter-variant"
-      title="No notices of this type"
-      message="They appear here as soon as the academy posts one."
+      title={t`No notices of this type`}
+      message={t`They appear here as soon as the academy posts one.`}
       action={showAllButton}
     />
   );
+}
+
+function getFilterOptions(): Option<TypeFilter>[] {
+  return [
+    { value: undefined, label: t`All` },
+    { value: "alert", label: t`Alerts` },
+    { value: "timetable", label: t`Timetable` },
+    ...getNoticeTypeOptions(),
+  ];
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressBar } from "@/components/dashboard/ProgressBar";
@@ -15,17 +16,17 @@ export function ReadershipBar({ readership, textVariant }: ReadershipBarProps) {
   if (percent === null) {
     return (
       <Text variant="caption" color="textSecondary">
-        Parents will see this when they join.
+        {t`Parents will see this when they join.`}
       </Text>
     );
   }
+  const readCount = formatNumber(readership.read_count);
+  const recipientCount = formatNumber(readership.recipient_count);
   return (
     <View style={styles.container}>
-      <Text variant={textVariant}>
-        Read by {formatNumber(readership.read_count)} of {formatNumber(readership.recipient_count)}
-      </Text>
+      <Text variant={textVariant}>{t`Read by ${readCount} of ${recipientCount}`}</Text>
       <ProgressBar
-        aria-label="Parents who have read it"
+        aria-label={t`Parents who have read it`}
         percent={percent}
         color={percent === 100 ? "success" : "progress"}
       />

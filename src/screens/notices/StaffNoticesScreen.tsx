@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { SettingsButton } from "@/components/layout/HeaderButtons";
@@ -21,12 +22,12 @@ export function StaffNoticesScreen({ navigation }: TabScreenProps<"Notices">) {
   return (
     <Screen
       overline={academy.name}
-      title="Notices"
+      title={t`Notices`}
       leading={null}
       trailing={<SettingsButton />}
       footer={
         <Button
-          label="Post a notice"
+          label={t`Post a notice`}
           icon="plus"
           requiresConnection
           onPress={() => navigation.navigate("NoticeForm")}
@@ -37,14 +38,14 @@ export function StaffNoticesScreen({ navigation }: TabScreenProps<"Notices">) {
         query={query}
         items={query.data}
         layout="cards"
-        newItemLabel="New notice"
-        errorTitle="We couldn’t load the notices"
+        newItemLabel={t`New notice`}
+        errorTitle={t`We couldn’t load the notices`}
         skeleton={<FeedSkeleton />}
         emptyState={
           <EmptyState
             icon="bullhorn-outline"
-            title="No notices yet"
-            message="Post closures, make-up classes and materials, and see who has read them."
+            title={t`No notices yet`}
+            message={t`Post closures, make-up classes and materials, and see who has read them.`}
           />
         }
         renderItem={(readership) => (

@@ -1,14 +1,17 @@
+import { t } from "@lingui/core/macro";
+
 import type { Notice } from "@/services/generated/api.schemas";
 import {
   countDaysBetween,
+  formatClockTimeRange,
   formatDay,
   formatIsoDate,
+  formatRange,
   formatShortDate,
   formatTime,
   parseAcademyTime,
 } from "@/utils/dates";
 
-export const ALL_PARENTS_LABEL = "All parents";
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -21,13 +24,15 @@ export function formatNoticeEvent(event: NoticeEvent): string | null {
   if (event.event_date === null) {
     return null;
   }
-  const firstDay = formatDay(event.event_date);
+  const day = formatDay(event.event_date);
   if (event.end_date !== null && event.end_date !== event.event_date) {
-    return `${firstDay} – ${formatDay(event.end_date)}`;
+    return formatRange(day, formatDay(event.end_date));
   }
-  return event.start_time === null
-    ? firstDay
-    : `${firstDay}, ${event.start_time} – ${event.end_time}`;
+  if (event.start_time === null || event.end_time === null) {
+    return day;
+  }
+  const time = formatClockTimeRange(event.start_time, event.end_time);
+  return t`${day}, ${time}`;
 }
 
 /** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
@@ -13,16 +15,16 @@ import { PREFERENCE_SECTIONS, type PreferenceSection } from "./preferenceSection
 export function NotificationSettingsScreen() {
   const query = useNotificationPreferencesQuery();
   return (
-    <Screen overline="Settings" title="Notifications">
-      <QueryBody query={query} errorTitle="We couldn’t load your notification settings">
+    <Screen overline={t`Settings`} title={t`Notifications`}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load your notification settings`}>
         {(preferences) => (
           <>
             <PushDisabledBanner action="enablePush" />
             {PREFERENCE_SECTIONS.map((section) => (
-              <ToggleSection key={section.title} section={section} preferences={preferences} />
+              <ToggleSection key={section.title.id} section={section} preferences={preferences} />
             ))}
             <Text variant="caption" color="textSecondary" isCentered>
-              Whatever you turn off still appears in the app.
+              {t`Whatever you turn off still appears in the app.`}
             </Text>
           </>
         )}
@@ -45,7 +47,7 @@ function ToggleSection({ section, preferences }: ToggleSectionProps) {
   }
   return (
     <>
-      <SectionHeading title={section.title} />
+      <SectionHeading title={t(section.title)} />
       <ListCard>
         {toggles.map((toggle) => (
           <PreferenceRow
@@ -57,7 +59,7 @@ function ToggleSection({ section, preferences }: ToggleSectionProps) {
       </ListCard>
       {section.hint !== undefined && (
         <Text variant="caption" color="textSecondary">
-          {section.hint}
+          {t(section.hint)}
         </Text>
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Switch } from "react-native-paper";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -14,10 +15,10 @@ export function PreferenceRow({ toggle, isEnabled }: { toggle: Toggle; isEnabled
   return (
     <ListRow
       leading={<IconTile icon={toggle.icon} />}
-      title={toggle.label}
+      title={t(toggle.label)}
       trailing={
         <Switch
-          aria-label={toggle.label}
+          aria-label={t(toggle.label)}
           hitSlop={spacing.md}
           value={setPreference.isPending ? setPreference.variables.enabled : isEnabled}
           disabled={isOffline}

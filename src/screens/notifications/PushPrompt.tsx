@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -19,18 +21,22 @@ export function PushPrompt() {
     return null;
   }
   return (
-    <Sheet overline="Notifications" title="Know right away" onClose={() => dismissPrompt.mutate()}>
+    <Sheet
+      overline={t`Notifications`}
+      title={t`Know right away`}
+      onClose={() => dismissPrompt.mutate()}
+    >
       {isParent ? <ParentReasons /> : <StaffReasons />}
       <Text variant="caption" color="textSecondary" isCentered>
-        You can change this at any time in Settings.
+        {t`You can change this at any time in Settings.`}
       </Text>
       <Button
-        label="Turn on notifications"
+        label={t`Turn on notifications`}
         icon="bell-ring-outline"
         isLoading={enablePush.isPending}
         onPress={() => enablePush.mutate()}
       />
-      <Button label="Not now" variant="text" isCompact onPress={() => dismissPrompt.mutate()} />
+      <Button label={t`Not now`} variant="text" isCompact onPress={() => dismissPrompt.mutate()} />
     </Sheet>
   );
 }
@@ -40,18 +46,18 @@ function ParentReasons() {
     <ListCard>
       <ListRow
         leading={<IconTile icon="map-marker-check-outline" tone="success" />}
-        title="Arrived and left"
-        description="The moment your child checks in or out."
+        title={t`Arrived and left`}
+        description={t`The moment your child checks in or out.`}
       />
       <ListRow
         leading={<IconTile icon="clock-alert-outline" tone="warning" />}
-        title="Late or absent"
-        description="An alert within a minute."
+        title={t`Late or absent`}
+        description={t`An alert within a minute.`}
       />
       <ListRow
         leading={<IconTile icon="bullhorn-outline" tone="info" />}
-        title="News from the academy"
-        description="Feedback, meetings and closures."
+        title={t`News from the academy`}
+        description={t`Feedback, meetings and closures.`}
       />
     </ListCard>
   );
@@ -62,15 +68,20 @@ function StaffReasons() {
   return (
     <ListCard>
       <ListRow
+        leading={<IconTile icon="forum-outline" tone="success" />}
+        title={t`Messages`}
+        description={t`When a parent writes, within message hours.`}
+      />
+      <ListRow
         leading={<IconTile icon="calendar-account-outline" tone="info" />}
-        title="Meetings"
-        description="When a parent requests or cancels one."
+        title={t`Meetings`}
+        description={t`When a parent requests or cancels one.`}
       />
       {isAdmin && (
         <ListRow
           leading={<IconTile icon="delete-clock-outline" tone="warning" />}
-          title="Deletion requests"
-          description="Each must be closed within 30 days."
+          title={t`Deletion requests`}
+          description={t`Each must be closed within 30 days.`}
         />
       )}
     </ListCard>

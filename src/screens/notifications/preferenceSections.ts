@@ -1,51 +1,54 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
+
 import type { IconName } from "@/components/ui/Icon";
 import type { NotificationPreferenceType } from "@/services/generated/api.schemas";
 
 export interface Toggle {
   type: NotificationPreferenceType;
   icon: IconName;
-  label: string;
+  label: MessageDescriptor;
 }
 
 export interface PreferenceSection {
-  title: string;
-  hint?: string;
+  title: MessageDescriptor;
+  hint?: MessageDescriptor;
   toggles: Toggle[];
 }
 
 export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
-    title: "Attendance",
-    hint: "If a late or absent alert can’t reach your phone, we send it to you by e-mail instead.",
+    title: msg`Attendance`,
+    hint: msg`If a late or absent alert can’t reach your phone, we send it to you by e-mail instead.`,
     toggles: [
-      { type: "arrival", icon: "map-marker-check-outline", label: "Arrival" },
-      { type: "departure", icon: "exit-run", label: "Departure" },
-      { type: "late", icon: "clock-alert-outline", label: "Late" },
-      { type: "absent", icon: "account-alert-outline", label: "Absent" },
+      { type: "arrival", icon: "map-marker-check-outline", label: msg`Arrival` },
+      { type: "departure", icon: "exit-run", label: msg`Departure` },
+      { type: "late", icon: "clock-alert-outline", label: msg`Late` },
+      { type: "absent", icon: "account-alert-outline", label: msg`Absent` },
     ],
   },
   {
-    title: "Messages",
+    title: msg`Messages`,
     toggles: [
-      { type: "message", icon: "forum-outline", label: "Conversations" },
-      { type: "feedback", icon: "message-text-outline", label: "Teacher feedback" },
-      { type: "project", icon: "rocket-launch-outline", label: "New projects" },
-      { type: "absence_report", icon: "calendar-remove-outline", label: "Absence reports" },
-      { type: "meeting", icon: "calendar-account-outline", label: "Meetings" },
-      { type: "monthly_report", icon: "file-chart-outline", label: "Monthly report" },
-      { type: "course_completion", icon: "certificate-outline", label: "Course completed" },
+      { type: "message", icon: "forum-outline", label: msg`Conversations` },
+      { type: "feedback", icon: "message-text-outline", label: msg`Teacher feedback` },
+      { type: "project", icon: "rocket-launch-outline", label: msg`New projects` },
+      { type: "absence_report", icon: "calendar-remove-outline", label: msg`Absence reports` },
+      { type: "meeting", icon: "calendar-account-outline", label: msg`Meetings` },
+      { type: "monthly_report", icon: "file-chart-outline", label: msg`Monthly report` },
+      { type: "course_completion", icon: "certificate-outline", label: msg`Course completed` },
     ],
   },
   {
-    title: "Notices",
+    title: msg`Notices`,
     toggles: [
-      { type: "timetable", icon: "calendar-sync-outline", label: "Timetable changes" },
-      { type: "closure", icon: "door-closed-lock", label: "Closures" },
-      { type: "makeup", icon: "calendar-refresh-outline", label: "Make-up classes" },
-      { type: "special", icon: "calendar-star", label: "Special classes" },
-      { type: "general", icon: "bullhorn-outline", label: "General notices" },
-      { type: "term", icon: "school-outline", label: "New term" },
-      { type: "material", icon: "book-open-variant", label: "Learning materials" },
+      { type: "timetable", icon: "calendar-sync-outline", label: msg`Timetable changes` },
+      { type: "closure", icon: "door-closed-lock", label: msg`Closures` },
+      { type: "makeup", icon: "calendar-refresh-outline", label: msg`Make-up classes` },
+      { type: "special", icon: "calendar-star", label: msg`Special classes` },
+      { type: "general", icon: "bullhorn-outline", label: msg`General notices` },
+      { type: "term", icon: "school-outline", label: msg`New term` },
+      { type: "material", icon: "book-open-variant", label: msg`Learning materials` },
     ],
   },
 ];

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { describeReportAnswer } from "@/components/attendance/reportStates";
@@ -12,6 +13,7 @@ import { formatDayAndTime } from "@/utils/dates";
 import { ReportButtons, type ReportProps } from "./ReportButtons";
 
 export function AbsenceReportCard({ report, onMove }: ReportProps) {
+  const parentName = report.parent_name;
   return (
     <Card>
       <Row style={styles.header}>
@@ -20,9 +22,9 @@ export function AbsenceReportCard({ report, onMove }: ReportProps) {
           <Row isSpread wraps>
             <Text variant="bodyBold">{report.student_name}</Text>
             {report.is_waiting ? (
-              <Pill label="Absence" tone="info" />
+              <Pill label={t`Absence`} tone="info" />
             ) : (
-              <Pill label="Answered" tone="neutral" />
+              <Pill label={t`Answered`} tone="neutral" />
             )}
           </Row>
           {report.lessons.map((lesson) => (
@@ -33,7 +35,7 @@ export function AbsenceReportCard({ report, onMove }: ReportProps) {
       <View>
         <Text>“{report.reason}”</Text>
         <Text variant="caption" color="textSecondary">
-          From {report.parent_name || "a parent"}
+          {parentName ? t`From ${parentName}` : t`From a parent`}
         </Text>
       </View>
       <ReportButtons report={report} onMove={onMove} />
@@ -43,11 +45,11 @@ export function AbsenceReportCard({ report, onMove }: ReportProps) {
 
 function LessonLines({ lesson }: { lesson: ReportedLesson }) {
   const answer = describeReportAnswer(lesson);
+  const start = formatDayAndTime(lesson.day.starts_at);
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        {lesson.day.status === "absent" ? "Missed" : "Away"}{" "}
-        {formatDayAndTime(lesson.day.starts_at)}
+        {lesson.day.status === "absent" ? t`Missed ${start}` : t`Away ${start}`}
       </Text>
       {answer !== null && (
         <Text variant="captionBold" color="info">

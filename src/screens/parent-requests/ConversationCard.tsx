@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -49,12 +50,12 @@ export function ConversationCard({ conversation }: ConversationProps) {
 function StatusPill({ conversation }: ConversationProps) {
   const unreadCount = conversation.unread_count;
   if (unreadCount > 0) {
-    return <Pill label={`${unreadCount} new`} icon="forum-outline" tone="info" />;
+    return <Pill label={t`${unreadCount} new`} icon="forum-outline" tone="info" />;
   }
   if (conversation.is_unanswered) {
-    return <Pill label="Unanswered" tone="warning" />;
+    return <Pill label={t`Unanswered`} tone="warning" />;
   }
-  return conversation.is_dismissed && <Pill label="No answer needed" tone="neutral" />;
+  return conversation.is_dismissed && <Pill label={t`No answer needed`} tone="neutral" />;
 }
 
 function ConversationButtons({ conversation }: ConversationProps) {
@@ -69,14 +70,14 @@ function ConversationButtons({ conversation }: ConversationProps) {
     return (
       <Row wraps>
         <CardButton
-          label="No answer needed"
-          aria-label={`No answer needed for ${parentName} about ${studentName}`}
+          label={t`No answer needed`}
+          aria-label={t`No answer needed for ${parentName} about ${studentName}`}
           isLoading={dismissConversation.isPending}
           onPress={() => dismissConversation.mutate(conversation.last_number)}
         />
         <CardButton
-          label="Answer"
-          aria-label={`Answer ${parentName} about ${studentName}`}
+          label={t`Answer`}
+          aria-label={t`Answer ${parentName} about ${studentName}`}
           icon="reply-outline"
           variant="primary"
           requiresConnection={false}
@@ -89,15 +90,15 @@ function ConversationButtons({ conversation }: ConversationProps) {
     <Row wraps>
       {conversation.is_dismissed && (
         <CardButton
-          label="Mark unanswered"
-          aria-label={`Mark unanswered for ${parentName} about ${studentName}`}
+          label={t`Mark unanswered`}
+          aria-label={t`Mark unanswered for ${parentName} about ${studentName}`}
           isLoading={undoDismissal.isPending}
           onPress={() => undoDismissal.mutate()}
         />
       )}
       <CardButton
-        label="Open"
-        aria-label={`Open the conversation with ${parentName} about ${studentName}`}
+        label={t({ message: "Open", context: "open a conversation" })}
+        aria-label={t`Open the conversation with ${parentName} about ${studentName}`}
         requiresConnection={false}
         onPress={openConversation}
       />
@@ -108,7 +109,7 @@ function ConversationButtons({ conversation }: ConversationProps) {
 function describeLastMessage(conversation: ConversationSummary, readerId: string): string {
   const message = conversation.last_message;
   if (message === null) {
-    return "Message removed";
+    return t`Message removed`;
   }
   const isFromParent = message.sender_id === conversation.parent_id;
   return isFromParent ? `“${message.text}”` : formatMessagePreview(message, readerId);

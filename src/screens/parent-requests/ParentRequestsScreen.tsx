@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import type { BookingRequest } from "@/components/bookings/bookingRequests";
@@ -25,27 +27,23 @@ import { ConversationCard } from "./ConversationCard";
 type Filter = "waiting" | "absences" | "messages" | "meetings";
 type RequestItem = StaffReport | ConversationSummary | Meeting;
 
-const FILTER_OPTIONS: Option<Filter>[] = [
-  { value: "waiting", label: "Waiting" },
-  { value: "absences", label: "Absences" },
-  { value: "messages", label: "Messages" },
-  { value: "meetings", label: "Meetings" },
-];
-
-const EMPTY_TEXTS: Record<Filter, { title: string; message: string }> = {
+const EMPTY_TEXTS: Record<Filter, { title: MessageDescriptor; message: MessageDescriptor }> = {
   waiting: {
-    title: "Nothing is waiting",
-    message: "Absence reports, messages and meeting requests appear here until you answer them.",
+    title: msg`Nothing is waiting`,
+    message: msg`Absence reports, messages and meeting requests appear here until you answer them.`,
   },
   absences: {
-    title: "No absence reports",
-    message: "Reports for coming lessons and the last 30 days appear here.",
+    title: msg`No absence reports`,
+    message: msg`Reports for coming lessons and the last 30 days appear here.`,
   },
   messages: {
-    title: "No messages",
-    message: "Conversations with parents appear here. Start one from a student’s page.",
+    title: msg`No messages`,
+    message: msg`Conversations with parents appear here. Start one from a student’s page.`,
   },
-  meetings: { title: "No meeting requests", message: "New requests from parents appear here." },
+  meetings: {
+    title: msg`No meeting requests`,
+    message: msg`New requests from parents appear here.`,
+  },
 };
 
 export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentRequests">) {
@@ -55,6 +53,7 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
   // Only conversations have further pages, and the unanswered ones come first.
   const isLastUnanswered = query.data?.results.at(-1)?.is_unanswered;
   const needsNextPage = filter === "messages" || (filter === "waiting" && isLastUnanswered);
+  const emptyText = EMPTY_TEXTS[filter];
 
   // The list recycles its cells; the key resets the pending state of their buttons.
   function renderItem(item: RequestItem) {
@@ -69,19 +68,19 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
 
   return (
     <Screen
-      overline={query.data ? `${query.data.waiting_count} waiting` : "Requests"}
-      title="From parents"
+      overline={query.data ? t`${{ waitingCount: query.data.waiting_count }} waiting` : t`Requests`}
+      title={t`From parents`}
       trailing={
         <IconButton
           icon="calendar-refresh-outline"
-          aria-label="Lessons to make up"
+          aria-label={t`Lessons to make up`}
           onPress={() => navigation.navigate("Makeups")}
         />
       }
       toolbar={
         <FilterChips
-          aria-label="Show requests"
-          options={FILTER_OPTIONS}
+          aria-label={t`Show requests`}
+          options={getFilterOptions()}
           value={filter}
           onChange={setFilter}
         />
@@ -90,13 +89,19 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
       <QueryList
         key={filter}
         query={needsNextPage ? query : { ...query, loadNextPage: undefined }}
-        errorTitle="We couldn’t load the requests"
+        errorTitle={t`We couldn’t load the requests`}
         items={query.data && listItems(query.data, filter)}
         layout="cards"
         footer={<TimezoneNote />}
-        newItemLabel="New request"
+        newItemLabel={t`New request`}
         renderItem={renderItem}
-        emptyState={<EmptyState icon="inbox-outline" {...EMPTY_TEXTS[filter]} />}
+        emptyState={
+          <EmptyState
+            icon="inbox-outline"
+            title={t(emptyText.title)}
+            message={t(emptyText.message)}
+          />
+        }
       />
       {request && <BookingSheet request={request} onClose={() => setRequest(null)} />}
     </Screen>
@@ -119,4 +124,13 @@ function listItems(requests: ParentRequests, filter: Filter): RequestItem[] {
     case "meetings":
       return meetings;
   }
+}
+
+function getFilterOptions(): Option<Filter>[] {
+  return [
+    { value: "waiting", label: t`Waiting` },
+    { value: "absences", label: t({ message: "Absences", context: "absence reports" }) },
+    { value: "messages", label: t`Messages` },
+    { value: "meetings", label: t`Meetings` },
+  ];
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { BookingRequest } from "@/components/bookings/bookingRequests";
 import { CardButton } from "@/components/ui/CardButton";
 import { Row } from "@/components/ui/Row";
@@ -37,9 +39,9 @@ function AnswerButtons({ report, onMove }: ReportProps) {
 
   function confirmDecline() {
     requestConfirmation({
-      title: "Leave this unexcused?",
-      message: `What ${student.name} missed keeps counting as absent. We’ll tell the parent who reported it.`,
-      confirmLabel: "Don’t excuse",
+      title: t`Leave this unexcused?`,
+      message: t`What ${{ name: student.name }} missed keeps counting as absent. We’ll tell the parent who reported it.`,
+      confirmLabel: t`Don’t excuse`,
       isDestructive: true,
       onConfirm: () => declineReports.mutate(listLessonIds(missedDays)),
     });
@@ -49,8 +51,8 @@ function AnswerButtons({ report, onMove }: ReportProps) {
     <Row wraps>
       {missedDays.length > 0 && (
         <CardButton
-          label="Don’t excuse"
-          aria-label={`Don’t excuse ${student.name}`}
+          label={t`Don’t excuse`}
+          aria-label={t`Don’t excuse ${{ name: student.name }}`}
           isLoading={declineReports.isPending}
           onPress={confirmDecline}
         />
@@ -58,8 +60,8 @@ function AnswerButtons({ report, onMove }: ReportProps) {
       <ExcuseButton report={report} days={waitingDays} isPrimary={movableDays.length === 0} />
       {movableDays.length > 0 && (
         <CardButton
-          label="Move to…"
-          aria-label={`Move to another lesson, ${student.name}`}
+          label={t`Move to…`}
+          aria-label={t`Move to another lesson, ${{ name: student.name }}`}
           variant="primary"
           icon="calendar-arrow-right"
           onPress={() => onMove({ kind: "moved", student, originals: movableDays })}
@@ -78,10 +80,10 @@ function RevisionButtons({ report }: { report: StaffReport }) {
 
   function confirmUndo() {
     requestConfirmation({
-      title: "Undo this excuse?",
-      message: `If ${report.student_name} doesn’t come, it counts as absent. We’ll tell the parent who reported it.`,
-      confirmLabel: "Undo excuse",
-      cancelLabel: "Keep it",
+      title: t`Undo this excuse?`,
+      message: t`If ${{ name: report.student_name }} doesn’t come, it counts as absent. We’ll tell the parent who reported it.`,
+      confirmLabel: t`Undo excuse`,
+      cancelLabel: t`Keep it`,
       isDestructive: true,
       onConfirm: () => undoExcuses.mutate(listLessonIds(excusedDays)),
     });
@@ -90,9 +92,13 @@ function RevisionButtons({ report }: { report: StaffReport }) {
   return (
     <Row wraps>
       {excusedDays.length > 0 && (
-        <CardButton label="Undo excuse" isLoading={undoExcuses.isPending} onPress={confirmUndo} />
+        <CardButton
+          label={t`Undo excuse`}
+          isLoading={undoExcuses.isPending}
+          onPress={confirmUndo}
+        />
       )}
-      {move && <CardButton label="Undo move" onPress={() => confirmCancellation(move)} />}
+      {move && <CardButton label={t`Undo move`} onPress={() => confirmCancellation(move)} />}
       {declinedDays.length > 0 && <ExcuseButton report={report} days={declinedDays} />}
     </Row>
   );
@@ -106,7 +112,7 @@ interface ExcuseButtonProps {
 
 function ExcuseButton({ report, days, isPrimary }: ExcuseButtonProps) {
   const excuseLessons = useExcuseLessons(getStudent(report));
-  const label = days.length > 1 ? "Excuse all" : "Excuse";
+  const label = days.length > 1 ? t`Excuse all` : t`Excuse`;
   return (
     <CardButton
       label={label}

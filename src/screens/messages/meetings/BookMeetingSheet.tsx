@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
@@ -40,12 +41,13 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
     defaultValues: { slot_id: "", note: initialNote },
     async onSubmit({ slot_id, note }) {
       await requestMeeting(slot_id, { student_id: studentId, note });
-      showSnackbar("Request sent. We’ll tell you when the teacher answers.");
+      showSnackbar(t`Request sent. We’ll tell you when the teacher answers.`);
       onClose("");
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: "slot_id" });
   const selectedSlot = slots.find((slot) => slot.id === field.value);
+  const start = selectedSlot && formatDayAndTime(selectedSlot.starts_at);
 
   function selectSlot(slotId: string) {
     form.clearErrors();
@@ -55,7 +57,7 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
   return (
     <Sheet
       overline={describeSlots(selectedSlot ? [selectedSlot] : slots)}
-      title="Book a meeting"
+      title={t`Book a meeting`}
       onClose={() => onClose(form.getValues("note"))}
     >
       {slots.length === 0 ? (
@@ -74,8 +76,8 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
           <TextField
             control={form.control}
             name="note"
-            label="Note for the teacher"
-            placeholder="What would you like to discuss?"
+            label={t`Note for the teacher`}
+            placeholder={t`What would you like to discuss?`}
             multiline
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
@@ -83,14 +85,11 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
             inputComponent={SheetTextInput}
           />
           <FormBanner form={form} />
-          <SubmitButton
-            form={form}
-            label={`Request ${selectedSlot ? formatDayAndTime(selectedSlot.starts_at) : "meeting"}`}
-          />
+          <SubmitButton form={form} label={start ? t`Request ${start}` : t`Request meeting`} />
           <Text variant="caption" color="textSecondary" isCentered>
             {selectedSlot?.parent_can_cancel === false
-              ? "This is less than 24 hours away, so you can’t cancel it in the app."
-              : "You can cancel up to 24 hours before."}
+              ? t`This is less than 24 hours away, so you can’t cancel it in the app.`
+              : t`You can cancel up to 24 hours before.`}
           </Text>
           <TimezoneNote />
         </>
@@ -102,7 +101,7 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
 /** The selected slot leaves `openSlots` if another parent books it while the sheet is open. */
 function createBookingSchema(openSlots: MeetingSlot[]) {
   return z.object({
-    slot_id: z.string().refine((id) => openSlots.some((slot) => slot.id === id), "Choose a time."),
+    slot_id: z.string().refine((id) => openSlots.some((slot) => slot.id === id), t`Choose a time.`),
     note: createTextSchema(MAX_NOTE_LENGTH),
   });
 }
@@ -112,8 +111,8 @@ function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
     return (
       <EmptyState
         icon="calendar-blank-outline"
-        title="No open times right now"
-        message="Times appear here when your child’s teacher offers them."
+        title={t`No open times right now`}
+        message={t`Times appear here when your child’s teacher offers them.`}
         action={<CallAcademyButton />}
       />
     );
@@ -128,7 +127,7 @@ function NoSlotsState({ query }: { query: ScreenQuery<MeetingSlot[]> }) {
   return (
     <QueryPlaceholder
       query={query}
-      errorTitle="We couldn’t load the open times"
+      errorTitle={t`We couldn’t load the open times`}
       skeleton={skeleton}
     />
   );
@@ -143,7 +142,8 @@ function describeSlots([first, ...others]: MeetingSlot[]): string | undefined {
   const hasOneDuration = others.every((slot) => slot.duration_min === first.duration_min);
   return joinDetails(
     hasOneTeacher && first.teacher_name,
-    hasOneDuration && `${first.duration_min} minutes`,
+    hasOneDuration &&
+      plural({ minutes: first.duration_min }, { one: "# minute", other: "# minutes" }),
   );
 }
 

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
 import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
@@ -15,7 +17,10 @@ export function MeetingCard({ meeting }: { meeting: Meeting }) {
   const isUpcoming = meeting.status !== "cancelled" && !meeting.has_started;
   return (
     <Card>
-      <MeetingSummary title={`Meeting with ${meeting.teacher_name}`} meeting={meeting} />
+      <MeetingSummary
+        title={t`Meeting with ${{ teacherName: meeting.teacher_name }}`}
+        meeting={meeting}
+      />
       {isUpcoming && (
         <Row wraps>
           <AddToCalendarButton meeting={meeting} />
@@ -31,11 +36,13 @@ function CancelButton({ meeting }: { meeting: Meeting }) {
   const cancelMeeting = useCancelOwnMeeting();
 
   function confirmCancellation() {
+    const teacherName = meeting.teacher_name;
+    const start = formatDayAndTime(meeting.starts_at);
     requestConfirmation({
-      title: "Cancel this meeting?",
-      message: `We’ll tell ${meeting.teacher_name} that you can’t come on ${formatDayAndTime(meeting.starts_at)}.`,
-      confirmLabel: "Cancel meeting",
-      cancelLabel: "Keep meeting",
+      title: t`Cancel this meeting?`,
+      message: t`We’ll tell ${teacherName} that you can’t come on ${start}.`,
+      confirmLabel: t`Cancel meeting`,
+      cancelLabel: t`Keep meeting`,
       isDestructive: true,
       onConfirm: () => cancelMeeting.mutate(meeting.id),
     });
@@ -43,7 +50,7 @@ function CancelButton({ meeting }: { meeting: Meeting }) {
 
   return (
     <Button
-      label="Cancel"
+      label={t`Cancel`}
       variant="secondary"
       isCompact
       requiresConnection
@@ -55,10 +62,11 @@ function CancelButton({ meeting }: { meeting: Meeting }) {
 
 function LateCancellationNote() {
   const phoneNumber = useAcademy().phone_number;
-  const contact = phoneNumber ? `call the academy on ${phoneNumber}` : "contact the academy";
   return (
     <Text variant="caption" color="textSecondary" selectable>
-      This meeting is less than 24 hours away. To cancel, {contact}.
+      {phoneNumber
+        ? t`This meeting is less than 24 hours away. To cancel, call the academy on ${phoneNumber}.`
+        : t`This meeting is less than 24 hours away. To cancel, contact the academy.`}
     </Text>
   );
 }

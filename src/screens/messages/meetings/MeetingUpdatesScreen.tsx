@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { QueryList } from "@/components/layout/QueryList";
@@ -15,19 +16,19 @@ import { formatDayAndTime } from "@/utils/dates";
 export function MeetingUpdatesScreen({ route }: StackScreenProps<"MeetingUpdates">) {
   const query = useMeetingAlertsQuery(route.params.studentId);
   return (
-    <Screen overline="Messages" title="Meeting updates">
+    <Screen overline={t`Messages`} title={t`Meeting updates`}>
       <QueryList
         query={query}
         items={query.data}
         layout="cards"
-        newItemLabel="New update"
-        errorTitle="We couldn’t load your meeting updates"
+        newItemLabel={t`New update`}
+        errorTitle={t`We couldn’t load your meeting updates`}
         renderItem={(alert) => <AlertCard alert={alert} />}
         emptyState={
           <EmptyState
             icon="bell-outline"
-            title="No updates yet"
-            message="Confirmations and cancellations appear here."
+            title={t`No updates yet`}
+            message={t`Confirmations and cancellations appear here.`}
           />
         }
       />
@@ -41,7 +42,7 @@ function AlertCard({ alert }: { alert: Notification }) {
       <IconTile icon="calendar-account-outline" />
       <View style={styles.text}>
         <Text variant="overline" color="accent">
-          Sent {formatDayAndTime(alert.created_at)}
+          {t`Sent ${{ sentTime: formatDayAndTime(alert.created_at) }}`}
         </Text>
         <Text variant="bodyBold">{alert.title}</Text>
         <Text variant="caption" color="textSecondary">

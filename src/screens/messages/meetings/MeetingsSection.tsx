@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { TimezoneNote } from "@/components/states/TimezoneNote";
@@ -28,7 +29,7 @@ export function MeetingsSection({ studentId, studentMeetings, onBook }: Meetings
       </ShiftGuard>
       {meetings.length > 0 && <TimezoneNote />}
       <Button
-        label="Book Meeting"
+        label={t`Book Meeting`}
         icon="calendar-account-outline"
         requiresConnection
         onPress={onBook}
@@ -37,7 +38,7 @@ export function MeetingsSection({ studentId, studentMeetings, onBook }: Meetings
         <ListCard>
           <ListRow
             leading={<IconTile icon="bell-outline" />}
-            title="Meeting updates"
+            title={t`Meeting updates`}
             description={latestAlert.title}
             onPress={() => navigation.navigate("MeetingUpdates", { studentId })}
           />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Field } from "@/components/forms/Field";
@@ -50,7 +51,7 @@ export function SlotPicker({ slots, selectedSlotId, errorMessage, onChange }: Sl
         onSelect={selectDate}
       />
       <Field errorMessage={errorMessage}>
-        <Row wraps role="radiogroup" aria-label={`Times on ${formatDay(selectedDate)}`}>
+        <Row wraps role="radiogroup" aria-label={t`Times on ${{ day: formatDay(selectedDate) }}`}>
           {daySlots.map((slot) => (
             <Chip
               key={slot.id}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -14,7 +15,7 @@ import { formatFileSize } from "../noticeText";
 export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
   return (
     <>
-      <SectionHeading title="Attachments" />
+      <SectionHeading title={t`Attachments`} />
       <ListCard>
         {attachments.map((attachment) => (
           <AttachmentRow key={attachment.id} attachment={attachment} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
@@ -17,9 +18,9 @@ export function NoticeActions({ notice }: { notice: Notice }) {
 
   function confirmDeletion() {
     startAction({
-      title: "Delete this notice?",
+      title: t`Delete this notice?`,
       introduction: <Text color="textSecondary">{describeDeletion(notice)}</Text>,
-      confirmLabel: "Delete notice",
+      confirmLabel: t`Delete notice`,
       isDestructive: true,
       write: async (params) => {
         const result = await deleteNotice(notice.id, params);
@@ -29,14 +30,14 @@ export function NoticeActions({ notice }: { notice: Notice }) {
         }
         return result;
       },
-      onSaved: () => showSnackbar("Notice deleted"),
+      onSaved: () => showSnackbar(t`Notice deleted`),
     });
   }
 
   return (
     <Row wraps>
       <Button
-        label="Delete"
+        label={t`Delete`}
         variant="danger"
         requiresConnection
         isLoading={isPending}
@@ -44,7 +45,7 @@ export function NoticeActions({ notice }: { notice: Notice }) {
         onPress={confirmDeletion}
       />
       <Button
-        label="Edit"
+        label={t`Edit`}
         icon="pencil-outline"
         requiresConnection
         style={styles.editButton}
@@ -57,8 +58,8 @@ export function NoticeActions({ notice }: { notice: Notice }) {
 
 function describeDeletion(notice: Notice): string {
   return notice.attachments.length > 0
-    ? "Parents will no longer see it, and its files are deleted too."
-    : "Parents will no longer see it.";
+    ? t`Parents will no longer see it, and its files are deleted too.`
+    : t`Parents will no longer see it.`;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
@@ -13,7 +14,7 @@ import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-import { ALL_PARENTS_LABEL, formatNoticeEvent } from "../noticeText";
+import { formatNoticeEvent } from "../noticeText";
 import { AttachmentList } from "./AttachmentList";
 
 export function NoticeArticle({ notice }: { notice: Notice }) {
@@ -26,7 +27,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
           <IconTile icon={category.icon} tone={category.tone} />
           <View style={styles.byline}>
             <Text variant="overline" color="accent">
-              {category.label}
+              {t(category.label)}
             </Text>
             <Text variant="caption" color="textSecondary">
               {joinDetails(notice.author_name, formatFullDate(notice.published_at))}
@@ -37,9 +38,9 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
           {notice.title}
         </Text>
         <Row wraps>
-          {notice.is_cancelled && <Pill tone="error" label="Cancelled" />}
+          {notice.is_cancelled && <Pill tone="error" label={t`Cancelled`} />}
           {eventLabel !== null && <Pill icon="calendar-outline" label={eventLabel} />}
-          <Pill tone="neutral" label={notice.class_name ?? ALL_PARENTS_LABEL} />
+          <Pill tone="neutral" label={notice.class_name ?? t`All parents`} />
         </Row>
         {notice.body !== "" && <LinkedText selectable>{notice.body}</LinkedText>}
       </Card>

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { CardSkeleton } from "@/components/states/Skeleton";
@@ -16,10 +18,10 @@ export function ParentNoticeView({ noticeId }: { noticeId: string }) {
     return <RemovedNoticeView />;
   }
   return (
-    <Screen overline={academy.name} title="Notice">
+    <Screen overline={academy.name} title={t`Notice`}>
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load this notice"
+        errorTitle={t`We couldn’t load this notice`}
         skeleton={<CardSkeleton height={260} />}
       >
         {(notice) => <ArticleWithReceipt notice={notice} />}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Screen } from "@/components/layout/Screen";
@@ -10,15 +11,15 @@ export function RemovedNoticeView() {
   const academy = useAcademy();
   const navigation = useNavigation();
   return (
-    <Screen overline={academy.name} title="Notice">
+    <Screen overline={academy.name} title={t`Notice`}>
       <ScrollBody>
         <EmptyState
           icon="text-box-remove-outline"
-          title="This notice was removed"
-          message="The academy has deleted it or changed who it is for."
+          title={t`This notice was removed`}
+          message={t`The academy has deleted it or changed who it is for.`}
           action={
             <Button
-              label="See all notices"
+              label={t`See all notices`}
               onPress={() => navigation.navigate("Tabs", { screen: "Notices" }, { pop: true })}
             />
           }

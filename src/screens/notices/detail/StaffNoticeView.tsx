@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
@@ -26,14 +28,14 @@ export function StaffNoticeView({ noticeId }: { noticeId: string }) {
   return (
     <Screen
       overline={academy.name}
-      title="Notice"
+      title={t`Notice`}
       footer={query.data?.can_edit && <NoticeActions notice={query.data.readership.notice} />}
     >
       <QueryList
         query={query}
         items={query.data?.unread_guardians}
         layout="rows"
-        errorTitle="We couldn’t load this notice"
+        errorTitle={t`We couldn’t load this notice`}
         skeleton={
           <>
             <CardSkeleton height={220} />
@@ -46,7 +48,7 @@ export function StaffNoticeView({ noticeId }: { noticeId: string }) {
         renderItem={(guardian) => (
           <ListRow
             title={guardian.name}
-            description={`Guardian of ${guardian.child_names.join(", ")}`}
+            description={t`Guardian of ${{ childNames: guardian.child_names.join(", ") }}`}
             leading={<Avatar name={guardian.name} size={40} />}
           />
         )}
@@ -63,12 +65,12 @@ function NoticeSummary({ readership }: { readership: NoticeReadership }) {
         <ReadershipBar readership={readership} textVariant="heading" />
         {readership.read_percent === 100 && (
           <Text variant="caption" color="textSecondary">
-            Everyone has read this notice.
+            {t`Everyone has read this notice.`}
           </Text>
         )}
       </Card>
       {readership.read_count < readership.recipient_count && (
-        <SectionHeading title="Not read yet" />
+        <SectionHeading title={t`Not read yet`} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -53,7 +54,7 @@ export function AttachmentsField({ form, uploader }: AttachmentsFieldProps) {
   }
 
   function addPickerResult(result: Promise<PickedFile[]>) {
-    result.then(addFiles, () => setPickerMessage("We couldn’t read that file. Please try again."));
+    result.then(addFiles, () => setPickerMessage(t`We couldn’t read that file. Please try again.`));
   }
 
   function removeAttachment(attachmentId: string) {
@@ -63,8 +64,8 @@ export function AttachmentsField({ form, uploader }: AttachmentsFieldProps) {
 
   return (
     <Field
-      label="Attachments"
-      hint={`Up to ${MAX_ATTACHMENT_COUNT} files of any type, ${MAX_ATTACHMENT_MEGABYTES} MB each.`}
+      label={t`Attachments`}
+      hint={t`Up to ${{ fileCount: MAX_ATTACHMENT_COUNT }} files of any type, ${{ megabytes: MAX_ATTACHMENT_MEGABYTES }} MB each.`}
       // The field's only error reports a pending upload. A finished upload does not revalidate the
       // form, so the error is hidden once no upload is pending.
       errorMessage={uploader.pendingUploads.length > 0 ? fieldState.error?.message : undefined}
@@ -85,14 +86,14 @@ export function AttachmentsField({ form, uploader }: AttachmentsFieldProps) {
       <Row wraps>
         <Button
           {...buttonProps}
-          label="Add files"
+          label={t`Add files`}
           icon="paperclip"
           variant="secondary"
           onPress={() => addPickerResult(filePicker.pickDocuments({ allowsMultiple: true }))}
         />
         <Button
           {...buttonProps}
-          label="Add photos"
+          label={t`Add photos`}
           icon="image-outline"
           variant="secondary"
           onPress={() => addPickerResult(filePicker.pickPhotos())}

@@ -1,7 +1,9 @@
+import { msg, t } from "@lingui/core/macro";
+
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { NOTICE_TYPE_OPTIONS } from "@/components/notices/noticeTypes";
+import { getNoticeTypeOptions } from "@/components/notices/noticeTypes";
 import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
@@ -17,19 +19,19 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { NoticeCard } from "../NoticeCard";
 import { AttachmentsField } from "./AttachmentsField";
 import { buildNoticeMergeRules } from "./noticeMergeRules";
-import { buildNoticeDraft, getDefaultFields, noticeSchema } from "./noticeSchema";
+import { buildNoticeDraft, createNoticeSchema, getDefaultFields } from "./noticeSchema";
 import { RecipientsField } from "./RecipientsField";
 import { ScheduleFields } from "./ScheduleFields";
 
 const CREATE_MODE = {
-  title: "New notice",
-  saveLabel: "Post notice",
-  savedMessage: "Notice posted",
+  title: msg`New notice`,
+  saveLabel: msg`Post notice`,
+  savedMessage: msg`Notice posted`,
 };
 const EDIT_MODE = {
-  title: "Edit notice",
-  saveLabel: "Save changes",
-  savedMessage: "Notice saved",
+  title: msg`Edit notice`,
+  saveLabel: msg`Save changes`,
+  savedMessage: msg`Notice saved`,
 };
 
 export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
@@ -42,9 +44,9 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   const uploader = useAttachmentUploader();
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const form = useEditForm({
-    schema: noticeSchema.refine(() => uploader.pendingUploads.length === 0, {
+    schema: createNoticeSchema().refine(() => uploader.pendingUploads.length === 0, {
       path: ["attachments"],
-      error: "A file isn’t uploaded yet. Wait for it, or remove it.",
+      error: t`A file isn’t uploaded yet. Wait for it, or remove it.`,
     }),
     defaultValues: getDefaultFields(notice),
     record: notice,
@@ -54,24 +56,24 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
     onSubmit(values, baseNotice) {
       const courseClass = classesQuery.lastData?.find(({ id }) => id === values.class_id);
       return writeTimetable({
-        overline: "As parents see it",
-        title: "Preview",
+        overline: t`As parents see it`,
+        title: t`Preview`,
         introduction: (
           <>
             {baseNotice?.version !== notice?.version && (
               <Banner
                 tone="info"
                 icon="account-edit-outline"
-                message="This includes changes that a colleague saved while you were editing."
+                message={t`This includes changes that a colleague saved while you were editing.`}
               />
             )}
             <NoticeCard notice={{ ...values, class_name: courseClass?.name ?? null }} />
           </>
         ),
-        confirmLabel: mode.saveLabel,
+        confirmLabel: t(mode.saveLabel),
         write: (params) => saveNotice(buildNoticeDraft(noticeId, values), baseNotice, params),
         onSaved: () => {
-          showSnackbar(mode.savedMessage);
+          showSnackbar(t(mode.savedMessage));
           closeScreen();
         },
       });
@@ -79,13 +81,13 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
   });
 
   return (
-    <FormScreen overline="Notices" title={mode.title} form={form} submitLabel="Preview">
+    <FormScreen overline={t`Notices`} title={t(mode.title)} form={form} submitLabel={t`Preview`}>
       <Card>
         <ChoiceField
           control={form.control}
           name="type"
-          label="Type"
-          options={NOTICE_TYPE_OPTIONS}
+          label={t`Type`}
+          options={getNoticeTypeOptions()}
         />
         <RecipientsField form={form} classesQuery={classesQuery} />
         <ScheduleFields form={form} />
@@ -94,12 +96,17 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
         <TextField
           control={form.control}
           name="title"
-          label="Title"
+          label={t`Title`}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("body")}
         />
-        <TextField control={form.control} name="body" label="Message" multiline />
+        <TextField
+          control={form.control}
+          name="body"
+          label={t({ message: "Message", context: "the body of a notice" })}
+          multiline
+        />
       </Card>
       <Card>
         <AttachmentsField form={form} uploader={uploader} />

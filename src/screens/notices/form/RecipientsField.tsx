@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -9,10 +10,7 @@ import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { formatSchedule } from "@/utils/schedules";
 
-import { ALL_PARENTS_LABEL } from "../noticeText";
 import type { NoticeForm } from "./noticeSchema";
-
-const ALL_PARENTS_OPTION = { value: null, label: ALL_PARENTS_LABEL, description: "Every class" };
 
 interface RecipientsFieldProps {
   form: NoticeForm;
@@ -33,7 +31,8 @@ export function RecipientsField({ form, classesQuery }: RecipientsFieldProps) {
       label: courseClass.name,
       description: formatSchedule(courseClass),
     }));
-  const options = isAdmin ? [ALL_PARENTS_OPTION, ...classOptions] : classOptions;
+  const allParentsOption = { value: null, label: t`All parents`, description: t`Every class` };
+  const options = isAdmin ? [allParentsOption, ...classOptions] : classOptions;
   const onlyClassId = options.length === 1 ? options[0]?.value : null;
 
   useEffect(() => {
@@ -44,15 +43,18 @@ export function RecipientsField({ form, classesQuery }: RecipientsFieldProps) {
 
   return (
     <>
-      <SelectField control={control} name="class_id" label="Send to" options={options} />
+      <SelectField control={control} name="class_id" label={t`Send to`} options={options} />
       {classesQuery.data === undefined && classesQuery.error !== null && (
-        <ErrorBanner message="We couldn’t load the classes." onRetry={classesQuery.refreshQuery} />
+        <ErrorBanner
+          message={t`We couldn’t load the classes.`}
+          onRetry={classesQuery.refreshQuery}
+        />
       )}
       {classesQuery.data !== undefined && options.length === 0 && (
         <Banner
           tone="info"
           icon="information-outline"
-          message="You can post once an admin gives you a class."
+          message={t`You can post once an admin gives you a class.`}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 
 import { CheckboxField } from "@/components/forms/CheckboxField";
@@ -13,12 +14,12 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
   if (type === "closure") {
     return (
       <>
-        <DateTimeField control={form.control} name="event_date" label="First day" mode="date" />
+        <DateTimeField control={form.control} name="event_date" label={t`First day`} mode="date" />
         <OptionalDateField
           control={form.control}
           name="end_date"
-          label="Last day"
-          hint="Leave empty to close for one day."
+          label={t`Last day`}
+          hint={t`Leave empty to close for one day.`}
           initialPickerValue={eventDate}
         />
       </>
@@ -31,8 +32,8 @@ export function ScheduleFields({ form }: { form: NoticeForm }) {
     <OptionalDateField
       control={form.control}
       name="event_date"
-      label="Date"
-      hint="Optional. Shows the notice in Coming up."
+      label={t`Date`}
+      hint={t`Optional. Shows the notice in Coming up.`}
     />
   );
 }
@@ -45,22 +46,22 @@ function LessonFields({ form: { control } }: { form: NoticeForm }) {
       <DateTimeField
         control={control}
         name="event_date"
-        label="Date"
+        label={t`Date`}
         mode="date"
-        hint={hasClass ? undefined : "To add a lesson to the timetable, send this to one class."}
+        hint={hasClass ? undefined : t`To add a lesson to the timetable, send this to one class.`}
       />
       {hasClass && (
         <CheckboxField
           control={control}
           name="adds_lesson"
-          label="Add this lesson to the timetable"
+          label={t`Add this lesson to the timetable`}
         />
       )}
       {hasClass && addsLesson && (
         <TimeRangeFields
           control={control}
-          start={{ name: "start_time", label: "Starts" }}
-          end={{ name: "end_time", label: "Ends" }}
+          start={{ name: "start_time", label: t`Starts` }}
+          end={{ name: "end_time", label: t`Ends` }}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import type { PickedFile } from "@/adapters/filePicker";
@@ -23,23 +24,24 @@ interface UploadRowProps {
 }
 
 export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowProps) {
+  const fileName = attachment.name;
   return (
     <View style={upload && styles.pending}>
       <ListRow
-        title={attachment.name}
+        title={fileName}
         description={joinDetails(formatFileSize(attachment.size), upload && describeUpload(upload))}
-        leading={<FileIconTile fileName={attachment.name} />}
+        leading={<FileIconTile fileName={fileName} />}
         trailing={
           <IconButton
             icon="close"
             variant="trailing"
-            aria-label={`Remove ${attachment.name}`}
+            aria-label={t`Remove ${fileName}`}
             onPress={onRemove}
           />
         }
       />
       {upload && upload.error === undefined && (
-        <ProgressBar aria-label={`Uploading ${attachment.name}`} percent={upload.percent} />
+        <ProgressBar aria-label={t`Uploading ${fileName}`} percent={upload.percent} />
       )}
       {upload?.error !== undefined && (
         <ErrorBanner
@@ -53,7 +55,9 @@ export function UploadRow({ attachment, upload, onRetry, onRemove }: UploadRowPr
 }
 
 function describeUpload(upload: PendingUpload<PickedFile>): string {
-  return upload.error === undefined ? `Uploading ${upload.percent}%` : "Not uploaded";
+  return upload.error === undefined
+    ? t`Uploading ${{ percent: upload.percent }}%`
+    : t`Not uploaded`;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import type { PickedFile } from "@/adapters/filePicker";
 import { MAX_NAME_LENGTH } from "@/utils/schemas";
 
@@ -17,7 +19,7 @@ export function applyAttachmentLimits(files: PickedFile[], attachedCount: number
   const errorMessages = files.map(getLimitError).filter((message) => message !== null);
   if (acceptedFiles.length < validFiles.length) {
     errorMessages.push(
-      `A notice holds up to ${MAX_ATTACHMENT_COUNT} files, so the rest weren’t added.`,
+      t`A notice holds up to ${{ fileCount: MAX_ATTACHMENT_COUNT }} files, so the rest weren’t added.`,
     );
   }
   return { acceptedFiles, errorMessages };
@@ -25,11 +27,11 @@ export function applyAttachmentLimits(files: PickedFile[], attachedCount: number
 
 function getLimitError({ name, size }: PickedFile): string | null {
   if (size > MAX_ATTACHMENT_MEGABYTES * BYTES_PER_MEGABYTE) {
-    return `${name} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it wasn’t added.`;
+    return t`${name} is over ${{ megabytes: MAX_ATTACHMENT_MEGABYTES }} MB, so it wasn’t added.`;
   }
   // iOS decomposes file names, and the server counts composed characters.
   if (name.normalize().length > MAX_NAME_LENGTH) {
-    return `${name} wasn’t added. Shorten its name to ${MAX_NAME_LENGTH} characters.`;
+    return t`${name} wasn’t added. Shorten its name to ${{ maxLength: MAX_NAME_LENGTH }} characters.`;
   }
   return null;
 }

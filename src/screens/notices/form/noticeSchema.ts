@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { NOTICE_TYPES } from "@/components/notices/noticeTypes";
@@ -7,37 +8,41 @@ import { createNameSchema, createTextSchema } from "@/utils/schemas";
 
 const MAX_BODY_LENGTH = 10_000;
 
-const fieldsSchema = z.object({
-  type: z.enum(NOTICE_TYPES),
-  class_id: z.string().nullable(),
-  event_date: z.string(),
-  end_date: z.string(),
-  adds_lesson: z.boolean(),
-  start_time: z.string(),
-  end_time: z.string(),
-  title: createNameSchema("Enter a title."),
-  body: createTextSchema(MAX_BODY_LENGTH),
-  attachments: z.array(z.object({ id: z.string(), name: z.string(), size: z.number() })),
-});
+function createFieldsSchema() {
+  return z.object({
+    type: z.enum(NOTICE_TYPES),
+    class_id: z.string().nullable(),
+    event_date: z.string(),
+    end_date: z.string(),
+    adds_lesson: z.boolean(),
+    start_time: z.string(),
+    end_time: z.string(),
+    title: createNameSchema(t`Enter a title.`),
+    body: createTextSchema(MAX_BODY_LENGTH),
+    attachments: z.array(z.object({ id: z.string(), name: z.string(), size: z.number() })),
+  });
+}
 
-export type NoticeFields = z.infer<typeof fieldsSchema>;
+export type NoticeFields = z.infer<ReturnType<typeof createFieldsSchema>>;
 
-export const noticeSchema = fieldsSchema
-  .refine((fields) => !requiresDate(fields.type) || fields.event_date !== "", {
-    path: ["event_date"],
-    error: "Choose a date.",
-  })
-  .refine((fields) => !shouldAddLesson(fields) || fields.start_time !== "", {
-    path: ["start_time"],
-    error: "Choose a start time.",
-  })
-  .refine((fields) => !shouldAddLesson(fields) || fields.end_time !== "", {
-    path: ["end_time"],
-    error: "Choose an end time.",
-  })
-  .transform(clearHiddenFields);
+export function createNoticeSchema() {
+  return createFieldsSchema()
+    .refine((fields) => !requiresDate(fields.type) || fields.event_date !== "", {
+      path: ["event_date"],
+      error: t`Choose a date.`,
+    })
+    .refine((fields) => !shouldAddLesson(fields) || fields.start_time !== "", {
+      path: ["start_time"],
+      error: t`Choose a start time.`,
+    })
+    .refine((fields) => !shouldAddLesson(fields) || fields.end_time !== "", {
+      path: ["end_time"],
+      error: t`Choose an end time.`,
+    })
+    .transform(clearHiddenFields);
+}
 
-export type NoticeValues = z.output<typeof noticeSchema>;
+export type NoticeValues = z.output<ReturnType<typeof createNoticeSchema>>;
 export type NoticeForm = ApiForm<NoticeFields, NoticeValues>;
 
 export function isLessonType(type: NoticeType): boolean {
