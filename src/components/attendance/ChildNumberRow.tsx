@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAccount } from "@/hooks/account";
@@ -7,8 +9,8 @@ export function ChildNumberRow({ studentId }: { studentId: string }) {
   return (
     <ListRow
       leading={<IconTile icon="dialpad" />}
-      title={number ? `Student number ${number}` : "No student number"}
-      description={number ? "For checking in at a kiosk" : "Ask the academy for a new one"}
+      title={number ? t`Student number ${number}` : t`No student number`}
+      description={number ? t`For checking in at a kiosk` : t`Ask the academy for a new one`}
     />
   );
 }

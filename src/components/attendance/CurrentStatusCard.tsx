@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -30,7 +31,7 @@ export function CurrentStatusCard({ status, updatedAt }: CurrentStatusCardProps)
         title={title}
         description={description}
         leading={<IconTile icon={icon} tone={tone} />}
-        trailing={isLive && <Pill label="Live" tone="success" />}
+        trailing={isLive && <Pill label={t`Live`} tone="success" />}
       />
     </Card>
   );

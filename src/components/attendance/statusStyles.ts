@@ -1,3 +1,5 @@
+import { msg, t } from "@lingui/core/macro";
+
 import type { IconName } from "@/components/ui/Icon";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
@@ -10,15 +12,23 @@ interface StatusStyle {
 
 export const ATTENDANCE_STATUSES = ["present", "late", "absent", "excused"] as const;
 
-export const STATUS_STYLES: Record<(typeof ATTENDANCE_STATUSES)[number], StatusStyle> = {
-  present: { label: "Present", tone: "success", icon: "check" },
-  late: { label: "Late", tone: "warning", icon: "clock-outline" },
-  absent: { label: "Absent", tone: "error", icon: "close" },
-  excused: { label: "Excused", tone: "info", icon: "minus" },
-};
+const STATUS_STYLES = {
+  present: { label: msg`Present`, tone: "success", icon: "check" },
+  late: { label: msg`Late`, tone: "warning", icon: "clock-outline" },
+  absent: { label: msg`Absent`, tone: "error", icon: "close" },
+  excused: { label: msg`Excused`, tone: "info", icon: "minus" },
+  closed: {
+    label: msg({ message: "Closed", context: "status of a lesson" }),
+    tone: "neutral",
+    icon: "lock-outline",
+  },
+  moved: { label: msg`Moved`, tone: "neutral", icon: "arrow-right" },
+} as const;
 
-const CLOSED_STYLE: StatusStyle = { label: "Closed", tone: "neutral", icon: "lock-outline" };
-const MOVED_STYLE: StatusStyle = { label: "Moved", tone: "neutral", icon: "arrow-right" };
+export function getStatusStyle(status: keyof typeof STATUS_STYLES): StatusStyle {
+  const style = STATUS_STYLES[status];
+  return { ...style, label: t(style.label) };
+}
 
 export function isAttendedStatus(status: string | null): boolean {
   return status === "present" || status === "late";
@@ -27,10 +37,10 @@ export function isAttendedStatus(status: string | null): boolean {
 /** Returns null for a lesson that takes place as planned and has no record. */
 export function getDayStyle(day: AttendanceDay): StatusStyle | null {
   if (day.move) {
-    return MOVED_STYLE;
+    return getStatusStyle("moved");
   }
   if (day.is_cancelled && !isAttendedStatus(day.status)) {
-    return CLOSED_STYLE;
+    return getStatusStyle("closed");
   }
-  return day.status && STATUS_STYLES[day.status];
+  return day.status && getStatusStyle(day.status);
 }

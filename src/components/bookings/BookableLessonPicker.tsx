@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
@@ -15,7 +16,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
 import { useBookableLessonsQuery } from "@/queries/bookings";
 import type { BookableLesson } from "@/services/generated/api.schemas";
-import { addDays, formatDay, formatTimeRange } from "@/utils/dates";
+import { addDays, formatDay, formatRange, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 const WEEK_DAY_COUNT = 7;
@@ -42,17 +43,17 @@ export function BookableLessonPicker({
       <Row>
         <IconButton
           icon="chevron-left"
-          aria-label="Previous week"
+          aria-label={t`Previous week`}
           variant="plain"
           disabled={startDate === today}
           onPress={() => setRequestedDate(addDays(startDate, -WEEK_DAY_COUNT))}
         />
         <Text variant="captionBold" isCentered style={styles.week}>
-          {formatDay(startDate)} – {formatDay(addDays(startDate, WEEK_DAY_COUNT - 1))}
+          {formatRange(formatDay(startDate), formatDay(addDays(startDate, WEEK_DAY_COUNT - 1)))}
         </Text>
         <IconButton
           icon="chevron-right"
-          aria-label="Next week"
+          aria-label={t`Next week`}
           variant="plain"
           onPress={() => setRequestedDate(addDays(startDate, WEEK_DAY_COUNT))}
         />
@@ -75,7 +76,7 @@ function WeekLessons({
     return (
       <QueryPlaceholder
         query={query}
-        errorTitle="We couldn’t load the lessons"
+        errorTitle={t`We couldn’t load the lessons`}
         skeleton={<ListSkeleton rowCount={3} />}
       />
     );
@@ -84,8 +85,8 @@ function WeekLessons({
     return (
       <EmptyState
         icon="calendar-blank-outline"
-        title="No other lessons on these days"
-        message="Try the next week, or post a make-up notice to add a class."
+        title={t`No other lessons on these days`}
+        message={t`Try the next week, or post a make-up notice to add a class.`}
       />
     );
   }
@@ -100,7 +101,7 @@ function WeekLessons({
           title={lesson.class_name}
           description={joinDetails(
             formatTimeRange(lesson.starts_at, lesson.ends_at),
-            `${lesson.expected_count} expected`,
+            t`${{ studentCount: lesson.expected_count }} expected`,
           )}
           trailing={<SelectionMark isSelected={lesson.id === selectedId} />}
           onPress={() => onChange(lesson)}

@@ -1,17 +1,19 @@
+import { t } from "@lingui/core/macro";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useConfirmedCancellation } from "@/queries/bookings";
 import type { Booking } from "@/services/generated/api.schemas";
 import { formatDay } from "@/utils/dates";
 
-import { BOOKING_LABELS } from "./bookingRequests";
+import { getBookingLabel } from "./bookingRequests";
 
 export function MoveLessonRow({ onPress }: { onPress: () => void }) {
   return (
     <ListRow
       leading={<IconTile icon="calendar-arrow-right" />}
-      title="Move this lesson"
-      description="To another class or day"
+      title={t`Move this lesson`}
+      description={t`To another class or day`}
       requiresConnection
       onPress={onPress}
     />
@@ -30,11 +32,11 @@ export function CancelBookingRow({ booking, onPress }: { booking: Booking; onPre
   return (
     <ListRow
       leading={<IconTile icon="calendar-remove-outline" tone="error" />}
-      title={booking.kind === "moved" ? "Undo move" : "Cancel booking"}
+      title={booking.kind === "moved" ? t`Undo move` : t`Cancel booking`}
       description={
         booking.original_date
-          ? `The original lesson is ${formatDay(booking.original_date)}`
-          : BOOKING_LABELS[booking.kind]
+          ? t`The original lesson is ${{ day: formatDay(booking.original_date) }}`
+          : getBookingLabel(booking.kind)
       }
       requiresConnection
       onPress={handlePress}

@@ -1,3 +1,4 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
@@ -6,32 +7,24 @@ import { FilterChips } from "@/components/ui/FilterChips";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useBookingPreview, useBookLesson } from "@/queries/bookings";
-import type { BookableLesson, TimetableChange } from "@/services/generated/api.schemas";
+import type {
+  BookableLesson,
+  BookingKind,
+  TimetableChange,
+} from "@/services/generated/api.schemas";
 import { getErrorMessage } from "@/utils/apiError";
 import { formatDay } from "@/utils/dates";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { BookableLessonPicker } from "./BookableLessonPicker";
 import type { BookingRequest } from "./bookingRequests";
 
 const TEXTS = {
-  moved: {
-    title: "Move a lesson",
-    originalPrefix: "Instead of",
-    buttonPrefix: "Move to",
-    note: "The original day won’t count as an absence.",
-  },
-  makeup: {
-    title: "Book a make-up",
-    originalPrefix: "For",
-    buttonPrefix: "Book",
-    note: "The make-up counts in the attendance rate.",
-  },
+  moved: { title: msg`Move a lesson`, note: msg`The original day won’t count as an absence.` },
+  makeup: { title: msg`Book a make-up`, note: msg`The make-up counts in the attendance rate.` },
   extra: {
-    title: "Book an extra lesson",
-    originalPrefix: "",
-    buttonPrefix: "Book",
-    note: "The extra lesson counts in the attendance rate.",
+    title: msg`Book an extra lesson`,
+    note: msg`The extra lesson counts in the attendance rate.`,
   },
 };
 
@@ -48,7 +41,7 @@ export function BookingSheet({ request, onClose }: BookingSheetProps) {
   const preview = useBookingPreview(student.id);
   const change = preview.data?.timetable_change;
   const bookLesson = useBookLesson(student.id, onClose);
-  const originalText = original && `${texts.originalPrefix} ${formatDay(original.date)}`;
+  const originalText = original && describeOriginalDay(kind, formatDay(original.date));
 
   function updateSelection(nextLesson: typeof lesson, nextOriginal: typeof original) {
     setLesson(nextLesson);
@@ -63,10 +56,14 @@ export function BookingSheet({ request, onClose }: BookingSheetProps) {
   }
 
   return (
-    <Sheet overline={joinDetails(student.name, originalText)} title={texts.title} onClose={onClose}>
+    <Sheet
+      overline={joinDetails(student.name, originalText)}
+      title={t(texts.title)}
+      onClose={onClose}
+    >
       {originals.length > 1 && (
         <FilterChips
-          aria-label="Lesson to replace"
+          aria-label={t`Lesson to replace`}
           options={originals.map((value) => ({
             value,
             label: joinDetails(formatDay(value.date), value.class_name),
@@ -86,12 +83,12 @@ export function BookingSheet({ request, onClose }: BookingSheetProps) {
         <Banner tone="error" icon="alert-circle-outline" message={getErrorMessage(preview.error)} />
       )}
       <Text variant="caption" color="textSecondary">
-        {texts.note}
+        {t(texts.note)}
         {"\n"}
         {describeRecipients(change)}
       </Text>
       <Button
-        label={lesson ? `${texts.buttonPrefix} ${formatDay(lesson.starts_at)}` : "Choose a lesson"}
+        label={lesson ? formatSubmitLabel(kind, formatDay(lesson.starts_at)) : t`Choose a lesson`}
         requiresConnection
         // The preview shows an overlap before the lesson can be booked.
         disabled={change === undefined}
@@ -108,11 +105,24 @@ function OverlapBanners({ change }: { change: TimetableChange }) {
     .map(({ title }) => <Banner key={title} tone="warning" icon="alert-outline" message={title} />);
 }
 
+function describeOriginalDay(kind: BookingKind, originalDay: string): string {
+  return kind === "moved" ? t`Instead of ${originalDay}` : t`For ${originalDay}`;
+}
+
+function formatSubmitLabel(kind: BookingKind, lessonDay: string): string {
+  return kind === "moved" ? t`Move to ${lessonDay}` : t`Book ${lessonDay}`;
+}
+
 function describeRecipients(change: TimetableChange | undefined): string {
   if (change === undefined) {
-    return "Guardians in the app will be notified.";
+    return t`Guardians in the app will be notified.`;
   }
   const guardianCount = change.notified_guardian_count;
-  const subject = guardianCount === 0 ? "No guardian" : formatCount(guardianCount, "guardian");
-  return `${subject} will be notified.`;
+  if (guardianCount === 0) {
+    return t`No guardian will be notified.`;
+  }
+  return plural(guardianCount, {
+    one: "# guardian will be notified.",
+    other: "# guardians will be notified.",
+  });
 }

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+
 import type { AttendanceDay, BookingKind, Makeup } from "@/services/generated/api.schemas";
 
 interface NamedStudent {
@@ -13,8 +16,12 @@ export interface BookingRequest {
   originals: Pick<AttendanceDay | Makeup, "lesson_id" | "class_name" | "date">[];
 }
 
-export const BOOKING_LABELS: Record<BookingKind, string> = {
-  moved: "Moved here",
-  makeup: "Make-up",
-  extra: "Extra lesson",
+const BOOKING_LABELS: Record<BookingKind, MessageDescriptor> = {
+  moved: msg`Moved here`,
+  makeup: msg`Make-up`,
+  extra: msg`Extra lesson`,
 };
+
+export function getBookingLabel(kind: BookingKind): string {
+  return t(BOOKING_LABELS[kind]);
+}

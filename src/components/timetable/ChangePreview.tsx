@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -8,7 +10,6 @@ import type {
   TimetableEffectKind,
 } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
-import { formatCount } from "@/utils/text";
 
 const EFFECT_ICONS: Record<TimetableEffectKind, { icon: IconName; tone: Tone }> = {
   overlap: { icon: "alert-outline", tone: "warning" },
@@ -21,7 +22,7 @@ const EFFECT_ICONS: Record<TimetableEffectKind, { icon: IconName; tone: Tone }> 
   meeting_cancelled: { icon: "account-cancel-outline", tone: "error" },
 };
 
-/** What a write does to the children's lessons and meetings, and how many guardians are told. */
+/** What a write does to the children's lessons and meetings, and how many guardians are notified. */
 export function ChangePreview({ change }: { change: TimetableChange }) {
   return (
     <ListCard>
@@ -43,19 +44,20 @@ function NotificationRow({ guardianCount }: { guardianCount: number }) {
     return (
       <ListRow
         leading={<IconTile icon="bell-off-outline" tone="neutral" />}
-        title="Notifies nobody"
+        title={t`Notifies nobody`}
       />
     );
   }
   return (
     <ListRow
       leading={<IconTile icon="bell-ring-outline" />}
-      title={`Notifies ${formatCount(guardianCount, "parent")}`}
+      title={plural(guardianCount, { one: "Notifies # parent", other: "Notifies # parents" })}
     />
   );
 }
 
 function formatStudents({ student_names: names, student_count: count }: TimetableEffect): string {
-  const listedNames = names.join(", ");
-  return count > names.length ? `${listedNames} and ${count - names.length} more` : listedNames;
+  const studentNames = names.join(", ");
+  const otherCount = count - names.length;
+  return otherCount > 0 ? t`${studentNames} and ${otherCount} more` : studentNames;
 }

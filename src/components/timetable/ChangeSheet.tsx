@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -35,7 +36,7 @@ export function ChangeSheet({
   return (
     <Sheet overline={overline} title={title} onClose={() => onAnswer(false)}>
       {introduction}
-      <SectionHeading title="What will change" />
+      <SectionHeading title={t`What will change`} />
       <ChangePreview change={change} />
       <Button
         label={confirmLabel}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormLayout } from "@/components/forms/FormScreen";
@@ -26,8 +27,8 @@ function createReportSchema(days: AttendanceDay[]) {
     lesson_ids: z
       .array(z.string())
       .overwrite((lessonIds) => lessonIds.filter((id) => reportableIds.has(id)))
-      .min(1, "Choose at least one class."),
-    reason: createTextSchema(MAX_NOTE_LENGTH).min(1, "Enter a reason."),
+      .min(1, t({ message: "Choose at least one class.", context: "lessons on single days" })),
+    reason: createTextSchema(MAX_NOTE_LENGTH).min(1, t`Enter a reason.`),
   });
 }
 
@@ -42,25 +43,30 @@ export function AbsenceReportScreen({ route }: StackScreenProps<"AbsenceReport">
     defaultValues: { lesson_ids: lessonId ? [lessonId] : [], reason: "" },
     async onSubmit(values) {
       await createAbsenceReports(studentId, values);
-      showSnackbar("Absence reported to the academy");
+      showSnackbar(t`Absence reported to the academy`);
       closeScreen();
     },
   });
 
   const fields = (
     <Card>
-      <LessonsField control={form.control} name="lesson_ids" label="Classes" days={days} />
+      <LessonsField
+        control={form.control}
+        name="lesson_ids"
+        label={t({ message: "Classes", context: "lessons on single days" })}
+        days={days}
+      />
       <TextField
         control={form.control}
         name="reason"
-        label="Reason"
-        hint="Only the academy’s staff can read it."
+        label={t`Reason`}
+        hint={t`Only the academy’s staff can read it.`}
         multiline
       />
     </Card>
   );
   const body = (
-    <QueryBody query={query} errorTitle="We couldn’t load the upcoming classes">
+    <QueryBody query={query} errorTitle={t`We couldn’t load the upcoming classes`}>
       {({ reports }) => (
         <>
           {reports.length > 0 && (
@@ -76,12 +82,12 @@ export function AbsenceReportScreen({ route }: StackScreenProps<"AbsenceReport">
       )}
     </QueryBody>
   );
-  const titles = { overline: child?.name, title: "Report an absence" };
+  const titles = { overline: child?.name, title: t`Report an absence` };
   if (days.length === 0) {
     return <Screen {...titles}>{body}</Screen>;
   }
   return (
-    <FormLayout {...titles} form={form} hasOfflineBanner submitLabel="Send report">
+    <FormLayout {...titles} form={form} hasOfflineBanner submitLabel={t`Send report`}>
       {body}
     </FormLayout>
   );
@@ -91,8 +97,8 @@ function NoLessonsState() {
   return (
     <EmptyState
       icon="calendar-check-outline"
-      title="No classes to report"
-      message="Upcoming classes appear here once the academy schedules them."
+      title={t`No classes to report`}
+      message={t`Upcoming classes appear here once the academy schedules them.`}
     />
   );
 }

@@ -1,8 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { STATUS_STYLES } from "@/components/attendance/statusStyles";
+import { getStatusStyle } from "@/components/attendance/statusStyles";
 import { Field, type FormFieldProps } from "@/components/forms/Field";
 import { Button } from "@/components/ui/Button";
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -36,14 +37,14 @@ export function LessonsField<Input extends FieldValues, Output>({
             role="checkbox"
             label={formatRelativeDay(day.date, today)}
             description={joinDetails(day.class_name, formatTimeRange(day.starts_at, day.ends_at))}
-            trailing={day.status === "absent" && <Pill {...STATUS_STYLES.absent} />}
+            trailing={day.status === "absent" && <Pill {...getStatusStyle("absent")} />}
             isSelected={value.includes(day.lesson_id)}
             onPress={() => onChange(toggleItem(value, day.lesson_id))}
           />
         ))}
         {days.length > visibleCount && (
           <Button
-            label="Show later classes"
+            label={t`Show later classes`}
             variant="text"
             isCompact
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { describeReportAnswer } from "@/components/attendance/reportStates";
 import { Button } from "@/components/ui/Button";
 import { DateBadge } from "@/components/ui/DateBadge";
@@ -14,9 +16,9 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
 
   function confirmWithdrawal() {
     requestConfirmation({
-      title: "Withdraw this report?",
+      title: t`Withdraw this report?`,
       message: describeWithdrawal(report),
-      confirmLabel: "Withdraw",
+      confirmLabel: t({ message: "Withdraw", context: "cancel an absence report" }),
       isDestructive: true,
       onConfirm: withdrawReport.mutate,
     });
@@ -25,13 +27,13 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
   return (
     <ListRow
       leading={<DateBadge date={day.date} overline="month" />}
-      title={answer ?? "Sent to the academy"}
+      title={answer ?? t`Sent to the academy`}
       titleColor={answer ? "info" : "text"}
       description={`${day.class_name}\n“${report.reason}”`}
       badge={
         <Button
-          label="Withdraw"
-          aria-label={`Withdraw the report for ${formatDay(day.date)}`}
+          label={t({ message: "Withdraw", context: "cancel an absence report" })}
+          aria-label={t`Withdraw the report for ${{ day: formatDay(day.date) }}`}
           variant="secondary"
           isCompact
           requiresConnection
@@ -45,13 +47,13 @@ export function ReportedAbsenceRow({ report }: { report: ReportedAbsence }) {
 
 function describeWithdrawal({ state, day }: ReportedAbsence): string {
   if (state === "moved") {
-    return "The lesson stays moved. Ask the academy if you want the original day back.";
+    return t`The lesson stays moved. Ask the academy if you want the original day back.`;
   }
   if (day.status === "absent") {
-    return "The class stays recorded as an absence.";
+    return t`The class stays recorded as an absence.`;
   }
   if (state === "excused" && day.phase !== "upcoming") {
-    return "The class has already started, so it stays excused.";
+    return t`The class has already started, so it stays excused.`;
   }
-  return `Without a report, the academy expects your child on ${formatDay(day.date)}.`;
+  return t`Without a report, the academy expects your child on ${{ day: formatDay(day.date) }}.`;
 }

@@ -1,6 +1,8 @@
+import { t } from "@lingui/core/macro";
+
 import { describeKioskSource } from "@/components/attendance/kioskSourceText";
 import { getDayStyle, isAttendedStatus } from "@/components/attendance/statusStyles";
-import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
+import { getBookingLabel } from "@/components/bookings/bookingRequests";
 import { DateBadge } from "@/components/ui/DateBadge";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
@@ -32,7 +34,7 @@ export function AttendanceDayRow({
       leading={<DateBadge date={day.date} overline="weekday" />}
       title={getTitle(day)}
       description={joinDetails(getDescription(day, lastKnownTime), hint)}
-      badge={renderStatus(day) ?? (isReported && <Pill label="Absence reported" tone="info" />)}
+      badge={renderStatus(day) ?? (isReported && <Pill label={t`Absence reported`} tone="info" />)}
       onPress={onPress}
     />
   );
@@ -41,7 +43,7 @@ export function AttendanceDayRow({
 function renderStatus(day: AttendanceDay) {
   const style = getDayStyle(day);
   if (style && day.status === "late" && day.arrived_at) {
-    return <Pill {...style} label={`Late ${formatTime(day.arrived_at)}`} />;
+    return <Pill {...style} label={t`Late ${{ time: formatTime(day.arrived_at) }}`} />;
   }
   return style && <Pill {...style} />;
 }
@@ -50,34 +52,38 @@ function getTitle(day: AttendanceDay): string {
   if (day.arrived_at) {
     return day.left_at
       ? formatTimeRange(day.arrived_at, day.left_at)
-      : `Arrived ${formatTime(day.arrived_at)}`;
+      : t`Arrived ${{ time: formatTime(day.arrived_at) }}`;
   }
   if (day.move) {
-    return `To ${formatDayAndTime(day.move.starts_at)}`;
+    return t`To ${{ dayAndTime: formatDayAndTime(day.move.starts_at) }}`;
   }
   if (day.is_cancelled && !isAttendedStatus(day.status)) {
-    return "No class";
+    return t({ message: "No class", context: "cancelled lesson" });
   }
   switch (day.status) {
     case "absent":
-      return "No arrival";
+      return t`No arrival`;
     case "excused":
-      return day.note || "Excused absence";
+      return day.note || t`Excused absence`;
     case null:
-      return day.phase === "upcoming" ? `Starts ${formatTime(day.starts_at)}` : "Not recorded";
+      return day.phase === "upcoming"
+        ? t`Starts ${{ time: formatTime(day.starts_at) }}`
+        : t`Not recorded`;
     default:
-      return "Times not recorded";
+      return t`Times not recorded`;
   }
 }
 
 function getDescription(day: AttendanceDay, lastKnownTime: string | null): string {
-  const presenceText = lastKnownTime ? `In class at ${formatTime(lastKnownTime)}` : "In class now";
-  const departureText = day.phase === "ended" ? "Departure not recorded" : presenceText;
+  const presenceText = lastKnownTime
+    ? t`In class at ${{ time: formatTime(lastKnownTime) }}`
+    : t`In class now`;
+  const departureText = day.phase === "ended" ? t`Departure not recorded` : presenceText;
   const isNoteInTitle = day.status === "excused" && !day.is_cancelled && !day.move;
   const isDepartureMissing = day.arrived_at !== null && day.left_at === null;
   return joinDetails(
     isDepartureMissing ? departureText : day.class_name,
-    day.booking && BOOKING_LABELS[day.booking.kind],
+    day.booking && getBookingLabel(day.booking.kind),
     describeKioskSource(day),
     !isNoteInTitle && day.note,
   );

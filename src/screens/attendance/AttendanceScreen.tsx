@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -24,7 +25,7 @@ import { RateChart } from "./RateChart";
 
 export function AttendanceScreen({ navigation, route }: TabScreenProps<"Attendance">) {
   return (
-    <ConsentGuard title="Attendance">
+    <ConsentGuard title={t`Attendance`}>
       {(child) => (
         <ChildAttendance
           child={child}
@@ -52,14 +53,14 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
   const calendar = { isOpen: isCalendarOpen, onToggle: () => setIsCalendarOpen(!isCalendarOpen) };
   return (
     <ChildScreen
-      title="Attendance"
+      title={t`Attendance`}
       toolbar={<MonthPicker month={month} calendar={calendar} onChange={onMonthChange} />}
     >
       <QueryBody
         // A new key scrolls back to the top, where the calendar opens.
         key={String(isCalendarOpen)}
         query={query}
-        errorTitle={`We couldn’t load ${child.name}’s attendance`}
+        errorTitle={t`We couldn’t load ${{ name: child.name }}’s attendance`}
         skeleton={<AttendanceSkeleton rateCardHeight={250} />}
       >
         {(attendance) => (
@@ -98,7 +99,7 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
       return {};
     }
     return {
-      hint: "Tap to give a reason",
+      hint: t`Tap to give a reason`,
       onPress: () => navigation.navigate("AbsenceReport", { studentId, lessonId }),
     };
   }
@@ -108,15 +109,15 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
       {days.length === 0 && (
         <EmptyState
           icon="calendar-blank-outline"
-          title="No attendance recorded this month."
-          message="Arrival and departure times appear here after each class."
+          title={t`No attendance recorded this month.`}
+          message={t`Arrival and departure times appear here after each class.`}
         />
       )}
       <RateCard summary={summary}>
         {trend.some(({ rate }) => rate !== null) && <RateChart trend={trend} />}
       </RateCard>
       <Button
-        label="Report an absence"
+        label={t`Report an absence`}
         icon="calendar-remove-outline"
         variant="secondary"
         isCompact

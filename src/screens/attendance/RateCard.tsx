@@ -1,13 +1,14 @@
+import { plural, t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ATTENDANCE_STATUSES, STATUS_STYLES } from "@/components/attendance/statusStyles";
+import { ATTENDANCE_STATUSES, getStatusStyle } from "@/components/attendance/statusStyles";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { AttendanceSummary } from "@/services/generated/api.schemas";
-import { formatCount, formatPercent } from "@/utils/text";
+import { formatPercent } from "@/utils/text";
 
 interface RateCardProps {
   summary: AttendanceSummary;
@@ -20,10 +21,8 @@ export function RateCard({ summary, children }: RateCardProps) {
   return (
     <Card>
       <Row isSpread wraps>
-        <View accessible role="group" aria-label={`Attendance rate: ${rate}`}>
-          <Text variant="overline" color="accent">
-            Attendance rate
-          </Text>
+        <View accessible role="group" aria-label={t`Attendance rate: ${rate}`}>
+          <Text variant="overline" color="accent">{t`Attendance rate`}</Text>
           <Text variant="display">{rate}</Text>
         </View>
         <Text variant="caption" color="textSecondary">
@@ -35,8 +34,8 @@ export function RateCard({ summary, children }: RateCardProps) {
           {recordedStatuses.map((status) => (
             <Pill
               key={status}
-              label={`${summary[`${status}_count`]} ${status}`}
-              tone={STATUS_STYLES[status].tone}
+              label={formatStatusCount(status, summary[`${status}_count`])}
+              tone={getStatusStyle(status).tone}
             />
           ))}
         </Row>
@@ -46,9 +45,29 @@ export function RateCard({ summary, children }: RateCardProps) {
   );
 }
 
-function formatAttendedCount({ attended_count, expected_count }: AttendanceSummary): string {
-  if (expected_count === 0) {
-    return "No classes to count";
+function formatStatusCount(
+  status: (typeof ATTENDANCE_STATUSES)[number],
+  lessonCount: number,
+): string {
+  switch (status) {
+    case "present":
+      return t`${lessonCount} present`;
+    case "late":
+      return t`${lessonCount} late`;
+    case "absent":
+      return t`${lessonCount} absent`;
+    case "excused":
+      return t`${lessonCount} excused`;
   }
-  return `${attended_count} of ${formatCount(expected_count, "class", "classes")}`;
+}
+
+function formatAttendedCount(summary: AttendanceSummary): string {
+  const { attended_count: attendedCount, expected_count: expectedCount } = summary;
+  if (expectedCount === 0) {
+    return t`No classes to count`;
+  }
+  return plural(expectedCount, {
+    one: `${attendedCount} of # class`,
+    other: `${attendedCount} of # classes`,
+  });
 }

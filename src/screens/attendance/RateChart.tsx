@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
@@ -5,6 +6,7 @@ import { LineChart } from "react-native-gifted-charts";
 import type { MonthlyRate } from "@/services/generated/api.schemas";
 import { radii, spacing, typography, useColors } from "@/theme";
 import { parseAcademyTime } from "@/utils/dates";
+import { formatShortMonth } from "@/utils/months";
 
 const PLOT_TOP = 10;
 const PLOT_HEIGHT = 88;
@@ -46,7 +48,7 @@ function RateLine({ trend, plotWidth }: PlotProps) {
   const labelStyle = { ...typography.small, color: colors.textSecondary };
   const points = trend.map(({ month, rate }) => ({
     value: rate ?? undefined,
-    label: parseAcademyTime(month).format("MMM"),
+    label: formatShortMonth(month),
   }));
   return (
     <LineChart
@@ -112,9 +114,9 @@ function getMonthSpacing({ trend, plotWidth }: PlotProps): number {
 function describeTrend(trend: MonthlyRate[]): string {
   const months = trend.map(({ month, rate }) => {
     const monthName = parseAcademyTime(month).format("MMMM");
-    return rate === null ? `${monthName} no classes` : `${monthName} ${rate}%`;
+    return rate === null ? t`${monthName} no classes` : `${monthName} ${rate}%`;
   });
-  return `Attendance rate by month: ${months.join(", ")}`;
+  return t`Attendance rate by month: ${{ monthlyRates: months.join(", ") }}`;
 }
 
 const styles = StyleSheet.create({

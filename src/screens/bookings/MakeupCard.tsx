@@ -1,6 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
-import { STATUS_STYLES } from "@/components/attendance/statusStyles";
+import { getStatusStyle } from "@/components/attendance/statusStyles";
 import { describeMakeupCause } from "@/components/bookings/makeupText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -30,8 +31,8 @@ export function MakeupCard({ makeup, onBook }: MakeupCardProps) {
       />
       {booking && (
         <Row isSpread wraps>
-          <Text>Make-up on {formatDayAndTime(booking.starts_at)}</Text>
-          {status && <Pill {...STATUS_STYLES[status]} />}
+          <Text>{t`Make-up on ${{ dayAndTime: formatDayAndTime(booking.starts_at) }}`}</Text>
+          {status && <Pill {...getStatusStyle(status)} />}
         </Row>
       )}
       <MakeupButtons makeup={makeup} onBook={onBook} />
@@ -50,8 +51,8 @@ function MakeupButtons({ makeup, onBook }: MakeupCardProps) {
   if (booking !== null) {
     return (
       <CardButton
-        label="Cancel booking"
-        aria-label={`Cancel booking, ${name}`}
+        label={t`Cancel booking`}
+        aria-label={t`Cancel booking, ${name}`}
         onPress={() => confirmCancellation(booking)}
       />
     );
@@ -59,8 +60,8 @@ function MakeupButtons({ makeup, onBook }: MakeupCardProps) {
   if (makeup.state === "waived") {
     return (
       <CardButton
-        label="Put back on the list"
-        aria-label={`Put back on the list, ${name}`}
+        label={t`Put back on the list`}
+        aria-label={t`Put back on the list, ${name}`}
         isLoading={undoWaiver.isPending}
         onPress={() => undoWaiver.mutate()}
       />
@@ -69,14 +70,14 @@ function MakeupButtons({ makeup, onBook }: MakeupCardProps) {
   return (
     <Row wraps>
       <CardButton
-        label="Waive"
-        aria-label={`Waive, ${name}`}
+        label={t`Waive`}
+        aria-label={t`Waive, ${name}`}
         isLoading={waiveMakeup.isPending}
         onPress={() => waiveMakeup.mutate()}
       />
       <CardButton
-        label="Book"
-        aria-label={`Book, ${name}`}
+        label={t`Book`}
+        aria-label={t`Book, ${name}`}
         variant="primary"
         icon="calendar-plus"
         onPress={onBook}

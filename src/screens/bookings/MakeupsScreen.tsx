@@ -1,3 +1,4 @@
+import { msg, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import type { BookingRequest } from "@/components/bookings/bookingRequests";
@@ -12,19 +13,13 @@ import type { Makeup, MakeupState } from "@/services/generated/api.schemas";
 
 import { MakeupCard } from "./MakeupCard";
 
-const FILTER_OPTIONS: Option<MakeupState>[] = [
-  { value: "due", label: "To book" },
-  { value: "booked", label: "Booked" },
-  { value: "waived", label: "Waived" },
-];
-
-const EMPTY_TEXTS: Record<MakeupState, { title: string; message: string }> = {
+const EMPTY_TEXTS = {
   due: {
-    title: "Nothing to make up",
-    message: "A lesson appears here when it is excused, or moved to a day that then closes.",
+    title: msg`Nothing to make up`,
+    message: msg`A lesson appears here when it is excused, or moved to a day that then closes.`,
   },
-  booked: { title: "No make-ups booked", message: "A lesson moves here when you tap Book." },
-  waived: { title: "Nothing waived", message: "A lesson moves here when you tap Waive." },
+  booked: { title: msg`No make-ups booked`, message: msg`A lesson moves here when you tap Book.` },
+  waived: { title: msg`Nothing waived`, message: msg`A lesson moves here when you tap Waive.` },
 };
 
 export function MakeupsScreen() {
@@ -39,12 +34,12 @@ export function MakeupsScreen() {
 
   return (
     <Screen
-      overline="Last 60 days"
-      title="Lessons to make up"
+      overline={t`Last 60 days`}
+      title={t`Lessons to make up`}
       toolbar={
         <FilterChips
-          aria-label="Show lessons"
-          options={FILTER_OPTIONS}
+          aria-label={t`Show lessons`}
+          options={listFilterOptions()}
           value={filter}
           onChange={setFilter}
         />
@@ -53,16 +48,30 @@ export function MakeupsScreen() {
       <QueryList
         key={filter}
         query={query}
-        errorTitle="We couldn’t load the lessons"
+        errorTitle={t`We couldn’t load the lessons`}
         items={query.data?.filter((makeup) => makeup.state === filter)}
         layout="cards"
         // The list recycles its cells; the key resets the pending state of their buttons.
         renderItem={(makeup) => (
           <MakeupCard key={makeup.id} makeup={makeup} onBook={() => startBooking(makeup)} />
         )}
-        emptyState={<EmptyState icon="calendar-refresh-outline" {...EMPTY_TEXTS[filter]} />}
+        emptyState={
+          <EmptyState
+            icon="calendar-refresh-outline"
+            title={t(EMPTY_TEXTS[filter].title)}
+            message={t(EMPTY_TEXTS[filter].message)}
+          />
+        }
       />
       {request && <BookingSheet request={request} onClose={() => setRequest(null)} />}
     </Screen>
   );
+}
+
+function listFilterOptions(): Option<MakeupState>[] {
+  return [
+    { value: "due", label: t`To book` },
+    { value: "booked", label: t({ message: "Booked", context: "status of a make-up" }) },
+    { value: "waived", label: t`Waived` },
+  ];
 }

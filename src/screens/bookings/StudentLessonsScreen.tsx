@@ -1,7 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { getDayStyle } from "@/components/attendance/statusStyles";
-import { BOOKING_LABELS, type BookingRequest } from "@/components/bookings/bookingRequests";
+import { type BookingRequest, getBookingLabel } from "@/components/bookings/bookingRequests";
 import { CancelBookingRow, MoveLessonRow } from "@/components/bookings/BookingRows";
 import { BookingSheet } from "@/components/bookings/BookingSheet";
 import { QueryList } from "@/components/layout/QueryList";
@@ -18,7 +19,7 @@ import { Text } from "@/components/ui/Text";
 import type { StackScreenProps } from "@/navigation/types";
 import { useUpcomingLessonsQuery } from "@/queries/bookings";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
-import { formatDayAndTime, formatTimeRange, parseAcademyTime } from "@/utils/dates";
+import { formatDayAndTime, formatTimeRange, formatWeekday } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 export function StudentLessonsScreen({ route }: StackScreenProps<"StudentLessons">) {
@@ -43,10 +44,10 @@ export function StudentLessonsScreen({ route }: StackScreenProps<"StudentLessons
   return (
     <Screen
       overline={student.name}
-      title="Upcoming lessons"
+      title={t`Upcoming lessons`}
       footer={
         <Button
-          label="Book an extra lesson"
+          label={t`Book an extra lesson`}
           icon="calendar-plus"
           requiresConnection
           onPress={() => setRequest({ kind: "extra", student, originals: [] })}
@@ -55,14 +56,16 @@ export function StudentLessonsScreen({ route }: StackScreenProps<"StudentLessons
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the lessons"
+        errorTitle={t`We couldn’t load the lessons`}
         items={query.data?.map((day) => ({ ...day, id: day.lesson_id }))}
         layout="rows"
         header={
           Boolean(query.data?.length) && (
-            <Text variant="caption" color="textSecondary" isCentered>
-              Tap a lesson to move it.
-            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              isCentered
+            >{t`Tap a lesson to move it.`}</Text>
           )
         }
         footer={<TimezoneNote />}
@@ -70,8 +73,8 @@ export function StudentLessonsScreen({ route }: StackScreenProps<"StudentLessons
         emptyState={
           <EmptyState
             icon="calendar-blank-outline"
-            title="No upcoming lessons"
-            message="Enrol the student in a class, or book a single lesson."
+            title={t`No upcoming lessons`}
+            message={t`Enrol the student in a class, or book a single lesson.`}
           />
         }
       />
@@ -89,17 +92,14 @@ export function StudentLessonsScreen({ route }: StackScreenProps<"StudentLessons
 
 function UpcomingLessonRow({ day, onPress }: { day: AttendanceDay; onPress?: () => void }) {
   const style = getDayStyle(day);
-  const bookingPill = day.booking && <Pill label={BOOKING_LABELS[day.booking.kind]} tone="info" />;
-  const times = joinDetails(
-    parseAcademyTime(day.date).format("dddd"),
-    formatTimeRange(day.starts_at, day.ends_at),
-  );
+  const bookingPill = day.booking && <Pill label={getBookingLabel(day.booking.kind)} tone="info" />;
+  const times = joinDetails(formatWeekday(day.date), formatTimeRange(day.starts_at, day.ends_at));
   return (
     <ListRow
       leading={<DateBadge date={day.date} overline="month" />}
       title={day.class_name}
       titleColor={day.move || day.is_cancelled ? "textSecondary" : "text"}
-      description={day.move ? `To ${formatDayAndTime(day.move.starts_at)}` : times}
+      description={day.move ? t`To ${{ dayAndTime: formatDayAndTime(day.move.starts_at) }}` : times}
       badge={style ? <Pill {...style} /> : bookingPill}
       onPress={onPress}
     />

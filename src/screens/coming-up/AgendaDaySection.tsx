@@ -1,3 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
+
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
@@ -43,10 +45,10 @@ function formatDaysAhead(date: string, today: string): string {
   const dayCount = countDaysBetween(today, date);
   // An offline copy can contain past days.
   if (dayCount < 0) {
-    return "Past";
+    return t({ message: "Past", context: "a day before today" });
   }
   if (dayCount === 0) {
-    return "Today";
+    return t`Today`;
   }
-  return dayCount === 1 ? "Tomorrow" : `In ${dayCount} days`;
+  return dayCount === 1 ? t`Tomorrow` : plural(dayCount, { one: "In # day", other: "In # days" });
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
@@ -12,21 +14,21 @@ export function ComingUpScreen() {
   const query = useComingUpQuery();
   return (
     <Screen
-      overline="Next 14 days"
-      title="Coming up"
+      overline={t`Next 14 days`}
+      title={t`Coming up`}
       footer={Boolean(query.data?.length) && <ReportAbsenceButton />}
     >
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load what’s coming up"
+        errorTitle={t`We couldn’t load what’s coming up`}
         skeleton={<AgendaSkeleton />}
       >
         {(days) =>
           days.length === 0 ? (
             <EmptyState
               icon="calendar-blank-outline"
-              title="Nothing in the next 14 days"
-              message="Lessons, closures, make-up classes and meetings appear here."
+              title={t`Nothing in the next 14 days`}
+              message={t`Lessons, closures, make-up classes and meetings appear here.`}
             />
           ) : (
             <>

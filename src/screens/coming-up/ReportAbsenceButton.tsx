@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -23,13 +24,13 @@ export function ReportAbsenceButton() {
   return (
     <>
       <Button
-        label="Report an absence"
+        label={t`Report an absence`}
         icon="calendar-remove-outline"
         requiresConnection
         onPress={() => (onlyChild ? openReport(onlyChild.id) : setIsSheetOpen(true))}
       />
       {isSheetOpen && (
-        <Sheet title="Who will be away?" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t`Who will be away?`} onClose={() => setIsSheetOpen(false)}>
           <ListCard>
             {children.map((child) => (
               <ListRow

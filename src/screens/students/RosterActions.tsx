@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useIsNarrowWindow } from "@/hooks/windowSize";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
@@ -12,7 +14,7 @@ export function RosterActions() {
   return (
     <Row wraps>
       <Button
-        label="Invitations"
+        label={t`Invitations`}
         icon={isNarrow ? undefined : "email-outline"}
         variant="secondary"
         isCompact
@@ -20,7 +22,7 @@ export function RosterActions() {
         onPress={() => navigation.navigate("Invitations")}
       />
       <Button
-        label="Paper consents"
+        label={t`Paper consents`}
         icon={isNarrow ? undefined : "file-sign"}
         variant="secondary"
         isCompact

@@ -1,6 +1,8 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { getInvitationPill } from "@/components/invitations/invitationStatuses";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
@@ -23,7 +25,7 @@ export function StudentListRow({ student }: { student: StudentRow }) {
       badge={
         (student.is_consent_missing || riskLabels.length > 0 || guardianBadge) && (
           <Row wraps style={styles.badges}>
-            {student.is_consent_missing && <Pill label="Consent missing" tone="error" />}
+            {student.is_consent_missing && <Pill label={t`Consent missing`} tone="error" />}
             {riskLabels.map((label) => (
               <Pill key={label} label={label} tone="warning" />
             ))}
@@ -39,28 +41,29 @@ export function StudentListRow({ student }: { student: StudentRow }) {
 
 function listRiskLabels(student: StudentRow): string[] {
   const labels = [
-    student.absence_streak !== null && formatCount(student.absence_streak, "absence"),
-    student.has_low_score && "Low score",
-    student.has_low_attitude && "Low attitude",
-    student.has_stalled_unit && "Same unit",
-    student.has_feedback_gap && "No feedback",
+    student.absence_streak !== null &&
+      plural({ absenceCount: student.absence_streak }, { one: "# absence", other: "# absences" }),
+    student.has_low_score && t`Low score`,
+    student.has_low_attitude && t`Low attitude`,
+    student.has_stalled_unit && t`Same unit`,
+    student.has_feedback_gap && t`No feedback`,
   ];
   return labels.filter((label) => label !== false);
 }
 
 function renderGuardianStatus(student: StudentRow) {
   if (student.has_guardian) {
-    return <Pill label="Joined" tone="accent" />;
+    return <Pill {...getInvitationPill("joined")} />;
   }
   if (student.is_invited) {
-    return <Pill label="Invited" tone="info" />;
+    return <Pill {...getInvitationPill("invited")} />;
   }
   return null;
 }
 
 function ConsentedIcon() {
   return (
-    <View role="img" aria-label="Consented" style={styles.consentedIcon}>
+    <View role="img" aria-label={t`Consented`} style={styles.consentedIcon}>
       <Icon name="shield-check" color="success" size={18} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { msg, plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { SearchInput } from "@/components/forms/SearchInput";
@@ -11,18 +12,18 @@ import { useAcademy, useIsAdmin } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/types";
 import { useStudentListQuery } from "@/queries/students";
 import type { ListStudentsFilter, StudentCounts } from "@/services/generated/api.schemas";
-import { formatCount, formatNumber, joinDetails } from "@/utils/text";
+import { formatNumber, joinDetails } from "@/utils/text";
 
 import { RosterActions } from "./RosterActions";
 import { StudentListEmptyState } from "./StudentListEmptyState";
 import { StudentListRow } from "./StudentListRow";
 
-const COUNTED_FILTERS: Option<ListStudentsFilter>[] = [
-  { value: "needs_attention", label: "Needs attention" },
-  { value: "consent_missing", label: "No consent" },
-  { value: "no_guardian", label: "No guardian" },
-  { value: "archived", label: "Archived" },
-];
+const COUNTED_FILTERS = [
+  { value: "needs_attention", label: msg`Needs attention` },
+  { value: "consent_missing", label: msg`No consent` },
+  { value: "no_guardian", label: msg`No guardian` },
+  { value: "archived", label: msg`Archived` },
+] as const;
 
 export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
   const academy = useAcademy();
@@ -35,7 +36,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
   const addButton = (
     <IconButton
       icon="plus"
-      aria-label="Add a student"
+      aria-label={t`Add a student`}
       requiresConnection
       onPress={() => navigation.navigate("NewStudent")}
     />
@@ -43,16 +44,16 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
   const importButton = (
     <IconButton
       icon="file-upload-outline"
-      aria-label="Import students"
+      aria-label={t`Import students`}
       requiresConnection
       onPress={() => navigation.navigate("RosterImport")}
     />
   );
   const toolbar = (
     <>
-      <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
+      <SearchInput label={t`Search by name`} value={searchText} onChangeText={setSearchText} />
       <FilterChips
-        aria-label="Show"
+        aria-label={t({ message: "Show", context: "filter of a list" })}
         options={buildFilterOptions(counts)}
         value={filter}
         onChange={setFilter}
@@ -62,8 +63,12 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
 
   return (
     <Screen
-      overline={counts ? formatCount(counts.all, "student") : academy.name}
-      title="Students"
+      overline={
+        counts
+          ? plural({ studentCount: counts.all }, { one: "# student", other: "# students" })
+          : academy.name
+      }
+      title={t`Students`}
       leading={isAdmin ? importButton : null}
       trailing={isAdmin ? addButton : <SettingsButton />}
       toolbar={toolbar}
@@ -72,7 +77,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
         // Another filter or search starts at the top of the list.
         key={query.data?.listKey}
         query={query}
-        errorTitle="We couldn’t load the students"
+        errorTitle={t`We couldn’t load the students`}
         items={query.data?.students}
         layout="rows"
         header={isAdmin && Boolean(counts?.all) && searchText === "" && <RosterActions />}
@@ -86,7 +91,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<"Students">) {
 function buildFilterOptions(counts?: StudentCounts): Option<ListStudentsFilter>[] {
   const countedOptions = COUNTED_FILTERS.map(({ value, label }) => {
     const count = counts?.[value] ?? 0;
-    return { value, label: joinDetails(label, count > 0 && formatNumber(count)) };
+    return { value, label: joinDetails(t(label), count > 0 && formatNumber(count)) };
   });
-  return [{ value: "all", label: "All" }, ...countedOptions];
+  return [{ value: "all", label: t`All` }, ...countedOptions];
 }

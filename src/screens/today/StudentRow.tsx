@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
+import { getBookingLabel } from "@/components/bookings/bookingRequests";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -108,7 +108,7 @@ function StudentRemarks({ student }: { student: TodayStudent }) {
     <>
       {(student.is_makeup || student.booking !== null) && (
         <Text variant="captionBold" color="accent">
-          {BOOKING_LABELS[student.booking?.kind ?? "makeup"]}
+          {getBookingLabel(student.booking?.kind ?? "makeup")}
         </Text>
       )}
       {student.is_consent_missing && student.is_recording_allowed && (

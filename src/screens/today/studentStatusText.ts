@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import { STATUS_STYLES } from "@/components/attendance/statusStyles";
+import { getStatusStyle } from "@/components/attendance/statusStyles";
 import type { TodayStudent } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 import { formatTime } from "@/utils/dates";
@@ -22,7 +22,7 @@ export function describeStudentStatus(student: TodayStudent): { text: string; to
     return describeTime(timeText, student.is_kiosk_arrival);
   }
   if (student.status) {
-    const { label, tone } = STATUS_STYLES[student.status];
+    const { label, tone } = getStatusStyle(student.status);
     return { text: label, tone };
   }
   if (!student.is_recording_allowed) {

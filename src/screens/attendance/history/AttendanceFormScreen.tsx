@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -21,12 +22,12 @@ import { formatDay, formatDayAndTime, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import {
-  ATTENDANCE_MERGE_RULES,
   attendanceSchema,
+  createAttendanceMergeRules,
   getDayValues,
   getInitialDayValues,
   getNewDayValues,
-  STATUS_OPTIONS,
+  listStatusOptions,
 } from "./attendanceSchema";
 import { AttendanceTimeFields } from "./AttendanceTimeFields";
 import { RemoveRecordButton } from "./RemoveRecordButton";
@@ -48,14 +49,14 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
     record: entry,
     fetchRecord: (baseEntry) => fetchHistoryEntry(studentId, baseEntry.day),
     getRecordValues: (savedEntry) => getDayValues(savedEntry.day),
-    mergeRules: ATTENDANCE_MERGE_RULES,
+    mergeRules: createAttendanceMergeRules(),
     async onSubmit(values, baseEntry) {
       await saveAttendance(studentId, {
         ...values,
         status: values.status === "automatic" ? null : values.status,
         base_version: baseEntry?.version,
       });
-      closeForm("Attendance saved");
+      closeForm(t`Attendance saved`);
     },
   });
 
@@ -68,15 +69,15 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
   return (
     <FormScreen
       overline={studentName}
-      title={day ? formatDay(day.date) : "Add a day"}
+      title={day ? formatDay(day.date) : t`Add a day`}
       form={form}
-      submitLabel="Save"
+      submitLabel={t`Save`}
     >
       {entry?.reported_reason && (
         <Banner
           tone="info"
           icon="message-text-outline"
-          message={`A guardian reported an absence: ${entry.reported_reason}`}
+          message={t`A guardian reported an absence: ${{ reason: entry.reported_reason }}`}
         />
       )}
       <Card>
@@ -92,25 +93,25 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
             <SelectField
               control={form.control}
               name="class_id"
-              label="Class"
+              label={t`Class`}
               options={classes.map(({ id, name }) => ({ value: id, label: name }))}
             />
-            <DateTimeField control={form.control} name="date" label="Date" mode="date" />
+            <DateTimeField control={form.control} name="date" label={t`Date`} mode="date" />
           </>
         )}
         <ChoiceField
           control={form.control}
           name="status"
-          label="Status"
-          options={STATUS_OPTIONS}
+          label={t`Status`}
+          options={listStatusOptions()}
           onPick={() => setIsStatusChosen(true)}
         />
         <AttendanceTimeFields form={form} day={day} onArrivalPick={handleArrivalPick} />
         <TextField
           control={form.control}
           name="note"
-          label="Note"
-          hint="Optional. Every guardian can read it."
+          label={t`Note`}
+          hint={t`Optional. Every guardian can read it.`}
           multiline
         />
       </Card>
@@ -121,7 +122,7 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
           studentId={studentId}
           entry={entry}
           onConfirm={() => form.reset()}
-          onRemoved={() => closeForm("Record removed")}
+          onRemoved={() => closeForm(t`Record removed`)}
         />
       )}
     </FormScreen>
@@ -132,10 +133,11 @@ function LastChange({ entry }: { entry: AttendanceHistoryEntry }) {
   if (entry.changed_at === null) {
     return null;
   }
-  const author = entry.changed_by_name ? ` by ${entry.changed_by_name}` : "";
+  const authorName = entry.changed_by_name;
+  const dayAndTime = formatDayAndTime(entry.changed_at);
   return (
     <Text variant="caption" color="textSecondary" isCentered>
-      Recorded{author} on {formatDayAndTime(entry.changed_at)}
+      {authorName ? t`Recorded by ${authorName} on ${dayAndTime}` : t`Recorded on ${dayAndTime}`}
     </Text>
   );
 }

@@ -1,10 +1,11 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 
 import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { Button } from "@/components/ui/Button";
 import type { ApiForm } from "@/hooks/forms";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
-import { formatTime } from "@/utils/dates";
+import { formatIsoTime } from "@/utils/dates";
 
 import { type AttendanceOutput, type AttendanceValues, hasTimeFields } from "./attendanceSchema";
 
@@ -29,19 +30,19 @@ export function AttendanceTimeFields({ form, day, onArrivalPick }: AttendanceTim
         control={form.control}
         start={{
           name: "arrival_time",
-          label: "Arrived",
-          initialPickerValue: day && formatTime(day.starts_at),
+          label: t({ message: "Arrived", context: "time of arrival" }),
+          initialPickerValue: day && formatIsoTime(day.starts_at),
           onPick: onArrivalPick,
         }}
         end={{
           name: "departure_time",
-          label: "Left",
-          initialPickerValue: day && formatTime(day.ends_at),
+          label: t({ message: "Left", context: "time of departure" }),
+          initialPickerValue: day && formatIsoTime(day.ends_at),
         }}
       />
       {Boolean(arrivalTime || departureTime) && (
         <Button
-          label={departureTime ? "Clear departure time" : "Clear arrival time"}
+          label={departureTime ? t`Clear departure time` : t`Clear arrival time`}
           variant="text"
           isCompact
           onPress={() => form.setValue(lastFilledField, "", { shouldDirty: true })}

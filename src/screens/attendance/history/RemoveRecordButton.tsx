@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { useDeleteAttendance } from "@/queries/attendance";
 import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
@@ -5,9 +7,6 @@ import { requestConfirmation } from "@/state/confirmationStore";
 import { joinDetails } from "@/utils/text";
 
 import { formatStatusAndTimes, getDayValues } from "./attendanceSchema";
-
-const REMOVAL_MESSAGE =
-  "The day no longer counts in the rate. Guardians who got an alert get a correction.";
 
 interface RemoveRecordButtonProps {
   studentId: string;
@@ -26,7 +25,7 @@ export function RemoveRecordButton({
     if (changedEntry === null) {
       onRemoved();
     } else {
-      confirmRemoval(changedEntry, "A colleague changed this record", formatChange(changedEntry));
+      confirmRemoval(changedEntry, t`A colleague changed this record`, formatChange(changedEntry));
     }
   });
 
@@ -34,7 +33,7 @@ export function RemoveRecordButton({
     requestConfirmation({
       title,
       message,
-      confirmLabel: "Remove",
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm() {
         onConfirm();
@@ -45,16 +44,22 @@ export function RemoveRecordButton({
 
   return (
     <Button
-      label="Remove record"
+      label={t`Remove record`}
       variant="danger"
       requiresConnection
       isLoading={deleteAttendance.isPending}
-      onPress={() => confirmRemoval(entry, "Remove this record?", REMOVAL_MESSAGE)}
+      onPress={() =>
+        confirmRemoval(
+          entry,
+          t`Remove this record?`,
+          t`The day no longer counts in the rate. Guardians who got an alert get a correction.`,
+        )
+      }
     />
   );
 }
 
 function formatChange({ day }: AttendanceHistoryEntry): string {
   const summary = joinDetails(formatStatusAndTimes(getDayValues(day)), day.note && `“${day.note}”`);
-  return `It now reads: ${summary}. Remove it anyway?`;
+  return t`It now reads: ${summary}. Remove it anyway?`;
 }

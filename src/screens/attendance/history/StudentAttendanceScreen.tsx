@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -26,7 +27,7 @@ export function StudentAttendanceScreen({
   const today = useToday();
   const [month, setMonth] = useState(route.params.month ?? getMonth(today));
   const query = useAttendanceHistoryQuery(studentId, month);
-  const studentName = query.data?.student_name ?? "Student";
+  const studentName = query.data?.student_name ?? t`Student`;
   const classes = query.data?.classes ?? [];
 
   function openForm(entry?: AttendanceHistoryEntry) {
@@ -36,32 +37,34 @@ export function StudentAttendanceScreen({
   return (
     <Screen
       overline={studentName}
-      title="Attendance"
+      title={t`Attendance`}
       toolbar={<MonthPicker month={month} onChange={setMonth} />}
       footer={
         classes.length > 0 && (
-          <Button label="Add a day" icon="plus" requiresConnection onPress={() => openForm()} />
+          <Button label={t`Add a day`} icon="plus" requiresConnection onPress={() => openForm()} />
         )
       }
     >
       <QueryBody
         query={query}
-        errorTitle="We couldn’t load this attendance"
+        errorTitle={t`We couldn’t load this attendance`}
         skeleton={<AttendanceSkeleton rateCardHeight={120} />}
       >
         {({ summary, entries }) =>
           entries.length === 0 ? (
             <EmptyState
               icon="calendar-blank-outline"
-              title="No classes this month"
-              message="Each day of the student’s classes appears here while they are enrolled."
+              title={t`No classes this month`}
+              message={t`Each day of the student’s classes appears here while they are enrolled.`}
             />
           ) : (
             <>
               <RateCard summary={summary} />
-              <Text variant="caption" color="textSecondary" isCentered>
-                Tap a day to correct or excuse it.
-              </Text>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                isCentered
+              >{t`Tap a day to correct or excuse it.`}</Text>
               <ListCard>
                 {entries.map((entry) => (
                   <AttendanceDayRow

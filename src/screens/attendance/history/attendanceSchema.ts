@@ -1,12 +1,13 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import {
   ATTENDANCE_STATUSES,
+  getStatusStyle,
   isAttendedStatus,
-  STATUS_STYLES,
 } from "@/components/attendance/statusStyles";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
-import { formatTime } from "@/utils/dates";
+import { formatClockTime, formatIsoTime } from "@/utils/dates";
 import type { ComparedField, MergeRules } from "@/utils/merge";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 import { joinDetails } from "@/utils/text";
@@ -16,14 +17,15 @@ const FORM_STATUSES = [...ATTENDANCE_STATUSES, "automatic"] as const;
 
 type FormStatus = (typeof FORM_STATUSES)[number];
 
-export const STATUS_OPTIONS = FORM_STATUSES.map((value) => ({ value, label: formatStatus(value) }));
-
 export const attendanceSchema = z
   .object({
-    class_id: z.string().min(1, "Choose a class."),
-    date: z.string().min(1, "Choose a date."),
+    class_id: z.string().min(1, { error: () => t`Choose a class.` }),
+    date: z.string().min(1, { error: () => t`Choose a date.` }),
     // Null is the status of a day without a record.
-    status: z.enum(FORM_STATUSES).nullable().pipe(z.enum(FORM_STATUSES, "Choose a status.")),
+    status: z
+      .enum(FORM_STATUSES)
+      .nullable()
+      .pipe(z.enum(FORM_STATUSES, { error: () => t`Choose a status.` })),
     arrival_time: z.string(),
     departure_time: z.string(),
     note: createTextSchema(MAX_NOTE_LENGTH),
@@ -42,19 +44,24 @@ export const attendanceSchema = z
 export type AttendanceValues = z.input<typeof attendanceSchema>;
 export type AttendanceOutput = z.output<typeof attendanceSchema>;
 
-const STATUS_AND_TIMES: ComparedField<AttendanceValues> = {
-  label: "Status and times",
-  formatValue: formatStatusAndTimes,
-};
+export function createAttendanceMergeRules(): MergeRules<AttendanceValues> {
+  const statusAndTimes: ComparedField<AttendanceValues> = {
+    label: t`Status and times`,
+    formatValue: formatStatusAndTimes,
+  };
+  return {
+    class_id: null,
+    date: null,
+    status: statusAndTimes,
+    arrival_time: statusAndTimes,
+    departure_time: statusAndTimes,
+    note: { label: t`Note`, formatValue: ({ note }) => note },
+  };
+}
 
-export const ATTENDANCE_MERGE_RULES: MergeRules<AttendanceValues> = {
-  class_id: null,
-  date: null,
-  status: STATUS_AND_TIMES,
-  arrival_time: STATUS_AND_TIMES,
-  departure_time: STATUS_AND_TIMES,
-  note: { label: "Note", formatValue: ({ note }) => note },
-};
+export function listStatusOptions(): { value: FormStatus; label: string }[] {
+  return FORM_STATUSES.map((value) => ({ value, label: formatStatus(value) }));
+}
 
 export function hasTimeFields(status: FormStatus | null): boolean {
   return status === "automatic" || isAttendedStatus(status);
@@ -71,8 +78,8 @@ export function getDayValues(day: AttendanceDay): AttendanceValues {
     class_id: day.class_id,
     date: day.date,
     status: day.status,
-    arrival_time: day.arrived_at ? formatTime(day.arrived_at) : "",
-    departure_time: day.left_at ? formatTime(day.left_at) : "",
+    arrival_time: day.arrived_at ? formatIsoTime(day.arrived_at) : "",
+    departure_time: day.left_at ? formatIsoTime(day.left_at) : "",
     note: day.note ?? "",
   };
 }
@@ -94,15 +101,15 @@ export function formatStatusAndTimes({
   departure_time,
 }: AttendanceValues): string {
   if (status === null) {
-    return "No record";
+    return t`No record`;
   }
   const times = [
-    arrival_time && `arrived ${arrival_time}`,
-    departure_time && `left ${departure_time}`,
+    arrival_time && t`arrived ${{ time: formatClockTime(arrival_time) }}`,
+    departure_time && t`left ${{ time: formatClockTime(departure_time) }}`,
   ];
   return joinDetails(formatStatus(status), hasTimeFields(status) && joinDetails(...times));
 }
 
 function formatStatus(status: FormStatus): string {
-  return status === "automatic" ? "By arrival time" : STATUS_STYLES[status].label;
+  return status === "automatic" ? t`By arrival time` : getStatusStyle(status).label;
 }

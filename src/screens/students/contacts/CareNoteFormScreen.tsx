@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -15,10 +16,6 @@ import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 
 const careNoteSchema = z.object({ text: createTextSchema(MAX_NOTE_LENGTH) });
 
-const MERGE_RULES: MergeRules<z.input<typeof careNoteSchema>> = {
-  text: { label: "Allergies and pick-up", formatValue: (values) => values.text },
-};
-
 export function CareNoteFormScreen({ route }: StackScreenProps<"CareNoteForm">) {
   const { closeScreen } = useScreenExit();
   const { student, careNote } = route.params;
@@ -28,19 +25,19 @@ export function CareNoteFormScreen({ route }: StackScreenProps<"CareNoteForm">) 
     record: careNote,
     fetchRecord: () => fetchCareNote(student.id),
     getRecordValues: ({ text }) => ({ text }),
-    mergeRules: MERGE_RULES,
+    mergeRules: { text: { label: t`Allergies and pick-up`, formatValue: ({ text }) => text } },
     async onSubmit({ text }, { version }) {
       await saveCareNote(student.id, { text, base_version: version });
       closeScreen();
-      showSnackbar(text === "" ? "Care note removed" : "Care note saved");
+      showSnackbar(text === "" ? t`Care note removed` : t`Care note saved`);
     },
   });
 
   function confirmRemoval() {
     requestConfirmation({
-      title: "Remove the care note?",
-      message: "Staff will no longer see it on Today or on the student’s page.",
-      confirmLabel: "Remove",
+      title: t`Remove the care note?`,
+      message: t`Staff will no longer see it on Today or on the student’s page.`,
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm() {
         form.setValue("text", "");
@@ -50,21 +47,21 @@ export function CareNoteFormScreen({ route }: StackScreenProps<"CareNoteForm">) 
   }
 
   return (
-    <FormScreen overline={student.name} title="Care note" form={form} submitLabel="Save note">
+    <FormScreen overline={student.name} title={t`Care note`} form={form} submitLabel={t`Save note`}>
       <Card>
         <TextField
           control={form.control}
           name="text"
-          label="Allergies and pick-up"
-          hint={`Up to ${MAX_NOTE_LENGTH} characters. Staff see it on Today. Guardians never do.`}
-          placeholder="Start with what matters most."
+          label={t`Allergies and pick-up`}
+          hint={t`Up to ${{ maxLength: MAX_NOTE_LENGTH }} characters. Staff see it on Today. Guardians never do.`}
+          placeholder={t`Start with what matters most.`}
           multiline
           autoFocus
         />
       </Card>
       {careNote.text !== "" && (
         <Button
-          label="Remove note"
+          label={t`Remove note`}
           icon="delete-outline"
           variant="danger"
           requiresConnection

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -24,14 +25,16 @@ const contactSchema = z
   })
   .refine(({ name, relation }) => name !== "" || relation !== "", {
     path: ["name"],
-    error: "Enter a name or a relation.",
+    error: () => t`Enter a name or a relation.`,
   });
 
-const MERGE_RULES: MergeRules<ContactValues> = {
-  name: { label: "Name", formatValue: (values) => values.name },
-  relation: { label: "Relation", formatValue: (values) => values.relation },
-  phone_number: { label: "Phone number", formatValue: (values) => values.phone_number },
-};
+function createMergeRules(): MergeRules<ContactValues> {
+  return {
+    name: { label: t`Name`, formatValue: (values) => values.name },
+    relation: { label: t`Relation`, formatValue: (values) => values.relation },
+    phone_number: { label: t`Phone number`, formatValue: (values) => values.phone_number },
+  };
+}
 
 export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
   const { closeScreen } = useScreenExit();
@@ -43,7 +46,7 @@ export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
     record: contact,
     fetchRecord: ({ id }) => fetchContact(student.id, id),
     getRecordValues: getContactValues,
-    mergeRules: MERGE_RULES,
+    mergeRules: createMergeRules(),
     async onSubmit(values, baseContact) {
       if (baseContact) {
         await updateContact(baseContact.id, { ...values, base_version: baseContact.version });
@@ -51,22 +54,22 @@ export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
         await createContact(student.id, { id: newContactId, ...values });
       }
       closeScreen();
-      showSnackbar("Contact saved");
+      showSnackbar(t`Contact saved`);
     },
   });
 
   return (
     <FormScreen
       overline={student.name}
-      title={contact ? "Edit contact" : "New contact"}
+      title={contact ? t`Edit contact` : t`New contact`}
       form={form}
-      submitLabel="Save contact"
+      submitLabel={t`Save contact`}
     >
       <Card>
         <TextField
           control={form.control}
           name="name"
-          label="Name"
+          label={t`Name`}
           autoFocus={!contact}
           autoCapitalize="words"
           autoComplete="off"
@@ -77,8 +80,8 @@ export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
         <TextField
           control={form.control}
           name="relation"
-          label="Relation"
-          placeholder="Mother, grandfather, neighbour…"
+          label={t`Relation`}
+          placeholder={t`Mother, grandfather, neighbour…`}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone_number")}
@@ -86,8 +89,8 @@ export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
         <PhoneField
           control={form.control}
           name="phone_number"
-          label="Phone number"
-          hint="Only staff see contacts. Guardians never do."
+          label={t`Phone number`}
+          hint={t`Only staff see contacts. Guardians never do.`}
           autoComplete="off"
           onSubmitEditing={form.submitForm}
         />

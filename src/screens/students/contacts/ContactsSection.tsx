@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ContactRow, getContactKey } from "@/components/contacts/ContactRow";
@@ -17,7 +18,7 @@ export function ContactsSection({ profile }: { profile: StudentProfile }) {
     if (profile.can_add_contact) {
       navigation.navigate("ContactForm", { student });
     } else {
-      showSnackbar("A student can have up to 4 contacts. Remove one first.");
+      showSnackbar(t`A student can have up to 4 contacts. Remove one first.`);
     }
   }
 
@@ -25,14 +26,14 @@ export function ContactsSection({ profile }: { profile: StudentProfile }) {
     if (contact) {
       navigation.navigate("ContactForm", { student, contact });
     } else {
-      showSnackbar(`${name} gave this number, and can change it in their Settings.`);
+      showSnackbar(t`${name} gave this number, and can change it in their Settings.`);
     }
   }
 
   const addButton = (
     <Button
-      label="Add"
-      aria-label="Add a contact"
+      label={t`Add`}
+      aria-label={t`Add a contact`}
       variant="text"
       isCompact
       requiresConnection
@@ -41,13 +42,13 @@ export function ContactsSection({ profile }: { profile: StudentProfile }) {
   );
   return (
     <>
-      <SectionHeading title="Contacts" action={addButton} />
+      <SectionHeading title={t`Contacts`} action={addButton} />
       <ListCard>
         {contacts.length === 0 && (
           <ListRow
             leading={<IconTile icon="phone-off-outline" tone="neutral" />}
-            title="Nobody to call yet"
-            description="Add a number. Contacts need no account."
+            title={t`Nobody to call yet`}
+            description={t`Add a number. Contacts need no account.`}
           />
         )}
         {contacts.map((entry) => (
@@ -66,16 +67,16 @@ function AddCareNoteRow({ profile }: { profile: StudentProfile }) {
     return (
       <ListRow
         leading={<IconTile icon="note-off-outline" tone="neutral" />}
-        title="No care note"
-        description="You can add one once a guardian consents."
+        title={t`No care note`}
+        description={t`You can add one once a guardian consents.`}
       />
     );
   }
   return (
     <ListRow
       leading={<IconTile icon="note-plus-outline" />}
-      title="Add a care note"
-      description="Allergies and pick-up, for staff only"
+      title={t`Add a care note`}
+      description={t`Allergies and pick-up, for staff only`}
       requiresConnection
       onPress={() => navigation.navigate("CareNoteForm", { student, careNote })}
     />

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { useDeleteContact } from "@/queries/contacts";
 import type { Contact } from "@/services/generated/api.schemas";
@@ -21,9 +23,9 @@ export function RemoveContactButton({
   const deleteContact = useDeleteContact(studentId, (changedContact) => {
     if (changedContact === null) {
       onRemoved();
-      showSnackbar("Contact removed");
+      showSnackbar(t`Contact removed`);
     } else {
-      confirmRemoval(changedContact, "A colleague changed this contact. Remove it anyway?");
+      confirmRemoval(changedContact, t`A colleague changed this contact. Remove it anyway?`);
     }
   });
 
@@ -32,7 +34,7 @@ export function RemoveContactButton({
     requestConfirmation({
       title,
       message: `${joinDetails(name, relation)}\n${phoneNumber}`,
-      confirmLabel: "Remove",
+      confirmLabel: t`Remove`,
       isDestructive: true,
       onConfirm() {
         onConfirm();
@@ -43,12 +45,12 @@ export function RemoveContactButton({
 
   return (
     <Button
-      label="Remove contact"
+      label={t`Remove contact`}
       icon="delete-outline"
       variant="danger"
       requiresConnection
       isLoading={deleteContact.isPending}
-      onPress={() => confirmRemoval(contact, "Remove this contact?")}
+      onPress={() => confirmRemoval(contact, t`Remove this contact?`)}
     />
   );
 }

@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { FormProvider } from "react-hook-form";
-import type { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { Card } from "@/components/ui/Card";
@@ -11,37 +11,37 @@ import type { Student } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatFullDate } from "@/utils/dates";
 import type { MergeRules } from "@/utils/merge";
-import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
+import { getSchoolLevelLabel } from "@/utils/schoolLevels";
 
 import { usePlausibilityCheck } from "./plausibilityCheck";
-import { studentSchema } from "./schemas";
+import { createStudentSchema, type StudentValues } from "./schemas";
 import { StudentFields } from "./StudentFields";
 
-type StudentValues = z.input<typeof studentSchema>;
-
-const MERGE_RULES: MergeRules<StudentValues> = {
-  name: { label: "Full name", formatValue: (values) => values.name },
-  birth_date: {
-    label: "Date of birth",
-    formatValue: (values) => formatFullDate(values.birth_date),
-  },
-  school_level: {
-    label: "School level",
-    formatValue: (values) => SCHOOL_LEVEL_LABELS[values.school_level],
-  },
-};
+function createMergeRules(): MergeRules<StudentValues> {
+  return {
+    name: { label: t`Full name`, formatValue: (values) => values.name },
+    birth_date: {
+      label: t`Date of birth`,
+      formatValue: (values) => formatFullDate(values.birth_date),
+    },
+    school_level: {
+      label: t`School level`,
+      formatValue: (values) => getSchoolLevelLabel(values.school_level),
+    },
+  };
+}
 
 export function EditStudentScreen({ route }: StackScreenProps<"EditStudent">) {
   const { closeScreen } = useScreenExit();
   const { student } = route.params;
-  const saveStudent = usePlausibilityCheck("Save anyway");
+  const saveStudent = usePlausibilityCheck(t`Save anyway`);
   const form = useEditForm({
-    schema: studentSchema,
+    schema: createStudentSchema(),
     defaultValues: getStudentValues(student),
     record: student,
     fetchRecord: fetchStudent,
     getRecordValues: getStudentValues,
-    mergeRules: MERGE_RULES,
+    mergeRules: createMergeRules(),
     async onSubmit(values, { version }) {
       await saveStudent({
         values,
@@ -54,12 +54,12 @@ export function EditStudentScreen({ route }: StackScreenProps<"EditStudent">) {
         onConfirm: form.submitForm,
       });
       closeScreen();
-      showSnackbar("Changes saved");
+      showSnackbar(t`Changes saved`);
     },
   });
 
   return (
-    <FormScreen overline={student.name} title="Edit student" form={form} submitLabel="Save">
+    <FormScreen overline={student.name} title={t`Edit student`} form={form} submitLabel={t`Save`}>
       <Card>
         <FormProvider {...form}>
           <StudentFields />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormProvider, useWatch } from "react-hook-form";
 
 import { CheckboxField } from "@/components/forms/CheckboxField";
@@ -18,7 +19,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { formatSchedule } from "@/utils/schedules";
 
 import { usePlausibilityCheck } from "./plausibilityCheck";
-import { newStudentSchema } from "./schemas";
+import { createNewStudentSchema } from "./schemas";
 import { StudentFields } from "./StudentFields";
 
 export function NewStudentScreen() {
@@ -26,9 +27,9 @@ export function NewStudentScreen() {
   const id = useClientId();
   const today = useToday();
   const classesQuery = useClassesQuery();
-  const saveStudent = usePlausibilityCheck("Add anyway");
+  const saveStudent = usePlausibilityCheck(t`Add anyway`);
   const form = useApiForm({
-    schema: newStudentSchema,
+    schema: createNewStudentSchema(),
     defaultValues: buildDefaultValues(today),
     async onSubmit({ hasPaperConsent, class_id, ...fields }) {
       const student = await saveStudent({
@@ -43,13 +44,18 @@ export function NewStudentScreen() {
         onConfirm: form.submitForm,
       });
       replaceScreen("Student", { studentId: student.id });
-      showSnackbar(`${student.name} added`);
+      showSnackbar(t`${{ studentName: student.name }} added`);
     },
   });
   const hasPaperConsent = useWatch({ control: form.control, name: "hasPaperConsent" });
 
   return (
-    <FormScreen overline="Students" title="New student" form={form} submitLabel="Add student">
+    <FormScreen
+      overline={t`Students`}
+      title={t`New student`}
+      form={form}
+      submitLabel={t`Add student`}
+    >
       <Card>
         <FormProvider {...form}>
           <StudentFields />
@@ -57,12 +63,12 @@ export function NewStudentScreen() {
         <SelectField
           control={form.control}
           name="class_id"
-          label="Class"
+          label={t`Class`}
           options={buildClassOptions(classesQuery.lastData ?? [])}
         />
         {classesQuery.lastData === undefined && classesQuery.error !== null && (
           <ErrorBanner
-            message="We couldn’t load the classes."
+            message={t`We couldn’t load the classes.`}
             onRetry={classesQuery.refreshQuery}
           />
         )}
@@ -71,22 +77,22 @@ export function NewStudentScreen() {
         <CheckboxField
           control={form.control}
           name="hasPaperConsent"
-          label="A guardian has signed a paper consent"
-          hint="For a student under 14, attendance and grades need consent, on paper or in the app."
+          label={t`A guardian has signed a paper consent`}
+          hint={t`For a student under 14, attendance and grades need consent, on paper or in the app.`}
         />
         {hasPaperConsent && (
           <>
             <TextField
               control={form.control}
               name="paper_consent.guardian_name"
-              label="Guardian’s full name"
+              label={t`Guardian’s full name`}
               autoCapitalize="words"
               autoComplete="off"
             />
             <DateTimeField
               control={form.control}
               name="paper_consent.signed_on"
-              label="Signed on"
+              label={t`Signed on`}
               mode="date"
             />
           </>
@@ -115,5 +121,5 @@ function buildClassOptions(classes: CourseClass[]) {
       label: courseClass.name,
       description: formatSchedule(courseClass),
     }));
-  return [...classOptions, { value: null, label: "No class yet" }];
+  return [...classOptions, { value: null, label: t`No class yet` }];
 }

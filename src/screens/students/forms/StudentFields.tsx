@@ -1,21 +1,21 @@
+import { t } from "@lingui/core/macro";
 import { useFormContext } from "react-hook-form";
-import type { z } from "zod";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { TextField } from "@/components/forms/TextField";
 import { useToday } from "@/hooks/academyTime";
 import { parseAcademyTime } from "@/utils/dates";
-import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
+import { getSchoolLevelOptions } from "@/utils/schoolLevels";
 
-import type { studentSchema } from "./schemas";
+import type { StudentValues } from "./schemas";
 
 const TYPICAL_STUDENT_AGE = 10;
 const MIDDLE_SCHOOL_AGE = 13;
 
-/** The fields of `studentSchema`, for the enclosing `FormProvider`. */
+/** The fields of `StudentValues`, for the enclosing `FormProvider`. */
 export function StudentFields() {
-  const { control, getValues, setValue } = useFormContext<z.input<typeof studentSchema>>();
+  const { control, getValues, setValue } = useFormContext<StudentValues>();
   const today = parseAcademyTime(useToday());
   const typicalBirthYear = today.year() - TYPICAL_STUDENT_AGE;
 
@@ -32,7 +32,7 @@ export function StudentFields() {
       <TextField
         control={control}
         name="name"
-        label="Full name"
+        label={t`Full name`}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -40,7 +40,7 @@ export function StudentFields() {
       <DateTimeField
         control={control}
         name="birth_date"
-        label="Date of birth"
+        label={t`Date of birth`}
         mode="date"
         initialPickerValue={`${typicalBirthYear}-01-01`}
         onPick={suggestSchoolLevel}
@@ -48,8 +48,8 @@ export function StudentFields() {
       <ChoiceField
         control={control}
         name="school_level"
-        label="School level"
-        options={Object.entries(SCHOOL_LEVEL_LABELS).map(([value, label]) => ({ value, label }))}
+        label={t`School level`}
+        options={getSchoolLevelOptions()}
       />
     </>
   );

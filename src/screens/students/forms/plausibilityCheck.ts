@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef } from "react";
 
 import { requestConfirmation } from "@/state/confirmationStore";
@@ -20,7 +21,7 @@ export function usePlausibilityCheck(confirmLabel: string) {
     return write(checksPlausibility).catch((error: unknown) => {
       if (error instanceof ApiError && error.code === "doubtful_student") {
         requestConfirmation({
-          title: "Is this right?",
+          title: t`Is this right?`,
           message: error.message,
           confirmLabel,
           onConfirm() {

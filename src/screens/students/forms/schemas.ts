@@ -1,25 +1,33 @@
+import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { createNameSchema } from "@/utils/schemas";
 
-export const studentSchema = z.object({
-  name: createNameSchema("Enter the student’s name."),
-  birth_date: z.string().min(1, "Choose the date of birth."),
-  school_level: z.enum(["elementary", "middle"], "Choose a school level."),
-});
+export type StudentValues = z.input<ReturnType<typeof createStudentSchema>>;
 
-export const paperConsentSchema = z.object({
-  guardian_name: createNameSchema("Enter the guardian’s name."),
-  signed_on: z.string(),
-});
+export function createStudentSchema() {
+  return z.object({
+    name: createNameSchema(t`Enter the student’s name.`),
+    birth_date: z.string().min(1, t`Choose the date of birth.`),
+    school_level: z.enum(["elementary", "middle"], t`Choose a school level.`),
+  });
+}
 
-const studentWithClassSchema = studentSchema.extend({ class_id: z.string().nullable() });
+export function createPaperConsentSchema() {
+  return z.object({
+    guardian_name: createNameSchema(t`Enter the guardian’s name.`),
+    signed_on: z.string(),
+  });
+}
 
 /** `paper_consent` is validated, and sent, only if `hasPaperConsent` is true. */
-export const newStudentSchema = z.discriminatedUnion("hasPaperConsent", [
-  studentWithClassSchema.extend({ hasPaperConsent: z.literal(false) }),
-  studentWithClassSchema.extend({
-    hasPaperConsent: z.literal(true),
-    paper_consent: paperConsentSchema,
-  }),
-]);
+export function createNewStudentSchema() {
+  const baseSchema = createStudentSchema().extend({ class_id: z.string().nullable() });
+  return z.discriminatedUnion("hasPaperConsent", [
+    baseSchema.extend({ hasPaperConsent: z.literal(false) }),
+    baseSchema.extend({
+      hasPaperConsent: z.literal(true),
+      paper_consent: createPaperConsentSchema(),
+    }),
+  ]);
+}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
@@ -11,58 +12,67 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { addPaperConsents } from "@/queries/students";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatCount } from "@/utils/text";
 
-import { paperConsentSchema } from "../forms/schemas";
+import { createPaperConsentSchema } from "../forms/schemas";
 
-const batchSchema = z.object({
-  signed_on: z.string(),
-  consents: z.array(
-    paperConsentSchema.omit({ signed_on: true }).extend({ student_id: z.string() }),
-  ),
-});
+function createBatchSchema() {
+  return z.object({
+    signed_on: z.string(),
+    consents: z.array(
+      createPaperConsentSchema().omit({ signed_on: true }).extend({ student_id: z.string() }),
+    ),
+  });
+}
 
 export function PaperConsentBatchScreen({ route }: StackScreenProps<"PaperConsentBatch">) {
   const { popToScreen } = useScreenExit();
   const { students } = route.params;
   const today = useToday();
   const form = useApiForm({
-    schema: batchSchema,
+    schema: createBatchSchema(),
     defaultValues: {
       signed_on: today,
       consents: students.map(({ id }) => ({ student_id: id, guardian_name: "" })),
     },
     onSubmit: async (batch) => {
       await addPaperConsents(batch);
-      showSnackbar(`${formatCount(batch.consents.length, "paper consent")} recorded`);
+      showSnackbar(
+        plural(
+          { consentCount: batch.consents.length },
+          { one: "# paper consent recorded", other: "# paper consents recorded" },
+        ),
+      );
       popToScreen("Tabs");
     },
   });
 
   return (
     <FormScreen
-      overline="Step 2 of 2"
-      title="Paper consents"
+      overline={t`Step 2 of 2`}
+      title={t`Paper consents`}
       form={form}
-      submitLabel={`Record ${formatCount(students.length, "consent")}`}
+      submitLabel={plural(
+        { consentCount: students.length },
+        { one: "Record # consent", other: "Record # consents" },
+      )}
     >
       <Card>
         <DateTimeField
           control={form.control}
           name="signed_on"
-          label="Signed on"
-          hint="Keep the forms. They let staff record, and show nothing to parents."
+          label={t`Signed on`}
+          hint={t`Keep the forms. They let staff record, and show nothing to parents.`}
           mode="date"
         />
       </Card>
-      <SectionHeading title="Who signed?" />
+      <SectionHeading title={t`Who signed?`} />
       <Card>
         {students.map((student, index) => (
           <TextField
             key={student.id}
             control={form.control}
             name={`consents.${index}.guardian_name`}
-            label={`Guardian of ${student.name}`}
+            label={t`Guardian of ${{ studentName: student.name }}`}
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType={index < students.length - 1 ? "next" : "done"}

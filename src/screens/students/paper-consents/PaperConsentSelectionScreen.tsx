@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { SearchInput } from "@/components/forms/SearchInput";
@@ -12,7 +13,7 @@ import { useFetchAllStudents, useStudentListQuery } from "@/queries/students";
 import type { StudentRow } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatAge } from "@/utils/ages";
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 // The server's limit for one batch of paper consents.
 const MAX_BATCH_SIZE = 500;
@@ -34,7 +35,9 @@ export function PaperConsentSelectionScreen({
     ];
     setSelectedStudents(selection.slice(0, MAX_BATCH_SIZE));
     if (selection.length > MAX_BATCH_SIZE) {
-      showSnackbar(`You can record ${MAX_BATCH_SIZE} at a time. Come back for the rest.`);
+      showSnackbar(
+        t`You can record ${{ maxCount: MAX_BATCH_SIZE }} at a time. Come back for the rest.`,
+      );
     }
   }
 
@@ -48,7 +51,7 @@ export function PaperConsentSelectionScreen({
 
   const selectAllButton = (
     <Button
-      label="Select all"
+      label={t`Select all`}
       variant="text"
       isCompact
       requiresConnection
@@ -58,7 +61,7 @@ export function PaperConsentSelectionScreen({
   );
   const nextButton = (
     <Button
-      label={selectedIds.size > 0 ? `Next: ${formatCount(selectedIds.size, "student")}` : "Next"}
+      label={formatNextLabel(selectedIds.size)}
       requiresConnection
       disabled={selectedIds.size === 0}
       onPress={() => navigation.navigate("PaperConsentBatch", { students: selectedStudents })}
@@ -67,21 +70,21 @@ export function PaperConsentSelectionScreen({
 
   return (
     <Screen
-      overline="Step 1 of 2"
-      title="Paper consents"
+      overline={t`Step 1 of 2`}
+      title={t`Paper consents`}
       toolbar={
-        <SearchInput label="Search by name" value={searchText} onChangeText={setSearchText} />
+        <SearchInput label={t`Search by name`} value={searchText} onChangeText={setSearchText} />
       }
       footer={nextButton}
     >
       <QueryList
         query={query}
-        errorTitle="We couldn’t load the students"
+        errorTitle={t`We couldn’t load the students`}
         items={students}
         layout="rows"
         header={
           students.length > 0 && (
-            <SectionHeading title="Who has a signed form?" action={selectAllButton} />
+            <SectionHeading title={t`Who has a signed form?`} action={selectAllButton} />
           )
         }
         renderItem={(student) => (
@@ -96,11 +99,17 @@ export function PaperConsentSelectionScreen({
         emptyState={
           <EmptyState
             icon="shield-check-outline"
-            title={searchText.trim() === "" ? "No consent is missing" : "No student found"}
-            message="Only students whose consent is missing are listed here."
+            title={searchText.trim() === "" ? t`No consent is missing` : t`No student found`}
+            message={t`Only students whose consent is missing are listed here.`}
           />
         }
       />
     </Screen>
   );
+}
+
+function formatNextLabel(studentCount: number): string {
+  return studentCount === 0
+    ? t`Next`
+    : plural(studentCount, { one: "Next: # student", other: "Next: # students" });
 }

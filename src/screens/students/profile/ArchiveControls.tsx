@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -14,24 +16,23 @@ export function ArchiveStudentButton({ student }: { student: Student }) {
 
   function confirmArchive() {
     startAction({
-      title: "Archive this student?",
+      title: t`Archive this student?`,
       introduction: (
         <Text color="textSecondary">
-          {student.name}’s classes and unused invite codes are paused until you restore them. Their
-          history is kept.
+          {t`${{ studentName: student.name }}’s classes and unused invite codes are paused until you restore them. Their history is kept.`}
         </Text>
       ),
-      confirmLabel: "Archive",
+      confirmLabel: t`Archive`,
       isDestructive: true,
       write: (params) => archiveStudent(student.id, params),
-      onSaved: () => showSnackbar(`${student.name} archived`),
+      onSaved: () => showSnackbar(t`${{ studentName: student.name }} archived`),
     });
   }
 
   return (
     <>
       <Button
-        label="Archive student"
+        label={t`Archive student`}
         icon="archive-outline"
         variant="secondary"
         requiresConnection
@@ -49,16 +50,16 @@ export function RestoreStudentCard({ student }: { student: Student }) {
 
   function confirmRestore() {
     startAction({
-      title: "Restore this student?",
-      confirmLabel: "Restore student",
+      title: t`Restore this student?`,
+      confirmLabel: t`Restore student`,
       write: (params) => restoreStudent(student.id, params),
-      onSaved: () => showSnackbar(`${student.name} restored`),
+      onSaved: () => showSnackbar(t`${{ studentName: student.name }} restored`),
     });
   }
 
   const restoreButton = isAdmin && (
     <Button
-      label="Restore"
+      label={t`Restore`}
       isCompact
       requiresConnection
       isLoading={isPending}
@@ -70,8 +71,8 @@ export function RestoreStudentCard({ student }: { student: Student }) {
       <ListCard>
         <ListRow
           leading={<IconTile icon="archive-outline" tone="neutral" />}
-          title="Archived"
-          description="Their history is kept."
+          title={t`Archived`}
+          description={t`Their history is kept.`}
           trailing={restoreButton}
         />
       </ListCard>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -5,7 +6,6 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import type { StudentRiskFlags, LowScore } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
 
 /** Lists the student's risk flags. Each row opens the screen on which staff can act on the flag. */
 export function AttentionCard({
@@ -31,8 +31,8 @@ export function AttentionCard({
       {absenceStreak !== null && (
         <ListRow
           leading={<IconTile icon="calendar-alert" tone="warning" />}
-          title={`${formatCount(absenceStreak, "absence")} in a row`}
-          description="Ask a guardian, then excuse or correct"
+          title={plural(absenceStreak, { one: "# absence in a row", other: "# absences in a row" })}
+          description={t`Ask a guardian, then excuse or correct`}
           onPress={() => navigation.navigate("StudentAttendance", { studentId })}
         />
       )}
@@ -40,16 +40,19 @@ export function AttentionCard({
       {lowAttitudeStreak !== null && (
         <ListRow
           leading={<IconTile icon="emoticon-sad-outline" tone="warning" />}
-          title={`${lowAttitudeStreak} low attitudes in a row`}
-          description="Read the feedback, then call the family"
+          title={plural(lowAttitudeStreak, {
+            one: "# low attitude in a row",
+            other: "# low attitudes in a row",
+          })}
+          description={t`Read the feedback, then call the family`}
           onPress={() => navigation.navigate("StudentProgress", { studentId, section: "feedback" })}
         />
       )}
       {stalledUnit !== null && (
         <ListRow
           leading={<IconTile icon="timer-sand" tone="warning" />}
-          title={`${stalledUnit.lesson_count} lessons on ${stalledUnit.unit_title}`}
-          description="See where the unit is difficult"
+          title={describeStalledUnit(stalledUnit.unit_title, stalledUnit.lesson_count)}
+          description={t`See where the unit is difficult`}
           onPress={() =>
             navigation.navigate("UnitDetail", { studentId, unitId: stalledUnit.unit_id })
           }
@@ -58,8 +61,11 @@ export function AttentionCard({
       {feedbackGap !== null && (
         <ListRow
           leading={<IconTile icon="comment-alert-outline" tone="warning" />}
-          title={`No feedback in ${feedbackGap.lesson_count} lessons`}
-          description="Write a comment on the latest one"
+          title={plural(
+            { lessonCount: feedbackGap.lesson_count },
+            { one: "No feedback in # lesson", other: "No feedback in # lessons" },
+          )}
+          description={t`Write a comment on the latest one`}
           onPress={() =>
             navigation.navigate("GradeEntry", {
               studentId,
@@ -89,9 +95,16 @@ function LowScoreRow({ studentId, lowScore }: { studentId: string; lowScore: Low
   return (
     <ListRow
       leading={<IconTile icon="trending-down" tone="warning" />}
-      title={`Scored ${lowScore.score} in ${lowScore.unit_title}`}
-      description={classId === null ? "See the unit’s results" : "Record a retest"}
+      title={t`Scored ${{ score: lowScore.score }} in ${{ unitTitle: lowScore.unit_title }}`}
+      description={classId === null ? t`See the unit’s results` : t`Record a retest`}
       onPress={handlePress}
     />
   );
+}
+
+function describeStalledUnit(unitTitle: string, lessonCount: number): string {
+  return plural(lessonCount, {
+    one: `# lesson on ${unitTitle}`,
+    other: `# lessons on ${unitTitle}`,
+  });
 }

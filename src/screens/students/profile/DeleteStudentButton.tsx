@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "@/components/ui/Button";
 import { useScreenExit } from "@/hooks/screenExit";
 import { useDeleteStudent } from "@/queries/students";
@@ -10,10 +12,9 @@ export function DeleteStudentButton({ student }: { student: Student }) {
 
   function confirmDeletion() {
     requestConfirmation({
-      title: `Delete ${student.name}?`,
-      message:
-        "They have no attendance, grades or guardian. Their classes, contacts, invitations and any care note or paper consent are deleted too. This can’t be undone.",
-      confirmLabel: "Delete",
+      title: t`Delete ${{ studentName: student.name }}?`,
+      message: t`They have no attendance, grades or guardian. Their classes, contacts, invitations and any care note or paper consent are deleted too. This can’t be undone.`,
+      confirmLabel: t`Delete`,
       isDestructive: true,
       onConfirm: () => deleteStudent.mutate(),
     });
@@ -21,7 +22,7 @@ export function DeleteStudentButton({ student }: { student: Student }) {
 
   return (
     <Button
-      label="Delete student"
+      label={t`Delete student`}
       icon="delete-outline"
       variant="danger"
       requiresConnection

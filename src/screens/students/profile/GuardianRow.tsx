@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { PhotoConsentPill } from "@/components/consent/PhotoConsentPill";
@@ -12,7 +13,7 @@ import { useUnlinkGuardian } from "@/queries/guardians";
 import type { StudentGuardian } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";
-import { RECORDING_RULE } from "@/utils/consentTexts";
+import { getRecordingRule } from "@/utils/consentTexts";
 
 interface GuardianRowProps {
   guardian: StudentGuardian;
@@ -23,13 +24,16 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   const isAdmin = useIsAdmin();
   const unlinkGuardian = useUnlinkGuardian(guardian.guardian_link_id);
   // A guardian has no name until they agree on Consent.
-  const displayName = guardian.name || guardian.email;
+  const guardianName = guardian.name || guardian.email;
 
   function confirmUnlinking() {
     requestConfirmation({
-      title: `Remove ${displayName}?`,
-      message: `They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled. A contact that staff entered for them stays. ${RECORDING_RULE}`,
-      confirmLabel: "Remove guardian",
+      title: t`Remove ${guardianName}?`,
+      message: [
+        t`They lose access to ${studentName} at once. Their consent ends and their upcoming meetings are cancelled. A contact that staff entered for them stays.`,
+        getRecordingRule(),
+      ].join(" "),
+      confirmLabel: t`Remove guardian`,
       isDestructive: true,
       onConfirm: unlinkGuardian.mutate,
     });
@@ -38,7 +42,7 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   const removeButton = isAdmin && (
     <IconButton
       icon="close"
-      aria-label={`Remove ${displayName}`}
+      aria-label={t`Remove ${guardianName}`}
       variant="trailing"
       requiresConnection
       disabled={unlinkGuardian.isPending}
@@ -47,8 +51,8 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
   );
   return (
     <ListRow
-      leading={<Avatar name={displayName} size={40} />}
-      title={guardian.name || "New guardian"}
+      leading={<Avatar name={guardianName} size={40} />}
+      title={guardian.name || t`New guardian`}
       description={guardian.email}
       badge={
         <Row wraps style={styles.pills}>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -30,13 +31,13 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
 
   return (
     <>
-      <SectionHeading title="Guardians" />
+      <SectionHeading title={t`Guardians`} />
       <ListCard>
         {guardians.length === 0 && (
           <ListRow
             leading={<IconTile icon="account-child-outline" tone="neutral" />}
-            title="No guardian has joined"
-            description="Each guardian needs their own invite code."
+            title={t`No guardian has joined`}
+            description={t`Each guardian needs their own invite code.`}
           />
         )}
         {guardians.map((guardian) => (
@@ -53,8 +54,8 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
           <ListRow
             key={inviteCode.id}
             leading={<IconTile icon="ticket-confirmation-outline" tone="info" />}
-            title={`Invite code ${formatInviteCode(inviteCode.code)}`}
-            description={`Not used yet · expires ${formatDay(inviteCode.expires_at)}`}
+            title={t`Invite code ${{ code: formatInviteCode(inviteCode.code) }}`}
+            description={t`Not used yet · expires ${{ day: formatDay(inviteCode.expires_at) }}`}
             onPress={() => setOpenCodeId(inviteCode.id)}
           />
         ))}
@@ -63,7 +64,7 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
       {isAdmin && !student.archived && (
         <Row wraps>
           <Button
-            label="Invite with a code"
+            label={t`Invite with a code`}
             icon="ticket-confirmation-outline"
             variant={guardians.length === 0 ? "primary" : "secondary"}
             isCompact
@@ -73,7 +74,7 @@ export function GuardiansSection({ profile }: { profile: StudentProfile }) {
             onPress={() => createCode.mutate()}
           />
           <Button
-            label="Invite by e-mail"
+            label={t`Invite by e-mail`}
             icon="email-fast-outline"
             variant="secondary"
             isCompact

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -25,31 +27,29 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
   const academy = useAcademy();
   const revokeCode = useRevokeInviteCode();
   const code = formatInviteCode(inviteCode.code);
-  const validity = `It works once and expires on ${formatDay(inviteCode.expires_at)}.`;
-  const invitationText =
-    `${academy.name} invites you to follow ${studentName} in the Codetrail app. ` +
-    `Sign in with your e-mail address and enter the invite code ${code}. ${validity}`;
+  const validity = t`It works once and expires on ${{ day: formatDay(inviteCode.expires_at) }}.`;
+  const invitationText = t`${{ academyName: academy.name }} invites you to follow ${studentName} in the Codetrail app. Sign in with your e-mail address and enter the invite code ${code}.`;
 
   function confirmRevocation() {
     requestConfirmation({
-      title: "Revoke this code?",
-      message: "Whoever has it can no longer use it. You can create another one.",
-      confirmLabel: "Revoke",
+      title: t`Revoke this code?`,
+      message: t`Whoever has it can no longer use it. You can create another one.`,
+      confirmLabel: t({ message: "Revoke", context: "invalidate an invite code" }),
       isDestructive: true,
       onConfirm: () => revokeCode.mutate(inviteCode.id),
     });
   }
 
   return (
-    <Sheet overline={studentName} title="Invite code" onClose={onClose}>
+    <Sheet overline={studentName} title={t`Invite code`} onClose={onClose}>
       <CodeHero code={code} caption={validity} />
       <Button
-        label="Share code"
+        label={t`Share code`}
         icon="share-variant-outline"
-        onPress={() => void sharing.shareText(invitationText)}
+        onPress={() => void sharing.shareText(`${invitationText} ${validity}`)}
       />
       <Button
-        label="Revoke code"
+        label={t`Revoke code`}
         variant="secondary"
         requiresConnection
         isLoading={revokeCode.isPending}

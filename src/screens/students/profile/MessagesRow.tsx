@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -28,12 +29,18 @@ export function MessagesRow({ studentId, guardians }: MessagesRowProps) {
     <>
       <ListRow
         leading={<IconTile icon="forum-outline" />}
-        title="Messages"
-        description={onlyGuardian ? `With ${onlyGuardian.name}` : "With each guardian"}
+        title={t`Messages`}
+        description={
+          onlyGuardian ? t`With ${{ guardianName: onlyGuardian.name }}` : t`With each guardian`
+        }
         onPress={() => (onlyGuardian ? openConversation(onlyGuardian) : setIsSheetOpen(true))}
       />
       {isSheetOpen && (
-        <Sheet overline="Messages" title="Choose a guardian" onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          overline={t`Messages`}
+          title={t`Choose a guardian`}
+          onClose={() => setIsSheetOpen(false)}
+        >
           <ListCard>
             {guardians.map((guardian) => (
               <ListRow

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -13,14 +14,14 @@ export function MissingConsentCard({ profile }: { profile: StudentProfile }) {
     <ListCard>
       <ListRow
         leading={<IconTile icon="shield-alert-outline" tone="error" />}
-        title="Consent missing"
+        title={t`Consent missing`}
         titleColor="error"
         description={describeMissingConsent(profile)}
       />
       {isAdmin && profile.guardians.length === 0 && (
         <ListRow
           leading={<IconTile icon="email-fast-outline" />}
-          title="Invite a guardian"
+          title={t`Invite a guardian`}
           requiresConnection
           onPress={() => navigation.navigate("InviteByEmail", { student: profile.student })}
         />
@@ -28,7 +29,7 @@ export function MissingConsentCard({ profile }: { profile: StudentProfile }) {
       {isAdmin && profile.paper_consent === null && (
         <ListRow
           leading={<IconTile icon="file-sign" />}
-          title="Record paper consent"
+          title={t`Record paper consent`}
           requiresConnection
           onPress={() => navigation.navigate("PaperConsent", { student: profile.student })}
         />
@@ -39,6 +40,10 @@ export function MissingConsentCard({ profile }: { profile: StudentProfile }) {
 
 function describeMissingConsent({ guardians, is_recording_allowed }: StudentProfile): string {
   const hasWithdrawal = guardians.some((guardian) => guardian.consent_status === "withdrawn");
-  const cause = hasWithdrawal ? "A guardian has withdrawn consent." : "No guardian has agreed yet.";
-  return is_recording_allowed ? cause : `${cause} Attendance and grades can’t be recorded.`;
+  const cause = hasWithdrawal
+    ? t`A guardian has withdrawn consent.`
+    : t`No guardian has agreed yet.`;
+  return is_recording_allowed
+    ? cause
+    : [cause, t`Attendance and grades can’t be recorded.`].join(" ");
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -5,7 +7,7 @@ import { useIsAdmin } from "@/hooks/account";
 import { useRemovePaperConsent } from "@/queries/students";
 import type { StudentPaperConsent } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { RECORDING_RULE } from "@/utils/consentTexts";
+import { getRecordingRule } from "@/utils/consentTexts";
 import { formatFullDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
@@ -20,9 +22,9 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
 
   function confirmRemoval() {
     requestConfirmation({
-      title: "End the paper consent?",
-      message: RECORDING_RULE,
-      confirmLabel: "End consent",
+      title: t`End the paper consent?`,
+      message: getRecordingRule(),
+      confirmLabel: t`End consent`,
       isDestructive: true,
       onConfirm: removeConsent.mutate,
     });
@@ -31,7 +33,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
   const removeButton = isAdmin && (
     <IconButton
       icon="close"
-      aria-label="End paper consent"
+      aria-label={t`End paper consent`}
       variant="trailing"
       requiresConnection
       disabled={removeConsent.isPending}
@@ -41,7 +43,7 @@ export function PaperConsentRow({ studentId, paperConsent }: PaperConsentRowProp
   return (
     <ListRow
       leading={<IconTile icon="file-sign" tone="success" />}
-      title="Signed paper consent"
+      title={t`Signed paper consent`}
       description={joinDetails(paperConsent.guardian_name, formatFullDate(paperConsent.signed_on))}
       trailing={removeButton}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -19,26 +20,26 @@ export function RecordsCard({ profile }: { profile: StudentProfile }) {
       {hasConversations && <MessagesRow studentId={studentId} guardians={guardians} />}
       <ListRow
         leading={<IconTile icon="calendar-check-outline" />}
-        title="Attendance history"
-        description="Correct, enter or excuse a day"
+        title={t`Attendance history`}
+        description={t`Correct, enter or excuse a day`}
         onPress={() => navigation.navigate("StudentAttendance", { studentId })}
       />
       <ListRow
         leading={<IconTile icon="chart-box-outline" />}
-        title="Progress"
-        description="What parents see"
+        title={t`Progress`}
+        description={t`What parents see`}
         onPress={() => navigation.navigate("StudentProgress", { studentId })}
       />
       <ListRow
         leading={<IconTile icon="rocket-launch-outline" />}
-        title="Projects"
-        description="Add or edit photos, links and code"
+        title={t`Projects`}
+        description={t`Add or edit photos, links and code`}
         onPress={() => navigation.navigate("Projects", { studentId, studentName })}
       />
       <ListRow
         leading={<IconTile icon="history" />}
-        title="Grading history"
-        description="Edit or delete results and feedback"
+        title={t`Grading history`}
+        description={t`Edit or delete results and feedback`}
         onPress={() => navigation.navigate("GradeHistory", { studentId })}
       />
     </ListCard>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -18,9 +19,9 @@ export function StudentNumberCard({ profile }: { profile: StudentProfile }) {
 
   function confirmReplacement() {
     requestConfirmation({
-      title: `Replace ${student.name}’s number?`,
-      message: `The old number stops working at once. Tell ${student.name} the new one; guardians see it in the app.`,
-      confirmLabel: "Replace",
+      title: t`Replace ${{ studentName: student.name }}’s number?`,
+      message: t`The old number stops working at once. Tell ${{ studentName: student.name }} the new one; guardians see it in the app.`,
+      confirmLabel: t({ message: "Replace", context: "issue a new student number" }),
       isDestructive: true,
       onConfirm: () => replaceNumber.mutate(number),
     });
@@ -31,16 +32,19 @@ export function StudentNumberCard({ profile }: { profile: StudentProfile }) {
       <ListCard>
         <ListRow
           leading={<IconTile icon="dialpad" />}
-          title={number ? `Student number ${number}` : "No student number"}
-          description="For checking in at a kiosk"
+          title={number ? t`Student number ${number}` : t`No student number`}
+          description={t`For checking in at a kiosk`}
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
       {isOpen && (
-        <Sheet overline={student.name} title="Student number" onClose={() => setIsOpen(false)}>
-          <CodeHero code={number ?? "—"} caption="Replace it if another child has been using it." />
+        <Sheet overline={student.name} title={t`Student number`} onClose={() => setIsOpen(false)}>
+          <CodeHero
+            code={number ?? "—"}
+            caption={t`Replace it if another child has been using it.`}
+          />
           <Button
-            label="Replace number"
+            label={t`Replace number`}
             icon="autorenew"
             variant="secondary"
             requiresConnection

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { CareNoteBanner } from "@/components/contacts/CareNoteBanner";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
@@ -11,7 +13,7 @@ import { useStudentProfileQuery } from "@/queries/students";
 import type { StudentProfile } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { formatAge, formatBirthDate } from "@/utils/ages";
-import { SCHOOL_LEVEL_LABELS } from "@/utils/schoolLevels";
+import { getSchoolLevelLabel } from "@/utils/schoolLevels";
 import { joinDetails } from "@/utils/text";
 
 import { ContactsSection } from "../contacts/ContactsSection";
@@ -33,7 +35,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
   const editButton = isAdmin && student && (
     <IconButton
       icon="pencil-outline"
-      aria-label="Edit student"
+      aria-label={t`Edit student`}
       requiresConnection
       onPress={() => navigation.navigate("EditStudent", { student })}
     />
@@ -52,11 +54,11 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
 
   return (
     <Screen
-      overline={query.data ? describeStudent(query.data) : "Student"}
-      title={student?.name ?? "Profile"}
+      overline={query.data ? describeStudent(query.data) : t`Student`}
+      title={student?.name ?? t`Profile`}
       trailing={editButton}
     >
-      <QueryBody query={query} errorTitle="We couldn’t load this student" skeleton={skeleton}>
+      <QueryBody query={query} errorTitle={t`We couldn’t load this student`} skeleton={skeleton}>
         {(profile) => (
           <>
             {profile.care_note.text !== "" && (
@@ -73,7 +75,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
             <AttentionCard studentId={profile.student.id} attention={profile.attention} />
             <TimetableSection profile={profile} />
             <ContactsSection profile={profile} />
-            <SectionHeading title="Records" />
+            <SectionHeading title={t`Records`} />
             <RecordsCard profile={profile} />
             <StudentNumberCard profile={profile} />
             <GuardiansSection profile={profile} />
@@ -92,5 +94,5 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
 }
 
 function describeStudent({ student, age }: StudentProfile): string {
-  return joinDetails(formatAge(age), SCHOOL_LEVEL_LABELS[student.school_level]);
+  return joinDetails(formatAge(age), getSchoolLevelLabel(student.school_level));
 }

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
@@ -24,7 +25,7 @@ export function SummaryCard({ profile }: { profile: StudentProfile }) {
     <Touchable onPress={() => navigation.navigate("StudentProgress", { studentId: student.id })}>
       <Card>
         {courses.length === 0 && (
-          <CourseRow overline="Progress" title="No current course" caption={activityText} />
+          <CourseRow overline={t`Progress`} title={t`No current course`} caption={activityText} />
         )}
         {courses.map((course) => (
           <CourseRow
@@ -61,7 +62,7 @@ function CourseRow({ overline, title, caption, percent = null }: CourseRowProps)
           </Text>
         )}
       </View>
-      <ProgressRing aria-label="Course progress" percent={percent} />
+      <ProgressRing aria-label={t`Course progress`} percent={percent} />
     </Row>
   );
 }
@@ -71,24 +72,24 @@ function describeCurrentUnit(progress: CourseProgress): string {
     return progress.in_progress_units.map(formatUnitLabel).join(", ");
   }
   if (progress.next_unit) {
-    return `Next: ${formatUnitLabel(progress.next_unit)}`;
+    return t`Next: ${{ unitLabel: formatUnitLabel(progress.next_unit) }}`;
   }
-  return progress.unit_count === 0 ? "No units yet" : "Course completed";
+  return progress.unit_count === 0 ? t`No units yet` : t`Course completed`;
 }
 
 function describeAttendance(rate: number | null): string {
-  return rate === null ? "No attendance in 30 days" : `${rate}% attendance in 30 days`;
+  return rate === null ? t`No attendance in 30 days` : t`${rate}% attendance in 30 days`;
 }
 
 function describeFeedback(feedbackDate: string | null, today: string): string {
   if (feedbackDate === null) {
-    return "No feedback yet";
+    return t`No feedback yet`;
   }
   const dayCount = countDaysBetween(feedbackDate, today);
   if (dayCount > 1) {
-    return `Feedback ${dayCount} days ago`;
+    return plural(dayCount, { one: "Feedback # day ago", other: "Feedback # days ago" });
   }
-  return dayCount === 1 ? "Feedback yesterday" : "Feedback today";
+  return dayCount === 1 ? t`Feedback yesterday` : t`Feedback today`;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/ui/Button";
@@ -31,28 +32,33 @@ export function ChangeTimetableSheet({
   }
 
   return (
-    <Sheet overline={student.name} title="Change timetable" onClose={onClose}>
+    <Sheet overline={student.name} title={t`Change timetable`} onClose={onClose}>
       {enrollments.map((enrollment) => (
         <ListCard key={enrollment.id}>
           <ListRow
             leading={<IconTile icon="calendar-edit-outline" />}
-            title={`Change ${enrollment.class_name}`}
+            title={t`Change ${{ className: enrollment.class_name }}`}
             description={describeFirstSlot(enrollment)}
             onPress={() => openScreen("EnrollmentForm", enrollment)}
           />
           <ListRow
             leading={<IconTile icon="exit-to-app" tone="neutral" />}
-            title={`Leave ${enrollment.class_name}`}
+            title={t`Leave ${{ className: enrollment.class_name }}`}
             description={
               enrollment.leaves_on
-                ? `Last day: ${formatDay(enrollment.leaves_on)}`
-                : "Now, or after a last day"
+                ? t`Last day: ${{ day: formatDay(enrollment.leaves_on) }}`
+                : t`Now, or after a last day`
             }
             onPress={() => openScreen("LeaveClass", enrollment)}
           />
         </ListCard>
       ))}
-      <Button label="Enrol in another class" icon="plus" variant="secondary" onPress={onAddClass} />
+      <Button
+        label={t`Enrol in another class`}
+        icon="plus"
+        variant="secondary"
+        onPress={onAddClass}
+      />
     </Sheet>
   );
 }

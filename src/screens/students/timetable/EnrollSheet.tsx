@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/states/EmptyState";
@@ -37,10 +38,10 @@ export function EnrollSheet({ student, enrollments, onSelect, onClose }: EnrollS
   }
 
   return (
-    <Sheet overline={student.name} title="Enrol in a class" onClose={onClose}>
+    <Sheet overline={student.name} title={t`Enrol in a class`} onClose={onClose}>
       {Boolean(query.data?.classes.length) && (
         <Button
-          label="Choose days, course and first day"
+          label={t`Choose days, course and first day`}
           icon="tune-variant"
           variant="secondary"
           requiresConnection
@@ -69,7 +70,7 @@ function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOp
     return (
       <QueryPlaceholder
         query={query}
-        errorTitle="We couldn’t load the classes"
+        errorTitle={t`We couldn’t load the classes`}
         skeleton={<ListSkeleton rowCount={3} />}
       />
     );
@@ -79,9 +80,9 @@ function ClassOptions({ query, enrolledClassIds, onSelect, onAddClass }: ClassOp
     return (
       <EmptyState
         icon="school-outline"
-        title="No class to join"
-        message="Add a class, then enrol this student in it."
-        action={<Button label="Add a class" requiresConnection onPress={onAddClass} />}
+        title={t`No class to join`}
+        message={t`Add a class, then enrol this student in it.`}
+        action={<Button label={t`Add a class`} requiresConnection onPress={onAddClass} />}
       />
     );
   }

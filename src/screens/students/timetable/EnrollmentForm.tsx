@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -18,8 +19,8 @@ import { formatSchedule } from "@/utils/schedules";
 import { weekdaysSchema } from "@/utils/schemas";
 
 const enrollmentSchema = z.object({
-  class_id: z.string().min(1, "Choose a class."),
-  course_id: z.string().min(1, "Choose a course."),
+  class_id: z.string().min(1, { error: () => t`Choose a class.` }),
+  course_id: z.string().min(1, { error: () => t`Choose a course.` }),
   weekdays: weekdaysSchema,
   started_at: z.string(),
 });
@@ -48,14 +49,16 @@ export function EnrollmentForm({
   function saveEnrollment({ class_id, ...values }: EnrollmentValues) {
     return writeTimetable({
       overline: student.name,
-      title: enrollment ? "Change the timetable?" : "Enrol in this class?",
-      confirmLabel: enrollment ? "Save change" : "Enrol",
+      title: enrollment ? t`Change the timetable?` : t`Enrol in this class?`,
+      confirmLabel: enrollment ? t`Save change` : t`Enrol`,
       write: (params) =>
         enrollment
           ? changeEnrollment(enrollment.id, { class_id, ...values }, params)
           : enrollStudents(class_id, { student_ids: [student.id], ...values }, params),
       onSaved: () => {
-        showSnackbar(enrollment ? "Timetable changed" : `${student.name} enrolled`);
+        showSnackbar(
+          enrollment ? t`Timetable changed` : t`${{ studentName: student.name }} enrolled`,
+        );
         closeScreen();
       },
     });
@@ -88,13 +91,13 @@ export function EnrollmentForm({
       overline={student.name}
       title={title}
       form={form}
-      submitLabel={enrollment ? "Review change" : "Enrol student"}
+      submitLabel={enrollment ? t`Review change` : t`Enrol student`}
     >
       <Card>
         <SelectField
           control={control}
           name="class_id"
-          label="Class"
+          label={t`Class`}
           options={classes.map((courseClass) => ({
             value: courseClass.id,
             label: courseClass.name,
@@ -107,13 +110,13 @@ export function EnrollmentForm({
             <WeekdaysField
               control={control}
               name="weekdays"
-              label="Days"
+              label={t`Days`}
               options={selectedClass.weekdays}
             />
             <SelectField
               control={control}
               name="course_id"
-              label="Course"
+              label={t`Course`}
               options={courses.map((course) => ({ value: course.id, label: course.title }))}
             />
           </>
@@ -123,8 +126,8 @@ export function EnrollmentForm({
         <DateTimeField
           control={control}
           name="started_at"
-          label="First day"
-          hint={enrollment && "Earlier lessons stay as they are."}
+          label={t`First day`}
+          hint={enrollment && t`Earlier lessons stay as they are.`}
           mode="date"
         />
       </Card>

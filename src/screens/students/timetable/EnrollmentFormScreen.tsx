@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import type { StackScreenProps } from "@/navigation/types";
@@ -8,7 +10,7 @@ import { EnrollmentForm } from "./EnrollmentForm";
 export function EnrollmentFormScreen({ route }: StackScreenProps<"EnrollmentForm">) {
   const { student, enrollment } = route.params;
   const query = useEnrollmentOptionsQuery();
-  const title = enrollment ? "Change class" : "Enrol in a class";
+  const title = enrollment ? t`Change class` : t`Enrol in a class`;
   if (query.lastData !== undefined) {
     return (
       <EnrollmentForm title={title} student={student} enrollment={enrollment} {...query.lastData} />
@@ -16,7 +18,7 @@ export function EnrollmentFormScreen({ route }: StackScreenProps<"EnrollmentForm
   }
   return (
     <Screen overline={student.name} title={title}>
-      <QueryBody query={query} errorTitle="We couldn’t load the classes and courses">
+      <QueryBody query={query} errorTitle={t`We couldn’t load the classes and courses`}>
         {() => null}
       </QueryBody>
     </Screen>

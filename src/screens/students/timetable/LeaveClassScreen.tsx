@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -18,31 +19,32 @@ const leavingSchema = z.object({
   timing: z.enum(["now", "later", "never"]),
   last_date: z.string(),
 });
-const LEAVING_OPTIONS = [
-  { value: "now", label: "Now" },
-  { value: "later", label: "After a last day" },
-];
-const STAYING_OPTION = { value: "never", label: "Not leaving" };
 
 export function LeaveClassScreen({ route }: StackScreenProps<"LeaveClass">) {
   const { student, enrollment } = route.params;
   const { closeScreen } = useScreenExit();
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const today = useToday();
+  const className = enrollment.class_name;
+  const leavingOptions = [
+    { value: "now", label: t({ message: "Now", context: "when a student leaves a class" }) },
+    { value: "later", label: t`After a last day` },
+  ];
+  const stayingOption = { value: "never", label: t`Not leaving` };
 
   function saveLeaving({ timing, last_date }: z.infer<typeof leavingSchema>) {
     const isStaying = timing === "never";
     return writeTimetable({
       overline: student.name,
-      title: `${isStaying ? "Stay in" : "Leave"} ${enrollment.class_name}?`,
-      confirmLabel: isStaying ? "Stay in class" : "Leave class",
+      title: isStaying ? t`Stay in ${className}?` : t`Leave ${className}?`,
+      confirmLabel: isStaying ? t`Stay in class` : t`Leave class`,
       isDestructive: !isStaying,
       write: (params) =>
         isStaying
           ? clearEnrollmentEnd(enrollment.id, params)
           : endEnrollment(enrollment.id, timing === "later" ? { last_date } : {}, params),
       onSaved: () => {
-        showSnackbar("Timetable changed");
+        showSnackbar(t`Timetable changed`);
         closeScreen();
       },
     });
@@ -59,27 +61,30 @@ export function LeaveClassScreen({ route }: StackScreenProps<"LeaveClass">) {
   const timing = useWatch({ control: form.control, name: "timing" });
 
   return (
-    <FormScreen overline={student.name} title="Leave class" form={form} submitLabel="Review change">
+    <FormScreen
+      overline={student.name}
+      title={t`Leave class`}
+      form={form}
+      submitLabel={t`Review change`}
+    >
       <Card>
         <ChoiceField
           control={form.control}
           name="timing"
-          label={`Leaves ${enrollment.class_name}`}
-          options={enrollment.leaves_on ? [...LEAVING_OPTIONS, STAYING_OPTION] : LEAVING_OPTIONS}
+          label={t`Leaves ${className}`}
+          options={enrollment.leaves_on ? [...leavingOptions, stayingOption] : leavingOptions}
         />
         {timing === "later" && (
           <DateTimeField
             control={form.control}
             name="last_date"
-            label="Last day"
-            hint="A lesson on this day still takes place."
+            label={t`Last day`}
+            hint={t`A lesson on this day still takes place.`}
             mode="date"
           />
         )}
       </Card>
-      <Text variant="caption" color="textSecondary">
-        Attendance and results are kept.
-      </Text>
+      <Text variant="caption" color="textSecondary">{t`Attendance and results are kept.`}</Text>
       {changeSheet}
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -8,7 +9,6 @@ import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Makeup, Student } from "@/services/generated/api.schemas";
-import { formatCount } from "@/utils/text";
 
 export function DueMakeupsRow({ student, makeups }: { student: Student; makeups: Makeup[] }) {
   const [request, setRequest] = useState<BookingRequest | null>(null);
@@ -16,12 +16,15 @@ export function DueMakeupsRow({ student, makeups }: { student: Student; makeups:
     <>
       <ListRow
         leading={<IconTile icon="calendar-refresh-outline" tone="info" />}
-        title={`${formatCount(makeups.length, "lesson")} to make up`}
+        title={plural(
+          { lessonCount: makeups.length },
+          { one: "# lesson to make up", other: "# lessons to make up" },
+        )}
         description={makeups.map(describeMakeupCause).join("\n")}
         trailing={
           <Button
-            label="Book"
-            aria-label="Book a make-up"
+            label={t`Book`}
+            aria-label={t`Book a make-up`}
             variant="secondary"
             isCompact
             requiresConnection
@@ -39,8 +42,8 @@ export function UpcomingLessonsRow({ student }: { student: Student }) {
   return (
     <ListRow
       leading={<IconTile icon="calendar-arrow-right" />}
-      title="Upcoming lessons"
-      description="Move one, or book an extra"
+      title={t`Upcoming lessons`}
+      description={t`Move one, or book an extra`}
       onPress={() =>
         navigation.navigate("StudentLessons", { studentId: student.id, studentName: student.name })
       }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { ListCard } from "@/components/ui/Card";
@@ -5,7 +6,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { StudentEnrollment } from "@/services/generated/api.schemas";
-import { formatFullDate } from "@/utils/dates";
+import { formatFullDate, formatRange } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 import { joinDetails } from "@/utils/text";
 
@@ -23,12 +24,12 @@ export function PastClassesRow({ studentName, enrollments }: PastClassesRowProps
     <>
       <ListRow
         leading={<IconTile icon="history" tone="neutral" />}
-        title="Earlier classes"
+        title={t`Earlier classes`}
         description={[...classNames].join(", ")}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet overline={studentName} title="Earlier classes" onClose={() => setIsOpen(false)}>
+        <Sheet overline={studentName} title={t`Earlier classes`} onClose={() => setIsOpen(false)}>
           <ListCard>
             {latestFirst.map((enrollment) => (
               <ListRow
@@ -49,6 +50,6 @@ function describeEnrollment(enrollment: StudentEnrollment): string {
   return joinDetails(
     course_title !== enrollment.class_name && course_title,
     own_weekdays && formatWeekdays(own_weekdays),
-    `${formatFullDate(started_at)} – ${formatFullDate(ended_at ?? started_at)}`,
+    formatRange(formatFullDate(started_at), formatFullDate(ended_at ?? started_at)),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -50,7 +51,7 @@ export function SlotRow({ item: { enrollment, slot }, student, isEditable }: Slo
           <IconTile icon="calendar-remove-outline" tone="neutral" />
         )
       }
-      title={slot ? formatSchedule(slot) : "No lessons left"}
+      title={slot ? formatSchedule(slot) : t`No lessons left`}
       description={description}
       requiresConnection
       onPress={isEditable ? openForm : undefined}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { useTimetableAction } from "@/components/timetable/useTimetableWrite";
@@ -33,18 +34,18 @@ export function TimetableSection({ profile }: { profile: StudentProfile }) {
     closeSheet();
     startAction({
       overline: student.name,
-      title: `Enrol in ${courseClass.name}?`,
-      confirmLabel: "Enrol",
+      title: t`Enrol in ${{ className: courseClass.name }}?`,
+      confirmLabel: t`Enrol`,
       write: (params) => enrollStudents(courseClass.id, { student_ids: [student.id] }, params),
-      onSaved: () => showSnackbar(`${student.name} enrolled`),
+      onSaved: () => showSnackbar(t`${{ studentName: student.name }} enrolled`),
     });
   }
 
   const isEnrolled = enrollments.length > 0;
   const actionButton = (
     <Button
-      label={isEnrolled ? "Change" : "Enrol"}
-      aria-label={isEnrolled ? "Change timetable" : "Enrol in a class"}
+      label={isEnrolled ? t`Change` : t`Enrol`}
+      aria-label={isEnrolled ? t`Change timetable` : t`Enrol in a class`}
       icon={isEnrolled ? undefined : "plus"}
       variant="text"
       isCompact
@@ -57,13 +58,13 @@ export function TimetableSection({ profile }: { profile: StudentProfile }) {
 
   return (
     <>
-      <SectionHeading title="Timetable" action={isEditable && actionButton} />
+      <SectionHeading title={t`Timetable`} action={isEditable && actionButton} />
       <ListCard>
         {!isEnrolled && (
           <ListRow
             leading={<IconTile icon="school-outline" tone="neutral" />}
-            title="Not in a class"
-            description="Check-in and grading start with a class."
+            title={t`Not in a class`}
+            description={t`Check-in and grading start with a class.`}
           />
         )}
         {listSlotItems(enrollments).map((item) => (
