@@ -1,3 +1,5 @@
+import { useLanguageStore } from "@/state/languageStore";
+
 import { readResults } from "./entryValues";
 import { findDraftErrors, findEntryErrors } from "./schemas";
 import { buildBlankUnit } from "./unitValues";
@@ -47,5 +49,13 @@ test("a draft may have an attitude without a comment", () => {
 test("homework of 501 characters is rejected", () => {
   expect(findEntryErrors({ ...blankValues, homework: "a".repeat(501) })).toEqual({
     homework: "Use 500 characters or fewer.",
+  });
+});
+
+test("an error message is in the language that is active at validation", () => {
+  useLanguageStore.setState({ chosenLanguage: "ko" });
+
+  expect(findEntryErrors(buildScoredValues("101"))).toEqual({
+    "units.0.score": "점수는 0~100 사이로 입력해 주세요.",
   });
 });

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { endSession, startSession } from "@/services/session";
+import { useLanguageStore } from "@/state/languageStore";
 import { buildProxyResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
@@ -12,6 +13,7 @@ import {
   buildSheet,
 } from "@/testing/builders/grading";
 import { DRAFT_SUMMARY, renderGrading, renderWithDraft } from "@/testing/grading";
+import { buildHangulPattern } from "@/testing/language";
 import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 import { waitForStoredDraftText } from "@/testing/storage";
@@ -33,6 +35,14 @@ test("the draft persists after a restart", async () => {
   await openScreen("Tabs", { screen: "Grading" });
 
   expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("a draft that was written in English is shown in Korean after a language change", async () => {
+  await renderWithDraft();
+
+  await act(() => useLanguageStore.setState({ phoneLanguage: "ko" }));
+
+  expect(await screen.findByText(buildHangulPattern("학생별 단원 · 120분 · 코멘트"))).toBeOnTheScreen();
 });
 
 test("the draft persists after a timeout", async () => {

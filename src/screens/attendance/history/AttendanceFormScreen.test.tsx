@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { useLanguageStore } from "@/state/languageStore";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
@@ -8,6 +9,7 @@ import {
   buildAttendanceSummary,
   buildTimestamp,
 } from "@/testing/builders/attendance";
+import { buildHangulPattern } from "@/testing/language";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 function mockHistory(version, dayOverrides = {}) {
@@ -47,6 +49,17 @@ test("excusing an attended day sends no times", async () => {
 
   await screen.findByText("Attendance saved");
   expect(requests[0].body).toMatchObject({ status: "excused", arrival_time: null });
+});
+
+test("the Korean form sends the arrival time in the API's format", async () => {
+  const requests = mockOperation("saveAttendance", buildAttendanceRecord());
+  await act(() => useLanguageStore.setState({ phoneLanguage: "ko" }));
+  await pressControl(buildHangulPattern("오후 3:56 등원"));
+
+  await pressControl(buildHangulPattern("저장"));
+
+  await screen.findByText(buildHangulPattern("출결을 저장했어요"));
+  expect(requests[0].body.arrival_time).toBe("15:56");
 });
 
 test("an added day must not replace a record", async () => {
