@@ -33,6 +33,11 @@ export function formatIsoDate(value: string): string {
   return parseAcademyTime(value).format("YYYY-MM-DD");
 }
 
+/** Returns the API's time of day, such as "16:05", in every language. */
+export function formatIsoTime(timestamp: string): string {
+  return parseAcademyTime(timestamp).format("HH:mm");
+}
+
 /** Returns, for example, "16:05". */
 export function formatTime(timestamp: string): string {
   return parseAcademyTime(timestamp).format(getTimeFormat());

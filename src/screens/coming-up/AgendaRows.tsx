@@ -1,7 +1,7 @@
-import { t } from "@lingui/core/macro";
+import { msg, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
-import { BOOKING_LABELS } from "@/components/bookings/bookingRequests";
+import { getBookingLabel } from "@/components/bookings/bookingRequests";
 import { NOTICE_CATEGORIES } from "@/components/notices/noticeTypes";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
@@ -14,21 +14,17 @@ import { joinDetails } from "@/utils/text";
 
 const STATUS_PILLS = {
   scheduled: null,
-  closed: <Pill label="Closed" tone="error" />,
-  excused: <Pill label="Excused" tone="info" />,
-  absence_reported: <Pill label="Absence reported" tone="warning" />,
-};
+  closed: { label: msg({ message: "Closed", context: "status of a lesson" }), tone: "error" },
+  excused: { label: msg`Excused`, tone: "info" },
+  absence_reported: { label: msg`Absence reported`, tone: "warning" },
+} as const;
 
-const KIND_PILLS = {
-  regular: null,
-  makeup: <Pill label="Make-up" tone="info" />,
-  special: <Pill label="Special class" tone="info" />,
-};
+const KIND_LABELS = { makeup: msg`Make-up`, special: msg`Special class` };
 
 export function NoticeRow({ notice }: { notice: AgendaNotice }) {
   const navigation = useNavigation();
   const { label, icon, tone } = NOTICE_CATEGORIES[notice.type];
-  const lastDay = notice.end_date && `until ${formatDay(notice.end_date)}`;
+  const lastDay = notice.end_date && t`until ${{ lastDay: formatDay(notice.end_date) }}`;
   return (
     <ListRow
       title={notice.title}
@@ -40,18 +36,26 @@ export function NoticeRow({ notice }: { notice: AgendaNotice }) {
 }
 
 export function LessonRow({ lesson }: { lesson: AgendaLesson }) {
-  const bookingPill = lesson.booking_kind && (
-    <Pill label={BOOKING_LABELS[lesson.booking_kind]} tone="info" />
-  );
   return (
     <ListRow
       title={lesson.class_name}
       titleColor={lesson.status === "closed" ? "textSecondary" : "text"}
       description={formatChildAndTimes(lesson)}
       leading={<Avatar name={lesson.student_name} size={40} />}
-      badge={STATUS_PILLS[lesson.status] ?? bookingPill ?? KIND_PILLS[lesson.kind]}
+      badge={renderLessonPill(lesson)}
     />
   );
+}
+
+function renderLessonPill({ status, booking_kind: bookingKind, kind }: AgendaLesson) {
+  const statusPill = STATUS_PILLS[status];
+  if (statusPill) {
+    return <Pill label={t(statusPill.label)} tone={statusPill.tone} />;
+  }
+  if (bookingKind) {
+    return <Pill label={getBookingLabel(bookingKind)} tone="info" />;
+  }
+  return kind !== "regular" && <Pill label={t(KIND_LABELS[kind])} tone="info" />;
 }
 
 export function MeetingRow({ meeting }: { meeting: AgendaMeeting }) {
@@ -64,14 +68,14 @@ export function MeetingRow({ meeting }: { meeting: AgendaMeeting }) {
 
   return (
     <ListRow
-      title={`Meeting with ${meeting.teacher_name}`}
+      title={t`Meeting with ${{ teacherName: meeting.teacher_name }}`}
       description={formatChildAndTimes(meeting)}
       leading={<IconTile icon="calendar-account-outline" />}
       badge={
         meeting.status === "confirmed" ? (
-          <Pill label="Confirmed" tone="success" />
+          <Pill label={t`Confirmed`} tone="success" />
         ) : (
-          <Pill label="Requested" tone="warning" />
+          <Pill label={t`Requested`} tone="warning" />
         )
       }
       onPress={openMessages}

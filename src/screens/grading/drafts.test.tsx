@@ -42,7 +42,9 @@ test("a draft that was written in English is shown in Korean after a language ch
 
   await act(() => useLanguageStore.setState({ phoneLanguage: "ko" }));
 
-  expect(await screen.findByText(buildHangulPattern("학생별 단원 · 120분 · 코멘트"))).toBeOnTheScreen();
+  expect(
+    await screen.findByText(buildHangulPattern("학생별 단원 · 120분 · 코멘트")),
+  ).toBeOnTheScreen();
 });
 
 test("the draft persists after a timeout", async () => {
