@@ -12,7 +12,6 @@ from codetrail.privacy.tests.deletion_helpers import (
     complete_request,
     delete_academy,
     reject_request,
-    request_deletion,
 )
 from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import RowSecurityClient, create_client
@@ -25,22 +24,26 @@ with_other_actor_language = pytest.mark.parametrize(
 )
 
 
+def create_request(parent, student=None):
+    return DeletionRequest.objects.create(academy=parent.academy, parent=parent, student=student)
+
+
 def arrive_late(tenant, parent_client):
     record_arrival(tenant, start_time=time(14))
 
 
 def complete_own_request(tenant, parent_client):
-    request_deletion(parent_client, tenant.student)
-    complete_request(create_client(tenant.admin), DeletionRequest.objects.get().id)
+    request = create_request(tenant.parent, tenant.student)
+    complete_request(create_client(tenant.admin), request.id)
 
 
 def complete_other_guardians_request(tenant, parent_client):
-    complete_own_request(tenant, create_client(create_consented_parent(tenant.student)))
+    request = create_request(create_consented_parent(tenant.student), tenant.student)
+    complete_request(create_client(tenant.admin), request.id)
 
 
 def reject_own_request(tenant, parent_client):
-    request_deletion(parent_client)
-    reject_request(create_client(tenant.admin), DeletionRequest.objects.get().id)
+    reject_request(create_client(tenant.admin), create_request(tenant.parent).id)
 
 
 def unlink_guardian(tenant, parent_client):
