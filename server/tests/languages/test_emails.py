@@ -7,12 +7,12 @@ from codetrail.accounts.services.profile import update_language
 from codetrail.accounts.tests.sign_in_requests import post_code_request, request_change_code
 from codetrail.meetings.tests.factories import MeetingFactory
 from codetrail.notifications.tests.pushes import run_delivery_tasks
-from codetrail.privacy.models import DeletionRequest
 from codetrail.privacy.tests.deletion_helpers import (
     complete_request,
     delete_academy,
     reject_request,
 )
+from codetrail.privacy.tests.factories import DeletionRequestFactory
 from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import RowSecurityClient, create_client
 from tests.pushes.push_cases import record_arrival
@@ -24,26 +24,23 @@ with_other_actor_language = pytest.mark.parametrize(
 )
 
 
-def create_request(parent, student=None):
-    return DeletionRequest.objects.create(academy=parent.academy, parent=parent, student=student)
-
-
 def arrive_late(tenant, parent_client):
     record_arrival(tenant, start_time=time(14))
 
 
 def complete_own_request(tenant, parent_client):
-    request = create_request(tenant.parent, tenant.student)
+    request = DeletionRequestFactory(parent=tenant.parent, student=tenant.student)
     complete_request(create_client(tenant.admin), request.id)
 
 
 def complete_other_guardians_request(tenant, parent_client):
-    request = create_request(create_consented_parent(tenant.student), tenant.student)
+    other_parent = create_consented_parent(tenant.student)
+    request = DeletionRequestFactory(parent=other_parent, student=tenant.student)
     complete_request(create_client(tenant.admin), request.id)
 
 
 def reject_own_request(tenant, parent_client):
-    reject_request(create_client(tenant.admin), create_request(tenant.parent).id)
+    reject_request(create_client(tenant.admin), DeletionRequestFactory(parent=tenant.parent).id)
 
 
 def unlink_guardian(tenant, parent_client):

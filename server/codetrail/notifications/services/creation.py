@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models.expressions import RawSQL
 from django.utils import translation
 
 from codetrail.accounts.models import User
@@ -75,7 +76,9 @@ def _store_drafts(
 
 
 def _group_by_language(drafts: Sequence[NotificationDraft]) -> dict[str, list[NotificationDraft]]:
-    recipients = User.objects.filter(id__in={draft.recipient_id for draft in drafts})
+    # For a broadcast, one array parameter is much faster than one parameter per id.
+    recipient_ids = RawSQL("SELECT unnest(%s::uuid[])", [[draft.recipient_id for draft in drafts]])
+    recipients = User.objects.filter(id__in=recipient_ids)
     languages = dict(recipients.values_list("id", "language"))
     drafts_by_language = defaultdict(list)
     for draft in drafts:
