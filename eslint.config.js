@@ -46,6 +46,14 @@ const TECHNICAL_STRINGS = {
   ignoreFunctions: ["Error", "AxiosError", "*.navigate", "popToScreen", "replaceScreen"],
 };
 
+// Lingui's rule takes the word in `${count} units` or <Text>{count} units</Text> for an identifier.
+const CHECKED_TEMPLATE =
+  "TemplateLiteral:not(TaggedTemplateExpression > *, [callee.name=/^(t|msg|plural|.*Error)$/] *)";
+const UNTRANSLATED_WORDS = [
+  `${CHECKED_TEMPLATE} > TemplateElement[value.raw=/ [a-z]{2,}([ .,]|$)|^[a-z]{2,} /]`,
+  "JSXText[value=/(^|\\s)[a-z]/]",
+].map((selector) => ({ selector, message: "Put the whole text in a Lingui macro." }));
+
 function restrictLayers(...layers) {
   return {
     group: layers.map((layer) => `@/${layer}/**`),
@@ -105,6 +113,7 @@ module.exports = defineConfig([
       "lingui/no-single-variables-to-translate": "error",
       "lingui/no-unlocalized-strings": ["error", TECHNICAL_STRINGS],
       "lingui/t-call-in-function": "error",
+      "no-restricted-syntax": ["error", ...UNTRANSLATED_WORDS],
     },
   },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),
