@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { useIsAdmin } from "@/hooks/account";
+import languageNames from "@/i18n/languageNames.json";
 import { useUnlinkGuardian } from "@/queries/guardians";
 import type { StudentGuardian } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
@@ -58,6 +59,9 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
         <Row wraps style={styles.pills}>
           <Pill label={guardian.relation} tone="neutral" />
           <ConsentPill status={guardian.consent_status} />
+          {guardian.consent_language && (
+            <Pill label={t`Consent text: ${{ language: languageNames[guardian.consent_language] }}`} tone="neutral" />
+          )}
           {guardian.consent_status === "active" && (
             <PhotoConsentPill status={guardian.photo_consent_status} />
           )}

@@ -26,6 +26,12 @@ test("a new invite code can be shared", async () => {
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("ABCD-2345"));
 });
 
+test("a guardian's row names the language of their consent", async () => {
+  await renderStudent("teacher");
+
+  expect(screen.getByText("Consent text: English")).toBeOnTheScreen();
+});
+
 test("a guardian is unlinked after confirmation", async () => {
   const requests = mockOperation("unlinkGuardian");
   await renderStudent("admin");
