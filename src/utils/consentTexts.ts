@@ -2,16 +2,8 @@ import { t } from "@lingui/core/macro";
 
 import type { Child } from "@/services/generated/api.schemas";
 
-export const RECORDING_RULE =
-  "Staff can record no attendance or grades for a child under 14 without some guardian’s consent.";
-
 /** Stored with each answer. When the terms change, increment it here and on the server. */
 export const PHOTO_CONSENT_TEXT_VERSION = 1;
-
-export const PHOTO_BLOCK_REASONS = {
-  not_agreed: "No guardian has allowed photos in the app yet. A paper consent doesn’t cover them.",
-  refused: "A guardian has said no to photos or withdrawn consent.",
-};
 
 export function getRecordingRule(): string {
   return t`Staff can record no attendance or grades for a child under 14 without some guardian’s consent.`;

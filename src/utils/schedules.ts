@@ -8,16 +8,6 @@ import { joinDetails } from "./text";
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const ARBITRARY_MONDAY = "2001-01-01";
 
-export const WEEKDAYS = [
-  { isoWeekday: 1, name: "Monday", shortName: "Mon" },
-  { isoWeekday: 2, name: "Tuesday", shortName: "Tue" },
-  { isoWeekday: 3, name: "Wednesday", shortName: "Wed" },
-  { isoWeekday: 4, name: "Thursday", shortName: "Thu" },
-  { isoWeekday: 5, name: "Friday", shortName: "Fri" },
-  { isoWeekday: 6, name: "Saturday", shortName: "Sat" },
-  { isoWeekday: 7, name: "Sunday", shortName: "Sun" },
-];
-
 interface Schedule {
   weekdays: number[];
   start_time: string;

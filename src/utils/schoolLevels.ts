@@ -4,11 +4,6 @@ import type { StudentSchoolLevel } from "@/services/generated/api.schemas";
 
 const SCHOOL_LEVELS: StudentSchoolLevel[] = ["elementary", "middle"];
 
-export const SCHOOL_LEVEL_LABELS: Record<StudentSchoolLevel, string> = {
-  elementary: "Elementary school",
-  middle: "Middle school",
-};
-
 export function getSchoolLevelLabel(level: StudentSchoolLevel): string {
   return level === "elementary" ? t`Elementary school` : t`Middle school`;
 }

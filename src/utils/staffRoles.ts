@@ -4,19 +4,6 @@ type StaffRole = "teacher" | "admin";
 
 const ROLES: StaffRole[] = ["teacher", "admin"];
 
-export const STAFF_ROLES = {
-  teacher: {
-    label: "Teacher",
-    description:
-      "Teachers check students in, grade, post notices to their own classes and offer meetings.",
-  },
-  admin: {
-    label: "Admin",
-    description:
-      "Admins can do everything, including managing students, staff and deletion requests.",
-  },
-};
-
 export function getStaffRoleLabel(role: StaffRole): string {
   return role === "admin" ? t`Admin` : t`Teacher`;
 }

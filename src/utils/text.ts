@@ -10,11 +10,6 @@ export function formatNumber(value: number): string {
   return i18n.number(value);
 }
 
-/** Returns, for example, "1 unit" or "2 units". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
-
 export function formatClassNames(classNames: string[]): string {
   if (classNames.length > 1) {
     return plural({ classCount: classNames.length }, { one: "# class", other: "# classes" });

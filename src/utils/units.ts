@@ -6,12 +6,6 @@ import { formatList } from "./text";
 
 const LISTED_TITLE_COUNT = 2;
 
-export const UNIT_STATUS_LABELS = {
-  not_started: "Not started",
-  in_progress: "In progress",
-  completed: "Completed",
-};
-
 const STATUS_LABELS = {
   not_started: msg({ message: "Not started", context: "status of a unit" }),
   in_progress: msg({ message: "In progress", context: "status of a unit" }),

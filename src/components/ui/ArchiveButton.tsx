@@ -18,7 +18,7 @@ const LABELS = {
 };
 
 interface ArchiveButtonProps {
-  noun: keyof typeof LABELS;
+  recordType: keyof typeof LABELS;
   /** The message of the confirmation dialog. */
   warning: string;
   isArchived?: boolean;
@@ -29,14 +29,14 @@ interface ArchiveButtonProps {
 
 /** Archives after a confirmation, or restores if `isArchived` is true. */
 export function ArchiveButton({
-  noun,
+  recordType,
   warning,
   isArchived,
   isLoading,
   onArchive,
   onRestore,
 }: ArchiveButtonProps) {
-  const labels = LABELS[noun];
+  const labels = LABELS[recordType];
 
   function confirmArchive() {
     requestConfirmation({

@@ -106,7 +106,7 @@ function CourseArchiveButton({ course }: { course: Course }) {
   const restoreCourse = useRestoreCourse();
   return (
     <ArchiveButton
-      noun="course"
+      recordType="course"
       warning={t`No new class can take it. Students keep their results, and you can restore it later.`}
       isArchived={course.archived}
       isLoading={archiveCourse.isPending || restoreCourse.isPending}

@@ -88,7 +88,7 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
       </Card>
       {unit && (
         <ArchiveButton
-          noun="unit"
+          recordType="unit"
           warning={t`It stops counting towards students’ progress. Its results are kept, and you can restore it later.`}
           isLoading={archiveUnit.isPending}
           onArchive={() => archiveUnit.mutate(unit.id)}

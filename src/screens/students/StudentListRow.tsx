@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/Row";
 import type { StudentRow } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatAge } from "@/utils/ages";
-import { formatClassNames, formatCount, joinDetails } from "@/utils/text";
+import { formatClassNames, joinDetails } from "@/utils/text";
 
 export function StudentListRow({ student }: { student: StudentRow }) {
   const navigation = useNavigation();

@@ -6,7 +6,6 @@ import { buildPickedPhoto, buildPicture } from "@/testing/builders/pictures";
 import { buildProject, buildProjectFormOptions } from "@/testing/builders/projects";
 import { renderGrading } from "@/testing/grading";
 import { enterText, openScreen, pressControl, refetchScreen, renderApp } from "@/testing/renderApp";
-import { PHOTO_BLOCK_REASONS } from "@/utils/consentTexts";
 
 let createRequests;
 
@@ -69,7 +68,7 @@ describe("from a grading row", () => {
 
     await pressControl("Add a project for Ava Chen");
 
-    await screen.findByText(PHOTO_BLOCK_REASONS.refused);
+    await screen.findByText("A guardian has said no to photos or withdrawn consent.");
     expect(photoPicker.takePhoto).not.toHaveBeenCalled();
   });
 });

@@ -60,7 +60,10 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
           <Pill label={guardian.relation} tone="neutral" />
           <ConsentPill status={guardian.consent_status} />
           {guardian.consent_language && (
-            <Pill label={t`Consent text: ${{ language: languageNames[guardian.consent_language] }}`} tone="neutral" />
+            <Pill
+              label={t`Consent text: ${{ language: languageNames[guardian.consent_language] }}`}
+              tone="neutral"
+            />
           )}
           {guardian.consent_status === "active" && (
             <PhotoConsentPill status={guardian.photo_consent_status} />
