@@ -19,8 +19,6 @@ const serverOptions = {
 
 export default defineConfig({
   testMatch: "*.spec.ts",
-  // Its paths also apply to the modules that the tests import from src.
-  tsconfig: "./tsconfig.json",
   outputDir: `${ROOT_DIRECTORY}/e2e/test-results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

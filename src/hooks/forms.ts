@@ -12,7 +12,8 @@ import {
 import type { z } from "zod";
 
 import { showSnackbar } from "@/state/snackbarStore";
-import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { ApiError, isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 interface ApiFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;

@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import { invalidateAllQueries } from "@/services/queryClient";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage, hasErrorStatus } from "@/utils/apiError";
+import { hasErrorStatus } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 // These statuses mean that the screen shows outdated data.
 const STALE_DATA_STATUSES = [404, 409];

@@ -5,7 +5,7 @@ import { useOpenLink } from "@/hooks/links";
 import { type Uploader, useUploader } from "@/hooks/uploader";
 import * as api from "@/services/generated/api";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export function useAttachmentUploader(): Uploader<PickedFile> {
   return useUploader({

@@ -8,7 +8,7 @@ import * as api from "@/services/generated/api";
 import type { AttendanceRecord, TodayStudent } from "@/services/generated/api.schemas";
 import { scheduleRefetch } from "@/services/refetchScheduler";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { formatTime } from "@/utils/dates";
 
 import { useExcuseSnackbar } from "./parentRequests";

@@ -16,7 +16,8 @@ import {
   useDraftValue,
   useMessageDraftStore,
 } from "@/state/messageDraftStore";
-import { getErrorMessage, hasErrorStatus, isClientError } from "@/utils/apiError";
+import { hasErrorStatus, isClientError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { canReadConversations } from "@/utils/conversationAccess";
 
 import { getConversationQueryOptions } from "./conversations";

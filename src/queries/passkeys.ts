@@ -10,7 +10,8 @@ import { createPasskey, createPasskeySession } from "@/services/passkeys";
 import { startSession } from "@/services/session";
 import { closePasskeyOffer } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { ApiError, getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { ApiError, isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export function usePasskeysQuery() {
   return useScreenQuery({ queryKey: ["passkeys"], queryFn: () => api.listPasskeys() });

@@ -17,7 +17,7 @@ import {
 import { listStoredPictureIds } from "@/services/thumbnailStorage";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 // Every deletion has an event, so the interval only covers a lost one.
 const CLEANUP_INTERVAL_MS = 15 * 60_000;

@@ -16,7 +16,7 @@ import type {
 } from "@/services/generated/api.schemas";
 import { endSession } from "@/services/session";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export function useOwnDeletionRequestsQuery() {
   return useScreenQuery({

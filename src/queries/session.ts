@@ -14,7 +14,7 @@ import { claimPasskeyOffer } from "@/services/passkeys";
 import { signOut, startSession } from "@/services/session";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export function requestEmailCode(email: string, purpose?: EmailCodeRequestPurpose): Promise<void> {
   return api.requestEmailCode({ email, purpose });

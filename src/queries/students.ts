@@ -17,7 +17,7 @@ import type {
 } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { matchesSearch } from "@/utils/search";
 
 /** The server searches the whole roster. While offline, the cached rows are searched instead. */

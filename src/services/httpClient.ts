@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
 import { z } from "zod";
 
@@ -43,15 +42,7 @@ export function createApiError(response: AxiosResponse | undefined): ApiError {
   }
   // The deployment's own proxy limits the size of a request.
   if (response?.status === 413) {
-    return new ApiError(413, {
-      code: "payload_too_large",
-      message: t`This is too large to send.`,
-      fields: {},
-    });
+    return new ApiError(413, { code: "proxy_size_limit", message: "", fields: {} });
   }
-  return new ApiError(null, {
-    code: "unreachable",
-    message: t`We can’t reach Codetrail. Check your connection and try again.`,
-    fields: {},
-  });
+  return new ApiError(null, { code: "unreachable", message: "", fields: {} });
 }

@@ -1,8 +1,6 @@
-import { t } from "@lingui/core/macro";
-
 import type { ErrorBody } from "@/services/generated/api.schemas";
 
-/** A failed request. `status` is null if the API did not respond. `message` is user-facing. */
+/** A failed request. `status` is null if the API did not respond. See `getErrorMessage`. */
 export class ApiError extends Error {
   readonly status: number | null;
   readonly code: string;
@@ -33,13 +31,6 @@ export function isUnreachableError(error: unknown): boolean {
 /** Returns whether the API refused the request, as opposed to failing to process it. */
 export function isClientError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== null && error.status < 500;
-}
-
-export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof ApiError)) {
-    return t`Something went wrong. Please try again.`;
-  }
-  return Object.values(error.fields)[0] ?? error.message;
 }
 
 export function isEditConflictError(error: unknown): error is ApiError {

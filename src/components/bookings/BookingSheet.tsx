@@ -12,7 +12,7 @@ import type {
   BookingKind,
   TimetableChange,
 } from "@/services/generated/api.schemas";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { formatDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 

@@ -7,7 +7,8 @@ import { OfflineBanner } from "@/components/states/OfflineBanner";
 import { QueryPlaceholder, type QueryStateProps } from "@/components/states/QueryPlaceholder";
 import { Button } from "@/components/ui/Button";
 import { useScreenExit } from "@/hooks/screenExit";
-import { getErrorMessage, hasErrorStatus } from "@/utils/apiError";
+import { hasErrorStatus } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { ScrollBody } from "./ScrollBody";
 

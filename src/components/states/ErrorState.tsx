@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 
 import { Button } from "@/components/ui/Button";
-import { getErrorMessage, isNetworkError } from "@/utils/apiError";
+import { isNetworkError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { EmptyState } from "./EmptyState";
 

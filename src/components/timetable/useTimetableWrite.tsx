@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { performWrite } from "@/hooks/mutations";
 import type { TimetableChange, TimetableWrite } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { ChangeSheet, type ChangeSheetProps, type ChangeSheetText } from "./ChangeSheet";
 

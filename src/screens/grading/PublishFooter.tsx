@@ -8,7 +8,8 @@ import { buildSheetDraft, type Draft, type SheetDraft } from "@/drafts/draft";
 import { type PublishOutcome, usePublishDraft } from "@/drafts/queries";
 import { getSheetKey, saveDraft } from "@/drafts/store";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { DraftConflictSheet } from "./DraftConflictSheet";
 

@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 
 import { Button } from "@/components/ui/Button";
-import { getErrorMessage, hasErrorStatus, isUnreachableError } from "@/utils/apiError";
+import { hasErrorStatus, isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { getDeskMessage } from "./OutageNotice";
 import { Panel, PanelIcon } from "./Panel";

@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { ListSkeleton, Skeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { useIsAdmin } from "@/hooks/account";
-import { getErrorMessage } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export function NoLessonsState() {
   const navigation = useNavigation();

@@ -9,7 +9,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { PendingUpload } from "@/hooks/uploader";
 import type { Attachment } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { joinDetails } from "@/utils/text";
 
 import { FileIconTile } from "../FileIconTile";

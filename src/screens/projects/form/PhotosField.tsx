@@ -12,7 +12,8 @@ import { useShiftGuard } from "@/components/ui/ShiftGuard";
 import { usePhotoPicker } from "@/hooks/photoPicker";
 import type { Uploader } from "@/hooks/uploader";
 import type { ProjectFormOptions } from "@/services/generated/api.schemas";
-import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage } from "@/utils/errorMessages";
 import { getPhotoBlockReason } from "@/utils/consentTexts";
 
 import { PhotoTile } from "./PhotoTile";
