@@ -79,9 +79,7 @@ export function formatWeekday(value: string): string {
 
 /** Returns, for example, "Monday 16:05". */
 export function formatWeekdayAndTime(timestamp: string): string {
-  const weekday = formatWeekday(timestamp);
-  const time = formatTime(timestamp);
-  return t`${weekday} ${time}`;
+  return parseAcademyTime(timestamp).format(t({ message: "dddd HH:mm", context: "Day.js format" }));
 }
 
 /** Returns, for example, "Mon 1 June", or "Mon 1 June 2026" in another year. */
