@@ -17,3 +17,7 @@ def test_largest_upload_needs_no_temporary_file(teacher_client):
     response = upload_file(teacher_client, content=b"x" * 20 * BYTES_PER_MEGABYTE)
 
     assert response.status_code == 201
+
+
+def test_export_needs_no_temporary_file(parent_client, student):
+    assert parent_client.get(f"/students/{student.id}/export").status_code == 200

@@ -11,11 +11,9 @@ from django.http import HttpResponse
 from django.utils import timezone
 from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
-from openpyxl import Workbook
-from openpyxl.cell.cell import TYPE_STRING, Cell, WriteOnlyCell
-from openpyxl.styles import Alignment, Font
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
+from xlsxwriter import Workbook
+from xlsxwriter.format import Format
+from xlsxwriter.worksheet import Worksheet
 
 WORKBOOK_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 # The `responses` argument of extend_schema for a view that returns a workbook.
@@ -23,7 +21,12 @@ WORKBOOK_RESPONSES = {(200, WORKBOOK_CONTENT_TYPE): OpenApiTypes.BINARY}
 
 COLUMN_PADDING = 3
 MAX_COLUMN_WIDTH = 60
-NUMBER_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", time: "hh:mm", datetime: "yyyy-mm-dd hh:mm"}
+CELL_STYLES: dict[type, dict[str, object]] = {
+    date: {"num_format": "yyyy-mm-dd"},
+    time: {"num_format": "hh:mm"},
+    datetime: {"num_format": "yyyy-mm-dd hh:mm"},
+    str: {"text_wrap": True},
+}
 INVALID_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 CellValue = str | int | float | date | time | datetime | None
@@ -39,12 +42,11 @@ class Sheet:
 
 def build_workbook(sheets: Sequence[Sheet]) -> bytes:
     """Timestamps are written in the active time zone."""
-    workbook = Workbook()
-    workbook.remove(workbook.worksheets[0])
-    for sheet in sheets:
-        _write_sheet(workbook.create_sheet(sheet.title), sheet)
     content = BytesIO()
-    workbook.save(content)
+    # Without `in_memory`, each sheet passes through an unencrypted temporary file.
+    with Workbook(content, {"in_memory": True}) as workbook:
+        for sheet in sheets:
+            _write_sheet(workbook, sheet)
     return content.getvalue()
 
 
@@ -62,35 +64,38 @@ def get_local_time(timestamp: datetime | None) -> time | None:
     return timezone.localtime(timestamp).time().replace(microsecond=0) if timestamp else None
 
 
-def _write_sheet(worksheet: Worksheet, sheet: Sheet) -> None:
-    for row in [sheet.headers, *sheet.rows]:
-        worksheet.append([_build_cell(worksheet, value) for value in row])
-    for header_cell in worksheet[1]:
-        header_cell.font = Font(bold=True)
-    worksheet.freeze_panes = "A2"
-    for column_number, values in enumerate(worksheet.iter_cols(values_only=True), start=1):
-        width = min(max(map(_measure_width, values)), MAX_COLUMN_WIDTH) + COLUMN_PADDING
-        worksheet.column_dimensions[get_column_letter(column_number)].width = width
+def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+    worksheet = workbook.add_worksheet(sheet.title)
+    worksheet.freeze_panes(1, 0)
+    header_format = workbook.add_format({"bold": True})
+    formats = {value_type: workbook.add_format(style) for value_type, style in CELL_STYLES.items()}
+    for column_index, header in enumerate(sheet.headers):
+        values = [_convert_value(row[column_index]) for row in sheet.rows]
+        worksheet.write_string(0, column_index, header, header_format)
+        for row_index, value in enumerate(values, start=1):
+            _write_cell(worksheet, (row_index, column_index), value, formats)
+        width = min(max(map(_measure_width, [header, *values])), MAX_COLUMN_WIDTH)
+        worksheet.set_column(column_index, column_index, width + COLUMN_PADDING)
 
 
-def _build_cell(worksheet: Worksheet, value: CellValue) -> Cell:
+def _write_cell(
+    worksheet: Worksheet, position: tuple[int, int], value: CellValue, formats: dict[type, Format]
+) -> None:
     if isinstance(value, str):
-        return _build_text_cell(worksheet, value)
-    if isinstance(value, datetime):
-        value = timezone.make_naive(value)
-    cell = WriteOnlyCell(worksheet)
-    cell.value = value
-    cell.number_format = NUMBER_FORMATS.get(type(value), "General")
-    return cell
+        # `write` would infer a formula from "=1+1", and a link from a URL.
+        worksheet.write_string(*position, value, formats[str] if _needs_wrapping(value) else None)
+    else:
+        worksheet.write(*position, value, formats.get(type(value)))
 
 
-def _build_text_cell(worksheet: Worksheet, text: str) -> Cell:
-    cell = WriteOnlyCell(worksheet, INVALID_XML_CHARACTERS.sub("\ufffd", text))
-    # openpyxl infers a formula from "=1+1" and an error from "#N/A".
-    cell.data_type = TYPE_STRING
-    if _measure_width(text) > MAX_COLUMN_WIDTH or "\n" in text:
-        cell.alignment = Alignment(wrap_text=True)
-    return cell
+def _convert_value(value: CellValue) -> CellValue:
+    if isinstance(value, str):
+        return INVALID_XML_CHARACTERS.sub("\ufffd", value) or None
+    return timezone.make_naive(value) if isinstance(value, datetime) else value
+
+
+def _needs_wrapping(text: str) -> bool:
+    return _measure_width(text) > MAX_COLUMN_WIDTH or "\n" in text
 
 
 def _measure_width(value: object) -> int:
