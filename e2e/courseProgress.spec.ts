@@ -15,14 +15,14 @@ test("course progress: 200 units open at the child's step, which moves live", as
   const family = await createFamilyWithProgress({ unitCount: 200, completedCount: 150 });
   const page = await openApp(family.parent);
 
-  await pressControl(page, "See Mina’s trail");
+  await pressControl(page, "See Mina Park’s trail");
 
-  await expect(getControl(page, /^151\. Unit 151: .* Mina is here/)).toBeInViewport({ ratio: 1 });
+  await expect(getControl(page, /^151\. Unit 151: .* Mina Park is here/)).toBeInViewport({ ratio: 1 });
   expect(await page.getByRole("button", { name: /^\d+\. Unit/ }).count()).toBeLessThan(40);
 
   await family.publishCompletedUnits([family.units[150]]);
 
-  await expect(getControl(page, /^152\. Unit 152: .* Mina is here/)).toBeInViewport();
+  await expect(getControl(page, /^152\. Unit 152: .* Mina Park is here/)).toBeInViewport();
 });
 
 test("certificate: the one push opens it, and Share gives a PNG", async ({ openApp }) => {

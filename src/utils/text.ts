@@ -38,11 +38,6 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(" ", NO_BREAK_SPACE);
 }
 
-/** Returns "Mina" for "Mina Park". A Hangul name starts with its family name, and stays whole. */
-export function getFirstName(name: string): string {
-  return HANGUL_NAME.test(name) ? name : name.replace(/ .*/, "");
-}
-
 /** Siblings share the first syllable of a Hangul name, so it is shortened to its last two. */
 export function getInitials(label: string): string {
   const name = label.replace(TRAILING_REMARK, "");

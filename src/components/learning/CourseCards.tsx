@@ -11,7 +11,7 @@ import type { EnrolledCourse, Student } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
 import { formatSlotDates } from "@/utils/schedules";
-import { getFirstName, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
 import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
@@ -70,7 +70,7 @@ function CourseCard({ student, course }: { student: NamedStudent; course: Enroll
             />
           )}
           <Button
-            label={t`See ${{ name: getFirstName(student.name) }}’s trail`}
+            label={t`See ${{ name: student.name }}’s trail`}
             icon="map-marker-path"
             variant="secondary"
             isCompact

@@ -17,7 +17,6 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { useCourseProgressQuery } from "@/queries/progress";
 import { spacing, useColors } from "@/theme";
-import { getFirstName } from "@/utils/text";
 
 import { CertificateCard } from "./CertificateCard";
 import { Confetti } from "./Confetti";
@@ -58,7 +57,7 @@ export function CertificateScreen({ route }: StackScreenProps<"Certificate">) {
               message={t`It appears here when every unit of ${{ courseTitle: detail.course_title }} is completed.`}
               action={
                 <Button
-                  label={t`See ${{ name: getFirstName(detail.student_name) }}’s trail`}
+                  label={t`See ${{ name: detail.student_name }}’s trail`}
                   onPress={() => popToScreen("CourseProgress", route.params)}
                 />
               }

@@ -12,8 +12,8 @@ const ANSWER = buildMessage();
 const QUESTION = buildParentMessage();
 
 test.each([
-  [true, "Mina’s teachers and the front desk read this."],
-  [false, "The front desk reads this. So will Mina’s future teachers."],
+  [true, "Mina Park’s teachers and the front desk read this."],
+  [false, "The front desk reads this. So will Mina Park’s future teachers."],
 ])("with has_teacher %s, the screen says: %s", async (hasTeacher, expectedText) => {
   await renderConversation({ has_teacher: hasTeacher });
 

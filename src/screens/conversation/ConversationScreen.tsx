@@ -15,7 +15,6 @@ import type { StackScreenProps } from "@/navigation/types";
 import { useConversationQuery, useConversationReadMarks } from "@/queries/conversations";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
-import { getFirstName } from "@/utils/text";
 
 import { ConversationFooter } from "./ConversationFooter";
 import { MessageList } from "./MessageList";
@@ -53,7 +52,7 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
 
   return (
     <Screen
-      overline={conversation ? describeSubject(conversation, isParent) : t`Messages`}
+      overline={conversation ? describeSubject(conversation) : t`Messages`}
       title={isParent ? t`Ask the academy` : conversation?.parent_name || t`Conversation`}
       trailing={isParent ? <CallAcademyButton isIconOnly /> : studentButton}
       toolbar={toolbar}
@@ -94,22 +93,20 @@ function ConversationSkeleton() {
   );
 }
 
-function describeSubject(conversation: ConversationPage, isParent: boolean): string {
-  const studentName = isParent
-    ? getFirstName(conversation.student_name)
-    : conversation.student_name;
+function describeSubject(conversation: ConversationPage): string {
+  const studentName = conversation.student_name;
   return t`About ${studentName}`;
 }
 
 function describeReadersToParent(conversation: ConversationPage): string {
-  const studentName = getFirstName(conversation.student_name);
+  const studentName = conversation.student_name;
   return conversation.has_teacher
     ? t`${studentName}’s teachers and the front desk read this.`
     : t`The front desk reads this. So will ${studentName}’s future teachers.`;
 }
 
 function describeReadersToStaff(conversation: ConversationPage): string {
-  const studentName = getFirstName(conversation.student_name);
+  const studentName = conversation.student_name;
   const parentName = conversation.parent_name;
   return conversation.is_parent_reader
     ? t`${parentName}, the admins and ${studentName}’s teachers read this.`

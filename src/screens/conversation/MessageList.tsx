@@ -12,7 +12,6 @@ import type { ConversationPage } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
 import { spacing, useColors } from "@/theme";
 import { formatRecentDay } from "@/utils/dates";
-import { getFirstName } from "@/utils/text";
 
 import { ChatList } from "./ChatList";
 import { buildListItems, type ListItem } from "./listItems";
@@ -74,7 +73,7 @@ export function MessageList({ conversationKey, conversation, loadNextPage }: Mes
 }
 
 function NoMessagesState({ conversation }: { conversation: ConversationPage }) {
-  const studentName = getFirstName(conversation.student_name);
+  const studentName = conversation.student_name;
   const parentName = conversation.parent_name;
   const message =
     useAccount().role === "parent"

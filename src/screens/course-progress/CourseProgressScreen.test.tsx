@@ -19,7 +19,7 @@ async function openCourseProgress(overrides: Partial<CourseProgressDetail> = {})
   mockOperation("getCourseProgress", buildCourseProgressDetail(overrides));
   await renderApp(buildParentAccount());
   await openScreen("CourseProgress", { studentId: "mina", courseId: "python" });
-  await screen.findByText("Mina’s trail");
+  await screen.findByText("Mina Park’s trail");
 }
 
 test("each step has its status, score and date", async () => {
@@ -27,7 +27,7 @@ test("each step has its status, score and date", async () => {
 
   expect(screen.getByLabelText("4. Loops: Completed · Score 88 · 20 May")).toBeOnTheScreen();
   expect(
-    screen.getByLabelText("5. Lists: In progress · Mina is here · Since 25 May"),
+    screen.getByLabelText("5. Lists: In progress · Mina Park is here · Since 25 May"),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("6. Functions: Not started · Next")).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ test("each step has its status, score and date", async () => {
 test("a child whose enrollment has ended is on no step", async () => {
   await openCourseProgress({ is_enrolled: false });
 
-  expect(screen.queryByText("Mina is here")).not.toBeOnTheScreen();
+  expect(screen.queryByText("Mina Park is here")).not.toBeOnTheScreen();
 });
 
 test("a course without units has the empty state", async () => {

@@ -7,7 +7,6 @@ import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
 import type { StackScreenProps } from "@/navigation/types";
 import { useCourseProgressQuery } from "@/queries/progress";
 import type { CourseProgressDetail } from "@/services/generated/api.schemas";
-import { getFirstName } from "@/utils/text";
 
 import { CertificateStep } from "./CertificateStep";
 import { ProgressSummary } from "./ProgressSummary";
@@ -23,7 +22,7 @@ export function CourseProgressScreen({ route }: StackScreenProps<"CourseProgress
   return (
     <Screen
       title={detail?.course_title ?? t`Trail`}
-      overline={detail && t`${{ name: getFirstName(detail.student_name) }}’s trail`}
+      overline={detail && t`${{ name: detail.student_name }}’s trail`}
       toolbar={hasSteps && <ProgressSummary detail={detail} />}
     >
       <QueryList

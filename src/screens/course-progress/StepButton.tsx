@@ -13,7 +13,7 @@ interface StepButtonProps {
   /** What the marker means, for screen readers. */
   statusLabel: string;
   title: string;
-  /** An emphasized line, such as "Mina is here". */
+  /** An emphasized line, such as "Mina Park is here". */
   highlight?: string;
   details: string;
   onPress: () => void;

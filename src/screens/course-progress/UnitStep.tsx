@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { CourseProgressDetail, CourseStep } from "@/services/generated/api.schemas";
 import { formatShortDate } from "@/utils/dates";
-import { getFirstName, joinDetails, preventLineBreaks } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 import { formatUnitLabel, getUnitStatusLabel } from "@/utils/units";
 
 import { getLineStyle } from "./lineStyles";
@@ -22,7 +22,7 @@ interface UnitStepProps {
 export function UnitStep({ studentId, detail, step, index }: UnitStepProps) {
   const navigation = useNavigation();
   const { unit, score } = step;
-  const name = getFirstName(detail.student_name);
+  const name = detail.student_name;
   const isCurrent =
     detail.is_enrolled && unit.id === detail.current_unit_id && step.status !== "completed";
   const isNext = detail.is_enrolled && unit.id === detail.progress.next_unit?.id;

@@ -6,7 +6,7 @@ import { buildHome } from "@/testing/builders/progress";
 import { buildStudentProfile } from "@/testing/builders/students";
 import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
-const QUESTION = "See what Mina builds";
+const QUESTION = "See what Mina Park builds";
 
 beforeEach(() => {
   mockOperation("getHome", buildHome());

@@ -11,7 +11,6 @@ import { Row } from "@/components/ui/Row";
 import { useAnswerPhotoConsent } from "@/queries/family";
 import type { Child } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { getFirstName } from "@/utils/text";
 
 /** Asks once about photos. The server records a skip too, so no other phone asks again. */
 export function PhotoConsentCard({ child }: { child: Child }) {
@@ -24,7 +23,7 @@ export function PhotoConsentCard({ child }: { child: Child }) {
     <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon="camera-outline" />}
-        title={t`See what ${{ name: getFirstName(child.name) }} builds`}
+        title={t`See what ${{ name: child.name }} builds`}
         description={t`Teachers can add photos of projects if you allow it.`}
       />
       <Row wraps>

@@ -4,7 +4,7 @@ import { Text as NativeText, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import type { CodeTokenKind, Project } from "@/services/generated/api.schemas";
 import { type ColorName, radii, spacing, useColors } from "@/theme";
-import { getFirstName, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import { CODE_LANGUAGES } from "../codeLanguages";
 
@@ -22,7 +22,7 @@ export function CodeCard({ project }: { project: Project }) {
   if (project.code_language === null) {
     return null;
   }
-  const title = t`${{ name: getFirstName(project.student_name) }}’s code`;
+  const title = t`${{ name: project.student_name }}’s code`;
   return (
     <View
       style={[styles.card, { backgroundColor: colors.heroBottom, borderColor: colors.heroFill }]}

@@ -11,7 +11,6 @@ import type { StackScreenProps } from "@/navigation/types";
 import { useProjectQuery } from "@/queries/projects";
 import type { Project } from "@/services/generated/api.schemas";
 import { radii } from "@/theme";
-import { getFirstName } from "@/utils/text";
 
 import { CodeCard } from "./CodeCard";
 import { ParentProjectActions } from "./ParentProjectActions";
@@ -27,7 +26,7 @@ export function ProjectScreen({ route }: StackScreenProps<"Project">) {
     useAccount().role === "parent" ? ParentProjectActions : StaffProjectActions;
   return (
     <Screen
-      overline={project && t`${{ name: getFirstName(project.student_name) }}’s project`}
+      overline={project && t`${{ name: project.student_name }}’s project`}
       title={project?.title ?? t`Project`}
       trailing={project && <ShareProjectButton project={project} />}
     >

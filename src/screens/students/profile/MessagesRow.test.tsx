@@ -22,7 +22,7 @@ test("the row opens the conversation with the only guardian", async () => {
 
   await pressControl(/^Messages/);
 
-  expect(await screen.findByText("Write to Grace Park about Mina.")).toBeOnTheScreen();
+  expect(await screen.findByText("Write to Grace Park about Mina Park.")).toBeOnTheScreen();
 });
 
 test("with two guardians, staff choose one", async () => {
