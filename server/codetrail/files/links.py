@@ -9,8 +9,9 @@ from django.core.signing import BadSignature, TimestampSigner
 from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.models import SessionToken, User
+from codetrail.accounts.services.sessions import set_row_security_user
 from codetrail.core.errors import NotFoundError
-from codetrail.core.row_security import bypass_row_security, set_row_security_context
+from codetrail.core.row_security import bypass_row_security
 
 TOKEN_LIFETIME = timedelta(minutes=5)
 
@@ -48,6 +49,5 @@ def authenticate_link(*, kind: LinkKind, token: str) -> SignedLink:
         session = sessions.filter(id=session_id).first()
     if session is None:
         raise ExpiredLinkError
-    user = session.user
-    set_row_security_context(user_id=user.id, academy_id=user.academy_id, role=user.role)
-    return SignedLink(user=user, resource_id=UUID(resource_id))
+    set_row_security_user(session.user)
+    return SignedLink(user=session.user, resource_id=UUID(resource_id))

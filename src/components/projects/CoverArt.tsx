@@ -2,12 +2,12 @@ import { useId } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
+import { Sparkle } from "@/components/artwork/shapes";
 import type { ProjectSummary } from "@/services/generated/api.schemas";
 import { coverGradients, useColors } from "@/theme";
 import { pickByText } from "@/utils/arrays";
 
 const DRAWINGS = { link: PlayerDrawing, code: EditorDrawing, photo: RocketDrawing };
-const SPARKLE_PATH = "M0-6Q1-1 6 0Q1 1 0 6Q-1 1-6 0Q-1-1 0-6Z";
 
 /** A drawing that depends on `kind`, on a gradient that depends on `title`. It fills its parent. */
 export function CoverArt({ title, kind }: Pick<ProjectSummary, "title" | "kind">) {
@@ -34,8 +34,8 @@ export function CoverArt({ title, kind }: Pick<ProjectSummary, "title" | "kind">
       <Circle cx={146} cy={8} r={44} fill={colors.heroFill} />
       <Circle cx={10} cy={98} r={36} fill={colors.heroFill} />
       <Drawing />
-      <Path d={SPARKLE_PATH} transform="translate(132 24)" fill={colors.action} />
-      <Path d={SPARKLE_PATH} transform="translate(27 70) scale(0.7)" fill={colors.onHero} />
+      <Sparkle x={132} y={24} scale={0.85} fill={colors.action} />
+      <Sparkle x={27} y={70} scale={0.6} fill={colors.onHero} />
     </Svg>
   );
 }

@@ -1,11 +1,11 @@
 import { t } from "@lingui/core/macro";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { Logo } from "@/components/artwork/Logo";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/theme";
 
-import logo from "../../../assets/branding/logo.png";
 import { getScaledTextStyle, useKeypadLayout } from "./keypadLayout";
 
 const LOGO_SIZE = 56;
@@ -22,11 +22,7 @@ export function KeypadHeader({ academyName, title, isDisabled, onLogoPress }: Ke
   return (
     <View style={[styles.header, { gap: spacing.md * scale, marginBottom: spacing.xxl * scale }]}>
       <Touchable aria-label={t`About this kiosk`} disabled={isDisabled} onPress={onLogoPress}>
-        <Image
-          source={logo}
-          aria-hidden
-          style={{ width: LOGO_SIZE * scale, height: LOGO_SIZE * scale }}
-        />
+        <Logo size={LOGO_SIZE * scale} />
       </Touchable>
       <Text
         variant="overline"

@@ -1,6 +1,5 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { ActivityIndicator } from "react-native";
 
 import { ChildNumberRow } from "@/components/attendance/ChildNumberRow";
 import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { ListCard } from "@/components/ui/Card";
 import { ConsentPill } from "@/components/ui/ConsentPill";
+import { DownloadRow } from "@/components/ui/DownloadRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
@@ -17,7 +17,6 @@ import { useWithdrawConsent } from "@/queries/family";
 import { useDownloadChildArchive, useShareChildData } from "@/queries/privacy";
 import type { Child } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
-import { useColors } from "@/theme";
 import { prependRecordingRule } from "@/utils/consentTexts";
 
 import { PhotoConsentRow } from "./PhotoConsentRow";
@@ -66,32 +65,26 @@ function ChildCard({ child }: { child: Child }) {
 }
 
 function DownloadDataRow({ child }: { child: Child }) {
-  const colors = useColors();
   const download = useShareChildData(child);
   return (
-    <ListRow
-      leading={<IconTile icon="tray-arrow-down" />}
+    <DownloadRow
+      icon="tray-arrow-down"
       title={t`Download my child’s data`}
       description={t`All of ${{ name: child.name }}’s records, as an Excel file`}
-      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
-      requiresConnection
-      disabled={download.isPending}
+      isLoading={download.isPending}
       onPress={() => download.mutate()}
     />
   );
 }
 
 function DownloadArchiveRow({ child }: { child: Child }) {
-  const colors = useColors();
   const download = useDownloadChildArchive(child.id);
   return (
-    <ListRow
-      leading={<IconTile icon="folder-zip-outline" />}
+    <DownloadRow
+      icon="folder-zip-outline"
       title={t`Download with project files`}
       description={t`The same with photos and code, as a ZIP file`}
-      trailing={download.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
-      requiresConnection
-      disabled={download.isPending}
+      isLoading={download.isPending}
       onPress={() => download.mutate()}
     />
   );

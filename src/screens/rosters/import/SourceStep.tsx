@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
@@ -9,12 +9,12 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
+import { DownloadRow } from "@/components/ui/DownloadRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { type RosterDraft, usePreviewRoster, useShareRosterTemplate } from "@/queries/rosterImport";
 import { showSnackbar } from "@/state/snackbarStore";
-import { useColors } from "@/theme";
 
 import { RequestBanner } from "./RequestBanner";
 
@@ -108,16 +108,13 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
 }
 
 function TemplateRow() {
-  const colors = useColors();
   const shareTemplate = useShareRosterTemplate();
   return (
-    <ListRow
-      leading={<IconTile icon="tray-arrow-down" />}
+    <DownloadRow
+      icon="tray-arrow-down"
       title={t`Get a template`}
       description={t`An empty Excel file with these columns`}
-      trailing={shareTemplate.isPending && <ActivityIndicator color={colors.accent} aria-hidden />}
-      requiresConnection
-      disabled={shareTemplate.isPending}
+      isLoading={shareTemplate.isPending}
       onPress={() => shareTemplate.mutate()}
     />
   );
