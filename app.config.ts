@@ -46,7 +46,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/branding/icon.png",
-  // Android words its permission prompts itself.
+  // On Android, the system supplies the text of permission prompts.
   locales: Object.fromEntries(
     Object.entries(permissionPrompts).map(([language, prompts]) => [
       language,

@@ -17,7 +17,9 @@ test("course progress: 200 units open at the child's step, which moves live", as
 
   await pressControl(page, "See Mina Park’s trail");
 
-  await expect(getControl(page, /^151\. Unit 151: .* Mina Park is here/)).toBeInViewport({ ratio: 1 });
+  await expect(getControl(page, /^151\. Unit 151: .* Mina Park is here/)).toBeInViewport({
+    ratio: 1,
+  });
   expect(await page.getByRole("button", { name: /^\d+\. Unit/ }).count()).toBeLessThan(40);
 
   await family.publishCompletedUnits([family.units[150]]);

@@ -62,7 +62,7 @@ export function useRemoveMessage() {
   );
 }
 
-/** The input is the conversation's `last_number`, so a message that arrives meanwhile still waits. */
+/** The input is the conversation's `last_number`, so a later message stays unanswered. */
 export function useDismissConversation(key: ConversationKey) {
   const { mutate: undoDismissal } = useUndoDismissal(key);
   return useActionMutation(

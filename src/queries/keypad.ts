@@ -6,7 +6,7 @@ import { endKioskSession, sendKioskRequest, setKioskLanguage } from "@/services/
 import { invalidateAllQueries } from "@/services/queryClient";
 import { hasErrorStatus } from "@/utils/apiError";
 
-// Each refetch is also the contact that Admin shows.
+// Each refetch also updates the kiosk's `last_contact_at`.
 const REFETCH_INTERVAL_MS = 60_000;
 const DISABLED_REFETCH_INTERVAL_MS = 5_000;
 

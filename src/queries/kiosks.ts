@@ -8,7 +8,7 @@ import type { Kiosk, KioskEdit, KioskInput } from "@/services/generated/api.sche
 import { startKioskSession } from "@/services/kioskSession";
 import { showSnackbar } from "@/state/snackbarStore";
 
-// A kiosk's contact, or the lack of one, emits no event.
+// A change of `last_contact_at` or `is_online` emits no event.
 const REFETCH_INTERVAL_MS = 60_000;
 
 export function useKiosksQuery() {

@@ -8,6 +8,6 @@ export function getSchoolLevelLabel(level: StudentSchoolLevel): string {
   return level === "elementary" ? t`Elementary school` : t`Middle school`;
 }
 
-export function getSchoolLevelOptions(): { value: StudentSchoolLevel; label: string }[] {
+export function listSchoolLevelOptions(): { value: StudentSchoolLevel; label: string }[] {
   return SCHOOL_LEVELS.map((level) => ({ value: level, label: getSchoolLevelLabel(level) }));
 }

@@ -14,6 +14,6 @@ export function getStaffRoleDescription(role: StaffRole): string {
     : t`Teachers check students in, grade, post notices to their own classes and offer meetings.`;
 }
 
-export function getStaffRoleOptions(): { value: StaffRole; label: string }[] {
+export function listStaffRoleOptions(): { value: StaffRole; label: string }[] {
   return ROLES.map((role) => ({ value: role, label: getStaffRoleLabel(role) }));
 }

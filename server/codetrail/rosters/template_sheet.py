@@ -3,7 +3,7 @@ from django.utils.translation import pgettext
 
 from codetrail.core.workbooks import Sheet
 
-CONTACT_NUMBERS = [1, 2]
+CONTACT_ORDINALS = [1, 2]
 
 
 def build_template_sheet() -> Sheet:
@@ -17,10 +17,10 @@ def build_template_sheet() -> Sheet:
         pgettext("days of the week", "Days"),
         _("Guardian e-mail"),
     ]
-    for number in CONTACT_NUMBERS:
+    for ordinal in CONTACT_ORDINALS:
         titles += [
-            _("Contact %(number)s name") % {"number": number},
-            _("Contact %(number)s relation") % {"number": number},
-            _("Contact %(number)s phone") % {"number": number},
+            _("Contact %(number)s name") % {"number": ordinal},
+            _("Contact %(number)s relation") % {"number": ordinal},
+            _("Contact %(number)s phone") % {"number": ordinal},
         ]
     return Sheet(_("Students"), titles, rows=[])

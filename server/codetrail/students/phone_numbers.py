@@ -78,7 +78,9 @@ def list_storage_formats(phone_number: str) -> set[str]:
 
 
 def format_example_number(region: str | None) -> str | None:
-    number = region and phonenumbers.example_number_for_type(region, PhoneNumberType.MOBILE)
+    if region is None:
+        return None
+    number = phonenumbers.example_number_for_type(region, PhoneNumberType.MOBILE)
     return phonenumbers.format_number(number, PhoneNumberFormat.NATIONAL) if number else None
 
 
@@ -88,7 +90,7 @@ def build_call_url(phone_number: str) -> str:
 
 
 def calculate_phone_digest(phone_number: str) -> str:
-    """Return `RemovedContact.phone_digest`. It has no key, so it outlasts a new SECRET_KEY."""
+    """Return `RemovedContact.phone_digest`. It is unkeyed, so SECRET_KEY can be rotated."""
     return hashlib.sha256(phone_number.encode()).hexdigest()
 
 

@@ -1,4 +1,4 @@
-"""What a write does to one student. An effect holds values, and each reader's language words it."""
+"""What a write does to one student. An effect holds values, and is formatted for each reader."""
 
 from dataclasses import dataclass
 from datetime import datetime, time

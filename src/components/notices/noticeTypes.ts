@@ -30,6 +30,6 @@ export const NOTICE_CATEGORIES: Record<NoticeType, Category> = {
   material: { label: msg`Material`, icon: "book-open-variant", tone: "accent" },
 };
 
-export function getNoticeTypeOptions(): Option<NoticeType>[] {
+export function listNoticeTypeOptions(): Option<NoticeType>[] {
   return NOTICE_TYPES.map((type) => ({ value: type, label: t(NOTICE_CATEGORIES[type].label) }));
 }

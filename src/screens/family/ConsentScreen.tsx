@@ -39,7 +39,7 @@ function createConsentSchema() {
 }
 
 // Without an answer, Home asks once.
-function getPhotoOptions() {
+function listPhotoOptions() {
   return [
     { value: "agree", label: t`Allow photos` },
     { value: "refuse", label: t`No photos` },
@@ -129,7 +129,7 @@ function ConsentForm({ child }: { child: Child }) {
           control={form.control}
           name="photoAnswer"
           label={t`May teachers add photos?`}
-          options={getPhotoOptions()}
+          options={listPhotoOptions()}
         />
       </ScrollBody>
     </Screen>

@@ -11,7 +11,7 @@ const MAX_BOX_WIDTH = 62;
 interface DigitBoxesProps {
   digits: string;
   boxCount: number;
-  /** Keeps the queue from reading a number together with its name. */
+  /** Hides `digits` from bystanders while the student's name is on screen. */
   isMasked: boolean;
 }
 

@@ -7,7 +7,7 @@ import { getErrorMessage } from "@/utils/errorMessages";
 import { getDeskMessage } from "./OutageNotice";
 import { Panel, PanelIcon } from "./Panel";
 
-// The server writes the message of a refusal and of a pause for a child.
+// Only for these statuses is the server's message written for a child.
 const REFUSAL_STATUSES = [404, 429];
 
 export function ErrorPanel({ error, onClose }: { error: Error; onClose: () => void }) {

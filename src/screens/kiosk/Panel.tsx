@@ -22,8 +22,8 @@ interface PanelProps {
 }
 
 /**
- * A bottom sheet on a phone and a centred card on a tablet. It opens under the finger that typed,
- * so unlike `Sheet` it ignores taps beside it, and the second tap of a double tap.
+ * A bottom sheet on a phone and a centred card on a tablet. It opens over the last pressed key,
+ * so unlike `Sheet` it ignores taps on its backdrop, and the second tap of a double tap.
  */
 export function Panel({ picture, title, message, children }: PanelProps) {
   const colors = useColors();

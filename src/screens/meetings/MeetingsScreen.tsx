@@ -55,7 +55,7 @@ export function MeetingsScreen({ navigation, route }: StackScreenProps<"Meetings
         <>
           <FilterChips
             aria-label={t`Show meetings`}
-            options={getFilterOptions()}
+            options={listFilterOptions()}
             value={filter}
             onChange={(value) => navigation.setParams({ filter: value })}
           />
@@ -99,7 +99,7 @@ function renderSlot(slot: Meeting) {
   return <StaffMeetingCard key={slot.id} meeting={slot} />;
 }
 
-function getFilterOptions(): Option<ListMeetingSlotsFilter>[] {
+function listFilterOptions(): Option<ListMeetingSlotsFilter>[] {
   return [
     { value: "upcoming", label: t`Upcoming` },
     { value: "requested", label: t`Requests` },

@@ -57,7 +57,7 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
       )}
       {report.highlights.length > 0 && <SectionHeading title={t`Teacher’s highlights`} />}
       {report.highlights.map((feedback) => (
-        // What to improve is no highlight. Messages has it.
+        // Only the Messages tab shows `improvements`.
         <FeedbackCard key={feedback.id} feedback={{ ...feedback, improvements: "" }} />
       ))}
     </>

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { getNoticeTypeOptions } from "@/components/notices/noticeTypes";
+import { listNoticeTypeOptions } from "@/components/notices/noticeTypes";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { EmptyState } from "@/components/states/EmptyState";
 import { PushDisabledBanner } from "@/components/states/PushDisabledBanner";
@@ -44,7 +44,7 @@ function Inbox() {
         <>
           <FilterChips
             aria-label={t`Type`}
-            options={getFilterOptions()}
+            options={listFilterOptions()}
             value={typeFilter}
             onChange={setTypeFilter}
           />
@@ -142,11 +142,11 @@ function EmptyInbox({ typeFilter, onShowAll }: { typeFilter: TypeFilter; onShowA
   );
 }
 
-function getFilterOptions(): Option<TypeFilter>[] {
+function listFilterOptions(): Option<TypeFilter>[] {
   return [
     { value: undefined, label: t`All` },
     { value: "alert", label: t`Alerts` },
     { value: "timetable", label: t`Timetable` },
-    ...getNoticeTypeOptions(),
+    ...listNoticeTypeOptions(),
   ];
 }

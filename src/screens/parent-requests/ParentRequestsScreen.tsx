@@ -80,7 +80,7 @@ export function ParentRequestsScreen({ navigation }: StackScreenProps<"ParentReq
       toolbar={
         <FilterChips
           aria-label={t`Show requests`}
-          options={getFilterOptions()}
+          options={listFilterOptions()}
           value={filter}
           onChange={setFilter}
         />
@@ -126,7 +126,7 @@ function listItems(requests: ParentRequests, filter: Filter): RequestItem[] {
   }
 }
 
-function getFilterOptions(): Option<Filter>[] {
+function listFilterOptions(): Option<Filter>[] {
   return [
     { value: "waiting", label: t`Waiting` },
     { value: "absences", label: t({ message: "Absences", context: "absence reports" }) },

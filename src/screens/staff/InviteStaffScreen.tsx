@@ -11,7 +11,7 @@ import { useScreenExit } from "@/hooks/screenExit";
 import { inviteStaffMember } from "@/queries/staff";
 import { showSnackbar } from "@/state/snackbarStore";
 import { createNameSchema, emailSchema } from "@/utils/schemas";
-import { getStaffRoleDescription, getStaffRoleOptions } from "@/utils/staffRoles";
+import { getStaffRoleDescription, listStaffRoleOptions } from "@/utils/staffRoles";
 
 function createInvitationSchema() {
   return z.object({
@@ -72,7 +72,7 @@ export function InviteStaffScreen() {
           name="role"
           label={t`Role`}
           hint={getStaffRoleDescription(role)}
-          options={getStaffRoleOptions()}
+          options={listStaffRoleOptions()}
         />
       </Card>
     </FormScreen>

@@ -22,7 +22,7 @@ def create_session(*, user: User) -> str:
     user.last_login = timezone.now()
     user.language = get_active_language()
     with bypass_row_security():
-        SessionToken.objects.create(user=user, token_hash=hash_session_token(token))
+        SessionToken.objects.create(user=user, token_hash=hash_token(token))
         user.save(update_fields=["last_login", "language"])
     return token
 
@@ -32,7 +32,7 @@ def authenticate_session(*, token: str) -> SessionToken | None:
     sessions = SessionToken.objects.filter_valid().select_related("user__academy")
     with bypass_row_security(savepoint=False):
         try:
-            session = sessions.get(token_hash=hash_session_token(token))
+            session = sessions.get(token_hash=hash_token(token))
         except SessionToken.DoesNotExist:
             return None
     set_row_security_user(session.user)
@@ -54,5 +54,5 @@ def delete_session(*, session: SessionToken) -> None:
     delete_rows(SessionToken.objects.filter(id=session.id))
 
 
-def hash_session_token(token: str) -> str:
+def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()

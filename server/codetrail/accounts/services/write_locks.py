@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import connection
 
 from codetrail.accounts.models import User
-from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.sessions import hash_token
 from codetrail.core.advisory_locks import acquire_shared_transaction_lock, acquire_transaction_lock
 from codetrail.core.row_security import bypass_row_security
 
@@ -14,7 +14,7 @@ EXCLUSIVE_LOCK_TIMEOUT = "1500ms"
 
 
 def acquire_session_write_lock(*, token: str, is_exclusive: bool) -> None:
-    users = User.objects.filter(session_tokens__token_hash=hash_session_token(token))
+    users = User.objects.filter(session_tokens__token_hash=hash_token(token))
     with bypass_row_security(savepoint=False):
         user = users.only("academy").first()
     if user is not None:

@@ -11,7 +11,7 @@ from codetrail.accounts.errors import InvalidEmailCodeError
 from codetrail.accounts.events import emit_account_changed
 from codetrail.accounts.models import EmailChange, EmailCodePurpose, Role, User
 from codetrail.accounts.services.email_codes import consume_email_code
-from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.sessions import hash_token
 from codetrail.core.errors import ConflictError, InvalidInputError
 from codetrail.core.languages import get_active_language
 from codetrail.core.row_security import bypass_row_security
@@ -87,7 +87,7 @@ def _record_change(user: User, *, new_email: str) -> str | None:
     token = secrets.token_hex(32)
     user.email_changes.create(
         previous_email=user.email,
-        token_hash=hash_session_token(token),
+        token_hash=hash_token(token),
         expires_at=now + RESTORE_LINK_LIFETIME,
     )
     return token

@@ -5,7 +5,7 @@ from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.events import emit_sessions_ended
 from codetrail.accounts.models import EmailChange
-from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.sessions import hash_token
 from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.administration.services.email_change import (
     EmailInUseError,
@@ -28,7 +28,7 @@ class PreviousEmailInUseError(EmailInUseError):
 @bypass_row_security()
 def get_email_change(*, token: str) -> EmailChange:
     changes = EmailChange.objects.filter(
-        token_hash=hash_session_token(token), expires_at__gt=timezone.now()
+        token_hash=hash_token(token), expires_at__gt=timezone.now()
     )
     change = changes.exclude(user__academy__is_deleted=True).select_related("user").first()
     if change is None:

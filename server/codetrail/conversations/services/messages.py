@@ -31,8 +31,11 @@ def send_message(
     A quoted record that is not the student's, such as one that was just deleted, is left out.
     """
     student = conversation.student
-    feedback = quoted_feedback_id and student.feedback.filter(id=quoted_feedback_id).first()
-    project = quoted_project_id and student.projects.filter(id=quoted_project_id).first()
+    feedback = project = None
+    if quoted_feedback_id is not None:
+        feedback = student.feedback.filter(id=quoted_feedback_id).first()
+    if quoted_project_id is not None:
+        project = student.projects.filter(id=quoted_project_id).first()
     conversation = lock_conversation(_get_or_create_row(conversation))
     message, is_created = get_or_create_by_id(
         conversation.messages.filter(sender=sender),

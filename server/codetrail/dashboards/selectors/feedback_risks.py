@@ -18,7 +18,7 @@ from codetrail.students.models import Student
 MIN_LESSONS_WITHOUT_FEEDBACK = 4
 MIN_LOW_ATTITUDE_STREAK = 3
 MAX_LOW_ATTITUDE = 2
-# An attitude is optional, so without this limit a streak could stay listed for good.
+# An attitude is optional, so without this limit a streak could stay listed indefinitely.
 ATTITUDE_LOOKBACK = timedelta(days=90)
 
 
@@ -55,8 +55,12 @@ def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dic
     rows = feedback.filter(student__in=student_ids).values_list("student", "attitude")
     for student_id, attitude in rows:
         attitudes[student_id].append(attitude)
-    streaks = {key: len(list(takewhile(_is_low, values))) for key, values in attitudes.items()}
-    return {key: count for key, count in streaks.items() if count >= MIN_LOW_ATTITUDE_STREAK}
+    streaks = {}
+    for student_id, values in attitudes.items():
+        low_attitudes = list(takewhile(_is_low, values))
+        if len(low_attitudes) >= MIN_LOW_ATTITUDE_STREAK:
+            streaks[student_id] = len(low_attitudes)
+    return streaks
 
 
 def _is_low(attitude: int | None) -> bool:

@@ -82,6 +82,6 @@ def _list_highlights(student: Student, month: date) -> list[Feedback]:
     month_feedback = list_feedback(student_id=student.id).filter(
         class_date__range=(month, get_month_end(month))
     )
-    praise = [item for item in month_feedback if (item.attitude or 0) >= MIN_HIGHLIGHT_ATTITUDE]
-    ranked = sorted(praise, key=lambda feedback: feedback.attitude or 0, reverse=True)
+    candidates = [item for item in month_feedback if (item.attitude or 0) >= MIN_HIGHLIGHT_ATTITUDE]
+    ranked = sorted(candidates, key=lambda feedback: feedback.attitude or 0, reverse=True)
     return ranked[:HIGHLIGHT_COUNT]

@@ -8,7 +8,7 @@ from django.shortcuts import get_object_or_404
 
 from codetrail.accounts.events import emit_academy_changed
 from codetrail.accounts.models import SessionToken
-from codetrail.accounts.services.sessions import delete_session, hash_session_token
+from codetrail.accounts.services.sessions import delete_session, hash_token
 from codetrail.core.errors import UnauthenticatedError
 from codetrail.core.versions import check_version
 from codetrail.kiosks.models import Kiosk
@@ -22,7 +22,7 @@ def create_kiosk(*, session: SessionToken, name: str) -> str:
         raise UnauthenticatedError
     academy = session.user.get_academy()
     token = secrets.token_urlsafe(32)
-    academy.kiosks.create(name=name, token_hash=hash_session_token(token))
+    academy.kiosks.create(name=name, token_hash=hash_token(token))
     delete_session(session=session)
     emit_academy_changed(academy_id=academy.id)
     return token

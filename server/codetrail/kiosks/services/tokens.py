@@ -1,6 +1,6 @@
 from django.utils import timezone
 
-from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.sessions import hash_token
 from codetrail.accounts.services.write_locks import get_write_lock_name
 from codetrail.core.advisory_locks import acquire_shared_transaction_lock
 from codetrail.core.row_security import bypass_row_security
@@ -13,7 +13,7 @@ def authenticate_kiosk(*, token: str) -> Kiosk | None:
 
     The lock serializes one kiosk's requests, so parallel guesses cannot exceed the rate limit.
     """
-    kiosks = Kiosk.objects.filter(token_hash=hash_session_token(token), academy__is_deleted=False)
+    kiosks = Kiosk.objects.filter(token_hash=hash_token(token), academy__is_deleted=False)
     academy_id = kiosks.values_list("academy", flat=True).first()
     if academy_id is None:
         return None

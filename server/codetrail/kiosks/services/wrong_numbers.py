@@ -1,4 +1,4 @@
-"""The rate limit that keeps a kiosk from listing names."""
+"""The rate limit against enumerating student names at a kiosk."""
 
 from datetime import timedelta
 
@@ -14,7 +14,7 @@ WINDOW_DURATION = timedelta(hours=1)
 
 @bypass_row_security(savepoint=False)
 def record_wrong_number(*, kiosk: Kiosk, number: str) -> None:
-    """Count a refused `number`. A typo cannot name anyone and is not counted, nor is a repeat."""
+    """Count a refused `number`. A repeat or an invalid check digit is not counted."""
     if not has_valid_check_digit(number):
         return
     now = timezone.now()

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import factory
 
-from codetrail.accounts.services.sessions import hash_session_token
+from codetrail.accounts.services.sessions import hash_token
 from codetrail.accounts.tests.factories import AcademyFactory
 from codetrail.kiosks.models import Kiosk, StudentNumber
 from codetrail.kiosks.numbers import append_check_digit, hash_number
@@ -18,7 +18,7 @@ class KioskFactory(factory.django.DjangoModelFactory):
     id = factory.LazyFunction(uuid4)
     academy = factory.SubFactory(AcademyFactory)
     name = "Front door"
-    token_hash = factory.LazyAttribute(lambda kiosk: hash_session_token(str(kiosk.id)))
+    token_hash = factory.LazyAttribute(lambda kiosk: hash_token(str(kiosk.id)))
 
 
 class StudentNumberFactory(factory.django.DjangoModelFactory):

@@ -40,7 +40,7 @@ def assign_contact_fields(table: Table, fields: Sequence[RosterField]) -> list[R
     ]
     for index in _list_student_phone_indexes(table.titles, new_fields):
         new_fields[index] = RosterField.IGNORED
-    # A name without a number is no contact.
+    # Without a phone column, the name and relation columns stay ignored.
     return new_fields if RosterField.CONTACT_PHONE in new_fields else list(fields)
 
 

@@ -18,8 +18,9 @@ class StoredPhoneNumberField(serializers.CharField):
     def to_internal_value(self, data: str) -> str:
         text = super().to_internal_value(data)
         region = _get_current_region()
-        phone_number = len(text) <= MAX_INPUT_LENGTH and parse_phone_number(text, region=region)
-        if not phone_number:
+        is_too_long = len(text) > MAX_INPUT_LENGTH
+        phone_number = None if is_too_long else parse_phone_number(text, region=region)
+        if phone_number is None:
             raise serializers.ValidationError(_build_error_message(region))
         return phone_number
 

@@ -3,7 +3,7 @@ import { msg, t } from "@lingui/core/macro";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { getNoticeTypeOptions } from "@/components/notices/noticeTypes";
+import { listNoticeTypeOptions } from "@/components/notices/noticeTypes";
 import { useTimetableWrite } from "@/components/timetable/useTimetableWrite";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
@@ -87,7 +87,7 @@ export function NoticeFormScreen({ route }: StackScreenProps<"NoticeForm">) {
           control={form.control}
           name="type"
           label={t`Type`}
-          options={getNoticeTypeOptions()}
+          options={listNoticeTypeOptions()}
         />
         <RecipientsField form={form} classesQuery={classesQuery} />
         <ScheduleFields form={form} />

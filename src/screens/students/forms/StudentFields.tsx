@@ -6,7 +6,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { TextField } from "@/components/forms/TextField";
 import { useToday } from "@/hooks/academyTime";
 import { parseAcademyTime } from "@/utils/dates";
-import { getSchoolLevelOptions } from "@/utils/schoolLevels";
+import { listSchoolLevelOptions } from "@/utils/schoolLevels";
 
 import type { StudentValues } from "./schemas";
 
@@ -49,7 +49,7 @@ export function StudentFields() {
         control={control}
         name="school_level"
         label={t`School level`}
-        options={getSchoolLevelOptions()}
+        options={listSchoolLevelOptions()}
       />
     </>
   );
