@@ -31,6 +31,12 @@ test("a slash in the file name creates no directory", async () => {
   expect(file.name).toBe("A_B.xlsx");
 });
 
+test("a long file name is shortened before its extension", async () => {
+  const file = await shareFile(`${"a".repeat(100)}.jpg`);
+
+  expect(file.name).toBe(`${"a".repeat(60)}.jpg`);
+});
+
 test("deleteSharedFiles deletes a shared file", async () => {
   const file = await shareFile("june.xlsx");
 

@@ -11,6 +11,8 @@ export interface Sharing {
 }
 
 const SHARED_DIRECTORY_NAME = "shared";
+// File systems allow 255 bytes, and a character takes up to 4.
+const MAX_STEM_LENGTH = 60;
 
 export const sharing: Sharing = {
   async shareText(message) {
@@ -33,7 +35,9 @@ export const sharing: Sharing = {
   },
 };
 
-/** Replaces the characters that are reserved in paths or file URIs. */
+/** Shortens `fileName`, and replaces the characters that are reserved in paths or file URIs. */
 function sanitizeFileName(fileName: string): string {
-  return fileName.replace(/[/\\:*?"<>|#%[\]]/g, "_");
+  const extensionIndex = fileName.lastIndexOf(".");
+  const stem = [...fileName.slice(0, extensionIndex)].slice(0, MAX_STEM_LENGTH).join("");
+  return (stem + fileName.slice(extensionIndex)).replace(/[/\\:*?"<>|#%[\]]/g, "_");
 }
