@@ -1,7 +1,7 @@
 from codetrail.accounts.models import Academy
 from codetrail.students.models import GuardianLink, PhotoConsent, PhotoConsentStatus
 
-UNASKED_STUDENT_NAMES = {"Jun Park", "Sofia Jang"}
+UNASKED_STUDENT_NAME = "Sofia Jang"
 REFUSED_STUDENT_NAME = "Leo Kim"
 
 
@@ -10,7 +10,7 @@ def seed_photo_consents(*, academy: Academy) -> None:
     PhotoConsent.objects.bulk_create(
         _build_photo_consent(link)
         for link in links
-        if link.student.name not in UNASKED_STUDENT_NAMES
+        if link.student.name != UNASKED_STUDENT_NAME
     )
 
 

@@ -110,12 +110,14 @@ SAMPLES_BY_STUDENT_NAME = {
             note="Try being the robot at home, and do exactly what Jun wrote.",
             code=SANDWICH_CODE,
             code_language=CodeLanguage.TEXT,
+            draw_functions=[scenes.draw_robot],
         ),
         ProjectSample(
             "Dancing Dinosaur",
             "Repeating actions",
             note="Press the green flag and turn the sound up.",
             link="https://example.com/projects/dancing-dinosaur",
+            draw_functions=[scenes.draw_dinosaur],
         ),
     ],
     "Ava Chen": [

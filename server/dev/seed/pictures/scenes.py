@@ -100,6 +100,31 @@ def draw_robot() -> bytes:
 
 
 @cache
+def draw_dinosaur() -> bytes:
+    canvas = Canvas("#3B1E78")
+    skin_color = "#3CC48B"
+    canvas.draw_polygon([(62, 0), (98, 0), (134, 88), (26, 88)], "#55309E")
+    canvas.draw_box((0, 86, WIDTH, HEIGHT), "#F25C78")
+    for x, y in [(51, 56), (59, 49), (68, 44), (76, 33), (78, 22)]:
+        canvas.draw_polygon([(x - 4, y - 4), (x + 8, y), (x + 1, y + 8)], "#F2C94C")
+    canvas.draw_polygon([(36, 50), (70, 56), (68, 76), (50, 68)], skin_color)
+    for leg in ([(73, 72), (71, 84), (75, 84)], [(85, 70), (96, 76), (100, 72)]):
+        canvas.draw_line(leg, skin_color, 7)
+    canvas.draw_circle((77, 61), 17, skin_color)
+    canvas.draw_line([(82, 54), (87, 30)], skin_color, 17)
+    canvas.draw_box((78, 16, 112, 38), skin_color, radius=10)
+    canvas.draw_line([(90, 52), (100, 52), (104, 46)], skin_color, 4)
+    canvas.draw_circle((82, 63), 9.5, "#C9F5DF")
+    canvas.draw_circle((92, 24), 3.8, "#FFF8E7")
+    canvas.draw_circle((93, 24), 1.9, "#10213F")
+    canvas.draw_line([(96, 31), (100, 33), (107, 32)], "#10213F", 1.2)
+    for x, y, color in [(20, 36, "#6EE7F9"), (42, 22, "#F77FA6"), (132, 46, "#F2C94C")]:
+        canvas.draw_circle((x, y), 3.2, color)
+        canvas.draw_line([(x + 2.5, y), (x + 2.5, y - 12), (x + 7, y - 9)], color, 1.4)
+    return canvas.encode_jpeg()
+
+
+@cache
 def draw_web_page() -> bytes:
     canvas = Canvas("#C4B5FD")
     canvas.draw_box((14, 8, 146, 106), "#FFFFFF", radius=5)
