@@ -3,15 +3,17 @@ import { setTimeout } from "node:timers/promises";
 
 import { API_URL } from "./support/environment";
 import { test } from "./support/fixtures";
-import { waitForStoredQuery } from "./support/storage";
-import { createEnrolledFamily } from "./support/students";
+import { createFamilyWithPhotoConsent, createProject } from "./support/projects";
+import { waitForStoredQuery, waitForThumbnailCount } from "./support/storage";
 
 // Long enough for the socket to connect and for its refetch to become due.
 const HOME_DELAY_MS = 2_000;
 
-test("a cold start sends three requests before a slow Home is fresh", async ({ openApp }) => {
-  const { parent, student } = await createEnrolledFamily();
-  const page = await openApp(parent);
+test("a cold start sends four requests before a slow Home is fresh", async ({ openApp }) => {
+  const family = await createFamilyWithPhotoConsent();
+  await createProject(family);
+  const page = await openApp(family.parent);
+  await waitForThumbnailCount(page, 1);
   await waitForStoredQuery(page, "inbox");
   await page.goto("about:blank");
   const paths: string[] = [];
@@ -27,6 +29,7 @@ test("a cold start sends three requests before a slow Home is fresh", async ({ o
   expect(paths.filter((path) => !path.startsWith("/dev/")).sort()).toEqual([
     "/me",
     "/me/push-device",
-    `/students/${student.id}/home`,
+    "/photos/readable",
+    `/students/${family.student.id}/home`,
   ]);
 });

@@ -6,15 +6,10 @@ import { confirmDialog, getText, pressControl } from "./support/actions";
 import { API_URL } from "./support/environment";
 import { test } from "./support/fixtures";
 import { createFamilyWithPhotoConsent, createProject } from "./support/projects";
-import { waitForStoredQuery } from "./support/storage";
+import { waitForStoredQuery, waitForThumbnailCount } from "./support/storage";
 
 function getPictures(page: Page) {
   return page.locator('img[src^="data:image/jpeg"]');
-}
-
-function waitForThumbnailCount(page: Page, expectedCount: number) {
-  const countThumbnails = async () => (await (await caches.open("thumbnails")).keys()).length;
-  return expect.poll(() => page.evaluate(countThumbnails)).toBe(expectedCount);
 }
 
 async function openHomeWithPhoto(openApp) {

@@ -20,3 +20,8 @@ export async function readStoredCache(page: Page) {
 export function waitForStoredQuery(page: Page, queryName: string) {
   return expect.poll(() => readStoredCache(page)).toContain(`"queryKey":["${queryName}"`);
 }
+
+export function waitForThumbnailCount(page: Page, expectedCount: number) {
+  const countThumbnails = async () => (await (await caches.open("thumbnails")).keys()).length;
+  return expect.poll(() => page.evaluate(countThumbnails)).toBe(expectedCount);
+}

@@ -51,7 +51,7 @@ export function useSharePicture() {
 
 /**
  * Discards the stored pictures that the server no longer serves to this user. As a query, it runs
- * at the start, and after a project's event, a write and a reconnection.
+ * at the start, and after a deletion's event, a write and a reconnection.
  */
 export function useStoredPictureCleanup(): void {
   const { sharing } = useAdapters();

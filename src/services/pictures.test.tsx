@@ -9,13 +9,15 @@ import {
   mockOperation,
 } from "@/testing/apiServer";
 import { buildChild, buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
+import { buildProject } from "@/testing/builders/projects";
 import {
   mockProjectPictures,
   openProject,
   renderProject,
   waitForPictureContents,
 } from "@/testing/pictures";
-import { refetchScreen, restartApp } from "@/testing/renderApp";
+import { refetchScreen, restartApp, waitForQueries } from "@/testing/renderApp";
+import { recordRequestPaths } from "@/testing/requestLog";
 import { emitEvent } from "@/testing/socketServer";
 import { waitForStoredText } from "@/testing/storage";
 
@@ -120,15 +122,27 @@ describe.each([
     waitFor(() => expect(adapters.sharing.deleteSharedFiles).toHaveBeenCalled()));
 });
 
-test("a project's event deletes only the thumbnail of its removed photo", async () => {
+test("a photo's deletion deletes only that thumbnail", async () => {
   mockProjectPictures("maze", "robot");
   const adapters = await renderProject();
   await waitFor(async () => expect(await adapters.thumbnailDirectory.listFiles()).toHaveLength(2));
   mockProjectPictures("robot");
 
-  await emitEvent("user:grace", "project.changed", { student_id: "mina" });
+  await emitEvent("user:grace", "photo.deleted", { student_id: "mina" });
 
   await waitForStoredIds(adapters, ["robot"]);
+});
+
+test("a project's event does not check the stored thumbnails", async () => {
+  await renderStoredPicture();
+  await waitForQueries();
+  mockOperation("getProject", buildProject({ title: "Maze 2" }));
+  const paths = recordRequestPaths();
+
+  await emitEvent("user:grace", "project.changed", { student_id: "mina" });
+
+  await screen.findByText("Maze 2");
+  expect(paths).not.toContain("/photos/readable");
 });
 
 test("a photo that was deleted while the app was closed is deleted at the start", async () => {

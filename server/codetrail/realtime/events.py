@@ -20,6 +20,7 @@ class Event(StrEnum):
     FEEDBACK_CREATED = "feedback.created"
     FEEDBACK_CHANGED = "feedback.changed"
     PROJECT_CHANGED = "project.changed"
+    PHOTO_DELETED = "photo.deleted"
     ATTENDANCE_CHANGED = "attendance.changed"
     SCHEDULE_CHANGED = "schedule.changed"
     NOTICE_CREATED = "notice.created"

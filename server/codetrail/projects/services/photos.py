@@ -10,6 +10,7 @@ from codetrail.accounts.models import User
 from codetrail.files.quotas import check_unattached_quota
 from codetrail.files.services.photos import create_photo
 from codetrail.projects.errors import UnavailablePhotoError
+from codetrail.projects.events import emit_photo_deleted
 from codetrail.projects.models import Project, ProjectPhoto
 from codetrail.students.models import Student
 from codetrail.students.selectors.photo_consents import check_photos_allowed
@@ -42,4 +43,6 @@ def set_photos(*, user: User, project: Project, photo_ids: Sequence[UUID]) -> No
     for position, photo_id in enumerate(photo_ids):
         if available_photos.filter(id=photo_id).update(project=project, position=position) == 0:
             raise UnavailablePhotoError
-    project.photos.exclude(id__in=photo_ids).delete()
+    deleted_count, _ = project.photos.exclude(id__in=photo_ids).delete()
+    if deleted_count > 0:
+        emit_photo_deleted(project=project)

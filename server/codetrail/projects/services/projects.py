@@ -13,7 +13,7 @@ from codetrail.core.versions import check_version
 from codetrail.courses.models import Unit
 from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
 from codetrail.projects.errors import EmptyProjectError
-from codetrail.projects.events import emit_project_changed
+from codetrail.projects.events import emit_photo_deleted, emit_project_changed
 from codetrail.projects.models import Project
 from codetrail.projects.services.photos import set_photos
 from codetrail.projects.services.pushes import (
@@ -88,6 +88,8 @@ def update_project(
 @transaction.atomic
 def delete_project(*, project_id: UUID) -> None:
     project = _lock_project(project_id)
+    if project.photos.exists():
+        emit_photo_deleted(project=project)
     delete_project_notifications(project=project)
     delete_rows(Project.objects.filter(id=project.id))
     emit_project_changed(project=project)

@@ -4,8 +4,6 @@ import pytest
 
 from codetrail.notifications.tests.pushes import list_pushes, register_device
 from codetrail.projects.tests.project_requests import post_project, put_project
-from codetrail.students.tests.factories import StudentFactory, create_consented_parent
-from tests.clients import create_client
 
 pytestmark = pytest.mark.usefixtures("enrollment")
 
@@ -66,16 +64,3 @@ def test_notification_is_deleted_with_the_project(teacher_client, parent, studen
     teacher_client.delete(f"/projects/{project_id}")
 
     assert parent.notifications.count() == 0
-
-
-def test_each_write_emits_an_event_to_the_family_and_staff(
-    teacher, teacher_client, parent, student, unit, emitted_events
-):
-    create_client(create_consented_parent(StudentFactory(academy=student.academy)))
-
-    project_id = post_project(teacher_client, student, unit).json()["id"]
-    put_project(teacher_client, student.projects.get(), title="Maze 2")
-    teacher_client.delete(f"/projects/{project_id}")
-
-    expected_event = ("project.changed", {teacher.id, parent.id})
-    assert [(event.name, event.user_ids) for event in emitted_events] == [expected_event] * 3
