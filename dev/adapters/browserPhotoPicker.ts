@@ -1,4 +1,4 @@
-import { getDocumentAsync } from "expo-document-picker";
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 
 import type { PhotoPicker, PickedPhoto } from "@/adapters/photoPicker";
 import { resizePhoto } from "@/adapters/photoResizing";
@@ -13,11 +13,11 @@ export const browserPhotoPicker: PhotoPicker = {
 async function pickPhotos(maxCount: number): Promise<PickedPhoto[]> {
   const options = { type: "image/*", multiple: maxCount > 1, base64: false };
   const { assets } = await getDocumentAsync(options);
-  return Promise.all((assets ?? []).slice(0, maxCount).map((asset) => createPhoto(asset.uri)));
+  return Promise.all((assets ?? []).slice(0, maxCount).map(createPhoto));
 }
 
-async function createPhoto(originalUri: string): Promise<PickedPhoto> {
-  const uri = await resizePhoto(originalUri);
+async function createPhoto(asset: DocumentPickerAsset): Promise<PickedPhoto> {
+  const { uri } = await resizePhoto(asset);
   const response = await fetch(uri);
   return { uri, formValue: await response.blob() };
 }

@@ -11,7 +11,7 @@ import { photoPicker } from "./photoPicker";
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
 const originalFile = new File(Paths.cache, "ImagePicker", "original.heic");
@@ -50,6 +50,16 @@ test.each([
 
 test("the resized file is the one that is uploaded", async () => {
   expect(await photoPicker.takePhoto()).toMatchObject([{ formValue: { uri: resizedFile.uri } }]);
+});
+
+test.each([
+  ["image/heic", "image/jpeg"],
+  ["image/png", "image/png"],
+])("a photo of type %s is uploaded as %s", async (mimeType, expectedType) => {
+  const assets = [{ uri: originalFile.uri, mimeType }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets });
+
+  expect(await photoPicker.pickPhotos(4)).toMatchObject([{ formValue: { type: expectedType } }]);
 });
 
 test("the copy with metadata is deleted even if resizing fails", async () => {

@@ -9,7 +9,7 @@ import {
 import { createFormValue } from "./filePicker";
 import { resizePhoto } from "./photoResizing";
 
-/** A resized JPEG without metadata, in a temporary file. */
+/** A resized JPEG or PNG without metadata, in a temporary file. */
 export interface PickedPhoto {
   uri: string;
   /** The value for a file field of the generated client. It cannot be read on a phone. */
@@ -47,8 +47,8 @@ async function resizeAssets(result: ImagePickerResult): Promise<PickedPhoto[]> {
     const photos = [];
     // One at a time, because a decoded photo can take 200 MB.
     for (const asset of assets) {
-      const uri = await resizePhoto(asset.uri);
-      photos.push({ uri, formValue: createFormValue(uri, "image/jpeg") });
+      const { uri, mimeType } = await resizePhoto(asset);
+      photos.push({ uri, formValue: createFormValue(uri, mimeType) });
     }
     return photos;
   } finally {
