@@ -133,6 +133,15 @@ test("a photo's deletion deletes only that thumbnail", async () => {
   await waitForStoredIds(adapters, ["robot"]);
 });
 
+test("a deleted photo that is still on the screen is not requested again", async () => {
+  await renderStoredPicture();
+  mockOperation("filterReadablePhotos", { photo_ids: [] });
+
+  await emitEvent("user:grace", "photo.deleted", { student_id: "mina" });
+
+  expect(await screen.findByLabelText(FAILURE_LABEL)).toBeOnTheScreen();
+});
+
 test("a project's event does not check the stored thumbnails", async () => {
   await renderStoredPicture();
   await waitForQueries();

@@ -49,19 +49,25 @@ export async function loadPictureBytes(picture: Picture): Promise<Uint8Array<Arr
   return decodeBase64(dataUri.slice(DATA_URI_PREFIX.length));
 }
 
-/** Removes the pictures from storage and memory. Those on a screen are requested again. */
+/** Removes the pictures from storage and memory. Those on a screen are shown as failed. */
 export async function discardPictures(pictureIds: string[]): Promise<void> {
   // A running download would store its thumbnail again.
   await Promise.all(pictureIds.map((id) => pictureClient.cancelQueries({ queryKey: [id] })));
   await deleteThumbnails(pictureIds);
-  pictureIds.forEach((id) => void pictureClient.resetQueries({ queryKey: [id] }));
+  for (const id of pictureIds) {
+    const error = new Error(`The picture with id=${id} was discarded.`);
+    const queries = pictureClient.getQueryCache().findAll({ queryKey: [id] });
+    queries.forEach((query) => query.setState({ status: "error", data: undefined, error }));
+  }
   await Image.clearMemoryCache();
 }
 
-export function discardAllPictures(): Promise<void> {
+/** The pictures on a screen are requested again, because some can still be readable. */
+export async function discardAllPictures(): Promise<void> {
   const queries = pictureClient.getQueryCache().getAll();
   const loadedIds = queries.map(({ queryKey }) => String(queryKey[0]));
-  return discardPictures([...new Set([...loadedIds, ...listStoredPictureIds()])]);
+  await discardPictures([...new Set([...loadedIds, ...listStoredPictureIds()])]);
+  reloadFailedPictures();
 }
 
 export function reloadFailedPictures(): void {
