@@ -8,9 +8,7 @@ REFUSED_STUDENT_NAME = "Leo Kim"
 def seed_photo_consents(*, academy: Academy) -> None:
     links = GuardianLink.objects.filter(student__academy=academy).select_related("student")
     PhotoConsent.objects.bulk_create(
-        _build_photo_consent(link)
-        for link in links
-        if link.student.name != UNASKED_STUDENT_NAME
+        _build_photo_consent(link) for link in links if link.student.name != UNASKED_STUDENT_NAME
     )
 
 

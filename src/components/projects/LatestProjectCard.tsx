@@ -8,10 +8,11 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { Home } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { countDaysBetween, formatRelativeDay } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 import { ProjectCover } from "./ProjectCover";
@@ -21,12 +22,14 @@ const NEW_PROJECT_DAY_COUNT = 7;
 export function LatestProjectCard({ home, studentName }: { home: Home; studentName: string }) {
   const navigation = useNavigation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { latest_project: project, project_count: projectCount } = home;
   if (project === null) {
     return null;
   }
   const { id: projectId, student_id: studentId } = project;
   const isNew = countDaysBetween(project.date, today) < NEW_PROJECT_DAY_COUNT;
+  const day = preventLineBreaks(formatRelativeDay(project.date, today));
   const openProject = () => navigation.navigate("Project", { studentId, projectId });
   return (
     <Card style={styles.card}>
@@ -37,10 +40,10 @@ export function LatestProjectCard({ home, studentName }: { home: Home; studentNa
         </View>
       </Touchable>
       <Row wraps style={styles.footer}>
-        <Touchable style={styles.titles} onPress={openProject}>
+        <Touchable style={[styles.titles, hasLargeText && styles.fullWidth]} onPress={openProject}>
           <Text variant="heading">{project.title}</Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(formatUnitLabel(project.unit), formatRelativeDay(project.date, today))}
+            {joinDetails(formatUnitLabel(project.unit), day)}
           </Text>
         </Touchable>
         {projectCount > 1 && (
@@ -64,5 +67,6 @@ const styles = StyleSheet.create({
   pill: { position: "absolute", top: spacing.md, left: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: "center" },
+  fullWidth: { flexBasis: "100%" },
   galleryLink: { justifyContent: "center" },
 });

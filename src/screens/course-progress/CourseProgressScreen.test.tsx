@@ -32,6 +32,12 @@ test("each step has its status, score and date", async () => {
   expect(screen.getByLabelText("6. Functions: Not started · Next")).toBeOnTheScreen();
 });
 
+test("the child's own step is not also marked as the next one", async () => {
+  await openCourseProgress({ current_unit_id: buildCourseStep(6).unit.id });
+
+  expect(screen.getByLabelText("6. Functions: Not started · Mina is here")).toBeOnTheScreen();
+});
+
 test("a child whose enrollment has ended is on no step", async () => {
   await openCourseProgress({ is_enrolled: false });
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useIsNarrowWindow } from "@/hooks/windowSize";
+import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/text";
 
@@ -28,6 +28,7 @@ export function StepButton({
   onPress,
 }: StepButtonProps) {
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={`${title}: ${joinDetails(statusLabel, highlight, details)}`}
@@ -37,7 +38,7 @@ export function StepButton({
       <StepMarker {...marker} />
       <View style={styles.text}>
         <Text
-          variant={isNarrow ? "bodyBold" : "heading"}
+          variant={isNarrow || hasLargeText ? "bodyBold" : "heading"}
           color={marker.state === "pending" ? "textSecondary" : "text"}
         >
           {title}

@@ -25,7 +25,7 @@ export function UnitStep({ studentId, detail, step, index }: UnitStepProps) {
   const name = detail.student_name;
   const isCurrent =
     detail.is_enrolled && unit.id === detail.current_unit_id && step.status !== "completed";
-  const isNext = detail.is_enrolled && unit.id === detail.progress.next_unit?.id;
+  const isNext = detail.is_enrolled && !isCurrent && unit.id === detail.progress.next_unit?.id;
   return (
     <StepLayout
       index={index}
