@@ -68,7 +68,7 @@ def configure_web_database() -> None:
 def configure_interpreter() -> None:
     # After each SQL statement, a request waits this long for a thread that computes, such as an
     # export. The default of 5 ms would delay a check-in by up to a second.
-    sys.setswitchinterval(0.001)
+    sys.setswitchinterval(0.0002)
     # A full garbage collection stops every thread, and need not traverse the loaded modules.
     gc.freeze()
 
