@@ -2,8 +2,6 @@ import { addEventListener, configure } from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
-import { useConnectionStore } from "@/state/connectionStore";
-
 import { invalidateAllQueries } from "./queryClient";
 import { resetExpiredQueries } from "./queryPersistence";
 import { abortProbes, probeServer, repeatDuringOutages } from "./serverProbe";

@@ -11,7 +11,7 @@ let unsubscribe: () => void;
 beforeEach(() => {
   jest.useFakeTimers();
   queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, "new")));
-  const options = { queryKey: ["today"], queryFn, initialData: "old", staleTime: Infinity };
+  const options = { queryKey: ["students"], queryFn, initialData: "old", staleTime: Infinity };
   unsubscribe = new QueryObserver(queryClient, options).subscribe(() => undefined);
 });
 
