@@ -40,13 +40,15 @@ def parse_contacts(
         )
     contacts: dict[str, ContactValues] = {}
     for cells in filled_groups[:MAX_PHONE_CELL_COUNT]:
-        for contact in _parse_cells(cells, region, warnings):
+        # Several phone columns can share one name column.
+        is_name_used = cells.name in {contact.name for contact in contacts.values() if contact.name}
+        for contact in _parse_cells(cells, region, warnings, is_name_used=is_name_used):
             contacts.setdefault(contact.phone_number, contact)
     return list(contacts.values())
 
 
 def _parse_cells(
-    cells: ContactCells, region: str | None, warnings: list[str]
+    cells: ContactCells, region: str | None, warnings: list[str], *, is_name_used: bool
 ) -> list[ContactValues]:
     matches = find_phone_numbers(cells.phone, region=region)
     if not matches or _is_ambiguous(cells.phone, region):
@@ -55,9 +57,9 @@ def _parse_cells(
     contacts: list[ContactValues] = []
     for match, label in zip(matches, _list_labels(cells.phone, matches), strict=True):
         warnings += [_describe_invalid_number(text, region) for text in OTHER_NUMBER.findall(label)]
-        label_name, label_relation = _parse_label(OTHER_NUMBER.sub("", label))
+        label_name, label_relation = _parse_label(_remove_invalid_entries(label))
         # The name and relation columns describe a further number only if it has no label.
-        if contacts and (label_name or label_relation):
+        if (contacts or is_name_used) and (label_name or label_relation):
             name, relation = label_name, label_relation
         else:
             name, relation = cells.name or label_name, label_relation or cells.relation
@@ -78,6 +80,11 @@ def _list_labels(text: str, matches: list[PhoneMatch]) -> list[str]:
     if LABEL_WORD.search(gaps[0]):
         return [*gaps[:-2], " ".join(gaps[-2:])]
     return gaps[1:]
+
+
+def _remove_invalid_entries(label: str) -> str:
+    """Remove each invalid number from `label`, together with the words that describe it."""
+    return " ".join(part for part in re.split(r"[/,;\n]", label) if not OTHER_NUMBER.search(part))
 
 
 def _parse_label(label: str) -> tuple[str, str]:

@@ -83,6 +83,18 @@ def test_name_is_not_given_to_the_number_of_another_person(admin_client):
     assert list_contacts(admin_client, roster)[1] == ("", "Emergency", SECOND)
 
 
+def test_labelled_number_in_a_further_column_is_another_persons(admin_client):
+    roster = build_roster("Mother,Mother phone,Other phone", f"Lan Wu,{FIRST},Dad {SECOND}")
+
+    assert list_contacts(admin_client, roster)[1] == ("", "Dad", SECOND)
+
+
+def test_label_of_an_invalid_number_is_not_given_to_another(admin_client):
+    roster = build_roster("Parent phone", f"Dad {FIRST} / grandma 123456")
+
+    assert list_contacts(admin_client, roster) == [("", "Dad", FIRST)]
+
+
 def test_first_and_last_name_are_joined(admin_client):
     roster = build_roster("Parent last name,Parent first name,Mobile", f"Wu,Lan,{FIRST}")
 
