@@ -7,7 +7,7 @@ import { createClassmate, createFamilyWithLesson } from "../support/attendance";
 import { getAcademyDate, getAcademyTime } from "../support/clock";
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
-import { fetchStudentNumber, startKiosk, typeNumber } from "../support/kiosk";
+import { fetchStudentNumber, pauseKiosk, startKiosk, typeNumber } from "../support/kiosk";
 import { openStudent } from "../support/students";
 import { captureDialog, captureInvalidState, captureScreen } from "./capture";
 
@@ -57,6 +57,13 @@ test("kiosk keypad", async ({ openApp }) => {
   await getText(page, "Need a hand?").waitFor();
   await captureScreen(page, "kiosk-refused");
 
+  await pauseKiosk(await page.evaluate(() => localStorage.getItem("kiosk-token")));
+  await page.reload();
+  await getText(page, /^Paused until/).waitFor();
+  await captureScreen(page, "kiosk-paused");
+  await pressControl(page, "About this kiosk");
+  await captureScreen(page, "kiosk-about");
+
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await getText(page, "The keypad is offline").waitFor();
@@ -72,7 +79,8 @@ test("kiosk keypad", async ({ openApp }) => {
 test("kiosk list and student number", async ({ openApp }) => {
   const { admin } = await createFamilyWithLesson();
   const device = await createSession(admin.email);
-  await api.createKiosk({ name: "Front door" }, device.options);
+  const { token } = await api.createKiosk({ name: "Front door" }, device.options);
+  await pauseKiosk(token);
 
   const page = await openApp(admin);
   await openAdminRows(page, /^Kiosks/);
@@ -80,6 +88,8 @@ test("kiosk list and student number", async ({ openApp }) => {
   await pressControl(page, /^Front door/);
   await captureScreen(page, "kiosk-sheet");
   await captureDialog(page, "kiosk-revoke", "Revoke kiosk");
+  await pressControl(page, "Rename");
+  await captureScreen(page, "kiosk-rename");
 
   await page.reload();
   await openStudent(page, "Mina Park");
