@@ -25,7 +25,9 @@ export async function pauseKiosk(token: string) {
   const options = { baseURL: API_URL, headers: { Authorization: `Bearer ${token}` } };
   let isPaused = false;
   for (let number = 0; !isPaused; number++) {
-    const error = await api.lookUpNumber({ number: String(number) }, options).catch((error) => error);
+    const error = await api
+      .lookUpNumber({ number: String(number) }, options)
+      .catch((error) => error);
     isPaused = error.status === 429;
   }
 }

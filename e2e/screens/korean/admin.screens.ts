@@ -38,6 +38,6 @@ test("admin", async ({ openApp }) => {
 test("setup checklist", async ({ openApp }) => {
   const page = await openApp(await createAdminSession());
   await openTab(page, "관리");
-  await getText(page, "학원 시작 준비").waitFor();
+  await getText(page, "4단계 중 0단계 완료").waitFor();
   await captureScreen(page, "admin-setup");
 });

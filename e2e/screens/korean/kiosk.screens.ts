@@ -11,7 +11,11 @@ import { captureDialog, captureScreen } from "../capture";
 
 async function setAcademyLanguageToKorean(admin: Session) {
   const { academy } = await api.getAccount(admin.options);
-  await api.updateAcademy({ ...academy, language: "ko", base_version: academy.version }, {}, admin.options);
+  await api.updateAcademy(
+    { ...academy, language: "ko", base_version: academy.version },
+    {},
+    admin.options,
+  );
 }
 
 test("kiosk keypad", async ({ openApp }) => {
@@ -20,7 +24,11 @@ test("kiosk keypad", async ({ openApp }) => {
   const arrivingStudent = await createClassmate(admin, courseClass.id, "김서준");
   const leavingStudent = await createClassmate(admin, courseClass.id, "남궁하늘");
   const arrival = { date: getAcademyDate(), status: null, arrival_time: getAcademyTime(-10) };
-  await api.saveAttendance(leavingStudent.id, { class_id: courseClass.id, ...arrival }, admin.options);
+  await api.saveAttendance(
+    leavingStudent.id,
+    { class_id: courseClass.id, ...arrival },
+    admin.options,
+  );
 
   const page = await openApp(await createSession(admin.email));
   await openTab(page, "관리");
@@ -36,7 +44,7 @@ test("kiosk keypad", async ({ openApp }) => {
   await captureScreen(page, "kiosk-keypad");
 
   await typeNumber(page, await fetchStudentNumber(admin, arrivingStudent.id));
-  await getText(page, "등원했어요").waitFor();
+  await getText(page, "등원할게요").waitFor();
   await captureScreen(page, "kiosk-name");
   await page.reload();
   await typeNumber(page, await fetchStudentNumber(admin, leavingStudent.id));

@@ -18,7 +18,9 @@ test("today", async ({ openApp }) => {
 });
 
 test("today after the grace period", async ({ openApp }) => {
-  const { admin, teacher, courseClass, student } = await createFamilyWithLesson({ startOffsetMinutes: -15 });
+  const { admin, teacher, courseClass, student } = await createFamilyWithLesson({
+    startOffsetMinutes: -15,
+  });
   await createClassmate(admin, courseClass.id, "김서준");
   await createContactAndCareNote(teacher, student.id);
   const page = await openApp(teacher);

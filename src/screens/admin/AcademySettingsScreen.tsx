@@ -87,7 +87,7 @@ export function AcademySettingsScreen() {
 
   return (
     <FormScreen
-      overline={t`Admin`}
+      overline={t({ message: "Admin", context: "tab" })}
       title={t`Academy settings`}
       form={form}
       submitLabel={t`Save settings`}

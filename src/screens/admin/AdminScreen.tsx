@@ -35,7 +35,12 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
   const hasMonth = query.data?.setup?.has_students ?? false;
   const monthQuery = useAcademyMonthQuery(month, { isEnabled: hasMonth });
   return (
-    <Screen overline={academy.name} title={t`Admin`} leading={null} trailing={<SettingsButton />}>
+    <Screen
+      overline={academy.name}
+      title={t({ message: "Admin", context: "tab" })}
+      leading={null}
+      trailing={<SettingsButton />}
+    >
       <QueryBody
         query={hasMonth ? combineQueries(query, monthQuery) : query}
         errorTitle={t`We couldn’t load your academy`}
