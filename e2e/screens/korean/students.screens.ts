@@ -100,7 +100,13 @@ test("lessons to make up", async ({ openApp }) => {
   await openTab(page, "관리");
   await pressControl(page, /^보강할 수업/);
   await captureScreen(page, "makeups");
-  await page.getByRole("button", { name: /^예약, / }).first().click();
-  await page.getByRole("radio", { name: /등원 예정/ }).nth(1).click();
+  await page
+    .getByRole("button", { name: /^예약, / })
+    .first()
+    .click();
+  await page
+    .getByRole("radio", { name: /등원 예정/ })
+    .nth(1)
+    .click();
   await captureScreen(page, "makeup-booking-sheet");
 });

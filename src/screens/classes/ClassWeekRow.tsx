@@ -9,7 +9,13 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { spacing, type Tone } from "@/theme";
-import { addDays, formatClockTime, formatClockTimeRange, formatFullDate } from "@/utils/dates";
+import {
+  addDays,
+  formatClockTime,
+  formatClockTimeRange,
+  formatFullDate,
+  uses24HourClock,
+} from "@/utils/dates";
 import { hasClassEnded } from "@/utils/schedules";
 import { joinDetails } from "@/utils/text";
 
@@ -37,7 +43,7 @@ export function ClassWeekRow({ item, today }: { item: WeekItem; today: string })
             badge?.label,
           )}
           leading={
-            <View style={styles.times}>
+            <View style={[styles.times, !uses24HourClock() && styles.twelveHourTimes]}>
               <Text variant="bodyBold" color="accent">
                 {formatClockTime(start_time)}
               </Text>
@@ -81,4 +87,5 @@ const styles = StyleSheet.create({
   item: { gap: spacing.md },
   lastItem: { paddingBottom: spacing.md },
   times: { minWidth: 48, alignItems: "center" },
+  twelveHourTimes: { minWidth: 72 },
 });
