@@ -24,7 +24,7 @@ test("Home, the course progress and the monthly report", async ({ openApp }) => 
   await captureScreen(page, "monthly-report-figures");
 
   await pressControl(page, "뒤로");
-  await pressControl(page, "Mina 학생의 학습 여정");
+  await pressControl(page, "Mina Park 학생의 학습 여정");
   await getControl(page, /현재 단원/).waitFor();
   await captureScreen(page, "course-progress");
 });
@@ -58,7 +58,7 @@ test("a new student", async ({ openApp }) => {
   await getControl(page, "사진 동의 확인").waitFor();
   await captureScreen(page, "home-empty");
 
-  await pressControl(page, "Mina 학생의 학습 여정");
+  await pressControl(page, "Mina Park 학생의 학습 여정");
   await pressControl(page, /^수료증: /);
   await captureScreen(page, "certificate-not-earned");
 });

@@ -35,7 +35,7 @@ test("each step has its status, score and date", async () => {
 test("the child's own step is not also marked as the next one", async () => {
   await openCourseProgress({ current_unit_id: buildCourseStep(6).unit.id });
 
-  expect(screen.getByLabelText("6. Functions: Not started · Mina is here")).toBeOnTheScreen();
+  expect(screen.getByLabelText("6. Functions: Not started · Mina Park is here")).toBeOnTheScreen();
 });
 
 test("a child whose enrollment has ended is on no step", async () => {

@@ -52,7 +52,7 @@ function listMetrics(): Metric[] {
       formatValue: (metrics) => formatScore(metrics.average_score),
     },
     {
-      label: t`Attendance`,
+      label: t({ message: "Attendance", context: "rate" }),
       icon: "calendar-check-outline",
       formatValue: (metrics) => formatPercent(metrics.attendance.rate),
     },
