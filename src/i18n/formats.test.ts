@@ -1,5 +1,5 @@
 import { useLanguageStore } from "@/state/languageStore";
-import { formatClockTimeRange, formatDay, formatTime } from "@/utils/dates";
+import { formatClockTimeRange, formatDay, formatShortWeekday, formatTime } from "@/utils/dates";
 import { formatDuration } from "@/utils/durations";
 import { formatMonth } from "@/utils/months";
 import { formatList } from "@/utils/text";
@@ -8,6 +8,10 @@ beforeEach(() => useLanguageStore.setState({ chosenLanguage: "ko" }));
 
 test("a Korean day has its weekday after the date", () => {
   expect(formatDay("2026-06-01")).toBe("6월 1일(월)");
+});
+
+test("a Korean weekday without a date is not abbreviated", () => {
+  expect(formatShortWeekday("2026-06-01")).toBe("월요일");
 });
 
 test("a Korean month starts with its year", () => {

@@ -77,6 +77,11 @@ export function formatWeekday(value: string): string {
   return parseAcademyTime(value).format("dddd");
 }
 
+/** Returns, for example, "Mon". Korean has the full name, because "월" alone also means "month". */
+export function formatShortWeekday(value: string): string {
+  return parseAcademyTime(value).format(t({ message: "ddd", context: "Day.js format" }));
+}
+
 /** Returns, for example, "Monday 16:05". */
 export function formatWeekdayAndTime(timestamp: string): string {
   return parseAcademyTime(timestamp).format(t({ message: "dddd HH:mm", context: "Day.js format" }));

@@ -13,7 +13,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { countDaysBetween, formatShortDate, parseAcademyTime } from "@/utils/dates";
+import { countDaysBetween, formatShortDate, formatShortWeekday } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 const DAYS_PER_WEEK = 7;
@@ -62,8 +62,7 @@ function formatPastDay(date: string, today: string): string {
     return t`Today`;
   }
   const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
-  const weekdayFormat = t({ message: "ddd", context: "Day.js format" });
-  return isWithinWeek ? parseAcademyTime(date).format(weekdayFormat) : formatShortDate(date);
+  return isWithinWeek ? formatShortWeekday(date) : formatShortDate(date);
 }
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import {
   formatIsoDate,
   formatRange,
   formatShortDate,
+  formatShortWeekday,
   formatTime,
-  parseAcademyTime,
 } from "@/utils/dates";
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -42,7 +42,7 @@ export function formatFeedTimestamp(timestamp: string, today: string): string {
     return formatTime(timestamp);
   }
   if (ageInDays < DAYS_PER_WEEK) {
-    return parseAcademyTime(timestamp).format("ddd");
+    return formatShortWeekday(timestamp);
   }
   return formatShortDate(timestamp);
 }
