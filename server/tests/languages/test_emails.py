@@ -86,7 +86,7 @@ MEMBER_EMAILS = {
     },
     reject_own_request: {
         "en": ("Your deletion request was rejected", "The reason given: Please call us first."),
-        "ko": ("삭제 요청이 거절되었습니다", "거절 사유: Please call us first."),
+        "ko": ("삭제 요청이 반려되었습니다", "반려 사유: Please call us first."),
     },
     unlink_guardian: {
         "en": ("Your meeting is cancelled", "Your meeting with"),

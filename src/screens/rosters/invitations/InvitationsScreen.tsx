@@ -19,7 +19,7 @@ const EMPTY_FILTER_TEXTS = {
     message: msg`An invitation appears here if the mail server refuses it.`,
   },
   waiting: {
-    title: msg`Nothing is waiting`,
+    title: msg({ message: "Nothing is waiting", context: "invitations" }),
     message: msg`An invitation stays here until its e-mail has gone out.`,
   },
 };
