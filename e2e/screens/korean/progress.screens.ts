@@ -38,9 +38,6 @@ test("results", async ({ openApp }) => {
   await pressControl(page, /^4\. Loops: /);
   await getText(page, "시도 횟수").waitFor();
   await captureScreen(page, "unit-detail");
-
-  await getText(page, "문제").scrollIntoViewIfNeeded();
-  await captureScreen(page, "unit-detail-problems");
 });
 
 test("a certificate", async ({ openApp }) => {
