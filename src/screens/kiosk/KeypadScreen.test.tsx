@@ -10,6 +10,7 @@ import {
 import { buildTimestamp } from "@/testing/builders/attendance";
 import { buildKeypad, buildVisit } from "@/testing/builders/kiosks";
 import { createFakeAdapters } from "@/testing/fakeAdapters";
+import { buildHangulPattern } from "@/testing/language";
 import { pressControl, refetchScreen, renderApp, restartApp } from "@/testing/renderApp";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
@@ -211,7 +212,7 @@ describe("language", () => {
     mockOperation("getKeypad", REVOCATION);
     await refetchScreen();
 
-    await pressControl("로그인 화면으로");
+    await pressControl(buildHangulPattern("로그인 화면으로"));
 
     expect(await screen.findByText("E-mail me a code")).toBeVisible();
   });
