@@ -6,6 +6,7 @@ import { buildHome } from "@/testing/builders/progress";
 import { DRAFT_SUMMARY, renderWithDraft } from "@/testing/grading";
 import { pressControl, refetchScreen, renderApp, restartApp } from "@/testing/renderApp";
 import { waitForStoredText } from "@/testing/storage";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 import { downloadFile } from "./fileTransfer";
 import { exportChildData, getAccount } from "./generated/api";
@@ -65,7 +66,7 @@ describe("for a parent", () => {
   test("a proxy's refusal of a large body names the cause", async () => {
     mockProxyResponse(413);
 
-    await expect(getAccount()).rejects.toThrow("This is too large to send.");
+    expect(await getAccount().catch(getErrorMessage)).toBe("This is too large to send.");
   });
 });
 

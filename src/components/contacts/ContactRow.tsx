@@ -62,10 +62,6 @@ function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
 }
 
 /** Two guardians can share a number, and a guardian's own number has no id. */
-export function getContactKey({ contact, name, phone_number }: ContactEntry): string {
-  return contact?.id ?? `${name} ${phone_number}`;
-}
-
 const styles = StyleSheet.create({
   person: { flex: 1 },
 });

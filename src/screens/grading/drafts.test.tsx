@@ -40,7 +40,8 @@ test("the draft persists after a restart", async () => {
 test("a draft that was written in English is shown in Korean after a language change", async () => {
   await renderWithDraft();
 
-  await act(() => useLanguageStore.setState({ phoneLanguage: "ko" }));
+  await act(async () => useLanguageStore.setState({ phoneLanguage: "ko" }));
+  await pressControl(buildHangulPattern("평가"), "tab");
 
   expect(
     await screen.findByText(buildHangulPattern("학생별 단원 · 120분 · 코멘트")),

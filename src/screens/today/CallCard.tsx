@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import { ContactRow, getContactKey } from "@/components/contacts/ContactRow";
+import { ContactRow } from "@/components/contacts/ContactRow";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -24,8 +24,8 @@ export function CallCard({ contacts, onAddContact }: CallCardProps) {
           onPress={onAddContact}
         />
       )}
-      {contacts.map((entry) => (
-        <ContactRow key={getContactKey(entry)} entry={entry} isUrgent />
+      {contacts.map((entry, index) => (
+        <ContactRow key={entry.contact?.id ?? index} entry={entry} isUrgent />
       ))}
     </ListCard>
   );

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
-import { ContactRow, getContactKey } from "@/components/contacts/ContactRow";
+import { ContactRow } from "@/components/contacts/ContactRow";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -51,8 +51,12 @@ export function ContactsSection({ profile }: { profile: StudentProfile }) {
             description={t`Add a number. Contacts need no account.`}
           />
         )}
-        {contacts.map((entry) => (
-          <ContactRow key={getContactKey(entry)} entry={entry} onPress={() => editContact(entry)} />
+        {contacts.map((entry, index) => (
+          <ContactRow
+            key={entry.contact?.id ?? index}
+            entry={entry}
+            onPress={() => editContact(entry)}
+          />
         ))}
         {profile.care_note.text === "" && <AddCareNoteRow profile={profile} />}
       </ListCard>
