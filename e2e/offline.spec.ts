@@ -11,7 +11,7 @@ import { waitForStoredQuery } from "./support/storage";
 import { createEnrolledFamily } from "./support/students";
 
 const OFFLINE_BANNER = /^Offline — updated \d\d:\d\d$/;
-const PARENT_QUERY_NAMES = ["home", "attendance", "results", "feedback", "meetings", "inbox"];
+const PARENT_QUERY_NAMES = ["home", "attendance", "results", "messages-tab", "inbox"];
 
 async function waitForPrefetch(page: Page) {
   for (const queryName of PARENT_QUERY_NAMES) {
