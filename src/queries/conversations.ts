@@ -29,10 +29,11 @@ export function useConversationQuery(key: ConversationKey) {
   return useFeedQuery(getConversationQueryOptions(key));
 }
 
-/** Marks the messages of `query` as read while they are on screen. */
+/** Marks the messages of `query` as read while the newest is on screen. */
 export function useConversationReadMarks(
   { studentId, parentId }: ConversationKey,
   query: ScreenQuery<ConversationPage>,
+  { isNewestVisible }: { isNewestVisible: boolean },
 ): void {
   const { mutate: markRead } = useMutation({
     mutationFn: (lastNumber: number) =>
@@ -44,7 +45,7 @@ export function useConversationReadMarks(
       void queryClient.invalidateQueries({ queryKey: ["parent-requests"] });
     },
   });
-  const isShown = useIsFocused() && query.error === null;
+  const isShown = useIsFocused() && isNewestVisible && query.error === null;
   const unreadNumber = query.data?.unread_count ? query.data.last_number : null;
 
   // Each refetch changes `updatedAt`, which retries a mark that failed or was skipped.

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
@@ -16,6 +18,7 @@ import {
   useDraftValue,
   useMessageDraftStore,
 } from "@/state/messageDraftStore";
+import { showSnackbar } from "@/state/snackbarStore";
 import { hasErrorStatus, isClientError } from "@/utils/apiError";
 import { getErrorMessage } from "@/utils/errorMessages";
 import { canReadConversations } from "@/utils/conversationAccess";
@@ -24,6 +27,7 @@ import { getConversationQueryOptions } from "./conversations";
 
 /** Returns a function that sends, or sends again, one of the conversation's unsent messages. */
 export function useSendMessage(key: ConversationKey): (message: UnsentMessage) => void {
+  const navigation = useNavigation();
   const { mutate: sendMessage } = useMutation({
     // Mutations of one scope run in sequence, so messages are stored in the order of their taps.
     scope: { id: "send-message" },
@@ -37,6 +41,12 @@ export function useSendMessage(key: ConversationKey): (message: UnsentMessage) =
     onError: (error, message) => {
       const refusal = isClientError(error) ? getErrorMessage(error) : null;
       replaceUnsentMessage(key, { ...message, isSending: false, refusal });
+      if (!isConversationVisible(key)) {
+        showSnackbar(t`Your message wasn’t sent`, {
+          label: t({ message: "Open", context: "open a conversation" }),
+          onPress: () => navigation.navigate("Conversation", key),
+        });
+      }
     },
     onSettled: () => void invalidateAllQueries(),
   });
@@ -74,6 +84,11 @@ export function useMessageDraftCleanup(): void {
       useMessageDraftStore.getState().drafts.forEach(discardDraftIfDeleted);
     }
   }, [deletionCount, isOffline]);
+}
+
+function isConversationVisible(key: ConversationKey): boolean {
+  const { queryKey } = getConversationQueryOptions(key);
+  return queryClient.getQueryCache().find({ queryKey, type: "active" }) !== undefined;
 }
 
 function discardDraftIfDeleted(key: ConversationKey): void {

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { FlatList, type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
   KeyboardChatScrollView,
@@ -9,6 +9,7 @@ import {
 } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useBottomInset } from "@/hooks/insets";
 import { shadows, spacing } from "@/theme";
@@ -26,7 +27,11 @@ interface ChatListProps {
   header: ReactNode;
   /** A change to another id scrolls to the newest item. */
   sendingMessageId: string | undefined;
+  /** True while the list is scrolled to its newest item. */
+  isAtEnd: boolean;
+  hasUnreadItem: boolean;
   loadNextPage: (() => void) | undefined;
+  onIsAtEndChange: (isAtEnd: boolean) => void;
 }
 
 /** An inverted list that keeps its newest item above the keyboard and the screen's footer. */
@@ -35,10 +40,12 @@ export function ChatList({
   renderItem,
   header,
   sendingMessageId,
+  isAtEnd,
+  hasUnreadItem,
   loadNextPage,
+  onIsAtEndChange,
 }: ChatListProps) {
   const listRef = useRef<FlatList<ListItem>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
 
   useEffect(() => {
     if (sendingMessageId !== undefined) {
@@ -71,17 +78,39 @@ export function ChatList({
         // A new item moves the others only while the user is at the end of the list.
         maintainVisibleContentPosition={isAtEnd ? undefined : { minIndexForVisible: 0 }}
         onEndReached={loadNextPage}
-        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= MAX_END_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          onIsAtEndChange(nativeEvent.contentOffset.y <= MAX_END_OFFSET)
+        }
       />
       {!isAtEnd && (
-        <IconButton
-          icon="chevron-down"
-          aria-label={t`Go to the newest message`}
-          style={styles.endButton}
+        <EndButton
+          hasUnreadItem={hasUnreadItem}
           onPress={() => scrollToNewestItem(listRef.current)}
         />
       )}
     </KeyboardGestureArea>
+  );
+}
+
+function EndButton({ hasUnreadItem, onPress }: { hasUnreadItem: boolean; onPress: () => void }) {
+  if (hasUnreadItem) {
+    return (
+      <Button
+        label={t`New message`}
+        icon="chevron-down"
+        isCompact
+        style={styles.endButton}
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="chevron-down"
+      aria-label={t`Go to the newest message`}
+      style={styles.endButton}
+      onPress={onPress}
+    />
   );
 }
 

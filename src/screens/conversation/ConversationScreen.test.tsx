@@ -4,7 +4,7 @@ import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { buildMessage, buildParentMessage } from "@/testing/builders/conversations";
 import { mockConversation, openConversation, renderConversation } from "@/testing/conversations";
-import { pressControl, renderApp, restartApp } from "@/testing/renderApp";
+import { pressControl, refetchScreen, renderApp, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
 import { waitForStoredText } from "@/testing/storage";
 
@@ -66,6 +66,25 @@ test("opening the conversation marks its loaded messages as read", async () => {
   await renderConversation({ results: [ANSWER], last_number: 7, unread_count: 1 });
 
   await waitFor(() => expect(requests[0].body).toEqual({ last_number: 7 }));
+});
+
+test("a message that arrives while the list is scrolled up stays unread", async () => {
+  const requests = mockOperation("markConversationRead");
+  await renderConversation({ results: [QUESTION] });
+  fireEvent.scroll(screen.getByText(QUESTION.text), {
+    nativeEvent: {
+      contentOffset: { y: 400 },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 600 },
+    },
+  });
+  mockConversation({ results: [ANSWER, QUESTION], last_number: 2, unread_count: 1 });
+
+  await emitEvent("user:grace", "conversation.changed", { student_id: "mina" });
+  await screen.findByText("New message");
+  await refetchScreen();
+
+  expect(requests).toEqual([]);
 });
 
 test("the prefetch marks nothing as read", async () => {

@@ -12,7 +12,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/account";
 import type { StackScreenProps } from "@/navigation/types";
-import { useConversationQuery, useConversationReadMarks } from "@/queries/conversations";
+import { useConversationQuery } from "@/queries/conversations";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
 
@@ -31,7 +31,6 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
   const isParent = useAccount().role === "parent";
   const query = useConversationQuery(conversationKey);
   const conversation = query.data;
-  useConversationReadMarks(conversationKey, query);
 
   const studentButton = (
     <IconButton
@@ -63,11 +62,7 @@ function ConversationView({ conversationKey }: { conversationKey: ConversationKe
       }
     >
       {conversation ? (
-        <MessageList
-          conversationKey={conversationKey}
-          conversation={conversation}
-          loadNextPage={query.error === null ? query.loadNextPage : undefined}
-        />
+        <MessageList conversationKey={conversationKey} conversation={conversation} query={query} />
       ) : (
         <QueryFallback
           query={query}

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { formatMessagePreview } from "@/components/conversations/messageText";
@@ -7,6 +8,8 @@ import { Pill } from "@/components/ui/Pill";
 import { useToday } from "@/hooks/academyTime";
 import { useAccount } from "@/hooks/account";
 import { useAnnouncement } from "@/hooks/announcement";
+import type { ScreenQuery } from "@/hooks/screenQuery";
+import { useConversationReadMarks } from "@/queries/conversations";
 import { useUnsentMessages } from "@/queries/messageSending";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
@@ -21,15 +24,18 @@ import { UnsentMessageRow } from "./UnsentMessageRow";
 interface MessageListProps {
   conversationKey: ConversationKey;
   conversation: ConversationPage;
-  loadNextPage: (() => void) | undefined;
+  query: ScreenQuery<ConversationPage>;
 }
 
-export function MessageList({ conversationKey, conversation, loadNextPage }: MessageListProps) {
+export function MessageList({ conversationKey, conversation, query }: MessageListProps) {
   const colors = useColors();
   const today = useToday();
   const unsentMessages = useUnsentMessages(conversationKey, conversation.results);
   const items = buildListItems(conversation.results, unsentMessages, today);
   const lastUnsentMessage = unsentMessages.at(-1);
+  const loadNextPage = query.error === null ? query.loadNextPage : undefined;
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  useConversationReadMarks(conversationKey, query, { isNewestVisible: isAtEnd });
   useNewMessageAnnouncement(conversation);
 
   function renderItem({ message, date, isFirstOfDay }: ListItem) {
@@ -67,7 +73,10 @@ export function MessageList({ conversationKey, conversation, loadNextPage }: Mes
       renderItem={renderItem}
       header={header}
       sendingMessageId={lastUnsentMessage?.isSending ? lastUnsentMessage.id : undefined}
+      isAtEnd={isAtEnd}
+      hasUnreadItem={conversation.unread_count > 0}
       loadNextPage={loadNextPage}
+      onIsAtEndChange={setIsAtEnd}
     />
   );
 }

@@ -100,6 +100,19 @@ describe("in an open conversation", () => {
     expect(requests[1].pathParameters.student_id).toBe("mina");
   });
 
+  test("a failure after the screen has closed shows a snackbar that opens it", async () => {
+    const { getReply, resolveReply } = createDeferredReply();
+    mockOperation("sendMessage", getReply);
+    await sendText("Hello");
+    await pressControl("Back");
+
+    resolveReply(buildErrorResponse(500));
+    await screen.findByText("Your message wasn’t sent");
+    await pressControl("Open");
+
+    expect(await screen.findByRole("button", { name: "Send again" })).toBeOnTheScreen();
+  });
+
   test("Send again repeats the id of the failed attempt", async () => {
     const failedRequests = mockOperation("sendMessage", buildErrorResponse(500));
     await sendText("Hello");
