@@ -3,7 +3,15 @@ import { expect } from "@playwright/test";
 import * as api from "@/services/generated/api";
 
 import { createAdminSession } from "../support/accounts";
-import { confirmDialog, enterText, getText, openTab, pressControl } from "../support/actions";
+import {
+  confirmDialog,
+  enterText,
+  getText,
+  openTab,
+  pickDateTime,
+  pressControl,
+} from "../support/actions";
+import { openAdminRows } from "../support/admin";
 import { openParentConversation, postParentMessage, sendMessage } from "../support/conversations";
 import { test } from "../support/fixtures";
 import { createConsentedParent, createEnrolledFamily, openStudent } from "../support/students";
@@ -37,11 +45,16 @@ test("parent conversation", async ({ openApp }) => {
 
 test("new conversation outside message hours", async ({ openApp }) => {
   const { admin, parent } = await createEnrolledFamily();
-  const { academy } = await api.getAccount(admin.options);
-  const settings = { ...academy, message_hours_end: "12:00", base_version: academy.version };
-  await api.updateAcademy(settings, {}, admin.options);
+  const adminPage = await openApp(admin);
+  await openAdminRows(adminPage, /^Academy settings/);
+  await pickDateTime(adminPage, "Messages until", "12:00");
+  await getText(adminPage, /^Parents can write at any time/).scrollIntoViewIfNeeded();
+  await captureScreen(adminPage, "academy-message-hours");
+  await pressControl(adminPage, "Save settings");
+
   const page = await openApp(parent);
   await openParentConversation(page);
+  await getText(page, "The academy will be notified at 09:00.").waitFor();
   await captureScreen(page, "conversation-empty");
 
   await sendMessage(page, "Sorry, this was meant for someone else.");
