@@ -31,8 +31,9 @@ export async function fetchPushTitles(session: Pick<Session, "email">) {
 
 /** Restarts the app as a tap on `push` does. */
 export async function launchFromPush(page: Page, push: Push) {
+  // An app that is still starting would consume an item that is stored before the reload.
   await page.evaluate(
-    (link) => localStorage.setItem("tapped-push", link),
+    (link) => addEventListener("pagehide", () => localStorage.setItem("tapped-push", link)),
     JSON.stringify(push.link),
   );
   await page.reload();
