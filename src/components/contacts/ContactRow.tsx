@@ -61,7 +61,6 @@ function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
   return <IconButton icon="phone-outline" {...controlProps} />;
 }
 
-/** Two guardians can share a number, and a guardian's own number has no id. */
 const styles = StyleSheet.create({
   person: { flex: 1 },
 });
