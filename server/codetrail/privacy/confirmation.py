@@ -11,7 +11,7 @@ def get_confirmation_word() -> str:
 
 def check_confirmation(confirmation: str, *, expected_text: str | None = None) -> None:
     """Compare without case, accents and Hangul composition, which depend on the keyboard."""
-    if expected_text is None:
-        expected_text = get_confirmation_word()
-    if normalize_name(confirmation) != normalize_name(expected_text):
-        raise WrongConfirmationError(expected_text=expected_text)
+    # The English word is valid in every language, for a keyboard without that language's letters.
+    valid_texts = [get_confirmation_word(), "DELETE"] if expected_text is None else [expected_text]
+    if normalize_name(confirmation) not in map(normalize_name, valid_texts):
+        raise WrongConfirmationError(expected_text=valid_texts[0])

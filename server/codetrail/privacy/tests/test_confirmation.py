@@ -20,3 +20,9 @@ def test_similar_korean_word_is_refused(parent_client, confirmation):
     response = request_deletion_in_korean(parent_client, confirmation)
 
     assert "삭제" in response.json()["fields"]["confirmation"]
+
+
+def test_english_word_is_accepted_in_a_korean_request(parent_client):
+    response = request_deletion_in_korean(parent_client, "DELETE")
+
+    assert response.status_code == 201
