@@ -19,7 +19,7 @@ export const SERVER_ERROR_RESPONSE = {
 
 /** Waits for loading to end, saves `e2e/screenshots/<project>/<name>.png` and scans the screen. */
 export async function captureScreen(page: Page, name: string) {
-  await expect(getControl(page, "Loading", "progressbar")).toBeHidden();
+  await expect(getControl(page, /^(Loading|불러오는 중)$/, "progressbar")).toBeHidden();
   await saveScreenshot(page, name);
   expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
   expect.soft(await findSmallTouchTargets(page), `Touch targets of ${name}`).toEqual([]);

@@ -105,7 +105,7 @@ test("lessons to make up", async ({ openApp }) => {
     .first()
     .click();
   await page
-    .getByRole("radio", { name: /등원 예정/ })
+    .getByRole("radio", { name: /명 예정/ })
     .nth(1)
     .click();
   await captureScreen(page, "makeup-booking-sheet");

@@ -11,7 +11,6 @@ import type { StackScreenProps } from "@/navigation/types";
 import { fetchCareNote, saveCareNote } from "@/queries/contacts";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import type { MergeRules } from "@/utils/merge";
 import { createTextSchema, MAX_NOTE_LENGTH } from "@/utils/schemas";
 
 const careNoteSchema = z.object({ text: createTextSchema(MAX_NOTE_LENGTH) });
