@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { act, waitFor } from "@testing-library/react-native";
 
 import { queryClient } from "@/services/queryClient";
@@ -6,6 +7,8 @@ import { buildProxyResponse, mockOperation, mockProxyResponse } from "@/testing/
 import { buildNewAccount, buildParentAccount } from "@/testing/builders/accounts";
 import { storeChosenLanguage } from "@/testing/language";
 import { refetchScreen, renderApp, waitForQueries } from "@/testing/renderApp";
+
+beforeEach(() => focusManager.setFocused(true));
 
 function chooseKorean() {
   return act(async () => useLanguageStore.setState({ chosenLanguage: "ko" }));
@@ -51,6 +54,34 @@ test("a language chosen offline is saved after reconnecting", async () => {
   await refetchScreen();
 
   await waitFor(() => expect(requests[0].body).toEqual({ language: "ko" }));
+});
+
+describe("after another phone sets another language", () => {
+  async function refetchInBackground() {
+    await renderApp(buildNewAccount());
+    await waitForQueries();
+    focusManager.setFocused(false);
+    mockOperation("getAccount", { ...buildNewAccount(), language: "ko" });
+    await refetchScreen();
+  }
+
+  test("an app in the background does not overwrite it", async () => {
+    const requests = mockOperation("updateLanguage");
+    await refetchInBackground();
+
+    await refetchScreen();
+
+    expect(requests).toEqual([]);
+  });
+
+  test("an app that returns to the foreground saves its own", async () => {
+    const requests = mockOperation("updateLanguage");
+    await refetchInBackground();
+
+    await act(async () => focusManager.setFocused(true));
+
+    await waitFor(() => expect(requests[0].body).toEqual({ language: "en" }));
+  });
 });
 
 test.each(["en", "ko"])("requests in %s name it in Accept-Language", async (language) => {

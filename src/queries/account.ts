@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { focusManager, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { performWrite } from "@/hooks/mutations";
@@ -30,9 +30,11 @@ export function useLanguageSync(): void {
   const language = useLanguage();
   const { data: account, dataUpdatedAt } = useAccountQuery();
   const isSynced = account === undefined || account.language === language;
+
+  // Each refetch changes `dataUpdatedAt`, which retries a write that failed or was skipped.
   useEffect(() => {
-    if (!isSynced) {
-      // After a failure, the next fetch of the account changes `dataUpdatedAt` and so retries.
+    // In the background, the app would overwrite the language of the phone that is in use.
+    if (!isSynced && focusManager.isFocused()) {
       updateLanguage({ language }).catch(() => undefined);
     }
   }, [isSynced, language, dataUpdatedAt]);
