@@ -22,6 +22,9 @@ from codetrail.realtime.socket_server import create_socket_server
 
 Send = Callable[[object], Awaitable[None]]
 
+# A read that is about to start waits for the writes that are younger than this.
+WRITE_PRIORITY_SECONDS = 0.25
+
 
 class HttpApplication:
     """Runs Django in two thread pools, so that an unresponsive SMTP server occupies only one."""
@@ -32,6 +35,7 @@ class HttpApplication:
         self._email_pool = WSGIMiddleware(handler, workers=settings.EMAIL_THREAD_COUNT)
         # A write never queues behind reads, and shares the GIL with only a few of them.
         self._read_semaphore = asyncio.Semaphore(settings.READ_THREAD_COUNT)
+        self._recent_writes: set[asyncio.Task[None]] = set()
 
     async def __call__(self, scope: dict[str, Any], receive: object, send: Send) -> None:
         record_request_time()
@@ -40,7 +44,7 @@ class HttpApplication:
         elif scope.get("method") == "GET":
             await self._handle_read(scope, receive, send)
         else:
-            await self._default_pool(scope, receive, send)
+            await self._handle_write(scope, receive, send)
 
     def is_busy(self) -> bool:
         return self._read_semaphore.locked()
@@ -48,6 +52,8 @@ class HttpApplication:
     async def _handle_read(self, scope: dict[str, Any], receive: object, send: Send) -> None:
         async with AsyncExitStack() as stack:
             await stack.enter_async_context(self._read_semaphore)
+            if self._recent_writes:
+                await asyncio.wait(self._recent_writes, timeout=WRITE_PRIORITY_SECONDS)
 
             # A download holds the semaphore only until its response starts.
             async def release_and_send(message: object) -> None:
@@ -55,6 +61,13 @@ class HttpApplication:
                 await send(message)
 
             await self._default_pool(scope, receive, release_and_send)
+
+    async def _handle_write(self, scope: dict[str, Any], receive: object, send: Send) -> None:
+        write = asyncio.create_task(self._default_pool(scope, receive, send))
+        self._recent_writes.add(write)
+        loop = asyncio.get_running_loop()
+        loop.call_later(WRITE_PRIORITY_SECONDS, self._recent_writes.remove, write)
+        await write
 
 
 def configure_web_database() -> None:

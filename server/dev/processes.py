@@ -85,7 +85,12 @@ def run_web_process(
 ) -> Iterator[WebProcess]:
     port = port or get_free_port()
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-access-log"]
-    options = [f"--port={port}", f"--workers={worker_count}", "--log-level=warning"]
+    options = [
+        f"--port={port}",
+        f"--workers={worker_count}",
+        "--log-level=warning",
+        "--ws-per-message-deflate=false",
+    ]
     with run_process([*command, *options], environment=environment) as process:
         wait_until(lambda: is_port_open(port))
         yield WebProcess(url=f"http://127.0.0.1:{port}", process=process)
