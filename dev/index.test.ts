@@ -7,6 +7,8 @@ function mockMissingNativeModule(packageName: string): never {
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 // Expo Go has this native module, but the Android preset has no mock for it.
 jest.mock("@react-native-community/datetimepicker", () => jest.fn());
+// Node has these parts of Intl.
+jest.mock("@/i18n/polyfills", () => ({}));
 jest.mock("expo-calendar", () => mockMissingNativeModule("expo-calendar"));
 jest.mock("expo-notifications", () => mockMissingNativeModule("expo-notifications"));
 jest.mock("react-native-passkeys", () => mockMissingNativeModule("react-native-passkeys"));

@@ -7,7 +7,7 @@ import { queryClient } from "@/services/queryClient";
 import { apiServer, mockOperation } from "./apiServer";
 import { closeApp } from "./appState";
 import { setFontScale } from "./fontScale";
-import { storeChosenLanguage } from "./language";
+import { deleteChosenLanguage } from "./language";
 import { startSocketServer, stopSocketServer } from "./socketServer";
 
 // With a cold transform cache, a wait can include the compilation of lazily required modules.
@@ -48,7 +48,7 @@ afterEach(async () => {
   queryClient.clear();
   await closeApp();
   await clearEncryptedStorage();
-  await storeChosenLanguage(null);
+  await deleteChosenLanguage();
   apiServer.resetHandlers();
   expect(consoleMessages).toEqual([]);
 });

@@ -45,7 +45,11 @@ def format_time(local_time: datetime | time) -> str:
 
 def format_time_range(local_start: datetime | time, local_end: datetime | time) -> str:
     """Return, for example, "16:00 – 18:00"."""
-    return format_range(format_time(local_start), format_time(local_end))
+    start, end = format_time(local_start), format_time(local_end)
+    if (local_start.hour < 12) == (local_end.hour < 12):
+        short_format = pgettext("Django date format without AM or PM", "H:i")
+        end = dateformat.time_format(local_end, short_format)
+    return format_range(start, end)
 
 
 def format_day_and_time(local_time: datetime) -> str:

@@ -27,6 +27,7 @@ def test_guardian_sees_a_paper_consent_without_its_signer_or_date(guardian_clien
         "name": "Mina Park",
         "age": 10,
         "consent_status": "pending",
+        "photo_consent_status": "unasked",
         "requires_consent": True,
         "has_paper_consent": True,
     }

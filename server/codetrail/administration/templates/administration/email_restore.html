@@ -4,6 +4,9 @@
 {% block title %}{% translate "Restore your e-mail address" %}{% endblock %}
 {% block heading %}{% translate "Restore your e-mail address" %}{% endblock %}
 
+{# A language link repeats the token, which a restoration has used up. #}
+{% block language_links %}{% if not is_restored %}{{ block.super }}{% endif %}{% endblock %}
+
 {% block content %}
 <section>
   {% if error_message %}

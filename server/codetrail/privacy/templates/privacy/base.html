@@ -97,13 +97,15 @@
     <header>
       <p>Codetrail</p>
       <h1>{% block heading %}{% endblock %}</h1>
-      <nav>
-        {% for code, name in languages %}
-          {% if code != language %}
-            <a href="{% querystring lang=code %}" lang="{{ code }}">{{ name }}</a>
-          {% endif %}
-        {% endfor %}
-      </nav>
+      {% block language_links %}
+        <nav>
+          {% for code, name in languages %}
+            {% if code != language %}
+              <a href="{% querystring lang=code %}" lang="{{ code }}">{{ name }}</a>
+            {% endif %}
+          {% endfor %}
+        </nav>
+      {% endblock %}
     </header>
     <main>
       {% block content %}{% endblock %}
