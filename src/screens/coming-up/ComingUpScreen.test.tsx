@@ -40,10 +40,9 @@ test("lessons and meetings are in order of their start", async () => {
 
   const descriptions = await screen.findAllByText(/^(Mina|Jun) Park · /);
 
-  expect(descriptions.map((text) => text.props.children)).toEqual([
-    "Jun Park · 15:00 – 15:20",
-    "Mina Park · 16:00 – 18:00",
-  ]);
+  expect(descriptions).toHaveLength(2);
+  expect(descriptions[0]).toHaveTextContent("Jun Park · 15:00 – 15:20");
+  expect(descriptions[1]).toHaveTextContent("Mina Park · 16:00 – 18:00");
 });
 
 test("a cancelled make-up reads Closed", async () => {
