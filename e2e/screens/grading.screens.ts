@@ -75,7 +75,7 @@ test("grading self-paced", async ({ openApp }) => {
   await pressControl(page, "Finish unit: Ava Chen", "checkbox");
   await captureScreen(page, "grading-self-paced");
 
-  await pressControl(page, /^Attitude of Ava Chen/, "combobox");
+  await pressControl(page, /^Attitude of Ava Chen/);
   await captureScreen(page, "grading-row-attitude");
 
   await publishSheet(page);
