@@ -25,6 +25,8 @@ test("student timetable", async ({ openApp }) => {
   await getText(page, "3. Patterns").scrollIntoViewIfNeeded();
   await captureScreen(page, "timetable-finished-course");
   await pressControl(page, "Back");
+  await getText(page, "Finished courses").waitFor();
+  await pressControl(page, "Back");
 
   await pressControl(page, "Change timetable");
   await captureScreen(page, "timetable-change-sheet");

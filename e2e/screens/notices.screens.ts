@@ -85,7 +85,7 @@ test("staff notice", async ({ openApp }) => {
   await pressControl(page, "Delete");
   await captureScreen(page, "staff-notice-delete-dialog");
 
-  await pressControl(page, "Cancel");
+  await pressControl(page, "Close");
   await pressControl(page, "Edit");
   await getControl(page, "Send to: Python Beginner A").waitFor();
   await captureScreen(page, "notice-form-edit");

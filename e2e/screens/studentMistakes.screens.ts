@@ -23,5 +23,7 @@ test("a duplicate student", async ({ openApp }) => {
   await captureScreen(page, "student-delete-dialog");
   await pressControl(page, "Delete");
   await getControl(page, /^한도윤 \(2014\)/).waitFor();
+  await page.getByText("한도윤 deleted").waitFor();
+  await page.getByText("한도윤 deleted").waitFor({ state: "hidden" });
   await captureScreen(page, "students-namesakes");
 });
