@@ -7,6 +7,7 @@ import { App } from "@/App";
 
 import { devAdapters } from "./adapters/devAdapters";
 import { getApiUrl } from "./apiUrl";
+import { emulateTextSize } from "./browserTextSize";
 import { TestLogins } from "./TestLogins";
 
 function DevApp() {
@@ -20,6 +21,10 @@ function DevApp() {
 if (Platform.OS === "web") {
   // On a phone, `Text` breaks Korean lines between words.
   document.body.style.wordBreak = "keep-all";
+  const fontScale = Number(localStorage.getItem("font-scale") ?? 1);
+  if (fontScale !== 1) {
+    emulateTextSize(fontScale);
+  }
 }
 
 registerRootComponent(DevApp);

@@ -1,10 +1,11 @@
 import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../playwright.config";
+import type { PhoneOptions } from "../support/fixtures";
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   ...baseConfig,
   testMatch: "*.screens.ts",
   testIgnore: "korean/*",
@@ -16,6 +17,7 @@ export default defineConfig({
     { name: "light" },
     { name: "dark", use: { colorScheme: "dark" } },
     { name: "narrow", use: { viewport: NARROW_VIEWPORT } },
+    { name: "large-text", use: { fontScale: 2 } },
     {
       name: "korean",
       testDir: "korean",
