@@ -6,6 +6,7 @@ from codetrail.administration.views import (
     email_restore,
     staff,
     students,
+    units,
 )
 
 urlpatterns = [
@@ -18,4 +19,6 @@ urlpatterns = [
     path("students/<uuid:student_id>", students.StudentView.as_view()),
     path("students/<uuid:student_id>/deletion", students.StudentDeletionView.as_view()),
     path("students/<uuid:student_id>/archive", students.StudentArchiveView.as_view()),
+    path("courses/<uuid:course_id>/units", units.UnitListView.as_view()),
+    path("units/<uuid:unit_id>/archive", units.UnitArchiveView.as_view()),
 ]

@@ -192,6 +192,8 @@ class CourseCompletion(UUIDModel):
     unit_ids = ArrayField(models.UUIDField())
     # False while one of `unit_ids` is reopened. The row stays, so completing that unit restores it.
     is_valid = models.BooleanField(default=True)
+    # The open unit whose archiving completed the course. Restoring it adds it to `unit_ids`.
+    archived_unit = models.ForeignKey(Unit, models.SET_NULL, null=True, related_name="+")
 
     class Meta:
         constraints = [

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from codetrail.accounts.tests.sign_in_requests import EMAIL, request_change_code
 from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS, STUDENT_FIELDS
+from codetrail.courses.tests.request_bodies import build_unit_body
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import RowSecurityClient
 from tests.permissions.route_case import (
@@ -33,6 +34,10 @@ def build_email_change_input(tenant):
     )
 
 
+def build_unit_list_input(tenant):
+    return RouteInput(data={"units": [build_unit_body()]})
+
+
 ROUTE_CASES = [
     RouteCase("DELETE /auth/other-sessions", SIGNED_IN_CALLERS),
     RouteCase("PUT /me/email", SIGNED_IN_CALLERS, build_email_change_input),
@@ -53,4 +58,7 @@ ROUTE_CASES = [
     RouteCase("POST /students/{student_id}/deletion", {Caller.ADMIN}, build_unused_student_input),
     RouteCase("PUT /students/{student_id}/archive", {Caller.ADMIN}),
     RouteCase("DELETE /students/{student_id}/archive", {Caller.ADMIN}),
+    RouteCase("POST /courses/{course_id}/units", {Caller.ADMIN}, build_unit_list_input),
+    RouteCase("PUT /units/{unit_id}/archive", {Caller.ADMIN}),
+    RouteCase("DELETE /units/{unit_id}/archive", {Caller.ADMIN}),
 ]

@@ -19,10 +19,8 @@ class NewUnit(TypedDict):
     material_url: str | None
 
 
-@transaction.atomic
-def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
-    """Append `units` to the course. A retry skips the units that it already has."""
-    course = lock_course(course_id=course_id)
+def append_units(*, course: Course, units: list[NewUnit]) -> None:
+    """A retry skips the units that `course` already has. The caller holds its lock."""
     saved_units = course.units.in_bulk()
     new_rows = []
     for unit in units:
@@ -38,12 +36,11 @@ def create_units(*, course_id: UUID, units: list[NewUnit]) -> Course:
     except IntegrityError as error:
         raise ConflictError from error
     emit_course_changed(course=course)
-    return course
 
 
 @transaction.atomic
 def update_unit(*, unit_id: UUID, title: str, material_url: str | None, base_version: str) -> Unit:
-    unit = _lock_course_of_unit(unit_id=unit_id).units.get(id=unit_id)
+    unit = lock_unit(unit_id=unit_id)
     check_version(version=unit.version, base_version=base_version)
     unit.title = title
     unit.material_url = material_url
@@ -68,25 +65,17 @@ def reorder_units(*, course_id: UUID, unit_ids: list[UUID], base_version: str) -
     return course
 
 
-def archive_unit(*, unit_id: UUID) -> None:
-    _set_archived(unit_id=unit_id, is_archived=True)
+def set_unit_archived(*, unit: Unit, is_archived: bool) -> None:
+    """`unit` is from `lock_unit`."""
+    unit.archived = is_archived
+    _save_order([unit if other == unit else other for other in _list_all_units(unit.course)])
+    emit_course_changed(course=unit.course)
 
 
-def restore_unit(*, unit_id: UUID) -> None:
-    _set_archived(unit_id=unit_id, is_archived=False)
-
-
-@transaction.atomic
-def _set_archived(*, unit_id: UUID, is_archived: bool) -> None:
-    course = _lock_course_of_unit(unit_id=unit_id)
-    units = _list_all_units(course)
-    next(unit for unit in units if unit.id == unit_id).archived = is_archived
-    _save_order(units)
-    emit_course_changed(course=course)
-
-
-def _lock_course_of_unit(*, unit_id: UUID) -> Course:
-    return lock_course(course_id=get_object_or_404(Unit, id=unit_id).course_id)
+def lock_unit(*, unit_id: UUID) -> Unit:
+    """Load the unit under the lock of its course."""
+    course = lock_course(course_id=get_object_or_404(Unit, id=unit_id).course_id)
+    return course.units.get(id=unit_id)
 
 
 def _list_all_units(course: Course) -> list[Unit]:
