@@ -1,6 +1,7 @@
 """Re-encodes an uploaded image as an upright JPEG without metadata, and makes its thumbnail."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import closing, contextmanager, suppress
 from dataclasses import dataclass
 from fractions import Fraction
 from io import BytesIO
@@ -8,12 +9,16 @@ from math import ceil
 from threading import Lock
 
 from django.utils.translation import gettext_lazy as _
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from codetrail.core.errors import ApiError, InvalidInputError, PayloadTooLargeError
 
 MAX_PHOTO_MEGABYTES = 20
-MAX_MEGAPIXELS = 50
+# A decoded pixel takes 4 bytes. The app's uploads have at most 4.2 megapixels.
+MAX_DECODED_MEGAPIXELS = 5
+# A JPEG with one scan is decoded at a fraction of its size, so it can be larger.
+MAX_SINGLE_SCAN_MEGAPIXELS = 50
+JPEG_SIZE_DIVISORS = (1, 2, 4)
 # Each row and each strip has a cost of its own, which the pixel count does not bound.
 MAX_SOURCE_EDGE_LENGTH = 30_000
 # The app converts every other format to JPEG.
@@ -29,10 +34,12 @@ MAX_THUMBNAIL_SIZE = 44_000
 # Pairs of the longer edge's length and the quality. The first whose result is small enough is used.
 THUMBNAIL_SETTINGS = [(900, 80), (800, 70), (720, 60), (600, 55), (480, 50), (400, 45), (320, 40)]
 
-# A 50-megapixel image takes 200 MB, so a process decodes one image at a time.
-_decoder_lock = Lock()
-# MAX_MEGAPIXELS replaces Pillow's higher limit, which only warns at first.
+# A process holds the pixels of one image at a time.
+_image_lock = Lock()
+# The limits above replace Pillow's higher one, which only warns at first.
 Image.MAX_IMAGE_PIXELS = None
+# By default, the compressed text of a small PNG can take 64 MB.
+PngImagePlugin.MAX_TEXT_MEMORY = PngImagePlugin.MAX_TEXT_CHUNK
 
 
 class UnreadableImageError(InvalidInputError):
@@ -51,31 +58,40 @@ class EncodedPhoto:
 
 
 def reencode_photo(content: bytes) -> EncodedPhoto:
+    with _convert_pillow_errors():
+        source = _open_image(content)
+    with _image_lock:
+        with _convert_pillow_errors():
+            image = _decode_pixels(source)
+        return EncodedPhoto(
+            content=_encode_jpeg(image, quality=PHOTO_QUALITY),
+            thumbnail_content=_encode_thumbnail(image),
+            width=image.width,
+            height=image.height,
+        )
+
+
+@contextmanager
+def _convert_pillow_errors() -> Iterator[None]:
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
-            _check_decoding_cost(source, content)
-            with _decoder_lock:
-                image = _decode_pixels(source)
-                # Leaving the outer block does not free the pixels.
-                source.close()
+        yield
     except ApiError:
         raise
     # For malformed data, Pillow also raises types such as SyntaxError and IndexError.
     except Exception as error:
         raise UnreadableImageError from error
-    return EncodedPhoto(
-        content=_encode_jpeg(image, quality=PHOTO_QUALITY),
-        thumbnail_content=_encode_thumbnail(image),
-        width=image.width,
-        height=image.height,
-    )
 
 
-def _check_decoding_cost(source: Image.Image, content: bytes) -> None:
-    if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+def _open_image(content: bytes) -> Image.Image:
+    """Read only the header of `content`, and refuse an image that is too costly to decode."""
+    stream = BytesIO(content)
+    source = Image.open(stream, formats=ACCEPTED_FORMATS)
+    is_single_scan = _is_single_scan_jpeg(source, header=content[: stream.tell()])
+    max_megapixels = MAX_SINGLE_SCAN_MEGAPIXELS if is_single_scan else MAX_DECODED_MEGAPIXELS
+    if _count_megapixels(source) > max_megapixels:
         raise PayloadTooLargeError(
             _("This photo is too large. The limit is %(limit)s megapixels.")
-            % {"limit": MAX_MEGAPIXELS}
+            % {"limit": max_megapixels}
         )
     if max(source.size) > MAX_SOURCE_EDGE_LENGTH:
         raise PayloadTooLargeError(
@@ -84,33 +100,57 @@ def _check_decoding_cost(source: Image.Image, content: bytes) -> None:
         )
     if source.info.get("progressive") and content.count(SCAN_MARKER) > MAX_SCAN_COUNT:
         raise UnreadableImageError
+    return source
+
+
+def _is_single_scan_jpeg(source: Image.Image, *, header: bytes) -> bool:
+    """For a JPEG with several scans, the decoder buffers the image at its full size."""
+    if source.format == "PNG" or source.info.get("progressive"):
+        return False
+    # `header` ends with that of the first scan: marker, length, then the number of its bands.
+    scan_band_count = header[header.rindex(SCAN_MARKER) + 4]
+    return scan_band_count == len(source.getbands())
+
+
+def _count_megapixels(image: Image.Image) -> float:
+    return image.width * image.height / 1_000_000
 
 
 def _decode_pixels(source: Image.Image) -> Image.Image:
-    """Return a new, upright sRGB image, which has none of the metadata of `source`."""
-    # A JPEG is then decoded at a half, a quarter or an eighth of its size, if that is large enough.
-    source.draft(None, _calculate_size(source, PHOTO_EDGE_LENGTH))
-    image = _reduce_to_rgb(source, factor=max(max(source.size) // PHOTO_EDGE_LENGTH, 1))
-    image = image.resize(_calculate_size(image, PHOTO_EDGE_LENGTH), Image.Resampling.LANCZOS)
+    """Close `source`, and return a new, upright sRGB image that has none of its metadata."""
+    with closing(source):
+        _set_decoded_size(source)
+        image = _convert_to_rgb(source)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+    image = _shrink_image(image, PHOTO_EDGE_LENGTH)
     if color_profile := source.info.get("icc_profile"):
         _convert_to_srgb(image, color_profile)
-    image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation)
-    return ImageOps.exif_transpose(image)
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
-def _calculate_size(image: Image.Image, max_edge_length: int) -> tuple[int, int]:
+def _set_decoded_size(source: Image.Image) -> None:
+    for divisor in JPEG_SIZE_DIVISORS:
+        if _count_megapixels(source) / divisor**2 <= MAX_DECODED_MEGAPIXELS:
+            source.draft(None, (source.width // divisor, source.height // divisor))
+            return
+
+
+def _shrink_image(image: Image.Image, max_edge_length: int) -> Image.Image:
     """Round up, because `Image.thumbnail` can round a narrow image's width to 0."""
-    scale = min(Fraction(max_edge_length, max(image.size)), Fraction(1))
-    return ceil(image.width * scale), ceil(image.height * scale)
+    scale = Fraction(max_edge_length, max(image.size))
+    if scale >= 1:
+        return image
+    size = (ceil(image.width * scale), ceil(image.height * scale))
+    return image.resize(size, Image.Resampling.LANCZOS)
 
 
-def _reduce_to_rgb(source: Image.Image, *, factor: int) -> Image.Image:
-    """Divide the size by `factor`, on a white background. Strips avoid full copies of `source`."""
-    image = Image.new("RGB", (ceil(source.width / factor), ceil(source.height / factor)), "white")
-    for top in range(0, image.height, STRIP_HEIGHT):
-        source_bottom = min((top + STRIP_HEIGHT) * factor, source.height)
-        strip = source.crop((0, top * factor, source.width, source_bottom))
-        strip = _convert_to_rgba(strip).reduce(factor)
+def _convert_to_rgb(source: Image.Image) -> Image.Image:
+    """Draw `source` on a white background. Strips avoid a full copy in RGBA."""
+    image = Image.new("RGB", source.size, "white")
+    for top in range(0, source.height, STRIP_HEIGHT):
+        strip = _convert_to_rgba(source.crop((0, top, source.width, top + STRIP_HEIGHT)))
         image.paste(strip, (0, top), mask=strip)
     return image
 
@@ -131,7 +171,7 @@ def _convert_to_srgb(image: Image.Image, color_profile: bytes) -> None:
 
 def _encode_thumbnail(image: Image.Image) -> bytes:
     for edge_length, quality in THUMBNAIL_SETTINGS:
-        image = image.resize(_calculate_size(image, edge_length), Image.Resampling.LANCZOS)
+        image = _shrink_image(image, edge_length)
         content = _encode_jpeg(image, quality=quality)
         if len(content) <= MAX_THUMBNAIL_SIZE:
             break

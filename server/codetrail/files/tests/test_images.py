@@ -5,7 +5,7 @@ from random import Random
 
 import pytest
 from hypothesis import given, strategies
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, PngImagePlugin
 
 from codetrail.core.errors import ApiError, PayloadTooLargeError
 from codetrail.files.images import UnreadableImageError, reencode_photo
@@ -26,6 +26,17 @@ def declare_png_size(width, height):
     content = build_image(image_format="PNG")
     chunk = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
     return content[:12] + chunk + struct.pack(">I", zlib.crc32(chunk)) + content[33:]
+
+
+def declare_jpeg_size(width, height, **options):
+    content = build_image(size=(40, 30), **options)
+    return content.replace(struct.pack(">HH", 30, 40), struct.pack(">HH", height, width), 1)
+
+
+def split_first_scan(content):
+    """Make the first scan of a baseline JPEG declare one of its three bands."""
+    index = content.index(b"\xff\xda")
+    return content[:index] + b"\xff\xda\x00\x08\x01\x01\x00\x00\x3f\x00" + content[index + 14 :]
 
 
 def reencode_and_open(content):
@@ -92,12 +103,37 @@ def test_color_profile_is_applied_before_its_removal():
     assert reencode_and_open(content).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=2)
 
 
-@pytest.mark.parametrize("size", [(10_000, 5001), (30_000, 30_000)])
-def test_more_than_50_megapixels_are_refused_before_decoding(size):
+@pytest.mark.parametrize(
+    ("content", "limit"),
+    [
+        (declare_jpeg_size(10_000, 5001), 50),
+        (declare_jpeg_size(2500, 2001, progressive=True), 5),
+        (split_first_scan(declare_jpeg_size(2500, 2001)), 5),
+        (declare_png_size(2500, 2001), 5),
+        (declare_png_size(30_000, 30_000), 5),
+    ],
+    ids=["baseline", "progressive", "one scan per band", "PNG", "PNG over Pillow's limit"],
+)
+def test_too_many_pixels_are_refused_before_decoding(content, limit):
     with pytest.raises(PayloadTooLargeError) as error:
-        reencode_photo(declare_png_size(*size))
+        reencode_photo(content)
 
-    assert error.value.message == "This photo is too large. The limit is 50 megapixels."
+    assert error.value.message == f"This photo is too large. The limit is {limit} megapixels."
+
+
+def test_jpeg_over_5_megapixels_is_decoded_at_half_its_size():
+    photo = reencode_photo(build_image(size=(3000, 2000)))
+
+    assert (photo.width, photo.height) == (1500, 1000)
+
+
+def test_png_with_over_1_mb_of_text_is_refused():
+    texts = PngImagePlugin.PngInfo()
+    texts.add_text("first", "a" * 600_000, zip=True)
+    texts.add_text("second", "a" * 600_000, zip=True)
+
+    with pytest.raises(UnreadableImageError):
+        reencode_photo(build_image(image_format="PNG", pnginfo=texts))
 
 
 def test_edge_over_30_000_pixels_is_refused_before_decoding():
