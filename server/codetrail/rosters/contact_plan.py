@@ -12,7 +12,8 @@ from codetrail.students.models import MAX_CONTACT_COUNT, Contact
 from codetrail.students.phone_numbers import (
     calculate_phone_digest,
     format_phone_number,
-    list_storage_formats,
+    get_equivalent_numbers,
+    normalize_phone_number,
 )
 
 
@@ -24,7 +25,10 @@ class ContactPlanner:
         removed_ids_and_digests: Iterable[tuple[UUID, str]],
         region: str | None,
     ) -> None:
-        self._stored_keys = set(student_ids_and_numbers)
+        self._stored_keys = {
+            (student_id, normalize_phone_number(phone_number))
+            for student_id, phone_number in student_ids_and_numbers
+        }
         self._removed_keys = set(removed_ids_and_digests)
         self._region = region
         # The stored numbers and those of earlier rows, which share the limit.
@@ -39,7 +43,8 @@ class ContactPlanner:
         counted_numbers = self._counted_numbers[student_id]
         added_contacts = []
         for values in contacts:
-            numbers = list_storage_formats(values.phone_number)
+            normalized_number = normalize_phone_number(values.phone_number)
+            numbers = get_equivalent_numbers(values.phone_number)
             digests = map(calculate_phone_digest, numbers)
             if any((student_id, number) in self._stored_keys for number in numbers):
                 continue
@@ -49,13 +54,13 @@ class ContactPlanner:
                     _("%(phone_number)s was removed. You can add it on the student’s page.")
                     % {"phone_number": number}
                 )
-            elif len(counted_numbers | {values.phone_number}) > MAX_CONTACT_COUNT:
+            elif len(counted_numbers | {normalized_number}) > MAX_CONTACT_COUNT:
                 number = format_phone_number(values.phone_number, region=self._region)
                 warnings.append(
                     _("%(phone_number)s is left out: the limit is %(limit)s contacts.")
                     % {"phone_number": number, "limit": MAX_CONTACT_COUNT}
                 )
             else:
-                counted_numbers.add(values.phone_number)
+                counted_numbers.add(normalized_number)
                 added_contacts.append(Contact(student_id=student_id, **asdict(values)))
         return added_contacts

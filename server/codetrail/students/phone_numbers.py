@@ -1,7 +1,7 @@
 """Reads and formats phone numbers. `region` is the country of a number without a country code.
 
 A number is stored in E.164, followed by any extension: "+8225550134;ext=12". If neither the
-text nor `region` gives its country, it is a local number, stored as it is dialled: "025550134".
+text nor `region` gives its country, it is a local number, stored as it was typed: "02-555-0134".
 """
 
 import hashlib
@@ -26,6 +26,7 @@ DIGIT_RUN = re.compile(
     re.IGNORECASE | re.ASCII,
 )
 LOCAL_NUMBER = re.compile(r"\d{7,13}")
+SEPARATOR = re.compile(r"[ ()./\u2010-\u2015-]")
 
 
 @dataclass(frozen=True)
@@ -69,12 +70,19 @@ def format_phone_number(phone_number: str, *, region: str | None) -> str:
     return phonenumbers.format_number(number, number_format)
 
 
-def list_storage_formats(phone_number: str) -> set[str]:
-    """Return `phone_number`, and the local number that it was before the academy had a country."""
-    if _is_local(phone_number):
-        return {phone_number}
-    text = phonenumbers.format_number(phonenumbers.parse(phone_number), PhoneNumberFormat.NATIONAL)
-    return {phone_number, *(match.phone_number for match in _match_local_numbers(text))}
+def normalize_phone_number(phone_number: str) -> str:
+    """Return the form in which stored numbers are compared."""
+    return SEPARATOR.sub("", phone_number)
+
+
+def get_equivalent_numbers(phone_number: str) -> set[str]:
+    """Normalize `phone_number`, and add the local number that it was without a country."""
+    numbers = [phone_number]
+    if not _is_local(phone_number):
+        number = phonenumbers.parse(phone_number)
+        text = phonenumbers.format_number(number, PhoneNumberFormat.NATIONAL)
+        numbers += [match.phone_number for match in _match_local_numbers(text)]
+    return set(map(normalize_phone_number, numbers))
 
 
 def format_example_number(region: str | None) -> str | None:
@@ -86,12 +94,12 @@ def format_example_number(region: str | None) -> str | None:
 
 def build_call_url(phone_number: str) -> str:
     # A comma makes the dialer pause before it sends the extension.
-    return f"tel:{phone_number.replace(EXTENSION_PREFIX, ',')}"
+    return f"tel:{normalize_phone_number(phone_number).replace(EXTENSION_PREFIX, ',')}"
 
 
 def calculate_phone_digest(phone_number: str) -> str:
     """Return `RemovedContact.phone_digest`. It is unkeyed, so SECRET_KEY can be rotated."""
-    return hashlib.sha256(phone_number.encode()).hexdigest()
+    return hashlib.sha256(normalize_phone_number(phone_number).encode()).hexdigest()
 
 
 def _match_numbers(text: str, region: str | None) -> list[PhoneMatch]:
@@ -104,10 +112,11 @@ def _match_numbers(text: str, region: str | None) -> list[PhoneMatch]:
 def _match_local_numbers(text: str) -> list[PhoneMatch]:
     matches = []
     for run in DIGIT_RUN.finditer(text):
+        # The run in "Mother (555-0134)" includes only the opening bracket.
+        number = run["number"].lstrip(" " if ")" in run["number"] else " (")
         # The "+" of a country code and the "E" of an exponent remain, and exclude the run.
-        digits = re.sub(r"[^\w+]", "", run["number"])
-        if LOCAL_NUMBER.fullmatch(digits):
-            matches.append(PhoneMatch(_append_extension(digits, run["extension"]), *run.span()))
+        if LOCAL_NUMBER.fullmatch(normalize_phone_number(number)):
+            matches.append(PhoneMatch(_append_extension(number, run["extension"]), *run.span()))
     return matches
 
 

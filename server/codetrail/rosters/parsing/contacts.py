@@ -11,7 +11,12 @@ from codetrail.rosters.parsing.contact_titles import CONTACT_PERSON, QUALIFIER
 from codetrail.rosters.parsing.headers import PHONE
 from codetrail.rosters.parsing.row_values import ContactCells
 from codetrail.rosters.parsing.text import quote_text
-from codetrail.students.phone_numbers import NUMERIC_CELL, PhoneMatch, find_phone_numbers
+from codetrail.students.phone_numbers import (
+    NUMERIC_CELL,
+    PhoneMatch,
+    find_phone_numbers,
+    normalize_phone_number,
+)
 
 # Bounds the work per row: a number takes far longer to parse than any other cell.
 MAX_PHONE_CELL_COUNT = 8
@@ -43,7 +48,7 @@ def parse_contacts(
         # Several phone columns can share one name column.
         is_name_used = cells.name in {contact.name for contact in contacts.values() if contact.name}
         for contact in _parse_cells(cells, region, warnings, is_name_used=is_name_used):
-            contacts.setdefault(contact.phone_number, contact)
+            contacts.setdefault(normalize_phone_number(contact.phone_number), contact)
     return list(contacts.values())
 
 

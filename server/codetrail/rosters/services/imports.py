@@ -24,6 +24,7 @@ from codetrail.scheduling.locks import lock_timetable
 from codetrail.scheduling.services.enrollments import add_enrollments
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Contact, Student
+from codetrail.students.phone_numbers import normalize_phone_number
 from codetrail.students.services.contacts import lock_contacts
 from codetrail.timetable.services.changes import track_timetable_change
 
@@ -117,5 +118,6 @@ def _create_contacts(rows: list[PlannedRow]) -> None:
     # Several rows of one student can repeat a number.
     contacts: dict[tuple[UUID, str], Contact] = {}
     for contact in (contact for row in rows for contact in row.added_contacts):
-        contacts.setdefault((contact.student_id, contact.phone_number), contact)
+        key = (contact.student_id, normalize_phone_number(contact.phone_number))
+        contacts.setdefault(key, contact)
     Contact.objects.bulk_create(contacts.values())

@@ -101,8 +101,22 @@ def test_rows_of_a_student_share_the_limit(admin_client):
     assert len(list_numbers()) == 4
 
 
-def test_academy_without_a_country_imports_a_number_as_dialled(local_contact):
-    assert local_contact.phone_number == "01012345678"
+def test_academy_without_a_country_imports_a_number_as_typed(local_contact):
+    assert local_contact.phone_number == "010-1234-5678"
+
+
+def test_local_number_with_other_separators_is_no_change(admin_client, local_contact):
+    roster = ROSTER.replace("010-1234-5678", "(010) 1234 5678")
+
+    assert list_row_values(admin_client, roster, "status") == ["existing"]
+
+
+def test_removed_local_number_is_not_added_again(admin_client, local_contact):
+    delete_contact(admin_client, local_contact)
+
+    post_import(admin_client, ROSTER.replace("010-1234-5678", "010 1234 5678"), row_numbers="2")
+
+    assert list_numbers() == []
 
 
 def test_local_number_is_not_added_again_with_a_country(admin_client, academy, local_contact):

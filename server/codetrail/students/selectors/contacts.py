@@ -6,6 +6,7 @@ from uuid import UUID
 from codetrail.accounts.models import User
 from codetrail.students.models import MAX_CONTACT_COUNT, Contact, GuardianLink, GuardianPhone
 from codetrail.students.name_search import normalize_name
+from codetrail.students.phone_numbers import normalize_phone_number
 from codetrail.students.relations import format_relation
 
 
@@ -66,13 +67,13 @@ def _get_consented_guardians(student_ids: Collection[UUID]) -> defaultdict[UUID,
 
 
 def _merge_entries(contacts: list[Contact], guardians: list[_Guardian]) -> list[ContactEntry]:
-    contact_numbers = {contact.phone_number for contact in contacts}
     entries = [
         ContactEntry(
             guardian.name, guardian.relation, guardian.phone_number, has_app=True, contact=None
         )
         for guardian in guardians
-        if guardian.phone_number and guardian.phone_number not in contact_numbers
+        if guardian.phone_number
+        and not any(_has_same_number(contact, guardian) for contact in contacts)
     ]
     entries += [_build_contact_entry(contact, guardians) for contact in contacts]
     return sorted(entries, key=lambda entry: not entry.has_app)
@@ -91,4 +92,9 @@ def _build_contact_entry(contact: Contact, guardians: list[_Guardian]) -> Contac
 
 def _is_same_person(contact: Contact, guardian: _Guardian) -> bool:
     has_same_name = normalize_name(contact.name) == normalize_name(guardian.name)
-    return has_same_name or contact.phone_number == guardian.phone_number
+    return has_same_name or _has_same_number(contact, guardian)
+
+
+def _has_same_number(contact: Contact, guardian: _Guardian) -> bool:
+    guardian_number = normalize_phone_number(guardian.phone_number or "")
+    return normalize_phone_number(contact.phone_number) == guardian_number

@@ -12,7 +12,11 @@ from codetrail.core.versions import check_version
 from codetrail.students.errors import DuplicateContactError, TooManyContactsError
 from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Contact, RemovedContact, Student
-from codetrail.students.phone_numbers import calculate_phone_digest, list_storage_formats
+from codetrail.students.phone_numbers import (
+    calculate_phone_digest,
+    get_equivalent_numbers,
+    normalize_phone_number,
+)
 from codetrail.students.selectors.contacts import can_add_contact
 
 
@@ -54,7 +58,7 @@ def update_contact(
 ) -> Contact:
     contact = _get_contact_for_update(academy_id=academy_id, contact_id=contact_id)
     check_version(version=contact.version, base_version=base_version)
-    if phone_number != contact.phone_number:
+    if normalize_phone_number(phone_number) != normalize_phone_number(contact.phone_number):
         _record_removal(contact)
     contact.name = name
     contact.relation = relation
@@ -84,8 +88,8 @@ def _get_contact_for_update(*, academy_id: UUID, contact_id: UUID) -> Contact:
 
 def _check_unique_number(contact: Contact) -> None:
     other_contacts = Contact.objects.filter(student_id=contact.student_id).exclude(id=contact.id)
-    other_numbers = set(other_contacts.values_list("phone_number", flat=True))
-    if list_storage_formats(contact.phone_number) & other_numbers:
+    other_numbers = {normalize_phone_number(other.phone_number) for other in other_contacts}
+    if get_equivalent_numbers(contact.phone_number) & other_numbers:
         raise DuplicateContactError
 
 

@@ -33,6 +33,16 @@ def test_number_is_dialled_with_its_country_code(teacher_client, student):
     assert fetch_contact_values(teacher_client, student, "call_url") == ["tel:+821012345678"]
 
 
+def test_local_number_with_other_separators_is_a_duplicate(teacher_client, academy, student):
+    academy.timezone = "UTC"
+    academy.save()
+    post_contact(teacher_client, student, phone_number="010-1234-5678")
+
+    response = post_contact(teacher_client, student, phone_number="010 1234 5678")
+
+    assert response.json()["code"] == "duplicate_contact"
+
+
 def test_invalid_number_is_refused_with_an_example(teacher_client, student):
     response = post_contact(teacher_client, student, phone_number="1234")
 

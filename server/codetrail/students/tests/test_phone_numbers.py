@@ -50,14 +50,15 @@ def test_text_that_is_not_one_whole_number_is_refused(text):
 @pytest.mark.parametrize(
     ("text", "expected_number"),
     [
-        ("010-1234-5678", "01012345678"),
-        ("(010) 1234–5678", "01012345678"),
+        ("010-1234-5678", "010-1234-5678"),
+        ("(010) 1234–5678", "(010) 1234–5678"),
+        ("Mother (555-0134)", "555-0134"),
         ("2025550134", "2025550134"),
-        ("030/1234567", "0301234567"),
-        ("02-555-0134 ext. 12", "025550134;ext=12"),
+        ("030/1234567", "030/1234567"),
+        ("02-555-0134 ext. 12", "02-555-0134;ext=12"),
     ],
 )
-def test_number_without_a_region_is_stored_as_dialled(text, expected_number):
+def test_number_without_a_region_is_stored_as_typed(text, expected_number):
     assert parse_phone_number(text, region=None) == expected_number
 
 
@@ -68,8 +69,12 @@ def test_text_without_a_region_must_be_one_whole_number(text):
     assert parse_phone_number(text, region=None) is None
 
 
-def test_local_number_is_shown_as_dialled():
-    assert format_phone_number("025550134;ext=12", region="US") == "025550134 ext. 12"
+def test_local_number_is_shown_as_typed():
+    assert format_phone_number("02-555-0134;ext=12", region="US") == "02-555-0134 ext. 12"
+
+
+def test_local_number_is_dialled_without_separators():
+    assert build_call_url("(030) 123/45.6–7;ext=12") == "tel:0301234567,12"
 
 
 @pytest.mark.parametrize(
