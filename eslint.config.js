@@ -80,7 +80,6 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-nested-ternary": "error",
       "no-restricted-properties": [
         "error",
@@ -121,7 +120,7 @@ module.exports = defineConfig([
     ["src/{screens,components}/**/*.{ts,tsx}"],
     [NAVIGATOR_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS],
   ),
-  // import/no-cycle ignores type imports, so this rule keeps the route types out of a cycle.
+  // knip --cycles ignores type imports, so this rule keeps the route types out of a cycle.
   restrictImports(
     ["src/navigation/types.ts"],
     [{ ...NAVIGATOR_IMPORTS, group: ["./**"] }, restrictLayers("screens", "components", "queries")],
