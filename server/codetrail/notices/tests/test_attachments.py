@@ -15,6 +15,7 @@ from codetrail.notices.tests.notice_requests import (
     upload_file,
 )
 from tests.clients import create_client
+from tests.concurrency import run_interleaved
 
 MEGABYTE = 1024 * 1024
 
@@ -166,6 +167,18 @@ def test_job_deletes_only_uploads_that_are_unattached_after_a_day(
 
     assert [row.name for row in Attachment.objects.all()] == ["loops.pdf", "recent.pdf"]
     assert count_stored_files() == 2
+
+
+@pytest.mark.usefixtures("transactional_db")
+def test_upload_cannot_be_attached_while_the_job_deletes_it(admin_client, time_machine):
+    attachment_id = upload_file(admin_client).json()["id"]
+    time_machine.shift(timedelta(hours=25))
+
+    _, response = run_interleaved(
+        delete_abandoned_uploads, lambda: post_notice(admin_client, attachment_ids=[attachment_id])
+    )
+
+    assert response.status_code == 422
 
 
 def test_files_keep_the_order_of_the_form_not_of_their_uploads(admin_client, time_machine):
