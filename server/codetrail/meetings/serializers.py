@@ -9,8 +9,8 @@ from codetrail.notifications.serializers import NotificationSerializer
 from codetrail.students.models import Student
 from codetrail.students.serializers.labels import StudentLabelField
 
-MIN_DURATION_MIN = 5
-MAX_DURATION_MIN = 120
+MIN_DURATION_MINUTES = 5
+MAX_DURATION_MINUTES = 120
 
 
 class MeetingSlotSerializer(serializers.Serializer):
@@ -58,7 +58,7 @@ class MeetingOfferSerializer(serializers.Serializer):
     date = BoundedDateField(source="slot_date")
     start_time = ClockTimeField()
     end_time = ClockTimeField()
-    duration_min = serializers.IntegerField(min_value=MIN_DURATION_MIN, max_value=MAX_DURATION_MIN)
+    duration_min = serializers.IntegerField(min_value=MIN_DURATION_MINUTES, max_value=MAX_DURATION_MINUTES)
 
 
 class MeetingRequestSerializer(serializers.Serializer):

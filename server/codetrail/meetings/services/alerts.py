@@ -12,9 +12,7 @@ from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 from django_stubs_ext import StrPromise
 
-from codetrail.core.date_formats import (
-    format_day_and_time,
-)
+from codetrail.core.date_formats import format_day_and_time
 from codetrail.core.row_security import bypass_row_security
 from codetrail.core.translation import cache_per_language
 from codetrail.meetings.models import MeetingSlot

@@ -77,7 +77,7 @@ def _reopen_future_meetings(condition: Q) -> None:
         # A guardian who consents again reads this update.
         record_cancellation(slot=slot, detail=_("It was cancelled when your consent ended."))
         reopen_slot(slot=slot)
-        # This alert names no student, because it outlives the student's deletion.
+        # This alert names no student, because it is kept after the student's deletion.
         notify_teacher(
             slot=slot, title=_("A meeting was cancelled"), detail=_("The slot is open again.")
         )

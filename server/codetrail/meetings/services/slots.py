@@ -13,9 +13,7 @@ from django.utils.translation import ngettext
 
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.accounts.services.academies import lock_user
-from codetrail.core.date_formats import (
-    format_time,
-)
+from codetrail.core.date_formats import format_time
 from codetrail.core.errors import ForbiddenError, InvalidInputError
 from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import SlotBookedError

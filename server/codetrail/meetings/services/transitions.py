@@ -8,11 +8,7 @@ from django_stubs_ext import StrPromise
 from codetrail.accounts.models import User
 from codetrail.meetings.events import emit_meeting_changed
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
-from codetrail.meetings.services.alerts import (
-    CANCELLATION_TITLE,
-    notify_parent,
-    notify_teachers,
-)
+from codetrail.meetings.services.alerts import CANCELLATION_TITLE, notify_parent, notify_teachers
 
 
 def lock_parent(*, parent: User) -> None:

@@ -2,21 +2,17 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import GenericAPIView
-from rest_framework.permissions import SAFE_METHODS, BasePermission
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from codetrail.accounts.authentication import AuthenticatedRequest
-from codetrail.accounts.permissions import IsAcademyMember, IsStaff
+from codetrail.accounts.permissions import IsStaff, IsStaffOrParentReadOnly
 from codetrail.core.pagination import FeedPagination
 from codetrail.core.validation import validate_body
 from codetrail.notices.models import Notice
 from codetrail.notices.selectors.notices import get_notice, list_notices
 from codetrail.notices.selectors.readership import get_readership_detail, list_readerships
-from codetrail.notices.serializers.editing import (
-    NoticeDraftSerializer,
-    NoticeEditSerializer,
-)
+from codetrail.notices.serializers.editing import NoticeDraftSerializer, NoticeEditSerializer
 from codetrail.notices.serializers.notices import (
     NoticeReadershipDetailSerializer,
     NoticeReadershipSerializer,
@@ -61,8 +57,7 @@ class NoticeListView(GenericAPIView[Notice]):
 
 
 class NoticeView(APIView):
-    def get_permissions(self) -> list[BasePermission]:
-        return [IsAcademyMember() if self.request.method in SAFE_METHODS else IsStaff()]
+    permission_classes = [IsStaffOrParentReadOnly]
 
     @extend_schema(operation_id="get_notice", responses=NoticeSerializer)
     def get(self, request: AuthenticatedRequest, notice_id: UUID) -> Response:

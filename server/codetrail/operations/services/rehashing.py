@@ -10,7 +10,7 @@ from codetrail.students.models import InviteCode
 
 
 @transaction.atomic
-def rehash_invitations() -> None:
+def recalculate_keyed_hashes() -> None:
     """Recalculate the long-lived hashes that depend on SECRET_KEY from their encrypted values."""
     for invite_code in filter(is_readable, InviteCode.objects.iterator()):
         invite_code.code_hash = hash_invite_code(invite_code.code)

@@ -31,7 +31,7 @@ def list_invitations(*, students: QuerySet[Student]) -> list[InvitationRow]:
     names = dict(students.values_list("id", "name"))
     academy_id = students.values_list("academy", flat=True).first()
     over_limit_ids = get_over_limit_email_ids(academy_id=academy_id) if academy_id else set()
-    invitations = GuardianInvitation.objects.filter(student_id__in=names).values_list(
+    invitations = GuardianInvitation.objects.filter(student_id__in=names).values(
         "id",
         "student_id",
         "email",
@@ -42,26 +42,19 @@ def list_invitations(*, students: QuerySet[Student]) -> list[InvitationRow]:
     )
 
     rows = []
-    for (
-        invitation_id,
-        student_id,
-        email,
-        email_id,
-        email_status,
-        expires_at,
-        redeemer_id,
-    ) in invitations:
+    for invitation in invitations:
+        student_id, email = invitation["student_id"], invitation["email"]
         # A guardian can use the code with another address, or join with another code.
-        parent_id = redeemer_id or linked_parent_ids.get((student_id, email))
+        parent_id = invitation["invite_code__used_by"] or linked_parent_ids.get((student_id, email))
         if parent_id is None:
             status = get_delivery_status(
-                email_status=email_status,
-                is_over_limit=email_id in over_limit_ids,
-                expires_at=expires_at,
+                email_status=invitation["outgoing_email__status"],
+                is_over_limit=invitation["outgoing_email"] in over_limit_ids,
+                expires_at=invitation["invite_code__expires_at"],
             )
         elif parent_id in consented_ids[student_id]:
             status = InvitationStatus.CONSENTED
         else:
             status = InvitationStatus.JOINED
-        rows.append(InvitationRow(invitation_id, student_id, names[student_id], email, status))
+        rows.append(InvitationRow(invitation["id"], student_id, names[student_id], email, status))
     return sorted(rows, key=lambda row: (build_sort_key(row.student_name), row.email, row.id))

@@ -1,7 +1,7 @@
 from django.core.management import BaseCommand
 
 from codetrail.operations.services.encryption_keys import check_encryption_keys
-from codetrail.operations.services.rehashing import rehash_invitations
+from codetrail.operations.services.rehashing import recalculate_keyed_hashes
 
 
 class Command(BaseCommand):
@@ -9,7 +9,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: object, **options: object) -> None:
         check_encryption_keys()
-        rehash_invitations()
+        recalculate_keyed_hashes()
         self.stdout.write(
             "Invite codes, invitations and student numbers use the current SECRET_KEY."
         )
