@@ -58,7 +58,9 @@ class MeetingOfferSerializer(serializers.Serializer):
     date = BoundedDateField(source="slot_date")
     start_time = ClockTimeField()
     end_time = ClockTimeField()
-    duration_min = serializers.IntegerField(min_value=MIN_DURATION_MINUTES, max_value=MAX_DURATION_MINUTES)
+    duration_min = serializers.IntegerField(
+        min_value=MIN_DURATION_MINUTES, max_value=MAX_DURATION_MINUTES
+    )
 
 
 class MeetingRequestSerializer(serializers.Serializer):

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS
+from codetrail.administration.tests.academy_requests import put_settings
 from codetrail.meetings.tests.factories import MeetingFactory
 from codetrail.notices.tests.notice_requests import MAKEUP, post_notice
 from codetrail.scheduling.tests.lesson_times import list_start_times
@@ -12,11 +12,6 @@ from codetrail.timetable.tests.responses import get_notified_count, list_effect_
 @pytest.fixture
 def meeting(teacher, parent, student):
     return MeetingFactory(teacher=teacher, parent=parent, student=student)
-
-
-def put_settings(client, **values):
-    version = client.get("/me").json()["academy"]["version"]
-    return client.put("/academy", {**ACADEMY_SETTINGS, "base_version": version, **values})
 
 
 @pytest.mark.parametrize("phone_number", ["+82 2 555 0134", "(02) 555-0134", ""])

@@ -9,6 +9,7 @@ from codetrail.conversations.selectors.readers import get_reader_ids
 from codetrail.conversations.tests.actions import ConversationClient
 from codetrail.scheduling.models import CourseClass, Enrollment
 from codetrail.scheduling.tests.factories import BookingFactory, CourseClassFactory
+from codetrail.students.tests.consent_requests import withdraw_consent
 from codetrail.students.tests.factories import ConsentFactory, create_consented_parent
 from tests.clients import create_client
 from tests.database import select_visible_ids, use_row_security_context
@@ -21,10 +22,6 @@ def _start_conversation(parent_chat):
 
 def count_visible_rows(user):
     return len(select_visible_ids(user, Conversation) | select_visible_ids(user, Message))
-
-
-def withdraw_consent(chat):
-    chat.client.delete(f"/students/{chat.student.id}/consent")
 
 
 def test_guardian_teacher_and_admin_read_the_rows(parent, teacher, admin):
@@ -109,19 +106,19 @@ def test_account_lists_the_students_of_the_new_teacher(teacher, other_teacher, s
 
 
 def test_withdrawal_hides_the_rows_from_the_guardian(parent_chat, parent):
-    withdraw_consent(parent_chat)
+    withdraw_consent(parent_chat.client, parent_chat.student)
 
     assert count_visible_rows(parent) == 0
 
 
 def test_staff_keep_the_history_after_a_withdrawal(parent_chat, teacher_chat):
-    withdraw_consent(parent_chat)
+    withdraw_consent(parent_chat.client, parent_chat.student)
 
     assert teacher_chat.list_texts() == ["Hello"]
 
 
 def test_staff_cannot_write_after_a_withdrawal(parent_chat, teacher_chat):
-    withdraw_consent(parent_chat)
+    withdraw_consent(parent_chat.client, parent_chat.student)
 
     response = teacher_chat.send_message()
 
@@ -129,7 +126,7 @@ def test_staff_cannot_write_after_a_withdrawal(parent_chat, teacher_chat):
 
 
 def test_renewed_consent_restores_the_history(parent_chat, parent, student):
-    withdraw_consent(parent_chat)
+    withdraw_consent(parent_chat.client, parent_chat.student)
 
     ConsentFactory(student=student, parent=parent)
 

@@ -1,6 +1,6 @@
 import pytest
 
-from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS
+from codetrail.administration.tests.academy_requests import put_settings
 from codetrail.conversations.tasks import notify_staff_of_pending_messages
 from codetrail.conversations.tests.actions import send_parent_message
 from codetrail.notifications.tests.pushes import (
@@ -29,11 +29,6 @@ def run_jobs_at(time_machine):
         run_delivery_tasks()
 
     return run_jobs
-
-
-def put_settings(client, **values):
-    version = client.get("/me").json()["academy"]["version"]
-    return client.put("/academy", {**ACADEMY_SETTINGS, "base_version": version, **values})
 
 
 def test_default_hours_are_from_9_to_21(parent_client):

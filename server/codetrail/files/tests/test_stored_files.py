@@ -4,6 +4,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.core.management import call_command
 
+from codetrail.files.tests.stored_files import list_stored_files
 from codetrail.notices.tests.factories import AttachmentFactory
 from codetrail.notices.tests.notice_requests import upload_file
 from codetrail.operations.services.encryption_keys import (
@@ -38,20 +39,20 @@ def upload_photo(teacher_client, student, parent):
     )
 
 
-def read_stored_files(settings):
-    return [path.read_bytes() for path in settings.MEDIA_ROOT.glob("*/*")]
+def read_stored_files():
+    return [path.read_bytes() for path in list_stored_files()]
 
 
-def test_attachment_is_encrypted_on_disk(teacher_client, settings):
+def test_attachment_is_encrypted_on_disk(teacher_client):
     upload_file(teacher_client, content=b"%PDF-1.4")
 
-    assert [b"%PDF" in content for content in read_stored_files(settings)] == [False]
+    assert [b"%PDF" in content for content in read_stored_files()] == [False]
 
 
-def test_photo_and_thumbnail_are_encrypted_on_disk(upload_photo, settings):
+def test_photo_and_thumbnail_are_encrypted_on_disk(upload_photo):
     upload_photo()
 
-    assert [b"JFIF" in content for content in read_stored_files(settings)] == [False, False]
+    assert [b"JFIF" in content for content in read_stored_files()] == [False, False]
 
 
 def test_altered_file_is_not_served(teacher_client, photo, settings):
@@ -86,7 +87,7 @@ def test_deleting_a_child_deletes_the_photo_files(
 ):
     complete_request(admin_client, request_deletion(parent_client, student).json()["id"])
 
-    assert read_stored_files(settings) == []
+    assert read_stored_files() == []
 
 
 def test_photo_over_20_mb_is_refused(upload_photo):

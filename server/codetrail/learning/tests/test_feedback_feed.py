@@ -61,7 +61,7 @@ def test_second_page_has_the_oldest_entry(parent_client, student, teacher):
     assert [message["class_date"] for message in page["results"]] == ["2026-05-01"]
 
 
-def test_feedback_outlives_the_account_of_its_author(parent_client, student, teacher, feedback):
+def test_feedback_is_kept_after_its_author_is_deleted(parent_client, student, teacher, feedback):
     teacher.delete()
 
     assert get_feed(parent_client, student).json()["results"][0]["teacher_name"] is None

@@ -6,16 +6,13 @@ from django.core.files.base import ContentFile
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
+from codetrail.files.tests.stored_files import list_stored_files
 from codetrail.notices.models import Attachment
 from codetrail.notices.tests.notice_requests import post_notice, upload_file
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 
 ONE_MEGABYTE = bytes(1024 * 1024)
-
-
-def list_stored_files(settings):
-    return list(settings.MEDIA_ROOT.glob("attachments/*"))
 
 
 class TestAcademyQuota:
@@ -33,10 +30,10 @@ class TestAcademyQuota:
 
         assert upload_file(admin_client, content=ONE_MEGABYTE).status_code == 201
 
-    def test_refused_file_is_not_stored(self, admin_client, settings):
+    def test_refused_file_is_not_stored(self, admin_client):
         upload_file(admin_client, content=ONE_MEGABYTE + b"a")
 
-        assert (Attachment.objects.count(), list_stored_files(settings)) == (0, [])
+        assert (Attachment.objects.count(), list_stored_files()) == (0, [])
 
     def test_retry_at_the_quota_succeeds(self, admin_client):
         values = {"id": uuid4(), "content": ONE_MEGABYTE}
@@ -92,8 +89,8 @@ class TestFailedWrite:
     def test_error_names_the_cause(self, response):
         assert (response.status_code, response.json()["code"]) == (507, "file_not_stored")
 
-    def test_nothing_is_stored(self, settings):
-        assert (Attachment.objects.count(), list_stored_files(settings)) == (0, [])
+    def test_nothing_is_stored(self):
+        assert (Attachment.objects.count(), list_stored_files()) == (0, [])
 
 
 class TestMissingFile:
@@ -101,13 +98,13 @@ class TestMissingFile:
     def link_path(self, admin_client):
         return f"/attachments/{upload_file(admin_client).json()['id']}/link"
 
-    def test_new_link_is_refused(self, admin_client, link_path, settings):
-        list_stored_files(settings)[0].unlink()
+    def test_new_link_is_refused(self, admin_client, link_path):
+        list_stored_files()[0].unlink()
 
         assert admin_client.get(link_path).status_code == 404
 
-    def test_existing_link_responds_with_404(self, admin_client, link_path, settings):
+    def test_existing_link_responds_with_404(self, admin_client, link_path):
         url = admin_client.get(link_path).json()["url"]
-        list_stored_files(settings)[0].unlink()
+        list_stored_files()[0].unlink()
 
         assert admin_client.get(url).status_code == 404

@@ -1,11 +1,10 @@
 from datetime import timedelta
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from django.conf import settings
 from django.test import Client
 
+from codetrail.files.tests.stored_files import list_stored_files
 from codetrail.notices.models import Attachment
 from codetrail.notices.tasks import delete_abandoned_uploads
 from codetrail.notices.tests.notice_requests import (
@@ -40,7 +39,7 @@ def upload_and_open_file(client, **values):
 
 
 def count_stored_files():
-    return len(list(Path(settings.MEDIA_ROOT).glob("attachments/*")))
+    return len(list_stored_files())
 
 
 def test_link_of_a_reader_opens_without_a_session(parent_client, enrollment, notice, attachment):

@@ -17,7 +17,7 @@ def closure_notice(admin_client, parent):
 
 
 @pytest.fixture
-def unticked_notice(teacher_client, parent, enrollment):
+def notice_without_lesson(teacher_client, parent, enrollment):
     notice = post_notice(
         teacher_client, **MAKEUP, title="Make-up", class_id=enrollment.course_class_id
     ).json()
@@ -71,23 +71,23 @@ def test_deleting_one_of_two_closures_announces_nothing(
     assert list_cancellation_bodies(parent) == []
 
 
-def test_unticked_lesson_is_announced_as_cancelled(parent, unticked_notice):
+def test_removed_lesson_is_announced_as_cancelled(parent, notice_without_lesson):
     assert {row.title for row in parent.notifications.all()} == {
         "Make-up · Mina Park’s class",
         "Cancelled: Make-up · Mina Park’s class",
     }
 
 
-def test_unticked_lesson_marks_its_notice_as_cancelled(unticked_notice):
-    assert unticked_notice["is_cancelled"]
+def test_removed_lesson_marks_its_notice_as_cancelled(notice_without_lesson):
+    assert notice_without_lesson["is_cancelled"]
 
 
-def test_unticked_lesson_leaves_coming_up(parent_client, unticked_notice):
+def test_removed_lesson_leaves_coming_up(parent_client, notice_without_lesson):
     assert "2026-06-06" not in parent_client.get("/coming-up").text
 
 
-def test_new_date_announces_an_unticked_notice_again(teacher_client, unticked_notice):
-    response = edit_notice(teacher_client, unticked_notice, event_date="2026-06-07")
+def test_new_date_announces_a_cancelled_notice_again(teacher_client, notice_without_lesson):
+    response = edit_notice(teacher_client, notice_without_lesson, event_date="2026-06-07")
 
     assert not response.json()["is_cancelled"]
 

@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
+from codetrail.students.tests.consent_requests import grant_consent
 from codetrail.students.tests.factories import GuardianLinkFactory
 from tests.clients import create_client
 
@@ -12,11 +13,6 @@ KOREAN_PHOTO_CONSENT = {"answer": "agree", "text_version": 1, "text_language": "
 @pytest.fixture
 def guardian_client(student):
     return create_client(GuardianLinkFactory(student=student).parent)
-
-
-def grant_consent(client, student, **values):
-    body = {"guardian_name": "박은혜", "text_version": 3, **values}
-    return client.post(f"/students/{student.id}/consent", body)
 
 
 def test_consent_stores_the_language_of_its_text(guardian_client, student):

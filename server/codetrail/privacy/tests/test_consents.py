@@ -3,25 +3,17 @@ from django.utils import timezone
 from codetrail.attendance.tests.factories import AbsenceReportFactory
 from codetrail.meetings.tests.factories import MeetingFactory
 from codetrail.scheduling.tests.factories import LessonFactory
+from codetrail.students.tests.consent_requests import (
+    grant_consent,
+    unlink_guardian,
+    withdraw_consent,
+)
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     PaperConsentFactory,
     create_consented_parent,
 )
 from tests.clients import create_client
-
-
-def grant_consent(client, student, text_version=1):
-    body = {"guardian_name": "Grace Park", "text_version": text_version}
-    return client.post(f"/students/{student.id}/consent", body)
-
-
-def withdraw_consent(client, student):
-    return client.delete(f"/students/{student.id}/consent")
-
-
-def unlink_guardian(client, parent):
-    return client.delete(f"/guardian-links/{parent.guardian_links.get().id}")
 
 
 def get_consent_status(client):
@@ -31,7 +23,7 @@ def get_consent_status(client):
 def test_consent_stores_the_guardian_name_and_text_version(student):
     grant_consent(create_client(GuardianLinkFactory(student=student).parent), student)
 
-    assert student.consents.values_list("guardian_name", "text_version").get() == ("Grace Park", 1)
+    assert student.consents.values_list("guardian_name", "text_version").get() == ("Grace Park", 3)
 
 
 def test_consent_names_an_unnamed_account(student):

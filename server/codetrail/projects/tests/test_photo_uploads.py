@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from codetrail.files.tests.stored_files import list_stored_files
 from codetrail.projects.tasks import delete_abandoned_photos
 from codetrail.projects.tests.factories import UnattachedPhotoFactory
 from codetrail.projects.tests.project_requests import (
@@ -20,10 +21,6 @@ pytestmark = pytest.mark.usefixtures("photo_consent", "enrollment")
 @pytest.fixture
 def upload(student, teacher):
     return UnattachedPhotoFactory(student=student, uploader=teacher)
-
-
-def list_stored_files(settings):
-    return [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()]
 
 
 def test_photos_keep_the_order_of_the_form(teacher_client, student, unit):
@@ -50,12 +47,12 @@ def test_retried_creation_keeps_the_photo(teacher_client, student, unit, upload)
     assert len(post_project(teacher_client, student, unit, **values).json()["photos"]) == 1
 
 
-def test_upload_after_a_refusal_stores_nothing(teacher_client, parent_client, student, settings):
+def test_upload_after_a_refusal_stores_nothing(teacher_client, parent_client, student):
     refuse_photos(parent_client, student)
 
     response = post_photo(teacher_client, student)
 
-    assert (response.json()["code"], list_stored_files(settings)) == ("photo_consent_required", [])
+    assert (response.json()["code"], list_stored_files()) == ("photo_consent_required", [])
 
 
 def test_upload_is_not_attached_after_a_refusal(
@@ -105,23 +102,23 @@ def test_cover_is_the_first_photo(teacher_client, parent_client, student, projec
 
 
 @pytest.mark.usefixtures("photo")
-def test_removing_a_photo_deletes_its_files(teacher_client, project, settings):
+def test_removing_a_photo_deletes_its_files(teacher_client, project):
     put_project(teacher_client, project, photo_ids=[])
 
-    assert list_stored_files(settings) == []
+    assert list_stored_files() == []
 
 
 @pytest.mark.usefixtures("photo")
-def test_deleting_a_project_deletes_its_files(teacher_client, project, settings):
+def test_deleting_a_project_deletes_its_files(teacher_client, project):
     teacher_client.delete(f"/projects/{project.id}")
 
-    assert list_stored_files(settings) == []
+    assert list_stored_files() == []
 
 
-def test_cancelling_an_upload_deletes_its_files(teacher_client, upload, settings):
+def test_cancelling_an_upload_deletes_its_files(teacher_client, upload):
     teacher_client.delete(f"/photos/{upload.id}")
 
-    assert list_stored_files(settings) == []
+    assert list_stored_files() == []
 
 
 def test_cancelling_an_upload_keeps_an_attached_photo(teacher_client, project, upload):

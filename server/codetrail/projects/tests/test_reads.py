@@ -1,19 +1,16 @@
 from datetime import date, timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import UnitProgressFactory
 from codetrail.projects.tests.factories import ProjectFactory, ProjectPhotoFactory
 from codetrail.projects.tests.project_requests import fetch_gallery
+from tests.clients import count_queries
 
 
 def count_gallery_queries(client, student):
-    with CaptureQueriesContext(connection) as queries:
-        fetch_gallery(client, student)
-    return len(queries)
+    return count_queries(lambda: client.get(f"/students/{student.id}/projects"))
 
 
 def fetch_form_options(client, student):

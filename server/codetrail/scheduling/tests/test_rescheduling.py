@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 from django.utils import timezone
 
-from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS
+from codetrail.administration.tests.academy_requests import put_settings
 from codetrail.attendance.models import Attendance
 from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
 from codetrail.scheduling.models import Lesson, LessonKind
@@ -77,7 +77,7 @@ def test_moved_lesson_keeps_an_excused_absence(edit_class, student):
     assert Attendance.objects.get().lesson.starts_at.isoformat() == "2026-06-03T08:00:00+00:00"
 
 
-def test_weekday_that_is_ticked_again_has_its_absence_report(edit_class, student, parent):
+def test_weekday_that_is_added_again_has_its_absence_report(edit_class, student, parent):
     AbsenceReportFactory(parent=parent, student=student, lesson=get_june_lesson(3))
     edit_class(weekdays=[1])
 
@@ -86,7 +86,7 @@ def test_weekday_that_is_ticked_again_has_its_absence_report(edit_class, student
     assert get_june_lesson(3).absence_reports.count() == 1
 
 
-def test_weekday_that_is_ticked_again_has_its_excuse(edit_class, student):
+def test_weekday_that_is_added_again_has_its_excuse(edit_class, student):
     AttendanceFactory(student=student, lesson=get_june_lesson(3), status="excused", arrived_at=None)
     edit_class(weekdays=[1])
 
@@ -137,10 +137,9 @@ def test_restored_class_has_no_lesson_while_archived(admin_client, course_class,
     assert Lesson.objects.earliest("date").date == date(2026, 6, 10)
 
 
-def test_new_time_zone_moves_only_upcoming_lessons(admin_client, academy, time_machine):
+def test_new_time_zone_moves_only_upcoming_lessons(admin_client, time_machine):
     time_machine.move_to("2026-06-02T15:00:00+09:00")
-    body = {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"}
 
-    admin_client.put("/academy", add_base_version(body, academy))
+    put_settings(admin_client, timezone="Europe/Berlin")
 
     assert list_start_times() == ["Mon 09:00", "Wed 16:00"]

@@ -2,10 +2,8 @@ import pytest
 
 from codetrail.accounts.tests.factories import UserFactory
 from codetrail.students.models import GuardianPhone
-from codetrail.students.tests.contact_requests import (
-    fetch_contact_values,
-    put_guardian_phone,
-)
+from codetrail.students.tests.consent_requests import withdraw_consent
+from codetrail.students.tests.contact_requests import fetch_contact_values, put_guardian_phone
 from codetrail.students.tests.factories import (
     ContactFactory,
     StudentFactory,
@@ -31,10 +29,6 @@ def _give_number(parent_client):
 
 def fetch_numbers(client, student):
     return fetch_contact_values(client, student, "phone_number")
-
-
-def withdraw_consent(client, student):
-    client.delete(f"/students/{student.id}/consent")
 
 
 def test_guardian_reads_the_own_number(parent_client):

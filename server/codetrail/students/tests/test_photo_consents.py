@@ -3,6 +3,7 @@ import pytest
 from codetrail.core.errors import ConflictError
 from codetrail.students.models import PhotoConsent
 from codetrail.students.selectors.photo_consents import check_photos_allowed, get_photo_permissions
+from codetrail.students.tests.consent_requests import grant_consent, unlink_guardian
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
     PaperConsentFactory,
@@ -23,21 +24,12 @@ def send_answer(client, student, answer):
     return client.put(f"/students/{student.id}/photo-consent", body)
 
 
-def grant_consent(client, student, **values):
-    body = {"guardian_name": "Grace Park", "text_version": 3, **values}
-    return client.post(f"/students/{student.id}/consent", body)
-
-
 def get_status(client):
     return client.get("/me").json()["children"][0]["photo_consent_status"]
 
 
 def get_permission(student):
     return get_photo_permissions(student_ids=[student.id])[student.id]
-
-
-def unlink_guardian(admin_client, parent):
-    admin_client.delete(f"/guardian-links/{parent.guardian_links.get().id}")
 
 
 @pytest.mark.parametrize(

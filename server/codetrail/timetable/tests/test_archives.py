@@ -44,7 +44,7 @@ def test_archive_is_announced(admin_client, parent, archive_path):
     )
 
 
-def test_restore_gives_back_lessons_reports_and_excuses(
+def test_archive_and_restore_keep_lessons_reports_and_excuses(
     admin_client, parent_client, parent, student, course_class, archive_path
 ):
     AbsenceReportFactory(

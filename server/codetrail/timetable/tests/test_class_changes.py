@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from codetrail.administration.tests.request_bodies import ACADEMY_SETTINGS
+from codetrail.administration.tests.academy_requests import put_settings
 from codetrail.courses.tests.factories import CourseFactory
 from codetrail.scheduling.services.lessons import generate_lessons
 from codetrail.scheduling.tests.lesson_times import list_start_times
@@ -177,10 +177,8 @@ def test_students_of_a_duplicate_take_its_new_course(duplicate_class, academy, s
     assert student.enrollments.get(course_class=class_id).course == next_course
 
 
-def test_new_time_zone_is_announced(admin_client, academy, parent):
-    body = {**ACADEMY_SETTINGS, "timezone": "Europe/Berlin"}
-
-    admin_client.put("/academy", add_base_version(body, academy))
+def test_new_time_zone_is_announced(admin_client, parent):
+    put_settings(admin_client, timezone="Europe/Berlin")
 
     assert parent.notifications.get().body == (
         "New time: Python Beginner A. Every Monday and Wednesday from Mon 1 June,"

@@ -35,7 +35,7 @@ def test_rewritten_feedback_has_its_writers_name(rewritten_message, admin):
     assert rewritten_message["teacher_name"] == admin.display_name
 
 
-def test_edit_of_other_values_leaves_the_feedback_alone(edit_thanked_entry):
+def test_edit_of_other_values_leaves_the_feedback_unchanged(edit_thanked_entry):
     message = edit_thanked_entry(minutes=30, feedback=FEEDBACK)
 
     expected_values = {"teacher_name": "Daniel Oh", "is_edited": False, "is_thanked": True}

@@ -35,7 +35,7 @@ def test_entry_that_earns_no_xp_has_no_session(publisher, unit):
     assert list_xp() == []
 
 
-def test_backdated_completion_takes_over_the_bonus(publisher, completed_units):
+def test_bonus_moves_to_a_backdated_completion(publisher, completed_units):
     publisher.post_entry(minutes=60, units=completed_units)
 
     publisher.post_entry(date=LAST_WEEK, minutes=30, units=completed_units)
