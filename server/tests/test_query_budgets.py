@@ -50,8 +50,9 @@ def count_statements(send_request):
     ],
 )
 def test_parent_read_stays_within_its_budget(
-    parent_client, student, publisher, entry_values, path_template, max_count
+    parent_client, student, course_class, publisher, entry_values, path_template, max_count
 ):
+    LessonFactory(course_class=course_class, date=date(2026, 6, 3))
     publisher.post_entry(**entry_values)
 
     path = path_template.format(student.id)

@@ -1,5 +1,6 @@
 """A class's weekly schedules over time, and the lessons that follow from them."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 
@@ -18,10 +19,16 @@ class Schedule:
 
 
 def list_schedules(course_class: CourseClass) -> list[Schedule]:
+    return build_schedules(course_class, course_class.former_schedules.all())
+
+
+def build_schedules(
+    course_class: CourseClass, former_schedules: Iterable[FormerSchedule]
+) -> list[Schedule]:
     """Return consecutive schedules that cover every date, whatever the class's own dates."""
     schedules = []
     first_date = date.min
-    for former_schedule in course_class.former_schedules.all():
+    for former_schedule in former_schedules:
         schedules.append(_build_schedule(former_schedule, first_date, former_schedule.last_date))
         first_date = former_schedule.last_date + timedelta(days=1)
     return [*schedules, _build_schedule(course_class, first_date, date.max)]

@@ -1,8 +1,9 @@
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
+from functools import partial
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q
 from django.utils import timezone
 
 from codetrail.attendance.coverage import CheckIn, find_covering_check_in
@@ -10,10 +11,10 @@ from codetrail.attendance.days import AttendanceDay, LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.selectors.check_ins import get_check_ins
 from codetrail.attendance.selectors.days import build_attendance_day
-from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
-from codetrail.scheduling.models import Lesson
+from codetrail.attendance.selectors.rosters import RosterEntry, list_student_entries
+from codetrail.scheduling.models import Enrollment
 
-# Later lessons are read only if none is pending within this period.
+# Later lessons are read only if none is open within this period.
 NEXT_LESSON_LOOKAHEAD = timedelta(weeks=1)
 
 
@@ -24,26 +25,40 @@ class CurrentStatus:
     next_lesson: AttendanceDay | None
 
 
-def get_current_status(*, student_id: UUID, today: date) -> CurrentStatus:
+def list_entries_through_next_lesson(
+    *, student_id: UUID, enrollments: list[Enrollment], start_date: date, today: date
+) -> list[RosterEntry]:
+    """Return the entries from `start_date` through at least one open lesson after `today`."""
     last_date = today + NEXT_LESSON_LOOKAHEAD
-    lessons = Lesson.objects.filter(date__range=(today, last_date))
-    days = _list_days(lessons, student_id=student_id, today=today)
-    if not any(_is_pending(day) for day in days):
-        later_lessons = Lesson.objects.filter(date__gt=last_date)
-        days += _list_days(later_lessons, student_id=student_id, today=today)
+    list_entries = partial(list_student_entries, student_id=student_id, enrollments=enrollments)
+    entries = list_entries(date_filter=Q(date__range=(start_date, last_date)))
+    if not any(entry.lesson.date > today and _is_open(entry) for entry in entries):
+        entries += list_entries(date_filter=Q(date__gt=last_date))
+    return entries
+
+
+def get_current_status(
+    *, student_id: UUID, entries: list[RosterEntry], today: date
+) -> CurrentStatus:
+    """`entries` are those of `list_entries_through_next_lesson`."""
+    check_ins = []
+    # A check-in covers only the other lessons of its day.
+    if sum(entry.lesson.date == today for entry in entries) > 1:
+        check_ins = get_check_ins(student_ids=[student_id], lesson_date=today)[student_id]
+    days = [
+        _build_day(entry, check_ins)
+        for entry in entries
+        if entry.lesson.date >= today and entry.move is None
+    ]
     return CurrentStatus(
         today=_find_current_day([day for day in days if day.date == today]),
         next_lesson=next((day for day in days if _is_pending(day)), None),
     )
 
 
-def _list_days(lessons: QuerySet[Lesson], *, student_id: UUID, today: date) -> list[AttendanceDay]:
-    entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
-    check_ins = []
-    # A check-in covers only the other lessons of its day.
-    if sum(entry.lesson.date == today for entry in entries) > 1:
-        check_ins = get_check_ins(student_ids=[student_id], lesson_date=today)[student_id]
-    return [_build_day(entry, check_ins) for entry in entries if entry.move is None]
+def _is_open(entry: RosterEntry) -> bool:
+    """Return whether the student is expected and has no attendance row."""
+    return entry.record.status is None and bool(entry.participant and entry.participant.is_expected)
 
 
 def _build_day(entry: RosterEntry, check_ins: list[CheckIn]) -> AttendanceDay:

@@ -1,24 +1,28 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q
 from django.utils import timezone
 
 from codetrail.attendance.days import AttendanceDay, get_lesson_phase
-from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
-from codetrail.scheduling.models import Lesson
+from codetrail.attendance.selectors.rosters import RosterEntry, list_student_entries
+from codetrail.scheduling.models import Enrollment
 
 
 def list_attendance_days(
     *, student_id: UUID, start_date: date, end_date: date
 ) -> list[AttendanceDay]:
-    lessons = Lesson.objects.filter(date__range=(start_date, end_date))
-    return list_lesson_days(student_id=student_id, lessons=lessons)
+    return list_lesson_days(
+        student_id=student_id, date_filter=Q(date__range=(start_date, end_date))
+    )
 
 
-def list_lesson_days(*, student_id: UUID, lessons: QuerySet[Lesson]) -> list[AttendanceDay]:
-    """Return, in time order, those of `lessons` on whose roster the student is."""
-    entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
+def list_lesson_days(*, student_id: UUID, date_filter: Q) -> list[AttendanceDay]:
+    """Return, in time order, the lessons that match `date_filter` and list the student."""
+    enrollments = list(Enrollment.objects.filter(student=student_id))
+    entries = list_student_entries(
+        student_id=student_id, enrollments=enrollments, date_filter=date_filter
+    )
     now = timezone.now()
     return [build_attendance_day(entry, now) for entry in entries]
 

@@ -19,7 +19,6 @@ from codetrail.attendance.rates import (
 from codetrail.attendance.report_rules import is_explainable_absence
 from codetrail.attendance.selectors.days import list_attendance_days, list_lesson_days
 from codetrail.core.months import add_months, get_month_end
-from codetrail.scheduling.models import Lesson
 
 TREND_MONTH_COUNT = 6
 MISSED_STATUSES = (AttendanceStatus.ABSENT, AttendanceStatus.EXCUSED)
@@ -64,11 +63,11 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
     ).values_list("lesson", "date", "status")
     recorded_lessons = [RecordedLesson(*row) for row in rows]
     # In an earlier month, only an absence needs its day, which decides whether the rate counts it.
-    absence_ids = [item.id for item in recorded_lessons if item.status == AttendanceStatus.ABSENT]
-    lessons = Lesson.objects.filter(
-        Q(date__range=(month, get_month_end(month))) | Q(id__in=absence_ids)
-    )
-    days = list_lesson_days(student_id=student_id, lessons=lessons)
+    absence_dates = {
+        item.date for item in recorded_lessons if item.status == AttendanceStatus.ABSENT
+    }
+    date_filter = Q(date__range=(month, get_month_end(month))) | Q(date__in=absence_dates)
+    days = list_lesson_days(student_id=student_id, date_filter=date_filter)
     month_days = filter_days_in_month(reversed(days), month=month)
     listed_days = [day for day in month_days if day.status or day.is_cancelled or day.move]
     reasons = _get_reported_reasons(listed_days, student_id=student_id, parent=viewer)

@@ -4,16 +4,18 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from codetrail.attendance.models import ATTENDED_STATUSES, Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
-from codetrail.scheduling.models import Booking, Lesson
+from codetrail.scheduling.models import Booking, Enrollment, Lesson
 from codetrail.scheduling.selectors.participants import (
     Participant,
+    ParticipantKey,
     get_lessons_by_id,
     list_participants,
+    list_participants_from,
 )
 
 
@@ -50,23 +52,23 @@ def list_roster_entries(
         rows = Attendance.objects.filter(lesson__in=list(lessons.values_list("id", flat=True)))
     else:
         rows = Attendance.objects.filter(student__in=student_ids, lesson__in=lessons)
-    records = {
-        (row["student_id"], row["lesson_id"]): AttendanceRecord(**row)
-        for row in rows.values(*RECORD_FIELD_NAMES)
-    }
-    entries = []
-    for participant in list_participants(lessons=lessons, student_ids=student_ids):
-        key = (participant.student_id, participant.lesson.id)
-        entry = RosterEntry(
-            lesson=participant.lesson,
-            is_cancelled=participant.is_cancelled,
-            participant=participant,
-            record=records.pop(key, AttendanceRecord(*key)),
-        )
-        entries.append(entry)
-    if records:
-        entries += _list_walk_ins(lessons, _exclude_advance_excuses(records.values()))
-    return sorted(entries, key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
+    records = _get_records(rows)
+    participants = list_participants(lessons=lessons, student_ids=student_ids)
+    return _build_entries(participants, records, lessons)
+
+
+def list_student_entries(
+    *, student_id: UUID, enrollments: list[Enrollment], date_filter: Q
+) -> list[RosterEntry]:
+    """Like `list_roster_entries`, given all `enrollments` of one student.
+
+    `date_filter` is a condition on `date`, which both a lesson and an attendance row have.
+    """
+    lessons = Lesson.objects.filter(date_filter)
+    records = _get_records(Attendance.objects.filter(date_filter, student=student_id))
+    bookings = list(Booking.objects.filter(student=student_id))
+    participants = list_participants_from(enrollments, bookings, lessons=lessons)
+    return _build_entries(participants, records, lessons)
 
 
 def get_student_entries(
@@ -76,6 +78,34 @@ def get_student_entries(
     lessons = Lesson.all_objects.filter(id__in=lesson_ids)
     entries = list_roster_entries(lessons=lessons, student_ids=[student_id])
     return {entry.lesson.id: entry for entry in entries}
+
+
+def _get_records(rows: QuerySet[Attendance]) -> dict[ParticipantKey, AttendanceRecord]:
+    records = [AttendanceRecord(*row) for row in rows.values_list(*RECORD_FIELD_NAMES)]
+    return {(record.student_id, record.lesson_id): record for record in records}
+
+
+def _build_entries(
+    participants: list[Participant],
+    records: dict[ParticipantKey, AttendanceRecord],
+    lessons: QuerySet[Lesson],
+) -> list[RosterEntry]:
+    unmatched_records = dict(records)
+    entries = []
+    for participant in participants:
+        key = (participant.student_id, participant.lesson.id)
+        record = unmatched_records.pop(key, None)
+        entry = RosterEntry(
+            lesson=participant.lesson,
+            is_cancelled=participant.is_cancelled,
+            participant=participant,
+            record=record or AttendanceRecord(*key),
+        )
+        entries.append(entry)
+    if unmatched_records:
+        entries += _list_walk_ins(lessons, _exclude_advance_excuses(unmatched_records.values()))
+        entries.sort(key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
+    return entries
 
 
 def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[AttendanceRecord]:

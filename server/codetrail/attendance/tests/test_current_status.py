@@ -1,12 +1,20 @@
 from datetime import date
 
-from codetrail.attendance.selectors.current_status import get_current_status
+from codetrail.attendance.selectors.current_status import (
+    get_current_status,
+    list_entries_through_next_lesson,
+)
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.scheduling.tests.factories import ClosureFactory
 
 
 def get_status(student):
-    return get_current_status(student_id=student.id, today=date(2026, 6, 1))
+    today = date(2026, 6, 1)
+    enrollments = list(student.enrollments.all())
+    entries = list_entries_through_next_lesson(
+        student_id=student.id, enrollments=enrollments, start_date=today, today=today
+    )
+    return get_current_status(student_id=student.id, entries=entries, today=today)
 
 
 def test_lesson_later_today_is_the_next_lesson(student, lesson, next_lesson):

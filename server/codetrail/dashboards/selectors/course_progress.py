@@ -4,11 +4,15 @@ from uuid import UUID
 
 from codetrail.courses.models import Course
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
-from codetrail.learning.models import UnitProgress, UnitStatus
+from codetrail.learning.models import UnitStatus
 from codetrail.learning.problems import list_solved_problems
 from codetrail.learning.scores import calculate_average_score, get_latest_scores
 from codetrail.learning.selectors.certificates import Certificate, get_certificates
-from codetrail.learning.selectors.records import list_attempt_records, list_score_records
+from codetrail.learning.selectors.records import (
+    get_progress_records,
+    list_attempt_records,
+    list_score_records,
+)
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
 from codetrail.learning.unit_statuses import find_current_unit_id
 from codetrail.projects.models import Project
@@ -41,11 +45,14 @@ class CourseProgressDetail:
 def get_course_progress_detail(
     *, student: Student, course: Course, today: date
 ) -> CourseProgressDetail:
-    units = [unit for unit in course.units.all() if not unit.archived]
-    labels = [build_unit_label(unit=unit, course=course) for unit in units]
-    progress_rows = UnitProgress.objects.filter(student=student, unit__course=course)
-    statuses = {row.unit_id: row.status for row in progress_rows}
-    reached_dates = {row.unit_id: row.reached_on for row in progress_rows}
+    units = list(course.units.all())
+    labels = [build_unit_label(unit=unit, course=course) for unit in units if not unit.archived]
+    progress = get_progress_records(student_id=student.id)
+    statuses = {unit_id: record.status for unit_id, record in progress.items()}
+    reached_dates = {unit_id: record.reached_on for unit_id, record in progress.items()}
+    certificates = get_certificates(
+        student_id=student.id, units_by_course={course: units}, progress=progress
+    )
     attempt_records = list_attempt_records(student_id=student.id, unit__course=course)
     score_records = list_score_records(student_id=student.id, unit__course=course)
     scores = {unit_id: item.score for unit_id, item in get_latest_scores(score_records).items()}
@@ -67,5 +74,5 @@ def get_course_progress_detail(
         projects=list(list_project_summaries(student_id=student.id).filter(unit__course=course)),
         solved_count=len(list_solved_problems(attempt_records)),
         average_score=calculate_average_score(score_records),
-        certificate=get_certificates(student_id=student.id, courses=[course]).get(course),
+        certificate=certificates.get(course),
     )

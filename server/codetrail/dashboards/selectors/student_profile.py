@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from django.db.models import prefetch_related_objects
+
 from codetrail.attendance.rates import summarize_days
 from codetrail.attendance.selectors.days import list_attendance_days
 from codetrail.dashboards.selectors.risk_flags import StudentRiskFlags, get_student_risk_flags
@@ -9,7 +11,11 @@ from codetrail.learning.selectors.enrolled_courses import EnrolledCourse, get_co
 from codetrail.learning.selectors.feedback_feed import list_feedback
 from codetrail.privacy.selectors.student_records import has_records
 from codetrail.rosters.selectors.invitations import InvitationRow, list_invitations
-from codetrail.scheduling.selectors.student_timetable import TimetableEntry, list_timetable_entries
+from codetrail.scheduling.selectors.student_timetable import (
+    TimetableEntry,
+    list_student_enrollments,
+    list_timetable_entries,
+)
 from codetrail.students.ages import calculate_known_age
 from codetrail.students.consent_rules import is_recording_allowed
 from codetrail.students.models import Consent, GuardianLink, InviteCode, Student
@@ -53,6 +59,9 @@ def get_student_profile(*, student: Student) -> StudentProfile:
     # Row security shows no invite code to a teacher.
     invite_codes = InviteCode.objects.filter_redeemable().filter(student=student, invitation=None)
     feedback_dates = list_feedback(student_id=student.id).values_list("class_date", flat=True)
+    enrollments = list_student_enrollments(student_id=student.id)
+    prefetch_related_objects(enrollments, "course_class__teacher")
+    timetable = list_timetable_entries(enrollments=enrollments, today=today)
     return StudentProfile(
         student=student,
         student_number=find_student_number(student=student),
@@ -63,12 +72,14 @@ def get_student_profile(*, student: Student) -> StudentProfile:
         attention=get_student_risk_flags(student=student),
         paper_consent=student.consents.filter_active().filter(parent=None).first(),
         care_note=get_care_note(student_id=student.id),
-        courses=get_course_overview(student_id=student.id, today=today).enrolled,
+        courses=get_course_overview(
+            student_id=student.id, timetable=timetable, today=today
+        ).enrolled,
         recent_attendance_rate=_calculate_recent_attendance_rate(student, today),
         last_feedback_date=feedback_dates.first(),
         contacts=get_contact_entries(student_ids=[student.id])[student.id],
         can_add_contact=can_add_contact(student_id=student.id),
-        enrollments=list_timetable_entries(student_id=student.id, today=today),
+        enrollments=timetable,
         due_makeups=list_due_makeups(student=student),
         guardians=list(links.select_related("parent").order_by("created_at")),
         invite_codes=list(invite_codes.order_by("created_at")),

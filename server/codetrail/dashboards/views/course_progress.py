@@ -19,7 +19,7 @@ class CourseProgressView(APIView):
     @extend_schema(operation_id="get_course_progress", responses=CourseProgressDetailSerializer)
     def get(self, request: AuthenticatedRequest, student_id: UUID, course_id: UUID) -> Response:
         student = get_object_or_404(Student, id=student_id)
-        courses = get_student_courses(student=student).prefetch_related("units")
+        courses = get_student_courses(student=student)
         detail = get_course_progress_detail(
             student=student,
             course=get_object_or_404(courses, id=course_id),

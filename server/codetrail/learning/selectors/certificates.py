@@ -1,14 +1,13 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import prefetch_related_objects
-
-from codetrail.courses.models import Course
+from codetrail.courses.models import Course, Unit
 from codetrail.learning.course_completion import find_certified_unit_ids
-from codetrail.learning.models import CourseCompletion, UnitProgress
+from codetrail.learning.models import CourseCompletion
+from codetrail.learning.selectors.records import ProgressRecord
 
 
 @dataclass(frozen=True)
@@ -17,20 +16,23 @@ class Certificate:
     completed_on: date
 
 
-def get_certificates(*, student_id: UUID, courses: Sequence[Course]) -> dict[Course, Certificate]:
-    """Return the certificates of those `courses` that the student has completed."""
-    if not courses:
+def get_certificates(
+    *,
+    student_id: UUID,
+    units_by_course: Mapping[Course, Sequence[Unit]],
+    progress: Mapping[UUID, ProgressRecord],
+) -> dict[Course, Certificate]:
+    """Return the certificates of those courses in `units_by_course` that are completed."""
+    if not units_by_course:
         return {}
-    prefetch_related_objects(courses, "units")
     completions = CourseCompletion.objects.filter(student=student_id)
     recorded_unit_ids = defaultdict(list, completions.values_list("course", "unit_ids"))
-    progress = {row.unit_id: row for row in UnitProgress.objects.filter(student=student_id)}
-    statuses = {unit_id: row.status for unit_id, row in progress.items()}
+    statuses = {unit_id: record.status for unit_id, record in progress.items()}
 
     certificates = {}
-    for course in courses:
+    for course, units in units_by_course.items():
         unit_ids = find_certified_unit_ids(
-            course_unit_ids=[unit.id for unit in course.units.all() if not unit.archived],
+            course_unit_ids=[unit.id for unit in units if not unit.archived],
             recorded_unit_ids=recorded_unit_ids[course.id],
             statuses=statuses,
         )

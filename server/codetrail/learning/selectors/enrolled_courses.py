@@ -4,19 +4,16 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, prefetch_related_objects
+from django.db.models import Q, QuerySet
 
-from codetrail.courses.models import Course
+from codetrail.courses.models import Course, Unit
+from codetrail.courses.selectors.units import get_course_units
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
 from codetrail.learning.selectors.certificates import Certificate, get_certificates
-from codetrail.learning.selectors.records import get_unit_statuses
+from codetrail.learning.selectors.records import get_progress_records
 from codetrail.learning.unit_labels import build_unit_label
 from codetrail.scheduling.models import Booking, Enrollment
-from codetrail.scheduling.selectors.student_timetable import (
-    TimetableEntry,
-    WeeklySlot,
-    list_timetable_entries,
-)
+from codetrail.scheduling.selectors.student_timetable import TimetableEntry, WeeklySlot
 from codetrail.students.models import Student
 
 
@@ -45,23 +42,28 @@ class CourseOverview:
     finished: list[FinishedCourse]
 
 
-def get_course_overview(*, student_id: UUID, today: date) -> CourseOverview:
+def get_course_overview(
+    *, student_id: UUID, timetable: list[TimetableEntry], today: date
+) -> CourseOverview:
     """Return each of the student's courses once, however many enrollments it has."""
     entries_by_course = defaultdict(list)
-    for entry in list_timetable_entries(student_id=student_id, today=today):
+    for entry in timetable:
         entries_by_course[entry.enrollment.course].append(entry)
-    prefetch_related_objects(list(entries_by_course), "units")
-    statuses = get_unit_statuses(student_id=student_id)
-    finished_courses = [
-        course
+    units_by_course = get_course_units(entries_by_course)
+    progress_records = get_progress_records(student_id=student_id)
+    statuses = {unit_id: record.status for unit_id, record in progress_records.items()}
+    units_by_finished_course = {
+        course: units_by_course[course]
         for course, entries in entries_by_course.items()
         if all(entry.is_finished for entry in entries)
-    ]
-    certificates = get_certificates(student_id=student_id, courses=finished_courses)
+    }
+    certificates = get_certificates(
+        student_id=student_id, units_by_course=units_by_finished_course, progress=progress_records
+    )
 
     overview = CourseOverview(enrolled=[], finished=[])
     for course, entries in entries_by_course.items():
-        progress = _calculate_progress(course, statuses)
+        progress = _calculate_progress(course, units_by_course[course], statuses)
         if unfinished_entries := [entry for entry in entries if not entry.is_finished]:
             overview.enrolled.append(_build_course(course, progress, unfinished_entries, today))
         else:
@@ -97,9 +99,10 @@ def get_gradable_course_ids(*, student_ids: Collection[UUID]) -> defaultdict[UUI
     return course_ids
 
 
-def _calculate_progress(course: Course, statuses: dict[UUID, str]) -> CourseProgress:
-    units = [unit for unit in course.units.all() if not unit.archived]
-    labels = [build_unit_label(unit=unit, course=course) for unit in units]
+def _calculate_progress(
+    course: Course, units: list[Unit], statuses: dict[UUID, str]
+) -> CourseProgress:
+    labels = [build_unit_label(unit=unit, course=course) for unit in units if not unit.archived]
     return calculate_course_progress(units=labels, statuses=statuses)
 
 

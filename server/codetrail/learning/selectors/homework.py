@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from codetrail.learning.models import GradeEntry, Homework
 from codetrail.scheduling.models import Lesson
-from codetrail.scheduling.selectors.participants import list_participants
+from codetrail.scheduling.selectors.participants import Participant
 
 # Ends homework after which the student has no lesson.
 MAX_HOMEWORK_AGE = timedelta(days=60)
@@ -22,18 +22,18 @@ class DueHomework:
     due_on: date | None
 
 
-def list_due_homework(*, student_id: UUID, today: date) -> list[DueHomework]:
+def list_recent_homework(*, student_id: UUID, today: date) -> list[Homework]:
+    """Return the homework that is not done and may still be due, oldest first."""
+    homework = Homework.objects.filter(
+        student=student_id, date__gte=today - MAX_HOMEWORK_AGE, done_entry=None
+    )
+    return sorted(homework, key=lambda item: (item.date, item.id))
+
+
+def list_due_homework(
+    recent_homework: list[Homework], *, participants: list[Participant]
+) -> list[DueHomework]:
     """Homework is due until the student's first lesson on a later date starts."""
-    recent_homework = list(
-        Homework.objects.filter(
-            student=student_id, date__gte=today - MAX_HOMEWORK_AGE, done_entry=None
-        ).order_by("date", "id")
-    )
-    if not recent_homework:
-        return []
-    participants = list_participants(
-        lessons=Lesson.objects.filter(date__gt=recent_homework[0].date), student_ids=[student_id]
-    )
     lessons = [participant.lesson for participant in participants if participant.is_expected]
     due_homework = []
     for homework in recent_homework:

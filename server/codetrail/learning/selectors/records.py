@@ -1,9 +1,25 @@
+from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from codetrail.learning.models import Assessment, ProblemAttempt, StudySession, UnitProgress
 from codetrail.learning.problems import AttemptRecord
 from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.study_summary import SessionRecord
+
+
+class ProgressRecord(NamedTuple):
+    status: str
+    reached_on: date
+
+
+def get_progress_records(*, student_id: UUID) -> dict[UUID, ProgressRecord]:
+    """Return the records by unit id. A unit without one is not started."""
+    rows = UnitProgress.objects.filter(student=student_id)
+    return {
+        unit_id: ProgressRecord(status, reached_on)
+        for unit_id, status, reached_on in rows.values_list("unit_id", "status", "reached_on")
+    }
 
 
 def get_unit_statuses(*, student_id: UUID) -> dict[UUID, str]:

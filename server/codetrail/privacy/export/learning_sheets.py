@@ -3,9 +3,11 @@ from django.utils.translation import pgettext, pgettext_lazy
 from django_stubs_ext import StrPromise
 
 from codetrail.core.workbooks import Sheet
+from codetrail.courses.selectors.units import get_course_units
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.selectors.certificates import get_certificates
 from codetrail.learning.selectors.enrolled_courses import get_student_courses
+from codetrail.learning.selectors.records import get_progress_records
 from codetrail.students.models import Student
 
 UNIT_STATUS_LABELS: dict[str, StrPromise] = {
@@ -28,9 +30,14 @@ def build_unit_sheet(student: Student) -> Sheet:
 
 def build_certificate_sheet(student: Student) -> Sheet:
     courses = list(get_student_courses(student=student).order_by("title"))
+    certificates = get_certificates(
+        student_id=student.id,
+        units_by_course=get_course_units(courses),
+        progress=get_progress_records(student_id=student.id),
+    )
     rows = [
         (course.title, certificate.unit_count, certificate.completed_on)
-        for course, certificate in get_certificates(student_id=student.id, courses=courses).items()
+        for course, certificate in certificates.items()
     ]
     headers = [
         _("Course"),

@@ -1,13 +1,13 @@
 """The one rule for which students take part in which lesson."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from typing import TypedDict
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, prefetch_related_objects
+from django.db.models import Q, QuerySet
 from django_stubs_ext import WithAnnotations
 
 from codetrail.scheduling.cancellation import IS_LESSON_CANCELLED
@@ -47,27 +47,49 @@ def list_participants(
     *, lessons: QuerySet[Lesson], student_ids: Collection[UUID] | None = None
 ) -> list[Participant]:
     """Return the participants of `lessons` in time order, optionally only `student_ids`."""
-    if student_ids is None:
-        lessons_by_id = get_lessons_by_id(lessons)
-        enrollments = _list_class_enrollments(lessons_by_id.values())
-        is_related = Q(lesson__in=lessons_by_id) | Q(original_lesson__in=lessons_by_id)
-        bookings = list(Booking.objects.filter(is_related))
-    else:
+    if student_ids is not None:
         enrollments = list(Enrollment.objects.filter(student__in=student_ids))
         bookings = list(Booking.objects.filter(student__in=student_ids))
-        lessons_by_id = get_lessons_by_id(_filter_candidate_lessons(lessons, enrollments, bookings))
+        return list_participants_from(enrollments, bookings, lessons=lessons)
+    lessons_by_id = get_lessons_by_id(lessons)
+    enrollments = _list_class_enrollments(lessons_by_id.values())
+    is_related = Q(lesson__in=lessons_by_id) | Q(original_lesson__in=lessons_by_id)
+    return _build_participants(enrollments, list(Booking.objects.filter(is_related)), lessons_by_id)
+
+
+def list_participants_from(
+    enrollments: list[Enrollment], bookings: list[Booking], *, lessons: QuerySet[Lesson]
+) -> list[Participant]:
+    """Like `list_participants`, given all `enrollments` and `bookings` of some students."""
+    lessons_by_id = get_lessons_by_id(_filter_candidate_lessons(lessons, enrollments, bookings))
+    return _build_participants(enrollments, bookings, lessons_by_id)
+
+
+def get_lessons_by_id(lessons: QuerySet[Lesson]) -> dict[UUID, AnnotatedLesson]:
+    return (
+        lessons.annotate(is_cancelled=IS_LESSON_CANCELLED).select_related("course_class").in_bulk()
+    )
+
+
+def _build_participants(
+    enrollments: list[Enrollment],
+    bookings: list[Booking],
+    lessons_by_id: dict[UUID, AnnotatedLesson],
+) -> list[Participant]:
     enrollments_by_key = _match_enrollments(enrollments, lessons_by_id.values())
     bookings_by_key, moves_by_key = _match_bookings(bookings, lessons_by_id.keys())
+    _load_booking_lessons([*bookings_by_key.values(), *moves_by_key.values()], lessons_by_id)
 
     participants = []
     sources: dict[ParticipantKey, Enrollment | Booking] = {**bookings_by_key, **enrollments_by_key}
     for key, source in sources.items():
         student_id, lesson_id = key
+        lesson = lessons_by_id[lesson_id]
         participant = Participant(
-            lesson=lessons_by_id[lesson_id],
+            lesson=lesson,
             student_id=student_id,
             course_id=source.course_id,
-            is_cancelled=lessons_by_id[lesson_id].is_cancelled,
+            is_cancelled=lesson.is_cancelled,
             added_at=source.created_at,
             enrollment=enrollments_by_key.get(key),
             booking=bookings_by_key.get(key),
@@ -77,23 +99,18 @@ def list_participants(
     return sorted(participants, key=lambda item: (item.lesson.starts_at, item.lesson.id))
 
 
-def get_lessons_by_id(lessons: QuerySet[Lesson]) -> dict[UUID, AnnotatedLesson]:
-    return (
-        lessons.annotate(is_cancelled=IS_LESSON_CANCELLED).select_related("course_class").in_bulk()
-    )
-
-
 def _filter_candidate_lessons(
     lessons: QuerySet[Lesson], enrollments: list[Enrollment], bookings: list[Booking]
 ) -> QuerySet[Lesson]:
     """Keep the `lessons` of `bookings`, and those of each class until its `enrollments` end."""
-    last_dates_by_class_id = {
-        enrollment.course_class_id: enrollment.last_date
-        for enrollment in sorted(enrollments, key=lambda enrollment: enrollment.last_date)
-    }
-    is_candidate = Q(id__in=[booking.lesson_id for booking in bookings])
-    for class_id, last_date in last_dates_by_class_id.items():
-        is_candidate |= Q(course_class=class_id, date__lte=last_date)
+    class_ids_by_end = defaultdict(set)
+    for enrollment in enrollments:
+        class_ids_by_end[enrollment.ended_at].add(enrollment.course_class_id)
+    is_candidate = Q(course_class__in=class_ids_by_end.pop(None, []))
+    for ended_at, class_ids in class_ids_by_end.items():
+        is_candidate |= Q(course_class__in=class_ids, date__lte=ended_at)
+    if bookings:
+        is_candidate |= Q(id__in={booking.lesson_id for booking in bookings})
     return lessons.filter(is_candidate)
 
 
@@ -132,6 +149,17 @@ def _match_bookings(
         original_id = booking.original_lesson_id
         if original_id and original_id in lesson_ids and booking.kind == BookingKind.MOVED:
             moves_by_key[booking.student_id, original_id] = booking
-    matched_bookings = [*bookings_by_key.values(), *moves_by_key.values()]
-    prefetch_related_objects(matched_bookings, "lesson__course_class", "original_lesson")
     return bookings_by_key, moves_by_key
+
+
+def _load_booking_lessons(bookings: list[Booking], loaded_lessons: Mapping[UUID, Lesson]) -> None:
+    """Set `lesson` and `original_lesson` of each booking, with at most one query."""
+    lesson_ids = {booking.lesson_id for booking in bookings}
+    lesson_ids.update(item.original_lesson_id for item in bookings if item.original_lesson_id)
+    lessons = dict(loaded_lessons)
+    if missing_ids := lesson_ids - lessons.keys():
+        lessons.update(Lesson.all_objects.select_related("course_class").in_bulk(missing_ids))
+    for booking in bookings:
+        booking.lesson = lessons[booking.lesson_id]
+        if booking.original_lesson_id:
+            booking.original_lesson = lessons[booking.original_lesson_id]

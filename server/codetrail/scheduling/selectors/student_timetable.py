@@ -1,11 +1,12 @@
 """A student's enrollments, with the weekly times that follow from their classes' schedules."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, time, timedelta
 from uuid import UUID
 
-from codetrail.scheduling.models import Enrollment
-from codetrail.scheduling.schedules import list_schedules
+from codetrail.scheduling.models import CourseClass, Enrollment, FormerSchedule
+from codetrail.scheduling.schedules import Schedule, build_schedules
 
 DAYS_PER_WEEK = 7
 
@@ -31,14 +32,18 @@ class TimetableEntry:
     slots: list[WeeklySlot]
 
 
-def list_timetable_entries(*, student_id: UUID, today: date) -> list[TimetableEntry]:
-    """Return the enrollments that include at least one date, the earliest first."""
-    enrollments = (
-        Enrollment.objects.filter(student=student_id)
-        .select_related("course", "course_class__teacher")
-        .prefetch_related("course_class__former_schedules")
-        .order_by("started_at", "course_class__name", "created_at")
+def list_student_enrollments(*, student_id: UUID) -> list[Enrollment]:
+    """Return all of the student's enrollments with their course and class, the earliest first."""
+    enrollments = Enrollment.objects.filter(student=student_id)
+    return sorted(
+        enrollments.select_related("course", "course_class"),
+        key=lambda item: (item.started_at, item.course_class.name.casefold(), item.created_at),
     )
+
+
+def list_timetable_entries(*, enrollments: list[Enrollment], today: date) -> list[TimetableEntry]:
+    """Return an entry for each of `enrollments` that includes at least one date."""
+    schedules = _get_schedules({enrollment.course_class for enrollment in enrollments})
     entries = []
     for enrollment in enrollments:
         first_date = max(enrollment.started_at, enrollment.course_class.first_date or date.min)
@@ -46,22 +51,34 @@ def list_timetable_entries(*, student_id: UUID, today: date) -> list[TimetableEn
         if first_date > last_date:
             continue
         is_finished = enrollment.is_suspended or last_date < today
+        class_schedules = [] if is_finished else schedules[enrollment.course_class_id]
         entry = TimetableEntry(
             enrollment=enrollment,
             first_date=first_date,
             last_date=None if last_date == date.max else last_date,
             is_finished=is_finished,
-            slots=[] if is_finished else _list_slots(enrollment, first_date, last_date, today),
+            slots=_list_slots(enrollment, class_schedules, first_date, last_date, today),
         )
         entries.append(entry)
     return entries
 
 
+def _get_schedules(classes: set[CourseClass]) -> dict[UUID, list[Schedule]]:
+    former_schedules = defaultdict(list)
+    for former_schedule in FormerSchedule.objects.filter(course_class__in=classes):
+        former_schedules[former_schedule.course_class_id].append(former_schedule)
+    return {item.id: build_schedules(item, former_schedules[item.id]) for item in classes}
+
+
 def _list_slots(
-    enrollment: Enrollment, first_date: date, last_date: date, today: date
+    enrollment: Enrollment,
+    schedules: list[Schedule],
+    first_date: date,
+    last_date: date,
+    today: date,
 ) -> list[WeeklySlot]:
     slots = []
-    for schedule in list_schedules(enrollment.course_class):
+    for schedule in schedules:
         starts_on = max(schedule.first_date, first_date, today)
         ends_on = min(schedule.last_date, last_date)
         weekdays = _get_weekdays_in_range(starts_on, ends_on).intersection(
