@@ -9,6 +9,7 @@ import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
+from pathlib import Path
 from tempfile import TemporaryDirectory
 from urllib.parse import urlsplit
 
@@ -19,6 +20,15 @@ CELERY_COMMAND = [sys.executable, "-m", "celery", "--app=config", "--quiet"]
 
 # Variables that are added to those of this process.
 Environment = Mapping[str, str] | None
+
+
+@dataclass(frozen=True)
+class ServerInstallation:
+    directory: Path
+    python_path: Path
+
+
+OWN_INSTALLATION = ServerInstallation(settings.BASE_DIR, Path(sys.executable))
 
 
 @dataclass(frozen=True)
@@ -47,10 +57,11 @@ def wait_until(predicate: Callable[[], object], *, timeout_seconds: float = 180)
         time.sleep(0.05)
 
 
-def get_database_url() -> str:
-    """Return DATABASE_URL with the name of the database that this process uses."""
+def get_database_url(database_name: str | None = None) -> str:
+    """Return DATABASE_URL with `database_name`, by default the one that this process uses."""
     url = urlsplit(os.environ["DATABASE_URL"])
-    return f"{url.scheme}://{url.netloc}/{connection.settings_dict['NAME']}?{url.query}"
+    database_name = database_name or connection.settings_dict["NAME"]
+    return f"{url.scheme}://{url.netloc}/{database_name}?{url.query}"
 
 
 def kill_process_group(process: subprocess.Popen[bytes]) -> None:
@@ -62,7 +73,11 @@ def kill_process_group(process: subprocess.Popen[bytes]) -> None:
 
 @contextmanager
 def run_process(
-    command: Sequence[str], *, environment: Environment = None, stdout: int | None = None
+    command: Sequence[str],
+    *,
+    environment: Environment = None,
+    stdout: int | None = None,
+    directory: Path = settings.BASE_DIR,
 ) -> Iterator[subprocess.Popen[bytes]]:
     variables = {
         **os.environ,
@@ -71,7 +86,7 @@ def run_process(
         **(environment or {}),
     }
     process = subprocess.Popen(
-        command, cwd=settings.BASE_DIR, env=variables, stdout=stdout, process_group=0
+        command, cwd=directory, env=variables, stdout=stdout, process_group=0
     )
     try:
         yield process
@@ -81,17 +96,24 @@ def run_process(
 
 @contextmanager
 def run_web_process(
-    *, port: int | None = None, worker_count: int = 1, environment: Environment = None
+    *,
+    port: int | None = None,
+    worker_count: int = 1,
+    environment: Environment = None,
+    installation: ServerInstallation = OWN_INSTALLATION,
 ) -> Iterator[WebProcess]:
     port = port or get_free_port()
-    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-access-log"]
+    command = [str(installation.python_path), "-m", "uvicorn", "config.asgi:application"]
     options = [
+        "--no-access-log",
         f"--port={port}",
         f"--workers={worker_count}",
         "--log-level=warning",
         "--ws-per-message-deflate=false",
     ]
-    with run_process([*command, *options], environment=environment) as process:
+    with run_process(
+        [*command, *options], environment=environment, directory=installation.directory
+    ) as process:
         wait_until(lambda: is_port_open(port))
         yield WebProcess(url=f"http://127.0.0.1:{port}", process=process)
 
