@@ -16,6 +16,7 @@ from asgiref.sync import sync_to_async
 from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 
+from codetrail.core.prepared_statements import PREPARED_STATEMENT_OPTIONS
 from codetrail.core.request_time import record_request_time
 from codetrail.core.row_security import APPLICATION_ROLE
 from codetrail.realtime.socket_server import create_socket_server
@@ -76,6 +77,7 @@ def configure_web_database() -> None:
     # psycopg's pool backs off after each dropped connection, and times out if all were dropped.
     database["CONN_MAX_AGE"] = None
     database["OPTIONS"]["options"] = f"-c role={APPLICATION_ROLE} {settings.WEB_PLANNER_OPTIONS}"
+    database["OPTIONS"].update(PREPARED_STATEMENT_OPTIONS)
 
 
 def configure_interpreter() -> None:

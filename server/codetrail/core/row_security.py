@@ -98,11 +98,15 @@ def bypass_row_security(*, savepoint: bool = True) -> Iterator[None]:
     an exception in the block then rolls back the enclosing atomic block too.
     """
     with transaction.atomic(savepoint=savepoint):
-        if _is_bypass_active.get():
+        if is_bypass_active():
             yield
         else:
             with _use_owner_role():
                 yield
+
+
+def is_bypass_active() -> bool:
+    return _is_bypass_active.get()
 
 
 @contextmanager

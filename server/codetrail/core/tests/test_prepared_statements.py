@@ -1,0 +1,62 @@
+from datetime import UTC, datetime
+
+from django.utils import timezone
+
+from codetrail.core.row_security import bypass_row_security
+from codetrail.courses.models import Unit
+from codetrail.students.models import Student
+from codetrail.students.tests.factories import StudentFactory, create_consented_parent
+from tests.database import execute_sql, select_visible_ids
+
+# PostgreSQL reuses a plan from the sixth execution of a prepared statement.
+EXECUTION_COUNT = 10
+
+
+def repeat_statement(statement):
+    for _ in range(EXECUTION_COUNT):
+        execute_sql(statement)
+
+
+def list_prepared_statements():
+    return execute_sql("SELECT statement FROM pg_prepared_statements")
+
+
+def test_repeated_statement_is_prepared(db):
+    repeat_statement("SELECT 'repeated'")
+
+    assert "SELECT 'repeated'" in list_prepared_statements()
+
+
+def test_statement_inside_a_bypass_is_not_prepared(db):
+    with bypass_row_security():
+        repeat_statement("SELECT 'bypassed'")
+
+    assert "SELECT 'bypassed'" not in list_prepared_statements()
+
+
+def test_prepared_statement_applies_the_policies_to_each_user(academy, parent):
+    other_student = StudentFactory(academy=academy)
+    other_parent = create_consented_parent(other_student)
+    for _ in range(EXECUTION_COUNT):
+        select_visible_ids(parent, Student)
+
+    assert select_visible_ids(other_parent, Student) == {other_student.id}
+
+
+def test_statement_takes_more_values_than_postgresql_can_bind(unit):
+    assert Unit.objects.filter(seq__in=range(66_000)).count() == 1
+
+
+def test_text_in_a_long_list_stays_text(unit):
+    title = "100%s'); --\\"
+    Unit.objects.update(title=title)
+    other_titles = [f"Unit {index}" for index in range(100)]
+
+    assert Unit.objects.get(title__in=[title, *other_titles]) == unit
+
+
+def test_timestamp_is_loaded_in_utc_while_another_time_zone_is_active(db):
+    with timezone.override("Asia/Seoul"):
+        [timestamp] = execute_sql("SELECT '2026-06-01T15:00+09:00'::timestamptz")
+
+    assert (timestamp, timestamp.tzinfo) == (datetime(2026, 6, 1, 6, tzinfo=UTC), UTC)
