@@ -4,24 +4,33 @@ import * as SecureStore from "expo-secure-store";
 
 import { cipher } from "@/adapters/cipher";
 import { secureStorage } from "@/adapters/secureStorage";
-import { mockOperation } from "@/testing/apiServer";
+import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
+import { buildParentMessage } from "@/testing/builders/conversations";
 import { buildGrading } from "@/testing/builders/grading";
+import { buildKeypad } from "@/testing/builders/kiosks";
+import { mockConversation, openConversation } from "@/testing/conversations";
 import { createFakeAdapters } from "@/testing/fakeAdapters";
+import { createFakePush } from "@/testing/fakePush";
 // Each fixture is a phone's storage as a release wrote it. It must never be regenerated.
 import storageFormat1 from "@/testing/fixtures/storageFormat1.json";
 import storageFormat2 from "@/testing/fixtures/storageFormat2.json";
 import storageFormat2Parent from "@/testing/fixtures/storageFormat2Parent.json";
+import storageFormat3 from "@/testing/fixtures/storageFormat3.json";
+import storageFormat3Kiosk from "@/testing/fixtures/storageFormat3Kiosk.json";
+import storageFormat3Parent from "@/testing/fixtures/storageFormat3Parent.json";
+import { deleteChosenLanguage } from "@/testing/language";
 import { openScreen, pressControl, restartApp } from "@/testing/renderApp";
 
-function startApp() {
-  return restartApp({ ...createFakeAdapters(), cipher, secureStorage });
+function startApp(push = createFakePush()) {
+  return restartApp({ ...createFakeAdapters(), cipher, push, secureStorage });
 }
 
 async function loadStorage({ storedAt, asyncStorage, secureStore }) {
   // Drafts expire, so the clock runs from the time at which the fixture was stored.
   const startTime = Date.parse(storedAt);
   jest.spyOn(Date, "now").mockImplementation(() => startTime + Math.round(process.uptime() * 1000));
+  await AsyncStorage.clear();
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
   for (const [key, value] of Object.entries(secureStore)) {
     await SecureStore.setItemAsync(key, value);
@@ -31,6 +40,7 @@ async function loadStorage({ storedAt, asyncStorage, secureStore }) {
 describe.each([
   { format: 1, storage: storageFormat1, publishId: "682619b3-fe33-46ec-84dc-d3e938d1a2de" },
   { format: 2, storage: storageFormat2, publishId: "02b3736d-157f-47b4-a990-a84846369ea5" },
+  { format: 3, storage: storageFormat3, publishId: "9330c6e4-ed52-4ede-808d-6a0aca11542d" },
 ])("a teacher's storage of format $format", ({ storage, publishId }) => {
   beforeEach(async () => {
     await loadStorage(storage);
@@ -98,12 +108,80 @@ describe.each([
   });
 });
 
-test("the selected child of format 2 is restored", async () => {
+test.each([
+  { format: 2, storage: storageFormat2Parent },
+  { format: 3, storage: storageFormat3Parent },
+])("the selected child of format $format is restored", async ({ storage }) => {
   const children = [buildChild(), buildChild({ id: "jun", name: "Jun Park" })];
   mockOperation("getAccount", buildParentAccount({ children }));
-  await loadStorage(storageFormat2Parent);
+  await loadStorage(storage);
 
   await startApp();
 
-  expect(await screen.findByRole("button", { name: "Jun Park. Switch child" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Jun Park" })).toBeOnTheScreen();
+});
+
+test("the chosen language of format 3 is restored", async () => {
+  mockOperation("getAccount", buildParentAccount());
+  await loadStorage(storageFormat3Parent);
+
+  await startApp();
+
+  expect(await screen.findByRole("tab", { name: "출결" })).toBeOnTheScreen();
+});
+
+describe("a parent's storage of format 3", () => {
+  beforeEach(async () => {
+    await loadStorage(storageFormat3Parent);
+    await deleteChosenLanguage();
+    mockOperation("getAccount", buildParentAccount());
+    mockConversation({ draft_quote_text: "Mina found the bug by herself." });
+    await startApp(createFakePush({ permission: "requestable" }));
+  });
+
+  test("the push prompt stays dismissed", async () => {
+    await openScreen("Tabs", { screen: "Notices" });
+
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+
+  test("the draft opens in the composer", async () => {
+    await openConversation();
+
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
+  });
+
+  test("the unsent messages are sent with their ids and quotes", async () => {
+    const requests = mockOperation("sendMessage", ({ body }) => buildParentMessage({ id: body.id }));
+    await openConversation();
+
+    await pressControl("Send again");
+    await pressControl("Send again");
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(requests.map(({ body }) => body)).toEqual([
+      { id: "d1cb9edc-e2aa-4c7d-8c3a-832eee3539d0", text: "Thank you!" },
+      { id: "84d6509d-939a-40da-902b-c5efe95b3d3f", text: "How did she find it? 궁금해요", quoted_feedback_id: "feedback-1" },
+    ]);
+  });
+});
+
+describe("a kiosk's storage of format 3", () => {
+  beforeEach(() => loadStorage(storageFormat3Kiosk));
+
+  test("the token is restored", async () => {
+    const requests = mockOperation("getKeypad", buildKeypad());
+
+    await startApp();
+
+    await waitFor(() => expect(requests[0]?.headers.authorization).toBe("Bearer kiosk-secret"));
+  });
+
+  test("the language is restored without a connection", async () => {
+    disconnectApiServer();
+
+    await startApp();
+
+    expect(await screen.findByLabelText("지우기")).toBeOnTheScreen();
+  });
 });
