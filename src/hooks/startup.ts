@@ -1,12 +1,10 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
-import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
 import { subscribeToDraftChanges } from "@/drafts/persistence";
-import { isLanguage } from "@/i18n/languages";
 import { monitorAppState, monitorConnectivity } from "@/services/connectivity";
 import { configureHttpClient } from "@/services/httpInterceptors";
 import { restoreKioskSession } from "@/services/kioskSession";
@@ -18,9 +16,11 @@ import { subscribeToQueryChanges } from "@/services/queryPersistence";
 import { subscribeToChildSelection } from "@/services/selectedChildPersistence";
 import { restoreSession } from "@/services/session";
 import { closeConfirmation } from "@/state/confirmationStore";
-import { subscribeToLanguage, useLanguageStore } from "@/state/languageStore";
+import { subscribeToLanguage } from "@/state/languageStore";
 import { useSessionStore } from "@/state/sessionStore";
 import { fontAssets } from "@/theme";
+
+import { usePhoneLanguage } from "./phoneLanguage";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -59,10 +59,4 @@ export function useStartup(apiUrl: string, adapters: Adapters): boolean {
 function handleLanguageChange(): void {
   closeConfirmation();
   void invalidateAllQueries();
-}
-
-function usePhoneLanguage(): void {
-  const languageCodes = useLocales().map((locale) => locale.languageCode);
-  const phoneLanguage = languageCodes.find(isLanguage) ?? null;
-  useEffect(() => useLanguageStore.setState({ phoneLanguage }), [phoneLanguage]);
 }

@@ -4,6 +4,9 @@ import { create } from "zustand";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildNewAccount, buildParentAccount } from "@/testing/builders/accounts";
+import { buildMessagesTab } from "@/testing/builders/conversations";
+import { buildMeetingSlot } from "@/testing/builders/meetings";
+import { renderWithDraft } from "@/testing/grading";
 import { buildHangulPattern, storeChosenLanguage } from "@/testing/language";
 import {
   enterText,
@@ -144,12 +147,47 @@ test("a screen outside the navigators follows a change of the phone's language",
   expect(await findKoreanHeading("업데이트가 필요해요")).toBeOnTheScreen();
 });
 
-test("a change of the phone's language closes an open dialog", async () => {
-  await renderSettings();
-  await pressControl("Sign out");
-  await screen.findByText("Sign out?");
+describe("a change of the phone's language", () => {
+  test("keeps the input of an open form", async () => {
+    await renderApp(buildNewAccount());
+    await openScreen("CreateAcademy");
+    await enterText("Academy name", "Oak Academy");
 
-  await setPhoneLanguages("ko");
+    await setPhoneLanguages("ko");
 
-  await waitFor(() => expect(screen.queryByText("Sign out?")).toBeNull());
+    expect(screen.getByLabelText("Academy name")).toHaveDisplayValue("Oak Academy");
+  });
+
+  test("keeps the input of a sheet on a tab", async () => {
+    mockOperation("getMessagesTab", buildMessagesTab());
+    mockOperation("listOpenSlots", [buildMeetingSlot()]);
+    await renderApp(buildParentAccount());
+    await pressControl("Messages", "tab");
+    await pressControl("Book Meeting");
+    await enterText("Note for the teacher", "Loops");
+
+    await setPhoneLanguages("ko");
+
+    expect(screen.getByLabelText("Note for the teacher")).toHaveDisplayValue("Loops");
+  });
+
+  test("applies when the form closes", async () => {
+    await renderApp(buildParentAccount());
+    await openScreen("DisplayName");
+    await setPhoneLanguages("ko");
+
+    await pressControl("Back");
+
+    expect(await screen.findByRole("tab", { name: "출결" })).toBeOnTheScreen();
+  });
+
+  test("closes a dialog on a tab", async () => {
+    await renderWithDraft();
+    await pressControl("Discard draft");
+    await screen.findByText("Discard this draft?");
+
+    await setPhoneLanguages("ko");
+
+    await waitFor(() => expect(screen.queryByText("Discard this draft?")).toBeNull());
+  });
 });

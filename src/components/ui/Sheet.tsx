@@ -7,6 +7,7 @@ import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAndroidBackButton } from "@/hooks/androidBackButton";
+import { usePhoneLanguageLock } from "@/hooks/phoneLanguage";
 import { hideSnackbar } from "@/state/snackbarStore";
 import { radii, spacing, useColors } from "@/theme";
 
@@ -35,6 +36,7 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
   // An earlier snackbar would cover the sheet's controls with its own action.
   useEffect(() => hideSnackbar(), []);
   useAndroidBackButton(onClose);
+  usePhoneLanguageLock();
 
   return (
     <Portal>

@@ -40,7 +40,7 @@ test("the draft persists after a restart", async () => {
 test("a draft that was written in English is shown in Korean after a language change", async () => {
   await renderWithDraft();
 
-  await act(async () => useLanguageStore.setState({ phoneLanguage: "ko" }));
+  await act(async () => useLanguageStore.setState({ chosenLanguage: "ko" }));
   await pressControl(buildHangulPattern("평가"), "tab");
 
   expect(

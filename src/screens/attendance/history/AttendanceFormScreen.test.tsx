@@ -53,7 +53,7 @@ test("excusing an attended day sends no times", async () => {
 
 test("the Korean form sends the arrival time in the API's format", async () => {
   const requests = mockOperation("saveAttendance", buildAttendanceRecord());
-  await act(async () => useLanguageStore.setState({ phoneLanguage: "ko" }));
+  await act(async () => useLanguageStore.setState({ chosenLanguage: "ko" }));
   await pressControl(buildHangulPattern("오후 3:56 등원"));
 
   await pressControl(buildHangulPattern("저장"));
