@@ -65,6 +65,18 @@ describe("after another phone sets another language", () => {
     await refetchScreen();
   }
 
+  test("an app that stays in the foreground does not overwrite it", async () => {
+    const requests = mockOperation("updateLanguage");
+    await renderApp(buildNewAccount());
+    await refetchScreen();
+    mockOperation("getAccount", { ...buildNewAccount(), language: "ko" });
+
+    await refetchScreen();
+    await refetchScreen();
+
+    expect(requests).toEqual([]);
+  });
+
   test("an app in the background does not overwrite it", async () => {
     const requests = mockOperation("updateLanguage");
     await refetchInBackground();

@@ -1,6 +1,7 @@
-import { focusManager, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 
+import { useIsInForeground } from "@/hooks/foreground";
 import { performWrite } from "@/hooks/mutations";
 import { accountQueryOptions, updateCachedAccount } from "@/services/account";
 import * as api from "@/services/generated/api";
@@ -25,19 +26,33 @@ export function changeEmail({ email, code }: EmailCodeVerification): Promise<voi
   );
 }
 
-/** Makes the app's language that of the account's pushes and e-mails. */
+/**
+ * Makes the app's language that of the account's pushes and e-mails, once after each start, return
+ * to the foreground and change of language. A later difference is the choice of another phone.
+ */
 export function useLanguageSync(): void {
   const language = useLanguage();
+  const isInForeground = useIsInForeground();
   const { data: account, dataUpdatedAt } = useAccountQuery();
   const isSynced = account === undefined || account.language === language;
+  // Null while no sync is pending.
+  const startTimeRef = useRef<number | null>(null);
 
-  // Each refetch changes `dataUpdatedAt`, which retries a write that failed or was skipped.
   useEffect(() => {
-    // In the background, the app would overwrite the language of the phone that is in use.
-    if (!isSynced && focusManager.isFocused()) {
-      updateLanguage({ language }).catch(() => undefined);
+    startTimeRef.current = isInForeground ? Date.now() : null;
+  }, [language, isInForeground]);
+
+  // Each refetch changes `dataUpdatedAt`, which retries a failed write.
+  useEffect(() => {
+    if (startTimeRef.current === null) {
+      return;
     }
-  }, [isSynced, language, dataUpdatedAt]);
+    if (!isSynced) {
+      updateLanguage({ language }).catch(() => undefined);
+    } else if (dataUpdatedAt >= startTimeRef.current) {
+      startTimeRef.current = null;
+    }
+  }, [language, isInForeground, isSynced, dataUpdatedAt]);
 }
 
 function updateLanguage(input: LanguageInput): Promise<void> {

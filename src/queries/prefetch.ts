@@ -1,7 +1,7 @@
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import { useAccount } from "@/hooks/account";
+import { useIsInForeground } from "@/hooks/foreground";
 import { getConsentedChildIds } from "@/services/account";
 import { PREFETCH_OPTIONS, startPrefetchLoop } from "@/services/prefetchLoop";
 import { queryClient } from "@/services/queryClient";
@@ -18,9 +18,7 @@ export function useParentTabPrefetch(): void {
   const parentId = useAccount().id;
   // A string compares by value, so a refetch of the account does not restart the loop.
   const childIdList = getConsentedChildIds(useAccount()).join(",");
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
   useEffect(() => {
     if (isInForeground) {
       const childIds = childIdList.split(",").filter(Boolean);
