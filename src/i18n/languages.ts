@@ -6,6 +6,7 @@ import { locale as setDayjsLocale } from "dayjs";
 import { messages as en } from "./generated/en";
 import { messages as ko } from "./generated/ko";
 import languageNames from "./languageNames.json";
+import "./valueEscaping";
 
 export type Language = keyof typeof languageNames;
 
