@@ -10,7 +10,7 @@ import { createPageOptions, joinPages, type PageParameters } from "@/services/fe
 import * as api from "@/services/generated/api";
 import type { ConversationPage } from "@/services/generated/api.schemas";
 import { queryClient } from "@/services/queryClient";
-import { type ConversationKey, getDraftQuote, setDraftQuote } from "@/state/messageDraftStore";
+import { type ConversationKey, listQuoteIds, updateQuotes } from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
 
 // No event marks the start or the end of the message hours.
@@ -84,21 +84,31 @@ export function useUndoDismissal({ studentId, parentId }: ConversationKey) {
   );
 }
 
-/** Also updates the unread badge, and the draft's quote if its source was edited or deleted. */
+/** Also updates the unread badge and the draft's quotes. One request can check only one quote. */
 async function fetchConversationPage(
   key: ConversationKey,
   parameters: PageParameters,
 ): Promise<ConversationPage> {
-  const quote = getDraftQuote(key);
-  const page = await api.getConversation(key.studentId, key.parentId, {
-    ...parameters,
-    draft_quote_id: quote?.id,
-  });
+  const [firstQuoteId, ...otherQuoteIds] = listQuoteIds(key);
+  const [page] = await Promise.all([
+    fetchPageAndQuote(key, parameters, firstQuoteId),
+    ...otherQuoteIds.map((quoteId) => fetchPageAndQuote(key, {}, quoteId)),
+  ]);
   setUnreadCount("unread_message_counts", key.studentId, page.unread_count);
-  const text = page.draft_quote_text;
-  // The user can choose another quote during the request.
-  if (quote !== null && quote === getDraftQuote(key) && quote.text !== text) {
-    setDraftQuote(key, text === null ? null : { ...quote, text });
+  return page;
+}
+
+async function fetchPageAndQuote(
+  { studentId, parentId }: ConversationKey,
+  parameters: PageParameters,
+  quoteId: string | undefined,
+): Promise<ConversationPage> {
+  const page = await api.getConversation(studentId, parentId, {
+    ...parameters,
+    draft_quote_id: quoteId,
+  });
+  if (quoteId !== undefined) {
+    updateQuotes(quoteId, page.draft_quote_text);
   }
   return page;
 }

@@ -25,6 +25,7 @@ const topicSchema = z.enum([
 export const eventPayloadSchema = z.object({
   student_id: z.string().nullish(),
   event_date: z.string().nullish(),
+  deleted_id: z.string().optional(),
   refetch_window_ms: z.number().optional(),
 });
 

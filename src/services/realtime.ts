@@ -2,6 +2,7 @@ import { io } from "socket.io-client";
 
 import { setSocketConnected, useConnectionStore } from "@/state/connectionStore";
 
+import { discardDeletedRecord } from "./deletedRecords";
 import { eventPayloadSchema, isQueryConcerned } from "./eventTopics";
 import { httpClient } from "./httpClient";
 import { queryClient } from "./queryClient";
@@ -29,6 +30,9 @@ export function connectRealtime({ token, rooms, isParent }: RealtimeOptions): ()
 
   function handleEvent(name: string, data: unknown) {
     const event = { name, payload: eventPayloadSchema.catch({}).parse(data) };
+    if (event.payload.deleted_id !== undefined) {
+      discardDeletedRecord(event.payload.deleted_id);
+    }
     const visibleQueries = queryClient.getQueryCache().findAll({ type: "active" });
     const visibleKeys = visibleQueries.map((query) => query.queryKey);
     scheduleRefetch(

@@ -39,8 +39,27 @@ export function setDraftText(key: ConversationKey, text: string): void {
   updateDraft(key, () => ({ text }));
 }
 
-export function getDraftQuote(key: ConversationKey): Quote | null {
-  return findDraft(useMessageDraftStore.getState().drafts, key).quote;
+/** Returns the ids of the records that the composer and the unsent messages quote. */
+export function listQuoteIds(key: ConversationKey): string[] {
+  const draft = findDraft(useMessageDraftStore.getState().drafts, key);
+  return [...new Set([draft, ...draft.unsentMessages].flatMap(({ quote }) => quote?.id ?? []))];
+}
+
+/** Gives every quote of the record `quoteId` its current `text`. Null removes those quotes. */
+export function updateQuotes(quoteId: string, text: string | null): void {
+  function updateQuote<Item extends { quote: Quote | null }>(item: Item): Item {
+    if (item.quote?.id !== quoteId) {
+      return item;
+    }
+    return { ...item, quote: text === null ? null : { ...item.quote, text } };
+  }
+
+  useMessageDraftStore.setState(({ drafts }) => ({
+    drafts: drafts.map((draft) => ({
+      ...updateQuote(draft),
+      unsentMessages: draft.unsentMessages.map(updateQuote),
+    })),
+  }));
 }
 
 export function setDraftQuote(key: ConversationKey, quote: Quote | null): void {

@@ -9,10 +9,12 @@ from codetrail.notices.serializers.notices import NoticeSerializer
 from codetrail.realtime.events import Event
 
 
-def emit_notice_event(event: Event, *, notice: Notice, guardian_ids: Iterable[UUID]) -> None:
-    """Emit the current state of `notice` to `guardian_ids` and the academy's staff."""
+def emit_notice_event(
+    event: Event, *, notice: Notice, guardian_ids: Iterable[UUID], **fields: str
+) -> None:
+    """Emit the current state of `notice`, and `fields`, to `guardian_ids` and the academy's staff."""
     user_ids = [*guardian_ids, *list_staff_ids(academy_id=notice.academy_id)]
-    emit_to_users(event, NoticeSerializer(notice).data, user_ids=user_ids)
+    emit_to_users(event, {**NoticeSerializer(notice).data, **fields}, user_ids=user_ids)
 
 
 def emit_readership_changed(*, parent: User) -> None:

@@ -25,6 +25,7 @@ import {
   restartApp,
   waitForQueries,
 } from "@/testing/renderApp";
+import { emitEvent } from "@/testing/socketServer";
 
 const SIBLING_KEY = { studentId: "leo", parentId: "grace" };
 
@@ -228,6 +229,26 @@ describe("after Reply on feedback", () => {
     await refetchScreen();
 
     expect(screen.queryByRole("button", { name: "Remove the quote" })).toBeNull();
+  });
+
+  test("an unsent message's quote disappears with its feedback", async () => {
+    mockOperation("sendMessage", buildErrorResponse(500));
+    await sendText("How?");
+    await screen.findByText("Send again");
+    mockConversation({ draft_quote_text: null });
+
+    await refetchScreen();
+
+    await waitFor(async () => expect(await readStoredMessageDrafts()).not.toContain("Mina found"));
+  });
+
+  test("the feedback's deletion removes the quote of a closed conversation", async () => {
+    await screen.findByRole("button", { name: "Remove the quote" });
+    await pressControl("Back");
+
+    await emitEvent("student:mina", "progress.updated", { deleted_id: "feedback-1" });
+
+    await waitFor(async () => expect(await readStoredMessageDrafts()).not.toContain("Mina found"));
   });
 
   test("the quote can be removed", async () => {

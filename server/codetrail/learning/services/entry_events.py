@@ -32,7 +32,10 @@ def emit_entry_events(
         changed_entries[student_id] = records[student_id]
         if change.adds_feedback():
             created_feedback[student_id] = records[student_id]["feedback"]
-        elif change.grades.feedback not in (None, change.stored_grades.feedback):
+        elif change.stored_entry and change.removes_feedback():
+            deleted_id = str(change.stored_entry.feedback.id)
+            changed_entries[student_id] = {**records[student_id], "deleted_id": deleted_id}
+        elif change.grades.feedback != change.stored_grades.feedback:
             edited_feedback[student_id] = records[student_id]["feedback"]
 
     payloads_by_event = {

@@ -97,7 +97,9 @@ def update_notice(
 def delete_notice(*, user: User, notice_id: UUID) -> TimetableChange:
     notice = _lock_editable_notice(user=user, notice_id=notice_id)
     recipients = RecipientIndex(academy_id=notice.academy_id).get_notice_recipients(notice)
-    emit_notice_event(Event.NOTICE_CHANGED, notice=notice, guardian_ids=recipients)
+    emit_notice_event(
+        Event.NOTICE_CHANGED, notice=notice, guardian_ids=recipients, deleted_id=str(notice.id)
+    )
     contents = [get_notice_content(notice)]
     with track_notice_change(academy=notice.academy, contents=contents) as change:
         delete_closure(notice=notice)

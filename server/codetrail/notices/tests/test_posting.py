@@ -109,6 +109,15 @@ def test_deletion_is_emitted_to_the_readers(admin_client, parent, parent_client,
     assert parent.id in event.user_ids
 
 
+def test_event_names_a_deleted_notice(admin_client, emitted_events):
+    notice = post_notice(admin_client).json()
+
+    delete_notice(admin_client, notice)
+
+    [event] = [event for event in emitted_events if event.name == "notice.changed"]
+    assert event.payload["deleted_id"] == notice["id"]
+
+
 def test_former_reader_gets_an_event_without_the_new_text(
     admin_client, parent, parent_client, other_class, emitted_events
 ):

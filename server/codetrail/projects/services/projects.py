@@ -13,7 +13,7 @@ from codetrail.core.versions import check_version
 from codetrail.courses.models import Unit
 from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
 from codetrail.projects.errors import EmptyProjectError
-from codetrail.projects.events import emit_photo_deleted, emit_project_changed
+from codetrail.projects.events import emit_photo_deleted, emit_project_changed, emit_project_deleted
 from codetrail.projects.models import Project
 from codetrail.projects.services.photos import set_photos
 from codetrail.projects.services.pushes import (
@@ -92,7 +92,7 @@ def delete_project(*, project_id: UUID) -> None:
         emit_photo_deleted(project=project)
     delete_project_notifications(project=project)
     delete_rows(Project.objects.filter(id=project.id))
-    emit_project_changed(project=project)
+    emit_project_deleted(project=project)
 
 
 def _lock_project(project_id: UUID) -> Project:

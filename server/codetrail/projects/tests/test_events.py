@@ -20,6 +20,12 @@ def test_each_write_emits_an_event_to_the_family_and_staff(
     assert [(event.name, event.user_ids) for event in emitted_events] == [expected_event] * 3
 
 
+def test_event_names_a_deleted_project(teacher_client, photo, emitted_events):
+    teacher_client.delete(f"/projects/{photo.project_id}")
+
+    assert emitted_events[-1].payload["deleted_id"] == str(photo.project_id)
+
+
 def test_removed_photo_has_an_event(teacher_client, parent, photo, emitted_events):
     put_project(teacher_client, photo.project, photo_ids=[])
 

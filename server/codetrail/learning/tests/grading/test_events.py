@@ -1,3 +1,5 @@
+import pytest
+
 from codetrail.notifications.models import Notification
 
 
@@ -38,6 +40,18 @@ def test_deleted_entry_is_emitted_without_its_results(
 
     payload = list_payloads(emitted_events, "progress.updated", parent)[-1]
     assert (payload["minutes"], payload["feedback"]) == (None, None)
+
+
+@pytest.mark.parametrize("remaining_values", [{}, {"minutes": 30}])
+def test_event_names_deleted_feedback(
+    publisher, parent, parent_client, emitted_events, remaining_values
+):
+    [entry] = publisher.post_entry(minutes=30, feedback={"comment": "Good."}).json()
+
+    publisher.post_entry(**remaining_values)
+
+    payload = list_payloads(emitted_events, "progress.updated", parent)[-1]
+    assert payload["deleted_id"] == entry["feedback"]["id"]
 
 
 def test_unchanged_entry_emits_no_event(publisher, emitted_events):
