@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
+import { useFormChanges } from "./formChanges";
+
 interface AutosavedFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   /** The draft's current values. The form takes them at first, and whenever `version` changes. */
@@ -24,30 +26,27 @@ export function useAutosavedForm<Input extends FieldValues, Output extends Field
     mode: "onChange",
     defaultValues: values,
   });
-  const { reset, subscribe } = form;
+  
   const savedJsonRef = useRef(JSON.stringify(values));
 
-  const saveValues = useEffectEvent((formValues: Input) => {
-    // A field array also notifies subscribers when it mounts.
+  useFormChanges(form, (formValues) => {
+    // `loadValues` also changes the form.
     const json = JSON.stringify(formValues);
     if (json !== savedJsonRef.current) {
       savedJsonRef.current = json;
-      onChange(JSON.parse(json));
+      onChange(formValues);
     }
   });
   const loadValues = useEffectEvent(() => {
     const json = JSON.stringify(values);
     if (json !== savedJsonRef.current) {
       savedJsonRef.current = json;
-      reset(values);
+      form.reset(values);
     }
   });
 
   useEffect(() => loadValues(), [version]);
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: (state) => saveValues(state.values) }),
-    [subscribe],
-  );
+  
 
   return form;
 }

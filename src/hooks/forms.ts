@@ -15,6 +15,8 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError, isUnreachableError } from "@/utils/apiError";
 import { getErrorMessage } from "@/utils/errorMessages";
 
+import { useFormChanges } from "./formChanges";
+
 interface ApiFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
@@ -42,6 +44,8 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
       isMountedRef.current = false;
     };
   }, []);
+
+  useFormChanges(form, () => clearOutdatedErrors(form));
 
   function showError(error: unknown) {
     if (!isMountedRef.current) {
@@ -75,13 +79,26 @@ export function showFieldErrors<Input extends FieldValues>(
   form: Pick<UseFormReturn<Input>, "getValues" | "setError">,
   messages: Record<string, string>,
 ): boolean {
-  function isFieldPath(path: string): path is FieldPath<Input> {
-    return get(form.getValues(), path) !== undefined;
-  }
-
-  const paths = Object.keys(messages).filter(isFieldPath);
+  const paths = filterFieldPaths(form.getValues(), Object.keys(messages));
   for (const [index, path] of paths.entries()) {
     form.setError(path, { message: messages[path] }, { shouldFocus: index === 0 });
   }
   return paths.length > 0;
+}
+
+/** The form revalidates only the edited field, but an edit can also correct any other error. */
+function clearOutdatedErrors<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+): void {
+  const values = form.getValues();
+  const names = filterFieldPaths(values, Object.keys(values));
+  const invalidNames = names.filter((name) => form.getFieldState(name).invalid);
+  form.clearErrors("root");
+  if (invalidNames.length > 0) {
+    void form.trigger(invalidNames);
+  }
+}
+
+function filterFieldPaths<Input extends FieldValues>(values: Input, paths: string[]) {
+  return paths.filter((path): path is FieldPath<Input> => get(values, path) !== undefined);
 }

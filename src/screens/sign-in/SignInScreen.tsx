@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +16,7 @@ import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useFormChanges } from "@/hooks/formChanges";
 import { useApiForm } from "@/hooks/forms";
 import type { StackScreenProps } from "@/navigation/types";
 import { usePasskeySignIn } from "@/queries/passkeys";
@@ -49,15 +49,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<"SignIn">) 
   );
 
   // A change of language remounts the screen, and only its route keeps the typed address.
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => navigation.setParams({ email: values.email }),
-      }),
-    [subscribe, navigation],
-  );
+  useFormChanges(form, ({ email }) => navigation.setParams({ email }));
 
   return (
     <KeyboardAwareScrollView

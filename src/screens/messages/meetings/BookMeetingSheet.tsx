@@ -49,10 +49,7 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
   const selectedSlot = slots.find((slot) => slot.id === field.value);
   const start = selectedSlot && formatDayAndTime(selectedSlot.starts_at);
 
-  function selectSlot(slotId: string) {
-    form.clearErrors();
-    form.setValue("slot_id", slotId);
-  }
+  
 
   return (
     <Sheet
@@ -71,7 +68,7 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
             slots={slots}
             selectedSlotId={field.value}
             errorMessage={fieldState.error?.message}
-            onChange={selectSlot}
+            onChange={(slotId) => form.setValue("slot_id", slotId)}
           />
           <TextField
             control={form.control}

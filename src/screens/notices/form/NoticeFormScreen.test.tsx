@@ -42,6 +42,43 @@ test("a closure needs a date", async () => {
   expect(await screen.findByText("Choose a date.")).toBeOnTheScreen();
 });
 
+test("a type that needs no date clears the date's error", async () => {
+  await openForm();
+  await pressControl("Closure", "radio");
+  await pressControl("Preview");
+  await screen.findByText("Choose a date.");
+
+  await pressControl("General", "radio");
+
+  await waitFor(() => expect(screen.queryByText("Choose a date.")).toBeNull());
+});
+
+test("the date's error stays while another field is edited", async () => {
+  await openForm();
+  await pressControl("Closure", "radio");
+  await pressControl("Preview");
+  await screen.findByText("Choose a date.");
+
+  await enterText("Title", "Closed for repairs");
+
+  expect(screen.getByText("Choose a date.")).toBeOnTheScreen();
+});
+
+test("an earlier first day clears the server's error of the last day", async () => {
+  const fields = { end_date: "The last day can’t be before the first." };
+  mockOperation("updateNotice", buildErrorResponse(422, { fields }));
+  const notice = buildNotice({ type: "closure", event_date: "2026-06-08", end_date: "2026-06-05" });
+  await renderApp(buildStaffAccount("admin"));
+  await openScreen("NoticeForm", { notice });
+  await pressControl("Preview");
+  await screen.findByText(fields.end_date);
+
+  await pressControl(/^First day/);
+  await enterText("First day picker", "2026-06-03");
+
+  await waitFor(() => expect(screen.queryByText(fields.end_date)).toBeNull());
+});
+
 test("the preview states the change", async () => {
   await openForm();
 

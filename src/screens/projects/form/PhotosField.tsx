@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 
 import type { PickedPhoto } from "@/adapters/photoPicker";
 import { Field } from "@/components/forms/Field";
@@ -17,7 +17,7 @@ import { getErrorMessage } from "@/utils/errorMessages";
 import { getPhotoBlockReason } from "@/utils/consentTexts";
 
 import { PhotoTile } from "./PhotoTile";
-import { type FormPhoto, hasContent, MAX_PHOTO_COUNT, type ProjectApiForm } from "./projectSchema";
+import { type FormPhoto, MAX_PHOTO_COUNT, type ProjectApiForm } from "./projectSchema";
 
 interface PhotosFieldProps {
   form: ProjectApiForm;
@@ -32,9 +32,6 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
   const { field, fieldState } = useController({ control: form.control, name: "photos" });
   const { ref, value: photos, onChange } = field;
   const uploadError = uploader.pendingUploads.find(({ error }) => error !== undefined)?.error;
-  const [link, code] = useWatch({ control: form.control, name: ["link", "code"] });
-  // This field also reports an empty project, and typing in another field does not revalidate it.
-  const isErrorOutdated = photos.length === 0 && hasContent({ photos, link, code });
   const getGuardStyle = useShiftGuard(photos.map(({ id }) => id));
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
 
@@ -69,7 +66,7 @@ export function PhotosField({ form, uploader, permission, opensCamera }: PhotosF
           ? t`Up to ${{ photoCount: MAX_PHOTO_COUNT }}. Keep other children out of the picture.`
           : undefined
       }
-      errorMessage={isErrorOutdated ? undefined : fieldState.error?.message}
+      errorMessage={fieldState.error?.message}
       focusRef={ref}
     >
       <Row wraps>

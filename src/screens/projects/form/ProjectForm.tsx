@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { useFormState } from "react-hook-form";
+import { useEffect } from "react";
+import { useFormState, useWatch } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { Card } from "@/components/ui/Card";
@@ -16,13 +17,7 @@ import { DescriptionFields, type UnitChoice } from "./DescriptionFields";
 import { LinkAndCodeFields } from "./LinkAndCodeFields";
 import { PhotosField } from "./PhotosField";
 import { buildProjectMergeRules } from "./projectMergeRules";
-import {
-  buildProjectDraft,
-  getBlankFields,
-  getSavedFields,
-  type ProjectFields,
-  projectSchema,
-} from "./projectSchema";
+import { buildProjectDraft, getBlankFields, getSavedFields, type ProjectApiForm, type ProjectFields, projectSchema } from "./projectSchema";
 
 type ProjectFormProps = StackRoutes["ProjectForm"] & { title: string; options: ProjectFormOptions };
 
@@ -51,6 +46,7 @@ export function ProjectForm({
   const { isSubmitting } = useFormState({ control: form.control });
   // Closing the form would abort the uploads for which the save is waiting.
   useUnsavedInputPrompt(isSubmitting && uploader.pendingUploads.length > 0);
+  useConsentErrorReset(form, options);
 
   async function saveAfterUploads(baseProject: Project | undefined): Promise<void> {
     uploader.retryFailedUploads();
@@ -89,6 +85,19 @@ export function ProjectForm({
       </Card>
     </FormScreen>
   );
+}
+
+/** Clears the server's refusal once the guardians have given the consent that the input needs. */
+function useConsentErrorReset({ control, clearErrors }: ProjectApiForm, options: ProjectFormOptions) {
+  const hasNewPhotos = useWatch({ control, name: "photos" }).some((photo) => "uri" in photo);
+  const hasPhotoConsent = !hasNewPhotos || options.photo_permission === "allowed";
+  const hasConsent = options.is_recording_allowed && hasPhotoConsent;
+
+  useEffect(() => {
+    if (hasConsent) {
+      clearErrors("root");
+    }
+  }, [hasConsent, clearErrors]);
 }
 
 /** A saved project keeps its unit after that unit is archived or the student leaves its course. */

@@ -120,6 +120,33 @@ describe("validation", () => {
   });
 });
 
+describe("a refusal for missing photo consent", () => {
+  const message = "No guardian has agreed to photos.";
+
+  beforeEach(async () => {
+    await openFormWithPhotos();
+    mockOptions({ photo_permission: "not_agreed" });
+    mockOperation("createProject", buildErrorResponse(409, { message }));
+    await pressControl("Publish project");
+    await screen.findByText(/^No guardian has allowed photos/);
+    await screen.findByText(message);
+  });
+
+  test("disappears when the photo is removed", async () => {
+    await pressControl("Remove photo 1");
+
+    expect(screen.queryByText(message)).toBeNull();
+  });
+
+  test("disappears when a guardian agrees", async () => {
+    mockOptions();
+
+    await refetchScreen();
+
+    expect(screen.queryByText(message)).toBeNull();
+  });
+});
+
 describe("uploads", () => {
   test("a running upload shows its progress", async () => {
     mockOperation("uploadPhoto", createDeferredReply().getReply);

@@ -48,7 +48,7 @@ export const projectSchema = z
 export type ProjectFields = z.infer<typeof projectSchema>;
 export type ProjectApiForm = ApiForm<ProjectFields, ProjectFields>;
 
-export function hasContent(fields: { photos: FormPhoto[]; link: string; code: string }): boolean {
+function hasContent(fields: { photos: FormPhoto[]; link: string; code: string }): boolean {
   return fields.photos.length > 0 || fields.link.trim() !== "" || fields.code.trim() !== "";
 }
 
