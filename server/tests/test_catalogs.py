@@ -14,10 +14,14 @@ VARIABLE_PARTICLE_AFTER_PLACEHOLDER = re.compile(
 )
 
 
+def read_app_catalog(language):
+    with (APP_CATALOG_DIRECTORY / f"{language}.po").open("rb") as file:
+        return read_po(file)
+
+
 def list_messages(language):
     """Return the messages of the server's and the app's catalog, without their headers."""
-    with (APP_CATALOG_DIRECTORY / f"{language}.po").open("rb") as file:
-        messages = [*read_catalog(language), *read_po(file)]
+    messages = [*read_catalog(language), *read_app_catalog(language)]
     return [message for message in messages if message.id]
 
 
@@ -65,3 +69,19 @@ def test_no_korean_particle_depends_on_a_placeholder():
     ]
 
     assert invalid_translations == []
+
+
+def test_only_consent_texts_and_the_certificate_are_in_formal_korean():
+    paths = {
+        path
+        for message in read_app_catalog("ko")
+        if re.search("니다|니까", message.string)
+        for path, _line_number in message.locations
+    }
+
+    assert paths == {
+        "src/components/consent/PhotoConsentTerms.tsx",
+        "src/screens/certificate/CertificateText.tsx",
+        "src/screens/family/ConsentScreen.tsx",
+        "src/screens/family/ConsentTerms.tsx",
+    }

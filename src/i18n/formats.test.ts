@@ -18,13 +18,13 @@ test("a Korean month starts with its year", () => {
   expect(formatMonth("2026-06")).toBe("2026년 6월");
 });
 
-test("a Korean time uses the 12-hour clock", () => {
-  expect(formatTime("2026-06-01T16:05:00+09:00")).toBe("오후 4:05");
+test("a Korean time has the 12-hour clock, with a no-break space", () => {
+  expect(formatTime("2026-06-01T16:05:00+09:00")).toBe("오후\u{a0}4:05");
 });
 
 test.each([
-  ["16:00", "17:30", "오후 4:00~5:30"],
-  ["11:00", "12:30", "오전 11:00~오후 12:30"],
+  ["16:00", "17:30", "오후\u{a0}4:00~5:30"],
+  ["11:00", "12:30", "오전\u{a0}11:00~오후\u{a0}12:30"],
 ])("the Korean range from %s to %s is %s", (startTime, endTime, expected) => {
   expect(formatClockTimeRange(startTime, endTime)).toBe(expected);
 });

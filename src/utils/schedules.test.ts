@@ -13,6 +13,6 @@ test("a schedule follows the language", () => {
   useLanguageStore.setState({ chosenLanguage: "ko" });
 
   expect(formatSchedule({ weekdays: [1, 7], start_time: "16:00", end_time: "18:00" })).toBe(
-    "월, 일 · 오후 4:00~6:00",
+    "월, 일 · 오후\u{a0}4:00~6:00",
   );
 });

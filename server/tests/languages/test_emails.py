@@ -77,7 +77,7 @@ MEMBER_EMAILS = {
         "en": ("Your deletion request is done", "1 June 2026 at 15:00 to delete Mina Park’s data"),
         "ko": (
             "삭제 요청이 처리되었습니다",
-            "2026년 6월 1일 오후 3:00에 요청하신 Mina Park 학생의",
+            "2026년 6월 1일 오후\N{NBSP}3:00에 요청하신 Mina Park 학생의",
         ),
     },
     complete_other_guardians_request: {
@@ -104,7 +104,7 @@ MEMBER_EMAILS = {
 INVITATIONS = {
     invite_guardian: {
         "en": ("Your Codetrail invite code", "(until 15 June 2026, 15:00)"),
-        "ko": ("Codetrail 초대 코드 안내", "(2026년 6월 15일 오후 3:00까지)"),
+        "ko": ("Codetrail 초대 코드 안내", "(2026년 6월 15일 오후\N{NBSP}3:00까지)"),
     },
     invite_teacher: {
         "en": ("Join an academy on Codetrail", "as a teacher"),

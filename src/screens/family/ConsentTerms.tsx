@@ -4,7 +4,6 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Child } from "@/services/generated/api.schemas";
-import { prependRecordingRule } from "@/utils/consentTexts";
 
 /** Stored with each consent. When the terms change, increment it here and on the server. */
 export const CONSENT_TEXT_VERSION = 3;
@@ -31,11 +30,18 @@ export function ConsentTerms({ child }: { child: Child }) {
       <ListRow
         leading={<IconTile icon="hand-back-right-outline" />}
         title={t`You can say no`}
-        description={prependRecordingRule(
-          child,
-          t`If you decline, ${name}’s data stays hidden from you. You can change your mind in Settings.`,
-        )}
+        description={describeRefusal(child)}
       />
     </ListCard>
   );
+}
+
+function describeRefusal({ name, requires_consent }: Child): string {
+  const recordingRule = t({
+    message:
+      "Staff can record no attendance or grades for a child under 14 without some guardian’s consent.",
+    context: "consent text",
+  });
+  const effect = t`If you decline, ${name}’s data stays hidden from you. You can change your mind in Settings.`;
+  return requires_consent ? `${recordingRule}\n\n${effect}` : effect;
 }

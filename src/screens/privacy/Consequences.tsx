@@ -12,7 +12,7 @@ interface ConsequencesProps {
 
 export function getStudentConsequences(): ConsequencesProps {
   return {
-    deletedData: t`Name, classes, attendance, results, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.`,
+    deletedData: t`Name, contacts, classes, attendance, results, projects, feedback, messages, meetings, alerts and consents. Any other guardian is told, but not who asked.`,
     keptData: t`Only the dates and status of this request.`,
   };
 }
