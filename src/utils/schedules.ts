@@ -28,6 +28,11 @@ export function formatSchedule(schedule: Schedule): string {
   return joinDetails(formatWeekdays(schedule.weekdays), timeRange);
 }
 
+export function buildClassOption(courseClass: CourseClass) {
+  const { id, name } = courseClass;
+  return { value: id, label: name, description: formatSchedule(courseClass) };
+}
+
 /** Returns, for example, "from Mon 8 June", or "" for a slot that applies now and has no end. */
 export function formatSlotDates({ starts_on, ends_on }: WeeklySlot): string {
   const firstDay = starts_on && formatDay(starts_on);

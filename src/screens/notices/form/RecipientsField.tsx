@@ -8,7 +8,7 @@ import { Banner } from "@/components/ui/Banner";
 import { useAccount, useIsAdmin } from "@/hooks/account";
 import type { ScreenQuery } from "@/hooks/screenQuery";
 import type { CourseClass } from "@/services/generated/api.schemas";
-import { formatSchedule } from "@/utils/schedules";
+import { buildClassOption } from "@/utils/schedules";
 
 import type { NoticeForm } from "./noticeSchema";
 
@@ -26,11 +26,7 @@ export function RecipientsField({ form, classesQuery }: RecipientsFieldProps) {
   const classOptions = (classesQuery.data ?? [])
     .filter((courseClass) => isAdmin || courseClass.teacher?.id === userId)
     .filter((courseClass) => !courseClass.archived || courseClass.id === selectedClassId)
-    .map((courseClass) => ({
-      value: courseClass.id,
-      label: courseClass.name,
-      description: formatSchedule(courseClass),
-    }));
+    .map(buildClassOption);
   const allParentsOption = { value: null, label: t`All parents`, description: t`Every class` };
   const options = isAdmin ? [allParentsOption, ...classOptions] : classOptions;
   const onlyClassId = options.length === 1 ? options[0]?.value : null;

@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import { buildCourseClass } from "@/testing/builders/academy";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentProfile } from "@/testing/builders/students";
-import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
+import { enterText, openScreen, pressControl, refetchScreen, renderApp } from "@/testing/renderApp";
 
 let requests;
 
@@ -38,6 +39,17 @@ test("a birth date keeps a chosen school level", async () => {
   await pickBirthDate({ age: 11 });
 
   expect(screen.getByRole("radio", { name: "Middle school" })).toBeChecked();
+});
+
+test("a finished class is not offered", async () => {
+  const finishedClass = buildCourseClass({ id: "spring", name: "Spring", last_date: "2026-05-31" });
+  mockOperation("listClasses", [buildCourseClass(), finishedClass]);
+  await refetchScreen();
+
+  await pressControl(/^Class:/);
+
+  await screen.findByText("Python Beginner A");
+  expect(screen.queryByText("Spring")).toBeNull();
 });
 
 test("a paper consent needs the guardian's name", async () => {

@@ -16,7 +16,7 @@ import { useClassesQuery } from "@/queries/classes";
 import { createStudent } from "@/queries/students";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
-import { formatSchedule } from "@/utils/schedules";
+import { buildClassOption, hasClassEnded } from "@/utils/schedules";
 
 import { usePlausibilityCheck } from "./plausibilityCheck";
 import { createNewStudentSchema } from "./schemas";
@@ -64,7 +64,7 @@ export function NewStudentScreen() {
           control={form.control}
           name="class_id"
           label={t`Class`}
-          options={buildClassOptions(classesQuery.lastData ?? [])}
+          options={buildClassOptions(classesQuery.lastData ?? [], today)}
         />
         {classesQuery.lastData === undefined && classesQuery.error !== null && (
           <ErrorBanner
@@ -113,13 +113,9 @@ function buildDefaultValues(today: string) {
   } as const;
 }
 
-function buildClassOptions(classes: CourseClass[]) {
+function buildClassOptions(classes: CourseClass[], today: string) {
   const classOptions = classes
-    .filter((courseClass) => !courseClass.archived)
-    .map((courseClass) => ({
-      value: courseClass.id,
-      label: courseClass.name,
-      description: formatSchedule(courseClass),
-    }));
+    .filter((courseClass) => !hasClassEnded(courseClass, today))
+    .map(buildClassOption);
   return [...classOptions, { value: null, label: t`No class yet` }];
 }

@@ -15,7 +15,7 @@ import { changeEnrollment, type EnrollmentOptions, enrollStudents } from "@/quer
 import type { CourseClass, Student, StudentEnrollment } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
 import { addDays } from "@/utils/dates";
-import { formatSchedule } from "@/utils/schedules";
+import { buildClassOption } from "@/utils/schedules";
 import { weekdaysSchema } from "@/utils/schemas";
 
 const enrollmentSchema = z.object({
@@ -98,11 +98,7 @@ export function EnrollmentForm({
           control={control}
           name="class_id"
           label={t`Class`}
-          options={classes.map((courseClass) => ({
-            value: courseClass.id,
-            label: courseClass.name,
-            description: formatSchedule(courseClass),
-          }))}
+          options={classes.map(buildClassOption)}
           onPick={applyClassDefaults}
         />
         {selectedClass && (
