@@ -1,13 +1,13 @@
 import { t } from "@lingui/core/macro";
 
 import { encryptedStorage } from "@/services/encryptedStorage";
+import { isExpired } from "@/services/storageExpiry";
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { convertFormat1Draft, type Format1State } from "./format1Draft";
 import { clearExpiredSelection, type GradingState, useGradingStore } from "./store";
 
 const ITEM_NAME = "grading-drafts";
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 export async function restoreDrafts(): Promise<void> {
   const json = await encryptedStorage.getItem(ITEM_NAME);
@@ -16,7 +16,7 @@ export async function restoreDrafts(): Promise<void> {
   }
   const state: (GradingState & { format: 2 }) | Format1State = JSON.parse(json);
   const drafts = "format" in state ? state.drafts : state.drafts.map(convertFormat1Draft);
-  const recentDrafts = drafts.filter((draft) => Date.now() - draft.savedAt <= MAX_AGE_MS);
+  const recentDrafts = drafts.filter((draft) => !isExpired(draft.savedAt));
   useGradingStore.setState({ drafts: recentDrafts, selection: state.selection });
   clearExpiredSelection();
 }

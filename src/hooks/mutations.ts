@@ -32,6 +32,10 @@ export function useActionMutation<Result, Input = void>(
   return useMutation({
     mutationFn: (input: Input) => performWrite(write(input)),
     onSuccess,
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
+}
+
+export function showErrorSnackbar(error: Error): void {
+  showSnackbar(getErrorMessage(error));
 }

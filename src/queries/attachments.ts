@@ -2,10 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { PickedFile } from "@/adapters/filePicker";
 import { useOpenLink } from "@/hooks/links";
+import { showErrorSnackbar } from "@/hooks/mutations";
 import { type Uploader, useUploader } from "@/hooks/uploader";
 import * as api from "@/services/generated/api";
-import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 export function useAttachmentUploader(): Uploader<PickedFile> {
   return useUploader({
@@ -20,6 +19,6 @@ export function useOpenAttachment() {
   return useMutation({
     mutationFn: (attachmentId: string) => api.getAttachmentLink(attachmentId),
     onSuccess: ({ url }) => openLink(url),
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }

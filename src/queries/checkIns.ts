@@ -2,13 +2,12 @@ import { plural, t } from "@lingui/core/macro";
 import { type MutationKey, useIsMutating, useMutation } from "@tanstack/react-query";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
-import { useActionMutation } from "@/hooks/mutations";
+import { showErrorSnackbar, useActionMutation } from "@/hooks/mutations";
 import { isQueryConcerned } from "@/services/eventTopics";
 import * as api from "@/services/generated/api";
 import type { AttendanceRecord, TodayStudent } from "@/services/generated/api.schemas";
 import { scheduleRefetch } from "@/services/refetchScheduler";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 import { formatTime } from "@/utils/dates";
 
 import { useExcuseSnackbar } from "./parentRequests";
@@ -43,7 +42,7 @@ export function useCheckIn(lessonId: string | undefined, student: NamedStudent) 
         describeCheckIn(action, student.name, time),
       );
     },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
     onSettled: scheduleAttendanceRefetch,
   });
   return {

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import type { Sharing } from "@/adapters/sharing";
 import { useAccount } from "@/hooks/account";
+import { showErrorSnackbar } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
 import type { Picture } from "@/services/generated/api.schemas";
 import {
@@ -16,8 +17,6 @@ import {
 } from "@/services/pictures";
 import { listStoredPictureIds } from "@/services/thumbnailStorage";
 import { useIsOffline } from "@/state/connectionStore";
-import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 // Every deletion has an event, so the interval only covers a lost one.
 const CLEANUP_INTERVAL_MS = 15 * 60_000;
@@ -45,7 +44,7 @@ export function useSharePicture() {
     async mutationFn({ picture, title }: { picture: Picture; title: string }) {
       await sharing.shareFile(`${title}.jpg`, await loadPictureBytes(picture));
     },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }
 

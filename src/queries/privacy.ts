@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useOpenLink } from "@/hooks/links";
-import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { performWrite, showErrorSnackbar, useActionMutation } from "@/hooks/mutations";
 import { useScreenQuery } from "@/hooks/screenQuery";
 import { updateCachedAccount } from "@/services/account";
 import { downloadFile } from "@/services/fileTransfer";
@@ -16,7 +16,6 @@ import type {
 } from "@/services/generated/api.schemas";
 import { endSession } from "@/services/session";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 export function useOwnDeletionRequestsQuery() {
   return useScreenQuery({
@@ -88,7 +87,7 @@ export function useShareChildData(child: Child) {
       const content = await downloadFile((options) => api.exportChildData(child.id, options));
       await sharing.shareFile(t`Codetrail - ${{ name: child.name }}.xlsx`, content);
     },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }
 
@@ -98,6 +97,6 @@ export function useDownloadChildArchive(childId: string) {
   return useMutation({
     mutationFn: () => api.getChildArchiveLink(childId),
     onSuccess: ({ url }) => openLink(url),
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }

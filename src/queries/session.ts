@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { useActionMutation } from "@/hooks/mutations";
+import { showErrorSnackbar, useActionMutation } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
 import type {
   DeleteOtherSessionsParams,
@@ -14,7 +14,6 @@ import { claimPasskeyOffer } from "@/services/passkeys";
 import { signOut, startSession } from "@/services/session";
 import { useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 export function requestEmailCode(email: string, purpose?: EmailCodeRequestPurpose): Promise<void> {
   return api.requestEmailCode({ email, purpose });
@@ -47,7 +46,7 @@ export function useFetchPasskeys(onSuccess: (passkeys: Passkey[]) => void) {
   return useMutation({
     mutationFn: () => api.listPasskeys(),
     onSuccess,
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }
 

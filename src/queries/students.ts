@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { infiniteQueryOptions, keepPreviousData, useMutation } from "@tanstack/react-query";
 
 import { useDebouncedValue } from "@/hooks/debounce";
-import { performWrite, useActionMutation } from "@/hooks/mutations";
+import { performWrite, showErrorSnackbar, useActionMutation } from "@/hooks/mutations";
 import { useFeedQuery, useScreenQuery } from "@/hooks/screenQuery";
 import { createPageOptions } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
@@ -17,7 +17,6 @@ import type {
 } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 import { matchesSearch } from "@/utils/search";
 
 /** The server searches the whole roster. While offline, the cached rows are searched instead. */
@@ -65,7 +64,7 @@ export function useFetchAllStudents(
       return students;
     },
     onSuccess,
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }
 

@@ -4,9 +4,9 @@ import { type MessageDraft, useMessageDraftStore } from "@/state/messageDraftSto
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { encryptedStorage } from "./encryptedStorage";
+import { isExpired } from "./storageExpiry";
 
 const ITEM_NAME = "message-drafts";
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 export async function restoreMessageDrafts(): Promise<void> {
   const json = await encryptedStorage.getItem(ITEM_NAME);
@@ -14,7 +14,7 @@ export async function restoreMessageDrafts(): Promise<void> {
     return;
   }
   const drafts: MessageDraft[] = JSON.parse(json);
-  const recentDrafts = drafts.filter((draft) => Date.now() - draft.savedAt <= MAX_AGE_MS);
+  const recentDrafts = drafts.filter((draft) => !isExpired(draft.savedAt));
   useMessageDraftStore.setState({ drafts: recentDrafts.map(failInterruptedMessages) });
 }
 

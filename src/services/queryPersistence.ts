@@ -11,8 +11,8 @@ import { APP_VERSION } from "@/utils/appVersion";
 
 import { encryptedStorage } from "./encryptedStorage";
 import { queryClient } from "./queryClient";
+import { isExpired, MAX_STORAGE_AGE_MS } from "./storageExpiry";
 
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage row over 2 MB, and base64 adds a third to the size.
 const MAX_BYTE_COUNT = 1_400_000;
 
@@ -32,7 +32,7 @@ function createPersistOptions(): PersistedQueryClientSaveOptions {
 
 export async function restoreQueries(): Promise<void> {
   try {
-    await persistQueryClientRestore({ ...createPersistOptions(), maxAge: MAX_AGE_MS });
+    await persistQueryClientRestore({ ...createPersistOptions(), maxAge: MAX_STORAGE_AGE_MS });
   } catch {
     // The persister has deleted the unreadable cache, and the server still has the data.
   }
@@ -52,7 +52,7 @@ export function saveQueries(): Promise<void> {
 export function resetExpiredQueries(): void {
   void queryClient.resetQueries({
     predicate: ({ state }) =>
-      state.data !== undefined && Date.now() - state.dataUpdatedAt > MAX_AGE_MS,
+      state.data !== undefined && isExpired(state.dataUpdatedAt),
   });
 }
 

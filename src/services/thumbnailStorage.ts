@@ -1,9 +1,10 @@
 // Keeps the most recently shown thumbnails for offline reading, under the session's key.
 import type { Adapters } from "@/adapters/AdaptersContext";
 
+import { isExpired } from "./storageExpiry";
+
 // A stored thumbnail takes up to 80 KB. `filterReadablePhotos` accepts no more ids than this.
 const MAX_THUMBNAIL_COUNT = 300;
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 type StorageAdapters = Pick<Adapters, "cipher" | "thumbnailDirectory">;
 
@@ -21,7 +22,7 @@ export async function openThumbnailStorage(adapters: StorageAdapters, key: strin
   files.sort((first, second) => first.modifiedAt - second.modifiedAt);
   const pictureIds = new Set(files.map((file) => file.name));
   activeStorage = { cipher, thumbnailDirectory, key, pictureIds };
-  const expiredFiles = files.filter((file) => Date.now() - file.modifiedAt > MAX_AGE_MS);
+  const expiredFiles = files.filter((file) => isExpired(file.modifiedAt));
   await deleteThumbnails(expiredFiles.map((file) => file.name));
 }
 

@@ -1,10 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { performWrite } from "@/hooks/mutations";
+import { performWrite, showErrorSnackbar } from "@/hooks/mutations";
 import type { TimetableChange, TimetableWrite } from "@/services/generated/api.schemas";
-import { showSnackbar } from "@/state/snackbarStore";
-import { getErrorMessage } from "@/utils/errorMessages";
 
 import { ChangeSheet, type ChangeSheetProps, type ChangeSheetText } from "./ChangeSheet";
 
@@ -61,7 +59,7 @@ export function useTimetableAction() {
   const { writeTimetable, changeSheet } = useTimetableWrite();
   const { mutate, isPending } = useMutation({
     mutationFn: writeTimetable<TimetableWrite>,
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
   return { startAction: mutate, isPending, changeSheet };
 }
