@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { getConsentedChildIds, getPhotoConsentedChildIds } from "@/services/account";
+import { getConsentedChildIds, getPhotoConsentedChildIds } from "@/utils/accounts";
 
 import { useAccount } from "./account";
 

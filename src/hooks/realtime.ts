@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
-import { getConsentedChildIds } from "@/services/account";
 import { connectRealtime } from "@/services/realtime";
 import { useSessionStore } from "@/state/sessionStore";
+import { getConsentedChildIds } from "@/utils/accounts";
 
 import { useAccount } from "./account";
 

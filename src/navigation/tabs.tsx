@@ -14,7 +14,7 @@ import { StaffNoticesScreen } from "@/screens/notices/StaffNoticesScreen";
 import { ResultsScreen } from "@/screens/results/ResultsScreen";
 import { StudentsScreen } from "@/screens/students/StudentsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
-import { countUnreadMessages } from "@/utils/unreadCounts";
+import { countUnreadMessages } from "@/utils/accounts";
 
 import { TabBar } from "./TabBar";
 import type { TabRoutes } from "./types";

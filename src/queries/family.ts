@@ -17,6 +17,7 @@ import type {
 import { getLanguage } from "@/state/languageStore";
 import { selectChild, useSessionStore } from "@/state/sessionStore";
 import { showSnackbar } from "@/state/snackbarStore";
+import { hasConsentedChild } from "@/utils/accounts";
 import { PHOTO_CONSENT_TEXT_VERSION } from "@/utils/consentTexts";
 
 const PHOTO_ANSWER_MESSAGES: Record<PhotoConsentInputAnswer, MessageDescriptor> = {
@@ -96,20 +97,19 @@ export function useEndPaperConsent(studentId: string) {
  */
 export function usePendingConsentPrompt(): void {
   const navigation = useNavigation();
-  const { role, children } = useAccount();
+  const account = useAccount();
   const isNewSession = useSessionStore((state) => state.isNewSession);
 
   const openPendingConsent = useEffectEvent(() => {
-    const hasVisibleChild = children.some((child) => child.consent_status === "active");
-    const pendingChild = children.find((child) => child.consent_status === "pending");
-    if (pendingChild && (isNewSession || !hasVisibleChild)) {
+    const pendingChild = account.children.find((child) => child.consent_status === "pending");
+    if (pendingChild && (isNewSession || !hasConsentedChild(account))) {
       navigation.navigate("Consent", { studentId: pendingChild.id });
     }
   });
 
   useEffect(() => {
-    if (role === "parent") {
+    if (account.role === "parent") {
       openPendingConsent();
     }
-  }, [role]);
+  }, [account.role]);
 }

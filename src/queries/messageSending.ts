@@ -4,7 +4,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useAccount } from "@/hooks/account";
-import { countDeletedPeople } from "@/services/account";
 import * as api from "@/services/generated/api";
 import type { Message, NewMessage } from "@/services/generated/api.schemas";
 import { invalidateAllQueries, queryClient } from "@/services/queryClient";
@@ -19,9 +18,9 @@ import {
   useMessageDraftStore,
 } from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
+import { canReadConversations, countDeletedPeople } from "@/utils/accounts";
 import { hasErrorStatus, isClientError } from "@/utils/apiError";
 import { getErrorMessage } from "@/utils/errorMessages";
-import { canReadConversations } from "@/utils/conversationAccess";
 
 import { getConversationQueryOptions } from "./conversations";
 

@@ -2,9 +2,9 @@ import { useEffect } from "react";
 
 import { useAccount } from "@/hooks/account";
 import { useIsInForeground } from "@/hooks/foreground";
-import { getConsentedChildIds } from "@/services/account";
 import { PREFETCH_OPTIONS, startPrefetchLoop } from "@/services/prefetchLoop";
 import { queryClient } from "@/services/queryClient";
+import { getConsentedChildIds } from "@/utils/accounts";
 
 import { getAttendanceQueryOptions } from "./attendance";
 import { getConversationQueryOptions } from "./conversations";

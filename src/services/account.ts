@@ -1,6 +1,6 @@
 import { queryOptions } from "@tanstack/react-query";
 
-import { canReadConversations } from "@/utils/conversationAccess";
+import { canReadConversations, countDeletedPeople, getConsentedChildIds, getPhotoConsentedChildIds } from "@/utils/accounts";
 
 import { getAccount } from "./generated/api";
 import type { Account, Child } from "./generated/api.schemas";
@@ -11,24 +11,6 @@ import { saveQueries } from "./queryPersistence";
 const ACCOUNT_KEY = "account";
 
 export const accountQueryOptions = queryOptions({ queryKey: [ACCOUNT_KEY], queryFn: fetchAccount });
-
-export function getConsentedChildIds(account: Account): string[] {
-  return account.children
-    .filter((child) => child.consent_status === "active")
-    .map((child) => child.id);
-}
-
-/** Returns the ids of the children whose photos the parent may see. */
-export function getPhotoConsentedChildIds(account: Account): string[] {
-  return account.children
-    .filter((child) => child.consent_status === "active" && child.photo_consent_status === "agreed")
-    .map((child) => child.id);
-}
-
-/** Returns 0 except for staff. */
-export function countDeletedPeople(account: Account): number {
-  return account.deleted_student_count + account.deleted_guardian_count;
-}
 
 /** Applies a saved write to the cached and stored account, because the refetch can fail. */
 export async function updateCachedAccount(

@@ -10,9 +10,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
+import { countUnreadMessages } from "@/utils/accounts";
 import { formatAge } from "@/utils/ages";
 import { joinDetails } from "@/utils/text";
-import { countUnreadMessages } from "@/utils/unreadCounts";
 
 interface ChildSwitcherProps {
   /** The selected child's avatar or name. */

@@ -8,11 +8,12 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAccount } from "@/hooks/account";
+import { listConsentedChildren } from "@/utils/accounts";
 
 /** Opens the absence report, after asking for which child if there are several. */
 export function ReportAbsenceButton() {
   const navigation = useNavigation();
-  const children = useAccount().children.filter((child) => child.consent_status === "active");
+  const children = listConsentedChildren(useAccount());
   const onlyChild = children.length === 1 ? children[0] : undefined;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

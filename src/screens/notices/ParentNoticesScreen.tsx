@@ -16,6 +16,7 @@ import { useAcademy, useAccount } from "@/hooks/account";
 import { useInboxQuery, useMarkInboxRead } from "@/queries/inbox";
 import type { GetInboxType } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
+import { hasConsentedChild } from "@/utils/accounts";
 import { formatNumber } from "@/utils/text";
 
 import { FeedSkeleton } from "./FeedSkeleton";
@@ -25,7 +26,7 @@ type TypeFilter = GetInboxType | undefined;
 
 export function ParentNoticesScreen() {
   // The feed covers all children, so it needs consent for any one, not for the selected one.
-  const hasConsent = useAccount().children.some((child) => child.consent_status === "active");
+  const hasConsent = hasConsentedChild(useAccount());
   return hasConsent ? <Inbox /> : <ConsentGuard title={t`Notices`}>{() => <Inbox />}</ConsentGuard>;
 }
 

@@ -8,6 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useAccount, useIsAdmin } from "@/hooks/account";
 import { useDismissPushPrompt, useEnablePush, usePushStatus } from "@/queries/notifications";
+import { hasConsentedChild } from "@/utils/accounts";
 
 /** Gives the reason for push permission before the system asks. A parent sees it after consent. */
 export function PushPrompt() {
@@ -16,7 +17,7 @@ export function PushPrompt() {
   const enablePush = useEnablePush();
   const dismissPrompt = useDismissPushPrompt();
   const isParent = account.role === "parent";
-  const hasConsented = account.children.some((child) => child.consent_status === "active");
+  const hasConsented = hasConsentedChild(account);
   if (status !== "unprompted" || (isParent && !hasConsented)) {
     return null;
   }

@@ -6,7 +6,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAccount } from "@/hooks/account";
 import type { StudentProfile } from "@/services/generated/api.schemas";
-import { canReadConversations } from "@/utils/conversationAccess";
+import { canReadConversations } from "@/utils/accounts";
 
 import { MessagesRow } from "./MessagesRow";
 
