@@ -6,7 +6,7 @@ import { useFileCleanup } from "@/hooks/fileCleanup";
 import { useRealtimeConnection } from "@/hooks/realtime";
 import { useAccountQuery, useLanguageSync } from "@/queries/account";
 import { usePendingConsentPrompt } from "@/queries/family";
-import { useMessageDraftCleanup } from "@/queries/messageSending";
+import { useMessageDraftCleanup } from "@/queries/messageDraftCleanup";
 import { usePushRegistration } from "@/queries/notifications";
 import { useFailedPictureReload, useStoredPictureCleanup } from "@/queries/pictures";
 import { PushPrompt } from "@/screens/notifications/PushPrompt";

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { useGradingDraftCleanup } from "@/drafts/queries";
+import { useGradingDraftCleanup } from "@/drafts/cleanup";
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import { useParentTabPrefetch } from "@/queries/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";

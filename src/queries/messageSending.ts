@@ -3,23 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useAccount } from "@/hooks/account";
 import * as api from "@/services/generated/api";
 import type { Message, NewMessage } from "@/services/generated/api.schemas";
 import { invalidateAllQueries, queryClient } from "@/services/queryClient";
-import { useIsOffline } from "@/state/connectionStore";
-import {
-  type ConversationKey,
-  discardMessageDraft,
-  removeUnsentMessage,
-  replaceUnsentMessage,
-  type UnsentMessage,
-  useDraftValue,
-  useMessageDraftStore,
-} from "@/state/messageDraftStore";
+import { type ConversationKey, removeUnsentMessage, replaceUnsentMessage, type UnsentMessage, useDraftValue } from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
-import { canReadConversations, countDeletedPeople } from "@/utils/accounts";
-import { hasErrorStatus, isClientError } from "@/utils/apiError";
+import { isClientError } from "@/utils/apiError";
 import { getErrorMessage } from "@/utils/errorMessages";
 
 import { getConversationQueryOptions } from "./conversations";
@@ -65,37 +54,9 @@ export function useUnsentMessages(key: ConversationKey, savedMessages: Message[]
   return unsentMessages.filter(({ id }) => !savedIds.has(id));
 }
 
-/** Discards the drafts of conversations that the user can no longer read, or that were deleted. */
-export function useMessageDraftCleanup(): void {
-  const account = useAccount();
-  const deletionCount = countDeletedPeople(account);
-  const isOffline = useIsOffline();
-
-  useEffect(() => {
-    const { drafts } = useMessageDraftStore.getState();
-    drafts
-      .filter((draft) => !canReadConversations(account, draft.studentId))
-      .forEach(discardMessageDraft);
-  }, [account]);
-
-  useEffect(() => {
-    if (deletionCount > 0 && !isOffline) {
-      useMessageDraftStore.getState().drafts.forEach(discardDraftIfDeleted);
-    }
-  }, [deletionCount, isOffline]);
-}
-
 function isConversationVisible(key: ConversationKey): boolean {
   const { queryKey } = getConversationQueryOptions(key);
   return queryClient.getQueryCache().find({ queryKey, type: "active" }) !== undefined;
-}
-
-function discardDraftIfDeleted(key: ConversationKey): void {
-  api.getConversation(key.studentId, key.parentId).catch((error: unknown) => {
-    if (hasErrorStatus(error, [404])) {
-      discardMessageDraft(key);
-    }
-  });
 }
 
 function buildRequestBody({ id, text, quote }: UnsentMessage): NewMessage {

@@ -6,7 +6,6 @@ import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { TRACKS } from "@/components/learning/tracks";
-import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -18,6 +17,7 @@ import { useArchiveCourse, useCourseQuery, useRestoreCourse } from "@/queries/co
 import type { Course } from "@/services/generated/api.schemas";
 import { joinDetails } from "@/utils/text";
 
+import { ArchiveButton } from "./ArchiveButton";
 import { ArchivedUnitList } from "./ArchivedUnitList";
 import { UnitList } from "./UnitList";
 

@@ -3,7 +3,6 @@ import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { ArchiveButton } from "@/components/ui/ArchiveButton";
 import { Card } from "@/components/ui/Card";
 import { useClientId } from "@/hooks/clientId";
 import { useEditForm } from "@/hooks/editForm";
@@ -15,6 +14,7 @@ import { showSnackbar } from "@/state/snackbarStore";
 import type { MergeRules } from "@/utils/merge";
 import { createNameSchema } from "@/utils/schemas";
 
+import { ArchiveButton } from "./ArchiveButton";
 import { materialUrlSchema } from "./materialLinks";
 
 function createUnitSchema() {

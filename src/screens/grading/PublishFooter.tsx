@@ -5,7 +5,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { ErrorBanner } from "@/components/states/ErrorBanner";
 import { Button } from "@/components/ui/Button";
 import { buildSheetDraft, type Draft, type SheetDraft } from "@/drafts/draft";
-import { type PublishOutcome, usePublishDraft } from "@/drafts/queries";
+import { type PublishOutcome, usePublishDraft } from "@/drafts/publishing";
 import { getSheetKey, saveDraft } from "@/drafts/store";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isUnreachableError } from "@/utils/apiError";

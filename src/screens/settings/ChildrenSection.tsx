@@ -2,12 +2,12 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { ChildNumberRow } from "@/components/attendance/ChildNumberRow";
+import { ConsentPill } from "@/components/consent/ConsentPill";
 import { GuardianPaperConsentRow } from "@/components/consent/GuardianPaperConsentRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { ListCard } from "@/components/ui/Card";
-import { ConsentPill } from "@/components/ui/ConsentPill";
 import { DownloadRow } from "@/components/ui/DownloadRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";

@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
+import { ConsentPill } from "@/components/consent/ConsentPill";
 import { PhotoConsentPill } from "@/components/consent/PhotoConsentPill";
 import { Avatar } from "@/components/ui/Avatar";
-import { ConsentPill } from "@/components/ui/ConsentPill";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";

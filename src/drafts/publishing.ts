@@ -1,19 +1,16 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
-import { useAccount } from "@/hooks/account";
 import { performWrite } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
-import type { GradingSheet, PublishInput } from "@/services/generated/api.schemas";
-import { useIsOffline } from "@/state/connectionStore";
+import type { PublishInput } from "@/services/generated/api.schemas";
 import { ApiError, isEditConflictError } from "@/utils/apiError";
 import { areValuesEqual } from "@/utils/merge";
 
 import { buildSheetDraft, type DraftRow, EMPTY_DRAFT, rebaseDraft, type SheetDraft } from "./draft";
 import { buildEntryInput } from "./entryValues";
 import { findEntryErrors, sharedSchema } from "./schemas";
-import { discardDraft, filterStudents, getStoredDraft, saveDraft, useGradingStore } from "./store";
+import { discardDraft, getStoredDraft, saveDraft } from "./store";
 
 /** `fieldErrors` has messages by the field paths of the student's form. */
 export type PublishOutcome =
@@ -21,13 +18,6 @@ export type PublishOutcome =
   | { type: "conflict" }
   | { type: "invalidShared" }
   | { type: "invalidStudent"; studentId: string; fieldErrors: Record<string, string> };
-
-/** Follows the draft only while the screen is focused, so typing re-renders no hidden screen. */
-export function useSheetDraft(sheet: GradingSheet, studentId?: string): SheetDraft {
-  const subscribe = useIsFocused() ? useGradingStore.subscribe : skipSubscription;
-  const draft = useSyncExternalStore(subscribe, () => getStoredDraft(sheet) ?? EMPTY_DRAFT);
-  return buildSheetDraft({ sheet, draft, studentId });
-}
 
 export function usePublishDraft(sheetDraft: SheetDraft) {
   const { rows, hasChanges, studentId } = sheetDraft;
@@ -62,7 +52,10 @@ async function publishDraft(sheetDraft: SheetDraft): Promise<PublishOutcome> {
     const outcome = isEditConflictError(error)
       ? await publishOnLatestSheet(sheetDraft)
       : findInvalidStudent(pendingRows, (_, index) => selectEntryErrors(error, index));
-    return outcome ?? Promise.reject(error);
+    if (outcome === undefined) {
+      throw error;
+    }
+    return outcome;
   }
 }
 
@@ -113,26 +106,3 @@ function selectEntryErrors(error: unknown, index: number): Record<string, string
   return Object.fromEntries(fields.map(([path, message]) => [path.replace(prefix, ""), message]));
 }
 
-/** Removes deleted students from the drafts on mount, after a deletion and after an outage. */
-export function useGradingDraftCleanup(): void {
-  const deletedStudentCount = useAccount().deleted_student_count;
-  const isOffline = useIsOffline();
-
-  useEffect(() => {
-    if (deletedStudentCount > 0 && !isOffline) {
-      const { drafts } = useGradingStore.getState();
-      void Promise.allSettled(drafts.map(({ classId, date }) => cleanUpDraft(classId, date)));
-    }
-  }, [deletedStudentCount, isOffline]);
-}
-
-async function cleanUpDraft(class_id: string, date: string): Promise<void> {
-  const { sheet } = await api.getGrading({ class_id, date });
-  if (sheet !== null) {
-    filterStudents(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
-  }
-}
-
-function skipSubscription(): () => void {
-  return () => undefined;
-}

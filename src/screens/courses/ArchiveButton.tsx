@@ -1,8 +1,8 @@
 import { msg, t } from "@lingui/core/macro";
 
+import { Button } from "@/components/ui/Button";
 import { requestConfirmation } from "@/state/confirmationStore";
 
-import { Button } from "./Button";
 
 const LABELS = {
   course: {

@@ -1,10 +1,10 @@
 import type { MessageDescriptor } from "@lingui/core";
 import { msg, t } from "@lingui/core/macro";
 
+import { Pill } from "@/components/ui/Pill";
 import type { ChildConsentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 
-import { Pill } from "./Pill";
 
 const PILLS: Record<ChildConsentStatus, { label: MessageDescriptor; tone: Tone }> = {
   pending: { label: msg`Consent needed`, tone: "warning" },
