@@ -13,6 +13,13 @@ export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
 
+/** Returns whether a row's decoration must shrink to leave room for its text. */
+export function useIsCompactLayout(): boolean {
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  return isNarrow || hasLargeText;
+}
+
 /** Returns the text variant of a header's title: a smaller one if `title` would wrap. */
 export function useTitleVariant(title: string): "title" | "heading" {
   const maxLength = useIsNarrowWindow() ? MAX_TITLE_LENGTH.narrow : MAX_TITLE_LENGTH.regular;

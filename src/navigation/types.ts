@@ -23,6 +23,7 @@ import type {
   StudentRow,
 } from "@/services/generated/api.schemas";
 import type { ConversationKey } from "@/state/messageDraftStore";
+import type { NamedStudent } from "@/utils/students";
 
 export type TabRoutes = {
   Home: undefined;
@@ -161,7 +162,7 @@ type StudentsRoutes = {
   Student: { studentId: string };
   NewStudent: undefined;
   EditStudent: { student: Student };
-  ContactForm: { student: Pick<Student, "id" | "name">; contact?: Contact };
+  ContactForm: { student: NamedStudent; contact?: Contact };
   CareNoteForm: { student: Student; careNote: CareNote };
   EnrollmentForm: { student: Student; enrollment?: StudentEnrollment };
   LeaveClass: { student: Student; enrollment: StudentEnrollment };

@@ -5,16 +5,17 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { showErrorSnackbar, useActionMutation } from "@/hooks/mutations";
 import { isQueryConcerned } from "@/services/eventTopics";
 import * as api from "@/services/generated/api";
-import type { AttendanceRecord, TodayStudent } from "@/services/generated/api.schemas";
+import type { AttendanceRecord } from "@/services/generated/api.schemas";
 import { scheduleRefetch } from "@/services/refetchScheduler";
 import { showSnackbar } from "@/state/snackbarStore";
 import { formatTime } from "@/utils/dates";
+import type { NamedStudent } from "@/utils/students";
 
 import { useExcuseSnackbar } from "./parentRequests";
 import { updateTodayRow } from "./today";
 
 export type CheckInAction = "arrival" | "departure";
-type NamedStudent = Pick<TodayStudent, "id" | "name">;
+
 
 interface CheckInBatch {
   action: CheckInAction;

@@ -5,10 +5,10 @@ import { useActionMutation } from "@/hooks/mutations";
 import { useFeedQuery } from "@/hooks/screenQuery";
 import { createPageOptions, joinPages } from "@/services/feedPages";
 import * as api from "@/services/generated/api";
-import type { Student } from "@/services/generated/api.schemas";
 import { showSnackbar } from "@/state/snackbarStore";
+import type { NamedStudent } from "@/utils/students";
 
-type NamedStudent = Pick<Student, "id" | "name">;
+
 
 export function useParentRequestsQuery() {
   return useFeedQuery(

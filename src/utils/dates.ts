@@ -5,7 +5,7 @@ import utc from "dayjs/plugin/utc";
 extend(utc);
 
 const LOCAL_TIMESTAMP_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const ARBITRARY_DATE = "2001-01-01";
 
 /**
@@ -127,6 +127,15 @@ export function formatRecentDay(date: string, today: string): string {
     return formatRelativeDay(date, today);
   }
   return dayCount === 1 ? t`Yesterday` : formatWeekday(date);
+}
+
+/** Returns "Today", a weekday such as "Mon" for the last six days, or else, for example, "1 Jun". */
+export function formatShortRecentDay(date: string, today: string): string {
+  if (date === today) {
+    return t`Today`;
+  }
+  const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
+  return isWithinWeek ? formatShortWeekday(date) : formatShortDate(date);
 }
 
 /** Returns "16:05" for a timestamp of `today`, or else, for example, "Mon 1 June, 16:05". */

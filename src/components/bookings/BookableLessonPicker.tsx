@@ -16,10 +16,9 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
 import { useBookableLessonsQuery } from "@/queries/bookings";
 import type { BookableLesson } from "@/services/generated/api.schemas";
-import { addDays, formatDay, formatRange, formatTimeRange } from "@/utils/dates";
+import { addDays, DAYS_PER_WEEK, formatDay, formatRange, formatTimeRange } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-const WEEK_DAY_COUNT = 7;
 // The first week that is shown has the original lesson in its middle.
 const LEADING_DAY_COUNT = 3;
 
@@ -46,16 +45,16 @@ export function BookableLessonPicker({
           aria-label={t`Previous week`}
           variant="plain"
           disabled={startDate === today}
-          onPress={() => setRequestedDate(addDays(startDate, -WEEK_DAY_COUNT))}
+          onPress={() => setRequestedDate(addDays(startDate, -DAYS_PER_WEEK))}
         />
         <Text variant="captionBold" isCentered style={styles.week}>
-          {formatRange(formatDay(startDate), formatDay(addDays(startDate, WEEK_DAY_COUNT - 1)))}
+          {formatRange(formatDay(startDate), formatDay(addDays(startDate, DAYS_PER_WEEK - 1)))}
         </Text>
         <IconButton
           icon="chevron-right"
           aria-label={t`Next week`}
           variant="plain"
-          onPress={() => setRequestedDate(addDays(startDate, WEEK_DAY_COUNT))}
+          onPress={() => setRequestedDate(addDays(startDate, DAYS_PER_WEEK))}
         />
       </Row>
       <ScrollView key={startDate} nestedScrollEnabled style={styles.lessons}>

@@ -2,11 +2,9 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg, t } from "@lingui/core/macro";
 
 import type { AttendanceDay, BookingKind, Makeup } from "@/services/generated/api.schemas";
+import type { NamedStudent } from "@/utils/students";
 
-interface NamedStudent {
-  id: string;
-  name: string;
-}
+
 
 /** What `BookingSheet` books, apart from the lesson that the user chooses in it. */
 export interface BookingRequest {

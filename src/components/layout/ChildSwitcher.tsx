@@ -54,7 +54,7 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
                 role="radio"
                 label={child.name}
                 description={describeChild(child, countUnreadMessages(account, child.id))}
-                isSelected={child.id === selectedChild?.id}
+                isSelected={child.id === selectedChild.id}
                 trailing={<Avatar name={child.name} />}
                 onPress={() => handleSelect(child.id)}
               />

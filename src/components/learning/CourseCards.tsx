@@ -7,17 +7,18 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import type { EnrolledCourse, Student } from "@/services/generated/api.schemas";
+import type { EnrolledCourse } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
 import { formatSlotDates } from "@/utils/schedules";
+import type { NamedStudent } from "@/utils/students";
 import { joinDetails } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
 import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
 import { UnitTimeline } from "./UnitTimeline";
 
-type NamedStudent = Pick<Student, "id" | "name">;
+
 
 interface CourseCardsProps {
   student: NamedStudent;

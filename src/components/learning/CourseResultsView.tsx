@@ -7,7 +7,8 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import type { Child, CourseResults } from "@/services/generated/api.schemas";
+import type { CourseResults } from "@/services/generated/api.schemas";
+import type { NamedStudent } from "@/utils/students";
 import { formatNumber, formatPercent } from "@/utils/text";
 import { formatScore } from "@/utils/units";
 
@@ -15,10 +16,10 @@ import { getProblemKey, ProblemRow } from "./ProblemRow";
 import { UnitScores } from "./UnitScores";
 import { WeakUnitsCard } from "./WeakUnitsCard";
 
-export type StudentLabel = Pick<Child, "id" | "name">;
+
 
 interface CourseResultsViewProps {
-  student: StudentLabel;
+  student: NamedStudent;
   course: CourseResults;
 }
 

@@ -7,11 +7,12 @@ import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useResultsQuery } from "@/queries/progress";
 import type { CourseResults } from "@/services/generated/api.schemas";
+import type { NamedStudent } from "@/utils/students";
 import { joinDetails } from "@/utils/text";
 
-import { CourseResultsView, type StudentLabel } from "./CourseResultsView";
+import { CourseResultsView } from "./CourseResultsView";
 
-export function ResultsBody({ student }: { student: StudentLabel }) {
+export function ResultsBody({ student }: { student: NamedStudent }) {
   const query = useResultsQuery(student.id);
   return (
     <QueryBody
@@ -28,7 +29,7 @@ function ResultsByCourse({
   student,
   courses,
 }: {
-  student: StudentLabel;
+  student: NamedStudent;
   courses: CourseResults[];
 }) {
   const [selectedCourseId, setSelectedCourseId] = useState<string>();

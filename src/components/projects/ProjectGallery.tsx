@@ -6,8 +6,9 @@ import { EmptyState } from "@/components/states/EmptyState";
 import { SkeletonBlock } from "@/components/states/Skeleton";
 import { useHasLargeText } from "@/hooks/windowSize";
 import { useProjectsQuery } from "@/queries/projects";
-import type { Child, ProjectSummary } from "@/services/generated/api.schemas";
+import type { ProjectSummary } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
+import type { NamedStudent } from "@/utils/students";
 
 import { HiddenPhotosBanner } from "./HiddenPhotosBanner";
 import { ProjectTile } from "./ProjectTile";
@@ -17,7 +18,7 @@ const DRAW_DISTANCE = 100;
 const SKELETON_ROW_COUNT = 3;
 
 /** A virtualized grid, so only the thumbnails near the viewport are requested. */
-export function ProjectGallery({ student }: { student: Pick<Child, "id" | "name"> }) {
+export function ProjectGallery({ student }: { student: NamedStudent }) {
   const query = useProjectsQuery(student.id);
   const columnCount = useHasLargeText() ? 1 : 2;
   const hasHiddenPhotos = query.data?.some(({ kind, cover }) => kind === "photo" && !cover);

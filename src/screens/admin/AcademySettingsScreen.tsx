@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormScreen } from "@/components/forms/FormScreen";
+import { PhoneField } from "@/components/forms/PhoneField";
 import { TextField } from "@/components/forms/TextField";
 import { TimeRangeFields } from "@/components/forms/TimeRangeFields";
 import { TimezoneField } from "@/components/forms/TimezoneField";
@@ -102,14 +103,10 @@ export function AcademySettingsScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone_number")}
         />
-        <TextField
-          control={form.control}
-          name="phone_number"
+        <PhoneField control={form.control} name="phone_number"
           label={t`Phone number`}
           hint={t`Optional. Parents can call it from the app.`}
-          icon="phone-outline"
-          inputMode="tel"
-          autoComplete="tel"
+          
         />
         <ChoiceField
           control={form.control}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
+import { useIsCompactLayout } from "@/hooks/windowSize";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/text";
 
@@ -27,8 +27,7 @@ export function StepButton({
   details,
   onPress,
 }: StepButtonProps) {
-  const isNarrow = useIsNarrowWindow();
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable
       aria-label={`${title}: ${joinDetails(statusLabel, highlight, details)}`}
@@ -38,7 +37,7 @@ export function StepButton({
       <StepMarker {...marker} />
       <View style={styles.text}>
         <Text
-          variant={isNarrow || hasLargeText ? "bodyBold" : "heading"}
+          variant={isCompact ? "bodyBold" : "heading"}
           color={marker.state === "pending" ? "textSecondary" : "text"}
         >
           {title}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { PathLine } from "@/components/artwork/PathLine";
-import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
+import { useIsCompactLayout } from "@/hooks/windowSize";
 import { spacing } from "@/theme";
 
 import type { LineStyle } from "./lineStyles";
@@ -26,9 +26,8 @@ interface StepLayoutProps {
 /** One row of the winding path. Each row draws its half of the line to each neighbour. */
 export function StepLayout({ index, lineAbove, lineBelow, children }: StepLayoutProps) {
   const [height, setHeight] = useState(MIN_HEIGHT);
-  const isNarrow = useIsNarrowWindow();
-  const hasLargeText = useHasLargeText();
-  const centers = isNarrow || hasLargeText ? COMPACT_CENTERS : REGULAR_CENTERS;
+  const isCompact = useIsCompactLayout();
+  const centers = isCompact ? COMPACT_CENTERS : REGULAR_CENTERS;
   const centerX = index % 2 === 0 ? centers.even : centers.odd;
   const edgeX = (centers.even + centers.odd) / 2;
 

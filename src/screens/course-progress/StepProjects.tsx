@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
-import { useHasLargeText, useIsNarrowWindow } from "@/hooks/windowSize";
+import { useIsCompactLayout } from "@/hooks/windowSize";
 import type { ProjectSummary } from "@/services/generated/api.schemas";
 import { radii, spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
@@ -19,8 +19,7 @@ import { formatUnitLabel } from "@/utils/units";
 export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isNarrow = useIsNarrowWindow();
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactLayout();
   const [newestProject, ...olderProjects] = projects;
   if (newestProject === undefined) {
     return null;
@@ -31,7 +30,7 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
     navigation.navigate("Project", { studentId: student_id, projectId: id });
   }
 
-  const coverStyle = isNarrow || hasLargeText ? styles.smallCover : styles.cover;
+  const coverStyle = isCompact ? styles.smallCover : styles.cover;
   const cover = <ProjectCover project={newestProject} style={coverStyle} />;
   if (olderProjects.length === 0) {
     return (

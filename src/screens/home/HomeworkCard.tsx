@@ -7,9 +7,8 @@ import { LinkedText } from "@/components/ui/LinkedText";
 import { ListRow } from "@/components/ui/ListRow";
 import { useToday } from "@/hooks/academyTime";
 import type { DueHomework } from "@/services/generated/api.schemas";
-import { countDaysBetween, formatDay, formatWeekday } from "@/utils/dates";
+import { countDaysBetween, DAYS_PER_WEEK, formatDay, formatWeekday } from "@/utils/dates";
 
-const DAYS_PER_WEEK = 7;
 
 export function HomeworkCard({ homework }: { homework: DueHomework }) {
   const today = useToday();

@@ -13,10 +13,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { countDaysBetween, formatShortDate, formatShortWeekday } from "@/utils/dates";
+import { formatShortRecentDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-const DAYS_PER_WEEK = 7;
 
 export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | null }) {
   const navigation = useNavigation();
@@ -38,7 +37,7 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
       <Card style={styles.card}>
         <FeedbackHeader
           feedback={feedback}
-          caption={joinDetails(t`Latest feedback`, formatPastDay(feedback.class_date, today))}
+          caption={joinDetails(t`Latest feedback`, formatShortRecentDay(feedback.class_date, today))}
         />
         <Text numberOfLines={4}>{comment}</Text>
         {Boolean(strengths || improvements) && (
@@ -54,15 +53,6 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
       </Card>
     </Touchable>
   );
-}
-
-/** Returns "Today", a weekday within the last week, or else a date such as "3 Jun". */
-function formatPastDay(date: string, today: string): string {
-  if (date === today) {
-    return t`Today`;
-  }
-  const isWithinWeek = countDaysBetween(date, today) < DAYS_PER_WEEK;
-  return isWithinWeek ? formatShortWeekday(date) : formatShortDate(date);
 }
 
 const styles = StyleSheet.create({

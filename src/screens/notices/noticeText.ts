@@ -1,21 +1,11 @@
 import { t } from "@lingui/core/macro";
 
 import type { Notice } from "@/services/generated/api.schemas";
-import {
-  countDaysBetween,
-  formatClockTimeRange,
-  formatDay,
-  formatIsoDate,
-  formatRange,
-  formatShortDate,
-  formatShortWeekday,
-  formatTime,
-} from "@/utils/dates";
+import { formatClockTimeRange, formatDay, formatIsoDate, formatRange, formatShortRecentDay, formatTime } from "@/utils/dates";
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const BYTES_PER_KILOBYTE = 1024;
-const DAYS_PER_WEEK = 7;
 
 export type NoticeEvent = Pick<Notice, "event_date" | "end_date" | "start_time" | "end_time">;
 
@@ -37,14 +27,8 @@ export function formatNoticeEvent(event: NoticeEvent): string | null {
 
 /** Returns "14:05" for today, "Mon" within a week, and otherwise "24 Mar" or "24 Mar 2025". */
 export function formatFeedTimestamp(timestamp: string, today: string): string {
-  const ageInDays = countDaysBetween(formatIsoDate(timestamp), today);
-  if (ageInDays <= 0) {
-    return formatTime(timestamp);
-  }
-  if (ageInDays < DAYS_PER_WEEK) {
-    return formatShortWeekday(timestamp);
-  }
-  return formatShortDate(timestamp);
+  const date = formatIsoDate(timestamp);
+  return date < today ? formatShortRecentDay(date, today) : formatTime(timestamp);
 }
 
 export function formatFileSize(byteCount: number): string {

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
+import { PhoneField } from "@/components/forms/PhoneField";
 import { TextField } from "@/components/forms/TextField";
 import { TimezoneField } from "@/components/forms/TimezoneField";
 import { Card } from "@/components/ui/Card";
@@ -52,13 +53,10 @@ export function CreateAcademyScreen() {
           autoCapitalize="words"
           autoComplete="name"
         />
-        <TextField
-          control={form.control}
-          name="phone_number"
+        <PhoneField control={form.control} name="phone_number"
           label={t`Academy’s phone number`}
           hint={t`Optional. Parents can call it from the app.`}
-          icon="phone-outline"
-          inputMode="tel"
+          
         />
         <TimezoneField
           control={form.control}

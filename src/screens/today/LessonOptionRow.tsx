@@ -7,11 +7,12 @@ import { useBookLesson } from "@/queries/bookings";
 import { useCheckIn } from "@/queries/checkIns";
 import type { TodayLesson } from "@/services/generated/api.schemas";
 import { formatTime, formatTimeRange } from "@/utils/dates";
+import type { NamedStudent } from "@/utils/students";
 import { joinDetails } from "@/utils/text";
 
 interface LessonOptionRowProps {
   lesson: TodayLesson;
-  student: { id: string; name: string };
+  student: NamedStudent;
   /** The student's own lesson, if it moves to `lesson` before the check-in. */
   replacedLesson?: TodayLesson;
   onClose: () => void;

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import { QueryBody } from "@/components/layout/QueryBody";
+import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import type { StackScreenProps } from "@/navigation/types";
 import { useEnrollmentOptionsQuery } from "@/queries/enrollments";
@@ -18,9 +18,7 @@ export function EnrollmentFormScreen({ route }: StackScreenProps<"EnrollmentForm
   }
   return (
     <Screen overline={student.name} title={title}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load the classes and courses`}>
-        {() => null}
-      </QueryBody>
+      <QueryFallback query={query} errorTitle={t`We couldn’t load the classes and courses`} />
     </Screen>
   );
 }

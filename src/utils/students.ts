@@ -1,0 +1,3 @@
+import type { Student } from "@/services/generated/api.schemas";
+
+export type NamedStudent = Pick<Student, "id" | "name">;
