@@ -41,7 +41,7 @@ export function hasResults({ status, score, problems }: UnitValues): boolean {
   return status !== null || score !== "" || problems.some(hasCounts);
 }
 
-/** A tick is 1 correct of 1 attempt, and no tick is nothing. Several typed attempts are kept. */
+/** Toggles between 1 correct of 1 attempt and no counts. Several typed attempts are kept. */
 export function toggleSolved(problem: ProblemValues): ProblemValues {
   const isSolved = parseCount(problem.correct) > 0;
   if (parseCount(problem.attempts) > 1) {

@@ -51,7 +51,7 @@ export function useBookLesson(studentId: string, onSuccess: () => void) {
   );
 }
 
-/** Returns a function that cancels a booking after a question. */
+/** Returns a function that cancels a booking after a confirmation. */
 export function useConfirmedCancellation() {
   const { mutate: cancelBooking } = useCancelBooking();
   return (booking: Booking) =>

@@ -20,7 +20,7 @@ export function MoveLessonRow({ onPress }: { onPress: () => void }) {
   );
 }
 
-/** A row of a sheet. `onPress` closes the sheet before the question opens. */
+/** A row of a sheet. `onPress` closes the sheet before the confirmation dialog opens. */
 export function CancelBookingRow({ booking, onPress }: { booking: Booking; onPress: () => void }) {
   const confirmCancellation = useConfirmedCancellation();
 

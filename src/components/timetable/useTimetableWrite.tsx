@@ -64,7 +64,7 @@ export function useTimetableAction() {
   return { startAction: mutate, isPending, changeSheet };
 }
 
-/** Adding lessons of which no guardian is notified, as for a new student, needs no question. */
+/** Adding lessons of which no guardian is notified, as for a new student, needs no confirmation. */
 function needsConfirmation({ effects, notified_guardian_count }: TimetableChange): boolean {
   return notified_guardian_count > 0 || effects.some((effect) => effect.kind !== "added");
 }

@@ -70,7 +70,7 @@ test("a moved day names its new day", async () => {
   expect(screen.getByText(/^To Thu 4 June/)).toBeOnTheScreen();
 });
 
-test("a recent absence opens the report form with its lesson ticked", async () => {
+test("a recent absence opens the report form with its lesson checked", async () => {
   const days = [buildAttendanceDay({ status: "absent" })];
   mockOperation(
     "getAttendanceMonth",

@@ -55,7 +55,7 @@ test("a missed lesson cannot be moved", async () => {
   expect(screen.queryByText("Move to…")).toBeNull();
 });
 
-test("a reason for a missed lesson is declined after a question", async () => {
+test("a reason for a missed lesson is declined after a confirmation", async () => {
   const requests = mockOperation("declineAbsenceReports");
   await openRequests(buildStaffReport({ lessons: [MISSED_LESSON] }));
 

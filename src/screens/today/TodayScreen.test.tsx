@@ -147,7 +147,7 @@ test("lessons keep their order after a touch", async () => {
   expect(screen.getAllByText(/^Python/)[0]).toHaveTextContent("Python Beginner A");
 });
 
-test("Everyone leaves out unticked, excused and reported students", async () => {
+test("Everyone leaves out unchecked, excused and reported students", async () => {
   const requests = mockOperation("recordArrivals", [buildAttendanceRecord()]);
   const students = [
     buildTodayStudent(),
@@ -195,7 +195,7 @@ test("Everyone checks out those who are here in the second half of the lesson", 
   expect(requests[0].body).toEqual({ student_ids: ["mina"] });
 });
 
-test("Everyone leaves an absent student unticked after the lesson", async () => {
+test("Everyone leaves an absent student unchecked after the lesson", async () => {
   const students = [buildTodayStudent({ status: "absent" })];
   await renderToday(buildTodayLesson({ phase: "ended", students }));
 
@@ -204,7 +204,7 @@ test("Everyone leaves an absent student unticked after the lesson", async () => 
   expect(await screen.findByRole("checkbox", { name: /^Mina Park/ })).not.toBeChecked();
 });
 
-test("Everyone left leaves a student who has another class next unticked", async () => {
+test("Everyone left leaves a student who has another class next unchecked", async () => {
   const students = [buildTodayStudent({ ...ARRIVAL, is_staying: true })];
   await renderToday(buildTodayLesson({ students }));
 

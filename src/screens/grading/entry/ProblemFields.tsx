@@ -9,9 +9,9 @@ import { Row } from "@/components/ui/Row";
 import { parseCount, toggleSolved } from "@/drafts/unitValues";
 import { sizes, spacing } from "@/theme";
 
+import { CheckboxButton } from "../fields/CheckboxButton";
 import { NumberInput } from "../fields/NumberInput";
 import { RemovableField } from "../fields/RemovableField";
-import { TickButton } from "../fields/TickButton";
 import type { EntryForm } from "./entryForm";
 
 interface ProblemFieldsProps {
@@ -63,11 +63,11 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
       </RemovableField>
       <Field errorMessage={countError?.message} style={styles.countsField}>
         <Row wraps style={styles.counts}>
-          <TickButton
+          <CheckboxButton
             label={t({ message: "Solved", context: "status of a problem" })}
-            isTicked={parseCount(correct ?? "") > 0}
+            isChecked={parseCount(correct ?? "") > 0}
             hasBox
-            style={styles.tick}
+            style={styles.checkbox}
             onPress={toggleProblem}
           />
           <Field label={t`Attempts`} style={styles.count}>
@@ -102,6 +102,6 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
 const styles = StyleSheet.create({
   countsField: { marginTop: spacing.sm },
   counts: { alignItems: "flex-end" },
-  tick: { minHeight: sizes.input },
+  checkbox: { minHeight: sizes.input },
   count: { flex: 1, minWidth: 64 },
 });

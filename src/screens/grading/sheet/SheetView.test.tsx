@@ -34,7 +34,7 @@ test("Finish unit completes only the student's own unit", async () => {
   ]);
 });
 
-test("a solved tick records 1 of 1, and no tick records nothing", async () => {
+test("a checked problem records 1 of 1, and an unchecked one nothing", async () => {
   await renderGrading();
   await pressControl(/^For everyone/);
   await pressControl("Add Countdown");

@@ -10,9 +10,9 @@ import { findDraftErrors } from "@/drafts/schemas";
 import { spacing, type Tone } from "@/theme";
 
 import { describeMainUnit, summarizeRow } from "../gradingText";
+import { FinishUnitCheckbox, HomeworkCheckboxes, ProblemCheckboxes } from "./RowCheckboxes";
 import { RowFeedback } from "./RowFeedback";
 import type { RowProps } from "./rowProps";
-import { FinishUnitTick, HomeworkTicks, ProblemTicks } from "./RowTicks";
 
 export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => void }) {
   const {
@@ -39,15 +39,15 @@ export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => v
             </Text>
           </View>
         </Touchable>
-        <FinishUnitTick {...rowProps} />
+        <FinishUnitCheckbox {...rowProps} />
       </Row>
       {student.last_comment !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {t`Last time: “${{ comment: student.last_comment }}”`}
         </Text>
       )}
-      <HomeworkTicks {...rowProps} />
-      <ProblemTicks {...rowProps} />
+      <HomeworkCheckboxes {...rowProps} />
+      <ProblemCheckboxes {...rowProps} />
       <RowFeedback {...rowProps} />
       <Text variant="caption" color="textSecondary">
         <Text variant="captionBold" color={state.tone}>

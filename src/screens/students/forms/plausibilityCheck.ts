@@ -11,7 +11,7 @@ interface CheckedWrite<Result> {
   onConfirm: () => void;
 }
 
-/** Returns a function that saves a student, and asks the user if the server doubts the values. */
+/** Returns a function that saves a student, and asks for confirmation after `doubtful_student`. */
 export function usePlausibilityCheck(confirmLabel: string) {
   const confirmedKeyRef = useRef("");
 

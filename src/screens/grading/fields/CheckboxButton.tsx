@@ -5,30 +5,30 @@ import { Text } from "@/components/ui/Text";
 import { type ControlProps, Touchable } from "@/components/ui/Touchable";
 import { radii, spacing, useColors } from "@/theme";
 
-interface TickButtonProps extends ControlProps {
+interface CheckboxButtonProps extends ControlProps {
   label: string;
-  isTicked: boolean;
-  /** Draws an empty box while it is not ticked, for a label that names no action. */
+  isChecked: boolean;
+  /** Draws an empty box while it is unchecked, for a label that names no action. */
   hasBox?: boolean;
 }
 
-export function TickButton({ label, isTicked, hasBox, style, ...controlProps }: TickButtonProps) {
+export function CheckboxButton({ label, isChecked, hasBox, style, ...controlProps }: CheckboxButtonProps) {
   const colors = useColors();
-  const colorStyle = isTicked
+  const colorStyle = isChecked
     ? { backgroundColor: colors.selected, borderColor: colors.selected }
     : { borderColor: colors.controlBorder };
   return (
     <Touchable
       {...controlProps}
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isChecked}
       style={[styles.button, colorStyle, style]}
     >
-      {isTicked && <Icon name="check-bold" color="onSelected" size={16} />}
-      {!isTicked && hasBox && (
+      {isChecked && <Icon name="check-bold" color="onSelected" size={16} />}
+      {!isChecked && hasBox && (
         <Icon name="checkbox-blank-outline" color="textSecondary" size={16} />
       )}
-      <Text variant="captionBold" color={isTicked ? "onSelected" : "text"}>
+      <Text variant="captionBold" color={isChecked ? "onSelected" : "text"}>
         {label}
       </Text>
     </Touchable>

@@ -11,11 +11,11 @@ import { parseCount, toggleSolved } from "@/drafts/unitValues";
 import { toggleItem } from "@/utils/arrays";
 import { joinDetails } from "@/utils/text";
 
-import { TickButton } from "../fields/TickButton";
+import { CheckboxButton } from "../fields/CheckboxButton";
 import { getMainUnitStatus } from "../gradingText";
 import type { RowProps } from "./rowProps";
 
-export function FinishUnitTick({ sheetDraft, row }: RowProps) {
+export function FinishUnitCheckbox({ sheetDraft, row }: RowProps) {
   const [unit] = row.results.units;
   if (unit === undefined) {
     return null;
@@ -37,16 +37,16 @@ export function FinishUnitTick({ sheetDraft, row }: RowProps) {
   }
 
   return (
-    <TickButton
+    <CheckboxButton
       label={label}
       aria-label={`${label}: ${row.student.name}`}
-      isTicked={isFinished}
+      isChecked={isFinished}
       onPress={() => setStatus(isFinished ? unfinishedStatus : "completed")}
     />
   );
 }
 
-export function ProblemTicks({ sheetDraft, row }: RowProps) {
+export function ProblemCheckboxes({ sheetDraft, row }: RowProps) {
   const problems = row.results.units[0]?.problems ?? [];
   const titledProblems = problems.filter(({ title }) => title.trim() !== "");
   if (titledProblems.length === 0) {
@@ -61,11 +61,11 @@ export function ProblemTicks({ sheetDraft, row }: RowProps) {
   return (
     <Row wraps>
       {titledProblems.map((problem, index) => (
-        <TickButton
+        <CheckboxButton
           key={index}
           label={describeProblem(problem)}
           aria-label={t`${{ problem: describeProblem(problem) }}: solved by ${{ name: row.student.name }}`}
-          isTicked={parseCount(problem.correct) > 0}
+          isChecked={parseCount(problem.correct) > 0}
           hasBox
           onPress={() => toggleProblem(problem)}
         />
@@ -74,7 +74,7 @@ export function ProblemTicks({ sheetDraft, row }: RowProps) {
   );
 }
 
-export function HomeworkTicks({ sheetDraft, row }: RowProps) {
+export function HomeworkCheckboxes({ sheetDraft, row }: RowProps) {
   const doneIds = row.values.done_homework_ids;
 
   function toggleHomework(id: string) {
@@ -90,10 +90,10 @@ export function HomeworkTicks({ sheetDraft, row }: RowProps) {
         variant="caption"
         style={styles.homework}
       >{t`Homework due: ${{ homework: text }}`}</LinkedText>
-      <TickButton
+      <CheckboxButton
         label={t`Done`}
         aria-label={t`Done: homework of ${{ name: row.student.name }}`}
-        isTicked={doneIds.includes(id)}
+        isChecked={doneIds.includes(id)}
         hasBox
         onPress={() => toggleHomework(id)}
       />
@@ -101,7 +101,7 @@ export function HomeworkTicks({ sheetDraft, row }: RowProps) {
   ));
 }
 
-/** Adds the counts where the tick alone does not state them. */
+/** Adds the counts where the checkbox alone does not state them. */
 function describeProblem({ title, attempts, correct }: ProblemValues): string {
   const attemptCount = parseCount(attempts);
   const correctCount = parseCount(correct);
