@@ -2,12 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/App";
-import {
-  buildErrorResponse,
-  buildProxyResponse,
-  disconnectApiServer,
-  mockOperation,
-} from "@/testing/apiServer";
+import { buildErrorResponse, buildProxyResponse, createDeferredReply, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { closeApp } from "@/testing/appState";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildMessagesTab } from "@/testing/builders/conversations";
@@ -65,10 +60,9 @@ test("a cold start without a network shows the cached Home", async () => {
 });
 
 test("a cold start shows the cached Home before any response", async () => {
-  let resolveReply;
-  const reply = new Promise((resolve) => (resolveReply = resolve));
-  mockOperation("getAccount", () => reply);
-  mockOperation("getHome", () => reply);
+  const { getReply, resolveReply } = createDeferredReply();
+  mockOperation("getAccount", getReply);
+  mockOperation("getHome", getReply);
 
   await restartApp(adapters);
 

@@ -2,15 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildParentAccount } from "@/testing/builders/accounts";
+import { buildPasskey } from "@/testing/builders/passkeys";
 import { enterText, openScreen, pressControl, renderApp } from "@/testing/renderApp";
 
 const NEW_EMAIL = "grace.new@example.com";
-const PASSKEY = {
-  id: "passkey",
-  name: "iPhone",
-  created_at: "2026-05-01T10:00:00+09:00",
-  last_used_at: null,
-};
+const PASSKEY = buildPasskey();
 
 beforeEach(async () => {
   await renderApp(buildParentAccount());

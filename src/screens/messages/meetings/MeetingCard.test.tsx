@@ -30,10 +30,15 @@ test("a confirmation arrives live", async () => {
   expect(await screen.findByText("Confirmed")).toBeOnTheScreen();
 });
 
-test("within 24 hours the phone number replaces Cancel", async () => {
+test("within 24 hours the card names the academy's phone number", async () => {
   await renderMeeting({ parent_can_cancel: false });
 
   expect(screen.getByText(/call the academy on 02-555-0134/)).toBeOnTheScreen();
+});
+
+test("within 24 hours Call the academy replaces Cancel", async () => {
+  await renderMeeting({ parent_can_cancel: false });
+
   expect(screen.getByRole("button", { name: "Call the academy" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
 });

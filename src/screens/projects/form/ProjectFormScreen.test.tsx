@@ -78,7 +78,7 @@ describe("validation", () => {
     ["Title", "Maze Runner", "Add a photo, a link or some code."],
     ["Link (optional)", "javascript:alert(1)", /^Enter a web link/],
     ["Code (optional)", "x\n".repeat(201), "Use 200 lines or fewer."],
-  ])("%s", async (label, text, expectedMessage) => {
+  ])("an invalid form with only %s shows its error", async (label, text, expectedMessage) => {
     await openForm();
     await enterText(label, text);
 
