@@ -25,4 +25,3 @@ async function cleanUpDraft(class_id: string, date: string): Promise<void> {
     filterStudents(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
   }
 }
-

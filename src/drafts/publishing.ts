@@ -105,4 +105,3 @@ function selectEntryErrors(error: unknown, index: number): Record<string, string
   );
   return Object.fromEntries(fields.map(([path, message]) => [path.replace(prefix, ""), message]));
 }
-

@@ -26,7 +26,7 @@ export function useAutosavedForm<Input extends FieldValues, Output extends Field
     mode: "onChange",
     defaultValues: values,
   });
-  
+
   const savedJsonRef = useRef(JSON.stringify(values));
 
   useFormChanges(form, (formValues) => {
@@ -46,7 +46,6 @@ export function useAutosavedForm<Input extends FieldValues, Output extends Field
   });
 
   useEffect(() => loadValues(), [version]);
-  
 
   return form;
 }

@@ -16,7 +16,6 @@ import { updateTodayRow } from "./today";
 
 export type CheckInAction = "arrival" | "departure";
 
-
 interface CheckInBatch {
   action: CheckInAction;
   lessonId: string;

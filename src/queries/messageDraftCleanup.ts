@@ -3,10 +3,13 @@ import { useEffect } from "react";
 import { useAccount } from "@/hooks/account";
 import * as api from "@/services/generated/api";
 import { useIsOffline } from "@/state/connectionStore";
-import { type ConversationKey, discardMessageDraft, useMessageDraftStore } from "@/state/messageDraftStore";
+import {
+  type ConversationKey,
+  discardMessageDraft,
+  useMessageDraftStore,
+} from "@/state/messageDraftStore";
 import { canReadConversations, countDeletedPeople } from "@/utils/accounts";
 import { hasErrorStatus } from "@/utils/apiError";
-
 
 /** Discards the drafts of conversations that the user can no longer read, or that were deleted. */
 export function useMessageDraftCleanup(): void {
@@ -35,4 +38,3 @@ function discardDraftIfDeleted(key: ConversationKey): void {
     }
   });
 }
-

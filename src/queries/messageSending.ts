@@ -6,7 +6,13 @@ import { useEffect } from "react";
 import * as api from "@/services/generated/api";
 import type { Message, NewMessage } from "@/services/generated/api.schemas";
 import { invalidateAllQueries, queryClient } from "@/services/queryClient";
-import { type ConversationKey, removeUnsentMessage, replaceUnsentMessage, type UnsentMessage, useDraftValue } from "@/state/messageDraftStore";
+import {
+  type ConversationKey,
+  removeUnsentMessage,
+  replaceUnsentMessage,
+  type UnsentMessage,
+  useDraftValue,
+} from "@/state/messageDraftStore";
 import { showSnackbar } from "@/state/snackbarStore";
 import { isClientError } from "@/utils/apiError";
 import { getErrorMessage } from "@/utils/errorMessages";

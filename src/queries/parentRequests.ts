@@ -8,8 +8,6 @@ import * as api from "@/services/generated/api";
 import { showSnackbar } from "@/state/snackbarStore";
 import type { NamedStudent } from "@/utils/students";
 
-
-
 export function useParentRequestsQuery() {
   return useFeedQuery(
     infiniteQueryOptions({

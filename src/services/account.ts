@@ -1,6 +1,11 @@
 import { queryOptions } from "@tanstack/react-query";
 
-import { canReadConversations, countDeletedPeople, getConsentedChildIds, getPhotoConsentedChildIds } from "@/utils/accounts";
+import {
+  canReadConversations,
+  countDeletedPeople,
+  getConsentedChildIds,
+  getPhotoConsentedChildIds,
+} from "@/utils/accounts";
 
 import { getAccount } from "./generated/api";
 import type { Account, Child } from "./generated/api.schemas";

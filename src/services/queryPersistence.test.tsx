@@ -2,7 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/App";
-import { buildErrorResponse, buildProxyResponse, createDeferredReply, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import {
+  buildErrorResponse,
+  buildProxyResponse,
+  createDeferredReply,
+  disconnectApiServer,
+  mockOperation,
+} from "@/testing/apiServer";
 import { closeApp } from "@/testing/appState";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildMessagesTab } from "@/testing/builders/conversations";

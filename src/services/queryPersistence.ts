@@ -51,8 +51,7 @@ export function saveQueries(): Promise<void> {
 
 export function resetExpiredQueries(): void {
   void queryClient.resetQueries({
-    predicate: ({ state }) =>
-      state.data !== undefined && isExpired(state.dataUpdatedAt),
+    predicate: ({ state }) => state.data !== undefined && isExpired(state.dataUpdatedAt),
   });
 }
 

@@ -4,8 +4,6 @@ import { msg, t } from "@lingui/core/macro";
 import type { AttendanceDay, BookingKind, Makeup } from "@/services/generated/api.schemas";
 import type { NamedStudent } from "@/utils/students";
 
-
-
 /** What `BookingSheet` books, apart from the lesson that the user chooses in it. */
 export interface BookingRequest {
   kind: BookingKind;

@@ -5,7 +5,6 @@ import { Pill } from "@/components/ui/Pill";
 import type { ChildConsentStatus } from "@/services/generated/api.schemas";
 import type { Tone } from "@/theme";
 
-
 const PILLS: Record<ChildConsentStatus, { label: MessageDescriptor; tone: Tone }> = {
   pending: { label: msg`Consent needed`, tone: "warning" },
   active: { label: msg`Consent given`, tone: "success" },

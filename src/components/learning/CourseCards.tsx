@@ -18,8 +18,6 @@ import { formatUnitProgress } from "@/utils/units";
 import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
 import { UnitTimeline } from "./UnitTimeline";
 
-
-
 interface CourseCardsProps {
   student: NamedStudent;
   courses: EnrolledCourse[];

@@ -16,8 +16,6 @@ import { getProblemKey, ProblemRow } from "./ProblemRow";
 import { UnitScores } from "./UnitScores";
 import { WeakUnitsCard } from "./WeakUnitsCard";
 
-
-
 interface CourseResultsViewProps {
   student: NamedStudent;
   course: CourseResults;

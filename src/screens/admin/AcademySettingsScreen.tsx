@@ -103,10 +103,11 @@ export function AcademySettingsScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone_number")}
         />
-        <PhoneField control={form.control} name="phone_number"
+        <PhoneField
+          control={form.control}
+          name="phone_number"
           label={t`Phone number`}
           hint={t`Optional. Parents can call it from the app.`}
-          
         />
         <ChoiceField
           control={form.control}

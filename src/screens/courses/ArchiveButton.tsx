@@ -3,7 +3,6 @@ import { msg, t } from "@lingui/core/macro";
 import { Button } from "@/components/ui/Button";
 import { requestConfirmation } from "@/state/confirmationStore";
 
-
 const LABELS = {
   course: {
     archive: msg`Archive course`,

@@ -9,7 +9,6 @@ import { useToday } from "@/hooks/academyTime";
 import type { DueHomework } from "@/services/generated/api.schemas";
 import { countDaysBetween, DAYS_PER_WEEK, formatDay, formatWeekday } from "@/utils/dates";
 
-
 export function HomeworkCard({ homework }: { homework: DueHomework }) {
   const today = useToday();
   return (

@@ -16,7 +16,6 @@ import { spacing } from "@/theme";
 import { formatShortRecentDay } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-
 export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | null }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -37,7 +36,10 @@ export function LatestFeedbackCard({ feedback }: { feedback: FeedbackEntry | nul
       <Card style={styles.card}>
         <FeedbackHeader
           feedback={feedback}
-          caption={joinDetails(t`Latest feedback`, formatShortRecentDay(feedback.class_date, today))}
+          caption={joinDetails(
+            t`Latest feedback`,
+            formatShortRecentDay(feedback.class_date, today),
+          )}
         />
         <Text numberOfLines={4}>{comment}</Text>
         {Boolean(strengths || improvements) && (

@@ -1,7 +1,14 @@
 import { t } from "@lingui/core/macro";
 
 import type { Notice } from "@/services/generated/api.schemas";
-import { formatClockTimeRange, formatDay, formatIsoDate, formatRange, formatShortRecentDay, formatTime } from "@/utils/dates";
+import {
+  formatClockTimeRange,
+  formatDay,
+  formatIsoDate,
+  formatRange,
+  formatShortRecentDay,
+  formatTime,
+} from "@/utils/dates";
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 

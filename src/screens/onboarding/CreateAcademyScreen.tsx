@@ -53,10 +53,11 @@ export function CreateAcademyScreen() {
           autoCapitalize="words"
           autoComplete="name"
         />
-        <PhoneField control={form.control} name="phone_number"
+        <PhoneField
+          control={form.control}
+          name="phone_number"
           label={t`Academy’s phone number`}
           hint={t`Optional. Parents can call it from the app.`}
-          
         />
         <TimezoneField
           control={form.control}

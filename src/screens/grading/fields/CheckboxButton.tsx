@@ -12,7 +12,13 @@ interface CheckboxButtonProps extends ControlProps {
   hasBox?: boolean;
 }
 
-export function CheckboxButton({ label, isChecked, hasBox, style, ...controlProps }: CheckboxButtonProps) {
+export function CheckboxButton({
+  label,
+  isChecked,
+  hasBox,
+  style,
+  ...controlProps
+}: CheckboxButtonProps) {
   const colors = useColors();
   const colorStyle = isChecked
     ? { backgroundColor: colors.selected, borderColor: colors.selected }

@@ -49,8 +49,6 @@ export function BookMeetingSheet({ studentId, initialNote, onClose }: BookMeetin
   const selectedSlot = slots.find((slot) => slot.id === field.value);
   const start = selectedSlot && formatDayAndTime(selectedSlot.starts_at);
 
-  
-
   return (
     <Sheet
       overline={describeSlots(selectedSlot ? [selectedSlot] : slots)}

@@ -17,7 +17,14 @@ import { DescriptionFields, type UnitChoice } from "./DescriptionFields";
 import { LinkAndCodeFields } from "./LinkAndCodeFields";
 import { PhotosField } from "./PhotosField";
 import { buildProjectMergeRules } from "./projectMergeRules";
-import { buildProjectDraft, getBlankFields, getSavedFields, type ProjectApiForm, type ProjectFields, projectSchema } from "./projectSchema";
+import {
+  buildProjectDraft,
+  getBlankFields,
+  getSavedFields,
+  type ProjectApiForm,
+  type ProjectFields,
+  projectSchema,
+} from "./projectSchema";
 
 type ProjectFormProps = StackRoutes["ProjectForm"] & { title: string; options: ProjectFormOptions };
 
@@ -88,7 +95,10 @@ export function ProjectForm({
 }
 
 /** Clears the server's refusal once the guardians have given the consent that the input needs. */
-function useConsentErrorReset({ control, clearErrors }: ProjectApiForm, options: ProjectFormOptions) {
+function useConsentErrorReset(
+  { control, clearErrors }: ProjectApiForm,
+  options: ProjectFormOptions,
+) {
   const hasNewPhotos = useWatch({ control, name: "photos" }).some((photo) => "uri" in photo);
   const hasPhotoConsent = !hasNewPhotos || options.photo_permission === "allowed";
   const hasConsent = options.is_recording_allowed && hasPhotoConsent;
