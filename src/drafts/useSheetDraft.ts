@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 
-import * as api from "@/services/generated/api";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 
 import { buildSheetDraft, EMPTY_DRAFT, type SheetDraft } from "./draft";

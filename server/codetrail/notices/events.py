@@ -12,7 +12,7 @@ from codetrail.realtime.events import Event
 def emit_notice_event(
     event: Event, *, notice: Notice, guardian_ids: Iterable[UUID], **fields: str
 ) -> None:
-    """Emit the current state of `notice`, and `fields`, to `guardian_ids` and the academy's staff."""
+    """Emit the current state of `notice`, plus `fields`, to `guardian_ids` and all staff."""
     user_ids = [*guardian_ids, *list_staff_ids(academy_id=notice.academy_id)]
     emit_to_users(event, {**NoticeSerializer(notice).data, **fields}, user_ids=user_ids)
 
