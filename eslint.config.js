@@ -20,10 +20,6 @@ const API_IMPORTS = {
   regex: "^@/services/generated/api$",
   message: "An API call belongs in its domain's module in src/queries.",
 };
-const DRAFT_QUERY_IMPORTS = {
-  group: ["@/drafts/queries", "./queries"],
-  message: "src/drafts/queries.ts belongs to the queries layer.",
-};
 
 // Every other string counts as user-facing text, which must be in a Lingui macro.
 const TECHNICAL_STRINGS = {
@@ -130,14 +126,12 @@ module.exports = defineConfig([
     [
       NAVIGATOR_IMPORTS,
       API_IMPORTS,
-      DRAFT_QUERY_IMPORTS,
       restrictLayers("screens", "components", "queries"),
     ],
   ),
   restrictImports(
     ["src/{adapters,drafts,services,state,theme,utils}/**/*.{ts,tsx}"],
     [
-      DRAFT_QUERY_IMPORTS,
       restrictLayers("navigation", "screens", "components", "queries", "hooks"),
     ],
   ),
@@ -147,7 +141,7 @@ module.exports = defineConfig([
     [restrictLayers("navigation", "screens", "queries")],
   ),
   restrictImports(
-    ["src/queries/**/*.{ts,tsx}", "src/drafts/queries.ts"],
+    ["src/queries/**/*.{ts,tsx}"],
     [NAVIGATOR_IMPORTS, restrictLayers("screens", "components")],
   ),
 ]);

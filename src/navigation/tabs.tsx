@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { useGradingDraftCleanup } from "@/drafts/cleanup";
 import { useAccount, useSelectedChild } from "@/hooks/account";
+import { useGradingDraftCleanup } from "@/queries/gradingDraftCleanup";
 import { useParentTabPrefetch } from "@/queries/prefetch";
 import { AdminScreen } from "@/screens/admin/AdminScreen";
 import { AttendanceScreen } from "@/screens/attendance/AttendanceScreen";

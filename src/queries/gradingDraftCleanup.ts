@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 
+import { filterStudents, useGradingStore } from "@/drafts/store";
 import { useAccount } from "@/hooks/account";
 import * as api from "@/services/generated/api";
 import { useIsOffline } from "@/state/connectionStore";
 
-import { filterStudents, useGradingStore } from "./store";
 
 /** Removes deleted students from the drafts on mount, after a deletion and after an outage. */
 export function useGradingDraftCleanup(): void {

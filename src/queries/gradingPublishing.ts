@@ -1,16 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { buildSheetDraft, type DraftRow, EMPTY_DRAFT, rebaseDraft, type SheetDraft } from "@/drafts/draft";
+import { buildEntryInput } from "@/drafts/entryValues";
+import { findEntryErrors, sharedSchema } from "@/drafts/schemas";
+import { discardDraft, getStoredDraft, saveDraft } from "@/drafts/store";
 import { performWrite } from "@/hooks/mutations";
 import * as api from "@/services/generated/api";
 import type { PublishInput } from "@/services/generated/api.schemas";
 import { ApiError, isEditConflictError } from "@/utils/apiError";
 import { areValuesEqual } from "@/utils/merge";
 
-import { buildSheetDraft, type DraftRow, EMPTY_DRAFT, rebaseDraft, type SheetDraft } from "./draft";
-import { buildEntryInput } from "./entryValues";
-import { findEntryErrors, sharedSchema } from "./schemas";
-import { discardDraft, getStoredDraft, saveDraft } from "./store";
 
 /** `fieldErrors` has messages by the field paths of the student's form. */
 export type PublishOutcome =

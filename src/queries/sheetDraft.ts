@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 
+import { buildSheetDraft, EMPTY_DRAFT, type SheetDraft } from "@/drafts/draft";
+import { getStoredDraft, useGradingStore } from "@/drafts/store";
 import type { GradingSheet } from "@/services/generated/api.schemas";
 
-import { buildSheetDraft, EMPTY_DRAFT, type SheetDraft } from "./draft";
-import { getStoredDraft, useGradingStore } from "./store";
 
 /** Follows the draft only while the screen is focused, so typing re-renders no hidden screen. */
 export function useSheetDraft(sheet: GradingSheet, studentId?: string): SheetDraft {
