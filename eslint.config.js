@@ -123,17 +123,11 @@ module.exports = defineConfig([
   ),
   restrictImports(
     ["src/hooks/**/*.{ts,tsx}"],
-    [
-      NAVIGATOR_IMPORTS,
-      API_IMPORTS,
-      restrictLayers("screens", "components", "queries"),
-    ],
+    [NAVIGATOR_IMPORTS, API_IMPORTS, restrictLayers("screens", "components", "queries")],
   ),
   restrictImports(
     ["src/{adapters,drafts,services,state,theme,utils}/**/*.{ts,tsx}"],
-    [
-      restrictLayers("navigation", "screens", "components", "queries", "hooks"),
-    ],
+    [restrictLayers("navigation", "screens", "components", "queries", "hooks")],
   ),
   // This adapter is a component, which shows the iOS picker in the app's sheet.
   restrictImports(

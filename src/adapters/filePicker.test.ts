@@ -4,9 +4,11 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import NativeFormData from "react-native/Libraries/Network/FormData";
 
 import { filePicker } from "./filePicker";
+import { resizePhoto } from "./photoResizing";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
+jest.mock("./photoResizing", () => ({ resizePhoto: jest.fn() }));
 
 function createCopy(directoryName: string, fileName: string) {
   const file = new File(Paths.cache, directoryName, fileName);
@@ -42,11 +44,27 @@ test("a long decomposed Korean name stays out of the part's headers", async () =
   ]);
 });
 
-test("a photo without a name takes the name of its file", async () => {
-  const asset = { uri: createCopy("ImagePicker", "2.jpg").uri, fileName: null };
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [asset] });
+describe("a picked photo", () => {
+  function pickPhotos(fileName: string | null) {
+    const asset = { uri: createCopy("ImagePicker", "2.heic").uri, fileName };
+    const { uri } = createCopy("ImageManipulator", "resized.jpg");
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [asset] });
+    jest.mocked(resizePhoto).mockResolvedValue({ uri, mimeType: "image/jpeg" });
+    return filePicker.pickPhotos();
+  }
 
-  expect(await filePicker.pickPhotos()).toMatchObject([{ name: "2.jpg", size: 2048 }]);
+  test("is uploaded from its copy without metadata", async () => {
+    const [file] = await pickPhotos("class.heic");
+
+    expect(file.formValue.uri).toMatch(/ImageManipulator\/resized\.jpg$/);
+  });
+
+  test.each([
+    ["class.heic", "class.jpg"],
+    [null, "2.jpg"],
+  ])("with the name %s is named %s", async (fileName, expectedName) => {
+    expect(await pickPhotos(fileName)).toMatchObject([{ name: expectedName, size: 2048 }]);
+  });
 });
 
 test("a cancelled picker returns no file", async () => {

@@ -1,9 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { resizePhoto } from "./photoResizing";
 
 export interface PickedFile {
   name: string;
@@ -16,12 +15,12 @@ export interface PickedFile {
 /** The system's pickers. Each resolves to an empty list if the user cancels. */
 export interface FilePicker {
   pickDocuments: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
+  /** Returns resized JPEG or PNG copies without metadata, such as the location. */
   pickPhotos: () => Promise<PickedFile[]>;
   /** Deletes the unencrypted copies that the pickers make of each picked file. */
   deleteCopies: () => Promise<void>;
 }
 
-const PHOTO_QUALITY = 0.8;
 // Android refuses to send a file part without a content type.
 const DEFAULT_MIME_TYPE = "application/octet-stream";
 // React Native percent-encodes a part's file name, which can then exceed the server's limit for a
@@ -40,13 +39,15 @@ export const filePicker: FilePicker = {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: "images",
       allowsMultipleSelection: true,
-      quality: PHOTO_QUALITY,
-      // Converts HEIC, which Android browsers cannot display, to JPEG.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
-    return (assets ?? []).map((asset) =>
-      createPickedFile(asset.uri, asset.fileName ?? new File(asset.uri).name, asset.mimeType),
-    );
+    const files = [];
+    // One at a time, because a decoded photo can take 200 MB.
+    for (const asset of assets ?? []) {
+      const { uri, mimeType } = await resizePhoto(asset);
+      const stem = Paths.parse(asset.fileName ?? asset.uri).name;
+      files.push(createPickedFile(uri, stem + new File(uri).extension, mimeType));
+    }
+    return files;
   },
 
   async deleteCopies() {

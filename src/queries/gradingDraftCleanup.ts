@@ -5,7 +5,6 @@ import { useAccount } from "@/hooks/account";
 import * as api from "@/services/generated/api";
 import { useIsOffline } from "@/state/connectionStore";
 
-
 /** Removes deleted students from the drafts on mount, after a deletion and after an outage. */
 export function useGradingDraftCleanup(): void {
   const deletedStudentCount = useAccount().deleted_student_count;

@@ -1,7 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { buildSheetDraft, type DraftRow, EMPTY_DRAFT, rebaseDraft, type SheetDraft } from "@/drafts/draft";
+import {
+  buildSheetDraft,
+  type DraftRow,
+  EMPTY_DRAFT,
+  rebaseDraft,
+  type SheetDraft,
+} from "@/drafts/draft";
 import { buildEntryInput } from "@/drafts/entryValues";
 import { findEntryErrors, sharedSchema } from "@/drafts/schemas";
 import { discardDraft, getStoredDraft, saveDraft } from "@/drafts/store";
@@ -10,7 +16,6 @@ import * as api from "@/services/generated/api";
 import type { PublishInput } from "@/services/generated/api.schemas";
 import { ApiError, isEditConflictError } from "@/utils/apiError";
 import { areValuesEqual } from "@/utils/merge";
-
 
 /** `fieldErrors` has messages by the field paths of the student's form. */
 export type PublishOutcome =
