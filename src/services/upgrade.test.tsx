@@ -162,12 +162,12 @@ describe("a parent's storage of format 3", () => {
 
     await waitFor(() => expect(requests).toHaveLength(2));
     expect(requests.map(({ body }) => body)).toEqual([
-      { id: "d1cb9edc-e2aa-4c7d-8c3a-832eee3539d0", text: "Thank you!" },
       {
         id: "84d6509d-939a-40da-902b-c5efe95b3d3f",
         text: "How did she find it? 궁금해요",
         quoted_feedback_id: "feedback-1",
       },
+      { id: "d1cb9edc-e2aa-4c7d-8c3a-832eee3539d0", text: "Thank you!" },
     ]);
   });
 });
