@@ -88,7 +88,8 @@ def test_timetable_change_has_the_language_of_each_reader(
         "Wed 3 June. Power is off.\n\nCancelled: Python Beginner A. Wed 3 June, 16:00 – 18:00."
     )
     assert korean_parent.notifications.get().body == (
-        "6월 3일(수). Power is off.\n\n수업 취소: Python Beginner A. 6월 3일(수), 오후\N{NBSP}4:00~6:00."
+        "6월 3일(수). Power is off.\n\n"
+        "수업 취소: Python Beginner A. 6월 3일(수), 오후\N{NBSP}4:00~6:00."
     )
 
 

@@ -44,7 +44,11 @@ def test_month_has_its_year_unless_it_is_the_current_one(month, expected_text):
         (format_time, [time(12)], "오후\N{NBSP}12:00"),
         (format_time_range, [time(11), time(13, 30)], "오전\N{NBSP}11:00~오후\N{NBSP}1:30"),
         (format_time_range, [time(16), time(17, 30)], "오후\N{NBSP}4:00~5:30"),
-        (format_day_and_time, [datetime(2026, 6, 1, 16, 5, tzinfo=UTC)], "6월 1일(월) 오후\N{NBSP}4:05"),
+        (
+            format_day_and_time,
+            [datetime(2026, 6, 1, 16, 5, tzinfo=UTC)],
+            "6월 1일(월) 오후\N{NBSP}4:05",
+        ),
     ],
 )
 def test_korean_dates_and_times(format_value, arguments, expected_text):
