@@ -1,4 +1,4 @@
-import { Dimensions, type ScaledSize, type TextProps } from "react-native";
+import { Dimensions, type TextProps } from "react-native";
 
 interface Fiber {
   return: Fiber | null;
@@ -6,28 +6,28 @@ interface Fiber {
   memoizedProps: TextProps | null;
 }
 
-/** Applies a phone's text size setting, which react-native-web does not have. */
-export function emulateTextSize(fontScale: number): void {
-  function setFontScale({ window }: { window: ScaledSize }): void {
-    window.fontScale = fontScale;
-  }
+/**
+ * Emulates a phone's text size setting, which react-native-web does not have. The scale is the
+ * local storage's `font-scale`, and applies from the window's next resize.
+ */
+export function emulateTextSize(): void {
+  const observer = new MutationObserver(applyFontScale);
+  Dimensions.addEventListener("change", ({ window }) => {
+    window.fontScale = Number(localStorage.getItem("font-scale") ?? 1);
+    applyFontScale();
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+}
 
-  function applyMaxFontScales(): void {
-    for (const element of document.querySelectorAll<HTMLElement>("[dir]")) {
-      const maxFontScale = findMaxFontScale(element);
-      if (maxFontScale !== undefined) {
-        scaleText(element, Math.min(fontScale, maxFontScale));
-      }
+function applyFontScale(): void {
+  const { fontScale } = Dimensions.get("window");
+  scaleText(document.body, fontScale);
+  for (const element of document.querySelectorAll<HTMLElement>("[dir]")) {
+    const maxFontScale = findMaxFontScale(element);
+    if (maxFontScale !== undefined) {
+      scaleText(element, Math.min(fontScale, maxFontScale));
     }
   }
-
-  setFontScale({ window: Dimensions.get("window") });
-  Dimensions.addEventListener("change", setFontScale);
-  scaleText(document.body, fontScale);
-  new MutationObserver(applyMaxFontScales).observe(document.body, {
-    childList: true,
-    subtree: true,
-  });
 }
 
 /** Has an effect only in a phone's browser, or in Chromium's emulation of one. */

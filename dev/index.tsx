@@ -21,10 +21,7 @@ function DevApp() {
 if (Platform.OS === "web") {
   // On a phone, `Text` breaks Korean lines between words.
   document.body.style.wordBreak = "keep-all";
-  const fontScale = Number(localStorage.getItem("font-scale") ?? 1);
-  if (fontScale !== 1) {
-    emulateTextSize(fontScale);
-  }
+  emulateTextSize();
 }
 
 registerRootComponent(DevApp);

@@ -3,7 +3,13 @@ import { expect, type Page, type Route, test } from "@playwright/test";
 import { getControl, getText, pressControl } from "../support/actions";
 import { API_URL, ROOT_DIRECTORY } from "../support/environment";
 import { findSeriousViolations, findSmallTouchTargets } from "./accessibility";
-import { findClippedKoreanWords } from "./clipping";
+import { findClippedWords } from "./clipping";
+import {
+  applyDisplaySettings,
+  type DisplaySettings,
+  saveScrollOffsets,
+  VARIANTS,
+} from "./variants";
 
 // Paper's transitions ignore the reduced motion setting in a browser.
 const TRANSITION_DURATION_MS = 300;
@@ -17,13 +23,17 @@ export const SERVER_ERROR_RESPONSE = {
   },
 };
 
-/** Waits for loading to end, saves `e2e/screenshots/<project>/<name>.png` and scans the screen. */
+/** Waits for loading to end, then saves and scans each variant of the screen. */
 export async function captureScreen(page: Page, name: string) {
   await expect(getControl(page, /^(Loading|불러오는 중)$/, "progressbar")).toBeHidden();
-  await saveScreenshot(page, name);
-  expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
-  expect.soft(await findSmallTouchTargets(page), `Touch targets of ${name}`).toEqual([]);
-  expect.soft(await findClippedKoreanWords(page), `Clipped words of ${name}`).toEqual([]);
+  await captureVariants(page, name, async (label, { fontScale, viewport }) => {
+    // Roles, labels and contrast do not depend on a size.
+    if (fontScale === undefined && viewport === undefined) {
+      expect.soft(await findSeriousViolations(page), `Accessibility of ${label}`).toEqual([]);
+    }
+    expect.soft(await findSmallTouchTargets(page), `Touch targets of ${label}`).toEqual([]);
+    expect.soft(await findClippedWords(page), `Clipped words of ${label}`).toEqual([]);
+  });
 }
 
 /** Captures a form whose first error message must be scrolled into view. */
@@ -56,7 +66,7 @@ export async function captureQueryStates(
   await reloadWithoutCache(page);
   await openScreen();
   await getControl(page, "Loading", "progressbar").waitFor();
-  await saveScreenshot(page, `${name}-loading`);
+  await captureVariants(page, `${name}-loading`);
 
   await page.route(isScreenRequest, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await Promise.all(pendingRoutes.map((route) => route.fulfill(SERVER_ERROR_RESPONSE)));
@@ -95,11 +105,26 @@ async function refetchVisibleScreen(page: Page) {
   }
 }
 
-async function saveScreenshot(page: Page, name: string) {
+/** Saves `e2e/screenshots/<variant>/<name>.png` for each variant of the current project. */
+async function captureVariants(
+  page: Page,
+  name: string,
+  scanScreen?: (label: string, settings: DisplaySettings) => Promise<void>,
+) {
+  const viewport = page.viewportSize();
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await page.screenshot({
-    path: `${ROOT_DIRECTORY}/e2e/screenshots/${test.info().project.name}/${name}.png`,
-    // A phone draws no focus ring.
-    style: ":focus { outline: none; }",
-  });
+  const restoreScrollOffsets = await saveScrollOffsets(page);
+  for (const [variantName, settings] of Object.entries(VARIANTS[test.info().project.name])) {
+    await applyDisplaySettings(page, { viewport, ...settings });
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page.screenshot({
+      path: `${ROOT_DIRECTORY}/e2e/screenshots/${variantName}/${name}.png`,
+      // A phone draws no focus ring.
+      style: ":focus { outline: none; }",
+    });
+    await scanScreen?.(`${variantName}/${name}`, settings);
+  }
+  await applyDisplaySettings(page, { viewport });
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await restoreScrollOffsets();
 }

@@ -1,11 +1,14 @@
 import type { Page } from "@playwright/test";
 
 /**
- * Returns the Korean words on the current screen that are cut off or broken across lines. Other
- * words are the seed's data, which a row may truncate.
+ * Returns the words on the current screen that are cut off or broken across lines. An English word
+ * may be users' text, so it is exempt if it is very long, in an address, or in a truncated preview.
  */
-export function findClippedKoreanWords(page: Page) {
+export function findClippedWords(page: Page) {
   return page.evaluate(() => {
+    const KOREAN_WORD = /[가-힣]+/g;
+    const ANY_WORD = /[가-힣]+|(?<!\S)[A-Za-z0-9:%]{1,13}(?=[.,?!]?(\s|$))/g;
+
     function isCutOff(wordRect: DOMRect, element: Element | null): boolean {
       if (element === null) {
         return false;
@@ -23,7 +26,9 @@ export function findClippedKoreanWords(page: Page) {
     }
 
     function listClippedWords(node: Node) {
-      const clippedMatches = [...node.textContent.matchAll(/[가-힣]+/g)].filter((match) => {
+      const isTruncatable = getComputedStyle(node.parentElement).textOverflow === "ellipsis";
+      const matches = node.textContent.matchAll(isTruncatable ? KOREAN_WORD : ANY_WORD);
+      const clippedMatches = [...matches].filter((match) => {
         const range = document.createRange();
         range.setStart(node, match.index);
         range.setEnd(node, match.index + match[0].length);
