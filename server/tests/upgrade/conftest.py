@@ -1,3 +1,5 @@
+"""Each format is migrated once, provided that every module is in the xdist group "upgrade"."""
+
 import shutil
 from contextlib import contextmanager
 
@@ -33,24 +35,24 @@ def use_empty_database():
         execute_sql(f'DROP DATABASE "{name}"')
 
 
-@pytest.fixture(scope="module", params=list_storage_formats(), ids=str)
+@pytest.fixture(scope="package", params=list_storage_formats(), ids=str)
 def storage_format(request):
     return request.param
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="package")
 def manifest(storage_format):
     return read_yaml(storage_format.manifest_path)
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="package")
 def media_directory(storage_format, tmp_path_factory):
     return shutil.copytree(
         storage_format.media_directory, tmp_path_factory.mktemp("media") / "root"
     )
 
 
-@pytest.fixture(scope="module", autouse=True)
+@pytest.fixture(scope="package", autouse=True)
 def _upgrade_database(
     storage_format, manifest, media_directory, django_db_setup, django_db_blocker
 ):

@@ -4,7 +4,7 @@ import pytest
 
 from tests.clients import create_token_client
 
-pytestmark = pytest.mark.django_db
+pytestmark = [pytest.mark.django_db, pytest.mark.xdist_group("upgrade")]
 
 
 def test_archived_student_left_when_the_last_enrollment_ended(manifest):

@@ -2,7 +2,7 @@ import pytest
 
 from codetrail.students.models import Consent
 
-pytestmark = pytest.mark.django_db
+pytestmark = [pytest.mark.django_db, pytest.mark.xdist_group("upgrade")]
 
 
 def test_consents_from_the_app_are_english_after_upgrade():

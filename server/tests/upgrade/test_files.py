@@ -4,7 +4,7 @@ import pytest
 
 from codetrail.notices.models import Attachment
 
-pytestmark = pytest.mark.django_db
+pytestmark = [pytest.mark.django_db, pytest.mark.xdist_group("upgrade")]
 
 
 def test_no_file_is_plain_after_upgrade(media_directory):

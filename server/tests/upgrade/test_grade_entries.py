@@ -7,8 +7,9 @@ from tests.upgrade.storage_format import list_storage_formats
 
 pytestmark = [
     pytest.mark.django_db,
+    pytest.mark.xdist_group("upgrade"),
     pytest.mark.parametrize(
-        "storage_format", list_storage_formats()[:1], indirect=True, scope="module", ids=str
+        "storage_format", list_storage_formats()[:1], indirect=True, scope="package", ids=str
     ),
 ]
 

@@ -3,7 +3,7 @@ import pytest
 from codetrail.kiosks.selectors.student_numbers import find_student, find_student_number
 from codetrail.students.models import Student
 
-pytestmark = pytest.mark.django_db
+pytestmark = [pytest.mark.django_db, pytest.mark.xdist_group("upgrade")]
 
 
 def test_every_student_has_a_number_after_upgrade():

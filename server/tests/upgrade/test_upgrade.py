@@ -10,7 +10,7 @@ from tests.clients import RowSecurityClient, create_token_client
 from tests.upgrade.observations import REQUEST_FUNCTIONS, deliver_pending_messages
 from tests.upgrade.storage_format import list_storage_formats, read_yaml
 
-pytestmark = pytest.mark.django_db
+pytestmark = [pytest.mark.django_db, pytest.mark.xdist_group("upgrade")]
 
 CASES = [
     pytest.param(storage_format, path, id=f"{storage_format}-{path.stem}")
@@ -33,7 +33,7 @@ def remove_added_fields(actual, expected):
 
 
 @pytest.mark.parametrize(
-    ("storage_format", "case_path"), CASES, indirect=["storage_format"], scope="module"
+    ("storage_format", "case_path"), CASES, indirect=["storage_format"], scope="package"
 )
 def test_response_is_unchanged_after_upgrade(manifest, case_path):
     case = read_yaml(case_path)
