@@ -1,8 +1,10 @@
 from codetrail.core.prepared_statements import PREPARED_STATEMENT_OPTIONS
 from dev.settings import *
 
+# For its `flush` command.
+INSTALLED_APPS = [*INSTALLED_APPS, "tests"]
 ROOT_URLCONF = "config.urls"
-DATABASES["default"]["OPTIONS"]["options"] = WEB_PLANNER_OPTIONS
+DATABASES["default"]["OPTIONS"]["options"] = f"{WEB_PLANNER_OPTIONS} -c synchronous_commit=off"
 DATABASES["default"]["OPTIONS"].update(PREPARED_STATEMENT_OPTIONS)
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CELERY_TASK_ALWAYS_EAGER = True
