@@ -26,9 +26,9 @@ def lesson(academy, course, teacher):
 
 
 @pytest.fixture
-def deployment(transactional_db, tmp_path_factory):
+def deployment(transactional_db):
     with ExitStack() as exit_stack:
-        yield Deployment(exit_stack, bytecode_directory=tmp_path_factory.getbasetemp() / "bytecode")
+        yield Deployment(exit_stack)
 
 
 @pytest.fixture

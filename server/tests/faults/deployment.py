@@ -20,8 +20,7 @@ APPLICATION_NAME = "codetrail_fault_test"
 class Deployment:
     """Processes with the production settings, and their own Redis, relay and SMTP server."""
 
-    def __init__(self, exit_stack, *, bytecode_directory):
-        self._bytecode_directory = bytecode_directory
+    def __init__(self, exit_stack):
         self._exit_stack = exit_stack
         self.relay = exit_stack.enter_context(run_fake_relay())
         self.smtp_server = exit_stack.enter_context(run_smtp_server())
@@ -62,8 +61,5 @@ class Deployment:
             "EMAIL_URL": f"smtp://127.0.0.1:{self.smtp_server.port}",
             "PGAPPNAME": APPLICATION_NAME,
             "PUSH_RELAY_URL": self.relay.url,
-            # Cached bytecode shortens each start after the first.
-            "PYTHONDONTWRITEBYTECODE": "",
-            "PYTHONPYCACHEPREFIX": str(self._bytecode_directory),
             "REDIS_URL": f"redis://127.0.0.1:{self._redis_port}",
         }
