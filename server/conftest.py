@@ -1,7 +1,7 @@
-"""Fixtures for every test. Unless a test moves the clock, it is Monday 1 June 2026, 15:00 KST."""
+"""Fixtures for every test. Unless a test moves the clock, it is `FROZEN_TIME`."""
 
 from dataclasses import dataclass
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 from celery import Task
@@ -18,10 +18,11 @@ from codetrail.realtime.publisher import get_publisher
 from codetrail.scheduling.tests.factories import CourseClassFactory, EnrollmentFactory
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.clients import RowSecurityClient, create_client
+from tests.clock import FROZEN_TIME
 from tests.database import use_database_role
 from tests.deletion.cascade_check import check_cascade_role, list_referenced_models
 
-pytest_plugins = ["tests.delivery_fixtures"]
+pytest_plugins = ["tests.delivery_fixtures", "tests.seed_fixtures"]
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
@@ -42,7 +43,7 @@ class EmittedEvent:
 @pytest.fixture(autouse=True)
 def _freeze_clock(request, time_machine):
     if not request.node.get_closest_marker("real_processes"):
-        time_machine.move_to("2026-06-01T15:00:00+09:00", tick=False)
+        time_machine.move_to(FROZEN_TIME, tick=False)
 
 
 @pytest.fixture(autouse=True)
@@ -54,8 +55,9 @@ def _use_test_redis_keys(settings):
 
 
 @pytest.fixture(autouse=True)
-def _use_temporary_media_root(settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path / "media"
+def _use_temporary_media_root(settings, tmp_path_factory):
+    # `tmp_path` would list the directories of all earlier tests to number its own.
+    settings.MEDIA_ROOT = tmp_path_factory.getbasetemp() / "media" / str(uuid4())
 
 
 @pytest.fixture(autouse=True)

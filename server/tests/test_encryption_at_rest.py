@@ -1,25 +1,15 @@
 """Searches the seeded database, in the format that pg_dump writes, for children's data."""
 
 import pytest
-from django.core.management import call_command
-from django.db import connection
 
 from codetrail.conversations.models import Message
 from codetrail.learning.models import Feedback, Homework, ProblemAttempt, UnitStatus
 from codetrail.projects.models import Project
 from codetrail.students.models import CareNote, Contact, GuardianPhone, Student
 from tests.database import execute_sql
+from tests.table_dumps import dump_tables
 
 pytestmark = pytest.mark.django_db
-
-
-def dump_table(table_name):
-    with connection.cursor() as cursor, cursor.copy(f"COPY {table_name} TO STDOUT") as blocks:
-        return b"".join(bytes(block) for block in blocks).decode()
-
-
-def dump_database():
-    return "".join(dump_table(table_name) for table_name in connection.introspection.table_names())
 
 
 def find_plain_values(dump, values):
@@ -31,8 +21,7 @@ def list_values(model, *field_names):
     return {str(value) for row in model.objects.values_list(*field_names) for value in row if value}
 
 
-def test_dump_holds_no_name_birth_date_or_learning_text():
-    call_command("seed")
+def test_dump_holds_no_name_birth_date_or_learning_text(seeded_db):
     values = {
         *list_values(Student, "name", "birth_date"),
         *list_values(Feedback, "comment", "strengths", "improvements"),
@@ -46,9 +35,11 @@ def test_dump_holds_no_name_birth_date_or_learning_text():
         *UnitStatus.values,
     }
 
+    dump = "".join(dump_tables().values())
+
     # The academy's name is plain, and shows that the search works.
     academy_name = "Maple Coding Academy"
-    assert find_plain_values(dump_database(), {academy_name, *values}) == {academy_name}
+    assert find_plain_values(dump, {academy_name, *values}) == {academy_name}
 
 
 def test_learning_tables_have_no_plain_number_or_text():

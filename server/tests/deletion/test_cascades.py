@@ -1,5 +1,4 @@
 import pytest
-from django.core.management import call_command
 from django.db import connection, transaction
 
 from codetrail.accounts.models import User
@@ -27,9 +26,7 @@ def count_writable_rows_after_deletion(model, user):
     return row_count
 
 
-def test_rows_of_every_table_are_deleted_with_other_users_dependent_rows(db):
-    call_command("seed")
-    connection.check_constraints()
+def test_rows_of_every_table_are_deleted_with_other_users_dependent_rows(seeded_db):
     admin = User.objects.get(email=ADMIN_EMAIL)
     models = set(list_referenced_models()) - RESTRICTED_MODELS
 

@@ -30,11 +30,14 @@ def create_wsgi_application(client):
 
 def check_responses(route_case, tenant, *, callers, example_count):
     clients = [create_caller_client(caller, tenant) for caller in callers]
+    valid_input = build_route_input(route_case, tenant)
+    # Otherwise each rollback would leave the foreign keys of these rows to be checked again.
+    connection.check_constraints()
 
     @settings(
         max_examples=example_count, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
     )
-    @given(build_case_strategy(route_case.route, build_route_input(route_case, tenant)))
+    @given(build_case_strategy(route_case.route, valid_input))
     def check_case(case):
         for client in clients:
             response = case.call(app=create_wsgi_application(client))

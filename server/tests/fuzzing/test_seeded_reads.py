@@ -3,7 +3,6 @@
 import re
 
 import pytest
-from django.core.management import call_command
 
 from codetrail.accounts.models import User
 from codetrail.operations.encrypted_rows import list_encrypted_models
@@ -15,8 +14,7 @@ from tests.permissions.tenants import Tenant
 
 
 @pytest.fixture
-def seeded_tenant(new_user):
-    call_command("seed")
+def seeded_tenant(seeded_db, new_user):
     parent = User.objects.get(email=PARENT_EMAIL)
     students = [link.student for link in parent.guardian_links.all()]
     [student] = [student for student in students if student.name == "Mina Park"]

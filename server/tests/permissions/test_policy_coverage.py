@@ -1,6 +1,5 @@
 import pytest
 from django.apps import apps
-from django.core.management import call_command
 
 from codetrail.core.row_security import RowPolicy
 from tests.database import execute_sql, select_visible_ids
@@ -28,15 +27,11 @@ def test_database_has_exactly_the_declared_policies():
     assert sorted(execute_sql("SELECT policyname FROM pg_policies")) == sorted(declared_names)
 
 
-def test_connection_without_context_reads_no_table():
-    call_command("seed")
-
+def test_connection_without_context_reads_no_table(seeded_db):
     assert [model for model in apps.get_models() if select_visible_ids(None, model)] == []
 
 
-def test_admin_reads_no_row_of_another_academy(admin):
-    call_command("seed")
-
+def test_admin_reads_no_row_of_another_academy(seeded_db, admin):
     visible_ids = set().union(*(select_visible_ids(admin, model) for model in apps.get_models()))
 
     assert visible_ids == {admin.id, admin.academy_id}

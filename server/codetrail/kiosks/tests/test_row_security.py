@@ -1,6 +1,4 @@
-import pytest
 from django.apps import apps
-from django.core.management import call_command
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy
@@ -12,9 +10,7 @@ from codetrail.students.tests.factories import StudentFactory
 from tests.database import select_visible_ids, use_row_security_context
 
 
-@pytest.mark.django_db
-def test_authenticated_kiosk_reads_no_row_of_its_academy():
-    call_command("seed")
+def test_authenticated_kiosk_reads_no_row_of_its_academy(seeded_db):
     kiosk = KioskFactory(academy=Academy.objects.get())
 
     with use_row_security_context(None), timezone.override(None):

@@ -36,8 +36,7 @@ def reencrypt_students_and_disconnect():
         connection.close()
 
 
-def test_new_key_alone_reads_every_value_unchanged(db, settings):
-    call_command("seed")
+def test_new_key_alone_reads_every_value_unchanged(seeded_db, settings):
     expected_rows = read_all_rows()
     add_new_key(settings)
 

@@ -2,7 +2,6 @@
 
 import pytest
 from django.apps import apps
-from django.core.management import call_command
 
 from codetrail.accounts.models import User
 from codetrail.attendance.tests.factories import AbsenceReportFactory
@@ -18,28 +17,23 @@ from codetrail.students.models import Student
 from dev.seed.logins import ADMIN_EMAIL, PARENT_EMAIL, TEACHER_EMAIL
 
 
-@pytest.fixture(autouse=True)
-def _seed_academy(db):
-    call_command("seed")
-
-
 @pytest.fixture
-def admin():
+def admin(seeded_db):
     return User.objects.get(email=ADMIN_EMAIL)
 
 
 @pytest.fixture
-def teacher():
+def teacher(seeded_db):
     return User.objects.get(email=TEACHER_EMAIL)
 
 
 @pytest.fixture
-def parent():
+def parent(seeded_db):
     return User.objects.get(email=PARENT_EMAIL)
 
 
 @pytest.fixture
-def student():
+def student(seeded_db):
     return next(student for student in Student.objects.all() if student.name == "Mina Park")
 
 
@@ -49,9 +43,10 @@ def list_files(directory):
 
 @pytest.fixture
 def student_request_id(parent_client, parent, student):
-    AbsenceReportFactory(parent=parent, student=student, lesson=student.academy.lessons.first())
+    lesson = student.academy.lessons.earliest("date")
+    AbsenceReportFactory(parent=parent, student=student, lesson=lesson)
     student.archive_periods.create(archived_on="2026-03-02", restored_on="2026-03-09")
-    BookingFactory(student=student, lesson=student.academy.lessons.first())
+    BookingFactory(student=student, lesson=lesson)
     return request_deletion(parent_client, student).json()["id"]
 
 
@@ -97,9 +92,9 @@ def test_every_table_is_empty_after_deleting_the_academy(admin_client):
     assert [model.__name__ for model in models if model.objects.exists()] == []
 
 
-def test_no_file_remains_after_deleting_the_academy(admin_client, tmp_path):
-    assert list_files(tmp_path) != []
+def test_no_file_remains_after_deleting_the_academy(admin_client, settings):
+    assert list_files(settings.MEDIA_ROOT) != []
 
     admin_client.post("/academy/deletion", {"confirmation": "Maple Coding Academy"})
 
-    assert list_files(tmp_path) == []
+    assert list_files(settings.MEDIA_ROOT) == []
