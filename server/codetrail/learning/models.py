@@ -24,6 +24,7 @@ from codetrail.core.policy_conditions import (
 from codetrail.core.row_security import RowPolicy, build_row_policies
 from codetrail.core.unreadable_values import ResultManager
 from codetrail.courses.models import Course, Unit
+from codetrail.learning.weak_units import WeakReason
 from codetrail.scheduling.models import CourseClass
 from codetrail.students.models import Student
 
@@ -254,6 +255,29 @@ class Assessment(UUIDModel):
         constraints = [
             models.UniqueConstraint(name="assessment_one_per_entry", fields=["entry", "unit"]),
             *build_row_policies("assessment", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
+        ]
+
+
+class UnitSummary(UUIDModel):
+    """Derived from a student's problem attempts and assessments of a unit, if there are any."""
+
+    student = models.ForeignKey(Student, models.CASCADE, related_name="unit_summaries")
+    unit = models.ForeignKey(Unit, models.RESTRICT, related_name="+")
+    first_graded_on = models.DateField()
+    last_graded_on = models.DateField()
+    attempt_count = EncryptedIntegerField()
+    correct_count = EncryptedIntegerField()
+    solved_count = EncryptedIntegerField()
+    latest_score = EncryptedIntegerField(null=True)
+    # Blank unless the unit is weak. A null would reveal that without the key.
+    weak_reason = EncryptedTextField(choices=WeakReason, blank=True)
+
+    objects = ResultManager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="unit_summary_unique", fields=["student", "unit"]),
+            *build_row_policies("unit_summary", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF),
         ]
 
 

@@ -27,7 +27,12 @@ def get_latest_scores(records: Iterable[ScoreRecord]) -> dict[UUID, ScoreRecord]
     return {record.unit_id: record for record in oldest_first}
 
 
-def calculate_average_score(records: Iterable[ScoreRecord]) -> int | None:
-    """Return the mean of each unit's latest score, rounded down, or None without `records`."""
-    scores = [record.score for record in get_latest_scores(records).values()]
+def find_latest_score(records: Iterable[ScoreRecord]) -> ScoreRecord | None:
+    """`records` are those of one unit."""
+    return next(iter(get_latest_scores(records).values()), None)
+
+
+def calculate_average_score(latest_scores: Iterable[int | None]) -> int | None:
+    """Return the mean of the units' `latest_scores`, rounded down. None is a unit without one."""
+    scores = [score for score in latest_scores if score is not None]
     return sum(scores) // len(scores) if scores else None

@@ -1,11 +1,10 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from codetrail.courses.models import Unit
-from codetrail.learning.problems import AttemptRecord, calculate_accuracy
-from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
-from codetrail.learning.weak_units import WeakReason, find_weak_reason
+from codetrail.learning.unit_metrics import UnitMetrics
+from codetrail.learning.weak_units import WeakReason
 
 
 @dataclass(frozen=True)
@@ -19,21 +18,18 @@ class UnitResult:
 
 
 def calculate_unit_result(
-    *,
-    unit: Unit,
-    course_units: Iterable[Unit],
-    latest_score: ScoreRecord | None,
-    attempt_records: Sequence[AttemptRecord],
+    *, unit: Unit, course_units: Iterable[Unit], metrics: UnitMetrics | None
 ) -> UnitResult:
+    """`metrics` is None if the student has no result in `unit`."""
     weak_reason = None
     # An archived unit takes no new score, so its recommendation could never clear.
-    if not unit.archived:
-        weak_reason = find_weak_reason(latest_score=latest_score, attempt_records=attempt_records)
+    if metrics and metrics.weak_reason and not unit.archived:
+        weak_reason = WeakReason(metrics.weak_reason)
     practice_unit = _find_practice_unit(unit, course_units) if weak_reason else None
     return UnitResult(
         unit=build_unit_label(unit=unit, course=unit.course),
-        score=latest_score.score if latest_score else None,
-        accuracy=calculate_accuracy(attempt_records),
+        score=metrics.latest_score if metrics else None,
+        accuracy=metrics.accuracy if metrics else None,
         weak_reason=weak_reason,
         practice_url=practice_unit.material_url if practice_unit else None,
         practice_unit=(

@@ -5,14 +5,9 @@ from uuid import UUID
 from codetrail.courses.models import Course
 from codetrail.learning.course_progress import CourseProgress, calculate_course_progress
 from codetrail.learning.models import UnitStatus
-from codetrail.learning.problems import list_solved_problems
-from codetrail.learning.scores import calculate_average_score, get_latest_scores
+from codetrail.learning.scores import calculate_average_score
 from codetrail.learning.selectors.certificates import Certificate, get_certificates
-from codetrail.learning.selectors.records import (
-    get_progress_records,
-    list_attempt_records,
-    list_score_records,
-)
+from codetrail.learning.selectors.records import get_progress_records, get_unit_metrics
 from codetrail.learning.unit_labels import UnitLabel, build_unit_label
 from codetrail.learning.unit_statuses import find_current_unit_id
 from codetrail.projects.models import Project
@@ -53,9 +48,8 @@ def get_course_progress_detail(
     certificates = get_certificates(
         student_id=student.id, units_by_course={course: units}, progress=progress
     )
-    attempt_records = list_attempt_records(student_id=student.id, unit__course=course)
-    score_records = list_score_records(student_id=student.id, unit__course=course)
-    scores = {unit_id: item.score for unit_id, item in get_latest_scores(score_records).items()}
+    metrics_by_unit_id = get_unit_metrics(student_id=student.id)[course.id]
+    scores = {unit_id: metrics.latest_score for unit_id, metrics in metrics_by_unit_id.items()}
     return CourseProgressDetail(
         student=student,
         course=course,
@@ -72,7 +66,7 @@ def get_course_progress_detail(
             for unit in labels
         ],
         projects=list(list_project_summaries(student_id=student.id).filter(unit__course=course)),
-        solved_count=len(list_solved_problems(attempt_records)),
-        average_score=calculate_average_score(score_records),
+        solved_count=sum(metrics.solved_count for metrics in metrics_by_unit_id.values()),
+        average_score=calculate_average_score(scores.values()),
         certificate=certificates.get(course),
     )

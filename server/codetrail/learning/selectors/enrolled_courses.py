@@ -80,8 +80,7 @@ def get_student_courses(*, student: Student) -> QuerySet[Course]:
     # An enrollment that ends before its first day is deleted, but its results remain.
     return Course.objects.filter(
         Q(id__in=student.enrollments.values("course"))
-        | Q(id__in=student.problem_attempts.values("unit__course"))
-        | Q(id__in=student.assessments.values("unit__course"))
+        | Q(id__in=student.unit_summaries.values("unit__course"))
         | Q(id__in=student.unit_progress.values("unit__course"))
     )
 

@@ -55,15 +55,15 @@ def get_learning_months(*, student_id: UUID, months: Sequence[date]) -> dict[dat
     for month in months:
         sessions = _filter_by_month(all_sessions, month)
         attempts = _filter_by_month(all_attempts, month)
-        scores = _filter_by_month(all_scores, month)
+        latest_scores = get_latest_scores(_filter_by_month(all_scores, month))
         learning_months[month] = LearningMonth(
             completed_unit_ids=_get_completed_unit_ids(status_changes, month),
             study=calculate_study_summary(sessions, today=get_month_end(month)),
             xp_totals=_accumulate_xp(sessions),
             solved_count=len(list_solved_problems(attempts)),
             accuracy=calculate_accuracy(attempts),
-            latest_scores=get_latest_scores(scores),
-            average_score=calculate_average_score(scores),
+            latest_scores=latest_scores,
+            average_score=calculate_average_score(item.score for item in latest_scores.values()),
         )
     return learning_months
 

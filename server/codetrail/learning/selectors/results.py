@@ -4,20 +4,17 @@ from datetime import date
 from operator import attrgetter
 from uuid import UUID
 
+from django.db.models import QuerySet
+
+from codetrail.core.percentages import calculate_percent
 from codetrail.courses.models import Course, Unit
-from codetrail.learning.problems import (
-    AttemptRecord,
-    ProblemTotal,
-    calculate_accuracy,
-    list_solved_problems,
-)
-from codetrail.learning.scores import ScoreRecord, calculate_average_score, get_latest_scores
-from codetrail.learning.selectors.records import list_attempt_records, list_score_records
+from codetrail.learning.problems import AttemptRecord, ProblemTotal, list_solved_problems
+from codetrail.learning.scores import calculate_average_score
+from codetrail.learning.selectors.records import get_unit_metrics, list_attempt_records
+from codetrail.learning.unit_metrics import UnitMetrics
 from codetrail.learning.unit_results import UnitResult, calculate_unit_result
 
 RECENT_PROBLEM_COUNT = 10
-
-AttemptsByUnit = defaultdict[UUID, list[AttemptRecord]]
 
 
 @dataclass(frozen=True)
@@ -39,14 +36,17 @@ class CourseResults:
 
 def list_course_results(*, student_id: UUID) -> list[CourseResults]:
     """Return the courses in which the student has a result, the most recently graded first."""
-    attempts_by_unit: AttemptsByUnit = defaultdict(list)
-    for record in list_attempt_records(student_id=student_id):
-        attempts_by_unit[record.unit_id].append(record)
-    score_records = list_score_records(student_id=student_id)
-    unit_ids = {*attempts_by_unit, *(record.unit_id for record in score_records)}
+    metrics_by_course_id = get_unit_metrics(student_id=student_id)
+    recent_unit_ids = [
+        unit_id
+        for metrics_by_unit_id in metrics_by_course_id.values()
+        for unit_id in _list_recent_unit_ids(metrics_by_unit_id)
+    ]
+    recent_records = list_attempt_records(student_id=student_id, unit__in=recent_unit_ids)
+    units_by_course = _group_by_course(Unit.objects.filter(course__in=list(metrics_by_course_id)))
     course_results = [
-        _calculate_course_results(course, units, attempts_by_unit, score_records)
-        for course, units in get_units_by_course(unit_ids).items()
+        _build_course_results(course, units, metrics_by_course_id[course.id], recent_records)
+        for course, units in units_by_course.items()
     ]
     return sorted(course_results, key=lambda results: results.last_graded_on, reverse=True)
 
@@ -63,44 +63,68 @@ def list_solved_course_problems(*, student_id: UUID, course: Course) -> list[Sol
 
 def get_units_by_course(unit_ids: set[UUID]) -> dict[Course, dict[UUID, Unit]]:
     """Return, in order, all units of each course that has one of `unit_ids`."""
-    units = Unit.objects.filter(course__units__in=unit_ids).distinct().select_related("course")
+    return _group_by_course(Unit.objects.filter(course__units__in=unit_ids).distinct())
+
+
+def _group_by_course(units: QuerySet[Unit]) -> dict[Course, dict[UUID, Unit]]:
     units_by_course: dict[Course, dict[UUID, Unit]] = defaultdict(dict)
-    for unit in units.order_by("course__title", "seq"):
+    for unit in units.select_related("course").order_by("course__title", "seq"):
         units_by_course[unit.course][unit.id] = unit
     return units_by_course
 
 
-def _calculate_course_results(
+def _list_recent_unit_ids(metrics_by_unit_id: dict[UUID, UnitMetrics]) -> list[UUID]:
+    """Return the units of one course that can hold one of its most recent solved problems."""
+    # The units that started on or after `start_date` have enough solved problems to fill the list.
+    start_date = date.max
+    solved_count = 0
+    for metrics in sorted(
+        metrics_by_unit_id.values(), key=attrgetter("first_graded_on"), reverse=True
+    ):
+        if solved_count >= RECENT_PROBLEM_COUNT:
+            break
+        start_date = metrics.first_graded_on
+        solved_count += metrics.solved_count
+    return [
+        unit_id
+        for unit_id, metrics in metrics_by_unit_id.items()
+        if metrics.solved_count and metrics.last_graded_on >= start_date
+    ]
+
+
+def _build_course_results(
     course: Course,
     units: dict[UUID, Unit],
-    attempts_by_unit: AttemptsByUnit,
-    all_score_records: list[ScoreRecord],
+    metrics_by_unit_id: dict[UUID, UnitMetrics],
+    recent_records: list[AttemptRecord],
 ) -> CourseResults:
-    attempt_records = [record for unit_id in units for record in attempts_by_unit[unit_id]]
-    attempt_records.sort(key=attrgetter("date", "published_at"), reverse=True)
-    score_records = [record for record in all_score_records if record.unit_id in units]
-    latest_scores = get_latest_scores(score_records)
-    dates = [record.date for record in attempt_records] + [record.date for record in score_records]
-    solved_problems = list_solved_problems(attempt_records)
-    unit_results = [
-        calculate_unit_result(
-            unit=unit,
-            course_units=units.values(),
-            latest_score=latest_scores.get(unit.id),
-            attempt_records=attempts_by_unit[unit.id],
-        )
-        for unit in units.values()
-        if unit.id in latest_scores or attempts_by_unit[unit.id]
-    ]
+    all_metrics = metrics_by_unit_id.values()
     return CourseResults(
         course=course,
-        last_graded_on=max(dates),
-        solved_count=len(solved_problems),
-        accuracy=calculate_accuracy(attempt_records),
-        average_score=calculate_average_score(score_records),
-        unit_results=unit_results,
-        recent_problems=[
-            SolvedProblem(problem=problem, unit=units[problem.unit_id])
-            for problem in solved_problems[:RECENT_PROBLEM_COUNT]
+        last_graded_on=max(metrics.last_graded_on for metrics in all_metrics),
+        solved_count=sum(metrics.solved_count for metrics in all_metrics),
+        accuracy=calculate_percent(
+            part=sum(metrics.correct_count for metrics in all_metrics),
+            total=sum(metrics.attempt_count for metrics in all_metrics),
+        ),
+        average_score=calculate_average_score(metrics.latest_score for metrics in all_metrics),
+        unit_results=[
+            calculate_unit_result(unit=unit, course_units=units.values(), metrics=metrics)
+            for unit in units.values()
+            if (metrics := metrics_by_unit_id.get(unit.id))
         ],
+        recent_problems=_list_recent_problems(units, recent_records),
     )
+
+
+def _list_recent_problems(
+    units: dict[UUID, Unit], records: list[AttemptRecord]
+) -> list[SolvedProblem]:
+    """The problems of one publish are in the order of their units."""
+    course_records = [record for record in records if record.unit_id in units]
+    course_records.sort(key=lambda record: units[record.unit_id].seq)
+    course_records.sort(key=attrgetter("date", "published_at"), reverse=True)
+    return [
+        SolvedProblem(problem=problem, unit=units[problem.unit_id])
+        for problem in list_solved_problems(course_records)[:RECENT_PROBLEM_COUNT]
+    ]

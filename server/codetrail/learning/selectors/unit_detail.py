@@ -3,12 +3,13 @@ from dataclasses import dataclass
 from codetrail.courses.models import Unit
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.problems import ProblemTotal, calculate_problem_totals
-from codetrail.learning.scores import ScoreRecord, get_latest_scores
+from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.selectors.records import (
     get_unit_statuses,
     list_attempt_records,
     list_score_records,
 )
+from codetrail.learning.unit_metrics import calculate_unit_metrics
 from codetrail.learning.unit_results import UnitResult, calculate_unit_result
 from codetrail.students.models import Student
 
@@ -27,17 +28,15 @@ class UnitDetail:
 def get_unit_detail(*, student: Student, unit: Unit) -> UnitDetail:
     attempt_records = list_attempt_records(student_id=student.id, unit=unit)
     score_records = list_score_records(student_id=student.id, unit=unit)
+    metrics = calculate_unit_metrics(attempt_records=attempt_records, score_records=score_records)
     return UnitDetail(
         student=student,
         unit=unit,
         status=get_unit_statuses(student_id=student.id).get(unit.id, UnitStatus.NOT_STARTED),
         result=calculate_unit_result(
-            unit=unit,
-            course_units=unit.course.units.all(),
-            latest_score=get_latest_scores(score_records).get(unit.id),
-            attempt_records=attempt_records,
+            unit=unit, course_units=unit.course.units.all(), metrics=metrics
         ),
-        attempt_count=sum(record.attempts for record in attempt_records),
+        attempt_count=metrics.attempt_count if metrics else 0,
         problems=calculate_problem_totals(attempt_records),
         scores=score_records,
     )

@@ -23,6 +23,7 @@ from codetrail.learning.models import (
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.calculated_xp import update_calculated_xp
 from codetrail.learning.services.unit_progress import rebuild_unit_progress
+from codetrail.learning.services.unit_summaries import SummaryKey, rebuild_unit_summaries
 
 Entries = Sequence[GradeEntry]
 GradesByEntry = Mapping[GradeEntry, Grades]
@@ -69,7 +70,19 @@ def save_entries(grades_by_entry: GradesByEntry, *, stored_entries: Entries = ()
         delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
     _delete_blank_done_entries(grades_by_entry, stored_entries)
     rebuild_unit_progress(student_ids={entry.student_id for entry in entries}, unit_ids=unit_ids)
+    rebuild_unit_summaries(_get_summary_keys(grades_by_entry, stored_entries))
     update_calculated_xp(saved_entries=entries, changed_unit_ids=unit_ids)
+
+
+def _get_summary_keys(grades_by_entry: GradesByEntry, stored_entries: Entries) -> set[SummaryKey]:
+    """Return the student and unit of each score or problem that an entry had or gets."""
+    stored_grades = [(entry, read_grades(entry)) for entry in stored_entries]
+    return {
+        (entry.student_id, unit.unit_id)
+        for entry, grades in [*stored_grades, *grades_by_entry.items()]
+        for unit in grades.units
+        if unit.problems or unit.score is not None
+    }
 
 
 def _save_study_sessions(grades_by_entry: GradesByEntry, stored_entries: Entries) -> None:

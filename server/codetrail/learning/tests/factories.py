@@ -18,7 +18,9 @@ from codetrail.learning.models import (
     UnitProgress,
     UnitStatus,
     UnitStatusChange,
+    UnitSummary,
 )
+from codetrail.learning.services.unit_summaries import rebuild_unit_summaries
 from codetrail.scheduling.tests.factories import CourseClassFactory
 
 DEFAULT_DATE = date(2026, 6, 1)
@@ -69,7 +71,17 @@ class StudySessionFactory(factory.django.DjangoModelFactory):
     xp = 120
 
 
-class ProblemAttemptFactory(factory.django.DjangoModelFactory):
+class SummarizedRowFactory(factory.django.DjangoModelFactory):
+    """Updates the `UnitSummary` of the row, as a publish does."""
+
+    @classmethod
+    def _create(cls, model_class, *args, **kwargs):
+        row = super()._create(model_class, *args, **kwargs)
+        rebuild_unit_summaries([(row.student_id, row.unit_id)])
+        return row
+
+
+class ProblemAttemptFactory(SummarizedRowFactory):
     class Meta:
         model = ProblemAttempt
 
@@ -81,13 +93,24 @@ class ProblemAttemptFactory(factory.django.DjangoModelFactory):
     solved_at = factory.LazyFunction(timezone.now)
 
 
-class AssessmentFactory(factory.django.DjangoModelFactory):
+class AssessmentFactory(SummarizedRowFactory):
     class Meta:
         model = Assessment
 
     entry = _declare_entry("taken_at")
     score = 80
     taken_at = DEFAULT_DATE
+
+
+class UnitSummaryFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = UnitSummary
+
+    first_graded_on = DEFAULT_DATE
+    last_graded_on = DEFAULT_DATE
+    attempt_count = 2
+    correct_count = 1
+    solved_count = 1
 
 
 class FeedbackFactory(factory.django.DjangoModelFactory):

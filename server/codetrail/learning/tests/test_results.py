@@ -117,6 +117,28 @@ def test_ten_recent_problems_are_listed(get_results, eleven_problems):
     assert len(get_results().json()[0]["recent_problems"]) == 10
 
 
+def test_recent_problems_continue_in_the_previous_unit(
+    get_results, student, course, eleven_problems
+):
+    ProblemAttemptFactory(student=student, unit=UnitFactory(course=course), problem_title="Maze")
+
+    titles = [item["problem"]["title"] for item in get_results().json()[0]["recent_problems"]]
+
+    assert titles == ["Maze", *(f"Problem {day}" for day in range(11, 2, -1))]
+
+
+def test_repeated_problem_of_an_earlier_unit_is_recent(
+    get_results, student, course, eleven_problems
+):
+    earlier_unit = UnitFactory(course=course)
+    for attempt_date in [date(2026, 1, 5), date(2026, 5, 20)]:
+        ProblemAttemptFactory(student=student, unit=earlier_unit, attempts=2, date=attempt_date)
+
+    problem = get_results().json()[0]["recent_problems"][0]["problem"]
+
+    assert (problem["title"], problem["attempts"]) == ("Guess the number", 4)
+
+
 @pytest.mark.usefixtures("enrollment")
 def test_problem_list_is_complete_and_newest_first(parent_client, student, course, eleven_problems):
     response = parent_client.get(f"/students/{student.id}/courses/{course.id}/problems")
@@ -134,7 +156,7 @@ def test_problem_list_omits_other_courses(parent_client, academy, student, cours
 
 
 def test_query_count_is_independent_of_row_count(get_results, academy, student, unit):
-    AssessmentFactory(student=student, unit=unit)
+    ProblemAttemptFactory(student=student, unit=unit)
     expected_count = count_queries(get_results)
     for other_unit in UnitFactory.create_batch(3, course__academy=academy):
         AssessmentFactory(student=student, unit=other_unit, score=55)

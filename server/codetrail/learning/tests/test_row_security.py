@@ -14,6 +14,7 @@ from codetrail.learning.tests.factories import (
     StudySessionFactory,
     UnitProgressFactory,
     UnitStatusChangeFactory,
+    UnitSummaryFactory,
 )
 from codetrail.students.tests.factories import (
     GuardianLinkFactory,
@@ -27,6 +28,7 @@ UNIT_FACTORIES = [
     ProblemAttemptFactory,
     UnitProgressFactory,
     UnitStatusChangeFactory,
+    UnitSummaryFactory,
 ]
 
 

@@ -40,6 +40,7 @@ EXCLUSION_REASONS = {
     "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
     "learning.GradeExclusion": "Records only that a grading sheet has no entry for the child.",
     "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
+    "learning.UnitSummary": "Derived from the rows of the Problems and Scores sheets.",
     "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",
     "privacy.DeletionRequest": "A guardian's own request, which Settings shows in full.",
     "rosters.GuardianInvitation": "Holds the e-mail addresses of other guardians.",
