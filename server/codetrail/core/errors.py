@@ -74,6 +74,10 @@ class TooManyAttemptsError(ApiError):
     message = _("Too many attempts. Please try again in an hour.")
 
 
+class TooManyDailyAttemptsError(TooManyAttemptsError):
+    message = _("Too many attempts. Please try again in 24 hours.")
+
+
 class ServerError(ApiError):
     status_code = 500
     code = "server_error"

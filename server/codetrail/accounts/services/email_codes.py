@@ -14,12 +14,14 @@ from codetrail.accounts.models import EmailCode, EmailCodePurpose, User
 from codetrail.accounts.services.emails import send_email_or_raise
 from codetrail.accounts.services.sessions import create_session
 from codetrail.core.hashing import calculate_hmac
-from codetrail.core.rate_limits import HourlyRateLimit
+from codetrail.core.rate_limits import DailyRateLimit, HourlyRateLimit
 from codetrail.core.row_security import bypass_row_security
 
 CODE_LIFETIME_MINUTES = 10
 MAX_FAILED_ATTEMPT_COUNT = 5
 UNUSED_CODE_LIMIT = HourlyRateLimit(name="unused-email-code", max_attempt_count=5)
+# The hourly limit alone would give a year of guessing a 20% chance of success.
+WRONG_CODE_LIMIT = DailyRateLimit(name="wrong-email-code", max_attempt_count=20)
 HMAC_PURPOSES = {
     EmailCodePurpose.SIGN_IN: "email-code",
     EmailCodePurpose.EMAIL_CHANGE: "email-change-code",
@@ -65,12 +67,14 @@ def consume_email_code(*, email: str, code: str, purpose: EmailCodePurpose) -> b
         return False
     if email_code.failed_attempt_count >= MAX_FAILED_ATTEMPT_COUNT:
         raise EmailCodeLockedError
+    WRONG_CODE_LIMIT.record_attempt(email)
     code_hash = _hash_code(email=email, code=code, purpose=purpose)
     if not secrets.compare_digest(email_code.code_hash, code_hash):
         email_code.failed_attempt_count += 1
         email_code.save()
         return False
     email_code.delete()
+    WRONG_CODE_LIMIT.remove_attempt(email)
     UNUSED_CODE_LIMIT.remove_attempt(email)
     return True
 

@@ -18,6 +18,13 @@ from tests.concurrency import run_concurrently
 WRONG_CODE = "WRONG"
 
 
+def post_wrong_codes(client, count):
+    for index in range(count):
+        if index % 5 == 0:
+            post_code_request(client)
+        post_code(client, WRONG_CODE)
+
+
 def test_first_sign_in_creates_an_account_without_a_role(anonymous_client):
     token = post_code(anonymous_client, request_code(anonymous_client)).json()["token"]
 
@@ -126,6 +133,29 @@ def test_used_codes_do_not_count_toward_the_limit(anonymous_client):
         post_code(anonymous_client, request_code(anonymous_client))
 
     assert post_code_request(anonymous_client).status_code == 204
+
+
+def test_correct_code_is_refused_after_20_wrong_ones_in_a_day(anonymous_client, time_machine):
+    post_wrong_codes(anonymous_client, 20)
+    time_machine.shift(timedelta(hours=23))
+
+    response = post_code(anonymous_client, request_code(anonymous_client))
+
+    assert response.json()["message"] == "Too many attempts. Please try again in 24 hours."
+
+
+def test_wrong_code_limit_resets_after_a_day(anonymous_client, time_machine):
+    post_wrong_codes(anonymous_client, 20)
+    time_machine.shift(timedelta(days=1))
+
+    assert post_code(anonymous_client, request_code(anonymous_client)).status_code == 200
+
+
+def test_correct_code_does_not_count_toward_the_wrong_code_limit(anonymous_client):
+    post_wrong_codes(anonymous_client, 19)
+    post_code(anonymous_client, request_code(anonymous_client))
+
+    assert post_code(anonymous_client, request_code(anonymous_client)).status_code == 200
 
 
 def test_ip_address_is_limited_to_300_requests_an_hour(anonymous_client):
