@@ -89,7 +89,7 @@ export function UnitFormScreen({ route }: StackScreenProps<"UnitForm">) {
       {unit && (
         <ArchiveButton
           recordType="unit"
-          warning={t`It stops counting towards students’ progress. Its results are kept, and you can restore it later.`}
+          warning={t`It stops counting towards students’ progress, so anyone who has only this unit left gets the certificate. Its results are kept, and you can restore it later.`}
           isLoading={archiveUnit.isPending}
           onArchive={() => archiveUnit.mutate(unit.id)}
         />
