@@ -72,20 +72,22 @@ def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
     for column_index, header in enumerate(sheet.headers):
         values = [_convert_value(row[column_index]) for row in sheet.rows]
         worksheet.write_string(0, column_index, header, header_format)
-        for row_index, value in enumerate(values, start=1):
-            _write_cell(worksheet, (row_index, column_index), value, formats)
-        width = min(max(map(_measure_width, [header, *values])), MAX_COLUMN_WIDTH)
+        _write_column(worksheet, column_index, values, formats)
+        width = min(max(map(_measure_width, {header, *values})), MAX_COLUMN_WIDTH)
         worksheet.set_column(column_index, column_index, width + COLUMN_PADDING)
 
 
-def _write_cell(
-    worksheet: Worksheet, position: tuple[int, int], value: CellValue, formats: dict[type, Format]
+def _write_column(
+    worksheet: Worksheet, column_index: int, values: list[CellValue], formats: dict[type, Format]
 ) -> None:
-    if isinstance(value, str):
-        # `write` would infer a formula from "=1+1", and a link from a URL.
-        worksheet.write_string(*position, value, formats[str] if _needs_wrapping(value) else None)
-    else:
-        worksheet.write(*position, value, formats.get(type(value)))
+    texts = {value for value in values if isinstance(value, str)}
+    text_formats = {text: formats[str] for text in texts if _needs_wrapping(text)}
+    for row_index, value in enumerate(values, start=1):
+        if isinstance(value, str):
+            # `write` would infer a formula from "=1+1", and a link from a URL.
+            worksheet.write_string(row_index, column_index, value, text_formats.get(value))
+        elif value is not None:
+            worksheet.write(row_index, column_index, value, formats.get(type(value)))
 
 
 def _convert_value(value: CellValue) -> CellValue:

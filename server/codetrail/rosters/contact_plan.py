@@ -30,6 +30,7 @@ class ContactPlanner:
             for student_id, phone_number in student_ids_and_numbers
         }
         self._removed_keys = set(removed_ids_and_digests)
+        self._stored_student_ids = {key[0] for key in self._stored_keys | self._removed_keys}
         self._region = region
         # The stored numbers and those of earlier rows, which share the limit.
         self._counted_numbers: defaultdict[UUID, set[str]] = defaultdict(set)
@@ -44,7 +45,7 @@ class ContactPlanner:
         added_contacts = []
         for values in contacts:
             normalized_number = normalize_phone_number(values.phone_number)
-            numbers = get_equivalent_numbers(values.phone_number)
+            numbers = self._get_compared_numbers(student_id, values.phone_number)
             digests = map(calculate_phone_digest, numbers)
             if any((student_id, number) in self._stored_keys for number in numbers):
                 continue
@@ -64,3 +65,9 @@ class ContactPlanner:
                 counted_numbers.add(normalized_number)
                 added_contacts.append(Contact(student_id=student_id, **asdict(values)))
         return added_contacts
+
+    def _get_compared_numbers(self, student_id: UUID, phone_number: str) -> set[str]:
+        # Deriving the numbers is slow, and a new student has none to compare them with.
+        if student_id not in self._stored_student_ids:
+            return set()
+        return get_equivalent_numbers(phone_number)

@@ -8,6 +8,8 @@ from uuid import UUID
 
 from django.utils.dates import WEEKDAYS
 from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
+from django_stubs_ext import StrPromise
 
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
 from codetrail.courses.models import Course
@@ -62,8 +64,8 @@ class EnrollmentPlanner:
         classes = _find_records(
             cells.classes,
             self._classes,
-            unknown_message=_("There is no class named %(name)s."),
-            ambiguous_message=_("More than one class is named %(name)s."),
+            unknown_message=gettext_lazy("There is no class named %(name)s."),
+            ambiguous_message=gettext_lazy("More than one class is named %(name)s."),
             warnings=warnings,
         )
         if not any(classes):
@@ -89,8 +91,8 @@ class EnrollmentPlanner:
         courses = _find_records(
             cell,
             self._courses,
-            unknown_message=_("There is no course named %(name)s."),
-            ambiguous_message=_("More than one course is named %(name)s."),
+            unknown_message=gettext_lazy("There is no course named %(name)s."),
+            ambiguous_message=gettext_lazy("More than one course is named %(name)s."),
             warnings=warnings,
         )
         if len(courses) == class_count:
@@ -145,8 +147,8 @@ def _find_records(
     cell: str,
     index: dict[str, list[_Record]],
     *,
-    unknown_message: str,
-    ambiguous_message: str,
+    unknown_message: StrPromise,
+    ambiguous_message: StrPromise,
     warnings: list[str],
 ) -> list[_Record | None]:
     """Return the record of each name in `cell`, or None for an unknown or ambiguous name."""

@@ -70,7 +70,7 @@ def _filter_rows(staff: User) -> QuerySet[AbsenceReport]:
 
 
 def _group_rows(rows: QuerySet[AbsenceReport]) -> list[StaffReport]:
-    sorted_rows = list(rows.prefetch_related("student", "parent").order_by("lesson__starts_at"))
+    sorted_rows = list(rows.select_related("student", "parent").order_by("lesson__starts_at"))
     days = _get_days(sorted_rows)
     reports: dict[tuple[UUID, UUID, str], StaffReport] = {}
     for row in sorted_rows:
@@ -90,7 +90,10 @@ def _get_days(rows: list[AbsenceReport]) -> dict[tuple[UUID, UUID], AttendanceDa
         lessons=Lesson.objects.filter(id__in={row.lesson_id for row in rows}),
         student_ids={row.student_id for row in rows},
     )
+    reported_keys = {(row.student_id, row.lesson_id) for row in rows}
     now = timezone.now()
     return {
-        (entry.student_id, entry.lesson.id): build_attendance_day(entry, now) for entry in entries
+        key: build_attendance_day(entry, now)
+        for entry in entries
+        if (key := (entry.student_id, entry.lesson.id)) in reported_keys
     }

@@ -2,6 +2,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 
+from django.db.models import Exists, OuterRef
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.utils.translation import pgettext
@@ -29,12 +30,14 @@ class RecordedDay:
 
 def build_attendance_sheets(*, academy: Academy, month: date) -> list[Sheet]:
     rows = _list_recorded_days(academy, month)
-    rows_by_name = sorted(rows, key=lambda row: build_sort_key(row.student_label))
+    sort_keys = {label: build_sort_key(label) for label in {row.student_label for row in rows}}
+    rows_by_name = sorted(rows, key=lambda row: sort_keys[row.student_label])
     return [_build_summary_sheet(rows_by_name), _build_day_sheet(rows_by_name)]
 
 
 def _list_recorded_days(academy: Academy, month: date) -> list[RecordedDay]:
-    lessons = academy.lessons.filter(date__range=(month, get_month_end(month)))
+    has_attendance = Exists(Attendance.objects.filter(lesson=OuterRef("id")))
+    lessons = academy.lessons.filter(has_attendance, date__range=(month, get_month_end(month)))
     entries = [entry for entry in list_roster_entries(lessons=lessons) if entry.record.status]
     authors = Attendance.objects.filter(lesson__in=lessons).values_list(
         "student", "lesson", "changed_by__display_name"

@@ -66,13 +66,14 @@ def get_student_page(
 def _get_ids_by_filter(
     academy: Academy, all_ids: set[UUID], risk_flags: AcademyRiskFlags
 ) -> dict[StudentFilter, set[UUID]]:
+    """`all_ids` has passed row security, and limits `risk_flags`, which has not."""
     student_ids = academy.students.values_list("id", flat=True)
     archived_ids = set(student_ids.filter(archived=True))
     has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
     return {
         StudentFilter.ALL: all_ids - archived_ids,
-        StudentFilter.NEEDS_ATTENTION: risk_flags.student_ids,
-        StudentFilter.CONSENT_MISSING: risk_flags.consent_missing_ids,
+        StudentFilter.NEEDS_ATTENTION: all_ids & risk_flags.student_ids,
+        StudentFilter.CONSENT_MISSING: all_ids & risk_flags.consent_missing_ids,
         StudentFilter.NO_GUARDIAN: set(student_ids.filter(~has_guardian, archived=False)),
         StudentFilter.ARCHIVED: archived_ids,
     }

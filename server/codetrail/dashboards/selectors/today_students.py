@@ -22,6 +22,7 @@ from codetrail.students.name_search import build_sort_key
 from codetrail.students.selectors.care_notes import get_care_note_texts
 from codetrail.students.selectors.consents import get_consent_missing_ids
 from codetrail.students.selectors.contacts import ContactEntry, get_contact_entries
+from codetrail.students.selectors.namesakes import find_namesake_labels, get_student_names
 
 # A student id and a lesson id.
 RowKey = tuple[UUID, UUID]
@@ -64,9 +65,13 @@ def get_today_students(
         for entry in list_roster_entries(lessons=lessons)
         if entry.move is None
     }
-    names = _get_names({student_id for student_id, _ in entries})
+    student_ids = {student_id for student_id, _ in entries}
+    names = get_student_names()
+    labels = find_namesake_labels(
+        names, labelled_names=[names[student_id] for student_id in student_ids & names.keys()]
+    )
     consent_missing_ids = get_consent_missing_ids(academy=academy)
-    blocked_ids = _get_blocked_ids(consent_missing_ids & names.keys(), today)
+    blocked_ids = _get_blocked_ids(consent_missing_ids & student_ids, today)
     reasons = _get_reported_reasons(lessons)
     covering_check_ins = _get_covering_check_ins(entries, today)
     staying_keys = _get_staying_keys(entries, covering_check_ins)
@@ -80,16 +85,17 @@ def get_today_students(
         and key not in covering_check_ins
     }
     alert_deliveries = _get_alert_deliveries(missing_keys)
-    care_notes = get_care_note_texts(student_ids=names.keys())
+    care_notes = get_care_note_texts(student_ids=student_ids)
     contacts = _get_contacts(entries, missing_keys)
 
     students: defaultdict[UUID, list[TodayStudent]] = defaultdict(list)
     for key in _sort_by_name(list(entries), names):
-        record = entries[key].record
+        entry = entries[key]
+        record = entry.record
         check_in = covering_check_ins.get(key, record)
         student = TodayStudent(
             id=record.student_id,
-            name=names[record.student_id],
+            name=labels.get(record.student_id) or names[record.student_id],
             status=record.status,
             arrived_at=check_in.arrived_at,
             left_at=check_in.left_at,
@@ -97,8 +103,8 @@ def get_today_students(
             is_kiosk_departure=check_in.is_kiosk_departure,
             is_covered=key in covering_check_ins,
             is_staying=key in staying_keys,
-            is_makeup=entries[key].participant is None,
-            booking=entries[key].booking,
+            is_makeup=entry.participant is None,
+            booking=entry.booking,
             is_consent_missing=record.student_id in consent_missing_ids,
             is_recording_allowed=record.student_id not in blocked_ids,
             is_missing=key in missing_keys,
@@ -110,10 +116,6 @@ def get_today_students(
         )
         students[record.lesson_id].append(student)
     return students
-
-
-def _get_names(student_ids: set[UUID]) -> dict[UUID, str]:
-    return dict(Student.objects.filter(id__in=student_ids).values_list("id", "name"))
 
 
 def _get_blocked_ids(student_ids: set[UUID], today: date) -> set[UUID]:

@@ -17,7 +17,7 @@ class TodayCountsSerializer(serializers.Serializer):
 
 class TodayStudentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    name = StudentLabelField(id_source="id")
+    name = serializers.CharField()
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
     arrived_at = serializers.DateTimeField(allow_null=True)
     left_at = serializers.DateTimeField(allow_null=True)

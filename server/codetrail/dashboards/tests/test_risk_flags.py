@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from codetrail.accounts.tests.factories import AcademyFactory
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.courses.tests.factories import UnitFactory
 from codetrail.learning.tests.factories import AssessmentFactory
@@ -26,6 +27,14 @@ def test_student_without_consent_is_listed(teacher_client, academy):
     StudentFactory(academy=academy, name="Noah Lee")
 
     assert [row["name"] for row in list_rows(teacher_client)] == ["Noah Lee"]
+
+
+def test_student_of_another_academy_is_not_counted(teacher_client):
+    AssessmentFactory(student=StudentFactory(academy=AcademyFactory()), score=10)
+
+    counts = teacher_client.get("/students").json()["counts"]
+
+    assert (counts["needs_attention"], counts["consent_missing"]) == (0, 0)
 
 
 @pytest.mark.parametrize(

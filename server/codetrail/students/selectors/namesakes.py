@@ -39,16 +39,16 @@ def find_namesake_labels(
     names: Mapping[UUID, str], *, labelled_names: Iterable[str]
 ) -> dict[UUID, str]:
     """Like `get_namesake_labels`, for `labelled_names`. `names` is from `get_student_names`."""
-    keys = {student_id: name.casefold() for student_id, name in names.items()}
-    key_counts = Counter(keys.values())
+    key_counts = Counter(map(str.casefold, names.values()))
     shared_keys = {key for key in map(str.casefold, labelled_names) if key_counts[key] > 1}
-    students = Student.objects.filter(
-        id__in=[student_id for student_id, key in keys.items() if key in shared_keys]
-    ).order_by("created_at", "id")
+    namesake_ids = [
+        student_id for student_id, name in names.items() if name.casefold() in shared_keys
+    ]
+    students = Student.objects.filter(id__in=namesake_ids).order_by("created_at", "id")
     groups: defaultdict[str, dict[UUID, date]] = defaultdict(dict)
     for student_id, birth_date in students.values_list("id", "birth_date"):
         if is_readable(names[student_id]) and is_readable(birth_date):
-            groups[keys[student_id]][student_id] = birth_date
+            groups[names[student_id].casefold()][student_id] = birth_date
     return {
         student_id: f"{names[student_id]} ({suffix})"
         for birth_dates in groups.values()

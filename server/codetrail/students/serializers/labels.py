@@ -22,4 +22,8 @@ class StudentLabelField(serializers.CharField):
 
     @cached_property
     def _labels(self) -> dict[UUID, str]:
-        return get_namesake_labels()
+        # The fields of one response share one read of the roster.
+        if "namesake_labels" not in self.context:
+            self.context["namesake_labels"] = get_namesake_labels()
+        labels: dict[UUID, str] = self.context["namesake_labels"]
+        return labels

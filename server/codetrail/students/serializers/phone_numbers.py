@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework import serializers
@@ -17,24 +19,27 @@ class StoredPhoneNumberField(serializers.CharField):
 
     def to_internal_value(self, data: str) -> str:
         text = super().to_internal_value(data)
-        region = _get_current_region()
         is_too_long = len(text) > MAX_INPUT_LENGTH
-        phone_number = None if is_too_long else parse_phone_number(text, region=region)
+        phone_number = None if is_too_long else parse_phone_number(text, region=self._region)
         if phone_number is None:
-            raise serializers.ValidationError(_build_error_message(region))
+            raise serializers.ValidationError(_build_error_message(self._region))
         return phone_number
 
     def to_representation(self, value: str) -> str:
-        return format_phone_number(value, region=_get_current_region())
+        # Formatting is slow, and a response has each contact's number in two fields.
+        texts: dict[str, str] = self.context.setdefault("formatted_phone_numbers", {})
+        if value not in texts:
+            texts[value] = format_phone_number(value, region=self._region)
+        return texts[value]
+
+    @cached_property
+    def _region(self) -> str | None:
+        # Authentication activates the academy's time zone.
+        return get_phone_region(timezone.get_current_timezone_name())
 
 
 class GuardianPhoneSerializer(serializers.Serializer):
     phone_number = StoredPhoneNumberField()
-
-
-def _get_current_region() -> str | None:
-    # Authentication activates the academy's time zone.
-    return get_phone_region(timezone.get_current_timezone_name())
 
 
 def _build_error_message(region: str | None) -> str:

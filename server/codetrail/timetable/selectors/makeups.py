@@ -1,8 +1,7 @@
 """The lessons to make up: those that were excused, or moved to a lesson that is now cancelled."""
 
 from dataclasses import dataclass
-from datetime import timedelta
-from uuid import UUID
+from datetime import date, timedelta
 
 from django.db import models
 from django.db.models import QuerySet
@@ -64,12 +63,13 @@ def list_due_makeups(*, student: Student) -> list[Makeup]:
 
 def _list_makeups(students: QuerySet[Student], academy: Academy) -> list[Makeup]:
     """Return the make-ups of the unarchived `students`, oldest lesson first."""
-    students_by_id = students.filter(archived=False).in_bulk()
+    students = students.filter(archived=False)
     start_date = academy.get_local_date() - MAKEUP_LOOKBACK
-    lessons = Lesson.all_objects.filter(academy=academy, date__gte=start_date)
-    entries = _list_candidate_entries(lessons, list(students_by_id))
+    entries = _list_candidate_entries(students, start_date)
+    missed_entries = [(entry, cause) for entry in entries if (cause := _get_cause(entry))]
+    students_by_id = students.in_bulk({entry.student_id for entry, _ in missed_entries})
     booked_entries = _get_booked_entries(entries)
-    waivers = MakeupWaiver.objects.filter(student__in=students_by_id, lesson__in=lessons)
+    waivers = MakeupWaiver.objects.filter(student__in=students, lesson__date__gte=start_date)
     waived_keys = set(waivers.values_list("student", "lesson"))
     return [
         Makeup(
@@ -79,21 +79,18 @@ def _list_makeups(students: QuerySet[Student], academy: Academy) -> list[Makeup]
             booked_entry=booked_entries.get((entry.student_id, entry.lesson.id)),
             is_waived=(entry.student_id, entry.lesson.id) in waived_keys,
         )
-        for entry in entries
-        if (cause := _get_cause(entry))
+        for entry, cause in missed_entries
+        # A concurrent request can archive or delete a student between the queries.
+        if entry.student_id in students_by_id
     ]
 
 
-def _list_candidate_entries(
-    lessons: QuerySet[Lesson], student_ids: list[UUID]
-) -> list[RosterEntry]:
-    """Return the entries of those `lessons` that have an excuse or a booking."""
-    # With a subquery in place of this list, PostgreSQL reads the students' whole attendance.
-    lesson_ids = list(lessons.values_list("id", flat=True))
+def _list_candidate_entries(students: QuerySet[Student], start_date: date) -> list[RosterEntry]:
+    """Return the entries of the lessons from `start_date` on that have an excuse or a booking."""
     excuses = Attendance.objects.filter(
-        student__in=student_ids, lesson__in=lesson_ids, status=AttendanceStatus.EXCUSED
+        student__in=students, date__gte=start_date, status=AttendanceStatus.EXCUSED
     )
-    bookings = Booking.objects.filter(student__in=student_ids, lesson__in=lessons)
+    bookings = Booking.objects.filter(student__in=students, lesson__date__gte=start_date)
     keys = {*excuses.values_list("student", "lesson"), *bookings.values_list("student", "lesson")}
     return list_roster_entries(
         lessons=Lesson.all_objects.filter(id__in={lesson_id for _, lesson_id in keys}),
