@@ -2,8 +2,10 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 from datetime import date
-from typing import Any
+from functools import cache
+from typing import Any, TypeVar
 
 from django.core.validators import URLValidator
 from django.db.models import QuerySet
@@ -21,6 +23,15 @@ CLOCK_TIME_FORMAT = "%H:%M"
 validate_web_url = URLValidator(
     schemes=["http", "https"], message=_("Enter a link that starts with http:// or https://.")
 )
+
+_Function = TypeVar("_Function", bound=Callable[..., object])
+
+
+def cache_per_response(function: _Function, *, field: serializers.Field) -> _Function:
+    """Cache the results of `function` for all fields of the response that `field` is part of."""
+    cached_functions = vars(field.root).setdefault("_cached_functions", {})
+    cached_function: _Function = cached_functions.setdefault(function, cache(function))
+    return cached_function
 
 
 class NameField(serializers.CharField):

@@ -57,6 +57,29 @@ def list_roster_entries(
     return _build_entries(participants, records, lessons)
 
 
+def list_selected_entries(
+    *, lessons: QuerySet[Lesson], keys: set[ParticipantKey]
+) -> list[RosterEntry]:
+    """Like `list_roster_entries`, for single lessons of many students."""
+    student_ids = {student_id for student_id, _ in keys}
+    lesson_ids = {lesson_id for _, lesson_id in keys}
+    # This filter matches every combination of the two, so only the keys' rows are read in full.
+    candidates = Attendance.objects.filter(student__in=student_ids, lesson__in=lesson_ids)
+    row_ids = [
+        row_id
+        for row_id, student_id, lesson_id in candidates.values_list("id", "student", "lesson")
+        if (student_id, lesson_id) in keys
+    ]
+    records = _get_records(Attendance.objects.filter(id__in=row_ids))
+    lessons = lessons.filter(id__in=lesson_ids)
+    participants = [
+        participant
+        for participant in list_participants(lessons=lessons, student_ids=student_ids)
+        if (participant.student_id, participant.lesson.id) in keys
+    ]
+    return _build_entries(participants, records, lessons)
+
+
 def list_student_entries(
     *, student_id: UUID, enrollments: list[Enrollment], date_filter: Q
 ) -> list[RosterEntry]:

@@ -12,7 +12,7 @@ from codetrail.attendance.days import AttendanceDay
 from codetrail.attendance.models import AbsenceReport, Attendance, AttendanceStatus
 from codetrail.attendance.report_rules import ReportState, get_report_state
 from codetrail.attendance.selectors.days import build_attendance_day
-from codetrail.attendance.selectors.rosters import list_roster_entries
+from codetrail.attendance.selectors.rosters import list_selected_entries
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import Student
 
@@ -70,7 +70,7 @@ def _filter_rows(staff: User) -> QuerySet[AbsenceReport]:
 
 
 def _group_rows(rows: QuerySet[AbsenceReport]) -> list[StaffReport]:
-    sorted_rows = list(rows.select_related("student", "parent").order_by("lesson__starts_at"))
+    sorted_rows = list(rows.prefetch_related("student", "parent").order_by("lesson__starts_at"))
     days = _get_days(sorted_rows)
     reports: dict[tuple[UUID, UUID, str], StaffReport] = {}
     for row in sorted_rows:
@@ -86,14 +86,10 @@ def _group_rows(rows: QuerySet[AbsenceReport]) -> list[StaffReport]:
 
 def _get_days(rows: list[AbsenceReport]) -> dict[tuple[UUID, UUID], AttendanceDay]:
     """Return the days of `rows` by student id and lesson id."""
-    entries = list_roster_entries(
-        lessons=Lesson.objects.filter(id__in={row.lesson_id for row in rows}),
-        student_ids={row.student_id for row in rows},
+    entries = list_selected_entries(
+        lessons=Lesson.objects.all(), keys={(row.student_id, row.lesson_id) for row in rows}
     )
-    reported_keys = {(row.student_id, row.lesson_id) for row in rows}
     now = timezone.now()
     return {
-        key: build_attendance_day(entry, now)
-        for entry in entries
-        if (key := (entry.student_id, entry.lesson.id)) in reported_keys
+        (entry.student_id, entry.lesson.id): build_attendance_day(entry, now) for entry in entries
     }

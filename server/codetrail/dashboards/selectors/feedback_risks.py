@@ -12,7 +12,6 @@ from django.db.models.functions import Coalesce
 from codetrail.accounts.models import Academy
 from codetrail.dashboards.selectors.lesson_counts import build_attended_count
 from codetrail.learning.models import Feedback
-from codetrail.learning.selectors.feedback_feed import FEEDBACK_ORDERING
 from codetrail.students.models import Student
 
 MIN_LESSONS_WITHOUT_FEEDBACK = 4
@@ -45,7 +44,7 @@ def get_low_attitude_streaks(*, students: QuerySet[Student], today: date) -> dic
     """
     feedback = Feedback.objects.filter(
         attitude__isnull=False, class_date__gte=today - ATTITUDE_LOOKBACK
-    ).order_by(*FEEDBACK_ORDERING)
+    ).order_by("-class_date", "-created_at")
     own_attitudes = feedback.filter(student=OuterRef("id")).values("attitude")
     # Django would convert the ciphertext of a scalar Subquery to an integer before decrypting it.
     latest_rows = students.values_list("id", ArraySubquery(own_attitudes[:1]))

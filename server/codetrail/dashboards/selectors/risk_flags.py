@@ -10,7 +10,6 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy
 from codetrail.attendance.models import ATTENDED_STATUSES
-from codetrail.core.row_security import bypass_row_security
 from codetrail.courses.models import Unit
 from codetrail.dashboards.selectors.absence_streaks import get_absence_streaks
 from codetrail.dashboards.selectors.learning_risks import LearningRisks, get_learning_risks
@@ -66,12 +65,7 @@ class AcademyRiskFlags:
         }
 
 
-@bypass_row_security(savepoint=False)
 def get_academy_risk_flags(*, academy: Academy) -> AcademyRiskFlags:
-    """For staff of `academy`, who may read all these rows.
-
-    The policies would look up the student of each of them, which triples the queries' time.
-    """
     students = academy.students.filter(archived=False)
     today = academy.get_local_date()
     return AcademyRiskFlags(

@@ -8,6 +8,7 @@ from django.db import models
 
 from codetrail.accounts.models import Academy
 from codetrail.core.pagination import Page, PageRequest, paginate_list
+from codetrail.core.row_security import bypass_row_security
 from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_academy_risk_flags
 from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
@@ -51,9 +52,12 @@ class StudentPage(Page[StudentRow]):
 def get_student_page(
     *, academy: Academy, student_filter: StudentFilter, search_text: str, page_request: PageRequest
 ) -> StudentPage:
-    risk_flags = get_academy_risk_flags(academy=academy)
     names = get_student_names()
-    ids_by_filter = _get_ids_by_filter(academy, set(names), risk_flags)
+    # Row security has selected `names`, and no other student is listed or counted. In this block,
+    # it would repeat that check for every lesson and grade, which takes most of the time.
+    with bypass_row_security(savepoint=False):
+        risk_flags = get_academy_risk_flags(academy=academy)
+        ids_by_filter = _get_ids_by_filter(academy, set(names), risk_flags)
     matching_ids = _search_students(names, ids_by_filter[student_filter], search_text)
     page = paginate_list(matching_ids, page_request=page_request)
     return StudentPage(
@@ -64,18 +68,18 @@ def get_student_page(
 
 
 def _get_ids_by_filter(
-    academy: Academy, all_ids: set[UUID], risk_flags: AcademyRiskFlags
+    academy: Academy, visible_ids: set[UUID], risk_flags: AcademyRiskFlags
 ) -> dict[StudentFilter, set[UUID]]:
-    """`all_ids` has passed row security, and limits `risk_flags`, which has not."""
     student_ids = academy.students.values_list("id", flat=True)
     archived_ids = set(student_ids.filter(archived=True))
     has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
+    unlinked_ids = set(student_ids.filter(~has_guardian, archived=False))
     return {
-        StudentFilter.ALL: all_ids - archived_ids,
-        StudentFilter.NEEDS_ATTENTION: all_ids & risk_flags.student_ids,
-        StudentFilter.CONSENT_MISSING: all_ids & risk_flags.consent_missing_ids,
-        StudentFilter.NO_GUARDIAN: set(student_ids.filter(~has_guardian, archived=False)),
-        StudentFilter.ARCHIVED: archived_ids,
+        StudentFilter.ALL: visible_ids - archived_ids,
+        StudentFilter.NEEDS_ATTENTION: visible_ids & risk_flags.student_ids,
+        StudentFilter.CONSENT_MISSING: visible_ids & risk_flags.consent_missing_ids,
+        StudentFilter.NO_GUARDIAN: visible_ids & unlinked_ids,
+        StudentFilter.ARCHIVED: visible_ids & archived_ids,
     }
 
 

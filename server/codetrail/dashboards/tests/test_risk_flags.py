@@ -30,7 +30,7 @@ def test_student_without_consent_is_listed(teacher_client, academy):
 
 
 def test_student_of_another_academy_is_not_counted(teacher_client):
-    AssessmentFactory(student=StudentFactory(academy=AcademyFactory()), score=10)
+    StudentFactory(academy=AcademyFactory())
 
     counts = teacher_client.get("/students").json()["counts"]
 

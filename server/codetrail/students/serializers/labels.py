@@ -4,6 +4,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from codetrail.core.serializers import cache_per_response
 from codetrail.students.selectors.namesakes import get_namesake_labels
 
 
@@ -22,8 +23,4 @@ class StudentLabelField(serializers.CharField):
 
     @cached_property
     def _labels(self) -> dict[UUID, str]:
-        # The fields of one response share one read of the roster.
-        if "namesake_labels" not in self.context:
-            self.context["namesake_labels"] = get_namesake_labels()
-        labels: dict[UUID, str] = self.context["namesake_labels"]
-        return labels
+        return cache_per_response(get_namesake_labels, field=self)()

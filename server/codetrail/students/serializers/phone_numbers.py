@@ -1,9 +1,11 @@
+from collections.abc import Callable
 from functools import cached_property
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from codetrail.core.serializers import cache_per_response
 from codetrail.students.phone_numbers import (
     format_example_number,
     format_phone_number,
@@ -26,11 +28,12 @@ class StoredPhoneNumberField(serializers.CharField):
         return phone_number
 
     def to_representation(self, value: str) -> str:
+        return self._format_number(value, region=self._region)
+
+    @cached_property
+    def _format_number(self) -> Callable[..., str]:
         # Formatting is slow, and a response has each contact's number in two fields.
-        texts: dict[str, str] = self.context.setdefault("formatted_phone_numbers", {})
-        if value not in texts:
-            texts[value] = format_phone_number(value, region=self._region)
-        return texts[value]
+        return cache_per_response(format_phone_number, field=self)
 
     @cached_property
     def _region(self) -> str | None:

@@ -13,7 +13,7 @@ from codetrail.attendance.models import (
     AttendanceStatus,
     MakeupWaiver,
 )
-from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
+from codetrail.attendance.selectors.rosters import RosterEntry, list_selected_entries
 from codetrail.scheduling.models import Booking, BookingKind, Lesson
 from codetrail.scheduling.selectors.participants import ParticipantKey
 from codetrail.students.models import Student
@@ -86,16 +86,13 @@ def _list_makeups(students: QuerySet[Student], academy: Academy) -> list[Makeup]
 
 
 def _list_candidate_entries(students: QuerySet[Student], start_date: date) -> list[RosterEntry]:
-    """Return the entries of the lessons from `start_date` on that have an excuse or a booking."""
+    """Return the entries from `start_date` on that have an excuse or a booking."""
     excuses = Attendance.objects.filter(
         student__in=students, date__gte=start_date, status=AttendanceStatus.EXCUSED
     )
     bookings = Booking.objects.filter(student__in=students, lesson__date__gte=start_date)
     keys = {*excuses.values_list("student", "lesson"), *bookings.values_list("student", "lesson")}
-    return list_roster_entries(
-        lessons=Lesson.all_objects.filter(id__in={lesson_id for _, lesson_id in keys}),
-        student_ids={student_id for student_id, _ in keys},
-    )
+    return list_selected_entries(lessons=Lesson.all_objects.all(), keys=keys)
 
 
 def _get_booked_entries(entries: list[RosterEntry]) -> dict[ParticipantKey, RosterEntry]:
