@@ -100,7 +100,8 @@ test("a draft is dropped once its timed-out publish turns out to be saved", asyn
   const requests = mockOperation("publishGrades", buildProxyResponse(504));
   await renderGrading();
   await pressControl("Publish for 2 students");
-  await screen.findByText(/Your draft is kept/);
+  await screen.findByText("Discard draft");
+  await waitFor(() => expect(requests).toHaveLength(1));
   const entry = buildGradeEntry({ minutes: 120, xp: 120, publish_id: requests[0].body.id });
   mockOperation("getGrading", buildGrading(buildSheet({ entry }, { entry })));
 
