@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
 from datetime import date
+from itertools import chain
 from typing import Literal
 from uuid import UUID
 
@@ -16,7 +17,8 @@ APPLICATION_ROLE = "codetrail_app"
 
 PolicyCommand = Literal["ALL", "SELECT", "INSERT", "UPDATE", "DELETE"]
 
-_is_bypass_active = ContextVar("is_bypass_active", default=False)
+# The PostgreSQL settings that the active bypass applies when it ends, or None outside a bypass.
+_exit_settings: ContextVar[dict[str, str] | None] = ContextVar("exit_settings", default=None)
 
 
 class RowPolicy(BaseConstraint):
@@ -80,14 +82,17 @@ def set_row_security_context(
     *, user_id: UUID, academy_id: UUID | None, role: str | None, local_date: date | None = None
 ) -> None:
     """Identify the user to the policies until the current transaction ends."""
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT set_config('codetrail.user_id', %s, true),"
-            " set_config('codetrail.academy_id', %s, true),"
-            " set_config('codetrail.role', %s, true),"
-            " set_config('codetrail.local_date', %s, true)",
-            [str(user_id), str(academy_id or ""), role or "", str(local_date or "")],
-        )
+    context = {
+        "codetrail.user_id": str(user_id),
+        "codetrail.academy_id": str(academy_id or ""),
+        "codetrail.role": role or "",
+        "codetrail.local_date": str(local_date or ""),
+    }
+    if exit_settings := _exit_settings.get():
+        # No policy reads the context before the bypass ends.
+        exit_settings.update(context)
+    else:
+        _apply_transaction_settings(context)
 
 
 @contextmanager
@@ -97,27 +102,35 @@ def bypass_row_security(*, savepoint: bool = True) -> Iterator[None]:
     Querysets are lazy: evaluate them inside the block. `savepoint=False` saves two statements, but
     an exception in the block then rolls back the enclosing atomic block too.
     """
+    has_outer_transaction = connection.in_atomic_block
     with transaction.atomic(savepoint=savepoint):
         if is_bypass_active():
             yield
-        else:
-            with _use_owner_role():
-                yield
-
-
-def is_bypass_active() -> bool:
-    return _is_bypass_active.get()
-
-
-@contextmanager
-def _use_owner_role() -> Iterator[None]:
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT current_setting('role'), set_config('role', 'none', true)")
-        previous_role = cursor.fetchone()[0]
-        _is_bypass_active.set(True)
+            return
+        exit_settings = {"role": _switch_to_owner_role()}
+        _exit_settings.set(exit_settings)
         try:
             yield
         finally:
-            _is_bypass_active.set(False)
-        # After an exception, the rollback restores the role, and Django runs no query before it.
-        cursor.execute("SELECT set_config('role', %s, true)", [previous_role])
+            _exit_settings.set(None)
+        # The block's own commit restores the role. So does the rollback after an exception, and
+        # Django runs no query before it.
+        if has_outer_transaction:
+            _apply_transaction_settings(exit_settings)
+
+
+def is_bypass_active() -> bool:
+    return _exit_settings.get() is not None
+
+
+def _switch_to_owner_role() -> str:
+    """Return the previous role."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT current_setting('role'), set_config('role', 'none', true)")
+        return str(cursor.fetchone()[0])
+
+
+def _apply_transaction_settings(settings: dict[str, str]) -> None:
+    calls = ", ".join(["set_config(%s, %s, true)"] * len(settings))
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT {calls}", list(chain.from_iterable(settings.items())))

@@ -3,9 +3,11 @@ from contextlib import suppress
 import pytest
 from django.db import transaction
 
-from codetrail.core.row_security import bypass_row_security
+from codetrail.accounts.services.sessions import set_row_security_user
+from codetrail.core.row_security import APPLICATION_ROLE, bypass_row_security
 from codetrail.students.models import Student
-from tests.database import use_row_security_context
+from codetrail.students.tests.factories import StudentFactory
+from tests.database import use_database_role, use_row_security_context
 
 
 def test_bypass_reads_hidden_rows(student):
@@ -19,6 +21,25 @@ def test_bypass_ends_with_its_block(student):
             pass
 
         assert Student.objects.count() == 0
+
+
+@pytest.mark.django_db(transaction=True)
+def test_bypass_outside_a_transaction_ends_with_its_block(student):
+    with use_database_role(APPLICATION_ROLE):
+        with bypass_row_security():
+            pass
+
+        assert Student.objects.count() == 0
+
+
+def test_context_that_is_set_inside_a_bypass_applies_after_it(academy, parent, student):
+    StudentFactory(academy=academy)
+
+    with use_row_security_context(None):
+        with bypass_row_security():
+            set_row_security_user(parent)
+
+        assert list(Student.objects.all()) == [student]
 
 
 def test_bypass_ends_after_an_exception(student):
