@@ -5,8 +5,8 @@ from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 
 from codetrail.accounts.models import SessionToken, User
-from codetrail.accounts.services.sessions import authenticate_session
-from codetrail.accounts.services.write_locks import acquire_session_write_lock
+from codetrail.accounts.services.sessions import authenticate_session, hash_token
+from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.core.row_security import bypass_row_security
 
 
@@ -32,7 +32,8 @@ class SessionTokenAuthentication(TokenAuthentication):
             # Lock first, because the holder of the exclusive lock may be deleting this account.
             if self.request.method not in SAFE_METHODS:
                 is_exclusive = getattr(self.request.parser_context["view"], "is_exclusive", False)
-                acquire_session_write_lock(token=key, is_exclusive=is_exclusive)
+                users = User.objects.filter(session_tokens__token_hash=hash_token(key))
+                acquire_write_lock(writers=users, is_exclusive=is_exclusive)
             session = authenticate_session(token=key)
         if session is None:
             raise AuthenticationFailed

@@ -23,12 +23,6 @@ def acquire_transaction_lock(name: str) -> None:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [name])
 
 
-def acquire_shared_transaction_lock(name: str) -> None:
-    """Like `acquire_transaction_lock`, but several transactions can hold this form at once."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock_shared(hashtext(%s))", [name])
-
-
 def try_transaction_lock(name: str) -> bool:
     """Like `acquire_transaction_lock`, but return False instead of waiting."""
     with connection.cursor() as cursor:

@@ -117,7 +117,7 @@ def test_deletion_is_refused_after_the_lock_timeout(deletion, monkeypatch, teach
     monkeypatch.setattr(write_locks, "EXCLUSIVE_LOCK_TIMEOUT", "1ms")
 
     with transaction.atomic():
-        write_locks.acquire_write_lock(user=teacher, is_exclusive=False)
+        write_locks.acquire_write_lock(writers=teacher.academy.users.all(), is_exclusive=False)
         [response] = run_concurrently([deletion])
 
     assert response.json()["code"] == "concurrent_write"

@@ -4,7 +4,7 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from codetrail.accounts.events import emit_sessions_ended
-from codetrail.accounts.models import EmailChange
+from codetrail.accounts.models import EmailChange, User
 from codetrail.accounts.services.sessions import hash_token
 from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.administration.services.email_change import (
@@ -39,7 +39,8 @@ def get_email_change(*, token: str) -> EmailChange:
 @bypass_row_security()
 def restore_email(*, token: str) -> EmailChange:
     """Also end every session and delete every passkey, which whoever made the change can have."""
-    acquire_write_lock(user=get_email_change(token=token).user, is_exclusive=True)
+    users = User.objects.filter(id=get_email_change(token=token).user_id)
+    acquire_write_lock(writers=users, is_exclusive=True)
     # A write that held the lock can have changed the rows.
     change = get_email_change(token=token)
     user = change.user

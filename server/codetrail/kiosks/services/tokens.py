@@ -1,8 +1,7 @@
 from django.utils import timezone
 
 from codetrail.accounts.services.sessions import hash_token
-from codetrail.accounts.services.write_locks import get_write_lock_name
-from codetrail.core.advisory_locks import acquire_shared_transaction_lock
+from codetrail.accounts.services.write_locks import acquire_write_lock
 from codetrail.core.row_security import bypass_row_security
 from codetrail.kiosks.models import Kiosk
 
@@ -14,10 +13,7 @@ def authenticate_kiosk(*, token: str) -> Kiosk | None:
     The lock serializes one kiosk's requests, so parallel guesses cannot exceed the rate limit.
     """
     kiosks = Kiosk.objects.filter(token_hash=hash_token(token), academy__is_deleted=False)
-    academy_id = kiosks.values_list("academy", flat=True).first()
-    if academy_id is None:
-        return None
     # The holder of the exclusive lock may be deleting the academy, so the row is read afterwards.
-    acquire_shared_transaction_lock(get_write_lock_name(academy_id))
+    acquire_write_lock(writers=kiosks, is_exclusive=False)
     kiosks.update(last_contact_at=timezone.now())
     return kiosks.select_related("academy").first()

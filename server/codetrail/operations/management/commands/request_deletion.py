@@ -28,7 +28,7 @@ class Command(BaseCommand):
     def handle(self, *args: object, **options: object) -> None:
         check_encryption_keys()
         user = find_user(str(options["email"]))
-        acquire_write_lock(user=user, is_exclusive=True)
+        acquire_write_lock(writers=User.objects.filter(id=user.id), is_exclusive=True)
         try:
             with timezone.override(user.academy.get_zone() if user.academy else None):
                 if options["account"]:
