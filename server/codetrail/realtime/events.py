@@ -1,6 +1,8 @@
 """Emits Socket.IO events from any process."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
+from contextvars import ContextVar
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import partial
@@ -43,7 +45,12 @@ class EventMessage:
     rooms: list[str]
 
 
-def emit_on_commit(list_messages: Callable[[], list[EventMessage]]) -> None:
+MessageSource = Callable[[], list[EventMessage]]
+
+_batch: ContextVar[list[MessageSource] | None] = ContextVar("event_batch", default=None)
+
+
+def emit_on_commit(list_messages: MessageSource) -> None:
     """Call `list_messages` after the current transaction commits, and publish its result.
 
     Recipients are therefore resolved at that moment. A failure is logged and does not fail the
@@ -56,7 +63,26 @@ def emit_on_commit(list_messages: Callable[[], list[EventMessage]]) -> None:
         for message in messages:
             publish_event(message.event, message.payload, message.rooms)
 
-    transaction.on_commit(publish_messages, robust=True)
+    batch = _batch.get()
+    if batch is None:
+        transaction.on_commit(publish_messages, robust=True)
+    else:
+        batch.append(list_messages)
+
+
+@contextmanager
+def batch_events() -> Iterator[None]:
+    """Resolve the recipients of the block's events in one transaction, instead of one per event.
+
+    A savepoint that is rolled back inside the block does not discard its events.
+    """
+    batch: list[MessageSource] = []
+    token = _batch.set(batch)
+    try:
+        yield
+    finally:
+        _batch.reset(token)
+    emit_on_commit(lambda: [message for list_messages in batch for message in list_messages()])
 
 
 def publish_event(event: Event, payload: Payload, rooms: list[str]) -> None:

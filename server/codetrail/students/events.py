@@ -1,10 +1,11 @@
+from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import UUIDField, Value
 
 from codetrail.accounts.events import emit_account_changed, emit_to_staff
-from codetrail.accounts.models import STAFF_ROLES, SessionToken, User
+from codetrail.accounts.models import STAFF_ROLES, SessionToken
 from codetrail.core.row_security import bypass_row_security
 from codetrail.realtime.events import Event, EventMessage, Payload, emit_on_commit
 from codetrail.realtime.rooms import get_student_room, get_user_room
@@ -61,16 +62,20 @@ def emit_access_changed(*, link: GuardianLink) -> None:
 
 def _get_student_rooms(student_ids: set[UUID], academy_id: UUID) -> dict[UUID, list[str]]:
     """Return, by student id, the rooms of the consented guardians and of all staff."""
-    guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
-    recipients = User.objects.filter(
-        Q(academy=academy_id, role__in=STAFF_ROLES) | Q(id__in=set().union(*guardian_ids.values()))
+    sessions = SessionToken.objects.filter_valid()
+    links = GuardianLink.objects.filter_consented().filter(student__in=student_ids)
+    guardian_rows = sessions.filter(user__guardian_links__in=links).values_list(
+        "id", "user", "user__guardian_links__student"
     )
-    sessions = SessionToken.objects.filter_valid().filter(user__in=recipients)
-    rooms: dict[UUID, list[str]] = {student_id: [] for student_id in student_ids}
-    for session_id, user_id, role in sessions.values_list("id", "user", "user__role"):
-        for student_id, student_rooms in rooms.items():
-            if role in STAFF_ROLES:
-                student_rooms.append(get_user_room(user_id=user_id, session_id=session_id))
-            elif user_id in guardian_ids[student_id]:
-                student_rooms.append(get_student_room(student_id=student_id, session_id=session_id))
-    return rooms
+    staff_rows = sessions.filter(user__academy=academy_id, user__role__in=STAFF_ROLES).values_list(
+        "id", "user", Value(None, output_field=UUIDField())
+    )
+    staff_rooms: list[str] = []
+    guardian_rooms = defaultdict(list)
+    for session_id, user_id, child_id in guardian_rows.union(staff_rows):
+        if child_id:
+            room = get_student_room(student_id=child_id, session_id=session_id)
+            guardian_rooms[child_id].append(room)
+        else:
+            staff_rooms.append(get_user_room(user_id=user_id, session_id=session_id))
+    return {student_id: staff_rooms + guardian_rooms[student_id] for student_id in student_ids}
