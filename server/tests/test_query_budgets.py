@@ -8,7 +8,7 @@ from celery import Task
 from codetrail.attendance.tests.factories import create_classmate
 from codetrail.learning.tests.grading.publisher import GradePublisher, build_full_entry
 from codetrail.scheduling.tests.factories import LessonFactory
-from tests.clients import count_queries
+from tests.clients import count_queries, create_client
 
 # With these, the test client sets and resets the role and the row security context.
 CLIENT_STATEMENT_COUNT = 4
@@ -59,13 +59,16 @@ def test_parent_read_stays_within_its_budget(
     assert count_statements(lambda: parent_client.get(path)) <= max_count
 
 
-def test_late_arrival_stays_within_its_budget(teacher_client, student, lesson, time_machine):
+@pytest.mark.django_db(transaction=True)
+def test_late_arrival_stays_within_its_budget(teacher, student, lesson, time_machine):
     time_machine.move_to("2026-06-01T16:15:00+09:00", tick=False)
+    teacher_client = create_client(teacher)
     body = {"student_id": student.id, "lesson_id": lesson.id}
 
-    assert count_statements(lambda: teacher_client.post("/attendance/arrive", body)) <= 36
+    assert count_statements(lambda: teacher_client.post("/attendance/arrive", body)) <= 20
 
 
+@pytest.mark.django_db(transaction=True)
 def test_publish_for_eight_students_stays_within_its_budget(publisher, course_class, entry_values):
     entries = [{"student_id": create_classmate(course_class).id, **entry_values} for _ in range(8)]
 

@@ -27,6 +27,8 @@ class NotificationDraft:
     type: str
     build_text: TextBuilder
     idempotency_key: str
+    # A caller that has read the recipient's `User.language` saves a query by passing it.
+    recipient_language: str | None = None
     student_id: UUID | None = None
     sibling_ids: list[str] = field(default_factory=list)
     toggle_type: str | None = None

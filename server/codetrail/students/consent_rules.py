@@ -1,4 +1,4 @@
-"""When staff may record. These rules read `student.consents`: prefetch it for lists."""
+"""When staff may record. Load a list of students with `annotate_active_consent`."""
 
 from datetime import date
 
@@ -10,7 +10,7 @@ from codetrail.students.models import Student
 def is_recording_allowed(*, student: Student, today: date) -> bool:
     """Return whether attendance and grades may be recorded for `student`."""
     if requires_guardian_consent(birth_date=student.birth_date, today=today):
-        return any(consent.withdrawn_at is None for consent in student.consents.all())
+        return student.has_active_consent
     return True
 
 

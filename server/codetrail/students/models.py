@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Self
 
 from django.db import models
@@ -41,6 +42,12 @@ class SchoolLevel(models.TextChoices):
     MIDDLE = "middle"
 
 
+class StudentQuerySet(models.QuerySet["Student"]):
+    def annotate_active_consent(self) -> Self:
+        active_consents = Consent.objects.filter_active().filter(student=OuterRef("id"))
+        return self.annotate(has_active_consent=Exists(active_consents))
+
+
 class Student(UUIDModel):
     academy = models.ForeignKey(Academy, models.CASCADE, related_name="students")
     name = EncryptedTextField()
@@ -48,6 +55,8 @@ class Student(UUIDModel):
     school_level = models.CharField(max_length=16, choices=SchoolLevel)
     archived = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
+
+    objects = StudentQuerySet.as_manager()
 
     class Meta:
         constraints = [
@@ -62,6 +71,11 @@ class Student(UUIDModel):
                 condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
             ),
         ]
+
+    @cached_property
+    def has_active_consent(self) -> bool:
+        """Runs no query for a student from `annotate_active_consent`."""
+        return any(consent.withdrawn_at is None for consent in self.consents.all())
 
 
 class ConsentStatus(models.TextChoices):

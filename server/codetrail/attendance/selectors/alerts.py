@@ -1,18 +1,17 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
-from itertools import chain
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import BoolOr
-from django.db.models import Q
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Q
 
 from codetrail.attendance.alert_rules import SentAlert, get_alert_key_prefix
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.models import DeliveryStatus, Notification
-from codetrail.notifications.selectors import get_disabled_types
+from codetrail.notifications.models import DeliveryStatus, Notification, NotificationPreference
 from codetrail.scheduling.models import Lesson
-from codetrail.students.selectors.guardians import get_consented_guardian_ids
+from codetrail.students.models import GuardianLink
 
 
 @dataclass(frozen=True)
@@ -21,29 +20,34 @@ class AlertRecipient:
 
     id: UUID
     student_id: UUID
+    language: str
     sent_alerts: list[SentAlert]
     disabled_types: set[str]
 
 
+# Only a guardian can read their own preferences and notifications.
+@bypass_row_security(savepoint=False)
 def get_alert_recipients(
     *, lesson: Lesson, student_ids: Collection[UUID]
 ) -> dict[UUID, list[AlertRecipient]]:
     """Return the consented guardians by student id."""
-    guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
-    disabled_types = get_disabled_types(user_ids=chain.from_iterable(guardian_ids.values()))
+    disabled_toggles = NotificationPreference.objects.filter(user=OuterRef("parent"), enabled=False)
+    links = GuardianLink.objects.filter_consented().filter(student__in=student_ids)
+    rows = links.values_list(
+        "student", "parent", "parent__language", ArraySubquery(disabled_toggles.values("type"))
+    )
     sent_alerts = _get_sent_alerts(lesson_id=lesson.id, student_ids=student_ids)
-    return {
-        student_id: [
-            AlertRecipient(
-                id=guardian_id,
-                student_id=student_id,
-                sent_alerts=sent_alerts[student_id, guardian_id],
-                disabled_types=disabled_types[guardian_id],
-            )
-            for guardian_id in guardian_ids[student_id]
-        ]
-        for student_id in student_ids
-    }
+    recipients: dict[UUID, list[AlertRecipient]] = {student_id: [] for student_id in student_ids}
+    for student_id, guardian_id, language, disabled_types in rows:
+        recipient = AlertRecipient(
+            id=guardian_id,
+            student_id=student_id,
+            language=language,
+            sent_alerts=sent_alerts[student_id, guardian_id],
+            disabled_types=set(disabled_types),
+        )
+        recipients[student_id].append(recipient)
+    return recipients
 
 
 def _get_sent_alerts(
@@ -53,9 +57,7 @@ def _get_sent_alerts(
     notifications = Notification.objects.filter(
         student__in=student_ids, idempotency_key__startswith=get_alert_key_prefix(lesson_id)
     )
-    # Only its recipient can read a notification.
-    with bypass_row_security(savepoint=False):
-        rows = list(notifications.defer("title", "body"))
+    rows = list(notifications.defer("title", "body"))
     corrected_keys = {(row.recipient_id, key) for row in rows for key in row.corrected_keys or []}
     alerts: defaultdict[tuple[UUID | None, UUID], list[SentAlert]] = defaultdict(list)
     for row in rows:

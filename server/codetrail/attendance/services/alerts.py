@@ -40,6 +40,7 @@ from codetrail.notifications.services.creation import (
     notify_guardians,
 )
 from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import AnnotatedLesson
 
 
 @transaction.atomic
@@ -68,9 +69,7 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
 
 # Several steps need a bypass, and one around them all switches the role only once.
 @bypass_row_security(savepoint=False)
-def send_change_alerts(
-    changes: Sequence[AttendanceChange], *, lesson: Lesson, is_cancelled: bool
-) -> None:
+def send_change_alerts(changes: Sequence[AttendanceChange], *, lesson: AnnotatedLesson) -> None:
     """Send each guardian at most one message per change: a correction, or else a new alert."""
     student_ids = [change.student.id for change in changes]
     recipients = get_alert_recipients(lesson=lesson, student_ids=student_ids)
@@ -80,7 +79,6 @@ def send_change_alerts(
             change,
             recipient,
             lesson=lesson,
-            is_cancelled=is_cancelled,
             is_reporter=(change.student.id, recipient.id) in reporters,
         )
         for change in changes
@@ -111,6 +109,7 @@ def build_alert(
     is_in_series = not outdated_alerts and alert_type != NotificationType.DEPARTURE
     return NotificationDraft(
         recipient_id=recipient.id,
+        recipient_language=recipient.language,
         student_id=recipient.student_id,
         type=sorted_types[0],
         toggle_type=next(enabled_types, None),
@@ -136,12 +135,11 @@ def _build_change_alert(
     change: AttendanceChange,
     recipient: AlertRecipient,
     *,
-    lesson: Lesson,
-    is_cancelled: bool,
+    lesson: AnnotatedLesson,
     is_reporter: bool,
 ) -> NotificationDraft | None:
     is_today = lesson.date == lesson.academy.get_local_date()
-    alert_type = choose_alert_type(change, is_cancelled=is_cancelled) if is_today else None
+    alert_type = choose_alert_type(change, is_cancelled=lesson.is_cancelled) if is_today else None
     outdated_alerts = [alert for alert in recipient.sent_alerts if is_alert_outdated(alert, change)]
     # A correction's text refers to an earlier push, which a disabled toggle has suppressed.
     were_all_suppressed = all(

@@ -8,13 +8,11 @@ from codetrail.attendance.events import emit_attendance_changed
 from codetrail.attendance.models import Attendance, AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
-from codetrail.attendance.selectors.records import (
-    get_student_record,
-    is_lesson_cancelled,
-    lock_lesson,
-)
+from codetrail.attendance.selectors.records import get_student_record, lock_lesson
 from codetrail.attendance.services.alerts import send_change_alerts
+from codetrail.realtime.events import batch_events
 from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import AnnotatedLesson
 
 UPDATED_FIELD_NAMES = [
     "status",
@@ -30,16 +28,11 @@ UPDATED_FIELD_NAMES = [
 
 
 def save_attendance_changes(
-    changes: Sequence[AttendanceChange],
-    *,
-    lesson: Lesson,
-    user: User | None,
-    is_cancelled: bool | None = None,
+    changes: Sequence[AttendanceChange], *, lesson: AnnotatedLesson, user: User | None
 ) -> list[AttendanceRecord]:
     """Write the rows with their alerts and events, and return the records that changed.
 
-    Every attendance write calls this function while it holds the lock of `lesson`. A caller that
-    has already read whether the lesson is cancelled passes `is_cancelled`.
+    Every attendance write calls this, with a `lesson` from `lock_lesson` or `lock_lessons`.
     """
     effective_changes = [change for change in changes if change.current != change.previous]
     records = [change.current for change in effective_changes]
@@ -57,10 +50,9 @@ def save_attendance_changes(
         unique_fields=["student", "lesson"],
         update_fields=UPDATED_FIELD_NAMES,
     )
-    if is_cancelled is None:
-        is_cancelled = is_lesson_cancelled(lesson=lesson)
-    send_change_alerts(effective_changes, lesson=lesson, is_cancelled=is_cancelled)
-    emit_attendance_changed(records, academy_id=lesson.academy_id)
+    with batch_events():
+        send_change_alerts(effective_changes, lesson=lesson)
+        emit_attendance_changed(records, academy_id=lesson.academy_id)
     _update_covered_lessons(effective_changes, lesson)
     return records
 

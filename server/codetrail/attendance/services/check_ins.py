@@ -19,27 +19,24 @@ from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, AttendanceRecord, get_arrival_status
 from codetrail.attendance.selectors.check_ins import group_by_check_in_lesson
 from codetrail.attendance.selectors.cutoff import get_restored_statuses
-from codetrail.attendance.selectors.records import (
-    is_lesson_cancelled,
-    list_student_records,
-    lock_lesson,
-)
+from codetrail.attendance.selectors.records import list_student_records, lock_lesson
 from codetrail.attendance.services.changes import save_attendance_changes
 from codetrail.core.request_time import get_request_time
 from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import AnnotatedLesson
 from codetrail.students.consent_rules import check_recording_allowed
 from codetrail.students.errors import ArchivedStudentError
 from codetrail.students.models import Student
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def record_arrivals(
     *, lesson_id: UUID, student_ids: Collection[UUID], user: User | None, were_on_time: bool = False
 ) -> list[AttendanceRecord]:
     """`were_on_time` records the students as present even after the grace period."""
     now = get_request_time()
     lesson = _lock_lesson_of_today(lesson_id)
-    if is_lesson_cancelled(lesson=lesson):
+    if lesson.is_cancelled:
         raise LessonCancelledError
     status = (
         AttendanceStatus.PRESENT if were_on_time else get_arrival_status(lesson, arrived_at=now)
@@ -58,10 +55,10 @@ def record_arrivals(
                 replaced_status=record.status,
             )
             changes.append(AttendanceChange(student, record, arrival))
-    return save_attendance_changes(changes, lesson=lesson, user=user, is_cancelled=False)
+    return save_attendance_changes(changes, lesson=lesson, user=user)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def record_departures(
     *, lesson_id: UUID, student_ids: Collection[UUID], user: User | None
 ) -> list[AttendanceRecord]:
@@ -75,7 +72,7 @@ def record_departures(
     return records
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def undo_arrivals(
     *, lesson_id: UUID, student_ids: Collection[UUID], user: User
 ) -> list[AttendanceRecord]:
@@ -92,7 +89,7 @@ def undo_arrivals(
     return save_attendance_changes(changes, lesson=lesson, user=user)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def undo_departures(
     *, lesson_id: UUID, student_ids: Collection[UUID], user: User
 ) -> list[AttendanceRecord]:
@@ -124,7 +121,7 @@ def _build_departure(
 
 def _lock_check_ins(
     lesson_id: UUID, student_ids: Collection[UUID]
-) -> Iterator[tuple[Lesson, list[tuple[Student, AttendanceRecord]]]]:
+) -> Iterator[tuple[AnnotatedLesson, list[tuple[Student, AttendanceRecord]]]]:
     """Yield each locked lesson that holds check-ins for `lesson_id`, with their records."""
     groups = group_by_check_in_lesson(lesson_id=lesson_id, student_ids=student_ids)
     for check_in_lesson_id, group_student_ids in groups.items():
@@ -132,7 +129,7 @@ def _lock_check_ins(
         yield lesson, list_student_records(lesson_id=lesson.id, student_ids=group_student_ids)
 
 
-def _lock_lesson_of_today(lesson_id: UUID) -> Lesson:
+def _lock_lesson_of_today(lesson_id: UUID) -> AnnotatedLesson:
     lesson = lock_lesson(lesson_id=lesson_id)
     if lesson.date != lesson.academy.get_local_date():
         raise LessonNotTodayError

@@ -13,6 +13,7 @@ from codetrail.attendance.selectors.records import get_student_record, is_lesson
 from codetrail.attendance.services.changes import save_attendance_changes
 from codetrail.attendance.services.report_messages import send_excuse_answers
 from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import AnnotatedLesson
 from codetrail.students.consent_rules import check_recording_allowed
 from codetrail.students.models import Student
 
@@ -46,7 +47,9 @@ def undo_excuses(*, student_id: UUID, lesson_ids: Collection[UUID], user: User) 
     save_student_changes(changes, user=user)
 
 
-def save_student_changes(changes: Mapping[Lesson, AttendanceChange], *, user: User) -> None:
+def save_student_changes(
+    changes: Mapping[AnnotatedLesson, AttendanceChange], *, user: User
+) -> None:
     """Save one student's changes to locked lessons, and answer the reports that they decide."""
     for lesson, change in changes.items():
         save_attendance_changes([change], lesson=lesson, user=user)

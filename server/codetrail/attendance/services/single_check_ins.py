@@ -31,8 +31,8 @@ def record_departure(
     if lesson_id is None:
         today = user.get_academy().get_local_date()
         lesson_id = get_departure_lesson_id(student_id=student_id, today=today)
-    [lesson_id] = group_by_check_in_lesson(lesson_id=lesson_id, student_ids=[student_id])
     if records := record_departures(lesson_id=lesson_id, student_ids=[student_id], user=user):
         return records[0]
+    [lesson_id] = group_by_check_in_lesson(lesson_id=lesson_id, student_ids=[student_id])
     _, record = get_student_record(lesson_id=lesson_id, student_id=student_id)
     return record

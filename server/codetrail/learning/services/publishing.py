@@ -34,7 +34,7 @@ from codetrail.students.events import emit_roster_changed
 from codetrail.students.models import Student
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def publish_grades(
     *,
     teacher: User,
@@ -130,7 +130,7 @@ def _list_changes(
     """Resolve the students of `inputs`, and drop each input that equals its stored entry."""
     entries = {entry.student_id: entry for entry in stored_entries}
     requested_students = Student.objects.filter(id__in=[item.student_id for item in inputs])
-    students = requested_students.prefetch_related("consents").in_bulk()
+    students = requested_students.annotate_active_consent().in_bulk()
     unarchived_ids = {student.id for student in students.values() if not student.archived}
     gradable_ids = set(entries) | (enrolled_ids & unarchived_ids)
 

@@ -76,16 +76,20 @@ def _store_drafts(
 
 
 def _group_by_language(drafts: Sequence[NotificationDraft]) -> dict[str, list[NotificationDraft]]:
-    # For a broadcast, one array parameter is much faster than one parameter per id.
-    recipient_ids = RawSQL("SELECT unnest(%s::uuid[])", [[draft.recipient_id for draft in drafts]])
-    recipients = User.objects.filter(id__in=recipient_ids)
-    languages = dict(recipients.values_list("id", "language"))
+    recipient_ids = [draft.recipient_id for draft in drafts if not draft.recipient_language]
+    languages = _get_languages(recipient_ids) if recipient_ids else {}
     drafts_by_language = defaultdict(list)
     for draft in drafts:
         # A job holds no lock against the deletion of a recipient.
-        if language := languages.get(draft.recipient_id):
+        if language := draft.recipient_language or languages.get(draft.recipient_id):
             drafts_by_language[language].append(draft)
     return drafts_by_language
+
+
+def _get_languages(user_ids: list[UUID]) -> dict[UUID, str]:
+    # For a broadcast, one array parameter is much faster than one parameter per id.
+    users = User.objects.filter(id__in=RawSQL("SELECT unnest(%s::uuid[])", [user_ids]))
+    return dict(users.values_list("id", "language"))
 
 
 def _render_draft(draft: NotificationDraft, delivery_status: DeliveryStatus) -> Notification:
