@@ -22,7 +22,7 @@ export default defineConfig({
   outputDir: `${ROOT_DIRECTORY}/e2e/test-results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "75%",
+  workers: "100%",
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -20,10 +20,14 @@ export function getDatabaseUrl() {
   return url.href;
 }
 
-/** Returns CHROMIUM_PATH or the Chromium on PATH; undefined selects Playwright's own build. */
+// The headless shell has no browser UI, and needs half of the CPU time.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium"];
+
+/** Returns CHROMIUM_PATH or a Chromium on PATH; undefined selects Playwright's own build. */
 export function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).map((directory) =>
-    path.join(directory, "chromium"),
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
   );
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
