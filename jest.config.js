@@ -13,16 +13,20 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  const caller = { name: "metro", bundler: "jest", platform, engine: "hermes" };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ["<rootDir>/src", "<rootDir>/dev"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testing/moduleMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
+    // Like Metro, this runs the React Compiler on the app's code and not on packages.
     transform: {
-      "\\.[jt]sx?$": ["babel-jest", { caller }],
-      "\\.mjs$": ["babel-jest", { caller }],
+      "/node_modules/.+\\.m?[jt]sx?$": [
+        "babel-jest",
+        { caller, configFile: require.resolve("./src/testing/packages.babel.config.js") },
+      ],
+      "\\.[jt]sx?$": ["babel-jest", { caller: { ...caller, supportsReactCompiler: true } }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     // require.resolve selects the Node builds, which the React Native export conditions exclude.
@@ -38,5 +42,6 @@ function createProject(platform) {
 module.exports = {
   projects: ["ios", "android"].map(createProject),
   globalSetup: "<rootDir>/src/testing/globalSetup.ts",
+  maxWorkers: "100%",
   testTimeout: 180_000,
 };

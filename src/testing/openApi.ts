@@ -7,6 +7,8 @@ const operations = Object.entries(document.paths).flatMap(([path, operationsByMe
   Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method, path })),
 );
 
+const validators: Record<string, z.ZodType> = {};
+
 /** Returns the route and the success response of the generated client's function `name`. */
 export function findOperation(name: string) {
   const operationId = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -25,7 +27,8 @@ export function findOperation(name: string) {
 
 /** Describes how `body` differs from the response schema of `name`. Returns null if it conforms. */
 export function findSchemaMismatch(name: string, body: unknown): string | null {
-  const { error } = createValidator(findOperation(name).bodySchema).safeParse(body);
+  validators[name] ??= createValidator(findOperation(name).bodySchema);
+  const { error } = validators[name].safeParse(body);
   return error === undefined ? null : z.prettifyError(error);
 }
 

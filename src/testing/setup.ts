@@ -13,6 +13,9 @@ import { startSocketServer, stopSocketServer } from "./socketServer";
 // With a cold transform cache, a wait can include the compilation of lazily required modules.
 configure({ asyncUtilTimeout: 45_000 });
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // Responses arrive over real asynchronous I/O, so tests await their effects instead of using act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
