@@ -22,7 +22,8 @@ export default defineConfig({
   outputDir: `${ROOT_DIRECTORY}/e2e/test-results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "100%",
+  // Tests often wait for the server's jobs, so two cores need three workers.
+  workers: 3,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
