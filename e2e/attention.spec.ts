@@ -37,6 +37,7 @@ test("needs attention: a student without a risk flag is not listed", async ({ op
 
   await openAttentionList(page);
 
+  await expect(getControl(page, /^Noah Lee/)).toBeVisible();
   await expect(getControl(page, /^Ava Chen/)).toBeHidden();
 });
 

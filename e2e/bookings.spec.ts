@@ -12,9 +12,8 @@ import {
   reportAbsence,
 } from "./support/attendance";
 import { getAcademyDate } from "./support/clock";
-import { createClass } from "./support/courses";
+import { buildWeeklySchedule, createClass } from "./support/courses";
 import { test } from "./support/fixtures";
-import { buildWeeklySchedule } from "./support/notices";
 import { fetchPushes } from "./support/pushes";
 import { createTapCounter } from "./support/taps";
 

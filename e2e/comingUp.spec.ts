@@ -2,9 +2,10 @@ import { expect } from "@playwright/test";
 
 import { enterText, getText, pressControl } from "./support/actions";
 import { getAcademyDate } from "./support/clock";
+import { buildWeeklySchedule } from "./support/courses";
 import { test } from "./support/fixtures";
 import { createFamilyWithSlots, requestFirstSlot } from "./support/meetings";
-import { buildWeeklySchedule, createNotice } from "./support/notices";
+import { createNotice } from "./support/notices";
 import { createConsentedParent, createEnrolledFamily, createStudent } from "./support/students";
 
 test("Coming up lists the lessons, closures and make-ups of all children", async ({ openApp }) => {

@@ -11,7 +11,7 @@ const COMMENT = "Nested loops were hard today.";
 const QUESTION = "Is there anything we can practise at home?";
 const ANSWER = "Ten minutes of drawing shapes is plenty.";
 
-test("conversation", async ({ openApp }) => {
+test("conversation: a reply to feedback is read and answered live", async ({ openApp }) => {
   const { parent, teacher, student, courseClass } = await createEnrolledFamily();
   await registerPushDevice(teacher);
   await publishGrades(teacher, courseClass.id, [

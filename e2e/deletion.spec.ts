@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { fetchEmails, type Session } from "./support/accounts";
+import { EMAIL_POLL_OPTIONS, fetchEmails, type Session } from "./support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
 import { openAdminRows } from "./support/admin";
 import { test } from "./support/fixtures";
@@ -96,7 +96,7 @@ test("a rejection's reason is e-mailed to the parent", async () => {
   await api.rejectDeletionRequest(request.id, { reason: "Please call us first." }, admin.options);
 
   await expect
-    .poll(async () => JSON.stringify(await fetchEmails(parent.email)), { timeout: 60_000 })
+    .poll(async () => JSON.stringify(await fetchEmails(parent.email)), EMAIL_POLL_OPTIONS)
     .toContain("Please call us first.");
 });
 

@@ -2,14 +2,17 @@ import { expect } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { fetchEmailCode, fetchEmails, generateEmail, type Session } from "./support/accounts";
+import {
+  EMAIL_POLL_OPTIONS,
+  fetchEmailCode,
+  fetchEmails,
+  generateEmail,
+  type Session,
+} from "./support/accounts";
 import { enterText, getText, openTab, pressControl } from "./support/actions";
 import { createFamilyWithLesson } from "./support/attendance";
 import { test } from "./support/fixtures";
 import { fetchPushTitles } from "./support/pushes";
-
-// Other tests' invitations can be ahead in the queue.
-const DELIVERY_OPTIONS = { timeout: 60_000 };
 
 test.use({ locale: "ko-KR" });
 
@@ -20,7 +23,7 @@ async function switchAcademyToKorean(admin: Session) {
 }
 
 async function fetchInvitation(email: string) {
-  await expect.poll(() => fetchEmails(email), DELIVERY_OPTIONS).toHaveLength(1);
+  await expect.poll(() => fetchEmails(email), EMAIL_POLL_OPTIONS).toHaveLength(1);
   const [invitation] = await fetchEmails(email);
   return invitation;
 }

@@ -12,9 +12,10 @@ import {
   pressControl,
 } from "./support/actions";
 import { getAcademyDate, getAcademyTime } from "./support/clock";
+import { buildWeeklySchedule } from "./support/courses";
 import { ROOT_DIRECTORY } from "./support/environment";
 import { test } from "./support/fixtures";
-import { attachFile, buildWeeklySchedule, createNotice } from "./support/notices";
+import { attachFile, createNotice } from "./support/notices";
 import { fetchPushTitles, registerPushDevice } from "./support/pushes";
 import { createEnrolledFamily } from "./support/students";
 

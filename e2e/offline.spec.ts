@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { getControl, getText, openTab, pressControl } from "./support/actions";
+import { getControl, getText, openTab, pressControl, restartOffline } from "./support/actions";
 import { API_URL } from "./support/environment";
 import { test } from "./support/fixtures";
 import { publishGrades } from "./support/grading";
@@ -17,12 +17,6 @@ async function waitForPrefetch(page: Page) {
   for (const queryName of PARENT_QUERY_NAMES) {
     await waitForStoredQuery(page, queryName);
   }
-}
-
-/** Blocks only the API, because the browser loads the app itself over the network. */
-async function restartOffline(page: Page) {
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.reload();
 }
 
 test("acceptance 9: offline, Attendance shows cached data and Book Meeting is disabled", async ({

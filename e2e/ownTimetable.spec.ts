@@ -7,7 +7,7 @@ import { test } from "./support/fixtures";
 import { chooseOption, createSelfPacedAcademy, fillEnrollmentForm } from "./support/enrollments";
 import { createEnrolledFamily, openStudent } from "./support/students";
 
-test("own timetable", async ({ openApp }) => {
+test("own timetable: Home has one course card for days in two classes", async ({ openApp }) => {
   const { admin, parent } = await createSelfPacedAcademy();
   const parentPage = await openApp(parent);
   const page = await openApp(admin);

@@ -2,8 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { confirmDialog, getText, pressControl } from "./support/actions";
-import { API_URL } from "./support/environment";
+import { confirmDialog, getText, pressControl, restartOffline } from "./support/actions";
 import { test } from "./support/fixtures";
 import { createFamilyWithPhotoConsent, createProject } from "./support/projects";
 import { waitForStoredQuery, waitForThumbnailCount } from "./support/storage";
@@ -52,8 +51,7 @@ test("a project's thumbnail is shown after an offline restart", async ({ openApp
   const { page } = await openHomeWithPhoto(openApp);
   await waitForStoredQuery(page, "home");
 
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.reload();
+  await restartOffline(page);
 
   await expect(getPictures(page)).toHaveCount(1);
 });

@@ -2,16 +2,19 @@ import { expect } from "@playwright/test";
 
 import * as api from "@/services/generated/api";
 
-import { createAdminSession, createSession, fetchEmails, generateEmail } from "./support/accounts";
+import {
+  createAdminSession,
+  createSession,
+  EMAIL_POLL_OPTIONS,
+  fetchEmails,
+  generateEmail,
+} from "./support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "./support/actions";
 import { createClass, createCourse } from "./support/courses";
 import { test } from "./support/fixtures";
 import { chooseRosterFile } from "./support/rosters";
 import { createStudent, openStudent } from "./support/students";
 import { createTapCounter } from "./support/taps";
-
-// Other tests' invitations can be ahead in the queue.
-const DELIVERY_OPTIONS = { timeout: 60_000 };
 
 async function fetchInviteCodes(email: string) {
   const messages = await fetchEmails(email);
@@ -44,7 +47,7 @@ test("roster import: 150 students are imported and their guardians invited in 5 
 
   await expect(getText(page, "150 students")).toBeVisible();
   expect(await getTapCount()).toBe(5);
-  await expect.poll(() => fetchInviteCodes(emails[74]), DELIVERY_OPTIONS).toHaveLength(2);
+  await expect.poll(() => fetchInviteCodes(emails[74]), EMAIL_POLL_OPTIONS).toHaveLength(2);
 });
 
 test("roster import: pasted cells with unknown titles and an ambiguous date", async ({
@@ -80,7 +83,7 @@ test("invitations: a guardian who is invited from the student's page receives a 
   await enterText(page, "Guardian’s e-mail address", email);
   await pressControl(page, "Send invitation");
 
-  await expect.poll(() => fetchInviteCodes(email), DELIVERY_OPTIONS).toHaveLength(1);
+  await expect.poll(() => fetchInviteCodes(email), EMAIL_POLL_OPTIONS).toHaveLength(1);
 });
 
 /** Returns a guardian of Mina Park whose invitation has been delivered. */
@@ -89,7 +92,7 @@ async function createInvitedGuardian() {
   const student = await createStudent(admin);
   const parent = await createSession();
   await api.inviteGuardian(student.id, { email: parent.email }, admin.options);
-  await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(1);
+  await expect.poll(() => fetchInviteCodes(parent.email), EMAIL_POLL_OPTIONS).toHaveLength(1);
   return { admin, student, parent };
 }
 
@@ -100,7 +103,7 @@ test("invitations: Resend delivers another code", async ({ openApp }) => {
 
   await pressControl(page, `Resend to ${parent.email}`);
 
-  await expect.poll(() => fetchInviteCodes(parent.email), DELIVERY_OPTIONS).toHaveLength(2);
+  await expect.poll(() => fetchInviteCodes(parent.email), EMAIL_POLL_OPTIONS).toHaveLength(2);
 });
 
 test("invitations: Students follows a guardian's status live", async ({ openApp }) => {

@@ -6,6 +6,9 @@ import { sendRequest } from "@/services/httpClient";
 import { ACADEMY_TIMEZONE } from "./clock";
 import { API_URL } from "./environment";
 
+/** For `expect.poll` on a queued e-mail. Other tests' e-mails can be ahead of it. */
+export const EMAIL_POLL_OPTIONS = { timeout: 60_000 };
+
 /** Pass `options` as the last argument of a generated API function to call it as this user. */
 export type Session = Awaited<ReturnType<typeof createSession>>;
 

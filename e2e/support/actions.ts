@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { fetchEmailCode } from "./accounts";
+import { API_URL } from "./environment";
 
 type Name = string | RegExp;
 
@@ -50,4 +51,10 @@ export async function signInWithEmailCode(page: Page, email: string) {
   await pressControl(page, "E-mail me a code");
   await getText(page, "Check your e-mail").waitFor();
   await enterText(page, "Sign-in code", await fetchEmailCode(email));
+}
+
+/** Blocks only the API, because the browser loads the app itself over the network. */
+export async function restartOffline(page: Page) {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
 }

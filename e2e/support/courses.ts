@@ -4,7 +4,7 @@ import * as api from "@/services/generated/api";
 import type { NewClass } from "@/services/generated/api.schemas";
 
 import { createSession, type Session } from "./accounts";
-import { getAcademyTime } from "./clock";
+import { getAcademyDate, getAcademyTime } from "./clock";
 
 /** Creates a course whose units are titled "Unit 1", "Unit 2" and so on, each with material. */
 export async function createCourse(
@@ -54,6 +54,12 @@ export async function createClass(
     {},
     admin.options,
   );
+}
+
+/** Returns the fields of a class that meets once a week, starting tomorrow. */
+export function buildWeeklySchedule() {
+  const isoWeekday = new Date(getAcademyDate(1)).getUTCDay() || 7;
+  return { weekdays: [isoWeekday], start_time: "16:00", end_time: "18:00" };
 }
 
 /** `startDate` is "YYYY-MM-DD" and defaults to today. */

@@ -6,7 +6,6 @@ import type { NoticeDraft } from "@/services/generated/api.schemas";
 
 import type { Session } from "./accounts";
 import { getText, openTab, pressControl } from "./actions";
-import { getAcademyDate } from "./clock";
 import { pickFile } from "./files";
 
 export function createNotice(staff: Session, fields: Partial<NoticeDraft> = {}) {
@@ -26,12 +25,6 @@ export function createNotice(staff: Session, fields: Partial<NoticeDraft> = {}) 
 
 export function attachFile(page: Page, name: string, buffer: Buffer) {
   return pickFile(page, "Add files", name, buffer);
-}
-
-/** Returns the fields of a class that meets once a week, starting tomorrow. */
-export function buildWeeklySchedule() {
-  const isoWeekday = new Date(getAcademyDate(1)).getUTCDay() || 7;
-  return { weekdays: [isoWeekday], start_time: "16:00", end_time: "18:00" };
 }
 
 /** Posts notices titled "Notice 1", "Notice 2" and so on. */
