@@ -37,7 +37,11 @@ export default defineConfig({
     permissions: ["clipboard-read", "clipboard-write"],
     contextOptions: { reducedMotion: "reduce" },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Font hinting rounds each letter's width, which a phone does not.
+      args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
+    },
   },
   // Playwright starts these in order and waits for each one's URL.
   webServer: [
