@@ -4,8 +4,8 @@ import asyncio
 import gc
 import os
 import sys
-from collections.abc import Awaitable, Callable
-from contextlib import AsyncExitStack
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import AsyncExitStack, contextmanager
 from importlib import import_module
 from typing import Any
 
@@ -25,6 +25,11 @@ Send = Callable[[object], Awaitable[None]]
 
 # A read that is about to start waits for the writes that are younger than this.
 WRITE_PRIORITY_SECONDS = 0.25
+# After each SQL statement, a request waits one switch interval for a thread that computes, such as
+# an export. The default would delay a check-in by up to a second, and the short one costs
+# concurrent reads a fifth of their throughput.
+DEFAULT_SWITCH_INTERVAL_SECONDS = sys.getswitchinterval()
+WRITE_SWITCH_INTERVAL_SECONDS = 0.0002
 
 
 class HttpApplication:
@@ -37,6 +42,7 @@ class HttpApplication:
         # A write never queues behind reads, and shares the GIL with only a few of them.
         self._read_semaphore = asyncio.Semaphore(settings.READ_THREAD_COUNT)
         self._recent_writes: set[asyncio.Task[None]] = set()
+        self._running_write_count = 0
 
     async def __call__(self, scope: dict[str, Any], receive: object, send: Send) -> None:
         record_request_time()
@@ -68,7 +74,19 @@ class HttpApplication:
         self._recent_writes.add(write)
         loop = asyncio.get_running_loop()
         loop.call_later(WRITE_PRIORITY_SECONDS, self._recent_writes.remove, write)
-        await write
+        with self._shorten_switch_interval():
+            await write
+
+    @contextmanager
+    def _shorten_switch_interval(self) -> Iterator[None]:
+        self._running_write_count += 1
+        sys.setswitchinterval(WRITE_SWITCH_INTERVAL_SECONDS)
+        try:
+            yield
+        finally:
+            self._running_write_count -= 1
+            if self._running_write_count == 0:
+                sys.setswitchinterval(DEFAULT_SWITCH_INTERVAL_SECONDS)
 
 
 def configure_web_database() -> None:
@@ -80,12 +98,11 @@ def configure_web_database() -> None:
     database["OPTIONS"].update(PREPARED_STATEMENT_OPTIONS)
 
 
-def configure_interpreter() -> None:
-    # After each SQL statement, a request waits this long for a thread that computes, such as an
-    # export. The default of 5 ms would delay a check-in by up to a second.
-    sys.setswitchinterval(0.0002)
+def configure_garbage_collector() -> None:
     # A full garbage collection stops every thread, and need not traverse the loaded modules.
     gc.freeze()
+    # Most requests then end before a collection. Full collections stay as frequent as by default.
+    gc.set_threshold(10_000, 2, 2)
 
 
 def create_application() -> socketio.ASGIApp:
@@ -101,7 +118,7 @@ def create_application() -> socketio.ASGIApp:
     async def check_keys() -> None:
         await sync_to_async(check_keys_or_exit)()
 
-    configure_interpreter()
+    configure_garbage_collector()
     http_application = HttpApplication()
     socket_server = create_socket_server(
         get_allowed_rooms=get_allowed_rooms, is_process_busy=http_application.is_busy
