@@ -2,20 +2,21 @@ from rest_framework import serializers
 
 from codetrail.conversations.models import MAX_MESSAGE_LENGTH
 from codetrail.core.pagination import PageQuerySerializer
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class QuotedFeedbackSerializer(serializers.Serializer):
+class QuotedFeedbackSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     comment = serializers.CharField()
 
 
-class QuotedProjectSerializer(serializers.Serializer):
+class QuotedProjectSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
 
 
-class MessagePreviewSerializer(serializers.Serializer):
+class MessagePreviewSerializer(ResponseSerializer):
     sender_id = serializers.UUIDField(allow_null=True)
     sender_name = serializers.CharField(
         source="sender.display_name",
@@ -35,7 +36,7 @@ class MessageSerializer(MessagePreviewSerializer):
     quoted_project = QuotedProjectSerializer(allow_null=True)
 
 
-class ConversationSerializer(serializers.Serializer):
+class ConversationSerializer(ResponseSerializer):
     student_id = serializers.UUIDField(source="conversation.student_id")
     student_name = StudentLabelField(
         id_source="conversation.student_id", source="conversation.student.name"

@@ -1,5 +1,6 @@
 """Serializers and fields that more than one app uses."""
 
+import copy
 import re
 import unicodedata
 from collections.abc import Callable
@@ -19,6 +20,8 @@ from codetrail.core.limits import MAX_NAME_LENGTH
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 CLOCK_TIME_FORMAT = "%H:%M"
+# These are the parent of other fields, which a shallow copy would share between requests.
+NESTING_FIELDS = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
 
 validate_web_url = URLValidator(
     schemes=["http", "https"], message=_("Enter a link that starts with http:// or https://.")
@@ -122,5 +125,15 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField):
         )
 
 
-class PageSerializer(serializers.Serializer):
+# The base of every serializer that parses no input. A docstring would enter the OpenAPI file.
+class ResponseSerializer(serializers.Serializer):
+    def get_fields(self) -> dict[str, serializers.Field]:
+        """DRF's deep copy constructs each field again, which takes as long as serializing."""
+        return {
+            name: copy.deepcopy(field) if isinstance(field, NESTING_FIELDS) else copy.copy(field)
+            for name, field in self._declared_fields.items()
+        }
+
+
+class PageSerializer(ResponseSerializer):
     next_cursor = serializers.CharField(allow_null=True)

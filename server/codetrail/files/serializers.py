@@ -1,12 +1,13 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.files.models import StoredPhoto
 
 # The number of thumbnails that the app stores.
 MAX_PHOTO_ID_COUNT = 300
 
 
-class PictureSerializer(serializers.Serializer):
+class PictureSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     width = serializers.IntegerField()
     height = serializers.IntegerField()
@@ -24,7 +25,7 @@ class PhotoIdListSerializer(serializers.Serializer):
     photo_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_PHOTO_ID_COUNT)
 
 
-class SignedLinkSerializer(serializers.Serializer):
+class SignedLinkSerializer(ResponseSerializer):
     url = serializers.URLField(
         help_text="Needs no header. Expires after 5 minutes, or with the caller's access."
     )

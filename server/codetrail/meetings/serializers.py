@@ -2,7 +2,12 @@ from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES, User
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
+from codetrail.core.serializers import (
+    BoundedDateField,
+    ClockTimeField,
+    RelatedIdField,
+    ResponseSerializer,
+)
 from codetrail.meetings.models import MeetingStatus
 from codetrail.meetings.selectors import ScheduleFilter
 from codetrail.notifications.serializers import NotificationSerializer
@@ -13,7 +18,7 @@ MIN_DURATION_MINUTES = 5
 MAX_DURATION_MINUTES = 120
 
 
-class MeetingSlotSerializer(serializers.Serializer):
+class MeetingSlotSerializer(ResponseSerializer):
     """The fields of a slot that identify no family."""
 
     id = serializers.UUIDField()
@@ -37,12 +42,12 @@ class MeetingSerializer(MeetingSlotSerializer):
     is_declined = serializers.BooleanField(help_text="Cancelled by staff before a confirmation.")
 
 
-class OfferedSlotsSerializer(serializers.Serializer):
+class OfferedSlotsSerializer(ResponseSerializer):
     slots = MeetingSlotSerializer(many=True, help_text="The open slots of the time range.")
     booked_count = serializers.IntegerField(help_text="Its slots that are already booked.")
 
 
-class StudentMeetingsSerializer(serializers.Serializer):
+class StudentMeetingsSerializer(ResponseSerializer):
     meetings = MeetingSerializer(many=True)
     latest_alert = NotificationSerializer(allow_null=True)
 

@@ -1,9 +1,10 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.notifications.models import MAX_PUSH_TOKEN_LENGTH, NotificationType, PushPlatform
 
 
-class NotificationSerializer(serializers.Serializer):
+class NotificationSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     recipient_id = serializers.UUIDField()
     student_id = serializers.UUIDField(allow_null=True)

@@ -2,24 +2,24 @@
 
 from rest_framework import serializers
 
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import NameField, ResponseSerializer
 
 CREDENTIAL_TYPES = ["public-key"]
 REQUIREMENTS = ["required"]
 
 
-class PasskeyRelyingPartySerializer(serializers.Serializer):
+class PasskeyRelyingPartySerializer(ResponseSerializer):
     id = serializers.CharField()
     name = serializers.CharField()
 
 
-class PasskeyUserSerializer(serializers.Serializer):
+class PasskeyUserSerializer(ResponseSerializer):
     id = serializers.CharField()
     name = serializers.CharField()
     displayName = serializers.CharField()
 
 
-class PasskeyAlgorithmSerializer(serializers.Serializer):
+class PasskeyAlgorithmSerializer(ResponseSerializer):
     type = serializers.ChoiceField(CREDENTIAL_TYPES)
     alg = serializers.IntegerField()
 
@@ -29,13 +29,13 @@ class PasskeyDescriptorSerializer(serializers.Serializer):
     id = serializers.CharField()
 
 
-class PasskeySelectionSerializer(serializers.Serializer):
+class PasskeySelectionSerializer(ResponseSerializer):
     residentKey = serializers.ChoiceField(REQUIREMENTS)
     requireResidentKey = serializers.BooleanField()
     userVerification = serializers.ChoiceField(REQUIREMENTS)
 
 
-class PasskeyRegistrationOptionsSerializer(serializers.Serializer):
+class PasskeyRegistrationOptionsSerializer(ResponseSerializer):
     challenge = serializers.CharField()
     timeout = serializers.IntegerField()
     rp = PasskeyRelyingPartySerializer()
@@ -46,7 +46,7 @@ class PasskeyRegistrationOptionsSerializer(serializers.Serializer):
     attestation = serializers.ChoiceField(["none"])
 
 
-class PasskeySignInOptionsSerializer(serializers.Serializer):
+class PasskeySignInOptionsSerializer(ResponseSerializer):
     challenge = serializers.CharField()
     timeout = serializers.IntegerField()
     rpId = serializers.CharField()
@@ -80,12 +80,12 @@ class PasskeyInputSerializer(serializers.Serializer):
     credential = PasskeyAttestationSerializer()
 
 
-class PasskeySerializer(serializers.Serializer):
+class PasskeySerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     created_at = serializers.DateTimeField()
     last_used_at = serializers.DateTimeField(allow_null=True)
 
 
-class PasskeyOfferSerializer(serializers.Serializer):
+class PasskeyOfferSerializer(ResponseSerializer):
     should_offer = serializers.BooleanField()

@@ -5,7 +5,12 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import NameField, RelatedIdField, validate_web_url
+from codetrail.core.serializers import (
+    NameField,
+    RelatedIdField,
+    ResponseSerializer,
+    validate_web_url,
+)
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.models import MAX_URL_LENGTH, Track, Unit
 from codetrail.files.serializers import PictureSerializer
@@ -18,7 +23,7 @@ from codetrail.students.models import PhotoPermission
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class BaseProjectSerializer(serializers.Serializer):
+class BaseProjectSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField()
     title = serializers.CharField()
@@ -33,7 +38,7 @@ class ProjectSummarySerializer(BaseProjectSerializer):
     cover = PictureSerializer(allow_null=True, help_text="Null if the reader can see no photo.")
 
 
-class CodeTokenSerializer(serializers.Serializer):
+class CodeTokenSerializer(ResponseSerializer):
     kind = serializers.ChoiceField(CodeTokenKind.choices)
     text = serializers.CharField()
 
@@ -59,7 +64,7 @@ class ProjectUnitSerializer(UnitLabelSerializer):
     track = serializers.ChoiceField(Track.choices, source="course.track")
 
 
-class ProjectFormOptionsSerializer(serializers.Serializer):
+class ProjectFormOptionsSerializer(ResponseSerializer):
     student_name = StudentLabelField(id_source="student.id", source="student.name")
     is_archived = serializers.BooleanField(source="student.archived")
     is_recording_allowed = serializers.BooleanField()

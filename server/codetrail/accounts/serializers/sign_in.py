@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.accounts.models import EmailCodePurpose
-from codetrail.core.serializers import CodeField, LowercaseEmailField
+from codetrail.core.serializers import CodeField, LowercaseEmailField, ResponseSerializer
 
 
 class EmailCodeRequestSerializer(serializers.Serializer):
@@ -14,5 +14,5 @@ class EmailCodeVerificationSerializer(serializers.Serializer):
     code = CodeField()
 
 
-class SessionSerializer(serializers.Serializer):
+class SessionSerializer(ResponseSerializer):
     token = serializers.CharField()

@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES
+from codetrail.core.serializers import ResponseSerializer
 
 STAFF_ROLE_CHOICES = [role.value for role in STAFF_ROLES]
 
 
-class StaffMemberSerializer(serializers.Serializer):
+class StaffMemberSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     email = serializers.CharField()
     display_name = serializers.CharField()

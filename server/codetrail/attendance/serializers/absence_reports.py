@@ -4,6 +4,7 @@ from rest_framework import serializers
 from codetrail.attendance.report_rules import ReportState
 from codetrail.attendance.serializers.days import AttendanceDaySerializer
 from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.students.serializers.labels import StudentLabelField
 
 MAX_REPORTED_LESSON_COUNT = 100
@@ -27,7 +28,7 @@ class AbsenceReportInputSerializer(LessonBatchInputSerializer):
     )
 
 
-class ReportedLessonSerializer(serializers.Serializer):
+class ReportedLessonSerializer(ResponseSerializer):
     state = serializers.ChoiceField(ReportState.choices)
     day = AttendanceDaySerializer()
 
@@ -37,12 +38,12 @@ class ReportedAbsenceSerializer(ReportedLessonSerializer):
     reason = serializers.CharField()
 
 
-class AbsenceOverviewSerializer(serializers.Serializer):
+class AbsenceOverviewSerializer(ResponseSerializer):
     reports = ReportedAbsenceSerializer(many=True)
     reportable_days = AttendanceDaySerializer(many=True)
 
 
-class StaffReportSerializer(serializers.Serializer):
+class StaffReportSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField(source="student.id")
     student_name = StudentLabelField(id_source="student.id", source="student.name")

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.core.limits import MAX_STUDENTS_PER_CLASS
+from codetrail.core.serializers import ResponseSerializer
 
 # A lesson can have make-up students in addition to its class.
 MAX_BATCH_SIZE = 2 * MAX_STUDENTS_PER_CLASS
@@ -26,7 +27,7 @@ class ArrivalBatchInputSerializer(StudentBatchInputSerializer):
     )
 
 
-class AttendanceRecordSerializer(serializers.Serializer):
+class AttendanceRecordSerializer(ResponseSerializer):
     """Also the payload of `attendance.changed`. `status` is null if nothing is recorded."""
 
     student_id = serializers.UUIDField()

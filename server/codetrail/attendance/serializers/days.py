@@ -3,17 +3,18 @@ from rest_framework import serializers
 from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.core.months import MonthField
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.scheduling.models import BookingKind
 
 
-class BookingSerializer(serializers.Serializer):
+class BookingSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(BookingKind.choices)
     starts_at = serializers.DateTimeField(source="lesson.starts_at")
     original_date = serializers.DateField(source="original_lesson.date", allow_null=True)
 
 
-class AttendanceDaySerializer(serializers.Serializer):
+class AttendanceDaySerializer(ResponseSerializer):
     lesson_id = serializers.UUIDField()
     class_id = serializers.UUIDField()
     class_name = serializers.CharField()
@@ -33,12 +34,12 @@ class AttendanceDaySerializer(serializers.Serializer):
     is_movable = serializers.BooleanField()
 
 
-class CurrentStatusSerializer(serializers.Serializer):
+class CurrentStatusSerializer(ResponseSerializer):
     today = AttendanceDaySerializer(allow_null=True)
     next_lesson = AttendanceDaySerializer(allow_null=True)
 
 
-class AttendanceSummarySerializer(serializers.Serializer):
+class AttendanceSummarySerializer(ResponseSerializer):
     present_count = serializers.IntegerField()
     late_count = serializers.IntegerField()
     absent_count = serializers.IntegerField()
@@ -48,12 +49,12 @@ class AttendanceSummarySerializer(serializers.Serializer):
     rate = serializers.IntegerField(allow_null=True)
 
 
-class MonthlyRateSerializer(serializers.Serializer):
+class MonthlyRateSerializer(ResponseSerializer):
     month = MonthField()
     rate = serializers.IntegerField(allow_null=True)
 
 
-class AttendanceMonthSerializer(serializers.Serializer):
+class AttendanceMonthSerializer(ResponseSerializer):
     month = MonthField()
     summary = AttendanceSummarySerializer()
     trend = MonthlyRateSerializer(many=True)

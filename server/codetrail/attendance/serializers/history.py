@@ -9,7 +9,12 @@ from codetrail.attendance.serializers.days import (
     AttendanceSummarySerializer,
 )
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import BoundedDateField, ClockTimeField, RelatedIdField
+from codetrail.core.serializers import (
+    BoundedDateField,
+    ClockTimeField,
+    RelatedIdField,
+    ResponseSerializer,
+)
 from codetrail.core.versions import BaseVersionField
 from codetrail.scheduling.models import CourseClass
 
@@ -46,7 +51,7 @@ class AttendanceRemovalQuerySerializer(serializers.Serializer):
     base_version = BaseVersionField()
 
 
-class AttendanceHistoryEntrySerializer(serializers.Serializer):
+class AttendanceHistoryEntrySerializer(ResponseSerializer):
     day = AttendanceDaySerializer()
     changed_at = serializers.DateTimeField(allow_null=True)
     changed_by_name = serializers.CharField(allow_null=True)
@@ -54,12 +59,12 @@ class AttendanceHistoryEntrySerializer(serializers.Serializer):
     version = serializers.CharField()
 
 
-class AttendanceClassSerializer(serializers.Serializer):
+class AttendanceClassSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
 
 
-class AttendanceHistorySerializer(serializers.Serializer):
+class AttendanceHistorySerializer(ResponseSerializer):
     student_name = serializers.CharField()
     summary = AttendanceSummarySerializer()
     entries = AttendanceHistoryEntrySerializer(many=True)

@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import NameField, validate_web_url
+from codetrail.core.serializers import NameField, ResponseSerializer, validate_web_url
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.errors import UnitLimitError
 from codetrail.courses.models import MAX_UNITS_PER_COURSE, MAX_URL_LENGTH, Track
 
 
-class CourseUnitSerializer(serializers.Serializer):
+class CourseUnitSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     seq = serializers.IntegerField()
     title = serializers.CharField()
@@ -15,7 +15,7 @@ class CourseUnitSerializer(serializers.Serializer):
     version = serializers.CharField()
 
 
-class BaseCourseSerializer(serializers.Serializer):
+class BaseCourseSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
     track = serializers.ChoiceField(Track.choices)

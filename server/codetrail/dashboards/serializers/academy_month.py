@@ -3,18 +3,18 @@ from rest_framework import serializers
 from codetrail.accounts.models import STAFF_ROLES, User
 from codetrail.core.months import MonthField
 from codetrail.core.pagination import PageQuerySerializer
-from codetrail.core.serializers import PageSerializer, RelatedIdField
+from codetrail.core.serializers import PageSerializer, RelatedIdField, ResponseSerializer
 from codetrail.dashboards.selectors.month_students import MonthGroup
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class AttendanceRateSerializer(serializers.Serializer):
+class AttendanceRateSerializer(ResponseSerializer):
     attended_count = serializers.IntegerField()
     expected_count = serializers.IntegerField()
     rate = serializers.IntegerField(allow_null=True)
 
 
-class MonthTotalsSerializer(serializers.Serializer):
+class MonthTotalsSerializer(ResponseSerializer):
     student_count = serializers.IntegerField(help_text="At the end of the month, or today.")
     joined_count = serializers.IntegerField()
     left_count = serializers.IntegerField()
@@ -25,20 +25,20 @@ class MonthTotalsSerializer(serializers.Serializer):
     connected_percent = serializers.IntegerField(allow_null=True)
 
 
-class TeacherBacklogSerializer(serializers.Serializer):
+class TeacherBacklogSerializer(ResponseSerializer):
     teacher_id = serializers.UUIDField(source="teacher.id", allow_null=True)
     teacher_name = serializers.CharField(source="teacher.display_name", allow_null=True)
     lesson_count = serializers.IntegerField()
 
 
-class GradingBacklogSerializer(serializers.Serializer):
+class GradingBacklogSerializer(ResponseSerializer):
     """The number of ungraded lessons in a month."""
 
     lesson_count = serializers.IntegerField()
     teachers = TeacherBacklogSerializer(many=True)
 
 
-class AcademyMonthSerializer(serializers.Serializer):
+class AcademyMonthSerializer(ResponseSerializer):
     month = MonthField()
     totals = MonthTotalsSerializer()
     backlog = GradingBacklogSerializer()
@@ -48,7 +48,7 @@ class MonthStudentQuerySerializer(PageQuerySerializer):
     group = serializers.ChoiceField(MonthGroup.choices, default=MonthGroup.STUDENTS.value)
 
 
-class MonthStudentSerializer(serializers.Serializer):
+class MonthStudentSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="student.id")
     name = StudentLabelField(id_source="student.id")
     class_names = serializers.ListField(child=serializers.CharField())
@@ -72,7 +72,7 @@ class UngradedLessonQuerySerializer(PageQuerySerializer):
     )
 
 
-class UngradedLessonSerializer(serializers.Serializer):
+class UngradedLessonSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="lesson.id")
     class_id = serializers.UUIDField(source="lesson.course_class_id")
     class_name = serializers.CharField(source="lesson.course_class.name")

@@ -3,11 +3,12 @@ from rest_framework import serializers
 from codetrail.accounts.models import Role
 from codetrail.accounts.serializers.academies import AcademySerializer
 from codetrail.core.languages import LanguageField
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.students.serializers.phone_numbers import StoredPhoneNumberField
 from codetrail.students.serializers.students import ChildSerializer
 
 
-class AccountSerializer(serializers.Serializer):
+class AccountSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="user.id")
     email = serializers.EmailField(source="user.email")
     display_name = serializers.CharField(source="user.display_name")

@@ -1,12 +1,13 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.dashboards.selectors.coming_up import AgendaLessonStatus
 from codetrail.meetings.serializers import MeetingSlotSerializer
 from codetrail.notices.models import NoticeType
 from codetrail.scheduling.models import BookingKind, LessonKind
 
 
-class AgendaNoticeSerializer(serializers.Serializer):
+class AgendaNoticeSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(NoticeType.choices)
     title = serializers.CharField()
@@ -14,7 +15,7 @@ class AgendaNoticeSerializer(serializers.Serializer):
     end_date = serializers.DateField(allow_null=True)
 
 
-class AgendaLessonSerializer(serializers.Serializer):
+class AgendaLessonSerializer(ResponseSerializer):
     lesson_id = serializers.UUIDField(source="lesson.id")
     student_id = serializers.UUIDField(source="student.id")
     student_name = serializers.CharField(source="student.name")
@@ -35,7 +36,7 @@ class AgendaMeetingSerializer(MeetingSlotSerializer):
     student_name = serializers.CharField(source="student.name")
 
 
-class AgendaDaySerializer(serializers.Serializer):
+class AgendaDaySerializer(ResponseSerializer):
     date = serializers.DateField()
     notices = AgendaNoticeSerializer(many=True)
     lessons = AgendaLessonSerializer(many=True)

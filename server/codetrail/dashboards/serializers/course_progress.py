@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.serializers.course_progress import (
     CertificateSerializer,
@@ -9,14 +10,14 @@ from codetrail.learning.serializers.course_progress import (
 from codetrail.projects.serializers import ProjectSummarySerializer
 
 
-class CourseStepSerializer(serializers.Serializer):
+class CourseStepSerializer(ResponseSerializer):
     unit = UnitLabelSerializer()
     status = serializers.ChoiceField(UnitStatus.choices)
     reached_on = serializers.DateField(allow_null=True, help_text="The date of `status`.")
     score = serializers.IntegerField(allow_null=True)
 
 
-class CourseProgressDetailSerializer(serializers.Serializer):
+class CourseProgressDetailSerializer(ResponseSerializer):
     student_name = serializers.CharField(source="student.name")
     course_title = serializers.CharField(source="course.title")
     is_enrolled = serializers.BooleanField(help_text="False once all enrollments have ended.")

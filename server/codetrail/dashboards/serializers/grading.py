@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
-from codetrail.core.serializers import NonFutureDateField
+from codetrail.core.serializers import NonFutureDateField, ResponseSerializer
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.serializers.grade_entries import (
@@ -16,7 +16,7 @@ class GradingQuerySerializer(serializers.Serializer):
     date = NonFutureDateField(source="sheet_date", required=False)
 
 
-class GradingClassSerializer(serializers.Serializer):
+class GradingClassSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     teacher_name = serializers.CharField(allow_null=True)
@@ -31,7 +31,7 @@ class GradingUnitSerializer(UnitLabelSerializer):
     course_title = serializers.CharField(source="course.title")
 
 
-class GradingStudentSerializer(serializers.Serializer):
+class GradingStudentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     course_id = serializers.UUIDField()
@@ -55,13 +55,13 @@ class GradingStudentSerializer(serializers.Serializer):
     )
 
 
-class RecentPhrasesSerializer(serializers.Serializer):
+class RecentPhrasesSerializer(ResponseSerializer):
     comment = serializers.ListField(child=serializers.CharField())
     strengths = serializers.ListField(child=serializers.CharField())
     improvements = serializers.ListField(child=serializers.CharField())
 
 
-class GradingSheetSerializer(serializers.Serializer):
+class GradingSheetSerializer(ResponseSerializer):
     class_id = serializers.UUIDField(source="course_class.id")
     class_name = serializers.CharField(source="course_class.name")
     date = serializers.DateField()
@@ -74,6 +74,6 @@ class GradingSheetSerializer(serializers.Serializer):
     recent_phrases = RecentPhrasesSerializer()
 
 
-class GradingSerializer(serializers.Serializer):
+class GradingSerializer(ResponseSerializer):
     classes = GradingClassSerializer(many=True)
     sheet = GradingSheetSerializer(allow_null=True)

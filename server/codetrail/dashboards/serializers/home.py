@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.attendance.serializers.days import CurrentStatusSerializer
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.serializers.course_progress import (
     EnrolledCourseSerializer,
     FinishedCourseSerializer,
@@ -11,7 +12,7 @@ from codetrail.learning.serializers.homework import DueHomeworkSerializer
 from codetrail.projects.serializers import ProjectSummarySerializer
 
 
-class HomeSerializer(serializers.Serializer):
+class HomeSerializer(ResponseSerializer):
     current_status = CurrentStatusSerializer()
     courses = EnrolledCourseSerializer(many=True, source="courses.enrolled")
     finished_courses = FinishedCourseSerializer(many=True, source="courses.finished")

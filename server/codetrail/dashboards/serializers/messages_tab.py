@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
 from codetrail.conversations.serializers import MessagePreviewSerializer
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.serializers.feedback import FeedbackMessageSerializer
 from codetrail.meetings.serializers import StudentMeetingsSerializer
 
 
-class MessagesTabSerializer(serializers.Serializer):
+class MessagesTabSerializer(ResponseSerializer):
     last_message = MessagePreviewSerializer(allow_null=True)
     unread_message_count = serializers.IntegerField()
     meetings = StudentMeetingsSerializer()

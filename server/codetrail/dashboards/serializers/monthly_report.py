@@ -2,13 +2,14 @@ from rest_framework import serializers
 
 from codetrail.attendance.serializers.days import AttendanceSummarySerializer
 from codetrail.core.months import MonthField
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.serializers.feedback import FeedbackEntrySerializer
 from codetrail.learning.serializers.results import ScoreRecordSerializer
 from codetrail.projects.serializers import ProjectSummarySerializer
 
 
-class MonthlyMetricsSerializer(serializers.Serializer):
+class MonthlyMetricsSerializer(ResponseSerializer):
     month = MonthField()
     completed_unit_count = serializers.IntegerField(source="learning.completed_unit_count")
     minutes = serializers.IntegerField(source="learning.study.minutes")
@@ -19,17 +20,17 @@ class MonthlyMetricsSerializer(serializers.Serializer):
     attendance = AttendanceSummarySerializer()
 
 
-class UnitScoreSerializer(serializers.Serializer):
+class UnitScoreSerializer(ResponseSerializer):
     unit = UnitLabelSerializer()
     record = ScoreRecordSerializer()
 
 
-class XpTotalSerializer(serializers.Serializer):
+class XpTotalSerializer(ResponseSerializer):
     date = serializers.DateField()
     xp = serializers.IntegerField(help_text="Earned from the first of the month to `date`.")
 
 
-class MonthlyReportSerializer(serializers.Serializer):
+class MonthlyReportSerializer(ResponseSerializer):
     student_name = serializers.CharField(source="student.name")
     is_month_over = serializers.BooleanField(
         help_text="Until it is true, `current` is not comparable with `previous`."

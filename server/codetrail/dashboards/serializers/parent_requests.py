@@ -2,10 +2,11 @@ from rest_framework import serializers
 
 from codetrail.attendance.serializers.absence_reports import StaffReportSerializer
 from codetrail.conversations.serializers import ConversationSummarySerializer
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.meetings.serializers import MeetingSerializer
 
 
-class ParentRequestsSerializer(serializers.Serializer):
+class ParentRequestsSerializer(ResponseSerializer):
     waiting_count = serializers.IntegerField()
     absence_reports = StaffReportSerializer(
         many=True, help_text="About the lessons from 30 days ago on, newest first."

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NAME_LENGTH
 from codetrail.core.pagination import PageQuerySerializer
-from codetrail.core.serializers import PageSerializer
+from codetrail.core.serializers import PageSerializer, ResponseSerializer
 from codetrail.dashboards.selectors.student_list import StudentFilter
 
 
@@ -15,7 +15,7 @@ class StudentPageQuerySerializer(PageQuerySerializer):
     )
 
 
-class StudentRowSerializer(serializers.Serializer):
+class StudentRowSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     age = serializers.IntegerField(allow_null=True)
@@ -31,7 +31,7 @@ class StudentRowSerializer(serializers.Serializer):
     has_feedback_gap = serializers.BooleanField()
 
 
-class StudentCountsSerializer(serializers.Serializer):
+class StudentCountsSerializer(ResponseSerializer):
     """The number of students under each filter, whatever the search text."""
 
     all = serializers.IntegerField()

@@ -1,6 +1,7 @@
 from django.conf import settings
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.serializers.course_progress import StudentCourseSerializer
 from codetrail.rosters.serializers.invitations import GuardianInvitationSerializer
 from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
@@ -11,7 +12,7 @@ from codetrail.students.serializers.students import StudentSerializer
 from codetrail.timetable.serializers.bookings import MakeupSerializer
 
 
-class StudentEnrollmentSerializer(serializers.Serializer):
+class StudentEnrollmentSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="enrollment.id")
     class_id = serializers.UUIDField(source="enrollment.course_class_id")
     class_name = serializers.CharField(source="enrollment.course_class.name")
@@ -37,7 +38,7 @@ class StudentEnrollmentSerializer(serializers.Serializer):
     slots = WeeklySlotSerializer(many=True, help_text="The times from today on.")
 
 
-class StudentGuardianSerializer(serializers.Serializer):
+class StudentGuardianSerializer(ResponseSerializer):
     guardian_link_id = serializers.UUIDField(source="id")
     parent_id = serializers.UUIDField()
     name = serializers.CharField(source="parent.display_name")
@@ -50,12 +51,12 @@ class StudentGuardianSerializer(serializers.Serializer):
     photo_consent_status = serializers.ChoiceField(PhotoConsentStatus.choices)
 
 
-class StudentPaperConsentSerializer(serializers.Serializer):
+class StudentPaperConsentSerializer(ResponseSerializer):
     guardian_name = serializers.CharField()
     signed_on = serializers.DateField()
 
 
-class LowScoreSerializer(serializers.Serializer):
+class LowScoreSerializer(ResponseSerializer):
     score = serializers.IntegerField()
     unit_id = serializers.UUIDField(source="unit.id")
     unit_title = serializers.CharField(source="unit.title")
@@ -64,13 +65,13 @@ class LowScoreSerializer(serializers.Serializer):
     )
 
 
-class StalledUnitSerializer(serializers.Serializer):
+class StalledUnitSerializer(ResponseSerializer):
     unit_id = serializers.UUIDField()
     unit_title = serializers.CharField()
     lesson_count = serializers.IntegerField()
 
 
-class FeedbackGapSerializer(serializers.Serializer):
+class FeedbackGapSerializer(ResponseSerializer):
     """The attended lessons since the last feedback. `class_id` and `date` are the latest one's."""
 
     lesson_count = serializers.IntegerField()
@@ -78,7 +79,7 @@ class FeedbackGapSerializer(serializers.Serializer):
     date = serializers.DateField(source="latest_lesson.date")
 
 
-class StudentRiskFlagsSerializer(serializers.Serializer):
+class StudentRiskFlagsSerializer(ResponseSerializer):
     absence_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 2.")
     low_score = LowScoreSerializer(allow_null=True)
     low_attitude_streak = serializers.IntegerField(allow_null=True, help_text="Null if below 3.")
@@ -86,7 +87,7 @@ class StudentRiskFlagsSerializer(serializers.Serializer):
     feedback_gap = FeedbackGapSerializer(allow_null=True)
 
 
-class StudentProfileSerializer(serializers.Serializer):
+class StudentProfileSerializer(ResponseSerializer):
     student = StudentSerializer()
     student_number = serializers.CharField(allow_null=True, help_text="Null if it is unreadable.")
     age = serializers.IntegerField(allow_null=True)

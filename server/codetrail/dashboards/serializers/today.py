@@ -4,18 +4,19 @@ from codetrail.attendance.days import LessonPhase
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.serializers.days import BookingSerializer
 from codetrail.core.limits import MAX_NAME_LENGTH
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.students.serializers.contacts import ContactEntrySerializer
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class TodayCountsSerializer(serializers.Serializer):
+class TodayCountsSerializer(ResponseSerializer):
     arrived = serializers.IntegerField()
     here = serializers.IntegerField(help_text="Arrived and not left.")
     late = serializers.IntegerField()
     missing = serializers.IntegerField()
 
 
-class TodayStudentSerializer(serializers.Serializer):
+class TodayStudentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     status = serializers.ChoiceField(AttendanceStatus.choices, allow_null=True)
@@ -43,7 +44,7 @@ class TodayStudentSerializer(serializers.Serializer):
     )
 
 
-class TodayLessonSerializer(serializers.Serializer):
+class TodayLessonSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     class_name = serializers.CharField()
     starts_at = serializers.DateTimeField()
@@ -60,7 +61,7 @@ class TodayLessonSerializer(serializers.Serializer):
     students = TodayStudentSerializer(many=True)
 
 
-class TodaySerializer(serializers.Serializer):
+class TodaySerializer(ResponseSerializer):
     date = serializers.DateField()
     counts = TodayCountsSerializer()
     lessons = TodayLessonSerializer(many=True)
@@ -73,7 +74,7 @@ class UnscheduledStudentQuerySerializer(serializers.Serializer):
     search = serializers.CharField(source="search_text", max_length=MAX_NAME_LENGTH)
 
 
-class UnscheduledStudentSerializer(serializers.Serializer):
+class UnscheduledStudentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = StudentLabelField(id_source="id")
     age = serializers.IntegerField(allow_null=True)

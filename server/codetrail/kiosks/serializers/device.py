@@ -3,10 +3,11 @@
 from rest_framework import serializers
 
 from codetrail.core.languages import LanguageField
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.kiosks.visits import VisitState
 
 
-class KeypadSerializer(serializers.Serializer):
+class KeypadSerializer(ResponseSerializer):
     academy_name = serializers.CharField(source="kiosk.academy.name")
     language = LanguageField(source="kiosk.academy.language")
     kiosk_name = serializers.CharField(source="kiosk.name")
@@ -19,7 +20,7 @@ class TypedNumberSerializer(serializers.Serializer):
     number = serializers.RegexField(r"^[0-9]{1,12}$")
 
 
-class VisitSerializer(serializers.Serializer):
+class VisitSerializer(ResponseSerializer):
     name = serializers.CharField(source="student.name")
     state = serializers.ChoiceField(VisitState.choices)
     timestamp = serializers.DateTimeField(

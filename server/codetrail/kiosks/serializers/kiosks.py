@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import NameField, ResponseSerializer
 from codetrail.core.versions import BaseVersionField
 
 
@@ -12,11 +12,11 @@ class KioskEditSerializer(KioskInputSerializer):
     base_version = BaseVersionField()
 
 
-class KioskTokenSerializer(serializers.Serializer):
+class KioskTokenSerializer(ResponseSerializer):
     token = serializers.CharField()
 
 
-class KioskSerializer(serializers.Serializer):
+class KioskSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     last_contact_at = serializers.DateTimeField()

@@ -1,5 +1,7 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
+
 
 class StudentNumberReplacementSerializer(serializers.Serializer):
     replaced_number = serializers.CharField(
@@ -7,5 +9,5 @@ class StudentNumberReplacementSerializer(serializers.Serializer):
     )
 
 
-class StudentNumberSerializer(serializers.Serializer):
+class StudentNumberSerializer(ResponseSerializer):
     number = serializers.CharField()

@@ -1,9 +1,10 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.scheduling.serializers.enrollments import WeeklySlotSerializer
 
 
-class UnitLabelSerializer(serializers.Serializer):
+class UnitLabelSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     number = serializers.IntegerField(
         allow_null=True, help_text="Null if the unit is archived or its course is unordered."
@@ -11,7 +12,7 @@ class UnitLabelSerializer(serializers.Serializer):
     title = serializers.CharField()
 
 
-class CourseProgressSerializer(serializers.Serializer):
+class CourseProgressSerializer(ResponseSerializer):
     unit_count = serializers.IntegerField()
     percent = serializers.IntegerField(allow_null=True)
     completed_units = UnitLabelSerializer(many=True)
@@ -19,12 +20,12 @@ class CourseProgressSerializer(serializers.Serializer):
     next_unit = UnitLabelSerializer(allow_null=True)
 
 
-class CertificateSerializer(serializers.Serializer):
+class CertificateSerializer(ResponseSerializer):
     unit_count = serializers.IntegerField(help_text="The course may have gained units since.")
     completed_on = serializers.DateField()
 
 
-class StudentCourseSerializer(serializers.Serializer):
+class StudentCourseSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="course.id")
     title = serializers.CharField(source="course.title")
     progress = CourseProgressSerializer()
@@ -40,7 +41,7 @@ class FinishedCourseSerializer(StudentCourseSerializer):
     certificate = CertificateSerializer(allow_null=True)
 
 
-class StudySummarySerializer(serializers.Serializer):
+class StudySummarySerializer(ResponseSerializer):
     session_count = serializers.IntegerField()
     minutes = serializers.IntegerField()
     xp = serializers.IntegerField()

@@ -1,7 +1,9 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 
-class FeedbackEntrySerializer(serializers.Serializer):
+
+class FeedbackEntrySerializer(ResponseSerializer):
     id = serializers.UUIDField()
     teacher_name = serializers.CharField(
         allow_null=True, help_text="Null after the teacher's account is deleted."
@@ -19,7 +21,7 @@ class FeedbackMessageSerializer(FeedbackEntrySerializer):
     is_thanked = serializers.BooleanField()
 
 
-class ReadFeedbackSerializer(serializers.Serializer):
+class ReadFeedbackSerializer(ResponseSerializer):
     feedback_ids = serializers.ListField(
         child=serializers.UUIDField(), help_text="The entries that were unread before the request."
     )

@@ -3,6 +3,7 @@ from functools import cached_property
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.models import GradeEntry, SharedField, UnitStatus
 from codetrail.learning.selectors.grade_entries import list_graded_units, read_unit_grades
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
@@ -10,13 +11,13 @@ from codetrail.learning.unit_labels import build_unit_label
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class ProblemGradeSerializer(serializers.Serializer):
+class ProblemGradeSerializer(ResponseSerializer):
     title = serializers.CharField()
     attempts = serializers.IntegerField()
     correct = serializers.IntegerField()
 
 
-class UnitGradesSerializer(serializers.Serializer):
+class UnitGradesSerializer(ResponseSerializer):
     unit_id = serializers.UUIDField()
     status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True)
     is_status_class_wide = serializers.BooleanField()
@@ -24,7 +25,7 @@ class UnitGradesSerializer(serializers.Serializer):
     problems = ProblemGradeSerializer(many=True)
 
 
-class GradeFeedbackSerializer(serializers.Serializer):
+class GradeFeedbackSerializer(ResponseSerializer):
     """Also the payload of `feedback.created`."""
 
     id = serializers.UUIDField()
@@ -36,7 +37,7 @@ class GradeFeedbackSerializer(serializers.Serializer):
     improvements = serializers.CharField()
 
 
-class GradeEntrySerializer(serializers.Serializer):
+class GradeEntrySerializer(ResponseSerializer):
     """Also the payload of `progress.updated`."""
 
     id = serializers.UUIDField()
@@ -86,12 +87,12 @@ class GradeHistoryEntrySerializer(GradeEntrySerializer):
         return UnitLabelSerializer(labels, many=True).data
 
 
-class SharedProblemSerializer(serializers.Serializer):
+class SharedProblemSerializer(ResponseSerializer):
     unit_id = serializers.UUIDField()
     title = serializers.CharField()
 
 
-class SharedGradesSerializer(serializers.Serializer):
+class SharedGradesSerializer(ResponseSerializer):
     publish_id = serializers.UUIDField()
     unit_id = serializers.UUIDField(allow_null=True)
     status = serializers.ChoiceField(choices=UnitStatus.choices, allow_null=True)
@@ -107,5 +108,5 @@ class GradeHistoryQuerySerializer(serializers.Serializer):
     student_id = serializers.UUIDField(required=False)
 
 
-class ProblemTitlesSerializer(serializers.Serializer):
+class ProblemTitlesSerializer(ResponseSerializer):
     titles = serializers.ListField(child=serializers.CharField())

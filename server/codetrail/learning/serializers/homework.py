@@ -1,12 +1,14 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 
-class PreviousHomeworkSerializer(serializers.Serializer):
+
+class PreviousHomeworkSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     text = serializers.CharField()
 
 
-class DueHomeworkSerializer(serializers.Serializer):
+class DueHomeworkSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="homework.id")
     text = serializers.CharField(source="homework.text")
     due_on = serializers.DateField(

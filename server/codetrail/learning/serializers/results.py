@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.learning.models import UnitStatus
 from codetrail.learning.serializers.course_progress import UnitLabelSerializer
 from codetrail.learning.weak_units import WeakReason
 
 
-class UnitResultSerializer(serializers.Serializer):
+class UnitResultSerializer(ResponseSerializer):
     unit = UnitLabelSerializer()
     score = serializers.IntegerField(allow_null=True)
     accuracy = serializers.IntegerField(allow_null=True)
@@ -16,7 +17,7 @@ class UnitResultSerializer(serializers.Serializer):
     practice_unit = UnitLabelSerializer(allow_null=True, help_text="The unit of `practice_url`.")
 
 
-class ProblemTotalSerializer(serializers.Serializer):
+class ProblemTotalSerializer(ResponseSerializer):
     title = serializers.CharField()
     attempts = serializers.IntegerField()
     correct = serializers.IntegerField()
@@ -24,13 +25,13 @@ class ProblemTotalSerializer(serializers.Serializer):
     is_solved = serializers.BooleanField()
 
 
-class SolvedProblemSerializer(serializers.Serializer):
+class SolvedProblemSerializer(ResponseSerializer):
     unit_id = serializers.UUIDField(source="unit.id")
     unit_title = serializers.CharField(source="unit.title")
     problem = ProblemTotalSerializer()
 
 
-class CourseResultsSerializer(serializers.Serializer):
+class CourseResultsSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="course.id")
     title = serializers.CharField(source="course.title")
     solved_count = serializers.IntegerField()
@@ -40,13 +41,13 @@ class CourseResultsSerializer(serializers.Serializer):
     recent_problems = SolvedProblemSerializer(many=True)
 
 
-class ScoreRecordSerializer(serializers.Serializer):
+class ScoreRecordSerializer(ResponseSerializer):
     score = serializers.IntegerField()
     date = serializers.DateField()
     is_passing = serializers.BooleanField()
 
 
-class UnitDetailSerializer(serializers.Serializer):
+class UnitDetailSerializer(ResponseSerializer):
     student_name = serializers.CharField(source="student.name")
     course_title = serializers.CharField(source="unit.course.title")
     material_url = serializers.URLField(source="unit.material_url", allow_null=True)

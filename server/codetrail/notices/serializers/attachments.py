@@ -1,10 +1,10 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import NameField, ResponseSerializer
 from codetrail.files.uploads import UploadField
 
 
-class AttachmentSerializer(serializers.Serializer):
+class AttachmentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     size = serializers.IntegerField(help_text="In bytes.")

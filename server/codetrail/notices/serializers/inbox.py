@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.core.pagination import PageQuerySerializer
-from codetrail.core.serializers import PageSerializer
+from codetrail.core.serializers import PageSerializer, ResponseSerializer
 from codetrail.notices.models import NoticeType
 from codetrail.notices.selectors.inbox import ALERT_TYPES, NOTIFICATION_FILTERS
 from codetrail.notices.serializers.notices import NoticeSerializer
@@ -13,7 +13,7 @@ class InboxQuerySerializer(PageQuerySerializer):
     )
 
 
-class InboxAlertSerializer(serializers.Serializer):
+class InboxAlertSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField([alert_type.value for alert_type in ALERT_TYPES])
     title = serializers.CharField()
@@ -23,13 +23,13 @@ class InboxAlertSerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
 
 
-class InboxTimetableMessageSerializer(serializers.Serializer):
+class InboxTimetableMessageSerializer(ResponseSerializer):
     title = serializers.CharField()
     body = serializers.CharField()
     created_at = serializers.DateTimeField()
 
 
-class InboxCompletionMessageSerializer(serializers.Serializer):
+class InboxCompletionMessageSerializer(ResponseSerializer):
     """Announces the completion of a course, or its withdrawal."""
 
     title = serializers.CharField()
@@ -39,7 +39,7 @@ class InboxCompletionMessageSerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
 
 
-class InboxItemSerializer(serializers.Serializer):
+class InboxItemSerializer(ResponseSerializer):
     """Exactly one of the nullable fields is not null."""
 
     id = serializers.UUIDField()

@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import ClockTimeField
+from codetrail.core.serializers import ClockTimeField, ResponseSerializer
 from codetrail.notices.models import NoticeType
 from codetrail.notices.serializers.attachments import AttachmentSerializer
 from codetrail.timetable.serializers.changes import TimetableWriteSerializer
 
 
-class NoticeSerializer(serializers.Serializer):
+class NoticeSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(NoticeType.choices)
     title = serializers.CharField()
@@ -28,7 +28,7 @@ class SavedNoticeSerializer(NoticeSerializer, TimetableWriteSerializer):
     pass
 
 
-class NoticeReadershipSerializer(serializers.Serializer):
+class NoticeReadershipSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="notice.id")
     notice = NoticeSerializer()
     read_count = serializers.IntegerField()
@@ -36,13 +36,13 @@ class NoticeReadershipSerializer(serializers.Serializer):
     read_percent = serializers.IntegerField(allow_null=True)
 
 
-class UnreadGuardianSerializer(serializers.Serializer):
+class UnreadGuardianSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     child_names = serializers.ListField(child=serializers.CharField())
 
 
-class NoticeReadershipDetailSerializer(serializers.Serializer):
+class NoticeReadershipDetailSerializer(ResponseSerializer):
     readership = NoticeReadershipSerializer()
     unread_guardians = UnreadGuardianSerializer(many=True)
     can_edit = serializers.BooleanField()

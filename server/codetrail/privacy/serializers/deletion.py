@@ -2,6 +2,7 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.privacy.models import DeletionRequest, DeletionStatus
 from codetrail.students.serializers.labels import StudentLabelField
 
@@ -20,7 +21,7 @@ class DeletionRejectionSerializer(serializers.Serializer):
     )
 
 
-class DeletionRequestSerializer(serializers.Serializer):
+class DeletionRequestSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField(allow_null=True)
     status = serializers.ChoiceField(DeletionStatus.choices)
@@ -30,7 +31,7 @@ class DeletionRequestSerializer(serializers.Serializer):
     closed_at = serializers.DateTimeField(allow_null=True)
 
 
-class AffectedGuardianLinkSerializer(serializers.Serializer):
+class AffectedGuardianLinkSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     guardian_name = serializers.CharField(source="parent.display_name")
     guardian_email = serializers.CharField(source="parent.email")

@@ -5,6 +5,7 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 from rest_framework.fields import empty
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.files.uploads import UploadField
 from codetrail.rosters.import_plan import PlannedRow, RowStatus
 from codetrail.rosters.parsing.dates import DateOrder
@@ -66,7 +67,7 @@ class RosterImportInputSerializer(RosterInputSerializer):
     )
 
 
-class RosterColumnSerializer(serializers.Serializer):
+class RosterColumnSerializer(ResponseSerializer):
     title = serializers.CharField()
     sample = serializers.CharField()
     field = serializers.ChoiceField(RosterField.choices)
@@ -75,17 +76,17 @@ class RosterColumnSerializer(serializers.Serializer):
     )
 
 
-class DateCandidateSerializer(serializers.Serializer):
+class DateCandidateSerializer(ResponseSerializer):
     order = serializers.ChoiceField(DateOrder.choices)
     date = serializers.DateField()
 
 
-class AmbiguousDateSerializer(serializers.Serializer):
+class AmbiguousDateSerializer(ResponseSerializer):
     text = serializers.CharField()
     candidates = DateCandidateSerializer(many=True)
 
 
-class RosterEnrollmentSerializer(serializers.Serializer):
+class RosterEnrollmentSerializer(ResponseSerializer):
     class_name = serializers.CharField(source="course_class.name")
     own_course_title = serializers.SerializerMethodField()
     own_weekdays = serializers.ListField(
@@ -97,7 +98,7 @@ class RosterEnrollmentSerializer(serializers.Serializer):
         return enrollment.course.title if is_own_course else None
 
 
-class RosterRowSerializer(serializers.Serializer):
+class RosterRowSerializer(ResponseSerializer):
     number = serializers.IntegerField()
     status = serializers.ChoiceField(RowStatus.choices)
     name = serializers.CharField()
@@ -119,7 +120,7 @@ class RosterRowSerializer(serializers.Serializer):
         return [enrollment.course_class.name for enrollment in row.added_enrollments]
 
 
-class RosterPreviewSerializer(serializers.Serializer):
+class RosterPreviewSerializer(ResponseSerializer):
     sheet_name = serializers.CharField()
     sheet_names = serializers.ListField(child=serializers.CharField())
     columns = RosterColumnSerializer(many=True)
@@ -131,7 +132,7 @@ class RosterPreviewSerializer(serializers.Serializer):
     )
 
 
-class RosterImportResultSerializer(serializers.Serializer):
+class RosterImportResultSerializer(ResponseSerializer):
     student_count = serializers.IntegerField(source="totals.student_count")
     changed_student_count = serializers.IntegerField(source="totals.changed_student_count")
     enrollment_count = serializers.IntegerField(source="totals.enrollment_count")

@@ -1,13 +1,13 @@
 from rest_framework import serializers
 
 from codetrail.core.pagination import PageQuerySerializer
-from codetrail.core.serializers import LowercaseEmailField, PageSerializer
+from codetrail.core.serializers import LowercaseEmailField, PageSerializer, ResponseSerializer
 from codetrail.rosters.selectors.invitation_groups import InvitationGroup
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
 from codetrail.students.serializers.labels import StudentLabelField
 
 
-class GuardianInvitationSerializer(serializers.Serializer):
+class GuardianInvitationSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     student_id = serializers.UUIDField()
     student_name = StudentLabelField(id_source="student_id")
@@ -19,7 +19,7 @@ class InvitationPageQuerySerializer(PageQuerySerializer):
     group = serializers.ChoiceField(InvitationGroup.choices, required=False)
 
 
-class GuardianCountsSerializer(serializers.Serializer):
+class GuardianCountsSerializer(ResponseSerializer):
     """The number of distinct addresses in each group."""
 
     not_delivered = serializers.IntegerField()
@@ -55,6 +55,6 @@ class GroupInvitationInputSerializer(serializers.Serializer):
     )
 
 
-class GroupInvitationResultSerializer(serializers.Serializer):
+class GroupInvitationResultSerializer(ResponseSerializer):
     guardian_count = serializers.IntegerField()
     over_limit_count = serializers.IntegerField(help_text="Those whom the daily limit delays.")

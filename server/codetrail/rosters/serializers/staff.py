@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from codetrail.accounts.serializers.staff import STAFF_ROLE_CHOICES, StaffMemberSerializer
-from codetrail.core.serializers import LowercaseEmailField, NameField
+from codetrail.core.serializers import LowercaseEmailField, NameField, ResponseSerializer
 from codetrail.rosters.selectors.invitation_statuses import InvitationStatus
 
 STAFF_INVITATION_STATUSES = [
@@ -19,7 +19,7 @@ class StaffInvitationInputSerializer(serializers.Serializer):
     role = serializers.ChoiceField(STAFF_ROLE_CHOICES)
 
 
-class StaffInvitationSerializer(serializers.Serializer):
+class StaffInvitationSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="invitation.id")
     email = serializers.EmailField(source="invitation.email")
     display_name = serializers.CharField(source="invitation.display_name")
@@ -28,12 +28,12 @@ class StaffInvitationSerializer(serializers.Serializer):
     status = serializers.ChoiceField(STAFF_INVITATION_STATUSES)
 
 
-class StaffDirectorySerializer(serializers.Serializer):
+class StaffDirectorySerializer(ResponseSerializer):
     members = StaffMemberSerializer(many=True)
     invitations = StaffInvitationSerializer(many=True)
 
 
-class ReceivedInvitationSerializer(serializers.Serializer):
+class ReceivedInvitationSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     academy_name = serializers.CharField(source="academy.name")
     role = serializers.ChoiceField(STAFF_ROLE_CHOICES)

@@ -7,7 +7,13 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from codetrail.accounts.models import STAFF_ROLES, User
-from codetrail.core.serializers import BoundedDateField, ClockTimeField, NameField, RelatedIdField
+from codetrail.core.serializers import (
+    BoundedDateField,
+    ClockTimeField,
+    NameField,
+    RelatedIdField,
+    ResponseSerializer,
+)
 from codetrail.core.versions import BaseVersionField
 from codetrail.courses.models import Course, Track
 from codetrail.scheduling.models import CourseClass
@@ -16,13 +22,13 @@ from codetrail.scheduling.serializers.enrollments import ClassEnrollmentSerializ
 from codetrail.scheduling.serializers.weekdays import WeekdaysField
 
 
-class ClassTeacherSerializer(serializers.Serializer):
+class ClassTeacherSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     display_name = serializers.CharField()
     is_active = serializers.BooleanField()
 
 
-class EndingScheduleSerializer(serializers.Serializer):
+class EndingScheduleSerializer(ResponseSerializer):
     """The days and times that apply until `last_date`, before those of the class do."""
 
     last_date = serializers.DateField()
@@ -31,7 +37,7 @@ class EndingScheduleSerializer(serializers.Serializer):
     end_time = ClockTimeField()
 
 
-class CourseClassSerializer(serializers.Serializer):
+class CourseClassSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     course_id = serializers.UUIDField()
@@ -54,7 +60,7 @@ class CourseClassSerializer(serializers.Serializer):
         return None if schedule is None else EndingScheduleSerializer(schedule).data
 
 
-class ClassDetailSerializer(serializers.Serializer):
+class ClassDetailSerializer(ResponseSerializer):
     course_class = CourseClassSerializer()
     next_lesson_starts_at = serializers.DateTimeField(
         source="next_lesson.starts_at", allow_null=True

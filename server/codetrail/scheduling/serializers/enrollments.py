@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import ClockTimeField
+from codetrail.core.serializers import ClockTimeField, ResponseSerializer
 from codetrail.students.models import SchoolLevel
 from codetrail.students.serializers.labels import StudentLabelField
 from codetrail.students.serializers.students import StoredBirthDateField
 
 
-class WeeklySlotSerializer(serializers.Serializer):
+class WeeklySlotSerializer(ResponseSerializer):
     weekdays = serializers.ListField(child=serializers.IntegerField(), help_text="Monday is 1.")
     start_time = ClockTimeField()
     end_time = ClockTimeField()
@@ -14,14 +14,14 @@ class WeeklySlotSerializer(serializers.Serializer):
     ends_on = serializers.DateField(allow_null=True)
 
 
-class ClassStudentSerializer(serializers.Serializer):
+class ClassStudentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = StudentLabelField(id_source="id")
     school_level = serializers.ChoiceField(SchoolLevel.choices)
     birth_date = StoredBirthDateField(allow_null=True)
 
 
-class ClassEnrollmentSerializer(serializers.Serializer):
+class ClassEnrollmentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     student = ClassStudentSerializer()
     course_title = serializers.CharField(source="course.title")

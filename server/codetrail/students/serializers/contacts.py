@@ -4,7 +4,7 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from codetrail.core.limits import MAX_NOTE_LENGTH
-from codetrail.core.serializers import NameField
+from codetrail.core.serializers import NameField, ResponseSerializer
 from codetrail.core.unreadable_values import is_readable
 from codetrail.core.versions import BaseVersionField
 from codetrail.students.phone_numbers import build_call_url
@@ -12,7 +12,7 @@ from codetrail.students.selectors.contacts import ContactEntry
 from codetrail.students.serializers.phone_numbers import StoredPhoneNumberField
 
 
-class ContactValuesSerializer(serializers.Serializer):
+class ContactValuesSerializer(ResponseSerializer):
     name = serializers.CharField()
     relation = serializers.CharField()
     phone_number = StoredPhoneNumberField()
@@ -59,7 +59,7 @@ class ContactDeletionQuerySerializer(serializers.Serializer):
     base_version = BaseVersionField()
 
 
-class CareNoteSerializer(serializers.Serializer):
+class CareNoteSerializer(ResponseSerializer):
     text = serializers.CharField(help_text="Blank if the student has no note.")
     version = serializers.CharField()
 

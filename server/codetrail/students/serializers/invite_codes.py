@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
-from codetrail.core.serializers import CodeField, NameField
+from codetrail.core.serializers import CodeField, NameField, ResponseSerializer
 
 
-class InviteCodeSerializer(serializers.Serializer):
+class InviteCodeSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     code = serializers.CharField()
     expires_at = serializers.DateTimeField()

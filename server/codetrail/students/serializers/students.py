@@ -3,7 +3,7 @@ from datetime import date
 from rest_framework import serializers
 
 from codetrail.accounts.serializers.academies import AcademySerializer
-from codetrail.core.serializers import NameField, NonFutureDateField
+from codetrail.core.serializers import NameField, NonFutureDateField, ResponseSerializer
 from codetrail.core.unreadable_values import is_readable
 from codetrail.core.versions import BaseVersionField
 from codetrail.students.models import ConsentStatus, PhotoConsentStatus, SchoolLevel
@@ -17,7 +17,7 @@ class StoredBirthDateField(serializers.DateField):
         return birth_date if is_readable(birth_date) else None
 
 
-class StudentSerializer(serializers.Serializer):
+class StudentSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     birth_date = StoredBirthDateField(allow_null=True)
@@ -40,7 +40,7 @@ class StudentEditSerializer(StudentInputSerializer):
     base_version = BaseVersionField()
 
 
-class ChildSerializer(serializers.Serializer):
+class ChildSerializer(ResponseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     age = serializers.IntegerField(allow_null=True)

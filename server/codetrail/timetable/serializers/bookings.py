@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.serializers.days import BookingSerializer
-from codetrail.core.serializers import BoundedDateField
+from codetrail.core.serializers import BoundedDateField, ResponseSerializer
 from codetrail.scheduling.models import BookingKind
 from codetrail.students.serializers.labels import StudentLabelField
 from codetrail.timetable.selectors.makeups import MakeupCause, MakeupState
@@ -34,7 +34,7 @@ class BookableLessonQuerySerializer(serializers.Serializer):
     start_date = BoundedDateField()
 
 
-class BookableLessonSerializer(serializers.Serializer):
+class BookableLessonSerializer(ResponseSerializer):
     id = serializers.UUIDField(source="lesson.id")
     class_name = serializers.CharField(source="lesson.course_class.name")
     starts_at = serializers.DateTimeField(source="lesson.starts_at")
@@ -42,7 +42,7 @@ class BookableLessonSerializer(serializers.Serializer):
     expected_count = serializers.IntegerField()
 
 
-class MakeupSerializer(serializers.Serializer):
+class MakeupSerializer(ResponseSerializer):
     id = serializers.CharField()
     student_id = serializers.UUIDField(source="student.id")
     student_name = StudentLabelField(id_source="student.id", source="student.name")

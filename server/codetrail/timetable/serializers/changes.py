@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from codetrail.core.serializers import ResponseSerializer
 from codetrail.timetable.effects import EffectKind
 
 
@@ -9,7 +10,7 @@ class PreviewQuerySerializer(serializers.Serializer):
     )
 
 
-class TimetableEffectSerializer(serializers.Serializer):
+class TimetableEffectSerializer(ResponseSerializer):
     kind = serializers.ChoiceField(EffectKind.choices, source="effect.kind")
     title = serializers.CharField(source="effect.title")
     description = serializers.CharField(source="effect.description")
@@ -19,10 +20,10 @@ class TimetableEffectSerializer(serializers.Serializer):
     )
 
 
-class TimetableChangeSerializer(serializers.Serializer):
+class TimetableChangeSerializer(ResponseSerializer):
     effects = TimetableEffectSerializer(many=True)
     notified_guardian_count = serializers.IntegerField()
 
 
-class TimetableWriteSerializer(serializers.Serializer):
+class TimetableWriteSerializer(ResponseSerializer):
     timetable_change = TimetableChangeSerializer()
