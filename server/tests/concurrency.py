@@ -36,15 +36,16 @@ def run_interleaved(first_function, second_function, *, sql_pattern="^(INSERT|UP
     def pause_before_first_match(execute, sql, *arguments):
         if not futures and re.search(sql_pattern, sql):
             futures.append(executor.submit(run_concurrently, [second_function]))
-            wait_until(lambda: futures[0].done() or _is_blocking_another_connection())
+            wait_until(lambda: futures[0].done() or count_blocked_queries() > 0)
         return execute(sql, *arguments)
 
     with ThreadPoolExecutor(1) as executor, connection.execute_wrapper(pause_before_first_match):
         return [first_function(), *futures[0].result()]
 
 
-def _is_blocking_another_connection():
+def count_blocked_queries():
+    """Count the queries that wait for a lock of this connection. No execute wrapper sees this."""
     statement = (
         "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))"
     )
-    return connection.connection.execute(statement).rowcount > 0
+    return connection.connection.execute(statement).rowcount

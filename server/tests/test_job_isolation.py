@@ -12,7 +12,7 @@ from codetrail.privacy.tests.factories import DeletionRequestFactory
 from codetrail.rosters.services.invitations import invite_guardian
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.permissions.tenants import create_tenant
-from tests.upgrade.observations import run_scheduled_tasks
+from tests.scheduled_tasks import run_scheduled_tasks
 
 
 def create_pending_work(tenant):

@@ -5,6 +5,7 @@ from django.conf import settings
 from django.db import transaction
 
 from dev.processes import wait_until
+from tests.concurrency import count_blocked_queries
 from tests.database import execute_sql
 
 TIMEOUT_SECONDS = 60
@@ -22,11 +23,7 @@ def block_authentication():
 
 
 def wait_for_blocked_queries(query_count):
-    statement = (
-        "SELECT pid FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    wait_until(lambda: len(execute_sql(statement)) >= query_count)
+    wait_until(lambda: count_blocked_queries() >= query_count)
 
 
 @contextmanager

@@ -1,5 +1,6 @@
 from tests.format_recording.notices import post_notice
-from tests.upgrade.observations import get_workbook, run_scheduled_tasks
+from tests.scheduled_tasks import run_scheduled_tasks
+from tests.upgrade.observations import get_workbook
 
 
 def record_past_lessons(scenario):

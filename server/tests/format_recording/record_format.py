@@ -32,11 +32,8 @@ from tests.format_recording import (
 from tests.format_recording.pending_messages import create_pending_messages, fail_cutoff
 from tests.format_recording.scenario import Scenario
 from tests.production.cluster import run_postgres_program
-from tests.upgrade.observations import (
-    REQUEST_FUNCTIONS,
-    deliver_pending_messages,
-    run_scheduled_tasks,
-)
+from tests.scheduled_tasks import run_scheduled_tasks
+from tests.upgrade.observations import REQUEST_FUNCTIONS, deliver_pending_messages
 from tests.upgrade.storage_format import FORMATS_DIRECTORY, StorageFormat, list_storage_formats
 
 VERSION_KEYS = {"version", "shared_version", "unit_order_version"}

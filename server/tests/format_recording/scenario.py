@@ -31,8 +31,8 @@ class Scenario:
         # Distinct timestamps give every list a defined order.
         self.time_machine.shift(1)
         method, path = route.format(**self.ids).split()
-        send = getattr(self.create_client(user), method.lower())
-        response = send(path, body, format=request_format)
+        client_method = getattr(self.create_client(user), method.lower())
+        response = client_method(path, body, format=request_format)
         assert response.status_code < 300, f"{route} returned {response.content}."
         return response.json() if response.content else None
 

@@ -2,10 +2,13 @@
 
 from io import BytesIO
 
+from django.utils import translation
 from openpyxl import load_workbook
 
 from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.courses.errors import UnitLimitError
 from codetrail.learning.tests.grading.publisher import GradePublisher
+from codetrail.rosters.tests.roster_requests import list_row_values
 from codetrail.scheduling.tests.factories import LessonFactory
 from tests.clients import create_client
 
@@ -29,6 +32,30 @@ def test_field_error_is_translated_with_its_limits(tenant, set_request_language)
     assert response.json()["fields"] == {
         "entries.0.units.0.score": "점수는 0~100 사이로 입력해 주세요."
     }
+
+
+def test_catalog_overrides_a_validation_message_of_the_framework(admin, set_request_language):
+    set_request_language("ko")
+
+    response = create_client(admin).post("/courses", {"title": " "})
+
+    assert response.json()["fields"]["title"] == "내용을 입력해 주세요."
+
+
+def test_error_class_message_with_a_limit_has_the_active_language():
+    with translation.override("ko"):
+        message = str(UnitLimitError().message)
+
+    assert message == "한 과정에 단원은 200개까지 만들 수 있어요."
+
+
+def test_roster_warning_has_the_request_language(admin, set_request_language):
+    set_request_language("ko")
+    roster = "이름,생년월일,반\n박서준,2016-05-02,로봇"
+
+    warnings = list_row_values(create_client(admin), roster, "warnings")
+
+    assert warnings == [["“로봇” 반을 찾을 수 없어요."]]
 
 
 def test_attendance_workbook_is_translated(admin_client, student, enrollment):

@@ -11,21 +11,21 @@ pytestmark = pytest.mark.usefixtures("stopped_worker")
 
 
 def sign_out(tenant, client):
-    return client.delete("/auth/session")
+    client.delete("/auth/session")
 
 
 def withdraw_consent(tenant, client):
-    return client.delete(f"/students/{tenant.student.id}/consent")
+    client.delete(f"/students/{tenant.student.id}/consent")
 
 
 def remove_guardian(tenant, client):
     link = tenant.parent.guardian_links.get()
-    return create_client(tenant.admin).delete(f"/guardian-links/{link.id}")
+    create_client(tenant.admin).delete(f"/guardian-links/{link.id}")
 
 
 def deactivate_admin(tenant, client):
     other_admin = UserFactory(academy=tenant.academy, role="admin")
-    return create_client(other_admin).patch(f"/staff/{tenant.admin.id}", {"is_active": False})
+    create_client(other_admin).patch(f"/staff/{tenant.admin.id}", {"is_active": False})
 
 
 REVOCATIONS = {

@@ -55,14 +55,16 @@ class ReferenceTimetable:
 
     def add_schedule(self, class_name, schedule, *, today):
         """An edit replaces an earlier one that has not taken effect."""
-        kept = [item for item in self.schedules[class_name] if item.effective_date <= today]
-        self.schedules[class_name] = [*kept, schedule]
+        effective_schedules = [
+            item for item in self.schedules[class_name] if item.effective_date <= today
+        ]
+        self.schedules[class_name] = [*effective_schedules, schedule]
 
     def add_enrolled_dates(self, key, first_date, last_date):
-        self.enrolled_dates[key] |= list_dates(first_date, last_date)
+        self.enrolled_dates[key] |= build_date_set(first_date, last_date)
 
     def remove_enrolled_dates(self, key, first_date, last_date):
-        self.enrolled_dates[key] -= list_dates(first_date, last_date)
+        self.enrolled_dates[key] -= build_date_set(first_date, last_date)
 
     def add_booking(self, booking_id, booking):
         """A new make-up replaces an earlier one of the same lesson."""
@@ -80,7 +82,7 @@ class ReferenceTimetable:
         lessons = [
             LessonKey(class_name, lesson_date)
             for class_name in self.schedules
-            for lesson_date in list_dates(first_date, last_date)
+            for lesson_date in build_date_set(first_date, last_date)
         ]
         return {
             (student_name, *lesson, times[0])
@@ -131,6 +133,6 @@ class ReferenceTimetable:
         return (enrolled_names | booked_names) - moved_names - self.archived_names
 
 
-def list_dates(first_date, last_date):
+def build_date_set(first_date, last_date):
     day_count = (min(last_date or LAST_DATE, LAST_DATE) - first_date).days + 1
     return {first_date + timedelta(days=offset) for offset in range(day_count)}

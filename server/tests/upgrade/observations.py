@@ -6,9 +6,9 @@ from io import BytesIO
 from django.core import mail
 from openpyxl import load_workbook
 
-from config.celery import celery_app
 from dev.outbox import PUSH_OUTBOX
 from tests.clients import RowSecurityClient
+from tests.scheduled_tasks import run_scheduled_tasks
 
 
 def get_json(client, path):
@@ -45,12 +45,6 @@ REQUEST_FUNCTIONS = {
     function.__name__: function
     for function in (get_json, get_linked_file, get_workbook, post_json, post_form)
 }
-
-
-def run_scheduled_tasks():
-    celery_app.loader.import_default_modules()
-    for entry in celery_app.conf.beat_schedule.values():
-        celery_app.tasks[entry["task"]].apply()
 
 
 def deliver_pending_messages():

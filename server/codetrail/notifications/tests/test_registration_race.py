@@ -6,14 +6,9 @@ from django.db import transaction
 from codetrail.notifications.push.gateway import get_push_gateway
 from dev.processes import wait_until
 from tests.clients import create_client
-from tests.concurrency import run_concurrently
-from tests.database import execute_sql
+from tests.concurrency import count_blocked_queries, run_concurrently
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-BLOCKED_PROCESSES_QUERY = (
-    "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))"
-)
 
 
 def send_during_registration(user, send_request):
@@ -22,7 +17,7 @@ def send_during_registration(user, send_request):
     with ThreadPoolExecutor() as executor, transaction.atomic():
         get_push_gateway().register(session=session, token="phone", platform="ios")
         future = executor.submit(run_concurrently, [send_request])
-        wait_until(lambda: execute_sql(BLOCKED_PROCESSES_QUERY))
+        wait_until(lambda: count_blocked_queries() > 0)
     [response] = future.result()
     return response
 
