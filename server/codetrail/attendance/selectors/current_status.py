@@ -14,8 +14,8 @@ from codetrail.attendance.selectors.days import build_attendance_day
 from codetrail.attendance.selectors.rosters import RosterEntry, list_student_entries
 from codetrail.scheduling.models import Enrollment
 
-# Later lessons are read only if none is open within this period.
-NEXT_LESSON_LOOKAHEAD = timedelta(weeks=1)
+# Lessons that are further from today are read only if this period has no suitable one.
+SEARCH_PERIOD = timedelta(weeks=1)
 
 
 @dataclass(frozen=True)
@@ -25,14 +25,21 @@ class CurrentStatus:
     next_lesson: AttendanceDay | None
 
 
-def list_entries_through_next_lesson(
-    *, student_id: UUID, enrollments: list[Enrollment], start_date: date, today: date
+def list_surrounding_entries(
+    *, student_id: UUID, enrollments: list[Enrollment], min_date: date, today: date
 ) -> list[RosterEntry]:
-    """Return the entries from `start_date` through at least one open lesson after `today`."""
-    last_date = today + NEXT_LESSON_LOOKAHEAD
+    """Return the entries from the student's previous lesson through the next unrecorded one.
+
+    The result can have further entries, but none before `min_date`.
+    """
     list_entries = partial(list_student_entries, student_id=student_id, enrollments=enrollments)
-    entries = list_entries(date_filter=Q(date__range=(start_date, last_date)))
-    if not any(entry.lesson.date > today and _is_open(entry) for entry in entries):
+    first_date = max(min_date, today - SEARCH_PERIOD)
+    last_date = today + SEARCH_PERIOD
+    entries = list_entries(date_filter=Q(date__range=(first_date, last_date)))
+    expected = [entry for entry in entries if entry.participant and entry.participant.is_expected]
+    if min_date < first_date and not any(entry.lesson.date < today for entry in expected):
+        entries = list_entries(date_filter=Q(date__gte=min_date, date__lt=first_date)) + entries
+    if not any(entry.lesson.date > today and entry.record.status is None for entry in expected):
         entries += list_entries(date_filter=Q(date__gt=last_date))
     return entries
 
@@ -40,7 +47,7 @@ def list_entries_through_next_lesson(
 def get_current_status(
     *, student_id: UUID, entries: list[RosterEntry], today: date
 ) -> CurrentStatus:
-    """`entries` are those of `list_entries_through_next_lesson`."""
+    """`entries` are those of `list_surrounding_entries`."""
     check_ins = []
     # A check-in covers only the other lessons of its day.
     if sum(entry.lesson.date == today for entry in entries) > 1:
@@ -54,11 +61,6 @@ def get_current_status(
         today=_find_current_day([day for day in days if day.date == today]),
         next_lesson=next((day for day in days if _is_pending(day)), None),
     )
-
-
-def _is_open(entry: RosterEntry) -> bool:
-    """Return whether the student is expected and has no attendance row."""
-    return entry.record.status is None and bool(entry.participant and entry.participant.is_expected)
 
 
 def _build_day(entry: RosterEntry, check_ins: list[CheckIn]) -> AttendanceDay:

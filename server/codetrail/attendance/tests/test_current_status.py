@@ -2,7 +2,7 @@ from datetime import date
 
 from codetrail.attendance.selectors.current_status import (
     get_current_status,
-    list_entries_through_next_lesson,
+    list_surrounding_entries,
 )
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.scheduling.tests.factories import ClosureFactory
@@ -11,8 +11,8 @@ from codetrail.scheduling.tests.factories import ClosureFactory
 def get_status(student):
     today = date(2026, 6, 1)
     enrollments = list(student.enrollments.all())
-    entries = list_entries_through_next_lesson(
-        student_id=student.id, enrollments=enrollments, start_date=today, today=today
+    entries = list_surrounding_entries(
+        student_id=student.id, enrollments=enrollments, min_date=today, today=today
     )
     return get_current_status(student_id=student.id, entries=entries, today=today)
 

@@ -19,6 +19,7 @@ from codetrail.attendance.services.corrections import save_attendance
 from codetrail.core.months import MonthQuerySerializer, get_requested_month
 from codetrail.core.validation import validate_body
 from codetrail.students.models import Student
+from codetrail.students.selectors.visibility import check_student_visible
 
 
 class AttendanceMonthView(APIView):
@@ -30,9 +31,9 @@ class AttendanceMonthView(APIView):
         responses=AttendanceMonthSerializer,
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        student = get_object_or_404(Student, id=student_id)
+        check_student_visible(student_id=student_id)
         attendance_month = get_attendance_month(
-            student_id=student.id, month=get_requested_month(request), viewer=request.user
+            student_id=student_id, month=get_requested_month(request), viewer=request.user
         )
         return Response(AttendanceMonthSerializer(attendance_month).data)
 

@@ -82,8 +82,10 @@ def _list_dated_notices(
 def _list_lessons(
     *, parent: User, students: dict[UUID, Student], dates: list[date]
 ) -> list[AgendaLesson]:
-    lessons = parent.get_academy().lessons.filter(date__in=dates, ends_at__gt=timezone.now())
-    reports = parent.absence_reports.filter(lesson__in=lessons)
+    lessons = parent.get_academy().lessons.filter(
+        date__range=(dates[0], dates[-1]), ends_at__gt=timezone.now()
+    )
+    reports = parent.absence_reports.filter(lesson__date__gte=dates[0])
     reported_keys = set(reports.values_list("student_id", "lesson_id"))
     agenda_lessons = [
         AgendaLesson(

@@ -5,7 +5,7 @@ from codetrail.accounts.models import User
 from codetrail.attendance.selectors.current_status import (
     CurrentStatus,
     get_current_status,
-    list_entries_through_next_lesson,
+    list_surrounding_entries,
 )
 from codetrail.learning.models import Feedback
 from codetrail.learning.selectors.enrolled_courses import CourseOverview, get_course_overview
@@ -39,10 +39,10 @@ def get_home(*, user: User, student_id: UUID) -> Home:
     enrollments = list_student_enrollments(student_id=student_id)
     timetable = list_timetable_entries(enrollments=enrollments, today=today)
     recent_homework = list_recent_homework(student_id=student_id, today=today)
-    entries = list_entries_through_next_lesson(
+    entries = list_surrounding_entries(
         student_id=student_id,
         enrollments=enrollments,
-        start_date=min([today, *(homework.date for homework in recent_homework)]),
+        min_date=min([today, *(homework.date for homework in recent_homework)]),
         today=today,
     )
     participants = [entry.participant for entry in entries if entry.participant]

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -9,7 +8,7 @@ from codetrail.accounts.authentication import AuthenticatedRequest
 from codetrail.accounts.permissions import IsAcademyMember
 from codetrail.dashboards.selectors.home import get_home
 from codetrail.dashboards.serializers.home import HomeSerializer
-from codetrail.students.models import Student
+from codetrail.students.selectors.visibility import check_student_visible
 
 
 class HomeView(APIView):
@@ -17,5 +16,5 @@ class HomeView(APIView):
 
     @extend_schema(operation_id="get_home", responses=HomeSerializer)
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        student = get_object_or_404(Student, id=student_id)
-        return Response(HomeSerializer(get_home(user=request.user, student_id=student.id)).data)
+        check_student_visible(student_id=student_id)
+        return Response(HomeSerializer(get_home(user=request.user, student_id=student_id)).data)

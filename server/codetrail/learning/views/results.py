@@ -17,6 +17,7 @@ from codetrail.learning.serializers.results import (
     UnitDetailSerializer,
 )
 from codetrail.students.models import Student
+from codetrail.students.selectors.visibility import check_student_visible
 
 
 class ResultsView(APIView):
@@ -24,8 +25,8 @@ class ResultsView(APIView):
 
     @extend_schema(operation_id="list_results", responses=CourseResultsSerializer(many=True))
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        student = get_object_or_404(Student, id=student_id)
-        course_results = list_course_results(student_id=student.id)
+        check_student_visible(student_id=student_id)
+        course_results = list_course_results(student_id=student_id)
         return Response(CourseResultsSerializer(course_results, many=True).data)
 
 

@@ -52,6 +52,23 @@ def test_closed_lesson_does_not_end_homework(homework, course_class, academy, li
     assert list_due_dates() == ["2026-06-03"]
 
 
+@pytest.mark.parametrize("lesson_date", [date(2026, 5, 18), date(2026, 5, 27)])
+def test_home_hides_homework_after_any_later_lesson(
+    publisher, course_class, list_due_dates, lesson_date
+):
+    publisher.post_entry(date="2026-05-11", homework="Finish the maze.")
+    LessonFactory(course_class=course_class, date=lesson_date)
+
+    assert list_due_dates() == []
+
+
+def test_homework_stays_due_during_a_long_break(publisher, course_class, list_due_dates):
+    publisher.post_entry(date="2026-05-11", homework="Finish the maze.")
+    LessonFactory(course_class=course_class, date=date(2026, 6, 22))
+
+    assert list_due_dates() == ["2026-06-22"]
+
+
 def test_homework_without_a_next_lesson_has_no_due_date(homework, list_due_dates):
     assert list_due_dates() == [None]
 
