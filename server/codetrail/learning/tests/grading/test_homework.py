@@ -17,7 +17,10 @@ def homework(publisher):
 
 
 @pytest.fixture
-def list_due_dates(parent_client, student):
+def list_due_dates(parent_client, student, enrollment):
+    """The student has been expected at the class's lessons since May."""
+    student.enrollments.update(started_at="2026-05-01", created_at="2026-05-01T09:00:00+09:00")
+
     def get_dates():
         home = parent_client.get(f"/students/{student.id}/home").json()
         return [item["due_on"] for item in home["homework"]]
