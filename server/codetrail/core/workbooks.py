@@ -102,4 +102,7 @@ def _needs_wrapping(text: str) -> bool:
 
 def _measure_width(value: object) -> int:
     """Return the width of `value` in characters, of which East Asian ones count twice."""
-    return sum(2 if east_asian_width(character) == "W" else 1 for character in str(value))
+    text = str(value)
+    if text.isascii():
+        return len(text)
+    return sum(2 if east_asian_width(character) == "W" else 1 for character in text)
