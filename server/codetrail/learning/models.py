@@ -234,7 +234,10 @@ class ProblemAttempt(UUIDModel):
     objects = ResultManager()
 
     class Meta:
-        indexes = [models.Index(fields=["unit", "-published_at"])]
+        indexes = [
+            models.Index(fields=["unit", "-published_at"]),
+            models.Index(fields=["student", "unit"]),
+        ]
         constraints = build_row_policies(
             "problem_attempt", rows=IS_VISIBLE_STUDENT, writers=IS_STAFF
         )
