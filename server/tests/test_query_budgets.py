@@ -43,17 +43,17 @@ def count_statements(send_request):
 @pytest.mark.parametrize(
     ("path_template", "max_count"),
     [
-        ("/me", 15),
-        ("/students/{}/home", 19),
-        ("/students/{}/attendance", 12),
-        ("/students/{}/results", 10),
+        ("/me", 14),
+        ("/students/{}/home", 17),
+        ("/students/{}/attendance", 11),
+        ("/students/{}/results", 9),
     ],
 )
 def test_parent_read_stays_within_its_budget(
     parent_client, student, course_class, publisher, entry_values, path_template, max_count
 ):
     LessonFactory(course_class=course_class, date=date(2026, 6, 3))
-    publisher.post_entry(**entry_values)
+    publisher.post_entry(**entry_values | {"homework": "Finish the maze."})
 
     path = path_template.format(student.id)
     assert count_statements(lambda: parent_client.get(path)) <= max_count

@@ -37,7 +37,7 @@ def list_project_summaries(*, student_id: UUID) -> QuerySet[Project]:
         Project.objects.filter(student_id=student_id)
         .annotate(cover=FilteredRelation("photos", condition=Q(photos__position=0)))
         .select_related("cover", "unit__course")
-        .defer("note", "code")
+        .defer("note", "code", "cover__encryption_key")
         .order_by("-created_at", "-id")
     )
 
