@@ -32,7 +32,7 @@ def list_surrounding_entries(
 
     The result can have further entries, but none before `min_date`.
     """
-    list_entries = partial(list_student_entries, student_id=student_id, enrollments=enrollments)
+    list_entries = partial(list_student_entries, student_ids=[student_id], enrollments=enrollments)
     first_date = max(min_date, today - SEARCH_PERIOD)
     last_date = today + SEARCH_PERIOD
     entries = list_entries(date_filter=Q(date__range=(first_date, last_date)))

@@ -21,7 +21,7 @@ def list_lesson_days(*, student_id: UUID, date_filter: Q) -> list[AttendanceDay]
     """Return, in time order, the lessons that match `date_filter` and list the student."""
     enrollments = list(Enrollment.objects.filter(student=student_id))
     entries = list_student_entries(
-        student_id=student_id, enrollments=enrollments, date_filter=date_filter
+        student_ids=[student_id], enrollments=enrollments, date_filter=date_filter
     )
     now = timezone.now()
     return [build_attendance_day(entry, now) for entry in entries]

@@ -81,15 +81,15 @@ def list_selected_entries(
 
 
 def list_student_entries(
-    *, student_id: UUID, enrollments: list[Enrollment], date_filter: Q
+    *, student_ids: Collection[UUID], enrollments: list[Enrollment], date_filter: Q
 ) -> list[RosterEntry]:
-    """Like `list_roster_entries`, given all `enrollments` of one student.
+    """Like `list_roster_entries`, given all `enrollments` of a few students.
 
     `date_filter` is a condition on `date`, which both a lesson and an attendance row have.
     """
     lessons = Lesson.objects.filter(date_filter)
-    records = _get_records(Attendance.objects.filter(date_filter, student=student_id))
-    bookings = list(Booking.objects.filter(student=student_id))
+    records = _get_records(Attendance.objects.filter(date_filter, student__in=student_ids))
+    bookings = list(Booking.objects.filter(student__in=student_ids))
     participants = list_participants_from(enrollments, bookings, lessons=lessons)
     return _build_entries(participants, records, lessons)
 

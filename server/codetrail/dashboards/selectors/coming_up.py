@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.attendance.models import AttendanceStatus
-from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
+from codetrail.attendance.selectors.rosters import RosterEntry, list_student_entries
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot
 from codetrail.notices.models import Notice
 from codetrail.scheduling.models import Booking, Enrollment, Lesson
@@ -50,10 +50,13 @@ def list_agenda_days(*, parent: User) -> list[AgendaDay]:
     dates = [today + timedelta(days=offset) for offset in range(DAY_COUNT)]
     days = {day_date: AgendaDay(day_date) for day_date in dates}
     students = Student.objects.filter(guardian_links__parent=parent).in_bulk()
+    enrollments = list(Enrollment.objects.filter(student__in=list(students)))
 
-    for notice in _list_dated_notices(parent=parent, student_ids=list(students), dates=dates):
+    for notice in _list_dated_notices(parent=parent, enrollments=enrollments, dates=dates):
         days[max(notice.event_date or today, today)].notices.append(notice)
-    for entry in _list_lessons(parent=parent, students=students, dates=dates):
+    for entry in _list_lessons(
+        parent=parent, students=students, enrollments=enrollments, dates=dates
+    ):
         days[entry.lesson.date].lessons.append(entry)
     for meeting in _list_meetings(parent=parent):
         meeting_date = meeting.starts_at.astimezone(academy.get_zone()).date()
@@ -63,11 +66,10 @@ def list_agenda_days(*, parent: User) -> list[AgendaDay]:
 
 
 def _list_dated_notices(
-    *, parent: User, student_ids: list[UUID], dates: list[date]
+    *, parent: User, enrollments: list[Enrollment], dates: list[date]
 ) -> list[Notice]:
     """Omit a notice that adds a lesson, because that lesson is listed."""
-    enrollments = Enrollment.objects.filter(student__in=student_ids)
-    class_ids = enrollments.filter_in_range(dates[0], date.max).values("course_class")
+    class_ids = {item.course_class_id for item in enrollments if item.last_date >= dates[0]}
     notices = Notice.objects.filter(
         Q(course_class=None) | Q(course_class__in=class_ids),
         Q(event_date__gte=dates[0]) | Q(end_date__gte=dates[0]),
@@ -80,10 +82,12 @@ def _list_dated_notices(
 
 
 def _list_lessons(
-    *, parent: User, students: dict[UUID, Student], dates: list[date]
+    *, parent: User, students: dict[UUID, Student], enrollments: list[Enrollment], dates: list[date]
 ) -> list[AgendaLesson]:
-    lessons = parent.get_academy().lessons.filter(
-        date__range=(dates[0], dates[-1]), ends_at__gt=timezone.now()
+    entries = list_student_entries(
+        student_ids=list(students),
+        enrollments=enrollments,
+        date_filter=Q(date__range=(dates[0], dates[-1])),
     )
     reports = parent.absence_reports.filter(lesson__date__gte=dates[0])
     reported_keys = set(reports.values_list("student_id", "lesson_id"))
@@ -94,8 +98,8 @@ def _list_lessons(
             status=_get_lesson_status(entry, reported_keys),
             booking=entry.booking,
         )
-        for entry in list_roster_entries(lessons=lessons, student_ids=list(students))
-        if entry.move is None
+        for entry in entries
+        if entry.move is None and entry.lesson.ends_at > timezone.now()
     ]
     return sorted(
         agenda_lessons,
