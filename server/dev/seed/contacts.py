@@ -27,7 +27,7 @@ def seed_contacts(*, academy: Academy) -> None:
         link = students[name].guardian_links.first()
         students[name].contacts.create(
             name=link.parent.display_name if link else "",
-            relation="Parent",
+            relation=link.relation if link else "Mother",
             phone_number=_build_phone_number(index),
         )
 

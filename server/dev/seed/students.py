@@ -35,7 +35,17 @@ SELF_PACED_STUDENTS = [
 ]
 # This student moved to the labs from Kids IT halfway through the history.
 TRANSFERRED_STUDENT_NAME = "Hugo Berg"
-GUARDIAN_FIRST_NAMES = ["Anna", "David", "Eunji", "James", "Laura", "Minho", "Rachel", "Thomas"]
+# First name and relation.
+GUARDIANS = [
+    ("Anna", "Mother"),
+    ("David", "Father"),
+    ("Eunji", "Mother"),
+    ("James", "Father"),
+    ("Laura", "Mother"),
+    ("Minho", "Father"),
+    ("Rachel", "Mother"),
+    ("Thomas", "Father"),
+]
 
 
 def seed_students(*, academy: Academy) -> None:
@@ -51,23 +61,23 @@ def seed_students(*, academy: Academy) -> None:
     _add_former_class(students[TRANSFERRED_STUDENT_NAME], academy.classes.get(name="Kids IT"))
 
     parent = create_user(academy=academy, name="Grace Park", email=PARENT_EMAIL, role=Role.PARENT)
-    link_guardian(parent=parent, student=students.pop("Mina Park"))
-    link_guardian(parent=parent, student=students.pop("Jun Park"))
+    link_guardian(parent=parent, student=students.pop("Mina Park"), relation="Mother")
+    link_guardian(parent=parent, student=students.pop("Jun Park"), relation="Mother")
     other_parent = create_user(
         academy=academy, name="Wei Chen", email=OTHER_PARENT_EMAIL, role=Role.PARENT
     )
-    link_guardian(parent=other_parent, student=students.pop("Ava Chen"))
+    link_guardian(parent=other_parent, student=students.pop("Ava Chen"), relation="Father")
     _create_unused_invite_code(student=students.pop("Noah Lee"))
 
     for index, student in enumerate(students.values()):
-        first_name = GUARDIAN_FIRST_NAMES[index % len(GUARDIAN_FIRST_NAMES)]
+        first_name, relation = GUARDIANS[index % len(GUARDIANS)]
         guardian = create_user(
             academy=academy,
             name=f"{first_name} {student.name.partition(' ')[2]}".strip(),
             email=f"family{index + 1}@example.com",
             role=Role.PARENT,
         )
-        link_guardian(parent=guardian, student=student)
+        link_guardian(parent=guardian, student=student, relation=relation)
 
 
 def _create_student(*, academy: Academy, name: str, age: int) -> Student:
@@ -110,9 +120,9 @@ def _create_enrollment(
     )
 
 
-def link_guardian(*, parent: User, student: Student) -> None:
+def link_guardian(*, parent: User, student: Student, relation: str) -> None:
     GuardianLink.objects.create(
-        parent=parent, student=student, relation="Parent", created_at=student.created_at
+        parent=parent, student=student, relation=relation, created_at=student.created_at
     )
     Consent.objects.create(
         parent=parent,
