@@ -23,10 +23,13 @@ export async function findSmallTouchTargets(page: Page) {
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
     .evaluateAll((controls: HTMLElement[]) =>
-      controls.map((control) => ({
-        label: control.ariaLabel ?? control.textContent,
-        size: Math.min(control.offsetWidth, control.offsetHeight),
-      })),
+      // A control that was unmounted after the locator matched it has no size.
+      controls
+        .filter((control) => control.isConnected)
+        .map((control) => ({
+          label: control.ariaLabel ?? control.textContent,
+          size: Math.min(control.offsetWidth, control.offsetHeight),
+        })),
     );
   return targets.filter(({ size }) => size < MIN_TOUCH_TARGET_SIZE);
 }
