@@ -50,8 +50,8 @@ export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentPr
         !isLast && styles.openBottom,
       ]}
     >
-      {!isFirst && <Divider bold />}
       {children}
+      {!isLast && <Divider bold />}
     </Card>
   );
 }
@@ -68,7 +68,9 @@ const styles = StyleSheet.create({
   segment: { boxShadow: "none" },
   openTop: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: {
-    paddingBottom: 0,
+    // FlashList can position the next item one pixel too low, so the two overlap.
+    marginBottom: -1,
+    paddingBottom: 1,
     borderBottomWidth: 0,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,

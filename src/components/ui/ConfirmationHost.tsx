@@ -4,13 +4,14 @@ import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { closeConfirmation, useConfirmationStore } from "@/state/confirmationStore";
-import { spacing } from "@/theme";
+import { spacing, useColors } from "@/theme";
 
 import { Button } from "./Button";
 import { Text } from "./Text";
 
 /** Shows the dialog of `requestConfirmation`. */
 export function ConfirmationHost() {
+  const colors = useColors();
   const confirmation = useConfirmationStore((state) => state.confirmation);
   useEffect(() => Keyboard.dismiss(), [confirmation]);
   if (confirmation === null) {
@@ -26,9 +27,13 @@ export function ConfirmationHost() {
 
   return (
     <Portal>
-      <Dialog visible style={styles.dialog} onDismiss={closeConfirmation}>
+      <Dialog
+        visible
+        style={[styles.dialog, { borderColor: colors.border }]}
+        onDismiss={closeConfirmation}
+      >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
           <Text color="textSecondary" style={styles.message}>
@@ -58,7 +63,7 @@ export function ConfirmationHost() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "90%" },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
+  dialog: { maxHeight: "90%", borderWidth: 1, paddingBottom: spacing.xxl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xxl },
   message: { marginBottom: spacing.md },
 });
