@@ -59,7 +59,7 @@ export function useConversationReadMarks(
 export function useRemoveMessage() {
   return useActionMutation(
     (messageId: string) => api.removeMessage(messageId),
-    () => showSnackbar(t`Your message is removed`),
+    () => showSnackbar(t`Your message was removed`),
   );
 }
 

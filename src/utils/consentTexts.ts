@@ -6,7 +6,7 @@ import type { Child } from "@/services/generated/api.schemas";
 export const PHOTO_CONSENT_TEXT_VERSION = 1;
 
 export function getRecordingRule(): string {
-  return t`Staff can record no attendance or grades for a child under 14 without some guardian’s consent.`;
+  return t`Staff can record no attendance or grades for a child under 14 unless at least one guardian consents.`;
 }
 
 /** Tells staff why they cannot add photos, by a student's `photo_permission`. */

@@ -140,7 +140,7 @@ export function AcademySettingsScreen() {
           end={{ name: "message_hours_end", label: t`Messages until` }}
         />
         <Text variant="caption" color="textSecondary">
-          {t`Parents can write at any time. Outside these message hours, pushes to staff wait and arrive as one. Equal times mean all day.`}
+          {t`Parents can write at any time. Staff are notified only during these hours, and once for all that arrived outside them. For all day, choose the same time twice.`}
         </Text>
       </Card>
       {changeSheet}

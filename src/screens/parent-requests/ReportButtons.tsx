@@ -40,7 +40,7 @@ function AnswerButtons({ report, onMove }: ReportProps) {
   function confirmDecline() {
     requestConfirmation({
       title: t`Leave this unexcused?`,
-      message: t`What ${{ name: student.name }} missed keeps counting as absent. We’ll tell the parent who reported it.`,
+      message: t`${{ name: student.name }} stays marked as absent. We’ll tell the parent who reported it.`,
       confirmLabel: t`Don’t excuse`,
       isDestructive: true,
       onConfirm: () => declineReports.mutate(listLessonIds(missedDays)),

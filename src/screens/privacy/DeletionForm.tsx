@@ -38,7 +38,7 @@ export function DeletionForm({
       confirmation: z
         .string()
         .trim()
-        .min(1, t`This is needed to continue.`),
+        .min(1, t`Type it here to continue.`),
     }),
     defaultValues: { confirmation: "" },
     onSubmit: ({ confirmation }) => onConfirm(confirmation),

@@ -39,10 +39,10 @@ export function describeStudentGroup(group: ListMonthStudentsGroup): StudentGrou
       formatSummary: (totals) =>
         plural(
           { studentCount: totals.left_count },
-          { one: "# student left", other: "# students left" },
+          { one: "# student left the academy", other: "# students left the academy" },
         ),
       explanation: t`A student leaves when you archive them.`,
-      emptyTitle: t`Nobody left in this month`,
+      emptyTitle: t`Nobody left the academy in this month`,
     },
     attendance: {
       title: t`Attendance rate`,

@@ -111,7 +111,7 @@ export function AttendanceFormScreen({ route }: StackScreenProps<"AttendanceForm
           control={form.control}
           name="note"
           label={t`Note`}
-          hint={t`Optional. Every guardian can read it.`}
+          hint={t`Optional. The student’s guardians can read it.`}
           multiline
         />
       </Card>

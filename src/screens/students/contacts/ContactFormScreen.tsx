@@ -81,7 +81,7 @@ export function ContactFormScreen({ route }: StackScreenProps<"ContactForm">) {
           control={form.control}
           name="relation"
           label={t`Relation`}
-          placeholder={t`Mother, grandfather, neighbour…`}
+          placeholder={t`Mother, uncle…`}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone_number")}

@@ -46,7 +46,7 @@ test("a stalled unit opens its results", async () => {
 test("low attitudes open the student's feedback", async () => {
   await openFlaggedStudent({ low_attitude_streak: 3 });
 
-  await pressControl(/^3 low attitudes in a row/);
+  await pressControl(/^3 low attitude ratings in a row/);
 
   expect(await screen.findByRole("radio", { name: "Feedback" })).toBeChecked();
 });

@@ -41,8 +41,8 @@ export function AttentionCard({
         <ListRow
           leading={<IconTile icon="emoticon-sad-outline" tone="warning" />}
           title={plural(lowAttitudeStreak, {
-            one: "# low attitude in a row",
-            other: "# low attitudes in a row",
+            one: "# low attitude rating in a row",
+            other: "# low attitude ratings in a row",
           })}
           description={t`Read the feedback, then call the family`}
           onPress={() => navigation.navigate("StudentProgress", { studentId, section: "feedback" })}
