@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/states/OfflineBanner";
 import type { QueryStateProps } from "@/components/states/QueryPlaceholder";
+import { FeedSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { ListCardSegment } from "@/components/ui/Card";
 import { useShiftGuard } from "@/components/ui/ShiftGuard";
@@ -57,7 +58,8 @@ export function QueryList<Item extends { id: string }>({
   const { hasHiddenItem, handleScroll, showHiddenItem } = useNewItemTracking(listRef, items);
   const getGuardStyle = useShiftGuard(items?.map(({ id }) => id) ?? []);
   if (query.data === undefined || items === undefined) {
-    return <QueryFallback {...stateProps} />;
+    const defaultSkeleton = layout === "cards" ? <FeedSkeleton /> : <ListSkeleton />;
+    return <QueryFallback skeleton={defaultSkeleton} {...stateProps} />;
   }
   const lastIndex = items.length - 1;
   // If the list opens scrolled, a banner in its header would be out of view.

@@ -9,7 +9,7 @@ export interface QueryStateProps<Data> {
   query: ScreenQuery<Data>;
   /** For example, "We couldn’t load Mina Park’s results". */
   errorTitle: string;
-  /** `SkeletonBlock`s in the shape of the content. Defaults to a card of rows. */
+  /** `SkeletonBlock`s in the shape of the content. Defaults to a list. */
   skeleton?: ReactNode;
 }
 

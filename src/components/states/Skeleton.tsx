@@ -9,7 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { Card, ListCard } from "@/components/ui/Card";
-import { radii, spacing, useColors } from "@/theme";
+import { radii, sizes, spacing, useColors } from "@/theme";
 
 const ROW_HEIGHT = 64;
 
@@ -62,6 +62,52 @@ export function CardSkeleton({ height }: { height: number }) {
   );
 }
 
+export function FeedSkeleton() {
+  return (
+    <>
+      <CardSkeleton height={140} />
+      <CardSkeleton height={124} />
+      <CardSkeleton height={92} />
+      <CardSkeleton height={124} />
+    </>
+  );
+}
+
+/** A summary card above a card of rows. */
+export function DetailSkeleton({ summaryHeight }: { summaryHeight: number }) {
+  return (
+    <>
+      <CardSkeleton height={summaryHeight} />
+      <ListSkeleton />
+    </>
+  );
+}
+
+/** Cards of rows, each below a heading. */
+export function SectionsSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={22} width="35%" />
+      <ListSkeleton rowCount={2} />
+      <SkeletonBlock height={22} width="45%" />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}
+
+export function FormSkeleton() {
+  return (
+    <Card>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock height={14} width="35%" />
+          <SkeletonBlock height={sizes.input} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
 function SkeletonRow() {
   return (
     <View style={styles.row}>
@@ -79,6 +125,7 @@ const styles = StyleSheet.create({
   block: { borderRadius: radii.control },
   card: { gap: 0, justifyContent: "center", paddingVertical: 0 },
   cardBody: { paddingBottom: spacing.md },
+  field: { gap: spacing.sm },
   row: { height: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

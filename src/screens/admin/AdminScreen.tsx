@@ -4,6 +4,7 @@ import { useState } from "react";
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { DetailSkeleton, ListSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -44,6 +45,7 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
       <QueryBody
         query={hasMonth ? combineQueries(query, monthQuery) : query}
         errorTitle={t`We couldn’t load your academy`}
+        skeleton={isAdmin ? <DetailSkeleton summaryHeight={232} /> : <ListSkeleton rowCount={3} />}
       >
         {(overview) => (
           <>

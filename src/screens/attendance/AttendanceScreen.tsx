@@ -7,6 +7,7 @@ import { ChildScreen } from "@/components/layout/ChildScreen";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { ConsentGuard } from "@/components/states/ConsentGuard";
 import { EmptyState } from "@/components/states/EmptyState";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -19,7 +20,6 @@ import { getMonth } from "@/utils/months";
 
 import { AttendanceCalendar } from "./AttendanceCalendar";
 import { AttendanceDayRow } from "./AttendanceDayRow";
-import { AttendanceSkeleton } from "./AttendanceSkeleton";
 import { RateCard } from "./RateCard";
 import { RateChart } from "./RateChart";
 
@@ -61,7 +61,7 @@ function ChildAttendance({ child, selectedMonth, onMonthChange }: ChildAttendanc
         key={String(isCalendarOpen)}
         query={query}
         errorTitle={t`We couldn’t load ${{ name: child.name }}’s attendance`}
-        skeleton={<AttendanceSkeleton rateCardHeight={250} />}
+        skeleton={<DetailSkeleton summaryHeight={250} />}
       >
         {(attendance) => (
           <>

@@ -3,6 +3,7 @@ import { t } from "@lingui/core/macro";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { FormSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import type { StackScreenProps } from "@/navigation/types";
 import { useClassFormOptionsQuery } from "@/queries/classes";
@@ -23,12 +24,16 @@ export function ClassFormScreen({ navigation, route }: StackScreenProps<"ClassFo
   }
   return (
     <Screen overline={t`Classes`} title={title}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load the courses and teachers`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load the courses and teachers`}
+        skeleton={<FormSkeleton />}
+      >
         {() => (
           <EmptyState
             icon="book-multiple-outline"
             title={t`Add a course first`}
-            message={t`Every class follows one course.`}
+            message={t`A class needs a course to follow.`}
             action={
               <Button
                 label={t`Add a course`}

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -55,12 +55,7 @@ export function ClassScreen({ navigation, route }: StackScreenProps<"Class">) {
       <QueryBody
         query={query}
         errorTitle={t`We couldn’t load this class`}
-        skeleton={
-          <>
-            <CardSkeleton height={150} />
-            <ListSkeleton />
-          </>
-        }
+        skeleton={<DetailSkeleton summaryHeight={150} />}
       >
         {(detail) => (
           <>

@@ -5,6 +5,7 @@ import { SearchInput } from "@/components/forms/SearchInput";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { SectionsSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { useToday } from "@/hooks/academyTime";
 import type { StackScreenProps } from "@/navigation/types";
@@ -43,6 +44,7 @@ export function ClassesScreen({ navigation }: StackScreenProps<"Classes">) {
       <QueryList
         query={query}
         errorTitle={t`We couldn’t load the classes`}
+        skeleton={<SectionsSkeleton />}
         items={query.data && listWeekItems(query.data, searchText, today)}
         layout="plain"
         renderItem={(item) => <ClassWeekRow item={item} today={today} />}

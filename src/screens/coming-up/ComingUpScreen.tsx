@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { ListSkeleton, SkeletonBlock } from "@/components/states/Skeleton";
+import { SectionsSkeleton } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { useComingUpQuery } from "@/queries/home";
 
@@ -21,7 +21,7 @@ export function ComingUpScreen() {
       <QueryBody
         query={query}
         errorTitle={t`We couldn’t load what’s coming up`}
-        skeleton={<AgendaSkeleton />}
+        skeleton={<SectionsSkeleton />}
       >
         {(days) =>
           days.length === 0 ? (
@@ -41,16 +41,5 @@ export function ComingUpScreen() {
         }
       </QueryBody>
     </Screen>
-  );
-}
-
-function AgendaSkeleton() {
-  return (
-    <>
-      <SkeletonBlock height={22} width="35%" />
-      <ListSkeleton rowCount={2} />
-      <SkeletonBlock height={22} width="45%" />
-      <ListSkeleton rowCount={3} />
-    </>
   );
 }

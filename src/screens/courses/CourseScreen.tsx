@@ -6,6 +6,7 @@ import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { TRACKS } from "@/components/learning/tracks";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -42,7 +43,11 @@ export function CourseScreen({ navigation, route }: StackScreenProps<"Course">) 
       }
       footer={isEditable && <AddUnitButtons course={course} />}
     >
-      <QueryBody query={query} errorTitle={t`We couldn’t load this course`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load this course`}
+        skeleton={<DetailSkeleton summaryHeight={76} />}
+      >
         {(loadedCourse) => (
           <>
             <CourseSummaryCard course={loadedCourse} />

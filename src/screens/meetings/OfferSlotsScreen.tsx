@@ -3,6 +3,7 @@ import { t } from "@lingui/core/macro";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { FormSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import type { Option } from "@/components/ui/Chip";
 import { useAccount, useIsAdmin } from "@/hooks/account";
@@ -24,7 +25,11 @@ export function OfferSlotsScreen({ navigation }: StackScreenProps<"OfferSlots">)
   }
   return (
     <Screen overline={t`Meetings`} title={t`Offer times`}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load the classes`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load the classes`}
+        skeleton={<FormSkeleton />}
+      >
         {() => (
           <EmptyState
             icon="timetable"

@@ -19,7 +19,6 @@ import { useIsOffline } from "@/state/connectionStore";
 import { hasConsentedChild } from "@/utils/accounts";
 import { formatNumber } from "@/utils/text";
 
-import { FeedSkeleton } from "./FeedSkeleton";
 import { InboxCard } from "./InboxCard";
 
 type TypeFilter = GetInboxType | undefined;
@@ -61,7 +60,6 @@ function Inbox() {
         layout="cards"
         newItemLabel={t`New notice`}
         errorTitle={t`We couldn’t load the notices`}
-        skeleton={<FeedSkeleton />}
         header={
           typeFilter === undefined && unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />
         }

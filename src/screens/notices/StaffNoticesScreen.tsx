@@ -12,7 +12,6 @@ import type { TabScreenProps } from "@/navigation/types";
 import { useNoticesQuery } from "@/queries/notices";
 import { spacing } from "@/theme";
 
-import { FeedSkeleton } from "./FeedSkeleton";
 import { NoticeCard } from "./NoticeCard";
 import { ReadershipBar } from "./ReadershipBar";
 
@@ -40,7 +39,6 @@ export function StaffNoticesScreen({ navigation }: TabScreenProps<"Notices">) {
         layout="cards"
         newItemLabel={t`New notice`}
         errorTitle={t`We couldn’t load the notices`}
-        skeleton={<FeedSkeleton />}
         emptyState={
           <EmptyState
             icon="bullhorn-outline"

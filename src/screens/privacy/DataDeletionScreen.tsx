@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { SectionsSkeleton } from "@/components/states/Skeleton";
 import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -23,7 +24,11 @@ export function DataDeletionScreen() {
   const query = useOwnDeletionRequestsQuery();
   return (
     <Screen overline={academy.name} title={t`Data deletion`}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load your requests`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load your requests`}
+        skeleton={<SectionsSkeleton />}
+      >
         {(requests) => (
           <>
             <SectionHeading title={t`What should be deleted?`} />

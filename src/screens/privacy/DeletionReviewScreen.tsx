@@ -5,6 +5,7 @@ import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { DeadlinePill } from "@/components/ui/DeadlinePill";
 import { Row } from "@/components/ui/Row";
@@ -35,7 +36,11 @@ export function DeletionReviewScreen({ navigation, route }: StackScreenProps<"De
   if (request?.status !== "pending") {
     return (
       <Screen overline={t({ message: "Admin", context: "tab" })} title={t`Deletion request`}>
-        <QueryBody query={query} errorTitle={t`We couldn’t load this request`}>
+        <QueryBody
+          query={query}
+          errorTitle={t`We couldn’t load this request`}
+          skeleton={<DetailSkeleton summaryHeight={114} />}
+        >
           {() => (
             <EmptyState
               icon="check-circle-outline"

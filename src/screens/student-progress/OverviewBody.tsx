@@ -6,6 +6,7 @@ import { FinishedCourses } from "@/components/learning/FinishedCourses";
 import { MonthlyReportRow } from "@/components/learning/MonthlyReportRow";
 import { StatusHero } from "@/components/learning/StatusHero";
 import { LatestProjectCard } from "@/components/projects/LatestProjectCard";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { ListCard } from "@/components/ui/Card";
 import { useHomeQuery } from "@/queries/home";
 import type { Student } from "@/services/generated/api.schemas";
@@ -13,7 +14,11 @@ import type { Student } from "@/services/generated/api.schemas";
 export function OverviewBody({ student }: { student: Student }) {
   const query = useHomeQuery(student.id);
   return (
-    <QueryBody query={query} errorTitle={t`We couldn’t load ${{ name: student.name }}’s progress`}>
+    <QueryBody
+      query={query}
+      errorTitle={t`We couldn’t load ${{ name: student.name }}’s progress`}
+      skeleton={<DetailSkeleton summaryHeight={170} />}
+    >
       {(home) => (
         <>
           <StatusHero status={home.current_status} study={home.study} updatedAt={query.updatedAt} />

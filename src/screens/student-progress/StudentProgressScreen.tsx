@@ -4,6 +4,7 @@ import { useState } from "react";
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { ResultsBody } from "@/components/learning/ResultsBody";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import type { Option } from "@/components/ui/Chip";
 import { FilterChips } from "@/components/ui/FilterChips";
 import type { StackScreenProps } from "@/navigation/types";
@@ -43,7 +44,11 @@ export function StudentProgressScreen({ route }: StackScreenProps<"StudentProgre
       {student ? (
         <SectionBody student={student} />
       ) : (
-        <QueryFallback query={profileQuery} errorTitle={t`We couldn’t load this student`} />
+        <QueryFallback
+          query={profileQuery}
+          errorTitle={t`We couldn’t load this student`}
+          skeleton={<DetailSkeleton summaryHeight={170} />}
+        />
       )}
     </Screen>
   );

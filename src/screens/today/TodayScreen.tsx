@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { HeroStatTiles } from "@/components/dashboard/StatTiles";
 import { QueryList } from "@/components/layout/QueryList";
+import { SectionsSkeleton } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useHasLargeText } from "@/hooks/windowSize";
@@ -63,6 +64,7 @@ export function TodayScreen() {
       <QueryList
         query={query}
         errorTitle={t`We couldn’t load today’s classes`}
+        skeleton={<SectionsSkeleton />}
         items={items}
         layout="plain"
         header={hasLargeText && searchText === "" && <HeroSurface>{countTiles}</HeroSurface>}

@@ -5,6 +5,7 @@ import { HeroSurface } from "@/components/dashboard/HeroSurface";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import type { StackScreenProps } from "@/navigation/types";
@@ -40,6 +41,7 @@ export function MonthStudentsScreen({ navigation, route }: StackScreenProps<"Mon
       <QueryList
         query={query}
         errorTitle={t`We couldn’t load the students`}
+        skeleton={<DetailSkeleton summaryHeight={96} />}
         items={students}
         layout="rows"
         header={header}

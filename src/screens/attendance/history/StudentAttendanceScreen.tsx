@@ -4,6 +4,7 @@ import { useState } from "react";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { TimezoneNote } from "@/components/states/TimezoneNote";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -16,7 +17,6 @@ import type { AttendanceHistoryEntry } from "@/services/generated/api.schemas";
 import { getMonth } from "@/utils/months";
 
 import { AttendanceDayRow } from "../AttendanceDayRow";
-import { AttendanceSkeleton } from "../AttendanceSkeleton";
 import { RateCard } from "../RateCard";
 
 export function StudentAttendanceScreen({
@@ -47,8 +47,8 @@ export function StudentAttendanceScreen({
     >
       <QueryBody
         query={query}
-        errorTitle={t`We couldn’t load this attendance`}
-        skeleton={<AttendanceSkeleton rateCardHeight={120} />}
+        errorTitle={t`We couldn’t load this student’s attendance`}
+        skeleton={<DetailSkeleton summaryHeight={120} />}
       >
         {({ summary, entries }) =>
           entries.length === 0 ? (

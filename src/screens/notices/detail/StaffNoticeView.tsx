@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
-import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -36,12 +36,7 @@ export function StaffNoticeView({ noticeId }: { noticeId: string }) {
         items={query.data?.unread_guardians}
         layout="rows"
         errorTitle={t`We couldn’t load this notice`}
-        skeleton={
-          <>
-            <CardSkeleton height={220} />
-            <ListSkeleton rowCount={3} />
-          </>
-        }
+        skeleton={<DetailSkeleton summaryHeight={220} />}
         header={readership && <NoticeSummary readership={readership} />}
         // The summary already describes a notice without unread guardians.
         emptyState={<></>}

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { FormSkeleton } from "@/components/states/Skeleton";
 import type { StackScreenProps } from "@/navigation/types";
 import { useProjectFormOptionsQuery } from "@/queries/projects";
 import type { ProjectFormOptions } from "@/services/generated/api.schemas";
@@ -26,7 +27,11 @@ export function ProjectFormScreen({ route: { params } }: StackScreenProps<"Proje
   }
   return (
     <Screen overline={options?.student_name} title={title}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load this student’s units`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load this student’s units`}
+        skeleton={<FormSkeleton />}
+      >
         {() =>
           blockReason && (
             <EmptyState icon="lock-outline" title={t`Not available yet`} message={blockReason} />

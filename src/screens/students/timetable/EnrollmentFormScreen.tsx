@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { QueryFallback } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { FormSkeleton } from "@/components/states/Skeleton";
 import type { StackScreenProps } from "@/navigation/types";
 import { useEnrollmentOptionsQuery } from "@/queries/enrollments";
 
@@ -18,7 +19,11 @@ export function EnrollmentFormScreen({ route }: StackScreenProps<"EnrollmentForm
   }
   return (
     <Screen overline={student.name} title={title}>
-      <QueryFallback query={query} errorTitle={t`We couldn’t load the classes and courses`} />
+      <QueryFallback
+        query={query}
+        errorTitle={t`We couldn’t load the classes and courses`}
+        skeleton={<FormSkeleton />}
+      />
     </Screen>
   );
 }
