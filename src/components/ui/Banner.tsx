@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1, minWidth: "50%", paddingVertical: spacing.md },
-  action: { justifyContent: "center" },
+  action: { alignItems: "flex-end", justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import { useHasLargeText } from "@/hooks/windowSize";
 import { type ColorName, radii, sizes, spacing, useColors } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
@@ -11,6 +12,7 @@ type ButtonVariant = "primary" | "secondary" | "danger" | "text";
 interface ButtonProps extends ControlProps {
   label: string;
   variant?: ButtonVariant;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   isCompact?: boolean;
   /** For a child at the kiosk. */
@@ -45,6 +47,7 @@ export function Button({
   ...controlProps
 }: ButtonProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { text, fill, border } = VARIANT_COLORS[variant];
   const { iconSize, textVariant } = getContentSize({ isCompact, isLarge });
   return (
@@ -56,13 +59,14 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         isLarge && styles.large,
+        variant === "text" && styles.text,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[text]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={text} size={iconSize} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} color={text} size={iconSize} />}
       <Text variant={textVariant} color={text} isCentered>
         {label}
       </Text>
@@ -95,4 +99,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 72, borderRadius: radii.card },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
+  text: { paddingHorizontal: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -20,5 +20,10 @@ export function SectionHeading({ title, action }: { title: string; action?: Reac
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.xs },
   // A button's touch target extends into the gaps, so that every heading has the same height.
-  action: { marginVertical: -10, marginLeft: "auto" },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    marginVertical: -10,
+    marginLeft: "auto",
+  },
 });

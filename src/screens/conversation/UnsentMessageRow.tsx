@@ -87,5 +87,5 @@ function FailureControls({ conversationKey, message }: UnsentMessageProps) {
 const styles = StyleSheet.create({
   caption: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   refusal: { textAlign: "right" },
-  buttons: { justifyContent: "flex-end" },
+  buttons: { justifyContent: "flex-end", columnGap: spacing.xl },
 });

@@ -21,7 +21,6 @@ export function FeedbackButtons({ studentId, feedback }: FeedbackButtonsProps) {
         quote={{ kind: "feedback", id: feedback.id, text: feedback.comment }}
         variant="text"
         isCompact
-        style={styles.replyButton}
       />
     </Row>
   );
@@ -29,5 +28,4 @@ export function FeedbackButtons({ studentId, feedback }: FeedbackButtonsProps) {
 
 const styles = StyleSheet.create({
   row: { marginVertical: -spacing.sm },
-  replyButton: { paddingHorizontal: spacing.xs },
 });

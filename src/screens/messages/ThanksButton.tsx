@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { announceMessage } from "@/hooks/announcement";
 import { useSendThanks } from "@/queries/feedback";
 import type { FeedbackMessage } from "@/services/generated/api.schemas";
-import { sizes, spacing } from "@/theme";
+import { sizes } from "@/theme";
 
 export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
   const sendThanks = useSendThanks();
@@ -38,16 +38,11 @@ export function ThanksButton({ feedback }: { feedback: FeedbackMessage }) {
       isCompact
       requiresConnection
       isLoading={sendThanks.isPending}
-      style={styles.footer}
       onPress={handlePress}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    minHeight: sizes.touchTarget,
-    gap: 6,
-    paddingHorizontal: spacing.xs,
-  },
+  footer: { minHeight: sizes.touchTarget, gap: 6 },
 });

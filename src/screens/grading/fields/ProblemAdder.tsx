@@ -44,5 +44,5 @@ export function ProblemAdder({ unitId, problems, onAdd }: ProblemAdderProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: "flex-start", marginVertical: -4, paddingHorizontal: 0 },
+  button: { alignSelf: "flex-start", marginVertical: -4 },
 });

@@ -34,5 +34,5 @@ export function SharedValueButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: "flex-start", paddingHorizontal: 0 },
+  button: { alignSelf: "flex-start" },
 });
