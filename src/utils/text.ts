@@ -6,6 +6,8 @@ const HANGUL_NAME = /^[가-힣 ]+$/;
 // Such as the birth year with which the server distinguishes namesakes.
 const TRAILING_REMARK = / \(.*\)$/;
 
+type OptionalText = string | null | undefined | false;
+
 export function formatNumber(value: number): string {
   return i18n.number(value);
 }
@@ -30,8 +32,13 @@ export function formatList(items: string[]): string {
 }
 
 /** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+/** Puts each part that is present on a line of its own. */
+export function joinLines(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join("\n");
 }
 
 export function preventLineBreaks(text: string): string {

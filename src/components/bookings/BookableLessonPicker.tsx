@@ -16,8 +16,14 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/academyTime";
 import { useBookableLessonsQuery } from "@/queries/bookings";
 import type { BookableLesson } from "@/services/generated/api.schemas";
-import { addDays, DAYS_PER_WEEK, formatDay, formatRange, formatTimeRange } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  formatRange,
+  formatShortDate,
+  formatTimeRange,
+} from "@/utils/dates";
+import { joinDetails, preventLineBreaks } from "@/utils/text";
 
 // The first week that is shown has the original lesson in its middle.
 const LEADING_DAY_COUNT = 3;
@@ -48,7 +54,10 @@ export function BookableLessonPicker({
           onPress={() => setRequestedDate(addDays(startDate, -DAYS_PER_WEEK))}
         />
         <Text variant="captionBold" isCentered style={styles.week}>
-          {formatRange(formatDay(startDate), formatDay(addDays(startDate, DAYS_PER_WEEK - 1)))}
+          {formatRange(
+            formatShortDate(startDate),
+            formatShortDate(addDays(startDate, DAYS_PER_WEEK - 1)),
+          )}
         </Text>
         <IconButton
           icon="chevron-right"
@@ -100,7 +109,7 @@ function WeekLessons({
           title={lesson.class_name}
           description={joinDetails(
             formatTimeRange(lesson.starts_at, lesson.ends_at),
-            t`${{ studentCount: lesson.expected_count }} expected`,
+            preventLineBreaks(t`${{ studentCount: lesson.expected_count }} expected`),
           )}
           trailing={<SelectionMark isSelected={lesson.id === selectedId} />}
           onPress={() => onChange(lesson)}

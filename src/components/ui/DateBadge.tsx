@@ -18,8 +18,10 @@ export function DateBadge({ date, overline }: DateBadgeProps) {
       <Text variant="overline" color="accent" maxFontSizeMultiplier={1.3}>
         {day.format(overline === "weekday" ? "ddd" : "MMM")}
       </Text>
-      <Text variant="heading">{day.date()}</Text>
-      {!isInCurrentYear(date) && (
+      <Text variant="heading" maxFontSizeMultiplier={1.6}>
+        {day.date()}
+      </Text>
+      {overline === "month" && !isInCurrentYear(date) && (
         <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {day.year()}
         </Text>

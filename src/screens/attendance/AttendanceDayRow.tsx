@@ -9,7 +9,7 @@ import { Pill } from "@/components/ui/Pill";
 import { useLastKnownTime } from "@/hooks/academyTime";
 import type { AttendanceDay } from "@/services/generated/api.schemas";
 import { formatDayAndTime, formatTime, formatTimeRange } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 
 interface AttendanceDayRowProps {
   day: AttendanceDay;
@@ -33,7 +33,7 @@ export function AttendanceDayRow({
     <ListRow
       leading={<DateBadge date={day.date} overline="weekday" />}
       title={getTitle(day)}
-      description={joinDetails(getDescription(day, lastKnownTime), hint)}
+      description={joinLines(getDescription(day, lastKnownTime), hint)}
       badge={renderStatus(day) ?? (isReported && <Pill label={t`Absence reported`} tone="info" />)}
       onPress={onPress}
     />
@@ -81,9 +81,11 @@ function getDescription(day: AttendanceDay, lastKnownTime: string | null): strin
   const departureText = day.phase === "ended" ? t`Departure not recorded` : presenceText;
   const isNoteInTitle = day.status === "excused" && !day.is_cancelled && !day.move;
   const isDepartureMissing = day.arrived_at !== null && day.left_at === null;
-  return joinDetails(
-    isDepartureMissing ? departureText : day.class_name,
-    day.booking && getBookingLabel(day.booking.kind),
+  return joinLines(
+    joinDetails(
+      isDepartureMissing ? departureText : day.class_name,
+      day.booking && getBookingLabel(day.booking.kind),
+    ),
     describeKioskSource(day),
     !isNoteInTitle && day.note,
   );

@@ -18,17 +18,20 @@ export function UngradedLessonsScreen({ navigation, route }: StackScreenProps<"U
   const { month } = route.params;
   const [teacherId, setTeacherId] = useState(route.params.teacherId);
   const query = useUngradedLessonsQuery(month, teacherId);
+  const backlog = query.data?.backlog;
   return (
     <Screen
       overline={formatMonth(month)}
       title={t`Ungraded lessons`}
       toolbar={
-        <FilterChips
-          aria-label={t`Teacher`}
-          options={buildTeacherOptions(query.data?.backlog)}
-          value={teacherId}
-          onChange={setTeacherId}
-        />
+        backlog?.lesson_count !== 0 && (
+          <FilterChips
+            aria-label={t`Teacher`}
+            options={buildTeacherOptions(backlog)}
+            value={teacherId}
+            onChange={setTeacherId}
+          />
+        )
       }
     >
       <QueryList

@@ -11,7 +11,7 @@ import { spacing } from "@/theme";
 import { formatFullDate } from "@/utils/dates";
 import { formatWeekdays } from "@/utils/schedules";
 import { getSchoolLevelLabel } from "@/utils/schoolLevels";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 
 interface PreviewRowProps {
   row: RosterRow;
@@ -97,7 +97,7 @@ function formatDescription(row: RosterRow): string {
   ];
   const lines =
     row.status === "changed" ? additions.map((addition) => t`Adds ${addition}`) : additions;
-  return [details, ...lines].join("\n");
+  return joinLines(details, ...lines);
 }
 
 function formatEnrollment({

@@ -5,7 +5,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Student, StudentEnrollment, WeeklySlot } from "@/services/generated/api.schemas";
 import { formatSchedule, formatSlotDates } from "@/utils/schedules";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 
 interface SlotItem {
   key: string;
@@ -38,10 +38,11 @@ interface SlotRowProps {
 export function SlotRow({ item: { enrollment, slot }, student, isEditable }: SlotRowProps) {
   const navigation = useNavigation();
   const openForm = () => navigation.navigate("EnrollmentForm", { student, enrollment });
-  const description = [
-    joinDetails(enrollment.class_name, enrollment.teacher_name),
-    joinDetails(enrollment.course_title, slot && formatSlotDates(slot)),
-  ].join("\n");
+  const { class_name: className, course_title: courseTitle } = enrollment;
+  const description = joinLines(
+    joinDetails(className, enrollment.teacher_name),
+    joinDetails(courseTitle !== className && courseTitle, slot && formatSlotDates(slot)),
+  );
   return (
     <ListRow
       leading={

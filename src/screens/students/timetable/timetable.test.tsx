@@ -37,6 +37,12 @@ test("a time that starts later shows its first day", async () => {
   expect(await screen.findByText(/Python Beginner · from Mon 8 June/)).toBeOnTheScreen();
 });
 
+test("a course that has the class's name is not repeated", async () => {
+  await renderTimetable([buildStudentEnrollment({ class_name: "Web", course_title: "Web" })]);
+
+  expect(await screen.findByText("Web · Daniel Oh")).toBeOnTheScreen();
+});
+
 test("a teacher cannot change the timetable", async () => {
   await renderTimetable(undefined, "teacher");
 
