@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_WIDTH = 375;
 const MAX_REGULAR_FONT_SCALE = 1.25;
-const MAX_TITLE_LENGTH = { narrow: 15, regular: 20 };
+const MAX_TITLE_LENGTH = { compact: 14, regular: 20 };
 
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
@@ -22,6 +22,6 @@ export function useIsCompactLayout(): boolean {
 
 /** Returns the text variant of a header's title: a smaller one if `title` would wrap. */
 export function useTitleVariant(title: string): "title" | "heading" {
-  const maxLength = useIsNarrowWindow() ? MAX_TITLE_LENGTH.narrow : MAX_TITLE_LENGTH.regular;
+  const maxLength = useIsCompactLayout() ? MAX_TITLE_LENGTH.compact : MAX_TITLE_LENGTH.regular;
   return title.length > maxLength ? "heading" : "title";
 }

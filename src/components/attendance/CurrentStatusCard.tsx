@@ -31,7 +31,7 @@ export function CurrentStatusCard({ status, updatedAt }: CurrentStatusCardProps)
         title={title}
         description={description}
         leading={<IconTile icon={icon} tone={tone} />}
-        trailing={isLive && <Pill label={t`Live`} tone="success" />}
+        accessory={isLive && <Pill label={t`Live`} tone="success" />}
       />
     </Card>
   );

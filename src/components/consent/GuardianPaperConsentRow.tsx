@@ -29,7 +29,7 @@ export function GuardianPaperConsentRow({ child }: { child: Child }) {
       leading={<IconTile icon="file-sign" />}
       title={t`Paper consent on file`}
       description={t`A signed form lets staff record attendance and grades.`}
-      trailing={
+      accessory={
         <Button
           label={t({ message: "End", context: "end a consent" })}
           aria-label={t`End paper consent for ${{ name: child.name }}`}

@@ -8,9 +8,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { ContactEntry } from "@/services/generated/api.schemas";
 import { useIsOffline } from "@/state/connectionStore";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 
 interface ContactRowProps {
   entry: ContactEntry;
@@ -31,7 +32,7 @@ export function ContactRow({ entry, isUrgent, onPress }: ContactRowProps) {
         <ListRow
           leading={name ? <Avatar name={name} size={40} /> : <IconTile icon="account-outline" />}
           title={title}
-          description={details ? `${details}\n${phoneNumber}` : phoneNumber}
+          description={joinLines(details, phoneNumber)}
           trailing={null}
           // `requiresConnection` would dim a number that staff still need to read.
           onPress={isOffline ? undefined : onPress}
@@ -55,7 +56,8 @@ interface CallButtonProps {
 }
 
 function CallButton({ isUrgent, ...controlProps }: CallButtonProps) {
-  if (isUrgent) {
+  const hasLargeText = useHasLargeText();
+  if (isUrgent && !hasLargeText) {
     return <Button label={t`Call`} isCompact {...controlProps} />;
   }
   return <IconButton icon="phone-outline" {...controlProps} />;

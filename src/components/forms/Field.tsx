@@ -74,5 +74,5 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  error: { flexDirection: "row", gap: spacing.xs },
+  error: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { useHasLargeText } from "@/hooks/windowSize";
 import { sizes, spacing } from "@/theme";
 
 import { Input } from "./Input";
@@ -13,20 +14,22 @@ interface SearchInputProps {
 }
 
 export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
+  const hasLargeText = useHasLargeText();
+  const hasValue = value !== "";
   return (
     <View style={styles.container}>
       <Input
         icon="magnify"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t`Search` : label}
         value={value}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={styles.input}
+        style={hasValue && styles.clearableInput}
         onChangeText={onChangeText}
       />
-      {value !== "" && (
+      {hasValue && (
         <IconButton
           icon="close"
           aria-label={t`Clear`}
@@ -41,6 +44,6 @@ export function SearchInput({ label, value, onChangeText }: SearchInputProps) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: "center" },
-  input: { paddingRight: sizes.input },
+  clearableInput: { paddingRight: sizes.input },
   clearButton: { position: "absolute", right: spacing.xs },
 });

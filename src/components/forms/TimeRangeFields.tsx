@@ -2,6 +2,7 @@ import { type Control, type FieldPath, type FieldValues, useWatch } from "react-
 import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Row";
+import { useHasLargeText } from "@/hooks/windowSize";
 
 import { DateTimeField } from "./DateTimeField";
 
@@ -25,14 +26,15 @@ export function TimeRangeFields<Input extends FieldValues, Output>({
   end,
 }: TimeRangeFieldsProps<Input, Output>) {
   const startTime = useWatch({ control, name: start.name });
+  const fieldStyle = [styles.field, useHasLargeText() && styles.fullWidth];
   return (
     <Row wraps style={styles.row}>
-      <DateTimeField control={control} mode="time" style={styles.field} {...start} />
+      <DateTimeField control={control} mode="time" style={fieldStyle} {...start} />
       <DateTimeField
         control={control}
         mode="time"
         initialPickerValue={startTime}
-        style={styles.field}
+        style={fieldStyle}
         {...end}
       />
     </Row>
@@ -42,4 +44,5 @@ export function TimeRangeFields<Input extends FieldValues, Output>({
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },
   field: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { flexBasis: "100%" },
 });

@@ -1,18 +1,17 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { ProgressRing } from "@/components/dashboard/ProgressRing";
+import { ProgressRow } from "@/components/dashboard/ProgressRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { EnrolledCourse } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { formatDay } from "@/utils/dates";
 import { formatSlotDates } from "@/utils/schedules";
 import type { NamedStudent } from "@/utils/students";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 import { formatUnitProgress } from "@/utils/units";
 
 import { formatSlotTime, mergeConsecutiveSlots } from "./courseSlots";
@@ -90,20 +89,17 @@ interface CourseHeaderProps {
 
 function CourseHeader({ overline, title, description, percent }: CourseHeaderProps) {
   return (
-    <Row>
-      <View style={styles.titles}>
-        <Text variant="overline" color="accent">
-          {overline}
-        </Text>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
-      <ProgressRing aria-label={t`Course progress`} percent={percent} />
-    </Row>
+    <ProgressRow aria-label={t`Course progress`} percent={percent}>
+      <Text variant="overline" color="accent">
+        {overline}
+      </Text>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {description}
+      </Text>
+    </ProgressRow>
   );
 }
 
@@ -122,14 +118,13 @@ function describeCourse(course: EnrolledCourse): string {
   );
   const datedSlots = slots.filter((slot) => formatSlotDates(slot) !== "");
   const undatedSlots = slots.filter((slot) => !datedSlots.includes(slot));
-  return [
+  return joinLines(
     joinDetails(formatUnitProgress(course.progress), ...undatedSlots.map(formatSlotTime)),
     ...datedSlots.map((slot) => `${formatSlotTime(slot)} ${formatSlotDates(slot)}`),
-  ].join("\n");
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   certificateButton: { marginTop: spacing.xs },
-  titles: { flex: 1 },
 });

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { AddToCalendarButton } from "./AddToCalendarButton";
 import { MeetingSummary } from "./MeetingSummary";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { ShiftGuard } from "@/components/ui/ShiftGuard";
 import { Text } from "@/components/ui/Text";
 import { useIsAdmin } from "@/hooks/account";
@@ -29,14 +29,14 @@ export function StaffMeetingCard({ meeting }: { meeting: Meeting }) {
       </Text>
       {isUpcoming && (
         <ShiftGuard>
-          <Row key={meeting.status} wraps>
+          <ButtonRow key={meeting.status}>
             {meeting.status === "requested" ? (
               <ConfirmButton meeting={meeting} />
             ) : (
               <AddToCalendarButton meeting={meeting} />
             )}
             <CancelButton meeting={meeting} />
-          </Row>
+          </ButtonRow>
         </ShiftGuard>
       )}
     </Card>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/hooks/windowSize";
 import { type ColorName, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -18,6 +19,8 @@ interface ListRowProps extends Omit<ControlProps, "style"> {
   leading?: ReactNode;
   /** A pill. It wraps below the text when the row is too narrow for both. */
   badge?: ReactNode;
+  /** A button or pill at the end of the row. With large text, it wraps like `badge`. */
+  accessory?: ReactNode;
   /** Defaults to a chevron on a pressable row without a badge. */
   trailing?: ReactNode;
 }
@@ -29,9 +32,11 @@ export function ListRow({
   descriptionLineCount,
   leading,
   badge,
+  accessory,
   trailing,
   ...controlProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const isPressable = Boolean(controlProps.onPress);
   const content = (
     <>
@@ -48,7 +53,9 @@ export function ListRow({
           )}
         </View>
         {badge}
+        {hasLargeText && accessory}
       </View>
+      {!hasLargeText && accessory}
       {trailing}
       {isPressable && !badge && trailing === undefined && (
         <Icon name="chevron-right" size={22} color="textSecondary" />

@@ -24,7 +24,7 @@ interface MonthPickerProps {
 export function MonthPicker({ month, maxMonth, onChange, calendar, style }: MonthPickerProps) {
   useChangeAnnouncement(formatMonth(month));
   const monthName = (
-    <Text variant="heading" aria-live="polite" isCentered>
+    <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={1.4} isCentered>
       {formatMonth(month)}
     </Text>
   );

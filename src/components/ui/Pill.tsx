@@ -10,14 +10,16 @@ interface PillProps {
   tone?: Tone;
   icon?: IconName;
   numberOfLines?: number;
+  /** For a pill on a picture, which does not grow with the text. */
+  maxFontSizeMultiplier?: number;
 }
 
-export function Pill({ label, tone = "accent", icon, numberOfLines }: PillProps) {
+export function Pill({ label, tone = "accent", icon, ...textProps }: PillProps) {
   const colors = useColors();
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Fill`] }]}>
       {icon && <Icon name={icon} color={tone} size={14} />}
-      <Text variant="small" color={tone} numberOfLines={numberOfLines}>
+      <Text variant="small" color={tone} {...textProps}>
         {label}
       </Text>
     </View>

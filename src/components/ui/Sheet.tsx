@@ -72,11 +72,11 @@ function VisibleSheet({ title, overline, onClose, children }: SheetProps) {
             <Row>
               <View style={styles.titles}>
                 {overline !== undefined && (
-                  <Text variant="overline" color="accent">
+                  <Text variant="overline" color="accent" maxFontSizeMultiplier={1.6}>
                     {overline}
                   </Text>
                 )}
-                <Text role="heading" variant="title">
+                <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
                   {title}
                 </Text>
               </View>

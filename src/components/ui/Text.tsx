@@ -51,6 +51,7 @@ function addWordJoiners(child: ReactNode): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // Without `minWidth`, a browser lets a long word overflow its row. A phone breaks the word.
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: "center" },
 });

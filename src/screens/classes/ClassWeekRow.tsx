@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { CourseClass } from "@/services/generated/api.schemas";
 import { spacing, type Tone } from "@/theme";
 import {
@@ -17,12 +18,13 @@ import {
   uses24HourClock,
 } from "@/utils/dates";
 import { hasClassEnded } from "@/utils/schedules";
-import { joinDetails } from "@/utils/text";
+import { joinDetails, joinLines } from "@/utils/text";
 
 import { getCurrentSchedule, type WeekItem } from "./classWeek";
 
 export function ClassWeekRow({ item, today }: { item: WeekItem; today: string }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { courseClass, sectionTitle, isFirst, isLast } = item;
   const { start_time, end_time } = getCurrentSchedule(courseClass);
   const people = joinDetails(
@@ -30,30 +32,26 @@ export function ClassWeekRow({ item, today }: { item: WeekItem; today: string })
     plural({ studentCount: courseClass.student_count }, { one: "# student", other: "# students" }),
   );
   const badge = getBadge(courseClass, today);
+  const timeRange = formatClockTimeRange(start_time, end_time);
+  const timeColumn = (
+    <View style={[styles.times, !uses24HourClock() && styles.twelveHourTimes]}>
+      <Text variant="bodyBold" color="accent">
+        {formatClockTime(start_time)}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatClockTime(end_time)}
+      </Text>
+    </View>
+  );
   return (
     <View style={[styles.item, isLast && styles.lastItem]}>
       {isFirst && <SectionHeading title={sectionTitle} />}
       <ListCardSegment isFirst={isFirst} isLast={isLast}>
         <ListRow
-          aria-label={joinDetails(
-            courseClass.name,
-            sectionTitle,
-            formatClockTimeRange(start_time, end_time),
-            people,
-            badge?.label,
-          )}
-          leading={
-            <View style={[styles.times, !uses24HourClock() && styles.twelveHourTimes]}>
-              <Text variant="bodyBold" color="accent">
-                {formatClockTime(start_time)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {formatClockTime(end_time)}
-              </Text>
-            </View>
-          }
+          aria-label={joinDetails(courseClass.name, sectionTitle, timeRange, people, badge?.label)}
+          leading={!hasLargeText && timeColumn}
           title={courseClass.name}
-          description={people}
+          description={joinLines(hasLargeText && timeRange, people)}
           badge={badge && <Pill {...badge} />}
           onPress={() => navigation.navigate("Class", { classId: courseClass.id })}
         />

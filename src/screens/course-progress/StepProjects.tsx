@@ -54,7 +54,7 @@ export function StepProjects({ projects }: { projects: ProjectSummary[] }) {
       >
         {cover}
         <View style={styles.badge}>
-          <Pill label={`+${olderProjects.length}`} />
+          <Pill label={`+${olderProjects.length}`} maxFontSizeMultiplier={1.2} />
         </View>
       </Touchable>
       {isSheetOpen && (

@@ -22,7 +22,7 @@ export function ArchivedUnitList({ course }: { course: Course }) {
             key={unit.id}
             title={unit.title}
             titleColor="textSecondary"
-            trailing={
+            accessory={
               <Button
                 label={t`Restore`}
                 aria-label={t`Restore ${{ unitTitle: unit.title }}`}

@@ -7,7 +7,7 @@ export function UnitNumber({ seq }: { seq: number }) {
   const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor: colors.accentFill }]}>
-      <Text variant="captionBold" color="accent">
+      <Text variant="captionBold" color="accent" maxFontSizeMultiplier={1.4}>
         {seq}
       </Text>
     </View>

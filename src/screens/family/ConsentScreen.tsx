@@ -100,7 +100,7 @@ function ConsentForm({ child }: { child: Child }) {
       <ScrollBody>
         <ListCard>
           <ListRow
-            leading={<Avatar name={name} />}
+            leading={<Avatar name={name} size={40} />}
             title={age === null ? name : t`${name}, age ${age}`}
             description={
               child.requires_consent

@@ -3,9 +3,9 @@ import { t } from "@lingui/core/macro";
 import { AddToCalendarButton } from "@/components/meetings/AddToCalendarButton";
 import { MeetingSummary } from "@/components/meetings/MeetingSummary";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { CallAcademyButton } from "@/components/ui/CallAcademyButton";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAcademy } from "@/hooks/account";
 import { useCancelOwnMeeting } from "@/queries/meetings";
@@ -22,10 +22,10 @@ export function MeetingCard({ meeting }: { meeting: Meeting }) {
         meeting={meeting}
       />
       {isUpcoming && (
-        <Row wraps>
+        <ButtonRow>
           <AddToCalendarButton meeting={meeting} />
           {meeting.parent_can_cancel ? <CancelButton meeting={meeting} /> : <CallAcademyButton />}
-        </Row>
+        </ButtonRow>
       )}
       {isUpcoming && !meeting.parent_can_cancel && <LateCancellationNote />}
     </Card>

@@ -73,7 +73,7 @@ export function RestoreStudentCard({ student }: { student: Student }) {
           leading={<IconTile icon="archive-outline" tone="neutral" />}
           title={t`Archived`}
           description={t`Their history is kept.`}
-          trailing={restoreButton}
+          accessory={restoreButton}
         />
       </ListCard>
       {changeSheet}

@@ -1,15 +1,14 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
 
-import { ProgressRing } from "@/components/dashboard/ProgressRing";
+import { ProgressRow } from "@/components/dashboard/ProgressRow";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/academyTime";
 import type { CourseProgress, StudentProfile } from "@/services/generated/api.schemas";
 import { countDaysBetween } from "@/utils/dates";
+import { joinLines } from "@/utils/text";
 import { formatUnitLabel } from "@/utils/units";
 
 /** Each course's current unit and progress, with the recent attendance and the last feedback. */
@@ -17,10 +16,10 @@ export function SummaryCard({ profile }: { profile: StudentProfile }) {
   const navigation = useNavigation();
   const today = useToday();
   const { student, courses } = profile;
-  const activityText = [
+  const activityText = joinLines(
     describeAttendance(profile.recent_attendance_rate),
     describeFeedback(profile.last_feedback_date, today),
-  ].join("\n");
+  );
   return (
     <Touchable onPress={() => navigation.navigate("StudentProgress", { studentId: student.id })}>
       <Card>
@@ -50,20 +49,17 @@ interface CourseRowProps {
 
 function CourseRow({ overline, title, caption, percent = null }: CourseRowProps) {
   return (
-    <Row>
-      <View style={styles.texts}>
-        <Text variant="overline" color="accent">
-          {overline}
+    <ProgressRow aria-label={t`Course progress`} percent={percent}>
+      <Text variant="overline" color="accent">
+        {overline}
+      </Text>
+      <Text variant="heading">{title}</Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {caption}
         </Text>
-        <Text variant="heading">{title}</Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        )}
-      </View>
-      <ProgressRing aria-label={t`Course progress`} percent={percent} />
-    </Row>
+      )}
+    </ProgressRow>
   );
 }
 
@@ -78,7 +74,7 @@ function describeCurrentUnit(progress: CourseProgress): string {
 }
 
 function describeAttendance(rate: number | null): string {
-  return rate === null ? t`No attendance in 30 days` : t`${rate}% attendance in 30 days`;
+  return rate === null ? t`No attendance recorded in 30 days` : t`${rate}% attendance in 30 days`;
 }
 
 function describeFeedback(feedbackDate: string | null, today: string): string {
@@ -91,7 +87,3 @@ function describeFeedback(feedbackDate: string | null, today: string): string {
   }
   return dayCount === 1 ? t`Feedback yesterday` : t`Feedback today`;
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

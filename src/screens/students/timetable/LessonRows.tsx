@@ -21,7 +21,7 @@ export function DueMakeupsRow({ student, makeups }: { student: Student; makeups:
           { one: "# lesson to make up", other: "# lessons to make up" },
         )}
         description={makeups.map(describeMakeupCause).join("\n")}
-        trailing={
+        accessory={
           <Button
             label={t`Book`}
             aria-label={t`Book a make-up`}
@@ -43,7 +43,7 @@ export function UpcomingLessonsRow({ student }: { student: Student }) {
     <ListRow
       leading={<IconTile icon="calendar-arrow-right" />}
       title={t`Upcoming lessons`}
-      description={t`Move one, or book an extra`}
+      description={t`Move one, or book another`}
       onPress={() =>
         navigation.navigate("StudentLessons", { studentId: student.id, studentName: student.name })
       }
