@@ -127,7 +127,7 @@ def _list_grading_students(
 ) -> list[GradingStudent]:
     students = Student.objects.filter(
         Q(id__in=roster.course_ids, archived=False) | Q(id__in=entries)
-    ).prefetch_related("consents")
+    ).annotate_active_consent()
     student_ids = [student.id for student in students]
     labels = find_namesake_labels(student_names, labelled_names=[item.name for item in students])
     entry_ids = [entry.id for entry in entries.values()]

@@ -119,7 +119,7 @@ def get_today_students(
 
 
 def _get_blocked_ids(student_ids: set[UUID], today: date) -> set[UUID]:
-    students = Student.objects.filter(id__in=student_ids).prefetch_related("consents")
+    students = Student.objects.filter(id__in=student_ids).annotate_active_consent()
     return {
         student.id for student in students if not is_recording_allowed(student=student, today=today)
     }
