@@ -14,7 +14,7 @@ PROBLEM_TITLES = {
     "Variables": "Age in days, Swap two values, Pocket money, Silly story, Pizza slices, Tip jar",
     "Conditions": "Odd or even, Leap year, Ticket price, Secret password, Rock paper scissors",
     "Loops": "Countdown, Times table, Star triangle, Sum to 100, FizzBuzz, Checkerboard",
-    "Lists": "Shopping list, Highest score, Reverse a list, Class average, Guess the number",
+    "Lists": "Shopping list, Largest number, Reverse a list, Weekly rainfall, Guess the number",
     "Comprehensions": "Squares, Filter the vowels, Flatten a grid, Word lengths",
     "Files": "Count the lines, High-score table, Merge two lists, Word frequency",
     "Exceptions": "Safe division, Ask again, Missing file, Check a date",
