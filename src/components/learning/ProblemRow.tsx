@@ -21,7 +21,7 @@ export function ProblemRow({ problem, unitTitle }: { problem: ProblemTotal; unit
         t`${correct} of ${attempts} correct`,
         !isSolved && t`Not solved yet`,
       )}
-      trailing={<Text variant="heading">{formatPercent(accuracy)}</Text>}
+      accessory={<Text variant="heading">{formatPercent(accuracy)}</Text>}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { QueryBody } from "@/components/layout/QueryBody";
 import { EmptyState } from "@/components/states/EmptyState";
-import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
+import { CardSkeleton, ListSkeleton, TilesSkeleton } from "@/components/states/Skeleton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { useResultsQuery } from "@/queries/progress";
 import type { CourseResults } from "@/services/generated/api.schemas";
@@ -68,7 +68,7 @@ function createCourseOption({ id, title, unit_results: results }: CourseResults)
 export function ResultsSkeleton() {
   return (
     <>
-      <CardSkeleton height={70} />
+      <TilesSkeleton />
       <CardSkeleton height={170} />
       <ListSkeleton rowCount={4} />
     </>

@@ -62,6 +62,19 @@ export function CardSkeleton({ height }: { height: number }) {
   );
 }
 
+export function TilesSkeleton() {
+  return (
+    <View style={styles.tiles}>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} style={styles.tile}>
+          <SkeletonBlock height={18} width="45%" />
+          <SkeletonBlock height={10} width="80%" />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
 export function FeedSkeleton() {
   return (
     <>
@@ -125,6 +138,8 @@ const styles = StyleSheet.create({
   block: { borderRadius: radii.control },
   card: { gap: 0, justifyContent: "center", paddingVertical: 0 },
   cardBody: { paddingBottom: spacing.md },
+  tiles: { flexDirection: "row", gap: spacing.sm },
+  tile: { flex: 1, alignItems: "center", gap: spacing.sm, borderRadius: radii.tile },
   field: { gap: spacing.sm },
   row: { height: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

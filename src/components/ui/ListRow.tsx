@@ -19,7 +19,7 @@ interface ListRowProps extends Omit<ControlProps, "style"> {
   leading?: ReactNode;
   /** A pill. It wraps below the text when the row is too narrow for both. */
   badge?: ReactNode;
-  /** A button or pill at the end of the row. With large text, it wraps like `badge`. */
+  /** A button, pill or figure at the end of the row. With large text, it wraps like `badge`. */
   accessory?: ReactNode;
   /** Defaults to a chevron on a pressable row without a badge. */
   trailing?: ReactNode;
