@@ -12,13 +12,15 @@ def update_calculated_xp(
 ) -> None:
     """Calculate the XP of `saved_entries`, and of each entry that may gain or lose a unit bonus."""
     changes = UnitStatusChange.objects.filter(
-        student__in={entry.student_id for entry in saved_entries}, unit__in=changed_unit_ids
+        student__in={entry.student_id for entry in saved_entries},
+        unit__in=changed_unit_ids,
+        entry__is_xp_typed=False,
     )
-    entry_ids = {entry.id for entry in saved_entries}
+    entry_ids = {entry.id for entry in saved_entries if not entry.is_xp_typed}
     entry_ids.update(change.entry_id for change in changes if change.status == UnitStatus.COMPLETED)
-    entries = list(get_entries().filter(id__in=entry_ids, is_xp_typed=False))
-    if not entries:
+    if not entry_ids:
         return
+    entries = list(get_entries().filter(id__in=entry_ids))
     completion_counts = _count_first_completions(entries)
     sessions = [
         StudySession(
