@@ -13,7 +13,7 @@ from codetrail.accounts.models import Academy
 from codetrail.accounts.selectors.staff import list_staff_ids
 from codetrail.realtime.events import Event
 from codetrail.scheduling.locks import lock_timetable
-from codetrail.students.selectors.namesakes import get_namesake_labels
+from codetrail.students.selectors.namesakes import find_namesake_labels, get_student_names
 from codetrail.timetable.changes import TimetableChange
 from codetrail.timetable.comparison import list_lesson_effects, list_overlap_effects
 from codetrail.timetable.selectors.effects import group_effects, list_meeting_effects
@@ -81,8 +81,8 @@ def _complete_change(
         meeting.slot.parent_id for meeting in meetings if meeting.is_cancelled or meeting.is_retimed
     }
     if student_effects:
-        staff_labels = student_names | get_namesake_labels()
-        change.effects = group_effects(student_effects, student_names=staff_labels)
+        labels = find_namesake_labels(get_student_names(), labelled_names=student_names.values())
+        change.effects = group_effects(student_effects, student_names=student_names | labels)
     change.notified_guardian_count = len(
         guardian_ids | meeting_parent_ids | change.alerted_guardian_ids
     )
