@@ -9,9 +9,11 @@ from codetrail.students.models import Student
 
 def is_recording_allowed(*, student: Student, today: date) -> bool:
     """Return whether attendance and grades may be recorded for `student`."""
-    if requires_guardian_consent(birth_date=student.birth_date, today=today):
-        return student.has_active_consent
-    return True
+    if not requires_guardian_consent(birth_date=student.birth_date, today=today):
+        return True
+    if student.has_active_consent is None:
+        return student.consents.filter_active().exists()
+    return student.has_active_consent
 
 
 def check_recording_allowed(*, student: Student, today: date) -> None:

@@ -1,4 +1,3 @@
-from functools import cached_property
 from typing import Self
 
 from django.db import models
@@ -55,6 +54,8 @@ class Student(UUIDModel):
     school_level = models.CharField(max_length=16, choices=SchoolLevel)
     archived = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
+    # Set by annotate_active_consent().
+    has_active_consent: bool | None = None
 
     objects = StudentQuerySet.as_manager()
 
@@ -71,11 +72,6 @@ class Student(UUIDModel):
                 condition=f"{IS_ADMIN} AND {IS_OWN_ACADEMY}",
             ),
         ]
-
-    @cached_property
-    def has_active_consent(self) -> bool:
-        """Runs no query for a student from `annotate_active_consent`."""
-        return any(consent.withdrawn_at is None for consent in self.consents.all())
 
 
 class ConsentStatus(models.TextChoices):

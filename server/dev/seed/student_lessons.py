@@ -13,7 +13,7 @@ def group_student_lessons(
     academy: Academy, lessons: QuerySet[Lesson]
 ) -> dict[tuple[Student, UUID], list[Lesson]]:
     """Return, by student and course id, the `lessons` at which the student is expected."""
-    students = academy.students.prefetch_related("consents").in_bulk()
+    students = academy.students.annotate_active_consent().in_bulk()
     groups = defaultdict(list)
     for participant in list_participants(lessons=lessons):
         if participant.is_expected:

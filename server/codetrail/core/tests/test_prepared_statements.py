@@ -2,19 +2,21 @@ from datetime import UTC, datetime
 
 from django.utils import timezone
 
+from codetrail.accounts.models import Role
+from codetrail.accounts.tests.factories import UserFactory
 from codetrail.core.row_security import bypass_row_security
 from codetrail.courses.models import Unit
 from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
-from tests.database import execute_sql, select_visible_ids
+from tests.database import execute_sql, select_visible_ids, use_row_security_context
 
 # PostgreSQL reuses a plan from the sixth execution of a prepared statement.
 EXECUTION_COUNT = 10
 
 
 def repeat_statement(statement):
-    for _ in range(EXECUTION_COUNT):
-        execute_sql(statement)
+    """Return every value that any execution of `statement` returned."""
+    return {value for _ in range(EXECUTION_COUNT) for value in execute_sql(statement)}
 
 
 def list_prepared_statements():
@@ -41,6 +43,23 @@ def test_prepared_statement_applies_the_policies_to_each_user(academy, parent):
         select_visible_ids(parent, Student)
 
     assert select_visible_ids(other_parent, Student) == {other_student.id}
+
+
+def test_one_connection_returns_the_rows_of_each_role(student, parent):
+    other_student = StudentFactory()
+    other_admin = UserFactory(academy=other_student.academy, role=Role.ADMIN)
+    statement = "SELECT id FROM (SELECT id FROM students_student) AS students"
+
+    with bypass_row_security():
+        owner_ids = repeat_statement(statement)
+    with use_row_security_context(parent):
+        parent_ids = repeat_statement(statement)
+    with use_row_security_context(other_admin):
+        other_admin_ids = repeat_statement(statement)
+
+    assert owner_ids == {student.id, other_student.id}
+    assert parent_ids == {student.id}
+    assert other_admin_ids == {other_student.id}
 
 
 def test_statement_takes_more_values_than_postgresql_can_bind(unit):

@@ -106,7 +106,7 @@ def _get_ungradable_student_ids(academy: Academy) -> set[UUID]:
     flagged_students = academy.students.filter(id__in=get_consent_missing_ids(academy=academy))
     return set(unlisted_students.values_list("id", flat=True)) | {
         student.id
-        for student in flagged_students.prefetch_related("consents")
+        for student in flagged_students.annotate_active_consent()
         if not is_recording_allowed(student=student, today=today)
     }
 

@@ -81,3 +81,11 @@ def test_withdrawn_consent_does_not_allow_recording(student, withdrawn_parent):
 )
 def test_recording_needs_no_consent_from_the_14th_birthday(student, today, expected):
     assert is_recording_allowed(student=student, today=today) is expected
+
+
+def test_withdrawal_applies_to_a_student_who_was_already_checked(student, parent):
+    is_recording_allowed(student=student, today=TODAY)
+
+    parent.consents.update(withdrawn_at=timezone.now())
+
+    assert not is_recording_allowed(student=student, today=TODAY)
