@@ -53,7 +53,7 @@ class EnrollmentPlanner:
         enrollments = {}
         for cells in cell_groups:
             for enrollment in self._parse_enrollments(student_id, cells, warnings):
-                if self._is_addable(enrollment, warnings):
+                if self._is_addable(enrollment, cells, warnings):
                     self._add_to_index(enrollment)
                     enrollments[_get_values(enrollment)] = enrollment
         return list(enrollments.values())
@@ -105,7 +105,7 @@ class EnrollmentPlanner:
             )
         return [None] * class_count
 
-    def _is_addable(self, enrollment: Enrollment, warnings: list[str]) -> bool:
+    def _is_addable(self, enrollment: Enrollment, cells: EnrollmentCells, warnings: list[str]) -> bool:
         class_name = enrollment.course_class.name
         class_enrollments = self._enrollments[enrollment.course_class_id]
         others = class_enrollments.get(enrollment.student_id, [])
@@ -116,7 +116,8 @@ class EnrollmentPlanner:
             )
             return False
         if any(other.id in self._stored_ids for other in others):
-            if _has_other_values(enrollment, stored_enrollments=others):
+            is_stored = _get_values(enrollment) in map(_get_values, others)
+            if (cells.courses or cells.weekdays) and not is_stored:
                 warnings.append(
                     _("Keeps their present course and days in %(class_name)s.")
                     % {"class_name": class_name}
@@ -185,13 +186,6 @@ def _select_own_weekdays(course_class: CourseClass, weekdays: set[int]) -> list[
 
 def _get_values(enrollment: Enrollment) -> tuple[UUID, UUID, tuple[int, ...]]:
     return enrollment.course_class_id, enrollment.course_id, tuple(enrollment.weekdays or [])
-
-
-def _has_other_values(enrollment: Enrollment, *, stored_enrollments: list[Enrollment]) -> bool:
-    """Return whether `enrollment` has an own course or own days that no stored one has."""
-    has_own_course = enrollment.course_id != enrollment.course_class.course_id
-    is_stored = _get_values(enrollment) in map(_get_values, stored_enrollments)
-    return (has_own_course or enrollment.weekdays is not None) and not is_stored
 
 
 def _is_conflicting(first: Enrollment, second: Enrollment) -> bool:

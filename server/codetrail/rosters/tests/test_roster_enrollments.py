@@ -95,3 +95,20 @@ def test_moved_student_does_not_return_to_the_former_class(admin_client, classes
     post_import(admin_client, build_roster("Early"))
 
     assert list_enrollments() == [("Late", "Python Beginner", None)]
+
+
+@pytest.mark.parametrize(
+    ("stored_cells", "cells", "expected_warnings"),
+    [
+        ("Early,,Wed", "Early,,Mon/Wed", ["Keeps their present course and days in Early."]),
+        ("Early,Robotics,", "Early,Python Beginner,", ["Keeps their present course and days in Early."]),
+        ("Early,Robotics,Wed", "Early,Robotics,Wed", []),
+        ("Early,Robotics,Wed", "Early,,", []),
+    ],
+)
+def test_course_or_days_that_differ_from_the_stored_enrollment_are_reported(
+    admin_client, stored_cells, cells, expected_warnings
+):
+    post_import(admin_client, build_roster(stored_cells))
+
+    assert list_row_values(admin_client, build_roster(cells), "warnings") == [expected_warnings]
