@@ -16,8 +16,10 @@ from codetrail.core.errors import ConflictError
 from codetrail.notifications.drafts import MessageText
 from codetrail.notifications.models import NotificationType
 from codetrail.notifications.selectors import get_disabled_types
-from codetrail.scheduling.models import Booking, BookingKind
+from codetrail.scheduling.models import Booking, BookingKind, Lesson
 from codetrail.students.errors import ArchivedStudentError
+from codetrail.students.models import Student
+from codetrail.students.selectors.guardians import get_consented_guardian_ids
 from codetrail.timetable.changes import Opening, TimetableChange
 from codetrail.timetable.services.changes import track_timetable_change
 from codetrail.timetable.services.makeups import check_makeup_due
@@ -39,7 +41,7 @@ def book_lesson(
         if booking is None:
             booking = Booking(student=student, **fields)
             _save_booking(booking)
-            change.openings = _build_report_answers(booking)
+            change.openings = _build_openings(booking)
     return booking, change
 
 
@@ -50,7 +52,7 @@ def cancel_booking(*, academy: Academy, booking_id: UUID) -> TimetableChange:
         entry, original_entry = _lock_entries(booking)
         if booking.student.bookings.filter(original_lesson=booking.lesson_id).exists():
             raise ConflictError(_("This lesson has itself been moved or made up. Undo that first."))
-        if entry and not _is_movable(entry):
+        if entry and not _is_movable(entry) and not _has_arrived_before(booking, entry):
             raise ConflictError(_("This lesson already has an arrival or an absence."))
         if booking.kind == BookingKind.MOVED and original_entry and _has_expired(original_entry):
             raise ConflictError(
@@ -90,6 +92,12 @@ def _is_movable(entry: RosterEntry) -> bool:
     return entry.participant is not None and build_attendance_day(entry, timezone.now()).is_movable
 
 
+def _has_arrived_before(booking: Booking, entry: RosterEntry) -> bool:
+    """Return whether the student was already at the lesson, as a walk-in, when it was booked."""
+    arrived_at = entry.record.arrived_at
+    return arrived_at is not None and arrived_at < booking.created_at
+
+
 def _has_expired(entry: RosterEntry) -> bool:
     """Return whether the student would be expected at a lesson that they can no longer attend."""
     has_ended = entry.lesson.ends_at <= timezone.now()
@@ -117,11 +125,29 @@ def _choose_course_id(booking: Booking, original_entry: RosterEntry | None) -> U
     return class_course_id
 
 
-def _build_report_answers(booking: Booking) -> dict[UUID, Opening]:
-    """Return the opening for each guardian who reported the lesson that `booking` moves."""
-    student, original_lesson = booking.student, booking.original_lesson
-    if booking.kind != BookingKind.MOVED or original_lesson is None:
+def _build_openings(booking: Booking) -> dict[UUID, Opening]:
+    if booking.original_lesson is None:
         return {}
+    if booking.kind == BookingKind.MAKEUP:
+        return _build_makeup_openings(booking.student, booking.original_lesson)
+    return _build_report_answers(booking, booking.original_lesson)
+
+
+def _build_makeup_openings(student: Student, original_lesson: Lesson) -> dict[UUID, Opening]:
+    def build_text() -> MessageText:
+        return MessageText(
+            _("Make-up lesson for %(student)s") % {"student": student.name},
+            _("It makes up for %(day)s.") % {"day": format_day(original_lesson.date)},
+        )
+
+    opening = Opening(student_id=student.id, type=NotificationType.TIMETABLE, build_text=build_text)
+    guardian_ids = get_consented_guardian_ids(student_ids=[student.id])[student.id]
+    return dict.fromkeys(guardian_ids, opening)
+
+
+def _build_report_answers(booking: Booking, original_lesson: Lesson) -> dict[UUID, Opening]:
+    """Return the opening for each guardian who reported the lesson that `booking` moves."""
+    student = booking.student
     reporter_ids = list(get_reported_lessons(student=student, lesson_ids=[original_lesson.id]))
     disabled_types = get_disabled_types(user_ids=reporter_ids)
 

@@ -154,3 +154,12 @@ def test_query_count_does_not_depend_on_the_students(teacher_client, course_clas
     AttendanceFactory(student=classmate, lesson=excused_lesson, status="excused")
 
     assert count_queries(lambda: teacher_client.get("/makeups")) == expected_count
+
+
+def test_message_names_the_lesson_that_is_made_up(parent, makeup_booking):
+    notification = parent.notifications.get()
+
+    assert (notification.title, notification.body) == (
+        "Make-up lesson for Mina Park",
+        "It makes up for Mon 1 June.\n\nAdded: Lab. Thu 4 June, 16:00 – 18:00.",
+    )

@@ -208,6 +208,20 @@ def test_attended_move_cannot_be_undone(teacher_client, student, thursday_lesson
     assert delete_booking(teacher_client, move).status_code == 409
 
 
+def test_move_to_a_lesson_that_the_student_walked_into_can_be_undone(
+    teacher_client, student, own_lesson, lab_class, time_machine
+):
+    lab_lesson = LessonFactory(course_class=lab_class)
+    AttendanceFactory(student=student, lesson=lab_lesson)
+    time_machine.move_to("2026-06-01T16:05+09:00", tick=False)
+    response = post_booking(teacher_client, student, "moved", lab_lesson, own_lesson)
+
+    delete_booking(teacher_client, response.json()["booking"])
+
+    [day] = fetch_month(teacher_client, student)["days"]
+    assert (day["class_name"], day["status"], day["booking"]) == ("Lab", "present", None)
+
+
 @pytest.mark.usefixtures("transactional_db", "emitted_events")
 def test_one_of_two_concurrent_moves_succeeds(
     teacher, student, own_lesson, thursday_lesson, july_lesson
