@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { type ReactNode, useState } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useAccount, useSelectedChild } from "@/hooks/account";
 import type { Child } from "@/services/generated/api.schemas";
 import { selectChild } from "@/state/sessionStore";
+import { radii, useColors } from "@/theme";
 import { countUnreadMessages } from "@/utils/accounts";
 import { formatAge } from "@/utils/ages";
 import { joinDetails } from "@/utils/text";
@@ -23,12 +24,17 @@ interface ChildSwitcherProps {
 }
 
 export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps) {
+  const colors = useColors();
   const account = useAccount();
   const selectedChild = useSelectedChild();
   const [isOpen, setIsOpen] = useState(false);
   if (selectedChild === undefined || account.children.length < 2) {
     return <View style={style}>{children}</View>;
   }
+
+  const hasUnreadSibling = account.children.some(
+    (child) => child.id !== selectedChild.id && countUnreadMessages(account, child.id) > 0,
+  );
 
   function handleSelect(childId: string) {
     selectChild(childId);
@@ -39,11 +45,13 @@ export function ChildSwitcher({ children, indicator, style }: ChildSwitcherProps
     <>
       <Touchable
         aria-label={t`${{ name: selectedChild.name }}. Switch child`}
+        accessibilityHint={hasUnreadSibling ? t`New messages about another child` : undefined}
         style={style}
         onPress={() => setIsOpen(true)}
       >
         {children}
         {indicator}
+        {hasUnreadSibling && <View style={[styles.unreadDot, { backgroundColor: colors.badge }]} />}
       </Touchable>
       {isOpen && (
         <Sheet title={t`Switch child`} onClose={() => setIsOpen(false)}>
@@ -75,3 +83,14 @@ function describeChild(child: Child, unreadCount: number): string {
     unreadCount > 0 && plural(unreadCount, { one: "# new message", other: "# new messages" }),
   );
 }
+
+const styles = StyleSheet.create({
+  unreadDot: {
+    position: "absolute",
+    top: 0,
+    left: 32,
+    width: 14,
+    height: 14,
+    borderRadius: radii.pill,
+  },
+});

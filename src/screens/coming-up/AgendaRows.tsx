@@ -36,6 +36,12 @@ export function NoticeRow({ notice }: { notice: AgendaNotice }) {
 }
 
 export function LessonRow({ lesson }: { lesson: AgendaLesson }) {
+  const navigation = useNavigation();
+
+  function openReport() {
+    navigation.navigate("AbsenceReport", { studentId: lesson.student_id });
+  }
+
   return (
     <ListRow
       title={lesson.class_name}
@@ -43,6 +49,7 @@ export function LessonRow({ lesson }: { lesson: AgendaLesson }) {
       description={formatChildAndTimes(lesson)}
       leading={<Avatar name={lesson.student_name} size={40} />}
       badge={renderLessonPill(lesson)}
+      onPress={lesson.status === "absence_reported" ? openReport : undefined}
     />
   );
 }

@@ -62,3 +62,14 @@ test("an absence report opens for the chosen child", async () => {
     params: { studentId: "jun" },
   });
 });
+
+test("a reported lesson opens its report", async () => {
+  await openComingUp({ lessons: [{ ...lesson, status: "absence_reported" }] });
+
+  await pressControl(/^Python Beginner A/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: "AbsenceReport",
+    params: { studentId: "mina" },
+  });
+});

@@ -7,6 +7,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { Card, ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useClientIdList } from "@/hooks/clientId";
 import { useApiForm } from "@/hooks/forms";
@@ -46,7 +47,8 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
     },
   });
   const { units } = parsePastedUnits(useWatch({ control: form.control, name: "text" }));
-  const firstSeq = course.units.filter((unit) => !unit.archived).length + 1;
+  const existingTitles = course.units.filter((unit) => !unit.archived).map((unit) => unit.title);
+  const firstSeq = existingTitles.length + 1;
 
   return (
     <FormScreen
@@ -79,6 +81,11 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
                 leading={course.ordered && <UnitNumber seq={firstSeq + index} />}
                 title={unit.title}
                 description={describeMaterial(unit.material_url)}
+                badge={
+                  existingTitles.includes(unit.title) && (
+                    <Pill label={t`Already in the course`} tone="warning" />
+                  )
+                }
               />
             ))}
           </ListCard>

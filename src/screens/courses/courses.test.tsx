@@ -59,6 +59,15 @@ test("a link with another scheme shows an inline error", async () => {
   expect(await screen.findByText("Enter a web link, such as example.com/loops.")).toBeOnTheScreen();
 });
 
+test("the preview marks a pasted title that the course already has", async () => {
+  await openCourse();
+  await pressControl("Paste a list");
+
+  await enterText("Unit titles", "Loops\nLists");
+
+  expect(screen.getAllByText("Already in the course")).toHaveLength(1);
+});
+
 test("a rejected list keeps the pasted text", async () => {
   mockOperation("createUnits", buildErrorResponse(422, { message: "Too many units." }));
   await openCourse();

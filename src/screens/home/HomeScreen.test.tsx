@@ -124,3 +124,21 @@ test("a late response for the previous child does not replace the selected child
   expect(screen.getByText("Jun Park")).toBeOnTheScreen();
   expect(screen.getByLabelText("Course progress")).toHaveTextContent("10%");
 });
+
+test.each([
+  ["jun", 1],
+  ["mina", 0],
+])(
+  "a new message about %s puts %i unread dots on Mina's switcher",
+  async (childId, expectedCount) => {
+    mockOperation("getHome", buildHome());
+    const children = [buildChild(), buildChild({ id: "jun", name: "Jun Park" })];
+
+    await renderApp(buildParentAccount({ children, unread_message_counts: { [childId]: 1 } }));
+
+    await screen.findByRole("button", { name: "Mina Park. Switch child" });
+    expect(screen.queryAllByHintText("New messages about another child")).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -89,3 +89,18 @@ test("choosing a month without records shows the empty state", async () => {
 
   expect(await screen.findByText("Nothing recorded this month")).toBeOnTheScreen();
 });
+
+test("an empty month links to the report of the month before", async () => {
+  await openScreen("MonthlyReport", { studentId: "mina", month: "2026-07" });
+
+  await pressControl("See June 2026");
+
+  expect(await screen.findByLabelText("Study time so far: 1h")).toBeOnTheScreen();
+});
+
+test("an empty month does not link to another empty month", async () => {
+  await openScreen("MonthlyReport", { studentId: "mina", month: "2026-03" });
+
+  await screen.findByText("Nothing recorded this month");
+  expect(screen.queryByText("See February 2026")).toBeNull();
+});

@@ -17,13 +17,11 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
   const academy = useAcademy();
   const currentMonth = getMonth(useToday());
   const query = useMonthlyReportQuery(studentId, month);
-  const monthPicker = (
-    <MonthPicker
-      month={month}
-      maxMonth={currentMonth}
-      onChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
-    />
-  );
+
+  function selectMonth(nextMonth: string) {
+    navigation.setParams({ month: nextMonth });
+  }
+
   const skeleton = (
     <>
       <CardSkeleton height={340} />
@@ -34,7 +32,7 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
     <Screen
       title={t`Monthly report`}
       overline={query.data?.student_name ?? academy.name}
-      toolbar={monthPicker}
+      toolbar={<MonthPicker month={month} maxMonth={currentMonth} onChange={selectMonth} />}
     >
       <QueryBody
         key={month}
@@ -42,7 +40,7 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
         errorTitle={t`We couldn’t load this report`}
         skeleton={skeleton}
       >
-        {(report) => <ReportContent report={report} />}
+        {(report) => <ReportContent report={report} onChangeMonth={selectMonth} />}
       </QueryBody>
     </Screen>
   );

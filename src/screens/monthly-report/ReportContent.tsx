@@ -6,16 +6,22 @@ import { FeedbackCard } from "@/components/learning/FeedbackCard";
 import { ScoreBar } from "@/components/learning/ScoreBar";
 import { ShareImageButton } from "@/components/sharing/ShareImageButton";
 import { EmptyState } from "@/components/states/EmptyState";
+import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import type { MonthlyReport } from "@/services/generated/api.schemas";
+import type { MonthlyMetrics, MonthlyReport } from "@/services/generated/api.schemas";
 import { formatMonth } from "@/utils/months";
 import { formatUnitLabel } from "@/utils/units";
 
 import { MetricsTable } from "./MetricsTable";
 import { ReportCard } from "./ReportCard";
 
-export function ReportContent({ report }: { report: MonthlyReport }) {
+interface ReportContentProps {
+  report: MonthlyReport;
+  onChangeMonth: (month: string) => void;
+}
+
+export function ReportContent({ report, onChangeMonth }: ReportContentProps) {
   const imageRef = useRef<View>(null);
   if (!hasRecords(report)) {
     return (
@@ -23,6 +29,14 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
         icon="file-chart-outline"
         title={t`Nothing recorded this month`}
         message={t`A report fills in with each class. Choose another month above.`}
+        action={
+          hasMetrics(report.previous) && (
+            <Button
+              label={t`See ${{ month: formatMonth(report.previous.month) }}`}
+              onPress={() => onChangeMonth(report.previous.month)}
+            />
+          )
+        }
       />
     );
   }
@@ -65,15 +79,16 @@ export function ReportContent({ report }: { report: MonthlyReport }) {
 }
 
 function hasRecords(report: MonthlyReport): boolean {
-  const { current } = report;
+  const lists = [report.projects, report.unit_scores, report.highlights];
+  return hasMetrics(report.current) || lists.some((list) => list.length > 0);
+}
+
+function hasMetrics(metrics: MonthlyMetrics): boolean {
   const counts = [
-    current.completed_unit_count,
-    current.minutes,
-    current.xp,
-    current.attendance.expected_count,
-    report.projects.length,
-    report.unit_scores.length,
-    report.highlights.length,
+    metrics.completed_unit_count,
+    metrics.minutes,
+    metrics.xp,
+    metrics.attendance.expected_count,
   ];
-  return counts.some((count) => count > 0) || current.accuracy !== null;
+  return counts.some((count) => count > 0) || metrics.accuracy !== null;
 }

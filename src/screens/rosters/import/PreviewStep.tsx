@@ -6,6 +6,7 @@ import { Screen } from "@/components/layout/Screen";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
 import { type RosterDraft, useImportRoster, usePreviewRoster } from "@/queries/rosterImport";
 import type { RosterImportResult, RosterInput, RosterRow } from "@/services/generated/api.schemas";
 import { formatNumber } from "@/utils/text";
@@ -100,6 +101,11 @@ export function PreviewStep({ importId, draft, onDraftChange, onImport }: Previe
   const footer = (
     <>
       <RequestBanner error={importRoster.error ?? previewRoster.error} />
+      {summary.hasTimetableChange && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t`Guardians in the app will be told about the added classes.`}
+        </Text>
+      )}
       <Button
         label={formatImportLabel(summary)}
         requiresConnection

@@ -49,11 +49,11 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
       <ListCard>
         <ListRow
           leading={<IconTile icon="account-multiple-check-outline" tone="success" />}
-          title={plural(
-            { studentCount: result.student_count },
-            { one: "# student imported", other: "# students imported" },
+          title={formatStudentCounts(result)}
+          description={plural(
+            { enrollmentCount: result.enrollment_count },
+            { one: "# class enrolment added", other: "# class enrolments added" },
           )}
-          description={describeChanges(result)}
         />
         {hasUninvitedGuardians ? (
           <ListRow
@@ -71,11 +71,13 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
             description={t`You can invite a guardian from each student’s page.`}
           />
         )}
-        <ListRow
-          leading={<IconTile icon="shield-check-outline" />}
-          title={t`Consent comes next`}
-          description={t`Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper.`}
-        />
+        {result.student_count > 0 && (
+          <ListRow
+            leading={<IconTile icon="shield-check-outline" />}
+            title={t`Consent comes next`}
+            description={t`Check-in and grading for a student under 14 open once a guardian agrees, in the app or on paper.`}
+          />
+        )}
       </ListCard>
       {hasUninvitedGuardians && <SectionHeading title={t`Who gets an e-mail`} />}
     </>
@@ -88,11 +90,17 @@ export function ResultStep({ result }: { result: RosterImportResult }) {
   );
 }
 
-function describeChanges(result: RosterImportResult): string {
-  const { changed_student_count: studentCount, enrollment_count: enrollmentCount } = result;
-  return joinDetails(
-    studentCount > 0 &&
-      plural(studentCount, { one: "# student changed", other: "# students changed" }),
-    plural(enrollmentCount, { one: "# class enrolment added", other: "# class enrolments added" }),
+function formatStudentCounts(result: RosterImportResult): string {
+  const importedText = plural(
+    { studentCount: result.student_count },
+    { one: "# student imported", other: "# students imported" },
   );
+  if (result.changed_student_count === 0) {
+    return importedText;
+  }
+  const changedText = plural(
+    { studentCount: result.changed_student_count },
+    { one: "# student changed", other: "# students changed" },
+  );
+  return joinDetails(result.student_count > 0 && importedText, changedText);
 }

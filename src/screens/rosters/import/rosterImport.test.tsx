@@ -139,6 +139,32 @@ test("a change shows the added class with its own days and course", async () => 
   expect(await screen.findByText(/Adds Kids IT · Wed · Scratch/)).toBeOnTheScreen();
 });
 
+test("selecting a change that adds a class says that guardians will be notified", async () => {
+  const enrollment = { class_name: "Kids IT", own_course_title: null, own_weekdays: null };
+  await previewSecondRow({ status: "changed", added_enrollments: [enrollment] });
+
+  await pressControl(/^Leo Kim/, "checkbox");
+
+  expect(screen.getByText(/^Guardians in the app will be told/)).toBeOnTheScreen();
+});
+
+test("an import that only changes a student mentions no new students", async () => {
+  mockOperation("importRoster", {
+    student_count: 0,
+    changed_student_count: 1,
+    enrollment_count: 1,
+    uninvited_guardian_count: 0,
+    unsent_invitations: [],
+  });
+  await previewPastedCells(buildRosterPreview({ rows: [buildRosterRow({ status: "changed" })] }));
+  await pressControl(/^Ava Chen/, "checkbox");
+
+  await pressControl("Change 1 student");
+
+  await screen.findByText("1 student changed");
+  expect(screen.queryByText(/students imported|Consent comes next/)).toBeNull();
+});
+
 test("a file that is not Unicode shows how to save it", async () => {
   await previewPastedCells(buildRosterPreview({ is_encoding_uncertain: true }));
 

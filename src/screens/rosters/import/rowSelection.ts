@@ -9,6 +9,8 @@ export interface SelectionSummary {
   newCount: number;
   changedCount: number;
   excludedCount: number;
+  /** Whether an existing student gets a class, which sends their guardians a message. */
+  hasTimetableChange: boolean;
 }
 
 export function isSelectable({ status }: RosterRow): boolean {
@@ -21,13 +23,15 @@ export function isSelected(row: RosterRow, choices: RowChoices): boolean {
 
 export function summarizeSelection(rows: RosterRow[], choices: RowChoices): SelectionSummary {
   const selectedRows = rows.filter((row) => isSelected(row, choices));
+  const changedRows = selectedRows.filter((row) => row.status === "changed");
   const existingRows = rows.filter((row) => row.status === "existing");
   return {
     rowNumbers: selectedRows.map((row) => row.number),
     newRowNumbers: selectedRows.filter((row) => row.status === "new").map((row) => row.number),
     newCount: countStudents(selectedRows.filter((row) => row.status !== "changed")),
-    changedCount: countStudents(selectedRows.filter((row) => row.status === "changed")),
+    changedCount: countStudents(changedRows),
     excludedCount: rows.length - selectedRows.length - existingRows.length,
+    hasTimetableChange: changedRows.some((row) => row.added_enrollments.length > 0),
   };
 }
 
