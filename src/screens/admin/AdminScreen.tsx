@@ -110,7 +110,7 @@ export function AdminScreen({ navigation }: TabScreenProps<"Admin">) {
                   <CutoffStatusRow status={overview.cutoff} updatedAt={query.updatedAt} />
                 )}
                 <KiosksRow />
-                <AttendanceExportRow />
+                <AttendanceExportRow initialMonth={month} />
                 <ListRow
                   leading={<IconTile icon="domain" />}
                   title={t`Academy settings`}

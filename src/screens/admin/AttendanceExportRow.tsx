@@ -11,7 +11,7 @@ import { useToday } from "@/hooks/academyTime";
 import { useShareAttendanceWorkbook } from "@/queries/attendance";
 import { getMonth } from "@/utils/months";
 
-export function AttendanceExportRow() {
+export function AttendanceExportRow({ initialMonth }: { initialMonth: string }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -21,14 +21,21 @@ export function AttendanceExportRow() {
         description={t`One month as an Excel workbook`}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <AttendanceExportSheet onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <AttendanceExportSheet initialMonth={initialMonth} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }
 
-function AttendanceExportSheet({ onClose }: { onClose: () => void }) {
+interface AttendanceExportSheetProps {
+  initialMonth: string;
+  onClose: () => void;
+}
+
+function AttendanceExportSheet({ initialMonth, onClose }: AttendanceExportSheetProps) {
   const currentMonth = getMonth(useToday());
-  const [month, setMonth] = useState(currentMonth);
+  const [month, setMonth] = useState(initialMonth);
   const shareWorkbook = useShareAttendanceWorkbook(onClose);
   return (
     <Sheet title={t`Export attendance`} onClose={onClose}>

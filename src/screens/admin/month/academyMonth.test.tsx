@@ -47,6 +47,17 @@ test.each([
   await waitFor(() => expect(requests[0]?.query).toMatchObject({ month: "2026-08", group }));
 });
 
+test("the attendance export starts at the selected month", async () => {
+  const requests = mockOperation("exportAttendance", new Response(new Uint8Array([80, 75])));
+  await openAdmin();
+  await pressControl("Previous month");
+
+  await pressControl(/^Export attendance/);
+  await pressControl("Export workbook");
+
+  await waitFor(() => expect(requests[0]?.query).toEqual({ month: "2026-08" }));
+});
+
 test("an academy without students gets the checklist and no month", async () => {
   const setup = { ...buildAdminOverview().setup, has_students: false };
   mockOperation("getAdminOverview", buildAdminOverview({ setup }));
