@@ -105,7 +105,9 @@ class EnrollmentPlanner:
             )
         return [None] * class_count
 
-    def _is_addable(self, enrollment: Enrollment, cells: EnrollmentCells, warnings: list[str]) -> bool:
+    def _is_addable(
+        self, enrollment: Enrollment, cells: EnrollmentCells, warnings: list[str]
+    ) -> bool:
         class_name = enrollment.course_class.name
         class_enrollments = self._enrollments[enrollment.course_class_id]
         others = class_enrollments.get(enrollment.student_id, [])

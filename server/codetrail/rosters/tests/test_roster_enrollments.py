@@ -101,7 +101,11 @@ def test_moved_student_does_not_return_to_the_former_class(admin_client, classes
     ("stored_cells", "cells", "expected_warnings"),
     [
         ("Early,,Wed", "Early,,Mon/Wed", ["Keeps their present course and days in Early."]),
-        ("Early,Robotics,", "Early,Python Beginner,", ["Keeps their present course and days in Early."]),
+        (
+            "Early,Robotics,",
+            "Early,Python Beginner,",
+            ["Keeps their present course and days in Early."],
+        ),
         ("Early,Robotics,Wed", "Early,Robotics,Wed", []),
         ("Early,Robotics,Wed", "Early,,", []),
     ],
