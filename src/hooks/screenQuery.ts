@@ -56,8 +56,16 @@ export function createFeedOptions<Item>(
 export function useFeedQuery<Page, Data, Key extends QueryKey>(
   options: UseInfiniteQueryOptions<Page, Error, Data, Key, string>,
 ): ScreenQuery<Data> {
-  const query = useInfiniteQuery({ ...options, subscribed: useIsFocused() });
-  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
+  const isFocused = useIsFocused();
+  const query = useInfiniteQuery({ ...options, subscribed: isFocused });
+
+  function loadNextPage(): void {
+    // A hidden list's rows can have no height, so it reaches its end again after every page.
+    if (isFocused) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
   return {
     ...useScreenQueryState(query),
     loadNextPage: query.hasNextPage ? loadNextPage : undefined,

@@ -1,9 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentPage, buildStudentRow } from "@/testing/builders/students";
-import { enterText, pressControl, renderApp } from "@/testing/renderApp";
+import { enterText, openScreen, pressControl, refetchScreen, renderApp, waitForQueries } from "@/testing/renderApp";
 
 const ZOE = buildStudentRow({ id: "zoe", name: "Zoë Müller", is_consent_missing: true });
 const LEO = buildStudentRow({ id: "leo", name: "Leo Kim" });
@@ -49,4 +49,31 @@ test("the search uses the cached rows while offline", async () => {
 
   await screen.findByText(/^Offline — updated/);
   expect(screen.getByRole("button", { name: /Age 10/ })).toHaveTextContent(/Zoë Müller/);
+});
+
+describe("the end of a list that has another page", () => {
+  let requests;
+
+  beforeEach(async () => {
+    mockOperation("listStudents", { ...buildStudentPage([ZOE]), next_cursor: "1" });
+    await refetchScreen();
+    await screen.findByLabelText("Loading more");
+    requests = mockOperation("listStudents", buildStudentPage([LEO]));
+  });
+
+  test("loads that page", async () => {
+    fireEvent(screen.getByText("Zoë Müller"), "endReached");
+
+    expect(await screen.findByText("Leo Kim")).toBeOnTheScreen();
+  });
+
+  test("loads nothing while the list is hidden", async () => {
+    const row = screen.getByText("Zoë Müller");
+    await openScreen("DisplayName");
+
+    fireEvent(row, "endReached");
+
+    await waitForQueries();
+    expect(requests).toEqual([]);
+  });
 });
