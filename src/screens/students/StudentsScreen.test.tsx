@@ -3,7 +3,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentPage, buildStudentRow } from "@/testing/builders/students";
-import { enterText, openScreen, pressControl, refetchScreen, renderApp, waitForQueries } from "@/testing/renderApp";
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  refetchScreen,
+  renderApp,
+  waitForQueries,
+} from "@/testing/renderApp";
 
 const ZOE = buildStudentRow({ id: "zoe", name: "Zoë Müller", is_consent_missing: true });
 const LEO = buildStudentRow({ id: "leo", name: "Leo Kim" });
