@@ -122,7 +122,7 @@ test("invitations", async ({ openApp }) => {
 
 test("invitations over the daily limit", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
-  await page.route("**/guardian-invitations?*", async (route) => {
+  await page.route("**/guardian-invitations*", async (route) => {
     const response = await route.fetch();
     const json = await response.json();
     json.results[1].status = "waiting";
@@ -131,6 +131,7 @@ test("invitations over the daily limit", async ({ openApp }) => {
     await route.fulfill({ response, json });
   });
   await openFromStudentsTab(page, "Invitations");
+  await getText(page, /We’ll send the remaining 120/).waitFor();
   await captureScreen(page, "invitations-over-limit");
 });
 
