@@ -25,9 +25,7 @@ export function UnitScores({ studentId, results }: { studentId: string; results:
           >
             <ScoreBar
               title={formatUnitLabel(unit)}
-              caption={
-                accuracy === null ? "—" : t`${{ accuracy: formatPercent(accuracy) }} correct`
-              }
+              caption={t`${{ accuracy: formatPercent(accuracy) }} correct`}
               score={score}
               isLow={weakReason !== null}
               trailing={<Icon name="chevron-right" size={22} color="textSecondary" />}

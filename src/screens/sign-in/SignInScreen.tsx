@@ -101,7 +101,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<"SignIn">) 
         {/* A new key clears the passkey error when the user leaves the screen. */}
         <PasskeySignInButton key={String(isFocused)} />
         <Button
-          label={t`I already have a code`}
+          label={t`I have a sign-in code`}
           variant="text"
           isCompact
           onPress={() => void openCodeScreen()}
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
+    paddingTop: spacing.sm,
     paddingHorizontal: 44,
   },
   wordmark: { gap: spacing.md },

@@ -72,19 +72,19 @@ test("a code can be entered after another request was refused", async () => {
   await submitEmail();
   await screen.findByText("Too many attempts.");
 
-  await pressControl("I already have a code");
+  await pressControl("I have a sign-in code");
   await enterText("Sign-in code", "123456");
 
   await screen.findByRole("heading", { name: "Welcome" });
   expect(requests).toMatchObject([{ body: { email: "grace@example.com", code: "123456" } }]);
 });
 
-test("I already have a code requests no new code", async () => {
+test("I have a sign-in code requests no new code", async () => {
   const requests = mockOperation("requestEmailCode");
   await renderApp(null);
   await enterText("E-mail address", "grace@example.com");
 
-  await pressControl("I already have a code");
+  await pressControl("I have a sign-in code");
 
   await screen.findByLabelText("Sign-in code");
   expect(requests).toEqual([]);

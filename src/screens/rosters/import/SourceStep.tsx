@@ -78,7 +78,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
         <ListCard>
           <ListRow
             leading={<IconTile icon="table-check" />}
-            title={t`Needed columns`}
+            title={t`Required columns`}
             description={t`Name and birth date`}
           />
           <ListRow

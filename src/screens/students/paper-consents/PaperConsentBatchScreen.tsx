@@ -61,7 +61,7 @@ export function PaperConsentBatchScreen({ route }: StackScreenProps<"PaperConsen
           control={form.control}
           name="signed_on"
           label={t`Signed on`}
-          hint={t`Keep the forms. They let staff record, and show nothing to parents.`}
+          hint={t`Keep the forms. They let staff record attendance and grades. To see those, a parent must still consent in the app.`}
           mode="date"
         />
       </Card>
