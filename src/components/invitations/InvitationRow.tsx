@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { useRevokeInvitation, useSendInvitation } from "@/queries/invitations";
 import type { GuardianInvitation } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
+import { spacing } from "@/theme";
 
 import { getInvitationPill, isEmailQueued } from "./invitationStatuses";
 
@@ -93,5 +94,5 @@ function RemoveButton({ invitation }: { invitation: GuardianInvitation }) {
 
 const styles = StyleSheet.create({
   statusRow: { width: "100%", columnGap: 0 },
-  buttons: { marginVertical: -6, marginLeft: "auto" },
+  buttons: { gap: spacing.lg, marginVertical: -6, marginLeft: "auto" },
 });

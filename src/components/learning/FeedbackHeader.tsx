@@ -6,6 +6,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
 import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
+import { useHasLargeText } from "@/hooks/windowSize";
 import type { FeedbackEntry } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/text";
@@ -17,6 +18,7 @@ interface FeedbackHeaderProps {
 }
 
 export function FeedbackHeader({ feedback, caption, badge }: FeedbackHeaderProps) {
+  const hasLargeText = useHasLargeText();
   const teacherName = feedback.teacher_name ?? t`Former teacher`;
   return (
     <Row style={styles.header}>
@@ -32,7 +34,7 @@ export function FeedbackHeader({ feedback, caption, badge }: FeedbackHeaderProps
           </Text>
         </View>
         {feedback.attitude !== null && (
-          <View style={styles.attitude}>
+          <View style={hasLargeText ? styles.attitudeRow : styles.attitude}>
             <Stars label={t`Attitude`} rating={feedback.attitude} />
             <Text variant="caption" color="textSecondary" aria-hidden>
               {t`Attitude`}
@@ -49,4 +51,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   attitude: { alignItems: "flex-end", gap: 2 },
+  attitudeRow: { width: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

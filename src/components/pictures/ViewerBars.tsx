@@ -28,6 +28,7 @@ export function ViewerHeader({ picture, title, onClose }: ViewerHeaderProps) {
         color="onHero"
         isCentered
         numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
         {title}

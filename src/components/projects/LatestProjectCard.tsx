@@ -36,7 +36,11 @@ export function LatestProjectCard({ home, studentName }: { home: Home; studentNa
       <Touchable aria-label={t`Open the project ${{ title: project.title }}`} onPress={openProject}>
         <ProjectCover project={project} style={styles.cover} />
         <View style={styles.pill}>
-          <Pill icon="creation" label={isNew ? t`New project` : t`Latest project`} />
+          <Pill
+            icon="creation"
+            label={isNew ? t`New project` : t`Latest project`}
+            maxFontSizeMultiplier={1.4}
+          />
         </View>
       </Touchable>
       <Row wraps style={styles.footer}>

@@ -27,8 +27,7 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
           </>
         ) : (
           <Skeleton>
-            <CardSkeleton height={150} />
-            <ListSkeleton />
+            <DetailSkeleton summaryHeight={150} />
           </Skeleton>
         )}
       </ScrollBody>

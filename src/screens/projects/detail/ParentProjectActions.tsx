@@ -6,10 +6,12 @@ import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { useOpenLink } from "@/hooks/links";
+import { useIsNarrowWindow } from "@/hooks/windowSize";
 import type { Project } from "@/services/generated/api.schemas";
 
 export function ParentProjectActions({ project }: { project: Project }) {
   const openLink = useOpenLink();
+  const isNarrow = useIsNarrowWindow();
   const hasLink = project.link !== "";
   return (
     <ScreenFooter>
@@ -18,12 +20,14 @@ export function ParentProjectActions({ project }: { project: Project }) {
           studentId={project.student_id}
           quote={{ kind: "project", id: project.id, text: project.title }}
           variant={hasLink ? "secondary" : "primary"}
+          isCompact={isNarrow}
           style={styles.replyButton}
         />
         {hasLink && (
           <Button
             label={t`Open the project`}
             icon="open-in-new"
+            isCompact={isNarrow}
             style={styles.openButton}
             onPress={() => openLink(project.link)}
           />

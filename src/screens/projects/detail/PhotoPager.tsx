@@ -53,7 +53,10 @@ export function PhotoPager({ photos, title }: { photos: Picture[]; title: string
       </ScrollView>
       {photos.length > 1 && (
         <View style={styles.counter}>
-          <Pill label={t`${pageNumber} of ${{ pictureCount: photos.length }}`} />
+          <Pill
+            label={t`${pageNumber} of ${{ pictureCount: photos.length }}`}
+            maxFontSizeMultiplier={1.4}
+          />
         </View>
       )}
       {viewerIndex !== null && (

@@ -22,7 +22,7 @@ export function LinkAndCodeFields({ form: { control } }: { form: ProjectApiForm 
         {...inputProps}
         name="link"
         label={t`Link (optional)`}
-        placeholder="scratch.mit.edu/projects/…"
+        placeholder="scratch.mit.edu/…"
         inputMode="url"
       />
       <TextField

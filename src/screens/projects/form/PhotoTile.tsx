@@ -56,7 +56,12 @@ export function PhotoTile({
         />
       </Row>
       {upload?.error !== undefined && (
-        <Pill tone="error" icon="alert-circle" label={t`Not uploaded`} />
+        <Pill
+          tone="error"
+          icon="alert-circle"
+          label={t`Not uploaded`}
+          maxFontSizeMultiplier={1.4}
+        />
       )}
       {upload && upload.error === undefined && (
         <ProgressBar aria-label={t`Uploading photo ${photoNumber}`} percent={upload.percent} />

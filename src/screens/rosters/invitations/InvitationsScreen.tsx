@@ -6,6 +6,7 @@ import { InvitationRow } from "@/components/invitations/InvitationRow";
 import { QueryList } from "@/components/layout/QueryList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { ListSkeleton, TilesSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { type InvitationFilter, useInvitationsQuery, useInviteGroup } from "@/queries/invitations";
 import type { GuardianCounts, GuardianInvitation } from "@/services/generated/api.schemas";
@@ -42,6 +43,12 @@ export function InvitationsScreen() {
       <QueryList
         query={query}
         errorTitle={t`We couldn’t load the invitations`}
+        skeleton={
+          <>
+            <TilesSkeleton />
+            <ListSkeleton />
+          </>
+        }
         items={page?.results}
         layout="rows"
         header={
