@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ErrorState } from "@/components/states/ErrorState";
-import { ListSkeleton, Skeleton, CardSkeleton } from "@/components/states/Skeleton";
+import { DetailSkeleton, Skeleton } from "@/components/states/Skeleton";
 import { SignOutButton } from "@/components/ui/SignOutButton";
 
 interface AccountLoadingScreenProps {
