@@ -1,3 +1,4 @@
+import { showShareError } from "@/components/sharing/shareError";
 import { t } from "@lingui/core/macro";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -11,7 +12,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSharePicture } from "@/queries/pictures";
 import type { Project } from "@/services/generated/api.schemas";
-import { showSnackbar } from "@/state/snackbarStore";
 import { radii } from "@/theme";
 
 import { CODE_LANGUAGES } from "../codeLanguages";
@@ -85,10 +85,6 @@ function useShareOptions(project: Project): ShareOption[] {
     });
   }
   return options;
-}
-
-function showShareError() {
-  showSnackbar(t`We couldn’t share that. Please try again.`);
 }
 
 const styles = StyleSheet.create({

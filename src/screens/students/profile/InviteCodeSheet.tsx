@@ -1,3 +1,4 @@
+import { showShareError } from "@/components/sharing/shareError";
 import { t } from "@lingui/core/macro";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -46,7 +47,7 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
       <Button
         label={t`Share code`}
         icon="share-variant-outline"
-        onPress={() => void sharing.shareText(`${invitationText} ${validity}`)}
+        onPress={() => void sharing.shareText(`${invitationText} ${validity}`).catch(showShareError)}
       />
       <Button
         label={t`Revoke code`}

@@ -26,6 +26,16 @@ test("a new invite code can be shared", async () => {
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("ABCD-2345"));
 });
 
+test("a failure of the share sheet is shown", async () => {
+  const { sharing } = await renderStudent("admin", { invite_codes: [INVITE_CODE] });
+  sharing.shareText.mockRejectedValue(new Error("Failed to open share dialog"));
+
+  await pressControl(/ABCD-2345/);
+  await pressControl("Share code");
+
+  expect(await screen.findByText("We couldn’t share that. Please try again.")).toBeOnTheScreen();
+});
+
 test("a guardian's row names the language of their consent", async () => {
   await renderStudent("teacher");
 
