@@ -1,3 +1,4 @@
+import { openAdminRows } from "../support/admin";
 import { createAdminSession } from "../support/accounts";
 import { enterText, getControl, getText, openTab, pressControl } from "../support/actions";
 import { test } from "../support/fixtures";
@@ -87,6 +88,13 @@ test("grading self-paced", async ({ openApp }) => {
 
   await pressControl(page, /^4\. Unit 4/, "radio");
   await captureScreen(page, "grading-move-results-dialog");
+});
+
+test("grading an ungraded lesson", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openAdminRows(page, /^Ungraded lessons: /);
+  await page.getByRole("button", { name: /to grade$/ }).first().click();
+  await captureScreen(page, "grading-lesson");
 });
 
 test("grading another class", async ({ openApp }) => {

@@ -94,9 +94,20 @@ test("settings", async ({ openApp }) => {
   await captureScreen(page, "photo-consent-sheet");
   await pressControl(page, "닫기");
   await captureDialog(page, "consent-withdrawal", /동의 철회$/);
-  await captureLinkedScreen(page, "settings-email", /^이메일 주소/);
+  await getControl(page, /^이메일 주소/).scrollIntoViewIfNeeded();
   await captureScreen(page, "settings-account");
   await captureDialog(page, "settings-other-phones", /^다른 휴대폰 로그아웃/);
+});
+
+test("address change", async ({ openApp }) => {
+  const page = await openApp(await createSession());
+  await pressControl(page, "설정");
+  await pressControl(page, /^이메일 주소/);
+  await captureScreen(page, "settings-email");
+  await enterText(page, "새 이메일 주소", generateEmail());
+  await pressControl(page, "이메일로 인증 코드 받기");
+  await getText(page, "주소 변경 코드").waitFor();
+  await captureScreen(page, "settings-email-code");
 });
 
 test("deletion", async ({ openApp }) => {
@@ -115,7 +126,10 @@ test("deletion", async ({ openApp }) => {
   await openTab(adminPage, "관리");
   await pressControl(adminPage, /^삭제 요청/);
   await captureScreen(adminPage, "deletion-queue");
-  await captureLinkedScreen(adminPage, "deletion-review", /^박민아/);
+  await pressControl(adminPage, /^박민아/);
+  await captureScreen(adminPage, "deletion-review");
+  await captureLinkedScreen(adminPage, "deletion-rejection", /^요청 반려/);
+  await pressControl(adminPage, "뒤로");
   await pressControl(adminPage, "뒤로");
   await pressControl(adminPage, "설정");
   await pressControl(adminPage, "계정 삭제");

@@ -35,6 +35,14 @@ test("admin", async ({ openApp }) => {
   await captureScreen(page, "academy-settings-hours");
 });
 
+test("an ungraded lesson", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openTab(page, "관리");
+  await pressControl(page, MONTH_TILES.ungraded);
+  await page.getByRole("button", { name: /명 미평가$/ }).first().click();
+  await captureScreen(page, "grading-lesson");
+});
+
 test("setup checklist", async ({ openApp }) => {
   const page = await openApp(await createAdminSession());
   await openTab(page, "관리");

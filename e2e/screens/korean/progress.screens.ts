@@ -38,6 +38,9 @@ test("results", async ({ openApp }) => {
   await pressControl(page, /^4\. Loops: /);
   await getText(page, "시도 횟수").waitFor();
   await captureScreen(page, "unit-detail");
+  await pressControl(page, "뒤로");
+  await pressControl(page, /^문제 \d+개 모두 보기/);
+  await captureScreen(page, "solved-problems");
 });
 
 test("a certificate", async ({ openApp }) => {

@@ -62,6 +62,21 @@ test("student page and timetable", async ({ openApp }) => {
   await captureScreen(page, "timetable-leave-preview");
 });
 
+test("student's details and progress", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("admin"));
+  await openStudent(page, "Hugo Berg");
+  await pressControl(page, "학생 정보 수정");
+  await captureScreen(page, "student-edit");
+  await pressControl(page, "뒤로");
+  await pressControl(page, /^유의 사항 추가/);
+  await captureScreen(page, "care-note-form");
+  await pressControl(page, "뒤로");
+  await pressControl(page, /학부모에게 보이는 화면/);
+  await captureScreen(page, "student-progress");
+  await pressControl(page, "피드백", "radio");
+  await captureScreen(page, "student-progress-feedback");
+});
+
 test("student's guardians", async ({ openApp }) => {
   const { admin, student, parent } = await createEnrolledFamily();
   await api.withdrawConsent(student.id, parent.options);
