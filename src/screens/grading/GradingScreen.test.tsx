@@ -22,7 +22,7 @@ test("For everyone states that an attitude needs a comment", async () => {
 
   await pressControl(/For everyone/);
 
-  expect(await screen.findByText("An attitude needs a comment.")).toBeOnTheScreen();
+  expect(await screen.findByText("5 is best. A rating needs a comment.")).toBeOnTheScreen();
 });
 
 test("a course without units explains why it has no scores", async () => {

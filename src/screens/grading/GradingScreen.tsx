@@ -4,7 +4,7 @@ import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
-import { CardSkeleton } from "@/components/states/Skeleton";
+import { ListSkeleton, SkeletonBlock, CardSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAcademy, useIsAdmin } from "@/hooks/account";
@@ -16,9 +16,8 @@ import { SheetView } from "./sheet/SheetView";
 const skeleton = (
   <>
     <CardSkeleton height={72} />
-    <CardSkeleton height={132} />
-    <CardSkeleton height={132} />
-    <CardSkeleton height={132} />
+    <SkeletonBlock height={22} width="30%" />
+    <ListSkeleton rowCount={6} />
   </>
 );
 

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { t } from "@lingui/core/macro";
 import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { StyleSheet, type TextInput } from "react-native";
+import { useWindowDimensions, StyleSheet, type TextInput } from "react-native";
 import { z } from "zod";
 
 import { Field } from "@/components/forms/Field";
@@ -25,6 +25,8 @@ import { findUnitLabel } from "@/utils/units";
 import { NumberInput } from "./fields/NumberInput";
 import { SheetLoader } from "./SheetLoader";
 
+const INPUT_WIDTH_PER_FONT_SCALE = 56;
+
 const scoresSchema = z.object({ scores: z.array(scoreSchema) });
 
 export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
@@ -35,6 +37,7 @@ export function ScoresScreen({ route }: StackScreenProps<"GradingScores">) {
 
 function ScoresForm({ sheet }: { sheet: GradingSheet }) {
   const { closeScreen } = useScreenExit();
+  const { fontScale } = useWindowDimensions();
   const sheetDraft = useSheetDraft(sheet);
   // The rows are read once, so that a late check-in does not shift them while scores are typed.
   const [rows] = useState(sheetDraft.includedRows.filter((row) => row.values.units.length > 0));
@@ -82,7 +85,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
                 leading={<Avatar name={student.name} />}
                 title={student.name}
                 description={findUnitLabel(sheet.units, values.units[0]?.unit_id)}
-                trailing={
+                accessory={
                   <NumberInput
                     control={control}
                     name={`scores.${index}`}
@@ -90,7 +93,7 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
                     placeholder={t`0–100`}
                     returnKeyType={index === lastIndex ? "done" : "next"}
                     autoFocus={index === 0}
-                    style={styles.input}
+                    style={[styles.input, { width: INPUT_WIDTH_PER_FONT_SCALE * fontScale }]}
                     onInputRef={(input) => (inputsRef.current[index] = input)}
                     onChangeText={(score) => saveScore(student.id, score)}
                     onSubmitEditing={() => submitScore(index)}
@@ -107,5 +110,5 @@ function ScoresForm({ sheet }: { sheet: GradingSheet }) {
 
 const styles = StyleSheet.create({
   invalidField: { gap: 0, paddingBottom: spacing.md },
-  input: { width: 96, paddingHorizontal: 0, textAlign: "center" },
+  input: { minWidth: 96, paddingHorizontal: 0, textAlign: "center" },
 });

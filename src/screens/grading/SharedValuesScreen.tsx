@@ -49,7 +49,7 @@ function SharedValuesForm({ sheet }: { sheet: GradingSheet }) {
   const ownUnitOption = {
     value: null,
     label: t`Own unit`,
-    description: t`Each student’s unit in progress, or else their next`,
+    description: t`Each student’s current or next unit`,
   };
   const statusOptions = [
     { value: null, label: t({ message: "No change", context: "keep the status of a unit" }) },

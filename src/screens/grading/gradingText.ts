@@ -1,3 +1,4 @@
+import { formatRelativeDay } from "@/utils/dates";
 import { plural, t } from "@lingui/core/macro";
 
 import type { DraftRow, SheetDraft } from "@/drafts/draft";
@@ -11,8 +12,13 @@ import {
   UNIT_STATUSES,
 } from "@/drafts/unitValues";
 import type { GradingSheet, GradingStudent, GradingUnit } from "@/services/generated/api.schemas";
-import { joinDetails } from "@/utils/text";
+import { preventLineBreaks, joinDetails } from "@/utils/text";
 import { findUnitLabel, formatUnitLabel, getUnitStatusLabel } from "@/utils/units";
+
+/** Returns, for example, "Python A · Mon 1 June". */
+export function describeSheet(sheet: GradingSheet, today: string): string {
+  return joinDetails(sheet.class_name, preventLineBreaks(formatRelativeDay(sheet.date, today)));
+}
 
 export function listOwnUnits(sheet: GradingSheet, student: GradingStudent): GradingUnit[] {
   return sheet.units.filter((unit) => unit.course_id === student.course_id);
@@ -101,9 +107,9 @@ export function summarizeSharedValues(shared: SharedValues, sheet: GradingSheet)
   const problemCount = shared.problems.filter(({ title }) => title.trim() !== "").length;
   return joinDetails(
     sheet.units.length > 0 && (findUnitLabel(sheet.units, shared.unit_id) ?? t`Own unit`),
-    shared.status && getUnitStatusLabel(shared.status),
-    shared.minutes !== "" && t`${{ minutes: shared.minutes }} min`,
-    problemCount > 0 && plural(problemCount, { one: "# problem", other: "# problems" }),
+    shared.status && preventLineBreaks(getUnitStatusLabel(shared.status)),
+    shared.minutes !== "" && preventLineBreaks(t`${{ minutes: shared.minutes }} min`),
+    problemCount > 0 && preventLineBreaks(plural(problemCount, { one: "# problem", other: "# problems" })),
     shared.comment !== "" && t`Comment`,
     shared.homework !== "" && t`Homework`,
   );

@@ -9,7 +9,7 @@ export function confirmUnitChange(
 ): void {
   requestConfirmation({
     title: unitLabel
-      ? t`Move the results to ${unitLabel}?`
+      ? t`Move the results to “${unitLabel}”?`
       : t`Move the results to each student’s own unit?`,
     message: t`Results for this day are published under another unit. Move them if that unit was a mistake, or keep them and add this one.`,
     confirmLabel: t`Move results`,

@@ -1,3 +1,4 @@
+import { describeSheet } from "../gradingText";
 import { useState } from "react";
 
 import { Screen } from "@/components/layout/Screen";
@@ -9,8 +10,6 @@ import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
 import { useSheetDraft } from "@/queries/sheetDraft";
 import type { GradingSheet } from "@/services/generated/api.schemas";
-import { formatRelativeDay } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
 
 import { DiscardDraftButton } from "../DiscardDraftButton";
 import { PublishFooter } from "../PublishFooter";
@@ -50,7 +49,7 @@ function GradeEntryForm({ sheet, studentId, unitId }: GradeEntryFormProps) {
   return (
     <Screen
       title={row.student.name}
-      overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
+      overline={describeSheet(sheet, today)}
       footer={
         <PublishFooter
           sheetDraft={sheetDraft}

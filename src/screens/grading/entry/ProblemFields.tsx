@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
@@ -22,6 +23,7 @@ interface ProblemFieldsProps {
 }
 
 export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemFieldsProps) {
+  const hasLargeText = useHasLargeText();
   const { control } = form;
   const path = `units.${unitIndex}.problems.${index}` as const;
   const problemNumber = index + 1;
@@ -67,7 +69,7 @@ export function ProblemFields({ form, unitIndex, index, onRemove }: ProblemField
             label={t({ message: "Solved", context: "status of a problem" })}
             isChecked={parseCount(correct ?? "") > 0}
             hasBox
-            style={styles.checkbox}
+            style={[styles.checkbox, hasLargeText && styles.fullWidth]}
             onPress={toggleProblem}
           />
           <Field label={t`Attempts`} style={styles.count}>
@@ -103,5 +105,6 @@ const styles = StyleSheet.create({
   countsField: { marginTop: spacing.sm },
   counts: { alignItems: "flex-end" },
   checkbox: { minHeight: sizes.input },
+  fullWidth: { width: "100%" },
   count: { flex: 1, minWidth: 64 },
 });

@@ -1,3 +1,5 @@
+import { IconButton } from "@/components/ui/IconButton";
+import { useHasLargeText } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
@@ -69,13 +71,7 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
 
   const footer = (
     <Row>
-      {previousRow && (
-        <Button
-          label={t`Previous`}
-          variant="secondary"
-          onPress={() => openRowOrGoBack(previousRow)}
-        />
-      )}
+      {previousRow && <PreviousButton onPress={() => openRowOrGoBack(previousRow)} />}
       <Button
         label={nextRow ? t`Next: ${{ studentName: nextRow.student.name }}` : t`Done`}
         style={styles.nextButton}
@@ -101,6 +97,15 @@ function StudentPage({ route, navigation, sheet }: ScreenProps & { sheet: Gradin
         />
       </ScrollBody>
     </Screen>
+  );
+}
+
+/** With large text it is an icon, which leaves the width for the next student's name. */
+function PreviousButton({ onPress }: { onPress: () => void }) {
+  return useHasLargeText() ? (
+    <IconButton icon="arrow-left" aria-label={t`Previous`} onPress={onPress} />
+  ) : (
+    <Button label={t`Previous`} variant="secondary" onPress={onPress} />
   );
 }
 

@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
@@ -8,8 +9,9 @@ import { GradeTextField } from "../fields/GradeTextField";
 import type { EntryFormProps } from "./entryForm";
 
 export function StudyFields({ form: { control }, shared }: EntryFormProps) {
+  const isSideBySide = !useHasLargeText();
   return (
-    <Card style={styles.card}>
+    <Card style={isSideBySide && styles.row}>
       <GradeTextField
         control={control}
         name="minutes"
@@ -17,7 +19,7 @@ export function StudyFields({ form: { control }, shared }: EntryFormProps) {
         placeholder={t`0–600`}
         sharedValue={shared.minutes}
         isNumeric
-        style={styles.field}
+        style={isSideBySide && styles.column}
       />
       <GradeTextField
         control={control}
@@ -25,13 +27,13 @@ export function StudyFields({ form: { control }, shared }: EntryFormProps) {
         label={t`XP`}
         placeholder={t`Automatic`}
         isNumeric
-        style={styles.field}
+        style={isSideBySide && styles.column}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: spacing.sm },
-  field: { flex: 1 },
+  row: { flexDirection: "row", gap: spacing.sm },
+  column: { flex: 1 },
 });

@@ -108,7 +108,7 @@ export function UnitFields({
 
   function confirmRemoval() {
     requestConfirmation({
-      title: unitLabel ? t`Remove ${unitLabel}?` : t`Remove this unit?`,
+      title: unitLabel ? t`Remove “${unitLabel}”?` : t`Remove this unit?`,
       message: t`Its status, score and problems for this day are removed when you publish.`,
       confirmLabel: t`Remove`,
       isDestructive: true,

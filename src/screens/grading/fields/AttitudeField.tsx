@@ -14,7 +14,7 @@ export function AttitudeField<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output> & { sharedValue?: string }) {
   const { field } = useController({ control, name });
   return (
-    <Field hint={t`An attitude needs a comment.`} {...fieldProps}>
+    <Field hint={t`5 is best. A rating needs a comment.`} {...fieldProps}>
       <AttitudePicker
         label={fieldProps.label}
         value={field.value ?? sharedValue}

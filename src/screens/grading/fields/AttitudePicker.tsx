@@ -33,5 +33,5 @@ export function AttitudePicker({ label, value, onChange }: AttitudePickerProps) 
 
 const styles = StyleSheet.create({
   group: { flexGrow: 1, gap: spacing.xs },
-  chip: { flexGrow: 1, paddingHorizontal: 0, borderRadius: radii.control },
+  chip: { flex: 1, paddingHorizontal: 0, borderRadius: radii.control },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { spacing } from "@/theme";
 
-// Aligns the button with the control below the field's label.
+// Aligns the button with the control below the field's label, at the default text size.
 const BUTTON_OFFSET = 28;
 
 interface RemovableFieldProps {
@@ -15,6 +15,7 @@ interface RemovableFieldProps {
 }
 
 export function RemovableField({ removeLabel, onRemove, children }: RemovableFieldProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <View style={styles.field}>{children}</View>
@@ -23,7 +24,7 @@ export function RemovableField({ removeLabel, onRemove, children }: RemovableFie
           icon="close"
           variant="plain"
           aria-label={removeLabel}
-          style={styles.button}
+          style={[styles.button, { marginTop: BUTTON_OFFSET * fontScale }]}
           onPress={onRemove}
         />
       )}
@@ -34,5 +35,5 @@ export function RemovableField({ removeLabel, onRemove, children }: RemovableFie
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start" },
   field: { flex: 1 },
-  button: { marginTop: BUTTON_OFFSET, marginRight: -spacing.sm },
+  button: { marginRight: -spacing.sm },
 });

@@ -35,7 +35,7 @@ export function SharedProblemFields({ control, sheetDraft }: SharedProblemFields
       <Text
         variant="caption"
         color="textSecondary"
-      >{t`Each student on a problem’s unit gets a tick for it on the sheet.`}</Text>
+      >{t`Students on a problem’s unit get a checkbox for it. Tick it when they solve it.`}</Text>
       <ShiftGuard>
         {fields.map((field, index) => (
           <RemovableField

@@ -1,3 +1,4 @@
+import { radii, spacing } from "@/theme";
 import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
@@ -14,7 +15,7 @@ interface StatusPickerProps {
 
 export function StatusPicker({ value, onChange }: StatusPickerProps) {
   return (
-    <Row wraps role="radiogroup" aria-label={t`Unit status`}>
+    <Row wraps role="radiogroup" aria-label={t`Unit status`} style={styles.group}>
       {UNIT_STATUSES.map((status) => (
         <Chip
           key={status}
@@ -29,5 +30,6 @@ export function StatusPicker({ value, onChange }: StatusPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: 2 },
+  group: { columnGap: spacing.xs },
+  chip: { flexGrow: 1, paddingHorizontal: 2, borderRadius: radii.control },
 });

@@ -85,7 +85,7 @@ export function HomeworkCheckboxes({ sheetDraft, row }: RowProps) {
   }
 
   return row.student.previous_homework.map(({ id, text }) => (
-    <Row key={id}>
+    <Row key={id} wraps>
       <LinkedText
         variant="caption"
         style={styles.homework}
@@ -110,5 +110,5 @@ function describeProblem({ title, attempts, correct }: ProblemValues): string {
 }
 
 const styles = StyleSheet.create({
-  homework: { flex: 1 },
+  homework: { flexGrow: 1, flexBasis: "62%" },
 });

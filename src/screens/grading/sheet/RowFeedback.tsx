@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,6 +19,7 @@ import type { RowProps } from "./rowProps";
 /** The student's comment and attitude. An empty comment shows, and sends, the shared one. */
 export function RowFeedback({ sheetDraft, row }: RowProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [commentHeight, setCommentHeight] = useState(0);
   const { student, values, results } = row;
@@ -35,8 +37,8 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
 
   return (
     <>
-      <Row style={styles.fields}>
-        <View style={styles.comment}>
+      <Row wraps={hasLargeText} style={styles.fields}>
+        <View style={hasLargeText ? styles.fullWidth : styles.comment}>
           {/* An input does not grow with its placeholder, so a hidden copy gives the height. */}
           <View
             aria-hidden
@@ -75,6 +77,7 @@ export function RowFeedback({ sheetDraft, row }: RowProps) {
 const styles = StyleSheet.create({
   fields: { alignItems: "stretch" },
   comment: { flex: 1 },
+  fullWidth: { width: "100%" },
   hiddenCopy: {
     position: "absolute",
     width: "100%",

@@ -90,8 +90,8 @@ function NotCheckedInBanner({ sheetDraft }: { sheetDraft: SheetDraft }) {
       message={plural(
         { studentCount: rows.length },
         {
-          one: "# student is not checked in, so not included.",
-          other: "# students are not checked in, so not included.",
+          one: "# student isn’t checked in and is left out.",
+          other: "# students aren’t checked in and are left out.",
         },
       )}
       action={{ label: t`Include`, onPress: includeRows }}

@@ -90,7 +90,7 @@ test("the first check-in during a draft announces who is no longer included", as
   await refetchScreen();
 
   expect(
-    await screen.findByText("1 student is not checked in, so not included."),
+    await screen.findByText("1 student isn’t checked in and is left out."),
   ).toBeOnTheScreen();
 });
 

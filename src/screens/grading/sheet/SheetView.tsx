@@ -1,3 +1,4 @@
+import { describeSheet } from "../gradingText";
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -12,8 +13,6 @@ import type { ScreenQuery } from "@/hooks/screenQuery";
 import { useSheetDraft } from "@/queries/sheetDraft";
 import type { Grading, GradingSheet } from "@/services/generated/api.schemas";
 import { spacing } from "@/theme";
-import { formatRelativeDay } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
 
 import { DiscardDraftButton } from "../DiscardDraftButton";
 import { PublishFooter } from "../PublishFooter";
@@ -43,7 +42,7 @@ export function SheetView({ query, sheet, leading }: SheetViewProps) {
   return (
     <Screen
       title={t`Grading`}
-      overline={joinDetails(sheet.class_name, formatRelativeDay(sheet.date, today))}
+      overline={describeSheet(sheet, today)}
       leading={leading}
       trailing={
         <IconButton

@@ -1,5 +1,6 @@
+import { useIsNarrowWindow } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
@@ -14,12 +15,17 @@ import { FinishUnitCheckbox, HomeworkCheckboxes, ProblemCheckboxes } from "./Row
 import { RowFeedback } from "./RowFeedback";
 import type { RowProps } from "./rowProps";
 
+// The checkbox wraps below the name if less than this is left at the default text size.
+const MIN_HEADER_WIDTH = 140;
+
 export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => void }) {
   const {
     sheetDraft: { sheet },
     row,
   } = rowProps;
   const { student } = row;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const state = getRowState(row);
   const unitText = describeMainUnit(sheet, row);
   const summary = summarizeRow(sheet, row);
@@ -28,10 +34,10 @@ export function StudentRow({ onOpen, ...rowProps }: RowProps & { onOpen: () => v
       <Row wraps>
         <Touchable
           aria-label={`${student.name}: ${unitText}`}
-          style={styles.header}
+          style={[styles.header, { flexBasis: MIN_HEADER_WIDTH * fontScale }]}
           onPress={onOpen}
         >
-          <Avatar name={student.name} />
+          {!isNarrow && <Avatar name={student.name} />}
           <View style={styles.titles}>
             <Text variant="bodyBold">{student.name}</Text>
             <Text variant="caption" color="textSecondary">
@@ -83,7 +89,7 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: 10 },
   header: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
