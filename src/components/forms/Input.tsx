@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { type ComponentType, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
@@ -7,6 +8,7 @@ import { radii, sizes, spacing, typography, useColors } from "@/theme";
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 export interface InputProps extends NativeInputProps {
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   isInvalid?: boolean;
   /** Replaces `TextInput`, which cannot move a bottom sheet above the keyboard. */
@@ -24,6 +26,8 @@ export function Input({
 }: InputProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
+  const hasIcon = icon !== undefined && !hasLargeText;
   const NativeInput = inputComponent ?? TextInput;
   return (
     <View style={styles.container}>
@@ -40,7 +44,7 @@ export function Input({
           },
           isFocused && { borderColor: colors.selected },
           isInvalid && { borderColor: colors.error },
-          icon && styles.withIcon,
+          hasIcon && styles.withIcon,
           inputProps.multiline && styles.multiline,
           style,
         ]}
@@ -53,7 +57,7 @@ export function Input({
           onBlur?.(event);
         }}
       />
-      {icon && (
+      {hasIcon && (
         <View style={styles.icon}>
           <Icon name={icon} color="textSecondary" />
         </View>

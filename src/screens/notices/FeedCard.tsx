@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -29,10 +30,11 @@ interface FeedCardProps {
 export function FeedCard({ category, title, body, timestamp, isUnread, children }: FeedCardProps) {
   const colors = useColors();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const excerpt = body.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ");
   return (
     <Card style={styles.card}>
-      <IconTile icon={category.icon} tone={category.tone} />
+      {!hasLargeText && <IconTile icon={category.icon} tone={category.tone} />}
       <View style={styles.content}>
         <Row>
           <Text variant="overline" color="accent" style={styles.category}>

@@ -42,8 +42,8 @@ export function EnrollSheet({ student, enrollments, onSelect, onClose }: EnrollS
       {Boolean(query.data?.classes.length) && (
         <Button
           label={t`Choose days, course and first day`}
-          icon="tune-variant"
           variant="secondary"
+          isCompact
           requiresConnection
           onPress={openEnrollmentForm}
         />
