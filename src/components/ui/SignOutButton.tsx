@@ -11,7 +11,7 @@ export function SignOutButton() {
   function confirmSignOut() {
     requestConfirmation({
       title: t`Sign out?`,
-      message: t`Alerts stop on this phone, and everything saved on it is removed.`,
+      message: t`Alerts stop on this phone, and Codetrail’s saved data is removed from it.`,
       confirmLabel: t`Sign out`,
       isDestructive: true,
       onConfirm: signOut.mutate,

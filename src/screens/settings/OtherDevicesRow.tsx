@@ -8,7 +8,7 @@ import { requestConfirmation } from "@/state/confirmationStore";
 export function OtherDevicesRow() {
   const signOut = useSignOutOtherDevices();
   const title = t`Sign out your other phones?`;
-  const message = t`Their alerts stop now, and their saved data is removed as soon as they are online.`;
+  const message = t`Their alerts stop now, and Codetrail’s saved data is removed as soon as they are online.`;
 
   function confirmSignOut() {
     requestConfirmation({
