@@ -13,25 +13,19 @@ import { radii, spacing, useColors } from "@/theme";
 
 import { formatFeedTimestamp } from "./noticeText";
 
-// `numberOfLines` clips the body only visually, so a screen reader would read all of it. The
-// excerpt is cut at this length, which exceeds what the two visible lines can display.
-const MAX_EXCERPT_LENGTH = 200;
-
 interface FeedCardProps {
   category: Category;
   title: string;
-  body: string;
   /** Undefined in the preview of an unsaved notice. */
   timestamp: string | undefined;
   isUnread?: boolean;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
-export function FeedCard({ category, title, body, timestamp, isUnread, children }: FeedCardProps) {
+export function FeedCard({ category, title, timestamp, isUnread, children }: FeedCardProps) {
   const colors = useColors();
   const today = useToday();
   const hasLargeText = useHasLargeText();
-  const excerpt = body.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ");
   return (
     <Card style={styles.card}>
       {!hasLargeText && <IconTile icon={category.icon} tone={category.tone} />}
@@ -52,11 +46,6 @@ export function FeedCard({ category, title, body, timestamp, isUnread, children 
           )}
         </Row>
         <Text variant="heading">{title}</Text>
-        {excerpt !== "" && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {excerpt}
-          </Text>
-        )}
         {children}
       </View>
     </Card>

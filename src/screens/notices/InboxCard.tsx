@@ -66,44 +66,27 @@ export function InboxCard({ item }: { item: InboxItem }) {
       />
     );
   }
-  return item.alert && <AlertCard alert={item.alert} isUnread={!item.is_read} />;
-}
-
-function AlertCard({ alert, isUnread }: { alert: InboxAlert; isUnread: boolean }) {
-  const navigation = useNavigation();
-  const markRead = useMarkAlertRead();
-
-  function openAttendance() {
-    if (isUnread) {
-      markRead.mutate(alert.id);
-    }
-    selectChild(alert.student_id);
-    navigation.navigate("Tabs", {
-      screen: "Attendance",
-      params: { month: getMonth(alert.target) },
-    });
+  if (item.alert) {
+    const { student_id: studentId, target } = item.alert;
+    const openAttendance = () => {
+      selectChild(studentId);
+      navigation.navigate("Tabs", { screen: "Attendance", params: { month: getMonth(target) } });
+    };
+    return (
+      <MessageCard item={item} message={item.alert} category={ALERT_CATEGORY} onOpen={openAttendance} />
+    );
   }
-
-  return (
-    <Touchable onPress={openAttendance}>
-      <FeedCard
-        category={ALERT_CATEGORY}
-        title={alert.title}
-        body={alert.body}
-        timestamp={alert.created_at}
-        isUnread={isUnread}
-      />
-    </Touchable>
-  );
+  return null;
 }
 
 interface MessageCardProps {
   item: InboxItem;
-  message: InboxTimetableMessage | InboxCompletionMessage;
+  message: InboxAlert | InboxTimetableMessage | InboxCompletionMessage;
   category: Category;
   onOpen: () => void;
 }
 
+/** Shows the whole text of `message`, because no other screen does. */
 function MessageCard({ item, message, category, onOpen }: MessageCardProps) {
   const markRead = useMarkAlertRead();
 
@@ -119,8 +102,6 @@ function MessageCard({ item, message, category, onOpen }: MessageCardProps) {
       <FeedCard
         category={category}
         title={message.title}
-        // No other screen shows the message, so it is a child in full and not an excerpt.
-        body=""
         timestamp={message.created_at}
         isUnread={!item.is_read}
       >

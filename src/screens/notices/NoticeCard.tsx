@@ -1,3 +1,4 @@
+import { Text } from "@/components/ui/Text";
 import { plural, t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -10,6 +11,10 @@ import { joinDetails } from "@/utils/text";
 
 import { FeedCard } from "./FeedCard";
 import { formatFileSize, formatNoticeEvent, type NoticeEvent } from "./noticeText";
+
+// `numberOfLines` clips the body only visually, so a screen reader would read all of it. The
+// excerpt is cut at this length, which exceeds what the two visible lines can display.
+const MAX_EXCERPT_LENGTH = 200;
 
 type NoticeCardContent = NoticeEvent &
   Pick<Notice, "type" | "title" | "body" | "class_name" | "attachments"> & {
@@ -24,6 +29,7 @@ interface NoticeCardProps {
 }
 
 export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
+  const excerpt = notice.body.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ");
   const eventLabel = formatNoticeEvent(notice);
   const attachmentsLabel = formatAttachments(notice.attachments);
   const hasPills = Boolean(eventLabel ?? attachmentsLabel ?? notice.class_name);
@@ -31,10 +37,14 @@ export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
     <FeedCard
       category={NOTICE_CATEGORIES[notice.type]}
       title={notice.title}
-      body={notice.body}
       timestamp={notice.published_at}
       isUnread={isUnread}
     >
+        {excerpt !== "" && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {excerpt}
+          </Text>
+        )}
       {hasPills && (
         <Row wraps style={styles.pills}>
           {notice.is_cancelled && <Pill tone="error" label={t`Cancelled`} />}
