@@ -16,6 +16,8 @@ interface ChoiceFieldProps<Input extends FieldValues, Output> extends FormFieldP
   onPick?: () => void;
 }
 
+const MAX_ROW_OPTION_COUNT = 4;
+
 /** A single choice among a few options, shown as chips. */
 export function ChoiceField<Input extends FieldValues, Output>({
   control,
@@ -34,7 +36,7 @@ export function ChoiceField<Input extends FieldValues, Output>({
             key={String(option.value)}
             label={option.label}
             isSelected={option.value === value}
-            style={styles.chip}
+            style={[styles.chip, options.length > MAX_ROW_OPTION_COUNT && styles.threePerRow]}
             onPress={() => {
               onChange(option.value);
               onPick?.();
@@ -48,4 +50,5 @@ export function ChoiceField<Input extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, minWidth: "22%", paddingHorizontal: spacing.sm },
+  threePerRow: { minWidth: "26%" },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { type LayoutChangeEvent, StyleSheet } from "react-native";
 
 import { radii, useColors } from "@/theme";
 
@@ -14,6 +14,7 @@ interface ChipProps extends ControlProps {
   role?: "radio" | "checkbox";
   label: string;
   isSelected: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function Chip({ role = "radio", label, isSelected, style, ...controlProps }: ChipProps) {
