@@ -19,7 +19,7 @@ export function KioskRow({ kiosk, updatedAt }: { kiosk: Kiosk; updatedAt: number
       <ListRow
         leading={<IconTile icon="tablet" />}
         title={kiosk.name}
-        description={t`Last contact: ${contactTime}`}
+        description={t`Last online: ${contactTime}`}
         badge={isLive && <StatusPill kiosk={kiosk} />}
         onPress={() => setIsOpen(true)}
       />

@@ -70,7 +70,7 @@ export function KioskSetupScreen() {
           />
           <ListRow
             leading={<IconTile icon="logout" />}
-            title={t`You are signed out here`}
+            title={t`You will be signed out here`}
             description={t`The device shows only the keypad, until an admin revokes it from another device.`}
           />
           <ListRow

@@ -21,7 +21,7 @@ export function KioskSheet({ kiosk, onClose }: { kiosk: Kiosk; onClose: () => vo
 
   function confirmRevocation() {
     requestConfirmation({
-      title: t`Revoke ${{ kioskName: kiosk.name }}?`,
+      title: t`Revoke “${{ kioskName: kiosk.name }}”?`,
       message: t`It stops checking children in at once, and the device can be used as usual again. Its check-ins are kept.`,
       confirmLabel: t`Revoke`,
       isDestructive: true,

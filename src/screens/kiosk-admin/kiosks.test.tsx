@@ -117,7 +117,7 @@ describe("list", () => {
   test("a row shows the last contact", async () => {
     await renderKiosks(buildKiosk());
 
-    expect(await screen.findByText("Last contact: Mon 1 June, 15:58")).toBeVisible();
+    expect(await screen.findByText("Last online: Mon 1 June, 15:58")).toBeVisible();
   });
 
   test("a cached row does not claim that the kiosk is online", async () => {

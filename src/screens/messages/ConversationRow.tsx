@@ -31,7 +31,7 @@ export function ConversationRow({ studentId, tab }: { studentId: string; tab: Me
         description={
           lastMessage
             ? formatMessagePreview(lastMessage, conversationKey.parentId)
-            : t`Write to the teachers and the front desk`
+            : t`Teachers and the front desk`
         }
         descriptionLineCount={2}
         trailing={renderPill()}
