@@ -1,4 +1,8 @@
-import { getInitials } from "./text";
+import { joinDetails, getInitials } from "./text";
+
+test("joinDetails keeps a leading number on the line of its unit", () => {
+  expect(joinDetails("Friday 18:30", "20 min")).toBe("Friday 18:30 · 20\u{a0}min");
+});
 
 test.each([
   ["Han Doyun", "HD"],

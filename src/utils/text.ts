@@ -2,6 +2,7 @@ import { i18n } from "@lingui/core";
 import { plural, t } from "@lingui/core/macro";
 
 const NO_BREAK_SPACE = "\u00A0";
+const LEADING_NUMBER = /^\d+ /;
 const HANGUL_NAME = /^[가-힣 ]+$/;
 // Such as the birth year with which the server distinguishes namesakes.
 const TRAILING_REMARK = / \(.*\)$/;
@@ -31,9 +32,12 @@ export function formatList(items: string[]): string {
   return items.length < 2 ? lastItem : t`${firstItems} and ${lastItem}`;
 }
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the parts that are present with a middle dot. A part such as "20 min" does not wrap. */
 export function joinDetails(...parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts
+    .map((part) => part && part.replace(LEADING_NUMBER, preventLineBreaks))
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** Puts each part that is present on a line of its own. */

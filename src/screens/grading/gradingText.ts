@@ -108,8 +108,8 @@ export function summarizeSharedValues(shared: SharedValues, sheet: GradingSheet)
   return joinDetails(
     sheet.units.length > 0 && (findUnitLabel(sheet.units, shared.unit_id) ?? t`Own unit`),
     shared.status && preventLineBreaks(getUnitStatusLabel(shared.status)),
-    shared.minutes !== "" && preventLineBreaks(t`${{ minutes: shared.minutes }} min`),
-    problemCount > 0 && preventLineBreaks(plural(problemCount, { one: "# problem", other: "# problems" })),
+    shared.minutes !== "" && t`${{ minutes: shared.minutes }} min`,
+    problemCount > 0 && plural(problemCount, { one: "# problem", other: "# problems" }),
     shared.comment !== "" && t`Comment`,
     shared.homework !== "" && t`Homework`,
   );
