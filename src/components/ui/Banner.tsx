@@ -1,3 +1,4 @@
+import { useHasLargeText } from "@/hooks/windowSize";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/announcement";
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, message, action }: BannerProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(message);
   const backgroundColor = colors[`${tone}Fill`];
   // The warning fill alone is indistinguishable from the header gradient.
@@ -23,7 +25,11 @@ export function Banner({ tone, icon, message, action }: BannerProps) {
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor, borderColor }]}>
       <Icon name={icon} color={tone} />
-      <Text variant="captionBold" color={tone} style={styles.message}>
+      <Text
+        variant="captionBold"
+        color={tone}
+        style={[styles.message, hasLargeText && styles.aboveAction]}
+      >
         {message}
       </Text>
       {action && (
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1, minWidth: "50%", paddingVertical: spacing.md },
-  action: { alignItems: "flex-end", justifyContent: "center" },
+  aboveAction: { minWidth: "80%" },
+  action: { alignItems: "flex-end", justifyContent: "center", paddingVertical: spacing.sm },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { View, useWindowDimensions, Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { closeConfirmation, useConfirmationStore } from "@/state/confirmationStore";
@@ -12,6 +12,7 @@ import { Text } from "./Text";
 /** Shows the dialog of `requestConfirmation`. */
 export function ConfirmationHost() {
   const colors = useColors();
+  const windowHeight = useWindowDimensions().height;
   const confirmation = useConfirmationStore((state) => state.confirmation);
   useEffect(() => Keyboard.dismiss(), [confirmation]);
   if (confirmation === null) {
@@ -32,31 +33,38 @@ export function ConfirmationHost() {
         style={[styles.dialog, { borderColor: colors.border }]}
         onDismiss={closeConfirmation}
       >
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
-            {title}
-          </Text>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            onPress={() => closeWithAction(onConfirm)}
-          />
-          {alternative && (
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
+          {/* The buttons scroll separately, so that a long message cannot push them out of view. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={[styles.buttons, { maxHeight: windowHeight / 2 }]}
+            contentContainerStyle={styles.content}
+          >
             <Button
-              label={alternative.label}
-              variant="secondary"
-              onPress={() => closeWithAction(alternative.onPress)}
+              label={confirmLabel}
+              variant={isDestructive ? "danger" : "primary"}
+              onPress={() => closeWithAction(onConfirm)}
             />
-          )}
-          <Button
-            label={cancelLabel ?? t`Cancel`}
-            variant="secondary"
-            onPress={closeConfirmation}
-          />
-        </ScrollView>
+            {alternative && (
+              <Button
+                label={alternative.label}
+                variant="secondary"
+                onPress={() => closeWithAction(alternative.onPress)}
+              />
+            )}
+            <Button
+              label={cancelLabel ?? t`Cancel`}
+              variant="secondary"
+              onPress={closeConfirmation}
+            />
+          </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -64,6 +72,7 @@ export function ConfirmationHost() {
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: "90%", borderWidth: 1, paddingBottom: spacing.xxl },
+  body: { flexShrink: 1, gap: spacing.xl },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xxl },
-  message: { marginBottom: spacing.md },
+  buttons: { flexShrink: 0 },
 });
