@@ -67,7 +67,11 @@ export function createFakeAdapters(): Adapters {
     },
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
-    sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
+    },
     SheetTextInput: TextInput,
     thumbnailDirectory: createFakeThumbnailDirectory(),
     viewCapture: { capturePng: jest.fn(async () => new Uint8Array([137, 80])) },

@@ -44,7 +44,6 @@ test("a keyword is coloured", async () => {
 
 test("Share sends the only part at once", async () => {
   const { sharing } = await openProject();
-  sharing.shareText.mockResolvedValue();
 
   await pressControl("Share");
 
@@ -53,7 +52,6 @@ test("Share sends the only part at once", async () => {
 
 test("code is shared as a source file", async () => {
   const { sharing } = await openProject(CODE);
-  sharing.shareFile.mockResolvedValue();
 
   await pressControl("Share");
   await pressControl("The code");
