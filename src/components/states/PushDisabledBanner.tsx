@@ -23,6 +23,6 @@ export function PushDisabledBanner({ action }: { action: "openNotices" | "enable
   };
   const message = isParent
     ? t`Notifications are off. Alerts still appear in the Notices tab.`
-    : t`Notifications are off. Meeting requests still appear on Today.`;
+    : t`Notifications are off. Parents’ requests still appear on Today.`;
   return <Banner tone="info" icon="bell-off-outline" message={message} action={actions[action]} />;
 }

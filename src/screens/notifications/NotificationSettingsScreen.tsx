@@ -1,3 +1,4 @@
+import { SectionsSkeleton } from "@/components/states/Skeleton";
 import { t } from "@lingui/core/macro";
 
 import { QueryBody } from "@/components/layout/QueryBody";
@@ -16,7 +17,11 @@ export function NotificationSettingsScreen() {
   const query = useNotificationPreferencesQuery();
   return (
     <Screen overline={t`Settings`} title={t`Notifications`}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load your notification settings`}>
+      <QueryBody
+        query={query}
+        errorTitle={t`We couldn’t load your notification settings`}
+        skeleton={<SectionsSkeleton />}
+      >
         {(preferences) => (
           <>
             <PushDisabledBanner action="enablePush" />
