@@ -93,7 +93,10 @@ test("grading self-paced", async ({ openApp }) => {
 test("grading an ungraded lesson", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
   await openAdminRows(page, /^Ungraded lessons: /);
-  await page.getByRole("button", { name: /to grade$/ }).first().click();
+  await page
+    .getByRole("button", { name: /to grade$/ })
+    .first()
+    .click();
   await captureScreen(page, "grading-lesson");
 });
 

@@ -39,7 +39,10 @@ test("an ungraded lesson", async ({ openApp }) => {
   const page = await openApp(getSeededSession("admin"));
   await openTab(page, "관리");
   await pressControl(page, MONTH_TILES.ungraded);
-  await page.getByRole("button", { name: /명 미평가$/ }).first().click();
+  await page
+    .getByRole("button", { name: /명 미평가$/ })
+    .first()
+    .click();
   await captureScreen(page, "grading-lesson");
 });
 

@@ -51,7 +51,10 @@ test("grading history and selection", async ({ openApp }) => {
   await pressControl(page, "뒤로");
   await pressControl(page, "평가 기록");
   await captureScreen(page, "grading-history");
-  await page.getByRole("button", { name: /평가 수정$/ }).first().click();
+  await page
+    .getByRole("button", { name: /평가 수정$/ })
+    .first()
+    .click();
   await captureScreen(page, "grading-entry");
   await pressControl(page, "뒤로");
   await page

@@ -73,7 +73,12 @@ export function InboxCard({ item }: { item: InboxItem }) {
       navigation.navigate("Tabs", { screen: "Attendance", params: { month: getMonth(target) } });
     };
     return (
-      <MessageCard item={item} message={item.alert} category={ALERT_CATEGORY} onOpen={openAttendance} />
+      <MessageCard
+        item={item}
+        message={item.alert}
+        category={ALERT_CATEGORY}
+        onOpen={openAttendance}
+      />
     );
   }
   return null;

@@ -40,11 +40,11 @@ export function NoticeCard({ notice, isUnread, children }: NoticeCardProps) {
       timestamp={notice.published_at}
       isUnread={isUnread}
     >
-        {excerpt !== "" && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {excerpt}
-          </Text>
-        )}
+      {excerpt !== "" && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {excerpt}
+        </Text>
+      )}
       {hasPills && (
         <Row wraps style={styles.pills}>
           {notice.is_cancelled && <Pill tone="error" label={t`Cancelled`} />}

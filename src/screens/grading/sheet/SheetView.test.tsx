@@ -89,9 +89,7 @@ test("the first check-in during a draft announces who is no longer included", as
 
   await refetchScreen();
 
-  expect(
-    await screen.findByText("1 student isn’t checked in and is left out."),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("1 student isn’t checked in and is left out.")).toBeOnTheScreen();
 });
 
 test("another class opens on the date of its last lesson", async () => {

@@ -47,7 +47,9 @@ export function InviteCodeSheet({ inviteCode, studentName, onClose }: InviteCode
       <Button
         label={t`Share code`}
         icon="share-variant-outline"
-        onPress={() => void sharing.shareText(`${invitationText} ${validity}`).catch(showShareError)}
+        onPress={() =>
+          void sharing.shareText(`${invitationText} ${validity}`).catch(showShareError)
+        }
       />
       <Button
         label={t`Revoke code`}
