@@ -48,11 +48,17 @@ def book_lesson(
 def cancel_booking(*, academy: Academy, booking_id: UUID) -> TimetableChange:
     """Delete the booking, so that a moved lesson returns and a make-up is due again."""
     booking = get_object_or_404(Booking, id=booking_id)
-    with track_timetable_change(academy=academy, student_ids=[booking.student_id]) as change:
+    is_walk_in = _is_walk_in(booking)
+    with track_timetable_change(
+        academy=academy,
+        student_ids=[booking.student_id],
+        # A walk-in stays at the lesson, so the message must not list it as cancelled.
+        excluded_lesson_ids=[booking.lesson_id] if is_walk_in else [],
+    ) as change:
         entry, original_entry = _lock_entries(booking)
         if booking.student.bookings.filter(original_lesson=booking.lesson_id).exists():
             raise ConflictError(_("This lesson has itself been moved or made up. Undo that first."))
-        if entry and not _is_movable(entry) and not _has_arrived_before(booking, entry):
+        if entry and not _is_movable(entry) and not is_walk_in:
             raise ConflictError(_("This lesson already has an arrival or an absence."))
         if booking.kind == BookingKind.MOVED and original_entry and _has_expired(original_entry):
             raise ConflictError(
@@ -92,10 +98,10 @@ def _is_movable(entry: RosterEntry) -> bool:
     return entry.participant is not None and build_attendance_day(entry, timezone.now()).is_movable
 
 
-def _has_arrived_before(booking: Booking, entry: RosterEntry) -> bool:
-    """Return whether the student was already at the lesson, as a walk-in, when it was booked."""
-    arrived_at = entry.record.arrived_at
-    return arrived_at is not None and arrived_at < booking.created_at
+def _is_walk_in(booking: Booking) -> bool:
+    """Return whether the student had already arrived at the lesson when it was booked."""
+    attendances = booking.student.attendances.filter(lesson=booking.lesson_id)
+    return attendances.filter(arrived_at__lt=booking.created_at).exists()
 
 
 def _has_expired(entry: RosterEntry) -> bool:

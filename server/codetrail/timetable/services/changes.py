@@ -32,15 +32,17 @@ def track_timetable_change(
     academy: Academy,
     student_ids: Collection[UUID] | None = None,
     dates: Collection[date] | None = None,
+    excluded_lesson_ids: Collection[UUID] = (),
 ) -> Iterator[TimetableChange]:
     """Compare the unfinished lessons before and after the block, and message the guardians.
 
-    `student_ids` and `dates` limit the comparison to what the block can change. Enter the block
+    The optional arguments limit the comparison to what the block can change. Enter the block
     before locking any row, and do not nest it.
     """
     # The date bound selects through the index. A new time zone can make yesterday today.
     yesterday = academy.get_local_date() - timedelta(days=1)
     lessons = academy.lessons.filter(date__gte=yesterday, ends_at__gt=timezone.now())
+    lessons = lessons.exclude(id__in=excluded_lesson_ids)
     if dates is not None:
         lessons = lessons.filter(date__in=dates)
     with transaction.atomic():

@@ -208,18 +208,27 @@ def test_attended_move_cannot_be_undone(teacher_client, student, thursday_lesson
     assert delete_booking(teacher_client, move).status_code == 409
 
 
-def test_move_to_a_lesson_that_the_student_walked_into_can_be_undone(
-    teacher_client, student, own_lesson, lab_class, time_machine
-):
+@pytest.fixture
+def walk_in_move(teacher_client, student, own_lesson, lab_class, time_machine):
+    """A move of today's lesson to one at which `student` had already arrived."""
     lab_lesson = LessonFactory(course_class=lab_class)
     AttendanceFactory(student=student, lesson=lab_lesson)
     time_machine.move_to("2026-06-01T16:05+09:00", tick=False)
-    response = post_booking(teacher_client, student, "moved", lab_lesson, own_lesson)
+    return post_booking(teacher_client, student, "moved", lab_lesson, own_lesson).json()["booking"]
 
-    delete_booking(teacher_client, response.json()["booking"])
+
+def test_undone_move_of_a_walk_in_keeps_the_arrival(teacher_client, student, walk_in_move):
+    delete_booking(teacher_client, walk_in_move)
 
     [day] = fetch_month(teacher_client, student)["days"]
     assert (day["class_name"], day["status"], day["booking"]) == ("Lab", "present", None)
+
+
+def test_undone_move_of_a_walk_in_announces_no_cancellation(teacher_client, walk_in_move):
+    response = delete_booking(teacher_client, walk_in_move)
+
+    effects = response.json()["timetable_change"]["effects"]
+    assert [effect["kind"] for effect in effects] == ["added"]
 
 
 @pytest.mark.usefixtures("transactional_db", "emitted_events")
