@@ -111,6 +111,7 @@ def run_web_process(
         "--log-level=warning",
         "--ws-per-message-deflate=false",
     ]
+    environment = {"MALLOC_ARENA_MAX": "1", **(environment or {})}
     with run_process(
         [*command, *options], environment=environment, directory=installation.directory
     ) as process:
