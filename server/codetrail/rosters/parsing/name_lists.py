@@ -13,6 +13,8 @@ MAX_SPLIT_COUNT = 15
 
 def split_names(cell: str, *, known_keys: Container[str]) -> list[str]:
     """Return the names in `cell`. `known_keys` has the match key of each existing name."""
+    if cell and build_match_key(cell) in known_keys:
+        return [cell]
     names = []
     for item in _split_longest_first(cell, LIST_SEPARATOR, known_keys):
         # "Python A Advanced" must not be read as "Python A" and an unknown rest.
