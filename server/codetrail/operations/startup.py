@@ -6,7 +6,12 @@ import sys
 from django import db
 from django.core.exceptions import ImproperlyConfigured
 
-from codetrail.operations.services.encryption_keys import check_encryption_keys, check_most_used_key
+from codetrail.operations.models import EncryptionKeyRecord
+from codetrail.operations.services.encryption_keys import (
+    check_encryption_keys,
+    check_most_used_key,
+    check_recorded_keys,
+)
 from codetrail.students.models import Student
 
 logger = logging.getLogger(__name__)
@@ -24,5 +29,9 @@ def check_keys_or_exit(**kwargs: object) -> None:
 
 
 def check_keys_before_migration(**kwargs: object) -> None:
-    if Student._meta.db_table in db.connection.introspection.table_names():
+    """A data migration would omit unreadable values from what it derives and stores."""
+    table_names = db.connection.introspection.table_names()
+    if Student._meta.db_table in table_names:
         check_most_used_key()
+    if EncryptionKeyRecord._meta.db_table in table_names:
+        check_recorded_keys()

@@ -44,6 +44,13 @@ def check_most_used_key() -> None:
             raise MissingEncryptionKeyError(key_id)
 
 
+def check_recorded_keys() -> None:
+    """Raise if a recorded key is missing. This reads no other table, so it works on any schema."""
+    for key_id in map(bytes.fromhex, EncryptionKeyRecord.objects.values_list("key_id", flat=True)):
+        if key_id not in get_ciphers():
+            raise MissingEncryptionKeyError(key_id)
+
+
 def delete_previous_key_records() -> None:
     EncryptionKeyRecord.objects.exclude(key_id=_get_encrypting_key_id()).delete()
 

@@ -10,6 +10,7 @@ from codetrail.operations.services.encryption_keys import (
     MissingEncryptionKeyError,
     check_encryption_keys,
 )
+from codetrail.operations.startup import check_keys_before_migration
 from codetrail.students.tests.factories import StudentFactory
 from dev.processes import run_process
 
@@ -37,6 +38,14 @@ def test_process_with_a_wrong_key_exits(transactional_db, student, capfd, argume
         process.wait(timeout=120)
 
     assert "FIELD_ENCRYPTION_KEYS has no key with id" in capfd.readouterr().err
+
+
+@pytest.mark.django_db
+def test_migration_requires_every_recorded_key():
+    EncryptionKeyRecord.objects.create(key_id=OTHER_KEY_ID)
+
+    with pytest.raises(MissingEncryptionKeyError, match=OTHER_KEY_ID):
+        check_keys_before_migration()
 
 
 def test_key_that_only_one_value_uses_is_required(student, settings):
