@@ -44,9 +44,9 @@ def count_statements(send_request):
     ("path_template", "max_count"),
     [
         ("/me", 14),
-        ("/students/{}/home", 17),
-        ("/students/{}/attendance", 11),
-        ("/students/{}/results", 9),
+        ("/students/{}/home", 16),
+        ("/students/{}/attendance", 10),
+        ("/students/{}/results", 8),
     ],
 )
 def test_parent_read_stays_within_its_budget(

@@ -12,16 +12,12 @@ from codetrail.scheduling.models import Enrollment
 def list_attendance_days(
     *, student_id: UUID, start_date: date, end_date: date
 ) -> list[AttendanceDay]:
-    return list_lesson_days(
-        student_id=student_id, date_filter=Q(date__range=(start_date, end_date))
-    )
-
-
-def list_lesson_days(*, student_id: UUID, date_filter: Q) -> list[AttendanceDay]:
-    """Return, in time order, the lessons that match `date_filter` and list the student."""
+    """Return, in time order, the lessons on whose roster the student is."""
     enrollments = list(Enrollment.objects.filter(student=student_id))
     entries = list_student_entries(
-        student_ids=[student_id], enrollments=enrollments, date_filter=date_filter
+        student_ids=[student_id],
+        enrollments=enrollments,
+        date_filter=Q(date__range=(start_date, end_date)),
     )
     now = timezone.now()
     return [build_attendance_day(entry, now) for entry in entries]

@@ -6,6 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Q
+from django.utils import timezone
 
 from codetrail.accounts.models import User
 from codetrail.attendance.days import AttendanceDay
@@ -16,18 +17,22 @@ from codetrail.attendance.rates import (
     summarize_month,
     summarize_statuses,
 )
+from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.report_rules import is_explainable_absence
-from codetrail.attendance.selectors.days import list_attendance_days, list_lesson_days
+from codetrail.attendance.selectors.days import build_attendance_day, list_attendance_days
+from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
+from codetrail.attendance.selectors.rosters import build_roster_entries
 from codetrail.core.months import add_months, get_month_end
+from codetrail.scheduling.models import Lesson
+from codetrail.scheduling.selectors.participants import list_participants
 
 TREND_MONTH_COUNT = 6
 MISSED_STATUSES = (AttendanceStatus.ABSENT, AttendanceStatus.EXCUSED)
 
 
-class RecordedLesson(NamedTuple):
-    id: UUID
+class DatedRecord(NamedTuple):
     date: date
-    status: str
+    record: AttendanceRecord
 
 
 @dataclass(frozen=True)
@@ -60,14 +65,9 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
     trend_months = [add_months(month, -offset) for offset in reversed(range(TREND_MONTH_COUNT))]
     rows = Attendance.objects.filter(
         student=student_id, date__range=(trend_months[0], get_month_end(month))
-    ).values_list("lesson", "date", "status")
-    recorded_lessons = [RecordedLesson(*row) for row in rows]
-    # In an earlier month, only an absence needs its day, which decides whether the rate counts it.
-    absence_dates = {
-        item.date for item in recorded_lessons if item.status == AttendanceStatus.ABSENT
-    }
-    date_filter = Q(date__range=(month, get_month_end(month))) | Q(date__in=absence_dates)
-    days = list_lesson_days(student_id=student_id, date_filter=date_filter)
+    ).values_list("date", *RECORD_FIELD_NAMES)
+    records = [DatedRecord(row_date, AttendanceRecord(*values)) for row_date, *values in rows]
+    days = _list_days(records, student_id=student_id, month=month)
     month_days = filter_days_in_month(reversed(days), month=month)
     listed_days = [day for day in month_days if day.status or day.is_cancelled or day.move]
     reasons = _get_reported_reasons(listed_days, student_id=student_id, parent=viewer)
@@ -75,7 +75,7 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
     return AttendanceMonth(
         month=month,
         summary=summarize_month(days, month=month),
-        trend=_calculate_trend(trend_months, recorded_lessons, days),
+        trend=_calculate_trend(trend_months, records, days),
         # The reason is not copied into the attendance row, which the other guardians can read.
         days=[
             replace(day, note=day.note or reasons.get(day.lesson_id, day.note))
@@ -89,14 +89,29 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
     )
 
 
+def _list_days(records: list[DatedRecord], *, student_id: UUID, month: date) -> list[AttendanceDay]:
+    """Return the days of `month`, and those of earlier absences, which a rate may not count."""
+    month_records = [item.record for item in records if item.date >= month]
+    earlier_records = [item.record for item in records if item.date < month]
+    absences = [record for record in earlier_records if record.status == AttendanceStatus.ABSENT]
+    lessons = Lesson.objects.filter(
+        Q(date__range=(month, get_month_end(month)))
+        | Q(id__in=[absence.lesson_id for absence in absences])
+    )
+    participants = list_participants(lessons=lessons, student_ids=[student_id])
+    entries = build_roster_entries(participants, month_records + absences, lessons)
+    now = timezone.now()
+    return [build_attendance_day(entry, now) for entry in entries]
+
+
 def _calculate_trend(
-    months: list[date], recorded_lessons: list[RecordedLesson], days: list[AttendanceDay]
+    months: list[date], records: list[DatedRecord], days: list[AttendanceDay]
 ) -> list[MonthlyRate]:
     uncounted_ids = {day.lesson_id for day in days if not day.is_counted}
     statuses = defaultdict(list)
-    for lesson in recorded_lessons:
-        if lesson.id not in uncounted_ids:
-            statuses[lesson.date.replace(day=1)].append(lesson.status)
+    for record_date, record in records:
+        if record.lesson_id not in uncounted_ids:
+            statuses[record_date.replace(day=1)].append(record.status)
     return [MonthlyRate(month, summarize_statuses(statuses[month]).rate) for month in months]
 
 

@@ -52,9 +52,9 @@ def list_roster_entries(
         rows = Attendance.objects.filter(lesson__in=list(lessons.values_list("id", flat=True)))
     else:
         rows = Attendance.objects.filter(student__in=student_ids, lesson__in=lessons)
-    records = _get_records(rows)
+    records = _list_records(rows)
     participants = list_participants(lessons=lessons, student_ids=student_ids)
-    return _build_entries(participants, records, lessons)
+    return build_roster_entries(participants, records, lessons)
 
 
 def list_selected_entries(
@@ -70,14 +70,14 @@ def list_selected_entries(
         for row_id, student_id, lesson_id in candidates.values_list("id", "student", "lesson")
         if (student_id, lesson_id) in keys
     ]
-    records = _get_records(Attendance.objects.filter(id__in=row_ids))
+    records = _list_records(Attendance.objects.filter(id__in=row_ids))
     lessons = lessons.filter(id__in=lesson_ids)
     participants = [
         participant
         for participant in list_participants(lessons=lessons, student_ids=student_ids)
         if (participant.student_id, participant.lesson.id) in keys
     ]
-    return _build_entries(participants, records, lessons)
+    return build_roster_entries(participants, records, lessons)
 
 
 def list_student_entries(
@@ -87,11 +87,12 @@ def list_student_entries(
 
     `date_filter` is a condition on `date`, which both a lesson and an attendance row have.
     """
+    rows = Attendance.objects.filter(date_filter, student__in=student_ids)
     lessons = Lesson.objects.filter(date_filter)
-    records = _get_records(Attendance.objects.filter(date_filter, student__in=student_ids))
+    records = _list_records(rows)
     bookings = list(Booking.objects.filter(student__in=student_ids))
     participants = list_participants_from(enrollments, bookings, lessons=lessons)
-    return _build_entries(participants, records, lessons)
+    return build_roster_entries(participants, records, lessons)
 
 
 def get_student_entries(
@@ -103,17 +104,11 @@ def get_student_entries(
     return {entry.lesson.id: entry for entry in entries}
 
 
-def _get_records(rows: QuerySet[Attendance]) -> dict[ParticipantKey, AttendanceRecord]:
-    records = [AttendanceRecord(*row) for row in rows.values_list(*RECORD_FIELD_NAMES)]
-    return {(record.student_id, record.lesson_id): record for record in records}
-
-
-def _build_entries(
-    participants: list[Participant],
-    records: dict[ParticipantKey, AttendanceRecord],
-    lessons: QuerySet[Lesson],
+def build_roster_entries(
+    participants: list[Participant], records: list[AttendanceRecord], lessons: QuerySet[Lesson]
 ) -> list[RosterEntry]:
-    unmatched_records = dict(records)
+    """Join the `participants` and `records` of `lessons`. An unmatched record is a walk-in's."""
+    unmatched_records = {(record.student_id, record.lesson_id): record for record in records}
     entries = []
     for participant in participants:
         key = (participant.student_id, participant.lesson.id)
@@ -129,6 +124,10 @@ def _build_entries(
         entries += _list_walk_ins(lessons, _exclude_advance_excuses(unmatched_records.values()))
         entries.sort(key=lambda entry: (entry.lesson.starts_at, entry.lesson.id))
     return entries
+
+
+def _list_records(rows: QuerySet[Attendance]) -> list[AttendanceRecord]:
+    return [AttendanceRecord(*row) for row in rows.values_list(*RECORD_FIELD_NAMES)]
 
 
 def _exclude_advance_excuses(records: Collection[AttendanceRecord]) -> list[AttendanceRecord]:

@@ -31,10 +31,11 @@ class AttendanceMonthView(APIView):
         responses=AttendanceMonthSerializer,
     )
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        check_student_visible(student_id=student_id)
         attendance_month = get_attendance_month(
             student_id=student_id, month=get_requested_month(request), viewer=request.user
         )
+        if not attendance_month.days:
+            check_student_visible(student_id=student_id)
         return Response(AttendanceMonthSerializer(attendance_month).data)
 
 

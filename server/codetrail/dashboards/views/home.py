@@ -16,5 +16,7 @@ class HomeView(APIView):
 
     @extend_schema(operation_id="get_home", responses=HomeSerializer)
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        check_student_visible(student_id=student_id)
-        return Response(HomeSerializer(get_home(user=request.user, student_id=student_id)).data)
+        home = get_home(user=request.user, student_id=student_id)
+        if not home.courses.enrolled:
+            check_student_visible(student_id=student_id)
+        return Response(HomeSerializer(home).data)

@@ -75,12 +75,13 @@ def _group_by_course(units: QuerySet[Unit]) -> dict[Course, dict[UUID, Unit]]:
 
 def _list_recent_unit_ids(metrics_by_unit_id: dict[UUID, UnitMetrics]) -> list[UUID]:
     """Return the units of one course that can hold one of its most recent solved problems."""
+    newest_first = sorted(
+        metrics_by_unit_id.values(), key=attrgetter("first_graded_on"), reverse=True
+    )
     # The units that started on or after `start_date` have enough solved problems to fill the list.
     start_date = date.max
     solved_count = 0
-    for metrics in sorted(
-        metrics_by_unit_id.values(), key=attrgetter("first_graded_on"), reverse=True
-    ):
+    for metrics in newest_first:
         if solved_count >= RECENT_PROBLEM_COUNT:
             break
         start_date = metrics.first_graded_on

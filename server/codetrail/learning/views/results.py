@@ -25,8 +25,9 @@ class ResultsView(APIView):
 
     @extend_schema(operation_id="list_results", responses=CourseResultsSerializer(many=True))
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
-        check_student_visible(student_id=student_id)
         course_results = list_course_results(student_id=student_id)
+        if not course_results:
+            check_student_visible(student_id=student_id)
         return Response(CourseResultsSerializer(course_results, many=True).data)
 
 
