@@ -4,8 +4,10 @@ from django.utils.text import Truncator
 from django.utils.translation import gettext as _
 
 from codetrail.core.date_formats import format_day, format_day_and_time, format_range
+from codetrail.core.translation import format_list
 from codetrail.notices.models import Notice, NoticeType
 from codetrail.notifications.drafts import MessageText
+from codetrail.students.name_search import build_sort_key
 
 MAX_EXCERPT_LENGTH = 140
 
@@ -26,12 +28,13 @@ def build_cancellation_text(notice: Notice) -> MessageText:
     return MessageText(title, body % {"date": _format_date_and_time(notice)})
 
 
-def add_student_name(text: MessageText, *, notice: Notice, student_name: str) -> MessageText:
+def add_student_names(text: MessageText, *, notice: Notice, names: list[str]) -> MessageText:
     if notice.course_class_id is None:
         title = _("%(title)s · %(student)s’s academy")
     else:
         title = _("%(title)s · %(student)s’s class")
-    return MessageText(title % {"title": text.title, "student": student_name}, text.body)
+    name_list = format_list(sorted(names, key=build_sort_key))
+    return MessageText(title % {"title": text.title, "student": name_list}, text.body)
 
 
 def _format_date_and_time(notice: Notice) -> str:

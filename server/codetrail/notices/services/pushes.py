@@ -9,7 +9,7 @@ from codetrail.core.translation import cache_per_language
 from codetrail.notices.content import get_notice_content
 from codetrail.notices.models import DATED_TYPES, Notice, NoticeType
 from codetrail.notices.push_texts import (
-    add_student_name,
+    add_student_names,
     build_announcement_text,
     build_cancellation_text,
 )
@@ -85,14 +85,15 @@ def _build_openings(
     student_names = dict(notice.academy.students.values_list("id", "name"))
     get_text = cache_per_language(build_text)
 
-    def build_guardian_text(student_id: UUID) -> MessageText:
-        return add_student_name(get_text(), notice=notice, student_name=student_names[student_id])
+    def build_guardian_text(student_ids: list[UUID]) -> MessageText:
+        names = [student_names[student_id] for student_id in student_ids]
+        return add_student_names(get_text(), notice=notice, names=names)
 
     return {
         guardian_id: Opening(
             student_id=student_ids[0],
             type=notice.type,
-            build_text=partial(build_guardian_text, student_ids[0]),
+            build_text=partial(build_guardian_text, student_ids),
             target=target,
             notice_key=notice_key,
         )

@@ -33,6 +33,14 @@ def test_guardian_of_two_children_is_notified_once(admin_client, academy):
     assert parent.notifications.count() == 1
 
 
+def test_notification_names_every_child_that_the_notice_concerns(admin_client, academy, student):
+    parent = create_consented_parent(student, StudentFactory(academy=academy, name="Jun Park"))
+
+    post_notice(admin_client, title="Closed")
+
+    assert parent.notifications.get().title == "Closed · Jun Park and Mina Park’s academy"
+
+
 def test_class_notice_notifies_only_its_consented_guardians(
     admin_client, parent, enrollment, other_parent
 ):
