@@ -88,11 +88,17 @@ def set_row_security_context(
         "codetrail.role": role or "",
         "codetrail.local_date": str(local_date or ""),
     }
+    set_transaction_settings(context)
+
+
+def set_transaction_settings(settings: dict[str, str]) -> None:
+    """Apply PostgreSQL `settings` until the transaction ends. A bypass defers them to its end."""
     if exit_settings := _exit_settings.get():
-        # No policy reads the context before the bypass ends.
-        exit_settings.update(context)
-    else:
-        _apply_transaction_settings(context)
+        exit_settings.update(settings)
+        return
+    calls = ", ".join(["set_config(%s, %s, true)"] * len(settings))
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT {calls}", list(chain.from_iterable(settings.items())))
 
 
 @contextmanager
@@ -116,7 +122,7 @@ def bypass_row_security(*, savepoint: bool = True) -> Iterator[None]:
         # The block's own commit restores the role. So does the rollback after an exception, and
         # Django runs no query before it.
         if has_outer_transaction:
-            _apply_transaction_settings(exit_settings)
+            set_transaction_settings(exit_settings)
 
 
 def is_bypass_active() -> bool:
@@ -128,9 +134,3 @@ def _switch_to_owner_role() -> str:
     with connection.cursor() as cursor:
         cursor.execute("SELECT current_setting('role'), set_config('role', 'none', true)")
         return str(cursor.fetchone()[0])
-
-
-def _apply_transaction_settings(settings: dict[str, str]) -> None:
-    calls = ", ".join(["set_config(%s, %s, true)"] * len(settings))
-    with connection.cursor() as cursor:
-        cursor.execute(f"SELECT {calls}", list(chain.from_iterable(settings.items())))

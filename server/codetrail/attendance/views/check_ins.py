@@ -16,6 +16,7 @@ from codetrail.core.validation import validate_body
 
 class ArrivalView(APIView):
     permission_classes = [IsStaff]
+    reuses_query_plans = True
 
     @extend_schema(
         operation_id="record_arrival",
@@ -31,6 +32,7 @@ class ArrivalView(APIView):
 
 class DepartureView(APIView):
     permission_classes = [IsStaff]
+    reuses_query_plans = True
 
     @extend_schema(
         operation_id="record_departure",

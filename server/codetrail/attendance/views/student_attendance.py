@@ -24,6 +24,7 @@ from codetrail.students.selectors.visibility import check_student_visible
 
 class AttendanceMonthView(APIView):
     permission_classes = [IsAcademyMember]
+    reuses_query_plans = True
 
     @extend_schema(
         operation_id="get_attendance_month",

@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+import pytest
 from django.utils import timezone
 
 from codetrail.accounts.models import Role
@@ -10,8 +11,12 @@ from codetrail.students.models import Student
 from codetrail.students.tests.factories import StudentFactory, create_consented_parent
 from tests.database import execute_sql, select_visible_ids, use_row_security_context
 
-# PostgreSQL reuses a plan from the sixth execution of a prepared statement.
-EXECUTION_COUNT = 10
+EXECUTION_COUNT = 3
+
+
+@pytest.fixture
+def _reuse_plans(db):
+    execute_sql("SET LOCAL plan_cache_mode = force_generic_plan")
 
 
 def repeat_statement(statement):
@@ -36,6 +41,7 @@ def test_statement_inside_a_bypass_is_not_prepared(db):
     assert "SELECT 'bypassed'" not in list_prepared_statements()
 
 
+@pytest.mark.usefixtures("_reuse_plans")
 def test_prepared_statement_applies_the_policies_to_each_user(academy, parent):
     other_student = StudentFactory(academy=academy)
     other_parent = create_consented_parent(other_student)
@@ -45,6 +51,7 @@ def test_prepared_statement_applies_the_policies_to_each_user(academy, parent):
     assert select_visible_ids(other_parent, Student) == {other_student.id}
 
 
+@pytest.mark.usefixtures("_reuse_plans")
 def test_one_connection_returns_the_rows_of_each_role(student, parent):
     other_student = StudentFactory()
     other_admin = UserFactory(academy=other_student.academy, role=Role.ADMIN)
@@ -60,6 +67,16 @@ def test_one_connection_returns_the_rows_of_each_role(student, parent):
     assert owner_ids == {student.id, other_student.id}
     assert parent_ids == {student.id}
     assert other_admin_ids == {other_student.id}
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_mode"), [("/me", "auto"), ("/inbox", "force_custom_plan")]
+)
+def test_view_decides_whether_plans_are_reused(parent_client, path, expected_mode):
+    parent_client.get(path)
+
+    # A test's transaction outlasts the request.
+    assert execute_sql("SHOW plan_cache_mode") == [expected_mode]
 
 
 def test_statement_takes_more_values_than_postgresql_can_bind(unit):

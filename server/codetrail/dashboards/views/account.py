@@ -10,6 +10,7 @@ from codetrail.dashboards.serializers.account import AccountSerializer
 
 class AccountView(APIView):
     permission_classes = [IsAuthenticated]
+    reuses_query_plans = True
 
     @extend_schema(operation_id="get_account", responses=AccountSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:

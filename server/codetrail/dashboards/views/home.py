@@ -13,6 +13,7 @@ from codetrail.students.selectors.visibility import check_student_visible
 
 class HomeView(APIView):
     permission_classes = [IsAcademyMember]
+    reuses_query_plans = True
 
     @extend_schema(operation_id="get_home", responses=HomeSerializer)
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:

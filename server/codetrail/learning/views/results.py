@@ -22,6 +22,7 @@ from codetrail.students.selectors.visibility import check_student_visible
 
 class ResultsView(APIView):
     permission_classes = [IsAcademyMember]
+    reuses_query_plans = True
 
     @extend_schema(operation_id="list_results", responses=CourseResultsSerializer(many=True))
     def get(self, request: AuthenticatedRequest, student_id: UUID) -> Response:
