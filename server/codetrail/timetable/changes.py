@@ -48,6 +48,8 @@ class Opening:
     """The start of one guardian's message. It is sent even if no lesson of theirs changes."""
 
     student_id: UUID
+    # The other students whom the text names.
+    sibling_ids: list[UUID] = field(default_factory=list)
     # A `NotificationType`, whose toggle then applies to the whole message.
     type: str
     build_text: TextBuilder

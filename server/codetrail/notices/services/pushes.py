@@ -92,6 +92,7 @@ def _build_openings(
     return {
         guardian_id: Opening(
             student_id=student_ids[0],
+            sibling_ids=student_ids[1:],
             type=notice.type,
             build_text=partial(build_guardian_text, student_ids),
             target=target,

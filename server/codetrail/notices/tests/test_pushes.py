@@ -41,6 +41,17 @@ def test_notification_names_every_child_that_the_notice_concerns(admin_client, a
     assert parent.notifications.get().title == "Closed · Jun Park and Mina Park’s academy"
 
 
+def test_notification_records_every_child_that_it_names(admin_client, academy):
+    children = StudentFactory.create_batch(2, academy=academy)
+    parent = create_consented_parent(*children)
+
+    post_notice(admin_client)
+
+    notification = parent.notifications.get()
+    recorded_ids = {str(notification.student_id), *notification.sibling_ids}
+    assert recorded_ids == {str(child.id) for child in children}
+
+
 def test_class_notice_notifies_only_its_consented_guardians(
     admin_client, parent, enrollment, other_parent
 ):

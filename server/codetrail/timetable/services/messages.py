@@ -81,7 +81,8 @@ def _build_default_opening(children: list[ChildChange]) -> Opening:
 def _build_draft(
     *, recipient_id: UUID, opening: Opening, children: list[ChildChange], idempotency_key: str
 ) -> NotificationDraft:
-    sibling_ids = [child.student_id for child in children if child.student_id != opening.student_id]
+    named_ids = {*opening.sibling_ids, *(child.student_id for child in children)}
+    sibling_ids = named_ids - {opening.student_id}
     read_at = None
     if opening.notice_key is not None and children:
         # Only the inbox's Timetable filter lists the message. Its notice has the unread mark.
