@@ -43,5 +43,7 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   globalSetup: "<rootDir>/src/testing/globalSetup.ts",
   maxWorkers: "100%",
+  // A worker's heap grows by about 80 MB with each file that renders the app.
+  workerIdleMemoryLimit: "1500MB",
   testTimeout: 180_000,
 };
