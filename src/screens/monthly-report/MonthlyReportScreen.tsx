@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { CardSkeleton, ListSkeleton } from "@/components/states/Skeleton";
+import { DetailSkeleton } from "@/components/states/Skeleton";
 import { MonthPicker } from "@/components/ui/MonthPicker";
 import { useToday } from "@/hooks/academyTime";
 import { useAcademy } from "@/hooks/account";
@@ -22,12 +22,6 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
     navigation.setParams({ month: nextMonth });
   }
 
-  const skeleton = (
-    <>
-      <CardSkeleton height={340} />
-      <ListSkeleton rowCount={4} />
-    </>
-  );
   return (
     <Screen
       title={t`Monthly report`}
@@ -38,7 +32,7 @@ export function MonthlyReportScreen({ navigation, route }: StackScreenProps<"Mon
         key={month}
         query={query}
         errorTitle={t`We couldn’t load this report`}
-        skeleton={skeleton}
+        skeleton={<DetailSkeleton summaryHeight={480} />}
       >
         {(report) => <ReportContent report={report} onChangeMonth={selectMonth} />}
       </QueryBody>
