@@ -32,7 +32,7 @@ export function EmailColumnCards({ columns, disabled, onChange }: EmailColumnCar
         />
         <OptionRow
           role="checkbox"
-          label={t`Import them as guardians’`}
+          label={t`They belong to guardians`}
           isSelected={isConfirmed}
           requiresConnection
           disabled={disabled}

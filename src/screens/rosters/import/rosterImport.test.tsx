@@ -175,7 +175,7 @@ test("confirming a column of addresses assigns it to guardians", async () => {
   const column = { title: "Email", sample: "", field: "ignored", has_unattributed_emails: true };
   const requests = await previewPastedCells(buildRosterPreview({ columns: [column] }));
 
-  await pressControl("Import them as guardians’", "checkbox");
+  await pressControl("They belong to guardians", "checkbox");
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests[1].body.getAll("column_fields")).toEqual(["guardian_email"]);
