@@ -15,6 +15,7 @@ import type { StudentGuardian } from "@/services/generated/api.schemas";
 import { requestConfirmation } from "@/state/confirmationStore";
 import { spacing } from "@/theme";
 import { getRecordingRule } from "@/utils/consentTexts";
+import { joinLines } from "@/utils/text";
 
 interface GuardianRowProps {
   guardian: StudentGuardian;
@@ -54,17 +55,15 @@ export function GuardianRow({ guardian, studentName }: GuardianRowProps) {
     <ListRow
       leading={<Avatar name={guardianName} size={40} />}
       title={guardian.name || t`New guardian`}
-      description={guardian.email}
+      description={joinLines(
+        guardian.email,
+        guardian.consent_language &&
+          t`Consent text: ${{ language: languageNames[guardian.consent_language] }}`,
+      )}
       badge={
         <Row wraps style={styles.pills}>
           <Pill label={guardian.relation} tone="neutral" />
           <ConsentPill status={guardian.consent_status} />
-          {guardian.consent_language && (
-            <Pill
-              label={t`Consent text: ${{ language: languageNames[guardian.consent_language] }}`}
-              tone="neutral"
-            />
-          )}
           {guardian.consent_status === "active" && (
             <PhotoConsentPill status={guardian.photo_consent_status} />
           )}
