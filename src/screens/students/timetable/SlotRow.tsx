@@ -1,3 +1,4 @@
+import { useIsOffline } from "@/state/connectionStore";
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
@@ -37,6 +38,7 @@ interface SlotRowProps {
 
 export function SlotRow({ item: { enrollment, slot }, student, isEditable }: SlotRowProps) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const openForm = () => navigation.navigate("EnrollmentForm", { student, enrollment });
   const { class_name: className, course_title: courseTitle } = enrollment;
   const description = joinLines(
@@ -54,8 +56,8 @@ export function SlotRow({ item: { enrollment, slot }, student, isEditable }: Slo
       }
       title={slot ? formatSchedule(slot) : t`No lessons left`}
       description={description}
-      requiresConnection
-      onPress={isEditable ? openForm : undefined}
+      // `requiresConnection` would dim the saved timetable, which must stay readable offline.
+      onPress={isEditable && !isOffline ? openForm : undefined}
     />
   );
 }
