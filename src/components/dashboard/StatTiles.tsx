@@ -43,7 +43,7 @@ export function HeroStatTiles({ stats }: { stats: (Stat & { icon: IconName })[] 
           <View style={styles.heroValueRow}>
             {!isNarrow && <Icon name={stat.icon} color="action" size={16} />}
             <Text
-              variant="heading"
+              variant={isNarrow ? "bodyBold" : "heading"}
               color="onHero"
               numberOfLines={1}
               adjustsFontSizeToFit

@@ -1,3 +1,5 @@
+import { formatNumber } from "@/utils/text";
+import { useIsCompactLayout } from "@/hooks/windowSize";
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
@@ -10,6 +12,7 @@ import type { Today } from "@/services/generated/api.schemas";
 /** For Today's fixed header, where a new request moves no check-in row. */
 export function ParentRequestsButton({ today }: { today: Today | undefined }) {
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const openRequests = () => navigation.navigate("ParentRequests");
   const waitingCount = today
     ? today.absence_report_count + today.meeting_request_count + today.unanswered_conversation_count
@@ -30,7 +33,7 @@ export function ParentRequestsButton({ today }: { today: Today | undefined }) {
       style={styles.button}
       onPress={openRequests}
     >
-      <Pill tone="info" icon="inbox-outline" label={t`${waitingCount} waiting`} />
+      <Pill tone="info" icon="inbox-outline" label={isCompact ? formatNumber(waitingCount) : t`${waitingCount} waiting`} />
     </Touchable>
   );
 }

@@ -36,6 +36,7 @@ export function TodayScreen() {
   ];
   // With large text, the counts scroll with the list instead of filling the fixed header.
   const hasLargeText = useHasLargeText();
+  const hasCountsInList = hasLargeText && searchText === "" && items.length > 0;
   const countTiles = <CountTiles counts={query.data?.counts} />;
 
   function renderItem(item: TodayItem) {
@@ -67,7 +68,7 @@ export function TodayScreen() {
         skeleton={<SectionsSkeleton />}
         items={items}
         layout="plain"
-        header={hasLargeText && searchText === "" && <HeroSurface>{countTiles}</HeroSurface>}
+        header={hasCountsInList && <HeroSurface>{countTiles}</HeroSurface>}
         renderItem={renderItem}
         emptyState={
           searchText === "" ? <NoLessonsState /> : <NoMatchState {...unscheduledSearch} />
