@@ -18,6 +18,7 @@ test("a duplicate student", async ({ openApp }) => {
   await getText(page, "Is this right?").waitFor();
   await captureScreen(page, "student-duplicate-dialog");
   await pressControl(page, "Save anyway");
+  await getControl(page, "한도윤", "heading").waitFor();
 
   await pressControl(page, "Delete student");
   await captureScreen(page, "student-delete-dialog");

@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">) {
             {t`Follow your child`}
           </Text>
           <Text color="onHeroSecondary">
-            {t`Your academy gives each guardian an 8-character invite code. Ask the front desk if you don’t have one.`}
+            {t`Your academy gives each guardian an invite code. Ask the front desk if you don’t have one.`}
           </Text>
           <Button
             label={t`Enter invite code`}

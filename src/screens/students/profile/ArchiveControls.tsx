@@ -19,7 +19,7 @@ export function ArchiveStudentButton({ student }: { student: Student }) {
       title: t`Archive this student?`,
       introduction: (
         <Text color="textSecondary">
-          {t`${{ studentName: student.name }}’s classes and unused invite codes are paused until you restore them. Their history is kept.`}
+          {t`${{ studentName: student.name }}’s classes and unused invite codes are paused until you restore the student. Their history is kept.`}
         </Text>
       ),
       confirmLabel: t`Archive`,

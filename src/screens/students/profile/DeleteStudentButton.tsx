@@ -13,7 +13,7 @@ export function DeleteStudentButton({ student }: { student: Student }) {
   function confirmDeletion() {
     requestConfirmation({
       title: t`Delete ${{ studentName: student.name }}?`,
-      message: t`They have no attendance, grades or guardian. Their classes, contacts, invitations and any care note or paper consent are deleted too. This can’t be undone.`,
+      message: t`They have no attendance, grades or guardian. Their enrolments, contacts, invitations and any care note or paper consent are deleted too. This can’t be undone.`,
       confirmLabel: t`Delete`,
       isDestructive: true,
       onConfirm: () => deleteStudent.mutate(),
