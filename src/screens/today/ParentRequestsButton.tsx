@@ -33,7 +33,11 @@ export function ParentRequestsButton({ today }: { today: Today | undefined }) {
       style={styles.button}
       onPress={openRequests}
     >
-      <Pill tone="info" icon="inbox-outline" label={isCompact ? formatNumber(waitingCount) : t`${waitingCount} waiting`} />
+      <Pill
+        tone="info"
+        icon="inbox-outline"
+        label={isCompact ? formatNumber(waitingCount) : t`${waitingCount} waiting`}
+      />
     </Touchable>
   );
 }

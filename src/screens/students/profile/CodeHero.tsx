@@ -7,7 +7,14 @@ import { spacing } from "@/theme";
 export function CodeHero({ code, caption }: { code: string; caption: string }) {
   return (
     <HeroSurface style={styles.hero}>
-      <Text variant="display" color="onHeroAccent" maxFontSizeMultiplier={1.4} isCentered selectable style={styles.code}>
+      <Text
+        variant="display"
+        color="onHeroAccent"
+        maxFontSizeMultiplier={1.4}
+        isCentered
+        selectable
+        style={styles.code}
+      >
         {code}
       </Text>
       <Text variant="caption" color="onHeroSecondary" isCentered>
