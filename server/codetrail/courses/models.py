@@ -12,6 +12,8 @@ from codetrail.core.versions import calculate_version
 
 MAX_UNITS_PER_COURSE = 200
 MAX_URL_LENGTH = 2000
+# Also orders archived units. Without positions, one precedes the unit that took its `seq`.
+UNIT_ORDERING = ("position", "seq", "-archived", "id")
 
 
 class Track(models.TextChoices):

@@ -9,7 +9,7 @@ from codetrail.core.errors import ConflictError
 from codetrail.core.versions import check_version
 from codetrail.courses.errors import StaleUnitOrderError, UnitLimitError
 from codetrail.courses.events import emit_course_changed
-from codetrail.courses.models import MAX_UNITS_PER_COURSE, Course, Unit
+from codetrail.courses.models import MAX_UNITS_PER_COURSE, UNIT_ORDERING, Course, Unit
 from codetrail.courses.services.courses import lock_course
 
 
@@ -79,8 +79,7 @@ def lock_unit(*, unit_id: UUID) -> Unit:
 
 
 def _list_all_units(course: Course) -> list[Unit]:
-    """Without positions, an archived unit precedes the unit that took its `seq`."""
-    return list(course.units.order_by("position", "seq", "-archived", "id"))
+    return list(course.units.order_by(*UNIT_ORDERING))
 
 
 def _assign_order(units: list[Unit]) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from codetrail.attendance.rates import AttendanceSummary
 from codetrail.attendance.selectors.months import get_monthly_summaries
 from codetrail.core.months import add_months, get_month_end
-from codetrail.courses.models import Unit
+from codetrail.courses.models import UNIT_ORDERING, Unit
 from codetrail.learning.models import Feedback
 from codetrail.learning.scores import ScoreRecord
 from codetrail.learning.selectors.feedback_feed import list_feedback
@@ -73,7 +73,7 @@ def _list_unit_labels(unit_ids: set[UUID]) -> list[UnitLabel]:
     units = Unit.objects.filter(id__in=unit_ids).select_related("course")
     return [
         build_unit_label(unit=unit, course=unit.course)
-        for unit in units.order_by("course__title", "seq")
+        for unit in units.order_by("course__title", *UNIT_ORDERING)
     ]
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from codetrail.core.percentages import calculate_percent
-from codetrail.courses.models import Course, Unit
+from codetrail.courses.models import UNIT_ORDERING, Course, Unit
 from codetrail.learning.problems import AttemptRecord, ProblemTotal, list_solved_problems
 from codetrail.learning.scores import calculate_average_score
 from codetrail.learning.selectors.records import get_unit_metrics, list_attempt_records
@@ -68,7 +68,7 @@ def get_units_by_course(unit_ids: set[UUID]) -> dict[Course, dict[UUID, Unit]]:
 
 def _group_by_course(units: QuerySet[Unit]) -> dict[Course, dict[UUID, Unit]]:
     units_by_course: dict[Course, dict[UUID, Unit]] = defaultdict(dict)
-    for unit in units.select_related("course").order_by("course__title", "seq"):
+    for unit in units.select_related("course").order_by("course__title", *UNIT_ORDERING):
         units_by_course[unit.course][unit.id] = unit
     return units_by_course
 
@@ -122,8 +122,9 @@ def _list_recent_problems(
     units: dict[UUID, Unit], records: list[AttemptRecord]
 ) -> list[SolvedProblem]:
     """The problems of one publish are in the order of their units."""
+    unit_indexes = {unit_id: index for index, unit_id in enumerate(units)}
     course_records = [record for record in records if record.unit_id in units]
-    course_records.sort(key=lambda record: units[record.unit_id].seq)
+    course_records.sort(key=lambda record: unit_indexes[record.unit_id])
     course_records.sort(key=attrgetter("date", "published_at"), reverse=True)
     return [
         SolvedProblem(problem=problem, unit=units[problem.unit_id])

@@ -109,6 +109,18 @@ def test_archived_unit_keeps_its_score_but_is_not_weak(get_unit_results, student
     assert (result["score"], result["weak_reason"]) == (55, None)
 
 
+def test_archived_units_keep_their_positions(get_unit_results, admin_client, student, course):
+    units = UnitFactory.create_batch(3, course=course)
+    for unit in units:
+        AssessmentFactory(student=student, unit=unit)
+
+    admin_client.put(f"/units/{units[1].id}/archive")
+    admin_client.put(f"/units/{units[0].id}/archive")
+
+    labels = [(result["unit"]["number"], result["unit"]["title"]) for result in get_unit_results()]
+    assert labels == [(None, "Unit 1"), (None, "Unit 2"), (1, "Unit 3")]
+
+
 def test_every_solved_problem_is_counted(get_results, eleven_problems):
     assert get_results().json()[0]["solved_count"] == 11
 
