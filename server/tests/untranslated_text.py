@@ -12,7 +12,7 @@ from dev.catalogs import KEYWORDS
 WORD = "[A-Za-z가-힣]{2,}"
 # A word beside a space, or one capitalized word. An identifier or a path has neither.
 NATURAL_LANGUAGE = re.compile(rf"{WORD}[,:]? | {WORD}|^\W*[A-Z][a-z]+(-[a-z]+)*\W*$")
-SQL = re.compile(r"\b(SELECT|POLICY|CHECK|AND|OR|IS|IN)\b| = ")
+SQL = re.compile(r"\b(SELECT|POLICY|CHECK|AND|OR|IS|IN|set_config)\b| = ")
 # " ext. " is the notation of `phonenumbers`, which must parse a displayed number again.
 TECHNICAL_TEXTS = {" ext. ", "Bearer", "Codetrail", "yyyy-mm-dd hh:mm"}
 TECHNICAL_ARGUMENT_NAMES = {"description", "help_text"}
