@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
+import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildCourseClass, buildCourseSummary } from "@/testing/builders/academy";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildStudentEnrollment, buildWeeklySlot } from "@/testing/builders/enrollments";
 import { buildStudentProfile } from "@/testing/builders/students";
 import { buildTimetableWrite } from "@/testing/builders/timetable";
-import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+import { openScreen, pressControl, refetchScreen, renderApp } from "@/testing/renderApp";
 
 async function renderTimetable(enrollments = [buildStudentEnrollment()], role = "admin") {
   mockOperation("getStudentProfile", buildStudentProfile({ enrollments }));
@@ -41,6 +41,18 @@ test("a course that has the class's name is not repeated", async () => {
   await renderTimetable([buildStudentEnrollment({ class_name: "Web", course_title: "Web" })]);
 
   expect(await screen.findByText("Web · Daniel Oh")).toBeOnTheScreen();
+});
+
+test("the saved timetable is plain text offline", async () => {
+  await renderTimetable();
+  await screen.findByRole("button", { name: /^Mon, Wed/ });
+  disconnectApiServer();
+
+  await refetchScreen();
+
+  await screen.findByText(/^Offline — updated/);
+  expect(screen.getByText("Mon, Wed · 16:00 – 18:00")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Mon, Wed/ })).not.toBeOnTheScreen();
 });
 
 test("a teacher cannot change the timetable", async () => {
