@@ -47,8 +47,9 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
     },
   });
   const { units } = parsePastedUnits(useWatch({ control: form.control, name: "text" }));
-  const existingTitles = course.units.filter((unit) => !unit.archived).map((unit) => unit.title);
-  const firstSeq = existingTitles.length + 1;
+  const existingUnits = course.units.filter((unit) => !unit.archived);
+  const lowercaseTitles = existingUnits.map((unit) => unit.title.toLowerCase());
+  const firstSeq = existingUnits.length + 1;
 
   return (
     <FormScreen
@@ -82,7 +83,7 @@ export function PasteUnitsScreen({ route }: StackScreenProps<"PasteUnits">) {
                 title={unit.title}
                 description={describeMaterial(unit.material_url)}
                 badge={
-                  existingTitles.includes(unit.title) && (
+                  lowercaseTitles.includes(unit.title.toLowerCase()) && (
                     <Pill label={t`Already in the course`} tone="warning" />
                   )
                 }

@@ -59,11 +59,11 @@ test("a link with another scheme shows an inline error", async () => {
   expect(await screen.findByText("Enter a web link, such as example.com/loops.")).toBeOnTheScreen();
 });
 
-test("the preview marks a pasted title that the course already has", async () => {
+test.each(["Loops", "LOOPS"])("the preview marks %s as already in the course", async (title) => {
   await openCourse();
   await pressControl("Paste a list");
 
-  await enterText("Unit titles", "Loops\nLists");
+  await enterText("Unit titles", `${title}\nLists`);
 
   expect(screen.getAllByText("Already in the course")).toHaveLength(1);
 });
