@@ -6,7 +6,7 @@ import permissionPrompts from "./src/i18n/permissionPrompts.json";
 
 const APPLICATION_ID = "app.codetrail.mobile";
 // Each upload to a store needs a higher number.
-const BUILD_NUMBER = 3;
+const BUILD_NUMBER = 4;
 const NAVY = "#061B33";
 const GOLD = "#F2C94C";
 const DEFAULT_PROMPTS = permissionPrompts.en;
