@@ -21,9 +21,7 @@ test("sign-out removes the session and the cache from storage", async ({ openApp
 
   await signOutFromSettings(page);
 
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage).sort()))
-    .toEqual(["api-url", "font-scale"]);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(["api-url"]);
 });
 
 test("the development entry signs in to a seeded account", async ({ openApp }) => {

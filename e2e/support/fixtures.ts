@@ -5,27 +5,20 @@ import type { Session } from "./accounts";
 import { API_URL, APP_URL } from "./environment";
 import { recordAppServerErrors, recordPageErrors, recordTestServerErrors } from "./errors";
 
-export interface PhoneOptions {
-  /** The system's text size, where 1 is the default. */
-  fontScale: number;
-}
-
 interface Fixtures {
   /** Opens the app on a separate phone, with `session` stored on it if one is given. */
   openApp: (session?: Session) => Promise<Page>;
 }
 
-export const test = base.extend<PhoneOptions & Fixtures>({
-  fontScale: [1, { option: true }],
+export const test = base.extend<Fixtures>({
   openApp: [
-    async ({ browser, fontScale }, provideFixture) => {
+    async ({ browser }, provideFixture) => {
       const contexts: BrowserContext[] = [];
       const errorMessages: string[] = [];
       const stopRecording = recordTestServerErrors(errorMessages);
 
       await provideFixture(async (session) => {
-        const storageState = buildStorageState(fontScale, session);
-        const context = await browser.newContext({ storageState });
+        const context = await browser.newContext({ storageState: buildStorageState(session) });
         contexts.push(context);
         recordAppServerErrors(context, errorMessages);
         const page = await context.newPage();
@@ -43,11 +36,8 @@ export const test = base.extend<PhoneOptions & Fixtures>({
   ],
 });
 
-function buildStorageState(fontScale: number, session?: Session) {
-  const localStorage = [
-    { name: "api-url", value: API_URL },
-    { name: "font-scale", value: String(fontScale) },
-  ];
+function buildStorageState(session?: Session) {
+  const localStorage = [{ name: "api-url", value: API_URL }];
   if (session) {
     localStorage.push(
       { name: "session-token", value: session.token },
