@@ -49,15 +49,16 @@ def get_previous_homework(
     *, student_ids: Collection[UUID], sheet_date: date, sheet_entry_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[Homework]]:
     """Return, by student id, the homework since the student's last graded lesson."""
+    # Without this filter in the subquery too, PostgreSQL can read all the academy's entries.
+    is_in_scope = Q(
+        student__in=student_ids, date__gte=sheet_date - MAX_HOMEWORK_AGE, date__lt=sheet_date
+    )
     lessons = Lesson.objects.filter(course_class=OuterRef("course_class"), date=OuterRef("date"))
     later_entries = GradeEntry.objects.filter(
-        Exists(lessons), student=OuterRef("student"), date__gt=OuterRef("date"), date__lt=sheet_date
+        is_in_scope, Exists(lessons), student=OuterRef("student"), date__gt=OuterRef("date")
     )
     rows = Homework.objects.filter(
-        Q(~Exists(later_entries), done_entry=None) | Q(done_entry__in=sheet_entry_ids),
-        student__in=student_ids,
-        date__gte=sheet_date - MAX_HOMEWORK_AGE,
-        date__lt=sheet_date,
+        is_in_scope, Q(~Exists(later_entries), done_entry=None) | Q(done_entry__in=sheet_entry_ids)
     )
     homework_by_student = defaultdict(list)
     for homework in rows.order_by("date", "id"):
