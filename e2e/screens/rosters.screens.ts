@@ -44,7 +44,7 @@ test("roster import, invitations and paper consents", async ({ openApp }) => {
   await pressControl(page, /^Mina Park/, "checkbox");
   await captureScreen(page, "roster-preview-rows");
   await pressControl(page, "Import 3, change 1");
-  await getText(page, "3 students imported").waitFor();
+  await getText(page, /^3\sstudents imported/).waitFor();
   await captureScreen(page, "roster-imported");
 
   await pressControl(page, "Invite 2 guardians");

@@ -33,7 +33,7 @@ test("roster import and invitations", async ({ openApp }) => {
   await captureScreen(page, "roster-preview-rows");
 
   await pressControl(page, "2명 가져오기");
-  await getText(page, "학생 2명을 가져왔어요").waitFor();
+  await getText(page, /^학생\s2명을 가져왔어요/).waitFor();
   await captureScreen(page, "roster-imported");
   await pressControl(page, "보호자 2명 초대");
   await captureDialog(page, "invitations-resend", "보호자 2명에게 재발송");
