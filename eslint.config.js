@@ -16,6 +16,17 @@ const NAVIGATOR_IMPORTS = {
   group: ["@/navigation/*", "!@/navigation/types"],
   message: "The navigators import every screen, so this import would create a cycle.",
 };
+const NATIVE_IMPORTS = {
+  group: [
+    "expo-calendar",
+    "expo-notifications",
+    "react-native-passkeys",
+    "@/adapters/*",
+    "!@/adapters/AdaptersContext",
+  ],
+  allowTypeImports: true,
+  message: "Expo Go lacks some native modules, so a device feature comes from useAdapters.",
+};
 const API_IMPORTS = {
   regex: "^@/services/generated/api$",
   message: "An API call belongs in its domain's module in src/queries.",
@@ -114,7 +125,7 @@ module.exports = defineConfig([
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),
   restrictImports(
     ["src/{screens,components}/**/*.{ts,tsx}"],
-    [NAVIGATOR_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS],
+    [NATIVE_IMPORTS, NAVIGATOR_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS],
   ),
   // knip --cycles ignores type imports, so this rule keeps the route types out of a cycle.
   restrictImports(

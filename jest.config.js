@@ -5,36 +5,31 @@ const UNTRANSPILED_PACKAGES = [
   "@gorhom",
   "@shopify/flash-list",
   "gifted-charts-core",
-  "msw",
-  "@mswjs",
-  "@open-draft",
-  "rettime",
-  "until-async",
 ];
 
 function createProject(platform) {
   const caller = { name: "metro", bundler: "jest", platform, engine: "hermes" };
+  const configFile = require.resolve("./src/testing/babel.config.js");
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ["<rootDir>/src", "<rootDir>/dev"],
+    resolver: "<rootDir>/src/testing/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testing/moduleMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
     // Like Metro, this runs the React Compiler on the app's code and not on packages.
     transform: {
-      "/node_modules/.+\\.m?[jt]sx?$": [
+      "/node_modules/.+\\.m?[jt]sx?$": ["babel-jest", { configFile, caller }],
+      "\\.[jt]sx?$": [
         "babel-jest",
-        { caller, configFile: require.resolve("./src/testing/packages.babel.config.js") },
+        { configFile, caller: { ...caller, supportsReactCompiler: true } },
       ],
-      "\\.[jt]sx?$": ["babel-jest", { caller: { ...caller, supportsReactCompiler: true } }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
-    // require.resolve selects the Node builds, which the React Native export conditions exclude.
+    // require.resolve selects the Node build, which the React Native export conditions exclude.
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^axios$": require.resolve("axios"),
-      "^msw/node$": require.resolve("msw/node"),
-      "^yaml$": require.resolve("yaml"),
     },
   };
 }

@@ -188,6 +188,6 @@ describe("a change of the phone's language", () => {
 
     await setPhoneLanguages("ko");
 
-    await waitFor(() => expect(screen.queryByText("Discard this draft?")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Discard this draft?")).not.toBeOnTheScreen());
   });
 });

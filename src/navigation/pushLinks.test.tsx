@@ -143,5 +143,5 @@ test("an open sheet does not cover the screen that a push opens", async () => {
 
   await tapPush({ type: "general" });
 
-  await waitFor(() => expect(screen.queryByText("Switch child")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Switch child")).not.toBeOnTheScreen());
 });

@@ -1,5 +1,5 @@
 import { buildErrorResponse, buildProxyResponse, mockOperation } from "@/testing/apiServer";
-import { getServerUrl } from "@/testing/socketServer";
+import { getServerUrl } from "@/testing/httpServer";
 
 import { downloadFile } from "./fileTransfer";
 import { getHealth } from "./generated/api";

@@ -2,12 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import type { Adapters } from "@/adapters/AdaptersContext";
-import {
-  apiServer,
-  buildErrorResponse,
-  disconnectApiServer,
-  mockOperation,
-} from "@/testing/apiServer";
+import { buildErrorResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount, buildStaffAccount } from "@/testing/builders/accounts";
 import { buildProject } from "@/testing/builders/projects";
 import {
@@ -17,7 +12,7 @@ import {
   waitForPictureContents,
 } from "@/testing/pictures";
 import { refetchScreen, restartApp, waitForQueries } from "@/testing/renderApp";
-import { recordRequestPaths } from "@/testing/requestLog";
+import { recordRequestPaths } from "@/testing/httpServer";
 import { emitEvent } from "@/testing/socketServer";
 import { waitForStoredText } from "@/testing/storage";
 
@@ -71,7 +66,7 @@ test("a picture that failed offline loads after the reconnection", async () => {
   await adapters.thumbnailDirectory.deleteFile("maze");
   await restartOffline(adapters);
   await screen.findByLabelText(FAILURE_LABEL);
-  apiServer.resetHandlers();
+  mockOperation("getAccount", buildParentAccount());
   mockProjectPictures("maze");
 
   await refetchScreen();

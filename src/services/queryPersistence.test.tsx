@@ -14,7 +14,8 @@ import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildMessagesTab } from "@/testing/builders/conversations";
 import { buildEnrolledCourse, buildFeedbackMessage, buildHome } from "@/testing/builders/progress";
 import { openScreen, pressControl, renderApp, restartApp } from "@/testing/renderApp";
-import { emitEvent, getServerUrl } from "@/testing/socketServer";
+import { getServerUrl } from "@/testing/httpServer";
+import { emitEvent } from "@/testing/socketServer";
 import { readStoredCache, waitForStoredText } from "@/testing/storage";
 
 import { encryptedStorage } from "./encryptedStorage";
@@ -74,7 +75,7 @@ test("a cold start shows the cached Home before any response", async () => {
 
   expect(await screen.findByText("Python Beginner")).toBeOnTheScreen();
   // A timeout would have shown this banner.
-  expect(screen.queryByText(/^Offline/)).toBeNull();
+  expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
 
   // A request that stays pending would time out during a later test.
   resolveReply(buildProxyResponse(503));

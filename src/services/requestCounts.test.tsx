@@ -4,7 +4,7 @@ import { createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
 import { buildEnrolledCourse, buildHome } from "@/testing/builders/progress";
 import { renderApp, waitForQueries } from "@/testing/renderApp";
-import { recordRequestPaths } from "@/testing/requestLog";
+import { recordRequestPaths } from "@/testing/httpServer";
 import { acknowledgeJoin, emitEvent } from "@/testing/socketServer";
 
 const CHILDREN = [buildChild(), buildChild({ id: "leo", name: "Leo Park" })];

@@ -1,3 +1,11 @@
+// Each export is a getter that calls Jest's slow `require`, so its value is cached.
+jest.mock("react-native", () => {
+  const values = {};
+  return new Proxy(jest.requireActual("react-native"), {
+    get: (reactNative, name) => (values[name] ??= reactNative[name]),
+  });
+});
+
 // Each of these packages has native code and ships its own mock.
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { z } from "zod";
 
-const document = JSON.parse(readFileSync(process.env.OPENAPI_JSON_PATH, "utf8"), adaptKeyword);
+const document = JSON.parse(readFileSync(process.env.OPENAPI_JSON_PATH, "utf8"));
 
 const operations = Object.entries(document.paths).flatMap(([path, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method, path })),
@@ -38,20 +38,4 @@ function createValidator(bodySchema: object | undefined): z.ZodType {
   }
   const definitions = document.components.schemas;
   return z.fromJSONSchema({ ...bodySchema, definitions }, { defaultTarget: "openapi-3.0" });
-}
-
-function adaptKeyword(keyword: string, value) {
-  // Zod resolves references only below `definitions`.
-  if (keyword === "$ref") {
-    return value.replace("#/components/schemas/", "#/definitions/");
-  }
-  // Tests use readable ids, which the app treats as opaque strings.
-  if (keyword === "format" && value === "uuid") {
-    return undefined;
-  }
-  // The server sends no field that its schema does not declare.
-  if (value?.type === "object" && value.properties !== undefined) {
-    return { additionalProperties: false, ...value };
-  }
-  return value;
 }

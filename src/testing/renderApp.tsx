@@ -12,7 +12,7 @@ import { startSession } from "@/services/session";
 import { mockOperation } from "./apiServer";
 import { closeApp } from "./appState";
 import { createFakeAdapters } from "./fakeAdapters";
-import { getServerUrl } from "./socketServer";
+import { getServerUrl } from "./httpServer";
 
 /** Starts the app with a stored session of `account`, or signed out if `account` is null. */
 export async function renderApp(account: Account | null, adapters = createFakeAdapters()) {

@@ -4,11 +4,12 @@ import { format } from "node:util";
 import { clearEncryptedStorage } from "@/services/encryptedStorage";
 import { queryClient } from "@/services/queryClient";
 
-import { apiServer, mockOperation } from "./apiServer";
+import { mockOperation } from "./apiServer";
 import { closeApp } from "./appState";
 import { setFontScale } from "./fontScale";
+import { startHttpServer, stopHttpServer } from "./httpServer";
 import { deleteChosenLanguage } from "./language";
-import { startSocketServer, stopSocketServer } from "./socketServer";
+import { attachSocketServer } from "./socketServer";
 
 // With a cold transform cache, a wait can include the compilation of lazily required modules.
 configure({ asyncUtilTimeout: 45_000 });
@@ -28,11 +29,15 @@ beforeEach(() => setFontScale(1));
 const CLOCK_START = Date.parse("2026-09-15T15:00:00+09:00");
 Date.now = () => CLOCK_START + Math.round(process.uptime() * 1000);
 
+// React calls this for every component, and the preset's mock function would record each call.
+performance.now = () => process.uptime() * 1000;
+
 let consoleMessages: string[] = [];
 
-beforeAll(async () => {
-  await startSocketServer();
-  apiServer.listen();
+beforeEach(async () => {
+  attachSocketServer(await startHttpServer());
+  mockOperation("getHealth");
+  mockOperation("registerPushDevice");
 });
 
 beforeEach(() => {
@@ -42,8 +47,6 @@ beforeEach(() => {
       .spyOn(console, method)
       .mockImplementation((...args) => consoleMessages.push(format(...args)));
   }
-  mockOperation("getHealth");
-  mockOperation("registerPushDevice");
 });
 
 afterEach(async () => {
@@ -52,11 +55,6 @@ afterEach(async () => {
   await closeApp();
   await clearEncryptedStorage();
   await deleteChosenLanguage();
-  apiServer.resetHandlers();
+  stopHttpServer();
   expect(consoleMessages).toEqual([]);
-});
-
-afterAll(async () => {
-  apiServer.close();
-  await stopSocketServer();
 });

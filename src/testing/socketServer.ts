@@ -1,33 +1,29 @@
 import { waitFor } from "@testing-library/react-native";
 import { once } from "node:events";
-import { createServer } from "node:http";
+import type { Server as HttpServer } from "node:http";
 import { Server } from "socket.io";
+
+import { findRoute } from "./httpServer";
 
 // Exceeds the delay after which the app reconnects.
 const JOIN_TIMEOUT_MS = 30_000;
 
-const httpServer = createServer();
-const socketServer = new Server(httpServer, { serveClient: false });
+let socketServer: Server;
 
-socketServer.on("connection", (socket) => {
-  // A join is not acknowledged, so only an event or an outage causes a refetch during a test.
-  socket.on("join", (room, acknowledgeJoin) => {
-    socket.data.acknowledgeJoin = acknowledgeJoin;
-    socket.join(room);
+export function attachSocketServer(httpServer: HttpServer): void {
+  socketServer = new Server(httpServer, {
+    serveClient: false,
+    // A route that matches every request, such as an outage or a proxy, also blocks a handshake.
+    allowRequest: (_request, callback) => callback(null, !findRoute("GET /socket.io/")),
   });
-  socket.on("reserve_refetch", (acknowledgeReservation) => acknowledgeReservation());
-});
-
-export async function startSocketServer(): Promise<void> {
-  await once(httpServer.listen(0, "127.0.0.1"), "listening");
-}
-
-export function stopSocketServer(): Promise<void> {
-  return socketServer.close();
-}
-
-export function getServerUrl(): string {
-  return `http://127.0.0.1:${httpServer.address().port}`;
+  socketServer.on("connection", (socket) => {
+    // A join is not acknowledged, so only an event or an outage causes a refetch during a test.
+    socket.on("join", (room, acknowledgeJoin) => {
+      socket.data.acknowledgeJoin = acknowledgeJoin;
+      socket.join(room);
+    });
+    socket.on("reserve_refetch", (acknowledgeReservation) => acknowledgeReservation());
+  });
 }
 
 /** Emits `event` as soon as the app has joined `room`. */

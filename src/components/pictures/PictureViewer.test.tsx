@@ -43,7 +43,7 @@ test("a swipe down closes the viewer", async () => {
 
   await fireSwipe("vertical-swipe", { translationY: 200 });
 
-  expect(screen.queryByRole("button", { name: "Zoom in" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Zoom in" })).not.toBeOnTheScreen();
 });
 
 test("the next picture is not zoomed", async () => {

@@ -164,6 +164,6 @@ describe("for staff", () => {
     await renderConversation({ is_parent_reader: false }, ADMIN);
 
     await screen.findByText(/because their consent has ended/);
-    expect(screen.queryByLabelText("Message")).toBeNull();
+    expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
   });
 });

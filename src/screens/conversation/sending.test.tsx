@@ -228,7 +228,7 @@ describe("after Reply on feedback", () => {
 
     await refetchScreen();
 
-    expect(screen.queryByRole("button", { name: "Remove the quote" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Remove the quote" })).not.toBeOnTheScreen();
   });
 
   test("an unsent message's quote disappears with its feedback", async () => {

@@ -41,7 +41,7 @@ test("a teacher opens a unit's material", async () => {
 test("an unordered course shows no unit numbers", async () => {
   await openCourse("admin", buildCourse({ ordered: false }));
 
-  expect(screen.queryByText("3")).toBeNull();
+  expect(screen.queryByText("3")).not.toBeOnTheScreen();
 });
 
 test("a link without a scheme is saved as https", async () => {

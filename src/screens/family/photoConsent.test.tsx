@@ -60,7 +60,7 @@ test("Home stops asking after Decide later", async () => {
   await pressControl("Decide later");
 
   await screen.findByText("You can allow photos later in Settings.");
-  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
 });
 
 test("Home keeps asking after a failed answer", async () => {

@@ -24,7 +24,7 @@ test("each invalid score has its own message", async () => {
 
   await enterText("Score of Leo Kim", "102");
 
-  await waitFor(() => expect(screen.getAllByText(SCORE_MESSAGE)).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText(SCORE_MESSAGE).length).toBe(2));
 });
 
 test("the Next key focuses the next student's score", async () => {
@@ -45,5 +45,7 @@ test("the Next key keeps the keyboard open", async () => {
 test("the return key of the last score closes the screen", async () => {
   await fireEventAsync(await screen.findByLabelText("Score of Leo Kim"), "submitEditing");
 
-  await waitFor(() => expect(screen.queryByRole("heading", { name: "Scores" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("heading", { name: "Scores" })).not.toBeOnTheScreen(),
+  );
 });

@@ -107,7 +107,7 @@ test("a draft is dropped once its timed-out publish turns out to be saved", asyn
 
   await emitEvent("user:daniel", "progress.updated");
 
-  await waitFor(() => expect(screen.queryByText("Discard draft")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Discard draft")).not.toBeOnTheScreen());
 });
 
 test("a student who was deleted while the app was closed is removed from the draft", async () => {

@@ -127,7 +127,7 @@ describe("list", () => {
 
     await refetchScreen();
 
-    expect(screen.queryByText("Online")).toBeNull();
+    expect(screen.queryByText("Online")).not.toBeOnTheScreen();
   });
 
   test("a rename sends the base version", async () => {

@@ -106,7 +106,7 @@ test("a repeat offers no departure", async () => {
   await renderVisit(buildVisit("just_arrived"));
 
   await screen.findByText("Welcome, Mina Park!");
-  expect(screen.queryByText("I’m leaving")).toBeNull();
+  expect(screen.queryByText("I’m leaving")).not.toBeOnTheScreen();
 });
 
 test("That’s not me clears the number", async () => {

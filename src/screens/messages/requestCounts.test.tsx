@@ -6,7 +6,7 @@ import { buildMessage, buildMessagesTab } from "@/testing/builders/conversations
 import { buildFeedbackMessage } from "@/testing/builders/progress";
 import { mockConversation, openConversation } from "@/testing/conversations";
 import { pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
-import { recordRequestPaths } from "@/testing/requestLog";
+import { recordRequestPaths } from "@/testing/httpServer";
 import { emitEvent } from "@/testing/socketServer";
 
 const TAB_PATH = "/students/mina/messages-tab";

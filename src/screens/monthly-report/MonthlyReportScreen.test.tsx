@@ -102,5 +102,5 @@ test("an empty month does not link to another empty month", async () => {
   await openScreen("MonthlyReport", { studentId: "mina", month: "2026-03" });
 
   await screen.findByText("Nothing recorded this month");
-  expect(screen.queryByText("See February 2026")).toBeNull();
+  expect(screen.queryByText("See February 2026")).not.toBeOnTheScreen();
 });

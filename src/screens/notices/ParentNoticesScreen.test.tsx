@@ -52,7 +52,7 @@ test("the feed of all children is under no single child's avatar", async () => {
   await openNotices({ children: [buildChild(), buildChild({ id: "jun", name: "Jun Park" })] });
 
   await screen.findByText("Pick-up moves");
-  expect(screen.queryByRole("button", { name: /Switch child/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: /Switch child/ })).not.toBeOnTheScreen();
 });
 
 test("a link in a notice opens in the viewer", async () => {
@@ -92,7 +92,7 @@ test("Mark all read clears the tab's badge", async () => {
   await pressControl("Mark all read");
 
   await screen.findByText("All marked as read");
-  await waitFor(() => expect(screen.queryByLabelText("Notices, 1 unread")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Notices, 1 unread")).not.toBeOnTheScreen());
 });
 
 test("an alert opens the attendance of its child and month", async () => {

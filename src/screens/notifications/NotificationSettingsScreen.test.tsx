@@ -20,7 +20,7 @@ beforeEach(async () => {
 test("only the toggles of the user's role are shown", async () => {
   await findMeetingsSwitch();
 
-  expect(screen.queryByLabelText("Teacher feedback")).toBeNull();
+  expect(screen.queryByLabelText("Teacher feedback")).not.toBeOnTheScreen();
 });
 
 test("a change is saved at once", async () => {

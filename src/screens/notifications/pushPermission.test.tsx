@@ -35,7 +35,7 @@ test("a parent without consent is not prompted", async () => {
   await renderWithPush(account, { permission: "requestable" });
 
   await waitFor(() => expect(requests).toHaveLength(1));
-  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
 });
 
 test("granting permission registers the device", async () => {
@@ -66,7 +66,7 @@ test("a dismissed prompt does not return after a restart", async () => {
   await restartApp(adapters);
 
   await screen.findByText(BANNER_TEXT);
-  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
 });
 
 test("Turn on opens the system settings after a denial", async () => {

@@ -8,5 +8,5 @@ test("a server that has closed academy creation offers no Create academy", async
 
   await screen.findByText("Sign-up is closed");
 
-  expect(screen.queryByRole("button", { name: "Create academy" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Create academy" })).not.toBeOnTheScreen();
 });

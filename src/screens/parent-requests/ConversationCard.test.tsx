@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 test("Waiting omits a conversation that needs no answer", () => {
-  expect(screen.queryByText("Leo Park")).toBeNull();
+  expect(screen.queryByText("Leo Park")).not.toBeOnTheScreen();
 });
 
 test("Messages offers to mark that conversation as unanswered", async () => {

@@ -52,7 +52,7 @@ test("one tap excuses every waiting lesson of a report", async () => {
 test("a missed lesson cannot be moved", async () => {
   await openRequests(buildStaffReport({ lessons: [MISSED_LESSON] }));
 
-  expect(screen.queryByText("Move to…")).toBeNull();
+  expect(screen.queryByText("Move to…")).not.toBeOnTheScreen();
 });
 
 test("a reason for a missed lesson is declined after a confirmation", async () => {
@@ -69,7 +69,7 @@ test("a reason for a missed lesson is declined after a confirmation", async () =
 test("an answered report is not listed under Waiting", async () => {
   await openRequests(ANSWERED_REPORT);
 
-  expect(screen.queryByText("“Dentist”")).toBeNull();
+  expect(screen.queryByText("“Dentist”")).not.toBeOnTheScreen();
 });
 
 test("an excuse is undone under Absences", async () => {

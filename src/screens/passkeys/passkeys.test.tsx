@@ -41,7 +41,7 @@ test("cancelling the system dialog shows no error", async () => {
 
   await waitFor(() => expect(authenticator.getCredential).toHaveBeenCalled());
   await screen.findByRole("button", { name: "Use a passkey", disabled: false });
-  expect(screen.queryByText("Try again")).toBeNull();
+  expect(screen.queryByText("Try again")).not.toBeOnTheScreen();
 });
 
 test("a phone without a passkey suggests an e-mail code", async () => {

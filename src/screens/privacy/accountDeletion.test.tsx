@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { mockOperation } from "@/testing/apiServer";
 import { buildNewAccount } from "@/testing/builders/accounts";
 import { enterText, pressControl, renderApp } from "@/testing/renderApp";
-import { getServerUrl } from "@/testing/socketServer";
+import { getServerUrl } from "@/testing/httpServer";
 
 test("deleting the account removes the session from the phone", async () => {
   mockOperation("deleteAccount");

@@ -35,5 +35,5 @@ test("a device without a dialer shows the number", async () => {
 test("an academy without a phone number has no call button", async () => {
   await renderSettings("");
 
-  expect(screen.queryByRole("button", { name: "Call the academy" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Call the academy" })).not.toBeOnTheScreen();
 });

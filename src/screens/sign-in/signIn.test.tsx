@@ -102,7 +102,7 @@ describe("after a new code failed at the mail server", () => {
   });
 
   test("the app is not offline", () => {
-    expect(screen.queryByText(/^Offline/)).toBeNull();
+    expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
   });
 
   test("signing in hides the error", async () => {
@@ -112,7 +112,7 @@ describe("after a new code failed at the mail server", () => {
     await enterText("Sign-in code", "123456");
 
     await screen.findByRole("heading", { name: "Welcome" });
-    expect(screen.queryByText(message)).toBeNull();
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
   });
 });
 
@@ -124,7 +124,7 @@ test("a new code clears the error of the previous one", async () => {
   await pressControl("Send a new code");
 
   await screen.findByText("We sent you a new code.");
-  expect(screen.queryByText("Too many wrong tries.")).toBeNull();
+  expect(screen.queryByText("Too many wrong tries.")).not.toBeOnTheScreen();
 });
 
 test("a reconnection replaces the unreachable error", async () => {

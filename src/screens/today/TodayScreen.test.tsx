@@ -30,10 +30,10 @@ test("two taps show at once while both requests are pending", async () => {
   await pressControl("Arrive, Leo Kim");
 
   await waitFor(() => expect(requests).toHaveLength(2));
-  await waitFor(() => expect(screen.getAllByText("Saving…")).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText("Saving…").length).toBe(2));
 
   resolveReply(buildAttendanceRecord());
-  await waitFor(() => expect(screen.queryAllByText("Saving…")).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText("Saving…").length).toBe(0));
 });
 
 test("a row says that its time is from the kiosk", async () => {
@@ -87,7 +87,7 @@ test("opening a sheet hides the snackbar", async () => {
 
   await pressControl(/^Everyone/);
 
-  expect(screen.queryByText("Undo", { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText("Undo", { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test("a rejected Arrive shows the reason", async () => {

@@ -1,5 +1,3 @@
-import { HttpResponse } from "msw";
-
 import type { PickedPhoto } from "@/adapters/photoPicker";
 import type { Picture } from "@/services/generated/api.schemas";
 
@@ -13,5 +11,5 @@ export function buildPickedPhoto(overrides: Partial<PickedPhoto> = {}): PickedPh
 }
 
 export function buildPictureResponse(content = "jpeg"): Response {
-  return new HttpResponse(content, { headers: { "Content-Type": "image/jpeg" } });
+  return new Response(content, { headers: { "Content-Type": "image/jpeg" } });
 }

@@ -65,7 +65,7 @@ test("an academy without students gets the checklist and no month", async () => 
   await openAdmin();
 
   await screen.findByText("Next: add students");
-  expect(screen.queryByText("September 2026")).toBeNull();
+  expect(screen.queryByText("September 2026")).not.toBeOnTheScreen();
 });
 
 test("a teacher's Admin requests no month", async () => {

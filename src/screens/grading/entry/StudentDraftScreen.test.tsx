@@ -30,7 +30,7 @@ test("raising the attempts clears the error of correct", async () => {
 
   await enterText("Attempts", "6");
 
-  await waitFor(() => expect(screen.queryByText(COUNT_MESSAGE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(COUNT_MESSAGE)).not.toBeOnTheScreen());
 });
 
 test.each([
@@ -93,5 +93,5 @@ test("removing the first of two units keeps the second", async () => {
 
   await screen.findByText("5. Lists · 1 of 2");
   expect(screen.getByLabelText("Score")).toHaveDisplayValue("");
-  expect(screen.queryByLabelText("Attempts")).toBeNull();
+  expect(screen.queryByLabelText("Attempts")).not.toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ test("within 24 hours Call the academy replaces Cancel", async () => {
   await renderMeeting({ parent_can_cancel: false });
 
   expect(screen.getByRole("button", { name: "Call the academy" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Cancel" })).not.toBeOnTheScreen();
 });
 
 test("a declined request is labelled Declined", async () => {

@@ -26,7 +26,7 @@ test("staff see who has not read the notice", async () => {
 test("a notice that the user may not change has no actions", async () => {
   await openClosure({ canEdit: false });
 
-  expect(screen.queryByRole("button", { name: /Edit|Delete/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: /Edit|Delete/ })).not.toBeOnTheScreen();
 });
 
 test("deleting a closure first says that its lessons return", async () => {

@@ -50,7 +50,7 @@ test("a type that needs no date clears the date's error", async () => {
 
   await pressControl("General", "radio");
 
-  await waitFor(() => expect(screen.queryByText("Choose a date.")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Choose a date.")).not.toBeOnTheScreen());
 });
 
 test("the date's error stays while another field is edited", async () => {
@@ -76,7 +76,7 @@ test("an earlier first day clears the server's error of the last day", async () 
   await pressControl(/^First day/);
   await enterText("First day picker", "2026-06-03");
 
-  await waitFor(() => expect(screen.queryByText(fields.end_date)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(fields.end_date)).not.toBeOnTheScreen());
 });
 
 test("the preview states the change", async () => {

@@ -33,7 +33,7 @@ test("Open the project opens the link", async () => {
 test("a project without a link has no Open button", async () => {
   await openProject({ ...CODE, link: "" });
 
-  expect(screen.queryByText("Open the project")).toBeNull();
+  expect(screen.queryByText("Open the project")).not.toBeOnTheScreen();
 });
 
 test("a keyword is coloured", async () => {
@@ -81,13 +81,13 @@ test("a project that is deleted while it is open disappears", async () => {
 
   await refetchScreen();
 
-  expect(screen.queryByText("Maze Runner")).toBeNull();
+  expect(screen.queryByText("Maze Runner")).not.toBeOnTheScreen();
 });
 
 test("a parent cannot edit", async () => {
   await openProject();
 
-  expect(screen.queryByText("Edit")).toBeNull();
+  expect(screen.queryByText("Edit")).not.toBeOnTheScreen();
 });
 
 test("a teacher deletes a project after confirming", async () => {

@@ -94,7 +94,9 @@ describe("validation", () => {
 
     await enterText("Link (optional)", "example.com/maze");
 
-    await waitFor(() => expect(screen.queryByText("Add a photo, a link or some code.")).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText("Add a photo, a link or some code.")).not.toBeOnTheScreen(),
+    );
   });
 
   test.each([
@@ -135,7 +137,7 @@ describe("a refusal for missing photo consent", () => {
   test("disappears when the photo is removed", async () => {
     await pressControl("Remove photo 1");
 
-    expect(screen.queryByText(message)).toBeNull();
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
   });
 
   test("disappears when a guardian agrees", async () => {
@@ -143,7 +145,7 @@ describe("a refusal for missing photo consent", () => {
 
     await refetchScreen();
 
-    expect(screen.queryByText(message)).toBeNull();
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
   });
 });
 
@@ -191,7 +193,7 @@ describe("uploads", () => {
 
     await pressControl("Publish project");
 
-    await waitFor(() => expect(screen.getAllByText("Failed.")).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText("Failed.").length).toBe(2));
     expect(createRequests).toEqual([]);
   });
 
@@ -208,7 +210,7 @@ describe("uploads", () => {
     await openFormWithPhotos(4);
 
     await screen.findByLabelText("Remove photo 4");
-    expect(screen.queryByText("Take a photo")).toBeNull();
+    expect(screen.queryByText("Take a photo")).not.toBeOnTheScreen();
   });
 });
 

@@ -162,7 +162,7 @@ test("an import that only changes a student mentions no new students", async () 
   await pressControl("Change 1 student");
 
   await screen.findByText("1 student changed");
-  expect(screen.queryByText(/students imported|Consent comes next/)).toBeNull();
+  expect(screen.queryByText(/students imported|Consent comes next/)).not.toBeOnTheScreen();
 });
 
 test("a file that is not Unicode shows how to save it", async () => {

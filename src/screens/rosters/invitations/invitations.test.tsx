@@ -44,7 +44,9 @@ test("a guardian who has joined has no Resend", async () => {
 
   await screen.findByText("Consented");
 
-  expect(screen.queryByRole("button", { name: "Resend to paul@example.com" })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: "Resend to paul@example.com" }),
+  ).not.toBeOnTheScreen();
 });
 
 test("resending to everyone asks for confirmation", async () => {

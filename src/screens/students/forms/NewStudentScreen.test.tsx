@@ -49,7 +49,7 @@ test("a finished class is not offered", async () => {
   await pressControl(/^Class:/);
 
   await screen.findByText("Python Beginner A");
-  expect(screen.queryByText("Spring")).toBeNull();
+  expect(screen.queryByText("Spring")).not.toBeOnTheScreen();
 });
 
 test("a paper consent needs the guardian's name", async () => {

@@ -39,5 +39,5 @@ test("with two guardians, staff choose one", async () => {
 test("a teacher who does not teach the student has no row", async () => {
   await openStudent([MOTHER], []);
 
-  expect(screen.queryByText("Messages")).toBeNull();
+  expect(screen.queryByText("Messages")).not.toBeOnTheScreen();
 });

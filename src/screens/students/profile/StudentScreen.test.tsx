@@ -122,5 +122,5 @@ test("a student without records is deleted after confirmation", async () => {
 test("a student with records cannot be deleted", async () => {
   await renderStudent("admin");
 
-  expect(screen.queryByText("Delete student")).toBeNull();
+  expect(screen.queryByText("Delete student")).not.toBeOnTheScreen();
 });
