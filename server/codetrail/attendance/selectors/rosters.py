@@ -16,6 +16,7 @@ from codetrail.scheduling.selectors.participants import (
     get_lessons_by_id,
     list_participants,
     list_participants_from,
+    list_selected_participants,
 )
 
 
@@ -71,12 +72,7 @@ def list_selected_entries(
         if (student_id, lesson_id) in keys
     ]
     records = _list_records(Attendance.objects.filter(id__in=row_ids))
-    lessons = lessons.filter(id__in=lesson_ids)
-    participants = [
-        participant
-        for participant in list_participants(lessons=lessons, student_ids=student_ids)
-        if (participant.student_id, participant.lesson.id) in keys
-    ]
+    participants = list_selected_participants(lessons=lessons, keys=keys)
     return build_roster_entries(participants, records, lessons)
 
 

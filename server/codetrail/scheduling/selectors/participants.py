@@ -65,6 +65,17 @@ def list_participants_from(
     return _build_participants(enrollments, bookings, lessons_by_id)
 
 
+def list_selected_participants(
+    *, lessons: QuerySet[Lesson], keys: set[ParticipantKey]
+) -> list[Participant]:
+    """Like `list_participants`, for single lessons of many students."""
+    student_ids = {student_id for student_id, _ in keys}
+    lessons_by_id = get_lessons_by_id(lessons.filter(id__in={lesson_id for _, lesson_id in keys}))
+    enrollments = list(Enrollment.objects.filter(student__in=student_ids))
+    bookings = list(Booking.objects.filter(student__in=student_ids))
+    return _build_participants(enrollments, bookings, lessons_by_id, keys=keys)
+
+
 def get_lessons_by_id(lessons: QuerySet[Lesson]) -> dict[UUID, AnnotatedLesson]:
     return (
         lessons.annotate(is_cancelled=IS_LESSON_CANCELLED).select_related("course_class").in_bulk()
@@ -75,6 +86,8 @@ def _build_participants(
     enrollments: list[Enrollment],
     bookings: list[Booking],
     lessons_by_id: dict[UUID, AnnotatedLesson],
+    *,
+    keys: set[ParticipantKey] | None = None,
 ) -> list[Participant]:
     enrollments_by_key = _match_enrollments(enrollments, lessons_by_id.values())
     bookings_by_key, moves_by_key = _match_bookings(bookings, lessons_by_id.keys())
@@ -83,6 +96,8 @@ def _build_participants(
     participants = []
     sources: dict[ParticipantKey, Enrollment | Booking] = {**bookings_by_key, **enrollments_by_key}
     for key, source in sources.items():
+        if keys is not None and key not in keys:
+            continue
         student_id, lesson_id = key
         lesson = lessons_by_id[lesson_id]
         participant = Participant(
