@@ -22,8 +22,8 @@ export default defineConfig({
   outputDir: `${ROOT_DIRECTORY}/e2e/test-results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Tests often wait for the server's jobs, so two cores need three workers.
-  workers: 3,
+  // Tests often wait for the server's jobs, so two cores need four workers.
+  workers: 4,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

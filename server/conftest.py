@@ -1,5 +1,6 @@
 """Fixtures for every test. Unless a test moves the clock, it is `FROZEN_TIME`."""
 
+import gc
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -31,6 +32,11 @@ hypothesis_settings.load_profile("seeded")
 
 for referenced_model in list_referenced_models():
     pre_delete.connect(check_cascade_role, sender=referenced_model)
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection traverses every module and collected test.
+    gc.freeze()
 
 
 @dataclass
