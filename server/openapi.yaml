@@ -11215,6 +11215,10 @@ components:
         is_missing:
           type: boolean
           description: Has no arrival, excuse or absence report after the grace period.
+        can_send_missing_alert:
+          type: boolean
+          description: The student is missing, the alert is unsent, and a guardian
+            would get it.
         is_missing_alert_sent:
           type: boolean
         is_missing_alert_undelivered:
@@ -11233,6 +11237,7 @@ components:
       required:
       - arrived_at
       - booking
+      - can_send_missing_alert
       - care_note
       - contacts
       - id

@@ -54,6 +54,7 @@ function mergeRecord(today: Today, record: AttendanceRecord): Today {
             ...student,
             ...values,
             is_missing: false,
+            can_send_missing_alert: false,
             is_missing_alert_sent: false,
             is_missing_alert_undelivered: false,
           }

@@ -82,7 +82,7 @@ export const StudentRow = memo(function StudentRow({
 
 function renderLeading(lessonId: string, student: TodayStudent) {
   // The key discards a button's pending state when the list recycles the row.
-  if (student.is_missing) {
+  if (student.can_send_missing_alert || student.is_missing_alert_sent) {
     return <MissingAlertButton key={student.id} lessonId={lessonId} student={student} />;
   }
   if (hasOpenAbsenceReport(student)) {

@@ -34,6 +34,8 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
   const canUndo = student.left_at !== null || (student.arrived_at !== null && !student.is_covered);
   const canMove = student.status === null || student.status === "excused";
   const canExcuse = !student.arrived_at && student.status !== "excused";
+  const hasNoAlertRecipient =
+    student.is_missing && !student.can_send_missing_alert && !student.is_missing_alert_sent;
 
   function runSheetAction(callback: () => void) {
     onClose();
@@ -76,6 +78,13 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
           message={t`A guardian reported an absence: ${{ reason: student.reported_reason }}`}
         />
       )}
+      {hasNoAlertRecipient && (
+        <Banner
+          tone="warning"
+          icon="phone-outline"
+          message={t`No guardian gets a “not here yet” alert. Please phone the family.`}
+        />
+      )}
       {student.is_missing_alert_undelivered && (
         <Banner
           tone="error"
@@ -99,7 +108,7 @@ export function StudentSheet({ lesson, student, onOpenSheet, onClose }: StudentS
             onPress={() => runSheetAction(undoLastAction)}
           />
         )}
-        {student.is_missing && !student.is_missing_alert_sent && (
+        {student.can_send_missing_alert && (
           <ListRow
             leading={<IconTile icon="bell-ring-outline" tone="warning" />}
             title={t`Tell guardians`}

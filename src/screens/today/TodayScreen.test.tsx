@@ -222,6 +222,33 @@ test("a student whose earlier check-in covers the lesson is shown as here", asyn
   expect(screen.getByText("Here since 14:00")).toBeOnTheScreen();
 });
 
+describe("a missing student", () => {
+  async function openStudentSheet(fields) {
+    const student = buildTodayStudent({ is_missing: true, ...fields });
+    await renderToday(buildTodayLesson({ students: [student] }));
+    await pressControl(/^Mina Park/);
+    await screen.findByText("Attendance history");
+  }
+
+  test("with a guardian to alert has Tell in the row and in the sheet", async () => {
+    await openStudentSheet({ can_send_missing_alert: true });
+
+    expect(screen.getAllByText(/^Tell/, { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test("without a guardian to alert has no Tell", async () => {
+    await openStudentSheet({ can_send_missing_alert: false });
+
+    expect(screen.queryByText(/^Tell/, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  test("without a guardian to alert has a banner that asks for a call", async () => {
+    await openStudentSheet({ can_send_missing_alert: false });
+
+    expect(screen.getByText(/Please phone the family\.$/)).toBeOnTheScreen();
+  });
+});
+
 test("an undelivered missing alert says that nobody was reached", async () => {
   const student = buildTodayStudent({
     is_missing: true,

@@ -89,6 +89,7 @@ export function buildTodayStudent(overrides: Partial<TodayStudent> = {}): TodayS
     is_consent_missing: false,
     is_recording_allowed: true,
     is_missing: false,
+    can_send_missing_alert: false,
     is_missing_alert_sent: false,
     is_missing_alert_undelivered: false,
     care_note: "",

@@ -5,11 +5,16 @@ from uuid import UUID
 
 from django.contrib.postgres.aggregates import BoolOr
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q
+from django.db.models import Exists, OuterRef, Q
 
 from codetrail.attendance.alert_rules import SentAlert, get_alert_key_prefix
 from codetrail.core.row_security import bypass_row_security
-from codetrail.notifications.models import DeliveryStatus, Notification, NotificationPreference
+from codetrail.notifications.models import (
+    DeliveryStatus,
+    Notification,
+    NotificationPreference,
+    NotificationType,
+)
 from codetrail.scheduling.models import Lesson
 from codetrail.students.models import GuardianLink
 
@@ -65,6 +70,20 @@ def _get_sent_alerts(
         alert = SentAlert(row.type, row.toggle_type or row.type, row.idempotency_key, is_corrected)
         alerts[row.student_id, row.recipient_id].append(alert)
     return alerts
+
+
+def get_alertable_student_ids(*, student_ids: Collection[UUID]) -> set[UUID]:
+    """Return the `student_ids` with a consented guardian who gets the "Not here yet" alert."""
+    if not student_ids:
+        return set()
+    disabled_toggles = NotificationPreference.objects.filter(
+        user=OuterRef("parent"), type=NotificationType.LATE, enabled=False
+    )
+    links = GuardianLink.objects.filter_consented().filter(
+        ~Exists(disabled_toggles), student__in=student_ids
+    )
+    with bypass_row_security(savepoint=False):
+        return set(links.values_list("student", flat=True))
 
 
 def get_alert_deliveries(idempotency_keys: Iterable[str]) -> dict[str, bool]:

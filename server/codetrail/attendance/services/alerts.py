@@ -28,7 +28,11 @@ from codetrail.attendance.errors import NoGuardianError, StudentNotMissingError
 from codetrail.attendance.events import emit_missing_alert_sent
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.records import AttendanceChange, is_arrival_overdue
-from codetrail.attendance.selectors.alerts import AlertRecipient, get_alert_recipients
+from codetrail.attendance.selectors.alerts import (
+    AlertRecipient,
+    get_alert_recipients,
+    get_alertable_student_ids,
+)
 from codetrail.attendance.selectors.cutoff import get_cutoff_statuses
 from codetrail.attendance.selectors.records import get_student_record, lock_lesson
 from codetrail.core.row_security import bypass_row_security
@@ -48,8 +52,7 @@ def send_missing_alert(*, lesson_id: UUID, student_id: UUID) -> None:
     """Alert the guardians, once per lesson, that the student is "Not here yet"."""
     lesson = lock_lesson(lesson_id=lesson_id)
     student, record = get_student_record(lesson_id=lesson.id, student_id=student_id)
-    recipients = get_alert_recipients(lesson=lesson, student_ids=[student.id])[student.id]
-    if all(NotificationType.LATE in recipient.disabled_types for recipient in recipients):
+    if student.id not in get_alertable_student_ids(student_ids=[student.id]):
         raise NoGuardianError
     is_overdue = record.status is None and is_arrival_overdue(lesson, now=timezone.now())
     cutoff_status = get_cutoff_statuses(lesson=lesson).get(student.id)

@@ -12,7 +12,7 @@ from codetrail.accounts.models import Academy
 from codetrail.attendance.alert_rules import get_missing_alert_key
 from codetrail.attendance.coverage import CheckIn, find_covering_check_in
 from codetrail.attendance.models import AbsenceReport, AttendanceStatus
-from codetrail.attendance.selectors.alerts import get_alert_deliveries
+from codetrail.attendance.selectors.alerts import get_alert_deliveries, get_alertable_student_ids
 from codetrail.attendance.selectors.check_ins import get_check_ins
 from codetrail.attendance.selectors.rosters import RosterEntry, list_roster_entries
 from codetrail.scheduling.models import Booking, Lesson
@@ -44,6 +44,7 @@ class TodayStudent:
     is_consent_missing: bool
     is_recording_allowed: bool
     is_missing: bool
+    can_send_missing_alert: bool
     is_missing_alert_sent: bool
     is_missing_alert_undelivered: bool
     reported_reason: str | None
@@ -85,6 +86,7 @@ def get_today_students(
         and key not in covering_check_ins
     }
     alert_deliveries = _get_alert_deliveries(missing_keys)
+    alertable_keys = _filter_alertable_keys(missing_keys - alert_deliveries.keys())
     care_notes = get_care_note_texts(student_ids=student_ids)
     contacts = _get_contacts(entries, missing_keys)
 
@@ -108,6 +110,7 @@ def get_today_students(
             is_consent_missing=record.student_id in consent_missing_ids,
             is_recording_allowed=record.student_id not in blocked_ids,
             is_missing=key in missing_keys,
+            can_send_missing_alert=key in alertable_keys,
             is_missing_alert_sent=key in alert_deliveries,
             is_missing_alert_undelivered=alert_deliveries.get(key) is False,
             reported_reason=reasons.get(key),
@@ -166,6 +169,11 @@ def _get_alert_deliveries(keys: set[RowKey]) -> dict[RowKey, bool]:
         keys_by_alert[alert_key]: is_deliverable
         for alert_key, is_deliverable in get_alert_deliveries(keys_by_alert).items()
     }
+
+
+def _filter_alertable_keys(keys: set[RowKey]) -> set[RowKey]:
+    student_ids = get_alertable_student_ids(student_ids={student_id for student_id, _ in keys})
+    return {(student_id, lesson_id) for student_id, lesson_id in keys if student_id in student_ids}
 
 
 def _get_contacts(

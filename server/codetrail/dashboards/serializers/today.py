@@ -35,6 +35,9 @@ class TodayStudentSerializer(ResponseSerializer):
     is_missing = serializers.BooleanField(
         help_text="Has no arrival, excuse or absence report after the grace period."
     )
+    can_send_missing_alert = serializers.BooleanField(
+        help_text="The student is missing, the alert is unsent, and a guardian would get it."
+    )
     is_missing_alert_sent = serializers.BooleanField()
     is_missing_alert_undelivered = serializers.BooleanField()
     reported_reason = serializers.CharField(allow_null=True)

@@ -1,5 +1,5 @@
 import unicodedata
-from datetime import time
+from datetime import date, time
 
 import pytest
 
@@ -10,6 +10,7 @@ from codetrail.attendance.tests.factories import (
     AttendanceFactory,
     create_classmate,
 )
+from codetrail.notifications.models import NotificationPreference
 from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 from tests.clients import count_queries, create_client
@@ -57,6 +58,31 @@ def test_own_lessons_of_an_admin_keep_the_time_order(admin, admin_client, lesson
     create_evening_lesson(course, admin)
 
     assert list_class_names(admin_client) == ["Python Beginner A", "Evening"]
+
+
+def test_missing_alert_can_be_sent_to_a_consented_guardian(teacher_client, parent, lesson):
+    assert fetch_rows(teacher_client)[0]["can_send_missing_alert"] is True
+
+
+def test_missing_alert_cannot_be_sent_without_a_guardian(teacher_client, student, lesson):
+    student.birth_date = date(2011, 1, 1)
+    student.save()
+
+    [row] = fetch_rows(teacher_client)
+
+    assert (row["is_missing"], row["can_send_missing_alert"]) == (True, False)
+
+
+def test_missing_alert_cannot_be_sent_if_its_toggle_is_off(teacher_client, parent, lesson):
+    NotificationPreference.objects.create(user=parent, type="late", enabled=False)
+
+    assert fetch_rows(teacher_client)[0]["can_send_missing_alert"] is False
+
+
+def test_missing_alert_cannot_be_sent_twice(teacher_client, parent, student, lesson):
+    post_missing_alert(teacher_client, student, lesson)
+
+    assert fetch_rows(teacher_client)[0]["can_send_missing_alert"] is False
 
 
 def test_missing_alert_that_reached_nobody_is_undelivered(teacher_client, parent, student, lesson):
