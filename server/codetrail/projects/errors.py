@@ -5,7 +5,13 @@ from codetrail.core.errors import InvalidInputError
 
 class EmptyProjectError(InvalidInputError):
     code = "empty_project"
-    message = _("Add a photo, a link or some code.")
+
+    def __init__(self, *, are_photos_allowed: bool) -> None:
+        if are_photos_allowed:
+            message = _("Add a photo, a link or some code.")
+        else:
+            message = _("Add a link or some code.")
+        super().__init__(message)
 
 
 class UnavailablePhotoError(InvalidInputError):

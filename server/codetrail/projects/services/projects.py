@@ -23,7 +23,8 @@ from codetrail.projects.services.pushes import (
 )
 from codetrail.students.consent_rules import check_recording_allowed
 from codetrail.students.errors import ArchivedStudentError
-from codetrail.students.models import Student
+from codetrail.students.models import PhotoPermission, Student
+from codetrail.students.selectors.photo_consents import get_photo_permissions
 
 
 class ProjectFields(TypedDict):
@@ -55,7 +56,7 @@ def create_project(
         raise ArchivedStudentError
     check_recording_allowed(student=student, today=today)
     _check_unit(student, fields["unit"])
-    _check_not_empty(fields, photo_ids)
+    _check_not_empty(student, fields, photo_ids)
     set_photos(user=user, project=project, photo_ids=photo_ids)
     create_project_notifications(project=project)
     emit_project_changed(project=project)
@@ -76,7 +77,7 @@ def update_project(
     # The student can have left the course of the saved unit.
     if fields["unit"].id != project.unit_id:
         _check_unit(project.student, fields["unit"])
-    _check_not_empty(fields, photo_ids)
+    _check_not_empty(project.student, fields, photo_ids)
     for field_name, value in fields.items():
         setattr(project, field_name, value)
     project.save()
@@ -104,6 +105,7 @@ def _check_unit(student: Student, unit: Unit) -> None:
         raise InvalidInputError(fields={"unit_id": _("Choose a unit of this student’s course.")})
 
 
-def _check_not_empty(fields: ProjectFields, photo_ids: list[UUID]) -> None:
+def _check_not_empty(student: Student, fields: ProjectFields, photo_ids: list[UUID]) -> None:
     if not (photo_ids or fields["link"] or fields["code"]):
-        raise EmptyProjectError
+        permission = get_photo_permissions(student_ids=[student.id])[student.id]
+        raise EmptyProjectError(are_photos_allowed=permission == PhotoPermission.ALLOWED)

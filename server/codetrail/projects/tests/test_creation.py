@@ -54,6 +54,20 @@ def test_project_needs_a_photo_link_or_code(teacher_client, student, unit):
     assert (response.json()["code"], student.projects.count()) == ("empty_project", 0)
 
 
+def test_empty_project_error_names_a_photo_with_photo_consent(
+    teacher_client, student, unit, photo_consent
+):
+    response = post_project(teacher_client, student, unit, link="", code="")
+
+    assert response.json()["message"] == "Add a photo, a link or some code."
+
+
+def test_empty_project_error_names_no_photo_without_photo_consent(teacher_client, student, unit):
+    response = post_project(teacher_client, student, unit, link="", code="")
+
+    assert response.json()["message"] == "Add a link or some code."
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [

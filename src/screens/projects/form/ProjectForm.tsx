@@ -19,11 +19,11 @@ import { PhotosField } from "./PhotosField";
 import { buildProjectMergeRules } from "./projectMergeRules";
 import {
   buildProjectDraft,
+  createProjectSchema,
   getBlankFields,
   getSavedFields,
   type ProjectApiForm,
   type ProjectFields,
-  projectSchema,
 } from "./projectSchema";
 
 type ProjectFormProps = StackRoutes["ProjectForm"] & { title: string; options: ProjectFormOptions };
@@ -42,7 +42,7 @@ export function ProjectForm({
   const units = listUnitChoices(options, project);
   const initialUnit = options.units.find(({ id }) => id === (unitId ?? options.current_unit_id));
   const form = useEditForm({
-    schema: projectSchema,
+    schema: createProjectSchema(options.photo_permission),
     defaultValues: project ? getSavedFields(project, options.units) : getBlankFields(initialUnit),
     record: project,
     fetchRecord: fetchProject,

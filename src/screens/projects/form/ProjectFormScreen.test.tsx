@@ -87,6 +87,15 @@ describe("validation", () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test("the message about an empty project names no photo without photo consent", async () => {
+    mockOptions({ photo_permission: "refused" });
+    await openForm();
+
+    await pressControl("Publish project");
+
+    expect(await screen.findByText("Add a link or some code.")).toBeOnTheScreen();
+  });
+
   test("entering a link clears the message about an empty project", async () => {
     await openForm();
     await pressControl("Publish project");

@@ -8,6 +8,7 @@ import type {
   NewProjectCodeLanguage,
   Picture,
   Project,
+  ProjectFormOptions,
   ProjectUnit,
   UnitLabel,
 } from "@/services/generated/api.schemas";
@@ -24,29 +25,36 @@ const MAX_CODE_LENGTH = 20_000;
 /** A saved photo, or a new one with the id of its upload. */
 export type FormPhoto = Picture | (PickedPhoto & { id: string });
 
-export const projectSchema = z
-  .object({
-    photos: z.array(z.custom<FormPhoto>()).max(MAX_PHOTO_COUNT, {
-      error: () => t`Keep ${{ photoCount: MAX_PHOTO_COUNT }} photos or fewer.`,
+const fieldsSchema = z.object({
+  photos: z.array(z.custom<FormPhoto>()).max(MAX_PHOTO_COUNT, {
+    error: () => t`Keep ${{ photoCount: MAX_PHOTO_COUNT }} photos or fewer.`,
+  }),
+  title: createTextSchema(MAX_NAME_LENGTH),
+  unit_id: z.string().min(1, { error: () => t`Choose a unit.` }),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  link: optionalLinkSchema,
+  code: z
+    .string()
+    .max(MAX_CODE_LENGTH, {
+      error: () => t`Use ${{ maxLength: formatNumber(MAX_CODE_LENGTH) }} characters or fewer.`,
+    })
+    .refine((code) => code.trim().split("\n").length <= MAX_CODE_LINE_COUNT, {
+      error: () => t`Use ${{ lineCount: MAX_CODE_LINE_COUNT }} lines or fewer.`,
     }),
-    title: createTextSchema(MAX_NAME_LENGTH),
-    unit_id: z.string().min(1, { error: () => t`Choose a unit.` }),
-    note: createTextSchema(MAX_NOTE_LENGTH),
-    link: optionalLinkSchema,
-    code: z
-      .string()
-      .max(MAX_CODE_LENGTH, {
-        error: () => t`Use ${{ maxLength: formatNumber(MAX_CODE_LENGTH) }} characters or fewer.`,
-      })
-      .refine((code) => code.trim().split("\n").length <= MAX_CODE_LINE_COUNT, {
-        error: () => t`Use ${{ lineCount: MAX_CODE_LINE_COUNT }} lines or fewer.`,
-      }),
-    code_language: z.custom<NewProjectCodeLanguage>(),
-  })
-  .refine(hasContent, { path: ["photos"], error: () => t`Add a photo, a link or some code.` });
+  code_language: z.custom<NewProjectCodeLanguage>(),
+});
 
-export type ProjectFields = z.infer<typeof projectSchema>;
+export type ProjectFields = z.infer<typeof fieldsSchema>;
 export type ProjectApiForm = ApiForm<ProjectFields, ProjectFields>;
+
+export function createProjectSchema(photoPermission: ProjectFormOptions["photo_permission"]) {
+  return fieldsSchema.refine(
+    hasContent,
+    photoPermission === "allowed"
+      ? { path: ["photos"], error: t`Add a photo, a link or some code.` }
+      : { path: ["link"], error: t`Add a link or some code.` },
+  );
+}
 
 function hasContent(fields: { photos: FormPhoto[]; link: string; code: string }): boolean {
   return fields.photos.length > 0 || fields.link.trim() !== "" || fields.code.trim() !== "";
