@@ -13,6 +13,7 @@ import {
 } from "./support/actions";
 import { openAdminRows } from "./support/admin";
 import { getAcademyDate } from "./support/clock";
+import { buildWeeklySchedule } from "./support/courses";
 import { test } from "./support/fixtures";
 import { createClassmateFamily, createFamilyWithSlots, requestFirstSlot } from "./support/meetings";
 import { fetchPushTitles, registerPushDevice } from "./support/pushes";
@@ -96,7 +97,7 @@ test("a parent's early cancellation reopens the slot", async ({ openApp }) => {
 });
 
 test("a teacher offers slots from a time range", async ({ openApp }) => {
-  const page = await openApp((await createEnrolledFamily()).teacher);
+  const page = await openApp((await createEnrolledFamily(buildWeeklySchedule())).teacher);
   await openAdminRows(page, /^Meetings/);
 
   await pressControl(page, "Offer times");

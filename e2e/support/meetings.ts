@@ -2,11 +2,13 @@ import * as api from "@/services/generated/api";
 import type { MeetingOffer } from "@/services/generated/api.schemas";
 
 import { getAcademyDate } from "./clock";
+import { buildWeeklySchedule } from "./courses";
 import { createConsentedParent, createEnrolledFamily, createStudent } from "./students";
 
 /** Returns an enrolled family whose teacher offers 18:00 and 18:20 in three days. */
 export async function createFamilyWithSlots(overrides: Partial<MeetingOffer> = {}) {
-  const family = await createEnrolledFamily();
+  // The default schedule depends on the current time, and could overlap the slots.
+  const family = await createEnrolledFamily(buildWeeklySchedule());
   const { slots } = await api.offerMeetingSlots(
     {
       teacher_id: family.teacher.id,

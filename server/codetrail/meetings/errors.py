@@ -1,8 +1,10 @@
 from django.utils.translation import gettext_lazy as _
 
+from codetrail.core.date_formats import format_time
 from codetrail.core.errors import ConflictError
 from codetrail.core.translation import interpolate_lazy
 from codetrail.meetings.models import MAX_UPCOMING_MEETING_COUNT
+from codetrail.scheduling.models import Lesson
 
 
 class SlotTakenError(ConflictError):
@@ -18,6 +20,19 @@ class SlotStartedError(ConflictError):
 class SlotClosedError(ConflictError):
     code = "slot_closed"
     message = _("The academy is closed on this day.")
+
+
+class LessonOverlapError(ConflictError):
+    code = "lesson_overlap"
+
+    def __init__(self, *, lesson: Lesson) -> None:
+        zone = lesson.academy.get_zone()
+        times = {
+            "start_time": format_time(lesson.starts_at.astimezone(zone)),
+            "end_time": format_time(lesson.ends_at.astimezone(zone)),
+        }
+        message = _("The teacher has a lesson from %(start_time)s to %(end_time)s on this day.")
+        super().__init__(message % times)
 
 
 class SlotBookedError(ConflictError):

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from codetrail.accounts.models import Academy, Role, User
 from codetrail.meetings.closed_days import build_closed_day_condition
+from codetrail.meetings.lesson_overlaps import build_lesson_overlap_condition
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.notifications.models import Notification, NotificationType
 from codetrail.students.models import Student
@@ -41,12 +42,8 @@ def list_meeting_alerts(*, parent: User, student: Student) -> QuerySet[Notificat
 
 
 def list_open_slots(*, student: Student) -> QuerySet[MeetingSlot]:
-    return _list_slots().filter(
-        ~build_closed_day_condition(student.academy),
-        status=MeetingStatus.OPEN,
-        starts_at__gt=timezone.now(),
-        teacher__in=list_teacher_ids(student=student),
-    )
+    slots = _list_slots().filter(teacher__in=list_teacher_ids(student=student))
+    return _filter_requestable_slots(slots, student.academy)
 
 
 def list_teacher_ids(*, student: Student) -> list[UUID]:
@@ -69,9 +66,9 @@ def list_schedule(*, staff: User, schedule_filter: ScheduleFilter) -> QuerySet[M
         case ScheduleFilter.REQUESTED:
             return slots.filter(starts_at__gt=now, status=MeetingStatus.REQUESTED)
         case ScheduleFilter.OPEN:
-            return slots.filter(
-                starts_at__gt=now, status=MeetingStatus.OPEN, teacher__is_active=True
-            ).exclude(build_closed_day_condition(staff.get_academy()))
+            return _filter_requestable_slots(
+                slots.filter(teacher__is_active=True), staff.get_academy()
+            )
         case ScheduleFilter.PAST:
             return slots.filter(starts_at__lt=day_start).exclude(status=MeetingStatus.OPEN)
 
@@ -83,6 +80,17 @@ def count_requests(*, staff: User) -> int:
 def _list_slots() -> QuerySet[MeetingSlot]:
     slots = MeetingSlot.objects.select_related("teacher", "parent", "student")
     return slots.order_by("starts_at", "id")
+
+
+def _filter_requestable_slots(
+    slots: QuerySet[MeetingSlot], academy: Academy
+) -> QuerySet[MeetingSlot]:
+    return slots.filter(
+        ~build_closed_day_condition(academy),
+        ~build_lesson_overlap_condition(),
+        status=MeetingStatus.OPEN,
+        starts_at__gt=timezone.now(),
+    )
 
 
 def _get_day_start(academy: Academy) -> datetime:

@@ -7,11 +7,12 @@ from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.notifications.models import Notification, NotificationType
 
 DURATION_MIN = 20
-DAY_OFFSETS = [-21, 3, 5, 10, 12]
+# The teachers in `BOOKINGS` have no regular lesson on the weekdays of these offsets.
+DAY_OFFSETS = [-19, 3, 9, 10, 16]
 START_TIMES = [time(18, 10), time(18, 30), time(18, 50), time(19, 30)]
 # Status, student and note, by teacher, days from today and start.
 BOOKINGS = {
-    ("Daniel Oh", -21, time(18, 10)): (
+    ("Daniel Oh", -19, time(18, 10)): (
         MeetingStatus.CONFIRMED,
         "Ethan Yoo",
         "Is Ethan keeping up with the class?",
@@ -21,12 +22,12 @@ BOOKINGS = {
         "Mina Park",
         "How can we practise loops at home?",
     ),
-    ("Daniel Oh", 5, time(18, 10)): (
+    ("Daniel Oh", 9, time(18, 10)): (
         MeetingStatus.REQUESTED,
         "Ava Chen",
         "Is Ava ready for Python Advanced next term?",
     ),
-    ("Daniel Oh", 5, time(18, 50)): (MeetingStatus.REQUESTED, "Leo Kim", ""),
+    ("Daniel Oh", 9, time(18, 50)): (MeetingStatus.REQUESTED, "Leo Kim", ""),
     ("Marcus Webb", 10, time(19, 30)): (
         MeetingStatus.CONFIRMED,
         "Sara Woo",

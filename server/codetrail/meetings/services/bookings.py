@@ -17,6 +17,7 @@ from codetrail.meetings.errors import (
     SlotStartedError,
     SlotTakenError,
 )
+from codetrail.meetings.lesson_overlaps import check_no_lesson_overlap
 from codetrail.meetings.models import (
     BOOKED_STATUSES,
     MAX_UPCOMING_MEETING_COUNT,
@@ -56,6 +57,7 @@ def request_meeting(*, parent: User, student: Student, slot_id: UUID, note: str)
     if slot.has_started:
         raise SlotStartedError
     check_day_open(slot)
+    check_no_lesson_overlap([slot])
     _check_other_meetings(parent=parent, student=student, slot=slot)
     slot.parent = parent
     slot.student = student

@@ -11,6 +11,7 @@ from django.utils.translation import gettext_lazy as _
 from codetrail.accounts.models import User
 from codetrail.core.jobs import process_each_row
 from codetrail.meetings.errors import MeetingCancelledError, SlotStartedError
+from codetrail.meetings.lesson_overlaps import check_no_lesson_overlap
 from codetrail.meetings.models import MeetingSlot, MeetingStatus
 from codetrail.meetings.services.alerts import notify_parent, notify_teacher
 from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots, save_status
@@ -23,6 +24,7 @@ def confirm_meeting(*, staff: User, slot_id: UUID, student_id: UUID) -> MeetingS
         return slot
     if slot.status == MeetingStatus.CANCELLED:
         raise MeetingCancelledError
+    check_no_lesson_overlap([slot])
     save_status(slot=slot, status=MeetingStatus.CONFIRMED)
     title = _("Meeting about %(student)s confirmed")
     notify_parent(slot=slot, title=title, detail=_("See you then."))

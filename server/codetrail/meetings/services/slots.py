@@ -18,9 +18,12 @@ from codetrail.core.errors import ForbiddenError, InvalidInputError
 from codetrail.meetings.closed_days import check_day_open
 from codetrail.meetings.errors import SlotBookedError
 from codetrail.meetings.events import emit_meeting_changed
+from codetrail.meetings.lesson_overlaps import check_no_lesson_overlap
 from codetrail.meetings.models import BOOKED_STATUSES, MeetingSlot, MeetingStatus
 from codetrail.meetings.services.alerts import notify_parent, notify_teacher
 from codetrail.meetings.services.transitions import cancel_for_academy, lock_slots
+from codetrail.scheduling.locks import lock_timetable
+from codetrail.scheduling.services.lessons import generate_academy_lessons
 
 MAX_UPCOMING_SLOT_COUNT = 300
 
@@ -44,6 +47,7 @@ def offer_slots(
     """Divide the time range into slots. An identical slot is reused, so a retry creates none."""
     if staff.role != Role.ADMIN and teacher != staff:
         raise ForbiddenError
+    lock_timetable(academy_id=staff.get_academy().id)
     # Lock the teacher, so that concurrent offers read each other's slots.
     teacher = lock_user(user=teacher)
     academy = teacher.get_academy()
@@ -69,6 +73,8 @@ def offer_slots(
         )
     MeetingSlot.objects.bulk_create(new_slots)
     check_day_open(slots[0])
+    generate_academy_lessons(academy=academy, until=slot_date)
+    check_no_lesson_overlap(open_slots)
     emit_meeting_changed(slot=open_slots[0], parent_id=None)
     return OfferedSlots(slots=open_slots, booked_count=len(slots) - len(open_slots))
 
