@@ -5569,9 +5569,16 @@ components:
             type: string
             format: uuid
           description: The absences that still accept a reason.
+        reported_days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+          description: The unfinished lessons whose report by the caller awaits an
+            answer.
       required:
       - days
       - month
+      - reported_days
       - summary
       - trend
       - unexplained_lesson_ids

@@ -83,6 +83,9 @@ test("absence report", async ({ openApp }) => {
   await pressControl(page, /^Today/, "checkbox");
   await enterText(page, "Reason", "Dentist appointment");
   await pressControl(page, "Send report");
+  await getText(page, "Absence reported").waitFor();
+  await captureScreen(page, "attendance-reported");
+
   await pressControl(page, "Report an absence");
   await getText(page, "Sent to the academy").waitFor();
   await captureScreen(page, "absence-report");

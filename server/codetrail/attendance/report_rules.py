@@ -22,9 +22,12 @@ def is_explainable_absence(day: AttendanceDay, *, today: date) -> bool:
     return is_absence and today - day.date <= MAX_REASON_DELAY
 
 
+def is_attendance_pending(day: AttendanceDay) -> bool:
+    return day.status is None and day.phase != LessonPhase.ENDED and day.is_counted
+
+
 def is_reportable(day: AttendanceDay, *, today: date) -> bool:
-    is_pending = day.status is None and day.phase != LessonPhase.ENDED and day.is_counted
-    return is_pending or is_explainable_absence(day, today=today)
+    return is_attendance_pending(day) or is_explainable_absence(day, today=today)
 
 
 def get_report_state(report: AbsenceReport, day: AttendanceDay) -> ReportState | None:

@@ -85,6 +85,19 @@ test("a recent absence opens the report form with its lesson checked", async () 
   expect(await screen.findByRole("checkbox")).toBeChecked();
 });
 
+test("a lesson with a pending report is listed, and opens that report", async () => {
+  const day = buildAttendanceDay({ status: null, phase: "upcoming" });
+  const reports = [{ id: "report", reason: "Dentist", state: "waiting", day }];
+  mockOperation("getAttendanceMonth", buildAttendanceMonth({ days: [], reported_days: [day] }));
+  mockOperation("getAbsenceOverview", { reports, reportable_days: [] });
+  await renderApp(buildParentAccount());
+  await pressControl("Attendance", "tab");
+
+  await pressControl(/Absence reported/);
+
+  expect(await screen.findByText(/“Dentist”/)).toBeOnTheScreen();
+});
+
 test("a month without days shows the empty state", async () => {
   await renderAttendance();
 

@@ -92,7 +92,11 @@ interface MonthDetailsProps {
 
 function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
   const navigation = useNavigation();
-  const { summary, trend, days } = attendance;
+  const { summary, trend, days, reported_days: reportedDays } = attendance;
+
+  function openAbsenceReports() {
+    navigation.navigate("AbsenceReport", { studentId });
+  }
 
   function getReasonProps(lessonId: string) {
     if (!attendance.unexplained_lesson_ids.includes(lessonId)) {
@@ -106,7 +110,7 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
 
   return (
     <>
-      {days.length === 0 && (
+      {days.length === 0 && reportedDays.length === 0 && (
         <EmptyState
           icon="calendar-blank-outline"
           title={t`No attendance recorded this month.`}
@@ -122,8 +126,21 @@ function MonthDetails({ studentId, attendance, updatedAt }: MonthDetailsProps) {
         variant="secondary"
         isCompact
         requiresConnection
-        onPress={() => navigation.navigate("AbsenceReport", { studentId })}
+        onPress={openAbsenceReports}
       />
+      {reportedDays.length > 0 && (
+        <ListCard>
+          {reportedDays.map((day) => (
+            <AttendanceDayRow
+              key={day.lesson_id}
+              day={day}
+              updatedAt={updatedAt}
+              isReported
+              onPress={openAbsenceReports}
+            />
+          ))}
+        </ListCard>
+      )}
       {days.length > 0 && (
         <ListCard>
           {days.map((day) => (

@@ -58,6 +58,7 @@ export function buildAttendanceMonth(overrides: Partial<AttendanceMonth> = {}): 
     ],
     days: [],
     unexplained_lesson_ids: [],
+    reported_days: [],
     ...overrides,
   };
 }

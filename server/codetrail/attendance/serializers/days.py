@@ -62,3 +62,6 @@ class AttendanceMonthSerializer(ResponseSerializer):
     unexplained_lesson_ids = serializers.ListField(
         child=serializers.UUIDField(), help_text="The absences that still accept a reason."
     )
+    reported_days = AttendanceDaySerializer(
+        many=True, help_text="The unfinished lessons whose report by the caller awaits an answer."
+    )

@@ -7,14 +7,19 @@ from hypothesis import strategies as st
 from codetrail.attendance.models import AttendanceStatus
 from codetrail.attendance.rates import summarize_statuses
 from codetrail.attendance.tests.actions import fetch_month, run_cutoff_job
-from codetrail.attendance.tests.factories import AttendanceFactory
+from codetrail.attendance.tests.factories import AbsenceReportFactory, AttendanceFactory
 from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
+from codetrail.students.tests.factories import create_consented_parent
 from tests.clients import count_queries
 
 
 def create_rows(student, lessons, statuses):
     for lesson, status in zip(lessons, statuses, strict=True):
         AttendanceFactory(student=student, lesson=lesson, status=status)
+
+
+def fetch_reported_dates(client, student):
+    return [day["date"] for day in fetch_month(client, student)["reported_days"]]
 
 
 def test_rate_is_100_with_one_late_and_one_excused_day(parent_client, student, june_lessons):
@@ -146,3 +151,38 @@ def test_attended_lesson_counts_after_a_closure(parent_client, student, lesson):
     ClosureFactory(academy=student.academy, start_date=lesson.date)
 
     assert fetch_month(parent_client, student)["summary"]["attended_count"] == 1
+
+
+def test_pending_report_is_a_reported_day(parent_client, parent, student, lesson, next_lesson):
+    AbsenceReportFactory(parent=parent, student=student, lesson=next_lesson)
+
+    assert fetch_reported_dates(parent_client, student) == ["2026-06-03"]
+
+
+def test_report_of_another_guardian_is_no_reported_day(parent_client, student, next_lesson):
+    other_parent = create_consented_parent(student)
+    AbsenceReportFactory(parent=other_parent, student=student, lesson=next_lesson)
+
+    assert fetch_reported_dates(parent_client, student) == []
+
+
+def test_excused_lesson_is_no_reported_day(parent_client, parent, student, next_lesson):
+    AbsenceReportFactory(parent=parent, student=student, lesson=next_lesson)
+    AttendanceFactory(student=student, lesson=next_lesson, status="excused")
+
+    assert fetch_reported_dates(parent_client, student) == []
+
+
+def test_closed_lesson_is_no_reported_day(parent_client, parent, student, next_lesson):
+    AbsenceReportFactory(parent=parent, student=student, lesson=next_lesson)
+    ClosureFactory(academy=student.academy, start_date=next_lesson.date)
+
+    assert fetch_reported_dates(parent_client, student) == []
+
+
+def test_pending_report_adds_no_query(parent_client, parent, student, next_lesson):
+    path = f"/students/{student.id}/attendance"
+    expected_count = count_queries(lambda: parent_client.get(path))
+    AbsenceReportFactory(parent=parent, student=student, lesson=next_lesson)
+
+    assert count_queries(lambda: parent_client.get(path)) == expected_count
