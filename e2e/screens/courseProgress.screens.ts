@@ -4,6 +4,7 @@ import { getControl, getText, openTab, pressControl } from "../support/actions";
 import { getAcademyDate } from "../support/clock";
 import { createFamilyWithProgress } from "../support/courseProgress";
 import { test } from "../support/fixtures";
+import { openStudent } from "../support/students";
 import { captureQueryStates, captureScreen } from "./capture";
 import { getSeededSession } from "./seededSessions";
 
@@ -54,4 +55,12 @@ test("a certificate with a long name is withdrawn", async ({ openApp }) => {
   await pressControl(page, "Back");
   await openTab(page, "Notices");
   await captureScreen(page, "notices-certificate");
+});
+
+test("the prompt for a next course", async ({ openApp }) => {
+  const { admin } = await createFamilyWithProgress({ unitCount: 3, completedCount: 3 });
+  const page = await openApp(admin);
+  await openStudent(page, "Mina Park");
+  await getControl(page, /^Choose the next course/).waitFor();
+  await captureScreen(page, "student-next-course");
 });

@@ -32,5 +32,5 @@ export async function createFamilyWithProgress({
   }
 
   await publishCompletedUnits(course.units.slice(0, completedCount), getAcademyDate(-1));
-  return { parent, units: course.units, publishCompletedUnits };
+  return { admin, parent, units: course.units, publishCompletedUnits };
 }

@@ -23,6 +23,7 @@ import { AttentionCard } from "./AttentionCard";
 import { DeleteStudentButton } from "./DeleteStudentButton";
 import { GuardiansSection } from "./GuardiansSection";
 import { MissingConsentCard } from "./MissingConsentCard";
+import { NextCourseCard } from "./NextCourseCard";
 import { RecordsCard } from "./RecordsCard";
 import { StudentNumberCard } from "./StudentNumberCard";
 import { SummaryCard } from "./SummaryCard";
@@ -72,6 +73,7 @@ export function StudentScreen({ navigation, route }: StackScreenProps<"Student">
               <MissingConsentCard profile={profile} />
             )}
             <SummaryCard profile={profile} />
+            <NextCourseCard profile={profile} />
             <AttentionCard studentId={profile.student.id} attention={profile.attention} />
             <TimetableSection profile={profile} />
             <ContactsSection profile={profile} />
