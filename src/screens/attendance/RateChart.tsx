@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
+import { useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
+import Svg, { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 
 import type { MonthlyRate } from "@/services/generated/api.schemas";
 import { radii, spacing, typography, useColors } from "@/theme";
@@ -21,6 +22,11 @@ interface PlotProps {
   plotWidth: number;
 }
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 /** The monthly rates as a line. A month without a rate is a gap. */
 export function RateChart({ trend }: { trend: MonthlyRate[] }) {
   const [width, setWidth] = useState(0);
@@ -35,11 +41,29 @@ export function RateChart({ trend }: { trend: MonthlyRate[] }) {
     >
       {width > 0 && (
         <>
+          <RateArea trend={trend} plotWidth={plotWidth} />
           <RateLine trend={trend} plotWidth={plotWidth} />
           <RatePoints trend={trend} plotWidth={plotWidth} />
         </>
       )}
     </View>
+  );
+}
+
+/** Drawn under the chart, because it omits its own area if any value is missing. */
+function RateArea({ trend, plotWidth }: PlotProps) {
+  const colors = useColors();
+  const gradientId = useId();
+  return (
+    <Svg width={Y_AXIS_WIDTH + plotWidth} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.action} stopOpacity={0.45} />
+          <Stop offset={1} stopColor={colors.action} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={buildAreaPath(listPoints({ trend, plotWidth }))} fill={`url(#${gradientId})`} />
+    </Svg>
   );
 }
 
@@ -68,11 +92,6 @@ function RateLine({ trend, plotWidth }: PlotProps) {
       hideDataPoints
       color={colors.text}
       thickness={2.5}
-      areaChart
-      startFillColor={colors.action}
-      endFillColor={colors.action}
-      startOpacity={0.45}
-      endOpacity={0}
       rulesColor={colors.border}
       xAxisColor={colors.border}
       xAxisLabelTextStyle={labelStyle}
@@ -88,23 +107,41 @@ function RateLine({ trend, plotWidth }: PlotProps) {
 /** Drawn over the chart, because it clips its own data points at the x-axis. */
 function RatePoints({ trend, plotWidth }: PlotProps) {
   const colors = useColors();
-  const monthSpacing = getMonthSpacing({ trend, plotWidth });
-  return trend.map(({ month, rate }, index) => {
-    if (rate === null) {
+  return listPoints({ trend, plotWidth }).map((point, index) => {
+    if (point === null) {
       return null;
     }
     const isLast = index === trend.length - 1;
     const size = isLast ? LAST_POINT_SIZE : POINT_SIZE;
     const pointStyle = {
-      left: Y_AXIS_WIDTH + EDGE_SPACING + index * monthSpacing - size / 2,
-      top: PLOT_TOP + PLOT_HEIGHT * (1 - rate / 100) - size / 2,
+      left: point.x - size / 2,
+      top: point.y - size / 2,
       width: size,
       height: size,
       borderColor: colors.text,
       backgroundColor: isLast ? colors.action : colors.surface,
     };
-    return <View key={month} style={[styles.point, pointStyle]} />;
+    return <View key={point.x} style={[styles.point, pointStyle]} />;
   });
+}
+
+/** Returns each month's position in the chart, or null if it has no rate. */
+function listPoints({ trend, plotWidth }: PlotProps): (Point | null)[] {
+  const monthSpacing = getMonthSpacing({ trend, plotWidth });
+  return trend.map(({ rate }, index) => {
+    const x = Y_AXIS_WIDTH + EDGE_SPACING + index * monthSpacing;
+    return rate === null ? null : { x, y: PLOT_TOP + PLOT_HEIGHT * (1 - rate / 100) };
+  });
+}
+
+/** Returns a trapezoid down to the x-axis for each pair of adjacent `points`. */
+function buildAreaPath(points: (Point | null)[]): string {
+  const axisY = PLOT_TOP + PLOT_HEIGHT;
+  const trapezoids = points.map((start, index) => {
+    const end = points[index + 1];
+    return start && end ? `M${start.x} ${axisY}V${start.y}L${end.x} ${end.y}V${axisY}Z` : "";
+  });
+  return trapezoids.join("");
 }
 
 function getMonthSpacing({ trend, plotWidth }: PlotProps): number {
