@@ -17,6 +17,7 @@ import { type RosterDraft, usePreviewRoster, useShareRosterTemplate } from "@/qu
 import { showSnackbar } from "@/state/snackbarStore";
 
 import { RequestBanner } from "./RequestBanner";
+import { SourceErrorBanner } from "./SourceErrorBanner";
 
 interface SourceStepProps {
   pastedText: string;
@@ -43,7 +44,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
 
   const footer = (
     <>
-      <RequestBanner error={previewRoster.error} />
+      <RequestBanner error={null} />
       {hasPastedText && (
         <Button
           label={t`Preview pasted cells`}
@@ -88,6 +89,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
           />
           <TemplateRow />
         </ListCard>
+        {previewRoster.error && <SourceErrorBanner error={previewRoster.error} />}
         <Card>
           <Field label={t`Or paste cells`}>
             <Input

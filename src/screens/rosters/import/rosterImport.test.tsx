@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 
+import { ScrollBody } from "@/components/layout/ScrollBody";
 import { buildErrorResponse, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
@@ -35,6 +36,14 @@ test("a rejected roster shows the cause", async () => {
   await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
 
   expect(await screen.findByText("This isn’t a roster.")).toBeOnTheScreen();
+});
+
+test("the cause of a rejection scrolls with the body", async () => {
+  await previewPastedCells(buildErrorResponse(422, { message: "This isn’t a roster." }));
+
+  await screen.findByText("This isn’t a roster.");
+  const body = screen.UNSAFE_getAllByType(ScrollBody).at(-1);
+  expect(within(body).getByText("This isn’t a roster.")).toBeOnTheScreen();
 });
 
 test("a rejected roster keeps the pasted text", async () => {
