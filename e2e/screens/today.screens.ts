@@ -44,6 +44,10 @@ test("today after the grace period", async ({ openApp }) => {
   await pressControl(page, "Arrive, Leo Kim");
   await getControl(page, "Late: 1", "group").waitFor();
   await captureScreen(page, "today-late");
+
+  await pressControl(page, /^Wilhelmina/);
+  await getText(page, /Please phone the family/).waitFor();
+  await captureScreen(page, "today-no-guardian-sheet");
 });
 
 test("today without lessons", async ({ openApp }) => {
