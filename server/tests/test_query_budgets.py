@@ -45,7 +45,7 @@ def count_statements(send_request):
     [
         ("/me", 14),
         ("/students/{}/home", 16),
-        ("/students/{}/attendance", 10),
+        ("/students/{}/attendance", 11),
         ("/students/{}/results", 8),
     ],
 )

@@ -2,12 +2,11 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
-from typing import NamedTuple, TypedDict, cast
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, Subquery
+from django.db.models import Q
 from django.utils import timezone
-from django_stubs_ext import WithAnnotations
 
 from codetrail.accounts.models import User
 from codetrail.attendance.days import AttendanceDay
@@ -22,20 +21,13 @@ from codetrail.attendance.records import AttendanceRecord
 from codetrail.attendance.report_rules import is_attendance_pending, is_explainable_absence
 from codetrail.attendance.selectors.days import build_attendance_day, list_attendance_days
 from codetrail.attendance.selectors.records import RECORD_FIELD_NAMES
-from codetrail.attendance.selectors.rosters import RosterEntry, build_roster_entries
+from codetrail.attendance.selectors.rosters import build_roster_entries
 from codetrail.core.months import add_months, get_month_end
 from codetrail.scheduling.models import Lesson
 from codetrail.scheduling.selectors.participants import list_participants
 
 TREND_MONTH_COUNT = 6
 MISSED_STATUSES = (AttendanceStatus.ABSENT, AttendanceStatus.EXCUSED)
-
-
-class ReasonAnnotation(TypedDict):
-    reported_reason: str | None
-
-
-LessonWithReason = WithAnnotations[Lesson, ReasonAnnotation]
 
 
 class DatedRecord(NamedTuple):
@@ -77,12 +69,14 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
         student=student_id, date__range=(trend_months[0], get_month_end(month))
     ).values_list("date", *RECORD_FIELD_NAMES)
     records = [DatedRecord(row_date, AttendanceRecord(*values)) for row_date, *values in rows]
-    entries = _list_entries(records, student_id=student_id, month=month, parent=viewer)
-    now = timezone.now()
-    days = [build_attendance_day(entry, now) for entry in entries]
+    days = _list_days(records, student_id=student_id, month=month)
     month_days = filter_days_in_month(reversed(days), month=month)
     listed_days = [day for day in month_days if day.status or day.is_cancelled or day.move]
-    reasons = _get_reported_reasons(entries)
+    missed_days = [day for day in listed_days if day.status in MISSED_STATUSES]
+    pending_days = [day for day in days if is_attendance_pending(day)]
+    reasons = _get_reported_reasons(
+        missed_days + pending_days, student_id=student_id, parent=viewer
+    )
     today = viewer.get_academy().get_local_date()
     return AttendanceMonth(
         month=month,
@@ -94,29 +88,23 @@ def get_attendance_month(*, student_id: UUID, month: date, viewer: User) -> Atte
             for day in listed_days
             if is_explainable_absence(day, today=today) and day.lesson_id not in reasons
         ],
-        reported_days=[
-            day for day in days if is_attendance_pending(day) and day.lesson_id in reasons
-        ],
+        reported_days=[day for day in pending_days if day.lesson_id in reasons],
     )
 
 
-def _list_entries(
-    records: list[DatedRecord], *, student_id: UUID, month: date, parent: User
-) -> list[RosterEntry]:
-    """Return the entries of `month`, and those of earlier absences, which a rate may not count.
-
-    Each lesson is annotated with the reason that `parent` reported, which saves a query.
-    """
+def _list_days(records: list[DatedRecord], *, student_id: UUID, month: date) -> list[AttendanceDay]:
+    """Return the days of `month`, and those of earlier absences, which a rate may not count."""
     month_records = [item.record for item in records if item.date >= month]
     earlier_records = [item.record for item in records if item.date < month]
     absences = [record for record in earlier_records if record.status == AttendanceStatus.ABSENT]
-    reports = AbsenceReport.objects.filter(parent=parent, student=student_id, lesson=OuterRef("id"))
     lessons = Lesson.objects.filter(
         Q(date__range=(month, get_month_end(month)))
         | Q(id__in=[absence.lesson_id for absence in absences])
-    ).annotate(reported_reason=Subquery(reports.values("reason")))
+    )
     participants = list_participants(lessons=lessons, student_ids=[student_id])
-    return build_roster_entries(participants, month_records + absences, lessons)
+    entries = build_roster_entries(participants, month_records + absences, lessons)
+    now = timezone.now()
+    return [build_attendance_day(entry, now) for entry in entries]
 
 
 def _calculate_trend(
@@ -130,10 +118,15 @@ def _calculate_trend(
     return [MonthlyRate(month, summarize_statuses(statuses[month]).rate) for month in months]
 
 
-def _get_reported_reasons(entries: list[RosterEntry]) -> dict[UUID, str]:
-    """Return, by lesson id, the reasons with which `_list_entries` annotated `entries`."""
-    lessons = [cast(LessonWithReason, entry.lesson) for entry in entries]
-    return {lesson.id: lesson.reported_reason for lesson in lessons if lesson.reported_reason}
+def _get_reported_reasons(
+    days: list[AttendanceDay], *, student_id: UUID, parent: User
+) -> dict[UUID, str]:
+    """Return, by lesson id, the reasons that `parent` gave for `days`."""
+    lesson_ids = [day.lesson_id for day in days]
+    if not lesson_ids:
+        return {}
+    reports = AbsenceReport.objects.filter(parent=parent, student=student_id, lesson__in=lesson_ids)
+    return dict(reports.values_list("lesson", "reason"))
 
 
 def _add_reason_as_note(day: AttendanceDay, reasons: dict[UUID, str]) -> AttendanceDay:

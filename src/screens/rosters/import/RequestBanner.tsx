@@ -6,7 +6,7 @@ import { useIsOffline } from "@/state/connectionStore";
 import { getErrorMessage } from "@/utils/errorMessages";
 
 /** Shows why the last request failed, or why the buttons are disabled. */
-export function RequestBanner({ error }: { error: Error | null }) {
+export function RequestBanner({ error }: { error?: Error | null }) {
   const isOffline = useIsOffline();
   if (isOffline) {
     return (

@@ -44,7 +44,7 @@ export function SourceStep({ pastedText, onPastedTextChange, onPreview }: Source
 
   const footer = (
     <>
-      <RequestBanner error={null} />
+      <RequestBanner />
       {hasPastedText && (
         <Button
           label={t`Preview pasted cells`}
