@@ -1,9 +1,9 @@
 from dataclasses import dataclass
-from datetime import datetime, time
+from datetime import date, datetime, time
 from uuid import UUID
 
 from django.db import models
-from django.db.models import QuerySet
+from django.db.models import Max, QuerySet
 from django.utils import timezone
 
 from codetrail.accounts.models import Academy, Role, User
@@ -75,6 +75,12 @@ def list_schedule(*, staff: User, schedule_filter: ScheduleFilter) -> QuerySet[M
 
 def count_requests(*, staff: User) -> int:
     return list_schedule(staff=staff, schedule_filter=ScheduleFilter.REQUESTED).count()
+
+
+def get_last_slot_date(*, academy: Academy) -> date:
+    """Return the local date of the latest slot, or today if `academy` has no slots."""
+    starts_at: datetime | None = academy.meeting_slots.aggregate(latest=Max("starts_at"))["latest"]
+    return (starts_at or timezone.now()).astimezone(academy.get_zone()).date()
 
 
 def _list_slots() -> QuerySet[MeetingSlot]:

@@ -1,10 +1,12 @@
-from datetime import date, time
+from datetime import date, datetime, time
 
 import pytest
 
 from codetrail.meetings.models import MeetingSlot
+from codetrail.meetings.tests.factories import MeetingSlotFactory
 from codetrail.meetings.tests.meeting_requests import post_decision, post_offer, post_request
 from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
+from codetrail.scheduling.tests.request_bodies import build_class_body
 
 
 @pytest.fixture
@@ -19,6 +21,13 @@ def lesson(course, teacher):
         course_class__end_time=time(20),
         date=date(2026, 6, 5),
     )
+
+
+@pytest.fixture
+def slot_beyond_horizon(teacher, enrollment):
+    """An open slot on Friday 4 December at 18:30, which is after `GENERATION_HORIZON`."""
+    starts_at = datetime.fromisoformat("2026-12-04T18:30:00+09:00")
+    return MeetingSlotFactory(teacher=teacher, starts_at=starts_at)
 
 
 def fetch_open_slot_ids(client, student):
@@ -62,6 +71,27 @@ def test_overlapping_slot_is_hidden_from_parents(parent_client, student, slot, l
 
 def test_overlapping_slot_is_hidden_from_staff(teacher_client, slot, lesson):
     assert teacher_client.get("/meeting-slots", {"filter": "open"}).json()["results"] == []
+
+
+def test_new_class_hides_a_slot_beyond_the_horizon(
+    admin_client, parent_client, course, teacher, student, slot_beyond_horizon
+):
+    body = build_class_body(course, teacher, weekdays=[5], start_time="18:00", end_time="19:00")
+
+    admin_client.post("/classes", body)
+
+    assert fetch_open_slot_ids(parent_client, student) == []
+
+
+def test_restored_class_hides_a_slot_beyond_the_horizon(
+    admin_client, parent_client, student, lesson, slot_beyond_horizon
+):
+    archive_path = f"/classes/{lesson.course_class_id}/archive"
+    admin_client.put(archive_path)
+
+    admin_client.delete(archive_path)
+
+    assert fetch_open_slot_ids(parent_client, student) == []
 
 
 def test_slot_is_listed_if_the_lesson_is_closed(parent_client, student, slot, lesson):

@@ -15,6 +15,7 @@ from codetrail.core.versions import check_version
 from codetrail.courses.errors import ArchivedCourseError
 from codetrail.courses.models import Course
 from codetrail.courses.services.courses import lock_course
+from codetrail.meetings.selectors import get_last_slot_date
 from codetrail.meetings.services.release import cancel_class_meetings
 from codetrail.scheduling.errors import ArchivedClassError
 from codetrail.scheduling.events import emit_class_changed
@@ -67,7 +68,7 @@ def create_class(
     if not is_created:
         check_retried_values(course_class, **values)
         return TimetableChange()
-    generate_lessons(course_class=course_class)
+    _generate_lessons_until_last_slot(course_class)
     _generate_lessons_after(academy, [values["first_date"], values["last_date"]])
     emit_academy_changed(academy_id=academy.id)
     if source_class is None:
@@ -142,6 +143,7 @@ def restore_class(*, academy: Academy, class_id: UUID) -> TimetableChange:
         resume_enrollments(
             enrollments=course_class.enrollments.all(), today=academy.get_local_date()
         )
+    _generate_lessons_until_last_slot(course_class)
     emit_academy_changed(academy_id=academy.id)
     return change
 
@@ -160,6 +162,12 @@ def _generate_lessons_after(academy: Academy, dates: list[date | None]) -> None:
     """Let the comparison see what changes after each of `dates`, and what that overlaps."""
     if latest_date := max(filter(None, dates), default=None):
         generate_academy_lessons(academy=academy, until=latest_date + COMPARED_DURATION)
+
+
+def _generate_lessons_until_last_slot(course_class: CourseClass) -> None:
+    """A meeting slot can be beyond the horizon, and is compared with generated lessons only."""
+    last_slot_date = get_last_slot_date(academy=course_class.academy)
+    generate_lessons(course_class=course_class, until=last_slot_date)
 
 
 def _check_course_unarchived(*, course_id: UUID) -> None:
