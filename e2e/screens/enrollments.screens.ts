@@ -25,7 +25,7 @@ test("student timetable", async ({ openApp }) => {
   await getText(page, "3. Patterns").scrollIntoViewIfNeeded();
   await captureScreen(page, "timetable-finished-course");
   await pressControl(page, "Back");
-  await getText(page, "Finished courses").waitFor();
+  await getText(page, "Earlier courses").waitFor();
   await pressControl(page, "Back");
 
   await pressControl(page, "Change timetable");
@@ -79,7 +79,7 @@ test("enrolling one student", async ({ openApp }) => {
   await pressControl(page, "Enrol");
   await getText(page, "Mina Park enrolled").waitFor();
   const parentPage = await openApp(parent);
-  await getText(parentPage, /^Starts /).waitFor();
+  await getText(parentPage, /^Enrolled from /).waitFor();
   await captureScreen(parentPage, "home-future-course");
 });
 

@@ -36,7 +36,7 @@ test("linking a child", async ({ openApp }) => {
   await captureDialog(page, "consent-decline-paper", "Decline");
 
   await pressControl(page, "Decline");
-  await confirmDialog(page, "Decline and keep it");
+  await confirmDialog(page, "Decline, keep paper consent");
   await captureScreen(page, "consent-declined");
   for (const tabName of ["Attendance", "Results", "Messages"]) {
     await openTab(page, tabName);

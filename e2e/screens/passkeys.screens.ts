@@ -1,5 +1,6 @@
 import { generateEmail } from "../support/accounts";
 import { getControl, pressControl, signInWithEmailCode } from "../support/actions";
+import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
 import { addPasskey, addVirtualAuthenticator, openPasskeys } from "../support/passkeys";
 import { captureQueryStates, captureScreen } from "./capture";
@@ -23,7 +24,7 @@ test("passkeys", async ({ openApp }) => {
 
 test("passkey sign-in failure", async ({ openApp }) => {
   const page = await openApp();
-  await page.route("**/auth/passkey/options", (route) => route.abort());
+  await page.route(`${API_URL}/**`, (route) => route.abort());
   await pressControl(page, "Use a passkey");
   await getControl(page, "Try again").waitFor();
   await captureScreen(page, "passkey-sign-in-unreachable");

@@ -105,7 +105,7 @@ function CourseHeader({ overline, title, description, percent }: CourseHeaderPro
 
 function describeStatus({ starts_on, progress }: EnrolledCourse): string {
   if (starts_on !== null) {
-    return t`Starts ${{ day: formatDay(starts_on) }}`;
+    return t`Enrolled from ${{ day: formatDay(starts_on) }}`;
   }
   return progress.percent === 100 ? t`Course completed` : t`Current course`;
 }

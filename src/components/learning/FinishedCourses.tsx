@@ -22,7 +22,7 @@ export function FinishedCourses({ studentId, courses }: FinishedCoursesProps) {
   }
   return (
     <>
-      <SectionHeading title={t`Finished courses`} />
+      <SectionHeading title={t`Earlier courses`} />
       <ListCard>
         {courses.map((course) => (
           <ListRow

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { View, useWindowDimensions, Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
@@ -14,6 +14,7 @@ export function ConfirmationHost() {
   const colors = useColors();
   const windowHeight = useWindowDimensions().height;
   const confirmation = useConfirmationStore((state) => state.confirmation);
+  const messageRef = useRef<ScrollView>(null);
   useEffect(() => Keyboard.dismiss(), [confirmation]);
   if (confirmation === null) {
     return null;
@@ -34,7 +35,14 @@ export function ConfirmationHost() {
         onDismiss={closeConfirmation}
       >
         <View role="alertdialog" aria-label={title} style={styles.body}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {/* With large text, only the scroll indicator shows that the message continues. */}
+          <ScrollView
+            ref={messageRef}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            contentContainerStyle={styles.content}
+            onContentSizeChange={() => messageRef.current?.flashScrollIndicators()}
+          >
             <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
               {title}
             </Text>

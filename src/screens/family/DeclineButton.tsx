@@ -24,10 +24,10 @@ export function DeclineButton({ child }: { child: Child }) {
       requestConfirmation({
         title,
         message: `${message} ${paperConsentNote}`,
-        confirmLabel: t`Decline and end it`,
+        confirmLabel: t`Decline, end paper consent`,
         isDestructive: true,
         onConfirm: () => endPaperConsent.mutate(undefined, { onSuccess: closeScreen }),
-        alternative: { label: t`Decline and keep it`, onPress: closeScreen },
+        alternative: { label: t`Decline, keep paper consent`, onPress: closeScreen },
       });
     } else if (child.requires_consent) {
       requestConfirmation({ title, message, confirmLabel: label, onConfirm: closeScreen });

@@ -49,8 +49,8 @@ test("declining for a child of 14 needs no confirmation", async () => {
 
 describe("with a paper consent on file", () => {
   test.each([
-    ["Decline and end it", 1],
-    ["Decline and keep it", 0],
+    ["Decline, end paper consent", 1],
+    ["Decline, keep paper consent", 0],
   ])("%s sends %i requests to end it", async (label, expectedCount) => {
     const requests = mockOperation("removePaperConsent");
     await renderWithChild({ consent_status: "pending", has_paper_consent: true });

@@ -62,7 +62,7 @@ test("a future course has its first day and is not called current", async () => 
 
   await renderApp(buildParentAccount());
 
-  await screen.findByText("Starts Wed 1 July");
+  await screen.findByText("Enrolled from Wed 1 July");
   expect(screen.queryByText("Current course")).not.toBeOnTheScreen();
 });
 

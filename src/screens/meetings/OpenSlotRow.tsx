@@ -18,7 +18,7 @@ export function OpenSlotRow({ slot }: { slot: Meeting }) {
   function confirmRemoval() {
     requestConfirmation({
       title: t`Remove this slot?`,
-      message: t`Parents will no longer be able to book ${start}.`,
+      message: t`Parents will no longer be able to book ${start} with ${{ teacherName: slot.teacher_name }}.`,
       confirmLabel: t`Remove slot`,
       isDestructive: true,
       onConfirm: () => removeSlot.mutate(slot.id),
