@@ -26,7 +26,7 @@ test("empty lists of the academy month", async ({ openApp }) => {
   const { admin } = await createFamilyWithPastEnrollment();
   const page = await openApp(admin);
   await openAdminRows(page, /^Left: /);
-  await getText(page, "Nobody left the academy in this month").waitFor();
+  await getText(page, "Nobody left the academy this month").waitFor();
   await captureScreen(page, "month-left-empty");
   await pressControl(page, "Back");
   await pressControl(page, /^Ungraded lessons: /);

@@ -58,7 +58,7 @@ test("kiosk keypad", async ({ openApp }) => {
 
   await pauseKiosk(await page.evaluate(() => localStorage.getItem("kiosk-token")));
   await page.reload();
-  await getText(page, /까지 쉬어요$/).waitFor();
+  await getText(page, /까지 못 써요$/).waitFor();
   await captureScreen(page, "kiosk-paused");
   await pressControl(page, "키오스크 정보");
   await captureScreen(page, "kiosk-about");

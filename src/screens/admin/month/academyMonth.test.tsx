@@ -114,7 +114,7 @@ test("an empty list says so", async () => {
 
   await pressControl("Left: 1");
 
-  expect(await screen.findByText("Nobody left the academy in this month")).toBeOnTheScreen();
+  expect(await screen.findByText("Nobody left the academy this month")).toBeOnTheScreen();
 });
 
 test("an attendance row opens the student's days of the same month", async () => {

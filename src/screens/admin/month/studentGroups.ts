@@ -20,7 +20,7 @@ export function describeStudentGroup(group: ListMonthStudentsGroup): StudentGrou
       formatSummary: (totals) =>
         plural({ studentCount: totals.student_count }, { one: "# student", other: "# students" }),
       explanation: t`A student counts from joining until being archived. A past month shows its last day.`,
-      emptyTitle: t`No students in this month`,
+      emptyTitle: t`No students this month`,
     },
     joined: {
       title: t({ message: "Joined", context: "students who are new to the academy" }),
@@ -31,7 +31,7 @@ export function describeStudentGroup(group: ListMonthStudentsGroup): StudentGrou
           { one: "# student joined", other: "# students joined" },
         ),
       explanation: t`A student joins when you add them, or restore them from the archive.`,
-      emptyTitle: t`Nobody joined in this month`,
+      emptyTitle: t`Nobody joined this month`,
     },
     left: {
       title: t({ message: "Left", context: "left the academy for good" }),
@@ -42,7 +42,7 @@ export function describeStudentGroup(group: ListMonthStudentsGroup): StudentGrou
           { one: "# student left the academy", other: "# students left the academy" },
         ),
       explanation: t`A student leaves when you archive them.`,
-      emptyTitle: t`Nobody left the academy in this month`,
+      emptyTitle: t`Nobody left the academy this month`,
     },
     attendance: {
       title: t`Attendance rate`,
@@ -66,7 +66,7 @@ export function describeStudentGroup(group: ListMonthStudentsGroup): StudentGrou
         return t`${connectedCount} of ${studentCount} connected (${percent})`;
       },
       explanation: t`A student’s family is connected once a guardian has consented in the app.`,
-      emptyTitle: t`No students in this month`,
+      emptyTitle: t`No students this month`,
     },
   };
   return groups[group];

@@ -25,7 +25,7 @@ const EMPTY_FILTER_TEXTS = {
   },
 };
 const RESEND_MESSAGES = {
-  invited: msg`Everyone who hasn’t joined gets their codes again. Expired codes are replaced.`,
+  invited: msg`Invited guardians who haven’t joined get their codes again. Expired codes are replaced.`,
   not_delivered: msg`We’ll try the same addresses again. To correct one, remove it and invite the right one from the student’s page.`,
 };
 
