@@ -37,77 +37,6 @@ async function loadStorage({ storedAt, asyncStorage, secureStore }) {
   }
 }
 
-describe.each([
-  { format: 1, storage: storageFormat1, publishId: "682619b3-fe33-46ec-84dc-d3e938d1a2de" },
-  { format: 2, storage: storageFormat2, publishId: "02b3736d-157f-47b4-a990-a84846369ea5" },
-  { format: 3, storage: storageFormat3, publishId: "9330c6e4-ed52-4ede-808d-6a0aca11542d" },
-])("a teacher's storage of format $format", ({ storage, publishId }) => {
-  beforeEach(async () => {
-    await loadStorage(storage);
-    mockOperation("getAccount", buildStaffAccount("teacher"));
-    mockOperation("getGrading", buildGrading());
-  });
-
-  test("the session is restored", async () => {
-    const requests = mockOperation("getAccount", buildStaffAccount("teacher"));
-
-    await startApp();
-
-    await waitFor(() => expect(requests[0]?.headers.authorization).toBe("Bearer session-token"));
-  });
-
-  test("the pending sign-out is sent", async () => {
-    const requests = mockOperation("deleteSession");
-
-    await startApp();
-
-    await waitFor(() => expect(requests[0]?.headers.authorization).toBe("Bearer previous-token"));
-  });
-
-  test("the draft opens in the student's form", async () => {
-    await startApp();
-    await openScreen("Tabs", { screen: "Grading" });
-
-    await pressControl(/^Ava Chen/);
-
-    expect(await screen.findByLabelText("Strengths")).toHaveDisplayValue("Careful debugging");
-  });
-
-  test("the draft is published with all of its values", async () => {
-    const requests = mockOperation("publishGrades", []);
-    await startApp();
-    await openScreen("Tabs", { screen: "Grading" });
-
-    await pressControl("Publish for 2 students");
-
-    await screen.findByText("Published for 2 students");
-    expect(requests[0].body).toMatchObject({
-      id: publishId,
-      entries: [
-        {
-          student_id: "ava",
-          minutes: 120,
-          xp: 200,
-          units: [
-            {
-              unit_id: "loops",
-              status: "completed",
-              score: 92,
-              problems: [{ title: "Countdown", attempts: 5, correct: 4 }],
-            },
-          ],
-          feedback: {
-            comment: "We wrote loops. 잘했어요!",
-            attitude: 4,
-            strengths: "Careful debugging",
-          },
-        },
-        { student_id: "leo", minutes: 120, feedback: { comment: "We wrote loops. 잘했어요!" } },
-      ],
-    });
-  });
-});
-
 test.each([
   { format: 2, storage: storageFormat2Parent },
   { format: 3, storage: storageFormat3Parent },
@@ -189,5 +118,78 @@ describe("a kiosk's storage of format 3", () => {
     await startApp();
 
     expect(await screen.findByLabelText("지우기")).toBeOnTheScreen();
+  });
+});
+
+// Format 1 is last because its `storedAt` is months later. If the clock went back that far, the
+// throttle of the query cache's writes would overflow its timer and loop.
+describe.each([
+  { format: 2, storage: storageFormat2, publishId: "02b3736d-157f-47b4-a990-a84846369ea5" },
+  { format: 3, storage: storageFormat3, publishId: "9330c6e4-ed52-4ede-808d-6a0aca11542d" },
+  { format: 1, storage: storageFormat1, publishId: "682619b3-fe33-46ec-84dc-d3e938d1a2de" },
+])("a teacher's storage of format $format", ({ storage, publishId }) => {
+  beforeEach(async () => {
+    await loadStorage(storage);
+    mockOperation("getAccount", buildStaffAccount("teacher"));
+    mockOperation("getGrading", buildGrading());
+  });
+
+  test("the session is restored", async () => {
+    const requests = mockOperation("getAccount", buildStaffAccount("teacher"));
+
+    await startApp();
+
+    await waitFor(() => expect(requests[0]?.headers.authorization).toBe("Bearer session-token"));
+  });
+
+  test("the pending sign-out is sent", async () => {
+    const requests = mockOperation("deleteSession");
+
+    await startApp();
+
+    await waitFor(() => expect(requests[0]?.headers.authorization).toBe("Bearer previous-token"));
+  });
+
+  test("the draft opens in the student's form", async () => {
+    await startApp();
+    await openScreen("Tabs", { screen: "Grading" });
+
+    await pressControl(/^Ava Chen/);
+
+    expect(await screen.findByLabelText("Strengths")).toHaveDisplayValue("Careful debugging");
+  });
+
+  test("the draft is published with all of its values", async () => {
+    const requests = mockOperation("publishGrades", []);
+    await startApp();
+    await openScreen("Tabs", { screen: "Grading" });
+
+    await pressControl("Publish for 2 students");
+
+    await screen.findByText("Published for 2 students");
+    expect(requests[0].body).toMatchObject({
+      id: publishId,
+      entries: [
+        {
+          student_id: "ava",
+          minutes: 120,
+          xp: 200,
+          units: [
+            {
+              unit_id: "loops",
+              status: "completed",
+              score: 92,
+              problems: [{ title: "Countdown", attempts: 5, correct: 4 }],
+            },
+          ],
+          feedback: {
+            comment: "We wrote loops. 잘했어요!",
+            attitude: 4,
+            strengths: "Careful debugging",
+          },
+        },
+        { student_id: "leo", minutes: 120, feedback: { comment: "We wrote loops. 잘했어요!" } },
+      ],
+    });
   });
 });
