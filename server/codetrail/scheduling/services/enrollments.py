@@ -15,6 +15,9 @@ from codetrail.scheduling.errors import ArchivedClassError, ClassSizeLimitError
 from codetrail.scheduling.events import emit_enrollments_changed
 from codetrail.scheduling.models import CourseClass, Enrollment
 
+# One statement for all enrollments of the largest roster would take 20 MB to build.
+INSERT_BATCH_SIZE = 500
+
 
 def enroll_students(
     *,
@@ -112,7 +115,11 @@ def merge_enrollments(enrollments: Sequence[Enrollment]) -> None:
     absorbed_ids = {row.id for row in set(stored_enrollments) - set(merged_enrollments)}
     Enrollment.objects.filter(id__in=absorbed_ids).delete()
     Enrollment.objects.bulk_create(
-        merged_enrollments, update_conflicts=True, unique_fields=["id"], update_fields=["ended_at"]
+        merged_enrollments,
+        batch_size=INSERT_BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["ended_at"],
     )
     emit_enrollments_changed(enrollments)
 
