@@ -29,7 +29,7 @@ function startApp(push = createFakePush()) {
 async function loadStorage({ storedAt, asyncStorage, secureStore }) {
   // Drafts expire, so the clock runs from the time at which the fixture was stored.
   const startTime = Date.parse(storedAt);
-  jest.spyOn(Date, "now").mockImplementation(() => startTime + Math.round(process.uptime() * 1000));
+  Date.now = () => startTime + Math.round(process.uptime() * 1000);
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
   for (const [key, value] of Object.entries(secureStore)) {
