@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, createDeferredReply, mockOperation } from "@/testing/apiServer";
 import { buildChild, buildParentAccount } from "@/testing/builders/accounts";
@@ -97,8 +97,11 @@ test("a progress event updates the percentage", async () => {
 });
 
 test("Try again loads Home after an error", async () => {
-  mockOperation("getHome", buildErrorResponse(500));
+  const failedRequests = mockOperation("getHome", buildErrorResponse(500));
   await renderApp(buildParentAccount());
+  // The prefetch repeats the failed request, and a press would join it while it is in flight.
+  await waitFor(() => expect(failedRequests).toHaveLength(2));
+  await waitForQueries();
   await screen.findByText("We couldn’t load Mina Park’s progress");
   mockOperation("getHome", buildHomeWithPercent(40));
 
