@@ -284,6 +284,25 @@ class UnitSummary(UUIDModel):
         ]
 
 
+class StudentSummary(UUIDModel):
+    """Derived from a student's assessments and feedback, once the student has been graded."""
+
+    student = models.OneToOneField(Student, models.CASCADE, related_name="summary")
+    # The lowest of `get_latest_assessments`.
+    latest_score = EncryptedIntegerField(null=True)
+    latest_attitude = EncryptedIntegerField(null=True)
+    last_feedback_on = models.DateField(null=True)
+
+    class Meta:
+        constraints = [
+            RowPolicy(
+                name="student_summary_staff",
+                command="ALL",
+                condition=f"{IS_STAFF} AND {IS_VISIBLE_STUDENT}",
+            )
+        ]
+
+
 class Feedback(UUIDModel):
     entry = models.OneToOneField(GradeEntry, models.CASCADE, related_name="feedback")
     student = models.ForeignKey(Student, models.CASCADE, related_name="feedback")

@@ -24,10 +24,10 @@ class UnitListView(APIView):
 class UnitArchiveView(APIView):
     @extend_schema(operation_id="archive_unit", request=None, responses={204: None})
     def put(self, request: AuthenticatedRequest, unit_id: UUID) -> Response:
-        archive_unit(unit_id=unit_id)
+        archive_unit(academy=request.user.get_academy(), unit_id=unit_id)
         return Response(status=204)
 
     @extend_schema(operation_id="restore_unit", responses={204: None})
     def delete(self, request: AuthenticatedRequest, unit_id: UUID) -> Response:
-        restore_unit(unit_id=unit_id)
+        restore_unit(academy=request.user.get_academy(), unit_id=unit_id)
         return Response(status=204)

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
@@ -6,6 +7,7 @@ from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import Academy
 from codetrail.core.client_ids import check_retried_values, get_or_create_by_id
+from codetrail.core.row_security import bypass_row_security
 from codetrail.core.versions import check_version
 from codetrail.courses.errors import CourseInUseError
 from codetrail.courses.events import emit_course_changed
@@ -59,3 +61,10 @@ def restore_course(*, course_id: UUID) -> None:
 def lock_course(*, course_id: UUID) -> Course:
     """Load the course under a row lock, which serializes changes to it and to its unit order."""
     return get_object_or_404(Course.objects.select_for_update(no_key=True), id=course_id)
+
+
+def lock_courses(*, course_ids: Iterable[UUID]) -> None:
+    courses = Course.objects.filter(id__in=course_ids).order_by("id")
+    # Locking a row needs an UPDATE policy, which teachers do not have on courses.
+    with bypass_row_security(savepoint=False):
+        list(courses.select_for_update(no_key=True))

@@ -2,9 +2,12 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import models
+from django.db.models import Exists, OuterRef, QuerySet
 
 from codetrail.accounts.models import Academy
 from codetrail.core.pagination import Page, PageRequest, paginate_list
@@ -13,9 +16,8 @@ from codetrail.dashboards.selectors.risk_flags import AcademyRiskFlags, get_acad
 from codetrail.notifications.models import EmailStatus
 from codetrail.scheduling.models import Enrollment
 from codetrail.students.ages import calculate_known_age
-from codetrail.students.models import GuardianLink, InviteCode
+from codetrail.students.models import GuardianLink, InviteCode, Student
 from codetrail.students.name_search import build_sort_key, matches_search
-from codetrail.students.selectors.guardians import get_consented_guardian_ids
 from codetrail.students.selectors.namesakes import find_namesake_labels, get_student_names
 
 
@@ -25,6 +27,13 @@ class StudentFilter(models.TextChoices):
     CONSENT_MISSING = "consent_missing"
     NO_GUARDIAN = "no_guardian"
     ARCHIVED = "archived"
+
+
+class StudentDetails(NamedTuple):
+    birth_date: date
+    is_invited: bool
+    has_guardian: bool
+    has_consented_guardian: bool
 
 
 @dataclass(frozen=True)
@@ -72,7 +81,7 @@ def _get_ids_by_filter(
 ) -> dict[StudentFilter, set[UUID]]:
     student_ids = academy.students.values_list("id", flat=True)
     archived_ids = set(student_ids.filter(archived=True))
-    has_guardian = models.Exists(GuardianLink.objects.filter(student=models.OuterRef("id")))
+    has_guardian = Exists(GuardianLink.objects.filter(student=OuterRef("id")))
     unlinked_ids = set(student_ids.filter(~has_guardian, archived=False))
     return {
         StudentFilter.ALL: visible_ids - archived_ids,
@@ -98,43 +107,47 @@ def _search_students(
 def _build_rows(
     academy: Academy, student_ids: list[UUID], names: dict[UUID, str], risk_flags: AcademyRiskFlags
 ) -> list[StudentRow]:
-    students = academy.students.in_bulk(student_ids)
-    labels = find_namesake_labels(names, labelled_names=[item.name for item in students.values()])
+    details = _get_details(student_ids)
+    labels = find_namesake_labels(names, labelled_names=[names[id_] for id_ in student_ids])
     today = academy.get_local_date()
     enrollments = Enrollment.objects.filter(student_id__in=student_ids)
     class_names = get_class_names(enrollments.filter_unfinished(today))
-    invite_codes = (
-        InviteCode.objects.filter_redeemable()
-        .filter(student_id__in=student_ids)
-        .exclude(invitation__outgoing_email__status__in=[EmailStatus.PENDING, EmailStatus.FAILED])
-    )
-    invited_ids = set(invite_codes.values_list("student_id", flat=True))
-    links = GuardianLink.objects.filter(student_id__in=student_ids)
-    linked_ids = set(links.values_list("student_id", flat=True))
-    consented_guardian_ids = get_consented_guardian_ids(student_ids=student_ids)
     return [
         StudentRow(
             id=student_id,
-            name=labels.get(student_id, students[student_id].name),
-            age=calculate_known_age(birth_date=students[student_id].birth_date, today=today),
+            name=labels.get(student_id, names[student_id]),
+            age=calculate_known_age(birth_date=details[student_id].birth_date, today=today),
             class_names=class_names[student_id],
             is_consent_missing=student_id in risk_flags.consent_missing_ids,
-            is_invited=student_id in invited_ids,
-            has_guardian=student_id in linked_ids,
-            has_consented_guardian=bool(consented_guardian_ids[student_id]),
+            is_invited=details[student_id].is_invited,
+            has_guardian=details[student_id].has_guardian,
+            has_consented_guardian=details[student_id].has_consented_guardian,
             absence_streak=risk_flags.absence_streaks.get(student_id),
-            has_low_score=student_id in risk_flags.low_score_ids,
+            has_low_score=student_id in risk_flags.learning.low_score_ids,
             has_low_attitude=student_id in risk_flags.learning.low_attitude_streaks,
             has_stalled_unit=student_id in risk_flags.learning.stalled_units,
             has_feedback_gap=student_id in risk_flags.learning.feedback_gaps,
         )
         for student_id in student_ids
         # A concurrent request can delete a student between the queries.
-        if student_id in students
+        if student_id in details
     ]
 
 
-def get_class_names(enrollments: models.QuerySet[Enrollment]) -> defaultdict[UUID, list[str]]:
+def _get_details(student_ids: list[UUID]) -> dict[UUID, StudentDetails]:
+    invite_codes = (
+        InviteCode.objects.filter_redeemable()
+        .filter(student=OuterRef("id"))
+        .exclude(invitation__outgoing_email__status__in=[EmailStatus.PENDING, EmailStatus.FAILED])
+    )
+    links = GuardianLink.objects.filter(student=OuterRef("id"))
+    rows = Student.objects.filter(id__in=student_ids).values_list(
+        "id", "birth_date", Exists(invite_codes), Exists(links), Exists(links.filter_consented())
+    )
+    return {student_id: StudentDetails(*values) for student_id, *values in rows}
+
+
+def get_class_names(enrollments: QuerySet[Enrollment]) -> defaultdict[UUID, list[str]]:
     """Return the sorted class names of `enrollments` by student id."""
     rows = enrollments.order_by("course_class__name").values_list(
         "student_id", "course_class__name"

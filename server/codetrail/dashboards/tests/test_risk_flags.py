@@ -77,6 +77,16 @@ def test_any_low_score_of_the_latest_publish_is_listed(teacher_client, student, 
     assert [row["has_low_score"] for row in list_rows(teacher_client)] == [True]
 
 
+def test_profile_shows_the_low_score_of_the_latest_publish(teacher_client, student, course):
+    for score, day in [(30, 1), (55, 2), (90, 2)]:
+        unit = UnitFactory(course=course)
+        AssessmentFactory(student=student, unit=unit, score=score, taken_at=date(2026, 5, day))
+
+    attention = teacher_client.get(f"/students/{student.id}").json()["attention"]
+
+    assert attention["low_score"]["score"] == 55
+
+
 def test_archived_student_is_not_listed(teacher_client, academy, unit):
     AssessmentFactory(student=StudentFactory(academy=academy, archived=True), unit=unit, score=55)
 

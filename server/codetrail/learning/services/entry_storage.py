@@ -22,6 +22,7 @@ from codetrail.learning.models import (
 )
 from codetrail.learning.selectors.grade_entries import get_entries, read_grades
 from codetrail.learning.services.calculated_xp import update_calculated_xp
+from codetrail.learning.services.student_summaries import rebuild_student_summaries
 from codetrail.learning.services.unit_progress import rebuild_unit_progress
 from codetrail.learning.services.unit_summaries import SummaryKey, rebuild_unit_summaries
 
@@ -69,8 +70,10 @@ def save_entries(grades_by_entry: GradesByEntry, *, stored_entries: Entries = ()
     if blank_ids := [entry.id for entry, grades in grades_by_entry.items() if grades.is_blank()]:
         delete_rows(GradeEntry.objects.filter(id__in=blank_ids))
     _delete_blank_done_entries(grades_by_entry, stored_entries)
-    rebuild_unit_progress(student_ids={entry.student_id for entry in entries}, unit_ids=unit_ids)
+    student_ids = {entry.student_id for entry in entries}
+    rebuild_unit_progress(student_ids=student_ids, unit_ids=unit_ids)
     rebuild_unit_summaries(_get_summary_keys(grades_by_entry, stored_entries))
+    rebuild_student_summaries(student_ids)
     update_calculated_xp(saved_entries=entries, changed_unit_ids=unit_ids)
 
 

@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
 from uuid import UUID, uuid4
@@ -10,8 +10,7 @@ from django.utils.translation import gettext as _
 
 from codetrail.accounts.models import User
 from codetrail.core.errors import InvalidInputError
-from codetrail.core.row_security import bypass_row_security
-from codetrail.courses.models import Course
+from codetrail.courses.services.courses import lock_courses
 from codetrail.learning.grades import EntryInput, Grades, SharedInput
 from codetrail.learning.models import GradeEntry, GradeExclusion, Homework
 from codetrail.learning.selectors.enrolled_courses import get_gradable_course_ids
@@ -47,7 +46,8 @@ def publish_grades(
     """Replace the entries of the students in `inputs`, and return those that exist afterwards."""
     student_ids = [entry_input.student_id for entry_input in inputs]
     course_ids = get_gradable_course_ids(student_ids=student_ids)
-    _lock_courses({course_class.course_id}.union(*course_ids.values()))
+    # Serializes the publishes of a course, whose classes share their students' unit statuses.
+    lock_courses(course_ids={course_class.course_id}.union(*course_ids.values()))
     entries = get_entries().filter(
         course_class=course_class, date=entry_date, student__in=student_ids
     )
@@ -96,14 +96,6 @@ def publish_grades(
         entry_changes, saved_entries=saved_entries, academy_id=course_class.academy_id
     )
     return saved_entries
-
-
-def _lock_courses(course_ids: Collection[UUID]) -> None:
-    """Serialize the publishes of a course, whose classes share their students' unit statuses."""
-    courses = Course.objects.filter(id__in=course_ids).order_by("id")
-    # Locking a row needs an UPDATE policy, which teachers do not have on courses.
-    with bypass_row_security(savepoint=False):
-        list(courses.select_for_update(no_key=True))
 
 
 def _remove_unknown_homework(inputs: Sequence[EntryInput], entry_date: date) -> list[EntryInput]:

@@ -20,6 +20,7 @@ from codetrail.learning.models import (
     UnitStatusChange,
     UnitSummary,
 )
+from codetrail.learning.services.student_summaries import rebuild_student_summaries
 from codetrail.learning.services.unit_summaries import rebuild_unit_summaries
 from codetrail.scheduling.tests.factories import CourseClassFactory
 
@@ -72,12 +73,14 @@ class StudySessionFactory(factory.django.DjangoModelFactory):
 
 
 class SummarizedRowFactory(factory.django.DjangoModelFactory):
-    """Updates the `UnitSummary` of the row, as a publish does."""
+    """Updates the summaries that derive from the row, as a publish does."""
 
     @classmethod
     def _create(cls, model_class, *args, **kwargs):
         row = super()._create(model_class, *args, **kwargs)
-        rebuild_unit_summaries([(row.student_id, row.unit_id)])
+        rebuild_student_summaries([row.student_id])
+        if hasattr(row, "unit_id"):
+            rebuild_unit_summaries([(row.student_id, row.unit_id)])
         return row
 
 
@@ -113,7 +116,7 @@ class UnitSummaryFactory(factory.django.DjangoModelFactory):
     solved_count = 1
 
 
-class FeedbackFactory(factory.django.DjangoModelFactory):
+class FeedbackFactory(SummarizedRowFactory):
     class Meta:
         model = Feedback
 

@@ -3,7 +3,7 @@ from django.db import ProgrammingError
 
 from codetrail.accounts.models import Role
 from codetrail.accounts.tests.factories import UserFactory
-from codetrail.learning.models import FeedbackReceipt
+from codetrail.learning.models import FeedbackReceipt, StudentSummary
 from codetrail.learning.tests.factories import (
     AssessmentFactory,
     FeedbackFactory,
@@ -79,6 +79,18 @@ def test_academy_deletion_removes_the_row(row, academy):
     academy.delete()
 
     assert not type(row).objects.exists()
+
+
+def test_parent_reads_no_student_summary(student, parent):
+    FeedbackFactory(student=student)
+
+    assert select_visible_ids(parent, StudentSummary) == set()
+
+
+def test_admin_of_another_academy_reads_no_student_summary(student):
+    FeedbackFactory(student=student)
+
+    assert select_visible_ids(UserFactory(role=Role.ADMIN), StudentSummary) == set()
 
 
 def test_teacher_reads_a_receipt(receipt, teacher):

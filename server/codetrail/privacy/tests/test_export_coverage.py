@@ -39,6 +39,7 @@ EXCLUSION_REASONS = {
     "attendance.MakeupWaiver": "Only takes an exported lesson off a list for staff.",
     "learning.FeedbackReceipt": "Records only when a guardian opened feedback.",
     "learning.GradeExclusion": "Records only that a grading sheet has no entry for the child.",
+    "learning.StudentSummary": "Derived from the rows of the Scores and Feedback sheets.",
     "learning.UnitStatusChange": "The Units sheet has the status that results, with its date.",
     "learning.UnitSummary": "Derived from the rows of the Problems and Scores sheets.",
     "notifications.OutgoingEmail": "The delivery state of an alert that is itself exported.",
