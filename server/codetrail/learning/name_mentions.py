@@ -5,16 +5,20 @@ from collections.abc import Iterable
 
 from codetrail.students.name_search import normalize_name
 
-ASCII_WORD = re.compile(r"[a-z]+")
+ASCII_WORD = re.compile(r"[a-z]{2,}")
+CJK_CHARACTER = r"[\u2e80-\U0003ffff]"
+# A Korean, Chinese or Japanese name has no space between its parts. Its last two characters occur
+# in both the full and the given name, so the characters before them are not searched for.
+CJK_NAME_PREFIX = re.compile(rf"{CJK_CHARACTER}+(?={CJK_CHARACTER}{{2}})")
 
 
 class NameFinder:
     def __init__(self, names: Iterable[str]) -> None:
-        # One call for all parts is several times faster than one for each.
-        parts = _normalize_text(" ".join({part for name in names for part in _split_name(name)}))
-        all_parts = set(parts.split())
-        self._ascii_parts = {part for part in all_parts if ASCII_WORD.fullmatch(part)}
-        self._other_parts = all_parts - self._ascii_parts
+        # One call for all names is several times faster than one for each.
+        words = set(CJK_NAME_PREFIX.sub("", " ".join(names)).split())
+        parts = _normalize_text(" ".join(word for word in words if len(word.strip("-.")) > 1))
+        self._ascii_parts = set(ASCII_WORD.findall(parts))
+        self._other_parts = [part for part in parts.split() if not part.isascii()]
 
     def contains_name(self, text: str) -> bool:
         """A part in ASCII letters must be a whole word. In other scripts, a suffix can follow."""
@@ -22,15 +26,6 @@ class NameFinder:
         if self._ascii_parts.intersection(ASCII_WORD.findall(normalized_text)):
             return True
         return any(part in normalized_text for part in self._other_parts)
-
-
-def _split_name(name: str) -> list[str]:
-    """Return the parts of `name` by which a text can refer to its student."""
-    words = name.split()
-    if len(words) == 1 and not normalize_name(name).isascii():
-        # A Korean, Chinese or Japanese name has no space between its parts.
-        words += [name[1:], name[-2:]]
-    return [word for word in words if len(word.strip("-.")) > 1]
 
 
 def _normalize_text(text: str) -> str:

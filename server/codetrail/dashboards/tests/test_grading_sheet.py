@@ -166,8 +166,13 @@ def test_comment_is_offered_by_sentence(teacher_client, teacher, ava):
     [
         ("Zoë Müller", "Helped Zoe."),
         ("Han Do-yun", "Tested Doyun’s game."),
+        ("Sean O'Brien", "Helped O’Brien."),
         ("홍길동", "길동이를 도왔어요."),
         ("남궁민수", "민수와 함께 했어요."),
+        ("홍길동", "홍길동 학생을 도왔어요."),
+        ("홍길동 B", "길동이를 도왔어요."),
+        ("이준", "이준이 발표했어요."),
+        ("Иван", "Помог Ивану."),
     ],
 )
 def test_phrase_that_names_a_classmate_is_not_offered(teacher_client, teacher, ava, name, comment):

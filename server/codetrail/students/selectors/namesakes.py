@@ -39,11 +39,11 @@ def find_namesake_labels(
     names: Mapping[UUID, str], *, labelled_names: Iterable[str]
 ) -> dict[UUID, str]:
     """Like `get_namesake_labels`, for `labelled_names`. `names` is from `get_student_names`."""
-    key_counts = Counter(map(str.casefold, names.values()))
-    shared_keys = {key for key in map(str.casefold, labelled_names) if key_counts[key] > 1}
-    namesake_ids = [
-        student_id for student_id, name in names.items() if name.casefold() in shared_keys
-    ]
+    ids_by_key: dict[str, list[UUID]] = {name.casefold(): [] for name in labelled_names}
+    for student_id, name in names.items():
+        if (key := name.casefold()) in ids_by_key:
+            ids_by_key[key].append(student_id)
+    namesake_ids = [id_ for ids in ids_by_key.values() if len(ids) > 1 for id_ in ids]
     students = Student.objects.filter(id__in=namesake_ids).order_by("created_at", "id")
     groups: defaultdict[str, dict[UUID, date]] = defaultdict(dict)
     for student_id, birth_date in students.values_list("id", "birth_date"):
