@@ -1290,6 +1290,16 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: part
+        schema:
+          enum:
+          - classes
+          - sheet
+          type: string
+          x-spec-enum-id: 8767533f082e7a60
+          minLength: 1
+        description: Limits the response to this field, and leaves the other empty.
       tags:
       - grading
       security:

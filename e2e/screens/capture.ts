@@ -52,7 +52,7 @@ export async function captureDialog(page: Page, name: string, buttonName: string
 
 /**
  * Captures the loading, error and offline states of the screen that `openScreen` navigates to.
- * `pathPattern` matches the path of the screen's request.
+ * `pathPattern` matches the path of the screen's request, with or without its query string.
  */
 export async function captureQueryStates(
   page: Page,
@@ -60,7 +60,8 @@ export async function captureQueryStates(
   pathPattern: RegExp,
   openScreen: () => Promise<unknown>,
 ) {
-  const isScreenRequest = (url: URL) => url.origin === API_URL && pathPattern.test(url.pathname);
+  const isScreenRequest = ({ origin, pathname, search }: URL) =>
+    origin === API_URL && [pathname, pathname + search].some((path) => pathPattern.test(path));
   const pendingRoutes: Route[] = [];
   await page.route(isScreenRequest, (route) => pendingRoutes.push(route));
   await reloadWithoutCache(page);

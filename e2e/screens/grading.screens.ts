@@ -116,6 +116,15 @@ test("grading another class", async ({ openApp }) => {
   await captureScreen(page, "grading-other-draft");
 });
 
+test("the classes of grading", async ({ openApp }) => {
+  const page = await openApp(getSeededSession("teacher"));
+
+  await captureQueryStates(page, "grading-selection", /^\/grading\?part=classes$/, async () => {
+    await openTab(page, "Grading");
+    await pressControl(page, "Change class or date");
+  });
+});
+
 test("grading without consent", async ({ openApp }) => {
   const page = await openApp(getSeededSession("teacher"));
   await openTab(page, "Grading");

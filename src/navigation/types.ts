@@ -12,7 +12,6 @@ import type {
   Course,
   CourseClass,
   CourseUnit,
-  GradingClass,
   Kiosk,
   ListMeetingSlotsFilter,
   ListMonthStudentsGroup,
@@ -102,7 +101,7 @@ type ConversationsRoutes = {
 };
 
 type GradingRoutes = {
-  GradingSelection: { classes: GradingClass[]; classId?: string };
+  GradingSelection: { classId?: string };
   GradingLesson: SheetKey;
   GradingSharedValues: SheetKey;
   GradingScores: SheetKey;

@@ -45,6 +45,13 @@ export function useSelectedGradingQuery() {
   return query;
 }
 
+export function useGradingClassesQuery() {
+  return useScreenQuery({
+    queryKey: ["grading-classes"],
+    queryFn: async () => (await api.getGrading({ part: "classes" })).classes,
+  });
+}
+
 export function useProblemTitles(unitId: string): string[] {
   const query = useScreenQuery({
     queryKey: ["problem-titles", unitId],
@@ -76,8 +83,12 @@ function getGradingQueryKey(sheetKey: SheetKey | undefined) {
 
 async function fetchGrading(sheetKey: SheetKey | undefined, signal: AbortSignal): Promise<Grading> {
   const parameters = { class_id: sheetKey?.classId, date: sheetKey?.date };
-  const grading = await api.getGrading(parameters, { signal });
-  if (sheetKey === undefined && grading.sheet !== null) {
+  const grading = await api.getGrading({ ...parameters, part: "sheet" }, { signal });
+  if (grading.sheet === null) {
+    // The empty state depends on whether the academy has a class.
+    return api.getGrading({ part: "classes" }, { signal });
+  }
+  if (sheetKey === undefined) {
     // Also cache the response under its class and date, the key that the other grading screens use.
     queryClient.setQueryData(getGradingQueryKey(getSheetKey(grading.sheet)), grading);
   }

@@ -19,7 +19,7 @@ export function useGradingDraftCleanup(): void {
 }
 
 async function cleanUpDraft(class_id: string, date: string): Promise<void> {
-  const { sheet } = await api.getGrading({ class_id, date });
+  const { sheet } = await api.getGrading({ class_id, date, part: "sheet" });
   if (sheet !== null) {
     filterStudents(sheet, (studentId) => sheet.students.some(({ id }) => id === studentId));
   }

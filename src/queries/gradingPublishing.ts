@@ -84,7 +84,8 @@ async function sendDraft(sheetDraft: SheetDraft): Promise<void> {
 }
 
 async function publishOnLatestSheet({ sheet: sentSheet, studentId }: SheetDraft) {
-  const { sheet } = await api.getGrading({ class_id: sentSheet.class_id, date: sentSheet.date });
+  const { class_id, date } = sentSheet;
+  const { sheet } = await api.getGrading({ class_id, date, part: "sheet" });
   // Resending on an unchanged sheet would repeat the refusal without end.
   if (sheet === null || areValuesEqual(sheet, sentSheet)) {
     return undefined;

@@ -87,6 +87,7 @@ const SHARED_QUERY_TOPICS: TopicsByQueryName = {
   "enrollment-options": ["account", "roster", "schedule"],
   "grade-history": [...ACADEMY, "feedback", "progress"],
   grading: [...LESSONS, "progress"],
+  "grading-classes": [...ACADEMY, "schedule"],
   "guardian-invitations": ACADEMY,
   inbox: [...ACADEMY, "notice", "notification"],
   kiosks: ["account"],

@@ -16,6 +16,14 @@ export async function renderGrading(sheet = buildSheet()) {
   return adapters;
 }
 
+/** Replies with the default sheet under the class id and date of each request. */
+export function mockRequestedSheet() {
+  const sheet = buildSheet();
+  mockOperation("getGrading", ({ query: { class_id = sheet.class_id, date = sheet.date } }) =>
+    buildGrading({ ...sheet, class_id, date }),
+  );
+}
+
 /** Like `renderGrading`, with a draft that has reached the phone's storage. */
 export async function renderWithDraft() {
   const adapters = await renderGrading();

@@ -17,6 +17,18 @@ test("a class without students leads an admin to its enrollment form", async () 
   expect(await screen.findByText("Nobody left to enrol")).toBeOnTheScreen();
 });
 
+test("a class that has not met leads to choosing a date", async () => {
+  mockOperation("getGrading", ({ query }) => ({
+    classes: query.part === "classes" ? buildGrading().classes : [],
+    sheet: null,
+  }));
+  await renderApp(buildStaffAccount("teacher"));
+
+  await openScreen("Tabs", { screen: "Grading" });
+
+  expect(await screen.findByRole("button", { name: "Choose a class and date" })).toBeOnTheScreen();
+});
+
 test("For everyone states that an attitude needs a comment", async () => {
   await renderGrading();
 

@@ -26,14 +26,12 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
   const academy = useAcademy();
   const isAdmin = useIsAdmin();
   if (query.data?.sheet) {
-    const { sheet, classes } = query.data;
+    const { sheet } = query.data;
     const selectionButton = (
       <IconButton
         icon="swap-horizontal"
         aria-label={t`Change class or date`}
-        onPress={() =>
-          navigation.navigate("GradingSelection", { classes, classId: sheet.class_id })
-        }
+        onPress={() => navigation.navigate("GradingSelection", { classId: sheet.class_id })}
       />
     );
     return (
@@ -57,7 +55,7 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
               action={
                 <Button
                   label={t`Choose a class and date`}
-                  onPress={() => navigation.navigate("GradingSelection", { classes })}
+                  onPress={() => navigation.navigate("GradingSelection", {})}
                 />
               }
             />

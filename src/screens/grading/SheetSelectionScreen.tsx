@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { t } from "@lingui/core/macro";
-import { Fragment, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { Fragment, useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { ScrollBody } from "@/components/layout/ScrollBody";
+import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -15,13 +16,13 @@ import { selectSheet } from "@/drafts/store";
 import { useToday } from "@/hooks/academyTime";
 import { useScreenExit } from "@/hooks/screenExit";
 import type { StackScreenProps } from "@/navigation/types";
+import { useGradingClassesQuery } from "@/queries/grading";
 import type { GradingClass } from "@/services/generated/api.schemas";
 import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 function createSelectionSchema(today: string) {
   return z.object({
-    classId: z.string(),
     date: z
       .string()
       .min(1, t`Choose a date.`)
@@ -32,71 +33,101 @@ function createSelectionSchema(today: string) {
 export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelection">) {
   const { closeScreen } = useScreenExit();
   const today = useToday();
-  const { classes, classId } = route.params;
-  const initialClass = classes.find(({ id }) => id === classId) ?? classes[0];
+  const query = useGradingClassesQuery();
+  const [classId, setClassId] = useState(route.params.classId);
   const [isDatePicked, setIsDatePicked] = useState(false);
+  const selectedClass = query.data?.find(({ id }) => id === classId) ?? query.data?.[0];
+  const lessonDate = getLessonDate(selectedClass);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),
     mode: "onChange",
-    defaultValues: { classId: initialClass?.id ?? "", date: getLessonDate(initialClass) },
+    defaultValues: { date: lessonDate },
   });
-  const { field: classField } = useController({ control, name: "classId" });
-  const openSheet = handleSubmit((sheetKey) => {
-    selectSheet(sheetKey);
-    closeScreen();
-  });
-  const sections = [
-    { title: t`Today’s lessons`, items: classes.filter((item) => getLessonDate(item) === today) },
-    { title: t`No lesson today`, items: classes.filter((item) => getLessonDate(item) !== today) },
-  ].filter(({ items }) => items.length > 0);
 
-  function selectClass(courseClass: GradingClass) {
-    classField.onChange(courseClass.id);
+  // The date follows the class's latest lesson, also when a refetch changes that.
+  useEffect(() => {
     if (!isDatePicked) {
-      setValue("date", getLessonDate(courseClass), { shouldValidate: true });
+      setValue("date", lessonDate, { shouldValidate: lessonDate !== "" });
     }
+  }, [isDatePicked, lessonDate, setValue]);
+
+  function openSheet(courseClass: GradingClass) {
+    return handleSubmit(({ date }) => {
+      selectSheet({ classId: courseClass.id, date });
+      closeScreen();
+    })();
   }
 
   return (
     <Screen
       title={t`Class and date`}
       overline={t`Grading`}
-      footer={<Button label={t`Open`} onPress={() => void openSheet()} />}
+      footer={
+        selectedClass && <Button label={t`Open`} onPress={() => void openSheet(selectedClass)} />
+      }
     >
-      <ScrollBody>
-        <Card>
-          <DateTimeField
-            control={control}
-            name="date"
-            mode="date"
-            label={t`Date`}
-            hint={t`A day without a lesson works too, for home study or a retest.`}
-            onPick={() => setIsDatePicked(true)}
-          />
-        </Card>
-        {sections.map(({ title, items }) => (
-          <Fragment key={title}>
-            <SectionHeading title={title} />
-            <ListCard>
-              {items.map((courseClass) => (
-                <OptionRow
-                  key={courseClass.id}
-                  role="radio"
-                  label={courseClass.name}
-                  description={joinDetails(
-                    describeLesson(courseClass, today),
-                    courseClass.teacher_name ?? t`No teacher`,
-                  )}
-                  isSelected={courseClass.id === classField.value}
-                  onPress={() => selectClass(courseClass)}
+      <QueryBody query={query} errorTitle={t`We couldn’t load the classes`}>
+        {(classes) =>
+          selectedClass ? (
+            <>
+              <Card>
+                <DateTimeField
+                  control={control}
+                  name="date"
+                  mode="date"
+                  label={t`Date`}
+                  hint={t`A day without a lesson works too, for home study or a retest.`}
+                  onPick={() => setIsDatePicked(true)}
                 />
-              ))}
-            </ListCard>
-          </Fragment>
-        ))}
-      </ScrollBody>
+              </Card>
+              <ClassOptions classes={classes} selectedId={selectedClass.id} onSelect={setClassId} />
+            </>
+          ) : (
+            <EmptyState
+              icon="clipboard-edit-outline"
+              title={t`No classes yet`}
+              message={t`Once the academy has a class, you can record its results and feedback here.`}
+            />
+          )
+        }
+      </QueryBody>
     </Screen>
   );
+}
+
+interface ClassOptionsProps {
+  classes: GradingClass[];
+  selectedId: string;
+  onSelect: (classId: string) => void;
+}
+
+function ClassOptions({ classes, selectedId, onSelect }: ClassOptionsProps) {
+  const today = useToday();
+  const sections = [
+    { title: t`Today’s lessons`, items: classes.filter((item) => getLessonDate(item) === today) },
+    { title: t`No lesson today`, items: classes.filter((item) => getLessonDate(item) !== today) },
+  ].filter(({ items }) => items.length > 0);
+
+  return sections.map(({ title, items }) => (
+    <Fragment key={title}>
+      <SectionHeading title={title} />
+      <ListCard>
+        {items.map((courseClass) => (
+          <OptionRow
+            key={courseClass.id}
+            role="radio"
+            label={courseClass.name}
+            description={joinDetails(
+              describeLesson(courseClass, today),
+              courseClass.teacher_name ?? t`No teacher`,
+            )}
+            isSelected={courseClass.id === selectedId}
+            onPress={() => onSelect(courseClass.id)}
+          />
+        ))}
+      </ListCard>
+    </Fragment>
+  ));
 }
 
 function getLessonDate(courseClass: GradingClass | undefined): string {

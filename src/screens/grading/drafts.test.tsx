@@ -12,7 +12,12 @@ import {
   buildGradingStudent,
   buildSheet,
 } from "@/testing/builders/grading";
-import { DRAFT_SUMMARY, renderGrading, renderWithDraft } from "@/testing/grading";
+import {
+  DRAFT_SUMMARY,
+  mockRequestedSheet,
+  renderGrading,
+  renderWithDraft,
+} from "@/testing/grading";
 import { buildHangulPattern } from "@/testing/language";
 import { enterText, openScreen, pressControl, restartApp } from "@/testing/renderApp";
 import { emitEvent } from "@/testing/socketServer";
@@ -85,7 +90,7 @@ test("discarding the draft restores the sheet", async () => {
 
 test("another class's sheet links back to the draft", async () => {
   await renderWithDraft();
-  mockOperation("getGrading", ({ query }) => buildGrading({ ...buildSheet(), ...query }));
+  mockRequestedSheet();
   await pressControl("Change class or date");
   await pressControl(/^Kids IT/, "radio");
   await pressControl("Open");

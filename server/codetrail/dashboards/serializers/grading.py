@@ -1,3 +1,4 @@
+from django.db import models
 from rest_framework import serializers
 
 from codetrail.attendance.models import AttendanceStatus
@@ -11,7 +12,17 @@ from codetrail.learning.serializers.grade_entries import (
 from codetrail.learning.serializers.homework import PreviousHomeworkSerializer
 
 
+class GradingPart(models.TextChoices):
+    CLASSES = "classes"
+    SHEET = "sheet"
+
+
 class GradingQuerySerializer(serializers.Serializer):
+    part = serializers.ChoiceField(
+        GradingPart.choices,
+        required=False,
+        help_text="Limits the response to this field, and leaves the other empty.",
+    )
     class_id = serializers.UUIDField(required=False)
     date = NonFutureDateField(source="sheet_date", required=False)
 

@@ -58,6 +58,18 @@ def test_admin_without_classes_gets_the_academys_last_lesson(admin_client, cours
     assert get_selection(admin_client) == ("Python Beginner A", "2026-05-27")
 
 
+def test_teacher_with_only_archived_classes_gets_the_academys_last_lesson(
+    teacher_client, teacher, course
+):
+    archived_class = CourseClassFactory(course=course, teacher=teacher, archived=True)
+    LessonFactory(course_class=archived_class, date=LAST_WEDNESDAY)
+    LessonFactory(
+        course_class=CourseClassFactory(course=course, name="Web"), date=date(2026, 5, 25)
+    )
+
+    assert get_selection(teacher_client) == ("Web", "2026-05-25")
+
+
 def test_chosen_class_opens_on_its_last_lesson(teacher_client, course):
     other_class = CourseClassFactory(course=course, name="Python Beginner B")
     LessonFactory(course_class=other_class, date=LAST_WEDNESDAY)
@@ -91,6 +103,22 @@ def test_classes_that_meet_today_are_listed_first(teacher_client, course_class, 
         ("Web", "2026-06-01T16:00:00+09:00"),
         ("Python Beginner A", "2026-05-27T16:00:00+09:00"),
     ]
+
+
+def test_sheet_part_has_no_classes(teacher_client, course_class):
+    LessonFactory(course_class=course_class)
+
+    grading = teacher_client.get("/grading", {"part": "sheet"}).json()
+
+    assert (grading["classes"], grading["sheet"]["class_name"]) == ([], "Python Beginner A")
+
+
+def test_classes_part_has_no_sheet(teacher_client, course_class):
+    LessonFactory(course_class=course_class)
+
+    grading = teacher_client.get("/grading", {"part": "classes"}).json()
+
+    assert (grading["classes"][0]["name"], grading["sheet"]) == ("Python Beginner A", None)
 
 
 def test_future_date_is_refused(teacher_client, course_class):

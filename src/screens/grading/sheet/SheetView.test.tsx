@@ -7,7 +7,7 @@ import {
   buildSheet,
   buildUnitGrades,
 } from "@/testing/builders/grading";
-import { renderGrading, renderWithDraft } from "@/testing/grading";
+import { mockRequestedSheet, renderGrading, renderWithDraft } from "@/testing/grading";
 import { pressControl, refetchScreen } from "@/testing/renderApp";
 
 async function publishSheet() {
@@ -96,7 +96,7 @@ test("another class opens on the date of its last lesson", async () => {
   await renderGrading();
   await pressControl("Change class or date");
   await pressControl(/^Kids IT/, "radio");
-  mockOperation("getGrading", ({ query }) => buildGrading({ ...buildSheet(), ...query }));
+  mockRequestedSheet();
 
   await pressControl("Open");
 
