@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from django.db.models import DateTimeField, Exists, ExpressionWrapper, OuterRef, QuerySet, Subquery
 from django.db.models.functions import TruncDate
+from django.utils import timezone
 
 from codetrail.meetings.errors import LessonOverlapError
 from codetrail.meetings.models import MeetingSlot
@@ -11,8 +12,9 @@ from codetrail.scheduling.models import Lesson
 
 
 def build_lesson_overlap_condition() -> Exists:
-    """Match the slots that overlap a lesson of their teacher."""
-    return Exists(_list_overlapping_lessons())
+    """Match the future slots that overlap a lesson of their teacher."""
+    # Without this filter, PostgreSQL hashes all past lessons when it compares many slots.
+    return Exists(_list_overlapping_lessons().filter(date__gte=timezone.localdate()))
 
 
 def check_no_lesson_overlap(slots: Iterable[MeetingSlot]) -> None:
