@@ -59,7 +59,6 @@ export function InviteStaffScreen() {
           label={t`E-mail address`}
           hint={t`They sign in with this address and have 14 days to accept.`}
           icon="email-outline"
-          placeholder="name@example.com"
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"

@@ -40,7 +40,6 @@ export function InviteByEmailScreen({ route }: StackScreenProps<"InviteByEmail">
           label={t`Guardian’s e-mail address`}
           hint={t`Check it carefully: whoever gets the code can follow ${{ name: student.name }}.`}
           icon="email-outline"
-          placeholder="name@example.com"
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
