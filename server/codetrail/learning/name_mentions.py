@@ -3,30 +3,44 @@
 import re
 from collections.abc import Iterable
 
-from codetrail.students.name_search import normalize_name
+from codetrail.students.name_search import build_sort_key, normalize_name
 
 ASCII_WORD = re.compile(r"[a-z]{2,}")
-CJK_CHARACTER = r"[\u2e80-\U0003ffff]"
-# A Korean, Chinese or Japanese name has no space between its parts. Its last two characters occur
-# in both the full and the given name, so the characters before them are not searched for.
-CJK_NAME_PREFIX = re.compile(rf"{CJK_CHARACTER}+(?={CJK_CHARACTER}{{2}})")
+# A shorter piece of a name with a hyphen or an apostrophe, as in Do-yun, is often an ordinary word.
+ASCII_PIECE = re.compile(r"[a-z]{4,}")
+CJK_WORD = re.compile(r"[\u2e80-\U0003ffff]+")
 
 
 class NameFinder:
     def __init__(self, names: Iterable[str]) -> None:
         # One call for all names is several times faster than one for each.
-        words = set(CJK_NAME_PREFIX.sub("", " ".join(names)).split())
-        parts = _normalize_text(" ".join(word for word in words if len(word.strip("-.")) > 1))
-        self._ascii_parts = set(ASCII_WORD.findall(parts))
-        self._other_parts = [part for part in parts.split() if not part.isascii()]
+        all_names = " ".join(names)
+        other_words = " ".join(set(CJK_WORD.sub(" ", all_names).split()))
+        plain_words = build_sort_key(other_words)
+        self._ascii_parts = {
+            *ASCII_WORD.findall(plain_words),
+            *ASCII_PIECE.findall(normalize_name(other_words)),
+        }
+        self._other_parts = [
+            *normalize_name("\n".join(_get_cjk_parts(all_names))).splitlines(),
+            *(word for word in plain_words.split() if not word.isascii() and len(word) > 1),
+        ]
 
     def contains_name(self, text: str) -> bool:
         """A part in ASCII letters must be a whole word. In other scripts, a suffix can follow."""
-        normalized_text = _normalize_text(text)
-        if self._ascii_parts.intersection(ASCII_WORD.findall(normalized_text)):
+        normalized_text = normalize_name(text)
+        plain_text = f" {build_sort_key(text)}"
+        # These find Ava in "Ava-led", Doyun in "Do-yun's", and Darcy in "D'Arcy".
+        spellings = f"{normalized_text} {normalized_text.replace('-', '')} {plain_text}"
+        if self._ascii_parts.intersection(ASCII_WORD.findall(spellings)):
             return True
-        return any(part in normalized_text for part in self._other_parts)
+        return any(part in plain_text for part in self._other_parts)
 
 
-def _normalize_text(text: str) -> str:
-    return normalize_name(text).replace("-", "")
+def _get_cjk_parts(names: str) -> set[str]:
+    """A Korean, Chinese or Japanese name has no space before its given name."""
+    words = CJK_WORD.findall(names)
+    # These are in both the full name and a given name of two characters.
+    endings = {word[-2:] for word in words if len(word) > 1}
+    # A given name of one syllable starts a word and takes a suffix: 김솔 is called 솔이.
+    return endings | {f" {word[-1]}이" for word in words if len(word) <= 2}

@@ -167,11 +167,17 @@ def test_comment_is_offered_by_sentence(teacher_client, teacher, ava):
         ("Zoë Müller", "Helped Zoe."),
         ("Han Do-yun", "Tested Doyun’s game."),
         ("Sean O'Brien", "Helped O’Brien."),
+        ("D’Arcy Quinn", "Darcy helped."),
+        ("Anne-Marie Roux", "Anne helped."),
+        ("Mia Chen", "A Mia-led demo."),
+        ("Han Doyun", "Tested Do-yun’s game."),
         ("홍길동", "길동이를 도왔어요."),
         ("남궁민수", "민수와 함께 했어요."),
         ("홍길동", "홍길동 학생을 도왔어요."),
         ("홍길동 B", "길동이를 도왔어요."),
-        ("이준", "이준이 발표했어요."),
+        ("김민준A", "민준이가 잘했어요."),
+        ("한도윤(Leo)", "Helped Leo."),
+        ("김솔", "솔이가 발표했어요."),
         ("Иван", "Помог Ивану."),
     ],
 )
@@ -186,6 +192,17 @@ def test_phrase_with_a_name_inside_a_word_is_offered(teacher_client, teacher, av
     FeedbackFactory(student=ava, teacher=teacher, comment="Started Java. Ava liked it.")
 
     assert get_sheet(teacher_client)["recent_phrases"]["comment"] == ["Started Java"]
+
+
+@pytest.mark.parametrize(
+    ("name", "phrase"),
+    [("An'an Wu", "Built an app"), ("Han Do-yun", "Do more practice"), ("김준", "수준이 높아요")],
+)
+def test_phrase_with_a_short_piece_of_a_name_is_offered(teacher_client, teacher, ava, name, phrase):
+    StudentFactory(academy=teacher.academy, name=name)
+    FeedbackFactory(student=ava, teacher=teacher, comment=phrase)
+
+    assert get_sheet(teacher_client)["recent_phrases"]["comment"] == [phrase]
 
 
 def test_last_comment_is_the_latest_before_the_sheets_date(teacher_client, ava):
