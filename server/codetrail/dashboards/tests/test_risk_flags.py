@@ -5,7 +5,7 @@ import pytest
 from codetrail.accounts.tests.factories import AcademyFactory
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.courses.tests.factories import UnitFactory
-from codetrail.learning.tests.factories import AssessmentFactory
+from codetrail.learning.tests.factories import AssessmentFactory, GradeEntryFactory
 from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 
@@ -21,6 +21,13 @@ def create_attendances(student, course_class, statuses):
     for day, status in enumerate(statuses, start=1):
         lesson = LessonFactory(course_class=course_class, date=date(2026, 5, day))
         AttendanceFactory(student=student, lesson=lesson, status=status)
+
+
+def create_scored_entry(student, course, scores):
+    entry = GradeEntryFactory(student=student)
+    for score in scores:
+        unit = UnitFactory(course=course)
+        AssessmentFactory(student=student, entry=entry, unit=unit, score=score)
 
 
 def test_student_without_consent_is_listed(teacher_client, academy):
@@ -70,17 +77,15 @@ def test_latest_score_below_60_is_listed(teacher_client, student, unit, scores, 
     assert [row["has_low_score"] for row in list_rows(teacher_client)] == expected_flags
 
 
-def test_any_low_score_of_the_latest_publish_is_listed(teacher_client, student, course):
-    for score in (90, 55, 90):
-        AssessmentFactory(student=student, unit=UnitFactory(course=course), score=score)
+def test_any_low_score_of_the_latest_entry_is_listed(teacher_client, student, course):
+    create_scored_entry(student, course, [90, 55, 90])
 
     assert [row["has_low_score"] for row in list_rows(teacher_client)] == [True]
 
 
-def test_profile_shows_the_low_score_of_the_latest_publish(teacher_client, student, course):
-    for score, day in [(30, 1), (55, 2), (90, 2)]:
-        unit = UnitFactory(course=course)
-        AssessmentFactory(student=student, unit=unit, score=score, taken_at=date(2026, 5, day))
+def test_profile_shows_the_low_score_of_the_latest_entry(teacher_client, student, course, unit):
+    AssessmentFactory(student=student, unit=unit, score=30, taken_at=date(2026, 5, 1))
+    create_scored_entry(student, course, [55, 90])
 
     attention = teacher_client.get(f"/students/{student.id}").json()["attention"]
 

@@ -29,11 +29,10 @@ def summarize_earlier_students(apps: Apps, schema_editor: BaseDatabaseSchemaEdit
 def _find_latest_score(apps: Apps, student_id: UUID) -> int | None:
     model: Any = apps.get_model("learning", "Assessment")
     assessments = model.objects.filter(student=student_id, unit__archived=False)
-    publishes = assessments.order_by("taken_at", "published_at").values("taken_at", "published_at")
-    latest_publish = publishes.last()
-    if latest_publish is None:
+    latest_assessment = assessments.order_by("taken_at", "published_at", "entry").last()
+    if latest_assessment is None:
         return None
-    scores = assessments.filter(**latest_publish).values_list("score", flat=True)
+    scores = assessments.filter(entry=latest_assessment.entry_id).values_list("score", flat=True)
     lowest_score: int | None = min(filter(is_readable, scores), default=None)
     return lowest_score
 

@@ -1,13 +1,18 @@
-from django.db.models import QuerySet, Window
-from django.db.models.functions import Rank
+from django.db.models import F, QuerySet, Window
+from django.db.models.functions import FirstValue
 
 from codetrail.learning.models import Assessment, Feedback
 
 
 def get_latest_assessments() -> QuerySet[Assessment]:
-    """Return each student's latest score of an unarchived unit, and the others of its publish."""
-    recency = Window(Rank(), partition_by="student", order_by=["-taken_at", "-published_at"])
-    return Assessment.objects.filter(unit__archived=False).annotate(rank=recency).filter(rank=1)
+    """Return each student's latest score of an unarchived unit, and the others of its entry."""
+    latest_entry = Window(
+        FirstValue("entry"),
+        partition_by="student",
+        order_by=["-taken_at", "-published_at", "-entry"],
+    )
+    assessments = Assessment.objects.filter(unit__archived=False)
+    return assessments.annotate(latest_entry=latest_entry).filter(latest_entry=F("entry"))
 
 
 def get_attitude_feedback() -> QuerySet[Feedback]:

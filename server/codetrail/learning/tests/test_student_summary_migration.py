@@ -19,10 +19,10 @@ def create_summary():
     return StudentSummary.objects.get()
 
 
-def test_lowest_score_of_the_latest_publish_is_stored(student, course):
-    for score, day in [(10, 1), (90, 2), (55, 2)]:
-        unit = UnitFactory(course=course)
-        AssessmentFactory(student=student, unit=unit, score=score, taken_at=date(2026, 5, day))
+def test_lowest_score_of_the_latest_entry_is_stored(student, course, unit):
+    AssessmentFactory(student=student, unit=unit, score=10, taken_at=date(2026, 5, 1))
+    entry = AssessmentFactory(student=student, unit=unit, score=55).entry
+    AssessmentFactory(student=student, unit=UnitFactory(course=course), score=90, entry=entry)
 
     assert create_summary().latest_score == 55
 

@@ -27,6 +27,16 @@ def test_edited_score_replaces_the_latest(publisher, unit):
     assert get_summary().latest_score == 90
 
 
+def test_editing_one_score_keeps_the_entrys_lower_one(publisher, course, unit, time_machine):
+    low_grades = {"unit_id": UnitFactory(course=course).id, "score": 20}
+    publisher.post_entry(units=[low_grades, {"unit_id": unit.id, "score": 95}])
+    time_machine.shift(60)
+
+    publisher.post_entry(units=[low_grades, {"unit_id": unit.id, "score": 96}])
+
+    assert get_summary().latest_score == 20
+
+
 def test_backdated_score_is_not_the_latest(publisher, unit):
     publisher.post_unit(unit, score=90)
 
