@@ -35,12 +35,12 @@ export function getStoredDraft(sheet: GradingSheet): StoredDraft | undefined {
 }
 
 function setStoredDraft(sheet: GradingSheet, draft: StoredDraft | undefined): void {
-  const otherDrafts = listOtherDrafts(useGradingStore.getState(), sheet);
+  const otherDrafts = listOtherDrafts(useGradingStore.getState(), getSheetKey(sheet));
   useGradingStore.setState({ drafts: draft ? [...otherDrafts, draft] : otherDrafts });
 }
 
-export function listOtherDrafts(state: GradingState, sheet: GradingSheet): StoredDraft[] {
-  return state.drafts.filter((storedDraft) => !isSameSheet(storedDraft, getSheetKey(sheet)));
+export function listOtherDrafts(state: GradingState, sheetKey?: SheetKey): StoredDraft[] {
+  return state.drafts.filter((storedDraft) => !sheetKey || !isSameSheet(storedDraft, sheetKey));
 }
 
 export function selectSheet({ classId, date }: SheetKey): void {

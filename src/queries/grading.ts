@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { queryOptions } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 
@@ -18,8 +19,14 @@ import { showSnackbar } from "@/state/snackbarStore";
 import { ApiError } from "@/utils/apiError";
 
 const SELECTION_CHECK_INTERVAL_MS = 5000;
+const OFFLINE_CLASSES_MAX_AGE_MS = 15 * 60 * 1000;
 
 type GradeHistoryFilter = { classId?: string; studentId?: string };
+
+const gradingClassesOptions = queryOptions({
+  queryKey: ["grading-classes"],
+  queryFn: async () => (await api.getGrading({ part: "classes" })).classes,
+});
 
 /** Without `sheetKey`, the server selects the teacher's current or last lesson. */
 export function useGradingQuery(sheetKey: SheetKey | undefined) {
@@ -42,14 +49,18 @@ export function useSelectedGradingQuery() {
       removeClass(sheetKey.classId);
     }
   }, [isClassDeleted, sheetKey]);
+  useEffect(() => {
+    // After the sheet has loaded, cache the classes, so that another can be chosen offline.
+    if (query.updatedAt > 0) {
+      const staleTime = OFFLINE_CLASSES_MAX_AGE_MS;
+      void queryClient.prefetchQuery({ ...gradingClassesOptions, staleTime });
+    }
+  }, [query.updatedAt]);
   return query;
 }
 
 export function useGradingClassesQuery() {
-  return useScreenQuery({
-    queryKey: ["grading-classes"],
-    queryFn: async () => (await api.getGrading({ part: "classes" })).classes,
-  });
+  return useScreenQuery(gradingClassesOptions);
 }
 
 export function useProblemTitles(unitId: string): string[] {
@@ -86,7 +97,7 @@ async function fetchGrading(sheetKey: SheetKey | undefined, signal: AbortSignal)
   const grading = await api.getGrading({ ...parameters, part: "sheet" }, { signal });
   if (grading.sheet === null) {
     // The empty state depends on whether the academy has a class.
-    return api.getGrading({ part: "classes" }, { signal });
+    return { classes: await queryClient.fetchQuery(gradingClassesOptions), sheet: null };
   }
   if (sheetKey === undefined) {
     // Also cache the response under its class and date, the key that the other grading screens use.

@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { queryClient } from "@/services/queryClient";
 import { mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import { buildGrading, buildSheet, buildTwoCourseSheet } from "@/testing/builders/grading";
 import { renderGrading } from "@/testing/grading";
-import { openScreen, pressControl, renderApp } from "@/testing/renderApp";
+import { openScreen, pressControl, renderApp, waitForQueries } from "@/testing/renderApp";
 
 test("a class without students leads an admin to its enrollment form", async () => {
   mockOperation("getGrading", buildGrading({ ...buildSheet(), students: [] }));
@@ -27,6 +28,18 @@ test("a class that has not met leads to choosing a date", async () => {
   await openScreen("Tabs", { screen: "Grading" });
 
   expect(await screen.findByRole("button", { name: "Choose a class and date" })).toBeOnTheScreen();
+});
+
+test("a refetch of the sheet does not request the classes again", async () => {
+  await renderGrading();
+  await screen.findByRole("button", { name: /For everyone/ });
+  await waitForQueries();
+  const requests = mockOperation("getGrading", buildGrading());
+
+  await act(() => queryClient.refetchQueries({ type: "active" }));
+  await waitForQueries();
+
+  expect(requests.map(({ query }) => query)).toEqual([{ part: "sheet" }]);
 });
 
 test("For everyone states that an attitude needs a comment", async () => {

@@ -1,16 +1,22 @@
 import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 
 import { SettingsButton } from "@/components/layout/HeaderButtons";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
 import { EmptyState } from "@/components/states/EmptyState";
+import { QueryPlaceholder } from "@/components/states/QueryPlaceholder";
 import { ListSkeleton, SkeletonBlock, CardSkeleton } from "@/components/states/Skeleton";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { useAcademy, useIsAdmin } from "@/hooks/account";
+import { useGradingStore } from "@/drafts/store";
+import { useAcademy } from "@/hooks/account";
 import type { TabScreenProps } from "@/navigation/types";
 import { useSelectedGradingQuery } from "@/queries/grading";
 
+import { NoClassesState } from "./NoClassesState";
+import { OtherDraftBanners } from "./OtherDraftBanners";
 import { SheetView } from "./sheet/SheetView";
 
 const skeleton = (
@@ -23,56 +29,69 @@ const skeleton = (
 
 export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
   const query = useSelectedGradingQuery();
+  const selectedKey = useGradingStore((state) => state.selection?.sheetKey);
   const academy = useAcademy();
-  const isAdmin = useIsAdmin();
-  if (query.data?.sheet) {
-    const { sheet } = query.data;
-    const selectionButton = (
-      <IconButton
-        icon="swap-horizontal"
-        aria-label={t`Change class or date`}
-        onPress={() => navigation.navigate("GradingSelection", { classId: sheet.class_id })}
-      />
-    );
+  const sheet = query.data?.sheet;
+  if (sheet) {
     return (
       <SheetView
         key={sheet.class_id + sheet.date}
         query={query}
         sheet={sheet}
-        leading={selectionButton}
+        leading={<SelectionButton classId={sheet.class_id} />}
       />
     );
   }
+  const stateProps = { query, errorTitle: t`We couldn’t load your class`, skeleton };
+  // Offline, another sheet can still be cached.
+  const hasFailed = query.data === undefined && query.error !== null;
   return (
-    <Screen overline={academy.name} title={t`Grading`} leading={null} trailing={<SettingsButton />}>
-      <QueryBody query={query} errorTitle={t`We couldn’t load your class`} skeleton={skeleton}>
-        {({ classes }) =>
-          classes.length > 0 ? (
-            <EmptyState
-              icon="calendar-blank-outline"
-              title={t`No lessons yet`}
-              message={t`Your first lesson appears here on its day.`}
-              action={
-                <Button
-                  label={t`Choose a class and date`}
-                  onPress={() => navigation.navigate("GradingSelection", {})}
+    <Screen
+      overline={academy.name}
+      title={t`Grading`}
+      leading={hasFailed ? <SelectionButton classId={selectedKey?.classId} /> : null}
+      trailing={<SettingsButton />}
+    >
+      {hasFailed ? (
+        <ScrollBody>
+          <OtherDraftBanners sheetKey={selectedKey} />
+          <QueryPlaceholder {...stateProps} />
+        </ScrollBody>
+      ) : (
+        <QueryBody {...stateProps}>
+          {({ classes }) => (
+            <>
+              <OtherDraftBanners />
+              {classes.length > 0 ? (
+                <EmptyState
+                  icon="calendar-blank-outline"
+                  title={t`No lessons yet`}
+                  message={t`Your first lesson appears here on its day.`}
+                  action={
+                    <Button
+                      label={t`Choose a class and date`}
+                      onPress={() => navigation.navigate("GradingSelection", {})}
+                    />
+                  }
                 />
-              }
-            />
-          ) : (
-            <EmptyState
-              icon="clipboard-edit-outline"
-              title={t`No classes yet`}
-              message={t`Once the academy has a class, you can record its results and feedback here.`}
-              action={
-                isAdmin && (
-                  <Button label={t`Set up a class`} onPress={() => navigation.navigate("Admin")} />
-                )
-              }
-            />
-          )
-        }
-      </QueryBody>
+              ) : (
+                <NoClassesState />
+              )}
+            </>
+          )}
+        </QueryBody>
+      )}
     </Screen>
+  );
+}
+
+function SelectionButton({ classId }: { classId?: string }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="swap-horizontal"
+      aria-label={t`Change class or date`}
+      onPress={() => navigation.navigate("GradingSelection", { classId })}
+    />
   );
 }

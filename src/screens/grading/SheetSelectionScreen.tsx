@@ -7,7 +7,6 @@ import { z } from "zod";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { QueryBody } from "@/components/layout/QueryBody";
 import { Screen } from "@/components/layout/Screen";
-import { EmptyState } from "@/components/states/EmptyState";
 import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -20,6 +19,8 @@ import { useGradingClassesQuery } from "@/queries/grading";
 import type { GradingClass } from "@/services/generated/api.schemas";
 import { formatDay, formatIsoDate, formatTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
+
+import { NoClassesState } from "./NoClassesState";
 
 function createSelectionSchema(today: string) {
   return z.object({
@@ -36,7 +37,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
   const query = useGradingClassesQuery();
   const [classId, setClassId] = useState(route.params.classId);
   const [isDatePicked, setIsDatePicked] = useState(false);
-  const selectedClass = query.data?.find(({ id }) => id === classId) ?? query.data?.[0];
+  const selectedClass = classId ? query.data?.find(({ id }) => id === classId) : query.data?.[0];
   const lessonDate = getLessonDate(selectedClass);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),
@@ -68,7 +69,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
     >
       <QueryBody query={query} errorTitle={t`We couldn’t load the classes`}>
         {(classes) =>
-          selectedClass ? (
+          classes.length > 0 ? (
             <>
               <Card>
                 <DateTimeField
@@ -80,14 +81,14 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
                   onPick={() => setIsDatePicked(true)}
                 />
               </Card>
-              <ClassOptions classes={classes} selectedId={selectedClass.id} onSelect={setClassId} />
+              <ClassOptions
+                classes={classes}
+                selectedId={selectedClass?.id}
+                onSelect={setClassId}
+              />
             </>
           ) : (
-            <EmptyState
-              icon="clipboard-edit-outline"
-              title={t`No classes yet`}
-              message={t`Once the academy has a class, you can record its results and feedback here.`}
-            />
+            <NoClassesState />
           )
         }
       </QueryBody>
@@ -97,7 +98,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
 
 interface ClassOptionsProps {
   classes: GradingClass[];
-  selectedId: string;
+  selectedId: string | undefined;
   onSelect: (classId: string) => void;
 }
 

@@ -4,7 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { endSession, startSession } from "@/services/session";
 import { useLanguageStore } from "@/state/languageStore";
-import { buildProxyResponse, mockOperation } from "@/testing/apiServer";
+import { buildProxyResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
   buildGradeEntry,
@@ -95,6 +95,19 @@ test("another class's sheet links back to the draft", async () => {
   await pressControl(/^Kids IT/, "radio");
   await pressControl("Open");
   await screen.findByText("Unpublished draft: Python Beginner A · Mon 1 June");
+
+  await pressControl("Open");
+
+  expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("a sheet that cannot load offline links back to the draft", async () => {
+  await renderWithDraft();
+  await pressControl("Change class or date");
+  await pressControl(/^Kids IT/, "radio");
+  disconnectApiServer();
+  await pressControl("Open");
+  await screen.findByText("We couldn’t load your class");
 
   await pressControl("Open");
 

@@ -10,24 +10,16 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { setRowsIncluded, type SheetDraft } from "@/drafts/draft";
-import {
-  getSheetKey,
-  listOtherDrafts,
-  saveDraft,
-  selectSheet,
-  useGradingStore,
-} from "@/drafts/store";
-import { useToday } from "@/hooks/academyTime";
-import type { GradingSheet } from "@/services/generated/api.schemas";
-import { formatRelativeDay } from "@/utils/dates";
+import { getSheetKey, saveDraft } from "@/drafts/store";
 
 import { summarizeSharedValues } from "../gradingText";
+import { OtherDraftBanners } from "../OtherDraftBanners";
 
 export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   const navigation = useNavigation();
   const { sheet, shared, includedRows } = sheetDraft;
   if (includedRows.length === 0) {
-    return <OtherDraftBanners sheet={sheet} />;
+    return <OtherDraftBanners sheetKey={getSheetKey(sheet)} />;
   }
   const summary = summarizeSharedValues(shared.values, sheet);
   const scoresButton = (
@@ -41,7 +33,7 @@ export function SheetHeader({ sheetDraft }: { sheetDraft: SheetDraft }) {
   );
   return (
     <>
-      <OtherDraftBanners sheet={sheet} />
+      <OtherDraftBanners sheetKey={getSheetKey(sheet)} />
       {sheet.units.length === 0 && (
         <Banner
           tone="info"
@@ -97,20 +89,6 @@ function NotCheckedInBanner({ sheetDraft }: { sheetDraft: SheetDraft }) {
       action={{ label: t`Include`, onPress: includeRows }}
     />
   );
-}
-
-function OtherDraftBanners({ sheet }: { sheet: GradingSheet }) {
-  const today = useToday();
-  const otherDrafts = listOtherDrafts(useGradingStore(), sheet);
-  return otherDrafts.map((draft) => (
-    <Banner
-      key={draft.publishId}
-      tone="info"
-      icon="file-document-edit-outline"
-      message={t`Unpublished draft: ${{ className: draft.className }} · ${{ day: formatRelativeDay(draft.date, today) }}`}
-      action={{ label: t`Open`, onPress: () => selectSheet(draft) }}
-    />
-  ));
 }
 
 const styles = StyleSheet.create({
