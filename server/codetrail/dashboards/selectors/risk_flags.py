@@ -76,7 +76,7 @@ def get_student_risk_flags(*, student: Student) -> StudentRiskFlags:
 
 
 def _find_low_score(student: Student) -> LowScore | None:
-    """Of several low scores in the latest entry, choose that of the last unit."""
+    """Of several low scores on one day, choose that of the last unit."""
     assessments = get_latest_assessments().filter(student=student).order_by("-unit__seq")
     assessment = next((row for row in assessments if not is_passing_score(row.score)), None)
     if assessment is None:

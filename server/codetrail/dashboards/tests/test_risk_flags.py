@@ -5,7 +5,7 @@ import pytest
 from codetrail.accounts.tests.factories import AcademyFactory
 from codetrail.attendance.tests.factories import AttendanceFactory
 from codetrail.courses.tests.factories import UnitFactory
-from codetrail.learning.tests.factories import AssessmentFactory, GradeEntryFactory
+from codetrail.learning.tests.factories import AssessmentFactory
 from codetrail.scheduling.tests.factories import ClosureFactory, LessonFactory
 from codetrail.students.tests.factories import StudentFactory
 
@@ -23,11 +23,10 @@ def create_attendances(student, course_class, statuses):
         AttendanceFactory(student=student, lesson=lesson, status=status)
 
 
-def create_scored_entry(student, course, scores):
-    entry = GradeEntryFactory(student=student)
+def create_scores(student, course, scores):
+    """Score one new unit with each of `scores`, all on 1 June."""
     for score in scores:
-        unit = UnitFactory(course=course)
-        AssessmentFactory(student=student, entry=entry, unit=unit, score=score)
+        AssessmentFactory(student=student, unit=UnitFactory(course=course), score=score)
 
 
 def test_student_without_consent_is_listed(teacher_client, academy):
@@ -77,15 +76,23 @@ def test_latest_score_below_60_is_listed(teacher_client, student, unit, scores, 
     assert [row["has_low_score"] for row in list_rows(teacher_client)] == expected_flags
 
 
-def test_any_low_score_of_the_latest_entry_is_listed(teacher_client, student, course):
-    create_scored_entry(student, course, [90, 55, 90])
+def test_any_low_score_of_the_latest_day_is_listed(teacher_client, student, course):
+    create_scores(student, course, [90, 55, 90])
 
     assert [row["has_low_score"] for row in list_rows(teacher_client)] == [True]
 
 
-def test_profile_shows_the_low_score_of_the_latest_entry(teacher_client, student, course, unit):
+def test_retest_on_the_same_day_replaces_a_low_score(teacher_client, student, unit, time_machine):
+    AssessmentFactory(student=student, unit=unit, score=20)
+    time_machine.shift(60)
+    AssessmentFactory(student=student, unit=unit, score=90)
+
+    assert list_rows(teacher_client) == []
+
+
+def test_profile_shows_the_low_score_of_the_latest_day(teacher_client, student, course, unit):
     AssessmentFactory(student=student, unit=unit, score=30, taken_at=date(2026, 5, 1))
-    create_scored_entry(student, course, [55, 90])
+    create_scores(student, course, [55, 90])
 
     attention = teacher_client.get(f"/students/{student.id}").json()["attention"]
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.apps.registry import Apps
 from django.db import migrations
 from django.db.backends.base.schema import BaseDatabaseSchemaEditor
+from django.db.models import Max
 
 from codetrail.core.unreadable_values import is_readable
 
@@ -29,12 +30,10 @@ def summarize_earlier_students(apps: Apps, schema_editor: BaseDatabaseSchemaEdit
 def _find_latest_score(apps: Apps, student_id: UUID) -> int | None:
     model: Any = apps.get_model("learning", "Assessment")
     assessments = model.objects.filter(student=student_id, unit__archived=False)
-    latest_assessment = assessments.order_by("taken_at", "published_at", "entry").last()
-    if latest_assessment is None:
-        return None
-    scores = assessments.filter(entry=latest_assessment.entry_id).values_list("score", flat=True)
-    lowest_score: int | None = min(filter(is_readable, scores), default=None)
-    return lowest_score
+    last_date = assessments.aggregate(last_date=Max("taken_at"))["last_date"]
+    rows = assessments.filter(taken_at=last_date).order_by("published_at")
+    scores_by_unit: dict[UUID, int] = dict(rows.values_list("unit", "score"))
+    return min(filter(is_readable, scores_by_unit.values()), default=None)
 
 
 class Migration(migrations.Migration):

@@ -1,18 +1,18 @@
-from django.db.models import F, QuerySet, Window
-from django.db.models.functions import FirstValue
+from django.db.models import QuerySet, Window
+from django.db.models.functions import Rank
 
 from codetrail.learning.models import Assessment, Feedback
 
 
 def get_latest_assessments() -> QuerySet[Assessment]:
-    """Return each student's latest score of an unarchived unit, and the others of its entry."""
-    latest_entry = Window(
-        FirstValue("entry"),
-        partition_by="student",
-        order_by=["-taken_at", "-published_at", "-entry"],
+    """Return the scores of each student's latest scored day, except those retested that day."""
+    assessments = Assessment.objects.filter(unit__archived=False).annotate(
+        day_rank=Window(Rank(), partition_by="student", order_by="-taken_at"),
+        publish_rank=Window(
+            Rank(), partition_by=["student", "unit", "taken_at"], order_by="-published_at"
+        ),
     )
-    assessments = Assessment.objects.filter(unit__archived=False)
-    return assessments.annotate(latest_entry=latest_entry).filter(latest_entry=F("entry"))
+    return assessments.filter(day_rank=1, publish_rank=1)
 
 
 def get_attitude_feedback() -> QuerySet[Feedback]:

@@ -19,12 +19,20 @@ def create_summary():
     return StudentSummary.objects.get()
 
 
-def test_lowest_score_of_the_latest_entry_is_stored(student, course, unit):
-    AssessmentFactory(student=student, unit=unit, score=10, taken_at=date(2026, 5, 1))
-    entry = AssessmentFactory(student=student, unit=unit, score=55).entry
-    AssessmentFactory(student=student, unit=UnitFactory(course=course), score=90, entry=entry)
+def test_lowest_score_of_the_latest_day_is_stored(student, course):
+    for score, day in [(10, 1), (55, 2), (90, 2)]:
+        unit = UnitFactory(course=course)
+        AssessmentFactory(student=student, unit=unit, score=score, taken_at=date(2026, 5, day))
 
     assert create_summary().latest_score == 55
+
+
+def test_retest_on_the_same_day_replaces_the_score(student, unit, time_machine):
+    AssessmentFactory(student=student, unit=unit, score=20)
+    time_machine.shift(60)
+    AssessmentFactory(student=student, unit=unit, score=90)
+
+    assert create_summary().latest_score == 90
 
 
 def test_score_of_an_archived_unit_is_omitted(student, course):
