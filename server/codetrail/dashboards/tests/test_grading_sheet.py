@@ -169,6 +169,7 @@ def test_comment_is_offered_by_sentence(teacher_client, teacher, ava):
         ("Sean O'Brien", "Helped O’Brien."),
         ("D’Arcy Quinn", "Darcy helped."),
         ("Anne-Marie Roux", "Anne helped."),
+        ("To'a Fale", "Tested To'a's game."),
         ("Mia Chen", "A Mia-led demo."),
         ("Han Doyun", "Tested Do-yun’s game."),
         ("홍길동", "길동이를 도왔어요."),
@@ -178,6 +179,7 @@ def test_comment_is_offered_by_sentence(teacher_client, teacher, ava):
         ("김민준A", "민준이가 잘했어요."),
         ("한도윤(Leo)", "Helped Leo."),
         ("김솔", "솔이가 발표했어요."),
+        ("김솔", "친구(솔이)와 협업했어요."),
         ("Иван", "Помог Ивану."),
     ],
 )
@@ -196,7 +198,12 @@ def test_phrase_with_a_name_inside_a_word_is_offered(teacher_client, teacher, av
 
 @pytest.mark.parametrize(
     ("name", "phrase"),
-    [("An'an Wu", "Built an app"), ("Han Do-yun", "Do more practice"), ("김준", "수준이 높아요")],
+    [
+        ("An'an Wu", "Built an app"),
+        ("Han Do-yun", "Do more practice"),
+        ("김준", "수준이 높아요"),
+        ("김도현(남)", "남이 쓴 코드를 읽었어요"),
+    ],
 )
 def test_phrase_with_a_short_piece_of_a_name_is_offered(teacher_client, teacher, ava, name, phrase):
     StudentFactory(academy=teacher.academy, name=name)
