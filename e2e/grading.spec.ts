@@ -213,6 +213,7 @@ test("home study is published for a day without a lesson", async ({ openApp }) =
   const { teacher, courseClass } = await createGradableClass(["Ava", "Ben"]);
   const page = await openApp(teacher);
   await openTab(page, "Grading");
+  await getText(page, "For everyone").waitFor();
   await pressControl(page, "Change class or date");
   await pickDateTime(page, "Date", getAcademyDate(-1));
   await pressControl(page, "Open");

@@ -121,6 +121,7 @@ test("the classes of grading", async ({ openApp }) => {
 
   await captureQueryStates(page, "grading-selection", /^\/grading\?part=classes$/, async () => {
     await openTab(page, "Grading");
+    await getText(page, "For everyone").waitFor();
     await pressControl(page, "Change class or date");
   });
 });

@@ -45,6 +45,7 @@ test("grading draft", async ({ openApp }) => {
 test("grading history and selection", async ({ openApp }) => {
   const page = await openApp(getSeededSession("teacher"));
   await openTab(page, "평가");
+  await getText(page, "공통 입력").waitFor();
   await pressControl(page, "반 또는 날짜 변경");
   await captureScreen(page, "grading-selection");
 

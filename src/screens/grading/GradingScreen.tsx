@@ -12,7 +12,6 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useGradingStore } from "@/drafts/store";
 import { useAcademy } from "@/hooks/account";
-import type { TabScreenProps } from "@/navigation/types";
 import { useSelectedGradingQuery } from "@/queries/grading";
 
 import { NoClassesState } from "./NoClassesState";
@@ -27,7 +26,7 @@ const skeleton = (
   </>
 );
 
-export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
+export function GradingScreen() {
   const query = useSelectedGradingQuery();
   const selectedKey = useGradingStore((state) => state.selection?.sheetKey);
   const academy = useAcademy();
@@ -43,40 +42,26 @@ export function GradingScreen({ navigation }: TabScreenProps<"Grading">) {
     );
   }
   const stateProps = { query, errorTitle: t`We couldn’t load your class`, skeleton };
-  // Offline, another sheet can still be cached.
-  const hasFailed = query.data === undefined && query.error !== null;
+  // While this sheet is loading or has failed, another can still be opened from the cache.
+  const isUnavailable = query.data === undefined;
   return (
     <Screen
       overline={academy.name}
       title={t`Grading`}
-      leading={hasFailed ? <SelectionButton classId={selectedKey?.classId} /> : null}
+      leading={isUnavailable ? <SelectionButton classId={selectedKey?.classId} /> : null}
       trailing={<SettingsButton />}
     >
-      {hasFailed ? (
+      {isUnavailable ? (
         <ScrollBody>
           <OtherDraftBanners sheetKey={selectedKey} />
           <QueryPlaceholder {...stateProps} />
         </ScrollBody>
       ) : (
         <QueryBody {...stateProps}>
-          {({ classes }) => (
+          {({ classes: [firstClass] }) => (
             <>
               <OtherDraftBanners />
-              {classes.length > 0 ? (
-                <EmptyState
-                  icon="calendar-blank-outline"
-                  title={t`No lessons yet`}
-                  message={t`Your first lesson appears here on its day.`}
-                  action={
-                    <Button
-                      label={t`Choose a class and date`}
-                      onPress={() => navigation.navigate("GradingSelection", {})}
-                    />
-                  }
-                />
-              ) : (
-                <NoClassesState />
-              )}
+              {firstClass ? <NoLessonsState classId={firstClass.id} /> : <NoClassesState />}
             </>
           )}
         </QueryBody>
@@ -92,6 +77,23 @@ function SelectionButton({ classId }: { classId?: string }) {
       icon="swap-horizontal"
       aria-label={t`Change class or date`}
       onPress={() => navigation.navigate("GradingSelection", { classId })}
+    />
+  );
+}
+
+function NoLessonsState({ classId }: { classId: string }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t`No lessons yet`}
+      message={t`Your first lesson appears here on its day.`}
+      action={
+        <Button
+          label={t`Choose a class and date`}
+          onPress={() => navigation.navigate("GradingSelection", { classId })}
+        />
+      }
     />
   );
 }

@@ -14,13 +14,14 @@ import {
 
 async function openSelection() {
   await renderGrading();
+  await screen.findByRole("button", { name: /^For everyone/ });
   await pressControl("Change class or date");
   await screen.findByRole("radio", { name: /^Kids IT/ });
 }
 
 test("the classes are listed offline on the first opening", async () => {
   await renderGrading();
-  await screen.findByRole("button", { name: "Change class or date" });
+  await screen.findByRole("button", { name: /^For everyone/ });
   await waitForQueries();
   disconnectApiServer();
 

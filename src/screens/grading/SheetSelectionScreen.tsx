@@ -37,7 +37,7 @@ export function SheetSelectionScreen({ route }: StackScreenProps<"GradingSelecti
   const query = useGradingClassesQuery();
   const [classId, setClassId] = useState(route.params.classId);
   const [isDatePicked, setIsDatePicked] = useState(false);
-  const selectedClass = classId ? query.data?.find(({ id }) => id === classId) : query.data?.[0];
+  const selectedClass = query.data?.find(({ id }) => id === classId);
   const lessonDate = getLessonDate(selectedClass);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createSelectionSchema(today)),

@@ -4,7 +4,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { endSession, startSession } from "@/services/session";
 import { useLanguageStore } from "@/state/languageStore";
-import { buildProxyResponse, disconnectApiServer, mockOperation } from "@/testing/apiServer";
+import {
+  buildProxyResponse,
+  createDeferredReply,
+  disconnectApiServer,
+  mockOperation,
+} from "@/testing/apiServer";
 import { buildStaffAccount } from "@/testing/builders/accounts";
 import {
   buildGradeEntry,
@@ -112,6 +117,17 @@ test("a sheet that cannot load offline links back to the draft", async () => {
   await pressControl("Open");
 
   expect(await screen.findByText(DRAFT_SUMMARY)).toBeOnTheScreen();
+});
+
+test("a sheet that is still loading links back to the draft", async () => {
+  await renderWithDraft();
+  await pressControl("Change class or date");
+  await pressControl(/^Kids IT/, "radio");
+  mockOperation("getGrading", createDeferredReply().getReply);
+
+  await pressControl("Open");
+
+  expect(await screen.findByText(/^Unpublished draft: Python Beginner A/)).toBeOnTheScreen();
 });
 
 test("a draft is dropped once its timed-out publish turns out to be saved", async () => {

@@ -94,6 +94,7 @@ test("the first check-in during a draft announces who is no longer included", as
 
 test("another class opens on the date of its last lesson", async () => {
   await renderGrading();
+  await screen.findByRole("button", { name: /^For everyone/ });
   await pressControl("Change class or date");
   await pressControl(/^Kids IT/, "radio");
   mockRequestedSheet();
