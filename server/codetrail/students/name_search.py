@@ -53,6 +53,8 @@ SYLLABLE_REST = "[\u1160-\u1175]+[\u1100-\u1112]{0,2}"
 
 def normalize_name(name: str) -> str:
     """Return `name` without case and diacritics."""
+    if name.isascii():
+        return name.lower()
     decomposed_name = unicodedata.normalize("NFKD", name).casefold()
     return IGNORED_CHARACTERS.sub("", decomposed_name).translate(BASE_LETTERS)
 
