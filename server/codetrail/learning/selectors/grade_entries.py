@@ -34,11 +34,12 @@ def get_entries() -> QuerySet[GradeEntry]:
 
 def get_history_entries(*, academy: Academy, filters: Mapping[str, UUID]) -> QuerySet[GradeEntry]:
     # The row policy uses no index, and the planner can estimate a list of ids but not a join.
-    class_ids = list(academy.classes.values_list("id", flat=True))
+    # Next to `filters`, that list would make it underestimate the rows.
+    scope = filters or {"course_class__in": list(academy.classes.values_list("id", flat=True))}
     receipts = FeedbackReceipt.objects.filter(feedback=OuterRef("feedback"))
     return (
         get_entries()
-        .filter(course_class__in=class_ids, **filters)
+        .filter(**scope)
         .select_related("student", "course_class")
         .annotate(
             is_feedback_read=Exists(receipts),
