@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch, QuerySet
+from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
 
 from codetrail.accounts.models import Academy
 from codetrail.courses.models import Unit
@@ -35,11 +35,12 @@ def get_entries() -> QuerySet[GradeEntry]:
 def get_history_entries(*, academy: Academy, filters: Mapping[str, UUID]) -> QuerySet[GradeEntry]:
     # The row policy uses no index, and the planner can estimate a list of ids but not a join.
     # Next to `filters`, that list would make it underestimate the rows.
-    scope = filters or {"course_class__in": list(academy.classes.values_list("id", flat=True))}
+    class_ids = academy.classes.values_list("id", flat=True)
+    scope = Q(**filters) if filters else Q(course_class__in=list(class_ids))
     receipts = FeedbackReceipt.objects.filter(feedback=OuterRef("feedback"))
     return (
         get_entries()
-        .filter(**scope)
+        .filter(scope)
         .select_related("student", "course_class")
         .annotate(
             is_feedback_read=Exists(receipts),
